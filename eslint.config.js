@@ -1,0 +1,77 @@
+import js from '@eslint/js';
+import stylistic from '@stylistic/eslint-plugin';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import imports from 'eslint-plugin-import';
+import react from 'eslint-plugin-react';
+import reactHooks from 'eslint-plugin-react-hooks';
+import importSort from 'eslint-plugin-simple-import-sort';
+import globals from 'globals';
+
+const TESTS = ['**/*.test.{js,jsx}'];
+
+const walls = {
+  tooling: { regex: '(^#|/)(dev|tests|bench)/', message: 'Nothing that ships imports tooling.' },
+  native: { regex: '(^#src|\\.)/native/', message: 'Only index.js imports the adapters. Use the services.' },
+  firebase: { regex: '^@?firebase', message: 'Reach Firebase through services.backend.' },
+  lodash: { regex: '^lodash$', message: 'Import one function, as in lodash/pick.js: Metro keeps all it is given.' },
+  storage: { regex: '(^#src|\\.)/(storage|sync|firebase)/', message: 'Screens go through the store.' },
+  impure: {
+    regex: '^(#|node:|react|@react|@?firebase)|/(src|functions|admin)/',
+    message: 'domain/ is pure and imports nothing else of ours.',
+  },
+};
+
+const forbid = (files, ...patterns) => ({
+  files,
+  ignores: TESTS,
+  rules: { 'no-restricted-imports': ['error', { patterns: [walls.tooling, walls.lodash, ...patterns] }] },
+});
+
+export default defineConfig([
+  globalIgnores(['.cache/', 'android/', 'dist/', 'functions/lib/', 'ios/', 'vendor/']),
+  js.configs.recommended,
+  {
+    files: ['**/*.{js,jsx,cjs}'],
+    languageOptions: { ecmaVersion: 'latest', parserOptions: { ecmaFeatures: { jsx: true } } },
+    plugins: { '@stylistic': stylistic, import: imports, react, 'react-hooks': reactHooks, sort: importSort },
+    settings: {
+      'import/extensions': ['.js', '.jsx'],
+      'import/ignore': ['node_modules'],
+      'import/resolver': './scripts/import-resolver.cjs',
+      react: { version: 'detect' },
+    },
+    rules: {
+      '@stylistic/padding-line-between-statements': [
+        'error',
+        { blankLine: 'always', prev: ['const', 'let', 'block-like'], next: '*' },
+        { blankLine: 'any', prev: ['const', 'let'], next: ['const', 'let'] },
+      ],
+      eqeqeq: ['error', 'always', { null: 'ignore' }],
+      'import/named': 'error',
+      'import/no-duplicates': 'error',
+      'import/no-unresolved': ['error', { ignore: ['^[^.#]'] }],
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+      'react-hooks/rules-of-hooks': 'error',
+      'react/jsx-key': 'error',
+      'react/jsx-no-leaked-render': 'error',
+      'react/jsx-no-undef': 'error',
+      'react/jsx-sort-props': ['error', { callbacksLast: true, reservedFirst: true, shorthandFirst: true }],
+      'react/jsx-uses-vars': 'error',
+      'sort/exports': 'error',
+      'sort/imports': ['error', { groups: [['^\\u0000'], ['^node:', '^@?\\w'], ['^#'], ['^\\.']] }],
+    },
+  },
+  {
+    // The app gets no browser or Node globals, so that one Hermes lacks is caught here.
+    files: ['{admin,bench,dev,functions,scripts,tests}/**', '*.config.{js,cjs}', ...TESTS],
+    languageOptions: { globals: globals.node },
+  },
+  { files: ['{bench,dev,tests}/**'], languageOptions: { globals: globals.browser } },
+  { files: ['{domain,functions,src}/**'], rules: { 'no-console': 'error' } },
+  forbid(['index.js', 'admin/**', 'functions/**', 'src/{firebase,native}/**']),
+  forbid(['src/!(firebase|native)/**', 'src/*'], walls.native, walls.firebase),
+  forbid(['src/{app,components,navigation}/**'], walls.native, walls.firebase, walls.storage),
+  forbid(['domain/**'], walls.impure),
+]);

@@ -1,0 +1,55 @@
+// Every route name, with the params it takes. A dated record is named by its id and its day, which finds its bucket.
+export const routes = {
+  tabs: 'Tabs', // { screen }: one of the next five
+  home: 'Home',
+  clock: 'Clock',
+  round: 'Round',
+  roster: 'Roster',
+  agency: 'Agency',
+
+  timeHistory: 'TimeHistory', // { userId?: an id or 'all', clientId?, from?, to? }
+  visit: 'Visit', // { id, day }
+  timeRequest: 'TimeRequest', // { id?, day? }: the visit, absent for one never clocked
+  timeCorrection: 'TimeCorrection', // { id, day }
+
+  doseList: 'DoseList', // { status: 'due' | 'overdue' | 'given' | 'refused', userId? }
+  administration: 'Administration', // { orderId, slotId?, day? }
+  dose: 'Dose', // { id, day, clientId }
+  orderEditor: 'OrderEditor', // { clientId, id? }
+  orders: 'Orders', // { clientId }
+  holdEditor: 'HoldEditor', // { clientId, orderId? }
+  monthGrid: 'MonthGrid', // { clientId }
+
+  client: 'Client', // { clientId, screen? }: one of the next six
+  clientMedications: 'ClientMedications',
+  clientNotes: 'ClientNotes',
+  clientBehavior: 'ClientBehavior',
+  clientGoals: 'ClientGoals',
+  clientWaiverNotes: 'ClientWaiverNotes',
+  clientVisits: 'ClientVisits',
+
+  noteEditor: 'NoteEditor', // { clientId, id?, day? }
+  incident: 'Incident', // { clientId, id, day }
+  incidentEditor: 'IncidentEditor', // { clientId, id?, day? }
+
+  goalEditor: 'GoalEditor', // { clientId, id? }
+  waiverNote: 'WaiverNote', // { clientId, id, day }
+  waiverNoteEditor: 'WaiverNoteEditor', // { clientId, visitId?, day? }
+
+  clientEditor: 'ClientEditor', // { id? }
+  locationEditor: 'LocationEditor', // { clientId, id? }
+  programs: 'Programs',
+  programEditor: 'ProgramEditor', // { id? }
+
+  review: 'Review',
+  auditTrail: 'AuditTrail',
+
+  team: 'Team',
+
+  importFile: 'ImportFile',
+
+  reports: 'Reports', // { clientId? }
+
+  settings: 'Settings',
+  unsentWork: 'UnsentWork',
+};
