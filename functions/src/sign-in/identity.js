@@ -1,0 +1,40 @@
+import * as oidc from 'openid-client';
+
+import { REQUEST_TIMEOUT_S } from './discovery.js';
+
+const STAFF_REFERENCE = /^(Practitioner|PractitionerRole|Person)\/[A-Za-z0-9._-]{1,128}$/;
+const NAME_LENGTH = 120;
+
+// Gives `Practitioner/123` for a relative or an absolute reference, and null for a patient, a relative or a stranger.
+export function staffReference(fhirUser, fhirBaseUrl) {
+  const text = String(fhirUser);
+  const relative = text.startsWith(`${fhirBaseUrl}/`) ? text.slice(fhirBaseUrl.length + 1) : text;
+
+  return STAFF_REFERENCE.test(relative) ? relative : null;
+}
+
+function nameIn(claims) {
+  const parts = [claims.given_name, claims.family_name].filter(Boolean).join(' ');
+
+  return String(claims.name || parts || claims.preferred_username || claims.fhirUser).slice(0, NAME_LENGTH);
+}
+
+export async function redeemCode(server, { clientId, fhirBaseUrl }, { code, codeVerifier, nonce, iss, redirectUri }) {
+  const client = new oidc.Configuration(server, clientId, undefined, oidc.None());
+  const callback = new URL(redirectUri);
+
+  client.timeout = REQUEST_TIMEOUT_S;
+  // Without this the library trusts TLS and skips the ID token's signature.
+  oidc.enableNonRepudiationChecks(client);
+  // An agency's stored address is plain http only on loopback.
+  if (fhirBaseUrl.startsWith('http:')) oidc.allowInsecureRequests(client);
+  callback.search = new URLSearchParams({ code, ...(iss && { iss }) });
+
+  const tokens = await oidc.authorizationCodeGrant(client, callback, {
+    pkceCodeVerifier: codeVerifier,
+    expectedNonce: nonce,
+  });
+  const claims = tokens.claims();
+
+  return { fhirUser: staffReference(claims.fhirUser, fhirBaseUrl), displayName: nameIn(claims) };
+}
