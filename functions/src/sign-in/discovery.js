@@ -13,8 +13,6 @@ export function isSecureAddress(address) {
   return protocol === 'https:' || (protocol === 'http:' && LOOPBACK.includes(hostname));
 }
 
-export class DiscoveryError extends Error {}
-
 const endpoint = z.string('is missing').refine(isSecureAddress, 'must be an https address');
 
 const smartConfigurationSchema = z.looseObject(
@@ -37,17 +35,17 @@ export async function discover(fhirBaseUrl) {
     redirect: 'manual',
     signal: AbortSignal.timeout(REQUEST_TIMEOUT_S * 1000),
   }).catch((cause) => {
-    throw new DiscoveryError(`${address} could not be reached.`, { cause });
+    throw new Error(`${address} could not be reached.`, { cause });
   });
 
-  if (!response.ok) throw new DiscoveryError(`${address} answered with status ${response.status}.`);
+  if (!response.ok) throw new Error(`${address} answered with status ${response.status}.`);
 
   const { data, error } = smartConfigurationSchema.safeParse(await response.json().catch(() => null));
 
   if (error) {
     const problems = error.issues.map(({ path, message }) => [...path, message].join(' '));
 
-    throw new DiscoveryError(`${address} cannot be used: ${problems.join('; ')}.`);
+    throw new Error(`${address} cannot be used: ${problems.join('; ')}.`);
   }
 
   return data;
