@@ -1,0 +1,53 @@
+import moment from 'moment-timezone';
+
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+// Days are YYYY-MM-DD, so they sort as text. These two stand for the ends of an open range.
+export const FIRST_DAY = '0001-01-01';
+export const LAST_DAY = '9998-12-31';
+
+// A zone's own offset table answers many times faster than building a moment, and lists ask for thousands of days.
+const zones = new Map();
+
+function zoneNamed(timezone) {
+  if (!zones.has(timezone)) zones.set(timezone, moment.tz.zone(timezone));
+
+  return zones.get(timezone);
+}
+
+const wallClock = (at, timezone) => new Date(at - zoneNamed(timezone).utcOffset(at) * MINUTE).toISOString();
+
+export const dayOf = (at, timezone) => wallClock(at, timezone).slice(0, 10);
+
+export const timeOf = (at, timezone) => wallClock(at, timezone).slice(11, 16);
+
+// A time that the clocks skip moves forward with them, and one that they repeat is its first occurrence.
+export function instantOf(day, time, timezone) {
+  const wall = Date.parse(`${day}T${time}:00Z`);
+
+  return wall + zoneNamed(timezone).parse(wall) * MINUTE;
+}
+
+export const addDays = (day, count) => new Date(Date.parse(day) + count * DAY).toISOString().slice(0, 10);
+
+export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY;
+
+// Both ends are included.
+export const daysFrom = (from, to) => Array.from({ length: daysBetween(from, to) + 1 }, (_, i) => addDays(from, i));
+
+// Monday is 1 and Sunday is 7.
+export const weekdayOf = (day) => new Date(Date.parse(day)).getUTCDay() || 7;
+
+export const startOfWeek = (day, weekStart) => addDays(day, -((weekdayOf(day) - weekStart + 7) % 7));
+
+export const monthOf = (day) => day.slice(0, 7);
+
+export function addMonths(month, count) {
+  const [year, number] = month.split('-').map(Number);
+
+  return monthOf(new Date(Date.UTC(year, number - 1 + count)).toISOString());
+}
+
+export const monthRange = (month) => ({ from: `${month}-01`, to: addDays(`${addMonths(month, 1)}-01`, -1) });

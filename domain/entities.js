@@ -1,0 +1,108 @@
+import { addendumSchema } from './schemas/addenda.js';
+import { administrationSchema, omissionSchema } from './schemas/doses.js';
+import { goalSchema, trialSchema } from './schemas/goals.js';
+import { incidentSchema, noteSchema } from './schemas/notes.js';
+import { holdSchema, orderSchema } from './schemas/orders.js';
+import { clientSchema, locationSchema, programSchema } from './schemas/roster.js';
+import { timeRequestSchema, visitSchema } from './schemas/visits.js';
+import { waiverNoteSchema } from './schemas/waiver.js';
+
+/*
+ * One row for each collection under agencies/{id}. Storage, sync and the server all read this table.
+ *
+ * owner        who writes it: its 'author', the 'agency' through its supervisors, or only the 'server'
+ * edits        'latest' updatedAt wins, the server's copy is 'kept' and a conflict saved, or there are 'none'
+ * guarded      fields whose stale edit is a conflict even though the latest edit wins elsewhere
+ * direct       the phone writes it straight to Firestore, under the rules
+ * history      the record carries its earlier values
+ * parents      fields that name another record of the same client
+ * readers      who reads it besides supervisors: all 'members', those assigned to its 'client', or 'nobody'
+ * ownField     the field by which a worker reads her own, whatever her assignments
+ * period       a bucket on the phone holds a 'day' or a 'month'; without one, all of it is kept together
+ * splitBy      buckets are also split by 'client', or into the worker's 'own' and the rest
+ * keepDays     how far back a phone downloads for the clients it follows
+ * agencyDays   how far back a supervisor downloads for the whole agency; null for only the clients she follows
+ * current      what is kept at hand whatever its age: the 'open' ones, or each order's 'latest' doses
+ */
+const setUp = { owner: 'agency', edits: 'latest', readers: 'client', keepDays: Infinity, agencyDays: Infinity };
+const care = { owner: 'author', edits: 'none', readers: 'client', period: 'day', keepDays: 35, agencyDays: null };
+const review = { owner: 'server', readers: 'nobody', period: 'month', keepDays: 35, agencyDays: 0, current: 'open' };
+
+export const entities = {
+  users: { ...setUp, owner: 'server', readers: 'nobody' },
+  programs: { ...setUp, schema: programSchema, readers: 'members' },
+  clients: { ...setUp, schema: clientSchema, guarded: ['allergies'] },
+  locations: { ...setUp, schema: locationSchema },
+  medOrders: { ...setUp, schema: orderSchema, edits: 'kept' },
+  goals: { ...setUp, schema: goalSchema },
+  holds: {
+    ...setUp,
+    schema: holdSchema,
+    owner: 'author',
+    edits: 'none',
+    parents: { orderId: 'medOrders', endsHoldId: 'holds' },
+  },
+  visits: {
+    ...care,
+    schema: visitSchema,
+    edits: 'kept',
+    history: true,
+    parents: { locationId: 'locations' },
+    ownField: 'userId',
+    splitBy: 'own',
+    agencyDays: 35,
+    current: 'open',
+  },
+  timeRequests: {
+    ...care,
+    schema: timeRequestSchema,
+    parents: { locationId: 'locations', visitId: 'visits' },
+    readers: 'nobody',
+    ownField: 'userId',
+    period: 'month',
+    agencyDays: 35,
+  },
+  medAdmins: {
+    ...care,
+    schema: administrationSchema,
+    edits: 'kept',
+    history: true,
+    parents: { orderId: 'medOrders' },
+    agencyDays: 2,
+    current: 'latest',
+  },
+  omissions: { ...care, schema: omissionSchema, parents: { orderId: 'medOrders' }, period: 'month', agencyDays: 2 },
+  notes: {
+    ...care,
+    schema: noteSchema,
+    edits: 'latest',
+    direct: true,
+    period: 'month',
+    splitBy: 'client',
+    keepDays: Infinity,
+  },
+  incidents: { ...care, schema: incidentSchema, edits: 'latest', history: true, period: 'month', agencyDays: 35 },
+  goalTrials: { ...care, schema: trialSchema, edits: 'latest', direct: true, parents: { goalId: 'goals' } },
+  goalCounts: { ...care, owner: 'server', readers: 'nobody', agencyDays: 35 },
+  waiverNotes: {
+    ...care,
+    schema: waiverNoteSchema,
+    parents: { visitId: 'visits' },
+    period: 'month',
+    splitBy: 'client',
+  },
+  addenda: {
+    ...care,
+    schema: addendumSchema,
+    parents: { waiverNoteId: 'waiverNotes', medAdminId: 'medAdmins' },
+    period: 'month',
+  },
+  conflicts: { ...review, ownField: 'userIds' },
+  alerts: review,
+};
+
+// No edit changes these, nor a record's parents.
+export const fixedFields = (entity) => [
+  ...['id', 'agencyId', 'userId', 'authorName', 'createdAt', 'clientId', 'day'],
+  ...Object.keys(entities[entity].parents ?? {}),
+];

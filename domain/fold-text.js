@@ -1,0 +1,12 @@
+const MARKS = /[\u0300-\u036f]/g;
+const BEYOND_ASCII = /[\u0080-\uffff]/;
+
+// Text as it is compared: without case or accents. Most text is plain ASCII and skips the slow step.
+export function foldText(text) {
+  const lower = text.toLowerCase();
+
+  return BEYOND_ASCII.test(lower) ? lower.normalize('NFD').replace(MARKS, '').replace(/[‘’]/g, "'") : lower;
+}
+
+// A name as it is compared, so that "Elopement" and "elopement " are one.
+export const foldName = (name) => foldText(name).trim().replace(/\s+/g, ' ');

@@ -1,0 +1,7 @@
+// All are set above real use. firestore.rules repeats the two text lengths.
+export const limits = {
+  shortText: 200,
+  longText: 10_000,
+  itemsPerPush: 250,
+  recordBytes: 100_000,
+};

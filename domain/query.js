@@ -1,0 +1,20 @@
+/*
+ * A query is plain data, so that one description serves Firestore and records in memory:
+ * { collection, where: [[field, operator, value]], orderBy, descending, after: [value, id], limit }
+ * Results are ordered by orderBy and then by id, and `after` is the last row of the previous page.
+ */
+const operators = {
+  '==': (actual, wanted) => actual === wanted,
+  '>=': (actual, wanted) => actual != null && actual >= wanted,
+  '<=': (actual, wanted) => actual != null && actual <= wanted,
+  in: (actual, wanted) => wanted.includes(actual),
+  'array-contains': (actual, wanted) => Boolean(actual?.includes(wanted)),
+};
+
+// Firestore's limit for one "in" filter.
+export const MOST_IN_VALUES = 30;
+
+export const matches = (record, where = []) =>
+  where.every(([field, operator, value]) => operators[operator](record[field], value));
+
+export const positionOf = (record, { orderBy }) => (orderBy ? [record[orderBy], record.id] : [record.id]);

@@ -1,0 +1,40 @@
+import { z } from 'zod';
+
+import { careRecord, id, instant, latitude, longitude, longText, name, paragraph, shortText } from './fields.js';
+
+const service = {
+  clientName: z.string().min(1).max(401),
+  programId: id,
+  locationId: id,
+  serviceCode: shortText.nullish(),
+};
+
+// A punch without GPS has a time and no position. A correction stands beside the punches and never replaces them.
+export const visitSchema = careRecord({
+  ...service,
+  status: z.enum(['open', 'closed', 'corrected']),
+  inAt: instant.nullish(),
+  inLat: latitude.nullish(),
+  inLng: longitude.nullish(),
+  inAccM: z.number().nonnegative().nullish(),
+  inMocked: z.boolean().nullish(),
+  outAt: instant.nullish(),
+  outLat: latitude.nullish(),
+  outLng: longitude.nullish(),
+  outAccM: z.number().nonnegative().nullish(),
+  outMocked: z.boolean().nullish(),
+  outsideRadius: z.boolean().default(false),
+  correctedInAt: instant.nullish(),
+  correctedOutAt: instant.nullish(),
+  correctedBy: id.nullish(),
+  correctionReason: longText.nullish(),
+});
+
+export const timeRequestSchema = careRecord({
+  ...service,
+  // Absent for a visit that was never clocked.
+  visitId: id.nullish(),
+  inAt: instant,
+  outAt: instant,
+  reason: paragraph,
+}).refine((request) => request.outAt > request.inAt, { path: ['outAt'], error: 'validation:invalid' });
