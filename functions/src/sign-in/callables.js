@@ -10,6 +10,7 @@ import { findSignInSettings } from '../accounts/agencies.js';
 import { signInTokenFor } from '../accounts/claims.js';
 import { addMember, membersOf } from '../accounts/members.js';
 import { nextUpdatedAt, withReceipt } from '../accounts/stamps.js';
+import { fromFirestore } from '../records/firestore-codec.js';
 import { discover } from './discovery.js';
 import { callerAddress, countCall, spendCode } from './guards.js';
 import { redeemCode } from './identity.js';
@@ -49,8 +50,6 @@ function signInCallable(schema, handle) {
 const isOutage = (error) =>
   error.code === 'OAUTH_TIMEOUT' || error.message === 'fetch failed' || (error.status ?? error.cause?.status) >= 500;
 
-const forPhone = (snapshot) => ({ ...snapshot.data(), receivedAt: snapshot.get('receivedAt').toMillis() });
-
 export const beginSignIn = signInCallable(beginSchema, ({ settings, server }) => ({
   authorizationEndpoint: server.authorization_endpoint,
   tokenEndpoint: server.token_endpoint,
@@ -83,7 +82,8 @@ export const exchangeFhirCode = signInCallable(exchangeSchema, async ({ db, sett
     throw awaitingApproval();
   }
 
-  const [user, agency] = (await db.getAll(memberRef, db.doc(`agencies/${agencyId}`))).map(forPhone);
+  const stored = await db.getAll(memberRef, db.doc(`agencies/${agencyId}`));
+  const [user, agency] = stored.map((snapshot) => fromFirestore(snapshot.data()));
 
   return { token: await signInTokenFor(getAuth(), user), user, agency };
 });

@@ -1,23 +1,21 @@
 import { createHash } from 'node:crypto';
 import { FieldValue, GrpcStatus, Timestamp } from 'firebase-admin/firestore';
 
+import { DAY, MINUTE } from '../../../domain/days.js';
 import { signInFailed, tooManyCalls } from './refusals.js';
 
 // Two calls make a sign-in, so 300 people behind one office router can sign in within the same minute.
 export const CALLS_PER_MINUTE = 600;
 
-const MINUTE_MS = 60_000;
-const KEPT_MS = 24 * 60 * MINUTE_MS;
-
 const fingerprint = (...parts) => createHash('sha256').update(parts.join('\n')).digest('hex');
-const expiry = (now) => Timestamp.fromMillis(now + KEPT_MS);
+const expiry = (now) => Timestamp.fromMillis(now + DAY);
 
 // Google's front end appends the address it saw. Earlier entries are the caller's own words.
 export const callerAddress = ({ headers, ip }) => headers['x-forwarded-for']?.split(',').at(-1).trim() ?? ip;
 
 // Counted by address and never by agency, so that a stranger who knows a code cannot use up its staff's allowance.
 export async function countCall(db, address, now) {
-  const counter = db.doc(`signInCalls/${fingerprint(address, Math.floor(now / MINUTE_MS))}`);
+  const counter = db.doc(`signInCalls/${fingerprint(address, Math.floor(now / MINUTE))}`);
 
   await counter.set({ count: FieldValue.increment(1), expiresAt: expiry(now) }, { merge: true });
 
