@@ -1,0 +1,25 @@
+export const HOST = '127.0.0.1';
+export const PROJECT_ID = 'demo-porchlight';
+export const DEFAULT_PORT = 4700;
+export const OAUTH_CLIENT_ID = 'porchlight';
+
+const SERVERS = 'preview oauth auth firestore functions hub logging websocket eventarc tasks'.split(' ');
+
+// Everything about one local stack follows from its first port, so that several can run side by side.
+export function addressesFrom(firstPort) {
+  const ports = Object.fromEntries(SERVERS.map((name, index) => [name, firstPort + index]));
+  const origin = (name) => `http://${HOST}:${ports[name]}`;
+
+  return {
+    ports,
+    previewUrl: origin('preview'),
+    redirectUri: `${origin('preview')}/oauth.html`,
+    issuer: origin('oauth'),
+    fhirBaseUrl: `${origin('oauth')}/fhir`,
+    firebase: {
+      options: { projectId: PROJECT_ID, apiKey: 'emulator' },
+      region: 'us-central1',
+      emulators: { host: HOST, auth: ports.auth, firestore: ports.firestore, functions: ports.functions },
+    },
+  };
+}

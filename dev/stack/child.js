@@ -1,0 +1,28 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { setTimeout as delay } from 'node:timers/promises';
+
+const GRACE_MS = 10_000;
+
+// The child leads its own process group, so Ctrl-C reaches it once, through us, and takes its children along.
+export function startChild(command, args, options) {
+  const child = spawn(command, args, { detached: true, ...options });
+  const exited = once(child, 'exit');
+
+  function signal(name) {
+    if (child.exitCode === null && child.signalCode === null) process.kill(-child.pid, name);
+  }
+
+  const interrupt = () => signal('SIGINT');
+
+  process.once('exit', interrupt);
+
+  async function stop() {
+    process.off('exit', interrupt);
+    interrupt();
+    await Promise.race([exited, delay(GRACE_MS, null, { ref: false })]);
+    signal('SIGKILL');
+  }
+
+  return { child, exited, stop };
+}

@@ -1,0 +1,35 @@
+import { defaultExclude, defineConfig } from 'vitest/config';
+
+const SERVER_TESTS = ['tests/{functions,rules}/**/*.test.js', '**/*.server.test.js'];
+const E2E_TESTS = ['tests/e2e/**/*.test.js'];
+const NOT_OURS = [...defaultExclude, '{.cache,android,ios,vendor}/**', 'src/native/**'];
+
+// The limits only end a test that hangs, so they leave room for a busy machine.
+const project = (name, timeoutMs, options) => ({
+  test: {
+    name,
+    exclude: NOT_OURS,
+    testTimeout: timeoutMs,
+    hookTimeout: timeoutMs,
+    expect: { poll: { timeout: 30_000, interval: 200 } },
+    ...options,
+  },
+});
+
+export default defineConfig({
+  cacheDir: '.cache/vitest',
+  test: {
+    teardownTimeout: 30_000,
+    projects: [
+      project('unit', 60_000, {
+        include: ['**/*.test.{js,jsx}'],
+        exclude: [...NOT_OURS, ...SERVER_TESTS, ...E2E_TESTS],
+      }),
+      project('server', 120_000, { include: SERVER_TESTS, globalSetup: 'tests/support/servers-setup.js' }),
+      project('e2e', 300_000, {
+        include: E2E_TESTS,
+        globalSetup: ['tests/support/servers-setup.js', 'tests/support/preview-setup.js'],
+      }),
+    ],
+  },
+});
