@@ -37,7 +37,7 @@ export default defineConfig([
     settings: {
       'import/extensions': ['.js', '.jsx'],
       'import/ignore': ['node_modules'],
-      'import/resolver': './scripts/import-resolver.cjs',
+      'import/resolver': `${import.meta.dirname}/scripts/import-resolver.cjs`,
       react: { version: 'detect' },
     },
     rules: {

@@ -3,5 +3,5 @@ export const limits = {
   shortText: 200,
   longText: 10_000,
   itemsPerPush: 250,
-  recordBytes: 100_000,
+  itemLength: 200_000,
 };

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { careRecord, id, instant, latitude, longitude, longText, name, paragraph, shortText } from './fields.js';
+import { careRecord, id, instant, latitude, longitude, longText, paragraph, shortText } from './fields.js';
 
 const service = {
   clientName: z.string().min(1).max(401),

@@ -1,0 +1,17 @@
+import isEqual from 'lodash/isEqual.js';
+
+// A record's revision is the id of the last operation applied to it. An edit can so name what it was made on in one way,
+// whether that was a server copy or the same phone's unsent edit.
+export const includesOperation = (record, opId) => record.rev === opId || Boolean(record.pastRevs?.includes(opId));
+
+// The server never lowers updatedAt, and flags raise only receivedAt.
+export const isNewerCopy = (copy, than) =>
+  copy.updatedAt === than.updatedAt ? copy.receivedAt > than.receivedAt : copy.updatedAt > than.updatedAt;
+
+export const sameValue = (one, other) => isEqual(one ?? null, other ?? null);
+
+// JSON and Firestore have no undefined, so an absent value is written as null.
+export const valuesOf = (record, fields) => Object.fromEntries(fields.map((field) => [field, record[field] ?? null]));
+
+export const changedFields = (before, changes) =>
+  Object.keys(changes).filter((field) => field !== 'updatedAt' && !sameValue(before[field], changes[field]));

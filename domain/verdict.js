@@ -1,0 +1,71 @@
+import { isLocked, isSupervisor, writeRefusal } from './access.js';
+import { entities, fixedFields } from './entities.js';
+import { changedFields, sameValue, valuesOf } from './revisions.js';
+
+const refused = (cause) => ({ status: 'refused', cause });
+
+function judgeCompetingEdit({ item, current, changes }) {
+  const { edits, guarded = [], owner } = entities[item.entity];
+
+  if (edits !== 'latest') return { status: 'conflict', cause: 'stale', changes };
+
+  const later = item.record.updatedAt > current.updatedAt;
+
+  if (owner === 'author') {
+    const fields = new Set([...Object.keys(changes), ...changedFields(current, item.record)]);
+
+    return { status: 'applied', changes: later ? valuesOf(item.record, [...fields]) : null };
+  }
+
+  // Supervisors who change different fields do not compete.
+  const contested = changedFields(current, changes).filter((field) => !sameValue(current[field], item.before?.[field]));
+
+  if (contested.some((field) => guarded.includes(field))) return { status: 'conflict', cause: 'stale', changes };
+
+  const fields = Object.keys(changes).filter((field) => later || !contested.includes(field));
+
+  return { status: 'applied', changes: valuesOf(changes, fields) };
+}
+
+function judgeEdit({ item, current, user, now, bornInThisPush }) {
+  const { entity, record, reason } = item;
+  const fields = item.before ? Object.keys(item.before) : changedFields(current, record);
+  const changes = valuesOf(record, fields);
+  const stale = item.base !== current.rev;
+  const before = stale ? { ...current, ...item.before } : current;
+
+  if (fixedFields(entity).some((field) => !sameValue(record[field], current[field]))) return refused('foreign');
+
+  const verdict = stale ? judgeCompetingEdit({ item, current, changes }) : { status: 'applied', changes };
+
+  // An edit made before a deletion was known does not undo it.
+  if (verdict.changes && !fields.includes('deleted')) delete verdict.changes.deleted;
+
+  const refusal = writeRefusal({ user, entity, before, after: { ...before, ...changes }, fields, reason });
+
+  if (refusal) return refused(refusal);
+  if (!verdict.changes) return verdict;
+  if (!user.active) return { status: 'held', cause: 'inactive', changes };
+
+  const readOnly = entities[entity].edits === 'none' && !bornInThisPush;
+  const locked = isLocked(entity, current, now) && !(isSupervisor(user) && reason);
+
+  return readOnly || locked ? { status: 'held', cause: 'locked', changes } : verdict;
+}
+
+/*
+ * Decides a well-formed item before anything is written: { status, cause, changes }. An applied item with null changes
+ * has been replaced by a later edit. `bornInThisPush` lets a record that is read-only once sent be edited before then.
+ */
+export function judge({ item, current, user, now, bornInThisPush }) {
+  if (current) return judgeEdit({ item, current, user, now, bornInThisPush });
+
+  const { entity, record } = item;
+  const refusal = writeRefusal({ user, entity, before: null, after: record, fields: Object.keys(record) });
+  const everAssigned = [user.clientIds, user.formerClientIds].some((ids) => ids?.includes(record.clientId));
+
+  if (refusal) return refused(refusal);
+  if (!isSupervisor(user) && !everAssigned) return refused('foreign');
+
+  return user.active ? { status: 'applied', changes: record } : { status: 'held', cause: 'inactive', changes: record };
+}

@@ -1,0 +1,123 @@
+rules_version = '2';
+
+// A phone writes only its own user's notes and goal trials. Everything else goes through the functions, and whatever is not
+// named here, such as the sign-in settings, is closed.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    match /agencies/{agencyId} {
+      function stored(collection, id) {
+        return get(/databases/$(database)/documents/agencies/$(agencyId)/$(collection)/$(id)).data;
+      }
+
+      function signedIn() {
+        return request.auth != null
+          && request.auth.token.agencyId == agencyId
+          && request.auth.token.role in ['caregiver', 'supervisor'];
+      }
+
+      // A token lives for an hour, so the caller's document decides: demotion and removal act at once.
+      function me() {
+        return stored('users', request.auth.uid);
+      }
+
+      function member() {
+        return signedIn() && me().active == true;
+      }
+
+      function supervises() {
+        return request.auth.token.role == 'supervisor' && me().role == 'supervisor';
+      }
+
+      function serves(clientId) {
+        return member() && (supervises() || clientId in me().clientIds);
+      }
+
+      function isText(value, most) {
+        return value is string && value.size() <= most;
+      }
+
+      function isInstant(value) {
+        return value is int && value >= 0 && value <= 7258118400000;
+      }
+
+      // A record from the future, or for an archived client, is denied here so that pushChanges stores it with its flag.
+      function isPast(value) {
+        return isInstant(value) && value <= request.time.toMillis() + 300000;
+      }
+
+      function ownWrite(data) {
+        return serves(data.clientId)
+          && data.userId == request.auth.uid
+          && data.receivedAt == request.time
+          && isInstant(data.updatedAt)
+          && data.deleted is bool
+          && data.rev.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,99}');
+      }
+
+      function ownCreate(id, data, fields) {
+        return ownWrite(data)
+          && data.keys().hasOnly(fields.concat([
+            'id', 'agencyId', 'clientId', 'userId', 'authorName', 'day', 'createdAt', 'updatedAt', 'receivedAt', 'deleted', 'rev'
+          ]))
+          && data.id == id
+          && id.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,99}')
+          && data.agencyId == agencyId
+          && data.authorName == me().displayName
+          && data.day.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
+          && isPast(data.createdAt)
+          && stored('clients', data.clientId).archived == false;
+      }
+
+      function ownUpdate(data, fields) {
+        return ownWrite(data)
+          && data.diff(resource.data).affectedKeys().hasOnly(fields.concat(['updatedAt', 'receivedAt', 'deleted', 'rev']))
+          && data.updatedAt > resource.data.updatedAt
+          && resource.data.deleted == false;
+      }
+
+      function isNote(data) {
+        return isText(data.text, 10000)
+          && data.text.size() > 0
+          && (data.get('category', null) == null || isText(data.category, 200));
+      }
+
+      allow get: if member();
+
+      // A deactivated worker still reads her own document, which is how her phone learns of it.
+      match /users/{id} {
+        allow get: if signedIn() && id == request.auth.uid;
+      }
+
+      match /programs/{id} {
+        allow read: if member();
+      }
+
+      match /{collection}/{id} {
+        allow read: if collection in [
+            'clients', 'locations', 'medOrders', 'goals', 'holds', 'visits', 'medAdmins', 'omissions',
+            'notes', 'incidents', 'goalTrials', 'waiverNotes', 'addenda'
+          ] && serves(resource.data.clientId);
+        allow read: if collection in ['users', 'timeRequests', 'goalCounts', 'conflicts', 'alerts', 'audit']
+          && member() && supervises();
+        allow read: if collection in ['visits', 'timeRequests'] && member() && resource.data.userId == request.auth.uid;
+      }
+
+      match /conflicts/{id} {
+        allow read: if member() && request.auth.uid in resource.data.userIds;
+      }
+
+      match /notes/{id} {
+        allow create: if ownCreate(id, request.resource.data, ['text', 'category']) && isNote(request.resource.data);
+        allow update: if ownUpdate(request.resource.data, ['text', 'category']) && isNote(request.resource.data);
+      }
+
+      match /goalTrials/{id} {
+        allow create: if ownCreate(id, request.resource.data, ['goalId', 'result', 'at'])
+          && request.resource.data.result in ['success', 'fail', 'prompted']
+          && isPast(request.resource.data.at)
+          && stored('goals', request.resource.data.goalId).clientId == request.resource.data.clientId;
+        allow update: if ownUpdate(request.resource.data, []);
+      }
+    }
+  }
+}

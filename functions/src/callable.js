@@ -1,0 +1,53 @@
+import { getFirestore } from 'firebase-admin/firestore';
+import { HttpsError, onCall } from 'firebase-functions/https';
+import * as logger from 'firebase-functions/logger';
+
+import { isSupervisor } from '../../domain/access.js';
+import { firestoreDatabase } from './records/database.js';
+import { fromFirestore } from './records/firestore-codec.js';
+
+// An error's message can quote a record, so the log gets only its kind and where it was thrown.
+export function logFailure(error) {
+  const frames = String(error?.stack)
+    .split('\n')
+    .filter((line) => /^\s+at /.test(line));
+
+  logger.error('A call failed', { name: error?.name, code: error?.code, frames });
+}
+
+async function callerOf(db, auth) {
+  const agencyId = auth?.token.agencyId;
+
+  if (!agencyId) throw new HttpsError('unauthenticated', 'Sign in first.');
+
+  const agencyRef = db.collection('agencies').doc(agencyId);
+  const snapshots = await db.getAll(agencyRef, agencyRef.collection('users').doc(auth.uid));
+
+  return snapshots.map((snapshot) => fromFirestore(snapshot.data()));
+}
+
+// A function for an agency's people. It trusts the caller's document over her token, so a demotion acts at once.
+export const memberCallable = ({ supervisor = false, allowInactive = false, schema, options = {} }, handler) =>
+  onCall(options, async (request) => {
+    const now = Date.now();
+    const db = getFirestore();
+    const [agency, user] = await callerOf(db, request.auth);
+    const admitted = agency && user && (user.active || (allowInactive && user.approved));
+
+    if (!admitted || (supervisor && !isSupervisor(user))) throw new HttpsError('permission-denied', 'Not allowed.');
+
+    const input = schema.safeParse(request.data);
+
+    if (!input.success) {
+      throw new HttpsError('invalid-argument', `Check "${input.error.issues[0].path.join('.')}" in the request.`);
+    }
+
+    try {
+      return await handler({ db, database: firestoreDatabase(db), agency, user, now, data: input.data });
+    } catch (error) {
+      if (error instanceof HttpsError) throw error;
+
+      logFailure(error);
+      throw new HttpsError('internal', 'The server could not finish.');
+    }
+  });

@@ -1,0 +1,20 @@
+import xor from 'lodash/xor.js';
+
+import { withClients } from '../../../domain/access.js';
+
+export const clientRules = {
+  // The rules read a worker's clientIds, so they change in the same transaction as the client's programs.
+  async after(unit, client, { before }) {
+    for (const programId of xor(before?.programIds, client.programIds)) {
+      for (const user of await unit.find('users', [['programIds', 'array-contains', programId]])) {
+        const assigned = user.programIds.some((id) => client.programIds.includes(id));
+
+        if (assigned === user.clientIds.includes(client.id)) continue;
+
+        const clientIds = assigned ? [...user.clientIds, client.id] : user.clientIds.filter((id) => id !== client.id);
+
+        unit.put('users', { ...withClients(user, clientIds), updatedAt: Math.max(unit.now, user.updatedAt + 1) });
+      }
+    }
+  },
+};

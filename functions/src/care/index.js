@@ -1,0 +1,19 @@
+import { clientRules } from './clients.js';
+import { visitRules } from './visits.js';
+
+/*
+ * What the server does for each kind of record besides storing it. Every part is optional.
+ *
+ * gather(unit, record)               reads what the other parts need; a push calls it early so that reads go out together
+ * stamp(record, gathered, request)   fields that the server keeps on the record
+ * flags(record, gathered, unit)      the care rules that it breaks, which put it before a supervisor
+ * after(unit, record, { before, annotate })   effects on other records
+ * isRoutine(before, after)           an author's edit that needs no audit entry
+ * onConflict(current, changes)       fields to note on the server's copy when an edit loses
+ * adopt(current, changes, request)   the changes to make when a supervisor applies the edit that lost
+ */
+export const careRules = {
+  clients: clientRules,
+
+  visits: visitRules,
+};

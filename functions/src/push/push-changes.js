@@ -1,0 +1,19 @@
+import { HttpsError } from 'firebase-functions/https';
+import { z } from 'zod';
+
+import { limits } from '../../../domain/limits.js';
+import { logFailure, memberCallable } from '../callable.js';
+import { settlePush } from './settle-push.js';
+
+const schema = z.object({
+  userId: z.string(),
+  sentAt: z.number(),
+  items: z.array(z.looseObject({ opId: z.string() })).max(limits.itemsPerPush),
+});
+
+export const pushChanges = memberCallable({ allowInactive: true, schema }, ({ database, agency, user, now, data }) => {
+  // On a shared phone the token may already be the next person's.
+  if (data.userId !== user.id) throw new HttpsError('unauthenticated', 'This work belongs to someone else.');
+
+  return settlePush({ database, agency, user, now, ...data, onFailure: logFailure });
+});

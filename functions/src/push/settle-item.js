@@ -1,0 +1,95 @@
+import { entities } from '../../../domain/entities.js';
+import { includesOperation } from '../../../domain/revisions.js';
+import { judge } from '../../../domain/verdict.js';
+import { careRules } from '../care/index.js';
+import { annotate, commit } from '../records/commit.js';
+import { reviewItem } from '../records/review-items.js';
+
+export const conflictIdOf = (user, item) => `${user.id}_${item.opId}`;
+
+// A record names a client that exists, and each of its parents belongs to that same client.
+export async function parentsAgree(unit, entity, record) {
+  if (!record.clientId || entity === 'clients') return true;
+
+  const named = Object.entries({ clientId: 'clients', ...entities[entity].parents }).filter(([field]) => record[field]);
+  const parents = await Promise.all(named.map(([field, collection]) => unit.get(collection, record[field])));
+
+  return parents.every((parent) => parent?.clientId === record.clientId);
+}
+
+// Starts the reads that settling this item will make. The unit remembers their answers.
+export async function readAhead(unit, user, item) {
+  const { entity, record } = item;
+  const [agree] = await Promise.all([
+    parentsAgree(unit, entity, record),
+    unit.get(entity, record.id),
+    unit.get('conflicts', conflictIdOf(user, item)),
+  ]);
+
+  if (agree) await careRules[entity]?.gather?.(unit, record);
+}
+
+async function setAside(unit, { user, item, current, verdict, clockErrorMs }) {
+  const { entity, record, opId, reason = null } = item;
+  const { status, cause, changes } = verdict;
+
+  unit.put(
+    'conflicts',
+    reviewItem(unit, {
+      id: conflictIdOf(user, item),
+      entity,
+      record: current ?? record,
+      kind: status,
+      cause,
+      isNew: !item.before,
+      changes,
+      reason,
+      clockErrorMs,
+      userId: user.id,
+      authorName: user.displayName,
+      userIds: [user.id],
+    }),
+  );
+
+  if (current) {
+    await annotate(unit, entity, current, careRules[entity]?.onConflict?.(current, changes));
+  } else if (entity === 'medAdmins' && (await parentsAgree(unit, entity, record))) {
+    // The client has had this dose whatever the supervisor decides, so colleagues must see it on its slot.
+    await commit(unit, { entity, before: null, changes: { ...record, held: true }, actor: user, opId });
+  }
+}
+
+// Decides one well-formed item and writes what follows. Asked again, it gives its first answer and writes nothing.
+export async function settleItem(unit, { user, item: sent, clockErrorMs }) {
+  const { entity, opId, reason } = sent;
+  const earlier = await unit.get('conflicts', conflictIdOf(user, sent));
+  const current = await unit.get(entity, sent.record.id);
+
+  if (earlier) return { status: earlier.kind, cause: earlier.cause };
+  if (current && includesOperation(current, opId)) return { status: 'applied' };
+
+  // The name on a record is the server's to give.
+  const item = { ...sent, record: { ...sent.record, authorName: current?.authorName ?? user.displayName } };
+  const verdict = judge({ item, current, user, now: unit.now, bornInThisPush: current?.firstReceivedAt === unit.now });
+  const { status, cause, changes } = verdict;
+
+  if (status === 'refused') return verdict;
+
+  if (status !== 'applied') {
+    await setAside(unit, { user, item, current, verdict, clockErrorMs });
+
+    return { status, cause };
+  }
+
+  if (!current && !(await parentsAgree(unit, entity, item.record)))
+    return { status: 'refused', cause: 'unknownParent' };
+  if (current && !entities[entity].schema.safeParse({ ...current, ...changes }).success)
+    return { status: 'refused', cause: 'malformed' };
+
+  const { updatedAt } = item.record;
+
+  if (changes)
+    await commit(unit, { entity, before: current, changes, actor: user, opId, reason, updatedAt, clockErrorMs });
+
+  return { status };
+}

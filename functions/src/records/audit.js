@@ -1,0 +1,28 @@
+import { dayOf } from '../../../domain/days.js';
+import { randomId } from './stored.js';
+
+// `subjectId` is the person whose record or account it was. `before` and `after` hold the changed fields only.
+export function auditEntry({ agency, now }, { actor, action, entity, recordId, ...details }) {
+  const { recordDay = null, clientId = null, subjectId = null, reason = null, before = null, after = null } = details;
+
+  return {
+    id: randomId(),
+    action,
+    entity,
+    recordId,
+    recordDay,
+    clientId,
+    userId: actor.id,
+    authorName: actor.displayName,
+    subjectId,
+    userIds: [...new Set([actor.id, subjectId ?? actor.id])],
+    reason,
+    before,
+    after,
+    at: now,
+    day: dayOf(now, agency.timezone),
+    receivedAt: now,
+  };
+}
+
+export const audit = (unit, details) => unit.put('audit', auditEntry(unit, details));

@@ -1,0 +1,106 @@
+import { isSupervisor } from '../../../domain/access.js';
+import { ARRIVAL_FLAGS, arrivalFlags } from '../../../domain/arrival-flags.js';
+import { entities } from '../../../domain/entities.js';
+import { changedFields, sameValue, valuesOf } from '../../../domain/revisions.js';
+import { careRules } from '../care/index.js';
+import { audit } from './audit.js';
+import { keepAlertInStep } from './review-items.js';
+import { randomId } from './stored.js';
+
+async function flagsOf(unit, entity, record) {
+  const rules = careRules[entity];
+
+  if (record.deleted) return [];
+
+  const lasting = (record.flags ?? []).filter((flag) => ARRIVAL_FLAGS.includes(flag));
+
+  return [...lasting, ...(rules?.flags?.(record, await rules.gather?.(unit, record), unit) ?? [])];
+}
+
+async function putFlagged(unit, entity, record, flags, earlierFlags) {
+  const saved = unit.put(entity, flags.length > 0 || record.flags ? { ...record, flags } : record);
+
+  await keepAlertInStep(unit, entity, saved, earlierFlags);
+
+  return saved;
+}
+
+// Works a record's flags out again, with any other fields that the server keeps on it. This is no new revision, so the
+// author's next edit still fits.
+export async function annotate(unit, entity, record, fields = {}) {
+  const noted = { ...record, ...fields };
+  const flags = await flagsOf(unit, entity, noted);
+  const unchanged = sameValue(flags, record.flags ?? []) && changedFields(record, fields).length === 0;
+
+  return unchanged ? record : putFlagged(unit, entity, noted, flags, record.flags);
+}
+
+function revise(unit, { entity, before, changes, actor, opId, reason, updatedAt = unit.now }) {
+  const fields = changedFields(before, changes);
+  const change = { reason: reason ?? null, before: valuesOf(before, fields), after: valuesOf(changes, fields) };
+  const record = {
+    ...before,
+    ...change.after,
+    updatedAt: Math.max(updatedAt, before.updatedAt + 1),
+    rev: opId,
+    pastRevs: [...(before.pastRevs ?? []), before.rev],
+  };
+  const { direct, history } = entities[entity];
+  const ownEdit = actor.id === before.userId;
+
+  if (fields.length === 0 || (ownEdit && (direct || careRules[entity]?.isRoutine?.(before, record)))) return { record };
+  if (history)
+    record.history = [
+      ...(before.history ?? []),
+      { at: unit.now, userId: actor.id, authorName: actor.displayName, ...change },
+    ];
+
+  return { record, change };
+}
+
+async function admit(unit, { entity, changes, actor, opId, reason }) {
+  const record = { ...changes, rev: opId, firstReceivedAt: unit.now };
+
+  if (entities[entity].owner === 'author') {
+    const client = await unit.get('clients', record.clientId);
+    const assigned = isSupervisor(actor) || actor.clientIds.includes(record.clientId);
+    const flags = arrivalFlags(entity, record, { client, assigned, now: unit.now });
+
+    if (flags.length > 0) record.flags = flags;
+    if (actor.id === record.userId) return { record };
+  }
+
+  return { record, change: { reason, after: changes } };
+}
+
+/*
+ * The one way in which the server writes a revision: it keeps the history, the audit trail, the flags and whatever else
+ * follows from it. `before` is null for a new record, and `changes` is then the whole of it.
+ */
+export async function commit(unit, { opId = randomId(), clockErrorMs = null, ...request }) {
+  const { entity, before, actor } = request;
+  const rules = careRules[entity];
+  const { record, change } = await (before ? revise : admit)(unit, { ...request, opId });
+  const stamped = {
+    ...record,
+    ...rules?.stamp?.(record, await rules.gather?.(unit, record), { ...unit, actor, before, clockErrorMs }),
+  };
+  const saved = await putFlagged(unit, entity, stamped, await flagsOf(unit, entity, stamped), before?.flags);
+
+  if (change) {
+    audit(unit, {
+      actor,
+      action: before ? 'edit' : 'create',
+      entity,
+      recordId: saved.id,
+      recordDay: saved.day,
+      clientId: saved.clientId,
+      subjectId: entities[entity].owner === 'author' ? saved.userId : null,
+      ...change,
+    });
+  }
+
+  await rules?.after?.(unit, saved, { before, annotate });
+
+  return unit.get(entity, saved.id);
+}
