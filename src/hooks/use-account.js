@@ -1,0 +1,12 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { useSelector } from 'react-redux';
+
+import { isSupervisor } from '#domain/access.js';
+import { selectAccount } from '#src/store/local.js';
+
+const selectWithRole = createSelector([selectAccount], (account) => ({
+  ...account,
+  isSupervisor: isSupervisor(account.user),
+}));
+
+export const useAccount = () => useSelector(selectWithRole);

@@ -1,0 +1,44 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { askFor, holdBuckets, querySelectors } from '#src/store/queries.js';
+
+const NONE = Object.freeze([]);
+const SKIPPED = { names: () => NONE, records: () => NONE, complete: () => true };
+
+const canDownload = ({ sync }) => sync.online && !sync.download.error && !sync.pull.error;
+
+/*
+ * The live records of one entity, unsent work included, in no particular order. The query may hold clientId, userId, from,
+ * to and current; null skips it. `complete` is false while some of the period is not on the phone, and a screen must then
+ * not present its figures as the whole truth.
+ */
+export function useRecords(entity, query = {}) {
+  const dispatch = useDispatch();
+  const text = JSON.stringify(query);
+  const asked = useMemo(() => JSON.parse(text), [text]);
+  const select = useMemo(() => (asked ? querySelectors(entity, asked) : SKIPPED), [entity, asked]);
+  const names = useSelector(select.names);
+  const records = useSelector(select.records);
+  const complete = useSelector(select.complete);
+  const downloading = useSelector((state) => !complete && canDownload(state));
+  const [failure, setFailure] = useState(null);
+
+  useEffect(() => {
+    const { release, loaded } = dispatch(holdBuckets(names));
+
+    loaded.catch((error) => error.code !== 'wiped' && setFailure(error));
+
+    return release;
+  }, [dispatch, names]);
+
+  useEffect(() => (asked ? dispatch(askFor(entity, asked, complete)) : undefined), [dispatch, entity, asked, complete]);
+
+  // An unreadable disk must not look like an empty list, so it goes to the error screen.
+  if (failure) throw failure;
+
+  return useMemo(
+    () => ({ records: records ?? NONE, loading: !records, complete, downloading }),
+    [records, complete, downloading],
+  );
+}

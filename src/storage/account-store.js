@@ -1,0 +1,30 @@
+import { createQueue } from './in-turn.js';
+import { DAMAGED } from './vault.js';
+
+const KEY = 'account';
+
+// The user's and the agency's documents, from which the app opens without the server. `fresh` comes from a sign-in.
+export async function openAccountStore(journal, fresh, onChange) {
+  const inTurn = createQueue();
+  let [account] = fresh ? [fresh] : await journal.read([KEY]);
+
+  if (fresh) await journal.write({ [KEY]: fresh });
+  if (!account || account === DAMAGED) throw Object.assign(new Error('No stored account'), { code: 'signed-out' });
+
+  return {
+    current: () => account,
+
+    // Takes { user } or { agency }, and ignores a copy that is no newer.
+    update: (copies) =>
+      inTurn(async () => {
+        const newer = Object.entries(copies).filter(([part, copy]) => copy.receivedAt > account[part].receivedAt);
+
+        if (newer.length === 0) return;
+
+        const next = { ...account, ...Object.fromEntries(newer) };
+
+        await journal.write({ [KEY]: next });
+        onChange((account = next));
+      }),
+  };
+}

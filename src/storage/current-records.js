@@ -1,0 +1,21 @@
+import groupBy from 'lodash/groupBy.js';
+
+import { entities } from '#domain/entities.js';
+
+// Two of each order, so that the last dose is still known when the newest entry is voided.
+const latestDoses = (doses) =>
+  Object.values(
+    groupBy(
+      doses.filter((dose) => dose.status === 'given' && !dose.voided),
+      'orderId',
+    ),
+  ).flatMap((given) => given.sort((a, b) => b.givenAt - a.givenAt).slice(0, 2));
+
+// The records that stay at hand whatever their age.
+export function currentOf(entity, records) {
+  const present = records.filter((record) => !record.deleted);
+
+  return entities[entity].current === 'latest'
+    ? latestDoses(present)
+    : present.filter(({ status }) => status === 'open');
+}

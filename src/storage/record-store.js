@@ -1,0 +1,148 @@
+import chunk from 'lodash/chunk.js';
+import groupBy from 'lodash/groupBy.js';
+import omitBy from 'lodash/omitBy.js';
+import unionBy from 'lodash/unionBy.js';
+
+import { entities } from '#domain/entities.js';
+import { isNewerCopy } from '#domain/revisions.js';
+
+import { emptyBucket, readBuckets, refill, upsert } from './bucket.js';
+import { createBucketCache } from './bucket-cache.js';
+import { bucketOf, currentBucketOf, entityOfBucket, isBucketName } from './bucket-names.js';
+import { currentOf } from './current-records.js';
+import { createQueue } from './in-turn.js';
+import { DAMAGED } from './vault.js';
+
+// How far sync has come. It is written in the same step as the records that it speaks of.
+const NO_PROGRESS = { scope: null, cursors: {}, coverage: {}, resume: {}, serverTime: null, lastSyncAt: null };
+
+const progressKey = (part) => `progress/${part}`;
+
+async function readProgress(shelf) {
+  const parts = Object.keys(NO_PROGRESS);
+  const values = await shelf.read(parts.map(progressKey));
+
+  if (!values.includes(DAMAGED))
+    return Object.fromEntries(parts.map((part, i) => [part, values[i] ?? NO_PROGRESS[part]]));
+
+  // Without it nothing here can be trusted to be whole, and the server has all of it.
+  await shelf.clear();
+
+  return NO_PROGRESS;
+}
+
+// The server's copies on this phone. `onChange` gets { buckets }, { progress } or { catalog }.
+export async function openRecordStore(shelf, { userId, mayKeep, onChange, onDamage }) {
+  const inTurn = createQueue();
+  const cache = createBucketCache((buckets) => onChange({ buckets }));
+  let progress = await readProgress(shelf);
+  let catalog = null;
+
+  // Memory changes only once the write has succeeded.
+  async function commit(updates, advance = {}) {
+    const values = Object.assign({}, ...updates.map((update) => update.values));
+
+    for (const [part, value] of Object.entries(advance)) values[progressKey(part)] = value;
+    if (Object.keys(values).length === 0) return;
+
+    await shelf.write(values);
+
+    const added = catalog ? updates.map(({ bucket }) => bucket.name).filter((name) => !catalog.includes(name)) : [];
+
+    cache.put(updates.map(({ bucket }) => bucket));
+    if (added.length > 0) onChange({ catalog: (catalog = [...catalog, ...added]) });
+    if (Object.keys(advance).length > 0) onChange({ progress: (progress = { ...progress, ...advance }) });
+  }
+
+  // The kind's records then count as not downloaded, which is what makes sync fetch them again.
+  async function replaceDamaged({ name, damagedKeys }) {
+    const fresh = refill(emptyBucket(name), []);
+    const coverage = omitBy(progress.coverage, (_, key) => entityOfBucket(key) === entityOfBucket(name));
+
+    await shelf.setAside(damagedKeys);
+    await commit([fresh], { coverage, resume: {} });
+    await shelf.remove((await shelf.keys()).filter((key) => key.startsWith(`${name}#`)));
+    onDamage();
+
+    return fresh.bucket;
+  }
+
+  async function load(names) {
+    const found = new Map(names.map((name) => [name, cache.get(name)]));
+    const read = await readBuckets(
+      shelf,
+      names.filter((name) => !found.get(name)),
+    );
+
+    for (const bucket of read) found.set(bucket.name, bucket.damagedKeys ? await replaceDamaged(bucket) : bucket);
+    cache.put(read.filter((bucket) => !bucket.damagedKeys));
+
+    return [...found.values()];
+  }
+
+  async function mergeCurrent(entity, held) {
+    const groups = groupBy(held, (record) => currentBucketOf(entity, record.clientId));
+
+    return (await load(Object.keys(groups))).flatMap((bucket) => {
+      const before = new Map(bucket.records.map((record) => [record.id, record]));
+      const records = currentOf(entity, unionBy(groups[bucket.name], bucket.records, 'id'));
+      const differs = (record) => !before.has(record.id) || isNewerCopy(record, before.get(record.id));
+
+      return records.length !== before.size || records.some(differs) ? [refill(bucket, records)] : [];
+    });
+  }
+
+  async function mergeKind(entity, copies) {
+    const groups = groupBy(
+      copies.filter((copy) => mayKeep(entity, copy)),
+      (copy) => bucketOf(entity, copy, userId),
+    );
+    const buckets = await load(Object.keys(groups));
+    const results = buckets.map((bucket) => upsert(bucket, groups[bucket.name], isNewerCopy));
+    const current = entities[entity].current
+      ? await mergeCurrent(
+          entity,
+          results.flatMap(({ held }) => held),
+        )
+      : [];
+
+    return [...results.filter(({ bucket }, index) => bucket !== buckets[index]), ...current];
+  }
+
+  async function listBuckets() {
+    if (!catalog) onChange({ catalog: (catalog = (await shelf.keys()).filter(isBucketName)) });
+
+    return catalog;
+  }
+
+  return {
+    progress: () => progress,
+    retain: cache.retain,
+    catalog: async () => catalog ?? inTurn(listBuckets),
+    load: async (names) => (names.every(cache.get) ? names.map(cache.get) : inTurn(() => load(names))),
+
+    // Stores copies, given by entity, together with the progress that `advance(progress)` returns. Older copies are ignored.
+    merge: (copies, advance) =>
+      inTurn(async () => {
+        const updates = [];
+
+        for (const [entity, records] of Object.entries(copies)) updates.push(...(await mergeKind(entity, records)));
+
+        await commit(updates, advance?.(progress));
+      }),
+
+    // Removes every record that the user may no longer keep.
+    sweep: () =>
+      inTurn(async () => {
+        for (const names of chunk(await listBuckets(), 50)) {
+          const updates = (await load(names)).flatMap((bucket) => {
+            const records = bucket.records.filter((record) => mayKeep(entityOfBucket(bucket.name), record));
+
+            return records.length < bucket.records.length ? [refill(bucket, records)] : [];
+          });
+
+          await commit(updates);
+        }
+      }),
+  };
+}

@@ -1,0 +1,101 @@
+import { FORMAT_KEY, upgradeFormat } from './formats.js';
+
+// What a read gives for a value that is there but does not decrypt.
+export const DAMAGED = Symbol('damaged');
+
+const keyName = (userId) => `records-key-${userId}`;
+const failure = (code) => Object.assign(new Error(`The vault did not open: ${code}`), { code });
+
+// The journal has a database of its own, so that listing it costs the same however many records there are.
+const openStores = (storage, userId) => ['journal', 'records'].map((name) => storage.open(`${name}-${userId}`));
+
+async function keyFor({ secrets, cipher }, userId, journal) {
+  const stored = await secrets.get(keyName(userId)).catch(() => Promise.reject(failure('key-unreadable')));
+
+  if (stored) return stored;
+  // A new key would make what is stored unreadable for good, so that is the person's decision.
+  if ((await journal.getAllKeys()).length > 0) throw failure('key-missing');
+
+  const key = await cipher.createKey();
+
+  await secrets.set(keyName(userId), key);
+
+  return key;
+}
+
+function encrypted(store, { cipher, key, guarded }) {
+  const unseal = (name, sealed) =>
+    cipher
+      .open(key, sealed, name)
+      .then(JSON.parse)
+      .catch(() => DAMAGED);
+
+  return {
+    keys: async () => (await store.getAllKeys()).filter((name) => name !== FORMAT_KEY),
+
+    // Gives a value for each name, in order: null if it is absent.
+    async read(names) {
+      const sealed = names.length > 0 ? await store.getMany(names) : {};
+
+      return Promise.all(names.map((name) => (sealed[name] ? unseal(name, sealed[name]) : null)));
+    },
+
+    write: guarded(async (values) => {
+      const seal = async ([name, value]) => [name, await cipher.seal(key, JSON.stringify(value), name)];
+
+      await store.setMany(Object.fromEntries(await Promise.all(Object.entries(values).map(seal))));
+    }),
+
+    remove: guarded((names) => store.removeMany(names)),
+
+    clear: guarded(() => store.clear()),
+
+    setAside: guarded(async (names) => {
+      const found = Object.entries(await store.getMany(names)).filter(([, sealed]) => sealed);
+
+      await store.setMany(Object.fromEntries(found.map(([name, sealed]) => [`damaged/${name}`, sealed])));
+    }),
+  };
+}
+
+// The key goes last, so that a wipe cut short never leaves data without it.
+export async function wipeVault({ storage, secrets }, userId) {
+  const [journal, records] = openStores(storage, userId);
+
+  await records.clear();
+  await journal.clear();
+  await secrets.remove(keyName(userId));
+}
+
+// One user's encrypted storage: the journal holds what exists only on this phone, and records hold the server's copies.
+export async function openVault(services, userId) {
+  const stores = openStores(services.storage, userId);
+  const key = await keyFor(services, userId, stores[0]);
+  const writing = new Set();
+  let wiped = false;
+
+  const guarded = (write) => (values) => {
+    if (wiped) return Promise.reject(failure('wiped'));
+
+    const done = write(values).finally(() => writing.delete(done));
+
+    writing.add(done);
+
+    return done;
+  };
+
+  const [journal, records] = stores.map((store) => encrypted(store, { cipher: services.cipher, key, guarded }));
+
+  await upgradeFormat({ journal, records }, stores[0]);
+
+  return {
+    journal,
+    records,
+
+    async wipe() {
+      wiped = true;
+      await Promise.allSettled([...writing]);
+      await wipeVault(services, userId);
+    },
+  };
+}

@@ -1,0 +1,28 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const draftsSlice = createSlice({
+  name: 'drafts',
+  initialState: {},
+  reducers: {
+    draftChanged(state, { payload: { key, values } }) {
+      if (values === null) delete state[key];
+      else state[key] = values;
+    },
+  },
+});
+
+export const selectDraft = (state, key) => state.drafts[key];
+
+// The key becomes a storage key, so it is made of ids and holds no names.
+export const keepDraft =
+  (key, typed) =>
+  (dispatch, getState, { drafts, services }) => {
+    // A copy, because the store freezes what it is given and the form goes on changing its own.
+    const values = JSON.parse(JSON.stringify(typed));
+
+    dispatch(draftsSlice.actions.draftChanged({ key, values }));
+
+    return drafts.put(key, values).catch((error) => services.crashReports.capture(error, 'drafts'));
+  };
+
+export const dropDraft = (key) => keepDraft(key, null);

@@ -1,0 +1,79 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+
+import { entities } from '#domain/entities.js';
+import { bucketsFor } from '#src/storage/bucket-names.js';
+import { gapsOf } from '#src/sync/coverage.js';
+
+import { matcherFor, visibleRecords } from './overlay.js';
+
+const NONE = Object.freeze([]);
+const NO_MARKS = {};
+
+const sameList = (one, other) => one?.length === other?.length && (one ?? NONE).every((value, i) => value === other[i]);
+
+// Gives back the same list while its members are the same, so that a change elsewhere redraws nothing here.
+const stableList = (inputs, compute) =>
+  createSelector(inputs, compute, { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: sameList } });
+
+const selectUserId = (state) => state.local.account.user.id;
+
+// The selectors behind one query: its bucket names, its records (null until they are read), and whether they are all there.
+export function querySelectors(entity, query) {
+  const matches = matcherFor(entity, query);
+  const names = stableList([selectUserId, (state) => state.local.catalog], (userId, catalog) =>
+    bucketsFor(entity, query, userId, catalog),
+  );
+  const buckets = stableList([names, (state) => state.local.buckets], (wanted, loaded) =>
+    wanted?.every((name) => loaded[name]) ? wanted.map((name) => loaded[name]) : null,
+  );
+  const items = stableList([(state) => state.local.outbox.items], (all) =>
+    all.filter((item) => item.entity === entity && matches(item.record)),
+  );
+  const marks = (state) => (items(state).length > 0 ? state.local.outbox.marks : NO_MARKS);
+
+  return {
+    names,
+    records: createSelector(
+      [buckets, items, marks],
+      (loaded, ...unsent) => loaded && visibleRecords(entity, query, loaded, ...unsent),
+    ),
+    complete: createSelector(
+      [(state) => state.local.progress.scope, (state) => state.local.progress.coverage, selectUserId],
+      (scope, coverage, userId) => Boolean(scope) && gapsOf({ scope, coverage }, userId, entity, query).length === 0,
+    ),
+  };
+}
+
+// Reads buckets into the store and keeps them there until `release` is called. Null names need the catalog first.
+export const holdBuckets =
+  (names) =>
+  (dispatch, getState, { records }) => ({
+    release: records.retain(names ?? NONE),
+    loaded: names ? records.load(names) : records.catalog(),
+  });
+
+// Has sync fetch what this query lacks, for as long as a screen shows it.
+export const askFor =
+  (entity, query, complete) =>
+  (dispatch, getState, { engine }) => {
+    const { scope } = getState().local.progress;
+    const opensClient = entities[entity].period && query.clientId && !scope?.clientIds.includes(query.clientId);
+    const forget = engine.ask(entity, query);
+
+    if (!complete || opensClient) engine.downloadSoon();
+
+    return forget;
+  };
+
+// What a screen would show for this query, for code that needs it once.
+export const readRecords =
+  (entity, query = {}) =>
+  async (dispatch, getState, { records }) => {
+    const select = querySelectors(entity, query);
+
+    if (!select.names(getState())) await records.catalog();
+
+    const { release, loaded } = dispatch(holdBuckets(select.names(getState())));
+
+    return loaded.then(() => select.records(getState()) ?? dispatch(readRecords(entity, query))).finally(release);
+  };

@@ -1,0 +1,36 @@
+import { newRecord } from '#domain/new-record.js';
+import { creation, edit, withChange } from '#src/sync/changes.js';
+
+import { selectAccount } from './local.js';
+
+// Each save resolves, with the record as screens now see it, once it is safe on the phone. It rejects if it is not.
+async function save({ outbox, engine }, original, item) {
+  await outbox.append(item);
+  engine.sendSoon();
+
+  return withChange(original, item);
+}
+
+export const createRecord = (entity, fields) => async (dispatch, getState, local) => {
+  const { cipher, clock } = local.services;
+  const { user, agency } = selectAccount(getState());
+  const record = newRecord(entity, fields, {
+    id: cipher.randomId(),
+    author: user,
+    at: clock.now(),
+    timezone: agency.timezone,
+  });
+
+  return save(local, null, creation(entity, record, { opId: cipher.randomId() }));
+};
+
+// `original` must be the copy that the person saw, so that an edit which crosses another is noticed. A supervisor's change
+// to someone else's record, or to a locked one, needs a reason.
+export const editRecord =
+  (entity, original, changes, { reason } = {}) =>
+  async (dispatch, getState, local) => {
+    const { cipher, clock } = local.services;
+    const item = edit(entity, original, changes, { opId: cipher.randomId(), now: clock.now(), reason });
+
+    return item ? save(local, original, item) : original;
+  };

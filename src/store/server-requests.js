@@ -1,0 +1,23 @@
+// For the few things that only the server can do. Both reject with a `code` such as 'unreachable' or 'denied'.
+
+export const callServer =
+  (name, data, { timeoutMs = 30_000 } = {}) =>
+  async (dispatch, getState, { engine, services }) => {
+    await engine.server.ready();
+
+    return services.backend.call(name, data, { timeoutMs });
+  };
+
+export const findOnServer =
+  (query) =>
+  async (dispatch, getState, { engine }) => {
+    await engine.server.ready();
+
+    return engine.server.find(query);
+  };
+
+// Stores copies that a function answered with, by entity, so that the screen need not wait for a listener.
+export const keepCopies =
+  (copies) =>
+  (dispatch, getState, { records }) =>
+    records.merge(copies);

@@ -1,0 +1,67 @@
+import { createSelector, createSlice } from '@reduxjs/toolkit';
+import groupBy from 'lodash/groupBy.js';
+import merge from 'lodash/merge.js';
+
+const IDLE = { busy: false, error: null, retryAt: null };
+
+export const syncSlice = createSlice({
+  name: 'sync',
+  initialState: {
+    online: true,
+    live: false,
+    liveUntil: null,
+    downloaded: null,
+    push: IDLE,
+    pull: IDLE,
+    download: IDLE,
+  },
+  reducers: { syncChanged: (state, { payload }) => void merge(state, payload) },
+});
+
+// One row for each record in the outbox, however many edits it has there.
+export const selectUnsent = createSelector([(state) => state.local.outbox], ({ items, marks }) =>
+  Object.values(groupBy(items, ({ entity, record }) => `${entity}/${record.id}`)).map((edits) => {
+    const { entity, record } = edits.at(-1);
+    const mark = edits.map(({ opId }) => marks[opId]).find((one) => one?.refused) ?? marks[edits[0].opId];
+
+    return { entity, record, refused: false, attempts: 0, lastError: null, ...mark };
+  }),
+);
+
+export const selectSyncStatus = createSelector(
+  [
+    (state) => state.sync,
+    (state) => state.local.progress.lastSyncAt,
+    (state) => state.local.outbox.unreadable,
+    selectUnsent,
+  ],
+  ({ online, live, liveUntil, downloaded, push, pull, download }, pulledAt, unreadable, unsent) => {
+    const failing = [push, pull, download].find(({ error }) => error && error !== 'stopped');
+
+    return {
+      online,
+      // While this holds, the phone hears of each change as it happens, however old lastSyncAt is.
+      live,
+      syncing: push.busy || pull.busy,
+      lastSyncAt: pulledAt && Math.max(pulledAt, liveUntil ?? 0),
+      error: failing?.error ?? null,
+      retryAt: failing?.retryAt ?? null,
+      // From 0 to 1 while history is being downloaded, and otherwise null.
+      downloaded,
+      pendingCount: unsent.length + unreadable,
+      refusedCount: unsent.filter(({ refused }) => refused).length,
+      unreadableCount: unreadable,
+    };
+  },
+);
+
+export const syncNow =
+  () =>
+  (dispatch, getState, { engine }) =>
+    engine.syncNow();
+
+// Drops what the server refused of one record. The person has confirmed it.
+export const discardRefused =
+  (recordId) =>
+  (dispatch, getState, { outbox }) =>
+    outbox.remove(outbox.refused().filter(({ record }) => record.id === recordId));

@@ -1,0 +1,72 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import countBy from 'lodash/countBy.js';
+
+import { mayRead } from '#domain/access.js';
+import { openAccountStore } from '#src/storage/account-store.js';
+import { openDraftStore } from '#src/storage/draft-store.js';
+import { openRecordStore } from '#src/storage/record-store.js';
+import { openVault } from '#src/storage/vault.js';
+import { createEngine } from '#src/sync/engine.js';
+import { openOutbox } from '#src/sync/outbox.js';
+
+import { draftsSlice } from './drafts.js';
+import { localChanged, localSlice } from './local.js';
+import { selectUnsent, syncSlice } from './sync-status.js';
+
+const reducer = combineSlices(localSlice, syncSlice, draftsSlice);
+
+// Everything that belongs to one signed-in user: her storage, her sync and a store of her own, so that nothing can carry
+// over to the next person. `account` is given only after a full sign-in.
+export async function openWorkspace(services, { userId, agencyId, account: fresh }, handlers) {
+  const publish = (change) => store.dispatch(localChanged(change));
+  const vault = await openVault(services, userId);
+  const journalKeys = await vault.journal.keys();
+  const [account, outbox, drafts, records] = await Promise.all([
+    openAccountStore(vault.journal, fresh, (next) => publish({ account: next })),
+    openOutbox(vault.journal, journalKeys, (next) => publish({ outbox: next })),
+    openDraftStore(vault.journal, journalKeys),
+    openRecordStore(vault.records, {
+      userId,
+      mayKeep: (entity, record) => mayRead(account.current().user, entity, record),
+      onChange: publish,
+      onDamage() {
+        services.crashReports.capture(new Error('A bucket was damaged'), 'storage');
+        engine.downloadSoon();
+      },
+    }),
+  ]);
+  const onStatus = (status) => store.dispatch(syncSlice.actions.syncChanged(status));
+  const engine = createEngine(services, { userId, agencyId, account, outbox, records }, { ...handlers, onStatus });
+
+  const store = configureStore({
+    reducer,
+    devTools: false,
+    preloadedState: { drafts: drafts.stored },
+    // The two checks walk every record in memory after every action.
+    middleware: (defaults) =>
+      defaults({
+        thunk: { extraArgument: { services, outbox, drafts, records, engine } },
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+
+  publish({ account: account.current(), outbox: outbox.snapshot(), progress: records.progress() });
+  // What was refused gets another try with the new sign-in's permissions.
+  if (fresh) await outbox.clearMarks();
+
+  return {
+    store,
+    start: engine.start,
+    stop: engine.stop,
+    syncNow: engine.syncNow,
+    draftCount: () => Object.keys(store.getState().drafts).length,
+    unsent: () =>
+      Object.entries(countBy(selectUnsent(store.getState()), 'entity')).map(([entity, count]) => ({ entity, count })),
+
+    async wipe() {
+      await engine.stop();
+      await vault.wipe();
+    },
+  };
+}

@@ -1,0 +1,32 @@
+import { entities } from '#domain/entities.js';
+import { changedFields, valuesOf } from '#domain/revisions.js';
+
+export const creation = (entity, record, { opId }) => ({ opId, op: 'create', entity, record });
+
+// `original` is the copy that the person was looking at. Gives null when nothing differs from it.
+export function edit(entity, original, changes, { opId, now, reason }) {
+  const { schema } = entities[entity];
+  // A phone whose clock is behind must still win over the copy that it edited.
+  const record = schema.parse({ ...original, ...changes, updatedAt: Math.max(now, original.updatedAt + 1) });
+  const known = Object.keys(changes).filter((field) => Object.hasOwn(schema.shape, field));
+  const fields = changedFields(original, valuesOf(record, known));
+
+  if (fields.length === 0) return null;
+
+  return {
+    opId,
+    op: fields.includes('deleted') && record.deleted ? 'delete' : 'update',
+    entity,
+    record: { ...record, ...valuesOf(record, fields) },
+    base: original.rev,
+    before: valuesOf(original, fields),
+    ...(reason && { reason }),
+  };
+}
+
+// The record as it reads with an unsent item laid over `copy`, the latest one known.
+export function withChange(copy, { record, before, opId }) {
+  const changed = copy && before ? valuesOf(record, [...Object.keys(before), 'updatedAt']) : record;
+
+  return { ...copy, ...changed, rev: opId, sync: 'pending' };
+}

@@ -1,0 +1,153 @@
+import { MINUTE } from '#domain/days.js';
+
+import { backfill } from './backfill.js';
+import { createListeners } from './listen.js';
+import { pull } from './pull.js';
+import { push } from './push.js';
+import { backoffAfter, createLane } from './retry.js';
+import { reachServer } from './server.js';
+
+// Some networks let requests through and block listeners.
+const POLL_WITHOUT_LISTENERS = 5 * MINUTE;
+const ORDINARY_FAILURES = ['unreachable', 'timeout', 'stopped', 'signed-out', 'denied', 'wiped'];
+
+// Decides when to push, pull and download. Each has a lane of its own, so a long download never holds up a dose.
+export function createEngine(services, local, { onStatus, onSignInNeeded, onDeactivated }) {
+  const { clock, network, lifecycle, crashReports } = services;
+  const { outbox, records, account } = local;
+  const server = reachServer(services, local);
+  const asked = new Set();
+  let subscriptions = [];
+  let online = true;
+  let inFront = true;
+  let greet = false;
+  let breaks = 0;
+  let cancelPoll;
+
+  const isRunning = () => subscriptions.length > 0;
+  const canReach = () => isRunning() && online;
+
+  function pullAfter(wait) {
+    cancelPoll?.();
+    if (wait && canReach() && inFront) cancelPoll = clock.after(wait, round);
+  }
+
+  const listeners = createListeners(
+    { ...local, server },
+    {
+      onAccount({ user, agency }) {
+        if (user?.receivedAt > account.current().user.receivedAt) round();
+
+        return agency && account.update({ agency });
+      },
+      onLive(live) {
+        if (live) breaks = 0;
+        pullAfter(live ? null : POLL_WITHOUT_LISTENERS);
+        onStatus({ live, liveUntil: clock.now() });
+      },
+      // The usual cause is a change of assignments, which the next pull learns of.
+      onBroken: () => pullAfter((breaks += 1) === 1 ? 1 : backoffAfter(breaks - 1)),
+    },
+  );
+  const context = { ...local, server, listeners, clock };
+
+  const lane = (name, work) =>
+    createLane(work, {
+      clock,
+      onState: (state) => onStatus({ [name]: state }),
+      onFailure(error) {
+        if (!isRunning()) return false;
+        if (error?.code === 'signed-out') onSignInNeeded();
+        if (!ORDINARY_FAILURES.includes(error?.code)) crashReports.capture(error, 'sync');
+
+        return online && error?.code !== 'signed-out';
+      },
+    });
+
+  function leaveIfDeactivated() {
+    if (isRunning() && !account.current().user.active && outbox.isEmpty()) onDeactivated();
+  }
+
+  const pushing = lane('push', async () => {
+    await push(context, { greet });
+    greet = false;
+    leaveIfDeactivated();
+  });
+
+  const downloading = lane('download', () =>
+    backfill(context, { asked: () => [...asked], onProgress: (downloaded) => onStatus({ downloaded }) }),
+  );
+
+  const pulling = lane('pull', async () => {
+    await pull(context);
+    leaveIfDeactivated();
+    if (!isRunning() || !account.current().user.active) return;
+    if (inFront && online) listeners.start();
+    if (!listeners.isLive()) pullAfter(POLL_WITHOUT_LISTENERS);
+    downloading.run();
+  });
+
+  async function round() {
+    if (!isRunning()) return;
+
+    greet = true;
+    await pushing.run();
+    await pulling.run();
+  }
+
+  function rest() {
+    const stored = listeners.stop();
+
+    pullAfter(null);
+
+    return stored;
+  }
+
+  function onNetwork(connected) {
+    const changed = connected !== online;
+
+    online = connected;
+    onStatus({ online });
+    if (changed) (online ? round : rest)();
+  }
+
+  function onLifecycle(state) {
+    if (state === 'inactive' || inFront === (state === 'active')) return;
+
+    inFront = state === 'active';
+    (inFront ? round : rest)();
+  }
+
+  return {
+    server,
+    syncNow: round,
+    sendSoon: () => canReach() && pushing.run(),
+    downloadSoon: () => canReach() && downloading.run(),
+
+    // Says that a screen is showing this query, until the function that it returns is called.
+    ask(entity, query) {
+      const want = [entity, query];
+
+      asked.add(want);
+
+      return () => asked.delete(want);
+    },
+
+    start() {
+      if (isRunning()) return;
+
+      server.setOpen(true);
+      subscriptions = [network.subscribe(onNetwork), lifecycle.subscribe(onLifecycle)];
+      if (online) round();
+    },
+
+    stop() {
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      subscriptions = [];
+      server.setOpen(false);
+      [pushing, pulling, downloading].forEach((one) => one.rest());
+
+      return rest();
+    },
+  };
+}

@@ -1,0 +1,85 @@
+import pick from 'lodash/pick.js';
+
+import { createQueue } from '#src/storage/in-turn.js';
+import { DAMAGED } from '#src/storage/vault.js';
+
+const PREFIX = 'item/';
+const MARKS = 'marks';
+
+const keyOf = (item) => PREFIX + item.seq;
+
+/*
+ * The journal of work that the server has not answered for. An item never changes once written. What happens to it
+ * afterwards is its mark, { attempts, lastError, refused }, kept apart by opId.
+ */
+export async function openOutbox(journal, journalKeys, onChange) {
+  const keys = journalKeys.filter((key) => key.startsWith(PREFIX));
+  const [storedMarks, ...stored] = await journal.read([MARKS, ...keys]);
+  const unreadable = stored.filter((item) => item === DAMAGED).length;
+  const inTurn = createQueue();
+  const bySeq = (a, b) => a.seq - b.seq;
+  let items = stored.filter((item) => item && item !== DAMAGED).sort(bySeq);
+  let marks = storedMarks === DAMAGED ? {} : (storedMarks ?? {});
+  let lastSeq = keys.reduce((last, key) => Math.max(last, Number(key.slice(PREFIX.length))), 0);
+  let saving = 0;
+
+  const snapshot = () => ({ items: Object.freeze(items), marks, unreadable });
+
+  // Marks only spare the server a repeat, so they take effect even when the disk will not have them.
+  function setMarks(next) {
+    marks = pick(
+      next,
+      items.map(({ opId }) => opId),
+    );
+    onChange(snapshot());
+
+    return inTurn(() => journal.write({ [MARKS]: marks })).catch(() => {});
+  }
+
+  return {
+    snapshot,
+    isEmpty: () => items.length + saving + unreadable === 0,
+    sendable: () => items.filter(({ opId }) => !marks[opId]?.refused),
+    refused: () => items.filter(({ opId }) => marks[opId]?.refused),
+    clearMarks: () => setMarks({}),
+
+    async append(change) {
+      const item = { ...change, seq: (lastSeq += 1) };
+
+      saving += 1;
+
+      try {
+        await journal.write({ [keyOf(item)]: item });
+      } catch (error) {
+        // The person is about to be told that it failed and will save again, so no copy may linger.
+        await journal.remove([keyOf(item)]).catch(() => {});
+        throw error;
+      } finally {
+        saving -= 1;
+      }
+
+      items = [...items, item].sort(bySeq);
+      onChange(snapshot());
+    },
+
+    async remove(done) {
+      if (done.length === 0) return;
+
+      const gone = new Set(done.map(({ seq }) => seq));
+
+      await journal.remove(done.map(keyOf));
+      items = items.filter(({ seq }) => !gone.has(seq));
+      onChange(snapshot());
+    },
+
+    // Takes [{ opId, lastError, refused }].
+    async markFailed(failures) {
+      const counted = failures.map(({ opId, ...mark }) => [
+        opId,
+        { ...mark, attempts: (marks[opId]?.attempts ?? 0) + 1 },
+      ]);
+
+      if (counted.length > 0) await setMarks({ ...marks, ...Object.fromEntries(counted) });
+    },
+  };
+}

@@ -1,0 +1,69 @@
+import chunk from 'lodash/chunk.js';
+
+import { positionOf } from '#domain/query.js';
+
+import { adoptScope } from './scope.js';
+import { changesQuery, movedCursors, streamsOf } from './streams.js';
+
+export const PAGE_SIZE = 500;
+export const MOST_AT_ONCE = 24;
+
+// Waits for every one before failing, so that nothing is still writing when the next attempt starts.
+export async function settleAll(tasks) {
+  const failed = (await Promise.allSettled(tasks)).find(({ status }) => status === 'rejected');
+
+  if (failed) throw failed.reason;
+}
+
+async function catchUp({ server, records }, stream) {
+  const query = { ...changesQuery(stream, records.progress().cursors), limit: PAGE_SIZE };
+  let page = [];
+
+  do {
+    page = await server.find({ ...query, after: page.length > 0 ? positionOf(page.at(-1), query) : undefined });
+
+    const last = page.at(-1);
+
+    if (last)
+      await records.merge({ [stream.entity]: page }, (progress) =>
+        movedCursors(progress, [stream.key], last.receivedAt),
+      );
+  } while (page.length === PAGE_SIZE);
+}
+
+// Reads the user's document, which says what she may have, and then everything that changed within that.
+export async function pull(context) {
+  const { server, records, account, clock, userId } = context;
+  // Taken before any read, so that it is a time by which the server already had all that this pull will find.
+  const { serverTime } = records.progress();
+  const startedAt = clock.now();
+
+  await server.ready();
+
+  const user = await server.get(['users', userId]);
+
+  if (!user) throw Object.assign(new Error('Sync: the account is gone'), { code: 'signed-out' });
+
+  await account.update({ user });
+  if (!serverTime) await records.merge({}, (progress) => ({ serverTime: progress.serverTime ?? user.receivedAt }));
+  await adoptScope(context, user);
+  if (!user.active) return;
+
+  // The rules also read the role in her token, which a promotion leaves behind.
+  await server.ready(user.role);
+
+  const streams = streamsOf(records.progress().scope, userId);
+  const readAgency = async () => account.update({ agency: await server.get([]) });
+  const tasks = [readAgency, ...streams.map((stream) => () => catchUp(context, stream))];
+
+  for (const some of chunk(tasks, MOST_AT_ONCE)) await settleAll(some.map((task) => task()));
+
+  await records.merge({}, (progress) => ({
+    ...movedCursors(
+      progress,
+      streams.map(({ key }) => key),
+      serverTime ?? 0,
+    ),
+    lastSyncAt: startedAt,
+  }));
+}

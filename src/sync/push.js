@@ -1,0 +1,77 @@
+import partition from 'lodash/partition.js';
+
+import { entities } from '#domain/entities.js';
+
+import { callBatches, writeBatches } from './batches.js';
+
+// The copies are stored before their items leave the outbox, so a kill in between only sends those again.
+async function storeAnswers({ outbox, records }, items, { answers, serverTime }) {
+  const sent = new Map(items.map((item) => [item.opId, item]));
+  const [refused, settled] = partition(answers, { status: 'refused' });
+  const copies = {};
+
+  for (const { opId, record, conflict } of answers) {
+    if (record) (copies[sent.get(opId).entity] ??= []).push(record);
+    if (conflict) (copies.conflicts ??= []).push(conflict);
+  }
+
+  const done = settled.map(({ opId }) => sent.get(opId));
+  const isCorrected = (old) => done.some((item) => item.record.id === old.record.id && item.seq > old.seq);
+
+  await records.merge(copies, () => (serverTime ? { serverTime } : {}));
+  await outbox.markFailed(refused.map(({ opId, cause }) => ({ opId, lastError: cause, refused: true })));
+  await outbox.remove([...done, ...outbox.refused().filter(isCorrected)]);
+}
+
+async function callWith(context, items, attempts) {
+  for (const batch of callBatches(items, attempts))
+    await storeAnswers(context, batch, await context.server.push(batch));
+}
+
+async function writeDirectly(context, batch, attempts) {
+  const latest = (items) => ({ ...items.at(-1).record, rev: items.at(-1).opId });
+
+  try {
+    await context.server.write(batch.map((items) => ({ collection: items[0].entity, record: latest(items) })));
+  } catch (error) {
+    if (error.code !== 'denied' && error.code !== 'failed') throw error;
+
+    // A denied batch stores nothing and does not say why, so the function is asked about each item.
+    return callWith(context, batch.flat(), attempts);
+  }
+
+  // The server's own stamp comes with the next pull and replaces this one.
+  const answers = batch.flatMap((items) =>
+    items.map(({ opId }) => ({ opId, status: 'applied', record: { ...latest(items), receivedAt: 0 } })),
+  );
+
+  return storeAnswers(context, batch.flat(), { answers });
+}
+
+// Sends everything in the outbox. With `greet` it calls even with nothing to send, to learn the server's time.
+export async function push(context, { greet }) {
+  const { outbox, server, userId } = context;
+  const items = outbox.sendable();
+  const attempts = outbox.snapshot().marks[items[0]?.opId]?.attempts ?? 0;
+  const [direct, called] = partition(
+    items,
+    ({ entity, record }) => entities[entity].direct && record.userId === userId,
+  );
+  const unanswered = () => outbox.sendable().filter((item) => items.includes(item));
+
+  if (items.length === 0 && !greet) return;
+
+  try {
+    await server.ready();
+    await (called.length === 0 && greet
+      ? storeAnswers(context, [], await server.push([]))
+      : callWith(context, called, attempts));
+    for (const batch of writeBatches(direct, attempts)) await writeDirectly(context, batch, attempts);
+    if (unanswered().length > 0) throw Object.assign(new Error('Sync: some items got no answer'), { code: 'failed' });
+  } catch (error) {
+    const mark = { lastError: String(error?.code ?? 'storage'), refused: error?.code === 'denied' };
+
+    if (mark.lastError !== 'stopped') await outbox.markFailed(unanswered().map(({ opId }) => ({ opId, ...mark })));
+    throw error;
+  }
+}

@@ -1,0 +1,74 @@
+import difference from 'lodash/difference.js';
+import mapValues from 'lodash/mapValues.js';
+import omit from 'lodash/omit.js';
+import union from 'lodash/union.js';
+
+import { isSupervisor } from '#domain/access.js';
+import { sameValue } from '#domain/revisions.js';
+
+import { streamsOf } from './streams.js';
+
+// Clients may move from one stream to another, so each starts from the oldest cursor of its kind.
+function withScope(scope, { cursors, serverTime }, userId) {
+  const oldest = (entity) => {
+    const known = Object.entries(cursors).filter(([key]) => key.startsWith(`${entity}:`));
+
+    return known.length > 0 ? Math.min(...known.map(([, cursor]) => cursor)) : serverTime;
+  };
+
+  return {
+    scope,
+    cursors: Object.fromEntries(streamsOf(scope, userId).map(({ key, entity }) => [key, oldest(entity)])),
+  };
+}
+
+// `epoch` rises whenever the phone loses the right to something, and voids the downloads that are under way.
+function scopeChange(progress, user) {
+  const { scope, coverage } = progress;
+  const role = { supervisor: isSupervisor(user), active: user.active };
+
+  if (scope?.supervisor !== role.supervisor || scope.active !== role.active) {
+    const fresh = { ...role, clientIds: user.clientIds, epoch: (scope?.epoch ?? 0) + 1, unswept: Boolean(scope) };
+
+    return { ...withScope(fresh, { ...progress, cursors: {} }, user.id), coverage: {}, resume: {} };
+  }
+
+  const removed = role.supervisor ? [] : difference(scope.clientIds, user.clientIds);
+  const clientIds = union(difference(scope.clientIds, removed), user.clientIds);
+
+  if (sameValue(clientIds, scope.clientIds)) return undefined;
+  if (removed.length === 0) return withScope({ ...scope, clientIds }, progress, user.id);
+
+  return {
+    ...withScope({ ...scope, clientIds, epoch: scope.epoch + 1, unswept: true }, progress, user.id),
+    coverage: mapValues(coverage, (holders) => omit(holders, removed)),
+    resume: {},
+  };
+}
+
+// Brings what the phone follows in line with the user's document, as the server has just given it.
+export async function adoptScope({ records, listeners }, user) {
+  if (scopeChange(records.progress(), user)) {
+    await listeners.stop();
+    await records.merge({}, (progress) => scopeChange(progress, user));
+  }
+
+  if (records.progress().scope.unswept) {
+    await records.sweep();
+    await records.merge({}, ({ scope }) => ({ scope: { ...scope, unswept: false } }));
+  }
+}
+
+// A supervisor's phone follows each client that she opens, as a caregiver's would.
+export async function followClients({ records, listeners, userId }, clientIds) {
+  const { scope } = records.progress();
+
+  if (!scope.supervisor || difference(clientIds, scope.clientIds).length === 0) return;
+
+  await records.merge({}, (progress) =>
+    progress.scope.supervisor
+      ? withScope({ ...progress.scope, clientIds: union(progress.scope.clientIds, clientIds) }, progress, userId)
+      : undefined,
+  );
+  listeners.renew();
+}

@@ -1,0 +1,46 @@
+import chunk from 'lodash/chunk.js';
+
+import { MINUTE } from '#domain/days.js';
+import { entities } from '#domain/entities.js';
+import { MOST_IN_VALUES } from '#domain/query.js';
+
+// A write can become visible after one that was stamped later, so a read starts this far before its cursor.
+const OVERLAP = 5 * MINUTE;
+
+export function isAgencyWide(entity, scope) {
+  const { readers, agencyDays } = entities[entity];
+
+  return readers === 'members' || (scope.supervisor && agencyDays !== null);
+}
+
+export function ownFilter(entity, userId) {
+  const { ownField } = entities[entity];
+
+  return [ownField, ownField === 'userIds' ? 'array-contains' : '==', userId];
+}
+
+// The queries that together bring every change within a phone's scope. Each has a cursor of its own under `key`.
+export function streamsOf(scope, userId) {
+  return Object.entries(entities).flatMap(([entity, { readers, ownField }]) => {
+    const stream = (name, ...where) => ({ entity, key: `${entity}:${name}`, where });
+
+    if (isAgencyWide(entity, scope)) return [stream('all')];
+
+    const groups = readers === 'client' ? chunk(scope.clientIds, MOST_IN_VALUES) : [];
+
+    return [
+      ...groups.map((ids, index) => stream(index, ['clientId', 'in', ids])),
+      ...(ownField ? [stream('own', ownFilter(entity, userId))] : []),
+    ];
+  });
+}
+
+export const changesQuery = ({ entity, key, where }, cursors) => ({
+  collection: entity,
+  where: [...where, ['receivedAt', '>=', cursors[key] - OVERLAP]],
+  orderBy: 'receivedAt',
+});
+
+export const movedCursors = ({ cursors }, keys, to) => ({
+  cursors: { ...cursors, ...Object.fromEntries(keys.map((key) => [key, Math.max(cursors[key], to)])) },
+});
