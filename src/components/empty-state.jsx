@@ -1,0 +1,41 @@
+import { makeStyles } from '@rneui/themed';
+import { View } from 'react-native';
+
+import { Button } from './button.jsx';
+import { Icon } from './icon.jsx';
+import { Text } from './text.jsx';
+
+export function EmptyState({ icon = 'tray', title, message, action }) {
+  const styles = useStyles();
+
+  return (
+    <View style={styles.empty}>
+      <View style={styles.disc}>
+        <Icon color="primary" name={icon} size={36} />
+      </View>
+      <Text center variant="heading">
+        {title}
+      </Text>
+      {message ? (
+        <Text center color="muted">
+          {message}
+        </Text>
+      ) : null}
+      {action ? <Button style={styles.action} {...action} /> : null}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, spacing }) => ({
+  empty: { alignItems: 'center', flexGrow: 1, gap: spacing.sm, justifyContent: 'center', padding: spacing.xl },
+  disc: {
+    alignItems: 'center',
+    backgroundColor: colors.primaryTint,
+    borderRadius: radius.round,
+    height: 72,
+    justifyContent: 'center',
+    marginBottom: spacing.sm,
+    width: 72,
+  },
+  action: { marginTop: spacing.md, maxWidth: '100%', paddingHorizontal: spacing.xl },
+}));

@@ -1,0 +1,96 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { NavigationContext } from '@react-navigation/native';
+import { makeStyles } from '@rneui/themed';
+import { useContext, useState } from 'react';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useToastClearance } from '#src/toast/use-toast-clearance.js';
+
+import { Header } from './header.jsx';
+import { OfflineBanner } from './offline-banner.jsx';
+
+/**
+ * The frame of every screen. With `scroll={false}` the body is a list or a navigator that scrolls by itself.
+ * A `headerless` screen sits inside another one, which already clears the status bar and the keyboard.
+ */
+export function Screen({
+  title,
+  subtitle,
+  actions,
+  headerContent,
+  headerless,
+  evening,
+  scroll = true,
+  scrollRef,
+  contentStyle,
+  footer,
+  onBack,
+  children,
+}) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const navigation = useContext(NavigationContext);
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const inTabs = tabBarHeight !== undefined;
+  const bottom = inTabs ? 0 : insets.bottom;
+  const sides = headerless ? null : { paddingLeft: insets.left, paddingRight: insets.right };
+  const goBack = navigation && !inTabs ? () => navigation.goBack() : undefined;
+
+  useToastClearance(footer ? footerHeight + (tabBarHeight ?? bottom) : 0);
+
+  // Edge-to-edge Android no longer resizes the window for the keyboard, so both systems need the padding.
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={!headerless}
+      keyboardVerticalOffset={-bottom}
+      style={[styles.screen, evening && styles.evening]}
+    >
+      {headerless ? null : (
+        <View style={[styles.evening, sides, { paddingTop: insets.top }]}>
+          {title ? (
+            <Header actions={actions} subtitle={subtitle} title={title} onBack={onBack ?? goBack}>
+              {headerContent}
+            </Header>
+          ) : null}
+          <OfflineBanner />
+        </View>
+      )}
+      <View style={[styles.body, sides]}>
+        {scroll ? (
+          <ScrollView
+            ref={scrollRef}
+            contentContainerStyle={[styles.scroll, !footer && { paddingBottom: bottom }]}
+            keyboardDismissMode={Platform.OS === 'ios' ? 'on-drag' : 'none'}
+            keyboardShouldPersistTaps="handled"
+            tabIndex={Platform.select({ web: 0 })}
+          >
+            <View style={[styles.content, contentStyle]}>{children}</View>
+          </ScrollView>
+        ) : (
+          <View style={styles.body}>{children}</View>
+        )}
+        {footer ? (
+          <View
+            style={[styles.footer, !evening && styles.rule, { marginBottom: bottom }]}
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          >
+            {footer}
+          </View>
+        ) : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = makeStyles(({ colors, spacing }) => ({
+  screen: { backgroundColor: colors.page, flex: 1 },
+  evening: { backgroundColor: colors.evening },
+  body: { flex: 1 },
+  scroll: { flexGrow: 1 },
+  content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  rule: { borderTopColor: colors.outline, borderTopWidth: 1 },
+}));

@@ -1,0 +1,33 @@
+import { makeStyles } from '@rneui/themed';
+
+import { Button } from '../button.jsx';
+import { Text } from '../text.jsx';
+import { Column } from './column.jsx';
+import { Row } from './row.jsx';
+
+export function Section({ title, detail, action, gap = 'md', children }) {
+  const styles = useStyles();
+
+  return (
+    <Column gap={gap}>
+      <Row style={styles.head}>
+        <Text level={2} style={styles.title} variant="heading">
+          {title}
+        </Text>
+        {detail ? (
+          <Text tabular color="muted" variant="label">
+            {detail}
+          </Text>
+        ) : null}
+        {action ? <Button compact style={styles.action} variant="clear" {...action} /> : null}
+      </Row>
+      {children}
+    </Column>
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({
+  head: { marginTop: spacing.xs },
+  title: { flex: 1 },
+  action: { marginRight: -spacing.md, marginVertical: -spacing.sm, maxWidth: '55%' },
+}));

@@ -1,0 +1,103 @@
+import { makeStyles } from '@rneui/themed';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '#src/components/button.jsx';
+import { FieldFrame } from '#src/components/field-frame.jsx';
+import { Input } from '#src/components/input.jsx';
+import { Text } from '#src/components/text.jsx';
+import { useConcealed } from '#src/hooks/use-concealed.js';
+
+const MAX_REASON = 500;
+
+export function ConfirmDialog({ title, message, confirmLabel, cancelLabel, danger, reason, choices, onAnswer }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const concealed = useConcealed();
+  const [text, setText] = useState('');
+  const [tried, setTried] = useState(false);
+  const reasonLabel = reason?.label ?? t('common:reason');
+  const error = tried ? reasonProblem(text.trim()) : undefined;
+  const cancel = () => onAnswer(false);
+
+  function accept() {
+    if (!reason) onAnswer(true);
+    else if (reasonProblem(text.trim())) setTried(true);
+    else onAnswer(text.trim());
+  }
+
+  // It does not animate, because iOS drops a modal that opens while the one before it is still fading out.
+  return (
+    <Modal
+      navigationBarTranslucent
+      statusBarTranslucent
+      transparent
+      aria-label={title}
+      visible={!concealed}
+      onRequestClose={cancel}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top }]}>
+        <View style={styles.dialog}>
+          <ScrollView
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+            keyboardShouldPersistTaps="handled"
+          >
+            <Text level={2} variant="heading">
+              {title}
+            </Text>
+            {message ? <Text color="muted">{message}</Text> : null}
+            {reason ? (
+              <FieldFrame error={error} hint={reason.hint} label={reasonLabel}>
+                <Input multiline invalid={error} label={reasonLabel} value={text} onChangeText={setText} />
+              </FieldFrame>
+            ) : null}
+            <View style={styles.buttons}>
+              {choices?.map(({ value, label, icon, variant = 'outline' }) => (
+                <Button key={label} icon={icon} title={label} variant={variant} onPress={() => onAnswer(value)} />
+              )) ?? (
+                <Button
+                  title={confirmLabel ?? t('common:ok')}
+                  variant={danger ? 'danger' : 'primary'}
+                  onPress={accept}
+                />
+              )}
+              {cancelLabel === null ? null : (
+                <Button compact title={cancelLabel ?? t('common:cancel')} variant="clear" onPress={cancel} />
+              )}
+            </View>
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+function reasonProblem(text) {
+  if (!text) return 'validation:required';
+
+  return text.length > MAX_REASON ? 'validation:tooLong' : undefined;
+}
+
+const useStyles = makeStyles(({ colors, radius, spacing }) => ({
+  scrim: {
+    alignItems: 'center',
+    backgroundColor: colors.scrim,
+    flex: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xl,
+  },
+  dialog: {
+    backgroundColor: colors.page,
+    borderRadius: radius.card,
+    flexShrink: 1,
+    marginVertical: spacing.xl,
+    maxWidth: 360,
+    width: '100%',
+  },
+  content: { gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.lg },
+  buttons: { gap: spacing.sm, marginTop: spacing.sm },
+}));
