@@ -19,6 +19,8 @@ export async function startServers(addresses, { onStop, watch = false }) {
   findProgram(['firebase'], 'Install the Firebase CLI: npm install --global firebase-tools@14');
   for (const port of Object.values(ports)) await requireFreePort(port);
 
+  console.log('Starting the Firebase emulators…');
+
   const [exitCode] = await buildFunctions().exited;
 
   if (exitCode !== 0) throw new SetupError('The functions did not build.');

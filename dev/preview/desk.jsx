@@ -1,0 +1,24 @@
+import './desk.css';
+
+import { createRoot } from 'react-dom/client';
+
+import { Logins } from './panel/logins.jsx';
+import { Station } from './panel/station.jsx';
+import { openControls } from './saved-controls.js';
+
+const hasTwo = new URLSearchParams(location.search).get('phones') === '2';
+
+createRoot(document.getElementById('root')).render(
+  <>
+    <header>
+      <h1>Porchlight preview</h1>
+      <Logins />
+      <a href={hasTwo ? '?' : '?phones=2'}>{hasTwo ? 'Show one phone' : 'Add a second phone'}</a>
+    </header>
+    <main>
+      {(hasTwo ? ['1', '2'] : ['1']).map((id) => (
+        <Station key={id} controls={openControls(id)} phoneId={id} />
+      ))}
+    </main>
+  </>,
+);

@@ -1,0 +1,29 @@
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+}
+
+* {
+  scrollbar-width: none;
+}
+
+/* A browser has no system text size, so every text but the icons is enlarged here. */
+[dir='auto']:not(input, textarea, [style*='MaterialDesignIcons'], [dir='auto'] *) {
+  zoom: var(--text-scale);
+}
+
+:is(input, textarea)[dir='auto'] {
+  font-size: calc(16px * var(--text-scale)) !important;
+}

@@ -1,0 +1,25 @@
+import './phone.css';
+
+import { AppRegistry } from 'react-native';
+
+import { App } from '#src/app.jsx';
+
+import { addressesFrom } from '../addresses.js';
+import { openControls } from './saved-controls.js';
+import { createServices } from './services.js';
+
+const phoneId = new URLSearchParams(location.search).get('phone') ?? '1';
+const controls = openControls(phoneId);
+const services = createServices({ addresses: addressesFrom(Number(location.port)), controls, phoneId });
+
+const scaleText = () => document.documentElement.style.setProperty('--text-scale', controls.get().textScale);
+const Phone = () => <App services={services} />;
+
+scaleText();
+controls.watch(({ textScale }) => textScale, scaleText);
+
+// Tests have no panel, and reach the controls here.
+window.phone = { controls, services };
+
+AppRegistry.registerComponent('Porchlight', () => Phone);
+AppRegistry.runApplication('Porchlight', { rootTag: document.getElementById('root') });

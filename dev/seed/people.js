@@ -1,0 +1,33 @@
+export const TIMEZONE = 'America/New_York';
+
+export const demoAgency = {
+  code: 'MAPLE',
+  name: 'Maple Street Home Care',
+  onCallPhone: '(614) 555-0142',
+  staff: [
+    { username: 'dana', name: 'Dana Whitfield', role: 'supervisor' },
+    { username: 'maria', name: 'María Delgado', role: 'caregiver', programs: ['personalCare', 'supportedLiving'] },
+    { username: 'james', name: 'James Okafor', role: 'caregiver', programs: ['supportedLiving'] },
+    { username: 'linh', name: 'Linh Tran', role: 'caregiver', programs: ['personalCare'] },
+  ],
+};
+
+export const emptyAgency = {
+  code: 'NEW',
+  name: 'Northgate Care Partners',
+  staff: [{ username: 'ruth', name: 'Ruth Abernathy', role: 'supervisor' }],
+};
+
+// The sign-in server knows these two, and no agency does.
+export const outsiders = [
+  { username: 'tasha', name: 'Tasha Greene', fhirUser: 'Practitioner/tasha', role: 'new hire, not yet approved' },
+  { username: 'walter', name: 'Walter Brandt', fhirUser: 'Patient/walter', role: 'a patient, who is refused' },
+];
+
+const loginsOf = (code, people) =>
+  people.map(({ username, name, role }) => ({ code, username, who: `${name}, ${role}` }));
+
+export const testLogins = [
+  ...loginsOf(demoAgency.code, [...demoAgency.staff, ...outsiders]),
+  ...loginsOf(emptyAgency.code, emptyAgency.staff),
+];

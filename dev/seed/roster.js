@@ -1,0 +1,77 @@
+import { DEFAULT_CONTROLS } from '../stand-ins/controls.js';
+
+// Every person and street address here is invented.
+export const demoPrograms = {
+  personalCare: { name: 'Personal Care', serviceCodes: ['T1019', 'S5130'] },
+  supportedLiving: { name: 'Supported Living', serviceCodes: ['T2017'] },
+};
+
+const place = (label, street, lat, lng) => ({ label, address: `${street}, Columbus, OH`, lat, lng });
+const start = DEFAULT_CONTROLS.position;
+
+export const demoClients = [
+  {
+    key: 'eleanor',
+    firstName: 'Eleanor',
+    lastName: 'Vance',
+    dob: '1941-03-18',
+    gender: 'female',
+    recordNo: 'MS-1042',
+    allergies: ['Penicillin'],
+    waiverType: 'PASSPORT',
+    waiverId: '104200871355',
+    programs: ['personalCare'],
+    locations: [place('Home', '218 Alder Court', start.lat, start.lng)],
+  },
+  {
+    key: 'walter',
+    firstName: 'Walter',
+    lastName: 'Brandt',
+    dob: '1948-11-02',
+    gender: 'male',
+    recordNo: 'MS-1057',
+    allergies: [],
+    programs: ['personalCare'],
+    locations: [place('Home', '74 Quarry Bend, Apt 3', 40.01893, -83.02714)],
+  },
+  {
+    key: 'jose',
+    firstName: 'José',
+    lastName: 'Núñez',
+    dob: '1992-06-27',
+    gender: 'male',
+    recordNo: 'MS-1103',
+    allergies: ['Sulfa drugs', 'Latex'],
+    waiverType: 'Individual Options',
+    waiverId: '110300452918',
+    programs: ['personalCare', 'supportedLiving'],
+    locations: [
+      place('Home', '1530 Larkspur Lane', 39.94871, -82.97342),
+      place('Day center', '900 Foundry Row', 39.96455, -83.01893),
+    ],
+  },
+  {
+    key: 'aaliyah',
+    firstName: 'Aaliyah',
+    lastName: 'Brooks',
+    dob: '2001-09-14',
+    gender: 'female',
+    recordNo: 'MS-1118',
+    allergies: [],
+    waiverType: 'Level One',
+    waiverId: '111800236704',
+    programs: ['supportedLiving'],
+    locations: [place('Home', '46 Tamarack Way', 40.04126, -82.96688)],
+  },
+  {
+    key: 'mei',
+    firstName: 'Mei',
+    lastName: 'Chen',
+    dob: '1937-01-30',
+    gender: 'female',
+    recordNo: 'MS-1126',
+    allergies: ['Codeine'],
+    programs: ['personalCare'],
+    locations: [place('Home', '3307 Heron Pond Drive', 40.05577, -83.06219)],
+  },
+];

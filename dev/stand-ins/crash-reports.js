@@ -1,0 +1,3 @@
+export const crashReports = {
+  capture: (error, area) => console.error(`Crash report from ${area}:`, error),
+};

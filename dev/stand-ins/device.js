@@ -1,0 +1,7 @@
+import manifest from '../../package.json';
+
+export const createDevice = (controls) => ({
+  version: manifest.version,
+  languages: () => [controls.get().language],
+  dial: async (number) => controls.set({ notice: `Dialed ${number}` }),
+});

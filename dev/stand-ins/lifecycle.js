@@ -1,0 +1,3 @@
+export const createLifecycle = (controls) => ({
+  subscribe: (listener) => controls.watch(({ background }) => (background ? 'background' : 'active'), listener),
+});

@@ -1,0 +1,35 @@
+import path from 'node:path';
+import { createServer } from 'vite';
+
+import { HOST } from './addresses.js';
+import { PASSWORD } from './oauth/logins.js';
+import { testLogins } from './seed/people.js';
+import { seed } from './seed/seed.js';
+import { connectAdmin } from './stack/admin.js';
+import { runUntilInterrupted } from './stack/lifetime.js';
+import { requireFreePort } from './stack/prerequisites.js';
+import { startServers } from './stack/servers.js';
+import { devAddresses as addresses, ROOT } from './stack/settings.js';
+
+const row = ({ code, username, who }) => `  ${code.padEnd(13)}${username.padEnd(10)}${who}`;
+
+await runUntilInterrupted(async (onStop) => {
+  await requireFreePort(addresses.ports.preview);
+  await startServers(addresses, { onStop, watch: true });
+  await seed({ addresses, ...connectAdmin(addresses) });
+
+  const vite = await createServer({
+    configFile: path.join(ROOT, 'vite.config.js'),
+    server: { host: HOST, port: addresses.ports.preview, strictPort: true },
+  });
+
+  onStop(() => vite.close());
+  await vite.listen();
+
+  console.log(`
+Porchlight is running at ${addresses.previewUrl}
+
+${[{ code: 'Agency code', username: 'Username', who: 'Who' }, ...testLogins].map(row).join('\n')}
+
+Every password is "${PASSWORD}". Press Ctrl-C to stop.`);
+});
