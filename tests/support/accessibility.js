@@ -1,0 +1,36 @@
+import axe from 'axe-core';
+
+import { TAPPABLE_ROLES } from './screen.js';
+
+const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+const TARGET_PX = 44;
+const TARGETS = ['button', 'a[href]', 'input', 'textarea', ...TAPPABLE_ROLES.map((role) => `[role=${role}]`)].join();
+
+async function wcagViolations(page) {
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+
+  const violations = await page.evaluate(
+    async (runOnly) => (await window.axe.run({ runOnly, resultTypes: ['violations'] })).violations,
+    WCAG_22_AA,
+  );
+
+  return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
+}
+
+const smallTargets = (page) =>
+  page
+    .locator(TARGETS)
+    .filter({ visible: true })
+    .evaluateAll(
+      (targets, least) =>
+        targets
+          .filter((target) => !target.closest('[aria-hidden=true], [inert]'))
+          .filter((target) => Math.min(target.offsetWidth, target.offsetHeight) < least)
+          .map(
+            (target) =>
+              `"${target.ariaLabel ?? target.textContent}" is ${target.offsetWidth}×${target.offsetHeight} px`,
+          ),
+      TARGET_PX,
+    );
+
+export const accessibilityViolations = async (page) => [...(await wcagViolations(page)), ...(await smallTargets(page))];

@@ -1,0 +1,19 @@
+import { chromium } from 'playwright-core';
+
+import { HOST } from '#dev/addresses.js';
+import { findProgram } from '#dev/stack/prerequisites.js';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export const findChromium = () =>
+  findProgram(
+    process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : NAMES,
+    'Install Chromium, or set CHROMIUM_PATH to where it is.',
+  );
+
+// No name resolves, so nothing can leave this computer.
+export const launchChromium = () =>
+  chromium.launch({
+    executablePath: findChromium(),
+    args: ['--disable-gpu', '--disable-quic', `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${HOST}`],
+  });

@@ -1,0 +1,78 @@
+import { screenOf } from './screen.js';
+import { dumpStorage } from './storage-dump.js';
+
+export const PIN = '739154';
+
+// What a person does with a phone. It needs no test runner, so benchmarks can use it too.
+export function drivePhone(page) {
+  const screen = screenOf(page);
+  const heading = (name) => page.getByRole('heading', { name });
+  const lock = heading(/^(Enter your PIN|.* (su|tu) PIN)$/);
+  const controls = () => page.evaluate(() => window.phone.controls.get());
+  const set = (changes) => page.evaluate((values) => window.phone.controls.set(values), changes);
+
+  async function enterPin(pin = PIN) {
+    for (const digit of pin) await page.getByRole('button', { name: digit, exact: true }).click();
+  }
+
+  async function unlock(pin) {
+    await lock.waitFor();
+    await enterPin(pin);
+    await lock.waitFor({ state: 'hidden' });
+  }
+
+  async function unlockIfLocked() {
+    await screen.settle();
+    if (await lock.isVisible()) await unlock();
+  }
+
+  async function logIn({ agencyCode, username, password }) {
+    await screen.fill('Agency code', agencyCode);
+
+    const [popup] = await Promise.all([page.waitForEvent('popup'), screen.tap('Sign in')]);
+
+    await popup.getByLabel('Username').fill(username);
+    await popup.getByLabel('Password').fill(password);
+    await Promise.all([popup.waitForEvent('close'), popup.locator('form').evaluate((form) => form.requestSubmit())]);
+  }
+
+  return {
+    ...screen,
+    page,
+    controls,
+    set,
+    enterPin,
+    unlock,
+    logIn,
+    now: () => page.evaluate(() => window.phone.services.clock.now()),
+    dumpStorage: () => dumpStorage(page),
+
+    async signIn(member, { pin, biometrics = false } = {}) {
+      await logIn(member.login);
+      await heading('Choose a PIN').waitFor();
+      await enterPin(pin);
+      await heading('Enter it again').waitFor();
+      await enterPin(pin);
+      if ((await controls()).biometrics) await screen.tap(biometrics ? 'Turn on' : 'Not now');
+      await page.getByRole('tablist').first().waitFor();
+    },
+
+    async advance(ms, { unlock: unlocks = true } = {}) {
+      await set({ skippedMs: (await controls()).skippedMs + ms });
+      if (unlocks) await unlockIfLocked();
+    },
+
+    // Leaves the app, changes the time in the phone's settings and comes back.
+    async setClock(at, { unlock: unlocks = true } = {}) {
+      await set({ background: true });
+      await set({ clockOffsetMs: new Date(at) - Date.now() - (await controls()).skippedMs });
+      await set({ background: false });
+      if (unlocks) await unlockIfLocked();
+    },
+
+    async restart({ unlock: unlocks = true } = {}) {
+      await page.reload();
+      if (unlocks) await unlock();
+    },
+  };
+}

@@ -1,0 +1,30 @@
+import { execFile } from 'node:child_process';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import { preview } from 'vite';
+
+import { HOST } from '#dev/addresses.js';
+import { requireFreePort } from '#dev/stack/prerequisites.js';
+import { ROOT, testAddresses } from '#dev/stack/settings.js';
+
+import { findChromium } from './chromium.js';
+
+export async function setup() {
+  const port = testAddresses.ports.preview;
+
+  findChromium();
+  await requireFreePort(port);
+
+  // A process of its own, because React keeps its warnings only where NODE_ENV says development.
+  await promisify(execFile)('npx', ['vite', 'build', '--mode', 'development', '--logLevel', 'error'], {
+    cwd: ROOT,
+    env: { ...process.env, NODE_ENV: 'development' },
+  });
+
+  const server = await preview({
+    configFile: path.join(ROOT, 'vite.config.js'),
+    preview: { host: HOST, port, strictPort: true },
+  });
+
+  return () => server.close();
+}

@@ -1,0 +1,77 @@
+import escapeRegExp from 'lodash/escapeRegExp.js';
+
+export const TAPPABLE_ROLES = ['button', 'tab', 'link', 'radio', 'checkbox', 'switch', 'combobox', 'option'];
+
+// Screens under the top one stay mounted, hidden only from screen readers.
+const ON_TOP = ':not([aria-hidden=true] *, [inert] *)';
+const WITHIN_REACH = `body:not(:has([aria-modal])) ${ON_TOP}, [aria-modal][role] ${ON_TOP}`;
+
+// A card's label is several phrases in a row, and any whole one of them names it.
+const phrase = (name) => (name instanceof RegExp ? name : new RegExp(`(^|[.,:] )${escapeRegExp(name)}([.,:]( |$)|$)`));
+
+// Finds and uses things by the words that a person, or a screen reader, would go by.
+export function screenOf(page) {
+  const reachable = (locator) => locator.and(page.locator(WITHIN_REACH)).filter({ visible: true });
+  const text = (words) => page.getByText(words).and(page.locator(ON_TOP)).filter({ visible: true });
+  const byRole = (roles, name) =>
+    reachable(roles.map((role) => page.getByRole(role, { name, exact: true })).reduce((all, one) => all.or(one)));
+
+  async function bestMatch(roles, name) {
+    const [exact, loose] = [byRole(roles, name), byRole(roles, phrase(name))];
+
+    await loose
+      .first()
+      .waitFor()
+      .catch((cause) => {
+        throw new Error(`Nothing on the screen is named ${name}.`, { cause });
+      });
+
+    return (await exact.count()) > 0 ? exact : loose;
+  }
+
+  const tap = async (name, role) => (await bestMatch(role ? [role] : TAPPABLE_ROLES, name)).click();
+
+  return {
+    text,
+    tap,
+    control: (name) => byRole([...TAPPABLE_ROLES, 'textbox', 'searchbox'], phrase(name)),
+    sees: (words) => text(words).first().waitFor(),
+    seesNo: (words) => text(words).first().waitFor({ state: 'hidden' }),
+    fill: async (label, value) => (await bestMatch(['textbox', 'searchbox'], label)).fill(String(value)),
+
+    async choose(label, option) {
+      await tap(label);
+      await reachable(page.locator('[aria-modal]').getByText(option, { exact: true })).click();
+    },
+
+    async pick(label, value) {
+      const picker = page.getByTestId('date-picker');
+
+      await tap(label);
+      await picker.locator('input').fill(value);
+      await picker.locator('[type=submit]').click();
+    },
+
+    async upload(name, file) {
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(name)]);
+
+      await chooser.setFiles(file);
+    },
+
+    async download(name) {
+      const [file] = await Promise.all([page.waitForEvent('download'), tap(name)]);
+
+      return { name: file.suggestedFilename(), path: await file.path() };
+    },
+
+    // Waits for due timers, the icon font and any fade to finish.
+    settle: () =>
+      page.evaluate(async () => {
+        await new Promise((resolve) => setTimeout(() => requestAnimationFrame(resolve), 150));
+
+        const ending = document.getAnimations().filter(({ effect }) => effect.getTiming().iterations !== Infinity);
+
+        await Promise.allSettled([document.fonts.ready, ...ending.map(({ finished }) => finished)]);
+      }),
+  };
+}
