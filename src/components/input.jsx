@@ -21,7 +21,7 @@ export function Input({ label, invalid, left, right, multiline, style, onFocus, 
         maxFontSizeMultiplier={MAX_TEXT_SCALE}
         multiline={multiline}
         placeholderTextColor={colors.muted}
-        style={[styles.input, multiline && styles.multiline]}
+        style={[styles.input, right && styles.beside, multiline && styles.multiline]}
         onBlur={() => {
           setFocused(false);
           onBlur?.();
@@ -69,5 +69,6 @@ const useStyles = makeStyles(({ colors, spacing, type }) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
+  beside: { paddingRight: 0 },
   multiline: { maxHeight: 220, minHeight: 104, paddingTop: spacing.md, textAlignVertical: 'top' },
 }));

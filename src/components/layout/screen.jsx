@@ -2,13 +2,14 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext } from '@react-navigation/native';
 import { makeStyles } from '@rneui/themed';
 import { useContext, useState } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useToastClearance } from '#src/toast/use-toast-clearance.js';
 
 import { Header } from './header.jsx';
 import { OfflineBanner } from './offline-banner.jsx';
+import { scrollProps } from './scroll-props.js';
 
 /**
  * The frame of every screen. With `scroll={false}` the body is a list or a navigator that scrolls by itself.
@@ -63,9 +64,7 @@ export function Screen({
           <ScrollView
             ref={scrollRef}
             contentContainerStyle={[styles.scroll, !footer && { paddingBottom: bottom }]}
-            keyboardDismissMode={Platform.OS === 'ios' ? 'on-drag' : 'none'}
-            keyboardShouldPersistTaps="handled"
-            tabIndex={Platform.select({ web: 0 })}
+            {...scrollProps}
           >
             <View style={[styles.content, contentStyle]}>{children}</View>
           </ScrollView>

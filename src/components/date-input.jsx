@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+
+import { parseDate } from '#domain/typed-dates.js';
+import { useFormat } from '#src/hooks/use-format.js';
+import { useToday } from '#src/hooks/use-today.js';
+
+import { PickerButton } from './picker-button.jsx';
+import { TypedInput } from './typed-input.jsx';
+
+export function DateInput({ label, value, past, onChange, ...rest }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const parse = useDateParser(past);
+
+  return (
+    <TypedInput
+      selectTextOnFocus
+      keyboardType="numbers-and-punctuation"
+      label={label}
+      parse={parse}
+      placeholder={t('common:form.datePlaceholder')}
+      right={<PickerButton mode="date" title={label} value={parse(value ?? '').value ?? today} onPick={onChange} />}
+      spell={format.date}
+      value={value}
+      onChange={onChange}
+      {...rest}
+    />
+  );
+}
+
+export function useDateParser(past) {
+  const today = useToday();
+  // Spanish speakers in the US write 3/4 both ways round, so they are asked which they mean.
+  const order = useTranslation().i18n.language === 'en' ? 'mdy' : undefined;
+
+  return (text) => parseDate(text, { order, past, today });
+}

@@ -1,0 +1,94 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { daysBetween } from '#domain/days.js';
+import { periods } from '#domain/periods.js';
+import { useAccount } from '#src/hooks/use-account.js';
+import { useToday } from '#src/hooks/use-today.js';
+
+import { DateInput, useDateParser } from './date-input.jsx';
+import { FieldFrame } from './field-frame.jsx';
+import { FilterChips } from './filter-chips.jsx';
+import { Column } from './layout/column.jsx';
+import { Pair } from './layout/pair.jsx';
+import { problemWith } from './typed-input.jsx';
+
+const CUSTOM = 'custom';
+const USUAL = ['thisWeek', 'lastWeek', 'last30'];
+
+/** `onChange` only ever gets a whole { from, to } that is in order and no longer than `maxDays`. */
+export function DateRange({ value, presets = USUAL, maxDays = 366, onChange }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { weekStart } = useAccount().agency;
+  const [picked, setPicked] = useState(null);
+  const rangeOf = (preset) => periods[preset](today, weekStart);
+  const fits = (preset) =>
+    preset === CUSTOM || (rangeOf(preset).from === value.from && rangeOf(preset).to === value.to);
+  const chosen = [picked, ...presets, CUSTOM].filter(Boolean).find(fits);
+  const options = presets.map((preset) => ({ value: preset, label: t(`common:range.presets.${preset}`) }));
+
+  function pick(preset, range) {
+    setPicked(preset);
+    if (range) onChange(range);
+  }
+
+  return (
+    <Column gap="md">
+      <FilterChips
+        label={t('common:range.label')}
+        options={[...options, { value: CUSTOM, label: t('common:range.custom') }]}
+        value={chosen}
+        onChange={(preset) => pick(preset, preset === CUSTOM ? null : rangeOf(preset))}
+      />
+      {chosen === CUSTOM ? <Ends maxDays={maxDays} value={value} onChange={(range) => pick(CUSTOM, range)} /> : null}
+    </Column>
+  );
+}
+
+function Ends({ value, maxDays, onChange }) {
+  const { t } = useTranslation();
+  const parse = useDateParser();
+  const [unfinished, setUnfinished] = useState(null);
+  const [editing, setEditing] = useState(false);
+  const ends = unfinished ?? value;
+
+  function problemOf({ from, to }) {
+    if (!from || !to) return 'validation:required';
+    const unreadable = problemWith(from, parse) ?? problemWith(to, parse);
+
+    if (unreadable) return unreadable;
+    if (to < from) return 'validation:endBeforeStart';
+
+    return daysBetween(from, to) >= maxDays ? t('validation:rangeTooLong', { days: maxDays }) : undefined;
+  }
+
+  function change(end, day) {
+    const next = { from: ends.from, to: ends.to, [end]: day };
+    const problem = problemOf(next);
+
+    setUnfinished(problem ? next : null);
+    if (!problem) onChange(next);
+  }
+
+  return (
+    <FieldFrame error={unfinished && !editing ? problemOf(unfinished) : undefined}>
+      <Pair>
+        {[
+          ['from', t('common:range.from')],
+          ['to', t('common:range.to')],
+        ].map(([end, label]) => (
+          <FieldFrame key={end} label={label}>
+            <DateInput
+              label={label}
+              value={ends[end]}
+              onBlur={() => setEditing(false)}
+              onChange={(day) => change(end, day)}
+              onFocus={() => setEditing(true)}
+            />
+          </FieldFrame>
+        ))}
+      </Pair>
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,59 @@
+import { makeStyles } from '@rneui/themed';
+import { isValidElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from './button.jsx';
+import { EmptyState } from './empty-state.jsx';
+import { scrollProps } from './layout/scroll-props.js';
+import { Loading } from './loading.jsx';
+import { NotDownloaded } from './not-downloaded.jsx';
+
+/** Lists the result of useRecords. It says "empty" only when the whole period is on the phone. */
+export function RecordList({ result, data = result.records, header, footer, empty, moreLabel, onMore, ...rest }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { loading = false, complete = true, downloading = false } = result ?? {};
+
+  function whenEmpty() {
+    if (loading) return <Loading />;
+    if (!complete || !empty) return null;
+
+    return isValidElement(empty) ? empty : <EmptyState {...empty} />;
+  }
+
+  return (
+    <FlatList
+      {...scrollProps}
+      ItemSeparatorComponent={Gap}
+      ListEmptyComponent={whenEmpty()}
+      ListFooterComponent={
+        <View style={[styles.below, { paddingBottom: insets.bottom }]}>
+          {loading || complete ? null : <NotDownloaded downloading={downloading} />}
+          {onMore && !loading && !downloading ? (
+            <Button compact title={moreLabel ?? t('common:showEarlier')} variant="outline" onPress={onMore} />
+          ) : null}
+          {footer}
+        </View>
+      }
+      ListHeaderComponent={header ? <View style={styles.above}>{header}</View> : null}
+      contentContainerStyle={styles.content}
+      data={data}
+      windowSize={7}
+      {...rest}
+    />
+  );
+}
+
+function Gap() {
+  return <View style={useStyles().gap} />;
+}
+
+const useStyles = makeStyles(({ spacing }) => ({
+  content: { flexGrow: 1, padding: spacing.lg },
+  above: { gap: spacing.md, paddingBottom: spacing.md },
+  below: { gap: spacing.md, paddingTop: spacing.md },
+  gap: { height: spacing.md },
+}));

@@ -1,0 +1,34 @@
+import { makeStyles } from '@rneui/themed';
+import { useTranslation } from 'react-i18next';
+
+import { Icon } from './icon.jsx';
+import { IconButton } from './icon-button.jsx';
+import { Input } from './input.jsx';
+
+export function SearchBox({ label, value, onChange, ...rest }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const name = label ?? t('common:search');
+
+  return (
+    <Input
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      label={name}
+      left={<Icon name="magnify" size={22} style={styles.glass} />}
+      placeholder={name}
+      right={
+        value ? (
+          <IconButton color="muted" icon="close-circle" label={t('common:clearSearch')} onPress={() => onChange('')} />
+        ) : null
+      }
+      role="searchbox"
+      value={value}
+      onChangeText={onChange}
+      {...rest}
+    />
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({ glass: { marginLeft: spacing.md, marginRight: -spacing.xs } }));

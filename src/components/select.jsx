@@ -1,0 +1,157 @@
+import { makeStyles, useTheme } from '@rneui/themed';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Dropdown } from 'react-native-element-dropdown';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { foldName } from '#domain/fold-text.js';
+import { useConcealed } from '#src/hooks/use-concealed.js';
+
+import { Icon } from './icon.jsx';
+import { IconButton } from './icon-button.jsx';
+import { useInputBox } from './input.jsx';
+import { Row } from './layout/row.jsx';
+import { SearchBox } from './search-box.jsx';
+import { sentence } from './sentence.js';
+import { Text } from './text.jsx';
+import { Touchable } from './touchable.jsx';
+
+const SEARCH_FROM = 7;
+const MAX_WIDTH = 420;
+
+export function Select({
+  label,
+  options,
+  value,
+  placeholder,
+  searchable = options.length >= SEARCH_FROM,
+  invalid,
+  disabled,
+  onChange,
+}) {
+  const styles = useStyles();
+  const box = useInputBox();
+  const { colors, spacing } = useTheme().theme;
+  const { t } = useTranslation();
+  const { width } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const concealed = useConcealed();
+  const dropdown = useRef(null);
+  const [query, setQuery] = useState('');
+  const items = useMemo(() => matching(options, query), [options, query]);
+  const chosen = options.find((option) => option.value === value);
+  const shown = chosen?.label ?? placeholder ?? t('common:choose');
+
+  useEffect(() => {
+    if (concealed) dropdown.current.close();
+  }, [concealed]);
+
+  function open() {
+    Keyboard.dismiss();
+    setQuery('');
+    dropdown.current.open();
+  }
+
+  const heading = (
+    <View style={styles.heading}>
+      <Row>
+        <Text level={2} style={styles.words} variant="heading">
+          {label}
+        </Text>
+        <IconButton
+          color="muted"
+          icon="close"
+          label={t('common:close')}
+          style={styles.close}
+          onPress={() => dropdown.current.close()}
+        />
+      </Row>
+      {searchable ? <SearchBox value={query} onChange={setQuery} /> : null}
+    </View>
+  );
+
+  // The library's own trigger has no role and does not speak its value, so it is folded away and ours opens the list.
+  return (
+    <View>
+      <Touchable
+        disabled={disabled}
+        label={sentence([label, shown])}
+        style={[box.box, styles.trigger, invalid && box.invalid]}
+        onPress={open}
+      >
+        <Text color={chosen ? 'text' : 'muted'} style={styles.words}>
+          {shown}
+        </Text>
+        <Icon name="chevron-down" />
+      </Touchable>
+      <View aria-hidden inert style={styles.folded}>
+        <Dropdown
+          search
+          accessibilityLabel={label}
+          activeColor={colors.page}
+          autoScroll={false}
+          backgroundColor={colors.scrim}
+          containerStyle={[
+            styles.list,
+            { width: Math.min(width - 2 * spacing.lg, MAX_WIDTH) },
+            // A list that is searched starts at the top, clear of the keyboard.
+            searchable && { marginBottom: 'auto', marginTop: insets.top },
+          ]}
+          data={items}
+          dropdownPosition="bottom"
+          flatListProps={{
+            role: 'radiogroup',
+            ListEmptyComponent: (
+              <Text color="muted" style={styles.option}>
+                {t('common:noMatches')}
+              </Text>
+            ),
+          }}
+          itemAccessibilityLabelField="spoken"
+          labelField="label"
+          mode="modal"
+          renderInputSearch={() => heading}
+          renderItem={(item) => <Option chosen={item.value === value} detail={item.detail} label={item.label} />}
+          renderRightIcon={() => null}
+          valueField="value"
+          onChange={(item) => onChange(item.value)}
+        />
+      </View>
+    </View>
+  );
+}
+
+function Option({ label, detail, chosen }) {
+  const styles = useStyles();
+
+  return (
+    <Row aria-checked={chosen} role="radio" style={[styles.option, chosen && styles.chosen]}>
+      <View style={styles.words}>
+        <Text variant={chosen ? 'strong' : 'body'}>{label}</Text>
+        {detail ? <Text variant="detail">{detail}</Text> : null}
+      </View>
+      {chosen ? <Icon color="primary" name="check" /> : null}
+    </Row>
+  );
+}
+
+// These are copies, because the library writes to its items.
+function matching(options, query) {
+  const words = foldName(query).split(' ');
+
+  return options
+    .map((option) => ({ ...option, spoken: sentence([option.label, option.detail]) ?? '' }))
+    .filter(({ spoken }) => words.every((word) => foldName(spoken).includes(word)));
+}
+
+const useStyles = makeStyles(({ colors, radius, sizes, spacing }) => ({
+  trigger: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  words: { flex: 1 },
+  folded: { height: 0, overflow: 'hidden' },
+  list: { borderRadius: radius.card, borderWidth: 0, maxHeight: '80%', overflow: 'hidden', paddingBottom: spacing.sm },
+  heading: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  close: { marginRight: -spacing.sm },
+  option: { minHeight: sizes.button, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  chosen: { backgroundColor: colors.primaryTint },
+}));

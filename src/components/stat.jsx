@@ -1,0 +1,26 @@
+import { makeStyles, useTheme } from '@rneui/themed';
+
+import { Card } from './card.jsx';
+import { Text } from './text.jsx';
+
+/** One figure. Tiles in a wrapping row fall two to a line. */
+export function Stat({ label, value, detail, tone, style, onPress }) {
+  const styles = useStyles();
+  const color = useTheme().theme.tones[tone]?.color;
+
+  return (
+    <Card label={[label, value, detail]} style={[styles.tile, style]} tone={tone} onPress={onPress}>
+      <Text color={color ?? 'muted'} variant="label">
+        {label}
+      </Text>
+      <Text tabular color={color} variant={String(value).length > 8 ? 'heading' : 'figure'}>
+        {value}
+      </Text>
+      {detail ? <Text variant="detail">{detail}</Text> : null}
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({
+  tile: { alignSelf: 'stretch', flexBasis: '40%', flexGrow: 1, flexShrink: 1, gap: spacing.xs, padding: spacing.md },
+}));

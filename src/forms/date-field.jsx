@@ -1,0 +1,16 @@
+import { DateInput, useDateParser } from '#src/components/date-input.jsx';
+import { FieldFrame } from '#src/components/field-frame.jsx';
+import { problemWith } from '#src/components/typed-input.jsx';
+
+import { useField } from './use-field.js';
+
+export function DateField(props) {
+  const parse = useDateParser(props.past);
+  const { value, change, onBlur, frame, rest } = useField(props, (typed) => problemWith(typed, parse));
+
+  return (
+    <FieldFrame {...frame}>
+      <DateInput value={value} onBlur={onBlur} onChange={change} {...rest} />
+    </FieldFrame>
+  );
+}

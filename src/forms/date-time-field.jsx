@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { dayOf, timeOf } from '#domain/days.js';
+import { instantsAt, parseTime } from '#domain/typed-dates.js';
+import { DateInput, useDateParser } from '#src/components/date-input.jsx';
+import { FieldFrame } from '#src/components/field-frame.jsx';
+import { Pair } from '#src/components/layout/pair.jsx';
+import { Segmented } from '#src/components/segmented.jsx';
+import { Text } from '#src/components/text.jsx';
+import { TimeInput } from '#src/components/time-input.jsx';
+import { problemWith } from '#src/components/typed-input.jsx';
+import { useAccount } from '#src/hooks/use-account.js';
+import { useToday } from '#src/hooks/use-today.js';
+
+import { useField } from './use-field.js';
+
+/** The value is epoch milliseconds, null while there is no time, or both halves as JSON while they name no instant. */
+export function DateTimeField({ defaultDay, ...props }) {
+  const { t } = useTranslation();
+  const { timezone } = useAccount().agency;
+  const today = useToday();
+  const parseDay = useDateParser();
+  const [typed, setTyped] = useState(null);
+
+  function halvesOf(value) {
+    if (typeof value === 'number') return { day: dayOf(value, timezone), time: timeOf(value, timezone) };
+
+    return value ? JSON.parse(value) : { day: typed ? typed.day : (defaultDay ?? today), time: null };
+  }
+
+  function read({ day, time }) {
+    const unreadable = problemWith(day, parseDay) ?? problemWith(time, parseTime);
+
+    if (!time) return { instants: [] };
+    if (unreadable || !day) return { instants: [], problem: unreadable ?? 'validation:typed.notADate' };
+    const instants = instantsAt(day, time, timezone);
+
+    return { instants, problem: instants.length ? undefined : 'validation:typed.skippedTime' };
+  }
+
+  const { value, change, onBlur, frame, rest } = useField(props, (entered) => read(halvesOf(entered)).problem);
+  const { label, invalid } = rest;
+  const halves = halvesOf(value);
+  const [first, second] = read(halves).instants;
+
+  function changeHalf(half) {
+    const next = { ...halves, ...half };
+
+    setTyped(next);
+    change(next.time ? (read(next).instants[0] ?? JSON.stringify(next)) : null);
+  }
+
+  return (
+    <FieldFrame {...frame}>
+      <Pair>
+        <DateInput
+          invalid={invalid}
+          label={t('common:form.datePart', { label })}
+          value={halves.day}
+          onBlur={halves.time ? onBlur : undefined}
+          onChange={(day) => changeHalf({ day })}
+        />
+        <TimeInput
+          invalid={invalid}
+          label={t('common:form.timePart', { label })}
+          value={halves.time}
+          onBlur={onBlur}
+          onChange={(time) => changeHalf({ time })}
+        />
+      </Pair>
+      {second ? (
+        <>
+          <Text variant="detail">{t('common:form.repeatedTime')}</Text>
+          <Segmented
+            label={t('common:form.repeatedTime')}
+            options={[
+              { value: first, label: t('common:form.beforeChange') },
+              { value: second, label: t('common:form.afterChange') },
+            ]}
+            value={value >= second ? second : first}
+            onChange={change}
+          />
+        </>
+      ) : null}
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '#src/components/button.jsx';
+import { Column } from '#src/components/layout/column.jsx';
+import { Screen } from '#src/components/layout/screen.jsx';
+import { Notice } from '#src/components/notice.jsx';
+import { useMessage } from '#src/i18n/use-message.js';
+
+import { FieldFramesContext } from './use-field-frames.js';
+
+export function FormScreen({ form, saveLabel, saveVariant, saveDisabled, footer, children, ...screen }) {
+  const { t } = useTranslation();
+  const failure = useMessage(form.failure);
+
+  return (
+    <Screen
+      {...screen}
+      footer={
+        <>
+          {failure ? <Notice announce message={failure} tone="danger" /> : null}
+          <Button
+            busy={form.saving}
+            disabled={saveDisabled}
+            title={saveLabel ?? t('common:save')}
+            variant={saveVariant}
+            onPress={form.submit}
+          />
+          {footer}
+        </>
+      }
+      scrollRef={form.frames.scroll}
+    >
+      <Column ref={form.frames.content} collapsable={false} gap="lg">
+        {form.restored ? (
+          <Notice
+            action={{ title: t('common:form.startOver'), onPress: form.startOver }}
+            icon="history"
+            message={t('common:form.draftRestored')}
+          />
+        ) : null}
+        <FieldFramesContext value={form.frames.views}>{children}</FieldFramesContext>
+      </Column>
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import { makeStyles } from '@rneui/themed';
+import { Platform } from 'react-native';
+
+import { parseNumber } from '#domain/typed-numbers.js';
+import { FieldFrame } from '#src/components/field-frame.jsx';
+import { Text } from '#src/components/text.jsx';
+import { problemWith, TypedInput } from '#src/components/typed-input.jsx';
+
+import { useField } from './use-field.js';
+
+// The number pads of iOS have no minus sign.
+const SIGNED_KEYBOARD = Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation';
+
+export function NumberField({ whole, signed, unit, ...props }) {
+  const styles = useStyles();
+  const { value, change, onBlur, frame, rest } = useField(props, (typed) => problemWith(typed, parseNumber));
+  const pad = whole ? 'number-pad' : 'decimal-pad';
+
+  return (
+    <FieldFrame {...frame}>
+      <TypedInput
+        keyboardType={signed ? SIGNED_KEYBOARD : pad}
+        parse={parseNumber}
+        right={
+          unit ? (
+            <Text color="muted" style={styles.unit}>
+              {unit}
+            </Text>
+          ) : null
+        }
+        spell={String}
+        value={value}
+        onBlur={onBlur}
+        onChange={change}
+        {...rest}
+      />
+    </FieldFrame>
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({ unit: { maxWidth: '60%', paddingHorizontal: spacing.md } }));

@@ -1,0 +1,48 @@
+import { makeStyles } from '@rneui/themed';
+import range from 'lodash/range.js';
+import { useTranslation } from 'react-i18next';
+
+import { ChoiceChip } from '#src/components/choice-chip.jsx';
+import { FieldFrame } from '#src/components/field-frame.jsx';
+import { IconButton } from '#src/components/icon-button.jsx';
+import { Row } from '#src/components/layout/row.jsx';
+
+import { useField } from './use-field.js';
+
+const STEPS_IN_A_LINE = 6;
+
+/** An `optional` scale can be cleared, because "not asked" is not the same as 0. */
+export function ScaleField({ min, max, ...props }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { value, change, frame } = useField(props);
+  const steps = range(min, max + 1);
+
+  return (
+    <FieldFrame {...frame}>
+      <Row wrap aria-label={props.label} role="radiogroup">
+        {steps.map((step) => (
+          <ChoiceChip
+            key={step}
+            chosen={step === value}
+            label={String(step)}
+            style={[styles.step, steps.length <= STEPS_IN_A_LINE && styles.wide]}
+            onPress={() => change(step)}
+          />
+        ))}
+        {props.optional && value != null ? (
+          <IconButton
+            icon="backspace-outline"
+            label={t('common:form.clearField', { label: props.label })}
+            onPress={() => change(null)}
+          />
+        ) : null}
+      </Row>
+    </FieldFrame>
+  );
+}
+
+const useStyles = makeStyles(({ radius, sizes }) => ({
+  step: { borderRadius: radius.control, flexBasis: '14.3%', minHeight: sizes.control, paddingHorizontal: 0 },
+  wide: { flexGrow: 1 },
+}));

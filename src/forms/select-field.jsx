@@ -1,0 +1,14 @@
+import { FieldFrame } from '#src/components/field-frame.jsx';
+import { Select } from '#src/components/select.jsx';
+
+import { useField } from './use-field.js';
+
+export function SelectField(props) {
+  const { value, change, frame, rest } = useField(props);
+
+  return (
+    <FieldFrame {...frame}>
+      <Select value={value} onChange={change} {...rest} />
+    </FieldFrame>
+  );
+}

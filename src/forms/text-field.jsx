@@ -1,0 +1,14 @@
+import { FieldFrame } from '#src/components/field-frame.jsx';
+import { Input } from '#src/components/input.jsx';
+
+import { useField } from './use-field.js';
+
+export function TextField(props) {
+  const { value, change, onBlur, frame, rest } = useField(props);
+
+  return (
+    <FieldFrame {...frame}>
+      <Input value={value ?? ''} onBlur={onBlur} onChangeText={change} {...rest} />
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,7 @@
+import { useTranslation } from 'react-i18next';
+
+import { formatFor } from '#src/i18n/format.js';
+
+import { useAccount } from './use-account.js';
+
+export const useFormat = () => formatFor(useTranslation().i18n.language, useAccount().agency.timezone);

@@ -1,0 +1,38 @@
+import sortBy from 'lodash/sortBy.js';
+
+import { routes } from './routes.js';
+import { agencyScreens } from './screens/agency.js';
+import { goalsScreens } from './screens/goals.js';
+import { homeScreens } from './screens/home.js';
+import { importScreens } from './screens/import.js';
+import { medicationsScreens } from './screens/medications.js';
+import { ordersScreens } from './screens/orders.js';
+import { profileScreens } from './screens/profile.js';
+import { reportsScreens } from './screens/reports.js';
+import { reviewScreens } from './screens/review.js';
+import { rosterScreens } from './screens/roster.js';
+import { settingsScreens } from './screens/settings.js';
+import { timeScreens } from './screens/time.js';
+
+const ORDER = Object.values(routes);
+
+// Each is { name, component, supervisorOnly?, tab?, profileTab? }. Tabs appear in the order of routes.js.
+const screens = sortBy(
+  [
+    agencyScreens,
+    goalsScreens,
+    homeScreens,
+    importScreens,
+    medicationsScreens,
+    ordersScreens,
+    profileScreens,
+    reportsScreens,
+    reviewScreens,
+    rosterScreens,
+    settingsScreens,
+    timeScreens,
+  ].flat(),
+  ({ name }) => ORDER.indexOf(name),
+);
+
+export const screensFor = (isSupervisor) => screens.filter(({ supervisorOnly }) => isSupervisor || !supervisorOnly);

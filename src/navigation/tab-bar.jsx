@@ -1,0 +1,122 @@
+import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
+import { makeStyles } from '@rneui/themed';
+import { useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
+
+import { Icon } from '#src/components/icon.jsx';
+import { Text } from '#src/components/text.jsx';
+import { Touchable } from '#src/components/touchable.jsx';
+
+const ROOMY_TABS = 5;
+// VoiceOver has no trait for a tab, and would read one as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
+const useNoAttention = () => false;
+
+/** Unlike the stock bar, a crowded one gives each tab the width of its label, so that six fit a small phone. */
+export function TabBar({ tabs, state, navigation, insets }) {
+  const styles = useStyles();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+
+  function open(route) {
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    navigation.navigate(route.name, route.params);
+  }
+
+  return (
+    <View
+      role="tablist"
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+      onLayout={({ nativeEvent }) => reportHeight(nativeEvent.layout.height)}
+    >
+      {state.routes.map((route, index) => (
+        <Tab
+          key={route.key}
+          {...tabs[route.name]}
+          crowded={state.routes.length > ROOMY_TABS}
+          selected={index === state.index}
+          onPress={() => open(route)}
+        />
+      ))}
+    </View>
+  );
+}
+
+function Tab({ icon, labelKey, useAttention = useNoAttention, crowded, selected, onPress }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const attention = useAttention();
+  const label = t(labelKey);
+  const color = selected ? 'primary' : 'muted';
+
+  return (
+    <Touchable
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      aria-selected={selected}
+      label={attention ? t('common:needsAttention', { label }) : label}
+      role={TAB_ROLE}
+      style={[styles.tab, !crowded && styles.even, label.includes(' ') && styles.wraps]}
+      onPress={onPress}
+    >
+      <View style={[styles.pill, !crowded && styles.widePill, selected && styles.selected]}>
+        <Icon color={color} name={icon} />
+        {attention ? <View style={styles.dot} /> : null}
+      </View>
+      <Text
+        center
+        color={color}
+        maxFontSizeMultiplier={crowded ? 1 : 1.15}
+        numberOfLines={2}
+        style={crowded ? styles.small : null}
+        variant="caption"
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, sizes, spacing }) => ({
+  bar: {
+    backgroundColor: colors.page,
+    borderTopColor: colors.outline,
+    borderTopWidth: 1,
+    flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
+  },
+  tab: {
+    alignItems: 'center',
+    flexGrow: 1,
+    gap: 2,
+    minHeight: sizes.tabBar,
+    minWidth: sizes.target,
+    paddingBottom: spacing.xs,
+    paddingTop: spacing.sm,
+  },
+  even: { minWidth: '18%' },
+  wraps: { flexShrink: 1, maxWidth: '22%' },
+  pill: {
+    alignItems: 'center',
+    borderRadius: radius.round,
+    height: 30,
+    justifyContent: 'center',
+    overflow: 'hidden',
+    width: sizes.target,
+  },
+  widePill: { width: 56 },
+  selected: { backgroundColor: colors.primaryTint },
+  small: { fontSize: 11, lineHeight: 14 },
+  dot: {
+    backgroundColor: colors.danger,
+    borderColor: colors.page,
+    borderRadius: radius.round,
+    borderWidth: 2,
+    height: 12,
+    position: 'absolute',
+    right: spacing.md,
+    top: 1,
+    width: 12,
+  },
+}));

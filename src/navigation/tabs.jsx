@@ -1,0 +1,36 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+
+import { ScreensContext } from './screens-context.js';
+import { TabBar } from './tab-bar.jsx';
+
+const Tab = createBottomTabNavigator();
+const OPTIONS = { freezeOnBlur: true, headerShown: false };
+
+export function MainTabs() {
+  return <Tabs backBehavior="firstRoute" kind="tab" />;
+}
+
+/** Back leaves the profile from whichever tab is open. */
+export function ProfileTabs({ clientId }) {
+  return <Tabs key={clientId} backBehavior="none" kind="profileTab" params={{ clientId }} />;
+}
+
+function Tabs({ kind, params, backBehavior }) {
+  const screens = useContext(ScreensContext).filter((screen) => screen[kind]);
+  const tabs = Object.fromEntries(screens.map((screen) => [screen.name, screen[kind]]));
+
+  if (!screens.length) return null;
+
+  return (
+    <Tab.Navigator
+      backBehavior={backBehavior}
+      screenOptions={OPTIONS}
+      tabBar={(bar) => <TabBar {...bar} tabs={tabs} />}
+    >
+      {screens.map(({ name, component }) => (
+        <Tab.Screen key={name} component={component} initialParams={params} name={name} />
+      ))}
+    </Tab.Navigator>
+  );
+}
