@@ -14,7 +14,7 @@ const ORDINARY_FAILURES = ['unreachable', 'timeout', 'stopped', 'signed-out', 'd
 // Decides when to push, pull and download. Each has a lane of its own, so a long download never holds up a dose.
 export function createEngine(services, local, { onStatus, onSignInNeeded, onDeactivated }) {
   const { clock, network, lifecycle, crashReports } = services;
-  const { outbox, records, account } = local;
+  const { outbox, account } = local;
   const server = reachServer(services, local);
   const asked = new Set();
   let subscriptions = [];

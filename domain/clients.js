@@ -1,0 +1,1 @@
+export const fullName = (client) => `${client.firstName} ${client.lastName}`;
