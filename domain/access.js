@@ -1,5 +1,7 @@
+import { spanProblem } from './corrections.js';
 import { DAY } from './days.js';
 import { entities } from './entities.js';
+import { isOpen, visitSpan } from './visit-span.js';
 
 const PUNCH_FIELD = /^(in|out)(At|Lat|Lng|AccM|Mocked)$/;
 const CORRECTION_FIELD = /^correct/;
@@ -37,22 +39,32 @@ export function withClients(user, clientIds) {
 export const isLocked = (entity, record, now) =>
   entity === 'medAdmins' && now > Math.min(record.createdAt, record.firstReceivedAt ?? Infinity) + DAY;
 
-function breaksVisitRules({ user, before, after, fields }) {
+function correctionRefusal({ user, after, reason, timezone }) {
+  if (!isSupervisor(user) || after.correctedBy !== user.id || after.status !== 'corrected') return 'notAllowed';
+  if (!reason || !after.correctionReason) return 'reasonNeeded';
+
+  return spanProblem(visitSpan(after), { day: after.day, timezone }) && 'malformed';
+}
+
+// Only typed times must be in order. A punch from a clock that was set back is stored, and flagged.
+function visitRefusal(request) {
+  const { user, before, after, fields } = request;
   const punches = fields.filter((field) => PUNCH_FIELD.test(field));
   const corrects = fields.some((field) => CORRECTION_FIELD.test(field) && (after[field] ?? before?.[field]) != null);
 
-  if (!before) return corrects || after.inAt == null || after.status === 'corrected';
+  if (!before) return corrects || after.inAt == null || after.status === 'corrected' ? 'notAllowed' : null;
 
-  return (
-    (corrects && !isSupervisor(user)) ||
-    (after.status === 'corrected' && after.correctedBy == null) ||
-    (after.status === 'open' && before.status !== 'open') ||
-    punches.some((field) => before[field] != null || before.userId !== user.id)
-  );
+  const ends = isOpen(before) && after.status === 'closed';
+  const mayPunch = (field) => ends && before.userId === user.id && field.startsWith('out') && before[field] == null;
+
+  if (!punches.every(mayPunch)) return 'notAllowed';
+  if (corrects) return correctionRefusal(request);
+
+  return ends || after.status === before.status ? null : 'notAllowed';
 }
 
 // Says why `user` may not change these fields of a record, or null if she may. `before` is null for a new one.
-export function writeRefusal({ user, entity, before, after, fields, reason }) {
+export function writeRefusal({ user, entity, before, after, fields, reason, timezone }) {
   const { owner, edits, history } = entities[entity];
   const own = after.userId === user.id;
 
@@ -62,5 +74,5 @@ export function writeRefusal({ user, entity, before, after, fields, reason }) {
   if (!own && !reason) return 'reasonNeeded';
   if (after.deleted !== Boolean(before?.deleted) && history && !isSupervisor(user)) return 'notAllowed';
 
-  return entity === 'visits' && breaksVisitRules({ user, before, after, fields }) ? 'notAllowed' : null;
+  return entity === 'visits' ? visitRefusal({ user, before, after, fields, reason, timezone }) : null;
 }

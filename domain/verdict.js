@@ -27,7 +27,7 @@ function judgeCompetingEdit({ item, current, changes }) {
   return { status: 'applied', changes: valuesOf(changes, fields) };
 }
 
-function judgeEdit({ item, current, user, now, bornInThisPush }) {
+function judgeEdit({ item, current, user, now, timezone, bornInThisPush }) {
   const { entity, record, reason } = item;
   const fields = item.before ? Object.keys(item.before) : changedFields(current, record);
   const changes = valuesOf(record, fields);
@@ -41,7 +41,7 @@ function judgeEdit({ item, current, user, now, bornInThisPush }) {
   // An edit made before a deletion was known does not undo it.
   if (verdict.changes && !fields.includes('deleted')) delete verdict.changes.deleted;
 
-  const refusal = writeRefusal({ user, entity, before, after: { ...before, ...changes }, fields, reason });
+  const refusal = writeRefusal({ user, entity, before, after: { ...before, ...changes }, fields, reason, timezone });
 
   if (refusal) return refused(refusal);
   if (!verdict.changes) return verdict;
@@ -57,8 +57,8 @@ function judgeEdit({ item, current, user, now, bornInThisPush }) {
  * Decides a well-formed item before anything is written: { status, cause, changes }. An applied item with null changes
  * has been replaced by a later edit. `bornInThisPush` lets a record that is read-only once sent be edited before then.
  */
-export function judge({ item, current, user, now, bornInThisPush }) {
-  if (current) return judgeEdit({ item, current, user, now, bornInThisPush });
+export function judge({ item, current, user, now, timezone, bornInThisPush }) {
+  if (current) return judgeEdit({ item, current, user, now, timezone, bornInThisPush });
 
   const { entity, record } = item;
   const refusal = writeRefusal({ user, entity, before: null, after: record, fields: Object.keys(record) });

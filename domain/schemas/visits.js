@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { spanProblem } from '../corrections.js';
+import { visitSpan } from '../visit-span.js';
 import { careRecord, id, instant, latitude, longitude, longText, paragraph, shortText } from './fields.js';
 
 const service = {
@@ -30,6 +32,7 @@ export const visitSchema = careRecord({
   correctionReason: longText.nullish(),
 });
 
+// A request has the day of the visit that it would change or make.
 export const timeRequestSchema = careRecord({
   ...service,
   // Absent for a visit that was never clocked.
@@ -37,4 +40,4 @@ export const timeRequestSchema = careRecord({
   inAt: instant,
   outAt: instant,
   reason: paragraph,
-}).refine((request) => request.outAt > request.inAt, { path: ['outAt'], error: 'validation:invalid' });
+}).refine((request) => !spanProblem(visitSpan(request)), { path: ['outAt'], error: 'validation:invalid' });

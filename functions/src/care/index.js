@@ -1,5 +1,5 @@
 import { clientRules } from './clients.js';
-import { visitRules } from './visits.js';
+import { timeRequestRules, visitRules } from './visits.js';
 
 /*
  * What the server does for each kind of record besides storing it. Every part is optional.
@@ -16,4 +16,5 @@ export const careRules = {
   clients: clientRules,
 
   visits: visitRules,
+  timeRequests: timeRequestRules,
 };

@@ -1,7 +1,76 @@
+import omit from 'lodash/omit.js';
+import pick from 'lodash/pick.js';
+import unionBy from 'lodash/unionBy.js';
+
+import { dayOf, LAST_DAY } from '../../../domain/days.js';
+import { hasPunchOutside, punchesOf, punchFields } from '../../../domain/punches.js';
+import { sameValue } from '../../../domain/revisions.js';
+import { visitFlags } from '../../../domain/visit-flags.js';
+import { isOpen, visitDaysFor, visitLength, visitsOverlap, visitSpan } from '../../../domain/visit-span.js';
+import { keepAlertInStep } from '../records/review-items.js';
+
+// The same worker's visits that could share time with this one.
+async function neighboursOf(unit, visit) {
+  const { start } = visitSpan(visit);
+  const [first, last] = [start, start + visitLength(visit)].map((at) => dayOf(at, unit.agency.timezone));
+  const { from, to } = visitDaysFor({ from: first, to: last });
+  const own = ['userId', '==', visit.userId];
+  const found = await Promise.all([
+    unit.find('visits', [own, ['day', '>=', from], ['day', '<=', isOpen(visit) ? LAST_DAY : to]]),
+    unit.find('visits', [own, ['status', '==', 'open']]),
+  ]);
+
+  return unionBy(...found, 'id');
+}
+
+async function reflagOverlaps(unit, versions, annotate) {
+  const touched = await Promise.all(
+    versions.map(async (visit) => (await neighboursOf(unit, visit)).filter((other) => visitsOverlap(visit, other))),
+  );
+
+  for (const other of unionBy(...touched, 'id')) await annotate(unit, 'visits', other);
+}
+
 export const visitRules = {
-  isRoutine: (before, after) => before.status === 'open' && after.status !== 'open' && after.correctedOutAt == null,
+  async gather(unit, visit) {
+    const [location, others] = await Promise.all([unit.get('locations', visit.locationId), neighboursOf(unit, visit)]);
+
+    return { location, others };
+  },
+
+  // The visit keeps the place as it then was, so that moving a location later does not rewrite its history.
+  stamp(visit, { location }, { now, clockErrorMs }) {
+    const place = visit.place ?? (location && pick(location, 'label', 'address', 'lat', 'lng', 'radiusM'));
+    const receipts = punchesOf(visit)
+      .filter(({ receivedAt }) => receivedAt === null)
+      .map(({ side }) => ({ [`${side}ReceivedAt`]: now, [`${side}ClockErrorMs`]: clockErrorMs }));
+
+    return Object.assign({ place, outsideRadius: hasPunchOutside(visit, place) }, ...receipts);
+  },
+
+  flags: (visit, gathered, { now }) => visitFlags(visit, { ...gathered, now }),
+
+  async after(unit, visit, { before, annotate }) {
+    const retimed = before && !sameValue(visitSpan(before), visitSpan(visit));
+
+    // Each correction of one's own time goes to Review, also when an earlier one was acknowledged.
+    if (retimed && visit.flags?.includes('selfCorrected')) await keepAlertInStep(unit, 'visits', visit);
+    await reflagOverlaps(unit, before ? [before, visit] : [visit], annotate);
+  },
+
+  isRoutine: (before, after) => isOpen(before) && after.status === 'closed',
 
   // A clock-out that loses still ends the visit, or the worker could not clock in to her next one.
-  onConflict: (current, changes) =>
-    current.status === 'open' && changes.status === 'closed' ? { status: 'closed' } : {},
+  onConflict: (current, changes) => (isOpen(current) && changes.status === 'closed' ? { status: 'closed' } : {}),
+
+  // A lost clock-out only fills a gap. It replaces no punch and undoes no correction.
+  adopt(current, changes) {
+    const made = punchesOf(current).flatMap(({ side }) => Object.keys(punchFields(side)));
+    const keepsStatus = !isOpen(current) && changes.status !== 'corrected';
+
+    return omit(changes, made, 'outsideRadius', keepsStatus ? 'status' : []);
+  },
 };
+
+// The flag keeps a request in Review until a supervisor decides it.
+export const timeRequestRules = { flags: (request) => (request.decision ? [] : ['timeRequest']) };

@@ -70,7 +70,8 @@ export async function settleItem(unit, { user, item: sent, clockErrorMs }) {
 
   // The name on a record is the server's to give.
   const item = { ...sent, record: { ...sent.record, authorName: current?.authorName ?? user.displayName } };
-  const verdict = judge({ item, current, user, now: unit.now, bornInThisPush: current?.firstReceivedAt === unit.now });
+  const bornInThisPush = current?.firstReceivedAt === unit.now;
+  const verdict = judge({ item, current, user, now: unit.now, timezone: unit.agency.timezone, bornInThisPush });
   const { status, cause, changes } = verdict;
 
   if (status === 'refused') return verdict;

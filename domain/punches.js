@@ -1,0 +1,33 @@
+import { isOutsideRadius } from './geofence.js';
+
+export const PUNCH_SIDES = ['in', 'out'];
+
+// The fields of a visit that hold one punch. Without a fix it has a time and no position.
+export const punchFields = (side, at, fix) => ({
+  [`${side}At`]: at,
+  [`${side}Lat`]: fix?.lat ?? null,
+  [`${side}Lng`]: fix?.lng ?? null,
+  [`${side}AccM`]: fix?.accM ?? null,
+  [`${side}Mocked`]: fix ? Boolean(fix.mocked) : null,
+});
+
+// One punch of a visit, with what the server noted about it, or null if it was never made.
+export function punchOf(visit, side) {
+  const part = (name) => visit[side + name] ?? null;
+  const located = part('Lat') !== null && part('Lng') !== null;
+
+  if (part('At') === null) return null;
+
+  return {
+    side,
+    at: part('At'),
+    fix: located ? { lat: part('Lat'), lng: part('Lng'), accM: part('AccM'), mocked: Boolean(part('Mocked')) } : null,
+    receivedAt: part('ReceivedAt'),
+    clockErrorMs: part('ClockErrorMs'),
+  };
+}
+
+export const punchesOf = (visit) => PUNCH_SIDES.map((side) => punchOf(visit, side)).filter(Boolean);
+
+export const hasPunchOutside = (visit, location) =>
+  Boolean(location) && punchesOf(visit).some(({ fix }) => fix !== null && isOutsideRadius(fix, location));
