@@ -20,6 +20,8 @@ await runUntilInterrupted(async (onStop) => {
 
   const vite = await createServer({
     configFile: path.join(ROOT, 'vite.config.js'),
+    // The emulators start empty, so a phone must not bring an account or records from an earlier run.
+    define: { 'import.meta.env.RUN_ID': Date.now() },
     server: { host: HOST, port: addresses.ports.preview, strictPort: true },
   });
 

@@ -7,6 +7,7 @@ import { Station } from './panel/station.jsx';
 import { openControls } from './saved-controls.js';
 
 const hasTwo = new URLSearchParams(location.search).get('phones') === '2';
+const phones = (hasTwo ? [1, 2] : [1]).map((number) => ({ number, id: `${import.meta.env.RUN_ID}-${number}` }));
 
 createRoot(document.getElementById('root')).render(
   <>
@@ -16,8 +17,8 @@ createRoot(document.getElementById('root')).render(
       <a href={hasTwo ? '?' : '?phones=2'}>{hasTwo ? 'Show one phone' : 'Add a second phone'}</a>
     </header>
     <main>
-      {(hasTwo ? ['1', '2'] : ['1']).map((id) => (
-        <Station key={id} controls={openControls(id)} phoneId={id} />
+      {phones.map(({ id, number }) => (
+        <Station key={id} controls={openControls(id)} name={`Phone ${number}`} phoneId={id} />
       ))}
     </main>
   </>,

@@ -26,7 +26,7 @@ function usePhoneTime(controls) {
 }
 
 // The app runs in a frame of its own, so that its window size and its dialogs are the phone's.
-export function Station({ controls, phoneId }) {
+export function Station({ controls, name, phoneId }) {
   const screen = useRef(null);
   const now = usePhoneTime(controls);
   const { airplane } = useSyncExternalStore(controls.subscribe, controls.get);
@@ -39,12 +39,12 @@ export function Station({ controls, phoneId }) {
             <span>{timeOf(now, TIMEZONE)}</span>
             <span>{airplane ? 'Airplane mode' : 'LTE'}</span>
           </div>
-          <iframe ref={screen} src={`phone.html?phone=${phoneId}`} title={`Phone ${phoneId}`} />
+          <iframe ref={screen} src={`phone.html?phone=${phoneId}`} title={name} />
         </div>
-        <aside aria-label={`Controls for phone ${phoneId}`} className="panel">
+        <aside aria-label={`${name} controls`} className="panel">
           <NotificationsSection now={now} />
           <section>
-            <h2>Phone {phoneId}</h2>
+            <h2>{name}</h2>
             <Toggle label="Airplane mode" name="airplane" />
             <Toggle label="Connected, but nothing answers" name="silentNetwork" />
             <Toggle label="App in background" name="background" />
