@@ -31,6 +31,10 @@ export const administrationSchema = careRecord({
   voided: z.boolean().default(false),
   voidReason: longText.nullish(),
 })
+  .refine((entry) => (entry.slotId == null) === (entry.scheduledAt == null), {
+    path: ['scheduledAt'],
+    error: 'validation:invalid',
+  })
   .refine(...needs('given', 'doseGiven'))
   .refine(...needs('refused', 'refusalReason'))
   .refine((entry) => entry.status === 'given' || entry.doseGiven == null, {

@@ -15,8 +15,10 @@ import {
 } from './fields.js';
 
 // Loose, so that an older app carries a newer one's fields along when it appends a version.
-const versionSchema = z.looseObject({
+export const versionSchema = z.looseObject({
   effectiveFrom: instant,
+  // The moment that its author named, where it reached the server after that and so began on arrival.
+  statedFrom: instant.nullish(),
   stopped: z.boolean().default(false),
   drugName: name,
   rxcui: shortText.nullish(),
@@ -27,22 +29,28 @@ const versionSchema = z.looseObject({
   times: z.array(clockTime).max(48),
   // The key of each time, in the same order. It stays with a dose that moves, and is the time itself when absent.
   timeKeys: z.array(name).nullish(),
+  // How many midnights each time has been moved across, in the same order.
+  dayShifts: z.array(wholeBetween(-366, 366)).nullish(),
   weekdays: z.array(wholeBetween(1, 7)).nullish(),
   everyDays: wholeBetween(1, 366).nullish(),
   startDate: day,
   endDate: day.nullish(),
   prn: z.boolean(),
   minIntervalHours: amount.nullish(),
+  // The most to give in any 24 hours, in the order's unit.
   maxPerDay: amount.nullish(),
   instructions: longText.nullish(),
   purpose: shortText.nullish(),
   prescriber: shortText.nullish(),
 });
 
+const hasKeyForEachTime = ({ times, timeKeys }) =>
+  (timeKeys ?? times).length === times.length && new Set(timeKeys ?? times).size === times.length;
+
 export const orderSchema = record({
   clientId: id,
   // An imported draft has a source and no versions yet, so it makes no slots.
-  versions: z.array(versionSchema),
+  versions: z.array(versionSchema.refine(hasKeyForEachTime, { path: ['times'], error: 'validation:invalid' })),
   source: z.looseObject({ drugName: name, rxcui: shortText.nullish(), dosageText: longText.nullish() }).nullish(),
   linkedOrderIds: z.array(id).max(100).nullish(),
   archived: z.boolean().default(false),

@@ -1,0 +1,115 @@
+import memoize from 'lodash/memoize.js';
+import uniqBy from 'lodash/uniqBy.js';
+
+import { addDays, dayOf, daysBetween, daysFrom, instantOf, weekdayOf } from './days.js';
+import { spansOf } from './order-versions.js';
+import { dosesOf } from './time-keys.js';
+
+// A search for the next dose gives up after the longest gap that an order can have.
+const LONGEST_GAP_DAYS = 366;
+
+// Thousands of orders share a handful of times.
+const instantOn = memoize(instantOf, (day, time, timezone) => day + time + timezone);
+
+export const byTime = (one, other) => one.scheduledAt - other.scheduledAt;
+
+const runsOn = ({ prn, stopped, startDate, endDate, weekdays, everyDays }, day) =>
+  !prn &&
+  !stopped &&
+  day >= startDate &&
+  (!endDate || day <= endDate) &&
+  (!weekdays?.length || weekdays.includes(weekdayOf(day))) &&
+  (!everyDays || daysBetween(startDate, day) % everyDays === 0);
+
+// The id names the day that the dose had before it crossed midnight, so phones with either version agree on it.
+const slotOf = (order, version, { time, key, shift }, day, timezone) => ({
+  id: `${order.id}_${shift ? addDays(day, -shift) : day}_${key}`,
+  orderId: order.id,
+  clientId: order.clientId,
+  day,
+  key,
+  shift,
+  time,
+  scheduledAt: instantOn(day, time, timezone),
+  version,
+});
+
+const versionSlots = (order, version, day, timezone) =>
+  runsOn(version, day) ? dosesOf(version).map((dose) => slotOf(order, version, dose, day, timezone)) : [];
+
+/** A day's slots for one version alone, given flat with its order's id and clientId. */
+export const slotsOn = (order, day, timezone) => uniqBy(versionSlots(order, order, day, timezone), 'id').sort(byTime);
+
+/*
+ * Follows one dose through the versions until its time comes, after which no version touches it. A dose moved to a time
+ * that has already passed keeps its old time for that day, so it is neither dropped nor overdue at once.
+ */
+function settle(order, spans, { day, key, shift }, timezone) {
+  let waiting = null;
+
+  for (const { version, from, until } of spans) {
+    const dose = dosesOf(version).find((one) => one.key === key);
+    const itsDay = dose && addDays(day, dose.shift - shift);
+    const slot = dose && runsOn(version, itsDay) ? slotOf(order, version, dose, itsDay, timezone) : null;
+
+    waiting = slot && slot.scheduledAt < from ? waiting && { ...waiting, version } : slot;
+    if (waiting && waiting.scheduledAt < until) break;
+  }
+
+  return waiting;
+}
+
+/** An order's slots on a day, through all its versions: [{ id, orderId, clientId, day, key, time, scheduledAt, version }]. */
+export function orderSlotsOn(order, day, timezone) {
+  const spans = spansOf(order);
+  const candidates = uniqBy(
+    spans.flatMap(({ version }) => versionSlots(order, version, day, timezone)),
+    'id',
+  );
+  const slots =
+    spans.length === 1
+      ? candidates.filter(({ scheduledAt }) => scheduledAt >= spans[0].from)
+      : candidates.map((slot) => settle(order, spans, slot, timezone)).filter((slot) => slot?.day === day);
+
+  return slots.sort(byTime);
+}
+
+/** The slots from one instant up to, and not including, another. */
+export const slotsBetween = (order, from, until, timezone) =>
+  daysFrom(dayOf(from, timezone), dayOf(until, timezone))
+    .flatMap((day) => orderSlotsOn(order, day, timezone))
+    .filter(({ scheduledAt }) => scheduledAt >= from && scheduledAt < until);
+
+function walk(order, at, { step, count, wanted }, timezone) {
+  const found = [];
+
+  for (
+    let day = dayOf(at, timezone), empty = 0;
+    found.length < count && empty <= LONGEST_GAP_DAYS;
+    day = addDays(day, step)
+  ) {
+    const slots = orderSlotsOn(order, day, timezone).filter(wanted);
+
+    found.push(...(step > 0 ? slots : slots.reverse()));
+    empty = slots.length > 0 ? 0 : empty + 1;
+  }
+
+  return found.slice(0, count);
+}
+
+/** Up to `count` slots at or after an instant. */
+export const nextSlots = (order, at, count, timezone) =>
+  walk(order, at, { step: 1, count, wanted: ({ scheduledAt }) => scheduledAt >= at }, timezone);
+
+/*
+ * The doses on either side of the order's newest version, as { last, next }, if the change brings them closer than half
+ * the new schedule's shortest gap: a weekly drug moved from Monday to Tuesday after Monday's dose. Otherwise null.
+ */
+export function crowdedDoses(order, timezone) {
+  const at = order.versions.at(-1).effectiveFrom;
+  const [last] = walk(order, at, { step: -1, count: 1, wanted: ({ scheduledAt }) => scheduledAt < at }, timezone);
+  const [next, ...later] = nextSlots(order, at, 8, timezone);
+  const gaps = later.slice(1).map((slot, index) => slot.scheduledAt - later[index].scheduledAt);
+
+  return last && gaps.length > 0 && next.scheduledAt - last.scheduledAt < Math.min(...gaps) / 2 ? { last, next } : null;
+}

@@ -1,0 +1,25 @@
+/** Holds as periods: each hold or absence with `until`, its own end or an earlier ending, and Infinity while it is open. */
+export function holdPeriods(holds) {
+  const endings = new Map();
+
+  for (const { endsHoldId, startAt, deleted } of holds) {
+    if (endsHoldId && !deleted) endings.set(endsHoldId, Math.min(startAt, endings.get(endsHoldId) ?? Infinity));
+  }
+
+  return holds
+    .filter(({ kind, deleted }) => kind !== 'end' && !deleted)
+    .map((hold) => ({ ...hold, until: Math.min(hold.endAt ?? Infinity, endings.get(hold.id) ?? Infinity) }));
+}
+
+/** The period that covers an order at an instant, or null. Without `orderId`, one that covers the whole client. */
+export const holdAt = (periods, { clientId, orderId }, at) =>
+  periods.find(
+    (hold) =>
+      hold.clientId === clientId &&
+      (!hold.orderId || hold.orderId === orderId) &&
+      hold.startAt <= at &&
+      at < hold.until,
+  ) ?? null;
+
+/** A caregiver marks a whole client away and back. Everything else is a supervisor's. `ended` is the hold that an ending names. */
+export const needsSupervisor = (hold, ended) => (ended ?? hold).kind !== 'away' || Boolean((ended ?? hold).orderId);
