@@ -69,6 +69,7 @@ export default defineConfig([
     languageOptions: { globals: globals.node },
   },
   { files: ['{bench,dev,tests}/**'], languageOptions: { globals: globals.browser } },
+  { files: ['src/native/*.test.{js,jsx}'], languageOptions: { globals: globals.jest } },
   { files: ['{domain,functions,src}/**'], rules: { 'no-console': 'error' } },
   forbid(['index.js', 'admin/**', 'functions/**', 'src/{firebase,native}/**']),
   forbid(['src/!(firebase|native)/**', 'src/*'], walls.native, walls.firebase),

@@ -1,0 +1,14 @@
+const preset = require('@react-native/jest-preset');
+
+// Libraries pick their code by platform, so every adapter is tested as each.
+const project = (platform) => ({
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: { ...preset.haste, defaultPlatform: platform },
+  roots: ['<rootDir>/src/native'],
+  clearMocks: true,
+  transform: { '\\.jsx$': 'babel-jest' },
+  transformIgnorePatterns: ['node_modules/(?!@?react-native|@rneui|@sentry)'],
+});
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };

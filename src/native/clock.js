@@ -1,0 +1,12 @@
+import BackgroundTimer from 'react-native-background-timer';
+
+export const clock = {
+  now: () => Date.now(),
+
+  // These timers outlast the screen but not a suspended app, so callers also compare times on return.
+  after(ms, callback) {
+    const timer = BackgroundTimer.setTimeout(callback, Math.max(0, ms));
+
+    return () => BackgroundTimer.clearTimeout(timer);
+  },
+};
