@@ -42,6 +42,7 @@ export const routes = {
   programEditor: 'ProgramEditor', // { id? }
 
   review: 'Review',
+  reviewItem: 'ReviewItem', // { id }
   auditTrail: 'AuditTrail',
 
   team: 'Team',

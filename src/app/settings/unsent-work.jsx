@@ -1,0 +1,49 @@
+import partition from 'lodash/partition.js';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { Button } from '#src/components/button.jsx';
+import { Screen } from '#src/components/layout/screen.jsx';
+import { Notice } from '#src/components/notice.jsx';
+import { RecordList } from '#src/components/record-list.jsx';
+import { useRecordTitle } from '#src/components/records/use-record-title.js';
+import { HeldCard, UnsentCard } from '#src/components/sync/unsent-card.jsx';
+import { useHeldWork } from '#src/components/sync/use-held-work.js';
+import { useAction } from '#src/hooks/use-action.js';
+import { selectSyncStatus, selectUnsent, syncNow } from '#src/store/sync-status.js';
+
+export function UnsentWorkScreen() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const titleOf = useRecordTitle();
+  const held = useHeldWork();
+  const [refused, waiting] = partition(useSelector(selectUnsent), 'refused');
+  const unreadable = useSelector((state) => selectSyncStatus(state).unreadableCount);
+  const sync = useAction(() => dispatch(syncNow()));
+
+  function renderItem({ item }) {
+    const title = titleOf(item.entity, item.record);
+
+    return item.changes ? <HeldCard conflict={item} title={title} /> : <UnsentCard title={title} work={item} />;
+  }
+
+  return (
+    <Screen
+      footer={<Button busy={sync.busy} icon="sync" title={t('sync:now')} onPress={sync.run} />}
+      scroll={false}
+      title={t('sync:title')}
+    >
+      <RecordList
+        data={[...refused, ...held, ...waiting]}
+        empty={
+          unreadable
+            ? null
+            : { icon: 'cloud-check-outline', title: t('sync:allSent'), message: t('sync:allSentDetail') }
+        }
+        header={unreadable ? <Notice message={t('sync:unreadable', { count: unreadable })} tone="danger" /> : null}
+        keyExtractor={(item) => item.id ?? item.record.id}
+        renderItem={renderItem}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '#src/components/card.jsx';
+import { Text } from '#src/components/text.jsx';
+import { useFormat } from '#src/hooks/use-format.js';
+
+import { Comparison } from './comparison.jsx';
+import { RecordFields } from './record-fields.jsx';
+
+// One entry of a record's history or of the audit trail.
+export function ChangeCard({ title, change: { authorName, at, reason, before, after } }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+
+  return (
+    <Card>
+      {title ? <Text variant="strong">{title}</Text> : null}
+      <Text variant="detail">{`${authorName} · ${format.dateTime(at)}`}</Text>
+      {reason ? <Text>{t('review:history.reason', { reason })}</Text> : null}
+      {before && after ? (
+        <Comparison
+          after={after}
+          afterLabel={t('review:history.after')}
+          before={before}
+          beforeLabel={t('review:history.before')}
+        />
+      ) : (
+        <RecordFields record={after ?? {}} />
+      )}
+    </Card>
+  );
+}

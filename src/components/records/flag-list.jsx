@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import { isUrgent } from '#domain/review.js';
+import { Chip } from '#src/components/chip.jsx';
+import { Column } from '#src/components/layout/column.jsx';
+import { Row } from '#src/components/layout/row.jsx';
+import { Notice } from '#src/components/notice.jsx';
+
+const toneOf = (flag) => (isUrgent(flag) ? 'danger' : 'warning');
+
+// Explains each flag in words or, when `compact`, names it on a chip.
+export function FlagList({ flags, compact }) {
+  const { t } = useTranslation();
+
+  if (!flags?.length) return null;
+
+  return compact ? (
+    <Row wrap gap="xs">
+      {flags.map((flag) => (
+        <Chip key={flag} label={t(`flags:${flag}.title`)} tone={toneOf(flag)} />
+      ))}
+    </Row>
+  ) : (
+    <Column gap="sm">
+      {flags.map((flag) => (
+        <Notice key={flag} message={t(`flags:${flag}.detail`)} title={t(`flags:${flag}.title`)} tone={toneOf(flag)} />
+      ))}
+    </Column>
+  );
+}

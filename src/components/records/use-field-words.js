@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '#src/hooks/use-format.js';
+import { useRecordsById } from '#src/hooks/use-record.js';
+
+const DAY_FIELDS = ['dob', 'waiverStart', 'waiverEnd', 'from', 'to'];
+const CHOICE_FIELDS = ['status', 'result', 'kind', 'reason', 'role', 'gender', 'rounding', 'report'];
+
+// Puts any record's fields into words. Only fields that have a label are for people to read.
+export function useFieldWords() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const programs = useRecordsById('programs');
+  const labels = t('fields:name', { returnObjects: true });
+  const choices = t('fields:value', { returnObjects: true });
+
+  function describeVersion({ drugName, dose, unit, route, times, prn, stopped }) {
+    const schedule = prn ? t('fields:asNeeded') : times.map(format.time).join(', ');
+
+    return `${drugName} ${format.number(dose)} ${unit}, ${route}, ${stopped ? t('fields:stopped') : schedule}`;
+  }
+
+  function describe(field, value) {
+    if (value == null || value === '') return '—';
+    if (value.length === 0) return t('fields:none');
+    if (typeof value === 'boolean') return value ? t('common:yes') : t('common:no');
+    if (field === 'at' || field.endsWith('At')) return format.dateTime(value);
+    if (field === 'versions') return describeVersion(value.at(-1));
+    if (field === 'about') return value.map((flag) => t(`flags:${flag}.title`)).join(', ');
+    if (field === 'programIds') return value.map((id) => programs.get(id)?.name).join(', ');
+    if (DAY_FIELDS.includes(field)) return format.date(value);
+
+    return CHOICE_FIELDS.includes(field) && Object.hasOwn(choices, value) ? choices[value] : [value].flat().join(', ');
+  }
+
+  return { labels, describe, readable: (values) => Object.keys(labels).filter((field) => values[field] !== undefined) };
+}

@@ -1,0 +1,4 @@
+const EXPLAINED = ['unreachable', 'timeout', 'signed-out', 'denied', 'failed'];
+
+// The server's failures all have one of these codes, so any other comes from the phone's storage.
+export const failureKey = (code) => `sync:failure.${EXPLAINED.includes(code) ? code : 'storage'}`;

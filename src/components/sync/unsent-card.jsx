@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { Button } from '#src/components/button.jsx';
+import { Byline } from '#src/components/byline.jsx';
+import { Card } from '#src/components/card.jsx';
+import { Row } from '#src/components/layout/row.jsx';
+import { RecordFields } from '#src/components/records/record-fields.jsx';
+import { useOpenRecord } from '#src/components/records/use-open-record.js';
+import { Text } from '#src/components/text.jsx';
+import { useConfirm } from '#src/confirm/use-confirm.js';
+import { useAction } from '#src/hooks/use-action.js';
+import { discardRefused, retryRefused } from '#src/store/sync-status.js';
+
+import { failureKey } from './failure-key.js';
+
+export function UnsentCard({ title, work }) {
+  const { t } = useTranslation();
+  const { record, refused, lastError } = work;
+
+  return (
+    <Card>
+      <Text variant="strong">{title}</Text>
+      <Byline at={record.updatedAt} record={{ ...record, sync: refused ? 'refused' : 'pending' }} />
+      {refused ? (
+        <Refusal work={work} />
+      ) : (
+        <Text>{[lastError && t(failureKey(lastError)), t('sync:waiting')].join(' ').trim()}</Text>
+      )}
+    </Card>
+  );
+}
+
+function Refusal({ work: { entity, record, lastError } }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const confirm = useConfirm();
+  const open = useOpenRecord();
+  const retry = useAction(() => dispatch(retryRefused()));
+  const discard = useAction(async () => {
+    const question = {
+      title: t('sync:discard.title'),
+      message: t('sync:discard.message'),
+      confirmLabel: t('sync:discard.confirm'),
+    };
+
+    if (await confirm({ ...question, danger: true })) await dispatch(discardRefused(record.id));
+  });
+
+  return (
+    <>
+      <Text>{t([`sync:refusal.${lastError}`, 'sync:refusal.notAllowed'])}</Text>
+      <RecordFields record={record} />
+      <Row wrap>
+        <Button compact title={t('sync:open')} variant="outline" onPress={() => open(entity, record)} />
+        <Button compact busy={retry.busy} title={t('common:retry')} variant="outline" onPress={retry.run} />
+        <Button compact title={t('sync:discard.action')} variant="dangerOutline" onPress={discard.run} />
+      </Row>
+    </>
+  );
+}
+
+export function HeldCard({ title, conflict }) {
+  const { t } = useTranslation();
+
+  return (
+    <Card>
+      <Text variant="strong">{title}</Text>
+      <Byline record={{ ...conflict, held: true }} />
+      <Text>{t(`sync:held.${conflict.cause}`)}</Text>
+      <RecordFields record={conflict.changes} />
+    </Card>
+  );
+}

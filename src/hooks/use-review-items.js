@@ -1,0 +1,42 @@
+import { useMemo } from 'react';
+
+import { inOrderOfUrgency } from '#domain/review.js';
+import { isOpenTooLong } from '#domain/visit-span.js';
+
+import { useAccount } from './use-account.js';
+import { useNow } from './use-now.js';
+import { useRecords } from './use-records.js';
+
+// Nothing is written when a visit runs past its limit, so the phone makes that item, and only an end time clears it.
+const forgottenVisit = (visit) => ({
+  ...visit,
+  id: `open_${visit.id}`,
+  entity: 'visits',
+  recordId: visit.id,
+  record: visit,
+  flags: ['openTooLong'],
+});
+
+// Everything that waits for a supervisor, most urgent first, in the shape of a result of useRecords.
+export function useReviewItems() {
+  const open = useAccount().isSupervisor ? { current: true } : null;
+  const conflicts = useRecords('conflicts', open);
+  const alerts = useRecords('alerts', open);
+  const visits = useRecords('visits', open);
+  const now = useNow();
+
+  return useMemo(() => {
+    const sources = [conflicts, alerts, visits];
+
+    return {
+      records: inOrderOfUrgency([
+        ...conflicts.records.map((item) => ({ ...item, collection: 'conflicts' })),
+        ...alerts.records.map((item) => ({ ...item, collection: 'alerts' })),
+        ...visits.records.filter((visit) => isOpenTooLong(visit, now)).map(forgottenVisit),
+      ]),
+      loading: sources.some(({ loading }) => loading),
+      complete: sources.every(({ complete }) => complete),
+      downloading: sources.some(({ downloading }) => downloading),
+    };
+  }, [conflicts, alerts, visits, now]);
+}
