@@ -3,5 +3,4 @@ import { initializeApp } from 'firebase-admin/app';
 initializeApp();
 
 export { pushChanges } from './push/push-changes.js';
-export { resolveReview } from './review/resolve-review.js';
 export { beginSignIn, exchangeFhirCode } from './sign-in/callables.js';
