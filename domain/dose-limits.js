@@ -8,6 +8,8 @@ import { versionAt } from './order-versions.js';
 import { ordersOfDrug } from './same-drug.js';
 import { wasGiven } from './slot-status.js';
 
+const LONGEST_REACH_DAYS = 31;
+
 /** The given doses of an order's drug, newest first, each as { entry, amount } in the unit of `version`. */
 export function dosesOfDrug({ order, orders, entries }, version) {
   const related = new Map(ordersOfDrug(order, orders).map((one) => [one.id, one]));
@@ -43,4 +45,15 @@ export function passedLimits(entry, version, others) {
       gapTo(nearest) < minIntervalHours * HOUR && { name: 'tooSoon', other: nearest.entry },
     maxPerDay && total > maxPerDay && { name: 'overMaximum', total },
   ].filter(Boolean);
+}
+
+/** How many days before or after a dose these orders' limits can reach. */
+export function limitReachDays(orders) {
+  const hours = orders.flatMap(({ versions }) =>
+    versions.map(({ prn, minIntervalHours, maxPerDay }) =>
+      prn ? Math.max(minIntervalHours ?? 0, maxPerDay ? 24 : 0) : 0,
+    ),
+  );
+
+  return Math.min(Math.ceil(Math.max(0, ...hours) / 24), LONGEST_REACH_DAYS);
 }

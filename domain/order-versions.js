@@ -40,7 +40,7 @@ export function withVersion(order, fields, effectiveFrom) {
   const earlier = spansOf({ versions }).flatMap(({ version, from }) => (from <= effectiveFrom ? [version] : []));
   const next = { ...(earlier.at(-1) ?? versions.at(-1)), ...fields, effectiveFrom, statedFrom: null, stopped: false };
 
-  return [...versions, { ...next, ...keyTimes(next, earlier) }];
+  return [...versions, { ...next, ...keyTimes(next, earlier, versions.length) }];
 }
 
 /** The order's versions and one that stops it. Archiving an order stops it too. */

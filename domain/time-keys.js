@@ -36,7 +36,7 @@ function moveOf(dose, time, mayCross) {
  * Gives each time of `next` the key of the nearest dose in the `earlier` versions, so that a dose which moves is still the
  * same dose. Removed doses are matched last, which makes removing a time and then adding one the same as moving it.
  */
-export function keyTimes(next, earlier) {
+export function keyTimes(next, earlier, serial) {
   const times = next.prn ? [] : uniq(next.times).sort();
   const previous = earlier.at(-1);
   const known = new Map(
@@ -58,7 +58,7 @@ export function keyTimes(next, earlier) {
 
   return {
     times,
-    timeKeys: times.map((time) => placed.get(time)?.key ?? (known.has(time) ? `${time}-${known.size}` : time)),
+    timeKeys: times.map((time) => placed.get(time)?.key ?? (known.has(time) ? `${time}-${serial}` : time)),
     dayShifts: times.map((time) => placed.get(time)?.shift ?? 0),
   };
 }

@@ -1,0 +1,35 @@
+import { holdAt, holdPeriods } from '../../../domain/holds.js';
+import { ofClient, reflagDosesSince } from './dose-records.js';
+import { closeAlert, resweep } from './missed-doses.js';
+
+async function closeExplained(unit, clientId) {
+  const [holds, alerts] = await Promise.all([
+    ofClient(unit, 'holds', clientId),
+    unit.find('alerts', [
+      ['clientId', '==', clientId],
+      ['entity', '==', 'medOrders'],
+      ['status', '==', 'open'],
+    ]),
+  ]);
+  const periods = holdPeriods(holds);
+
+  for (const alert of alerts) {
+    if (alert.slot && holdAt(periods, { clientId, orderId: alert.recordId }, alert.slot.scheduledAt))
+      closeAlert(unit, alert);
+  }
+}
+
+// A hold is often entered after it began, and an ending after the client came back.
+export const holdRules = {
+  async after(unit, { clientId, orderId, endsHoldId, startAt }, { annotate }) {
+    if (endsHoldId) {
+      const ended = await unit.get('holds', endsHoldId);
+
+      await resweep(unit, { clientId, from: Math.max(startAt, ended.startAt), until: ended.endAt ?? Infinity });
+    } else {
+      await closeExplained(unit, clientId);
+    }
+
+    await reflagDosesSince(unit, { clientId, orderId, since: startAt, annotate });
+  },
+};

@@ -1,0 +1,62 @@
+import { dayOf } from '../../../domain/days.js';
+import { chartSlots, isOpen } from '../../../domain/slot-status.js';
+import { reviewItem, reviseReviewItem } from '../records/review-items.js';
+import { ofClient, ofClientDays, slotItemId } from './dose-records.js';
+
+export const SWEEP = { collection: 'sweeps', id: 'missedDoses' };
+
+export const missedAlertOf = (unit, slotId) => unit.get('alerts', slotItemId('missedDose', slotId));
+
+export function closeAlert(unit, alert) {
+  if (alert?.status === 'open') reviseReviewItem(unit, 'alerts', alert, { status: 'closed', flags: [] });
+}
+
+function raise(unit, { slot, order, alert }) {
+  const { id, day, scheduledAt, version } = slot;
+  const item = reviewItem(unit, {
+    id: slotItemId('missedDose', id),
+    entity: 'medOrders',
+    record: { ...order, versions: [version] },
+    flags: ['missedDose'],
+    slot: { id, day, scheduledAt, drugName: version.drugName },
+    day,
+    // The order's author did not miss the dose.
+    userId: null,
+    authorName: null,
+    resolution: null,
+  });
+
+  // One that still has its flag is open already, or a supervisor has dealt with it.
+  if (!alert?.flags.length) reviseReviewItem(unit, 'alerts', alert ?? item, item);
+}
+
+/** Raises an alert for each of a client's slots, from one instant up to another, that nothing accounts for. */
+export async function raiseMissedDoses(unit, { clientId, from, until }) {
+  const { timezone } = unit.agency;
+  const days = { from: dayOf(from, timezone), to: dayOf(until, timezone) };
+  const [client, orders, holds, entries, omissions] = await Promise.all([
+    unit.get('clients', clientId),
+    ...['medOrders', 'holds'].map((entity) => ofClient(unit, entity, clientId)),
+    ...['medAdmins', 'omissions'].map((entity) => ofClientDays(unit, entity, { clientId, ...days, margin: 1 })),
+  ]);
+  const live = client.deleted ? [] : orders.filter(({ deleted }) => !deleted);
+  const missed = chartSlots({ client, orders: live, holds, entries, omissions, ...days, timezone }).filter(
+    (slot) => isOpen(slot) && slot.scheduledAt >= from && slot.scheduledAt < until,
+  );
+  const alerts = await Promise.all(missed.map(({ id }) => missedAlertOf(unit, id)));
+
+  missed.forEach((slot, index) =>
+    raise(unit, { slot, order: live.find(({ id }) => id === slot.orderId), alert: alerts[index] }),
+  );
+}
+
+/** For slots that open again behind the sweep, as when an entry is voided. */
+export async function resweep(unit, { clientId, ...period }) {
+  const swept = await unit.get(SWEEP.collection, SWEEP.id);
+
+  if (!swept) return;
+
+  const [from, until] = [Math.max(period.from, swept.since), Math.min(period.until, swept.claimed)];
+
+  if (from < until) await raiseMissedDoses(unit, { clientId, from, until });
+}

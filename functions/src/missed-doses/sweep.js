@@ -1,0 +1,64 @@
+import chunk from 'lodash/chunk.js';
+import uniq from 'lodash/uniq.js';
+
+import { DAY, MINUTE } from '../../../domain/days.js';
+import { slotsBetween } from '../../../domain/dose-slots.js';
+import { DOSE_WINDOW, stands } from '../../../domain/slot-status.js';
+import { raiseMissedDoses, SWEEP } from '../care/missed-doses.js';
+import { inUnit } from '../records/unit-of-work.js';
+
+// After a long outage the sweep catches up over several runs.
+const LONGEST_STEP = 7 * DAY;
+const CLIENTS_PER_TRANSACTION = 10;
+
+// Most doses are recorded, so plain reads narrow the agency down before any transaction begins.
+async function suspectClientIds(database, agency, { from, until }) {
+  const find = (collection, where) => database.find(agency.id, { collection, where });
+  const inPeriod = [
+    ['scheduledAt', '>=', from],
+    ['scheduledAt', '<=', until],
+  ];
+  const [orders, ...recorded] = await Promise.all([
+    find('medOrders', [['archived', '==', false]]),
+    find('medAdmins', inPeriod),
+    find('omissions', inPeriod),
+  ]);
+  const settled = new Set(
+    recorded
+      .flat()
+      .filter(stands)
+      .map(({ slotId }) => slotId),
+  );
+  const suspect = (order) => slotsBetween(order, from, until, agency.timezone).some(({ id }) => !settled.has(id));
+
+  return uniq(orders.filter(suspect).map(({ clientId }) => clientId));
+}
+
+/*
+ * Raises an alert for each dose that has become overdue since the last sweep. The watermark's `claimed` moves first, so
+ * that a slot which reopens meanwhile is looked at again, and `until` moves last, so that a failed sweep is repeated.
+ */
+export async function sweepAgency({ database, agency, now }) {
+  const transact = (work) => inUnit(database, { agency, now }, work);
+  const overdue = Math.floor((now - DOSE_WINDOW) / MINUTE) * MINUTE + 1;
+  const first = { id: SWEEP.id, since: overdue - DAY, until: overdue - DAY, claimed: 0 };
+  const advance = (field, to) =>
+    transact(async (unit) => {
+      const mark = (await unit.get(SWEEP.collection, SWEEP.id)) ?? first;
+
+      return to(mark) > mark[field] ? unit.put(SWEEP.collection, { ...mark, [field]: to(mark) }) : mark;
+    });
+  const { until: from, claimed: until } = await advance('claimed', (mark) =>
+    Math.min(overdue, mark.until + LONGEST_STEP),
+  );
+
+  if (from >= until) return;
+
+  for (const clientIds of chunk(await suspectClientIds(database, agency, { from, until }), CLIENTS_PER_TRANSACTION)) {
+    await transact((unit) =>
+      Promise.all(clientIds.map((clientId) => raiseMissedDoses(unit, { clientId, from, until }))),
+    );
+  }
+
+  await advance('until', () => until);
+}
