@@ -1,6 +1,6 @@
 import { CLOCK_TOLERANCE } from './arrival-flags.js';
 import { slotsBetween } from './dose-slots.js';
-import { withStop } from './order-versions.js';
+import { onlyAppends, withStop, withVersion } from './order-versions.js';
 
 function onArrival(order, version, { now, timezone }) {
   const stated = version.effectiveFrom;
@@ -23,4 +23,15 @@ export function versionsOnArrival(order, before, arrival) {
   return (order.archived || order.deleted) && !versions.at(-1)?.stopped
     ? withStop({ versions }, arrival.now)
     : versions;
+}
+
+/** Applies a change that lost to another. Its own versions go on top of the order's, from `now` at the earliest. */
+export function withLostVersions(order, lost, now) {
+  const own = lost.filter((version, index) => !onlyAppends([version], [order.versions[index]]));
+
+  return own.reduce((versions, version) => {
+    const from = Math.max(version.effectiveFrom, now);
+
+    return version.stopped ? withStop({ versions }, from) : withVersion({ versions }, version, from);
+  }, order.versions);
 }

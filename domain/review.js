@@ -1,7 +1,31 @@
 // Why a record can be before a supervisor, most urgent first. The first list can harm a client.
-const URGENT = ['doubleDose', 'importDeceased', 'importStopped', 'importChanged', 'injury'];
+const URGENT = [
+  'doubleDose',
+  'reaction',
+  'overMaximum',
+  'tooSoon',
+  'orderStopped',
+  'givenOnHold',
+  'missedDose',
+  'importDeceased',
+  'importStopped',
+  'importChanged',
+  'injury',
+];
 
-const ROUTINE = ['held', 'conflict', 'timeRequest', 'notAssigned', 'archivedClient', 'futureTime'];
+const ROUTINE = [
+  'held',
+  'conflict',
+  'doseDiffers',
+  'refusedDose',
+  'omittedDose',
+  'earlyDose',
+  'lateDose',
+  'timeRequest',
+  'notAssigned',
+  'archivedClient',
+  'futureTime',
+];
 
 const RANKS = new Map([...URGENT, ...ROUTINE].map((flag, rank) => [flag, rank]));
 

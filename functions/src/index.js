@@ -2,5 +2,6 @@ import { initializeApp } from 'firebase-admin/app';
 
 initializeApp();
 
+export { sweepAllMissedDoses, sweepMissedDoses } from './missed-doses/triggers.js';
 export { pushChanges } from './push/push-changes.js';
 export { beginSignIn, exchangeFhirCode } from './sign-in/callables.js';

@@ -11,16 +11,16 @@ import { useField } from './use-field.js';
 // The number pads of iOS have no minus sign.
 const SIGNED_KEYBOARD = Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation';
 
-export function NumberField({ whole, signed, unit, ...props }) {
+export function NumberField({ whole, signed, unit, parse = parseNumber, ...props }) {
   const styles = useStyles();
-  const { value, change, onBlur, frame, rest } = useField(props, (typed) => problemWith(typed, parseNumber));
+  const { value, change, onBlur, frame, rest } = useField(props, (typed) => problemWith(typed, parse));
   const pad = whole ? 'number-pad' : 'decimal-pad';
 
   return (
     <FieldFrame {...frame}>
       <TypedInput
         keyboardType={signed ? SIGNED_KEYBOARD : pad}
-        parse={parseNumber}
+        parse={parse}
         right={
           unit ? (
             <Text color="muted" style={styles.unit}>

@@ -1,5 +1,6 @@
 import { doseFlags } from '../../../domain/dose-flags.js';
 import { limitReachDays } from '../../../domain/dose-limits.js';
+import { sameValue } from '../../../domain/revisions.js';
 import { ordersOfDrug } from '../../../domain/same-drug.js';
 import { stands } from '../../../domain/slot-status.js';
 import { ofClient, ofClientDays } from './dose-records.js';
@@ -33,6 +34,9 @@ async function keepMissedInStep(unit, record) {
 
 export const doseRules = {
   gather,
+
+  refusal: (unit, { before, after }) =>
+    before && ['slotId', 'scheduledAt'].some((field) => !sameValue(before[field], after[field])) && 'notAllowed',
 
   flags: doseFlags,
 

@@ -1,4 +1,5 @@
-import { holdAt, holdPeriods } from '../../../domain/holds.js';
+import { isSupervisor } from '../../../domain/access.js';
+import { holdAt, holdPeriods, needsSupervisor } from '../../../domain/holds.js';
 import { ofClient, reflagDosesSince } from './dose-records.js';
 import { closeAlert, resweep } from './missed-doses.js';
 
@@ -19,8 +20,14 @@ async function closeExplained(unit, clientId) {
   }
 }
 
-// A hold is often entered after it began, and an ending after the client came back.
 export const holdRules = {
+  async refusal(unit, { after: hold, user }) {
+    const ended = hold.endsHoldId && (await unit.get('holds', hold.endsHoldId));
+
+    return !isSupervisor(user) && needsSupervisor(hold, ended) && 'notAllowed';
+  },
+
+  // A hold is often entered after it began, and an ending after the client came back.
   async after(unit, { clientId, orderId, endsHoldId, startAt }, { annotate }) {
     if (endsHoldId) {
       const ended = await unit.get('holds', endsHoldId);

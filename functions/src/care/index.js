@@ -1,10 +1,14 @@
 import { clientRules } from './clients.js';
+import { doseRules, omissionRules } from './doses.js';
+import { holdRules } from './holds.js';
+import { orderRules } from './orders.js';
 import { timeRequestRules, visitRules } from './visits.js';
 
 /*
  * What the server does for each kind of record besides storing it. Every part is optional.
  *
  * gather(unit, record)               reads what the other parts need; a push calls it early so that reads go out together
+ * refusal(unit, { before, after, user })      why a pushed change may not be made, where that takes more than its author
  * stamp(record, gathered, request)   fields that the server keeps on the record
  * flags(record, gathered, unit)      the care rules that it breaks, which put it before a supervisor
  * after(unit, record, { before, annotate })   effects on other records
@@ -14,6 +18,11 @@ import { timeRequestRules, visitRules } from './visits.js';
  */
 export const careRules = {
   clients: clientRules,
+
+  medOrders: orderRules,
+  medAdmins: doseRules,
+  omissions: omissionRules,
+  holds: holdRules,
 
   visits: visitRules,
   timeRequests: timeRequestRules,

@@ -1,8 +1,13 @@
-import { versionsOnArrival } from '../../../domain/order-arrival.js';
-import { asStated } from '../../../domain/order-versions.js';
+import { versionsOnArrival, withLostVersions } from '../../../domain/order-arrival.js';
+import { asStated, onlyAppends } from '../../../domain/order-versions.js';
 import { reflagDosesSince } from './dose-records.js';
 
 export const orderRules = {
+  refusal: (unit, { before, after }) => !onlyAppends(before?.versions, after.versions) && 'notAllowed',
+
+  adopt: (current, changes, { now }) =>
+    changes.versions ? { ...changes, versions: withLostVersions(current, changes.versions, now) } : changes,
+
   stamp: (order, gathered, { before, now, agency }) => ({
     versions: versionsOnArrival(order, before, { now, timezone: agency.timezone }),
   }),

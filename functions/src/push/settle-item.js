@@ -87,8 +87,14 @@ export async function settleItem(unit, { user, item: sent, clockErrorMs }) {
   if (current && !entities[entity].schema.safeParse({ ...current, ...changes }).success)
     return { status: 'refused', cause: 'malformed' };
 
+  const refusal = await careRules[entity]?.refusal?.(unit, {
+    before: current,
+    after: { ...current, ...changes },
+    user,
+  });
   const { updatedAt } = item.record;
 
+  if (refusal) return { status: 'refused', cause: refusal };
   if (changes)
     await commit(unit, { entity, before: current, changes, actor: user, opId, reason, updatedAt, clockErrorMs });
 

@@ -1,0 +1,11 @@
+import { Platform } from 'react-native';
+
+import { parseDose } from '#domain/dose-amounts.js';
+import { NumberField } from '#src/forms/number-field.jsx';
+
+// The decimal pads have no slash for "1/2".
+const KEYBOARD = Platform.OS === 'android' ? 'phone-pad' : 'numbers-and-punctuation';
+
+export function DoseField(props) {
+  return <NumberField keyboardType={KEYBOARD} parse={parseDose} {...props} />;
+}
