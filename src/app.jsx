@@ -1,0 +1,38 @@
+import { ThemeProvider } from '@rneui/themed';
+import { useEffect, useState } from 'react';
+import { StatusBar } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { SessionGate } from './app/auth/session-gate.jsx';
+import { ErrorBoundary } from './errors/error-boundary.jsx';
+import { ServicesContext } from './hooks/use-services.js';
+import { SessionContext } from './hooks/use-session.js';
+import { startI18n } from './i18n/i18n.js';
+import { createSession } from './session/session.js';
+import { theme } from './theme/theme.js';
+
+export function App({ services }) {
+  const [session] = useState(() => createSession(services));
+
+  useEffect(() => {
+    startI18n(services);
+    session.start();
+
+    return () => void session.stop();
+  }, [services, session]);
+
+  return (
+    <ServicesContext value={services}>
+      <SafeAreaProvider>
+        <ThemeProvider theme={theme}>
+          <StatusBar barStyle="light-content" />
+          <SessionContext value={session}>
+            <ErrorBoundary>
+              <SessionGate />
+            </ErrorBoundary>
+          </SessionContext>
+        </ThemeProvider>
+      </SafeAreaProvider>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,28 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PinScreen } from '#src/components/auth/pin-screen.jsx';
+import { useSession } from '#src/hooks/use-session.js';
+
+export function ChoosePin() {
+  const { t } = useTranslation('auth');
+  const session = useSession();
+  const [first, setFirst] = useState(null);
+  const [differed, setDiffered] = useState(false);
+
+  async function enter(digits) {
+    if (digits === first) return session.choosePin(digits);
+    setDiffered(first !== null);
+    setFirst(first ? null : digits);
+  }
+
+  return (
+    <PinScreen
+      error={differed ? t('pin.differed') : null}
+      link={first ? { title: t('common:form.startOver'), onPress: () => setFirst(null) } : null}
+      message={t(first ? 'pin.repeatMessage' : 'pin.chooseMessage')}
+      title={t(first ? 'pin.repeat' : 'pin.choose')}
+      onEnter={enter}
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import { makeStyles } from '@rneui/themed';
+import { StyleSheet, View } from 'react-native';
+
+import { Mark } from '#src/components/mark.jsx';
+import { useServiceValue } from '#src/hooks/use-service-value.js';
+import { useServices } from '#src/hooks/use-services.js';
+import { useSession, useSessionState } from '#src/hooks/use-session.js';
+import { screenOf } from '#src/session/reducer.js';
+
+import { ChoosePin } from './choose-pin.jsx';
+import { HandOver } from './hand-over.jsx';
+import { OfferBiometrics } from './offer-biometrics.jsx';
+import { RecordsTrouble } from './records-trouble.jsx';
+import { SignIn } from './sign-in.jsx';
+import { SignedInApp } from './signed-in-app.jsx';
+import { Unlock } from './unlock.jsx';
+
+const GATES = {
+  'sign-in': SignIn,
+  'choose-pin': ChoosePin,
+  'offer-biometrics': OfferBiometrics,
+  unlock: Unlock,
+  'hand-over': HandOver,
+  'key-unreadable': RecordsTrouble,
+  'key-missing': RecordsTrouble,
+  'format-newer': RecordsTrouble,
+};
+
+export function SessionGate() {
+  const styles = useStyles();
+  const session = useSession();
+  const state = useSessionState();
+  const presence = useServiceValue(useServices().lifecycle, 'active');
+  const screen = screenOf(state);
+  const Gate = GATES[screen];
+  const covered = presence !== 'active' || screen === 'waiting';
+
+  // Typing on the keyboard touches no view, so changes count as activity too.
+  return (
+    <View
+      style={styles.root}
+      onChangeCapture={session.touch}
+      onKeyDownCapture={session.touch}
+      onStartShouldSetResponderCapture={session.touch}
+    >
+      {state.vault === 'open' ? <SignedInApp covered={covered} locked={screen !== 'app'} /> : null}
+      {Gate ? <Gate key={screen} inBackground={presence === 'background'} screen={screen} state={state} /> : null}
+      {covered ? (
+        <View style={[StyleSheet.absoluteFill, styles.cover]} testID="cover">
+          <Mark size={128} />
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  root: { backgroundColor: colors.evening, flex: 1 },
+  cover: { alignItems: 'center', backgroundColor: colors.evening, justifyContent: 'center' },
+}));

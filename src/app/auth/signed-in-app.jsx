@@ -1,0 +1,48 @@
+import { memo, useEffect, useState } from 'react';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Provider } from 'react-redux';
+
+import { ConfirmProvider } from '#src/confirm/confirm-provider.jsx';
+import { ConcealedContext } from '#src/hooks/use-concealed.js';
+import { useSession } from '#src/hooks/use-session.js';
+import { MainNavigator } from '#src/navigation/main-navigator.jsx';
+import { ToastProvider } from '#src/toast/toast-provider.jsx';
+
+const Screens = memo(MainNavigator);
+
+// It stays mounted under the lock, so that unlocking returns to the same screen with what was typed.
+export function SignedInApp({ covered, locked }) {
+  const [store] = useState(useSession().store);
+  const [entered, setEntered] = useState(false);
+
+  if (!locked && !entered) setEntered(true);
+
+  useEffect(() => {
+    if (!locked) return undefined;
+    Keyboard.dismiss();
+    if (Platform.OS !== 'android') return undefined;
+
+    // Back would otherwise close the hidden screens one by one.
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      BackHandler.exitApp();
+
+      return true;
+    });
+
+    return () => subscription.remove();
+  }, [locked]);
+
+  return (
+    <View style={locked ? styles.hidden : styles.shown}>
+      <Provider store={store}>
+        <ConcealedContext value={locked || covered}>
+          <ToastProvider>
+            <ConfirmProvider>{entered ? <Screens /> : null}</ConfirmProvider>
+          </ToastProvider>
+        </ConcealedContext>
+      </Provider>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ shown: { flex: 1 }, hidden: { display: 'none' } });

@@ -1,0 +1,63 @@
+import { makeStyles } from '@rneui/themed';
+import chunk from 'lodash/chunk.js';
+import clamp from 'lodash/clamp.js';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Icon } from '../icon.jsx';
+import { Column } from '../layout/column.jsx';
+import { Row } from '../layout/row.jsx';
+import { Text } from '../text.jsx';
+import { Touchable } from '../touchable.jsx';
+
+const KEYS_PER_SCREEN_HEIGHT = 13;
+
+/** The app's own keys, so that no third-party keyboard ever sees the PIN. */
+export function Keypad({ disabled, extraKey, onDigit, onErase }) {
+  const styles = useStyles({ height: useWindowDimensions().height });
+  const { t } = useTranslation('auth');
+  const digitKey = (digit) => ({ label: digit, onPress: () => onDigit(digit) });
+  const eraseKey = { icon: 'backspace-outline', label: t('pin.erase'), onPress: onErase };
+  const keys = [...[...'123456789'].map(digitKey), extraKey, digitKey('0'), eraseKey];
+
+  function renderKey(key) {
+    if (!key) return <View key="gap" style={styles.key} />;
+
+    return (
+      <Touchable
+        key={key.label}
+        disabled={disabled}
+        label={key.label}
+        style={[styles.key, !key.icon && styles.digit]}
+        onPress={key.onPress}
+      >
+        {key.icon ? (
+          <Icon color="onEvening" name={key.icon} size={28} />
+        ) : (
+          <Text color="onEvening" maxFontSizeMultiplier={1.4} variant="figure">
+            {key.label}
+          </Text>
+        )}
+      </Touchable>
+    );
+  }
+
+  return (
+    <Column style={styles.pad}>
+      {chunk(keys, 3).map((row, index) => (
+        <Row key={index}>{row.map(renderKey)}</Row>
+      ))}
+    </Column>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, sizes }, { height }) => ({
+  pad: { alignSelf: 'center', maxWidth: 340, width: '100%' },
+  key: {
+    alignItems: 'center',
+    flex: 1,
+    justifyContent: 'center',
+    minHeight: clamp(height / KEYS_PER_SCREEN_HEIGHT, sizes.target, 68),
+  },
+  digit: { backgroundColor: colors.eveningRaised, borderRadius: radius.card },
+}));

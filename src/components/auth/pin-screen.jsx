@@ -1,0 +1,78 @@
+import { makeStyles } from '@rneui/themed';
+import range from 'lodash/range.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useAction } from '#src/hooks/use-action.js';
+import { useAnnouncement } from '#src/hooks/use-announcement.js';
+import { PIN_LENGTH } from '#src/session/rules.js';
+
+import { Button } from '../button.jsx';
+import { Column } from '../layout/column.jsx';
+import { Row } from '../layout/row.jsx';
+import { Text } from '../text.jsx';
+import { GateScreen } from './gate-screen.jsx';
+import { Keypad } from './keypad.jsx';
+
+/** Calls `onEnter` at the sixth digit. The error and the link keep their room, so the keys never move under a thumb. */
+export function PinScreen({ title, message, error, disabled, extraKey, link, onEnter }) {
+  const styles = useStyles();
+  const { t } = useTranslation('auth');
+  const [digits, setDigits] = useState('');
+  const [failure, setFailure] = useState(null);
+  const enter = useAction((pin) => onEnter(pin).finally(() => setDigits('')), { onFailure: setFailure });
+  const problem = failure ?? error;
+
+  useAnnouncement(problem);
+
+  function type(digit) {
+    const typed = digits + digit;
+
+    setDigits(typed);
+    setFailure(null);
+    if (typed.length === PIN_LENGTH) enter.run(typed);
+  }
+
+  return (
+    <GateScreen
+      footer={
+        <>
+          <Keypad
+            disabled={disabled || enter.busy}
+            extraKey={extraKey}
+            onDigit={type}
+            onErase={() => setDigits(digits.slice(0, -1))}
+          />
+          <View style={styles.link}>{link ? <Button compact variant="clearLight" {...link} /> : null}</View>
+        </>
+      }
+      markSize={72}
+      message={message}
+      title={title}
+    >
+      <Column align="center" gap="md">
+        <Row
+          accessible
+          aria-label={t('pin.progress', { typed: digits.length, length: PIN_LENGTH })}
+          gap="lg"
+          role="img"
+        >
+          {range(PIN_LENGTH).map((index) => (
+            <View key={index} style={[styles.dot, index < digits.length && styles.filled]} />
+          ))}
+        </Row>
+        <Text center color="lamp" role="alert" style={styles.problem} variant="label">
+          {problem}
+        </Text>
+      </Column>
+    </GateScreen>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, sizes, type }) => ({
+  dot: { borderColor: colors.onEveningMuted, borderRadius: radius.round, borderWidth: 2, height: 16, width: 16 },
+  filled: { backgroundColor: colors.lamp, borderColor: colors.lamp },
+  problem: { minHeight: type.label.lineHeight },
+  link: { minHeight: sizes.target },
+}));

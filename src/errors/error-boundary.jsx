@@ -1,0 +1,36 @@
+import { Component } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '#src/components/button.jsx';
+import { EmptyState } from '#src/components/empty-state.jsx';
+import { Screen } from '#src/components/layout/screen.jsx';
+import { ServicesContext } from '#src/hooks/use-services.js';
+
+// The session and the store live outside React, so drawing the children afresh loses nothing.
+export class ErrorBoundary extends Component {
+  static contextType = ServicesContext;
+
+  static getDerivedStateFromError() {
+    return { failed: true };
+  }
+
+  state = { failed: false };
+
+  componentDidCatch(error) {
+    this.context.crashReports.capture(error, 'screen');
+  }
+
+  render() {
+    return this.state.failed ? <ErrorScreen onCarryOn={() => this.setState({ failed: false })} /> : this.props.children;
+  }
+}
+
+function ErrorScreen({ onCarryOn }) {
+  const { t } = useTranslation('auth');
+
+  return (
+    <Screen footer={<Button title={t('crash.carryOn')} onPress={onCarryOn} />} title={t('crash.title')}>
+      <EmptyState icon="shield-check-outline" message={t('crash.message')} title={t('crash.safe')} />
+    </Screen>
+  );
+}

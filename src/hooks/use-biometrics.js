@@ -1,0 +1,23 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from './use-services.js';
+
+const ICONS = { face: 'face-recognition', fingerprint: 'fingerprint', generic: 'fingerprint' };
+
+// `kind` is null on a phone without a usable sensor, and undefined until that is known.
+export function useBiometrics() {
+  const { biometrics } = useServices();
+  const { t } = useTranslation('auth');
+  const [kind, setKind] = useState();
+
+  useEffect(() => void biometrics.kind().then(setKind), [biometrics]);
+
+  return {
+    kind,
+    icon: ICONS[kind ?? 'generic'],
+    label: t(`biometrics.use.${kind ?? 'generic'}`),
+    prompt: { title: t('biometrics.prompt'), cancel: t('common:cancel') },
+    problemWith: (outcome) => (['success', 'cancelled'].includes(outcome) ? null : t(`biometrics.problem.${outcome}`)),
+  };
+}

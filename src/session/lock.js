@@ -1,0 +1,55 @@
+import { events } from './reducer.js';
+import { isLockedOut, mayTryPin } from './rules.js';
+
+export function createLock({ biometrics, cipher, clock }, state, onUnlock) {
+  const fail = (lockout) => state.applyOnceStored(events.unlockFailed({ at: clock.now(), lockout }));
+
+  function unlock() {
+    onUnlock();
+
+    return state.apply(events.unlocked());
+  }
+
+  return {
+    async choosePin(digits) {
+      const salt = cipher.randomId();
+      const [hash, kind] = await Promise.all([cipher.stretch(digits, salt), biometrics.kind()]);
+
+      await state.apply(events.pinChosen({ pin: { salt, hash }, hasBiometrics: kind !== null }));
+    },
+
+    async tryPin(digits) {
+      const profile = state.profile();
+
+      if (!mayTryPin(profile, clock.now())) return;
+
+      const isRight = (await cipher.stretch(digits, profile.pin.salt)) === profile.pin.hash;
+
+      await (isRight ? unlock() : fail(false));
+    },
+
+    async tryBiometrics(labels) {
+      const profile = state.profile();
+
+      if (!profile?.biometrics || isLockedOut(profile)) return 'unavailable';
+
+      const outcome = await biometrics.prompt(labels);
+
+      if (outcome === 'success') await unlock();
+      if (outcome === 'failed' || outcome === 'lockout') await fail(outcome === 'lockout');
+
+      return outcome;
+    },
+
+    // One successful check shows that the sensor knows her before she comes to rely on it.
+    async enableBiometrics(labels) {
+      const outcome = await biometrics.prompt(labels);
+
+      if (outcome === 'success') await state.apply(events.biometricsChosen(true));
+
+      return outcome;
+    },
+
+    disableBiometrics: () => state.apply(events.biometricsChosen(false)),
+  };
+}

@@ -1,0 +1,167 @@
+import { wipeVault } from '#src/storage/vault.js';
+import { openWorkspace } from '#src/store/workspace.js';
+
+import { withDeadline } from './deadline.js';
+import { watchIdle } from './idle-watch.js';
+import { createLock } from './lock.js';
+import { events } from './reducer.js';
+import { requestAccount, signInProblem } from './sign-in.js';
+import { createSessionState } from './state.js';
+
+const EXPECTED_FAILURES = ['denied', 'timeout', 'unreachable'];
+const LASTING_TROUBLES = ['format-newer', 'key-missing'];
+
+// The effects around the session reducer: whose records are open, and what sign-in and sign-out do to them.
+export function createSession(services) {
+  const { backend, clock, crashReports } = services;
+  const state = createSessionState(services);
+  let workspace = null;
+  // What the last sign-in brought, until a workspace has stored it.
+  let account;
+  let idle;
+  let stopWatchingToken;
+
+  async function closeRecords() {
+    const closing = workspace;
+
+    state.apply(events.vaultChanged('closed'));
+    workspace = null;
+    await closing?.stop();
+  }
+
+  async function openRecords() {
+    const { userId, agencyId, refused } = state.profile() ?? {};
+
+    if (!userId || refused || workspace) return;
+    state.apply(events.vaultChanged('closed'));
+
+    try {
+      const opened = await openWorkspace(
+        services,
+        { userId, agencyId, account },
+        {
+          onSignInNeeded: () => workspace === opened && requireSignIn(userId),
+          onDeactivated: () => workspace === opened && leave('deactivated'),
+        },
+      );
+
+      workspace = opened;
+      account = undefined;
+      workspace.start();
+      state.apply(events.vaultChanged('open'));
+    } catch (error) {
+      if (error.code === 'signed-out') return requireSignIn(userId);
+      crashReports.capture(error, 'session');
+      state.apply(events.vaultChanged(LASTING_TROUBLES.includes(error.code) ? error.code : 'key-unreadable'));
+    }
+  }
+
+  function requireSignIn(userId) {
+    const profile = state.profile();
+
+    if (profile?.userId === userId && !profile.leaving) state.apply(events.refused());
+  }
+
+  async function admit({ token, user, agency }) {
+    let isWanted = true;
+
+    await state.rememberAgency(agency.code);
+    // The last person's sync ends before the token changes, so nothing of hers goes out under the new name.
+    await closeRecords();
+
+    try {
+      const signingIn = backend.auth.signIn(token, () => isWanted);
+
+      await withDeadline(clock, signingIn);
+      account = { user, agency };
+      idle.restart();
+      await state.apply(events.signedIn(account));
+    } finally {
+      isWanted = false;
+      await openRecords();
+    }
+  }
+
+  // The profile says `leaving` until the last step, so a restart finishes a wipe that was cut short.
+  async function finishLeaving() {
+    const wiping = workspace;
+
+    await closeRecords();
+    await (wiping ? wiping.wipe() : wipeVault(services, state.profile().userId));
+    await backend.auth.signOut();
+    await state.apply(events.left());
+  }
+
+  function offerRetry(error) {
+    crashReports.capture(error, 'session');
+    state.failToLoad();
+  }
+
+  function leave(reason) {
+    if (state.profile().leaving) return;
+    state.apply(events.leaving(reason)).then(finishLeaving).catch(offerRetry);
+  }
+
+  const load = () =>
+    state
+      .load()
+      .then(() => (state.profile()?.leaving ? finishLeaving() : openRecords()))
+      .catch(offerRetry);
+
+  return {
+    ...createLock(services, state, () => idle.restart()),
+    getState: state.getState,
+    subscribe: state.subscribe,
+    agencyCode: state.agencyCode,
+    store: () => workspace.store,
+    touch: () => idle?.touch(),
+    chooseSignIn: (chosen) => state.apply(events.signInChosen(chosen)),
+    retry: () => (state.getState().startUp === 'failed' ? load() : openRecords()),
+    signOut: () => leave('signed-out'),
+
+    start() {
+      idle = watchIdle(services, () => state.apply(events.idled()));
+      stopWatchingToken = backend.auth.onSignedOut(requireSignIn);
+
+      return load();
+    },
+
+    stop() {
+      idle.stop();
+      stopWatchingToken();
+
+      return closeRecords();
+    },
+
+    // Gives what went wrong, or null after a success or when the person backs out.
+    async signIn(agencyCode) {
+      try {
+        const answer = await requestAccount(services, agencyCode);
+
+        if (answer) await admit(answer);
+
+        return null;
+      } catch (error) {
+        if (!EXPECTED_FAILURES.includes(error.code)) crashReports.capture(error, 'sign-in');
+
+        return signInProblem(error);
+      }
+    },
+
+    // Tries to send everything, and gives what is still only on this phone.
+    async sendAll() {
+      const sending = workspace;
+
+      await withDeadline(clock, sending.syncNow()).catch(() => {});
+
+      return { unsent: sending.unsent(), drafts: sending.draftCount() };
+    },
+
+    // For records whose key is gone. Without a fresh sign-in, nothing is left that says who she is.
+    async eraseUnreadable() {
+      if (!account) return leave('signed-out');
+
+      return wipeVault(services, state.profile().userId).then(openRecords, offerRetry);
+    },
+  };
+}
