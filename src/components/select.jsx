@@ -87,6 +87,7 @@ export function Select({
       </Touchable>
       <View aria-hidden inert style={styles.folded}>
         <Dropdown
+          ref={dropdown}
           search
           accessibilityLabel={label}
           activeColor={colors.page}
