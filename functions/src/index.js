@@ -4,4 +4,5 @@ initializeApp();
 
 export { sweepAllMissedDoses, sweepMissedDoses } from './missed-doses/triggers.js';
 export { pushChanges } from './push/push-changes.js';
+export { resolveReview } from './review/resolve-review.js';
 export { beginSignIn, exchangeFhirCode } from './sign-in/callables.js';

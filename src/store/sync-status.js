@@ -65,3 +65,10 @@ export const discardRefused =
   (recordId) =>
   (dispatch, getState, { outbox }) =>
     outbox.remove(outbox.refused().filter(({ record }) => record.id === recordId));
+
+export const retryRefused =
+  () =>
+  async (dispatch, getState, { outbox, engine }) => {
+    await outbox.clearMarks();
+    await engine.syncNow();
+  };

@@ -1,1 +1,13 @@
-export const reviewScreens = [];
+import { AuditTrailScreen } from '#src/app/agency/audit-trail.jsx';
+import { ReviewScreen } from '#src/app/agency/review.jsx';
+import { ReviewItemScreen } from '#src/app/agency/review-item.jsx';
+import { UnsentWorkScreen } from '#src/app/settings/unsent-work.jsx';
+
+import { routes } from '../routes.js';
+
+export const reviewScreens = [
+  { name: routes.review, component: ReviewScreen, supervisorOnly: true },
+  { name: routes.reviewItem, component: ReviewItemScreen, supervisorOnly: true },
+  { name: routes.auditTrail, component: AuditTrailScreen, supervisorOnly: true },
+  { name: routes.unsentWork, component: UnsentWorkScreen },
+];

@@ -1,0 +1,97 @@
+import sortBy from 'lodash/sortBy.js';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { fullName } from '#domain/clients.js';
+import { addDays, instantOf } from '#domain/days.js';
+import { periods } from '#domain/periods.js';
+import { DateRange } from '#src/components/date-range.jsx';
+import { Screen } from '#src/components/layout/screen.jsx';
+import { Notice } from '#src/components/notice.jsx';
+import { RecordList } from '#src/components/record-list.jsx';
+import { ChangeCard } from '#src/components/records/change-card.jsx';
+import { useRecordTitle } from '#src/components/records/use-record-title.js';
+import { useAuditTrail } from '#src/components/review/use-audit-trail.js';
+import { Select } from '#src/components/select.jsx';
+import { useAccount } from '#src/hooks/use-account.js';
+import { useRecordsById } from '#src/hooks/use-record.js';
+import { useToday } from '#src/hooks/use-today.js';
+
+const ANY = 'any';
+
+const optionsOf = (byId, labelOf, anyLabel) => [
+  { value: ANY, label: anyLabel },
+  ...sortBy(
+    [...byId.values()].map((record) => ({ value: record.id, label: labelOf(record) })),
+    'label',
+  ),
+];
+
+export function AuditTrailScreen() {
+  const { t } = useTranslation();
+  const { timezone } = useAccount().agency;
+  const users = useRecordsById('users');
+  const clients = useRecordsById('clients');
+  const titleOf = useRecordTitle();
+  const [range, setRange] = useState(periods.last7(useToday()));
+  const [userId, setUserId] = useState(ANY);
+  const [clientId, setClientId] = useState(ANY);
+  const filter = useMemo(
+    () => ({
+      userId: userId === ANY ? null : userId,
+      clientId: clientId === ANY ? null : clientId,
+      start: instantOf(range.from, '00:00', timezone),
+      end: instantOf(addDays(range.to, 1), '00:00', timezone) - 1,
+    }),
+    [userId, clientId, range, timezone],
+  );
+  const trail = useAuditTrail(filter);
+
+  function renderItem({ item }) {
+    const name = item.entity === 'users' ? users.get(item.recordId)?.displayName : item.after?.name;
+    const action = t([`review:action.${item.action}`, 'review:action.edit']);
+
+    return <ChangeCard change={item} title={`${action}: ${titleOf(item.entity, { clientId: item.clientId, name })}`} />;
+  }
+
+  return (
+    <Screen scroll={false} title={t('review:audit.title')}>
+      <RecordList
+        empty={
+          trail.failed
+            ? null
+            : { icon: 'history', title: t('review:audit.empty'), message: t('review:audit.emptyDetail') }
+        }
+        footer={
+          trail.failed ? (
+            <Notice
+              action={{ title: t('common:retry'), onPress: trail.loadMore }}
+              message={t('review:audit.offline')}
+              tone="warning"
+            />
+          ) : null
+        }
+        header={
+          <>
+            <DateRange presets={['today', 'last7', 'last30']} value={range} onChange={setRange} />
+            <Select
+              label={t('review:audit.person')}
+              options={optionsOf(users, (user) => user.displayName, t('review:audit.anyone'))}
+              value={userId}
+              onChange={setUserId}
+            />
+            <Select
+              label={t('fields:entity.clients')}
+              options={optionsOf(clients, fullName, t('review:audit.anyClient'))}
+              value={clientId}
+              onChange={setClientId}
+            />
+          </>
+        }
+        renderItem={renderItem}
+        result={trail}
+        onMore={trail.more ? trail.loadMore : undefined}
+      />
+    </Screen>
+  );
+}
