@@ -13,11 +13,11 @@ export const memberSettingsSchema = z.strictObject({
 
 // What a supervisor can do to a person, from which standing, and what it sets.
 export const MEMBER_ACTIONS = {
-  approve: { from: ['waiting'], sets: { approved: true, active: true } },
-  decline: { from: ['waiting'], sets: { deleted: true } },
-  edit: { from: ['active'], sets: {} },
-  deactivate: { from: ['active'], sets: { active: false } },
-  reactivate: { from: ['deactivated'], sets: { active: true } },
+  approve: { from: 'waiting', sets: { approved: true, active: true } },
+  decline: { from: 'waiting', sets: { deleted: true } },
+  edit: { from: 'active', sets: {} },
+  deactivate: { from: 'active', sets: { active: false } },
+  reactivate: { from: 'deactivated', sets: { active: true } },
 };
 
 export function standingOf({ active, approved, deleted }) {

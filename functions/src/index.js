@@ -2,6 +2,7 @@ import { initializeApp } from 'firebase-admin/app';
 
 initializeApp();
 
+export { updateMember } from './accounts/update-member.js';
 export { sweepAllMissedDoses, sweepMissedDoses } from './missed-doses/triggers.js';
 export { pushChanges } from './push/push-changes.js';
 export { resolveReview } from './review/resolve-review.js';

@@ -26,11 +26,11 @@ export class ErrorBoundary extends Component {
 }
 
 function ErrorScreen({ onCarryOn }) {
-  const { t } = useTranslation('auth');
+  const { t } = useTranslation();
 
   return (
-    <Screen footer={<Button title={t('crash.carryOn')} onPress={onCarryOn} />} title={t('crash.title')}>
-      <EmptyState icon="shield-check-outline" message={t('crash.message')} title={t('crash.safe')} />
+    <Screen footer={<Button title={t('auth:crash.carryOn')} onPress={onCarryOn} />} title={t('auth:crash.title')}>
+      <EmptyState icon="shield-check-outline" message={t('auth:crash.message')} title={t('auth:crash.safe')} />
     </Screen>
   );
 }

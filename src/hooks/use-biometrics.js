@@ -8,7 +8,7 @@ const ICONS = { face: 'face-recognition', fingerprint: 'fingerprint', generic: '
 // `kind` is null on a phone without a usable sensor, and undefined until that is known.
 export function useBiometrics() {
   const { biometrics } = useServices();
-  const { t } = useTranslation('auth');
+  const { t } = useTranslation();
   const [kind, setKind] = useState();
 
   useEffect(() => void biometrics.kind().then(setKind), [biometrics]);
@@ -16,8 +16,9 @@ export function useBiometrics() {
   return {
     kind,
     icon: ICONS[kind ?? 'generic'],
-    label: t(`biometrics.use.${kind ?? 'generic'}`),
-    prompt: { title: t('biometrics.prompt'), cancel: t('common:cancel') },
-    problemWith: (outcome) => (['success', 'cancelled'].includes(outcome) ? null : t(`biometrics.problem.${outcome}`)),
+    label: t(`auth:biometrics.use.${kind ?? 'generic'}`),
+    prompt: { title: t('auth:biometrics.prompt'), cancel: t('common:cancel') },
+    problemWith: (outcome) =>
+      ['success', 'cancelled'].includes(outcome) ? null : t(`auth:biometrics.problem.${outcome}`),
   };
 }

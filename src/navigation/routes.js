@@ -46,6 +46,7 @@ export const routes = {
   auditTrail: 'AuditTrail',
 
   team: 'Team',
+  teamMember: 'TeamMember', // { id }
 
   importFile: 'ImportFile',
 

@@ -11,6 +11,8 @@ export function createLock({ biometrics, cipher, clock }, state, onUnlock) {
   }
 
   return {
+    lock: () => state.apply(events.idled()),
+
     async choosePin(digits) {
       const salt = cipher.randomId();
       const [hash, kind] = await Promise.all([cipher.stretch(digits, salt), biometrics.kind()]);

@@ -5,7 +5,7 @@ import { PinScreen } from '#src/components/auth/pin-screen.jsx';
 import { useSession } from '#src/hooks/use-session.js';
 
 export function ChoosePin() {
-  const { t } = useTranslation('auth');
+  const { t } = useTranslation();
   const session = useSession();
   const [first, setFirst] = useState(null);
   const [differed, setDiffered] = useState(false);
@@ -18,10 +18,10 @@ export function ChoosePin() {
 
   return (
     <PinScreen
-      error={differed ? t('pin.differed') : null}
+      error={differed ? t('auth:pin.differed') : null}
       link={first ? { title: t('common:form.startOver'), onPress: () => setFirst(null) } : null}
-      message={t(first ? 'pin.repeatMessage' : 'pin.chooseMessage')}
-      title={t(first ? 'pin.repeat' : 'pin.choose')}
+      message={t(first ? 'auth:pin.repeatMessage' : 'auth:pin.chooseMessage')}
+      title={t(first ? 'auth:pin.repeat' : 'auth:pin.choose')}
       onEnter={enter}
     />
   );

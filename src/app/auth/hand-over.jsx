@@ -6,14 +6,14 @@ import { useAction } from '#src/hooks/use-action.js';
 import { useSession } from '#src/hooks/use-session.js';
 
 export function HandOver() {
-  const { t } = useTranslation('auth');
+  const { t } = useTranslation();
   const session = useSession();
   const send = useAction(session.sendAll);
 
   const footer = (
     <>
-      <Button busy={send.busy} title={t('handOver.send')} variant="light" onPress={send.run} />
-      <Button title={t('signIn.other')} variant="clearLight" onPress={() => session.chooseSignIn(true)} />
+      <Button busy={send.busy} title={t('auth:handOver.send')} variant="light" onPress={send.run} />
+      <Button title={t('auth:signIn.other')} variant="clearLight" onPress={() => session.chooseSignIn(true)} />
     </>
   );
 
@@ -21,8 +21,8 @@ export function HandOver() {
     <GateScreen
       footer={footer}
       icon="cloud-upload-outline"
-      message={t('handOver.message')}
-      title={t('handOver.title')}
+      message={t('auth:handOver.message')}
+      title={t('auth:handOver.title')}
     />
   );
 }

@@ -9,7 +9,7 @@ import { useBiometrics } from '#src/hooks/use-biometrics.js';
 import { useSession } from '#src/hooks/use-session.js';
 
 export function OfferBiometrics() {
-  const { t } = useTranslation('auth');
+  const { t } = useTranslation();
   const session = useSession();
   const { icon, label, prompt, problemWith } = useBiometrics();
   const [problem, setProblem] = useState(null);
@@ -19,13 +19,13 @@ export function OfferBiometrics() {
 
   const footer = (
     <>
-      <Button busy={turnOn.busy} title={t('biometrics.turnOn')} variant="light" onPress={turnOn.run} />
-      <Button title={t('biometrics.notNow')} variant="clearLight" onPress={session.disableBiometrics} />
+      <Button busy={turnOn.busy} title={t('auth:biometrics.turnOn')} variant="light" onPress={turnOn.run} />
+      <Button title={t('auth:biometrics.notNow')} variant="clearLight" onPress={session.disableBiometrics} />
     </>
   );
 
   return (
-    <GateScreen footer={footer} icon={icon} message={t('biometrics.offer')} title={label}>
+    <GateScreen footer={footer} icon={icon} message={t('auth:biometrics.offer')} title={label}>
       {problem ? <Notice announce message={problem} tone="warning" /> : null}
     </GateScreen>
   );

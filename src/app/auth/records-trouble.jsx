@@ -8,7 +8,7 @@ import { useAction } from '#src/hooks/use-action.js';
 import { useSession } from '#src/hooks/use-session.js';
 
 export function RecordsTrouble({ screen }) {
-  const { t } = useTranslation('auth');
+  const { t } = useTranslation();
   const session = useSession();
   const [asking, setAsking] = useState(false);
   const retry = useAction(session.retry);
@@ -18,9 +18,9 @@ export function RecordsTrouble({ screen }) {
     <>
       <Button busy={retry.busy} title={t('common:retry')} variant="light" onPress={retry.run} />
       {screen === 'key-missing' ? (
-        <Button title={t('trouble.startAfresh')} variant="clearLight" onPress={() => setAsking(true)} />
+        <Button title={t('auth:trouble.startAfresh')} variant="clearLight" onPress={() => setAsking(true)} />
       ) : null}
-      <Button title={t('signIn.other')} variant="clearLight" onPress={() => session.chooseSignIn(true)} />
+      <Button title={t('auth:signIn.other')} variant="clearLight" onPress={() => session.chooseSignIn(true)} />
     </>
   );
   const cancel = <Button title={t('common:cancel')} variant="light" onPress={() => setAsking(false)} />;
@@ -29,14 +29,14 @@ export function RecordsTrouble({ screen }) {
     <GateScreen
       footer={asking ? cancel : choices}
       icon={screen === 'format-newer' ? 'cellphone-arrow-down' : 'key-alert-outline'}
-      message={t(`trouble.${screen}.message`)}
-      title={t(`trouble.${screen}.title`)}
+      message={t(`auth:trouble.${screen}.message`)}
+      title={t(`auth:trouble.${screen}.title`)}
     >
       {asking ? (
         <Notice
           announce
-          action={{ title: t('trouble.erase'), variant: 'danger', busy: erase.busy, onPress: erase.run }}
-          message={t('trouble.eraseWarning')}
+          action={{ title: t('auth:trouble.erase'), variant: 'danger', busy: erase.busy, onPress: erase.run }}
+          message={t('auth:trouble.eraseWarning')}
           tone="danger"
         />
       ) : null}

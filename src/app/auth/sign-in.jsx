@@ -22,7 +22,7 @@ import { OfflinePin } from './offline-pin.jsx';
 const TONES = { failed: 'danger', 'awaiting-approval': 'primary', 'signed-out': 'success', chosen: 'primary' };
 
 export function SignIn({ state }) {
-  const { t } = useTranslation('auth');
+  const { t } = useTranslation();
   const session = useSession();
   const online = useServiceValue(useServices().network, true);
   const [code, setCode] = useState(session.agencyCode);
@@ -48,12 +48,17 @@ export function SignIn({ state }) {
     <>
       <Button
         busy={signIn.busy}
-        title={isOutage(problem) ? t('common:retry') : t('signIn.action')}
+        title={isOutage(problem) ? t('common:retry') : t('auth:signIn.action')}
         variant="light"
         onPress={signIn.run}
       />
       {offersPin && !signIn.busy ? (
-        <Button icon="dialpad" title={t('offlinePin.use')} variant="clearLight" onPress={() => setUsingPin(true)} />
+        <Button
+          icon="dialpad"
+          title={t('auth:offlinePin.use')}
+          variant="clearLight"
+          onPress={() => setUsingPin(true)}
+        />
       ) : null}
       {state.signInChosen && !signIn.busy ? (
         <Button title={t('common:back')} variant="clearLight" onPress={() => session.chooseSignIn(false)} />
@@ -62,22 +67,22 @@ export function SignIn({ state }) {
   );
 
   return (
-    <GateScreen footer={footer} message={t('signIn.tagline')} title={t('signIn.title')}>
+    <GateScreen footer={footer} message={t('auth:signIn.tagline')} title={t('auth:signIn.title')}>
       {notice ? (
         <Notice
           announce
-          message={t(`notices.${notice}.message`, { name: state.profile?.displayName })}
-          title={t(`notices.${notice}.title`)}
+          message={t(`auth:notices.${notice}.message`, { name: state.profile?.displayName })}
+          title={t(`auth:notices.${notice}.title`)}
           tone={TONES[notice] ?? 'warning'}
         />
       ) : null}
       <Card>
-        <FieldFrame error={codeError} hint={t('code.hint')} label={t('code.label')}>
+        <FieldFrame error={codeError} hint={t('auth:code.hint')} label={t('auth:code.label')}>
           <Input
             autoCapitalize="characters"
             autoCorrect={false}
             invalid={codeError}
-            label={t('code.label')}
+            label={t('auth:code.label')}
             readOnly={signIn.busy}
             returnKeyType="go"
             value={code}

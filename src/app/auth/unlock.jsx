@@ -8,14 +8,14 @@ import { useSession } from '#src/hooks/use-session.js';
 import { UNLOCK_TRIES } from '#src/session/rules.js';
 
 export function Unlock({ state: { profile }, inBackground }) {
-  const { t } = useTranslation('auth');
+  const { t } = useTranslation();
   const session = useSession();
   const biometrics = useBiometrics();
   const [problem, setProblem] = useState(null);
 
   const scan = useAction(
     async () => {
-      const outcome = await session.tryBiometrics({ ...biometrics.prompt, cancel: t('biometrics.usePin') });
+      const outcome = await session.tryBiometrics({ ...biometrics.prompt, cancel: t('auth:biometrics.usePin') });
 
       setProblem(biometrics.problemWith(outcome));
     },
@@ -32,11 +32,11 @@ export function Unlock({ state: { profile }, inBackground }) {
 
   return (
     <PinScreen
-      error={profile.failures > 0 ? t('pin.wrong', { count: UNLOCK_TRIES - profile.failures }) : problem}
+      error={profile.failures > 0 ? t('auth:pin.wrong', { count: UNLOCK_TRIES - profile.failures }) : problem}
       extraKey={profile.biometrics && biometrics.kind ? sensorKey : null}
-      link={{ title: t('unlock.signInInstead'), onPress: () => session.chooseSignIn(true) }}
+      link={{ title: t('auth:unlock.signInInstead'), onPress: () => session.chooseSignIn(true) }}
       message={profile.displayName}
-      title={t('unlock.title')}
+      title={t('auth:unlock.title')}
       onEnter={session.tryPin}
     />
   );

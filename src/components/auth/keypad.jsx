@@ -15,9 +15,9 @@ const KEYS_PER_SCREEN_HEIGHT = 13;
 /** The app's own keys, so that no third-party keyboard ever sees the PIN. */
 export function Keypad({ disabled, extraKey, onDigit, onErase }) {
   const styles = useStyles({ height: useWindowDimensions().height });
-  const { t } = useTranslation('auth');
+  const { t } = useTranslation();
   const digitKey = (digit) => ({ label: digit, onPress: () => onDigit(digit) });
-  const eraseKey = { icon: 'backspace-outline', label: t('pin.erase'), onPress: onErase };
+  const eraseKey = { icon: 'backspace-outline', label: t('auth:pin.erase'), onPress: onErase };
   const keys = [...[...'123456789'].map(digitKey), extraKey, digitKey('0'), eraseKey];
 
   function renderKey(key) {

@@ -18,7 +18,7 @@ import { Keypad } from './keypad.jsx';
 /** Calls `onEnter` at the sixth digit. The error and the link keep their room, so the keys never move under a thumb. */
 export function PinScreen({ title, message, error, disabled, extraKey, link, onEnter }) {
   const styles = useStyles();
-  const { t } = useTranslation('auth');
+  const { t } = useTranslation();
   const [digits, setDigits] = useState('');
   const [failure, setFailure] = useState(null);
   const enter = useAction((pin) => onEnter(pin).finally(() => setDigits('')), { onFailure: setFailure });
@@ -54,7 +54,7 @@ export function PinScreen({ title, message, error, disabled, extraKey, link, onE
       <Column align="center" gap="md">
         <Row
           accessible
-          aria-label={t('pin.progress', { typed: digits.length, length: PIN_LENGTH })}
+          aria-label={t('auth:pin.progress', { typed: digits.length, length: PIN_LENGTH })}
           gap="lg"
           role="img"
         >

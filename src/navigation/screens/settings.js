@@ -1,1 +1,5 @@
-export const settingsScreens = [];
+import { SettingsScreen } from '#src/app/settings/settings.jsx';
+
+import { routes } from '../routes.js';
+
+export const settingsScreens = [{ name: routes.settings, component: SettingsScreen }];

@@ -1,0 +1,53 @@
+import { HttpsError } from 'firebase-functions/https';
+import isEqual from 'lodash/isEqual.js';
+import pick from 'lodash/pick.js';
+
+import { isSupervisor, withClients } from '../../../domain/access.js';
+import { audit } from '../records/audit.js';
+import { nextUpdatedAt } from './stamps.js';
+
+export const refusal = (reason, message) => new HttpsError('failed-precondition', message, { reason });
+
+export const supervises = (user) => user.active && isSupervisor(user);
+
+async function clientIdsFor(unit, programIds) {
+  const programs = await Promise.all(programIds.map((id) => unit.get('programs', id)));
+
+  if (programs.includes(null)) throw refusal('unknownProgram', 'One of the programs does not exist.');
+
+  const groups = await Promise.all(
+    programIds.map((id) => unit.find('clients', [['programIds', 'array-contains', id]])),
+  );
+
+  return [...new Set(groups.flat().map(({ id }) => id))].sort();
+}
+
+async function requireAnotherSupervisor(unit, leaving) {
+  const supervisors = await unit.find('users', [['role', '==', 'supervisor']]);
+
+  if (!supervisors.some((user) => user.id !== leaving.id && supervises(user))) {
+    throw refusal('lastSupervisor', 'An agency needs at least one supervisor.');
+  }
+}
+
+export async function changeMember(unit, before, changes, { actor, action, reason }) {
+  const fields = Object.keys(changes).filter((field) => !isEqual(changes[field], before[field]));
+  let after = { ...before, ...changes, updatedAt: nextUpdatedAt(before) };
+
+  if (fields.length === 0) return before;
+  if (supervises(before) && !supervises(after)) await requireAnotherSupervisor(unit, before);
+  if (fields.includes('programIds')) after = withClients(after, await clientIdsFor(unit, after.programIds));
+
+  audit(unit, {
+    actor,
+    action,
+    reason,
+    entity: 'users',
+    recordId: before.id,
+    subjectId: before.id,
+    before: pick(before, fields),
+    after: pick(after, fields),
+  });
+
+  return unit.put('users', after);
+}

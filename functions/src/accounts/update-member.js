@@ -1,0 +1,37 @@
+import { getAuth } from 'firebase-admin/auth';
+import { HttpsError } from 'firebase-functions/https';
+import { z } from 'zod';
+
+import { id, longText } from '../../../domain/schemas/fields.js';
+import { MEMBER_ACTIONS, memberSettingsSchema, standingOf } from '../../../domain/team.js';
+import { memberCallable } from '../callable.js';
+import { inUnit } from '../records/unit-of-work.js';
+import { changeMember, refusal, supervises } from './change-member.js';
+import { grantClaims } from './claims.js';
+
+const schema = z.object({
+  id,
+  action: z.enum(Object.keys(MEMBER_ACTIONS)),
+  changes: memberSettingsSchema.partial().nullish(),
+  reason: longText.nullish(),
+});
+
+export const updateMember = memberCallable({ supervisor: true, schema }, async ({ database, user, data, ...call }) => {
+  const { action, changes, reason } = data;
+  const { from, sets } = MEMBER_ACTIONS[action];
+
+  const member = await inUnit(database, call, async (unit) => {
+    // The caller is read again, in case another supervisor is removing her at this very moment.
+    const [actor, before] = await Promise.all([unit.get('users', user.id), unit.get('users', data.id)]);
+
+    if (!supervises(actor)) throw new HttpsError('permission-denied', 'Not allowed.');
+    if (!before) throw new HttpsError('not-found', 'There is no such person.');
+    if (standingOf(before) !== from) throw refusal('changed', 'Someone else has already changed this person.');
+
+    return changeMember(unit, before, { ...changes, ...sets }, { actor, action, reason });
+  });
+
+  if (member.approved) await grantClaims(getAuth(), member);
+
+  return member;
+});

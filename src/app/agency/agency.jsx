@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '#src/components/chip.jsx';
+import { RowGroup } from '#src/components/layout/row-group.jsx';
+import { Screen } from '#src/components/layout/screen.jsx';
+import { Section } from '#src/components/layout/section.jsx';
+import { ListRow } from '#src/components/list-row.jsx';
+import { useWaitingCount } from '#src/components/team/use-waiting-count.js';
+import { useAccount } from '#src/hooks/use-account.js';
+import { useReviewItems } from '#src/hooks/use-review-items.js';
+import { routes } from '#src/navigation/routes.js';
+
+export const useAgencyAttention = () => useReviewItems().records.length + useWaitingCount() > 0;
+
+export function AgencyScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { agency } = useAccount();
+  const open = useReviewItems().records.length;
+  const waiting = useWaitingCount();
+
+  function link(name, icon, badge) {
+    const [title, detail] = [t(`team:hub.titles.${name}`), t(`team:hub.details.${name}`)];
+
+    return (
+      <ListRow
+        detail={detail}
+        icon={icon}
+        label={[title, badge, detail]}
+        right={badge ? <Chip label={badge} tone="warning" /> : null}
+        title={title}
+        onPress={() => navigation.navigate(routes[name])}
+      />
+    );
+  }
+
+  return (
+    <Screen subtitle={agency.name} title={t('team:hub.title')}>
+      <RowGroup>
+        {link('review', 'clipboard-alert-outline', open > 0 && t('team:hub.open', { count: open }))}
+        {link('team', 'account-group-outline', waiting > 0 && t('team:hub.waiting', { count: waiting }))}
+      </RowGroup>
+      <Section title={t('team:hub.setUp')}>
+        <RowGroup>
+          {link('programs', 'shape-outline')}
+          {link('importFile', 'file-import-outline')}
+        </RowGroup>
+      </Section>
+      <Section title={t('team:hub.records')}>
+        <RowGroup>
+          {link('reports', 'file-chart-outline')}
+          {link('auditTrail', 'history')}
+        </RowGroup>
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+
+import { isSupervisor } from '#domain/access.js';
+import { standingOf } from '#domain/team.js';
+
+import { Avatar } from '../avatar.jsx';
+import { Card } from '../card.jsx';
+import { Chip } from '../chip.jsx';
+import { Icon } from '../icon.jsx';
+import { Column } from '../layout/column.jsx';
+import { Row } from '../layout/row.jsx';
+import { Text } from '../text.jsx';
+
+function chipsFor(member, programs, t) {
+  const standing = standingOf(member);
+
+  if (standing === 'waiting') return [{ label: t('team:standing.waiting'), tone: 'warning' }];
+  if (standing === 'deactivated') return [{ label: t('team:standing.deactivated') }];
+
+  return [
+    ...member.programIds.map((id) => programs.has(id) && { label: programs.get(id).name, tone: 'primary' }),
+    member.programIds.length === 0 && !isSupervisor(member) && { label: t('team:noProgram'), tone: 'warning' },
+    member.noGpsAllowed && { label: t('fields:name.noGpsAllowed') },
+  ].filter(Boolean);
+}
+
+export function MemberCard({ member, programs, isMe, onPress }) {
+  const { t } = useTranslation();
+  const chips = chipsFor(member, programs, t);
+  const roleName = t(`fields:value.${member.role}`);
+  const role = member.approved && (isMe ? t('team:you', { role: roleName }) : roleName);
+
+  return (
+    <Card label={[member.displayName, role, ...chips.map(({ label }) => label)]} onPress={onPress}>
+      <Row gap="md">
+        <Avatar name={member.displayName} />
+        <Column grow gap="xs">
+          <Text variant="strong">{member.displayName}</Text>
+          {role ? <Text variant="detail">{role}</Text> : null}
+          {chips.length > 0 ? (
+            <Row wrap gap="xs">
+              {chips.map((chip, index) => (
+                <Chip key={index} {...chip} />
+              ))}
+            </Row>
+          ) : null}
+        </Column>
+        <Icon name="chevron-right" />
+      </Row>
+    </Card>
+  );
+}
