@@ -3,6 +3,7 @@ import { CommandError } from './command-line.js';
 // Each command is a module with `usage` and `run(args)`, loaded only when it is asked for.
 const commands = {
   create: () => import('./create.js'),
+  import: () => import('./import.js'),
 };
 
 const [name, ...args] = process.argv.slice(2);

@@ -4,4 +4,7 @@ export const limits = {
   longText: 10_000,
   itemsPerPush: 250,
   itemLength: 200_000,
+  importBytes: 20 * 1024 * 1024,
+  importRecords: 20_000,
+  importFiles: 1000,
 };

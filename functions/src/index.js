@@ -4,6 +4,7 @@ initializeApp();
 
 export { updateMember } from './accounts/update-member.js';
 export { sweepAllMissedDoses, sweepMissedDoses } from './missed-doses/triggers.js';
+export { applyImport, previewImport } from './import/callables.js';
 export { pushChanges } from './push/push-changes.js';
 export { resolveReview } from './review/resolve-review.js';
 export { beginSignIn, exchangeFhirCode } from './sign-in/callables.js';

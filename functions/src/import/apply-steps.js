@@ -1,0 +1,45 @@
+import { dayOf } from '../../../domain/days.js';
+import { newRecord } from '../../../domain/new-record.js';
+import { commit } from '../records/commit.js';
+import { reviewItem } from '../records/review-items.js';
+import { inUnit } from '../records/unit-of-work.js';
+import { Refusal } from './refusal.js';
+import { effectOf } from './steps.js';
+
+const REASON = 'Import';
+
+const parentsOf = ({ fields: { clientId, programIds = [] } }) =>
+  clientId ? [['clients', clientId]] : programIds.map((id) => ['programs', id]);
+
+function openAlert(unit, { flag, detail }, { id, entity, record, actor }) {
+  const about = { userId: actor.id, authorName: actor.displayName, day: dayOf(unit.now, unit.agency.timezone) };
+
+  unit.put('alerts', reviewItem(unit, { id, entity, record, flags: [flag], detail, resolution: null, ...about }));
+}
+
+async function applyStep(unit, step, actor) {
+  const { entity, id } = step;
+  const before = (await unit.get(entity, id)) ?? null;
+  const parents = await Promise.all(parentsOf(step).map((key) => unit.get(...key)));
+  const { status, changes: values, alert } = effectOf(step, before);
+
+  if (!parents.every(Boolean)) throw new Refusal('stale');
+  if (status === 'unchanged') return;
+  if (entity === 'alerts') return openAlert(unit, alert, { id, entity: 'clients', record: parents[0], actor });
+
+  const origin = { id, author: actor, at: unit.now, timezone: unit.agency.timezone };
+  const changes = before ? values : newRecord(entity, values, origin);
+  const record = await commit(unit, { entity, before, changes, actor, reason: REASON });
+
+  if (alert) openAlert(unit, alert, { id: `${alert.flag}_${record.rev}`, entity, record, actor });
+}
+
+// One batch is one transaction. Each step is weighed against the record as it is now, not as the preview saw it.
+export const applySteps = (database, { agency, actor, now }, steps) =>
+  inUnit(database, { agency, now }, async (unit) => {
+    // Asked for together, the reads go out as one request.
+    await Promise.all(
+      steps.flatMap((step) => [[step.entity, step.id], ...parentsOf(step)]).map((key) => unit.get(...key)),
+    );
+    for (const step of steps) await applyStep(unit, step, actor);
+  });

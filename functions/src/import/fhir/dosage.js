@@ -1,0 +1,110 @@
+import { z } from 'zod';
+
+import { codesOf, concept, element, period, text, wordsOf } from './shapes.js';
+
+const UNITS = new Map(
+  Object.entries({ s: 'second', min: 'minute', h: 'hour', d: 'day', wk: 'week', mo: 'month', a: 'year' }),
+);
+
+const number = z.number();
+const quantity = element({ value: number, comparator: text, unit: text, code: text });
+const range = element({ low: quantity, high: quantity });
+const ratio = element({ numerator: quantity, denominator: quantity });
+
+export const dosage = element({
+  sequence: number,
+  text,
+  patientInstruction: text,
+  additionalInstruction: z.array(concept),
+  asNeededBoolean: z.boolean(),
+  asNeededCodeableConcept: concept,
+  route: concept,
+  site: concept,
+  doseAndRate: z.array(
+    element({ doseQuantity: quantity, doseRange: range, rateQuantity: quantity, rateRange: range, rateRatio: ratio }),
+  ),
+  maxDosePerPeriod: ratio,
+  maxDosePerAdministration: quantity,
+  timing: element({
+    code: concept,
+    event: z.array(text),
+    repeat: element({
+      boundsPeriod: period,
+      boundsDuration: quantity,
+      boundsRange: range,
+      count: number,
+      countMax: number,
+      frequency: number,
+      frequencyMax: number,
+      period: number,
+      periodMax: number,
+      periodUnit: text,
+      dayOfWeek: z.array(text),
+      timeOfDay: z.array(text),
+      when: z.array(text),
+      offset: number,
+    }),
+  }),
+});
+
+const joined = (parts, separator) => parts.filter(Boolean).join(separator);
+const after = (label, words) => words && `${label} ${words}`;
+const said = (coded) => wordsOf(coded) ?? codesOf(coded)[0];
+const amount = (of) => of?.value != null && joined([`${of.comparator ?? ''}${of.value}`, of.unit ?? of.code], ' ');
+const per = (of) => of && joined([amount(of.numerator), amount(of.denominator)], ' per ');
+const between = (low, high) => joined([after('from', low), after(low ? 'to' : 'up to', high)], ' ');
+const span = (of) => of && between(amount(of.low), amount(of.high));
+const counted = (low, high, noun) => low && `${joined([low, high], ' to ')} ${noun}${(high ?? low) === 1 ? '' : 's'}`;
+
+function timingOf({ code, event, repeat }) {
+  const { frequency, frequencyMax, periodMax, periodUnit, boundsPeriod, ...rest } = repeat ?? {};
+  const interval = counted(rest.period, periodMax, UNITS.get(periodUnit) ?? 'unstated unit');
+
+  return [
+    said(code),
+    joined(
+      [counted(frequency, frequencyMax, 'time'), after('every', interval && interval.replace(/^1 (?!to)/, ''))],
+      ' ',
+    ),
+    after('on', joined([...(event ?? []), ...(rest.dayOfWeek ?? [])], ', ')),
+    after('at', joined([...(rest.timeOfDay ?? []), ...(rest.when ?? [])], ', ')),
+    after('offset', counted(rest.offset, null, 'minute')),
+    after('for', amount(rest.boundsDuration)),
+    after('lasting', span(rest.boundsRange)),
+    after('in all', counted(rest.count, rest.countMax, 'time')),
+    between(boundsPeriod?.start, boundsPeriod?.end),
+  ];
+}
+
+export const isAsNeeded = (step) => (step.asNeededCodeableConcept ? true : step.asNeededBoolean);
+
+function stepText(step) {
+  const written = new Set([step.text, step.patientInstruction, ...(step.additionalInstruction ?? []).map(said)]);
+  const words = joined([...written], '; ');
+  const coded = joined(
+    [
+      ...(step.doseAndRate ?? []).flatMap((of) => [
+        after('dose', amount(of.doseQuantity) || span(of.doseRange)),
+        after('rate', amount(of.rateQuantity) || span(of.rateRange) || per(of.rateRatio)),
+      ]),
+      said(step.route),
+      said(step.site),
+      ...timingOf(step.timing ?? {}),
+      isAsNeeded(step) && joined(['as needed', after('for', said(step.asNeededCodeableConcept))], ' '),
+      after('at most', per(step.maxDosePerPeriod)),
+      after('each dose at most', amount(step.maxDosePerAdministration)),
+    ],
+    '; ',
+  );
+
+  if (!words || words.toLowerCase().includes(coded.toLowerCase())) return words || coded;
+
+  return `${words} (${coded})`;
+}
+
+// One line for each step, so a taper stays a taper: the prescriber's words, then whatever the coded elements state.
+export const dosageLines = (steps) =>
+  steps
+    .toSorted((one, other) => (one.sequence ?? 0) - (other.sequence ?? 0))
+    .map(stepText)
+    .filter(Boolean);

@@ -1,0 +1,120 @@
+import { fullName } from '../../../../domain/clients.js';
+import { foldName } from '../../../../domain/fold-text.js';
+import { attempt, Refusal } from '../refusal.js';
+import { stableId } from '../stable-id.js';
+
+const numberOf = ({ recordNo }) => foldName(recordNo);
+const unpadded = (client) => numberOf(client).replace(/^0+/, '');
+const traitsOf = ({ firstName, lastName, dob }) => [foldName(firstName), foldName(lastName), dob];
+const identityOf = (client) => traitsOf(client).join('|');
+
+// One difference is a correction or a marriage. Two are somebody else.
+function isSamePerson(one, other) {
+  const traits = traitsOf(other);
+
+  return traitsOf(one).filter((trait, index) => trait !== traits[index]).length <= 1;
+}
+
+function indexBy(items, keysOf) {
+  const index = new Map();
+
+  for (const item of items) {
+    for (const key of keysOf(item)) {
+      if (!index.has(key)) index.set(key, []);
+      index.get(key).push(item);
+    }
+  }
+
+  return (key) => index.get(key) ?? [];
+}
+
+// Several rows may describe one person, as when a roster has a row for each of her programs.
+function gather(entries, problems) {
+  const people = new Map();
+
+  for (const entry of entries) {
+    attempt(problems, entry.at, () => {
+      const person = people.get(numberOf(entry.fields)) ?? { at: entry.at, fields: {}, entries: [] };
+      const field = Object.keys(person.fields).find(
+        (name) => entry.fields[name] && foldName(entry.fields[name]) !== foldName(person.fields[name]),
+      );
+
+      if (field) throw new Refusal('repeatedNumber', { field, value: entry.fields.recordNo });
+      person.fields = { ...entry.fields, ...person.fields };
+      person.entries.push(entry);
+      people.set(numberOf(entry.fields), person);
+    });
+  }
+
+  return people;
+}
+
+/*
+ * Joins the files' client entries to the agency's clients. A person is { id, at, fields, entries, sourceIds, stored }, and
+ * `personOf` finds the one whom an order or an allergy names, in these files or among those imported earlier.
+ */
+export function matchPeople(entries, { agencyId, clients, problems }) {
+  const listed = gather(entries, problems);
+  const present = clients.filter(({ deleted }) => !deleted);
+  const withId = indexBy(clients, ({ id }) => [id]);
+  const withNumber = indexBy(present, (client) => [numberOf(client)]);
+  const withIdentity = indexBy(present, (client) => [identityOf(client)]);
+  const withSource = indexBy(present, ({ sourceIds }) => sourceIds ?? []);
+  const people = new Map();
+
+  function storedAs({ fields, sourceIds }, id) {
+    const numbered = withNumber(numberOf(fields));
+    const same = (client) => isSamePerson(client, fields);
+    const unclaimed = (client) => !listed.has(numberOf(client)) && !people.has(client.id);
+    const namesakes = withIdentity(identityOf(fields)).filter(unclaimed);
+
+    if (numbered.length > 0 && !numbered.some(same)) {
+      throw new Refusal('numberTaken', { value: fields.recordNo, name: fullName(numbered[0]) });
+    }
+
+    const stored =
+      numbered.find((client) => identityOf(client) === identityOf(fields)) ??
+      numbered.find(same) ??
+      withId(id)[0] ??
+      sourceIds.flatMap(withSource).filter(unclaimed).find(same) ??
+      namesakes.find((client) => unpadded(client) === unpadded(fields));
+
+    if (!stored && namesakes.length > 0) {
+      throw new Refusal('namesake', { value: namesakes[0].recordNo, name: fullName(namesakes[0]) });
+    }
+
+    return stored;
+  }
+
+  for (const person of listed.values()) {
+    attempt(problems, person.at, () => {
+      const sourceIds = [...new Set(person.entries.flatMap(({ sourceId }) => sourceId || []))];
+      const newId = stableId(agencyId, numberOf(person.fields), identityOf(person.fields));
+      const stored = storedAs({ ...person, sourceIds }, newId);
+      const id = stored?.id ?? newId;
+
+      if (people.has(id)) throw new Refusal('namesake', { value: stored.recordNo, name: fullName(stored) });
+      people.set(id, { ...person, id, sourceIds, stored });
+    });
+  }
+
+  const listedWithSource = indexBy(people.values(), ({ sourceIds }) => sourceIds);
+  const listedWithNumber = indexBy(people.values(), ({ fields }) => [numberOf(fields)]);
+  const entriesWithSource = indexBy(entries, ({ sourceId }) => [sourceId]);
+
+  function personOf({ sourceId, recordNo }, { optional = false } = {}) {
+    const inFiles = sourceId ? listedWithSource(sourceId) : listedWithNumber(foldName(recordNo));
+    const earlier = sourceId ? withSource(sourceId) : withNumber(foldName(recordNo));
+    const named = sourceId ? entriesWithSource(sourceId).length > 0 : listed.has(foldName(recordNo));
+    const found = named ? inFiles : earlier.map((stored) => people.get(stored.id) ?? { id: stored.id, stored });
+
+    if (found.length === 0 && optional) return undefined;
+    if (found.length === 0) throw new Refusal(named ? 'patientLeftOut' : 'unknownPatient');
+    if (found.length > 1) throw new Refusal('ambiguousPatient');
+    if (!people.has(found[0].id)) people.set(found[0].id, { ...found[0], fields: {}, entries: [], sourceIds: [] });
+
+    return people.get(found[0].id);
+  }
+
+  return { people, personOf };
+}

@@ -1,0 +1,31 @@
+import sortBy from 'lodash/sortBy.js';
+
+import { foldName } from '../../../../domain/fold-text.js';
+import { stableId } from '../stable-id.js';
+
+// `programsIn` gives the programs, each { id, name }, that a cell's text means, whether they exist yet or not.
+export function matchPrograms(entries, { agencyId, programs }) {
+  const known = new Map();
+
+  // Of two with one name, the one in use comes last and wins.
+  for (const { id, name } of sortBy(programs, ({ archived, deleted }) => !archived && !deleted)) {
+    known.set(foldName(name), { id, name });
+  }
+
+  const stored = new Set(known.keys());
+
+  for (const name of entries.flatMap((entry) => entry.programs ?? [])) {
+    const key = foldName(name);
+
+    if (!known.has(key)) known.set(key, { id: stableId(agencyId, 'program', key), name });
+  }
+
+  // A comma can be part of a name, so it separates only names that are known by themselves.
+  function programsIn(text) {
+    const parts = text.split(',').map((part) => known.get(foldName(part)));
+
+    return parts.every(Boolean) && !stored.has(foldName(text)) ? parts : [known.get(foldName(text))];
+  }
+
+  return { programsIn, programNames: new Map([...known.values(), ...programs].map(({ id, name }) => [id, name])) };
+}

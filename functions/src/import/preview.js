@@ -1,0 +1,69 @@
+import countBy from 'lodash/countBy.js';
+import groupBy from 'lodash/groupBy.js';
+import sortBy from 'lodash/sortBy.js';
+
+import { fullName } from '../../../domain/clients.js';
+import { changedFields } from '../../../domain/revisions.js';
+import { shortened } from './values.js';
+
+const COUNTED = ['clients', 'medOrders', 'locations', 'programs'];
+const WORST_FIRST = ['file', 'record', 'value'];
+
+const shown = (value) => shortened([value ?? []].flat().join(', '), 1000);
+
+function differences({ step, before, effect }, programNames) {
+  const [from, to] =
+    step.entity === 'medOrders' ? [before.source ?? {}, effect.changes.source] : [before, effect.changes];
+  const valueOf = (of, field) =>
+    shown(field === 'programIds' ? of[field].flatMap((id) => programNames.get(id) ?? []) : of[field]);
+
+  return changedFields(from, to).map((field) => ({ field, before: valueOf(from, field), after: valueOf(to, field) }));
+}
+
+function describe(planned, programNames) {
+  const { step, effect, client } = planned;
+  const { source, label, recordNo } = effect.changes;
+
+  return {
+    entity: step.entity,
+    status: effect.status,
+    flag: effect.alert?.flag ?? null,
+    name: step.entity === 'programs' ? step.fields.name : fullName(client),
+    detail: source?.drugName ?? label ?? recordNo ?? (step.entity === 'programs' ? null : client.recordNo),
+    differences: effect.status === 'changed' ? differences(planned, programNames) : [],
+  };
+}
+
+// Rows that share a cause are told once.
+function grouped(problems) {
+  const groups = groupBy(problems, ({ file, lost, code, values }) => JSON.stringify([file, lost, code, values]));
+
+  return sortBy(Object.values(groups), ([{ lost }]) => WORST_FIRST.indexOf(lost)).map((group) => {
+    const { row, ...shared } = group[0];
+
+    return { ...shared, rows: group.flatMap((problem) => problem.row ?? []) };
+  });
+}
+
+// What a person needs to know before she agrees to a plan. Each list is { total, items }, with at most `limit` items.
+export function previewOf({ steps, programNames, problems, leftOut, ignoredColumns }, { limit = Infinity } = {}) {
+  const byEntity = groupBy(steps, 'step.entity');
+  const listOf = (all, itemOf) => ({ total: all.length, items: all.slice(0, limit).map(itemOf) });
+  const stepsWhere = (holds) => listOf(steps.filter(holds), (one) => describe(one, programNames));
+
+  return {
+    counts: COUNTED.filter((entity) => byEntity[entity]).map((entity) => ({
+      entity,
+      ...{ new: 0, changed: 0, unchanged: 0, ...countBy(byEntity[entity], 'effect.status') },
+    })),
+    newPrograms: stepsWhere(({ step, effect }) => step.entity === 'programs' && effect.status === 'new'),
+    forReview: stepsWhere(({ effect }) => effect.alert),
+    changed: stepsWhere(({ effect }) => effect.status === 'changed' && !effect.alert),
+    added: stepsWhere(({ step, effect }) => effect.status === 'new' && ['clients', 'medOrders'].includes(step.entity)),
+    problems: listOf(grouped(problems), (group) => group),
+    problemCount: problems.length,
+    withoutProgram: (byEntity.clients ?? []).filter(({ effect }) => effect.changes.programIds?.length === 0).length,
+    leftOut,
+    ignoredColumns,
+  };
+}

@@ -1,0 +1,69 @@
+import sumBy from 'lodash/sumBy.js';
+
+import { readFhir } from './fhir/read-fhir.js';
+import { resourcesIn } from './fhir/resources.js';
+import { checkCount, checkSize, problemAt, Refusal } from './refusal.js';
+import { csvRows } from './roster/csv-rows.js';
+import { readRoster } from './roster/read-roster.js';
+import { workbookSheets } from './roster/workbook-sheets.js';
+
+const ZIP_SIGNATURE = '504b0304';
+const OLD_OFFICE_SIGNATURE = 'd0cf11e0';
+
+function textOf(bytes) {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new Refusal('notUtf8');
+  }
+}
+
+// Phones' pickers often lose the extension, so the content says what a file is.
+async function readFile({ name: file, bytes }, today) {
+  const signature = bytes.toString('hex', 0, 4);
+
+  if (signature === OLD_OFFICE_SIGNATURE) throw new Refusal('oldWorkbook');
+  if (signature === ZIP_SIGNATURE) return readRoster(await workbookSheets(bytes), { file, today });
+
+  const text = textOf(bytes);
+
+  if (/^\s*[{[]\s*["{\]}]/.test(text)) {
+    const resources = resourcesIn(text).map((found) => ({ file, ...found }));
+
+    return { count: resources.length, resources };
+  }
+
+  if (/^\s*(<|%PDF)/.test(text)) throw new Refusal('unknownFormat');
+
+  return readRoster([{ rows: csvRows(text) }], { file, today });
+}
+
+/*
+ * Reads files, each { name, bytes }, without knowing any agency. Every entry has `at` and a `kind`:
+ *
+ * client    fields, and any of sourceId, programs, location, deceased, inactive
+ * order     patient, key, source
+ * allergy   patient, names (empty for "none known", null when it is not current)
+ * other     a resource that Porchlight does not import
+ */
+export async function readFiles(files, { today }) {
+  const readings = [];
+
+  checkSize(sumBy(files, 'bytes.length'));
+  for (const file of files) {
+    try {
+      readings.push(await readFile(file, today));
+    } catch (error) {
+      if (!(error instanceof Refusal) || error.code === 'tooMany') throw error;
+      readings.push({ count: 0, problems: [problemAt({ file: file.name }, 'file', error)] });
+    }
+
+    checkCount(sumBy(readings, 'count'));
+  }
+
+  const all = (part) => readings.flatMap((reading) => reading[part] ?? []);
+
+  readings.push(readFhir(all('resources'), { today }));
+
+  return { entries: all('entries'), problems: all('problems'), ignoredColumns: [...new Set(all('ignoredColumns'))] };
+}

@@ -1,0 +1,30 @@
+import { limits } from '../../../domain/limits.js';
+
+// Why a file or one of its records cannot be used. `code` names a message under import:problem, which `values` fill in.
+export class Refusal extends Error {
+  constructor(code, values = {}) {
+    super(code);
+    Object.assign(this, { code, values });
+  }
+}
+
+export function checkSize(bytes) {
+  if (bytes > limits.importBytes) throw new Refusal('tooLarge');
+}
+
+export function checkCount(records) {
+  if (records > limits.importRecords) throw new Refusal('tooMany');
+}
+
+// `at` is { file, place, row }. `lost` is what the problem costs: the 'file', the 'record' or only a 'value'.
+export const problemAt = (at, lost, { code, values = {} }) => ({ ...at, lost, code, values });
+
+// Runs `work` for one record, and turns a refusal into a problem so that the other records go on.
+export function attempt(problems, at, work) {
+  try {
+    work();
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    problems.push(problemAt(at, 'record', error));
+  }
+}

@@ -1,0 +1,33 @@
+import maxBy from 'lodash/maxBy.js';
+import Papa from 'papaparse';
+
+import { checkCount, Refusal } from '../refusal.js';
+import { findHeader, HEADER_WITHIN_ROWS } from './columns.js';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const BLANK = [];
+
+export function csvRows(text) {
+  // A title row misleads the parser's own guess, so the delimiter is the one that yields a header.
+  const delimiter = maxBy(
+    DELIMITERS,
+    (one) => findHeader(Papa.parse(text.slice(0, 65_536), { delimiter: one, preview: HEADER_WITHIN_ROWS }).data).known,
+  );
+  const rows = [];
+  let filled = 0;
+
+  Papa.parse(text.replace(/\r\n?/g, '\n'), {
+    delimiter,
+    newline: '\n',
+    step({ data, errors }) {
+      const blank = data.every((cell) => !cell.trim());
+
+      // After a stray quotation mark, nobody can tell where the rows end.
+      if (errors.length > 0) throw new Refusal('strayQuote', { row: rows.length + 1 });
+      if (!blank) checkCount(++filled - HEADER_WITHIN_ROWS);
+      rows.push(blank ? BLANK : data);
+    },
+  });
+
+  return rows;
+}

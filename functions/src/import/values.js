@@ -1,0 +1,42 @@
+import { limits } from '../../../domain/limits.js';
+import { Refusal } from './refusal.js';
+
+export const REQUIRED_FIELDS = ['recordNo', 'firstName', 'lastName', 'dob'];
+
+export const tidy = (text) =>
+  (text ?? '')
+    .replace(/[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g, '')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .normalize();
+
+export const shortened = (text, length = limits.shortText) =>
+  text.length > length ? `${text.slice(0, length - 1).toWellFormed()}…` : text;
+
+export const quoted = (text) => shortened(text, 60);
+
+export function checkLengths(fields) {
+  const field = Object.keys(fields).find((name) => fields[name]?.length > limits.shortText);
+
+  if (field) throw new Refusal('tooLong', { field, limit: limits.shortText });
+}
+
+export function checkPresent(fields) {
+  const missing = REQUIRED_FIELDS.filter((field) => !fields[field]);
+
+  if (missing.length > 0) throw new Refusal('missing', { fields: missing });
+}
+
+export function checkBorn(dob, today) {
+  if (dob > today) throw new Refusal('futureBirth', { value: dob });
+}
+
+// Nothing here looks an address up, and a visit is verified against the pin, so a location needs real coordinates.
+export function locationOf({ address, lat, lng }, warn) {
+  if (lat == null && lng == null) return address ? warn('noCoordinates') : undefined;
+  if (lat == null || lng == null) return warn('oneCoordinate');
+  if (Math.abs(lat) > 90 || Math.abs(lng) > 180 || (lat === 0 && lng === 0))
+    return warn('noSuchPlace', { value: `${lat}, ${lng}` });
+
+  return { address: address || null, lat, lng };
+}

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import { Column } from '#src/components/layout/column.jsx';
+import { RowGroup } from '#src/components/layout/row-group.jsx';
+import { ListRow } from '#src/components/list-row.jsx';
+import { Text } from '#src/components/text.jsx';
+
+export function ImportIntro() {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <Column gap="xs">
+        <Text level={2} variant="heading">
+          {t('import:intro.title')}
+        </Text>
+        <Text color="muted">{t('import:intro.message')}</Text>
+      </Column>
+      <RowGroup>
+        <ListRow detail={t('import:intro.rosterDetail')} icon="table-account" title={t('import:intro.roster')} />
+        <ListRow detail={t('import:intro.fhirDetail')} icon="pill" title={t('import:intro.fhir')} />
+      </RowGroup>
+      <Text variant="detail">{t('import:intro.limits')}</Text>
+    </>
+  );
+}

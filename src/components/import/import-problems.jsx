@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '#src/components/notice.jsx';
+import { Text } from '#src/components/text.jsx';
+
+import { PreviewList } from './preview-list.jsx';
+import { problemCause, problemOutcome, problemPlace } from './wording.js';
+
+const MAX_RANGES = 30;
+
+function Problem({ item }) {
+  const { t } = useTranslation();
+
+  return (
+    <Notice
+      message={problemCause(t, item)}
+      title={problemPlace(t, item, MAX_RANGES)}
+      tone={item.lost === 'value' ? 'warning' : 'danger'}
+    >
+      <Text variant="label">{problemOutcome(t, item)}</Text>
+    </Notice>
+  );
+}
+
+export function ImportProblems({ preview }) {
+  return <PreviewList Item={Problem} count={preview.problemCount} list={preview.problems} name="problems" />;
+}

@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '#src/components/button.jsx';
+import { Section } from '#src/components/layout/section.jsx';
+import { Text } from '#src/components/text.jsx';
+import { useFormat } from '#src/hooks/use-format.js';
+
+const AT_FIRST = 5;
+const STEP = 50;
+
+export function PreviewList({ name, list: { items, total }, count = total, Item }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [shown, setShown] = useState(AT_FIRST);
+  const title = t(`import:list.${name}`);
+
+  if (total === 0) return null;
+
+  return (
+    <Section detail={format.number(count)} gap="sm" title={title}>
+      {items.slice(0, shown).map((item, index) => (
+        <Item key={index} item={item} />
+      ))}
+      {shown < items.length ? (
+        <Button
+          compact
+          label={t('import:showMoreOf', { title })}
+          title={t('import:showMore')}
+          variant="clear"
+          onPress={() => setShown(shown + STEP)}
+        />
+      ) : null}
+      {shown >= items.length && total > items.length ? (
+        <Text variant="detail">{t('import:unlisted', { more: total - items.length })}</Text>
+      ) : null}
+    </Section>
+  );
+}

@@ -1,0 +1,48 @@
+// The preview's sentences. The operator's command prints the same ones.
+
+const labelOf = (t, field) => t(`import:field.${field}`);
+
+export function problemCause(t, { code, values }) {
+  const { field, fields = field ? [field] : [], hint, ...rest } = values ?? {};
+
+  return t(`import:problem.${code}`, {
+    replace: {
+      ...rest,
+      field: fields.map((name) => labelOf(t, name)).join(', '),
+      hint: hint && t(`validation:typed.${hint}`),
+    },
+  });
+}
+
+// Neighbouring rows are joined, as in "2–40, 43".
+function rowRanges(rows) {
+  const ranges = [];
+
+  for (const row of rows) {
+    if (row - ranges.at(-1)?.to <= 1) ranges.at(-1).to = row;
+    else ranges.push({ from: row, to: row });
+  }
+
+  return ranges.map(({ from, to }) => (from === to ? `${from}` : `${from}–${to}`));
+}
+
+export function problemPlace(t, { file, place, rows }, maxRanges = Infinity) {
+  if (rows.length === 0) return file ?? t('import:files');
+
+  const ranges = rowRanges(rows);
+  const listed = [...ranges.slice(0, maxRanges), ...(ranges.length > maxRanges ? ['…'] : [])].join(', ');
+
+  return t(`import:place.${place}`, { count: rows.length, rows: listed, file });
+}
+
+export const problemOutcome = (t, { lost }) => t(`import:lost.${lost}`);
+
+export const differenceText = (t, { field, before, after }) =>
+  t(before ? 'import:difference' : 'import:addition', { field: labelOf(t, field), before, after: after || '—' });
+
+export const leftOutLines = (t, { leftOut, ignoredColumns }) => [
+  ...Object.entries(leftOut)
+    .sort()
+    .map(([reason, count]) => t(`import:leftOut.${reason}`, { count })),
+  ...(ignoredColumns.length > 0 ? [t('import:ignoredColumns', { names: ignoredColumns.join(', ') })] : []),
+];
