@@ -5,8 +5,8 @@ import uniqBy from 'lodash/uniqBy.js';
 import { dailyTotals } from './time-totals.js';
 
 // The server notes its `decision` on a request: { approved, at, userId, authorName, reason }.
-export function requestState({ decision }) {
-  if (!decision) return 'waiting';
+export function requestState({ decision, replacedBy }) {
+  if (!decision) return replacedBy ? 'replaced' : 'waiting';
 
   return decision.approved ? 'approved' : 'declined';
 }
@@ -17,7 +17,7 @@ export const visitIdOf = (request) => request.visitId ?? request.id;
 // The requests that still wait for a supervisor. Of several for one visit, the newest speaks for it.
 export function waitingRequests(requests) {
   const newestFirst = orderBy(
-    requests.filter(({ deleted }) => !deleted),
+    requests.filter(({ deleted, replacedBy }) => !deleted && !replacedBy),
     'createdAt',
     'desc',
   );

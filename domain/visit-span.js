@@ -22,6 +22,9 @@ export function visitLength(visit) {
 
 export const isOpen = (visit) => visit.status === 'open';
 
+// Ended without a punch, and not yet corrected.
+export const lacksEnd = (visit) => !isOpen(visit) && visitSpan(visit).end === null;
+
 export const isOpenTooLong = (visit, now) => isOpen(visit) && now - visitSpan(visit).start > LONG_VISIT;
 
 // The days to ask for in order to get every visit that has time in a period.

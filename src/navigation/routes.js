@@ -9,7 +9,8 @@ export const routes = {
 
   timeHistory: 'TimeHistory', // { userId?: an id or 'all', clientId?, from?, to? }
   visit: 'Visit', // { id, day }
-  timeRequest: 'TimeRequest', // { id?, day? }: the visit, absent for one never clocked
+  timeRequest: 'TimeRequest', // { id?, day? }: the visit, absent for one never clocked; { known? }: fields to start from
+  openVisits: 'OpenVisits', // { userId?, tooLong? }
   timeCorrection: 'TimeCorrection', // { id, day }
 
   doseList: 'DoseList', // { status: 'due' | 'overdue' | 'given' | 'refused', userId? }

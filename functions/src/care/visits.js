@@ -4,6 +4,7 @@ import unionBy from 'lodash/unionBy.js';
 
 import { dayOf, LAST_DAY } from '../../../domain/days.js';
 import { hasPunchOutside, punchesOf, punchFields } from '../../../domain/punches.js';
+import { requestState } from '../../../domain/requested-time.js';
 import { sameValue } from '../../../domain/revisions.js';
 import { visitFlags } from '../../../domain/visit-flags.js';
 import { isOpen, visitDaysFor, visitLength, visitsOverlap, visitSpan } from '../../../domain/visit-span.js';
@@ -72,5 +73,17 @@ export const visitRules = {
   },
 };
 
-// The flag keeps a request in Review until a supervisor decides it.
-export const timeRequestRules = { flags: (request) => (request.decision ? [] : ['timeRequest']) };
+export const timeRequestRules = {
+  // The flag keeps a request in Review until a supervisor decides it.
+  flags: (request) => (requestState(request) === 'waiting' ? ['timeRequest'] : []),
+
+  // A worker mends a mistyped request by sending another, and the first must not be approved after that.
+  async after(unit, { id, userId, visitId }, { before, annotate }) {
+    if (before || !visitId) return;
+
+    for (const earlier of await unit.find('timeRequests', [['visitId', '==', visitId]])) {
+      if (earlier.id !== id && earlier.userId === userId && requestState(earlier) === 'waiting')
+        await annotate(unit, 'timeRequests', earlier, { replacedBy: id });
+    }
+  },
+};

@@ -1,0 +1,26 @@
+import { useState } from 'react';
+
+import { periods } from '#domain/periods.js';
+import { DateRange } from '#src/components/date-range.jsx';
+import { Screen } from '#src/components/layout/screen.jsx';
+import { TimeSheet } from '#src/components/visits/time-sheet.jsx';
+import { useToday } from '#src/hooks/use-today.js';
+
+const PRESETS = ['last7', 'last30', 'last90'];
+const NAMES = ['authorName'];
+
+export function ClientVisitsScreen({ route: { params } }) {
+  const today = useToday();
+  const [period, setPeriod] = useState(periods.last30(today));
+
+  return (
+    <Screen headerless scroll={false}>
+      <TimeSheet
+        clientId={params.clientId}
+        filters={<DateRange presets={PRESETS} value={period} onChange={setPeriod} />}
+        names={NAMES}
+        period={period}
+      />
+    </Screen>
+  );
+}

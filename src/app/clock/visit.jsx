@@ -1,0 +1,126 @@
+import orderBy from 'lodash/orderBy.js';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { punchesOf } from '#domain/punches.js';
+import { visitIdOf } from '#domain/requested-time.js';
+import { shownVisitFlags } from '#domain/visit-flags.js';
+import { isOpen, lacksEnd } from '#domain/visit-span.js';
+import { Button } from '#src/components/button.jsx';
+import { useEndWithoutPunch } from '#src/components/clock/use-end-without-punch.js';
+import { RowGroup } from '#src/components/layout/row-group.jsx';
+import { Screen } from '#src/components/layout/screen.jsx';
+import { Section } from '#src/components/layout/section.jsx';
+import { ChangeHistory } from '#src/components/records/change-history.jsx';
+import { FlagList } from '#src/components/records/flag-list.jsx';
+import { MissingRecord } from '#src/components/records/missing-record.jsx';
+import { ValueRow } from '#src/components/value-row.jsx';
+import { PunchCard } from '#src/components/visits/punch-card.jsx';
+import { PunchMap } from '#src/components/visits/punch-map.jsx';
+import { RequestCard } from '#src/components/visits/request-card.jsx';
+import { useService } from '#src/components/visits/use-visit-words.js';
+import { VisitSummary } from '#src/components/visits/visit-summary.jsx';
+import { useConfirm } from '#src/confirm/use-confirm.js';
+import { useAccount } from '#src/hooks/use-account.js';
+import { useAction } from '#src/hooks/use-action.js';
+import { useFormat } from '#src/hooks/use-format.js';
+import { useNow } from '#src/hooks/use-now.js';
+import { useRecord } from '#src/hooks/use-record.js';
+import { useRecords } from '#src/hooks/use-records.js';
+import { routes } from '#src/navigation/routes.js';
+import { editRecord } from '#src/store/saves.js';
+import { useToast } from '#src/toast/use-toast.js';
+
+export function VisitScreen({
+  navigation,
+  route: {
+    params: { id, day },
+  },
+}) {
+  const { t } = useTranslation();
+  const result = useRecord('visits', { id, day });
+
+  if (!result.record) return <MissingRecord result={result} title={t('fields:entity.visits')} />;
+
+  return <Visit navigation={navigation} visit={result.record} />;
+}
+
+function Visit({ visit, navigation }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const now = useNow();
+  const { user, isSupervisor } = useAccount();
+  const { program, place } = useService(visit);
+  const endWithoutPunch = useEndWithoutPunch();
+  const { id, day, userId } = visit;
+  const own = userId === user.id;
+  const punches = punchesOf(visit);
+  const { records } = useRecords('timeRequests', own || isSupervisor ? { userId, from: day, to: day } : null);
+  const requests = records.filter((request) => visitIdOf(request) === id);
+  const go = (route) => () => navigation.navigate(route, { id, day });
+
+  function mainAction() {
+    if (isSupervisor) return <Button title={t('history:correction.action')} onPress={go(routes.timeCorrection)} />;
+    if (!own) return null;
+    if (isOpen(visit))
+      return <Button title={t('clock:end.action')} variant="outline" onPress={() => endWithoutPunch(visit)} />;
+
+    return lacksEnd(visit) && requests.length === 0 ? (
+      <Button title={t('clock:out.requestTrueTime')} onPress={go(routes.timeRequest)} />
+    ) : (
+      <Button title={t('history:request.change')} variant="outline" onPress={go(routes.timeRequest)} />
+    );
+  }
+
+  return (
+    <Screen footer={mainAction()} subtitle={format.longDay(day)} title={visit.clientName}>
+      <VisitSummary visit={visit} />
+      <FlagList flags={shownVisitFlags(visit, { location: place, now })} />
+      {orderBy(requests, 'createdAt', 'desc').map((request) => (
+        <RequestCard key={request.id} request={request} />
+      ))}
+      <RowGroup>
+        <ValueRow label={t('history:caregiver')} value={visit.authorName} />
+        <ValueRow label={t('clock:picker.label.programId')} value={program?.name} />
+        <ValueRow label={t('clock:picker.label.serviceCode')} value={visit.serviceCode} />
+        <ValueRow
+          label={t('clock:picker.label.locationId')}
+          value={[place?.label, place?.address].filter(Boolean).join(', ')}
+        />
+      </RowGroup>
+      {punches.length > 0 ? (
+        <Section title={t('history:visit.punches')}>
+          <PunchMap place={place} visit={visit} />
+          {punches.map((punch) => (
+            <PunchCard key={punch.side} place={place} punch={punch} />
+          ))}
+        </Section>
+      ) : null}
+      <ChangeHistory record={visit} />
+      {isSupervisor ? <RemoveVisit navigation={navigation} visit={visit} /> : null}
+    </Screen>
+  );
+}
+
+function RemoveVisit({ visit, navigation }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const { run } = useAction(async () => {
+    const reason = await confirm({
+      title: t('history:remove.title'),
+      message: t('history:remove.message'),
+      confirmLabel: t('common:remove'),
+      danger: true,
+      reason: true,
+    });
+
+    if (!reason) return;
+    await dispatch(editRecord('visits', visit, { deleted: true }, { reason }));
+    toast(t('history:remove.done'));
+    navigation.goBack();
+  });
+
+  return <Button compact title={t('history:remove.action')} variant="dangerOutline" onPress={run} />;
+}

@@ -1,0 +1,91 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { settleChoice } from '#domain/visit-choice.js';
+import { ClockOutButton } from '#src/components/clock/clock-out-button.jsx';
+import { PunchButton } from '#src/components/clock/punch-button.jsx';
+import { PunchFailure } from '#src/components/clock/punch-failure.jsx';
+import { RunningVisit } from '#src/components/clock/running-visit.jsx';
+import { usePunch } from '#src/components/clock/use-punch.js';
+import { usePunchScroll } from '#src/components/clock/use-punch-scroll.js';
+import { HoursSummary } from '#src/components/home/hours-summary.jsx';
+import { NextVisit } from '#src/components/home/next-visit.jsx';
+import { SyncLine } from '#src/components/home/sync-line.jsx';
+import { TeamNow } from '#src/components/home/team-now.jsx';
+import { UnendedVisits } from '#src/components/home/unended-visits.jsx';
+import { Screen } from '#src/components/layout/screen.jsx';
+import { CaregiverFilter } from '#src/components/visits/caregiver-filter.jsx';
+import { useAccount } from '#src/hooks/use-account.js';
+import { useFormat } from '#src/hooks/use-format.js';
+import { useOpenVisit } from '#src/hooks/use-open-visit.js';
+import { useToday } from '#src/hooks/use-today.js';
+import { useLikelyVisit, useRoster } from '#src/hooks/use-visit-choice.js';
+import { routes } from '#src/navigation/routes.js';
+import { clockIn, resumePunch } from '#src/store/punches.js';
+
+export function HomeScreen({ navigation }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const { user, isSupervisor } = useAccount();
+  const { visit, loading } = useOpenVisit();
+  const { choice, client } = useOffer();
+  const punch = usePunch();
+  const scroll = usePunchScroll(visit?.id);
+  const [filter, setFilter] = useState();
+  const userId = isSupervisor ? filter : undefined;
+  const resume = useEffectEvent(() => punch.run(resumePunch()));
+
+  useEffect(() => {
+    resume();
+  }, []);
+
+  function mainAction() {
+    if (visit) return <ClockOutButton visit={visit} />;
+    if (loading || (isSupervisor && !choice)) return null;
+
+    return (
+      <PunchButton
+        busy={punch.busy}
+        icon="login"
+        title={t(choice ? 'clock:clockIn' : 'home:next.choose')}
+        onPress={() => (choice ? punch.run(clockIn(choice, client)) : navigation.navigate(routes.clock))}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      actions={[
+        { icon: 'cog-outline', label: t('home:settings'), onPress: () => navigation.navigate(routes.settings) },
+      ]}
+      footer={mainAction()}
+      scrollRef={scroll}
+      subtitle={format.longDay(today)}
+      title={t('home:hello', { name: user.displayName.split(' ')[0] })}
+    >
+      <SyncLine />
+      <PunchFailure visit={visit} />
+      {visit ? <RunningVisit visit={visit} /> : null}
+      {visit || loading ? null : <NextVisit choice={choice} client={client} />}
+      <UnendedVisits />
+      {isSupervisor ? (
+        <>
+          <CaregiverFilter value={userId} onChange={setFilter} />
+          <TeamNow userId={userId} />
+        </>
+      ) : null}
+      <HoursSummary userId={isSupervisor ? userId : user.id} />
+    </Screen>
+  );
+}
+
+// The visit that one tap starts: the likely one, or for a new caregiver the only one that she could make.
+function useOffer() {
+  const { isSupervisor } = useAccount();
+  const roster = useRoster();
+  const likely = useLikelyVisit(roster);
+  const { choice, missing } = settleChoice(likely ?? {}, roster);
+
+  return missing || (isSupervisor && !likely) ? {} : { choice, client: roster.clients.get(choice.clientId) };
+}

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { Button } from '#src/components/button.jsx';
+import { Row } from '#src/components/layout/row.jsx';
+import { Notice } from '#src/components/notice.jsx';
+import { useAccount } from '#src/hooks/use-account.js';
+import { useAction } from '#src/hooks/use-action.js';
+import { useFormat } from '#src/hooks/use-format.js';
+import { useServices } from '#src/hooks/use-services.js';
+import { routes } from '#src/navigation/routes.js';
+import { abandonPunch, saveFailedPunch, selectPunch } from '#src/store/punches.js';
+
+import { useEndWithoutPunch } from './use-end-without-punch.js';
+import { usePunch } from './use-punch.js';
+
+/** Says why the last punch was not saved, and the ways on. `visit` is the open one, if any. */
+export function PunchFailure({ visit }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const format = useFormat();
+  const { location } = useServices();
+  const { noGpsAllowed } = useAccount().user;
+  const { run } = usePunch();
+  const openSettings = useAction(() => location.openSettings()).run;
+  const endWithoutPunch = useEndWithoutPunch();
+  const { side, at, visitId, service, failure } = useSelector(selectPunch) ?? {};
+  const stillMatters = side === 'in' ? !visit : visit?.id === visitId;
+
+  if (!failure || !stillMatters) return null;
+
+  const save = () => run(saveFailedPunch());
+  const request = () => navigation.navigate(routes.timeRequest, { known: { choice: service, inAt: at } });
+
+  function wayOn() {
+    if (failure === 'notSaved') return { title: t('common:retry'), onPress: save };
+    if (noGpsAllowed) return { title: t(`clock:withoutGps.${side}`), onPress: save };
+    if (side === 'in') return { title: t('clock:requestThisVisit'), onPress: request };
+
+    return { title: t('clock:end.action'), onPress: () => endWithoutPunch(visit, { outAt: at }) };
+  }
+
+  return (
+    <Notice
+      announce
+      icon="map-marker-off-outline"
+      message={`${t(`clock:notPunched.${side}`, { time: format.time(at) })} ${t(`clock:failureMessage.${failure}`)}`}
+      title={t(`clock:failureTitle.${failure}`)}
+      tone="danger"
+    >
+      <Row wrap>
+        {failure === 'denied' || failure === 'disabled' ? (
+          <Button compact title={t('clock:openSettings')} onPress={openSettings} />
+        ) : null}
+        <Button compact style={FITS} variant="outline" {...wayOn()} />
+        <Button compact title={t('clock:dismiss')} variant="clear" onPress={() => dispatch(abandonPunch())} />
+      </Row>
+    </Notice>
+  );
+}
+
+const FITS = { maxWidth: '100%' };

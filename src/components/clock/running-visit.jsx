@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { punchOf } from '#domain/punches.js';
+import { isOpenTooLong, LONG_VISIT } from '#domain/visit-span.js';
+import { Card } from '#src/components/card.jsx';
+import { Icon } from '#src/components/icon.jsx';
+import { Column } from '#src/components/layout/column.jsx';
+import { Row } from '#src/components/layout/row.jsx';
+import { Mark } from '#src/components/mark.jsx';
+import { Notice } from '#src/components/notice.jsx';
+import { Text } from '#src/components/text.jsx';
+import { useServiceLine, useVisitWords } from '#src/components/visits/use-visit-words.js';
+import { useFormat } from '#src/hooks/use-format.js';
+import { every, useNow } from '#src/hooks/use-now.js';
+import { useToday } from '#src/hooks/use-today.js';
+import { routes } from '#src/navigation/routes.js';
+
+import { useEndWithoutPunch } from './use-end-without-punch.js';
+
+export function RunningVisit({ visit }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const words = useVisitWords();
+  const today = useToday();
+  const service = useServiceLine(visit);
+  const endWithoutPunch = useEndWithoutPunch();
+  const now = useNow(() => visit.inAt + LONG_VISIT + 1);
+  const since = t('clock:since', { time: words.timeOn(visit.inAt, today) });
+  const accuracy = words.accuracy(punchOf(visit, 'in').fix);
+  const position = visit.outsideRadius ? t('clock:gps.outside', { accuracy }) : accuracy;
+
+  return (
+    <>
+      <Card
+        label={[since, visit.clientName, service, position]}
+        tone="evening"
+        onPress={() => navigation.navigate(routes.visit, { id: visit.id, day: visit.day })}
+      >
+        <Row>
+          <Column grow gap="xs">
+            <Text color="onEveningMuted" variant="label">
+              {since}
+            </Text>
+            <Timer since={visit.inAt} />
+          </Column>
+          <Mark size={48} />
+        </Row>
+        <Row>
+          <Column grow gap="xs">
+            <Text color="onEvening" variant="heading">
+              {visit.clientName}
+            </Text>
+            <Text color="onEveningMuted" variant="detail">
+              {`${service}\n${position}`}
+            </Text>
+          </Column>
+          <Icon color="onEveningMuted" name="chevron-right" />
+        </Row>
+      </Card>
+      {isOpenTooLong(visit, now) ? (
+        <Notice
+          action={{ title: t('clock:forgot.action'), onPress: () => endWithoutPunch(visit) }}
+          message={t('clock:forgot.message')}
+          title={t('clock:forgot.title')}
+          tone="warning"
+        />
+      ) : null}
+    </>
+  );
+}
+
+// The only part of the screen that is drawn again each second.
+function Timer({ since }) {
+  const format = useFormat();
+  const now = useNow(every(1000, since));
+
+  return (
+    <Text color="lamp" maxFontSizeMultiplier={1.3} variant="display">
+      {format.timer(now - since)}
+    </Text>
+  );
+}

@@ -1,0 +1,14 @@
+import { useSelector } from 'react-redux';
+
+import { isOpenTooLong, LONG_VISIT } from '#domain/visit-span.js';
+import { useNow } from '#src/hooks/use-now.js';
+import { useOpenVisit } from '#src/hooks/use-open-visit.js';
+import { selectPunch } from '#src/store/punches.js';
+
+export function useClockAttention() {
+  const { visit } = useOpenVisit();
+  const punch = useSelector(selectPunch);
+  const now = useNow(() => visit && visit.inAt + LONG_VISIT + 1);
+
+  return visit ? isOpenTooLong(visit, now) : punch?.side === 'in' && Boolean(punch.failure);
+}

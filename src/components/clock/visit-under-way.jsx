@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { RowGroup } from '#src/components/layout/row-group.jsx';
+import { ListRow } from '#src/components/list-row.jsx';
+import { useConfirm } from '#src/confirm/use-confirm.js';
+import { routes } from '#src/navigation/routes.js';
+
+import { LooseEnds } from './loose-ends.jsx';
+import { RunningVisit } from './running-visit.jsx';
+import { useEndWithoutPunch } from './use-end-without-punch.js';
+
+export function VisitUnderWay({ visit }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const endWithoutPunch = useEndWithoutPunch();
+
+  const explainOneVisit = () =>
+    confirm({
+      title: t('clock:oneAtATime'),
+      message: t('clock:alreadyOpen'),
+      confirmLabel: t('common:ok'),
+      cancelLabel: null,
+    });
+
+  return (
+    <>
+      <RunningVisit visit={visit} />
+      <LooseEnds visit={visit} />
+      <RowGroup>
+        <ListRow
+          icon="account-outline"
+          title={t('clock:openProfile')}
+          onPress={() => navigation.navigate(routes.client, { clientId: visit.clientId })}
+        />
+        <ListRow icon="swap-horizontal" title={t('clock:startAnother')} onPress={explainOneVisit} />
+        <ListRow
+          detail={t('clock:end.hint')}
+          icon="clock-edit-outline"
+          title={t('clock:end.leftEarlier')}
+          onPress={() => endWithoutPunch(visit)}
+        />
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { fullName } from '#domain/clients.js';
+import { Avatar } from '#src/components/avatar.jsx';
+import { Button } from '#src/components/button.jsx';
+import { Card } from '#src/components/card.jsx';
+import { Column } from '#src/components/layout/column.jsx';
+import { Row } from '#src/components/layout/row.jsx';
+import { RowGroup } from '#src/components/layout/row-group.jsx';
+import { ListRow } from '#src/components/list-row.jsx';
+import { Text } from '#src/components/text.jsx';
+import { useServiceLine } from '#src/components/visits/use-visit-words.js';
+import { routes } from '#src/navigation/routes.js';
+
+/** The clock's state while no visit is open, with the visit that "Clock in" would start, if there is one. */
+export function NextVisit({ choice, client }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const service = useServiceLine(choice ?? {});
+  const openClock = () => navigation.navigate(routes.clock);
+
+  if (!choice) {
+    return (
+      <RowGroup>
+        <ListRow icon="clock-outline" title={t('home:clockedOut')} onPress={openClock} />
+      </RowGroup>
+    );
+  }
+
+  return (
+    <Card>
+      <Text color="muted" variant="label">
+        {`${t('home:clockedOut')} · ${t('home:next.title')}`}
+      </Text>
+      <Row gap="md">
+        <Avatar name={fullName(client)} />
+        <Column grow gap="xs">
+          <Text variant="heading">{fullName(client)}</Text>
+          <Text variant="detail">{service}</Text>
+        </Column>
+      </Row>
+      <Button compact title={t('home:next.other')} variant="outline" onPress={openClock} />
+    </Card>
+  );
+}

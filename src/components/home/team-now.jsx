@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import sortBy from 'lodash/sortBy.js';
+import { useTranslation } from 'react-i18next';
+
+import { isOpenTooLong } from '#domain/visit-span.js';
+import { Avatar } from '#src/components/avatar.jsx';
+import { Row } from '#src/components/layout/row.jsx';
+import { RowGroup } from '#src/components/layout/row-group.jsx';
+import { Section } from '#src/components/layout/section.jsx';
+import { ListRow } from '#src/components/list-row.jsx';
+import { NotDownloaded } from '#src/components/not-downloaded.jsx';
+import { Stat } from '#src/components/stat.jsx';
+import { Text } from '#src/components/text.jsx';
+import { useFormat } from '#src/hooks/use-format.js';
+import { useNow } from '#src/hooks/use-now.js';
+import { useRecords } from '#src/hooks/use-records.js';
+import { useReviewItems } from '#src/hooks/use-review-items.js';
+import { routes } from '#src/navigation/routes.js';
+
+const MOST_ROWS = 4;
+
+/** For supervisors: what needs one, and who is at work. */
+export function TeamNow({ userId }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const now = useNow();
+  const { records, loading, complete, downloading } = useRecords('visits', { current: true, userId });
+  const known = complete && !loading;
+  const tooLong = records.filter((visit) => isOpenTooLong(visit, now)).length;
+  const seeAll = {
+    title: t('home:team.seeAll', { total: records.length }),
+    onPress: () => navigation.navigate(routes.openVisits, { userId }),
+  };
+
+  return (
+    <>
+      <Row wrap gap="md">
+        <ReviewCount />
+        <Stat
+          label={t('home:team.tooLong')}
+          tone={tooLong ? 'danger' : undefined}
+          value={known ? String(tooLong) : '—'}
+          onPress={() => navigation.navigate(routes.openVisits, { userId, tooLong: true })}
+        />
+      </Row>
+      <Section action={records.length > MOST_ROWS ? seeAll : undefined} title={t('home:team.clockedIn')}>
+        {complete ? null : <NotDownloaded downloading={downloading} />}
+        {known && records.length === 0 ? <Text color="muted">{t('home:team.nobody')}</Text> : null}
+        {records.length > 0 ? (
+          <RowGroup>
+            {sortBy(records, 'inAt')
+              .slice(0, MOST_ROWS)
+              .map(({ id, day, authorName, clientName, inAt }) => (
+                <ListRow
+                  key={id}
+                  detail={t('home:team.with', { client: clientName, duration: format.duration(now - inAt) })}
+                  left={<Avatar name={authorName} />}
+                  title={authorName}
+                  onPress={() => navigation.navigate(routes.visit, { id, day })}
+                />
+              ))}
+          </RowGroup>
+        ) : null}
+      </Section>
+    </>
+  );
+}
+
+// The whole agency's, whoever is chosen in the filter, so that nothing urgent is hidden.
+function ReviewCount() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { records, loading, complete } = useReviewItems();
+
+  return (
+    <Stat
+      label={t('home:team.review')}
+      tone={records.length > 0 ? 'warning' : undefined}
+      value={complete && !loading ? String(records.length) : '—'}
+      onPress={() => navigation.navigate(routes.review)}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import maxBy from 'lodash/maxBy.js';
+import { useTranslation } from 'react-i18next';
+
+import { periods } from '#domain/periods.js';
+import { lacksEnd } from '#domain/visit-span.js';
+import { Notice } from '#src/components/notice.jsx';
+import { useAccount } from '#src/hooks/use-account.js';
+import { useFormat } from '#src/hooks/use-format.js';
+import { useRecords } from '#src/hooks/use-records.js';
+import { useToday } from '#src/hooks/use-today.js';
+import { routes } from '#src/navigation/routes.js';
+
+/** A visit without an end is unpaid, so Home keeps asking, one visit at a time, until its true time is requested. */
+export function UnendedVisits() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const query = { userId: useAccount().user.id, ...periods.last30(useToday()) };
+  const visits = useRecords('visits', query);
+  const requests = useRecords('timeRequests', query);
+  const unasked = (visit) => lacksEnd(visit) && !requests.records.some(({ visitId }) => visitId === visit.id);
+  const visit = maxBy(visits.records.filter(unasked), 'inAt');
+
+  if (!visit || requests.loading) return null;
+
+  return (
+    <Notice
+      action={{
+        title: t('clock:out.requestTrueTime'),
+        onPress: () => navigation.navigate(routes.timeRequest, { id: visit.id, day: visit.day }),
+      }}
+      message={t('home:unended.message', { client: visit.clientName, day: format.day(visit.day) })}
+      title={t('home:unended.title')}
+      tone="warning"
+    />
+  );
+}

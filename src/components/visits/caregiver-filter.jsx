@@ -1,0 +1,39 @@
+import sortBy from 'lodash/sortBy.js';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { foldName } from '#domain/fold-text.js';
+import { Select } from '#src/components/select.jsx';
+import { useRecords } from '#src/hooks/use-records.js';
+
+export const EVERYONE = 'all';
+
+/** For supervisors. `value` is a user's id, or undefined for everyone. People who have left keep their hours. */
+export function CaregiverFilter({ value, onChange }) {
+  const { t } = useTranslation();
+  const { records } = useRecords('users');
+  const options = useMemo(() => {
+    const staff = sortBy(
+      records.filter(({ approved }) => approved),
+      [({ active }) => !active, ({ displayName }) => foldName(displayName)],
+    );
+
+    return [
+      { value: EVERYONE, label: t('history:allCaregivers') },
+      ...staff.map(({ id, displayName, active }) => ({
+        value: id,
+        label: displayName,
+        detail: active ? undefined : t('history:deactivated'),
+      })),
+    ];
+  }, [records, t]);
+
+  return (
+    <Select
+      label={t('history:caregiver')}
+      options={options}
+      value={value ?? EVERYONE}
+      onChange={(id) => onChange(id === EVERYONE ? undefined : id)}
+    />
+  );
+}

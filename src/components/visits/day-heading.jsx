@@ -1,0 +1,93 @@
+import { makeStyles } from '@rneui/themed';
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Icon } from '#src/components/icon.jsx';
+import { Column } from '#src/components/layout/column.jsx';
+import { sentence } from '#src/components/sentence.js';
+import { Text } from '#src/components/text.jsx';
+import { Touchable } from '#src/components/touchable.jsx';
+import { useFormat } from '#src/hooks/use-format.js';
+import { useRecords } from '#src/hooks/use-records.js';
+
+import { useVisitWords } from './use-visit-words.js';
+
+/** A day's total. Its summary opens on a tap, so that scrolling through a year reads no doses or notes. */
+export const DayHeading = memo(function DayHeading({ day, today, counted, requested, startsOpen, ...summary }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const format = useFormat();
+  const words = useVisitWords();
+  const [chosen, setChosen] = useState(null);
+  const open = chosen ?? startsOpen;
+  const title = format.nearDay(day, today);
+  const total = counted === null ? null : format.duration(counted);
+  const asked = requested ? t('history:requestedTime', { time: words.signed(requested) }) : null;
+
+  return (
+    <Column gap="xs" style={styles.panel}>
+      <Touchable
+        aria-expanded={open}
+        label={sentence([title, total, asked])}
+        style={styles.line}
+        onPress={() => setChosen(!open)}
+      >
+        <Column grow gap="xs">
+          <Text variant="heading">{title}</Text>
+          {asked ? (
+            <Text color="warning" variant="label">
+              {asked}
+            </Text>
+          ) : null}
+        </Column>
+        <Text tabular color="primary" variant="heading">
+          {total}
+        </Text>
+        <Icon name={open ? 'chevron-up' : 'chevron-down'} />
+      </Touchable>
+      {open ? <DaySummary day={day} {...summary} /> : null}
+    </Column>
+  );
+});
+
+function DaySummary({ day, userId, clientId, clientCount }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const query = { userId, clientId, from: day, to: day };
+  const doses = useRecords('medAdmins', query);
+  const notes = useRecords('notes', query);
+
+  function care() {
+    if (doses.loading || notes.loading || doses.downloading || notes.downloading) return [t('common:loading')];
+    if (!doses.complete || !notes.complete) return [t('history:summary.notDownloaded')];
+
+    return [
+      t('history:summary.doses', { count: doses.records.filter(({ voided }) => !voided).length }),
+      t('history:summary.notes', { count: notes.records.length }),
+    ];
+  }
+
+  return (
+    <Text style={styles.summary} variant="detail">
+      {[t('history:summary.clients', { count: clientCount }), ...care()].join(' · ')}
+    </Text>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, sizes, spacing }) => ({
+  panel: {
+    backgroundColor: colors.panel,
+    borderRadius: radius.card,
+    marginTop: spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
+  line: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.xs,
+    marginRight: -spacing.xs,
+    minHeight: sizes.target,
+    paddingVertical: spacing.sm,
+  },
+  summary: { marginBottom: spacing.md, marginTop: -spacing.sm },
+}));

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+
+import { totalBetween } from '#domain/time-totals.js';
+import { Stat } from '#src/components/stat.jsx';
+import { useFormat } from '#src/hooks/use-format.js';
+
+import { useVisitWords } from './use-visit-words.js';
+
+/** A period's counted hours, from useTimeWorked, with requested time apart from them. */
+export function HoursStat({ worked: { result, counted, requested }, period, ...stat }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const words = useVisitWords();
+  const asked = totalBetween(requested, period);
+
+  if (result.loading) return <Stat value="—" {...stat} />;
+  if (!result.complete)
+    return (
+      <Stat detail={t(result.downloading ? 'common:loading' : 'common:download.missingTitle')} value="—" {...stat} />
+    );
+
+  return (
+    <Stat
+      detail={asked ? t('history:requestedTime', { time: words.signed(asked) }) : undefined}
+      value={format.duration(totalBetween(counted, period))}
+      {...stat}
+    />
+  );
+}

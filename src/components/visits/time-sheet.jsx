@@ -1,0 +1,71 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { timeSheet } from '#domain/time-sheet.js';
+import { Row } from '#src/components/layout/row.jsx';
+import { RecordList } from '#src/components/record-list.jsx';
+import { useAccount } from '#src/hooks/use-account.js';
+import { useTimeWorked } from '#src/hooks/use-time-worked.js';
+import { useToday } from '#src/hooks/use-today.js';
+
+import { DayHeading } from './day-heading.jsx';
+import { HoursStat } from './hours-stat.jsx';
+import { RequestCard } from './request-card.jsx';
+import { VisitCard } from './visit-card.jsx';
+
+const clientCountOf = (entries) => new Set(entries.flatMap(({ visit }) => visit?.clientId ?? [])).size;
+
+/** A period's visits and requests by day, under `filters` and the period's total. */
+export function TimeSheet({ userId, clientId, period, names, filters, footer }) {
+  const { t } = useTranslation();
+  const { timezone } = useAccount().agency;
+  const today = useToday();
+  const worked = useTimeWorked({ userId, clientId, ...period });
+  const { result, visits, requests, counted, requested } = worked;
+  const rows = useMemo(
+    () =>
+      timeSheet({ visits, requests }, period, timezone).flatMap(({ day, entries }) => [
+        { id: day, day, clientCount: clientCountOf(entries) },
+        ...entries.map((entry) => ({ ...entry, day })),
+      ]),
+    [visits, requests, period, timezone],
+  );
+
+  function renderRow({ item: { day, visit, ms, request, clientCount }, index }) {
+    if (visit) return <VisitCard day={day} ms={ms} names={names} visit={visit} />;
+    if (request) return <RequestCard day={day} names={names} request={request} />;
+
+    return (
+      <DayHeading
+        clientCount={clientCount}
+        clientId={clientId}
+        counted={result.complete ? (counted[day] ?? 0) : null}
+        day={day}
+        requested={requested[day]}
+        startsOpen={index === 0 && Boolean(userId ?? clientId)}
+        today={today}
+        userId={userId}
+      />
+    );
+  }
+
+  return (
+    <RecordList
+      data={rows}
+      empty={{ icon: 'calendar-blank-outline', title: t('history:empty.title'), message: t('history:empty.message') }}
+      footer={footer}
+      header={
+        <>
+          {filters}
+          {rows.length > 0 ? (
+            <Row>
+              <HoursStat label={t('history:counted')} period={period} tone="primary" worked={worked} />
+            </Row>
+          ) : null}
+        </>
+      }
+      renderItem={renderRow}
+      result={result}
+    />
+  );
+}

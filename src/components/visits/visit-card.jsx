@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { shownVisitFlags } from '#domain/visit-flags.js';
+import { isOpen, visitLength, visitSpan } from '#domain/visit-span.js';
+import { Card } from '#src/components/card.jsx';
+import { Chip } from '#src/components/chip.jsx';
+import { Column } from '#src/components/layout/column.jsx';
+import { Row } from '#src/components/layout/row.jsx';
+import { FlagList } from '#src/components/records/flag-list.jsx';
+import { SyncBadge, syncLabelKey } from '#src/components/sync-badge.jsx';
+import { Text } from '#src/components/text.jsx';
+import { useFormat } from '#src/hooks/use-format.js';
+import { useServices } from '#src/hooks/use-services.js';
+import { routes } from '#src/navigation/routes.js';
+
+import { useVisitWords } from './use-visit-words.js';
+
+/** `ms` is the visit's share of `day`. `names` are the fields that tell it from its neighbours, the main one first. */
+export const VisitCard = memo(function VisitCard({ visit, day = visit.day, ms = visitLength(visit), names }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { clock } = useServices();
+  const format = useFormat();
+  const words = useVisitWords();
+  const [title, ...others] = names.map((field) => visit[field]);
+  const flags = shownVisitFlags(visit, { now: clock.now() });
+  const span = words.span(visit, day);
+  const counted = visitSpan(visit).end === null ? null : format.duration(ms);
+  const whole = ms < visitLength(visit) && t('history:partOf', { duration: format.duration(visitLength(visit)) });
+  const status = visit.status !== 'closed' && t(`fields:value.${visit.status}`);
+  const flagTitles = flags.map((flag) => t(`flags:${flag}.title`));
+
+  return (
+    <Card
+      label={[title, ...others, span, counted, whole, status, ...flagTitles, t(syncLabelKey(visit))]}
+      onPress={() => navigation.navigate(routes.visit, { id: visit.id, day: visit.day })}
+    >
+      <Row align="flex-start">
+        <Column grow gap="xs">
+          <Text variant="strong">{title}</Text>
+          <Text tabular variant="detail">
+            {[...others, span, whole].filter(Boolean).join('\n')}
+          </Text>
+        </Column>
+        <Text tabular variant="strong">
+          {counted}
+        </Text>
+      </Row>
+      <FlagList compact flags={flags} />
+      <Row between wrap>
+        <SyncBadge record={visit} />
+        {status ? (
+          <Chip icon={isOpen(visit) ? 'timer-outline' : 'pencil-outline'} label={status} tone="primary" />
+        ) : null}
+      </Row>
+    </Card>
+  );
+});

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+
+import { isOpen, lacksEnd, visitLength } from '#domain/visit-span.js';
+import { Card } from '#src/components/card.jsx';
+import { Chip } from '#src/components/chip.jsx';
+import { Column } from '#src/components/layout/column.jsx';
+import { Row } from '#src/components/layout/row.jsx';
+import { SyncBadge } from '#src/components/sync-badge.jsx';
+import { Text } from '#src/components/text.jsx';
+import { useFormat } from '#src/hooks/use-format.js';
+
+import { useVisitWords } from './use-visit-words.js';
+
+/** The time that counts and, after a correction, what was clocked and why it changed. */
+export function VisitSummary({ visit }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const words = useVisitWords();
+  const { inAt, outAt, day, correctionReason } = visit;
+  const corrected = visit.status === 'corrected';
+
+  function headline() {
+    if (isOpen(visit)) return t('fields:value.open');
+
+    return lacksEnd(visit) ? t('history:visit.notCounted') : format.duration(visitLength(visit));
+  }
+
+  return (
+    <Card>
+      <Column gap="xs">
+        <Row between wrap>
+          <Text variant="figure">{headline()}</Text>
+          {corrected ? <Chip icon="pencil-outline" label={t('fields:value.corrected')} tone="primary" /> : null}
+        </Row>
+        <Text tabular>{words.span(visit)}</Text>
+      </Column>
+      {corrected ? (
+        <Column gap="xs">
+          <Text variant="detail">
+            {inAt == null
+              ? t('history:visit.neverClocked')
+              : t('history:visit.clocked', { span: words.span({ inAt, outAt }, day) })}
+          </Text>
+          <Text variant="detail">{t('review:history.reason', { reason: correctionReason })}</Text>
+        </Column>
+      ) : null}
+      <SyncBadge record={visit} />
+    </Card>
+  );
+}

@@ -1,0 +1,153 @@
+import { fullName } from '#domain/clients.js';
+import { dayOf } from '#domain/days.js';
+import { LATEST_FIX } from '#domain/gps-fix.js';
+import { hasPunchOutside, punchFields } from '#domain/punches.js';
+
+import { dropDraft, keepDraft, selectDraft } from './drafts.js';
+import { waitForFix } from './gps-wait.js';
+import { selectAccount } from './local.js';
+import { readRecords } from './queries.js';
+import { createRecord, editRecord } from './saves.js';
+
+// From the tap until it is saved, a punch is a draft, { side, at, visitId, service, fix, failure }, so that it outlives
+// a lock or a restart. Each thunk here resolves with the visit, or with null if nothing was saved.
+const DRAFT = 'punch';
+
+// The one punch that each workspace may have under way.
+const attempts = new WeakMap();
+
+export const selectPunch = (state) => selectDraft(state, DRAFT) ?? null;
+
+const ownVisits = (query) => (dispatch, getState) =>
+  dispatch(readRecords('visits', { ...query, userId: selectAccount(getState()).user.id }));
+
+const refuseSecondVisit = () => async (dispatch) => {
+  if ((await dispatch(ownVisits({ current: true }))).length === 0) return;
+
+  throw Object.assign(new Error('A visit is already open'), { messageKey: 'clock:alreadyOpen' });
+};
+
+const alone = (work) => async (dispatch, getState, local) => {
+  if (attempts.has(local)) return null;
+  attempts.set(local, {});
+  try {
+    return await dispatch(work);
+  } finally {
+    attempts.delete(local);
+  }
+};
+
+const writePunch = (punch) => async (dispatch, getState) => {
+  const { side, at, visitId, service, fix } = punch;
+  const day = dayOf(at, selectAccount(getState()).agency.timezone);
+  const locations = await dispatch(readRecords('locations'));
+  const visits = await dispatch(ownVisits(side === 'in' ? { from: day, to: day } : { current: true }));
+  const visit = visits.find(({ id }) => id === visitId);
+  const place = visit?.place ?? locations.find(({ id }) => id === (visit ?? service)?.locationId);
+  const made = punchFields(side, at, fix);
+  const fields = { ...made, outsideRadius: hasPunchOutside({ ...visit, ...made }, place) };
+
+  if (side === 'out') return visit ? dispatch(editRecord('visits', visit, { ...fields, status: 'closed' })) : null;
+  if (visit) return visit;
+  await dispatch(refuseSecondVisit());
+
+  return dispatch(createRecord('visits', { ...service, ...fields, id: visitId, day, status: 'open' }));
+};
+
+const savePunch = (punch) => async (dispatch) => {
+  try {
+    const visit = await dispatch(writePunch(punch));
+
+    await dispatch(dropDraft(DRAFT));
+
+    return visit;
+  } catch (error) {
+    await dispatch(error.messageKey ? dropDraft(DRAFT) : keepDraft(DRAFT, { ...punch, failure: 'notSaved' }));
+    throw error;
+  }
+};
+
+const locate = (punch) => async (dispatch, getState, local) => {
+  const { services } = local;
+  const attempt = attempts.get(local);
+
+  if (punch.fix) return { fix: punch.fix };
+  if (Math.abs(services.clock.now() - punch.at) > LATEST_FIX) return { failure: 'noFix' };
+
+  const permission = await services.location.requestPermission();
+
+  if (permission !== 'granted' || attempt.cancelled) return { failure: permission };
+
+  const onBetter = (fix) => attempt.cancelled || dispatch(keepDraft(DRAFT, { ...punch, fix }));
+
+  attempt.wait = waitForFix(services, { tappedAt: punch.at, onBetter });
+
+  return attempt.wait.ended;
+};
+
+const completePunch = (punch) => async (dispatch, getState, local) => {
+  dispatch(keepDraft(DRAFT, punch));
+
+  const { fix, failure } = await dispatch(locate(punch)).catch((error) => {
+    local.services.crashReports.capture(error, 'location');
+
+    return { failure: 'noFix' };
+  });
+
+  if (attempts.get(local).cancelled) return null;
+  if (fix || (failure === 'noFix' && selectAccount(getState()).user.noGpsAllowed))
+    return dispatch(savePunch({ ...punch, fix }));
+  await dispatch(keepDraft(DRAFT, { ...punch, failure }));
+
+  return null;
+};
+
+export const clockIn = (choice, client) =>
+  alone(async (dispatch, getState, { services: { cipher, clock } }) => {
+    const service = { ...choice, clientName: fullName(client) };
+    const punch = { side: 'in', at: clock.now(), visitId: cipher.randomId(), service };
+
+    await dispatch(refuseSecondVisit());
+
+    return dispatch(completePunch(punch));
+  });
+
+export const clockOut = (visit) =>
+  alone((dispatch, getState, { services }) =>
+    dispatch(completePunch({ side: 'out', at: services.clock.now(), visitId: visit.id })),
+  );
+
+// Finishes a punch that was under way when the app was closed.
+export const resumePunch = () =>
+  alone((dispatch, getState) => {
+    const punch = selectPunch(getState());
+
+    return punch && !punch.failure ? dispatch(completePunch(punch)) : null;
+  });
+
+// Saves a failed punch as it stands, with the time of its tap.
+export const saveFailedPunch = () =>
+  alone((dispatch, getState) => {
+    const punch = selectPunch(getState());
+
+    return punch && (punch.fix || selectAccount(getState()).user.noGpsAllowed) ? dispatch(savePunch(punch)) : null;
+  });
+
+export const abandonPunch = () => (dispatch, getState, local) => {
+  const attempt = attempts.get(local) ?? {};
+
+  attempt.cancelled = true;
+  attempt.wait?.stop();
+
+  return dispatch(dropDraft(DRAFT));
+};
+
+export const endWithoutPunch = ({ id }) =>
+  alone(async (dispatch, getState) => {
+    const open = (await dispatch(ownVisits({ current: true }))).find((visit) => visit.id === id);
+    const ended = open ? await dispatch(editRecord('visits', open, { status: 'closed' })) : null;
+
+    if (selectPunch(getState())?.visitId === id) await dispatch(dropDraft(DRAFT));
+
+    return ended;
+  });
