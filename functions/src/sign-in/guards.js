@@ -13,9 +13,11 @@ const expiry = (now) => Timestamp.fromMillis(now + DAY);
 // Google's front end appends the address it saw. Earlier entries are the caller's own words.
 export const callerAddress = ({ headers, ip }) => headers['x-forwarded-for']?.split(',').at(-1).trim() ?? ip;
 
+export const counterFor = (db, address, now) => db.doc(`signInCalls/${fingerprint(address, Math.floor(now / MINUTE))}`);
+
 // Counted by address and never by agency, so that a stranger who knows a code cannot use up its staff's allowance.
 export async function countCall(db, address, now) {
-  const counter = db.doc(`signInCalls/${fingerprint(address, Math.floor(now / MINUTE))}`);
+  const counter = counterFor(db, address, now);
 
   await counter.set({ count: FieldValue.increment(1), expiresAt: expiry(now) }, { merge: true });
 

@@ -1,0 +1,74 @@
+import { execFile } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
+import { promisify } from 'node:util';
+import { expect, test } from 'vitest';
+
+import { findSignInSettings } from '#functions/accounts/agencies.js';
+import { startFaultyServer } from '#tests/support/faulty-server.js';
+import { addresses, db } from '#tests/support/servers.js';
+
+const newCode = () => randomBytes(5).toString('hex').toUpperCase();
+
+function create(changes) {
+  const options = {
+    code: newCode(),
+    name: 'Río Verde Care',
+    timezone: 'america/denver',
+    'week-start': 'Mon',
+    'on-call': '(303) 555-0142',
+    'fhir-url': `${addresses.fhirBaseUrl}/`,
+    'client-id': 'porchlight',
+    supervisor: `${addresses.fhirBaseUrl}/Practitioner/12`,
+    'supervisor-name': 'Dana Whitfield',
+    ...changes,
+  };
+  const args = Object.entries(options).flatMap(([name, value]) => (value ? [`--${name}`, value] : []));
+
+  return promisify(execFile)(process.execPath, ['admin/agency.js', 'create', ...args]).catch((failure) => failure);
+}
+
+test('creates an agency and its first supervisor, once', async () => {
+  const code = newCode();
+
+  expect((await create({ code: code.toLowerCase() })).stdout).toContain(`can now sign in with the code ${code}.`);
+
+  const { agencyId, ...signIn } = await findSignInSettings(db, code);
+  const agency = db.doc(`agencies/${agencyId}`);
+
+  expect(signIn).toEqual({ fhirBaseUrl: addresses.fhirBaseUrl, clientId: 'porchlight' });
+  expect((await agency.get()).data()).toMatchObject({
+    name: 'Río Verde Care',
+    timezone: 'America/Denver',
+    weekStart: 1,
+    onCallPhone: '(303) 555-0142',
+  });
+  expect((await agency.collection('users').get()).docs.map((user) => user.data())).toMatchObject([
+    { fhirUser: 'Practitioner/12', role: 'supervisor', active: true, approved: true },
+  ]);
+  expect(await create({ code })).toMatchObject({ code: 1, stderr: `--code ${code} already belongs to an agency.\n` });
+});
+
+test('names every option that is wrong', async () => {
+  const { code, stderr } = await create({ name: null, timezone: 'Mountain', 'on-call': 'ask Dana' });
+
+  expect(code).toBe(1);
+  expect(stderr).toMatch(/--name is missing.*\n--timezone cannot be "Mountain".*\n--on-call cannot be "ask Dana"/);
+  expect((await create({ supervisor: 'Patient/9' })).stderr).toContain('--supervisor cannot be "Patient/9"');
+});
+
+test('names what is wrong with the discovery document, and creates nothing', async () => {
+  const code = newCode();
+  const { origin } = await startFaultyServer(() =>
+    Response.json({
+      issuer: origin,
+      authorization_endpoint: origin,
+      token_endpoint: '/token',
+      code_challenge_methods_supported: ['plain'],
+    }),
+  );
+
+  expect((await create({ code, 'fhir-url': origin, supervisor: 'Practitioner/1' })).stderr).toContain(
+    'jwks_uri is missing; token_endpoint must be an https address; code_challenge_methods_supported must include S256.',
+  );
+  expect(await findSignInSettings(db, code)).toBeNull();
+});
