@@ -1,5 +1,4 @@
 import groupBy from 'lodash/groupBy.js';
-import maxBy from 'lodash/maxBy.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 
@@ -45,27 +44,36 @@ function hourOfDay(at, timezone) {
   return hours + minutes / 60;
 }
 
-// How much a past visit says about the present: most when it began at this hour, on this weekday, not long ago.
-function likeness(visit, now, timezone) {
-  const { start } = visitSpan(visit);
-  const today = dayOf(now, timezone);
-  const apart = Math.abs(hourOfDay(start, timezone) - hourOfDay(now, timezone));
-  const byHour = 1 / (1 + Math.min(apart, 24 - apart) ** 2);
-  const byWeekday = weekdayOf(visit.day) === weekdayOf(today) ? 10 : 1;
+function hoursApart(one, other, timezone) {
+  const apart = Math.abs(hourOfDay(one, timezone) - hourOfDay(other, timezone));
 
-  // A visit already made today is seldom the next one.
-  return byHour * (visit.day === today ? 0.01 : byWeekday) * 0.5 ** ((now - start) / (14 * DAY));
+  return Math.min(apart, 24 - apart);
+}
+
+// How much like visits say about the present: most when they began at this hour, on this weekday, not long ago, and
+// hardly anything when the one for that hour has already been made today.
+function pull(alike, now, timezone) {
+  const today = dayOf(now, timezone);
+  const madeToday = alike.filter(({ day }) => day === today).map((visit) => visitSpan(visit).start);
+
+  return sumBy(alike, (visit) => {
+    const { start } = visitSpan(visit);
+    const made = madeToday.some((at) => hoursApart(at, start, timezone) < 2);
+    const byWeekday = weekdayOf(visit.day) === weekdayOf(today) ? 10 : 1;
+    const byHour = 1 / (1 + hoursApart(start, now, timezone) ** 2);
+
+    return (made ? 0.001 : byWeekday) * byHour * 0.5 ** ((now - start) / (14 * DAY));
+  });
 }
 
 // The choice that a worker most likely wants now, from her own recent visits, or null.
 export function likelyVisit(visits, roster, { now, timezone }) {
   const habits = Object.values(groupBy(visits, (visit) => CHOICE_FIELDS.map((field) => visit[field] ?? '')));
 
-  for (const habit of sortBy(habits, (alike) => -sumBy(alike, (visit) => likeness(visit, now, timezone)))) {
-    const last = maxBy(habit, 'createdAt');
-    const { choice, missing } = settleChoice(last, roster);
+  for (const [visit] of sortBy(habits, (alike) => -pull(alike, now, timezone))) {
+    const { choice, missing } = settleChoice(visit, roster);
 
-    if (!missing && choice.clientId === last.clientId) return choice;
+    if (!missing && choice.clientId === visit.clientId) return choice;
   }
 
   return null;

@@ -8,7 +8,7 @@ const showsWrongClock = ({ at, receivedAt, clockErrorMs }) =>
   Math.abs(clockErrorMs ?? 0) > CLOCK_TOLERANCE || at - (receivedAt ?? Infinity) > CLOCK_TOLERANCE;
 
 // `others` are the same worker's visits. A correction settles the doubts about time, and none of those about place.
-export function visitFlags(visit, { location, others = [], now }) {
+export function visitFlags(visit, { location, others = [], now = -Infinity }) {
   const place = visit.place ?? location;
   const punches = punchesOf(visit);
   const fixes = punches.map(({ fix }) => fix).filter(Boolean);

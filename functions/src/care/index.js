@@ -13,7 +13,7 @@ import { timeRequestRules, visitRules } from './visits.js';
  * flags(record, gathered, unit)      the care rules that it breaks, which put it before a supervisor
  * after(unit, record, { before, annotate })   effects on other records
  * isRoutine(before, after)           an author's edit that needs no audit entry
- * onConflict(current, changes)       fields to note on the server's copy when an edit loses
+ * onConflict(current, changes, arrival)   fields to note on the server's copy when an edit loses
  * adopt(current, changes, request)   the changes to make when a supervisor applies the edit that lost
  */
 export const careRules = {

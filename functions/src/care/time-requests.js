@@ -17,7 +17,7 @@ async function grant(unit, request, { actor, reason }) {
   const unfit = before && (before.deleted || before.userId !== request.userId || !request.visitId);
 
   if (unfit || spanProblem(span, { day: (before ?? request).day, timezone }))
-    throw new HttpsError('failed-precondition', 'This request no longer fits its visit, so it can only be declined.');
+    throw new HttpsError('failed-precondition', 'This request no longer fits its visit.', { cause: 'noLongerFits' });
 
   const author = { id: request.userId, agencyId: request.agencyId, displayName: request.authorName };
   const fields = { ...pick(request, CHOICE_FIELDS, 'clientName', 'day'), ...corrected };

@@ -32,6 +32,11 @@ async function reflagOverlaps(unit, versions, annotate) {
   for (const other of unionBy(...touched, 'id')) await annotate(unit, 'visits', other);
 }
 
+const receiptOf = (side, { now, clockErrorMs }) => ({
+  [`${side}ReceivedAt`]: now,
+  [`${side}ClockErrorMs`]: clockErrorMs,
+});
+
 export const visitRules = {
   async gather(unit, visit) {
     const [location, others] = await Promise.all([unit.get('locations', visit.locationId), neighboursOf(unit, visit)]);
@@ -40,16 +45,17 @@ export const visitRules = {
   },
 
   // The visit keeps the place as it then was, so that moving a location later does not rewrite its history.
-  stamp(visit, { location }, { now, clockErrorMs }) {
+  stamp(visit, { location }, arrival) {
     const place = visit.place ?? (location && pick(location, 'label', 'address', 'lat', 'lng', 'radiusM'));
     const receipts = punchesOf(visit)
       .filter(({ receivedAt }) => receivedAt === null)
-      .map(({ side }) => ({ [`${side}ReceivedAt`]: now, [`${side}ClockErrorMs`]: clockErrorMs }));
+      .map(({ side }) => receiptOf(side, arrival));
 
     return Object.assign({ place, outsideRadius: hasPunchOutside(visit, place) }, ...receipts);
   },
 
-  flags: (visit, gathered, { now }) => visitFlags(visit, { ...gathered, now }),
+  // Phones flag a visit that is still open as time passes, so the server does not put it in Review a second time.
+  flags: (visit, gathered) => visitFlags(visit, gathered),
 
   async after(unit, visit, { before, annotate }) {
     const retimed = before && !sameValue(visitSpan(before), visitSpan(visit));
@@ -61,8 +67,12 @@ export const visitRules = {
 
   isRoutine: (before, after) => isOpen(before) && after.status === 'closed',
 
-  // A clock-out that loses still ends the visit, or the worker could not clock in to her next one.
-  onConflict: (current, changes) => (isOpen(current) && changes.status === 'closed' ? { status: 'closed' } : {}),
+  // A clock-out that loses still ends the visit, or the worker could not clock in to her next one. Its receipt is noted
+  // now, in case a supervisor applies it later.
+  onConflict: (current, changes, arrival) => ({
+    ...(isOpen(current) && changes.status === 'closed' && { status: 'closed' }),
+    ...(changes.outAt != null && current.outReceivedAt == null && receiptOf('out', arrival)),
+  }),
 
   // A lost clock-out only fills a gap. It replaces no punch and undoes no correction.
   adopt(current, changes) {

@@ -52,7 +52,12 @@ async function setAside(unit, { user, item, current, verdict, clockErrorMs }) {
   );
 
   if (current) {
-    await annotate(unit, entity, current, careRules[entity]?.onConflict?.(current, changes));
+    await annotate(
+      unit,
+      entity,
+      current,
+      careRules[entity]?.onConflict?.(current, changes, { now: unit.now, clockErrorMs }),
+    );
   } else if (entity === 'medAdmins' && (await parentsAgree(unit, entity, record))) {
     // The client has had this dose whatever the supervisor decides, so colleagues must see it on its slot.
     await commit(unit, { entity, before: null, changes: { ...record, held: true }, actor: user, opId });
