@@ -34,3 +34,7 @@ export const editRecord =
 
     return item ? save(local, original, item) : original;
   };
+
+// For an editor that serves both a new record and an existing one.
+export const saveRecord = (entity, original, fields) =>
+  original ? editRecord(entity, original, fields) : createRecord(entity, fields);

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
+import { entities } from '#domain/entities.js';
 import { Button } from '#src/components/button.jsx';
 import { Byline } from '#src/components/byline.jsx';
 import { Card } from '#src/components/card.jsx';
@@ -9,6 +10,7 @@ import { RecordFields } from '#src/components/records/record-fields.jsx';
 import { useOpenRecord } from '#src/components/records/use-open-record.js';
 import { Text } from '#src/components/text.jsx';
 import { useConfirm } from '#src/confirm/use-confirm.js';
+import { useAccount } from '#src/hooks/use-account.js';
 import { useAction } from '#src/hooks/use-action.js';
 import { discardRefused, retryRefused } from '#src/store/sync-status.js';
 
@@ -36,6 +38,7 @@ function Refusal({ work: { entity, record, lastError } }) {
   const dispatch = useDispatch();
   const confirm = useConfirm();
   const open = useOpenRecord();
+  const mayOpen = useAccount().isSupervisor || entities[entity].owner === 'author';
   const retry = useAction(() => dispatch(retryRefused()));
   const discard = useAction(async () => {
     const question = {
@@ -52,7 +55,9 @@ function Refusal({ work: { entity, record, lastError } }) {
       <Text>{t([`sync:refusal.${lastError}`, 'sync:refusal.notAllowed'])}</Text>
       <RecordFields record={record} />
       <Row wrap>
-        <Button compact title={t('sync:open')} variant="outline" onPress={() => open(entity, record)} />
+        {mayOpen ? (
+          <Button compact title={t('sync:open')} variant="outline" onPress={() => open(entity, record)} />
+        ) : null}
         <Button compact busy={retry.busy} title={t('common:retry')} variant="outline" onPress={retry.run} />
         <Button compact title={t('sync:discard.action')} variant="dangerOutline" onPress={discard.run} />
       </Row>

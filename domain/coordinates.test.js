@@ -1,0 +1,39 @@
+import { expect, test } from 'vitest';
+
+import { parseCoordinates, writeCoordinates } from './coordinates.js';
+
+test.each([
+  '39.9612, -82.9988',
+  '39.9612,-82.9988',
+  ' (39.9612 −82.9988) ',
+  '39,9612, -82,9988',
+  '39,9612; -82,9988',
+  '39.9612° N, 82.9988° W',
+  '39,9612° N, 82,9988° O',
+  `39°57'40.32"N 82°59'55.68"W`,
+  '39°57′40.32″N 82°59′55.68″W',
+  'geo:39.9612,-82.9988',
+  'https://maps.example/?ll=39.9612%2C-82.9988&z=17',
+  'https://maps.example/place/Home/@40.1,-83.1,17z/data=!3d39.9612!4d-82.9988',
+])('reads %s', (text) => {
+  expect(parseCoordinates(text)).toEqual({ value: { lat: 39.9612, lng: -82.9988 } });
+});
+
+test.each([
+  ['0, 0', 'zero'],
+  ['0.0, 0.0', 'zero'],
+  ['-122.41, 37.77', 'outOfRange'],
+  ['39,96', 'unreadable'],
+  ['39.9612', 'unreadable'],
+  ['218 Alder Court', 'unreadable'],
+  ['https://maps.example/Xy12', 'linkWithoutPosition'],
+])('refuses %s', (text, cause) => {
+  expect(parseCoordinates(text)).toEqual({ cause });
+});
+
+test.each([
+  { lat: 39.9612345, lng: -82.9988 },
+  { lat: 40, lng: -83 },
+])('reads back what it writes for %o', (value) => {
+  expect(parseCoordinates(writeCoordinates(value))).toEqual({ value });
+});

@@ -1,0 +1,31 @@
+import sortBy from 'lodash/sortBy.js';
+import uniqBy from 'lodash/uniqBy.js';
+
+import { foldName } from './fold-text.js';
+
+// Folds and sorts the roster once, so that each keystroke is only a scan.
+export const indexRoster = (clients) =>
+  sortBy(
+    clients.map((client) => ({ client, text: foldName(`${client.lastName} ${client.firstName} ${client.recordNo}`) })),
+    'text',
+  );
+
+// Every word typed must occur somewhere, so "vance, el" and "El Vance" both find Eleanor Vance.
+export function searchRoster(index, search) {
+  const words = foldName(search.replace(/,/g, ' ')).split(' ');
+
+  return index.filter(({ text }) => words.every((word) => text.includes(word))).map(({ client }) => client);
+}
+
+// A list as people type one: parted by commas, semicolons or lines, with repeats dropped.
+export const parseList = (text) =>
+  uniqBy(
+    text
+      .split(/[,;\n]/)
+      .map((entry) => entry.trim())
+      .filter(Boolean),
+    foldName,
+  );
+
+export const isTaken = (records, field, value, ownId) =>
+  records.some((record) => record.id !== ownId && foldName(record[field]) === foldName(value ?? ''));

@@ -1,0 +1,59 @@
+import sortBy from 'lodash/sortBy.js';
+import { useTranslation } from 'react-i18next';
+
+import { AddBar } from '#src/components/add-bar.jsx';
+import { Card } from '#src/components/card.jsx';
+import { Chip } from '#src/components/chip.jsx';
+import { Row } from '#src/components/layout/row.jsx';
+import { Screen } from '#src/components/layout/screen.jsx';
+import { RecordList } from '#src/components/record-list.jsx';
+import { SyncBadge, syncLabelKey } from '#src/components/sync-badge.jsx';
+import { Text } from '#src/components/text.jsx';
+import { useRecords } from '#src/hooks/use-records.js';
+import { routes } from '#src/navigation/routes.js';
+
+export function ProgramsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const programs = useRecords('programs');
+  const clients = useRecords('clients').records;
+  const open = (id) => navigation.navigate(routes.programEditor, { id });
+
+  function renderItem({ item: program }) {
+    const count = clients.filter(({ archived, programIds }) => !archived && programIds.includes(program.id)).length;
+    const detail = program.archived ? t('roster:archive.done') : t('roster:program.clients', { count });
+
+    return (
+      <Card
+        label={[program.name, detail, ...program.serviceCodes, t(syncLabelKey(program))]}
+        onPress={() => open(program.id)}
+      >
+        <Text variant="strong">{program.name}</Text>
+        <Row between wrap>
+          <Text variant="detail">{detail}</Text>
+          <SyncBadge record={program} />
+        </Row>
+        <Row wrap gap="xs">
+          {program.serviceCodes.map((code) => (
+            <Chip key={code} label={code} />
+          ))}
+        </Row>
+      </Card>
+    );
+  }
+
+  return (
+    <Screen scroll={false} title={t('roster:program.list')}>
+      <RecordList
+        data={sortBy(programs.records, 'archived', 'name')}
+        empty={{
+          icon: 'folder-heart-outline',
+          title: t('roster:program.empty'),
+          message: t('roster:program.emptyDetail'),
+        }}
+        header={<AddBar title={t('roster:program.add')} onPress={() => open()} />}
+        renderItem={renderItem}
+        result={programs}
+      />
+    </Screen>
+  );
+}

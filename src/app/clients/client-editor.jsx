@@ -1,0 +1,102 @@
+import sortBy from 'lodash/sortBy.js';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { Button } from '#src/components/button.jsx';
+import { ClientLocations } from '#src/components/clients/client-locations.jsx';
+import { Section } from '#src/components/layout/section.jsx';
+import { ArchiveButton } from '#src/components/records/archive-button.jsx';
+import { useFieldWords } from '#src/components/records/use-field-words.js';
+import { WithOriginal } from '#src/components/records/with-original.jsx';
+import { ChoiceField } from '#src/forms/choice-field.jsx';
+import { ALLERGY_STATES, clientFormSchema, clientFormValues } from '#src/forms/client-form.js';
+import { DateField } from '#src/forms/date-field.jsx';
+import { FormScreen } from '#src/forms/form-screen.jsx';
+import { TextField } from '#src/forms/text-field.jsx';
+import { useAppForm } from '#src/forms/use-app-form.js';
+import { useRecords } from '#src/hooks/use-records.js';
+import { useToday } from '#src/hooks/use-today.js';
+import { routes } from '#src/navigation/routes.js';
+import { saveRecord } from '#src/store/saves.js';
+
+export function ClientEditorScreen({ navigation, route: { params } }) {
+  const { t } = useTranslation();
+  const title = params?.id ? t('roster:client.edit') : t('roster:client.new');
+
+  return (
+    <WithOriginal entity="clients" params={params} title={title}>
+      {(original) => <ClientForm navigation={navigation} original={original} title={title} />}
+    </WithOriginal>
+  );
+}
+
+function ClientForm({ navigation, original, title }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { labels, describe } = useFieldWords();
+  const programs = useRecords('programs').records.filter(
+    ({ id, archived }) => !archived || original?.programIds.includes(id),
+  );
+  const genders = [...new Set(['female', 'male', 'other', original?.gender ?? 'other'])];
+  const form = useAppForm({
+    draftKey: `client/${original?.id ?? 'new'}`,
+    schema: clientFormSchema({ original, clients: useRecords('clients').records, today: useToday() }),
+    defaultValues: clientFormValues(original),
+    async onSave(values) {
+      const { id } = await dispatch(saveRecord('clients', original, values));
+
+      // Nobody can clock in for a client without a location, so that is the next step.
+      if (!original) navigation.replace(routes.locationEditor, { clientId: id });
+    },
+  });
+  const field = (name) => ({ control: form.control, name, label: labels[name] });
+
+  return (
+    <FormScreen form={form} title={title}>
+      <TextField {...field('firstName')} autoCapitalize="words" autoCorrect={false} />
+      <TextField {...field('lastName')} autoCapitalize="words" autoCorrect={false} />
+      <DateField {...field('dob')} past />
+      <ChoiceField
+        {...field('gender')}
+        optional
+        options={genders.map((value) => ({ value, label: describe('gender', value) }))}
+      />
+      <TextField {...field('recordNo')} autoCapitalize="characters" autoCorrect={false} />
+      {programs.length > 0 ? (
+        <ChoiceField
+          {...field('programIds')}
+          multiple
+          hint={t('roster:client.programsHint')}
+          options={sortBy(programs, 'name').map(({ id, name }) => ({ value: id, label: name }))}
+        />
+      ) : null}
+      <Button
+        icon="plus"
+        title={t('roster:program.add')}
+        variant="outline"
+        onPress={() => navigation.navigate(routes.programEditor)}
+      />
+      <ChoiceField
+        {...field('allergyState')}
+        label={labels.allergies}
+        options={ALLERGY_STATES.map((value) => ({ value, label: t(`roster:client.allergyState.${value}`) }))}
+      />
+      {form.watch('allergyState') === 'listed' ? (
+        <TextField
+          {...field('allergyText')}
+          multiline
+          hint={t('roster:listHint')}
+          label={t('roster:client.allergicTo')}
+        />
+      ) : null}
+      <Section gap="lg" title={t('roster:client.waiver')}>
+        <TextField {...field('waiverType')} optional />
+        <TextField {...field('waiverId')} optional autoCapitalize="characters" autoCorrect={false} />
+        <DateField {...field('waiverStart')} optional />
+        <DateField {...field('waiverEnd')} optional />
+      </Section>
+      {original ? <ClientLocations clientId={original.id} /> : null}
+      {original ? <ArchiveButton entity="clients" record={original} warning={t('roster:client.archiving')} /> : null}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,83 @@
+import sortBy from 'lodash/sortBy.js';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { indexRoster, searchRoster } from '#domain/roster.js';
+import { AddBar } from '#src/components/add-bar.jsx';
+import { ClientCard } from '#src/components/clients/client-card.jsx';
+import { FilterChips } from '#src/components/filter-chips.jsx';
+import { Screen } from '#src/components/layout/screen.jsx';
+import { RecordList } from '#src/components/record-list.jsx';
+import { SearchBox } from '#src/components/search-box.jsx';
+import { useAccount } from '#src/hooks/use-account.js';
+import { useRecordsById } from '#src/hooks/use-record.js';
+import { useRecords } from '#src/hooks/use-records.js';
+import { useToday } from '#src/hooks/use-today.js';
+import { routes } from '#src/navigation/routes.js';
+
+const ALL = '*';
+const ARCHIVED = '~';
+
+const passes = (client, filter) =>
+  filter === ARCHIVED ? client.archived : !client.archived && (filter === ALL || client.programIds.includes(filter));
+
+export function RosterScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { isSupervisor } = useAccount();
+  const today = useToday();
+  const clients = useRecords('clients');
+  const programs = useRecordsById('programs');
+  const [search, setSearch] = useState('');
+  const [chosen, setChosen] = useState(ALL);
+  const index = useMemo(() => indexRoster(clients.records), [clients.records]);
+  const filters = useMemo(
+    () =>
+      [
+        { value: ALL, label: t('common:all') },
+        ...sortBy([...programs.values()], 'name').map(({ id, name }) => ({ value: id, label: name })),
+        ...(isSupervisor ? [{ value: ARCHIVED, label: t('roster:archive.done') }] : []),
+      ].filter(({ value }) => value === ALL || clients.records.some((client) => passes(client, value))),
+    [clients.records, programs, isSupervisor, t],
+  );
+  const filter = filters.some(({ value }) => value === chosen) ? chosen : ALL;
+  const typed = useDeferredValue(search);
+  const shown = useMemo(
+    () => searchRoster(index, typed).filter((client) => passes(client, filter)),
+    [index, typed, filter],
+  );
+  const empty = typed.trim()
+    ? { icon: 'account-search-outline', title: t('common:noMatches'), message: t('roster:noMatches') }
+    : {
+        icon: 'account-heart-outline',
+        title: t('roster:empty.title'),
+        message: isSupervisor ? t('roster:empty.supervisor') : t('roster:empty.caregiver'),
+      };
+
+  return (
+    <Screen
+      headerContent={
+        index.length > 0 ? <SearchBox label={t('roster:search')} value={search} onChange={setSearch} /> : null
+      }
+      scroll={false}
+      title={t('roster:title')}
+    >
+      <RecordList
+        data={shown}
+        empty={empty}
+        header={
+          <>
+            {isSupervisor ? (
+              <AddBar title={t('roster:client.add')} onPress={() => navigation.navigate(routes.clientEditor)} />
+            ) : null}
+            {filters.length > 1 ? (
+              <FilterChips label={t('fields:entity.programs')} options={filters} value={filter} onChange={setChosen} />
+            ) : null}
+          </>
+        }
+        initialNumToRender={7}
+        renderItem={({ item }) => <ClientCard client={item} programs={programs} today={today} />}
+        result={clients}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { fullName } from '#domain/clients.js';
+import { Avatar } from '#src/components/avatar.jsx';
+import { Card } from '#src/components/card.jsx';
+import { Chip } from '#src/components/chip.jsx';
+import { Column } from '#src/components/layout/column.jsx';
+import { Row } from '#src/components/layout/row.jsx';
+import { SyncBadge, syncLabelKey } from '#src/components/sync-badge.jsx';
+import { Text } from '#src/components/text.jsx';
+import { useFormat } from '#src/hooks/use-format.js';
+import { routes } from '#src/navigation/routes.js';
+
+export const ClientCard = memo(function ClientCard({ client, programs, today }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const name = fullName(client);
+  const detail = t('roster:ageAndNumber', { age: format.age(client.dob, today), number: client.recordNo });
+  const names = client.programIds.map((id) => programs.get(id)?.name).filter(Boolean);
+
+  return (
+    <Card
+      label={[name, detail, ...names, t(syncLabelKey(client))]}
+      onPress={() => navigation.navigate(routes.client, { clientId: client.id })}
+    >
+      <Row gap="md">
+        <Avatar name={name} />
+        <Column grow gap="xs">
+          <Text variant="strong">{name}</Text>
+          <Row between wrap gap="xs">
+            <Text variant="detail">{detail}</Text>
+            <SyncBadge record={client} />
+          </Row>
+          <Row wrap gap="xs">
+            {names.map((label) => (
+              <Chip key={label} label={label} tone="primary" />
+            ))}
+          </Row>
+        </Column>
+      </Row>
+    </Card>
+  );
+});

@@ -1,0 +1,47 @@
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { isWeakFix } from '#domain/gps-fix.js';
+import { Button } from '#src/components/button.jsx';
+import { Notice } from '#src/components/notice.jsx';
+import { useAction } from '#src/hooks/use-action.js';
+import { useServices } from '#src/hooks/use-services.js';
+import { waitForFix } from '#src/store/gps-wait.js';
+
+export function PositionButton({ onFix }) {
+  const { t } = useTranslation();
+  const services = useServices();
+  const wait = useRef(null);
+  const [outcome, setOutcome] = useState(null);
+  const fix = outcome?.fix;
+
+  const { run, busy } = useAction(async () => {
+    setOutcome(null);
+    if ((await services.location.requestPermission()) !== 'granted') return setOutcome({ fix: null });
+
+    wait.current = waitForFix(services, { tappedAt: services.clock.now(), onBetter: onFix });
+    setOutcome(await wait.current.ended);
+  });
+
+  useEffect(() => () => wait.current?.stop(), []);
+
+  return (
+    <>
+      <Button
+        busy={busy}
+        icon="crosshairs-gps"
+        title={t('roster:location.usePosition')}
+        variant="outline"
+        onPress={run}
+      />
+      {fix ? (
+        <Notice
+          announce
+          message={t('roster:location.found', { meters: Math.round(fix.accM) })}
+          tone={isWeakFix(fix) ? 'warning' : 'success'}
+        />
+      ) : null}
+      {outcome && !fix ? <Notice announce message={t('roster:location.noPosition')} tone="danger" /> : null}
+    </>
+  );
+}

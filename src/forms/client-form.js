@@ -1,0 +1,75 @@
+import pick from 'lodash/pick.js';
+import { z } from 'zod';
+
+import { isTaken, parseList } from '#domain/roster.js';
+import { day, id, name, shortText } from '#domain/schemas/fields.js';
+import { clientSchema } from '#domain/schemas/roster.js';
+
+import { notBefore, optional, rule } from './schema.js';
+
+const PLAIN_FIELDS = {
+  firstName: '',
+  lastName: '',
+  dob: null,
+  gender: null,
+  recordNo: '',
+  programIds: [],
+  waiverType: '',
+  waiverId: '',
+  waiverStart: null,
+  waiverEnd: null,
+};
+
+export const ALLERGY_STATES = ['unknown', 'none', 'listed'];
+
+export function clientFormValues(client) {
+  const allergies = client?.allergies;
+
+  return {
+    ...PLAIN_FIELDS,
+    ...pick(client, Object.keys(PLAIN_FIELDS)),
+    allergyState: allergies ? (allergies.length > 0 ? 'listed' : 'none') : 'unknown',
+    allergyText: allergies?.join('\n') ?? '',
+  };
+}
+
+// An untouched list is kept as it is, since an imported entry may hold a comma.
+function allergiesOf({ allergyState, allergyText }, original) {
+  if (allergyState !== 'listed') return allergyState === 'none' ? [] : null;
+
+  return allergyText === original?.allergies?.join('\n') ? original.allergies : parseList(allergyText);
+}
+
+export const clientFormSchema = ({ original, clients, today }) =>
+  z
+    .object({
+      firstName: name,
+      lastName: name,
+      dob: day.refine((dob) => dob <= today, 'roster:client.bornLater'),
+      gender: optional(shortText),
+      recordNo: name.refine(
+        (value) => value === original?.recordNo || !isTaken(clients, 'recordNo', value, original?.id),
+        'roster:client.numberTaken',
+      ),
+      programIds: z.array(id),
+      waiverType: optional(shortText),
+      waiverId: optional(shortText),
+      waiverStart: optional(day),
+      waiverEnd: optional(day),
+      allergyState: z.enum(ALLERGY_STATES),
+      allergyText: z.string(),
+    })
+    .check(
+      notBefore('waiverEnd', 'waiverStart'),
+      rule(
+        'allergyText',
+        (values) => values.allergyState !== 'listed' || allergiesOf(values).length > 0,
+        'validation:required',
+      ),
+      rule(
+        'allergyText',
+        (values) => clientSchema.shape.allergies.safeParse(allergiesOf(values)).success,
+        'validation:tooLong',
+      ),
+    )
+    .transform((values) => ({ ...pick(values, Object.keys(PLAIN_FIELDS)), allergies: allergiesOf(values, original) }));

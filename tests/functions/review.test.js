@@ -1,0 +1,76 @@
+import { expect, test } from 'vitest';
+
+import { newAgency } from '#tests/support/agency.js';
+import { pushAs } from '#tests/support/push-as.js';
+
+const deciding = (agency, item) => (decision, more) =>
+  agency.callAs(agency.supervisor, 'resolveReview', {
+    collection: 'conflicts',
+    id: item.id,
+    seenAt: item.updatedAt,
+    reason: 'Checked with the family',
+    decision,
+    ...more,
+  });
+
+async function allergyConflict() {
+  const agency = await newAgency();
+  const client = await agency.add('clients');
+
+  await agency.edit('clients', client, { allergies: ['Sulfa'] });
+
+  const { conflict } = await pushAs(agency, agency.supervisor).edit('clients', client, { allergies: ['Latex'] });
+
+  return { agency, client, decide: deciding(agency, conflict) };
+}
+
+test.each([
+  ['apply', ['Latex']],
+  ['keep', ['Sulfa']],
+])('deciding "%s" is audited once, however often it is sent', async (decision, allergies) => {
+  const { agency, client, decide } = await allergyConflict();
+
+  await decide(decision);
+  await decide(decision);
+
+  expect(await agency.get('clients', client.id)).toMatchObject({ allergies });
+  expect(await agency.all('conflicts')).toMatchObject([{ status: 'closed', resolution: { decision } }]);
+  expect((await agency.all('audit')).filter(({ action }) => action === decision)).toMatchObject([
+    { reason: 'Checked with the family', recordId: client.id, userId: agency.supervisor.id },
+  ]);
+});
+
+test('a decision needs its reason, the item as it now is, and no earlier decision', async () => {
+  const { decide } = await allergyConflict();
+
+  await expect(decide('apply', { reason: ' ' })).rejects.toMatchObject({ code: 'failed' });
+  await expect(decide('acknowledge')).rejects.toMatchObject({ code: 'failed' });
+  await expect(decide('apply', { seenAt: 1 })).rejects.toMatchObject({ details: { cause: 'changed' } });
+  await decide('keep');
+  await expect(decide('apply')).rejects.toMatchObject({ details: { cause: 'alreadyDecided' } });
+});
+
+test.each([
+  ['apply', { held: false, voided: false }, 1],
+  ['keep', { held: false, voided: true }, 0],
+])('a deactivated worker’s held dose and note, on "%s"', async (decision, doseState, noteCount) => {
+  const agency = await newAgency();
+  const order = await agency.add('medOrders');
+  const worker = await agency.addMember({ active: false });
+  const { create } = pushAs(agency, worker);
+  const { clientId } = order;
+  const dose = await create('medAdmins', {
+    clientId,
+    orderId: order.id,
+    drugName: 'Lisinopril',
+    status: 'given',
+    givenAt: Date.now(),
+    doseGiven: 10,
+  });
+
+  await create('notes', { clientId, text: 'Last shift' });
+  for (const item of await agency.all('conflicts')) await deciding(agency, item)(decision);
+
+  expect(await agency.get('medAdmins', dose.id)).toMatchObject(doseState);
+  expect(await agency.all('notes')).toMatchObject(Array(noteCount).fill({ text: 'Last shift', userId: worker.id }));
+});
