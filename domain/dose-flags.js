@@ -1,11 +1,14 @@
 import { DAY } from './days.js';
 import { differsFrom, doseConcerns } from './dose-checks.js';
 import { slotsBetween } from './dose-slots.js';
+import { foldName } from './fold-text.js';
 import { asStated, versionAt } from './order-versions.js';
-import { DOSE_WINDOW, stands } from './slot-status.js';
+import { DOSE_WINDOW, stands, wasGiven } from './slot-status.js';
 
-// These call for a word with the on-call supervisor at once.
-export const URGENT_DOSE_FLAGS = ['reaction', 'tooSoon', 'overMaximum'];
+const ON_CALL_FLAGS = ['doubleDose', 'reaction', 'tooSoon', 'overMaximum'];
+
+// People answer an empty "Reaction" box in these ways when there was none.
+const NO_REACTION = /^(|-+|no|none|n\/?a|nil|no reactions?|none (noted|observed|seen)|ninguna|nada|sin reaccion)\.?$/;
 
 // A change that began only after the dose was given does not count against it.
 function slotWasRemoved({ slotId, scheduledAt, givenAt }, order, timezone) {
@@ -33,7 +36,7 @@ export function doseFlags(entry, context) {
   );
   const concerns = new Set(doseConcerns(entry, { ...context, order, entries }).map(({ name }) => name));
   const raised = {
-    reaction: entry.reaction,
+    reaction: !NO_REACTION.test(foldName(entry.reaction ?? '')),
     overMaximum: concerns.has('overMaximum'),
     tooSoon: concerns.has('tooSoon'),
     orderStopped: concerns.has('orderStopped') || (scheduled && slotWasRemoved(entry, order, context.timezone)),
@@ -46,3 +49,14 @@ export function doseFlags(entry, context) {
 
   return Object.keys(raised).filter((flag) => raised[flag]);
 }
+
+/** The flags that a phone shows: the server's, or its own reckoning while the entry is unsent, and a double dose. */
+export function shownDoseFlags(entry, context) {
+  const isTwin = (other) => other.id !== entry.id && other.slotId === entry.slotId && wasGiven(other);
+  const doubled = entry.slotId && wasGiven(entry) && context.entries.some(isTwin);
+
+  return [...(doubled ? ['doubleDose'] : []), ...(entry.sync ? doseFlags(entry, context) : (entry.flags ?? []))];
+}
+
+export const needsOnCall = (entry, context) =>
+  shownDoseFlags(entry, context).some((flag) => ON_CALL_FLAGS.includes(flag));

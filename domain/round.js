@@ -1,8 +1,8 @@
-import countBy from 'lodash/countBy.js';
-
 import { DAY } from './days.js';
 import { foldName } from './fold-text.js';
-import { DOSE_WINDOW, isOpen, statusOf } from './slot-status.js';
+import { followUpAt, takesFollowUp } from './follow-ups.js';
+import { orderState, versionAt } from './order-versions.js';
+import { DOSE_WINDOW, isOpen, stands, statusOf } from './slot-status.js';
 
 // Yesterday's unrecorded dose leaves the round as today's comes due, so that the two are never offered together.
 const CARRIED_FOR = DAY - DOSE_WINDOW;
@@ -18,31 +18,47 @@ export const roundSlots = (slots, { now, today, midnight }) =>
     return isOpen(slot) ? now < slot.scheduledAt + CARRIED_FOR : (slot.entry ?? slot.omission)?.createdAt >= midnight;
   });
 
-/** The next instant at which one of these slots changes its status or leaves the round. */
-export function nextChange(slots, now) {
-  let next = Infinity;
+/** Every instant at which the round changes by time alone. */
+export function turningPoints({ slots, entries, orders, holds }) {
+  const times = [...new Set(slots.map(({ scheduledAt }) => scheduledAt))];
 
-  for (const { scheduledAt } of slots) {
-    for (const offset of [-DOSE_WINDOW, DOSE_WINDOW, CARRIED_FOR]) {
-      if (scheduledAt + offset > now) next = Math.min(next, scheduledAt + offset);
-    }
+  return [
+    ...times.flatMap((at) => [at - DOSE_WINDOW, at + DOSE_WINDOW, at + CARRIED_FOR]),
+    ...entries.filter(takesFollowUp).map(followUpAt),
+    ...orders.map(({ versions }) => versions.at(-1)?.effectiveFrom ?? 0),
+    ...holds.flatMap(({ startAt, endAt }) => [startAt, endAt ?? 0]),
+  ];
+}
+
+/*
+ * The doses behind the day's figures. "Due" is every open slot that is not overdue, and entries for as-needed doses count
+ * beside the slots. With a `worker` they are her own entries and her clients' open slots.
+ */
+export function doseFigures({ slots, entries, now, today, worker }) {
+  const figures = { due: [], overdue: [], given: [], refused: [] };
+  const hers = (entry) => !worker || entry.userId === worker.id;
+
+  for (const slot of slots) {
+    const status = statusOf(slot, now);
+    const counts =
+      !worker ||
+      (slot.entry
+        ? slot.entries.some((one) => stands(one) && one.status === status && hers(one))
+        : worker.clientIds.includes(slot.clientId));
+
+    if (counts) figures[status === 'pending' ? 'due' : status]?.push(slot);
   }
 
-  return next;
+  for (const entry of entries) {
+    if (!entry.slotId && entry.day === today && stands(entry) && hers(entry)) figures[entry.status].push(entry);
+  }
+
+  return figures;
 }
 
-/** The figure that a slot counts toward. "Due" is all that is still to give and not overdue. */
-export function countedAs(slot, now) {
-  const status = statusOf(slot, now);
-
-  return status === 'pending' ? 'due' : status;
-}
-
-export function doseCounts(slots, now) {
-  const { due = 0, overdue = 0, given = 0, refused = 0 } = countBy(slots, (slot) => countedAs(slot, now));
-
-  return { due, overdue, given, refused };
-}
+/** The orders that may be given as needed at an instant. */
+export const asNeededOrders = (orders, now, timezone) =>
+  orders.filter((order) => versionAt(order, now)?.prn && orderState(order, now, timezone) === 'active');
 
 const addressOf = ({ address }) => foldName((address ?? '').replace(/[.,#]/g, ' '));
 

@@ -7,6 +7,7 @@ import { OfflineContext } from '#src/components/layout/offline-banner.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useAnnouncement } from '#src/hooks/use-announcement.js';
 import { useOnline } from '#src/hooks/use-sync-status.js';
+import { RoundProvider } from '#src/medications/round-provider.jsx';
 import { colors } from '#src/theme/tokens.js';
 
 import { routes } from './routes.js';
@@ -26,16 +27,18 @@ export function MainNavigator() {
   return (
     <ScreensContext value={screens}>
       <Connection>
-        <NavigationContainer documentTitle={NO_TITLE} theme={THEME}>
-          <Stack.Navigator screenOptions={OPTIONS}>
-            <Stack.Screen component={MainTabs} name={routes.tabs} />
-            {screens
-              .filter(({ tab, profileTab }) => !tab && !profileTab)
-              .map(({ name, component }) => (
-                <Stack.Screen key={name} component={component} name={name} />
-              ))}
-          </Stack.Navigator>
-        </NavigationContainer>
+        <RoundProvider>
+          <NavigationContainer documentTitle={NO_TITLE} theme={THEME}>
+            <Stack.Navigator screenOptions={OPTIONS}>
+              <Stack.Screen component={MainTabs} name={routes.tabs} />
+              {screens
+                .filter(({ tab, profileTab }) => !tab && !profileTab)
+                .map(({ name, component }) => (
+                  <Stack.Screen key={name} component={component} name={name} />
+                ))}
+            </Stack.Navigator>
+          </NavigationContainer>
+        </RoundProvider>
       </Connection>
     </ScreensContext>
   );

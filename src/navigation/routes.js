@@ -16,6 +16,9 @@ export const routes = {
   doseList: 'DoseList', // { status: 'due' | 'overdue' | 'given' | 'refused', userId? }
   administration: 'Administration', // { orderId, slotId?, day? }
   dose: 'Dose', // { id, day, clientId }
+  doseEditor: 'DoseEditor', // { id, day, clientId }
+  followUp: 'FollowUp', // { id, day, clientId }: the as-needed dose
+  omission: 'Omission', // { orderId, slotId, day }
   orderEditor: 'OrderEditor', // { clientId, id? }
   orders: 'Orders', // { clientId }
   holdEditor: 'HoldEditor', // { clientId, orderId? }

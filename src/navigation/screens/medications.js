@@ -1,1 +1,29 @@
-export const medicationsScreens = [];
+import { AdministrationScreen } from '#src/app/medications/administration-screen.jsx';
+import { ClientMedicationsScreen } from '#src/app/medications/client-medications-screen.jsx';
+import { DoseEditorScreen } from '#src/app/medications/dose-editor-screen.jsx';
+import { DoseListScreen } from '#src/app/medications/dose-list-screen.jsx';
+import { DoseScreen } from '#src/app/medications/dose-screen.jsx';
+import { FollowUpScreen } from '#src/app/medications/follow-up-screen.jsx';
+import { OmissionScreen } from '#src/app/medications/omission-screen.jsx';
+import { RoundScreen } from '#src/app/medications/round-screen.jsx';
+import { useRoundAttention } from '#src/medications/use-round.js';
+import { routes } from '#src/navigation/routes.js';
+
+export const medicationsScreens = [
+  {
+    name: routes.round,
+    component: RoundScreen,
+    tab: { icon: 'pill', labelKey: 'medications:tab', useAttention: useRoundAttention },
+  },
+  {
+    name: routes.clientMedications,
+    component: ClientMedicationsScreen,
+    profileTab: { icon: 'pill', labelKey: 'medications:tab' },
+  },
+  { name: routes.doseList, component: DoseListScreen },
+  { name: routes.administration, component: AdministrationScreen },
+  { name: routes.omission, component: OmissionScreen },
+  { name: routes.dose, component: DoseScreen },
+  { name: routes.doseEditor, component: DoseEditorScreen },
+  { name: routes.followUp, component: FollowUpScreen },
+];

@@ -1,0 +1,27 @@
+import sortBy from 'lodash/sortBy.js';
+import uniq from 'lodash/uniq.js';
+
+import { followUpAt } from './follow-ups.js';
+import { isOpen } from './slot-status.js';
+
+// iOS keeps no more than 64 scheduled notifications.
+const MOST_SCHEDULED = 50;
+
+/** One reminder for each time at which something is due, however many doses share it: [{ id, kind, at }]. */
+export function plannedReminders(slots, followUps) {
+  const of = (kind, instants) => uniq(instants).map((at) => ({ id: `${kind}-${at}`, kind, at }));
+  const doseTimes = slots.filter(isOpen).map(({ scheduledAt }) => scheduledAt);
+
+  return sortBy([...of('dose', doseTimes), ...of('followUp', followUps.map(followUpAt))], 'at');
+}
+
+/** What brings the phone's reminders in line with a plan. One that has rung stays while it is wanted, and never rings again. */
+export function reminderChanges(plan, presentIds, now) {
+  const coming = plan.filter(({ at }) => at > now).slice(0, MOST_SCHEDULED);
+  const wanted = new Set([...plan.filter(({ at }) => at <= now), ...coming].map(({ id }) => id));
+
+  return {
+    cancel: presentIds.filter((id) => !wanted.has(id)),
+    schedule: coming.filter(({ id }) => !presentIds.includes(id)),
+  };
+}

@@ -1,0 +1,108 @@
+import { useNavigation } from '@react-navigation/native';
+import { makeStyles } from '@rneui/themed';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '#src/components/button.jsx';
+import { Row } from '#src/components/layout/row.jsx';
+import { Section } from '#src/components/layout/section.jsx';
+import { ClientHeading } from '#src/components/medications/client-heading.jsx';
+import { ConcernList } from '#src/components/medications/concern-list.jsx';
+import { omissionLabel, whenLabel } from '#src/components/medications/describe.js';
+import { DoseFacts } from '#src/components/medications/dose-facts.jsx';
+import { DoseFields } from '#src/components/medications/dose-fields.jsx';
+import { EntryCard } from '#src/components/medications/entry-card.jsx';
+import { StaleSyncNotice } from '#src/components/medications/stale-sync-notice.jsx';
+import { WithDose } from '#src/components/medications/with-dose.jsx';
+import { Notice } from '#src/components/notice.jsx';
+import { FormScreen } from '#src/forms/form-screen.jsx';
+import { useFormat } from '#src/hooks/use-format.js';
+import { useToday } from '#src/hooks/use-today.js';
+import { useDoseForm } from '#src/medications/use-dose-form.js';
+import { routes } from '#src/navigation/routes.js';
+
+function AdministrationForm({ context, slot }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const navigation = useNavigation();
+  const dose = useDoseForm({ context, slot });
+  const { form, entry, version, concerns, now } = dose;
+  const refusing = entry.status === 'refused';
+  const earlier = slot?.entries.filter(({ id }) => id !== entry.id) ?? [];
+  const explain = () => navigation.replace(routes.omission, { orderId: slot.orderId, slotId: slot.id, day: slot.day });
+
+  function setStatus(status) {
+    form.setValue('status', status, { shouldDirty: true });
+    form.clearErrors();
+  }
+
+  const otherOutcomes = refusing ? (
+    <Button compact title={t('medications:form.notRefused')} variant="clear" onPress={() => setStatus(null)} />
+  ) : (
+    <Row>
+      <Button
+        compact
+        style={styles.outcome}
+        title={t('medications:status.refused')}
+        variant="outline"
+        onPress={() => setStatus('refused')}
+      />
+      {slot && !slot.entry && !slot.omission ? (
+        <Button
+          compact
+          style={styles.outcome}
+          title={t('medications:status.omitted')}
+          variant="outline"
+          onPress={explain}
+        />
+      ) : null}
+    </Row>
+  );
+
+  return (
+    <FormScreen
+      footer={otherOutcomes}
+      form={form}
+      saveLabel={refusing ? t('medications:form.saveRefusal') : t('medications:status.given')}
+      subtitle={
+        slot
+          ? t('medications:form.scheduled', { when: whenLabel(format, slot.scheduledAt, today) })
+          : t('medications:asNeeded.title')
+      }
+      title={refusing ? t('medications:form.refusalTitle') : t('medications:form.title')}
+    >
+      <ClientHeading client={context.client} />
+      <ConcernList concerns={concerns.filter(({ name }) => name !== 'doseDiffers')} version={version} />
+      {slot?.omission ? (
+        <Notice
+          message={omissionLabel(t, slot.omission)}
+          title={t('medications:form.omittedBy', { name: slot.omission.authorName })}
+          tone="warning"
+        />
+      ) : null}
+      <StaleSyncNotice now={now} />
+      <DoseFacts context={context} entryId={entry.id} now={now} version={version} />
+      <DoseFields day={slot?.day} dose={dose} />
+      {earlier.length > 0 ? (
+        <Section title={t('medications:dose.others')}>
+          {earlier.map((other) => (
+            <EntryCard key={other.id} entry={other} today={today} />
+          ))}
+        </Section>
+      ) : null}
+    </FormScreen>
+  );
+}
+
+export function AdministrationScreen({ route: { params } }) {
+  const { t } = useTranslation();
+
+  return (
+    <WithDose key={params.slotId ?? params.orderId} title={t('medications:form.title')} {...params}>
+      {(shown) => <AdministrationForm {...shown} />}
+    </WithDose>
+  );
+}
+
+const useStyles = makeStyles(() => ({ outcome: { flex: 1 } }));

@@ -1,0 +1,131 @@
+import { useNavigation } from '@react-navigation/native';
+import pick from 'lodash/pick.js';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { needsOnCall, shownDoseFlags } from '#domain/dose-flags.js';
+import { doseRights } from '#domain/dose-rights.js';
+import { leadingEntry } from '#domain/slot-status.js';
+import { Button } from '#src/components/button.jsx';
+import { Pair } from '#src/components/layout/pair.jsx';
+import { Screen } from '#src/components/layout/screen.jsx';
+import { Section } from '#src/components/layout/section.jsx';
+import { ClientHeading } from '#src/components/medications/client-heading.jsx';
+import { EntryCard } from '#src/components/medications/entry-card.jsx';
+import { FollowUpSection } from '#src/components/medications/follow-up-section.jsx';
+import { WithDose } from '#src/components/medications/with-dose.jsx';
+import { Notice } from '#src/components/notice.jsx';
+import { ChangeHistory } from '#src/components/records/change-history.jsx';
+import { FlagList } from '#src/components/records/flag-list.jsx';
+import { MissingRecord } from '#src/components/records/missing-record.jsx';
+import { OnCallNotice } from '#src/components/records/on-call-notice.jsx';
+import { RecordFields } from '#src/components/records/record-fields.jsx';
+import { useConfirm } from '#src/confirm/use-confirm.js';
+import { useAccount } from '#src/hooks/use-account.js';
+import { useAction } from '#src/hooks/use-action.js';
+import { useNow } from '#src/hooks/use-now.js';
+import { useRecord } from '#src/hooks/use-record.js';
+import { useToday } from '#src/hooks/use-today.js';
+import { entryParams } from '#src/medications/use-open-slot.js';
+import { routes } from '#src/navigation/routes.js';
+import { editRecord } from '#src/store/saves.js';
+
+const DETAILS = [
+  'scheduledAt',
+  'painScale',
+  'reaction',
+  'refusalReason',
+  'prnReason',
+  'varianceReason',
+  'voidReason',
+  'notes',
+];
+
+function Changes({ entry }) {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const voiding = useAction(async () => {
+    const reason = await confirm({
+      title: t('medications:void.title'),
+      message: entry.slotId ? t('medications:void.scheduled') : t('medications:void.asNeeded'),
+      confirmLabel: t('medications:void.confirm'),
+      reason: true,
+      danger: true,
+    });
+
+    if (reason) await dispatch(editRecord('medAdmins', entry, { voided: true, voidReason: reason }, { reason }));
+  });
+
+  return (
+    <Pair>
+      <Button busy={voiding.busy} title={t('medications:void.action')} variant="dangerOutline" onPress={voiding.run} />
+      <Button
+        title={t('common:edit')}
+        variant="outline"
+        onPress={() => navigation.navigate(routes.doseEditor, entryParams(entry))}
+      />
+    </Pair>
+  );
+}
+
+function Dose({ entry, context }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const { locked, mayChange } = doseRights(useAccount().user, entry, useNow());
+  const { orderId, slotId, day, voided } = entry;
+  const others = context.entries.filter((other) => slotId && other.slotId === slotId && other.id !== entry.id);
+  const mayStillGive = slotId && !voided && !locked && leadingEntry([entry, ...others]).status === 'refused';
+  const unsent = [entry, ...others].find(({ sync }) => sync);
+
+  return (
+    <Screen footer={mayChange && !voided ? <Changes entry={entry} /> : null} title={t('medications:dose.title')}>
+      <ClientHeading client={context.client} />
+      <EntryCard still entry={entry} today={today} />
+      <FlagList flags={shownDoseFlags(entry, context).filter((flag) => flag !== 'refusedDose')} />
+      {needsOnCall(entry, context) ? <OnCallNotice record={unsent ?? entry} /> : null}
+      <RecordFields record={pick(entry, DETAILS)} />
+      {mayStillGive ? (
+        <Button
+          icon="pill"
+          title={t('medications:dose.takenLater')}
+          variant="outline"
+          onPress={() => navigation.replace(routes.administration, { orderId, slotId, day })}
+        />
+      ) : null}
+      <FollowUpSection entry={entry} today={today} />
+      {others.length > 0 ? (
+        <Section title={t('medications:dose.others')}>
+          {others.map((other) => (
+            <EntryCard key={other.id} entry={other} today={today} />
+          ))}
+        </Section>
+      ) : null}
+      {!voided && (locked || !mayChange) ? (
+        <Notice
+          icon="lock-outline"
+          message={locked ? t('medications:dose.locked') : t('medications:dose.notYours', { name: entry.authorName })}
+          tone="neutral"
+        />
+      ) : null}
+      <ChangeHistory record={entry} />
+    </Screen>
+  );
+}
+
+export function DoseScreen({ route: { params } }) {
+  const { t } = useTranslation();
+  const result = useRecord('medAdmins', params);
+  const entry = result.record;
+  const title = t('medications:dose.title');
+
+  return entry ? (
+    <WithDose key={entry.id} day={entry.day} orderId={entry.orderId} title={title}>
+      {({ context }) => <Dose context={context} entry={entry} />}
+    </WithDose>
+  ) : (
+    <MissingRecord result={result} title={title} />
+  );
+}

@@ -1,0 +1,90 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { z } from 'zod';
+
+import { OMISSION_REASONS } from '#domain/schemas/doses.js';
+import { longText } from '#domain/schemas/fields.js';
+import { ClientHeading } from '#src/components/medications/client-heading.jsx';
+import { doseLabel, drugLabel, whenLabel } from '#src/components/medications/describe.js';
+import { DoseCard } from '#src/components/medications/dose-card.jsx';
+import { WithDose } from '#src/components/medications/with-dose.jsx';
+import { ChoiceField } from '#src/forms/choice-field.jsx';
+import { FormScreen } from '#src/forms/form-screen.jsx';
+import { optional, requiredWhen } from '#src/forms/schema.js';
+import { TextField } from '#src/forms/text-field.jsx';
+import { useAppForm } from '#src/forms/use-app-form.js';
+import { useFormat } from '#src/hooks/use-format.js';
+import { useToday } from '#src/hooks/use-today.js';
+import { createRecord } from '#src/store/saves.js';
+import { useToast } from '#src/toast/use-toast.js';
+
+const schema = z
+  .object({ reason: z.enum(OMISSION_REASONS), notes: optional(longText) })
+  .check(requiredWhen('notes', ({ reason }) => reason === 'other'));
+
+function OmissionForm({ context, slot }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const format = useFormat();
+  const toast = useToast();
+  const today = useToday();
+  const { id: slotId, orderId, clientId, day, scheduledAt, version } = slot;
+  const form = useAppForm({
+    draftKey: `omission/${slotId}`,
+    schema,
+    defaultValues: { reason: null, notes: '' },
+    async onSave(values) {
+      await dispatch(
+        createRecord('omissions', {
+          ...values,
+          slotId,
+          orderId,
+          clientId,
+          day,
+          scheduledAt,
+          drugName: version.drugName,
+        }),
+      );
+      toast(t('medications:omission.saved'));
+    },
+  });
+  const { control } = form;
+  const reason = useWatch({ control, name: 'reason' });
+
+  return (
+    <FormScreen form={form} title={t('medications:omission.title')}>
+      <ClientHeading client={context.client} />
+      <DoseCard
+        dose={doseLabel(format, version)}
+        drug={drugLabel(version)}
+        when={whenLabel(format, scheduledAt, today)}
+      />
+      <ChoiceField
+        control={control}
+        hint={t('medications:omission.hint')}
+        label={t('medications:omission.reason')}
+        name="reason"
+        options={OMISSION_REASONS.map((value) => ({ value, label: t(`fields:value.${value}`) }))}
+      />
+      <TextField
+        multiline
+        control={control}
+        hint={reason === 'nurseHeld' ? t('medications:omission.nurseHint') : undefined}
+        label={t('fields:name.notes')}
+        name="notes"
+        optional={reason !== 'other'}
+      />
+    </FormScreen>
+  );
+}
+
+export function OmissionScreen({ route: { params } }) {
+  const { t } = useTranslation();
+
+  return (
+    <WithDose title={t('medications:omission.title')} {...params}>
+      {(shown) => <OmissionForm {...shown} />}
+    </WithDose>
+  );
+}

@@ -1,0 +1,108 @@
+import groupBy from 'lodash/groupBy.js';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { fullName } from '#domain/clients.js';
+import { foldName } from '#domain/fold-text.js';
+import { followUpAt } from '#domain/follow-ups.js';
+import { asNeededOrders } from '#domain/round.js';
+import { FilterChips } from '#src/components/filter-chips.jsx';
+import { Screen } from '#src/components/layout/screen.jsx';
+import { DoseRows } from '#src/components/medications/dose-rows.jsx';
+import { RecordedTwice } from '#src/components/medications/recorded-twice.jsx';
+import { shownStatus } from '#src/components/medications/slot-card.jsx';
+import { Notice } from '#src/components/notice.jsx';
+import { SearchBox } from '#src/components/search-box.jsx';
+import { Segmented } from '#src/components/segmented.jsx';
+import { useFormat } from '#src/hooks/use-format.js';
+import { clientRows, sectionRows } from '#src/medications/round-rows.js';
+import { useRound } from '#src/medications/use-round.js';
+
+const UNRECORDED = ['overdue', 'unknown', 'due', 'pending', 'held'];
+const SEARCH_FROM_CLIENTS = 12;
+
+function rowsOf(round, view, search) {
+  const { clientsById, now } = round;
+  const words = foldName(search);
+  const found = new Set(
+    round.clients.filter((one) => !words || foldName(fullName(one)).includes(words)).map(({ id }) => id),
+  );
+  const shown = (record) => round.inScope(record) && found.has(record.clientId);
+
+  if (view === 'asNeeded') {
+    const orders = round.orders.filter((order) => shown(order) && !clientsById.get(order.clientId).archived);
+
+    return clientRows('order', asNeededOrders(orders, now, round.timezone), clientsById);
+  }
+
+  const slots = groupBy(round.slots.filter(shown), (slot) => {
+    const status = shownStatus(slot, round);
+
+    return UNRECORDED.includes(status) ? status : 'done';
+  });
+  const section = (name) => sectionRows(name, 'slot', slots[name], clientsById);
+  const followUps = round.followUps.filter((entry) => shown(entry) && followUpAt(entry) <= now);
+
+  return [
+    ...['overdue', 'unknown', 'due'].flatMap(section),
+    ...sectionRows('followUps', 'followUp', followUps, clientsById),
+    ...['pending', 'held', 'done'].flatMap(section),
+  ];
+}
+
+export function RoundScreen() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const round = useRound();
+  const [view, setView] = useState('scheduled');
+  const [typed, setTyped] = useState('');
+  const searchable = round.everyone && round.clients.length >= SEARCH_FROM_CLIENTS;
+  const search = searchable ? typed : '';
+  const rows = useMemo(() => rowsOf(round, view, search), [round, view, search]);
+
+  return (
+    <Screen scroll={false} subtitle={format.longDay(round.today)} title={t('medications:title')}>
+      <DoseRows
+        empty={
+          search
+            ? { icon: 'magnify', title: t('common:noMatches') }
+            : {
+                icon: 'pill',
+                title: t(`medications:round.empty.${view}`),
+                message: round.everyone ? t('medications:round.emptyHint') : t('medications:round.emptyHere'),
+              }
+        }
+        header={
+          <>
+            <RecordedTwice />
+            {round.remindersBlocked ? (
+              <Notice icon="bell-off-outline" message={t('medications:reminder.blocked')} tone="warning" />
+            ) : null}
+            <Segmented
+              label={t('medications:round.views')}
+              options={[
+                { value: 'scheduled', label: t('medications:round.scheduled') },
+                { value: 'asNeeded', label: t('medications:asNeeded.title') },
+              ]}
+              value={view}
+              onChange={setView}
+            />
+            {round.clockedIn ? (
+              <FilterChips
+                label={t('medications:round.scope')}
+                options={[
+                  { value: false, icon: 'home-outline', label: t('medications:round.here') },
+                  { value: true, label: t('medications:round.everyone') },
+                ]}
+                value={round.everyone}
+                onChange={round.setEveryone}
+              />
+            ) : null}
+            {searchable ? <SearchBox label={t('medications:round.search')} value={typed} onChange={setTyped} /> : null}
+          </>
+        }
+        rows={rows}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { holdAt, holdPeriods } from '#domain/holds.js';
+import { versionAt } from '#domain/order-versions.js';
+import { useFormat } from '#src/hooks/use-format.js';
+import { routes } from '#src/navigation/routes.js';
+
+import { doseLabel, drugLabel, holdLabel, limitsLabel } from './describe.js';
+import { DoseCard } from './dose-card.jsx';
+
+export function AsNeededCard({ order, holds, now }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const version = versionAt(order, now);
+  const hold = holdAt(holdPeriods(holds), { clientId: order.clientId, orderId: order.id }, now);
+
+  return (
+    <DoseCard
+      dose={doseLabel(format, version)}
+      drug={drugLabel(version)}
+      note={hold ? holdLabel(t, hold) : limitsLabel(t, format, version)}
+      status={hold ? 'held' : null}
+      when={[t('medications:asNeeded.title'), version.purpose].filter(Boolean).join(' · ')}
+      onPress={() => navigation.navigate(routes.administration, { orderId: order.id })}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '#src/components/notice.jsx';
+import { useFormat } from '#src/hooks/use-format.js';
+import { useToday } from '#src/hooks/use-today.js';
+
+import { amountLabel, doseLabel, holdLabel, whenLabel } from './describe.js';
+
+const MILD = ['earlyDose', 'doseDiffers'];
+
+export function ConcernList({ concerns, version }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+
+  return concerns.map(({ name, other, nextAt, total, hold }) => (
+    <Notice
+      key={name}
+      announce
+      message={t(`medications:concern.${name}.message`, {
+        when: (other || nextAt) && whenLabel(format, nextAt ?? other.givenAt, today),
+        name: other?.authorName,
+        drug: other?.drugName,
+        hold: hold && holdLabel(t, hold),
+        dose: doseLabel(format, version),
+        hours: format.number(version.minIntervalHours),
+        total: amountLabel(format, total, version.unit),
+        maximum: amountLabel(format, version.maxPerDay, version.unit),
+      })}
+      title={t(`medications:concern.${name}.title`)}
+      tone={MILD.includes(name) ? 'warning' : 'danger'}
+    />
+  ));
+}

@@ -1,0 +1,55 @@
+import { makeStyles } from '@rneui/themed';
+import { useTranslation } from 'react-i18next';
+
+import { Byline } from '#src/components/byline.jsx';
+import { Card } from '#src/components/card.jsx';
+import { Column } from '#src/components/layout/column.jsx';
+import { Row } from '#src/components/layout/row.jsx';
+import { syncLabelKey } from '#src/components/sync-badge.jsx';
+import { Text } from '#src/components/text.jsx';
+
+import { StatusChip } from './status-chip.jsx';
+
+/** The card of a slot, an entry or an order. `record` is what was written for it, and `warning` is said in red. */
+export function DoseCard({ when, status, drug, dose, note, warning, record, onPress }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const struck = status === 'voided' && styles.struck;
+  const signed = record ? [record.authorName, t(syncLabelKey(record))] : [];
+
+  return (
+    <Card
+      label={[drug, when, status && t(`medications:status.${status}`), dose, warning, note, ...signed]}
+      style={styles.card}
+      onPress={onPress}
+    >
+      {when ? (
+        <Row between wrap gap="xs">
+          <Text tabular color="muted" style={struck} variant="label">
+            {when}
+          </Text>
+          {status ? <StatusChip status={status} /> : null}
+        </Row>
+      ) : null}
+      <Column style={styles.words}>
+        <Text style={struck} variant="heading">
+          {drug}
+        </Text>
+        {dose ? <Text style={struck}>{dose}</Text> : null}
+        {note ? <Text variant="detail">{note}</Text> : null}
+      </Column>
+      {warning ? (
+        <Text color="danger" variant="label">
+          {warning}
+        </Text>
+      ) : null}
+      {record ? <Byline timeOnly at={record.givenAt} record={record} /> : null}
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({
+  card: { gap: spacing.xs, paddingVertical: spacing.md },
+  words: { gap: 0 },
+  struck: { textDecorationLine: 'line-through' },
+}));

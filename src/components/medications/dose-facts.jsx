@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+
+import { dosesOfDrug, totalInDayTo } from '#domain/dose-limits.js';
+import { Card } from '#src/components/card.jsx';
+import { Column } from '#src/components/layout/column.jsx';
+import { Text } from '#src/components/text.jsx';
+import { useFormat } from '#src/hooks/use-format.js';
+import { useToday } from '#src/hooks/use-today.js';
+
+import { amountLabel, doseLabel, drugLabel, limitsLabel, whenLabel } from './describe.js';
+
+/** What to check against the label before giving, and when the drug was last given. */
+export function DoseFacts({ context, version, entryId, now }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const doses = dosesOfDrug(context, version).filter(({ entry }) => entry.id !== entryId);
+  const last = doses[0]?.entry;
+  const nothing = context.complete ? t('medications:facts.neverGiven') : t('medications:facts.lastUnknown');
+  const total = amountLabel(format, totalInDayTo(doses, now), version.unit);
+  const details = [
+    version.purpose && t('medications:facts.purpose', { purpose: version.purpose }),
+    version.prn && limitsLabel(t, format, version),
+    version.prn && last && t('medications:facts.total', { amount: total }),
+  ];
+
+  return (
+    <Card tone="primary">
+      <Column gap="xs">
+        <Text level={2} variant="heading">
+          {drugLabel(version)}
+        </Text>
+        <Text color="primary" variant="figure">
+          {doseLabel(format, version)}
+        </Text>
+        {version.instructions ? <Text>{version.instructions}</Text> : null}
+        {details.filter(Boolean).map((detail) => (
+          <Text key={detail} variant="detail">
+            {detail}
+          </Text>
+        ))}
+      </Column>
+      <Text variant="label">
+        {last
+          ? t('medications:facts.lastGiven', {
+              when: whenLabel(format, last.givenAt, today),
+              ago: format.relative(last.givenAt, now),
+              name: last.authorName,
+              dose: [
+                last.drugName !== version.drugName && last.drugName,
+                amountLabel(format, last.doseGiven, last.unit),
+              ]
+                .filter(Boolean)
+                .join(' '),
+            })
+          : nothing}
+      </Text>
+    </Card>
+  );
+}

@@ -1,0 +1,68 @@
+import uniq from 'lodash/uniq.js';
+import { useTranslation } from 'react-i18next';
+
+import { Pair } from '#src/components/layout/pair.jsx';
+import { ChoiceField } from '#src/forms/choice-field.jsx';
+import { DateTimeField } from '#src/forms/date-time-field.jsx';
+import { ScaleField } from '#src/forms/scale-field.jsx';
+import { TextField } from '#src/forms/text-field.jsx';
+
+import { ConcernList } from './concern-list.jsx';
+import { DoseField } from './dose-field.jsx';
+import { SuggestedField } from './suggested-field.jsx';
+
+/** The fields of `useDoseForm`. An edit has its time already, so it is not asked whether that was now or earlier. */
+export function DoseFields({ dose, day, editing }) {
+  const { t } = useTranslation();
+  const { form, values, version, concerns, asNeeded, overdue } = dose;
+  const { control } = form;
+  const field = (name) => ({ control, name, label: t(`fields:name.${name}`) });
+  const usual = (list) => Object.values(t(`medications:suggest.${list}`, { returnObjects: true }));
+  const refusing = values.status === 'refused';
+  const question = overdue && !refusing ? 'overdue' : 'usual';
+  const explains = concerns.length > 0 || values.varianceReason || form.formState.errors.varianceReason;
+
+  return (
+    <>
+      {refusing ? <SuggestedField {...field('refusalReason')} form={form} suggestions={usual('refusal')} /> : null}
+      {editing ? null : (
+        <ChoiceField
+          segmented
+          control={control}
+          label={t(`medications:form.timing.${question}.label`)}
+          name="timing"
+          options={['now', 'earlier'].map((value) => ({
+            value,
+            label: t(`medications:form.timing.${question}.${value}`),
+          }))}
+        />
+      )}
+      {values.timing === 'earlier' ? (
+        <DateTimeField {...field('givenAt')} defaultDay={day} label={t('medications:form.actualTime')} />
+      ) : null}
+      {refusing ? null : (
+        <>
+          {asNeeded ? (
+            <SuggestedField
+              {...field('prnReason')}
+              form={form}
+              suggestions={uniq([version.purpose, ...usual('need')].filter(Boolean))}
+            />
+          ) : null}
+          <Pair>
+            <DoseField {...field('doseGiven')} />
+            <TextField {...field('unit')} autoCapitalize="none" autoCorrect={false} />
+          </Pair>
+          <TextField {...field('route')} autoCapitalize="none" />
+          <ConcernList concerns={concerns.filter(({ name }) => name === 'doseDiffers')} version={version} />
+          {explains ? (
+            <TextField multiline {...field('varianceReason')} hint={t('medications:form.reasonHint')} />
+          ) : null}
+        </>
+      )}
+      <ScaleField optional {...field('painScale')} hint={t('medications:form.painHint')} max={10} min={0} />
+      <TextField optional {...field('reaction')} hint={t('medications:form.reactionHint')} />
+      <TextField multiline optional {...field('notes')} />
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import { Section } from '#src/components/layout/section.jsx';
+import { RecordList } from '#src/components/record-list.jsx';
+import { useRound } from '#src/medications/use-round.js';
+
+import { AsNeededCard } from './as-needed-card.jsx';
+import { ClientHeading } from './client-heading.jsx';
+import { EntryCard } from './entry-card.jsx';
+import { FollowUpCard } from './follow-up-card.jsx';
+import { shownStatus, SlotCard } from './slot-card.jsx';
+
+/** Lists rows of the round, as `clientRows` and `sectionRows` make them. */
+export function DoseRows({ rows, ...list }) {
+  const { t } = useTranslation();
+  const round = useRound();
+  const { holds, now, today } = round;
+  const kinds = {
+    section: ({ section, count }) => (
+      <Section detail={String(count)} title={t(`medications:round.section.${section}`)} />
+    ),
+    client: (client) => <ClientHeading client={client} />,
+    slot: (slot) => <SlotCard slot={slot} status={shownStatus(slot, round)} today={today} />,
+    entry: (entry) => <EntryCard entry={entry} today={today} />,
+    followUp: (entry) => <FollowUpCard entry={entry} />,
+    order: (order) => <AsNeededCard holds={holds} now={now} order={order} />,
+  };
+
+  return <RecordList data={rows} renderItem={({ item: row }) => kinds[row.kind](row.item)} result={round} {...list} />;
+}

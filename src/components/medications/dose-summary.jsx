@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { makeStyles } from '@rneui/themed';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '#src/components/card.jsx';
+import { Row } from '#src/components/layout/row.jsx';
+import { Section } from '#src/components/layout/section.jsx';
+import { Loading } from '#src/components/loading.jsx';
+import { NotDownloaded } from '#src/components/not-downloaded.jsx';
+import { Notice } from '#src/components/notice.jsx';
+import { ProgressRing } from '#src/components/progress-ring.jsx';
+import { sentence } from '#src/components/sentence.js';
+import { Text } from '#src/components/text.jsx';
+import { Touchable } from '#src/components/touchable.jsx';
+import { useDoseFigures } from '#src/medications/use-dose-figures.js';
+import { useDueFollowUps, useRound } from '#src/medications/use-round.js';
+import { routes } from '#src/navigation/routes.js';
+
+import { RecordedTwice } from './recorded-twice.jsx';
+
+const COLORS = { due: 'text', overdue: 'danger', given: 'success', refused: 'warning' };
+
+function Figures({ userId }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const figures = useDoseFigures(userId);
+  const done = figures.given.length + figures.refused.length;
+  const total = done + figures.due.length + figures.overdue.length;
+
+  return (
+    <Card style={styles.card}>
+      <ProgressRing label={t('medications:summary.ring', { done, total })} total={total} value={done}>
+        <Text tabular variant={done > 999 ? 'heading' : 'figure'}>
+          {done}
+        </Text>
+        <Text variant="caption">{t('medications:summary.of', { total })}</Text>
+      </ProgressRing>
+      <Row wrap style={styles.figures}>
+        {Object.entries(COLORS).map(([status, color]) => (
+          <Touchable
+            key={status}
+            label={sentence([t(`medications:summary.figure.${status}`), figures[status].length])}
+            style={styles.figure}
+            onPress={() => navigation.navigate(routes.doseList, { status, userId })}
+          >
+            <Text tabular color={figures[status].length > 0 ? color : 'muted'} variant="figure">
+              {figures[status].length}
+            </Text>
+            <Text variant="detail">{t(`medications:summary.figure.${status}`)}</Text>
+          </Touchable>
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+/** Today's medications for Home. With `userId` a supervisor sees one worker's entries, and what her clients have due. */
+export function DoseSummary({ userId }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { loading, complete, downloading } = useRound();
+  const followUps = useDueFollowUps();
+  const openRound = () => navigation.navigate(routes.round);
+  const figures = complete ? <Figures userId={userId} /> : <NotDownloaded downloading={downloading} />;
+
+  return (
+    <Section title={t('medications:summary.title')}>
+      <RecordedTwice />
+      {loading ? <Loading /> : figures}
+      {followUps.length > 0 ? (
+        <Notice
+          action={{ title: t('medications:summary.openFollowUps'), onPress: openRound }}
+          icon="clipboard-pulse-outline"
+          title={t('medications:summary.followUps', { count: followUps.length })}
+          tone="warning"
+        />
+      ) : null}
+    </Section>
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({
+  card: { alignItems: 'center', flexDirection: 'row', gap: spacing.xl },
+  figures: { flex: 1 },
+  figure: { flexGrow: 1, minWidth: '45%' },
+}));

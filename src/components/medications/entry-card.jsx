@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useFormat } from '#src/hooks/use-format.js';
+import { entryParams } from '#src/medications/use-open-slot.js';
+import { routes } from '#src/navigation/routes.js';
+
+import { doseLabel, whenLabel } from './describe.js';
+import { DoseCard } from './dose-card.jsx';
+
+export function EntryCard({ entry, today, day, still }) {
+  const format = useFormat();
+  const navigation = useNavigation();
+
+  return (
+    <DoseCard
+      dose={entry.status === 'given' && doseLabel(format, entry)}
+      drug={entry.drugName}
+      note={!still && (entry.voidReason ?? entry.refusalReason ?? entry.prnReason)}
+      record={entry}
+      status={entry.voided ? 'voided' : entry.status}
+      when={whenLabel(format, entry.givenAt, today, day)}
+      onPress={still ? undefined : () => navigation.push(routes.dose, entryParams(entry))}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '#src/hooks/use-format.js';
+import { entryParams } from '#src/medications/use-open-slot.js';
+import { routes } from '#src/navigation/routes.js';
+
+import { DoseCard } from './dose-card.jsx';
+
+export function FollowUpCard({ entry }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+
+  return (
+    <DoseCard
+      dose={t('medications:followUp.prompt', { time: format.time(entry.givenAt) })}
+      drug={entry.drugName}
+      note={entry.prnReason}
+      status="due"
+      when={t('medications:followUp.title')}
+      onPress={() => navigation.navigate(routes.followUp, entryParams(entry))}
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+
+import { MINUTE } from '#domain/days.js';
+import { Notice } from '#src/components/notice.jsx';
+import { useFormat } from '#src/hooks/use-format.js';
+import { useSyncStatus } from '#src/hooks/use-sync-status.js';
+
+const STALE_AFTER = 15 * MINUTE;
+
+export function StaleSyncNotice({ now }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { live, online, lastSyncAt } = useSyncStatus();
+
+  if ((live && online) || !lastSyncAt || now - lastSyncAt < STALE_AFTER) return null;
+
+  return (
+    <Notice
+      icon="cloud-clock-outline"
+      message={t('medications:form.staleSync', { ago: format.relative(lastSyncAt, now) })}
+      tone="warning"
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import min from 'lodash/min.js';
+import { useMemo } from 'react';
+
+import { addDays, instantOf } from '#domain/days.js';
+import { openFollowUps } from '#domain/follow-ups.js';
+import { plannedReminders } from '#domain/reminders.js';
+import { roundSlots, turningPoints } from '#domain/round.js';
+import { useNow } from '#src/hooks/use-now.js';
+import { useRecords } from '#src/hooks/use-records.js';
+import { useToday } from '#src/hooks/use-today.js';
+
+import { chartClients } from './charts.js';
+import { useDoseRecords } from './use-dose-records.js';
+import { useReminders } from './use-reminders.js';
+import { RoundContext } from './use-round.js';
+import { useRoundScope } from './use-round-scope.js';
+
+// Slots are worked out once for the tab's dot, Home, the round and the reminders, since an agency has thousands of orders.
+export function RoundProvider({ children }) {
+  const today = useToday();
+  const from = addDays(today, -1);
+  const to = addDays(today, 1);
+  const records = useDoseRecords({ from, to, margin: 0 });
+  const addenda = useRecords('addenda', { from, to });
+  const scope = useRoundScope();
+  const { clients, orders, holds, entries, omissions, timezone } = records;
+  const midnight = instantOf(today, '00:00', timezone);
+  const loading = records.loading || addenda.loading || scope.loading;
+
+  const charted = useMemo(
+    () => (loading ? [] : chartClients(clients, { orders, holds, entries, omissions }, { from, to, timezone })),
+    [loading, clients, orders, holds, entries, omissions, from, to, timezone],
+  );
+  const turns = useMemo(
+    () => turningPoints({ slots: charted, entries, orders, holds }),
+    [charted, entries, orders, holds],
+  );
+  const clientsById = useMemo(() => new Map(clients.map((client) => [client.id, client])), [clients]);
+  const now = useNow((at) => min([midnight, ...turns].filter((turn) => turn > at)));
+  const followUps = useMemo(
+    () => (loading ? [] : openFollowUps(entries, addenda.records, now)),
+    [loading, entries, addenda.records, now],
+  );
+
+  const plan = useMemo(
+    () => (scope.clockedIn ? plannedReminders(charted.filter(scope.inScope), followUps.filter(scope.inScope)) : []),
+    [scope, charted, followUps],
+  );
+  const remindersBlocked = useReminders(loading ? null : plan);
+
+  const round = useMemo(
+    () => ({
+      ...records,
+      ...scope,
+      loading,
+      now,
+      today,
+      yesterday: from,
+      clientsById,
+      followUps,
+      remindersBlocked,
+      slots: roundSlots(charted, { now, today, midnight }),
+    }),
+    [records, scope, loading, now, today, from, midnight, clientsById, followUps, remindersBlocked, charted],
+  );
+
+  return <RoundContext value={round}>{children}</RoundContext>;
+}

@@ -1,0 +1,25 @@
+import unionBy from 'lodash/unionBy.js';
+import { useMemo } from 'react';
+
+import { limitReachDays } from '#domain/dose-limits.js';
+import { useRecord } from '#src/hooks/use-record.js';
+import { useRecords } from '#src/hooks/use-records.js';
+
+import { useDoseRecords } from './use-dose-records.js';
+
+/** What the dose checks need around one order and day. Each order's latest doses are included, however old. */
+export function useDoseContext(orderId, day) {
+  const found = useRecord('medOrders', { id: orderId });
+  const order = found.record;
+  const clientId = order?.clientId;
+  const margin = order ? limitReachDays([order]) + 1 : 0;
+  const records = useDoseRecords({ clientId, from: day, to: day, margin, skip: !order });
+  const latest = useRecords('medAdmins', order ? { clientId, current: true } : null);
+  const loading = found.loading || records.loading || latest.loading;
+  const complete = found.complete && records.complete && latest.complete;
+
+  return useMemo(
+    () => ({ ...records, order, loading, complete, entries: unionBy(records.entries, latest.records, 'id') }),
+    [records, order, loading, complete, latest.records],
+  );
+}

@@ -1,0 +1,16 @@
+import { useMemo } from 'react';
+
+import { doseFigures } from '#domain/round.js';
+import { useAccount } from '#src/hooks/use-account.js';
+import { useRecord } from '#src/hooks/use-record.js';
+
+import { useRound } from './use-round.js';
+
+/** The doses behind each of Home's figures. Only a supervisor narrows them to one worker. */
+export function useDoseFigures(userId) {
+  const { isSupervisor } = useAccount();
+  const { slots, entries, now, today } = useRound();
+  const worker = useRecord('users', { id: isSupervisor ? userId : null }).record;
+
+  return useMemo(() => doseFigures({ slots, entries, now, today, worker }), [slots, entries, now, today, worker]);
+}

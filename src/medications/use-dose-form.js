@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { dayOf } from '#domain/days.js';
+import { doseConcerns, versionToGive } from '#domain/dose-checks.js';
+import { needsOnCall } from '#domain/dose-flags.js';
+import { doseRights } from '#domain/dose-rights.js';
+import { DOSE_WINDOW } from '#domain/slot-status.js';
+import { useAppForm } from '#src/forms/use-app-form.js';
+import { useAccount } from '#src/hooks/use-account.js';
+import { useNow } from '#src/hooks/use-now.js';
+import { useServices } from '#src/hooks/use-services.js';
+import { routes } from '#src/navigation/routes.js';
+import { createRecord, editRecord } from '#src/store/saves.js';
+import { useToast } from '#src/toast/use-toast.js';
+
+import { doseFormSchema, fieldsFrom, valuesFrom } from './dose-form.js';
+import { entryParams } from './use-open-slot.js';
+
+/** The form that records a dose on `slot`, or as needed without one, or that edits `original`. */
+export function useDoseForm({ context, slot, original }) {
+  const { t } = useTranslation();
+  const { cipher, clock } = useServices();
+  const { user } = useAccount();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const toast = useToast();
+  const now = useNow();
+  const { order, timezone } = context;
+  // The id is chosen now, so that the checks never mistake this entry for a colleague's once it is saved.
+  const [id] = useState(() => cipher.randomId());
+  const base = original ?? {
+    id,
+    orderId: order.id,
+    clientId: order.clientId,
+    slotId: slot?.id,
+    scheduledAt: slot?.scheduledAt,
+  };
+  const asNeeded = !base.slotId;
+  const overdue = !original && now >= base.scheduledAt + DOSE_WINDOW;
+  const needsChangeReason = Boolean(original) && doseRights(user, original, now).needsReason;
+
+  // While the time or the amount is unreadable, the checks that depend on it have nothing to say.
+  function entryOf(values, at) {
+    const entry = { ...base, ...fieldsFrom(values, at) };
+    const timed = values.timing && typeof entry.givenAt === 'number';
+    const givenAt = timed ? entry.givenAt : Math.min(base.scheduledAt ?? at, at);
+    const { dose } = versionToGive(order, { ...base, givenAt });
+
+    return { ...entry, givenAt, doseGiven: typeof entry.doseGiven === 'number' ? entry.doseGiven : dose };
+  }
+
+  function needsReason(values) {
+    const known = original && !original.varianceReason ? doseConcerns(original, context).map(({ name }) => name) : [];
+
+    return doseConcerns(entryOf(values, clock.now()), context).some(({ name }) => !known.includes(name));
+  }
+
+  async function create(fields) {
+    const { drugName } = versionToGive(order, { ...base, ...fields });
+    const day = slot?.day ?? dayOf(fields.givenAt, timezone);
+    const entry = await dispatch(createRecord('medAdmins', { ...base, ...fields, drugName, day }));
+
+    toast(t(`medications:form.saved.${entry.status}`));
+    if (needsOnCall(entry, context)) navigation.replace(routes.dose, entryParams(entry));
+  }
+
+  const { dose, unit, route } = versionToGive(order, { givenAt: now, ...base });
+  const ordered = original?.status === 'given' ? {} : { doseGiven: dose, unit, route };
+  const usualTiming = overdue ? null : 'now';
+  const form = useAppForm({
+    draftKey: `dose/${original?.id ?? slot?.id ?? order.id}`,
+    schema: doseFormSchema({ clock, timezone, asNeeded, original, needsReason, needsChangeReason }),
+    defaultValues: {
+      ...valuesFrom({ ...original, ...ordered }),
+      timing: original ? 'earlier' : usualTiming,
+      changeReason: '',
+    },
+    onSave: (values) =>
+      original
+        ? dispatch(editRecord('medAdmins', original, fieldsFrom(values), { reason: values.changeReason }))
+        : create(fieldsFrom(values, clock.now())),
+  });
+  const values = useWatch({ control: form.control });
+  const entry = entryOf(values, now);
+  const version = versionToGive(order, values.timing ? entry : { ...base, givenAt: now });
+
+  return {
+    form,
+    values,
+    entry,
+    version,
+    now,
+    asNeeded,
+    overdue,
+    needsChangeReason,
+    concerns: doseConcerns(entry, context),
+  };
+}

@@ -1,0 +1,37 @@
+import { useMemo } from 'react';
+
+import { addDays } from '#domain/days.js';
+import { useAccount } from '#src/hooks/use-account.js';
+import { useRecords } from '#src/hooks/use-records.js';
+
+/**
+ * All that the medication rules need for some days, for one client or for all, with the state of a `useRecords` result.
+ * `margin` adds that many days of entries on each side.
+ */
+export function useDoseRecords({ clientId, from, to, margin = 1, skip = false }) {
+  const { timezone } = useAccount().agency;
+  const setUp = skip ? null : { clientId };
+  const dated = skip ? null : { clientId, from: addDays(from, -margin), to: addDays(to, margin) };
+  const clients = useRecords('clients', setUp);
+  const orders = useRecords('medOrders', setUp);
+  const holds = useRecords('holds', setUp);
+  const entries = useRecords('medAdmins', dated);
+  const omissions = useRecords('omissions', dated);
+
+  return useMemo(() => {
+    const results = [clients, orders, holds, entries, omissions];
+
+    return {
+      timezone,
+      clients: clients.records,
+      client: clientId ? clients.records[0] : undefined,
+      orders: orders.records,
+      holds: holds.records,
+      entries: entries.records,
+      omissions: omissions.records,
+      loading: results.some(({ loading }) => loading),
+      complete: results.every(({ complete }) => complete),
+      downloading: results.some(({ downloading }) => downloading),
+    };
+  }, [timezone, clientId, clients, orders, holds, entries, omissions]);
+}

@@ -1,0 +1,30 @@
+import { useMemo, useState } from 'react';
+
+import { clientIdsAt } from '#domain/round.js';
+import { useAccount } from '#src/hooks/use-account.js';
+import { useRecords } from '#src/hooks/use-records.js';
+
+/** Whose doses the round and the reminders cover. Each new visit starts with everyone at its address. */
+export function useRoundScope() {
+  const { user } = useAccount();
+  const visits = useRecords('visits', { userId: user.id, current: true });
+  const [visit] = visits.records;
+  const locations = useRecords('locations', visit ? {} : null);
+  const [widenedFor, setWidenedFor] = useState(null);
+  const { id, clientId, locationId } = visit ?? {};
+  const loading = visits.loading || locations.loading;
+
+  return useMemo(() => {
+    const location = locations.records.find((one) => one.id === locationId);
+    const here = new Set(location ? clientIdsAt(location, locations.records) : [clientId]);
+    const everyone = !id || widenedFor === id;
+
+    return {
+      loading,
+      clockedIn: Boolean(id),
+      everyone,
+      setEveryone: (wanted) => setWidenedFor(wanted ? id : null),
+      inScope: (record) => everyone || here.has(record.clientId),
+    };
+  }, [loading, id, clientId, locationId, locations.records, widenedFor]);
+}

@@ -1,0 +1,22 @@
+import { createContext, useContext } from 'react';
+
+import { followUpAt } from '#domain/follow-ups.js';
+import { DOSE_WINDOW, isOpen } from '#domain/slot-status.js';
+
+export const RoundContext = createContext(null);
+
+/** Today's doses as `RoundProvider` has worked them out. */
+export const useRound = () => useContext(RoundContext);
+
+export function useDueFollowUps() {
+  const { followUps, inScope, now } = useRound();
+
+  return followUps.filter((entry) => inScope(entry) && followUpAt(entry) <= now);
+}
+
+export function useRoundAttention() {
+  const { slots, inScope, complete, now } = useRound();
+  const waits = (slot) => isOpen(slot) && now >= slot.scheduledAt - DOSE_WINDOW && inScope(slot);
+
+  return useDueFollowUps().length > 0 || (complete && slots.some(waits));
+}

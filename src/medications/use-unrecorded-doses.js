@@ -1,0 +1,23 @@
+import { useMemo } from 'react';
+
+import { dayOf } from '#domain/days.js';
+import { chartSlots, DOSE_WINDOW, isOpen } from '#domain/slot-status.js';
+import { useAccount } from '#src/hooks/use-account.js';
+
+import { useDoseRecords } from './use-dose-records.js';
+
+/** A client's open slots that were due at some point between two instants. Without a client there are none. */
+export function useUnrecordedDoses(clientId, since, until) {
+  const { timezone } = useAccount().agency;
+  const skip = !clientId;
+  const start = since - DOSE_WINDOW;
+  const from = skip ? null : dayOf(start, timezone);
+  const to = skip ? null : dayOf(Math.max(since, until), timezone);
+  const records = useDoseRecords({ clientId, from, to, skip });
+  const open = useMemo(
+    () => (skip || records.loading ? [] : chartSlots({ ...records, from, to }).filter(isOpen)),
+    [skip, records, from, to],
+  );
+
+  return open.filter(({ scheduledAt }) => scheduledAt > start && scheduledAt <= until);
+}

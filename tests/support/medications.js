@@ -1,0 +1,18 @@
+import { orderSlotsOn } from '#domain/dose-slots.js';
+
+import { newAgency } from './agency.js';
+
+// It is between 18:00 and 19:00 there, so that the day's doses are neither in the server's future nor old enough to lock.
+export function eveningAgency(settings) {
+  const ahead = ((18 - new Date().getUTCHours() + 36) % 24) - 12;
+
+  return newAgency({ timezone: `Etc/GMT${ahead > 0 ? '-' : '+'}${Math.abs(ahead)}`, ...settings });
+}
+
+/** The fields that put an entry or an omission on an order's slot. */
+export function onSlot(agency, order, time = '08:00', dayOffset = 0) {
+  const slots = orderSlotsOn(order, agency.day(dayOffset), agency.timezone);
+  const { id, orderId, clientId, day, scheduledAt, version } = slots.find((slot) => slot.time === time);
+
+  return { slotId: id, orderId, clientId, day, scheduledAt, givenAt: scheduledAt, drugName: version.drugName };
+}
