@@ -1,3 +1,4 @@
+import { cancelReminders } from '#src/medications/reminders.js';
 import { wipeVault } from '#src/storage/vault.js';
 import { openWorkspace } from '#src/store/workspace.js';
 
@@ -88,6 +89,7 @@ export function createSession(services) {
 
     await closeRecords();
     await (wiping ? wiping.wipe() : wipeVault(services, state.profile().userId));
+    await cancelReminders(services);
     await backend.auth.signOut();
     await state.apply(events.left());
   }
