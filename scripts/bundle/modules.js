@@ -1,0 +1,16 @@
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+/** Splits a Metro bundle into `{ file, code }`, with files relative to the project. */
+export function readModules(bundleFile, mapFile) {
+  const [, ...definitions] = readFileSync(bundleFile, 'utf8').split(/^(?=__d\(function)/m);
+  const { sources } = JSON.parse(readFileSync(mapFile, 'utf8'));
+
+  // The map lists files in the bundle's order: Metro's own runtime first, then the entry and all that it imports.
+  const files = sources.slice(sources.indexOf(path.resolve('index.js')));
+
+  assert.equal(files.length, definitions.length, 'The bundle and its source map list different modules');
+
+  return definitions.map((code, index) => ({ file: path.relative('.', files[index]).replaceAll(path.sep, '/'), code }));
+}
