@@ -2,7 +2,7 @@ import memoize from 'lodash/memoize.js';
 import uniqBy from 'lodash/uniqBy.js';
 
 import { addDays, dayOf, daysBetween, daysFrom, instantOf, weekdayOf } from './days.js';
-import { spansOf } from './order-versions.js';
+import { spansOf } from './order-spans.js';
 import { dosesOf } from './time-keys.js';
 
 // A search for the next dose gives up after the longest gap that an order can have.

@@ -10,7 +10,7 @@ const FIELDS = { drugName: 'Lisinopril', dose: 10, times: ['08:00'], startDate: 
 // June 2026 begins on a Monday.
 const at = (date, time) => instantOf(`2026-06-0${date}`, time, ZONE);
 const orderOf = (fields) => ({ id: 'o', versions: withVersion(null, { ...FIELDS, ...fields }, 0) });
-const changed = (order, fields, from) => ({ ...order, versions: withVersion(order, fields, from) });
+const changed = (order, fields, from) => ({ ...order, versions: withVersion(order, fields, from, ZONE) });
 const stopped = (order, from) => ({ ...order, versions: withStop(order, from) });
 const spell = ({ scheduledAt }) => `${Number(dayOf(scheduledAt, ZONE).slice(8))} ${timeOf(scheduledAt, ZONE)}`;
 const threeDays = (order) => slotsBetween(order, at(1, '00:00'), at(4, '00:00'), ZONE);
@@ -46,10 +46,18 @@ describe('times changed at noon on the 2nd', () => {
     ['one added behind', ['20:00'], ['08:00', '20:00'], '1 20:00, 2 20:00, 3 08:00, 3 20:00'],
     ['one removed', ['08:00', '20:00'], ['08:00'], '1 08:00, 1 20:00, 2 08:00, 3 08:00'],
   ])('%s', (name, before, times, expected) => {
-    expect(threeDays(changed(orderOf({ times: before }), { times }, at(2, '12:00'))).map(spell).join(', ')).toBe(expected);
+    expect(
+      threeDays(changed(orderOf({ times: before }), { times }, at(2, '12:00')))
+        .map(spell)
+        .join(', '),
+    ).toBe(expected);
   });
 
-  test.each([['18:00', '20:00'], ['23:00', '01:00'], ['01:00', '23:00']])('phones with either version agree on ids from %s to %s', (before, after) => {
+  test.each([
+    ['18:00', '20:00'],
+    ['23:00', '01:00'],
+    ['01:00', '23:00'],
+  ])('phones with either version agree on ids from %s to %s', (before, after) => {
     const old = orderOf({ times: [before] });
     const idsOf = (order) => nextSlots(order, at(2, '12:00'), 3, ZONE).map(({ id }) => id);
 
@@ -57,21 +65,42 @@ describe('times changed at noon on the 2nd', () => {
   });
 });
 
+test.each([
+  [['03:00', '15:00', '23:30'], '1 23:00, 2 23:30, 3 23:30'],
+  [['13:00', '01:00'], '1 23:00, 2 13:00, 3 01:00'],
+  [['11:00', '01:00'], '1 23:00, 3 01:00'],
+])('a 23:00 dose corrected through %j is neither doubled nor dropped', (tries, expected) => {
+  const order = tries.reduce(
+    (last, time, index) => changed(last, { times: [time] }, at(2, `12:0${index}`)),
+    orderOf({ times: ['23:00'] }),
+  );
+
+  expect(threeDays(order).map(spell).join(', ')).toBe(expected);
+});
+
 test('a new dose applies only from its moment', () => {
-  expect(threeDays(changed(orderOf(), { dose: 5 }, at(2, '12:00'))).map(({ version }) => version.dose)).toEqual([10, 10, 5]);
+  expect(threeDays(changed(orderOf(), { dose: 5 }, at(2, '12:00'))).map(({ version }) => version.dose)).toEqual([
+    10, 10, 5,
+  ]);
 });
 
 test('a restart on the day of the stop does not repeat that day’s dose', () => {
   const order = changed(stopped(orderOf(), at(2, '09:00')), { times: ['11:00'] }, at(2, '10:00'));
 
   expect(threeDays(order).map(spell)).toEqual(['1 08:00', '2 08:00', '3 11:00']);
-  expect(['08:30', '09:30', '10:30'].map((time) => orderState(order, at(2, time), ZONE))).toEqual(['active', 'stopped', 'active']);
+  expect(['08:30', '09:30', '10:30'].map((time) => orderState(order, at(2, time), ZONE))).toEqual([
+    'active',
+    'stopped',
+    'active',
+  ]);
 });
 
 test('a time added where a moved one used to be is a dose of its own', () => {
   const moved = changed(orderOf(), { times: ['20:00'] }, at(1, '12:00'));
 
-  expect(orderSlotsOn(changed(moved, { times: ['08:00', '20:00'] }, at(2, '12:00')), '2026-06-03', ZONE)).toHaveLength(2);
+  expect(orderSlotsOn(changed(moved, { times: ['08:00', '20:00'] }, at(2, '12:00')), '2026-06-03', ZONE)).toHaveLength(
+    2,
+  );
 });
 
 test('a stop cancels a change that was still waiting to begin', () => {

@@ -26,12 +26,12 @@ export function versionsOnArrival(order, before, arrival) {
 }
 
 /** Applies a change that lost to another. Its own versions go on top of the order's, from `now` at the earliest. */
-export function withLostVersions(order, lost, now) {
+export function withLostVersions(order, lost, { now, timezone }) {
   const own = lost.filter((version, index) => !onlyAppends([version], [order.versions[index]]));
 
   return own.reduce((versions, version) => {
     const from = Math.max(version.effectiveFrom, now);
 
-    return version.stopped ? withStop({ versions }, from) : withVersion({ versions }, version, from);
+    return version.stopped ? withStop({ versions }, from) : withVersion({ versions }, version, from, timezone);
   }, order.versions);
 }

@@ -3,21 +3,9 @@ import isNil from 'lodash/isNil.js';
 import omitBy from 'lodash/omitBy.js';
 
 import { dayOf } from './days.js';
+import { spacedShifts } from './dose-spacing.js';
+import { spansOf, stopAt } from './order-spans.js';
 import { keyTimes } from './time-keys.js';
-
-const stopAt = (version, effectiveFrom) => ({ ...version, effectiveFrom, statedFrom: null, stopped: true });
-
-/** When each version rules, in time order: [{ version, from, until }]. A later one replaces any still waiting to begin. */
-export function spansOf({ versions, archived, updatedAt }) {
-  const last = versions.at(-1);
-  const all = archived && last && !last.stopped ? [...versions, stopAt(last, updatedAt)] : versions;
-
-  return all.reduceRight((spans, version) => {
-    const until = spans[0]?.from ?? Infinity;
-
-    return version.effectiveFrom < until ? [{ version, from: version.effectiveFrom, until }, ...spans] : spans;
-  }, []);
-}
 
 /** The version in force at an instant. Before the order begins that is its first, and a draft has none. */
 export const versionAt = (order, at) => spansOf(order).find(({ until }) => at < until)?.version ?? null;
@@ -35,12 +23,13 @@ export function orderState(order, at, timezone) {
 }
 
 /** The order's versions and one more, which starts, changes or restarts it. `order` is null for a new one. */
-export function withVersion(order, fields, effectiveFrom) {
+export function withVersion(order, fields, effectiveFrom, timezone = 'UTC') {
   const versions = order?.versions ?? [];
   const earlier = spansOf({ versions }).flatMap(({ version, from }) => (from <= effectiveFrom ? [version] : []));
   const next = { ...(earlier.at(-1) ?? versions.at(-1)), ...fields, effectiveFrom, statedFrom: null, stopped: false };
+  const keyed = { ...next, ...keyTimes(next, earlier, versions.length) };
 
-  return [...versions, { ...next, ...keyTimes(next, earlier, versions.length) }];
+  return [...versions, earlier.length > 0 ? { ...keyed, dayShifts: spacedShifts(versions, keyed, timezone) } : keyed];
 }
 
 /** The order's versions and one that stops it. Archiving an order stops it too. */

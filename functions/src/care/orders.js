@@ -5,8 +5,10 @@ import { reflagDosesSince } from './dose-records.js';
 export const orderRules = {
   refusal: (unit, { before, after }) => !onlyAppends(before?.versions, after.versions) && 'notAllowed',
 
-  adopt: (current, changes, { now }) =>
-    changes.versions ? { ...changes, versions: withLostVersions(current, changes.versions, now) } : changes,
+  adopt: (current, changes, { now, agency }) =>
+    changes.versions
+      ? { ...changes, versions: withLostVersions(current, changes.versions, { now, timezone: agency.timezone }) }
+      : changes,
 
   stamp: (order, gathered, { before, now, agency }) => ({
     versions: versionsOnArrival(order, before, { now, timezone: agency.timezone }),

@@ -1,11 +1,11 @@
-import { AdministrationScreen } from '#src/app/medications/administration-screen.jsx';
-import { ClientMedicationsScreen } from '#src/app/medications/client-medications-screen.jsx';
-import { DoseEditorScreen } from '#src/app/medications/dose-editor-screen.jsx';
-import { DoseListScreen } from '#src/app/medications/dose-list-screen.jsx';
-import { DoseScreen } from '#src/app/medications/dose-screen.jsx';
-import { FollowUpScreen } from '#src/app/medications/follow-up-screen.jsx';
-import { OmissionScreen } from '#src/app/medications/omission-screen.jsx';
-import { RoundScreen } from '#src/app/medications/round-screen.jsx';
+import { AdministrationScreen } from '#src/app/medications/administration.jsx';
+import { ClientMedicationsScreen } from '#src/app/medications/client-medications.jsx';
+import { DoseScreen } from '#src/app/medications/dose.jsx';
+import { DoseEditorScreen } from '#src/app/medications/dose-editor.jsx';
+import { DoseListScreen } from '#src/app/medications/dose-list.jsx';
+import { FollowUpScreen } from '#src/app/medications/follow-up.jsx';
+import { OmissionScreen } from '#src/app/medications/omission.jsx';
+import { RoundScreen } from '#src/app/medications/round.jsx';
 import { useRoundAttention } from '#src/medications/use-round.js';
 import { routes } from '#src/navigation/routes.js';
 
