@@ -9,6 +9,7 @@ import { workbookSheets } from './roster/workbook-sheets.js';
 
 const ZIP_SIGNATURE = '504b0304';
 const OLD_OFFICE_SIGNATURE = 'd0cf11e0';
+const LIKE_JSON = /^\s*[{[]\s*["{\]}]|"resourceType"\s*:/;
 
 function textOf(bytes) {
   try {
@@ -27,7 +28,7 @@ async function readFile({ name: file, bytes }, today) {
 
   const text = textOf(bytes);
 
-  if (/^\s*[{[]\s*["{\]}]/.test(text)) {
+  if (LIKE_JSON.test(text)) {
     const resources = resourcesIn(text).map((found) => ({ file, ...found }));
 
     return { count: resources.length, resources };

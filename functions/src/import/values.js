@@ -6,7 +6,7 @@ export const REQUIRED_FIELDS = ['recordNo', 'firstName', 'lastName', 'dob'];
 export const tidy = (text) =>
   (text ?? '')
     .replace(/[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g, '')
-    .replace(/\s+/g, ' ')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
     .normalize();
 

@@ -47,14 +47,20 @@ export function ImportFileScreen({ navigation }) {
     stopped: failure?.refusal ? startOver : onServer(t('import:resume'), apply.run),
     finished: { ...startOver, title: t('import:again') },
   }[phase];
+  const footer = (
+    <>
+      {phase === 'previewing' && preview.problemCount > 0 ? (
+        <Text center color="danger" variant="label">
+          {t('import:problemsFound', { count: preview.problemCount })}
+        </Text>
+      ) : null}
+      <Button {...mainAction} busy={add.busy} />
+    </>
+  );
 
   // The key returns the page to its top, where each phase has its news.
   return (
-    <Screen
-      key={phase}
-      footer={mainAction ? <Button {...mainAction} busy={add.busy} /> : null}
-      title={t('import:title')}
-    >
+    <Screen key={phase} footer={mainAction ? footer : null} title={t('import:title')}>
       {online || failure || phase === 'finished' ? null : (
         <Notice icon="cloud-off-outline" message={t('import:offline')} tone="warning" />
       )}

@@ -33,7 +33,7 @@ function linksBetween(found) {
       const target = lookUp(to?.reference);
       const [, type, id] = TYPE_AND_ID.exec(to?.reference) ?? /^(urn:uuid):(.+)/.exec(to?.reference) ?? [];
 
-      if (target?.resource.resourceType === 'Patient') return { sourceId: keyOf(target) };
+      if (target?.resource.resourceType === 'Patient') return { sourceId: keyOf(target), inFiles: true };
       if (type === 'Patient' || type === 'urn:uuid') return { sourceId: id };
       if (to?.identifier && isRecordNumber(to.identifier)) return { recordNo: to.identifier.value };
 

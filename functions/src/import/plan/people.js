@@ -100,13 +100,12 @@ export function matchPeople(entries, { agencyId, clients, problems }) {
 
   const listedWithSource = indexBy(people.values(), ({ sourceIds }) => sourceIds);
   const listedWithNumber = indexBy(people.values(), ({ fields }) => [numberOf(fields)]);
-  const entriesWithSource = indexBy(entries, ({ sourceId }) => [sourceId]);
 
-  function personOf({ sourceId, recordNo }, { optional = false } = {}) {
-    const inFiles = sourceId ? listedWithSource(sourceId) : listedWithNumber(foldName(recordNo));
+  function personOf({ sourceId, recordNo, inFiles }, { optional = false } = {}) {
+    const current = sourceId ? listedWithSource(sourceId) : listedWithNumber(foldName(recordNo));
     const earlier = sourceId ? withSource(sourceId) : withNumber(foldName(recordNo));
-    const named = sourceId ? entriesWithSource(sourceId).length > 0 : listed.has(foldName(recordNo));
-    const found = named ? inFiles : earlier.map((stored) => people.get(stored.id) ?? { id: stored.id, stored });
+    const named = sourceId ? inFiles || current.length > 0 : listed.has(foldName(recordNo));
+    const found = named ? current : earlier.map((stored) => people.get(stored.id) ?? { id: stored.id, stored });
 
     if (found.length === 0 && optional) return undefined;
     if (found.length === 0) throw new Refusal(named ? 'patientLeftOut' : 'unknownPatient');

@@ -3,13 +3,14 @@ import pickBy from 'lodash/pickBy.js';
 
 import { foldText } from '../../../../domain/fold-text.js';
 import { parseDate } from '../../../../domain/typed-dates.js';
-import { parseNumber } from '../../../../domain/typed-numbers.js';
 import { Refusal } from '../refusal.js';
 import { checkBorn, checkLengths, checkPresent, locationOf, quoted } from '../values.js';
+import { parseDegrees } from './degrees.js';
 
 const NOTHING = /^([-–—?]+|#?n\/?a|none|null|tbd)$/i;
 const SHEET_ERROR = /^#(n\/a|ref!|value!|name\?|div\/0!|num!|null!|#+)$/i;
 const ROUNDED = /^\d([.,]\d+)?e\+\d+$/i;
+const DAY_NUMBER = /^\d{5}([.,]\d+)?$/;
 const GENDERS = new Map(
   Object.entries({
     female: 'f female woman femenino mujer',
@@ -26,9 +27,6 @@ const withoutFiller = (text, field) =>
 // ="007" and '007 are how people make a spreadsheet keep the zeros.
 const unguarded = (text = '') => text.replace(/^="(.*)"$|^'(.*)$/, '$1$2');
 
-// No coordinate reaches a thousand, so a comma can only be its decimal mark.
-const parseDegrees = (text) => parseNumber(unguarded(text).replace(',', '.').replace(/°$/, ''));
-
 function refuse(code, values) {
   throw new Refusal(code, values);
 }
@@ -39,6 +37,9 @@ export function clientOfRow(row, { today, dateOrders, warn }) {
 
   function parsed(field, parse, onFault) {
     const { value, cause } = parse(cells[field] ?? '');
+
+    // Workbooks count days from 1900 or from 1904, and the number alone does not say which.
+    if (cause === 'notADate' && DAY_NUMBER.test(cells[field])) return onFault('dayNumber', { field });
 
     return cause ? onFault('badValue', { field, value: quoted(cells[field]), hint: cause }) : value;
   }
@@ -79,7 +80,8 @@ export function clientOfRow(row, { today, dateOrders, warn }) {
     fields: pickBy({
       ...person,
       dob,
-      gender: cells.gender && (GENDERS.get(foldText(cells.gender)) ?? cells.gender),
+      gender:
+        cells.gender && (GENDERS.get(foldText(cells.gender.normalize('NFKC')).replace(/\.$/, '')) ?? cells.gender),
       waiverType: cells.waiverType,
       waiverId: identifier('waiverId', warn),
       ...(backwards ? warn('waiverBackwards') : { waiverStart, waiverEnd }),

@@ -1,0 +1,66 @@
+import { expect, test } from 'vitest';
+
+import { limits } from '#domain/limits.js';
+import { newAgency } from '#tests/support/agency.js';
+import { allergy, csv, file, HEADER, ndjson, order, patient } from '#tests/support/import-files.js';
+import { openPhone } from '#tests/support/phone.js';
+
+const roster = csv(
+  `${HEADER},Address,Latitude,Longitude,Program,SSN`,
+  '007,José,Núñez,3/4/1985,12 Elm Street,39.96,-83,Supported Living,999-11-2222',
+  '008,Wilhelmina-Alexandrina,Featherstonehaugh-Cholmondeley,7/19/1948,4 Oak Lane,,,Supported Living,',
+  '009,Al,Ray,2/30/1950,,,,,',
+);
+
+test('a supervisor previews two files, imports them across a lost connection, and later learns of a stop', async () => {
+  const agency = await newAgency();
+  const phone = await openPhone({ size: 'small' });
+  const upload = (button, { name, bytes }) => phone.upload(button, { name, mimeType: 'text/plain', buffer: bytes });
+
+  phone.allow(/applyImport|Failed to load resource/);
+  await phone.signIn(agency.supervisor);
+  await phone.tap('Agency', 'tab');
+  await phone.tap('Import');
+  await phone.check('import-empty');
+
+  await upload('Choose a file', file(Buffer.alloc(limits.importBytes + 1), 'everything.csv'));
+  await phone.sees('An import can hold 20 MB at most.');
+  await phone.check('import-too-large');
+
+  await upload('Choose a file', roster);
+  await phone.sees('Row 4 of roster.csv');
+  await upload('Add another file', ndjson(patient(), order(), allergy('Latex')));
+  await phone.sees('Import 5 records');
+  await phone.check('import-preview');
+  await phone.text('Columns not read: SSN').scrollIntoViewIfNeeded();
+  await phone.check('import-problems');
+  expect(await agency.all('clients')).toEqual([]);
+
+  await phone.page.route('**/applyImport', (route) => route.abort(), { times: 1 });
+  await phone.tap('Import 5 records');
+  await phone.sees('The import stopped');
+  await phone.check('import-stopped');
+  await phone.tap('Continue import');
+  await phone.sees('5 records saved.');
+  await phone.check('import-finished');
+  expect((await agency.all('clients')).map(({ recordNo }) => recordNo).sort()).toEqual(['007', '008']);
+
+  await phone.tap('Import more files');
+  await upload('Choose a file', roster);
+  await phone.sees('Nothing new');
+  await phone.check('import-nothing-new');
+
+  await phone.tap('Remove roster.csv');
+  await upload('Choose a file', ndjson(order({ status: 'stopped' })));
+  await phone.text('Status: was active, now stopped').scrollIntoViewIfNeeded();
+  await phone.check('import-for-review');
+  await phone.set({ airplane: true });
+  await phone.text('Importing needs a connection.').scrollIntoViewIfNeeded();
+  await phone.check('import-offline');
+  await phone.set({ airplane: false });
+  await phone.tap('Import 1 record');
+  await phone.tap('Open Review');
+  await phone.tap(/Order no longer active/);
+  await phone.sees('Sertraline 50 MG: stopped');
+  await phone.check('import-review-item');
+});
