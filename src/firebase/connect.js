@@ -1,4 +1,4 @@
-import { deleteApp, initializeApp } from 'firebase/app';
+import { deleteApp, initializeApp, setLogLevel } from 'firebase/app';
 import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/functions';
 import uniqueId from 'lodash/uniqueId.js';
 
@@ -9,6 +9,9 @@ import { backendError } from './errors.js';
 const CALL_TIMEOUT_MS = 30_000;
 
 export function connectFirebase({ options, region, emulators, secrets }) {
+  // Firestore would print each failed request, and with it the text of a note, to the phone's log.
+  setLogLevel('silent');
+
   const app = initializeApp(options, uniqueId('porchlight-'));
   const auth = connectAuth(app, emulators, secrets);
   const functions = getFunctions(app, region);

@@ -25,7 +25,7 @@ export function AgencyScreen({ navigation }) {
       <ListRow
         detail={detail}
         icon={icon}
-        label={[title, badge, detail]}
+        label={[title, detail, badge]}
         right={badge ? <Chip label={badge} tone="warning" /> : null}
         title={title}
         onPress={() => navigation.navigate(routes[name])}

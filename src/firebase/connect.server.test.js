@@ -118,3 +118,15 @@ test('signing out removes the tokens, even before their first use', async () => 
   await backend.auth.signOut();
   expect([keychain.size, await outcomeOf(backend.auth.ready(maria.id))]).toEqual([0, 'signed-out']);
 });
+
+test('a refused write leaves nothing in the log', async () => {
+  const { agency, maria, launch } = await signedInPhone();
+  const backend = launch();
+  const logs = ['warn', 'error'].map((level) => vi.spyOn(console, level));
+  const note = { collection: 'notes', record: { id: 'note', text: 'Mei Chen fell' } };
+
+  onTestFinished(() => vi.restoreAllMocks());
+  await backend.auth.ready(maria.id);
+  await expect(backend.documents.write(agency.id, [note])).rejects.toMatchObject({ code: 'denied' });
+  expect(logs.flatMap(({ mock }) => mock.calls)).toEqual([]);
+});
