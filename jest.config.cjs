@@ -7,8 +7,10 @@ const project = (platform) => ({
   haste: { ...preset.haste, defaultPlatform: platform },
   roots: ['<rootDir>/src/native'],
   clearMocks: true,
-  transform: { '\\.jsx$': 'babel-jest' },
-  transformIgnorePatterns: ['node_modules/(?!@?react-native|@rneui|@sentry)'],
+  transform: { '\\.(jsx|mjs)$': 'babel-jest' },
+  transformIgnorePatterns: [
+    'node_modules/(?!@?react-native|@?firebase|@react-navigation|@reduxjs|@rneui|@sentry|immer|re2js|react-redux)',
+  ],
 });
 
 module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };
