@@ -1,0 +1,68 @@
+import { expect, test, vi } from 'vitest';
+
+import { sweepAgency } from '#functions/missed-doses/sweep.js';
+import { firestoreDatabase } from '#functions/records/database.js';
+import { eveningAgency, onSlot } from '#tests/support/medications.js';
+import { db } from '#tests/support/servers.js';
+
+async function swept() {
+  const agency = await eveningAgency();
+  const order = await agency.add('medOrders', { startDate: agency.day(), times: ['06:00', '08:00', '22:00'] });
+  const sweep = (member = agency.supervisor) => agency.callAs(member, 'sweepMissedDoses', {});
+  const missed = async () => (await agency.all('alerts')).filter(({ status, slot }) => slot && status === 'open');
+
+  await agency.add('medAdmins', onSlot(agency, order, '06:00'));
+  await sweep();
+
+  return { agency, order, sweep, missed };
+}
+
+test('only a supervisor sweeps, and a missed dose is raised once', async () => {
+  const { agency, order, sweep, missed } = await swept();
+  const { slotId, day, scheduledAt, drugName } = onSlot(agency, order);
+  const alerts = await missed();
+
+  expect(alerts).toMatchObject([
+    {
+      entity: 'medOrders',
+      recordId: order.id,
+      flags: ['missedDose'],
+      day,
+      slot: { id: slotId, day, scheduledAt, drugName },
+    },
+  ]);
+  await agency.put('alerts', { ...alerts[0], status: 'closed' });
+  await sweep();
+  expect(await missed()).toEqual([]);
+  await expect(sweep(await agency.addMember())).rejects.toMatchObject({ code: 'denied' });
+});
+
+test('a late entry closes the alert, voiding it opens it again, and an explanation closes it', async () => {
+  const { agency, order, missed } = await swept();
+  const entry = await agency.add('medAdmins', onSlot(agency, order));
+
+  expect(await missed()).toEqual([]);
+  await agency.edit('medAdmins', entry, { voided: true, voidReason: 'Wrong client' });
+  expect(await missed()).toHaveLength(1);
+  await agency.add('omissions', { ...onSlot(agency, order), reason: 'noStock' });
+  expect(await missed()).toEqual([]);
+});
+
+test('a late hold closes the alert, and ending it before the dose opens it again', async () => {
+  const { agency, missed } = await swept();
+  const hold = await agency.add('holds', { kind: 'hold', startAt: agency.time('07:00') });
+
+  expect(await missed()).toEqual([]);
+  await agency.add('holds', { kind: 'end', endsHoldId: hold.id, startAt: agency.time('07:30') });
+  expect(await missed()).toHaveLength(1);
+});
+
+test('a sweep reads only the doses since the last one', async () => {
+  const { agency, missed } = await swept();
+  const database = firestoreDatabase(db);
+  const find = vi.spyOn(database, 'find');
+
+  await sweepAgency({ database, agency, now: agency.time('23:00') });
+  expect(await missed()).toHaveLength(2);
+  expect(find.mock.settledResults.flatMap(({ value }) => value).filter(({ slotId }) => slotId)).toEqual([]);
+});
