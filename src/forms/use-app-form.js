@@ -18,7 +18,7 @@ import { useFieldFrames } from './use-field-frames.js';
  * A react-hook-form for FormScreen. `onSave` gets the schema's output, and returns false to stay with nothing saved.
  * `after` says what follows a save: 'back', 'reset' for the next entry, or 'stay'.
  */
-export function useAppForm({ draftKey, schema, defaultValues, after = 'back', onSave }) {
+export function useAppForm({ draftKey, schema, defaultValues, alwaysKept = [], after = 'back', onSave }) {
   const navigation = useNavigation();
   const store = useStore();
   const confirm = useConfirm();
@@ -34,7 +34,7 @@ export function useAppForm({ draftKey, schema, defaultValues, after = 'back', on
     resolver: zodResolver(schema, { error: defaultMessage }),
     shouldFocusError: false,
   });
-  const dropDraft = useDraft(form, draftKey, blank);
+  const dropDraft = useDraft(form, draftKey, blank, alwaysKept);
 
   function startFrom(values) {
     form.reset(values);
@@ -102,5 +102,12 @@ export function useAppForm({ draftKey, schema, defaultValues, after = 'back', on
     if (await agreesToDiscard()) await startFrom(defaultValues);
   }
 
-  return { ...form, submit, saving, failure, frames, restored: Boolean(draft), startOver };
+  // Closes the form without a question, as when its record has just been removed.
+  async function leave() {
+    mayLeave.current = true;
+    await dropDraft();
+    navigation.goBack();
+  }
+
+  return { ...form, leave, submit, saving, failure, frames, restored: Boolean(draft), startOver };
 }

@@ -32,6 +32,8 @@ export const routes = {
   clientWaiverNotes: 'ClientWaiverNotes',
   clientVisits: 'ClientVisits',
 
+  clientDetails: 'ClientDetails', // { clientId }
+  recentIncidents: 'RecentIncidents', // { userId? }
   noteEditor: 'NoteEditor', // { clientId, id?, day? }
   incident: 'Incident', // { clientId, id, day }
   incidentEditor: 'IncidentEditor', // { clientId, id?, day? }

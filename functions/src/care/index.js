@@ -18,6 +18,7 @@ import { timeRequestRules, visitRules } from './visits.js';
  */
 export const careRules = {
   clients: clientRules,
+  incidents: { flags: ({ injury }) => (injury ? ['injury'] : []) },
 
   medOrders: orderRules,
   medAdmins: doseRules,

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { z } from 'zod';
 
-import { fullName } from '#domain/clients.js';
 import { parseCoordinates, writeCoordinates } from '#domain/coordinates.js';
 import { name, shortText } from '#domain/schemas/fields.js';
 import { DEFAULT_RADIUS_M, locationSchema } from '#domain/schemas/roster.js';
@@ -14,7 +13,7 @@ import { NumberField } from '#src/forms/number-field.jsx';
 import { optional } from '#src/forms/schema.js';
 import { TextField } from '#src/forms/text-field.jsx';
 import { useAppForm } from '#src/forms/use-app-form.js';
-import { useRecord } from '#src/hooks/use-record.js';
+import { useClientName } from '#src/hooks/use-client-name.js';
 import { saveRecord } from '#src/store/saves.js';
 
 const schema = z.object({
@@ -44,7 +43,6 @@ export function LocationEditorScreen({ route: { params } }) {
 function LocationForm({ clientId, original, title }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { record: client } = useRecord('clients', { id: clientId });
   const form = useAppForm({
     draftKey: `location/${original?.id ?? clientId}`,
     schema,
@@ -60,7 +58,7 @@ function LocationForm({ clientId, original, title }) {
   const { control } = form;
 
   return (
-    <FormScreen form={form} subtitle={client ? fullName(client) : undefined} title={title}>
+    <FormScreen form={form} subtitle={useClientName(clientId)} title={title}>
       <TextField control={control} label={t('fields:name.label')} name="label" />
       <TextField optional autoCapitalize="words" control={control} label={t('fields:name.address')} name="address" />
       <TextField

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { settleChoice } from '#domain/visit-choice.js';
+import { IncidentSummary } from '#src/components/behavior/incident-summary.jsx';
 import { ClockOutButton } from '#src/components/clock/clock-out-button.jsx';
 import { PunchButton } from '#src/components/clock/punch-button.jsx';
 import { PunchFailure } from '#src/components/clock/punch-failure.jsx';
@@ -10,6 +11,7 @@ import { usePunch } from '#src/components/clock/use-punch.js';
 import { usePunchScroll } from '#src/components/clock/use-punch-scroll.js';
 import { HoursSummary } from '#src/components/home/hours-summary.jsx';
 import { NextVisit } from '#src/components/home/next-visit.jsx';
+import { SinceLastVisit } from '#src/components/home/since-last-visit.jsx';
 import { SyncLine } from '#src/components/home/sync-line.jsx';
 import { TeamNow } from '#src/components/home/team-now.jsx';
 import { UnendedVisits } from '#src/components/home/unended-visits.jsx';
@@ -69,6 +71,7 @@ export function HomeScreen({ navigation }) {
       {visit ? <RunningVisit visit={visit} /> : null}
       {visit || loading ? null : <NextVisit choice={choice} client={client} />}
       <UnendedVisits />
+      {visit ? <SinceLastVisit visit={visit} /> : null}
       {isSupervisor ? (
         <>
           <CaregiverFilter value={userId} onChange={setFilter} />
@@ -76,6 +79,7 @@ export function HomeScreen({ navigation }) {
         </>
       ) : null}
       <HoursSummary userId={isSupervisor ? userId : user.id} />
+      <IncidentSummary userId={userId} />
     </Screen>
   );
 }

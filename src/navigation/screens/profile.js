@@ -1,1 +1,29 @@
-export const profileScreens = [];
+import { ClientScreen } from '#src/app/clients/client.jsx';
+import { ClientBehaviorScreen } from '#src/app/clients/client-behavior.jsx';
+import { ClientDetailsScreen } from '#src/app/clients/client-details.jsx';
+import { ClientNotesScreen } from '#src/app/clients/client-notes.jsx';
+import { IncidentScreen } from '#src/app/clients/incident.jsx';
+import { IncidentEditorScreen } from '#src/app/clients/incident-editor.jsx';
+import { NoteEditorScreen } from '#src/app/clients/note-editor.jsx';
+import { RecentIncidentsScreen } from '#src/app/home/recent-incidents.jsx';
+
+import { routes } from '../routes.js';
+
+export const profileScreens = [
+  { name: routes.client, component: ClientScreen },
+  { name: routes.clientDetails, component: ClientDetailsScreen },
+  {
+    name: routes.clientNotes,
+    component: ClientNotesScreen,
+    profileTab: { icon: 'note-text-outline', labelKey: 'notes:tab' },
+  },
+  { name: routes.noteEditor, component: NoteEditorScreen },
+  {
+    name: routes.clientBehavior,
+    component: ClientBehaviorScreen,
+    profileTab: { icon: 'chart-bar', labelKey: 'behavior:tab' },
+  },
+  { name: routes.incident, component: IncidentScreen },
+  { name: routes.incidentEditor, component: IncidentEditorScreen },
+  { name: routes.recentIncidents, component: RecentIncidentsScreen },
+];

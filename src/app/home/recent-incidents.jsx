@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+
+import { fullName } from '#domain/clients.js';
+import { IncidentCard } from '#src/components/behavior/incident-card.jsx';
+import { useRecentIncidents } from '#src/components/behavior/use-recent-incidents.js';
+import { Screen } from '#src/components/layout/screen.jsx';
+import { RecordList } from '#src/components/record-list.jsx';
+import { useRecordsById } from '#src/hooks/use-record.js';
+
+export function RecentIncidentsScreen({ route: { params } }) {
+  const { t } = useTranslation();
+  const clients = useRecordsById('clients');
+
+  return (
+    <Screen scroll={false} title={t('behavior:recent')}>
+      <RecordList
+        empty={{ icon: 'emoticon-happy-outline', title: t('behavior:noneRecent') }}
+        renderItem={({ item }) => (
+          <IncidentCard
+            clientName={clients.has(item.clientId) ? fullName(clients.get(item.clientId)) : null}
+            incident={item}
+          />
+        )}
+        result={useRecentIncidents(params?.userId)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { namesInUse } from '#domain/names-in-use.js';
+import { Row } from '#src/components/layout/row.jsx';
+import { Section } from '#src/components/layout/section.jsx';
+import { NotDownloaded } from '#src/components/not-downloaded.jsx';
+import { Stat } from '#src/components/stat.jsx';
+import { routes } from '#src/navigation/routes.js';
+
+import { useRecentIncidents } from './use-recent-incidents.js';
+
+export function IncidentSummary({ userId }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { records, loading, complete, downloading } = useRecentIncidents(userId);
+  const injuries = records.filter(({ injury }) => injury).length;
+  const commonest = namesInUse(records, 'type')
+    .slice(0, 3)
+    .map(({ name, count }) => `${name} ${count}`);
+
+  if (loading) return null;
+
+  return (
+    <Section title={t('behavior:tab')}>
+      {complete ? (
+        <Row>
+          <Stat
+            detail={[...commonest, injuries > 0 && t('behavior:withInjury', { injuries })].filter(Boolean).join(' · ')}
+            label={t('behavior:recent')}
+            value={records.length}
+            onPress={() => navigation.navigate(routes.recentIncidents, { userId })}
+          />
+        </Row>
+      ) : (
+        <NotDownloaded downloading={downloading} />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { waiverDaysLeft } from '#domain/clients.js';
+import { Chip } from '#src/components/chip.jsx';
+import { Column } from '#src/components/layout/column.jsx';
+import { Row } from '#src/components/layout/row.jsx';
+import { useFieldWords } from '#src/components/records/use-field-words.js';
+import { Text } from '#src/components/text.jsx';
+import { useFormat } from '#src/hooks/use-format.js';
+import { useToday } from '#src/hooks/use-today.js';
+
+import { Allergies } from './allergies.jsx';
+
+const line = (parts, between = ' · ') => parts.filter(Boolean).join(between);
+
+// The profile's header never scrolls away, so each line is cut short and the details screen has the whole of it.
+export function ClientFacts({ client }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const { describe } = useFieldWords();
+  const { dob, gender, recordNo, programIds, waiverType, waiverId, waiverEnd } = client;
+  const daysLeft = waiverDaysLeft(client, today);
+  const lines = [
+    line([
+      t('profile:born', { date: format.date(dob), age: format.age(dob, today) }),
+      gender && describe('gender', gender),
+      recordNo,
+    ]),
+    programIds.length > 0 && describe('programIds', programIds),
+    line([line([waiverType, waiverId], ' '), waiverEnd && t('profile:waiverUntil', { date: format.date(waiverEnd) })]),
+  ];
+
+  return (
+    <Column gap="sm">
+      <View>
+        {lines.filter(Boolean).map((words) => (
+          <Text key={words} color="onEveningMuted" maxFontSizeMultiplier={1.2} numberOfLines={1} variant="detail">
+            {words}
+          </Text>
+        ))}
+      </View>
+      <Row wrap gap="xs">
+        <Allergies client={client} />
+        {daysLeft === null ? null : (
+          <Chip
+            icon="calendar-alert"
+            label={daysLeft < 0 ? t('profile:waiverEnded') : t('profile:waiverEnds', { count: daysLeft })}
+            tone="warning"
+          />
+        )}
+        {client.archived ? <Chip label={t('roster:archive.done')} /> : null}
+      </Row>
+    </Column>
+  );
+}
