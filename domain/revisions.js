@@ -15,3 +15,6 @@ export const valuesOf = (record, fields) => Object.fromEntries(fields.map((field
 
 export const changedFields = (before, changes) =>
   Object.keys(changes).filter((field) => field !== 'updatedAt' && !sameValue(before[field], changes[field]));
+
+// Whether a record is one of these, or names one as its parent.
+export const buildsOn = (record, ids) => Object.values(record).some((value) => ids.has(value));

@@ -31,8 +31,9 @@ function judgeEdit({ item, current, user, now, timezone, bornInThisPush }) {
   const { entity, record, reason } = item;
   const fields = item.before ? Object.keys(item.before) : changedFields(current, record);
   const changes = valuesOf(record, fields);
-  const stale = item.base !== current.rev;
-  const before = stale ? { ...current, ...item.before } : current;
+  // An edit made on her own earlier one is stale too, if that was merged with a change that she had not seen.
+  const unseen = entities[entity].edits === 'latest' && changedFields(current, item.before ?? {}).length > 0;
+  const stale = item.base !== current.rev || unseen;
 
   if (fixedFields(entity).some((field) => !sameValue(record[field], current[field]))) return refused('foreign');
 
@@ -41,6 +42,8 @@ function judgeEdit({ item, current, user, now, timezone, bornInThisPush }) {
   // An edit made before a deletion was known does not undo it.
   if (verdict.changes && !fields.includes('deleted')) delete verdict.changes.deleted;
 
+  // An edit that is only set aside is weighed as its author saw the record. One that is applied is not taken at her word.
+  const before = verdict.status === 'conflict' ? { ...current, ...record, ...item.before } : current;
   const refusal = writeRefusal({ user, entity, before, after: { ...before, ...changes }, fields, reason, timezone });
 
   if (refusal) return refused(refusal);
@@ -62,7 +65,9 @@ export function judge({ item, current, user, now, timezone, bornInThisPush }) {
 
   const { entity, record } = item;
   const refusal = writeRefusal({ user, entity, before: null, after: record, fields: Object.keys(record) });
-  const everAssigned = [user.clientIds, user.formerClientIds].some((ids) => ids?.includes(record.clientId));
+  // A supervisor may serve any client, and her unsent work still counts after a demotion.
+  const everAssigned =
+    user.formerSupervisor || [user.clientIds, user.formerClientIds].some((ids) => ids?.includes(record.clientId));
 
   if (refusal) return refused(refusal);
   if (!isSupervisor(user) && !everAssigned) return refused('foreign');

@@ -36,6 +36,7 @@ export async function changeMember(unit, before, changes, { actor, action, reaso
 
   if (fields.length === 0) return before;
   if (supervises(before) && !supervises(after)) await requireAnotherSupervisor(unit, before);
+  if (isSupervisor(before) && !isSupervisor(after)) after.formerSupervisor = true;
   if (fields.includes('programIds')) after = withClients(after, await clientIdsFor(unit, after.programIds));
 
   audit(unit, {

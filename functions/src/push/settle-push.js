@@ -1,4 +1,5 @@
 import { mayRead } from '../../../domain/access.js';
+import { buildsOn } from '../../../domain/revisions.js';
 import { parseSyncItem } from '../../../domain/schemas/sync-item.js';
 import { inUnit } from '../records/unit-of-work.js';
 import { conflictIdOf, readAhead, settleItem } from './settle-item.js';
@@ -31,7 +32,7 @@ async function settleSingly(settle, items, onFailure) {
 
   for (const item of items) {
     try {
-      if (Object.values(item.record).some((value) => stuck.has(value))) stuck.add(item.record.id);
+      if (buildsOn(item.record, stuck)) stuck.add(item.record.id);
       else answers.push(...(await settle([item])));
     } catch (error) {
       stuck.add(item.record.id);
