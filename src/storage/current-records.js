@@ -3,13 +3,15 @@ import groupBy from 'lodash/groupBy.js';
 import { entities } from '#domain/entities.js';
 
 // Two of each order, so that the last dose is still known when the newest entry is voided.
+export const LATEST_DOSES = 2;
+
 const latestDoses = (doses) =>
   Object.values(
     groupBy(
       doses.filter((dose) => dose.status === 'given' && !dose.voided),
       'orderId',
     ),
-  ).flatMap((given) => given.sort((a, b) => b.givenAt - a.givenAt).slice(0, 2));
+  ).flatMap((given) => given.sort((a, b) => b.givenAt - a.givenAt).slice(0, LATEST_DOSES));
 
 // The records that stay at hand whatever their age.
 export function currentOf(entity, records) {

@@ -1,5 +1,6 @@
 import chunk from 'lodash/chunk.js';
 import groupBy from 'lodash/groupBy.js';
+import isEqual from 'lodash/isEqual.js';
 import omitBy from 'lodash/omitBy.js';
 import unionBy from 'lodash/unionBy.js';
 
@@ -14,7 +15,15 @@ import { createQueue } from './in-turn.js';
 import { DAMAGED } from './vault.js';
 
 // How far sync has come. It is written in the same step as the records that it speaks of.
-const NO_PROGRESS = { scope: null, cursors: {}, coverage: {}, resume: {}, serverTime: null, lastSyncAt: null };
+const NO_PROGRESS = {
+  scope: null,
+  cursors: {},
+  coverage: {},
+  resume: {},
+  serverTime: null,
+  lastSyncAt: null,
+  thinnedTo: null,
+};
 
 const progressKey = (part) => `progress/${part}`;
 
@@ -39,7 +48,8 @@ export async function openRecordStore(shelf, { userId, mayKeep, onChange, onDama
   let catalog = null;
 
   // Memory changes only once the write has succeeded.
-  async function commit(updates, advance = {}) {
+  async function commit(updates, wanted) {
+    const advance = omitBy(wanted, (value, part) => isEqual(value, progress[part]));
     const values = Object.assign({}, ...updates.map((update) => update.values));
 
     for (const [part, value] of Object.entries(advance)) values[progressKey(part)] = value;
@@ -131,12 +141,12 @@ export async function openRecordStore(shelf, { userId, mayKeep, onChange, onDama
         await commit(updates, advance?.(progress));
       }),
 
-    // Removes every record that the user may no longer keep.
-    sweep: () =>
+    // Removes every record that the user may no longer keep or, from the buckets named, those that `stays` turns down.
+    sweep: (only, stays = mayKeep) =>
       inTurn(async () => {
-        for (const names of chunk(await listBuckets(), 50)) {
+        for (const names of chunk(only ?? (await listBuckets()), 50)) {
           const updates = (await load(names)).flatMap((bucket) => {
-            const records = bucket.records.filter((record) => mayKeep(entityOfBucket(bucket.name), record));
+            const records = bucket.records.filter((record) => stays(entityOfBucket(bucket.name), record));
 
             return records.length < bucket.records.length ? [refill(bucket, records)] : [];
           });

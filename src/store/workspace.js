@@ -1,13 +1,13 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import countBy from 'lodash/countBy.js';
 
-import { mayRead } from '#domain/access.js';
 import { openAccountStore } from '#src/storage/account-store.js';
 import { openDraftStore } from '#src/storage/draft-store.js';
 import { openRecordStore } from '#src/storage/record-store.js';
 import { openVault } from '#src/storage/vault.js';
 import { createEngine } from '#src/sync/engine.js';
 import { openOutbox } from '#src/sync/outbox.js';
+import { isInScope } from '#src/sync/scope.js';
 
 import { draftsSlice } from './drafts.js';
 import { localChanged, localSlice } from './local.js';
@@ -27,7 +27,7 @@ export async function openWorkspace(services, { userId, agencyId, account: fresh
     openDraftStore(vault.journal, journalKeys),
     openRecordStore(vault.records, {
       userId,
-      mayKeep: (entity, record) => mayRead(account.current().user, entity, record),
+      mayKeep: (entity, record) => isInScope(records.progress().scope, account.current().user, entity, record),
       onChange: publish,
       onDamage() {
         services.crashReports.capture(new Error('A bucket was damaged'), 'storage');

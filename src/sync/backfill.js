@@ -7,6 +7,7 @@ import { withCovered } from './coverage.js';
 import { downloadStages, jobQuery, latestDoseQuery } from './download-plan.js';
 import { MOST_AT_ONCE, PAGE_SIZE, settleAll } from './pull.js';
 import { followClients } from './scope.js';
+import { thinOut } from './thin-out.js';
 
 async function latestDoses({ server, records }, clientId, today) {
   const [orders, known] = await records.load(['medOrders', currentBucketOf('medAdmins', clientId)]);
@@ -53,6 +54,7 @@ export async function backfill(context, { asked, onProgress }) {
       context,
       opened.map(([, query]) => query.clientId),
     );
+    await thinOut(context);
 
     const today = dayOf(clock.now(), account.current().agency.timezone);
     const stages = downloadStages(records.progress(), { userId, today, asked: asked() });

@@ -42,7 +42,8 @@ export function gapsOf({ scope, coverage }, userId, entity, query) {
   const asked = [(dated && query.from) || FIRST_DAY, (dated && query.to) || LAST_DAY];
   const open = without([asked], covered[AGENCY]);
 
-  if (open.length === 0) return [];
+  // A period that ends before it begins could never count as downloaded.
+  if (open.length === 0 || asked[0] > asked[1]) return [];
 
   return holdersOf(entity, query, scope, userId).flatMap((holder) =>
     without(open, covered[holder]).map(([from, to]) => ({ entity, current, holder, from, to })),
@@ -62,4 +63,15 @@ export function withCovered(coverage, { entity, current, holders, from, to }) {
       ...Object.fromEntries(holders.map((holder) => [holder, extended(coverage[kind]?.[holder])])),
     },
   };
+}
+
+// Gives up these days for the agency as a whole. Those that were whole stay so for `holders`.
+export function narrowedToClients(coverage, { entity, holders, from, to }) {
+  const whole = coverage[entity]?.[AGENCY] ?? [];
+  const left = without(whole, [[from, to]]);
+
+  return without(whole, left).reduce(
+    (next, range) => withCovered(next, { entity, holders, from: range[0], to: range[1] }),
+    { ...coverage, [entity]: { ...coverage[entity], [AGENCY]: left } },
+  );
 }

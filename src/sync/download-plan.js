@@ -5,6 +5,7 @@ import uniq from 'lodash/uniq.js';
 import { addDays, FIRST_DAY, LAST_DAY } from '#domain/days.js';
 import { entities } from '#domain/entities.js';
 import { MOST_IN_VALUES } from '#domain/query.js';
+import { LATEST_DOSES } from '#src/storage/current-records.js';
 
 import { AGENCY, gapsOf } from './coverage.js';
 import { isAgencyWide, ownFilter } from './streams.js';
@@ -96,5 +97,5 @@ export const latestDoseQuery = (order) => ({
   ],
   orderBy: 'givenAt',
   descending: true,
-  limit: 1,
+  limit: LATEST_DOSES,
 });

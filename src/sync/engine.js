@@ -81,8 +81,9 @@ export function createEngine(services, local, { onStatus, onSignInNeeded, onDeac
   const pulling = lane('pull', async () => {
     await pull(context);
     leaveIfDeactivated();
-    if (!isRunning() || !account.current().user.active) return;
-    if (inFront && online) listeners.start();
+    if (!isRunning()) return;
+    // A deactivated worker's phone only polls, which is how it learns that she is back.
+    if (inFront && online && account.current().user.active) listeners.start();
     if (!listeners.isLive()) pullAfter(POLL_WITHOUT_LISTENERS);
     downloading.run();
   });

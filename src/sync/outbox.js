@@ -44,7 +44,8 @@ export async function openOutbox(journal, journalKeys, onChange) {
     clearMarks: () => setMarks({}),
 
     async append(change) {
-      const item = { ...change, seq: (lastSeq += 1) };
+      // The item is held as it will read back from the disk: without undefined values, which Firestore refuses.
+      const item = JSON.parse(JSON.stringify({ ...change, seq: (lastSeq += 1) }));
 
       saving += 1;
 

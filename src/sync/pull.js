@@ -15,7 +15,10 @@ export async function settleAll(tasks) {
   if (failed) throw failed.reason;
 }
 
-async function catchUp({ server, records }, stream) {
+// A client who joined a stream while it was being read is not in the answer, so the cursor then stays where it is.
+const movedWithin = (scope, progress, keys, to) => (progress.scope === scope ? movedCursors(progress, keys, to) : {});
+
+async function catchUp({ server, records }, scope, stream) {
   const query = { ...changesQuery(stream, records.progress().cursors), limit: PAGE_SIZE };
   let page = [];
 
@@ -26,7 +29,7 @@ async function catchUp({ server, records }, stream) {
 
     if (last)
       await records.merge({ [stream.entity]: page }, (progress) =>
-        movedCursors(progress, [stream.key], last.receivedAt),
+        movedWithin(scope, progress, [stream.key], last.receivedAt),
       );
   } while (page.length === PAGE_SIZE);
 }
@@ -52,14 +55,16 @@ export async function pull(context) {
   // The rules also read the role in her token, which a promotion leaves behind.
   await server.ready(user.role);
 
-  const streams = streamsOf(records.progress().scope, userId);
+  const { scope } = records.progress();
+  const streams = streamsOf(scope, userId);
   const readAgency = async () => account.update({ agency: await server.get([]) });
-  const tasks = [readAgency, ...streams.map((stream) => () => catchUp(context, stream))];
+  const tasks = [readAgency, ...streams.map((stream) => () => catchUp(context, scope, stream))];
 
   for (const some of chunk(tasks, MOST_AT_ONCE)) await settleAll(some.map((task) => task()));
 
   await records.merge({}, (progress) => ({
-    ...movedCursors(
+    ...movedWithin(
+      scope,
       progress,
       streams.map(({ key }) => key),
       serverTime ?? 0,

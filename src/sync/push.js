@@ -1,8 +1,18 @@
+import differenceBy from 'lodash/differenceBy.js';
 import partition from 'lodash/partition.js';
 
 import { entities } from '#domain/entities.js';
+import { buildsOn, sameValue } from '#domain/revisions.js';
 
 import { callBatches, writeBatches } from './batches.js';
+
+// A refused item leaves only when a later one has said all that it said, or has said otherwise.
+const corrects = (item, copy, old) =>
+  item.record.id === old.record.id &&
+  item.seq > old.seq &&
+  Object.keys(old.before ?? {}).every(
+    (field) => item.before?.[field] !== undefined || sameValue((copy ?? item.record)[field], old.record[field]),
+  );
 
 // The copies are stored before their items leave the outbox, so a kill in between only sends those again.
 async function storeAnswers({ outbox, records }, items, { answers, serverTime }) {
@@ -16,19 +26,31 @@ async function storeAnswers({ outbox, records }, items, { answers, serverTime })
   }
 
   const done = settled.map(({ opId }) => sent.get(opId));
-  const isCorrected = (old) => done.some((item) => item.record.id === old.record.id && item.seq > old.seq);
+  const isCorrected = (old) => settled.some(({ opId, record }) => corrects(sent.get(opId), record, old));
 
   await records.merge(copies, () => (serverTime ? { serverTime } : {}));
   await outbox.markFailed(refused.map(({ opId, cause }) => ({ opId, lastError: cause, refused: true })));
   await outbox.remove([...done, ...outbox.refused().filter(isCorrected)]);
 }
 
-async function callWith(context, items, attempts) {
-  for (const batch of callBatches(items, attempts))
-    await storeAnswers(context, batch, await context.server.push(batch));
+// `stuck` holds the records that got no answer. What builds on one waits with it, or it would be judged out of order.
+function withoutStuck(items, stuck) {
+  for (const { record } of items) if (buildsOn(record, stuck)) stuck.add(record.id);
+
+  return items.filter(({ record }) => !stuck.has(record.id));
 }
 
-async function writeDirectly(context, batch, attempts) {
+async function callWith(context, items, { attempts, stuck }) {
+  for (const planned of callBatches(items, attempts)) {
+    const batch = withoutStuck(planned, stuck);
+    const reply = await context.server.push(batch);
+
+    await storeAnswers(context, batch, reply);
+    for (const { record } of differenceBy(batch, reply.answers, 'opId')) stuck.add(record.id);
+  }
+}
+
+async function writeDirectly(context, batch, round) {
   const latest = (items) => ({ ...items.at(-1).record, rev: items.at(-1).opId });
 
   try {
@@ -37,7 +59,7 @@ async function writeDirectly(context, batch, attempts) {
     if (error.code !== 'denied' && error.code !== 'failed') throw error;
 
     // A denied batch stores nothing and does not say why, so the function is asked about each item.
-    return callWith(context, batch.flat(), attempts);
+    return callWith(context, batch.flat(), round);
   }
 
   // The server's own stamp comes with the next pull and replaces this one.
@@ -57,6 +79,7 @@ export async function push(context, { greet }) {
     items,
     ({ entity, record }) => entities[entity].direct && record.userId === userId,
   );
+  const round = { attempts, stuck: new Set() };
   const unanswered = () => outbox.sendable().filter((item) => items.includes(item));
 
   if (items.length === 0 && !greet) return;
@@ -65,8 +88,9 @@ export async function push(context, { greet }) {
     await server.ready();
     await (called.length === 0 && greet
       ? storeAnswers(context, [], await server.push([]))
-      : callWith(context, called, attempts));
-    for (const batch of writeBatches(direct, attempts)) await writeDirectly(context, batch, attempts);
+      : callWith(context, called, round));
+    for (const batch of writeBatches(withoutStuck(direct, round.stuck), attempts))
+      await writeDirectly(context, batch, round);
     if (unanswered().length > 0) throw Object.assign(new Error('Sync: some items got no answer'), { code: 'failed' });
   } catch (error) {
     const mark = { lastError: String(error?.code ?? 'storage'), refused: error?.code === 'denied' };

@@ -3,10 +3,17 @@ import mapValues from 'lodash/mapValues.js';
 import omit from 'lodash/omit.js';
 import union from 'lodash/union.js';
 
-import { isSupervisor } from '#domain/access.js';
+import { isSupervisor, mayRead } from '#domain/access.js';
 import { sameValue } from '#domain/revisions.js';
 
 import { streamsOf } from './streams.js';
+
+// The stored scope decides, not the user's document, because only the scope changes in one step with cursors and coverage.
+export function isInScope(scope, user, entity, record) {
+  const { active, clientIds, supervisor } = scope ?? {};
+
+  return mayRead(scope ? { id: user.id, active, clientIds, role: supervisor && 'supervisor' } : user, entity, record);
+}
 
 // Clients may move from one stream to another, so each starts from the oldest cursor of its kind.
 function withScope(scope, { cursors, serverTime }, userId) {
@@ -28,9 +35,9 @@ function scopeChange(progress, user) {
   const role = { supervisor: isSupervisor(user), active: user.active };
 
   if (scope?.supervisor !== role.supervisor || scope.active !== role.active) {
-    const fresh = { ...role, clientIds: user.clientIds, epoch: (scope?.epoch ?? 0) + 1, unswept: Boolean(scope) };
+    const fresh = { ...role, clientIds: user.clientIds, epoch: (scope?.epoch ?? 0) + 1, unswept: true };
 
-    return { ...withScope(fresh, { ...progress, cursors: {} }, user.id), coverage: {}, resume: {} };
+    return { ...withScope(fresh, progress, user.id), coverage: {}, resume: {} };
   }
 
   const removed = role.supervisor ? [] : difference(scope.clientIds, user.clientIds);

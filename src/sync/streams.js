@@ -5,7 +5,7 @@ import { entities } from '#domain/entities.js';
 import { MOST_IN_VALUES } from '#domain/query.js';
 
 // A write can become visible after one that was stamped later, so a read starts this far before its cursor.
-const OVERLAP = 5 * MINUTE;
+export const OVERLAP = 5 * MINUTE;
 
 export function isAgencyWide(entity, scope) {
   const { readers, agencyDays } = entities[entity];
