@@ -1,0 +1,62 @@
+import { matches, positionOf } from '#domain/query.js';
+
+import { requireIndex } from './indexes.js';
+
+function compare(one, other) {
+  const index = one.findIndex((value, i) => value !== other[i]);
+
+  return index < 0 ? 0 : one[index] < other[index] ? -1 : 1;
+}
+
+// One agency's Firestore, behind the interface of functions/src/records/database.js. Like production, and unlike the
+// emulator, it refuses a query that has no index.
+export function createMemoryDatabase() {
+  const collections = {};
+  const watchers = new Set();
+  const get = (collection, id) => collections[collection]?.get(id) ?? null;
+
+  function select(query) {
+    const { collection, where, orderBy, descending, after, limit } = query;
+    const ahead = (record, position) => compare(positionOf(record, query), position) * (descending ? -1 : 1);
+
+    requireIndex(query);
+
+    return [...(collections[collection]?.values() ?? [])]
+      .filter((record) => matches(record, where) && (!orderBy || orderBy in record))
+      .filter((record) => !after || ahead(record, after) > 0)
+      .sort((one, other) => ahead(one, positionOf(other, query)))
+      .slice(0, limit);
+  }
+
+  function store(writes) {
+    const stored = JSON.parse(JSON.stringify(writes));
+
+    for (const { collection, record } of stored) (collections[collection] ??= new Map()).set(record.id, record);
+    if (stored.length > 0) for (const watcher of [...watchers]) watcher(stored);
+  }
+
+  return {
+    get,
+    select,
+    store,
+    find: async (agencyId, query) => select(query),
+
+    // The rig runs one request at a time, so no transaction can meet another.
+    async transact(agencyId, work) {
+      const { result, writes } = await work({
+        getAll: async (keys) => keys.map(({ collection, id }) => get(collection, id)),
+        find: async (query) => select(query),
+      });
+
+      store(writes);
+
+      return result;
+    },
+
+    watch(watcher) {
+      watchers.add(watcher);
+
+      return () => void watchers.delete(watcher);
+    },
+  };
+}

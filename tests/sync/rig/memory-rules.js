@@ -1,0 +1,37 @@
+import { isSupervisor, mayRead } from '#domain/access.js';
+import { CLOCK_TOLERANCE } from '#domain/arrival-flags.js';
+import { entities } from '#domain/entities.js';
+import { changedFields } from '#domain/revisions.js';
+
+// What firestore.rules decides about the requests that sync makes. tests/rules checks the real ones.
+
+const EDITABLE = { notes: ['text', 'category', 'deleted', 'rev'], goalTrials: ['deleted', 'rev'] };
+
+// Rules are not filters: a query passes only if its own conditions prove that every result may be read.
+export function mayQuery(user, { collection, where = [] }) {
+  if (!entities[collection]) return user.active && isSupervisor(user);
+
+  const proves = ([field, operator, value]) =>
+    (operator === 'in' ? value : [value]).every((one) => mayRead(user, collection, { [field]: one }));
+
+  return mayRead(user, collection, {}) || where.some(proves);
+}
+
+export function mayWrite(user, { collection, record }, { database, now }) {
+  const before = database.get(collection, record.id);
+
+  if (!EDITABLE[collection] || record.userId !== user.id || !mayRead(user, collection, record)) return false;
+
+  if (before) {
+    const onlyEditable = changedFields(before, record).every((field) => EDITABLE[collection].includes(field));
+
+    return onlyEditable && record.updatedAt > before.updatedAt && !before.deleted;
+  }
+
+  return (
+    record.authorName === user.displayName &&
+    Math.max(record.createdAt, record.at ?? 0) <= now + CLOCK_TOLERANCE &&
+    database.get('clients', record.clientId)?.archived === false &&
+    (!record.goalId || database.get('goals', record.goalId)?.clientId === record.clientId)
+  );
+}

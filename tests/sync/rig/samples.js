@@ -1,0 +1,79 @@
+import { instantOf } from '#domain/days.js';
+
+const HOME = { lat: 39.98612, lng: -83.00521 };
+
+// The fields of a valid record of each kind, for a client whose set-up records have the ids that `addClient` gives them.
+export const samples = {
+  clients: (id) => ({ id, firstName: id, lastName: 'Vance', dob: '1941-03-18', recordNo: id, allergies: [] }),
+  locations: (clientId) => ({ id: `${clientId}-home`, clientId, label: 'Home', ...HOME }),
+  goals: (clientId) => ({ id: `${clientId}-goal`, clientId, title: 'Walks to the mailbox', targetRate: 80 }),
+
+  medOrders: (clientId) => ({
+    id: `${clientId}-order`,
+    clientId,
+    versions: [
+      {
+        effectiveFrom: 0,
+        startDate: '2020-01-01',
+        drugName: 'Lisinopril',
+        dose: 10,
+        unit: 'mg',
+        route: 'oral',
+        times: ['08:00'],
+        prn: false,
+      },
+    ],
+  }),
+
+  visits: (clientId, { at }) => ({
+    clientId,
+    clientName: `${clientId} Vance`,
+    programId: 'north',
+    locationId: `${clientId}-home`,
+    status: 'open',
+    ...{ inAt: at, inLat: HOME.lat, inLng: HOME.lng, inAccM: 10 },
+  }),
+
+  timeRequests: (clientId, when) => ({
+    ...samples.visits(clientId, when),
+    inAt: when.at - 3_600_000,
+    outAt: when.at,
+    reason: 'Forgot to clock in',
+  }),
+
+  medAdmins: (clientId, { at, day, timezone }) => ({
+    clientId,
+    day,
+    orderId: `${clientId}-order`,
+    slotId: `${clientId}-order_${day}_08:00`,
+    scheduledAt: instantOf(day, '08:00', timezone),
+    drugName: 'Lisinopril',
+    status: 'given',
+    ...{ givenAt: at, doseGiven: 10, unit: 'mg', route: 'oral' },
+  }),
+
+  omissions: (clientId, when) => ({ ...samples.medAdmins(clientId, when), reason: 'noStock' }),
+  holds: (clientId, { at }) => ({ clientId, kind: 'away', startAt: at, endAt: at + 3_600_000 }),
+  notes: (clientId) => ({ clientId, text: 'Park walk' }),
+  incidents: (clientId, { at }) => ({
+    clientId,
+    type: 'fall',
+    startAt: at,
+    endAt: at,
+    intensity: 2,
+    behavior: 'Slipped',
+    injury: false,
+  }),
+  goalTrials: (clientId, { at }) => ({ clientId, goalId: `${clientId}-goal`, result: 'success', at }),
+  waiverNotes: (clientId) => ({
+    clientId,
+    serviceCode: 'T1019',
+    units: 1,
+    activities: 'Bathing',
+    response: 'Calm',
+    attested: true,
+  }),
+  addenda: (clientId) => ({ clientId, text: 'Resting now' }),
+};
+
+export const clockOut = (at) => ({ status: 'closed', outAt: at, outLat: HOME.lat, outLng: HOME.lng, outAccM: 10 });

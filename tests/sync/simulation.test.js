@@ -1,0 +1,62 @@
+import { execFile } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+import { expect, test } from 'vitest';
+
+import { simulate } from './simulation/run.js';
+import { withoutOpIdCheck, withoutOverlap } from './simulation/undone.js';
+
+const COMMAND = fileURLToPath(new URL('./simulation/command.js', import.meta.url));
+const SLOW = { timeout: 600_000 };
+
+const command = (...args) =>
+  promisify(execFile)(process.execPath, [COMMAND, ...args]).then(
+    (output) => ({ ...output, code: 0 }),
+    (failure) => failure,
+  );
+
+async function firstProblem(createServer) {
+  for (let seed = 1; seed <= 200; seed += 1) {
+    const { problems } = await simulate({ seed, server: createServer() });
+
+    if (problems.length > 0) return problems[0];
+  }
+
+  return 'none in 200 runs';
+}
+
+test('200 seeded runs keep every promise, and meet every fault and every fate', SLOW, async () => {
+  const { stdout, code } = await command('--seed', '1', '--runs', '200');
+  const faults = [
+    'answers to writes lost',
+    'kills at a storage write',
+    'writes to a full disk',
+    'writes visible late',
+    'edits during a push',
+    'sealed',
+  ];
+  const fates = ['applied', 'conflict', 'held', 'refused', 'replaced', 'discarded'].map((fate) => `fate: ${fate}`);
+
+  expect(stdout).toMatch(/^0 of 200 runs broke a promise/m);
+  expect(code).toBe(0);
+  for (const counted of [...faults, ...fates]) expect(stdout).toContain(counted);
+});
+
+test('a seed gives the same run every time, and another seed another run', async () => {
+  const run = await simulate({ seed: 7 });
+
+  expect(await simulate({ seed: 7 })).toEqual(run);
+  expect((await simulate({ seed: 8 })).trace).not.toEqual(run.trace);
+});
+
+test('without the cursor overlap, a phone misses a change', SLOW, async () => {
+  expect(await firstProblem(withoutOverlap)).toMatch(/^(MISSING|STALE):/);
+});
+
+test('without the opId check, a change is stored twice', SLOW, async () => {
+  expect(await firstProblem(withoutOpIdCheck)).toMatch(/^DOUBLED:/);
+});
+
+test('the command refuses a number of runs that is none', async () => {
+  expect(await command('--runs', 'many')).toMatchObject({ code: 2, stderr: expect.stringContaining('Usage') });
+});

@@ -1,0 +1,68 @@
+import isEqual from 'lodash/isEqual.js';
+
+import { addDays, dayOf } from '#domain/days.js';
+import { entities } from '#domain/entities.js';
+
+// Who may have what, and who must, is written out here and not read from the table that sync itself goes by.
+const SET_UP = ['programs', 'clients', 'locations', 'medOrders', 'goals', 'holds', 'users'];
+const SUPERVISORS_ONLY = ['users', 'timeRequests', 'goalCounts', 'conflicts', 'alerts'];
+const AGENCY_DAYS = { visits: 35, incidents: 35, timeRequests: 35, goalCounts: 35, medAdmins: 2, omissions: 2 };
+
+const isOwn = (user, entity, record) =>
+  entity === 'conflicts'
+    ? record.userIds.includes(user.id)
+    : ['visits', 'timeRequests'].includes(entity) && record.userId === user.id;
+
+const isFor = (clientIds, entity, record) => !SUPERVISORS_ONLY.includes(entity) && clientIds.includes(record.clientId);
+
+const mayHold = (user, entity, record) =>
+  user.active &&
+  (user.role === 'supervisor' ||
+    entity === 'programs' ||
+    isOwn(user, entity, record) ||
+    isFor(user.clientIds, entity, record));
+
+function mustHold({ user, followed, today }, entity, record) {
+  const within = (days) => record.day > addDays(today, -days);
+
+  if (!mayHold(user, entity, record)) return false;
+  if (SET_UP.includes(entity) || record.status === 'open') return true;
+  if (isOwn(user, entity, record)) return entity === 'visits' || within(35);
+  if (isFor(followed, entity, record)) return entity === 'notes' || within(35);
+
+  return entity in AGENCY_DAYS && within(AGENCY_DAYS[entity]);
+}
+
+// Compares a phone that has had time to settle with the server. Gives the problems.
+export async function checkPhone(world, device) {
+  const server = await world.everything();
+  const { timezone } = world.server.agency;
+  const user = server.users.find(({ id }) => id === device.userId);
+  const opened = user.role === 'supervisor' ? device.state().local.progress.scope.clientIds : [];
+  const scope = { user, followed: [...user.clientIds, ...opened], today: dayOf(device.now(), timezone) };
+  const { pendingCount, refusedCount, error } = device.status();
+  const problems = [];
+  const report = (what, entity, { id }) => problems.push(`${what}: ${entity}/${id} on ${user.displayName}'s phone`);
+
+  if (pendingCount > refusedCount || (error && user.active)) report(`STUCK (${error})`, 'users', user);
+  for (const [entity, record] of await device.stored())
+    if (!mayHold(user, entity, record)) report('FORBIDDEN', entity, record);
+
+  for (const [entity, { current }] of Object.entries(entities)) {
+    const shown = (await device.read(entity)).filter(({ sync, receivedAt }) => !sync || receivedAt);
+    const open = current === 'open' ? await device.read(entity, { current: true }) : [];
+
+    for (const record of shown)
+      if (!server[entity].some(({ id }) => id === record.id)) report('NOT ON THE SERVER', entity, record);
+
+    for (const record of server[entity].filter((one) => mustHold(scope, entity, one))) {
+      const copies = shown.filter(({ id }) => id === record.id).map(({ sync, ...copy }) => copy);
+      const isOpen = current === 'open' && record.status === 'open' && !record.deleted;
+
+      if (!isEqual(copies, record.deleted ? [] : [record])) report(copies.length ? 'STALE' : 'MISSING', entity, record);
+      else if (open.some(({ id }) => id === record.id) !== isOpen) report('WRONGLY OPEN OR CLOSED', entity, record);
+    }
+  }
+
+  return problems;
+}

@@ -1,0 +1,135 @@
+import without from 'lodash/without.js';
+
+import { DAY, MINUTE } from '#domain/days.js';
+
+import { createDevice } from '../rig/device.js';
+import { CLIENTS, createWorld } from '../rig/world.js';
+import { checkPhone } from './check-phone.js';
+import { checkSaves } from './check-saves.js';
+import { mend, mishaps, PEOPLE } from './mishaps.js';
+import { work } from './work.js';
+
+const actions = { ...work, ...mishaps };
+const OFTEN = { record: 12, editText: 12, punch: 8, mend: 8, editClient: 6, correctVisit: 6, airplane: 6 };
+const SOMETIMES = { loseAnswers: 5, slowCommits: 4, killAtWrite: 3, recordChild: 2, reassign: 2, review: 2 };
+const DECK = Object.keys(actions).flatMap((name) => Array({ ...OFTEN, ...SOMETIMES }[name] ?? 1).fill(name));
+
+// The longest wait between two tries, and a little more.
+const TIME_TO_SETTLE = 15 * MINUTE;
+const EXPECTED_CRASH = 'A bucket was damaged';
+
+const pause = (random) => random.between(0, random.pick([0, 300, 300, 2000, 2000, 2000, 40_000, 40_000, 7 * MINUTE]));
+
+async function addHistory(world) {
+  for (const ago of [50 * DAY, 10 * DAY]) {
+    const rows = (clientId) =>
+      ['notes', 'medAdmins'].map((entity) => [entity, world.sample(entity, clientId, world.time.now() - ago)]);
+
+    await world.add(Object.keys(CLIENTS).flatMap(rows), ago);
+  }
+}
+
+async function takeTurn(turn, name) {
+  const { device } = turn;
+
+  try {
+    // A kill during a first sign-in or a sign-out leaves no account to open from.
+    if (!device.isOpen())
+      await device
+        .restart()
+        .catch((error) => (error.code === 'signed-out' ? device.signIn({ id: device.userId }) : Promise.reject(error)));
+    await actions[name]({ ...turn, user: device.state().local.account.user });
+  } catch (error) {
+    if (error.code !== 'killed' && error.code !== 'disk-full') throw error;
+    if (name === 'mend') mend(device);
+  }
+}
+
+const refusedOn = (device) => {
+  const { items, marks } = device.state().local.outbox;
+
+  return items.map(({ opId }) => opId).filter((opId) => marks[opId]?.refused);
+};
+
+// Everyone whose work is sealed on this phone comes back for it. Gives what the server refused of theirs.
+async function bringAuthorsBack(world, device) {
+  const hasWork = ({ id }) =>
+    Object.keys(device.disk.contents.databases[`journal-${id}`] ?? {}).some((key) => key.startsWith('item/'));
+  const away = Object.values(world.staff).filter((user) => user.id !== device.userId && hasWork(user));
+  const refused = refusedOn(device);
+
+  for (const user of away) {
+    await device.signIn(user);
+    world.count('records sealed until their author returned', device.unsent().length);
+    await world.time.pass(MINUTE);
+    refused.push(...refusedOn(device));
+  }
+
+  return refused;
+}
+
+// Nobody taps "Sync now" here: the phones must catch up by themselves.
+async function settle(world, devices) {
+  devices.forEach(mend);
+  for (const device of devices) if (!device.isOpen()) await device.signIn({ id: device.userId });
+  // Damage is found when a screen reads the bucket.
+  for (const device of devices)
+    await device.dispatch((dispatch, getState, { records }) => records.catalog().then(records.load));
+  await world.time.pass(TIME_TO_SETTLE);
+}
+
+async function checkPhones(world, devices) {
+  // Real listeners do not keep to the simulation's time.
+  if (world.server.now) for (const device of devices) await device.syncNow().then(() => world.time.pass(MINUTE));
+
+  const problems = [];
+
+  for (const device of devices) problems.push(...(await checkPhone(world, device)));
+
+  return problems;
+}
+
+// One seeded run on three phones. Gives { problems, counts, trace }.
+export async function simulate({ seed, server, steps = 60 }) {
+  const world = await createWorld({ seed, server });
+  const { random, time } = world;
+  const onDuty = without(PEOPLE, random.pick(PEOPLE));
+  const devices = onDuty.map(() => createDevice(world));
+  const facts = { ledger: [], discarded: new Set(), demoted: new Set() };
+  const trace = [];
+  let device = devices[0];
+
+  await addHistory(world);
+  for (const [index, name] of onDuty.entries()) await devices[index].signIn(world.staff[name]);
+  // The other runs meet their mishaps during the first sync.
+  if (random.chance(0.8)) await time.pass(MINUTE);
+
+  for (let step = 0; step < steps; step += 1) {
+    const name = random.pick(DECK);
+    const known = facts.ledger.length;
+
+    if (random.chance(0.6)) device = random.pick(devices);
+    await time.pass(pause(random));
+    await takeTurn({ ...facts, world, device, devices }, name);
+    if (name in mishaps) world.count(`mishap: ${name}`);
+
+    const saves = facts.ledger.slice(known).map((save) => `${save.entity}/${save.id} ${save.opId ?? save.outcome}`);
+
+    trace.push(
+      [time.now() - world.server.start, `phone ${devices.indexOf(device)}`, device.userId, name, ...saves].join(' '),
+    );
+  }
+
+  await settle(world, devices);
+
+  const problems = await checkPhones(world, devices);
+  const refused = [];
+
+  for (const one of devices) refused.push(...(await bringAuthorsBack(world, one)));
+  problems.push(...checkSaves(world, { ...facts, refused: new Set(refused), server: await world.everything() }));
+
+  for (const error of [...world.server.failures, ...devices.flatMap(({ crashes }) => crashes)])
+    if (error.message !== EXPECTED_CRASH) problems.push(`ERROR: ${error.stack}`);
+
+  return { problems, counts: world.counts, trace };
+}
