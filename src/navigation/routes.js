@@ -57,6 +57,7 @@ export const routes = {
   importFile: 'ImportFile',
 
   reports: 'Reports', // { clientId? }
+  report: 'Report', // { report, clientId? }
 
   settings: 'Settings',
   unsentWork: 'UnsentWork',

@@ -1,1 +1,9 @@
-export const reportsScreens = [];
+import { ReportScreen } from '#src/app/agency/report.jsx';
+import { ReportsScreen } from '#src/app/agency/reports.jsx';
+
+import { routes } from '../routes.js';
+
+export const reportsScreens = [
+  { name: routes.reports, component: ReportsScreen, supervisorOnly: true },
+  { name: routes.report, component: ReportScreen, supervisorOnly: true },
+];

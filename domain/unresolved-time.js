@@ -1,0 +1,48 @@
+import sortBy from 'lodash/sortBy.js';
+
+import { dayOf } from './days.js';
+import { visitIdOf, waitingRequests } from './requested-time.js';
+import { isOpen, lacksEnd, LONG_VISIT, visitSpan } from './visit-span.js';
+
+// The flags that put a visit's length in doubt until a supervisor has seen them.
+const TIME_DOUBTS = ['overlap', 'openTooLong', 'wrongClock', 'futureTime', 'selfCorrected'];
+
+function couldTouch(visit, { from, to }, timezone) {
+  const { start, end } = visitSpan(visit);
+  const latest = Math.max(start, end ?? start + LONG_VISIT);
+
+  return dayOf(start, timezone) <= to && (isOpen(visit) || dayOf(latest, timezone) >= from);
+}
+
+/*
+ * All that may yet change a period's hours, oldest first: [{ cause, visitId, visit, proposed, reason }]. The cause is
+ * 'open' or a Review flag. `visit` is the one that counts now, if there is one, and `proposed` what waits to replace it.
+ * `conflicts` and `alerts` are the open ones.
+ */
+export function unresolvedTime({ visits, requests, conflicts, alerts }, period, timezone) {
+  const kept = visits.filter(({ deleted }) => !deleted);
+  const byId = new Map(kept.map((visit) => [visit.id, visit]));
+  const item = (cause, visitId, proposal) => ({ cause, visitId, visit: byId.get(visitId), ...proposal });
+  const items = [
+    ...kept.filter(isOpen).map(({ id }) => item('open', id)),
+    ...kept.filter(lacksEnd).map(({ id }) => item('missingClockOut', id)),
+    ...waitingRequests(requests).map((request) =>
+      item('timeRequest', visitIdOf(request), { proposed: request, reason: request.reason }),
+    ),
+    ...conflicts
+      .filter(({ entity }) => entity === 'visits' || entity === 'timeRequests')
+      .map(({ kind, record, changes, reason }) =>
+        item(kind, visitIdOf(record), { proposed: { ...record, ...changes }, reason: reason ?? record.reason }),
+      ),
+    ...alerts
+      .filter(({ recordId }) => byId.has(recordId))
+      .flatMap(({ recordId, flags }) =>
+        flags.filter((flag) => TIME_DOUBTS.includes(flag)).map((flag) => item(flag, recordId)),
+      ),
+  ];
+
+  return sortBy(
+    items.filter(({ visit, proposed }) => [visit, proposed].some((one) => one && couldTouch(one, period, timezone))),
+    ({ visit, proposed }) => visitSpan(visit ?? proposed).start,
+  );
+}

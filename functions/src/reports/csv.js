@@ -1,0 +1,15 @@
+import Papa from 'papaparse';
+
+// The library's own pattern misses text that has a line break or starts with a space.
+const FORMULA = /^(\s*[=+\-@＝＋－＠]|[\t\r])/;
+
+// Excel reads accents only after this mark.
+const BYTE_ORDER_MARK = '\uFEFF';
+
+// `columns` maps each heading to the function that gives its cell. Only text is escaped, so a number may be negative.
+export function toCsv(columns, rows) {
+  const cells = Object.values(columns);
+  const table = [Object.keys(columns), ...rows.map((row) => cells.map((cell) => cell(row)))];
+
+  return Buffer.from(`${BYTE_ORDER_MARK}${Papa.unparse(table, { escapeFormulae: FORMULA })}\r\n`);
+}

@@ -1,0 +1,39 @@
+import mapValues from 'lodash/mapValues.js';
+
+import { doseQueries, ofPeriod } from '../medications/dose-records.js';
+import { bundleOf, fhirWriter } from './bundle.js';
+import { noteResources, observationResources, visitResources } from './care.js';
+import { doseResources, orderResources } from './medications.js';
+import { authorResources, clientResources } from './people.js';
+
+const each = (entities, query) => Object.fromEntries(entities.map((entity) => [entity, { entity, ...query }]));
+
+// The client as she is now, with all her orders and goals, and the care recorded in the period.
+export async function fhirRecord({ source, agency, client, period, now }) {
+  const queries = {
+    ...doseQueries(period),
+    ...each(['programs', 'locations', 'goals']),
+    ...each(['visits', 'notes', 'waiverNotes', 'incidents', 'goalTrials'], { days: period }),
+  };
+  const found = mapValues(await source.read(queries), (records, name) =>
+    queries[name].days ? ofPeriod(records, period) : records,
+  );
+  const care = Object.keys(found).flatMap((name) => (queries[name].days ? found[name] : []));
+  const writer = fhirWriter(agency, client);
+  const resources = [
+    ...clientResources({ agency, client }, writer),
+    ...authorResources(care, writer),
+    ...orderResources(found, { now, timezone: agency.timezone }, writer),
+    ...[doseResources, visitResources, noteResources, observationResources].flatMap((write) => write(found, writer)),
+  ];
+
+  return {
+    bytes: Buffer.from(JSON.stringify(bundleOf(resources, writer.time(now)))),
+    summary: {
+      visits: found.visits.length,
+      orders: found.orders.length,
+      doses: found.entries.length + found.omissions.length,
+      notes: found.notes.length + found.waiverNotes.length,
+    },
+  };
+}

@@ -1,0 +1,152 @@
+import groupBy from 'lodash/groupBy.js';
+
+import { drugLabel } from '../../../../domain/drug-label.js';
+import { holdAt, holdPeriods } from '../../../../domain/holds.js';
+import { spansOf } from '../../../../domain/order-spans.js';
+import { orderState } from '../../../../domain/order-versions.js';
+import { doseWords, followUpWords, omissionWords, remarksOf, scheduleWords } from '../medications/dose-words.js';
+import { choiceTitle, joined, labelled } from '../words.js';
+import { notesOf } from './bundle.js';
+
+const RXNORM = 'http://www.nlm.nih.gov/research/umls/rxnorm';
+const REFUSED = { system: 'http://snomed.info/sct', code: '406149000' };
+const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
+
+const drugOf = (drug) => ({
+  coding: drug.rxcui ? [{ system: RXNORM, code: drug.rxcui }] : null,
+  text: drugLabel(drug),
+});
+
+// FHIR has a request for each version that ordered something. A stop only ends the one before it.
+const prescriptionsOf = (order) =>
+  spansOf(order).flatMap((span) => (span.version.stopped ? [] : { ...span, key: `${order.id}/${span.from}` }));
+
+const dosageOf = (version) => ({
+  text: `${doseWords(version)}, ${scheduleWords(version)}`,
+  patientInstruction: version.instructions,
+  timing: {
+    repeat: {
+      boundsPeriod: { start: version.startDate, end: version.endDate },
+      ...(!version.prn && {
+        timeOfDay: version.times.map((time) => `${time}:00`),
+        dayOfWeek: version.weekdays?.map((weekday) => WEEKDAYS[weekday - 1]),
+        ...(version.everyDays > 1 && { frequency: version.times.length, period: version.everyDays, periodUnit: 'd' }),
+      }),
+    },
+  },
+  asNeededBoolean: version.prn,
+  route: { text: version.route },
+  doseAndRate: [{ doseQuantity: { value: version.dose, unit: version.unit } }],
+  maxDosePerPeriod: version.maxPerDay && {
+    numerator: { value: version.maxPerDay, unit: version.unit },
+    denominator: { value: 24, unit: 'h', system: 'http://unitsofmeasure.org', code: 'h' },
+  },
+});
+
+export function orderResources({ orders, holds }, { now, timezone }, { resource, link, subject, time }) {
+  const periods = holdPeriods(holds).filter(({ startAt, until }) => until > startAt);
+  const holdWords = ({ kind, startAt, until, reason }) =>
+    joined(
+      [joined([`${choiceTitle(kind)} from ${time(startAt)}`, until < Infinity && time(until)], ' until '), reason],
+      ': ',
+    );
+  const request = (key, drug, fields) =>
+    resource('MedicationRequest', key, {
+      intent: 'order',
+      // The agency keeps a copy of what a prescriber ordered.
+      reportedBoolean: true,
+      medicationCodeableConcept: drugOf(drug),
+      subject,
+      requester: { display: drug.prescriber },
+      reasonCode: [{ text: drug.purpose }],
+      ...fields,
+    });
+
+  function statusOf(order, { from, until }, index) {
+    if (until <= now) return 'stopped';
+    // A change that has not begun must not read as a second active order of the same drug.
+    if (from > now && index > 0) return 'draft';
+    if (orderState(order, now, timezone) === 'ended') return 'completed';
+
+    return holdAt(periods, { clientId: order.clientId, orderId: order.id }, now) ? 'on-hold' : 'active';
+  }
+
+  return orders.flatMap((order) => {
+    if (order.versions.length === 0) {
+      return request(order.id, order.source, {
+        status: order.archived ? 'cancelled' : 'draft',
+        dosageInstruction: [{ text: order.source.dosageText }],
+      });
+    }
+
+    return prescriptionsOf(order).map((span, index, all) =>
+      request(span.key, span.version, {
+        status: statusOf(order, span, index),
+        note: notesOf([
+          joined([`In force from ${time(span.from)}`, span.until < Infinity && time(span.until)], ' until '),
+          ...periods
+            .filter(
+              ({ orderId, startAt, until }) =>
+                (!orderId || orderId === order.id) && startAt < span.until && until > span.from,
+            )
+            .map(holdWords),
+        ]),
+        dosageInstruction: [dosageOf(span.version)],
+        priorPrescription: index > 0 ? link('MedicationRequest', all[index - 1].key) : null,
+      }),
+    );
+  });
+}
+
+export function doseResources({ orders, entries, omissions, addenda }, { resource, link, subject, authorOf, time }) {
+  const prescriptions = new Map(orders.map((order) => [order.id, prescriptionsOf(order)]));
+  const followUps = groupBy(addenda, 'medAdminId');
+
+  function administration(record, at, fields) {
+    const spans = prescriptions.get(record.orderId) ?? [];
+    const span = spans.findLast(({ from }) => from <= (record.scheduledAt ?? at)) ?? spans[0];
+
+    return resource('MedicationAdministration', record.id, {
+      medicationCodeableConcept: drugOf(span?.version.drugName === record.drugName ? span.version : record),
+      subject,
+      effectiveDateTime: time(at),
+      performer: [{ actor: authorOf(record) }],
+      request: span && link('MedicationRequest', span.key),
+      ...fields,
+    });
+  }
+
+  // R4 has no status for a refusal: it is "not-done", with the refusal as its reason.
+  const outcomeOf = ({ status, refusalReason, doseGiven, unit, route }) =>
+    status === 'refused'
+      ? { status: 'not-done', statusReason: [{ coding: [REFUSED], text: `Refused: ${refusalReason}` }] }
+      : { status: 'completed', dosage: { route: { text: route }, dose: { value: doseGiven, unit } } };
+
+  return [
+    ...entries.map((entry) =>
+      administration(entry, entry.givenAt, {
+        ...outcomeOf(entry),
+        ...(entry.voided && { status: 'entered-in-error' }),
+        reasonCode: [{ text: entry.prnReason }],
+        note: [
+          ...notesOf([
+            labelled('Scheduled for', time(entry.scheduledAt)),
+            ...remarksOf(entry),
+            entry.voided && labelled('Voided', entry.voidReason),
+          ]),
+          ...(followUps[entry.id] ?? []).map((one) => ({
+            authorReference: authorOf(one),
+            time: time(one.createdAt),
+            text: followUpWords(one),
+          })),
+        ],
+      }),
+    ),
+    ...omissions.map((omission) =>
+      administration(omission, omission.scheduledAt, {
+        status: 'not-done',
+        statusReason: [{ text: omissionWords(omission) }],
+      }),
+    ),
+  ];
+}

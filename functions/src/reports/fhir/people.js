@@ -1,0 +1,50 @@
+import uniq from 'lodash/uniq.js';
+import uniqBy from 'lodash/uniqBy.js';
+
+import { hl7Concept } from './bundle.js';
+
+const GENDERS = ['female', 'male', 'unknown'];
+const NO_KNOWN_ALLERGY = {
+  coding: [{ system: 'http://snomed.info/sct', code: '716186003' }],
+  text: 'No known allergy',
+};
+
+export function clientResources({ agency, client }, { resource, subject, organization }) {
+  const { allergies, waiverType, waiverId } = client;
+  const gender = client.gender?.toLowerCase();
+  // Allergies that were never recorded give no resource, since that is not the same as having none.
+  const substances = allergies?.length === 0 ? [NO_KNOWN_ALLERGY] : uniq(allergies).map((text) => ({ text }));
+
+  return [
+    resource('Patient', client.id, {
+      identifier: [{ type: hl7Concept('v2-0203', 'MR'), value: client.recordNo, assigner: organization }],
+      active: !client.archived,
+      name: [{ family: client.lastName, given: [client.firstName] }],
+      gender: gender && (GENDERS.includes(gender) ? gender : 'other'),
+      birthDate: client.dob,
+      managingOrganization: organization,
+    }),
+    resource('Organization', agency.id, { name: agency.name }),
+    ...substances.map((code) =>
+      resource('AllergyIntolerance', `${client.id}/${code.text}`, {
+        clinicalStatus: hl7Concept('allergyintolerance-clinical', 'active'),
+        code,
+        patient: subject,
+      }),
+    ),
+    (waiverType || waiverId) &&
+      resource('Coverage', client.id, {
+        status: 'active',
+        type: { text: waiverType },
+        subscriberId: waiverId,
+        beneficiary: subject,
+        period: { start: client.waiverStart, end: client.waiverEnd },
+        payor: [{ display: waiverType || 'Waiver program' }],
+      }),
+  ].filter(Boolean);
+}
+
+export const authorResources = (records, { resource }) =>
+  uniqBy(records, 'userId').map(({ userId, authorName }) =>
+    resource('Practitioner', userId, { name: [{ text: authorName }] }),
+  );

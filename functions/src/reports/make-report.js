@@ -1,0 +1,49 @@
+import kebabCase from 'lodash/kebabCase.js';
+
+import { fullName } from '../../../domain/clients.js';
+import { monthOf } from '../../../domain/days.js';
+import { foldText } from '../../../domain/fold-text.js';
+import { MAX_REPORT_MB, reports } from '../../../domain/reports.js';
+import { fhirRecord } from './fhir/fhir-record.js';
+import { medicationRecord } from './medications/medication-record.js';
+import { refusal } from './refusal.js';
+import { openSource } from './source.js';
+import { auditPacket } from './visits/audit-packet.js';
+import { timesheet } from './visits/timesheet.js';
+import { visitVerification } from './visits/visit-verification.js';
+
+const CSV = { extension: 'csv', mimeType: 'text/csv' };
+const PDF = { extension: 'pdf', mimeType: 'application/pdf' };
+
+const MAKERS = {
+  timesheet: { make: timesheet, ...CSV },
+  visitVerification: { make: visitVerification, ...CSV },
+  medicationRecord: { make: medicationRecord, ...PDF },
+  auditPacket: { make: auditPacket, ...PDF },
+  // Share sheets offer few apps for FHIR's own media type.
+  fhirRecord: { make: fhirRecord, extension: 'json', mimeType: 'application/json' },
+};
+
+function fileName({ report, from, to }, client) {
+  const who = client && kebabCase(foldText(fullName(client))).slice(0, 50);
+
+  return [kebabCase(report), who, ...(reports[report].monthly ? [monthOf(from)] : [from, to])]
+    .filter(Boolean)
+    .join('_');
+}
+
+// Gives { name, mimeType, bytes, summary }. The summary holds the figures that the phone shows before sharing.
+export async function makeReport(request, { db, agency, user, now }) {
+  const { report, from, to, clientId } = request;
+  const { make, extension, mimeType } = MAKERS[report];
+  const source = openSource(db, agency, request);
+  const client = clientId && (await source.get('clients', clientId));
+
+  if (clientId && !client) throw refusal('unknownClient');
+
+  const { bytes, summary } = await make({ source, agency, user, now, client, period: { from, to } });
+
+  if (bytes.length > MAX_REPORT_MB * 1024 ** 2) throw refusal('tooLarge', { megabytes: MAX_REPORT_MB });
+
+  return { name: `${fileName(request, client)}.${extension}`, mimeType, bytes, summary };
+}

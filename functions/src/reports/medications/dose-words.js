@@ -1,0 +1,53 @@
+import moment from 'moment-timezone';
+
+import { choiceTitle, dayWords, flagTitles, joined, labelled } from '../words.js';
+
+export const timeWords = (time) => moment.utc(time, 'HH:mm').format('h:mm A');
+
+// What a version orders, or what an entry says was given.
+export const doseWords = ({ dose, doseGiven = dose, unit, route }) =>
+  joined([doseGiven && joined([doseGiven, unit], ' '), route], ', ');
+
+export function scheduleWords({ prn, times, weekdays, everyDays, minIntervalHours, maxPerDay, unit }) {
+  const days = joined(
+    [
+      weekdays?.map((weekday) => moment.weekdaysShort(weekday % 7)).join(', '),
+      everyDays > 1 && `every ${everyDays} days`,
+    ],
+    ', ',
+  );
+
+  return joined(
+    [
+      prn ? 'as needed' : `${days || 'daily'} at ${times.toSorted().map(timeWords).join(', ')}`,
+      minIntervalHours && `at least ${minIntervalHours} h apart`,
+      maxPerDay && `at most ${maxPerDay} ${unit} in 24 hours`,
+    ],
+    ', ',
+  );
+}
+
+export const orderWords = (version) =>
+  joined([
+    `${doseWords(version)}, ${scheduleWords(version)}`,
+    joined([`From ${dayWords(version.startDate)}`, dayWords(version.endDate)], ' to '),
+    `Purpose: ${version.purpose || 'not recorded'}`,
+    `Prescriber: ${version.prescriber || 'not recorded'}`,
+  ]);
+
+export const omissionWords = ({ reason, notes }) => joined([choiceTitle(reason), notes], ': ');
+
+const painWords = ({ painScale }) => painScale != null && `Pain ${painScale} of 10`;
+
+export const followUpWords = (addendum) => joined([addendum.text, painWords(addendum)]);
+
+// All that an entry says beyond who gave how much and when, and why it was needed or refused.
+export const remarksOf = (entry) =>
+  [
+    painWords(entry),
+    labelled('Reaction', entry.reaction),
+    labelled('Reason for the difference', entry.varianceReason),
+    labelled('Notes', entry.notes),
+    labelled('Flags', flagTitles(entry.flags?.filter((flag) => flag !== 'refusedDose' && flag !== 'reaction'))),
+    entry.held && 'Held for a supervisor’s decision',
+  ].filter(Boolean);

@@ -1,0 +1,96 @@
+import uniqBy from 'lodash/uniqBy.js';
+
+import { fullName } from '../../../../domain/clients.js';
+import { monthOf } from '../../../../domain/days.js';
+import { monthGrid } from '../../../../domain/month-grid.js';
+import { facts, INK, list, PAGE_WIDTH, table } from '../pdf/parts.js';
+import { renderPdf } from '../pdf/render.js';
+import { choiceTitle, clockOf, dayWords } from '../words.js';
+import { doseLists } from './dose-lists.js';
+import { doseQueries } from './dose-records.js';
+import { chartedOrders, MARKS, orderGrids } from './order-grids.js';
+
+const WIDTH = PAGE_WIDTH.landscape;
+
+function allergyRow({ allergies }) {
+  const words = allergies ? allergies.join('; ') || 'None known' : 'Not recorded';
+  const look = allergies?.length === 0 ? {} : { color: INK.danger, fillColor: INK.dangerTint };
+
+  return ['Allergies', words].map((text) => ({ text, bold: true, fontSize: 10, ...look }));
+}
+
+const keyRow = (label, pairs) => [
+  { text: label, color: INK.muted },
+  {
+    text: pairs.flatMap(([sign, meaning], index) => [
+      index > 0 ? '  ·  ' : '',
+      { text: `${sign}\u00A0`, bold: true },
+      meaning,
+    ]),
+  },
+];
+
+const heading = (client, legend) => [
+  facts(WIDTH, [
+    ['Client', fullName(client), 3],
+    ['Date of birth', dayWords(client.dob)],
+    ['Gender', choiceTitle(client.gender)],
+    ['Record number', client.recordNo, 2],
+  ]),
+  table(
+    WIDTH,
+    [46],
+    [
+      allergyRow(client),
+      keyRow('Marks', [
+        ['Initials alone', 'given'],
+        ...Object.values(MARKS).map(({ mark, meaning }) => [mark, meaning]),
+        ['Blank', 'not yet due'],
+        ['Shaded', 'not scheduled'],
+      ]),
+      ...(legend.length > 0
+        ? [
+            keyRow(
+              'Initials',
+              legend.map(({ initials, name }) => [initials, name]),
+            ),
+          ]
+        : []),
+    ],
+  ),
+];
+
+export async function medicationRecord(context) {
+  const {
+    source,
+    agency: { timezone },
+    client,
+    period,
+    now,
+  } = context;
+  const found = await source.read(doseQueries(period));
+  const clock = clockOf(timezone);
+  const grid = monthGrid({ ...found, client, month: monthOf(period.from), now, timezone });
+  const charted = chartedOrders({ grid, orders: found.orders, period, timezone, clock });
+  const cells = grid.rows.flatMap((row) => row.cells).filter(Boolean);
+  const entries = cells.flatMap((cell) => cell.entries);
+  const count = (records, wanted) => records.filter(({ status }) => status === wanted).length;
+  const content = [
+    ...heading(client, grid.legend),
+    charted.length > 0
+      ? orderGrids(charted, grid.days)
+      : { text: 'No order was in force in this month.', margin: [0, 12, 0, 0] },
+    ...doseLists({ found, period, timezone, clock }).map((one) => list(WIDTH, one)),
+  ];
+  const page = { title: 'Medication administration record', subtitle: dayWords(period.from, 'MMMM YYYY') };
+
+  return {
+    bytes: await renderPdf({ ...page, orientation: 'landscape', content }, context),
+    summary: {
+      orders: uniqBy(charted, 'orderId').length,
+      given: count(entries, 'given'),
+      refused: count(entries, 'refused'),
+      unrecorded: count(cells, 'overdue'),
+    },
+  };
+}

@@ -1,0 +1,87 @@
+import groupBy from 'lodash/groupBy.js';
+import keyBy from 'lodash/keyBy.js';
+import sortBy from 'lodash/sortBy.js';
+import sumBy from 'lodash/sumBy.js';
+import unionBy from 'lodash/unionBy.js';
+import uniq from 'lodash/uniq.js';
+
+import { dayOf, MINUTE } from '../../../../domain/days.js';
+import { visitDaysFor, visitLength, visitSpan } from '../../../../domain/visit-span.js';
+import { maxUnits } from '../../../../domain/waiver-units.js';
+import { choiceTitle, joined } from '../words.js';
+import { timeQueries, unresolvedIn } from './unresolved.js';
+
+export const verificationQueries = (period) => ({
+  ...timeQueries(period),
+  clients: { entity: 'clients', fields: ['id', 'firstName', 'lastName', 'recordNo', 'waiverId'] },
+  programs: { entity: 'programs' },
+  waiverNotes: { entity: 'waiverNotes', days: visitDaysFor(period) },
+});
+
+// A request has no status, and its typed times must not pass for punches.
+const awaitedVisit = (id, proposed) => ({
+  ...proposed,
+  ...(!proposed.status && { inAt: null, outAt: null }),
+  id,
+  awaited: true,
+  listedAt: visitSpan(proposed).start,
+});
+
+const startOf = (visit) => visit.listedAt ?? visitSpan(visit).start;
+
+/*
+ * The visits that began in a period, oldest first, each with what verifies it. Two adjoining periods never share one.
+ * A visit that was removed, or is so far only requested or held, is listed too, with no time that counts.
+ */
+export function verifiedVisits(found, period, timezone) {
+  const [users, clients, programs] = [found.users, found.clients, found.programs].map((list) => keyBy(list, 'id'));
+  const unresolved = unresolvedIn(found, period, timezone);
+  const unresolvedOf = groupBy(unresolved, 'visitId');
+  const notesOf = groupBy(
+    sortBy(
+      found.waiverNotes.filter(({ deleted }) => !deleted),
+      'createdAt',
+    ),
+    'visitId',
+  );
+  const awaited = unresolved.flatMap(({ visit, proposed, visitId }) => (visit ? [] : awaitedVisit(visitId, proposed)));
+
+  function verify({ visit, day }) {
+    const counts = !visit.awaited && !visit.deleted;
+    const ms = counts ? visitLength(visit) : 0;
+    const notes = notesOf[visit.id] ?? [];
+    const program = programs[visit.programId];
+
+    return {
+      visit,
+      day,
+      ms,
+      notes,
+      program,
+      ...(counts && visitSpan(visit)),
+      status: counts ? choiceTitle(visit.status) : visit.awaited ? 'Not approved yet' : 'Removed',
+      client: clients[visit.clientId],
+      worker: users[visit.userId] ?? { displayName: visit.authorName },
+      correctedBy: users[visit.correctedBy]?.displayName,
+      correctedAt:
+        visit.history?.findLast(({ after }) => 'correctedInAt' in after || 'correctedOutAt' in after)?.at ??
+        (visit.correctedBy ? visit.firstReceivedAt : null),
+      serviceCode: visit.serviceCode || joined(uniq(notes.map(({ serviceCode }) => serviceCode)), '; '),
+      unitsAllowed: maxUnits(ms / MINUTE, program?.rounding),
+      units: sumBy(notes, 'units'),
+      unresolved: unresolvedOf[visit.id] ?? [],
+    };
+  }
+
+  return sortBy(unionBy(found.visits, awaited, 'id'), startOf, 'id')
+    .map((visit) => ({ visit, day: dayOf(startOf(visit), timezone) }))
+    .filter(({ day }) => day >= period.from && day <= period.to)
+    .map(verify);
+}
+
+export const visitSummary = (rows) => ({
+  visits: rows.length,
+  workedMs: sumBy(rows, 'ms'),
+  units: sumBy(rows, 'units'),
+  unresolved: rows.filter(({ unresolved }) => unresolved.length > 0).length,
+});

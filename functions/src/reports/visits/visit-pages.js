@@ -1,0 +1,114 @@
+import { distanceM } from '../../../../domain/geofence.js';
+import { punchOf } from '../../../../domain/punches.js';
+import { INK, isShort, PAGE_WIDTH, spanning, table } from '../pdf/parts.js';
+import { changeWords, choiceTitle, dayWords, duration, flagTitles, joined, labelled } from '../words.js';
+import { spanWords, unresolvedWords } from './unresolved.js';
+
+// Labelled lines under a title that repeats if they run on to another page. A line is [label, text, style].
+function block(title, lines, { margin, ...titleStyle }) {
+  const filled = lines.filter(([, text]) => text);
+  const body = filled.map(([label, text, style]) => [
+    { text: label, color: INK.muted },
+    { text, ...style },
+  ]);
+  const head = spanning({ text: title, bold: true, ...titleStyle }, 2);
+  const fitsPage =
+    filled.length <= 14 &&
+    filled.every(([, text]) => isShort(text)) &&
+    joined(filled.flat()).length < 2000 &&
+    joined(filled.flat()).split('\n').length < 20;
+
+  return { ...table(PAGE_WIDTH.portrait, [76], [head, ...body], { headerRows: 1 }), margin, unbreakable: fitsPage };
+}
+
+const WARNING = { color: INK.warning, bold: true };
+
+function punchWords(visit, side, clock) {
+  const punch = punchOf(visit, side);
+
+  if (!punch) return 'No punch';
+
+  const { at, fix, receivedAt } = punch;
+  const position =
+    fix &&
+    joined([
+      `GPS ${fix.lat.toFixed(5)}, ${fix.lng.toFixed(5)}`,
+      fix.accM !== null && `accurate to ${Math.round(fix.accM)} m`,
+      visit.place && `${Math.round(distanceM(fix, visit.place))} m from the location`,
+    ]);
+
+  return `${joined([clock.short(at), receivedAt && `received ${clock.short(receivedAt)}`])}\n${position ?? 'No GPS position'}`;
+}
+
+function verificationLines(row, clock) {
+  const { visit, worker, program, start, ms, notes } = row;
+  const { place } = visit;
+  const rounding = choiceTitle(program?.rounding ?? 'started').toLowerCase();
+
+  return [
+    ['Worker', joined([worker.displayName, worker.fhirUser])],
+    ['Service', joined([program?.name, row.serviceCode])],
+    ['Location', place && joined([place.label, place.address, `radius ${place.radiusM} m`])],
+    ['Time that counts', start ? joined([spanWords(visit, clock.short), duration(ms)]) : 'None', { bold: true }],
+    ['Clock-in', punchWords(visit, 'in', clock)],
+    ['Clock-out', punchWords(visit, 'out', clock)],
+    // A visit that was never clocked is born corrected, so it has no history to tell of that.
+    [
+      'Entered',
+      !visit.history &&
+        visit.correctedBy &&
+        `${joined([row.correctedBy, clock.long(row.correctedAt)])}\nReason: ${visit.correctionReason}`,
+    ],
+    ...(visit.history ?? []).map((change) => [
+      'Changed',
+      joined(
+        [
+          joined([change.authorName, clock.long(change.at)]),
+          labelled('Reason', change.reason),
+          ...changeWords(change, clock),
+        ],
+        '\n',
+      ),
+    ]),
+    ['Flags', flagTitles(visit.flags), WARNING],
+    ...row.unresolved.map((item) => ['Unresolved', unresolvedWords(item, clock), WARNING]),
+    ['Units', `${row.units} in notes, of ${row.unitsAllowed} allowed (${rounding})`],
+    ['Waiver note', notes.length === 0 && 'None', WARNING],
+  ];
+}
+
+const noteLines = (note, addenda, clock) => [
+  ['Service', joined([note.serviceCode, `${note.units} ${note.units === 1 ? 'unit' : 'units'}`])],
+  ['Activities', note.activities],
+  ['Client’s response', note.response],
+  [
+    'Attested by',
+    note.attested &&
+      joined([note.authorName, clock.long(note.createdAt), `received ${clock.long(note.firstReceivedAt)}`]),
+  ],
+  ['Flags', flagTitles(note.flags), WARNING],
+  ...addenda.map(({ authorName, createdAt, text }) => [
+    'Addendum',
+    `${joined([authorName, clock.long(createdAt)])}\n${text}`,
+  ]),
+];
+
+// One visit of the audit packet: its verification, then each waiver note with its addenda.
+export const visitPages = (row, number, { addenda, clock }) => [
+  block(
+    joined([`Visit ${number}`, dayWords(row.day, 'dddd, MMM D, YYYY'), row.status]),
+    verificationLines(row, clock),
+    {
+      fontSize: 10,
+      color: INK.brand,
+      fillColor: INK.tint,
+      margin: [0, 16, 0, 0],
+    },
+  ),
+  ...row.notes.map((note) =>
+    block(`Waiver note for visit ${number}`, noteLines(note, addenda[note.id] ?? [], clock), {
+      fillColor: INK.panel,
+      margin: [0, 4, 0, 0],
+    }),
+  ),
+];

@@ -1,0 +1,54 @@
+import moment from 'moment-timezone';
+
+import { HOUR, MINUTE } from '../../../domain/days.js';
+// A file names things as the screens do in English.
+import fields from '../../../src/i18n/en/fields.json' with { type: 'json' };
+import flags from '../../../src/i18n/en/flags.json' with { type: 'json' };
+
+export const joined = (parts, separator = ' · ') => parts.filter(Boolean).join(separator);
+
+export const labelled = (label, value) => (value == null || value === '' ? null : `${label}: ${value}`);
+
+export const flagTitles = (names) =>
+  joined(
+    (names ?? []).map((name) => flags[name]?.title ?? name),
+    '; ',
+  );
+
+export const choiceTitle = (value) => (Object.hasOwn(fields.value, value) ? fields.value[value] : value);
+
+export const hundredths = (ms) => Math.round(ms / (HOUR / 100));
+
+export const decimal = (inHundredths) => (inHundredths / 100).toFixed(2);
+
+// Whole minutes, as on the phone.
+export const duration = (ms) => `${Math.floor(ms / HOUR)} h ${Math.floor((ms % HOUR) / MINUTE)} min`;
+
+export const dayWords = (day, pattern = 'MMM D, YYYY') => day && moment.utc(day).format(pattern);
+
+export const periodWords = ({ from, to }) => (from === to ? dayWords(from) : `${dayWords(from)} to ${dayWords(to)}`);
+
+// Spells instants in the agency's zone. Each names its offset or zone, which tells apart the hour that clocks repeat.
+export function clockOf(timezone) {
+  const spell = (pattern) => (at) => (at == null ? null : moment.tz(at, timezone).format(pattern));
+
+  return {
+    iso: spell('YYYY-MM-DDTHH:mm:ssZ'),
+    short: spell('MMM D, h:mm A z'),
+    long: spell('MMM D, YYYY, h:mm A z'),
+  };
+}
+
+// One entry of a record's history, field by field.
+export function changeWords({ before, after }, clock) {
+  function spell(field, value) {
+    if (value == null || value === '') return 'none';
+    if (typeof value === 'boolean') return value ? 'yes' : 'no';
+
+    return field.endsWith('At') ? clock.short(value) : field === 'status' ? choiceTitle(value) : value;
+  }
+
+  return Object.entries(fields.name)
+    .filter(([field]) => field in after)
+    .map(([field, label]) => `${label}: ${spell(field, after[field])} (was ${spell(field, before[field])})`);
+}
