@@ -22,6 +22,7 @@ export function createEngine(services, local, { onStatus, onSignInNeeded, onDeac
   let inFront = true;
   let greet = false;
   let breaks = 0;
+  let bulkJobs = 0;
   let cancelPoll;
 
   const isRunning = () => subscriptions.length > 0;
@@ -83,7 +84,7 @@ export function createEngine(services, local, { onStatus, onSignInNeeded, onDeac
     leaveIfDeactivated();
     if (!isRunning()) return;
     // A deactivated worker's phone only polls, which is how it learns that she is back.
-    if (inFront && online && account.current().user.active) listeners.start();
+    if (inFront && online && bulkJobs === 0 && account.current().user.active) listeners.start();
     if (!listeners.isLive()) pullAfter(POLL_WITHOUT_LISTENERS);
     downloading.run();
   });
@@ -132,6 +133,20 @@ export function createEngine(services, local, { onStatus, onSignInNeeded, onDeac
       asked.add(want);
 
       return () => asked.delete(want);
+    },
+
+    // For work that writes thousands of records, which one pull afterwards brings far faster than listeners do.
+    async withoutListeners(work) {
+      bulkJobs += 1;
+
+      try {
+        await rest();
+
+        return await work();
+      } finally {
+        bulkJobs -= 1;
+        if (canReach()) round();
+      }
     },
 
     start() {

@@ -192,3 +192,22 @@ test("a supervisor's phone lets go of the agency's doses after a week, but not o
 
   expect(await priya.read('medAdmins', day)).toHaveLength(2);
 });
+
+test('bulk work rests the listeners, and one pull catches up even if that work fails', async () => {
+  const dana = await world.phoneOf('dana');
+  let liveMeanwhile;
+
+  async function work() {
+    liveMeanwhile = dana.status().live;
+    await world.addClient('mei', ['north']);
+    throw new Error('Cut short');
+  }
+
+  await expect(dana.dispatch((dispatch, getState, { engine }) => engine.withoutListeners(work))).rejects.toThrow(
+    'Cut short',
+  );
+  await world.time.pass(MINUTE);
+
+  expect([liveMeanwhile, dana.status().live]).toEqual([false, true]);
+  expect(await checkPhone(world, dana)).toEqual([]);
+});
