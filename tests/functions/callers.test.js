@@ -1,0 +1,83 @@
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+
+import { packBatch } from '#functions/import/batches.js';
+import { ACTIVE, assembleCast, expecting } from '#tests/support/cast.js';
+
+const UNKNOWN = ['no claims', 'signed out'];
+
+let stage;
+
+// A caller's agency comes from her token alone, so another agency's supervisor acts on her own and finds nothing of this one.
+const forSupervisors = (elsewhere) => ({
+  ...expecting('permission-denied', { done: ['supervisor'], unauthenticated: UNKNOWN }),
+  'other agency': elsewhere,
+});
+
+// Each row has a well-formed request, and what comes of it for each caller.
+const MATRIX = {
+  beginSignIn: { data: () => ({ agencyCode: stage.agency.code }), expected: expecting('done') },
+  exchangeFhirCode: {
+    data: ({ user }) => ({
+      agencyCode: stage.agency.code,
+      code: user.id,
+      codeVerifier: 'v'.repeat(43),
+      nonce: 'n',
+      redirectUri: 'app.porchlight.care:/oauth',
+    }),
+    expected: expecting('permission-denied'),
+  },
+  pushChanges: {
+    data: ({ user }) => ({ userId: user.id, sentAt: Date.now(), items: [] }),
+    expected: expecting('unauthenticated', {
+      done: [...ACTIVE, 'deactivated', 'deactivated supervisor', 'other agency'],
+      'permission-denied': ['unapproved'],
+    }),
+  },
+  resolveReview: {
+    data: () => ({ collection: 'alerts', id: stage.alert.id, decision: 'acknowledge', seenAt: stage.alert.updatedAt }),
+    expected: forSupervisors('invalid-argument'),
+  },
+  updateMember: {
+    data: () => ({ id: stage.cast.colleague.user.id, action: 'edit', changes: { noGpsAllowed: true } }),
+    expected: forSupervisors('not-found'),
+  },
+  sweepMissedDoses: { data: () => ({}), expected: forSupervisors('done') },
+  previewImport: {
+    data: () => ({
+      files: [
+        {
+          name: 'roster.csv',
+          base64: btoa('First name,Last name,Date of birth,Record number\nMei,Chen,1950-04-23,R-9\n'),
+        },
+      ],
+    }),
+    expected: forSupervisors('done'),
+  },
+  applyImport: { data: () => ({ packed: packBatch([]).packed }), expected: forSupervisors('done') },
+};
+
+beforeAll(async () => {
+  stage = await assembleCast();
+  await stage.agency.add('medAdmins', { status: 'refused' });
+  [stage.alert] = await stage.agency.all('alerts');
+});
+
+afterAll(() => stage.close());
+
+test('the matrix has every function that can be reached from outside', async () => {
+  // This process has already connected the Admin SDK to the emulators.
+  vi.doMock('firebase-admin/app', () => ({ initializeApp() {} }));
+
+  const exported = await import('#functions/index.js');
+  const reachable = Object.keys(exported).filter((name) => {
+    const { callableTrigger, httpsTrigger } = exported[name].__endpoint;
+
+    return callableTrigger || httpsTrigger;
+  });
+
+  expect(Object.keys(MATRIX).sort()).toEqual(reachable.sort());
+});
+
+test.for(Object.entries(MATRIX))('%s', async ([name, { data, expected }]) => {
+  expect(await stage.outcomes((person) => person.call(name, data(person)).then(() => 'done'))).toEqual(expected);
+});

@@ -1,0 +1,92 @@
+import { doc, serverTimestamp, setDoc, Timestamp } from 'firebase/firestore/lite';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+
+import { HOUR } from '#domain/days.js';
+import { limits } from '#domain/limits.js';
+import { newRecord } from '#domain/new-record.js';
+import { randomId } from '#functions/records/stored.js';
+import { assembleCast } from '#tests/support/cast.js';
+
+const DENIED = { code: 'permission-denied' };
+const FIELDS = { notes: { text: 'Park walk' }, goalTrials: { goalId: 'hers', result: 'success', at: 1 } };
+
+let stage;
+
+function write(entity, record, changes) {
+  const ref = doc(stage.cast.owner.firestore, 'agencies', stage.agency.id, entity, record.id);
+
+  return setDoc(ref, { ...record, rev: randomId(), receivedAt: serverTimestamp(), ...changes }, { merge: true });
+}
+
+const valid = (entity) =>
+  newRecord(
+    entity,
+    { clientId: stage.client.id, ...FIELDS[entity] },
+    { id: randomId(), author: stage.cast.owner.user, at: Date.now(), timezone: 'UTC' },
+  );
+
+beforeAll(async () => {
+  stage = await assembleCast();
+  await stage.agency.add('goals', { id: 'hers', title: 'Walks', targetRate: 80 });
+  await stage.agency.add('clients', { id: 'archived', archived: true });
+  await stage.agency.add('clients', { id: 'second' });
+  await stage.agency.add('goals', { id: 'his', title: 'Cooks', targetRate: 80 });
+});
+
+afterAll(() => stage.close());
+
+test('a note may be as long as the limits allow', async () => {
+  const longest = { text: '語'.repeat(limits.longText), category: 'é'.repeat(limits.shortText) };
+
+  await expect(write('notes', valid('notes'), longest)).resolves.toBeUndefined();
+});
+
+test.for([
+  ['text past the limit', 'notes', { text: 'a'.repeat(limits.longText + 1) }],
+  ['a category past the limit', 'notes', { category: 'a'.repeat(limits.shortText + 1) }],
+  ['no text', 'notes', { text: '' }],
+  ["a colleague's name", 'notes', { authorName: 'James Okafor' }],
+  ['another agency', 'notes', { agencyId: 'another' }],
+  ['another id', 'notes', { id: 'another' }],
+  ['its own receipt time', 'notes', { receivedAt: Timestamp.fromMillis(1) }],
+  ["a field of the server's", 'notes', { flags: [] }],
+  ['no real day', 'notes', { day: '2026-13-01' }],
+  ['a time in the future', 'notes', { createdAt: Date.now() + HOUR }],
+  ['an archived client', 'notes', { clientId: 'archived' }],
+  ["another client's goal", 'goalTrials', { goalId: 'his' }],
+  ['a goal that does not exist', 'goalTrials', { goalId: 'gone' }],
+  ['an unknown result', 'goalTrials', { result: 'nearly' }],
+])('a new record with %s is denied', async ([, entity, fault]) => {
+  const record = valid(entity);
+
+  await expect(write(entity, record, fault)).rejects.toMatchObject(DENIED);
+  await expect(write(entity, record)).resolves.toBeUndefined();
+});
+
+test.for([
+  ['notes', { userId: 'another' }],
+  ['notes', { authorName: 'James Okafor' }],
+  ['notes', { clientId: 'second' }],
+  ['notes', { day: '2020-01-01' }],
+  ['notes', { createdAt: 1 }],
+  ['notes', { updatedAt: 1 }],
+  ['notes', { flags: [] }],
+  ['goalTrials', { result: 'fail' }],
+])('an edit to %s with %j is denied', async ([entity, fault]) => {
+  const record = valid(entity);
+  const later = { ...record, updatedAt: record.updatedAt + 1 };
+
+  await write(entity, record);
+
+  await expect(write(entity, later, fault)).rejects.toMatchObject(DENIED);
+  await expect(write(entity, later)).resolves.toBeUndefined();
+});
+
+test('a late write does not bring a deleted note back', async () => {
+  const note = valid('notes');
+
+  await write('notes', note);
+  await write('notes', note, { deleted: true, updatedAt: note.updatedAt + 1 });
+
+  await expect(write('notes', note, { updatedAt: note.updatedAt + 2 })).rejects.toMatchObject(DENIED);
+});

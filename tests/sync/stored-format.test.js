@@ -1,0 +1,69 @@
+import { readFileSync } from 'node:fs';
+import { expect, onTestFinished, test } from 'vitest';
+
+import { cipher } from '#dev/stand-ins/cipher.js';
+import { DAY } from '#domain/days.js';
+import { selectDraft } from '#src/store/drafts.js';
+import { selectAccount } from '#src/store/local.js';
+import { querySelectors, readRecords } from '#src/store/queries.js';
+import { selectUnsent } from '#src/store/sync-status.js';
+import { openWorkspace } from '#src/store/workspace.js';
+
+import { createDisk } from './rig/disk.js';
+import { createWorld } from './rig/world.js';
+
+const SILENT = { subscribe: () => () => {} };
+
+// A sample is a made-up caregiver's whole storage and its key, as that format's app left them. It is never written again.
+async function openSample(format, world) {
+  const { server, staff, time } = world;
+  const now = time.now() + DAY;
+  const services = {
+    ...createDisk(JSON.parse(readFileSync(new URL(`formats/${format}.json`, import.meta.url), 'utf8'))),
+    cipher,
+    backend: (await server.signIn(staff.maria))(now),
+    clock: { now: () => now, after: time.after },
+    network: SILENT,
+    lifecycle: SILENT,
+    crashReports: { capture: (error) => expect.soft(error).toBeUndefined() },
+  };
+  const workspace = await openWorkspace(services, { userId: staff.maria.id, agencyId: server.agency.id }, {});
+
+  onTestFinished(workspace.stop);
+
+  return workspace;
+}
+
+test('format 1 opens with its account, records, outbox and drafts', async () => {
+  const { dispatch, getState } = (await openSample(1, await createWorld())).store;
+  const read = (...args) => dispatch(readRecords(...args));
+
+  expect(selectAccount(getState())).toMatchObject({
+    user: { displayName: 'maria' },
+    agency: { timezone: 'America/New_York' },
+  });
+  expect(await read('clients')).toMatchObject([{ id: 'eleanor' }, { id: 'walter' }]);
+  expect(await read('medAdmins', { clientId: 'eleanor', current: true })).toMatchObject([{ doseGiven: 10 }]);
+  expect(await read('visits', { from: '2026-06-09', to: '2026-06-09' })).toMatchObject([
+    { place: { label: 'Home' }, status: 'closed', sync: 'pending' },
+  ]);
+  expect(await read('notes')).toMatchObject([{ text: 'Park walk' }, { text: 'Comió bien', sync: 'pending' }]);
+  expect(querySelectors('notes', {}).complete(getState())).toBe(true);
+  expect(selectDraft(getState(), 'note/eleanor')).toEqual({ text: 'Half a thought' });
+  expect(selectUnsent(getState())).toMatchObject([
+    { entity: 'goalTrials', refused: true, lastError: 'unknownParent' },
+    { entity: 'visits', refused: false },
+    { entity: 'notes', refused: false },
+  ]);
+});
+
+test("today's server takes the work that format 1 left unsent", async () => {
+  const world = await createWorld();
+  const workspace = await openSample(1, world);
+
+  workspace.start();
+  await workspace.syncNow();
+
+  expect(await world.all('visits')).toMatchObject([{ status: 'closed' }]);
+  expect(await world.all('notes')).toMatchObject([{ text: 'Comió bien' }]);
+});
