@@ -1,5 +1,8 @@
 import { hasIdled, IDLE_MS } from './rules.js';
 
+// A cancelled timer still runs out on the native side, so a burst of touches sets only one.
+const BURST_MS = 10_000;
+
 // The timer ignores a changed clock but stops while iOS suspends the app, and the timestamps do the opposite.
 export function watchIdle({ clock, lifecycle }, onIdle) {
   let activeAt = clock.now();
@@ -21,7 +24,7 @@ export function watchIdle({ clock, lifecycle }, onIdle) {
     restart,
     touch() {
       check();
-      restart();
+      if (Math.abs(clock.now() - activeAt) > BURST_MS) restart();
     },
     stop() {
       cancelTimer();

@@ -11,7 +11,7 @@ export function createLock({ biometrics, cipher, clock }, state, onUnlock) {
   }
 
   return {
-    lock: () => state.apply(events.idled()),
+    lock: () => state.apply(events.lockedByHand()),
 
     async choosePin(digits) {
       const salt = cipher.randomId();

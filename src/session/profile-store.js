@@ -1,9 +1,11 @@
+import { createQueue } from '#src/storage/in-turn.js';
+
 const PROFILE = 'session-profile';
 const AGENCY_CODE = 'agencyCode';
 
 export function createProfileStore({ backend, secrets, storage }) {
   const phone = storage.open('session');
-  let lastWrite = Promise.resolve();
+  const inTurn = createQueue();
 
   return {
     async load() {
@@ -18,12 +20,7 @@ export function createProfileStore({ backend, secrets, storage }) {
     saveAgencyCode: (code) => phone.setMany({ [AGENCY_CODE]: code }),
 
     // One write at a time, so that an older profile never lands last.
-    save(profile) {
-      const write = () => (profile ? secrets.set(PROFILE, JSON.stringify(profile)) : secrets.remove(PROFILE));
-
-      lastWrite = lastWrite.then(write, write);
-
-      return lastWrite;
-    },
+    save: (profile) =>
+      inTurn(() => (profile ? secrets.set(PROFILE, JSON.stringify(profile)) : secrets.remove(PROFILE))),
   };
 }

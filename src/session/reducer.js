@@ -10,6 +10,7 @@ const initialState = {
   // The profile's records: 'closed', 'open', 'key-unreadable', 'key-missing' or 'format-newer'.
   vault: 'closed',
   unlocked: false,
+  lockedByHand: false,
   signInChosen: false,
   choosingPin: false,
   offeringBiometrics: false,
@@ -66,6 +67,10 @@ const slice = createSlice({
       state.unlocked = false;
       state.choosingPin = false;
     },
+    lockedByHand(state) {
+      state.unlocked = false;
+      state.lockedByHand = true;
+    },
     unlockFailed({ profile }, { payload: { at, lockout } }) {
       if (!profile) return;
       profile.failures = lockout ? Math.max(profile.failures, UNLOCK_TRIES) : profile.failures + 1;
@@ -74,6 +79,7 @@ const slice = createSlice({
     unlocked(state) {
       if (!state.profile?.pin || state.profile.refused) return;
       state.unlocked = true;
+      state.lockedByHand = false;
       state.signInChosen = false;
       state.profile.failures = 0;
     },

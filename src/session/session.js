@@ -1,4 +1,5 @@
 import { cancelReminders } from '#src/medications/reminders.js';
+import { createQueue } from '#src/storage/in-turn.js';
 import { wipeVault } from '#src/storage/vault.js';
 import { openWorkspace } from '#src/store/workspace.js';
 
@@ -16,6 +17,8 @@ const LASTING_TROUBLES = ['format-newer', 'key-missing'];
 export function createSession(services) {
   const { backend, clock, crashReports } = services;
   const state = createSessionState(services);
+  // Sign-ins and wipes take turns, so that one person's wipe can never land on the next person's records.
+  const inTurn = createQueue();
   let workspace = null;
   // What the last sign-in brought, until a workspace has stored it.
   let account;
@@ -100,8 +103,13 @@ export function createSession(services) {
   }
 
   function leave(reason) {
-    if (state.profile().leaving) return;
-    state.apply(events.leaving(reason)).then(finishLeaving).catch(offerRetry);
+    const { userId } = state.profile();
+
+    inTurn(async () => {
+      if (state.profile()?.userId !== userId) return;
+      await state.apply(events.leaving(reason));
+      await finishLeaving();
+    }).catch(offerRetry);
   }
 
   const load = () =>
@@ -118,21 +126,21 @@ export function createSession(services) {
     store: () => workspace.store,
     touch: () => idle?.touch(),
     chooseSignIn: (chosen) => state.apply(events.signInChosen(chosen)),
-    retry: () => (state.getState().startUp === 'failed' ? load() : openRecords()),
+    retry: () => inTurn(state.getState().startUp === 'failed' ? load : openRecords),
     signOut: () => leave('signed-out'),
 
     start() {
       idle = watchIdle(services, () => state.apply(events.idled()));
       stopWatchingToken = backend.auth.onSignedOut(requireSignIn);
 
-      return load();
+      return inTurn(load);
     },
 
     stop() {
       idle.stop();
       stopWatchingToken();
 
-      return closeRecords();
+      return inTurn(closeRecords);
     },
 
     // Gives what went wrong, or null after a success or when the person backs out.
@@ -140,7 +148,7 @@ export function createSession(services) {
       try {
         const answer = await requestAccount(services, agencyCode);
 
-        if (answer) await admit(answer);
+        if (answer) await inTurn(() => admit(answer));
 
         return null;
       } catch (error) {
@@ -163,7 +171,9 @@ export function createSession(services) {
     async eraseUnreadable() {
       if (!account) return leave('signed-out');
 
-      return wipeVault(services, state.profile().userId).then(openRecords, offerRetry);
+      const { id } = account.user;
+
+      return inTurn(() => wipeVault(services, id).then(openRecords, offerRetry));
     },
   };
 }

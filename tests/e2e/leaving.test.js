@@ -153,3 +153,20 @@ test('records whose key is gone are erased only on confirmation', async () => {
   await phone.sees('You are signed out');
   expect(await keptFor(phone, maria)).toEqual([]);
 });
+
+test('a wipe that is cut short is finished at the next start', async () => {
+  const { maria, phone } = await withUnsentVisit();
+
+  phone.allow(/The Keychain is busy/);
+  await phone.page.evaluate(() => {
+    window.phone.services.secrets.remove = () => Promise.reject(new Error('The Keychain is busy'));
+  });
+  await phone.tap('Settings');
+  await phone.tap('Sign out');
+  await phone.tap('Erase it and sign out');
+  await phone.sees("The phone's storage did not answer");
+  await phone.check('storage-trouble');
+  await phone.restart(STAY_LOCKED);
+  await phone.sees('You are signed out');
+  expect(await keptFor(phone, maria)).toEqual([]);
+});

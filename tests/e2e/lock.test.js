@@ -50,8 +50,10 @@ test('a cancelled prompt is no failure, and the switch in Settings decides wheth
   await phone.tap('Unlock with your fingerprint');
   await expect.poll(() => phone.control('Unlock with your fingerprint').isChecked()).toBe(true);
   await phone.check('settings');
-  await phone.set({ fingerprint: 'cancelled' });
   await phone.tap('Lock now');
+  await phone.settle();
+  await phone.sees('Enter your PIN');
+  await phone.set({ fingerprint: 'cancelled' });
   for (let tries = 0; tries < 3; tries += 1) await phone.tap('Unlock with your fingerprint');
   expect(await shownText(phone)).not.toContain('Not recognized');
 
@@ -60,7 +62,7 @@ test('a cancelled prompt is no failure, and the switch in Settings decides wheth
   await phone.tap('Settings');
   await phone.tap('Unlock with your fingerprint');
   await phone.set({ notice: null });
-  await phone.tap('Lock now');
+  await phone.advance(16 * MINUTE, STAY_LOCKED);
   await phone.unlock();
   expect((await phone.controls()).notice).toBeNull();
 });

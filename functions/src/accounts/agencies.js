@@ -2,8 +2,8 @@ import moment from 'moment-timezone';
 import { z } from 'zod';
 
 import { agencyCodeSchema } from '../../../domain/agency-code.js';
+import { fromFirestore, toFirestore } from '../records/firestore-codec.js';
 import { isSecureAddress } from '../sign-in/discovery.js';
-import { nextUpdatedAt, withReceipt } from './stamps.js';
 
 export const newAgencySchema = z.object({
   code: agencyCodeSchema,
@@ -32,12 +32,13 @@ const settingsRef = (db, code) => db.doc(`signInSettings/${code}`);
 // The sign-in settings sit outside the agency's tree, where no rule lets a phone read them.
 export async function createAgency(db, { id = db.collection('agencies').doc().id, ...input }) {
   const { fhirBaseUrl, clientId, ...fields } = newAgencySchema.parse(input);
-  const agency = { id, ...fields, updatedAt: nextUpdatedAt() };
+  const now = Date.now();
+  const agency = { id, ...fields, updatedAt: now, receivedAt: now };
 
   await db
     .batch()
     .create(settingsRef(db, agency.code), { agencyId: id, fhirBaseUrl, clientId })
-    .create(db.doc(`agencies/${id}`), withReceipt(agency))
+    .create(db.doc(`agencies/${id}`), toFirestore(agency))
     .commit();
 
   return agency;
@@ -46,3 +47,5 @@ export async function createAgency(db, { id = db.collection('agencies').doc().id
 export async function findSignInSettings(db, code) {
   return (await settingsRef(db, code).get()).data() ?? null;
 }
+
+export const readAgency = async (db, id) => fromFirestore((await db.doc(`agencies/${id}`).get()).data());

@@ -4,7 +4,7 @@ import pick from 'lodash/pick.js';
 
 import { isSupervisor, withClients } from '../../../domain/access.js';
 import { audit } from '../records/audit.js';
-import { nextUpdatedAt } from './stamps.js';
+import { clientIdsIn, nextUpdatedAt } from './members.js';
 
 export const refusal = (reason, message) => new HttpsError('failed-precondition', message, { reason });
 
@@ -15,11 +15,7 @@ async function clientIdsFor(unit, programIds) {
 
   if (programs.includes(null)) throw refusal('unknownProgram', 'One of the programs does not exist.');
 
-  const groups = await Promise.all(
-    programIds.map((id) => unit.find('clients', [['programIds', 'array-contains', id]])),
-  );
-
-  return [...new Set(groups.flat().map(({ id }) => id))].sort();
+  return clientIdsIn(unit, programIds);
 }
 
 async function requireAnotherSupervisor(unit, leaving) {
@@ -32,7 +28,7 @@ async function requireAnotherSupervisor(unit, leaving) {
 
 export async function changeMember(unit, before, changes, { actor, action, reason }) {
   const fields = Object.keys(changes).filter((field) => !isEqual(changes[field], before[field]));
-  let after = { ...before, ...changes, updatedAt: nextUpdatedAt(before) };
+  let after = { ...before, ...changes, updatedAt: nextUpdatedAt(unit, before) };
 
   if (fields.length === 0) return before;
   if (supervises(before) && !supervises(after)) await requireAnotherSupervisor(unit, before);

@@ -1,29 +1,25 @@
 import { createHash } from 'node:crypto';
-import chunk from 'lodash/chunk.js';
 
-import { nextUpdatedAt, withReceipt } from './stamps.js';
-
-const VALUES_PER_QUERY = 30;
+import { firestoreDatabase } from '../records/database.js';
+import { inUnit } from '../records/unit-of-work.js';
 
 // Derived from the person's FHIR identity, so that two first sign-ins at once cannot make two people.
-export const memberIdFor = (agencyId, fhirUser) =>
+const memberIdFor = (agencyId, fhirUser) =>
   createHash('sha256').update(`${agencyId}\n${fhirUser}`).digest('hex').slice(0, 28);
 
-export const membersOf = (db, agencyId) => db.collection(`agencies/${agencyId}/users`);
+// It rises even when two servers' clocks disagree.
+export const nextUpdatedAt = (unit, user) => Math.max(unit.now, user.updatedAt + 1);
 
 // Archived clients count, since their records stay readable.
-export async function clientIdsInPrograms(db, transaction, agencyId, programIds) {
-  const clients = db.collection(`agencies/${agencyId}/clients`).select();
-  const pages = await Promise.all(
-    chunk(programIds, VALUES_PER_QUERY).map((ids) =>
-      transaction.get(clients.where('programIds', 'array-contains-any', ids)),
-    ),
+export async function clientIdsIn(unit, programIds) {
+  const groups = await Promise.all(
+    programIds.map((id) => unit.find('clients', [['programIds', 'array-contains', id]])),
   );
 
-  return [...new Set(pages.flatMap((page) => page.docs.map((client) => client.id)))].sort();
+  return [...new Set(groups.flat().map(({ id }) => id))].sort();
 }
 
-// Someone who is already a member is returned unchanged.
+// Someone who is already a member keeps her standing, except that a declined request comes back on the list.
 export function addMember(
   db,
   {
@@ -37,15 +33,16 @@ export function addMember(
     active = approved,
   },
 ) {
-  const ref = membersOf(db, agencyId).doc(memberIdFor(agencyId, fhirUser));
+  const id = memberIdFor(agencyId, fhirUser);
 
-  return db.runTransaction(async (transaction) => {
-    const existing = await transaction.get(ref);
+  return inUnit(firestoreDatabase(db), { agency: { id: agencyId }, now: Date.now() }, async (unit) => {
+    const known = await unit.get('users', id);
 
-    if (existing.exists) return existing.data();
+    if (known?.deleted) return unit.put('users', { ...known, deleted: false, updatedAt: nextUpdatedAt(unit, known) });
+    if (known) return known;
 
-    const user = {
-      id: ref.id,
+    return unit.put('users', {
+      id,
       agencyId,
       fhirUser,
       displayName,
@@ -53,14 +50,10 @@ export function addMember(
       active,
       approved,
       programIds,
-      clientIds: await clientIdsInPrograms(db, transaction, agencyId, programIds),
+      clientIds: await clientIdsIn(unit, programIds),
       noGpsAllowed,
       deleted: false,
-      updatedAt: nextUpdatedAt(),
-    };
-
-    transaction.create(ref, withReceipt(user));
-
-    return user;
+      updatedAt: unit.now,
+    });
   });
 }

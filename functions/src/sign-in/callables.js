@@ -6,11 +6,9 @@ import { randomNonce } from 'openid-client';
 import { z } from 'zod';
 
 import { agencyCodeSchema } from '../../../domain/agency-code.js';
-import { findSignInSettings } from '../accounts/agencies.js';
+import { findSignInSettings, readAgency } from '../accounts/agencies.js';
 import { signInTokenFor } from '../accounts/claims.js';
-import { addMember, membersOf } from '../accounts/members.js';
-import { nextUpdatedAt, withReceipt } from '../accounts/stamps.js';
-import { fromFirestore } from '../records/firestore-codec.js';
+import { addMember } from '../accounts/members.js';
 import { discover } from './discovery.js';
 import { callerAddress, countCall, spendCode } from './guards.js';
 import { redeemCode } from './identity.js';
@@ -72,18 +70,10 @@ export const exchangeFhirCode = signInCallable(exchangeSchema, async ({ db, sett
 
   if (!identity.fhirUser) throw signInFailed();
 
-  const member = await addMember(db, { agencyId, ...identity, approved: false });
-  const memberRef = membersOf(db, agencyId).doc(member.id);
+  const user = await addMember(db, { agencyId, ...identity, approved: false });
 
   // A deactivated worker is let through: the rules give her nothing to read, and her phone can hand over its work.
-  if (!member.approved) {
-    // A request declined by mistake comes back when the person tries again.
-    if (member.deleted) await memberRef.update(withReceipt({ deleted: false, updatedAt: nextUpdatedAt(member) }));
-    throw awaitingApproval();
-  }
+  if (!user.approved) throw awaitingApproval();
 
-  const stored = await db.getAll(memberRef, db.doc(`agencies/${agencyId}`));
-  const [user, agency] = stored.map((snapshot) => fromFirestore(snapshot.data()));
-
-  return { token: await signInTokenFor(getAuth(), user), user, agency };
+  return { token: await signInTokenFor(getAuth(), user), user, agency: await readAgency(db, agencyId) };
 });

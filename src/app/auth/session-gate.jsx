@@ -35,11 +35,12 @@ export function SessionGate() {
   const Gate = GATES[screen];
   const covered = presence !== 'active' || screen === 'waiting';
 
-  // Typing on the keyboard touches no view, so changes count as activity too.
+  // Neither typing nor a screen reader touches a view, so changes and clicks count as activity too.
   return (
     <View
       style={styles.root}
       onChangeCapture={session.touch}
+      onClickCapture={session.touch}
       onKeyDownCapture={session.touch}
       onStartShouldSetResponderCapture={session.touch}
     >

@@ -7,7 +7,7 @@ import { useBiometrics } from '#src/hooks/use-biometrics.js';
 import { useSession } from '#src/hooks/use-session.js';
 import { UNLOCK_TRIES } from '#src/session/rules.js';
 
-export function Unlock({ state: { profile }, inBackground }) {
+export function Unlock({ state: { profile, lockedByHand }, inBackground }) {
   const { t } = useTranslation();
   const session = useSession();
   const biometrics = useBiometrics();
@@ -21,7 +21,8 @@ export function Unlock({ state: { profile }, inBackground }) {
     },
     { onFailure: setProblem },
   );
-  const offerScan = useEffectEvent(() => profile.biometrics && scan.run());
+  // Face ID would at once undo a lock that she has just asked for.
+  const offerScan = useEffectEvent(() => profile.biometrics && !lockedByHand && scan.run());
 
   // The prompt itself makes iOS call the app inactive, so only a return from the background asks again.
   useEffect(() => {

@@ -4,10 +4,17 @@ import { promisify } from 'node:util';
 import { expect, test } from 'vitest';
 
 import { findSignInSettings } from '#functions/accounts/agencies.js';
+import { newAgency } from '#tests/support/agency.js';
 import { startFaultyServer } from '#tests/support/faulty-server.js';
-import { addresses, db } from '#tests/support/servers.js';
+import { addresses, auth, db } from '#tests/support/servers.js';
 
 const newCode = () => randomBytes(5).toString('hex').toUpperCase();
+
+function command(name, options) {
+  const args = Object.entries(options).flatMap(([option, value]) => (value ? [`--${option}`, value] : []));
+
+  return promisify(execFile)(process.execPath, ['admin/agency.js', name, ...args]).catch((failure) => failure);
+}
 
 function create(changes) {
   const options = {
@@ -22,9 +29,8 @@ function create(changes) {
     'supervisor-name': 'Dana Whitfield',
     ...changes,
   };
-  const args = Object.entries(options).flatMap(([name, value]) => (value ? [`--${name}`, value] : []));
 
-  return promisify(execFile)(process.execPath, ['admin/agency.js', 'create', ...args]).catch((failure) => failure);
+  return command('create', options);
 }
 
 test('creates an agency and its first supervisor, once', async () => {
@@ -71,4 +77,14 @@ test('names what is wrong with the discovery document, and creates nothing', asy
     'jwks_uri is missing; token_endpoint must be an https address; code_challenge_methods_supported must include S256.',
   );
   expect(await findSignInSettings(db, code)).toBeNull();
+});
+
+test('appoints a supervisor, with an audit entry', async () => {
+  const agency = await newAgency();
+  const { id, fhirUser } = await agency.addMember({ approved: false });
+
+  await command('appoint', { code: agency.code, supervisor: fhirUser, 'supervisor-name': 'Maria Delgado' });
+  expect(await agency.get('users', id)).toMatchObject({ role: 'supervisor', active: true, approved: true });
+  expect((await auth.getUser(id)).customClaims.role).toBe('supervisor');
+  expect(await agency.all('audit')).toContainEqual(expect.objectContaining({ userId: 'operator', subjectId: id }));
 });
