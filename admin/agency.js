@@ -2,6 +2,7 @@ import { CommandError } from './command-line.js';
 
 // Each command is a module with `usage` and `run(args)`, loaded only when it is asked for.
 const commands = {
+  appoint: () => import('./appoint.js'),
   create: () => import('./create.js'),
   import: () => import('./import.js'),
 };

@@ -20,10 +20,23 @@ export class ErrorBoundary extends Component {
     this.context.crashReports.capture(error, 'screen');
   }
 
+  // A pushed screen would most likely fail again, so carrying on leaves it.
+  carryOn = () => {
+    const { navigation } = this.props;
+
+    if (navigation?.getState().type === 'stack' && navigation.canGoBack()) navigation.goBack();
+    else this.setState({ failed: false });
+  };
+
   render() {
-    return this.state.failed ? <ErrorScreen onCarryOn={() => this.setState({ failed: false })} /> : this.props.children;
+    return this.state.failed ? <ErrorScreen onCarryOn={this.carryOn} /> : this.props.children;
   }
 }
+
+/** A navigator's `screenLayout`, so that one broken screen leaves the others working. */
+export const guardScreen = ({ navigation, children }) => (
+  <ErrorBoundary navigation={navigation}>{children}</ErrorBoundary>
+);
 
 function ErrorScreen({ onCarryOn }) {
   const { t } = useTranslation();
