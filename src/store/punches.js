@@ -16,6 +16,10 @@ const DRAFT = 'punch';
 // The one punch that each workspace may have under way.
 const attempts = new WeakMap();
 
+// With a fix at hand a clock-out is over in an instant, and the second half of a double tap lands on "Clock in".
+const DOUBLE_TAP_MS = 500;
+const clockOutTaps = new WeakMap();
+
 export const selectPunch = (state) => selectDraft(state, DRAFT) ?? null;
 
 const ownVisits = (query) => (dispatch, getState) =>
@@ -103,19 +107,25 @@ const completePunch = (punch) => async (dispatch, getState, local) => {
 };
 
 export const clockIn = (choice, client) =>
-  alone(async (dispatch, getState, { services: { cipher, clock } }) => {
+  alone(async (dispatch, getState, local) => {
+    const { cipher, clock } = local.services;
     const service = { ...choice, clientName: fullName(client) };
     const punch = { side: 'in', at: clock.now(), visitId: cipher.randomId(), service };
 
+    if (Math.abs(punch.at - clockOutTaps.get(local)) < DOUBLE_TAP_MS) return null;
     await dispatch(refuseSecondVisit());
 
     return dispatch(completePunch(punch));
   });
 
 export const clockOut = (visit) =>
-  alone((dispatch, getState, { services }) =>
-    dispatch(completePunch({ side: 'out', at: services.clock.now(), visitId: visit.id })),
-  );
+  alone((dispatch, getState, local) => {
+    const at = local.services.clock.now();
+
+    clockOutTaps.set(local, at);
+
+    return dispatch(completePunch({ side: 'out', at, visitId: visit.id }));
+  });
 
 // Finishes a punch that was under way when the app was closed.
 export const resumePunch = () =>

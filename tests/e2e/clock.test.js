@@ -125,6 +125,7 @@ test('clock-out names a short visit and what is unrecorded, and blocks nothing',
   const question = await phone.page.getByRole('dialog').innerText();
 
   expect(question).toContain('This visit is under a minute long.');
+  expect(question).toContain('Lisinopril, 8:00 AM');
   expect(question).toContain('Waiver note for this visit');
   await phone.check('clock-out-question');
   await phone.tap('Stay clocked in');

@@ -16,6 +16,7 @@ import { SyncLine } from '#src/components/home/sync-line.jsx';
 import { TeamNow } from '#src/components/home/team-now.jsx';
 import { UnendedVisits } from '#src/components/home/unended-visits.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
+import { DoseSummary } from '#src/components/medications/dose-summary.jsx';
 import { CaregiverFilter } from '#src/components/visits/caregiver-filter.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
@@ -78,6 +79,7 @@ export function HomeScreen({ navigation }) {
           <TeamNow userId={userId} />
         </>
       ) : null}
+      <DoseSummary userId={userId} />
       <HoursSummary userId={isSupervisor ? userId : user.id} />
       <IncidentSummary userId={userId} />
     </Screen>

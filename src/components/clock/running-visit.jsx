@@ -9,7 +9,9 @@ import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { Mark } from '#src/components/mark.jsx';
 import { Notice } from '#src/components/notice.jsx';
+import { sentence } from '#src/components/sentence.js';
 import { Text } from '#src/components/text.jsx';
+import { Touchable } from '#src/components/touchable.jsx';
 import { useServiceLine, useVisitWords } from '#src/components/visits/use-visit-words.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { every, useNow } from '#src/hooks/use-now.js';
@@ -32,11 +34,7 @@ export function RunningVisit({ visit }) {
 
   return (
     <>
-      <Card
-        label={[since, visit.clientName, service, position]}
-        tone="evening"
-        onPress={() => navigation.navigate(routes.visit, { id: visit.id, day: visit.day })}
-      >
+      <Card tone="evening">
         <Row>
           <Column grow gap="xs">
             <Text color="onEveningMuted" variant="label">
@@ -46,17 +44,22 @@ export function RunningVisit({ visit }) {
           </Column>
           <Mark size={48} />
         </Row>
-        <Row>
-          <Column grow gap="xs">
-            <Text color="onEvening" variant="heading">
-              {visit.clientName}
-            </Text>
-            <Text color="onEveningMuted" variant="detail">
-              {`${service}\n${position}`}
-            </Text>
-          </Column>
-          <Icon color="onEveningMuted" name="chevron-right" />
-        </Row>
+        <Touchable
+          label={sentence([visit.clientName, service, position])}
+          onPress={() => navigation.navigate(routes.visit, { id: visit.id, day: visit.day })}
+        >
+          <Row>
+            <Column grow gap="xs">
+              <Text color="onEvening" variant="heading">
+                {visit.clientName}
+              </Text>
+              <Text color="onEveningMuted" variant="detail">
+                {`${service}\n${position}`}
+              </Text>
+            </Column>
+            <Icon color="onEveningMuted" name="chevron-right" />
+          </Row>
+        </Touchable>
       </Card>
       {isOpenTooLong(visit, now) ? (
         <Notice
@@ -76,7 +79,7 @@ function Timer({ since }) {
   const now = useNow(every(1000, since));
 
   return (
-    <Text color="lamp" maxFontSizeMultiplier={1.3} variant="display">
+    <Text color="lamp" maxFontSizeMultiplier={1.3} role="timer" variant="display">
       {format.timer(now - since)}
     </Text>
   );

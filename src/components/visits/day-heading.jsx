@@ -28,7 +28,7 @@ export const DayHeading = memo(function DayHeading({ day, today, counted, reques
     <Column gap="xs" style={styles.panel}>
       <Touchable
         aria-expanded={open}
-        label={sentence([title, total, asked])}
+        label={sentence([title, asked, total])}
         style={styles.line}
         onPress={() => setChosen(!open)}
       >

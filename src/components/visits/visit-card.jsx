@@ -34,7 +34,7 @@ export const VisitCard = memo(function VisitCard({ visit, day = visit.day, ms = 
 
   return (
     <Card
-      label={[title, ...others, span, counted, whole, status, ...flagTitles, t(syncLabelKey(visit))]}
+      label={[title, ...others, span, whole, counted, ...flagTitles, t(syncLabelKey(visit)), status]}
       onPress={() => navigation.navigate(routes.visit, { id: visit.id, day: visit.day })}
     >
       <Row align="flex-start">
