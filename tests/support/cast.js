@@ -74,12 +74,13 @@ export async function assembleCast() {
 
     // Has everyone try, and gives what came of it by name: the result, or the error's code.
     async outcomes(attempt) {
-      const tried = EVERYONE.map(async (name) => [
-        name,
-        await attempt(cast[name]).catch((error) => error.code?.replace('functions/', '') ?? Promise.reject(error)),
-      ]);
+      const codeOf = (error) => error.code?.replace('functions/', '') ?? Promise.reject(error);
+      const outcomes = {};
 
-      return Object.fromEntries(await Promise.all(tried));
+      // One at a time, because the emulator starts a process for each call that finds the others busy.
+      for (const name of EVERYONE) outcomes[name] = await attempt(cast[name]).catch(codeOf);
+
+      return outcomes;
     },
   };
 }
