@@ -5,7 +5,7 @@ import { events, sessionReducer } from './reducer.js';
 
 // The reducer's state, with its profile kept in the Keychain.
 export function createSessionState(services) {
-  const store = configureStore({ reducer: sessionReducer, devTools: false });
+  const store = configureStore({ reducer: sessionReducer, devTools: false, middleware: () => [] });
   const profiles = createProfileStore(services);
   const save = (profile) => profiles.save(profile).catch((error) => services.crashReports.capture(error, 'session'));
   let agencyCode = '';
