@@ -1,6 +1,7 @@
 import './phone.css';
 
 import { AppRegistry } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 
 import { App } from '#src/app.jsx';
 
@@ -14,6 +15,9 @@ const services = createServices({ addresses: addressesFrom(Number(location.port)
 
 const scaleText = () => document.documentElement.style.setProperty('--text-scale', controls.get().textScale);
 const Phone = () => <App services={services} />;
+
+// A phone does this by default: a tab that is not showing cannot take the focus.
+enableScreens();
 
 scaleText();
 controls.watch(({ textScale }) => textScale, scaleText);

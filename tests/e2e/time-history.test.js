@@ -54,6 +54,13 @@ test('history filters by client and sums up a day, and Home offers the visit of 
   await phone.choose('Client', 'Eleanor Vance');
   await counted(phone, '2 h 30 min');
   await phone.seesNo('Walter Okafor');
+
+  await phone.tap('Back');
+  await phone.tap('Clients', 'tab');
+  await phone.tap('Walter Okafor');
+  await phone.tap('Visits', 'tab');
+  await phone.control('Maria Delgado, 1:00 PM – 2:15 PM').waitFor();
+  await phone.check('client-visits');
 });
 
 test("a supervisor's Home follows the caregiver filter and other phones", async () => {

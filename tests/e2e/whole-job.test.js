@@ -34,7 +34,7 @@ test("a visit and a dose recorded offline outlive a restart and reach the superv
   await phone.control('Given, 1').waitFor();
   await phone.control(/^Today, 4[5-9] min/).waitFor();
   expect(await agency.all('medAdmins')).toEqual([]);
-  expect(JSON.stringify(await phone.dumpStorage())).not.toMatch(/Eleanor|Lisinopril/);
+  expect(await phone.dumpStorage()).not.toMatch(/Eleanor|Lisinopril/);
 
   await phone.set({ airplane: false });
   await phone.sees('Nothing waiting to send');
