@@ -25,6 +25,8 @@ const ROUTINE = [
   'timeRequest',
   'missingClockOut',
   'overlap',
+  'overUnits',
+  'outsideWaiver',
   'mockedPosition',
   'selfCorrected',
   'wrongClock',

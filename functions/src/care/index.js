@@ -3,6 +3,7 @@ import { doseRules, omissionRules } from './doses.js';
 import { holdRules } from './holds.js';
 import { orderRules } from './orders.js';
 import { timeRequestRules, visitRules } from './visits.js';
+import { waiverNoteRules } from './waiver-notes.js';
 
 /*
  * What the server does for each kind of record besides storing it. Every part is optional.
@@ -27,4 +28,5 @@ export const careRules = {
 
   visits: visitRules,
   timeRequests: timeRequestRules,
+  waiverNotes: waiverNoteRules,
 };

@@ -9,6 +9,7 @@ import { sameValue } from '../../../domain/revisions.js';
 import { visitFlags } from '../../../domain/visit-flags.js';
 import { isOpen, visitDaysFor, visitLength, visitsOverlap, visitSpan } from '../../../domain/visit-span.js';
 import { keepAlertInStep } from '../records/review-items.js';
+import { recheckWaiverNotes } from './waiver-notes.js';
 
 // The same worker's visits that could share time with this one.
 async function neighboursOf(unit, visit) {
@@ -63,6 +64,7 @@ export const visitRules = {
     // Each correction of one's own time goes to Review, also when an earlier one was acknowledged.
     if (retimed && visit.flags?.includes('selfCorrected')) await keepAlertInStep(unit, 'visits', visit);
     await reflagOverlaps(unit, before ? [before, visit] : [visit], annotate);
+    await recheckWaiverNotes(unit, visit, { before, annotate });
   },
 
   isRoutine: (before, after) => isOpen(before) && after.status === 'closed',
