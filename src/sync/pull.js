@@ -34,6 +34,13 @@ async function catchUp({ server, records }, scope, stream) {
   } while (page.length === PAGE_SIZE);
 }
 
+// The first cursors start here. Any earlier guess would bring the agency's whole history since then.
+async function learnServerTime({ server, records }) {
+  const { serverTime } = await server.push([]);
+
+  await records.merge({}, () => ({ serverTime }));
+}
+
 // Reads the user's document, which says what she may have, and then everything that changed within that.
 export async function pull(context) {
   const { server, records, account, clock, userId } = context;
@@ -48,7 +55,7 @@ export async function pull(context) {
   if (!user) throw Object.assign(new Error('Sync: the account is gone'), { code: 'signed-out' });
 
   await account.update({ user });
-  if (!serverTime) await records.merge({}, (progress) => ({ serverTime: progress.serverTime ?? user.receivedAt }));
+  if (!serverTime) await learnServerTime(context);
   await adoptScope(context, user);
   if (!user.active) return;
 

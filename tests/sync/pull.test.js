@@ -211,3 +211,16 @@ test('bulk work rests the listeners, and one pull catches up even if that work f
   expect([liveMeanwhile, dana.status().live]).toEqual([false, true]);
   expect(await checkPhone(world, dana)).toEqual([]);
 });
+
+test("a first sync whose first call gets no answer still leaves the agency's old doses on the server", async () => {
+  const phone = createDevice(world);
+  let calls = 0;
+
+  await addOld('medAdmins', 'eleanor', 100 * DAY);
+  phone.onRequest = (kind) => (phone.faults.lostAnswers = Number(kind === 'call' && (calls += 1) === 1));
+  await phone.signIn(world.staff.dana);
+  await world.time.pass(2 * MINUTE);
+
+  expect(await phone.read('clients')).toHaveLength(3);
+  expect(await phone.read('medAdmins')).toEqual([]);
+});
