@@ -53,6 +53,10 @@ const MATRIX = {
     }),
     expected: forSupervisors('done'),
   },
+  exportReport: {
+    data: () => ({ report: 'fhirRecord', clientId: stage.client.id, from: '2026-06-01', to: '2026-06-30' }),
+    expected: forSupervisors('failed-precondition'),
+  },
   applyImport: { data: () => ({ packed: packBatch([]).packed }), expected: forSupervisors('done') },
 };
 

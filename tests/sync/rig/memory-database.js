@@ -1,6 +1,6 @@
 import { matches, positionOf } from '#domain/query.js';
 
-import { requireIndex } from './indexes.js';
+import { requireIndex } from '../indexes/planner.js';
 
 function compare(one, other) {
   const index = one.findIndex((value, i) => value !== other[i]);

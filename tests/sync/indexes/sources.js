@@ -1,0 +1,107 @@
+import { monthRange } from '#domain/days.js';
+import { entities } from '#domain/entities.js';
+import { reports } from '#domain/reports.js';
+import { makeReport } from '#functions/reports/make-report.js';
+import { auditQuery } from '#src/store/review.js';
+import { downloadStages, jobQuery, latestDoseQuery } from '#src/sync/download-plan.js';
+import { changesQuery, streamsOf } from '#src/sync/streams.js';
+
+const SCOPES = [false, true].map((supervisor) => ({ supervisor, active: true, clientIds: ['client'] }));
+
+const combinations = (choices) =>
+  Object.entries(choices).reduce(
+    (all, [key, values]) => all.flatMap((one) => values.map((value) => ({ ...one, [key]: value }))),
+    [{}],
+  );
+
+function downloads(scope) {
+  const queries = combinations({
+    clientId: [null, 'client'],
+    userId: [null, 'me', 'other'],
+    from: [null, '2026-01-01'],
+    current: [false, true],
+  });
+  const asked = Object.entries(entities).flatMap(([entity, { current }]) =>
+    queries.filter((query) => current || !query.current).map((query) => [entity, query]),
+  );
+
+  return downloadStages({ scope, coverage: {} }, { userId: 'me', today: '2026-06-09', asked })
+    .flat()
+    .map((job) => (job.current && entities[job.entity].current === 'latest' ? latestDoseQuery({}) : jobQuery(job)));
+}
+
+export const shape = (collection, ...filters) => ({ collection, where: filters.map((filter) => filter.split(' ')) });
+
+// Makes every report from an empty Firestore that notes what it is asked.
+async function reportQueries() {
+  const asked = [];
+  const client = {
+    id: 'client',
+    firstName: 'Mei',
+    lastName: 'Chen',
+    dob: '1950-04-23',
+    recordNo: 'R-9',
+    programIds: [],
+  };
+  const query = (collection, where = []) => ({
+    where: (...filter) => query(collection, [...where, filter]),
+    ...Object.fromEntries(['select', 'limit', 'count'].map((name) => [name, () => query(collection, where)])),
+    doc: () => ({ collection: query, get: async () => ({ data: () => client }) }),
+
+    async get() {
+      asked.push({ collection, where });
+
+      return { docs: [], data: () => ({ count: 0 }) };
+    },
+  });
+  const db = { collection: query, runTransaction: (work) => work({ get: (one) => one.get() }) };
+  const call = {
+    db,
+    agency: { id: 'maple', name: 'Maple', timezone: 'UTC', weekStart: 7 },
+    user: { displayName: 'Dana' },
+    now: 0,
+  };
+  const clientIds = { never: [null], optional: [null, client.id], required: [client.id] };
+
+  for (const [report, about] of Object.entries(reports))
+    for (const clientId of clientIds[about.client])
+      await makeReport({ report, clientId, ...monthRange('2026-06') }, call);
+
+  return asked;
+}
+
+/*
+ * Only a range or an order can call for a composite index. Each file that has one is listed here with all its clauses, as
+ * scan.js finds them, and the queries that they make. A new or changed query fails the test until it is listed.
+ */
+export const SOURCES = {
+  // These two only turn the others' plain queries into the SDK's.
+  'src/firebase/documents.js': { clauses: '? ?, by ?, by ?', queries: [] },
+  'functions/src/records/database.js': { clauses: '? ?, by ?, by ?', queries: [] },
+
+  'src/sync/streams.js': {
+    clauses: 'clientId in, receivedAt >=, by receivedAt',
+    queries: SCOPES.flatMap((scope) => streamsOf(scope, 'me')).map((stream) => changesQuery(stream, {})),
+  },
+  'src/sync/download-plan.js': {
+    clauses: 'clientId in, status ==, day >=, day <=, by ?, clientId ==, orderId ==, status ==, voided ==, by givenAt',
+    queries: SCOPES.flatMap(downloads),
+  },
+  'src/store/review.js': {
+    clauses: 'userIds array-contains, clientId ==, at >=, at <=, by at',
+    queries: combinations({ userId: [null, 'me'], clientId: [null, 'client'] }).map((filter) => auditQuery(filter)),
+  },
+  'functions/src/care/dose-records.js': {
+    clauses: 'clientId ==, clientId ==, day ==, clientId ==, day >=',
+    queries: [shape('medAdmins', 'clientId ==', 'day >=')],
+  },
+  'functions/src/care/visits.js': {
+    clauses: 'userId ==, day >=, day <=, status ==, visitId ==',
+    queries: [shape('visits', 'userId ==', 'day >=')],
+  },
+  'functions/src/reports/source.js': { clauses: 'clientId ==, day <=, day >=, ? ==', queries: await reportQueries() },
+  'functions/src/missed-doses/sweep.js': {
+    clauses: 'scheduledAt >=, scheduledAt <=, archived ==',
+    queries: ['medAdmins', 'omissions'].map((collection) => shape(collection, 'scheduledAt >=')),
+  },
+};
