@@ -8,7 +8,8 @@ import { dayOf, HOUR } from '#domain/days.js';
 export const HOME = DEFAULT_CONTROLS.position;
 
 const ORDER_FIELDS = ['id', 'clientId', 'versions', 'source', 'linkedOrderIds', 'archived', 'deleted'];
-const FIRST_VERSION = {
+
+export const FIRST_VERSION = {
   effectiveFrom: Date.UTC(2020, 0),
   startDate: '2020-01-01',
   drugName: 'Lisinopril',

@@ -1,6 +1,5 @@
-import { instantOf } from '#domain/days.js';
-
-const HOME = { lat: 39.98612, lng: -83.00521 };
+import { HOUR, instantOf } from '#domain/days.js';
+import { FIRST_VERSION, HOME } from '#tests/support/defaults.js';
 
 // The fields of a valid record of each kind, for a client whose set-up records have the ids that `addClient` gives them.
 export const samples = {
@@ -11,18 +10,7 @@ export const samples = {
   medOrders: (clientId) => ({
     id: `${clientId}-order`,
     clientId,
-    versions: [
-      {
-        effectiveFrom: 0,
-        startDate: '2020-01-01',
-        drugName: 'Lisinopril',
-        dose: 10,
-        unit: 'mg',
-        route: 'oral',
-        times: ['08:00'],
-        prn: false,
-      },
-    ],
+    versions: [FIRST_VERSION],
   }),
 
   visits: (clientId, { at }) => ({
@@ -36,7 +24,7 @@ export const samples = {
 
   timeRequests: (clientId, when) => ({
     ...samples.visits(clientId, when),
-    inAt: when.at - 3_600_000,
+    inAt: when.at - HOUR,
     outAt: when.at,
     reason: 'Forgot to clock in',
   }),
@@ -53,7 +41,7 @@ export const samples = {
   }),
 
   omissions: (clientId, when) => ({ ...samples.medAdmins(clientId, when), reason: 'noStock' }),
-  holds: (clientId, { at }) => ({ clientId, kind: 'away', startAt: at, endAt: at + 3_600_000 }),
+  holds: (clientId, { at }) => ({ clientId, kind: 'away', startAt: at, endAt: at + HOUR }),
   notes: (clientId) => ({ clientId, text: 'Park walk' }),
   incidents: (clientId, { at }) => ({
     clientId,

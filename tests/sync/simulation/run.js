@@ -78,15 +78,16 @@ async function settle(world, devices) {
   await world.time.pass(TIME_TO_SETTLE);
 }
 
-async function checkPhones(world, devices) {
-  // Real listeners do not keep to the simulation's time.
-  if (world.server.now) for (const device of devices) await device.syncNow().then(() => world.time.pass(MINUTE));
+// Real listeners and triggers do not keep to the simulation's time, so there a phone may pull again before it is judged.
+async function problemsOn(world, device, pullsLeft = world.server.now ? 3 : 0) {
+  const problems = await checkPhone(world, device);
 
-  const problems = [];
+  if (problems.length === 0 || pullsLeft === 0) return problems;
 
-  for (const device of devices) problems.push(...(await checkPhone(world, device)));
+  await device.syncNow();
+  await world.time.pass(MINUTE);
 
-  return problems;
+  return problemsOn(world, device, pullsLeft - 1);
 }
 
 // One seeded run on three phones. Gives { problems, counts, trace }.
@@ -122,9 +123,10 @@ export async function simulate({ seed, server, steps = 60 }) {
 
   await settle(world, devices);
 
-  const problems = await checkPhones(world, devices);
+  const problems = [];
   const refused = [];
 
+  for (const one of devices) problems.push(...(await problemsOn(world, one)));
   for (const one of devices) refused.push(...(await bringAuthorsBack(world, one)));
   problems.push(...checkSaves(world, { ...facts, refused: new Set(refused), server: await world.everything() }));
 
