@@ -14,6 +14,13 @@ function couldTouch(visit, { from, to }, timezone) {
   return dayOf(start, timezone) <= to && (isOpen(visit) || dayOf(latest, timezone) >= from);
 }
 
+// A change that lost is shown as its author saw it, without a correction that would hide its times.
+const asSent = (record, changes) => ({
+  ...record,
+  ...(changes?.outAt != null && { correctedInAt: null, correctedOutAt: null }),
+  ...changes,
+});
+
 /*
  * All that may yet change a period's hours, oldest first: [{ cause, visitId, visit, proposed, reason }]. The cause is
  * 'open' or a Review flag. `visit` is the one that counts now, if there is one, and `proposed` what waits to replace it.
@@ -32,7 +39,7 @@ export function unresolvedTime({ visits, requests, conflicts, alerts }, period, 
     ...conflicts
       .filter(({ entity }) => entity === 'visits' || entity === 'timeRequests')
       .map(({ kind, record, changes, reason }) =>
-        item(kind, visitIdOf(record), { proposed: { ...record, ...changes }, reason: reason ?? record.reason }),
+        item(kind, visitIdOf(record), { proposed: asSent(record, changes), reason: reason ?? record.reason }),
       ),
     ...alerts
       .filter(({ recordId }) => byId.has(recordId))

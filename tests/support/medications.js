@@ -3,11 +3,13 @@ import { orderSlotsOn } from '#domain/dose-slots.js';
 import { newAgency } from './agency.js';
 
 // It is between 18:00 and 19:00 there, so that the day's doses are neither in the server's future nor old enough to lock.
-export function eveningAgency(settings) {
+export function eveningZone() {
   const ahead = ((18 - new Date().getUTCHours() + 36) % 24) - 12;
 
-  return newAgency({ timezone: `Etc/GMT${ahead > 0 ? '-' : '+'}${Math.abs(ahead)}`, ...settings });
+  return `Etc/GMT${ahead > 0 ? '-' : '+'}${Math.abs(ahead)}`;
 }
+
+export const eveningAgency = (settings) => newAgency({ timezone: eveningZone(), ...settings });
 
 /** The fields that put an entry or an omission on an order's slot. */
 export function onSlot(agency, order, time = '08:00', dayOffset = 0) {

@@ -1,10 +1,18 @@
 import groupBy from 'lodash/groupBy.js';
+import min from 'lodash/min.js';
 
 import { drugLabel } from '../../../../domain/drug-label.js';
 import { holdAt, holdPeriods } from '../../../../domain/holds.js';
 import { spansOf } from '../../../../domain/order-spans.js';
 import { orderState } from '../../../../domain/order-versions.js';
-import { doseWords, followUpWords, omissionWords, remarksOf, scheduleWords } from '../medications/dose-words.js';
+import {
+  doseWords,
+  firstDayOf,
+  followUpWords,
+  omissionWords,
+  remarksOf,
+  scheduleWords,
+} from '../medications/dose-words.js';
 import { choiceTitle, joined, labelled } from '../words.js';
 import { notesOf } from './bundle.js';
 
@@ -21,12 +29,12 @@ const drugOf = (drug) => ({
 const prescriptionsOf = (order) =>
   spansOf(order).flatMap((span) => (span.version.stopped ? [] : { ...span, key: `${order.id}/${span.from}` }));
 
-const dosageOf = (version) => ({
+const dosageOf = (version, timezone) => ({
   text: `${doseWords(version)}, ${scheduleWords(version)}`,
   patientInstruction: version.instructions,
   timing: {
     repeat: {
-      boundsPeriod: { start: version.startDate, end: version.endDate },
+      boundsPeriod: { start: min([firstDayOf(version, timezone), version.endDate]), end: version.endDate },
       ...(!version.prn && {
         timeOfDay: version.times.map((time) => `${time}:00`),
         dayOfWeek: version.weekdays?.map((weekday) => WEEKDAYS[weekday - 1]),
@@ -91,7 +99,7 @@ export function orderResources({ orders, holds }, { now, timezone }, { resource,
             )
             .map(holdWords),
         ]),
-        dosageInstruction: [dosageOf(span.version)],
+        dosageInstruction: [dosageOf(span.version, timezone)],
         priorPrescription: index > 0 ? link('MedicationRequest', all[index - 1].key) : null,
       }),
     );

@@ -91,7 +91,7 @@ function orderLists({ found: { orders, holds }, period, timezone, clock }) {
       return { version, from, kind: version.stopped ? 'Stopped' : kind, earlier: spans[index - 1]?.version };
     }),
   );
-  const whole = (version) => joined([orderWords(version), labelled('Instructions', version.instructions)]);
+  const whole = (version) => joined([orderWords(version, timezone), labelled('Instructions', version.instructions)]);
 
   function heldDrug({ orderId, startAt }) {
     const order = orders.find(({ id }) => id === orderId);
@@ -126,7 +126,9 @@ function orderLists({ found: { orders, holds }, period, timezone, clock }) {
           clock.short(from),
           drugLabel(version),
           kind,
-          kind === 'Changed' ? `Now: ${whole(version)}\nWas: ${drugLabel(earlier)}, ${whole(earlier)}` : whole(version),
+          kind === 'Changed'
+            ? `Now: ${whole(version)}\nWas: ${drugLabel(earlier)}, ${whole(earlier)}`
+            : whole(version.stopped ? (earlier ?? version) : version),
         ]),
     },
     drafts: {

@@ -1,5 +1,7 @@
+import max from 'lodash/max.js';
 import moment from 'moment-timezone';
 
+import { dayOf } from '../../../../domain/days.js';
 import { choiceTitle, dayWords, flagTitles, joined, labelled } from '../words.js';
 
 export const timeWords = (time) => moment.utc(time, 'HH:mm').format('h:mm A');
@@ -27,10 +29,13 @@ export function scheduleWords({ prn, times, weekdays, everyDays, minIntervalHour
   );
 }
 
-export const orderWords = (version) =>
+// A later version keeps the order's start date, which must not read as the day that its own dose began.
+export const firstDayOf = ({ startDate, effectiveFrom }, timezone) => max([startDate, dayOf(effectiveFrom, timezone)]);
+
+export const orderWords = (version, timezone) =>
   joined([
     `${doseWords(version)}, ${scheduleWords(version)}`,
-    joined([`From ${dayWords(version.startDate)}`, dayWords(version.endDate)], ' to '),
+    joined([`From ${dayWords(firstDayOf(version, timezone))}`, dayWords(version.endDate)], ' to '),
     `Purpose: ${version.purpose || 'not recorded'}`,
     `Prescriber: ${version.prescriber || 'not recorded'}`,
   ]);

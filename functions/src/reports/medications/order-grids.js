@@ -17,7 +17,7 @@ const WARNING = { color: INK.warning, fillColor: INK.warningTint };
 // Marks are in lower case, so that none can be taken for someone's initials.
 export const MARKS = {
   refused: { mark: 'ref', meaning: 'refused', look: WARNING },
-  omitted: { mark: 'omit', meaning: 'not given, with a reason', look: WARNING },
+  omitted: { mark: 'omit', meaning: 'not given', look: WARNING },
   held: { mark: 'hold', meaning: 'on hold or away', look: { color: INK.muted } },
   cancelled: { mark: 'off', meaning: 'no longer ordered', look: { color: INK.muted } },
   overdue: {
@@ -42,7 +42,7 @@ function gridCell(cell, time) {
 
 const heightOf = ({ cells }) => Math.max(...cells.map((cell) => (cell ? linesOf(cell).length : 1)));
 
-function orderGrid({ version, rows, ending }, days) {
+function orderGrid({ version, words, rows, ending }, days) {
   const width = (PAGE_WIDTH.landscape - TIME_WIDTH - (days.length + 2) * RULE) / days.length;
   const instructions = version.instructions ? `Instructions: ${version.instructions}` : '';
   const small = { style: 'small', alignment: 'center', fillColor: INK.panel };
@@ -57,7 +57,7 @@ function orderGrid({ version, rows, ending }, days) {
         ],
         bold: true,
       },
-      joined([orderWords(version), isShort(instructions) && instructions], '\n'),
+      joined([words, isShort(instructions) && instructions], '\n'),
     ],
   };
   const body = [
@@ -83,7 +83,7 @@ function orderGrid({ version, rows, ending }, days) {
 const doseKey = ({ orderId, version }) => JSON.stringify([orderId, drugLabel(version), doseWords(version)]);
 
 /*
- * A grid for each order and dose: [{ orderId, version, rows, ending }]. An order that was in force has one even if the
+ * A grid for each order and dose: [{ orderId, version, words, rows, ending }]. An order that was in force has one even if the
  * month holds no dose of it, as with an as-needed drug that was never needed.
  */
 export function chartedOrders({ grid, orders, period, timezone, clock }) {
@@ -107,7 +107,7 @@ export function chartedOrders({ grid, orders, period, timezone, clock }) {
     const blank = (version.prn ? [null] : version.times).map((time) => ({ time, cells: grid.days.map(() => null) }));
     const ending = next && dayAt(until) <= period.to && `${next.stopped ? 'Stopped' : 'Changed'} ${clock.short(until)}`;
 
-    return { orderId, version, ending, rows: rowsOf[key] ?? blank };
+    return { orderId, version, words: orderWords(version, timezone), ending, rows: rowsOf[key] ?? blank };
   });
 
   return sortBy(

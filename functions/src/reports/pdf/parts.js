@@ -38,7 +38,10 @@ export const isShort = (text) => text.length < 600 && text.split('\n').length < 
 export const columnHeading = (text) => ({ text, bold: true, color: INK.muted, fillColor: INK.panel });
 
 // A cell that runs across a whole table.
-export const spanning = (cell, columns) => [{ ...cell, colSpan: columns }, ...Array(columns - 1).fill('')];
+export const spanning = (cell, columns) => [
+  { ...cell, colSpan: columns },
+  ...Array.from({ length: columns - 1 }, () => ({ text: '', border: cell.border })),
+];
 
 // The last column takes what `widths` leave. All are fixed, so that a long word wraps and cannot push a table off the page.
 export function table(pageWidth, widths, body, options) {
