@@ -5,6 +5,7 @@ import { useDispatch } from 'react-redux';
 import { MINUTE } from '#domain/days.js';
 import { limits } from '#domain/limits.js';
 import { useServices } from '#src/hooks/use-services.js';
+import { inBulk } from '#src/store/in-bulk.js';
 import { callServer } from '#src/store/server-requests.js';
 
 const START = { phase: 'choosing', files: [], preview: null, sentBatches: 0, failure: null };
@@ -70,13 +71,16 @@ export function useImport() {
   async function apply() {
     const { batches } = state.preview;
 
-    update({ phase: 'importing', failure: null });
-    try {
+    async function send() {
       for (let index = state.sentBatches; index < batches.length && open.current; index++) {
         await dispatch(callServer('applyImport', { packed: batches[index].packed }, { timeoutMs: 2 * MINUTE }));
         update({ sentBatches: index + 1 });
       }
+    }
 
+    update({ phase: 'importing', failure: null });
+    try {
+      await (batches.length > 1 ? dispatch(inBulk(send)) : send());
       update({ phase: 'finished', files: [] });
     } catch (error) {
       fail('stopped', error);

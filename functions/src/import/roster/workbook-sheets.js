@@ -1,14 +1,17 @@
 import { finished } from 'node:stream/promises';
 
-import { Refusal } from '../refusal.js';
+import { limits } from '../../../../domain/limits.js';
+import { checkCount, Refusal } from '../refusal.js';
+import { HEADER_WITHIN_ROWS } from './columns.js';
 
 // A roster of 20,000 rows and 30 columns unpacks to about half of this.
 const MAX_UNPACKED_BYTES = 60 * 1024 * 1024;
+const SLOW_TO_READ_BYTES = 10 * 1024 * 1024;
 const MAX_PARTS = 2000;
 const PADS_WITH_ZEROS = /^[^.,%]*00[^.,%]*$/;
 
 // A small archive can unpack to gigabytes. Each part is streamed to nowhere, which fails if it outgrows its stated size.
-async function checkUnpackedSize(bytes) {
+async function unpackedSize(bytes) {
   const { default: yauzl } = await import('yauzl');
   const archive = await yauzl.fromBufferPromise(bytes);
   let total = 0;
@@ -18,17 +21,26 @@ async function checkUnpackedSize(bytes) {
     if (total > MAX_UNPACKED_BYTES || archive.entryCount > MAX_PARTS) throw new Refusal('unpacksTooLarge');
     await finished((await archive.openReadStreamPromise(part)).resume());
   }
+
+  return total;
 }
 
 async function readSheets(bytes) {
-  await checkUnpackedSize(bytes);
+  const size = await unpackedSize(bytes);
 
   // Loaded on demand, or every function would pay for it at a cold start.
   const { formatValue, readXlsx } = await import('hucre');
-  const { sheets } = await readXlsx(bytes, {
-    readStyles: true,
-    sheets: ({ hidden, veryHidden }) => !hidden && !veryHidden,
-  });
+  const read = async (options) =>
+    (await readXlsx(bytes, { sheets: ({ hidden, veryHidden }) => !hidden && !veryHidden, ...options })).sheets;
+
+  // The top of a long sheet is enough to refuse it.
+  if (size > SLOW_TO_READ_BYTES) {
+    for (const { rows } of await read({ maxRows: limits.importRecords + 2 * HEADER_WITHIN_ROWS })) {
+      checkCount(rows.filter((row) => row.some(Boolean)).length - HEADER_WITHIN_ROWS);
+    }
+  }
+
+  const sheets = await read({ readStyles: true });
 
   function textOf(value, format) {
     if (value instanceof Date) return value.toJSON()?.slice(0, 10) ?? '#VALUE!';
