@@ -4,6 +4,7 @@ import { nextSlots } from './dose-slots.js';
 import { foldName } from './fold-text.js';
 import { holdAt, holdPeriods } from './holds.js';
 import { orderState, versionAt } from './order-versions.js';
+import { ordersOfDrug } from './same-drug.js';
 import { DOSE_WINDOW, wasGiven } from './slot-status.js';
 
 /** The version to give by. A dose that is given late follows the order as it stands by then. */
@@ -22,6 +23,23 @@ function timingConcern({ slotId, scheduledAt, givenAt }, order, timezone) {
   return next && givenAt > (scheduledAt + next.scheduledAt) / 2 && { name: 'nearNextDose', nextAt: next.scheduledAt };
 }
 
+// A drug that is stopped and written again as a new order must not come due a second time.
+function twinOf({ slotId, scheduledAt, givenAt }, { order, orders, entries }) {
+  const replaced = ordersOfDrug(order, orders).filter((one) => one.id !== order.id && versionAt(one, givenAt).stopped);
+  const wasThisDose = (other) =>
+    replaced.some(({ id }) => id === other.orderId) && Math.abs(other.scheduledAt - scheduledAt) <= 2 * DOSE_WINDOW;
+
+  return entries.find((other) => wasGiven(other) && (other.slotId === slotId || wasThisDose(other)));
+}
+
+function isUnordered(entry, order, version, timezone) {
+  const state = orderState(order, entry.givenAt, timezone);
+
+  if (entry.slotId) return state === 'stopped' && version.stopped;
+
+  return state !== 'active' || (!version.prn && order.versions.some(({ prn }) => prn));
+}
+
 /*
  * Why giving this dose needs a reason, as [{ name, …details }], gravest first. None of them forbids the entry, because what
  * really happened must always be recordable. `orders`, `entries` and `holds` are the client's.
@@ -32,13 +50,12 @@ export function doseConcerns(entry, { order, orders, entries, holds, timezone })
   if (entry.status !== 'given' || !version) return [];
 
   const others = entries.filter(({ id }) => id !== entry.id);
-  const twin = entry.slotId && others.find((other) => other.slotId === entry.slotId && wasGiven(other));
-  const state = orderState(order, entry.givenAt, timezone);
+  const twin = entry.slotId && twinOf(entry, { order, orders, entries: others });
   const hold = holdAt(holdPeriods(holds), { clientId: order.clientId, orderId: order.id }, entry.givenAt);
 
   return [
     twin && { name: 'alreadyGiven', other: twin },
-    (entry.slotId ? state === 'stopped' && version.stopped : state !== 'active') && { name: 'orderStopped' },
+    isUnordered(entry, order, version, timezone) && { name: 'orderStopped' },
     hold && { name: 'givenOnHold', hold },
     ...(entry.slotId
       ? [timingConcern(entry, order, timezone)]

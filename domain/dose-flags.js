@@ -34,11 +34,14 @@ export function doseFlags(entry, context) {
   const entries = context.entries.filter(
     (other) => other.givenAt <= entry.givenAt || other.createdAt < entry.createdAt,
   );
-  const concerns = new Set(doseConcerns(entry, { ...context, order, entries }).map(({ name }) => name));
+  const concerns = new Map(
+    doseConcerns(entry, { ...context, order, entries }).map((concern) => [concern.name, concern]),
+  );
+  const twin = concerns.get('alreadyGiven')?.other;
   const raised = {
     reaction: !NO_REACTION.test(foldName(entry.reaction ?? '')),
     overMaximum: concerns.has('overMaximum'),
-    tooSoon: concerns.has('tooSoon'),
+    tooSoon: concerns.has('tooSoon') || (twin && twin.orderId !== entry.orderId),
     orderStopped: concerns.has('orderStopped') || (scheduled && slotWasRemoved(entry, order, context.timezone)),
     givenOnHold: concerns.has('givenOnHold'),
     doseDiffers: concerns.has('doseDiffers') && differsFrom(versionAt(order, entry.givenAt), entry),

@@ -6,11 +6,26 @@ import { doseFlags, needsOnCall } from './dose-flags.js';
 import { withStop, withVersion } from './order-versions.js';
 
 const at = (hours) => Date.UTC(2026, 5, 1) + hours * HOUR;
-const FIELDS = { drugName: 'Ibuprofen', dose: 400, unit: 'mg', route: 'oral', times: ['08:00', '20:00'], startDate: '2026-01-01' };
+const FIELDS = {
+  drugName: 'Ibuprofen',
+  dose: 400,
+  unit: 'mg',
+  route: 'oral',
+  times: ['08:00', '20:00'],
+  startDate: '2026-01-01',
+};
 const orderOf = (id, fields) => ({ id, clientId: 'c', versions: withVersion(null, { ...FIELDS, ...fields }, 0) });
 const daily = orderOf('daily');
 const SLOT = { slotId: 'daily_2026-06-01_08:00', scheduledAt: at(8) };
-const given = (orderId, hours, fields) => ({ id: `${orderId}${hours}`, orderId, status: 'given', doseGiven: 400, givenAt: at(hours), createdAt: at(hours), ...fields });
+const given = (orderId, hours, fields) => ({
+  id: `${orderId}${hours}`,
+  orderId,
+  status: 'given',
+  doseGiven: 400,
+  givenAt: at(hours),
+  createdAt: at(hours),
+  ...fields,
+});
 const around = (order, rest) => ({ order, orders: [order], entries: [], holds: [], timezone: 'UTC', ...rest });
 const concerns = (entry, context) => doseConcerns(entry, context).map(({ name }) => name);
 
@@ -35,11 +50,19 @@ describe('a scheduled dose', () => {
   test.each([
     ['stopped before it', withStop(daily, at(7)), ['orderStopped']],
     ['stopped after it was given, before its time', withStop(daily, at(7.75)), []],
-    ['whose time was removed before it', withVersion(daily, { times: ['20:00'] }, at(7)), ['orderStopped']],
-    ['lowered before it', withVersion(daily, { dose: 200 }, at(7)), ['doseDiffers']],
-    ['lowered after it was given', withVersion(daily, { dose: 200 }, at(7.75)), []],
+    ['whose time was removed before it', withVersion(daily, { times: ['20:00'] }, at(7), 'UTC'), ['orderStopped']],
+    ['lowered before it', withVersion(daily, { dose: 200 }, at(7), 'UTC'), ['doseDiffers']],
+    ['lowered after it was given', withVersion(daily, { dose: 200 }, at(7.75), 'UTC'), []],
   ])('against an order %s', (name, versions, flags) => {
     expect(doseFlags(given('daily', 7.5, SLOT), around({ ...daily, versions }))).toEqual(flags);
+  });
+
+  test('on a new order that replaces one already given today is asked about', () => {
+    const old = { ...orderOf('old'), versions: withStop(orderOf('old'), at(8.2)) };
+    const context = around(daily, { orders: [daily, old], entries: [given('old', 8, { ...SLOT, slotId: 'old' })] });
+    const entry = given('daily', 8.5, SLOT);
+
+    expect([concerns(entry, context), doseFlags(entry, context)]).toEqual([['alreadyGiven'], ['tooSoon']]);
   });
 
   test('on a slot that a colleague gave needs a reason and a call, unless hers is voided', () => {
@@ -69,11 +92,23 @@ describe('an as-needed dose', () => {
   test.each([
     ['the same name', orderOf('other', { drugName: ' IBUPROFEN' }), ['tooSoon']],
     ['the same rxcui', orderOf('other', { drugName: 'Advil', rxcui: '5640' }), ['tooSoon']],
-    ['a link from the other order', { ...orderOf('other', { drugName: 'Advil' }), linkedOrderIds: ['prn'] }, ['tooSoon']],
+    [
+      'a link from the other order',
+      { ...orderOf('other', { drugName: 'Advil' }), linkedOrderIds: ['prn'] },
+      ['tooSoon'],
+    ],
     ['nothing in common', orderOf('other', { drugName: 'Metformin' }), []],
     ['another client', { ...orderOf('other'), clientId: 'd' }, []],
   ])('after a scheduled dose with %s', (name, other, expected) => {
-    expect(concerns(given('prn', 10), around(prn, { orders: [prn, other], entries: [given('other', 8)] }))).toEqual(expected);
+    expect(concerns(given('prn', 10), around(prn, { orders: [prn, other], entries: [given('other', 8)] }))).toEqual(
+      expected,
+    );
+  });
+
+  test('is flagged once its order has become a scheduled one', () => {
+    const versions = withVersion(prn, { prn: false, times: ['08:00'] }, at(9), 'UTC');
+
+    expect(doseFlags(given('prn', 12), around({ ...prn, versions }))).toEqual(['orderStopped']);
   });
 
   test('is not flagged for a dose that was given and recorded after it', () => {

@@ -1,13 +1,15 @@
 /** Holds as periods: each hold or absence with `until`, its own end or an earlier ending, and Infinity while it is open. */
 export function holdPeriods(holds) {
+  // One that the server turned down must not go on hiding doses on its author's phone.
+  const standing = holds.filter(({ deleted, sync }) => !deleted && sync !== 'refused');
   const endings = new Map();
 
-  for (const { endsHoldId, startAt, deleted } of holds) {
-    if (endsHoldId && !deleted) endings.set(endsHoldId, Math.min(startAt, endings.get(endsHoldId) ?? Infinity));
+  for (const { endsHoldId, startAt } of standing) {
+    if (endsHoldId) endings.set(endsHoldId, Math.min(startAt, endings.get(endsHoldId) ?? Infinity));
   }
 
-  return holds
-    .filter(({ kind, deleted }) => kind !== 'end' && !deleted)
+  return standing
+    .filter(({ kind }) => kind !== 'end')
     .map((hold) => ({ ...hold, until: Math.min(hold.endAt ?? Infinity, endings.get(hold.id) ?? Infinity) }));
 }
 

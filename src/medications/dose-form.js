@@ -82,7 +82,11 @@ export function doseFormSchema({ clock, timezone, asNeeded, original, needsReaso
       requiredWhen('route', isGiving),
       requiredWhen('refusalReason', isRefusal, 'medications:form.errors.refusalReason'),
       requiredWhen('prnReason', (values) => asNeeded && isGiving(values)),
-      requiredWhen('varianceReason', needsReason, 'medications:form.errors.varianceReason'),
+      requiredWhen(
+        'varianceReason',
+        (values) => values.timing && needsReason(values),
+        'medications:form.errors.varianceReason',
+      ),
       requiredWhen('changeReason', () => needsChangeReason),
     );
 }

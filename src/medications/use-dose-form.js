@@ -46,8 +46,7 @@ export function useDoseForm({ context, slot, original }) {
   // While the time or the amount is unreadable, the checks that depend on it have nothing to say.
   function entryOf(values, at) {
     const entry = { ...base, ...fieldsFrom(values, at) };
-    const timed = values.timing && typeof entry.givenAt === 'number';
-    const givenAt = timed ? entry.givenAt : Math.min(base.scheduledAt ?? at, at);
+    const givenAt = typeof entry.givenAt === 'number' ? entry.givenAt : Math.min(base.scheduledAt ?? at, at);
     const { dose } = versionToGive(order, { ...base, givenAt });
 
     return { ...entry, givenAt, doseGiven: typeof entry.doseGiven === 'number' ? entry.doseGiven : dose };
@@ -86,7 +85,7 @@ export function useDoseForm({ context, slot, original }) {
   });
   const values = useWatch({ control: form.control });
   const entry = entryOf(values, now);
-  const version = versionToGive(order, values.timing ? entry : { ...base, givenAt: now });
+  const version = versionToGive(order, entry);
 
   return {
     form,

@@ -39,7 +39,8 @@ async function suspectClientIds(database, agency, { from, until }) {
  * that a slot which reopens meanwhile is looked at again, and `until` moves last, so that a failed sweep is repeated.
  */
 export async function sweepAgency({ database, agency, now }) {
-  const transact = (work) => inUnit(database, { agency, now }, work);
+  // Phones look only a few minutes behind their cursor, so each write is stamped as it is made.
+  const transact = (work) => inUnit(database, { agency, now: Date.now() }, work);
   const overdue = Math.floor((now - DOSE_WINDOW) / MINUTE) * MINUTE + 1;
   const first = { id: SWEEP.id, since: overdue - DAY, until: overdue - DAY, claimed: 0 };
   const advance = (field, to) =>

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { makeStyles } from '@rneui/themed';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { fullName } from '#domain/clients.js';
 import { Button } from '#src/components/button.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { Section } from '#src/components/layout/section.jsx';
@@ -16,9 +18,22 @@ import { WithDose } from '#src/components/medications/with-dose.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { FormScreen } from '#src/forms/form-screen.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
+import { useServices } from '#src/hooks/use-services.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { useDoseForm } from '#src/medications/use-dose-form.js';
 import { routes } from '#src/navigation/routes.js';
+
+const DOUBLE_TAP_MS = 400;
+
+// "Given" can open under the thumb, where the second half of a double tap on a slot would record the dose.
+function useJustOpened() {
+  const { clock } = useServices();
+  const [justOpened, setJustOpened] = useState(true);
+
+  useEffect(() => clock.after(DOUBLE_TAP_MS, () => setJustOpened(false)), [clock]);
+
+  return justOpened;
+}
 
 function AdministrationForm({ context, slot }) {
   const styles = useStyles();
@@ -26,9 +41,11 @@ function AdministrationForm({ context, slot }) {
   const format = useFormat();
   const today = useToday();
   const navigation = useNavigation();
+  const justOpened = useJustOpened();
   const dose = useDoseForm({ context, slot });
   const { form, entry, version, concerns, now } = dose;
   const refusing = entry.status === 'refused';
+  const when = slot ? whenLabel(format, slot.scheduledAt, today) : t('medications:asNeeded.title');
   const earlier = slot?.entries.filter(({ id }) => id !== entry.id) ?? [];
   const explain = () => navigation.replace(routes.omission, { orderId: slot.orderId, slotId: slot.id, day: slot.day });
 
@@ -64,12 +81,9 @@ function AdministrationForm({ context, slot }) {
     <FormScreen
       footer={otherOutcomes}
       form={form}
+      saveDisabled={justOpened}
       saveLabel={refusing ? t('medications:form.saveRefusal') : t('medications:status.given')}
-      subtitle={
-        slot
-          ? t('medications:form.scheduled', { when: whenLabel(format, slot.scheduledAt, today) })
-          : t('medications:asNeeded.title')
-      }
+      subtitle={`${fullName(context.client)} · ${when}`}
       title={refusing ? t('medications:form.refusalTitle') : t('medications:form.title')}
     >
       <ClientHeading client={context.client} />

@@ -78,14 +78,15 @@ function Dose({ entry, context }) {
   const { orderId, slotId, day, voided } = entry;
   const others = context.entries.filter((other) => slotId && other.slotId === slotId && other.id !== entry.id);
   const mayStillGive = slotId && !voided && !locked && leadingEntry([entry, ...others]).status === 'refused';
+  const urgent = needsOnCall(entry, context);
   const unsent = [entry, ...others].find(({ sync }) => sync);
 
   return (
     <Screen footer={mayChange && !voided ? <Changes entry={entry} /> : null} title={t('medications:dose.title')}>
       <ClientHeading client={context.client} />
       <EntryCard still entry={entry} today={today} />
-      <FlagList flags={shownDoseFlags(entry, context).filter((flag) => flag !== 'refusedDose')} />
-      {needsOnCall(entry, context) ? <OnCallNotice record={unsent ?? entry} /> : null}
+      <FlagList compact={urgent} flags={shownDoseFlags(entry, context).filter((flag) => flag !== 'refusedDose')} />
+      {urgent ? <OnCallNotice record={unsent ?? entry} /> : null}
       <RecordFields record={pick(entry, DETAILS)} />
       {mayStillGive ? (
         <Button

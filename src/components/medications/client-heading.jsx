@@ -1,3 +1,4 @@
+import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 
 import { fullName } from '#domain/clients.js';
@@ -10,6 +11,7 @@ import { useFormat } from '#src/hooks/use-format.js';
 
 /** Says whose doses follow. */
 export function ClientHeading({ client }) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
 
@@ -17,12 +19,18 @@ export function ClientHeading({ client }) {
     <Row gap="md">
       <Avatar name={fullName(client)} />
       <Column grow gap="xs">
-        <Text variant="strong">
-          {fullName(client)}
-          <Text variant="detail">{`  ${t('medications:born', { date: format.date(client.dob) }).replaceAll(' ', '\u00a0')}`}</Text>
-        </Text>
+        <Row wrap align="baseline" style={styles.name}>
+          <Text style={styles.words} variant="strong">
+            {fullName(client)}
+          </Text>
+          <Text style={styles.words} variant="detail">
+            {t('medications:born', { date: format.date(client.dob) })}
+          </Text>
+        </Row>
         <Allergies client={client} />
       </Column>
     </Row>
   );
 }
+
+const useStyles = makeStyles(() => ({ name: { rowGap: 0 }, words: { maxWidth: '100%' } }));

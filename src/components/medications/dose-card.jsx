@@ -7,6 +7,7 @@ import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { syncLabelKey } from '#src/components/sync-badge.jsx';
 import { Text } from '#src/components/text.jsx';
+import { useFormat } from '#src/hooks/use-format.js';
 
 import { StatusChip } from './status-chip.jsx';
 
@@ -14,30 +15,31 @@ import { StatusChip } from './status-chip.jsx';
 export function DoseCard({ when, status, drug, dose, note, warning, record, onPress }) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const format = useFormat();
   const struck = status === 'voided' && styles.struck;
-  const signed = record ? [record.authorName, t(syncLabelKey(record))] : [];
+  const signed = record
+    ? [record.authorName, format.time(record.givenAt ?? record.createdAt), t(syncLabelKey(record))]
+    : [];
 
   return (
     <Card
-      label={[drug, when, status && t(`medications:status.${status}`), dose, warning, note, ...signed]}
+      label={[drug, when, status && t(`medications:status.${status}`), dose, note, warning, ...signed]}
       style={styles.card}
       onPress={onPress}
     >
-      {when ? (
+      <Column gap="xs" style={styles.head}>
+        <Text style={struck} variant="heading">
+          {drug}
+        </Text>
         <Row between wrap gap="xs">
-          <Text tabular color="muted" style={struck} variant="label">
+          <Text tabular color="muted" style={[styles.when, struck]} variant="label">
             {when}
           </Text>
           {status ? <StatusChip status={status} /> : null}
         </Row>
-      ) : null}
-      <Column style={styles.words}>
-        <Text style={struck} variant="heading">
-          {drug}
-        </Text>
-        {dose ? <Text style={struck}>{dose}</Text> : null}
-        {note ? <Text variant="detail">{note}</Text> : null}
       </Column>
+      {dose ? <Text style={struck}>{dose}</Text> : null}
+      {note ? <Text variant="detail">{note}</Text> : null}
       {warning ? (
         <Text color="danger" variant="label">
           {warning}
@@ -49,7 +51,9 @@ export function DoseCard({ when, status, drug, dose, note, warning, record, onPr
 }
 
 const useStyles = makeStyles(({ spacing }) => ({
-  card: { gap: spacing.xs, paddingVertical: spacing.md },
-  words: { gap: 0 },
+  card: { gap: spacing.xs / 2, paddingVertical: spacing.md },
+  // The eye scans a list by its times, but a screen reader should say the drug first.
+  head: { flexDirection: 'column-reverse' },
+  when: { maxWidth: '100%' },
   struck: { textDecorationLine: 'line-through' },
 }));
