@@ -13,7 +13,7 @@ export function Stat({ label, value, detail, tone, style, onPress }) {
       <Text color={color ?? 'muted'} variant="label">
         {label}
       </Text>
-      <Text tabular color={color} variant={String(value).length > 8 ? 'heading' : 'figure'}>
+      <Text tabular color={color} style={styles.value} variant="figure">
         {value}
       </Text>
       {detail ? <Text variant="detail">{detail}</Text> : null}
@@ -23,4 +23,6 @@ export function Stat({ label, value, detail, tone, style, onPress }) {
 
 const useStyles = makeStyles(({ spacing }) => ({
   tile: { alignSelf: 'stretch', flexBasis: '40%', flexGrow: 1, flexShrink: 1, gap: spacing.xs, padding: spacing.md },
+  // A week's hours and minutes fit half a small screen at this size.
+  value: { fontSize: 22, lineHeight: 28 },
 }));

@@ -19,7 +19,7 @@ export const notBefore = (end, start, message = 'validation:endBeforeStart') =>
 
 /** The message for a check that names none, so that zod's own English never reaches the screen. */
 export function defaultMessage({ code, expected, inclusive, input, minimum, origin }) {
-  if (isBlank(input) || input.length === 0) return 'validation:required';
+  if (isBlank(input) || input === false || input.length === 0) return 'validation:required';
   if (expected === 'int') return 'validation:wholeNumber';
   if (code === 'too_big') return origin === 'string' ? 'validation:tooLong' : 'validation:outOfRange';
   if (code === 'too_small') return minimum === 0 && !inclusive ? 'validation:positive' : 'validation:outOfRange';

@@ -3,7 +3,7 @@ import moment from 'moment-timezone';
 
 import { DAY, dayOf, daysBetween, HOUR, MINUTE, timeOf } from '#domain/days.js';
 
-import { i18n, MOMENT_LOCALES } from './i18n.js';
+import { i18n } from './i18n.js';
 
 const NEAR_DAYS = { '-1': 'common:yesterday', 0: 'common:today', 1: 'common:tomorrow' };
 const NOTHING = '—';
@@ -19,7 +19,7 @@ function createFormat(language, timezone) {
 
   // A long list repeats few days and times, so each is spelled once.
   function speller(read, given, pattern) {
-    const spell = memoize((text) => moment.utc(text, given).locale(MOMENT_LOCALES[language]).format(pattern));
+    const spell = memoize((text) => moment.utc(text, given).locale(language).format(pattern));
 
     return (when) => (when == null ? NOTHING : spell(read(when)));
   }

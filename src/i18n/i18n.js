@@ -1,6 +1,5 @@
 // Hermes has no Intl.PluralRules, which i18next needs.
 import 'intl-pluralrules';
-import 'moment/locale/es-us.js';
 
 import i18next from 'i18next';
 import moment from 'moment-timezone';
@@ -8,10 +7,9 @@ import { initReactI18next } from 'react-i18next';
 
 import { en } from './en.js';
 import { es } from './es.js';
+import { spanishCalendar } from './spanish-calendar.js';
 
 const CHOICE_KEY = 'language';
-
-export const MOMENT_LOCALES = { en: 'en', es: 'es-us' };
 
 // Each language is named in itself, so that someone who cannot read the present one finds her own.
 export const LANGUAGES = [
@@ -23,7 +21,8 @@ export const PHONE_LANGUAGE = 'phone';
 
 export const i18n = i18next.createInstance().use(initReactI18next);
 
-i18n.on('languageChanged', (language) => moment.locale(MOMENT_LOCALES[language]));
+moment.defineLocale('es', spanishCalendar);
+i18n.on('languageChanged', (language) => moment.locale(language));
 i18n.init({
   resources: { en, es },
   lng: 'en',

@@ -1,11 +1,16 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { useContext } from 'react';
+
+import { Column } from '#src/components/layout/column.jsx';
 
 import { ScreensContext } from './screens-context.js';
 import { TabBar } from './tab-bar.jsx';
 
 const Tab = createBottomTabNavigator();
 const OPTIONS = { freezeOnBlur: true, headerShown: false };
+
+const sceneLayout = ({ children }) => <Scene>{children}</Scene>;
 
 export function MainTabs() {
   return <Tabs backBehavior="firstRoute" kind="tab" />;
@@ -25,6 +30,7 @@ function Tabs({ kind, params, backBehavior }) {
   return (
     <Tab.Navigator
       backBehavior={backBehavior}
+      screenLayout={sceneLayout}
       screenOptions={OPTIONS}
       tabBar={(bar) => <TabBar {...bar} tabs={tabs} />}
     >
@@ -32,5 +38,16 @@ function Tabs({ kind, params, backBehavior }) {
         <Tab.Screen key={name} component={component} initialParams={params} name={name} />
       ))}
     </Tab.Navigator>
+  );
+}
+
+// A hidden tab stays mounted. The navigator hides it from screen readers, and this keeps a browser's keyboard out too.
+function Scene({ children }) {
+  const focused = useIsFocused();
+
+  return (
+    <Column grow inert={!focused}>
+      {children}
+    </Column>
   );
 }
