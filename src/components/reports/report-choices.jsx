@@ -9,18 +9,19 @@ import { foldName } from '#domain/fold-text.js';
 import { reports } from '#domain/reports.js';
 import { DateRange } from '#src/components/date-range.jsx';
 import { FieldFrame } from '#src/components/field-frame.jsx';
+import { Column } from '#src/components/layout/column.jsx';
 import { Select } from '#src/components/select.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
 import { useToday } from '#src/hooks/use-today.js';
 
-// The first of each is chosen to begin with.
+// The first of each is chosen to begin with. A third would push "Other dates" off a small screen.
 export const PRESETS = {
-  timesheet: ['lastWeek', 'thisWeek', 'lastMonth'],
-  visitVerification: ['lastWeek', 'thisWeek', 'lastMonth'],
+  timesheet: ['lastWeek', 'thisWeek'],
+  visitVerification: ['lastWeek', 'thisWeek'],
   medicationRecord: ['thisMonth'],
-  auditPacket: ['lastMonth', 'thisMonth', 'last90'],
+  auditPacket: ['lastMonth', 'last90'],
   fhirRecord: ['last90', 'last30'],
 };
 
@@ -49,10 +50,12 @@ export function ReportChoices({ request, clientError, onChange }) {
         <MonthChoice value={monthOf(request.from)} onChange={(month) => onChange(monthRange(month))} />
       ) : (
         <FieldFrame label={t('common:range.label')}>
-          <Text tabular variant="heading">
-            {periodLabel(format, request)}
-          </Text>
-          <DateRange maxDays={maxDays} presets={PRESETS[request.report]} value={request} onChange={onChange} />
+          <Column gap="md">
+            <Text tabular variant="heading">
+              {periodLabel(format, request)}
+            </Text>
+            <DateRange maxDays={maxDays} presets={PRESETS[request.report]} value={request} onChange={onChange} />
+          </Column>
         </FieldFrame>
       )}
     </>
