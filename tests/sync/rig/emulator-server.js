@@ -1,8 +1,9 @@
+import { grantClaims } from '#functions/accounts/claims.js';
 import { firestoreDatabase } from '#functions/records/database.js';
 import { toFirestore } from '#functions/records/firestore-codec.js';
 import { randomId } from '#functions/records/stored.js';
 import { connectAs } from '#tests/support/agency.js';
-import { db } from '#tests/support/servers.js';
+import { auth, db } from '#tests/support/servers.js';
 
 // The emulators in place of the server in memory: real rules, functions and SDKs, which keep real time.
 export async function createEmulatorServer() {
@@ -17,6 +18,7 @@ export async function createEmulatorServer() {
     failures: [],
     start: Date.now(),
     now: Date.now,
+    grantClaims: (user) => grantClaims(auth, user),
 
     async signIn(user) {
       const backend = await connectAs(user);

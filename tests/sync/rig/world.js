@@ -98,7 +98,7 @@ export async function createWorld({ seed = 1, server = createMemoryServer() } = 
     changeMember: ({ id }, changes) =>
       transact(async (unit) =>
         changeMember(unit, await unit.get('users', id), changes, { actor: staff.owner, action: 'edit' }),
-      ),
+      ).then(server.grantClaims),
 
     // A new phone on which this person has signed in and finished her first sync.
     async phoneOf(name) {
