@@ -86,6 +86,9 @@ export async function createWorld({ seed = 1, server = createMemoryServer() } = 
       return Object.fromEntries(await Promise.all(rows));
     },
 
+    addOld: (entity, clientId, ago, count = 1) =>
+      add(Array(count).fill([entity, sample(entity, clientId, time.now() - ago)]), ago),
+
     addClient: (id, programIds, ago) =>
       add(
         [
