@@ -1,5 +1,4 @@
 import countBy from 'lodash/countBy.js';
-import times from 'lodash/times.js';
 import { beforeEach, expect, test } from 'vitest';
 
 import { addDays, DAY, HOUR, MINUTE } from '#domain/days.js';
@@ -117,15 +116,15 @@ test("a supervisor's phone lets go of the agency's doses after a week, but not o
   expect(await priya.read('medAdmins', day)).toHaveLength(2);
 });
 
-test("a first sync whose first call gets no answer still leaves the agency's old doses on the server", async () => {
+test("a first sync whose first call gets no answer still leaves the agency's old incidents on the server", async () => {
   const phone = createDevice(world);
   let calls = 0;
 
-  await world.addOld('medAdmins', 'eleanor', 100 * DAY);
+  await world.addOld('incidents', 'eleanor', 100 * DAY);
   phone.onRequest = (kind) => (phone.faults.lostAnswers = Number(kind === 'call' && (calls += 1) === 1));
   await phone.signIn(world.staff.dana);
   await world.time.pass(2 * MINUTE);
 
   expect(await phone.read('clients')).toHaveLength(3);
-  expect(await phone.read('medAdmins')).toEqual([]);
+  expect(await phone.read('incidents')).toEqual([]);
 });

@@ -69,8 +69,8 @@ test('a record that the server fails on holds up only what builds on it, in whic
   );
 
   for (let i = 0; i < limits.itemsPerPush; i += 1) await record('incidents');
-  await phone.edit('visits', visit, clockOut(phone.now() + MINUTE));
   await record('waiverNotes', { visitId: visit.id });
+  await phone.edit('visits', visit, clockOut(phone.now() + MINUTE));
   await reconnect();
 
   expect(await world.all('incidents')).toHaveLength(limits.itemsPerPush);

@@ -59,7 +59,7 @@ export const mishaps = {
   },
 
   async damageBucket({ device, world }) {
-    const values = device.disk.contents.databases[`records-${device.userId}`];
+    const values = device.disk.contents.databases[`records-${device.userId}`] ?? {};
     const key = world.random.pick(Object.keys(values));
 
     device.kill();
