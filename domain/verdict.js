@@ -4,6 +4,14 @@ import { changedFields, sameValue, valuesOf } from './revisions.js';
 
 const refused = (cause) => ({ status: 'refused', cause });
 
+// The revision does not tell all: her own earlier edit may have been merged with a change that she had not seen, and a lost
+// clock-out ends a visit without a new revision.
+function isStale({ entity, base, before }, current) {
+  const unseen = changedFields(current, before ?? {});
+
+  return base !== current.rev || (entities[entity].edits === 'latest' ? unseen.length > 0 : unseen.includes('status'));
+}
+
 function judgeCompetingEdit({ item, current, changes }) {
   const { edits, guarded = [], owner } = entities[item.entity];
 
@@ -31,9 +39,7 @@ function judgeEdit({ item, current, user, now, timezone, bornInThisPush }) {
   const { entity, record, reason } = item;
   const fields = item.before ? Object.keys(item.before) : changedFields(current, record);
   const changes = valuesOf(record, fields);
-  // An edit made on her own earlier one is stale too, if that was merged with a change that she had not seen.
-  const unseen = entities[entity].edits === 'latest' && changedFields(current, item.before ?? {}).length > 0;
-  const stale = item.base !== current.rev || unseen;
+  const stale = isStale(item, current);
 
   if (fixedFields(entity).some((field) => !sameValue(record[field], current[field]))) return refused('foreign');
 

@@ -83,3 +83,12 @@ test('a waiver note can be edited only in the push that brings it', () => {
   expect(outcome(edited('waiverNotes', { bornInThisPush: true }))).toBe('applied');
   expect(outcome(edited('waiverNotes'))).toBe('held: locked');
 });
+
+test('a clock-out for a visit that a lost clock-out has already ended is a conflict', () => {
+  const record = { ...SEEN, inAt: NOW, status: 'closed', outAt: NOW + 10 };
+  const item = { entity: 'visits', record, base: 'first', before: { status: 'open', outAt: null } };
+
+  expect(outcome(judge({ item, current: { ...record, outAt: null, rev: 'first' }, user: maria, now: NOW }))).toBe(
+    'conflict: stale',
+  );
+});

@@ -99,8 +99,15 @@ function fateOf(save, facts) {
   const heldWhole = server.conflicts.some(
     ({ changes }) => changes?.id === id && changes.updatedAt > save.record.updatedAt,
   );
+  // A refused edit leaves the phone once its author has changed the same fields again.
+  const redone = ledger
+    .slice(ledger.indexOf(save) + 1)
+    .filter((other) => other.id === id && other.device === save.device && other.userId === save.userId)
+    .flatMap(fieldsOf);
+  const corrected =
+    save.original && deservesRefusal(save, facts) && fieldsOf(save).every((field) => redone.includes(field));
 
-  return folded || heldWhole ? 'replaced by a later edit' : 'LOST';
+  return folded || heldWhole || corrected ? 'replaced by a later edit' : 'LOST';
 }
 
 function cameFromNowhere({ ledger, server }, ownerId) {
