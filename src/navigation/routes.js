@@ -28,7 +28,7 @@ export const routes = {
   clientMedications: 'ClientMedications',
   clientNotes: 'ClientNotes',
   clientBehavior: 'ClientBehavior',
-  clientGoals: 'ClientGoals',
+  clientGoals: 'ClientGoals', // { goalId? }: the goal to show first
   clientWaiverNotes: 'ClientWaiverNotes',
   clientVisits: 'ClientVisits',
 
@@ -40,7 +40,8 @@ export const routes = {
 
   goalEditor: 'GoalEditor', // { clientId, id? }
   waiverNote: 'WaiverNote', // { clientId, id, day }
-  waiverNoteEditor: 'WaiverNoteEditor', // { clientId, visitId?, day? }
+  waiverNoteEditor: 'WaiverNoteEditor', // { clientId, visitId?, day? }, or { clientId, id, day } for an unsent note
+  waiverAddendum: 'WaiverAddendum', // { clientId, id, day }: the note
 
   clientEditor: 'ClientEditor', // { id? }
   locationEditor: 'LocationEditor', // { clientId, id? }

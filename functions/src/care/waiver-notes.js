@@ -4,6 +4,10 @@ import { waiverNoteFlags } from '../../../domain/waiver-units.js';
 
 const notesOn = (unit, visitId) => unit.find('waiverNotes', [['visitId', '==', visitId]]);
 
+async function reflagNotes(unit, visitId, annotate) {
+  for (const note of await notesOn(unit, visitId)) await annotate(unit, 'waiverNotes', note);
+}
+
 const billingOf = (visit) => [visitSpan(visit), isOpen(visit), visit.deleted, visit.programId];
 
 export const waiverNoteRules = {
@@ -18,11 +22,12 @@ export const waiverNoteRules = {
   },
 
   flags: (note, gathered) => waiverNoteFlags(note, gathered),
+
+  // A note from a phone that was offline may take units that a later one has already claimed.
+  after: (unit, { visitId }, { annotate }) => reflagNotes(unit, visitId, annotate),
 };
 
 // A visit that ends, is corrected or is removed may no longer cover its notes' units, or may cover them again.
 export async function recheckWaiverNotes(unit, visit, { before, annotate }) {
-  if (!before || sameValue(billingOf(before), billingOf(visit))) return;
-
-  for (const note of await notesOn(unit, visit.id)) await annotate(unit, 'waiverNotes', note);
+  if (before && !sameValue(billingOf(before), billingOf(visit))) await reflagNotes(unit, visit.id, annotate);
 }

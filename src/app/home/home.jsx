@@ -9,6 +9,7 @@ import { PunchFailure } from '#src/components/clock/punch-failure.jsx';
 import { RunningVisit } from '#src/components/clock/running-visit.jsx';
 import { usePunch } from '#src/components/clock/use-punch.js';
 import { usePunchScroll } from '#src/components/clock/use-punch-scroll.js';
+import { TopGoals } from '#src/components/goals/top-goals.jsx';
 import { HoursSummary } from '#src/components/home/hours-summary.jsx';
 import { NextVisit } from '#src/components/home/next-visit.jsx';
 import { SinceLastVisit } from '#src/components/home/since-last-visit.jsx';
@@ -82,6 +83,7 @@ export function HomeScreen({ navigation }) {
       <DoseSummary userId={userId} />
       <HoursSummary userId={isSupervisor ? userId : user.id} />
       <IncidentSummary userId={userId} />
+      <TopGoals userId={userId} />
     </Screen>
   );
 }

@@ -1,0 +1,88 @@
+import sortBy from 'lodash/sortBy.js';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '#src/components/button.jsx';
+import { Byline } from '#src/components/byline.jsx';
+import { Card } from '#src/components/card.jsx';
+import { RowGroup } from '#src/components/layout/row-group.jsx';
+import { Screen } from '#src/components/layout/screen.jsx';
+import { Section } from '#src/components/layout/section.jsx';
+import { ListRow } from '#src/components/list-row.jsx';
+import { Notice } from '#src/components/notice.jsx';
+import { FlagList } from '#src/components/records/flag-list.jsx';
+import { MissingRecord } from '#src/components/records/missing-record.jsx';
+import { Text } from '#src/components/text.jsx';
+import { ValueRow } from '#src/components/value-row.jsx';
+import { useVisitWords } from '#src/components/visits/use-visit-words.js';
+import { useClientName } from '#src/hooks/use-client-name.js';
+import { useFormat } from '#src/hooks/use-format.js';
+import { useRecord } from '#src/hooks/use-record.js';
+import { useRecords } from '#src/hooks/use-records.js';
+import { routes } from '#src/navigation/routes.js';
+
+export function WaiverNoteScreen({ navigation, route: { params } }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const words = useVisitWords();
+  const { clientId, id, day } = params;
+  const clientName = useClientName(clientId);
+  const result = useRecord('waiverNotes', params);
+  const note = result.record;
+  const { record: visit } = useRecord('visits', { id: note?.visitId, day, clientId });
+  const { records } = useRecords('addenda', { clientId, from: day, to: day });
+  const addenda = sortBy(records, 'createdAt').filter(({ waiverNoteId }) => waiverNoteId === id);
+  const title = t('fields:entity.waiverNotes');
+
+  if (!note) return <MissingRecord result={result} title={title} />;
+
+  const action = (
+    <Button
+      icon={note.sync ? 'pencil-outline' : 'plus'}
+      title={note.sync ? t('common:edit') : t('waiver:addendum.add')}
+      variant="outline"
+      onPress={() => navigation.navigate(note.sync ? routes.waiverNoteEditor : routes.waiverAddendum, params)}
+    />
+  );
+
+  return (
+    <Screen footer={action} subtitle={clientName} title={title}>
+      <FlagList flags={note.flags} />
+      <Byline record={note} />
+      <RowGroup>
+        {visit ? (
+          <ListRow
+            detail={words.span(visit)}
+            icon="clock-outline"
+            title={t('waiver:visitOn', { day: format.day(day) })}
+            onPress={() => navigation.navigate(routes.visit, { id: visit.id, day })}
+          />
+        ) : (
+          <ValueRow label={t('fields:entity.visits')} value={format.date(day)} />
+        )}
+        <ValueRow label={t('fields:name.serviceCode')} value={note.serviceCode} />
+        <ValueRow label={t('fields:name.units')} value={format.number(note.units)} />
+      </RowGroup>
+      {['activities', 'response'].map((key) => (
+        <Section key={key} gap="xs" title={t(`fields:name.${key}`)}>
+          <Text>{note[key]}</Text>
+        </Section>
+      ))}
+      <Notice
+        icon={note.sync ? 'draw' : 'lock-outline'}
+        message={note.sync ? t('waiver:editableUntilSent') : t('waiver:readOnly')}
+        title={t('waiver:attestedBy', { name: note.authorName })}
+        tone="neutral"
+      />
+      {addenda.length > 0 ? (
+        <Section title={t('waiver:addendum.title')}>
+          {addenda.map((addendum) => (
+            <Card key={addendum.id}>
+              <Text>{addendum.text}</Text>
+              <Byline record={addendum} />
+            </Card>
+          ))}
+        </Section>
+      ) : null}
+    </Screen>
+  );
+}

@@ -1,0 +1,93 @@
+import union from 'lodash/union.js';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { MINUTE } from '#domain/days.js';
+import { isOpen, lacksEnd, visitSpan } from '#domain/visit-span.js';
+import { billableTime, isOutsideWaiver } from '#domain/waiver-units.js';
+import { Notice } from '#src/components/notice.jsx';
+import { useVisitWords } from '#src/components/visits/use-visit-words.js';
+import { NumberField } from '#src/forms/number-field.jsx';
+import { SelectField } from '#src/forms/select-field.jsx';
+import { TextField } from '#src/forms/text-field.jsx';
+import { useFormat } from '#src/hooks/use-format.js';
+import { every, useNow } from '#src/hooks/use-now.js';
+import { useRecord } from '#src/hooks/use-record.js';
+
+const codesOf = (terms) => union([terms?.visit.serviceCode], terms?.program?.serviceCodes).filter(Boolean);
+
+// What choosing a visit fills in: the code that it was clocked under, and the units that it has left.
+export function billingDefaults(terms) {
+  const codes = codesOf(terms);
+
+  return {
+    visitId: terms?.visit.id ?? null,
+    serviceCode: terms?.visit.serviceCode ?? (codes.length === 1 ? codes[0] : ''),
+    units: terms?.left || null,
+  };
+}
+
+export function BillingFields({ form, visits, clientId, visitIsFixed }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const words = useVisitWords();
+  const { control } = form;
+  const { record: client } = useRecord('clients', { id: clientId });
+  const terms = visits.termsOf(useWatch({ control, name: 'visitId' }));
+  const now = useNow(every(MINUTE, terms ? visitSpan(terms.visit).start : 0));
+  const codes = codesOf(terms).map((code) => ({ value: code, label: code }));
+  const code = { control, name: 'serviceCode', label: t('fields:name.serviceCode') };
+
+  const options = visits.records.map((visit) => ({
+    value: visit.id,
+    label: `${format.nearDay(visit.day, now)}, ${words.span(visit)}`,
+    detail: [visit.authorName, visits.termsOf(visit.id).used > 0 && t('waiver:form.hasNote')]
+      .filter(Boolean)
+      .join(' · '),
+  }));
+
+  function follow(visitId) {
+    for (const [name, value] of Object.entries(billingDefaults(visits.termsOf(visitId)))) form.setValue(name, value);
+    form.clearErrors(['serviceCode', 'units']);
+  }
+
+  function unitsHint({ visit, most, used }) {
+    if (lacksEnd(visit)) return t('waiver:form.noEnd');
+
+    const length = format.duration(billableTime(visit, now));
+    const allows = t(isOpen(visit) ? 'waiver:form.allowsSoFar' : 'waiver:form.allows', {
+      length,
+      units: t('waiver:units', { count: most }),
+    });
+
+    return used > 0 ? `${allows} ${t('waiver:form.used', { used })}` : allows;
+  }
+
+  return (
+    <>
+      <SelectField
+        control={control}
+        disabled={visitIsFixed}
+        label={t('fields:entity.visits')}
+        name="visitId"
+        options={options}
+        onChange={follow}
+      />
+      {terms && client && isOutsideWaiver(client, terms.visit.day) ? (
+        <Notice message={t('waiver:form.outsideWaiver')} tone="warning" />
+      ) : null}
+      {codes.length > 0 ? (
+        <SelectField {...code} options={codes} />
+      ) : (
+        <TextField {...code} autoCapitalize="characters" />
+      )}
+      <NumberField
+        whole
+        control={control}
+        hint={terms ? unitsHint(terms) : undefined}
+        label={t('fields:name.units')}
+        name="units"
+      />
+    </>
+  );
+}

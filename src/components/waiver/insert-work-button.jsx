@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+
+import { addDays, dayOf } from '#domain/days.js';
+import { TRIAL_RESULTS } from '#domain/schemas/goals.js';
+import { visitSpan } from '#domain/visit-span.js';
+import { workDuring } from '#domain/visit-work.js';
+import { Button } from '#src/components/button.jsx';
+import { amountLabel } from '#src/components/medications/describe.js';
+import { useAccount } from '#src/hooks/use-account.js';
+import { useFormat } from '#src/hooks/use-format.js';
+import { useRecords } from '#src/hooks/use-records.js';
+import { useToday } from '#src/hooks/use-today.js';
+import { useToast } from '#src/toast/use-toast.js';
+
+// Adds the visit's trials and doses to the activities, a line each, keeping what is written and repeating no line.
+export function InsertWorkButton({ form, visit }) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const format = useFormat();
+  const today = useToday();
+  const { timezone } = useAccount().agency;
+  const { clientId } = visit;
+  const { start, end } = visitSpan(visit);
+  const days = { from: dayOf(start, timezone), to: end ? dayOf(end, timezone) : today };
+  const goals = useRecords('goals', { clientId });
+  const trials = useRecords('goalTrials', { clientId, ...days });
+  // A dose is filed under its slot's day, which may be on the other side of midnight.
+  const doses = useRecords('medAdmins', { clientId, from: addDays(days.from, -1), to: addDays(days.to, 1) });
+
+  function goalLine({ goal, counts }) {
+    const results = TRIAL_RESULTS.filter((result) => counts[result] > 0);
+
+    return t('waiver:insert.goal', {
+      title: goal.title,
+      results: results.map((result) => t(`waiver:insert.result.${result}`, { count: counts[result] })).join(', '),
+    });
+  }
+
+  const doseLine = ({ status, drugName, doseGiven, unit, givenAt }) =>
+    t(`waiver:insert.dose.${status}`, {
+      drugName,
+      amount: amountLabel(format, doseGiven, unit),
+      time: format.time(givenAt),
+    });
+
+  function insert() {
+    const work = workDuring(visit, { goals: goals.records, trials: trials.records, doses: doses.records });
+    const written = form.getValues('activities').trim();
+    const lines = [...work.goals.map(goalLine), ...work.doses.map(doseLine)].filter((line) => !written.includes(line));
+    const text = [written, ...lines].filter(Boolean).join('\n');
+
+    if (lines.length > 0) form.setValue('activities', text, { shouldDirty: true, shouldValidate: true });
+    if (!trials.complete || !doses.complete) toast(t('waiver:insert.incomplete'));
+    else if (lines.length === 0) toast(t('waiver:insert.nothing'));
+  }
+
+  return (
+    <Button
+      compact
+      disabled={goals.loading || trials.loading || doses.loading}
+      icon="text-box-plus-outline"
+      title={t('waiver:insert.action')}
+      variant="outline"
+      onPress={insert}
+    />
+  );
+}
