@@ -6,13 +6,13 @@ import { day, id } from './schemas/fields.js';
 /*
  * client      whether the report is about one: 'never', 'optional' or 'required'
  * maxDays     its longest period; a `monthly` one takes a whole calendar month
- * maxRecords  the most visits, doses, notes and the like that it reads
+ * maxRecords  the most records of one kind that it reads, set so that a file which would be too large is refused early
  */
 export const reports = {
   timesheet: { client: 'never', maxDays: 366, maxRecords: 100_000 },
-  visitVerification: { client: 'optional', maxDays: 366, maxRecords: 100_000 },
+  visitVerification: { client: 'optional', maxDays: 366, maxRecords: 50_000 },
   medicationRecord: { client: 'required', maxDays: 31, maxRecords: 10_000, monthly: true },
-  auditPacket: { client: 'required', maxDays: 366, maxRecords: 3000 },
+  auditPacket: { client: 'required', maxDays: 366, maxRecords: 1500 },
   fhirRecord: { client: 'required', maxDays: 3660, maxRecords: 20_000 },
 };
 

@@ -1,5 +1,4 @@
 import mapValues from 'lodash/mapValues.js';
-import sum from 'lodash/sum.js';
 import zipObject from 'lodash/zipObject.js';
 
 import { daysBetween } from '../../../domain/days.js';
@@ -36,7 +35,7 @@ export function openSource(db, agency, { report, from, to, clientId }) {
       ),
     );
 
-    if (sum(counts.map((answer) => answer.data().count)) > maxRecords)
+    if (counts.some((answer) => answer.data().count > maxRecords))
       throw refusal('tooManyRecords', { records: maxRecords });
   }
 

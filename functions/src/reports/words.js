@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize.js';
 import moment from 'moment-timezone';
 
 import { HOUR, MINUTE } from '../../../domain/days.js';
@@ -28,12 +29,25 @@ export const dayWords = (day, pattern = 'MMM D, YYYY') => day && moment.utc(day)
 
 export const periodWords = ({ from, to }) => (from === to ? dayWords(from) : `${dayWords(from)} to ${dayWords(to)}`);
 
+const offsetWords = memoize((minutesEast) => moment(0).utcOffset(minutesEast).format('Z'));
+
 // Spells instants in the agency's zone. Each names its offset or zone, which tells apart the hour that clocks repeat.
 export function clockOf(timezone) {
   const spell = (pattern) => (at) => (at == null ? null : moment.tz(at, timezone).format(pattern));
 
+  const zone = moment.tz.zone(timezone);
+
+  // A large file has some hundred thousand of these, too many to build a moment for each.
+  function iso(at) {
+    if (at == null) return null;
+
+    const minutesEast = -zone.utcOffset(at);
+
+    return new Date(at + minutesEast * MINUTE).toISOString().slice(0, 19) + offsetWords(minutesEast);
+  }
+
   return {
-    iso: spell('YYYY-MM-DDTHH:mm:ssZ'),
+    iso,
     short: spell('MMM D, h:mm A z'),
     long: spell('MMM D, YYYY, h:mm A z'),
   };

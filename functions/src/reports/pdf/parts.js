@@ -33,7 +33,8 @@ export const cellLayout = ({ across = PADDING, down = 3, boxed = false } = {}) =
 });
 
 // The library drops whatever is kept together and is taller than a page, so only short text may be.
-export const isShort = (text) => text.length < 600 && text.split('\n').length < 12;
+export const isShort = (text, { characters = 600, lines = 12 } = {}) =>
+  text.length < characters && text.split('\n').length < lines;
 
 export const columnHeading = (text) => ({ text, bold: true, color: INK.muted, fillColor: INK.panel });
 
@@ -55,7 +56,7 @@ export function list(pageWidth, { title, columns, rows }) {
   const headings = Object.keys(columns);
   const cells = rows.map((row) => row.map((cell) => String(cell ?? '')));
   const head = [spanning({ text: title, style: 'heading', border: [false, false, false, true] }, headings.length)];
-  const short = cells.flat().every(isShort);
+  const short = cells.flat().every((text) => isShort(text));
 
   if (cells.length > 0) head.push(headings.map(columnHeading));
   else cells.push(spanning({ text: 'None.', color: INK.muted }, headings.length));

@@ -5,9 +5,10 @@ import sumBy from 'lodash/sumBy.js';
 import unionBy from 'lodash/unionBy.js';
 import uniq from 'lodash/uniq.js';
 
-import { dayOf, MINUTE } from '../../../../domain/days.js';
+import { dayOf } from '../../../../domain/days.js';
+import { punchOf } from '../../../../domain/punches.js';
 import { visitDaysFor, visitLength, visitSpan } from '../../../../domain/visit-span.js';
-import { maxUnits } from '../../../../domain/waiver-units.js';
+import { visitUnits } from '../../../../domain/waiver-units.js';
 import { choiceTitle, joined } from '../words.js';
 import { timeQueries, unresolvedIn } from './unresolved.js';
 
@@ -58,6 +59,7 @@ export function verifiedVisits(found, period, timezone) {
       ms,
       notes,
       program,
+      punches: { in: punchOf(visit, 'in'), out: punchOf(visit, 'out') },
       ...(counts && visitSpan(visit)),
       status: counts ? choiceTitle(visit.status) : visit.awaited ? 'Not approved yet' : 'Removed',
       client: clients[visit.clientId],
@@ -67,7 +69,7 @@ export function verifiedVisits(found, period, timezone) {
         visit.history?.findLast(({ after }) => 'correctedInAt' in after || 'correctedOutAt' in after)?.at ??
         (visit.correctedBy ? visit.firstReceivedAt : null),
       serviceCode: visit.serviceCode || joined(uniq(notes.map(({ serviceCode }) => serviceCode)), '; '),
-      unitsAllowed: maxUnits(ms / MINUTE, program?.rounding),
+      unitsAllowed: ms > 0 ? visitUnits(visit, program) : 0,
       units: sumBy(notes, 'units'),
       unresolved: unresolvedOf[visit.id] ?? [],
     };

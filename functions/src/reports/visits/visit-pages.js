@@ -1,5 +1,4 @@
 import { distanceM } from '../../../../domain/geofence.js';
-import { punchOf } from '../../../../domain/punches.js';
 import { INK, isShort, PAGE_WIDTH, spanning, table } from '../pdf/parts.js';
 import { changeWords, choiceTitle, dayWords, duration, flagTitles, joined, labelled } from '../words.js';
 import { spanWords, unresolvedWords } from './unresolved.js';
@@ -12,20 +11,14 @@ function block(title, lines, { margin, ...titleStyle }) {
     { text, ...style },
   ]);
   const head = spanning({ text: title, bold: true, ...titleStyle }, 2);
-  const fitsPage =
-    filled.length <= 14 &&
-    filled.every(([, text]) => isShort(text)) &&
-    joined(filled.flat()).length < 2000 &&
-    joined(filled.flat()).split('\n').length < 20;
+  const fitsPage = isShort(filled.map(([, text]) => text).join('\n'), { characters: 1500, lines: 24 });
 
   return { ...table(PAGE_WIDTH.portrait, [76], [head, ...body], { headerRows: 1 }), margin, unbreakable: fitsPage };
 }
 
 const WARNING = { color: INK.warning, bold: true };
 
-function punchWords(visit, side, clock) {
-  const punch = punchOf(visit, side);
-
+function punchWords(punch, place, clock) {
   if (!punch) return 'No punch';
 
   const { at, fix, receivedAt } = punch;
@@ -34,7 +27,7 @@ function punchWords(visit, side, clock) {
     joined([
       `GPS ${fix.lat.toFixed(5)}, ${fix.lng.toFixed(5)}`,
       fix.accM !== null && `accurate to ${Math.round(fix.accM)} m`,
-      visit.place && `${Math.round(distanceM(fix, visit.place))} m from the location`,
+      place && `${Math.round(distanceM(fix, place))} m from the location`,
     ]);
 
   return `${joined([clock.short(at), receivedAt && `received ${clock.short(receivedAt)}`])}\n${position ?? 'No GPS position'}`;
@@ -50,8 +43,8 @@ function verificationLines(row, clock) {
     ['Service', joined([program?.name, row.serviceCode])],
     ['Location', place && joined([place.label, place.address, `radius ${place.radiusM} m`])],
     ['Time that counts', start ? joined([spanWords(visit, clock.short), duration(ms)]) : 'None', { bold: true }],
-    ['Clock-in', punchWords(visit, 'in', clock)],
-    ['Clock-out', punchWords(visit, 'out', clock)],
+    ['Clock-in', punchWords(row.punches.in, place, clock)],
+    ['Clock-out', punchWords(row.punches.out, place, clock)],
     // A visit that was never clocked is born corrected, so it has no history to tell of that.
     [
       'Entered',

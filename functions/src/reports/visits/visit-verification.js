@@ -1,9 +1,6 @@
-import round from 'lodash/round.js';
-
 import { fullName } from '../../../../domain/clients.js';
 import { MINUTE } from '../../../../domain/days.js';
 import { distanceM } from '../../../../domain/geofence.js';
-import { punchOf } from '../../../../domain/punches.js';
 import { toCsv } from '../csv.js';
 import { clockOf, flagTitles, joined } from '../words.js';
 import { unresolvedWords } from './unresolved.js';
@@ -11,11 +8,13 @@ import { verificationQueries, verifiedVisits, visitSummary } from './verified-vi
 
 const NOTE_FIELDS = ['visitId', 'serviceCode', 'units', 'createdAt', 'deleted'];
 
+const round = (number, places = 0) => Math.round(number * 10 ** places) / 10 ** places;
+
 function punchColumns(title, side, clock) {
   const part =
     (read) =>
-    ({ visit }) =>
-      read(punchOf(visit, side) ?? {}, visit.place);
+    ({ visit, punches }) =>
+      read(punches[side] ?? {}, visit.place);
 
   return {
     [title]: part(({ at }) => clock.iso(at)),
