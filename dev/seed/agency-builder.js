@@ -8,15 +8,12 @@ import { inUnit } from '#functions/records/unit-of-work.js';
 import { OAUTH_CLIENT_ID } from '../addresses.js';
 import { addLogin } from '../oauth/logins.js';
 
-// Writes an agency with the server's own code, so flags, alerts, assignments and the audit trail follow by themselves.
-export async function buildAgency({ db, addresses, database = firestoreDatabase(db) }, settings) {
-  const agency = await createAgency(db, { fhirBaseUrl: addresses.fhirBaseUrl, clientId: OAUTH_CLIENT_ID, ...settings });
-
+// Writes records with the server's own code, so flags, alerts, assignments and the audit trail follow by themselves.
+export function recordWriter(database, agency) {
   // Nothing is received in the future, where a phone's cursor would follow it.
   const asOf = (at, work) => inUnit(database, { agency, now: Math.min(at, Date.now()) }, work);
 
   return {
-    ...agency,
     asOf,
     all: (entity) => database.find(agency.id, { collection: entity }),
 
@@ -32,6 +29,15 @@ export async function buildAgency({ db, addresses, database = firestoreDatabase(
       asOf(at, async (unit) =>
         commit(unit, { entity, before: await unit.get(entity, id), changes, actor: author, reason }),
       ),
+  };
+}
+
+export async function buildAgency({ db, addresses, database = firestoreDatabase(db) }, settings) {
+  const agency = await createAgency(db, { fhirBaseUrl: addresses.fhirBaseUrl, clientId: OAUTH_CLIENT_ID, ...settings });
+
+  return {
+    ...agency,
+    ...recordWriter(database, agency),
 
     async addMember({ username, name, ...fields }) {
       const fhirUser = `Practitioner/${username}`;

@@ -8,7 +8,10 @@ export const demoAgency = {
     { username: 'dana', name: 'Dana Whitfield', role: 'supervisor' },
     { username: 'maria', name: 'María Delgado', role: 'caregiver', programs: ['personalCare', 'supportedLiving'] },
     { username: 'james', name: 'James Okafor', role: 'caregiver', programs: ['supportedLiving'] },
-    { username: 'linh', name: 'Linh Tran', role: 'caregiver', programs: ['personalCare'] },
+    { username: 'linh', name: 'Linh Tran', role: 'caregiver', programs: ['supportedLiving'] },
+    { username: 'grace', name: 'Grace Mensah', role: 'caregiver', programs: ['supportedLiving'] },
+    { username: 'andre', name: 'Andre Wallace', role: 'caregiver', programs: ['supportedLiving'] },
+    { username: 'nadia', name: 'Nadia Petrov', role: 'caregiver', programs: ['personalCare', 'supportedLiving'] },
   ],
 };
 

@@ -8,6 +8,7 @@ export const demoPrograms = {
 
 const place = (label, street, lat, lng) => ({ label, address: `${street}, Columbus, OH`, lat, lng });
 const start = DEFAULT_CONTROLS.position;
+const groupHome = place('Larkspur group home', '1530 Larkspur Lane', 39.94871, -82.97342);
 
 export const demoClients = [
   {
@@ -20,6 +21,7 @@ export const demoClients = [
     allergies: ['Penicillin'],
     waiverType: 'PASSPORT',
     waiverId: '104200871355',
+    waiverDaysLeft: 19,
     programs: ['personalCare'],
     locations: [place('Home', '218 Alder Court', start.lat, start.lng)],
   },
@@ -44,11 +46,9 @@ export const demoClients = [
     allergies: ['Sulfa drugs', 'Latex'],
     waiverType: 'Individual Options',
     waiverId: '110300452918',
+    waiverDaysLeft: 210,
     programs: ['personalCare', 'supportedLiving'],
-    locations: [
-      place('Home', '1530 Larkspur Lane', 39.94871, -82.97342),
-      place('Day center', '900 Foundry Row', 39.96455, -83.01893),
-    ],
+    locations: [groupHome, place('Day center', '900 Foundry Row', 39.96455, -83.01893)],
   },
   {
     key: 'aaliyah',
@@ -60,8 +60,9 @@ export const demoClients = [
     allergies: [],
     waiverType: 'Level One',
     waiverId: '111800236704',
+    waiverDaysLeft: 128,
     programs: ['supportedLiving'],
-    locations: [place('Home', '46 Tamarack Way', 40.04126, -82.96688)],
+    locations: [groupHome],
   },
   {
     key: 'mei',

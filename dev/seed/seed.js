@@ -1,11 +1,14 @@
-import { addDays, DAY, dayOf } from '#domain/days.js';
+import chunk from 'lodash/chunk.js';
 
+import { toFirestore } from '#functions/records/firestore-codec.js';
+
+import { HOST } from '../addresses.js';
+import { composeDemo } from '../demo/compose.js';
 import { addLogin } from '../oauth/logins.js';
 import { buildAgency } from './agency-builder.js';
 import { demoAgency, emptyAgency, outsiders, TIMEZONE } from './people.js';
-import { demoClients, demoPrograms } from './roster.js';
 
-const SET_UP_DAYS_AGO = 90;
+const BATCH_SIZE = 500;
 
 // A program's key is its id, so the staff can be assigned before the programs are written.
 async function seedAgency(stack, { staff, ...settings }) {
@@ -19,37 +22,30 @@ async function seedAgency(stack, { staff, ...settings }) {
   return { agency, members };
 }
 
-async function seedRoster(agency, made) {
-  const waiverStart = dayOf(made.at, TIMEZONE);
-  const waiverYear = { waiverStart, waiverEnd: addDays(waiverStart, 364) };
-  const [programs, clients, locations] = [{}, {}, {}];
+async function switchTriggers({ ports }, action) {
+  const { ok } = await fetch(`http://${HOST}:${ports.hub}/functions/${action}BackgroundTriggers`, { method: 'PUT' });
 
-  for (const [id, fields] of Object.entries(demoPrograms)) {
-    programs[id] = await agency.add('programs', { id, ...fields }, made);
-  }
-
-  for (const { key: id, programs: programIds, locations: places, ...fields } of demoClients) {
-    clients[id] = await agency.add(
-      'clients',
-      { id, programIds, ...(fields.waiverType && waiverYear), ...fields },
-      made,
-    );
-    locations[id] = await agency.addAll(
-      'locations',
-      places.map((place) => ({ ...made, fields: { clientId: id, ...place } })),
-    );
-  }
-
-  return { programs, clients, locations };
+  if (!ok) throw new Error(`The emulators did not ${action} their triggers.`);
 }
 
-// Resolves to the demo agency, with its members by username and its programs, clients and locations by key.
 export async function seed(stack, now = Date.now()) {
+  const { db, addresses } = stack;
+
   await seedAgency(stack, emptyAgency);
-  for (const person of outsiders) await addLogin(stack.addresses, person);
+  for (const person of outsiders) await addLogin(addresses, person);
 
   const { agency, members } = await seedAgency(stack, demoAgency);
-  const roster = await seedRoster(agency, { author: members.dana, at: now - SET_UP_DAYS_AGO * DAY });
+  const documents = await composeDemo(agency, members, now);
 
-  return { agency, members, ...roster };
+  // The history brings its own goal counts, and a trigger for each trial would keep the emulator busy for minutes.
+  await switchTriggers(addresses, 'disable');
+  for (const part of chunk(documents, BATCH_SIZE)) {
+    const batch = db.batch();
+
+    for (const { collection, record } of part)
+      batch.set(db.doc(`agencies/${agency.id}/${collection}/${record.id}`), toFirestore(record));
+    await batch.commit();
+  }
+
+  await switchTriggers(addresses, 'enable');
 }

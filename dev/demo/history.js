@@ -1,0 +1,42 @@
+import { addDays, DAY, dayOf, HOUR, instantOf, MINUTE } from '#domain/days.js';
+import { decideReview } from '#functions/review/decide-review.js';
+import { createRandom } from '#tests/sync/rig/random.js';
+
+import { TIMEZONE } from '../seed/people.js';
+import { addDoses } from './doses.js';
+import { addGoals } from './goals.js';
+import { addIncidents } from './incidents.js';
+import { addNotes } from './notes.js';
+import { addOrders } from './orders.js';
+import { addVisits } from './visits.js';
+import { addWaiverNotes } from './waiver-notes.js';
+
+const DAYS = 39;
+
+async function acknowledgeOldAlerts({ agency, members, now }) {
+  for (const { id, status, createdAt, updatedAt } of await agency.all('alerts')) {
+    const request = { collection: 'alerts', id, decision: 'acknowledge', seenAt: updatedAt };
+
+    if (status === 'open' && createdAt < now - 7 * DAY)
+      await agency.asOf(createdAt + 18 * HOUR, (unit) => decideReview(unit, members.dana, request));
+  }
+}
+
+// The weeks of care up to `now`. Every person and event is invented.
+export async function addHistory(roster, now) {
+  const today = dayOf(now, TIMEZONE);
+  const demo = {
+    ...roster,
+    now,
+    today,
+    days: DAYS,
+    // Phones read the last five minutes again at each sync, so the history ends before them.
+    latest: now - 6 * MINUTE,
+    random: createRandom(7),
+    time: (daysAgo, clockTime) => instantOf(addDays(today, -daysAgo), clockTime, TIMEZONE),
+  };
+  const shifts = await addVisits(demo);
+
+  for (const add of [addOrders, addDoses, addNotes, addIncidents, addGoals, addWaiverNotes]) await add(demo, shifts);
+  await acknowledgeOldAlerts(demo);
+}
