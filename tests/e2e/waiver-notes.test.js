@@ -7,7 +7,7 @@ import { expectStored, homeCare, phoneOf } from '#tests/support/visits.js';
 async function writeAndSign(phone) {
   await phone.fill('Activities', 'Helped with a shower and lunch.');
   await phone.fill("Client's response", 'Chose her own clothes.');
-  await phone.tap('I attest', 'checkbox');
+  await phone.tap(/^I attest/, 'checkbox');
 }
 
 async function afterVisit(minutes) {
@@ -77,7 +77,7 @@ test('a note and its addendum, each written offline, reach a second phone', asyn
   await phone.tap('4 units');
   await phone.tap('Edit');
   await phone.fill('Units', '3');
-  await phone.tap('I attest', 'checkbox');
+  await phone.tap(/^I attest/, 'checkbox');
   await phone.tap('Save');
   await phone.sees('You can edit this note until it is sent.');
   await phone.set({ airplane: false });
@@ -116,7 +116,7 @@ test('an edit that the sending overtakes is kept as an addendum, and an ended wa
   await phone.tap('4 units');
   await phone.tap('Edit');
   await phone.fill('Units', '2');
-  await phone.tap('I attest', 'checkbox');
+  await phone.tap(/^I attest/, 'checkbox');
   await phone.set({ airplane: false });
   await phone.tap('Save as addendum');
   await phone.sees('Outside the waiver');
