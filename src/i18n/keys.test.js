@@ -5,7 +5,8 @@ import { en } from './en.js';
 import { es } from './es.js';
 
 const PLURAL = /_(zero|one|many|other)$/;
-const MENTION = new RegExp(`['"\`]((?:${Object.keys(en).join('|')}):[\\w.-]*)(\\$\\{)?`, 'g');
+// A key with a dynamic tail, or one read as a whole group, stands for every key under it.
+const MENTION = new RegExp(`['"\`]((?:${Object.keys(en).join('|')}):[\\w.-]*)(\\$\\{|', \\{ returnObjects)?`, 'g');
 
 function sourcesIn(folder) {
   const root = new URL(`../../${folder}/`, import.meta.url);
