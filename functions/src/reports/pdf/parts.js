@@ -21,8 +21,8 @@ export const RULE = 0.5;
 
 const PADDING = 5;
 
-export const cellLayout = ({ across = PADDING, down = 3, boxed = false } = {}) => ({
-  hLineWidth: () => RULE,
+export const cellLayout = ({ across = PADDING, down = 3, boxed = false, openTop = false } = {}) => ({
+  hLineWidth: (line) => (openTop && line === 0 ? 0 : RULE),
   vLineWidth: () => (boxed ? RULE : 0),
   hLineColor: () => INK.rule,
   vLineColor: () => INK.rule,
@@ -39,29 +39,27 @@ export const isShort = (text, { characters = 600, lines = 12 } = {}) =>
 export const columnHeading = (text) => ({ text, bold: true, color: INK.muted, fillColor: INK.panel });
 
 // A cell that runs across a whole table.
-export const spanning = (cell, columns) => [
-  { ...cell, colSpan: columns },
-  ...Array.from({ length: columns - 1 }, () => ({ text: '', border: cell.border })),
-];
+export const spanning = (cell, columns) => [{ ...cell, colSpan: columns }, ...Array(columns - 1).fill('')];
 
 // The last column takes what `widths` leave. All are fixed, so that a long word wraps and cannot push a table off the page.
-export function table(pageWidth, widths, body, options) {
+export function table(pageWidth, widths, body, { openTop, ...options } = {}) {
   const rest = pageWidth - sum(widths) - 2 * PADDING * (widths.length + 1);
 
-  return { table: { widths: [...widths, rest], body, ...options }, layout: cellLayout() };
+  return { table: { widths: [...widths, rest], body, ...options }, layout: cellLayout({ openTop }) };
 }
 
 // A titled table of plain text, whose title and headings repeat on each page. `columns` maps a heading to its width.
 export function list(pageWidth, { title, columns, rows }) {
   const headings = Object.keys(columns);
   const cells = rows.map((row) => row.map((cell) => String(cell ?? '')));
-  const head = [spanning({ text: title, style: 'heading', border: [false, false, false, true] }, headings.length)];
+  const head = [spanning({ text: title, style: 'heading' }, headings.length)];
   const short = cells.flat().every((text) => isShort(text));
 
   if (cells.length > 0) head.push(headings.map(columnHeading));
   else cells.push(spanning({ text: 'None.', color: INK.muted }, headings.length));
 
   return table(pageWidth, Object.values(columns).slice(0, -1), [...head, ...cells], {
+    openTop: true,
     headerRows: head.length,
     keepWithHeaderRows: short ? 1 : 0,
     dontBreakRows: short,
