@@ -53,7 +53,7 @@ test("fast taps offline all count, last through a restart and reach a supervisor
   await openClient(phone, 'Goals');
   await phone.sees('19 of 20 trials');
   await phone.page.getByRole('img', { name: /target of 70%\. On target 1 of 2 weeks\. .*: 0%\. .*: 100%$/ }).waitFor();
-  await phone.tap('Last 90 days');
+  await phone.tap('90 days');
   await phone.sees('Rate not known yet');
   await phone.check('goal-not-downloaded');
   await phone.set({ airplane: false });

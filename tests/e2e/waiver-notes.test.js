@@ -74,7 +74,7 @@ test('a note and its addendum, each written offline, reach a second phone', asyn
   await openClient(phone, 'Waiver');
   await phone.tap('Write waiver note');
   await phone.tap('Save');
-  await phone.tap('4 units');
+  await phone.tap('T1019 · 4 units');
   await phone.tap('Edit');
   await phone.fill('Units', '3');
   await phone.tap(/^I attest/, 'checkbox');
@@ -97,7 +97,7 @@ test('a note and its addendum, each written offline, reach a second phone', asyn
   await openClient(office, 'Waiver');
   await office.sees('1 addendum');
   await office.check('waiver-notes');
-  await office.tap('3 units');
+  await office.tap('T1019 · 3 units');
   await office.sees(/shower and lunch\.\s+Worked on “Walks to the mailbox”: 1 prompted\.\s+Gave Lisinopril, 10 mg, at/);
   await office.sees('which she heated herself');
   await office.check('waiver-note');
@@ -113,7 +113,7 @@ test('an edit that the sending overtakes is kept as an addendum, and an ended wa
   await phone.sees("This visit is outside the waiver's dates.");
   await writeAndSign(phone);
   await phone.tap('Save');
-  await phone.tap('4 units');
+  await phone.tap('T1019 · 4 units');
   await phone.tap('Edit');
   await phone.fill('Units', '2');
   await phone.tap(/^I attest/, 'checkbox');

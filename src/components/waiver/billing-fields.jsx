@@ -40,7 +40,7 @@ export function BillingFields({ form, visits, clientId, visitIsFixed }) {
 
   const options = visits.records.map((visit) => ({
     value: visit.id,
-    label: `${format.nearDay(visit.day, now)}, ${words.span(visit)}`,
+    label: `${format.nearDay(visit.day, now)} · ${words.span(visit)}`,
     detail: [visit.authorName, visits.termsOf(visit.id).used > 0 && t('waiver:form.hasNote')]
       .filter(Boolean)
       .join(' · '),
