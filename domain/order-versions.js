@@ -23,7 +23,7 @@ export function orderState(order, at, timezone) {
 }
 
 /** The order's versions and one more, which starts, changes or restarts it. `order` is null for a new one. */
-export function withVersion(order, fields, effectiveFrom, timezone = 'UTC') {
+export function withVersion(order, fields, effectiveFrom, timezone) {
   const versions = order?.versions ?? [];
   const earlier = spansOf({ versions }).flatMap(({ version, from }) => (from <= effectiveFrom ? [version] : []));
   const next = { ...(earlier.at(-1) ?? versions.at(-1)), ...fields, effectiveFrom, statedFrom: null, stopped: false };

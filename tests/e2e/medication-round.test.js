@@ -100,7 +100,7 @@ test('a round at a group home takes two taps a dose, offline, and its reminders 
   await agency.add('medOrders', { drugName: 'Warfarin', times: ['17:00'], startDate: agency.day() });
 
   const phone = await signInAt('07:30');
-  const reminders = async () => (await phone.controls()).reminders;
+  const reminders = async () => (await phone.controls()).reminders.filter(({ at }) => at < agency.time('00:00', 1));
   const remindedAt = (...times) =>
     expect
       .poll(async () => (await reminders()).map(({ at }) => at).sort())

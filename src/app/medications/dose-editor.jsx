@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { drugLabel } from '#domain/drug-label.js';
 import { ClientHeading } from '#src/components/medications/client-heading.jsx';
 import { ConcernList } from '#src/components/medications/concern-list.jsx';
-import { drugLabel } from '#src/components/medications/describe.js';
 import { DoseFields } from '#src/components/medications/dose-fields.jsx';
 import { WithDose } from '#src/components/medications/with-dose.jsx';
 import { WithOriginal } from '#src/components/records/with-original.jsx';

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { z } from 'zod';
 
+import { drugLabel } from '#domain/drug-label.js';
 import { OMISSION_REASONS } from '#domain/schemas/doses.js';
 import { longText } from '#domain/schemas/fields.js';
 import { ClientHeading } from '#src/components/medications/client-heading.jsx';
-import { doseLabel, drugLabel, whenLabel } from '#src/components/medications/describe.js';
+import { doseLabel, whenLabel } from '#src/components/medications/describe.js';
 import { DoseCard } from '#src/components/medications/dose-card.jsx';
 import { WithDose } from '#src/components/medications/with-dose.jsx';
 import { ChoiceField } from '#src/forms/choice-field.jsx';

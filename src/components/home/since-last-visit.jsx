@@ -3,10 +3,10 @@ import truncate from 'lodash/truncate.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { drugLabel } from '#domain/drug-label.js';
 import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { Section } from '#src/components/layout/section.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
-import { drugLabel } from '#src/components/medications/describe.js';
 import { NotDownloaded } from '#src/components/not-downloaded.jsx';
 import { useFieldWords } from '#src/components/records/use-field-words.js';
 import { Text } from '#src/components/text.jsx';

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { drugLabel } from '#domain/drug-label.js';
 import { holdAt, holdPeriods } from '#domain/holds.js';
 import { versionAt } from '#domain/order-versions.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { routes } from '#src/navigation/routes.js';
 
-import { doseLabel, drugLabel, holdLabel, limitsLabel } from './describe.js';
+import { doseLabel, holdLabel, limitsLabel } from './describe.js';
 import { DoseCard } from './dose-card.jsx';
 
 export function AsNeededCard({ order, holds, now }) {

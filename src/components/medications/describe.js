@@ -1,6 +1,4 @@
-// Imported names often hold the strength already.
-export const drugLabel = ({ drugName, strength }) =>
-  strength && !drugName.toLowerCase().includes(strength.toLowerCase()) ? `${drugName} ${strength}` : drugName;
+import { drugLabel } from '#domain/drug-label.js';
 
 export const amountLabel = (format, amount, unit) => [format.number(amount), unit].filter(Boolean).join(' ');
 
@@ -24,3 +22,8 @@ export const limitsLabel = (t, format, { minIntervalHours, maxPerDay, unit }) =>
   ]
     .filter(Boolean)
     .join(' ');
+
+export const orderOptions = (orders) =>
+  orders
+    .filter(({ versions, archived }) => versions.length > 0 && !archived)
+    .map(({ id, versions }) => ({ value: id, label: drugLabel(versions.at(-1)) }));

@@ -44,10 +44,10 @@ function Figures({ userId }) {
             style={styles.figure}
             onPress={() => navigation.navigate(routes.doseList, { status, userId })}
           >
+            <Text variant="detail">{t(`medications:summary.figure.${status}`)}</Text>
             <Text tabular color={figures[status].length > 0 ? color : 'muted'} variant="figure">
               {figures[status].length}
             </Text>
-            <Text variant="detail">{t(`medications:summary.figure.${status}`)}</Text>
           </Touchable>
         ))}
       </Row>
@@ -83,5 +83,5 @@ export function DoseSummary({ userId }) {
 const useStyles = makeStyles(({ spacing }) => ({
   card: { alignItems: 'center', flexDirection: 'row', gap: spacing.xl },
   figures: { flex: 1 },
-  figure: { flexGrow: 1, minWidth: '45%' },
+  figure: { flexDirection: 'column-reverse', flexGrow: 1, minWidth: '45%' },
 }));

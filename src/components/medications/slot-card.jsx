@@ -1,11 +1,12 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { drugLabel } from '#domain/drug-label.js';
 import { isOpen, stands, statusOf } from '#domain/slot-status.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useOpenSlot } from '#src/medications/use-open-slot.js';
 
-import { doseLabel, drugLabel, holdLabel, omissionLabel, whenLabel } from './describe.js';
+import { doseLabel, holdLabel, omissionLabel, whenLabel } from './describe.js';
 import { DoseCard } from './dose-card.jsx';
 
 /** A slot is never called due or overdue while its entry could be among the records that are not on the phone. */

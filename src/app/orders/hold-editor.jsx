@@ -1,0 +1,93 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { z } from 'zod';
+
+import { holdPeriods } from '#domain/holds.js';
+import { instant, name } from '#domain/schemas/fields.js';
+import { Section } from '#src/components/layout/section.jsx';
+import { orderOptions } from '#src/components/medications/describe.js';
+import { SuggestedField } from '#src/components/medications/suggested-field.jsx';
+import { HoldCard } from '#src/components/orders/hold-card.jsx';
+import { ChoiceField } from '#src/forms/choice-field.jsx';
+import { DateTimeField } from '#src/forms/date-time-field.jsx';
+import { FormScreen } from '#src/forms/form-screen.jsx';
+import { notBefore, optional } from '#src/forms/schema.js';
+import { useAppForm } from '#src/forms/use-app-form.js';
+import { useAccount } from '#src/hooks/use-account.js';
+import { useClientName } from '#src/hooks/use-client-name.js';
+import { useRecords } from '#src/hooks/use-records.js';
+import { useServices } from '#src/hooks/use-services.js';
+import { useRound } from '#src/medications/use-round.js';
+import { createRecord } from '#src/store/saves.js';
+
+const EVERYTHING = '*';
+
+const schema = z
+  .object({ covers: name, reason: name, startAt: instant, endAt: optional(instant) })
+  .check(notBefore('endAt', 'startAt'));
+
+export function HoldEditorScreen({ route }) {
+  const { t } = useTranslation();
+  const { clientId, orderId } = route.params;
+  const { isSupervisor } = useAccount();
+  const { clock } = useServices();
+  const { now } = useRound();
+  const dispatch = useDispatch();
+  const kind = isSupervisor ? 'hold' : 'away';
+  const holds = holdPeriods(useRecords('holds', { clientId }).records).filter(({ until }) => until > now);
+  const options = [
+    { value: EVERYTHING, label: t('orders:hold.everything') },
+    ...orderOptions(useRecords('medOrders', { clientId }).records),
+  ];
+  const form = useAppForm({
+    draftKey: `hold/${clientId}`,
+    schema,
+    // Holding everything by oversight would stop every dose, so a supervisor has to choose it.
+    defaultValues: {
+      covers: isSupervisor ? (orderId ?? null) : EVERYTHING,
+      reason: '',
+      startAt: clock.now(),
+      endAt: null,
+    },
+    onSave: ({ covers, ...values }) =>
+      dispatch(createRecord('holds', { ...values, kind, clientId, orderId: covers === EVERYTHING ? null : covers })),
+  });
+  const { control } = form;
+
+  return (
+    <FormScreen
+      form={form}
+      saveLabel={t(`orders:hold.save.${kind}`)}
+      subtitle={useClientName(clientId)}
+      title={t(`medications:client.${kind}`)}
+    >
+      {holds.map((hold) => (
+        <HoldCard
+          key={hold.id}
+          covers={options.find(({ value }) => value === (hold.orderId ?? EVERYTHING))?.label}
+          hold={hold}
+        />
+      ))}
+      <Section gap="lg" title={t(`orders:hold.new.${kind}`)}>
+        {isSupervisor ? (
+          <ChoiceField control={control} label={t('orders:hold.covers')} name="covers" options={options} />
+        ) : null}
+        <SuggestedField
+          form={form}
+          label={t('common:reason')}
+          multiline={false}
+          name="reason"
+          suggestions={t('orders:suggest.hold').split(', ')}
+        />
+        <DateTimeField control={control} label={t('fields:name.startAt')} name="startAt" />
+        <DateTimeField
+          optional
+          control={control}
+          hint={t('orders:hold.endHint')}
+          label={t('fields:name.endAt')}
+          name="endAt"
+        />
+      </Section>
+    </FormScreen>
+  );
+}

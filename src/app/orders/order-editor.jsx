@@ -1,0 +1,120 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { Section } from '#src/components/layout/section.jsx';
+import { ClientHeading } from '#src/components/medications/client-heading.jsx';
+import { orderOptions } from '#src/components/medications/describe.js';
+import { DoseField } from '#src/components/medications/dose-field.jsx';
+import { SuggestedField } from '#src/components/medications/suggested-field.jsx';
+import { Notice } from '#src/components/notice.jsx';
+import { isWithdrawn } from '#src/components/orders/order-card.jsx';
+import { OrderEndings } from '#src/components/orders/order-endings.jsx';
+import { ScheduleFields } from '#src/components/orders/schedule-fields.jsx';
+import { SchedulePreview } from '#src/components/orders/schedule-preview.jsx';
+import { WithOriginal } from '#src/components/records/with-original.jsx';
+import { ChoiceField } from '#src/forms/choice-field.jsx';
+import { DateTimeField } from '#src/forms/date-time-field.jsx';
+import { FormScreen } from '#src/forms/form-screen.jsx';
+import { TextField } from '#src/forms/text-field.jsx';
+import { useAppForm } from '#src/forms/use-app-form.js';
+import { useAccount } from '#src/hooks/use-account.js';
+import { useRecord } from '#src/hooks/use-record.js';
+import { useRecords } from '#src/hooks/use-records.js';
+import { useServices } from '#src/hooks/use-services.js';
+import { orderChanges, orderFormSchema, orderValues } from '#src/medications/order-form.js';
+import { saveRecord } from '#src/store/saves.js';
+
+function OrderForm({ clientId, original, title }) {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const { timezone } = useAccount().agency;
+  const dispatch = useDispatch();
+  const client = useRecord('clients', { id: clientId }).record;
+  const linkable = orderOptions(useRecords('medOrders', { clientId }).records.filter(({ id }) => id !== original?.id));
+  const [defaultValues] = useState(() => orderValues(original, clock.now(), timezone));
+  const form = useAppForm({
+    draftKey: `order/${original?.id ?? clientId}`,
+    schema: orderFormSchema(clock),
+    defaultValues,
+    onSave: (values) =>
+      dispatch(
+        saveRecord('medOrders', original, { clientId, ...orderChanges(original, values, clock.now(), timezone) }),
+      ),
+  });
+  const { control } = form;
+  const begins = useWatch({ control, name: 'begins' });
+  const last = original?.versions.at(-1);
+  const field = (name) => ({ control, name, label: t(`orders:field.${name}`) });
+  const usual = (name) => ({
+    ...field(name),
+    form,
+    autoCapitalize: 'none',
+    multiline: false,
+    suggestions: t(`orders:suggest.${name}`).split(', '),
+  });
+
+  return (
+    <FormScreen
+      form={form}
+      saveDisabled={original?.archived}
+      saveLabel={last?.stopped ? t('orders:editor.restart') : undefined}
+      title={title}
+    >
+      {client ? <ClientHeading client={client} /> : null}
+      {original?.archived ? <Notice message={t('orders:editor.archived')} tone="neutral" /> : null}
+      {original && isWithdrawn(original) ? <Notice message={t('orders:withdrawn')} tone="danger" /> : null}
+      {original?.source?.dosageText ? (
+        <Notice message={original.source.dosageText} title={t('orders:editor.imported')} />
+      ) : null}
+      {defaultValues.begins === 'later' ? <Notice message={t('orders:editor.waiting')} tone="warning" /> : null}
+      <TextField {...field('drugName')} autoCorrect={false} />
+      <TextField optional {...field('strength')} autoCapitalize="none" hint={t('orders:editor.strengthHint')} />
+      <DoseField {...field('dose')} />
+      <SuggestedField {...usual('unit')} autoCorrect={false} />
+      <SuggestedField {...usual('route')} />
+      <Section gap="lg" title={t('orders:editor.schedule')}>
+        <ScheduleFields control={control} />
+        <ChoiceField
+          segmented
+          {...field('begins')}
+          hint={last ? t('orders:editor.changeHint') : t('orders:editor.startHint')}
+          options={(last ? ['now', 'later'] : ['today', 'now']).map((value) => ({
+            value,
+            label: t(`orders:begins.${value}`),
+          }))}
+        />
+        {begins === 'later' ? <DateTimeField {...field('effectiveFrom')} /> : null}
+        <SchedulePreview control={control} original={original} />
+      </Section>
+      <Section gap="lg" title={t('orders:editor.details')}>
+        <TextField multiline optional {...field('instructions')} />
+        <TextField optional {...field('purpose')} />
+        <TextField optional {...field('prescriber')} autoCapitalize="words" />
+        <TextField optional {...field('rxcui')} keyboardType="number-pad" />
+        {linkable.length > 0 ? (
+          <ChoiceField
+            multiple
+            optional
+            {...field('linkedOrderIds')}
+            hint={t('orders:editor.linkHint')}
+            options={linkable}
+          />
+        ) : null}
+      </Section>
+      {original ? <OrderEndings order={original} /> : null}
+    </FormScreen>
+  );
+}
+
+export function OrderEditorScreen({ route: { params } }) {
+  const { t } = useTranslation();
+  const title = params.id ? t('orders:editor.edit') : t('orders:editor.new');
+
+  return (
+    <WithOriginal entity="medOrders" params={params} title={title}>
+      {(original) => <OrderForm clientId={params.clientId} original={original} title={title} />}
+    </WithOriginal>
+  );
+}

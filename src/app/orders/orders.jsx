@@ -1,0 +1,48 @@
+import sortBy from 'lodash/sortBy.js';
+import { useTranslation } from 'react-i18next';
+
+import { foldName } from '#domain/fold-text.js';
+import { orderState } from '#domain/order-versions.js';
+import { AddBar } from '#src/components/add-bar.jsx';
+import { Screen } from '#src/components/layout/screen.jsx';
+import { OrderCard } from '#src/components/orders/order-card.jsx';
+import { RecordList } from '#src/components/record-list.jsx';
+import { useAccount } from '#src/hooks/use-account.js';
+import { useClientName } from '#src/hooks/use-client-name.js';
+import { useRecords } from '#src/hooks/use-records.js';
+import { useRound } from '#src/medications/use-round.js';
+import { routes } from '#src/navigation/routes.js';
+
+const STATES = ['draft', 'active', 'upcoming', 'ended', 'stopped', 'archived'];
+
+export function OrdersScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { clientId } = route.params;
+  const { isSupervisor } = useAccount();
+  const { now, timezone } = useRound();
+  const result = useRecords('medOrders', { clientId });
+  const edit = (id) => () => navigation.navigate(routes.orderEditor, { clientId, id });
+  const rows = sortBy(
+    result.records.map((order) => ({
+      id: order.id,
+      order,
+      state: order.archived ? 'archived' : orderState(order, now, timezone),
+    })),
+    ({ state }) => STATES.indexOf(state),
+    ({ order }) => foldName((order.versions.at(-1) ?? order.source).drugName),
+  );
+
+  return (
+    <Screen scroll={false} subtitle={useClientName(clientId)} title={t('medications:client.orders')}>
+      <RecordList
+        data={rows}
+        empty={{ icon: 'pill', title: t('orders:list.empty'), message: t('orders:list.emptyHint') }}
+        header={isSupervisor ? <AddBar title={t('medications:client.addOrder')} onPress={edit()} /> : null}
+        renderItem={({ item: { id, order, state } }) => (
+          <OrderCard now={now} order={order} state={state} onPress={isSupervisor ? edit(id) : undefined} />
+        )}
+        result={result}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,93 @@
+import { makeStyles } from '@rneui/themed';
+import { useFieldArray, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '#src/components/button.jsx';
+import { IconButton } from '#src/components/icon-button.jsx';
+import { Row } from '#src/components/layout/row.jsx';
+import { DoseField } from '#src/components/medications/dose-field.jsx';
+import { ChoiceField } from '#src/forms/choice-field.jsx';
+import { DateField } from '#src/forms/date-field.jsx';
+import { NumberField } from '#src/forms/number-field.jsx';
+import { TimeField } from '#src/forms/time-field.jsx';
+import { useFormat } from '#src/hooks/use-format.js';
+import { FREQUENCIES } from '#src/medications/order-form.js';
+
+import { weekdayLabel } from './schedule-words.js';
+
+const MOST_TIMES = 24;
+
+function Times({ control }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { fields, append, remove } = useFieldArray({ control, name: 'times' });
+
+  return (
+    <>
+      {fields.map(({ id }, index) => (
+        <Row key={id} align="flex-end">
+          <TimeField
+            control={control}
+            label={t('orders:editor.time', { number: index + 1 })}
+            name={`times.${index}.at`}
+            style={styles.time}
+          />
+          {fields.length > 1 ? (
+            <IconButton
+              icon="close"
+              label={t('orders:editor.removeTime', { number: index + 1 })}
+              onPress={() => remove(index)}
+            />
+          ) : null}
+        </Row>
+      ))}
+      {fields.length < MOST_TIMES ? (
+        <Button
+          compact
+          icon="plus"
+          title={t('orders:editor.addTime')}
+          variant="outline"
+          onPress={() => append({ at: null }, { shouldFocus: false })}
+        />
+      ) : null}
+    </>
+  );
+}
+
+export function ScheduleFields({ control }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [frequency, unit] = useWatch({ control, name: ['frequency', 'unit'] });
+  const field = (name) => ({ control, name, label: t(`orders:field.${name}`) });
+
+  return (
+    <>
+      <ChoiceField
+        {...field('frequency')}
+        options={FREQUENCIES.map((value) => ({ value, label: t(`orders:frequency.${value}`) }))}
+      />
+      {frequency === 'weekdays' ? (
+        <ChoiceField
+          multiple
+          {...field('weekdays')}
+          options={[1, 2, 3, 4, 5, 6, 7].map((value) => ({ value, label: weekdayLabel(format, value) }))}
+        />
+      ) : null}
+      {frequency === 'interval' ? (
+        <NumberField whole {...field('everyDays')} hint={t('orders:editor.everyDaysHint')} />
+      ) : null}
+      {frequency === 'prn' ? (
+        <>
+          <NumberField optional {...field('minIntervalHours')} />
+          <DoseField optional {...field('maxPerDay')} hint={t('orders:editor.maximumHint')} unit={unit} />
+        </>
+      ) : (
+        <Times control={control} />
+      )}
+      <DateField {...field('startDate')} />
+      <DateField optional {...field('endDate')} />
+    </>
+  );
+}
+
+const useStyles = makeStyles(() => ({ time: { flex: 1 } }));

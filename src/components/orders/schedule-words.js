@@ -1,0 +1,27 @@
+import { addDays } from '#domain/days.js';
+import { limitsLabel } from '#src/components/medications/describe.js';
+
+const A_SUNDAY = '2023-12-31';
+
+export const weekdayLabel = (format, weekday) => format.weekday(addDays(A_SUNDAY, weekday));
+
+/** A version's schedule in sentences. */
+export function scheduleWords(t, format, version) {
+  const { prn, times, weekdays, everyDays, startDate, endDate } = version;
+  const parts = {
+    times: times.map(format.time).join(', '),
+    days: weekdays?.map((weekday) => weekdayLabel(format, weekday)).join(', '),
+    every: everyDays,
+    start: format.date(startDate),
+    end: format.date(endDate),
+  };
+  const kind = [prn && 'prn', weekdays?.length && 'weekdays', everyDays > 1 && 'interval', 'daily'].find(Boolean);
+
+  return [
+    t(`orders:words.schedule.${kind}`, parts),
+    prn && limitsLabel(t, format, version),
+    endDate ? t('orders:words.between', parts) : t('orders:words.from', parts),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}

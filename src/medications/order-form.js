@@ -1,0 +1,114 @@
+import { z } from 'zod';
+
+import { dayOf, instantOf } from '#domain/days.js';
+import { withVersion } from '#domain/order-versions.js';
+import { changedFields } from '#domain/revisions.js';
+import { amount, clockTime, day, instant, longText, name, shortText, wholeBetween } from '#domain/schemas/fields.js';
+import { notBefore, optional, rule } from '#src/forms/schema.js';
+
+export const FREQUENCIES = ['daily', 'weekdays', 'interval', 'prn'];
+
+const TEXTS = ['drugName', 'strength', 'unit', 'route', 'instructions', 'purpose', 'prescriber', 'rxcui'];
+
+const fits = (schema, value) => schema.safeParse(value).success;
+
+function frequencyOf({ prn, weekdays, everyDays }) {
+  if (prn) return 'prn';
+  if (weekdays?.length) return 'weekdays';
+
+  return everyDays > 1 ? 'interval' : 'daily';
+}
+
+/** The editor's values for an order, an imported draft or nothing. A draft's schedule is never guessed. */
+export function orderValues(order, now, timezone) {
+  const last = order?.versions.at(-1);
+  const known = last ?? order?.source ?? {};
+  const waiting = order?.versions.length > 1 && last.effectiveFrom > now;
+  const usualStart = last ? 'now' : 'today';
+
+  return {
+    ...Object.fromEntries(TEXTS.map((field) => [field, known[field] ?? ''])),
+    ...Object.fromEntries(
+      ['dose', 'everyDays', 'minIntervalHours', 'maxPerDay', 'endDate'].map((field) => [field, known[field] ?? null]),
+    ),
+    frequency: order && !last && !known.prn ? null : frequencyOf(known),
+    weekdays: [...(known.weekdays ?? [])],
+    times: (known.times?.length ? known.times : [null]).map((at) => ({ at })),
+    startDate: known.startDate ?? dayOf(now, timezone),
+    linkedOrderIds: [...(order?.linkedOrderIds ?? [])],
+    begins: waiting ? 'later' : usualStart,
+    effectiveFrom: waiting ? last.effectiveFrom : null,
+  };
+}
+
+/** The changes that the values make to an order. Saving a running order unchanged adds no version. */
+export function orderChanges(order, { frequency, begins, effectiveFrom, linkedOrderIds, ...values }, now, timezone) {
+  const prn = frequency === 'prn';
+  const last = order?.versions.at(-1);
+  const from = { today: instantOf(dayOf(now, timezone), '00:00', timezone), now, later: effectiveFrom }[begins];
+  const fields = {
+    ...values,
+    prn,
+    times: prn ? [] : values.times.map(({ at }) => at).sort(),
+    weekdays: frequency === 'weekdays' ? [...values.weekdays].sort() : null,
+    everyDays: frequency === 'interval' ? values.everyDays : null,
+    minIntervalHours: prn ? values.minIntervalHours : null,
+    maxPerDay: prn ? values.maxPerDay : null,
+  };
+  const sameMoment = last && Math.max(last.effectiveFrom, now) === from;
+  const unchanged = sameMoment && !last.stopped && changedFields(last, fields).length === 0;
+
+  return {
+    versions: unchanged ? order.versions : withVersion(order, fields, from, timezone),
+    linkedOrderIds: linkedOrderIds.length > 0 ? linkedOrderIds : null,
+  };
+}
+
+function checkTimes({ frequency, times }, context) {
+  if (frequency === 'prn') return;
+
+  times.forEach(({ at }, index) => {
+    const repeated = times.findIndex((time) => time.at === at) < index && 'orders:editor.errors.repeatedTime';
+    const message = fits(clockTime, at) ? repeated : 'validation:invalid';
+
+    if (message) context.addIssue({ code: 'custom', path: ['times', index, 'at'], message });
+  });
+}
+
+// A field that belongs to another frequency is out of sight, so what it holds does not matter.
+const onlyFor = (frequency, field, schema, message) =>
+  rule(field, (values) => values.frequency !== frequency || fits(schema, values[field]), message);
+
+/** With `shape` empty this checks only what the preview of the schedule needs. */
+export const scheduleSchema = (clock, shape = {}) =>
+  z.looseObject({ ...shape, frequency: z.enum(FREQUENCIES), startDate: day, endDate: optional(day) }).check(
+    notBefore('endDate', 'startDate'),
+    onlyFor('weekdays', 'weekdays', z.array(z.int()).min(1), 'orders:editor.errors.weekdays'),
+    onlyFor('interval', 'everyDays', wholeBetween(2, 366), 'orders:editor.errors.everyDays'),
+    onlyFor('prn', 'minIntervalHours', optional(amount), 'validation:positive'),
+    onlyFor('prn', 'maxPerDay', optional(amount), 'validation:positive'),
+    rule(
+      'maxPerDay',
+      ({ frequency, maxPerDay, dose }) => frequency !== 'prn' || !(maxPerDay && maxPerDay < dose),
+      'orders:editor.errors.maximum',
+    ),
+    rule(
+      'effectiveFrom',
+      ({ begins, effectiveFrom: at }) => begins !== 'later' || (fits(instant, at) && at > clock.now()),
+      'orders:editor.errors.past',
+    ),
+    z.superRefine(checkTimes, { when: () => true }),
+  );
+
+export const orderFormSchema = (clock) =>
+  scheduleSchema(clock, {
+    drugName: name,
+    strength: optional(shortText),
+    dose: amount,
+    unit: name,
+    route: name,
+    instructions: optional(longText),
+    purpose: optional(shortText),
+    prescriber: optional(shortText),
+    rxcui: optional(shortText.regex(/^\d+$/, 'orders:editor.errors.rxcui')),
+  });
