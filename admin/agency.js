@@ -5,6 +5,7 @@ const commands = {
   appoint: () => import('./appoint.js'),
   create: () => import('./create.js'),
   import: () => import('./import.js'),
+  'on-call': () => import('./on-call.js'),
 };
 
 const [name, ...args] = process.argv.slice(2);

@@ -1,9 +1,10 @@
 import './phone.css';
 
-import { AppRegistry } from 'react-native';
+import { AppRegistry, Dimensions } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
 import { App } from '#src/app.jsx';
+import { navigationRef } from '#src/navigation/main-navigator.jsx';
 
 import { addressesFrom } from '../addresses.js';
 import { openControls } from './saved-controls.js';
@@ -13,17 +14,23 @@ const phoneId = new URLSearchParams(location.search).get('phone') ?? '1';
 const controls = openControls(phoneId);
 const services = createServices({ addresses: addressesFrom(Number(location.port)), controls, phoneId });
 
-const scaleText = () => document.documentElement.style.setProperty('--text-scale', controls.get().textScale);
 const Phone = () => <App services={services} />;
+
+// Layouts also read the scale from the window's measures, where a browser always has 1.
+function scaleText() {
+  document.documentElement.style.setProperty('--text-scale', controls.get().textScale);
+  Dimensions.get('window').fontScale = controls.get().textScale;
+}
 
 // A phone does this by default: a tab that is not showing cannot take the focus.
 enableScreens();
 
 scaleText();
+Dimensions.addEventListener('change', scaleText);
 controls.watch(({ textScale }) => textScale, scaleText);
 
 // Tests have no panel, and reach the controls here.
-window.phone = { controls, services };
+window.phone = { controls, services, navigation: navigationRef };
 
 AppRegistry.registerComponent('Porchlight', () => Phone);
 AppRegistry.runApplication('Porchlight', { rootTag: document.getElementById('root') });

@@ -23,4 +23,8 @@ export async function runUntilInterrupted(start) {
 
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => exit());
   await start(onStop).catch(exit);
+
+  return exit;
 }
+
+export const runToCompletion = async (work) => (await runUntilInterrupted(work))();

@@ -1,9 +1,10 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNavigationContainerRef, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OfflineContext } from '#src/components/layout/offline-banner.jsx';
+import { guardScreen } from '#src/errors/error-boundary.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useAnnouncement } from '#src/hooks/use-announcement.js';
 import { useOnline } from '#src/hooks/use-sync-status.js';
@@ -20,6 +21,8 @@ const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: c
 const OPTIONS = { cardStyle: { flex: 1 }, freezeOnBlur: true, headerShown: false };
 const NO_TITLE = { enabled: false };
 
+export const navigationRef = createNavigationContainerRef();
+
 export function MainNavigator() {
   const { isSupervisor } = useAccount();
   const screens = useMemo(() => screensFor(isSupervisor), [isSupervisor]);
@@ -28,8 +31,8 @@ export function MainNavigator() {
     <ScreensContext value={screens}>
       <Connection>
         <RoundProvider>
-          <NavigationContainer documentTitle={NO_TITLE} theme={THEME}>
-            <Stack.Navigator screenOptions={OPTIONS}>
+          <NavigationContainer ref={navigationRef} documentTitle={NO_TITLE} theme={THEME}>
+            <Stack.Navigator screenLayout={guardScreen} screenOptions={OPTIONS}>
               <Stack.Screen component={MainTabs} name={routes.tabs} />
               {screens
                 .filter(({ tab, profileTab }) => !tab && !profileTab)

@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useContext } from 'react';
 
 import { Column } from '#src/components/layout/column.jsx';
+import { guardScreen } from '#src/errors/error-boundary.jsx';
 
 import { ScreensContext } from './screens-context.js';
 import { TabBar } from './tab-bar.jsx';
@@ -10,7 +11,7 @@ import { TabBar } from './tab-bar.jsx';
 const Tab = createBottomTabNavigator();
 const OPTIONS = { freezeOnBlur: true, headerShown: false };
 
-const sceneLayout = ({ children }) => <Scene>{children}</Scene>;
+const sceneLayout = (screen) => <Scene>{guardScreen(screen)}</Scene>;
 
 export function MainTabs() {
   return <Tabs backBehavior="firstRoute" kind="tab" />;

@@ -1,0 +1,78 @@
+import maxBy from 'lodash/maxBy.js';
+
+import { routes } from '#src/navigation/routes.js';
+
+const key = ({ id, day, clientId }) => ({ id, day, clientId });
+const newest = (records) => maxBy(records, 'createdAt');
+
+// Every screen as { name, params, within }, for each role. `all(entity)` gives the demo agency's records.
+export async function tourOf(all, caregiverId) {
+  const [visits, doses, orders, incidents, waiverNotes, goals, alerts, locations, programs] = await Promise.all(
+    ['visits', 'medAdmins', 'medOrders', 'incidents', 'waiverNotes', 'goals', 'alerts', 'locations', 'programs'].map(
+      all,
+    ),
+  );
+  const { clientId } = maxBy(
+    goals,
+    (goal) => incidents.filter((incident) => incident.clientId === goal.clientId).length,
+  );
+  const hers = (records) => records.filter((record) => record.clientId === clientId);
+  const visit = key(newest(visits.filter(({ userId, outAt }) => userId === caregiverId && outAt)));
+  const dose = newest(doses.filter(({ userId, slotId }) => userId === caregiverId && slotId));
+  const tomorrow = new Date(Date.now() + 86_400_000).toISOString().slice(0, 10);
+  const slot = { orderId: dose.orderId, slotId: dose.slotId.replace(dose.day, tomorrow), day: tomorrow };
+  const screen = (name, params) => ({ name, params });
+  const tab = (name) => ({ name, within: routes.tabs });
+  const profileTab = (name) => ({ name, params: { clientId }, within: routes.client });
+
+  return {
+    caregiver: [
+      ...[routes.home, routes.clock, routes.round, routes.roster].map(tab),
+      ...[routes.clientMedications, routes.clientNotes, routes.clientBehavior].map(profileTab),
+      ...[routes.clientGoals, routes.clientWaiverNotes, routes.clientVisits].map(profileTab),
+      screen(routes.clientDetails, { clientId }),
+      screen(routes.timeHistory),
+      screen(routes.visit, visit),
+      screen(routes.timeRequest, visit),
+      screen(routes.doseList, { status: 'given' }),
+      screen(routes.administration, slot),
+      screen(routes.omission, slot),
+      screen(routes.dose, key(dose)),
+      screen(routes.followUp, key(newest(doses.filter(({ slotId }) => !slotId)))),
+      screen(routes.monthGrid, { clientId }),
+      screen(routes.noteEditor, { clientId }),
+      screen(routes.recentIncidents),
+      screen(routes.incident, key(newest(incidents))),
+      screen(routes.incidentEditor, { clientId }),
+      screen(routes.waiverNote, key(newest(waiverNotes))),
+      screen(routes.waiverNoteEditor, { clientId: visit.clientId }),
+      screen(routes.waiverAddendum, key(newest(waiverNotes))),
+      screen(routes.settings),
+      screen(routes.unsentWork),
+    ],
+    supervisor: [
+      ...[routes.home, routes.agency].map(tab),
+      screen(routes.openVisits, {}),
+      screen(routes.timeCorrection, visit),
+      screen(routes.doseEditor, key(dose)),
+      screen(routes.orders, { clientId }),
+      screen(routes.orderEditor, key(hers(orders)[0])),
+      screen(routes.holdEditor, { clientId }),
+      screen(routes.goalEditor, key(hers(goals)[0])),
+      screen(routes.clientEditor, { id: clientId }),
+      screen(routes.locationEditor, key(hers(locations)[0])),
+      screen(routes.programs),
+      screen(routes.programEditor, key(programs[0])),
+      screen(routes.review),
+      screen(routes.reviewItem, {
+        id: alerts.find(({ entity, status }) => entity === 'timeRequests' && status === 'open').id,
+      }),
+      screen(routes.auditTrail),
+      screen(routes.team),
+      screen(routes.teamMember, { id: caregiverId }),
+      screen(routes.importFile),
+      screen(routes.reports),
+      screen(routes.report, { report: 'timesheet' }),
+    ],
+  };
+}
