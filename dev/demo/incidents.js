@@ -3,6 +3,36 @@ import { MINUTE } from '#domain/days.js';
 // Aaliyah's outbursts come before dinner and are growing rarer. Mei's wandering comes late in the day and is on the rise.
 const PATTERNS = [
   {
+    clientId: 'eleanor',
+    type: 'Refusing care',
+    around: '08:20',
+    daysAgo: [26, 19, 11],
+    intensities: [1, 2],
+    antecedent: 'Was offered her shower on a morning when her knee hurt.',
+    behavior: 'Pushed the towel away and would not leave her chair.',
+    consequence: 'Saw to the pain first. She agreed to wash an hour later.',
+  },
+  {
+    clientId: 'eleanor',
+    type: 'Crying',
+    around: '09:30',
+    daysAgo: [18],
+    intensities: [2, 2],
+    antecedent: 'Noticed that it was her late husband’s birthday.',
+    behavior: 'Wept and left her breakfast.',
+    consequence: 'Sat with her and brought out the photo albums.',
+  },
+  {
+    clientId: 'walter',
+    type: 'Yelling',
+    around: '12:30',
+    daysAgo: [27, 12],
+    intensities: [2, 3],
+    antecedent: 'The pharmacy kept him on hold.',
+    behavior: 'Shouted into the phone and threw it on the couch.',
+    consequence: 'Took over the call while he rested. He apologized.',
+  },
+  {
     clientId: 'aaliyah',
     type: 'Yelling',
     around: '17:30',

@@ -16,7 +16,7 @@ import { useRecords } from '#src/hooks/use-records.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { routes } from '#src/navigation/routes.js';
 
-const PRESETS = ['last30', 'last7', 'last90'];
+const PRESETS = ['last7', 'last30', 'last90'];
 
 export function ClientGoalsScreen({ navigation, route }) {
   const { t } = useTranslation();
