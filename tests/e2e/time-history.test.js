@@ -59,7 +59,7 @@ test('history filters by client and sums up a day, and Home offers the visit of 
   await phone.tap('Clients', 'tab');
   await phone.tap('Walter Okafor');
   await phone.tap('Visits', 'tab');
-  await phone.control('Maria Delgado, 1:00 PM – 2:15 PM').waitFor();
+  await phone.control('Maria Delgado, 1 h 15 min, 1:00 PM – 2:15 PM').waitFor();
   await phone.check('client-visits');
 });
 

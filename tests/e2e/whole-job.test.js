@@ -43,7 +43,7 @@ test("a visit and a dose recorded offline outlive a restart and reach the superv
   await office.sees('Lisinopril');
   await office.tap('Back');
   await office.tap(/^Today, 4[5-9] min/);
-  await office.control(/^Maria Delgado, Eleanor Vance, 8:0\d AM – 8:[45]\d AM/).waitFor();
+  await office.control(/^Maria Delgado, 4\d min, Eleanor Vance, 8:0\d AM – 8:[45]\d AM/).waitFor();
   expect(await agency.all('visits')).toMatchObject([{ userId: maria.id, status: 'closed', outsideRadius: false }]);
   expect(await agency.all('medAdmins')).toMatchObject([{ userId: maria.id, status: 'given', doseGiven: 10 }]);
 });

@@ -34,20 +34,22 @@ export const VisitCard = memo(function VisitCard({ visit, day = visit.day, ms = 
 
   return (
     <Card
-      label={[title, ...others, span, whole, counted, ...flagTitles, t(syncLabelKey(visit)), status]}
+      label={[title, counted, ...others, span, whole, ...flagTitles, t(syncLabelKey(visit)), status]}
       onPress={() => navigation.navigate(routes.visit, { id: visit.id, day: visit.day })}
     >
-      <Row align="flex-start">
-        <Column grow gap="xs">
-          <Text variant="strong">{title}</Text>
-          <Text tabular variant="detail">
-            {[...others, span, whole].filter(Boolean).join('\n')}
+      <Column gap="xs">
+        <Row align="flex-start">
+          <Column grow>
+            <Text variant="strong">{title}</Text>
+          </Column>
+          <Text tabular variant="strong">
+            {counted}
           </Text>
-        </Column>
-        <Text tabular variant="strong">
-          {counted}
+        </Row>
+        <Text tabular variant="detail">
+          {[...others, span, whole].filter(Boolean).join('\n')}
         </Text>
-      </Row>
+      </Column>
       <FlagList compact flags={flags} />
       <Row between wrap>
         <SyncBadge record={visit} />
