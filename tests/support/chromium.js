@@ -5,6 +5,13 @@ import { findProgram } from '#dev/stack/prerequisites.js';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+// The first four load two hidden pages for every window. This list replaces Playwright's own, so the rest repeat from that.
+const UNWANTED = [
+  ...['InitialWebUI', 'PreloadTopChromeWebUI', 'WebUIOmniboxAimPopup', 'WebUIOmniboxPopup'],
+  ...['AimEnabled', 'DestroyProfileOnBrowserClose', 'HttpsUpgrades', 'LensOverlay', 'MediaRouter', 'PaintHolding'],
+  ...['AvoidUnnecessaryBeforeUnloadCheckSync', 'NetworkTimeServiceQuerying', 'OptimizationHints', 'PreconnectToSearch'],
+];
+
 export const findChromium = () =>
   findProgram(
     process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : NAMES,
@@ -15,5 +22,10 @@ export const findChromium = () =>
 export const launchChromium = () =>
   chromium.launch({
     executablePath: findChromium(),
-    args: ['--disable-gpu', '--disable-quic', `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${HOST}`],
+    args: [
+      '--disable-gpu',
+      `--disable-features=${UNWANTED.join()}`,
+      '--disable-quic',
+      `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${HOST}`,
+    ],
   });

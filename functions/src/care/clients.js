@@ -11,9 +11,15 @@ export const clientRules = {
 
         if (assigned === user.clientIds.includes(client.id)) continue;
 
-        const clientIds = assigned ? [...user.clientIds, client.id] : user.clientIds.filter((id) => id !== client.id);
+        // An import adds thousands of clients, and adding one loses none that would need remembering.
+        const changed = assigned
+          ? { ...user, clientIds: [...user.clientIds, client.id] }
+          : withClients(
+              user,
+              user.clientIds.filter((id) => id !== client.id),
+            );
 
-        unit.put('users', { ...withClients(user, clientIds), updatedAt: Math.max(unit.now, user.updatedAt + 1) });
+        unit.put('users', { ...changed, updatedAt: Math.max(unit.now, user.updatedAt + 1) });
       }
     }
   },
