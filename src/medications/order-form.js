@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { dayOf, instantOf } from '#domain/days.js';
-import { withVersion } from '#domain/order-versions.js';
+import { versionAt, withVersion } from '#domain/order-versions.js';
 import { changedFields } from '#domain/revisions.js';
 import { amount, clockTime, day, instant, longText, name, shortText, wholeBetween } from '#domain/schemas/fields.js';
 import { notBefore, optional, rule } from '#src/forms/schema.js';
@@ -19,11 +19,20 @@ function frequencyOf({ prn, weekdays, everyDays }) {
   return everyDays > 1 ? 'interval' : 'daily';
 }
 
+const hasWaitingChange = (order, now) => order?.versions.length > 1 && order.versions.at(-1).effectiveFrom > now;
+
+// Versions are only ever appended, so a change that is put off is covered by a copy of the present one.
+function withoutWaitingChange(order, now) {
+  const { effectiveFrom } = order.versions.at(-1);
+
+  return { versions: [...order.versions, { ...versionAt(order, now), effectiveFrom, statedFrom: null }] };
+}
+
 /** The editor's values for an order, an imported draft or nothing. A draft's schedule is never guessed. */
 export function orderValues(order, now, timezone) {
   const last = order?.versions.at(-1);
   const known = last ?? order?.source ?? {};
-  const waiting = order?.versions.length > 1 && last.effectiveFrom > now;
+  const waiting = hasWaitingChange(order, now);
   const usualStart = last ? 'now' : 'today';
 
   return {
@@ -55,11 +64,12 @@ export function orderChanges(order, { frequency, begins, effectiveFrom, linkedOr
     minIntervalHours: prn ? values.minIntervalHours : null,
     maxPerDay: prn ? values.maxPerDay : null,
   };
+  const base = hasWaitingChange(order, now) && from > last.effectiveFrom ? withoutWaitingChange(order, now) : order;
   const sameMoment = last && Math.max(last.effectiveFrom, now) === from;
   const unchanged = sameMoment && !last.stopped && changedFields(last, fields).length === 0;
 
   return {
-    versions: unchanged ? order.versions : withVersion(order, fields, from, timezone),
+    versions: unchanged ? order.versions : withVersion(base, fields, from, timezone),
     linkedOrderIds: linkedOrderIds.length > 0 ? linkedOrderIds : null,
   };
 }
