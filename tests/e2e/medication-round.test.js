@@ -106,7 +106,7 @@ test('a round at a group home takes two taps a dose, offline, and its reminders 
       .poll(async () => (await reminders()).map(({ at }) => at).sort())
       .toEqual(times.map((time) => agency.time(time)));
 
-  await phone.sees('Theo Okafor');
+  await phone.control('Metformin, 8:00 AM, Due now').waitFor();
   await phone.seesNo('Warfarin');
   await phone.check('round');
   await remindedAt('08:00', '12:00');

@@ -212,7 +212,7 @@ test('the round and the form hold in Spanish, with large text and long names', a
   await phone.set({ language: 'es' });
   await phone.restart();
   await phone.tap('Dosis', 'tab');
-  await phone.sees(drugName);
+  await phone.sees('Atrasadas');
   await phone.check('round-large-es');
   await phone.tap(drugName);
   await phone.check('dose-form-large-es');
