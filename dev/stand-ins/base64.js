@@ -1,8 +1,5 @@
-export const toBase64 = (bytes) =>
-  btoa(Array.from(new Uint8Array(bytes), (byte) => String.fromCharCode(byte)).join(''));
+import { fromByteArray, toByteArray } from 'base64-js';
 
-export function fromBase64(text) {
-  const characters = atob(text);
+export const toBase64 = (bytes) => fromByteArray(new Uint8Array(bytes));
 
-  return new Uint8Array(characters.length).map((_, index) => characters.charCodeAt(index));
-}
+export const fromBase64 = toByteArray;
