@@ -1,5 +1,7 @@
-import { makeStyles, useTheme } from '@rneui/themed';
+import { useTheme } from '@rneui/themed';
 import { View } from 'react-native';
+
+import { makeStyles } from '#src/theme/make-styles.js';
 
 import { sentence } from './sentence.js';
 import { Touchable } from './touchable.jsx';

@@ -1,4 +1,4 @@
-import { makeStyles } from '@rneui/themed';
+import { makeStyles } from '#src/theme/make-styles.js';
 
 import { Icon } from './icon.jsx';
 import { Text } from './text.jsx';

@@ -1,4 +1,3 @@
-import { makeStyles } from '@rneui/themed';
 import upperFirst from 'lodash/upperFirst.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +6,7 @@ import { addDays, daysFrom, FIRST_DAY, LAST_DAY, startOfWeek } from '#domain/day
 import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useToday } from '#src/hooks/use-today.js';
+import { makeStyles } from '#src/theme/make-styles.js';
 
 import { Button } from './button.jsx';
 import { IconButton } from './icon-button.jsx';

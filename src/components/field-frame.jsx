@@ -1,9 +1,9 @@
-import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAnnouncement } from '#src/hooks/use-announcement.js';
 import { useMessage } from '#src/i18n/use-message.js';
+import { makeStyles } from '#src/theme/make-styles.js';
 
 import { Icon } from './icon.jsx';
 import { sentence } from './sentence.js';

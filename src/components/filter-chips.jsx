@@ -1,5 +1,6 @@
-import { makeStyles } from '@rneui/themed';
 import { ScrollView } from 'react-native';
+
+import { makeStyles } from '#src/theme/make-styles.js';
 
 import { ChoiceChip } from './choice-chip.jsx';
 import { Row } from './layout/row.jsx';

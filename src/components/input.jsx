@@ -1,7 +1,8 @@
-import { makeStyles, useTheme } from '@rneui/themed';
+import { useTheme } from '@rneui/themed';
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 
+import { makeStyles } from '#src/theme/make-styles.js';
 import { MAX_TEXT_SCALE } from '#src/theme/tokens.js';
 
 /** The text box that every typed field shares. `left` and `right` sit inside its border. */

@@ -1,5 +1,6 @@
-import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
+
+import { makeStyles } from '#src/theme/make-styles.js';
 
 import { Icon } from './icon.jsx';
 import { sentence } from './sentence.js';

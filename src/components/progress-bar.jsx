@@ -1,6 +1,8 @@
-import { makeStyles, useTheme } from '@rneui/themed';
+import { useTheme } from '@rneui/themed';
 import clamp from 'lodash/clamp.js';
 import { View } from 'react-native';
+
+import { makeStyles } from '#src/theme/make-styles.js';
 
 /** Without a `label` the bar only illustrates a figure written beside it. */
 export function ProgressBar({ value, total = 100, label, color = 'primary' }) {

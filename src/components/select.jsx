@@ -1,4 +1,4 @@
-import { makeStyles, useTheme } from '@rneui/themed';
+import { useTheme } from '@rneui/themed';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { foldName } from '#domain/fold-text.js';
 import { useConcealed } from '#src/hooks/use-concealed.js';
+import { makeStyles } from '#src/theme/make-styles.js';
 
 import { Icon } from './icon.jsx';
 import { IconButton } from './icon-button.jsx';

@@ -1,4 +1,6 @@
-import { makeStyles, useTheme } from '@rneui/themed';
+import { useTheme } from '@rneui/themed';
+
+import { makeStyles } from '#src/theme/make-styles.js';
 
 import { Card } from './card.jsx';
 import { Text } from './text.jsx';

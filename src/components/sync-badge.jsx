@@ -1,5 +1,6 @@
-import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
+
+import { makeStyles } from '#src/theme/make-styles.js';
 
 import { Icon } from './icon.jsx';
 import { Row } from './layout/row.jsx';

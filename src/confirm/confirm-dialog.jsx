@@ -1,4 +1,3 @@
-import { makeStyles } from '@rneui/themed';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
@@ -9,6 +8,7 @@ import { FieldFrame } from '#src/components/field-frame.jsx';
 import { Input } from '#src/components/input.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useConcealed } from '#src/hooks/use-concealed.js';
+import { makeStyles } from '#src/theme/make-styles.js';
 
 const MAX_REASON = 500;
 

@@ -1,4 +1,3 @@
-import { makeStyles } from '@rneui/themed';
 import { StyleSheet, View } from 'react-native';
 
 import { Mark } from '#src/components/mark.jsx';
@@ -6,6 +5,7 @@ import { useServiceValue } from '#src/hooks/use-service-value.js';
 import { useServices } from '#src/hooks/use-services.js';
 import { useSession, useSessionState } from '#src/hooks/use-session.js';
 import { screenOf } from '#src/session/reducer.js';
+import { makeStyles } from '#src/theme/make-styles.js';
 
 import { ChoosePin } from './choose-pin.jsx';
 import { HandOver } from './hand-over.jsx';

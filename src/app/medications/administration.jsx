@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { makeStyles } from '@rneui/themed';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -22,6 +21,7 @@ import { useServices } from '#src/hooks/use-services.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { useDoseForm } from '#src/medications/use-dose-form.js';
 import { routes } from '#src/navigation/routes.js';
+import { makeStyles } from '#src/theme/make-styles.js';
 
 const DOUBLE_TAP_MS = 400;
 

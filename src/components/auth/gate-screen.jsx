@@ -1,7 +1,7 @@
-import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
 
 import { useAnnouncement } from '#src/hooks/use-announcement.js';
+import { makeStyles } from '#src/theme/make-styles.js';
 
 import { Icon } from '../icon.jsx';
 import { Column } from '../layout/column.jsx';

@@ -1,8 +1,10 @@
-import { makeStyles } from '@rneui/themed';
 import chunk from 'lodash/chunk.js';
 import clamp from 'lodash/clamp.js';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+
+import { makeStyles } from '#src/theme/make-styles.js';
+import { sizes } from '#src/theme/tokens.js';
 
 import { Icon } from '../icon.jsx';
 import { Column } from '../layout/column.jsx';
@@ -14,7 +16,8 @@ const KEYS_PER_SCREEN_HEIGHT = 13;
 
 /** The app's own keys, so that no third-party keyboard ever sees the PIN. */
 export function Keypad({ disabled, extraKey, onDigit, onErase }) {
-  const styles = useStyles({ height: useWindowDimensions().height });
+  const styles = useStyles();
+  const minHeight = clamp(useWindowDimensions().height / KEYS_PER_SCREEN_HEIGHT, sizes.target, 68);
   const { t } = useTranslation();
   const digitKey = (digit) => ({ label: digit, onPress: () => onDigit(digit) });
   const eraseKey = { icon: 'backspace-outline', label: t('auth:pin.erase'), onPress: onErase };
@@ -28,7 +31,7 @@ export function Keypad({ disabled, extraKey, onDigit, onErase }) {
         key={key.label}
         disabled={disabled}
         label={key.label}
-        style={[styles.key, !key.icon && styles.digit]}
+        style={[styles.key, { minHeight }, !key.icon && styles.digit]}
         onPress={key.onPress}
       >
         {key.icon ? (
@@ -51,13 +54,8 @@ export function Keypad({ disabled, extraKey, onDigit, onErase }) {
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, sizes }, { height }) => ({
+const useStyles = makeStyles(({ colors, radius }) => ({
   pad: { alignSelf: 'center', maxWidth: 340, width: '100%' },
-  key: {
-    alignItems: 'center',
-    flex: 1,
-    justifyContent: 'center',
-    minHeight: clamp(height / KEYS_PER_SCREEN_HEIGHT, sizes.target, 68),
-  },
+  key: { alignItems: 'center', flex: 1, justifyContent: 'center' },
   digit: { backgroundColor: colors.eveningRaised, borderRadius: radius.card },
 }));

@@ -1,4 +1,3 @@
-import { makeStyles } from '@rneui/themed';
 import range from 'lodash/range.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { View } from 'react-native';
 import { useAction } from '#src/hooks/use-action.js';
 import { useAnnouncement } from '#src/hooks/use-announcement.js';
 import { PIN_LENGTH } from '#src/session/rules.js';
+import { makeStyles } from '#src/theme/make-styles.js';
 
 import { Button } from '../button.jsx';
 import { Column } from '../layout/column.jsx';

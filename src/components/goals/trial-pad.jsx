@@ -1,4 +1,4 @@
-import { makeStyles, useTheme } from '@rneui/themed';
+import { useTheme } from '@rneui/themed';
 import maxBy from 'lodash/maxBy.js';
 import { useTranslation } from 'react-i18next';
 
@@ -15,6 +15,7 @@ import { Touchable } from '#src/components/touchable.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useToday } from '#src/hooks/use-today.js';
+import { makeStyles } from '#src/theme/make-styles.js';
 
 import { useTrialTaps } from './use-trial-taps.js';
 

@@ -1,4 +1,3 @@
-import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -6,6 +5,7 @@ import { meetsTarget } from '#domain/goal-rates.js';
 import { Row } from '#src/components/layout/row.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
+import { makeStyles } from '#src/theme/make-styles.js';
 
 const MOST_LABELLED = 6;
 

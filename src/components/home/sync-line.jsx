@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 
 import { Icon } from '#src/components/icon.jsx';
@@ -10,6 +9,7 @@ import { Text } from '#src/components/text.jsx';
 import { Touchable } from '#src/components/touchable.jsx';
 import { useSyncStatus } from '#src/hooks/use-sync-status.js';
 import { routes } from '#src/navigation/routes.js';
+import { makeStyles } from '#src/theme/make-styles.js';
 
 export function SyncLine() {
   const styles = useStyles();

@@ -1,8 +1,10 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '#src/theme/tokens.js';
+import { alignments, gaps } from './flex-styles.js';
 
 /** `grow` takes the room left in a row, which is also what lets long text wrap there. */
 export function Column({ gap = 'sm', align = 'stretch', grow, style, ...rest }) {
-  return <View style={[{ alignItems: align, gap: spacing[gap] }, grow && { flex: 1 }, style]} {...rest} />;
+  return <View style={[gaps[gap], alignments[align], grow && styles.grow, style]} {...rest} />;
 }
+
+const styles = StyleSheet.create({ grow: { flex: 1 } });

@@ -1,6 +1,7 @@
-import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
+import { makeStyles } from '#src/theme/make-styles.js';
 
 import { IconButton } from '../icon-button.jsx';
 import { Text } from '../text.jsx';

@@ -1,6 +1,7 @@
-import { makeStyles } from '@rneui/themed';
 import { createContext, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
+
+import { makeStyles } from '#src/theme/make-styles.js';
 
 import { Icon } from '../icon.jsx';
 import { Text } from '../text.jsx';

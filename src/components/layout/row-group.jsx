@@ -1,6 +1,7 @@
-import { makeStyles } from '@rneui/themed';
 import { Children } from 'react';
 import { View } from 'react-native';
+
+import { makeStyles } from '#src/theme/make-styles.js';
 
 import { Card } from '../card.jsx';
 

@@ -1,15 +1,18 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '#src/theme/tokens.js';
+import { alignments, gaps } from './flex-styles.js';
 
 export function Row({ gap = 'sm', align = 'center', between, wrap, style, ...rest }) {
-  const layout = {
-    alignItems: align,
-    flexDirection: 'row',
-    flexWrap: wrap ? 'wrap' : 'nowrap',
-    gap: spacing[gap],
-    justifyContent: between ? 'space-between' : 'flex-start',
-  };
-
-  return <View style={[layout, style]} {...rest} />;
+  return (
+    <View
+      style={[styles.row, gaps[gap], alignments[align], between && styles.between, wrap && styles.wrap, style]}
+      {...rest}
+    />
+  );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  between: { justifyContent: 'space-between' },
+  wrap: { flexWrap: 'wrap' },
+});

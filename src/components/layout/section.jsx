@@ -1,4 +1,4 @@
-import { makeStyles } from '@rneui/themed';
+import { makeStyles } from '#src/theme/make-styles.js';
 
 import { Button } from '../button.jsx';
 import { Text } from '../text.jsx';

@@ -1,4 +1,3 @@
-import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 
 import { fullName } from '#domain/clients.js';
@@ -8,6 +7,7 @@ import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
+import { makeStyles } from '#src/theme/make-styles.js';
 
 /** Says whose doses follow. */
 export function ClientHeading({ client }) {

@@ -1,4 +1,3 @@
-import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 
 import { Byline } from '#src/components/byline.jsx';
@@ -8,6 +7,7 @@ import { Row } from '#src/components/layout/row.jsx';
 import { syncLabelKey } from '#src/components/sync-badge.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
+import { makeStyles } from '#src/theme/make-styles.js';
 
 import { StatusChip } from './status-chip.jsx';
 

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '#src/components/card.jsx';
@@ -15,6 +14,7 @@ import { Touchable } from '#src/components/touchable.jsx';
 import { useDoseFigures } from '#src/medications/use-dose-figures.js';
 import { useDueFollowUps, useRound } from '#src/medications/use-round.js';
 import { routes } from '#src/navigation/routes.js';
+import { makeStyles } from '#src/theme/make-styles.js';
 
 import { RecordedTwice } from './recorded-twice.jsx';
 

@@ -1,4 +1,4 @@
-import { makeStyles, useTheme } from '@rneui/themed';
+import { useTheme } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,6 +12,7 @@ import { Touchable } from '#src/components/touchable.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useOpenSlot } from '#src/medications/use-open-slot.js';
+import { makeStyles } from '#src/theme/make-styles.js';
 
 // Signs rather than letters, so that none can be taken for someone's initials.
 export const SIGNS = { refused: '✕', omitted: '∅', held: '‖', overdue: '!', unknown: '?' };

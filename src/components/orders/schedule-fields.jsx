@@ -1,4 +1,3 @@
-import { makeStyles } from '@rneui/themed';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +11,7 @@ import { NumberField } from '#src/forms/number-field.jsx';
 import { TimeField } from '#src/forms/time-field.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { FREQUENCIES } from '#src/medications/order-form.js';
+import { makeStyles } from '#src/theme/make-styles.js';
 
 import { weekdayLabel } from './schedule-words.js';
 

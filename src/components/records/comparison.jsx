@@ -1,8 +1,8 @@
-import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
 
 import { Column } from '#src/components/layout/column.jsx';
 import { Text } from '#src/components/text.jsx';
+import { makeStyles } from '#src/theme/make-styles.js';
 
 import { useFieldWords } from './use-field-words.js';
 

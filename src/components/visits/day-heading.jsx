@@ -1,4 +1,3 @@
-import { makeStyles } from '@rneui/themed';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +8,7 @@ import { Text } from '#src/components/text.jsx';
 import { Touchable } from '#src/components/touchable.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecords } from '#src/hooks/use-records.js';
+import { makeStyles } from '#src/theme/make-styles.js';
 
 import { useVisitWords } from './use-visit-words.js';
 

@@ -1,9 +1,10 @@
-import { makeStyles, useTheme } from '@rneui/themed';
+import { useTheme } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { punchesOf } from '#domain/punches.js';
 import { useServices } from '#src/hooks/use-services.js';
+import { makeStyles } from '#src/theme/make-styles.js';
 
 export const PIN_COLORS = { in: 'success', out: 'danger' };
 
