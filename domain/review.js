@@ -1,16 +1,16 @@
 // Why a record can be before a supervisor, most urgent first. The first list can harm a client.
 const URGENT = [
   'doubleDose',
+  'importDeceased',
+  'importStopped',
+  'importChanged',
   'reaction',
+  'injury',
   'overMaximum',
   'tooSoon',
   'orderStopped',
   'givenOnHold',
   'missedDose',
-  'importDeceased',
-  'importStopped',
-  'importChanged',
-  'injury',
 ];
 
 const ROUTINE = [

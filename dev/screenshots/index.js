@@ -78,7 +78,11 @@ async function photograph(browser, role, username, stops) {
   for (const stop of stops) {
     await phone.page.evaluate(open, stop);
     await phone.settle();
-    await phone.seesNo(/^(Loading|Downloading records|Cargando|Descargando registros)/);
+    await phone.page
+      .getByRole('progressbar', { name: /^(Loading|Cargando)/ })
+      .first()
+      .waitFor({ state: 'hidden' });
+    await phone.seesNo(/^(Downloading records|Descargando registros)/);
     await shoot(`${role}-${kebabCase(stop.name)}`);
   }
 

@@ -22,6 +22,7 @@ export function useFieldWords() {
 
   function describe(field, value) {
     if (value == null || value === '') return '—';
+    if (value.length === 0 && field === 'allergies') return t('roster:client.allergyState.none');
     if (value.length === 0) return field === 'versions' ? t('fields:draft') : t('fields:none');
     if (typeof value === 'boolean') return value ? t('common:yes') : t('common:no');
     if (field === 'at' || field.endsWith('At')) return format.dateTime(value);
