@@ -48,9 +48,11 @@ async function createPrivateHome() {
   return home;
 }
 
+export const emulatorLog = ({ ports }) => path.join(ROOT, '.cache', `stack-${ports.preview}`, 'emulators.log');
+
 export async function startEmulators({ ports }, onStop) {
-  const folder = path.join(ROOT, '.cache', `stack-${ports.preview}`);
-  const logFile = path.join(folder, 'emulators.log');
+  const logFile = emulatorLog({ ports });
+  const folder = path.dirname(logFile);
   const home = await createPrivateHome();
 
   onStop(() => rm(home, { recursive: true, force: true }));
