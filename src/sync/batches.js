@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy.js';
+import partition from 'lodash/partition.js';
 
 import { entities } from '#domain/entities.js';
 import { limits } from '#domain/limits.js';
@@ -6,6 +7,15 @@ import { limits } from '#domain/limits.js';
 const MOST_CHARACTERS = 1_000_000;
 // The rules may look up 20 documents for one batch, and one of them is the user's own.
 const MOST_LOOKUPS = 19;
+// The rules judge a batch one write at a time, so a longer backlog arrives sooner through the function.
+const MOST_DIRECT_ITEMS = 20;
+
+// Gives the items to write straight to Firestore, and those for the function.
+export function splitByRoute(items, userId) {
+  const [direct, called] = partition(items, ({ entity, record }) => entities[entity].direct && record.userId === userId);
+
+  return direct.length > MOST_DIRECT_ITEMS ? [[], [...called, ...direct]] : [direct, called];
+}
 
 // Cuts a list wherever `fits(batch, next)` says no, keeping its order.
 function pack(list, fits) {

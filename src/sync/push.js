@@ -1,10 +1,9 @@
 import differenceBy from 'lodash/differenceBy.js';
 import partition from 'lodash/partition.js';
 
-import { entities } from '#domain/entities.js';
 import { buildsOn, sameValue } from '#domain/revisions.js';
 
-import { callBatches, writeBatches } from './batches.js';
+import { callBatches, splitByRoute, writeBatches } from './batches.js';
 
 // A refused item leaves only when a later one has said all that it said, or has said otherwise.
 const corrects = (item, copy, old) =>
@@ -75,10 +74,7 @@ export async function push(context, { greet }) {
   const { outbox, server, userId } = context;
   const items = outbox.sendable();
   const attempts = outbox.snapshot().marks[items[0]?.opId]?.attempts ?? 0;
-  const [direct, called] = partition(
-    items,
-    ({ entity, record }) => entities[entity].direct && record.userId === userId,
-  );
+  const [direct, called] = splitByRoute(items, userId);
   const round = { attempts, stuck: new Set() };
   const unanswered = () => outbox.sendable().filter((item) => items.includes(item));
 

@@ -1,51 +1,19 @@
 import { matches } from '../../../domain/query.js';
+import { joinReads } from './joined-reads.js';
 
 function createUnit(source, { agency, now }) {
-  const fetched = new Map();
-  const queries = new Map();
+  const reads = joinReads(source);
   const written = new Map();
-  let batch = null;
-
-  // Reads asked for together go out as one request.
-  function fetchOne(collection, id) {
-    if (!batch) {
-      const keys = [];
-
-      batch = {
-        keys,
-        answer: new Promise((resolve) => setImmediate(resolve)).then(() => {
-          batch = null;
-
-          return source.getAll(keys);
-        }),
-      };
-    }
-
-    const index = batch.keys.push({ collection, id }) - 1;
-
-    return batch.answer.then((records) => records[index]);
-  }
 
   return {
     agency,
     now,
 
-    async get(collection, id) {
-      const key = `${collection}/${id}`;
-
-      if (written.get(collection)?.has(id)) return written.get(collection).get(id);
-      if (!fetched.has(key)) fetched.set(key, fetchOne(collection, id));
-
-      return fetched.get(key);
-    },
+    get: async (collection, id) => written.get(collection)?.get(id) ?? reads.get(collection, id),
 
     // The answer includes this unit's own writes, in no particular order.
     async find(collection, where) {
-      const key = JSON.stringify([collection, where]);
-
-      if (!queries.has(key)) queries.set(key, source.find({ collection, where }));
-
-      const stored = await queries.get(key);
+      const stored = await reads.find(collection, where);
       const own = written.get(collection) ?? new Map();
 
       return [

@@ -1,0 +1,59 @@
+import chunk from 'lodash/chunk.js';
+import memoize from 'lodash/memoize.js';
+
+import { MOST_IN_VALUES } from '../../../domain/query.js';
+
+const remembered = (read) => memoize(read, (...args) => JSON.stringify(args));
+
+// Collects what is asked for in one turn of the event loop. `answerAll` gives an answer for each, in order.
+function together(answerAll) {
+  let batch = null;
+
+  return function ask(question) {
+    if (!batch) {
+      const questions = [];
+
+      batch = {
+        questions,
+        answers: new Promise((resolve) => setImmediate(resolve)).then(() => {
+          batch = null;
+
+          return answerAll(questions);
+        }),
+      };
+    }
+
+    const index = batch.questions.push(question) - 1;
+
+    return batch.answers.then((answers) => answers[index]);
+  };
+}
+
+// A transaction's reads. Each is made once, and those asked for together go out in as few requests as they can.
+export function joinReads(source) {
+  const getOne = together((keys) => source.getAll(keys));
+
+  // Queries that differ only in their last value, such as a client's doses on each of nine days, become one.
+  const finderOf = remembered((collection, shared, field) =>
+    together(async (values) => {
+      const find = (some) => source.find({ collection, where: [...shared, [field, 'in', some]] });
+      const found = (await Promise.all(chunk(values, MOST_IN_VALUES).map(find))).flat();
+
+      return values.map((value) => found.filter((record) => record[field] === value));
+    }),
+  );
+
+  const isJoinable = ([field, operator, value]) => operator === '==' && typeof value === 'string' && !field.includes('.');
+
+  return {
+    get: remembered((collection, id) => getOne({ collection, id })),
+
+    find: remembered((collection, where) => {
+      if (!where?.length || !where.every(isJoinable)) return source.find({ collection, where });
+
+      const [field, , value] = where.at(-1);
+
+      return finderOf(collection, where.slice(0, -1), field)(value);
+    }),
+  };
+}
