@@ -1,18 +1,21 @@
 import { foldText } from './fold-text.js';
 
-// A note never changes in place, so it is folded once however many letters are typed.
+// A list of notes never changes in place, so it is folded once however many letters are typed.
 const folded = new WeakMap();
 
-function searchable(note) {
-  if (!folded.has(note)) folded.set(note, foldText(`${note.text}\n${note.category ?? ''}`));
-
-  return folded.get(note);
-}
+const searchable = ({ text, category }) => [foldText(text), foldText(category ?? '')];
 
 export const searchWords = (search) => foldText(search).split(/\s+/).filter(Boolean);
 
-export const searchNotes = (notes, words) =>
-  notes.filter((note) => words.every((word) => searchable(note).includes(word)));
+export function searchNotes(notes, words) {
+  if (words.length === 0) return [...notes];
+  if (!folded.has(notes)) folded.set(notes, notes.map(searchable));
+
+  const texts = folded.get(notes);
+  const matches = ([text, category]) => words.every((word) => text.includes(word) || category.includes(word));
+
+  return notes.filter((_, index) => matches(texts[index]));
+}
 
 // Cuts text into [{ text, match }]. Folding can change a letter's length, so each folded position remembers its letter.
 export function splitByMatches(text, words) {

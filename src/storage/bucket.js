@@ -15,7 +15,7 @@ function partIndex(id, count) {
   return (hash >>> 12) % count;
 }
 
-// Frozen, so that the store takes the list as it is and does not walk it.
+// Frozen, since the store and every screen share the list.
 const bucketWith = (name, parts) => ({ name, parts, records: Object.freeze([].concat(...parts)) });
 
 export const emptyBucket = (name) => bucketWith(name, [[]]);

@@ -1,6 +1,7 @@
 import chunk from 'lodash/chunk.js';
 import groupBy from 'lodash/groupBy.js';
 import isEqual from 'lodash/isEqual.js';
+import keyBy from 'lodash/keyBy.js';
 import omitBy from 'lodash/omitBy.js';
 import unionBy from 'lodash/unionBy.js';
 
@@ -46,6 +47,7 @@ export async function openRecordStore(shelf, { userId, mayKeep, onChange, onDama
   const cache = createBucketCache((buckets) => onChange({ buckets }));
   let progress = await readProgress(shelf);
   let catalog = null;
+  let waiting = null;
 
   // Memory changes only once the write has succeeded.
   async function commit(updates, wanted) {
@@ -90,6 +92,24 @@ export async function openRecordStore(shelf, { userId, mayKeep, onChange, onDama
     return [...found.values()];
   }
 
+  // A screen asks for many buckets at once. They then take one trip to the disk, and one redraw.
+  async function loadWithOthers(names) {
+    if (!waiting) {
+      const all = new Set();
+      const loaded = inTurn(() => {
+        waiting = null;
+
+        return load([...all]).then((buckets) => keyBy(buckets, 'name'));
+      });
+
+      waiting = { all, loaded };
+    }
+
+    for (const name of names) waiting.all.add(name);
+
+    return waiting.loaded.then((buckets) => names.map((name) => buckets[name]));
+  }
+
   async function mergeCurrent(entity, held) {
     const groups = groupBy(held, (record) => currentBucketOf(entity, record.clientId));
 
@@ -129,7 +149,7 @@ export async function openRecordStore(shelf, { userId, mayKeep, onChange, onDama
     progress: () => progress,
     retain: cache.retain,
     catalog: async () => catalog ?? inTurn(listBuckets),
-    load: async (names) => (names.every(cache.get) ? names.map(cache.get) : inTurn(() => load(names))),
+    load: async (names) => (names.every(cache.get) ? names.map(cache.get) : loadWithOthers(names)),
 
     // Stores copies, given by entity, together with the progress that `advance(progress)` returns. Older copies are ignored.
     merge: (copies, advance) =>

@@ -1,21 +1,25 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createAction } from '@reduxjs/toolkit';
+
+const NOTHING = { account: null, buckets: {}, catalog: null, progress: null, outbox: null };
+
+export const localChanged = createAction('local/changed');
+
+function withBuckets(before, changed) {
+  const buckets = { ...before, ...changed };
+
+  for (const name of Object.keys(changed)) if (!changed[name]) delete buckets[name];
+
+  return buckets;
+}
 
 // A mirror of what storage holds in memory. Storage is the only writer, and tells the store after each write succeeds.
-export const localSlice = createSlice({
-  name: 'local',
-  initialState: { account: null, buckets: {}, catalog: null, progress: null, outbox: null },
-  reducers: {
-    localChanged(state, { payload: { buckets = {}, ...parts } }) {
-      Object.assign(state, parts);
+// Every save and every read passes here, so it does without Immer's drafts.
+export function localReducer(state = NOTHING, action) {
+  if (!localChanged.match(action)) return state;
 
-      for (const [name, records] of Object.entries(buckets)) {
-        if (records) state.buckets[name] = records;
-        else delete state.buckets[name];
-      }
-    },
-  },
-});
+  const { buckets, ...parts } = action.payload;
 
-export const { localChanged } = localSlice.actions;
+  return { ...state, ...parts, buckets: buckets ? withBuckets(state.buckets, buckets) : state.buckets };
+}
 
 export const selectAccount = (state) => state.local.account;

@@ -1,4 +1,4 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
 
 import { entities } from '#domain/entities.js';
 import { bucketsFor } from '#src/storage/bucket-names.js';
@@ -9,11 +9,14 @@ import { matcherFor, visibleRecords } from './overlay.js';
 const NONE = Object.freeze([]);
 const NO_MARKS = {};
 
+// These selectors see each state once, so the default cache of every past state would only make garbage.
+const createSelector = createSelectorCreator({ memoize: lruMemoize, argsMemoize: lruMemoize });
+
 const sameList = (one, other) => one?.length === other?.length && (one ?? NONE).every((value, i) => value === other[i]);
 
 // Gives back the same list while its members are the same, so that a change elsewhere redraws nothing here.
 const stableList = (inputs, compute) =>
-  createSelector(inputs, compute, { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: sameList } });
+  createSelector(inputs, compute, { memoizeOptions: { resultEqualityCheck: sameList } });
 
 const selectUserId = (state) => state.local.account.user.id;
 

@@ -10,10 +10,10 @@ import { openOutbox } from '#src/sync/outbox.js';
 import { isInScope } from '#src/sync/scope.js';
 
 import { draftsSlice } from './drafts.js';
-import { localChanged, localSlice } from './local.js';
+import { localChanged, localReducer } from './local.js';
 import { selectUnsent, syncSlice } from './sync-status.js';
 
-const reducer = combineSlices(localSlice, syncSlice, draftsSlice);
+const reducer = combineSlices({ local: localReducer }, syncSlice, draftsSlice);
 
 // Everything that belongs to one signed-in user: her storage, her sync and a store of her own, so that nothing can carry
 // over to the next person. `account` is given only after a full sign-in.

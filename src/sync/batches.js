@@ -12,7 +12,10 @@ const MOST_DIRECT_ITEMS = 20;
 
 // Gives the items to write straight to Firestore, and those for the function.
 export function splitByRoute(items, userId) {
-  const [direct, called] = partition(items, ({ entity, record }) => entities[entity].direct && record.userId === userId);
+  const [direct, called] = partition(
+    items,
+    ({ entity, record }) => entities[entity].direct && record.userId === userId,
+  );
 
   return direct.length > MOST_DIRECT_ITEMS ? [[], [...called, ...direct]] : [direct, called];
 }

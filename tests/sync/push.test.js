@@ -153,3 +153,25 @@ test('text past the limit is refused on the phone, before it is called saved', a
 
   expect(phone.unsent()).toEqual([]);
 });
+
+test.for([
+  [20, ['write', 'write', 'call']],
+  [21, ['call', 'call']],
+])('%i waiting notes go by %j when the first answer is lost, and arrive once', async ([count, requests]) => {
+  const kinds = [];
+
+  for (let i = 0; i < count; i += 1) await record('notes');
+
+  phone.onRequest = (kind, name, data) => {
+    const carriesNotes = kind === 'write' || data?.items?.length > 0;
+
+    phone.faults.lostAnswers = Number(carriesNotes && kinds.push(kind) === 1);
+  };
+
+  await reconnect();
+  await world.time.pass(MINUTE);
+
+  expect(kinds).toEqual(requests);
+  expect(await world.all('notes')).toHaveLength(count);
+  expect(phone.unsent()).toEqual([]);
+});

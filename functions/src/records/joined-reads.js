@@ -43,7 +43,8 @@ export function joinReads(source) {
     }),
   );
 
-  const isJoinable = ([field, operator, value]) => operator === '==' && typeof value === 'string' && !field.includes('.');
+  const isJoinable = ([field, operator, value]) =>
+    operator === '==' && typeof value === 'string' && !field.includes('.');
 
   return {
     get: remembered((collection, id) => getOne({ collection, id })),
