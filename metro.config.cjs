@@ -10,6 +10,8 @@ const config = mergeConfig(defaults, {
   // Babel writes the settings into the code, so a change to them must not be served from the cache.
   cacheVersion: JSON.stringify(settings),
   transformer: {
+    // Without the runtime's version, Babel copies its newer helpers into every module.
+    enableBabelRuntime: require('@babel/runtime/package.json').version,
     // Xcode, Gradle and the command line all pass through here before the first file is compiled.
     getTransformOptions(entries, options, ...rest) {
       if (!options.dev) requireSettings(settings);

@@ -1,7 +1,7 @@
 import { addDays, dayOf, timeOf } from './days.js';
 import { namesInUse } from './names-in-use.js';
 
-export const TREND_WEEKS = 5;
+const TREND_WEEKS = 5;
 
 const PARTS_OF_DAY = ['night', 'morning', 'afternoon', 'evening'];
 

@@ -3,7 +3,7 @@ import minBy from 'lodash/minBy.js';
 import { MINUTE } from './days.js';
 
 export const GPS_WAIT = 20_000;
-export const GOOD_ACCURACY_M = 100;
+const GOOD_ACCURACY_M = 100;
 
 // A position found this long after the tap, as when the app was closed in between, no longer says where the tap was.
 export const LATEST_FIX = 2 * MINUTE;

@@ -1,7 +1,7 @@
 import { addDays, HOUR, startOfWeek } from './days.js';
 import { totalBetween } from './time-totals.js';
 
-export const FULL_WEEK = 40 * HOUR;
+const FULL_WEEK = 40 * HOUR;
 
 const beyondFullWeek = (ms) => Math.max(0, ms - FULL_WEEK);
 

@@ -1,6 +1,6 @@
 import { isOutsideRadius } from './geofence.js';
 
-export const PUNCH_SIDES = ['in', 'out'];
+const PUNCH_SIDES = ['in', 'out'];
 
 // The fields of a visit that hold one punch. Without a fix it has a time and no position.
 export const punchFields = (side, at, fix) => ({

@@ -5,7 +5,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { HOST, PROJECT_ID } from '../addresses.js';
 
 // The Admin SDK finds the emulators only through these variables.
-export const emulatorEnvironment = ({ ports }) => ({
+const emulatorEnvironment = ({ ports }) => ({
   FIREBASE_AUTH_EMULATOR_HOST: `${HOST}:${ports.auth}`,
   FIRESTORE_EMULATOR_HOST: `${HOST}:${ports.firestore}`,
   GCLOUD_PROJECT: PROJECT_ID,

@@ -15,7 +15,7 @@ import {
 } from './fields.js';
 
 // Loose, so that an older app carries a newer one's fields along when it appends a version.
-export const versionSchema = z.looseObject({
+const versionSchema = z.looseObject({
   effectiveFrom: instant,
   // The moment that its author named, where it reached the server after that and so began on arrival.
   statedFrom: instant.nullish(),

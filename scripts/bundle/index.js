@@ -4,7 +4,7 @@ import { mkdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import settings from '../settings.cjs';
-import { readModules } from './modules.js';
+import { largestPackages, readModules } from './modules.js';
 import { problemsIn } from './problems.js';
 
 const HERMESC = { darwin: 'osx-bin/hermesc', linux: 'linux64-bin/hermesc', win32: 'win64-bin/hermesc.exe' };
@@ -38,6 +38,7 @@ for (const platform of ['ios', 'android']) {
   const problems = modules.flatMap(problemsIn);
 
   console.log(`${platform}: ${(statSync(bytecode).size / 1e6).toFixed(2)} MB of bytecode, ${modules.length} modules`);
+  console.log(`  Largest, by their share of the source: ${largestPackages(modules).join(', ')}`);
   problems.forEach((problem) => console.error(`  ${problem}`));
   if (problems.length > 0) process.exitCode = 1;
 }

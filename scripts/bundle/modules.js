@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import groupBy from 'lodash/groupBy.js';
+import sumBy from 'lodash/sumBy.js';
 
 /** Splits a Metro bundle into `{ file, code }`, with files relative to the project. */
 export function readModules(bundleFile, mapFile) {
@@ -13,4 +15,16 @@ export function readModules(bundleFile, mapFile) {
   assert.equal(files.length, definitions.length, 'The bundle and its source map list different modules');
 
   return definitions.map((code, index) => ({ file: path.relative('.', files[index]).replaceAll(path.sep, '/'), code }));
+}
+
+// A scope counts as one package, and white space is left out.
+export function largestPackages(modules) {
+  const sizeOf = (some) => sumBy(some, ({ code }) => code.replace(/\s/g, '').length);
+  const total = sizeOf(modules);
+
+  return Object.entries(groupBy(modules, ({ file }) => file.match(/^node_modules\/([^/]+)/)?.[1] ?? 'Porchlight'))
+    .map(([name, own]) => ({ name, share: sizeOf(own) / total }))
+    .sort((a, b) => b.share - a.share)
+    .slice(0, 6)
+    .map(({ name, share }) => `${name} ${Math.round(share * 100)}%`);
 }

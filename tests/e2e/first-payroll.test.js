@@ -5,8 +5,7 @@ import { promisify } from 'node:util';
 import { expect, test } from 'vitest';
 
 import { addLogin } from '#dev/oauth/logins.js';
-import { dayOf, HOUR, instantOf, MINUTE } from '#domain/days.js';
-import { withVersion } from '#domain/order-versions.js';
+import { HOUR, MINUTE } from '#domain/days.js';
 import { findSignInSettings } from '#functions/accounts/agencies.js';
 import { firestoreDatabase } from '#functions/records/database.js';
 import { connectAs } from '#tests/support/agency.js';
@@ -14,7 +13,7 @@ import { HOME } from '#tests/support/defaults.js';
 import { csv, HEADER, ndjson, order, patient } from '#tests/support/import-files.js';
 import { eveningZone } from '#tests/support/medications.js';
 import { openPhone } from '#tests/support/phone.js';
-import { pushAs } from '#tests/support/push-as.js';
+import { openClient } from '#tests/support/profile.js';
 import { csvRows } from '#tests/support/reports.js';
 import { addresses, db } from '#tests/support/servers.js';
 import { phoneOf } from '#tests/support/visits.js';
@@ -53,23 +52,20 @@ async function createAgency() {
   };
 }
 
-async function completeDraft(agency) {
-  const [draft] = await agency.all('medOrders');
-  const supervisor = (await agency.all('users')).find(({ role }) => role === 'supervisor');
-  const startDate = dayOf(Date.now(), agency.timezone);
-  const fields = {
-    drugName: draft.source.drugName,
-    dose: 1,
-    unit: 'tablet',
-    route: 'oral',
-    times: ['16:00'],
-    prn: false,
-    startDate,
-  };
-
-  await pushAs(agency, supervisor).edit('medOrders', draft, {
-    versions: withVersion(draft, fields, instantOf(startDate, '00:00', agency.timezone), agency.timezone),
-  });
+async function completeDraft(phone) {
+  await openClient(phone, 'Meds', 'José Núñez');
+  await phone.tap('Orders');
+  await phone.tap('Sertraline 50 MG');
+  await phone.fill('Dose', '1');
+  await phone.check('order-editor-draft');
+  await phone.fill('Unit', 'tablet');
+  await phone.fill('Route', 'oral');
+  await phone.tap('Every day');
+  await phone.fill('Time 1', '4pm');
+  await phone.tap('Save');
+  await phone.sees(/^Active$/);
+  await phone.tap('Back');
+  await phone.tap('Back');
 }
 
 test('a new agency goes through import, approval, a visit and a dose to its first timesheet', async () => {
@@ -100,7 +96,8 @@ test('a new agency goes through import, approval, a visit and a dose to its firs
   await dana.tap('Respite');
   await dana.tap('Approve');
   await dana.sees('Inés Okafor can now sign in');
-  await completeDraft(agency);
+  await dana.tap('Back');
+  await completeDraft(dana);
 
   await ines.signIn(newcomer);
   await ines.control('Due, 1').waitFor();
@@ -119,7 +116,7 @@ test('a new agency goes through import, approval, a visit and a dose to its firs
   await ines.set({ airplane: false });
   await ines.sees('Nothing waiting to send');
 
-  await dana.tap('Back');
+  await dana.tap('Agency', 'tab');
   await dana.tap('Reports');
   await dana.tap('Timesheet');
   await dana.tap('This week');

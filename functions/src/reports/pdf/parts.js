@@ -36,7 +36,7 @@ export const cellLayout = ({ across = PADDING, down = 3, boxed = false, openTop 
 export const isShort = (text, { characters = 600, lines = 12 } = {}) =>
   text.length < characters && text.split('\n').length < lines;
 
-export const columnHeading = (text) => ({ text, bold: true, color: INK.muted, fillColor: INK.panel });
+const columnHeading = (text) => ({ text, bold: true, color: INK.muted, fillColor: INK.panel });
 
 // A cell that runs across a whole table.
 export const spanning = (cell, columns) => [{ ...cell, colSpan: columns }, ...Array(columns - 1).fill('')];
