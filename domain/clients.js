@@ -10,3 +10,16 @@ export function waiverDaysLeft({ waiverEnd }, today) {
 
   return left <= NOTICE_DAYS ? left : null;
 }
+
+/*
+ * When a client was archived, as [{ from, until }] with a null `until` while she still is. The server keeps the list, and
+ * an archiving or restoring that is not on it yet counts from `at`.
+ */
+export function archivedPeriodsOf(client, at = client.updatedAt) {
+  const periods = client.archivedPeriods ?? [];
+  const last = periods.at(-1);
+
+  if (Boolean(client.archived) === (last?.until === null)) return periods;
+
+  return client.archived ? [...periods, { from: at, until: null }] : [...periods.slice(0, -1), { ...last, until: at }];
+}

@@ -1,6 +1,7 @@
 import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 
+import { archivedPeriodsOf } from './clients.js';
 import { daysFrom, HOUR, timeOf } from './days.js';
 import { byTime, orderSlotsOn } from './dose-slots.js';
 import { holdAt, holdPeriods } from './holds.js';
@@ -31,11 +32,14 @@ const slotOfRecord = ({ slotId, orderId, clientId, day, scheduledAt }, order, ti
   unscheduled: true,
 });
 
+const fallsIn = (periods, { scheduledAt }) =>
+  periods.some(({ from, until }) => scheduledAt >= from && scheduledAt + DOSE_WINDOW <= (until ?? Infinity));
+
 /*
  * The slots of the days `from` to `to` in time order, each with what is known of it: `entries` (oldest first, voided ones
  * too), the leading `entry`, an `omission` and a `hold`. Pass the records of a day more on each side where they are at
- * hand, since a dose that moved across midnight may have been recorded on its other day. `client` is optional: an archived
- * one has nothing more due.
+ * hand, since a dose that moved across midnight may have been recorded on its other day. `client` is optional: nothing is
+ * due while she is archived, but a dose that is still on time when she is restored is.
  */
 export function chartSlots({ client, orders, entries, omissions, holds, from, to, timezone }) {
   const days = daysFrom(from, to);
@@ -43,11 +47,11 @@ export function chartSlots({ client, orders, entries, omissions, holds, from, to
   const periods = holdPeriods(holds);
   const entriesOf = groupBy(sortBy(entries, 'givenAt'), 'slotId');
   const omissionsOf = groupBy(sortBy(omissions.filter(stands), 'createdAt'), 'slotId');
-  const dueUntil = client?.archived ? client.updatedAt : Infinity;
+  const archived = client ? archivedPeriodsOf(client) : [];
 
   for (const order of orders) {
     for (const day of days) {
-      for (const slot of orderSlotsOn(order, day, timezone)) if (slot.scheduledAt < dueUntil) slots.set(slot.id, slot);
+      for (const slot of orderSlotsOn(order, day, timezone)) if (!fallsIn(archived, slot)) slots.set(slot.id, slot);
     }
   }
 

@@ -1,8 +1,16 @@
 import xor from 'lodash/xor.js';
 
 import { withClients } from '../../../domain/access.js';
+import { archivedPeriodsOf } from '../../../domain/clients.js';
 
 export const clientRules = {
+  // Caregivers see neither an archiving nor a restoring before it arrives, so that is when each counts from.
+  stamp(client, gathered, { now }) {
+    const archivedPeriods = archivedPeriodsOf(client, now);
+
+    return archivedPeriods.length > 0 ? { archivedPeriods } : {};
+  },
+
   // The rules read a worker's clientIds, so they change in the same transaction as the client's programs.
   async after(unit, client, { before }) {
     for (const programId of xor(before?.programIds, client.programIds)) {
