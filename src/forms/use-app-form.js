@@ -16,16 +16,21 @@ import { useFieldFrames } from './use-field-frames.js';
 
 /**
  * A react-hook-form for FormScreen. `onSave` gets the schema's output, and returns false to stay with nothing saved.
- * `after` says what follows a save: 'back', 'reset' for the next entry, or 'stay'.
+ * `after` says what follows a save: 'back', 'reset' for the next entry, or 'stay'. `restore` gives what still holds of a
+ * kept draft.
  */
-export function useAppForm({ draftKey, schema, defaultValues, alwaysKept = [], after = 'back', onSave }) {
+export function useAppForm({ draftKey, schema, defaultValues, alwaysKept = [], restore, after = 'back', onSave }) {
   const navigation = useNavigation();
   const store = useStore();
   const confirm = useConfirm();
   const { t } = useTranslation();
   const frames = useFieldFrames();
   const [blank, setBlank] = useState(defaultValues);
-  const [draft, setDraft] = useState(() => draftKey && selectDraft(store.getState(), draftKey));
+  const [draft, setDraft] = useState(() => {
+    const kept = draftKey && selectDraft(store.getState(), draftKey);
+
+    return kept && restore ? restore(kept) : kept;
+  });
   const [failure, setFailure] = useState(null);
   const mayLeave = useRef(false);
   const form = useForm({

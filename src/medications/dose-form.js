@@ -1,10 +1,13 @@
+import omit from 'lodash/omit.js';
 import { z } from 'zod';
 
 import { dayOf } from '#domain/days.js';
 import { amount, instant, longText, shortText, wholeBetween } from '#domain/schemas/fields.js';
+import { DOSE_WINDOW } from '#domain/slot-status.js';
 import { optional, requiredWhen, rule } from '#src/forms/schema.js';
 
 const TEXTS = ['unit', 'route', 'reaction', 'refusalReason', 'prnReason', 'varianceReason', 'notes'];
+const DOSAGE = ['doseGiven', 'unit', 'route', 'varianceReason'];
 
 const isRefusal = ({ status }) => status === 'refused';
 const isGiving = (values) => !isRefusal(values);
@@ -29,6 +32,23 @@ export function fieldsFrom({ timing, changeReason, ...values }, now) {
     status: values.status ?? 'given',
     givenAt: timing === 'earlier' ? values.givenAt : now,
   };
+}
+
+/*
+ * What still holds of a new entry's draft, which carries the `occasion` of its own form: { openedAt, orderedFrom }. An
+ * amount typed for another version of the order is dropped. An old draft's time is asked for again, and an old as-needed
+ * one may be about another dose altogether, so it decides nothing about this one.
+ */
+export function restoredDose(draft, occasion, asNeeded) {
+  const old = Math.abs(occasion.openedAt - draft.openedAt) > DOSE_WINDOW;
+  const otherDose = old && asNeeded;
+  const kept = omit(draft, [
+    ...Object.keys(occasion),
+    ...(otherDose || draft.orderedFrom !== occasion.orderedFrom ? DOSAGE : []),
+    ...(otherDose ? ['status', 'givenAt', 'painScale'] : []),
+  ]);
+
+  return otherDose || (old && !namesTime(draft)) ? { ...kept, timing: null } : kept;
 }
 
 /** `needsReason(values)` says whether the dose checks ask for one. `original` is the entry being edited, if any. */

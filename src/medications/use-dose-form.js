@@ -17,7 +17,7 @@ import { routes } from '#src/navigation/routes.js';
 import { createRecord, editRecord } from '#src/store/saves.js';
 import { useToast } from '#src/toast/use-toast.js';
 
-import { doseFormSchema, fieldsFrom, valuesFrom } from './dose-form.js';
+import { doseFormSchema, fieldsFrom, restoredDose, valuesFrom } from './dose-form.js';
 import { entryParams } from './use-open-slot.js';
 
 /** The form that records a dose on `slot`, or as needed without one, or that edits `original`. */
@@ -67,7 +67,8 @@ export function useDoseForm({ context, slot, original }) {
     if (needsOnCall(entry, context)) navigation.replace(routes.dose, entryParams(entry));
   }
 
-  const { dose, unit, route } = versionToGive(order, { givenAt: now, ...base });
+  const { dose, unit, route, effectiveFrom } = versionToGive(order, { givenAt: now, ...base });
+  const occasion = original ? {} : { openedAt: now, orderedFrom: effectiveFrom };
   const ordered = original?.status === 'given' ? {} : { doseGiven: dose, unit, route };
   const usualTiming = overdue ? null : 'now';
   const form = useAppForm({
@@ -77,7 +78,10 @@ export function useDoseForm({ context, slot, original }) {
       ...valuesFrom({ ...original, ...ordered }),
       timing: original ? 'earlier' : usualTiming,
       changeReason: '',
+      ...occasion,
     },
+    alwaysKept: Object.keys(occasion),
+    restore: (draft) => (original ? draft : restoredDose(draft, occasion, asNeeded)),
     onSave: (values) =>
       original
         ? dispatch(editRecord('medAdmins', original, fieldsFrom(values), { reason: values.changeReason }))
