@@ -54,6 +54,7 @@ export async function openRecordStore(shelf, { userId, mayKeep, onChange, onDama
     const advance = omitBy(wanted, (value, part) => isEqual(value, progress[part]));
     const values = Object.assign({}, ...updates.map((update) => update.values));
 
+    // Progress goes last, since a phone stores a very large write in steps.
     for (const [part, value] of Object.entries(advance)) values[progressKey(part)] = value;
     if (Object.keys(values).length === 0) return;
 
