@@ -1,3 +1,5 @@
+import uniq from 'lodash/uniq.js';
+
 import { CLOCK_TOLERANCE } from './arrival-flags.js';
 import { slotsBetween } from './dose-slots.js';
 import { onlyAppends, withStop, withVersion } from './order-versions.js';
@@ -35,3 +37,6 @@ export function withLostVersions(order, lost, { now, timezone }) {
     return version.stopped ? withStop({ versions }, from) : withVersion({ versions }, version, from, timezone);
   }, order.versions);
 }
+
+/** Every time of day at which an order has ever had a dose. The server keeps it on the order, to find what is due by it. */
+export const doseTimesOf = (versions) => uniq(versions.flatMap(({ times }) => times));

@@ -9,9 +9,10 @@ const operators = {
   '<=': (actual, wanted) => actual != null && actual <= wanted,
   in: (actual, wanted) => wanted.includes(actual),
   'array-contains': (actual, wanted) => Boolean(actual?.includes(wanted)),
+  'array-contains-any': (actual, wanted) => Boolean(actual?.some((one) => wanted.includes(one))),
 };
 
-// Firestore's limit for one "in" filter.
+// Firestore's limit for one "in" or "array-contains-any" filter.
 export const MOST_IN_VALUES = 30;
 
 export const matches = (record, where = []) =>

@@ -1,9 +1,11 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
-import { instantOf } from '#domain/days.js';
+import { instantOf, MINUTE } from '#domain/days.js';
 import { withVersion } from '#domain/order-versions.js';
 import { chartSlots } from '#domain/slot-status.js';
+import { sweepAgency } from '#functions/missed-doses/sweep.js';
 import { commit } from '#functions/records/commit.js';
+import { FIRST_VERSION } from '#tests/support/defaults.js';
 
 import { createWorld } from './rig/world.js';
 
@@ -64,5 +66,49 @@ describe('archiving', () => {
     expect(await datesDue(1, 8)).toEqual([1, 2]);
     await change('medOrders', order.id, { versions: withVersion(order, {}, restart, timezone) }, restart);
     expect(await datesDue(1, 8)).toEqual([1, 2, 7, 8]);
+  });
+});
+
+describe('the missed-dose sweep', () => {
+  async function sweepThrough(world, from, to) {
+    const { agency, database } = world.server;
+
+    await sweepAgency({ database, agency, now: from });
+
+    const earlier = (await world.all('alerts')).map(({ id }) => id);
+    const find = vi.spyOn(database, 'find');
+
+    for (let now = from + 15 * MINUTE; now <= to; now += 15 * MINUTE) await sweepAgency({ database, agency, now });
+
+    return {
+      ordersRead: find.mock.settledResults.flatMap(({ value }) => value).filter(({ versions }) => versions).length,
+      missedAt: (await world.all('alerts'))
+        .filter(({ id }) => !earlier.includes(id))
+        .map(({ slot }) => slot.scheduledAt),
+    };
+  }
+
+  test('reads an order once for each of its times in a day, and finds a dose that has moved', async () => {
+    const { world, at, change, timezone } = await agencyInJune();
+    const order = await world.get('medOrders', 'eleanor-order');
+    const noon = at(2, '12:00');
+
+    await change('medOrders', order.id, { versions: withVersion(order, { times: ['09:07'] }, noon, timezone) }, noon);
+
+    const { ordersRead, missedAt } = await sweepThrough(world, at(3, '00:04'), at(4, '00:04'));
+
+    expect(missedAt.sort()).toEqual([at(3, '08:00'), at(3, '08:00'), at(3, '09:07')]);
+    expect(ordersRead).toBe(4);
+  });
+
+  test.for([
+    ['skip', '2027-03-14', '02:30', Date.UTC(2027, 2, 14, 7, 30)],
+    ['repeat', '2026-11-01', '01:30', Date.UTC(2026, 10, 1, 5, 30)],
+  ])('finds a dose at a time that the clocks %s', async ([, day, time, due]) => {
+    const { world, timezone } = await agencyInJune();
+    const [from, to] = ['00:04', '06:04'].map((clock) => instantOf(day, clock, timezone));
+
+    await world.add([['medOrders', { clientId: 'ruth', versions: [{ ...FIRST_VERSION, times: [time] }] }]]);
+    expect((await sweepThrough(world, from, to)).missedAt).toEqual([due]);
   });
 });

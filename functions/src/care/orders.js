@@ -1,4 +1,4 @@
-import { versionsOnArrival, withLostVersions } from '../../../domain/order-arrival.js';
+import { doseTimesOf, versionsOnArrival, withLostVersions } from '../../../domain/order-arrival.js';
 import { asStated, onlyAppends } from '../../../domain/order-versions.js';
 import { reflagDosesSince } from './dose-records.js';
 
@@ -12,6 +12,7 @@ export const orderRules = {
 
   stamp: (order, gathered, { before, now, agency }) => ({
     versions: versionsOnArrival(order, before, { now, timezone: agency.timezone }),
+    doseTimes: doseTimesOf(order.versions),
   }),
 
   async after(unit, order, { before, annotate }) {

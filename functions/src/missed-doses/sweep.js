@@ -1,8 +1,10 @@
 import chunk from 'lodash/chunk.js';
+import range from 'lodash/range.js';
 import uniq from 'lodash/uniq.js';
 
-import { DAY, MINUTE } from '../../../domain/days.js';
+import { DAY, dayOf, daysFrom, instantOf, MINUTE, timeOf } from '../../../domain/days.js';
 import { slotsBetween } from '../../../domain/dose-slots.js';
+import { MOST_IN_VALUES } from '../../../domain/query.js';
 import { DOSE_WINDOW, stands } from '../../../domain/slot-status.js';
 import { raiseMissedDoses, SWEEP } from '../care/missed-doses.js';
 import { inUnit } from '../records/unit-of-work.js';
@@ -11,6 +13,15 @@ import { inUnit } from '../records/unit-of-work.js';
 const LONGEST_STEP = 7 * DAY;
 const CLIENTS_PER_TRANSACTION = 10;
 
+// Each time is placed as a slot would be, so one that the clocks skip is found an hour on.
+function timesOfDayIn({ from, until }, timezone) {
+  const days = daysFrom(dayOf(from, timezone), dayOf(until, timezone));
+
+  return range(0, DAY, MINUTE)
+    .map((ms) => timeOf(ms, 'UTC'))
+    .filter((time) => days.map((day) => instantOf(day, time, timezone)).some((at) => at >= from && at < until));
+}
+
 // Most doses are recorded, so plain reads narrow the agency down before any transaction begins.
 async function suspectClientIds(database, agency, { from, until }) {
   const find = (collection, where) => database.find(agency.id, { collection, where });
@@ -18,8 +29,13 @@ async function suspectClientIds(database, agency, { from, until }) {
     ['scheduledAt', '>=', from],
     ['scheduledAt', '<=', until],
   ];
+  const dueAt = (times) => [
+    ['archived', '==', false],
+    ['doseTimes', 'array-contains-any', times],
+  ];
+  const times = chunk(timesOfDayIn({ from, until }, agency.timezone), MOST_IN_VALUES);
   const [orders, ...recorded] = await Promise.all([
-    find('medOrders', [['archived', '==', false]]),
+    Promise.all(times.map((some) => find('medOrders', dueAt(some)))),
     find('medAdmins', inPeriod),
     find('omissions', inPeriod),
   ]);
@@ -31,7 +47,12 @@ async function suspectClientIds(database, agency, { from, until }) {
   );
   const suspect = (order) => slotsBetween(order, from, until, agency.timezone).some(({ id }) => !settled.has(id));
 
-  return uniq(orders.filter(suspect).map(({ clientId }) => clientId));
+  return uniq(
+    orders
+      .flat()
+      .filter(suspect)
+      .map(({ clientId }) => clientId),
+  );
 }
 
 /*

@@ -101,7 +101,7 @@ export const SOURCES = {
   },
   'functions/src/reports/source.js': { clauses: 'clientId ==, day <=, day >=, ? ==', queries: await reportQueries() },
   'functions/src/missed-doses/sweep.js': {
-    clauses: 'scheduledAt >=, scheduledAt <=, archived ==',
+    clauses: 'scheduledAt >=, scheduledAt <=, archived ==, doseTimes array-contains-any',
     queries: ['medAdmins', 'omissions'].map((collection) => shape(collection, 'scheduledAt >=')),
   },
 };
