@@ -40,6 +40,13 @@ export function unitAllowance({ visit, program, notes, noteId, now }) {
 export const isOutsideWaiver = ({ waiverStart, waiverEnd }, day) =>
   Boolean((waiverStart && day < waiverStart) || (waiverEnd && day > waiverEnd));
 
+// Whether new waiver dates change how a day is judged. A renewal takes nothing from the days that the last waiver covered.
+export function rejudgesDay(before, after, day) {
+  const renewed = Boolean(before.waiverEnd) && after.waiverStart >= before.waiverEnd;
+
+  return isOutsideWaiver(before, day) ? !isOutsideWaiver(after, day) : !renewed && isOutsideWaiver(after, day);
+}
+
 // Notes use up a visit in the order in which they were written. An open visit is judged once it ends.
 function isOverUnits(note, { visit, program, notes }) {
   if (isOpen(visit) && !visit.deleted) return false;

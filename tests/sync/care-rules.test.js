@@ -7,6 +7,7 @@ import { sweepAgency } from '#functions/missed-doses/sweep.js';
 import { commit } from '#functions/records/commit.js';
 import { FIRST_VERSION } from '#tests/support/defaults.js';
 
+import { clockOut } from './rig/samples.js';
 import { createWorld } from './rig/world.js';
 
 // Eleanor has one dose a day, at 08:00. Days are those of June 2026.
@@ -111,4 +112,29 @@ describe('the missed-dose sweep', () => {
     await world.add([['medOrders', { clientId: 'ruth', versions: [{ ...FIRST_VERSION, times: [time] }] }]]);
     expect((await sweepThrough(world, from, to)).missedAt).toEqual([due]);
   });
+});
+
+test('new waiver dates flag the notes that they leave out, and a renewal clears those that it covers', async () => {
+  const { world, at, june, change } = await agencyInJune();
+
+  async function flaggedAfter(dates) {
+    await change('clients', 'eleanor', dates);
+
+    return (await world.all('alerts'))
+      .filter(({ status, flags }) => status === 'open' && flags.includes('outsideWaiver'))
+      .map(({ day }) => day);
+  }
+
+  for (const date of [2, 5]) {
+    const [visitId, day] = [`visit-${date}`, june(date)];
+    const visit = { ...world.sample('visits', 'eleanor', at(date, '09:00')), ...clockOut(at(date, '10:00')) };
+
+    await world.add([
+      ['visits', { ...visit, id: visitId, day }],
+      ['waiverNotes', { ...world.sample('waiverNotes', 'eleanor'), visitId, day }],
+    ]);
+  }
+
+  expect(await flaggedAfter({ waiverStart: '2025-06-04', waiverEnd: june(3) })).toEqual([june(5)]);
+  expect(await flaggedAfter({ waiverStart: june(4), waiverEnd: '2027-06-03' })).toEqual([]);
 });

@@ -2,6 +2,7 @@ import xor from 'lodash/xor.js';
 
 import { withClients } from '../../../domain/access.js';
 import { archivedPeriodsOf } from '../../../domain/clients.js';
+import { recheckWaiverDates } from './waiver-notes.js';
 
 export const clientRules = {
   // Caregivers see neither an archiving nor a restoring before it arrives, so that is when each counts from.
@@ -11,8 +12,10 @@ export const clientRules = {
     return archivedPeriods.length > 0 ? { archivedPeriods } : {};
   },
 
-  // The rules read a worker's clientIds, so they change in the same transaction as the client's programs.
-  async after(unit, client, { before }) {
+  async after(unit, client, { before, annotate }) {
+    await recheckWaiverDates(unit, client, { before, annotate });
+
+    // The rules read a worker's clientIds, so they change in the same transaction as the client's programs.
     for (const programId of xor(before?.programIds, client.programIds)) {
       for (const user of await unit.find('users', [['programIds', 'array-contains', programId]])) {
         const assigned = user.programIds.some((id) => client.programIds.includes(id));

@@ -1,6 +1,9 @@
+import { addDays, dayOf } from '../../../domain/days.js';
+import { entities } from '../../../domain/entities.js';
 import { sameValue } from '../../../domain/revisions.js';
 import { isOpen, visitSpan } from '../../../domain/visit-span.js';
-import { waiverNoteFlags } from '../../../domain/waiver-units.js';
+import { rejudgesDay, waiverNoteFlags } from '../../../domain/waiver-units.js';
+import { ofClientDays } from './dose-records.js';
 
 const notesOn = (unit, visitId) => unit.find('waiverNotes', [['visitId', '==', visitId]]);
 
@@ -30,4 +33,15 @@ export const waiverNoteRules = {
 // A visit that ends, is corrected or is removed may no longer cover its notes' units, or may cover them again.
 export async function recheckWaiverNotes(unit, visit, { before, annotate }) {
   if (before && !sameValue(billingOf(before), billingOf(visit))) await reflagNotes(unit, visit.id, annotate);
+}
+
+// Older notes have been billed, and keep the judgement that they had.
+export async function recheckWaiverDates(unit, client, { before, annotate }) {
+  if (!before || ['waiverStart', 'waiverEnd'].every((field) => sameValue(before[field], client[field]))) return;
+
+  const to = dayOf(unit.now, unit.agency.timezone);
+  const from = addDays(to, -entities.waiverNotes.keepDays);
+
+  for (const note of await ofClientDays(unit, 'waiverNotes', { clientId: client.id, from, to }))
+    if (rejudgesDay(before, client, note.day)) await annotate(unit, 'waiverNotes', note);
 }
