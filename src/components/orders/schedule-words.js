@@ -1,5 +1,6 @@
 import { addDays } from '#domain/days.js';
-import { limitsLabel } from '#src/components/medications/describe.js';
+import { drugLabel } from '#domain/drug-label.js';
+import { doseLabel, limitsLabel } from '#src/components/medications/describe.js';
 
 const A_SUNDAY = '2023-12-31';
 
@@ -25,3 +26,13 @@ export function scheduleWords(t, format, version) {
     .filter(Boolean)
     .join(' ');
 }
+
+/** All that a version orders, so that two which differ in what is given never read alike. */
+export const versionWords = (t, format, version) =>
+  [
+    `${drugLabel(version)}: ${doseLabel(format, version)}.`,
+    version.stopped ? `${t('orders:state.stopped')}.` : scheduleWords(t, format, version),
+    !version.stopped && version.instructions,
+  ]
+    .filter(Boolean)
+    .join(' ');

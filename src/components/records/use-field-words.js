@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { versionWords } from '#src/components/orders/schedule-words.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
 
@@ -14,19 +15,13 @@ export function useFieldWords() {
   const labels = t('fields:name', { returnObjects: true });
   const choices = t('fields:value', { returnObjects: true });
 
-  function describeVersion({ drugName, dose, unit, route, times, prn, stopped }) {
-    const schedule = prn ? t('fields:asNeeded') : times.map(format.time).join(', ');
-
-    return `${drugName} ${format.number(dose)} ${unit}, ${route}, ${stopped ? t('fields:stopped') : schedule}`;
-  }
-
   function describe(field, value) {
     if (value == null || value === '') return '—';
     if (value.length === 0 && field === 'allergies') return t('roster:client.allergyState.none');
     if (value.length === 0) return field === 'versions' ? t('fields:draft') : t('fields:none');
     if (typeof value === 'boolean') return value ? t('common:yes') : t('common:no');
     if (field === 'at' || field.endsWith('At')) return format.dateTime(value);
-    if (field === 'versions') return describeVersion(value.at(-1));
+    if (field === 'versions') return versionWords(t, format, value.at(-1));
     if (field === 'about') return value.map((flag) => t(`flags:${flag}.title`)).join(', ');
     if (field === 'programIds') return value.map((id) => programs.get(id)?.name).join(', ');
     if (DAY_FIELDS.includes(field)) return format.date(value);
