@@ -6,9 +6,12 @@ import { logFailure, memberCallable } from '../callable.js';
 import { firestoreDatabase } from '../records/database.js';
 import { sweepAgency } from './sweep.js';
 
-export const sweepMissedDoses = memberCallable({ supervisor: true, schema: z.unknown() }, sweepAgency);
+// A sweep may hold all of a large agency's orders and days of its doses, which the default 256 MiB cannot.
+const options = { memory: '1GiB', concurrency: 4, timeoutSeconds: 540 };
 
-export const sweepAllMissedDoses = onSchedule({ schedule: 'every 15 minutes', timeoutSeconds: 540 }, async () => {
+export const sweepMissedDoses = memberCallable({ supervisor: true, schema: z.unknown(), options }, sweepAgency);
+
+export const sweepAllMissedDoses = onSchedule({ ...options, schedule: 'every 15 minutes' }, async () => {
   const db = getFirestore();
 
   for (const snapshot of (await db.collection('agencies').get()).docs) {

@@ -11,9 +11,15 @@ const schema = z.object({
   items: z.array(z.looseObject({ opId: z.string() })).max(limits.itemsPerPush),
 });
 
-export const pushChanges = memberCallable({ allowInactive: true, schema }, ({ database, agency, user, now, data }) => {
-  // On a shared phone the token may already be the next person's.
-  if (data.userId !== user.id) throw new HttpsError('unauthenticated', 'This work belongs to someone else.');
+// The defaults would let 80 backlogs share 256 MiB, of which the libraries alone take about 100.
+const options = { memory: '1GiB', concurrency: 20 };
 
-  return settlePush({ database, agency, user, now, ...data, onFailure: logFailure });
-});
+export const pushChanges = memberCallable(
+  { allowInactive: true, schema, options },
+  ({ database, agency, user, now, data }) => {
+    // On a shared phone the token may already be the next person's.
+    if (data.userId !== user.id) throw new HttpsError('unauthenticated', 'This work belongs to someone else.');
+
+    return settlePush({ database, agency, user, now, ...data, onFailure: logFailure });
+  },
+);
