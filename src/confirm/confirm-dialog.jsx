@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '#src/components/button.jsx';
 import { FieldFrame } from '#src/components/field-frame.jsx';
 import { Input } from '#src/components/input.jsx';
+import { FieldScroll } from '#src/components/layout/field-scroll.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useConcealed } from '#src/hooks/use-concealed.js';
 import { makeStyles } from '#src/theme/make-styles.js';
@@ -41,7 +42,7 @@ export function ConfirmDialog({ title, message, confirmLabel, cancelLabel, dange
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top }]}>
         <View style={styles.dialog}>
-          <ScrollView
+          <FieldScroll
             alwaysBounceVertical={false}
             contentContainerStyle={styles.content}
             keyboardShouldPersistTaps="handled"
@@ -56,8 +57,8 @@ export function ConfirmDialog({ title, message, confirmLabel, cancelLabel, dange
               </FieldFrame>
             ) : null}
             <View style={styles.buttons}>
-              {choices?.map(({ value, label, icon, variant = 'outline' }) => (
-                <Button key={label} icon={icon} title={label} variant={variant} onPress={() => onAnswer(value)} />
+              {choices?.map(({ value, label, icon, variant = 'outline' }, index) => (
+                <Button key={index} icon={icon} title={label} variant={variant} onPress={() => onAnswer(value)} />
               )) ?? (
                 <Button
                   title={confirmLabel ?? t('common:ok')}
@@ -69,7 +70,7 @@ export function ConfirmDialog({ title, message, confirmLabel, cancelLabel, dange
                 <Button compact title={cancelLabel ?? t('common:cancel')} variant="clear" onPress={cancel} />
               )}
             </View>
-          </ScrollView>
+          </FieldScroll>
         </View>
       </KeyboardAvoidingView>
     </Modal>

@@ -1,12 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useState } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { makeStyles } from '#src/theme/make-styles.js';
 import { useToastClearance } from '#src/toast/use-toast-clearance.js';
 
+import { FieldScroll } from './field-scroll.jsx';
 import { Header } from './header.jsx';
 import { OfflineBanner } from './offline-banner.jsx';
 import { scrollProps } from './scroll-props.js';
@@ -61,13 +62,13 @@ export function Screen({
       )}
       <View style={[styles.body, sides]}>
         {scroll ? (
-          <ScrollView
+          <FieldScroll
             ref={scrollRef}
             contentContainerStyle={[styles.scroll, !footer && { paddingBottom: bottom }]}
             {...scrollProps}
           >
             <View style={[styles.content, contentStyle]}>{children}</View>
-          </ScrollView>
+          </FieldScroll>
         ) : (
           <View style={styles.body}>{children}</View>
         )}
