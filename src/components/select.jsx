@@ -1,11 +1,12 @@
 import { useTheme } from '@rneui/themed';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform, useWindowDimensions, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { foldName } from '#domain/fold-text.js';
+import { useConfirm } from '#src/confirm/use-confirm.js';
 import { useConcealed } from '#src/hooks/use-concealed.js';
 import { makeStyles } from '#src/theme/make-styles.js';
 
@@ -20,6 +21,7 @@ import { Touchable } from './touchable.jsx';
 
 const SEARCH_FROM = 7;
 const MAX_WIDTH = 420;
+const MAX_HEIGHT_SHARE = 0.8;
 
 export function Select({
   label,
@@ -33,10 +35,10 @@ export function Select({
 }) {
   const styles = useStyles();
   const box = useInputBox();
-  const { colors, spacing } = useTheme().theme;
+  const { colors } = useTheme().theme;
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
+  const place = useListPlace(searchable);
+  const confirm = useConfirm();
   const concealed = useConcealed();
   const dropdown = useRef(null);
   const [query, setQuery] = useState('');
@@ -48,10 +50,19 @@ export function Select({
     if (concealed) dropdown.current.close();
   }, [concealed]);
 
-  function open() {
+  async function open() {
     Keyboard.dismiss();
-    setQuery('');
-    dropdown.current.open();
+
+    // To VoiceOver the library's backdrop is a single element, with no way in to the options.
+    if (Platform.OS === 'ios' && (await AccessibilityInfo.isScreenReaderEnabled())) {
+      const choices = matching(options, '').map((option) => ({ label: option.spoken, value: option }));
+      const answer = await confirm({ title: label, choices });
+
+      if (answer) onChange(answer.value);
+    } else {
+      setQuery('');
+      dropdown.current.open();
+    }
   }
 
   const heading = (
@@ -94,12 +105,7 @@ export function Select({
           activeColor={colors.page}
           autoScroll={false}
           backgroundColor={colors.scrim}
-          containerStyle={[
-            styles.list,
-            { width: Math.min(width - 2 * spacing.lg, MAX_WIDTH) },
-            // A list that is searched starts at the top, clear of the keyboard.
-            searchable && { marginBottom: 'auto', marginTop: insets.top },
-          ]}
+          containerStyle={[styles.list, place]}
           data={items}
           dropdownPosition="bottom"
           flatListProps={{
@@ -122,6 +128,20 @@ export function Select({
       </View>
     </View>
   );
+}
+
+// The library takes many low-cost phones for tablets, where it would hang the list under the field and off the screen.
+function useListPlace(searchable) {
+  const { spacing } = useTheme().theme;
+  const screen = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const width = Math.min(screen.width - 2 * spacing.lg, MAX_WIDTH);
+
+  return [
+    { left: '50%', marginLeft: -width / 2, maxHeight: screen.height * MAX_HEIGHT_SHARE, position: 'absolute', width },
+    // A list that is searched starts at the top, clear of the keyboard.
+    searchable ? { top: insets.top + spacing.lg } : { top: screen.height / 2, transform: [{ translateY: '-50%' }] },
+  ];
 }
 
 function Option({ label, detail, chosen }) {
@@ -151,7 +171,7 @@ const useStyles = makeStyles(({ colors, radius, sizes, spacing }) => ({
   trigger: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   words: { flex: 1 },
   folded: { height: 0, overflow: 'hidden' },
-  list: { borderRadius: radius.card, borderWidth: 0, maxHeight: '80%', overflow: 'hidden', paddingBottom: spacing.sm },
+  list: { borderRadius: radius.card, borderWidth: 0, overflow: 'hidden', paddingBottom: spacing.sm },
   heading: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   close: { marginRight: -spacing.sm },
   option: { minHeight: sizes.button, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
