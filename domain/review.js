@@ -61,3 +61,6 @@ export function decisionsFor(item) {
 
   return flagsOf(item).includes('timeRequest') ? [choice('approve'), choice('decline', true)] : [choice('acknowledge')];
 }
+
+// A double dose stays before a supervisor when an entry is voided, since only she can say that the client had one dose.
+export const voidedIn = ({ record, others }) => (others ? [...others, record].filter(({ voided }) => voided) : []);

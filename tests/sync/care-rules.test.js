@@ -2,6 +2,7 @@ import { describe, expect, test, vi } from 'vitest';
 
 import { instantOf, MINUTE } from '#domain/days.js';
 import { withVersion } from '#domain/order-versions.js';
+import { voidedIn } from '#domain/review.js';
 import { chartSlots } from '#domain/slot-status.js';
 import { sweepAgency } from '#functions/missed-doses/sweep.js';
 import { commit } from '#functions/records/commit.js';
@@ -137,4 +138,16 @@ test('new waiver dates flag the notes that they leave out, and a renewal clears 
 
   expect(await flaggedAfter({ waiverStart: '2025-06-04', waiverEnd: june(3) })).toEqual([june(5)]);
   expect(await flaggedAfter({ waiverStart: june(4), waiverEnd: '2027-06-03' })).toEqual([]);
+});
+
+test.for([0, 1])('a double dose stays open and shows the void of entry %i', async (index) => {
+  const { world, change } = await agencyInJune();
+  const { id } = (await world.addOld('medAdmins', 'eleanor', 0, 2))[index];
+
+  await change('medAdmins', id, { voided: true, voidReason: 'Wrong client' });
+
+  const [conflict] = await world.all('conflicts');
+
+  expect(conflict.status).toBe('open');
+  expect(voidedIn(conflict)).toMatchObject([{ id, voidReason: 'Wrong client' }]);
 });

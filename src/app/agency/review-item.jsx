@@ -5,6 +5,7 @@ import { Button } from '#src/components/button.jsx';
 import { EmptyState } from '#src/components/empty-state.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
+import { Notice } from '#src/components/notice.jsx';
 import { FlagList } from '#src/components/records/flag-list.jsx';
 import { useOpenRecord } from '#src/components/records/use-open-record.js';
 import { useRecordTitle } from '#src/components/records/use-record-title.js';
@@ -40,7 +41,7 @@ function OpenItem({ item, navigation }) {
   const { entity, recordId: id, day, clientId } = item;
   const { record: stored } = useRecord(entity, { id, day, clientId });
   const record = stored ?? item.record;
-  const { byline } = useReviewSummary(item);
+  const { byline, voided } = useReviewSummary(item);
   const exists = Boolean(stored) || !item.changes?.id;
   const correct = {
     icon: 'clock-edit-outline',
@@ -65,6 +66,7 @@ function OpenItem({ item, navigation }) {
         <Text variant="detail">{byline}</Text>
       </Column>
       <FlagList flags={flagsOf(item)} />
+      {voided ? <Notice icon="cancel" message={voided} tone="neutral" /> : null}
       <ReviewEvidence item={item} record={record} />
       {entity === 'visits' && exists && item.collection ? <Button {...correct} variant="outline" /> : null}
       {exists ? <Button title={t('review:item.open')} variant="outline" onPress={openRecord} /> : null}
