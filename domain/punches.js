@@ -1,4 +1,5 @@
 import { isOutsideRadius } from './geofence.js';
+import { LONG_VISIT } from './visit-span.js';
 
 const PUNCH_SIDES = ['in', 'out'];
 
@@ -31,3 +32,6 @@ export const punchesOf = (visit) => PUNCH_SIDES.map((side) => punchOf(visit, sid
 
 export const hasPunchOutside = (visit, location) =>
   Boolean(location) && punchesOf(visit).some(({ fix }) => fix !== null && isOutsideRadius(fix, location));
+
+// Yesterday's failed clock-in, saved by a tap meant for today's, would start the visit a day early.
+export const isTooOldToSave = ({ side, at }, now) => side === 'in' && now - at > LONG_VISIT;

@@ -2,13 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { isTooOldToSave } from '#domain/punches.js';
 import { Button } from '#src/components/button.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { Notice } from '#src/components/notice.jsx';
+import { useVisitWords } from '#src/components/visits/use-visit-words.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useAction } from '#src/hooks/use-action.js';
-import { useFormat } from '#src/hooks/use-format.js';
+import { useNow } from '#src/hooks/use-now.js';
 import { useServices } from '#src/hooks/use-services.js';
+import { useToday } from '#src/hooks/use-today.js';
 import { routes } from '#src/navigation/routes.js';
 import { abandonPunch, saveFailedPunch, selectPunch } from '#src/store/punches.js';
 
@@ -17,26 +20,33 @@ import { usePunch } from './use-punch.js';
 
 /** Says why the last punch was not saved, and the ways on. `visit` is the open one, if any. */
 export function PunchFailure({ visit }) {
+  const punch = useSelector(selectPunch);
+  const stillMatters = punch?.side === 'in' ? !visit : visit?.id === punch?.visitId;
+
+  return punch?.failure && stillMatters ? <Failure punch={punch} visit={visit} /> : null;
+}
+
+function Failure({ punch, visit }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useDispatch();
-  const format = useFormat();
+  const words = useVisitWords();
+  const now = useNow();
+  const today = useToday();
   const { location } = useServices();
   const { noGpsAllowed } = useAccount().user;
   const { run } = usePunch();
   const openSettings = useAction(() => location.openSettings()).run;
   const endWithoutPunch = useEndWithoutPunch();
-  const { side, at, visitId, service, failure } = useSelector(selectPunch) ?? {};
-  const stillMatters = side === 'in' ? !visit : visit?.id === visitId;
-
-  if (!failure || !stillMatters) return null;
+  const { side, at, service, failure } = punch;
+  const savable = !isTooOldToSave(punch, now);
 
   const save = () => run(saveFailedPunch());
   const request = () => navigation.navigate(routes.timeRequest, { known: { choice: service, inAt: at } });
 
   function wayOn() {
-    if (failure === 'notSaved') return { title: t('common:retry'), onPress: save };
-    if (noGpsAllowed) return { title: t(`clock:withoutGps.${side}`), onPress: save };
+    if (savable && failure === 'notSaved') return { title: t('common:retry'), onPress: save };
+    if (savable && noGpsAllowed) return { title: t(`clock:withoutGps.${side}`), onPress: save };
     if (side === 'in') return { title: t('clock:requestThisVisit'), onPress: request };
 
     return { title: t('clock:end.action'), onPress: () => endWithoutPunch(visit, { outAt: at }) };
@@ -46,7 +56,7 @@ export function PunchFailure({ visit }) {
     <Notice
       announce
       icon="map-marker-off-outline"
-      message={`${t(`clock:notPunched.${side}`, { time: format.time(at) })} ${t(`clock:failureMessage.${failure}`)}`}
+      message={`${t(`clock:notPunched.${side}`, { time: words.timeOn(at, today) })} ${t(`clock:failureMessage.${failure}`)}`}
       title={t(`clock:failureTitle.${failure}`)}
       tone="danger"
     >
