@@ -1,4 +1,6 @@
-import { sameUnit } from './dose-amounts.js';
+import round from 'lodash/round.js';
+
+import { amountIn, sameUnit } from './dose-amounts.js';
 import { dosesOfDrug, passedLimits } from './dose-limits.js';
 import { nextSlots } from './dose-slots.js';
 import { foldName } from './fold-text.js';
@@ -23,11 +25,21 @@ function timingConcern({ slotId, scheduledAt, givenAt }, order, timezone) {
   return next && givenAt > (scheduledAt + next.scheduledAt) / 2 && { name: 'nearNextDose', nextAt: next.scheduledAt };
 }
 
-// A drug that is stopped and written again as a new order must not come due a second time.
-function twinOf({ slotId, scheduledAt, givenAt }, { order, orders, entries }) {
-  const replaced = ordersOfDrug(order, orders).filter((one) => one.id !== order.id && versionAt(one, givenAt).stopped);
-  const wasThisDose = (other) =>
-    replaced.some(({ id }) => id === other.orderId) && Math.abs(other.scheduledAt - scheduledAt) <= 2 * DOSE_WINDOW;
+const repeats = (one, version) =>
+  foldName(one.route) === foldName(version.route) &&
+  round(amountIn({ doseGiven: one.dose }, one, version), 4) === version.dose;
+
+// A drug must not come due a second time because it was stopped and written as a new order, or was entered twice.
+function twinOf({ slotId, scheduledAt, givenAt }, version, { order, orders, entries }) {
+  const siblings = ordersOfDrug(order, orders).filter(({ id }) => id !== order.id);
+
+  function wasThisDose(other) {
+    const sibling = siblings.find(({ id }) => id === other.orderId);
+    const its = sibling && versionAt(sibling, givenAt);
+    const apart = Math.abs(other.scheduledAt - scheduledAt);
+
+    return its && (its.stopped ? apart <= 2 * DOSE_WINDOW : apart <= DOSE_WINDOW && repeats(its, version));
+  }
 
   return entries.find((other) => wasGiven(other) && (other.slotId === slotId || wasThisDose(other)));
 }
@@ -50,7 +62,7 @@ export function doseConcerns(entry, { order, orders, entries, holds, timezone })
   if (entry.status !== 'given' || !version) return [];
 
   const others = entries.filter(({ id }) => id !== entry.id);
-  const twin = entry.slotId && twinOf(entry, { order, orders, entries: others });
+  const twin = entry.slotId && twinOf(entry, version, { order, orders, entries: others });
   const hold = holdAt(holdPeriods(holds), { clientId: order.clientId, orderId: order.id }, entry.givenAt);
 
   return [

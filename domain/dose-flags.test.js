@@ -4,6 +4,7 @@ import { HOUR } from './days.js';
 import { doseConcerns } from './dose-checks.js';
 import { doseFlags, needsOnCall } from './dose-flags.js';
 import { withStop, withVersion } from './order-versions.js';
+import { otherLiveOrders } from './same-drug.js';
 
 const at = (hours) => Date.UTC(2026, 5, 1) + hours * HOUR;
 const FIELDS = {
@@ -65,6 +66,18 @@ describe('a scheduled dose', () => {
     expect([concerns(entry, context), doseFlags(entry, context)]).toEqual([['alreadyGiven'], ['tooSoon']]);
   });
 
+  test.each([
+    ['the same order entered twice', {}, ['alreadyGiven']],
+    ['the same amount in tablets', { strength: '200 mg', dose: 2, unit: 'tablets' }, ['alreadyGiven']],
+    ['the other part of a dose in two strengths', { dose: 200 }, []],
+    ['another route', { route: 'topical' }, []],
+  ])('after %s', (name, fields, expected) => {
+    const entries = [given('other', 8, { ...SLOT, slotId: 'other' })];
+    const context = around(daily, { orders: [daily, orderOf('other', fields)], entries });
+
+    expect(concerns(given('daily', 8.1, SLOT), context)).toEqual(expected);
+  });
+
   test('on a slot that a colleague gave needs a reason and a call, unless hers is voided', () => {
     const mine = given('daily', 8.5, SLOT);
     const hers = (fields) => around(daily, { entries: [given('daily', 8, { ...SLOT, ...fields })] });
@@ -114,4 +127,13 @@ describe('an as-needed dose', () => {
   test('is not flagged for a dose that was given and recorded after it', () => {
     expect(doseFlags(given('prn', 12), after(13))).toEqual([]);
   });
+});
+
+test('a new order is told of the running ones for its drug, and of no stopped one', () => {
+  const typed = { clientId: 'c', versions: [{ drugName: 'ibuprofen ' }] };
+  const stopped = { ...orderOf('old'), versions: withStop(orderOf('old'), at(1)) };
+
+  expect(otherLiveOrders(typed, [daily, stopped, orderOf('other', { drugName: 'Senna' })], at(8), 'UTC')).toEqual([
+    daily,
+  ]);
 });

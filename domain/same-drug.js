@@ -1,4 +1,5 @@
 import { foldName } from './fold-text.js';
+import { orderState } from './order-versions.js';
 
 // A link is a name that both orders answer to.
 const namesOf = ({ id, linkedOrderIds, versions }) => [
@@ -21,3 +22,9 @@ export function ordersOfDrug(order, orders) {
 
   return [...found.values()];
 }
+
+/** The client's other orders for this drug that run now or are about to. */
+export const otherLiveOrders = (order, orders, now, timezone) =>
+  ordersOfDrug(order, orders).filter(
+    (other) => other !== order && ['active', 'upcoming'].includes(orderState(other, now, timezone)),
+  );

@@ -47,11 +47,18 @@ export function orderValues(order, now, timezone) {
     linkedOrderIds: [...(order?.linkedOrderIds ?? [])],
     begins: waiting ? 'later' : usualStart,
     effectiveFrom: waiting ? last.effectiveFrom : null,
+    // Kept with what is typed, so that the editor can tell when the order has changed underneath it.
+    versionsSeen: order?.versions.length ?? 0,
   };
 }
 
 /** The changes that the values make to an order. Saving a running order unchanged adds no version. */
-export function orderChanges(order, { frequency, begins, effectiveFrom, linkedOrderIds, ...values }, now, timezone) {
+export function orderChanges(
+  order,
+  { frequency, begins, effectiveFrom, linkedOrderIds, versionsSeen, ...values },
+  now,
+  timezone,
+) {
   const prn = frequency === 'prn';
   const last = order?.versions.at(-1);
   const from = { today: instantOf(dayOf(now, timezone), '00:00', timezone), now, later: effectiveFrom }[begins];

@@ -43,3 +43,10 @@ test.each([
 
   expect(error.issues.map(({ path }) => path.join('.'))).toEqual([field]);
 });
+
+test('what is typed remembers the versions that it was typed on, and the order does not store that', () => {
+  const changed = saved(saved(null, FILLED), { dose: 2 });
+
+  expect(orderValues(changed, NOW, 'UTC').versionsSeen).toBe(2);
+  expect(changed.versions.at(-1)).not.toHaveProperty('versionsSeen');
+});

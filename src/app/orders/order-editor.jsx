@@ -11,6 +11,7 @@ import { SuggestedField } from '#src/components/medications/suggested-field.jsx'
 import { Notice } from '#src/components/notice.jsx';
 import { isWithdrawn } from '#src/components/orders/order-card.jsx';
 import { OrderEndings } from '#src/components/orders/order-endings.jsx';
+import { SameDrugNotice } from '#src/components/orders/same-drug-notice.jsx';
 import { ScheduleFields } from '#src/components/orders/schedule-fields.jsx';
 import { SchedulePreview } from '#src/components/orders/schedule-preview.jsx';
 import { WithOriginal } from '#src/components/records/with-original.jsx';
@@ -32,19 +33,21 @@ function OrderForm({ clientId, original, title }) {
   const { timezone } = useAccount().agency;
   const dispatch = useDispatch();
   const client = useRecord('clients', { id: clientId }).record;
-  const linkable = orderOptions(useRecords('medOrders', { clientId }).records.filter(({ id }) => id !== original?.id));
+  const others = useRecords('medOrders', { clientId }).records.filter(({ id }) => id !== original?.id);
+  const linkable = orderOptions(others);
   const [defaultValues] = useState(() => orderValues(original, clock.now(), timezone));
   const form = useAppForm({
     draftKey: `order/${original?.id ?? clientId}`,
     schema: orderFormSchema(clock),
     defaultValues,
+    alwaysKept: ['versionsSeen'],
     onSave: (values) =>
       dispatch(
         saveRecord('medOrders', original, { clientId, ...orderChanges(original, values, clock.now(), timezone) }),
       ),
   });
   const { control } = form;
-  const begins = useWatch({ control, name: 'begins' });
+  const [begins, versionsSeen] = useWatch({ control, name: ['begins', 'versionsSeen'] });
   const last = original?.versions.at(-1);
   const field = (name) => ({ control, name, label: t(`orders:field.${name}`) });
   const usual = (name) => ({
@@ -69,7 +72,11 @@ function OrderForm({ clientId, original, title }) {
         <Notice message={original.source.dosageText} title={t('orders:editor.imported')} />
       ) : null}
       {defaultValues.begins === 'later' ? <Notice message={t('orders:editor.waiting')} tone="warning" /> : null}
+      {versionsSeen === defaultValues.versionsSeen ? null : (
+        <Notice message={t('orders:editor.changedSinceDraft')} tone="danger" />
+      )}
       <TextField {...field('drugName')} autoCorrect={false} />
+      <SameDrugNotice clientId={clientId} control={control} orderId={original?.id} others={others} />
       <TextField optional {...field('strength')} autoCapitalize="none" hint={t('orders:editor.strengthHint')} />
       <DoseField {...field('dose')} />
       <SuggestedField {...usual('unit')} autoCorrect={false} />
