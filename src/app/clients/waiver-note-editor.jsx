@@ -75,6 +75,8 @@ function NoteForm({ original, params, title, visits }) {
   const sentMeanwhile = Boolean(live) && !live.sync;
   const billing = billingDefaults(visits.termsOf(params.visitId ?? visits.records[0]?.id));
   const blank = { ...billing, activities: '', response: '' };
+  // A client has one draft, and today's words must not be billed to its visit unnoticed, under that day's signature.
+  const isOtherVisit = (visitId) => !original && visitId !== billing.visitId;
 
   function onSave(values) {
     const { day } = original ?? visits.termsOf(values.visitId).visit;
@@ -94,6 +96,7 @@ function NoteForm({ original, params, title, visits }) {
     // A changed note is attested again.
     defaultValues: { ...blank, ...pick(original, Object.keys(blank)), attested: false },
     alwaysKept: Object.keys(billing),
+    restore: (draft) => (isOtherVisit(draft.visitId) ? { ...draft, attested: false } : draft),
     onSave,
   });
   const { control } = form;
@@ -108,6 +111,9 @@ function NoteForm({ original, params, title, visits }) {
       title={title}
     >
       {sentMeanwhile ? <Notice announce message={t('waiver:form.sentMeanwhile')} tone="warning" /> : null}
+      {form.restored && isOtherVisit(visit?.id) ? (
+        <Notice message={t('waiver:form.otherVisit')} tone="warning" />
+      ) : null}
       <BillingFields clientId={clientId} form={form} visitIsFixed={Boolean(original)} visits={visits} />
       <TextField {...field('activities')} multiline hint={t('waiver:form.activitiesHint')} />
       {visit ? <InsertWorkButton form={form} visit={visit} /> : null}
