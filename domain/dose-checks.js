@@ -1,12 +1,13 @@
 import round from 'lodash/round.js';
 
+import { DAY } from './days.js';
 import { amountIn, sameUnit } from './dose-amounts.js';
 import { dosesOfDrug, passedLimits } from './dose-limits.js';
 import { nextSlots } from './dose-slots.js';
 import { foldName } from './fold-text.js';
 import { holdAt, holdPeriods } from './holds.js';
 import { orderState, versionAt } from './order-versions.js';
-import { ordersOfDrug } from './same-drug.js';
+import { ordersOfDrug, otherLiveOrders } from './same-drug.js';
 import { DOSE_WINDOW, wasGiven } from './slot-status.js';
 
 /** The version to give by. A dose that is given late follows the order as it stands by then. */
@@ -44,6 +45,21 @@ function twinOf({ slotId, scheduledAt, givenAt }, version, { order, orders, entr
   return entries.find((other) => wasGiven(other) && (other.slotId === slotId || wasThisDose(other)));
 }
 
+// As-needed doses can use up so much of the day's maximum that it is a scheduled dose which passes it.
+function sharedMaximum(entry, version, context) {
+  const { order, orders, timezone } = context;
+
+  return otherLiveOrders(order, orders, entry.givenAt, timezone)
+    .flatMap((other) => {
+      const limits = versionAt(other, entry.givenAt);
+      const doses = limits.prn ? dosesOfDrug(context, limits) : [];
+      const drawnOn = doses.some((dose) => !dose.entry.slotId && Math.abs(dose.entry.givenAt - entry.givenAt) < DAY);
+
+      return drawnOn ? passedLimits(entry, limits, doses, version).map((concern) => ({ ...concern, limits })) : [];
+    })
+    .find(({ name }) => name === 'overMaximum');
+}
+
 function isUnordered(entry, order, version, timezone) {
   const state = orderState(order, entry.givenAt, timezone);
 
@@ -70,7 +86,10 @@ export function doseConcerns(entry, { order, orders, entries, holds, timezone })
     isUnordered(entry, order, version, timezone) && { name: 'orderStopped' },
     hold && { name: 'givenOnHold', hold },
     ...(entry.slotId
-      ? [timingConcern(entry, order, timezone)]
+      ? [
+          sharedMaximum(entry, version, { order, orders, entries: others, timezone }),
+          timingConcern(entry, order, timezone),
+        ]
       : passedLimits(entry, version, dosesOfDrug({ order, orders, entries: others }, version))),
     differsFrom(version, entry) && { name: 'doseDiffers' },
   ].filter(Boolean);

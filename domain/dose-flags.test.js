@@ -118,6 +118,16 @@ describe('an as-needed dose', () => {
     );
   });
 
+  test.each([
+    [[2], []],
+    [[2, 14], ['overMaximum']],
+  ])('taken at hours %j counts against the evening’s scheduled dose', (hours, expected) => {
+    const entries = [given('daily', 8, SLOT), ...hours.map((hour) => given('prn', hour))];
+    const evening = given('daily', 20, { slotId: 'daily_2026-06-01_20:00', scheduledAt: at(20) });
+
+    expect(doseFlags(evening, around(daily, { orders: [daily, prn], entries }))).toEqual(expected);
+  });
+
   test('is flagged once its order has become a scheduled one', () => {
     const versions = withVersion(prn, { prn: false, times: ['08:00'] }, at(9), 'UTC');
 

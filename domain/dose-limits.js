@@ -31,11 +31,11 @@ export const totalInDayTo = (doses, at) =>
   );
 
 /** The limits of an as-needed `version` that `entry` passes. It may be recorded late, so later doses count too. */
-export function passedLimits(entry, version, others) {
+export function passedLimits(entry, version, others, givenUnder = version) {
   const { minIntervalHours, maxPerDay } = version;
   const gapTo = (dose) => Math.abs(dose.entry.givenAt - entry.givenAt);
   const nearest = minBy(others, gapTo);
-  const all = [...others, { entry, amount: amountIn(entry, version, version) }];
+  const all = [...others, { entry, amount: amountIn(entry, givenUnder, version) }];
   const ends = all.filter((dose) => dose.entry.givenAt >= entry.givenAt && gapTo(dose) < DAY);
   const total = Math.max(...ends.map((dose) => totalInDayTo(all, dose.entry.givenAt)));
 

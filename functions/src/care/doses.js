@@ -48,8 +48,10 @@ export const doseRules = {
       await keepMissedInStep(unit, entry);
     }
 
-    // A dose that arrives late can put a colleague's as-needed dose over its limit, and a voided one can clear it.
-    for (const other of entries) if (!other.slotId && other.id !== entry.id) await annotate(unit, 'medAdmins', other);
+    // A dose that arrives late can put a colleague's dose of that drug over a limit, and a voided one can clear it.
+    for (const other of entries)
+      if (other.slotId ? other.orderId !== entry.orderId : other.id !== entry.id)
+        await annotate(unit, 'medAdmins', other);
   },
 };
 

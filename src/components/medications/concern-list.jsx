@@ -13,7 +13,7 @@ export function ConcernList({ concerns, version }) {
   const format = useFormat();
   const today = useToday();
 
-  return concerns.map(({ name, other, nextAt, total, hold }) => (
+  return concerns.map(({ name, other, nextAt, total, hold, limits = version }) => (
     <Notice
       key={name}
       announce
@@ -24,8 +24,8 @@ export function ConcernList({ concerns, version }) {
         hold: hold && holdLabel(t, hold),
         dose: doseLabel(format, version),
         hours: format.number(version.minIntervalHours),
-        total: amountLabel(format, total, version.unit),
-        maximum: amountLabel(format, version.maxPerDay, version.unit),
+        total: amountLabel(format, total, limits.unit),
+        maximum: amountLabel(format, limits.maxPerDay, limits.unit),
       })}
       title={t(`medications:concern.${name}.title`)}
       tone={MILD.includes(name) ? 'warning' : 'danger'}
