@@ -24,7 +24,7 @@ export function ProgramsScreen({ navigation }) {
 
     return (
       <Card
-        label={[program.name, detail, ...program.serviceCodes, t(syncLabelKey(program))]}
+        label={[program.name, detail, t(syncLabelKey(program)), ...program.serviceCodes]}
         onPress={() => open(program.id)}
       >
         <Text variant="strong">{program.name}</Text>

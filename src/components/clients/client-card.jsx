@@ -23,7 +23,7 @@ export const ClientCard = memo(function ClientCard({ client, programs, today }) 
 
   return (
     <Card
-      label={[name, detail, ...names, t(syncLabelKey(client))]}
+      label={[name, detail, t(syncLabelKey(client)), ...names]}
       onPress={() => navigation.navigate(routes.client, { clientId: client.id })}
     >
       <Row gap="md">
