@@ -19,6 +19,7 @@ const ROUTINE = [
   'doseDiffers',
   'refusedDose',
   'omittedDose',
+  'awayDatedBack',
   'earlyDose',
   'lateDose',
   'openTooLong',

@@ -151,3 +151,13 @@ test.for([0, 1])('a double dose stays open and shows the void of entry %i', asyn
   expect(conflict.status).toBe('open');
   expect(voidedIn(conflict)).toMatchObject([{ id, voidReason: 'Wrong client' }]);
 });
+
+test.for([
+  [30, []],
+  [180, [['awayDatedBack']]],
+])('an absence dated back %i minutes puts %j in Review', async ([minutes, flags]) => {
+  const { world } = await agencyInJune();
+
+  await world.add([['holds', { clientId: 'eleanor', kind: 'away', startAt: world.time.now() - minutes * MINUTE }]]);
+  expect((await world.all('alerts')).map((alert) => alert.flags)).toEqual(flags);
+});

@@ -1,5 +1,6 @@
 import { isSupervisor } from '../../../domain/access.js';
 import { holdAt, holdPeriods, needsSupervisor } from '../../../domain/holds.js';
+import { DOSE_WINDOW } from '../../../domain/slot-status.js';
 import { ofClient, reflagDosesSince } from './dose-records.js';
 import { closeAlert, resweep } from './missed-doses.js';
 
@@ -26,6 +27,10 @@ export const holdRules = {
 
     return !isSupervisor(user) && needsSupervisor(hold, ended) && 'notAllowed';
   },
+
+  // An absence that is dated back clears missed doses from Review, so it goes there in their place.
+  flags: ({ kind, startAt, createdAt }) =>
+    kind === 'away' && createdAt - startAt > DOSE_WINDOW ? ['awayDatedBack'] : [],
 
   // A hold is often entered after it began, and an ending after the client came back.
   async after(unit, { clientId, orderId, endsHoldId, startAt }, { annotate }) {
