@@ -1,0 +1,52 @@
+import { Buffer } from 'node:buffer';
+import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
+
+import { createCipher } from '#src/storage/create-cipher.js';
+import { createDisk } from '#tests/sync/rig/disk.js';
+
+const nothing = async () => {};
+const silent = () => () => {};
+
+function backendFor({ agency, find, now }, user) {
+  return {
+    auth: { ready: nothing, signIn: nothing, signOut: nothing, onSignedOut: silent },
+    call: async (name) => (name === 'pushChanges' ? { serverTime: now, active: true, answers: [] } : { agency, user }),
+    documents: {
+      get: async (path) => (path.length > 1 ? user : agency),
+      find: async (agencyId, query) => find(query),
+      listen: silent,
+    },
+  };
+}
+
+/** Services in memory, for `user` of a generated agency. Time stands still at the agency's `now`. */
+export function phoneServices(generated, user) {
+  const cipher = createCipher({ Buffer, createCipheriv, createDecipheriv, randomBytes });
+
+  return {
+    ...createDisk(),
+    backend: backendFor(generated, user),
+    biometrics: { kind: async () => null },
+    browserSignIn: { authorize: async () => ({}) },
+    cipher: { ...cipher, stretch: async (secret, salt) => `${salt}${secret}` },
+    clock: {
+      now: () => generated.now,
+      after(ms, callback) {
+        const timer = setTimeout(callback, ms).unref();
+
+        return () => clearTimeout(timer);
+      },
+    },
+    crashReports: { capture: (error) => console.error(error) },
+    device: { version: '1.0.0', languages: () => ['en-US'] },
+    lifecycle: { subscribe: silent },
+    network: {
+      subscribe(listener) {
+        listener(true);
+
+        return silent();
+      },
+    },
+    reminders: { requestPermission: async () => true, list: async () => [], schedule: nothing, cancel: nothing },
+  };
+}

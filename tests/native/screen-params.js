@@ -1,0 +1,48 @@
+import pick from 'lodash/pick.js';
+
+import { orderSlotsOn } from '#domain/dose-slots.js';
+import { routes } from '#src/navigation/routes.js';
+
+/** By route, the params that open it on the first caregiver's records in a generated agency. */
+export function screenParams({ agency, today, caregivers: [caregiver], cases, records }) {
+  const { client, location, orders, goals } = cases.find(({ worker }) => worker.id === caregiver.id);
+  const clientId = client.id;
+  const latest = (entity) =>
+    pick(
+      records(entity).findLast(({ userId, status }) => userId === caregiver.id && status !== 'open'),
+      ['id', 'day', 'clientId'],
+    );
+  const { id: slotId, orderId } = orders.flatMap((order) => orderSlotsOn(order, today, agency.timezone)).at(-1);
+  const slot = { orderId, slotId, day: today };
+
+  return {
+    [routes.visit]: latest('visits'),
+    [routes.timeRequest]: latest('visits'),
+    [routes.timeCorrection]: latest('visits'),
+    [routes.doseList]: { status: 'given' },
+    [routes.administration]: slot,
+    [routes.dose]: latest('medAdmins'),
+    [routes.doseEditor]: latest('medAdmins'),
+    [routes.followUp]: latest('medAdmins'),
+    [routes.omission]: slot,
+    [routes.orderEditor]: { clientId, id: orderId },
+    [routes.orders]: { clientId },
+    [routes.holdEditor]: { clientId },
+    [routes.monthGrid]: { clientId },
+    [routes.client]: { clientId },
+    [routes.clientDetails]: { clientId },
+    [routes.noteEditor]: latest('notes'),
+    [routes.incident]: latest('incidents'),
+    [routes.incidentEditor]: latest('incidents'),
+    [routes.goalEditor]: { clientId, id: goals[0].id },
+    [routes.waiverNote]: latest('waiverNotes'),
+    [routes.waiverNoteEditor]: { clientId },
+    [routes.waiverAddendum]: latest('waiverNotes'),
+    [routes.clientEditor]: { id: clientId },
+    [routes.locationEditor]: { clientId, id: location.id },
+    [routes.programEditor]: { id: client.programIds[0] },
+    [routes.reviewItem]: { id: records('alerts').findLast(({ status }) => status === 'open').id },
+    [routes.teamMember]: { id: caregiver.id },
+    [routes.report]: { report: 'timesheet' },
+  };
+}
