@@ -1,20 +1,18 @@
-import { useMemo } from 'react';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { entities } from '#domain/entities.js';
 
 import { useRecords } from './use-records.js';
+
+const byId = weakMapMemoize((records) => new Map(records.map((record) => [record.id, record])));
 
 // One live record. A dated one also needs its day, and its clientId where its buckets are split by client.
 export function useRecord(entity, { id, day, clientId } = {}) {
   const query = entities[entity].period ? { clientId, from: day, to: day } : { clientId };
   const { records, ...state } = useRecords(entity, id ? query : null);
 
-  return { record: useMemo(() => records.find((record) => record.id === id), [records, id]), ...state };
+  return { record: byId(records).get(id), ...state };
 }
 
 // A set-up entity's records as a Map by id, for looking names up.
-export function useRecordsById(entity) {
-  const { records } = useRecords(entity);
-
-  return useMemo(() => new Map(records.map((record) => [record.id, record])), [records]);
-}
+export const useRecordsById = (entity) => byId(useRecords(entity).records);

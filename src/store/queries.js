@@ -1,4 +1,4 @@
-import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
+import { createSelectorCreator, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 
 import { entities } from '#domain/entities.js';
 import { bucketsFor } from '#src/storage/bucket-names.js';
@@ -9,16 +9,29 @@ import { matcherFor, visibleRecords } from './overlay.js';
 const NONE = Object.freeze([]);
 const NO_MARKS = {};
 
-// These selectors see each state once, so the default cache of every past state would only make garbage.
-const createSelector = createSelectorCreator({ memoize: lruMemoize, argsMemoize: lruMemoize });
-
 const sameList = (one, other) => one?.length === other?.length && (one ?? NONE).every((value, i) => value === other[i]);
+
+// Every open query is asked again after each action, and only a change in storage can alter its answer.
+const createSelector = createSelectorCreator({
+  memoize: lruMemoize,
+  argsMemoize: lruMemoize,
+  argsMemoizeOptions: (one, other) => one.local === other.local,
+});
 
 // Gives back the same list while its members are the same, so that a change elsewhere redraws nothing here.
 const stableList = (inputs, compute) =>
   createSelector(inputs, compute, { memoizeOptions: { resultEqualityCheck: sameList } });
 
 const selectUserId = (state) => state.local.account.user.id;
+
+const answerFor = weakMapMemoize(() => ({}));
+
+// All who ask the same get the same list, which is made once and goes when its buckets do.
+function sharedRecords(entity, query, buckets, items, marks) {
+  const answer = answerFor(...buckets, ...items, marks, entity + JSON.stringify(query));
+
+  return (answer.records ??= visibleRecords(entity, query, buckets, items, marks));
+}
 
 // The selectors behind one query: its bucket names, its records (null until they are read), and whether they are all there.
 export function querySelectors(entity, query) {
@@ -38,7 +51,7 @@ export function querySelectors(entity, query) {
     names,
     records: createSelector(
       [buckets, items, marks],
-      (loaded, ...unsent) => loaded && visibleRecords(entity, query, loaded, ...unsent),
+      (loaded, ...unsent) => loaded && sharedRecords(entity, query, loaded, ...unsent),
     ),
     complete: createSelector(
       [(state) => state.local.progress.scope, (state) => state.local.progress.coverage, selectUserId],

@@ -1,4 +1,4 @@
-import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { combineSlices, configureStore, SHOULD_AUTOBATCH } from '@reduxjs/toolkit';
 import countBy from 'lodash/countBy.js';
 
 import { openAccountStore } from '#src/storage/account-store.js';
@@ -15,6 +15,9 @@ import { selectUnsent, syncSlice } from './sync-status.js';
 
 const reducer = combineSlices({ local: localReducer }, syncSlice, draftsSlice);
 
+// Reads and sync change the store many times in a row, and screens need only hear of it once a frame.
+const batched = (action) => ({ ...action, meta: { [SHOULD_AUTOBATCH]: true } });
+
 // Everything that belongs to one signed-in user: her storage, her sync and a store of her own, so that nothing can carry
 // over to the next person. `account` is given only after a full sign-in.
 export async function openWorkspace(services, { userId, agencyId, account: fresh }, handlers) {
@@ -28,14 +31,14 @@ export async function openWorkspace(services, { userId, agencyId, account: fresh
     openRecordStore(vault.records, {
       userId,
       mayKeep: (entity, record) => isInScope(records.progress().scope, account.current().user, entity, record),
-      onChange: publish,
+      onChange: (change) => store.dispatch(batched(localChanged(change))),
       onDamage() {
         services.crashReports.capture(new Error('A bucket was damaged'), 'storage');
         engine.downloadSoon();
       },
     }),
   ]);
-  const onStatus = (status) => store.dispatch(syncSlice.actions.syncChanged(status));
+  const onStatus = (status) => store.dispatch(batched(syncSlice.actions.syncChanged(status)));
   const engine = createEngine(services, { userId, agencyId, account, outbox, records }, { ...handlers, onStatus });
 
   const store = configureStore({
