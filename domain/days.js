@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize.js';
 import moment from 'moment-timezone';
 
 export const MINUTE = 60_000;
@@ -9,19 +10,17 @@ export const FIRST_DAY = '0001-01-01';
 export const LAST_DAY = '9998-12-31';
 
 // A zone's own offset table answers many times faster than building a moment, and lists ask for thousands of days.
-const zones = new Map();
+const zoneNamed = memoize((timezone) => moment.tz.zone(timezone));
 
-function zoneNamed(timezone) {
-  if (!zones.has(timezone)) zones.set(timezone, moment.tz.zone(timezone));
+// Thousands of records fall on a few days, so each day is spelled, and read, once.
+const dayNumbered = memoize((number) => new Date(number * DAY).toISOString().slice(0, 10));
+const numberOf = memoize((day) => Date.parse(day) / DAY);
 
-  return zones.get(timezone);
-}
+const wallClock = (at, timezone) => at - zoneNamed(timezone).utcOffset(at) * MINUTE;
 
-const wallClock = (at, timezone) => new Date(at - zoneNamed(timezone).utcOffset(at) * MINUTE).toISOString();
+export const dayOf = (at, timezone) => dayNumbered(Math.floor(wallClock(at, timezone) / DAY));
 
-export const dayOf = (at, timezone) => wallClock(at, timezone).slice(0, 10);
-
-export const timeOf = (at, timezone) => wallClock(at, timezone).slice(11, 16);
+export const timeOf = (at, timezone) => new Date(wallClock(at, timezone)).toISOString().slice(11, 16);
 
 // A time that the clocks skip moves forward with them, and one that they repeat is its first occurrence.
 export function instantOf(day, time, timezone) {
@@ -30,9 +29,9 @@ export function instantOf(day, time, timezone) {
   return wall + zoneNamed(timezone).parse(wall) * MINUTE;
 }
 
-export const addDays = (day, count) => new Date(Date.parse(day) + count * DAY).toISOString().slice(0, 10);
+export const addDays = (day, count) => dayNumbered(numberOf(day) + count);
 
-export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY;
+export const daysBetween = (from, to) => numberOf(to) - numberOf(from);
 
 // Both ends are included.
 export const daysFrom = (from, to) => Array.from({ length: daysBetween(from, to) + 1 }, (_, i) => addDays(from, i));

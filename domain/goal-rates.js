@@ -38,12 +38,18 @@ export function weeklyRates(trials, { from, to }) {
 }
 
 // Adds up the server's daily counts for each goal, over everyone or for one worker.
-export const countsFromDays = (days, userId) =>
-  mapValues(groupBy(days, 'goalId'), (group) => {
-    const parts = group.flatMap(({ byWorker }) => (userId ? (byWorker[userId] ?? []) : Object.values(byWorker)));
+export function countsFromDays(days, userId) {
+  const sums = {};
 
-    return Object.fromEntries(TRIAL_RESULTS.map((result) => [result, sumBy(parts, result)]));
-  });
+  for (const { goalId, byWorker } of days) {
+    const sum = (sums[goalId] ??= countTrials());
+
+    for (const [worker, counts] of Object.entries(byWorker))
+      if (!userId || worker === userId) for (const result of TRIAL_RESULTS) sum[result] += counts[result];
+  }
+
+  return sums;
+}
 
 // Active goals that have trials, best first. Of equal rates, the one with more trials behind it leads.
 export function rankGoals(goals, countsByGoal) {

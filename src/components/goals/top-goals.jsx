@@ -70,13 +70,15 @@ function useTopGoals(userId) {
   );
 
   const rows = useMemo(() => {
+    if (!state.complete) return [];
+
     const served = goals.filter(({ clientId }) => clients.has(clientId) && !clients.get(clientId).archived);
     const counts = isSupervisor ? countsFromDays(records, userId) : countsBy(records, 'goalId');
 
     return rankGoals(served, counts)
       .slice(0, SHOWN)
       .map((row) => ({ ...row, client: clients.get(row.goal.clientId) }));
-  }, [clients, goals, isSupervisor, records, userId]);
+  }, [clients, goals, isSupervisor, records, state.complete, userId]);
 
   return { rows, ...state };
 }
