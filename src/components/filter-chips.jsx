@@ -1,37 +1,39 @@
-import { ScrollView } from 'react-native';
+import { FlatList } from 'react-native';
 
 import { makeStyles } from '#src/theme/make-styles.js';
 
 import { ChoiceChip } from './choice-chip.jsx';
-import { Row } from './layout/row.jsx';
 
-/** One line of choices that scrolls sideways, out to the edges of the screen. */
+/** One line of choices that scrolls sideways, out to the edges of the screen. An agency can have hundreds. */
 export function FilterChips({ label, options, value, onChange }) {
   const styles = useStyles();
 
   return (
-    <ScrollView
+    <FlatList
       horizontal
+      aria-label={label}
+      contentContainerStyle={styles.chips}
+      data={options}
+      initialNumToRender={6}
+      keyExtractor={(option) => String(option.value)}
       keyboardShouldPersistTaps="handled"
+      renderItem={({ item: option }) => (
+        <ChoiceChip
+          chosen={option.value === value}
+          icon={option.icon}
+          label={option.label}
+          onPress={() => onChange(option.value)}
+        />
+      )}
+      role="radiogroup"
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
-    >
-      <Row aria-label={label} role="radiogroup" style={styles.chips}>
-        {options.map((option) => (
-          <ChoiceChip
-            key={String(option.value)}
-            chosen={option.value === value}
-            icon={option.icon}
-            label={option.label}
-            onPress={() => onChange(option.value)}
-          />
-        ))}
-      </Row>
-    </ScrollView>
+      windowSize={5}
+    />
   );
 }
 
 const useStyles = makeStyles(({ spacing }) => ({
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
-  chips: { paddingHorizontal: spacing.lg },
+  chips: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg },
 }));

@@ -42,6 +42,8 @@ export function RecordList({ result, data = result.records, header, footer, empt
       ListHeaderComponent={header ? <View style={styles.above}>{header}</View> : null}
       contentContainerStyle={styles.content}
       data={data}
+      initialNumToRender={7}
+      maxToRenderPerBatch={5}
       windowSize={7}
       {...rest}
     />

@@ -18,8 +18,7 @@ import { routes } from '#src/navigation/routes.js';
 const ALL = '*';
 const ARCHIVED = '~';
 
-const passes = (client, filter) =>
-  filter === ARCHIVED ? client.archived : !client.archived && (filter === ALL || client.programIds.includes(filter));
+const filtersOf = (client) => (client.archived ? [ARCHIVED] : [ALL, ...client.programIds]);
 
 export function RosterScreen({ navigation }) {
   const { t } = useTranslation();
@@ -30,19 +29,19 @@ export function RosterScreen({ navigation }) {
   const [search, setSearch] = useState('');
   const [chosen, setChosen] = useState(ALL);
   const index = useMemo(() => indexRoster(clients.records), [clients.records]);
-  const filters = useMemo(
-    () =>
-      [
-        { value: ALL, label: t('common:all') },
-        ...sortBy([...programs.values()], 'name').map(({ id, name }) => ({ value: id, label: name })),
-        ...(isSupervisor ? [{ value: ARCHIVED, label: t('roster:archive.done') }] : []),
-      ].filter(({ value }) => value === ALL || clients.records.some((client) => passes(client, value))),
-    [clients.records, programs, isSupervisor, t],
-  );
+  const filters = useMemo(() => {
+    const inUse = new Set([ALL, ...clients.records.flatMap(filtersOf)]);
+
+    return [
+      { value: ALL, label: t('common:all') },
+      ...sortBy([...programs.values()], 'name').map(({ id, name }) => ({ value: id, label: name })),
+      ...(isSupervisor ? [{ value: ARCHIVED, label: t('roster:archive.done') }] : []),
+    ].filter(({ value }) => inUse.has(value));
+  }, [clients.records, programs, isSupervisor, t]);
   const filter = filters.some(({ value }) => value === chosen) ? chosen : ALL;
   const typed = useDeferredValue(search);
   const shown = useMemo(
-    () => searchRoster(index, typed).filter((client) => passes(client, filter)),
+    () => searchRoster(index, typed).filter((client) => filtersOf(client).includes(filter)),
     [index, typed, filter],
   );
   const empty = typed.trim()

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, useState } from 'react';
+import { useContext, useDeferredValue, useState } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -39,6 +39,8 @@ export function Screen({
   const bottom = inTabs ? 0 : insets.bottom;
   const sides = headerless ? null : { paddingLeft: insets.left, paddingRight: insets.right };
   const goBack = navigation && !inTabs ? () => navigation.goBack() : undefined;
+  // A tap shows the new screen's frame at once and its body next. A main action never shows before what it acts on.
+  const body = useDeferredValue(true, !navigation || Boolean(footer)) ? children : null;
 
   useToastClearance(footer ? footerHeight + (tabBarHeight ?? bottom) : 0);
 
@@ -67,10 +69,10 @@ export function Screen({
             contentContainerStyle={[styles.scroll, !footer && { paddingBottom: bottom }]}
             {...scrollProps}
           >
-            <View style={[styles.content, contentStyle]}>{children}</View>
+            <View style={[styles.content, contentStyle]}>{body}</View>
           </FieldScroll>
         ) : (
-          <View style={styles.body}>{children}</View>
+          <View style={styles.body}>{body}</View>
         )}
         {footer ? (
           <View

@@ -9,11 +9,10 @@ const CHOICE_FIELDS = ['status', 'result', 'kind', 'reason', 'role', 'gender', '
 
 // Puts any record's fields into words. Only fields that have a label are for people to read.
 export function useFieldWords() {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const format = useFormat();
   const programs = useRecordsById('programs');
-  const labels = t('fields:name', { returnObjects: true });
-  const choices = t('fields:value', { returnObjects: true });
+  const { name: labels, value: choices } = i18n.getResourceBundle(i18n.resolvedLanguage, 'fields');
 
   function describe(field, value) {
     if (value == null || value === '') return '—';
