@@ -10,6 +10,7 @@ import { RunningVisit } from '#src/components/clock/running-visit.jsx';
 import { usePunch } from '#src/components/clock/use-punch.js';
 import { usePunchScroll } from '#src/components/clock/use-punch-scroll.js';
 import { TopGoals } from '#src/components/goals/top-goals.jsx';
+import { AfterDoses } from '#src/components/home/after-doses.jsx';
 import { HoursSummary } from '#src/components/home/hours-summary.jsx';
 import { NextVisit } from '#src/components/home/next-visit.jsx';
 import { SinceLastVisit } from '#src/components/home/since-last-visit.jsx';
@@ -81,9 +82,11 @@ export function HomeScreen({ navigation }) {
         </>
       ) : null}
       <DoseSummary userId={userId} />
-      <HoursSummary userId={isSupervisor ? userId : user.id} />
-      <IncidentSummary userId={userId} />
-      <TopGoals userId={userId} />
+      <AfterDoses>
+        <HoursSummary userId={isSupervisor ? userId : user.id} />
+        <IncidentSummary userId={userId} />
+        <TopGoals userId={userId} />
+      </AfterDoses>
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import groupBy from 'lodash/groupBy.js';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { fullName } from '#domain/clients.js';
@@ -53,56 +53,65 @@ function rowsOf(round, view, search) {
 export function RoundScreen() {
   const { t } = useTranslation();
   const format = useFormat();
+  const { today } = useRound();
+
+  return (
+    <Screen scroll={false} subtitle={format.longDay(today)} title={t('medications:title')}>
+      <RoundList />
+    </Screen>
+  );
+}
+
+function RoundList() {
+  const { t } = useTranslation();
   const round = useRound();
   const [view, setView] = useState('scheduled');
   const [typed, setTyped] = useState('');
   const searchable = round.everyone && round.clients.length >= SEARCH_FROM_CLIENTS;
-  const search = searchable ? typed : '';
+  const search = useDeferredValue(searchable ? typed : '');
   const rows = useMemo(() => rowsOf(round, view, search), [round, view, search]);
 
   return (
-    <Screen scroll={false} subtitle={format.longDay(round.today)} title={t('medications:title')}>
-      <DoseRows
-        empty={
-          search
-            ? { icon: 'magnify', title: t('common:noMatches') }
-            : {
-                icon: 'pill',
-                title: t(`medications:round.empty.${view}`),
-                message: round.everyone ? t('medications:round.emptyHint') : t('medications:round.emptyHere'),
-              }
-        }
-        header={
-          <>
-            <RecordedTwice />
-            {round.remindersBlocked ? (
-              <Notice icon="bell-off-outline" message={t('medications:reminder.blocked')} tone="warning" />
-            ) : null}
-            <Segmented
-              label={t('medications:round.views')}
+    <DoseRows
+      empty={
+        search
+          ? { icon: 'magnify', title: t('common:noMatches') }
+          : {
+              icon: 'pill',
+              title: t(`medications:round.empty.${view}`),
+              message: round.everyone ? t('medications:round.emptyHint') : t('medications:round.emptyHere'),
+            }
+      }
+      header={
+        <>
+          <RecordedTwice />
+          {round.remindersBlocked ? (
+            <Notice icon="bell-off-outline" message={t('medications:reminder.blocked')} tone="warning" />
+          ) : null}
+          <Segmented
+            label={t('medications:round.views')}
+            options={[
+              { value: 'scheduled', label: t('medications:round.scheduled') },
+              { value: 'asNeeded', label: t('medications:asNeeded.title') },
+            ]}
+            value={view}
+            onChange={setView}
+          />
+          {round.clockedIn ? (
+            <FilterChips
+              label={t('medications:round.scope')}
               options={[
-                { value: 'scheduled', label: t('medications:round.scheduled') },
-                { value: 'asNeeded', label: t('medications:asNeeded.title') },
+                { value: false, icon: 'home-outline', label: t('medications:round.here') },
+                { value: true, label: t('medications:round.everyone') },
               ]}
-              value={view}
-              onChange={setView}
+              value={round.everyone}
+              onChange={round.setEveryone}
             />
-            {round.clockedIn ? (
-              <FilterChips
-                label={t('medications:round.scope')}
-                options={[
-                  { value: false, icon: 'home-outline', label: t('medications:round.here') },
-                  { value: true, label: t('medications:round.everyone') },
-                ]}
-                value={round.everyone}
-                onChange={round.setEveryone}
-              />
-            ) : null}
-            {searchable ? <SearchBox label={t('medications:round.search')} value={typed} onChange={setTyped} /> : null}
-          </>
-        }
-        rows={rows}
-      />
-    </Screen>
+          ) : null}
+          {searchable ? <SearchBox label={t('medications:round.search')} value={typed} onChange={setTyped} /> : null}
+        </>
+      }
+      rows={rows}
+    />
   );
 }

@@ -27,14 +27,14 @@ function useSlotsRecordedTwice() {
   return useMemo(() => {
     const doubles = unionBy(open, recent, 'id').filter(({ kind }) => kind === 'doubleDose');
     const reviewed = new Set(doubles.filter(({ status }) => status !== 'open').map(({ record }) => record.slotId));
-    const known = unionBy(
-      entries,
-      doubles.flatMap(({ record, others }) => [record, ...others]),
-      'id',
-    ).filter(stands);
-    const mine = new Set(
-      known.filter(({ userId, slotId }) => slotId && userId === user.id).map(({ slotId }) => slotId),
-    );
+    const disputed = doubles.flatMap(({ record, others }) => [record, ...others]);
+    const isMine = ({ userId, slotId }) => slotId && userId === user.id;
+
+    // A supervisor's phone has the whole agency's doses, and seldom one of her own.
+    if (!entries.some(isMine) && !disputed.some(isMine)) return [];
+
+    const known = unionBy(entries, disputed, 'id').filter(stands);
+    const mine = new Set(known.filter(isMine).map(({ slotId }) => slotId));
     const shared = known.filter(({ slotId }) => mine.has(slotId) && !reviewed.has(slotId));
 
     return Object.values(groupBy(shared, 'slotId'))
