@@ -66,3 +66,14 @@ test('a sweep reads only the doses since the last one', async () => {
   expect(await missed()).toHaveLength(2);
   expect(find.mock.settledResults.flatMap(({ value }) => value).filter(({ slotId }) => slotId)).toEqual([]);
 });
+
+test('a missed dose is raised although its order is archived before the sweep reaches it', async () => {
+  const agency = await eveningAgency();
+  const order = await agency.add('medOrders', { startDate: agency.day() });
+
+  await sweepAgency({ database: firestoreDatabase(db), agency, now: agency.time('08:30') });
+  await agency.edit('medOrders', order, { archived: true });
+  expect(await agency.all('alerts')).toMatchObject([
+    { flags: ['missedDose'], slot: { scheduledAt: agency.time('08:00') } },
+  ]);
+});

@@ -1,5 +1,5 @@
 import { dayOf } from '../../../domain/days.js';
-import { chartSlots, isOpen } from '../../../domain/slot-status.js';
+import { chartSlots, DOSE_WINDOW, isOpen } from '../../../domain/slot-status.js';
 import { reviewItem, reviseReviewItem } from '../records/review-items.js';
 import { ofClient, ofClientDays, slotItemId } from './dose-records.js';
 
@@ -59,4 +59,12 @@ export async function resweep(unit, { clientId, ...period }) {
   const [from, until] = [Math.max(period.from, swept.since), Math.min(period.until, swept.claimed)];
 
   if (from < until) await raiseMissedDoses(unit, { clientId, from, until });
+}
+
+/** The sweep passes archived orders by, so archiving one first looks at the overdue doses that it has not reached. */
+export async function sweepAhead(unit, clientId) {
+  const swept = await unit.get(SWEEP.collection, SWEEP.id);
+  const until = unit.now - DOSE_WINDOW;
+
+  if (swept?.until < until) await raiseMissedDoses(unit, { clientId, from: swept.until, until });
 }

@@ -1,6 +1,7 @@
 import { doseTimesOf, versionsOnArrival, withLostVersions } from '../../../domain/order-arrival.js';
 import { asStated, onlyAppends } from '../../../domain/order-versions.js';
 import { reflagDosesSince } from './dose-records.js';
+import { sweepAhead } from './missed-doses.js';
 
 export const orderRules = {
   refusal: (unit, { before, after }) => !onlyAppends(before?.versions, after.versions) && 'notAllowed',
@@ -19,6 +20,7 @@ export const orderRules = {
     const added = before ? asStated(order).versions.slice(before.versions.length) : [];
     const since = Math.min(...added.map(({ effectiveFrom }) => effectiveFrom));
 
+    if (order.archived && before && !before.archived) await sweepAhead(unit, order.clientId);
     if (added.length > 0)
       await reflagDosesSince(unit, { clientId: order.clientId, orderId: order.id, since, annotate });
   },
