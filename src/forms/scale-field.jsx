@@ -1,4 +1,5 @@
 import range from 'lodash/range.js';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceChip } from '#src/components/choice-chip.jsx';
@@ -12,7 +13,7 @@ import { useField } from './use-field.js';
 const STEPS_IN_A_LINE = 6;
 
 /** An `optional` scale can be cleared, because "not asked" is not the same as 0. */
-export function ScaleField({ min, max, ...props }) {
+export const ScaleField = memo(function ScaleField({ min, max, ...props }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { value, change, frame } = useField(props);
@@ -40,7 +41,7 @@ export function ScaleField({ min, max, ...props }) {
       </Row>
     </FieldFrame>
   );
-}
+});
 
 const useStyles = makeStyles(({ radius, sizes }) => ({
   step: { borderRadius: radius.control, flexBasis: '14.3%', minHeight: sizes.control, paddingHorizontal: 0 },

@@ -1,9 +1,11 @@
+import { memo } from 'react';
+
 import { FieldFrame } from '#src/components/field-frame.jsx';
 import { Input } from '#src/components/input.jsx';
 
 import { useField } from './use-field.js';
 
-export function TextField(props) {
+export const TextField = memo(function TextField(props) {
   const { value, change, onBlur, frame, rest } = useField(props);
 
   return (
@@ -11,4 +13,4 @@ export function TextField(props) {
       <Input value={value ?? ''} onBlur={onBlur} onChangeText={change} {...rest} />
     </FieldFrame>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
-import { useContext } from 'react';
+import { memo, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
@@ -19,11 +19,6 @@ export function TabBar({ tabs, state, navigation, insets }) {
   const styles = useStyles();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
 
-  function open(route) {
-    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    navigation.navigate(route.name, route.params);
-  }
-
   return (
     <View
       role="tablist"
@@ -35,20 +30,26 @@ export function TabBar({ tabs, state, navigation, insets }) {
           key={route.key}
           {...tabs[route.name]}
           crowded={state.routes.length > ROOMY_TABS}
+          navigation={navigation}
+          route={route}
           selected={index === state.index}
-          onPress={() => open(route)}
         />
       ))}
     </View>
   );
 }
 
-function Tab({ icon, labelKey, useAttention = useNoAttention, crowded, selected, onPress }) {
+const Tab = memo(function Tab({ icon, labelKey, useAttention = useNoAttention, crowded, selected, navigation, route }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const attention = useAttention();
   const label = t(labelKey);
   const color = selected ? 'primary' : 'muted';
+
+  function open() {
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    navigation.navigate(route.name, route.params);
+  }
 
   return (
     <Touchable
@@ -58,7 +59,7 @@ function Tab({ icon, labelKey, useAttention = useNoAttention, crowded, selected,
       label={attention ? t('common:needsAttention', { label }) : label}
       role={TAB_ROLE}
       style={[styles.tab, !crowded && styles.even, label.includes(' ') && styles.wraps]}
-      onPress={onPress}
+      onPress={open}
     >
       <View style={[styles.pill, !crowded && styles.widePill, selected && styles.selected]}>
         <Icon color={color} name={icon} />
@@ -76,7 +77,7 @@ function Tab({ icon, labelKey, useAttention = useNoAttention, crowded, selected,
       </Text>
     </Touchable>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors, radius, sizes, spacing }) => ({
   bar: {

@@ -1,5 +1,5 @@
 import sortBy from 'lodash/sortBy.js';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { fullName } from '#domain/clients.js';
@@ -25,9 +25,10 @@ export function TimeHistoryScreen({ navigation, route: { params = {} } }) {
   const { user, agency, isSupervisor } = useAccount();
   const today = useToday();
   const { from, to } = params;
-  const [period, setPeriod] = useState(from && to ? { from, to } : periods.thisWeek(today, agency.weekStart));
+  const [range, setRange] = useState(from && to ? { from, to } : periods.thisWeek(today, agency.weekStart));
   const [clientId, setClientId] = useState(params.clientId);
   const [chosen, setChosen] = useState(params.userId === EVERYONE ? undefined : (params.userId ?? user.id));
+  const period = useDeferredValue(range);
   const userId = isSupervisor ? chosen : user.id;
 
   return (
@@ -36,7 +37,7 @@ export function TimeHistoryScreen({ navigation, route: { params = {} } }) {
         clientId={clientId}
         filters={
           <>
-            <DateRange presets={PRESETS} value={period} onChange={setPeriod} />
+            <DateRange presets={PRESETS} value={range} onChange={setRange} />
             {isSupervisor ? <CaregiverFilter value={userId} onChange={setChosen} /> : null}
             <ClientFilter period={period} userId={userId} value={clientId} onChange={setClientId} />
           </>

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { memo, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { settleChoice } from '#domain/visit-choice.js';
@@ -37,8 +37,6 @@ export function HomeScreen({ navigation }) {
   const { choice, client } = useOffer();
   const punch = usePunch();
   const scroll = usePunchScroll(visit?.id);
-  const [filter, setFilter] = useState();
-  const userId = isSupervisor ? filter : undefined;
   const resume = useEffectEvent(() => punch.run(resumePunch()));
 
   useEffect(() => {
@@ -75,6 +73,19 @@ export function HomeScreen({ navigation }) {
       {visit || loading ? null : <NextVisit choice={choice} client={client} />}
       <UnendedVisits />
       {visit ? <SinceLastVisit visit={visit} /> : null}
+      <Figures />
+    </Screen>
+  );
+}
+
+// Apart from the screen, which each stage of a punch draws again.
+const Figures = memo(function Figures() {
+  const { user, isSupervisor } = useAccount();
+  const [filter, setFilter] = useState();
+  const userId = isSupervisor ? filter : undefined;
+
+  return (
+    <>
       {isSupervisor ? (
         <>
           <CaregiverFilter value={userId} onChange={setFilter} />
@@ -87,9 +98,9 @@ export function HomeScreen({ navigation }) {
         <IncidentSummary userId={userId} />
         <TopGoals userId={userId} />
       </AfterDoses>
-    </Screen>
+    </>
   );
-}
+});
 
 // The visit that one tap starts: the likely one, or for a new caregiver the only one that she could make.
 function useOffer() {

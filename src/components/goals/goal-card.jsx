@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 
 import { countTrials, meetsTarget, successRate, totalOf, weeklyRates } from '#domain/goal-rates.js';
 import { Card } from '#src/components/card.jsx';
@@ -18,9 +20,12 @@ import { makeStyles } from '#src/theme/make-styles.js';
 import { TrialPad } from './trial-pad.jsx';
 import { WeeklyTrend } from './weekly-trend.jsx';
 
+// A trial regroups every goal's lists, and changes only one goal's.
+const sameContents = (one, other) => Object.keys(one).every((name) => shallowEqual(one[name], other[name]));
+
 // `trials` is null while some of the period is not on the phone. Nothing above the buttons changes height with a new
 // trial, so they stay under a thumb that taps fast.
-export function GoalCard({ goal, period, trials, trialsToday }) {
+export const GoalCard = memo(function GoalCard({ goal, period, trials, trialsToday }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -55,7 +60,7 @@ export function GoalCard({ goal, period, trials, trialsToday }) {
       {goal.sync ? <SyncBadge record={goal} /> : null}
     </Card>
   );
-}
+}, sameContents);
 
 function Rate({ goal, counts }) {
   const { t } = useTranslation();

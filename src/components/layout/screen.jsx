@@ -40,7 +40,8 @@ export function Screen({
   const sides = headerless ? null : { paddingLeft: insets.left, paddingRight: insets.right };
   const goBack = navigation && !inTabs ? () => navigation.goBack() : undefined;
   // A tap shows the new screen's frame at once and its body next. A main action never shows before what it acts on.
-  const body = useDeferredValue(true, !navigation || Boolean(footer)) ? children : null;
+  const atOnce = !navigation || Boolean(footer);
+  const body = useDeferredValue(true, atOnce) || atOnce ? children : null;
 
   useToastClearance(footer ? footerHeight + (tabBarHeight ?? bottom) : 0);
 

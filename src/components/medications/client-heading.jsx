@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { fullName } from '#domain/clients.js';
@@ -10,7 +11,7 @@ import { useFormat } from '#src/hooks/use-format.js';
 import { makeStyles } from '#src/theme/make-styles.js';
 
 /** Says whose doses follow. */
-export function ClientHeading({ client }) {
+export const ClientHeading = memo(function ClientHeading({ client }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
@@ -31,6 +32,6 @@ export function ClientHeading({ client }) {
       </Column>
     </Row>
   );
-}
+});
 
 const useStyles = makeStyles(() => ({ name: { rowGap: 0 }, words: { maxWidth: '100%' } }));
