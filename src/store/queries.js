@@ -1,4 +1,4 @@
-import { createSelectorCreator, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+import { lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 
 import { entities } from '#domain/entities.js';
 import { bucketsFor } from '#src/storage/bucket-names.js';
@@ -9,18 +9,20 @@ import { matcherFor, visibleRecords } from './overlay.js';
 const NONE = Object.freeze([]);
 const NO_MARKS = {};
 
+const sameStorage = (one, other) => one.local === other.local;
+
+// A screen makes dozens of these as it opens, and createSelector is slow to set up. Each is asked again after every action,
+// and only a change in storage can alter its answer.
+function derived(inputs, compute, options) {
+  const remembered = lruMemoize(compute, options);
+
+  return lruMemoize((state) => remembered(...inputs.map((input) => input(state))), sameStorage);
+}
+
 const sameList = (one, other) => one?.length === other?.length && (one ?? NONE).every((value, i) => value === other[i]);
 
-// Every open query is asked again after each action, and only a change in storage can alter its answer.
-const createSelector = createSelectorCreator({
-  memoize: lruMemoize,
-  argsMemoize: lruMemoize,
-  argsMemoizeOptions: (one, other) => one.local === other.local,
-});
-
 // Gives back the same list while its members are the same, so that a change elsewhere redraws nothing here.
-const stableList = (inputs, compute) =>
-  createSelector(inputs, compute, { memoizeOptions: { resultEqualityCheck: sameList } });
+const stableList = (inputs, compute) => derived(inputs, compute, { resultEqualityCheck: sameList });
 
 const selectUserId = (state) => state.local.account.user.id;
 
@@ -49,11 +51,11 @@ export function querySelectors(entity, query) {
 
   return {
     names,
-    records: createSelector(
+    records: derived(
       [buckets, items, marks],
       (loaded, ...unsent) => loaded && sharedRecords(entity, query, loaded, ...unsent),
     ),
-    complete: createSelector(
+    complete: derived(
       [(state) => state.local.progress.scope, (state) => state.local.progress.coverage, selectUserId],
       (scope, coverage, userId) => Boolean(scope) && gapsOf({ scope, coverage }, userId, entity, query).length === 0,
     ),

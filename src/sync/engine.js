@@ -123,7 +123,8 @@ export function createEngine(services, local, { onStatus, onSignInNeeded, onDeac
   return {
     server,
     syncNow: round,
-    sendSoon: () => canReach() && pushing.run(),
+    // The screen says saved before the sending starts.
+    sendSoon: () => clock.after(0, () => canReach() && pushing.run()),
     downloadSoon: () => canReach() && downloading.run(),
 
     // Says that a screen is showing this query, until the function that it returns is called.
