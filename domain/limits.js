@@ -2,7 +2,7 @@
 export const limits = {
   shortText: 200,
   longText: 10_000,
-  itemsPerPush: 250,
+  itemsPerPush: 500,
   itemLength: 200_000,
   importBytes: 20 * 1024 * 1024,
   importRecords: 20_000,

@@ -5,14 +5,15 @@ import { ordersOfDrug } from '../../../domain/same-drug.js';
 import { stands } from '../../../domain/slot-status.js';
 import { ofClient, ofClientDays } from './dose-records.js';
 import { keepDoubleDoseInStep } from './double-doses.js';
+import { holdsReaching } from './holds.js';
 import { closeAlert, missedAlertOf, resweep } from './missed-doses.js';
 
 const crossedMidnight = ({ versions }) => versions.some(({ dayShifts }) => dayShifts?.some(Boolean));
 
-async function gather(unit, { clientId, orderId, slotId, day }) {
+async function gather(unit, { clientId, orderId, slotId, day, givenAt }) {
   const [all, holds, missedAlert] = await Promise.all([
     ofClient(unit, 'medOrders', clientId),
-    ofClient(unit, 'holds', clientId),
+    holdsReaching(unit, clientId, givenAt),
     slotId && missedAlertOf(unit, slotId),
     ofClientDays(unit, 'medAdmins', { clientId, from: day }),
   ]);

@@ -1,8 +1,30 @@
 import { isSupervisor } from '../../../domain/access.js';
+import { DAY } from '../../../domain/days.js';
 import { holdAt, holdPeriods, needsSupervisor } from '../../../domain/holds.js';
 import { DOSE_WINDOW } from '../../../domain/slot-status.js';
 import { ofClient, reflagDosesSince } from './dose-records.js';
 import { closeAlert, resweep } from './missed-doses.js';
+
+const OPEN_ENDED = Number.MAX_SAFE_INTEGER;
+const WEEK = 7 * DAY;
+
+// The holds that may cover an instant, with their endings. It is rounded down so that a push's doses share the query.
+export const holdsReaching = (unit, clientId, at) =>
+  unit.find('holds', [
+    ['mattersUntil', '>=', at - (at % WEEK)],
+    ['clientId', '==', clientId],
+  ]);
+
+// A hold never matters for longer than its endings do, so a query that finds it finds them too.
+async function noteEnd(unit, holdId, annotate) {
+  const [hold, endings] = await Promise.all([
+    unit.get('holds', holdId),
+    unit.find('holds', [['endsHoldId', '==', holdId]]),
+  ]);
+
+  for (const { until } of holdPeriods([hold, ...endings]))
+    await annotate(unit, 'holds', hold, { mattersUntil: Math.min(until, OPEN_ENDED) });
+}
 
 async function closeExplained(unit, clientId) {
   const [holds, alerts] = await Promise.all([
@@ -32,8 +54,12 @@ export const holdRules = {
   flags: ({ kind, startAt, createdAt }) =>
     kind === 'away' && createdAt - startAt > DOSE_WINDOW ? ['awayDatedBack'] : [],
 
+  stamp: ({ endsHoldId, startAt, endAt }) => ({ mattersUntil: endsHoldId ? startAt : (endAt ?? OPEN_ENDED) }),
+
   // A hold is often entered after it began, and an ending after the client came back.
-  async after(unit, { clientId, orderId, endsHoldId, startAt }, { annotate }) {
+  async after(unit, { id, clientId, orderId, endsHoldId, startAt }, { annotate }) {
+    await noteEnd(unit, endsHoldId ?? id, annotate);
+
     if (endsHoldId) {
       const ended = await unit.get('holds', endsHoldId);
 

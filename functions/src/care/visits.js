@@ -9,7 +9,7 @@ import { sameValue } from '../../../domain/revisions.js';
 import { visitFlags } from '../../../domain/visit-flags.js';
 import { isOpen, visitDaysFor, visitLength, visitsOverlap, visitSpan } from '../../../domain/visit-span.js';
 import { keepAlertInStep } from '../records/review-items.js';
-import { recheckWaiverNotes } from './waiver-notes.js';
+import { notesOn, recheckWaiverNotes } from './waiver-notes.js';
 
 // The same worker's visits that could share time with this one.
 async function neighboursOf(unit, visit) {
@@ -40,7 +40,12 @@ const receiptOf = (side, { now, clockErrorMs }) => ({
 
 export const visitRules = {
   async gather(unit, visit) {
-    const [location, others] = await Promise.all([unit.get('locations', visit.locationId), neighboursOf(unit, visit)]);
+    const [location, others] = await Promise.all([
+      unit.get('locations', visit.locationId),
+      neighboursOf(unit, visit),
+      // An ended visit's notes are checked later. Asked for now, those of a whole push share one query.
+      !isOpen(visit) && notesOn(unit, visit.id),
+    ]);
 
     return { location, others };
   },

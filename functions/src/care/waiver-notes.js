@@ -5,7 +5,7 @@ import { isOpen, visitSpan } from '../../../domain/visit-span.js';
 import { rejudgesDay, waiverNoteFlags } from '../../../domain/waiver-units.js';
 import { ofClientDays } from './dose-records.js';
 
-const notesOn = (unit, visitId) => unit.find('waiverNotes', [['visitId', '==', visitId]]);
+export const notesOn = (unit, visitId) => unit.find('waiverNotes', [['visitId', '==', visitId]]);
 
 async function reflagNotes(unit, visitId, annotate) {
   for (const note of await notesOn(unit, visitId)) await annotate(unit, 'waiverNotes', note);

@@ -43,16 +43,13 @@ export function joinReads(source) {
     }),
   );
 
-  const isJoinable = ([field, operator, value]) =>
-    operator === '==' && typeof value === 'string' && !field.includes('.');
-
   return {
     get: remembered((collection, id) => getOne({ collection, id })),
 
     find: remembered((collection, where) => {
-      if (!where?.length || !where.every(isJoinable)) return source.find({ collection, where });
+      const [field, operator, value] = where.at(-1);
 
-      const [field, , value] = where.at(-1);
+      if (operator !== '==' || typeof value !== 'string') return source.find({ collection, where });
 
       return finderOf(collection, where.slice(0, -1), field)(value);
     }),

@@ -95,6 +95,10 @@ export const SOURCES = {
     clauses: 'clientId ==, clientId ==, day ==, clientId ==, day >=',
     queries: [shape('medAdmins', 'clientId ==', 'day >=')],
   },
+  'functions/src/care/holds.js': {
+    clauses: 'mattersUntil >=, clientId ==, endsHoldId ==, clientId ==, entity ==, status ==',
+    queries: [shape('holds', 'clientId ==', 'mattersUntil >=')],
+  },
   'functions/src/care/visits.js': {
     clauses: 'userId ==, day >=, day <=, status ==, visitId ==',
     queries: [shape('visits', 'userId ==', 'day >=')],
