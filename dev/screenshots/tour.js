@@ -1,6 +1,9 @@
 import maxBy from 'lodash/maxBy.js';
 
+import { addDays, dayOf } from '#domain/days.js';
 import { routes } from '#src/navigation/routes.js';
+
+import { TIMEZONE } from '../seed/people.js';
 
 const key = ({ id, day, clientId }) => ({ id, day, clientId });
 const newest = (records) => maxBy(records, 'createdAt');
@@ -19,7 +22,7 @@ export async function tourOf(all, caregiverId) {
   const hers = (records) => records.filter((record) => record.clientId === clientId);
   const visit = key(newest(visits.filter(({ userId, outAt }) => userId === caregiverId && outAt)));
   const dose = newest(doses.filter(({ userId, slotId }) => userId === caregiverId && slotId));
-  const tomorrow = new Date(Date.now() + 86_400_000).toISOString().slice(0, 10);
+  const tomorrow = addDays(dayOf(Date.now(), TIMEZONE), 1);
   const slot = { orderId: dose.orderId, slotId: dose.slotId.replace(dose.day, tomorrow), day: tomorrow };
   const screen = (name, params) => ({ name, params });
   const tab = (name) => ({ name, within: routes.tabs });

@@ -1,16 +1,23 @@
 import { useFormat } from '#src/hooks/use-format.js';
+import { makeStyles } from '#src/theme/make-styles.js';
 
 import { Row } from './layout/row.jsx';
 import { SyncBadge } from './sync-badge.jsx';
 import { Text } from './text.jsx';
 
 export function Byline({ record, at = record.createdAt, timeOnly }) {
+  const styles = useStyles();
   const format = useFormat();
 
   return (
     <Row between wrap gap="xs">
-      <Text variant="detail">{`${record.authorName} · ${timeOnly ? format.time(at) : format.dateTime(at)}`}</Text>
+      <Text
+        style={styles.words}
+        variant="detail"
+      >{`${record.authorName} · ${timeOnly ? format.time(at) : format.dateTime(at)}`}</Text>
       <SyncBadge record={record} />
     </Row>
   );
 }
+
+const useStyles = makeStyles(() => ({ words: { maxWidth: '100%' } }));

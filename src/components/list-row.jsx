@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { makeStyles } from '#src/theme/make-styles.js';
 
@@ -9,6 +9,8 @@ import { Touchable } from './touchable.jsx';
 
 export function ListRow({ title, detail, value, icon, left, right, danger, label = [title, detail, value], onPress }) {
   const styles = useStyles();
+  // Large text needs the row's whole width.
+  const stacked = useWindowDimensions().fontScale > 1.15;
   const content = (
     <>
       {icon ? <Icon color={danger ? 'danger' : 'primary'} name={icon} /> : left}
@@ -17,13 +19,14 @@ export function ListRow({ title, detail, value, icon, left, right, danger, label
           {title}
         </Text>
         {detail ? <Text variant="detail">{detail}</Text> : null}
+        {stacked ? right : null}
       </View>
       {value == null ? null : (
         <Text tabular color="muted" style={styles.value}>
           {value}
         </Text>
       )}
-      {right}
+      {stacked ? null : right}
     </>
   );
 

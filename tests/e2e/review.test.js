@@ -43,7 +43,10 @@ test('an edit that arrives after the lock waits for a supervisor, who applies it
 
   await phone.tap('Back');
   await phone.tap('Audit trail');
-  await phone.choose('Person', 'Maria Delgado');
+  await phone.tap('Person');
+  await phone.control('Maria Delgado').waitFor();
+  await phone.check('select-open');
+  await phone.tap('Maria Delgado', 'radio');
   await phone.choose('Client', 'Eleanor Vance');
   await phone.sees('Applied: Dose · Eleanor Vance');
   await phone.seesNo('Added: Client');

@@ -64,10 +64,14 @@ export function screenOf(page) {
       return { name: file.suggestedFilename(), path: await file.path() };
     },
 
-    // Waits for due timers, the icon font and any fade to finish.
+    // Waits for due timers, the screen's body, the icon font and any fade to finish.
     settle: () =>
       page.evaluate(async () => {
-        await new Promise((resolve) => setTimeout(() => requestAnimationFrame(resolve), 150));
+        const isDrawing = () =>
+          [...document.querySelectorAll('div[aria-busy=true]:not([role])')].some((body) => body.checkVisibility());
+
+        do await new Promise((resolve) => setTimeout(() => requestAnimationFrame(resolve), 150));
+        while (isDrawing());
 
         const ending = document.getAnimations().filter(({ effect }) => effect.getTiming().iterations !== Infinity);
 

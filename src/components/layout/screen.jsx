@@ -41,7 +41,8 @@ export function Screen({
   const goBack = navigation && !inTabs ? () => navigation.goBack() : undefined;
   // A tap shows the new screen's frame at once and its body next. A main action never shows before what it acts on.
   const atOnce = !navigation || Boolean(footer);
-  const body = useDeferredValue(true, atOnce) || atOnce ? children : null;
+  const ready = useDeferredValue(true, atOnce) || atOnce;
+  const body = ready ? children : null;
 
   useToastClearance(footer ? footerHeight + (tabBarHeight ?? bottom) : 0);
 
@@ -63,7 +64,7 @@ export function Screen({
           <OfflineBanner />
         </View>
       )}
-      <View style={[styles.body, sides]}>
+      <View aria-busy={!ready} style={[styles.body, sides]}>
         {scroll ? (
           <FieldScroll
             ref={scrollRef}
