@@ -69,8 +69,19 @@ function judgeEdit({ item, current, user, now, timezone, bornInThisPush }) {
 export function judge({ item, current, user, now, timezone, bornInThisPush }) {
   if (current) return judgeEdit({ item, current, user, now, timezone, bornInThisPush });
 
-  const { entity, record } = item;
-  const refusal = writeRefusal({ user, entity, before: null, after: record, fields: Object.keys(record) });
+  const { entity, record, reason } = item;
+  // A deactivated author's new record is held, so her edit of it finds no copy. It is still weighed as an edit.
+  const seen = !user.active && record.userId === user.id && item.before;
+  const before = seen ? { ...record, ...seen } : null;
+  const refusal = writeRefusal({
+    user,
+    entity,
+    before,
+    after: record,
+    fields: Object.keys(seen || record),
+    reason,
+    timezone,
+  });
   // A supervisor may serve any client, and her unsent work still counts after a demotion.
   const everAssigned =
     user.formerSupervisor || [user.clientIds, user.formerClientIds].some((ids) => ids?.includes(record.clientId));

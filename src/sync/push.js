@@ -10,7 +10,7 @@ const corrects = (item, copy, old) =>
   item.record.id === old.record.id &&
   item.seq > old.seq &&
   Object.keys(old.before ?? {}).every(
-    (field) => item.before?.[field] !== undefined || sameValue((copy ?? item.record)[field], old.record[field]),
+    (field) => item.before?.[field] !== undefined || (copy && sameValue(copy[field], old.record[field])),
   );
 
 // The copies are stored before their items leave the outbox, so a kill in between only sends those again.

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { correction } from '#domain/corrections.js';
 import { newAgency } from '#tests/support/agency.js';
 import { pushAs } from '#tests/support/push-as.js';
 
@@ -73,4 +74,18 @@ test.each([
 
   expect(await agency.get('medAdmins', dose.id)).toMatchObject(doseState);
   expect(await agency.all('notes')).toMatchObject(Array(noteCount).fill({ text: 'Last shift', userId: worker.id }));
+});
+
+test('a deactivated supervisor’s correction of her own held visit is held with it, and both can be accepted', async () => {
+  const agency = await newAgency();
+  const { id, outAt, ...fields } = await agency.add('visits');
+  const member = await agency.addMember({ role: 'supervisor', active: false });
+  const { create, edit } = pushAs(agency, member);
+  const made = await create('visits', { ...fields, status: 'open' });
+  const [{ changes: visit }] = await agency.all('conflicts');
+  const changes = correction({ start: fields.inAt, end: outAt }, { userId: member.id, reason: 'Left at noon' });
+
+  expect(await edit('visits', { ...visit, rev: made.opId }, changes, 'Left at noon')).toMatchObject({ status: 'held' });
+  for (const item of await agency.all('conflicts')) await deciding(agency, item)('apply');
+  expect(await agency.get('visits', made.id)).toMatchObject({ status: 'corrected', correctedOutAt: outAt });
 });
