@@ -74,7 +74,10 @@ test('the last supervisor cannot step down, and no change is made offline', asyn
   await phone.set({ airplane: false });
   await phone.tap('Save');
   await phone.sees('Changes saved');
-  expect(await agency.get('users', agency.supervisor.id)).toMatchObject({ displayName: 'Dana Reyes', role: 'supervisor' });
+  expect(await agency.get('users', agency.supervisor.id)).toMatchObject({
+    displayName: 'Dana Reyes',
+    role: 'supervisor',
+  });
 });
 
 test('a promotion, a demotion and a deactivation reach a phone that is open', async () => {
