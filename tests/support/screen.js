@@ -26,7 +26,8 @@ export function screenOf(page) {
         throw new Error(`Nothing on the screen is named ${name}.`, { cause });
       });
 
-    return (await exact.count()) > 0 ? exact : loose;
+    // A label can grow at any moment, as a tab's does with its dot, so the exact name only settles a tie.
+    return (await loose.count()) > 1 && (await exact.count()) > 0 ? exact : loose;
   }
 
   const tap = async (name, role) => (await bestMatch(role ? [role] : TAPPABLE_ROLES, name)).click();
