@@ -26,8 +26,12 @@ export function screenOf(page) {
         throw new Error(`Nothing on the screen is named ${name}.`, { cause });
       });
 
-    // A label can grow at any moment, as a tab's does with its dot, so the exact name only settles a tie.
-    return (await loose.count()) > 1 && (await exact.count()) > 0 ? exact : loose;
+    if ((await exact.count()) === 0) return loose;
+
+    // A tab's label grows when its dot appears, which can be between finding it and tapping it.
+    const isTab = (await exact.and(page.locator(':not([role=tab])')).count()) === 0;
+
+    return isTab && roles.includes('tab') ? byRole(['tab'], phrase(name)) : exact;
   }
 
   const tap = async (name, role) => (await bestMatch(role ? [role] : TAPPABLE_ROLES, name)).click();
