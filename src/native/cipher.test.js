@@ -74,6 +74,15 @@ test('each seal differs, and opens only whole, with its own key and label', asyn
   await expect(cipher.open(key, sealed.slice(0, -8), 'outbox/1')).rejects.toThrow();
 });
 
+test("a record's text never passes through Buffer's JavaScript conversions", async () => {
+  const { prototype } = require('react-native-quick-crypto').Buffer;
+  const key = await cipher.createKey();
+  const conversions = ['toString', 'write'].map((name) => jest.spyOn(prototype, name));
+
+  expect(await cipher.open(key, await cipher.seal(key, 'a daily note', 'outbox/1'), 'outbox/1')).toBe('a daily note');
+  expect(conversions.flatMap(({ mock }) => mock.calls)).toEqual([]);
+});
+
 test('ids are 24 hex digits and a PIN is stretched with PBKDF2-SHA256', async () => {
   expect(cipher.randomId()).toMatch(/^[0-9a-f]{24}$/);
   expect(await cipher.stretch('482913', 'salt')).toBe(

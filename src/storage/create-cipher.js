@@ -4,26 +4,33 @@ const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
 const STRETCH_ROUNDS = 600_000;
 
-// The cipher service, on any library with the interface of Node's crypto module.
-export const createCipher = ({ Buffer, createCipheriv, createDecipheriv, pbkdf2, randomBytes }) => ({
+// The cipher service, on any library with the interface of Node's crypto module. `toBytes` and `toText` take an encoding.
+export const createCipher = (
+  { Buffer, createCipheriv, createDecipheriv, pbkdf2, randomBytes },
+  { toBytes = Buffer.from, toText = (bytes, encoding) => bytes.toString(encoding) } = {},
+) => ({
   randomId: () => randomBytes(12).toString('hex'),
 
-  createKey: async () => randomBytes(KEY_BYTES).toString('base64'),
+  createKey: async () => toText(randomBytes(KEY_BYTES), 'base64'),
 
   async seal(key, text, label) {
     const nonce = randomBytes(NONCE_BYTES);
-    const sealer = createCipheriv(ALGORITHM, Buffer.from(key, 'base64'), nonce).setAAD(Buffer.from(label));
+    const sealer = createCipheriv(ALGORITHM, toBytes(key, 'base64'), nonce).setAAD(toBytes(label, 'utf8'));
 
-    return Buffer.concat([nonce, sealer.update(text, 'utf8'), sealer.final(), sealer.getAuthTag()]).toString('base64');
+    return toText(Buffer.concat([nonce, sealer.update(text, 'utf8'), sealer.final(), sealer.getAuthTag()]), 'base64');
   },
 
   async open(key, sealed, label) {
-    const bytes = Buffer.from(sealed, 'base64');
-    const opener = createDecipheriv(ALGORITHM, Buffer.from(key, 'base64'), bytes.subarray(0, NONCE_BYTES))
-      .setAAD(Buffer.from(label))
+    const bytes = toBytes(sealed, 'base64');
+    const opener = createDecipheriv(ALGORITHM, toBytes(key, 'base64'), bytes.subarray(0, NONCE_BYTES))
+      .setAAD(toBytes(label, 'utf8'))
       .setAuthTag(bytes.subarray(-TAG_BYTES));
+    const plain = opener.update(bytes.subarray(NONCE_BYTES, -TAG_BYTES));
 
-    return Buffer.concat([opener.update(bytes.subarray(NONCE_BYTES, -TAG_BYTES)), opener.final()]).toString('utf8');
+    // GCM holds no bytes back, so this only checks the tag.
+    opener.final();
+
+    return toText(plain, 'utf8');
   },
 
   stretch: (secret, salt) =>
