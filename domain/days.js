@@ -36,8 +36,8 @@ export const daysBetween = (from, to) => numberOf(to) - numberOf(from);
 // Both ends are included.
 export const daysFrom = (from, to) => Array.from({ length: daysBetween(from, to) + 1 }, (_, i) => addDays(from, i));
 
-// Monday is 1 and Sunday is 7.
-export const weekdayOf = (day) => new Date(Date.parse(day)).getUTCDay() || 7;
+// Monday is 1 and Sunday is 7. The first day was a Monday.
+export const weekdayOf = (day) => (daysBetween(FIRST_DAY, day) % 7) + 1;
 
 export const startOfWeek = (day, weekStart) => addDays(day, -((weekdayOf(day) - weekStart + 7) % 7));
 

@@ -18,7 +18,7 @@ import { waiverNoteSchema } from './schemas/waiver.js';
  * parents      fields that name another record of the same client
  * readers      who reads it besides supervisors: all 'members', those assigned to its 'client', or 'nobody'
  * ownField     the field by which a worker reads her own, whatever her assignments
- * period       a bucket on the phone holds a 'day' or a 'month'; without one, all of it is kept together
+ * period       a bucket on the phone holds a 'day' or a 'week'; without one, all of it is kept together
  * splitBy      buckets are also split by 'client', or into the worker's 'own' and the rest
  * keepDays     how far back a phone downloads for the clients it follows
  * agencyDays   how far back a supervisor downloads for the whole agency; null for only the clients she follows
@@ -26,7 +26,7 @@ import { waiverNoteSchema } from './schemas/waiver.js';
  */
 const setUp = { owner: 'agency', edits: 'latest', readers: 'client', keepDays: Infinity, agencyDays: Infinity };
 const care = { owner: 'author', edits: 'none', readers: 'client', period: 'day', keepDays: 35, agencyDays: null };
-const review = { owner: 'server', readers: 'nobody', period: 'month', keepDays: 35, agencyDays: 0, current: 'open' };
+const review = { owner: 'server', readers: 'nobody', period: 'week', keepDays: 35, agencyDays: 0, current: 'open' };
 
 export const entities = {
   users: { ...setUp, owner: 'server', readers: 'nobody' },
@@ -59,7 +59,7 @@ export const entities = {
     parents: { locationId: 'locations', visitId: 'visits' },
     readers: 'nobody',
     ownField: 'userId',
-    period: 'month',
+    period: 'week',
     agencyDays: 35,
   },
   medAdmins: {
@@ -71,31 +71,25 @@ export const entities = {
     agencyDays: 2,
     current: 'latest',
   },
-  omissions: { ...care, schema: omissionSchema, parents: { orderId: 'medOrders' }, period: 'month', agencyDays: 2 },
+  omissions: { ...care, schema: omissionSchema, parents: { orderId: 'medOrders' }, period: 'week', agencyDays: 2 },
   notes: {
     ...care,
     schema: noteSchema,
     edits: 'latest',
     direct: true,
-    period: 'month',
+    period: 'week',
     splitBy: 'client',
     keepDays: Infinity,
   },
-  incidents: { ...care, schema: incidentSchema, edits: 'latest', history: true, period: 'month', agencyDays: 35 },
+  incidents: { ...care, schema: incidentSchema, edits: 'latest', history: true, period: 'week', agencyDays: 35 },
   goalTrials: { ...care, schema: trialSchema, edits: 'latest', direct: true, parents: { goalId: 'goals' } },
   goalCounts: { ...care, owner: 'server', readers: 'nobody', agencyDays: 35 },
-  waiverNotes: {
-    ...care,
-    schema: waiverNoteSchema,
-    parents: { visitId: 'visits' },
-    period: 'month',
-    splitBy: 'client',
-  },
+  waiverNotes: { ...care, schema: waiverNoteSchema, parents: { visitId: 'visits' }, period: 'week' },
   addenda: {
     ...care,
     schema: addendumSchema,
     parents: { waiverNoteId: 'waiverNotes', medAdminId: 'medAdmins' },
-    period: 'month',
+    period: 'week',
   },
   conflicts: { ...review, ownField: 'userIds' },
   alerts: review,

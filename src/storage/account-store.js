@@ -4,9 +4,9 @@ import { DAMAGED } from './vault.js';
 const KEY = 'account';
 
 // The user's and the agency's documents, from which the app opens without the server. `fresh` comes from a sign-in.
-export async function openAccountStore(journal, fresh, onChange) {
+export async function openAccountStore(journal, { [KEY]: stored }, fresh, onChange) {
   const inTurn = createQueue();
-  let [account] = fresh ? [fresh] : await journal.read([KEY]);
+  let account = fresh ?? stored;
 
   if (fresh) await journal.write({ [KEY]: fresh });
   if (!account || account === DAMAGED) throw Object.assign(new Error('No stored account'), { code: 'signed-out' });

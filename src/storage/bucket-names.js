@@ -1,18 +1,24 @@
 import uniq from 'lodash/uniq.js';
 
-import { daysBetween, daysFrom, FIRST_DAY, LAST_DAY, monthOf } from '#domain/days.js';
+import { daysBetween, daysFrom, FIRST_DAY, LAST_DAY, startOfWeek } from '#domain/days.js';
 import { entities } from '#domain/entities.js';
 
 // Up to this many days, a query's buckets are named outright. Beyond it, or without ends, they are looked up.
 const MOST_NAMED_DAYS = 400;
 
+// A bucket is named after its first day. A worker's own visits are few, so they go by the week whatever the others' do.
+const firstDayOf = (entity, holder, day) =>
+  holder === 'own' || entities[entity].period === 'week' ? startOfWeek(day, 1) : day;
+
 export function bucketOf(entity, record, userId) {
   const { period, splitBy } = entities[entity];
 
   if (!period) return entity;
-  if (splitBy === 'own' && record.userId === userId) return `${entity}/own/${monthOf(record.day)}`;
 
-  return `${entity}/${splitBy === 'client' ? record.clientId : 'all'}/${period === 'day' ? record.day : monthOf(record.day)}`;
+  const others = splitBy === 'client' ? record.clientId : 'all';
+  const holder = splitBy === 'own' && record.userId === userId ? 'own' : others;
+
+  return `${entity}/${holder}/${firstDayOf(entity, holder, record.day)}`;
 }
 
 // A second copy of the records that must be found without knowing their day.
@@ -28,9 +34,9 @@ function lookUp(catalog, entity, { clientId, from = FIRST_DAY, to = LAST_DAY }, 
   const prefix = split ? `${entity}/${split}/` : `${entity}/`;
 
   return catalog.filter((name) => {
-    const period = name.startsWith(prefix) && name.split('/')[2];
+    const [, holder, day] = name.startsWith(prefix) ? name.split('/') : [];
 
-    return period && period >= from.slice(0, period.length) && period <= to;
+    return day && day >= firstDayOf(entity, holder, from) && day <= to;
   });
 }
 

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import sortBy from 'lodash/sortBy.js';
 import times from 'lodash/times.js';
 import { expect, test } from 'vitest';
@@ -6,9 +7,20 @@ import { emptyBucket, readBuckets, refill, upsert } from './bucket.js';
 import { DAMAGED } from './vault.js';
 
 const isLater = (copy, held) => copy.version > held.version;
-const shelfOf = (values) => ({ read: async (keys) => keys.map((key) => values[key] ?? null) });
-const LONG = times(100, (index) => ({ id: `note-${index}`, version: 1, text: 'a'.repeat(10_000) }));
+const note = (number, version = 1, length = 10_000) => ({ id: number, version, text: `${number}`.padEnd(length, 'a') });
+const LONG = times(100, (number) => note(number));
 const split = upsert(emptyBucket('notes'), LONG, isLater);
+
+async function readFrom(values, names = ['notes']) {
+  const shelf = { read: async (keys) => keys.map((key) => values[key] ?? null) };
+  const turns = [];
+
+  await readBuckets(shelf, names, (buckets) => turns.push(buckets));
+
+  return turns;
+}
+
+const readOne = async (values) => (await readFrom(values)).flat()[0];
 
 test('an older copy changes nothing, and a later one takes its place', () => {
   const { bucket } = upsert(emptyBucket('notes'), [{ id: 'a', version: 2 }], isLater);
@@ -17,26 +29,66 @@ test('an older copy changes nothing, and a later one takes its place', () => {
   expect(upsert(bucket, [{ id: 'a', version: 3 }], isLater).bucket.records).toEqual([{ id: 'a', version: 3 }]);
 });
 
-test('a long bucket is split, and reads back whole', async () => {
-  const [{ records }] = await readBuckets(shelfOf(split.values), ['notes']);
-
-  expect(Object.keys(split.values).length).toBeGreaterThan(4);
-  expect(sortBy(records, 'id')).toEqual(sortBy(LONG, 'id'));
-});
-
 test('a change to one record rewrites one part', () => {
-  expect(Object.keys(upsert(split.bucket, [{ ...LONG[7], version: 2 }], isLater).values)).toHaveLength(1);
+  expect(Object.keys(split.values).length).toBeGreaterThan(4);
+  expect(Object.keys(upsert(split.bucket, [note(50, 2)], isLater).values)).toHaveLength(1);
 });
 
-test('emptying a split bucket overwrites every part', () => {
-  expect(Object.keys(refill(split.bucket, []).values)).toEqual(Object.keys(split.values));
+test('a page of new records leaves the parts between the first and the last alone', () => {
+  const page = times(100, (number) => note(100 + number));
+  const [first, ...later] = Object.keys(split.values);
+  const rewritten = Object.keys(upsert(split.bucket, page, isLater).values).filter((key) => key in split.values);
+
+  expect(rewritten).toEqual([first, later.at(-1)]);
+});
+
+test('emptying a split bucket leaves none of its text on the disk', async () => {
+  const disk = { ...split.values, ...refill(split.bucket, []).values };
+
+  expect(JSON.stringify(disk)).not.toContain('aaa');
+  expect(await readOne(disk)).toEqual(emptyBucket('notes'));
+});
+
+test('after any additions, growth and removals, the disk holds the latest copies in short parts', async () => {
+  const copy = fc.tuple(fc.nat(30), fc.nat(5), fc.constantFrom(10, 60_000)).map((fields) => note(...fields));
+  const step = fc.record({ copies: fc.array(copy, { maxLength: 12 }), removesBelow: fc.nat(20) });
+
+  await fc.assert(
+    fc.asyncProperty(fc.array(step, { maxLength: 6 }), async (steps) => {
+      const disk = {};
+      const latest = new Map();
+
+      for (const { copies, removesBelow } of steps) {
+        const { bucket, values } = upsert(await readOne(disk), copies, isLater);
+        const staying = bucket.records.filter(({ id }) => id >= removesBelow);
+
+        for (const one of copies) if (!latest.has(one.id) || isLater(one, latest.get(one.id))) latest.set(one.id, one);
+        for (const id of latest.keys()) if (id < removesBelow) latest.delete(id);
+        Object.assign(disk, values, staying.length < bucket.records.length && refill(bucket, staying).values);
+      }
+
+      expect(sortBy((await readOne(disk)).records, 'id')).toEqual(sortBy([...latest.values()], 'id'));
+      for (const part of Object.values(disk)) expect(JSON.stringify(part).length).toBeLessThan(201_000);
+    }),
+    { seed: 1 },
+  );
+});
+
+test('short buckets are handed over before a long one is read', async () => {
+  const disk = { ...split.values, ...upsert(emptyBucket('goals'), [note(1)], isLater).values };
+
+  expect(await readFrom(disk, ['notes', 'goals', 'holds'])).toMatchObject([
+    [{ name: 'goals' }, { name: 'holds' }],
+    [{ name: 'notes' }],
+  ]);
 });
 
 test.for([
   ['missing', null],
   ['unreadable', DAMAGED],
 ])('one part that is %s makes the whole bucket damaged', async ([, part]) => {
-  expect(await readBuckets(shelfOf({ ...split.values, 'notes#2': part }), ['notes'])).toEqual([
-    { name: 'notes', damagedKeys: Object.keys(split.values) },
-  ]);
+  expect(await readOne({ ...split.values, 'notes#2': part })).toEqual({
+    name: 'notes',
+    damagedKeys: Object.keys(split.values),
+  });
 });

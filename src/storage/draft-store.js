@@ -3,16 +3,16 @@ import { DAMAGED } from './vault.js';
 
 const PREFIX = 'draft/';
 
-// What was typed into forms and not yet saved. `journalKeys` are the journal's keys at opening.
-export async function openDraftStore(journal, journalKeys) {
-  const names = journalKeys.filter((name) => name.startsWith(PREFIX));
-  const values = await journal.read(names);
+// What was typed into forms and not yet saved. `contents` is the journal at opening.
+export function openDraftStore(journal, contents) {
   const inTurn = createQueue();
   const waiting = new Map();
 
   return {
     stored: Object.fromEntries(
-      names.map((name, i) => [name.slice(PREFIX.length), values[i]]).filter(([, value]) => value !== DAMAGED),
+      Object.entries(contents)
+        .filter(([name, value]) => name.startsWith(PREFIX) && value !== DAMAGED)
+        .map(([name, value]) => [name.slice(PREFIX.length), value]),
     ),
 
     // Null removes the draft. When typing outruns the disk, only the latest values are written.

@@ -13,33 +13,7 @@ import { createBucketCache } from './bucket-cache.js';
 import { bucketOf, currentBucketOf, entityOfBucket, isBucketName } from './bucket-names.js';
 import { currentOf } from './current-records.js';
 import { createQueue } from './in-turn.js';
-import { DAMAGED } from './vault.js';
-
-// How far sync has come. It is written in the same step as the records that it speaks of.
-const NO_PROGRESS = {
-  scope: null,
-  cursors: {},
-  coverage: {},
-  resume: {},
-  serverTime: null,
-  lastSyncAt: null,
-  thinnedTo: null,
-};
-
-const progressKey = (part) => `progress/${part}`;
-
-async function readProgress(shelf) {
-  const parts = Object.keys(NO_PROGRESS);
-  const values = await shelf.read(parts.map(progressKey));
-
-  if (!values.includes(DAMAGED))
-    return Object.fromEntries(parts.map((part, i) => [part, values[i] ?? NO_PROGRESS[part]]));
-
-  // Without it nothing here can be trusted to be whole, and the server has all of it.
-  await shelf.clear();
-
-  return NO_PROGRESS;
-}
+import { progressValues, readProgress } from './progress.js';
 
 // The server's copies on this phone. `onChange` gets { buckets }, { progress } or { catalog }.
 export async function openRecordStore(shelf, { userId, mayKeep, onChange, onDamage }) {
@@ -52,10 +26,9 @@ export async function openRecordStore(shelf, { userId, mayKeep, onChange, onDama
   // Memory changes only once the write has succeeded.
   async function commit(updates, wanted) {
     const advance = omitBy(wanted, (value, part) => isEqual(value, progress[part]));
-    const values = Object.assign({}, ...updates.map((update) => update.values));
-
     // Progress goes last, since a phone stores a very large write in steps.
-    for (const [part, value] of Object.entries(advance)) values[progressKey(part)] = value;
+    const values = Object.assign({}, ...updates.map((update) => update.values), progressValues(progress, advance));
+
     if (Object.keys(values).length === 0) return;
 
     await shelf.write(values);
@@ -82,13 +55,12 @@ export async function openRecordStore(shelf, { userId, mayKeep, onChange, onDama
 
   async function load(names) {
     const found = new Map(names.map((name) => [name, cache.get(name)]));
-    const read = await readBuckets(
-      shelf,
-      names.filter((name) => !found.get(name)),
-    );
+    const missing = names.filter((name) => !found.get(name));
 
-    for (const bucket of read) found.set(bucket.name, bucket.damagedKeys ? await replaceDamaged(bucket) : bucket);
-    cache.put(read.filter((bucket) => !bucket.damagedKeys));
+    await readBuckets(shelf, missing, async (read) => {
+      for (const bucket of read) found.set(bucket.name, bucket.damagedKeys ? await replaceDamaged(bucket) : bucket);
+      cache.put(read.filter((bucket) => !bucket.damagedKeys));
+    });
 
     return [...found.values()];
   }

@@ -1,3 +1,5 @@
+import zipObject from 'lodash/zipObject.js';
+
 import { FORMAT_KEY, upgradeFormat } from './formats.js';
 
 // What a read gives for a value that is there but does not decrypt.
@@ -30,14 +32,23 @@ function encrypted(store, { cipher, key, guarded }) {
       .then(JSON.parse)
       .catch(() => DAMAGED);
 
+  const keys = async () => (await store.getAllKeys()).filter((name) => name !== FORMAT_KEY);
+
+  // Gives a value for each name, in order: null if it is absent.
+  async function read(names) {
+    const sealed = names.length > 0 ? await store.getMany(names) : {};
+
+    return Promise.all(names.map((name) => (sealed[name] ? unseal(name, sealed[name]) : null)));
+  }
+
   return {
-    keys: async () => (await store.getAllKeys()).filter((name) => name !== FORMAT_KEY),
+    keys,
+    read,
 
-    // Gives a value for each name, in order: null if it is absent.
-    async read(names) {
-      const sealed = names.length > 0 ? await store.getMany(names) : {};
+    async readAll() {
+      const names = await keys();
 
-      return Promise.all(names.map((name) => (sealed[name] ? unseal(name, sealed[name]) : null)));
+      return zipObject(names, await read(names));
     },
 
     write: guarded(async (values) => {

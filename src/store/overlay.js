@@ -4,7 +4,7 @@ import { includesOperation } from '#domain/revisions.js';
 import { currentOf } from '#src/storage/current-records.js';
 import { withChange } from '#src/sync/changes.js';
 
-export function matcherFor(entity, { clientId, userId, from, to }) {
+function matcherFor(entity, { clientId, userId, from, to }) {
   const dated = Boolean(entities[entity].period);
 
   return (record) =>
@@ -12,6 +12,9 @@ export function matcherFor(entity, { clientId, userId, from, to }) {
     (!userId || record.userId === userId || isOwnRecord(entity, record, userId)) &&
     (!dated || ((!from || record.day >= from) && (!to || record.day <= to)));
 }
+
+export const itemsFor = (entity, query, items) =>
+  items.filter((item) => item.entity === entity && matcherFor(entity, query)(item.record));
 
 function layOver(copy, item, refused) {
   // A refused edit did not happen, so the server's copy stands. A refused new record stays readable.

@@ -1,10 +1,11 @@
 import { lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+import map from 'lodash/map.js';
 
 import { entities } from '#domain/entities.js';
 import { bucketsFor } from '#src/storage/bucket-names.js';
 import { gapsOf } from '#src/sync/coverage.js';
 
-import { matcherFor, visibleRecords } from './overlay.js';
+import { itemsFor, visibleRecords } from './overlay.js';
 
 const NONE = Object.freeze([]);
 const NO_MARKS = {};
@@ -37,16 +38,13 @@ function sharedRecords(entity, query, buckets, items, marks) {
 
 // The selectors behind one query: its bucket names, its records (null until they are read), and whether they are all there.
 export function querySelectors(entity, query) {
-  const matches = matcherFor(entity, query);
   const names = stableList([selectUserId, (state) => state.local.catalog], (userId, catalog) =>
     bucketsFor(entity, query, userId, catalog),
   );
   const buckets = stableList([names, (state) => state.local.buckets], (wanted, loaded) =>
     wanted?.every((name) => loaded[name]) ? wanted.map((name) => loaded[name]) : null,
   );
-  const items = stableList([(state) => state.local.outbox.items], (all) =>
-    all.filter((item) => item.entity === entity && matches(item.record)),
-  );
+  const items = stableList([(state) => state.local.outbox.items], (all) => itemsFor(entity, query, all));
   const marks = (state) => (items(state).length > 0 ? state.local.outbox.marks : NO_MARKS);
 
   return {
@@ -87,11 +85,10 @@ export const askFor =
 export const readRecords =
   (entity, query = {}) =>
   async (dispatch, getState, { records }) => {
-    const select = querySelectors(entity, query);
+    // Taken before the buckets, since an item leaves the outbox only after its record has reached one.
+    const { items, marks } = getState().local.outbox;
+    const namesBy = (catalog) => bucketsFor(entity, query, selectUserId(getState()), catalog);
+    const buckets = await records.load(namesBy(null) ?? namesBy(await records.catalog()));
 
-    if (!select.names(getState())) await records.catalog();
-
-    const { release, loaded } = dispatch(holdBuckets(select.names(getState())));
-
-    return loaded.then(() => select.records(getState()) ?? dispatch(readRecords(entity, query))).finally(release);
+    return visibleRecords(entity, query, map(buckets, 'records'), itemsFor(entity, query, items), marks);
   };

@@ -23,11 +23,8 @@ const batched = (action) => ({ ...action, meta: { [SHOULD_AUTOBATCH]: true } });
 export async function openWorkspace(services, { userId, agencyId, account: fresh }, handlers) {
   const publish = (change) => store.dispatch(localChanged(change));
   const vault = await openVault(services, userId);
-  const journalKeys = await vault.journal.keys();
-  const [account, outbox, drafts, records] = await Promise.all([
-    openAccountStore(vault.journal, fresh, (next) => publish({ account: next })),
-    openOutbox(vault.journal, journalKeys, (next) => publish({ outbox: next })),
-    openDraftStore(vault.journal, journalKeys),
+  const [contents, records] = await Promise.all([
+    vault.journal.readAll(),
     openRecordStore(vault.records, {
       userId,
       mayKeep: (entity, record) => isInScope(records.progress().scope, account.current().user, entity, record),
@@ -38,6 +35,9 @@ export async function openWorkspace(services, { userId, agencyId, account: fresh
       },
     }),
   ]);
+  const account = await openAccountStore(vault.journal, contents, fresh, (next) => publish({ account: next }));
+  const outbox = openOutbox(vault.journal, contents, (next) => publish({ outbox: next }));
+  const drafts = openDraftStore(vault.journal, contents);
   const onStatus = (status) => store.dispatch(batched(syncSlice.actions.syncChanged(status)));
   const engine = createEngine(services, { userId, agencyId, account, outbox, records }, { ...handlers, onStatus });
 

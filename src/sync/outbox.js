@@ -12,9 +12,9 @@ const keyOf = (item) => PREFIX + item.seq;
  * The journal of work that the server has not answered for. An item never changes once written. What happens to it
  * afterwards is its mark, { attempts, lastError, refused }, kept apart by opId.
  */
-export async function openOutbox(journal, journalKeys, onChange) {
-  const keys = journalKeys.filter((key) => key.startsWith(PREFIX));
-  const [storedMarks, ...stored] = await journal.read([MARKS, ...keys]);
+export function openOutbox(journal, { [MARKS]: storedMarks, ...contents }, onChange) {
+  const keys = Object.keys(contents).filter((key) => key.startsWith(PREFIX));
+  const stored = keys.map((key) => contents[key]);
   const unreadable = stored.filter((item) => item === DAMAGED).length;
   const inTurn = createQueue();
   const bySeq = (a, b) => a.seq - b.seq;

@@ -16,9 +16,9 @@ const keysOf = (name, prefix) => Object.keys(database(name)).filter((key) => key
 const damage = (name, key) => (database(name)[key] = database(name)[key].slice(0, -5));
 
 async function addLongNotes(count) {
-  const note = { clientId: 'eleanor', text: '語'.repeat(limits.longText) };
+  const note = (number) => ({ clientId: 'eleanor', text: `${number}`.padEnd(limits.longText, '語') });
 
-  await world.add(times(count, () => ['notes', note]));
+  await world.add(times(count, (number) => ['notes', note(number)]));
   await world.time.pass(DAY);
   await phone.syncNow();
 }

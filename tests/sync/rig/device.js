@@ -1,8 +1,9 @@
 import { createControls } from '#dev/stand-ins/controls.js';
 import { MINUTE } from '#domain/days.js';
 import { entityOfBucket, isBucketName } from '#src/storage/bucket-names.js';
+import { fromTables } from '#src/storage/tables.js';
 import { openVault } from '#src/storage/vault.js';
-import { askFor, querySelectors, readRecords } from '#src/store/queries.js';
+import { askFor, holdBuckets, querySelectors } from '#src/store/queries.js';
 import { createRecord, editRecord } from '#src/store/saves.js';
 import { selectSyncStatus, selectUnsent } from '#src/store/sync-status.js';
 import { openWorkspace } from '#src/store/workspace.js';
@@ -19,6 +20,13 @@ export const NO_FAULTS = {
   lastWriteLands: false,
   lostAnswers: 0,
   commitLagMs: 0,
+};
+
+// What useRecords does, without React.
+const readAsScreen = (select) => async (dispatch, getState) => {
+  const { release, loaded } = dispatch(holdBuckets(select.names(getState())));
+
+  return loaded.then(() => select.records(getState()) ?? dispatch(readAsScreen(select))).finally(release);
 };
 
 // A phone in the world's time. Each action lets time pass until it is done, and rejects with 'killed' if the app dies first.
@@ -90,7 +98,7 @@ export function createDevice(world, disk = createDisk()) {
     unsent: () => selectUnsent(state()),
     create: (...args) => dispatch(createRecord(...args)),
     edit: (...args) => dispatch(editRecord(...args)),
-    read: (...args) => dispatch(readRecords(...args)),
+    read: (entity, query = {}) => dispatch(readAsScreen(querySelectors(entity, query))),
     isComplete: (entity, query = {}) => querySelectors(entity, query).complete(state()),
     // Opens a screen on this query, and gives the function that closes it.
     show: (entity, query) => workspace.store.dispatch(askFor(entity, query, device.isComplete(entity, query))),
@@ -100,7 +108,9 @@ export function createDevice(world, disk = createDisk()) {
       const { records } = await openVault({ ...disk, cipher: world.cipher }, device.userId);
       const keys = (await records.keys()).filter((key) => isBucketName(key.split('#')[0]));
 
-      return (await records.read(keys)).flatMap((part, i) => part.records.map((one) => [entityOfBucket(keys[i]), one]));
+      return (await records.read(keys)).flatMap((part, i) =>
+        fromTables(part?.tables ?? []).map((one) => [entityOfBucket(keys[i]), one]),
+      );
     },
   };
 
