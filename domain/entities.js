@@ -83,7 +83,7 @@ export const entities = {
   },
   incidents: { ...care, schema: incidentSchema, edits: 'latest', history: true, period: 'week', agencyDays: 35 },
   goalTrials: { ...care, schema: trialSchema, edits: 'latest', direct: true, parents: { goalId: 'goals' } },
-  goalCounts: { ...care, owner: 'server', readers: 'nobody', agencyDays: 35 },
+  goalCounts: { ...setUp, owner: 'server', readers: 'nobody' },
   waiverNotes: { ...care, schema: waiverNoteSchema, parents: { visitId: 'visits' }, period: 'week' },
   addenda: {
     ...care,

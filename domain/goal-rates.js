@@ -37,20 +37,6 @@ export function weeklyRates(trials, { from, to }) {
   })).reverse();
 }
 
-// Adds up the server's daily counts for each goal, over everyone or for one worker.
-export function countsFromDays(days, userId) {
-  const sums = {};
-
-  for (const { goalId, byWorker } of days) {
-    const sum = (sums[goalId] ??= countTrials());
-
-    for (const [worker, counts] of Object.entries(byWorker))
-      if (!userId || worker === userId) for (const result of TRIAL_RESULTS) sum[result] += counts[result];
-  }
-
-  return sums;
-}
-
 // Active goals that have trials, best first. Of equal rates, the one with more trials behind it leads.
 export function rankGoals(goals, countsByGoal) {
   const rows = goals

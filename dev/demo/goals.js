@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy.js';
 
 import { MINUTE } from '#domain/days.js';
-import { dayCounts } from '#functions/goal-counts/recount.js';
+import { withTrialsCounted } from '#domain/goal-counts.js';
 
 // The chance of success moves from the first figure of `trend` to the second over the weeks.
 const GOALS = [
@@ -47,10 +47,9 @@ export async function addGoals(demo, shifts) {
       await agency.edit('goals', goal, { active: false }, { author: members.dana, at: time(metDaysAgo, '11:00') });
   }
 
-  const byDay = groupBy(await agency.all('goalTrials'), ({ goalId, day }) => goalId + day);
+  const byGoal = groupBy(await agency.all('goalTrials'), 'goalId');
 
   await agency.asOf(latest, (unit) => {
-    for (const trials of Object.values(byDay))
-      unit.put('goalCounts', { ...dayCounts(trials[0], trials), updatedAt: latest });
+    for (const trials of Object.values(byGoal)) unit.put('goalCounts', withTrialsCounted(null, trials, latest));
   });
 }

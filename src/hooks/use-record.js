@@ -4,7 +4,7 @@ import { entities } from '#domain/entities.js';
 
 import { useRecords } from './use-records.js';
 
-const byId = weakMapMemoize((records) => new Map(records.map((record) => [record.id, record])));
+export const byId = weakMapMemoize((records) => new Map(records.map((record) => [record.id, record])));
 
 // One live record. A dated one also needs its day, and its clientId where its buckets are split by client.
 export function useRecord(entity, { id, day, clientId } = {}) {

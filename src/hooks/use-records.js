@@ -8,6 +8,13 @@ const SKIPPED = { names: () => NONE, records: () => NONE, complete: () => true }
 
 const canDownload = ({ sync }) => sync.online && !sync.download.error && !sync.pull.error;
 
+// The state of an answer that is made from several results.
+export const jointState = (results) => ({
+  loading: results.some(({ loading }) => loading),
+  complete: results.every(({ complete }) => complete),
+  downloading: results.some(({ downloading }) => downloading),
+});
+
 /*
  * The live records of one entity, unsent work included, in no particular order. The query may hold clientId, userId, from,
  * to and current; null skips it. `complete` is false while some of the period is not on the phone, and a screen must then

@@ -5,7 +5,7 @@ import { isOpenTooLong } from '#domain/visit-span.js';
 
 import { useAccount } from './use-account.js';
 import { useNow } from './use-now.js';
-import { useRecords } from './use-records.js';
+import { jointState, useRecords } from './use-records.js';
 
 // Nothing is written when a visit runs past its limit, so the phone makes that item, and only an end time clears it.
 const forgottenVisit = (visit) => ({
@@ -25,18 +25,15 @@ export function useReviewItems() {
   const visits = useRecords('visits', open);
   const now = useNow();
 
-  return useMemo(() => {
-    const sources = [conflicts, alerts, visits];
-
-    return {
+  return useMemo(
+    () => ({
       records: inOrderOfUrgency([
         ...conflicts.records.map((item) => ({ ...item, collection: 'conflicts' })),
         ...alerts.records.map((item) => ({ ...item, collection: 'alerts' })),
         ...visits.records.filter((visit) => isOpenTooLong(visit, now)).map(forgottenVisit),
       ]),
-      loading: sources.some(({ loading }) => loading),
-      complete: sources.every(({ complete }) => complete),
-      downloading: sources.some(({ downloading }) => downloading),
-    };
-  }, [conflicts, alerts, visits, now]);
+      ...jointState([conflicts, alerts, visits]),
+    }),
+    [conflicts, alerts, visits, now],
+  );
 }

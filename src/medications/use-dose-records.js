@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { addDays } from '#domain/days.js';
 import { useAccount } from '#src/hooks/use-account.js';
-import { useRecords } from '#src/hooks/use-records.js';
+import { jointState, useRecords } from '#src/hooks/use-records.js';
 
 /**
  * All that the medication rules need for some days, for one client or for all, with the state of a `useRecords` result.
@@ -18,10 +18,8 @@ export function useDoseRecords({ clientId, from, to, margin = 1, skip = false })
   const entries = useRecords('medAdmins', dated);
   const omissions = useRecords('omissions', dated);
 
-  return useMemo(() => {
-    const results = [clients, orders, holds, entries, omissions];
-
-    return {
+  return useMemo(
+    () => ({
       timezone,
       clients: clients.records,
       client: clientId ? clients.records[0] : undefined,
@@ -29,9 +27,8 @@ export function useDoseRecords({ clientId, from, to, margin = 1, skip = false })
       holds: holds.records,
       entries: entries.records,
       omissions: omissions.records,
-      loading: results.some(({ loading }) => loading),
-      complete: results.every(({ complete }) => complete),
-      downloading: results.some(({ downloading }) => downloading),
-    };
-  }, [timezone, clientId, clients, orders, holds, entries, omissions]);
+      ...jointState([clients, orders, holds, entries, omissions]),
+    }),
+    [timezone, clientId, clients, orders, holds, entries, omissions],
+  );
 }

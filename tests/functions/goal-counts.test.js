@@ -14,33 +14,34 @@ async function withGoal() {
   return { agency, maria, trial, counts: () => expect.poll(() => agency.all('goalCounts'), { timeout: 90_000 }) };
 }
 
-test('each goal and day has counts by worker, which follow an undo', async () => {
+test('each goal has counts by worker and day, which follow an undo', async () => {
   const { agency, maria, trial, counts } = await withGoal();
   const { clientId, goalId, day } = trial;
   const success = await agency.add('goalTrials', { ...trial, result: 'success' }, { author: maria });
+  const hers = (row) => ({ [maria.id]: { [day]: row, [agency.day(-1)]: [0, 1, 0] } });
 
+  await agency.add('goalTrials', { ...trial, day: agency.day(-1), result: 'fail' }, { author: maria });
   await agency.add('goalTrials', { ...trial, result: 'prompted' });
   await counts().toMatchObject([
     {
+      id: goalId,
       clientId,
-      goalId,
-      day,
       deleted: false,
-      byWorker: { [maria.id]: { success: 1, prompted: 0 }, [agency.supervisor.id]: { prompted: 1 } },
+      byWorker: { ...hers([1, 0, 0]), [agency.supervisor.id]: { [day]: [0, 0, 1] } },
     },
   ]);
 
   const [before] = await agency.all('goalCounts');
 
   await agency.edit('goalTrials', success, { deleted: true }, { author: maria });
-  await counts().toMatchObject([{ byWorker: { [maria.id]: { success: 0 } } }]);
+  await counts().toMatchObject([{ byWorker: hers([0, 0, 0]) }]);
 
   // The event of its creation comes again after the undo, and claims to be the newest.
   await recountDay(db, { agencyId: agency.id, trial: success, writtenAt: Timestamp.fromMillis(Date.now() + 1000) });
 
   const [after] = await agency.all('goalCounts');
 
-  expect(after.byWorker[maria.id].success).toBe(0);
+  expect(after.byWorker).toMatchObject(hers([0, 0, 0]));
   expect(after.updatedAt).toBeGreaterThan(before.updatedAt);
   expect(after.receivedAt).toBeGreaterThan(before.receivedAt);
 }, 200_000);

@@ -6,7 +6,7 @@ import { handover, lastLeftAt } from '#domain/handover.js';
 import { chartSlots } from '#domain/slot-status.js';
 import { visitSpan } from '#domain/visit-span.js';
 import { useAccount } from '#src/hooks/use-account.js';
-import { useRecords } from '#src/hooks/use-records.js';
+import { jointState, useRecords } from '#src/hooks/use-records.js';
 import { useDoseRecords } from '#src/medications/use-dose-records.js';
 
 // With the day of margin that doses take, this stays within what every phone keeps.
@@ -27,8 +27,7 @@ export function useHandover(visit) {
   const doses = useDoseRecords({ clientId, from, to: day });
   const incidents = useRecords('incidents', { clientId, from: earliest, to: day });
   const notes = useRecords('notes', { clientId, from, to: day });
-  const sources = [recent, older, doses, incidents, notes];
-  const loading = sources.some((source) => source.loading);
+  const { loading, ...state } = jointState([recent, older, doses, incidents, notes]);
 
   const news = useMemo(() => {
     if (loading) return [];
@@ -38,12 +37,5 @@ export function useHandover(visit) {
     return handover({ ...doses, slots, incidents: incidents.records, notes: notes.records, since, now: start, userId });
   }, [loading, doses, incidents.records, notes.records, from, day, since, start, userId]);
 
-  return {
-    news,
-    leftAt,
-    loading,
-    cutShort: dayOf(since, timezone) < earliest,
-    complete: sources.every((source) => source.complete),
-    downloading: sources.some((source) => source.downloading),
-  };
+  return { news, leftAt, loading, cutShort: dayOf(since, timezone) < earliest, ...state };
 }

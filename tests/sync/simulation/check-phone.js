@@ -4,9 +4,9 @@ import { addDays, dayOf } from '#domain/days.js';
 import { entities } from '#domain/entities.js';
 
 // Who may have what, and who must, is written out here and not read from the table that sync itself goes by.
-const SET_UP = ['programs', 'clients', 'locations', 'medOrders', 'goals', 'holds', 'users'];
+const SET_UP = ['programs', 'clients', 'locations', 'medOrders', 'goals', 'holds', 'users', 'goalCounts'];
 const SUPERVISORS_ONLY = ['users', 'timeRequests', 'goalCounts', 'conflicts', 'alerts'];
-const AGENCY_DAYS = { visits: 35, incidents: 35, timeRequests: 35, goalCounts: 35, medAdmins: 2, omissions: 2 };
+const AGENCY_DAYS = { visits: 35, incidents: 35, timeRequests: 35, medAdmins: 2, omissions: 2 };
 
 const isOwn = (user, entity, record) =>
   entity === 'conflicts'
