@@ -9,7 +9,7 @@ import { dosesOf } from './time-keys.js';
 const LONGEST_GAP_DAYS = 366;
 
 // Thousands of orders share a handful of times.
-const instantOn = memoize(instantOf, (day, time, timezone) => day + time + timezone);
+const instantsIn = memoize((timezone) => memoize((day) => memoize((time) => instantOf(day, time, timezone))));
 
 export const byTime = (one, other) => one.scheduledAt - other.scheduledAt;
 
@@ -30,7 +30,7 @@ const slotOf = (order, version, { time, key, shift }, day, timezone) => ({
   key,
   shift,
   time,
-  scheduledAt: instantOn(day, time, timezone),
+  scheduledAt: instantsIn(timezone)(day)(time),
   version,
 });
 

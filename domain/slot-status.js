@@ -1,4 +1,3 @@
-import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 
 import { archivedPeriodsOf } from './clients.js';
@@ -45,14 +44,19 @@ export function chartSlots({ client, orders, entries, omissions, holds, from, to
   const days = daysFrom(from, to);
   const slots = new Map();
   const periods = holdPeriods(holds);
-  const entriesOf = groupBy(sortBy(entries, 'givenAt'), 'slotId');
-  const omissionsOf = groupBy(sortBy(omissions.filter(stands), 'createdAt'), 'slotId');
   const archived = client ? archivedPeriodsOf(client) : [];
 
+  function add(slot) {
+    slot.entries = NONE;
+    slot.entry = null;
+    slot.omission = null;
+    slot.hold = holdAt(periods, slot, slot.scheduledAt);
+    slots.set(slot.id, slot);
+  }
+
   for (const order of orders) {
-    for (const day of days) {
-      for (const slot of orderSlotsOn(order, day, timezone)) if (!fallsIn(archived, slot)) slots.set(slot.id, slot);
-    }
+    for (const day of days)
+      for (const slot of orderSlotsOn(order, day, timezone)) if (!fallsIn(archived, slot)) add(slot);
   }
 
   for (const record of [...entries, ...omissions]) {
@@ -60,17 +64,22 @@ export function chartSlots({ client, orders, entries, omissions, holds, from, to
 
     const order = orders.find(({ id }) => id === record.orderId);
 
-    if (order?.versions.length) slots.set(record.slotId, slotOfRecord(record, order, timezone));
+    if (order?.versions.length) add(slotOfRecord(record, order, timezone));
   }
 
-  return [...slots.values()].sort(byTime).map((slot) =>
-    Object.assign(slot, {
-      entries: entriesOf[slot.id] ?? NONE,
-      entry: leadingEntry(entriesOf[slot.id] ?? NONE),
-      omission: omissionsOf[slot.id]?.at(-1) ?? null,
-      hold: holdAt(periods, slot, slot.scheduledAt),
-    }),
-  );
+  for (const entry of entries) {
+    const slot = slots.get(entry.slotId);
+
+    if (!slot) continue;
+
+    slot.entries = slot.entries.length > 0 ? sortBy([...slot.entries, entry], 'givenAt') : [entry];
+    slot.entry = leadingEntry(slot.entries);
+  }
+
+  for (const omission of sortBy(omissions.filter(stands), 'createdAt'))
+    if (slots.has(omission.slotId)) slots.get(omission.slotId).omission = omission;
+
+  return [...slots.values()].sort(byTime);
 }
 
 /** Whether a charted slot still waits for someone to record it. */

@@ -9,7 +9,7 @@ export function dayShares(visit, timezone) {
   if (end === null) return shares;
 
   for (let from = start, day = dayOf(start, timezone); from < end; day = addDays(day, 1)) {
-    const until = Math.min(end, instantOf(addDays(day, 1), '00:00', timezone));
+    const until = dayOf(end, timezone) === day ? end : Math.min(end, instantOf(addDays(day, 1), '00:00', timezone));
 
     if (until > from) shares.push([day, until - from]);
     from = Math.max(from, until);

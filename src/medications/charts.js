@@ -1,23 +1,31 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import groupBy from 'lodash/groupBy.js';
 import mapValues from 'lodash/mapValues.js';
-import { shallowEqual } from 'react-redux';
 
 import { chartSlots } from '#domain/slot-status.js';
+import { sameList } from '#src/store/queries.js';
 
 const NONE = [];
 const charts = new WeakMap();
+const byClient = weakMapMemoize((list) => groupBy(list, ({ clientId }) => clientId));
 
 /** The slots of many clients. A client is charted again only when one of her own records has changed. */
 export function chartClients(clients, records, period) {
-  const byClient = mapValues(records, (list) => groupBy(list, 'clientId'));
+  const kinds = Object.keys(records);
+  const grouped = mapValues(records, (list) => byClient(list));
+  const when = JSON.stringify(period);
 
   return clients.flatMap((client) => {
-    const inputs = { ...period, ...mapValues(byClient, (lists) => lists[client.id] ?? NONE) };
+    const own = (kind) => grouped[kind][client.id] ?? NONE;
     const known = charts.get(client);
 
-    if (!known || Object.keys(inputs).some((name) => !shallowEqual(inputs[name], known.inputs[name])))
-      charts.set(client, { inputs, slots: chartSlots({ client, ...inputs }) });
+    if (known?.when === when && kinds.every((kind) => sameList(own(kind), known.lists[kind]))) return known.slots;
 
-    return charts.get(client).slots;
+    const lists = mapValues(grouped, (_, kind) => own(kind));
+    const slots = chartSlots({ client, ...period, ...lists });
+
+    charts.set(client, { when, lists, slots });
+
+    return slots;
   });
 }

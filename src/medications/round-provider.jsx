@@ -1,13 +1,14 @@
 import min from 'lodash/min.js';
 import { useMemo } from 'react';
 
-import { addDays, instantOf } from '#domain/days.js';
+import { addDays, DAY, instantOf } from '#domain/days.js';
 import { openFollowUps } from '#domain/follow-ups.js';
 import { plannedReminders } from '#domain/reminders.js';
 import { roundSlots, turningPoints } from '#domain/round.js';
+import { DOSE_WINDOW } from '#domain/slot-status.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { useRecords } from '#src/hooks/use-records.js';
-import { useToday } from '#src/hooks/use-today.js';
+import { useDayIn, useToday } from '#src/hooks/use-today.js';
 
 import { chartClients } from './charts.js';
 import { useDoseRecords } from './use-dose-records.js';
@@ -19,10 +20,12 @@ import { useRoundScope } from './use-round-scope.js';
 export function RoundProvider({ children }) {
   const today = useToday();
   const from = addDays(today, -1);
-  const to = addDays(today, 1);
-  const records = useDoseRecords({ from, to, margin: 0 });
-  const addenda = useRecords('addenda', { from, to });
+  const days = { from, to: addDays(today, 1) };
+  const records = useDoseRecords({ ...days, margin: 0 });
+  const addenda = useRecords('addenda', days);
   const scope = useRoundScope();
+  // Tomorrow's slots matter only to reminders, until the first of them can be due.
+  const to = useDayIn(scope.clockedIn ? DAY : DOSE_WINDOW);
   const { clients, orders, holds, entries, omissions, timezone } = records;
   const midnight = instantOf(today, '00:00', timezone);
   const loading = records.loading || addenda.loading || scope.loading;

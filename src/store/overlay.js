@@ -31,7 +31,7 @@ export function visibleRecords(entity, query, buckets, items, marks) {
 
   for (const bucket of buckets) {
     for (const record of bucket) {
-      if (unsent.has(record.id)) unsent.set(record.id, record);
+      if (items.length > 0 && unsent.has(record.id)) unsent.set(record.id, record);
       else if (!record.deleted && matches(record)) records.push(record);
     }
   }

@@ -20,7 +20,8 @@ function derived(inputs, compute, options) {
   return lruMemoize((state) => remembered(...inputs.map((input) => input(state))), sameStorage);
 }
 
-const sameList = (one, other) => one?.length === other?.length && (one ?? NONE).every((value, i) => value === other[i]);
+export const sameList = (one, other) =>
+  one === other || (one?.length === other?.length && one.every((value, i) => value === other[i]));
 
 // Gives back the same list while its members are the same, so that a change elsewhere redraws nothing here.
 const stableList = (inputs, compute) => derived(inputs, compute, { resultEqualityCheck: sameList });
