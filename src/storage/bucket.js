@@ -1,46 +1,52 @@
 import chunk from 'lodash/chunk.js';
-import partition from 'lodash/partition.js';
-import sortBy from 'lodash/sortBy.js';
+import difference from 'lodash/difference.js';
+import map from 'lodash/map.js';
+import times from 'lodash/times.js';
 
 import { fromTables, toTables } from './tables.js';
 
 // Android cannot read a value near 2 MB back. Parts of this many characters stay far below that, and a change to one
 // record rewrites only its part.
 const PART_LENGTH = 200_000;
+const PART_RECORDS = 400;
 // A phone decrypts on the thread that draws, so it can draw only between reads.
 const PARTS_AT_ONCE = 8;
 
-const partKey = (name, index) => (index === 0 ? name : `${name}#${index}`);
+// A bucket of one part is stored under its name. A longer one has only its number of parts there.
+const partKeys = (name, count) => (count > 1 ? times(count, (index) => `${name}#${index}`) : [name]);
 
 // Frozen, since the store and every screen share the list.
 const bucketWith = (name, parts) => ({ name, parts, records: Object.freeze([].concat(...parts)) });
 
 export const emptyBucket = (name) => bucketWith(name, [[]]);
 
-async function readWhole(shelf, { name, head }) {
-  if (head === null) return emptyBucket(name);
+const recordsOf = (part) => part?.tables && fromTables(part.tables);
 
-  const keys = Array.from({ length: head.parts ?? 1 }, (_, index) => partKey(name, index));
-  const recordsOf = (part) => part?.tables && fromTables(part.tables);
-  const parts = [recordsOf(head)];
+// Gives each bucket, or { name, damagedKeys } for one that cannot be read whole. `onlyShort` leaves out those in several parts.
+export async function readBuckets(shelf, names, { onlyShort = false } = {}) {
+  const heads = await shelf.read(names);
+  const buckets = [];
 
-  for (const some of chunk(keys.slice(1), PARTS_AT_ONCE)) parts.push(...(await shelf.read(some)).map(recordsOf));
+  for (const [index, name] of names.entries()) {
+    const head = heads[index] ?? { tables: [] };
+    const keys = partKeys(name, head.parts);
+    const parts = head.parts ? [] : [recordsOf(head)];
 
-  return parts.every(Boolean) ? bucketWith(name, parts) : { name, damagedKeys: keys };
-}
+    if (head.parts) {
+      if (onlyShort) continue;
+      for (const some of chunk(keys, PARTS_AT_ONCE)) parts.push(...(await shelf.read(some)).map(recordsOf));
+    }
 
-// Hands buckets to `take` as they are read, the short ones first so that no screen waits for another's long one. One that
-// cannot be read whole comes as { name, damagedKeys }.
-export async function readBuckets(shelf, names, take) {
-  const heads = (await shelf.read(names)).map((head, index) => ({ name: names[index], head }));
-  const [long, short] = partition(heads, ({ head }) => head?.parts > 1);
+    buckets.push(parts.every(Boolean) ? bucketWith(name, parts) : { name, damagedKeys: keys });
+  }
 
-  await take(await Promise.all(short.map((one) => readWhole(shelf, one))));
-  for (const one of sortBy(long, 'head.parts')) await take([await readWhole(shelf, one)]);
+  return buckets;
 }
 
 // The records as parts that are short enough: [{ records, tables }].
 function fitted(records) {
+  if (records.length > PART_RECORDS) return chunk(records, PART_RECORDS).flatMap(fitted);
+
   const tables = toTables(records);
   const needed = Math.min(records.length, Math.ceil(JSON.stringify(tables).length / PART_LENGTH));
 
@@ -49,32 +55,16 @@ function fitted(records) {
 
 // Gives the bucket with these parts, and the values to write for it. What outgrows its part goes to new ones at the end.
 function withParts({ name, parts: before }, wanted) {
-  const parts = [...wanted];
-  const tables = [];
-
-  wanted.forEach((part, index) => {
-    if (part === before[index]) return;
-
-    fitted(part).forEach((piece, number) => {
-      const place = number === 0 ? index : parts.length;
-
-      parts[place] = piece.records;
-      tables[place] = piece.tables;
-    });
-  });
-
+  const pieces = wanted.map((records, index) => (records === before[index] ? [{ records }] : fitted(records)));
+  const parts = [...pieces.map(([first]) => first), ...pieces.flatMap(([, ...overflow]) => overflow)];
+  const keys = partKeys(name, parts.length);
   // The count is written first, so a write that is cut short leaves a bucket that is seen to lack a part.
-  const values = {};
+  const values = parts.length === before.length ? {} : { [name]: { parts: parts.length } };
 
-  if (tables[0] || parts.length !== before.length)
-    values[name] = { parts: parts.length, tables: tables[0] ?? toTables(parts[0]) };
+  parts.forEach(({ tables }, index) => tables && (values[keys[index]] = { tables }));
+  for (const unused of difference(partKeys(name, before.length), keys, [name])) values[unused] = null;
 
-  for (let index = 1; index < Math.max(parts.length, before.length); index += 1) {
-    if (tables[index]) values[partKey(name, index)] = { tables: tables[index] };
-    else if (index >= parts.length) values[partKey(name, index)] = null;
-  }
-
-  return { bucket: bucketWith(name, parts), values };
+  return { bucket: bucketWith(name, map(parts, 'records')), values };
 }
 
 // Gives a bucket of just these records, and the values to write for it.

@@ -11,16 +11,8 @@ const note = (number, version = 1, length = 10_000) => ({ id: number, version, t
 const LONG = times(100, (number) => note(number));
 const split = upsert(emptyBucket('notes'), LONG, isLater);
 
-async function readFrom(values, names = ['notes']) {
-  const shelf = { read: async (keys) => keys.map((key) => values[key] ?? null) };
-  const turns = [];
-
-  await readBuckets(shelf, names, (buckets) => turns.push(buckets));
-
-  return turns;
-}
-
-const readOne = async (values) => (await readFrom(values)).flat()[0];
+const shelfOf = (values) => ({ read: async (keys) => keys.map((key) => values[key] ?? null) });
+const readOne = async (values) => (await readBuckets(shelfOf(values), ['notes']))[0];
 
 test('an older copy changes nothing, and a later one takes its place', () => {
   const { bucket } = upsert(emptyBucket('notes'), [{ id: 'a', version: 2 }], isLater);
@@ -34,7 +26,7 @@ test('a change to one record rewrites one part', () => {
   expect(Object.keys(upsert(split.bucket, [note(50, 2)], isLater).values)).toHaveLength(1);
 });
 
-test('a page of new records leaves the parts between the first and the last alone', () => {
+test('a page of new records rewrites only the count and the last part', () => {
   const page = times(100, (number) => note(100 + number));
   const [first, ...later] = Object.keys(split.values);
   const rewritten = Object.keys(upsert(split.bucket, page, isLater).values).filter((key) => key in split.values);
@@ -74,12 +66,12 @@ test('after any additions, growth and removals, the disk holds the latest copies
   );
 });
 
-test('short buckets are handed over before a long one is read', async () => {
+test('short buckets can be read without the long ones', async () => {
   const disk = { ...split.values, ...upsert(emptyBucket('goals'), [note(1)], isLater).values };
 
-  expect(await readFrom(disk, ['notes', 'goals', 'holds'])).toMatchObject([
-    [{ name: 'goals' }, { name: 'holds' }],
-    [{ name: 'notes' }],
+  expect(await readBuckets(shelfOf(disk), ['notes', 'goals', 'holds'], { onlyShort: true })).toMatchObject([
+    { name: 'goals', records: [note(1)] },
+    { name: 'holds', records: [] },
   ]);
 });
 
@@ -89,6 +81,6 @@ test.for([
 ])('one part that is %s makes the whole bucket damaged', async ([, part]) => {
   expect(await readOne({ ...split.values, 'notes#2': part })).toEqual({
     name: 'notes',
-    damagedKeys: Object.keys(split.values),
+    damagedKeys: Object.keys(split.values).slice(1),
   });
 });

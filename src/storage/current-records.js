@@ -21,3 +21,10 @@ export function currentOf(entity, records) {
     ? latestDoses(present)
     : present.filter(({ status }) => status === 'open');
 }
+
+// A supervisor's phone hears of every dose in the agency, and needs the latest only of the clients that she follows.
+export function keepsCurrent(scope, entity, { clientId }) {
+  const { current } = entities[entity];
+
+  return current === 'open' || (current === 'latest' && Boolean(scope?.clientIds.includes(clientId)));
+}

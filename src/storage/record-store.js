@@ -1,17 +1,16 @@
 import chunk from 'lodash/chunk.js';
 import groupBy from 'lodash/groupBy.js';
 import isEqual from 'lodash/isEqual.js';
-import keyBy from 'lodash/keyBy.js';
 import omitBy from 'lodash/omitBy.js';
 import unionBy from 'lodash/unionBy.js';
+import zip from 'lodash/zip.js';
 
-import { entities } from '#domain/entities.js';
 import { isNewerCopy } from '#domain/revisions.js';
 
 import { emptyBucket, readBuckets, refill, upsert } from './bucket.js';
 import { createBucketCache } from './bucket-cache.js';
 import { bucketOf, currentBucketOf, entityOfBucket, isBucketName } from './bucket-names.js';
-import { currentOf } from './current-records.js';
+import { currentOf, keepsCurrent } from './current-records.js';
 import { createQueue } from './in-turn.js';
 import { progressValues, readProgress } from './progress.js';
 
@@ -53,26 +52,26 @@ export async function openRecordStore(shelf, { userId, mayKeep, onChange, onDama
     return fresh.bucket;
   }
 
-  async function load(names) {
+  async function load(names, options) {
     const found = new Map(names.map((name) => [name, cache.get(name)]));
     const missing = names.filter((name) => !found.get(name));
+    const read = await readBuckets(shelf, missing, options);
 
-    await readBuckets(shelf, missing, async (read) => {
-      for (const bucket of read) found.set(bucket.name, bucket.damagedKeys ? await replaceDamaged(bucket) : bucket);
-      cache.put(read.filter((bucket) => !bucket.damagedKeys));
-    });
+    for (const bucket of read) found.set(bucket.name, bucket.damagedKeys ? await replaceDamaged(bucket) : bucket);
+    cache.put(read.filter((bucket) => !bucket.damagedKeys));
 
     return [...found.values()];
   }
 
-  // A screen asks for many buckets at once. They then take one trip to the disk, and one redraw.
+  // A screen asks for many buckets at once. The short ones then take one trip to the disk, and one redraw. Each long one
+  // takes a turn of its own, so that the rest of the screen does not wait for a whole agency's week.
   async function loadWithOthers(names) {
     if (!waiting) {
       const all = new Set();
-      const loaded = inTurn(() => {
+      const loaded = inTurn(async () => {
         waiting = null;
 
-        return load([...all]).then((buckets) => keyBy(buckets, 'name'));
+        return new Map(zip([...all], await load([...all], { onlyShort: true })));
       });
 
       waiting = { all, loaded };
@@ -80,11 +79,17 @@ export async function openRecordStore(shelf, { userId, mayKeep, onChange, onDama
 
     for (const name of names) waiting.all.add(name);
 
-    return waiting.loaded.then((buckets) => names.map((name) => buckets[name]));
+    const short = await waiting.loaded;
+    const buckets = [];
+
+    for (const name of names) buckets.push(short.get(name) ?? (await inTurn(() => load([name])))[0]);
+
+    return buckets;
   }
 
   async function mergeCurrent(entity, held) {
-    const groups = groupBy(held, (record) => currentBucketOf(entity, record.clientId));
+    const wanted = held.filter((record) => keepsCurrent(progress.scope, entity, record));
+    const groups = groupBy(wanted, (record) => currentBucketOf(entity, record.clientId));
 
     return (await load(Object.keys(groups))).flatMap((bucket) => {
       const before = new Map(bucket.records.map((record) => [record.id, record]));
@@ -102,14 +107,9 @@ export async function openRecordStore(shelf, { userId, mayKeep, onChange, onDama
     );
     const buckets = await load(Object.keys(groups));
     const results = buckets.map((bucket) => upsert(bucket, groups[bucket.name], isNewerCopy));
-    const current = entities[entity].current
-      ? await mergeCurrent(
-          entity,
-          results.flatMap(({ held }) => held),
-        )
-      : [];
+    const held = results.flatMap((result) => result.held);
 
-    return [...results.filter(({ bucket }, index) => bucket !== buckets[index]), ...current];
+    return [...results.filter(({ bucket }, index) => bucket !== buckets[index]), ...(await mergeCurrent(entity, held))];
   }
 
   async function listBuckets() {

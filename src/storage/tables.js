@@ -1,14 +1,24 @@
-import groupBy from 'lodash/groupBy.js';
+function groupByFields(records) {
+  const groups = [];
 
-const fieldsOf = (record) => Object.keys(record).filter((field) => record[field] !== undefined);
+  for (const record of records) {
+    const own = Object.keys(record).filter((field) => record[field] !== undefined);
+    const group = groups.find(({ fields }) => fields.length === own.length && fields.every((one, i) => one === own[i]));
+
+    if (group) group.others.push(record);
+    else groups.push({ fields: own, first: record, others: [] });
+  }
+
+  return groups;
+}
 
 /*
  * Records of one kind repeat their field names and many of their values. Those with the same fields are stored as a table:
  * [the first record, the fields that vary, the others' values for these]. That halves what is read and decrypted.
  */
 export const toTables = (records) =>
-  Object.values(groupBy(records, (record) => JSON.stringify(fieldsOf(record)))).map(([first, ...others]) => {
-    const varying = fieldsOf(first).filter((field) => others.some((record) => record[field] !== first[field]));
+  groupByFields(records).map(({ fields, first, others }) => {
+    const varying = fields.filter((field) => others.some((record) => record[field] !== first[field]));
     const values = [];
 
     for (const record of others) for (const field of varying) values.push(record[field]);

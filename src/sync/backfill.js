@@ -1,40 +1,44 @@
 import { addDays, dayOf } from '#domain/days.js';
 import { entities } from '#domain/entities.js';
-import { positionOf } from '#domain/query.js';
-import { currentBucketOf } from '#src/storage/bucket-names.js';
+import { bucketsFor } from '#src/storage/bucket-names.js';
+import { currentOf } from '#src/storage/current-records.js';
 
 import { withCovered } from './coverage.js';
 import { downloadStages, jobQuery, latestDoseQuery } from './download-plan.js';
-import { MOST_AT_ONCE, PAGE_SIZE, settleAll } from './pull.js';
+import { findPages } from './pages.js';
+import { MOST_AT_ONCE, settleAll } from './pull.js';
 import { followClients } from './scope.js';
 import { thinOut } from './thin-out.js';
 
 async function latestDoses({ server, records }, clientId, today) {
-  const [orders, known] = await records.load(['medOrders', currentBucketOf('medAdmins', clientId)]);
+  const buckets = await records.load([
+    'medOrders',
+    ...bucketsFor('medAdmins', { from: addDays(today, -1), to: today }),
+  ]);
+  const [orders, ...days] = buckets.map((bucket) => bucket.records.filter((record) => record.clientId === clientId));
   // The last two days are already here, so an order given in them needs no query.
-  const recent = new Set(known.records.filter(({ day }) => day >= addDays(today, -1)).map(({ orderId }) => orderId));
-  const unknown = orders.records.filter(
-    (order) => order.clientId === clientId && !order.archived && !recent.has(order.id),
-  );
+  const recent = currentOf('medAdmins', days.flat());
+  const unknown = orders.filter(({ id, archived }) => !archived && !recent.some(({ orderId }) => orderId === id));
+  const older = await Promise.all(unknown.map((order) => server.find(latestDoseQuery(order))));
 
-  return (await Promise.all(unknown.map((order) => server.find(latestDoseQuery(order))))).flat();
+  return { records: [...recent, ...older.flat()] };
 }
 
-// Each page is stored with the place that it reached, so an interrupted download goes on from there.
-async function downloadPage(context, job, today) {
+// Pages are stored with the place that they reached, so an interrupted download goes on from there.
+async function downloadPages(context, job, today) {
   const { server, records } = context;
   const { scope, resume } = records.progress();
   const key = JSON.stringify(job);
-  const query = { ...jobQuery(job), after: resume[key], limit: PAGE_SIZE };
   const byOrder = job.current && entities[job.entity].current === 'latest';
-  const page = await (byOrder ? latestDoses(context, job.holders[0], today) : server.find(query));
+  const found = await (byOrder
+    ? latestDoses(context, job.holders[0], today)
+    : findPages(server, jobQuery(job), resume[key]));
 
-  await records.merge({ [job.entity]: page }, (progress) => {
+  await records.merge({ [job.entity]: found.records }, (progress) => {
     // A purge or a damaged bucket in the meantime may have taken the earlier pages.
     if (progress.scope.epoch !== scope.epoch || progress.resume[key] !== resume[key]) return {};
-    if (byOrder && !progress.coverage.medOrders) return {};
-    if (!byOrder && page.length === PAGE_SIZE)
-      return { resume: { ...progress.resume, [key]: positionOf(page.at(-1), query) } };
+    if (byOrder && !(progress.coverage.medOrders && progress.coverage.medAdmins)) return {};
+    if (found.after) return { resume: { ...progress.resume, [key]: found.after } };
 
     const { [key]: finished, ...unfinished } = progress.resume;
 
@@ -67,6 +71,6 @@ export async function backfill(context, { asked, onProgress }) {
     const jobs = stages.find((stage) => stage.length > 0).slice(0, MOST_AT_ONCE);
 
     await context.server.ready();
-    await settleAll(jobs.map((job) => downloadPage(context, job, today)));
+    await settleAll(jobs.map((job) => downloadPages(context, job, today)));
   }
 }

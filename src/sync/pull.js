@@ -1,11 +1,9 @@
 import chunk from 'lodash/chunk.js';
 
-import { positionOf } from '#domain/query.js';
-
+import { findPages } from './pages.js';
 import { adoptScope } from './scope.js';
 import { changesQuery, movedCursors, streamsOf } from './streams.js';
 
-export const PAGE_SIZE = 500;
 export const MOST_AT_ONCE = 24;
 
 // Waits for every one before failing, so that nothing is still writing when the next attempt starts.
@@ -19,19 +17,19 @@ export async function settleAll(tasks) {
 const movedWithin = (scope, progress, keys, to) => (progress.scope === scope ? movedCursors(progress, keys, to) : {});
 
 async function catchUp({ server, records }, scope, stream) {
-  const query = { ...changesQuery(stream, records.progress().cursors), limit: PAGE_SIZE };
-  let page = [];
+  const query = changesQuery(stream, records.progress().cursors);
+  let found;
 
   do {
-    page = await server.find({ ...query, after: page.length > 0 ? positionOf(page.at(-1), query) : undefined });
+    found = await findPages(server, query, found?.after);
 
-    const last = page.at(-1);
+    const last = found.records.at(-1);
 
     if (last)
-      await records.merge({ [stream.entity]: page }, (progress) =>
+      await records.merge({ [stream.entity]: found.records }, (progress) =>
         movedWithin(scope, progress, [stream.key], last.receivedAt),
       );
-  } while (page.length === PAGE_SIZE);
+  } while (found.after);
 }
 
 // The first cursors start here. Any earlier guess would bring the agency's whole history since then.

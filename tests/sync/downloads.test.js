@@ -2,7 +2,7 @@ import countBy from 'lodash/countBy.js';
 import { beforeEach, expect, test } from 'vitest';
 
 import { addDays, DAY, HOUR, MINUTE } from '#domain/days.js';
-import { PAGE_SIZE } from '#src/sync/pull.js';
+import { PAGE_SIZE } from '#src/sync/pages.js';
 
 import { createDevice } from './rig/device.js';
 import { createWorld } from './rig/world.js';
@@ -114,6 +114,19 @@ test("a supervisor's phone lets go of the agency's doses after a week, but not o
   await world.time.pass(MINUTE);
 
   expect(await priya.read('medAdmins', day)).toHaveLength(2);
+});
+
+test.for([0, 60])("a supervisor gets a client's latest dose, %i days old, once she opens her", async (days) => {
+  const [dose] = await world.addOld('medAdmins', 'eleanor', days * DAY);
+  const priya = await world.phoneOf('priya');
+  const query = ['medAdmins', { clientId: 'eleanor', current: true }];
+
+  expect([await priya.read(...query), priya.isComplete(...query)]).toEqual([[], false]);
+
+  priya.show(...query);
+  await world.time.pass(MINUTE);
+
+  expect([await priya.read(...query), priya.isComplete(...query)]).toEqual([[dose], true]);
 });
 
 test("a first sync whose first call gets no answer still leaves the agency's old incidents on the server", async () => {

@@ -3,7 +3,7 @@ import { beforeEach, expect, test } from 'vitest';
 
 import { instantOf, MINUTE } from '#domain/days.js';
 import { MOST_IN_VALUES } from '#domain/query.js';
-import { PAGE_SIZE } from '#src/sync/pull.js';
+import { PAGE_SIZE } from '#src/sync/pages.js';
 
 import { createWorld } from './rig/world.js';
 import { checkPhone } from './simulation/check-phone.js';
