@@ -8,7 +8,7 @@ import { versionAt } from './order-versions.js';
 import { ordersOfDrug } from './same-drug.js';
 import { wasGiven } from './slot-status.js';
 
-const LONGEST_REACH_DAYS = 31;
+export const LONGEST_REACH_DAYS = 31;
 
 /** The given doses of an order's drug, newest first, each as { entry, amount } in the unit of `version`. */
 export function dosesOfDrug({ order, orders, entries }, version) {

@@ -36,12 +36,13 @@ function pack(list, fits) {
 const mostItems = (attempts) => Math.max(10, limits.itemsPerPush >> Math.min(attempts, 8));
 
 export function callBatches(items, attempts) {
-  const lengths = new Map(items.map((item) => [item, JSON.stringify(item).length]));
-  const lengthOf = (batch) => batch.reduce((sum, item) => sum + lengths.get(item), 0);
+  let total = 0;
+  const spans = new Map(items.map((item) => [item, { start: total, end: (total += JSON.stringify(item).length) }]));
 
   return pack(
     items,
-    (batch, item) => batch.length < mostItems(attempts) && lengthOf([...batch, item]) < MOST_CHARACTERS,
+    (batch, item) =>
+      batch.length < mostItems(attempts) && spans.get(item).end - spans.get(batch[0]).start < MOST_CHARACTERS,
   );
 }
 

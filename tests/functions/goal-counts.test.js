@@ -57,7 +57,7 @@ test('a batch is counted whole by one event, and its other events write nothing'
   const event = { agencyId: agency.id, trial, writtenAt: writeTime };
 
   await Promise.all([recountDay(db, event), recountDay(db, event)]);
-  await counts().toMatchObject([{ byWorker: { [maria.id]: { fail: 12 } } }]);
+  await counts().toMatchObject([{ byWorker: { [maria.id]: { [trial.day]: [0, 12, 0] } } }]);
 
   // A database that cannot write shows that a later event needs no write.
   await expect(recountDay({ collection: (name) => db.collection(name) }, event)).resolves.toBeUndefined();

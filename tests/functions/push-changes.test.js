@@ -130,6 +130,48 @@ test('a refusal does not hand over a record that the caller may not read', async
   expect(await answerTo(stage.cast.unassigned, item)).toMatchObject({ status: 'refused', record: null });
 });
 
+test('a creation that is sent again neither undoes a later edit nor holds up a new record', async () => {
+  const { owner } = stage.cast;
+  const [first, second] = times(2, () => fresh('incidents', owner.user));
+  const { record } = await answerTo(owner, first);
+
+  await send(owner, [change('incidents', record, { intensity: 5 })]);
+
+  expect((await send(owner, [first, second])).answers).toMatchObject([
+    { status: 'applied', record: { intensity: 5 } },
+    { status: 'applied', record: { id: second.record.id } },
+  ]);
+  expect(await stage.agency.get('incidents', record.id)).toMatchObject({ intensity: 5 });
+});
+
+test.for(['colleague', 'deactivated'])(
+  "the %s worker cannot create a record under the id of someone else's",
+  async (who) => {
+    const stored = await storedForOwner('incidents');
+    const person = stage.cast[who];
+
+    expect(await statusOf(person, fresh('incidents', person.user, { id: stored.id }))).toBe('refused');
+    expect(await stage.agency.get('incidents', stored.id)).toMatchObject({ userId: stored.userId });
+  },
+);
+
+test('an opId that is used again for another day leaves the held record as it was', async () => {
+  const { deactivated } = stage.cast;
+  const item = fresh('incidents', deactivated.user);
+  const other = { ...fresh('incidents', deactivated.user, { day: stage.agency.day(-1) }), opId: item.opId };
+
+  for (const [sent, status] of [
+    [item, 'held'],
+    [other, 'refused'],
+    [item, 'held'],
+  ])
+    expect(await statusOf(deactivated, sent)).toBe(status);
+
+  expect(await stage.agency.get('conflicts', `${deactivated.user.id}_${item.opId}`)).toMatchObject({
+    recordId: item.record.id,
+  });
+});
+
 test('a push takes up to its limit of items, and one more is refused whole', async () => {
   const { owner } = stage.cast;
   const items = times(limits.itemsPerPush + 1, () => fresh('notes', owner.user));

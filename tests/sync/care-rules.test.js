@@ -161,3 +161,31 @@ test.for([
   await world.add([['holds', { clientId: 'eleanor', kind: 'away', startAt: world.time.now() - minutes * MINUTE }]]);
   expect((await world.all('alerts')).map((alert) => alert.flags)).toEqual(flags);
 });
+
+describe('orders for one drug', () => {
+  const asNeeded = (id, drugName, version, linkedOrderIds) => [
+    'medOrders',
+    {
+      ...{ id, clientId: 'eleanor', linkedOrderIds },
+      versions: [{ ...FIRST_VERSION, drugName, prn: true, times: [], minIntervalHours: 6, ...version }],
+    },
+  ];
+
+  test.for([
+    ['brand', ['tooSoon']],
+    ['old', ['tooSoon']],
+    ['unrelated', undefined],
+  ])('a dose just after one on the %s order has the flags %j', async ([earlierOrderId, flags]) => {
+    const { world } = await agencyInJune();
+    const dose = (orderId) => ({ ...world.sample('medAdmins', 'eleanor'), orderId, slotId: null, scheduledAt: null });
+    const give = (orderId) => world.add([['medAdmins', { ...dose(orderId), prnReason: 'Headache' }]]);
+
+    // The brand is linked only to an order that ended long ago, whose name the new one has.
+    await world.add([asNeeded('old', 'Acetaminophen', { endDate: '2021-01-01' })]);
+    await world.add([asNeeded('brand', 'Tylenol', {}, ['old']), asNeeded('unrelated', 'Ibuprofen')]);
+    await world.add([asNeeded('new', 'Acetaminophen')]);
+    await give(earlierOrderId);
+
+    expect((await give('new'))[0].flags).toEqual(flags);
+  });
+});

@@ -92,7 +92,7 @@ test('bulk work rests the listeners, and one pull catches up even if that work f
 
   async function work() {
     liveMeanwhile = dana.status().live;
-    await world.addClient('mei', ['north']);
+    await world.add([['clients', { ...world.sample('clients', 'mei'), programIds: ['north'] }]]);
     throw new Error('Cut short');
   }
 

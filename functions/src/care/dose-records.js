@@ -1,23 +1,20 @@
 import { createHash } from 'node:crypto';
 
-import { addDays, dayOf, daysFrom } from '../../../domain/days.js';
+import { addDays, DAY, dayOf } from '../../../domain/days.js';
+import { findByDay } from '../records/unit-of-work.js';
 
-// These queries are coarse on purpose: the hundreds of doses in one push then share a few of them.
-export const ofClient = (unit, entity, clientId) => unit.find(entity, [['clientId', '==', clientId]]);
+const WEEK = 7 * DAY;
 
-export async function ofClientDays(unit, entity, { clientId, from, to = from, margin = 0 }) {
-  const days = daysFrom(addDays(from, -margin), addDays(to, margin));
-  const found = await Promise.all(
-    days.map((day) =>
-      unit.find(entity, [
-        ['clientId', '==', clientId],
-        ['day', '==', day],
-      ]),
-    ),
-  );
+// A client's holds or orders, but for those that ended before an instant. It is rounded down so that the hundreds of doses
+// in one push share a few queries.
+export const ofClientSince = (unit, entity, clientId, at) =>
+  unit.find(entity, [
+    ['mattersUntil', '>=', at - (at % WEEK)],
+    ['clientId', '==', clientId],
+  ]);
 
-  return found.flat();
-}
+export const ofClientDays = (unit, entity, { clientId, from, to = from, margin = 0 }) =>
+  findByDay(unit, entity, ['clientId', '==', clientId], { from: addDays(from, -margin), to: addDays(to, margin) });
 
 // A slot's id may be long and holds a colon, so a Review item takes its digest.
 export const slotItemId = (kind, slotId) => `${kind}_${createHash('sha256').update(slotId).digest('hex').slice(0, 32)}`;

@@ -1,35 +1,27 @@
+import unionBy from 'lodash/unionBy.js';
+
 import { doseFlags } from '../../../domain/dose-flags.js';
-import { limitReachDays } from '../../../domain/dose-limits.js';
 import { sameValue } from '../../../domain/revisions.js';
-import { ordersOfDrug } from '../../../domain/same-drug.js';
 import { stands } from '../../../domain/slot-status.js';
-import { ofClient, ofClientDays } from './dose-records.js';
+import { ofClientSince } from './dose-records.js';
 import { keepDoubleDoseInStep } from './double-doses.js';
-import { holdsReaching } from './holds.js';
-import { closeAlert, missedAlertOf, resweep } from './missed-doses.js';
+import { closeAlert, openMissedAlert, resweep } from './missed-doses.js';
+import { drugAround } from './same-drug.js';
 
-const crossedMidnight = ({ versions }) => versions.some(({ dayShifts }) => dayShifts?.some(Boolean));
-
-async function gather(unit, { clientId, orderId, slotId, day, givenAt }) {
-  const [all, holds, missedAlert] = await Promise.all([
-    ofClient(unit, 'medOrders', clientId),
-    holdsReaching(unit, clientId, givenAt),
-    slotId && missedAlertOf(unit, slotId),
-    ofClientDays(unit, 'medAdmins', { clientId, from: day }),
+async function gather(unit, entry) {
+  const [drug, holds] = await Promise.all([
+    drugAround(unit, entry),
+    ofClientSince(unit, 'holds', entry.clientId, entry.givenAt),
+    entry.slotId && openMissedAlert(unit, entry),
   ]);
-  const order = all.find(({ id }) => id === orderId);
-  const orders = ordersOfDrug(order, all);
-  const margin = Math.max(limitReachDays(orders), Number(crossedMidnight(order)));
-  const nearby = await ofClientDays(unit, 'medAdmins', { clientId, from: day, margin });
-  const entries = nearby.filter((entry) => orders.some(({ id }) => id === entry.orderId));
 
-  return { order, orders, holds, entries, missedAlert, timezone: unit.agency.timezone };
+  return { ...drug, holds, timezone: unit.agency.timezone };
 }
 
 async function keepMissedInStep(unit, record) {
-  const { clientId, slotId, scheduledAt } = record;
+  const { clientId, scheduledAt } = record;
 
-  if (stands(record)) closeAlert(unit, await missedAlertOf(unit, slotId));
+  if (stands(record)) closeAlert(unit, await openMissedAlert(unit, record));
   else await resweep(unit, { clientId, from: scheduledAt, until: scheduledAt + 1 });
 }
 
@@ -41,8 +33,8 @@ export const doseRules = {
 
   flags: doseFlags,
 
-  async after(unit, entry, { annotate }) {
-    const { entries } = await gather(unit, entry);
+  async after(unit, entry, { gathered, annotate }) {
+    const entries = unionBy([entry], gathered.entries, 'id');
 
     if (entry.slotId) {
       await keepDoubleDoseInStep(unit, entry.slotId, entries);
@@ -57,7 +49,7 @@ export const doseRules = {
 };
 
 export const omissionRules = {
-  gather: (unit, { slotId }) => missedAlertOf(unit, slotId),
+  gather: openMissedAlert,
 
   flags: () => ['omittedDose'],
 

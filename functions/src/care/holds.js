@@ -1,19 +1,10 @@
 import { isSupervisor } from '../../../domain/access.js';
-import { DAY } from '../../../domain/days.js';
 import { holdAt, holdPeriods, needsSupervisor } from '../../../domain/holds.js';
 import { DOSE_WINDOW } from '../../../domain/slot-status.js';
-import { ofClient, reflagDosesSince } from './dose-records.js';
+import { ofClientSince, reflagDosesSince } from './dose-records.js';
 import { closeAlert, resweep } from './missed-doses.js';
 
 const OPEN_ENDED = Number.MAX_SAFE_INTEGER;
-const WEEK = 7 * DAY;
-
-// The holds that may cover an instant, with their endings. It is rounded down so that a push's doses share the query.
-export const holdsReaching = (unit, clientId, at) =>
-  unit.find('holds', [
-    ['mattersUntil', '>=', at - (at % WEEK)],
-    ['clientId', '==', clientId],
-  ]);
 
 // A hold never matters for longer than its endings do, so a query that finds it finds them too.
 async function noteEnd(unit, holdId, annotate) {
@@ -26,9 +17,9 @@ async function noteEnd(unit, holdId, annotate) {
     await annotate(unit, 'holds', hold, { mattersUntil: Math.min(until, OPEN_ENDED) });
 }
 
-async function closeExplained(unit, clientId) {
+async function closeExplained(unit, clientId, since) {
   const [holds, alerts] = await Promise.all([
-    ofClient(unit, 'holds', clientId),
+    ofClientSince(unit, 'holds', clientId, since),
     unit.find('alerts', [
       ['clientId', '==', clientId],
       ['entity', '==', 'medOrders'],
@@ -65,7 +56,7 @@ export const holdRules = {
 
       await resweep(unit, { clientId, from: Math.max(startAt, ended.startAt), until: ended.endAt ?? Infinity });
     } else {
-      await closeExplained(unit, clientId);
+      await closeExplained(unit, clientId, startAt);
     }
 
     await reflagDosesSince(unit, { clientId, orderId, since: startAt, annotate });

@@ -12,7 +12,7 @@ import { waiverNoteRules } from './waiver-notes.js';
  * refusal(unit, { before, after, user })      why a pushed change may not be made, where that takes more than its author
  * stamp(record, gathered, request)   fields that the server keeps on the record
  * flags(record, gathered, unit)      the care rules that it breaks, which put it before a supervisor
- * after(unit, record, { before, annotate })   effects on other records
+ * after(unit, record, { before, gathered, annotate })   effects on other records; `gathered` was read before the write
  * isRoutine(before, after)           an author's edit that needs no audit entry
  * onConflict(current, changes, arrival)   fields to note on the server's copy when an edit loses
  * adopt(current, changes, request)   the changes to make when a supervisor applies the edit that lost

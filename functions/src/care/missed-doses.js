@@ -1,11 +1,21 @@
-import { dayOf } from '../../../domain/days.js';
+import { addDays, dayOf, monthOf, monthRange } from '../../../domain/days.js';
 import { chartSlots, DOSE_WINDOW, isOpen } from '../../../domain/slot-status.js';
 import { reviewItem, reviseReviewItem } from '../records/review-items.js';
-import { ofClient, ofClientDays, slotItemId } from './dose-records.js';
+import { ofClientDays, ofClientSince, slotItemId } from './dose-records.js';
 
 export const SWEEP = { collection: 'sweeps', id: 'missedDoses' };
 
-export const missedAlertOf = (unit, slotId) => unit.get('alerts', slotItemId('missedDose', slotId));
+// Few slots have one, so a backlog's doses share a query and do not each read a document that is not there.
+export async function openMissedAlert(unit, { orderId, slotId, day }) {
+  const open = await unit.find('alerts', [
+    ['status', '==', 'open'],
+    // A slot that moved across midnight has its alert on another day.
+    ['day', '>=', monthRange(monthOf(addDays(day, -7))).from],
+    ['recordId', '==', orderId],
+  ]);
+
+  return open.find(({ slot }) => slot?.id === slotId);
+}
 
 export function closeAlert(unit, alert) {
   if (alert?.status === 'open') reviseReviewItem(unit, 'alerts', alert, { status: 'closed', flags: [] });
@@ -36,14 +46,14 @@ export async function raiseMissedDoses(unit, { clientId, from, until }) {
   const days = { from: dayOf(from, timezone), to: dayOf(until, timezone) };
   const [client, orders, holds, entries, omissions] = await Promise.all([
     unit.get('clients', clientId),
-    ...['medOrders', 'holds'].map((entity) => ofClient(unit, entity, clientId)),
+    ...['medOrders', 'holds'].map((entity) => ofClientSince(unit, entity, clientId, from)),
     ...['medAdmins', 'omissions'].map((entity) => ofClientDays(unit, entity, { clientId, ...days, margin: 1 })),
   ]);
   const live = client.deleted ? [] : orders.filter(({ deleted }) => !deleted);
   const missed = chartSlots({ client, orders: live, holds, entries, omissions, ...days, timezone }).filter(
     (slot) => isOpen(slot) && slot.scheduledAt >= from && slot.scheduledAt < until,
   );
-  const alerts = await Promise.all(missed.map(({ id }) => missedAlertOf(unit, id)));
+  const alerts = await Promise.all(missed.map(({ id }) => unit.get('alerts', slotItemId('missedDose', id))));
 
   missed.forEach((slot, index) =>
     raise(unit, { slot, order: live.find(({ id }) => id === slot.orderId), alert: alerts[index] }),

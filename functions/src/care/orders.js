@@ -1,7 +1,8 @@
-import { doseTimesOf, versionsOnArrival, withLostVersions } from '../../../domain/order-arrival.js';
+import { doseTimesOf, orderMattersUntil, versionsOnArrival, withLostVersions } from '../../../domain/order-arrival.js';
 import { asStated, onlyAppends } from '../../../domain/order-versions.js';
 import { reflagDosesSince } from './dose-records.js';
 import { sweepAhead } from './missed-doses.js';
+import { noteSameDrug } from './same-drug.js';
 
 export const orderRules = {
   refusal: (unit, { before, after }) => !onlyAppends(before?.versions, after.versions) && 'notAllowed',
@@ -11,15 +12,17 @@ export const orderRules = {
       ? { ...changes, versions: withLostVersions(current, changes.versions, { now, timezone: agency.timezone }) }
       : changes,
 
-  stamp: (order, gathered, { before, now, agency }) => ({
-    versions: versionsOnArrival(order, before, { now, timezone: agency.timezone }),
-    doseTimes: doseTimesOf(order.versions),
-  }),
+  stamp(order, gathered, { before, now, agency }) {
+    const versions = versionsOnArrival(order, before, { now, timezone: agency.timezone });
+
+    return { versions, doseTimes: doseTimesOf(order.versions), mattersUntil: orderMattersUntil(versions) };
+  },
 
   async after(unit, order, { before, annotate }) {
     const added = before ? asStated(order).versions.slice(before.versions.length) : [];
     const since = Math.min(...added.map(({ effectiveFrom }) => effectiveFrom));
 
+    if (order.versions.length > 0) await noteSameDrug(unit, order.clientId, annotate);
     if (order.archived && before && !before.archived) await sweepAhead(unit, order.clientId);
     if (added.length > 0)
       await reflagDosesSince(unit, { clientId: order.clientId, orderId: order.id, since, annotate });

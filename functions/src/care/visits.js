@@ -2,13 +2,15 @@ import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
 import unionBy from 'lodash/unionBy.js';
 
-import { dayOf, LAST_DAY } from '../../../domain/days.js';
+import { dayOf, daysBetween, LAST_DAY } from '../../../domain/days.js';
 import { hasPunchOutside, punchesOf, punchFields } from '../../../domain/punches.js';
+import { MOST_IN_VALUES } from '../../../domain/query.js';
 import { requestState } from '../../../domain/requested-time.js';
 import { sameValue } from '../../../domain/revisions.js';
 import { visitFlags } from '../../../domain/visit-flags.js';
 import { isOpen, visitDaysFor, visitLength, visitsOverlap, visitSpan } from '../../../domain/visit-span.js';
 import { keepAlertInStep } from '../records/review-items.js';
+import { findByDay } from '../records/unit-of-work.js';
 import { notesOn, recheckWaiverNotes } from './waiver-notes.js';
 
 // The same worker's visits that could share time with this one.
@@ -17,8 +19,11 @@ async function neighboursOf(unit, visit) {
   const [first, last] = [start, start + visitLength(visit)].map((at) => dayOf(at, unit.agency.timezone));
   const { from, to } = visitDaysFor({ from: first, to: last });
   const own = ['userId', '==', visit.userId];
+  const until = isOpen(visit) ? LAST_DAY : to;
   const found = await Promise.all([
-    unit.find('visits', [own, ['day', '>=', from], ['day', '<=', isOpen(visit) ? LAST_DAY : to]]),
+    daysBetween(from, until) < MOST_IN_VALUES
+      ? findByDay(unit, 'visits', own, { from, to })
+      : unit.find('visits', [own, ['day', '>=', from], ['day', '<=', until]]),
     unit.find('visits', [own, ['status', '==', 'open']]),
   ]);
 

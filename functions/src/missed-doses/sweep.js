@@ -32,6 +32,7 @@ async function suspectClientIds(database, agency, { from, until }) {
   const dueAt = (times) => [
     ['archived', '==', false],
     ['doseTimes', 'array-contains-any', times],
+    ['mattersUntil', '>=', from],
   ];
   const times = chunk(timesOfDayIn({ from, until }, agency.timezone), MOST_IN_VALUES);
   const [orders, ...recorded] = await Promise.all([

@@ -5,7 +5,22 @@ import { careRules } from '../care/index.js';
 import { annotate, commit } from '../records/commit.js';
 import { reviewItem } from '../records/review-items.js';
 
-export const conflictIdOf = (user, item) => `${user.id}_${item.opId}`;
+const conflictIdOf = (user, item) => `${user.id}_${item.opId}`;
+
+// Few items have one. A conflict has its record's day, so one query for the sender's days answers for a whole backlog.
+export async function conflictOf(unit, user, item) {
+  const { day } = item.record;
+  const id = conflictIdOf(user, item);
+
+  if (!day) return unit.get('conflicts', id);
+
+  const ofDay = await unit.find('conflicts', [
+    ['userId', '==', user.id],
+    ['day', '==', day],
+  ]);
+
+  return ofDay.find((conflict) => conflict.id === id);
+}
 
 // A record names a client that exists, and each of its parents belongs to that same client.
 export async function parentsAgree(unit, entity, record) {
@@ -20,13 +35,9 @@ export async function parentsAgree(unit, entity, record) {
 // Starts the reads that settling this item will make. The unit remembers their answers.
 export async function readAhead(unit, user, item) {
   const { entity, record } = item;
-  const [agree] = await Promise.all([
-    parentsAgree(unit, entity, record),
-    unit.get(entity, record.id),
-    unit.get('conflicts', conflictIdOf(user, item)),
-  ]);
+  const [agree] = await Promise.all([parentsAgree(unit, entity, record), unit.get(entity, record.id)]);
 
-  if (agree) await careRules[entity]?.gather?.(unit, record);
+  await Promise.all([conflictOf(unit, user, item), agree && careRules[entity]?.gather?.(unit, record)]);
 }
 
 async function setAside(unit, { user, item, current, verdict, clockErrorMs }) {
@@ -41,7 +52,6 @@ async function setAside(unit, { user, item, current, verdict, clockErrorMs }) {
       record: current ?? record,
       kind: status,
       cause,
-      isNew: !item.before,
       changes,
       reason,
       clockErrorMs,
@@ -67,7 +77,7 @@ async function setAside(unit, { user, item, current, verdict, clockErrorMs }) {
 // Decides one well-formed item and writes what follows. Asked again, it gives its first answer and writes nothing.
 export async function settleItem(unit, { user, item: sent, clockErrorMs }) {
   const { entity, opId, reason } = sent;
-  const earlier = await unit.get('conflicts', conflictIdOf(user, sent));
+  const earlier = await conflictOf(unit, user, sent);
   const current = await unit.get(entity, sent.record.id);
 
   if (earlier) return { status: earlier.kind, cause: earlier.cause };
@@ -82,6 +92,8 @@ export async function settleItem(unit, { user, item: sent, clockErrorMs }) {
   if (status === 'refused') return verdict;
 
   if (status !== 'applied') {
+    // An opId that is used again for another day must not overwrite what Review holds under it.
+    if (await unit.get('conflicts', conflictIdOf(user, item))) return { status: 'refused', cause: 'malformed' };
     await setAside(unit, { user, item, current, verdict, clockErrorMs });
 
     return { status, cause };

@@ -2,16 +2,13 @@ import { mayRead } from '../../../domain/access.js';
 import { buildsOn } from '../../../domain/revisions.js';
 import { parseSyncItem } from '../../../domain/schemas/sync-item.js';
 import { inUnit } from '../records/unit-of-work.js';
-import { conflictIdOf, readAhead, settleItem } from './settle-item.js';
+import { conflictOf, readAhead, settleItem } from './settle-item.js';
 
-async function settleAll(unit, { user, items, clockErrorMs }) {
+async function settleAll(unit, { user, items, clockErrorMs, presumedNew = [] }) {
   const verdicts = [];
-  const readable = async (entity, id) => {
-    const record = await unit.get(entity, id);
+  const readable = (entity, record) => (record && mayRead(user, entity, record) ? record : null);
 
-    return record && mayRead(user, entity, record) ? record : null;
-  };
-
+  for (const { entity, record } of presumedNew) unit.presumeNew(entity, record.id);
   await Promise.all(items.map((item) => readAhead(unit, user, item)));
   for (const item of items) verdicts.push(await settleItem(unit, { user, item, clockErrorMs }));
 
@@ -19,8 +16,8 @@ async function settleAll(unit, { user, items, clockErrorMs }) {
     items.map(async (item, index) => ({
       opId: item.opId,
       ...verdicts[index],
-      record: await readable(item.entity, item.record.id),
-      conflict: await readable('conflicts', conflictIdOf(user, item)),
+      record: readable(item.entity, await unit.get(item.entity, item.record.id)),
+      conflict: verdicts[index].status === 'applied' ? null : readable('conflicts', await conflictOf(unit, user, item)),
     })),
   );
 }
@@ -47,10 +44,16 @@ async function settleSingly(settle, items, onFailure) {
 export async function settlePush({ database, agency, user, now, sentAt, items, onFailure }) {
   const parsed = items.map(parseSyncItem);
   const wellFormed = parsed.filter(Boolean);
-  const settle = (some) =>
-    inUnit(database, { agency, now }, (unit) => settleAll(unit, { user, items: some, clockErrorMs: sentAt - now }));
+  const settle = (some, presumedNew) =>
+    inUnit(database, { agency, now }, (unit) =>
+      settleAll(unit, { user, items: some, clockErrorMs: sentAt - now, presumedNew }),
+    );
+  // A creation is seldom sent twice, so its record is looked for only once a first try has failed.
+  const creations = wellFormed.filter(({ before }) => !before);
   const answers = wellFormed.length
-    ? await settle(wellFormed).catch(() => settleSingly(settle, wellFormed, onFailure))
+    ? await settle(wellFormed, creations)
+        .catch(() => settle(wellFormed))
+        .catch(() => settleSingly(settle, wellFormed, onFailure))
     : [];
   const malformed = items.filter((_, index) => !parsed[index]);
 

@@ -7,14 +7,14 @@ import { audit } from './audit.js';
 import { keepAlertInStep } from './review-items.js';
 import { randomId } from './stored.js';
 
-async function flagsOf(unit, entity, record) {
-  const rules = careRules[entity];
+const gather = (unit, entity, record) => careRules[entity]?.gather?.(unit, record);
 
+function flagsOf(unit, entity, record, gathered) {
   if (record.deleted) return [];
 
   const lasting = (record.flags ?? []).filter((flag) => ARRIVAL_FLAGS.includes(flag));
 
-  return [...lasting, ...(rules?.flags?.(record, await rules.gather?.(unit, record), unit) ?? [])];
+  return [...lasting, ...(careRules[entity]?.flags?.(record, gathered, unit) ?? [])];
 }
 
 async function putFlagged(unit, entity, record, flags, earlierFlags) {
@@ -29,7 +29,7 @@ async function putFlagged(unit, entity, record, flags, earlierFlags) {
 // author's next edit still fits.
 export async function annotate(unit, entity, record, fields = {}) {
   const noted = { ...record, ...fields };
-  const flags = await flagsOf(unit, entity, noted);
+  const flags = flagsOf(unit, entity, noted, await gather(unit, entity, noted));
   const unchanged = sameValue(flags, record.flags ?? []) && changedFields(record, fields).length === 0;
 
   return unchanged ? record : putFlagged(unit, entity, noted, flags, record.flags);
@@ -81,11 +81,9 @@ export async function commit(unit, { opId = randomId(), clockErrorMs = null, ...
   const { entity, before, actor } = request;
   const rules = careRules[entity];
   const { record, change } = await (before ? revise : admit)(unit, { ...request, opId });
-  const stamped = {
-    ...record,
-    ...rules?.stamp?.(record, await rules.gather?.(unit, record), { ...unit, actor, before, clockErrorMs }),
-  };
-  const saved = await putFlagged(unit, entity, stamped, await flagsOf(unit, entity, stamped), before?.flags);
+  const gathered = await gather(unit, entity, record);
+  const stamped = { ...record, ...rules?.stamp?.(record, gathered, { ...unit, actor, before, clockErrorMs }) };
+  const saved = await putFlagged(unit, entity, stamped, flagsOf(unit, entity, stamped, gathered), before?.flags);
 
   if (change) {
     audit(unit, {
@@ -100,7 +98,7 @@ export async function commit(unit, { opId = randomId(), clockErrorMs = null, ...
     });
   }
 
-  await rules?.after?.(unit, saved, { before, annotate });
+  await rules?.after?.(unit, saved, { before, gathered, annotate });
 
   return unit.get(entity, saved.id);
 }

@@ -33,9 +33,11 @@ export function firestoreDatabase(db) {
           find: async (query) => read((await transaction.get(toQuery(agencyId, query))).docs),
         });
 
-        for (const { collection, record } of writes) {
+        for (const { collection, record, isNew } of writes) {
           // The round trip through JSON drops undefined values, which Firestore refuses.
-          transaction.set(refOf({ collection, id: record.id }), toFirestore(JSON.parse(JSON.stringify(record))));
+          const data = toFirestore(JSON.parse(JSON.stringify(record)));
+
+          transaction[isNew ? 'create' : 'set'](refOf({ collection, id: record.id }), data);
         }
 
         return result;

@@ -32,6 +32,7 @@ function together(answerAll) {
 // A transaction's reads. Each is made once, and those asked for together go out in as few requests as they can.
 export function joinReads(source) {
   const getOne = together((keys) => source.getAll(keys));
+  const getterOf = memoize((collection) => memoize((id) => getOne({ collection, id })));
 
   // Queries that differ only in their last value, such as a client's doses on each of nine days, become one.
   const finderOf = remembered((collection, shared, field) =>
@@ -44,7 +45,7 @@ export function joinReads(source) {
   );
 
   return {
-    get: remembered((collection, id) => getOne({ collection, id })),
+    get: (collection, id) => getterOf(collection)(id),
 
     find: remembered((collection, where) => {
       const [field, operator, value] = where.at(-1);

@@ -1,15 +1,24 @@
+import { daysFrom } from '../../../domain/days.js';
 import { matches } from '../../../domain/query.js';
 import { joinReads } from './joined-reads.js';
 
 function createUnit(source, { agency, now }) {
   const reads = joinReads(source);
   const written = new Map();
+  const presumed = new Map();
+  const isPresumed = (collection, id) => presumed.get(id) === collection;
 
   return {
     agency,
     now,
 
-    get: async (collection, id) => written.get(collection)?.get(id) ?? reads.get(collection, id),
+    get: async (collection, id) =>
+      written.get(collection)?.get(id) ?? (isPresumed(collection, id) ? null : reads.get(collection, id)),
+
+    // Spares the read of a record that should not exist yet. If it does, the whole unit fails and writes nothing.
+    presumeNew(collection, id) {
+      if (!presumed.has(id)) presumed.set(id, collection);
+    },
 
     // The answer includes this unit's own writes, in no particular order.
     async find(collection, where) {
@@ -31,8 +40,17 @@ function createUnit(source, { agency, now }) {
       return stamped;
     },
 
-    writes: () =>
-      [...written].flatMap(([collection, records]) => [...records.values()].map((record) => ({ collection, record }))),
+    // The database refuses a write that `isNew` if the record exists. What was presumed and is not written is read instead.
+    async writes() {
+      const unwritten = [...presumed].filter(([id, collection]) => !written.get(collection)?.has(id));
+      const found = await Promise.all(unwritten.map(([id, collection]) => reads.get(collection, id)));
+
+      if (found.some(Boolean)) throw new Error('A record that was presumed new exists');
+
+      return [...written].flatMap(([collection, records]) =>
+        [...records.values()].map((record) => ({ collection, record, isNew: isPresumed(collection, record.id) })),
+      );
+    },
   };
 }
 
@@ -42,5 +60,12 @@ export const inUnit = (database, { agency, now }, work) =>
   database.transact(agency.id, async (source) => {
     const unit = createUnit(source, { agency, now });
 
-    return { result: await work(unit), writes: unit.writes() };
+    return { result: await work(unit), writes: await unit.writes() };
   });
+
+// Asks for each day apart, so that periods which overlap read a day once and go out as one query.
+export async function findByDay(unit, collection, filter, { from, to }) {
+  const found = await Promise.all(daysFrom(from, to).map((day) => unit.find(collection, [filter, ['day', '==', day]])));
+
+  return found.flat();
+}

@@ -92,12 +92,15 @@ export const SOURCES = {
     queries: combinations({ userId: [null, 'me'], clientId: [null, 'client'] }).map((filter) => auditQuery(filter)),
   },
   'functions/src/care/dose-records.js': {
-    clauses: 'clientId ==, clientId ==, day ==, clientId ==, day >=',
-    queries: [shape('medAdmins', 'clientId ==', 'day >=')],
+    clauses: 'mattersUntil >=, clientId ==, clientId ==, clientId ==, day >=',
+    queries: [
+      ...['holds', 'medOrders'].map((collection) => shape(collection, 'clientId ==', 'mattersUntil >=')),
+      shape('medAdmins', 'clientId ==', 'day >='),
+    ],
   },
-  'functions/src/care/holds.js': {
-    clauses: 'mattersUntil >=, clientId ==, endsHoldId ==, clientId ==, entity ==, status ==',
-    queries: [shape('holds', 'clientId ==', 'mattersUntil >=')],
+  'functions/src/care/missed-doses.js': {
+    clauses: 'status ==, day >=, recordId ==',
+    queries: [shape('alerts', 'recordId ==', 'status ==', 'day >=')],
   },
   'functions/src/care/visits.js': {
     clauses: 'userId ==, day >=, day <=, status ==, visitId ==',
@@ -105,7 +108,10 @@ export const SOURCES = {
   },
   'functions/src/reports/source.js': { clauses: 'clientId ==, day <=, day >=, ? ==', queries: await reportQueries() },
   'functions/src/missed-doses/sweep.js': {
-    clauses: 'scheduledAt >=, scheduledAt <=, archived ==, doseTimes array-contains-any',
-    queries: ['medAdmins', 'omissions'].map((collection) => shape(collection, 'scheduledAt >=')),
+    clauses: 'scheduledAt >=, scheduledAt <=, archived ==, doseTimes array-contains-any, mattersUntil >=',
+    queries: [
+      ...['medAdmins', 'omissions'].map((collection) => shape(collection, 'scheduledAt >=')),
+      shape('medOrders', 'archived ==', 'doseTimes array-contains-any', 'mattersUntil >='),
+    ],
   },
 };

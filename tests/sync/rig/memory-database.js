@@ -48,6 +48,8 @@ export function createMemoryDatabase() {
         find: async (query) => select(query),
       });
 
+      if (writes.some(({ collection, record, isNew }) => isNew && get(collection, record.id)))
+        throw new Error('The record already exists');
       store(writes);
 
       return result;
