@@ -1,6 +1,6 @@
+import { createRandom } from '#dev/seed/random.js';
 import { addDays, DAY, dayOf, HOUR, instantOf, MINUTE } from '#domain/days.js';
 import { decideReview } from '#functions/review/decide-review.js';
-import { createRandom } from '#tests/sync/rig/random.js';
 
 import { TIMEZONE } from '../seed/people.js';
 import { addDoses } from './doses.js';

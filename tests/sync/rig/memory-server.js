@@ -1,8 +1,9 @@
+import { createMemoryDatabase } from '#dev/seed/memory-database.js';
 import { matches } from '#domain/query.js';
 import { settlePush } from '#functions/push/settle-push.js';
 import { backendError } from '#src/firebase/errors.js';
 
-import { createMemoryDatabase } from './memory-database.js';
+import { requireIndex } from '../indexes/planner.js';
 import { mayQuery, mayWrite } from './memory-rules.js';
 
 // A Tuesday, at 07:00 in New York.
@@ -57,7 +58,8 @@ function documentsFor(database, { agency, caller, now }) {
 // The functions' own decisions over a database in memory. `failures` collects what the real server would log.
 export function createMemoryServer() {
   const agency = { id: 'maple', name: 'Maple Street Home Care', timezone: 'America/New_York', receivedAt: 1 };
-  const database = createMemoryDatabase();
+  // Like production, and unlike the emulator, it refuses a query that has no index.
+  const database = createMemoryDatabase(requireIndex);
   const failures = [];
 
   // A sign-in gives the backend as it answers that user's request, which the server stamps with `now`.

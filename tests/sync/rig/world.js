@@ -1,3 +1,4 @@
+import { createRandom } from '#dev/seed/random.js';
 import { DAY, dayOf, MINUTE } from '#domain/days.js';
 import { entities } from '#domain/entities.js';
 import { newRecord } from '#domain/new-record.js';
@@ -7,7 +8,6 @@ import { inUnit } from '#functions/records/unit-of-work.js';
 
 import { createDevice } from './device.js';
 import { createMemoryServer } from './memory-server.js';
-import { createRandom } from './random.js';
 import { samples } from './samples.js';
 import { createSeededCipher } from './seeded-cipher.js';
 import { createTime } from './time.js';

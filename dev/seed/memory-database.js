@@ -1,16 +1,13 @@
 import { matches, positionOf } from '#domain/query.js';
 
-import { requireIndex } from '../indexes/planner.js';
-
 function compare(one, other) {
   const index = one.findIndex((value, i) => value !== other[i]);
 
   return index < 0 ? 0 : one[index] < other[index] ? -1 : 1;
 }
 
-// One agency's Firestore, behind the interface of functions/src/records/database.js. Like production, and unlike the
-// emulator, it refuses a query that has no index.
-export function createMemoryDatabase() {
+// One agency's Firestore, behind the interface of functions/src/records/database.js. `checkQuery` may throw to refuse one.
+export function createMemoryDatabase(checkQuery) {
   const collections = {};
   const watchers = new Set();
   const get = (collection, id) => collections[collection]?.get(id) ?? null;
@@ -19,7 +16,7 @@ export function createMemoryDatabase() {
     const { collection, where, orderBy, descending, after, limit } = query;
     const ahead = (record, position) => compare(positionOf(record, query), position) * (descending ? -1 : 1);
 
-    requireIndex(query);
+    checkQuery?.(query);
 
     return [...(collections[collection]?.values() ?? [])]
       .filter((record) => matches(record, where) && (!orderBy || orderBy in record))
@@ -41,7 +38,7 @@ export function createMemoryDatabase() {
     store,
     find: async (agencyId, query) => select(query),
 
-    // The rig runs one request at a time, so no transaction can meet another.
+    // Its users run one request at a time, so no transaction can meet another.
     async transact(agencyId, work) {
       const { result, writes } = await work({
         getAll: async (keys) => keys.map(({ collection, id }) => get(collection, id)),
