@@ -1,5 +1,9 @@
 import memoize from 'lodash/memoize.js';
-import moment from 'moment-timezone';
+import moment from 'moment-timezone/moment-timezone.js';
+
+import { timeZones } from './time-zones.js';
+
+moment.tz.load(timeZones);
 
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;

@@ -30,7 +30,7 @@ for (const platform of ['ios', 'android']) {
 
   execFileSync(
     `node_modules/hermes-compiler/hermesc/${HERMESC[process.platform]}`,
-    ['-O', '-w', '-emit-binary', '-output-source-map', '-out', bytecode, bundle],
+    ['-O', '-w', '-emit-binary', '-output-source-map', '-fstrip-function-names', '-out', bytecode, bundle],
     { stdio: 'inherit' },
   );
 

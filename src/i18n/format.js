@@ -1,5 +1,5 @@
 import memoize from 'lodash/memoize.js';
-import moment from 'moment-timezone';
+import moment from 'moment';
 
 import { DAY, dayOf, daysBetween, HOUR, MINUTE, timeOf } from '#domain/days.js';
 

@@ -2,7 +2,7 @@
 import 'intl-pluralrules';
 
 import i18next from 'i18next';
-import moment from 'moment-timezone';
+import moment from 'moment';
 import { initReactI18next } from 'react-i18next';
 
 import { en } from './en.js';

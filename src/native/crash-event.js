@@ -1,6 +1,6 @@
 import pick from 'lodash/pick.js';
 
-const ERROR_TYPES = /^(Abort|Aggregate|AsyncStorage|Firebase|Range|Reference|Syntax|Timeout|Type|URI|Zod)Error$/;
+const ERROR_TYPES = /^(Abort|Aggregate|Firebase|Range|Reference|Syntax|Timeout|Type|URI|Zod)Error$/;
 
 const ERROR_CODES = new Set([
   'aborted',

@@ -97,7 +97,7 @@ test('no event holds client data from errors, taps, requests or the scope', asyn
 });
 
 test('an event still says what failed, where and in which release', async () => {
-  const stack = `TypeError: ${NAME}\n    at push (address at ${BUNDLE}:1:4200)`;
+  const stack = `TypeError: ${NAME}\n    at function-name-stripped (address at ${BUNDLE}:1:4200)`;
 
   crashReports.capture(Object.assign(new TypeError(NAME), { code: 'denied', stack }), 'sync');
   const [envelope] = await envelopes();
