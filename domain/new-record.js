@@ -1,5 +1,3 @@
-import omitBy from 'lodash/omitBy.js';
-
 import { dayOf } from './days.js';
 import { entities } from './entities.js';
 
@@ -12,7 +10,7 @@ export function newRecord(entity, fields, { id, author, at, timezone }) {
     createdAt: at,
     updatedAt: at,
     deleted: false,
-    ...omitBy(fields, (value) => value === undefined),
+    ...Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined)),
     agencyId: author.agencyId,
     userId: author.id,
     authorName: author.displayName,
