@@ -1,3 +1,5 @@
+import mapValues from 'lodash/mapValues.js';
+
 import { addDays, FIRST_DAY, LAST_DAY } from '#domain/days.js';
 import { entities } from '#domain/entities.js';
 
@@ -65,13 +67,15 @@ export function withCovered(coverage, { entity, current, holders, from, to }) {
   };
 }
 
-// Gives up these days for the agency as a whole. Those that were whole stay so for `holders`.
-export function narrowedToClients(coverage, { entity, holders, from, to }) {
+// Gives up these days for all but `holders`, for whom those that were whole stay so.
+export function narrowedTo(coverage, { entity, holders, from, to }) {
   const whole = coverage[entity]?.[AGENCY] ?? [];
-  const left = without(whole, [[from, to]]);
+  const left = mapValues(coverage[entity], (ranges, holder) =>
+    holders.includes(holder) ? ranges : without(ranges, [[from, to]]),
+  );
 
-  return without(whole, left).reduce(
+  return without(whole, left[AGENCY]).reduce(
     (next, range) => withCovered(next, { entity, holders, from: range[0], to: range[1] }),
-    { ...coverage, [entity]: { ...coverage[entity], [AGENCY]: left } },
+    { ...coverage, [entity]: left },
   );
 }

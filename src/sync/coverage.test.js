@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 
 import { addDays, daysFrom } from '#domain/days.js';
 
-import { AGENCY, gapsOf, narrowedToClients, withCovered } from './coverage.js';
+import { AGENCY, gapsOf, narrowedTo, withCovered } from './coverage.js';
 
 const CAREGIVER = { supervisor: false, clientIds: ['ann', 'bob'] };
 const SUPERVISOR = { supervisor: true, clientIds: ['ann'] };
@@ -45,7 +45,7 @@ test('a period that ends before it begins lacks nothing', () => {
 });
 
 test('days that the agency gives up stay whole for a followed client only if they were', () => {
-  const coverage = narrowedToClients(covering([AGENCY], [JUNE]), {
+  const coverage = narrowedTo(covering([AGENCY], [JUNE]), {
     entity: 'medAdmins',
     holders: ['ann'],
     from: '2026-05-30',
@@ -57,4 +57,12 @@ test('days that the agency gives up stay whole for a followed client only if the
   expect(gaps(SUPERVISOR, coverage, { ...asked, clientId: 'ann' })).toMatchObject([
     { from: '2026-05-30', to: '2026-05-31' },
   ]);
+});
+
+test("a worker's days that were downloaded apart go with the agency's", () => {
+  const coverage = withCovered({}, { entity: 'visits', holders: [AGENCY, '@maria'], ...JUNE });
+  const left = narrowedTo(coverage, { entity: 'visits', holders: ['@me'], ...JUNE });
+  const gapsFor = (userId) => gapsOf({ scope: SUPERVISOR, coverage: left }, 'me', 'visits', { userId, ...JUNE });
+
+  expect([gapsFor('me'), gapsFor('maria')]).toMatchObject([[], [JUNE]]);
 });

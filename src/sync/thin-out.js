@@ -1,41 +1,50 @@
+import { isOwnRecord } from '#domain/access.js';
 import { addDays, dayOf } from '#domain/days.js';
 import { entities } from '#domain/entities.js';
 import { bucketsFor } from '#src/storage/bucket-names.js';
 
-import { narrowedToClients } from './coverage.js';
+import { narrowedTo } from './coverage.js';
 
-const KEPT_DAYS = 7;
+// How long a day stays after a new phone would no longer download it.
+const DAYS_OF_GRACE = 5;
 
 const THINNED = Object.keys(entities).filter((entity) => {
-  const { agencyDays, keepDays } = entities[entity];
+  const { agencyDays, period, readers } = entities[entity];
 
-  return agencyDays > 0 && agencyDays < keepDays;
+  return period && agencyDays > 0 && readers === 'client';
 });
 
 /*
- * A supervisor's phone hears of every dose in the agency, and lets go of a day's after a week, sparing the clients that she
- * follows. Each day is thinned once, so a period that she opens later stays.
+ * A supervisor's phone hears of every dose, visit and incident in the agency, and lets go of each day's once they are old,
+ * sparing her own and those of the clients that she follows. Each day is thinned once, so a period that she opens later stays.
  */
 export async function thinOut({ records, account, userId }) {
-  const { scope, serverTime, thinnedTo } = records.progress();
-  const to = addDays(dayOf(serverTime, account.current().agency.timezone), -KEPT_DAYS);
+  const { scope, serverTime, thinnedOn } = records.progress();
+  const today = dayOf(serverTime, account.current().agency.timezone);
 
-  if (!scope.supervisor || thinnedTo >= to) return;
+  if (!scope.supervisor || thinnedOn >= today) return;
 
-  for (const entity of thinnedTo ? THINNED : []) {
-    const from = addDays(thinnedTo, 1);
-    const stays = ({ day, clientId }) =>
-      day < from || day > to || records.progress().scope.clientIds.includes(clientId);
+  for (const entity of thinnedOn ? THINNED : []) {
+    const age = entities[entity].agencyDays + DAYS_OF_GRACE;
+    const [from, to] = [addDays(thinnedOn, 1 - age), addDays(today, -age)];
+    const stays = (_, record) =>
+      record.day < from ||
+      record.day > to ||
+      isOwnRecord(entity, record, userId) ||
+      records.progress().scope.clientIds.includes(record.clientId);
 
     // The days count as not downloaded before anything leaves them, in case the app is killed in between.
     await records.merge({}, (progress) => ({
-      coverage: narrowedToClients(progress.coverage, { entity, from, to, holders: progress.scope.clientIds }),
+      coverage: narrowedTo(progress.coverage, {
+        entity,
+        from,
+        to,
+        holders: [...progress.scope.clientIds, `@${userId}`],
+      }),
       resume: {},
     }));
-    await records.sweep(bucketsFor(entity, { from, to }, userId, await records.catalog()), (_, record) =>
-      stays(record),
-    );
+    await records.sweep(bucketsFor(entity, { from, to }, userId, await records.catalog()), stays);
   }
 
-  await records.merge({}, () => ({ thinnedTo: to }));
+  await records.merge({}, () => ({ thinnedOn: today }));
 }

@@ -116,6 +116,32 @@ test("a supervisor's phone lets go of the agency's doses after a week, but not o
   expect(await priya.read('medAdmins', day)).toHaveLength(2);
 });
 
+test("a supervisor's phone lets go of others' visits after 40 days, and fetches a worker's again when she asks", async () => {
+  const [priya, maria] = [await world.phoneOf('priya'), await world.phoneOf('maria')];
+  const day = { from: world.today(), to: world.today() };
+  const [own, marias] = [priya, maria].map(({ userId }) => ['visits', { ...day, userId }]);
+
+  for (const phone of [priya, maria]) await phone.create('visits', world.sample('visits', 'eleanor'));
+
+  for (const [days, visitsLeft] of [
+    [39, 2],
+    [1, 1],
+  ]) {
+    await world.time.pass(days * DAY);
+    await priya.restart();
+    await world.time.pass(MINUTE);
+
+    expect(await priya.read('visits', day)).toHaveLength(visitsLeft);
+  }
+
+  expect([priya.isComplete(...own), priya.isComplete(...marias)]).toEqual([true, false]);
+
+  priya.show(...marias);
+  await world.time.pass(MINUTE);
+
+  expect([(await priya.read(...marias)).length, priya.isComplete(...marias)]).toEqual([1, true]);
+});
+
 test.for([0, 60])("a supervisor gets a client's latest dose, %i days old, once she opens her", async (days) => {
   const [dose] = await world.addOld('medAdmins', 'eleanor', days * DAY);
   const priya = await world.phoneOf('priya');
