@@ -32,12 +32,12 @@ export function useRecords(entity, query = {}) {
   const [failure, setFailure] = useState(null);
 
   useEffect(() => {
-    const { release, loaded } = dispatch(holdBuckets(names));
+    const { release, loaded } = dispatch(holdBuckets(names, select.only));
 
     loaded.catch((error) => error.code !== 'wiped' && setFailure(error));
 
     return release;
-  }, [dispatch, names]);
+  }, [dispatch, names, select]);
 
   useEffect(() => (asked ? dispatch(askFor(entity, asked, complete)) : undefined), [dispatch, entity, asked, complete]);
 

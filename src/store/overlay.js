@@ -4,7 +4,7 @@ import { includesOperation } from '#domain/revisions.js';
 import { currentOf } from '#src/storage/current-records.js';
 import { withChange } from '#src/sync/changes.js';
 
-function matcherFor(entity, { clientId, userId, from, to }) {
+export function matcherFor(entity, { clientId, userId, from, to }) {
   const dated = Boolean(entities[entity].period);
 
   return (record) =>

@@ -2,10 +2,11 @@ import { lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import map from 'lodash/map.js';
 
 import { entities } from '#domain/entities.js';
+import { extractName } from '#src/storage/bucket-cache.js';
 import { bucketsFor } from '#src/storage/bucket-names.js';
 import { gapsOf } from '#src/sync/coverage.js';
 
-import { itemsFor, visibleRecords } from './overlay.js';
+import { itemsFor, matcherFor, visibleRecords } from './overlay.js';
 
 const NONE = Object.freeze([]);
 const NO_MARKS = {};
@@ -38,18 +39,23 @@ function sharedRecords(entity, query, buckets, items, marks) {
 }
 
 // The selectors behind one query: its bucket names, its records (null until they are read), and whether they are all there.
+// `only` is the part of those buckets that a query for one client or worker needs.
 export function querySelectors(entity, query) {
+  const key = JSON.stringify(query);
   const names = stableList([selectUserId, (state) => state.local.catalog], (userId, catalog) =>
     bucketsFor(entity, query, userId, catalog),
   );
-  const buckets = stableList([names, (state) => state.local.buckets], (wanted, loaded) =>
-    wanted?.every((name) => loaded[name]) ? wanted.map((name) => loaded[name]) : null,
-  );
+  const buckets = stableList([names, (state) => state.local.buckets], (wanted, loaded) => {
+    const found = wanted?.map((name) => loaded[name] ?? loaded[extractName(name, key)]);
+
+    return found?.every(Boolean) ? found : null;
+  });
   const items = stableList([(state) => state.local.outbox.items], (all) => itemsFor(entity, query, all));
   const marks = (state) => (items(state).length > 0 ? state.local.outbox.marks : NO_MARKS);
 
   return {
     names,
+    only: query.clientId || query.userId ? { key, matches: matcherFor(entity, query) } : null,
     records: derived(
       [buckets, items, marks],
       (loaded, ...unsent) => loaded && sharedRecords(entity, query, loaded, ...unsent),
@@ -63,9 +69,9 @@ export function querySelectors(entity, query) {
 
 // Reads buckets into the store and keeps them there until `release` is called. Null names need the catalog first.
 export const holdBuckets =
-  (names) =>
+  (names, only) =>
   (dispatch, getState, { records }) => ({
-    release: records.retain(names ?? NONE),
+    release: records.retain(names ?? NONE, only),
     loaded: names ? records.load(names) : records.catalog(),
   });
 

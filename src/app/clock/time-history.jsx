@@ -65,7 +65,7 @@ export function TimeHistoryScreen({ navigation, route: { params = {} } }) {
 function ClientFilter({ userId, period, value, onChange }) {
   const { t } = useTranslation();
   const clients = useRecords('clients').records;
-  const visits = useRecords('visits', { userId, ...period }).records;
+  const visits = useRecords('visits', userId ? { userId, ...period } : null).records;
   const options = useMemo(() => {
     const names = new Map([
       ...visits.map((visit) => [visit.clientId, visit.clientName]),

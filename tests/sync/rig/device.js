@@ -24,7 +24,7 @@ export const NO_FAULTS = {
 
 // What useRecords does, without React.
 const readAsScreen = (select) => async (dispatch, getState) => {
-  const { release, loaded } = dispatch(holdBuckets(select.names(getState())));
+  const { release, loaded } = dispatch(holdBuckets(select.names(getState()), select.only));
 
   return loaded.then(() => select.records(getState()) ?? dispatch(readAsScreen(select))).finally(release);
 };
