@@ -1,14 +1,14 @@
 import min from 'lodash/min.js';
 import { useMemo } from 'react';
 
-import { addDays, DAY, instantOf } from '#domain/days.js';
+import { addDays, instantOf } from '#domain/days.js';
 import { openFollowUps } from '#domain/follow-ups.js';
 import { plannedReminders } from '#domain/reminders.js';
 import { roundSlots, turningPoints } from '#domain/round.js';
 import { DOSE_WINDOW } from '#domain/slot-status.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { useRecords } from '#src/hooks/use-records.js';
-import { useDayIn, useToday } from '#src/hooks/use-today.js';
+import { useToday } from '#src/hooks/use-today.js';
 
 import { chartClients } from './charts.js';
 import { useDoseRecords } from './use-dose-records.js';
@@ -24,9 +24,10 @@ export function RoundProvider({ children }) {
   const records = useDoseRecords({ ...days, margin: 0 });
   const addenda = useRecords('addenda', days);
   const scope = useRoundScope();
-  // Tomorrow's slots matter only to reminders, until the first of them can be due.
-  const to = useDayIn(scope.clockedIn ? DAY : DOSE_WINDOW);
   const { clients, orders, holds, entries, omissions, timezone } = records;
+  // Tomorrow's slots matter only to reminders, until the first of them can be due.
+  const lastHour = instantOf(days.to, '00:00', timezone) - DOSE_WINDOW;
+  const to = useNow(() => lastHour) >= lastHour || scope.clockedIn ? days.to : today;
   const midnight = instantOf(today, '00:00', timezone);
   const loading = records.loading || addenda.loading || scope.loading;
 

@@ -13,7 +13,7 @@ import { thinOut } from './thin-out.js';
 async function latestDoses({ server, records }, clientId, today) {
   const buckets = await records.load([
     'medOrders',
-    ...bucketsFor('medAdmins', { from: addDays(today, -1), to: today }),
+    ...bucketsFor('medAdmins', { from: addDays(today, -1), to: addDays(today, 1) }),
   ]);
   const [orders, ...days] = buckets.map((bucket) => bucket.records.filter((record) => record.clientId === clientId));
   // The last two days are already here, so an order given in them needs no query.

@@ -111,6 +111,7 @@ test('a round at a group home takes two taps a dose, offline, and its reminders 
   await phone.check('round');
   await remindedAt('08:00', '12:00');
   expect(JSON.stringify(await reminders())).not.toMatch(/Vance|Okafor|Lisinopril|Metformin/);
+  expect((await phone.controls()).reminders).toContainEqual(expect.objectContaining({ at: agency.time('08:00', 1) }));
   await phone.tap('All my clients');
   await remindedAt('08:00', '12:00', '17:00');
   await phone.tap('At this address');
@@ -147,6 +148,16 @@ test("last night's dose is still there after midnight, and does not use up today
   await phone.control('Lisinopril, Yesterday 11:00 PM, Given').waitFor();
   await phone.control('Lisinopril, 11:00 PM, Pending').waitFor();
   await expect.poll(() => agency.all('medAdmins')).toMatchObject([{ day: agency.day(-1), flags: ['lateDose'] }]);
+});
+
+test("tomorrow's midnight dose joins the round as it comes due", async () => {
+  const { signInAt } = await setUp({ times: ['00:00'], startDate: '2020-01-01' });
+  const phone = await signInAt('22:50');
+
+  await phone.control('Lisinopril, 12:00 AM, Overdue').waitFor();
+  await phone.set({ skippedMs: 10 * MINUTE });
+  await phone.control('Lisinopril, Tomorrow 12:00 AM, Due now').waitFor();
+  await phone.seesNo('Overdue');
 });
 
 test('a dose that differs needs a reason, and an unclear amount is asked about', async () => {

@@ -142,8 +142,15 @@ test("a supervisor's phone lets go of others' visits after 40 days, and fetches 
   expect([(await priya.read(...marias)).length, priya.isComplete(...marias)]).toEqual([1, true]);
 });
 
-test.for([0, 60])("a supervisor gets a client's latest dose, %i days old, once she opens her", async (days) => {
-  const [dose] = await world.addOld('medAdmins', 'eleanor', days * DAY);
+test.for([
+  ['today', [0]],
+  ['two months ago', [60]],
+  ["today and for tomorrow's first slot", [-1, 0]],
+])("a supervisor gets a client's latest doses, given %s, once she opens her", async ([, ages]) => {
+  const doses = [];
+
+  for (const days of ages) doses.push(...(await world.addOld('medAdmins', 'eleanor', days * DAY)));
+
   const priya = await world.phoneOf('priya');
   const query = ['medAdmins', { clientId: 'eleanor', current: true }];
 
@@ -152,7 +159,7 @@ test.for([0, 60])("a supervisor gets a client's latest dose, %i days old, once s
   priya.show(...query);
   await world.time.pass(MINUTE);
 
-  expect([await priya.read(...query), priya.isComplete(...query)]).toEqual([[dose], true]);
+  expect([await priya.read(...query), priya.isComplete(...query)]).toEqual([doses, true]);
 });
 
 test("a first sync whose first call gets no answer still leaves the agency's old incidents on the server", async () => {

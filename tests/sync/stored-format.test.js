@@ -43,6 +43,8 @@ test('format 1 opens with its account, records, outbox and drafts', async () => 
     agency: { timezone: 'America/New_York' },
   });
   expect(await read('clients')).toMatchObject([{ id: 'eleanor' }, { id: 'walter' }]);
+  // This bucket is stored in two parts.
+  expect(await read('locations')).toMatchObject([{ id: 'eleanor-home' }, { id: 'walter-home' }]);
   expect(await read('medAdmins', { clientId: 'eleanor', current: true })).toMatchObject([{ doseGiven: 10 }]);
   expect(await read('visits', { from: '2026-06-09', to: '2026-06-09' })).toMatchObject([
     { place: { label: 'Home' }, status: 'closed', sync: 'pending' },
