@@ -4,7 +4,7 @@ import { followUpAt, takesFollowUp } from './follow-ups.js';
 import { orderState, versionAt } from './order-versions.js';
 import { DOSE_WINDOW, isOpen, stands, statusOf } from './slot-status.js';
 
-// Yesterday's unrecorded dose leaves the round as today's comes due, so that the two are never offered together.
+// An unrecorded dose leaves the round as the next day's comes due, so that the two are never offered together.
 const CARRIED_FOR = DAY - DOSE_WINDOW;
 
 // About 30 metres: two pins dropped on one house.
@@ -13,9 +13,10 @@ const SAME_PLACE_DEGREES = 0.0003;
 /** Today's slots, with last night's that are open or were recorded today and tomorrow's that are already due. */
 export const roundSlots = (slots, { now, today, midnight }) =>
   slots.filter((slot) => {
-    if (slot.day >= today) return slot.day === today || now >= slot.scheduledAt - DOSE_WINDOW;
+    if (slot.day > today) return now >= slot.scheduledAt - DOSE_WINDOW;
+    if (isOpen(slot)) return now < slot.scheduledAt + CARRIED_FOR;
 
-    return isOpen(slot) ? now < slot.scheduledAt + CARRIED_FOR : (slot.entry ?? slot.omission)?.createdAt >= midnight;
+    return slot.day === today || (slot.entry ?? slot.omission)?.createdAt >= midnight;
   });
 
 /** Every instant at which the round changes by time alone. */
