@@ -1,4 +1,4 @@
-import { addDays, dayOf, monthOf, monthRange } from '../../../domain/days.js';
+import { addDays, dayOf, monthOf } from '../../../domain/days.js';
 import { chartSlots, DOSE_WINDOW, isOpen } from '../../../domain/slot-status.js';
 import { reviewItem, reviseReviewItem } from '../records/review-items.js';
 import { ofClientDays, ofClientSince, slotItemId } from './dose-records.js';
@@ -10,7 +10,7 @@ export async function openMissedAlert(unit, { orderId, slotId, day }) {
   const open = await unit.find('alerts', [
     ['status', '==', 'open'],
     // A slot that moved across midnight has its alert on another day.
-    ['day', '>=', monthRange(monthOf(addDays(day, -7))).from],
+    ['day', '>=', `${monthOf(addDays(day, -7))}-01`],
     ['recordId', '==', orderId],
   ]);
 
