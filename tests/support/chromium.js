@@ -19,7 +19,7 @@ export const findChromium = () =>
   );
 
 // No name resolves, so nothing can leave this computer.
-export const launchChromium = () =>
+export const launchChromium = (moreFlags = []) =>
   chromium.launch({
     executablePath: findChromium(),
     args: [
@@ -27,5 +27,6 @@ export const launchChromium = () =>
       `--disable-features=${UNWANTED.join()}`,
       '--disable-quic',
       `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${HOST}`,
+      ...moreFlags,
     ],
   });
