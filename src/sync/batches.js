@@ -10,11 +10,11 @@ const MOST_LOOKUPS = 19;
 // The rules judge a batch one write at a time, so a longer backlog arrives sooner through the function.
 const MOST_DIRECT_ITEMS = 20;
 
-// Gives the items to write straight to Firestore, and those for the function.
-export function splitByRoute(items, userId) {
+// Gives the items to write straight to Firestore, and those for the function. A write would bypass its earlier verdict.
+export function splitByRoute(items, userId, wasSubmitted) {
   const [direct, called] = partition(
     items,
-    ({ entity, record }) => entities[entity].direct && record.userId === userId,
+    (item) => entities[item.entity].direct && item.record.userId === userId && !wasSubmitted(item),
   );
 
   return direct.length > MOST_DIRECT_ITEMS ? [[], [...called, ...direct]] : [direct, called];

@@ -22,6 +22,8 @@ export function openOutbox(journal, { [MARKS]: storedMarks, ...contents }, onCha
   let marks = storedMarks === DAMAGED ? {} : (storedMarks ?? {});
   let lastSeq = keys.reduce((last, key) => Math.max(last, Number(key.slice(PREFIX.length))), 0);
   let saving = 0;
+  // Items that the function may have judged. One from an earlier run may have been sent just before the app was killed.
+  const submitted = new WeakSet(items);
 
   const snapshot = () => ({ items: Object.freeze(items), marks, unreadable });
 
@@ -41,6 +43,8 @@ export function openOutbox(journal, { [MARKS]: storedMarks, ...contents }, onCha
     isEmpty: () => items.length + saving + unreadable === 0,
     sendable: () => items.filter(({ opId }) => !marks[opId]?.refused),
     refused: () => items.filter(({ opId }) => marks[opId]?.refused),
+    wasSubmitted: (item) => submitted.has(item),
+    noteSubmitted: (some) => some.forEach((item) => submitted.add(item)),
     clearMarks: () => setMarks({}),
 
     async append(change) {

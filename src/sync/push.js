@@ -42,6 +42,9 @@ function withoutStuck(items, stuck) {
 async function callWith(context, items, { attempts, stuck }) {
   for (const planned of callBatches(items, attempts)) {
     const batch = withoutStuck(planned, stuck);
+
+    context.outbox.noteSubmitted(batch);
+
     const reply = await context.server.push(batch);
 
     await storeAnswers(context, batch, reply);
@@ -74,7 +77,7 @@ export async function push(context, { greet }) {
   const { outbox, server, userId } = context;
   const items = outbox.sendable();
   const attempts = outbox.snapshot().marks[items[0]?.opId]?.attempts ?? 0;
-  const [direct, called] = splitByRoute(items, userId);
+  const [direct, called] = splitByRoute(items, userId, outbox.wasSubmitted);
   const round = { attempts, stuck: new Set() };
   const unanswered = () => outbox.sendable().filter((item) => items.includes(item));
 

@@ -148,6 +148,27 @@ test("a deactivated worker's last work is held, her dose shows on its slot, and 
   expect(await phone.stored()).toEqual([]);
 });
 
+test.for([false, true])(
+  'a held note whose answer was lost stays held once its author is active again (restart: %s)',
+  async (restarts) => {
+    phone.set({ airplane: true });
+    await record('notes');
+    await world.changeMember(world.staff.maria, { active: false });
+    phone.onRequest = (kind, name, data) => (phone.faults.lostAnswers = Number(data?.items?.length > 0));
+    phone.set({ airplane: false });
+    await world.time.pass(MINUTE);
+
+    expect(await world.all('conflicts')).toMatchObject([{ kind: 'held' }]);
+
+    await world.changeMember(world.staff.maria, { active: true });
+    phone.onRequest = () => (phone.faults.lostAnswers = 0);
+    if (restarts) await phone.restart();
+    await world.time.pass(15 * MINUTE);
+
+    expect([await world.all('notes'), phone.status().pendingCount]).toEqual([[], 0]);
+  },
+);
+
 test('text past the limit is refused on the phone, before it is called saved', async () => {
   await expect(record('notes', { text: 'a'.repeat(limits.longText + 1) })).rejects.toThrow('validation:tooLong');
 

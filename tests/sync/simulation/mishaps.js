@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy.js';
 
-import { HOUR, MINUTE } from '#domain/days.js';
+import { addDays, dayOf, HOUR, MINUTE } from '#domain/days.js';
 import { decisionsFor } from '#domain/review.js';
 import { decideReview } from '#functions/review/decide-review.js';
 
@@ -34,7 +34,6 @@ export const mishaps = {
   airplane: ({ device }) => device.set({ airplane: true }),
   silence: ({ device }) => device.set({ silentNetwork: true }),
   background: ({ device }) => device.set({ background: true }),
-  wrongClock: ({ device, world }) => device.set({ clockOffsetMs: world.random.between(-14 * HOUR, 14 * HOUR) }),
   loseAnswers: fault((random) => ({ lostAnswers: random.pick([0.1, 0.6]) })),
   // A function may run for a minute, and an import for two.
   slowCommits: fault((random) => ({ commitLagMs: random.between(1000, 2 * MINUTE) })),
@@ -42,6 +41,15 @@ export const mishaps = {
   killAtWrite: fault((random) => ({ writesUntilKill: random.between(1, 12), lastWriteLands: random.chance(0.5) })),
   restart: ({ device }) => device.restart(),
   changeUser: ({ device, world }) => device.signIn(someone(world)),
+
+  // The round is always on screen or behind it, and asks for yesterday by whatever the clock now says.
+  wrongClock({ device, world }) {
+    device.set({ clockOffsetMs: world.random.between(-14 * HOUR, 14 * HOUR) });
+
+    const close = device.show('medAdmins', { from: addDays(dayOf(device.now(), world.server.agency.timezone), -1) });
+
+    close();
+  },
 
   // Long enough for doses to lock.
   async overnight({ devices, world }) {
