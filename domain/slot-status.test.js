@@ -62,17 +62,18 @@ test.each([
   expect(chart(some).map((slot) => statusOf(slot, at(12)))).toEqual(expected);
 });
 
-test('the round carries yesterday’s open dose until today’s is due, and takes tomorrow’s once it is', () => {
+test('the round carries an open dose until the next day’s is due, and never offers the two together', () => {
   const slots = chart({ orders: [orderOf({ times: ['00:30', '08:00'] })], from: '2026-06-01', to: '2026-06-03' });
   const hoursAt = (hours) =>
     roundSlots(slots, { now: at(hours), today: TODAY, midnight: at(0) }).map(
       ({ scheduledAt }) => (scheduledAt - at(0)) / HOUR,
     );
 
-  expect([6.9, 7, 23.5].map(hoursAt)).toEqual([
+  expect([6.9, 7, 23.4, 23.5].map(hoursAt)).toEqual([
     [-16, 0.5, 8],
     [0.5, 8],
-    [0.5, 8, 24.5],
+    [0.5, 8],
+    [8, 24.5],
   ]);
 });
 
