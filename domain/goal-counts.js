@@ -5,7 +5,7 @@ import merge from 'lodash/merge.js';
 import omitBy from 'lodash/omitBy.js';
 import pickBy from 'lodash/pickBy.js';
 
-import { dayOf, daysBetween } from './days.js';
+import { DAY, dayOf, daysBetween } from './days.js';
 import { countsBy, countTrials } from './goal-rates.js';
 
 // Home shows 30 days. The rest allows for time zones and for a phone whose clock is behind.
@@ -27,6 +27,7 @@ export function withTrialsCounted(record, trials, now) {
     id: goalId,
     clientId,
     byWorker: omitBy(mapValues(merge({}, record?.byWorker, counted), recent), isEmpty),
+    mattersUntil: now + COUNTED_DAYS * DAY,
     updatedAt: Math.max(now, (record?.updatedAt ?? 0) + 1),
     deleted: false,
   };

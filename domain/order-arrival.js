@@ -1,7 +1,6 @@
 import uniq from 'lodash/uniq.js';
 
 import { CLOCK_TOLERANCE } from './arrival-flags.js';
-import { DAY, LAST_DAY } from './days.js';
 import { slotsBetween } from './dose-slots.js';
 import { onlyAppends, withStop, withVersion } from './order-versions.js';
 
@@ -41,12 +40,3 @@ export function withLostVersions(order, lost, { now, timezone }) {
 
 /** Every time of day at which an order has ever had a dose. The server keeps it on the order, to find what is due by it. */
 export const doseTimesOf = (versions) => uniq(versions.flatMap(({ times }) => times));
-
-/** An instant after which an order neither runs nor has a slot, in any zone. The server keeps it, to pass old orders by. */
-export function orderMattersUntil(versions) {
-  if (versions.length === 0) return 0;
-
-  const { effectiveFrom, endDate, stopped } = versions.at(-1);
-
-  return Math.max(effectiveFrom, stopped ? 0 : Date.parse(endDate ?? LAST_DAY) + 2 * DAY);
-}

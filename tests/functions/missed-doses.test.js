@@ -1,5 +1,6 @@
 import { expect, test, vi } from 'vitest';
 
+import { DAY, HOUR } from '#domain/days.js';
 import { sweepAgency } from '#functions/missed-doses/sweep.js';
 import { firestoreDatabase } from '#functions/records/database.js';
 import { eveningAgency, onSlot } from '#tests/support/medications.js';
@@ -76,4 +77,22 @@ test('a missed dose is raised although its order is archived before the sweep re
   expect(await agency.all('alerts')).toMatchObject([
     { flags: ['missedDose'], slot: { scheduledAt: agency.time('08:00') } },
   ]);
+});
+
+test('a missed dose is raised although its client is archived first, and after that no sweep reads her orders', async () => {
+  const agency = await eveningAgency();
+  const order = await agency.add('medOrders', { startDate: agency.day() });
+  const database = firestoreDatabase(db);
+  const sweepAt = (now) => sweepAgency({ database, agency, now });
+
+  await sweepAt(agency.time('08:30'));
+  await agency.edit('clients', await agency.get('clients', order.clientId), { archived: true });
+  await sweepAt(agency.time('23:59') + 3 * HOUR);
+  expect(await agency.all('alerts')).toMatchObject([{ slot: { scheduledAt: agency.time('08:00') } }]);
+
+  const find = vi.spyOn(database, 'find');
+
+  await sweepAt(agency.time('10:00') + DAY);
+  expect(find).toHaveBeenCalled();
+  expect(find.mock.settledResults.flatMap(({ value }) => value)).toEqual([]);
 });

@@ -2,7 +2,15 @@ import xor from 'lodash/xor.js';
 
 import { withClients } from '../../../domain/access.js';
 import { archivedPeriodsOf } from '../../../domain/clients.js';
+import { ENDS_WITH_CLIENT, mattersUntil } from '../../../domain/matters-until.js';
 import { recheckWaiverDates } from './waiver-notes.js';
+
+async function noteArchiving(unit, client, annotate) {
+  for (const entity of ENDS_WITH_CLIENT) {
+    for (const record of await unit.find(entity, [['clientId', '==', client.id]]))
+      await annotate(unit, entity, record, { mattersUntil: mattersUntil(entity, record, client) });
+  }
+}
 
 export const clientRules = {
   // Caregivers see neither an archiving nor a restoring before it arrives, so that is when each counts from.
@@ -14,6 +22,7 @@ export const clientRules = {
 
   async after(unit, client, { before, annotate }) {
     await recheckWaiverDates(unit, client, { before, annotate });
+    if (before && before.archived !== client.archived) await noteArchiving(unit, client, annotate);
 
     // The rules read a worker's clientIds, so they change in the same transaction as the client's programs.
     for (const programId of xor(before?.programIds, client.programIds)) {

@@ -1,15 +1,14 @@
 import { createHash } from 'node:crypto';
 
-import { addDays, DAY, dayOf } from '../../../domain/days.js';
+import { addDays, dayOf } from '../../../domain/days.js';
+import { weekBound } from '../../../domain/matters-until.js';
 import { findByDay } from '../records/unit-of-work.js';
-
-const WEEK = 7 * DAY;
 
 // A client's holds or orders, but for those that ended before an instant. It is rounded down so that the hundreds of doses
 // in one push share a few queries.
 export const ofClientSince = (unit, entity, clientId, at) =>
   unit.find(entity, [
-    ['mattersUntil', '>=', at - (at % WEEK)],
+    ['mattersUntil', '>=', weekBound(at)],
     ['clientId', '==', clientId],
   ]);
 

@@ -1,10 +1,9 @@
 import { isSupervisor } from '../../../domain/access.js';
 import { holdAt, holdPeriods, needsSupervisor } from '../../../domain/holds.js';
+import { OPEN_ENDED } from '../../../domain/matters-until.js';
 import { DOSE_WINDOW } from '../../../domain/slot-status.js';
 import { ofClientSince, reflagDosesSince } from './dose-records.js';
 import { closeAlert, resweep } from './missed-doses.js';
-
-const OPEN_ENDED = Number.MAX_SAFE_INTEGER;
 
 // A hold never matters for longer than its endings do, so a query that finds it finds them too.
 async function noteEnd(unit, holdId, annotate) {
@@ -45,7 +44,10 @@ export const holdRules = {
   flags: ({ kind, startAt, createdAt }) =>
     kind === 'away' && createdAt - startAt > DOSE_WINDOW ? ['awayDatedBack'] : [],
 
-  stamp: ({ endsHoldId, startAt, endAt }) => ({ mattersUntil: endsHoldId ? startAt : (endAt ?? OPEN_ENDED) }),
+  // An ending that arrives late is live at first, since its phone hears only afterwards that the hold no longer is.
+  stamp: ({ endsHoldId, startAt, endAt }, gathered, { now }) => ({
+    mattersUntil: endsHoldId ? Math.max(startAt, now) : (endAt ?? OPEN_ENDED),
+  }),
 
   // A hold is often entered after it began, and an ending after the client came back.
   async after(unit, { id, clientId, orderId, endsHoldId, startAt }, { annotate }) {

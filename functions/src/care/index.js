@@ -1,3 +1,4 @@
+import { mattersUntil } from '../../../domain/matters-until.js';
 import { clientRules } from './clients.js';
 import { doseRules, omissionRules } from './doses.js';
 import { holdRules } from './holds.js';
@@ -20,6 +21,11 @@ import { waiverNoteRules } from './waiver-notes.js';
 export const careRules = {
   clients: clientRules,
   incidents: { flags: ({ injury }) => (injury ? ['injury'] : []) },
+
+  goals: {
+    gather: (unit, { clientId }) => unit.get('clients', clientId),
+    stamp: (goal, client) => ({ mattersUntil: mattersUntil('goals', goal, client) }),
+  },
 
   medOrders: orderRules,
   medAdmins: doseRules,

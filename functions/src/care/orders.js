@@ -1,10 +1,13 @@
-import { doseTimesOf, orderMattersUntil, versionsOnArrival, withLostVersions } from '../../../domain/order-arrival.js';
+import { mattersUntil } from '../../../domain/matters-until.js';
+import { doseTimesOf, versionsOnArrival, withLostVersions } from '../../../domain/order-arrival.js';
 import { asStated, onlyAppends } from '../../../domain/order-versions.js';
 import { reflagDosesSince } from './dose-records.js';
 import { sweepAhead } from './missed-doses.js';
 import { noteSameDrug } from './same-drug.js';
 
 export const orderRules = {
+  gather: (unit, { clientId }) => unit.get('clients', clientId),
+
   refusal: (unit, { before, after }) => !onlyAppends(before?.versions, after.versions) && 'notAllowed',
 
   adopt: (current, changes, { now, agency }) =>
@@ -12,10 +15,14 @@ export const orderRules = {
       ? { ...changes, versions: withLostVersions(current, changes.versions, { now, timezone: agency.timezone }) }
       : changes,
 
-  stamp(order, gathered, { before, now, agency }) {
+  stamp(order, client, { before, now, agency }) {
     const versions = versionsOnArrival(order, before, { now, timezone: agency.timezone });
 
-    return { versions, doseTimes: doseTimesOf(order.versions), mattersUntil: orderMattersUntil(versions) };
+    return {
+      versions,
+      doseTimes: doseTimesOf(order.versions),
+      mattersUntil: mattersUntil('medOrders', { versions }, client),
+    };
   },
 
   async after(unit, order, { before, annotate }) {

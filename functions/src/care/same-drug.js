@@ -1,8 +1,8 @@
-import pick from 'lodash/pick.js';
 import sortBy from 'lodash/sortBy.js';
 
 import { DAY } from '../../../domain/days.js';
 import { limitReachDays, LONGEST_REACH_DAYS } from '../../../domain/dose-limits.js';
+import { orderMattersUntil } from '../../../domain/matters-until.js';
 import { ordersOfDrug } from '../../../domain/same-drug.js';
 import { ofClientDays } from './dose-records.js';
 
@@ -11,7 +11,10 @@ export async function noteSameDrug(unit, clientId, annotate) {
   const orders = await unit.find('medOrders', [['clientId', '==', clientId]]);
 
   for (const order of orders) {
-    const others = sortBy(ordersOfDrug(order, orders).slice(1), 'id').map((other) => pick(other, 'id', 'mattersUntil'));
+    const others = sortBy(ordersOfDrug(order, orders).slice(1), 'id').map(({ id, versions }) => ({
+      id,
+      mattersUntil: orderMattersUntil(versions),
+    }));
 
     await annotate(unit, 'medOrders', order, { sameDrug: others.length > 0 ? others : null });
   }
