@@ -18,13 +18,15 @@ import { waiverNoteSchema } from './schemas/waiver.js';
  * parents      fields that name another record of the same client
  * readers      who reads it besides supervisors: all 'members', those assigned to its 'client', or 'nobody'
  * ownField     the field by which a worker reads her own, whatever her assignments
- * period       a bucket on the phone holds a 'day' or a 'week'; without one, all of it is kept together
+ * period       a bucket on the phone holds a 'day' or a 'week'; without one, it holds records of every age
  * splitBy      buckets are also split by 'client', or into the worker's 'own' and the rest
  * keepDays     how far back a phone downloads for the clients it follows
  * agencyDays   how far back a supervisor downloads for the whole agency; null for only the clients she follows
- * current      what is kept at hand whatever its age: the 'open' ones, or each order's 'latest' doses
+ * current      what is kept at hand whatever its age: the 'open' ones, each order's 'latest' doses, or the 'live' ones
+ *              by `mattersUntil`
  */
 const setUp = { owner: 'agency', edits: 'latest', readers: 'client', keepDays: Infinity, agencyDays: Infinity };
+const carePlan = { ...setUp, splitBy: 'client', current: 'live' };
 const care = { owner: 'author', edits: 'none', readers: 'client', period: 'day', keepDays: 35, agencyDays: null };
 const review = { owner: 'server', readers: 'nobody', period: 'week', keepDays: 35, agencyDays: 0, current: 'open' };
 
@@ -33,10 +35,10 @@ export const entities = {
   programs: { ...setUp, schema: programSchema, readers: 'members' },
   clients: { ...setUp, schema: clientSchema, guarded: ['allergies'] },
   locations: { ...setUp, schema: locationSchema },
-  medOrders: { ...setUp, schema: orderSchema, edits: 'kept' },
-  goals: { ...setUp, schema: goalSchema },
+  medOrders: { ...carePlan, schema: orderSchema, edits: 'kept' },
+  goals: { ...carePlan, schema: goalSchema },
   holds: {
-    ...setUp,
+    ...carePlan,
     schema: holdSchema,
     owner: 'author',
     edits: 'none',
@@ -83,7 +85,7 @@ export const entities = {
   },
   incidents: { ...care, schema: incidentSchema, edits: 'latest', history: true, period: 'week', agencyDays: 35 },
   goalTrials: { ...care, schema: trialSchema, edits: 'latest', direct: true, parents: { goalId: 'goals' } },
-  goalCounts: { ...setUp, owner: 'server', readers: 'nobody' },
+  goalCounts: { ...carePlan, owner: 'server', readers: 'nobody', agencyDays: 0 },
   waiverNotes: { ...care, schema: waiverNoteSchema, parents: { visitId: 'visits' }, period: 'week' },
   addenda: {
     ...care,

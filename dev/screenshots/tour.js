@@ -23,7 +23,12 @@ export async function tourOf(all, caregiverId) {
   const visit = key(newest(visits.filter(({ userId, outAt }) => userId === caregiverId && outAt)));
   const dose = newest(doses.filter(({ userId, slotId }) => userId === caregiverId && slotId));
   const tomorrow = addDays(dayOf(Date.now(), TIMEZONE), 1);
-  const slot = { orderId: dose.orderId, slotId: dose.slotId.replace(dose.day, tomorrow), day: tomorrow };
+  const slot = {
+    clientId: dose.clientId,
+    orderId: dose.orderId,
+    slotId: dose.slotId.replace(dose.day, tomorrow),
+    day: tomorrow,
+  };
   const screen = (name, params) => ({ name, params });
   const tab = (name) => ({ name, within: routes.tabs });
   const profileTab = (name) => ({ name, params: { clientId }, within: routes.client });

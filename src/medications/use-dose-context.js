@@ -8,10 +8,9 @@ import { useRecords } from '#src/hooks/use-records.js';
 import { useDoseRecords } from './use-dose-records.js';
 
 /** What the dose checks need around one order and day. Each order's latest doses are included, however old. */
-export function useDoseContext(orderId, day) {
-  const found = useRecord('medOrders', { id: orderId });
+export function useDoseContext({ clientId, orderId, day }) {
+  const found = useRecord('medOrders', { id: orderId, clientId });
   const order = found.record;
-  const clientId = order?.clientId;
   const margin = order ? limitReachDays([order]) + 1 : 0;
   const records = useDoseRecords({ clientId, from: day, to: day, margin, skip: !order });
   const latest = useRecords('medAdmins', order ? { clientId, current: true } : null);

@@ -4,12 +4,14 @@ import { routes } from '#src/navigation/routes.js';
 
 export const entryParams = ({ id, day, clientId }) => ({ id, day, clientId });
 
+export const slotParams = ({ id, orderId, clientId, day }) => ({ slotId: id, orderId, clientId, day });
+
 /** Opens a slot's entry, or the form for one that has none. */
 export function useOpenSlot() {
   const navigation = useNavigation();
 
-  return ({ id, orderId, day, entry }) =>
-    entry
-      ? navigation.navigate(routes.dose, entryParams(entry))
-      : navigation.navigate(routes.administration, { orderId, slotId: id, day });
+  return (slot) =>
+    slot.entry
+      ? navigation.navigate(routes.dose, entryParams(slot.entry))
+      : navigation.navigate(routes.administration, slotParams(slot));
 }

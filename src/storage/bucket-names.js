@@ -6,6 +6,9 @@ import { entities } from '#domain/entities.js';
 // Up to this many days, a query's buckets are named outright. Beyond it, or without ends, they are looked up.
 const MOST_NAMED_DAYS = 400;
 
+// Clients whose ids begin alike share an undated bucket, which spares a large agency thousands of small writes.
+const SHARED_ID_LENGTH = 2;
+
 // A bucket is named after its first day. A worker's own visits are few, so they go by the week whatever the others' do.
 const firstDayOf = (entity, holder, day) =>
   holder === 'own' || entities[entity].period === 'week' ? startOfWeek(day, 1) : day;
@@ -13,7 +16,7 @@ const firstDayOf = (entity, holder, day) =>
 export function bucketOf(entity, record, userId) {
   const { period, splitBy } = entities[entity];
 
-  if (!period) return entity;
+  if (!period) return splitBy ? `${entity}/${record.clientId.slice(0, SHARED_ID_LENGTH)}` : entity;
 
   const others = splitBy === 'client' ? record.clientId : 'all';
   const holder = splitBy === 'own' && record.userId === userId ? 'own' : others;
@@ -30,6 +33,8 @@ export const entityOfBucket = (name) => name.split(/[./]/)[0];
 export const isBucketName = (key) => !key.includes('#') && Object.hasOwn(entities, entityOfBucket(key));
 
 function lookUp(catalog, entity, { clientId, from = FIRST_DAY, to = LAST_DAY }, onlyOwn) {
+  if (!entities[entity].period) return catalog.filter((name) => name.startsWith(`${entity}/`));
+
   const split = onlyOwn ? 'own' : entities[entity].splitBy === 'client' && clientId;
   const prefix = split ? `${entity}/${split}/` : `${entity}/`;
 
@@ -46,7 +51,7 @@ export function bucketsFor(entity, query, userId, catalog) {
   const { clientId, from, to } = query;
 
   if (query.current) return [currentBucketOf(entity, clientId)];
-  if (!period) return [entity];
+  if (!period && (!splitBy || clientId)) return [bucketOf(entity, query)];
 
   const named = from && to && daysBetween(from, to) <= MOST_NAMED_DAYS && (splitBy !== 'client' || clientId);
 

@@ -1,6 +1,9 @@
 import chunk from 'lodash/chunk.js';
+import difference from 'lodash/difference.js';
 import groupBy from 'lodash/groupBy.js';
+import isEmpty from 'lodash/isEmpty.js';
 import isEqual from 'lodash/isEqual.js';
+import map from 'lodash/map.js';
 import omitBy from 'lodash/omitBy.js';
 import unionBy from 'lodash/unionBy.js';
 import zip from 'lodash/zip.js';
@@ -32,7 +35,7 @@ export async function openRecordStore(shelf, { userId, mayKeep, onChange, onDama
 
     await shelf.write(values);
 
-    const added = catalog ? updates.map(({ bucket }) => bucket.name).filter((name) => !catalog.includes(name)) : [];
+    const added = catalog ? difference(map(updates, 'bucket.name'), catalog) : [];
 
     cache.put(updates.map(({ bucket }) => bucket));
     if (added.length > 0) onChange({ catalog: (catalog = [...catalog, ...added]) });
@@ -91,12 +94,15 @@ export async function openRecordStore(shelf, { userId, mayKeep, onChange, onDama
     const wanted = held.filter((record) => keepsCurrent(progress.scope, entity, record));
     const groups = groupBy(wanted, (record) => currentBucketOf(entity, record.clientId));
 
-    return (await load(Object.keys(groups))).flatMap((bucket) => {
-      const before = new Map(bucket.records.map((record) => [record.id, record]));
-      const records = currentOf(entity, unionBy(groups[bucket.name], bucket.records, 'id'));
-      const differs = (record) => !before.has(record.id) || isNewerCopy(record, before.get(record.id));
+    return (await load(Object.keys(groups))).map((bucket) => {
+      const before = new Set(bucket.records);
+      const records = currentOf(entity, unionBy(groups[bucket.name], bucket.records, 'id'), progress.serverTime);
+      const staying = new Set(records.map(({ id }) => id));
+      const arriving = records.filter((record) => !before.has(record));
 
-      return records.length !== before.size || records.some(differs) ? [refill(bucket, records)] : [];
+      return bucket.records.every(({ id }) => staying.has(id))
+        ? upsert(bucket, arriving, isNewerCopy)
+        : refill(bucket, records);
     });
   }
 
@@ -109,7 +115,7 @@ export async function openRecordStore(shelf, { userId, mayKeep, onChange, onDama
     const results = buckets.map((bucket) => upsert(bucket, groups[bucket.name], isNewerCopy));
     const held = results.flatMap((result) => result.held);
 
-    return [...results.filter(({ bucket }, index) => bucket !== buckets[index]), ...(await mergeCurrent(entity, held))];
+    return [...results, ...(await mergeCurrent(entity, held))].filter(({ values }) => !isEmpty(values));
   }
 
   async function listBuckets() {

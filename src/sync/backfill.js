@@ -12,7 +12,7 @@ import { thinOut } from './thin-out.js';
 
 async function latestDoses({ server, records }, clientId, today) {
   const buckets = await records.load([
-    'medOrders',
+    ...bucketsFor('medOrders', { clientId }),
     ...bucketsFor('medAdmins', { from: addDays(today, -1), to: addDays(today, 1) }),
   ]);
   const [orders, ...days] = buckets.map((bucket) => bucket.records.filter((record) => record.clientId === clientId));
@@ -27,12 +27,12 @@ async function latestDoses({ server, records }, clientId, today) {
 // Pages are stored with the place that they reached, so an interrupted download goes on from there.
 async function downloadPages(context, job, today) {
   const { server, records } = context;
-  const { scope, resume } = records.progress();
+  const { scope, resume, serverTime } = records.progress();
   const key = JSON.stringify(job);
   const byOrder = job.current && entities[job.entity].current === 'latest';
   const found = await (byOrder
     ? latestDoses(context, job.holders[0], today)
-    : findPages(server, jobQuery(job), resume[key]));
+    : findPages(server, jobQuery(job, serverTime), resume[key]));
 
   await records.merge({ [job.entity]: found.records }, (progress) => {
     // A purge or a damaged bucket in the meantime may have taken the earlier pages.

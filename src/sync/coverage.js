@@ -38,7 +38,9 @@ function holdersOf(entity, query, scope, userId) {
 
 // What is missing before a query's answer is whole: [{ entity, current, holder, from, to }].
 export function gapsOf({ scope, coverage }, userId, entity, query) {
-  const current = Boolean(query.current);
+  // Only a whole agency's live records are worth fetching apart from the rest.
+  const comesWhole = entities[entity].current === 'live' && (query.clientId || !isAgencyWide(entity, scope));
+  const current = Boolean(query.current) && !comesWhole;
   const dated = entities[entity].period && !current;
   const covered = coverage[kindOf(entity, current)] ?? {};
   const asked = [(dated && query.from) || FIRST_DAY, (dated && query.to) || LAST_DAY];

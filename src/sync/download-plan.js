@@ -4,6 +4,7 @@ import uniq from 'lodash/uniq.js';
 
 import { addDays, FIRST_DAY, LAST_DAY } from '#domain/days.js';
 import { entities } from '#domain/entities.js';
+import { liveFrom } from '#domain/matters-until.js';
 import { MOST_IN_VALUES } from '#domain/query.js';
 import { LATEST_DOSES } from '#src/storage/current-records.js';
 
@@ -11,6 +12,11 @@ import { AGENCY, gapsOf } from './coverage.js';
 import { isAgencyWide, ownFilter } from './streams.js';
 
 const FIRST_DAYS = 2;
+
+// What is no longer live comes last, since nothing needs it until its client is opened.
+const NO_LONGER_LIVE = Object.entries(entities).flatMap(([entity, { current, agencyDays }]) =>
+  current === 'live' && agencyDays ? [[entity, {}]] : [],
+);
 
 const isClient = (holder) => holder !== AGENCY && !holder.startsWith('@');
 
@@ -22,9 +28,12 @@ function standingWants({ scope, userId, today }, mostDays) {
   const rows = Object.entries(entities);
 
   return [
-    rows.flatMap(([entity, { agencyDays }]) =>
-      isAgencyWide(entity, scope) && agencyDays ? [[entity, since(agencyDays)]] : [],
-    ),
+    rows.flatMap(([entity, { agencyDays, current }]) => {
+      if (!isAgencyWide(entity, scope)) return [];
+      if (current === 'live') return [[entity, { current: true }]];
+
+      return agencyDays ? [[entity, since(agencyDays)]] : [];
+    }),
     rows.flatMap(([entity, { keepDays, ownField, splitBy, current }]) => [
       [entity, { followed: true, ...since(keepDays) }],
       ...(ownField ? [[entity, { userId, ...since(splitBy === 'own' ? Infinity : keepDays) }]] : []),
@@ -68,14 +77,27 @@ export function downloadStages(progress, { userId, today, asked }) {
     asked,
     [['medAdmins', { current: true }]],
     ...standingWants({ scope, userId, today }, Infinity),
+    NO_LONGER_LIVE,
   ].map(jobsFor);
 }
 
-export function jobQuery({ entity, current, holders, from, to }) {
+// Pages come in the order of their buckets where they can, so that each bucket is written once.
+function pageOrder({ entity, current, holders }) {
+  const row = entities[entity];
+
+  if (current) return row.current === 'live' ? 'mattersUntil' : undefined;
+  if (row.period) return 'day';
+
+  return row.splitBy && holders[0] === AGENCY ? 'clientId' : undefined;
+}
+
+export function jobQuery(job, serverTime) {
+  const { entity, current, holders, from, to } = job;
+  const isLive = entities[entity].current === 'live';
   const where = [
     isClient(holders[0]) && ['clientId', 'in', holders],
     holders[0].startsWith('@') && ownFilter(entity, holders[0].slice(1)),
-    current && ['status', '==', 'open'],
+    current && (isLive ? ['mattersUntil', '>=', liveFrom(serverTime)] : ['status', '==', 'open']),
     from > FIRST_DAY && ['day', '>=', from],
     to < LAST_DAY && ['day', '<=', to],
   ];
@@ -83,7 +105,7 @@ export function jobQuery({ entity, current, holders, from, to }) {
   return {
     collection: entity,
     where: where.filter(Boolean),
-    orderBy: entities[entity].period && !current ? 'day' : undefined,
+    orderBy: pageOrder(job),
   };
 }
 

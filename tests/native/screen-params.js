@@ -13,7 +13,7 @@ export function screenParams({ agency, today, caregivers: [caregiver], cases, re
       ['id', 'day', 'clientId'],
     );
   const { id: slotId, orderId } = orders.flatMap((order) => orderSlotsOn(order, today, agency.timezone)).at(-1);
-  const slot = { orderId, slotId, day: today };
+  const slot = { clientId, orderId, slotId, day: today };
 
   return {
     [routes.visit]: latest('visits'),

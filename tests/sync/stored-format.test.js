@@ -45,6 +45,12 @@ test('format 1 opens with its account, records, outbox and drafts', async () => 
   expect(await read('clients')).toMatchObject([{ id: 'eleanor' }, { id: 'walter' }]);
   // This bucket is stored in two parts.
   expect(await read('locations')).toMatchObject([{ id: 'eleanor-home' }, { id: 'walter-home' }]);
+
+  for (const [entity, kind] of Object.entries({ medOrders: 'order', goals: 'goal', holds: 'hold' })) {
+    expect(await read(entity, { clientId: 'walter' })).toMatchObject([{ id: `walter-${kind}` }]);
+    expect(await read(entity, { current: true })).toMatchObject([{ id: `eleanor-${kind}` }, { id: `walter-${kind}` }]);
+  }
+
   expect(await read('medAdmins', { clientId: 'eleanor', current: true })).toMatchObject([{ doseGiven: 10 }]);
   expect(await read('visits', { from: '2026-06-09', to: '2026-06-09' })).toMatchObject([
     { place: { label: 'Home' }, status: 'closed', sync: 'pending' },

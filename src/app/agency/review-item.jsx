@@ -50,7 +50,7 @@ function OpenItem({ item, navigation }) {
   };
   const openRecord = () =>
     item.slot
-      ? navigation.navigate(routes.administration, { orderId: id, slotId: item.slot.id, day })
+      ? navigation.navigate(routes.administration, { clientId, orderId: id, slotId: item.slot.id, day })
       : open(entity, record);
   const leave = () => navigation.isFocused() && navigation.goBack();
 

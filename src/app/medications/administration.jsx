@@ -20,6 +20,7 @@ import { useFormat } from '#src/hooks/use-format.js';
 import { useServices } from '#src/hooks/use-services.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { useDoseForm } from '#src/medications/use-dose-form.js';
+import { slotParams } from '#src/medications/use-open-slot.js';
 import { routes } from '#src/navigation/routes.js';
 import { makeStyles } from '#src/theme/make-styles.js';
 
@@ -47,7 +48,7 @@ function AdministrationForm({ context, slot }) {
   const refusing = entry.status === 'refused';
   const when = slot ? whenLabel(format, slot.scheduledAt, today) : t('medications:asNeeded.title');
   const earlier = slot?.entries.filter(({ id }) => id !== entry.id) ?? [];
-  const explain = () => navigation.replace(routes.omission, { orderId: slot.orderId, slotId: slot.id, day: slot.day });
+  const explain = () => navigation.replace(routes.omission, slotParams(slot));
 
   function setStatus(status) {
     form.setValue('status', status, { shouldDirty: true });

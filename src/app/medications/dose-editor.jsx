@@ -47,7 +47,7 @@ export function DoseEditorScreen({ route: { params } }) {
   return (
     <WithOriginal entity="medAdmins" params={params} title={title}>
       {(original) => (
-        <WithDose day={original.day} orderId={original.orderId} title={title}>
+        <WithDose clientId={original.clientId} day={original.day} orderId={original.orderId} title={title}>
           {({ context }) => <DoseEditor context={context} original={original} />}
         </WithDose>
       )}

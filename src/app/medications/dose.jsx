@@ -75,7 +75,7 @@ function Dose({ entry, context }) {
   const navigation = useNavigation();
   const today = useToday();
   const { locked, mayChange } = doseRights(useAccount().user, entry, useNow());
-  const { orderId, slotId, day, voided } = entry;
+  const { clientId, orderId, slotId, day, voided } = entry;
   const others = context.entries.filter((other) => slotId && other.slotId === slotId && other.id !== entry.id);
   const mayStillGive = slotId && !voided && !locked && leadingEntry([entry, ...others]).status === 'refused';
   const urgent = needsOnCall(entry, context);
@@ -93,7 +93,7 @@ function Dose({ entry, context }) {
           icon="pill"
           title={t('medications:dose.takenLater')}
           variant="outline"
-          onPress={() => navigation.replace(routes.administration, { orderId, slotId, day })}
+          onPress={() => navigation.replace(routes.administration, { clientId, orderId, slotId, day })}
         />
       ) : null}
       <FollowUpSection entry={entry} today={today} />
@@ -123,7 +123,7 @@ export function DoseScreen({ route: { params } }) {
   const title = t('medications:dose.title');
 
   return entry ? (
-    <WithDose key={entry.id} day={entry.day} orderId={entry.orderId} title={title}>
+    <WithDose key={entry.id} clientId={entry.clientId} day={entry.day} orderId={entry.orderId} title={title}>
       {({ context }) => <Dose context={context} entry={entry} />}
     </WithDose>
   ) : (

@@ -7,6 +7,7 @@ import { useFormat } from '#src/hooks/use-format.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { useRecord } from '#src/hooks/use-record.js';
 import { useRecords } from '#src/hooks/use-records.js';
+import { slotParams } from '#src/medications/use-open-slot.js';
 import { useUnrecordedDoses } from '#src/medications/use-unrecorded-doses.js';
 import { routes } from '#src/navigation/routes.js';
 
@@ -29,7 +30,7 @@ export function useLooseEnds({ id, clientId, day, inAt }) {
     icon: 'pill',
     title: `${slot.version.drugName}, ${format.time(slot.scheduledAt)}`,
     route: routes.administration,
-    params: { orderId: slot.orderId, slotId: slot.id, day: slot.day },
+    params: slotParams(slot),
   }));
   const note = {
     id: 'waiverNote',

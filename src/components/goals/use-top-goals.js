@@ -15,8 +15,10 @@ export function useTopGoals(userId) {
   const { isSupervisor } = useAccount();
   const { from, to } = periods.last30(useToday());
   const clients = useRecords('clients');
-  const goals = useRecords('goals');
-  const { records, ...state } = useRecords(...(isSupervisor ? ['goalCounts'] : ['goalTrials', { from, to, userId }]));
+  const goals = useRecords('goals', { current: true });
+  const { records, ...state } = useRecords(
+    ...(isSupervisor ? ['goalCounts', { current: true }] : ['goalTrials', { from, to, userId }]),
+  );
   const { loading, complete, downloading } = jointState([clients, goals, state]);
 
   const rows = useMemo(() => {

@@ -11,6 +11,7 @@ import { NotDownloaded } from '#src/components/not-downloaded.jsx';
 import { useFieldWords } from '#src/components/records/use-field-words.js';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
+import { slotParams } from '#src/medications/use-open-slot.js';
 import { routes } from '#src/navigation/routes.js';
 
 import { HANDOVER_DAYS, useHandover } from './use-handover.js';
@@ -18,10 +19,7 @@ import { HANDOVER_DAYS, useHandover } from './use-handover.js';
 const FIRST_SHOWN = 4;
 
 const order = { icon: 'prescription', place: ({ clientId }) => [routes.orders, { clientId }] };
-const slot = {
-  icon: 'pill-off',
-  place: ({ id, orderId, day }) => [routes.administration, { slotId: id, orderId, day }],
-};
+const slot = { icon: 'pill-off', place: (one) => [routes.administration, slotParams(one)] };
 const own = (icon, route) => ({ icon, place: ({ id, day, clientId }) => [route, { id, day, clientId }] });
 
 const KINDS = {

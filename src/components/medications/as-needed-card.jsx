@@ -24,7 +24,7 @@ export function AsNeededCard({ order, holds, now }) {
       note={hold ? holdLabel(t, hold) : limitsLabel(t, format, version)}
       status={hold ? 'held' : null}
       when={[t('medications:asNeeded.title'), version.purpose].filter(Boolean).join(' · ')}
-      onPress={() => navigation.navigate(routes.administration, { orderId: order.id })}
+      onPress={() => navigation.navigate(routes.administration, { clientId: order.clientId, orderId: order.id })}
     />
   );
 }

@@ -9,10 +9,10 @@ import { useDoseContext } from '#src/medications/use-dose-context.js';
  * Hands a screen the live context of an order, and the slot if it names one. Once shown they stay, even if the order is
  * stopped meanwhile, because the dose may already be in the client's hand and must still be recordable.
  */
-export function WithDose({ title, orderId, slotId, day, children }) {
+export function WithDose({ title, clientId, orderId, slotId, day, children }) {
   const today = useToday();
   const [openedOn] = useState(today);
-  const context = useDoseContext(orderId, day ?? openedOn);
+  const context = useDoseContext({ clientId, orderId, day: day ?? openedOn });
   const [shown, setShown] = useState(null);
   const { order, client, loading } = context;
 

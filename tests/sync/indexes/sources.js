@@ -84,7 +84,8 @@ export const SOURCES = {
     queries: SCOPES.flatMap((scope) => streamsOf(scope, 'me')).map((stream) => changesQuery(stream, {})),
   },
   'src/sync/download-plan.js': {
-    clauses: 'clientId in, status ==, day >=, day <=, by ?, clientId ==, orderId ==, status ==, voided ==, by givenAt',
+    clauses:
+      'clientId in, mattersUntil >=, status ==, day >=, day <=, by ?, clientId ==, orderId ==, status ==, voided ==, by givenAt',
     queries: SCOPES.flatMap(downloads),
   },
   'src/store/review.js': {

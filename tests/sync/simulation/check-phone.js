@@ -1,6 +1,6 @@
 import isEqual from 'lodash/isEqual.js';
 
-import { addDays, dayOf } from '#domain/days.js';
+import { addDays, DAY, dayOf } from '#domain/days.js';
 import { entities } from '#domain/entities.js';
 
 // Who may have what, and who must, is written out here and not read from the table that sync itself goes by.
@@ -51,16 +51,23 @@ export async function checkPhone(world, device) {
   for (const [entity, { current }] of Object.entries(entities)) {
     const shown = (await device.read(entity)).filter(({ sync, receivedAt }) => !sync || receivedAt);
     const open = current === 'open' ? await device.read(entity, { current: true }) : [];
+    const live = current === 'live' ? await device.read(entity, { current: true }) : null;
 
     for (const record of shown)
       if (!server[entity].some(({ id }) => id === record.id)) report('NOT ON THE SERVER', entity, record);
 
     for (const record of server[entity].filter((one) => mustHold(scope, entity, one))) {
       const copies = shown.filter(({ id }) => id === record.id).map(({ sync, ...copy }) => copy);
+      const liveCopy = live?.find(({ id }) => id === record.id);
       const isOpen = current === 'open' && record.status === 'open' && !record.deleted;
 
       if (!isEqual(copies, record.deleted ? [] : [record])) report(copies.length ? 'STALE' : 'MISSING', entity, record);
       else if (open.some(({ id }) => id === record.id) !== isOpen) report('WRONGLY OPEN OR CLOSED', entity, record);
+      else if (
+        (liveCopy || record.mattersUntil > world.time.now() - 2 * DAY) &&
+        liveCopy?.receivedAt !== record.receivedAt
+      )
+        report('MISSING OR STALE AMONG THE LIVE', entity, record);
     }
   }
 
