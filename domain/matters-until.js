@@ -1,3 +1,4 @@
+import { archivedPeriodsOf } from './clients.js';
 import { DAY, LAST_DAY } from './days.js';
 
 /*
@@ -31,5 +32,5 @@ const OWN_END = {
 /** These stay as they are when their client is archived, and matter no more until she is restored. */
 export const ENDS_WITH_CLIENT = Object.keys(OWN_END);
 
-export const mattersUntil = (entity, record, { archived, archivedPeriods }) =>
-  Math.min(OWN_END[entity](record), archived ? archivedPeriods.at(-1).from : OPEN_ENDED);
+export const mattersUntil = (entity, record, client) =>
+  Math.min(OWN_END[entity](record), client.archived ? archivedPeriodsOf(client).at(-1).from : OPEN_ENDED);

@@ -11,9 +11,9 @@ import { useDoseRecords } from './use-dose-records.js';
 export function useDoseContext({ clientId, orderId, day }) {
   const found = useRecord('medOrders', { id: orderId, clientId });
   const order = found.record;
-  const margin = order ? limitReachDays([order]) + 1 : 0;
-  const records = useDoseRecords({ clientId, from: day, to: day, margin, skip: !order });
-  const latest = useRecords('medAdmins', order ? { clientId, current: true } : null);
+  const margin = limitReachDays(order ? [order] : []) + 1;
+  const records = useDoseRecords({ clientId, from: day, to: day, margin });
+  const latest = useRecords('medAdmins', { clientId, current: true });
   const loading = found.loading || records.loading || latest.loading;
   const complete = found.complete && records.complete && latest.complete;
 
