@@ -8,7 +8,7 @@ import { Button } from '#src/components/button.jsx';
 import { amountLabel } from '#src/components/medications/describe.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
-import { useRecords } from '#src/hooks/use-records.js';
+import { jointState, useRecords } from '#src/hooks/use-records.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { useToast } from '#src/toast/use-toast.js';
 
@@ -26,6 +26,7 @@ export function InsertWorkButton({ form, visit }) {
   const trials = useRecords('goalTrials', { clientId, ...days });
   // A dose is filed under its slot's day, which may be on the other side of midnight.
   const doses = useRecords('medAdmins', { clientId, from: addDays(days.from, -1), to: addDays(days.to, 1) });
+  const { loading, complete } = jointState([goals, trials, doses]);
 
   function goalLine({ goal, counts }) {
     const results = TRIAL_RESULTS.filter((result) => counts[result] > 0);
@@ -50,14 +51,14 @@ export function InsertWorkButton({ form, visit }) {
     const text = [written, ...lines].filter(Boolean).join('\n');
 
     if (lines.length > 0) form.setValue('activities', text, { shouldDirty: true, shouldValidate: true });
-    if (!trials.complete || !doses.complete) toast(t('waiver:insert.incomplete'));
+    if (!complete) toast(t('waiver:insert.incomplete'));
     else if (lines.length === 0) toast(t('waiver:insert.nothing'));
   }
 
   return (
     <Button
       compact
-      disabled={goals.loading || trials.loading || doses.loading}
+      disabled={loading}
       icon="text-box-plus-outline"
       title={t('waiver:insert.action')}
       variant="outline"
