@@ -15,7 +15,7 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { entities } from '#domain/entities.js';
 import { randomId } from '#functions/records/stored.js';
-import { ACTIVE, assembleCast, EVERYONE, expecting, OUTSIDERS } from '#tests/support/cast.js';
+import { ACTIVE, assembleCast, EVERYONE, expecting, OUTSIDERS, untilJudged } from '#tests/support/cast.js';
 import { db } from '#tests/support/servers.js';
 
 const NOBODY = [];
@@ -70,7 +70,7 @@ beforeAll(async () => {
 afterAll(() => stage.close());
 
 async function onlyBy(names, attempt) {
-  const outcomes = await stage.outcomes((person) => attempt(person).then(() => 'allowed'));
+  const outcomes = await stage.outcomes((person) => untilJudged(() => attempt(person)).then(() => 'allowed'));
 
   expect(outcomes).toEqual(expecting('permission-denied', { allowed: names }));
 }

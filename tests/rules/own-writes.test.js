@@ -5,7 +5,7 @@ import { HOUR } from '#domain/days.js';
 import { limits } from '#domain/limits.js';
 import { newRecord } from '#domain/new-record.js';
 import { randomId } from '#functions/records/stored.js';
-import { assembleCast } from '#tests/support/cast.js';
+import { assembleCast, untilJudged } from '#tests/support/cast.js';
 
 const DENIED = { code: 'permission-denied' };
 const FIELDS = { notes: { text: 'Park walk' }, goalTrials: { goalId: 'hers', result: 'success', at: 1 } };
@@ -14,8 +14,9 @@ let stage;
 
 function write(entity, record, changes) {
   const ref = doc(stage.cast.owner.firestore, 'agencies', stage.agency.id, entity, record.id);
+  const data = { ...record, rev: randomId(), receivedAt: serverTimestamp(), ...changes };
 
-  return setDoc(ref, { ...record, rev: randomId(), receivedAt: serverTimestamp(), ...changes }, { merge: true });
+  return untilJudged(() => setDoc(ref, data, { merge: true }));
 }
 
 const valid = (entity) =>

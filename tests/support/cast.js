@@ -32,6 +32,10 @@ async function connect(token) {
   };
 }
 
+// The emulator aborts a write that waits long for another test's transaction. That is no verdict of the rules, so it is sent again.
+export const untilJudged = (write) =>
+  write().catch((error) => (error.code === 'aborted' ? untilJudged(write) : Promise.reject(error)));
+
 // An agency with one client, and a signed-in caller of each standing. The owner and her colleague serve that client. Those who
 // were demoted or deactivated still hold the token that they had before.
 export async function assembleCast() {
