@@ -7,6 +7,7 @@ import { plannedReminders } from '#domain/reminders.js';
 import { roundSlots, turningPoints } from '#domain/round.js';
 import { DOSE_WINDOW } from '#domain/slot-status.js';
 import { useNow } from '#src/hooks/use-now.js';
+import { byId } from '#src/hooks/use-record.js';
 import { useRecords } from '#src/hooks/use-records.js';
 import { useToday } from '#src/hooks/use-today.js';
 
@@ -39,7 +40,7 @@ export function RoundProvider({ children }) {
     () => turningPoints({ slots: charted, entries, orders, holds }),
     [charted, entries, orders, holds],
   );
-  const clientsById = useMemo(() => new Map(clients.map((client) => [client.id, client])), [clients]);
+  const clientsById = byId(clients);
   const now = useNow((at) => min([midnight, ...turns].filter((turn) => turn > at)));
   const followUps = useMemo(
     () => (loading ? [] : openFollowUps(entries, addenda.records, now)),

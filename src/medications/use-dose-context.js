@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 
 import { limitReachDays } from '#domain/dose-limits.js';
 import { useRecord } from '#src/hooks/use-record.js';
-import { useRecords } from '#src/hooks/use-records.js';
+import { jointState, useRecords } from '#src/hooks/use-records.js';
 
 import { useDoseRecords } from './use-dose-records.js';
 
@@ -14,8 +14,7 @@ export function useDoseContext({ clientId, orderId, day }) {
   const margin = limitReachDays(order ? [order] : []) + 1;
   const records = useDoseRecords({ clientId, from: day, to: day, margin });
   const latest = useRecords('medAdmins', { clientId, current: true });
-  const loading = found.loading || records.loading || latest.loading;
-  const complete = found.complete && records.complete && latest.complete;
+  const { loading, complete } = jointState([found, records, latest]);
 
   return useMemo(
     () => ({ ...records, order, loading, complete, entries: unionBy(records.entries, latest.records, 'id') }),
