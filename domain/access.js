@@ -1,10 +1,6 @@
-import { spanProblem } from './corrections.js';
 import { DAY } from './days.js';
 import { entities } from './entities.js';
-import { isOpen, visitSpan } from './visit-span.js';
-
-const PUNCH_FIELD = /^(in|out)(At|Lat|Lng|AccM|Mocked)$/;
-const CORRECTION_FIELD = /^correct/;
+import { visitRefusal } from './visit-access.js';
 
 export const isSupervisor = (user) => user.role === 'supervisor';
 
@@ -35,44 +31,29 @@ export function withClients(user, clientIds) {
   return { ...user, clientIds, formerClientIds: [...known].filter((id) => !kept.has(id)) };
 }
 
-// The day runs from the earlier of the two clocks, so a phone set ahead cannot keep an entry open.
-export const isLocked = (entity, record, now) =>
-  entity === 'medAdmins' && now > Math.min(record.createdAt, record.firstReceivedAt ?? Infinity) + DAY;
+/**
+ * Whether an edit of a dose comes too late: it was made over a day after the entry, or arrives over a day after the server
+ * first had the entry. The second limit goes by the server's clock, so a phone's clock cannot keep an entry open.
+ */
+export const isLocked = (entity, record, now, madeAt = now) =>
+  entity === 'medAdmins' && (madeAt > record.createdAt + DAY || now > (record.firstReceivedAt ?? Infinity) + DAY);
 
-function correctionRefusal({ user, after, reason, timezone }) {
-  if (!isSupervisor(user) || after.correctedBy !== user.id || after.status !== 'corrected') return 'notAllowed';
-  if (!reason || !after.correctionReason) return 'reasonNeeded';
-
-  return spanProblem(visitSpan(after), { day: after.day, timezone }) && 'malformed';
-}
-
-// Only typed times must be in order. A punch from a clock that was set back is stored, and flagged.
-function visitRefusal(request) {
-  const { user, before, after, fields } = request;
-  const punches = fields.filter((field) => PUNCH_FIELD.test(field));
-  const corrects = fields.some((field) => CORRECTION_FIELD.test(field) && (after[field] ?? before?.[field]) != null);
-
-  if (!before) return corrects || after.inAt == null || after.status === 'corrected' ? 'notAllowed' : null;
-
-  const ends = isOpen(before) && after.status === 'closed';
-  const mayPunch = (field) => ends && before.userId === user.id && field.startsWith('out') && before[field] == null;
-
-  if (!punches.every(mayPunch)) return 'notAllowed';
-  if (corrects) return correctionRefusal(request);
-
-  return ends || after.status === before.status ? null : 'notAllowed';
-}
+/** Whether this is a supervisor's change to fields that stay open to her after the record has become read-only. */
+export const isCorrection = (user, entity, fields) =>
+  isSupervisor(user) && fields.length > 0 && fields.every((field) => entities[entity].correctable?.includes(field));
 
 // Says why `user` may not change these fields of a record, or null if she may. `before` is null for a new one.
 export function writeRefusal({ user, entity, before, after, fields, reason, timezone }) {
-  const { owner, edits, history } = entities[entity];
+  const { owner, edits, history, authorDeletes, correctable } = entities[entity];
   const own = after.userId === user.id;
+  const toggles = (field) => Boolean(after[field]) !== Boolean(before?.[field]);
 
   if (after.agencyId !== user.agencyId || (!before && !own)) return 'foreign';
   if (owner !== 'author') return owner === 'agency' && isSupervisor(user) ? null : 'notAllowed';
-  if (!own && (!isSupervisor(user) || edits === 'none')) return 'notAllowed';
+  if (!own && !(edits === 'none' ? isCorrection(user, entity, fields) : isSupervisor(user))) return 'notAllowed';
   if (!own && !reason) return 'reasonNeeded';
-  if (after.deleted !== Boolean(before?.deleted) && history && !isSupervisor(user)) return 'notAllowed';
+  if (!isSupervisor(user) && toggles('deleted') && history && !authorDeletes) return 'notAllowed';
+  if (!isSupervisor(user) && toggles('voided') && correctable?.includes('voided')) return 'notAllowed';
 
   return entity === 'visits' ? visitRefusal({ user, before, after, fields, reason, timezone }) : null;
 }
