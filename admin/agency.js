@@ -6,6 +6,7 @@ const commands = {
   create: () => import('./create.js'),
   import: () => import('./import.js'),
   'on-call': () => import('./on-call.js'),
+  upgrade: () => import('./upgrade.js'),
 };
 
 const [name, ...args] = process.argv.slice(2);

@@ -47,6 +47,12 @@ export async function connectAs(member) {
   return backend;
 }
 
+export async function callAs(member, name, data) {
+  const backend = await connectAs(member);
+
+  return backend.call(name, data, { timeoutMs: 90_000 }).finally(backend.close);
+}
+
 export async function newAgency({ timezone = 'America/New_York', ...settings } = {}) {
   const code = randomBytes(5).toString('hex');
   const built = await buildAgency(
@@ -90,11 +96,6 @@ export async function newAgency({ timezone = 'America/New_York', ...settings } =
     time: (time, dayOffset) => instantOf(day(dayOffset), time, timezone),
     edit: (entity, record, changes, options) => built.edit(entity, record, changes, { author: supervisor, ...options }),
     put: (entity, record) => built.asOf(Date.now(), (unit) => unit.put(entity, record)),
-
-    async callAs(member, name, data) {
-      const backend = await connectAs(await get('users', member.id));
-
-      return backend.call(name, data, { timeoutMs: 90_000 }).finally(backend.close);
-    },
+    callAs: async (member, name, data) => callAs(await get('users', member.id), name, data),
   };
 }

@@ -108,6 +108,7 @@ export const SOURCES = {
     queries: [shape('visits', 'userId ==', 'day >=')],
   },
   'functions/src/reports/source.js': { clauses: 'clientId ==, day <=, day >=, ? ==', queries: await reportQueries() },
+  'functions/src/upgrade/upgrade-agency.js': { clauses: 'by id', queries: [{ collection: 'visits', orderBy: 'id' }] },
   'functions/src/missed-doses/sweep.js': {
     clauses: 'scheduledAt >=, scheduledAt <=, archived ==, doseTimes array-contains-any, mattersUntil >=',
     queries: [

@@ -1,0 +1,12 @@
+/**
+ * Brings one kind of stored document up to date. A step runs on documents of every release, also on those that it has
+ * already upgraded, so it writes only where something is missing.
+ *
+ * @typedef {object} UpgradeStep
+ * @property {string} title What the step does, for the operator.
+ * @property {string} collection The collection whose documents it visits.
+ * @property {(unit: object, record: object) => Promise<unknown>} upgrade Upgrades one document, inside a transaction.
+ */
+
+/** @type {UpgradeStep[]} In the order in which they run. */
+export const UPGRADE_STEPS = [];
