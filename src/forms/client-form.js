@@ -1,6 +1,8 @@
 import pick from 'lodash/pick.js';
 import { z } from 'zod';
 
+import { foldName } from '#domain/fold-text.js';
+import { mergeList } from '#domain/merge-list.js';
 import { isTaken, parseList } from '#domain/roster.js';
 import { day, id, name, shortText } from '#domain/schemas/fields.js';
 import { clientSchema } from '#domain/schemas/roster.js';
@@ -38,6 +40,32 @@ function allergiesOf({ allergyState, allergyText }, original) {
   if (allergyState !== 'listed') return allergyState === 'none' ? [] : null;
 
   return allergyText === original?.allergies?.join('\n') ? original.allergies : parseList(allergyText);
+}
+
+const ALLERGY_FIELDS = ['allergyState', 'allergyText'];
+
+function mergedAllergies({ typed, madeOn, current }) {
+  const bothChanged =
+    ALLERGY_FIELDS.some((field) => field in typed) && ALLERGY_FIELDS.some((field) => madeOn[field] !== current[field]);
+  const listOf = ({ allergyState = 'listed', allergyText = '' }) =>
+    allergyState === 'listed' ? parseList(allergyText) : [];
+  const list = mergeList(
+    { before: listOf(madeOn), after: listOf({ ...madeOn, ...typed }), onto: listOf(current) },
+    foldName,
+  );
+
+  return bothChanged && list.length > 0 ? { allergyState: 'listed', allergyText: list.join('\n') } : {};
+}
+
+/** A restored draft adds and removes only the allergies and programs that its author did. */
+export function mergeClientDraft({ typed, madeOn, current }) {
+  const programs = { before: madeOn.programIds, after: typed.programIds, onto: current.programIds };
+
+  return {
+    ...mergedAllergies({ typed, madeOn, current }),
+    // Without the earlier list, a program that someone has removed would look like an addition, and restore access.
+    ...(typed.programIds && madeOn.programIds && { programIds: mergeList(programs) }),
+  };
 }
 
 export const clientFormSchema = ({ original, clients, today }) =>

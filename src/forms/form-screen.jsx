@@ -6,6 +6,7 @@ import { Screen } from '#src/components/layout/screen.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { useMessage } from '#src/i18n/use-message.js';
 
+import { CrossedFieldsContext, DraftNotice } from './draft-notice.jsx';
 import { FieldFramesContext } from './use-field-frames.js';
 
 export function FormScreen({ form, saveLabel, saveVariant, saveDisabled, footer, children, ...screen }) {
@@ -31,14 +32,10 @@ export function FormScreen({ form, saveLabel, saveVariant, saveDisabled, footer,
       scrollRef={form.frames.scroll}
     >
       <Column ref={form.frames.content} collapsable={false} gap="lg">
-        {form.restored ? (
-          <Notice
-            action={{ title: t('common:form.startOver'), onPress: form.startOver }}
-            icon="history"
-            message={t('common:form.draftRestored')}
-          />
-        ) : null}
-        <FieldFramesContext value={form.frames.views}>{children}</FieldFramesContext>
+        {form.restored ? <DraftNotice form={form} /> : null}
+        <FieldFramesContext value={form.frames.views}>
+          <CrossedFieldsContext value={form.crossing.fields.join()}>{children}</CrossedFieldsContext>
+        </FieldFramesContext>
       </Column>
     </Screen>
   );

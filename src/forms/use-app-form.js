@@ -1,15 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
+import pick from 'lodash/pick.js';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useStore } from 'react-redux';
 
+import { sameValue } from '#domain/revisions.js';
 import { useConfirm } from '#src/confirm/use-confirm.js';
 import { useAction } from '#src/hooks/use-action.js';
 import { selectDraft } from '#src/store/drafts.js';
 
+import { rebaseDraft } from './draft.js';
 import { defaultMessage } from './schema.js';
 import { useDraft } from './use-draft.js';
 import { useFieldFrames } from './use-field-frames.js';
@@ -17,10 +20,13 @@ import { useFieldFrames } from './use-field-frames.js';
 /**
  * A react-hook-form for FormScreen. `onSave` gets the schema's output, and returns false to stay with nothing saved.
  * `after` says what follows a save: 'back', 'reset' for the next entry, or 'stay'. `restore` gives what still holds of a
- * kept draft.
+ * kept draft. `alwaysKept` names fields whose default will have moved on when the draft is opened, such as the present time.
+ * `merge` combines a draft's fields with changes made to the record since; see rebaseDraft.
  */
-export function useAppForm({ draftKey, schema, defaultValues, alwaysKept = [], restore, after = 'back', onSave }) {
+export function useAppForm({ draftKey, schema, defaultValues, alwaysKept, restore, merge, after = 'back', onSave }) {
   const navigation = useNavigation();
+  // A new record's defaults also change between openings, but that is nobody's work to protect.
+  const editsRecord = Boolean(useRoute().params?.id);
   const store = useStore();
   const confirm = useConfirm();
   const { t } = useTranslation();
@@ -29,17 +35,37 @@ export function useAppForm({ draftKey, schema, defaultValues, alwaysKept = [], r
   const [draft, setDraft] = useState(() => {
     const kept = draftKey && selectDraft(store.getState(), draftKey);
 
-    return kept && restore ? restore(kept) : kept;
+    if (!kept) return null;
+
+    const typed = restore ? restore(kept.typed) : kept.typed;
+
+    return editsRecord ? rebaseDraft({ ...kept, typed }, defaultValues, { alwaysKept, merge }) : { typed };
   });
+  // The fields that both the draft and the record have changed, and whose values she chose for them: 'record' or 'draft'.
+  const crossed = Object.keys(draft?.setAside?.typed ?? {});
+  const [choice, setChoice] = useState(null);
   const [failure, setFailure] = useState(null);
   const mayLeave = useRef(false);
   const form = useForm({
-    defaultValues: { ...blank, ...draft },
+    defaultValues: { ...blank, ...draft?.typed },
     mode: 'onTouched',
     resolver: zodResolver(schema, { error: defaultMessage }),
     shouldFocusError: false,
   });
-  const dropDraft = useDraft(form, draftKey, blank, alwaysKept);
+  const dropDraft = useDraft(form, draftKey, blank, { alwaysKept, setAside: draft?.setAside });
+
+  function choose(side) {
+    form.reset({ ...form.getValues(), ...pick(side === 'draft' ? draft.setAside.typed : blank, crossed) });
+    setChoice(side);
+  }
+
+  const agreesToLeaveOut = () =>
+    confirm({
+      title: t('drafts:crossed.question'),
+      message: t('drafts:crossed.consequence'),
+      confirmLabel: t('drafts:crossed.save'),
+      cancelLabel: t('common:form.keepEditing'),
+    });
 
   function startFrom(values) {
     form.reset(values);
@@ -51,7 +77,10 @@ export function useAppForm({ draftKey, schema, defaultValues, alwaysKept = [], r
   }
 
   async function save(values) {
+    const leavesOutTyping = !choice && crossed.some((name) => sameValue(form.getValues(name), blank[name]));
     let saved = false;
+
+    if (leavesOutTyping && !(await agreesToLeaveOut())) return;
 
     // onSave may navigate by itself, which is no reason to ask about discarding.
     mayLeave.current = true;
@@ -114,5 +143,7 @@ export function useAppForm({ draftKey, schema, defaultValues, alwaysKept = [], r
     navigation.goBack();
   }
 
-  return { ...form, leave, submit, saving, failure, frames, restored: Boolean(draft), startOver };
+  const crossing = { fields: crossed, shown: choice ?? 'record', choose };
+
+  return { ...form, leave, submit, saving, failure, frames, restored: Boolean(draft), crossing, startOver };
 }

@@ -1,25 +1,26 @@
-import isEmpty from 'lodash/isEmpty.js';
-import isEqual from 'lodash/isEqual.js';
-import pick from 'lodash/pick.js';
-import pickBy from 'lodash/pickBy.js';
-import { useEffect, useRef } from 'react';
+import { useRoute } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { useServices } from '#src/hooks/use-services.js';
 import { dropDraft, keepDraft } from '#src/store/drafts.js';
 
+import { draftOf } from './draft.js';
+
 const KEEP_AFTER_MS = 300;
 
-/**
- * Keeps what is typed as a draft, and gives the function that drops it. Only fields that differ from `blank` are kept,
- * so that an old draft cannot undo what someone else has since changed in the others. `alwaysKept` names those whose
- * default will have moved on by the time the draft is opened, such as the present time.
- */
-export function useDraft({ getValues, watch }, key, blank, alwaysKept) {
+/** Keeps what is typed as a draft, and gives the function that drops it. `options` are those of draftOf. */
+export function useDraft({ getValues, watch }, key, blank, options) {
+  const { name: screenName, params } = useRoute();
   const dispatch = useDispatch();
   const { clock, lifecycle } = useServices();
   const cancelWait = useRef(null);
-  const pinned = useRef(alwaysKept);
+
+  const store = useEffectEvent((draftKey) => {
+    const draft = draftOf(blank, getValues(), options);
+
+    dispatch(keepDraft(draftKey, draft && { ...draft, screen: { name: screenName, params }, keptAt: clock.now() }));
+  });
 
   useEffect(() => {
     if (!key) return undefined;
@@ -27,11 +28,7 @@ export function useDraft({ getValues, watch }, key, blank, alwaysKept) {
     function keep() {
       if (!cancelWait.current) return;
       stopWaiting(cancelWait);
-      const changed = pickBy(getValues(), (value, name) => !isEqual(value, blank[name]));
-
-      dispatch(
-        isEmpty(changed) ? dropDraft(key) : keepDraft(key, { ...pick(getValues(), pinned.current), ...changed }),
-      );
+      store(key);
     }
 
     const changes = watch((values, { name }) => {
@@ -44,7 +41,7 @@ export function useDraft({ getValues, watch }, key, blank, alwaysKept) {
       changes.unsubscribe();
       stopFollowing();
     };
-  }, [blank, clock, dispatch, getValues, key, lifecycle, watch]);
+  }, [clock, key, lifecycle, watch]);
 
   return async function drop() {
     stopWaiting(cancelWait);

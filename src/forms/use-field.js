@@ -1,6 +1,8 @@
 import { useCallback, useContext } from 'react';
 import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
+import { CrossedFieldsContext } from './draft-notice.jsx';
 import { isBlank } from './schema.js';
 import { FieldFramesContext } from './use-field-frames.js';
 
@@ -11,6 +13,8 @@ import { FieldFramesContext } from './use-field-frames.js';
 export function useField({ control, name, label, hint, optional, style, onChange, ...rest }, explain) {
   const { field, fieldState } = useController({ control, name });
   const views = useContext(FieldFramesContext);
+  const { t } = useTranslation();
+  const isCrossed = useContext(CrossedFieldsContext).split(',').includes(name.split('.')[0]);
   const { value, onBlur } = field;
   const error = fieldState.error && (explain?.(value) ?? messageFor(fieldState.error, value));
 
@@ -31,7 +35,7 @@ export function useField({ control, name, label, hint, optional, style, onChange
     value,
     change,
     onBlur,
-    frame: { ref, label, hint, optional, style, error },
+    frame: { ref, label, hint: isCrossed ? t('drafts:crossed.field') : hint, optional, style, error },
     rest: { label, invalid: Boolean(error), ...rest },
   };
 }

@@ -2,6 +2,7 @@ import auth from './en/auth.json';
 import behavior from './en/behavior.json';
 import clock from './en/clock.json';
 import common from './en/common.json';
+import drafts from './en/drafts.json';
 import fields from './en/fields.json';
 import flags from './en/flags.json';
 import goals from './en/goals.json';
@@ -26,6 +27,7 @@ export const en = {
   behavior,
   clock,
   common,
+  drafts,
   fields,
   flags,
   goals,

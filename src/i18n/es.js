@@ -2,6 +2,7 @@ import auth from './es/auth.json';
 import behavior from './es/behavior.json';
 import clock from './es/clock.json';
 import common from './es/common.json';
+import drafts from './es/drafts.json';
 import fields from './es/fields.json';
 import flags from './es/flags.json';
 import goals from './es/goals.json';
@@ -26,6 +27,7 @@ export const es = {
   behavior,
   clock,
   common,
+  drafts,
   fields,
   flags,
   goals,

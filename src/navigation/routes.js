@@ -62,4 +62,5 @@ export const routes = {
 
   settings: 'Settings',
   unsentWork: 'UnsentWork',
+  drafts: 'Drafts',
 };

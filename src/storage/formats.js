@@ -1,6 +1,8 @@
+import { toFormat2 } from './to-format-2.js';
+
 // Each step takes a vault from one format to the next: the first from 1 to 2, and so on. Steps are only ever appended, and
 // each must be safe to run twice, since the app can be killed in the middle of one.
-const steps = [];
+const steps = [toFormat2];
 
 export const FORMAT_KEY = 'format';
 

@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSelector, createSlice } from '@reduxjs/toolkit';
 
 export const draftsSlice = createSlice({
   name: 'drafts',
@@ -12,6 +12,13 @@ export const draftsSlice = createSlice({
 });
 
 export const selectDraft = (state, key) => state.drafts[key];
+
+// The forms' drafts, latest first, each with its `key`. A form's key is "kind/id". A punch under way has no id.
+export const selectFormDrafts = createSelector([(state) => state.drafts], (drafts) =>
+  Object.entries(drafts)
+    .flatMap(([key, draft]) => (key.includes('/') ? [{ ...draft, key }] : []))
+    .sort((one, other) => (other.keptAt ?? 0) - (one.keptAt ?? 0)),
+);
 
 // The key becomes a storage key, so it is made of ids and holds no names.
 export const keepDraft =

@@ -3,6 +3,7 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { cipher } from '#dev/stand-ins/cipher.js';
 import { DAY } from '#domain/days.js';
+import { findDraftScreen } from '#src/drafts/draft-screens.js';
 import { selectDraft } from '#src/store/drafts.js';
 import { selectAccount } from '#src/store/local.js';
 import { querySelectors, readRecords } from '#src/store/queries.js';
@@ -57,7 +58,7 @@ test('format 1 opens with its account, records, outbox and drafts', async () => 
   ]);
   expect(await read('notes')).toMatchObject([{ text: 'Park walk' }, { text: 'Comió bien', sync: 'pending' }]);
   expect(querySelectors('notes', {}).complete(getState())).toBe(true);
-  expect(selectDraft(getState(), 'note/eleanor')).toEqual({ text: 'Half a thought' });
+  expect(selectDraft(getState(), 'note/eleanor')).toEqual({ typed: { text: 'Half a thought' } });
   expect(selectUnsent(getState())).toMatchObject([
     { entity: 'goalTrials', refused: true, lastError: 'unknownParent' },
     { entity: 'visits', refused: false },
@@ -74,4 +75,22 @@ test("today's server takes the work that format 1 left unsent", async () => {
 
   expect(await world.all('visits')).toMatchObject([{ status: 'closed' }]);
   expect(await world.all('notes')).toMatchObject([{ text: 'Comió bien' }]);
+});
+
+const SLOT = { clientId: 'walter', orderId: 'walter-order', slotId: 'walter-order_2026-06-09_0800', day: '2026-06-09' };
+
+test.for([
+  ['note/eleanor', { name: 'NoteEditor', params: { clientId: 'eleanor' } }],
+  ['client/eleanor', { name: 'ClientEditor', params: { id: 'eleanor', clientId: 'eleanor' } }],
+  ['order/walter-order', { name: 'OrderEditor', params: { id: 'walter-order', clientId: 'walter' } }],
+  ['dose/walter-order', { name: 'Administration', params: { clientId: 'walter', orderId: 'walter-order' } }],
+  [`dose/${SLOT.slotId}`, { name: 'Administration', params: SLOT }],
+  [`omission/${SLOT.slotId}`, { name: 'Omission', params: SLOT }],
+  ['timeRequest/new', { name: 'TimeRequest' }],
+  ['timeRequest/1781000000000', { name: 'TimeRequest', params: { known: { inAt: 1781000000000 } } }],
+  ['incident/gone', null],
+])('a format 1 draft with the key %s finds its screen', async ([key, screen]) => {
+  const { dispatch } = (await openSample(1, await createWorld())).store;
+
+  expect(await dispatch(findDraftScreen(key))).toEqual(screen);
 });

@@ -9,7 +9,7 @@ import { ArchiveButton } from '#src/components/records/archive-button.jsx';
 import { useFieldWords } from '#src/components/records/use-field-words.js';
 import { WithOriginal } from '#src/components/records/with-original.jsx';
 import { ChoiceField } from '#src/forms/choice-field.jsx';
-import { ALLERGY_STATES, clientFormSchema, clientFormValues } from '#src/forms/client-form.js';
+import { ALLERGY_STATES, clientFormSchema, clientFormValues, mergeClientDraft } from '#src/forms/client-form.js';
 import { DateField } from '#src/forms/date-field.jsx';
 import { FormScreen } from '#src/forms/form-screen.jsx';
 import { TextField } from '#src/forms/text-field.jsx';
@@ -42,6 +42,7 @@ function ClientForm({ navigation, original, title }) {
     draftKey: `client/${original?.id ?? 'new'}`,
     schema: clientFormSchema({ original, clients: useRecords('clients').records, today: useToday() }),
     defaultValues: clientFormValues(original),
+    merge: mergeClientDraft,
     async onSave(values) {
       const { id } = await dispatch(saveRecord('clients', original, values));
 

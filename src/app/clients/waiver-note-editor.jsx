@@ -95,7 +95,7 @@ function NoteForm({ original, params, title, visits }) {
     schema: schemaFor(t, visits.termsOf),
     // A changed note is attested again.
     defaultValues: { ...blank, ...pick(original, Object.keys(blank)), attested: false },
-    alwaysKept: Object.keys(billing),
+    alwaysKept: original ? [] : Object.keys(billing),
     restore: (draft) => (isOtherVisit(draft.visitId) ? { ...draft, attested: false } : draft),
     onSave,
   });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '#src/components/button.jsx';
 import { Byline } from '#src/components/byline.jsx';
 import { Card } from '#src/components/card.jsx';
+import { WaiverDraftNotice } from '#src/components/drafts/waiver-draft-notice.jsx';
 import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { Section } from '#src/components/layout/section.jsx';
@@ -46,6 +47,7 @@ export function WaiverNoteScreen({ navigation, route: { params } }) {
 
   return (
     <Screen footer={action} subtitle={clientName} title={title}>
+      <WaiverDraftNotice note={note} />
       <FlagList flags={note.flags} />
       <Byline record={note} />
       <RowGroup>

@@ -9,6 +9,7 @@ import { PunchFailure } from '#src/components/clock/punch-failure.jsx';
 import { RunningVisit } from '#src/components/clock/running-visit.jsx';
 import { usePunch } from '#src/components/clock/use-punch.js';
 import { usePunchScroll } from '#src/components/clock/use-punch-scroll.js';
+import { DraftsRow } from '#src/components/drafts/drafts-row.jsx';
 import { TopGoals } from '#src/components/goals/top-goals.jsx';
 import { AfterDoses } from '#src/components/home/after-doses.jsx';
 import { HoursSummary } from '#src/components/home/hours-summary.jsx';
@@ -72,6 +73,7 @@ export function HomeScreen({ navigation }) {
       {visit ? <RunningVisit visit={visit} /> : null}
       {visit || loading ? null : <NextVisit choice={choice} client={client} />}
       <UnendedVisits />
+      <DraftsRow />
       {visit ? <SinceLastVisit visit={visit} /> : null}
       <Figures />
     </Screen>
