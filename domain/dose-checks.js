@@ -1,25 +1,27 @@
 import round from 'lodash/round.js';
 
-import { DAY } from './days.js';
+import { addDays, DAY, dayOf } from './days.js';
 import { amountIn, sameUnit } from './dose-amounts.js';
+import { crowdingDose } from './dose-gaps.js';
 import { dosesOfDrug, passedLimits } from './dose-limits.js';
-import { nextSlots } from './dose-slots.js';
+import { versionToGive } from './dose-record.js';
+import { nextSlots, slotsAndCancelledOn } from './dose-slots.js';
 import { foldName } from './fold-text.js';
 import { holdAt, holdPeriods } from './holds.js';
 import { orderState, versionAt } from './order-versions.js';
 import { ordersOfDrug, otherLiveOrders } from './same-drug.js';
-import { DOSE_WINDOW, wasGiven } from './slot-status.js';
-
-/** The version to give by. A dose that is given late follows the order as it stands by then. */
-export const versionToGive = (order, { scheduledAt, givenAt }) => versionAt(order, Math.max(scheduledAt ?? 0, givenAt));
+import { DOSE_WINDOW, holdOnDose, stands, wasGiven } from './slot-status.js';
 
 export const differsFrom = (version, { doseGiven, unit, route }) =>
   doseGiven !== version.dose ||
   !sameUnit(unit || version.unit, version.unit) ||
   foldName(route || version.route) !== foldName(version.route);
 
+/** Whether it is over an hour before a scheduled dose's time. */
+export const isNotDueYet = ({ scheduledAt }, at) => at < scheduledAt - DOSE_WINDOW;
+
 function timingConcern({ slotId, scheduledAt, givenAt }, order, timezone) {
-  if (givenAt < scheduledAt - DOSE_WINDOW) return { name: 'earlyDose' };
+  if (isNotDueYet({ scheduledAt }, givenAt)) return { name: 'earlyDose' };
 
   const next = nextSlots(order, scheduledAt + 1, 2, timezone).find(({ id }) => id !== slotId);
 
@@ -60,31 +62,65 @@ function sharedMaximum(entry, version, context) {
     .find(({ name }) => name === 'overMaximum');
 }
 
+// A change that began only after the dose was given does not count against it.
+function slotWasCancelled({ slotId, scheduledAt, givenAt }, order, timezone) {
+  const day = dayOf(scheduledAt, timezone);
+  const callsForIt = (versions) =>
+    [-1, 0, 1]
+      .flatMap((offset) => slotsAndCancelledOn({ ...order, versions }, addDays(day, offset), timezone))
+      .some(({ id, cancelledAt }) => id === slotId && !cancelledAt);
+
+  return (
+    order.versions.length > 1 &&
+    !callsForIt(order.versions) &&
+    !callsForIt(order.versions.filter(({ effectiveFrom }) => effectiveFrom <= givenAt))
+  );
+}
+
+// A dose that was recorded before anyone placed a hold on its slot, as for a client about to leave, was rightly given.
+function holdAgainst({ slotId, scheduledAt, givenAt, createdAt = Infinity }, order, holds) {
+  const periods = holdPeriods(holds);
+  const dose = { clientId: order.clientId, orderId: order.id, scheduledAt };
+  const placed = periods.filter((hold) => (hold.createdAt ?? 0) <= createdAt);
+
+  return holdAt(periods, dose, givenAt) ?? (slotId && holdOnDose(placed, dose, givenAt));
+}
+
+/** The record on a dose's slot which says that a nurse told the worker not to give it. */
+export const nurseHoldOn = ({ slotId }, omissions) =>
+  omissions.find((omission) => omission.slotId === slotId && omission.reason === 'nurseHeld' && stands(omission));
+
 function isUnordered(entry, order, version, timezone) {
   const state = orderState(order, entry.givenAt, timezone);
 
-  if (entry.slotId) return state === 'stopped' && version.stopped;
+  if (entry.slotId) return (state === 'stopped' && version.stopped) || slotWasCancelled(entry, order, timezone);
 
   return state !== 'active' || (!version.prn && order.versions.some(({ prn }) => prn));
 }
 
 /*
- * Why giving this dose needs a reason, as [{ name, …details }], gravest first. None of them forbids the entry, because what
- * really happened must always be recordable. `orders`, `entries` and `holds` are the client's.
+ * Why recording this dose needs a reason, as [{ name, …details }], gravest first. None of them forbids the entry, because what
+ * really happened must always be recordable. `orders`, `entries`, `omissions` and `holds` are the client's.
  */
-export function doseConcerns(entry, { order, orders, entries, holds, timezone }) {
+export function doseConcerns(entry, { order, orders, entries, omissions = [], holds, timezone }) {
   const version = versionToGive(order, entry);
 
-  if (entry.status !== 'given' || !version) return [];
+  if (!version) return [];
+  if (entry.status !== 'given')
+    return entry.slotId && isNotDueYet(entry, entry.givenAt) ? [{ name: 'notDueYet', nextAt: entry.scheduledAt }] : [];
 
   const others = entries.filter(({ id }) => id !== entry.id);
   const twin = entry.slotId && twinOf(entry, version, { order, orders, entries: others });
-  const hold = holdAt(holdPeriods(holds), { clientId: order.clientId, orderId: order.id }, entry.givenAt);
+  const hold = holdAgainst(entry, order, holds);
+  const omission = nurseHoldOn(entry, omissions);
+  const crowding = entry.slotId && crowdingDose(entry, version, others);
 
   return [
     twin && { name: 'alreadyGiven', other: twin },
     isUnordered(entry, order, version, timezone) && { name: 'orderStopped' },
     hold && { name: 'givenOnHold', hold },
+    omission && { name: 'nurseHeld', omission },
+    crowding && { name: 'closeToAnother', other: crowding },
     ...(entry.slotId
       ? [
           sharedMaximum(entry, version, { order, orders, entries: others, timezone }),

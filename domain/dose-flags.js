@@ -1,6 +1,4 @@
-import { DAY } from './days.js';
 import { differsFrom, doseConcerns } from './dose-checks.js';
-import { slotsBetween } from './dose-slots.js';
 import { foldName } from './fold-text.js';
 import { asStated, versionAt } from './order-versions.js';
 import { DOSE_WINDOW, stands, wasGiven } from './slot-status.js';
@@ -9,20 +7,6 @@ const ON_CALL_FLAGS = ['doubleDose', 'reaction', 'tooSoon', 'overMaximum'];
 
 // People answer an empty "Reaction" box in these ways when there was none.
 const NO_REACTION = /^(|-+|no|none|n\/?a|nil|no reactions?|none (noted|observed|seen)|ninguna|nada|sin reaccion)\.?$/;
-
-// A change that began only after the dose was given does not count against it.
-function slotWasRemoved({ slotId, scheduledAt, givenAt }, order, timezone) {
-  const has = (versions) =>
-    slotsBetween({ ...order, versions }, scheduledAt - DAY, scheduledAt + DAY, timezone).some(
-      ({ id }) => id === slotId,
-    );
-
-  return (
-    order.versions.length > 1 &&
-    !has(order.versions) &&
-    !has(order.versions.filter(({ effectiveFrom }) => effectiveFrom <= givenAt))
-  );
-}
 
 /** What a supervisor should see about an entry. It takes what `doseConcerns` does. */
 export function doseFlags(entry, context) {
@@ -41,8 +25,8 @@ export function doseFlags(entry, context) {
   const raised = {
     reaction: !NO_REACTION.test(foldName(entry.reaction ?? '')),
     overMaximum: concerns.has('overMaximum'),
-    tooSoon: concerns.has('tooSoon') || (twin && twin.orderId !== entry.orderId),
-    orderStopped: concerns.has('orderStopped') || (scheduled && slotWasRemoved(entry, order, context.timezone)),
+    tooSoon: concerns.has('tooSoon') || concerns.has('closeToAnother') || (twin && twin.orderId !== entry.orderId),
+    orderStopped: concerns.has('orderStopped'),
     givenOnHold: concerns.has('givenOnHold'),
     doseDiffers: concerns.has('doseDiffers') && differsFrom(versionAt(order, entry.givenAt), entry),
     refusedDose: entry.status === 'refused',

@@ -1,9 +1,29 @@
 import memoize from 'lodash/memoize.js';
 import uniqBy from 'lodash/uniqBy.js';
 
-import { addDays, dayOf, daysBetween, daysFrom, instantOf, weekdayOf } from './days.js';
+import { addDays, dayOf, daysBetween, daysFrom, HOUR, instantOf, weekdayOf } from './days.js';
 import { spansOf } from './order-spans.js';
+import { slotIdOf } from './slot-ids.js';
 import { dosesOf } from './time-keys.js';
+
+/**
+ * One scheduled dose of an order.
+ *
+ * @typedef {object} Slot
+ * @property {string} id
+ * @property {string} orderId
+ * @property {string} clientId
+ * @property {string} day
+ * @property {string} key Names its time of day, and stays the same when that time is moved.
+ * @property {string} time As `HH:mm`.
+ * @property {number} scheduledAt
+ * @property {object} version The order's version at its time.
+ * @property {'family' | 'client'} [givenBy] Who gives it, where that is not a worker.
+ * @property {number} [cancelledAt] When a stop or a change took it away, if that was within an hour of its time.
+ */
+
+// A dose is on time from an hour before its slot until an hour after it.
+export const DOSE_WINDOW = HOUR;
 
 // A search for the next dose gives up after the longest gap that an order can have.
 const LONGEST_GAP_DAYS = 366;
@@ -23,7 +43,7 @@ const runsOn = ({ prn, stopped, startDate, endDate, weekdays, everyDays }, day) 
 
 // The id names the day that the dose had before it crossed midnight, so phones with either version agree on it.
 const slotOf = (order, version, { time, key, shift }, day, timezone) => ({
-  id: `${order.id}_${shift ? addDays(day, -shift) : day}_${key}`,
+  id: slotIdOf(order.id, shift ? addDays(day, -shift) : day, key),
   orderId: order.id,
   clientId: order.clientId,
   day,
@@ -32,6 +52,7 @@ const slotOf = (order, version, { time, key, shift }, day, timezone) => ({
   time,
   scheduledAt: instantsIn(timezone)(day)(time),
   version,
+  givenBy: version.givenBy?.[time],
 });
 
 const versionSlots = (order, version, day, timezone) =>
@@ -41,26 +62,35 @@ const versionSlots = (order, version, day, timezone) =>
 export const slotsOn = (order, day, timezone) => uniqBy(versionSlots(order, order, day, timezone), 'id').sort(byTime);
 
 /*
- * Follows one dose through the versions until its time comes, after which no version touches it. A dose moved to a time
- * that has already passed keeps its old time for that day, so it is neither dropped nor overdue at once.
+ * Follows one dose through the versions. It can be moved until its time comes, and cancelled until an hour after that. A
+ * dose moved to a time that has already passed keeps its old time for that day, so it is neither dropped nor overdue at once.
  */
 function settle(order, spans, { day, key, shift }, timezone) {
   let waiting = null;
+  let cancelled = null;
 
-  for (const { version, from, until } of spans) {
+  for (const { version, from } of spans) {
+    if (waiting && from >= waiting.scheduledAt + DOSE_WINDOW) break;
+
     const dose = dosesOf(version).find((one) => one.key === key);
     const itsDay = dose && addDays(day, dose.shift - shift);
     const slot = dose && runsOn(version, itsDay) ? slotOf(order, version, dose, itsDay, timezone) : null;
 
-    waiting = slot && slot.scheduledAt < from ? waiting && { ...waiting, version } : slot;
-    if (waiting && waiting.scheduledAt < until) break;
+    if (waiting && waiting.scheduledAt < from) {
+      waiting = slot
+        ? { ...waiting, givenBy: slot.givenBy, cancelledAt: undefined }
+        : { ...waiting, cancelledAt: waiting.cancelledAt ?? from };
+    } else {
+      if (waiting && !slot && from > waiting.scheduledAt - DOSE_WINDOW) cancelled = { ...waiting, cancelledAt: from };
+      waiting = slot && slot.scheduledAt < from ? waiting && { ...waiting, version, givenBy: slot.givenBy } : slot;
+    }
   }
 
-  return waiting;
+  return waiting ?? cancelled;
 }
 
-/** An order's slots on a day, through all its versions: [{ id, orderId, clientId, day, key, time, scheduledAt, version }]. */
-export function orderSlotsOn(order, day, timezone) {
+/** An order's slots on a day, through all its versions, with those that were cancelled while they were due. */
+export function slotsAndCancelledOn(order, day, timezone) {
   const spans = spansOf(order);
   const candidates = uniqBy(
     spans.flatMap(({ version }) => versionSlots(order, version, day, timezone)),
@@ -73,6 +103,12 @@ export function orderSlotsOn(order, day, timezone) {
 
   return slots.sort(byTime);
 }
+
+/** The slots on a day that an order still calls for when their time comes. */
+export const orderSlotsOn = (order, day, timezone) =>
+  slotsAndCancelledOn(order, day, timezone).filter(
+    ({ cancelledAt = Infinity, scheduledAt }) => cancelledAt > scheduledAt,
+  );
 
 /** The slots from one instant up to, and not including, another. */
 export const slotsBetween = (order, from, until, timezone) =>

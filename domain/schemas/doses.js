@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { parseSlotId } from '../slot-ids.js';
 import { amount, careRecord, id, instant, longText, name, shortText, wholeBetween } from './fields.js';
 
 export const OMISSION_REASONS = ['noStock', 'dropped', 'nurseHeld', 'other'];
@@ -9,6 +10,32 @@ const needs = (status, field) => [
   { path: [field], error: 'validation:required' },
 ];
 
+// A record that was made in error is voided, with a reason, and stays in the history.
+export const voidFields = { voided: z.boolean().default(false), voidReason: longText.nullish() };
+
+export const voidHasReason = [
+  (record) => !record.voided || Boolean(record.voidReason),
+  { path: ['voidReason'], error: 'validation:required' },
+];
+
+// Review items are kept by slot, so a record that named another order's slot could overwrite another client's item.
+const slotIsOfItsOrder = [
+  ({ slotId, orderId }) => slotId == null || parseSlotId(slotId).orderId === orderId,
+  { path: ['slotId'], error: 'validation:invalid' },
+];
+
+// The order as the record's author saw it. Format 1 records lack it, and `versionRecorded` then works it out.
+const ordered = z
+  .object({
+    drugName: name,
+    rxcui: shortText.nullish(),
+    strength: shortText.nullish(),
+    dose: amount,
+    unit: name,
+    route: name,
+  })
+  .nullish();
+
 // "Pending" is never stored: it is what a slot without entries shows.
 export const administrationSchema = careRecord({
   orderId: id,
@@ -16,6 +43,7 @@ export const administrationSchema = careRecord({
   slotId: name.nullish(),
   scheduledAt: instant.nullish(),
   drugName: name,
+  ordered,
   status: z.enum(['given', 'refused']),
   // When it was given or refused.
   givenAt: instant,
@@ -28,9 +56,9 @@ export const administrationSchema = careRecord({
   prnReason: longText.nullish(),
   varianceReason: longText.nullish(),
   notes: longText.nullish(),
-  voided: z.boolean().default(false),
-  voidReason: longText.nullish(),
+  ...voidFields,
 })
+  .refine(...slotIsOfItsOrder)
   .refine((entry) => (entry.slotId == null) === (entry.scheduledAt == null), {
     path: ['scheduledAt'],
     error: 'validation:invalid',
@@ -41,10 +69,7 @@ export const administrationSchema = careRecord({
     path: ['doseGiven'],
     error: 'validation:invalid',
   })
-  .refine((entry) => !entry.voided || Boolean(entry.voidReason), {
-    path: ['voidReason'],
-    error: 'validation:required',
-  });
+  .refine(...voidHasReason);
 
 // Explains one scheduled dose that was neither given nor refused.
 export const omissionSchema = careRecord({
@@ -52,6 +77,12 @@ export const omissionSchema = careRecord({
   slotId: name,
   scheduledAt: instant,
   drugName: name,
+  ordered,
   reason: z.enum(OMISSION_REASONS),
   notes: longText.nullish(),
-});
+  // Why it was recorded over an hour before the dose's time.
+  varianceReason: longText.nullish(),
+  ...voidFields,
+})
+  .refine(...slotIsOfItsOrder)
+  .refine(...voidHasReason);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { voidFields, voidHasReason } from './doses.js';
 import {
   amount,
   careRecord,
@@ -13,6 +14,8 @@ import {
   shortText,
   wholeBetween,
 } from './fields.js';
+
+export const OTHER_GIVERS = ['family', 'client'];
 
 // Loose, so that an older app carries a newer one's fields along when it appends a version.
 const versionSchema = z.looseObject({
@@ -31,6 +34,8 @@ const versionSchema = z.looseObject({
   timeKeys: z.array(name).nullish(),
   // How many midnights each time has been moved across, in the same order.
   dayShifts: z.array(wholeBetween(-366, 366)).nullish(),
+  // Who gives the dose at a time, for the times at which that is not a worker.
+  givenBy: z.record(clockTime, z.enum(OTHER_GIVERS)).nullish(),
   weekdays: z.array(wholeBetween(1, 7)).nullish(),
   everyDays: wholeBetween(1, 366).nullish(),
   startDate: day,
@@ -64,7 +69,10 @@ export const holdSchema = careRecord({
   startAt: instant,
   endAt: instant.nullish(),
   reason: shortText.nullish(),
-}).refine((hold) => (hold.kind === 'end') === Boolean(hold.endsHoldId), {
-  path: ['endsHoldId'],
-  error: 'validation:invalid',
-});
+  ...voidFields,
+})
+  .refine(...voidHasReason)
+  .refine((hold) => (hold.kind === 'end') === Boolean(hold.endsHoldId), {
+    path: ['endsHoldId'],
+    error: 'validation:invalid',
+  });

@@ -24,7 +24,7 @@ export const valuesFrom = (entry) => ({
 
 /** The entry's fields for the form's values. Those of the other status are dropped, and "now" is the moment of saving. */
 export function fieldsFrom({ timing, changeReason, ...values }, now) {
-  const unused = isRefusal(values) ? ['doseGiven', 'unit', 'route', 'varianceReason', 'prnReason'] : ['refusalReason'];
+  const unused = isRefusal(values) ? ['doseGiven', 'unit', 'route', 'prnReason'] : ['refusalReason'];
 
   return {
     ...values,

@@ -4,9 +4,9 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { dayOf } from '#domain/days.js';
-import { doseConcerns, versionToGive } from '#domain/dose-checks.js';
+import { doseConcerns } from '#domain/dose-checks.js';
 import { needsOnCall } from '#domain/dose-flags.js';
+import { doseRecord, orderedFields, versionRecorded, versionToGive } from '#domain/dose-record.js';
 import { doseRights } from '#domain/dose-rights.js';
 import { DOSE_WINDOW } from '#domain/slot-status.js';
 import { useAppForm } from '#src/forms/use-app-form.js';
@@ -18,6 +18,7 @@ import { createRecord, editRecord } from '#src/store/saves.js';
 import { useToast } from '#src/toast/use-toast.js';
 
 import { doseFormSchema, fieldsFrom, restoredDose, valuesFrom } from './dose-form.js';
+import { useDosageForTime } from './use-dosage-for-time.js';
 import { entryParams } from './use-open-slot.js';
 
 /** The form that records a dose on `slot`, or as needed without one, or that edits `original`. */
@@ -59,12 +60,20 @@ export function useDoseForm({ context, slot, original }) {
   }
 
   async function create(fields) {
-    const { drugName } = versionToGive(order, { ...base, ...fields });
-    const day = slot?.day ?? dayOf(fields.givenAt, timezone);
-    const entry = await dispatch(createRecord('medAdmins', { ...base, ...fields, drugName, day }));
+    const entry = await dispatch(createRecord('medAdmins', doseRecord({ order, slot, timezone }, { id, ...fields })));
 
     toast(t(`medications:form.saved.${entry.status}`));
     if (needsOnCall(entry, context)) navigation.replace(routes.dose, entryParams(entry));
+  }
+
+  // An edit keeps the order as it was recorded, unless it moves the dose to a time when another version was in force.
+  const keepsItsOrder = (entry) => original && versionToGive(order, entry) === versionToGive(order, original);
+
+  function edit(fields, reason) {
+    const entry = { ...original, ...fields };
+    const ordered = keepsItsOrder(entry) ? {} : orderedFields(versionToGive(order, entry));
+
+    return dispatch(editRecord('medAdmins', original, { ...fields, ...ordered }, { reason }));
   }
 
   const { dose, unit, route, effectiveFrom } = versionToGive(order, { givenAt: now, ...base });
@@ -83,13 +92,13 @@ export function useDoseForm({ context, slot, original }) {
     alwaysKept: Object.keys(occasion),
     restore: (draft) => (original ? draft : restoredDose(draft, occasion, asNeeded)),
     onSave: (values) =>
-      original
-        ? dispatch(editRecord('medAdmins', original, fieldsFrom(values), { reason: values.changeReason }))
-        : create(fieldsFrom(values, clock.now())),
+      original ? edit(fieldsFrom(values), values.changeReason) : create(fieldsFrom(values, clock.now())),
   });
   const values = useWatch({ control: form.control });
   const entry = entryOf(values, now);
-  const version = versionToGive(order, entry);
+  const version = keepsItsOrder(entry) ? versionRecorded(original, order) : versionToGive(order, entry);
+
+  useDosageForTime(form, { version, chosenTime: original ? null : `${values.timing} ${values.givenAt}` });
 
   return {
     form,

@@ -4,7 +4,7 @@ import { Notice } from '#src/components/notice.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useToday } from '#src/hooks/use-today.js';
 
-import { amountLabel, doseLabel, holdLabel, whenLabel } from './describe.js';
+import { amountLabel, doseLabel, holdLabel, omissionLabel, whenLabel } from './describe.js';
 
 const MILD = ['earlyDose', 'doseDiffers'];
 
@@ -13,13 +13,14 @@ export function ConcernList({ concerns, version }) {
   const format = useFormat();
   const today = useToday();
 
-  return concerns.map(({ name, other, nextAt, total, hold, limits = version }) => (
+  return concerns.map(({ name, other, nextAt, total, hold, omission, limits = version }) => (
     <Notice
       key={name}
       announce
       message={t(`medications:concern.${name}.message`, {
         when: (other || nextAt) && whenLabel(format, nextAt ?? other.givenAt, today),
-        name: other?.authorName,
+        name: (other ?? omission)?.authorName,
+        note: omission && omissionLabel(t, omission),
         drug: other?.drugName,
         hold: hold && holdLabel(t, hold),
         dose: doseLabel(format, version),

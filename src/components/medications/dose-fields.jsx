@@ -55,11 +55,9 @@ export function DoseFields({ dose, day, editing }) {
           </Pair>
           <TextField {...field('route')} autoCapitalize="none" />
           <ConcernList concerns={concerns.filter(({ name }) => name === 'doseDiffers')} version={version} />
-          {explains ? (
-            <TextField multiline {...field('varianceReason')} hint={t('medications:form.reasonHint')} />
-          ) : null}
         </>
       )}
+      {explains ? <TextField multiline {...field('varianceReason')} hint={t('medications:form.reasonHint')} /> : null}
       <ScaleField optional {...field('painScale')} hint={t('medications:form.painHint')} max={10} min={0} />
       <TextField optional {...field('reaction')} hint={t('medications:form.reactionHint')} />
       <TextField multiline optional {...field('notes')} />

@@ -10,6 +10,8 @@ const LOOKS = {
   refused: { icon: 'hand-back-left-outline', tone: 'warning' },
   omitted: { icon: 'minus-circle-outline' },
   held: { icon: 'pause-circle-outline', tone: 'primary' },
+  byFamily: { icon: 'account-heart-outline' },
+  byClient: { icon: 'account-outline' },
   cancelled: { icon: 'cancel' },
   voided: { icon: 'cancel' },
   unknown: { icon: 'cloud-off-outline' },

@@ -1,0 +1,172 @@
+import { describe, expect, test } from 'vitest';
+
+import { instantOf } from './days.js';
+import { doseConcerns } from './dose-checks.js';
+import { doseFlags } from './dose-flags.js';
+import { doseRecord, versionRecorded } from './dose-record.js';
+import { withStop, withVersion } from './order-versions.js';
+import { chartSlots, dueAt, isOpen, statusOf, versionShown } from './slot-status.js';
+
+const timezone = 'America/Denver';
+const FRIDAY = '2026-06-05';
+const SATURDAY = '2026-06-06';
+const FIELDS = { drugName: 'Warfarin', dose: 5, unit: 'mg', route: 'oral', times: ['12:30'], startDate: '2026-01-01' };
+
+const at = (time, day = FRIDAY) => instantOf(day, time, timezone);
+const orderOf = (fields) => ({ id: 'o', clientId: 'c', versions: withVersion(null, { ...FIELDS, ...fields }, 0) });
+const changed = (order, fields, time) => ({ ...order, versions: withVersion(order, fields, at(time), timezone) });
+const stopped = (order, time) => ({ ...order, versions: withStop(order, at(time)) });
+const around = (order, some) => ({ order, orders: [order], entries: [], omissions: [], holds: [], timezone, ...some });
+const chart = (order, some, day = FRIDAY) => chartSlots({ ...around(order, some), from: day, to: day });
+const concerns = (entry, context) => doseConcerns(entry, context).map(({ name }) => name);
+const withoutOrdered = ({ ordered, ...entry }) => entry;
+
+function record(order, time, { day = FRIDAY, ...fields } = {}) {
+  const [slot] = chart(order, {}, day);
+  const givenAt = fields.givenAt ?? at(time, day);
+
+  return {
+    id: day + time,
+    createdAt: givenAt,
+    ...doseRecord({ order, slot, timezone }, { status: 'given', givenAt, ...fields }),
+  };
+}
+
+describe.each([
+  ['with its order', (entry) => entry],
+  ['in format 1', withoutOrdered],
+])('a dose recorded %s', (name, stored) => {
+  const spell = (slot) => [slot.day, slot.time, versionShown(slot, at('19:00')).dose, statusOf(slot, at('19:00'))];
+
+  test('keeps its time and amount when the order changes between giving it and its time', () => {
+    const entries = [stored(record(orderOf(), '11:45'))];
+    const order = changed(orderOf(), { dose: 2.5, times: ['18:00'] }, '12:00');
+
+    expect([FRIDAY, SATURDAY].flatMap((day) => chart(order, { entries }, day)).map(spell)).toEqual([
+      [FRIDAY, '12:30', 5, 'given'],
+      [SATURDAY, '18:00', 2.5, 'pending'],
+    ]);
+  });
+
+  test('stays on its day when its time moves across midnight', () => {
+    const late = orderOf({ times: ['23:30'] });
+    const entries = [stored(record(late, '22:45'))];
+    const order = changed(late, { times: ['00:15'] }, '23:00');
+
+    expect([FRIDAY, SATURDAY].map((day) => chart(order, { entries }, day).map(spell))).toEqual([
+      [[FRIDAY, '23:30', 5, 'given']],
+      [],
+    ]);
+  });
+
+  test('has the new amount if the order changed while it was due', () => {
+    const order = changed(orderOf(), { dose: 40 }, '12:40');
+
+    expect(chart(order, { entries: [stored(record(order, '12:50'))] }).map(spell)).toEqual([
+      [FRIDAY, '12:30', 40, 'given'],
+    ]);
+  });
+
+  test('has the old amount if its phone had not heard of a change', () => {
+    const order = changed(orderOf(), { dose: 40 }, '09:00');
+
+    expect(versionRecorded(stored(record(orderOf(), '12:30')), order).dose).toBe(5);
+  });
+});
+
+test('an unrecorded dose follows a change until it is overdue', () => {
+  const shown = (time, now) => versionShown(chart(changed(orderOf(), { dose: 40 }, time))[0], at(now)).dose;
+
+  expect([shown('12:40', '12:35'), shown('12:40', '12:45'), shown('13:30', '15:00')]).toEqual([5, 40, 5]);
+});
+
+test.each([
+  ['11:30', []],
+  ['11:31', ['cancelled']],
+  ['12:50', ['cancelled']],
+  ['13:30', ['overdue']],
+])('a stop at %s leaves the 12:30 dose %j', (time, expected) => {
+  expect(chart(stopped(orderOf(), time)).map((slot) => statusOf(slot, at('14:00')))).toEqual(expected);
+});
+
+test('giving a dose whose time was removed while it was due needs a reason', () => {
+  const order = changed(orderOf({ times: ['12:30', '20:00'] }), { times: ['20:00'] }, '12:40');
+
+  expect(['12:35', '12:45'].map((time) => concerns(record(order, time), around(order)))).toEqual([
+    [],
+    ['orderStopped'],
+  ]);
+});
+
+test('a weekly dose moved to the day after it was given early is asked about and flagged', () => {
+  const weekly = orderOf({ weekdays: [5] });
+  const order = changed(weekly, { weekdays: [6] }, '12:00');
+  const context = around(order, { entries: [record(weekly, '11:54')] });
+  const next = record(order, '12:30', { day: SATURDAY });
+
+  expect([concerns(next, context), doseFlags(next, context)]).toEqual([['closeToAnother'], ['tooSoon']]);
+  expect(concerns(record(order, '12:30', { day: '2026-06-13' }), context)).toEqual([]);
+});
+
+test('hourly doses that are each on time are not too close', () => {
+  const order = orderOf({ times: ['08:00', '09:00'] });
+  const [first, second] = chart(order).map((slot, index) => ({
+    id: slot.id,
+    ...doseRecord({ order, slot, timezone }, { status: 'given', givenAt: at(['08:45', '09:05'][index]) }),
+  }));
+
+  expect(concerns(second, around(order, { entries: [first] }))).toEqual([]);
+});
+
+test('refusing a dose that is not due yet needs a reason', () => {
+  const refusal = (time) => record(orderOf(), time, { status: 'refused' });
+
+  expect(['11:29', '11:30'].map((time) => concerns(refusal(time), around(orderOf())))).toEqual([['notDueYet'], []]);
+});
+
+describe('a hold', () => {
+  const hold = (kind, from, until, fields) => ({
+    id: from,
+    clientId: 'c',
+    kind,
+    createdAt: at('06:00'),
+    startAt: at(from),
+    endAt: until && at(until),
+    ...fields,
+  });
+
+  test.each([
+    ['back within its hour', [hold('away', '09:00', '12:50')], ['held', 'due', 'overdue'], '12:50'],
+    ['back after its hour', [hold('away', '09:00', '13:30')], ['held', 'held', 'held']],
+    ['one absence after another', [hold('away', '09:00', '12:50'), hold('away', '12:50')], ['held', 'held', 'held']],
+    ['held while it is due', [hold('hold', '12:50')], ['due', 'held', 'held'], '12:30'],
+    ['away only after its time', [hold('away', '12:50')], ['due', 'due', 'overdue'], '12:30'],
+    ['voided', [hold('away', '09:00', null, { voided: true })], ['due', 'due', 'overdue'], '12:30'],
+  ])('on the 12:30 dose: %s', (name, holds, statuses, reminder) => {
+    const [slot] = chart(orderOf(), { holds });
+
+    expect(['12:40', '13:00', '14:00'].map((time) => statusOf(slot, at(time)))).toEqual(statuses);
+    expect(isOpen(slot)).toBe(statuses.includes('overdue'));
+    expect(dueAt(slot)).toBe(reminder && at(reminder));
+  });
+
+  test.each([
+    ['before the dose was given early', '06:00', ['givenOnHold']],
+    ['after the dose was given early', '12:00', []],
+  ])('from a dose’s time, placed %s', (name, placedAt, expected) => {
+    const context = around(orderOf(), { holds: [hold('hold', '12:30', null, { createdAt: at(placedAt) })] });
+    const entry = record(orderOf(), '11:46');
+
+    expect([concerns(entry, context), doseFlags(entry, context)]).toEqual([expected, expected]);
+  });
+});
+
+test('a time that family or the client gives is never due or missed, and can be recorded', () => {
+  const order = orderOf({ times: ['08:00', '12:30', '20:00'], givenBy: { '08:00': 'family', '20:00': 'client' } });
+  const statuses = (some) => chart(order, some).map((slot) => statusOf(slot, at('23:00')));
+
+  expect(statuses()).toEqual(['byFamily', 'overdue', 'byClient']);
+  expect(chart(order).map(isOpen)).toEqual([false, true, false]);
+  expect(chart(order).map(dueAt)).toEqual([undefined, at('12:30'), undefined]);
+  expect(statuses({ entries: [record(order, '08:00')] })).toEqual(['given', 'overdue', 'byClient']);
+});
