@@ -97,9 +97,10 @@ service cloud.firestore {
             'clients', 'locations', 'medOrders', 'goals', 'holds', 'visits', 'medAdmins', 'omissions',
             'notes', 'incidents', 'goalTrials', 'waiverNotes', 'addenda'
           ] && serves(resource.data.clientId);
-        allow read: if collection in ['users', 'timeRequests', 'goalCounts', 'conflicts', 'alerts', 'audit']
+        allow read: if collection in ['users', 'timeRequests', 'goalCounts', 'conflicts', 'alerts', 'decisions', 'audit']
           && member() && supervises();
-        allow read: if collection in ['visits', 'timeRequests'] && member() && resource.data.userId == request.auth.uid;
+        allow read: if collection in ['visits', 'timeRequests', 'decisions']
+          && member() && resource.data.userId == request.auth.uid;
       }
 
       match /conflicts/{id} {

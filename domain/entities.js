@@ -95,6 +95,7 @@ export const entities = {
   },
   conflicts: { ...review, ownField: 'userIds' },
   alerts: review,
+  decisions: { owner: 'server', readers: 'nobody', ownField: 'userId', keepDays: Infinity, agencyDays: null },
 };
 
 // No edit changes these, nor a record's parents.

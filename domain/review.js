@@ -1,6 +1,7 @@
 // Why a record can be before a supervisor, most urgent first. The first list can harm a client.
 const URGENT = [
   'doubleDose',
+  'stopWaiting',
   'importDeceased',
   'importStopped',
   'importChanged',
@@ -43,8 +44,10 @@ const RANKS = new Map([...URGENT, ...ROUTINE].map((flag, rank) => [flag, rank]))
 
 export const isUrgent = (flag) => URGENT.includes(flag);
 
-// An alert has flags, and a conflict a kind.
-export const flagsOf = (item) => item.flags ?? [item.kind];
+// An alert has flags. A conflict has a kind, and flags too where the change that waits is urgent.
+export const flagsOf = ({ flags, kind }) => [...(flags ?? []), ...(kind ? [kind] : [])];
+
+export const isUrgentItem = (item) => flagsOf(item).some(isUrgent);
 
 const rankOf = (item) => Math.min(...flagsOf(item).map((flag) => RANKS.get(flag) ?? RANKS.size));
 
@@ -56,12 +59,22 @@ export const inOrderOfUrgency = (items) =>
 
 const choice = (name, needsReason = false) => ({ name, needsReason });
 
-// What a supervisor can do with an item, the main choice first. Overruling anyone takes a reason.
-export function decisionsFor(item) {
-  if (item.changes) return [choice('apply', true), choice('keep', true)];
+// Pay or billing is wrong while a record has one of these flags, so its item closes only when the record is corrected.
+const NEED_CORRECTING = ['missingClockOut', 'tooLongToCount', 'visitRemoved'];
 
-  return flagsOf(item).includes('timeRequest') ? [choice('approve'), choice('decline', true)] : [choice('acknowledge')];
+// What a supervisor can do with an item, the main choice first. Overruling anyone, or closing an urgent item, takes a reason.
+export function decisionsFor(item) {
+  const flags = flagsOf(item);
+
+  if (item.changes) return [choice('apply', true), choice('keep', true)];
+  if (flags.includes('timeRequest')) return [choice('approve'), choice('decline', true)];
+  if (item.stillOpen || flags.some((flag) => NEED_CORRECTING.includes(flag))) return [];
+
+  return [choice('acknowledge', isUrgentItem(item))];
 }
+
+// A routine item asks only to be seen, so many can be cleared at once.
+export const isRoutine = (item) => decisionsFor(item)[0]?.name === 'acknowledge' && !isUrgentItem(item);
 
 // A double dose stays before a supervisor when an entry is voided, since only she can say that the client had one dose.
 export const voidedIn = ({ record, others }) => (others ? [...others, record].filter(({ voided }) => voided) : []);

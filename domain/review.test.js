@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { inOrderOfUrgency } from './review.js';
+import { decisionsFor, inOrderOfUrgency, isRoutine } from './review.js';
 
 test('a double dose comes first, then an import’s news, and each item ranks by its worst flag', () => {
   const items = [
@@ -20,4 +20,31 @@ test('a double dose comes first, then an import’s news, and each item ranks by
     'older visit',
     'unknown',
   ]);
+});
+
+test.for([
+  [{ flags: ['weakFix'] }, [['acknowledge', false]], true],
+  [{ flags: ['lateDose', 'reaction'] }, [['acknowledge', true]], false],
+  [{ kind: 'doubleDose' }, [['acknowledge', true]], false],
+  [{ flags: ['weakFix', 'missingClockOut'] }, [], false],
+  [{ flags: ['openTooLong'], stillOpen: true }, [], false],
+  [
+    { flags: ['timeRequest'] },
+    [
+      ['approve', false],
+      ['decline', true],
+    ],
+    false,
+  ],
+  [
+    { kind: 'held', flags: [], changes: {} },
+    [
+      ['apply', true],
+      ['keep', true],
+    ],
+    false,
+  ],
+])('%j offers %j, as decisions and whether each needs a reason', ([item, decisions, routine]) => {
+  expect(decisionsFor(item).map(({ name, needsReason }) => [name, needsReason])).toEqual(decisions);
+  expect(isRoutine(item)).toBe(routine);
 });

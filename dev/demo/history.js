@@ -1,5 +1,6 @@
 import { createRandom } from '#dev/seed/random.js';
 import { addDays, DAY, dayOf, HOUR, instantOf, MINUTE } from '#domain/days.js';
+import { decisionsFor } from '#domain/review.js';
 import { decideReview } from '#functions/review/decide-review.js';
 
 import { TIMEZONE } from '../seed/people.js';
@@ -14,10 +15,13 @@ import { addWaiverNotes } from './waiver-notes.js';
 const DAYS = 39;
 
 async function acknowledgeOldAlerts({ agency, members, now }) {
-  for (const { id, status, createdAt, updatedAt } of await agency.all('alerts')) {
-    const request = { collection: 'alerts', id, decision: 'acknowledge', seenAt: updatedAt };
+  for (const alert of await agency.all('alerts')) {
+    const { id, status, createdAt, updatedAt } = alert;
+    const [choice] = decisionsFor(alert);
+    const reason = choice?.needsReason ? 'Followed up with the worker and the nurse.' : null;
+    const request = { collection: 'alerts', id, decision: 'acknowledge', reason, seenAt: updatedAt };
 
-    if (status === 'open' && createdAt < now - 7 * DAY)
+    if (status === 'open' && choice?.name === 'acknowledge' && createdAt < now - 7 * DAY)
       await agency.asOf(createdAt + 18 * HOUR, (unit) => decideReview(unit, members.dana, request));
   }
 }

@@ -6,10 +6,11 @@ import { useRecords } from './use-records.js';
 
 export const byId = weakMapMemoize((records) => new Map(records.map((record) => [record.id, record])));
 
-// One live record. A dated one also needs its day, and its clientId where its buckets are split by client.
-export function useRecord(entity, { id, day, clientId } = {}) {
-  const query = entities[entity].period ? { clientId, from: day, to: day } : { clientId };
-  const { records, ...state } = useRecords(entity, id ? query : null);
+// One live record. A dated one also needs its day, and its clientId where its buckets are split by client. It also finds a
+// record that the server refused, so that its author can read and correct it.
+export function useRecord(entity, { id, day, clientId, withRemoved } = {}) {
+  const place = entities[entity].period ? { clientId, from: day, to: day } : { clientId };
+  const { records, ...state } = useRecords(entity, id ? { ...place, withRemoved, withRefused: true } : null);
 
   return { record: byId(records).get(id), ...state };
 }

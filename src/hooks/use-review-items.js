@@ -15,6 +15,7 @@ const forgottenVisit = (visit) => ({
   recordId: visit.id,
   record: visit,
   flags: ['openTooLong'],
+  stillOpen: true,
 });
 
 // Everything that waits for a supervisor, most urgent first, in the shape of a result of useRecords.

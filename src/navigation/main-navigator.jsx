@@ -9,6 +9,7 @@ import { useAccount } from '#src/hooks/use-account.js';
 import { useAnnouncement } from '#src/hooks/use-announcement.js';
 import { useOnline } from '#src/hooks/use-sync-status.js';
 import { RoundProvider } from '#src/medications/round-provider.jsx';
+import { OwnWorkProvider } from '#src/review/own-work-provider.jsx';
 import { colors } from '#src/theme/tokens.js';
 
 import { routes } from './routes.js';
@@ -30,18 +31,20 @@ export function MainNavigator() {
   return (
     <ScreensContext value={screens}>
       <Connection>
-        <RoundProvider>
-          <NavigationContainer ref={navigationRef} documentTitle={NO_TITLE} theme={THEME}>
-            <Stack.Navigator screenLayout={guardScreen} screenOptions={OPTIONS}>
-              <Stack.Screen component={MainTabs} name={routes.tabs} />
-              {screens
-                .filter(({ tab, profileTab }) => !tab && !profileTab)
-                .map(({ name, component }) => (
-                  <Stack.Screen key={name} component={component} name={name} />
-                ))}
-            </Stack.Navigator>
-          </NavigationContainer>
-        </RoundProvider>
+        <OwnWorkProvider>
+          <RoundProvider>
+            <NavigationContainer ref={navigationRef} documentTitle={NO_TITLE} theme={THEME}>
+              <Stack.Navigator screenLayout={guardScreen} screenOptions={OPTIONS}>
+                <Stack.Screen component={MainTabs} name={routes.tabs} />
+                {screens
+                  .filter(({ tab, profileTab }) => !tab && !profileTab)
+                  .map(({ name, component }) => (
+                    <Stack.Screen key={name} component={component} name={name} />
+                  ))}
+              </Stack.Navigator>
+            </NavigationContainer>
+          </RoundProvider>
+        </OwnWorkProvider>
       </Connection>
     </ScreensContext>
   );

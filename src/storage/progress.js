@@ -4,8 +4,9 @@ import { DAMAGED } from './vault.js';
 
 // How far sync has come, by storage key, as it starts out. Every sync moves the cursors, and few change the long coverage.
 const AT_FIRST = {
-  'progress/cursors': { cursors: {}, serverTime: null, lastSyncAt: null },
+  'progress/cursors': { cursors: {}, serverTime: null, firstSyncAt: null, lastSyncAt: null },
   'progress/coverage': { scope: null, coverage: {}, resume: {}, thinnedOn: null },
+  'progress/decisions': { seenDecisionIds: [] },
 };
 
 export async function readProgress(shelf) {

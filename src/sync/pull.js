@@ -74,6 +74,7 @@ export async function pull(context) {
       streams.map(({ key }) => key),
       serverTime ?? 0,
     ),
+    firstSyncAt: progress.firstSyncAt ?? progress.serverTime,
     lastSyncAt: startedAt,
   }));
 }

@@ -42,8 +42,10 @@ function scopeChange(progress, user) {
 
   const removed = role.supervisor ? [] : difference(scope.clientIds, user.clientIds);
   const clientIds = union(difference(scope.clientIds, removed), user.clientIds);
+  // An update of the app can add a kind of record, whose stream then has no cursor yet.
+  const hasCursors = streamsOf(scope, user.id).every(({ key }) => key in progress.cursors);
 
-  if (sameValue(clientIds, scope.clientIds)) return undefined;
+  if (hasCursors && sameValue(clientIds, scope.clientIds)) return undefined;
   if (removed.length === 0) return withScope({ ...scope, clientIds }, progress, user.id);
 
   return {

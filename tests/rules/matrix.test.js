@@ -52,6 +52,7 @@ const MATRIX = {
   visits: { ...ofClient, ...own },
   timeRequests: { ...supervisors, ...own, get: ['owner', 'supervisor'] },
   conflicts: { ...supervisors, ...own, get: ['owner', 'supervisor'] },
+  decisions: { ...supervisors, ...own, get: ['owner', 'supervisor'] },
   users: supervisors,
   goalCounts: supervisors,
   alerts: supervisors,

@@ -34,7 +34,9 @@ test.for([
 
   expect(await world.all(entity)).toHaveLength(499);
   expect(phone.unsent()).toMatchObject([{ record: fault, refused: true, lastError: cause }]);
-  expect((await phone.read(entity)).filter(({ sync }) => sync)).toMatchObject([{ ...fault, sync: 'refused' }]);
+  expect((await phone.read(entity, { withRefused: true })).filter(({ sync }) => sync)).toMatchObject([
+    { ...fault, sync: 'refused' },
+  ]);
   expect(Math.max(...sizes)).toBe(limits.itemsPerPush);
 });
 

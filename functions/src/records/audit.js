@@ -1,8 +1,9 @@
 import { dayOf } from '../../../domain/days.js';
 import { randomId } from './stored.js';
 
-// `subjectId` is the person whose record or account it was. `before` and `after` hold the changed fields only.
-export function auditEntry({ agency, now }, { actor, action, entity, recordId, ...details }) {
+// `subjectId` is the person whose record or account it was, and `subject` names the record (domain/record-subject.js).
+// `before` and `after` hold the changed fields only, and `rejected` the values of a change that was turned down.
+export function auditEntry({ agency, now }, { actor, action, entity, recordId, subject, rejected, ...details }) {
   const { recordDay = null, clientId = null, subjectId = null, reason = null, before = null, after = null } = details;
 
   return {
@@ -19,6 +20,8 @@ export function auditEntry({ agency, now }, { actor, action, entity, recordId, .
     reason,
     before,
     after,
+    ...(subject && { subject }),
+    ...(rejected && { rejected }),
     at: now,
     day: dayOf(now, agency.timezone),
     receivedAt: now,

@@ -1,9 +1,11 @@
 import { isSupervisor } from '../../../domain/access.js';
 import { ARRIVAL_FLAGS, arrivalFlags } from '../../../domain/arrival-flags.js';
 import { entities } from '../../../domain/entities.js';
+import { subjectOf } from '../../../domain/record-subject.js';
 import { changedFields, sameValue, valuesOf } from '../../../domain/revisions.js';
 import { careRules } from '../care/index.js';
 import { audit } from './audit.js';
+import { tellAuthor } from './decisions.js';
 import { keepAlertInStep } from './review-items.js';
 import { randomId } from './stored.js';
 
@@ -75,15 +77,17 @@ async function admit(unit, { entity, changes, actor, opId, reason }) {
 
 /*
  * The one way in which the server writes a revision: it keeps the history, the audit trail, the flags and whatever else
- * follows from it. `before` is null for a new record, and `changes` is then the whole of it.
+ * follows from it. `before` is null for a new record, and `changes` is then the whole of it. `seenFlags` are those that
+ * the supervisor who applies a waiting change has just dealt with, so they raise no second alert.
  */
-export async function commit(unit, { opId = randomId(), clockErrorMs = null, ...request }) {
+export async function commit(unit, { opId = randomId(), clockErrorMs = null, seenFlags = [], ...request }) {
   const { entity, before, actor } = request;
   const rules = careRules[entity];
   const { record, change } = await (before ? revise : admit)(unit, { ...request, opId });
   const gathered = await gather(unit, entity, record);
   const stamped = { ...record, ...rules?.stamp?.(record, gathered, { ...unit, actor, before, clockErrorMs }) };
-  const saved = await putFlagged(unit, entity, stamped, flagsOf(unit, entity, stamped, gathered), before?.flags);
+  const knownFlags = [...(before?.flags ?? []), ...seenFlags];
+  const saved = await putFlagged(unit, entity, stamped, flagsOf(unit, entity, stamped, gathered), knownFlags);
 
   if (change) {
     audit(unit, {
@@ -94,8 +98,10 @@ export async function commit(unit, { opId = randomId(), clockErrorMs = null, ...
       recordDay: saved.day,
       clientId: saved.clientId,
       subjectId: entities[entity].owner === 'author' ? saved.userId : null,
+      subject: subjectOf(entity, saved),
       ...change,
     });
+    if (before) tellAuthor(unit, { entity, before, record: saved, actor, reason: change.reason });
   }
 
   await rules?.after?.(unit, saved, { before, gathered, annotate });

@@ -1,13 +1,12 @@
 import { HttpsError } from 'firebase-functions/https';
 
 import { entities } from '../../../domain/entities.js';
-import { decisionsFor, flagsOf } from '../../../domain/review.js';
+import { decisionsFor } from '../../../domain/review.js';
 import { careRules } from '../care/index.js';
 import { decideTimeRequest } from '../care/time-requests.js';
 import { parentsAgree } from '../push/settle-item.js';
-import { audit } from '../records/audit.js';
 import { annotate, commit } from '../records/commit.js';
-import { reviseReviewItem } from '../records/review-items.js';
+import { closeItem } from './close-item.js';
 
 const refusal = (cause) => new HttpsError('failed-precondition', 'This cannot be decided that way now.', { cause });
 
@@ -29,6 +28,7 @@ async function applyChange(unit, item, current, request) {
     changes,
     updatedAt: item.changes.updatedAt,
     clockErrorMs,
+    seenFlags: item.flags,
     ...request,
   });
 }
@@ -60,33 +60,11 @@ export async function decideReview(unit, actor, { collection, id, decision, reas
   // A repeated request, as after a lost answer, changes nothing.
   if (item?.resolution?.decision === decision && item.resolution.userId === actor.id) return { [collection]: [item] };
   if (item && item.status !== 'open') throw refusal('alreadyDecided');
+  if (item && item.updatedAt !== seenAt) throw refusal('changed');
   if (!choice || (choice.needsReason && !reason))
     throw new HttpsError('invalid-argument', 'That decision does not fit.');
-  if (item.updatedAt !== seenAt) throw refusal('changed');
 
-  await carryOut(unit, item, decision, { actor, reason });
+  await carryOut({ ...unit, decidingFor: item.userId }, item, decision, { actor, reason });
 
-  const { entity, recordId, clientId, userId: subjectId, day: recordDay } = item;
-  const resolution = {
-    decision,
-    reason: reason ?? null,
-    userId: actor.id,
-    authorName: actor.displayName,
-    at: unit.now,
-  };
-  const closed = reviseReviewItem(unit, collection, await unit.get(collection, id), { status: 'closed', resolution });
-
-  audit(unit, {
-    actor,
-    action: decision,
-    entity,
-    recordId,
-    recordDay,
-    clientId,
-    subjectId,
-    reason,
-    after: { about: flagsOf(item) },
-  });
-
-  return { [collection]: [closed] };
+  return { [collection]: [await closeItem(unit, { collection, item, decision, actor, reason })] };
 }

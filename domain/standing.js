@@ -1,0 +1,90 @@
+import groupBy from 'lodash/groupBy.js';
+import orderBy from 'lodash/orderBy.js';
+
+import { DAY } from './days.js';
+import { entities } from './entities.js';
+
+/**
+ * What a supervisor decided about one person's work. The server writes it to `decisions`, which only that person downloads.
+ *
+ * @typedef {object} Decision
+ * @property {string} id
+ * @property {'applied'|'turnedDown'|'approved'|'declined'|'acknowledged'|'corrected'|'voided'|'removed'|'restored'} kind
+ * @property {string} userId Whose work it was.
+ * @property {string} entity
+ * @property {import('./record-subject.js').Subject} subject The record, as the decision left it.
+ * @property {{ userId: string, authorName: string }} by The supervisor.
+ * @property {?string} reason
+ * @property {object} [changes] The worker's own values, where they were turned down.
+ * @property {string[]} [flags] Why the record was in Review, for a decision that was made there.
+ * @property {number} createdAt
+ */
+
+/**
+ * What the server has said about the signed-in person's work.
+ *
+ * @typedef {object} OwnWork
+ * @property {object[]} waiting Her changes that wait for a supervisor, as `conflicts` documents.
+ * @property {Decision[]} unseen The decisions that Home shows, newest first.
+ * @property {(recordId: string) => Decision[]} decisionsOn Newest first. A visit's include those on its time requests.
+ */
+
+// A phone cannot know what she saw on another, so a new one shows the decisions of this long before its first sync.
+const SHOWN_BEFORE_FIRST_SYNC = 35 * DAY;
+
+const ACCEPTING = ['applied', 'approved'];
+const REJECTING = ['turnedDown', 'declined'];
+
+/** @returns {OwnWork} */
+export function ownWork({ conflicts, decisions, seenIds, firstSyncAt }) {
+  const newestFirst = orderBy(decisions, 'createdAt', 'desc');
+  const seen = new Set(seenIds);
+  const since = (firstSyncAt ?? Infinity) - SHOWN_BEFORE_FIRST_SYNC;
+  const places = newestFirst.flatMap((decision) => {
+    const { entity, subject } = decision;
+    const ids = entity === 'timeRequests' && subject.visitId ? [subject.id, subject.visitId] : [subject.id];
+
+    return ids.map((id) => ({ id, decision }));
+  });
+  const byRecord = new Map(Object.entries(groupBy(places, 'id')));
+
+  return {
+    waiting: conflicts.filter(({ status, changes }) => status === 'open' && changes),
+    unseen: newestFirst.filter(
+      ({ id, by, userId, createdAt }) => by.userId !== userId && createdAt >= since && !seen.has(id),
+    ),
+    decisionsOn: (recordId) => byRecord.get(recordId)?.map(({ decision }) => decision) ?? [],
+  };
+}
+
+// The decision that turned down her last change of this record, if one did. A care record reads so until she changes it
+// again. A set-up record belongs to all supervisors, so it reads so only until she has seen the decision.
+function rejectionOf(record, { decisionsOn, unseen }) {
+  const last = decisionsOn(record.id).find(
+    ({ kind, subject }) => subject.id === record.id && [...ACCEPTING, ...REJECTING].includes(kind),
+  );
+
+  if (!REJECTING.includes(last?.kind)) return null;
+  if (entities[last.entity].owner !== 'author') return unseen.includes(last) ? last : null;
+
+  return record.history?.some(({ userId, at }) => userId === last.userId && at > last.createdAt) ? null : last;
+}
+
+/**
+ * Where a record stands for the signed-in person. Every badge, Home and Unsent work go by this.
+ *
+ * @param {object} record As a query gives it, with `sync` while it has changes in the outbox.
+ * @param {OwnWork} work
+ * @returns {{ state: 'notAccepted'|'onPhone'|'waiting'|'turnedDown'|'sent', conflict?: object, decision?: Decision }}
+ */
+export function standingOf(record, work) {
+  if (record.sync) return { state: record.sync === 'refused' ? 'notAccepted' : 'onPhone' };
+
+  const conflict = work.waiting.find(({ recordId }) => recordId === record.id);
+
+  if (conflict || record.held) return { state: 'waiting', conflict };
+
+  const decision = rejectionOf(record, work);
+
+  return decision ? { state: 'turnedDown', decision } : { state: 'sent' };
+}

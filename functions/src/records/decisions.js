@@ -1,0 +1,35 @@
+import { entities } from '../../../domain/entities.js';
+import { subjectOf } from '../../../domain/record-subject.js';
+import { randomId } from './stored.js';
+
+// Writes a Decision (domain/standing.js) for the phones of the person `userId`.
+export function tellWorker(unit, { userId, kind, entity, record, actor, reason, ...details }) {
+  unit.put('decisions', {
+    id: randomId(),
+    kind,
+    userId,
+    entity,
+    subject: subjectOf(entity, record),
+    by: { userId: actor.id, authorName: actor.displayName },
+    reason: reason || null,
+    createdAt: unit.now,
+    updatedAt: unit.now,
+    deleted: false,
+    ...details,
+  });
+}
+
+function kindOfChange(before, record) {
+  if (record.deleted !== before.deleted) return record.deleted ? 'removed' : 'restored';
+
+  return record.voided && !before.voided ? 'voided' : 'corrected';
+}
+
+// Tells a care record's author that someone else changed it. While Review carries out a decision on one person's item,
+// `unit.decidingFor` names her, and Review tells her itself.
+export function tellAuthor(unit, { entity, before, record, actor, reason }) {
+  const { userId } = record;
+
+  if (entities[entity].owner === 'author' && userId !== actor.id && userId !== unit.decidingFor)
+    tellWorker(unit, { userId, kind: kindOfChange(before, record), entity, record, actor, reason });
+}

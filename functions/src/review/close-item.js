@@ -1,0 +1,62 @@
+import { entities } from '../../../domain/entities.js';
+import { subjectOfItem } from '../../../domain/record-subject.js';
+import { flagsOf } from '../../../domain/review.js';
+import { audit } from '../records/audit.js';
+import { tellWorker } from '../records/decisions.js';
+import { reviseReviewItem } from '../records/review-items.js';
+
+const KINDS = {
+  apply: 'applied',
+  keep: 'turnedDown',
+  approve: 'approved',
+  decline: 'declined',
+  acknowledge: 'acknowledged',
+};
+
+// Whose work an item is, as { userId, record } pairs. A double dose has one for each entry. An alert about an order or a
+// client, such as a missed dose, is nobody's.
+function workIn({ entity, record, others = [], changes, userId }) {
+  if (changes) return [{ userId, record }];
+
+  return entities[entity].owner === 'author'
+    ? [...others, record].map((one) => ({ userId: one.userId, record: one }))
+    : [];
+}
+
+// Records a decision that has been carried out: on the item, in the audit trail and for the worker's phone. `item` is the
+// item as the supervisor saw it. Gives the closed item.
+export async function closeItem(unit, { collection, item, decision, actor, reason }) {
+  const { entity, recordId, clientId, userId: subjectId, day: recordDay } = item;
+  const flags = flagsOf(item);
+  const rejected = decision === 'keep' && item.changes;
+  const resolution = {
+    decision,
+    reason: reason || null,
+    userId: actor.id,
+    authorName: actor.displayName,
+    at: unit.now,
+  };
+
+  audit(unit, {
+    actor,
+    action: decision,
+    entity,
+    recordId,
+    recordDay,
+    clientId,
+    subjectId,
+    reason,
+    rejected,
+    subject: subjectOfItem(item),
+    after: { about: flags },
+  });
+
+  for (const work of workIn(item)) {
+    const record = (decision === 'apply' && (await unit.get(entity, recordId))) || work.record;
+    const told = { kind: KINDS[decision], entity, record, flags, ...(rejected && { changes: rejected }) };
+
+    tellWorker(unit, { ...told, userId: work.userId, actor, reason });
+  }
+
+  return reviseReviewItem(unit, collection, await unit.get(collection, item.id), { status: 'closed', resolution });
+}

@@ -1,0 +1,3 @@
+// For each entity, the component that shows what one decision would leave standing. Its props are the Review `item`, the
+// server's present copy of the `record`, and the name of the `decision`.
+export const OUTCOMES = {};
