@@ -6,7 +6,7 @@ import { makeStyles } from '#src/theme/make-styles.js';
 import { MAX_TEXT_SCALE } from '#src/theme/tokens.js';
 
 /** The text box that every typed field shares. `left` and `right` sit inside its border. */
-export function Input({ label, invalid, left, right, multiline, style, onFocus, onBlur, ...rest }) {
+export function Input({ label, invalid, left, right, multiline, selectTextOnFocus, style, onFocus, onBlur, ...rest }) {
   const styles = useStyles();
   const box = useInputBox();
   const { colors } = useTheme().theme;
@@ -22,6 +22,8 @@ export function Input({ label, invalid, left, right, multiline, style, onFocus, 
         maxFontSizeMultiplier={MAX_TEXT_SCALE}
         multiline={multiline}
         placeholderTextColor={colors.muted}
+        // Android would select everything again at the field's next layout, and the next key would replace what was typed.
+        selectTextOnFocus={Boolean(selectTextOnFocus) && !focused}
         style={[styles.input, right && styles.beside, multiline && styles.multiline]}
         onBlur={() => {
           setFocused(false);

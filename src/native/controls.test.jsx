@@ -3,6 +3,7 @@ import { fireEvent, render, screen, waitFor } from '@testing-library/react-nativ
 import { createRef } from 'react';
 import { AccessibilityInfo, ScrollView, TextInput } from 'react-native';
 
+import { Input } from '#src/components/input.jsx';
 import { FieldScroll } from '#src/components/layout/field-scroll.jsx';
 import { Select } from '#src/components/select.jsx';
 import { ConfirmProvider } from '#src/confirm/confirm-provider.jsx';
@@ -28,6 +29,22 @@ test.each([
   fireEvent(screen.UNSAFE_getByType(ScrollView), 'layout');
 
   expect(ref.current.scrollTo.mock.calls).toEqual(IS_IOS ? scrolls : []);
+});
+
+test('a field selects its text as it takes the focus, and never while it is typed in', () => {
+  render(
+    <ThemeProvider theme={theme}>
+      <Input selectTextOnFocus label="Time" value="8:00 AM" />
+    </ThemeProvider>,
+  );
+
+  const selects = () => screen.getByLabelText('Time').props.selectTextOnFocus;
+
+  expect(selects()).toBe(true);
+  fireEvent(screen.getByLabelText('Time'), 'focus');
+  expect(selects()).toBe(false);
+  fireEvent(screen.getByLabelText('Time'), 'blur');
+  expect(selects()).toBe(true);
 });
 
 if (IS_IOS) {

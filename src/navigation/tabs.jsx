@@ -9,7 +9,7 @@ import { ScreensContext } from './screens-context.js';
 import { TabBar } from './tab-bar.jsx';
 
 const Tab = createBottomTabNavigator();
-const OPTIONS = { freezeOnBlur: true, headerShown: false };
+const OPTIONS = { headerShown: false };
 
 const sceneLayout = (screen) => <Scene>{guardScreen(screen)}</Scene>;
 

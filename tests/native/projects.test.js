@@ -1,0 +1,48 @@
+// The Xcode project cannot be compiled here, so these tests read it for what would stop a launch or a store upload.
+import { readdirSync, readFileSync } from 'node:fs';
+import { expect, test } from 'vitest';
+
+const read = (file) => readFileSync(file, 'utf8');
+const info = read('ios/Porchlight/Info.plist');
+
+// Libraries that bring a privacy manifest of their own answer for their calls themselves.
+const librarySource = Object.keys(JSON.parse(read('package.json')).dependencies)
+  .filter((name) => name.includes('react-native'))
+  .map((name) => readdirSync(`node_modules/${name}`, { recursive: true }).map((file) => `node_modules/${name}/${file}`))
+  .filter((files) => !files.some((file) => file.endsWith('.xcprivacy')))
+  .flatMap((files) => files.filter((file) => /\.(swift|mm?)$/.test(file)).map(read))
+  .join('\n');
+
+test('the privacy manifest gives a reason for each listed API that a library calls', () => {
+  const calls = {
+    DiskSpace: /systemFreeSize|volumeAvailableCapacity|statv?fs\(/i,
+    FileTimestamp: /modificationDate|creationDate/i,
+    SystemBootTime: /systemUptime|mach_absolute_time/,
+    UserDefaults: /UserDefaults/,
+    ActiveKeyboards: /activeInputModes/,
+  };
+  const used = Object.keys(calls).filter((category) => calls[category].test(librarySource));
+
+  expect(used).toContain('DiskSpace');
+  for (const category of used)
+    expect(read('ios/Porchlight/PrivacyInfo.xcprivacy')).toContain(`NSPrivacyAccessedAPICategory${category}<`);
+});
+
+test.for(['en', 'es'])('every purpose string, the two for Photos among them, is in %s', (language) => {
+  const purposes = info.match(/(?<=<key>)NS\w+UsageDescription(?=<)/g);
+
+  expect(purposes).toEqual(
+    expect.arrayContaining(['NSPhotoLibraryUsageDescription', 'NSPhotoLibraryAddUsageDescription']),
+  );
+  for (const key of purposes)
+    expect(read(`ios/Porchlight/${language}.lproj/InfoPlist.strings`)).toContain(`"${key}" =`);
+});
+
+test('the scene manifest names a class that exists, and every source file is compiled', () => {
+  const [, delegate] = info.match(/UISceneDelegateClassName<\/key>\s*<string>\$\(PRODUCT_MODULE_NAME\)\.(\w+)/);
+  const sources = readdirSync('ios/Porchlight').filter((file) => /\.(swift|mm?)$/.test(file));
+
+  expect(read(`ios/Porchlight/${delegate}.swift`)).toContain(`class ${delegate}: UIResponder, UIWindowSceneDelegate`);
+  for (const file of sources)
+    expect(read('ios/Porchlight.xcodeproj/project.pbxproj')).toContain(`/* ${file} in Sources */,`);
+});
