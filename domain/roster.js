@@ -1,5 +1,4 @@
 import sortBy from 'lodash/sortBy.js';
-import uniqBy from 'lodash/uniqBy.js';
 
 import { foldName } from './fold-text.js';
 
@@ -16,16 +15,6 @@ export function searchRoster(index, search) {
 
   return index.filter(({ text }) => words.every((word) => text.includes(word))).map(({ client }) => client);
 }
-
-// A list as people type one: parted by commas, semicolons or lines, with repeats dropped.
-export const parseList = (text) =>
-  uniqBy(
-    text
-      .split(/[,;\n]/)
-      .map((entry) => entry.trim())
-      .filter(Boolean),
-    foldName,
-  );
 
 export const isTaken = (records, field, value, ownId) =>
   records.some((record) => record.id !== ownId && foldName(record[field]) === foldName(value ?? ''));

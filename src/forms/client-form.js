@@ -3,9 +3,10 @@ import { z } from 'zod';
 
 import { foldName } from '#domain/fold-text.js';
 import { mergeList } from '#domain/merge-list.js';
-import { isTaken, parseList } from '#domain/roster.js';
+import { isTaken } from '#domain/roster.js';
 import { day, id, name, shortText } from '#domain/schemas/fields.js';
 import { clientSchema } from '#domain/schemas/roster.js';
+import { parseList } from '#domain/typed-lists.js';
 
 import { notBefore, optional, rule } from './schema.js';
 

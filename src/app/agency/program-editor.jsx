@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { z } from 'zod';
 
-import { isTaken, parseList } from '#domain/roster.js';
+import { isTaken } from '#domain/roster.js';
 import { name } from '#domain/schemas/fields.js';
 import { programSchema, UNIT_ROUNDINGS } from '#domain/schemas/roster.js';
+import { parseList } from '#domain/typed-lists.js';
 import { ArchiveButton } from '#src/components/records/archive-button.jsx';
 import { WithOriginal } from '#src/components/records/with-original.jsx';
 import { ChoiceField } from '#src/forms/choice-field.jsx';
