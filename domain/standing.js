@@ -25,8 +25,9 @@ import { entities } from './entities.js';
  *
  * @typedef {object} OwnWork
  * @property {object[]} waiting Her changes that wait for a supervisor, as `conflicts` documents.
- * @property {Decision[]} unseen The decisions that Home shows, newest first.
- * @property {(recordId: string) => Decision[]} decisionsOn Newest first. A visit's include those on its time requests.
+ * @property {Decision[]} decisions Newest first.
+ * @property {Decision[]} unseen Those that Home shows.
+ * @property {(recordId: string) => Decision[]} decisionsOn Those on one record.
  */
 
 // A phone cannot know what she saw on another, so a new one shows the decisions of this long before its first sync.
@@ -35,25 +36,22 @@ const SHOWN_BEFORE_FIRST_SYNC = 35 * DAY;
 const ACCEPTING = ['applied', 'approved'];
 const REJECTING = ['turnedDown', 'declined'];
 
+export const overrulesWorker = ({ kind }) => ![...ACCEPTING, 'acknowledged', 'restored'].includes(kind);
+
 /** @returns {OwnWork} */
 export function ownWork({ conflicts, decisions, seenIds, firstSyncAt }) {
   const newestFirst = orderBy(decisions, 'createdAt', 'desc');
   const seen = new Set(seenIds);
   const since = (firstSyncAt ?? Infinity) - SHOWN_BEFORE_FIRST_SYNC;
-  const places = newestFirst.flatMap((decision) => {
-    const { entity, subject } = decision;
-    const ids = entity === 'timeRequests' && subject.visitId ? [subject.id, subject.visitId] : [subject.id];
-
-    return ids.map((id) => ({ id, decision }));
-  });
-  const byRecord = new Map(Object.entries(groupBy(places, 'id')));
+  const byRecord = new Map(Object.entries(groupBy(newestFirst, 'subject.id')));
 
   return {
     waiting: conflicts.filter(({ status, changes }) => status === 'open' && changes),
+    decisions: newestFirst,
     unseen: newestFirst.filter(
       ({ id, by, userId, createdAt }) => by.userId !== userId && createdAt >= since && !seen.has(id),
     ),
-    decisionsOn: (recordId) => byRecord.get(recordId)?.map(({ decision }) => decision) ?? [],
+    decisionsOn: (recordId) => byRecord.get(recordId) ?? [],
   };
 }
 
@@ -87,4 +85,11 @@ export function standingOf(record, work) {
   const decision = rejectionOf(record, work);
 
   return decision ? { state: 'turnedDown', decision } : { state: 'sent' };
+}
+
+/** The decision that dealt with all of these flags on her record, or nothing while one of them is still in Review. */
+export function reviewOf(record, flags, { decisionsOn }) {
+  const reviews = decisionsOn(record.id).filter((decision) => decision.flags?.some((flag) => flags.includes(flag)));
+
+  return flags.every((flag) => reviews.some((decision) => decision.flags.includes(flag))) ? reviews[0] : undefined;
 }

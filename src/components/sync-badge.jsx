@@ -1,36 +1,52 @@
 import { useTranslation } from 'react-i18next';
 
+import { standingOf } from '#domain/standing.js';
+import { useOwnWork } from '#src/review/use-own-work.js';
 import { makeStyles } from '#src/theme/make-styles.js';
 
 import { Icon } from './icon.jsx';
 import { Row } from './layout/row.jsx';
 import { Text } from './text.jsx';
 
-const STATES = {
-  sent: { key: 'common:sync.sent', icon: 'cloud-check-outline', color: 'success' },
-  pending: { key: 'common:sync.pending', icon: 'cellphone-check', color: 'warning' },
-  held: { key: 'common:sync.held', icon: 'account-clock-outline', color: 'warning' },
-  refused: { key: 'common:sync.refused', icon: 'alert-circle-outline', color: 'danger' },
+export const STANDING_LOOKS = {
+  sent: { icon: 'cloud-check-outline', color: 'success' },
+  onPhone: { icon: 'cellphone-check', color: 'warning' },
+  waiting: { icon: 'account-clock-outline', color: 'warning' },
+  turnedDown: { icon: 'close-circle-outline', color: 'danger' },
+  notAccepted: { icon: 'alert-circle-outline', color: 'danger' },
 };
 
-const stateOf = (record) => STATES[record.sync ?? (record.held ? 'held' : 'sent')];
+function useBadge(record) {
+  const { t } = useTranslation();
+  const work = useOwnWork();
+
+  if (!record) return null;
+
+  const { state, decision } = standingOf(record, work);
+  // Where only an edit was turned down, the record itself still counts.
+  const wording = decision?.changes && !decision.changes.id ? 'changeTurnedDown' : state;
+
+  // Set-up records, which have no day, show a badge only when something is amiss.
+  if (state === 'sent' && !record.day) return null;
+
+  return { ...STANDING_LOOKS[state], label: t(`standing:state.${wording}`, { name: decision?.by.authorName }) };
+}
 
 /** The badge's words, for the sentence that a card is read as. */
-export const syncLabelKey = (record) => stateOf(record).key;
+export const useStandingLabel = (record) => useBadge(record)?.label;
 
 export function SyncBadge({ record }) {
   const styles = useStyles();
-  const { t } = useTranslation();
-  const { key, icon, color } = stateOf(record);
+  const badge = useBadge(record);
 
-  return (
+  return badge ? (
     <Row gap="xs" style={styles.shrinks}>
-      <Icon color={color} name={icon} size={16} />
-      <Text color={color} style={styles.shrinks} variant="detail">
-        {t(key)}
+      <Icon color={badge.color} name={badge.icon} size={16} />
+      <Text color={badge.color} style={styles.shrinks} variant="detail">
+        {badge.label}
       </Text>
     </Row>
-  );
+  ) : null;
 }
 
 const useStyles = makeStyles(() => ({ shrinks: { flexShrink: 1 } }));

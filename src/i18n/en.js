@@ -17,6 +17,7 @@ import reports from './en/reports.json';
 import review from './en/review.json';
 import roster from './en/roster.json';
 import settings from './en/settings.json';
+import standing from './en/standing.json';
 import sync from './en/sync.json';
 import team from './en/team.json';
 import validation from './en/validation.json';
@@ -42,6 +43,7 @@ export const en = {
   review,
   roster,
   settings,
+  standing,
   sync,
   team,
   validation,

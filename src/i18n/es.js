@@ -17,6 +17,7 @@ import reports from './es/reports.json';
 import review from './es/review.json';
 import roster from './es/roster.json';
 import settings from './es/settings.json';
+import standing from './es/standing.json';
 import sync from './es/sync.json';
 import team from './es/team.json';
 import validation from './es/validation.json';
@@ -42,6 +43,7 @@ export const es = {
   review,
   roster,
   settings,
+  standing,
   sync,
   team,
   validation,

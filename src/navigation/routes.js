@@ -62,5 +62,6 @@ export const routes = {
 
   settings: 'Settings',
   unsentWork: 'UnsentWork',
+  decisions: 'Decisions',
   drafts: 'Drafts',
 };

@@ -6,7 +6,7 @@ import { useAccount } from '#src/hooks/use-account.js';
 import { useRecords } from '#src/hooks/use-records.js';
 import { ownWorkQueries, selectFirstSyncAt, selectSeenDecisionIds } from '#src/store/standing.js';
 
-import { OwnWorkContext } from './use-standing.js';
+import { OwnWorkContext } from './use-own-work.js';
 
 // Reads the signed-in person's waiting changes and decisions once, for all the badges on all screens.
 export function OwnWorkProvider({ children }) {

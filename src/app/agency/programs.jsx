@@ -7,7 +7,7 @@ import { Chip } from '#src/components/chip.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { RecordList } from '#src/components/record-list.jsx';
-import { SyncBadge, syncLabelKey } from '#src/components/sync-badge.jsx';
+import { SyncBadge, useStandingLabel } from '#src/components/sync-badge.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useRecords } from '#src/hooks/use-records.js';
 import { routes } from '#src/navigation/routes.js';
@@ -22,23 +22,7 @@ export function ProgramsScreen({ navigation }) {
     const count = clients.filter(({ archived, programIds }) => !archived && programIds.includes(program.id)).length;
     const detail = program.archived ? t('roster:archive.done') : t('roster:program.clients', { count });
 
-    return (
-      <Card
-        label={[program.name, detail, t(syncLabelKey(program)), ...program.serviceCodes]}
-        onPress={() => open(program.id)}
-      >
-        <Text variant="strong">{program.name}</Text>
-        <Row between wrap>
-          <Text variant="detail">{detail}</Text>
-          <SyncBadge record={program} />
-        </Row>
-        <Row wrap gap="xs">
-          {program.serviceCodes.map((code) => (
-            <Chip key={code} label={code} />
-          ))}
-        </Row>
-      </Card>
-    );
+    return <ProgramCard detail={detail} program={program} onPress={() => open(program.id)} />;
   }
 
   return (
@@ -55,5 +39,24 @@ export function ProgramsScreen({ navigation }) {
         result={programs}
       />
     </Screen>
+  );
+}
+
+function ProgramCard({ program, detail, onPress }) {
+  const standing = useStandingLabel(program);
+
+  return (
+    <Card label={[program.name, detail, standing, ...program.serviceCodes]} onPress={onPress}>
+      <Text variant="strong">{program.name}</Text>
+      <Row between wrap>
+        <Text variant="detail">{detail}</Text>
+        <SyncBadge record={program} />
+      </Row>
+      <Row wrap gap="xs">
+        {program.serviceCodes.map((code) => (
+          <Chip key={code} label={code} />
+        ))}
+      </Row>
+    </Card>
   );
 }

@@ -8,6 +8,7 @@ import { Section } from '#src/components/layout/section.jsx';
 import { ArchiveButton } from '#src/components/records/archive-button.jsx';
 import { useFieldWords } from '#src/components/records/use-field-words.js';
 import { WithOriginal } from '#src/components/records/with-original.jsx';
+import { RecordStanding } from '#src/components/standing/record-standing.jsx';
 import { ChoiceField } from '#src/forms/choice-field.jsx';
 import { ALLERGY_STATES, clientFormSchema, clientFormValues, mergeClientDraft } from '#src/forms/client-form.js';
 import { DateField } from '#src/forms/date-field.jsx';
@@ -54,6 +55,7 @@ function ClientForm({ navigation, original, title }) {
 
   return (
     <FormScreen form={form} title={title}>
+      <RecordStanding setUp record={original} />
       <TextField {...field('firstName')} autoCapitalize="words" autoCorrect={false} />
       <TextField {...field('lastName')} autoCapitalize="words" autoCorrect={false} />
       <DateField {...field('dob')} past />

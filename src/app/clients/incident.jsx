@@ -8,6 +8,7 @@ import { ChangeHistory } from '#src/components/records/change-history.jsx';
 import { MissingRecord } from '#src/components/records/missing-record.jsx';
 import { OnCallNotice } from '#src/components/records/on-call-notice.jsx';
 import { RecordFields } from '#src/components/records/record-fields.jsx';
+import { RecordStanding } from '#src/components/standing/record-standing.jsx';
 import { useConfirm } from '#src/confirm/use-confirm.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useAction } from '#src/hooks/use-action.js';
@@ -56,7 +57,8 @@ export function IncidentScreen({ navigation, route: { params } }) {
 
   return (
     <Screen footer={isSupervisor || incident.userId === user.id ? edit : null} subtitle={clientName} title={title}>
-      {incident.injury ? <OnCallNotice record={incident} /> : null}
+      {incident.injury ? <OnCallNotice flags={['injury']} record={incident} /> : null}
+      <RecordStanding record={incident} />
       <Byline record={incident} />
       <RecordFields record={incident} />
       <ChangeHistory record={incident} />

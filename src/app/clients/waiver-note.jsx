@@ -12,6 +12,7 @@ import { ListRow } from '#src/components/list-row.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { FlagList } from '#src/components/records/flag-list.jsx';
 import { MissingRecord } from '#src/components/records/missing-record.jsx';
+import { RecordStanding } from '#src/components/standing/record-standing.jsx';
 import { Text } from '#src/components/text.jsx';
 import { ValueRow } from '#src/components/value-row.jsx';
 import { useVisitWords } from '#src/components/visits/use-visit-words.js';
@@ -48,6 +49,7 @@ export function WaiverNoteScreen({ navigation, route: { params } }) {
   return (
     <Screen footer={action} subtitle={clientName} title={title}>
       <WaiverDraftNotice note={note} />
+      <RecordStanding record={note} />
       <FlagList flags={note.flags} />
       <Byline record={note} />
       <RowGroup>

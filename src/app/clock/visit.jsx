@@ -14,6 +14,7 @@ import { Section } from '#src/components/layout/section.jsx';
 import { ChangeHistory } from '#src/components/records/change-history.jsx';
 import { FlagList } from '#src/components/records/flag-list.jsx';
 import { MissingRecord } from '#src/components/records/missing-record.jsx';
+import { RecordStanding } from '#src/components/standing/record-standing.jsx';
 import { ValueRow } from '#src/components/value-row.jsx';
 import { PunchCard } from '#src/components/visits/punch-card.jsx';
 import { PunchMap } from '#src/components/visits/punch-map.jsx';
@@ -75,6 +76,7 @@ function Visit({ visit, navigation }) {
   return (
     <Screen footer={mainAction()} subtitle={format.longDay(day)} title={visit.clientName}>
       <VisitSummary visit={visit} />
+      <RecordStanding record={visit} />
       <FlagList flags={shownVisitFlags(visit, { location: place, now })} />
       {orderBy(requests, 'createdAt', 'desc').map((request) => (
         <RequestCard key={request.id} request={request} />

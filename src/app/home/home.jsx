@@ -20,6 +20,7 @@ import { TeamNow } from '#src/components/home/team-now.jsx';
 import { UnendedVisits } from '#src/components/home/unended-visits.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { DoseSummary } from '#src/components/medications/dose-summary.jsx';
+import { UnseenDecisions } from '#src/components/standing/unseen-decisions.jsx';
 import { CaregiverFilter } from '#src/components/visits/caregiver-filter.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
@@ -75,6 +76,7 @@ export function HomeScreen({ navigation }) {
       <UnendedVisits />
       <DraftsRow />
       {visit ? <SinceLastVisit visit={visit} /> : null}
+      <UnseenDecisions />
       <Figures />
     </Screen>
   );

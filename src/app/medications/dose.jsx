@@ -20,6 +20,7 @@ import { FlagList } from '#src/components/records/flag-list.jsx';
 import { MissingRecord } from '#src/components/records/missing-record.jsx';
 import { OnCallNotice } from '#src/components/records/on-call-notice.jsx';
 import { RecordFields } from '#src/components/records/record-fields.jsx';
+import { RecordStanding } from '#src/components/standing/record-standing.jsx';
 import { useConfirm } from '#src/confirm/use-confirm.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useAction } from '#src/hooks/use-action.js';
@@ -78,6 +79,7 @@ function Dose({ entry, context }) {
   const { clientId, orderId, slotId, day, voided } = entry;
   const others = context.entries.filter((other) => slotId && other.slotId === slotId && other.id !== entry.id);
   const mayStillGive = slotId && !voided && !locked && leadingEntry([entry, ...others]).status === 'refused';
+  const flags = shownDoseFlags(entry, context);
   const urgent = needsOnCall(entry, context);
   const unsent = [entry, ...others].find(({ sync }) => sync);
 
@@ -85,8 +87,9 @@ function Dose({ entry, context }) {
     <Screen footer={mayChange && !voided ? <Changes entry={entry} /> : null} title={t('medications:dose.title')}>
       <ClientHeading client={context.client} />
       <EntryCard still entry={entry} today={today} />
-      <FlagList compact={urgent} flags={shownDoseFlags(entry, context).filter((flag) => flag !== 'refusedDose')} />
-      {urgent ? <OnCallNotice record={unsent ?? entry} /> : null}
+      <FlagList compact={urgent} flags={flags.filter((flag) => flag !== 'refusedDose')} />
+      {urgent ? <OnCallNotice flags={flags} record={unsent ?? entry} /> : null}
+      <RecordStanding record={entry} />
       <RecordFields record={pick(entry, DETAILS)} />
       {mayStillGive ? (
         <Button

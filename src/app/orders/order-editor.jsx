@@ -15,6 +15,7 @@ import { SameDrugNotice } from '#src/components/orders/same-drug-notice.jsx';
 import { ScheduleFields } from '#src/components/orders/schedule-fields.jsx';
 import { SchedulePreview } from '#src/components/orders/schedule-preview.jsx';
 import { WithOriginal } from '#src/components/records/with-original.jsx';
+import { RecordStanding } from '#src/components/standing/record-standing.jsx';
 import { ChoiceField } from '#src/forms/choice-field.jsx';
 import { DateTimeField } from '#src/forms/date-time-field.jsx';
 import { FormScreen } from '#src/forms/form-screen.jsx';
@@ -66,6 +67,7 @@ function OrderForm({ clientId, original, title }) {
       title={title}
     >
       {client ? <ClientHeading client={client} /> : null}
+      <RecordStanding setUp record={original} />
       {original?.archived ? <Notice message={t('orders:editor.archived')} tone="neutral" /> : null}
       {original && isWithdrawn(original) ? <Notice message={t('orders:withdrawn')} tone="danger" /> : null}
       {original?.source?.dosageText ? (

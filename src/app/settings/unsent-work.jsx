@@ -6,26 +6,18 @@ import { Button } from '#src/components/button.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { RecordList } from '#src/components/record-list.jsx';
-import { useRecordTitle } from '#src/components/records/use-record-title.js';
 import { HeldCard, UnsentCard } from '#src/components/sync/unsent-card.jsx';
-import { useHeldWork } from '#src/components/sync/use-held-work.js';
 import { useAction } from '#src/hooks/use-action.js';
+import { useOwnWork } from '#src/review/use-own-work.js';
 import { selectSyncStatus, selectUnsent, syncNow } from '#src/store/sync-status.js';
 
 export function UnsentWorkScreen() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const titleOf = useRecordTitle();
-  const held = useHeldWork();
+  const held = useOwnWork().waiting;
   const [refused, waiting] = partition(useSelector(selectUnsent), 'refused');
   const unreadable = useSelector((state) => selectSyncStatus(state).unreadableCount);
   const sync = useAction(() => dispatch(syncNow()));
-
-  function renderItem({ item }) {
-    const title = titleOf(item.entity, item.record);
-
-    return item.changes ? <HeldCard conflict={item} title={title} /> : <UnsentCard title={title} work={item} />;
-  }
 
   return (
     <Screen
@@ -42,7 +34,7 @@ export function UnsentWorkScreen() {
         }
         header={unreadable ? <Notice message={t('sync:unreadable', { count: unreadable })} tone="danger" /> : null}
         keyExtractor={(item) => item.id ?? item.record.id}
-        renderItem={renderItem}
+        renderItem={({ item }) => (item.changes ? <HeldCard conflict={item} /> : <UnsentCard work={item} />)}
       />
     </Screen>
   );

@@ -6,13 +6,14 @@ import { Byline } from '#src/components/byline.jsx';
 import { Card } from '#src/components/card.jsx';
 import { Chip } from '#src/components/chip.jsx';
 import { Row } from '#src/components/layout/row.jsx';
-import { syncLabelKey } from '#src/components/sync-badge.jsx';
+import { useStandingLabel } from '#src/components/sync-badge.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { routes } from '#src/navigation/routes.js';
 
 export const IncidentCard = memo(function IncidentCard({ incident, clientName }) {
   const { t } = useTranslation();
+  const standing = useStandingLabel(incident);
   const navigation = useNavigation();
   const format = useFormat();
   const { id, day, clientId, type, behavior, startAt, authorName } = incident;
@@ -22,7 +23,7 @@ export const IncidentCard = memo(function IncidentCard({ incident, clientName })
 
   return (
     <Card
-      label={[title, intensity, injury, behavior, authorName, format.dateTime(startAt), t(syncLabelKey(incident))]}
+      label={[title, intensity, injury, behavior, authorName, format.dateTime(startAt), standing]}
       onPress={() => navigation.navigate(routes.incident, { id, day, clientId })}
     >
       <Text variant="strong">{title}</Text>

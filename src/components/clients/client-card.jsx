@@ -8,13 +8,14 @@ import { Card } from '#src/components/card.jsx';
 import { Chip } from '#src/components/chip.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
-import { SyncBadge, syncLabelKey } from '#src/components/sync-badge.jsx';
+import { SyncBadge, useStandingLabel } from '#src/components/sync-badge.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { routes } from '#src/navigation/routes.js';
 
 export const ClientCard = memo(function ClientCard({ client, programs, today }) {
   const { t } = useTranslation();
+  const standing = useStandingLabel(client);
   const navigation = useNavigation();
   const format = useFormat();
   const name = fullName(client);
@@ -23,7 +24,7 @@ export const ClientCard = memo(function ClientCard({ client, programs, today }) 
 
   return (
     <Card
-      label={[name, detail, t(syncLabelKey(client)), ...names]}
+      label={[name, detail, standing, ...names]}
       onPress={() => navigation.navigate(routes.client, { clientId: client.id })}
     >
       <Row gap="md">

@@ -57,7 +57,7 @@ export const GoalCard = memo(function GoalCard({ goal, period, trials, trialsTod
       <Text color="muted" variant="caption">
         {t('goals:setBy', { name: goal.authorName, when: format.dateTime(goal.createdAt) })}
       </Text>
-      {goal.sync ? <SyncBadge record={goal} /> : null}
+      <SyncBadge record={goal} />
     </Card>
   );
 }, sameContents);

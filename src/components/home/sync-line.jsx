@@ -5,10 +5,12 @@ import { Icon } from '#src/components/icon.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { ProgressBar } from '#src/components/progress-bar.jsx';
 import { sentence } from '#src/components/sentence.js';
+import { STANDING_LOOKS } from '#src/components/sync-badge.jsx';
 import { Text } from '#src/components/text.jsx';
 import { Touchable } from '#src/components/touchable.jsx';
 import { useSyncStatus } from '#src/hooks/use-sync-status.js';
 import { routes } from '#src/navigation/routes.js';
+import { useOwnWork } from '#src/review/use-own-work.js';
 import { makeStyles } from '#src/theme/make-styles.js';
 
 export function SyncLine() {
@@ -16,27 +18,31 @@ export function SyncLine() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { pendingCount, refusedCount, downloaded } = useSyncStatus();
-  const waiting = pendingCount ? t('home:sync.waiting', { count: pendingCount }) : t('home:sync.sent');
-  const refused = refusedCount > 0 && t('home:sync.refused', { count: refusedCount });
+  const heldCount = useOwnWork().waiting.length;
+  const lines = [
+    refusedCount > 0 && { ...STANDING_LOOKS.notAccepted, text: t('home:sync.refused', { count: refusedCount }) },
+    pendingCount > refusedCount && {
+      ...STANDING_LOOKS.onPhone,
+      text: t('home:sync.waiting', { count: pendingCount - refusedCount }),
+    },
+    heldCount > 0 && { ...STANDING_LOOKS.waiting, text: t('standing:waiting', { count: heldCount }) },
+  ].filter(Boolean);
+  const shown = lines.length > 0 ? lines : [{ ...STANDING_LOOKS.sent, text: t('home:sync.sent') }];
   const downloading = downloaded !== null && t('home:sync.downloading', { percent: Math.floor(downloaded * 100) });
-  const color = pendingCount ? 'warning' : 'success';
 
   return (
     <Touchable
-      label={sentence([waiting, refused, downloading])}
-      style={[styles.line, pendingCount > 0 && styles.waiting]}
+      label={sentence([...shown.map(({ text }) => text), downloading])}
+      style={[styles.line, lines.length > 0 && styles.waiting]}
       onPress={() => navigation.navigate(routes.unsentWork)}
     >
-      <Icon color={color} name={pendingCount ? 'cloud-upload-outline' : 'cloud-check-outline'} size={20} />
+      <Icon color={shown[0].color} name={shown[0].icon} size={20} />
       <Column grow gap="xs">
-        <Text color={color} variant="label">
-          {waiting}
-        </Text>
-        {refused ? (
-          <Text color="danger" variant="label">
-            {refused}
+        {shown.map(({ color, text }) => (
+          <Text key={text} color={color} variant="label">
+            {text}
           </Text>
-        ) : null}
+        ))}
         {downloading ? (
           <>
             <Text variant="detail">{downloading}</Text>

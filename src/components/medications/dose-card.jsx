@@ -4,7 +4,7 @@ import { Byline } from '#src/components/byline.jsx';
 import { Card } from '#src/components/card.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
-import { syncLabelKey } from '#src/components/sync-badge.jsx';
+import { useStandingLabel } from '#src/components/sync-badge.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { makeStyles } from '#src/theme/make-styles.js';
@@ -15,11 +15,10 @@ import { StatusChip } from './status-chip.jsx';
 export function DoseCard({ when, status, drug, dose, note, warning, record, onPress }) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const standing = useStandingLabel(record);
   const format = useFormat();
   const struck = status === 'voided' && styles.struck;
-  const signed = record
-    ? [record.authorName, format.time(record.givenAt ?? record.createdAt), t(syncLabelKey(record))]
-    : [];
+  const signed = record ? [record.authorName, format.time(record.givenAt ?? record.createdAt), standing] : [];
 
   return (
     <Card

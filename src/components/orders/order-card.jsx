@@ -6,7 +6,7 @@ import { Card } from '#src/components/card.jsx';
 import { Chip } from '#src/components/chip.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { doseLabel } from '#src/components/medications/describe.js';
-import { SyncBadge, syncLabelKey } from '#src/components/sync-badge.jsx';
+import { SyncBadge, useStandingLabel } from '#src/components/sync-badge.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 
@@ -18,6 +18,7 @@ export const isWithdrawn = ({ source }) => Boolean(source?.status) && source.sta
 
 export function OrderCard({ order, state, now, onPress }) {
   const { t } = useTranslation();
+  const standing = useStandingLabel(order);
   const format = useFormat();
   const version = versionAt(order, now);
   const last = order.versions.at(-1);
@@ -36,7 +37,7 @@ export function OrderCard({ order, state, now, onPress }) {
   const stateLabel = t(`orders:state.${state}`);
 
   return (
-    <Card label={[drug, dose, ...details, warning, stateLabel, t(syncLabelKey(order))]} onPress={onPress}>
+    <Card label={[drug, dose, ...details, warning, stateLabel, standing]} onPress={onPress}>
       <Text variant="heading">{drug}</Text>
       {dose ? <Text>{dose}</Text> : null}
       {details.length > 0 ? <Text variant="detail">{details.join('\n')}</Text> : null}

@@ -1,8 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { entities } from '#domain/entities.js';
+import { useAccount } from '#src/hooks/use-account.js';
 import { routes } from '#src/navigation/routes.js';
 
 const SCREENS = {
+  users: routes.teamMember,
   clients: routes.clientEditor,
   programs: routes.programEditor,
   locations: routes.locationEditor,
@@ -16,7 +19,9 @@ const SCREENS = {
 
 const PROFILE_TABS = { notes: routes.clientNotes, goalTrials: routes.clientGoals };
 
-function placeOf(entity, { id, day, clientId, userId, visitId, medAdminId, waiverNoteId }) {
+function placeOf(entity, { id, day, clientId, userId, visitId, medAdminId, waiverNoteId, slotId }) {
+  // An order with a slot is a missed dose.
+  if (entity === 'medOrders' && slotId) return [routes.administration, { clientId, orderId: id, slotId, day }];
   if (SCREENS[entity]) return [SCREENS[entity], { id, day, clientId }];
   if (entity === 'addenda')
     return [medAdminId ? routes.dose : routes.waiverNote, { id: medAdminId ?? waiverNoteId, day, clientId }];
@@ -31,4 +36,17 @@ export function useOpenRecord() {
   const navigation = useNavigation();
 
   return (entity, record) => navigation.navigate(...placeOf(entity, record));
+}
+
+// Whether the signed-in person has a screen for a record. A worker has none for set-up records or for a client she lost.
+export function useMayOpen() {
+  const { user, isSupervisor } = useAccount();
+
+  return (entity, { clientId }) => {
+    const { owner, ownField } = entities[entity] ?? {};
+
+    return isSupervisor
+      ? Boolean(owner)
+      : owner === 'author' && (Boolean(ownField) || user.clientIds.includes(clientId));
+  };
 }

@@ -14,10 +14,10 @@ import { useFormat } from '#src/hooks/use-format.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { useSyncStatus } from '#src/hooks/use-sync-status.js';
 import { routes } from '#src/navigation/routes.js';
+import { useOwnWork } from '#src/review/use-own-work.js';
 import { syncNow } from '#src/store/sync-status.js';
 
 import { failureKey } from './failure-key.js';
-import { useHeldWork } from './use-held-work.js';
 
 export function SyncPanel() {
   const { t } = useTranslation();
@@ -25,7 +25,7 @@ export function SyncPanel() {
   const dispatch = useDispatch();
   const format = useFormat();
   const now = useNow();
-  const held = useHeldWork();
+  const held = useOwnWork().waiting;
   const { live, lastSyncAt, error, retryAt, downloaded, pendingCount, refusedCount } = useSyncStatus();
   const sync = useAction(() => dispatch(syncNow()));
   const syncedAt = live && !error ? Math.max(now, lastSyncAt) : lastSyncAt;
@@ -59,6 +59,7 @@ export function SyncPanel() {
           title={t('sync:title')}
           onPress={() => navigation.navigate(routes.unsentWork)}
         />
+        <ListRow title={t('standing:title')} onPress={() => navigation.navigate(routes.decisions)} />
       </RowGroup>
       <Button busy={sync.busy} icon="sync" title={t('sync:now')} variant="outline" onPress={sync.run} />
     </Section>

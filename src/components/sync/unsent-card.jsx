@@ -1,28 +1,35 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { entities } from '#domain/entities.js';
+import { subjectOf } from '#domain/record-subject.js';
 import { Button } from '#src/components/button.jsx';
 import { Byline } from '#src/components/byline.jsx';
 import { Card } from '#src/components/card.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { RecordFields } from '#src/components/records/record-fields.jsx';
-import { useOpenRecord } from '#src/components/records/use-open-record.js';
+import { useMayOpen, useOpenRecord } from '#src/components/records/use-open-record.js';
+import { ChangeLines } from '#src/components/standing/change-lines.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useConfirm } from '#src/confirm/use-confirm.js';
-import { useAccount } from '#src/hooks/use-account.js';
 import { useAction } from '#src/hooks/use-action.js';
+import { joined, useSubjectWords } from '#src/review/use-subject-words.js';
 import { discardRefused, retryRefused } from '#src/store/sync-status.js';
 
 import { failureKey } from './failure-key.js';
 
-export function UnsentCard({ title, work }) {
+function Heading({ entity, record }) {
+  const { title, what } = useSubjectWords()(entity, subjectOf(entity, record));
+
+  return <Text variant="strong">{joined([title, what])}</Text>;
+}
+
+export function UnsentCard({ work }) {
   const { t } = useTranslation();
-  const { record, refused, lastError } = work;
+  const { entity, record, refused, lastError } = work;
 
   return (
     <Card>
-      <Text variant="strong">{title}</Text>
+      <Heading entity={entity} record={record} />
       <Byline at={record.updatedAt} record={{ ...record, sync: refused ? 'refused' : 'pending' }} />
       {refused ? (
         <Refusal work={work} />
@@ -38,7 +45,7 @@ function Refusal({ work: { entity, record, lastError } }) {
   const dispatch = useDispatch();
   const confirm = useConfirm();
   const open = useOpenRecord();
-  const mayOpen = useAccount().isSupervisor || entities[entity].owner === 'author';
+  const mayOpen = useMayOpen()(entity, record);
   const retry = useAction(() => dispatch(retryRefused()));
   const discard = useAction(async () => {
     const question = {
@@ -65,15 +72,16 @@ function Refusal({ work: { entity, record, lastError } }) {
   );
 }
 
-export function HeldCard({ title, conflict }) {
+export function HeldCard({ conflict }) {
   const { t } = useTranslation();
+  const { entity, record, recordId, cause, changes } = conflict;
 
   return (
     <Card>
-      <Text variant="strong">{title}</Text>
-      <Byline record={{ ...conflict, held: true }} />
-      <Text>{t(`sync:held.${conflict.cause}`)}</Text>
-      <RecordFields record={conflict.changes} />
+      <Heading entity={entity} record={record} />
+      <Byline record={{ ...conflict, id: recordId }} />
+      <Text>{t(`sync:held.${cause}`)}</Text>
+      <ChangeLines changes={changes} label={t('standing:notYetApplied')} />
     </Card>
   );
 }

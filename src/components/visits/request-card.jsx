@@ -6,7 +6,7 @@ import { Card } from '#src/components/card.jsx';
 import { Chip } from '#src/components/chip.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
-import { SyncBadge, syncLabelKey } from '#src/components/sync-badge.jsx';
+import { SyncBadge, useStandingLabel } from '#src/components/sync-badge.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 
@@ -16,6 +16,7 @@ const TONES = { waiting: 'warning', approved: 'success', declined: 'danger', rep
 
 export function RequestCard({ request, day = request.day, names = [] }) {
   const { t } = useTranslation();
+  const standing = useStandingLabel(request);
   const format = useFormat();
   const words = useVisitWords();
   const { decision } = request;
@@ -25,10 +26,7 @@ export function RequestCard({ request, day = request.day, names = [] }) {
   const answer = decision && [decision.authorName, decision.reason].filter(Boolean).join(': ');
 
   return (
-    <Card
-      label={[title, ...lines, t(`history:request.state.${state}`), answer, t(syncLabelKey(request))]}
-      style={DASHED}
-    >
+    <Card label={[title, ...lines, t(`history:request.state.${state}`), answer, standing]} style={DASHED}>
       <Column gap="xs">
         <Text variant="strong">{title}</Text>
         <Text variant="detail">{lines.join('\n')}</Text>

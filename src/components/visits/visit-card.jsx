@@ -9,7 +9,7 @@ import { Chip } from '#src/components/chip.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { FlagList } from '#src/components/records/flag-list.jsx';
-import { SyncBadge, syncLabelKey } from '#src/components/sync-badge.jsx';
+import { SyncBadge, useStandingLabel } from '#src/components/sync-badge.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useServices } from '#src/hooks/use-services.js';
@@ -20,6 +20,7 @@ import { useVisitWords } from './use-visit-words.js';
 /** `ms` is the visit's share of `day`. `names` are the fields that tell it from its neighbours, the main one first. */
 export const VisitCard = memo(function VisitCard({ visit, day = visit.day, ms = visitLength(visit), names }) {
   const { t } = useTranslation();
+  const standing = useStandingLabel(visit);
   const navigation = useNavigation();
   const { clock } = useServices();
   const format = useFormat();
@@ -34,7 +35,7 @@ export const VisitCard = memo(function VisitCard({ visit, day = visit.day, ms = 
 
   return (
     <Card
-      label={[title, counted, ...others, span, whole, ...flagTitles, t(syncLabelKey(visit)), status]}
+      label={[title, counted, ...others, span, whole, ...flagTitles, standing, status]}
       onPress={() => navigation.navigate(routes.visit, { id: visit.id, day: visit.day })}
     >
       <Column gap="xs">

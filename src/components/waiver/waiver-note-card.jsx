@@ -7,13 +7,14 @@ import { Card } from '#src/components/card.jsx';
 import { Chip } from '#src/components/chip.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { FlagList } from '#src/components/records/flag-list.jsx';
-import { syncLabelKey } from '#src/components/sync-badge.jsx';
+import { useStandingLabel } from '#src/components/sync-badge.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { routes } from '#src/navigation/routes.js';
 
 export const WaiverNoteCard = memo(function WaiverNoteCard({ note, addenda = 0 }) {
   const { t } = useTranslation();
+  const standing = useStandingLabel(note);
   const navigation = useNavigation();
   const format = useFormat();
   const { id, day, clientId, activities, authorName, flags = [] } = note;
@@ -23,15 +24,7 @@ export const WaiverNoteCard = memo(function WaiverNoteCard({ note, addenda = 0 }
 
   return (
     <Card
-      label={[
-        format.day(day),
-        billed,
-        activities,
-        ...remarks,
-        authorName,
-        format.dateTime(note.createdAt),
-        t(syncLabelKey(note)),
-      ]}
+      label={[format.day(day), billed, activities, ...remarks, authorName, format.dateTime(note.createdAt), standing]}
       onPress={() => navigation.navigate(routes.waiverNote, { id, day, clientId })}
     >
       <Row between wrap gap="xs">

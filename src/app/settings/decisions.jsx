@@ -1,0 +1,34 @@
+import map from 'lodash/map.js';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { Button } from '#src/components/button.jsx';
+import { Screen } from '#src/components/layout/screen.jsx';
+import { RecordList } from '#src/components/record-list.jsx';
+import { DecisionCard } from '#src/components/standing/decision-card.jsx';
+import { useAction } from '#src/hooks/use-action.js';
+import { useOwnWork } from '#src/review/use-own-work.js';
+import { markDecisionsSeen } from '#src/store/standing.js';
+
+export function DecisionsScreen() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { decisions, unseen } = useOwnWork();
+  const markAll = useAction(() => dispatch(markDecisionsSeen(map(unseen, 'id'))));
+
+  return (
+    <Screen
+      footer={
+        unseen.length > 0 ? <Button icon="check-all" title={t('standing:markAll')} onPress={markAll.run} /> : null
+      }
+      scroll={false}
+      title={t('standing:title')}
+    >
+      <RecordList
+        data={decisions}
+        empty={{ icon: 'account-check-outline', title: t('standing:none.title'), message: t('standing:none.message') }}
+        renderItem={({ item }) => <DecisionCard decision={item} unseen={unseen.includes(item)} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,15 @@
+import { useFieldWords } from '#src/components/records/use-field-words.js';
+import { Text } from '#src/components/text.jsx';
+
+// The values of a change, one field to a line. An edit also lists what it emptied, and a new record only what it has.
+export function ChangeLines({ label, changes }) {
+  const { labels, describe, readable } = useFieldWords();
+  const fields = readable(changes).filter((field) => !changes.id || changes[field] || changes[field] === 0);
+
+  return fields.length === 0 ? null : (
+    <>
+      <Text variant="label">{label}</Text>
+      <Text>{fields.map((field) => `${labels[field]}: ${describe(field, changes[field])}`).join('\n')}</Text>
+    </>
+  );
+}

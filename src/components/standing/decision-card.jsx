@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { Button } from '#src/components/button.jsx';
+import { Row } from '#src/components/layout/row.jsx';
+import { useMayOpen, useOpenRecord } from '#src/components/records/use-open-record.js';
+import { useAction } from '#src/hooks/use-action.js';
+import { joined, useSubjectWords } from '#src/review/use-subject-words.js';
+import { markDecisionsSeen } from '#src/store/standing.js';
+
+import { DecisionNotice } from './decision-notice.jsx';
+
+// A decision in a list, where it names its record and opens it.
+export function DecisionCard({ decision, unseen }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const open = useOpenRecord();
+  const { id, kind, entity, subject, changes } = decision;
+  const { title, what, when } = useSubjectWords()(entity, subject);
+  const about = joined([title, what, when]);
+  const markSeen = useAction(() => dispatch(markDecisionsSeen([id])));
+  // A new record that was turned down never reached its list.
+  const opens = useMayOpen()(entity, subject) && kind !== 'removed' && !changes?.id;
+
+  return (
+    <DecisionNotice about={about} decision={decision}>
+      <Row wrap>
+        {unseen ? (
+          <Button
+            compact
+            label={`${t('standing:gotIt')}: ${about}`}
+            title={t('standing:gotIt')}
+            variant="outline"
+            onPress={markSeen.run}
+          />
+        ) : null}
+        {opens ? (
+          <Button
+            compact
+            label={`${t('sync:open')}: ${about}`}
+            title={t('sync:open')}
+            variant="outline"
+            onPress={() => open(entity, subject)}
+          />
+        ) : null}
+      </Row>
+    </DecisionNotice>
+  );
+}

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '#src/components/notice.jsx';
+import { Text } from '#src/components/text.jsx';
+import { useFormat } from '#src/hooks/use-format.js';
+
+import { ChangeLines } from './change-lines.jsx';
+
+const LOOKS = {
+  applied: { tone: 'success' },
+  approved: { tone: 'success' },
+  restored: { tone: 'success' },
+  turnedDown: { tone: 'danger', icon: 'close-circle-outline' },
+  declined: { tone: 'danger', icon: 'close-circle-outline' },
+  acknowledged: { tone: 'neutral', icon: 'eye-check-outline' },
+};
+
+const CHANGED_BY_SUPERVISOR = { tone: 'warning', icon: 'pencil-outline' };
+
+// One Decision (domain/standing.js): who decided what, why and when. Away from its record, `about` names the record.
+export function DecisionNotice({ decision: { kind, by, reason, flags, changes, createdAt }, about, children }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const title = t([`standing:decision.${kind}`, 'standing:decision.corrected'], {
+    name: by.authorName,
+    flags: flags?.map((flag) => t(`flags:${flag}.title`)).join(', '),
+  });
+
+  return (
+    <Notice {...(LOOKS[kind] ?? CHANGED_BY_SUPERVISOR)} message={about} title={title}>
+      {reason ? <Text>{t('review:history.reason', { reason })}</Text> : null}
+      {changes ? <ChangeLines changes={changes} label={t('standing:notApplied')} /> : null}
+      <Text variant="detail">{t('standing:decidedAt', { time: format.dateTime(createdAt) })}</Text>
+      {children}
+    </Notice>
+  );
+}

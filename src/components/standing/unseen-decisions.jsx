@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import sortBy from 'lodash/sortBy.js';
+import { useTranslation } from 'react-i18next';
+
+import { overrulesWorker } from '#domain/standing.js';
+import { Section } from '#src/components/layout/section.jsx';
+import { routes } from '#src/navigation/routes.js';
+import { useOwnWork } from '#src/review/use-own-work.js';
+
+import { DecisionCard } from './decision-card.jsx';
+
+const MOST_ON_HOME = 2;
+
+// Home's list of the decisions that she has not yet marked as seen. Those that changed or rejected her work come first.
+export function UnseenDecisions() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { unseen } = useOwnWork();
+  const seeAll = {
+    title: t('standing:seeAll', { total: unseen.length }),
+    onPress: () => navigation.navigate(routes.decisions),
+  };
+
+  if (unseen.length === 0) return null;
+
+  return (
+    <Section action={unseen.length > MOST_ON_HOME ? seeAll : undefined} title={t('standing:title')}>
+      {sortBy(unseen, (decision) => !overrulesWorker(decision))
+        .slice(0, MOST_ON_HOME)
+        .map((decision) => (
+          <DecisionCard key={decision.id} unseen decision={decision} />
+        ))}
+    </Section>
+  );
+}
