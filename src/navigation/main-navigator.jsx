@@ -19,7 +19,7 @@ import { MainTabs } from './tabs.jsx';
 
 const Stack = createStackNavigator();
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page, primary: colors.primary } };
-const OPTIONS = { cardStyle: { flex: 1 }, freezeOnBlur: true, headerShown: false };
+const OPTIONS = { cardStyle: { flex: 1 }, headerShown: false };
 const NO_TITLE = { enabled: false };
 
 export const navigationRef = createNavigationContainerRef();

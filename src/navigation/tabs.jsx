@@ -9,6 +9,7 @@ import { ScreensContext } from './screens-context.js';
 import { TabBar } from './tab-bar.jsx';
 
 const Tab = createBottomTabNavigator();
+// No navigator uses freezeOnBlur: after quick changes of screen, react-native-screens can leave the wrong one showing.
 const OPTIONS = { headerShown: false };
 
 const sceneLayout = (screen) => <Scene>{guardScreen(screen)}</Scene>;
