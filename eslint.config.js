@@ -15,6 +15,7 @@ const walls = {
   firebase: { regex: '^@?firebase', message: 'Reach Firebase through services.backend.' },
   lodash: { regex: '^lodash$', message: 'Import one function, as in lodash/pick.js: Metro keeps all it is given.' },
   storage: { regex: '(^#src|\\.)/(storage|sync|firebase)/', message: 'Screens go through the store.' },
+  dictionary: { regex: '/dictionary/', message: 'The drug dictionary loads on first use. Use useDictionary().' },
   impure: {
     regex: '^(#|node:|react|@react|@?firebase)|/(src|functions|admin)/',
     message: 'domain/ is pure and imports nothing else of ours.',
@@ -72,7 +73,7 @@ export default defineConfig([
   { files: ['src/native/*.test.{js,jsx}'], languageOptions: { globals: globals.jest } },
   { files: ['{domain,functions,src}/**'], rules: { 'no-console': 'error' } },
   forbid(['index.js', 'admin/**', 'functions/**', 'src/{firebase,native}/**']),
-  forbid(['src/!(firebase|native)/**', 'src/*'], walls.native, walls.firebase),
-  forbid(['src/{app,components,navigation}/**'], walls.native, walls.firebase, walls.storage),
-  forbid(['domain/**'], walls.impure),
+  forbid(['src/!(firebase|native)/**', 'src/*'], walls.native, walls.firebase, walls.dictionary),
+  forbid(['src/{app,components,navigation}/**'], walls.native, walls.firebase, walls.storage, walls.dictionary),
+  forbid(['domain/**'], walls.impure, walls.dictionary),
 ]);

@@ -1,0 +1,44 @@
+import { expect, test } from 'vitest';
+
+import { matchingAllergies, unknownAllergies } from './allergies.js';
+
+test.each([
+  ['Amoxicillin', 'Penicillin (rash, hives)'],
+  ['Augmentin', 'PCN'],
+  ['Penicillin', 'amoxicillin'],
+  ['Amoxicillin', 'Penicilina'],
+  ['Bactrim', 'Sulfa drugs'],
+  ['Silvadene', 'sulpha'],
+  ['SMZ/TMP DS', 'Antibiotics (Septra)'],
+  ['Advil', 'NSAIDs'],
+  ['Naproxen', 'Aspirin'],
+  ['Tylenol with Codeine', 'codeine'],
+  ['Lorazepam', 'Ativan'],
+  ['Enalapril', 'Lisinopril - cough'],
+  ['Tylenol Cold & Flu', 'Acetaminophen'],
+  ['Echinacea tea', 'Echinacea (hives)'],
+  ['Benadryl', 'Benadryl (agitation)'],
+  ['Morphine', 'Tolerates Tylenol but not morphine'],
+])('%s matches an allergy to %s', (drug, allergy) => {
+  expect(matchingAllergies(drug, [allergy, 'Latex'])).toEqual([allergy]);
+});
+
+test.each([
+  ['Ferrous sulfate', 'Sulfa'],
+  ['Morphine sulfate', 'Sulfa'],
+  ['Bactrim', 'Sulfites'],
+  ['Metformin', 'Peanuts'],
+  ['Nystatin', 'Statins'],
+  ['Atorvastatin', 'Nystatin'],
+  ['Aripiprazole', 'Omeprazole'],
+  ['Prednisone', 'Non-steroidal anti-inflammatories'],
+  ['Lisinopril', 'ACE bandage'],
+  ['Cephalexin', 'Penicillin (tolerates Keflex)'],
+  ['EpiPen', 'Bee stings (carries EpiPen)'],
+])('%s does not match an allergy to %s', (drug, allergy) => {
+  expect(matchingAllergies(drug, [allergy])).toEqual([]);
+});
+
+test('an allergy that names no drug or class is reported, so that a misspelling is not taken for safe', () => {
+  expect(unknownAllergies(['Sulfa', 'Cuhdeen', 'Latex', 'Motrin'])).toEqual(['Cuhdeen', 'Latex']);
+});

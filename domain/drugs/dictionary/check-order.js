@@ -1,0 +1,95 @@
+import isEqual from 'lodash/isEqual.js';
+import round from 'lodash/round.js';
+import sortBy from 'lodash/sortBy.js';
+import uniqWith from 'lodash/uniqWith.js';
+
+import { drugOf, drugsNamedIn } from '../order-drugs.js';
+import { readStrength, statedStrength } from '../strength.js';
+import { matchingAllergies } from './allergies.js';
+import { drugsMadeOf, productByCode, productsOf } from './products.js';
+import { activeIngredients, lacksIngredient, readName } from './read-name.js';
+
+// RxTerms lists these both with and without their salt.
+const withoutSalt = (ingredient) => ingredient.replace(/^(lithium|erythromycin) .*/, '$1');
+
+const concentrations = ({ amounts, millilitres }) => amounts.map((mg) => round(mg / (millilitres ?? 1), 5));
+
+const sameStrength = (one, other) =>
+  Boolean(one && other) &&
+  !one.millilitres === !other.millilitres &&
+  isEqual(sortBy(concentrations(one)), sortBy(concentrations(other)));
+
+// Labels put a combination's numbers in any order, so only a listed product can say that the 325 of "5-325" is acetaminophen.
+function milligramsByIngredient(products) {
+  const readings = products.map(({ ingredients, strength }) => {
+    const read = readStrength(strength);
+
+    return read?.amounts.length === ingredients.length
+      ? Object.fromEntries(
+          concentrations(read).map((mg, at) => [ingredients[at], { mg, perMl: Boolean(read.millilitres) }]),
+        )
+      : {};
+  });
+
+  return uniqWith(readings, isEqual).length === 1 ? readings[0] : {};
+}
+
+/** False if the dictionary lists the RxNorm code for another drug or strength than the one that is typed. */
+export function codeFits({ drugName, strength, rxcui }) {
+  const product = productByCode(rxcui);
+  const stated = statedStrength({ drugName, strength });
+
+  if (!product) return true;
+
+  return (
+    isEqual(readName(drugName).ingredients, activeIngredients(product.ingredients)) &&
+    (readStrength(product.strength)
+      ? sameStrength(stated, readStrength(product.strength))
+      : parseFloat(strength) === parseFloat(product.strength))
+  );
+}
+
+// The name is what caregivers read, so the code only fills in what the name leaves open.
+function readDrug(named) {
+  const read = readName(named.drugName);
+  const product = productByCode(named.rxcui);
+  const coded = product && activeIngredients(product.ingredients);
+  const agrees =
+    coded &&
+    (read.complete ? isEqual(coded, read.ingredients) : read.ingredients.every((name) => coded.includes(name)));
+  const { ingredients, complete } = agrees ? { ingredients: coded, complete: true } : read;
+  const stated = statedStrength(named);
+  const listed = complete ? drugsMadeOf(ingredients).flatMap(productsOf) : [];
+  const products =
+    agrees && !named.strength && !stated
+      ? [product]
+      : listed.filter(({ strength }) => stated && sameStrength(stated, readStrength(strength)));
+
+  return {
+    ingredients,
+    complete: complete && !lacksIngredient(ingredients, named.strength ?? ''),
+    milligrams: milligramsByIngredient(products),
+  };
+}
+
+/**
+ * Looks up each drug that an order has named, and checks it against the client's allergies. It gives the fields `drugs` and
+ * `allergiesChecked` that the server keeps on the order. A match that is new counts from `at`.
+ */
+export function checkOrder(order, allergies, at) {
+  const drugs = drugsNamedIn(order).map((named) => {
+    const { milligrams, ...read } = readDrug(named);
+    const earlier = drugOf(order, named)?.allergies ?? [];
+
+    return {
+      ...named,
+      known: read.complete,
+      ingredients: read.ingredients.map((name) => ({ name: withoutSalt(name), ...milligrams[name] })),
+      allergies: matchingAllergies(named.drugName, allergies, read).map(
+        (allergy) => earlier.find((match) => match.allergy === allergy) ?? { allergy, since: at },
+      ),
+    };
+  });
+
+  return { drugs, allergiesChecked: allergies ?? [] };
+}

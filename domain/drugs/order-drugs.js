@@ -1,0 +1,56 @@
+import isEqual from 'lodash/isEqual.js';
+import uniqWith from 'lodash/uniqWith.js';
+
+import { spansOf } from '../order-spans.js';
+
+/**
+ * What the dictionary said of one drug that an order names. The server keeps these in the order's `drugs`, so that nothing in
+ * this file needs the dictionary.
+ *
+ * @typedef {object} OrderDrug
+ * @property {string} drugName
+ * @property {string | null} strength
+ * @property {string | null} rxcui
+ * @property {boolean} known False reads "not checked": `ingredients` then holds only those that could be made out.
+ * @property {{ name: string, mg?: number, perMl?: boolean }[]} ingredients `mg` is in one piece, or in one millilitre.
+ * @property {{ allergy: string, since: number }[]} allergies The client's allergies that it matches.
+ */
+
+const namedIn = ({ drugName, strength, rxcui }) => ({ drugName, strength: strength || null, rxcui: rxcui || null });
+
+/** Each different drug in an order's versions, or the one in an imported draft, as { drugName, strength, rxcui }. */
+export const drugsNamedIn = ({ versions, source }) =>
+  uniqWith((versions.length > 0 ? versions : [source]).map(namedIn), isEqual);
+
+/** @returns {OrderDrug | undefined} */
+export const drugOf = (order, { drugName, strength, rxcui }) =>
+  order.drugs?.find(
+    (drug) => drug.drugName === drugName && drug.strength === (strength || null) && drug.rxcui === (rxcui || null),
+  );
+
+export const ingredientNames = (drug) => drug?.ingredients.map(({ name }) => name) ?? [];
+
+/** Whether the order's `drugs` are up to date. They are not while the order, or a change of allergies, is unsent. */
+export const isChecked = (order, allergies) =>
+  isEqual(order.allergiesChecked, allergies ?? []) && drugsNamedIn(order).every((named) => drugOf(order, named));
+
+/** The supervisor's reason for ordering a version's drug despite an allergy: { reason, authorName, at }, if she gave one. */
+export const allergyReasonFor = (order, { drugName }, allergy) =>
+  order.allergyReasons?.find((given) => given.drugName === drugName && given.allergy === allergy);
+
+/** The allergies that a version's drug matches with no supervisor's reason, as things stood at an instant or stand now. */
+export const unexplainedAllergies = (order, version, at = Infinity) =>
+  (drugOf(order, version)?.allergies ?? [])
+    .filter(({ allergy, since }) => since <= at && !(allergyReasonFor(order, version, allergy)?.at <= at))
+    .map(({ allergy }) => allergy);
+
+/** The versions that can still be given on or after `today`, or an imported draft's source while it is active. */
+export function versionsAhead(order, now, today) {
+  const { versions, source, archived } = order;
+
+  if (versions.length === 0) return archived || (source.status ?? 'active') !== 'active' ? [] : [source];
+
+  return spansOf(order).flatMap(({ version, until }) =>
+    until > now && !version.stopped && !(version.endDate && version.endDate < today) ? [version] : [],
+  );
+}
