@@ -203,7 +203,12 @@ test('an order and a goal that are refused after a demotion are in no round or l
 
 test('a refused visit counts for nothing, while a refused entry of a given dose stays so that it is not given again', async () => {
   await maria.create('visits', { ...world.sample('visits', 'eleanor'), locationId: 'unknown' });
-  await maria.create('medAdmins', { ...world.sample('medAdmins', 'eleanor'), orderId: 'unknown' });
+  await maria.create('medAdmins', {
+    ...world.sample('medAdmins', 'eleanor'),
+    orderId: 'unknown',
+    slotId: null,
+    scheduledAt: null,
+  });
   await settle();
 
   expect(await maria.read('visits', { current: true })).toEqual([]);
