@@ -36,7 +36,8 @@ export function withClients(user, clientIds) {
  * first had the entry. The second limit goes by the server's clock, so a phone's clock cannot keep an entry open.
  */
 export const isLocked = (entity, record, now, madeAt = now) =>
-  entity === 'medAdmins' && (madeAt > record.createdAt + DAY || now > (record.firstReceivedAt ?? Infinity) + DAY);
+  ['medAdmins', 'omissions'].includes(entity) &&
+  (madeAt > record.createdAt + DAY || now > (record.firstReceivedAt ?? Infinity) + DAY);
 
 /** Whether this is a supervisor's change to fields that stay open to her after the record has become read-only. */
 export const isCorrection = (user, entity, fields) =>

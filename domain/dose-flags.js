@@ -1,9 +1,10 @@
-import { differsFrom, doseConcerns } from './dose-checks.js';
+import { differsFrom, doseConcerns, nurseHoldOn } from './dose-checks.js';
+import { isDoubled } from './double-doses.js';
 import { foldName } from './fold-text.js';
 import { asStated, versionAt } from './order-versions.js';
 import { DOSE_WINDOW, stands, wasGiven } from './slot-status.js';
 
-const ON_CALL_FLAGS = ['doubleDose', 'reaction', 'tooSoon', 'overMaximum'];
+const ON_CALL_FLAGS = ['doubleDose', 'givenAgainstNurse', 'reaction', 'tooSoon', 'overMaximum'];
 
 // People answer an empty "Reaction" box in these ways when there was none.
 const NO_REACTION = /^(|-+|no|none|n\/?a|nil|no reactions?|none (noted|observed|seen)|ninguna|nada|sin reaccion)\.?$/;
@@ -22,6 +23,9 @@ export function doseFlags(entry, context) {
     doseConcerns(entry, { ...context, order, entries }).map((concern) => [concern.name, concern]),
   );
   const twin = concerns.get('alreadyGiven')?.other;
+  const taken =
+    entry.slotId &&
+    context.entries.some((other) => other.id !== entry.id && other.slotId === entry.slotId && wasGiven(other));
   const raised = {
     reaction: !NO_REACTION.test(foldName(entry.reaction ?? '')),
     overMaximum: concerns.has('overMaximum'),
@@ -29,7 +33,8 @@ export function doseFlags(entry, context) {
     orderStopped: concerns.has('orderStopped'),
     givenOnHold: concerns.has('givenOnHold'),
     doseDiffers: concerns.has('doseDiffers') && differsFrom(versionAt(order, entry.givenAt), entry),
-    refusedDose: entry.status === 'refused',
+    refusedDose: entry.status === 'refused' && !taken,
+    refusedButTaken: entry.status === 'refused' && taken,
     earlyDose: concerns.has('earlyDose'),
     lateDose: concerns.has('nearNextDose') || (scheduled && entry.givenAt > entry.scheduledAt + DOSE_WINDOW),
   };
@@ -37,12 +42,15 @@ export function doseFlags(entry, context) {
   return Object.keys(raised).filter((flag) => raised[flag]);
 }
 
-/** The flags that a phone shows: the server's, or its own reckoning while the entry is unsent, and a double dose. */
+/** The flags that a phone shows: the server's, or its own reckoning while the entry is unsent, and its conflicts. */
 export function shownDoseFlags(entry, context) {
-  const isTwin = (other) => other.id !== entry.id && other.slotId === entry.slotId && wasGiven(other);
-  const doubled = entry.slotId && wasGiven(entry) && context.entries.some(isTwin);
+  const { order, entries, omissions = [] } = context;
 
-  return [...(doubled ? ['doubleDose'] : []), ...(entry.sync ? doseFlags(entry, context) : (entry.flags ?? []))];
+  return [
+    ...(isDoubled(entry, order, entries) ? ['doubleDose'] : []),
+    ...(wasGiven(entry) && nurseHoldOn(entry, omissions) ? ['givenAgainstNurse'] : []),
+    ...(entry.sync ? doseFlags(entry, context) : (entry.flags ?? [])),
+  ];
 }
 
 export const needsOnCall = (entry, context) =>

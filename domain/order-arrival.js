@@ -2,6 +2,7 @@ import uniq from 'lodash/uniq.js';
 
 import { CLOCK_TOLERANCE } from './arrival-flags.js';
 import { slotsBetween } from './dose-slots.js';
+import { stopAt } from './order-spans.js';
 import { onlyAppends, withStop, withVersion } from './order-versions.js';
 
 function onArrival(order, version, { now, timezone }) {
@@ -27,15 +28,36 @@ export function versionsOnArrival(order, before, arrival) {
     : versions;
 }
 
-/** Applies a change that lost to another. Its own versions go on top of the order's, from `now` at the earliest. */
-export function withLostVersions(order, lost, { now, timezone }) {
-  const own = lost.filter((version, index) => !onlyAppends([version], [order.versions[index]]));
+const ownVersions = (order, lost) => lost.filter((version, index) => !onlyAppends([version], [order.versions[index]]));
 
-  return own.reduce((versions, version) => {
+/**
+ * Applies a change that lost to another. Its own versions go on top of the order's, from `now` at the earliest. If the
+ * order has been stopped since its author saw it running, it takes her fields and stays stopped.
+ */
+export function withLostVersions(order, lost, { now, timezone }) {
+  const own = ownVersions(order, lost);
+  const sawRunning = !lost.at(-own.length - 1)?.stopped;
+  const applied = own.reduce((versions, version) => {
     const from = Math.max(version.effectiveFrom, now);
 
     return version.stopped ? withStop({ versions }, from) : withVersion({ versions }, version, from, timezone);
   }, order.versions);
+
+  return sawRunning && order.versions.at(-1)?.stopped && applied !== order.versions
+    ? [...order.versions, stopAt(applied.at(-1), now)]
+    : applied;
+}
+
+/**
+ * The merge rule of orders. A stop that crossed another supervisor's edit takes effect all the same, on top of that edit.
+ * Any other crossing is a conflict, as usual.
+ */
+export function mergeOrders({ current, changes }) {
+  const stop = changes.versions?.at(-1);
+
+  if (!stop?.stopped || !ownVersions(current, changes.versions).includes(stop)) return null;
+
+  return { status: 'applied', changes: { ...changes, versions: withStop(current, stop.effectiveFrom) } };
 }
 
 /** Every time of day at which an order has ever had a dose. The server keeps it on the order, to find what is due by it. */

@@ -30,7 +30,9 @@ describe('an entry', () => {
 
     expect(await sam.edit('medAdmins', record, { notes: 'Mine now' }, 'Because')).toMatchObject(NOT_ALLOWED);
     expect(await maria.edit('medAdmins', record, { deleted: true })).toMatchObject(NOT_ALLOWED);
-    expect(await maria.edit('medAdmins', record, { slotId: 'another' })).toMatchObject(NOT_ALLOWED);
+    expect(await maria.edit('medAdmins', record, { slotId: `${record.orderId}_2020-01-01_08:00` })).toMatchObject(
+      NOT_ALLOWED,
+    );
     expect(await dana.edit('medAdmins', record, { doseGiven: 5 })).toMatchObject({ cause: 'reasonNeeded' });
     expect((await dana.edit('medAdmins', record, { doseGiven: 5 }, 'Typo')).record).toMatchObject({
       flags: ['doseDiffers'],

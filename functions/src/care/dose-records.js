@@ -1,7 +1,11 @@
 import { createHash } from 'node:crypto';
 
-import { addDays, dayOf } from '../../../domain/days.js';
+import { isSupervisor } from '../../../domain/access.js';
+import { addDays, dayOf, daysBetween } from '../../../domain/days.js';
 import { weekBound } from '../../../domain/matters-until.js';
+import { changedFields } from '../../../domain/revisions.js';
+import { parseSlotId } from '../../../domain/slot-ids.js';
+import { DOSE_WINDOW } from '../../../domain/slot-status.js';
 import { findByDay } from '../records/unit-of-work.js';
 
 // A client's holds or orders, but for those that ended before an instant. It is rounded down so that the hundreds of doses
@@ -15,6 +19,32 @@ export const ofClientSince = (unit, entity, clientId, at) =>
 export const ofClientDays = (unit, entity, { clientId, from, to = from, margin = 0 }) =>
   findByDay(unit, entity, ['clientId', '==', clientId], { from: addDays(from, -margin), to: addDays(to, margin) });
 
+const dayShiftsOf = ({ versions }) => versions.flatMap(({ dayShifts }) => dayShifts ?? []);
+
+/** A client's records of the days on which a record's slot can fall: one day, unless its time has moved across midnight. */
+export async function ofSlotDays(unit, entity, { clientId, orderId, day }) {
+  const crossed = dayShiftsOf(await unit.get('medOrders', orderId)).some(Boolean);
+
+  return ofClientDays(unit, entity, { clientId, from: day, margin: Number(crossed) });
+}
+
+/**
+ * Refuses a new record whose time is not on its slot's day, where no check would look for it. A supervisor's phone may
+ * have moved the dose across midnight in a change that the server has set aside.
+ */
+export async function slotRefusal(unit, { after: { orderId, slotId, scheduledAt }, user }) {
+  if (!slotId) return null;
+
+  const shift = daysBetween(parseSlotId(slotId).day, dayOf(scheduledAt, unit.agency.timezone));
+  const known = [0, ...dayShiftsOf(await unit.get('medOrders', orderId))];
+
+  return known.some((one) => Math.abs(one - shift) <= Number(isSupervisor(user))) ? null : 'malformed';
+}
+
+/** A hold and a "not given" record can be voided, and changed in no other way. */
+export const changesMoreThanVoiding = ({ before, after }) =>
+  !after.voided || changedFields(before, after).some((field) => !['voided', 'voidReason'].includes(field));
+
 // A slot's id may be long and holds a colon, so a Review item takes its digest.
 export const slotItemId = (kind, slotId) => `${kind}_${createHash('sha256').update(slotId).digest('hex').slice(0, 32)}`;
 
@@ -26,6 +56,8 @@ export async function reflagDosesSince(unit, { clientId, orderId, since, annotat
     ['clientId', '==', clientId],
     ['day', '>=', firstDay],
   ])) {
-    if (entry.givenAt >= since && (!orderId || entry.orderId === orderId)) await annotate(unit, 'medAdmins', entry);
+    const lastAt = Math.max(entry.givenAt, entry.slotId ? entry.scheduledAt + DOSE_WINDOW : 0);
+
+    if (lastAt >= since && (!orderId || entry.orderId === orderId)) await annotate(unit, 'medAdmins', entry);
   }
 }

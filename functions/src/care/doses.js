@@ -1,57 +1,86 @@
 import unionBy from 'lodash/unionBy.js';
 
+import { DAY } from '../../../domain/days.js';
 import { doseFlags } from '../../../domain/dose-flags.js';
+import { leastSafeGap } from '../../../domain/dose-gaps.js';
+import { LONGEST_REACH_DAYS } from '../../../domain/dose-limits.js';
+import { versionToGive } from '../../../domain/dose-record.js';
 import { sameValue } from '../../../domain/revisions.js';
-import { stands } from '../../../domain/slot-status.js';
-import { ofClientSince } from './dose-records.js';
-import { keepDoubleDoseInStep } from './double-doses.js';
-import { closeAlert, openMissedAlert, resweep } from './missed-doses.js';
+import { ofClientDays, ofClientSince, ofSlotDays, slotRefusal } from './dose-records.js';
+import { keepDoubleDoseInStep, keepNurseHoldInStep } from './double-doses.js';
+import { keepMissedInStep, openMissedAlert } from './missed-doses.js';
 import { drugAround } from './same-drug.js';
 
-async function gather(unit, entry) {
-  const [drug, holds] = await Promise.all([
-    drugAround(unit, entry),
-    ofClientSince(unit, 'holds', entry.clientId, entry.givenAt),
-    entry.slotId && openMissedAlert(unit, entry),
-  ]);
+export { omissionRules } from './omissions.js';
 
-  return { ...drug, holds, timezone: unit.agency.timezone };
+const widestSafeGap = ({ versions }) => Math.max(0, ...versions.map(leastSafeGap));
+
+// The order's doses of other days that a scheduled dose may come too close to. A daily order has none unless it has just
+// changed, so the usual dose reads no further day.
+async function neighboursOf(unit, entry) {
+  const order = await unit.get('medOrders', entry.orderId);
+  const reach = 2 * widestSafeGap(order);
+  const isSparse = reach > DAY && 2 * leastSafeGap(versionToGive(order, entry)) > DAY;
+  const changed = order.versions.slice(1).some(({ effectiveFrom }) => Math.abs(entry.givenAt - effectiveFrom) < reach);
+
+  if (!isSparse && !changed) return [];
+
+  const margin = Math.min(Math.ceil(reach / DAY), LONGEST_REACH_DAYS);
+  const found = await ofClientDays(unit, 'medAdmins', { clientId: entry.clientId, from: entry.day, margin });
+
+  return found.filter(({ orderId }) => orderId === order.id);
 }
 
-async function keepMissedInStep(unit, record) {
-  const { clientId, scheduledAt } = record;
+async function gather(unit, entry) {
+  const { clientId, slotId, givenAt, scheduledAt } = entry;
+  const [drug, holds, neighbours, omissions] = await Promise.all([
+    drugAround(unit, entry),
+    ofClientSince(unit, 'holds', clientId, Math.min(givenAt, scheduledAt ?? givenAt)),
+    slotId ? neighboursOf(unit, entry) : [],
+    slotId ? ofSlotDays(unit, 'omissions', entry) : [],
+    slotId && openMissedAlert(unit, entry),
+  ]);
 
-  if (stands(record)) closeAlert(unit, await openMissedAlert(unit, record));
-  else await resweep(unit, { clientId, from: scheduledAt, until: scheduledAt + 1 });
+  return {
+    ...drug,
+    entries: unionBy(drug.entries, neighbours, 'id'),
+    holds,
+    omissions,
+    timezone: unit.agency.timezone,
+  };
+}
+
+const movesSlot = ({ before, after }) =>
+  ['slotId', 'scheduledAt'].some((field) => !sameValue(before[field], after[field]));
+
+// Whether `entry` can change the flags of another entry for its drug.
+function bearsOn(entry, other, order) {
+  if (!other.slotId || other.orderId !== entry.orderId) return true;
+
+  return other.slotId === entry.slotId
+    ? other.status === 'refused'
+    : Math.abs(other.givenAt - entry.givenAt) < widestSafeGap(order);
 }
 
 export const doseRules = {
   gather,
 
-  refusal: (unit, { before, after }) =>
-    before && ['slotId', 'scheduledAt'].some((field) => !sameValue(before[field], after[field])) && 'notAllowed',
+  refusal: (unit, change) => (change.before ? movesSlot(change) && 'notAllowed' : slotRefusal(unit, change)),
 
   flags: doseFlags,
 
-  async after(unit, entry, { gathered, annotate }) {
+  async after(unit, entry, { gathered: { order, omissions, ...gathered }, annotate }) {
     const entries = unionBy([entry], gathered.entries, 'id');
 
+    await keepDoubleDoseInStep(unit, entry, { order, entries });
+
     if (entry.slotId) {
-      await keepDoubleDoseInStep(unit, entry.slotId, entries);
+      await keepNurseHoldInStep(unit, entry.slotId, { entries, omissions });
       await keepMissedInStep(unit, entry);
     }
 
     // A dose that arrives late can put a colleague's dose of that drug over a limit, and a voided one can clear it.
     for (const other of entries)
-      if (other.slotId ? other.orderId !== entry.orderId : other.id !== entry.id)
-        await annotate(unit, 'medAdmins', other);
+      if (other.id !== entry.id && bearsOn(entry, other, order)) await annotate(unit, 'medAdmins', other);
   },
-};
-
-export const omissionRules = {
-  gather: openMissedAlert,
-
-  flags: () => ['omittedDose'],
-
-  after: keepMissedInStep,
 };

@@ -1,9 +1,9 @@
 import { isSupervisor } from '../../../domain/access.js';
-import { holdAt, holdPeriods, needsSupervisor } from '../../../domain/holds.js';
+import { holdPeriods, needsSupervisor } from '../../../domain/holds.js';
 import { OPEN_ENDED } from '../../../domain/matters-until.js';
-import { DOSE_WINDOW } from '../../../domain/slot-status.js';
-import { ofClientSince, reflagDosesSince } from './dose-records.js';
-import { closeAlert, resweep } from './missed-doses.js';
+import { DOSE_WINDOW, stands } from '../../../domain/slot-status.js';
+import { changesMoreThanVoiding, reflagDosesSince } from './dose-records.js';
+import { closeExplained, resweep } from './missed-doses.js';
 
 // A hold never matters for longer than its endings do, so a query that finds it finds them too.
 async function noteEnd(unit, holdId, annotate) {
@@ -16,47 +16,39 @@ async function noteEnd(unit, holdId, annotate) {
     await annotate(unit, 'holds', hold, { mattersUntil: Math.min(until, OPEN_ENDED) });
 }
 
-async function closeExplained(unit, clientId, since) {
-  const [holds, alerts] = await Promise.all([
-    ofClientSince(unit, 'holds', clientId, since),
-    unit.find('alerts', [
-      ['clientId', '==', clientId],
-      ['entity', '==', 'medOrders'],
-      ['status', '==', 'open'],
-    ]),
-  ]);
-  const periods = holdPeriods(holds);
-
-  for (const alert of alerts) {
-    if (alert.slot && holdAt(periods, { clientId, orderId: alert.recordId }, alert.slot.scheduledAt))
-      closeAlert(unit, alert);
-  }
-}
-
 export const holdRules = {
-  async refusal(unit, { after: hold, user }) {
+  async refusal(unit, { before, after: hold, user }) {
+    // Voiding an ending would stretch its absence back over doses with no flag. The client is marked away again instead.
+    if (before && (hold.endsHoldId || changesMoreThanVoiding({ before, after: hold }))) return 'notAllowed';
+
     const ended = hold.endsHoldId && (await unit.get('holds', hold.endsHoldId));
 
     return !isSupervisor(user) && needsSupervisor(hold, ended) && 'notAllowed';
   },
 
-  // An absence that is dated back clears missed doses from Review, so it goes there in their place.
-  flags: ({ kind, startAt, createdAt }) =>
-    kind === 'away' && createdAt - startAt > DOSE_WINDOW ? ['awayDatedBack'] : [],
+  // An absence that is dated back clears missed doses from Review, so it goes there in their place. Its phone could give
+  // any `createdAt`, so what counts is when it arrived.
+  flags: (hold) =>
+    hold.kind === 'away' && stands(hold) && hold.firstReceivedAt - hold.startAt > DOSE_WINDOW ? ['awayDatedBack'] : [],
 
   // An ending that arrives late is live at first, since its phone hears only afterwards that the hold no longer is.
-  stamp: ({ endsHoldId, startAt, endAt }, gathered, { now }) => ({
-    mattersUntil: endsHoldId ? Math.max(startAt, now) : (endAt ?? OPEN_ENDED),
-  }),
+  stamp: (hold, gathered, { now }) => {
+    if (!stands(hold)) return { mattersUntil: now };
+
+    return { mattersUntil: hold.endsHoldId ? Math.max(hold.startAt, now) : (hold.endAt ?? OPEN_ENDED) };
+  },
 
   // A hold is often entered after it began, and an ending after the client came back.
-  async after(unit, { id, clientId, orderId, endsHoldId, startAt }, { annotate }) {
+  async after(unit, hold, { annotate }) {
+    const { id, clientId, orderId, endsHoldId, startAt } = hold;
+
     await noteEnd(unit, endsHoldId ?? id, annotate);
 
-    if (endsHoldId) {
-      const ended = await unit.get('holds', endsHoldId);
+    if (endsHoldId || !stands(hold)) {
+      const lifted = endsHoldId ? await unit.get('holds', endsHoldId) : hold;
+      const from = Math.max(startAt, lifted.startAt) - DOSE_WINDOW;
 
-      await resweep(unit, { clientId, from: Math.max(startAt, ended.startAt), until: ended.endAt ?? Infinity });
+      await resweep(unit, { clientId, from, until: lifted.endAt ?? Infinity });
     } else {
       await closeExplained(unit, clientId, startAt);
     }

@@ -1,5 +1,5 @@
-import { addDays, dayOf, monthOf } from '../../../domain/days.js';
-import { chartSlots, DOSE_WINDOW, isOpen } from '../../../domain/slot-status.js';
+import { addDays, DAY, dayOf, monthOf } from '../../../domain/days.js';
+import { chartSlots, DOSE_WINDOW, isOpen, stands } from '../../../domain/slot-status.js';
 import { reviewItem, reviseReviewItem } from '../records/review-items.js';
 import { ofClientDays, ofClientSince, slotItemId } from './dose-records.js';
 
@@ -17,7 +17,7 @@ export async function openMissedAlert(unit, { orderId, slotId, day }) {
   return open.find(({ slot }) => slot?.id === slotId);
 }
 
-export function closeAlert(unit, alert) {
+function closeAlert(unit, alert) {
   if (alert?.status === 'open') reviseReviewItem(unit, 'alerts', alert, { status: 'closed', flags: [] });
 }
 
@@ -41,7 +41,7 @@ function raise(unit, { slot, order, alert }) {
 }
 
 /** Raises an alert for each of a client's slots, from one instant up to another, that nothing accounts for. */
-export async function raiseMissedDoses(unit, { clientId, from, until }) {
+export async function raiseMissedDoses(unit, { clientId, from, until, slotId }) {
   const { timezone } = unit.agency;
   const days = { from: dayOf(from, timezone), to: dayOf(until, timezone) };
   const [client, orders, holds, entries, omissions] = await Promise.all([
@@ -51,7 +51,7 @@ export async function raiseMissedDoses(unit, { clientId, from, until }) {
   ]);
   const live = client.deleted ? [] : orders.filter(({ deleted }) => !deleted);
   const missed = chartSlots({ client, orders: live, holds, entries, omissions, ...days, timezone }).filter(
-    (slot) => isOpen(slot) && slot.scheduledAt >= from && slot.scheduledAt < until,
+    (slot) => isOpen(slot) && slot.scheduledAt >= from && slot.scheduledAt < until && (!slotId || slot.id === slotId),
   );
   const alerts = await Promise.all(missed.map(({ id }) => unit.get('alerts', slotItemId('missedDose', id))));
 
@@ -69,6 +69,35 @@ export async function resweep(unit, { clientId, ...period }) {
   const [from, until] = [Math.max(period.from, swept.since), Math.min(period.until, swept.claimed)];
 
   if (from < until) await raiseMissedDoses(unit, { clientId, from, until });
+}
+
+/** A record closes its slot's alert. Voiding it opens the slot again, at whatever time the order now has for it. */
+export async function keepMissedInStep(unit, record) {
+  const { clientId, slotId, scheduledAt } = record;
+
+  if (stands(record)) closeAlert(unit, await openMissedAlert(unit, record));
+  else await resweep(unit, { clientId, slotId, from: scheduledAt - DAY, until: scheduledAt + DAY });
+}
+
+/** Closes the alerts of a client's doses that a hold, a stop or a change from `since` accounts for. */
+export async function closeExplained(unit, clientId, since) {
+  const open = await unit.find('alerts', [
+    ['clientId', '==', clientId],
+    ['entity', '==', 'medOrders'],
+    ['status', '==', 'open'],
+  ]);
+
+  for (const alert of open.filter(({ slot }) => slot?.scheduledAt > since - DOSE_WINDOW)) {
+    const { id, day, scheduledAt } = alert.slot;
+    const [order, holds] = await Promise.all([
+      unit.get('medOrders', alert.recordId),
+      ofClientSince(unit, 'holds', clientId, scheduledAt),
+    ]);
+    const days = { from: day, to: day, timezone: unit.agency.timezone };
+    const slots = chartSlots({ orders: [order], holds, entries: [], omissions: [], ...days });
+
+    if (!slots.some((slot) => slot.id === id && isOpen(slot))) closeAlert(unit, alert);
+  }
 }
 
 /** The sweep passes archived orders by, so archiving one first looks at the overdue doses that it has not reached. */

@@ -2,7 +2,7 @@ import { mattersUntil } from '../../../domain/matters-until.js';
 import { doseTimesOf, versionsOnArrival, withLostVersions } from '../../../domain/order-arrival.js';
 import { asStated, onlyAppends } from '../../../domain/order-versions.js';
 import { reflagDosesSince } from './dose-records.js';
-import { sweepAhead } from './missed-doses.js';
+import { closeExplained, sweepAhead } from './missed-doses.js';
 import { noteSameDrug } from './same-drug.js';
 
 export const orderRules = {
@@ -31,7 +31,10 @@ export const orderRules = {
 
     if (order.versions.length > 0) await noteSameDrug(unit, order.clientId, annotate);
     if (order.archived && before && !before.archived) await sweepAhead(unit, order.clientId);
-    if (added.length > 0)
+
+    if (added.length > 0) {
+      await closeExplained(unit, order.clientId, since);
       await reflagDosesSince(unit, { clientId: order.clientId, orderId: order.id, since, annotate });
+    }
   },
 };
