@@ -11,10 +11,16 @@ import { waiverNoteSchema } from './schemas/waiver.js';
  * One row for each collection under agencies/{id}. Storage, sync and the server all read this table.
  *
  * owner        who writes it: its 'author', the 'agency' through its supervisors, or only the 'server'
- * edits        'latest' updatedAt wins, the server's copy is 'kept' and a conflict saved, or there are 'none'
- * guarded      fields whose stale edit is a conflict even though the latest edit wins elsewhere
- * direct       the phone writes it straight to Firestore, under the rules
- * history      the record carries its earlier values
+ * edits        the 'latest' wins field by field, the server's copy is 'kept' and a conflict saved, or there are 'none'
+ * lists        fields in which crossing edits keep each other's additions and removals
+ * merge        ({ item, current, changes, now, timezone }) => the verdict on an edit that crossed another, or null to go by `edits`
+ * correctable  fields that a supervisor may change, with a reason, although `edits` is 'none'
+ * direct       the phone writes a new one straight to Firestore, under the rules
+ * history      the record carries its earlier values, and only a supervisor removes it, unless `authorDeletes`
+ * datedBy      the first of these fields that is set gives its `day`: an instant's day, or a parent's
+ * movesDay     an edit may take it to another day
+ * assigneesOnly    one from a worker who no longer has the client always waits for a supervisor
+ * shownWhileHeld   a new one that waits for a supervisor is stored meanwhile, marked `held`
  * parents      fields that name another record of the same client
  * readers      who reads it besides supervisors: all 'members', those assigned to its 'client', or 'nobody'
  * ownField     the field by which a worker reads her own, whatever her assignments
@@ -32,8 +38,8 @@ const review = { owner: 'server', readers: 'nobody', period: 'week', keepDays: 3
 
 export const entities = {
   users: { ...setUp, owner: 'server', readers: 'nobody' },
-  programs: { ...setUp, schema: programSchema, readers: 'members' },
-  clients: { ...setUp, schema: clientSchema, guarded: ['allergies'] },
+  programs: { ...setUp, schema: programSchema, readers: 'members', lists: ['serviceCodes'] },
+  clients: { ...setUp, schema: clientSchema, lists: ['allergies', 'programIds'] },
   locations: { ...setUp, schema: locationSchema },
   medOrders: { ...carePlan, schema: orderSchema, edits: 'kept' },
   goals: { ...carePlan, schema: goalSchema },
@@ -42,11 +48,14 @@ export const entities = {
     schema: holdSchema,
     owner: 'author',
     edits: 'none',
+    datedBy: ['createdAt'],
+    assigneesOnly: true,
     parents: { orderId: 'medOrders', endsHoldId: 'holds' },
   },
   visits: {
     ...care,
     schema: visitSchema,
+    datedBy: ['inAt'],
     edits: 'kept',
     history: true,
     parents: { locationId: 'locations' },
@@ -58,6 +67,7 @@ export const entities = {
   timeRequests: {
     ...care,
     schema: timeRequestSchema,
+    datedBy: ['visitId', 'firstRequestId', 'inAt'],
     parents: { locationId: 'locations', visitId: 'visits' },
     readers: 'nobody',
     ownField: 'userId',
@@ -67,29 +77,68 @@ export const entities = {
   medAdmins: {
     ...care,
     schema: administrationSchema,
+    datedBy: ['scheduledAt', 'givenAt'],
+    // The client has had the dose whatever the supervisor decides, so colleagues must see it on its slot.
+    shownWhileHeld: true,
     edits: 'kept',
     history: true,
     parents: { orderId: 'medOrders' },
     agencyDays: 2,
     current: 'latest',
   },
-  omissions: { ...care, schema: omissionSchema, parents: { orderId: 'medOrders' }, period: 'week', agencyDays: 2 },
+  omissions: {
+    ...care,
+    schema: omissionSchema,
+    datedBy: ['scheduledAt'],
+    parents: { orderId: 'medOrders' },
+    period: 'week',
+    agencyDays: 2,
+  },
   notes: {
     ...care,
     schema: noteSchema,
+    datedBy: ['createdAt'],
     edits: 'latest',
+    history: true,
+    authorDeletes: true,
     direct: true,
     period: 'week',
     splitBy: 'client',
     keepDays: Infinity,
   },
-  incidents: { ...care, schema: incidentSchema, edits: 'latest', history: true, period: 'week', agencyDays: 35 },
-  goalTrials: { ...care, schema: trialSchema, edits: 'latest', direct: true, parents: { goalId: 'goals' } },
+  incidents: {
+    ...care,
+    schema: incidentSchema,
+    datedBy: ['startAt'],
+    movesDay: true,
+    edits: 'latest',
+    // An injury that is added to an incident which a supervisor has removed would otherwise reach nobody.
+    merge: ({ current, changes }) =>
+      current.deleted && changes.injury ? { status: 'conflict', cause: 'stale', changes } : null,
+    history: true,
+    period: 'week',
+    agencyDays: 35,
+  },
+  goalTrials: {
+    ...care,
+    schema: trialSchema,
+    datedBy: ['at'],
+    edits: 'latest',
+    direct: true,
+    parents: { goalId: 'goals' },
+  },
   goalCounts: { ...carePlan, owner: 'server', readers: 'nobody', agencyDays: 0 },
-  waiverNotes: { ...care, schema: waiverNoteSchema, parents: { visitId: 'visits' }, period: 'week' },
+  waiverNotes: {
+    ...care,
+    schema: waiverNoteSchema,
+    datedBy: ['visitId'],
+    parents: { visitId: 'visits' },
+    period: 'week',
+  },
   addenda: {
     ...care,
     schema: addendumSchema,
+    datedBy: ['waiverNoteId', 'medAdminId'],
     parents: { waiverNoteId: 'waiverNotes', medAdminId: 'medAdmins' },
     period: 'week',
   },
@@ -100,6 +149,6 @@ export const entities = {
 
 // No edit changes these, nor a record's parents.
 export const fixedFields = (entity) => [
-  ...['id', 'agencyId', 'userId', 'authorName', 'createdAt', 'clientId', 'day'],
+  ...['id', 'agencyId', 'userId', 'authorName', 'createdAt', 'clientId'],
   ...Object.keys(entities[entity].parents ?? {}),
 ];

@@ -1,93 +1,143 @@
-import { isLocked, isSupervisor, writeRefusal } from './access.js';
+import without from 'lodash/without.js';
+
+import { isCorrection, isLocked, isSupervisor, writeRefusal } from './access.js';
+import { assignmentTo } from './assignment.js';
+import { DAY } from './days.js';
 import { entities, fixedFields } from './entities.js';
+import { mergeByField } from './merge.js';
+import { dayAfterEdit } from './record-day.js';
 import { changedFields, sameValue, valuesOf } from './revisions.js';
 
-const refused = (cause) => ({ status: 'refused', cause });
-
-// The revision does not tell all: her own earlier edit may have been merged with a change that she had not seen, and a lost
-// clock-out ends a visit without a new revision.
-function isStale({ entity, base, before }, current) {
-  const unseen = changedFields(current, before ?? {});
-
-  return base !== current.rev || (entities[entity].edits === 'latest' ? unseen.length > 0 : unseen.includes('status'));
-}
-
-function judgeCompetingEdit({ item, current, changes }) {
-  const { edits, guarded = [], owner } = entities[item.entity];
-
-  if (edits !== 'latest') return { status: 'conflict', cause: 'stale', changes };
-
-  const later = item.record.updatedAt > current.updatedAt;
-
-  if (owner === 'author') {
-    const fields = new Set([...Object.keys(changes), ...changedFields(current, item.record)]);
-
-    return { status: 'applied', changes: later ? valuesOf(item.record, [...fields]) : null };
-  }
-
-  // Supervisors who change different fields do not compete.
-  const contested = changedFields(current, changes).filter((field) => !sameValue(current[field], item.before?.[field]));
-
-  if (contested.some((field) => guarded.includes(field))) return { status: 'conflict', cause: 'stale', changes };
-
-  const fields = Object.keys(changes).filter((field) => later || !contested.includes(field));
-
-  return { status: 'applied', changes: valuesOf(changes, fields) };
-}
-
-function judgeEdit({ item, current, user, now, timezone, bornInThisPush }) {
-  const { entity, record, reason } = item;
-  const fields = item.before ? Object.keys(item.before) : changedFields(current, record);
-  const changes = valuesOf(record, fields);
-  const stale = isStale(item, current);
-
-  if (fixedFields(entity).some((field) => !sameValue(record[field], current[field]))) return refused('foreign');
-
-  const verdict = stale ? judgeCompetingEdit({ item, current, changes }) : { status: 'applied', changes };
-
-  // An edit made before a deletion was known does not undo it.
-  if (verdict.changes && !fields.includes('deleted')) delete verdict.changes.deleted;
-
-  // An edit that is only set aside is weighed as its author saw the record. One that is applied is not taken at her word.
-  const before = verdict.status === 'conflict' ? { ...current, ...record, ...item.before } : current;
-  const refusal = writeRefusal({ user, entity, before, after: { ...before, ...changes }, fields, reason, timezone });
-
-  if (refusal) return refused(refusal);
-  if (!verdict.changes) return verdict;
-  if (!user.active) return { status: 'held', cause: 'inactive', changes };
-
-  const readOnly = entities[entity].edits === 'none' && !bornInThisPush;
-  const locked = isLocked(entity, current, now) && !(isSupervisor(user) && reason);
-
-  return readOnly || locked ? { status: 'held', cause: 'locked', changes } : verdict;
-}
-
-/*
- * Decides a well-formed item before anything is written: { status, cause, changes }. An applied item with null changes
- * has been replaced by a later edit. `bornInThisPush` lets a record that is read-only once sent be edited before then.
+/**
+ * @typedef {object} Arrival An outbox item as it reaches the server.
+ * @property {object} item The well-formed item.
+ * @property {object | null} current The server's copy of its record.
+ * @property {object} [heldCreation] The conflict that holds the record, if the sender's creation of it was held.
+ * @property {object} user The sender.
+ * @property {number} now The server's time.
+ * @property {number} [clockErrorMs] How far the phone's clock is ahead of it.
+ * @property {string} timezone The agency's.
+ *
+ * @typedef {object} Verdict
+ * @property {'applied' | 'conflict' | 'held' | 'refused'} status
+ * @property {string} [cause] Why it was not applied.
+ * @property {object} [changes] The fields to write or to set aside. For a new record, all of it.
+ * @property {object} [superseded] The values of an applied edit that a later edit had already replaced.
  */
-export function judge({ item, current, user, now, timezone, bornInThisPush }) {
-  if (current) return judgeEdit({ item, current, user, now, timezone, bornInThisPush });
 
+const refused = (cause) => ({ status: 'refused', cause });
+const held = (cause, changes) => ({ status: 'held', cause, changes });
+const conflict = (changes) => ({ status: 'conflict', cause: 'stale', changes });
+
+// The fields that an edit sets. `day` is never among them, since the server derives it.
+function changesOf({ entity, record, before }, copy) {
+  const named = before ? Object.keys(before) : changedFields(copy, record);
+
+  return valuesOf(record, without(named, 'day', 'updatedAt', ...fixedFields(entity)));
+}
+
+// Why all that this user sends for the record's client must wait for a supervisor, or null.
+function senderCause({ item: { entity, record }, user, now }) {
+  const accepted = entities[entity].assigneesOnly ? ['current'] : ['current', 'recent'];
+
+  if (!user.active) return 'inactive';
+
+  return accepted.includes(assignmentTo(user, record.clientId, now)) ? null : 'unassigned';
+}
+
+function editRefusal({ item: { entity, record, reason }, user, timezone }, { copy, before = copy, changes }) {
+  const after = { ...before, ...changes };
+
+  if (fixedFields(entity).some((field) => !sameValue(record[field], copy[field]))) return 'foreign';
+
+  const refusal = writeRefusal({ user, entity, before, after, fields: Object.keys(changes), reason, timezone });
+
+  return refusal || (!entities[entity].movesDay && dayAfterEdit(entity, before, after, timezone) && 'malformed');
+}
+
+// Settles an edit against those that reached the server after its author last saw the record.
+function judgeCrossing({ item, current, now, timezone }, changes) {
+  const { edits, merge, schema } = entities[item.entity];
+  const sameRevision = item.base === current.rev;
+  // Values can differ on the same revision, since the author's previous edit may have been merged with someone else's.
+  const unseen = without(changedFields(current, item.before ?? {}), 'day');
+
+  if (sameRevision && unseen.length === 0) return { status: 'applied', changes };
+
+  const ruled = merge?.({ item, current, changes, now, timezone });
+
+  if (ruled) return ruled;
+  // A clock-out that was set aside has ended its visit without a new revision.
+  if (edits !== 'latest')
+    return sameRevision && !unseen.includes('status') ? { status: 'applied', changes } : conflict(changes);
+
+  const merged = mergeByField({ item, current, changes });
+
+  // Two valid edits can make an invalid record, such as an incident that ends before it starts.
+  return schema.safeParse({ ...current, ...merged.changes }).success
+    ? { status: 'applied', ...merged }
+    : conflict(changes);
+}
+
+// A record that is read-only once sent takes an edit that was made before its phone knew it as sent, for a day.
+function isReadOnly({ item, current, user, now, clockErrorMs = 0 }, changes) {
+  if (entities[item.entity].edits !== 'none') return false;
+  if (item.reason && isCorrection(user, item.entity, Object.keys(changes))) return false;
+
+  const madeAt = Math.min(item.record.updatedAt - clockErrorMs, now);
+  const madeUnsent = item.unsent || madeAt <= current.firstReceivedAt;
+
+  return !(madeUnsent && now <= current.firstReceivedAt + DAY);
+}
+
+function judgeEdit(arrival) {
+  const { item, current, user, now } = arrival;
   const { entity, record, reason } = item;
-  // A deactivated author's new record is held, so her edit of it finds no copy. It is still weighed as an edit.
-  const seen = !user.active && record.userId === user.id && item.before;
-  const before = seen ? { ...record, ...seen } : null;
-  const refusal = writeRefusal({
-    user,
-    entity,
-    before,
-    after: record,
-    fields: Object.keys(seen || record),
-    reason,
-    timezone,
-  });
-  // A supervisor may serve any client, and her unsent work still counts after a demotion.
-  const everAssigned =
-    user.formerSupervisor || [user.clientIds, user.formerClientIds].some((ids) => ids?.includes(record.clientId));
+  const changes = changesOf(item, current);
+  const verdict = judgeCrossing(arrival, changes);
+  // An edit that is only set aside is checked against the copy that its author saw. One that is applied is checked against
+  // the server's.
+  const before = verdict.status === 'conflict' ? { ...current, ...record, ...item.before } : current;
+  const refusal = editRefusal(arrival, { copy: current, before, changes });
 
   if (refusal) return refused(refusal);
-  if (!isSupervisor(user) && !everAssigned) return refused('foreign');
 
-  return user.active ? { status: 'applied', changes: record } : { status: 'held', cause: 'inactive', changes: record };
+  const locked = isLocked(entity, current, now, record.updatedAt) && !(isSupervisor(user) && reason);
+  const cause = senderCause(arrival) ?? (locked || isReadOnly(arrival, changes) ? 'locked' : null);
+
+  return cause ? held(cause, changes) : verdict;
+}
+
+// An edit of a record that was held waits with it.
+function judgeEditOfHeld(arrival) {
+  const { changes: copy, cause } = arrival.heldCreation;
+  const changes = changesOf(arrival.item, copy);
+  const refusal = editRefusal(arrival, { copy, changes });
+
+  return refusal ? refused(refusal) : held(cause, changes);
+}
+
+function judgeCreation(arrival) {
+  const { item, user, now, timezone } = arrival;
+  const { entity, record, reason } = item;
+  const fields = Object.keys(record);
+  const refusal = writeRefusal({ user, entity, before: null, after: record, fields, reason, timezone });
+  const cause = senderCause(arrival);
+
+  if (refusal) return refused(refusal);
+  if (assignmentTo(user, record.clientId, now) === 'never') return refused('foreign');
+
+  return cause ? held(cause, record) : { status: 'applied', changes: record };
+}
+
+/**
+ * Decides an item before anything is written.
+ *
+ * @param {Arrival} arrival
+ * @returns {Verdict}
+ */
+export function judge(arrival) {
+  if (arrival.heldCreation) return judgeEditOfHeld(arrival);
+
+  return arrival.current ? judgeEdit(arrival) : judgeCreation(arrival);
 }

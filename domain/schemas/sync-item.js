@@ -10,6 +10,8 @@ const envelope = z.object({
   // The revision that an edit was made on, and what the fields it changes held there.
   base: id.nullish(),
   before: z.record(z.string(), z.unknown()).nullish(),
+  // The edit was made while its record had not yet been sent.
+  unsent: z.boolean().nullish(),
   reason: longText.nullish(),
   record: z.looseObject({}),
 });

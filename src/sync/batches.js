@@ -1,4 +1,3 @@
-import groupBy from 'lodash/groupBy.js';
 import partition from 'lodash/partition.js';
 
 import { entities } from '#domain/entities.js';
@@ -10,11 +9,15 @@ const MOST_LOOKUPS = 19;
 // The rules judge a batch one write at a time, so a longer backlog arrives sooner through the function.
 const MOST_DIRECT_ITEMS = 20;
 
-// Gives the items to write straight to Firestore, and those for the function. A write would bypass its earlier verdict.
-export function splitByRoute(items, userId, wasSubmitted) {
+/**
+ * Gives the new records to write straight to Firestore, and the items for the function. The function takes every edit, with
+ * the creation that it follows, and any item that it may already have judged, since a write would bypass that verdict.
+ */
+export function splitByRoute(items, wasSubmitted) {
+  const edited = new Set(items.filter(({ before }) => before).map(({ record }) => record.id));
   const [direct, called] = partition(
     items,
-    (item) => entities[item.entity].direct && item.record.userId === userId && !wasSubmitted(item),
+    (item) => entities[item.entity].direct && !edited.has(item.record.id) && !wasSubmitted(item),
   );
 
   return direct.length > MOST_DIRECT_ITEMS ? [[], [...called, ...direct]] : [direct, called];
@@ -46,13 +49,12 @@ export function callBatches(items, attempts) {
   );
 }
 
-const lookupsOf = ([{ entity, record }]) =>
+const lookupsOf = ({ entity, record }) =>
   ['clientId', ...Object.keys(entities[entity].parents ?? {})].map((field) => record[field]);
 
-// Each batch is a list of records, and each record the list of its items: Firestore takes one write for a document.
 export const writeBatches = (items, attempts) =>
   pack(
-    Object.values(groupBy(items, ({ entity, record }) => `${entity}/${record.id}`)),
+    items,
     (batch, next) =>
       batch.length < mostItems(attempts) && new Set([...batch, next].flatMap(lookupsOf)).size <= MOST_LOOKUPS,
   );

@@ -20,6 +20,7 @@ export function edit(entity, original, changes, { opId, now, reason }) {
     record: { ...record, ...valuesOf(record, fields) },
     base: original.rev,
     before: valuesOf(original, fields),
+    ...(original.receivedAt == null && { unsent: true }),
     ...(reason && { reason }),
   };
 }

@@ -53,31 +53,33 @@ async function callWith(context, items, { attempts, stuck }) {
 }
 
 async function writeDirectly(context, batch, round) {
-  const latest = (items) => ({ ...items.at(-1).record, rev: items.at(-1).opId });
+  const asStored = ({ record, opId }) => ({ ...record, rev: opId });
 
   try {
-    await context.server.write(batch.map((items) => ({ collection: items[0].entity, record: latest(items) })));
+    await context.server.write(batch.map((item) => ({ collection: item.entity, record: asStored(item) })));
   } catch (error) {
     if (error.code !== 'denied' && error.code !== 'failed') throw error;
 
     // A denied batch stores nothing and does not say why, so the function is asked about each item.
-    return callWith(context, batch.flat(), round);
+    return callWith(context, batch, round);
   }
 
   // The server's own stamp comes with the next pull and replaces this one.
-  const answers = batch.flatMap((items) =>
-    items.map(({ opId }) => ({ opId, status: 'applied', record: { ...latest(items), receivedAt: 0 } })),
-  );
+  const answers = batch.map((item) => ({
+    opId: item.opId,
+    status: 'applied',
+    record: { ...asStored(item), receivedAt: 0 },
+  }));
 
-  return storeAnswers(context, batch.flat(), { answers });
+  return storeAnswers(context, batch, { answers });
 }
 
 // Sends everything in the outbox. With `greet` it calls even with nothing to send, to learn the server's time.
 export async function push(context, { greet }) {
-  const { outbox, server, userId } = context;
+  const { outbox, server } = context;
   const items = outbox.sendable();
   const attempts = outbox.snapshot().marks[items[0]?.opId]?.attempts ?? 0;
-  const [direct, called] = splitByRoute(items, userId, outbox.wasSubmitted);
+  const [direct, called] = splitByRoute(items, outbox.wasSubmitted);
   const round = { attempts, stuck: new Set() };
   const unanswered = () => outbox.sendable().filter((item) => items.includes(item));
 

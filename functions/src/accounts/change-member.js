@@ -2,7 +2,8 @@ import { HttpsError } from 'firebase-functions/https';
 import isEqual from 'lodash/isEqual.js';
 import pick from 'lodash/pick.js';
 
-import { isSupervisor, withClients } from '../../../domain/access.js';
+import { isSupervisor } from '../../../domain/access.js';
+import { withClients } from '../../../domain/assignment.js';
 import { audit } from '../records/audit.js';
 import { clientIdsIn, nextUpdatedAt } from './members.js';
 
@@ -32,8 +33,8 @@ export async function changeMember(unit, before, changes, { actor, action, reaso
 
   if (fields.length === 0) return before;
   if (supervises(before) && !supervises(after)) await requireAnotherSupervisor(unit, before);
-  if (isSupervisor(before) && !isSupervisor(after)) after.formerSupervisor = true;
-  if (fields.includes('programIds')) after = withClients(after, await clientIdsFor(unit, after.programIds));
+  if (isSupervisor(before) && !isSupervisor(after)) after = { ...after, formerSupervisor: true, demotedAt: unit.now };
+  if (fields.includes('programIds')) after = withClients(after, await clientIdsFor(unit, after.programIds), unit.now);
 
   audit(unit, {
     actor,

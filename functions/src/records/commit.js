@@ -2,11 +2,12 @@ import { isSupervisor } from '../../../domain/access.js';
 import { ARRIVAL_FLAGS, arrivalFlags } from '../../../domain/arrival-flags.js';
 import { entities } from '../../../domain/entities.js';
 import { subjectOf } from '../../../domain/record-subject.js';
-import { changedFields, sameValue, valuesOf } from '../../../domain/revisions.js';
+import { changedFields, sameValue } from '../../../domain/revisions.js';
 import { careRules } from '../care/index.js';
 import { audit } from './audit.js';
 import { tellAuthor } from './decisions.js';
-import { keepAlertInStep } from './review-items.js';
+import { keepAlertInStep, saysOtherwise } from './review-items.js';
+import { revise } from './revise.js';
 import { randomId } from './stored.js';
 
 const gather = (unit, entity, record) => careRules[entity]?.gather?.(unit, record);
@@ -37,29 +38,6 @@ export async function annotate(unit, entity, record, fields = {}) {
   return unchanged ? record : putFlagged(unit, entity, noted, flags, record.flags);
 }
 
-function revise(unit, { entity, before, changes, actor, opId, reason, updatedAt = unit.now }) {
-  const fields = changedFields(before, changes);
-  const change = { reason: reason ?? null, before: valuesOf(before, fields), after: valuesOf(changes, fields) };
-  const record = {
-    ...before,
-    ...change.after,
-    updatedAt: Math.max(updatedAt, before.updatedAt + 1),
-    rev: opId,
-    pastRevs: [...(before.pastRevs ?? []), before.rev],
-  };
-  const { direct, history } = entities[entity];
-  const ownEdit = actor.id === before.userId;
-
-  if (fields.length === 0 || (ownEdit && (direct || careRules[entity]?.isRoutine?.(before, record)))) return { record };
-  if (history)
-    record.history = [
-      ...(before.history ?? []),
-      { at: unit.now, userId: actor.id, authorName: actor.displayName, ...change },
-    ];
-
-  return { record, change };
-}
-
 async function admit(unit, { entity, changes, actor, opId, reason }) {
   const record = { ...changes, rev: opId, firstReceivedAt: unit.now };
 
@@ -75,6 +53,19 @@ async function admit(unit, { entity, changes, actor, opId, reason }) {
   return { record, change: { reason, after: changes } };
 }
 
+async function stampAndFlag(unit, { entity, before, record, actor, clockErrorMs = null }) {
+  const gathered = await gather(unit, entity, record);
+  const stamped = {
+    ...record,
+    ...careRules[entity]?.stamp?.(record, gathered, { ...unit, actor, before, clockErrorMs }),
+  };
+
+  return { stamped, gathered, flags: flagsOf(unit, entity, stamped, gathered) };
+}
+
+/** The flags that `record` would have if `actor` stored it in place of `before`. Nothing is written. */
+export const flagsIfStored = async (unit, request) => (await stampAndFlag(unit, request)).flags;
+
 /*
  * The one way in which the server writes a revision: it keeps the history, the audit trail, the flags and whatever else
  * follows from it. `before` is null for a new record, and `changes` is then the whole of it. `seenFlags` are those that
@@ -84,10 +75,12 @@ export async function commit(unit, { opId = randomId(), clockErrorMs = null, see
   const { entity, before, actor } = request;
   const rules = careRules[entity];
   const { record, change } = await (before ? revise : admit)(unit, { ...request, opId });
-  const gathered = await gather(unit, entity, record);
-  const stamped = { ...record, ...rules?.stamp?.(record, gathered, { ...unit, actor, before, clockErrorMs }) };
-  const knownFlags = [...(before?.flags ?? []), ...seenFlags];
-  const saved = await putFlagged(unit, entity, stamped, flagsOf(unit, entity, stamped, gathered), knownFlags);
+  const { stamped, gathered, flags } = await stampAndFlag(unit, { entity, before, record, actor, clockErrorMs });
+  // A reaction whose text changes is news, also to a supervisor who has acknowledged the earlier one.
+  const oldFlags = (before?.flags ?? []).filter(
+    (flag) => !(flags.includes(flag) && saysOtherwise(flag, before, stamped)),
+  );
+  const saved = await putFlagged(unit, entity, stamped, flags, [...oldFlags, ...seenFlags]);
 
   if (change) {
     audit(unit, {

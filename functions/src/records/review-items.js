@@ -1,6 +1,10 @@
 import omit from 'lodash/omit.js';
+import pick from 'lodash/pick.js';
+import union from 'lodash/union.js';
 
 import { dayOf } from '../../../domain/days.js';
+import { isUrgent } from '../../../domain/review.js';
+import { sameValue } from '../../../domain/revisions.js';
 
 const snapshotOf = (record) => record && omit(record, 'history', 'pastRevs');
 
@@ -26,20 +30,66 @@ export function reviewItem(unit, { id, entity, record, ...details }) {
 export const reviseReviewItem = (unit, collection, item, changes) =>
   unit.put(collection, { ...item, ...changes, updatedAt: Math.max(unit.now, item.updatedAt + 1) });
 
-// A record has one alert. A new flag opens it, also after an acknowledgement, and losing every flag closes it.
+/** The changes that one person made to a record and that were set aside, open or decided. */
+export async function setAsideFor(unit, { userId, entity, recordId }) {
+  const conflicts = await unit.find('conflicts', [
+    ['userId', '==', userId],
+    ['recordId', '==', recordId],
+  ]);
+
+  return conflicts.filter((conflict) => conflict.changes && conflict.entity === entity);
+}
+
+/** Whether two copies of a record say different things under one flag. `reaction` and `injury` are named after their fields. */
+export const saysOtherwise = (flag, one, other) => !sameValue(one[flag], other[flag]);
+
+const asProposed = ({ record, changes }) => ({ ...record, ...changes });
+
+/**
+ * The `flags` of an open item that is brought up to `next`. Only a supervisor closes an urgent item, so it keeps its urgent
+ * flags. Where the record no longer says what raised one, `raisedOn` is the record as it was then.
+ */
+export function keepingUrgent(item, next) {
+  const urgent = (item.flags ?? []).filter(isUrgent);
+  const raisedOn = item.raisedOn ?? asProposed(item);
+  const altered = urgent.some((flag) => !next.flags.includes(flag) || saysOtherwise(flag, raisedOn, asProposed(next)));
+
+  return { flags: union(urgent, next.flags), raisedOn: altered ? raisedOn : null };
+}
+
+// A record that is stored while it is held has its flags on the conflict that holds it, so that it is one item in Review.
+async function keepHeldInStep(unit, entity, record) {
+  const conflicts = await setAsideFor(unit, { userId: record.userId, entity, recordId: record.id });
+  const next = { record: snapshotOf(record), flags: record.flags ?? [] };
+
+  for (const conflict of conflicts.filter(({ status, changes }) => status === 'open' && changes.id))
+    reviseReviewItem(unit, 'conflicts', conflict, { ...next, ...keepingUrgent(conflict, next) });
+}
+
+/**
+ * A record has one alert. A flag that is not among `earlierFlags` opens it, also after an acknowledgement. It closes by itself
+ * once the record has no flag, unless it was urgent.
+ */
 export async function keepAlertInStep(unit, entity, record, earlierFlags = []) {
   const flags = record.flags ?? [];
 
   if (flags.length === 0 && earlierFlags.length === 0) return;
+  if (record.held) return keepHeldInStep(unit, entity, record);
 
   const id = `${entity}_${record.id}`;
-  // A record's first revision has no alert yet, unless it already had flags.
-  const alert = record.firstReceivedAt === unit.now && earlierFlags.length === 0 ? null : await unit.get('alerts', id);
-  const opened = reviewItem(unit, { id, entity, record, flags, resolution: null });
+  // A record that has only just arrived has no stored alert, which spares a backlog a read for each.
+  const isNew = record.firstReceivedAt === unit.now && earlierFlags.length === 0;
+  const alert = isNew ? unit.written('alerts', id) : await unit.get('alerts', id);
+  const isOpen = alert?.status === 'open';
+  // An alert stays in the phones' bucket for its first day, also when its record moves to another.
+  const opened = reviewItem(unit, { id, entity, record, flags, resolution: null, ...pick(alert, 'day') });
+  const kept = isOpen ? keepingUrgent(alert, opened) : { flags, raisedOn: null };
 
   if (flags.some((flag) => !earlierFlags.includes(flag))) {
-    reviseReviewItem(unit, 'alerts', alert ?? opened, opened);
-  } else if (alert?.status === 'open') {
-    reviseReviewItem(unit, 'alerts', alert, { flags, record: opened.record, status: flags.length ? 'open' : 'closed' });
+    reviseReviewItem(unit, 'alerts', alert ?? opened, { ...opened, ...kept });
+  } else if (isOpen) {
+    const status = kept.flags.length > 0 ? 'open' : 'closed';
+
+    reviseReviewItem(unit, 'alerts', alert, { ...kept, record: opened.record, status });
   }
 }

@@ -15,6 +15,9 @@ function createUnit(source, { agency, now }) {
     get: async (collection, id) =>
       written.get(collection)?.get(id) ?? (isPresumed(collection, id) ? null : reads.get(collection, id)),
 
+    // This unit's own write of a record, if it has made one.
+    written: (collection, id) => written.get(collection)?.get(id) ?? null,
+
     // Spares the read of a record that should not exist yet. If it does, the whole unit fails and writes nothing.
     presumeNew(collection, id) {
       if (!presumed.has(id)) presumed.set(id, collection);

@@ -4,8 +4,8 @@ import { entities } from '../../../domain/entities.js';
 import { decisionsFor } from '../../../domain/review.js';
 import { careRules } from '../care/index.js';
 import { decideTimeRequest } from '../care/time-requests.js';
-import { parentsAgree } from '../push/settle-item.js';
 import { annotate, commit } from '../records/commit.js';
+import { parentsAgree } from '../records/parents.js';
 import { closeItem } from './close-item.js';
 
 const refusal = (cause) => new HttpsError('failed-precondition', 'This cannot be decided that way now.', { cause });

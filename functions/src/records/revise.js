@@ -1,0 +1,43 @@
+import union from 'lodash/union.js';
+import without from 'lodash/without.js';
+
+import { entities } from '../../../domain/entities.js';
+import { dayAfterEdit } from '../../../domain/record-day.js';
+import { changedFields, valuesOf } from '../../../domain/revisions.js';
+import { careRules } from '../care/index.js';
+
+/** The fields that move a record to another day. Phones store records by day, and `pastDays` tells them where it was. */
+export const moveTo = (record, day) => ({ day, pastDays: without(union(record.pastDays, [record.day]), day) });
+
+/**
+ * The next revision of `before`, as { record, change }. `change` is for the audit trail, and is absent for an edit that needs
+ * no entry there. `updatedAt` is when the edit was made, and `superseded` its values that lost to a later edit.
+ */
+export function revise(unit, { entity, before, changes, superseded, actor, opId, reason, updatedAt = unit.now }) {
+  const { direct, edits, history, movesDay } = entities[entity];
+  const fields = without(changedFields(before, changes), 'day');
+  const change = { reason: reason ?? null, before: valuesOf(before, fields), after: valuesOf(changes, fields) };
+  const record = {
+    ...before,
+    ...change.after,
+    updatedAt: Math.max(updatedAt, before.updatedAt + 1),
+    rev: opId,
+    pastRevs: [...(before.pastRevs ?? []), before.rev],
+  };
+  const newDay = movesDay && dayAfterEdit(entity, before, record, unit.agency.timezone);
+  const routine =
+    actor.id === before.userId && ((direct && !history) || careRules[entity]?.isRoutine?.(before, record));
+
+  if (newDay) Object.assign(record, moveTo(before, newDay));
+  // The latest edit wins field by field, so each field needs its own time.
+  if (edits === 'latest')
+    record.editedAt = { ...before.editedAt, ...Object.fromEntries(fields.map((field) => [field, updatedAt])) };
+
+  if (history && !routine && (fields.length > 0 || superseded)) {
+    const entry = { at: unit.now, userId: actor.id, authorName: actor.displayName, ...change };
+
+    record.history = [...(before.history ?? []), superseded ? { ...entry, superseded } : entry];
+  }
+
+  return routine || fields.length === 0 ? { record } : { record, change };
+}
