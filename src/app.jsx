@@ -1,5 +1,5 @@
 import { ThemeProvider } from '@rneui/themed';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { StatusBar } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -8,17 +8,17 @@ import { ErrorBoundary } from './errors/error-boundary.jsx';
 import { ServicesContext } from './hooks/use-services.js';
 import { SessionContext } from './hooks/use-session.js';
 import { startI18n } from './i18n/i18n.js';
-import { createSession } from './session/session.js';
+import { sessionOf } from './session/session.js';
 import { theme } from './theme/theme.js';
 
 export function App({ services }) {
-  const [session] = useState(() => createSession(services));
+  const session = sessionOf(services);
 
   useEffect(() => {
     startI18n(services);
     session.start();
 
-    return () => void session.stop();
+    return () => void session.screensClosed();
   }, [services, session]);
 
   return (

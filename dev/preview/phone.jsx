@@ -4,6 +4,7 @@ import { AppRegistry, Dimensions } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
 import { App } from '#src/app.jsx';
+import { startBackgroundSending } from '#src/background/background-sending.js';
 import { navigationRef } from '#src/navigation/main-navigator.jsx';
 
 import { addressesFrom } from '../addresses.js';
@@ -32,5 +33,6 @@ controls.watch(({ textScale }) => textScale, scaleText);
 // Tests have no panel, and reach the controls here.
 window.phone = { controls, services, navigation: navigationRef };
 
+startBackgroundSending(services);
 AppRegistry.registerComponent('Porchlight', () => Phone);
 AppRegistry.runApplication('Porchlight', { rootTag: document.getElementById('root') });

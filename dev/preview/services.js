@@ -1,6 +1,7 @@
 import { connectFirebase } from '#src/firebase/connect.js';
 
 import { withRadio } from '../stand-ins/backend.js';
+import { createBackground } from '../stand-ins/background.js';
 import { createBiometrics } from '../stand-ins/biometrics.js';
 import { createBrowserSignIn } from '../stand-ins/browser-sign-in.js';
 import { cipher } from '../stand-ins/cipher.js';
@@ -23,6 +24,7 @@ export function createServices({ addresses, controls, phoneId }) {
 
   return {
     backend: withRadio(connectFirebase({ ...addresses.firebase, secrets }), controls),
+    background: createBackground(controls),
     biometrics: createBiometrics(controls),
     browserSignIn: createBrowserSignIn(controls, addresses.redirectUri),
     cipher,

@@ -5,6 +5,7 @@ export function createClock(controls) {
 
   return {
     now: () => elapsed() + controls.get().clockOffsetMs,
+    uptime: elapsed,
 
     after(ms, callback) {
       const dueAt = elapsed() + ms;

@@ -12,6 +12,9 @@ export const DEFAULT_CONTROLS = {
   biometrics: 'fingerprint',
   fingerprint: 'success',
   background: false,
+  // Whether the app has asked for a background run, and how many the system has given it.
+  wakeRequested: false,
+  backgroundRuns: 0,
   textScale: 1,
   language: 'en-US',
   // Time that has passed in a jump, which also runs the timers that fell due.
@@ -19,6 +22,7 @@ export const DEFAULT_CONTROLS = {
   // How wrong the phone's clock is. Timers take no notice of it.
   clockOffsetMs: 0,
   notifications: true,
+  exactAlarms: true,
   reminders: [],
   // The last thing that the app asked of the system, such as dialing a number.
   notice: null,

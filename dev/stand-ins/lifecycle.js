@@ -1,3 +1,6 @@
+const stateOf = ({ background }) => (background ? 'background' : 'active');
+
 export const createLifecycle = (controls) => ({
-  subscribe: (listener) => controls.watch(({ background }) => (background ? 'background' : 'active'), listener),
+  current: () => stateOf(controls.get()),
+  subscribe: (listener) => controls.watch(stateOf, listener),
 });

@@ -1,13 +1,19 @@
 import { reminderChanges } from '#domain/reminders.js';
+import { UNSENT_REMINDER_ID } from '#src/background/unsent-reminder.js';
 import { createQueue } from '#src/storage/in-turn.js';
 
 // One change at a time, or an older plan could schedule what a newer one has just cancelled.
 const inTurn = createQueue();
 
-/** Makes the phone's reminders those of `plan`, each with the words that `wordsFor(kind)` gives. It never rejects. */
-export const applyReminders = ({ clock, crashReports, reminders }, plan, wordsFor) =>
+/**
+ * Makes the phone's medication reminders those of `plan`, each with the words that `wordsFor(kind)` gives. With `renew`,
+ * those that the phone already lists are scheduled again. It never rejects.
+ */
+export const applyReminders = ({ clock, crashReports, reminders }, plan, { wordsFor, renew } = {}) =>
   inTurn(async () => {
-    const { cancel, schedule } = reminderChanges(plan, await reminders.list(), clock.now());
+    const listed = (await reminders.list()).filter((id) => id !== UNSENT_REMINDER_ID);
+    const { cancel } = reminderChanges(plan, listed, clock.now());
+    const { schedule } = reminderChanges(plan, renew ? [] : listed, clock.now());
 
     if (cancel.length > 0) await reminders.cancel(cancel);
     for (const { id, kind, at } of schedule) await reminders.schedule({ id, at, ...wordsFor(kind) });

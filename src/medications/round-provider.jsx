@@ -51,7 +51,9 @@ export function RoundProvider({ children }) {
     () => (scope.clockedIn ? plannedReminders(charted.filter(scope.inScope), followUps.filter(scope.inScope)) : []),
     [scope, charted, followUps],
   );
-  const remindersBlocked = useReminders(loading ? null : plan);
+  const hasReminders = plan.length > 0;
+
+  useReminders(loading ? null : plan, scope);
 
   const round = useMemo(
     () => ({
@@ -63,10 +65,10 @@ export function RoundProvider({ children }) {
       yesterday: from,
       clientsById,
       followUps,
-      remindersBlocked,
+      hasReminders,
       slots: roundSlots(charted, { now, today, midnight }),
     }),
-    [records, scope, loading, now, today, from, midnight, clientsById, followUps, remindersBlocked, charted],
+    [records, scope, loading, now, today, from, midnight, clientsById, followUps, hasReminders, charted],
   );
 
   return <RoundContext value={round}>{children}</RoundContext>;

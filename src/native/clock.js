@@ -1,7 +1,11 @@
+import { NativeModules } from 'react-native';
 import BackgroundTimer from 'react-native-background-timer';
 
 export const clock = {
   now: () => Date.now(),
+
+  // `performance.now()` stops while the phone sleeps, on both platforms, so this is a native module of the app's own.
+  uptime: () => NativeModules.Uptime.now(),
 
   // These timers outlast the screen but not a suspended app, so callers also compare times on return.
   after(ms, callback) {

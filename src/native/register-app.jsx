@@ -5,9 +5,11 @@ import 'react-native-gesture-handler';
 import { AppRegistry } from 'react-native';
 
 import { App } from '#src/app.jsx';
+import { startBackgroundSending } from '#src/background/background-sending.js';
 import { connectFirebase } from '#src/firebase/connect.js';
 
 import app from '../../app.json';
+import { startBackground } from './background.js';
 import { biometrics } from './biometrics.js';
 import { browserSignIn } from './browser-sign-in.js';
 import { cipher } from './cipher.js';
@@ -30,6 +32,7 @@ export function registerApp({ firebase, sentryDsn }) {
     // First, so that a failure in any other service is reported.
     crashReports: startCrashReports(sentryDsn),
     backend: connectFirebase({ ...firebase, secrets }),
+    background: startBackground(),
     biometrics,
     browserSignIn,
     cipher,
@@ -48,5 +51,6 @@ export function registerApp({ firebase, sentryDsn }) {
 
   const Root = () => <App services={services} />;
 
+  startBackgroundSending(services);
   AppRegistry.registerComponent(app.name, () => Root);
 }

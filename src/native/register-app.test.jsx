@@ -9,7 +9,7 @@ jest.mock('react-native-nitro-modules', () => ({ NitroModules: { createHybridObj
 
 Object.entries({
   FileAccess: { unlink: async () => {} },
-  NotifeeApiModule: {},
+  NotifeeApiModule: { cancelAllNotificationsWithIds: async () => {} },
   QuickBase64: {},
   ReactNativeBiometrics: { isSensorAvailable: async () => ({ available: false }) },
   RNAsyncStorage: {
@@ -18,6 +18,7 @@ Object.entries({
     removeValues: async () => {},
     setValues: async () => [],
   },
+  RNBackgroundFetch: { configure: async () => 2 },
   RNBackgroundTimer: { setTimeout() {} },
   RNCDatePicker: {},
   RNCMaterialDatePicker: {},
@@ -33,6 +34,7 @@ Object.entries({
   RNLocalize: { getLocales: () => [{ languageTag: 'en-US' }] },
   RNMapsAirModule: {},
   RNShare: {},
+  Uptime: { now: () => 0 },
 }).forEach(([name, methods]) => fakeNativeModule(name, methods));
 
 const { registerApp } = require('./register-app.jsx');

@@ -1,6 +1,8 @@
+import { Linking } from 'react-native';
 import notifications, {
   AndroidCategory,
   AndroidImportance,
+  AndroidNotificationSetting,
   AndroidVisibility,
   AuthorizationStatus,
   TriggerType,
@@ -13,11 +15,19 @@ export function startReminders() {
   notifications.onBackgroundEvent(async () => {});
 
   return {
-    async requestPermission() {
-      const { authorizationStatus } = await notifications.requestPermission({ badge: false, carPlay: false });
+    async permission() {
+      const { authorizationStatus, android } = await notifications.getNotificationSettings();
 
-      return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+      return {
+        allowed: authorizationStatus >= AuthorizationStatus.AUTHORIZED,
+        // From Android 14 exact alarms are off until the person allows them, and the library then sets inexact ones.
+        onTime: android.alarm !== AndroidNotificationSetting.DISABLED,
+      };
     },
+
+    requestPermission: () => notifications.requestPermission({ badge: false, carPlay: false }),
+    openSettings: () => Linking.openSettings(),
+    openAlarmSettings: () => notifications.openAlarmPermissionSettings(),
 
     async list() {
       const scheduled = await notifications.getTriggerNotificationIds();
@@ -26,11 +36,9 @@ export function startReminders() {
       return [...new Set([...scheduled, ...showing.map(({ id }) => id)])];
     },
 
-    async schedule({ id, at, title, body, channelName }) {
-      const channel = { id: 'reminders', name: channelName, importance: AndroidImportance.HIGH, sound: 'default' };
-
+    async schedule({ id, at, title, body, channel }) {
       // Creating the channel again renames it, so it follows the app's language.
-      await notifications.createChannel(channel);
+      await notifications.createChannel({ ...channel, importance: AndroidImportance.HIGH, sound: 'default' });
 
       await notifications.createTriggerNotification(
         {
@@ -44,7 +52,8 @@ export function startReminders() {
             smallIcon: 'ic_notification',
             visibility: AndroidVisibility.PRIVATE,
           },
-          ios: { sound: 'default' },
+          // A time-sensitive notification rings through a Focus.
+          ios: { interruptionLevel: 'timeSensitive', sound: 'default' },
         },
         // The library rejects a time that passed while the reminder was being set.
         { type: TriggerType.TIMESTAMP, timestamp: Math.max(at, Date.now() + SOONEST_MS) },

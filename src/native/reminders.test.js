@@ -10,11 +10,17 @@ const native = fakeNativeModule('NotifeeApiModule', {
     { id: 'c', notification: { id: 'c' } },
   ],
   getTriggerNotificationIds: async () => ['a', 'b'],
-  requestPermission: jest.fn(),
+  getNotificationSettings: jest.fn(),
+  openAlarmPermissionSettings: jest.fn(),
 });
 
 const reminders = require('./reminders.js').startReminders();
-const reminder = { id: 'a', title: 'A dose is due', body: 'Open Porchlight', channelName: 'Reminders' };
+const reminder = {
+  id: 'a',
+  title: 'A dose is due',
+  body: 'Open Porchlight',
+  channel: { id: 'reminders', name: 'Reminders' },
+};
 
 test.each([
   [-1, false],
@@ -22,8 +28,16 @@ test.each([
   [1, true],
   [2, true],
 ])('authorization status %i is %s', async (authorizationStatus, allowed) => {
-  native.requestPermission.mockResolvedValue({ authorizationStatus });
-  expect(await reminders.requestPermission()).toBe(allowed);
+  native.getNotificationSettings.mockResolvedValue({ authorizationStatus, android: { alarm: 1 } });
+  expect(await reminders.permission()).toEqual({ allowed, onTime: true });
+});
+
+test('only Android can withhold exact alarms, and has a setting for them', async () => {
+  native.getNotificationSettings.mockResolvedValue({ authorizationStatus: 1, android: { alarm: 0 } });
+  await reminders.openAlarmSettings();
+
+  expect(await reminders.permission()).toEqual({ allowed: true, onTime: IS_IOS });
+  expect(native.openAlarmPermissionSettings).toHaveBeenCalledTimes(IS_IOS ? 0 : 1);
 });
 
 test('lists what is scheduled or showing, once each', async () => {
@@ -36,7 +50,7 @@ test('schedules for the given time', async () => {
   await reminders.schedule({ ...reminder, at });
 
   expect(native.createTriggerNotification.mock.lastCall).toMatchObject([
-    { id: 'a', title: 'A dose is due' },
+    { id: 'a', title: 'A dose is due', ...(IS_IOS && { ios: { interruptionLevel: 'timeSensitive' } }) },
     { timestamp: at },
   ]);
   expect(native.createChannel.mock.calls).toMatchObject(IS_IOS ? [] : [[{ id: 'reminders', name: 'Reminders' }]]);

@@ -3,32 +3,32 @@ import { hasIdled, IDLE_MS } from './rules.js';
 // A cancelled timer still runs out on the native side, so a burst of touches sets only one.
 const BURST_MS = 10_000;
 
-// The timer ignores a changed clock but stops while iOS suspends the app, and the timestamps do the opposite.
+// A timer locks an app that is running. Timers stop while the phone sleeps, so each return and each touch also compares
+// two clocks with the last touch: the time of day, and the phone's uptime, which nobody can set.
 export function watchIdle({ clock, lifecycle }, onIdle) {
-  let activeAt = clock.now();
-  let cancelTimer = clock.after(IDLE_MS, onIdle);
+  let activeAt, activeUptime, cancelTimer;
+
+  const idleMs = () => clock.uptime() - activeUptime;
 
   function check() {
-    if (hasIdled(activeAt, clock.now())) onIdle();
+    if (idleMs() >= IDLE_MS || hasIdled(activeAt, clock.now())) onIdle();
   }
 
   function restart() {
-    cancelTimer();
+    cancelTimer?.();
     activeAt = clock.now();
+    activeUptime = clock.uptime();
     cancelTimer = clock.after(IDLE_MS, onIdle);
   }
 
-  const unsubscribe = lifecycle.subscribe(check);
+  restart();
+  lifecycle.subscribe(check);
 
   return {
     restart,
     touch() {
       check();
-      if (Math.abs(clock.now() - activeAt) > BURST_MS) restart();
-    },
-    stop() {
-      cancelTimer();
-      unsubscribe();
+      if (idleMs() > BURST_MS) restart();
     },
   };
 }

@@ -7,15 +7,18 @@ import { watchIdle } from './idle-watch.js';
 let onIdle;
 let returnToApp;
 let watch;
+let sleptMs;
 
 const setClockBy = (ms) => vi.setSystemTime(Date.now() + ms);
 
 beforeEach(() => {
   vi.useFakeTimers();
   onIdle = vi.fn();
+  sleptMs = 0;
 
   const clock = {
     now: () => Date.now(),
+    uptime: () => performance.now() + sleptMs,
     after(ms, callback) {
       const timer = setTimeout(callback, ms);
 
@@ -56,6 +59,16 @@ it.each([
   ['two seconds earlier', -2000, 0],
 ])('judges a suspended app that returns %s by the clock', (_, shift, locks) => {
   setClockBy(shift);
+  returnToApp();
+  expect(onIdle).toHaveBeenCalledTimes(locks);
+});
+
+it.each([
+  [16, 1],
+  [14, 0],
+])('judges a phone that slept %i minutes by its uptime, when its clock was set back to hide that', (minutes, locks) => {
+  sleptMs = minutes * MINUTE;
+  setClockBy(MINUTE);
   returnToApp();
   expect(onIdle).toHaveBeenCalledTimes(locks);
 });

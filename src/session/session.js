@@ -1,3 +1,5 @@
+import memoize from 'lodash/memoize.js';
+
 import { cancelReminders } from '#src/medications/reminders.js';
 import { createQueue } from '#src/storage/in-turn.js';
 import { wipeVault } from '#src/storage/vault.js';
@@ -14,8 +16,8 @@ const EXPECTED_FAILURES = ['denied', 'timeout', 'unreachable'];
 const LASTING_TROUBLES = ['format-newer', 'key-missing'];
 
 // The effects around the session reducer: whose records are open, and what sign-in and sign-out do to them.
-export function createSession(services) {
-  const { backend, clock, crashReports } = services;
+function createSession(services) {
+  const { backend, clock, crashReports, lifecycle } = services;
   const state = createSessionState(services);
   // Sign-ins and wipes take turns, so that one person's wipe can never land on the next person's records.
   const inTurn = createQueue();
@@ -23,7 +25,7 @@ export function createSession(services) {
   // What the last sign-in brought, until a workspace has stored it.
   let account;
   let idle;
-  let stopWatchingToken;
+  const unsentListeners = new Set();
 
   async function closeRecords() {
     const closing = workspace;
@@ -51,7 +53,10 @@ export function createSession(services) {
 
       workspace = opened;
       account = undefined;
-      workspace.start();
+      workspace.start({ inBackground: lifecycle.current() === 'background' });
+      workspace.watchUnsent(
+        (counts) => workspace === opened && unsentListeners.forEach((listener) => listener(counts)),
+      );
       state.apply(events.vaultChanged('open'));
     } catch (error) {
       if (error.code === 'signed-out') return requireSignIn(userId);
@@ -118,6 +123,8 @@ export function createSession(services) {
       .then(() => (state.profile()?.leaving ? finishLeaving() : openRecords()))
       .catch(offerRetry);
 
+  const open = () => inTurn(() => (state.getState().startUp === 'done' ? openRecords() : load()));
+
   return {
     ...createLock(services, state, () => idle.restart()),
     getState: state.getState,
@@ -126,22 +133,27 @@ export function createSession(services) {
     store: () => workspace.store,
     touch: () => idle?.touch(),
     chooseSignIn: (chosen) => state.apply(events.signInChosen(chosen)),
-    retry: () => inTurn(state.getState().startUp === 'failed' ? load : openRecords),
+    retry: open,
     signOut: () => leave('signed-out'),
 
+    // The screens and each background run call this. Whichever comes first opens the records, and the session stays locked.
     start() {
-      idle = watchIdle(services, () => state.apply(events.idled()));
-      stopWatchingToken = backend.auth.onSignedOut(requireSignIn);
+      if (!idle) {
+        idle = watchIdle(services, () => state.apply(events.idled()));
+        backend.auth.onSignedOut(requireSignIn);
+      }
 
-      return inTurn(load);
+      return open();
     },
 
-    stop() {
-      idle.stop();
-      stopWatchingToken();
+    // Android closes the screens when the app is swiped away, and may keep the process, which then goes on sending.
+    screensClosed: () => state.apply(events.idled()),
 
-      return inTurn(closeRecords);
-    },
+    /** @param {(counts: import('#src/store/workspace.js').UnsentCounts) => void} listener */
+    onUnsentChange: (listener) => void unsentListeners.add(listener),
+
+    // Tries once to send the outbox, and fetches nothing. It ends in time for the 30 seconds that a background run gets.
+    push: async () => workspace && withDeadline(clock, workspace.pushNow()).catch(() => {}),
 
     // Gives what went wrong, or null after a success or when the person backs out.
     async signIn(agencyCode) {
@@ -177,3 +189,9 @@ export function createSession(services) {
     },
   };
 }
+
+/**
+ * The one session of this process. The screens and background runs share it, so a person's storage never has two owners
+ * and her outbox never has two senders.
+ */
+export const sessionOf = memoize(createSession);

@@ -18,6 +18,12 @@ const reducer = combineSlices({ local: localReducer }, syncSlice, draftsSlice);
 // Reads and sync change the store many times in a row, and screens need only hear of it once a frame.
 const batched = (action) => ({ ...action, meta: { [SHOULD_AUTOBATCH]: true } });
 
+/**
+ * @typedef {object} UnsentCounts How many items an outbox holds.
+ * @property {number} waiting Those that the next push will send.
+ * @property {number} refused Those that the server has refused.
+ */
+
 // Everything that belongs to one signed-in user: her storage, her sync and a store of her own, so that nothing can carry
 // over to the next person. `account` is given only after a full sign-in.
 export async function openWorkspace(services, { userId, agencyId, account: fresh }, handlers) {
@@ -63,9 +69,24 @@ export async function openWorkspace(services, { userId, agencyId, account: fresh
     start: engine.start,
     stop: engine.stop,
     syncNow: engine.syncNow,
+    pushNow: engine.pushNow,
     draftCount: () => Object.keys(store.getState().drafts).length,
     unsent: () =>
       Object.entries(countBy(selectUnsent(store.getState()), 'entity')).map(([entity, count]) => ({ entity, count })),
+
+    // Gives the listener the UnsentCounts now, and again at each change of the outbox.
+    watchUnsent(listener) {
+      let seen;
+
+      function report() {
+        if (store.getState().local.outbox === seen) return;
+        seen = store.getState().local.outbox;
+        listener({ waiting: outbox.sendable().length, refused: outbox.refused().length });
+      }
+
+      store.subscribe(report);
+      report();
+    },
 
     async wipe() {
       await engine.stop();

@@ -123,6 +123,8 @@ export function createEngine(services, local, { onStatus, onSignInNeeded, onDeac
   return {
     server,
     syncNow: round,
+    // It does not ask whether the phone is online, because a suspended app misses the network's reports.
+    pushNow: async () => isRunning() && outbox.sendable().length > 0 && pushing.run(),
     // The screen says saved before the sending starts.
     sendSoon: () => clock.after(0, () => canReach() && pushing.run()),
     downloadSoon: () => canReach() && downloading.run(),
@@ -150,12 +152,14 @@ export function createEngine(services, local, { onStatus, onSignInNeeded, onDeac
       }
     },
 
-    start() {
+    // Started in the background, it leaves the first round until the app is opened.
+    start({ inBackground = false } = {}) {
       if (isRunning()) return;
 
+      inFront = !inBackground;
       server.setOpen(true);
       subscriptions = [network.subscribe(onNetwork), lifecycle.subscribe(onLifecycle)];
-      if (online) round();
+      if (online && inFront) round();
     },
 
     stop() {

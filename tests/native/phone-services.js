@@ -31,6 +31,7 @@ export function phoneServices(generated, user) {
     cipher: { ...cipher, stretch: async (secret, salt) => `${salt}${secret}` },
     clock: {
       now: () => generated.now,
+      uptime: () => 0,
       after(ms, callback) {
         const timer = setTimeout(callback, ms).unref();
 
@@ -39,7 +40,7 @@ export function phoneServices(generated, user) {
     },
     crashReports: { capture: (error) => console.error(error) },
     device: { version: '1.0.0', languages: () => ['en-US'] },
-    lifecycle: { subscribe: silent },
+    lifecycle: { current: () => 'active', subscribe: silent },
     network: {
       subscribe(listener) {
         listener(true);
@@ -47,6 +48,11 @@ export function phoneServices(generated, user) {
         return silent();
       },
     },
-    reminders: { requestPermission: async () => true, list: async () => [], schedule: nothing, cancel: nothing },
+    reminders: {
+      permission: async () => ({ allowed: true, onTime: true }),
+      list: async () => [],
+      schedule: nothing,
+      cancel: nothing,
+    },
   };
 }

@@ -8,6 +8,7 @@ export function NotificationsSection({ now }) {
     <section aria-live="polite">
       <h2>Notifications</h2>
       <Toggle label={`Allowed (${reminders.length - due.length} scheduled)`} name="notifications" />
+      <Toggle label="Exact alarms allowed" name="exactAlarms" />
       {(notifications ? due : []).map(({ id, title, body }) => (
         <p key={id} className="notice">
           <b>{title}</b> {body}

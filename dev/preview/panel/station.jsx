@@ -4,6 +4,7 @@ import { timeOf } from '#domain/days.js';
 
 import { TIMEZONE } from '../../seed/people.js';
 import { createClock } from '../../stand-ins/clock.js';
+import { BackgroundSection } from './background-section.jsx';
 import { ClockSection } from './clock-section.jsx';
 import { Choice, ControlsContext, Toggle } from './fields.jsx';
 import { LocationSection } from './location-section.jsx';
@@ -47,13 +48,13 @@ export function Station({ controls, name, phoneId }) {
             <h2>{name}</h2>
             <Toggle label="Airplane mode" name="airplane" />
             <Toggle label="Connected, but nothing answers" name="silentNetwork" />
-            <Toggle label="App in background" name="background" />
             <Choice label="Sensor" name="biometrics" options={SENSORS} />
             <Choice label="Next scan" name="fingerprint" options={SCANS} />
             <Choice label="Text size" name="textScale" options={{ Normal: 1, 'Large (1.4×)': 1.4 }} />
             <Choice label="Language" name="language" options={{ English: 'en-US', Español: 'es-US' }} />
             <button onClick={() => screen.current.contentWindow.location.reload()}>Restart the app</button>
           </section>
+          <BackgroundSection />
           <LocationSection />
           <ClockSection now={now} />
         </aside>

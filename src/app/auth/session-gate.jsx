@@ -1,7 +1,7 @@
+import { useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Mark } from '#src/components/mark.jsx';
-import { useServiceValue } from '#src/hooks/use-service-value.js';
 import { useServices } from '#src/hooks/use-services.js';
 import { useSession, useSessionState } from '#src/hooks/use-session.js';
 import { screenOf } from '#src/session/reducer.js';
@@ -30,7 +30,9 @@ export function SessionGate() {
   const styles = useStyles();
   const session = useSession();
   const state = useSessionState();
-  const presence = useServiceValue(useServices().lifecycle, 'active');
+  const { lifecycle } = useServices();
+  // iOS can render the app when it starts it for a background run, and no Face ID prompt may open then.
+  const presence = useSyncExternalStore(lifecycle.subscribe, lifecycle.current);
   const screen = screenOf(state);
   const Gate = GATES[screen];
   const covered = presence !== 'active' || screen === 'waiting';

@@ -11,9 +11,9 @@ import { Screen } from '#src/components/layout/screen.jsx';
 import { DoseRows } from '#src/components/medications/dose-rows.jsx';
 import { RecordedTwice } from '#src/components/medications/recorded-twice.jsx';
 import { shownStatus } from '#src/components/medications/slot-card.jsx';
-import { Notice } from '#src/components/notice.jsx';
 import { SearchBox } from '#src/components/search-box.jsx';
 import { Segmented } from '#src/components/segmented.jsx';
+import { ReminderNotice } from '#src/components/settings/reminder-notice.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { clientRows, sectionRows } from '#src/medications/round-rows.js';
 import { useRound } from '#src/medications/use-round.js';
@@ -85,9 +85,7 @@ function RoundList() {
       header={
         <>
           <RecordedTwice />
-          {round.remindersBlocked ? (
-            <Notice icon="bell-off-outline" message={t('medications:reminder.blocked')} tone="warning" />
-          ) : null}
+          {round.hasReminders ? <ReminderNotice /> : null}
           <Segmented
             label={t('medications:round.views')}
             options={[

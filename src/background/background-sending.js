@@ -1,0 +1,82 @@
+import { sessionOf } from '#src/session/session.js';
+import { createQueue } from '#src/storage/in-turn.js';
+
+import { cancelUnsentReminder, scheduleUnsentReminder } from './unsent-reminder.js';
+
+/**
+ * Sends unsent work while the app is off screen, and reminds the worker if that does not succeed. An entry calls this
+ * before anything renders, because the system can start the app for a background run and draw no screen at all.
+ */
+export function startBackgroundSending(services) {
+  const { background, clock, crashReports, lifecycle } = services;
+  const session = sessionOf(services);
+  const queue = createQueue();
+  const report = (error) => crashReports.capture(error, 'background');
+  // Requests to the system keep their order, or a cancellation could overtake what it cancels.
+  const inTurn = (request) => queue(request).catch(report);
+
+  let isOnScreen = lifecycle.current() === 'active';
+  // When she last left the app. It is null while she uses it, and in a process that she has not opened.
+  let leftAt = null;
+  // The outbox's counts. They are null until someone's records are open.
+  let unsent = null;
+  // How many items stood refused when the reminder was set. It is null while this process has no reminder set.
+  let refusedAtReminder = null;
+
+  async function send() {
+    await session.start();
+    await session.push();
+    // The system may suspend the app as soon as this resolves, so a sent outbox must first cancel its reminder.
+    await inTurn(() => {});
+  }
+
+  const sendOffScreen = () => background.keepRunning(send().catch(report));
+
+  function leaveWorkBehind() {
+    const since = leftAt;
+
+    if (refusedAtReminder === null) {
+      refusedAtReminder = unsent.refused;
+      inTurn(() => scheduleUnsentReminder(services, since));
+    }
+
+    inTurn(background.requestWake);
+    sendOffScreen();
+  }
+
+  function cancelReminder() {
+    refusedAtReminder = null;
+    inTurn(() => cancelUnsentReminder(services));
+  }
+
+  session.onUnsentChange((next) => {
+    const waitingBefore = unsent?.waiting;
+
+    unsent = next;
+    if (next.waiting === waitingBefore) return;
+
+    if (next.waiting === 0) {
+      // What the server refused after she left is still unsent, and only the reminder will tell her.
+      if (next.refused <= (refusedAtReminder ?? 0)) cancelReminder();
+      inTurn(background.cancelWake);
+    } else if (isOnScreen) {
+      // Asking now, and not only when she leaves, covers a crash or a flat battery.
+      if (!waitingBefore) inTurn(background.requestWake);
+    } else if (leftAt !== null && next.waiting > (waitingBefore ?? 0)) {
+      // A save, such as a clock-out that was waiting for GPS, can reach the disk after she has left.
+      leaveWorkBehind();
+    }
+  });
+
+  lifecycle.subscribe((state) => {
+    if (isOnScreen === (state === 'active')) return;
+
+    isOnScreen = !isOnScreen;
+    leftAt = isOnScreen ? null : clock.now();
+    if (isOnScreen) cancelReminder();
+    else if (unsent?.waiting > 0) leaveWorkBehind();
+  });
+
+  if (isOnScreen) cancelReminder();
+  background.onWake(sendOffScreen);
+}

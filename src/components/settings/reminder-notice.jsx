@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAction } from '#src/hooks/use-action.js';
+import { useServices } from '#src/hooks/use-services.js';
+import { useReminderPermission } from '#src/reminders/use-reminder-permission.js';
+
+import { Notice } from '../notice.jsx';
+
+/** Says that the phone blocks or delays reminders, and opens the setting that mends it. Otherwise it draws nothing. */
+export function ReminderNotice() {
+  const { t } = useTranslation();
+  const { reminders } = useServices();
+  const { allowed, onTime } = useReminderPermission({ ask: true });
+  const open = useAction(allowed ? reminders.openAlarmSettings : reminders.openSettings);
+
+  if (allowed !== false && onTime !== false) return null;
+
+  return (
+    <Notice
+      action={{ title: t('settings:reminders.open'), onPress: () => open.run() }}
+      icon={allowed ? 'bell-alert-outline' : 'bell-off-outline'}
+      message={allowed ? t('settings:reminders.late') : t('medications:reminder.blocked')}
+      tone="warning"
+    />
+  );
+}
