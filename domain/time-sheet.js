@@ -1,12 +1,13 @@
 import orderBy from 'lodash/orderBy.js';
 
-import { dayOf } from './days.js';
-import { requestState, waitingRequests } from './requested-time.js';
+import { requestState, withReplacements } from './requested-time.js';
 import { dayShares } from './time-totals.js';
-import { visitSpan } from './visit-span.js';
+import { startDay, visitSpan } from './visit-span.js';
 
-// A period's days, newest first, as { day, entries }. An entry is { id, visit, ms } or { id, request }. A visit that
-// crosses midnight is on each of its days with that day's share, and an approved request shows only as its visit.
+const LISTED_STATES = ['waiting', 'declined', 'withdrawn'];
+
+// A period's days, newest first, as { day, entries }. An entry is { id, visit, ms } or { id, request, ms }. One
+// that crosses midnight is on each of its days with that day's share. An approved request shows only as its visit.
 export function timeSheet({ visits, requests }, { from, to }, timezone) {
   const days = new Map();
 
@@ -16,15 +17,16 @@ export function timeSheet({ visits, requests }, { from, to }, timezone) {
     days.get(day).push(entry);
   }
 
-  for (const visit of visits) {
-    const shares = dayShares(visit, timezone);
+  function sharesOf(record) {
+    const shares = dayShares(record, timezone);
 
-    if (shares.length === 0) shares.push([dayOf(visitSpan(visit).start, timezone), 0]);
-    for (const [day, ms] of shares) add(day, { id: `${day}/${visit.id}`, visit, ms });
+    return shares.length > 0 ? shares : [[startDay(record, timezone), 0]];
   }
 
-  for (const request of [...waitingRequests(requests), ...requests.filter((one) => requestState(one) === 'declined')])
-    add(dayOf(request.inAt, timezone), { id: request.id, request });
+  for (const visit of visits) for (const [day, ms] of sharesOf(visit)) add(day, { id: `${day}/${visit.id}`, visit, ms });
+
+  for (const request of withReplacements(requests).filter((one) => LISTED_STATES.includes(requestState(one))))
+    for (const [day, ms] of sharesOf(request)) add(day, { id: `${day}/request/${request.id}`, request, ms });
 
   const startOf = ({ visit, request }) => visitSpan(visit ?? request).start;
 

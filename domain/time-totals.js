@@ -1,12 +1,12 @@
 import { addDays, dayOf, instantOf } from './days.js';
-import { visitSpan } from './visit-span.js';
+import { visitLength, visitSpan } from './visit-span.js';
 
 // A visit's time as [day, milliseconds] pairs, cut at the agency's midnights.
 export function dayShares(visit, timezone) {
   const { start, end } = visitSpan(visit);
   const shares = [];
 
-  if (end === null) return shares;
+  if (visitLength(visit) === 0) return shares;
 
   for (let from = start, day = dayOf(start, timezone); from < end; day = addDays(day, 1)) {
     const until = dayOf(end, timezone) === day ? end : Math.min(end, instantOf(addDays(day, 1), '00:00', timezone));

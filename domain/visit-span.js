@@ -1,4 +1,4 @@
-import { addDays, DAY, HOUR, MINUTE } from './days.js';
+import { addDays, DAY, dayOf, HOUR, MINUTE } from './days.js';
 
 export const SHORT_VISIT = MINUTE;
 export const LONG_VISIT = 16 * HOUR;
@@ -13,11 +13,12 @@ export const visitSpan = (visit) => ({
   end: visit.correctedOutAt ?? visit.outAt ?? null,
 });
 
-// A visit without an end counts for nothing, and so does one that a clock set back made end before it began.
+// The time that is paid. Until it is corrected, a visit counts for nothing if it has no end, ends before it began or runs
+// past the longest visit.
 export function visitLength(visit) {
   const { start, end } = visitSpan(visit);
 
-  return Math.max(0, (end ?? start) - start);
+  return end === null || end < start || end - start > LONGEST_VISIT ? 0 : end - start;
 }
 
 export const isOpen = (visit) => visit.status === 'open';
@@ -25,11 +26,27 @@ export const isOpen = (visit) => visit.status === 'open';
 // Ended without a punch, and not yet corrected.
 export const lacksEnd = (visit) => !isOpen(visit) && visitSpan(visit).end === null;
 
+// Ended, but unpaid until a supervisor gives it times that can count.
+export function needsTimes(visit) {
+  const { start, end } = visitSpan(visit);
+
+  return !isOpen(visit) && visitLength(visit) === 0 && end !== start;
+}
+
+// The status is 'corrected' only when both times are. A visit whose start alone was moved stays open or closed.
+export const isCorrected = (visit) => visit.correctedInAt != null || visit.correctedOutAt != null;
+
+export const shownStatus = (visit) => (!isOpen(visit) && isCorrected(visit) ? 'corrected' : visit.status);
+
+// The day on which the counted time begins. A correction can move that off `day`, under which the visit stays filed.
+export const startDay = (visit, timezone) => dayOf(visitSpan(visit).start, timezone);
+
 export const isOpenTooLong = (visit, now) => isOpen(visit) && now - visitSpan(visit).start > LONG_VISIT;
 
-// The days to ask for in order to get every visit that has time in a period.
+// The days to ask for in order to get every visit that has time in a period. The extra day is for the night on which
+// the clocks go forward, when the longest visit reaches an hour further.
 export const visitDaysFor = ({ from, to }) => ({
-  from: addDays(from, -(LONGEST_VISIT / DAY + MOST_DAYS_MOVED)),
+  from: addDays(from, -(LONGEST_VISIT / DAY + MOST_DAYS_MOVED + 1)),
   to: addDays(to, MOST_DAYS_MOVED),
 });
 
@@ -44,6 +61,16 @@ export function visitsOverlap(one, other) {
   if (one.id === other.id || one.userId !== other.userId || one.deleted || other.deleted) return false;
 
   const [a, b] = [reach(one), reach(other)];
+  // A corrected start has lost its seconds, which must not make it overlap a visit that ended in the same minute.
+  const slack = isCorrected(one) || isCorrected(other) ? MINUTE - 1 : 0;
 
-  return a.start < b.end && b.start < a.end;
+  return a.start + slack < b.end && b.start + slack < a.end;
+}
+
+// The milliseconds that both visits count, and that are so paid twice.
+export function sharedTime(one, other) {
+  const starts = [one, other].map((visit) => visitSpan(visit).start);
+  const firstEnd = Math.min(starts[0] + visitLength(one), starts[1] + visitLength(other));
+
+  return Math.max(0, firstEnd - Math.max(...starts));
 }

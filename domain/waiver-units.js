@@ -2,7 +2,8 @@ import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 
 import { MINUTE } from './days.js';
-import { isOpen, visitLength, visitSpan } from './visit-span.js';
+import { asItWas, waiverOn } from './past-set-up.js';
+import { isOpen, isOpenTooLong, startDay, visitLength, visitSpan } from './visit-span.js';
 
 const UNIT_MINUTES = 15;
 
@@ -14,49 +15,63 @@ const ROUNDINGS = {
 
 export const maxUnits = (minutes, rounding) => ROUNDINGS[rounding ?? 'started'](Math.max(0, minutes));
 
-// The time that a visit's notes may bill. An open visit offers its length so far.
+// The time that a visit's notes may bill. An open visit offers its length so far, unless it looks forgotten.
 export function billableTime(visit, now) {
-  if (visit.deleted) return 0;
+  if (visit.deleted || isOpenTooLong(visit, now)) return 0;
 
   return isOpen(visit) ? Math.max(0, now - visitSpan(visit).start) : visitLength(visit);
 }
+
+// The rule for units that the program had when the visit began.
+export const roundingOf = (visit, program) => asItWas(program, visitSpan(visit).start)?.rounding ?? 'started';
+
+// Whether a note's units are billed. The server flags the notes of a removed visit.
+export const isBilled = (note) => !note.deleted && !note.voided && !note.flags?.includes('visitRemoved');
+
+export const unitsIn = (notes) => sumBy(notes.filter(isBilled), 'units');
 
 // Seconds past a whole minute start no unit, so a visit shown as 45 minutes never bills four.
 export function visitUnits(visit, program, now) {
   const minutes = billableTime(visit, now) / MINUTE;
 
-  return maxUnits(Math.floor(minutes) || minutes, program?.rounding);
+  return maxUnits(Math.floor(minutes) || minutes, roundingOf(visit, program));
 }
 
 // How much of a visit is left for the note `noteId`, or for a new one, after the visit's other notes.
 export function unitAllowance({ visit, program, notes, noteId, now }) {
   const most = visitUnits(visit, program, now);
-  const others = notes.filter((note) => note.visitId === visit.id && note.id !== noteId && !note.deleted);
+  const others = notes.filter((note) => note.visitId === visit.id && note.id !== noteId && !note.deleted && !note.voided);
   const used = sumBy(others, 'units');
 
   return { most, used, left: Math.max(0, most - used) };
 }
 
-export const isOutsideWaiver = ({ waiverStart, waiverEnd }, day) =>
-  Boolean((waiverStart && day < waiverStart) || (waiverEnd && day > waiverEnd));
+export function isOutsideWaiver(client, day) {
+  const { waiverStart, waiverEnd } = waiverOn(client, day);
 
-// Whether new waiver dates change how a day is judged. A renewal takes nothing from the days that the last waiver covered.
-export function rejudgesDay(before, after, day) {
-  const renewed = Boolean(before.waiverEnd) && after.waiverStart >= before.waiverEnd;
-
-  return isOutsideWaiver(before, day) ? !isOutsideWaiver(after, day) : !renewed && isOutsideWaiver(after, day);
+  return Boolean((waiverStart && day < waiverStart) || (waiverEnd && day > waiverEnd));
 }
 
 // Notes use up a visit in the order in which they were written. An open visit is judged once it ends.
 function isOverUnits(note, { visit, program, notes }) {
-  if (isOpen(visit) && !visit.deleted) return false;
+  if (isOpen(visit)) return false;
 
   const inOrder = sortBy([note, ...notes.filter(({ id }) => id !== note.id)], 'createdAt', 'id');
 
   return note.units > unitAllowance({ visit, program, notes: inOrder.slice(0, inOrder.indexOf(note)) }).left;
 }
 
-export const waiverNoteFlags = (note, { client, ...billing }) =>
-  [isOverUnits(note, billing) && 'overUnits', isOutsideWaiver(client, billing.visit.day) && 'outsideWaiver'].filter(
-    Boolean,
-  );
+export function waiverNoteFlags(note, { client, timezone, ...billing }) {
+  const { visit } = billing;
+
+  if (note.voided) return [];
+  if (visit.deleted) return ['visitRemoved'];
+
+  const raised = {
+    overUnits: isOverUnits(note, billing),
+    outsideWaiver: isOutsideWaiver(client, visit.correctedInAt == null ? visit.day : startDay(visit, timezone)),
+    colleaguesVisit: note.userId !== visit.userId && note.bySupervisor === false,
+  };
+
+  return Object.keys(raised).filter((flag) => raised[flag]);
+}

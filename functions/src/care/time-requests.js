@@ -1,29 +1,28 @@
-import { HttpsError } from 'firebase-functions/https';
 import pick from 'lodash/pick.js';
 
-import { correction, spanProblem } from '../../../domain/corrections.js';
+import { changesOnApproving } from '../../../domain/time-outcome.js';
 import { newRecord } from '../../../domain/new-record.js';
 import { visitIdOf } from '../../../domain/requested-time.js';
 import { CHOICE_FIELDS } from '../../../domain/visit-choice.js';
-import { visitSpan } from '../../../domain/visit-span.js';
+import { isOpen } from '../../../domain/visit-span.js';
 import { annotate, commit } from '../records/commit.js';
+import { impossibleTimes } from './visits.js';
 
 async function grant(unit, request, { actor, reason }) {
   const { timezone } = unit.agency;
   const id = visitIdOf(request);
   const before = await unit.get('visits', id);
-  const span = visitSpan(request);
-  const corrected = correction(span, { userId: actor.id, reason });
-  const unfit = before && (before.deleted || before.userId !== request.userId || !request.visitId);
+  const corrected = changesOnApproving(before, request, { userId: actor.id, reason, timezone });
 
-  if (unfit || spanProblem(span, { day: (before ?? request).day, timezone }))
-    throw new HttpsError('failed-precondition', 'This request no longer fits its visit.', { cause: 'noLongerFits' });
+  if (!corrected) throw impossibleTimes();
 
   const author = { id: request.userId, agencyId: request.agencyId, displayName: request.authorName };
   const fields = { ...pick(request, CHOICE_FIELDS, 'clientName', 'day'), ...corrected };
   const changes = before ? corrected : newRecord('visits', fields, { id, author, at: unit.now, timezone });
+  // A visit that goes on keeps its revision, so that a clock-out from a phone that has not heard of this still fits.
+  const opId = isOpen({ ...before, ...changes }) ? before.rev : undefined;
 
-  await commit(unit, { entity: 'visits', before, changes, actor, reason });
+  await commit(unit, { entity: 'visits', before, changes, actor, reason, opId });
 }
 
 // Approval corrects the visit, or makes one that was never clocked. A request is decided once, and is given back decided.

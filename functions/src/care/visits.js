@@ -1,11 +1,12 @@
-import omit from 'lodash/omit.js';
+import { HttpsError } from 'firebase-functions/https';
 import pick from 'lodash/pick.js';
 import unionBy from 'lodash/unionBy.js';
 
 import { dayOf, daysBetween, LAST_DAY } from '../../../domain/days.js';
-import { hasPunchOutside, punchesOf, punchFields } from '../../../domain/punches.js';
+import { hasPunchOutside, punchesOf } from '../../../domain/punches.js';
 import { MOST_IN_VALUES } from '../../../domain/query.js';
-import { requestState } from '../../../domain/requested-time.js';
+import { changesOnApplying } from '../../../domain/time-outcome.js';
+import { asItWas, DATED_FIELDS } from '../../../domain/past-set-up.js';
 import { sameValue } from '../../../domain/revisions.js';
 import { visitFlags } from '../../../domain/visit-flags.js';
 import { isOpen, visitDaysFor, visitLength, visitsOverlap, visitSpan } from '../../../domain/visit-span.js';
@@ -43,6 +44,9 @@ const receiptOf = (side, { now, clockErrorMs }) => ({
   [`${side}ClockErrorMs`]: clockErrorMs,
 });
 
+export const impossibleTimes = () =>
+  new HttpsError('failed-precondition', 'These times do not fit the visit.', { cause: 'impossibleTimes' });
+
 export const visitRules = {
   async gather(unit, visit) {
     const [location, others] = await Promise.all([
@@ -57,7 +61,7 @@ export const visitRules = {
 
   // The visit keeps the place as it then was, so that moving a location later does not rewrite its history.
   stamp(visit, { location }, arrival) {
-    const place = visit.place ?? (location && pick(location, 'label', 'address', 'lat', 'lng', 'radiusM'));
+    const place = visit.place ?? (location && pick(asItWas(location, visitSpan(visit).start), DATED_FIELDS.locations));
     const receipts = punchesOf(visit)
       .filter(({ receivedAt }) => receivedAt === null)
       .map(({ side }) => receiptOf(side, arrival));
@@ -86,26 +90,11 @@ export const visitRules = {
     ...(changes.outAt != null && current.outReceivedAt == null && receiptOf('out', arrival)),
   }),
 
-  // A lost clock-out only fills a gap. It replaces no punch and undoes no correction.
-  adopt(current, changes) {
-    const made = punchesOf(current).flatMap(({ side }) => Object.keys(punchFields(side)));
-    const keepsStatus = !isOpen(current) && changes.status !== 'corrected';
+  adopt(current, changes, { agency, actor, reason }) {
+    const adopted = changesOnApplying(current, changes, { userId: actor.id, reason, timezone: agency.timezone });
 
-    return omit(changes, made, 'outsideRadius', keepsStatus ? 'status' : []);
-  },
-};
+    if (!adopted) throw impossibleTimes();
 
-export const timeRequestRules = {
-  // The flag keeps a request in Review until a supervisor decides it.
-  flags: (request) => (requestState(request) === 'waiting' ? ['timeRequest'] : []),
-
-  // A worker mends a mistyped request by sending another, and the first must not be approved after that.
-  async after(unit, { id, userId, visitId }, { before, annotate }) {
-    if (before || !visitId) return;
-
-    for (const earlier of await unit.find('timeRequests', [['visitId', '==', visitId]])) {
-      if (earlier.id !== id && earlier.userId === userId && requestState(earlier) === 'waiting')
-        await annotate(unit, 'timeRequests', earlier, { replacedBy: id });
-    }
+    return adopted;
   },
 };

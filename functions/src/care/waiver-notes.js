@@ -2,7 +2,7 @@ import { addDays, dayOf } from '../../../domain/days.js';
 import { entities } from '../../../domain/entities.js';
 import { sameValue } from '../../../domain/revisions.js';
 import { isOpen, visitSpan } from '../../../domain/visit-span.js';
-import { rejudgesDay, waiverNoteFlags } from '../../../domain/waiver-units.js';
+import { isOutsideWaiver, waiverNoteFlags } from '../../../domain/waiver-units.js';
 import { ofClientDays } from './dose-records.js';
 
 export const notesOn = (unit, visitId) => unit.find('waiverNotes', [['visitId', '==', visitId]]);
@@ -14,17 +14,25 @@ async function reflagNotes(unit, visitId, annotate) {
 const billingOf = (visit) => [visitSpan(visit), isOpen(visit), visit.deleted, visit.programId];
 
 export const waiverNoteRules = {
-  async gather(unit, { clientId, visitId }) {
+  async gather(unit, { clientId, visitId, userId }) {
     const [client, visit, notes] = await Promise.all([
       unit.get('clients', clientId),
       unit.get('visits', visitId),
       notesOn(unit, visitId),
     ]);
+    const [program, author] = await Promise.all([
+      unit.get('programs', visit.programId),
+      userId === visit.userId ? null : unit.get('users', userId),
+    ]);
 
-    return { client, visit, notes, program: await unit.get('programs', visit.programId) };
+    return { client, visit, notes, program, author };
   },
 
-  flags: (note, gathered) => waiverNoteFlags(note, gathered),
+  // Only a supervisor may write on someone else's visit, and her role may change later.
+  stamp: (note, { visit, author }, { before }) =>
+    before || note.userId === visit.userId ? {} : { bySupervisor: author?.role === 'supervisor' },
+
+  flags: (note, gathered, { agency }) => waiverNoteFlags(note, { ...gathered, timezone: agency.timezone }),
 
   // A note from a phone that was offline may take units that a later one has already claimed.
   after: (unit, { visitId }, { annotate }) => reflagNotes(unit, visitId, annotate),
@@ -43,5 +51,5 @@ export async function recheckWaiverDates(unit, client, { before, annotate }) {
   const from = addDays(to, -entities.waiverNotes.keepDays);
 
   for (const note of await ofClientDays(unit, 'waiverNotes', { clientId: client.id, from, to }))
-    if (rejudgesDay(before, client, note.day)) await annotate(unit, 'waiverNotes', note);
+    if (isOutsideWaiver(before, note.day) !== isOutsideWaiver(client, note.day)) await annotate(unit, 'waiverNotes', note);
 }

@@ -1,12 +1,17 @@
 import groupBy from 'lodash/groupBy.js';
+import isEqual from 'lodash/isEqual.js';
+import map from 'lodash/map.js';
 import sortBy from 'lodash/sortBy.js';
+import uniqWith from 'lodash/uniqWith.js';
 
 import { fullName } from '../../../../domain/clients.js';
+import { waiverOn } from '../../../../domain/past-set-up.js';
+import { shownStatus } from '../../../../domain/visit-span.js';
 import { facts, list, PAGE_WIDTH } from '../pdf/parts.js';
 import { renderPdf } from '../pdf/render.js';
 import { clockOf, dayWords, duration, flagTitles, joined, periodWords } from '../words.js';
 import { verificationQueries, verifiedVisits, visitSummary } from './verified-visits.js';
-import { visitPages } from './visit-pages.js';
+import { visitPages, waiverWords } from './visit-pages.js';
 
 const WIDTH = PAGE_WIDTH.portrait;
 
@@ -20,17 +25,23 @@ const indexRow = ({ visit, day, worker, serviceCode, ms, units, status, notes, u
   joined(
     [
       unresolved.length > 0 && 'Unresolved',
-      (visit.status !== 'closed' || visit.deleted || visit.awaited) && status,
+      (shownStatus(visit) !== 'closed' || visit.deleted || visit.awaited) && status,
       flagTitles([visit, ...notes].flatMap(({ flags }) => flags ?? [])),
-      notes.length === 0 && 'No waiver note',
+      notes.every(({ voided }) => voided) && 'No waiver note',
     ],
     '; ',
   ),
 ];
 
-function cover({ agency, client }, rows, summary) {
-  const { waiverType, waiverId, waiverStart, waiverEnd } = client;
-  const dates = joined([waiverStart && `from ${dayWords(waiverStart)}`, waiverEnd && `to ${dayWords(waiverEnd)}`], ' ');
+function waiverFacts(waiver) {
+  return facts(WIDTH, [
+    ['Waiver', waiverWords(waiver), 3],
+    ['Waiver ID', waiver.waiverId],
+  ]);
+}
+
+function cover({ agency, client, period }, rows, summary) {
+  const waivers = rows.length > 0 ? uniqWith(map(rows, 'waiver'), isEqual) : [waiverOn(client, period.to)];
 
   return [
     facts(WIDTH, [
@@ -38,10 +49,7 @@ function cover({ agency, client }, rows, summary) {
       ['Date of birth', dayWords(client.dob)],
       ['Record number', client.recordNo],
     ]),
-    facts(WIDTH, [
-      ['Waiver', joined([waiverType, dates], ', '), 3],
-      ['Waiver ID', waiverId],
-    ]),
+    ...waivers.map(waiverFacts),
     facts(WIDTH, [
       ['Visits', summary.visits],
       ['Time', duration(summary.workedMs)],

@@ -6,15 +6,16 @@ import unionBy from 'lodash/unionBy.js';
 import uniq from 'lodash/uniq.js';
 
 import { dayOf } from '../../../../domain/days.js';
+import { WAIVER_FIELDS, waiverOn } from '../../../../domain/past-set-up.js';
 import { punchOf } from '../../../../domain/punches.js';
-import { visitDaysFor, visitLength, visitSpan } from '../../../../domain/visit-span.js';
-import { visitUnits } from '../../../../domain/waiver-units.js';
+import { shownStatus, visitDaysFor, visitLength, visitSpan } from '../../../../domain/visit-span.js';
+import { unitsIn, visitUnits } from '../../../../domain/waiver-units.js';
 import { choiceTitle, joined } from '../words.js';
 import { timeQueries, unresolvedIn } from './unresolved.js';
 
 export const verificationQueries = (period) => ({
   ...timeQueries(period),
-  clients: { entity: 'clients', fields: ['id', 'firstName', 'lastName', 'recordNo', 'waiverId'] },
+  clients: { entity: 'clients', fields: ['id', 'firstName', 'lastName', 'recordNo', 'pastWaivers', ...WAIVER_FIELDS] },
   programs: { entity: 'programs' },
   waiverNotes: { entity: 'waiverNotes', days: visitDaysFor(period) },
 });
@@ -61,16 +62,17 @@ export function verifiedVisits(found, period, timezone) {
       program,
       punches: { in: punchOf(visit, 'in'), out: punchOf(visit, 'out') },
       ...(counts && visitSpan(visit)),
-      status: counts ? choiceTitle(visit.status) : visit.awaited ? 'Not approved yet' : 'Removed',
+      status: counts ? choiceTitle(shownStatus(visit)) : visit.awaited ? 'Not approved yet' : 'Removed',
       client: clients[visit.clientId],
+      waiver: waiverOn(clients[visit.clientId] ?? {}, day),
       worker: users[visit.userId] ?? { displayName: visit.authorName },
       correctedBy: users[visit.correctedBy]?.displayName,
       correctedAt:
         visit.history?.findLast(({ after }) => 'correctedInAt' in after || 'correctedOutAt' in after)?.at ??
         (visit.correctedBy ? visit.firstReceivedAt : null),
-      serviceCode: visit.serviceCode || joined(uniq(notes.map(({ serviceCode }) => serviceCode)), '; '),
+      serviceCode: visit.serviceCode || joined(uniq(notes.filter(({ voided }) => !voided).map(({ serviceCode }) => serviceCode)), '; '),
       unitsAllowed: ms > 0 ? visitUnits(visit, program) : 0,
-      units: sumBy(notes, 'units'),
+      units: visit.deleted ? 0 : unitsIn(notes),
       unresolved: unresolvedOf[visit.id] ?? [],
     };
   }

@@ -1,4 +1,5 @@
 import { distanceM } from '../../../../domain/geofence.js';
+import { roundingOf } from '../../../../domain/waiver-units.js';
 import { INK, isShort, PAGE_WIDTH, spanning, table } from '../pdf/parts.js';
 import { changeWords, choiceTitle, dayWords, duration, flagTitles, joined, labelled } from '../words.js';
 import { spanWords, unresolvedWords } from './unresolved.js';
@@ -33,14 +34,27 @@ function punchWords(punch, place, clock) {
   return `${joined([clock.short(at), receivedAt && `received ${clock.short(receivedAt)}`])}\n${position ?? 'No GPS position'}`;
 }
 
+export function waiverWords({ waiverType, waiverStart, waiverEnd }) {
+  const dates = joined([waiverStart && `from ${dayWords(waiverStart)}`, waiverEnd && `to ${dayWords(waiverEnd)}`], ' ');
+
+  return joined([waiverType, dates], ', ');
+}
+
+const changeLines = ({ history = [] }, clock) =>
+  history.map((change) => [
+    'Changed',
+    joined([joined([change.authorName, clock.long(change.at)]), labelled('Reason', change.reason), ...changeWords(change, clock)], '\n'),
+  ]);
+
 function verificationLines(row, clock) {
   const { visit, worker, program, start, ms, notes } = row;
   const { place } = visit;
-  const rounding = choiceTitle(program?.rounding ?? 'started').toLowerCase();
+  const rounding = choiceTitle(roundingOf(visit, program)).toLowerCase();
 
   return [
     ['Worker', joined([worker.displayName, worker.fhirUser])],
     ['Service', joined([program?.name, row.serviceCode])],
+    ['Waiver', joined([row.waiver.waiverId, waiverWords(row.waiver)])],
     ['Location', place && joined([place.label, place.address, `radius ${place.radiusM} m`])],
     ['Time that counts', start ? joined([spanWords(visit, clock.short), duration(ms)]) : 'None', { bold: true }],
     ['Clock-in', punchWords(row.punches.in, place, clock)],
@@ -52,26 +66,17 @@ function verificationLines(row, clock) {
         visit.correctedBy &&
         `${joined([row.correctedBy, clock.long(row.correctedAt)])}\nReason: ${visit.correctionReason}`,
     ],
-    ...(visit.history ?? []).map((change) => [
-      'Changed',
-      joined(
-        [
-          joined([change.authorName, clock.long(change.at)]),
-          labelled('Reason', change.reason),
-          ...changeWords(change, clock),
-        ],
-        '\n',
-      ),
-    ]),
+    ...changeLines(visit, clock),
     ['Flags', flagTitles(visit.flags), WARNING],
     ...row.unresolved.map((item) => ['Unresolved', unresolvedWords(item, clock), WARNING]),
     ['Units', `${row.units} in notes, of ${row.unitsAllowed} allowed (${rounding})`],
-    ['Waiver note', notes.length === 0 && 'None', WARNING],
+    ['Waiver note', notes.every(({ voided }) => voided) && 'None', WARNING],
   ];
 }
 
 const noteLines = (note, addenda, clock) => [
   ['Service', joined([note.serviceCode, `${note.units} ${note.units === 1 ? 'unit' : 'units'}`])],
+  ['Voided', note.voided && `Its units do not count. Reason: ${note.voidReason}`, WARNING],
   ['Activities', note.activities],
   ['Client’s response', note.response],
   [
@@ -80,6 +85,7 @@ const noteLines = (note, addenda, clock) => [
       joined([note.authorName, clock.long(note.createdAt), `received ${clock.long(note.firstReceivedAt)}`]),
   ],
   ['Flags', flagTitles(note.flags), WARNING],
+  ...changeLines(note, clock),
   ...addenda.map(({ authorName, createdAt, text }) => [
     'Addendum',
     `${joined([authorName, clock.long(createdAt)])}\n${text}`,

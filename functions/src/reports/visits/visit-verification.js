@@ -6,7 +6,7 @@ import { clockOf, flagTitles, joined } from '../words.js';
 import { unresolvedWords } from './unresolved.js';
 import { verificationQueries, verifiedVisits, visitSummary } from './verified-visits.js';
 
-const NOTE_FIELDS = ['visitId', 'serviceCode', 'units', 'createdAt', 'deleted'];
+const NOTE_FIELDS = ['visitId', 'serviceCode', 'units', 'createdAt', 'deleted', 'voided'];
 
 const round = (number, places = 0) => Math.round(number * 10 ** places) / 10 ** places;
 
@@ -30,7 +30,7 @@ const columnsFor = (clock) => ({
   'Date of service': ({ day }) => day,
   Client: ({ client, visit }) => (client ? fullName(client) : visit.clientName),
   'Record number': ({ client }) => client?.recordNo,
-  'Waiver ID': ({ client }) => client?.waiverId,
+  'Waiver ID': ({ waiver }) => waiver.waiverId,
   Worker: ({ worker }) => worker.displayName,
   'Worker ID': ({ worker }) => worker.fhirUser,
   Program: ({ program }) => program?.name,
