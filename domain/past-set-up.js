@@ -51,5 +51,7 @@ export function pastWaiversAfter(before, after, today) {
   // A corrected start moves the day on which the waiver took over. Moved back far enough, it undoes a mistaken renewal.
   return past
     .filter(({ waiverStart }) => !waiverStart || waiverStart < start)
-    .map((waiver) => (waiver.until > start || waiver.until === before.waiverStart ? { ...waiver, until: start } : waiver));
+    .map((waiver) =>
+      waiver.until > start || waiver.until === before.waiverStart ? { ...waiver, until: start } : waiver,
+    );
 }

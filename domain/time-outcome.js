@@ -26,7 +26,10 @@ function appliedChanges(visit, changes, decider) {
   if (changes.deleted) return others;
 
   if (changes.correctedInAt != null || changes.correctedOutAt != null) {
-    const author = { userId: changes.correctedBy ?? decider.userId, reason: changes.correctionReason ?? decider.reason };
+    const author = {
+      userId: changes.correctedBy ?? decider.userId,
+      reason: changes.correctionReason ?? decider.reason,
+    };
 
     return { ...others, ...correction(visitSpan({ ...visit, ...changes }), author), deleted: false };
   }

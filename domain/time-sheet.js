@@ -23,7 +23,8 @@ export function timeSheet({ visits, requests }, { from, to }, timezone) {
     return shares.length > 0 ? shares : [[startDay(record, timezone), 0]];
   }
 
-  for (const visit of visits) for (const [day, ms] of sharesOf(visit)) add(day, { id: `${day}/${visit.id}`, visit, ms });
+  for (const visit of visits)
+    for (const [day, ms] of sharesOf(visit)) add(day, { id: `${day}/${visit.id}`, visit, ms });
 
   for (const request of withReplacements(requests).filter((one) => LISTED_STATES.includes(requestState(one))))
     for (const [day, ms] of sharesOf(request)) add(day, { id: `${day}/request/${request.id}`, request, ms });

@@ -2,7 +2,16 @@ import { CLOCK_TOLERANCE } from './arrival-flags.js';
 import { DAY } from './days.js';
 import { isWeakFix } from './gps-fix.js';
 import { hasPunchOutside, punchesOf } from './punches.js';
-import { isCorrected, isOpenTooLong, lacksEnd, LONG_VISIT, LONGEST_VISIT, visitLength, visitsOverlap, visitSpan } from './visit-span.js';
+import {
+  isCorrected,
+  isOpenTooLong,
+  lacksEnd,
+  LONG_VISIT,
+  LONGEST_VISIT,
+  visitLength,
+  visitsOverlap,
+  visitSpan,
+} from './visit-span.js';
 
 // A punch may arrive late, from a phone that was offline, but never before it was made.
 const showsWrongClock = ({ at, receivedAt, clockErrorMs }) =>

@@ -40,7 +40,9 @@ export function visitUnits(visit, program, now) {
 // How much of a visit is left for the note `noteId`, or for a new one, after the visit's other notes.
 export function unitAllowance({ visit, program, notes, noteId, now }) {
   const most = visitUnits(visit, program, now);
-  const others = notes.filter((note) => note.visitId === visit.id && note.id !== noteId && !note.deleted && !note.voided);
+  const others = notes.filter(
+    (note) => note.visitId === visit.id && note.id !== noteId && !note.deleted && !note.voided,
+  );
   const used = sumBy(others, 'units');
 
   return { most, used, left: Math.max(0, most - used) };

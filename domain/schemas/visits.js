@@ -37,7 +37,14 @@ export const timeRequestSchema = careRecord({
   ...service,
   // Absent for a visit that was never clocked.
   visitId: id.nullish(),
+  // For such a visit, the request that first asked for it, when this one changes or withdraws that.
+  firstRequestId: id.nullish(),
+  withdrawn: z.boolean().nullish(),
   inAt: instant,
-  outAt: instant,
+  // Absent when only the start of a running visit is asked for.
+  outAt: instant.nullish(),
   reason: paragraph,
-}).refine((request) => !spanProblem(visitSpan(request)), { path: ['outAt'], error: 'validation:invalid' });
+}).refine((request) => !spanProblem(visitSpan(request), { endOptional: Boolean(request.visitId) }), {
+  path: ['outAt'],
+  error: 'validation:invalid',
+});

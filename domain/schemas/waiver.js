@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { careRecord, id, name, paragraph, wholeBetween } from './fields.js';
+import { careRecord, id, longText, name, paragraph, wholeBetween } from './fields.js';
 
 export const waiverNoteSchema = careRecord({
   visitId: id,
@@ -9,4 +9,7 @@ export const waiverNoteSchema = careRecord({
   activities: paragraph,
   response: paragraph,
   attested: z.literal(true, 'validation:required'),
+  // Only a supervisor voids a note. It stays readable, and its units no longer count.
+  voided: z.boolean().nullish(),
+  voidReason: longText.nullish(),
 });

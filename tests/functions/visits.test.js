@@ -124,14 +124,18 @@ describe('applying a clock-out that lost', () => {
     return { conflict, visit: await server.agency.get('visits', open.id) };
   }
 
-  test("leaves another phone's punch whole", async () => {
+  test("pays it, and leaves another phone's punch whole", async () => {
     const open = await server.clockIn('08:00');
 
     await server.clockOut(open, '10:00');
-    expect((await applyLost(open, '10:20')).visit).toMatchObject({ outAt: server.time('10:00'), outAccM: 10 });
+    expect((await applyLost(open, '10:20')).visit).toMatchObject({
+      outAt: server.time('10:00'),
+      outAccM: 10,
+      ...corrected('08:00', '10:20'),
+    });
   });
 
-  test('fills the gap under a correction, which still counts', async () => {
+  test('pays it in place of the supervisor’s end', async () => {
     const open = await server.clockIn('08:00');
 
     await correct(open, corrected('08:00', '10:00'));
@@ -139,7 +143,8 @@ describe('applying a clock-out that lost', () => {
     const { conflict, visit } = await applyLost(open, '10:20');
 
     expect(visit).toMatchObject({
-      ...corrected('08:00', '10:00'),
+      status: 'closed',
+      correctedOutAt: null,
       outAt: server.time('10:20'),
       outReceivedAt: conflict.createdAt,
     });

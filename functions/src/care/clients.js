@@ -2,7 +2,9 @@ import xor from 'lodash/xor.js';
 
 import { withClients } from '../../../domain/access.js';
 import { archivedPeriodsOf } from '../../../domain/clients.js';
+import { dayOf } from '../../../domain/days.js';
 import { ENDS_WITH_CLIENT, mattersUntil } from '../../../domain/matters-until.js';
+import { pastWaiversAfter } from '../../../domain/past-set-up.js';
 import { recheckWaiverDates } from './waiver-notes.js';
 
 async function noteArchiving(unit, client, annotate) {
@@ -14,10 +16,14 @@ async function noteArchiving(unit, client, annotate) {
 
 export const clientRules = {
   // Caregivers see neither an archiving nor a restoring before it arrives, so that is when each counts from.
-  stamp(client, gathered, { now }) {
+  stamp(client, gathered, { agency, before, now }) {
     const archivedPeriods = archivedPeriodsOf(client, now);
+    const pastWaivers = before ? pastWaiversAfter(before, client, dayOf(now, agency.timezone)) : [];
 
-    return archivedPeriods.length > 0 ? { archivedPeriods } : {};
+    return {
+      ...(archivedPeriods.length > 0 && { archivedPeriods }),
+      ...((pastWaivers.length > 0 || client.pastWaivers) && { pastWaivers }),
+    };
   },
 
   async after(unit, client, { before, annotate }) {

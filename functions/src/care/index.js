@@ -3,7 +3,9 @@ import { clientRules } from './clients.js';
 import { doseRules, omissionRules } from './doses.js';
 import { holdRules } from './holds.js';
 import { orderRules } from './orders.js';
-import { timeRequestRules, visitRules } from './visits.js';
+import { keepsPastValues } from './past-values.js';
+import { timeRequestRules } from './time-request-rules.js';
+import { visitRules } from './visits.js';
 import { waiverNoteRules } from './waiver-notes.js';
 
 /*
@@ -20,6 +22,8 @@ import { waiverNoteRules } from './waiver-notes.js';
  */
 export const careRules = {
   clients: clientRules,
+  programs: keepsPastValues('programs'),
+  locations: keepsPastValues('locations'),
   incidents: { flags: ({ injury }) => (injury ? ['injury'] : []) },
 
   goals: {

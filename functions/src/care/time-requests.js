@@ -1,8 +1,8 @@
 import pick from 'lodash/pick.js';
 
-import { changesOnApproving } from '../../../domain/time-outcome.js';
 import { newRecord } from '../../../domain/new-record.js';
 import { visitIdOf } from '../../../domain/requested-time.js';
+import { changesOnApproving } from '../../../domain/time-outcome.js';
 import { CHOICE_FIELDS } from '../../../domain/visit-choice.js';
 import { isOpen } from '../../../domain/visit-span.js';
 import { annotate, commit } from '../records/commit.js';

@@ -3,11 +3,11 @@ import pick from 'lodash/pick.js';
 import unionBy from 'lodash/unionBy.js';
 
 import { dayOf, daysBetween, LAST_DAY } from '../../../domain/days.js';
+import { asItWas, DATED_FIELDS } from '../../../domain/past-set-up.js';
 import { hasPunchOutside, punchesOf } from '../../../domain/punches.js';
 import { MOST_IN_VALUES } from '../../../domain/query.js';
-import { changesOnApplying } from '../../../domain/time-outcome.js';
-import { asItWas, DATED_FIELDS } from '../../../domain/past-set-up.js';
 import { sameValue } from '../../../domain/revisions.js';
+import { changesOnApplying } from '../../../domain/time-outcome.js';
 import { visitFlags } from '../../../domain/visit-flags.js';
 import { isOpen, visitDaysFor, visitLength, visitsOverlap, visitSpan } from '../../../domain/visit-span.js';
 import { keepAlertInStep } from '../records/review-items.js';

@@ -51,5 +51,6 @@ export async function recheckWaiverDates(unit, client, { before, annotate }) {
   const from = addDays(to, -entities.waiverNotes.keepDays);
 
   for (const note of await ofClientDays(unit, 'waiverNotes', { clientId: client.id, from, to }))
-    if (isOutsideWaiver(before, note.day) !== isOutsideWaiver(client, note.day)) await annotate(unit, 'waiverNotes', note);
+    if (isOutsideWaiver(before, note.day) !== isOutsideWaiver(client, note.day))
+      await annotate(unit, 'waiverNotes', note);
 }

@@ -70,7 +70,9 @@ export function verifiedVisits(found, period, timezone) {
       correctedAt:
         visit.history?.findLast(({ after }) => 'correctedInAt' in after || 'correctedOutAt' in after)?.at ??
         (visit.correctedBy ? visit.firstReceivedAt : null),
-      serviceCode: visit.serviceCode || joined(uniq(notes.filter(({ voided }) => !voided).map(({ serviceCode }) => serviceCode)), '; '),
+      serviceCode:
+        visit.serviceCode ||
+        joined(uniq(notes.filter(({ voided }) => !voided).map(({ serviceCode }) => serviceCode)), '; '),
       unitsAllowed: ms > 0 ? visitUnits(visit, program) : 0,
       units: visit.deleted ? 0 : unitsIn(notes),
       unresolved: unresolvedOf[visit.id] ?? [],

@@ -43,7 +43,14 @@ export function waiverWords({ waiverType, waiverStart, waiverEnd }) {
 const changeLines = ({ history = [] }, clock) =>
   history.map((change) => [
     'Changed',
-    joined([joined([change.authorName, clock.long(change.at)]), labelled('Reason', change.reason), ...changeWords(change, clock)], '\n'),
+    joined(
+      [
+        joined([change.authorName, clock.long(change.at)]),
+        labelled('Reason', change.reason),
+        ...changeWords(change, clock),
+      ],
+      '\n',
+    ),
   ]);
 
 function verificationLines(row, clock) {
