@@ -3,6 +3,8 @@ import { isOpen, visitSpan } from './visit-span.js';
 
 const PUNCH_FIELD = /^(in|out)(At|Lat|Lng|AccM|Mocked)$/;
 const CORRECTION_FIELD = /^correct/;
+// What is billed is chosen at the clock-in. A visit under the wrong service is removed and requested again.
+const SERVICE_FIELDS = ['programId', 'serviceCode', 'clientName'];
 
 function correctionRefusal({ user, after, reason, timezone }) {
   if (user.role !== 'supervisor' || after.correctedBy !== user.id || after.status !== 'corrected') return 'notAllowed';
@@ -22,7 +24,7 @@ export function visitRefusal(request) {
   const ends = isOpen(before) && after.status === 'closed';
   const mayPunch = (field) => ends && before.userId === user.id && field.startsWith('out') && before[field] == null;
 
-  if (!punches.every(mayPunch)) return 'notAllowed';
+  if (!punches.every(mayPunch) || fields.some((field) => SERVICE_FIELDS.includes(field))) return 'notAllowed';
   if (corrects) return correctionRefusal(request);
 
   return ends || after.status === before.status ? null : 'notAllowed';

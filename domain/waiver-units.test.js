@@ -61,7 +61,7 @@ describe('flags', () => {
     const open = visitOf(0, { status: 'open', outAt: null });
 
     expect(flagsOn(open)).toEqual([[], []]);
-    expect(flagsOn({ ...open, deleted: true })).toEqual([['overUnits'], ['overUnits']]);
+    expect(flagsOn({ ...open, deleted: true })).toEqual([['visitRemoved'], ['visitRemoved']]);
   });
 
   test("a waiver's first and last days are inside it", () => {

@@ -73,7 +73,7 @@ test('notes are checked again at clock-out, after a correction and after removal
   expect(await inReview()).toEqual([[note.id, 'overUnits']]);
   await supervise(endAfter(50));
   await supervise({ deleted: true });
-  expect(await inReview()).toEqual([[note.id, 'overUnits']]);
+  expect(await inReview()).toEqual([[note.id, 'visitRemoved']]);
 });
 
 test("a note outside the waiver's dates is stored and goes to Review", async () => {

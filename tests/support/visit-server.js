@@ -55,7 +55,11 @@ export async function visitServer() {
   const change = (visit, changes, options = {}) =>
     push(edit('visits', visit, changes, { opId: randomId(), now: Date.now(), reason: options.reason }), options);
   const clockIn = (text, options) =>
-    create('visits', { status: 'open', ...punchFields('in', time(text), options?.fix ?? AT_HOME) }, options);
+    create(
+      'visits',
+      { status: 'open', createdAt: time(text), ...punchFields('in', time(text), options?.fix ?? AT_HOME) },
+      options,
+    );
   const clockOut = (visit, text, options) =>
     change(visit, { status: 'closed', ...punchFields('out', time(text), options?.fix ?? AT_HOME) }, options);
 

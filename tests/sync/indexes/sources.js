@@ -104,7 +104,7 @@ export const SOURCES = {
     queries: [shape('alerts', 'recordId ==', 'status ==', 'day >=')],
   },
   'functions/src/care/visits.js': {
-    clauses: 'userId ==, day >=, day <=, status ==, visitId ==',
+    clauses: 'userId ==, day >=, day <=, status ==',
     queries: [shape('visits', 'userId ==', 'day >=')],
   },
   'functions/src/reports/source.js': { clauses: 'clientId ==, day <=, day >=, ? ==', queries: await reportQueries() },
