@@ -21,8 +21,11 @@ function flagsOf(unit, entity, record, gathered) {
 }
 
 async function putFlagged(unit, entity, record, flags, earlierFlags) {
+  const onWrite = careRules[entity]?.onWrite;
+  const earlier = onWrite && (await unit.get(entity, record.id));
   const saved = unit.put(entity, flags.length > 0 || record.flags ? { ...record, flags } : record);
 
+  onWrite?.(unit, saved, earlier);
   await keepAlertInStep(unit, entity, saved, earlierFlags);
 
   return saved;

@@ -1,0 +1,33 @@
+import pick from 'lodash/pick.js';
+
+import { sameValue } from '../../../domain/revisions.js';
+import { isOpen, visitSpan } from '../../../domain/visit-span.js';
+
+/**
+ * All that a client's other caregivers may know of a visit: who came and when. It is stored in `visitSummaries` under the
+ * visit's id, with its `agencyId`, `clientId`, `userId`, `authorName`, `day` and `deleted`.
+ *
+ * @typedef {object} VisitSummary
+ * @property {number} inAt The start that counts, with no sign of whether it was corrected.
+ * @property {?number} outAt
+ * @property {'open' | 'closed'} status
+ */
+function summaryOf(visit) {
+  const { start, end } = visitSpan(visit);
+
+  return {
+    ...pick(visit, 'id', 'agencyId', 'clientId', 'userId', 'authorName', 'day', 'deleted'),
+    inAt: start,
+    outAt: end,
+    status: isOpen(visit) ? 'open' : 'closed',
+  };
+}
+
+/** Stores a visit's summary, unless it is the same as that of the visit's `earlier` copy. */
+export function keepSummaryInStep(unit, visit, earlier) {
+  const summary = summaryOf(visit);
+
+  // The visit's stamps only ever rise, so the summary can take them without being read first.
+  if (!earlier || !sameValue(summary, summaryOf(earlier)))
+    unit.put('visitSummaries', { ...summary, ...pick(visit, 'updatedAt', 'receivedAt') });
+}
