@@ -48,6 +48,22 @@ export function unitAllowance({ visit, program, notes, noteId, now }) {
   return { most, used, left: Math.max(0, most - used) };
 }
 
+/**
+ * What is billed after a decision on a waiver note, or an edit of one, that was set aside. Applying it writes its changes
+ * as they are.
+ *
+ * @returns {{ note?: object, units: number, total: number, most: number }} The note's units, those of all its visit's
+ *   notes, and the most that the visit allows.
+ */
+export function noteOutcome({ record, changes }, decision, { visit, program, notes, now }) {
+  const current = notes.find(({ id }) => id === record.id);
+  const note = decision === 'apply' ? { ...current, ...changes } : current;
+  const units = note && !visit?.deleted ? unitsIn([note]) : 0;
+  const others = notes.filter((one) => one !== current && one.visitId === record.visitId);
+
+  return { note, units, total: units + unitsIn(others), most: visit ? visitUnits(visit, program, now) : 0 };
+}
+
 export function isOutsideWaiver(client, day) {
   const { waiverStart, waiverEnd } = waiverOn(client, day);
 

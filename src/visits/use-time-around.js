@@ -1,0 +1,16 @@
+import { addDays, DAY } from '#domain/days.js';
+import { LONGEST_VISIT, MOST_DAYS_MOVED, visitDaysFor } from '#domain/visit-span.js';
+import { jointState, useRecords } from '#src/hooks/use-records.js';
+
+/** A worker's visits, removed ones included, and requests that could share time with a visit filed under `day`. */
+export function useTimeAround({ userId, day }) {
+  const reach = day && {
+    from: addDays(day, -MOST_DAYS_MOVED),
+    to: addDays(day, MOST_DAYS_MOVED + LONGEST_VISIT / DAY),
+  };
+  const query = reach ? { userId, ...visitDaysFor(reach) } : null;
+  const visits = useRecords('visits', query && { ...query, withRemoved: true });
+  const requests = useRecords('timeRequests', query);
+
+  return { visits: visits.records, requests: requests.records, ...jointState([visits, requests]) };
+}
