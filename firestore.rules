@@ -1,7 +1,7 @@
 rules_version = '2';
 
-// A phone writes only its own user's notes and goal trials. Everything else goes through the functions, and whatever is not
-// named here, such as the sign-in settings, is closed.
+// A phone writes only its own user's new notes and goal trials. Everything else goes through the functions, edits too, so
+// that none can leave out the record's history. Whatever is not named here, such as the sign-in settings, is closed.
 service cloud.firestore {
   match /databases/{database}/documents {
     match /agencies/{agencyId} {
@@ -45,17 +45,23 @@ service cloud.firestore {
         return isInstant(value) && value <= request.time.toMillis() + 300000;
       }
 
-      function ownWrite(data) {
+      // The rules know no time zones, so this asks only that the instant falls on that day somewhere on Earth.
+      function isDayOf(day, instant) {
+        let parts = day.split('-');
+        let sinceMidnightUtc = instant - timestamp.date(int(parts[0]), int(parts[1]), int(parts[2])).toMillis();
+
+        return day.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}')
+          && sinceMidnightUtc >= -14 * 3600000
+          && sinceMidnightUtc < 36 * 3600000;
+      }
+
+      function ownCreate(id, data, fields) {
         return serves(data.clientId)
           && data.userId == request.auth.uid
           && data.receivedAt == request.time
           && isInstant(data.updatedAt)
           && data.deleted is bool
-          && data.rev.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,99}');
-      }
-
-      function ownCreate(id, data, fields) {
-        return ownWrite(data)
+          && data.rev.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,99}')
           && data.keys().hasOnly(fields.concat([
             'id', 'agencyId', 'clientId', 'userId', 'authorName', 'day', 'createdAt', 'updatedAt', 'receivedAt', 'deleted', 'rev'
           ]))
@@ -63,16 +69,8 @@ service cloud.firestore {
           && id.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,99}')
           && data.agencyId == agencyId
           && data.authorName == me().displayName
-          && data.day.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
           && isPast(data.createdAt)
           && stored('clients', data.clientId).archived == false;
-      }
-
-      function ownUpdate(data, fields) {
-        return ownWrite(data)
-          && data.diff(resource.data).affectedKeys().hasOnly(fields.concat(['updatedAt', 'receivedAt', 'deleted', 'rev']))
-          && data.updatedAt > resource.data.updatedAt
-          && resource.data.deleted == false;
       }
 
       function isNote(data) {
@@ -108,16 +106,17 @@ service cloud.firestore {
       }
 
       match /notes/{id} {
-        allow create: if ownCreate(id, request.resource.data, ['text', 'category']) && isNote(request.resource.data);
-        allow update: if ownUpdate(request.resource.data, ['text', 'category']) && isNote(request.resource.data);
+        allow create: if ownCreate(id, request.resource.data, ['text', 'category'])
+          && isNote(request.resource.data)
+          && isDayOf(request.resource.data.day, request.resource.data.createdAt);
       }
 
       match /goalTrials/{id} {
         allow create: if ownCreate(id, request.resource.data, ['goalId', 'result', 'at'])
           && request.resource.data.result in ['success', 'fail', 'prompted']
           && isPast(request.resource.data.at)
+          && isDayOf(request.resource.data.day, request.resource.data.at)
           && stored('goals', request.resource.data.goalId).clientId == request.resource.data.clientId;
-        allow update: if ownUpdate(request.resource.data, []);
       }
     }
   }

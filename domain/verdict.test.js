@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { HAND_IN_TIME } from './assignment.js';
 import { DAY } from './days.js';
 import { valuesOf } from './revisions.js';
 import { judge } from './verdict.js';
@@ -16,29 +17,40 @@ const SEEN = {
   updatedAt: NOW,
   deleted: false,
   notes: 'old',
+  ...{ authorName: 'Maria', day: '2026-06-09', type: 'fall', intensity: 2, behavior: 'Slipped', injury: false },
+  ...{ startAt: NOW - 9, endAt: NOW, givenAt: NOW },
 };
 const CROSSED = { rev: 'second', updatedAt: NOW + 5, notes: 'theirs' };
 
 const outcome = ({ status, cause }) => [status, cause].filter(Boolean).join(': ');
 
 // `server` is how the server's copy has come to differ from the one that the author saw.
-function edited(entity, { changes = { notes: 'new' }, user = maria, server, now = NOW, bornInThisPush, ...item } = {}) {
-  const record = { ...SEEN, ...changes, updatedAt: NOW + 10 };
+function edited(
+  entity,
+  { changes = { notes: 'new' }, user = maria, server, now = NOW, madeAt = NOW + 10, ...item } = {},
+) {
+  const record = { ...SEEN, ...changes, updatedAt: madeAt };
   const before = valuesOf(SEEN, Object.keys(changes));
 
   return judge({
     item: { entity, record, before, base: 'first', ...item },
-    current: { ...SEEN, rev: 'first', ...server },
+    current: { ...SEEN, rev: 'first', firstReceivedAt: NOW, ...server },
     user,
     now,
-    bornInThisPush,
+    timezone: 'UTC',
   });
 }
 
+const lost = (ago) => ({ ...maria, clientIds: [], formerClientIds: ['eleanor'], clientLostAt: { eleanor: NOW - ago } });
+const demoted = (ago) => ({ ...maria, clientIds: [], formerSupervisor: true, demotedAt: NOW - ago });
+
 test.for([
   ['an assigned worker', maria, 'applied'],
-  ['one who has lost the client', { ...maria, clientIds: [], formerClientIds: ['eleanor'] }, 'applied'],
-  ['a former supervisor', { ...maria, clientIds: [], formerSupervisor: true }, 'applied'],
+  ['one who lost the client 45 days ago', lost(45 * DAY), 'applied'],
+  ['one who lost the client before that', lost(45 * DAY + 1), 'held: unassigned'],
+  ['one who lost the client at an unknown time', { ...lost(0), clientLostAt: undefined }, 'held: unassigned'],
+  ['a supervisor who was demoted 45 days ago', demoted(45 * DAY), 'applied'],
+  ['one who was demoted before that', demoted(45 * DAY + 1), 'held: unassigned'],
   ['one who never had the client', { ...maria, clientIds: [] }, 'refused: foreign'],
   ['a deactivated worker', { ...maria, active: false }, 'held: inactive'],
   ['someone who is not its author', dana, 'refused: foreign'],
@@ -50,6 +62,18 @@ test.for([
 test.for([
   ['by its author', {}, 'applied'],
   ['at the last moment before the lock', { now: NOW + DAY }, 'applied'],
+  [
+    'made in time and sent with the dose three days later',
+    { now: NOW + 3 * DAY, server: { firstReceivedAt: NOW + 3 * DAY } },
+    'applied',
+  ],
+  [
+    'made too late and sent with the dose',
+    { madeAt: NOW + DAY + 1, now: NOW + 3 * DAY, server: { firstReceivedAt: NOW + 3 * DAY } },
+    'held: locked',
+  ],
+  ['by an author who lost the client long ago', { user: lost(HAND_IN_TIME + 1) }, 'held: unassigned'],
+  ['that takes an as-needed dose to another day', { changes: { givenAt: NOW - DAY } }, 'refused: malformed'],
   ['after the lock', { now: NOW + DAY + 1 }, 'held: locked'],
   ['a day after it arrived from a phone set ahead', { server: { firstReceivedAt: NOW - DAY - 1 } }, 'held: locked'],
   ['after the lock, by a supervisor with a reason', { now: NOW + 2 * DAY, user: dana, reason: 'Typo' }, 'applied'],
@@ -69,8 +93,21 @@ test('of two edits to an incident the later one wins, without undoing a deletion
   });
   expect(edited('incidents', { server: { ...CROSSED, updatedAt: NOW + 11 } })).toEqual({
     status: 'applied',
-    changes: null,
+    changes: {},
+    superseded: { notes: 'new' },
   });
+});
+
+test('a field goes by its own last edit, not by that of another field', () => {
+  const server = { ...CROSSED, updatedAt: NOW + 20, editedAt: { notes: NOW + 5, intensity: NOW + 20 } };
+
+  expect(edited('incidents', { server })).toEqual({ status: 'applied', changes: { notes: 'new' } });
+});
+
+test('two edits that together would end an incident before its start are a conflict', () => {
+  const verdict = edited('incidents', { changes: { startAt: NOW - 2 }, server: { rev: 'second', endAt: NOW - 5 } });
+
+  expect(outcome(verdict)).toBe('conflict: stale');
 });
 
 test('a wrong account of what an incident held does not let a caregiver delete it', () => {
@@ -79,9 +116,14 @@ test('a wrong account of what an incident held does not let a caregiver delete i
   expect(outcome(verdict)).toBe('refused: notAllowed');
 });
 
-test('a waiver note can be edited only in the push that brings it', () => {
-  expect(outcome(edited('waiverNotes', { bornInThisPush: true }))).toBe('applied');
-  expect(outcome(edited('waiverNotes'))).toBe('held: locked');
+test.for([
+  ['in the push that brings it', {}, 'applied'],
+  ['before it arrived, and sent later', { now: NOW + 60, server: { firstReceivedAt: NOW + 20 } }, 'applied'],
+  ['after it arrived, on a phone that had no answer yet', { now: NOW + 60, unsent: true }, 'applied'],
+  ['after its phone knew it as sent', { now: NOW + 60 }, 'held: locked'],
+  ['while unsent, and sent over a day after it', { now: NOW + DAY + 1, unsent: true }, 'held: locked'],
+])('a waiver note that was edited %s', ([, how, expected]) => {
+  expect(outcome(edited('waiverNotes', how))).toBe(expected);
 });
 
 test('a clock-out for a visit that a lost clock-out has already ended is a conflict', () => {

@@ -22,7 +22,7 @@ const NOBODY = [];
 const SUPERVISOR = ['supervisor'];
 const SERVING = ['owner', 'colleague', 'supervisor'];
 
-// Who may get the owner's document, get one of her own, list by client, list her own, list all, and write her own.
+// Who may get the owner's document, get one of her own, list by client, list her own, list all, and create her own.
 const closed = { get: NOBODY, getOwn: NOBODY, byClient: NOBODY, byUser: NOBODY, all: NOBODY, write: NOBODY };
 const supervisors = {
   get: SUPERVISOR,
@@ -83,7 +83,7 @@ const recordBy = (user, name) => ({
   clientId: stage.client.id,
   userId: user.id,
   authorName: user.displayName,
-  ...{ day: '2026-06-09', createdAt: 1, updatedAt: 1, deleted: false, rev: 'first' },
+  ...{ day: '1970-01-01', createdAt: 1, updatedAt: 1, deleted: false, rev: 'first' },
   ...(name === 'goalTrials' ? { goalId: goal.id, result: 'success', at: 1 } : { text: 'Park walk' }),
 });
 
@@ -131,7 +131,7 @@ describe.for(Object.entries(MATRIX))('%s', ([name, may]) => {
   });
 
   test('update', async () => {
-    await onlyBy(may.write, (person) => update(stored(person, person.user), 2));
+    await onlyBy(NOBODY, (person) => update(stored(person, person.user), 2));
     await onlyBy(NOBODY, (person) => update(stored(person, stage.agency.supervisor), 3));
   });
 

@@ -109,7 +109,7 @@ test("a clock-out that loses to a supervisor's edit leaves the worker free to cl
 });
 
 test("a second correction that crosses a colleague's is a conflict, not a refusal", async () => {
-  const { inAt } = await sent('visits');
+  const inAt = Math.floor((await sent('visits')).inAt / MINUTE) * MINUTE;
 
   await correct(priya, inAt - MINUTE);
   await settle();
@@ -128,18 +128,32 @@ test('supervisors who change different fields of a client both win, and on the s
   expect(await world.get('clients', 'eleanor')).toMatchObject({ firstName: 'Ellie', gender: 'female' });
 });
 
-test('a stale edit to allergies is a conflict, also behind another edit that was merged', async () => {
+test('allergies that two supervisors add are both kept, also behind another edit that was merged', async () => {
   await crossing(priya, async () => {
     await editFirst(dana, 'clients', { allergies: ['Penicillin'] });
     await editFirst(priya, 'clients', { firstName: 'Nora' });
     await editFirst(priya, 'clients', { allergies: ['Latex'] });
   });
 
-  expect(await world.get('clients', 'eleanor')).toMatchObject({ firstName: 'Nora', allergies: ['Penicillin'] });
-  expect(await world.all('conflicts')).toMatchObject([{ changes: { allergies: ['Latex'] } }]);
+  expect(await world.get('clients', 'eleanor')).toMatchObject({
+    firstName: 'Nora',
+    allergies: ['Penicillin', 'Latex'],
+  });
+  expect(await world.all('conflicts')).toEqual([]);
 });
 
-test('an edit that arrives after the lock is held, and the dose stands', async () => {
+test('removing one allergy offline removes no other', async () => {
+  await editFirst(dana, 'clients', { allergies: ['Latex'] });
+  await settle();
+  await crossing(priya, async () => {
+    await editFirst(dana, 'clients', { allergies: ['Latex', 'Penicillin'] });
+    await editFirst(priya, 'clients', { allergies: [] });
+  });
+
+  expect(await maria.read('clients', { clientId: 'eleanor' })).toMatchObject([{ allergies: ['Penicillin'] }]);
+});
+
+test('an edit that arrives over a day after its dose is held, and the dose stands', async () => {
   await sent('medAdmins');
   await crossing(maria, () => editFirst(maria, 'medAdmins', { doseGiven: 5 }).then(() => world.time.pass(25 * HOUR)));
 

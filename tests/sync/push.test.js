@@ -45,7 +45,7 @@ test.for([
   ['notes', 'text'],
 ])('work whose answers keep being lost is stored once (%s)', async ([entity, field]) => {
   await phone.edit(entity, await record(entity), { [field]: 'Edited' });
-  phone.onRequest = (kind) => (phone.faults.lostAnswers = Number(kind === (entity === 'notes' ? 'write' : 'call')));
+  phone.onRequest = (kind) => (phone.faults.lostAnswers = Number(kind === 'call'));
   await reconnect();
 
   expect(phone.status().pendingCount).toBe(1);

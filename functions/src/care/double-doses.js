@@ -2,6 +2,7 @@ import omit from 'lodash/omit.js';
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 
+import { assignmentTo } from '../../../domain/assignment.js';
 import { nurseHoldOn } from '../../../domain/dose-checks.js';
 import { entriesOfSameDose } from '../../../domain/double-doses.js';
 import { wasGiven } from '../../../domain/slot-status.js';
@@ -10,8 +11,17 @@ import { slotItemId } from './dose-records.js';
 
 const snapshotOf = (record) => omit(record, 'history', 'pastRevs');
 
+// The conflict carries colleagues' entries, so an author who has since lost the client no longer reads it.
+async function readersOf(unit, records) {
+  const authors = await Promise.all(uniq(records.map(({ userId }) => userId)).map((id) => unit.get('users', id)));
+
+  return authors
+    .filter((user) => user && assignmentTo(user, records[0].clientId, unit.now) === 'current')
+    .map(({ id }) => id);
+}
+
 /*
- * Keeps one conflict for the entries of one dose, which every worker involved can read. Each further given entry opens it
+ * Keeps one conflict for the entries of one dose, which the workers involved can read. Each further given entry opens it
  * again. Voiding a record shows on it but does not close it, since only a supervisor can say what the client really had.
  */
 async function keepConflictInStep(unit, { kind, key, entries, omission, isRaised }) {
@@ -36,7 +46,7 @@ async function keepConflictInStep(unit, { kind, key, entries, omission, isRaised
     others: involved.slice(0, -1).map(snapshotOf),
     ...(omission && { omission: snapshotOf(omission) }),
     givenIds: given.map((entry) => entry.id),
-    userIds: uniq([...involved, ...(omission ? [omission] : [])].map(({ userId }) => userId)),
+    userIds: await readersOf(unit, omission ? [...involved, omission] : involved),
     resolution: null,
   });
 

@@ -31,6 +31,8 @@ export const holdRules = {
   flags: (hold) =>
     hold.kind === 'away' && stands(hold) && hold.firstReceivedAt - hold.startAt > DOSE_WINDOW ? ['awayDatedBack'] : [],
 
+  waitingFlags: (hold) => (hold.kind === 'hold' && stands(hold) ? ['stopWaiting'] : []),
+
   // An ending that arrives late is live at first, since its phone hears only afterwards that the hold no longer is.
   stamp: (hold, gathered, { now }) => {
     if (!stands(hold)) return { mattersUntil: now };

@@ -17,6 +17,7 @@ import { waiverNoteRules } from './waiver-notes.js';
  * flags(record, gathered, unit)      the care rules that it breaks, which put it before a supervisor
  * after(unit, record, { before, gathered, annotate })   effects on other records; `gathered` was read before the write
  * isRoutine(before, after)           an author's edit that needs no audit entry
+ * waitingFlags(changes)              why it is urgent that these changes are waiting for a supervisor
  * onConflict(current, changes, arrival)   fields to note on the server's copy when an edit loses
  * adopt(current, changes, request)   the changes to make when a supervisor applies the edit that lost
  */

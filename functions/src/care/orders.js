@@ -10,6 +10,8 @@ export const orderRules = {
 
   refusal: (unit, { before, after }) => !onlyAppends(before?.versions, after.versions) && 'notAllowed',
 
+  waitingFlags: ({ versions, archived }) => (versions?.at(-1)?.stopped || archived ? ['stopWaiting'] : []),
+
   adopt: (current, changes, { now, agency }) =>
     changes.versions
       ? { ...changes, versions: withLostVersions(current, changes.versions, { now, timezone: agency.timezone }) }

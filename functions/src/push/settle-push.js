@@ -1,6 +1,7 @@
 import { mayRead } from '../../../domain/access.js';
 import { buildsOn } from '../../../domain/revisions.js';
 import { parseSyncItem } from '../../../domain/schemas/sync-item.js';
+import { encodable, hasStorableShape } from '../records/storable.js';
 import { inUnit } from '../records/unit-of-work.js';
 import { conflictOf, readAhead, settleItem } from './settle-item.js';
 
@@ -42,7 +43,7 @@ async function settleSingly(settle, items, onFailure) {
 
 // Answers each item with its verdict and, where the caller may read them, the server's copy and the conflict it made.
 export async function settlePush({ database, agency, user, now, sentAt, items, onFailure }) {
-  const parsed = items.map(parseSyncItem);
+  const parsed = items.map((item) => (hasStorableShape(item) ? parseSyncItem(encodable(item)) : null));
   const wellFormed = parsed.filter(Boolean);
   const settle = (some, presumedNew) =>
     inUnit(database, { agency, now }, (unit) =>

@@ -1,6 +1,7 @@
 import { FieldPath } from 'firebase-admin/firestore';
 
 import { fromFirestore, toFieldValue, toFirestore } from './firestore-codec.js';
+import { encodable } from './storable.js';
 
 // The little that the server's decisions need of Firestore. Records and queries are plain data on this side of it.
 export function firestoreDatabase(db) {
@@ -34,8 +35,7 @@ export function firestoreDatabase(db) {
         });
 
         for (const { collection, record, isNew } of writes) {
-          // The round trip through JSON drops undefined values, which Firestore refuses.
-          const data = toFirestore(JSON.parse(JSON.stringify(record)));
+          const data = toFirestore(encodable(record));
 
           transaction[isNew ? 'create' : 'set'](refOf({ collection, id: record.id }), data);
         }

@@ -1,11 +1,10 @@
 import { isSupervisor, mayRead } from '#domain/access.js';
 import { CLOCK_TOLERANCE } from '#domain/arrival-flags.js';
 import { entities } from '#domain/entities.js';
-import { changedFields } from '#domain/revisions.js';
 
 // What firestore.rules decides about the requests that sync makes. tests/rules checks the real ones.
 
-const EDITABLE = { notes: ['text', 'category', 'deleted', 'rev'], goalTrials: ['deleted', 'rev'] };
+const WRITABLE = ['notes', 'goalTrials'];
 
 // Rules are not filters: a query passes only if its own conditions prove that every result may be read.
 export function mayQuery(user, { collection, where = [] }) {
@@ -18,15 +17,9 @@ export function mayQuery(user, { collection, where = [] }) {
 }
 
 export function mayWrite(user, { collection, record }, { database, now }) {
-  const before = database.get(collection, record.id);
+  const isOwn = record.userId === user.id && mayRead(user, collection, record);
 
-  if (!EDITABLE[collection] || record.userId !== user.id || !mayRead(user, collection, record)) return false;
-
-  if (before) {
-    const onlyEditable = changedFields(before, record).every((field) => EDITABLE[collection].includes(field));
-
-    return onlyEditable && record.updatedAt > before.updatedAt && !before.deleted;
-  }
+  if (!WRITABLE.includes(collection) || !isOwn || database.get(collection, record.id)) return false;
 
   return (
     record.authorName === user.displayName &&
