@@ -4,6 +4,7 @@ export const limits = {
   longText: 10_000,
   itemsPerPush: 500,
   itemLength: 200_000,
+  alertsClearedAtOnce: 100,
   importBytes: 20 * 1024 * 1024,
   importRecords: 20_000,
   importFiles: 1000,

@@ -8,5 +8,5 @@ export { applyImport, previewImport } from './import/callables.js';
 export { sweepAllMissedDoses, sweepMissedDoses } from './missed-doses/triggers.js';
 export { pushChanges } from './push/push-changes.js';
 export { exportReport } from './reports/export-report.js';
-export { resolveReview } from './review/resolve-review.js';
+export { clearRoutineAlerts, resolveReview } from './review/resolve-review.js';
 export { beginSignIn, exchangeFhirCode } from './sign-in/callables.js';

@@ -18,7 +18,7 @@ export function ConfirmDialog({ title, message, confirmLabel, cancelLabel, dange
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const concealed = useConcealed();
-  const [text, setText] = useState('');
+  const [text, setText] = useState(reason?.initial ?? '');
   const [tried, setTried] = useState(false);
   const reasonLabel = reason?.label ?? t('common:reason');
   const error = tried ? reasonProblem(text.trim()) : undefined;

@@ -49,7 +49,8 @@ export const routes = {
   programEditor: 'ProgramEditor', // { id? }
 
   review: 'Review',
-  reviewItem: 'ReviewItem', // { id }
+  reviewItem: 'ReviewItem', // { ids } of one card's items
+  reviewRoutine: 'ReviewRoutine', // { topic }
   auditTrail: 'AuditTrail',
 
   team: 'Team',

@@ -37,6 +37,10 @@ const MATRIX = {
     data: () => ({ collection: 'alerts', id: stage.alert.id, decision: 'acknowledge', seenAt: stage.alert.updatedAt }),
     expected: forSupervisors('invalid-argument'),
   },
+  clearRoutineAlerts: {
+    data: () => ({ alerts: [{ id: stage.alert.id, seenAt: 0 }] }),
+    expected: forSupervisors('invalid-argument'),
+  },
   updateMember: {
     data: () => ({ id: stage.cast.colleague.user.id, action: 'edit', changes: { noGpsAllowed: true } }),
     expected: forSupervisors('not-found'),

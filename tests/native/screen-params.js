@@ -41,7 +41,8 @@ export function screenParams({ agency, today, caregivers: [caregiver], cases, re
     [routes.clientEditor]: { id: clientId },
     [routes.locationEditor]: { clientId, id: location.id },
     [routes.programEditor]: { id: client.programIds[0] },
-    [routes.reviewItem]: { id: records('alerts').findLast(({ status }) => status === 'open').id },
+    [routes.reviewItem]: { ids: [records('alerts').findLast(({ status }) => status === 'open').id] },
+    [routes.reviewRoutine]: { topic: 'all' },
     [routes.teamMember]: { id: caregiver.id },
     [routes.report]: { report: 'timesheet' },
   };

@@ -1,3 +1,5 @@
+import compact from 'lodash/compact.js';
+
 import { entities } from '../../../domain/entities.js';
 import { subjectOfItem } from '../../../domain/record-subject.js';
 import { flagsOf } from '../../../domain/review.js';
@@ -15,11 +17,11 @@ const KINDS = {
 
 // Whose work an item is, as { userId, record } pairs. A double dose has one for each entry. An alert about an order or a
 // client, such as a missed dose, is nobody's.
-function workIn({ entity, record, others = [], changes, userId }) {
+function workIn({ entity, record, others = [], omission, changes, userId }) {
   if (changes) return [{ userId, record }];
 
   return entities[entity].owner === 'author'
-    ? [...others, record].map((one) => ({ userId: one.userId, record: one }))
+    ? compact([omission, ...others, record]).map((one) => ({ userId: one.userId, record: one }))
     : [];
 }
 

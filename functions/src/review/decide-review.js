@@ -2,6 +2,7 @@ import { HttpsError } from 'firebase-functions/https';
 
 import { entities } from '../../../domain/entities.js';
 import { decisionsFor } from '../../../domain/review.js';
+import { changesOnDecision } from '../../../domain/review-outcome.js';
 import { careRules } from '../care/index.js';
 import { decideTimeRequest } from '../care/time-requests.js';
 import { annotate, commit } from '../records/commit.js';
@@ -10,50 +11,43 @@ import { closeItem } from './close-item.js';
 
 const refusal = (cause) => new HttpsError('failed-precondition', 'This cannot be decided that way now.', { cause });
 
-async function applyChange(unit, item, current, request) {
+async function decideChange(unit, item, decision, { seenRev, ...request }) {
   const { entity, clockErrorMs } = item;
+  const stored = await unit.get(entity, item.recordId);
 
-  if (!current && !(await parentsAgree(unit, entity, item.changes))) throw refusal('parentMissing');
-  // Two held copies of one new record may be accepted in either order, and the later one stands.
-  if (current && item.changes.id && item.changes.updatedAt <= current.updatedAt) return current;
+  if (seenRev && seenRev !== stored?.rev) throw refusal('changed');
 
-  const changes =
-    (current && careRules[entity]?.adopt?.(current, item.changes, { ...unit, ...request })) || item.changes;
-
-  if (!entities[entity].schema.safeParse({ ...current, ...changes }).success) throw refusal('noLongerFits');
-
-  return commit(unit, {
-    entity,
-    before: current,
-    changes,
-    updatedAt: item.changes.updatedAt,
-    clockErrorMs,
-    seenFlags: item.flags,
-    ...request,
+  const decided = changesOnDecision(item, decision, stored, {
+    now: unit.now,
+    timezone: unit.agency.timezone,
+    reason: request.reason,
   });
+
+  // A new record that was stored while it waited is released either way.
+  if (item.changes.id && stored?.held) {
+    const released = await annotate(unit, entity, stored, { held: false });
+
+    if (decided) await commit(unit, { entity, before: released, changes: decided, ...request });
+  } else if (decided) {
+    const changes = (stored && careRules[entity]?.adopt?.(stored, decided, { ...unit, ...request })) || decided;
+    const { updatedAt } = item.changes;
+
+    if (!stored && !(await parentsAgree(unit, entity, changes))) throw refusal('parentMissing');
+    if (!entities[entity].schema.safeParse({ ...stored, ...changes }).success) throw refusal('noLongerFits');
+
+    await commit(unit, { entity, before: stored, changes, updatedAt, clockErrorMs, seenFlags: item.flags, ...request });
+  }
 }
 
-async function carryOut(unit, item, decision, request) {
-  const { entity } = item;
-  const current = await unit.get(entity, item.recordId);
-
-  if (decision === 'approve' || decision === 'decline') {
-    return decideTimeRequest(unit, current, { ...request, approve: decision === 'approve' });
-  }
-
-  // A held dose is already on its slot, so accepting it lifts the hold and turning it down voids it.
-  if (item.changes?.id && current?.held) {
-    const released = await annotate(unit, entity, current, { held: false });
-    const changes = { voided: true, voidReason: request.reason };
-
-    return decision === 'keep' ? commit(unit, { entity, before: released, changes, ...request }) : released;
-  }
-
-  return decision === 'apply' ? applyChange(unit, item, current, request) : current;
+async function carryOut(unit, item, decision, { seenRev, ...request }) {
+  if (item.changes) await decideChange(unit, item, decision, { seenRev, ...request });
+  else if (decision !== 'acknowledge')
+    await decideTimeRequest(unit, item.record, { ...request, approve: decision === 'approve' });
 }
 
-// Closes one Review item. `seenAt` is the item's updatedAt as the supervisor saw it, so that she decides nothing unseen.
-export async function decideReview(unit, actor, { collection, id, decision, reason, seenAt }) {
+// Closes one Review item. So that the supervisor decides nothing unseen, `seenAt` is the item's updatedAt as she saw it, and
+// `seenRev` the revision of the record from which her screen worked out the result.
+export async function decideReview(unit, actor, { collection, id, decision, reason, seenAt, seenRev }) {
   const item = await unit.get(collection, id);
   const choice = item && decisionsFor(item).find(({ name }) => name === decision);
 
@@ -64,7 +58,7 @@ export async function decideReview(unit, actor, { collection, id, decision, reas
   if (!choice || (choice.needsReason && !reason))
     throw new HttpsError('invalid-argument', 'That decision does not fit.');
 
-  await carryOut({ ...unit, decidingFor: item.userId }, item, decision, { actor, reason });
+  await carryOut({ ...unit, decidingFor: item.userId }, item, decision, { actor, reason, seenRev });
 
   return { [collection]: [await closeItem(unit, { collection, item, decision, actor, reason })] };
 }

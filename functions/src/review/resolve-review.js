@@ -1,18 +1,27 @@
 import { z } from 'zod';
 
+import { limits } from '../../../domain/limits.js';
 import { longText } from '../../../domain/schemas/fields.js';
 import { memberCallable } from '../callable.js';
 import { inUnit } from '../records/unit-of-work.js';
+import { clearRoutine } from './clear-routine.js';
 import { decideReview } from './decide-review.js';
 
-const schema = z.object({
+const seenItem = z.object({ id: z.string().regex(/^[^/]{1,500}$/), seenAt: z.number() });
+
+const schema = seenItem.extend({
   collection: z.enum(['alerts', 'conflicts']),
-  id: z.string().regex(/^[^/]{1,500}$/),
   decision: z.string(),
   reason: longText.nullish(),
-  seenAt: z.number(),
+  seenRev: z.string().nullish(),
 });
 
 export const resolveReview = memberCallable({ supervisor: true, schema }, ({ database, agency, user, now, data }) =>
   inUnit(database, { agency, now }, (unit) => decideReview(unit, user, data)),
+);
+
+export const clearRoutineAlerts = memberCallable(
+  { supervisor: true, schema: z.object({ alerts: z.array(seenItem).max(limits.alertsClearedAtOnce) }) },
+  ({ database, agency, user, now, data }) =>
+    inUnit(database, { agency, now }, (unit) => clearRoutine(unit, user, data)),
 );

@@ -7,15 +7,15 @@ import { Section } from '#src/components/layout/section.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
 import { useWaitingCount } from '#src/components/team/use-waiting-count.js';
 import { useAccount } from '#src/hooks/use-account.js';
-import { useReviewItems } from '#src/hooks/use-review-items.js';
 import { routes } from '#src/navigation/routes.js';
+import { useReviewEvents } from '#src/review/use-review-events.js';
 
-export const useAgencyAttention = () => useReviewItems().records.length + useWaitingCount() > 0;
+export const useAgencyAttention = () => useReviewEvents().records.length + useWaitingCount() > 0;
 
 export function AgencyScreen({ navigation }) {
   const { t } = useTranslation();
   const { agency } = useAccount();
-  const open = useReviewItems().records.length;
+  const open = useReviewEvents().records.length;
   const waiting = useWaitingCount();
 
   function link(name, icon, badge) {

@@ -9,8 +9,7 @@ import { DateRange } from '#src/components/date-range.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { RecordList } from '#src/components/record-list.jsx';
-import { ChangeCard } from '#src/components/records/change-card.jsx';
-import { useRecordTitle } from '#src/components/records/use-record-title.js';
+import { AuditCard } from '#src/components/review/audit-card.jsx';
 import { useAuditTrail } from '#src/components/review/use-audit-trail.js';
 import { Select } from '#src/components/select.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
@@ -32,7 +31,6 @@ export function AuditTrailScreen() {
   const { timezone } = useAccount().agency;
   const users = useRecordsById('users');
   const clients = useRecordsById('clients');
-  const titleOf = useRecordTitle();
   const [range, setRange] = useState(periods.last7(useToday()));
   const [userId, setUserId] = useState(ANY);
   const [clientId, setClientId] = useState(ANY);
@@ -46,13 +44,6 @@ export function AuditTrailScreen() {
     [userId, clientId, range, timezone],
   );
   const trail = useAuditTrail(filter);
-
-  function renderItem({ item }) {
-    const name = item.entity === 'users' ? users.get(item.recordId)?.displayName : item.after?.name;
-    const action = t([`review:action.${item.action}`, 'review:action.edit']);
-
-    return <ChangeCard change={item} title={`${action}: ${titleOf(item.entity, { clientId: item.clientId, name })}`} />;
-  }
 
   return (
     <Screen scroll={false} title={t('review:audit.title')}>
@@ -88,7 +79,7 @@ export function AuditTrailScreen() {
             />
           </>
         }
-        renderItem={renderItem}
+        renderItem={({ item }) => <AuditCard entry={item} />}
         result={trail}
         onMore={trail.more ? trail.loadMore : undefined}
       />

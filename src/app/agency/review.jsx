@@ -1,57 +1,75 @@
+import map from 'lodash/map.js';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
+import { eventsOnTopic, isRoutineEvent, REVIEW_TOPICS } from '#domain/review-events.js';
+import { Button } from '#src/components/button.jsx';
 import { FilterChips } from '#src/components/filter-chips.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { RecordList } from '#src/components/record-list.jsx';
-import { useRecordTitle } from '#src/components/records/use-record-title.js';
 import { ReviewCard } from '#src/components/review/review-card.jsx';
-import { useReviewItems } from '#src/hooks/use-review-items.js';
 import { routes } from '#src/navigation/routes.js';
+import { useItemWords } from '#src/review/use-item-words.js';
+import { useReviewEvents } from '#src/review/use-review-events.js';
 import { lookForMissedDoses } from '#src/store/review.js';
-
-const TOPICS = {
-  visits: 'time',
-  timeRequests: 'time',
-  medAdmins: 'medication',
-  medOrders: 'medication',
-  omissions: 'medication',
-};
-
-const topicOf = ({ entity }) => TOPICS[entity] ?? 'other';
 
 export function ReviewScreen({ navigation }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const items = useReviewItems();
-  const titleOf = useRecordTitle();
+  const events = useReviewEvents();
+  const wordsOf = useItemWords();
   const [topic, setTopic] = useState('all');
-  const count = items.records.length;
-  const options = ['all', 'medication', 'time', 'other'].map((value) => ({ value, label: t(`review:topic.${value}`) }));
+  const count = events.records.length;
+  const shown = eventsOnTopic(events.records, topic);
+  const routineCount = shown.filter(isRoutineEvent).length;
+  const options = REVIEW_TOPICS.map((value) => ({ value, label: t(`review:topic.${value}`) }));
+  const noneOnTopic = {
+    icon: 'filter-outline',
+    title: t('review:empty.topic', { topic: t(`review:topic.${topic}`) }),
+    message: t('review:empty.elsewhere', { count }),
+    action: { title: t('review:empty.showAll'), variant: 'outline', onPress: () => setTopic('all') },
+  };
+  const clear = (
+    <Button
+      icon="check-all"
+      title={t('review:routine.open', { total: routineCount })}
+      variant="outline"
+      onPress={() => navigation.navigate(routes.reviewRoutine, { topic })}
+    />
+  );
 
   useEffect(() => {
     dispatch(lookForMissedDoses());
   }, [dispatch]);
 
   return (
-    <Screen scroll={false} subtitle={count > 0 ? t('review:count', { count }) : undefined} title={t('review:title')}>
+    <Screen
+      footer={routineCount > 1 ? clear : null}
+      scroll={false}
+      subtitle={count > 0 ? t('review:count', { count }) : undefined}
+      title={t('review:title')}
+    >
       <RecordList
-        data={items.records.filter((item) => topic === 'all' || topicOf(item) === topic)}
-        empty={{ icon: 'check-all', title: t('review:empty.title'), message: t('review:empty.message') }}
+        data={shown}
+        empty={
+          count > 0
+            ? noneOnTopic
+            : { icon: 'check-all', title: t('review:empty.title'), message: t('review:empty.message') }
+        }
         header={
           count > 0 ? (
             <FilterChips label={t('review:topics')} options={options} value={topic} onChange={setTopic} />
           ) : null
         }
-        renderItem={({ item }) => (
+        renderItem={({ item: event }) => (
           <ReviewCard
-            item={item}
-            title={titleOf(item.entity, item.record)}
-            onPress={() => navigation.navigate(routes.reviewItem, { id: item.id })}
+            event={event}
+            words={wordsOf(event.items)}
+            onPress={() => navigation.navigate(routes.reviewItem, { ids: map(event.items, 'id') })}
           />
         )}
-        result={items}
+        result={events}
       />
     </Screen>
   );

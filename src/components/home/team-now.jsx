@@ -14,8 +14,8 @@ import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { useRecords } from '#src/hooks/use-records.js';
-import { useReviewItems } from '#src/hooks/use-review-items.js';
 import { routes } from '#src/navigation/routes.js';
+import { useReviewEvents } from '#src/review/use-review-events.js';
 
 const MOST_ROWS = 4;
 
@@ -71,7 +71,7 @@ export function TeamNow({ userId }) {
 function ReviewCount() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { records, loading, complete } = useReviewItems();
+  const { records, loading, complete } = useReviewEvents();
 
   return (
     <Stat

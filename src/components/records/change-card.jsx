@@ -8,14 +8,15 @@ import { Comparison } from './comparison.jsx';
 import { RecordFields } from './record-fields.jsx';
 
 // One entry of a record's history or of the audit trail.
-export function ChangeCard({ title, change: { authorName, at, reason, before, after } }) {
+export function ChangeCard({ title, about, change: { authorName, at, reason, before, after }, children }) {
   const { t } = useTranslation();
   const format = useFormat();
 
   return (
     <Card>
       {title ? <Text variant="strong">{title}</Text> : null}
-      <Text variant="detail">{`${authorName} · ${format.dateTime(at)}`}</Text>
+      {about ? <Text>{about}</Text> : null}
+      <Text variant="detail">{`${title ? t('review:audit.by', { name: authorName }) : authorName} · ${format.dateTime(at)}`}</Text>
       {reason ? <Text>{t('review:history.reason', { reason })}</Text> : null}
       {before && after ? (
         <Comparison
@@ -27,6 +28,7 @@ export function ChangeCard({ title, change: { authorName, at, reason, before, af
       ) : (
         <RecordFields record={after ?? {}} />
       )}
+      {children}
     </Card>
   );
 }

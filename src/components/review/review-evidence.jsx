@@ -1,67 +1,52 @@
 import { useTranslation } from 'react-i18next';
 
-import { visitSpan } from '#domain/visit-span.js';
-import { Card } from '#src/components/card.jsx';
+import { subjectOfItem } from '#domain/record-subject.js';
+import { flagsOf } from '#domain/review.js';
+import { Button } from '#src/components/button.jsx';
 import { Section } from '#src/components/layout/section.jsx';
 import { Notice } from '#src/components/notice.jsx';
-import { Comparison } from '#src/components/records/comparison.jsx';
 import { RecordFields } from '#src/components/records/record-fields.jsx';
-import { Text } from '#src/components/text.jsx';
-import { useRecord } from '#src/hooks/use-record.js';
+import { useOpenRecord } from '#src/components/records/use-open-record.js';
+import { useRecordTitle } from '#src/components/records/use-record-title.js';
+import { useItemRecord } from '#src/review/use-item-record.js';
 
-// What a supervisor needs to see in order to decide. `record` is the server's present copy.
-export function ReviewEvidence({ item, record }) {
+import { ChangedSince } from './changed-since.jsx';
+import { CorrectTimeButton } from './correct-time-button.jsx';
+import { OverlappedVisits } from './overlapped-visits.jsx';
+
+// The records behind one Review item, and the ways to them. `correctable` is false where the screen's footer has that button.
+export function ReviewEvidence({ item, correctable }) {
   const { t } = useTranslation();
-
-  if (item.slot) return <RecordFields record={item.slot} />;
-  if (item.changes?.id) return <RecordFields record={item.changes} />;
-  if (item.entity === 'timeRequests') return <RequestedTime request={record} />;
-
-  if (item.others) {
-    return [...item.others, record].map((dose) => (
-      <Section key={dose.id} title={dose.authorName}>
-        <RecordFields record={dose} />
-      </Section>
-    ));
-  }
+  const open = useOpenRecord();
+  const titleOf = useRecordTitle();
+  const { record, stored } = useItemRecord(item);
+  const { entity, changes, detail, omission, others, raisedOn, slot } = item;
+  const opens = !record.deleted && (Boolean(stored) || !changes?.id);
 
   return (
     <>
-      {item.detail ? <Notice message={item.detail} title={t('review:item.imported')} /> : null}
-      {item.changes ? (
-        <Card>
-          <Comparison
-            after={item.changes}
-            afterLabel={t('review:item.theirs', { name: item.authorName })}
-            before={record}
-            beforeLabel={t('review:item.servers')}
-          />
-          {item.reason ? <Text>{t('review:history.reason', { reason: item.reason })}</Text> : null}
-        </Card>
+      {detail ? <Notice message={detail} title={t('review:item.imported')} /> : null}
+      {raisedOn ? <ChangedSince history={record.history} item={item} /> : null}
+      {flagsOf(item).includes('overlap') ? <OverlappedVisits visit={record} /> : null}
+      {others ? (
+        [...(omission ? [omission] : []), ...others, record].map((entry) => (
+          <Section key={entry.id} title={entry.authorName}>
+            <RecordFields record={entry} />
+          </Section>
+        ))
+      ) : (
+        <Section title={titleOf(slot ? 'medAdmins' : entity, record)}>
+          <RecordFields record={slot ? { ...slot, versions: item.record.versions } : record} />
+        </Section>
+      )}
+      {opens && correctable && entity === 'visits' ? <CorrectTimeButton variant="outline" visit={record} /> : null}
+      {opens ? (
+        <Button
+          title={t('review:item.open')}
+          variant="outline"
+          onPress={() => open(entity, subjectOfItem({ ...item, record }))}
+        />
       ) : null}
-      <RecordFields record={record} />
     </>
-  );
-}
-
-function RequestedTime({ request }) {
-  const { t } = useTranslation();
-  const { record: visit } = useRecord('visits', { id: request.visitId, day: request.day });
-  const { inAt, outAt, reason } = request;
-
-  if (!visit) return <RecordFields record={request} />;
-
-  const { start, end } = visitSpan(visit);
-
-  return (
-    <Card>
-      <Comparison
-        after={{ inAt, outAt }}
-        afterLabel={t('review:item.requested')}
-        before={{ inAt: start, outAt: end }}
-        beforeLabel={t('review:item.recorded')}
-      />
-      <Text>{t('review:history.reason', { reason })}</Text>
-    </Card>
   );
 }

@@ -2,8 +2,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { useOnline } from '#src/hooks/use-sync-status.js';
-import { AUDIT_PAGE_SIZE, auditQuery } from '#src/store/review.js';
-import { findOnServer } from '#src/store/server-requests.js';
+import { AUDIT_PAGE_SIZE, readAuditPage } from '#src/store/review.js';
 
 // The audit trail is not kept on phones, so it is read from the server a page at a time.
 export function useAuditTrail(filter) {
@@ -14,7 +13,7 @@ export function useAuditTrail(filter) {
 
   const loadAfter = useCallback(
     async (earlier) => {
-      const request = (latest.current = dispatch(findOnServer(auditQuery(filter, earlier.at(-1)))));
+      const request = (latest.current = dispatch(readAuditPage(filter, earlier.at(-1))));
 
       setState({ records: earlier, loading: true, more: false, failed: false });
 

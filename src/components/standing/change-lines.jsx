@@ -8,7 +8,7 @@ export function ChangeLines({ label, changes }) {
 
   return fields.length === 0 ? null : (
     <>
-      <Text variant="label">{label}</Text>
+      {label ? <Text variant="label">{label}</Text> : null}
       <Text>{fields.map((field) => `${labels[field]}: ${describe(field, changes[field])}`).join('\n')}</Text>
     </>
   );

@@ -1,6 +1,7 @@
 import { AuditTrailScreen } from '#src/app/agency/audit-trail.jsx';
 import { ReviewScreen } from '#src/app/agency/review.jsx';
 import { ReviewItemScreen } from '#src/app/agency/review-item.jsx';
+import { ReviewRoutineScreen } from '#src/app/agency/review-routine.jsx';
 import { DecisionsScreen } from '#src/app/settings/decisions.jsx';
 import { UnsentWorkScreen } from '#src/app/settings/unsent-work.jsx';
 
@@ -9,6 +10,7 @@ import { routes } from '../routes.js';
 export const reviewScreens = [
   { name: routes.review, component: ReviewScreen, supervisorOnly: true },
   { name: routes.reviewItem, component: ReviewItemScreen, supervisorOnly: true },
+  { name: routes.reviewRoutine, component: ReviewRoutineScreen, supervisorOnly: true },
   { name: routes.auditTrail, component: AuditTrailScreen, supervisorOnly: true },
   { name: routes.unsentWork, component: UnsentWorkScreen },
   { name: routes.decisions, component: DecisionsScreen },

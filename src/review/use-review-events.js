@@ -1,11 +1,10 @@
 import { useMemo } from 'react';
 
-import { inOrderOfUrgency } from '#domain/review.js';
+import { eventsOf } from '#domain/review-events.js';
 import { isOpenTooLong } from '#domain/visit-span.js';
-
-import { useAccount } from './use-account.js';
-import { useNow } from './use-now.js';
-import { jointState, useRecords } from './use-records.js';
+import { useAccount } from '#src/hooks/use-account.js';
+import { useNow } from '#src/hooks/use-now.js';
+import { jointState, useRecords } from '#src/hooks/use-records.js';
 
 // Nothing is written when a visit runs past its limit, so the phone makes that item, and only an end time clears it.
 const forgottenVisit = (visit) => ({
@@ -18,8 +17,8 @@ const forgottenVisit = (visit) => ({
   stillOpen: true,
 });
 
-// Everything that waits for a supervisor, most urgent first, in the shape of a result of useRecords.
-export function useReviewItems() {
+// Everything that waits for a supervisor, as ReviewEvents in the shape of a result of useRecords.
+export function useReviewEvents() {
   const open = useAccount().isSupervisor ? { current: true } : null;
   const conflicts = useRecords('conflicts', open);
   const alerts = useRecords('alerts', open);
@@ -28,7 +27,7 @@ export function useReviewItems() {
 
   return useMemo(
     () => ({
-      records: inOrderOfUrgency([
+      records: eventsOf([
         ...conflicts.records.map((item) => ({ ...item, collection: 'conflicts' })),
         ...alerts.records.map((item) => ({ ...item, collection: 'alerts' })),
         ...visits.records.filter((visit) => isOpenTooLong(visit, now)).map(forgottenVisit),

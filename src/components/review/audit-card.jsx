@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '#src/components/button.jsx';
+import { Row } from '#src/components/layout/row.jsx';
+import { ChangeCard } from '#src/components/records/change-card.jsx';
+import { useOpenRecord } from '#src/components/records/use-open-record.js';
+import { ChangeLines } from '#src/components/standing/change-lines.jsx';
+import { joined, useSubjectWords } from '#src/review/use-subject-words.js';
+
+// One entry of the audit trail. An export and a change to the agency are about no record, so they have no subject.
+export function AuditCard({ entry }) {
+  const { t } = useTranslation();
+  const open = useOpenRecord();
+  const { action, entity, clientId, subject, rejected, after } = entry;
+  const { title, what, when } = useSubjectWords()(entity, subject ?? { clientId });
+  const about = joined([subject?.authorName, what, when]);
+  // Neither a removed record nor a new one that was turned down has a screen.
+  const opens = subject && !after?.deleted && !rejected?.id;
+
+  return (
+    <ChangeCard
+      about={about}
+      change={entry}
+      title={`${t([`review:action.${action}`, 'review:action.edit'])}: ${title}`}
+    >
+      {rejected ? <ChangeLines changes={rejected} label={t('standing:notApplied')} /> : null}
+      {opens ? (
+        <Row>
+          <Button
+            compact
+            label={`${t('sync:open')}: ${joined([title, about])}`}
+            title={t('sync:open')}
+            variant="outline"
+            onPress={() => open(entity, subject)}
+          />
+        </Row>
+      ) : null}
+    </ChangeCard>
+  );
+}

@@ -1,0 +1,90 @@
+import omit from 'lodash/omit.js';
+import { useTranslation } from 'react-i18next';
+
+import { spansOf } from '#domain/order-spans.js';
+import { outcomeOf } from '#domain/review-outcome.js';
+import { valuesOf } from '#domain/revisions.js';
+import { doseLabel } from '#src/components/medications/describe.js';
+import { versionWords } from '#src/components/orders/schedule-words.js';
+import { useFieldWords } from '#src/components/records/use-field-words.js';
+import { ChangeLines } from '#src/components/standing/change-lines.jsx';
+import { Text } from '#src/components/text.jsx';
+import { useAccount } from '#src/hooks/use-account.js';
+import { useFormat } from '#src/hooks/use-format.js';
+import { useNow } from '#src/hooks/use-now.js';
+import { joined } from '#src/review/use-subject-words.js';
+
+// What an entity's outcome says first, and the fields that it thereby covers.
+const SUMMARIES = {
+  medAdmins: { Summary: DoseSummary, covers: ['status', 'voided', 'doseGiven', 'unit', 'route', 'givenAt'] },
+  medOrders: { Summary: OrderSummary, covers: ['versions'] },
+  clients: { Summary: AllergySummary, covers: ['allergies'] },
+};
+
+// The record as one decision on a waiting change would leave it.
+export function RecordOutcome({ item, record, decision }) {
+  const { t } = useTranslation();
+  const { timezone } = useAccount().agency;
+  const now = useNow();
+  const isNew = Boolean(item.changes.id);
+  // A new record that waits has no revision until the server stores it.
+  const current = isNew && !record.rev ? null : record;
+  const outcome = outcomeOf(item, decision, current, { now, timezone });
+  const { Summary, covers = [] } = SUMMARIES[item.entity] ?? {};
+
+  if (!outcome) return <Text variant="strong">{t('review:outcome.notAdded')}</Text>;
+  if (outcome.deleted) return <Text variant="strong">{t('review:outcome.removed')}</Text>;
+  if (isNew)
+    return Summary ? <Summary now={now} record={outcome} /> : <Text variant="strong">{t('review:outcome.added')}</Text>;
+
+  return (
+    <>
+      {Summary ? <Summary now={now} record={outcome} /> : null}
+      <ChangeLines changes={valuesOf(outcome, Object.keys(omit(item.changes, covers)))} />
+    </>
+  );
+}
+
+function DoseSummary({ record: dose }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const amount = dose.status === 'given' && doseLabel(format, dose);
+
+  return (
+    <Text variant="strong">
+      {dose.voided
+        ? t('review:outcome.voided')
+        : joined([t(`fields:value.${dose.status}`), amount, format.dateTime(dose.givenAt)])}
+    </Text>
+  );
+}
+
+// The version in force, and each one that is still to begin.
+function OrderSummary({ record: order, now }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const spans = spansOf(order).filter(({ until }) => until > now);
+
+  if (spans.length === 0) return <Text variant="strong">{t('fields:draft')}</Text>;
+
+  return spans.map(({ version, from }) => {
+    const words = versionWords(t, format, version);
+
+    return (
+      <Text key={from} variant="strong">
+        {from > now ? t('review:outcome.from', { time: format.dateTime(from), order: words }) : words}
+      </Text>
+    );
+  });
+}
+
+function AllergySummary({ record: { allergies } }) {
+  const { t } = useTranslation();
+  const { labels, describe } = useFieldWords();
+
+  return (
+    <Text variant="strong">
+      {`${labels.allergies}: ${allergies ? describe('allergies', allergies) : t('roster:client.allergyState.unknown')}`}
+    </Text>
+  );
+}

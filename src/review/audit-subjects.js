@@ -1,0 +1,46 @@
+import chunk from 'lodash/chunk.js';
+import groupBy from 'lodash/groupBy.js';
+import map from 'lodash/map.js';
+import uniq from 'lodash/uniq.js';
+
+import { entities } from '#domain/entities.js';
+import { MOST_IN_VALUES } from '#domain/query.js';
+import { subjectOf, subjectOfItem } from '#domain/record-subject.js';
+
+const isDecision = (entry) => Boolean(entry.after?.about);
+
+/**
+ * Gives audit entries that lack a `subject`, as all of format 1's do, one from what the server still has: the Review item
+ * that a decision closed, with its `rejected` values, or else the record. `find` runs a query on the server.
+ */
+export async function withSubjects(entries, find) {
+  const bare = entries.filter(({ subject, entity }) => !subject && entities[entity]);
+  const decidedAt = map(bare.filter(isDecision), 'at');
+
+  async function findAll(collection, field, values) {
+    const queries = chunk(uniq(values), MOST_IN_VALUES).map((some) => ({ collection, where: [[field, 'in', some]] }));
+
+    return (await Promise.all(queries.map((query) => find(query)))).flat();
+  }
+
+  const [conflicts, alerts, ...records] = await Promise.all([
+    findAll('conflicts', 'updatedAt', decidedAt),
+    findAll('alerts', 'updatedAt', decidedAt),
+    ...Object.entries(groupBy(bare, 'entity')).map(([entity, own]) => findAll(entity, 'id', map(own, 'recordId'))),
+  ]);
+
+  function described(entry) {
+    const { action, entity, recordId, after, at } = entry;
+    const closes = (item) =>
+      item.recordId === recordId && item.resolution?.at === at && item.resolution.decision === action;
+    const item = [...conflicts, ...alerts].find(closes);
+    const record = records.flat().find(({ id }) => id === recordId);
+
+    if (item) return { subject: subjectOfItem(item), ...(action === 'keep' && { rejected: item.changes }) };
+
+    // What the entry itself wrote is truer to its day than the record is now.
+    return record && { subject: subjectOf(entity, { ...record, ...after }) };
+  }
+
+  return entries.map((entry) => (bare.includes(entry) ? { ...entry, ...described(entry) } : entry));
+}

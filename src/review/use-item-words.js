@@ -1,0 +1,62 @@
+import compact from 'lodash/compact.js';
+import uniq from 'lodash/uniq.js';
+import { useTranslation } from 'react-i18next';
+
+import { fullName } from '#domain/clients.js';
+import { subjectOfItem } from '#domain/record-subject.js';
+import { flagsOf, voidedIn } from '#domain/review.js';
+import { useFieldWords } from '#src/components/records/use-field-words.js';
+import { useFormat } from '#src/hooks/use-format.js';
+import { useRecordsById } from '#src/hooks/use-record.js';
+
+import { joined, useSubjectWords } from './use-subject-words.js';
+
+const listed = (words) => uniq(compact(words)).join(', ');
+
+// A missed dose and an import's news are about an order or a client, so whoever first entered those is not named.
+function authorsOf({ record, others = [], changes, authorName }) {
+  if (changes) return [authorName];
+
+  return record.day ? [...others, record].map((one) => one.authorName) : [];
+}
+
+/**
+ * Puts Review items about one event into words: their `flags`, the `client`, a `line` that says who, what and when, and
+ * `remarks` on what is asked for or has happened since.
+ */
+export function useItemWords() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const clients = useRecordsById('clients');
+  const subjectWords = useSubjectWords();
+  const { labels, readable } = useFieldWords();
+
+  function remarksOn(item) {
+    const { changes, raisedOn } = item;
+    const fields = changes && listed(readable(changes).map((field) => labels[field]));
+
+    return [
+      changes?.id ? t('review:item.newRecord') : fields && t('review:item.changes', { fields }),
+      raisedOn && t('review:item.changedSince'),
+      ...voidedIn(item).map((entry) => t('review:item.voided', { name: entry.authorName, reason: entry.voidReason })),
+    ];
+  }
+
+  return (items) => {
+    const [{ entity, clientId, record, createdAt }] = items;
+    const subjects = items.map((item) => subjectWords(item.entity, subjectOfItem(item)));
+    const client = clients.get(clientId) ?? (entity === 'clients' && record);
+    const kind = t(`fields:entity.${entity}`);
+
+    return {
+      flags: listed(items.flatMap(flagsOf).map((flag) => t(`flags:${flag}.title`))),
+      client: client ? fullName(client) : (record.clientName ?? kind),
+      line: joined([
+        listed(items.flatMap(authorsOf)),
+        listed(subjects.map(({ what }) => what)) || kind,
+        subjects[0].when ?? format.dateTime(createdAt),
+      ]),
+      remarks: uniq(compact(items.flatMap(remarksOn))).join('\n'),
+    };
+  };
+}
