@@ -1,7 +1,6 @@
 import { ThemeProvider } from '@rneui/themed';
 import { useEffect } from 'react';
 import { StatusBar } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { SessionGate } from './app/auth/session-gate.jsx';
 import { ErrorBoundary } from './errors/error-boundary.jsx';
@@ -12,6 +11,7 @@ import { sessionOf } from './session/session.js';
 import { theme } from './theme/theme.js';
 
 export function App({ services }) {
+  const { SafeArea } = services;
   const session = sessionOf(services);
 
   useEffect(() => {
@@ -23,7 +23,7 @@ export function App({ services }) {
 
   return (
     <ServicesContext value={services}>
-      <SafeAreaProvider>
+      <SafeArea>
         <ThemeProvider theme={theme}>
           <StatusBar barStyle="light-content" />
           <SessionContext value={session}>
@@ -32,7 +32,7 @@ export function App({ services }) {
             </ErrorBoundary>
           </SessionContext>
         </ThemeProvider>
-      </SafeAreaProvider>
+      </SafeArea>
     </ServicesContext>
   );
 }

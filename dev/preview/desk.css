@@ -73,6 +73,7 @@ button {
 }
 
 .frame {
+  position: relative;
   display: flex;
   flex-direction: column;
   overflow: hidden;
@@ -85,21 +86,14 @@ button {
     width: 390px;
     border: 0;
   }
-  &::after {
-    content: '';
-    width: 120px;
-    height: 4px;
-    margin: 7px auto;
-    border-radius: 2px;
-    background: #111718;
-  }
 }
 
 .status-bar {
+  position: absolute;
+  inset-inline: 0;
   display: flex;
   justify-content: space-between;
-  padding: 8px 28px 4px;
-  background: #0f3d44;
+  padding: 4px 28px;
   color: #fff;
   font-weight: 600;
 }

@@ -15,6 +15,7 @@ import { createLocation } from '../stand-ins/location.js';
 import { createNetwork } from '../stand-ins/network.js';
 import { PinMap } from '../stand-ins/pin-map.jsx';
 import { createReminders } from '../stand-ins/reminders.js';
+import { SafeArea } from '../stand-ins/safe-area.jsx';
 import { createSecrets } from '../stand-ins/secrets.js';
 import { createStorage } from '../stand-ins/storage.js';
 
@@ -38,6 +39,7 @@ export function createServices({ addresses, controls, phoneId }) {
     network: createNetwork(controls),
     PinMap,
     reminders: createReminders(controls),
+    SafeArea,
     secrets,
     storage: createStorage(phoneId),
   };

@@ -6,7 +6,7 @@ import { makeStyles } from '#src/theme/make-styles.js';
 import { Icon } from './icon.jsx';
 import { Text } from './text.jsx';
 
-export function Chip({ label, tone = 'neutral', icon, style }) {
+export function Chip({ label, tone = 'neutral', icon, lines, style }) {
   const styles = useStyles();
   const { color, tint } = useTheme().theme.tones[tone];
 
@@ -15,7 +15,7 @@ export function Chip({ label, tone = 'neutral', icon, style }) {
     <View style={[styles.holder, style]}>
       <View style={[styles.chip, { backgroundColor: tint }]}>
         {icon ? <Icon color={color} name={icon} size={16} /> : null}
-        <Text color={color} style={styles.label} variant="label">
+        <Text color={color} numberOfLines={lines} style={styles.label} variant="label">
           {label}
         </Text>
       </View>

@@ -1,6 +1,7 @@
 import once from 'lodash/once.js';
 import { Linking, PermissionsAndroid, Platform } from 'react-native';
 import Geolocation, { PositionError } from 'react-native-geolocation-service';
+import { requestLocationAccuracy } from 'react-native-permissions';
 
 const IS_IOS = Platform.OS === 'ios';
 const FINE = 'android.permission.ACCESS_FINE_LOCATION';
@@ -34,13 +35,20 @@ export const location = {
     if (IS_IOS) {
       const status = await Geolocation.requestAuthorization('whenInUse');
 
-      return status === 'restricted' ? 'denied' : status;
+      if (status !== 'granted') return status === 'restricted' ? 'denied' : status;
+
+      // With Precise Location off, iOS offers to allow it once, in the words that Info.plist has under this key.
+      // The request rejects when iOS will not show the offer.
+      const accuracy = await requestLocationAccuracy({ purposeKey: 'VerifyVisit' }).catch(() => 'reduced');
+
+      return accuracy === 'full' ? 'granted' : 'approximate';
     }
 
-    // An approximate position still allows a punch, which its accuracy then flags.
     const answers = await PermissionsAndroid.requestMultiple([FINE, COARSE]);
 
-    return Object.values(answers).includes('granted') ? 'granted' : 'denied';
+    if (answers[FINE] === 'granted') return 'granted';
+
+    return answers[COARSE] === 'granted' ? 'approximate' : 'denied';
   },
 
   watch(onFix, onError) {
@@ -68,8 +76,8 @@ export const location = {
   },
 
   async openSettings() {
-    // With permission already given, what is left to change on Android is the phone's own location switch.
-    const permitted = !IS_IOS && (await PermissionsAndroid.check(COARSE));
+    // With precise location already allowed, what is left to change on Android is the phone's own location switch.
+    const permitted = !IS_IOS && (await PermissionsAndroid.check(FINE));
 
     await (permitted ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS') : Linking.openSettings());
   },

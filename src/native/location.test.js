@@ -11,6 +11,7 @@ const permissions = fakeNativeModule('PermissionsAndroid', {
   checkPermission: jest.fn(),
   requestMultiplePermissions: jest.fn(),
 });
+const accuracy = fakeNativeModule('RNPermissions', { requestLocationAccuracy: jest.fn(async () => 'full') });
 const { location } = require('./location.js');
 
 const report = (timestamp, accuracy, extra) =>
@@ -32,6 +33,13 @@ if (IS_IOS) {
     expect(native.requestAuthorization).toHaveBeenCalledWith('whenInUse');
   });
 
+  test('Precise Location that stays off is approximate', async () => {
+    native.requestAuthorization.mockResolvedValue('granted');
+    accuracy.requestLocationAccuracy.mockResolvedValueOnce('reduced');
+    expect(await location.requestPermission()).toBe('approximate');
+    expect(accuracy.requestLocationAccuracy).toHaveBeenCalledWith('VerifyVisit');
+  });
+
   test('a remembered fix and an invalid one are not reported', () => {
     const onFix = jest.fn();
     const stop = location.watch(onFix, jest.fn());
@@ -44,7 +52,7 @@ if (IS_IOS) {
 } else {
   test.each([
     ['granted', 'granted', 'granted'],
-    ['denied', 'granted', 'granted'],
+    ['denied', 'granted', 'approximate'],
     ['denied', 'denied', 'denied'],
     ['never_ask_again', 'never_ask_again', 'denied'],
   ])('precise %s and approximate %s is %s', async (precise, approximate, result) => {

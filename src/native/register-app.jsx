@@ -3,6 +3,7 @@ import 'intl-pluralrules';
 import 'react-native-gesture-handler';
 
 import { AppRegistry } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '#src/app.jsx';
 import { startBackgroundSending } from '#src/background/background-sending.js';
@@ -45,6 +46,7 @@ export function registerApp({ firebase, sentryDsn }) {
     network,
     PinMap,
     reminders: startReminders(),
+    SafeArea: SafeAreaProvider,
     secrets,
     storage,
   };

@@ -33,6 +33,7 @@ Object.entries({
   },
   RNLocalize: { getLocales: () => [{ languageTag: 'en-US' }] },
   RNMapsAirModule: {},
+  RNPermissions: {},
   RNShare: {},
   Uptime: { now: () => 0 },
 }).forEach(([name, methods]) => fakeNativeModule(name, methods));

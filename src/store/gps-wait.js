@@ -1,12 +1,18 @@
 import { chooseFix, GPS_WAIT, isWeakFix } from '#domain/gps-fix.js';
 
+// With Precise Location off, the system gives its rough position at once or not for minutes, so a long wait is no use.
+const APPROXIMATE_WAIT = 3000;
+
+export const allowsFix = (permission) => permission === 'granted' || permission === 'approximate';
+
 // Listens until a good fix comes or the wait is over. `ended` gives { fix, failure }, where a weak fix is still a fix.
-export function waitForFix({ clock, lifecycle, location }, { tappedAt, onBetter }) {
+export function waitForFix({ clock, lifecycle, location }, { permission, tappedAt, onBetter }) {
+  const [wait, noFixCause] = permission === 'approximate' ? [APPROXIMATE_WAIT, 'approximate'] : [GPS_WAIT, 'noFix'];
   const heard = [];
   let fix = null;
   let finish;
   const finished = new Promise((resolve) => {
-    finish = (failure = 'noFix') => resolve({ fix, failure: fix ? null : failure });
+    finish = (failure = noFixCause) => resolve({ fix, failure: fix ? null : failure });
   });
 
   function hear(reading) {
@@ -22,7 +28,7 @@ export function waitForFix({ clock, lifecycle, location }, { tappedAt, onBetter 
 
   const stops = [
     location.watch(hear, (cause) => cause !== 'unavailable' && finish(cause)),
-    clock.after(GPS_WAIT, () => finish()),
+    clock.after(wait, () => finish()),
     // The system may suspend the app at any moment from here on, so a weak fix in hand is taken.
     lifecycle.subscribe((state) => state === 'background' && fix && finish()),
   ];

@@ -4,7 +4,7 @@ import { LATEST_FIX } from '#domain/gps-fix.js';
 import { hasPunchOutside, punchFields } from '#domain/punches.js';
 
 import { dropDraft, keepDraft, selectDraft } from './drafts.js';
-import { waitForFix } from './gps-wait.js';
+import { allowsFix, waitForFix } from './gps-wait.js';
 import { selectAccount } from './local.js';
 import { readRecords } from './queries.js';
 import { createRecord, editRecord } from './saves.js';
@@ -80,11 +80,11 @@ const locate = (punch) => async (dispatch, getState, local) => {
 
   const permission = await services.location.requestPermission();
 
-  if (permission !== 'granted' || attempt.cancelled) return { failure: permission };
+  if (!allowsFix(permission) || attempt.cancelled) return { failure: permission };
 
   const onBetter = (fix) => attempt.cancelled || dispatch(keepDraft(DRAFT, { ...punch, fix }));
 
-  attempt.wait = waitForFix(services, { tappedAt: punch.at, onBetter });
+  attempt.wait = waitForFix(services, { permission, tappedAt: punch.at, onBetter });
 
   return attempt.wait.ended;
 };

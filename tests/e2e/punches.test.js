@@ -30,6 +30,21 @@ test('a weak fix far away is used after the wait, flagged, and timed at the tap'
   await phone.check('visit-flagged');
 });
 
+test('with Precise Location off, the cause is named and Settings is offered', async () => {
+  const { agency, maria } = await homeCare();
+  const phone = await phoneOf(maria, { permission: 'approximate' });
+
+  await phone.tap('Clock in');
+  await phone.sees('Precise Location is off');
+  await phone.check('home-approximate');
+  await phone.tap('Open Settings');
+  expect((await phone.controls()).notice).toBe('Opened the location settings');
+  expect(await agency.all('visits')).toEqual([]);
+  await phone.set({ permission: 'granted' });
+  await phone.tap('Clock in');
+  await expectStored(agency, 'visits').toMatchObject([{ status: 'open', outsideRadius: false }]);
+});
+
 test('without the permission, no fix means no punch, and the visit can be requested instead', async () => {
   const { agency, maria } = await homeCare();
   const phone = await phoneOf(maria, { noFix: true, now: agency.time('09:00', -1) });

@@ -1,5 +1,6 @@
 import { Buffer } from 'node:buffer';
 import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { createCipher } from '#src/storage/create-cipher.js';
 import { createDisk } from '#tests/sync/rig/disk.js';
@@ -54,5 +55,6 @@ export function phoneServices(generated, user) {
       schedule: nothing,
       cancel: nothing,
     },
+    SafeArea: SafeAreaProvider,
   };
 }

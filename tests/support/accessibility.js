@@ -41,4 +41,33 @@ const smallTargets = (page) =>
       TARGET_PX,
     );
 
-export const accessibilityViolations = async (page) => [...(await wcagViolations(page)), ...(await smallTargets(page))];
+// A control in a list may pass under a system bar, as long as scrolling can bring it out.
+const underSystemBars = (page) =>
+  page
+    .locator(TARGETS)
+    .filter({ visible: true })
+    .evaluateAll((targets) => {
+      const [top, bottom] = [...document.querySelectorAll('.system-bar')].map((bar) => bar.getBoundingClientRect());
+      const scrollerOf = (view) =>
+        view && (/auto|scroll/.test(getComputedStyle(view).overflowY) ? view : scrollerOf(view.parentElement));
+
+      function isCovered(target) {
+        const { scrollTop = 0, scrollHeight = 0, clientHeight = 0 } = scrollerOf(target.parentElement) ?? {};
+        const box = target.getBoundingClientRect();
+
+        return (
+          box.top + scrollTop < top.bottom - 1 ||
+          box.bottom - (scrollHeight - clientHeight - scrollTop) > bottom.top + 1
+        );
+      }
+
+      return targets
+        .filter((target) => !target.closest('[aria-hidden=true], [inert]') && isCovered(target))
+        .map((target) => `"${target.ariaLabel ?? target.textContent}" lies under a system bar`);
+    });
+
+export const accessibilityViolations = async (page) => [
+  ...(await wcagViolations(page)),
+  ...(await smallTargets(page)),
+  ...(await underSystemBars(page)),
+];

@@ -8,7 +8,12 @@ const PLACES = Object.fromEntries([
   ['Across town', { lat: 39.8954, lng: -82.8853 }],
 ]);
 const ACCURACIES = Object.fromEntries([5, 12, 50, 100, 150, 1000].map((metres) => [`${metres} m`, metres]));
-const PERMISSIONS = { Allowed: 'granted', Denied: 'denied', 'Location is off': 'disabled' };
+const PERMISSIONS = {
+  Allowed: 'granted',
+  'Precise Location is off': 'approximate',
+  Denied: 'denied',
+  'Location is off': 'disabled',
+};
 const COORDINATES = String.raw`\s*-?\d+(\.\d+)?\s*,\s*-?\d+(\.\d+)?\s*`;
 
 export function LocationSection() {

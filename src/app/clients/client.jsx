@@ -14,6 +14,7 @@ export function ClientScreen({ navigation, route }) {
   const { isSupervisor } = useAccount();
   const { clientId } = route.params;
   const result = useRecord('clients', { id: clientId });
+  const openDetails = () => navigation.navigate(routes.clientDetails, { clientId });
 
   if (!result.record) return <MissingRecord result={result} title={t('fields:entity.clients')} />;
 
@@ -23,7 +24,7 @@ export function ClientScreen({ navigation, route }) {
         {
           icon: 'information-outline',
           label: t('profile:details'),
-          onPress: () => navigation.navigate(routes.clientDetails, { clientId }),
+          onPress: openDetails,
         },
         isSupervisor && {
           icon: 'pencil-outline',
@@ -31,7 +32,7 @@ export function ClientScreen({ navigation, route }) {
           onPress: () => navigation.navigate(routes.clientEditor, { id: clientId }),
         },
       ]}
-      headerContent={<ClientFacts client={result.record} />}
+      headerContent={<ClientFacts client={result.record} onSeeAll={openDetails} />}
       scroll={false}
       title={fullName(result.record)}
     >

@@ -9,26 +9,28 @@ import { Screen } from '../layout/screen.jsx';
 import { Mark } from '../mark.jsx';
 import { Text } from '../text.jsx';
 
-/** The frame of the screens before the tabs. No navigator changes them, so each announces its own title. */
-export function GateScreen({ icon, markSize = 112, title, message, footer, children }) {
+/**
+ * The frame of the screens before the tabs. No navigator changes them, so each announces its own title.
+ * A `tight` one has little room, so it drops the mark and keeps its words small.
+ */
+export function GateScreen({ icon, markSize = 112, tight, title, message, footer, children }) {
   const styles = useStyles();
 
   useAnnouncement(title);
 
   return (
-    <Screen evening contentStyle={styles.content} footer={footer}>
-      <Column align="center">
+    <Screen evening contentStyle={[styles.content, tight && styles.tight]} footer={footer}>
+      <Column align="center" gap={tight ? 'xs' : 'sm'}>
         {icon ? (
           <View style={styles.disc}>
             <Icon color="lamp" name={icon} size={52} />
           </View>
-        ) : (
-          <Mark size={markSize} />
-        )}
-        <Text center color="onEvening" level={1} variant="title">
+        ) : null}
+        {icon || tight ? null : <Mark size={markSize} />}
+        <Text center color="onEvening" level={1} variant={tight ? 'heading' : 'title'}>
           {title}
         </Text>
-        <Text center color="onEveningMuted">
+        <Text center color="onEveningMuted" variant={tight ? 'detail' : 'body'}>
           {message}
         </Text>
       </Column>
@@ -39,6 +41,7 @@ export function GateScreen({ icon, markSize = 112, title, message, footer, child
 
 const useStyles = makeStyles(({ colors, radius, spacing }) => ({
   content: { alignSelf: 'center', justifyContent: 'center', maxWidth: 480, width: '100%' },
+  tight: { paddingBottom: 0, paddingTop: spacing.xs },
   disc: {
     backgroundColor: colors.eveningRaised,
     borderRadius: radius.round,

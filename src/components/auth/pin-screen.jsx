@@ -1,7 +1,8 @@
 import range from 'lodash/range.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAction } from '#src/hooks/use-action.js';
 import { useAnnouncement } from '#src/hooks/use-announcement.js';
@@ -15,10 +16,18 @@ import { Text } from '../text.jsx';
 import { GateScreen } from './gate-screen.jsx';
 import { Keypad } from './keypad.jsx';
 
-/** Calls `onEnter` at the sixth digit. The error and the link keep their room, so the keys never move under a thumb. */
+const ROOM_FOR_THE_MARK = 600;
+const ERROR_SCALE = 1.4;
+
+/**
+ * Calls `onEnter` at the sixth digit. The dots and the error are fixed above the keys, so that they never scroll out of
+ * sight, and the link keeps its room below them, so that the keys never move under a thumb.
+ */
 export function PinScreen({ title, message, error, disabled, extraKey, link, onEnter }) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { height, fontScale } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
   const [digits, setDigits] = useState('');
   const [failure, setFailure] = useState(null);
   const enter = useAction((pin) => onEnter(pin).finally(() => setDigits('')), { onFailure: setFailure });
@@ -38,6 +47,28 @@ export function PinScreen({ title, message, error, disabled, extraKey, link, onE
     <GateScreen
       footer={
         <>
+          <Column align="center" gap="sm">
+            <Row
+              accessible
+              aria-label={t('auth:pin.progress', { typed: digits.length, length: PIN_LENGTH })}
+              gap="lg"
+              role="img"
+            >
+              {range(PIN_LENGTH).map((index) => (
+                <View key={index} style={[styles.dot, index < digits.length && styles.filled]} />
+              ))}
+            </Row>
+            <Text
+              center
+              color="lamp"
+              maxFontSizeMultiplier={ERROR_SCALE}
+              role="alert"
+              style={styles.problem}
+              variant="label"
+            >
+              {problem}
+            </Text>
+          </Column>
           <Keypad
             disabled={disabled || enter.busy}
             extraKey={extraKey}
@@ -49,24 +80,9 @@ export function PinScreen({ title, message, error, disabled, extraKey, link, onE
       }
       markSize={72}
       message={message}
+      tight={(height - top - bottom) / fontScale < ROOM_FOR_THE_MARK}
       title={title}
-    >
-      <Column align="center" gap="md">
-        <Row
-          accessible
-          aria-label={t('auth:pin.progress', { typed: digits.length, length: PIN_LENGTH })}
-          gap="lg"
-          role="img"
-        >
-          {range(PIN_LENGTH).map((index) => (
-            <View key={index} style={[styles.dot, index < digits.length && styles.filled]} />
-          ))}
-        </Row>
-        <Text center color="lamp" role="alert" style={styles.problem} variant="label">
-          {problem}
-        </Text>
-      </Column>
-    </GateScreen>
+    />
   );
 }
 

@@ -15,7 +15,7 @@ import { Allergies } from './allergies.jsx';
 const line = (parts, between = ' · ') => parts.filter(Boolean).join(between);
 
 // The profile's header never scrolls away, so each line is cut short and the details screen has the whole of it.
-export function ClientFacts({ client }) {
+export function ClientFacts({ client, onSeeAll }) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
@@ -42,7 +42,7 @@ export function ClientFacts({ client }) {
         ))}
       </View>
       <Row wrap gap="xs">
-        <Allergies client={client} />
+        <Allergies client={client} onSeeAll={onSeeAll} />
         {daysLeft === null ? null : (
           <Chip
             icon="calendar-alert"

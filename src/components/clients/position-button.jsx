@@ -6,7 +6,7 @@ import { Button } from '#src/components/button.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { useAction } from '#src/hooks/use-action.js';
 import { useServices } from '#src/hooks/use-services.js';
-import { waitForFix } from '#src/store/gps-wait.js';
+import { allowsFix, waitForFix } from '#src/store/gps-wait.js';
 
 export function PositionButton({ onFix }) {
   const { t } = useTranslation();
@@ -17,9 +17,12 @@ export function PositionButton({ onFix }) {
 
   const { run, busy } = useAction(async () => {
     setOutcome(null);
-    if ((await services.location.requestPermission()) !== 'granted') return setOutcome({ fix: null });
 
-    wait.current = waitForFix(services, { tappedAt: services.clock.now(), onBetter: onFix });
+    const permission = await services.location.requestPermission();
+
+    if (!allowsFix(permission)) return setOutcome({ fix: null });
+
+    wait.current = waitForFix(services, { permission, tappedAt: services.clock.now(), onBetter: onFix });
     setOutcome(await wait.current.ended);
   });
 
@@ -41,7 +44,14 @@ export function PositionButton({ onFix }) {
           tone={isWeakFix(fix) ? 'warning' : 'success'}
         />
       ) : null}
-      {outcome && !fix ? <Notice announce message={t('roster:location.noPosition')} tone="danger" /> : null}
+      {outcome && !fix ? (
+        <Notice
+          announce
+          message={t('roster:location.noPosition')}
+          title={outcome.failure === 'approximate' ? t('clock:failureTitle.approximate') : null}
+          tone="danger"
+        />
+      ) : null}
     </>
   );
 }

@@ -18,6 +18,8 @@ import { abandonPunch, saveFailedPunch, selectPunch } from '#src/store/punches.j
 import { useEndWithoutPunch } from './use-end-without-punch.js';
 import { usePunch } from './use-punch.js';
 
+const MENDED_IN_SETTINGS = ['approximate', 'denied', 'disabled'];
+
 /** Says why the last punch was not saved, and the ways on. `visit` is the open one, if any. */
 export function PunchFailure({ visit }) {
   const punch = useSelector(selectPunch);
@@ -61,7 +63,7 @@ function Failure({ punch, visit }) {
       tone="danger"
     >
       <Row wrap>
-        {failure === 'denied' || failure === 'disabled' ? (
+        {MENDED_IN_SETTINGS.includes(failure) ? (
           <Button compact title={t('clock:openSettings')} onPress={openSettings} />
         ) : null}
         <Button compact style={FITS} variant="outline" {...wayOn()} />
