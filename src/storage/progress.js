@@ -7,6 +7,7 @@ const AT_FIRST = {
   'progress/cursors': { cursors: {}, serverTime: null, firstSyncAt: null, lastSyncAt: null },
   'progress/coverage': { scope: null, coverage: {}, resume: {}, thinnedOn: null },
   'progress/decisions': { seenDecisionIds: [] },
+  'progress/handovers': { handovers: {} },
 };
 
 export async function readProgress(shelf) {

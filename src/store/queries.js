@@ -52,6 +52,10 @@ export function querySelectors(entity, query) {
   });
   const items = stableList([(state) => state.local.outbox.items], (all) => itemsFor(entity, query, all));
   const marks = (state) => (items(state).length > 0 ? state.local.outbox.marks : NO_MARKS);
+  const covered = derived(
+    [(state) => state.local.progress.scope, (state) => state.local.progress.coverage, selectUserId],
+    (scope, coverage, userId) => Boolean(scope) && gapsOf({ scope, coverage }, userId, entity, query).length === 0,
+  );
 
   return {
     names,
@@ -60,10 +64,7 @@ export function querySelectors(entity, query) {
       [buckets, items, marks],
       (loaded, ...unsent) => loaded && sharedRecords(entity, query, loaded, ...unsent),
     ),
-    complete: derived(
-      [(state) => state.local.progress.scope, (state) => state.local.progress.coverage, selectUserId],
-      (scope, coverage, userId) => Boolean(scope) && gapsOf({ scope, coverage }, userId, entity, query).length === 0,
-    ),
+    complete: (state) => !state.sync.behind[entity] && covered(state),
   };
 }
 

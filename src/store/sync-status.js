@@ -11,6 +11,8 @@ export const syncSlice = createSlice({
     live: false,
     liveUntil: null,
     downloaded: null,
+    // True by entity while the phone has missed too many of its changes to call any period whole.
+    behind: {},
     push: IDLE,
     pull: IDLE,
     download: IDLE,

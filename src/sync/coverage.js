@@ -3,7 +3,7 @@ import mapValues from 'lodash/mapValues.js';
 import { addDays, FIRST_DAY, LAST_DAY } from '#domain/days.js';
 import { entities } from '#domain/entities.js';
 
-import { isAgencyWide } from './streams.js';
+import { isAgencyWide, isByClient } from './streams.js';
 
 /*
  * Coverage says which days are whole on the phone: { [kind]: { [holder]: [[from, to], …] } }. A kind is an entity, or its
@@ -25,8 +25,8 @@ const without = (ranges, covered = []) =>
   );
 
 function holdersOf(entity, query, scope, userId) {
-  const { readers, ownField, current } = entities[entity];
-  const byClient = readers === 'client';
+  const { ownField, current } = entities[entity];
+  const byClient = isByClient(entity, scope);
 
   if (ownField && query.userId && (scope.supervisor || query.userId === userId)) return [`@${query.userId}`];
   if (byClient && query.clientId) return [query.clientId];

@@ -1,7 +1,10 @@
+import pickBy from 'lodash/pickBy.js';
+
 import { MINUTE } from '#domain/days.js';
 
 import { backfill } from './backfill.js';
 import { createListeners } from './listen.js';
+import { outOfTouch } from './long-absence.js';
 import { pull } from './pull.js';
 import { push } from './push.js';
 import { backoffAfter, createLane } from './retry.js';
@@ -50,7 +53,9 @@ export function createEngine(services, local, { onStatus, onSignInNeeded, onDeac
       onBroken: () => pullAfter((breaks += 1) === 1 ? 1 : backoffAfter(breaks - 1)),
     },
   );
-  const context = { ...local, server, listeners, clock };
+  const downloadSoon = () => canReach() && downloading.run();
+  const context = { ...local, server, listeners, clock, onStatus, downloadSoon };
+  const noteAbsence = () => onStatus({ behind: pickBy(outOfTouch(local.records.progress(), clock.now())) });
 
   const lane = (name, work) =>
     createLane(work, {
@@ -117,6 +122,7 @@ export function createEngine(services, local, { onStatus, onSignInNeeded, onDeac
     if (state === 'inactive' || inFront === (state === 'active')) return;
 
     inFront = state === 'active';
+    noteAbsence();
     (inFront ? round : rest)();
   }
 
@@ -127,7 +133,7 @@ export function createEngine(services, local, { onStatus, onSignInNeeded, onDeac
     pushNow: async () => isRunning() && outbox.sendable().length > 0 && pushing.run(),
     // The screen says saved before the sending starts.
     sendSoon: () => clock.after(0, () => canReach() && pushing.run()),
-    downloadSoon: () => canReach() && downloading.run(),
+    downloadSoon,
 
     // Says that a screen is showing this query, until the function that it returns is called.
     ask(entity, query) {
@@ -157,6 +163,7 @@ export function createEngine(services, local, { onStatus, onSignInNeeded, onDeac
       if (isRunning()) return;
 
       inFront = !inBackground;
+      noteAbsence();
       server.setOpen(true);
       subscriptions = [network.subscribe(onNetwork), lifecycle.subscribe(onLifecycle)];
       if (online && inFront) round();

@@ -1,5 +1,8 @@
 import chunk from 'lodash/chunk.js';
 
+import { DAY } from '#domain/days.js';
+
+import { entitiesBehind, LONG_ABSENCE, outOfTouch, skipLongAbsence } from './long-absence.js';
 import { findPages } from './pages.js';
 import { adoptScope } from './scope.js';
 import { changesQuery, movedCursors, streamsOf } from './streams.js';
@@ -39,11 +42,10 @@ async function learnServerTime({ server, records }) {
   await records.merge({}, () => ({ serverTime }));
 }
 
-// Reads the user's document, which says what she may have, and then everything that changed within that.
-export async function pull(context) {
-  const { server, records, account, clock, userId } = context;
+async function pullChanges(context) {
+  const { server, records, account, clock, userId, onStatus } = context;
   // Taken before any read, so that it is a time by which the server already had all that this pull will find.
-  const { serverTime } = records.progress();
+  const { serverTime, lastSyncAt } = records.progress();
   const startedAt = clock.now();
 
   await server.ready();
@@ -53,17 +55,38 @@ export async function pull(context) {
   if (!user) throw Object.assign(new Error('Sync: the account is gone'), { code: 'signed-out' });
 
   await account.update({ user });
-  if (!serverTime) await learnServerTime(context);
+  // The push before this pull usually brings the server's time, but it may have failed.
+  if (!serverTime || startedAt - Math.max(serverTime, lastSyncAt) > LONG_ABSENCE) await learnServerTime(context);
   await adoptScope(context, user);
   if (!user.active) return;
 
   // The rules also read the role in her token, which a promotion leaves behind.
   await server.ready(user.role);
 
+  // A day of missed changes would show recorded doses as overdue, so screens call these not downloaded until they are read.
+  const behind = entitiesBehind(records.progress(), userId, DAY);
+
+  if (behind.length > 0) {
+    onStatus({ behind: Object.fromEntries(behind.map((entity) => [entity, true])) });
+    await skipLongAbsence(context);
+    context.downloadSoon();
+  }
+
   const { scope } = records.progress();
   const streams = streamsOf(scope, userId);
   const readAgency = async () => account.update({ agency: await server.get([]) });
-  const tasks = [readAgency, ...streams.map((stream) => () => catchUp(context, scope, stream))];
+  const unread = new Set(streams);
+
+  async function read(stream) {
+    const { entity } = stream;
+
+    await catchUp(context, scope, stream);
+    unread.delete(stream);
+    if (behind.includes(entity) && ![...unread].some((other) => other.entity === entity))
+      onStatus({ behind: { [entity]: false } });
+  }
+
+  const tasks = [readAgency, ...streams.map((stream) => () => read(stream))];
 
   for (const some of chunk(tasks, MOST_AT_ONCE)) await settleAll(some.map((task) => task()));
 
@@ -77,4 +100,14 @@ export async function pull(context) {
     firstSyncAt: progress.firstSyncAt ?? progress.serverTime,
     lastSyncAt: startedAt,
   }));
+}
+
+// Reads the user's document, which says what she may have, and then everything that changed within that.
+export async function pull(context) {
+  try {
+    await pullChanges(context);
+  } finally {
+    // If the signal has gone again, the phone goes on with what it has, as it does offline.
+    context.onStatus({ behind: outOfTouch(context.records.progress(), context.clock.now()) });
+  }
 }

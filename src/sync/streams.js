@@ -13,6 +13,13 @@ export function isAgencyWide(entity, scope) {
   return readers === 'members' || (scope.supervisor && agencyDays !== null);
 }
 
+// Whether this phone may ask for one client's records of an entity.
+export function isByClient(entity, scope) {
+  const { readers, ofClient } = entities[entity];
+
+  return readers === 'client' || Boolean(scope.supervisor && ofClient);
+}
+
 export function ownFilter(entity, userId) {
   const { ownField } = entities[entity];
 

@@ -4,14 +4,15 @@ import { entities } from '#domain/entities.js';
 import { bucketsFor } from '#src/storage/bucket-names.js';
 
 import { narrowedTo } from './coverage.js';
+import { isByClient } from './streams.js';
 
 // How long a day stays after a new phone would no longer download it.
 const DAYS_OF_GRACE = 5;
 
 const THINNED = Object.keys(entities).filter((entity) => {
-  const { agencyDays, period, readers } = entities[entity];
+  const { agencyDays, period } = entities[entity];
 
-  return period && agencyDays > 0 && readers === 'client';
+  return period && agencyDays > 0 && isByClient(entity, { supervisor: true });
 });
 
 /*

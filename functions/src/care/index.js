@@ -16,6 +16,7 @@ import { waiverNoteRules } from './waiver-notes.js';
  * stamp(record, gathered, request)   fields that the server keeps on the record
  * flags(record, gathered, unit)      the care rules that it breaks, which put it before a supervisor
  * after(unit, record, { before, gathered, annotate })   effects on other records; `gathered` was read before the write
+ * onWrite(unit, record, earlier)     keeps a copy of the record in step, also when a write is no new revision
  * isRoutine(before, after)           an author's edit that needs no audit entry
  * waitingFlags(changes)              why it is urgent that these changes are waiting for a supervisor
  * onConflict(current, changes, arrival)   fields to note on the server's copy when an edit loses
