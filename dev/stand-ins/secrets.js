@@ -42,6 +42,7 @@ export function createSecrets(phoneId) {
   }
 
   return {
+    names: () => inTurn(() => transact((store) => store.getAllKeys())),
     get: (name) => inTurn(() => read(name)),
     set: (name, text) => inTurn(() => write(name, text)),
     remove: (name) => inTurn(() => transact((store) => store.delete(name))),

@@ -74,7 +74,7 @@ export function connectAuth(app, emulators, secrets) {
       try {
         await signInWithCustomToken(auth, token);
       } catch (error) {
-        throw backendError(error);
+        throw REFUSALS.includes(error.code) ? signedOut() : backendError(error);
       } finally {
         unsubscribe();
       }

@@ -1,8 +1,13 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { clientIdsAt } from '#domain/round.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useRecords } from '#src/hooks/use-records.js';
+import { keepPreference, selectPreference } from '#src/store/preferences.js';
+
+// The id of the visit during which she chose "All my clients".
+const WIDENED_FOR = 'roundWidenedFor';
 
 /** Whose doses the round and the reminders cover. Each new visit starts with everyone at its address. */
 export function useRoundScope() {
@@ -10,7 +15,8 @@ export function useRoundScope() {
   const visits = useRecords('visits', { userId: user.id, current: true });
   const [visit] = visits.records;
   const locations = useRecords('locations', visit ? {} : null);
-  const [widenedFor, setWidenedFor] = useState(null);
+  const dispatch = useDispatch();
+  const widenedFor = useSelector((state) => selectPreference(state, WIDENED_FOR));
   const { id, clientId, locationId } = visit ?? {};
   const loading = visits.loading || locations.loading;
 
@@ -23,8 +29,8 @@ export function useRoundScope() {
       loading,
       clockedIn: Boolean(id),
       everyone,
-      setEveryone: (wanted) => setWidenedFor(wanted ? id : null),
+      setEveryone: (wanted) => dispatch(keepPreference(WIDENED_FOR, wanted && id ? id : null)),
       inScope: (record) => everyone || here.has(record.clientId),
     };
-  }, [loading, id, clientId, locationId, locations.records, widenedFor]);
+  }, [loading, id, clientId, locationId, locations.records, widenedFor, dispatch]);
 }

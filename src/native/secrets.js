@@ -1,5 +1,6 @@
 import {
   ACCESSIBLE,
+  getAllGenericPasswordServices,
   getGenericPassword,
   resetGenericPassword,
   setGenericPassword,
@@ -14,6 +15,8 @@ const PROTECTION = {
 };
 
 export const secrets = {
+  names: () => getAllGenericPasswordServices(),
+
   async get(name) {
     const entry = await getGenericPassword({ service: name });
 

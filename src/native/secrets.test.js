@@ -3,6 +3,7 @@ import { fakeNativeModule, nativeError } from '#tests/native/native-modules.js';
 const entries = new Map();
 
 const native = fakeNativeModule('RNKeychainManager', {
+  getAllGenericPasswordServices: async () => [...entries.keys()],
   getGenericPasswordForOptions: jest.fn(async ({ service }) => entries.get(service) ?? false),
   resetGenericPasswordForOptions: async ({ service }) => entries.delete(service),
   setGenericPasswordForOptions: jest.fn(async ({ service, storage }, username, password) => {
@@ -20,6 +21,7 @@ test('keeps each secret under its own name, on this phone only', async () => {
   await secrets.remove('token');
 
   expect([await secrets.get('key'), await secrets.get('token')]).toEqual(['one', null]);
+  expect(await secrets.names()).toEqual(['key']);
   expect(native.setGenericPasswordForOptions.mock.lastCall[0]).toMatchObject({
     accessible: 'AccessibleAfterFirstUnlockThisDeviceOnly',
     storage: 'KeystoreAESGCM_NoAuth',

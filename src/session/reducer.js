@@ -9,12 +9,14 @@ const initialState = {
   profile: null,
   // The profile's records: 'closed', 'open', 'key-unreadable', 'key-missing' or 'format-newer'.
   vault: 'closed',
+  // Whether someone else's unsent work is on this phone.
+  sealedWork: false,
   unlocked: false,
   lockedByHand: false,
   signInChosen: false,
   choosingPin: false,
   offeringBiometrics: false,
-  // Why the last person's records left this phone: 'signed-out' or 'deactivated'.
+  // Why the last person's records left this phone: 'signed-out', 'deactivated' or 'deactivated-with-loss'.
   farewell: null,
 };
 
@@ -26,6 +28,12 @@ const slice = createSlice({
     startFailed: () => ({ ...initialState, startUp: 'failed' }),
     vaultChanged(state, { payload: vault }) {
       state.vault = vault;
+    },
+    sealedWorkChecked(state, { payload: found }) {
+      state.sealedWork = found;
+    },
+    activeChanged({ profile }, { payload: active }) {
+      if (profile) profile.deactivated = !active;
     },
     signInChosen(state, { payload: chosen }) {
       state.signInChosen = chosen;

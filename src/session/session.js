@@ -3,12 +3,14 @@ import memoize from 'lodash/memoize.js';
 import { cancelReminders } from '#src/medications/reminders.js';
 import { createQueue } from '#src/storage/in-turn.js';
 import { wipeVault } from '#src/storage/vault.js';
+import { retryRefused } from '#src/store/sync-status.js';
 import { openWorkspace } from '#src/store/workspace.js';
 
 import { withDeadline } from './deadline.js';
 import { watchIdle } from './idle-watch.js';
 import { createLock } from './lock.js';
 import { events } from './reducer.js';
+import { hasSealedWork } from './sealed-work.js';
 import { requestAccount, signInProblem } from './sign-in.js';
 import { createSessionState } from './state.js';
 
@@ -41,6 +43,8 @@ function createSession(services) {
     if (!userId || refused || workspace) return;
     state.apply(events.vaultChanged('closed'));
 
+    const checkingSealed = checkSealedWork(userId);
+
     try {
       const opened = await openWorkspace(
         services,
@@ -51,18 +55,34 @@ function createSession(services) {
         },
       );
 
+      await checkingSealed;
       workspace = opened;
       account = undefined;
       workspace.start({ inBackground: lifecycle.current() === 'background' });
       workspace.watchUnsent(
         (counts) => workspace === opened && unsentListeners.forEach((listener) => listener(counts)),
       );
+      workspace.watchActive((active) => workspace === opened && followAccount(active));
       state.apply(events.vaultChanged('open'));
     } catch (error) {
       if (error.code === 'signed-out') return requireSignIn(userId);
       crashReports.capture(error, 'session');
       state.apply(events.vaultChanged(LASTING_TROUBLES.includes(error.code) ? error.code : 'key-unreadable'));
     }
+  }
+
+  const checkSealedWork = (userId) =>
+    hasSealedWork(services, userId).then(
+      (found) => state.apply(events.sealedWorkChecked(found)),
+      (error) => crashReports.capture(error, 'session'),
+    );
+
+  function followAccount(active) {
+    const isNewlyDeactivated = !active && !state.profile().deactivated;
+
+    state.apply(events.activeChanged(active));
+    // The server holds a deactivated worker's work for review, so what it refused before gets one last try.
+    if (isNewlyDeactivated) workspace.store.dispatch(retryRefused());
   }
 
   function requireSignIn(userId) {
@@ -135,6 +155,7 @@ function createSession(services) {
     chooseSignIn: (chosen) => state.apply(events.signInChosen(chosen)),
     retry: open,
     signOut: () => leave('signed-out'),
+    endHandOver: () => leave('deactivated-with-loss'),
 
     // The screens and each background run call this. Whichever comes first opens the records, and the session stays locked.
     start() {
@@ -170,13 +191,14 @@ function createSession(services) {
       }
     },
 
-    // Tries to send everything, and gives what is still only on this phone.
+    // Tries to send everything, and gives whether the server answered.
     async sendAll() {
-      const sending = workspace;
+      const { store, syncNow } = workspace;
 
-      await withDeadline(clock, sending.syncNow()).catch(() => {});
-
-      return { unsent: sending.unsent(), drafts: sending.draftCount() };
+      return withDeadline(clock, syncNow()).then(
+        () => store.getState().sync.push.error === null,
+        () => false,
+      );
     },
 
     // For records whose key is gone. Without a fresh sign-in, nothing is left that says who she is.

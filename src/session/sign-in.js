@@ -1,6 +1,6 @@
 import { withDeadline } from './deadline.js';
 
-const SERVER_REASONS = ['agency-unreachable', 'awaiting-approval', 'too-many-calls'];
+const SERVER_REASONS = ['agency-unreachable', 'awaiting-approval', 'failed', 'too-many-calls'];
 
 // Gives `{ token, user, agency }`, or null when the person backs out. Her time on the agency's page is not limited.
 export async function requestAccount({ backend, browserSignIn, clock }, agencyCode) {
@@ -16,8 +16,10 @@ export async function requestAccount({ backend, browserSignIn, clock }, agencyCo
 
 export function signInProblem({ code, details }) {
   if (SERVER_REASONS.includes(details?.reason)) return details.reason;
+  if (code === 'timeout' || code === 'unreachable') return code;
 
-  return code === 'timeout' || code === 'unreachable' ? code : 'failed';
+  // The sign-in functions give a reason with every refusal, so a backend failure without one is no fault of hers.
+  return code === 'failed' ? 'outage' : 'failed';
 }
 
-export const isOutage = (problem) => ['agency-unreachable', 'timeout', 'unreachable'].includes(problem);
+export const isOutage = (problem) => ['agency-unreachable', 'outage', 'timeout', 'unreachable'].includes(problem);

@@ -69,6 +69,16 @@ function encrypted(store, { cipher, key, guarded }) {
   };
 }
 
+// The ids of everyone who has a vault's key on this phone.
+export async function vaultOwners({ secrets }) {
+  const prefix = keyName('');
+
+  return (await secrets.names()).flatMap((name) => (name.startsWith(prefix) ? [name.slice(prefix.length)] : []));
+}
+
+// Storage keys are in clear, so this needs no access to the vault.
+export const journalKeysOf = ({ storage }, userId) => openStores(storage, userId)[0].getAllKeys();
+
 // The key goes last, so that a wipe cut short never leaves data without it.
 export async function wipeVault({ storage, secrets }, userId) {
   const [journal, records] = openStores(storage, userId);

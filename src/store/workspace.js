@@ -1,5 +1,4 @@
 import { combineSlices, configureStore, SHOULD_AUTOBATCH } from '@reduxjs/toolkit';
-import countBy from 'lodash/countBy.js';
 
 import { openAccountStore } from '#src/storage/account-store.js';
 import { openDraftStore } from '#src/storage/draft-store.js';
@@ -11,7 +10,7 @@ import { isInScope } from '#src/sync/scope.js';
 
 import { draftsSlice } from './drafts.js';
 import { localChanged, localReducer } from './local.js';
-import { selectUnsent, syncSlice } from './sync-status.js';
+import { syncSlice } from './sync-status.js';
 
 const reducer = combineSlices({ local: localReducer }, syncSlice, draftsSlice);
 
@@ -64,29 +63,32 @@ export async function openWorkspace(services, { userId, agencyId, account: fresh
   // What was refused gets another try with the new sign-in's permissions.
   if (fresh) await outbox.clearMarks();
 
+  // Calls the listener with the selected value now, and again whenever it changes.
+  function watch(select, listener) {
+    let last = select(store.getState());
+
+    store.subscribe(() => {
+      if (select(store.getState()) !== last) listener((last = select(store.getState())));
+    });
+    listener(last);
+  }
+
   return {
     store,
     start: engine.start,
     stop: engine.stop,
     syncNow: engine.syncNow,
     pushNow: engine.pushNow,
-    draftCount: () => Object.keys(store.getState().drafts).length,
-    unsent: () =>
-      Object.entries(countBy(selectUnsent(store.getState()), 'entity')).map(([entity, count]) => ({ entity, count })),
 
-    // Gives the listener the UnsentCounts now, and again at each change of the outbox.
-    watchUnsent(listener) {
-      let seen;
+    /** @param {(counts: UnsentCounts) => void} listener */
+    watchUnsent: (listener) =>
+      watch(
+        ({ local }) => local.outbox,
+        () => listener({ waiting: outbox.sendable().length, refused: outbox.refused().length }),
+      ),
 
-      function report() {
-        if (store.getState().local.outbox === seen) return;
-        seen = store.getState().local.outbox;
-        listener({ waiting: outbox.sendable().length, refused: outbox.refused().length });
-      }
-
-      store.subscribe(report);
-      report();
-    },
+    // Whether the agency has the user as active, going by the last that the server said.
+    watchActive: (listener) => watch(({ local }) => local.account.user.active, listener),
 
     async wipe() {
       await engine.stop();

@@ -8,12 +8,14 @@ const MARKS = 'marks';
 
 const keyOf = (item) => PREFIX + item.seq;
 
+export const isItemKey = (key) => key.startsWith(PREFIX);
+
 /*
  * The journal of work that the server has not answered for. An item never changes once written. What happens to it
  * afterwards is its mark, { attempts, lastError, refused }, kept apart by opId.
  */
 export function openOutbox(journal, { [MARKS]: storedMarks, ...contents }, onChange) {
-  const keys = Object.keys(contents).filter((key) => key.startsWith(PREFIX));
+  const keys = Object.keys(contents).filter(isItemKey);
   const stored = keys.map((key) => contents[key]);
   const unreadable = stored.filter((item) => item === DAMAGED).length;
   const inTurn = createQueue();

@@ -58,7 +58,7 @@ test('on a shared phone, unsent work stays sealed until its author returns', asy
   await phone.set({ airplane: false });
   await phone.signIn(omar, { pin: '246802' });
   await phone.sees('Not clocked in');
-  await phone.sees('Nothing waiting to send');
+  await phone.sees('A colleague has unsent work on this phone');
   await phone.tap('Settings');
   await phone.tap('Sign out');
   await phone.sees('You are signed out');
@@ -101,6 +101,9 @@ test('sign-out first sends what it can', async () => {
   await phone.sees('The last sync did not finish');
   await phone.page.evaluate(() => window.endOutage());
   await phone.tap('Sign out');
+  await phone.sees('You are still clocked in');
+  await phone.check('sign-out-clocked-in');
+  await phone.tap('Sign out anyway');
   await phone.sees('You are signed out');
   expect(await agency.all('visits')).toMatchObject([{ userId: maria.id }]);
 });

@@ -135,6 +135,7 @@ test('a round at a group home takes two taps a dose, offline, and its reminders 
 
   await phone.tap('Settings');
   await phone.tap('Sign out');
+  await phone.tap('Sign out anyway');
   await remindedAt();
 });
 

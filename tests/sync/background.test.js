@@ -7,14 +7,15 @@ import { createWorld } from './rig/world.js';
 
 let world, phone, requests;
 
-const recordDose = (fields) => phone.create('medAdmins', { ...world.sample('medAdmins', 'eleanor'), ...fields });
+const record = (entity, fields) => phone.create(entity, { ...world.sample(entity, 'eleanor'), ...fields });
+const recordDose = () => record('medAdmins');
 const reminders = () => phone.controls.get().reminders;
 const pushedItems = () => requests.flatMap(([, name, data]) => (name === 'pushChanges' ? data.items : []));
 
 // Gives the time at which she left the app.
-async function pocketOfflineDose(fields) {
+async function pocketUnsentWork(save = recordDose) {
   phone.set({ airplane: true });
-  await recordDose(fields);
+  await save();
   phone.set({ background: true });
   await world.time.pass(MINUTE);
 
@@ -32,7 +33,7 @@ beforeEach(async () => {
 afterEach(() => expect(phone.crashes).toEqual([]));
 
 test('a closed app sends a dose from its background run, stays locked and downloads nothing', async () => {
-  await pocketOfflineDose();
+  await pocketUnsentWork();
   expect(phone.controls.get().wakeRequested).toBe(true);
   phone.kill();
   phone.set({ airplane: false });
@@ -48,7 +49,7 @@ test('a closed app sends a dose from its background run, stays locked and downlo
 test.each([0, 15, 40, 100, 400, 900])(
   'an app opened %i ms into a background run sends each record once',
   async (ms) => {
-    await pocketOfflineDose();
+    await pocketUnsentWork();
     phone.kill();
     phone.set({ airplane: false });
     phone.wake();
@@ -56,7 +57,7 @@ test.each([0, 15, 40, 100, 400, 900])(
     await phone.open();
     expect(phone.screen()).toBe('unlock');
     await phone.unlock();
-    await phone.create('incidents', world.sample('incidents', 'eleanor'));
+    await record('incidents');
     await world.time.pass(MINUTE);
 
     expect(pushedItems().map(({ entity }) => entity)).toEqual(['medAdmins', 'incidents']);
@@ -66,7 +67,7 @@ test.each([0, 15, 40, 100, 400, 900])(
 );
 
 test('an app that was swiped away but kept in memory goes on sending, and opens locked', async () => {
-  await pocketOfflineDose();
+  await pocketUnsentWork();
   await phone.finish(phone.session.screensClosed());
   phone.set({ airplane: false });
   await phone.finish(phone.wake());
@@ -101,7 +102,7 @@ test('a save that reaches the disk after she has left gets the reminder too', as
 });
 
 test('the one reminder is 30 minutes after she left, and failed runs neither move nor repeat it', async () => {
-  const leftAt = await pocketOfflineDose();
+  const leftAt = await pocketUnsentWork();
 
   phone.set({ airplane: false, silentNetwork: true });
   await phone.finish(phone.wake());
@@ -124,7 +125,7 @@ test('the one reminder is 30 minutes after she left, and failed runs neither mov
 });
 
 test('a run on a silent network ends within the 30 seconds that it is given', async () => {
-  await pocketOfflineDose();
+  await pocketUnsentWork();
   phone.kill();
   phone.set({ airplane: false, silentNetwork: true });
 
@@ -136,7 +137,7 @@ test('a run on a silent network ends within the 30 seconds that it is given', as
 });
 
 test('returning to the app cancels the reminder, and leaving again starts a new 30 minutes', async () => {
-  await pocketOfflineDose();
+  await pocketUnsentWork();
   phone.kill();
   await phone.open();
   expect(reminders()).toEqual([]);
@@ -147,7 +148,7 @@ test('returning to the app cancels the reminder, and leaving again starts a new 
 });
 
 test('work that the server refuses in the background keeps its reminder, but only that once', async () => {
-  await pocketOfflineDose({ orderId: 'no-such-order' });
+  await pocketUnsentWork(() => record('goalTrials', { goalId: 'no-such-goal' }));
   phone.set({ airplane: false });
   await phone.finish(phone.wake());
   expect(phone.status().refusedCount).toBe(1);

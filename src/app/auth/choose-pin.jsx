@@ -3,22 +3,24 @@ import { useTranslation } from 'react-i18next';
 
 import { PinScreen } from '#src/components/auth/pin-screen.jsx';
 import { useSession } from '#src/hooks/use-session.js';
+import { isEasyPin } from '#src/session/easy-pin.js';
 
 export function ChoosePin() {
   const { t } = useTranslation();
   const session = useSession();
   const [first, setFirst] = useState(null);
-  const [differed, setDiffered] = useState(false);
+  const [problemKey, setProblemKey] = useState(null);
 
   async function enter(digits) {
     if (digits === first) return session.choosePin(digits);
-    setDiffered(first !== null);
+    if (!first && isEasyPin(digits)) return setProblemKey('auth:pin.tooEasy');
+    setProblemKey(first ? 'auth:pin.differed' : null);
     setFirst(first ? null : digits);
   }
 
   return (
     <PinScreen
-      error={differed ? t('auth:pin.differed') : null}
+      error={problemKey ? t(problemKey) : null}
       link={first ? { title: t('common:form.startOver'), onPress: () => setFirst(null) } : null}
       message={t(first ? 'auth:pin.repeatMessage' : 'auth:pin.chooseMessage')}
       title={t(first ? 'auth:pin.repeat' : 'auth:pin.choose')}

@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 
 import { agencyCodeSchema } from '#domain/agency-code.js';
 import { GateScreen } from '#src/components/auth/gate-screen.jsx';
+import { LanguageSwitch } from '#src/components/auth/language-switch.jsx';
 import { Button } from '#src/components/button.jsx';
 import { Card } from '#src/components/card.jsx';
 import { FieldFrame } from '#src/components/field-frame.jsx';
@@ -91,6 +92,7 @@ export function SignIn({ state }) {
           />
         </FieldFrame>
       </Card>
+      <LanguageSwitch />
     </GateScreen>
   );
 }

@@ -6,8 +6,11 @@ import { Button } from '#src/components/button.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { RecordList } from '#src/components/record-list.jsx';
+import { ReminderNotice } from '#src/components/settings/reminder-notice.jsx';
+import { SealedWorkNotice } from '#src/components/sync/sealed-work-notice.jsx';
 import { HeldCard, UnsentCard } from '#src/components/sync/unsent-card.jsx';
 import { useAction } from '#src/hooks/use-action.js';
+import { useSessionState } from '#src/hooks/use-session.js';
 import { useOwnWork } from '#src/review/use-own-work.js';
 import { selectSyncStatus, selectUnsent, syncNow } from '#src/store/sync-status.js';
 
@@ -18,6 +21,10 @@ export function UnsentWorkScreen() {
   const [refused, waiting] = partition(useSelector(selectUnsent), 'refused');
   const unreadable = useSelector((state) => selectSyncStatus(state).unreadableCount);
   const sync = useAction(() => dispatch(syncNow()));
+  const { sealedWork } = useSessionState();
+  const sent = sealedWork
+    ? { title: t('sync:ownSent') }
+    : { title: t('sync:allSent'), message: t('sync:allSentDetail') };
 
   return (
     <Screen
@@ -27,12 +34,16 @@ export function UnsentWorkScreen() {
     >
       <RecordList
         data={[...refused, ...held, ...waiting]}
-        empty={
-          unreadable
-            ? null
-            : { icon: 'cloud-check-outline', title: t('sync:allSent'), message: t('sync:allSentDetail') }
+        empty={unreadable ? null : { icon: 'cloud-check-outline', ...sent }}
+        footer={waiting.length > 0 ? <ReminderNotice /> : null}
+        header={
+          unreadable || sealedWork ? (
+            <>
+              {unreadable ? <Notice message={t('sync:unreadable', { count: unreadable })} tone="danger" /> : null}
+              <SealedWorkNotice />
+            </>
+          ) : null
         }
-        header={unreadable ? <Notice message={t('sync:unreadable', { count: unreadable })} tone="danger" /> : null}
         keyExtractor={(item) => item.id ?? item.record.id}
         renderItem={({ item }) => (item.changes ? <HeldCard conflict={item} /> : <UnsentCard work={item} />)}
       />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { MINUTE } from '#domain/days.js';
 import { Icon } from '#src/components/icon.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { ProgressBar } from '#src/components/progress-bar.jsx';
@@ -8,16 +9,27 @@ import { sentence } from '#src/components/sentence.js';
 import { STANDING_LOOKS } from '#src/components/sync-badge.jsx';
 import { Text } from '#src/components/text.jsx';
 import { Touchable } from '#src/components/touchable.jsx';
+import { useFormat } from '#src/hooks/use-format.js';
+import { useNow } from '#src/hooks/use-now.js';
+import { useSessionState } from '#src/hooks/use-session.js';
 import { useSyncStatus } from '#src/hooks/use-sync-status.js';
 import { routes } from '#src/navigation/routes.js';
 import { useOwnWork } from '#src/review/use-own-work.js';
 import { makeStyles } from '#src/theme/make-styles.js';
 
+// One lost answer is ordinary, and the next try follows within seconds.
+const SILENT_AFTER_MS = 2 * MINUTE;
+
 export function SyncLine() {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { pendingCount, refusedCount, downloaded } = useSyncStatus();
+  const format = useFormat();
+  const now = useNow();
+  const { sealedWork } = useSessionState();
+  const { online, error, lastSyncAt, pendingCount, refusedCount, downloaded } = useSyncStatus();
+  // A phone that knows it is offline has the banner. This is for one that seems connected and cannot sync.
+  const isSilent = online && error !== null && now - (lastSyncAt ?? 0) >= SILENT_AFTER_MS;
   const heldCount = useOwnWork().waiting.length;
   const lines = [
     refusedCount > 0 && { ...STANDING_LOOKS.notAccepted, text: t('home:sync.refused', { count: refusedCount }) },
@@ -26,6 +38,12 @@ export function SyncLine() {
       text: t('home:sync.waiting', { count: pendingCount - refusedCount }),
     },
     heldCount > 0 && { ...STANDING_LOOKS.waiting, text: t('standing:waiting', { count: heldCount }) },
+    sealedWork && { icon: 'account-lock-outline', color: 'warning', text: t('sync:sealed.title') },
+    isSilent && {
+      icon: 'cloud-alert-outline',
+      color: 'warning',
+      text: lastSyncAt ? t('sync:silent', { time: format.dateTime(lastSyncAt) }) : t('sync:panel.failed'),
+    },
   ].filter(Boolean);
   const shown = lines.length > 0 ? lines : [{ ...STANDING_LOOKS.sent, text: t('home:sync.sent') }];
   const downloading = downloaded !== null && t('home:sync.downloading', { percent: Math.floor(downloaded * 100) });

@@ -1,55 +1,50 @@
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'react-redux';
 
 import { useConfirm } from '#src/confirm/use-confirm.js';
 import { useAction } from '#src/hooks/use-action.js';
+import { useOpenVisit } from '#src/hooks/use-open-visit.js';
 import { useSession } from '#src/hooks/use-session.js';
-import { useOnline } from '#src/hooks/use-sync-status.js';
+import { listLosses, selectLosses } from '#src/session/losses.js';
 
 import { Button } from '../button.jsx';
 
 export function SignOutButton({ isStillWanted }) {
   const { t } = useTranslation();
   const session = useSession();
+  const store = useStore();
   const confirm = useConfirm();
-  const online = useOnline();
+  const { visit, loading } = useOpenVisit();
 
-  function agreesToLose({ unsent, drafts }) {
-    const losses = [
-      ...unsent.map(({ entity, count }) => `${t(`fields:entity.${entity}`)}: ${count}`),
-      ...(drafts > 0 ? [`${t('settings:signOut.draft')}: ${drafts}`] : []),
-    ];
-    const question = { cancelLabel: t('settings:signOut.stay'), danger: true };
-
-    if (losses.length > 0) {
-      return confirm({
-        ...question,
-        title: t('settings:signOut.lossTitle'),
-        message: t('settings:signOut.loss', { losses: losses.map((loss) => `• ${loss}`).join('\n') }),
-        confirmLabel: t('settings:signOut.lose'),
-      });
-    }
+  // One question gives every reason to stay, and takes its title from the gravest.
+  function agrees({ losses, reachedServer }) {
+    const reasons = [losses.length > 0 && 'loss', visit && 'clockedIn', !reachedServer && 'offline'].filter(Boolean);
 
     return (
-      online ||
+      reasons.length === 0 ||
       confirm({
-        ...question,
-        title: t('settings:signOut.offlineTitle'),
-        message: t('settings:signOut.offline'),
-        confirmLabel: t('settings:signOut.action'),
+        title: t(`settings:signOut.${reasons[0]}Title`),
+        message: reasons
+          .map((reason) => t(`settings:signOut.${reason}`, { losses: listLosses(t, losses) }))
+          .join('\n\n'),
+        confirmLabel: losses.length > 0 ? t('settings:signOut.lose') : t('settings:signOut.anyway'),
+        cancelLabel: t('settings:signOut.stay'),
+        danger: true,
       })
     );
   }
 
   const signOut = useAction(async () => {
-    const left = await session.sendAll();
+    const reachedServer = await session.sendAll();
 
     // Sending can take a while, and someone who has gone back to work must not be signed out in the middle of it.
-    if (isStillWanted() && (await agreesToLose(left))) session.signOut();
+    if (isStillWanted() && (await agrees({ losses: selectLosses(store.getState()), reachedServer }))) session.signOut();
   });
 
   return (
     <Button
       busy={signOut.busy}
+      disabled={loading}
       icon="logout"
       title={t('settings:signOut.action')}
       variant="dangerOutline"

@@ -12,12 +12,14 @@ import { ValueRow } from '#src/components/value-row.jsx';
 import { useAction } from '#src/hooks/use-action.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useNow } from '#src/hooks/use-now.js';
+import { useSessionState } from '#src/hooks/use-session.js';
 import { useSyncStatus } from '#src/hooks/use-sync-status.js';
 import { routes } from '#src/navigation/routes.js';
 import { useOwnWork } from '#src/review/use-own-work.js';
 import { syncNow } from '#src/store/sync-status.js';
 
 import { failureKey } from './failure-key.js';
+import { SealedWorkNotice } from './sealed-work-notice.jsx';
 
 export function SyncPanel() {
   const { t } = useTranslation();
@@ -25,6 +27,7 @@ export function SyncPanel() {
   const dispatch = useDispatch();
   const format = useFormat();
   const now = useNow();
+  const { sealedWork } = useSessionState();
   const held = useOwnWork().waiting;
   const { live, lastSyncAt, error, retryAt, downloaded, pendingCount, refusedCount } = useSyncStatus();
   const sync = useAction(() => dispatch(syncNow()));
@@ -51,11 +54,12 @@ export function SyncPanel() {
           <ProgressBar label={t('sync:panel.downloading')} total={100} value={Math.round(downloaded * 100)} />
         </Notice>
       )}
+      <SealedWorkNotice />
       <RowGroup>
         <ValueRow label={t('sync:panel.last')} value={syncedAt ? format.dateTime(syncedAt) : t('sync:panel.never')} />
         <ListRow
           danger={refusedCount > 0}
-          detail={counts.join(', ') || t('sync:allSent')}
+          detail={counts.join(', ') || t(sealedWork ? 'sync:ownSent' : 'sync:allSent')}
           title={t('sync:title')}
           onPress={() => navigation.navigate(routes.unsentWork)}
         />

@@ -18,6 +18,7 @@ export function createDisk({ databases = {}, secrets = {} } = {}) {
     contents,
     storage: { open },
     secrets: {
+      names: async () => Object.keys(contents.secrets),
       get: async (name) => contents.secrets[name] ?? null,
       set: async (name, text) => void (contents.secrets[name] = text),
       remove: async (name) => void delete contents.secrets[name],
