@@ -1,3 +1,4 @@
+import { mergeOrders } from './order-arrival.js';
 import { addendumSchema } from './schemas/addenda.js';
 import { administrationSchema, omissionSchema } from './schemas/doses.js';
 import { goalSchema, trialSchema } from './schemas/goals.js';
@@ -41,13 +42,14 @@ export const entities = {
   programs: { ...setUp, schema: programSchema, readers: 'members', lists: ['serviceCodes'] },
   clients: { ...setUp, schema: clientSchema, lists: ['allergies', 'programIds'] },
   locations: { ...setUp, schema: locationSchema },
-  medOrders: { ...carePlan, schema: orderSchema, edits: 'kept' },
+  medOrders: { ...carePlan, schema: orderSchema, edits: 'kept', merge: mergeOrders },
   goals: { ...carePlan, schema: goalSchema },
   holds: {
     ...carePlan,
     schema: holdSchema,
     owner: 'author',
-    edits: 'none',
+    edits: 'kept',
+    history: true,
     datedBy: ['createdAt'],
     assigneesOnly: true,
     parents: { orderId: 'medOrders', endsHoldId: 'holds' },
@@ -90,6 +92,8 @@ export const entities = {
     ...care,
     schema: omissionSchema,
     datedBy: ['scheduledAt'],
+    edits: 'kept',
+    history: true,
     parents: { orderId: 'medOrders' },
     period: 'week',
     agencyDays: 2,

@@ -52,12 +52,19 @@ export function withLostVersions(order, lost, { now, timezone }) {
  * The merge rule of orders. A stop that crossed another supervisor's edit takes effect all the same, on top of that edit.
  * Any other crossing is a conflict, as usual.
  */
-export function mergeOrders({ current, changes }) {
-  const stop = changes.versions?.at(-1);
+export function mergeOrders({ item, current, changes, now }) {
+  const { versions } = changes;
+  const stop = versions?.at(-1);
 
-  if (!stop?.stopped || !ownVersions(current, changes.versions).includes(stop)) return null;
+  if (!stop || !onlyAppends(item.before?.versions, versions)) return null;
+  if (!stop.stopped)
+    return onlyAppends(current.versions, versions) ? null : { status: 'conflict', cause: 'stale', changes };
 
-  return { status: 'applied', changes: { ...changes, versions: withStop(current, stop.effectiveFrom) } };
+  const stopped = withStop(current, Math.max(stop.effectiveFrom, now));
+  // It keeps the moment that its author named, so that doses given since then are flagged.
+  const added = stopped.slice(current.versions.length).map((version) => stopAt(version, stop.effectiveFrom));
+
+  return { status: 'applied', changes: { ...changes, versions: [...current.versions, ...added] } };
 }
 
 /** Every time of day at which an order has ever had a dose. The server keeps it on the order, to find what is due by it. */

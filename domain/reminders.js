@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 
 import { followUpAt } from './follow-ups.js';
-import { isOpen } from './slot-status.js';
+import { dueAt } from './slot-status.js';
 
 // iOS keeps no more than 64 scheduled notifications.
 const MOST_SCHEDULED = 50;
@@ -10,7 +10,7 @@ const MOST_SCHEDULED = 50;
 /** One reminder for each time at which something is due, however many doses share it: [{ id, kind, at }]. */
 export function plannedReminders(slots, followUps) {
   const of = (kind, instants) => uniq(instants).map((at) => ({ id: `${kind}-${at}`, kind, at }));
-  const doseTimes = slots.filter(isOpen).map(({ scheduledAt }) => scheduledAt);
+  const doseTimes = slots.flatMap((slot) => dueAt(slot) ?? []);
 
   return sortBy([...of('dose', doseTimes), ...of('followUp', followUps.map(followUpAt))], 'at');
 }

@@ -1,6 +1,7 @@
 // Why a record can be before a supervisor, most urgent first. The first list can harm a client.
 const URGENT = [
   'doubleDose',
+  'givenAgainstNurse',
   'stopWaiting',
   'importDeceased',
   'importStopped',
@@ -19,6 +20,7 @@ const ROUTINE = [
   'conflict',
   'doseDiffers',
   'refusedDose',
+  'refusedButTaken',
   'omittedDose',
   'awayDatedBack',
   'earlyDose',

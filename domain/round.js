@@ -32,11 +32,11 @@ export function turningPoints({ slots, entries, orders, holds }) {
 }
 
 /*
- * The doses behind the day's figures. "Due" is every open slot that is not overdue, and entries for as-needed doses count
+ * The doses behind the day's figures. Each word means what it does on the round, and entries for as-needed doses count
  * beside the slots. With a `worker` they are her own entries and her clients' open slots.
  */
 export function doseFigures({ slots, entries, now, today, worker }) {
-  const figures = { due: [], overdue: [], given: [], refused: [] };
+  const figures = { due: [], overdue: [], given: [], refused: [], pending: [] };
   const hers = (entry) => !worker || entry.userId === worker.id;
 
   for (const slot of slots) {
@@ -47,7 +47,7 @@ export function doseFigures({ slots, entries, now, today, worker }) {
         ? slot.entries.some((one) => stands(one) && one.status === status && hers(one))
         : worker.clientIds.includes(slot.clientId));
 
-    if (counts) figures[status === 'pending' ? 'due' : status]?.push(slot);
+    if (counts) figures[status]?.push(slot);
   }
 
   for (const entry of entries) {

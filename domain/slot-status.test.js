@@ -83,9 +83,9 @@ test('the figures count as-needed doses, and narrow to one worker', () => {
   const counts = (worker) =>
     Object.values(doseFigures({ slots, entries, now: at(12), today: TODAY, worker })).map(({ length }) => length);
 
-  expect(counts()).toEqual([2, 1, 1, 1]);
-  expect(counts({ id: 'sam', clientIds: ['c'] })).toEqual([2, 1, 0, 0]);
-  expect(counts({ id: 'maria', clientIds: [] })).toEqual([0, 0, 1, 1]);
+  expect(counts()).toEqual([1, 1, 1, 1, 1]);
+  expect(counts({ id: 'sam', clientIds: ['c'] })).toEqual([1, 1, 0, 0, 1]);
+  expect(counts({ id: 'maria', clientIds: [] })).toEqual([0, 0, 1, 1, 0]);
 });
 
 test('people share an address by its words or by its pin', () => {

@@ -15,24 +15,29 @@ import { useToday } from '#src/hooks/use-today.js';
 
 import { useField } from './use-field.js';
 
-/** The value is epoch milliseconds, null while there is no time, or both halves as JSON while they name no instant. */
+/**
+ * The value is epoch milliseconds, null while it is blank, or both halves as JSON while they name no instant. An optional
+ * one shows no date until it has a time, so that a date alone is always one that the person typed, and is never dropped.
+ */
 export function DateTimeField({ defaultDay, ...props }) {
   const { t } = useTranslation();
   const { timezone } = useAccount().agency;
   const today = useToday();
   const parseDay = useDateParser();
   const [typed, setTyped] = useState(null);
+  const usualDay = defaultDay ?? today;
+  const blankDay = props.optional ? null : usualDay;
 
   function halvesOf(value) {
     if (typeof value === 'number') return { day: dayOf(value, timezone), time: timeOf(value, timezone) };
 
-    return value ? JSON.parse(value) : { day: typed ? typed.day : (defaultDay ?? today), time: null };
+    return value ? JSON.parse(value) : { day: typed ? typed.day : blankDay, time: null };
   }
 
   function read({ day, time }) {
     const unreadable = problemWith(day, parseDay) ?? problemWith(time, parseTime);
 
-    if (!time) return { instants: [] };
+    if (!time) return { instants: [], problem: props.optional && day ? 'validation:typed.dateWithoutTime' : undefined };
     if (unreadable || !day) return { instants: [], problem: unreadable ?? 'validation:typed.notADate' };
     const instants = instantsAt(day, time, timezone);
 
@@ -47,8 +52,11 @@ export function DateTimeField({ defaultDay, ...props }) {
   function changeHalf(half) {
     const next = { ...halves, ...half };
 
+    // The usual day comes with the time, and goes with it.
+    if (half.time && !next.day) next.day = usualDay;
+    if (halves.time && !next.time && next.day === usualDay) next.day = blankDay;
     setTyped(next);
-    change(next.time ? (read(next).instants[0] ?? JSON.stringify(next)) : null);
+    change(next.time || (props.optional && next.day) ? (read(next).instants[0] ?? JSON.stringify(next)) : null);
   }
 
   return (

@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 
 import { followUpAt } from '#domain/follow-ups.js';
-import { DOSE_WINDOW, isOpen } from '#domain/slot-status.js';
+import { statusOf } from '#domain/slot-status.js';
 
 export const RoundContext = createContext(null);
 
@@ -16,7 +16,7 @@ export function useDueFollowUps() {
 
 export function useRoundAttention() {
   const { slots, inScope, complete, now } = useRound();
-  const waits = (slot) => isOpen(slot) && now >= slot.scheduledAt - DOSE_WINDOW && inScope(slot);
+  const waits = (slot) => ['due', 'overdue'].includes(statusOf(slot, now)) && inScope(slot);
 
   return useDueFollowUps().length > 0 || (complete && slots.some(waits));
 }

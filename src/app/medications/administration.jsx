@@ -8,13 +8,13 @@ import { Row } from '#src/components/layout/row.jsx';
 import { Section } from '#src/components/layout/section.jsx';
 import { ClientHeading } from '#src/components/medications/client-heading.jsx';
 import { ConcernList } from '#src/components/medications/concern-list.jsx';
-import { omissionLabel, whenLabel } from '#src/components/medications/describe.js';
+import { whenLabel } from '#src/components/medications/describe.js';
 import { DoseFacts } from '#src/components/medications/dose-facts.jsx';
 import { DoseFields } from '#src/components/medications/dose-fields.jsx';
 import { EntryCard } from '#src/components/medications/entry-card.jsx';
+import { OmissionNotices } from '#src/components/medications/omission-notices.jsx';
 import { StaleSyncNotice } from '#src/components/medications/stale-sync-notice.jsx';
 import { WithDose } from '#src/components/medications/with-dose.jsx';
-import { Notice } from '#src/components/notice.jsx';
 import { FormScreen } from '#src/forms/form-screen.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useServices } from '#src/hooks/use-services.js';
@@ -89,13 +89,7 @@ function AdministrationForm({ context, slot }) {
     >
       <ClientHeading client={context.client} />
       <ConcernList concerns={concerns.filter(({ name }) => name !== 'doseDiffers')} version={version} />
-      {slot?.omission ? (
-        <Notice
-          message={omissionLabel(t, slot.omission)}
-          title={t('medications:form.omittedBy', { name: slot.omission.authorName })}
-          tone="warning"
-        />
-      ) : null}
+      <OmissionNotices omissions={slot?.omissions} />
       <StaleSyncNotice now={now} />
       <DoseFacts context={context} entryId={entry.id} now={now} version={version} />
       <DoseFields day={slot?.day} dose={dose} />

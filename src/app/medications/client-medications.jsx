@@ -64,7 +64,14 @@ export function ClientMedicationsScreen({ navigation, route }) {
       {slots.length > 0 ? (
         <Section title={t('medications:round.scheduled')}>
           {slots.map((slot) => (
-            <SlotCard key={slot.id} day={day} slot={slot} status={shownStatus(slot, { now, complete })} today={today} />
+            <SlotCard
+              key={slot.id}
+              day={day}
+              now={now}
+              slot={slot}
+              status={shownStatus(slot, { now, complete })}
+              today={today}
+            />
           ))}
         </Section>
       ) : null}

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import pick from 'lodash/pick.js';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 
 import { needsOnCall, shownDoseFlags } from '#domain/dose-flags.js';
 import { doseRights } from '#domain/dose-rights.js';
+import { entriesOfSameDose } from '#domain/double-doses.js';
 import { leadingEntry } from '#domain/slot-status.js';
 import { Button } from '#src/components/button.jsx';
 import { Pair } from '#src/components/layout/pair.jsx';
@@ -13,6 +13,8 @@ import { Section } from '#src/components/layout/section.jsx';
 import { ClientHeading } from '#src/components/medications/client-heading.jsx';
 import { EntryCard } from '#src/components/medications/entry-card.jsx';
 import { FollowUpSection } from '#src/components/medications/follow-up-section.jsx';
+import { OmissionNotices } from '#src/components/medications/omission-notices.jsx';
+import { VoidButton } from '#src/components/medications/void-button.jsx';
 import { WithDose } from '#src/components/medications/with-dose.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { ChangeHistory } from '#src/components/records/change-history.jsx';
@@ -21,15 +23,12 @@ import { MissingRecord } from '#src/components/records/missing-record.jsx';
 import { OnCallNotice } from '#src/components/records/on-call-notice.jsx';
 import { RecordFields } from '#src/components/records/record-fields.jsx';
 import { RecordStanding } from '#src/components/standing/record-standing.jsx';
-import { useConfirm } from '#src/confirm/use-confirm.js';
 import { useAccount } from '#src/hooks/use-account.js';
-import { useAction } from '#src/hooks/use-action.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { useRecord } from '#src/hooks/use-record.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { entryParams } from '#src/medications/use-open-slot.js';
 import { routes } from '#src/navigation/routes.js';
-import { editRecord } from '#src/store/saves.js';
 
 const DETAILS = [
   'scheduledAt',
@@ -44,24 +43,15 @@ const DETAILS = [
 
 function Changes({ entry }) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
-  const dispatch = useDispatch();
   const navigation = useNavigation();
-  const voiding = useAction(async () => {
-    const reason = await confirm({
-      title: t('medications:void.title'),
-      message: entry.slotId ? t('medications:void.scheduled') : t('medications:void.asNeeded'),
-      confirmLabel: t('medications:void.confirm'),
-      reason: true,
-      danger: true,
-    });
-
-    if (reason) await dispatch(editRecord('medAdmins', entry, { voided: true, voidReason: reason }, { reason }));
-  });
 
   return (
     <Pair>
-      <Button busy={voiding.busy} title={t('medications:void.action')} variant="dangerOutline" onPress={voiding.run} />
+      <VoidButton
+        entity="medAdmins"
+        message={entry.slotId ? t('medications:void.scheduled') : t('medications:void.asNeeded')}
+        record={entry}
+      />
       <Button
         title={t('common:edit')}
         variant="outline"
@@ -77,7 +67,7 @@ function Dose({ entry, context }) {
   const today = useToday();
   const { locked, mayChange } = doseRights(useAccount().user, entry, useNow());
   const { clientId, orderId, slotId, day, voided } = entry;
-  const others = context.entries.filter((other) => slotId && other.slotId === slotId && other.id !== entry.id);
+  const others = entriesOfSameDose(entry, context.order, context.entries);
   const mayStillGive = slotId && !voided && !locked && leadingEntry([entry, ...others]).status === 'refused';
   const flags = shownDoseFlags(entry, context);
   const urgent = needsOnCall(entry, context);
@@ -91,6 +81,7 @@ function Dose({ entry, context }) {
       {urgent ? <OnCallNotice flags={flags} record={unsent ?? entry} /> : null}
       <RecordStanding record={entry} />
       <RecordFields record={pick(entry, DETAILS)} />
+      <OmissionNotices omissions={context.omissions.filter((omission) => omission.slotId === slotId)} />
       {mayStillGive ? (
         <Button
           icon="pill"

@@ -3,10 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { z } from 'zod';
 
+import { isNotDueYet } from '#domain/dose-checks.js';
+import { omissionRecord } from '#domain/dose-record.js';
 import { drugLabel } from '#domain/drug-label.js';
 import { OMISSION_REASONS } from '#domain/schemas/doses.js';
 import { longText } from '#domain/schemas/fields.js';
+import { versionShown } from '#domain/slot-status.js';
 import { ClientHeading } from '#src/components/medications/client-heading.jsx';
+import { ConcernList } from '#src/components/medications/concern-list.jsx';
 import { doseLabel, whenLabel } from '#src/components/medications/describe.js';
 import { DoseCard } from '#src/components/medications/dose-card.jsx';
 import { WithDose } from '#src/components/medications/with-dose.jsx';
@@ -16,13 +20,16 @@ import { optional, requiredWhen } from '#src/forms/schema.js';
 import { TextField } from '#src/forms/text-field.jsx';
 import { useAppForm } from '#src/forms/use-app-form.js';
 import { useFormat } from '#src/hooks/use-format.js';
+import { useNow } from '#src/hooks/use-now.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { createRecord } from '#src/store/saves.js';
 import { useToast } from '#src/toast/use-toast.js';
 
-const schema = z
-  .object({ reason: z.enum(OMISSION_REASONS), notes: optional(longText) })
-  .check(requiredWhen('notes', ({ reason }) => reason === 'other'));
+const schemaFor = (isEarly) =>
+  z.object({ reason: z.enum(OMISSION_REASONS), notes: optional(longText), varianceReason: optional(longText) }).check(
+    requiredWhen('notes', ({ reason }) => reason === 'other'),
+    requiredWhen('varianceReason', () => isEarly),
+  );
 
 function OmissionForm({ context, slot }) {
   const { t } = useTranslation();
@@ -30,23 +37,16 @@ function OmissionForm({ context, slot }) {
   const format = useFormat();
   const toast = useToast();
   const today = useToday();
-  const { id: slotId, orderId, clientId, day, scheduledAt, version } = slot;
+  const now = useNow();
+  const { id: slotId, scheduledAt } = slot;
+  const version = versionShown(slot, now);
+  const isEarly = isNotDueYet(slot, now);
   const form = useAppForm({
     draftKey: `omission/${slotId}`,
-    schema,
-    defaultValues: { reason: null, notes: '' },
+    schema: schemaFor(isEarly),
+    defaultValues: { reason: null, notes: '', varianceReason: '' },
     async onSave(values) {
-      await dispatch(
-        createRecord('omissions', {
-          ...values,
-          slotId,
-          orderId,
-          clientId,
-          day,
-          scheduledAt,
-          drugName: version.drugName,
-        }),
-      );
+      await dispatch(createRecord('omissions', omissionRecord(slot, version, values)));
       toast(t('medications:omission.saved'));
     },
   });
@@ -56,6 +56,7 @@ function OmissionForm({ context, slot }) {
   return (
     <FormScreen form={form} title={t('medications:omission.title')}>
       <ClientHeading client={context.client} />
+      {isEarly ? <ConcernList concerns={[{ name: 'notDueYet', nextAt: scheduledAt }]} version={version} /> : null}
       <DoseCard
         dose={doseLabel(format, version)}
         drug={drugLabel(version)}
@@ -76,6 +77,15 @@ function OmissionForm({ context, slot }) {
         name="notes"
         optional={reason !== 'other'}
       />
+      {isEarly ? (
+        <TextField
+          multiline
+          control={control}
+          hint={t('medications:form.reasonHint')}
+          label={t('medications:omission.whyEarly')}
+          name="varianceReason"
+        />
+      ) : null}
     </FormScreen>
   );
 }

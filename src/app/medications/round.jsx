@@ -18,7 +18,8 @@ import { useFormat } from '#src/hooks/use-format.js';
 import { clientRows, sectionRows } from '#src/medications/round-rows.js';
 import { useRound } from '#src/medications/use-round.js';
 
-const UNRECORDED = ['overdue', 'unknown', 'due', 'pending', 'held'];
+// Statuses that share a section. Every other status has its own.
+const SHARED_SECTIONS = { given: 'done', refused: 'done', omitted: 'done', byFamily: 'others', byClient: 'others' };
 const SEARCH_FROM_CLIENTS = 12;
 
 function rowsOf(round, view, search) {
@@ -38,7 +39,7 @@ function rowsOf(round, view, search) {
   const slots = groupBy(round.slots.filter(shown), (slot) => {
     const status = shownStatus(slot, round);
 
-    return UNRECORDED.includes(status) ? status : 'done';
+    return SHARED_SECTIONS[status] ?? status;
   });
   const section = (name) => sectionRows(name, 'slot', slots[name], clientsById);
   const followUps = round.followUps.filter((entry) => shown(entry) && followUpAt(entry) <= now);
@@ -46,7 +47,7 @@ function rowsOf(round, view, search) {
   return [
     ...['overdue', 'unknown', 'due'].flatMap(section),
     ...sectionRows('followUps', 'followUp', followUps, clientsById),
-    ...['pending', 'held', 'done'].flatMap(section),
+    ...['pending', 'held', 'others', 'cancelled', 'done'].flatMap(section),
   ];
 }
 

@@ -1,12 +1,16 @@
+import partition from 'lodash/partition.js';
+import sortBy from 'lodash/sortBy.js';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { z } from 'zod';
 
 import { holdPeriods } from '#domain/holds.js';
+import { orderState, versionAt } from '#domain/order-versions.js';
 import { instant, name } from '#domain/schemas/fields.js';
 import { Section } from '#src/components/layout/section.jsx';
-import { orderOptions } from '#src/components/medications/describe.js';
+import { orderLabel } from '#src/components/medications/describe.js';
 import { SuggestedField } from '#src/components/medications/suggested-field.jsx';
+import { EarlierHolds } from '#src/components/orders/earlier-holds.jsx';
 import { HoldCard } from '#src/components/orders/hold-card.jsx';
 import { ChoiceField } from '#src/forms/choice-field.jsx';
 import { DateTimeField } from '#src/forms/date-time-field.jsx';
@@ -15,6 +19,7 @@ import { notBefore, optional } from '#src/forms/schema.js';
 import { useAppForm } from '#src/forms/use-app-form.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useClientName } from '#src/hooks/use-client-name.js';
+import { useFormat } from '#src/hooks/use-format.js';
 import { useRecords } from '#src/hooks/use-records.js';
 import { useServices } from '#src/hooks/use-services.js';
 import { useRound } from '#src/medications/use-round.js';
@@ -26,18 +31,33 @@ const schema = z
   .object({ covers: name, reason: name, startAt: instant, endAt: optional(instant) })
   .check(notBefore('endAt', 'startAt'));
 
+// Those that have not ended, and those that have or were voided, each newest first.
+function holdsByState(records, now) {
+  const voided = records.filter((hold) => hold.voided).map((hold) => ({ ...hold, until: hold.endAt ?? Infinity }));
+  const all = sortBy([...holdPeriods(records), ...voided], ({ startAt }) => -startAt);
+
+  return partition(all, (hold) => !hold.voided && hold.until > now);
+}
+
 export function HoldEditorScreen({ route }) {
   const { t } = useTranslation();
   const { clientId, orderId } = route.params;
   const { isSupervisor } = useAccount();
   const { clock } = useServices();
-  const { now } = useRound();
+  const { now, timezone } = useRound();
   const dispatch = useDispatch();
   const kind = isSupervisor ? 'hold' : 'away';
-  const holds = holdPeriods(useRecords('holds', { clientId }).records).filter(({ until }) => until > now);
+  const format = useFormat();
+  const orders = useRecords('medOrders', { clientId }).records;
+  const [current, earlier] = holdsByState(useRecords('holds', { clientId }).records, now);
   const options = [
     { value: EVERYTHING, label: t('orders:hold.everything') },
-    ...orderOptions(useRecords('medOrders', { clientId }).records),
+    ...sortBy(
+      orders
+        .filter((order) => ['active', 'upcoming'].includes(orderState(order, now, timezone)))
+        .map((order) => ({ value: order.id, label: orderLabel(t, format, versionAt(order, now)) })),
+      'label',
+    ),
   ];
   const form = useAppForm({
     draftKey: `hold/${clientId}`,
@@ -61,12 +81,8 @@ export function HoldEditorScreen({ route }) {
       subtitle={useClientName(clientId)}
       title={t(`medications:client.${kind}`)}
     >
-      {holds.map((hold) => (
-        <HoldCard
-          key={hold.id}
-          covers={options.find(({ value }) => value === (hold.orderId ?? EVERYTHING))?.label}
-          hold={hold}
-        />
+      {current.map((hold) => (
+        <HoldCard key={hold.id} hold={hold} orders={orders} />
       ))}
       <Section gap="lg" title={t(`orders:hold.new.${kind}`)}>
         {isSupervisor ? (
@@ -88,6 +104,7 @@ export function HoldEditorScreen({ route }) {
           name="endAt"
         />
       </Section>
+      <EarlierHolds holds={earlier} orders={orders} />
     </FormScreen>
   );
 }

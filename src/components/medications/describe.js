@@ -1,6 +1,8 @@
 import { drugLabel } from '#domain/drug-label.js';
+import { unitFor } from '#domain/unit-words.js';
 
-export const amountLabel = (format, amount, unit) => [format.number(amount), unit].filter(Boolean).join(' ');
+export const amountLabel = (format, amount, unit) =>
+  [format.number(amount), unitFor(amount, unit)].filter(Boolean).join(' ');
 
 /** What a version orders, or what an entry says was given: "10 mg · oral". */
 export const doseLabel = (format, { dose, doseGiven, unit, route }) =>
@@ -22,6 +24,14 @@ export const limitsLabel = (t, format, { minIntervalHours, maxPerDay, unit }) =>
   ]
     .filter(Boolean)
     .join(' ');
+
+/** Names an order so that two for one drug read differently: "Warfarin · 5 mg · 6:00 PM". */
+export const orderLabel = (t, format, version) =>
+  [
+    drugLabel(version),
+    amountLabel(format, version.dose, version.unit),
+    version.prn ? t('medications:asNeeded.title') : version.times.map(format.time).join(', '),
+  ].join(' · ');
 
 export const orderOptions = (orders) =>
   orders

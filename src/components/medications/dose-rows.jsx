@@ -20,9 +20,9 @@ export function DoseRows({ rows, ...list }) {
       <Section detail={String(count)} title={t(`medications:round.section.${section}`)} />
     ),
     client: (client) => <ClientHeading client={client} />,
-    slot: (slot) => <SlotCard slot={slot} status={shownStatus(slot, round)} today={today} />,
+    slot: (slot) => <SlotCard now={now} slot={slot} status={shownStatus(slot, round)} today={today} />,
     entry: (entry) => <EntryCard entry={entry} today={today} />,
-    followUp: (entry) => <FollowUpCard entry={entry} />,
+    followUp: (entry) => <FollowUpCard entry={entry} today={today} />,
     order: (order) => <AsNeededCard holds={holds} now={now} order={order} />,
   };
 

@@ -18,7 +18,7 @@ import { makeStyles } from '#src/theme/make-styles.js';
 
 import { RecordedTwice } from './recorded-twice.jsx';
 
-const COLORS = { due: 'text', overdue: 'danger', given: 'success', refused: 'warning' };
+const COLORS = { due: 'text', overdue: 'danger', given: 'success', refused: 'warning', pending: 'text' };
 
 function Figures({ userId }) {
   const styles = useStyles();
@@ -26,7 +26,7 @@ function Figures({ userId }) {
   const navigation = useNavigation();
   const figures = useDoseFigures(userId);
   const done = figures.given.length + figures.refused.length;
-  const total = done + figures.due.length + figures.overdue.length;
+  const total = done + figures.due.length + figures.overdue.length + figures.pending.length;
 
   return (
     <Card style={styles.card}>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { drugLabel } from '#domain/drug-label.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { entryParams } from '#src/medications/use-open-slot.js';
 import { routes } from '#src/navigation/routes.js';
@@ -14,7 +15,7 @@ export function EntryCard({ entry, today, day, still }) {
   return (
     <DoseCard
       dose={entry.status === 'given' && doseLabel(format, entry)}
-      drug={entry.drugName}
+      drug={drugLabel(entry.ordered ?? entry)}
       note={!still && (entry.voidReason ?? entry.refusalReason ?? entry.prnReason)}
       record={entry}
       status={entry.voided ? 'voided' : entry.status}

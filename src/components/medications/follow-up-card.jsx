@@ -5,16 +5,17 @@ import { useFormat } from '#src/hooks/use-format.js';
 import { entryParams } from '#src/medications/use-open-slot.js';
 import { routes } from '#src/navigation/routes.js';
 
+import { whenLabel } from './describe.js';
 import { DoseCard } from './dose-card.jsx';
 
-export function FollowUpCard({ entry }) {
+export function FollowUpCard({ entry, today }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
 
   return (
     <DoseCard
-      dose={t('medications:followUp.prompt', { time: format.time(entry.givenAt) })}
+      dose={t('medications:followUp.prompt', { when: whenLabel(format, entry.givenAt, today) })}
       drug={entry.drugName}
       note={entry.prnReason}
       status="due"

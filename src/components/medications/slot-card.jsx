@@ -1,8 +1,10 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { nurseHoldOn } from '#domain/dose-checks.js';
+import { versionToGive } from '#domain/dose-record.js';
 import { drugLabel } from '#domain/drug-label.js';
-import { isOpen, stands, statusOf } from '#domain/slot-status.js';
+import { holdOnDose, isOpen, stands, statusOf, versionShown, wasGiven } from '#domain/slot-status.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useOpenSlot } from '#src/medications/use-open-slot.js';
 
@@ -13,34 +15,62 @@ import { DoseCard } from './dose-card.jsx';
 export function shownStatus(slot, { now, complete }) {
   const status = statusOf(slot, now);
 
-  return complete || !isOpen(slot) || status === 'pending' ? status : 'unknown';
+  return complete || !['due', 'overdue'].includes(status) ? status : 'unknown';
 }
 
 /** `day` is the day that the list around it shows. */
-export const SlotCard = memo(function SlotCard({ slot, status, today, day }) {
+export const SlotCard = memo(function SlotCard({ slot, status, now, today, day }) {
   const { t } = useTranslation();
   const format = useFormat();
   const open = useOpenSlot();
-  const { entry, entries, omission, hold, version } = slot;
-  const standing = entries.filter(stands).length;
+  const { entry, entries, omission, omissions, scheduledAt } = slot;
+  const version = versionShown(slot, now);
+  const given = entries.filter(wasGiven);
 
-  function note() {
-    if (entry) return entry.refusalReason;
-    if (omission) return omissionLabel(t, omission);
-    if (hold) return holdLabel(t, hold);
+  function givenNotes() {
+    const refusal = entries.find((one) => one.status === 'refused' && stands(one));
 
-    return entries.length > 0 ? t('medications:slot.reopened') : version.instructions;
+    return [
+      refusal &&
+        t('medications:slot.alsoRefused', { time: format.time(refusal.givenAt), reason: refusal.refusalReason }),
+      omission && t('medications:slot.alsoOmitted', { name: omission.authorName, reason: omissionLabel(t, omission) }),
+    ];
+  }
+
+  function notes() {
+    const hold = holdOnDose(slot.holds, slot, now);
+
+    if (entry) return given.length > 0 ? givenNotes() : [entry.refusalReason];
+    if (omission) return [omissionLabel(t, omission)];
+    if (status === 'cancelled') return [];
+    if (hold)
+      return [
+        holdLabel(t, hold),
+        isOpen(slot) && t('medications:slot.dueAfterHold', { time: format.time(hold.until) }),
+      ];
+
+    return [entries.length + omissions.length > 0 ? t('medications:slot.reopened') : version.instructions];
+  }
+
+  function warning() {
+    if (given.length > 1) return t('medications:slot.givenTimes', { times: given.length });
+    if (given.length > 0) return nurseHoldOn(entry, omissions) && t('flags:givenAgainstNurse.title');
+    if (status !== 'overdue') return null;
+
+    const dose = doseLabel(format, versionToGive(slot.order, { scheduledAt, givenAt: now }));
+
+    return dose !== doseLabel(format, version) && t('medications:slot.changedSince', { dose });
   }
 
   return (
     <DoseCard
       dose={doseLabel(format, status === 'given' ? entry : version)}
       drug={drugLabel(version)}
-      note={note()}
+      note={notes().filter(Boolean).join('\n')}
       record={entry ?? omission}
       status={status}
-      warning={standing > 1 && t('medications:slot.recordedTimes', { times: standing })}
-      when={whenLabel(format, slot.scheduledAt, today, day)}
+      warning={warning()}
+      when={whenLabel(format, scheduledAt, today, day)}
       onPress={() => open(slot)}
     />
   );

@@ -5,14 +5,15 @@ import { Notice } from '#src/components/notice.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useSyncStatus } from '#src/hooks/use-sync-status.js';
 
-const STALE_AFTER = 15 * MINUTE;
+// A phone with signal and no listener pulls every five minutes. One without signal may have missed a dose at once.
+const STALE_AFTER = 6 * MINUTE;
 
 export function StaleSyncNotice({ now }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { live, online, lastSyncAt } = useSyncStatus();
 
-  if ((live && online) || !lastSyncAt || now - lastSyncAt < STALE_AFTER) return null;
+  if ((live && online) || !lastSyncAt || (online && now - lastSyncAt < STALE_AFTER)) return null;
 
   return (
     <Notice

@@ -2,10 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { needsSupervisor } from '#domain/holds.js';
+import { versionAt } from '#domain/order-versions.js';
 import { Button } from '#src/components/button.jsx';
 import { Byline } from '#src/components/byline.jsx';
 import { Card } from '#src/components/card.jsx';
-import { holdLabel } from '#src/components/medications/describe.js';
+import { holdLabel, orderLabel } from '#src/components/medications/describe.js';
+import { VoidButton } from '#src/components/medications/void-button.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useConfirm } from '#src/confirm/use-confirm.js';
 import { useAccount } from '#src/hooks/use-account.js';
@@ -14,15 +16,17 @@ import { useFormat } from '#src/hooks/use-format.js';
 import { useServices } from '#src/hooks/use-services.js';
 import { createRecord } from '#src/store/saves.js';
 
-/** A period of `holdPeriods`, which covers the medication named `covers`. */
-export function HoldCard({ hold, covers }) {
+/** A period of `holdPeriods`, or a voided hold. `orders` are the client's, and a `past` one can no longer be ended. */
+export function HoldCard({ hold: { until, ...hold }, orders, past }) {
   const { t } = useTranslation();
-  const { isSupervisor } = useAccount();
+  const { user, isSupervisor } = useAccount();
   const { clock } = useServices();
   const confirm = useConfirm();
   const dispatch = useDispatch();
   const format = useFormat();
-  const { id, clientId, orderId, kind, startAt, until } = hold;
+  const { id, clientId, orderId, kind, startAt, voided } = hold;
+  const order = orders.find((one) => one.id === orderId);
+  const version = order && versionAt(order, startAt);
   const title = t(`orders:hold.end.${kind}`);
   const from = format.dateTime(startAt);
   const end = useAction(async () => {
@@ -35,15 +39,23 @@ export function HoldCard({ hold, covers }) {
   return (
     <Card>
       <Text variant="heading">{holdLabel(t, hold)}</Text>
-      <Text>{covers}</Text>
+      <Text>{orderId ? version && orderLabel(t, format, version) : t('orders:hold.everything')}</Text>
       <Text variant="detail">
         {until === Infinity
           ? t('orders:hold.since', { from })
           : t('orders:hold.between', { from, until: format.dateTime(until) })}
       </Text>
+      {voided ? (
+        <Text color="danger" variant="label">
+          {t('medications:void.done', { reason: hold.voidReason })}
+        </Text>
+      ) : null}
       <Byline record={hold} />
-      {isSupervisor || !needsSupervisor(hold) ? (
+      {!past && (isSupervisor || !needsSupervisor(hold)) ? (
         <Button compact busy={end.busy} title={title} variant="outline" onPress={end.run} />
+      ) : null}
+      {!voided && (isSupervisor || (hold.userId === user.id && !needsSupervisor(hold))) ? (
+        <VoidButton compact entity="holds" message={t('orders:hold.voidWarning')} record={hold} />
       ) : null}
     </Card>
   );

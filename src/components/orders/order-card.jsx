@@ -10,6 +10,7 @@ import { SyncBadge, useStandingLabel } from '#src/components/sync-badge.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 
+import { changeWords } from './change-words.js';
 import { scheduleWords } from './schedule-words.js';
 
 const TONES = { draft: 'warning', active: 'success', upcoming: 'primary' };
@@ -31,7 +32,10 @@ export function OrderCard({ order, state, now, onPress }) {
     version?.prescriber && t('orders:list.prescriber', { name: version.prescriber }),
     last !== version &&
       last?.effectiveFrom > now &&
-      t('orders:list.changes', { when: format.dateTime(last.effectiveFrom) }),
+      t('orders:list.changes', {
+        when: format.dateTime(last.effectiveFrom),
+        changes: changeWords(t, format, version, last),
+      }),
   ].filter(Boolean);
   const warning = isWithdrawn(order) && !version?.stopped && t('orders:withdrawn');
   const stateLabel = t(`orders:state.${state}`);

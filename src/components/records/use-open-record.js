@@ -19,9 +19,11 @@ const SCREENS = {
 
 const PROFILE_TABS = { notes: routes.clientNotes, goalTrials: routes.clientGoals };
 
-function placeOf(entity, { id, day, clientId, userId, visitId, medAdminId, waiverNoteId, slotId }) {
+function placeOf(entity, { id, day, clientId, userId, visitId, medAdminId, waiverNoteId, orderId, slotId }) {
   // An order with a slot is a missed dose.
   if (entity === 'medOrders' && slotId) return [routes.administration, { clientId, orderId: id, slotId, day }];
+  if (entity === 'omissions') return [routes.administration, { clientId, orderId, slotId, day }];
+  if (entity === 'holds') return [routes.holdEditor, { clientId }];
   if (SCREENS[entity]) return [SCREENS[entity], { id, day, clientId }];
   if (entity === 'addenda')
     return [medAdminId ? routes.dose : routes.waiverNote, { id: medAdminId ?? waiverNoteId, day, clientId }];

@@ -100,7 +100,7 @@ export const SOURCES = {
     ],
   },
   'functions/src/care/missed-doses.js': {
-    clauses: 'status ==, day >=, recordId ==',
+    clauses: 'status ==, day >=, recordId ==, clientId ==, entity ==, status ==',
     queries: [shape('alerts', 'recordId ==', 'status ==', 'day >=')],
   },
   'functions/src/care/visits.js': {

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+
+import { doseRights } from '#domain/dose-rights.js';
+import { Byline } from '#src/components/byline.jsx';
+import { Notice } from '#src/components/notice.jsx';
+import { useAccount } from '#src/hooks/use-account.js';
+import { useNow } from '#src/hooks/use-now.js';
+
+import { omissionLabel } from './describe.js';
+import { VoidButton } from './void-button.jsx';
+
+/** A slot's "not given" records. They stay in view when the dose is given after all, and when they are voided. */
+export function OmissionNotices({ omissions = [] }) {
+  const { t } = useTranslation();
+  const { user } = useAccount();
+  const now = useNow();
+
+  return omissions.map((omission) => {
+    const { id, authorName, varianceReason, voided, voidReason } = omission;
+    const lines = [
+      omissionLabel(t, omission),
+      varianceReason,
+      voided && t('medications:void.done', { reason: voidReason }),
+    ];
+
+    return (
+      <Notice
+        key={id}
+        icon={voided ? 'cancel' : undefined}
+        message={lines.filter(Boolean).join('\n')}
+        title={t('medications:form.omittedBy', { name: authorName })}
+        tone={voided ? 'neutral' : 'warning'}
+      >
+        <Byline record={omission} />
+        {!voided && doseRights(user, omission, now).mayChange ? (
+          <VoidButton
+            compact
+            entity="omissions"
+            message={t('medications:void.omission')}
+            record={omission}
+            title={t('medications:void.omissionAction')}
+          />
+        ) : null}
+      </Notice>
+    );
+  });
+}
