@@ -19,7 +19,34 @@ test.each([
   [10, { unit: 'mL', strength: '160 mg/5 mL' }, { unit: 'mg' }, 320],
   [1, { unit: 'tablet', strength: '500 mg' }, { unit: 'tablet', strength: '250 mg' }, 2],
   [2, { unit: 'puffs' }, { unit: 'puff' }, 2],
-  [1, { unit: 'tablet', dose: 2 }, { unit: 'mg', dose: 400 }, 200],
+  [3, { unit: 'tablet', strength: '1,000 mg' }, { unit: 'mg' }, 3000],
+  [6, { unit: 'tablet', strength: '500 mg tablet' }, { unit: 'mg' }, 3000],
+  [6, { unit: 'caplets', strength: '500 mg ER' }, { unit: 'grams' }, 3],
+  [2, { unit: 'tsp', strength: '160 mg/5 mL' }, { unit: 'mg' }, 320],
+  [4, { unit: 'units', strength: '100 units/mL' }, { unit: 'unit', strength: 'U-200' }, 4],
+  [1, { unit: 'scoop', dose: 2, mgPerDose: { drug: 500 } }, { unit: 'mg' }, 250],
 ])('%s of %j in %j', (doseGiven, from, to, expected) => {
-  expect(amountIn({ doseGiven }, from, to)).toBeCloseTo(expected);
+  expect(amountIn({ doseGiven }, { drugName: 'Drug', ...from }, { drugName: 'Drug', ...to })).toBeCloseTo(expected);
+});
+
+test.each([
+  [
+    { unit: 'tablet', dose: 2 },
+    { unit: 'mg', dose: 400 },
+  ],
+  [
+    { unit: 'tablet', orderId: 'one' },
+    { unit: 'tablet', orderId: 'another' },
+  ],
+  [
+    { unit: 'tablet', strength: 'extra strength' },
+    { unit: 'tablet', strength: '325 mg' },
+  ],
+  [{ unit: 'mL', strength: '160 mg' }, { unit: 'mg' }],
+  [{ unit: 'capful', strength: '160 mg' }, { unit: 'mg' }],
+  [{ unit: 'tablet', strength: '160 mg/5 mL' }, { unit: 'mg' }],
+  [{ unit: 'tablet', strength: '5-325 mg' }, { unit: 'mg' }],
+  [{ unit: 'tablet', strength: '500' }, { unit: 'mg' }],
+])('an amount of %j is not guessed in %j', (from, to) => {
+  expect(amountIn({ doseGiven: 1 }, { drugName: 'Drug', ...from }, { drugName: 'Drug', ...to })).toBeNull();
 });

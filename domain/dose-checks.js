@@ -1,15 +1,17 @@
+import isEqual from 'lodash/isEqual.js';
 import round from 'lodash/round.js';
 
-import { addDays, DAY, dayOf } from './days.js';
-import { amountIn, sameUnit } from './dose-amounts.js';
+import { addDays, dayOf } from './days.js';
+import { amountIn, counted, sameUnit, sharedIngredients } from './dose-amounts.js';
 import { crowdingDose } from './dose-gaps.js';
-import { dosesOfDrug, passedLimits } from './dose-limits.js';
+import { intervalConcern, passedMaximum } from './dose-limits.js';
 import { versionToGive } from './dose-record.js';
 import { nextSlots, slotsAndCancelledOn } from './dose-slots.js';
+import { ingredientNames, unexplainedAllergies } from './drugs/order-drugs.js';
 import { foldName } from './fold-text.js';
 import { holdAt, holdPeriods } from './holds.js';
 import { orderState, versionAt } from './order-versions.js';
-import { ordersOfDrug, otherLiveOrders } from './same-drug.js';
+import { ordersOfDrug } from './same-drug.js';
 import { DOSE_WINDOW, holdOnDose, stands, wasGiven } from './slot-status.js';
 
 export const differsFrom = (version, { doseGiven, unit, route }) =>
@@ -28,9 +30,20 @@ function timingConcern({ slotId, scheduledAt, givenAt }, order, timezone) {
   return next && givenAt > (scheduledAt + next.scheduledAt) / 2 && { name: 'nearNextDose', nextAt: next.scheduledAt };
 }
 
-const repeats = (one, version) =>
-  foldName(one.route) === foldName(version.route) &&
-  round(amountIn({ doseGiven: one.dose }, one, version), 4) === version.dose;
+// Whether two CountedVersions order the same dose. Amounts that cannot be compared may be the same, so they are asked about.
+function repeats(one, version) {
+  const [ingredient] = sharedIngredients(one, version);
+  const amount = amountIn({ doseGiven: one.dose }, one, version, ingredient);
+  const mayBeSame = !sameUnit(one.unit, version.unit) || one.dose === version.dose;
+  const differInIngredients =
+    one.drug?.known && version.drug?.known && !isEqual(ingredientNames(one.drug), ingredientNames(version.drug));
+
+  return (
+    !differInIngredients &&
+    foldName(one.route) === foldName(version.route) &&
+    (amount === null ? mayBeSame : round(amount, 4) === version.dose)
+  );
+}
 
 // A drug must not come due a second time because it was stopped and written as a new order, or was entered twice.
 function twinOf({ slotId, scheduledAt, givenAt }, version, { order, orders, entries }) {
@@ -41,25 +54,15 @@ function twinOf({ slotId, scheduledAt, givenAt }, version, { order, orders, entr
     const its = sibling && versionAt(sibling, givenAt);
     const apart = Math.abs(other.scheduledAt - scheduledAt);
 
-    return its && (its.stopped ? apart <= 2 * DOSE_WINDOW : apart <= DOSE_WINDOW && repeats(its, version));
+    return (
+      its &&
+      (its.stopped
+        ? apart <= 2 * DOSE_WINDOW
+        : apart <= DOSE_WINDOW && repeats(counted(sibling, its), counted(order, version)))
+    );
   }
 
   return entries.find((other) => wasGiven(other) && (other.slotId === slotId || wasThisDose(other)));
-}
-
-// As-needed doses can use up so much of the day's maximum that it is a scheduled dose which passes it.
-function sharedMaximum(entry, version, context) {
-  const { order, orders, timezone } = context;
-
-  return otherLiveOrders(order, orders, entry.givenAt, timezone)
-    .flatMap((other) => {
-      const limits = versionAt(other, entry.givenAt);
-      const doses = limits.prn ? dosesOfDrug(context, limits) : [];
-      const drawnOn = doses.some((dose) => !dose.entry.slotId && Math.abs(dose.entry.givenAt - entry.givenAt) < DAY);
-
-      return drawnOn ? passedLimits(entry, limits, doses, version).map((concern) => ({ ...concern, limits })) : [];
-    })
-    .find(({ name }) => name === 'overMaximum');
 }
 
 // A change that began only after the dose was given does not count against it.
@@ -114,19 +117,19 @@ export function doseConcerns(entry, { order, orders, entries, omissions = [], ho
   const hold = holdAgainst(entry, order, holds);
   const omission = nurseHoldOn(entry, omissions);
   const crowding = entry.slotId && crowdingDose(entry, version, others);
+  const allergies = unexplainedAllergies(order, version, entry.createdAt);
+  const drugContext = { order, orders, entries: others, timezone };
 
   return [
     twin && { name: 'alreadyGiven', other: twin },
+    allergies.length > 0 && { name: 'givenDespiteAllergy', allergies },
     isUnordered(entry, order, version, timezone) && { name: 'orderStopped' },
     hold && { name: 'givenOnHold', hold },
     omission && { name: 'nurseHeld', omission },
     crowding && { name: 'closeToAnother', other: crowding },
-    ...(entry.slotId
-      ? [
-          sharedMaximum(entry, version, { order, orders, entries: others, timezone }),
-          timingConcern(entry, order, timezone),
-        ]
-      : passedLimits(entry, version, dosesOfDrug({ order, orders, entries: others }, version))),
+    !entry.slotId && intervalConcern(entry, version, drugContext),
+    passedMaximum(entry, version, drugContext),
+    entry.slotId && timingConcern(entry, order, timezone),
     differsFrom(version, entry) && { name: 'doseDiffers' },
   ].filter(Boolean);
 }

@@ -4,7 +4,7 @@ import { foldName } from './fold-text.js';
 import { asStated, versionAt } from './order-versions.js';
 import { DOSE_WINDOW, stands, wasGiven } from './slot-status.js';
 
-const ON_CALL_FLAGS = ['doubleDose', 'givenAgainstNurse', 'reaction', 'tooSoon', 'overMaximum'];
+const ON_CALL_FLAGS = ['doubleDose', 'givenAgainstNurse', 'givenDespiteAllergy', 'reaction', 'tooSoon', 'overMaximum'];
 
 // People answer an empty "Reaction" box in these ways when there was none.
 const NO_REACTION = /^(|-+|no|none|n\/?a|nil|no reactions?|none (noted|observed|seen)|ninguna|nada|sin reaccion)\.?$/;
@@ -28,7 +28,9 @@ export function doseFlags(entry, context) {
     context.entries.some((other) => other.id !== entry.id && other.slotId === entry.slotId && wasGiven(other));
   const raised = {
     reaction: !NO_REACTION.test(foldName(entry.reaction ?? '')),
+    givenDespiteAllergy: concerns.has('givenDespiteAllergy'),
     overMaximum: concerns.has('overMaximum'),
+    totalUnknown: concerns.has('totalUnknown'),
     tooSoon: concerns.has('tooSoon') || concerns.has('closeToAnother') || (twin && twin.orderId !== entry.orderId),
     orderStopped: concerns.has('orderStopped'),
     givenOnHold: concerns.has('givenOnHold'),

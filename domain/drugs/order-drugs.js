@@ -34,9 +34,12 @@ export const ingredientNames = (drug) => drug?.ingredients.map(({ name }) => nam
 export const isChecked = (order, allergies) =>
   isEqual(order.allergiesChecked, allergies ?? []) && drugsNamedIn(order).every((named) => drugOf(order, named));
 
-/** The supervisor's reason for ordering a version's drug despite an allergy: { reason, authorName, at }, if she gave one. */
-export const allergyReasonFor = (order, { drugName }, allergy) =>
+const allergyReasonFor = (order, { drugName }, allergy) =>
   order.allergyReasons?.find((given) => given.drugName === drugName && given.allergy === allergy);
+
+/** The supervisors' reasons that cover the allergies which a version's drug matches: [{ allergy, reason, authorName, at }]. */
+export const allergyReasonsOf = (order, version) =>
+  (drugOf(order, version)?.allergies ?? []).flatMap(({ allergy }) => allergyReasonFor(order, version, allergy) ?? []);
 
 /** The allergies that a version's drug matches with no supervisor's reason, as things stood at an instant or stand now. */
 export const unexplainedAllergies = (order, version, at = Infinity) =>

@@ -1,6 +1,6 @@
 import { foldName } from '../fold-text.js';
 
-export const MILLIGRAMS_IN = { mcg: 0.001, mg: 1, g: 1000 };
+export const MILLIGRAMS_IN = new Map(Object.entries({ mcg: 0.001, mg: 1, g: 1000 }));
 
 const NUMBER = String.raw`(?:\d[\d,]*)?\.?\d+`;
 // "500 mg", or a combination's "5-325 mg" and "5/325". A number that is followed by "ml" is a volume.
@@ -42,7 +42,7 @@ export function readStrength(text) {
   const amounts = found.map(([, number], index) => {
     const unit = found.slice(index).find((match) => match[2])?.[2] ?? 'mg';
 
-    return readNumber(number, unit) * MILLIGRAMS_IN[unit];
+    return readNumber(number, unit) * MILLIGRAMS_IN.get(unit);
   });
   const readable = [...amounts, ...volumes].every((value) => value > 0) && new Set(volumes).size <= 1;
 

@@ -10,6 +10,7 @@ import {
   instant,
   longText,
   name,
+  paragraph,
   record,
   shortText,
   wholeBetween,
@@ -44,6 +45,8 @@ const versionSchema = z.looseObject({
   minIntervalHours: amount.nullish(),
   // The most to give in any 24 hours, in the order's unit.
   maxPerDay: amount.nullish(),
+  // By ingredient, the milligrams in one dose, where a maximum needs them and the unit and strength do not give them.
+  mgPerDose: z.record(name, amount).nullish(),
   instructions: longText.nullish(),
   purpose: shortText.nullish(),
   prescriber: shortText.nullish(),
@@ -58,6 +61,10 @@ export const orderSchema = record({
   versions: z.array(versionSchema.refine(hasKeyForEachTime, { path: ['times'], error: 'validation:invalid' })),
   source: z.looseObject({ drugName: name, rxcui: shortText.nullish(), dosageText: longText.nullish() }).nullish(),
   linkedOrderIds: z.array(id).max(100).nullish(),
+  // Why a supervisor ordered a drug that matches an allergy.
+  allergyReasons: z
+    .array(z.object({ allergy: name, drugName: name, reason: paragraph, authorName: name, at: instant }))
+    .nullish(),
   archived: z.boolean().default(false),
 }).refine((order) => order.versions.length > 0 || order.source, { path: ['versions'], error: 'validation:required' });
 

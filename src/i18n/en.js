@@ -3,6 +3,7 @@ import behavior from './en/behavior.json';
 import clock from './en/clock.json';
 import common from './en/common.json';
 import drafts from './en/drafts.json';
+import drugs from './en/drugs.json';
 import fields from './en/fields.json';
 import flags from './en/flags.json';
 import goals from './en/goals.json';
@@ -29,6 +30,7 @@ export const en = {
   clock,
   common,
   drafts,
+  drugs,
   fields,
   flags,
   goals,

@@ -3,6 +3,7 @@ import behavior from './es/behavior.json';
 import clock from './es/clock.json';
 import common from './es/common.json';
 import drafts from './es/drafts.json';
+import drugs from './es/drugs.json';
 import fields from './es/fields.json';
 import flags from './es/flags.json';
 import goals from './es/goals.json';
@@ -29,6 +30,7 @@ export const es = {
   clock,
   common,
   drafts,
+  drugs,
   fields,
   flags,
   goals,

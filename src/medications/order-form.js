@@ -1,3 +1,4 @@
+import isEmpty from 'lodash/isEmpty.js';
 import { z } from 'zod';
 
 import { dayOf, instantOf } from '#domain/days.js';
@@ -45,6 +46,8 @@ export function orderValues(order, now, timezone) {
     times: (known.times?.length ? known.times : [null]).map((at) => ({ at })),
     startDate: known.startDate ?? dayOf(now, timezone),
     linkedOrderIds: [...(order?.linkedOrderIds ?? [])],
+    mgPerDose: { ...known.mgPerDose },
+    allergyReason: '',
     begins: waiting ? 'later' : usualStart,
     effectiveFrom: waiting ? last.effectiveFrom : null,
     // Kept with what is typed, so that the editor can tell when the order has changed underneath it.
@@ -55,7 +58,7 @@ export function orderValues(order, now, timezone) {
 /** The changes that the values make to an order. Saving a running order unchanged adds no version. */
 export function orderChanges(
   order,
-  { frequency, begins, effectiveFrom, linkedOrderIds, versionsSeen, ...values },
+  { frequency, begins, effectiveFrom, linkedOrderIds, versionsSeen, allergyReason, ...values },
   now,
   timezone,
 ) {
@@ -70,6 +73,7 @@ export function orderChanges(
     everyDays: frequency === 'interval' ? values.everyDays : null,
     minIntervalHours: prn ? values.minIntervalHours : null,
     maxPerDay: prn ? values.maxPerDay : null,
+    mgPerDose: isEmpty(values.mgPerDose) ? null : values.mgPerDose,
   };
   const base = hasWaitingChange(order, now) && from > last.effectiveFrom ? withoutWaitingChange(order, now) : order;
   const sameMoment = last && Math.max(last.effectiveFrom, now) === from;
@@ -117,7 +121,8 @@ export const scheduleSchema = (clock, shape = {}) =>
     z.superRefine(checkTimes, { when: () => true }),
   );
 
-export const orderFormSchema = (clock) =>
+/** `drugIssues(values)` gives the errors that take the drug dictionary to find, as zod issues. */
+export const orderFormSchema = (clock, drugIssues) =>
   scheduleSchema(clock, {
     drugName: name,
     strength: optional(shortText),
@@ -128,4 +133,9 @@ export const orderFormSchema = (clock) =>
     purpose: optional(shortText),
     prescriber: optional(shortText),
     rxcui: optional(shortText.regex(/^\d+$/, 'orders:editor.errors.rxcui')),
-  });
+    allergyReason: optional(longText),
+  }).check(
+    z.superRefine((values, context) => drugIssues?.(values).forEach((issue) => context.addIssue(issue)), {
+      when: () => true,
+    }),
+  );

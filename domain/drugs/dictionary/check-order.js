@@ -12,12 +12,11 @@ import { activeIngredients, lacksIngredient, readName } from './read-name.js';
 // RxTerms lists these both with and without their salt.
 const withoutSalt = (ingredient) => ingredient.replace(/^(lithium|erythromycin) .*/, '$1');
 
-const concentrations = ({ amounts, millilitres }) => amounts.map((mg) => round(mg / (millilitres ?? 1), 5));
+const concentrations = ({ amounts, millilitres }) => amounts.map((mg) => mg / (millilitres ?? 1));
+const comparable = (strength) => sortBy(concentrations(strength)).map((mg) => round(mg, 5));
 
 const sameStrength = (one, other) =>
-  Boolean(one && other) &&
-  !one.millilitres === !other.millilitres &&
-  isEqual(sortBy(concentrations(one)), sortBy(concentrations(other)));
+  Boolean(one && other) && !one.millilitres === !other.millilitres && isEqual(comparable(one), comparable(other));
 
 // Labels put a combination's numbers in any order, so only a listed product can say that the 325 of "5-325" is acetaminophen.
 function milligramsByIngredient(products) {

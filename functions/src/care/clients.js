@@ -5,6 +5,8 @@ import { archivedPeriodsOf } from '../../../domain/clients.js';
 import { dayOf } from '../../../domain/days.js';
 import { ENDS_WITH_CLIENT, mattersUntil } from '../../../domain/matters-until.js';
 import { pastWaiversAfter } from '../../../domain/past-set-up.js';
+import { sameValue } from '../../../domain/revisions.js';
+import { recheckOrders } from './drug-checks.js';
 import { recheckWaiverDates } from './waiver-notes.js';
 
 async function noteArchiving(unit, client, annotate) {
@@ -29,6 +31,8 @@ export const clientRules = {
   async after(unit, client, { before, annotate }) {
     await recheckWaiverDates(unit, client, { before, annotate });
     if (before && before.archived !== client.archived) await noteArchiving(unit, client, annotate);
+    if (before && !sameValue(before.allergies, client.allergies))
+      await recheckOrders(unit, client, { changedAt: client.updatedAt, annotate });
 
     // The rules read a worker's clientIds, so they change in the same transaction as the client's programs.
     for (const programId of xor(before?.programIds, client.programIds)) {

@@ -2,6 +2,7 @@ import { mattersUntil } from '../../../domain/matters-until.js';
 import { doseTimesOf, versionsOnArrival, withLostVersions } from '../../../domain/order-arrival.js';
 import { asStated, onlyAppends } from '../../../domain/order-versions.js';
 import { reflagDosesSince } from './dose-records.js';
+import { drugFields, orderFlags } from './drug-checks.js';
 import { closeExplained, sweepAhead } from './missed-doses.js';
 import { noteSameDrug } from './same-drug.js';
 
@@ -24,8 +25,11 @@ export const orderRules = {
       versions,
       doseTimes: doseTimesOf(order.versions),
       mattersUntil: mattersUntil('medOrders', { versions }, client),
+      ...drugFields(order, client, order.updatedAt, { now }),
     };
   },
+
+  flags: orderFlags,
 
   async after(unit, order, { before, annotate }) {
     const added = before ? asStated(order).versions.slice(before.versions.length) : [];

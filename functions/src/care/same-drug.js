@@ -11,10 +11,12 @@ export async function noteSameDrug(unit, clientId, annotate) {
   const orders = await unit.find('medOrders', [['clientId', '==', clientId]]);
 
   for (const order of orders) {
-    const others = sortBy(ordersOfDrug(order, orders).slice(1), 'id').map(({ id, versions }) => ({
-      id,
-      mattersUntil: orderMattersUntil(versions),
-    }));
+    const others = sortBy(ordersOfDrug({ ...order, sameDrug: null }, orders).slice(1), 'id').map(
+      ({ id, versions }) => ({
+        id,
+        mattersUntil: orderMattersUntil(versions),
+      }),
+    );
 
     await annotate(unit, 'medOrders', order, { sameDrug: others.length > 0 ? others : null });
   }
@@ -24,16 +26,14 @@ const crossedMidnight = ({ versions }) => versions.some(({ dayShifts }) => daySh
 
 // A dose's order, the entries for its drug that are near enough to bear on it, and the orders that may.
 export async function drugAround(unit, { clientId, orderId, day, givenAt }) {
-  const stored = await unit.get('medOrders', orderId);
-  const others = stored.sameDrug ?? [];
-  // The link between two orders may run through an old one that is not read.
-  const order = { ...stored, linkedOrderIds: others.map(({ id }) => id) };
+  const order = await unit.get('medOrders', orderId);
+  const others = order.sameDrug ?? [];
   const withThose = (wanted) =>
     Promise.all([order, ...others.filter(wanted).map(({ id }) => unit.get('medOrders', id))]);
   const isRecent = ({ mattersUntil }) => mattersUntil >= givenAt - LONGEST_REACH_DAYS * DAY;
   const margin = Math.max(limitReachDays(await withThose(isRecent)), Number(crossedMidnight(order)));
   const nearby = await ofClientDays(unit, 'medAdmins', { clientId, from: day, margin });
-  const entries = nearby.filter((entry) => entry.orderId === orderId || order.linkedOrderIds.includes(entry.orderId));
+  const entries = nearby.filter((entry) => [order, ...others].some(({ id }) => id === entry.orderId));
   const orders = await withThose((other) => isRecent(other) || entries.some((entry) => entry.orderId === other.id));
 
   return { order, orders, entries };

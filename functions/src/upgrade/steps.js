@@ -1,3 +1,5 @@
+import { checkDrugs } from './check-drugs.js';
+
 /**
  * Brings one kind of stored document up to date. A step runs on documents of every release, also on those that it has
  * already upgraded, so it writes only where something is missing.
@@ -9,4 +11,4 @@
  */
 
 /** @type {UpgradeStep[]} In the order in which they run. */
-export const UPGRADE_STEPS = [];
+export const UPGRADE_STEPS = [checkDrugs];

@@ -3,6 +3,9 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
+import { AmountFields } from '#src/components/drugs/amount-fields.jsx';
+import { DrugFields } from '#src/components/drugs/drug-fields.jsx';
+import { DrugWarnings } from '#src/components/drugs/drug-warnings.jsx';
 import { Section } from '#src/components/layout/section.jsx';
 import { ClientHeading } from '#src/components/medications/client-heading.jsx';
 import { orderOptions } from '#src/components/medications/describe.js';
@@ -11,19 +14,19 @@ import { SuggestedField } from '#src/components/medications/suggested-field.jsx'
 import { Notice } from '#src/components/notice.jsx';
 import { isWithdrawn } from '#src/components/orders/order-card.jsx';
 import { OrderEndings } from '#src/components/orders/order-endings.jsx';
-import { SameDrugNotice } from '#src/components/orders/same-drug-notice.jsx';
 import { ScheduleFields } from '#src/components/orders/schedule-fields.jsx';
 import { SchedulePreview } from '#src/components/orders/schedule-preview.jsx';
 import { WithOriginal } from '#src/components/records/with-original.jsx';
 import { RecordStanding } from '#src/components/standing/record-standing.jsx';
+import { useConfirm } from '#src/confirm/use-confirm.js';
+import { checkIssues, enteredAmounts, lacksAmount, withAllergyReason } from '#src/drugs/order-check.js';
+import { useOrderCheck } from '#src/drugs/use-order-check.js';
 import { ChoiceField } from '#src/forms/choice-field.jsx';
 import { DateTimeField } from '#src/forms/date-time-field.jsx';
 import { FormScreen } from '#src/forms/form-screen.jsx';
 import { TextField } from '#src/forms/text-field.jsx';
 import { useAppForm } from '#src/forms/use-app-form.js';
 import { useAccount } from '#src/hooks/use-account.js';
-import { useRecord } from '#src/hooks/use-record.js';
-import { useRecords } from '#src/hooks/use-records.js';
 import { useServices } from '#src/hooks/use-services.js';
 import { orderChanges, orderFormSchema, orderValues } from '#src/medications/order-form.js';
 import { saveRecord } from '#src/store/saves.js';
@@ -31,21 +34,43 @@ import { saveRecord } from '#src/store/saves.js';
 function OrderForm({ clientId, original, title }) {
   const { t } = useTranslation();
   const { clock } = useServices();
-  const { timezone } = useAccount().agency;
+  const { user, agency } = useAccount();
+  const { timezone } = agency;
+  const confirm = useConfirm();
   const dispatch = useDispatch();
-  const client = useRecord('clients', { id: clientId }).record;
-  const others = useRecords('medOrders', { clientId }).records.filter(({ id }) => id !== original?.id);
+  const checker = useOrderCheck(clientId, original);
+  const { client, others } = checker;
   const linkable = orderOptions(others);
   const [defaultValues] = useState(() => orderValues(original, clock.now(), timezone));
+
+  const agreesToNoAmount = () =>
+    confirm({
+      title: t('drugs:amount.question'),
+      message: t('drugs:amount.consequence'),
+      confirmLabel: t('drugs:amount.confirm'),
+      cancelLabel: t('common:form.keepEditing'),
+    });
+
+  async function save(values) {
+    const check = checker.check(values);
+
+    if (lacksAmount(values, check) && !(await agreesToNoAmount())) return false;
+
+    return dispatch(
+      saveRecord('medOrders', original, {
+        clientId,
+        ...orderChanges(original, { ...values, mgPerDose: enteredAmounts(values, check) }, clock.now(), timezone),
+        ...withAllergyReason(original, values, check, { user, at: clock.now() }),
+      }),
+    );
+  }
+
   const form = useAppForm({
     draftKey: `order/${original?.id ?? clientId}`,
-    schema: orderFormSchema(clock),
+    schema: orderFormSchema(clock, (values) => checkIssues(values, checker.check(values))),
     defaultValues,
     alwaysKept: ['versionsSeen'],
-    onSave: (values) =>
-      dispatch(
-        saveRecord('medOrders', original, { clientId, ...orderChanges(original, values, clock.now(), timezone) }),
-      ),
+    onSave: save,
   });
   const { control } = form;
   const [begins, versionsSeen] = useWatch({ control, name: ['begins', 'versionsSeen'] });
@@ -62,7 +87,7 @@ function OrderForm({ clientId, original, title }) {
   return (
     <FormScreen
       form={form}
-      saveDisabled={original?.archived}
+      saveDisabled={original?.archived || checker.loading}
       saveLabel={last?.stopped ? t('orders:editor.restart') : undefined}
       title={title}
     >
@@ -77,14 +102,14 @@ function OrderForm({ clientId, original, title }) {
       {versionsSeen === defaultValues.versionsSeen ? null : (
         <Notice message={t('orders:editor.changedSinceDraft')} tone="danger" />
       )}
-      <TextField {...field('drugName')} autoCorrect={false} />
-      <SameDrugNotice clientId={clientId} control={control} orderId={original?.id} others={others} />
-      <TextField optional {...field('strength')} autoCapitalize="none" hint={t('orders:editor.strengthHint')} />
+      <DrugFields dictionary={checker.dictionary} form={form} />
+      <DrugWarnings checker={checker} control={control} />
       <DoseField {...field('dose')} />
       <SuggestedField {...usual('unit')} autoCorrect={false} />
       <SuggestedField {...usual('route')} />
       <Section gap="lg" title={t('orders:editor.schedule')}>
         <ScheduleFields control={control} />
+        <AmountFields checker={checker} form={form} />
         <ChoiceField
           segmented
           {...field('begins')}

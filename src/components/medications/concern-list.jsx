@@ -1,35 +1,42 @@
 import { useTranslation } from 'react-i18next';
 
+import { WHOLE_DRUG } from '#domain/dose-amounts.js';
 import { Notice } from '#src/components/notice.jsx';
+import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useToday } from '#src/hooks/use-today.js';
 
 import { amountLabel, doseLabel, holdLabel, omissionLabel, whenLabel } from './describe.js';
 
-const MILD = ['earlyDose', 'doseDiffers'];
+const MILD = ['earlyDose', 'doseDiffers', 'totalUnknown'];
 
 export function ConcernList({ concerns, version }) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
 
-  return concerns.map(({ name, other, nextAt, total, hold, omission, limits = version }) => (
-    <Notice
-      key={name}
-      announce
-      message={t(`medications:concern.${name}.message`, {
-        when: (other || nextAt) && whenLabel(format, nextAt ?? other.givenAt, today),
-        name: (other ?? omission)?.authorName,
-        note: omission && omissionLabel(t, omission),
-        drug: other?.drugName,
-        hold: hold && holdLabel(t, hold),
-        dose: doseLabel(format, version),
-        hours: format.number(version.minIntervalHours),
-        total: amountLabel(format, total, limits.unit),
-        maximum: amountLabel(format, limits.maxPerDay, limits.unit),
-      })}
-      title={t(`medications:concern.${name}.title`)}
-      tone={MILD.includes(name) ? 'warning' : 'danger'}
-    />
-  ));
+  return concerns.map(
+    ({ name, other, nextAt, total, hold, omission, allergies, uncounted, ingredient, limits = version }) => (
+      <Notice
+        key={name}
+        announce
+        message={t(`medications:concern.${name}.message`, {
+          when: (other || nextAt) && whenLabel(format, nextAt ?? other.givenAt, today),
+          name: (other ?? omission)?.authorName,
+          note: omission && omissionLabel(t, omission),
+          drug: (other ?? uncounted)?.drugName,
+          allergies: allergies?.join('; '),
+          hold: hold && holdLabel(t, hold),
+          dose: doseLabel(format, version),
+          hours: format.number(version.minIntervalHours),
+          total: amountLabel(format, total, limits.unit),
+          maximum: amountLabel(format, limits.maxPerDay, limits.unit),
+        })}
+        title={t(`medications:concern.${name}.title`)}
+        tone={MILD.includes(name) ? 'warning' : 'danger'}
+      >
+        {ingredient && ingredient !== WHOLE_DRUG ? <Text>{t('drugs:total.byIngredient', { ingredient })}</Text> : null}
+      </Notice>
+    ),
+  );
 }

@@ -18,11 +18,14 @@ export function DoseFacts({ context, version, entryId, now }) {
   const doses = dosesOfDrug(context, version).filter(({ entry }) => entry.id !== entryId);
   const last = doses[0]?.entry;
   const nothing = context.complete ? t('medications:facts.neverGiven') : t('medications:facts.lastUnknown');
-  const total = amountLabel(format, totalInDayTo(doses, now), version.unit);
+  const { total, uncounted } = totalInDayTo(doses, now);
+  const amount = amountLabel(format, total, version.unit);
   const details = [
     version.purpose && t('medications:facts.purpose', { purpose: version.purpose }),
     version.prn && limitsLabel(t, format, version),
-    version.prn && last && t('medications:facts.total', { amount: total }),
+    version.prn &&
+      last &&
+      t('medications:facts.total', { amount: uncounted.length > 0 ? t('drugs:total.atLeast', { amount }) : amount }),
   ];
 
   return (

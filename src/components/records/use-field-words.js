@@ -7,6 +7,11 @@ import { useRecordsById } from '#src/hooks/use-record.js';
 const DAY_FIELDS = ['dob', 'waiverStart', 'waiverEnd', 'from', 'to'];
 const CHOICE_FIELDS = ['status', 'result', 'kind', 'reason', 'role', 'gender', 'rounding', 'report'];
 
+const allergiesIn = (drugs) => [...new Set(drugs.flatMap(({ allergies }) => allergies.map(({ allergy }) => allergy)))];
+
+// An order's `drugs` are the server's bookkeeping, unless one matches an allergy.
+const isReadable = (field, value) => (field === 'drugs' ? allergiesIn(value ?? []).length > 0 : value !== undefined);
+
 // Puts any record's fields into words. Only fields that have a label are for people to read.
 export function useFieldWords() {
   const { t, i18n } = useTranslation();
@@ -21,6 +26,8 @@ export function useFieldWords() {
     if (typeof value === 'boolean') return value ? t('common:yes') : t('common:no');
     if (field === 'at' || field.endsWith('At')) return format.dateTime(value);
     if (field === 'versions') return versionWords(t, format, value.at(-1));
+    if (field === 'drugs') return allergiesIn(value).join('; ');
+    if (field === 'allergyReasons') return value.map(({ allergy, reason }) => `${allergy}: ${reason}`).join('\n');
     if (field === 'about') return value.map((flag) => t(`flags:${flag}.title`)).join(', ');
     if (field === 'programIds') return value.map((id) => programs.get(id)?.name).join(', ');
     if (DAY_FIELDS.includes(field)) return format.date(value);
@@ -28,5 +35,9 @@ export function useFieldWords() {
     return CHOICE_FIELDS.includes(field) && Object.hasOwn(choices, value) ? choices[value] : [value].flat().join(', ');
   }
 
-  return { labels, describe, readable: (values) => Object.keys(labels).filter((field) => values[field] !== undefined) };
+  return {
+    labels,
+    describe,
+    readable: (values) => Object.keys(labels).filter((field) => isReadable(field, values[field])),
+  };
 }

@@ -1,0 +1,48 @@
+import { useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ingredientKey, WHOLE_DRUG } from '#domain/dose-amounts.js';
+import { drugLabel } from '#domain/drug-label.js';
+import { Notice } from '#src/components/notice.jsx';
+import { NumberField } from '#src/forms/number-field.jsx';
+
+const DOSE_FIELDS = ['drugName', 'strength', 'dose', 'unit'];
+
+/** Asks for the milligrams that a 24-hour maximum needs, where the order's unit and strength do not give them. */
+export function AmountFields({ form: { control, setValue, watch }, checker: { check, loading } }) {
+  const { t } = useTranslation();
+  const values = useWatch({ control });
+
+  // An amount that was entered for one dose is wrong for any other.
+  useEffect(
+    () =>
+      watch(({ mgPerDose }, { name }) => {
+        if (DOSE_FIELDS.includes(name))
+          for (const key of Object.keys(mgPerDose)) setValue(`mgPerDose.${key}`, null, { shouldDirty: true });
+      }).unsubscribe,
+    [setValue, watch],
+  );
+
+  if (loading || !values.unit) return null;
+
+  const { amountsToAsk, uncountable } = check(values);
+
+  return (
+    <>
+      {amountsToAsk.map((name) => (
+        <NumberField
+          key={name}
+          control={control}
+          hint={t('drugs:amount.hint')}
+          label={t('drugs:amount.label', { ingredient: name === WHOLE_DRUG ? values.drugName : name })}
+          name={`mgPerDose.${ingredientKey(name)}`}
+          unit="mg"
+        />
+      ))}
+      {uncountable.map(({ order, version }) => (
+        <Notice key={order.id} message={t('drugs:amount.other', { drug: drugLabel(version) })} tone="warning" />
+      ))}
+    </>
+  );
+}
