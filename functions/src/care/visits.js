@@ -12,6 +12,7 @@ import { visitFlags } from '../../../domain/visit-flags.js';
 import { isOpen, visitDaysFor, visitLength, visitsOverlap, visitSpan } from '../../../domain/visit-span.js';
 import { keepAlertInStep } from '../records/review-items.js';
 import { findByDay } from '../records/unit-of-work.js';
+import { keepSummaryInStep } from './visit-summaries.js';
 import { notesOn, recheckWaiverNotes } from './waiver-notes.js';
 
 // The same worker's visits that could share time with this one.
@@ -80,6 +81,8 @@ export const visitRules = {
     await reflagOverlaps(unit, before ? [before, visit] : [visit], annotate);
     await recheckWaiverNotes(unit, visit, { before, annotate });
   },
+
+  onWrite: keepSummaryInStep,
 
   isRoutine: (before, after) => isOpen(before) && after.status === 'closed',
 
