@@ -1,4 +1,5 @@
 import { mergeOrders } from './order-arrival.js';
+import { sameValue } from './revisions.js';
 import { addendumSchema } from './schemas/addenda.js';
 import { administrationSchema, omissionSchema } from './schemas/doses.js';
 import { goalSchema, trialSchema } from './schemas/goals.js';
@@ -59,6 +60,11 @@ export const entities = {
     schema: visitSchema,
     datedBy: ['inAt'],
     edits: 'kept',
+    // Approving a running visit's start makes no new revision, and a correction made without seeing it has still crossed it.
+    merge: ({ item, current, changes }) =>
+      'correctedInAt' in changes && !sameValue(item.before?.correctedInAt, current.correctedInAt)
+        ? { status: 'conflict', cause: 'stale', changes }
+        : null,
     history: true,
     parents: { locationId: 'locations' },
     ownField: 'userId',
@@ -70,7 +76,7 @@ export const entities = {
     ...care,
     schema: timeRequestSchema,
     datedBy: ['visitId', 'firstRequestId', 'inAt'],
-    parents: { locationId: 'locations', visitId: 'visits' },
+    parents: { locationId: 'locations', visitId: 'visits', firstRequestId: 'timeRequests' },
     readers: 'nobody',
     ownField: 'userId',
     period: 'week',
@@ -136,6 +142,8 @@ export const entities = {
     ...care,
     schema: waiverNoteSchema,
     datedBy: ['visitId'],
+    correctable: ['units', 'serviceCode', 'voided', 'voidReason'],
+    history: true,
     parents: { visitId: 'visits' },
     period: 'week',
   },

@@ -1,3 +1,5 @@
+import { needsTimes } from './visit-span.js';
+
 // Why a record can be before a supervisor, most urgent first. The first list can harm a client.
 const URGENT = [
   'doubleDose',
@@ -25,15 +27,20 @@ const ROUTINE = [
   'awayDatedBack',
   'earlyDose',
   'lateDose',
+  'tooLongToCount',
   'openTooLong',
   'timeRequest',
   'missingClockOut',
+  'withdrawnLate',
   'overlap',
+  'visitRemoved',
   'overUnits',
+  'colleaguesVisit',
   'outsideWaiver',
   'mockedPosition',
   'selfCorrected',
   'wrongClock',
+  'latePunch',
   'outsideRadius',
   'noGps',
   'weakFix',
@@ -71,6 +78,8 @@ export function decisionsFor(item) {
   if (item.changes) return [choice('apply', true), choice('keep', true)];
   if (flags.includes('timeRequest')) return [choice('approve'), choice('decline', true)];
   if (item.stillOpen || flags.some((flag) => NEED_CORRECTING.includes(flag))) return [];
+  // A clock that was set back can also leave a visit unpaid.
+  if (flags.includes('wrongClock') && needsTimes(item.record)) return [];
 
   return [choice('acknowledge', isUrgentItem(item))];
 }

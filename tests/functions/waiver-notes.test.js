@@ -83,12 +83,14 @@ test("a note outside the waiver's dates is stored and goes to Review", async () 
   expect(await inReview()).toEqual([[note.id, 'outsideWaiver']]);
 });
 
-test('a sent note is changed by neither its author nor a supervisor', async () => {
+test('a sent note is not changed by its author, nor are its words by a supervisor', async () => {
   const { agency, maria, write } = await onVisit({ minutes: 60 });
   const { record } = await write(2);
 
   expect(await pushAs(agency, maria).edit('waiverNotes', record, { units: 3 })).toMatchObject({ status: 'held' });
-  expect(await pushAs(agency, agency.supervisor).edit('waiverNotes', record, { units: 3 }, 'Typo')).toMatchObject({
+  expect(
+    await pushAs(agency, agency.supervisor).edit('waiverNotes', record, { response: 'Calm' }, 'Typo'),
+  ).toMatchObject({
     status: 'refused',
   });
   expect(await agency.get('waiverNotes', record.id)).toMatchObject({ units: 2 });
