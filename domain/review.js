@@ -8,6 +8,8 @@ const URGENT = [
   'importDeceased',
   'importStopped',
   'importChanged',
+  'givenDespiteAllergy',
+  'allergyMatch',
   'reaction',
   'injury',
   'overMaximum',
@@ -20,6 +22,7 @@ const URGENT = [
 const ROUTINE = [
   'held',
   'conflict',
+  'totalUnknown',
   'doseDiffers',
   'refusedDose',
   'refusedButTaken',
