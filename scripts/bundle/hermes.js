@@ -4,7 +4,7 @@ import globals from 'globals';
 const words = (text) => text.trim().split(/\s+/);
 
 // From the source of Hermes 250829098.0.17, the engine of React Native 0.86.
-const FROM_HERMES = [
+export const FROM_HERMES = [
   ...Object.keys(globals.es2015),
   ...words('AggregateError BigInt BigInt64Array BigUint64Array HermesInternal Intl TextEncoder WeakRef'),
   ...words('arguments atob btoa globalThis'),
@@ -20,7 +20,7 @@ const FROM_REACT_NATIVE = words(`
 
 const PRESENT = new Set([...FROM_HERMES, ...FROM_REACT_NATIVE]);
 
-const MISSING_MEMBERS = new Set(
+export const MISSING_MEMBERS = new Set(
   words(`
     AbortSignal.any AbortSignal.timeout Array.fromAsync Intl.DisplayNames Intl.DurationFormat Intl.ListFormat
     Intl.Locale Intl.RelativeTimeFormat Intl.Segmenter Intl.supportedValuesOf Map.groupBy Object.groupBy

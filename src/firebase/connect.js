@@ -1,5 +1,5 @@
 import { deleteApp, initializeApp, setLogLevel } from 'firebase/app';
-import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/functions';
+import { getFunctions, httpsCallable } from 'firebase/functions';
 import uniqueId from 'lodash/uniqueId.js';
 
 import { connectAuth } from './auth.js';
@@ -8,15 +8,19 @@ import { backendError } from './errors.js';
 
 const CALL_TIMEOUT_MS = 30_000;
 
+const functionsAddress = ({ options: { projectId }, region, emulators }) =>
+  emulators
+    ? `http://${emulators.host}:${emulators.functions}/${projectId}/${region}`
+    : `https://${region}-${projectId}.cloudfunctions.net`;
+
 export function connectFirebase({ options, region, emulators, secrets }) {
   // Firestore would print each failed request, and with it the text of a note, to the phone's log.
   setLogLevel('silent');
 
   const app = initializeApp(options, uniqueId('porchlight-'));
   const auth = connectAuth(app, emulators, secrets);
-  const functions = getFunctions(app, region);
-
-  if (emulators) connectFunctionsEmulator(functions, emulators.host, emulators.functions);
+  // The SDK takes this argument for a region only if `new URL()` throws on it, and React Native's URL never does.
+  const functions = getFunctions(app, functionsAddress({ options, region, emulators }));
 
   async function call(name, data, { timeoutMs = CALL_TIMEOUT_MS } = {}) {
     const send = () =>

@@ -7,7 +7,8 @@ const ON_TOP = ':not([aria-hidden=true] *, [inert] *)';
 const WITHIN_REACH = `body:not(:has([aria-modal])) ${ON_TOP}, [aria-modal][role] ${ON_TOP}`;
 
 // A card's label is several phrases in a row, and any whole one of them names it.
-const phrase = (name) => (name instanceof RegExp ? name : new RegExp(`(^|[.,:] )${escapeRegExp(name)}([.,:]( |$)|$)`));
+export const phrase = (name) =>
+  name instanceof RegExp ? name : new RegExp(`(^|[.,:] )${escapeRegExp(name)}([.,:]( |$)|$)`);
 
 // Finds and uses things by the words that a person, or a screen reader, would go by.
 export function screenOf(page) {
