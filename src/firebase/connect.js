@@ -1,4 +1,4 @@
-import { deleteApp, initializeApp, setLogLevel } from 'firebase/app';
+import { deleteApp, initializeApp } from 'firebase/app';
 import { getFunctions, httpsCallable } from 'firebase/functions';
 import uniqueId from 'lodash/uniqueId.js';
 
@@ -14,9 +14,6 @@ const functionsAddress = ({ options: { projectId }, region, emulators }) =>
     : `https://${region}-${projectId}.cloudfunctions.net`;
 
 export function connectFirebase({ options, region, emulators, secrets }) {
-  // Firestore would print each failed request, and with it the text of a note, to the phone's log.
-  setLogLevel('silent');
-
   const app = initializeApp(options, uniqueId('porchlight-'));
   const auth = connectAuth(app, emulators, secrets);
   // The SDK takes this argument for a region only if `new URL()` throws on it, and React Native's URL never does.

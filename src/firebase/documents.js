@@ -8,6 +8,9 @@ import { backendError } from './errors.js';
 function open(sdk, db, emulators) {
   const { fromFirestore, toFieldValue } = receiptCodec(sdk.Timestamp);
 
+  // Firestore would print each failed request, and with it the text of a note, to the phone's log. The setLogLevel of
+  // firebase/app would not stop it: that reaches only the SDKs already loaded, and Metro loads each on first use.
+  sdk.setLogLevel('silent');
   if (emulators) sdk.connectFirestoreEmulator(db, emulators.host, emulators.firestore);
 
   function toQuery(agencyId, { collection, where = [], orderBy, descending, after, limit }) {
