@@ -2,6 +2,7 @@ import { defaultExclude, defineConfig } from 'vitest/config';
 
 const SERVER_TESTS = ['tests/{functions,rules}/**/*.test.js', '**/*.server.test.js'];
 const E2E_TESTS = ['tests/e2e/**/*.test.js'];
+const RELEASE_TESTS = ['tests/release/**/*.test.js'];
 const NOT_OURS = [...defaultExclude, '{.cache,android,ios,vendor}/**', 'src/native/**'];
 
 // The limits only end a test that hangs, so they leave room for a busy machine.
@@ -23,12 +24,18 @@ export default defineConfig({
     projects: [
       project('unit', 60_000, {
         include: ['**/*.test.{js,jsx}'],
-        exclude: [...NOT_OURS, ...SERVER_TESTS, ...E2E_TESTS],
+        exclude: [...NOT_OURS, ...SERVER_TESTS, ...E2E_TESTS, ...RELEASE_TESTS],
       }),
       project('server', 120_000, { include: SERVER_TESTS, globalSetup: 'tests/support/servers-setup.js' }),
       project('e2e', 300_000, {
         include: E2E_TESTS,
         globalSetup: ['tests/support/servers-setup.js', 'tests/support/preview-setup.js'],
+      }),
+      project('release', 600_000, {
+        include: RELEASE_TESTS,
+        // The phone's own zone is far from any agency's, so that a time shown in it fails the test.
+        env: { TZ: 'Asia/Tokyo' },
+        globalSetup: ['tests/support/servers-setup.js', 'tests/release/bundles-setup.js'],
       }),
     ],
   },

@@ -1,0 +1,18 @@
+import { ignored } from '../system/bridge.js';
+import { INSETS, WINDOW } from '../system/fabric.js';
+
+/** The modules that come with libraries of views: gesture-handler, maps, safe-area-context, screens and svg. */
+export const views = () => ({
+  modules: () => ({
+    RNCSafeAreaContext: { getConstants: () => ({ initialWindowMetrics: { frame: WINDOW, insets: INSETS } }) },
+    RNGestureHandlerModule: {
+      ...ignored(`
+        attachGestureHandler configureRelations createGestureHandler dropGestureHandler flushOperations
+        setGestureHandlerConfig updateGestureHandlerConfig
+      `),
+      getModuleId: () => 1,
+    },
+    RNMapsAirModule: {},
+    RNSModule: {},
+  }),
+});

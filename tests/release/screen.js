@@ -1,0 +1,66 @@
+import escapeRegExp from 'lodash/escapeRegExp.js';
+
+import { phrase } from '#tests/support/screen.js';
+
+import { viewsIn } from './system/fabric.js';
+
+const isDrawn = ({ props }) => props.display !== 'none' && props.activityState !== 0;
+
+// Screens under the top one can stay drawn, hidden only from screen readers.
+const isOnTop = (view) =>
+  isDrawn(view) &&
+  !view.props.accessibilityElementsHidden &&
+  view.props.importantForAccessibility !== 'no-hide-descendants';
+
+const isModal = ({ type, props }) => type === 'RCTModalHostView' || props.accessibilityViewIsModal;
+const isField = ({ type }) => /TextInput/.test(type);
+const roleOf = (view) => (isField(view) ? 'textbox' : (view.props.role ?? view.props.accessibilityRole));
+const isControl = (view) =>
+  isField(view) || (view.props.accessible && view.props.focusable) || roleOf(view) === 'switch';
+const isEnabled = ({ props }) => !props.accessibilityState?.disabled && props.editable !== false;
+
+const textOf = (view) =>
+  viewsIn(view, (inner) => inner === view || isOnTop(inner))
+    .map(({ type, props }) => (type === 'RCTRawText' ? props.text : ''))
+    .join('');
+
+const nameOf = (view) => view.props.accessibilityLabel ?? textOf(view);
+const textsIn = (views) => views.filter(({ type }) => type === 'RCTText').map(textOf);
+
+/** Reads a tree of native views by the words that a person, or a screen reader, would go by. */
+export function readScreen(root) {
+  const onTop = viewsIn(root, isOnTop);
+  const drawn = viewsIn(root, isDrawn);
+  const controls = viewsIn(drawn.findLast(isModal) ?? root, isOnTop).filter(isControl);
+
+  return {
+    drawn,
+    onTop,
+    /** Every text and label that is drawn, whether or not a screen reader would reach it. */
+    allWords: () => [...textsIn(drawn), ...drawn.flatMap(({ props }) => props.accessibilityLabel ?? [])].join('\n'),
+
+    /** A string matches any part of a text or a label, in any case. */
+    shows(words) {
+      const pattern = words instanceof RegExp ? words : new RegExp(escapeRegExp(words), 'i');
+
+      return [...textsIn(onTop), ...onTop.flatMap(({ props }) => props.accessibilityLabel ?? [])].some((text) =>
+        pattern.test(text),
+      );
+    },
+
+    /** The enabled controls with this name or, if there is none, with this whole phrase in their name. */
+    controlsNamed(name, role) {
+      const usable = controls.filter((view) => isEnabled(view) && (role ? roleOf(view) === role : !isField(view)));
+      const exact = usable.filter((view) => nameOf(view) === name);
+
+      return exact.length > 0 ? exact : usable.filter((view) => phrase(name).test(nameOf(view)));
+    },
+
+    /** The tabs with this name. On iOS their role is `button`. */
+    tabsNamed: (name) =>
+      controls.filter((view) => roleOf(view.parent) === 'tablist' && phrase(name).test(nameOf(view))),
+
+    describe: () =>
+      [...textsIn(onTop), ...controls.map((view) => `[${roleOf(view) ?? 'control'}] ${nameOf(view)}`)].join('\n'),
+  };
+}
