@@ -1,8 +1,36 @@
 import maxBy from 'lodash/maxBy.js';
 import sortBy from 'lodash/sortBy.js';
 
+import { allergyNews, goalNews, holdNews, orderNews } from './handover-plan.js';
+import { isUrgent } from './review.js';
 import { DOSE_WINDOW, isOpen, stands, wasGiven } from './slot-status.js';
 import { visitSpan } from './visit-span.js';
+
+/**
+ * One thing that a worker should know as she begins a visit.
+ *
+ * @typedef {object} News
+ * @property {string} kind One of NEWS_KINDS.
+ * @property {string} key Stays the same until there is something more to tell.
+ * @property {number} at When it happened.
+ * @property {object} record What it is about: a record or a slot.
+ * @property {object} [change] The latest entry that someone else made in the record's history.
+ * @property {object} [version] The version of the order that it is about.
+ * @property {string} [name] The allergy or the goal.
+ */
+
+const SERIOUS_KINDS = ['allergyAdded', 'reaction', 'injury', 'doubleDose', 'unsafeDose'];
+
+/** In the order shown. */
+export const NEWS_KINDS = [
+  ...SERIOUS_KINDS,
+  ...['orderStopped', 'orderChanged', 'orderAdded', 'orderEnded', 'hold', 'away'],
+  ...['holdEnded', 'awayEnded', 'holdVoided', 'awayVoided', 'orderChanging', 'allergyRemoved'],
+  ...['missed', 'unknownDose', 'omitted', 'refused', 'asNeeded', 'doseVoided', 'doseRemark', 'followUp'],
+  ...['incident', 'note', 'goalAdded', 'goalChanged', 'goalEnded', 'waiverNote', 'addendum'],
+];
+
+export const isSerious = ({ kind }) => SERIOUS_KINDS.includes(kind);
 
 // When this worker last left the client before `visit`, given her visits to that client.
 export function lastLeftAt(visit, ownVisits) {
@@ -12,50 +40,82 @@ export function lastLeftAt(visit, ownVisits) {
   return last ? (last.end ?? last.start) : null;
 }
 
-function orderNews(order, since) {
-  const version = order.versions.at(-1);
-  const isNew = order.versions.length === 1;
-  // A first version may be dated back to the morning, and a draft is completed long after it was made.
-  const at = isNew ? order.updatedAt : version?.effectiveFrom;
+// A note that is written straight to Firestore has no `firstReceivedAt`, and nothing but an edit moves its `receivedAt`.
+const arrivedAt = (record) => record.firstReceivedAt ?? (record.history ? record.createdAt : record.receivedAt);
 
-  if (!version || at <= since) return [];
+const isNew = (record, { since, userId }) => record.userId !== userId && arrivedAt(record) > since;
 
-  return [
-    { kind: version.stopped ? 'orderStopped' : isNew ? 'orderAdded' : 'orderChanged', at, record: order, version },
-  ];
+const changeOf = (record, { since, userId }) =>
+  record.history?.findLast((change) => change.userId !== userId && change.at > since);
+
+// `kindOf(record, change)` gives nothing for a record that is routine.
+const careNews = (records, when, timeField, kindOf) =>
+  records.flatMap((record) => {
+    const change = changeOf(record, when);
+    const kind = (change || isNew(record, when)) && kindOf(record, change);
+
+    return kind ? { kind, key: [record.id, kind, change?.at].join('@'), at: record[timeField], record, change } : [];
+  });
+
+function doseKind(entry, change) {
+  if (!stands(entry)) return 'doseVoided';
+  if (entry.reaction) return 'reaction';
+  if (entry.flags?.some(isUrgent)) return 'unsafeDose';
+  if (entry.status === 'refused') return 'refused';
+  if (!entry.slotId) return 'asNeeded';
+
+  return (change || entry.notes || entry.varianceReason) && 'doseRemark';
 }
 
-// What happened to a client after `since`, as [{ kind, at, record }]: what bears on safety first, and then the newest.
-export function handover({ since, now, userId, orders, slots, entries, incidents, notes }) {
-  const others = (records) => records.filter((record) => record.userId !== userId);
-  // An entry written late is news from when it was written.
-  const news = (kind, records, field) =>
-    records
-      .filter((record) => Math.max(record[field], record.createdAt) > since)
-      .map((record) => ({ kind, at: record[field], record }));
-  const unGiven = slots.filter((slot) => !slot.entry && slot.scheduledAt + DOSE_WINDOW > since);
+function slotNews(slot, when) {
+  const { id, version, scheduledAt, omission } = slot;
+  const item = (kind, detail) => ({ kind, key: [id, kind, detail].join('@'), at: scheduledAt, record: slot, version });
+  const isNews = (record) => isNew(record, when) || changeOf(record, when);
+  const given = slot.entries.filter(wasGiven);
+  const lateAt = scheduledAt + DOSE_WINDOW;
 
-  return [
-    orders.flatMap((order) => orderNews(order, since)),
-    unGiven
-      .filter((slot) => slot.omission || (isOpen(slot) && slot.scheduledAt + DOSE_WINDOW <= now))
-      .map((slot) => ({
-        kind: slot.omission ? 'omitted' : 'missed',
-        at: slot.scheduledAt,
-        record: slot,
-        version: slot.version,
-      })),
-    news(
-      'refused',
-      others(entries).filter((entry) => stands(entry) && entry.status === 'refused'),
-      'givenAt',
-    ),
-    news(
-      'asNeeded',
-      others(entries).filter((entry) => wasGiven(entry) && !entry.slotId),
-      'givenAt',
-    ),
-    news('incident', others(incidents), 'startAt'),
-    news('note', others(notes), 'createdAt'),
-  ].flatMap((group) => sortBy(group, ({ at }) => -at));
+  if (given.length > 1 && given.some((entry) => arrivedAt(entry) > when.since)) return item('doubleDose', given.length);
+  if (omission && !slot.entry) return isNews(omission) ? item('omitted', omission.id) : [];
+  // An older dose becomes a missed one when its record is voided.
+  if (
+    !isOpen(slot) ||
+    lateAt > when.startAt ||
+    (lateAt <= when.since && ![...slot.entries, ...slot.omissions].some(isNews))
+  )
+    return [];
+
+  return item(lateAt > when.syncedAt ? 'unknownDose' : 'missed');
+}
+
+/**
+ * What has happened to a client, most important first.
+ *
+ * @param {object} records The client's records by kind, and her charted `slots`.
+ * @param {object} when
+ * @param {number} when.since News is what reached the server, or took effect, after this. When it was written does not count.
+ * @param {number} when.startAt The start of the worker's visit. Doses that fall due later are hers to give.
+ * @param {number} when.syncedAt When the phone last heard from the server. A later dose without a record may have been given.
+ * @param {number} when.now
+ * @param {string} when.userId The worker, whose own doings are no news to her.
+ * @param {string} when.timezone
+ * @returns {News[]}
+ */
+export function handover(
+  { client, orders, holds, goals, slots, entries, addenda, incidents, notes, waiverNotes },
+  when,
+) {
+  const news = [
+    allergyNews(client, when),
+    orders.flatMap((order) => orderNews(order, when)),
+    holdNews({ holds, orders }, when, (record) => isNew(record, when) || changeOf(record, when)),
+    goalNews(goals, when),
+    slots.flatMap((slot) => slotNews(slot, when)),
+    careNews(entries, when, 'givenAt', doseKind),
+    careNews(addenda, when, 'createdAt', ({ medAdminId }) => (medAdminId ? 'followUp' : 'addendum')),
+    careNews(incidents, when, 'startAt', ({ injury }) => (injury ? 'injury' : 'incident')),
+    careNews(notes, when, 'createdAt', () => 'note'),
+    careNews(waiverNotes, when, 'createdAt', (note) => isNew(note, when) && !note.voided && 'waiverNote'),
+  ];
+
+  return sortBy(news.flat(), [({ kind }) => NEWS_KINDS.indexOf(kind), ({ at }) => -at]);
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { SinceLastVisit } from '#src/components/home/since-last-visit.jsx';
 import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
 import { useConfirm } from '#src/confirm/use-confirm.js';
@@ -27,6 +28,7 @@ export function VisitUnderWay({ visit }) {
   return (
     <>
       <RunningVisit visit={visit} />
+      <SinceLastVisit visit={visit} />
       <LooseEnds visit={visit} />
       <RowGroup>
         <ListRow

@@ -1,75 +1,52 @@
-import { useNavigation } from '@react-navigation/native';
-import truncate from 'lodash/truncate.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { drugLabel } from '#domain/drug-label.js';
+import { MINUTE } from '#domain/days.js';
+import { isSerious } from '#domain/handover.js';
 import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { Section } from '#src/components/layout/section.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
 import { NotDownloaded } from '#src/components/not-downloaded.jsx';
-import { useFieldWords } from '#src/components/records/use-field-words.js';
+import { Notice } from '#src/components/notice.jsx';
 import { Text } from '#src/components/text.jsx';
+import { HANDOVER_DAYS, useHandover } from '#src/handover/use-handover.js';
 import { useFormat } from '#src/hooks/use-format.js';
-import { slotParams } from '#src/medications/use-open-slot.js';
-import { routes } from '#src/navigation/routes.js';
+import { useNow } from '#src/hooks/use-now.js';
 
-import { HANDOVER_DAYS, useHandover } from './use-handover.js';
+import { NewsRow } from './news-row.jsx';
 
+// Besides what is serious, which is always shown.
 const FIRST_SHOWN = 4;
+const STALE_AFTER = 15 * MINUTE;
 
-const order = { icon: 'prescription', place: ({ clientId }) => [routes.orders, { clientId }] };
-const slot = { icon: 'pill-off', place: (one) => [routes.administration, slotParams(one)] };
-const own = (icon, route) => ({ icon, place: ({ id, day, clientId }) => [route, { id, day, clientId }] });
-
-const KINDS = {
-  orderAdded: order,
-  orderChanged: order,
-  orderStopped: order,
-  missed: slot,
-  omitted: slot,
-  refused: own('pill-off', routes.dose),
-  asNeeded: own('pill', routes.dose),
-  incident: own('alert-outline', routes.incident),
-  note: {
-    icon: 'note-text-outline',
-    place: ({ clientId }) => [routes.client, { clientId, screen: routes.clientNotes }],
-  },
-};
-
+/** The hand-over card: what has happened to a visit's client that the worker has not been shown. */
 export function SinceLastVisit({ visit }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const format = useFormat();
-  const { describe } = useFieldWords();
-  const { news, leftAt, loading, cutShort, complete, downloading } = useHandover(visit);
+  const now = useNow();
+  const { news, leftAt, syncedAt, loading, cutShort, complete, downloading } = useHandover(visit);
   const [whole, setWhole] = useState(false);
-  const shown = whole ? news : news.slice(0, FIRST_SHOWN);
+  const shown = whole ? news : news.slice(0, news.filter(isSerious).length + FIRST_SHOWN);
+  const isStale = syncedAt > 0 && now - syncedAt > STALE_AFTER;
+  const isQuiet = complete && !isStale && news.length === 0;
 
-  function row({ kind, at, record, version }) {
-    const name = version ? drugLabel(version) : (record.drugName ?? record.type ?? record.authorName);
-    const more = record.versions
-      ? describe('versions', record.versions)
-      : (record.text ?? record.refusalReason ?? record.prnReason);
-
-    return (
-      <ListRow
-        key={record.id}
-        detail={[format.dateTime(at), more && truncate(more, { length: 140 })].filter(Boolean).join(' · ')}
-        icon={KINDS[kind].icon}
-        title={t(`profile:handover.kind.${kind}`, { name })}
-        onPress={() => navigation.navigate(...KINDS[kind].place(record))}
-      />
-    );
-  }
-
-  if (loading || (complete && !leftAt && news.length === 0)) return null;
+  if (loading || (isQuiet && !leftAt)) return null;
 
   return (
     <Section title={leftAt ? t('profile:handover.title') : t('profile:handover.firstVisit')}>
+      {isStale ? (
+        <Notice
+          icon="cloud-clock-outline"
+          message={t('profile:handover.stale.message', { time: format.dateTime(syncedAt) })}
+          title={t('profile:handover.stale.title', { ago: format.relative(syncedAt, now) })}
+          tone="warning"
+        />
+      ) : null}
       {news.length > 0 ? (
         <RowGroup>
-          {shown.map(row)}
+          {shown.map((one) => (
+            <NewsRow key={one.key} news={one} />
+          ))}
           {shown.length < news.length ? (
             <ListRow
               icon="dots-horizontal"
@@ -79,8 +56,9 @@ export function SinceLastVisit({ visit }) {
           ) : null}
         </RowGroup>
       ) : null}
-      {complete && news.length === 0 ? (
-        <Text color="muted">{t('profile:handover.nothing', { time: format.dateTime(leftAt) })}</Text>
+      {isQuiet ? <Text color="muted">{t('profile:handover.nothing', { time: format.dateTime(leftAt) })}</Text> : null}
+      {complete && !isStale && syncedAt > 0 && syncedAt < Infinity ? (
+        <Text variant="detail">{t('profile:handover.asOf', { time: format.time(syncedAt) })}</Text>
       ) : null}
       {cutShort ? <Text variant="detail">{t('profile:handover.cutShort', { days: HANDOVER_DAYS })}</Text> : null}
       {complete ? null : <NotDownloaded downloading={downloading} />}

@@ -1,0 +1,115 @@
+import { useNavigation } from '@react-navigation/native';
+import truncate from 'lodash/truncate.js';
+import { useTranslation } from 'react-i18next';
+
+import { drugLabel } from '#domain/drug-label.js';
+import { isSerious } from '#domain/handover.js';
+import { isUrgent } from '#domain/review.js';
+import { wasGiven } from '#domain/slot-status.js';
+import { ListRow } from '#src/components/list-row.jsx';
+import { doseLabel, omissionLabel } from '#src/components/medications/describe.js';
+import { scheduleWords } from '#src/components/orders/schedule-words.js';
+import { useFormat } from '#src/hooks/use-format.js';
+import { entryParams, slotParams } from '#src/medications/use-open-slot.js';
+import { routes } from '#src/navigation/routes.js';
+
+const excerpt = (text) => text && truncate(text, { length: 140 });
+const line = (...parts) => parts.filter(Boolean).join(' · ');
+
+// Each sort of news has an icon, the place that it opens, and its lines of detail.
+const timed = (icon, place, words = () => []) => ({
+  icon,
+  place,
+  lines: ({ at, record }, t, format) => [line(format.dateTime(at), ...words(record, t, format).map(excerpt))],
+});
+const ofClient =
+  (route, screen) =>
+  ({ clientId }) => [route, { clientId, screen }];
+const ofRecord =
+  (route, idField = 'id') =>
+  (record) => [route, entryParams({ ...record, id: record[idField] })];
+const ofSlot = (slot) =>
+  slot.entry ? [routes.dose, entryParams(slot.entry)] : [routes.administration, slotParams(slot)];
+
+function orderLines({ kind, at, version, upcoming }, t, format) {
+  const words = (one) =>
+    one.stopped
+      ? t('orders:state.stopped')
+      : [`${doseLabel(format, one)}.`, scheduleWords(t, format, one), excerpt(one.instructions)]
+          .filter(Boolean)
+          .join(' ');
+  const present = {
+    orderStopped: format.dateTime(at),
+    orderEnded: format.date(version.endDate),
+  };
+
+  return [
+    present[kind] ?? t('profile:handover.orderNow', { order: words(version) }),
+    ...upcoming.map((next) =>
+      t('profile:handover.orderLater', { time: format.dateTime(next.effectiveFrom), order: words(next) }),
+    ),
+  ];
+}
+
+function holdLines({ record, until }, t, format) {
+  const period = { from: format.dateTime(record.startAt), until: until < Infinity ? format.dateTime(until) : null };
+
+  return [line(t(period.until ? 'profile:handover.between' : 'profile:handover.from', period), record.reason)];
+}
+
+const allergy = timed('alert-octagon-outline', ofClient(routes.client));
+const order = { icon: 'prescription', place: ofClient(routes.orders), lines: orderLines };
+const hold = { icon: 'pause-circle-outline', place: ofClient(routes.holdEditor), lines: holdLines };
+const endedHold = { ...hold, icon: 'play-circle-outline' };
+const slot = timed('pill-off', ofSlot, ({ omission }, t) => [omission && omissionLabel(t, omission)]);
+const goal = timed('flag-outline', ofClient(routes.client, routes.clientGoals));
+const incident = timed('alert-outline', ofRecord(routes.incident), (one) => [
+  (one.injury && one.notes) || one.behavior,
+]);
+const dose = timed('pill', ofRecord(routes.dose), (entry, t, format) => [
+  entry.voided ? entry.voidReason : entry.reaction,
+  ...(entry.flags ?? [])
+    .filter((flag) => isUrgent(flag) && flag !== 'reaction')
+    .map((flag) => t(`flags:${flag}.title`)),
+  wasGiven(entry) && doseLabel(format, entry),
+  ...['refusalReason', 'prnReason', 'varianceReason', 'notes'].map((field) => entry[field]),
+]);
+
+const KINDS = {
+  ...{ allergyAdded: allergy, allergyRemoved: allergy },
+  ...{ orderAdded: order, orderChanged: order, orderChanging: order, orderStopped: order, orderEnded: order },
+  ...{ hold, away: hold, holdEnded: endedHold, awayEnded: endedHold, holdVoided: endedHold, awayVoided: endedHold },
+  ...{ missed: slot, unknownDose: { ...slot, icon: 'help-circle-outline' }, omitted: slot },
+  ...{ reaction: dose, unsafeDose: dose, asNeeded: dose, doseVoided: dose, doseRemark: dose },
+  ...{ goalAdded: goal, goalChanged: goal, goalEnded: goal },
+  ...{ incident, injury: incident },
+  refused: { ...dose, icon: 'pill-off' },
+  doubleDose: timed('pill-multiple', ofSlot, ({ entries }) => entries.filter(wasGiven).map((one) => one.authorName)),
+  followUp: timed('clipboard-pulse-outline', ofRecord(routes.dose, 'medAdminId'), ({ text }) => [text]),
+  note: timed('note-text-outline', ofClient(routes.client, routes.clientNotes), ({ text }) => [text]),
+  waiverNote: timed('file-sign', ofRecord(routes.waiverNote), ({ response }) => [response]),
+  addendum: timed('file-sign', ofRecord(routes.waiverNote, 'waiverNoteId'), ({ text }) => [text]),
+};
+
+/** One item of the hand-over card. */
+export function NewsRow({ news }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const { kind, record, version, change } = news;
+  const { icon, place, lines } = KINDS[kind];
+  const subject =
+    record.kind === 'hold' ? t('orders:hold.everything') : (record.drugName ?? record.type ?? record.authorName);
+  const changed =
+    change && t('profile:handover.changedBy', { name: change.authorName, time: format.dateTime(change.at) });
+
+  return (
+    <ListRow
+      danger={isSerious(news)}
+      detail={[...lines(news, t, format), changed].filter(Boolean).join('\n')}
+      icon={icon}
+      title={t(`profile:handover.kind.${kind}`, { name: news.name ?? (version ? drugLabel(version) : subject) })}
+      onPress={() => navigation.navigate(...place(record))}
+    />
+  );
+}

@@ -1,0 +1,99 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useMemo } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { addDays, DAY, dayOf } from '#domain/days.js';
+import { handover, lastLeftAt } from '#domain/handover.js';
+import { chartSlots } from '#domain/slot-status.js';
+import { visitSpan } from '#domain/visit-span.js';
+import { useAccount } from '#src/hooks/use-account.js';
+import { useConcealed } from '#src/hooks/use-concealed.js';
+import { jointState, useRecords } from '#src/hooks/use-records.js';
+import { useDoseRecords } from '#src/medications/use-dose-records.js';
+import { useRound } from '#src/medications/use-round.js';
+import { selectSyncStatus } from '#src/store/sync-status.js';
+
+import { keepShown, selectKnownAt, selectShownBefore } from './shown-news.js';
+
+// With the day of margin that doses take, this stays within what every phone keeps.
+export const HANDOVER_DAYS = 30;
+
+// Infinity while the phone hears of each change as it happens.
+function selectSyncedAt(state) {
+  const { live, online, lastSyncAt } = selectSyncStatus(state);
+
+  return live && online ? Infinity : (lastSyncAt ?? 0);
+}
+
+function useLastLeftAt(visit, from) {
+  const { clientId, userId, day } = visit;
+  const recent = useRecords('visits', { clientId, userId, from, to: day });
+  const lately = lastLeftAt(visit, recent.records);
+  const older = useRecords('visits', recent.loading || lately ? null : { clientId, userId });
+
+  return { leftAt: lately ?? lastLeftAt(visit, older.records), ...jointState([recent, older]) };
+}
+
+// The whole period is read however lately she was here, because an old record may have just arrived or changed.
+function useClientRecords(period) {
+  const doses = useDoseRecords(period);
+  const goals = useRecords('goals', { clientId: period.clientId });
+  const addenda = useRecords('addenda', period);
+  const incidents = useRecords('incidents', period);
+  const notes = useRecords('notes', period);
+  const waiverNotes = useRecords('waiverNotes', period);
+  const { from, to } = period;
+  const slots = useMemo(() => (doses.loading ? [] : chartSlots({ ...doses, from, to })), [doses, from, to]);
+
+  return useMemo(
+    () => ({
+      ...doses,
+      slots,
+      goals: goals.records,
+      addenda: addenda.records,
+      incidents: incidents.records,
+      notes: notes.records,
+      waiverNotes: waiverNotes.records,
+      ...jointState([doses, goals, addenda, incidents, notes, waiverNotes]),
+    }),
+    [doses, slots, goals, addenda, incidents, notes, waiverNotes],
+  );
+}
+
+/** The news for a visit, which counts as shown while its screen is in front. On a first visit `leftAt` is null. */
+export function useHandover(visit) {
+  const dispatch = useDispatch();
+  const { timezone } = useAccount().agency;
+  const { now, today } = useRound();
+  const { id, clientId, userId } = visit;
+  const startAt = visitSpan(visit).start;
+  const from = addDays(today, -HANDOVER_DAYS);
+  const { leftAt, ...visits } = useLastLeftAt(visit, from);
+  const records = useClientRecords({ clientId, from, to: today });
+  const { loading, complete, downloading } = jointState([visits, records]);
+  const shownBefore = useSelector((state) => selectShownBefore(state, visit));
+  const knownAt = useSelector(selectKnownAt);
+  const syncedAt = useSelector(selectSyncedAt);
+  const concealed = useConcealed();
+  const isShown = useIsFocused() && !concealed && !loading && complete;
+  const since = Math.min(leftAt ?? startAt - 7 * DAY, shownBefore?.knownAt ?? Infinity);
+
+  // Until the doses are downloaded, a slot without a record says nothing.
+  const all = useMemo(
+    () =>
+      loading
+        ? []
+        : handover(complete ? records : { ...records, slots: [] }, { since, startAt, syncedAt, now, userId, timezone }),
+    [loading, complete, records, since, startAt, syncedAt, now, userId, timezone],
+  );
+
+  useEffect(() => {
+    if (isShown) dispatch(keepShown({ id, clientId }, { knownAt, keys: all.map(({ key }) => key) }));
+  }, [dispatch, isShown, id, clientId, knownAt, all]);
+
+  return {
+    news: all.filter(({ key }) => !shownBefore?.keys.includes(key)),
+    cutShort: dayOf(since, timezone) < from,
+    ...{ leftAt, syncedAt, loading, complete, downloading },
+  };
+}

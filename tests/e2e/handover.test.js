@@ -1,0 +1,94 @@
+import { expect, test } from 'vitest';
+
+import { DAY, HOUR } from '#domain/days.js';
+import { withVersion } from '#domain/order-versions.js';
+import { clockOutAnyway, homeCare, phoneOf } from '#tests/support/visits.js';
+
+const ago = (hours) => Date.now() - hours * HOUR;
+
+async function lastHere(hours) {
+  const care = await homeCare();
+  const { agency, maria } = care;
+
+  await agency.add('visits', { inAt: ago(hours + 1), outAt: ago(hours) }, { author: maria, at: ago(hours) });
+
+  return { ...care, kim: await agency.addMember({ name: 'Kim Osei' }) };
+}
+
+test("clocking in from Clock names what is serious first, and gives today's dose before next week's", async () => {
+  const { agency, maria, kim, client } = await lastHere(48);
+  const fall = { type: 'Fall', startAt: ago(70), endAt: ago(70), intensity: 2, behavior: 'Slipped', injury: false };
+  const incident = await agency.add('incidents', fall, { author: kim, at: ago(70) });
+  const note = await agency.add('notes', { text: 'Ate well.' }, { author: kim, at: ago(60) });
+  let order = await agency.add('medOrders', {}, { at: ago(100) });
+
+  for (const [dose, from] of [
+    [20, ago(30)],
+    [40, Date.now() + 7 * DAY],
+  ])
+    order = await agency.edit(
+      'medOrders',
+      order,
+      { versions: withVersion(order, { dose }, from, agency.timezone) },
+      { at: ago(30) },
+    );
+
+  await agency.add('medAdmins', { doseGiven: 20, reaction: 'Swollen lips' }, { author: kim, at: ago(5) });
+  await agency.edit('incidents', incident, { injury: true, notes: 'Bruised hip' }, { author: kim });
+  await agency.edit('notes', note, { text: 'Ate nothing.' }, { author: kim });
+  await agency.edit('clients', client, { allergies: ['Latex'] });
+  await agency.add('holds', { kind: 'hold', orderId: order.id, startAt: ago(1), reason: 'Until the doctor calls' });
+
+  const phone = await phoneOf(maria, { size: 'regular' });
+
+  await phone.tap('Clock', 'tab');
+  await phone.tap('Clock in');
+  for (const words of [
+    'New allergy: Latex',
+    'Reaction to Lisinopril',
+    'Swollen lips',
+    'Injury: Fall',
+    'Bruised hip',
+    'Hold: Lisinopril',
+  ])
+    await phone.sees(words);
+  await phone.sees(/^Now: 20 mg.*\sStarting .*: 40 mg/s);
+  await phone.check('clock-handover');
+  await phone.tap(/^Show \d+ more/);
+  await phone.sees(/Ate nothing\.\s+Changed by Kim Osei/);
+  await phone.check('clock-handover-whole');
+});
+
+test('a phone that has not synced says so, and what it missed is news at the next visit, once', async () => {
+  const { agency, maria, kim } = await lastHere(3);
+  const phone = await phoneOf(maria);
+
+  async function visitAgain() {
+    await clockOutAnyway(phone);
+    await phone.sees('Not clocked in');
+    await phone.advance(HOUR);
+    await phone.tap('Clock in');
+  }
+
+  await phone.tap('Clock in');
+  await phone.sees('Nothing new since');
+  await phone.set({ airplane: true });
+  await agency.add('notes', { text: 'The back door sticks.' }, { author: kim });
+  await visitAgain();
+  await phone.sees(/Last synced 1 h/);
+  await phone.seesNo('Nothing new since');
+  await phone.text('Last synced').scrollIntoViewIfNeeded();
+  await phone.check('home-handover-stale');
+
+  // The note was on the server before she left, and her phone learns of it only afterwards.
+  await clockOutAnyway(phone);
+  await phone.sees('Not clocked in');
+  await phone.set({ airplane: false });
+  await phone.restart();
+  await phone.tap('Clock in');
+  await phone.sees('The back door sticks.');
+
+  await visitAgain();
+  await phone.sees('Nothing new since');
+  expect(await phone.text('The back door sticks.').count()).toBe(0);
+});
