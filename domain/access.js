@@ -23,14 +23,6 @@ export function mayRead(user, entity, record) {
   );
 }
 
-// Clients that a worker loses are remembered, because her unsent work for them must still be accepted.
-export function withClients(user, clientIds) {
-  const kept = new Set(clientIds);
-  const known = new Set([...(user.formerClientIds ?? []), ...(user.clientIds ?? [])]);
-
-  return { ...user, clientIds, formerClientIds: [...known].filter((id) => !kept.has(id)) };
-}
-
 /**
  * Whether an edit of a dose comes too late: it was made over a day after the entry, or arrives over a day after the server
  * first had the entry. The second limit goes by the server's clock, so a phone's clock cannot keep an entry open.

@@ -7,10 +7,13 @@ import { useRecords } from './use-records.js';
 export const byId = weakMapMemoize((records) => new Map(records.map((record) => [record.id, record])));
 
 // One live record. A dated one also needs its day, and its clientId where its buckets are split by client. It also finds a
-// record that the server refused, so that its author can read and correct it.
+// record that the server refused, so that its author can read and correct it, and one that has left that day.
 export function useRecord(entity, { id, day, clientId, withRemoved } = {}) {
   const place = entities[entity].period ? { clientId, from: day, to: day } : { clientId };
-  const { records, ...state } = useRecords(entity, id ? { ...place, withRemoved, withRefused: true } : null);
+  const { records, ...state } = useRecords(
+    entity,
+    id ? { ...place, withRemoved, withRefused: true, withMoved: true } : null,
+  );
 
   return { record: byId(records).get(id), ...state };
 }

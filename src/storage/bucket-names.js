@@ -1,4 +1,5 @@
 import uniq from 'lodash/uniq.js';
+import without from 'lodash/without.js';
 
 import { daysBetween, daysFrom, FIRST_DAY, LAST_DAY, startOfWeek } from '#domain/days.js';
 import { entities } from '#domain/entities.js';
@@ -23,6 +24,13 @@ export function bucketOf(entity, record, userId) {
 
   return `${entity}/${holder}/${firstDayOf(entity, holder, record.day)}`;
 }
+
+// The buckets that a record has left by moving to another day.
+export const formerBucketsOf = (entity, record, userId) =>
+  without(
+    record.pastDays.map((day) => bucketOf(entity, { ...record, day }, userId)),
+    bucketOf(entity, record, userId),
+  );
 
 // A second copy of the records that must be found without knowing their day.
 export const currentBucketOf = (entity, clientId) =>

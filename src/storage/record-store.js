@@ -12,7 +12,7 @@ import { isNewerCopy } from '#domain/revisions.js';
 
 import { emptyBucket, readBuckets, refill, upsert } from './bucket.js';
 import { createBucketCache } from './bucket-cache.js';
-import { bucketOf, currentBucketOf, entityOfBucket, isBucketName } from './bucket-names.js';
+import { bucketOf, currentBucketOf, entityOfBucket, formerBucketsOf, isBucketName } from './bucket-names.js';
 import { currentOf, keepsCurrent } from './current-records.js';
 import { createQueue } from './in-turn.js';
 import { progressValues, readProgress } from './progress.js';
@@ -107,10 +107,14 @@ export async function openRecordStore(shelf, { userId, mayKeep, onChange, onDama
   }
 
   async function mergeKind(entity, copies) {
-    const groups = groupBy(
-      copies.filter((copy) => mayKeep(entity, copy)),
-      (copy) => bucketOf(entity, copy, userId),
-    );
+    const kept = copies.filter((copy) => mayKeep(entity, copy));
+    const groups = groupBy(kept, (copy) => bucketOf(entity, copy, userId));
+
+    // A marked copy replaces the old one in each bucket that a record has left, and keeps out an old one that arrives late.
+    for (const copy of kept.filter(({ pastDays }) => pastDays))
+      for (const name of formerBucketsOf(entity, copy, userId))
+        (groups[name] ??= []).push({ ...copy, movedAway: true });
+
     const buckets = await load(Object.keys(groups));
     const results = buckets.map((bucket) => upsert(bucket, groups[bucket.name], isNewerCopy));
     const held = results.flatMap((result) => result.held);

@@ -1,4 +1,6 @@
+import { entities } from '#domain/entities.js';
 import { newRecord } from '#domain/new-record.js';
+import { dayAfterEdit } from '#domain/record-day.js';
 import { creation, edit, withChange } from '#src/sync/changes.js';
 
 import { selectAccount } from './local.js';
@@ -30,7 +32,13 @@ export const editRecord =
   (entity, original, changes, { reason } = {}) =>
   async (dispatch, getState, local) => {
     const { cipher, clock } = local.services;
-    const item = edit(entity, original, changes, { opId: cipher.randomId(), now: clock.now(), reason });
+    const { timezone } = selectAccount(getState()).agency;
+    const day = entities[entity].movesDay && dayAfterEdit(entity, original, { ...original, ...changes }, timezone);
+    const item = edit(entity, original, day ? { ...changes, day } : changes, {
+      opId: cipher.randomId(),
+      now: clock.now(),
+      reason,
+    });
 
     return item ? save(local, original, item) : original;
   };

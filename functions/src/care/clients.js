@@ -1,6 +1,6 @@
 import xor from 'lodash/xor.js';
 
-import { withClients } from '../../../domain/access.js';
+import { withClients } from '../../../domain/assignment.js';
 import { archivedPeriodsOf } from '../../../domain/clients.js';
 import { dayOf } from '../../../domain/days.js';
 import { ENDS_WITH_CLIENT, mattersUntil } from '../../../domain/matters-until.js';
@@ -47,6 +47,7 @@ export const clientRules = {
           : withClients(
               user,
               user.clientIds.filter((id) => id !== client.id),
+              unit.now,
             );
 
         unit.put('users', { ...changed, updatedAt: Math.max(unit.now, user.updatedAt + 1) });

@@ -36,8 +36,8 @@ export function heldCreationOf(conflicts, item, current) {
   );
 }
 
-// The urgent flags that the change would raise if it were applied as its author made it.
-async function urgencyOf(unit, { user, item: { entity, record }, current }, changes) {
+/** The urgent flags that a change would raise if it were applied as its author made it. */
+export async function urgencyOf(unit, { user, item: { entity, record }, current }, changes) {
   const flags = (await parentsAgree(unit, entity, record))
     ? await flagsIfStored(unit, { entity, before: current, record: { ...current, ...record }, actor: user })
     : [];

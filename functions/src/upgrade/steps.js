@@ -1,4 +1,7 @@
 import { checkDrugs } from './check-drugs.js';
+import { incidentDaysStep } from './incident-days.js';
+import { lostClientsStep } from './lost-clients.js';
+import { waitingChangesStep } from './waiting-changes.js';
 
 /**
  * Brings one kind of stored document up to date. A step runs on documents of every release, also on those that it has
@@ -11,4 +14,4 @@ import { checkDrugs } from './check-drugs.js';
  */
 
 /** @type {UpgradeStep[]} In the order in which they run. */
-export const UPGRADE_STEPS = [checkDrugs];
+export const UPGRADE_STEPS = [checkDrugs, lostClientsStep, incidentDaysStep, waitingChangesStep];

@@ -1,5 +1,8 @@
+import inRange from 'lodash/inRange.js';
+
 import { isSupervisor, mayRead } from '#domain/access.js';
 import { CLOCK_TOLERANCE } from '#domain/arrival-flags.js';
+import { HOUR } from '#domain/days.js';
 import { entities } from '#domain/entities.js';
 
 // What firestore.rules decides about the requests that sync makes. tests/rules checks the real ones.
@@ -18,11 +21,13 @@ export function mayQuery(user, { collection, where = [] }) {
 
 export function mayWrite(user, { collection, record }, { database, now }) {
   const isOwn = record.userId === user.id && mayRead(user, collection, record);
+  const sinceMidnightUtc = (record.at ?? record.createdAt) - Date.parse(record.day);
 
   if (!WRITABLE.includes(collection) || !isOwn || database.get(collection, record.id)) return false;
 
   return (
     record.authorName === user.displayName &&
+    inRange(sinceMidnightUtc, -14 * HOUR, 36 * HOUR) &&
     Math.max(record.createdAt, record.at ?? 0) <= now + CLOCK_TOLERANCE &&
     database.get('clients', record.clientId)?.archived === false &&
     (!record.goalId || database.get('goals', record.goalId)?.clientId === record.clientId)
