@@ -1,5 +1,6 @@
 import auth from './en/auth.json';
 import behavior from './en/behavior.json';
+import checklist from './en/checklist.json';
 import clock from './en/clock.json';
 import common from './en/common.json';
 import drafts from './en/drafts.json';
@@ -27,6 +28,7 @@ import waiver from './en/waiver.json';
 export const en = {
   auth,
   behavior,
+  checklist,
   clock,
   common,
   drafts,

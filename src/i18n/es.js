@@ -1,5 +1,6 @@
 import auth from './es/auth.json';
 import behavior from './es/behavior.json';
+import checklist from './es/checklist.json';
 import clock from './es/clock.json';
 import common from './es/common.json';
 import drafts from './es/drafts.json';
@@ -27,6 +28,7 @@ import waiver from './es/waiver.json';
 export const es = {
   auth,
   behavior,
+  checklist,
   clock,
   common,
   drafts,

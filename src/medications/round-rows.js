@@ -1,6 +1,15 @@
 import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 
+import { checklistsAmong } from '#domain/checklist.js';
+
+const checklistRows = (dueSlots) =>
+  checklistsAmong(dueSlots).map((item) => ({
+    id: `checklist/${item.clientId}/${item.scheduledAt}`,
+    kind: 'checklist',
+    item,
+  }));
+
 /** Rows for a DoseRows list: each client once, by her first dose and then her name, with her items beneath. */
 export function clientRows(kind, items, clientsById, section = kind) {
   const groups = Object.values(groupBy(items, 'clientId'))
@@ -10,6 +19,7 @@ export function clientRows(kind, items, clientsById, section = kind) {
   return sortBy(groups, ({ own }) => own[0].scheduledAt, 'client.lastName', 'client.firstName').flatMap(
     ({ client, own }) => [
       { id: `${section}/${client.id}`, kind: 'client', item: client },
+      ...(section === 'due' ? checklistRows(own) : []),
       ...own.map((item) => ({ id: `${section}/${item.id}`, kind, item })),
     ],
   );

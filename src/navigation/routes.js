@@ -14,6 +14,7 @@ export const routes = {
   timeCorrection: 'TimeCorrection', // { id, day }
 
   doseList: 'DoseList', // { status: 'due' | 'overdue' | 'given' | 'refused', userId? }
+  checklist: 'Checklist', // { clientId, day, scheduledAt }
   administration: 'Administration', // { orderId, slotId?, day? }
   dose: 'Dose', // { id, day, clientId }
   doseEditor: 'DoseEditor', // { id, day, clientId }

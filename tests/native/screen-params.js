@@ -12,7 +12,11 @@ export function screenParams({ agency, today, caregivers: [caregiver], cases, re
       records(entity).findLast(({ userId, status }) => userId === caregiver.id && status !== 'open'),
       ['id', 'day', 'clientId'],
     );
-  const { id: slotId, orderId } = orders.flatMap((order) => orderSlotsOn(order, today, agency.timezone)).at(-1);
+  const {
+    id: slotId,
+    orderId,
+    scheduledAt,
+  } = orders.flatMap((order) => orderSlotsOn(order, today, agency.timezone)).at(-1);
   const slot = { clientId, orderId, slotId, day: today };
 
   return {
@@ -20,6 +24,7 @@ export function screenParams({ agency, today, caregivers: [caregiver], cases, re
     [routes.timeRequest]: latest('visits'),
     [routes.timeCorrection]: latest('visits'),
     [routes.doseList]: { status: 'given' },
+    [routes.checklist]: { clientId, day: today, scheduledAt },
     [routes.administration]: slot,
     [routes.dose]: latest('medAdmins'),
     [routes.doseEditor]: latest('medAdmins'),

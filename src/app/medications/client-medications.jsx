@@ -2,6 +2,7 @@ import sortBy from 'lodash/sortBy.js';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { checklistsAmong } from '#domain/checklist.js';
 import { addDays } from '#domain/days.js';
 import { holdAt, holdPeriods } from '#domain/holds.js';
 import { asNeededOrders } from '#domain/round.js';
@@ -12,6 +13,7 @@ import { Screen } from '#src/components/layout/screen.jsx';
 import { Section } from '#src/components/layout/section.jsx';
 import { Loading } from '#src/components/loading.jsx';
 import { AsNeededCard } from '#src/components/medications/as-needed-card.jsx';
+import { ChecklistButton } from '#src/components/medications/checklist-button.jsx';
 import { ClientMedicationLinks } from '#src/components/medications/client-medication-links.jsx';
 import { holdLabel } from '#src/components/medications/describe.js';
 import { EntryCard } from '#src/components/medications/entry-card.jsx';
@@ -63,6 +65,9 @@ export function ClientMedicationsScreen({ navigation, route }) {
       {loading || complete ? null : <NotDownloaded downloading={records.downloading} />}
       {slots.length > 0 ? (
         <Section title={t('medications:round.scheduled')}>
+          {checklistsAmong(slots.filter((slot) => shownStatus(slot, { now, complete }) === 'due')).map((checklist) => (
+            <ChecklistButton key={checklist.scheduledAt} checklist={checklist} />
+          ))}
           {slots.map((slot) => (
             <SlotCard
               key={slot.id}

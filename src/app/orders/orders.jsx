@@ -7,8 +7,10 @@ import { AddBar } from '#src/components/add-bar.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { OrderCard } from '#src/components/orders/order-card.jsx';
 import { RecordList } from '#src/components/record-list.jsx';
+import { useCheckedOrders } from '#src/drugs/use-checked-orders.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useClientName } from '#src/hooks/use-client-name.js';
+import { useRecord } from '#src/hooks/use-record.js';
 import { useRecords } from '#src/hooks/use-records.js';
 import { useRound } from '#src/medications/use-round.js';
 import { routes } from '#src/navigation/routes.js';
@@ -21,9 +23,10 @@ export function OrdersScreen({ navigation, route }) {
   const { isSupervisor } = useAccount();
   const { now, timezone } = useRound();
   const result = useRecords('medOrders', { clientId });
+  const { orders } = useCheckedOrders(result.records, useRecord('clients', { id: clientId }).record);
   const edit = (id) => () => navigation.navigate(routes.orderEditor, { clientId, id });
   const rows = sortBy(
-    result.records.map((order) => ({
+    orders.map((order) => ({
       id: order.id,
       order,
       state: order.archived ? 'archived' : orderState(order, now, timezone),

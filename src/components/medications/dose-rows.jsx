@@ -5,6 +5,7 @@ import { RecordList } from '#src/components/record-list.jsx';
 import { useRound } from '#src/medications/use-round.js';
 
 import { AsNeededCard } from './as-needed-card.jsx';
+import { ChecklistButton } from './checklist-button.jsx';
 import { ClientHeading } from './client-heading.jsx';
 import { EntryCard } from './entry-card.jsx';
 import { FollowUpCard } from './follow-up-card.jsx';
@@ -20,6 +21,7 @@ export function DoseRows({ rows, ...list }) {
       <Section detail={String(count)} title={t(`medications:round.section.${section}`)} />
     ),
     client: (client) => <ClientHeading client={client} />,
+    checklist: (checklist) => <ChecklistButton checklist={checklist} />,
     slot: (slot) => <SlotCard now={now} slot={slot} status={shownStatus(slot, round)} today={today} />,
     entry: (entry) => <EntryCard entry={entry} today={today} />,
     followUp: (entry) => <FollowUpCard entry={entry} today={today} />,

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { nurseHoldOn } from '#domain/dose-checks.js';
 import { versionToGive } from '#domain/dose-record.js';
 import { drugLabel } from '#domain/drug-label.js';
+import { unexplainedAllergies } from '#domain/drugs/order-drugs.js';
 import { holdOnDose, isOpen, stands, statusOf, versionShown, wasGiven } from '#domain/slot-status.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useOpenSlot } from '#src/medications/use-open-slot.js';
@@ -18,14 +19,15 @@ export function shownStatus(slot, { now, complete }) {
   return complete || !['due', 'overdue'].includes(status) ? status : 'unknown';
 }
 
-/** `day` is the day that the list around it shows. */
-export const SlotCard = memo(function SlotCard({ slot, status, now, today, day }) {
+/** `day` is the day that the list around it shows. `warnings` replace the card's own. */
+export const SlotCard = memo(function SlotCard({ slot, status, now, today, day, warnings }) {
   const { t } = useTranslation();
   const format = useFormat();
   const open = useOpenSlot();
   const { entry, entries, omission, omissions, scheduledAt } = slot;
   const version = versionShown(slot, now);
   const given = entries.filter(wasGiven);
+  const allergies = isOpen(slot) ? unexplainedAllergies(slot.order, version) : [];
 
   function givenNotes() {
     const refusal = entries.find((one) => one.status === 'refused' && stands(one));
@@ -55,6 +57,7 @@ export const SlotCard = memo(function SlotCard({ slot, status, now, today, day }
   function warning() {
     if (given.length > 1) return t('medications:slot.givenTimes', { times: given.length });
     if (given.length > 0) return nurseHoldOn(entry, omissions) && t('flags:givenAgainstNurse.title');
+    if (allergies.length > 0) return t('drugs:allergy.onCard', { allergies: allergies.join('; ') });
     if (status !== 'overdue') return null;
 
     const dose = doseLabel(format, versionToGive(slot.order, { scheduledAt, givenAt: now }));
@@ -69,7 +72,7 @@ export const SlotCard = memo(function SlotCard({ slot, status, now, today, day }
       note={notes().filter(Boolean).join('\n')}
       record={entry ?? omission}
       status={status}
-      warning={warning()}
+      warning={warnings?.join('\n') || warning()}
       when={whenLabel(format, scheduledAt, today, day)}
       onPress={() => open(slot)}
     />

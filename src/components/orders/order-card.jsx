@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { drugLabel } from '#domain/drug-label.js';
+import { allergyReasonsOf, drugOf, unexplainedAllergies } from '#domain/drugs/order-drugs.js';
 import { versionAt } from '#domain/order-versions.js';
 import { Card } from '#src/components/card.jsx';
 import { Chip } from '#src/components/chip.jsx';
@@ -23,7 +24,10 @@ export function OrderCard({ order, state, now, onPress }) {
   const format = useFormat();
   const version = versionAt(order, now);
   const last = order.versions.at(-1);
-  const drug = drugLabel(version ?? order.source);
+  const named = version ?? order.source;
+  const drug = drugLabel(named);
+  const canBeGiven = state in TONES;
+  const allergies = canBeGiven ? unexplainedAllergies(order, named) : [];
   const dose = version ? doseLabel(format, version) : order.source.dosageText;
   const details = [
     version && scheduleWords(t, format, version),
@@ -36,8 +40,15 @@ export function OrderCard({ order, state, now, onPress }) {
         when: format.dateTime(last.effectiveFrom),
         changes: changeWords(t, format, version, last),
       }),
+    canBeGiven && !drugOf(order, named)?.known && t('drugs:notChecked.short'),
+    ...allergyReasonsOf(order, named).map(({ allergy }) => t('drugs:allergy.explained', { allergy })),
   ].filter(Boolean);
-  const warning = isWithdrawn(order) && !version?.stopped && t('orders:withdrawn');
+  const warning = [
+    isWithdrawn(order) && !version?.stopped && t('orders:withdrawn'),
+    allergies.length > 0 && t('drugs:allergy.onCard', { allergies: allergies.join('; ') }),
+  ]
+    .filter(Boolean)
+    .join('\n');
   const stateLabel = t(`orders:state.${state}`);
 
   return (

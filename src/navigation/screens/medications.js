@@ -1,4 +1,5 @@
 import { AdministrationScreen } from '#src/app/medications/administration.jsx';
+import { ChecklistScreen } from '#src/app/medications/checklist.jsx';
 import { ClientMedicationsScreen } from '#src/app/medications/client-medications.jsx';
 import { DoseScreen } from '#src/app/medications/dose.jsx';
 import { DoseEditorScreen } from '#src/app/medications/dose-editor.jsx';
@@ -21,6 +22,7 @@ export const medicationsScreens = [
     profileTab: { icon: 'pill', labelKey: 'medications:tab' },
   },
   { name: routes.doseList, component: DoseListScreen },
+  { name: routes.checklist, component: ChecklistScreen },
   { name: routes.administration, component: AdministrationScreen },
   { name: routes.omission, component: OmissionScreen },
   { name: routes.dose, component: DoseScreen },

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+
+import { drugLabel } from '#domain/drug-label.js';
+import { drugOf } from '#domain/drugs/order-drugs.js';
+import { Icon } from '#src/components/icon.jsx';
+import { IconButton } from '#src/components/icon-button.jsx';
+import { Column } from '#src/components/layout/column.jsx';
+import { Row } from '#src/components/layout/row.jsx';
+import { sentence } from '#src/components/sentence.js';
+import { Text } from '#src/components/text.jsx';
+import { Touchable } from '#src/components/touchable.jsx';
+import { useFormat } from '#src/hooks/use-format.js';
+import { makeStyles } from '#src/theme/make-styles.js';
+
+import { doseLabel } from './describe.js';
+
+/** A routine ChecklistLine, with all that must be checked against the label. `onOpen` is for a refusal or a remark. */
+export function ChecklistRow({ line: { slot, version, tick }, disabled, onChange, onOpen }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const format = useFormat();
+  const drug = drugLabel(version);
+  const dose = doseLabel(format, version);
+  const details = [version.instructions, !drugOf(slot.order, version)?.known && t('drugs:notChecked.short')].filter(
+    Boolean,
+  );
+
+  return (
+    <Row gap="xs">
+      <Touchable
+        aria-checked={Boolean(tick)}
+        disabled={disabled}
+        label={sentence([drug, dose, ...details])}
+        role="checkbox"
+        style={styles.tick}
+        onPress={() => onChange(!tick)}
+      >
+        <Icon color={tick ? 'success' : 'muted'} name={tick ? 'checkbox-marked' : 'checkbox-blank-outline'} size={32} />
+        <Column grow style={styles.words}>
+          <Text variant="strong">{drug}</Text>
+          <Text>{dose}</Text>
+          {details.length > 0 ? <Text variant="detail">{details.join('\n')}</Text> : null}
+        </Column>
+      </Touchable>
+      <IconButton icon="dots-vertical" label={t('checklist:otherOutcome', { drug })} onPress={onOpen} />
+    </Row>
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({
+  tick: { alignItems: 'center', flex: 1, flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.sm },
+  words: { gap: 0 },
+}));

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { z } from 'zod';
+
+import { checklistLine } from '#domain/checklist.js';
+import { isOpen } from '#domain/slot-status.js';
+import { useAppForm } from '#src/forms/use-app-form.js';
+import { useAccount } from '#src/hooks/use-account.js';
+import { useNow } from '#src/hooks/use-now.js';
+import { useServices } from '#src/hooks/use-services.js';
+import { createRecord } from '#src/store/saves.js';
+import { useToast } from '#src/toast/use-toast.js';
+
+const schema = z.object({ ticks: z.array(z.unknown()) });
+
+/**
+ * The checklist for one time, out of a client's `slots` of that day. Its ticks are a draft until they are saved. `lines` are ChecklistLines,
+ * and `ready` those that a save would record.
+ */
+export function useChecklist({ context, slots, scheduledAt }) {
+  const { t } = useTranslation();
+  const { cipher, clock } = useServices();
+  const { user } = useAccount();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const toast = useToast();
+  const now = useNow();
+  const form = useAppForm({
+    draftKey: `checklist/${context.client.id}/${scheduledAt}`,
+    schema,
+    defaultValues: { ticks: [] },
+    after: 'stay',
+    onSave: save,
+  });
+  const ticks = useWatch({ control: form.control, name: 'ticks' });
+  // A ticked dose stays on the list even if its order has since moved it to another time.
+  const isListed = (slot) => slot.scheduledAt === scheduledAt || ticks.some(({ slotId }) => slotId === slot.id);
+  const lines = slots.filter(isListed).map((slot) => checklistLine(slot, { context, ticks, userId: user.id, now }));
+  const ready = lines.filter(({ isRoutine, tick }) => isRoutine && tick);
+
+  // The checklist stays open while any of its doses still needs her.
+  async function save() {
+    for (const { record } of ready) await dispatch(createRecord('medAdmins', record));
+    toast(t('checklist:saved', { count: ready.length }));
+    if (lines.every((line) => ready.includes(line) || !(line.tick || isOpen(line.slot)))) navigation.goBack();
+  }
+
+  function setTicked({ record: { slotId, ordered } }, ticked) {
+    const others = form.getValues('ticks').filter((tick) => tick.slotId !== slotId);
+    const tick = { id: cipher.randomId(), slotId, givenAt: clock.now(), ordered };
+
+    form.setValue('ticks', ticked ? [...others, tick] : others, { shouldDirty: true });
+  }
+
+  return { form, lines, ready, now, setTicked };
+}
