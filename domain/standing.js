@@ -17,6 +17,7 @@ import { entities } from './entities.js';
  * @property {?string} reason
  * @property {object} [changes] The worker's own values, where they were turned down.
  * @property {string[]} [flags] Why the record was in Review, for a decision that was made there.
+ * @property {number} [raisedAt] When it came into Review.
  * @property {number} createdAt
  */
 
@@ -55,17 +56,20 @@ export function ownWork({ conflicts, decisions, seenIds, firstSyncAt }) {
   };
 }
 
-// The decision that turned down her last change of this record, if one did. A care record reads so until she changes it
-// again. A set-up record belongs to all supervisors, so it reads so only until she has seen the decision.
+// The latest decision that turned down a change of hers to this record, while that still matters. On a care record it does
+// until a change that she sent after it is applied. A set-up record is every supervisor's, so there it does until she has seen it.
 function rejectionOf(record, { decisionsOn, unseen }) {
-  const last = decisionsOn(record.id).find(
-    ({ kind, subject }) => subject.id === record.id && [...ACCEPTING, ...REJECTING].includes(kind),
-  );
+  const decisions = decisionsOn(record.id);
+  const last = decisions.find(({ kind }) => REJECTING.includes(kind));
 
-  if (!REJECTING.includes(last?.kind)) return null;
+  if (!last) return null;
   if (entities[last.entity].owner !== 'author') return unseen.includes(last) ? last : null;
 
-  return record.history?.some(({ userId, at }) => userId === last.userId && at > last.createdAt) ? null : last;
+  const changedSince =
+    record.history?.some(({ userId, at }) => userId === last.userId && at > last.createdAt) ||
+    decisions.some(({ kind, raisedAt }) => ACCEPTING.includes(kind) && raisedAt > last.createdAt);
+
+  return changedSince ? null : last;
 }
 
 /**

@@ -14,39 +14,44 @@ const deciding = (agency, item) => (decision, more) =>
     ...more,
   });
 
-async function allergyConflict() {
+async function doseConflict() {
   const agency = await newAgency();
-  const client = await agency.add('clients');
 
-  await agency.edit('clients', client, { allergies: ['Sulfa'] });
+  await agency.add('medOrders', { prn: true });
 
-  const { conflict } = await pushAs(agency, agency.supervisor).edit('clients', client, { allergies: ['Latex'] });
+  const dose = await agency.add('medAdmins');
 
-  return { agency, client, decide: deciding(agency, conflict) };
+  await agency.edit('medAdmins', dose, { notes: 'With water' });
+
+  const { conflict } = await pushAs(agency, agency.supervisor).edit('medAdmins', dose, { notes: 'With juice' });
+
+  return { agency, dose, decide: deciding(agency, conflict) };
 }
 
 test.each([
-  ['apply', ['Latex']],
-  ['keep', ['Sulfa']],
-])('deciding "%s" is audited once, however often it is sent', async (decision, allergies) => {
-  const { agency, client, decide } = await allergyConflict();
+  ['apply', 'With juice'],
+  ['keep', 'With water'],
+])('deciding "%s" is audited and told once, however often it is sent', async (decision, notes) => {
+  const { agency, dose, decide } = await doseConflict();
 
   await decide(decision);
   await decide(decision);
 
-  expect(await agency.get('clients', client.id)).toMatchObject({ allergies });
+  expect(await agency.get('medAdmins', dose.id)).toMatchObject({ notes });
+  expect(await agency.all('decisions')).toHaveLength(1);
   expect(await agency.all('conflicts')).toMatchObject([{ status: 'closed', resolution: { decision } }]);
   expect((await agency.all('audit')).filter(({ action }) => action === decision)).toMatchObject([
-    { reason: 'Checked with the family', recordId: client.id, userId: agency.supervisor.id },
+    { reason: 'Checked with the family', recordId: dose.id, userId: agency.supervisor.id },
   ]);
 });
 
-test('a decision needs its reason, the item as it now is, and no earlier decision', async () => {
-  const { decide } = await allergyConflict();
+test('a decision needs its reason, the item and its record as they now are, and no earlier decision', async () => {
+  const { dose, decide } = await doseConflict();
 
   await expect(decide('apply', { reason: ' ' })).rejects.toMatchObject({ code: 'failed' });
   await expect(decide('acknowledge')).rejects.toMatchObject({ code: 'failed' });
   await expect(decide('apply', { seenAt: 1 })).rejects.toMatchObject({ details: { cause: 'changed' } });
+  await expect(decide('apply', { seenRev: dose.rev })).rejects.toMatchObject({ details: { cause: 'changed' } });
   await decide('keep');
   await expect(decide('apply')).rejects.toMatchObject({ details: { cause: 'alreadyDecided' } });
 });
@@ -87,5 +92,5 @@ test('a deactivated supervisor’s correction of her own held visit is held with
 
   expect(await edit('visits', { ...visit, rev: made.opId }, changes, 'Left at noon')).toMatchObject({ status: 'held' });
   for (const item of await agency.all('conflicts')) await deciding(agency, item)('apply');
-  expect(await agency.get('visits', made.id)).toMatchObject({ status: 'corrected', correctedOutAt: outAt });
+  expect(await agency.get('visits', made.id)).toMatchObject({ ...changes, status: 'corrected' });
 });

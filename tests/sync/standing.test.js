@@ -110,6 +110,17 @@ test('a decision stays on Home until she has seen it, and on its record after th
   });
 });
 
+test('a record reads as turned down until a change that she sent after that is applied', async () => {
+  const dose = await lateVoid();
+
+  await decide('conflicts', 'keep', 'She took it');
+  await maria.edit('medAdmins', await copyOn(maria, 'medAdmins', dose), { notes: 'With juice' });
+  await settle();
+  expect(await standing(maria, 'medAdmins', dose)).toMatchObject({ state: 'waiting' });
+  await decide('conflicts', 'apply', 'Fine');
+  expect(await standing(maria, 'medAdmins', dose)).toEqual({ state: 'sent' });
+});
+
 test('a new phone shows the last five weeks of decisions on Home', async () => {
   await lateVoid();
   await decide('conflicts', 'keep', 'She took it');
@@ -161,7 +172,7 @@ test('closing a double dose tells each worker, on her own entry', async () => {
 test('a supervisor’s correction and removal of a visit each reach its worker, and her own reach nobody', async () => {
   const dana = await world.phoneOf('dana');
   const visit = await sent(maria, 'visits');
-  const span = { start: visit.inAt - HOUR, end: visit.inAt };
+  const span = { start: world.server.start - HOUR, end: world.server.start };
   const reason = 'Left at seven';
   const correct = (record) =>
     dana.edit('visits', record, correction(span, { userId: dana.userId, reason }), { reason });

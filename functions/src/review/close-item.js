@@ -57,7 +57,7 @@ export async function closeItem(unit, { collection, item, decision, actor, reaso
     const record = (decision === 'apply' && (await unit.get(entity, recordId))) || work.record;
     const told = { kind: KINDS[decision], entity, record, flags, ...(rejected && { changes: rejected }) };
 
-    tellWorker(unit, { ...told, userId: work.userId, actor, reason });
+    tellWorker(unit, { ...told, userId: work.userId, raisedAt: item.createdAt, actor, reason });
   }
 
   return reviseReviewItem(unit, collection, await unit.get(collection, item.id), { status: 'closed', resolution });

@@ -3,6 +3,7 @@ import maxBy from 'lodash/maxBy.js';
 import { useTranslation } from 'react-i18next';
 
 import { periods } from '#domain/periods.js';
+import { waitingRequests } from '#domain/requested-time.js';
 import { lacksEnd } from '#domain/visit-span.js';
 import { Notice } from '#src/components/notice.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
@@ -11,7 +12,7 @@ import { useRecords } from '#src/hooks/use-records.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { routes } from '#src/navigation/routes.js';
 
-/** A visit without an end is unpaid, so Home keeps asking, one visit at a time, until its true time is requested. */
+/** A visit without an end is unpaid, so Home asks about it, one visit at a time, unless a request for its end is waiting. */
 export function UnendedVisits() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -19,7 +20,8 @@ export function UnendedVisits() {
   const query = { userId: useAccount().user.id, ...periods.last30(useToday()) };
   const visits = useRecords('visits', query);
   const requests = useRecords('timeRequests', query);
-  const unasked = (visit) => lacksEnd(visit) && !requests.records.some(({ visitId }) => visitId === visit.id);
+  const waiting = waitingRequests(requests.records);
+  const unasked = (visit) => lacksEnd(visit) && !waiting.some(({ visitId, outAt }) => visitId === visit.id && outAt);
   const visit = maxBy(visits.records.filter(unasked), 'inAt');
 
   if (!visit || requests.loading) return null;
