@@ -2,17 +2,7 @@ import { expect, test } from 'vitest';
 
 import { MINUTE } from '#domain/days.js';
 import { withStop } from '#domain/order-versions.js';
-import { eveningAgency, onSlot } from '#tests/support/medications.js';
-import { openPhone } from '#tests/support/phone.js';
-
-async function onRound(member, options) {
-  const phone = await openPhone({ size: 'small', ...options });
-
-  await phone.signIn(member);
-  await phone.tap('Meds', 'tab');
-
-  return phone;
-}
+import { eveningAgency, onRound, onSlot } from '#tests/support/medications.js';
 
 test('an as-needed dose counts its scheduled twin, can pass a limit with a reason, and is followed up', async () => {
   const agency = await eveningAgency({ onCallPhone: '555-0142' });

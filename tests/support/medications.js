@@ -1,6 +1,7 @@
 import { orderSlotsOn } from '#domain/dose-slots.js';
 
 import { newAgency } from './agency.js';
+import { openPhone } from './phone.js';
 
 // It is between 18:00 and 19:00 there, so that the day's doses are neither in the server's future nor old enough to lock.
 export function eveningZone() {
@@ -17,4 +18,14 @@ export function onSlot(agency, order, time = '08:00', dayOffset = 0) {
   const { id, orderId, clientId, day, scheduledAt, version } = slots.find((slot) => slot.time === time);
 
   return { slotId: id, orderId, clientId, day, scheduledAt, givenAt: scheduledAt, drugName: version.drugName };
+}
+
+/** A small phone on which a member has signed in and opened the round. */
+export async function onRound(member, options) {
+  const phone = await openPhone({ size: 'small', ...options });
+
+  await phone.signIn(member);
+  await phone.tap('Meds', 'tab');
+
+  return phone;
 }

@@ -1,10 +1,12 @@
 import uniq from 'lodash/uniq.js';
 import { useTranslation } from 'react-i18next';
 
+import { Fold } from '#src/components/layout/fold.jsx';
 import { Pair } from '#src/components/layout/pair.jsx';
 import { ChoiceField } from '#src/forms/choice-field.jsx';
 import { DateTimeField } from '#src/forms/date-time-field.jsx';
 import { ScaleField } from '#src/forms/scale-field.jsx';
+import { isBlank } from '#src/forms/schema.js';
 import { TextField } from '#src/forms/text-field.jsx';
 
 import { ConcernList } from './concern-list.jsx';
@@ -21,6 +23,12 @@ export function DoseFields({ dose, day, editing }) {
   const refusing = values.status === 'refused';
   const question = overdue && !refusing ? 'overdue' : 'usual';
   const explains = concerns.length > 0 || values.varianceReason || form.formState.errors.varianceReason;
+  const pain = <ScaleField optional {...field('painScale')} hint={t('medications:form.painHint')} max={10} min={0} />;
+  const folded = ['reaction', !asNeeded && 'painScale', 'notes', !refusing && 'route'].filter(Boolean);
+  // Nothing that a draft holds, or that differs from the order, stays out of sight.
+  const isFoldInUse = folded.some((name) =>
+    name === 'route' ? values.route !== version.route : !isBlank(values[name]),
+  );
 
   return (
     <>
@@ -53,14 +61,20 @@ export function DoseFields({ dose, day, editing }) {
             <DoseField {...field('doseGiven')} />
             <TextField {...field('unit')} autoCapitalize="none" autoCorrect={false} />
           </Pair>
-          <TextField {...field('route')} autoCapitalize="none" />
           <ConcernList concerns={concerns.filter(({ name }) => name === 'doseDiffers')} version={version} />
         </>
       )}
       {explains ? <TextField multiline {...field('varianceReason')} hint={t('medications:form.reasonHint')} /> : null}
-      <ScaleField optional {...field('painScale')} hint={t('medications:form.painHint')} max={10} min={0} />
-      <TextField optional {...field('reaction')} hint={t('medications:form.reactionHint')} />
-      <TextField multiline optional {...field('notes')} />
+      {asNeeded ? pain : null}
+      <Fold
+        open={editing || isFoldInUse}
+        title={t('medications:form.more', { fields: folded.map((name) => field(name).label.toLowerCase()).join(', ') })}
+      >
+        {refusing ? null : <TextField {...field('route')} autoCapitalize="none" />}
+        {asNeeded ? null : pain}
+        <TextField optional {...field('reaction')} hint={t('medications:form.reactionHint')} />
+        <TextField multiline optional {...field('notes')} />
+      </Fold>
     </>
   );
 }
