@@ -1,16 +1,15 @@
-import difference from 'lodash/difference.js';
 import partition from 'lodash/partition.js';
 import toLower from 'lodash/toLower.js';
-import unionBy from 'lodash/unionBy.js';
 
 import { entities } from './entities.js';
+import { mergeList } from './merge-list.js';
 import { changedFields, sameValue, valuesOf } from './revisions.js';
 
-/** Makes on `current` the additions and removals that turned `before` into `wanted`. Null is a list not yet recorded. */
-export function mergeList(current, before, wanted) {
-  const merged = unionBy(difference(current, difference(before, wanted)), difference(wanted, before), toLower);
+// Null is a list that is not recorded, which differs from an empty one.
+function mergeNullableList(lists) {
+  const merged = mergeList(lists, toLower);
 
-  return merged.length === 0 && !wanted ? null : merged;
+  return merged.length === 0 && !lists.after ? null : merged;
 }
 
 /** An edit's changes, with each of the entity's lists merged into the server's copy. `before` is what its author saw. */
@@ -18,11 +17,9 @@ export function withListsMerged(entity, current, changes, before) {
   const crossed = (entities[entity].lists ?? []).filter(
     (field) => field in changes && before && !sameValue(current[field], before[field]),
   );
+  const merged = (field) => mergeNullableList({ before: before[field], after: changes[field], onto: current[field] });
 
-  return {
-    ...changes,
-    ...Object.fromEntries(crossed.map((field) => [field, mergeList(current[field], before[field], changes[field])])),
-  };
+  return { ...changes, ...Object.fromEntries(crossed.map((field) => [field, merged(field)])) };
 }
 
 /**

@@ -18,5 +18,6 @@ export function namesInUse(records, field) {
   return sortBy([...groups.values()], ({ count }) => -count);
 }
 
-export const usualSpelling = (typed, inUse) =>
-  (typed && inUse.find(({ name }) => foldName(name) === foldName(typed))?.name) ?? typed;
+// A value that is still the record's `stored` one is left alone, since nobody has touched it.
+export const usualSpelling = (typed, inUse, stored) =>
+  typed === stored ? typed : ((typed && inUse.find(({ name }) => foldName(name) === foldName(typed))?.name) ?? typed);

@@ -52,8 +52,13 @@ function LocationForm({ clientId, original, title }) {
       position: original ? writeCoordinates(original) : '',
       radiusM: original?.radiusM ?? DEFAULT_RADIUS_M,
     },
-    onSave: ({ position, ...values }) =>
-      dispatch(saveRecord('locations', original, { clientId, ...values, ...position })),
+
+    onSave({ position, ...values }) {
+      // The field shows a rounded position, and saving that untouched would count as moving the place.
+      const moved = !original || writeCoordinates(position) !== writeCoordinates(original);
+
+      return dispatch(saveRecord('locations', original, { clientId, ...values, ...(moved && position) }));
+    },
   });
   const { control } = form;
 

@@ -44,7 +44,13 @@ function NoteForm({ clientId, original, title }) {
     schema,
     defaultValues: { text: original?.text ?? '', category: original?.category ?? '' },
     onSave: ({ text, category }) =>
-      dispatch(saveRecord('notes', original, { clientId, text, category: usualSpelling(category, categories) })),
+      dispatch(
+        saveRecord('notes', original, {
+          clientId,
+          text,
+          category: usualSpelling(category, categories, original?.category),
+        }),
+      ),
   });
   const remove = useAction(async () => {
     const question = {

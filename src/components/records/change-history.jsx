@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { Section } from '#src/components/layout/section.jsx';
+import { Text } from '#src/components/text.jsx';
 
 import { ChangeCard } from './change-card.jsx';
+import { RecordFields } from './record-fields.jsx';
 
 export function ChangeHistory({ record: { history } }) {
   const { t } = useTranslation();
@@ -11,7 +13,18 @@ export function ChangeHistory({ record: { history } }) {
 
   return (
     <Section title={t('review:history.title')}>
-      {history.map((change, index) => <ChangeCard key={index} change={change} />).reverse()}
+      {history
+        .map((change, index) => (
+          <ChangeCard key={index} change={change}>
+            {change.superseded ? (
+              <>
+                <Text>{t('review:history.superseded')}</Text>
+                <RecordFields record={change.superseded} />
+              </>
+            ) : null}
+          </ChangeCard>
+        ))
+        .reverse()}
     </Section>
   );
 }
