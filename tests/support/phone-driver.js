@@ -27,9 +27,9 @@ export function drivePhone(page) {
   }
 
   async function logIn({ agencyCode, username, password }) {
-    await screen.fill('Agency code', agencyCode);
+    await screen.fill(/^(Agency code|Código de la agencia)/, agencyCode);
 
-    const [popup] = await Promise.all([page.waitForEvent('popup'), screen.tap('Sign in')]);
+    const [popup] = await Promise.all([page.waitForEvent('popup'), screen.tap(/^(Sign in|Iniciar sesión)$/)]);
 
     await popup.getByLabel('Username').fill(username);
     await popup.getByLabel('Password').fill(password);
