@@ -93,3 +93,21 @@ test("only the agency's own supervisors change its team, and only the fields tha
   await expect(update(agency, maria, 'edit', foreignProgram)).rejects.toMatchObject(refusedFor('unknownProgram'));
   expect(await agency.get('users', maria.id)).toEqual(before);
 });
+
+test("two supervisors' changes to one worker's programs both stand", async () => {
+  const agency = await newAgency();
+  const [north, south] = [await agency.add('programs'), await agency.add('programs')];
+  const maria = await agency.addMember({ programIds: [north.id] });
+  const save = (programIds) =>
+    agency.callAs(agency.supervisor, 'updateMember', {
+      id: maria.id,
+      action: 'edit',
+      changes: { programIds },
+      seenProgramIds: [north.id],
+    });
+
+  await agency.add('clients', { programIds: [north.id] });
+  await save([]);
+
+  expect(await save([north.id, south.id])).toMatchObject({ programIds: [south.id], clientIds: [] });
+});

@@ -2,6 +2,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { HttpsError } from 'firebase-functions/https';
 import { z } from 'zod';
 
+import { mergeList } from '../../../domain/merge.js';
 import { id, longText } from '../../../domain/schemas/fields.js';
 import { MEMBER_ACTIONS, memberSettingsSchema, standingOf } from '../../../domain/team.js';
 import { memberCallable } from '../callable.js';
@@ -13,11 +14,19 @@ const schema = z.object({
   id,
   action: z.enum(Object.keys(MEMBER_ACTIONS)),
   changes: memberSettingsSchema.partial().nullish(),
+  // The worker's programs as the supervisor's form showed them.
+  seenProgramIds: memberSettingsSchema.shape.programIds.nullish(),
   reason: longText.nullish(),
 });
 
+// Another supervisor may have changed the programs since the form opened, so only this one's ticks and unticks are made.
+const withProgramsMerged = ({ changes, seenProgramIds }, member) =>
+  changes?.programIds && seenProgramIds
+    ? { ...changes, programIds: mergeList(member.programIds, seenProgramIds, changes.programIds) }
+    : changes;
+
 export const updateMember = memberCallable({ supervisor: true, schema }, async ({ database, user, data, ...call }) => {
-  const { action, changes, reason } = data;
+  const { action, reason } = data;
   const { from, sets } = MEMBER_ACTIONS[action];
 
   const member = await inUnit(database, call, async (unit) => {
@@ -28,7 +37,7 @@ export const updateMember = memberCallable({ supervisor: true, schema }, async (
     if (!before) throw new HttpsError('not-found', 'There is no such person.');
     if (standingOf(before) !== from) throw refusal('changed', 'Someone else has already changed this person.');
 
-    return changeMember(unit, before, { ...changes, ...sets }, { actor, action, reason });
+    return changeMember(unit, before, { ...withProgramsMerged(data, before), ...sets }, { actor, action, reason });
   });
 
   if (member.approved) await grantClaims(getAuth(), member);

@@ -81,7 +81,7 @@ function MemberForm({ member, onRemoved }) {
 
       if (isMe && changes.role && !(await ask('stepDown'))) return false;
 
-      return send(save, { changes });
+      return send(save, { changes, seenProgramIds: member.programIds });
     },
   });
   const { control } = form;
