@@ -23,3 +23,19 @@ test('a record number is taken only by someone else', () => {
   expect(isTaken(clients, 'recordNo', ' r-7', 'a')).toBe(true);
   expect(isTaken(clients, 'recordNo', 'R-7', 'b')).toBe(false);
 });
+
+test.for([
+  ['O’Hagan', 'ohagan', true],
+  ['O’Hagan', 'o hagan', true],
+  ['Van Zandt', 'vanzandt', true],
+  ['Vanzandt', 'van zandt', true],
+  ['St. Clair-Reyes', 'stclair reyes', true],
+  ['Đặng', 'dang', true],
+  ['Bjørnstad', 'bjornstad', true],
+  ['Wałęsa', 'walesa', true],
+  ['O’Hagan', 'ohara', false],
+])('the surname %s, typed as "%s", is found: %s', ([lastName, typed, found]) => {
+  const index = indexRoster([{ firstName: 'Nora', lastName, recordNo: 'R-1' }]);
+
+  expect(searchRoster(index, typed)).toHaveLength(found ? 1 : 0);
+});

@@ -7,6 +7,7 @@ import { Notice } from '#src/components/notice.jsx';
 import { useMessage } from '#src/i18n/use-message.js';
 
 import { CrossedFieldsContext, DraftNotice } from './draft-notice.jsx';
+import { FormContext } from './use-closing-action.js';
 import { FieldFramesContext } from './use-field-frames.js';
 
 export function FormScreen({ form, saveLabel, saveVariant, saveDisabled, footer, children, ...screen }) {
@@ -34,7 +35,9 @@ export function FormScreen({ form, saveLabel, saveVariant, saveDisabled, footer,
       <Column ref={form.frames.content} collapsable={false} gap="lg">
         {form.restored ? <DraftNotice form={form} /> : null}
         <FieldFramesContext value={form.frames.views}>
-          <CrossedFieldsContext value={form.crossing.fields.join()}>{children}</CrossedFieldsContext>
+          <CrossedFieldsContext value={form.crossing.fields.join()}>
+            <FormContext value={form}>{children}</FormContext>
+          </CrossedFieldsContext>
         </FieldFramesContext>
       </Column>
     </Screen>

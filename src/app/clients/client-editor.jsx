@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy.js';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { Button } from '#src/components/button.jsx';
+import { AddProgramButton } from '#src/components/clients/add-program-button.jsx';
 import { ClientLocations } from '#src/components/clients/client-locations.jsx';
 import { Section } from '#src/components/layout/section.jsx';
 import { ArchiveButton } from '#src/components/records/archive-button.jsx';
@@ -51,6 +51,8 @@ function ClientForm({ navigation, original, title }) {
       if (!original) navigation.replace(routes.locationEditor, { clientId: id });
     },
   });
+  const tickProgram = (id) =>
+    form.setValue('programIds', [...form.getValues('programIds'), id], { shouldDirty: true, shouldValidate: true });
   const field = (name) => ({ control: form.control, name, label: labels[name] });
 
   return (
@@ -73,12 +75,7 @@ function ClientForm({ navigation, original, title }) {
           options={sortBy(programs, 'name').map(({ id, name }) => ({ value: id, label: name }))}
         />
       ) : null}
-      <Button
-        icon="plus"
-        title={t('roster:program.add')}
-        variant="outline"
-        onPress={() => navigation.navigate(routes.programEditor)}
-      />
+      <AddProgramButton programs={programs} onAdded={tickProgram} />
       <ChoiceField
         {...field('allergyState')}
         label={labels.allergies}

@@ -5,10 +5,12 @@ import { useDispatch } from 'react-redux';
 import { z } from 'zod';
 
 import { dayOf, MINUTE } from '#domain/days.js';
+import { unlikelyDates } from '#domain/incident-dates.js';
 import { namesInUse, usualSpelling } from '#domain/names-in-use.js';
 import { instant, longText, name, paragraph, wholeBetween } from '#domain/schemas/fields.js';
 import { Suggestions } from '#src/components/records/suggestions.jsx';
 import { WithOriginal } from '#src/components/records/with-original.jsx';
+import { useConfirm } from '#src/confirm/use-confirm.js';
 import { ChoiceField } from '#src/forms/choice-field.jsx';
 import { DateTimeField } from '#src/forms/date-time-field.jsx';
 import { FormScreen } from '#src/forms/form-screen.jsx';
@@ -18,6 +20,7 @@ import { TextField } from '#src/forms/text-field.jsx';
 import { useAppForm } from '#src/forms/use-app-form.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useClientName } from '#src/hooks/use-client-name.js';
+import { useFormat } from '#src/hooks/use-format.js';
 import { useGrowingHistory } from '#src/hooks/use-growing-history.js';
 import { useServices } from '#src/hooks/use-services.js';
 import { routes } from '#src/navigation/routes.js';
@@ -60,6 +63,8 @@ export function IncidentEditorScreen({ navigation, route: { params } }) {
 function IncidentForm({ navigation, clientId, original, title }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const confirm = useConfirm();
+  const format = useFormat();
   const { clock } = useServices();
   const { user, agency } = useAccount();
   const { records } = useGrowingHistory('incidents').result;
@@ -68,9 +73,25 @@ function IncidentForm({ navigation, clientId, original, title }) {
   const minute = Math.floor(clock.now() / MINUTE) * MINUTE;
   const blank = { ...BLANK, startAt: minute, endAt: minute };
 
+  function confirmDates({ startAt, endAt }) {
+    const doubt = unlikelyDates({ startAt, endAt }, original, clock.now());
+    const [start, end] = [startAt, endAt].map((at) => `${format.date(dayOf(at, agency.timezone))}, ${format.time(at)}`);
+
+    return (
+      !doubt ||
+      confirm({
+        title: t(`behavior:unlikely.${doubt}`, { length: format.duration(endAt - startAt) }),
+        message: t('behavior:unlikely.message', { start, end }),
+        confirmLabel: t('behavior:unlikely.save'),
+        cancelLabel: t('common:form.keepEditing'),
+      })
+    );
+  }
+
   async function onSave({ reason, ...values }) {
     const fields = { ...values, type: usualSpelling(values.type, types) };
 
+    if (!(await confirmDates(values))) return false;
     if (original) return dispatch(editRecord('incidents', original, fields, { reason }));
 
     const { id, day } = await dispatch(

@@ -2,6 +2,7 @@ import sortBy from 'lodash/sortBy.js';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { fullName } from '#domain/clients.js';
 import { indexRoster, searchRoster } from '#domain/roster.js';
 import { AddBar } from '#src/components/add-bar.jsx';
 import { ClientCard } from '#src/components/clients/client-card.jsx';
@@ -40,12 +41,26 @@ export function RosterScreen({ navigation }) {
   }, [clients.records, programs, isSupervisor, t]);
   const filter = filters.some(({ value }) => value === chosen) ? chosen : ALL;
   const typed = useDeferredValue(search);
-  const shown = useMemo(
-    () => searchRoster(index, typed).filter((client) => filtersOf(client).includes(filter)),
-    [index, typed, filter],
-  );
+  const found = useMemo(() => searchRoster(index, typed), [index, typed]);
+  const shown = useMemo(() => found.filter((client) => filtersOf(client).includes(filter)), [found, filter]);
+
+  // The search may have found someone whom the filter hides.
+  function whyNoMatches() {
+    const hidden = found.find(({ archived }) => !archived) ?? found[0];
+
+    if (!hidden) return { message: t('roster:noMatches') };
+
+    const [where, value] = hidden.archived ? ['archived', ARCHIVED] : ['all', ALL];
+    const isOffered = filters.some((one) => one.value === value);
+
+    return {
+      message: t(`roster:hidden.${where}.message`, { name: fullName(hidden) }),
+      action: isOffered && { title: t(`roster:hidden.${where}.show`), onPress: () => setChosen(value) },
+    };
+  }
+
   const empty = typed.trim()
-    ? { icon: 'account-search-outline', title: t('common:noMatches'), message: t('roster:noMatches') }
+    ? { icon: 'account-search-outline', title: t('common:noMatches'), ...whyNoMatches() }
     : {
         icon: 'account-heart-outline',
         title: t('roster:empty.title'),

@@ -9,7 +9,9 @@ import { createRecord } from '#src/store/saves.js';
 import { undoLastTrial } from '#src/store/trials.js';
 import { useToast } from '#src/toast/use-toast.js';
 
-// Unlike other buttons these ignore no tap: each waits its turn, so that an undo takes back the tap before it.
+const DOUBLE_TAP_MS = 600;
+
+// Every tap on a result counts, however quick. Each waits its turn, so that an undo takes back the tap before it.
 export function useTrialTaps(goal, today) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
@@ -18,6 +20,7 @@ export function useTrialTaps(goal, today) {
   const { user } = useAccount();
   const queue = useRef(Promise.resolve());
   const lastAt = useRef(0);
+  const undoneAt = useRef(0);
 
   function enqueue(thunk, words) {
     queue.current = queue.current
@@ -39,12 +42,18 @@ export function useTrialTaps(goal, today) {
       const at = now <= lastAt.current && now > lastAt.current - 1000 ? lastAt.current + 1 : now;
 
       lastAt.current = at;
+      undoneAt.current = 0;
       enqueue(
         createRecord('goalTrials', { clientId: goal.clientId, goalId: goal.id, result, at }),
         'goals:trial.saved',
       );
     },
 
-    undo: () => enqueue(undoLastTrial(goal, user.id, today), 'goals:trial.undone'),
+    // A double tap takes back one trial.
+    undo() {
+      if (Math.abs(clock.now() - undoneAt.current) < DOUBLE_TAP_MS) return;
+      undoneAt.current = clock.now();
+      enqueue(undoLastTrial(goal, user.id, today), 'goals:trial.undone');
+    },
   };
 }

@@ -15,12 +15,15 @@ import { useFormat } from '#src/hooks/use-format.js';
 import { routes } from '#src/navigation/routes.js';
 import { makeStyles } from '#src/theme/make-styles.js';
 
+import { RemoveNoteButton } from './remove-note-button.jsx';
+
 export const NoteCard = memo(function NoteCard({ note, words }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const format = useFormat();
-  const own = useAccount().user.id === note.userId;
+  const { user, isSupervisor } = useAccount();
+  const own = user.id === note.userId;
   const { id, day, clientId } = note;
   const marked = (text) =>
     splitByMatches(text, words).map((part, index) =>
@@ -52,6 +55,7 @@ export const NoteCard = memo(function NoteCard({ note, words }) {
             onPress={() => navigation.navigate(routes.noteEditor, { id, day, clientId })}
           />
         ) : null}
+        {!own && isSupervisor ? <RemoveNoteButton note={note} style={styles.edit} /> : null}
       </Row>
       {note.updatedAt > note.createdAt ? (
         <Text variant="detail">{t('notes:edited', { time: format.dateTime(note.updatedAt) })}</Text>

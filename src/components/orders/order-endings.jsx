@@ -1,12 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { withStop } from '#domain/order-versions.js';
 import { Button } from '#src/components/button.jsx';
 import { ArchiveButton } from '#src/components/records/archive-button.jsx';
-import { useConfirm } from '#src/confirm/use-confirm.js';
-import { useAction } from '#src/hooks/use-action.js';
+import { useClosingAction } from '#src/forms/use-closing-action.js';
 import { useServices } from '#src/hooks/use-services.js';
 import { editRecord } from '#src/store/saves.js';
 
@@ -14,24 +12,12 @@ import { editRecord } from '#src/store/saves.js';
 export function OrderEndings({ order }) {
   const { t } = useTranslation();
   const { clock } = useServices();
-  const confirm = useConfirm();
   const dispatch = useDispatch();
-  const navigation = useNavigation();
   const title = t('orders:stop.action');
-  const stop = useAction(async () => {
-    if (
-      !(await confirm({
-        title: t('orders:stop.question'),
-        message: t('orders:stop.warning'),
-        confirmLabel: title,
-        danger: true,
-      }))
-    )
-      return;
-
-    await dispatch(editRecord('medOrders', order, { versions: withStop(order, clock.now()) }));
-    navigation.goBack();
-  });
+  const stop = useClosingAction(
+    { title: t('orders:stop.question'), message: t('orders:stop.warning'), confirmLabel: title },
+    () => dispatch(editRecord('medOrders', order, { versions: withStop(order, clock.now()) })),
+  );
   const running = order.versions.length > 0 && !order.versions.at(-1).stopped && !order.archived;
 
   return running ? (
