@@ -55,10 +55,9 @@ export function connectDocuments(app, emulators) {
       const batch = lite.writeBatch(once.db);
 
       for (const { collection, record } of writes) {
-        // Merging keeps the fields that the server or a newer app has added.
         const stamped = { ...record, receivedAt: lite.serverTimestamp() };
 
-        batch.set(once.toRef([agencyId, collection, record.id]), stamped, { merge: true });
+        batch.set(once.toRef([agencyId, collection, record.id]), stamped);
       }
 
       return batch.commit().catch(rethrow);

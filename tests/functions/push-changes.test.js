@@ -155,10 +155,10 @@ test.for(['colleague', 'deactivated'])(
   },
 );
 
-test('an opId that is used again for another day leaves the held record as it was', async () => {
+test('an opId that is used again for another record leaves the held record as it was', async () => {
   const { deactivated } = stage.cast;
   const item = fresh('incidents', deactivated.user);
-  const other = { ...fresh('incidents', deactivated.user, { day: stage.agency.day(-1) }), opId: item.opId };
+  const other = { ...fresh('incidents', deactivated.user), opId: item.opId };
 
   for (const [sent, status] of [
     [item, 'held'],

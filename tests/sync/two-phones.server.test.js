@@ -28,7 +28,7 @@ test('set-up records and their edits reach a caregiver through her listeners', a
   await shows(maria, 'goals', [{ id: goal.id, targetRate: 90 }]);
 });
 
-test('notes and trials are written straight to Firestore, edits included', async () => {
+test("new notes and trials are written straight to Firestore, and an edit keeps the note's earlier text", async () => {
   const goal = await agency.add('goals', { title: 'Walks to the mailbox', targetRate: 80 });
   const note = await maria.create('notes', { clientId: client.id, text: 'Park walk' });
 
@@ -39,8 +39,11 @@ test('notes and trials are written straight to Firestore, edits included', async
 
   const stored = [...(await agency.all('notes')), ...(await agency.all('goalTrials'))];
 
-  expect(stored).toMatchObject([{ text: 'Long park walk' }, { result: 'success' }]);
-  // Only the function stamps this, so neither fell back on it.
+  expect(stored).toMatchObject([
+    { text: 'Long park walk', history: [{ before: { text: 'Park walk' } }] },
+    { result: 'success' },
+  ]);
+  // Only the function stamps this, so it created neither.
   expect(stored.map((record) => record.firstReceivedAt)).toEqual([undefined, undefined]);
 });
 

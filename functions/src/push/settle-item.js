@@ -5,6 +5,7 @@ import { careRules } from '../care/index.js';
 import { commit } from '../records/commit.js';
 import { derivedDay, parentsAgree } from '../records/parents.js';
 import { setAsideFor } from '../records/review-items.js';
+import { hasRoomFor } from '../records/storable.js';
 import { conflictIdOf, heldCreationOf, holdCreation, holdsOperation, setEditAside } from './set-aside.js';
 
 const refused = (cause) => ({ status: 'refused', cause });
@@ -49,6 +50,7 @@ async function apply(unit, arrival, { changes, superseded }) {
   const { updatedAt } = item.record;
   const fault = await faultOf(unit, arrival, changes);
 
+  if (current?.history && !hasRoomFor(current, { ...changes, ...superseded })) return refused('full');
   if (fault) return refused(fault);
   await commit(unit, {
     entity,

@@ -1,3 +1,7 @@
+import pick from 'lodash/pick.js';
+
+// A document holds 1 MiB, by a count of Firestore's own.
+const MOST_BYTES = 900_000;
 // Firestore allows 20 levels. A conflict or a history entry puts a record's values a few levels deeper.
 const MOST_LEVELS = 10;
 
@@ -18,3 +22,8 @@ export function hasStorableShape(data, levelsLeft = MOST_LEVELS) {
 
   return levelsLeft > 0 && Object.entries(data).every(fits);
 }
+
+/** Whether a record still fits in a document after an edit, which its history holds as both the old and the new values. */
+export const hasRoomFor = (record, changes) =>
+  Buffer.byteLength(JSON.stringify([{ ...record, ...changes }, pick(record, Object.keys(changes)), changes])) <
+  MOST_BYTES;
