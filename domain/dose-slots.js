@@ -137,15 +137,6 @@ function walk(order, at, { step, count, wanted }, timezone) {
 export const nextSlots = (order, at, count, timezone) =>
   walk(order, at, { step: 1, count, wanted: ({ scheduledAt }) => scheduledAt >= at }, timezone);
 
-/*
- * The doses on either side of the order's newest version, as { last, next }, if the change brings them closer than half
- * the new schedule's shortest gap: a weekly drug moved from Monday to Tuesday after Monday's dose. Otherwise null.
- */
-export function crowdedDoses(order, timezone) {
-  const at = order.versions.at(-1).effectiveFrom;
-  const [last] = walk(order, at, { step: -1, count: 1, wanted: ({ scheduledAt }) => scheduledAt < at }, timezone);
-  const [next, ...later] = nextSlots(order, at, 8, timezone);
-  const gaps = later.slice(1).map((slot, index) => slot.scheduledAt - later[index].scheduledAt);
-
-  return last && gaps.length > 0 && next.scheduledAt - last.scheduledAt < Math.min(...gaps) / 2 ? { last, next } : null;
-}
+/** Up to `count` slots before an instant, the latest first. */
+export const lastSlots = (order, at, count, timezone) =>
+  walk(order, at, { step: -1, count, wanted: ({ scheduledAt }) => scheduledAt < at }, timezone);

@@ -13,6 +13,10 @@ export function holdPeriods(holds) {
     .map((hold) => ({ ...hold, until: Math.min(hold.endAt ?? Infinity, endings.get(hold.id) ?? Infinity) }));
 }
 
+/** The holds that were voided, in the shape of periods. They cover nothing, and are only listed. */
+export const voidedHolds = (holds) =>
+  holds.filter(({ voided }) => voided).map((hold) => ({ ...hold, until: hold.endAt ?? Infinity }));
+
 /** The period that covers an order at an instant, or null. Without `orderId`, one that covers the whole client. */
 export const holdAt = (periods, { clientId, orderId }, at) =>
   periods.find(

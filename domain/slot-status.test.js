@@ -9,7 +9,14 @@ import { chartSlots, statusOf } from './slot-status.js';
 
 const TODAY = '2026-06-02';
 const at = (hours) => Date.parse(TODAY) + hours * HOUR;
-const FIELDS = { drugName: 'Lisinopril', dose: 10, times: ['08:00'], startDate: '2026-06-01' };
+const FIELDS = {
+  drugName: 'Lisinopril',
+  dose: 10,
+  unit: 'mg',
+  route: 'oral',
+  times: ['08:00'],
+  startDate: '2026-06-01',
+};
 const orderOf = (fields, id = 'o') => ({ id, clientId: 'c', versions: withVersion(null, { ...FIELDS, ...fields }, 0) });
 const MARIA = { userId: 'maria', authorName: 'Maria Delgado' };
 const onSlot = (fields) => ({
@@ -127,7 +134,9 @@ test('the month grid starts a line for a new dose, and tells shared initials apa
   expect(
     rows.map(({ time, cells }) => [
       time,
-      ...cells.slice(0, 3).map((cell) => cell && [cell.status, ...cell.initials].join(' ')),
+      ...cells
+        .slice(0, 3)
+        .map((cell) => cell && [cell.status, ...cell.marks.map(({ initials }) => initials)].join(' ')),
     ]),
   ).toEqual([
     ['08:00', 'overdue', 'given MD', null],

@@ -1,3 +1,4 @@
+import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 
@@ -13,6 +14,15 @@ const minutesOf = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3)
 /** A version's daily doses. `shift` counts the midnights that a dose has been moved across, forward or back. */
 export const dosesOf = ({ times, timeKeys, dayShifts }) =>
   times.map((time, index) => ({ time, key: timeKeys?.[index] ?? time, shift: dayShifts?.[index] ?? 0 }));
+
+/** The times at which someone other than a worker gives a version's dose, as [['family', ['20:00']]]. */
+export const timesByGiver = ({ times, givenBy }) =>
+  Object.entries(
+    groupBy(
+      times.filter((time) => givenBy?.[time]),
+      (time) => givenBy[time],
+    ),
+  );
 
 // A weekly dose that keeps its weekday stays on that day, however far its time moves.
 function keepsItsDays(next, previous) {

@@ -5,6 +5,7 @@ import { dayOf, instantOf } from '#domain/days.js';
 import { versionAt, withVersion } from '#domain/order-versions.js';
 import { changedFields } from '#domain/revisions.js';
 import { amount, clockTime, day, instant, longText, name, shortText, wholeBetween } from '#domain/schemas/fields.js';
+import { OTHER_GIVERS } from '#domain/schemas/orders.js';
 import { notBefore, optional, rule } from '#src/forms/schema.js';
 
 export const FREQUENCIES = ['daily', 'weekdays', 'interval', 'prn'];
@@ -18,6 +19,12 @@ function frequencyOf({ prn, weekdays, everyDays }) {
   if (weekdays?.length) return 'weekdays';
 
   return everyDays > 1 ? 'interval' : 'daily';
+}
+
+function otherGivers(times) {
+  const others = times.filter(({ giver }) => OTHER_GIVERS.includes(giver));
+
+  return others.length > 0 ? Object.fromEntries(others.map(({ at, giver }) => [at, giver])) : null;
 }
 
 const hasWaitingChange = (order, now) => order?.versions.length > 1 && order.versions.at(-1).effectiveFrom > now;
@@ -43,7 +50,8 @@ export function orderValues(order, now, timezone) {
     ),
     frequency: order && !last && !known.prn ? null : frequencyOf(known),
     weekdays: [...(known.weekdays ?? [])],
-    times: (known.times?.length ? known.times : [null]).map((at) => ({ at })),
+    times: (known.times?.length ? known.times : [null]).map((at) => ({ at, giver: known.givenBy?.[at] ?? 'worker' })),
+    othersGive: !isEmpty(known.givenBy),
     startDate: known.startDate ?? dayOf(now, timezone),
     linkedOrderIds: [...(order?.linkedOrderIds ?? [])],
     mgPerDose: { ...known.mgPerDose },
@@ -58,7 +66,7 @@ export function orderValues(order, now, timezone) {
 /** The changes that the values make to an order. Saving a running order unchanged adds no version. */
 export function orderChanges(
   order,
-  { frequency, begins, effectiveFrom, linkedOrderIds, versionsSeen, allergyReason, ...values },
+  { frequency, begins, effectiveFrom, linkedOrderIds, versionsSeen, allergyReason, othersGive, ...values },
   now,
   timezone,
 ) {
@@ -69,6 +77,7 @@ export function orderChanges(
     ...values,
     prn,
     times: prn ? [] : values.times.map(({ at }) => at).sort(),
+    givenBy: !prn && othersGive ? otherGivers(values.times) : null,
     weekdays: frequency === 'weekdays' ? [...values.weekdays].sort() : null,
     everyDays: frequency === 'interval' ? values.everyDays : null,
     minIntervalHours: prn ? values.minIntervalHours : null,

@@ -50,3 +50,15 @@ test('what is typed remembers the versions that it was typed on, and the order d
   expect(orderValues(changed, NOW, 'UTC').versionsSeen).toBe(2);
   expect(changed.versions.at(-1)).not.toHaveProperty('versionsSeen');
 });
+
+test('a time can be left to the family, and taken back', () => {
+  const times = [
+    { at: '20:00', giver: 'family' },
+    { at: '08:00', giver: 'worker' },
+  ];
+  const shared = saved(null, { ...FILLED, times, othersGive: true });
+
+  expect(shared.versions).toMatchObject([{ givenBy: { '20:00': 'family' } }]);
+  expect(saved(shared, {}).versions).toHaveLength(1);
+  expect(saved(shared, { othersGive: false }).versions.at(-1).givenBy).toBeNull();
+});

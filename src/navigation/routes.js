@@ -13,6 +13,7 @@ export const routes = {
   openVisits: 'OpenVisits', // { userId?, tooLong? }
   timeCorrection: 'TimeCorrection', // { id, day }
 
+  asNeededDay: 'AsNeededDay',
   doseList: 'DoseList', // { status: 'due' | 'overdue' | 'given' | 'refused', userId? }
   checklist: 'Checklist', // { clientId, day, scheduledAt }
   administration: 'Administration', // { orderId, slotId?, day? }

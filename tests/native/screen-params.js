@@ -29,6 +29,7 @@ export function screenParams({ agency, today, caregivers: [caregiver], cases, re
     [routes.dose]: latest('medAdmins'),
     [routes.doseEditor]: latest('medAdmins'),
     [routes.followUp]: latest('medAdmins'),
+    [routes.asNeededDay]: slot,
     [routes.omission]: slot,
     [routes.orderEditor]: { clientId, id: orderId },
     [routes.orders]: { clientId },

@@ -1,5 +1,5 @@
 import { mattersUntil } from '../../../domain/matters-until.js';
-import { doseTimesOf, versionsOnArrival, withLostVersions } from '../../../domain/order-arrival.js';
+import { doseTimesOf, versionsOnArrival } from '../../../domain/order-arrival.js';
 import { asStated, onlyAppends } from '../../../domain/order-versions.js';
 import { reflagDosesSince } from './dose-records.js';
 import { drugFields, orderFlags } from './drug-checks.js';
@@ -12,11 +12,6 @@ export const orderRules = {
   refusal: (unit, { before, after }) => !onlyAppends(before?.versions, after.versions) && 'notAllowed',
 
   waitingFlags: ({ versions, archived }) => (versions?.at(-1)?.stopped || archived ? ['stopWaiting'] : []),
-
-  adopt: (current, changes, { now, agency }) =>
-    changes.versions
-      ? { ...changes, versions: withLostVersions(current, changes.versions, { now, timezone: agency.timezone }) }
-      : changes,
 
   stamp(order, client, { before, now, agency }) {
     const versions = versionsOnArrival(order, before, { now, timezone: agency.timezone });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { z } from 'zod';
 
-import { holdPeriods } from '#domain/holds.js';
+import { holdPeriods, voidedHolds } from '#domain/holds.js';
 import { orderState, versionAt } from '#domain/order-versions.js';
 import { instant, name } from '#domain/schemas/fields.js';
 import { Section } from '#src/components/layout/section.jsx';
@@ -33,8 +33,7 @@ const schema = z
 
 // Those that have not ended, and those that have or were voided, each newest first.
 function holdsByState(records, now) {
-  const voided = records.filter((hold) => hold.voided).map((hold) => ({ ...hold, until: hold.endAt ?? Infinity }));
-  const all = sortBy([...holdPeriods(records), ...voided], ({ startAt }) => -startAt);
+  const all = sortBy([...holdPeriods(records), ...voidedHolds(records)], ({ startAt }) => -startAt);
 
   return partition(all, (hold) => !hold.voided && hold.until > now);
 }

@@ -3,77 +3,65 @@ import { useTranslation } from 'react-i18next';
 
 import { addMonths, monthOf, monthRange } from '#domain/days.js';
 import { monthGrid } from '#domain/month-grid.js';
+import { EmptyState } from '#src/components/empty-state.jsx';
 import { IconButton } from '#src/components/icon-button.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
-import { MonthCalendar, SIGNS } from '#src/components/orders/month-calendar.jsx';
-import { RecordList } from '#src/components/record-list.jsx';
+import { Loading } from '#src/components/loading.jsx';
+import { NotDownloaded } from '#src/components/not-downloaded.jsx';
+import { MonthTable } from '#src/components/orders/month-table.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useClientName } from '#src/hooks/use-client-name.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useDoseRecords } from '#src/medications/use-dose-records.js';
 import { useRound } from '#src/medications/use-round.js';
-
-const NOTHING = { days: [], rows: [], legend: [] };
+import { makeStyles } from '#src/theme/make-styles.js';
 
 export function MonthGridScreen({ route }) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const { clientId } = route.params;
   const { now, today } = useRound();
   const format = useFormat();
   const [month, setMonth] = useState(monthOf(today));
   const records = useDoseRecords({ clientId, ...monthRange(month) });
-  const { days, rows, legend } = useMemo(
-    () => (records.loading ? NOTHING : monthGrid({ ...records, month, now })),
-    [records, month, now],
-  );
-  const signs = Object.entries(SIGNS).filter(([status]) => status !== (records.complete ? 'unknown' : 'overdue'));
-  const key = [
-    ...legend.map(({ initials, name }) => `${initials} ${name}`),
-    ...signs.map(([status, sign]) => `${sign} ${t(`medications:status.${status}`)}`),
-  ];
+  const { loading, complete, downloading } = records;
+  const grid = useMemo(() => (records.loading ? null : monthGrid({ ...records, month, now })), [records, month, now]);
+  const hasRows = grid?.rows.length > 0;
 
   return (
     <Screen scroll={false} subtitle={useClientName(clientId)} title={t('medications:client.monthGrid')}>
-      <RecordList
-        data={rows}
-        empty={{ icon: 'calendar-month-outline', title: t('orders:grid.empty'), message: t('orders:grid.emptyHint') }}
-        header={
-          <>
-            <Row>
-              <IconButton
-                icon="chevron-left"
-                label={t('orders:grid.earlier')}
-                onPress={() => setMonth(addMonths(month, -1))}
-              />
-              <Column grow>
-                <Text center variant="heading">
-                  {format.month(`${month}-01`)}
-                </Text>
-              </Column>
-              <IconButton
-                disabled={month >= monthOf(today)}
-                icon="chevron-right"
-                label={t('orders:grid.later')}
-                onPress={() => setMonth(addMonths(month, 1))}
-              />
-            </Row>
-            {rows.length > 0 ? (
-              <Row wrap gap="md">
-                {key.map((words) => (
-                  <Text key={words} variant="detail">
-                    {words}
-                  </Text>
-                ))}
-              </Row>
-            ) : null}
-          </>
-        }
-        initialNumToRender={3}
-        renderItem={({ item }) => <MonthCalendar complete={records.complete} days={days} row={item} />}
-        result={records}
-      />
+      <Column style={styles.above}>
+        <Row>
+          <IconButton
+            icon="chevron-left"
+            label={t('orders:grid.earlier')}
+            onPress={() => setMonth(addMonths(month, -1))}
+          />
+          <Column grow>
+            <Text center variant="heading">
+              {format.month(`${month}-01`)}
+            </Text>
+          </Column>
+          <IconButton
+            disabled={month >= monthOf(today)}
+            icon="chevron-right"
+            label={t('orders:grid.later')}
+            onPress={() => setMonth(addMonths(month, 1))}
+          />
+        </Row>
+        {loading || complete ? null : <NotDownloaded downloading={downloading} />}
+      </Column>
+      {loading ? <Loading /> : null}
+      {hasRows ? <MonthTable key={month} complete={complete} grid={grid} today={today} /> : null}
+      {!loading && complete && !hasRows ? (
+        <EmptyState icon="calendar-month-outline" message={t('orders:grid.emptyHint')} title={t('orders:grid.empty')} />
+      ) : null}
     </Screen>
   );
 }
+
+const useStyles = makeStyles(({ spacing }) => ({
+  above: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+}));

@@ -120,7 +120,7 @@ function OrderForm({ clientId, original, title }) {
           }))}
         />
         {begins === 'later' ? <DateTimeField {...field('effectiveFrom')} /> : null}
-        <SchedulePreview control={control} original={original} />
+        <SchedulePreview clientId={clientId} control={control} original={original} />
       </Section>
       <Section gap="lg" title={t('orders:editor.details')}>
         <TextField multiline optional {...field('instructions')} />

@@ -1,14 +1,17 @@
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { OTHER_GIVERS } from '#domain/schemas/orders.js';
 import { Button } from '#src/components/button.jsx';
 import { IconButton } from '#src/components/icon-button.jsx';
+import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { DoseField } from '#src/components/medications/dose-field.jsx';
 import { ChoiceField } from '#src/forms/choice-field.jsx';
 import { DateField } from '#src/forms/date-field.jsx';
 import { NumberField } from '#src/forms/number-field.jsx';
 import { TimeField } from '#src/forms/time-field.jsx';
+import { ToggleField } from '#src/forms/toggle-field.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { FREQUENCIES } from '#src/medications/order-form.js';
 import { makeStyles } from '#src/theme/make-styles.js';
@@ -21,25 +24,37 @@ function Times({ control }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { fields, append, remove } = useFieldArray({ control, name: 'times' });
+  const othersGive = useWatch({ control, name: 'othersGive' });
 
   return (
     <>
       {fields.map(({ id }, index) => (
-        <Row key={id} align="flex-end">
-          <TimeField
-            control={control}
-            label={t('orders:editor.time', { number: index + 1 })}
-            name={`times.${index}.at`}
-            style={styles.time}
-          />
-          {fields.length > 1 ? (
-            <IconButton
-              icon="close"
-              label={t('orders:editor.removeTime', { number: index + 1 })}
-              onPress={() => remove(index)}
+        <Column key={id} gap="sm">
+          <Row align="flex-end">
+            <TimeField
+              control={control}
+              label={t('orders:editor.time', { number: index + 1 })}
+              name={`times.${index}.at`}
+              style={styles.time}
+            />
+            {fields.length > 1 ? (
+              <IconButton
+                icon="close"
+                label={t('orders:editor.removeTime', { number: index + 1 })}
+                onPress={() => remove(index)}
+              />
+            ) : null}
+          </Row>
+          {othersGive ? (
+            <ChoiceField
+              segmented
+              control={control}
+              label={t('orders:editor.giver', { number: index + 1 })}
+              name={`times.${index}.giver`}
+              options={['worker', ...OTHER_GIVERS].map((value) => ({ value, label: t(`orders:giver.${value}`) }))}
             />
           ) : null}
-        </Row>
+        </Column>
       ))}
       {fields.length < MOST_TIMES ? (
         <Button
@@ -47,9 +62,15 @@ function Times({ control }) {
           icon="plus"
           title={t('orders:editor.addTime')}
           variant="outline"
-          onPress={() => append({ at: null }, { shouldFocus: false })}
+          onPress={() => append({ at: null, giver: 'worker' }, { shouldFocus: false })}
         />
       ) : null}
+      <ToggleField
+        control={control}
+        hint={othersGive ? t('orders:editor.othersGiveHint') : undefined}
+        label={t('orders:field.othersGive')}
+        name="othersGive"
+      />
     </>
   );
 }

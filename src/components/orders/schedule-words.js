@@ -1,5 +1,6 @@
 import { addDays } from '#domain/days.js';
 import { drugLabel } from '#domain/drug-label.js';
+import { timesByGiver } from '#domain/time-keys.js';
 import { doseLabel, limitsLabel } from '#src/components/medications/describe.js';
 
 const A_SUNDAY = '2023-12-31';
@@ -21,6 +22,9 @@ export function scheduleWords(t, format, version) {
   return [
     t(`orders:words.schedule.${kind}`, parts),
     prn && limitsLabel(t, format, version),
+    ...timesByGiver(version).map(([giver, own]) =>
+      t(`orders:words.givenBy.${giver}`, { times: own.map(format.time).join(', ') }),
+    ),
     endDate ? t('orders:words.between', parts) : t('orders:words.from', parts),
   ]
     .filter(Boolean)

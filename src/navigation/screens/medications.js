@@ -1,4 +1,5 @@
 import { AdministrationScreen } from '#src/app/medications/administration.jsx';
+import { AsNeededDayScreen } from '#src/app/medications/as-needed-day.jsx';
 import { ChecklistScreen } from '#src/app/medications/checklist.jsx';
 import { ClientMedicationsScreen } from '#src/app/medications/client-medications.jsx';
 import { DoseScreen } from '#src/app/medications/dose.jsx';
@@ -21,6 +22,7 @@ export const medicationsScreens = [
     component: ClientMedicationsScreen,
     profileTab: { icon: 'pill', labelKey: 'medications:tab' },
   },
+  { name: routes.asNeededDay, component: AsNeededDayScreen },
   { name: routes.doseList, component: DoseListScreen },
   { name: routes.checklist, component: ChecklistScreen },
   { name: routes.administration, component: AdministrationScreen },

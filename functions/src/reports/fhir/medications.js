@@ -1,6 +1,7 @@
 import groupBy from 'lodash/groupBy.js';
 import min from 'lodash/min.js';
 
+import { versionRecorded } from '../../../../domain/dose-record.js';
 import { drugLabel } from '../../../../domain/drug-label.js';
 import { holdAt, holdPeriods } from '../../../../domain/holds.js';
 import { spansOf } from '../../../../domain/order-spans.js';
@@ -112,10 +113,13 @@ export function doseResources({ orders, entries, omissions, addenda }, { resourc
 
   function administration(record, at, fields) {
     const spans = prescriptions.get(record.orderId) ?? [];
-    const span = spans.findLast(({ from }) => from <= (record.scheduledAt ?? at)) ?? spans[0];
+    const order = orders.find(({ id }) => id === record.orderId);
+    const recorded = order && versionRecorded(record, order);
+    const span =
+      spans.find(({ version }) => version === recorded) ?? spans.findLast(({ from }) => from <= at) ?? spans[0];
 
     return resource('MedicationAdministration', record.id, {
-      medicationCodeableConcept: drugOf(span?.version.drugName === record.drugName ? span.version : record),
+      medicationCodeableConcept: drugOf(recorded?.drugName === record.drugName ? recorded : (record.ordered ?? record)),
       subject,
       effectiveDateTime: time(at),
       performer: [{ actor: authorOf(record) }],
@@ -152,8 +156,9 @@ export function doseResources({ orders, entries, omissions, addenda }, { resourc
     ),
     ...omissions.map((omission) =>
       administration(omission, omission.scheduledAt, {
-        status: 'not-done',
+        status: omission.voided ? 'entered-in-error' : 'not-done',
         statusReason: [{ text: omissionWords(omission) }],
+        note: notesOf([labelled('Voided', omission.voidReason)]),
       }),
     ),
   ];

@@ -2,38 +2,48 @@ import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 
 import { addDays, instantOf, timeOf } from '../../../../domain/days.js';
+import { isDoubled } from '../../../../domain/double-doses.js';
 import { drugLabel } from '../../../../domain/drug-label.js';
-import { holdPeriods } from '../../../../domain/holds.js';
+import { holdPeriods, voidedHolds } from '../../../../domain/holds.js';
 import { spansOf } from '../../../../domain/order-spans.js';
 import { versionAt } from '../../../../domain/order-versions.js';
 import { stands, wasGiven } from '../../../../domain/slot-status.js';
 import { changeWords, choiceTitle, joined, labelled } from '../words.js';
 import { ofPeriod } from './dose-records.js';
-import { doseWords, followUpWords, omissionWords, orderWords, remarksOf, timeWords } from './dose-words.js';
+import { doseWords, drugWords, followUpWords, omissionWords, orderWords, remarksOf, timeWords } from './dose-words.js';
 
 const columns = (when, what, who, detail) => ({ [when]: 112, Medication: 150, [what]: 88, [who]: 96, [detail]: null });
 
 const lines = (parts) => joined(parts, '\n');
 
+const timeOfRecord = ({ givenAt, scheduledAt }) => givenAt ?? scheduledAt;
+
+const changesOf = (record, clock) =>
+  record.history?.flatMap((change) => [
+    joined([`${change.authorName}, ${clock.short(change.at)}`, change.reason], ': '),
+    ...changeWords(change, clock),
+  ]) ?? [labelled('Voided', record.voidReason)];
+
 function entryLists({ found, period, timezone, clock }) {
   const entries = sortBy(ofPeriod(found.entries, period), 'givenAt');
   const given = entries.filter(wasGiven);
-  const givenOn = groupBy(given, 'slotId');
+  const givenOf = groupBy(found.entries.filter(wasGiven), 'orderId');
+  const orderOf = ({ orderId }) => found.orders.find(({ id }) => id === orderId) ?? { versions: [] };
   const followUps = groupBy(sortBy(found.addenda.filter(stands), 'createdAt'), 'medAdminId');
   const missed = [...entries.filter(({ status }) => status === 'refused'), ...ofPeriod(found.omissions, period)].filter(
     stands,
   );
   const dueAt = ({ scheduledAt, givenAt }) => scheduledAt ?? givenAt;
   const row = (entry, details) => [
-    clock.short(entry.givenAt),
-    entry.drugName,
-    doseWords(entry) || 'Refused',
+    clock.short(timeOfRecord(entry)),
+    drugWords(entry),
+    doseWords(entry) || (entry.status ? 'Refused' : 'Not given'),
     entry.authorName,
     lines(details),
   ];
   const remarks = (entry) =>
     [
-      entry.slotId && givenOn[entry.slotId]?.length > 1 && 'Recorded as given more than once',
+      isDoubled(entry, orderOf(entry), givenOf[entry.orderId]) && 'Recorded as given more than once',
       ...remarksOf(entry),
       ...(followUps[entry.id] ?? []).map(
         (one) => `Follow-up by ${one.authorName}, ${clock.short(one.createdAt)}: ${followUpWords(one)}`,
@@ -46,7 +56,7 @@ function entryLists({ found, period, timezone, clock }) {
       columns: columns('Due', 'Outcome', 'Recorded by', 'Reason'),
       rows: sortBy(missed, dueAt).map((record) => [
         clock.short(dueAt(record)),
-        record.drugName,
+        drugWords(record),
         record.status ? `Refused at ${timeWords(timeOf(record.givenAt, timezone))}` : 'Not given',
         record.authorName,
         record.status ? lines([record.refusalReason, ...remarks(record)]) : omissionWords(record),
@@ -67,17 +77,9 @@ function entryLists({ found, period, timezone, clock }) {
     amended: {
       title: 'Changed and voided entries',
       columns: columns('Entry', 'Dose', 'Recorded by', 'Change'),
-      rows: entries
+      rows: sortBy([...entries, ...ofPeriod(found.omissions, period)], timeOfRecord)
         .filter(({ history, voided }) => history || voided)
-        .map((entry) =>
-          row(
-            entry,
-            entry.history?.flatMap((change) => [
-              joined([`${change.authorName}, ${clock.short(change.at)}`, change.reason], ': '),
-              ...changeWords(change, clock),
-            ]) ?? [labelled('Voided', entry.voidReason)],
-          ),
-        ),
+        .map((record) => row(record, changesOf(record, clock))),
     },
   };
 }
@@ -107,14 +109,18 @@ function orderLists({ found: { orders, holds }, period, timezone, clock }) {
     holds: {
       title: 'Holds and absences',
       columns: columns('From', 'Kind', 'Placed by', 'End and reason'),
-      rows: sortBy(holdPeriods(holds), 'startAt')
+      rows: sortBy([...holdPeriods(holds), ...voidedHolds(holds)], 'startAt')
         .filter(({ startAt, until }) => startAt < end && until > Math.max(start, startAt))
         .map((hold) => [
           clock.long(hold.startAt),
           heldDrug(hold),
-          choiceTitle(hold.kind),
+          joined([choiceTitle(hold.kind), hold.voided && 'voided'], ', '),
           hold.authorName,
-          lines([hold.until === Infinity ? 'No end yet' : `Until ${clock.long(hold.until)}`, hold.reason]),
+          lines([
+            hold.until === Infinity ? 'No end yet' : `Until ${clock.long(hold.until)}`,
+            hold.reason,
+            ...changesOf(hold, clock),
+          ]),
         ]),
     },
     changes: {

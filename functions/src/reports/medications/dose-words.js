@@ -2,15 +2,22 @@ import max from 'lodash/max.js';
 import moment from 'moment-timezone';
 
 import { dayOf } from '../../../../domain/days.js';
+import { drugLabel } from '../../../../domain/drug-label.js';
+import { timesByGiver } from '../../../../domain/time-keys.js';
+import { unitFor } from '../../../../domain/unit-words.js';
 import { choiceTitle, dayWords, flagTitles, joined, labelled } from '../words.js';
 
 export const timeWords = (time) => moment.utc(time, 'HH:mm').format('h:mm A');
 
 // What a version orders, or what an entry says was given.
 export const doseWords = ({ dose, doseGiven = dose, unit, route }) =>
-  joined([doseGiven && joined([doseGiven, unit], ' '), route], ', ');
+  joined([doseGiven && joined([doseGiven, unitFor(doseGiven, unit)], ' '), route], ', ');
 
-export function scheduleWords({ prn, times, weekdays, everyDays, minIntervalHours, maxPerDay, unit }) {
+// The drug of a dose or a "not given" record, with its strength where the record kept that.
+export const drugWords = (record) => drugLabel(record.ordered ?? record);
+
+export function scheduleWords(version) {
+  const { prn, times, weekdays, everyDays, minIntervalHours, maxPerDay, unit } = version;
   const days = joined(
     [
       weekdays?.map((weekday) => moment.weekdaysShort(weekday % 7)).join(', '),
@@ -22,8 +29,9 @@ export function scheduleWords({ prn, times, weekdays, everyDays, minIntervalHour
   return joined(
     [
       prn ? 'as needed' : `${days || 'daily'} at ${times.toSorted().map(timeWords).join(', ')}`,
+      ...timesByGiver(version).map(([giver, own]) => `given by the ${giver} at ${own.map(timeWords).join(', ')}`),
       minIntervalHours && `at least ${minIntervalHours} h apart`,
-      maxPerDay && `at most ${maxPerDay} ${unit} in 24 hours`,
+      maxPerDay && `at most ${maxPerDay} ${unitFor(maxPerDay, unit)} in 24 hours`,
     ],
     ', ',
   );
@@ -40,7 +48,8 @@ export const orderWords = (version, timezone) =>
     `Prescriber: ${version.prescriber || 'not recorded'}`,
   ]);
 
-export const omissionWords = ({ reason, notes }) => joined([choiceTitle(reason), notes], ': ');
+export const omissionWords = ({ reason, notes, varianceReason }) =>
+  joined([joined([choiceTitle(reason), notes], ': '), labelled('Recorded ahead of time', varianceReason)]);
 
 const painWords = ({ painScale }) => painScale != null && `Pain ${painScale} of 10`;
 

@@ -4,40 +4,45 @@ import sortBy from 'lodash/sortBy.js';
 import { dayOf } from '../../../../domain/days.js';
 import { drugLabel } from '../../../../domain/drug-label.js';
 import { foldName } from '../../../../domain/fold-text.js';
+import { doseKeyOf } from '../../../../domain/month-grid.js';
 import { spansOf } from '../../../../domain/order-spans.js';
 import { cellLayout, INK, isShort, PAGE_WIDTH, RULE, spanning } from '../pdf/parts.js';
 import { joined } from '../words.js';
-import { doseWords, orderWords, timeWords } from './dose-words.js';
+import { orderWords, timeWords } from './dose-words.js';
 
 const TIME_WIDTH = 46;
 const LINES_KEPT_TOGETHER = 12;
 
 const WARNING = { color: INK.warning, fillColor: INK.warningTint };
+const DANGER = { color: INK.danger, fillColor: INK.dangerTint, bold: true };
 
 // Marks are in lower case, so that none can be taken for someone's initials.
 export const MARKS = {
+  differs: { mark: 'diff', meaning: 'given, but not as ordered' },
   refused: { mark: 'ref', meaning: 'refused', look: WARNING },
   omitted: { mark: 'omit', meaning: 'not given', look: WARNING },
   held: { mark: 'hold', meaning: 'on hold or away', look: { color: INK.muted } },
   cancelled: { mark: 'off', meaning: 'no longer ordered', look: { color: INK.muted } },
-  overdue: {
-    mark: '?',
-    meaning: 'due and not recorded',
-    look: { color: INK.danger, fillColor: INK.dangerTint, bold: true },
-  },
+  byFamily: { mark: 'fam', meaning: 'the family gives it', look: { color: INK.muted } },
+  byClient: { mark: 'self', meaning: 'the client takes it', look: { color: INK.muted } },
+  overdue: { mark: '?', meaning: 'due and not recorded', look: DANGER },
+  doubleDose: { mark: 'dbl', meaning: 'possible double dose', look: DANGER },
+  givenAgainstNurse: { mark: '!', meaning: 'given against a nurse’s instruction', look: DANGER },
 };
 
-// Two people may have recorded one slot differently, so a refusal is marked beside its own author.
-function linesOf({ status, initials, entries }) {
-  if (entries.length === 0) return [...initials, MARKS[status]?.mark ?? ' '];
+// Two people may have recorded one slot differently, so each mark goes under its own author's initials.
+function linesOf({ status, clash, marks }) {
+  if (marks.length === 0) return [MARKS[status]?.mark ?? ' '];
 
-  return entries.flatMap((entry, index) => [initials[index], MARKS[entry.status]?.mark ?? []].flat());
+  return [MARKS[clash]?.mark, ...marks.flatMap(({ kind, initials }) => [initials, MARKS[kind]?.mark])].filter(Boolean);
 }
 
 function gridCell(cell, time) {
   if (!cell) return { text: ' ', fillColor: time ? INK.shade : null };
 
-  return { text: linesOf(cell).join('\n'), fontSize: 7.5, alignment: 'center', ...MARKS[cell.status]?.look };
+  const { look } = MARKS[cell.clash ?? cell.status] ?? {};
+
+  return { text: linesOf(cell).join('\n'), fontSize: 7.5, alignment: 'center', ...look };
 }
 
 const heightOf = ({ cells }) => Math.max(...cells.map((cell) => (cell ? linesOf(cell).length : 1)));
@@ -80,8 +85,6 @@ function orderGrid({ version, words, rows, ending }, days) {
   ];
 }
 
-const doseKey = ({ orderId, version }) => JSON.stringify([orderId, drugLabel(version), doseWords(version)]);
-
 /*
  * A grid for each order and dose: [{ orderId, version, words, rows, ending }]. An order that was in force has one even if the
  * month holds no dose of it, as with an as-needed drug that was never needed.
@@ -98,9 +101,9 @@ export function chartedOrders({ grid, orders, period, timezone, clock }) {
         [dayAt(from), version.startDate].every((day) => day <= period.to) &&
         [next && dayAt(until - 1), version.endDate].every((day) => !day || day >= period.from),
     ),
-    doseKey,
+    doseKeyOf,
   );
-  const rowsOf = groupBy(grid.rows, doseKey);
+  const rowsOf = groupBy(grid.rows, doseKeyOf);
 
   const charted = Object.keys({ ...inForce, ...rowsOf }).map((key) => {
     const { orderId, version, next, until } = (inForce[key] ?? rowsOf[key]).at(-1);

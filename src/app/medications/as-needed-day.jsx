@@ -1,0 +1,32 @@
+import sortBy from 'lodash/sortBy.js';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '#src/components/layout/screen.jsx';
+import { EntryCard } from '#src/components/medications/entry-card.jsx';
+import { RecordList } from '#src/components/record-list.jsx';
+import { useClientName } from '#src/hooks/use-client-name.js';
+import { useFormat } from '#src/hooks/use-format.js';
+import { useRecords } from '#src/hooks/use-records.js';
+import { useToday } from '#src/hooks/use-today.js';
+
+/** One day's entries for one as-needed order: what a cell of the month grid holds. */
+export function AsNeededDayScreen({ route }) {
+  const { t } = useTranslation();
+  const { clientId, orderId, day } = route.params;
+  const format = useFormat();
+  const today = useToday();
+  const clientName = useClientName(clientId);
+  const result = useRecords('medAdmins', { clientId, from: day, to: day });
+  const entries = result.records.filter((entry) => entry.orderId === orderId && !entry.slotId);
+
+  return (
+    <Screen scroll={false} subtitle={`${clientName} · ${format.day(day)}`} title={t('medications:asNeeded.title')}>
+      <RecordList
+        data={sortBy(entries, 'givenAt')}
+        empty={{ icon: 'pill', title: t('medications:client.empty') }}
+        renderItem={({ item }) => <EntryCard day={day} entry={item} today={today} />}
+        result={result}
+      />
+    </Screen>
+  );
+}
