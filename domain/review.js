@@ -47,6 +47,7 @@ const ROUTINE = [
   'outsideRadius',
   'noGps',
   'weakFix',
+  'sameRecordNo',
   'notAssigned',
   'archivedClient',
   'futureTime',

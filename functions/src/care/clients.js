@@ -7,6 +7,7 @@ import { ENDS_WITH_CLIENT, mattersUntil } from '../../../domain/matters-until.js
 import { pastWaiversAfter } from '../../../domain/past-set-up.js';
 import { sameValue } from '../../../domain/revisions.js';
 import { recheckOrders } from './drug-checks.js';
+import { recheckRecordNos, recordNoFlags, sharingRecordNo } from './record-numbers.js';
 import { recheckWaiverDates } from './waiver-notes.js';
 
 async function noteArchiving(unit, client, annotate) {
@@ -17,6 +18,10 @@ async function noteArchiving(unit, client, annotate) {
 }
 
 export const clientRules = {
+  gather: sharingRecordNo,
+
+  flags: recordNoFlags,
+
   // Caregivers see neither an archiving nor a restoring before it arrives, so that is when each counts from.
   stamp(client, gathered, { agency, before, now }) {
     const archivedPeriods = archivedPeriodsOf(client, now);
@@ -29,6 +34,7 @@ export const clientRules = {
   },
 
   async after(unit, client, { before, annotate }) {
+    await recheckRecordNos(unit, client, { before, annotate });
     await recheckWaiverDates(unit, client, { before, annotate });
     if (before && before.archived !== client.archived) await noteArchiving(unit, client, annotate);
     if (before && !sameValue(before.allergies, client.allergies))

@@ -1,0 +1,24 @@
+import sortBy from 'lodash/sortBy.js';
+import uniq from 'lodash/uniq.js';
+
+// The client editor refuses a number that is taken, but two phones without a signal cannot see each other's clients.
+
+/** The other clients with this one's record number, as typed or in either case. */
+export async function sharingRecordNo(unit, { id, recordNo }) {
+  const spellings = uniq([recordNo, recordNo.toUpperCase(), recordNo.toLowerCase()]);
+  const found = await Promise.all(spellings.map((spelling) => unit.find('clients', [['recordNo', '==', spelling]])));
+
+  return found.flat().filter((other) => other.id !== id && !other.deleted);
+}
+
+/** The client who was stored first is not flagged, so that Review has one item for a pair. */
+export const recordNoFlags = (client, sharing) =>
+  sortBy([client, ...sharing], 'firstReceivedAt', 'id')[0] === client ? [] : ['sameRecordNo'];
+
+/** A changed number can make or clear the flag of the clients who have the old one or the new one. */
+export async function recheckRecordNos(unit, client, { before, annotate }) {
+  if (before?.recordNo === client.recordNo) return;
+
+  for (const version of before ? [before, client] : [client])
+    for (const other of await sharingRecordNo(unit, version)) await annotate(unit, 'clients', other);
+}
