@@ -70,14 +70,13 @@ export function createEngine(services, local, { onStatus, onSignInNeeded, onDeac
       },
     });
 
-  function leaveIfDeactivated() {
-    if (isRunning() && !account.current().user.active && outbox.isEmpty()) onDeactivated();
-  }
+  const hasHandedOver = () => isRunning() && !account.current().user.active && outbox.isEmpty();
 
   const pushing = lane('push', async () => {
     await push(context, { greet });
     greet = false;
-    leaveIfDeactivated();
+    // Only a pull lets her go, because she may have been reactivated since the last one.
+    if (hasHandedOver()) pulling.run();
   });
 
   const downloading = lane('download', () =>
@@ -86,7 +85,7 @@ export function createEngine(services, local, { onStatus, onSignInNeeded, onDeac
 
   const pulling = lane('pull', async () => {
     await pull(context);
-    leaveIfDeactivated();
+    if (hasHandedOver()) onDeactivated();
     if (!isRunning()) return;
     // A deactivated worker's phone only polls, which is how it learns that she is back.
     if (inFront && online && bulkJobs === 0 && account.current().user.active) listeners.start();

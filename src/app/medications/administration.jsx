@@ -15,6 +15,7 @@ import { EntryCard } from '#src/components/medications/entry-card.jsx';
 import { OmissionNotices } from '#src/components/medications/omission-notices.jsx';
 import { StaleSyncNotice } from '#src/components/medications/stale-sync-notice.jsx';
 import { WithDose } from '#src/components/medications/with-dose.jsx';
+import { SealedWorkNotice } from '#src/components/sync/sealed-work-notice.jsx';
 import { FormScreen } from '#src/forms/form-screen.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useServices } from '#src/hooks/use-services.js';
@@ -90,6 +91,7 @@ function AdministrationForm({ context, slot }) {
       <ClientHeading client={context.client} />
       <ConcernList concerns={concerns.filter(({ name }) => name !== 'doseDiffers')} version={version} />
       <OmissionNotices omissions={slot?.omissions} />
+      <SealedWorkNotice beforeDose />
       <StaleSyncNotice now={now} />
       <DoseFacts context={context} entryId={entry.id} now={now} version={version} />
       <DoseFields day={slot?.day} dose={dose} />
