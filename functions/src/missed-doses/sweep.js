@@ -60,9 +60,9 @@ async function suspectClientIds(database, agency, { from, until }) {
  * Raises an alert for each dose that has become overdue since the last sweep. The watermark's `claimed` moves first, so
  * that a slot which reopens meanwhile is looked at again, and `until` moves last, so that a failed sweep is repeated.
  */
-export async function sweepAgency({ database, agency, now }) {
+export async function sweepAgency({ database, agency, now, stampTime = Date.now }) {
   // Phones look only a few minutes behind their cursor, so each write is stamped as it is made.
-  const transact = (work) => inUnit(database, { agency, now: Date.now() }, work);
+  const transact = (work) => inUnit(database, { agency, now: stampTime() }, work);
   const overdue = Math.floor((now - DOSE_WINDOW) / MINUTE) * MINUTE + 1;
   const first = { id: SWEEP.id, since: overdue - DAY, until: overdue - DAY, claimed: 0 };
   const advance = (field, to) =>
