@@ -1,6 +1,6 @@
 import orderBy from 'lodash/orderBy.js';
 
-import { requestState, withReplacements } from './requested-time.js';
+import { requestedChanges, requestState, withReplacements } from './requested-time.js';
 import { dayShares } from './time-totals.js';
 import { startDay, visitSpan } from './visit-span.js';
 
@@ -27,7 +27,8 @@ export function timeSheet({ visits, requests }, { from, to }, timezone) {
     for (const [day, ms] of sharesOf(visit)) add(day, { id: `${day}/${visit.id}`, visit, ms });
 
   for (const request of withReplacements(requests).filter((one) => LISTED_STATES.includes(requestState(one))))
-    for (const [day, ms] of sharesOf(request)) add(day, { id: `${day}/request/${request.id}`, request, ms });
+    for (const [day, ms] of sharesOf(requestedChanges(request)))
+      add(day, { id: `${day}/request/${request.id}`, request, ms });
 
   const startOf = ({ visit, request }) => visitSpan(visit ?? request).start;
 

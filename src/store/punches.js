@@ -1,7 +1,9 @@
 import { fullName } from '#domain/clients.js';
 import { dayOf } from '#domain/days.js';
 import { LATEST_FIX } from '#domain/gps-fix.js';
+import { earlierTry, withFailure, withSuccess } from '#domain/missed-punches.js';
 import { hasPunchOutside, punchFields } from '#domain/punches.js';
+import { isOpen } from '#domain/visit-span.js';
 
 import { dropDraft, keepDraft, selectDraft } from './drafts.js';
 import { allowsFix, waitForFix } from './gps-wait.js';
@@ -9,9 +11,13 @@ import { selectAccount } from './local.js';
 import { readRecords } from './queries.js';
 import { createRecord, editRecord } from './saves.js';
 
-// From the tap until it is saved, a punch is a draft, { side, at, visitId, service, fix, failure }, so that it outlives
-// a lock or a restart. Each thunk here resolves with the visit, or with null if nothing was saved.
+// From the tap until it is saved, a punch is a draft, { side, at, visitId, service, visit, fix, failure }, so that it
+// outlives a lock or a restart. A clock-out's `visit` is the copy that was on screen at the tap. Each thunk here resolves
+// with the saved visit, or with null if nothing was saved.
 const DRAFT = 'punch';
+
+// The draft that holds the list of MissedPunch (domain/missed-punches.js).
+const MISSED = 'missedPunches';
 
 // The one punch that each workspace may have under way.
 const attempts = new WeakMap();
@@ -21,6 +27,23 @@ const DOUBLE_TAP_MS = 500;
 const clockOutTaps = new WeakMap();
 
 export const selectPunch = (state) => selectDraft(state, DRAFT) ?? null;
+
+const NONE = [];
+
+export const selectMissedPunches = (state) => selectDraft(state, MISSED) ?? NONE;
+
+const updateMissed = (change) => (dispatch, getState) => {
+  const before = selectMissedPunches(getState());
+  const after = change(before);
+
+  return after === before ? null : dispatch(keepDraft(MISSED, after.length > 0 ? after : null));
+};
+
+const keepFailure = (punch, failure) => (dispatch) =>
+  Promise.all([
+    dispatch(keepDraft(DRAFT, { ...punch, failure })),
+    dispatch(updateMissed((missed) => withFailure(missed, punch))),
+  ]);
 
 const ownVisits = (query) => (dispatch, getState) =>
   dispatch(readRecords('visits', { ...query, userId: selectAccount(getState()).user.id }));
@@ -41,12 +64,27 @@ const alone = (work) => async (dispatch, getState, local) => {
   }
 };
 
+// If a supervisor ended or removed the visit after the tap, the clock-out is made on the copy from before. The server then
+// sees two edits that crossed, and puts hers in Review.
+const visitToEnd =
+  ({ at, visitId, visit: tapped }) =>
+  async (dispatch) => {
+    const query = tapped ? { from: tapped.day, to: tapped.day, withRemoved: true } : { current: true };
+    const visit = (await dispatch(ownVisits(query))).find(({ id }) => id === visitId);
+
+    if (visit && isOpen(visit) && !visit.deleted) return visit;
+
+    return visit?.outAt === at ? null : tapped;
+  };
+
 const writePunch = (punch) => async (dispatch, getState) => {
   const { side, at, visitId, service, fix } = punch;
   const day = dayOf(at, selectAccount(getState()).agency.timezone);
   const locations = await dispatch(readRecords('locations'));
-  const visits = await dispatch(ownVisits(side === 'in' ? { from: day, to: day } : { current: true }));
-  const visit = visits.find(({ id }) => id === visitId);
+  const visit =
+    side === 'out'
+      ? await dispatch(visitToEnd(punch))
+      : (await dispatch(ownVisits({ from: day, to: day }))).find(({ id }) => id === visitId);
   const place = visit?.place ?? locations.find(({ id }) => id === (visit ?? service)?.locationId);
   const made = punchFields(side, at, fix);
   const fields = { ...made, outsideRadius: hasPunchOutside({ ...visit, ...made }, place) };
@@ -62,11 +100,12 @@ const savePunch = (punch) => async (dispatch) => {
   try {
     const visit = await dispatch(writePunch(punch));
 
+    if (visit) await dispatch(updateMissed((missed) => withSuccess(missed, punch, visit)));
     await dispatch(dropDraft(DRAFT));
 
     return visit;
   } catch (error) {
-    await dispatch(error.messageKey ? dropDraft(DRAFT) : keepDraft(DRAFT, { ...punch, failure: 'notSaved' }));
+    await dispatch(error.messageKey ? dropDraft(DRAFT) : keepFailure(punch, 'notSaved'));
     throw error;
   }
 };
@@ -101,7 +140,7 @@ const completePunch = (punch) => async (dispatch, getState, local) => {
   if (attempts.get(local).cancelled) return null;
   if (fix || (failure === 'noFix' && selectAccount(getState()).user.noGpsAllowed))
     return dispatch(savePunch({ ...punch, fix }));
-  await dispatch(keepDraft(DRAFT, { ...punch, failure }));
+  await dispatch(keepFailure(punch, failure));
 
   return null;
 };
@@ -124,7 +163,7 @@ export const clockOut = (visit) =>
 
     clockOutTaps.set(local, at);
 
-    return dispatch(completePunch({ side: 'out', at, visitId: visit.id }));
+    return dispatch(completePunch({ side: 'out', at, visitId: visit.id, visit }));
   });
 
 // Finishes a punch that was under way when the app was closed.
@@ -150,6 +189,17 @@ export const abandonPunch = () => (dispatch, getState, local) => {
   attempt.wait?.stop();
 
   return dispatch(dropDraft(DRAFT));
+};
+
+// Forgets the failed punch of this time, and any later try at it, once it has been requested or dismissed.
+export const forgetMissedPunch = (at) => (dispatch, getState) => {
+  const punch = selectPunch(getState());
+  const answered = punch?.failure && (earlierTry(selectMissedPunches(getState()), punch) ?? punch).at === at;
+
+  return Promise.all([
+    answered && dispatch(dropDraft(DRAFT)),
+    dispatch(updateMissed((missed) => missed.filter((one) => one.at !== at))),
+  ]);
 };
 
 export const endWithoutPunch = ({ id }) =>

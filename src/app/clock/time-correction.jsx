@@ -53,7 +53,12 @@ function CorrectionForm({ visit }) {
       <VisitSummary visit={visit} />
       {isOpen(visit) ? <Notice message={t('history:correction.endsVisit')} /> : null}
       {visit.userId === user.id ? <Notice message={t('history:correction.ownTime')} tone="warning" /> : null}
-      <TimesFields control={form.control} reasonHint={t('history:correction.reasonHint')} />
+      <TimesFields
+        control={form.control}
+        reasonHint={t('history:correction.reasonHint')}
+        userId={visit.userId}
+        visitId={visit.id}
+      />
     </FormScreen>
   );
 }

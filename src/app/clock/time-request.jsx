@@ -1,58 +1,86 @@
 import pick from 'lodash/pick.js';
+import pickBy from 'lodash/pickBy.js';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { z } from 'zod';
 
 import { fullName } from '#domain/clients.js';
 import { dayOf } from '#domain/days.js';
+import { visitIdOf, waitingRequests } from '#domain/requested-time.js';
 import { CHOICE_FIELDS, settleChoice } from '#domain/visit-choice.js';
+import { isOpen } from '#domain/visit-span.js';
 import { VisitPicker } from '#src/components/clock/visit-picker.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Notice } from '#src/components/notice.jsx';
+import { MissingRecord } from '#src/components/records/missing-record.jsx';
 import { WithOriginal } from '#src/components/records/with-original.jsx';
 import { TimesFields, useTimesForm } from '#src/components/visits/times-form.jsx';
 import { FormScreen } from '#src/forms/form-screen.jsx';
 import { useField } from '#src/forms/use-field.js';
 import { useAccount } from '#src/hooks/use-account.js';
+import { useRecords } from '#src/hooks/use-records.js';
 import { useRoster } from '#src/hooks/use-visit-choice.js';
-import { abandonPunch } from '#src/store/punches.js';
-import { createRecord } from '#src/store/saves.js';
+import { forgetMissedPunch, selectMissedPunches } from '#src/store/punches.js';
 import { useToast } from '#src/toast/use-toast.js';
+import { sendRequest } from '#src/visits/requests.js';
 
-export function TimeRequestScreen({ route: { params: { id, day, known = {} } = {} } }) {
+/**
+ * `id` and `day` name the visit to change. For one that was never clocked, `requestId` and `day` name the waiting request to
+ * change, or `known` holds what a failed clock-in knew.
+ */
+export function TimeRequestScreen({ route: { params: { id, requestId, day, known = {} } = {} } }) {
   const { t } = useTranslation();
+  const title = t('history:request.title');
+  const { user } = useAccount();
+  const requests = useRecords('timeRequests', day ? { userId: user.id, from: day, to: day } : null);
+  const earlier = requestId
+    ? requests.records.find((request) => request.id === requestId)
+    : waitingRequests(requests.records).find((request) => visitIdOf(request) === id);
+
+  if (requests.loading || (requestId && !earlier)) return <MissingRecord result={requests} title={title} />;
 
   return (
-    <WithOriginal entity="visits" params={{ id, day }} title={t('history:request.title')}>
-      {(visit) => <RequestForm known={known} visit={visit} />}
+    <WithOriginal entity="visits" params={{ id, day, withRemoved: true }} title={title}>
+      {(visit) => <RequestForm earlier={earlier} known={known} visit={visit} />}
     </WithOriginal>
   );
 }
 
-function RequestForm({ visit, known }) {
+function RequestForm({ visit, earlier, known }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const toast = useToast();
   const roster = useRoster();
-  const { timezone } = useAccount().agency;
+  const { user, agency } = useAccount();
+  const startOnly = Boolean(visit) && isOpen(visit) && !visit.deleted;
+  const missed = useSelector(selectMissedPunches).filter(
+    (one) => visit && one.visit?.id === visit.id && (one.side === 'in' || !startOnly),
+  );
 
   function serviceOf(wanted, inAt) {
     if (visit) return { ...pick(visit, CHOICE_FIELDS, 'clientName', 'day'), visitId: visit.id };
 
     const { choice } = settleChoice(wanted, roster);
 
-    return { ...choice, clientName: fullName(roster.clients.get(choice.clientId)), day: dayOf(inAt, timezone) };
+    return { ...choice, clientName: fullName(roster.clients.get(choice.clientId)), day: dayOf(inAt, agency.timezone) };
   }
 
   const form = useTimesForm({
     visit,
-    draftKey: `timeRequest/${visit?.id ?? known.inAt ?? 'new'}`,
+    startOnly,
+    draftKey: `timeRequest/${visit?.id ?? earlier?.id ?? known.inAt ?? 'new'}`,
     shape: { choice: z.custom((wanted) => visit || !settleChoice(wanted, roster).missing) },
-    defaultValues: { choice: {}, ...known },
+    defaultValues: {
+      choice: pick(earlier, CHOICE_FIELDS),
+      ...pickBy(pick(earlier, 'inAt', 'outAt', 'reason')),
+      ...Object.fromEntries(missed.map(({ side, at }) => [`${side}At`, at])),
+      ...known,
+    },
     async onSave({ choice, ...times }) {
-      await dispatch(createRecord('timeRequests', { ...serviceOf(choice, times.inAt), ...times }));
-      // A known start came from a clock-in that failed, which this request now answers.
-      if (known.inAt) await dispatch(abandonPunch());
+      const answered = known.inAt ? [known.inAt] : missed.map(({ at }) => at);
+
+      await dispatch(sendRequest({ ...serviceOf(choice, times.inAt), ...times }, earlier));
+      for (const at of answered) await dispatch(forgetMissedPunch(at));
       toast(t('history:request.done'));
     },
   });
@@ -64,9 +92,15 @@ function RequestForm({ visit, known }) {
       subtitle={visit?.clientName ?? t('history:request.neverClocked')}
       title={t('history:request.title')}
     >
-      <Notice message={t('history:request.explain')} />
+      <Notice message={t(startOnly ? 'history:request.explainStart' : 'history:request.explain')} />
       {visit ? null : <ChoiceFields control={form.control} roster={roster} />}
-      <TimesFields control={form.control} reasonHint={t('history:request.reasonHint')} />
+      <TimesFields
+        control={form.control}
+        reasonHint={t('history:request.reasonHint')}
+        startOnly={startOnly}
+        userId={user.id}
+        visitId={visit?.id ?? (earlier && visitIdOf(earlier))}
+      />
     </FormScreen>
   );
 }

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { punchesOf } from '#domain/punches.js';
-import { visitIdOf } from '#domain/requested-time.js';
+import { visitIdOf, waitingRequests, withReplacements } from '#domain/requested-time.js';
 import { shownVisitFlags } from '#domain/visit-flags.js';
-import { isOpen, lacksEnd } from '#domain/visit-span.js';
+import { isOpen, needsTimes, startDay } from '#domain/visit-span.js';
 import { Button } from '#src/components/button.jsx';
 import { useEndWithoutPunch } from '#src/components/clock/use-end-without-punch.js';
 import { RowGroup } from '#src/components/layout/row-group.jsx';
@@ -50,14 +50,15 @@ function Visit({ visit, navigation }) {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
-  const { user, isSupervisor } = useAccount();
+  const { user, agency, isSupervisor } = useAccount();
   const { program, place } = useService(visit);
   const endWithoutPunch = useEndWithoutPunch();
   const { id, day, userId } = visit;
+  const shownDay = startDay(visit, agency.timezone);
   const own = userId === user.id;
   const punches = punchesOf(visit);
   const { records } = useRecords('timeRequests', own || isSupervisor ? { userId, from: day, to: day } : null);
-  const requests = records.filter((request) => visitIdOf(request) === id);
+  const requests = withReplacements(records).filter((request) => visitIdOf(request) === id);
   const go = (route) => () => navigation.navigate(route, { id, day });
 
   function mainAction() {
@@ -66,7 +67,7 @@ function Visit({ visit, navigation }) {
     if (isOpen(visit))
       return <Button title={t('clock:end.action')} variant="outline" onPress={() => endWithoutPunch(visit)} />;
 
-    return lacksEnd(visit) && requests.length === 0 ? (
+    return needsTimes(visit) && waitingRequests(requests).length === 0 ? (
       <Button title={t('clock:out.requestTrueTime')} onPress={go(routes.timeRequest)} />
     ) : (
       <Button title={t('history:request.change')} variant="outline" onPress={go(routes.timeRequest)} />
@@ -74,12 +75,12 @@ function Visit({ visit, navigation }) {
   }
 
   return (
-    <Screen footer={mainAction()} subtitle={format.longDay(day)} title={visit.clientName}>
+    <Screen footer={mainAction()} subtitle={format.longDay(shownDay)} title={visit.clientName}>
       <VisitSummary visit={visit} />
       <RecordStanding record={visit} />
       <FlagList flags={shownVisitFlags(visit, { location: place, now })} />
       {orderBy(requests, 'createdAt', 'desc').map((request) => (
-        <RequestCard key={request.id} request={request} />
+        <RequestCard key={request.id} day={shownDay} request={request} />
       ))}
       <RowGroup>
         <ValueRow label={t('history:caregiver')} value={visit.authorName} />

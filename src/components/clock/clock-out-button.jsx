@@ -1,60 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { LONG_VISIT, LONGEST_VISIT, SHORT_VISIT } from '#domain/visit-span.js';
-import { useConfirm } from '#src/confirm/use-confirm.js';
-import { useFormat } from '#src/hooks/use-format.js';
-import { useServices } from '#src/hooks/use-services.js';
-import { clockOut } from '#src/store/punches.js';
+import { useClockOut } from '#src/visits/use-clock-out.js';
 
 import { PunchButton } from './punch-button.jsx';
-import { useEndWithoutPunch } from './use-end-without-punch.js';
-import { useLooseEnds } from './use-loose-ends.js';
-import { usePunch } from './use-punch.js';
 
 export function ClockOutButton({ visit }) {
   const { t } = useTranslation();
-  const { clock } = useServices();
-  const format = useFormat();
-  const confirm = useConfirm();
-  const punch = usePunch();
-  const endWithoutPunch = useEndWithoutPunch();
-  const looseEnds = useLooseEnds(visit);
+  const { press, busy } = useClockOut(visit);
 
-  // Everything worth a second look goes into one question.
-  function ask(elapsed) {
-    const short = elapsed >= 0 && elapsed < SHORT_VISIT;
-    const doubtful = elapsed < 0 || elapsed > LONG_VISIT;
-    const doubts = [
-      short && t('clock:out.short'),
-      elapsed < 0 && t('clock:out.clockBehind'),
-      elapsed > LONG_VISIT && t('clock:out.long', { duration: format.duration(elapsed) }),
-      looseEnds.length > 0 && [t('clock:out.unrecorded'), ...looseEnds.map(({ title }) => `• ${title}`)].join('\n'),
-    ].filter(Boolean);
-    const choices = [
-      doubtful && { value: 'request', label: t('clock:out.requestTrueTime'), variant: 'primary' },
-      elapsed <= LONGEST_VISIT && {
-        value: 'punch',
-        label: t('clock:out.now'),
-        variant: doubtful ? 'outline' : 'primary',
-      },
-    ].filter(Boolean);
-
-    if (doubts.length === 0) return 'punch';
-
-    return confirm({
-      title: t('clock:out.title'),
-      message: doubts.join('\n\n'),
-      choices,
-      cancelLabel: t('clock:out.stay'),
-    });
-  }
-
-  async function press() {
-    const answer = await ask(clock.now() - visit.inAt);
-
-    if (answer === 'punch') await punch.run(clockOut(visit));
-    if (answer === 'request') await endWithoutPunch(visit, { asked: true });
-  }
-
-  return <PunchButton busy={punch.busy} icon="logout" title={t('clock:clockOut')} onPress={press} />;
+  return <PunchButton busy={busy} icon="logout" title={t('clock:clockOut')} onPress={press} />;
 }

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { wholeMinute } from '#domain/corrections.js';
+import { earlierTry } from '#domain/missed-punches.js';
 import { isTooOldToSave } from '#domain/punches.js';
 import { Button } from '#src/components/button.jsx';
 import { Row } from '#src/components/layout/row.jsx';
@@ -13,22 +15,30 @@ import { useNow } from '#src/hooks/use-now.js';
 import { useServices } from '#src/hooks/use-services.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { routes } from '#src/navigation/routes.js';
-import { abandonPunch, saveFailedPunch, selectPunch } from '#src/store/punches.js';
+import { forgetMissedPunch, saveFailedPunch, selectMissedPunches, selectPunch } from '#src/store/punches.js';
 
+import { MissedPunches } from './missed-punches.jsx';
 import { useEndWithoutPunch } from './use-end-without-punch.js';
 import { usePunch } from './use-punch.js';
 
 const MENDED_IN_SETTINGS = ['approximate', 'denied', 'disabled'];
 
-/** Says why the last punch was not saved, and the ways on. `visit` is the open one, if any. */
+/** Says why the last punch was not saved, and the ways on, above any earlier ones. `visit` is the open one, if any. */
 export function PunchFailure({ visit }) {
   const punch = useSelector(selectPunch);
   const stillMatters = punch?.side === 'in' ? !visit : visit?.id === punch?.visitId;
+  const missed = useSelector(selectMissedPunches);
+  const first = punch && stillMatters ? earlierTry(missed, punch) : null;
 
-  return punch?.failure && stillMatters ? <Failure punch={punch} visit={visit} /> : null;
+  return (
+    <>
+      {punch?.failure && stillMatters ? <Failure firstAt={(first ?? punch).at} punch={punch} visit={visit} /> : null}
+      <MissedPunches except={first} />
+    </>
+  );
 }
 
-function Failure({ punch, visit }) {
+function Failure({ punch, firstAt, visit }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useDispatch();
@@ -44,7 +54,13 @@ function Failure({ punch, visit }) {
   const savable = !isTooOldToSave(punch, now);
 
   const save = () => run(saveFailedPunch());
-  const request = () => navigation.navigate(routes.timeRequest, { known: { choice: service, inAt: at } });
+  const request = () => navigation.navigate(routes.timeRequest, { known: { choice: service, inAt: firstAt } });
+
+  const message = [
+    t(`clock:notPunched.${side}`, { time: words.timeOn(at, today) }),
+    firstAt < wholeMinute(at) && t('clock:missed.firstTried', { time: words.timeOn(firstAt, today) }),
+    t(`clock:failureMessage.${failure}`),
+  ];
 
   function wayOn() {
     if (savable && failure === 'notSaved') return { title: t('common:retry'), onPress: save };
@@ -58,7 +74,7 @@ function Failure({ punch, visit }) {
     <Notice
       announce
       icon="map-marker-off-outline"
-      message={`${t(`clock:notPunched.${side}`, { time: words.timeOn(at, today) })} ${t(`clock:failureMessage.${failure}`)}`}
+      message={message.filter(Boolean).join(' ')}
       title={t(`clock:failureTitle.${failure}`)}
       tone="danger"
     >
@@ -67,7 +83,12 @@ function Failure({ punch, visit }) {
           <Button compact title={t('clock:openSettings')} onPress={openSettings} />
         ) : null}
         <Button compact style={FITS} variant="outline" {...wayOn()} />
-        <Button compact title={t('clock:dismiss')} variant="clear" onPress={() => dispatch(abandonPunch())} />
+        <Button
+          compact
+          title={t('clock:dismiss')}
+          variant="clear"
+          onPress={() => dispatch(forgetMissedPunch(firstAt))}
+        />
       </Row>
     </Notice>
   );

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { punchOf } from '#domain/punches.js';
-import { isOpenTooLong, LONG_VISIT } from '#domain/visit-span.js';
+import { isOpenTooLong, LONG_VISIT, visitSpan } from '#domain/visit-span.js';
 import { Card } from '#src/components/card.jsx';
 import { Icon } from '#src/components/icon.jsx';
 import { Column } from '#src/components/layout/column.jsx';
@@ -27,8 +27,9 @@ export function RunningVisit({ visit }) {
   const today = useToday();
   const service = useServiceLine(visit);
   const endWithoutPunch = useEndWithoutPunch();
-  const now = useNow(() => visit.inAt + LONG_VISIT + 1);
-  const since = t('clock:since', { time: words.timeOn(visit.inAt, today) });
+  const { start } = visitSpan(visit);
+  const now = useNow(() => start + LONG_VISIT + 1);
+  const since = t('clock:since', { time: words.timeOn(start, today) });
   const accuracy = words.accuracy(punchOf(visit, 'in').fix);
   const position = visit.outsideRadius ? t('clock:gps.outside', { accuracy }) : accuracy;
 
@@ -40,7 +41,7 @@ export function RunningVisit({ visit }) {
             <Text color="onEveningMuted" variant="label">
               {since}
             </Text>
-            <Timer since={visit.inAt} />
+            <Timer since={start} />
           </Column>
           <Mark size={48} />
         </Row>

@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 
-import { isOpenTooLong, LONG_VISIT } from '#domain/visit-span.js';
+import { isOpenTooLong, LONG_VISIT, visitSpan } from '#domain/visit-span.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { useOpenVisit } from '#src/hooks/use-open-visit.js';
 import { selectPunch } from '#src/store/punches.js';
@@ -8,7 +8,7 @@ import { selectPunch } from '#src/store/punches.js';
 export function useClockAttention() {
   const { visit } = useOpenVisit();
   const punch = useSelector(selectPunch);
-  const now = useNow(() => visit && visit.inAt + LONG_VISIT + 1);
+  const now = useNow(() => visit && visitSpan(visit).start + LONG_VISIT + 1);
 
   return visit ? isOpenTooLong(visit, now) : punch?.side === 'in' && Boolean(punch.failure);
 }

@@ -6,6 +6,7 @@ import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
 import { useConfirm } from '#src/confirm/use-confirm.js';
 import { routes } from '#src/navigation/routes.js';
+import { useClockOut } from '#src/visits/use-clock-out.js';
 
 import { LooseEnds } from './loose-ends.jsx';
 import { RunningVisit } from './running-visit.jsx';
@@ -16,14 +17,18 @@ export function VisitUnderWay({ visit }) {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const endWithoutPunch = useEndWithoutPunch();
+  const clockOut = useClockOut(visit);
 
-  const explainOneVisit = () =>
-    confirm({
+  async function startAnother() {
+    const clocksOut = await confirm({
       title: t('clock:oneAtATime'),
       message: t('clock:alreadyOpen'),
-      confirmLabel: t('common:ok'),
-      cancelLabel: null,
+      confirmLabel: t('clock:clockOutOfThis'),
+      cancelLabel: t('common:ok'),
     });
+
+    if (clocksOut) await clockOut.press();
+  }
 
   return (
     <>
@@ -36,7 +41,18 @@ export function VisitUnderWay({ visit }) {
           title={t('clock:openProfile')}
           onPress={() => navigation.navigate(routes.client, { clientId: visit.clientId })}
         />
-        <ListRow icon="swap-horizontal" title={t('clock:startAnother')} onPress={explainOneVisit} />
+        <ListRow
+          detail={t('clock:clockOutFirst')}
+          icon="swap-horizontal"
+          title={t('clock:startAnother')}
+          onPress={startAnother}
+        />
+        <ListRow
+          detail={t('clock:arrivedEarlier.hint')}
+          icon="clock-start"
+          title={t('clock:arrivedEarlier.action')}
+          onPress={() => navigation.navigate(routes.timeRequest, { id: visit.id, day: visit.day })}
+        />
         <ListRow
           detail={t('clock:end.hint')}
           icon="clock-edit-outline"

@@ -1,32 +1,57 @@
 import { useTranslation } from 'react-i18next';
 
-import { requestState } from '#domain/requested-time.js';
+import { requestedChanges, requestState } from '#domain/requested-time.js';
 import { visitLength } from '#domain/visit-span.js';
 import { Card } from '#src/components/card.jsx';
 import { Chip } from '#src/components/chip.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
+import { FlagList } from '#src/components/records/flag-list.jsx';
 import { SyncBadge, useStandingLabel } from '#src/components/sync-badge.jsx';
 import { Text } from '#src/components/text.jsx';
+import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
 
+import { RequestActions } from './request-actions.jsx';
 import { useVisitWords } from './use-visit-words.js';
 
-const TONES = { waiting: 'warning', approved: 'success', declined: 'danger', replaced: 'neutral' };
+const TONES = {
+  waiting: 'warning',
+  approved: 'success',
+  declined: 'danger',
+  replaced: 'neutral',
+  withdrawn: 'neutral',
+};
 
-export function RequestCard({ request, day = request.day, names = [] }) {
+/** `ms` is the request's share of `day`, where it is listed by day. */
+export function RequestCard({ request, day = request.day, ms, names = [] }) {
   const { t } = useTranslation();
   const standing = useStandingLabel(request);
   const format = useFormat();
   const words = useVisitWords();
+  const { user } = useAccount();
   const { decision } = request;
   const state = requestState(request);
-  const title = t('history:request.card', { duration: format.duration(visitLength(request)) });
-  const lines = [...names.map((field) => request[field]), words.span(request, day), `“${request.reason}”`];
+  const asked = requestedChanges(request);
+  const startOnly = request.outAt == null;
+  const title = startOnly
+    ? t('history:request.startCard', { time: words.timeOn(request.inAt, day) })
+    : t('history:request.card', { duration: format.duration(ms ?? visitLength(asked)) });
+  const lines = [
+    ...names.map((field) => request[field]),
+    !startOnly && words.span(request, day),
+    ms < visitLength(asked) && t('history:request.partOf', { duration: format.duration(visitLength(asked)) }),
+    `“${request.reason}”`,
+  ].filter(Boolean);
+  const changeable = state === 'waiting' && request.userId === user.id && request.sync !== 'refused';
+  const late = request.flags?.includes('withdrawnLate');
   const answer = decision && [decision.authorName, decision.reason].filter(Boolean).join(': ');
 
   return (
-    <Card label={[title, ...lines, t(`history:request.state.${state}`), answer, standing]} style={DASHED}>
+    <Card
+      label={changeable || late ? undefined : [title, ...lines, t(`history:request.state.${state}`), answer, standing]}
+      style={DASHED}
+    >
       <Column gap="xs">
         <Text variant="strong">{title}</Text>
         <Text variant="detail">{lines.join('\n')}</Text>
@@ -36,6 +61,8 @@ export function RequestCard({ request, day = request.day, names = [] }) {
         <Chip label={t(`history:request.state.${state}`)} tone={TONES[state]} />
       </Row>
       {answer ? <Text>{answer}</Text> : null}
+      {late ? <FlagList flags={['withdrawnLate']} /> : null}
+      {changeable ? <RequestActions request={request} /> : null}
     </Card>
   );
 }

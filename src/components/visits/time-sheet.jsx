@@ -33,7 +33,7 @@ export function TimeSheet({ userId, clientId, period, names, filters, footer }) 
 
   function renderRow({ item: { day, visit, ms, request, clientCount }, index }) {
     if (visit) return <VisitCard day={day} ms={ms} names={names} visit={visit} />;
-    if (request) return <RequestCard day={day} names={names} request={request} />;
+    if (request) return <RequestCard day={day} ms={ms} names={names} request={request} />;
 
     return (
       <DayHeading

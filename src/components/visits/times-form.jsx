@@ -3,63 +3,81 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { CLOCK_TOLERANCE } from '#domain/arrival-flags.js';
-import { spanProblem } from '#domain/corrections.js';
+import { spanProblem, wholeMinute } from '#domain/corrections.js';
 import { dayOf } from '#domain/days.js';
+import { requestedChanges } from '#domain/requested-time.js';
 import { paragraph } from '#domain/schemas/fields.js';
-import { visitSpan } from '#domain/visit-span.js';
+import { visitLength, visitSpan } from '#domain/visit-span.js';
 import { DateTimeField } from '#src/forms/date-time-field.jsx';
 import { rule } from '#src/forms/schema.js';
 import { TextField } from '#src/forms/text-field.jsx';
 import { useAppForm } from '#src/forms/use-app-form.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
+import { useNow } from '#src/hooks/use-now.js';
 import { useServices } from '#src/hooks/use-services.js';
+import { useTimeAround } from '#src/visits/use-time-around.js';
 
-/** The form that a request and a correction share: inAt, outAt and a reason. `visit` is absent for one never clocked. */
-export function useTimesForm({ visit, shape, defaultValues, ...form }) {
+import { OverlapNotices } from './overlap-notices.jsx';
+
+const isTime = (value) => typeof value === 'number';
+
+/**
+ * The form that a request and a correction share: inAt, outAt and a reason. `visit` is absent for one never clocked.
+ * With `startOnly` there is no outAt, as for a visit that goes on.
+ */
+export function useTimesForm({ visit, startOnly = false, shape, defaultValues, ...form }) {
   const { clock } = useServices();
   const { timezone } = useAccount().agency;
   const { start = null, end } = visitSpan(visit ?? {});
+  const last = startOnly ? 'inAt' : 'outAt';
   const whenWhole = (holds) => (values) =>
-    typeof values.inAt !== 'number' || typeof values.outAt !== 'number' || holds(values);
+    !isTime(values.inAt) || !isTime(values[last]) || holds(visitSpan(requestedChanges(values)));
   const avoids = (problem) =>
-    whenWhole((values) => spanProblem(visitSpan(values), { day: visit?.day, timezone }) !== problem);
-  const schema = z.object({ inAt: z.int(), outAt: z.int(), reason: paragraph, ...shape }).check(
-    rule('outAt', avoids('endBeforeStart'), 'history:times.endBeforeStart'),
-    rule('outAt', avoids('tooLong'), 'history:times.tooLong'),
-    rule('inAt', avoids('otherDay'), 'history:times.otherDay'),
-    rule(
-      'outAt',
-      whenWhole(({ outAt }) => outAt <= clock.now() + CLOCK_TOLERANCE),
-      'history:times.future',
-    ),
-    rule(
-      'outAt',
-      whenWhole(({ inAt, outAt }) => inAt !== start || outAt !== end),
-      'history:times.unchanged',
-    ),
+    whenWhole((span) => spanProblem(span, { day: visit?.day, timezone, endOptional: startOnly }) !== problem);
+  const isPast = whenWhole((span) => (span.end ?? span.start) <= clock.now() + CLOCK_TOLERANCE);
+  const differs = whenWhole(
+    (span) => visit?.deleted || span.start !== wholeMinute(start) || span.end !== wholeMinute(end),
   );
+  const schema = z
+    .object({ inAt: z.int(), ...(!startOnly && { outAt: z.int() }), reason: paragraph, ...shape })
+    .check(
+      rule(last, avoids('endBeforeStart'), 'history:times.endBeforeStart'),
+      rule(last, avoids('tooLong'), 'history:times.tooLong'),
+      rule('inAt', avoids('otherDay'), 'history:times.otherDay'),
+      rule(last, isPast, 'history:times.future'),
+      rule(last, differs, startOnly ? 'history:times.startUnchanged' : 'history:times.unchanged'),
+    );
 
   return useAppForm({ schema, defaultValues: { inAt: start, outAt: end, reason: '', ...defaultValues }, ...form });
 }
 
-export function TimesFields({ control, reasonHint }) {
+/** `userId` is the worker's, and `visitId` that of the visit which these times would change or make. */
+export function TimesFields({ control, userId, visitId, startOnly = false, reasonHint }) {
   const { t } = useTranslation();
   const { timezone } = useAccount().agency;
   const format = useFormat();
-  const [start, end] = useWatch({ control, name: ['inAt', 'outAt'] });
-  const length = typeof start === 'number' && typeof end === 'number' ? end - start : 0;
+  const now = useNow();
+  const [inAt, typedEnd] = useWatch({ control, name: ['inAt', 'outAt'] });
+  const outAt = startOnly ? now : typedEnd;
+  const day = isTime(inAt) ? dayOf(inAt, timezone) : undefined;
+  const around = useTimeAround({ userId, day });
+  const typed = day && isTime(outAt) && { id: visitId, userId, day, ...requestedChanges({ inAt, outAt }) };
+  const length = typed ? visitLength(typed) : 0;
 
   return (
     <>
       <DateTimeField control={control} label={t('fields:name.inAt')} name="inAt" />
-      <DateTimeField
-        control={control}
-        defaultDay={typeof start === 'number' ? dayOf(start, timezone) : undefined}
-        hint={length > 0 ? t('history:times.length', { duration: format.duration(length) }) : undefined}
-        label={t('fields:name.outAt')}
-        name="outAt"
-      />
+      {startOnly ? null : (
+        <DateTimeField
+          control={control}
+          defaultDay={day}
+          hint={length > 0 ? t('history:times.length', { duration: format.duration(length) }) : undefined}
+          label={t('fields:name.outAt')}
+          name="outAt"
+        />
+      )}
+      {length > 0 ? <OverlapNotices around={around} visit={typed} /> : null}
       <TextField multiline control={control} hint={reasonHint} label={t('common:reason')} name="reason" />
     </>
   );

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { shownVisitFlags } from '#domain/visit-flags.js';
-import { isOpen, visitLength, visitSpan } from '#domain/visit-span.js';
+import { isOpen, needsTimes, shownStatus, visitLength } from '#domain/visit-span.js';
 import { Card } from '#src/components/card.jsx';
 import { Chip } from '#src/components/chip.jsx';
 import { Column } from '#src/components/layout/column.jsx';
@@ -28,9 +28,9 @@ export const VisitCard = memo(function VisitCard({ visit, day = visit.day, ms = 
   const [title, ...others] = names.map((field) => visit[field]);
   const flags = shownVisitFlags(visit, { now: clock.now() });
   const span = words.span(visit, day);
-  const counted = visitSpan(visit).end === null ? null : format.duration(ms);
+  const counted = isOpen(visit) || needsTimes(visit) ? null : format.duration(ms);
   const whole = ms < visitLength(visit) && t('history:partOf', { duration: format.duration(visitLength(visit)) });
-  const status = visit.status !== 'closed' && t(`fields:value.${visit.status}`);
+  const status = shownStatus(visit) !== 'closed' && t(`fields:value.${shownStatus(visit)}`);
   const flagTitles = flags.map((flag) => t(`flags:${flag}.title`));
 
   return (

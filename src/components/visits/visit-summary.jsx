@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { isOpen, lacksEnd, visitLength } from '#domain/visit-span.js';
+import { isCorrected, isOpen, needsTimes, startDay, visitLength } from '#domain/visit-span.js';
 import { Card } from '#src/components/card.jsx';
 import { Chip } from '#src/components/chip.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { SyncBadge } from '#src/components/sync-badge.jsx';
 import { Text } from '#src/components/text.jsx';
+import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
 
 import { useVisitWords } from './use-visit-words.js';
@@ -16,13 +17,14 @@ export function VisitSummary({ visit }) {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useVisitWords();
-  const { inAt, outAt, day, correctionReason } = visit;
-  const corrected = visit.status === 'corrected';
+  const { inAt, outAt, status, correctionReason } = visit;
+  const day = startDay(visit, useAccount().agency.timezone);
+  const corrected = isCorrected(visit);
 
   function headline() {
     if (isOpen(visit)) return t('fields:value.open');
 
-    return lacksEnd(visit) ? t('history:visit.notCounted') : format.duration(visitLength(visit));
+    return needsTimes(visit) ? t('history:visit.notCounted') : format.duration(visitLength(visit));
   }
 
   return (
@@ -32,14 +34,14 @@ export function VisitSummary({ visit }) {
           <Text variant="figure">{headline()}</Text>
           {corrected ? <Chip icon="pencil-outline" label={t('fields:value.corrected')} tone="primary" /> : null}
         </Row>
-        <Text tabular>{words.span(visit)}</Text>
+        <Text tabular>{words.span(visit, day)}</Text>
       </Column>
       {corrected ? (
         <Column gap="xs">
           <Text variant="detail">
             {inAt == null
               ? t('history:visit.neverClocked')
-              : t('history:visit.clocked', { span: words.span({ inAt, outAt }, day) })}
+              : t('history:visit.clocked', { span: words.span({ inAt, outAt, status }, day) })}
           </Text>
           <Text variant="detail">{t('review:history.reason', { reason: correctionReason })}</Text>
         </Column>

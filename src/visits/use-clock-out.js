@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+
+import { LONG_VISIT, LONGEST_VISIT, SHORT_VISIT, visitSpan } from '#domain/visit-span.js';
+import { useEndWithoutPunch } from '#src/components/clock/use-end-without-punch.js';
+import { useLooseEnds } from '#src/components/clock/use-loose-ends.js';
+import { usePunch } from '#src/components/clock/use-punch.js';
+import { useConfirm } from '#src/confirm/use-confirm.js';
+import { useFormat } from '#src/hooks/use-format.js';
+import { useServices } from '#src/hooks/use-services.js';
+import { clockOut } from '#src/store/punches.js';
+
+/** `press` clocks out of the open visit, after asking about anything that is worth a second look. */
+export function useClockOut(visit) {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const format = useFormat();
+  const confirm = useConfirm();
+  const punch = usePunch();
+  const endWithoutPunch = useEndWithoutPunch();
+  const looseEnds = useLooseEnds(visit);
+
+  function ask(elapsed) {
+    const short = elapsed >= 0 && elapsed < SHORT_VISIT;
+    const doubtful = elapsed < 0 || elapsed > LONG_VISIT;
+    const doubts = [
+      short && t('clock:out.short'),
+      elapsed < 0 && t('clock:out.clockBehind'),
+      elapsed > LONG_VISIT && t('clock:out.long', { duration: format.duration(elapsed) }),
+      looseEnds.length > 0 && [t('clock:out.unrecorded'), ...looseEnds.map(({ title }) => `• ${title}`)].join('\n'),
+    ].filter(Boolean);
+    const choices = [
+      doubtful && { value: 'request', label: t('clock:out.requestTrueTime'), variant: 'primary' },
+      elapsed <= LONGEST_VISIT && {
+        value: 'punch',
+        label: t('clock:out.now'),
+        variant: doubtful ? 'outline' : 'primary',
+      },
+    ].filter(Boolean);
+
+    if (doubts.length === 0) return 'punch';
+
+    return confirm({
+      title: t('clock:out.title'),
+      message: doubts.join('\n\n'),
+      choices,
+      cancelLabel: t('clock:out.stay'),
+    });
+  }
+
+  async function press() {
+    const answer = await ask(clock.now() - visitSpan(visit).start);
+
+    if (answer === 'punch') await punch.run(clockOut(visit));
+    if (answer === 'request') await endWithoutPunch(visit, { asked: true });
+  }
+
+  return { press, busy: punch.busy };
+}
