@@ -35,7 +35,7 @@ test('a waiting order and waiting allergies show what each decision leaves, and 
   await phone.tap('Apply this change');
   await phone.fill('Reason', 'Confirmed by phone');
   await phone.tap('Confirm');
-  await phone.tap('Priya Nair · Ibuprofen');
+  await phone.tap(/Priya Nair · Ibuprofen/);
   await phone.sees('Ibuprofen: 400 mg');
   await phone.check('review-order-outcomes');
   await phone.tap("Keep the server's copy");
@@ -92,7 +92,7 @@ test('routine cards are cleared together, and an injury that was taken back is c
   await phone.tap('Back');
 
   await phone.tap('Clear 4 routine items');
-  await phone.tap('Overlapping visits', 'checkbox');
+  await phone.tap(/^Overlapping visits/, 'checkbox');
   await phone.check('review-routine');
   await phone.set({ airplane: true });
   await phone.tap('Acknowledge 3 items');

@@ -146,7 +146,7 @@ test('work that the server refuses stays readable until its author discards it',
   await phone.sees('The server could not be reached.');
   await phone.check('settings-sync-error');
   await phone.tap('1 waiting to be sent');
-  await phone.sees('It will be sent by itself');
+  await phone.sees('It is sent when this phone has a connection');
   await phone.check('unsent-work');
 
   await agency.put('users', { ...(await agency.get('users', member.id)), role: 'caregiver' });
