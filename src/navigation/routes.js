@@ -44,6 +44,7 @@ export const routes = {
   waiverNote: 'WaiverNote', // { clientId, id, day }
   waiverNoteEditor: 'WaiverNoteEditor', // { clientId, visitId?, day? }, or { clientId, id, day } for an unsent note
   waiverAddendum: 'WaiverAddendum', // { clientId, id, day }: the note
+  waiverCorrection: 'WaiverCorrection', // { clientId, id, day }: the note
 
   clientEditor: 'ClientEditor', // { id? }
   locationEditor: 'LocationEditor', // { clientId, id? }

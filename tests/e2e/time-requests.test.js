@@ -116,13 +116,13 @@ test('an overnight request is listed on both its days, and a visit moved a day i
   const moved = { start: agency.time('09:00', -1), end: agency.time('10:00', -1) };
   const weekday = new Date(agency.day(-1)).toLocaleDateString('en-US', { weekday: 'long', timeZone: 'UTC' });
 
-  await addRequest(care, agency.time('22:00', -3), agency.time('06:00', -2));
+  await addRequest(care, agency.time('22:00', -3), agency.time('01:00', -2));
   await agency.edit('visits', visit, correction(moved, { userId: agency.supervisor.id, reason }), { reason });
 
   const phone = await phoneOf(maria, { size: 'regular' });
 
   await openHistory(phone);
-  await phone.sees('Requested: 6 h');
+  await phone.sees('Requested: 1 h');
   await phone.sees('Requested: 2 h');
   await phone.check('history-overnight-request');
   await phone.tap('9:00 AM – 10:00 AM');

@@ -1,4 +1,4 @@
-import { test } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { HOUR, MINUTE } from '#domain/days.js';
 import { openClient } from '#tests/support/profile.js';
@@ -122,4 +122,92 @@ test('an edit that the sending overtakes is kept as an addendum, and an ended wa
   await phone.sees('Outside the waiver');
   await phone.check('waiver-note-flagged');
   await expectStored(agency, 'addenda').toMatchObject([{ text: 'Units: 2' }]);
+});
+
+test('inserted trials are replaced when inserted again, and leave with their visit', async () => {
+  const { agency, maria, phone } = await afterVisit(60);
+  const by = { author: maria };
+  const goal = await agency.add('goals', { title: 'Walks to the mailbox', targetRate: 80 });
+  const addTrial = () => agency.add('goalTrials', { goalId: goal.id, result: 'success', at: Date.now() }, by);
+  const activities = () => phone.page.getByLabel('Activities', { exact: true }).inputValue();
+  const isAttested = () => phone.page.getByRole('checkbox', { name: /^I attest/ }).isChecked();
+  const afterInserting = () =>
+    expect.poll(() => phone.tap('Insert trials and doses').then(activities), { timeout: 45_000 });
+
+  await agency.add('visits', { status: 'open', inAt: Date.now() - 20 * MINUTE }, by);
+  await addTrial();
+  await phone.restart();
+  await phone.sees(/^Clocked in since/);
+  await openClient(phone, 'Waiver');
+  await phone.tap('Write waiver note');
+  await phone.fill('Activities', 'Lunch.');
+  await afterInserting().toBe('Lunch.\nWorked on “Walks to the mailbox”: 1 success.');
+  await phone.tap(/^I attest/, 'checkbox');
+  await addTrial();
+  await afterInserting().toBe('Lunch.\nWorked on “Walks to the mailbox”: 2 successes.');
+  expect(await isAttested()).toBe(false);
+
+  await phone.tap(/^I attest/, 'checkbox');
+  await phone.choose('Visit', / – /);
+  await phone.sees('1 h allows 4 units.');
+  expect(await activities()).toBe('Lunch.');
+  expect(await isAttested()).toBe(false);
+});
+
+test('a supervisor corrects a sent note’s units and then voids it, and its author sees both', async () => {
+  const { agency, maria, phone } = await afterVisit(60);
+  const [{ id: visitId, day }] = await agency.all('visits');
+  const words = { serviceCode: 'T1019', activities: 'Bathing', response: 'Cheerful', attested: true };
+
+  await agency.add('waiverNotes', { visitId, day, units: 4, ...words }, { author: maria });
+
+  const office = await phoneOf(agency.supervisor);
+
+  await openClient(office, 'Waiver');
+  await office.tap('T1019 · 4 units');
+  await office.check('waiver-note-supervisor');
+  await office.tap('Correct units');
+  await office.fill('Units', '5');
+  await office.tap('Save correction');
+  await office.sees('Enter at most 4 units for this visit.');
+  await office.check('waiver-correction-errors');
+  await office.fill('Units', '3');
+  await office.fill('Reason', 'The last 15 minutes were travel');
+  await office.tap('Save correction');
+  await phone.sees('3 units since');
+
+  await office.set({ airplane: true });
+  await office.tap('Void note');
+  await office.fill('Reason', 'Written for the wrong visit');
+  await office.tap('Confirm');
+  await office.sees('Voided: its units do not count');
+  await office.control('Add addendum').waitFor();
+  await office.check('waiver-note-voided-offline');
+  await office.set({ airplane: false });
+
+  await phone.sees('0 units since');
+  await phone.check('waiver-notes-voided');
+  await phone.tap('T1019 · Voided');
+  await phone.sees('The last 15 minutes were travel');
+  await phone.sees('Written for the wrong visit');
+  await phone.check('waiver-note-voided');
+  expect(await phone.control(/Correct units|Void note|Restore note/).count()).toBe(0);
+
+  await office.tap('Restore note');
+  await office.fill('Reason', 'It was the right visit');
+  await office.tap('Confirm');
+  await phone.seesNo('Voided: its units do not count');
+});
+
+test('a visit left open fills in no units', async () => {
+  const { agency, maria } = await homeCare();
+
+  await agency.add('visits', { status: 'open' }, { author: maria, at: Date.now() - 20 * HOUR });
+
+  const phone = await phoneOf(maria);
+
+  await openClient(phone, 'Waiver');
+  await phone.tap('Write waiver note');
+  await phone.sees('allows no units until it has an end time');
+  expect(await phone.page.getByLabel('Units', { exact: true }).inputValue()).toBe('');
 });

@@ -1,8 +1,8 @@
 import countBy from 'lodash/countBy.js';
 import orderBy from 'lodash/orderBy.js';
-import sumBy from 'lodash/sumBy.js';
 import { useTranslation } from 'react-i18next';
 
+import { unitsIn } from '#domain/waiver-units.js';
 import { AddBar } from '#src/components/add-bar.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { RecordList } from '#src/components/record-list.jsx';
@@ -19,7 +19,7 @@ export function ClientWaiverNotesScreen({ navigation, route }) {
   const addenda = useGrowingHistory('addenda', clientId);
   const addendaOn = countBy(addenda.result.records, 'waiverNoteId');
   const date = useFormat().date(from);
-  const units = t('waiver:units', { count: sumBy(result.records, 'units') });
+  const units = t('waiver:units', { count: unitsIn(result.records) });
 
   function reachBack() {
     showEarlier();

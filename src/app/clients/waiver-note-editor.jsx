@@ -23,27 +23,20 @@ import { useAccount } from '#src/hooks/use-account.js';
 import { useClientName } from '#src/hooks/use-client-name.js';
 import { useRecord } from '#src/hooks/use-record.js';
 import { createRecord, saveRecord } from '#src/store/saves.js';
+import { withoutSentences } from '#src/waiver/inserted-work.js';
+import { units, withinUnitsLeft } from '#src/waiver/units-schema.js';
 
-// The limit is worked out at each check, because an open visit grows while its note is written.
-function schemaFor(t, termsOf) {
-  const leftOn = ({ visitId }) => termsOf(visitId)?.left ?? Infinity;
-
-  return z
+const schemaFor = (t, termsOf) =>
+  z
     .object({
       visitId: id.refine(termsOf, 'validation:required'),
       serviceCode: name,
-      units: z.int().min(1, 'waiver:form.atLeastOne'),
+      units,
       activities: paragraph,
       response: paragraph,
       attested: z.literal(true, 'waiver:form.mustAttest'),
     })
-    .refine((values) => !(values.units > leftOn(values)), {
-      path: ['units'],
-      error: ({ input }) =>
-        leftOn(input) > 0 ? t('waiver:form.tooMany', { count: leftOn(input) }) : t('waiver:form.noneLeft'),
-      when: () => true,
-    });
-}
+    .check(withinUnitsLeft(t, ({ visitId }) => termsOf(visitId)));
 
 export function WaiverNoteEditorScreen({ route: { params } }) {
   const { t } = useTranslation();
@@ -93,8 +86,8 @@ function NoteForm({ original, params, title, visits }) {
   const form = useAppForm({
     draftKey: `waiver/${original?.id ?? clientId}`,
     schema: schemaFor(t, visits.termsOf),
-    // A changed note is attested again.
-    defaultValues: { ...blank, ...pick(original, Object.keys(blank)), attested: false },
+    // A changed note is attested again. `inserted` holds the lines that the Insert button wrote, and is not saved.
+    defaultValues: { ...blank, ...pick(original, Object.keys(blank)), attested: false, inserted: [] },
     alwaysKept: original ? [] : Object.keys(billing),
     restore: (draft) => (isOtherVisit(draft.visitId) ? { ...draft, attested: false } : draft),
     onSave,
@@ -102,6 +95,15 @@ function NoteForm({ original, params, title, visits }) {
   const { control } = form;
   const visit = visits.termsOf(useWatch({ control, name: 'visitId' }))?.visit;
   const field = (key) => ({ control, name: key, label: t(`fields:name.${key}`) });
+
+  // The inserted lines and the attestation were about the visit chosen before.
+  function leaveVisit() {
+    const { activities, inserted } = form.getValues();
+
+    form.setValue('activities', withoutSentences(activities, inserted));
+    form.setValue('inserted', []);
+    form.setValue('attested', false);
+  }
 
   return (
     <FormScreen
@@ -114,7 +116,13 @@ function NoteForm({ original, params, title, visits }) {
       {form.restored && isOtherVisit(visit?.id) ? (
         <Notice message={t('waiver:form.otherVisit')} tone="warning" />
       ) : null}
-      <BillingFields clientId={clientId} form={form} visitIsFixed={Boolean(original)} visits={visits} />
+      <BillingFields
+        clientId={clientId}
+        form={form}
+        visitIsFixed={Boolean(original)}
+        visits={visits}
+        onVisitChange={leaveVisit}
+      />
       <TextField {...field('activities')} multiline hint={t('waiver:form.activitiesHint')} />
       {visit ? <InsertWorkButton form={form} visit={visit} /> : null}
       <TextField {...field('response')} multiline hint={t('waiver:form.responseHint')} />

@@ -1,6 +1,7 @@
 import sortBy from 'lodash/sortBy.js';
 import { useTranslation } from 'react-i18next';
 
+import { startDay } from '#domain/visit-span.js';
 import { Button } from '#src/components/button.jsx';
 import { Byline } from '#src/components/byline.jsx';
 import { Card } from '#src/components/card.jsx';
@@ -10,12 +11,15 @@ import { Screen } from '#src/components/layout/screen.jsx';
 import { Section } from '#src/components/layout/section.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
 import { Notice } from '#src/components/notice.jsx';
+import { ChangeHistory } from '#src/components/records/change-history.jsx';
 import { FlagList } from '#src/components/records/flag-list.jsx';
 import { MissingRecord } from '#src/components/records/missing-record.jsx';
 import { RecordStanding } from '#src/components/standing/record-standing.jsx';
 import { Text } from '#src/components/text.jsx';
 import { ValueRow } from '#src/components/value-row.jsx';
 import { useVisitWords } from '#src/components/visits/use-visit-words.js';
+import { NoteCorrections } from '#src/components/waiver/note-corrections.jsx';
+import { useAccount } from '#src/hooks/use-account.js';
 import { useClientName } from '#src/hooks/use-client-name.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecord } from '#src/hooks/use-record.js';
@@ -27,6 +31,7 @@ export function WaiverNoteScreen({ navigation, route: { params } }) {
   const format = useFormat();
   const words = useVisitWords();
   const { clientId, id, day } = params;
+  const { agency, isSupervisor } = useAccount();
   const clientName = useClientName(clientId);
   const result = useRecord('waiverNotes', params);
   const note = result.record;
@@ -37,12 +42,15 @@ export function WaiverNoteScreen({ navigation, route: { params } }) {
 
   if (!note) return <MissingRecord result={result} title={title} />;
 
+  // A sent note can have a supervisor's unsent correction on it.
+  const unsent = note.receivedAt == null;
+  const visitDay = visit ? startDay(visit, agency.timezone) : day;
   const action = (
     <Button
-      icon={note.sync ? 'pencil-outline' : 'plus'}
-      title={note.sync ? t('common:edit') : t('waiver:addendum.add')}
+      icon={unsent ? 'pencil-outline' : 'plus'}
+      title={unsent ? t('common:edit') : t('waiver:addendum.add')}
       variant="outline"
-      onPress={() => navigation.navigate(note.sync ? routes.waiverNoteEditor : routes.waiverAddendum, params)}
+      onPress={() => navigation.navigate(unsent ? routes.waiverNoteEditor : routes.waiverAddendum, params)}
     />
   );
 
@@ -50,14 +58,22 @@ export function WaiverNoteScreen({ navigation, route: { params } }) {
     <Screen footer={action} subtitle={clientName} title={title}>
       <WaiverDraftNotice note={note} />
       <RecordStanding record={note} />
+      {note.voided ? (
+        <Notice
+          icon="cancel"
+          message={t('review:history.reason', { reason: note.voidReason })}
+          title={t('waiver:voided')}
+          tone="neutral"
+        />
+      ) : null}
       <FlagList flags={note.flags} />
       <Byline record={note} />
       <RowGroup>
         {visit ? (
           <ListRow
-            detail={words.span(visit)}
+            detail={words.span(visit, visitDay)}
             icon="clock-outline"
-            title={t('waiver:visitOn', { day: format.day(day) })}
+            title={t('waiver:visitOn', { day: format.day(visitDay) })}
             onPress={() => navigation.navigate(routes.visit, { id: visit.id, day })}
           />
         ) : (
@@ -66,14 +82,15 @@ export function WaiverNoteScreen({ navigation, route: { params } }) {
         <ValueRow label={t('fields:name.serviceCode')} value={note.serviceCode} />
         <ValueRow label={t('fields:name.units')} value={format.number(note.units)} />
       </RowGroup>
+      {isSupervisor && !unsent ? <NoteCorrections hasVisit={Boolean(visit)} note={note} /> : null}
       {['activities', 'response'].map((key) => (
         <Section key={key} gap="xs" title={t(`fields:name.${key}`)}>
           <Text>{note[key]}</Text>
         </Section>
       ))}
       <Notice
-        icon={note.sync ? 'draw' : 'lock-outline'}
-        message={note.sync ? t('waiver:editableUntilSent') : t('waiver:readOnly')}
+        icon={unsent ? 'draw' : 'lock-outline'}
+        message={unsent ? t('waiver:editableUntilSent') : t('waiver:readOnly')}
         title={t('waiver:attestedBy', { name: note.authorName })}
         tone="neutral"
       />
@@ -87,6 +104,7 @@ export function WaiverNoteScreen({ navigation, route: { params } }) {
           ))}
         </Section>
       ) : null}
+      <ChangeHistory record={note} />
     </Screen>
   );
 }

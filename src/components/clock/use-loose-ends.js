@@ -24,7 +24,8 @@ export function useLooseEnds({ id, clientId, day, inAt }) {
     'waiverNotes',
     onWaiver ? { clientId, from: day, to: dayOf(Math.max(inAt, until), timezone) } : null,
   );
-  const lacksNote = onWaiver && !notes.loading && !notes.records.some(({ visitId }) => visitId === id);
+  const lacksNote =
+    onWaiver && !notes.loading && !notes.records.some(({ visitId, voided }) => visitId === id && !voided);
   const doses = slots.map((slot) => ({
     id: slot.id,
     icon: 'pill',

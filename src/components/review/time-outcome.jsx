@@ -38,7 +38,8 @@ export function TimeOutcome({ item, decision }) {
   const remarks = [
     current?.deleted && t(visit ? 'history:outcome.restored' : 'history:outcome.staysRemoved'),
     item.entity === 'timeRequests' && decision === 'apply' && t('history:outcome.stillToApprove'),
-    t('history:outcome.dayTotal', { name: record.authorName, day: format.day(day), duration: dayTotal }),
+    !(visit && isOpen(visit)) &&
+      t('history:outcome.dayTotal', { name: record.authorName, day: format.day(day), duration: dayTotal }),
   ];
 
   function headline() {

@@ -3,13 +3,14 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { MINUTE } from '#domain/days.js';
-import { isOpen, lacksEnd, visitSpan } from '#domain/visit-span.js';
+import { isOpen, isOpenTooLong, lacksEnd, needsTimes, startDay, visitSpan } from '#domain/visit-span.js';
 import { billableTime, isOutsideWaiver } from '#domain/waiver-units.js';
 import { Notice } from '#src/components/notice.jsx';
 import { useVisitWords } from '#src/components/visits/use-visit-words.js';
 import { NumberField } from '#src/forms/number-field.jsx';
 import { SelectField } from '#src/forms/select-field.jsx';
 import { TextField } from '#src/forms/text-field.jsx';
+import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { every, useNow } from '#src/hooks/use-now.js';
 import { useRecord } from '#src/hooks/use-record.js';
@@ -27,10 +28,12 @@ export function billingDefaults(terms) {
   };
 }
 
-export function BillingFields({ form, visits, clientId, visitIsFixed }) {
+export function BillingFields({ form, visits, clientId, visitIsFixed, onVisitChange }) {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useVisitWords();
+  const { timezone } = useAccount().agency;
+  const dayFor = (visit) => startDay(visit, timezone);
   const { control } = form;
   const { record: client } = useRecord('clients', { id: clientId });
   const terms = visits.termsOf(useWatch({ control, name: 'visitId' }));
@@ -40,19 +43,22 @@ export function BillingFields({ form, visits, clientId, visitIsFixed }) {
 
   const options = visits.records.map((visit) => ({
     value: visit.id,
-    label: `${format.nearDay(visit.day, now)} · ${words.span(visit)}`,
+    label: `${format.nearDay(dayFor(visit), now)} · ${words.span(visit, dayFor(visit))}`,
     detail: [visit.authorName, visits.termsOf(visit.id).used > 0 && t('waiver:form.hasNote')]
       .filter(Boolean)
       .join(' · '),
   }));
 
   function follow(visitId) {
+    if (visitId === terms?.visit.id) return;
+    onVisitChange();
     for (const [name, value] of Object.entries(billingDefaults(visits.termsOf(visitId)))) form.setValue(name, value);
     form.clearErrors(['serviceCode', 'units']);
   }
 
   function unitsHint({ visit, most, used }) {
-    if (lacksEnd(visit)) return t('waiver:form.noEnd');
+    if (needsTimes(visit)) return t(lacksEnd(visit) ? 'waiver:form.noEnd' : 'waiver:form.notCounted');
+    if (isOpenTooLong(visit, now)) return t('waiver:form.leftOpen');
 
     const length = format.duration(billableTime(visit, now));
     const allows = t(isOpen(visit) ? 'waiver:form.allowsSoFar' : 'waiver:form.allows', {
@@ -73,7 +79,7 @@ export function BillingFields({ form, visits, clientId, visitIsFixed }) {
         options={options}
         onChange={follow}
       />
-      {terms && client && isOutsideWaiver(client, terms.visit.day) ? (
+      {terms && client && isOutsideWaiver(client, dayFor(terms.visit)) ? (
         <Notice message={t('waiver:form.outsideWaiver')} tone="warning" />
       ) : null}
       {codes.length > 0 ? (

@@ -11,8 +11,10 @@ import { useFormat } from '#src/hooks/use-format.js';
 import { jointState, useRecords } from '#src/hooks/use-records.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { useToast } from '#src/toast/use-toast.js';
+import { withLines } from '#src/waiver/inserted-work.js';
 
-// Adds the visit's trials and doses to the activities, a line each, keeping what is written and repeating no line.
+// Adds the visit's trials and doses to the activities, a line each. Lines that it wrote before are replaced, and the note
+// must then be attested again.
 export function InsertWorkButton({ form, visit }) {
   const { t } = useTranslation();
   const toast = useToast();
@@ -46,11 +48,19 @@ export function InsertWorkButton({ form, visit }) {
 
   function insert() {
     const work = workDuring(visit, { goals: goals.records, trials: trials.records, doses: doses.records });
-    const written = form.getValues('activities').trim();
-    const lines = [...work.goals.map(goalLine), ...work.doses.map(doseLine)].filter((line) => !written.includes(line));
-    const text = [written, ...lines].filter(Boolean).join('\n');
+    const { activities, inserted: earlier } = form.getValues();
+    const lines = [...work.goals.map(goalLine), ...work.doses.map(doseLine)];
+    const openings = work.goals.map(
+      ({ goal }) => t('waiver:insert.goal', { title: goal.title, results: '\n' }).split('\n')[0],
+    );
+    const text = withLines(activities, lines, { earlier, openings });
 
-    if (lines.length > 0) form.setValue('activities', text, { shouldDirty: true, shouldValidate: true });
+    if (text !== activities.trim()) {
+      form.setValue('activities', text, { shouldDirty: true, shouldValidate: true });
+      if (earlier.length > 0 || !text.startsWith(activities.trim())) form.setValue('attested', false);
+    }
+
+    form.setValue('inserted', lines);
     if (!complete) toast(t('waiver:insert.incomplete'));
     else if (lines.length === 0) toast(t('waiver:insert.nothing'));
   }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isBilled } from '#domain/waiver-units.js';
 import { Byline } from '#src/components/byline.jsx';
 import { Card } from '#src/components/card.jsx';
 import { Chip } from '#src/components/chip.jsx';
@@ -18,7 +19,7 @@ export const WaiverNoteCard = memo(function WaiverNoteCard({ note, addenda = 0 }
   const navigation = useNavigation();
   const format = useFormat();
   const { id, day, clientId, activities, authorName, flags = [] } = note;
-  const billed = `${note.serviceCode} · ${t('waiver:units', { count: note.units })}`;
+  const billed = `${note.serviceCode} · ${note.voided ? t('fields:name.voided') : t('waiver:units', { count: note.units })}`;
   const amended = addenda > 0 && t('waiver:addendum.count', { count: addenda });
   const remarks = [...flags.map((flag) => t(`flags:${flag}.title`)), amended];
 
@@ -29,7 +30,7 @@ export const WaiverNoteCard = memo(function WaiverNoteCard({ note, addenda = 0 }
     >
       <Row between wrap gap="xs">
         <Text variant="strong">{format.day(day)}</Text>
-        <Chip label={billed} tone="primary" />
+        <Chip label={billed} tone={isBilled(note) ? 'primary' : 'neutral'} />
       </Row>
       <Text numberOfLines={2}>{activities}</Text>
       <FlagList compact flags={flags} />
