@@ -62,6 +62,7 @@ export async function tourOf(all, caregiverId) {
       ...[routes.home, routes.agency].map(tab),
       screen(routes.openVisits, {}),
       screen(routes.timeCorrection, visit),
+      screen(routes.waiverCorrection, key(newest(waiverNotes))),
       screen(routes.doseEditor, key(dose)),
       screen(routes.orders, { clientId }),
       screen(routes.orderEditor, key(hers(orders)[0])),

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { daysBetween } from '#domain/days.js';
@@ -16,8 +16,11 @@ import { problemWith } from './typed-input.jsx';
 const CUSTOM = 'custom';
 const USUAL = ['thisWeek', 'lastWeek', 'last30'];
 
-/** `onChange` only ever gets a whole { from, to } that is in order and no longer than `maxDays`. */
-export function DateRange({ value, presets = USUAL, maxDays = 366, onChange }) {
+/**
+ * `onChange` only ever gets a whole { from, to } that is in order and no longer than `maxDays`. While the fields hold
+ * anything else, `value` is not what she typed: `onUnfinished` is told so, and `insist` shows the error at once.
+ */
+export function DateRange({ value, presets = USUAL, maxDays = 366, insist = false, onChange, onUnfinished }) {
   const { t } = useTranslation();
   const today = useToday();
   const { weekStart } = useAccount().agency;
@@ -41,17 +44,32 @@ export function DateRange({ value, presets = USUAL, maxDays = 366, onChange }) {
         value={chosen}
         onChange={(preset) => pick(preset, preset === CUSTOM ? null : rangeOf(preset))}
       />
-      {chosen === CUSTOM ? <Ends maxDays={maxDays} value={value} onChange={(range) => pick(CUSTOM, range)} /> : null}
+      {chosen === CUSTOM ? (
+        <Ends
+          insist={insist}
+          maxDays={maxDays}
+          value={value}
+          onChange={(range) => pick(CUSTOM, range)}
+          onUnfinished={onUnfinished}
+        />
+      ) : null}
     </Column>
   );
 }
 
-function Ends({ value, maxDays, onChange }) {
+function Ends({ value, maxDays, insist, onChange, onUnfinished }) {
   const { t } = useTranslation();
   const parse = useDateParser();
   const [unfinished, setUnfinished] = useState(null);
   const [editing, setEditing] = useState(false);
   const ends = unfinished ?? value;
+  const isUnfinished = unfinished !== null;
+
+  useEffect(() => {
+    onUnfinished?.(isUnfinished);
+
+    return () => onUnfinished?.(false);
+  }, [isUnfinished, onUnfinished]);
 
   function problemOf({ from, to }) {
     if (!from || !to) return 'validation:required';
@@ -72,7 +90,7 @@ function Ends({ value, maxDays, onChange }) {
   }
 
   return (
-    <FieldFrame error={unfinished && !editing ? problemOf(unfinished) : undefined}>
+    <FieldFrame error={unfinished && (insist || !editing) ? problemOf(unfinished) : undefined}>
       <Pair>
         {[
           ['from', t('common:range.from')],

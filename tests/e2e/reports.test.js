@@ -87,3 +87,24 @@ test('a client’s report asks for the client, arrives as a PDF and shows in the
   await phone.sees('No se registró nada');
   await phone.check('report-made-spanish-large');
 });
+
+test('an end date that does not exist stops the report at its field', async () => {
+  const { agency } = await homeCare();
+  const phone = await openReports(agency);
+
+  await phone.tap('Timesheet');
+  await phone.tap('Other dates');
+  await phone.fill('From', '11/1/2025');
+  await phone.fill('To', '11/3/2025');
+  await phone.fill('To', '11/31/2025');
+  await phone.tap('Make report');
+  await phone.page.getByRole('alert').waitFor();
+  await phone.seesNo('Nov 3, 2025');
+  await phone.check('report-bad-date');
+  await phone.fill('To', '11/30/2025');
+  await phone.tap('Make report');
+  await phone.sees('Nothing was recorded in this period');
+  expect((await agency.all('audit')).filter(({ action }) => action === 'export')).toMatchObject([
+    { after: { from: '2025-11-01', to: '2025-11-30' } },
+  ]);
+});

@@ -44,6 +44,7 @@ export function screenParams({ agency, today, caregivers: [caregiver], cases, re
     [routes.waiverNote]: latest('waiverNotes'),
     [routes.waiverNoteEditor]: { clientId },
     [routes.waiverAddendum]: latest('waiverNotes'),
+    [routes.waiverCorrection]: latest('waiverNotes'),
     [routes.clientEditor]: { id: clientId },
     [routes.locationEditor]: { clientId, id: location.id },
     [routes.programEditor]: { id: client.programIds[0] },

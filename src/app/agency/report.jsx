@@ -22,6 +22,7 @@ export function ReportScreen({ navigation, route: { params } }) {
   const usual = periods[PRESETS[report][0]](useToday(), useAccount().agency.weekStart);
   const [request, setRequest] = useState({ report, clientId, ...usual });
   const [tried, setTried] = useState(false);
+  const [datesUnfinished, setDatesUnfinished] = useState(false);
   const { made, failure, make, share, discard } = useReport();
   const lacksClient = reports[report].client === 'required' && !request.clientId;
 
@@ -38,7 +39,7 @@ export function ReportScreen({ navigation, route: { params } }) {
       busy={make.busy}
       disabled={!online}
       title={t('reports:make')}
-      onPress={() => (lacksClient ? setTried(true) : make.run(request))}
+      onPress={() => (lacksClient || datesUnfinished ? setTried(true) : make.run(request))}
     />
   );
 
@@ -54,8 +55,11 @@ export function ReportScreen({ navigation, route: { params } }) {
           <Text>{t(`reports:about.${report}`)}</Text>
           <ReportChoices
             clientError={tried && lacksClient ? t('reports:chooseClient') : undefined}
+            datesUnfinished={datesUnfinished}
+            insist={tried}
             request={request}
             onChange={(changes) => setRequest({ ...request, ...changes })}
+            onDatesUnfinished={setDatesUnfinished}
           />
           <Text variant="detail">{t('reports:smallPrint')}</Text>
         </>

@@ -60,7 +60,7 @@ export function DoseSummary({ userId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { loading, complete, downloading } = useRound();
-  const followUps = useDueFollowUps();
+  const followUps = useDueFollowUps().filter((entry) => !userId || entry.userId === userId);
   const openRound = () => navigation.navigate(routes.round);
   const figures = complete ? <Figures userId={userId} /> : <NotDownloaded downloading={downloading} />;
 

@@ -31,7 +31,7 @@ const MONTHS_OFFERED = 120;
 export const periodLabel = (format, { report, from, to }) =>
   reports[report].monthly ? format.month(from) : `${format.date(from)} – ${format.date(to)}`;
 
-export function ReportChoices({ request, clientError, onChange }) {
+export function ReportChoices({ request, clientError, datesUnfinished, insist, onChange, onDatesUnfinished }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { client, monthly, maxDays } = reports[request.report];
@@ -52,9 +52,16 @@ export function ReportChoices({ request, clientError, onChange }) {
         <FieldFrame label={t('common:range.label')}>
           <Column gap="md">
             <Text tabular variant="heading">
-              {periodLabel(format, request)}
+              {datesUnfinished ? '—' : periodLabel(format, request)}
             </Text>
-            <DateRange maxDays={maxDays} presets={PRESETS[request.report]} value={request} onChange={onChange} />
+            <DateRange
+              insist={insist}
+              maxDays={maxDays}
+              presets={PRESETS[request.report]}
+              value={request}
+              onChange={onChange}
+              onUnfinished={onDatesUnfinished}
+            />
           </Column>
         </FieldFrame>
       )}
