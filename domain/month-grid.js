@@ -62,12 +62,12 @@ const recordItem = (record, order, slot, timezone) => ({
 });
 
 function slotItems(slot, now, timezone) {
-  const { orderId, day, time, order, omission, entries } = slot;
+  const { orderId, day, scheduledAt, order, omission, entries } = slot;
   const records = [...(omission ? [omission] : []), ...entries.filter(stands)];
 
   return records.length > 0
     ? records.map((record) => recordItem(record, order, slot, timezone))
-    : { orderId, day, time, version: versionShown(slot, now), slot };
+    : { orderId, day, time: timeOf(scheduledAt, timezone), version: versionShown(slot, now), slot };
 }
 
 const asNeededItems = ({ entries, orders, timezone }) =>

@@ -107,16 +107,23 @@ export function orderResources({ orders, holds }, { now, timezone }, { resource,
   });
 }
 
+// The request that ordered what a record was made under. There is none for a change that was withdrawn before it began.
+function prescriptionFor(recorded, at, spans) {
+  const alike = spans.filter(
+    ({ version }) => drugLabel(version) === drugLabel(recorded) && doseWords(version) === doseWords(recorded),
+  );
+
+  return alike.find(({ version }) => version === recorded) ?? alike.findLast(({ from }) => from <= at) ?? alike[0];
+}
+
 export function doseResources({ orders, entries, omissions, addenda }, { resource, link, subject, authorOf, time }) {
   const prescriptions = new Map(orders.map((order) => [order.id, prescriptionsOf(order)]));
   const followUps = groupBy(addenda, 'medAdminId');
 
   function administration(record, at, fields) {
-    const spans = prescriptions.get(record.orderId) ?? [];
     const order = orders.find(({ id }) => id === record.orderId);
     const recorded = order && versionRecorded(record, order);
-    const span =
-      spans.find(({ version }) => version === recorded) ?? spans.findLast(({ from }) => from <= at) ?? spans[0];
+    const span = recorded && prescriptionFor(recorded, at, prescriptions.get(order.id));
 
     return resource('MedicationAdministration', record.id, {
       medicationCodeableConcept: drugOf(recorded?.drugName === record.drugName ? recorded : (record.ordered ?? record)),
@@ -125,6 +132,7 @@ export function doseResources({ orders, entries, omissions, addenda }, { resourc
       performer: [{ actor: authorOf(record) }],
       request: span && link('MedicationRequest', span.key),
       ...fields,
+      note: [...fields.note, ...notesOf([recorded && !span && labelled('Ordered as', doseWords(recorded))])],
     });
   }
 
