@@ -3,6 +3,7 @@ import xor from 'lodash/xor.js';
 import { withClients } from '../../../domain/assignment.js';
 import { archivedPeriodsOf } from '../../../domain/clients.js';
 import { dayOf } from '../../../domain/days.js';
+import { allergyChangesAfter } from '../../../domain/handover-plan.js';
 import { ENDS_WITH_CLIENT, mattersUntil } from '../../../domain/matters-until.js';
 import { pastWaiversAfter } from '../../../domain/past-set-up.js';
 import { sameValue } from '../../../domain/revisions.js';
@@ -28,6 +29,7 @@ export const clientRules = {
     const pastWaivers = before ? pastWaiversAfter(before, client, dayOf(now, agency.timezone)) : [];
 
     return {
+      ...allergyChangesAfter(before, client, now),
       ...(archivedPeriods.length > 0 && { archivedPeriods }),
       ...((pastWaivers.length > 0 || client.pastWaivers) && { pastWaivers }),
     };
