@@ -92,11 +92,12 @@ service cloud.firestore {
 
       match /{collection}/{id} {
         allow read: if collection in [
-            'clients', 'locations', 'medOrders', 'goals', 'holds', 'visits', 'medAdmins', 'omissions',
+            'clients', 'locations', 'medOrders', 'goals', 'holds', 'visitSummaries', 'medAdmins', 'omissions',
             'notes', 'incidents', 'goalTrials', 'waiverNotes', 'addenda'
           ] && serves(resource.data.clientId);
-        allow read: if collection in ['users', 'timeRequests', 'goalCounts', 'conflicts', 'alerts', 'decisions', 'audit']
-          && member() && supervises();
+        allow read: if collection in [
+            'users', 'visits', 'timeRequests', 'goalCounts', 'conflicts', 'alerts', 'decisions', 'audit'
+          ] && member() && supervises();
         allow read: if collection in ['visits', 'timeRequests', 'decisions']
           && member() && resource.data.userId == request.auth.uid;
       }

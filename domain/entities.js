@@ -25,6 +25,7 @@ import { waiverNoteSchema } from './schemas/waiver.js';
  * shownWhileHeld   a new one that waits for a supervisor is stored meanwhile, marked `held`
  * parents      fields that name another record of the same client
  * readers      who reads it besides supervisors: all 'members', those assigned to its 'client', or 'nobody'
+ * ofClient     a supervisor's phone also downloads it client by client, although `readers` is 'nobody'
  * ownField     the field by which a worker reads her own, whatever her assignments
  * period       a bucket on the phone holds a 'day' or a 'week'; without one, it holds records of every age
  * splitBy      buckets are also split by 'client', or into the worker's 'own' and the rest
@@ -67,11 +68,14 @@ export const entities = {
         : null,
     history: true,
     parents: { locationId: 'locations' },
+    readers: 'nobody',
+    ofClient: true,
     ownField: 'userId',
     splitBy: 'own',
     agencyDays: 35,
     current: 'open',
   },
+  visitSummaries: { ...care, owner: 'server', period: 'week' },
   timeRequests: {
     ...care,
     schema: timeRequestSchema,

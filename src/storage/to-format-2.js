@@ -2,6 +2,8 @@ import isPlainObject from 'lodash/isPlainObject.js';
 import mapValues from 'lodash/mapValues.js';
 import pickBy from 'lodash/pickBy.js';
 
+import { readBuckets, refill } from './bucket.js';
+
 // A form's draft was its typed fields alone. They move under `typed`, which is the name of no field in format 1.
 async function wrapDrafts(journal) {
   const isBare = (value, key) => /^draft\/.+\//.test(key) && isPlainObject(value) && !value.typed;
@@ -9,6 +11,21 @@ async function wrapDrafts(journal) {
   await journal.write(mapValues(pickBy(await journal.readAll(), isBare), (typed) => ({ typed })));
 }
 
-export async function toFormat2({ journal }) {
+// In format 1 a caregiver's phone held her colleagues' whole visits, which she may no longer read.
+async function dropColleaguesVisits({ journal, records }) {
+  const [account] = await journal.read(['account']);
+  const [progress] = await records.read(['progress/coverage']);
+
+  if (progress?.scope?.supervisor) return;
+
+  const [open] = await readBuckets(records, ['visits.current']);
+  const own = open.records?.filter(({ userId }) => userId === account?.user?.id);
+
+  if (own && account?.user) await records.write(refill(open, own).values);
+  await records.remove((await records.keys()).filter((key) => /^(visits\/all\/|damaged\/visits(?!\/own))/.test(key)));
+}
+
+export async function toFormat2({ journal, records }) {
+  await dropColleaguesVisits({ journal, records });
   await wrapDrafts(journal);
 }

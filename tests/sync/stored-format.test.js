@@ -4,10 +4,11 @@ import { expect, onTestFinished, test } from 'vitest';
 import { cipher } from '#dev/stand-ins/cipher.js';
 import { DAY } from '#domain/days.js';
 import { findDraftScreen } from '#src/drafts/draft-screens.js';
+import { emptyBucket, refill } from '#src/storage/bucket.js';
 import { selectDraft } from '#src/store/drafts.js';
 import { selectAccount } from '#src/store/local.js';
 import { querySelectors, readRecords } from '#src/store/queries.js';
-import { selectUnsent } from '#src/store/sync-status.js';
+import { selectSyncStatus, selectUnsent } from '#src/store/sync-status.js';
 import { openWorkspace } from '#src/store/workspace.js';
 
 import { createDisk } from './rig/disk.js';
@@ -16,11 +17,14 @@ import { createWorld } from './rig/world.js';
 const SILENT = { subscribe: () => () => {} };
 
 // A sample is a made-up caregiver's whole storage and its key, as that format's app left them. It is never written again.
-async function openSample(format, world) {
+const sampleDisk = (format) =>
+  createDisk(JSON.parse(readFileSync(new URL(`formats/${format}.json`, import.meta.url), 'utf8')));
+
+async function openSample(format, world, disk = sampleDisk(format)) {
   const { server, staff, time } = world;
   const now = time.now() + DAY;
   const services = {
-    ...createDisk(JSON.parse(readFileSync(new URL(`formats/${format}.json`, import.meta.url), 'utf8'))),
+    ...disk,
     cipher,
     backend: (await server.signIn(staff.maria))(now),
     clock: { now: () => now, after: time.after },
@@ -75,6 +79,60 @@ test("today's server takes the work that format 1 left unsent", async () => {
 
   expect(await world.all('visits')).toMatchObject([{ status: 'closed' }]);
   expect(await world.all('notes')).toMatchObject([{ text: 'Comió bien' }]);
+});
+
+test('a format 1 phone goes on pulling, also the kinds of record that were added since', async () => {
+  const world = await createWorld();
+  const { store, start, syncNow } = await openSample(1, world);
+  const summaries = async () => (await store.dispatch(readRecords('visitSummaries'))).map(({ id }) => id);
+
+  start();
+  await syncNow();
+  await expect
+    .poll(() => querySelectors('visitSummaries', { from: world.today() }).complete(store.getState()))
+    .toBe(true);
+
+  // The sample opens a day ahead of the world's time.
+  const [visit] = await world.addOld('visits', 'eleanor', -DAY);
+
+  await syncNow();
+
+  expect(selectSyncStatus(store.getState()).error).toBeNull();
+  expect(Object.values(store.getState().local.progress.cursors).filter((at) => !(at > 0))).toEqual([]);
+  expect(await summaries()).toContain(visit.id);
+});
+
+test("colleagues' visits leave a format 1 phone as it opens, without a connection", async () => {
+  const world = await createWorld();
+  const disk = sampleDisk(1);
+  const stored = () => disk.contents.databases['records-maple-maria'];
+  const [theirs] = await world.addOld('visits', 'eleanor', 0);
+  const hers = { ...theirs, id: 'hers', userId: world.staff.maria.id };
+
+  for (const [name, visits] of Object.entries({
+    [`visits/all/${theirs.day}`]: [theirs],
+    'visits.current': [theirs, hers],
+  })) {
+    const text = JSON.stringify(refill(emptyBucket(name), visits).values[name]);
+
+    stored()[name] = await cipher.seal(disk.contents.secrets['records-key-maple-maria'], text, name);
+  }
+
+  const { dispatch } = (await openSample(1, world, disk)).store;
+
+  expect(await dispatch(readRecords('visits', { current: true }))).toEqual([hers]);
+  expect(Object.keys(stored()).filter((key) => key.startsWith('visits/'))).toEqual(['visits/own/2026-06-08']);
+});
+
+test('an upgrade from format 1 that runs twice leaves a draft as it was after once', async () => {
+  const [world, disk] = [await createWorld(), sampleDisk(1)];
+
+  await openSample(1, world, disk);
+  disk.contents.databases['journal-maple-maria'].format = '1';
+
+  const { getState } = (await openSample(1, world, disk)).store;
+
+  expect(selectDraft(getState(), 'note/eleanor')).toEqual({ typed: { text: 'Half a thought' } });
 });
 
 const SLOT = { clientId: 'walter', orderId: 'walter-order', slotId: 'walter-order_2026-06-09_0800', day: '2026-06-09' };

@@ -8,7 +8,7 @@ import { isOpen, visitSpan } from '../../../domain/visit-span.js';
  * visit's id, with its `agencyId`, `clientId`, `userId`, `authorName`, `day` and `deleted`.
  *
  * @typedef {object} VisitSummary
- * @property {number} inAt The start that counts, with no sign of whether it was corrected.
+ * @property {number} inAt The start that counts: the corrected one, if there is one.
  * @property {?number} outAt
  * @property {'open' | 'closed'} status
  */

@@ -1,6 +1,7 @@
 import { checkDrugs } from './check-drugs.js';
 import { incidentDaysStep } from './incident-days.js';
 import { lostClientsStep } from './lost-clients.js';
+import { addVisitSummaries } from './visit-summaries.js';
 import { waitingChangesStep } from './waiting-changes.js';
 
 /**
@@ -14,4 +15,4 @@ import { waitingChangesStep } from './waiting-changes.js';
  */
 
 /** @type {UpgradeStep[]} In the order in which they run. */
-export const UPGRADE_STEPS = [checkDrugs, lostClientsStep, incidentDaysStep, waitingChangesStep];
+export const UPGRADE_STEPS = [checkDrugs, lostClientsStep, incidentDaysStep, waitingChangesStep, addVisitSummaries];
