@@ -2,7 +2,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { HttpsError } from 'firebase-functions/https';
 import { z } from 'zod';
 
-import { mergeList } from '../../../domain/merge.js';
+import { mergeList } from '../../../domain/merge-list.js';
 import { id, longText } from '../../../domain/schemas/fields.js';
 import { MEMBER_ACTIONS, memberSettingsSchema, standingOf } from '../../../domain/team.js';
 import { memberCallable } from '../callable.js';
@@ -22,7 +22,10 @@ const schema = z.object({
 // Another supervisor may have changed the programs since the form opened, so only this one's ticks and unticks are made.
 const withProgramsMerged = ({ changes, seenProgramIds }, member) =>
   changes?.programIds && seenProgramIds
-    ? { ...changes, programIds: mergeList(member.programIds, seenProgramIds, changes.programIds) }
+    ? {
+        ...changes,
+        programIds: mergeList({ before: seenProgramIds, after: changes.programIds, onto: member.programIds }),
+      }
     : changes;
 
 export const updateMember = memberCallable({ supervisor: true, schema }, async ({ database, user, data, ...call }) => {
