@@ -1,10 +1,22 @@
+import { readdirSync, readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
+
+import { en } from '#src/i18n/en.js';
 
 import { clientFormValues, mergeClientDraft } from './client-form.js';
 import { draftOf, rebaseDraft } from './draft.js';
 
 const NOTE = { text: 'Park walk', category: 'Outing' };
 const stored = (draft) => JSON.parse(JSON.stringify(draft));
+
+test('every kind of draft has a title in the list of unfinished forms', () => {
+  const root = new URL('../', import.meta.url);
+  const kinds = readdirSync(root, { recursive: true })
+    .filter((path) => /(?<!\.test)\.jsx?$/.test(path))
+    .flatMap((path) => readFileSync(new URL(path, root), 'utf8').match(/(?<=draftKey: .*`)\w+(?=\/)/g) ?? []);
+
+  expect(new Set(kinds)).toEqual(new Set(Object.keys(en.drafts.kind)));
+});
 
 test('a form in which nothing was changed has no draft', () => {
   expect(draftOf(NOTE, { ...NOTE }, { alwaysKept: ['category'] })).toBeNull();

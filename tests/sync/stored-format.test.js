@@ -4,6 +4,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { cipher } from '#dev/stand-ins/cipher.js';
 import { DAY } from '#domain/days.js';
 import { findDraftScreen } from '#src/drafts/draft-screens.js';
+import { selectShownBefore } from '#src/handover/shown-news.js';
 import { emptyBucket, refill } from '#src/storage/bucket.js';
 import { selectDraft } from '#src/store/drafts.js';
 import { selectAccount } from '#src/store/local.js';
@@ -133,6 +134,29 @@ test('an upgrade from format 1 that runs twice leaves a draft as it was after on
   const { getState } = (await openSample(1, world, disk)).store;
 
   expect(selectDraft(getState(), 'note/eleanor')).toEqual({ typed: { text: 'Half a thought' } });
+});
+
+test('format 2 opens with its records, outbox, drafts and what the hand-over card has shown', async () => {
+  const world = await createWorld();
+  const { store, start, syncNow } = await openSample(2, world);
+  const read = (...args) => store.dispatch(readRecords(...args));
+
+  expect(await read('visitSummaries')).toMatchObject([{ authorName: 'owner' }, { authorName: 'maria' }]);
+  expect(await read('visits', { current: true })).toMatchObject([{ authorName: 'maria', place: { label: 'Home' } }]);
+  expect(await read('medAdmins', { clientId: 'eleanor', current: true })).toMatchObject([{ doseGiven: 10 }]);
+  expect(selectDraft(store.getState(), 'note/eleanor')).toMatchObject({
+    typed: { text: 'Half a thought' },
+    madeOn: { text: '', category: '' },
+    screen: { name: 'NoteEditor', params: { clientId: 'eleanor' } },
+  });
+  expect(selectShownBefore(store.getState(), { id: 'next', clientId: 'eleanor' })).toMatchObject({
+    keys: ['walk@note@'],
+  });
+
+  start();
+  await syncNow();
+
+  expect(await world.all('notes')).toMatchObject([{ text: 'Comió bien', category: 'Meals' }]);
 });
 
 const SLOT = { clientId: 'walter', orderId: 'walter-order', slotId: 'walter-order_2026-06-09_0800', day: '2026-06-09' };

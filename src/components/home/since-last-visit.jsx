@@ -13,6 +13,7 @@ import { HANDOVER_DAYS, useHandover } from '#src/handover/use-handover.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useNow } from '#src/hooks/use-now.js';
 
+import { AfterDoses } from './after-doses.jsx';
 import { NewsRow } from './news-row.jsx';
 
 // Besides what is serious, which is always shown.
@@ -21,6 +22,14 @@ const STALE_AFTER = 15 * MINUTE;
 
 /** The hand-over card: what has happened to a visit's client that the worker has not been shown. */
 export function SinceLastVisit({ visit }) {
+  return (
+    <AfterDoses>
+      <News visit={visit} />
+    </AfterDoses>
+  );
+}
+
+function News({ visit }) {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
