@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { fullName } from '#domain/clients.js';
 import { Button } from '#src/components/button.jsx';
+import { DrugNotes } from '#src/components/drugs/drug-notes.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { Section } from '#src/components/layout/section.jsx';
 import { ClientHeading } from '#src/components/medications/client-heading.jsx';
@@ -18,24 +18,12 @@ import { WithDose } from '#src/components/medications/with-dose.jsx';
 import { SealedWorkNotice } from '#src/components/sync/sealed-work-notice.jsx';
 import { FormScreen } from '#src/forms/form-screen.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
-import { useServices } from '#src/hooks/use-services.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { useDoseForm } from '#src/medications/use-dose-form.js';
+import { useJustOpened } from '#src/medications/use-just-opened.js';
 import { slotParams } from '#src/medications/use-open-slot.js';
 import { routes } from '#src/navigation/routes.js';
 import { makeStyles } from '#src/theme/make-styles.js';
-
-const DOUBLE_TAP_MS = 400;
-
-// "Given" can open under the thumb, where the second half of a double tap on a slot would record the dose.
-function useJustOpened() {
-  const { clock } = useServices();
-  const [justOpened, setJustOpened] = useState(true);
-
-  useEffect(() => clock.after(DOUBLE_TAP_MS, () => setJustOpened(false)), [clock]);
-
-  return justOpened;
-}
 
 function AdministrationForm({ context, slot }) {
   const styles = useStyles();
@@ -93,6 +81,7 @@ function AdministrationForm({ context, slot }) {
       <OmissionNotices omissions={slot?.omissions} />
       <SealedWorkNotice beforeDose />
       <StaleSyncNotice now={now} />
+      <DrugNotes order={context.order} version={version} />
       <DoseFacts context={context} entryId={entry.id} now={now} version={version} />
       <DoseFields day={slot?.day} dose={dose} />
       {earlier.length > 0 ? (
