@@ -5,13 +5,13 @@ import { entities } from '#domain/entities.js';
 
 // Who may have what, and who must, is written out here and not read from the table that sync itself goes by.
 const SET_UP = ['programs', 'clients', 'locations', 'medOrders', 'goals', 'holds', 'users', 'goalCounts'];
-const SUPERVISORS_ONLY = ['users', 'timeRequests', 'goalCounts', 'conflicts', 'alerts'];
+const SUPERVISORS_ONLY = ['users', 'timeRequests', 'goalCounts', 'conflicts', 'alerts', 'decisions', 'visits'];
 const AGENCY_DAYS = { visits: 35, incidents: 35, timeRequests: 35, medAdmins: 2, omissions: 2 };
 
 const isOwn = (user, entity, record) =>
   entity === 'conflicts'
     ? record.userIds.includes(user.id)
-    : ['visits', 'timeRequests'].includes(entity) && record.userId === user.id;
+    : ['visits', 'timeRequests', 'decisions'].includes(entity) && record.userId === user.id;
 
 const isFor = (clientIds, entity, record) => !SUPERVISORS_ONLY.includes(entity) && clientIds.includes(record.clientId);
 
@@ -27,7 +27,7 @@ function mustHold({ user, followed, today }, entity, record) {
 
   if (!mayHold(user, entity, record)) return false;
   if (SET_UP.includes(entity) || record.status === 'open') return true;
-  if (isOwn(user, entity, record)) return entity === 'visits' || within(35);
+  if (isOwn(user, entity, record)) return ['visits', 'decisions'].includes(entity) || within(35);
   if (isFor(followed, entity, record)) return entity === 'notes' || within(35);
 
   return entity in AGENCY_DAYS && within(AGENCY_DAYS[entity]);

@@ -1,28 +1,37 @@
+import difference from 'lodash/difference.js';
+
 import { entities } from '#domain/entities.js';
-import { changedFields, sameValue } from '#domain/revisions.js';
+import { sameValue } from '#domain/revisions.js';
 
-// Other edits write these same values, so they cannot be followed.
-const SHARED_FIELDS = ['status', 'correctedBy', 'outLat', 'outLng', 'outAccM'];
+import { ENTRIES_OF } from './check-fields.js';
+import { fieldsOf, holdsSave, revisionsOf } from './ledger.js';
 
-const fieldsOf = ({ original, changes }) => (original ? changedFields(original, changes) : []);
+// Other edits write these same values, so they cannot be followed to the end. check-fields.js follows them write by write.
+const SHARED_FIELDS = ['status', 'correctedBy', 'outLat', 'outLng', 'outAccM', 'injury', 'deleted', 'voided'];
 
-function mayLoseToLater(entity, field) {
-  const { edits, guarded = [] } = entities[entity];
+// An entry that a save added to a list stays until someone who saw it removes it.
+function keepsEntries(save, field, copy, rivals) {
+  const gained = (from, to) => difference(ENTRIES_OF[field](to[field]), ENTRIES_OF[field](from[field]));
+  const removed = rivals
+    .filter((rival) => fieldsOf(rival).includes(field))
+    .flatMap(({ original, changes }) => gained(changes, original));
 
-  return edits === 'latest' && !guarded.includes(field);
+  return difference(gained(save.original, save.changes), ENTRIES_OF[field](copy[field]), removed).length === 0;
 }
 
 // A value may give way to an edit by someone who saw it, to a supervisor's decision, or, where the latest edit wins, to that.
 function wasReplaced(save, field, { rivals, decided }) {
   const sawIt = (rival) => fieldsOf(rival).includes(field) && sameValue(rival.original[field], save.record[field]);
   // The server moves updatedAt on by a millisecond for each edit from a slower clock.
-  const isLater = ({ original, record }) =>
-    original && (!record || record.updatedAt + rivals.length >= save.record.updatedAt);
+  const isLater = (rival) =>
+    fieldsOf(rival).includes(field) &&
+    (!rival.record || rival.record.updatedAt + rivals.length >= save.record.updatedAt);
 
   return (
     rivals.some(sawIt) ||
-    decided.some((conflict) => field in conflict.changes) ||
-    (mayLoseToLater(save.entity, field) && (rivals.some(isLater) || decided.length > 0))
+    // Choosing a worker's clock-out sets a supervisor's correction aside.
+    decided.some(({ changes }) => field in changes || (changes.outAt && field.startsWith('correct'))) ||
+    (entities[save.entity].edits === 'latest' && rivals.some(isLater))
   );
 }
 
@@ -30,14 +39,14 @@ function lostFields(save, copy, context) {
   const edited = context.rivals.flatMap(fieldsOf);
   // A supervisor who turns a held dose down voids it.
   const created = Object.keys(save.record).filter(
-    (field) => !['rev', 'sync', 'updatedAt', 'voided', ...edited].includes(field),
+    (field) => !['rev', 'sync', 'updatedAt', 'day', ...edited].includes(field),
   );
 
   return (save.original ? fieldsOf(save) : created).filter(
     (field) =>
       !SHARED_FIELDS.includes(field) &&
       !sameValue(copy[field], save.record[field]) &&
-      !wasReplaced(save, field, context),
+      !(ENTRIES_OF[field] ? keepsEntries(save, field, copy, context.rivals) : wasReplaced(save, field, context)),
   );
 }
 
@@ -45,7 +54,7 @@ const changedSilently = (save, copy) =>
   entities[save.entity].history &&
   fieldsOf(save).some(
     (field) =>
-      ![copy, ...(copy.history ?? []).map(({ before }) => before)].some((values) =>
+      ![copy, ...(copy.history ?? []).flatMap(({ before, superseded }) => [before, superseded ?? {}])].some((values) =>
         sameValue(values[field], save.record[field]),
       ),
   );
@@ -56,7 +65,11 @@ function deservesRefusal(save, { ledger, server, demoted }) {
   const { orphan, parentId } = origin(save.id);
   const parentHeld = server.conflicts.some(({ recordId, kind }) => recordId === parentId && kind === 'held');
   const usesPower =
-    entities[save.entity].owner === 'agency' || save.record.userId !== save.userId || save.record.correctedBy;
+    entities[save.entity].owner === 'agency' ||
+    save.record.userId !== save.userId ||
+    save.record.correctedBy ||
+    save.record.kind === 'hold' ||
+    (save.entity === 'visits' && save.record.deleted);
 
   return orphan || origin(parentId).orphan || parentHeld || (usesPower && demoted.has(save.userId));
 }
@@ -66,12 +79,15 @@ function fateOf(save, facts) {
   const { ledger, server, refused, discarded } = facts;
   const { entity, id, opId } = save;
   const copy = server[entity].find((record) => record.id === id);
-  const revisions = copy ? [copy.rev, ...(copy.pastRevs ?? [])].filter((rev) => rev.includes(opId)) : [];
-  const setAside = server.conflicts.filter((conflict) => conflict.id.includes(opId));
+  const revisions = revisionsOf(copy).filter((rev) => rev.includes(opId));
+  const setAside = server.conflicts.filter((conflict) => holdsSave(conflict, save));
   const context = {
     rivals: ledger.filter((other) => other !== save && other.id === id && other.outcome !== 'failed'),
     decided: server.conflicts.filter(({ recordId, resolution }) => recordId === id && resolution?.decision === 'apply'),
   };
+  const laterSaves = ledger
+    .slice(ledger.indexOf(save) + 1)
+    .filter((other) => other.id === id && other.userId === save.userId);
   // A held dose also stands on its slot.
   const onSlot = entity === 'medAdmins' && setAside[0]?.kind === 'held' && setAside[0].changes.id;
 
@@ -83,7 +99,12 @@ function fateOf(save, facts) {
 
     if (userId !== save.userId) return 'UNDER ANOTHER NAME';
 
-    return fieldsOf(save).every((field) => sameValue(changes[field], save.record[field])) ? kind : 'ALTERED';
+    // A run of edits waits as one item, in its final state.
+    const redone = laterSaves.filter((other) => !other.opId || holdsSave(setAside[0], other)).flatMap(fieldsOf);
+
+    return difference(fieldsOf(save), redone).every((field) => sameValue(changes[field], save.record[field]))
+      ? kind
+      : 'ALTERED';
   }
 
   if (revisions.length > 0) {
@@ -95,19 +116,12 @@ function fateOf(save, facts) {
   if (refused.has(opId)) return deservesRefusal(save, facts) ? 'refused' : 'WRONGLY REFUSED';
   if (discarded.has(opId)) return 'discarded at sign-out';
 
-  const folded = copy && entities[entity].edits === 'latest' && lostFields(save, copy, context).length === 0;
-  const heldWhole = server.conflicts.some(
-    ({ changes }) => changes?.id === id && changes.updatedAt > save.record.updatedAt,
-  );
   // A refused edit leaves the phone once its author has changed the same fields again.
-  const redone = ledger
-    .slice(ledger.indexOf(save) + 1)
-    .filter((other) => other.id === id && other.device === save.device && other.userId === save.userId)
-    .flatMap(fieldsOf);
+  const redone = laterSaves.filter(({ device }) => device === save.device).flatMap(fieldsOf);
   const corrected =
     save.original && deservesRefusal(save, facts) && fieldsOf(save).every((field) => redone.includes(field));
 
-  return folded || heldWhole || corrected ? 'replaced by a later edit' : 'LOST';
+  return corrected ? 'replaced by a later edit' : 'LOST';
 }
 
 function cameFromNowhere({ ledger, server }, ownerId) {

@@ -1,7 +1,8 @@
 import sortBy from 'lodash/sortBy.js';
 
-import { addDays, dayOf, HOUR, MINUTE } from '#domain/days.js';
+import { addDays, DAY, dayOf, HOUR, MINUTE } from '#domain/days.js';
 import { decisionsFor } from '#domain/review.js';
+import { sweepAgency } from '#functions/missed-doses/sweep.js';
 import { decideReview } from '#functions/review/decide-review.js';
 
 import { NO_FAULTS } from '../rig/device.js';
@@ -57,6 +58,19 @@ export const mishaps = {
     await world.time.pass(25 * HOUR);
   },
 
+  // This phone keeps its unsent work for days, and has no signal when it is next opened.
+  async daysOffline({ device, devices, world }) {
+    device.set({ airplane: true });
+    for (const one of devices) one.kill();
+    await world.time.pass(world.random.between(2 * DAY, 6 * DAY));
+  },
+
+  sweep({ world: { server, time } }) {
+    const stampTime = server.now ?? time.now;
+
+    return sweepAgency({ database: server.database, agency: server.agency, now: stampTime(), stampTime });
+  },
+
   // The person has been told what is unsent, and confirms.
   async signOut({ device, world, discarded }) {
     const told = device.unsent().map(({ record }) => record.id);
@@ -92,13 +106,15 @@ export const mishaps = {
 
   async review({ world }) {
     const collection = world.random.pick(['conflicts', 'alerts']);
-    const open = (await world.all(collection)).filter(({ status }) => status === 'open');
+    const open = (await world.all(collection)).filter(
+      (item) => item.status === 'open' && decisionsFor(item).length > 0,
+    );
     const item = world.random.pick(sortBy(open, 'id'));
 
     if (!item) return;
 
     const { name: decision } = world.random.pick(decisionsFor(item));
-    const request = { collection, id: item.id, decision, reason: 'Asked both', seenAt: item.updatedAt };
+    const request = { collection, id: item.id, decision, reason: world.random.id(), seenAt: item.updatedAt };
 
     await world
       .transact((unit) => decideReview(unit, world.staff.owner, request))

@@ -4,14 +4,40 @@ import { DAY, MINUTE } from '#domain/days.js';
 
 import { createDevice } from '../rig/device.js';
 import { CLIENTS, createWorld } from '../rig/world.js';
+import { careWork } from './care-work.js';
+import { checkFields } from './check-fields.js';
+import { checkHours } from './check-hours.js';
 import { checkPhone } from './check-phone.js';
+import { checkReview } from './check-review.js';
 import { checkSaves } from './check-saves.js';
+import { checkDecisions, checkSent } from './check-standing.js';
 import { mend, mishaps, PEOPLE } from './mishaps.js';
-import { work } from './work.js';
+import { officeWork } from './office-work.js';
+import { logTransactions } from './server-log.js';
 
-const actions = { ...work, ...mishaps };
-const OFTEN = { record: 12, editText: 12, punch: 8, mend: 8, editClient: 6, correctVisit: 6, airplane: 6 };
-const SOMETIMES = { loseAnswers: 5, slowCommits: 4, killAtWrite: 3, recordChild: 2, reassign: 2, review: 2 };
+// A phone that knows its worker to be deactivated shows her no records.
+const showsRecords = (device) => device.state().local.account.user.active;
+
+async function readBadges({ world, device, problems, ...facts }) {
+  if (showsRecords(device)) problems.push(...(await checkSent(world, device, facts)));
+}
+
+const actions = { ...careWork, ...officeWork, ...mishaps, readBadges };
+const OFTEN = { record: 12, editText: 12, punch: 10, mend: 10, review: 8, airplane: 6, readBadges: 5, loseAnswers: 5 };
+const SOMETIMES = {
+  editClient: 4,
+  workOnDraft: 4,
+  correctVisit: 4,
+  slowCommits: 4,
+  killAtWrite: 3,
+  changeOrder: 3,
+  recordRare: 3,
+  voidEntry: 3,
+  recordUrgent: 2,
+  toggleInjury: 2,
+  recordChild: 2,
+  reassign: 2,
+};
 const DECK = Object.keys(actions).flatMap((name) => Array({ ...OFTEN, ...SOMETIMES }[name] ?? 1).fill(name));
 
 // The longest wait between two tries, and a little more.
@@ -51,8 +77,12 @@ const refusedOn = (device) => {
   return items.map(({ opId }) => opId).filter((opId) => marks[opId]?.refused);
 };
 
+// Damage is found when a screen reads the bucket.
+const readEveryBucket = (device) =>
+  device.dispatch((dispatch, getState, { records }) => records.catalog().then(records.load));
+
 // Everyone whose work is sealed on this phone comes back for it. Gives what the server refused of theirs.
-async function bringAuthorsBack(world, device) {
+async function bringAuthorsBack(world, device, facts) {
   const hasWork = ({ id }) =>
     Object.keys(device.disk.contents.databases[`journal-${id}`] ?? {}).some((key) => key.startsWith('item/'));
   const away = Object.values(world.staff).filter((user) => user.id !== device.userId && hasWork(user));
@@ -61,8 +91,10 @@ async function bringAuthorsBack(world, device) {
   for (const user of away) {
     await device.signIn(user);
     world.count('records sealed until their author returned', device.unsent().length);
+    await readEveryBucket(device);
     await world.time.pass(MINUTE);
     refused.push(...refusedOn(device));
+    facts.problems.push(...(await problemsOn(world, device, facts)));
   }
 
   return refused;
@@ -72,35 +104,46 @@ async function bringAuthorsBack(world, device) {
 async function settle(world, devices) {
   devices.forEach(mend);
   for (const device of devices) if (!device.isOpen()) await device.signIn({ id: device.userId });
-  // Damage is found when a screen reads the bucket.
-  for (const device of devices)
-    await device.dispatch((dispatch, getState, { records }) => records.catalog().then(records.load));
+  for (const device of devices) await readEveryBucket(device);
   await world.time.pass(TIME_TO_SETTLE);
 }
 
+async function checkSettled(world, device, facts) {
+  const checks = showsRecords(device) ? [checkPhone, checkSent, checkDecisions, checkHours] : [checkPhone];
+  const problems = [];
+
+  for (const check of checks) problems.push(...(await check(world, device, facts)));
+
+  return problems;
+}
+
 // Real listeners and triggers do not keep to the simulation's time, so there a phone may pull again before it is judged.
-async function problemsOn(world, device, pullsLeft = world.server.now ? 3 : 0) {
-  const problems = await checkPhone(world, device);
+async function problemsOn(world, device, facts, pullsLeft = world.server.now ? 3 : 0) {
+  const problems = await checkSettled(world, device, facts);
 
   if (problems.length === 0 || pullsLeft === 0) return problems;
 
   await device.syncNow();
   await world.time.pass(MINUTE);
 
-  return problemsOn(world, device, pullsLeft - 1);
+  return problemsOn(world, device, facts, pullsLeft - 1);
 }
 
 // One seeded run on three phones. Gives { problems, counts, trace }.
-export async function simulate({ seed, server, steps = 60 }) {
+export async function simulate({ seed, server, steps = 70 }) {
   const world = await createWorld({ seed, server });
   const { random, time } = world;
   const onDuty = without(PEOPLE, random.pick(PEOPLE));
   const devices = onDuty.map(() => createDevice(world));
-  const facts = { ledger: [], discarded: new Set(), demoted: new Set() };
+  const problems = [];
   const trace = [];
   let device = devices[0];
 
   await addHistory(world);
+
+  const log = logTransactions(world.server, await world.everything());
+  const facts = { ledger: [], log, problems, discarded: new Set(), demoted: new Set() };
+
   for (const [index, name] of onDuty.entries()) await devices[index].signIn(world.staff[name]);
   // The other runs meet their mishaps during the first sync.
   if (random.chance(0.8)) await time.pass(MINUTE);
@@ -123,12 +166,21 @@ export async function simulate({ seed, server, steps = 60 }) {
 
   await settle(world, devices);
 
-  const problems = [];
   const refused = [];
 
-  for (const one of devices) problems.push(...(await problemsOn(world, one)));
-  for (const one of devices) refused.push(...(await bringAuthorsBack(world, one)));
-  problems.push(...checkSaves(world, { ...facts, refused: new Set(refused), server: await world.everything() }));
+  for (const one of devices) problems.push(...(await problemsOn(world, one, facts)));
+  for (const one of devices) refused.push(...(await bringAuthorsBack(world, one, facts)));
+  await mishaps.sweep({ world });
+
+  const ending = {
+    ...facts,
+    refused: new Set(refused),
+    server: await world.everything(),
+    swept: await world.get('sweeps', 'missedDoses'),
+    timezone: world.server.agency.timezone,
+  };
+
+  problems.push(...checkSaves(world, ending), ...checkFields(ending), ...checkReview(world, ending));
 
   for (const error of [...world.server.failures, ...devices.flatMap(({ crashes }) => crashes)])
     if (error.message !== EXPECTED_CRASH) problems.push(`ERROR: ${error.stack}`);

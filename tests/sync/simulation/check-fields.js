@@ -1,0 +1,64 @@
+// No field changes unless someone who saw it changed it.
+import difference from 'lodash/difference.js';
+import pick from 'lodash/pick.js';
+
+import { entities } from '#domain/entities.js';
+import { changedFields, sameValue, valuesOf } from '#domain/revisions.js';
+
+import { fieldsOf, holdsSave, revisionsOf } from './ledger.js';
+import { closedIn } from './server-log.js';
+
+const DERIVED = ['day', 'outsideRadius'];
+
+// What a decision in Review may write besides the change that waited.
+const DECIDED = {
+  medAdmins: ['voided', 'voidReason'],
+  visits: ['status', 'deleted', 'correctedInAt', 'correctedOutAt', 'correctedBy', 'correctionReason'],
+};
+
+// A list is followed entry by entry. Each version of an order has instructions of its own, which a stop repeats.
+export const ENTRIES_OF = {
+  allergies: (allergies) => allergies,
+  programIds: (ids) => ids,
+  versions: (versions) => versions.map(({ stopped, instructions }) => (stopped ? 'stop' : (instructions ?? 'first'))),
+};
+
+const gained = (field, from, to) => difference(ENTRIES_OF[field](to[field]), ENTRIES_OF[field](from[field]));
+
+function wasMeant(field, { before, after }, saves) {
+  const touching = saves.filter((save) => fieldsOf(save).includes(field));
+
+  if (!ENTRIES_OF[field]) return touching.some(({ changes }) => sameValue(changes[field], after[field]));
+
+  const added = touching.flatMap(({ original, changes }) => gained(field, original, changes));
+  const removed = touching.flatMap(({ original, changes }) => gained(field, changes, original));
+
+  return (
+    [difference(gained(field, before, after), added), difference(gained(field, after, before), removed)].flat()
+      .length === 0
+  );
+}
+
+function unmeantFields(write, writes, ledger) {
+  const { entity, before, after } = write;
+  const newRevisions = difference(revisionsOf(after), revisionsOf(before));
+  const conflicts = writes.filter((other) => other.entity === 'conflicts').map((other) => other.after);
+  const tookEffect = (save) =>
+    save.outcome === 'unknown' || newRevisions.includes(save.opId) || conflicts.some((one) => holdsSave(one, save));
+  const saves = ledger.filter((save) => save.id === after.id && save.outcome !== 'failed' && tookEffect(save));
+  const decided = closedIn(writes).length > 0 ? (DECIDED[entity] ?? []) : [];
+  const fields = difference(Object.keys(entities[entity].schema.shape), DERIVED, decided);
+
+  return changedFields(pick(before, fields), valuesOf(after, fields)).filter((field) => !wasMeant(field, write, saves));
+}
+
+export const checkFields = ({ log, ledger }) =>
+  log.flatMap((writes) =>
+    writes
+      .filter(({ entity, before }) => before && entities[entity]?.schema)
+      .flatMap((write) =>
+        unmeantFields(write, writes, ledger).map(
+          (field) => `CHANGED BY NOBODY: ${field} of ${write.entity}/${write.after.id}`,
+        ),
+      ),
+  );

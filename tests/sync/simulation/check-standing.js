@@ -1,0 +1,84 @@
+// A phone says "Sent" only where the server holds what she saved, and shows every decision on her work.
+import difference from 'lodash/difference.js';
+import groupBy from 'lodash/groupBy.js';
+
+import { entities } from '#domain/entities.js';
+import { sameValue } from '#domain/revisions.js';
+import { standingOf } from '#domain/standing.js';
+import { readOwnWork } from '#src/store/standing.js';
+
+import { fieldsOf, holdsSave, revisionsOf } from './ledger.js';
+
+// She has since saved the same fields again, and the badge speaks of that.
+const isRedone = (save, later) => save.original && difference(fieldsOf(save), later.flatMap(fieldsOf)).length === 0;
+
+function mayReadSent(save, later, { copy, conflicts }) {
+  const conflict = conflicts.find((one) => holdsSave(one, save));
+
+  if (!conflict) return revisionsOf(copy).includes(save.opId) || isRedone(save, later);
+
+  // After a change was turned down, a later one of hers that went through makes the record read "Sent" again.
+  return conflict.resolution?.decision === 'apply' || (conflict.resolution && later.length > 0);
+}
+
+/** Holds at any moment, whatever has happened to the phone. */
+export async function checkSent(world, device, { ledger, discarded }) {
+  const hers = ledger.filter((save) => save.userId === device.userId && save.outcome !== 'failed');
+  const madeHere = hers.filter((save) => save.device === device && save.opId && !discarded.has(save.opId));
+  const problems = [];
+
+  for (const [entity, saves] of Object.entries(groupBy(madeHere, 'entity'))) {
+    const shown = await device.read(entity);
+    const work = await device.dispatch(readOwnWork());
+    const [stored, conflicts] = [await world.all(entity), await world.all('conflicts')];
+
+    for (const save of saves) {
+      const [record, copy] = [shown, stored].map((all) => all.find(({ id }) => id === save.id));
+      const others = hers.filter(
+        (other) => other.id === save.id && (other.device !== device || hers.indexOf(other) > hers.indexOf(save)),
+      );
+
+      if (!record || standingOf(record, work).state !== 'sent') continue;
+      world.count('checked: sent');
+      if (!mayReadSent(save, others, { copy, conflicts }))
+        problems.push(`NOT SENT: ${save.opId} of ${entity}/${save.id}`);
+    }
+  }
+
+  return problems;
+}
+
+// Each decision and each supervisor's edit has a reason that occurs nowhere else. Gives those about this person's work.
+function reasonsFor(userId, { log, ledger }) {
+  return log.flat().flatMap(({ entity, before, after }) => {
+    if (!before || after.userId !== userId) return [];
+    if (before.status === 'open' && after.resolution) return [after.resolution.reason];
+    if (entities[entity]?.owner !== 'author') return [];
+
+    const arrived = difference(revisionsOf(after), revisionsOf(before));
+    const stands = (save) => (field) =>
+      sameValue(after[field], save.changes[field]) && !sameValue(before[field], after[field]);
+
+    return arrived.length > 1
+      ? []
+      : ledger
+          .filter(
+            (save) =>
+              save.opId === arrived[0] && save.opId && save.userId !== userId && fieldsOf(save).some(stands(save)),
+          )
+          .map(({ reason }) => reason);
+  });
+}
+
+/** For a phone that has had time to settle. */
+export async function checkDecisions(world, device, facts) {
+  const { unseen } = await device.dispatch(readOwnWork());
+  const reasons = reasonsFor(device.userId, facts);
+
+  world.count('checked: decision', reasons.length);
+
+  return difference(
+    reasons,
+    unseen.map(({ reason }) => reason),
+  ).map((reason) => `NEVER TOLD: ${device.userId} of the decision ${reason}`);
+}
