@@ -14,7 +14,7 @@ const corrects = (item, copy, old) =>
   );
 
 // The copies are stored before their items leave the outbox, so a kill in between only sends those again.
-async function storeAnswers({ outbox, records }, items, { answers, serverTime }) {
+async function storeAnswers({ account, outbox, records }, items, { answers, serverTime, user }) {
   const sent = new Map(items.map((item) => [item.opId, item]));
   const [refused, settled] = partition(answers, { status: 'refused' });
   const copies = {};
@@ -27,6 +27,7 @@ async function storeAnswers({ outbox, records }, items, { answers, serverTime })
   const done = settled.map(({ opId }) => sent.get(opId));
   const isCorrected = (old) => settled.some(({ opId, record }) => corrects(sent.get(opId), record, old));
 
+  if (user) await account.update({ user });
   await records.merge(copies, () => (serverTime ? { serverTime } : {}));
   await outbox.markFailed(refused.map(({ opId, cause }) => ({ opId, lastError: cause, refused: true })));
   await outbox.remove([...done, ...outbox.refused().filter(isCorrected)]);

@@ -40,7 +40,8 @@ export function heldCreationOf(conflicts, item, current) {
 export async function urgencyOf(unit, { user, item: { entity, record }, current }, changes) {
   const flags = (await parentsAgree(unit, entity, record))
     ? await flagsIfStored(unit, { entity, before: current, record: { ...current, ...record }, actor: user })
-    : [];
+    : // Its client or order may be held too. What the record itself reports is urgent without them.
+      ['reaction', 'injury'].filter((field) => record[field]);
   const isRaised = (flag) =>
     isUrgent(flag) && (!current?.flags?.includes(flag) || saysOtherwise(flag, current, record));
 

@@ -61,6 +61,8 @@ export async function settlePush({ database, agency, user, now, sentAt, items, o
   return {
     serverTime: now,
     active: user.active,
+    // A deactivated worker may not read what is held of her work, so her phone must learn at once why it is not on the record.
+    ...(!user.active && { user }),
     answers: [...answers, ...malformed.map(({ opId }) => ({ opId, status: 'refused', cause: 'malformed' }))],
   };
 }
