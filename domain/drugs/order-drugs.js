@@ -34,17 +34,18 @@ export const ingredientNames = (drug) => drug?.ingredients.map(({ name }) => nam
 export const isChecked = (order, allergies) =>
   isEqual(order.allergiesChecked, allergies ?? []) && drugsNamedIn(order).every((named) => drugOf(order, named));
 
-const allergyReasonFor = (order, { drugName }, allergy) =>
-  order.allergyReasons?.find((given) => given.drugName === drugName && given.allergy === allergy);
+// Reasons are only ever added. The first lets the drug be given, and the last is the one to show.
+const reasonsFor = (order, { drugName }, allergy) =>
+  order.allergyReasons?.filter((given) => given.drugName === drugName && given.allergy === allergy) ?? [];
 
 /** The supervisors' reasons that cover the allergies which a version's drug matches: [{ allergy, reason, authorName, at }]. */
 export const allergyReasonsOf = (order, version) =>
-  (drugOf(order, version)?.allergies ?? []).flatMap(({ allergy }) => allergyReasonFor(order, version, allergy) ?? []);
+  (drugOf(order, version)?.allergies ?? []).flatMap(({ allergy }) => reasonsFor(order, version, allergy).slice(-1));
 
 /** The allergies that a version's drug matches with no supervisor's reason, as things stood at an instant or stand now. */
 export const unexplainedAllergies = (order, version, at = Infinity) =>
   (drugOf(order, version)?.allergies ?? [])
-    .filter(({ allergy, since }) => since <= at && !(allergyReasonFor(order, version, allergy)?.at <= at))
+    .filter(({ allergy, since }) => since <= at && !reasonsFor(order, version, allergy).some((given) => given.at <= at))
     .map(({ allergy }) => allergy);
 
 /** The versions that can still be given on or after `today`, or an imported draft's source while it is active. */

@@ -62,9 +62,10 @@ export function enteredAmounts(values, { amountsToAsk }) {
   return keys.length > 0 ? pick(values.mgPerDose, keys) : null;
 }
 
-/** The change that adds a supervisor's reason to an order, for each allergy that needs one. */
-export function withAllergyReason(original, { drugName, allergyReason }, { allergies }, { user, at }) {
-  const added = allergies.map((allergy) => ({
+/** The change that adds a supervisor's reason to an order, for each allergy that needs one, or else to replace the earlier ones. */
+export function withAllergyReason(original, { drugName, allergyReason }, { allergies, reasons }, { user, at }) {
+  const covered = allergies.length > 0 ? allergies : reasons.map(({ allergy }) => allergy);
+  const added = covered.map((allergy) => ({
     allergy,
     drugName,
     reason: allergyReason,
@@ -72,5 +73,5 @@ export function withAllergyReason(original, { drugName, allergyReason }, { aller
     at,
   }));
 
-  return added.length > 0 ? { allergyReasons: [...(original?.allergyReasons ?? []), ...added] } : {};
+  return allergyReason && added.length > 0 ? { allergyReasons: [...(original?.allergyReasons ?? []), ...added] } : {};
 }

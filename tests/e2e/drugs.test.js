@@ -47,9 +47,13 @@ test('a suggested drug brings its strength and code, and needs a reason when it 
       },
     ]);
   await phone.sees('Ordered despite an allergy');
+  await phone.tap('Bactrim 800-160 mg tablet');
+  await phone.fill('Replace the reason', 'Dr. Rao: tolerated it in June');
+  await phone.tap('Save');
+  await phone.control('Add order').waitFor();
 
   for (const step of ['Back', 'Bactrim 800-160 mg tablet']) await phone.tap(step);
-  await phone.sees('Dr. Rao: tolerated it in May');
+  await phone.sees('Dr. Rao: tolerated it in June');
   await phone.check('dose-form-allergy-reason');
   for (const step of ['Fever', 'Given']) await phone.tap(step);
   await expect.poll(() => agency.all('medAdmins')).toHaveLength(1);

@@ -16,11 +16,11 @@ const MOST_NAMES = 6;
 const genericsOf = (ingredients) => drugsMadeOf(ingredients).filter(({ isBrand }) => !isBrand);
 const isPill = (form) => /Tablet$|Capsule$/.test(form);
 
-// Home care gives mostly pills, so single generics that come as pills are offered first, and the most varied of those.
+// Home care gives mostly pills, so those come first: single generics, brands, then combinations, each with the most varied first.
 const searchable = once(() => {
   const pills = new RegExp(`;(${forms.flatMap((form, at) => (isPill(form) ? [at] : [])).join('|')})(\\||$)`);
   const rankOf = ({ ingredients, isBrand, packed }) =>
-    (pills.test(packed) ? 0 : 4) + (ingredients.length > 1 ? 2 : 0) + (isBrand ? 1 : 0) + 1 / packed.length;
+    (pills.test(packed) ? 0 : 4) + (isBrand ? 1 : 2 * Math.sign(ingredients.length - 1)) + 1 / packed.length;
   const entryOf = (drug, name = drug.name) => ({
     drug,
     rank: rankOf(drug) + (name === drug.name ? 0 : 2),

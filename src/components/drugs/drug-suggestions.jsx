@@ -25,7 +25,7 @@ export function DrugSuggestions({ dictionary, typed, onName, onProduct }) {
 
     return [generic !== drugName.toLowerCase() && generic, rxcui && t('drugs:suggestions.code', { rxcui })]
       .filter(Boolean)
-      .join(' · ');
+      .join('\n');
   }
 
   return (

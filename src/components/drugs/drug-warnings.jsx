@@ -33,6 +33,7 @@ export function DrugWarnings({ control, checker: { check, client, dictionary, lo
   if (loading || !values.drugName.trim()) return null;
 
   const { drug, allergies, reasons, duplicates } = check(values);
+  const needsReason = allergies.length > 0;
   const shared = [...new Set(duplicates.flatMap((other) => other.shared))].filter((name) => name !== WHOLE_DRUG);
   const lines = duplicates.map(({ version }) => `• ${versionWords(t, format, version)}`);
 
@@ -48,24 +49,25 @@ export function DrugWarnings({ control, checker: { check, client, dictionary, lo
           tone="neutral"
         />
       )}
-      {allergies.length > 0 ? (
-        <>
-          <Notice
-            announce
-            message={t('drugs:allergy.matches', { allergies: allergies.join('; ') })}
-            title={t('drugs:allergy.title')}
-            tone="danger"
-          />
-          <TextField
-            multiline
-            control={control}
-            hint={t('drugs:allergy.reasonHint')}
-            label={t('drugs:allergy.reason')}
-            name="allergyReason"
-          />
-        </>
+      {needsReason ? (
+        <Notice
+          announce
+          message={t('drugs:allergy.matches', { allergies: allergies.join('; ') })}
+          title={t('drugs:allergy.title')}
+          tone="danger"
+        />
       ) : null}
       <AllergyReasons reasons={reasons} />
+      {needsReason || reasons.length > 0 ? (
+        <TextField
+          multiline
+          control={control}
+          hint={t('drugs:allergy.reasonHint')}
+          label={needsReason ? t('drugs:allergy.reason') : t('drugs:allergy.newReason')}
+          name="allergyReason"
+          optional={!needsReason}
+        />
+      ) : null}
       {lines.length > 0 ? (
         <Notice
           message={[t('orders:editor.alsoOrdered'), ...lines].join('\n')}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { drugLabel } from '#domain/drug-label.js';
+import { unexplainedAllergies } from '#domain/drugs/order-drugs.js';
 import { holdAt, holdPeriods } from '#domain/holds.js';
 import { versionAt } from '#domain/order-versions.js';
 import { useFormat } from '#src/hooks/use-format.js';
@@ -16,6 +17,7 @@ export function AsNeededCard({ order, holds, now }) {
   const navigation = useNavigation();
   const version = versionAt(order, now);
   const hold = holdAt(holdPeriods(holds), { clientId: order.clientId, orderId: order.id }, now);
+  const allergies = unexplainedAllergies(order, version).join('; ');
 
   return (
     <DoseCard
@@ -23,6 +25,7 @@ export function AsNeededCard({ order, holds, now }) {
       drug={drugLabel(version)}
       note={hold ? holdLabel(t, hold) : limitsLabel(t, format, version)}
       status={hold ? 'held' : null}
+      warning={allergies ? t('drugs:allergy.onCard', { allergies }) : null}
       when={[t('medications:asNeeded.title'), version.purpose].filter(Boolean).join(' · ')}
       onPress={() => navigation.navigate(routes.administration, { clientId: order.clientId, orderId: order.id })}
     />
