@@ -116,12 +116,16 @@ function fateOf(save, facts) {
   if (refused.has(opId)) return deservesRefusal(save, facts) ? 'refused' : 'WRONGLY REFUSED';
   if (discarded.has(opId)) return 'discarded at sign-out';
 
+  // An edit of a refused creation carries the whole record.
+  const heldWhole = server.conflicts.some(
+    ({ changes }) => changes?.id === id && changes.updatedAt > save.record.updatedAt,
+  );
   // A refused edit leaves the phone once its author has changed the same fields again.
   const redone = laterSaves.filter(({ device }) => device === save.device).flatMap(fieldsOf);
   const corrected =
     save.original && deservesRefusal(save, facts) && fieldsOf(save).every((field) => redone.includes(field));
 
-  return corrected ? 'replaced by a later edit' : 'LOST';
+  return heldWhole || corrected ? 'replaced by a later edit' : 'LOST';
 }
 
 function cameFromNowhere({ ledger, server }, ownerId) {
