@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { clientIdsAt } from '#domain/round.js';
-import { useAccount } from '#src/hooks/use-account.js';
+import { useOpenVisit } from '#src/hooks/use-open-visit.js';
 import { useRecords } from '#src/hooks/use-records.js';
 import { keepPreference, selectPreference } from '#src/store/preferences.js';
 
@@ -11,14 +11,12 @@ const WIDENED_FOR = 'roundWidenedFor';
 
 /** Whose doses the round and the reminders cover. Each new visit starts with everyone at its address. */
 export function useRoundScope() {
-  const { user } = useAccount();
-  const visits = useRecords('visits', { userId: user.id, current: true });
-  const [visit] = visits.records;
+  const { visit, loading: findingVisit } = useOpenVisit();
   const locations = useRecords('locations', visit ? {} : null);
   const dispatch = useDispatch();
   const widenedFor = useSelector((state) => selectPreference(state, WIDENED_FOR));
   const { id, clientId, locationId } = visit ?? {};
-  const loading = visits.loading || locations.loading;
+  const loading = findingVisit || locations.loading;
 
   return useMemo(() => {
     const location = locations.records.find((one) => one.id === locationId);

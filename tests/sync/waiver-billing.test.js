@@ -1,10 +1,10 @@
-import Papa from 'papaparse';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { addDays, HOUR } from '#domain/days.js';
 import { decisionsFor } from '#domain/review.js';
 import { noteOutcome, unitAllowance, unitsIn } from '#domain/waiver-units.js';
 import { visitVerification } from '#functions/reports/visits/visit-verification.js';
+import { csvRows } from '#tests/support/reports.js';
 
 import { reportContext } from './rig/hours.js';
 import { REASON, workingDay } from './rig/working-day.js';
@@ -20,7 +20,7 @@ const write = (visit, units, phone) => day.create('waiverNotes', { visitId: visi
 async function verification() {
   const { bytes } = await visitVerification(reportContext(day.world, { from: day.day, to: addDays(day.day, 1) }));
 
-  return Papa.parse(String(bytes), { header: true, skipEmptyLines: true }).data;
+  return csvRows(bytes);
 }
 
 const unitsBilled = async () => ({

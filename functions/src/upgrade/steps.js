@@ -1,6 +1,8 @@
 import { checkDrugs } from './check-drugs.js';
 import { incidentDaysStep } from './incident-days.js';
 import { lostClientsStep } from './lost-clients.js';
+import { pastSetUpSteps } from './past-set-up.js';
+import { unpaidWorkStep } from './unpaid-work.js';
 import { addVisitSummaries } from './visit-summaries.js';
 import { waitingChangesStep } from './waiting-changes.js';
 
@@ -15,4 +17,12 @@ import { waitingChangesStep } from './waiting-changes.js';
  */
 
 /** @type {UpgradeStep[]} In the order in which they run. */
-export const UPGRADE_STEPS = [checkDrugs, lostClientsStep, incidentDaysStep, waitingChangesStep, addVisitSummaries];
+export const UPGRADE_STEPS = [
+  checkDrugs,
+  lostClientsStep,
+  incidentDaysStep,
+  waitingChangesStep,
+  addVisitSummaries,
+  ...pastSetUpSteps,
+  unpaidWorkStep,
+];

@@ -6,6 +6,7 @@ import { isTaken } from '#domain/roster.js';
 import { name } from '#domain/schemas/fields.js';
 import { programSchema, UNIT_ROUNDINGS } from '#domain/schemas/roster.js';
 import { parseList } from '#domain/typed-lists.js';
+import { Notice } from '#src/components/notice.jsx';
 import { ArchiveButton } from '#src/components/records/archive-button.jsx';
 import { WithOriginal } from '#src/components/records/with-original.jsx';
 import { ChoiceField } from '#src/forms/choice-field.jsx';
@@ -71,6 +72,9 @@ function ProgramForm({ original, title }) {
         name="rounding"
         options={UNIT_ROUNDINGS.map((value) => ({ value, label: t(`fields:value.${value}`) }))}
       />
+      {original && form.watch('rounding') !== original.rounding ? (
+        <Notice message={t('roster:program.roundingFromNow')} />
+      ) : null}
       {original ? <ArchiveButton entity="programs" record={original} warning={t('roster:program.archiving')} /> : null}
     </FormScreen>
   );

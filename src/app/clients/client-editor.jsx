@@ -93,7 +93,11 @@ function ClientForm({ navigation, original, title }) {
         <TextField {...field('waiverType')} optional />
         <TextField {...field('waiverId')} optional autoCapitalize="characters" autoCorrect={false} />
         <DateField {...field('waiverStart')} optional />
-        <DateField {...field('waiverEnd')} optional />
+        <DateField
+          {...field('waiverEnd')}
+          optional
+          hint={original?.waiverEnd ? t('roster:client.renewalHint') : undefined}
+        />
       </Section>
       {original ? <ClientLocations clientId={original.id} /> : null}
       {original ? <ArchiveButton entity="clients" record={original} warning={t('roster:client.archiving')} /> : null}
