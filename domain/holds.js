@@ -1,7 +1,6 @@
 /** Holds as periods: each hold or absence with `until`, its own end or an earlier ending, and Infinity while it is open. */
 export function holdPeriods(holds) {
-  // One that the server turned down must not go on hiding doses on its author's phone.
-  const standing = holds.filter(({ deleted, voided, sync }) => !deleted && !voided && sync !== 'refused');
+  const standing = holds.filter(({ deleted, voided }) => !deleted && !voided);
   const endings = new Map();
 
   for (const { endsHoldId, startAt } of standing) {

@@ -54,7 +54,6 @@ test.each([
   ['an explanation', { omissions: [onSlot()] }, ['omitted']],
   ['given after an explanation', { omissions: [onSlot()], entries: [onSlot({ status: 'given' })] }, ['given']],
   ['away', { holds: [away] }, ['held']],
-  ['a hold that the server refused', { holds: [{ ...away, sync: 'refused' }] }, ['overdue']],
   ['back in time', { holds: [away, back(8)] }, ['overdue']],
   ['back afterwards', { holds: [away, back(10)] }, ['held']],
   ['another order is held', { holds: [{ ...away, kind: 'hold', orderId: 'p' }] }, ['overdue']],

@@ -15,7 +15,7 @@ export function useRecord(entity, { id, day, clientId, withRemoved } = {}) {
     id ? { ...place, withRemoved, withRefused: true, withMoved: true } : null,
   );
 
-  return { record: byId(records).get(id), ...state };
+  return { id, record: byId(records).get(id), ...state };
 }
 
 // A set-up entity's records as a Map by id, for looking names up.

@@ -6,7 +6,6 @@ import { fullName } from '#domain/clients.js';
 import { subjectOfItem } from '#domain/record-subject.js';
 import { flagsOf, voidedIn } from '#domain/review.js';
 import { useFieldWords } from '#src/components/records/use-field-words.js';
-import { useFormat } from '#src/hooks/use-format.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
 
 import { joined, useSubjectWords } from './use-subject-words.js';
@@ -26,7 +25,6 @@ function authorsOf({ record, others = [], changes, authorName }) {
  */
 export function useItemWords() {
   const { t } = useTranslation();
-  const format = useFormat();
   const clients = useRecordsById('clients');
   const subjectWords = useSubjectWords();
   const { labels, readable } = useFieldWords();
@@ -43,8 +41,8 @@ export function useItemWords() {
   }
 
   return (items) => {
-    const [{ entity, clientId, record, createdAt }] = items;
-    const subjects = items.map((item) => subjectWords(item.entity, subjectOfItem(item)));
+    const [{ entity, clientId, record }] = items;
+    const subjects = items.map((item) => subjectWords(item.entity, { at: item.createdAt, ...subjectOfItem(item) }));
     const client = clients.get(clientId) ?? (entity === 'clients' && record);
     const kind = t(`fields:entity.${entity}`);
 
@@ -54,7 +52,7 @@ export function useItemWords() {
       line: joined([
         listed(items.flatMap(authorsOf)),
         listed(subjects.map(({ what }) => what)) || kind,
-        subjects[0].when ?? format.dateTime(createdAt),
+        subjects[0].start,
       ]),
       remarks: uniq(compact(items.flatMap(remarksOn))).join('\n'),
     };

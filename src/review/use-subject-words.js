@@ -1,27 +1,37 @@
+import { dayOf } from '#domain/days.js';
 import { useRecordTitle } from '#src/components/records/use-record-title.js';
+import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
+import { useToday } from '#src/hooks/use-today.js';
 
 export const joined = (parts) => parts.filter(Boolean).join(' · ');
 
 /**
  * Puts a Subject (domain/record-subject.js) into words: a `title` such as "Dose · Eleanor Vance", `what` it was about,
- * such as the drug or a visit's program, and `when`.
+ * such as the drug or a visit's program, its `start`, and `when` it was, which for a visit includes its end.
  */
 export function useSubjectWords() {
   const format = useFormat();
   const titleOf = useRecordTitle();
   const programs = useRecordsById('programs');
+  const { timezone } = useAccount().agency;
+  const thisYear = useToday().slice(0, 4);
 
-  function period({ at, until }) {
-    if (!until) return format.dateTime(at);
+  // Leaving out this year lets who, what and when fit one line.
+  const moment = (at) =>
+    dayOf(at, timezone).startsWith(thisYear) ? `${format.shortDate(at)}, ${format.time(at)}` : format.dateTime(at);
 
-    return `${format.dateTime(at)} – ${format.date(at) === format.date(until) ? format.time(until) : format.dateTime(until)}`;
-  }
+  return (entity, subject) => {
+    const { what, programId, at, until } = subject;
+    const start = at && moment(at);
+    const end = until && (dayOf(at, timezone) === dayOf(until, timezone) ? format.time(until) : moment(until));
 
-  return (entity, subject) => ({
-    title: titleOf(entity, subject),
-    what: subject.what ?? programs.get(subject.programId)?.name,
-    when: subject.at && period(subject),
-  });
+    return {
+      title: titleOf(entity, subject),
+      what: what ?? programs.get(programId)?.name,
+      start,
+      when: end ? `${start} – ${end}` : start,
+    };
+  };
 }

@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { DAY, HOUR } from '#domain/days.js';
 import { withVersion } from '#domain/order-versions.js';
 import { newAgency } from '#tests/support/agency.js';
+import { eveningAgency, onSlot } from '#tests/support/medications.js';
 import { openPhone } from '#tests/support/phone.js';
 import { pushAs } from '#tests/support/push-as.js';
 
@@ -55,7 +56,7 @@ test('a waiting order and waiting allergies show what each decision leaves, and 
   await phone.seesNo('Added: Client');
   await phone.text('Order: Ibuprofen: 400 mg').scrollIntoViewIfNeeded();
   await phone.check('audit-trail');
-  await phone.tap(/^Open: Medication order · Eleanor Vance · Ibuprofen/);
+  await phone.tap(/^Open: Medication order · Eleanor Vance · Priya Nair · Ibuprofen/);
   await phone.page.getByRole('heading', { name: 'Edit order' }).waitFor();
   await phone.tap('Back');
   await phone.set({ airplane: true });
@@ -113,4 +114,44 @@ test('routine cards are cleared together, and an injury that was taken back is c
   const acknowledged = (await agency.all('audit')).filter(({ action }) => action === 'acknowledge');
 
   expect(acknowledged.map(({ reason }) => reason).sort()).toEqual(['Maria ticked it by mistake', null, null, null]);
+});
+
+test('doses that were missed together share a card and are closed in turn, as are a double dose and its late entry', async () => {
+  const agency = await eveningAgency();
+  const addOrder = (drugName) => agency.add('medOrders', { drugName, startDate: agency.day() });
+  const slot = onSlot(agency, await addOrder('Aspirin'));
+
+  await addOrder('Lisinopril');
+  await addOrder('Metformin');
+  await agency.add('medAdmins', slot, { author: await agency.addMember() });
+  await agency.add(
+    'medAdmins',
+    { ...slot, givenAt: slot.givenAt + 2 * HOUR },
+    { author: await agency.addMember({ name: 'James Okafor' }) },
+  );
+
+  const phone = await openReview(agency, { size: 'small', textScale: 1.4 });
+
+  await phone.sees('2 items, most urgent first');
+  await phone.tap('Missed dose');
+  await phone.sees('1 more after this one');
+  await phone.check('review-missed-doses');
+  await phone.tap('Acknowledge with a note');
+  await phone.fill('What was done', 'Called the nurse');
+  await phone.tap('Confirm');
+  await phone.seesNo('1 more after this one');
+  await phone.tap('Acknowledge with a note');
+  await phone.tap('Confirm');
+  await phone.sees('1 item, most urgent first');
+  expect((await agency.all('audit')).filter(({ reason }) => reason === 'Called the nurse')).toHaveLength(2);
+
+  await phone.sees('Maria Delgado, James Okafor · Aspirin');
+  await phone.check('review-double-dose-card');
+  await phone.tap('Possible double dose');
+  await phone.tap('Acknowledge with a note');
+  await phone.fill('What was done', 'Called poison control');
+  await phone.tap('Confirm');
+  await phone.seesNo('1 more after this one');
+  await phone.tap('Acknowledge');
+  await phone.sees('Nothing to review');
 });

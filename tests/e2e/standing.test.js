@@ -119,6 +119,11 @@ test('a declined request brings the unpaid visit back to Home, and a reviewed in
   await phone.sees(`${name} removed your record`);
   await phone.sees('Reason: A duplicate');
   await phone.check('standing-decisions-unseen');
+  await phone.tap(/^Open: Time request/);
+  await phone.sees('This record is not on this phone');
+  await phone.sees('Reason: A duplicate');
+  await phone.check('standing-visit-removed');
+  await phone.tap('Back');
   await phone.tap('Mark all as seen');
   await phone.tap('Back');
   await phone.seesNo('Decisions on your work');

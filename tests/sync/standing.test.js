@@ -2,6 +2,7 @@ import { beforeEach, expect, test } from 'vitest';
 
 import { correction } from '#domain/corrections.js';
 import { DAY, HOUR, MINUTE } from '#domain/days.js';
+import { holdPeriods } from '#domain/holds.js';
 import { standingOf } from '#domain/standing.js';
 import { decideReview } from '#functions/review/decide-review.js';
 import { markDecisionsSeen, readOwnWork } from '#src/store/standing.js';
@@ -224,4 +225,16 @@ test('a refused visit counts for nothing, while a refused entry of a given dose 
 
   expect(await maria.read('visits', { current: true })).toEqual([]);
   expect(await maria.read('medAdmins')).toMatchObject([{ sync: 'refused' }]);
+});
+
+test('a refused hold covers no doses, and a hold whose void is refused still does', async () => {
+  const [hold] = await world.addOld('holds', 'eleanor', 0);
+
+  await settle();
+  await maria.edit('holds', hold, { voided: true, voidReason: 'She is home' });
+  await maria.create('holds', { ...world.sample('holds', 'eleanor'), kind: 'hold', orderId: 'unknown' });
+  await settle();
+
+  expect(maria.status().refusedCount).toBe(2);
+  expect(holdPeriods(await maria.read('holds', { clientId: 'eleanor' }))).toMatchObject([{ id: hold.id }]);
 });

@@ -16,6 +16,7 @@ import { Loading } from '#src/components/loading.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { FlagList } from '#src/components/records/flag-list.jsx';
 import { CorrectTimeButton } from '#src/components/review/correct-time-button.jsx';
+import { OverlappedVisits } from '#src/components/review/overlapped-visits.jsx';
 import { ReviewChoices } from '#src/components/review/review-choices.jsx';
 import { ReviewEvidence } from '#src/components/review/review-evidence.jsx';
 import { Text } from '#src/components/text.jsx';
@@ -68,6 +69,7 @@ function Step({ items, later, deciding, onChoose }) {
   const [item] = items;
   const { client, line, remarks } = wordsOf(items);
   const choices = decisionsFor(item);
+  const overlap = items.find((one) => flagsOf(one).includes('overlap'));
   const reason = item.entity === 'timeRequests' ? item.record.reason : item.changes && item.reason;
 
   function footer() {
@@ -100,6 +102,7 @@ function Step({ items, later, deciding, onChoose }) {
       {reason ? <Text>{t('review:item.authorsReason', { name: item.authorName, reason })}</Text> : null}
       {choices.length > 1 ? <ReviewChoices deciding={deciding} item={item} /> : null}
       {choices.length === 0 ? <Text color="muted">{t('review:item.untilCorrected')}</Text> : null}
+      {overlap ? <OverlappedVisits visit={overlap.record} /> : null}
       {items.map((one) => (
         <ReviewEvidence key={one.id} correctable={choices.length > 0} item={one} />
       ))}

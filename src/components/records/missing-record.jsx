@@ -4,9 +4,10 @@ import { EmptyState } from '#src/components/empty-state.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { Loading } from '#src/components/loading.jsx';
 import { NotDownloaded } from '#src/components/not-downloaded.jsx';
+import { RecordStanding } from '#src/components/standing/record-standing.jsx';
 
-// The screen for a result of useRecord that has no record.
-export function MissingRecord({ title, result: { loading, complete, downloading } }) {
+// The screen for a result of useRecord that has no record. The author of a removed record sees who removed it, and why.
+export function MissingRecord({ title, result: { id, loading, complete, downloading } }) {
   const { t } = useTranslation();
 
   function body() {
@@ -18,5 +19,10 @@ export function MissingRecord({ title, result: { loading, complete, downloading 
     );
   }
 
-  return <Screen title={title}>{body()}</Screen>;
+  return (
+    <Screen title={title}>
+      <RecordStanding record={{ id }} />
+      {body()}
+    </Screen>
+  );
 }

@@ -1,3 +1,4 @@
+import uniq from 'lodash/uniq.js';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '#src/components/button.jsx';
@@ -5,15 +6,17 @@ import { Row } from '#src/components/layout/row.jsx';
 import { ChangeCard } from '#src/components/records/change-card.jsx';
 import { useOpenRecord } from '#src/components/records/use-open-record.js';
 import { ChangeLines } from '#src/components/standing/change-lines.jsx';
+import { useRecordsById } from '#src/hooks/use-record.js';
 import { joined, useSubjectWords } from '#src/review/use-subject-words.js';
 
 // One entry of the audit trail. An export and a change to the agency are about no record, so they have no subject.
 export function AuditCard({ entry }) {
   const { t } = useTranslation();
   const open = useOpenRecord();
-  const { action, entity, clientId, subject, rejected, after } = entry;
+  const { action, entity, clientId, subject, subjectId, rejected, after } = entry;
+  const worker = useRecordsById('users').get(subjectId)?.displayName;
   const { title, what, when } = useSubjectWords()(entity, subject ?? { clientId });
-  const about = joined([subject?.authorName, what, when]);
+  const about = joined(uniq([subject?.authorName ?? worker, what, when]));
   // Neither a removed record nor a new one that was turned down has a screen.
   const opens = subject && !after?.deleted && !rejected?.id;
 

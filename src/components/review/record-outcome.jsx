@@ -16,7 +16,10 @@ import { joined } from '#src/review/use-subject-words.js';
 
 // What an entity's outcome says first, and the fields that it thereby covers.
 const SUMMARIES = {
-  medAdmins: { Summary: DoseSummary, covers: ['status', 'voided', 'doseGiven', 'unit', 'route', 'givenAt'] },
+  medAdmins: {
+    Summary: DoseSummary,
+    covers: ['status', 'voided', 'voidReason', 'doseGiven', 'unit', 'route', 'givenAt'],
+  },
   medOrders: { Summary: OrderSummary, covers: ['versions'] },
   clients: { Summary: AllergySummary, covers: ['allergies'] },
 };

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { subjectOfItem } from '#domain/record-subject.js';
-import { flagsOf } from '#domain/review.js';
 import { Button } from '#src/components/button.jsx';
 import { Section } from '#src/components/layout/section.jsx';
 import { Notice } from '#src/components/notice.jsx';
@@ -12,7 +11,6 @@ import { useItemRecord } from '#src/review/use-item-record.js';
 
 import { ChangedSince } from './changed-since.jsx';
 import { CorrectTimeButton } from './correct-time-button.jsx';
-import { OverlappedVisits } from './overlapped-visits.jsx';
 
 // The records behind one Review item, and the ways to them. `correctable` is false where the screen's footer has that button.
 export function ReviewEvidence({ item, correctable }) {
@@ -27,7 +25,6 @@ export function ReviewEvidence({ item, correctable }) {
     <>
       {detail ? <Notice message={detail} title={t('review:item.imported')} /> : null}
       {raisedOn ? <ChangedSince history={record.history} item={item} /> : null}
-      {flagsOf(item).includes('overlap') ? <OverlappedVisits visit={record} /> : null}
       {others ? (
         [...(omission ? [omission] : []), ...others, record].map((entry) => (
           <Section key={entry.id} title={entry.authorName}>
