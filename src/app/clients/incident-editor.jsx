@@ -89,7 +89,7 @@ function IncidentForm({ navigation, clientId, original, title }) {
   }
 
   async function onSave({ reason, ...values }) {
-    const fields = { ...values, type: usualSpelling(values.type, types) };
+    const fields = { ...values, type: usualSpelling(values.type, types, original?.type) };
 
     if (!(await confirmDates(values))) return false;
     if (original) return dispatch(editRecord('incidents', original, fields, { reason }));

@@ -15,6 +15,7 @@ import { useFormat } from '#src/hooks/use-format.js';
 import { routes } from '#src/navigation/routes.js';
 import { makeStyles } from '#src/theme/make-styles.js';
 
+import { EarlierVersions } from './earlier-versions.jsx';
 import { RemoveNoteButton } from './remove-note-button.jsx';
 
 export const NoteCard = memo(function NoteCard({ note, words }) {
@@ -61,6 +62,7 @@ export const NoteCard = memo(function NoteCard({ note, words }) {
         <Text variant="detail">{t('notes:edited', { time: format.dateTime(note.updatedAt) })}</Text>
       ) : null}
       <Byline record={note} />
+      {note.history ? <EarlierVersions note={note} /> : null}
     </Card>
   );
 });
