@@ -13,10 +13,20 @@ const NO_ANSWER = {
   unknown: /Network request (failed|timed out)|Failed to fetch|fetch failed/,
 };
 
+// Google's front end answers 401 or 403 itself when a function is closed to the public or its project is suspended. That
+// is an outage, and no verdict on the caller. Such an answer has no error body, so the SDK's message is only the code.
+const FRONT_END_REFUSAL = /^(unauthenticated|permission-denied) \[\d+]$/;
+
+function codeOf(cause, message) {
+  if (NO_ANSWER[cause]?.test(message)) return 'unreachable';
+
+  return FRONT_END_REFUSAL.test(message) ? 'failed' : (CODES[cause] ?? 'failed');
+}
+
 // Reduces the SDKs' errors to what the app can act on. Their messages may quote a document, so none is kept.
 export function backendError(error) {
   const cause = String(error?.code ?? 'unknown').replace(/^\w+\//, '');
-  const code = NO_ANSWER[cause]?.test(error?.message) ? 'unreachable' : (CODES[cause] ?? 'failed');
+  const code = codeOf(cause, error?.message);
 
   return Object.assign(new Error(`Firebase: ${cause}`), { code, details: error?.details });
 }

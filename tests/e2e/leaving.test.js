@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { eveningAgency } from '#tests/support/medications.js';
 import { auth } from '#tests/support/servers.js';
 import { homeCare, phoneOf } from '#tests/support/visits.js';
 
@@ -69,6 +70,40 @@ test('on a shared phone, unsent work stays sealed until its author returns', asy
   await expect.poll(() => agency.all('visits')).toMatchObject([{ userId: maria.id }]);
 });
 
+test("a colleague's sealed dose is pointed out, with no details, wherever the next worker could miss it", async () => {
+  const agency = await eveningAgency();
+  const maria = await agency.addMember();
+  const omar = await agency.addMember({ name: 'Omar Haddad' });
+
+  await agency.add('medOrders', { drugName: 'Lisinopril', startDate: agency.day() });
+
+  const phone = await phoneOf(maria, { now: agency.time('08:00') });
+
+  await phone.tap('Meds', 'tab');
+  await phone.tap('Lisinopril');
+  await phone.set({ airplane: true });
+  await phone.tap('Given');
+  await phone.control('Lisinopril, 8:00 AM, Given').waitFor();
+  await auth.updateUser(maria.id, { disabled: true });
+  await phone.restart(STAY_LOCKED);
+  await phone.tap('Forgot it, or not you?');
+  await phone.set({ airplane: false });
+  await phone.signIn(omar);
+  await phone.seesNo('Nothing waiting to send');
+  await phone.check('sealed-home');
+
+  await phone.tap('A colleague has unsent work on this phone');
+  await phone.sees('All your work is sent');
+  await phone.seesNo('The server has all');
+  await phone.check('sealed-unsent');
+  await phone.tap('Back');
+  await phone.tap('Meds', 'tab');
+  await phone.tap('Lisinopril');
+  await phone.sees('It may include a dose that is not shown here');
+  await phone.seesNo('Maria');
+  await phone.check('sealed-dose');
+});
+
 test('sign-out says what would be lost, and wipes only on confirmation', async () => {
   const { maria, phone } = await withUnsentVisit();
 
@@ -116,6 +151,29 @@ test('a deactivated worker hands over her unsent visit for review, and then her 
   await phone.sees('Your account was deactivated');
   await phone.check('deactivated');
   expect(await agency.all('conflicts')).toMatchObject([{ entity: 'visits', userId: maria.id }]);
+  expect(await keptFor(phone, maria)).toEqual([]);
+});
+
+test('a deactivated worker whose work cannot be sent is told what it is, and can finish', async () => {
+  const { agency, maria, phone } = await withUnsentVisit();
+
+  await phone.page.evaluate(
+    (id) => window.phone.services.storage.open(`journal-${id}`).setMany({ 'item/1': 'damaged' }),
+    maria.id,
+  );
+  await phone.restart();
+  await phone.set({ airplane: false });
+  await phone.tap('Settings');
+  await phone.tap('Sign out');
+  await phone.sees('Change that can no longer be read: 1');
+  await phone.tap('Stay signed in');
+
+  await agency.callAs(agency.supervisor, 'updateMember', { id: maria.id, action: 'deactivate' });
+  await phone.sees('Some work could not be sent');
+  await phone.sees('Change that can no longer be read: 1');
+  await phone.check('hand-over-stuck');
+  await phone.tap('Erase it and finish');
+  await phone.sees('with the work that could not be sent');
   expect(await keptFor(phone, maria)).toEqual([]);
 });
 

@@ -47,6 +47,9 @@ test('the PIN is typed twice, and biometrics are turned on only by a successful 
   const phone = await openPhone({ size: 'small', fingerprint: 'failed' });
 
   await phone.logIn(agency.supervisor.login);
+  await phone.enterPin('000000');
+  await phone.sees('Too easy to guess');
+  await phone.check('pin-too-easy');
   await phone.enterPin('739154');
   await phone.sees('Enter it again');
   await phone.enterPin('739155');
@@ -80,4 +83,15 @@ test('a reinstalled app ignores the session that the Keychain kept', async () =>
   await phone.restart({ unlock: false });
   await phone.sees('Agency code');
   expect([await secret('firebase-user'), await secret('session-profile')]).toEqual([null, null]);
+});
+
+test('the language can be changed before signing in, and is kept', async () => {
+  const phone = await openPhone({ size: 'small' });
+
+  await phone.tap('Español');
+  await phone.control('Iniciar sesión').waitFor();
+  await phone.check('sign-in-spanish');
+  await phone.restart({ unlock: false });
+  await phone.tap('English');
+  await phone.control('Sign in').waitFor();
 });
