@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 
 import { DAY, HOUR } from '#domain/days.js';
 import { withVersion } from '#domain/order-versions.js';
+import { openClient } from '#tests/support/profile.js';
 import { clockOutAnyway, homeCare, phoneOf } from '#tests/support/visits.js';
 
 const ago = (hours) => Date.now() - hours * HOUR;
@@ -91,4 +92,18 @@ test('a phone that has not synced says so, and what it missed is news at the nex
   await visitAgain();
   await phone.sees('Nothing new since');
   expect(await phone.text('The back door sticks.').count()).toBe(0);
+});
+
+test("a client's Visits tab shows a caregiver who came and when, and opens only her own visits", async () => {
+  const { agency, maria, kim } = await lastHere(26);
+
+  await agency.add('visits', { inAt: ago(3), outAt: ago(2), inLat: 10, inLng: 10 }, { author: kim });
+
+  const phone = await phoneOf(maria, { size: 'regular' });
+
+  await openClient(phone, 'Visits');
+  await phone.sees('Kim Osei');
+  await phone.check('client-visits-caregiver');
+  expect(await phone.control('Kim Osei').count()).toBe(0);
+  expect(await phone.control('Maria Delgado').count()).toBe(1);
 });
