@@ -74,9 +74,9 @@ export function HomeScreen({ navigation }) {
       {visit ? <RunningVisit visit={visit} /> : null}
       {visit || loading ? null : <NextVisit choice={choice} client={client} />}
       <UnendedVisits />
-      <DraftsRow />
       {visit ? <SinceLastVisit visit={visit} /> : null}
       <UnseenDecisions />
+      <DraftsRow />
       <Figures />
     </Screen>
   );

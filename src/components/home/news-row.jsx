@@ -10,17 +10,21 @@ import { ListRow } from '#src/components/list-row.jsx';
 import { doseLabel, omissionLabel } from '#src/components/medications/describe.js';
 import { scheduleWords } from '#src/components/orders/schedule-words.js';
 import { useFormat } from '#src/hooks/use-format.js';
+import { useToday } from '#src/hooks/use-today.js';
 import { entryParams, slotParams } from '#src/medications/use-open-slot.js';
 import { routes } from '#src/navigation/routes.js';
 
 const excerpt = (text) => text && truncate(text, { length: 140 });
 const line = (...parts) => parts.filter(Boolean).join(' · ');
+const dayAndTime = (format, at, today) => `${format.nearDay(at, today)}, ${format.time(at)}`;
 
 // Each sort of news has an icon, the place that it opens, and its lines of detail.
 const timed = (icon, place, words = () => []) => ({
   icon,
   place,
-  lines: ({ at, record }, t, format) => [line(format.dateTime(at), ...words(record, t, format).map(excerpt))],
+  lines: ({ at, record }, t, format, today) => [
+    line(dayAndTime(format, at, today), ...words(record, t, format).map(excerpt)),
+  ],
 });
 const ofClient =
   (route, screen) =>
@@ -31,15 +35,15 @@ const ofRecord =
 const ofSlot = (slot) =>
   slot.entry ? [routes.dose, entryParams(slot.entry)] : [routes.administration, slotParams(slot)];
 
-function orderLines({ kind, at, version, upcoming }, t, format) {
+function orderLines({ kind, at, version, upcoming }, t, format, today) {
   const words = (one) =>
     one.stopped
       ? t('orders:state.stopped')
-      : [`${doseLabel(format, one)}.`, scheduleWords(t, format, one), excerpt(one.instructions)]
+      : [`${doseLabel(format, one)}.`, scheduleWords(t, format, one, today), excerpt(one.instructions)]
           .filter(Boolean)
           .join(' ');
   const present = {
-    orderStopped: format.dateTime(at),
+    orderStopped: dayAndTime(format, at, today),
     orderEnded: format.date(version.endDate),
   };
 
@@ -96,17 +100,18 @@ export function NewsRow({ news }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
+  const today = useToday();
   const { kind, record, version, change } = news;
   const { icon, place, lines } = KINDS[kind];
   const subject =
     record.kind === 'hold' ? t('orders:hold.everything') : (record.drugName ?? record.type ?? record.authorName);
   const changed =
-    change && t('profile:handover.changedBy', { name: change.authorName, time: format.dateTime(change.at) });
+    change && t('profile:handover.changedBy', { name: change.authorName, time: dayAndTime(format, change.at, today) });
 
   return (
     <ListRow
       danger={isSerious(news)}
-      detail={[...lines(news, t, format), changed].filter(Boolean).join('\n')}
+      detail={[...lines(news, t, format, today), changed].filter(Boolean).join('\n')}
       icon={icon}
       title={t(`profile:handover.kind.${kind}`, { name: news.name ?? (version ? drugLabel(version) : subject) })}
       onPress={() => navigation.navigate(...place(record))}

@@ -7,8 +7,8 @@ const A_SUNDAY = '2023-12-31';
 
 export const weekdayLabel = (format, weekday) => format.weekday(addDays(A_SUNDAY, weekday));
 
-/** A version's schedule in sentences. */
-export function scheduleWords(t, format, version) {
+/** A version's schedule in sentences. Given `today`, it leaves out a start date that has passed, unless there is an end. */
+export function scheduleWords(t, format, version, today) {
   const { prn, times, weekdays, everyDays, startDate, endDate } = version;
   const parts = {
     times: times.map(format.time).join(', '),
@@ -25,7 +25,7 @@ export function scheduleWords(t, format, version) {
     ...timesByGiver(version).map(([giver, own]) =>
       t(`orders:words.givenBy.${giver}`, { times: own.map(format.time).join(', ') }),
     ),
-    endDate ? t('orders:words.between', parts) : t('orders:words.from', parts),
+    endDate ? t('orders:words.between', parts) : !(today >= startDate) && t('orders:words.from', parts),
   ]
     .filter(Boolean)
     .join(' ');
