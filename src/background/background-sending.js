@@ -26,6 +26,8 @@ export function startBackgroundSending(services) {
   async function send() {
     await session.start();
     await session.push();
+    // Until someone signs in, more runs would only drain the battery.
+    if (session.needsSignIn()) inTurn(background.cancelWake);
     // The system may suspend the app as soon as this resolves, so a sent outbox must first cancel its reminder.
     await inTurn(() => {});
   }

@@ -29,6 +29,8 @@ function createSession(services) {
   let idle;
   const unsentListeners = new Set();
 
+  const reportUnsent = (counts) => unsentListeners.forEach((listener) => listener(counts));
+
   async function closeRecords() {
     const closing = workspace;
 
@@ -59,9 +61,7 @@ function createSession(services) {
       workspace = opened;
       account = undefined;
       workspace.start({ inBackground: lifecycle.current() === 'background' });
-      workspace.watchUnsent(
-        (counts) => workspace === opened && unsentListeners.forEach((listener) => listener(counts)),
-      );
+      workspace.watchUnsent((counts) => workspace === opened && reportUnsent(counts));
       workspace.watchActive((active) => workspace === opened && followAccount(active));
       state.apply(events.vaultChanged('open'));
     } catch (error) {
@@ -117,6 +117,7 @@ function createSession(services) {
 
     await closeRecords();
     await (wiping ? wiping.wipe() : wipeVault(services, state.profile().userId));
+    reportUnsent({ waiting: 0, refused: 0 });
     await cancelReminders(services);
     await backend.auth.signOut();
     await state.apply(events.left());
@@ -172,6 +173,12 @@ function createSession(services) {
 
     /** @param {(counts: import('#src/store/workspace.js').UnsentCounts) => void} listener */
     onUnsentChange: (listener) => void unsentListeners.add(listener),
+
+    needsSignIn() {
+      const { startUp, profile } = state.getState();
+
+      return startUp === 'done' && (!profile || profile.refused);
+    },
 
     // Tries once to send the outbox, and fetches nothing. It ends in time for the 30 seconds that a background run gets.
     push: async () => workspace && withDeadline(clock, workspace.pushNow()).catch(() => {}),

@@ -171,3 +171,28 @@ test('a run on a phone where nobody is signed in does nothing', async () => {
   expect(requests).toEqual([]);
   expect(phone.screen()).toBe('sign-in');
 });
+
+test('work that she erased at sign-out rings no reminder and asks for no run', async () => {
+  phone.set({ airplane: true });
+  await recordDose();
+  phone.session.signOut();
+  await world.time.pass(MINUTE);
+  phone.set({ background: true });
+  await world.time.pass(MINUTE);
+
+  expect(phone.controls.get()).toMatchObject({ reminders: [], wakeRequested: false });
+});
+
+test('a refused token ends the runs but keeps the work and the reminder', async () => {
+  const { connection } = phone;
+
+  await pocketUnsentWork();
+  phone.kill();
+  phone.connection = (now) => ({ ...connection(now), call: () => Promise.reject({ code: 'signed-out' }) });
+  phone.set({ airplane: false });
+  await phone.finish(phone.wake());
+  expect(phone.controls.get()).toMatchObject({ reminders: [{ id: 'unsent-work' }], wakeRequested: false });
+
+  await phone.signIn('maria');
+  expect(await world.all('medAdmins')).toHaveLength(1);
+});
