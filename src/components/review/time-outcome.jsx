@@ -37,7 +37,7 @@ export function TimeOutcome({ item, decision }) {
   const dayTotal = format.duration(dailyTotals(counted, timezone)[day] ?? 0);
   const remarks = [
     current?.deleted && t(visit ? 'history:outcome.restored' : 'history:outcome.staysRemoved'),
-    item.entity === 'timeRequests' && decision === 'apply' && t('history:outcome.stillToApprove'),
+    item.entity === 'timeRequests' && decision === 'apply' && !record.withdrawn && t('history:outcome.stillToApprove'),
     !(visit && isOpen(visit)) &&
       t('history:outcome.dayTotal', { name: record.authorName, day: format.day(day), duration: dayTotal }),
   ];

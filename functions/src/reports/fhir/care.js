@@ -55,7 +55,8 @@ export function noteResources({ notes, waiverNotes, addenda, visits }, { resourc
         'Waiver note',
         `Service code: ${note.serviceCode}\nUnits: ${note.units}\nActivities: ${note.activities}\nResponse: ${note.response}`,
         {
-          docStatus: 'final',
+          status: note.voided ? 'entered-in-error' : 'current',
+          docStatus: note.voided ? 'entered-in-error' : 'final',
           authenticator: authorOf(note),
           context: present.has(note.visitId) ? { encounter: [link('Encounter', note.visitId)] } : null,
         },

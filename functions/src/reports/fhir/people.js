@@ -10,7 +10,8 @@ const NO_KNOWN_ALLERGY = {
 };
 
 export function clientResources({ agency, client }, { resource, subject, organization }) {
-  const { allergies, waiverType, waiverId } = client;
+  const { allergies, pastWaivers = [] } = client;
+  const waivers = [client, ...pastWaivers.map((waiver, index) => ({ ...waiver, id: `${client.id}/${index}` }))];
   const gender = client.gender?.toLowerCase();
   // Allergies that were never recorded give no resource, since that is not the same as having none.
   const substances = allergies?.length === 0 ? [NO_KNOWN_ALLERGY] : uniq(allergies).map((text) => ({ text }));
@@ -32,15 +33,18 @@ export function clientResources({ agency, client }, { resource, subject, organiz
         patient: subject,
       }),
     ),
-    (waiverType || waiverId) &&
-      resource('Coverage', client.id, {
-        status: 'active',
-        type: { text: waiverType },
-        subscriberId: waiverId,
-        beneficiary: subject,
-        period: { start: client.waiverStart, end: client.waiverEnd },
-        payor: [{ display: waiverType || 'Waiver program' }],
-      }),
+    ...waivers.map(
+      ({ id, waiverType, waiverId, waiverStart, waiverEnd }) =>
+        (waiverType || waiverId) &&
+        resource('Coverage', id, {
+          status: 'active',
+          type: { text: waiverType },
+          subscriberId: waiverId,
+          beneficiary: subject,
+          period: { start: waiverStart, end: waiverEnd },
+          payor: [{ display: waiverType || 'Waiver program' }],
+        }),
+    ),
   ].filter(Boolean);
 }
 
