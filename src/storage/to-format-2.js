@@ -2,7 +2,10 @@ import isPlainObject from 'lodash/isPlainObject.js';
 import mapValues from 'lodash/mapValues.js';
 import pickBy from 'lodash/pickBy.js';
 
-import { readBuckets, refill } from './bucket.js';
+import { isNewerCopy } from '#domain/revisions.js';
+
+import { readBuckets, refill, upsert } from './bucket.js';
+import { formerBucketsOf } from './bucket-names.js';
 
 // A form's draft was its typed fields alone. They move under `typed`, which is the name of no field in format 1.
 async function wrapDrafts(journal) {
@@ -25,7 +28,22 @@ async function dropColleaguesVisits({ journal, records }) {
   await records.remove((await records.keys()).filter((key) => /^(visits\/all\/|damaged\/visits(?!\/own))/.test(key)));
 }
 
+// A format 1 phone that heard of an incident's move to another day kept its old copy beside the new one.
+async function markMovedIncidents(records) {
+  const names = (await records.keys()).filter((key) => /^incidents\/[^#]+$/.test(key));
+  const buckets = (await readBuckets(records, names)).filter((bucket) => bucket.records);
+  const moved = buckets.flatMap((bucket) => bucket.records).filter(({ pastDays }) => pastDays);
+
+  for (const bucket of buckets) {
+    const left = moved.filter((incident) => formerBucketsOf('incidents', incident).includes(bucket.name));
+    const marked = left.map((incident) => ({ ...incident, movedAway: true }));
+
+    if (marked.length > 0) await records.write(upsert(bucket, marked, isNewerCopy).values);
+  }
+}
+
 export async function toFormat2({ journal, records }) {
   await dropColleaguesVisits({ journal, records });
   await wrapDrafts(journal);
+  await markMovedIncidents(records);
 }
