@@ -1,4 +1,5 @@
 import { addDays, daysBetween, HOUR, MINUTE } from '#domain/days.js';
+import { doseRecord, omissionRecord } from '#domain/dose-record.js';
 import { chartSlots, DOSE_WINDOW } from '#domain/slot-status.js';
 
 import { TIMEZONE } from '../seed/people.js';
@@ -14,27 +15,25 @@ const OMISSIONS = {
 };
 const KNEE_PAIN = { 26: [5, 2], 19: [6, 3], 11: [4, 1], 4: [6, 2], 1: [7, 3] };
 
-const asOrdered = ({ drugName, dose, unit, route }) => ({ drugName, status: 'given', doseGiven: dose, unit, route });
-
-function recordSlot({ agency, random, today }, { id: slotId, orderId, clientId, day, scheduledAt, version }, author) {
+function recordSlot({ agency, random, today }, slot, author) {
+  const { order, day, scheduledAt, version } = slot;
   const at = scheduledAt + random.between(-5, 14) * MINUTE;
-  const key = `${orderId} ${daysBetween(day, today)}`;
-  const slot = { slotId, orderId, clientId, day, scheduledAt, drugName: version.drugName };
-  const outcome = REFUSALS[key] ? { status: 'refused', refusalReason: REFUSALS[key] } : asOrdered(version);
+  const key = `${order.id} ${daysBetween(day, today)}`;
+  const outcome = REFUSALS[key] ? { status: 'refused', refusalReason: REFUSALS[key] } : { status: 'given' };
 
-  if (OMISSIONS[key]) return agency.add('omissions', { ...slot, ...OMISSIONS[key] }, { author, at });
+  if (OMISSIONS[key]) return agency.add('omissions', omissionRecord(slot, version, OMISSIONS[key]), { author, at });
 
-  return agency.add('medAdmins', { ...slot, ...outcome, givenAt: at }, { author, at });
+  return agency.add('medAdmins', doseRecord({ order, slot }, { ...outcome, givenAt: at }), { author, at });
 }
 
 async function easeKneePain({ agency }, order, { author, inAt, daysAgo }) {
   const [before, after] = KNEE_PAIN[daysAgo];
   const at = inAt + 40 * MINUTE;
-  const { id: orderId, clientId, versions } = order;
+  const { clientId } = order;
   const need = { prnReason: 'Right knee aching on the stairs', painScale: before };
   const { id, day } = await agency.add(
     'medAdmins',
-    { orderId, clientId, ...asOrdered(versions[0]), givenAt: at, ...need },
+    doseRecord({ order, timezone: TIMEZONE }, { status: 'given', givenAt: at, ...need }),
     { author, at },
   );
   const text = 'It helped. She walked to the kitchen without wincing.';

@@ -11,8 +11,6 @@ import { keepDoubleDoseInStep, keepNurseHoldInStep } from './double-doses.js';
 import { keepMissedInStep, openMissedAlert } from './missed-doses.js';
 import { drugAround } from './same-drug.js';
 
-export { omissionRules } from './omissions.js';
-
 const widestSafeGap = ({ versions }) => Math.max(0, ...versions.map(leastSafeGap));
 
 // The order's doses of other days that a scheduled dose may come too close to. A daily order has none unless it has just

@@ -1,7 +1,8 @@
 import { mattersUntil } from '../../../domain/matters-until.js';
 import { clientRules } from './clients.js';
-import { doseRules, omissionRules } from './doses.js';
+import { doseRules } from './doses.js';
 import { holdRules } from './holds.js';
+import { omissionRules } from './omissions.js';
 import { orderRules } from './orders.js';
 import { keepsPastValues } from './past-values.js';
 import { timeRequestRules } from './time-request-rules.js';

@@ -18,7 +18,7 @@ import { makeStyles } from '#src/theme/make-styles.js';
 
 import { RecordedTwice } from './recorded-twice.jsx';
 
-const COLORS = { due: 'text', overdue: 'danger', given: 'success', refused: 'warning', pending: 'text' };
+const COLORS = { due: 'text', overdue: 'danger', given: 'success', refused: 'warning' };
 
 function Figures({ userId }) {
   const styles = useStyles();
@@ -50,6 +50,16 @@ function Figures({ userId }) {
             </Text>
           </Touchable>
         ))}
+        {figures.pending.length > 0 ? (
+          <Touchable
+            style={styles.later}
+            onPress={() => navigation.navigate(routes.doseList, { status: 'pending', userId })}
+          >
+            <Text color="primary" variant="label">
+              {t('medications:summary.later', { count: figures.pending.length })}
+            </Text>
+          </Touchable>
+        ) : null}
       </Row>
     </Card>
   );
@@ -80,8 +90,9 @@ export function DoseSummary({ userId }) {
   );
 }
 
-const useStyles = makeStyles(({ spacing }) => ({
+const useStyles = makeStyles(({ sizes, spacing }) => ({
   card: { alignItems: 'center', flexDirection: 'row', gap: spacing.xl },
   figures: { flex: 1 },
+  later: { justifyContent: 'center', marginVertical: -spacing.sm, minHeight: sizes.target, width: '100%' },
   figure: { flexDirection: 'column-reverse', flexGrow: 1, minWidth: '45%' },
 }));

@@ -35,7 +35,7 @@ export function GridCell({ cell, place, width, complete, onPress }) {
 
   return (
     <Touchable
-      label={sentence([...lines.flatMap((line) => [textOf(line), signTitle(t, line.name)]), ...place])}
+      label={sentence([lines.map(textOf).join(' '), ...lines.map(({ name }) => signTitle(t, name)), ...place])}
       style={[styles.cell, { backgroundColor: tones[toneOf(lines)]?.tint, width }]}
       onPress={() => onPress(cell)}
     >

@@ -181,7 +181,7 @@ const useStyles = makeStyles(({ colors, spacing }) => {
     days: { backgroundColor: colors.page, borderColor: colors.outline, borderTopWidth: 1 },
     day: { ...ruled, alignItems: 'center', borderRightWidth: 1, paddingVertical: spacing.xs },
     today: { backgroundColor: colors.primary },
-    band: { ...ruled, backgroundColor: colors.panel },
+    band: { ...ruled, backgroundColor: colors.primaryTint },
     heading: {
       alignItems: 'baseline',
       columnGap: spacing.sm,
