@@ -12,13 +12,14 @@ const MOST_LEVELS = 10;
 export const encodable = (data) =>
   JSON.parse(JSON.stringify(data, (key, value) => (typeof value === 'string' ? value.toWellFormed() : value)));
 
+const isFieldName = (name) => /^(?!__.*__$).{1,200}$/s.test(name) && name.isWellFormed();
+
 /** Whether Firestore takes data of this shape: no list directly inside a list, no reserved field name, and not too deep. */
 export function hasStorableShape(data, levelsLeft = MOST_LEVELS) {
   if (typeof data !== 'object' || data === null) return true;
 
   const fits = ([key, value]) =>
-    (Array.isArray(data) ? !Array.isArray(value) : /^[A-Za-z]\w{0,99}$/.test(key)) &&
-    hasStorableShape(value, levelsLeft - 1);
+    (Array.isArray(data) ? !Array.isArray(value) : isFieldName(key)) && hasStorableShape(value, levelsLeft - 1);
 
   return levelsLeft > 0 && Object.entries(data).every(fits);
 }
