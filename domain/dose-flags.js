@@ -1,5 +1,7 @@
 import { differsFrom, doseConcerns, nurseHoldOn } from './dose-checks.js';
+import { versionToGive } from './dose-record.js';
 import { isDoubled } from './double-doses.js';
+import { drugLabel } from './drug-label.js';
 import { foldName } from './fold-text.js';
 import { asStated, versionAt } from './order-versions.js';
 import { DOSE_WINDOW, stands, wasGiven } from './slot-status.js';
@@ -8,6 +10,14 @@ const ON_CALL_FLAGS = ['doubleDose', 'givenAgainstNurse', 'givenDespiteAllergy',
 
 // People answer an empty "Reaction" box in these ways when there was none.
 const NO_REACTION = /^(|-+|no|none|n\/?a|nil|no reactions?|none (noted|observed|seen)|ninguna|nada|sin reaccion)\.?$/;
+
+// "1 tablet" is another dose once the strength has changed, as a phone without signal may not have heard.
+const wasAnotherProduct = (entry, order) =>
+  wasGiven(entry) &&
+  Boolean(entry.ordered) &&
+  [versionAt(order, entry.givenAt), versionToGive(order, entry)].every(
+    (version) => version && foldName(drugLabel(version)) !== foldName(drugLabel(entry.ordered)),
+  );
 
 /** What a supervisor should see about an entry. It takes what `doseConcerns` does. */
 export function doseFlags(entry, context) {
@@ -34,7 +44,9 @@ export function doseFlags(entry, context) {
     tooSoon: concerns.has('tooSoon') || concerns.has('closeToAnother') || (twin && twin.orderId !== entry.orderId),
     orderStopped: concerns.has('orderStopped'),
     givenOnHold: concerns.has('givenOnHold'),
-    doseDiffers: concerns.has('doseDiffers') && differsFrom(versionAt(order, entry.givenAt), entry),
+    doseDiffers:
+      (concerns.has('doseDiffers') && differsFrom(versionAt(order, entry.givenAt), entry)) ||
+      wasAnotherProduct(entry, order),
     refusedDose: entry.status === 'refused' && !taken,
     refusedButTaken: entry.status === 'refused' && taken,
     earlyDose: concerns.has('earlyDose'),

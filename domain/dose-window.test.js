@@ -74,6 +74,19 @@ describe.each([
   });
 });
 
+test('a dose given without hearing of a new strength is flagged, although its amount is as ordered', () => {
+  const old = orderOf({ strength: '5 mg', dose: 1, unit: 'tablet' });
+  const flagsAfter = (time) => doseFlags(record(old, '12:30'), around(changed(old, { strength: '2 mg' }, time)));
+
+  expect(['09:00', '13:00'].map(flagsAfter)).toEqual([['doseDiffers'], []]);
+});
+
+test('a dose that is due when its client is archived is not missed', () => {
+  const slotsAfter = (time) => chart(orderOf(), { client: { archived: true, updatedAt: at(time) } }).length;
+
+  expect(['12:50', '13:30'].map(slotsAfter)).toEqual([0, 1]);
+});
+
 test('an unrecorded dose follows a change until it is overdue', () => {
   const shown = (time, now) => versionShown(chart(changed(orderOf(), { dose: 40 }, time))[0], at(now)).dose;
 

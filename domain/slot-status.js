@@ -94,7 +94,9 @@ function addHolds(slot, periods) {
 }
 
 const fallsIn = (periods, { scheduledAt }) =>
-  periods.some(({ from, until }) => scheduledAt >= from && scheduledAt + DOSE_WINDOW <= (until ?? Infinity));
+  periods.some(
+    ({ from, until }) => scheduledAt + DOSE_WINDOW > from && scheduledAt + DOSE_WINDOW <= (until ?? Infinity),
+  );
 
 /**
  * The slots of the days `from` to `to` in time order. A slot that has a record keeps the day, time and order that it was

@@ -145,5 +145,24 @@ test('Holds tells orders for one drug apart, and a supervisor leaves a time to t
   await phone.tap('Save');
   await phone.control('Add order').waitFor();
   await phone.tap('Back');
-  await phone.control('Warfarin, 10:00 PM, Family gives it').waitFor();
+  await phone.tap('Warfarin, 10:00 PM, Family gives it');
+  await phone.sees('The family gives this dose');
+  await phone.check('dose-form-family');
+});
+
+test('a follow-up names its day, and Review opens a past "Not given" on its own dose', async () => {
+  const agency = await eveningAgency();
+  const order = await agency.add('medOrders', { startDate: agency.day(-1), endDate: agency.day(-1) });
+  const asNeeded = await agency.add('medOrders', { drugName: 'Ibuprofen', prn: true });
+
+  await agency.add('omissions', { ...onSlot(agency, order, '08:00', -1), reason: 'dropped' });
+  await agency.add('medAdmins', { orderId: asNeeded.id }, { at: agency.time('23:00', -1) });
+
+  const phone = await onTab('Meds', agency.supervisor);
+
+  await phone.sees('Given: Yesterday 11:00 PM.');
+  await phone.tap('Agency', 'tab');
+  for (const step of ['Review', 'Not given', 'Open the record']) await phone.tap(step);
+  await phone.sees('Eleanor Vance · Yesterday 8:00 AM');
+  await phone.control('Void “Not given”').waitFor();
 });

@@ -15,6 +15,7 @@ import { EntryCard } from '#src/components/medications/entry-card.jsx';
 import { OmissionNotices } from '#src/components/medications/omission-notices.jsx';
 import { StaleSyncNotice } from '#src/components/medications/stale-sync-notice.jsx';
 import { WithDose } from '#src/components/medications/with-dose.jsx';
+import { Notice } from '#src/components/notice.jsx';
 import { SealedWorkNotice } from '#src/components/sync/sealed-work-notice.jsx';
 import { FormScreen } from '#src/forms/form-screen.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
@@ -78,6 +79,13 @@ function AdministrationForm({ context, slot }) {
     >
       <ClientHeading client={context.client} />
       <ConcernList concerns={concerns.filter(({ name }) => name !== 'doseDiffers')} version={version} />
+      {slot?.givenBy ? (
+        <Notice
+          message={t('medications:form.othersGive')}
+          title={t(`medications:form.givenBy.${slot.givenBy}`)}
+          tone="warning"
+        />
+      ) : null}
       <OmissionNotices omissions={slot?.omissions} />
       <SealedWorkNotice beforeDose />
       <StaleSyncNotice now={now} />

@@ -32,7 +32,7 @@ export function ClientMedicationsScreen({ navigation, route }) {
   const { clientId } = route.params;
   const { isSupervisor } = useAccount();
   const { now, today } = useRound();
-  const [chosen, setChosen] = useState(null);
+  const [chosen, setChosen] = useState(route.params.day ?? null);
   const day = chosen ?? today;
   const records = useDoseRecords({ clientId, from: day, to: day });
   const { orders, holds, loading, complete } = records;

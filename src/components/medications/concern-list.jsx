@@ -6,7 +6,7 @@ import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useToday } from '#src/hooks/use-today.js';
 
-import { amountLabel, doseLabel, holdLabel, omissionLabel, whenLabel } from './describe.js';
+import { amountLabel, doseLabel, holdLabel, whenLabel } from './describe.js';
 
 const MILD = ['earlyDose', 'doseDiffers', 'totalUnknown'];
 
@@ -23,7 +23,6 @@ export function ConcernList({ concerns, version }) {
         message={t(`medications:concern.${name}.message`, {
           when: (other || nextAt) && whenLabel(format, nextAt ?? other.givenAt, today),
           name: (other ?? omission)?.authorName,
-          note: omission && omissionLabel(t, omission),
           drug: (other ?? uncounted)?.drugName,
           allergies: allergies?.join('; '),
           hold: hold && holdLabel(t, hold),

@@ -22,7 +22,7 @@ const PROFILE_TABS = { notes: routes.clientNotes, goalTrials: routes.clientGoals
 function placeOf(entity, { id, day, clientId, userId, visitId, medAdminId, waiverNoteId, orderId, slotId }) {
   // An order with a slot is a missed dose.
   if (entity === 'medOrders' && slotId) return [routes.administration, { clientId, orderId: id, slotId, day }];
-  if (entity === 'omissions') return [routes.administration, { clientId, orderId, slotId, day }];
+  if (entity === 'omissions' && slotId) return [routes.administration, { clientId, orderId, slotId, day }];
   if (entity === 'holds') return [routes.holdEditor, { clientId }];
   if (SCREENS[entity]) return [SCREENS[entity], { id, day, clientId }];
   if (entity === 'addenda')
@@ -30,7 +30,7 @@ function placeOf(entity, { id, day, clientId, userId, visitId, medAdminId, waive
   if (entity === 'timeRequests')
     return visitId ? [routes.visit, { id: visitId, day }] : [routes.timeHistory, { userId, from: day, to: day }];
 
-  return [routes.client, { clientId, screen: PROFILE_TABS[entity] ?? routes.clientMedications }];
+  return [routes.client, { clientId, screen: PROFILE_TABS[entity] ?? routes.clientMedications, params: { day } }];
 }
 
 // Opens a record of any kind at its own screen, or where it is listed.
