@@ -8,10 +8,10 @@ export function earlierVersionsOf({ text, category, history = [] }) {
   const versions = [];
   let wording = { text, category };
 
-  for (const { at, authorName, before, superseded } of [...history].reverse()) {
+  for (const { at, madeAt = at, authorName, before, superseded } of [...history].reverse()) {
     if (hasWording(superseded)) versions.push({ ...wording, ...superseded, at, authorName, superseded: true });
     wording = { ...wording, ...before };
-    if (hasWording(before)) versions.push({ ...wording, at, authorName, superseded: false });
+    if (hasWording(before)) versions.push({ ...wording, at: madeAt, authorName, superseded: false });
   }
 
   return versions;

@@ -1,6 +1,7 @@
 import union from 'lodash/union.js';
 import without from 'lodash/without.js';
 
+import { CLOCK_TOLERANCE } from '../../../domain/arrival-flags.js';
 import { entities } from '../../../domain/entities.js';
 import { dayAfterEdit } from '../../../domain/record-day.js';
 import { changedFields, valuesOf } from '../../../domain/revisions.js';
@@ -36,7 +37,10 @@ export function revise(unit, { entity, before, changes, superseded, actor, opId,
   if (history && !routine && (fields.length > 0 || superseded)) {
     const entry = { at: unit.now, userId: actor.id, authorName: actor.displayName, ...change };
 
-    record.history = [...(before.history ?? []), superseded ? { ...entry, superseded } : entry];
+    if (superseded) entry.superseded = superseded;
+    // By its arrival alone, an edit that waited for a signal would look as if it had been made after the lock.
+    if (updatedAt < unit.now - CLOCK_TOLERANCE) entry.madeAt = updatedAt;
+    record.history = [...(before.history ?? []), entry];
   }
 
   return routine || fields.length === 0 ? { record } : { record, change };

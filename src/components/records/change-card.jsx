@@ -8,7 +8,7 @@ import { Comparison } from './comparison.jsx';
 import { RecordFields } from './record-fields.jsx';
 
 // One entry of a record's history or of the audit trail.
-export function ChangeCard({ title, about, change: { authorName, at, reason, before, after }, children }) {
+export function ChangeCard({ title, about, change: { authorName, at, madeAt, reason, before, after }, children }) {
   const { t } = useTranslation();
   const format = useFormat();
 
@@ -17,6 +17,7 @@ export function ChangeCard({ title, about, change: { authorName, at, reason, bef
       {title ? <Text variant="strong">{title}</Text> : null}
       {about ? <Text>{about}</Text> : null}
       <Text variant="detail">{`${title ? t('review:audit.by', { name: authorName }) : authorName} · ${format.dateTime(at)}`}</Text>
+      {madeAt ? <Text variant="detail">{t('review:history.madeAt', { time: format.dateTime(madeAt) })}</Text> : null}
       {reason ? <Text>{t('review:history.reason', { reason })}</Text> : null}
       {before && after ? (
         <Comparison
