@@ -1,6 +1,6 @@
 import { dayOf } from './days.js';
 import { versionAt } from './order-versions.js';
-import { changedFields, valuesOf } from './revisions.js';
+import { valuesOf } from './revisions.js';
 
 // What a dose or a "not given" record keeps of its order, under `ordered`.
 const ORDERED_FIELDS = ['drugName', 'rxcui', 'strength', 'dose', 'unit', 'route'];
@@ -53,9 +53,11 @@ const orderedBy = ({ ordered, drugName, doseGiven }) => ordered ?? { drugName, .
  */
 export function versionRecorded(record, order) {
   const at = record.givenAt ?? Math.min(record.createdAt, record.scheduledAt);
-  const inForce = versionAt(order, at);
+  // Most orders never change, and a supervisor's phone asks this of thousands of doses.
+  const inForce = order.versions.length === 1 ? order.versions[0] : versionAt(order, at);
   const kept = orderedBy(record);
-  const agrees = (version) => changedFields(version, kept).length === 0;
+  const agrees = (version) =>
+    ORDERED_FIELDS.every((field) => kept[field] === undefined || kept[field] === (version[field] ?? null));
 
   if (!inForce || agrees(inForce)) return inForce;
 

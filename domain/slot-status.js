@@ -90,7 +90,7 @@ function addHolds(slot, periods) {
     (!orderId || orderId === slot.orderId) && startAt < slot.scheduledAt + DOSE_WINDOW && until > slot.scheduledAt;
 
   slot.holds = periods.length > 0 ? periods.filter(covers) : NONE;
-  slot.hold = holdOnDose(slot.holds, slot, Infinity);
+  slot.hold = slot.holds.length > 0 ? holdOnDose(slot.holds, slot, Infinity) : null;
 }
 
 const fallsIn = (periods, { scheduledAt }) =>
