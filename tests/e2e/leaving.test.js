@@ -165,12 +165,12 @@ test('a deactivated worker whose work cannot be sent is told what it is, and can
   await phone.set({ airplane: false });
   await phone.tap('Settings');
   await phone.tap('Sign out');
-  await phone.sees('Change that can no longer be read: 1');
+  await phone.sees('Unreadable change: 1');
   await phone.tap('Stay signed in');
 
   await agency.callAs(agency.supervisor, 'updateMember', { id: maria.id, action: 'deactivate' });
   await phone.sees('Some work could not be sent');
-  await phone.sees('Change that can no longer be read: 1');
+  await phone.sees('Unreadable change: 1');
   await phone.check('hand-over-stuck');
   await phone.tap('Erase it and finish');
   await phone.sees('with the work that could not be sent');
