@@ -18,7 +18,7 @@ import { visitSpan } from './visit-span.js';
 
 const LOCATING_FIELDS = [
   ...['id', 'day', 'clientId', 'clientName', 'userId', 'programId'],
-  ...['visitId', 'orderId', 'slotId', 'goalId', 'medAdminId', 'waiverNoteId'],
+  ...['visitId', 'orderId', 'slotId', 'slotId', 'goalId', 'medAdminId', 'waiverNoteId'],
 ];
 
 const NAMING_FIELDS = ['drugName', 'type', 'title', 'label', 'name', 'displayName'];

@@ -9,6 +9,7 @@ import { Card } from '#src/components/card.jsx';
 import { IconButton } from '#src/components/icon-button.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
+import { RecordStanding } from '#src/components/standing/record-standing.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
@@ -62,6 +63,7 @@ export const NoteCard = memo(function NoteCard({ note, words }) {
         <Text variant="detail">{t('notes:edited', { time: format.dateTime(note.updatedAt) })}</Text>
       ) : null}
       <Byline record={note} />
+      <RecordStanding record={note} />
       {note.history ? <EarlierVersions note={note} /> : null}
     </Card>
   );

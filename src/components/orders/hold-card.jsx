@@ -8,6 +8,7 @@ import { Byline } from '#src/components/byline.jsx';
 import { Card } from '#src/components/card.jsx';
 import { holdLabel, orderLabel } from '#src/components/medications/describe.js';
 import { VoidButton } from '#src/components/medications/void-button.jsx';
+import { RecordStanding } from '#src/components/standing/record-standing.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useConfirm } from '#src/confirm/use-confirm.js';
 import { useAccount } from '#src/hooks/use-account.js';
@@ -51,6 +52,7 @@ export function HoldCard({ hold: { until, ...hold }, orders, past }) {
         </Text>
       ) : null}
       <Byline record={hold} />
+      <RecordStanding record={hold} />
       {!past && (isSupervisor || !needsSupervisor(hold)) ? (
         <Button compact busy={end.busy} title={title} variant="outline" onPress={end.run} />
       ) : null}
