@@ -13,7 +13,7 @@ const SERVING = ['owner', 'colleague', 'supervisor'];
 const INACTIVE = ['deactivated', 'deactivated supervisor'];
 const bySupervisor = { applied: ['supervisor'], held: ['deactivated supervisor'] };
 
-// What comes of creating a record, and of deleting the owner's, which stands for any edit. Everyone else is refused.
+// What comes of creating a record, and of deleting or voiding the owner's, which stands for any edit. Everyone else is refused.
 const setUp = { create: bySupervisor, change: bySupervisor };
 const create = { applied: SERVING, held: INACTIVE };
 const audited = { create, change: bySupervisor };
@@ -23,8 +23,10 @@ const final = { create, change: { held: ['owner'] } };
 const MATRIX = {
   ...{ programs: setUp, clients: setUp, locations: setUp, medOrders: setUp, goals: setUp },
   ...{ visits: audited, medAdmins: audited, incidents: audited, notes: hers, goalTrials: hers },
-  ...{ holds: final, omissions: final, timeRequests: final, waiverNotes: final, addenda: final },
+  ...{ holds: hers, omissions: hers, timeRequests: final, waiverNotes: audited, addenda: final },
 };
+
+const VOIDED = ['holds', 'omissions', 'waiverNotes'];
 
 let stage, parents;
 
@@ -88,7 +90,8 @@ describe.for(Object.entries(MATRIX))('%s', ([entity, expected]) => {
   });
 
   test("change the owner's", async () => {
-    const attempt = async (person) => statusOf(person, change(entity, await storedForOwner(entity), { deleted: true }));
+    const removal = VOIDED.includes(entity) ? { voided: true, voidReason: 'Entered twice' } : { deleted: true };
+    const attempt = async (person) => statusOf(person, change(entity, await storedForOwner(entity), removal));
 
     expect(await stage.outcomes(attempt)).toEqual(verdicts(expected.change));
   });

@@ -1,6 +1,7 @@
 import { afterEach, beforeEach, expect, test } from 'vitest';
 
 import { correction } from '#domain/corrections.js';
+import { HOUR } from '#domain/days.js';
 import { newAgency } from '#tests/support/agency.js';
 
 import { openEmulatorPhone } from './rig/emulator-phone.js';
@@ -58,7 +59,7 @@ test("a clock-out that loses to a supervisor's edit is kept as a conflict and le
   await maria.edit('visits', visit, { status: 'closed', outAt: visit.inAt + 1000 });
 
   const request = { userId: agency.supervisor.id, reason: 'Came early' };
-  const corrected = correction({ start: visit.inAt - 1000, end: visit.inAt }, request);
+  const corrected = correction({ start: visit.inAt - HOUR, end: visit.inAt }, request);
 
   await dana.edit('visits', (await dana.read('visits'))[0], corrected, request);
   await settled(dana);
