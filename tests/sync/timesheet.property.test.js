@@ -36,6 +36,12 @@ function randomVisit(random, { from, timezone }) {
   return { visit: { ...visit, ...correction({ start, end: start + ms }, { userId: 'dana', reason: 'Called' }) }, ms };
 }
 
+const worldWith = (visits, agency) => ({
+  server: { agency },
+  time: { now: () => 0 },
+  all: (entity) => (entity === 'visits' ? visits : []),
+});
+
 function randomSplit(random, { from, to }) {
   const last = addDays(from, random.between(0, 8));
 
@@ -49,11 +55,10 @@ test('the reports for any split of a period add up to the hours worked, and to i
     const from = random.pick(FIRST_DAYS);
     const period = { from, to: addDays(from, PERIOD_DAYS) };
     const worked = times(20, () => randomVisit(random, { from, ...agency }));
-    const world = {
-      server: { agency },
-      time: { now: () => 0 },
-      all: (entity) => (entity === 'visits' ? worked.map(({ visit }) => visit) : []),
-    };
+    const world = worldWith(
+      worked.map(({ visit }) => visit),
+      agency,
+    );
     const total = async (report, periods, figure) =>
       sum(await Promise.all(periods.map(async (one) => (await report(reportContext(world, one))).summary[figure])));
     const parts = randomSplit(random, period);
@@ -65,4 +70,21 @@ test('the reports for any split of a period add up to the hours worked, and to i
       await total(timesheet, [period], 'overtimeMs'),
     );
   }
+});
+
+test('the longest visit, moved a day, still counts on the fifth day when the clocks go forward', async () => {
+  const timezone = 'America/New_York';
+  const start = instantOf('2026-03-06', '23:30', timezone);
+  const visit = {
+    id: 'v',
+    userId: 'ana',
+    authorName: 'Ana',
+    day: '2026-03-05',
+    ...correction({ start, end: start + 72 * HOUR }, {}),
+  };
+  const { summary } = await timesheet(
+    reportContext(worldWith([visit], { timezone, weekStart: 2 }), { from: '2026-03-10', to: '2026-03-10' }),
+  );
+
+  expect(summary.workedMs).toBe(30 * MINUTE);
 });
