@@ -170,3 +170,20 @@ test('a client with no records gets all three, and none claims that she has no a
   expect(warningsOn(bundle)).toEqual([]);
   expect(bundle.entry.map(({ resource }) => resource.resourceType)).toEqual(['Patient', 'Organization']);
 });
+
+test('the medication record says why a drug was ordered despite an allergy', async ({ skip }) => {
+  const { id: clientId } = await agency.add('clients', { recordNo: 'ALLERGY-1', allergies: ['Sulfa'] });
+  const order = await agency.add('medOrders', { clientId, drugName: 'Bactrim', prn: true });
+  const reason = {
+    allergy: 'Sulfa',
+    drugName: 'Bactrim',
+    reason: 'Dr. Rao agrees',
+    authorName: 'Dana',
+    at: Date.UTC(2020, 10, 5),
+  };
+
+  await agency.edit('medOrders', order, { allergyReasons: [reason] });
+  expect(wordsIn((await exported('medicationRecord', clientId)).bytes, skip)).toMatch(
+    /Ordered despite an allergy .* Bactrim Sulfa Dana Dr. Rao agrees/,
+  );
+});

@@ -5,6 +5,7 @@ import { addDays, instantOf, timeOf } from '../../../../domain/days.js';
 import { isDoubled } from '../../../../domain/double-doses.js';
 import { drugLabel } from '../../../../domain/drug-label.js';
 import { holdPeriods, voidedHolds } from '../../../../domain/holds.js';
+import { orderMattersUntil } from '../../../../domain/matters-until.js';
 import { spansOf } from '../../../../domain/order-spans.js';
 import { versionAt } from '../../../../domain/order-versions.js';
 import { stands, wasGiven } from '../../../../domain/slot-status.js';
@@ -137,6 +138,21 @@ function orderLists({ found: { orders, holds }, period, timezone, clock }) {
             : whole(version.stopped ? (earlier ?? version) : version),
         ]),
     },
+    despiteAllergy: {
+      title: 'Ordered despite an allergy',
+      columns: columns('Recorded', 'Allergy', 'By', 'Reason'),
+      rows: orders
+        .filter(({ versions }) => orderMattersUntil(versions) >= start)
+        .flatMap(({ allergyReasons }) => allergyReasons ?? [])
+        .filter(({ at }) => at < end)
+        .map(({ at, drugName, allergy, authorName, reason }) => [
+          clock.long(at),
+          drugName,
+          allergy,
+          authorName,
+          reason,
+        ]),
+    },
     drafts: {
       title: 'Imported orders awaiting set-up',
       columns: { Medication: 272, 'As the source has it': null },
@@ -160,7 +176,13 @@ function orderLists({ found: { orders, holds }, period, timezone, clock }) {
 // What a paper record has on its back. The first four lists appear even when empty, to show that nothing was left out.
 export function doseLists(context) {
   const { missed, asNeeded, remarked, amended } = entryLists(context);
-  const { holds, changes, drafts } = orderLists(context);
+  const { holds, changes, despiteAllergy, drafts } = orderLists(context);
 
-  return [missed, holds, asNeeded, changes, ...[remarked, amended, drafts].filter(({ rows }) => rows.length > 0)];
+  return [
+    missed,
+    holds,
+    asNeeded,
+    changes,
+    ...[despiteAllergy, remarked, amended, drafts].filter(({ rows }) => rows.length > 0),
+  ];
 }
