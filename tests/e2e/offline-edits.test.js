@@ -89,7 +89,7 @@ test("an offline edit of an incident leaves a supervisor's later changes, and it
   await agency.edit('incidents', incident, { injury: true, notes: 'Bruised hip.' }, { reason: 'The nurse called' });
   await phone.set({ airplane: false });
 
-  await phone.sees('A later edit had already replaced this');
+  await phone.sees('The following was not applied');
   await phone.text('Seems fine.').scrollIntoViewIfNeeded();
   await phone.check('incident-superseded');
   expect(await agency.all('incidents')).toMatchObject([{ behavior: 'Slipped.', injury: true, notes: 'Bruised hip.' }]);
