@@ -72,6 +72,8 @@ export function ConfirmDialog({ title, message, confirmLabel, cancelLabel, dange
             </View>
           </FieldScroll>
         </View>
+        {/* The keyboard's room replaces any bottom padding, so a spacer keeps a long question off the system bar. */}
+        <View style={{ height: insets.bottom }} />
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -95,7 +97,7 @@ const useStyles = makeStyles(({ colors, radius, spacing }) => ({
     backgroundColor: colors.page,
     borderRadius: radius.card,
     flexShrink: 1,
-    marginVertical: spacing.xl,
+    marginVertical: spacing.md,
     maxWidth: 360,
     width: '100%',
   },

@@ -107,6 +107,7 @@ test("a colleague's sealed dose is pointed out, with no details, wherever the ne
 test('sign-out says what would be lost, and wipes only on confirmation', async () => {
   const { maria, phone } = await withUnsentVisit();
 
+  await phone.set({ textScale: 1.4 });
   await phone.tap('Settings');
   await phone.tap('Sign out');
   await phone.sees('Visit: 1');
