@@ -1,3 +1,4 @@
+import omit from 'lodash/omit.js';
 import { beforeEach, expect, test } from 'vitest';
 
 import { correction } from '#domain/corrections.js';
@@ -237,4 +238,18 @@ test('a refused hold covers no doses, and a hold whose void is refused still doe
 
   expect(maria.status().refusedCount).toBe(2);
   expect(holdPeriods(await maria.read('holds', { clientId: 'eleanor' }))).toMatchObject([{ id: hold.id }]);
+});
+
+test('a phone whose stored cursors lack the decisions, as format 1’s do, starts to follow them', async () => {
+  await lateVoid();
+  maria.set({ airplane: true });
+  await maria.dispatch((dispatch, getState, { records }) =>
+    records.merge({}, ({ cursors }) => ({ cursors: omit(cursors, 'decisions:own'), firstSyncAt: null })),
+  );
+  await decide('conflicts', 'keep', 'She took it');
+  await maria.restart();
+  maria.set({ airplane: false });
+  await settle();
+
+  expect((await workOn(maria)).unseen).toMatchObject([{ reason: 'She took it' }]);
 });
