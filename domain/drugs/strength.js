@@ -10,9 +10,11 @@ const RELEASE_HOURS = /(^|[^/\d ]) ?\b(8|12|24)[ -]?(h|hr|hour)s?\b/g;
 const PER_PIECE = /(\/|\b(per|por)\b) ?(tab|cap|comprimido|puff|spray|actuat|packet|supp)[a-z]*/g;
 // Rates, percentages, multiples and other measures do not say how many milligrams one tablet or millilitre holds.
 const OTHER_MEASURE =
-  /%|[x×*#] ?\d|\d ?[x×*](?![a-z])|\/ ?[\d.]* ?(h|hr|kg|g|l|day|tsp)\b|\b(per|por|units?|unt|iu|meq|ml|to|or)\b/;
+  /%|[x×*#] ?\d|\d ?[x×*](?![a-z])|\/ ?[\d.]* ?(h|hr|kg|g|l|day|tsp)\b|\b(per|por|units?|unt|iu|meq|ml|to|or|half|media)\b/;
 
+// "1.000 mg" and "1,250 g" could each be read a thousandfold wrong, so they are not read.
 function readNumber(text, unit) {
+  if (/^[1-9]\d{0,2}\.\d\d0$/.test(text)) return NaN;
   if (/^[1-9]\d{0,2}(,\d{3})+(\.\d+)?$/.test(text)) return unit === 'g' ? NaN : Number(text.replace(/,/g, ''));
 
   return Number(text.replace(',', '.'));

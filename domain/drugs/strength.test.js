@@ -19,6 +19,7 @@ test.each([
 
 test.each([
   ...['', 'extra strength', '0 mg', '1,250 g', '1,00,0 mg', '2 x 500 mg', '1000 mg per 2 tablets', '325 to 650 mg'],
+  ...['1.000 mg', '500 mg (half tablet)'],
   ...['1%', '25 mcg/hr', '9.5 mg/24 hr', '10 mg/kg', '100 units/mL', '20 mEq'],
 ])('"%s" is not read as milligrams', (text) => {
   expect(readStrength(text)).toBeNull();

@@ -1,12 +1,13 @@
 import { foldText } from '../../fold-text.js';
 import { DRUG_CLASSES } from './classes.js';
-import { readName, wordsIn } from './read-name.js';
+import { ingredientsSpelledLike, readName, wordsIn } from './read-name.js';
 
 // An entry may name a drug that is safe, as in "Penicillin (tolerates Keflex)", or its treatment, as in "Bees (EpiPen)".
 const TOLERATED = /(^|[(,;.:-]) *(but )?(tolerates|can take|ok with|tolera)\b((?!\b(but|not|except|pero)\b)[^(),;.])*/g;
 const REMARK = /[(:,;]| - |\b(carries|gives?|needs|uses?|usa)\b/;
 const TREATMENTS = ['diphenhydramine', 'epinephrine'];
-const NOT_A_DRUG = /\b(bees?|wasps?|stings?|venom|\w*nuts?|\w*fish|shrimp|eggs?|latex|abejas?|mani|nueces|mariscos)\b/;
+const NOT_A_DRUG =
+  /\b(bees?|wasps?|stings?|venom|\w*nuts?|\w*fish|shrimp|eggs?|lactosa|lactose|latex|abejas?|mani|nueces|mariscos)\b/;
 
 const plainWords = (text) => wordsIn(text).join(' ');
 
@@ -14,7 +15,9 @@ function allergensIn(allergy) {
   const text = foldText(allergy).replace(TOLERATED, '$1');
   const [subject] = text.split(REMARK);
   const treatments = NOT_A_DRUG.test(subject) && subject !== text ? TREATMENTS : [];
-  const ingredients = readName(text).ingredients.filter((name) => !treatments.includes(name));
+  const read = readName(text);
+  const misspelled = read.unknown.filter((word) => !NOT_A_DRUG.test(word)).flatMap(ingredientsSpelledLike);
+  const ingredients = [...read.ingredients, ...misspelled].filter((name) => !treatments.includes(name));
   const words = plainWords(text);
   const classes = DRUG_CLASSES.filter(
     ({ names, members, namedOnly }) =>
@@ -41,7 +44,7 @@ export function matchingAllergies(drugName, allergies, { ingredients, complete }
   });
 }
 
-/** The allergies in which the dictionary finds no drug or class, such as foods and misspellings. */
+/** The allergies in which the dictionary finds no drug or class, such as foods and bad misspellings. */
 export const unknownAllergies = (allergies) =>
   (allergies ?? []).filter((allergy) => {
     const { ingredients, classes } = allergensIn(allergy);

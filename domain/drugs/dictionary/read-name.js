@@ -63,6 +63,22 @@ function ingredientLike(word) {
   return fitting.length === 1 ? fitting[0].name : null;
 }
 
+const withoutVowels = (word) => word.replace(/(?!^)[aeiou]/g, '');
+
+/** The ingredients that a long word may be with a vowel or two wrong. This is too loose for an order, but right for a warning. */
+export function ingredientsSpelledLike(word) {
+  const spelling = plainSpelling(word);
+  const isAlike = ({ plain }) =>
+    Math.abs(plain.length - spelling.length) <= 1 && withoutVowels(plain) === withoutVowels(spelling);
+
+  return word.length > SHORTEST_CUT_NAME
+    ? index()
+        .oneWordIngredients.filter(({ plain }) => plain[0] === spelling[0])
+        .filter(isAlike)
+        .map(({ name }) => name)
+    : [];
+}
+
 const isNeutral = (word) => /^\d/.test(word) || NEUTRAL_WORDS.has(word) || index().formWords.has(word);
 
 // The longest name that the words begin with, as { length, recipes }.
@@ -103,7 +119,7 @@ export const lacksIngredient = (ingredients, text) => ingredients.length === 1 &
 
 /**
  * The ingredients that a text names, sorted. `complete` says that every word was understood and that a listed drug has just
- * these ingredients. Without it there may be more: "Tylenol Cold" gives acetaminophen alone.
+ * these ingredients. Without it there may be more: "Tylenol Cold" gives acetaminophen alone, and "cold" as `unknown`.
  */
 export function readName(text) {
   const parts = [...foldText(text).matchAll(WORD_WITH_GAP)];
@@ -136,7 +152,7 @@ export function readName(text) {
   const ingredients = activeIngredients(all || found);
   const isListed = Boolean(all) && ingredients.length > 0 && (ingredients.length === 1 || drugsMadeOf(all).length > 0);
 
-  return { ingredients, complete: isListed && !ambiguous && !lacksIngredient(ingredients, text) };
+  return { ingredients, unknown, complete: isListed && !ambiguous && !lacksIngredient(ingredients, text) };
 }
 
 export const activeIngredients = (ingredients) => uniq(ingredients.filter((name) => !INACTIVE.includes(name))).sort();
