@@ -62,6 +62,21 @@ test.for([0, 1])(
   },
 );
 
+test('a long hand-over that is sent twice is one item a record', async () => {
+  const { world, maria, record, offline, inReview } = await offlineWork();
+  let pushes = 0;
+
+  maria.onRequest = (kind, name, data) =>
+    (maria.faults.lostAnswers = Number(data?.items?.length > 0 && (pushes += 1) === 1));
+  await offline(maria, async () => {
+    for (let i = 0; i < 40; i += 1) await maria.edit('notes', await record(maria, 'notes'), { text: 'Lake walk' });
+    await world.changeMember(world.staff.maria, { active: false });
+  });
+
+  expect((await inReview()).map(({ changes }) => changes.text)).toEqual(Array(40).fill('Lake walk'));
+  expect([pushes, maria.unsent()]).toEqual([2, []]);
+});
+
 test('accepting each of those items stores its record whole', async () => {
   const stage = await offlineWork();
 

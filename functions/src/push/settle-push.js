@@ -1,4 +1,5 @@
 import { mayRead } from '../../../domain/access.js';
+import { MOST_IN_VALUES } from '../../../domain/query.js';
 import { buildsOn } from '../../../domain/revisions.js';
 import { parseSyncItem } from '../../../domain/schemas/sync-item.js';
 import { encodable, hasStorableShape } from '../records/storable.js';
@@ -47,7 +48,10 @@ export async function settlePush({ database, agency, user, now, sentAt, items, o
   const wellFormed = parsed.filter(Boolean);
   const settle = (some, presumedNew) =>
     inUnit(database, { agency, now }, (unit) =>
-      settleAll(unit, { user, items: some, clockErrorMs: sentAt - now, presumedNew }),
+      settleAll(
+        { ...unit, isBacklog: some.length > MOST_IN_VALUES },
+        { user, items: some, clockErrorMs: sentAt - now, presumedNew },
+      ),
     );
   // A creation is seldom sent twice, so its record is looked for only once a first try has failed.
   const creations = wellFormed.filter(({ before }) => !before);

@@ -32,12 +32,11 @@ export const reviseReviewItem = (unit, collection, item, changes) =>
 
 /** The changes that one person made to a record and that were set aside, open or decided. */
 export async function setAsideFor(unit, { userId, entity, recordId }) {
-  const conflicts = await unit.find('conflicts', [
-    ['userId', '==', userId],
-    ['recordId', '==', recordId],
-  ]);
+  const hers = ['userId', '==', userId];
+  // A person has few conflicts, so a long push reads them all once rather than make a query for every 30 records.
+  const conflicts = await unit.find('conflicts', unit.isBacklog ? [hers] : [hers, ['recordId', '==', recordId]]);
 
-  return conflicts.filter((conflict) => conflict.changes && conflict.entity === entity);
+  return conflicts.filter((one) => one.changes && one.entity === entity && one.recordId === recordId);
 }
 
 /** Whether two copies of a record say different things under one flag. `reaction` and `injury` are named after their fields. */

@@ -22,6 +22,7 @@ const timeOfRecord = ({ givenAt, scheduledAt }) => givenAt ?? scheduledAt;
 const changesOf = (record, clock) =>
   record.history?.flatMap((change) => [
     joined([`${change.authorName}, ${clock.short(change.at)}`, change.reason], ': '),
+    change.madeAt && `Made on the phone ${clock.short(change.madeAt)}`,
     ...changeWords(change, clock),
   ]) ?? [labelled('Voided', record.voidReason)];
 
