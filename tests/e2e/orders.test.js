@@ -100,7 +100,7 @@ test('a caregiver marks a client away and back, and only a supervisor ends a hol
   for (const step of ['Away or back', 'Mark back', 'Mark back', 'Back']) await maria.tap(step);
   await slotIs('Pending');
 
-  for (const step of ['Holds', 'Warfarin', 'In the hospital', 'Place hold']) await dana.tap(step);
+  for (const step of ['Holds', 'Warfarin · 5 mg · 10:00 PM', 'In the hospital', 'Place hold']) await dana.tap(step);
   await slotIs('On hold');
   await maria.tap('Away or back');
   await maria.sees('until ended');
