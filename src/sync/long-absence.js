@@ -18,11 +18,13 @@ export function entitiesBehind({ scope, cursors, serverTime }, userId, age, coun
   return uniq(old.map(({ entity }) => entity));
 }
 
-/** For each entity, whether all the days that a phone keeps of it have passed since the last sync, so that it knows none. */
+// By then every day that a phone keeps has passed since its last sync.
+const OUT_OF_TOUCH = entities.medAdmins.keepDays * DAY;
+
+/** For each entity, whether the last sync is too old for figures to be shown, with or without a signal. */
 export const outOfTouch = ({ lastSyncAt }, now) =>
-  mapValues(
-    entities,
-    ({ keepDays, readers }) => readers === 'client' && Boolean(lastSyncAt) && now - lastSyncAt > keepDays * DAY,
+  mapValues(entities, ({ period, current }) =>
+    Boolean((period || current) && lastSyncAt && now - lastSyncAt > OUT_OF_TOUCH),
   );
 
 // A new phone takes all set-up records, notes and her own visits, so reading just their changes is always less.

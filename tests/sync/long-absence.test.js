@@ -97,7 +97,7 @@ test.for([
   await phone.restart();
   await world.time.pass(MINUTE);
 
-  expect(phone.isComplete('medAdmins', today())).toBe(complete);
+  for (const entity of ['medAdmins', 'visits', 'incidents']) expect(phone.isComplete(entity, today())).toBe(complete);
 });
 
 test('what was closed, voided or edited during a long absence does not stay as it was', async () => {
