@@ -1,4 +1,4 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setTimeout as delay } from 'node:timers/promises';
 import { expect, inject, onTestFinished } from 'vitest';
 
 import { PIN } from '#tests/support/phone-driver.js';
@@ -41,10 +41,10 @@ export async function openPhone(platform, { now = Date.now() } = {}) {
       const found = await find();
 
       if (found) return found;
-      await Promise.all([clock.advance(POLL_MS), sleep(POLL_MS)]);
+      await Promise.all([clock.advance(POLL_MS), delay(POLL_MS)]);
     }
 
-    throw new Error(`Gave up waiting for ${what}. The screen shows:\n${screen().describe()}`);
+    throw new Error(`Gave up waiting for ${what}.\n${screen().describe()}`);
   }
 
   async function findOne(name, role) {
@@ -97,6 +97,8 @@ export async function openPhone(platform, { now = Date.now() } = {}) {
     seesNo: (words) => until(() => !screen().shows(words), `the words ${words} to go`),
     setClock: settled(clock.set),
     setConnected: settled(internet.setConnected),
+    setOutage: internet.setOutage,
+    sleep: clock.sleep,
     suspend: settled(system.suspend),
     tap: async (name, role) => touch(await findOne(name, role)),
 
@@ -108,6 +110,12 @@ export async function openPhone(platform, { now = Date.now() } = {}) {
       send(field, 'topChange', { eventCount: (field.props.mostRecentEventCount ?? 0) + 1, text });
       send(field, 'topBlur');
       await clock.advance(AFTER_TOUCH_MS);
+    },
+
+    async pickDate(button, day) {
+      await phone.tap(button);
+      phone.setPickerDate(day);
+      await (system.isIos ? phone.tap('Done') : clock.advance(AFTER_TOUCH_MS));
     },
 
     async enterPin() {

@@ -4,7 +4,7 @@ import { phrase } from '#tests/support/screen.js';
 
 import { viewsIn } from './system/fabric.js';
 
-const isDrawn = ({ props }) => props.display !== 'none' && props.activityState !== 0;
+const isDrawn = ({ props }) => props.display !== 'none' && props.activityState !== 0 && props.visible !== false;
 
 // Screens under the top one can stay drawn, hidden only from screen readers.
 const isOnTop = (view) =>
@@ -13,6 +13,7 @@ const isOnTop = (view) =>
   view.props.importantForAccessibility !== 'no-hide-descendants';
 
 const isModal = ({ type, props }) => type === 'RCTModalHostView' || props.accessibilityViewIsModal;
+const isText = ({ type }) => type === 'RCTText';
 const isField = ({ type }) => /TextInput/.test(type);
 const roleOf = (view) => (isField(view) ? 'textbox' : (view.props.role ?? view.props.accessibilityRole));
 const isControl = (view) =>
@@ -24,8 +25,12 @@ const textOf = (view) =>
     .map(({ type, props }) => (type === 'RCTRawText' ? props.text : ''))
     .join('');
 
-const nameOf = (view) => view.props.accessibilityLabel ?? textOf(view);
-const textsIn = (views) => views.filter(({ type }) => type === 'RCTText').map(textOf);
+const nameOf = (view) =>
+  [view.props.accessibilityLabel ?? textOf(view), view.props.accessibilityHint].filter(Boolean).join(', ');
+const textsIn = (views) => views.filter(isText).map(textOf);
+
+// A navigator gives each screen its `route` as a prop.
+const routesAbove = (fiber) => (fiber ? [fiber.memoizedProps?.route?.name, ...routesAbove(fiber.return)] : []);
 
 /** Reads a tree of native views by the words that a person, or a screen reader, would go by. */
 export function readScreen(root) {
@@ -60,7 +65,19 @@ export function readScreen(root) {
     tabsNamed: (name) =>
       controls.filter((view) => roleOf(view.parent) === 'tablist' && phrase(name).test(nameOf(view))),
 
-    describe: () =>
-      [...textsIn(onTop), ...controls.map((view) => `[${roleOf(view) ?? 'control'}] ${nameOf(view)}`)].join('\n'),
+    /** The names of the routes whose screens are on top. */
+    routes() {
+      const texts = viewsIn(root, (view) => isOnTop(view) && roleOf(view) !== 'tablist').filter(isText);
+
+      return [...new Set(texts.flatMap(({ fiber }) => routesAbove(fiber)))].filter(Boolean);
+    },
+
+    isBusy: () =>
+      onTop.some(({ props, type }) => props.accessibilityState?.busy || /ActivityIndicator|ProgressBar/.test(type)),
+
+    /** A browser shows text that is outside a Text, and a phone does not. */
+    looseText: () => drawn.filter(({ parent, type }) => type === 'RCTRawText' && !/Text/.test(parent.type)).map(textOf),
+
+    describe: () => `Texts: ${textsIn(onTop).join(' | ')}\nControls: ${controls.map(nameOf).join(' | ')}`,
   };
 }

@@ -1,12 +1,20 @@
+import { nativeError } from '../system/bridge.js';
+
 /** The named databases of @react-native-async-storage/async-storage. */
 export function asyncStorage() {
   const databases = {};
   const named = (name) => (databases[name] ??= new Map());
+  let failure = null;
 
   return {
     controls: {
-      /** Every stored key and value, as one text. */
-      dumpStorage: () => JSON.stringify(Object.entries(databases).map(([name, rows]) => [name, [...rows]])),
+      /** Makes every write fail with this message, until it is null. */
+      failWrites: (message) => void (failure = message),
+      /** Every stored row with the name of its database, as one text. */
+      dumpStorage: () =>
+        Object.entries(databases)
+          .flatMap(([name, rows]) => [...rows].map((row) => [name, ...row].join(' ')))
+          .join('\n'),
     },
 
     modules: () => ({
@@ -18,6 +26,7 @@ export function asyncStorage() {
         removeValues: async (name, keys) => keys.forEach((key) => named(name).delete(key)),
 
         async setValues(name, rows) {
+          if (failure) throw nativeError('AsyncStorageError', failure);
           for (const { key, value } of rows) named(name).set(key, value);
 
           return rows;

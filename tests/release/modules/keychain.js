@@ -3,6 +3,7 @@ export function keychain() {
   const entries = new Map();
 
   return {
+    controls: { secretNames: () => [...entries.keys()] },
     modules: () => ({
       RNKeychainManager: {
         getAllGenericPasswordServices: async () => [...entries.keys()],

@@ -70,6 +70,9 @@ export const networking = ({ clock, internet, isIos }) => ({
 
       open.set(id, connection);
 
+      if (internet.isSilent())
+        return connection.signal.addEventListener('abort', () => complete(connection.signal.reason));
+
       const done = exchange(id, request, connection.signal).then(complete, complete);
 
       if (!staysOpen(request)) clock.waitFor(done);
@@ -90,6 +93,7 @@ export const networking = ({ clock, internet, isIos }) => ({
     const dropConnections = () => open.forEach((connection) => connection.abort());
 
     app.on('connection', (connected) => connected || dropConnections());
+    app.on('outage', dropConnections);
     app.on('suspend', dropConnections);
     app.on('kill', dropConnections);
 

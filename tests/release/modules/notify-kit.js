@@ -44,7 +44,7 @@ export function notifyKit({ clock, isIos, showDialog }) {
       scheduled.get(notification.id)?.();
       scheduled.set(
         notification.id,
-        clock.after(timestamp - clock.now(), () => ring(notification)),
+        clock.after(timestamp - clock.now(), () => ring(notification), { isAlarm: true }),
       );
     },
 

@@ -80,7 +80,7 @@ export function launchApp(system, libraries) {
     nativeFabricUIManager: fabric.manager,
     nativeLoggingHook: (message) => system.log.push(message),
     nativeModuleProxy: new Proxy({}, { get: (_, name) => (name === '__esModule' ? false : moduleNamed(name)) }),
-    nativePerformanceNow: clock.elapsed,
+    nativePerformanceNow: clock.awake,
     nativeRuntimeScheduler: createScheduler(clock, post),
     RN$Bridgeless: true,
     RN$registerCallableModule: (name, get) => (callable[name] = get),

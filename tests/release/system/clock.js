@@ -9,6 +9,7 @@ export function createClock(startAt) {
   const timers = new Set();
   const work = new Set();
   let elapsed = 0;
+  let slept = 0;
   let setWrongBy = 0;
 
   async function finishWork() {
@@ -18,9 +19,28 @@ export function createClock(startAt) {
     } while (work.size > 0);
   }
 
+  async function advance(ms) {
+    const end = elapsed + ms;
+
+    for (;;) {
+      await finishWork();
+
+      const next = minBy([...timers], 'at');
+
+      if (!next || next.at > end) break;
+      timers.delete(next);
+      elapsed = next.at;
+      next.callback();
+    }
+
+    elapsed = end;
+  }
+
   return {
     /** Milliseconds since the test began. */
     elapsed: () => elapsed,
+    /** The same without the time that the phone has slept, as in `performance.now()`. */
+    awake: () => elapsed - slept,
     /** The right time, as satellites give it. */
     trueNow: () => startAt + elapsed,
     /** The time that the phone shows. */
@@ -30,9 +50,9 @@ export function createClock(startAt) {
       setWrongBy = at - startAt - elapsed;
     },
 
-    /** Returns a function that cancels the timer. */
-    after(ms, callback) {
-      const timer = { at: elapsed + Math.max(0, Math.ceil(ms) || 0), callback };
+    /** Returns a function that cancels the timer. Only an alarm counts the time that the phone sleeps. */
+    after(ms, callback, { isAlarm = false } = {}) {
+      const timer = { at: elapsed + Math.max(0, Math.ceil(ms) || 0), callback, isAlarm };
 
       timers.add(timer);
 
@@ -46,21 +66,15 @@ export function createClock(startAt) {
       return promise.finally(() => work.delete(promise));
     },
 
-    async advance(ms) {
-      const end = elapsed + ms;
+    advance,
 
-      for (;;) {
-        await finishWork();
+    /** Deep sleep, in which the processor stops and every timer with it. */
+    sleep(ms) {
+      slept += ms;
+      elapsed += ms;
+      for (const timer of timers) timer.at = timer.isAlarm ? Math.max(timer.at, elapsed) : timer.at + ms;
 
-        const next = minBy([...timers], 'at');
-
-        if (!next || next.at > end) break;
-        timers.delete(next);
-        elapsed = next.at;
-        next.callback();
-      }
-
-      elapsed = end;
+      return advance(0);
     },
   };
 }

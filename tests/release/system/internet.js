@@ -26,6 +26,7 @@ export function createInternet({ clock, events, problems }) {
   const crashReports = [];
   const requests = [];
   let connected = true;
+  let outage = null;
 
   const forward = (base, { pathname, search }, request) =>
     fetch(base + pathname + search, { ...request, redirect: 'error' });
@@ -81,13 +82,21 @@ export function createInternet({ clock, events, problems }) {
       events.emit('connection', connected);
     },
 
+    /** A network that the phone takes for a connection: each request is 'refused', or stays 'silent'. Null ends it. */
+    setOutage(kind) {
+      outage = kind;
+      events.emit('outage');
+    },
+
+    isSilent: () => connected && outage === 'silent',
+
     /** Like `fetch`, with the headers as a plain object in lower case. */
     async fetch(address, request) {
       const url = URL.canParse(address) ? new URL(address) : {};
       const server = servers[url.origin];
 
       if (!server) problems.push(`The app sent a ${request.method} to ${address}, which is not a production address.`);
-      if (!server || !connected) throw new Error('The host cannot be reached.');
+      if (!server || !connected || outage) throw new Error('The host cannot be reached.');
 
       const response = await server(url, request);
 

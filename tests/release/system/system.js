@@ -17,7 +17,7 @@ const DIALOG_MS = 1000;
  * @property {boolean} isIos
  * @property {ReturnType<typeof createClock>} clock
  * @property {ReturnType<typeof createInternet>} internet
- * @property {EventEmitter} events Sends `presence`, `connection`, `suspend` and `kill`.
+ * @property {EventEmitter} events Sends `presence`, `connection`, `outage`, `suspend` and `kill`.
  * @property {string[]} problems Anything in here fails the test.
  * @property {string[]} log What the app wrote to the phone's log.
  * @property {import('./app-process.js').AppProcess | null} app

@@ -37,7 +37,7 @@ export function createTimers(clock, post) {
       cancelAnimationFrame: clear,
       clearInterval: clear,
       clearTimeout: clear,
-      requestAnimationFrame: (callback) => start(() => callback(clock.elapsed()), FRAME_MS),
+      requestAnimationFrame: (callback) => start(() => callback(clock.awake()), FRAME_MS),
       setInterval: (callback, ms, ...args) => start(() => callback(...args), Math.max(ms, 1), true),
       setTimeout: (callback, ms, ...args) => start(() => callback(...args), ms),
     },
@@ -67,7 +67,7 @@ export function createScheduler(clock, post) {
     ...Object.fromEntries(Object.entries(PRIORITIES).map(([name, level]) => [`unstable_${name}Priority`, level])),
     unstable_cancelCallback: (task) => (task.callback = null),
     unstable_getCurrentPriorityLevel: () => PRIORITIES.Normal,
-    unstable_now: clock.elapsed,
+    unstable_now: clock.awake,
     unstable_requestPaint() {},
     unstable_shouldYield: () => false,
 

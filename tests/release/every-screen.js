@@ -1,0 +1,105 @@
+import { routes } from '#src/navigation/routes.js';
+import { eveningAgency } from '#tests/support/medications.js';
+
+/** An agency in which, at noon, the supervisor has a record of her own behind every screen. */
+export async function agencyWithEverything() {
+  const agency = await eveningAgency();
+  const at = (time) => ({ at: agency.time(time) });
+
+  await agency.addMember();
+  await agency.add('locations');
+  await agency.add('goals', { title: 'Makes a sandwich', targetRate: 80 });
+  await agency.add('medOrders', { drugName: 'Lisinopril', times: ['12:00'], startDate: agency.day() });
+  await agency.add('medOrders', { drugName: 'Sertraline', times: ['12:00'], startDate: agency.day() });
+  await agency.add('medOrders', { drugName: 'Acetaminophen', prn: true });
+  await agency.add('medAdmins', { prnReason: 'Fever' }, at('01:00'));
+  await agency.add('medAdmins', { prnReason: 'Headache' }, at('09:30'));
+  await agency.add('notes', { text: 'Slept well.' }, at('09:30'));
+  // Two visits away from the location are routine items for Review.
+  await agency.add('visits', { inLat: 40.1 }, at('03:00'));
+  await agency.add('visits', { inLat: 40.1 }, at('06:00'));
+
+  const { id: visitId, day, inAt } = await agency.add('visits', { serviceCode: 'T1019' }, at('10:00'));
+  const service = { serviceCode: 'T1019', units: 4, attested: true, activities: 'Cooked lunch.', response: 'Glad.' };
+  const fall = { type: 'Fall', startAt: inAt, endAt: inAt, intensity: 2, behavior: 'Slipped', injury: true };
+
+  await agency.add('waiverNotes', { ...service, visitId, day }, at('10:00'));
+  await agency.add('incidents', fall, at('10:00'));
+
+  return agency;
+}
+
+const tab = (name, from) => ({ from, tab: name });
+const taps = (from, ...names) => ({ from, taps: names });
+
+/** By route, the screen that it is opened from and what to tap there. */
+export const WAYS_IN = {
+  [routes.tabs]: tab('Home'),
+  [routes.home]: tab('Home'),
+  [routes.clock]: tab('Clock'),
+  [routes.round]: tab('Meds'),
+  [routes.roster]: tab('Clients'),
+  [routes.agency]: tab('Agency'),
+
+  [routes.timeHistory]: taps(routes.clock, 'Time history'),
+  [routes.visit]: taps(routes.clientVisits, /9:00.AM/),
+  [routes.timeRequest]: taps(routes.clock, 'Request a missed visit'),
+  [routes.openVisits]: taps(routes.home, /^Open over 16 h/),
+  [routes.timeCorrection]: taps(routes.visit, /^Correct/),
+
+  [routes.doseList]: taps(routes.home, 'Due, 2'),
+  [routes.administration]: taps(routes.doseList, 'Lisinopril'),
+  [routes.checklist]: taps(routes.clientMedications, /checklist/),
+  [routes.dose]: taps(routes.clientMedications, 'Headache'),
+  [routes.asNeededDay]: taps(routes.monthGrid, /Acetaminophen/),
+  [routes.doseEditor]: taps(routes.dose, 'Edit'),
+  [routes.followUp]: taps(routes.dose, /follow-up/i),
+  [routes.omission]: taps(routes.administration, /^Not given/),
+  [routes.orderEditor]: taps(routes.orders, /^Add/),
+  [routes.orders]: taps(routes.clientMedications, /^Orders/),
+  [routes.holdEditor]: taps(routes.clientMedications, /hold/i),
+  [routes.monthGrid]: taps(routes.clientMedications, /^Month/),
+
+  [routes.client]: taps(routes.roster, 'Eleanor Vance'),
+  [routes.clientMedications]: tab('Meds', routes.client),
+  [routes.clientNotes]: tab('Notes', routes.client),
+  [routes.clientBehavior]: tab('Behavior', routes.client),
+  [routes.clientGoals]: tab('Goals', routes.client),
+  [routes.clientWaiverNotes]: tab('Waiver', routes.client),
+  [routes.clientVisits]: tab('Visits', routes.client),
+
+  [routes.clientDetails]: taps(routes.client, /details/i),
+  [routes.recentIncidents]: taps(routes.home, /^Incidents in 7 days/),
+  [routes.noteEditor]: taps(routes.clientNotes, /^Edit note/),
+  [routes.incident]: taps(routes.recentIncidents, 'Slipped'),
+  [routes.incidentEditor]: taps(routes.incident, /^Edit/),
+
+  [routes.goalEditor]: taps(routes.clientGoals, 'Add goal'),
+  [routes.waiverNote]: taps(routes.clientWaiverNotes, /T1019/),
+  [routes.waiverNoteEditor]: taps(routes.clientWaiverNotes, /^(Add|Write)/),
+  [routes.waiverAddendum]: taps(routes.waiverNote, /addendum/i),
+  [routes.waiverCorrection]: taps(routes.waiverNote, 'Correct units'),
+
+  [routes.clientEditor]: taps(routes.client, /^Edit/),
+  [routes.locationEditor]: taps(routes.clientEditor, /Alder Court/),
+  [routes.programs]: taps(routes.agency, 'Programs'),
+  [routes.programEditor]: taps(routes.programs, 'Personal Care'),
+
+  [routes.review]: taps(routes.agency, 'Review'),
+  [routes.reviewItem]: taps(routes.review, /injur/i),
+  [routes.reviewRoutine]: taps(routes.review, /routine/i),
+  [routes.auditTrail]: taps(routes.agency, 'Audit trail'),
+
+  [routes.team]: taps(routes.agency, 'Team'),
+  [routes.teamMember]: taps(routes.team, 'Maria Delgado'),
+
+  [routes.importFile]: taps(routes.agency, 'Import'),
+
+  [routes.reports]: taps(routes.agency, 'Reports'),
+  [routes.report]: taps(routes.reports, 'Timesheet'),
+
+  [routes.settings]: taps(routes.home, 'Settings'),
+  [routes.unsentWork]: taps(routes.home, /waiting to send/),
+  [routes.decisions]: taps(routes.settings, /decisions/i),
+  [routes.drafts]: taps(routes.home, '1 unfinished form'),
+};
