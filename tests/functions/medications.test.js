@@ -74,7 +74,7 @@ describe('an entry', () => {
     expect(answers.map(({ cause }) => cause)).toEqual(items.map(() => 'malformed'));
   });
 
-  test('that arrives late puts a colleague’s as-needed dose over its limit, until it is voided', async () => {
+  test('that arrives late puts a colleague’s as-needed dose over its limit, and voiding it clears that dose but not Review', async () => {
     const { agency, maria, sam, give, openFlags } = await setUp();
     const prn = await agency.add('medOrders', { prn: true, minIntervalHours: 4 });
 
@@ -85,7 +85,8 @@ describe('an entry', () => {
 
     expect(await openFlags()).toEqual(['tooSoon']);
     await maria.edit('medAdmins', record, { voided: true, voidReason: 'Wrong client' });
-    expect(await openFlags()).toEqual([]);
+    expect((await agency.all('medAdmins')).flatMap(({ flags = [] }) => flags)).toEqual([]);
+    expect(await openFlags()).toEqual(['tooSoon']);
   });
 });
 

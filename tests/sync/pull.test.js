@@ -96,9 +96,10 @@ test('bulk work rests the listeners, and one pull catches up even if that work f
     throw new Error('Cut short');
   }
 
-  await expect(dana.dispatch((dispatch, getState, { engine }) => engine.withoutListeners(work))).rejects.toThrow(
-    'Cut short',
-  );
+  // The server's reads take real turns of the event loop, which a wait in the world's time would outrun.
+  const engine = await dana.dispatch((dispatch, getState, local) => local.engine);
+
+  await expect(engine.withoutListeners(work)).rejects.toThrow('Cut short');
   await world.time.pass(MINUTE);
 
   expect([liveMeanwhile, dana.status().live]).toEqual([false, true]);
