@@ -4,6 +4,7 @@ import { instantOf } from './days.js';
 import { doseConcerns } from './dose-checks.js';
 import { doseFlags } from './dose-flags.js';
 import { doseRecord, versionRecorded } from './dose-record.js';
+import { crowdedDoses, upcomingSlots } from './order-preview.js';
 import { withStop, withVersion } from './order-versions.js';
 import { chartSlots, dueAt, isOpen, statusOf, versionShown } from './slot-status.js';
 
@@ -182,4 +183,34 @@ test('a time that family or the client gives is never due or missed, and can be 
   expect(chart(order).map(isOpen)).toEqual([false, true, false]);
   expect(chart(order).map(dueAt)).toEqual([undefined, at('12:30'), undefined]);
   expect(statuses({ entries: [record(order, '08:00')] })).toEqual(['given', 'overdue', 'byClient']);
+});
+
+describe('the order editor’s preview', () => {
+  const recordsOf = (order, status) => around(order, { entries: status ? [record(order, '11:54', { status })] : [] });
+
+  test('a dose that was given early is not promised again at its new time', () => {
+    const order = changed(orderOf(), { dose: 2.5, times: ['18:00'] }, '12:00');
+    const slots = upcomingSlots(order, at('12:00'), recordsOf(orderOf(), 'given')).slice(0, 2);
+
+    expect(
+      slots.map((slot) => [slot.scheduledAt, versionShown(slot, at('12:00')).dose, statusOf(slot, at('12:00'))]),
+    ).toEqual([
+      [at('12:30'), 5, 'given'],
+      [at('18:00', SATURDAY), 2.5, 'pending'],
+    ]);
+  });
+
+  test.each([
+    ['to Saturdays after it was given early', { weekdays: [6] }, '12:00', 'given', '11:54'],
+    ['to Saturdays before anyone gave it', { weekdays: [6] }, '12:00', null, null],
+    ['to Saturdays when it may have been given offline', { weekdays: [6] }, '15:00', null, '12:30'],
+    ['to Saturdays after it was refused', { weekdays: [6] }, '15:00', 'refused', null],
+    ['to another time after it was given', { times: ['18:00'] }, '12:00', 'given', null],
+  ])('moving Friday’s weekly dose %s', (name, fields, time, status, last) => {
+    const before = orderOf({ weekdays: [5] });
+
+    expect(crowdedDoses({ before, after: changed(before, fields, time) }, recordsOf(before, status))).toEqual(
+      last && { last: at(last), next: at('12:30', SATURDAY) },
+    );
+  });
 });

@@ -24,17 +24,18 @@ const slotIsOfItsOrder = [
   { path: ['slotId'], error: 'validation:invalid' },
 ];
 
+// What a version of an order says to give.
+export const whatToGive = {
+  drugName: name,
+  rxcui: shortText.nullish(),
+  strength: shortText.nullish(),
+  dose: amount,
+  unit: name,
+  route: name,
+};
+
 // The order as the record's author saw it. Format 1 records lack it, and `versionRecorded` then works it out.
-const ordered = z
-  .object({
-    drugName: name,
-    rxcui: shortText.nullish(),
-    strength: shortText.nullish(),
-    dose: amount,
-    unit: name,
-    route: name,
-  })
-  .nullish();
+const ordered = z.object(whatToGive).nullish();
 
 // "Pending" is never stored: it is what a slot without entries shows.
 export const administrationSchema = careRecord({

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { voidFields, voidHasReason } from './doses.js';
+import { voidFields, voidHasReason, whatToGive } from './doses.js';
 import {
   amount,
   careRecord,
@@ -24,12 +24,7 @@ const versionSchema = z.looseObject({
   // The moment that its author named, where it reached the server after that and so began on arrival.
   statedFrom: instant.nullish(),
   stopped: z.boolean().default(false),
-  drugName: name,
-  rxcui: shortText.nullish(),
-  strength: shortText.nullish(),
-  dose: amount,
-  unit: name,
-  route: name,
+  ...whatToGive,
   times: z.array(clockTime).max(48),
   // The key of each time, in the same order. It stays with a dose that moves, and is the time itself when absent.
   timeKeys: z.array(name).nullish(),

@@ -21,7 +21,7 @@ test("a visit and a dose recorded offline outlive a restart and reach the superv
 
   await phone.set({ airplane: true });
   await phone.tap('Clock', 'tab');
-  await phone.tap('Lisinopril');
+  await phone.tap('Lisinopril, 8:00 AM');
   await phone.tap('Given', 'button');
   await phone.tap('Home', 'tab');
   await phone.advance(45 * MINUTE);
