@@ -160,7 +160,14 @@ export const entities = {
   },
   conflicts: { ...review, ownField: 'userIds' },
   alerts: review,
-  decisions: { owner: 'server', readers: 'nobody', ownField: 'userId', keepDays: Infinity, agencyDays: null },
+  decisions: {
+    owner: 'server',
+    readers: 'nobody',
+    ownField: 'userId',
+    keepDays: Infinity,
+    agencyDays: null,
+    current: 'live',
+  },
 };
 
 // No edit changes these, nor a record's parents.

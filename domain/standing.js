@@ -1,8 +1,10 @@
 import groupBy from 'lodash/groupBy.js';
+import maxBy from 'lodash/maxBy.js';
 import orderBy from 'lodash/orderBy.js';
 
 import { DAY } from './days.js';
 import { entities } from './entities.js';
+import { isUrgent } from './review.js';
 
 /**
  * What a supervisor decided about one person's work. The server writes it to `decisions`, which only that person downloads.
@@ -18,6 +20,7 @@ import { entities } from './entities.js';
  * @property {object} [changes] The worker's own values, where they were turned down.
  * @property {string[]} [flags] Why the record was in Review, for a decision that was made there.
  * @property {number} [raisedAt] When it came into Review.
+ * @property {number} [mattersUntil] When it stops showing on its record. Only a routine acknowledgement does.
  * @property {number} createdAt
  */
 
@@ -26,7 +29,7 @@ import { entities } from './entities.js';
  *
  * @typedef {object} OwnWork
  * @property {object[]} waiting Her changes that wait for a supervisor, as `conflicts` documents.
- * @property {Decision[]} decisions Newest first.
+ * @property {Decision[]} decisions The live ones, newest first.
  * @property {Decision[]} unseen Those that Home shows.
  * @property {(recordId: string) => Decision[]} decisionsOn Those on one record.
  */
@@ -39,6 +42,10 @@ const REJECTING = ['turnedDown', 'declined'];
 
 export const overrulesWorker = ({ kind }) => ![...ACCEPTING, 'acknowledged', 'restored'].includes(kind);
 
+// A supervisor has only seen a routine flag, such as weak GPS. Every visit can bring one of these, so Home leaves them out.
+export const isRoutineAcknowledgement = ({ kind, reason, flags }) =>
+  kind === 'acknowledged' && !reason && !flags.some(isUrgent);
+
 /** @returns {OwnWork} */
 export function ownWork({ conflicts, decisions, seenIds, firstSyncAt }) {
   const newestFirst = orderBy(decisions, 'createdAt', 'desc');
@@ -49,9 +56,9 @@ export function ownWork({ conflicts, decisions, seenIds, firstSyncAt }) {
   return {
     waiting: conflicts.filter(({ status, changes }) => status === 'open' && changes),
     decisions: newestFirst,
-    unseen: newestFirst.filter(
-      ({ id, by, userId, createdAt }) => by.userId !== userId && createdAt >= since && !seen.has(id),
-    ),
+    unseen: newestFirst
+      .filter(({ id, by, userId, createdAt }) => by.userId !== userId && createdAt >= since && !seen.has(id))
+      .filter((decision) => !isRoutineAcknowledgement(decision)),
     decisionsOn: (recordId) => byRecord.get(recordId) ?? [],
   };
 }
@@ -93,7 +100,12 @@ export function standingOf(record, work) {
 
 /** The decision that dealt with all of these flags on her record, or nothing while one of them is still in Review. */
 export function reviewOf(record, flags, { decisionsOn }) {
-  const reviews = decisionsOn(record.id).filter((decision) => decision.flags?.some((flag) => flags.includes(flag)));
+  // A reaction or an injury is named after its field, and goes back to Review when that field is changed.
+  const changedSince = (flag, { createdAt }) =>
+    record.history?.some(({ at, after }) => at > createdAt && flag in after);
+  const reviews = flags.map((flag) =>
+    decisionsOn(record.id).find((decision) => decision.flags?.includes(flag) && !changedSince(flag, decision)),
+  );
 
-  return flags.every((flag) => reviews.some((decision) => decision.flags.includes(flag))) ? reviews[0] : undefined;
+  return reviews.every(Boolean) ? maxBy(reviews, 'createdAt') : undefined;
 }

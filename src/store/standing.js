@@ -5,7 +5,10 @@ import { ownWork } from '#domain/standing.js';
 import { selectAccount } from './local.js';
 import { readRecords } from './queries.js';
 
-export const ownWorkQueries = (userId) => ({ conflicts: { current: true, userId }, decisions: { userId } });
+export const ownWorkQueries = (userId) => ({
+  conflicts: { current: true, userId },
+  decisions: { current: true, userId },
+});
 
 export const selectSeenDecisionIds = (state) => state.local.progress.seenDecisionIds;
 

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { ownWork, standingOf } from '#domain/standing.js';
 import { firestoreDatabase } from '#functions/records/database.js';
 import { withSubjects } from '#src/review/audit-subjects.js';
 import { releasedAgency } from '#tests/support/released-agency.js';
@@ -51,4 +52,32 @@ test('an entry without its rejected values gets them from the item that it close
 
 test('applying an allergy conflict of format 1 keeps both supervisors’ allergies', async () => {
   expect(await decideAllergies(await releasedAgency(1), 'apply')).toMatchObject({ allergies: ['Latex', 'Penicillin'] });
+});
+
+test('the upgrade tells workers of format 1’s decisions, once, and repeats none that was told since', async () => {
+  const agency = await releasedAgency(1);
+  const { dana, james, maria } = agency.staff;
+  const crossed = (await agency.all('conflicts')).find(({ recordId }) => recordId === 'crossed');
+  const at = crossed.updatedAt + 1;
+  const resolution = { decision: 'keep', reason: 'Left at one', userId: dana.id, authorName: dana.displayName, at };
+
+  await agency.asOf(at, (unit) => unit.put('conflicts', { ...crossed, status: 'closed', resolution, updatedAt: at }));
+  await decideAllergies(agency, 'apply');
+  await agency.upgrade();
+
+  const decisions = await agency.all('decisions');
+  const work = ownWork({ conflicts: [], decisions: decisions.filter(({ userId }) => userId === maria.id) });
+
+  expect(decisions.map(({ kind }) => kind).sort()).toEqual(['applied', 'approved', 'declined', 'turnedDown']);
+  expect(decisions.find(({ kind }) => kind === 'declined')).toMatchObject({
+    userId: james.id,
+    reason: 'Not on the rota',
+  });
+  expect(standingOf(await agency.get('visits', 'crossed'), work)).toMatchObject({
+    state: 'turnedDown',
+    decision: { reason: 'Left at one', createdAt: at, changes: crossed.changes, by: { authorName: 'Dana Whitfield' } },
+  });
+
+  await agency.upgrade();
+  expect(await agency.all('decisions')).toEqual(decisions);
 });

@@ -5,6 +5,7 @@ import uniq from 'lodash/uniq.js';
 
 import { mayRead } from '../../../domain/access.js';
 import { isUrgent } from '../../../domain/review.js';
+import { sameValue } from '../../../domain/revisions.js';
 import { careRules } from '../care/index.js';
 import { annotate, commit, flagsIfStored } from '../records/commit.js';
 import { parentsAgree } from '../records/parents.js';
@@ -38,12 +39,15 @@ export function heldCreationOf(conflicts, item, current) {
 
 /** The urgent flags that a change would raise if it were applied as its author made it. */
 export async function urgencyOf(unit, { user, item: { entity, record }, current }, changes) {
+  // Her copy may hold an earlier change that was turned down, so only `changes` are taken from it. A void or a removal that
+  // she had not seen must not hide what she reports.
+  const proposed = { ...(current ?? record), ...pick(record, 'voided', 'deleted'), ...changes };
   const flags = (await parentsAgree(unit, entity, record))
-    ? await flagsIfStored(unit, { entity, before: current, record: { ...current, ...record }, actor: user })
+    ? await flagsIfStored(unit, { entity, before: current, record: proposed, actor: user })
     : // Its client or order may be held too. What the record itself reports is urgent without them.
-      ['reaction', 'injury'].filter((field) => record[field]);
+      ['reaction', 'injury'].filter((field) => proposed[field]);
   const isRaised = (flag) =>
-    isUrgent(flag) && (!current?.flags?.includes(flag) || saysOtherwise(flag, current, record));
+    isUrgent(flag) && (!current?.flags?.includes(flag) || saysOtherwise(flag, current, proposed));
 
   return [...flags.filter(isRaised), ...(careRules[entity]?.waitingFlags?.(changes) ?? [])];
 }
@@ -91,6 +95,22 @@ export async function setEditAside(unit, arrival, { verdict, conflicts }) {
 
   await putConflict(unit, arrival, { run, verdict, record: copyToShow(arrival), changes, before });
   await annotate(unit, item.entity, current, noted);
+}
+
+/**
+ * Closes those of an author's waiting edits that her applied `changes` have replaced, which leaves nothing to decide. Another
+ * list may lack an entry of the waiting one, and other words may play down something urgent, so those must be the same.
+ */
+export function closeReplaced(unit, conflicts, { changes, saved }) {
+  for (const conflict of conflicts.filter((one) => one.status === 'open' && !one.changes.id)) {
+    const { changes: waiting, flags = [] } = conflict;
+    const isReplaced = (field) =>
+      field in changes &&
+      (sameValue(saved[field], waiting[field]) || (flags.length === 0 && !Array.isArray(waiting[field])));
+
+    if (Object.keys(waiting).every(isReplaced) && flags.every((flag) => saved.flags?.includes(flag)))
+      reviseReviewItem(unit, 'conflicts', conflict, { status: 'closed' });
+  }
 }
 
 /** Holds a new record, or takes an edit into one that is held. With `shown` it is also stored, marked as held. */

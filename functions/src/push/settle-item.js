@@ -6,7 +6,14 @@ import { commit } from '../records/commit.js';
 import { derivedDay, parentsAgree } from '../records/parents.js';
 import { setAsideFor } from '../records/review-items.js';
 import { hasRoomFor } from '../records/storable.js';
-import { conflictIdOf, heldCreationOf, holdCreation, holdsOperation, setEditAside } from './set-aside.js';
+import {
+  closeReplaced,
+  conflictIdOf,
+  heldCreationOf,
+  holdCreation,
+  holdsOperation,
+  setEditAside,
+} from './set-aside.js';
 
 const refused = (cause) => ({ status: 'refused', cause });
 
@@ -44,7 +51,7 @@ async function faultOf(unit, { user, item: { entity }, current }, changes) {
   return careRules[entity]?.refusal?.(unit, { before: current, after, user });
 }
 
-async function apply(unit, arrival, { changes, superseded }) {
+async function apply(unit, arrival, { verdict: { changes, superseded }, conflicts }) {
   const { user, item, current, clockErrorMs } = arrival;
   const { entity, opId, reason } = item;
   const { updatedAt } = item.record;
@@ -52,7 +59,8 @@ async function apply(unit, arrival, { changes, superseded }) {
 
   if (current?.history && !hasRoomFor(current, { ...changes, ...superseded })) return refused('full');
   if (fault) return refused(fault);
-  await commit(unit, {
+
+  const saved = await commit(unit, {
     entity,
     before: current,
     changes,
@@ -63,6 +71,8 @@ async function apply(unit, arrival, { changes, superseded }) {
     updatedAt,
     clockErrorMs,
   });
+
+  closeReplaced(unit, conflicts, { changes, saved });
 
   return { status: 'applied' };
 }
@@ -103,5 +113,5 @@ export async function settleItem(unit, { user, item: sent, clockErrorMs }) {
 
   if (verdict.status === 'refused') return verdict;
 
-  return verdict.status === 'applied' ? apply(unit, arrival, verdict) : setAside(unit, arrival, { verdict, conflicts });
+  return (verdict.status === 'applied' ? apply : setAside)(unit, arrival, { verdict, conflicts });
 }

@@ -1,10 +1,14 @@
+import { DAY } from '../../../domain/days.js';
 import { entities } from '../../../domain/entities.js';
 import { subjectOf } from '../../../domain/record-subject.js';
+import { isRoutineAcknowledgement } from '../../../domain/standing.js';
 import { randomId } from './stored.js';
+
+const ROUTINE_SHOWN_FOR = 35 * DAY;
 
 // Writes a Decision (domain/standing.js) for the phones of the person `userId`.
 export function tellWorker(unit, { userId, kind, entity, record, actor, reason, ...details }) {
-  unit.put('decisions', {
+  const decision = {
     id: randomId(),
     kind,
     userId,
@@ -16,7 +20,10 @@ export function tellWorker(unit, { userId, kind, entity, record, actor, reason, 
     updatedAt: unit.now,
     deleted: false,
     ...details,
-  });
+  };
+
+  if (isRoutineAcknowledgement(decision)) decision.mattersUntil = decision.createdAt + ROUTINE_SHOWN_FOR;
+  unit.put('decisions', decision);
 }
 
 function kindOfChange(before, record) {

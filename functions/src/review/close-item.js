@@ -25,11 +25,36 @@ function workIn({ entity, record, others = [], omission, changes, userId }) {
     : [];
 }
 
+/** Tells each person whose work a Review item is how it was decided, unless she has been told. */
+export async function tellResolution(unit, item) {
+  const { entity, recordId, changes, createdAt: raisedAt } = item;
+  const { decision, reason, userId, authorName, at } = item.resolution;
+
+  for (const work of workIn(item)) {
+    const id = `${item.id}_${at}_${work.record.id}`;
+
+    if (at < unit.now && (await unit.get('decisions', id))) continue;
+
+    tellWorker(unit, {
+      id,
+      kind: KINDS[decision],
+      userId: work.userId,
+      entity,
+      record: (decision === 'apply' && (await unit.get(entity, recordId))) || work.record,
+      flags: flagsOf(item),
+      ...(decision === 'keep' && { changes }),
+      actor: { id: userId, displayName: authorName },
+      reason,
+      raisedAt,
+      createdAt: at,
+    });
+  }
+}
+
 // Records a decision that has been carried out: on the item, in the audit trail and for the worker's phone. `item` is the
 // item as the supervisor saw it. Gives the closed item.
 export async function closeItem(unit, { collection, item, decision, actor, reason }) {
   const { entity, recordId, clientId, userId: subjectId, day: recordDay } = item;
-  const flags = flagsOf(item);
   const rejected = decision === 'keep' && item.changes;
   const resolution = {
     decision,
@@ -50,15 +75,10 @@ export async function closeItem(unit, { collection, item, decision, actor, reaso
     reason,
     rejected,
     subject: subjectOfItem(item),
-    after: { about: flags },
+    after: { about: flagsOf(item) },
   });
 
-  for (const work of workIn(item)) {
-    const record = (decision === 'apply' && (await unit.get(entity, recordId))) || work.record;
-    const told = { kind: KINDS[decision], entity, record, flags, ...(rejected && { changes: rejected }) };
-
-    tellWorker(unit, { ...told, userId: work.userId, raisedAt: item.createdAt, actor, reason });
-  }
+  await tellResolution(unit, { ...item, resolution });
 
   return reviseReviewItem(unit, collection, await unit.get(collection, item.id), { status: 'closed', resolution });
 }

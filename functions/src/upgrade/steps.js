@@ -1,6 +1,7 @@
 import { checkDrugs } from './check-drugs.js';
 import { incidentDaysStep } from './incident-days.js';
 import { lostClientsStep } from './lost-clients.js';
+import { pastDecisionsSteps } from './past-decisions.js';
 import { pastSetUpSteps } from './past-set-up.js';
 import { unpaidWorkStep } from './unpaid-work.js';
 import { addVisitSummaries } from './visit-summaries.js';
@@ -18,6 +19,8 @@ import { waitingChangesStep } from './waiting-changes.js';
 
 /** @type {UpgradeStep[]} In the order in which they run. */
 export const UPGRADE_STEPS = [
+  // First, since a later step may open a decided item again.
+  ...pastDecisionsSteps,
   checkDrugs,
   lostClientsStep,
   incidentDaysStep,

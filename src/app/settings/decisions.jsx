@@ -1,4 +1,5 @@
 import map from 'lodash/map.js';
+import orderBy from 'lodash/orderBy.js';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
@@ -6,28 +7,32 @@ import { Button } from '#src/components/button.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { RecordList } from '#src/components/record-list.jsx';
 import { DecisionCard } from '#src/components/standing/decision-card.jsx';
+import { useAccount } from '#src/hooks/use-account.js';
 import { useAction } from '#src/hooks/use-action.js';
+import { useRecords } from '#src/hooks/use-records.js';
 import { useOwnWork } from '#src/review/use-own-work.js';
 import { markDecisionsSeen } from '#src/store/standing.js';
 
 export function DecisionsScreen() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { decisions, unseen } = useOwnWork();
-  const markAll = useAction(() => dispatch(markDecisionsSeen(map(unseen, 'id'))));
+  const result = useRecords('decisions', { userId: useAccount().user.id });
+  const unseenIds = map(useOwnWork().unseen, 'id');
+  const markAll = useAction(() => dispatch(markDecisionsSeen(unseenIds)));
 
   return (
     <Screen
       footer={
-        unseen.length > 0 ? <Button icon="check-all" title={t('standing:markAll')} onPress={markAll.run} /> : null
+        unseenIds.length > 0 ? <Button icon="check-all" title={t('standing:markAll')} onPress={markAll.run} /> : null
       }
       scroll={false}
       title={t('standing:title')}
     >
       <RecordList
-        data={decisions}
+        data={orderBy(result.records, 'createdAt', 'desc')}
         empty={{ icon: 'account-check-outline', title: t('standing:none.title'), message: t('standing:none.message') }}
-        renderItem={({ item }) => <DecisionCard decision={item} unseen={unseen.includes(item)} />}
+        renderItem={({ item }) => <DecisionCard decision={item} unseen={unseenIds.includes(item.id)} />}
+        result={result}
       />
     </Screen>
   );
