@@ -4,6 +4,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import { testAddresses } from '#dev/stack/settings.js';
 
 import { nativeError } from '../system/bridge.js';
+import { fetchLocally } from '../system/internet.js';
 
 const randomText = () => randomBytes(32).toString('base64url');
 
@@ -14,7 +15,7 @@ async function browse(firstUrl, redirectUrl, { username, password }) {
 
   async function load(request) {
     const headers = { cookie: [...cookies.values()].join('; ') };
-    const response = await fetch(url, { ...request, headers, redirect: 'manual' });
+    const response = await fetchLocally(url, { ...request, headers });
 
     for (const cookie of response.headers.getSetCookie()) cookies.set(cookie.split('=')[0], cookie.split(';')[0]);
     await response.arrayBuffer();

@@ -21,6 +21,15 @@ function removeWhatHermesLacks(global) {
   for (const name of Object.getOwnPropertyNames(global)) if (!FROM_HERMES.includes(name)) delete global[name];
 }
 
+// Hermes has these three, and an empty V8 context does not.
+function addWhatHermesHas(global) {
+  global.atob = atob;
+  global.btoa = btoa;
+  global.TextEncoder = class {
+    encode = (text) => new global.Uint8Array(new TextEncoder().encode(text));
+  };
+}
+
 function followClock(global, clock) {
   global.Date.now = clock.now;
   global.Date = new Proxy(global.Date, {
@@ -33,6 +42,7 @@ export function createEngine({ bundleFile, clock, platform }) {
   const context = vm.createContext(vm.constants.DONT_CONTEXTIFY);
 
   removeWhatHermesLacks(context);
+  addWhatHermesHas(context);
   followClock(context, clock);
   // Node hears of unhandled rejections itself, and Vitest fails the run on one.
   context.HermesInternal = {

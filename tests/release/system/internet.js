@@ -15,6 +15,11 @@ export const ORIGINS = {
   tokens: 'https://securetoken.googleapis.com',
 };
 
+/** Each request gets a new connection. A kept one can close unnoticed while a slow computer is busy running the app. */
+export const fetchLocally = (url, request) =>
+  fetch(url, { ...request, headers: { ...request.headers, connection: 'close' }, redirect: 'manual' });
+
+const forward = (base, { pathname, search }, request) => fetchLocally(base + pathname + search, request);
 const refusal = (code, status) => Response.json({ error: { code, message: status, status } }, { status: code });
 
 /**
@@ -27,9 +32,6 @@ export function createInternet({ clock, events, problems }) {
   const requests = [];
   let connected = true;
   let outage = null;
-
-  const forward = (base, { pathname, search }, request) =>
-    fetch(base + pathname + search, { ...request, redirect: 'error' });
 
   async function auth(url, request) {
     if (url.searchParams.get('key') !== apiKey) return refusal(400, 'INVALID_ARGUMENT');
