@@ -4,7 +4,7 @@ import { MINUTE } from './days.js';
 export const CLOCK_TOLERANCE = 5 * MINUTE;
 
 // These describe the moment at which a record arrived, so they stay when its other flags are worked out again.
-export const ARRIVAL_FLAGS = ['futureTime', 'archivedClient', 'notAssigned'];
+export const ARRIVAL_FLAGS = ['futureTime', 'archivedClient', 'notAssigned', 'unlistedService'];
 
 // When the care happened. A hold is missing because it may be planned ahead.
 const EVENT_FIELD = {
@@ -15,11 +15,16 @@ const EVENT_FIELD = {
   goalTrials: 'at',
 };
 
-export function arrivalFlags(entity, record, { client, assigned, now }) {
+const offersService = (client, program, { programId, serviceCode }) =>
+  client.programIds.includes(programId) && (!serviceCode || Boolean(program?.serviceCodes.includes(serviceCode)));
+
+// `program` is the one that a visit or a time request names.
+export function arrivalFlags(entity, record, { client, program, assigned, now }) {
   const raised = {
     futureTime: Math.max(record.createdAt, record[EVENT_FIELD[entity]] ?? 0) > now + CLOCK_TOLERANCE,
     archivedClient: client.archived || client.deleted,
     notAssigned: !assigned,
+    unlistedService: Boolean(record.programId) && !offersService(client, program, record),
   };
 
   return ARRIVAL_FLAGS.filter((flag) => raised[flag]);

@@ -40,6 +40,7 @@ const ROUTINE = [
   'overUnits',
   'colleaguesVisit',
   'outsideWaiver',
+  'unlistedService',
   'mockedPosition',
   'selfCorrected',
   'wrongClock',

@@ -2,6 +2,7 @@ import sortBy from 'lodash/sortBy.js';
 
 import { dayOf } from './days.js';
 import { visitIdOf, waitingRequests } from './requested-time.js';
+import { changesOnApplying } from './time-outcome.js';
 import { isOpen, lacksEnd, LONG_VISIT, needsTimes, visitSpan } from './visit-span.js';
 
 // The flags that put a visit's length in doubt until a supervisor has seen them.
@@ -22,33 +23,49 @@ function whyUnpaid(visit) {
   return end < start ? 'wrongClock' : 'tooLongToCount';
 }
 
-// A change that lost is shown as its author saw it, without a correction that would hide its times.
-const asSent = (record, changes) => ({
-  ...record,
-  ...(changes?.outAt != null && { correctedInAt: null, correctedOutAt: null }),
-  ...changes,
-});
+// The record as applying a waiting change would leave it, so that a report names the same times as Review.
+function ifApplied({ entity, record, changes }, visit, timezone) {
+  const applied = entity === 'visits' && visit && changesOnApplying(visit, changes, { timezone });
+
+  return applied ? { ...record, ...visit, ...applied } : { ...record, ...changes };
+}
+
+// A request for an earlier start keeps whatever end its visit has.
+const withEnd = (request, visit) => ({ ...request, outAt: request.outAt ?? (visit && visitSpan(visit).end) });
 
 /*
  * All that may yet change a period's hours, oldest first: [{ cause, visitId, visit, proposed, reason }]. The cause is
  * 'open' or a Review flag. `visit` is the one that counts now, if there is one, and `proposed` what waits to replace it.
- * `conflicts` and `alerts` are the open ones.
+ * `conflicts`, `alerts` on visits and `requestAlerts` are the open ones.
  */
-export function unresolvedTime({ visits, requests, conflicts, alerts }, period, timezone) {
+export function unresolvedTime({ visits, requests, conflicts, alerts, requestAlerts }, period, timezone) {
   const kept = visits.filter(({ deleted }) => !deleted);
   const byId = new Map(kept.map((visit) => [visit.id, visit]));
   const item = (cause, visitId, proposal) => ({ cause, visitId, visit: byId.get(visitId), ...proposal });
+  const inReview = new Set(requestAlerts.map(({ recordId }) => recordId));
   const items = [
     ...kept.filter(isOpen).map(({ id }) => item('open', id)),
     ...kept.filter(needsTimes).map((visit) => item(whyUnpaid(visit), visit.id)),
     ...waitingRequests(requests).map((request) =>
-      item('timeRequest', visitIdOf(request), { proposed: request, reason: request.reason }),
+      item('timeRequest', visitIdOf(request), {
+        proposed: withEnd(request, byId.get(request.visitId)),
+        reason: request.reason,
+      }),
     ),
+    ...requests
+      .filter(({ id, flags }) => inReview.has(id) && flags?.includes('withdrawnLate'))
+      .map((request) => item('withdrawnLate', visitIdOf(request))),
     ...conflicts
       .filter(({ entity }) => entity === 'visits' || entity === 'timeRequests')
-      .map(({ kind, record, changes, reason }) =>
-        item(kind, visitIdOf(record), { proposed: asSent(record, changes), reason: reason ?? record.reason }),
-      ),
+      .map((conflict) => {
+        const { kind, record, reason } = conflict;
+        const stored = visits.find(({ id }) => id === record.id);
+
+        return item(kind, visitIdOf(record), {
+          proposed: ifApplied(conflict, stored, timezone),
+          reason: reason ?? record.reason,
+        });
+      }),
     ...alerts
       .filter(({ recordId }) => byId.has(recordId) && !needsTimes(byId.get(recordId)))
       .flatMap(({ recordId, flags }) =>

@@ -5,6 +5,7 @@ import { overlapsOf, requestedVisit } from '#domain/requested-time.js';
 import { decisionsFor } from '#domain/review.js';
 import { visitUnits } from '#domain/waiver-units.js';
 import { timesheet } from '#functions/reports/visits/timesheet.js';
+import { csvRows } from '#tests/support/reports.js';
 
 import { reportContext } from './rig/hours.js';
 import { workingDay } from './rig/working-day.js';
@@ -16,6 +17,12 @@ beforeEach(async () => {
 });
 
 const paid = (minutes) => ({ timesheet: minutes, phone: minutes });
+
+async function unresolvedNotes() {
+  const { bytes } = await timesheet(reportContext(day.world, { from: day.day, to: day.day }));
+
+  return csvRows(bytes).flatMap(({ Row, Note }) => (Row === 'Unresolved' ? Note : []));
+}
 
 async function whileOffline(phone, work) {
   phone.set({ airplane: true });
@@ -63,6 +70,38 @@ test('a correction that crosses a clock-out is paid when it is applied', async (
 
   expect(await day.decide('conflict', 'apply')).toBe(120);
   expect(await day.minutesPaid()).toEqual(paid(120));
+});
+
+describe('the timesheet names what a decision would pay', () => {
+  test('for a clock-out that crossed a moved start', async () => {
+    const visit = await day.clockIn('09:00');
+
+    await whileOffline(day.maria, async () => {
+      await day.correct(visit, '08:30', '11:00');
+      await day.end(visit, '12:30');
+    });
+
+    expect(await unresolvedNotes()).toEqual([expect.stringMatching(/decision: .*8:30 AM.* to .*12:30 PM/)]);
+  });
+
+  test('for a removal that crossed a clock-out', async () => {
+    const visit = await day.clockIn('09:00');
+
+    await whileOffline(day.dana, async () => {
+      await day.supervise('visits', visit, { deleted: true });
+      await day.end(visit, '12:30');
+    });
+
+    expect(await unresolvedNotes()).toEqual([expect.stringContaining('decision: removing the visit')]);
+  });
+
+  test('for an earlier start of a visit that has since ended', async () => {
+    const visit = await day.clockIn('08:40');
+
+    await day.request('08:00', null, { visitId: visit.id });
+    await day.end(visit, '12:00');
+    expect(await unresolvedNotes()).toEqual([expect.stringMatching(/decision: .*8:00 AM.* to .*12:00 PM/)]);
+  });
 });
 
 describe('requests', () => {
@@ -150,12 +189,40 @@ describe('requests', () => {
     expect(summary).toMatchObject({ workedMs: 0, unresolved: 0 });
   });
 
-  test('a withdrawal that crosses the approval is put before a supervisor', async () => {
-    const first = await day.request('08:00', '12:00');
+  test.for([
+    ['a missed visit', false],
+    ['a missed visit', true],
+    ['a clocked visit', false],
+    ['a clocked visit', true],
+  ])(
+    'a withdrawal for %s that crosses the approval is unresolved until seen (changed first: %s)',
+    async ([kind, changed]) => {
+      const visit = kind === 'a clocked visit' && (await day.work('09:00', '10:00'));
+      const first = await day.request('08:00', '12:00', visit && { visitId: visit.id });
+      const same = visit ? { visitId: visit.id } : { firstRequestId: first.id };
 
+      await whileOffline(day.maria, async () => {
+        if (changed) await day.request('08:00', '11:00', same);
+        await day.request('08:00', '11:00', { ...same, withdrawn: true });
+        await day.decide('timeRequest', 'approve');
+      });
+
+      expect(await day.openFlags()).toEqual(['withdrawnLate']);
+      expect(await unresolvedNotes()).toEqual([expect.stringMatching(/^Withdrawn after approval\. Counted/)]);
+      await day.decide('withdrawnLate', 'acknowledge');
+      expect(await unresolvedNotes()).toEqual([]);
+    },
+  );
+
+  test('withdrawing a second request leaves the approved first one unquestioned', async () => {
+    const same = { visitId: (await day.work('09:00', '10:00')).id };
+
+    await day.request('08:00', '12:00', same);
     await day.decide('timeRequest', 'approve');
-    await day.request('08:00', '12:00', { firstRequestId: first.id, withdrawn: true });
-    expect(await day.openFlags()).toEqual(['withdrawnLate']);
+    await day.request('08:00', '13:00', same);
+    await day.request('08:00', '13:00', { ...same, withdrawn: true });
+    expect(await day.openFlags()).toEqual([]);
+    expect(await day.minutesPaid()).toEqual(paid(240));
   });
 
   test('a request knows the time that it shares with visits and with other requests', async () => {
@@ -198,6 +265,31 @@ describe('what no screen would send', () => {
       expect(await day.maria.read('visits', { userId: day.maria.userId })).toMatchObject([{ sync: 'refused' }]);
     },
   );
+
+  test.for([{ programId: 'south' }, { programId: 'none' }, { serviceCode: 'S9999' }])(
+    'a new visit with %j is flagged',
+    async (service) => {
+      await day.end(
+        await day.create('visits', { ...service, inAt: day.at('09:00'), createdAt: day.at('09:00') }),
+        '10:00',
+      );
+      expect(await day.openFlags()).toEqual(['unlistedService']);
+    },
+  );
+
+  test('a request under another program is flagged once, before its approval', async () => {
+    await day.request('08:00', '12:00', { programId: 'south' });
+    expect(await day.openFlags()).toEqual(['timeRequest', 'unlistedService']);
+    await day.decide('timeRequest', 'approve');
+    expect(await day.openFlags()).toEqual([]);
+  });
+
+  test('a flagged request leaves Review when it is withdrawn', async () => {
+    const first = await day.request('08:00', '12:00', { programId: 'south' });
+
+    await day.request('08:00', '12:00', { programId: 'south', firstRequestId: first.id, withdrawn: true });
+    expect(await day.openFlags()).toEqual([]);
+  });
 
   test.for([
     ['made 20 days later', -20, false, ['latePunch']],

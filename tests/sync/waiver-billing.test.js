@@ -34,6 +34,7 @@ describe('a sent note', () => {
     const change = { userId: day.dana.userId, reason: REASON, before: { units: 40 }, after: { units: 4 } };
 
     expect(await day.openFlags()).toEqual(['overUnits']);
+    expect(await verification()).toMatchObject([{ Flags: 'Too many units' }]);
     expect(await day.supervise('waiverNotes', note, { units: 4 })).toMatchObject({ history: [change] });
     expect((await day.world.all('audit')).filter(({ entity }) => entity === 'waiverNotes')).toMatchObject([change]);
     expect(await unitsBilled()).toEqual({ report: 4, phone: 4 });

@@ -14,6 +14,16 @@ async function othersForVisit(unit, request) {
   return ofDay.filter((other) => other.id !== request.id && visitIdOf(other) === visitIdOf(request));
 }
 
+// Whether a withdrawal crossed an approval: of the request that it withdraws, or of one that she had changed into that.
+// Once she knows that a missed visit is approved, her requests name it in `visitId`.
+function crossedApproval({ visitId }, others) {
+  const withdrawn = maxBy(others, 'createdAt');
+
+  return others.some(
+    (other) => other.decision?.approved && (other === withdrawn || !visitId || other.decision.at > withdrawn.createdAt),
+  );
+}
+
 export const timeRequestRules = {
   gather: othersForVisit,
 
@@ -24,7 +34,7 @@ export const timeRequestRules = {
 
     if (state === 'waiting') return ['timeRequest'];
 
-    return state === 'withdrawn' && maxBy(others, 'createdAt')?.decision?.approved ? ['withdrawnLate'] : [];
+    return state === 'withdrawn' && crossedApproval(request, others) ? ['withdrawnLate'] : [];
   },
 
   // A worker changes or withdraws a request by sending another, and the first must not be approved after that.

@@ -22,7 +22,7 @@ async function grant(unit, request, { actor, reason }) {
   // A visit that goes on keeps its revision, so that a clock-out from a phone that has not heard of this still fits.
   const opId = isOpen({ ...before, ...changes }) ? before.rev : undefined;
 
-  await commit(unit, { entity: 'visits', before, changes, actor, reason, opId });
+  await commit(unit, { entity: 'visits', before, changes, actor, reason, opId, seenFlags: request.flags });
 }
 
 // Approval corrects the visit, or makes one that was never clocked. A request is decided once, and is given back decided.

@@ -45,9 +45,12 @@ async function admit(unit, { entity, changes, actor, opId, reason }) {
   const record = { ...changes, rev: opId, firstReceivedAt: unit.now };
 
   if (entities[entity].owner === 'author') {
-    const client = await unit.get('clients', record.clientId);
+    const [client, program] = await Promise.all([
+      unit.get('clients', record.clientId),
+      record.programId && unit.get('programs', record.programId),
+    ]);
     const assigned = isSupervisor(actor) || actor.clientIds.includes(record.clientId);
-    const flags = arrivalFlags(entity, record, { client, assigned, now: unit.now });
+    const flags = arrivalFlags(entity, record, { client, program, assigned, now: unit.now });
 
     if (flags.length > 0) record.flags = flags;
     if (actor.id === record.userId) return { record };

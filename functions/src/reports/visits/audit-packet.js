@@ -15,7 +15,7 @@ import { visitPages, waiverWords } from './visit-pages.js';
 
 const WIDTH = PAGE_WIDTH.portrait;
 
-const indexRow = ({ visit, day, worker, serviceCode, ms, units, status, notes, unresolved }, index) => [
+const indexRow = ({ visit, day, worker, serviceCode, ms, units, status, notes, flags, unresolved }, index) => [
   index + 1,
   dayWords(day),
   worker.displayName,
@@ -26,7 +26,7 @@ const indexRow = ({ visit, day, worker, serviceCode, ms, units, status, notes, u
     [
       unresolved.length > 0 && 'Unresolved',
       (shownStatus(visit) !== 'closed' || visit.deleted || visit.awaited) && status,
-      flagTitles([visit, ...notes].flatMap(({ flags }) => flags ?? [])),
+      flagTitles(flags),
       notes.every(({ voided }) => voided) && 'No waiver note',
     ],
     '; ',

@@ -12,6 +12,7 @@ export const timeQueries = (period, fields) => ({
   requests: { entity: 'timeRequests', days: visitDaysFor(period) },
   conflicts: { entity: 'conflicts', match: { status: 'open' } },
   alerts: { entity: 'alerts', match: { status: 'open', entity: 'visits' }, fields: ['recordId', 'flags'] },
+  requestAlerts: { entity: 'alerts', match: { status: 'open', entity: 'timeRequests' }, fields: ['recordId'] },
 });
 
 export const unresolvedIn = (found, period, timezone) =>
@@ -25,7 +26,13 @@ export function spanWords(visit, spell) {
 
 export const causeTitle = (cause) => (cause === 'open' ? 'Still clocked in' : flagTitles([cause]));
 
+function askedFor(proposed, clock) {
+  if (proposed.deleted) return 'removing the visit';
+
+  return proposed.withdrawn ? 'withdrawing the request' : spanWords(proposed, clock.short);
+}
+
 export const proposalWords = ({ proposed, reason }, clock) =>
-  joined([proposed && `Waiting for a decision: ${spanWords(proposed, clock.short)}`, labelled('Reason', reason)], '. ');
+  joined([proposed && `Waiting for a decision: ${askedFor(proposed, clock)}`, labelled('Reason', reason)], '. ');
 
 export const unresolvedWords = (item, clock) => joined([causeTitle(item.cause), proposalWords(item, clock)], '. ');

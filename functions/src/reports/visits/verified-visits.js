@@ -4,6 +4,7 @@ import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import unionBy from 'lodash/unionBy.js';
 import uniq from 'lodash/uniq.js';
+import without from 'lodash/without.js';
 
 import { dayOf } from '../../../../domain/days.js';
 import { WAIVER_FIELDS, waiverOn } from '../../../../domain/past-set-up.js';
@@ -75,6 +76,8 @@ export function verifiedVisits(found, period, timezone) {
         joined(uniq(notes.filter(({ voided }) => !voided).map(({ serviceCode }) => serviceCode)), '; '),
       unitsAllowed: ms > 0 ? visitUnits(visit, program) : 0,
       units: visit.deleted ? 0 : unitsIn(notes),
+      // The status already says that a visit was removed.
+      flags: without(uniq([visit, ...notes].flatMap(({ flags }) => flags ?? [])), 'visitRemoved'),
       unresolved: unresolvedOf[visit.id] ?? [],
     };
   }

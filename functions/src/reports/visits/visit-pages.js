@@ -77,7 +77,7 @@ function verificationLines(row, clock) {
     ['Flags', flagTitles(visit.flags), WARNING],
     ...row.unresolved.map((item) => ['Unresolved', unresolvedWords(item, clock), WARNING]),
     ['Units', `${row.units} in notes, of ${row.unitsAllowed} allowed (${rounding})`],
-    ['Waiver note', notes.every(({ voided }) => voided) && 'None', WARNING],
+    ['Waiver note', notes.every(({ voided }) => voided) && (notes.length > 0 ? 'None that counts' : 'None'), WARNING],
   ];
 }
 

@@ -6,7 +6,7 @@ import { clockOf, flagTitles, joined } from '../words.js';
 import { unresolvedWords } from './unresolved.js';
 import { verificationQueries, verifiedVisits, visitSummary } from './verified-visits.js';
 
-const NOTE_FIELDS = ['visitId', 'serviceCode', 'units', 'createdAt', 'deleted', 'voided'];
+const NOTE_FIELDS = ['visitId', 'serviceCode', 'units', 'createdAt', 'deleted', 'voided', 'flags'];
 
 const round = (number, places = 0) => Math.round(number * 10 ** places) / 10 ** places;
 
@@ -43,7 +43,7 @@ const columnsFor = (clock) => ({
   'Units allowed': ({ unitsAllowed }) => unitsAllowed,
   'Units in notes': ({ units }) => units,
   Status: ({ status }) => status,
-  Flags: ({ visit }) => flagTitles(visit.flags),
+  Flags: ({ flags }) => flagTitles(flags),
   Unresolved: ({ unresolved }) =>
     joined(
       unresolved.map((item) => unresolvedWords(item, clock)),
