@@ -16,6 +16,7 @@ import { waiverNoteRules } from './waiver-notes.js';
  * refusal(unit, { before, after, user })      why a pushed change may not be made, where that takes more than its author
  * stamp(record, gathered, request)   fields that the server keeps on the record
  * flags(record, gathered, unit)      the care rules that it breaks, which put it before a supervisor
+ * isRetracted(record)                its author took it back, so the flags of its arrival no longer matter
  * after(unit, record, { before, gathered, annotate })   effects on other records; `gathered` was read before the write
  * onWrite(unit, record, earlier)     keeps a copy of the record in step, also when a write is no new revision
  * isRoutine(before, after)           an author's edit that needs no audit entry

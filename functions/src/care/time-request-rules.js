@@ -27,6 +27,8 @@ function crossedApproval({ visitId }, others) {
 export const timeRequestRules = {
   gather: othersForVisit,
 
+  isRetracted: (request) => ['replaced', 'withdrawn'].includes(requestState(request)),
+
   // A waiting request stays in Review until it is decided. A withdrawal that crossed an approval takes no hours back by
   // itself, so a supervisor is told of it.
   flags(request, others) {

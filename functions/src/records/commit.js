@@ -15,9 +15,12 @@ const gather = (unit, entity, record) => careRules[entity]?.gather?.(unit, recor
 function flagsOf(unit, entity, record, gathered) {
   if (record.deleted) return [];
 
-  const lasting = (record.flags ?? []).filter((flag) => ARRIVAL_FLAGS.includes(flag));
+  const rules = careRules[entity];
+  const lasting = rules?.isRetracted?.(record)
+    ? []
+    : (record.flags ?? []).filter((flag) => ARRIVAL_FLAGS.includes(flag));
 
-  return [...lasting, ...(careRules[entity]?.flags?.(record, gathered, unit) ?? [])];
+  return [...lasting, ...(rules?.flags?.(record, gathered, unit) ?? [])];
 }
 
 async function putFlagged(unit, entity, record, flags, earlierFlags) {
