@@ -14,11 +14,12 @@ import { visitSpan } from './visit-span.js';
  * @property {number} [at] When the care happened or was due. Set-up records have none.
  * @property {number} [until] When a visit, or the time that a request asks for, ended.
  * @property {string} [authorName] Who gave the care.
+ * @property {true} [removed]
  */
 
 const LOCATING_FIELDS = [
   ...['id', 'day', 'clientId', 'clientName', 'userId', 'programId'],
-  ...['visitId', 'orderId', 'slotId', 'slotId', 'goalId', 'medAdminId', 'waiverNoteId'],
+  ...['visitId', 'orderId', 'slotId', 'goalId', 'medAdminId', 'waiverNoteId'],
 ];
 
 const NAMING_FIELDS = ['drugName', 'type', 'title', 'label', 'name', 'displayName'];
@@ -40,7 +41,15 @@ function careOf(entity, record) {
 
 /** @returns {Subject} */
 export const subjectOf = (entity, record) =>
-  omitBy({ ...pick(record, LOCATING_FIELDS), what: whatOf(record), ...(record.day && careOf(entity, record)) }, isNil);
+  omitBy(
+    {
+      ...pick(record, LOCATING_FIELDS),
+      what: whatOf(record),
+      removed: record.deleted || null,
+      ...(record.day && careOf(entity, record)),
+    },
+    isNil,
+  );
 
 /** The Subject of a Review item. A missed dose has no record of its own, so it is its order at the time of the slot. */
 export function subjectOfItem({ entity, record, slot }) {

@@ -7,15 +7,17 @@ import { useRecords } from './use-records.js';
 export const byId = weakMapMemoize((records) => new Map(records.map((record) => [record.id, record])));
 
 // One live record. A dated one also needs its day, and its clientId where its buckets are split by client. It also finds a
-// record that the server refused, so that its author can read and correct it, and one that has left that day.
+// record that the server refused, so that its author can read and correct it, and one that has left that day. Unless
+// `withRemoved` is set, a removed record is given as `removed` and not as `record`.
 export function useRecord(entity, { id, day, clientId, withRemoved } = {}) {
   const place = entities[entity].period ? { clientId, from: day, to: day } : { clientId };
   const { records, ...state } = useRecords(
     entity,
-    id ? { ...place, withRemoved, withRefused: true, withMoved: true } : null,
+    id ? { ...place, withRemoved: true, withRefused: true, withMoved: true } : null,
   );
+  const found = byId(records).get(id);
 
-  return { id, record: byId(records).get(id), ...state };
+  return { id, entity, [found?.deleted && !withRemoved ? 'removed' : 'record']: found, ...state };
 }
 
 // A set-up entity's records as a Map by id, for looking names up.

@@ -66,6 +66,7 @@ export const routes = {
 
   settings: 'Settings',
   unsentWork: 'UnsentWork',
+  removedRecord: 'RemovedRecord',
   decisions: 'Decisions',
   drafts: 'Drafts',
 };

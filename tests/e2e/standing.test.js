@@ -120,13 +120,27 @@ test('a declined request brings the unpaid visit back to Home, and a reviewed in
   await phone.sees('Reason: A duplicate');
   await phone.check('standing-decisions-unseen');
   await phone.tap(/^Open: Time request/);
-  await phone.sees('This record is not on this phone');
+  await phone.sees('This record was removed');
   await phone.sees('Reason: A duplicate');
   await phone.check('standing-visit-removed');
   await phone.tap('Back');
   await phone.tap('Mark all as seen');
   await phone.tap('Back');
   await phone.seesNo('Decisions on your work');
+
+  const office = await phoneOf(agency.supervisor);
+
+  await office.tap('Agency', 'tab');
+  await office.tap('Audit trail');
+  await office.tap(/^Open: Visit/);
+  await office.sees('This record was removed');
+  await office.check('removed-visit');
+  await office.tap('Restore');
+  await office.fill('Reason', 'Removed the wrong one');
+  await office.tap('Confirm');
+  await office.sees('This record is restored');
+  await phone.sees(`${name} restored your record`);
+  expect(await agency.get('visits', visitId)).toMatchObject({ deleted: false });
 });
 
 test('work that the server refuses stays readable until its author discards it', async () => {

@@ -50,6 +50,7 @@ export function screenParams({ agency, today, caregivers: [caregiver], cases, re
     [routes.programEditor]: { id: client.programIds[0] },
     [routes.reviewItem]: { ids: [records('alerts').findLast(({ status }) => status === 'open').id] },
     [routes.reviewRoutine]: { topic: 'all' },
+    [routes.removedRecord]: { entity: 'notes', ...latest('notes') },
     [routes.teamMember]: { id: caregiver.id },
     [routes.report]: { report: 'timesheet' },
   };

@@ -9,6 +9,7 @@ import { parseList } from '#domain/typed-lists.js';
 import { Notice } from '#src/components/notice.jsx';
 import { ArchiveButton } from '#src/components/records/archive-button.jsx';
 import { WithOriginal } from '#src/components/records/with-original.jsx';
+import { RecordStanding } from '#src/components/standing/record-standing.jsx';
 import { ChoiceField } from '#src/forms/choice-field.jsx';
 import { FormScreen } from '#src/forms/form-screen.jsx';
 import { TextField } from '#src/forms/text-field.jsx';
@@ -56,6 +57,7 @@ function ProgramForm({ original, title }) {
 
   return (
     <FormScreen form={form} title={title}>
+      <RecordStanding setUp record={original} />
       <TextField autoCapitalize="words" control={control} label={t('fields:name.name')} name="name" />
       <TextField
         autoCapitalize="characters"

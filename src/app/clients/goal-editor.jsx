@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { name } from '#domain/schemas/fields.js';
 import { parseNumber } from '#domain/typed-numbers.js';
 import { WithOriginal } from '#src/components/records/with-original.jsx';
+import { RecordStanding } from '#src/components/standing/record-standing.jsx';
 import { FormScreen } from '#src/forms/form-screen.jsx';
 import { NumberField } from '#src/forms/number-field.jsx';
 import { TextField } from '#src/forms/text-field.jsx';
@@ -46,6 +47,7 @@ function GoalForm({ clientId, original, title }) {
 
   return (
     <FormScreen form={form} subtitle={useClientName(clientId)} title={title}>
+      <RecordStanding setUp record={original} />
       <TextField {...field('title')} multiline hint={t('goals:form.titleHint')} />
       <NumberField {...field('targetRate')} whole hint={t('goals:form.targetHint')} parse={parsePercent} unit="%" />
       {original ? <ToggleField {...field('archived')} hint={t('goals:form.archiveWarning')} /> : null}

@@ -8,6 +8,7 @@ import { DEFAULT_RADIUS_M, locationSchema } from '#domain/schemas/roster.js';
 import { PositionButton } from '#src/components/clients/position-button.jsx';
 import { ArchiveButton } from '#src/components/records/archive-button.jsx';
 import { WithOriginal } from '#src/components/records/with-original.jsx';
+import { RecordStanding } from '#src/components/standing/record-standing.jsx';
 import { FormScreen } from '#src/forms/form-screen.jsx';
 import { NumberField } from '#src/forms/number-field.jsx';
 import { optional } from '#src/forms/schema.js';
@@ -64,6 +65,7 @@ function LocationForm({ clientId, original, title }) {
 
   return (
     <FormScreen form={form} subtitle={useClientName(clientId)} title={title}>
+      <RecordStanding setUp record={original} />
       <TextField control={control} label={t('fields:name.label')} name="label" />
       <TextField optional autoCapitalize="words" control={control} label={t('fields:name.address')} name="address" />
       <TextField

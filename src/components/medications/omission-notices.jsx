@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { doseRights } from '#domain/dose-rights.js';
 import { Byline } from '#src/components/byline.jsx';
 import { Notice } from '#src/components/notice.jsx';
+import { RecordStanding } from '#src/components/standing/record-standing.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useNow } from '#src/hooks/use-now.js';
 
@@ -32,6 +33,7 @@ export function OmissionNotices({ omissions = [] }) {
         tone={voided ? 'neutral' : 'warning'}
       >
         <Byline record={omission} />
+        <RecordStanding record={omission} />
         {!voided && doseRights(user, omission, now).mayChange ? (
           <VoidButton
             compact

@@ -5,10 +5,17 @@ import { Screen } from '#src/components/layout/screen.jsx';
 import { Loading } from '#src/components/loading.jsx';
 import { NotDownloaded } from '#src/components/not-downloaded.jsx';
 import { RecordStanding } from '#src/components/standing/record-standing.jsx';
+import { useAccount } from '#src/hooks/use-account.js';
 
-// The screen for a result of useRecord that has no record. The author of a removed record sees who removed it, and why.
-export function MissingRecord({ title, result: { id, loading, complete, downloading } }) {
+import { RemovedRecord } from './removed-record.jsx';
+
+// The screen for a result of useRecord that has no record. A removed record stays readable to its author and to supervisors.
+export function MissingRecord({ title, result: { id, entity, removed, loading, complete, downloading } }) {
   const { t } = useTranslation();
+  const { user, isSupervisor } = useAccount();
+
+  if (removed && (isSupervisor || removed.userId === user.id))
+    return <RemovedRecord entity={entity} record={removed} />;
 
   function body() {
     if (loading) return <Loading />;

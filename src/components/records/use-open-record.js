@@ -19,7 +19,8 @@ const SCREENS = {
 
 const PROFILE_TABS = { notes: routes.clientNotes, goalTrials: routes.clientGoals };
 
-function placeOf(entity, { id, day, clientId, userId, visitId, medAdminId, waiverNoteId, orderId, slotId }) {
+function placeOf(entity, { id, day, clientId, userId, visitId, medAdminId, waiverNoteId, orderId, slotId, removed }) {
+  if (removed) return [routes.removedRecord, { entity, id, day, clientId }];
   // An order with a slot is a missed dose.
   if (entity === 'medOrders' && slotId) return [routes.administration, { clientId, orderId: id, slotId, day }];
   if (entity === 'omissions' && slotId) return [routes.administration, { clientId, orderId, slotId, day }];

@@ -13,12 +13,12 @@ import { joined, useSubjectWords } from '#src/review/use-subject-words.js';
 export function AuditCard({ entry }) {
   const { t } = useTranslation();
   const open = useOpenRecord();
-  const { action, entity, clientId, subject, subjectId, rejected, after } = entry;
+  const { action, entity, clientId, subject, subjectId, rejected } = entry;
   const worker = useRecordsById('users').get(subjectId)?.displayName;
   const { title, what, when } = useSubjectWords()(entity, subject ?? { clientId });
   const about = joined(uniq([subject?.authorName ?? worker, what, when]));
-  // Neither a removed record nor a new one that was turned down has a screen.
-  const opens = subject && !after?.deleted && !rejected?.id;
+  // A new record that was turned down has no screen, and the entry lists all that it said.
+  const opens = subject && !rejected?.id;
 
   return (
     <ChangeCard

@@ -15,12 +15,12 @@ export function DecisionCard({ decision, unseen }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const open = useOpenRecord();
-  const { id, kind, entity, subject, changes } = decision;
+  const { id, entity, subject, changes } = decision;
   const { title, what, when } = useSubjectWords()(entity, subject);
   const about = joined([title, what, when]);
   const markSeen = useAction(() => dispatch(markDecisionsSeen([id])));
   // A new record that was turned down never reached its list.
-  const opens = useMayOpen()(entity, subject) && kind !== 'removed' && !changes?.id;
+  const opens = useMayOpen()(entity, subject) && !changes?.id;
 
   return (
     <DecisionNotice about={about} decision={decision}>

@@ -1,4 +1,5 @@
 import { AuditTrailScreen } from '#src/app/agency/audit-trail.jsx';
+import { RemovedRecordScreen } from '#src/app/agency/removed-record.jsx';
 import { ReviewScreen } from '#src/app/agency/review.jsx';
 import { ReviewItemScreen } from '#src/app/agency/review-item.jsx';
 import { ReviewRoutineScreen } from '#src/app/agency/review-routine.jsx';
@@ -12,6 +13,7 @@ export const reviewScreens = [
   { name: routes.reviewItem, component: ReviewItemScreen, supervisorOnly: true },
   { name: routes.reviewRoutine, component: ReviewRoutineScreen, supervisorOnly: true },
   { name: routes.auditTrail, component: AuditTrailScreen, supervisorOnly: true },
+  { name: routes.removedRecord, component: RemovedRecordScreen },
   { name: routes.unsentWork, component: UnsentWorkScreen },
   { name: routes.decisions, component: DecisionsScreen },
 ];
