@@ -22,6 +22,8 @@ export function changesOnDecision(item, decision, current, { now, timezone, reas
 
   return {
     ...withListsMerged(entity, current, changes, seenBy(item, current)),
+    // An injury on a removed incident would be in no list or report.
+    ...(changes.injury && current.deleted && { deleted: false }),
     ...(changes.versions && { versions: withLostVersions(current, changes.versions, { now, timezone }) }),
   };
 }

@@ -103,6 +103,23 @@ test.for([
   expect(await reviewFlags()).toEqual([[...Object.keys(reported), 'conflict']]);
 });
 
+test.for([
+  ['apply', { injury: true, deleted: false }],
+  ['keep', { injury: false, deleted: true }],
+])('deciding "%s" on an injury that crossed its incident’s removal leaves %o', async ([decision, expected]) => {
+  const { world, maria, dana, sent, offline, inReview, decide } = await offlineWork();
+  const incident = await sent(maria, 'incidents');
+
+  await offline(maria, async () => {
+    await maria.edit('incidents', incident, { injury: true });
+    await dana.edit('incidents', incident, { deleted: true }, BY_SUPERVISOR);
+  });
+  await decide((await inReview())[0], decision);
+
+  expect(await world.get('incidents', incident.id)).toMatchObject(expected);
+  expect(await inReview()).toEqual([]);
+});
+
 test("a deactivated supervisor's stop and hold are urgent while they wait", async () => {
   const { world, dana, record, offline, reviewFlags } = await offlineWork();
   const order = await world.get('medOrders', 'eleanor-order');

@@ -9,6 +9,8 @@ import { FilterChips } from '#src/components/filter-chips.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { RecordList } from '#src/components/record-list.jsx';
 import { ReviewCard } from '#src/components/review/review-card.jsx';
+import { useFormat } from '#src/hooks/use-format.js';
+import { useSyncStatus } from '#src/hooks/use-sync-status.js';
 import { routes } from '#src/navigation/routes.js';
 import { useItemWords } from '#src/review/use-item-words.js';
 import { useReviewEvents } from '#src/review/use-review-events.js';
@@ -19,11 +21,21 @@ export function ReviewScreen({ navigation }) {
   const dispatch = useDispatch();
   const events = useReviewEvents();
   const wordsOf = useItemWords();
+  const format = useFormat();
+  const { online, error, lastSyncAt } = useSyncStatus();
   const [topic, setTopic] = useState('all');
   const count = events.records.length;
   const shown = eventsOnTopic(events.records, topic);
   const routineCount = shown.filter(isRoutineEvent).length;
   const options = REVIEW_TOPICS.map((value) => ({ value, label: t(`review:topic.${value}`) }));
+  const none = {
+    icon: 'check-all',
+    title: t('review:empty.title'),
+    message:
+      lastSyncAt && (!online || error)
+        ? t('review:empty.asOf', { time: format.dateTime(lastSyncAt) })
+        : t('review:empty.message'),
+  };
   const noneOnTopic = {
     icon: 'filter-outline',
     title: t('review:empty.topic', { topic: t(`review:topic.${topic}`) }),
@@ -52,11 +64,7 @@ export function ReviewScreen({ navigation }) {
     >
       <RecordList
         data={shown}
-        empty={
-          count > 0
-            ? noneOnTopic
-            : { icon: 'check-all', title: t('review:empty.title'), message: t('review:empty.message') }
-        }
+        empty={count > 0 ? noneOnTopic : none}
         header={
           count > 0 ? (
             <FilterChips label={t('review:topics')} options={options} value={topic} onChange={setTopic} />

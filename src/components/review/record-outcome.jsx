@@ -42,6 +42,7 @@ export function RecordOutcome({ item, record, decision }) {
 
   return (
     <>
+      {current.deleted ? <Text variant="strong">{t('review:outcome.restored')}</Text> : null}
       {Summary ? <Summary now={now} record={outcome} /> : null}
       <ChangeLines changes={valuesOf(outcome, Object.keys(omit(item.changes, covers)))} />
     </>
