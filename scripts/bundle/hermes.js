@@ -15,7 +15,7 @@ const FROM_REACT_NATIVE = words(`
   Headers HTMLElement Node Request Response URL URLSearchParams WebSocket XMLHttpRequest __DEV__ __d __r alert
   cancelAnimationFrame cancelIdleCallback clearImmediate clearInterval clearTimeout console fetch navigator performance
   process queueMicrotask requestAnimationFrame requestIdleCallback self setImmediate setInterval setTimeout window
-  PerformanceEventTiming PerformanceObserver
+  PerformanceEventTiming PerformanceObserver __METRO_GLOBAL_PREFIX__
 `);
 
 const PRESENT = new Set([...FROM_HERMES, ...FROM_REACT_NATIVE]);
