@@ -1,17 +1,20 @@
 import { createSelector } from '@reduxjs/toolkit';
 import countBy from 'lodash/countBy.js';
 
-import { isPreferenceKey } from '#src/store/preferences.js';
+import { selectFormDrafts } from '#src/store/drafts.js';
+import { selectMissedPunches, selectPunch } from '#src/store/punches.js';
 import { selectUnsent } from '#src/store/sync-status.js';
 
 /** What exists only on this phone, and a wipe would erase: `[{ labelKey, count }]`, by kind and with no client data. */
 export const selectLosses = createSelector(
-  [selectUnsent, (state) => state.local.outbox.unreadable, (state) => state.drafts],
-  (unsent, unreadable, drafts) =>
+  [selectUnsent, (state) => state.local.outbox.unreadable, selectFormDrafts, selectMissedPunches, selectPunch],
+  (unsent, unreadable, drafts, missedPunches, punch) =>
     Object.entries({
       ...countBy(unsent, ({ entity }) => `fields:entity.${entity}`),
       'settings:signOut.unreadable': unreadable,
-      'settings:signOut.draft': Object.keys(drafts).filter((key) => !isPreferenceKey(key)).length,
+      'settings:signOut.draft': drafts.length,
+      // A punch that has failed is also among the missed ones.
+      'settings:signOut.punch': missedPunches.length || Number(Boolean(punch)),
     }).flatMap(([labelKey, count]) => (count > 0 ? [{ labelKey, count }] : [])),
 );
 

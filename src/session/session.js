@@ -9,6 +9,7 @@ import { openWorkspace } from '#src/store/workspace.js';
 import { withDeadline } from './deadline.js';
 import { watchIdle } from './idle-watch.js';
 import { createLock } from './lock.js';
+import { selectLosses } from './losses.js';
 import { events } from './reducer.js';
 import { hasSealedWork } from './sealed-work.js';
 import { requestAccount, signInProblem } from './sign-in.js';
@@ -53,7 +54,7 @@ function createSession(services) {
         { userId, agencyId, account },
         {
           onSignInNeeded: () => workspace === opened && requireSignIn(userId),
-          onDeactivated: () => workspace === opened && leave('deactivated'),
+          onDeactivated: () => workspace === opened && endHandOver(),
         },
       );
 
@@ -138,6 +139,10 @@ function createSession(services) {
     }).catch(offerRetry);
   }
 
+  // An empty outbox can still leave an unfinished form or a failed punch behind, and she is then told so.
+  const endHandOver = () =>
+    leave(selectLosses(workspace.store.getState()).length > 0 ? 'deactivated-with-loss' : 'deactivated');
+
   const load = () =>
     state
       .load()
@@ -156,7 +161,7 @@ function createSession(services) {
     chooseSignIn: (chosen) => state.apply(events.signInChosen(chosen)),
     retry: open,
     signOut: () => leave('signed-out'),
-    endHandOver: () => leave('deactivated-with-loss'),
+    endHandOver,
 
     // The screens and each background run call this. Whichever comes first opens the records, and the session stays locked.
     start() {

@@ -3,8 +3,6 @@ import { keepDraft, selectDraft } from './drafts.js';
 // A user's small choices on this phone. They are stored beside her drafts, so they are encrypted and leave with her.
 const PREFIX = 'preference.';
 
-export const isPreferenceKey = (key) => key.startsWith(PREFIX);
-
 export const selectPreference = (state, name) => selectDraft(state, PREFIX + name);
 
 // Null forgets the choice.

@@ -83,6 +83,14 @@ describe('a deactivated worker', () => {
     expect([journal(), phone.disk.contents.secrets]).toEqual([{}, {}]);
   });
 
+  test('is not told that her agency has everything when an unfinished form was erased', async () => {
+    await phone.finish(phone.session.store().dispatch(keepDraft('incident/eleanor', { typed: { injury: true } })));
+    await setActive(false);
+    await world.time.pass(MINUTE);
+
+    expect(phone.session.getState()).toMatchObject({ profile: null, farewell: 'deactivated-with-loss' });
+  });
+
   test('is back in the app once she is reactivated, with her refused item, also after a restart', async () => {
     await leaveRefusedTrial();
     await setActive(false);
@@ -147,6 +155,16 @@ describe('before a sign-out', () => {
     phone.set(network);
 
     expect(await phone.finish(phone.session.sendAll())).toBe(reached);
+  });
+
+  test('a failed punch counts once, and not as an unfinished form', async () => {
+    const { dispatch } = phone.session.store();
+    const punch = { side: 'in', at: world.time.now(), service: { clientId: 'eleanor' } };
+
+    await phone.finish(dispatch(keepDraft('punch', { ...punch, failure: 'noFix' })));
+    await phone.finish(dispatch(keepDraft('missedPunches', [punch])));
+
+    expect(losses()).toEqual([{ labelKey: 'settings:signOut.punch', count: 1 }]);
   });
 
   test('a draft counts as a loss, and a preference does not', async () => {
