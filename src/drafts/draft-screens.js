@@ -1,3 +1,4 @@
+import { parseSlotId } from '#domain/slot-ids.js';
 import { routes } from '#src/navigation/routes.js';
 import { readRecords } from '#src/store/queries.js';
 
@@ -35,11 +36,11 @@ export const findDraftScreen = (key) => async (dispatch) => {
   if (kind === 'timeRequest' && /^\d+$/.test(id)) return { name, params: { known: { inAt: Number(id) } } };
   if (kind !== 'client' && (await find('clients', id))) return { name, params: { clientId: id } };
 
-  const [slotId, orderId = id, day] = id.match(/^(.+)_(\d{4}-\d\d-\d\d)_.+$/) ?? [];
+  const { orderId = id, day } = parseSlotId(id);
   const order = ['dose', 'omission'].includes(kind) && (await find('medOrders', orderId));
 
   if (order) {
-    const params = { clientId: order.clientId, orderId, slotId, day };
+    const params = { clientId: order.clientId, orderId, slotId: day && id, day };
 
     return { name: kind === 'dose' ? routes.administration : name, params };
   }

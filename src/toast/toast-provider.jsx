@@ -93,5 +93,5 @@ const useStyles = makeStyles(({ colors, radius, spacing }) => ({
   },
   failed: { backgroundColor: colors.danger },
   passive: { pointerEvents: 'none' },
-  message: { flex: 1, paddingVertical: spacing.md },
+  message: { flex: 1, paddingRight: spacing.sm, paddingVertical: spacing.md },
 }));

@@ -159,7 +159,12 @@ test('format 2 opens with its records, outbox, drafts and what the hand-over car
   expect(await world.all('notes')).toMatchObject([{ text: 'Comió bien', category: 'Meals' }]);
 });
 
-const SLOT = { clientId: 'walter', orderId: 'walter-order', slotId: 'walter-order_2026-06-09_0800', day: '2026-06-09' };
+const SLOT = {
+  clientId: 'walter',
+  orderId: 'walter-order',
+  slotId: 'walter-order_2026-06-09_08:00',
+  day: '2026-06-09',
+};
 
 test.for([
   ['note/eleanor', { name: 'NoteEditor', params: { clientId: 'eleanor' } }],
