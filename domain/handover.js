@@ -26,8 +26,10 @@ export const NEWS_KINDS = [
   ...SERIOUS_KINDS,
   ...['orderStopped', 'orderChanged', 'orderAdded', 'orderEnded', 'hold', 'away'],
   ...['holdEnded', 'awayEnded', 'holdVoided', 'awayVoided', 'orderChanging', 'allergyRemoved'],
-  ...['missed', 'unknownDose', 'omitted', 'refused', 'asNeeded', 'doseVoided', 'doseRemark', 'followUp'],
+  ...['missed', 'omitted', 'refused', 'asNeeded', 'doseVoided', 'doseRemark', 'followUp'],
   ...['incident', 'note', 'goalAdded', 'goalChanged', 'goalEnded', 'waiverNote', 'addendum'],
+  // Days without a signal make dozens of these, which must not hide what the phone does know.
+  'unknownDose',
 ];
 
 export const isSerious = ({ kind }) => SERIOUS_KINDS.includes(kind);

@@ -132,6 +132,12 @@ test('a dose is not called missed if the phone has not synced since it was due',
   expect(kindsOf({ slots: [slotAt(20), slotAt(40)] }, { syncedAt: at(30) })).toEqual(['missed', 'unknownDose']);
 });
 
+test('doses of which the phone knows nothing come after all that it does know', () => {
+  const records = { slots: [slotAt(40)], notes: [by('kim', 20)], incidents: [by('kim', 21)] };
+
+  expect(kindsOf(records, { syncedAt: at(30) })).toEqual(['incident', 'note', 'unknownDose']);
+});
+
 test('what is serious comes first', () => {
   const records = {
     notes: [by('kim', 40)],

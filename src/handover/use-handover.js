@@ -11,19 +11,12 @@ import { useConcealed } from '#src/hooks/use-concealed.js';
 import { jointState, useRecords } from '#src/hooks/use-records.js';
 import { useDoseRecords } from '#src/medications/use-dose-records.js';
 import { useRound } from '#src/medications/use-round.js';
-import { selectSyncStatus } from '#src/store/sync-status.js';
+import { selectSyncedAt } from '#src/store/sync-status.js';
 
 import { keepShown, selectKnownAt, selectShownBefore } from './shown-news.js';
 
 // With the day of margin that doses take, this stays within what every phone keeps.
 export const HANDOVER_DAYS = 30;
-
-// Infinity while the phone hears of each change as it happens.
-function selectSyncedAt(state) {
-  const { live, online, lastSyncAt } = selectSyncStatus(state);
-
-  return live && online ? Infinity : (lastSyncAt ?? 0);
-}
 
 function useLastLeftAt(visit, from) {
   const { clientId, userId, day } = visit;
@@ -72,11 +65,12 @@ export function useHandover(visit) {
   const records = useClientRecords({ clientId, from, to: today });
   const { loading, complete, downloading } = jointState([visits, records]);
   const shownBefore = useSelector((state) => selectShownBefore(state, visit));
-  const knownAt = useSelector(selectKnownAt);
   const syncedAt = useSelector(selectSyncedAt);
   const concealed = useConcealed();
-  const isShown = useIsFocused() && !concealed && !loading && complete;
+  const isShown = useIsFocused() && !concealed && !loading;
   const since = Math.min(leftAt ?? startAt - 7 * DAY, shownBefore?.knownAt ?? Infinity);
+  // A card with records still to download has not told her everything, so the next one starts where this one did.
+  const knownAt = useSelector((state) => (complete ? selectKnownAt(state) : since));
 
   // Until the doses are downloaded, a slot without a record says nothing.
   const all = useMemo(

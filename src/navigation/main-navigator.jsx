@@ -2,14 +2,19 @@ import { createNavigationContainerRef, DefaultTheme, NavigationContainer } from 
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
+import { DOSE_WINDOW } from '#domain/slot-status.js';
 import { OfflineContext } from '#src/components/layout/offline-banner.jsx';
 import { guardScreen } from '#src/errors/error-boundary.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useAnnouncement } from '#src/hooks/use-announcement.js';
+import { useFormat } from '#src/hooks/use-format.js';
+import { useNow } from '#src/hooks/use-now.js';
 import { useOnline } from '#src/hooks/use-sync-status.js';
 import { RoundProvider } from '#src/medications/round-provider.jsx';
 import { OwnWorkProvider } from '#src/review/own-work-provider.jsx';
+import { selectSyncedAt } from '#src/store/sync-status.js';
 import { colors } from '#src/theme/tokens.js';
 
 import { routes } from './routes.js';
@@ -53,9 +58,17 @@ export function MainNavigator() {
 // Apart from the navigator, so that losing the signal redraws only the banners.
 function Connection({ children }) {
   const { t } = useTranslation();
-  const offline = !useOnline();
+  const format = useFormat();
+  const now = useNow();
+  const online = useOnline();
+  const syncedAt = useSelector(selectSyncedAt);
+  const offline = online ? null : t('common:offline');
+  // After this long a dose can turn overdue here although a colleague has given it, so every screen says how old it is.
+  const isOld = syncedAt > 0 && now - syncedAt >= DOSE_WINDOW;
+  const old =
+    isOld && t(online ? 'common:lastSynced' : 'common:offlineLastSynced', { ago: format.relative(syncedAt, now) });
 
-  useAnnouncement(offline && t('common:offline'));
+  useAnnouncement(offline);
 
-  return <OfflineContext value={offline}>{children}</OfflineContext>;
+  return <OfflineContext value={old || offline}>{children}</OfflineContext>;
 }

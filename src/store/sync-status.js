@@ -57,6 +57,13 @@ export const selectSyncStatus = createSelector(
   },
 );
 
+/** When the phone last heard from the server: Infinity while it hears of each change as it happens, and 0 if it never has. */
+export function selectSyncedAt(state) {
+  const { live, online, lastSyncAt } = selectSyncStatus(state);
+
+  return live && online ? Infinity : (lastSyncAt ?? 0);
+}
+
 export const syncNow =
   () =>
   (dispatch, getState, { engine }) =>

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { DAY, HOUR } from '#domain/days.js';
+import { DAY, HOUR, MINUTE } from '#domain/days.js';
 import { withVersion } from '#domain/order-versions.js';
 import { openClient } from '#tests/support/profile.js';
 import { clockOutAnyway, homeCare, phoneOf } from '#tests/support/visits.js';
@@ -41,7 +41,7 @@ test("clocking in from Clock names what is serious first, and gives today's dose
   await agency.edit('clients', client, { allergies: ['Latex'] });
   await agency.add('holds', { kind: 'hold', orderId: order.id, startAt: ago(1), reason: 'Until the doctor calls' });
 
-  const phone = await phoneOf(maria, { size: 'regular' });
+  const phone = await phoneOf(maria);
 
   await phone.tap('Clock', 'tab');
   await phone.tap('Clock in');
@@ -56,6 +56,13 @@ test("clocking in from Clock names what is serious first, and gives today's dose
     await phone.sees(words);
   await phone.sees(/^Now: 20 mg.*\sStarting .*: 40 mg/s);
   await phone.check('clock-handover');
+
+  // A small screen shows what is serious without scrolling.
+  const [allergy, button] = await Promise.all(
+    [phone.text('New allergy'), phone.control('Clock out')].map((one) => one.boundingBox()),
+  );
+
+  expect(allergy.y + allergy.height).toBeLessThan(button.y);
   await phone.tap(/^Show \d+ more/);
   await phone.sees(/Ate nothing\.\s+Changed by Kim Osei/);
   await phone.set({ language: 'es', textScale: 1.4 });
@@ -81,7 +88,8 @@ test('a phone that has not synced says so, and what it missed is news at the nex
   await phone.set({ airplane: true });
   await agency.add('notes', { text: 'The back door sticks.' }, { author: kim });
   await visitAgain();
-  await phone.sees(/Last synced 1 h/);
+  await phone.sees(/^Last synced 1 h/);
+  await phone.sees(/^Offline\. Last synced 1 h/);
   await phone.seesNo('Nothing new since');
   await phone.text('is not on this phone').scrollIntoViewIfNeeded();
   await phone.check('home-handover-stale');
@@ -113,7 +121,7 @@ test("a client's Visits tab shows a caregiver who came and when, and opens only 
   expect(await phone.control('Maria Delgado').count()).toBe(1);
 });
 
-test('a phone that was off for six months calls no dose overdue until it has today', async () => {
+test('a phone that was off for six months calls no dose overdue until it has today, and then gives the news it lacked', async () => {
   const { agency, maria } = await homeCare();
 
   await agency.add('medOrders');
@@ -122,11 +130,24 @@ test('a phone that was off for six months calls no dose overdue until it has tod
 
   await phone.sees('Overdue');
   await phone.set({ airplane: true });
+  await agency.add('notes', { text: 'She now uses a walker.' }, { at: agency.time('12:00', -2) });
   await phone.setClock(agency.time('12:00'));
   await phone.restart();
   await phone.sees('Not downloaded');
   await phone.seesNo('Overdue');
   await phone.check('home-after-months');
+  await phone.tap('Clock in');
+  await phone.sees('In the last week');
+  await clockOutAnyway(phone);
+  await phone.sees('Not clocked in');
+  await phone.set({ airplane: false, silentNetwork: true });
+  await phone.sees(/^Last synced 1\d\d days ago/);
+  await phone.set({ airplane: true, silentNetwork: false });
   await phone.set({ airplane: false });
+  await phone.advance(MINUTE);
   await phone.sees('Overdue');
+  await phone.seesNo('Last synced');
+  await phone.tap('Clock in');
+  await phone.tap(/^Show \d+ more/);
+  await phone.sees('She now uses a walker.');
 });

@@ -71,10 +71,13 @@ export function HomeScreen({ navigation }) {
     >
       <SyncLine />
       <PunchFailure visit={visit} />
-      {visit ? <RunningVisit visit={visit} /> : null}
+      {visit ? (
+        <SinceLastVisit visit={visit}>
+          <RunningVisit visit={visit} />
+        </SinceLastVisit>
+      ) : null}
       {visit || loading ? null : <NextVisit choice={choice} client={client} />}
       <UnendedVisits />
-      {visit ? <SinceLastVisit visit={visit} /> : null}
       <UnseenDecisions />
       <DraftsRow />
       <Figures />

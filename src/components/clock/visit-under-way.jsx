@@ -32,8 +32,9 @@ export function VisitUnderWay({ visit }) {
 
   return (
     <>
-      <RunningVisit visit={visit} />
-      <SinceLastVisit visit={visit} />
+      <SinceLastVisit visit={visit}>
+        <RunningVisit visit={visit} />
+      </SinceLastVisit>
       <LooseEnds visit={visit} />
       <RowGroup>
         <ListRow

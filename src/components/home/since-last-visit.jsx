@@ -1,3 +1,4 @@
+import partition from 'lodash/partition.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,30 +17,54 @@ import { useNow } from '#src/hooks/use-now.js';
 import { AfterDoses } from './after-doses.jsx';
 import { NewsRow } from './news-row.jsx';
 
-// Besides what is serious, which is always shown.
 const FIRST_SHOWN = 4;
 const STALE_AFTER = 15 * MINUTE;
 
-/** The hand-over card: what has happened to a visit's client that the worker has not been shown. */
-export function SinceLastVisit({ visit }) {
+/**
+ * The hand-over card: what has happened to a visit's client that the worker has not been shown. `children` is the running
+ * visit, which fills a small screen, so serious news goes above it and the rest below.
+ */
+export function SinceLastVisit({ visit, children }) {
   return (
-    <AfterDoses>
-      <News visit={visit} />
+    <AfterDoses fallback={children}>
+      <News visit={visit}>{children}</News>
     </AfterDoses>
   );
 }
 
-function News({ visit }) {
+function News({ visit, children }) {
+  const { t } = useTranslation();
+  const { news, loading, ...handover } = useHandover(visit);
+  const [serious, others] = partition(news, isSerious);
+
+  return (
+    <>
+      {serious.length > 0 ? (
+        <Section title={t('profile:handover.serious', { name: visit.clientName })}>
+          <RowGroup>
+            {serious.map((one) => (
+              <NewsRow key={one.key} news={one} />
+            ))}
+          </RowGroup>
+        </Section>
+      ) : null}
+      {children}
+      {loading ? null : <OtherNews {...handover} hasSerious={serious.length > 0} news={others} />}
+    </>
+  );
+}
+
+function OtherNews({ news, hasSerious, leftAt, syncedAt, cutShort, complete, downloading }) {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
-  const { news, leftAt, syncedAt, loading, cutShort, complete, downloading } = useHandover(visit);
   const [whole, setWhole] = useState(false);
-  const shown = whole ? news : news.slice(0, news.filter(isSerious).length + FIRST_SHOWN);
+  const shown = whole ? news : news.slice(0, FIRST_SHOWN);
   const isStale = syncedAt > 0 && now - syncedAt > STALE_AFTER;
   const isQuiet = complete && !isStale && news.length === 0;
+  const quiet = hasSerious ? 'profile:handover.nothingElse' : 'profile:handover.nothing';
 
-  if (loading || (isQuiet && !leftAt)) return null;
+  if (isQuiet && !leftAt) return null;
 
   return (
     <Section title={leftAt ? t('profile:handover.title') : t('profile:handover.firstVisit')}>
@@ -65,7 +90,7 @@ function News({ visit }) {
           ) : null}
         </RowGroup>
       ) : null}
-      {isQuiet ? <Text color="muted">{t('profile:handover.nothing', { time: format.dateTime(leftAt) })}</Text> : null}
+      {isQuiet ? <Text color="muted">{t(quiet, { time: format.dateTime(leftAt) })}</Text> : null}
       {complete && !isStale && syncedAt > 0 && syncedAt < Infinity ? (
         <Text variant="detail">{t('profile:handover.asOf', { time: format.time(syncedAt) })}</Text>
       ) : null}

@@ -1,5 +1,4 @@
 import { createContext, useContext } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { makeStyles } from '#src/theme/make-styles.js';
 
@@ -7,20 +6,20 @@ import { Icon } from '../icon.jsx';
 import { Text } from '../text.jsx';
 import { Row } from './row.jsx';
 
-// A context rather than the store, because the sign-in screens have none.
-export const OfflineContext = createContext(false);
+// The banner's words, or null while it has nothing to say. A context rather than the store, because the sign-in screens have none.
+export const OfflineContext = createContext(null);
 
 export function OfflineBanner() {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const words = useContext(OfflineContext);
 
-  if (!useContext(OfflineContext)) return null;
+  if (!words) return null;
 
   return (
     <Row style={styles.banner}>
       <Icon color="warning" name="cloud-off-outline" size={18} />
       <Text color="warning" style={styles.words} variant="detail">
-        {t('common:offline')}
+        {words}
       </Text>
     </Row>
   );
