@@ -1,4 +1,6 @@
+import { spanProblem, wholeMinute } from './corrections.js';
 import { HOUR, MINUTE } from './days.js';
+import { visitSpan } from './visit-span.js';
 
 /**
  * A tap on Clock in or Clock out that recorded nothing. The phone keeps it until its time is requested or dismissed.
@@ -8,6 +10,7 @@ import { HOUR, MINUTE } from './days.js';
  * @property {number} at
  * @property {object} [service] What a clock-in was for.
  * @property {{ id: string, day: string }} [visit] The visit of a clock-out, or the one that a later clock-in began.
+ * @property {boolean} [requested] Whether the phone has requested this time for her.
  */
 
 // A clock-in for the same client within this time is another try at the same visit.
@@ -47,4 +50,24 @@ export function withSuccess(missed, punch, { id, day }) {
   return punch.side === 'in' && punch.at - earlier.at >= PROMPT_RETRY
     ? [...others, { ...earlier, visit: { id, day } }]
     : others;
+}
+
+// Whether the visit now counts this time, as after a supervisor's correction.
+export function isCovered({ side, at }, visit) {
+  const { start, end } = visitSpan(visit);
+
+  return !visit.deleted && (side === 'in' ? start <= at : end >= wholeMinute(at));
+}
+
+/**
+ * The times to request for a failed clock-out that a supervisor has overtaken, by ending the visit earlier or removing it.
+ * Gives null for any other missed punch. `waiting` is the worker's waiting request for that visit, if she has one.
+ */
+export function overtakenTimes(missed, visit, waiting) {
+  const overtaken = visit.deleted || (visit.status === 'corrected' && visit.correctedBy !== visit.userId);
+  const times = { inAt: waiting?.inAt ?? visitSpan(visit).start, outAt: missed.at };
+
+  if (missed.side !== 'out' || !overtaken || isCovered(missed, visit) || waiting?.outAt != null) return null;
+
+  return spanProblem({ start: wholeMinute(times.inAt), end: wholeMinute(times.outAt) }) ? null : times;
 }

@@ -202,6 +202,9 @@ export const forgetMissedPunch = (at) => (dispatch, getState) => {
   ]);
 };
 
+export const markPunchRequested = (at) =>
+  updateMissed((missed) => missed.map((one) => (one.at === at ? { ...one, requested: true } : one)));
+
 export const endWithoutPunch = ({ id }) =>
   alone(async (dispatch, getState) => {
     const open = (await dispatch(ownVisits({ current: true }))).find((visit) => visit.id === id);

@@ -1,8 +1,11 @@
 import pick from 'lodash/pick.js';
 
-import { visitIdOf } from '#domain/requested-time.js';
+import { overtakenTimes } from '#domain/missed-punches.js';
+import { visitIdOf, waitingRequests } from '#domain/requested-time.js';
 import { changedFields } from '#domain/revisions.js';
 import { CHOICE_FIELDS } from '#domain/visit-choice.js';
+import { markPunchRequested } from '#src/store/punches.js';
+import { readRecords } from '#src/store/queries.js';
 import { createRecord } from '#src/store/saves.js';
 
 // The newest request for a visit is the one that counts, so this one is dated later even if the clock was set back.
@@ -32,4 +35,25 @@ export const sendRequest = (fields, earlier) => async (dispatch) => {
   if (earlier && !sameVisit) await dispatch(withdrawRequest(earlier));
 
   return saved;
+};
+
+/** The fields by which a request names the visit that it would change. */
+export const aboutVisit = (visit) => ({ ...pick(visit, CHOICE_FIELDS, 'clientName', 'day'), visitId: visit.id });
+
+// Home and Clock both show a missed punch, and only one of them may send its request.
+const beingRequested = new WeakSet();
+
+/** Puts a failed clock-out in Review if a supervisor has since ended or removed its visit without knowing of it. */
+export const requestIfOvertaken = (missed, visit, reason) => async (dispatch) => {
+  if (missed.requested) return;
+
+  const { id, userId, day } = visit;
+  const requests = await dispatch(readRecords('timeRequests', { userId, from: day, to: day }));
+  const waiting = waitingRequests(requests).find((request) => visitIdOf(request) === id);
+  const times = overtakenTimes(missed, visit, waiting);
+
+  if (!times || beingRequested.has(missed)) return;
+  beingRequested.add(missed);
+  await dispatch(sendRequest({ ...aboutVisit(visit), ...times, reason }, waiting));
+  await dispatch(markPunchRequested(missed.at));
 };

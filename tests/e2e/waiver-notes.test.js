@@ -197,6 +197,16 @@ test('a supervisor corrects a sent note’s units and then voids it, and its aut
   await office.fill('Reason', 'It was the right visit');
   await office.tap('Confirm');
   await phone.seesNo('Voided: its units do not count');
+
+  await agency.edit('visits', await agency.get('visits', visitId), { deleted: true }, { reason: 'A duplicate' });
+  await office.sees('Visit removed');
+  await office.tap(/^Visit on/);
+  await office.sees('Removed: not paid');
+  await office.check('visit-removed');
+  await office.tap('Restore visit');
+  await office.fill('Reason', 'It was no duplicate');
+  await office.tap('Confirm');
+  await expectStored(agency, 'visits').toMatchObject([{ deleted: false }]);
 });
 
 test('a visit left open fills in no units', async () => {

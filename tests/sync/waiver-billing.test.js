@@ -62,6 +62,17 @@ describe('a sent note', () => {
     expect(await day.openFlags()).toEqual([]);
   });
 
+  test('counts again, with the hours, when its visit is restored', async () => {
+    const visit = await day.work('09:00', '10:00');
+
+    await write(visit, 4);
+    await day.supervise('visits', visit, { deleted: true });
+    await day.supervise('visits', visit, { deleted: false });
+    expect(await unitsBilled()).toEqual({ report: 4, phone: 4 });
+    expect(await day.minutesPaid()).toEqual({ timesheet: 60, phone: 60 });
+    expect(await day.openFlags()).toEqual([]);
+  });
+
   test.for([
     ['apply', 4],
     ['keep', 2],

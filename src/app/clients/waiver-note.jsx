@@ -35,7 +35,7 @@ export function WaiverNoteScreen({ navigation, route: { params } }) {
   const clientName = useClientName(clientId);
   const result = useRecord('waiverNotes', params);
   const note = result.record;
-  const { record: visit } = useRecord('visits', { id: note?.visitId, day, clientId });
+  const { record: visit } = useRecord('visits', { id: note?.visitId, day, clientId, withRemoved: isSupervisor });
   const { records } = useRecords('addenda', { clientId, from: day, to: day });
   const addenda = sortBy(records, 'createdAt').filter(({ waiverNoteId }) => waiverNoteId === id);
   const title = t('fields:entity.waiverNotes');
@@ -82,7 +82,7 @@ export function WaiverNoteScreen({ navigation, route: { params } }) {
         <ValueRow label={t('fields:name.serviceCode')} value={note.serviceCode} />
         <ValueRow label={t('fields:name.units')} value={format.number(note.units)} />
       </RowGroup>
-      {isSupervisor && !unsent ? <NoteCorrections hasVisit={Boolean(visit)} note={note} /> : null}
+      {isSupervisor && !unsent ? <NoteCorrections hasVisit={Boolean(visit) && !visit.deleted} note={note} /> : null}
       {['activities', 'response'].map((key) => (
         <Section key={key} gap="xs" title={t(`fields:name.${key}`)}>
           <Text>{note[key]}</Text>

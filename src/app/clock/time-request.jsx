@@ -22,7 +22,7 @@ import { useRecords } from '#src/hooks/use-records.js';
 import { useRoster } from '#src/hooks/use-visit-choice.js';
 import { forgetMissedPunch, selectMissedPunches } from '#src/store/punches.js';
 import { useToast } from '#src/toast/use-toast.js';
-import { sendRequest } from '#src/visits/requests.js';
+import { aboutVisit, sendRequest } from '#src/visits/requests.js';
 
 /**
  * `id` and `day` name the visit to change. For one that was never clocked, `requestId` and `day` name the waiting request to
@@ -58,7 +58,7 @@ function RequestForm({ visit, earlier, known }) {
   );
 
   function serviceOf(wanted, inAt) {
-    if (visit) return { ...pick(visit, CHOICE_FIELDS, 'clientName', 'day'), visitId: visit.id };
+    if (visit) return aboutVisit(visit);
 
     const { choice } = settleChoice(wanted, roster);
 

@@ -1,6 +1,5 @@
 import orderBy from 'lodash/orderBy.js';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 
 import { punchesOf } from '#domain/punches.js';
 import { visitIdOf, waitingRequests, withReplacements } from '#domain/requested-time.js';
@@ -18,19 +17,16 @@ import { RecordStanding } from '#src/components/standing/record-standing.jsx';
 import { ValueRow } from '#src/components/value-row.jsx';
 import { PunchCard } from '#src/components/visits/punch-card.jsx';
 import { PunchMap } from '#src/components/visits/punch-map.jsx';
+import { RemoveOrRestoreButton } from '#src/components/visits/remove-or-restore-button.jsx';
 import { RequestCard } from '#src/components/visits/request-card.jsx';
 import { useService } from '#src/components/visits/use-visit-words.js';
 import { VisitSummary } from '#src/components/visits/visit-summary.jsx';
-import { useConfirm } from '#src/confirm/use-confirm.js';
 import { useAccount } from '#src/hooks/use-account.js';
-import { useAction } from '#src/hooks/use-action.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { useRecord } from '#src/hooks/use-record.js';
 import { useRecords } from '#src/hooks/use-records.js';
 import { routes } from '#src/navigation/routes.js';
-import { editRecord } from '#src/store/saves.js';
-import { useToast } from '#src/toast/use-toast.js';
 
 export function VisitScreen({
   navigation,
@@ -39,7 +35,7 @@ export function VisitScreen({
   },
 }) {
   const { t } = useTranslation();
-  const result = useRecord('visits', { id, day });
+  const result = useRecord('visits', { id, day, withRemoved: useAccount().isSupervisor });
 
   if (!result.record) return <MissingRecord result={result} title={t('fields:entity.visits')} />;
 
@@ -62,6 +58,7 @@ function Visit({ visit, navigation }) {
   const go = (route) => () => navigation.navigate(route, { id, day });
 
   function mainAction() {
+    if (visit.deleted) return <RemoveOrRestoreButton visit={visit} />;
     if (isSupervisor) return <Button title={t('history:correction.action')} onPress={go(routes.timeCorrection)} />;
     if (!own) return null;
     if (isOpen(visit))
@@ -78,7 +75,7 @@ function Visit({ visit, navigation }) {
     <Screen footer={mainAction()} subtitle={format.longDay(shownDay)} title={visit.clientName}>
       <VisitSummary visit={visit} />
       <RecordStanding record={visit} />
-      <FlagList flags={shownVisitFlags(visit, { location: place, now })} />
+      {visit.deleted ? null : <FlagList flags={shownVisitFlags(visit, { location: place, now })} />}
       {orderBy(requests, 'createdAt', 'desc').map((request) => (
         <RequestCard key={request.id} day={shownDay} request={request} />
       ))}
@@ -100,30 +97,7 @@ function Visit({ visit, navigation }) {
         </Section>
       ) : null}
       <ChangeHistory record={visit} />
-      {isSupervisor ? <RemoveVisit navigation={navigation} visit={visit} /> : null}
+      {isSupervisor && !visit.deleted ? <RemoveOrRestoreButton visit={visit} /> : null}
     </Screen>
   );
-}
-
-function RemoveVisit({ visit, navigation }) {
-  const { t } = useTranslation();
-  const dispatch = useDispatch();
-  const confirm = useConfirm();
-  const toast = useToast();
-  const { run } = useAction(async () => {
-    const reason = await confirm({
-      title: t('history:remove.title'),
-      message: t('history:remove.message'),
-      confirmLabel: t('common:remove'),
-      danger: true,
-      reason: true,
-    });
-
-    if (!reason) return;
-    await dispatch(editRecord('visits', visit, { deleted: true }, { reason }));
-    toast(t('history:remove.done'));
-    navigation.goBack();
-  });
-
-  return <Button compact title={t('history:remove.action')} variant="dangerOutline" onPress={run} />;
 }

@@ -22,6 +22,7 @@ export function VisitSummary({ visit }) {
   const corrected = isCorrected(visit);
 
   function headline() {
+    if (visit.deleted) return t('history:visit.removed');
     if (isOpen(visit)) return t('fields:value.open');
 
     return needsTimes(visit) ? t('history:visit.notCounted') : format.duration(visitLength(visit));
