@@ -160,14 +160,14 @@ function ScrollingTable({ grid, today, complete, width }) {
 /** A `monthGrid` as a medication record. The drugs, the times and the days stay in view while the cells scroll. */
 export function MonthTable(props) {
   const styles = useStyles();
-  const [width, setWidth] = useState(0);
+  const [width, setWidth] = useState(useWindowDimensions().width);
 
   // A screen that is covered by another reports no width, and must come back as it was left.
   const measure = ({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width);
 
   return (
     <View style={styles.fill} onLayout={measure}>
-      {width > 0 ? <ScrollingTable {...props} width={width} /> : null}
+      <ScrollingTable {...props} width={width} />
     </View>
   );
 }
