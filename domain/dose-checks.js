@@ -103,10 +103,11 @@ function isUnordered(entry, order, version, timezone) {
 
 /*
  * Why recording this dose needs a reason, as [{ name, …details }], gravest first. None of them forbids the entry, because what
- * really happened must always be recordable. `orders`, `entries`, `omissions` and `holds` are the client's.
+ * really happened must always be recordable. `orders`, `entries`, `omissions` and `holds` are the client's. An edit passes
+ * the `version` that the dose was recorded under.
  */
-export function doseConcerns(entry, { order, orders, entries, omissions = [], holds, timezone }) {
-  const version = versionToGive(order, entry);
+export function doseConcerns(entry, context, version = versionToGive(context.order, entry)) {
+  const { order, orders, entries, omissions = [], holds, timezone } = context;
 
   if (!version) return [];
   if (entry.status !== 'given')
@@ -116,9 +117,9 @@ export function doseConcerns(entry, { order, orders, entries, omissions = [], ho
   const twin = entry.slotId && twinOf(entry, version, { order, orders, entries: others });
   const hold = holdAgainst(entry, order, holds);
   const omission = nurseHoldOn(entry, omissions);
-  const crowding = entry.slotId && crowdingDose(entry, version, others);
   const allergies = unexplainedAllergies(order, version, entry.createdAt);
   const drugContext = { order, orders, entries: others, timezone };
+  const crowding = entry.slotId && crowdingDose(entry, version, drugContext);
 
   return [
     twin && { name: 'alreadyGiven', other: twin },
@@ -126,7 +127,7 @@ export function doseConcerns(entry, { order, orders, entries, omissions = [], ho
     isUnordered(entry, order, version, timezone) && { name: 'orderStopped' },
     hold && { name: 'givenOnHold', hold },
     omission && { name: 'nurseHeld', omission },
-    crowding && { name: 'closeToAnother', other: crowding },
+    crowding && crowding !== twin && { name: 'closeToAnother', other: crowding },
     !entry.slotId && intervalConcern(entry, version, drugContext),
     passedMaximum(entry, version, drugContext),
     entry.slotId && timingConcern(entry, order, timezone),

@@ -2,6 +2,8 @@ import minBy from 'lodash/minBy.js';
 import sortBy from 'lodash/sortBy.js';
 
 import { DAY } from './days.js';
+import { orderState, versionAt } from './order-versions.js';
+import { ordersOfDrug } from './same-drug.js';
 import { DOSE_WINDOW, wasGiven } from './slot-status.js';
 
 /** The shortest time from one dose of a version's schedule to the next. */
@@ -16,22 +18,35 @@ export function shortestGap({ times, weekdays, everyDays }) {
 /** Two doses of a scheduled order are too close when they are less than this apart. */
 export const leastSafeGap = (version) => (version.prn || version.times.length === 0 ? 0 : shortestGap(version) / 2);
 
+/**
+ * By order id, the least safe gap between a dose of `version` at an instant and that order's doses. It has the order itself
+ * and those that it may have replaced, which are the others for its drug that have stopped or ended.
+ */
+export function safeGapsByOrder(version, at, { order, orders, timezone }) {
+  const least = leastSafeGap(version);
+  const replaced = ordersOfDrug(order, orders)
+    .slice(1)
+    .filter((other) => ['stopped', 'ended'].includes(orderState(other, at, timezone)))
+    .map((other) => [other.id, Math.min(least, leastSafeGap(versionAt(other, at)))]);
+
+  return new Map([[order.id, least], ...replaced].filter(([, gap]) => gap > 0));
+}
+
 const isOnTime = ({ scheduledAt, givenAt }) => Math.abs(givenAt - scheduledAt) <= DOSE_WINDOW;
 
 /**
- * Another given dose of the same order that a scheduled `entry` comes too close to, as when a weekly drug is moved to the
- * day after it was taken. Two doses that were each on time for slots a usual way apart are never too close.
+ * Another given dose that a scheduled `entry` comes too close to, as when a weekly drug is moved to the day after it was
+ * taken, or is stopped and ordered anew. Two doses that were each on time for slots a usual way apart are never too close.
  */
-export function crowdingDose(entry, version, entries) {
-  const least = leastSafeGap(version);
+export function crowdingDose(entry, version, context) {
+  const safeGaps = safeGapsByOrder(version, entry.givenAt, context);
   const gapTo = (other, field = 'givenAt') => Math.abs(other[field] - entry[field]);
-  const asScheduled = (other) => isOnTime(entry) && isOnTime(other) && gapTo(other, 'scheduledAt') >= least;
-  const others = entries.filter(
-    (other) => other.orderId === entry.orderId && other.slotId !== entry.slotId && wasGiven(other),
-  );
+  const isClose = (other, field) => gapTo(other, field) < safeGaps.get(other.orderId);
+  const asScheduled = (other) => isOnTime(entry) && isOnTime(other) && !isClose(other, 'scheduledAt');
+  const others = context.entries.filter((other) => other.slotId !== entry.slotId && wasGiven(other));
 
   return minBy(
-    others.filter((other) => gapTo(other) < least && !asScheduled(other)),
+    others.filter((other) => isClose(other) && !asScheduled(other)),
     (other) => gapTo(other),
   );
 }

@@ -49,6 +49,13 @@ describe.each([
     ]);
   });
 
+  test('does not differ from its order when it is edited after such a change', () => {
+    const entry = stored(record(orderOf(), '11:45'));
+    const order = changed(orderOf(), { dose: 2.5 }, '12:00');
+
+    expect(doseConcerns(entry, around(order), versionRecorded(entry, order))).toEqual([]);
+  });
+
   test('stays on its day when its time moves across midnight', () => {
     const late = orderOf({ times: ['23:30'] });
     const entries = [stored(record(late, '22:45'))];
@@ -120,6 +127,26 @@ test('a weekly dose moved to the day after it was given early is asked about and
 
   expect([concerns(next, context), doseFlags(next, context)]).toEqual([['closeToAnother'], ['tooSoon']]);
   expect(concerns(record(order, '12:30', { day: '2026-06-13' }), context)).toEqual([]);
+});
+
+describe('an order that replaces a stopped one for the same drug', () => {
+  test.each([
+    ['weekly, a day later', { weekdays: [5] }, { weekdays: [6] }, SATURDAY, '12:30', true],
+    ['weekly, a week later', { weekdays: [5] }, { weekdays: [5] }, '2026-06-12', '12:30', false],
+    ['daily, that evening', {}, { times: ['18:00'] }, FRIDAY, '18:00', true],
+    ['daily, the next day', {}, { dose: 2.5 }, SATURDAY, '12:30', false],
+    ['weekly after daily', {}, { weekdays: [6] }, SATURDAY, '12:30', false],
+    ['another drug', { weekdays: [5] }, { drugName: 'Digoxin', weekdays: [6] }, SATURDAY, '12:30', false],
+  ])('%s', (name, oldFields, newFields, day, time, isTooClose) => {
+    const old = stopped(orderOf(oldFields), '14:00');
+    const order = { id: 'p', clientId: 'c', versions: withVersion(null, { ...FIELDS, ...newFields }, at('14:05')) };
+    const context = around(order, { orders: [old, order], entries: [record(old, '12:20')] });
+    const first = record(order, time, { day });
+
+    expect([crowdedDoses({ after: order }, context), concerns(first, context), doseFlags(first, context)]).toEqual(
+      isTooClose ? [{ last: at('12:20'), next: at(time, day) }, ['closeToAnother'], ['tooSoon']] : [null, [], []],
+    );
+  });
 });
 
 test('hourly doses that are each on time are not too close', () => {

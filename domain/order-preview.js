@@ -2,8 +2,9 @@ import max from 'lodash/max.js';
 import uniq from 'lodash/uniq.js';
 
 import { dayOf } from './days.js';
-import { leastSafeGap } from './dose-gaps.js';
+import { leastSafeGap, safeGapsByOrder } from './dose-gaps.js';
 import { DOSE_WINDOW, lastSlots, nextSlots } from './dose-slots.js';
+import { orderMattersUntil } from './matters-until.js';
 import { chartSlots, isOpen, wasGiven } from './slot-status.js';
 
 // Enough to get past the doses that were recorded ahead of their time, refused or held.
@@ -32,27 +33,41 @@ export function upcomingSlots(order, at, records) {
 // Nobody has recorded it, and nothing stands in its way. A past one may have been given on a phone without signal.
 const mayBeGiven = (slot) => isOpen({ ...slot, givenBy: null });
 
-/**
- * The last dose before a change and the first after it, as the instants { last, next }, if the change brings them too close:
- * a weekly drug moved from Friday to Saturday after Friday's dose was given. Otherwise null.
- */
-export function crowdedDoses({ before, after }, records) {
-  const { timezone } = records;
-  const version = after.versions.at(-1);
-  const at = version.effectiveFrom;
-  const nextOf = (order) =>
-    upcomingSlots(order, at, records).find((slot) => slot.scheduledAt >= at && mayBeGiven(slot));
-  const next = nextOf(after)?.scheduledAt;
-  const pastDays = lastSlots(after, at, SLOTS_SEARCHED, timezone).map(({ day }) => day);
-  const last = max([
-    ...records.entries.filter((entry) => entry.orderId === after.id && wasGiven(entry)).map(({ givenAt }) => givenAt),
-    ...chartDays(after, pastDays, records)
+// When an order's latest dose was given or, if its time came before an instant, may have been.
+function lastDoseOf(order, at, records) {
+  const pastDays = lastSlots(order, at, SLOTS_SEARCHED, records.timezone).map(({ day }) => day);
+
+  return max([
+    ...records.entries.filter((entry) => entry.orderId === order.id && wasGiven(entry)).map(({ givenAt }) => givenAt),
+    ...chartDays(order, pastDays, records)
       .filter((slot) => slot.scheduledAt < at && mayBeGiven(slot))
       .map(({ scheduledAt }) => scheduledAt),
   ]);
-  const isTooClose = (slot, itsVersion) => slot?.scheduledAt - last < leastSafeGap(itsVersion);
-  const unchanged = nextOf(before);
-  const wasSoAlready = unchanged?.scheduledAt === next && isTooClose(unchanged, before.versions.at(-1));
+}
 
-  return next - last < leastSafeGap(version) && !wasSoAlready ? { last, next } : null;
+/**
+ * The last dose before a change and the first after it, as the instants { last, next }, if the change brings them too close:
+ * a weekly drug moved from Friday to Saturday after Friday's dose was given. Otherwise null. `before` is absent for a new
+ * order, whose last dose is one of the order that it replaces.
+ */
+export function crowdedDoses({ before, after }, records) {
+  const version = after.versions.at(-1);
+  const at = version.effectiveFrom;
+  const nextOf = (order) =>
+    upcomingSlots(order, at, records).find((slot) => slot.scheduledAt >= at && mayBeGiven(slot))?.scheduledAt;
+  const next = !version.prn && nextOf(after);
+
+  if (!next) return null;
+
+  const last = max(
+    [...safeGapsByOrder(version, next, { ...records, order: after })].flatMap(([id, gap]) => {
+      const order = id === after.id ? before && after : records.orders.find((one) => one.id === id);
+      const its = order && orderMattersUntil(order.versions) > next - gap && lastDoseOf(order, at, records);
+
+      return its && next - its < gap ? its : [];
+    }),
+  );
+  const wasSoAlready = before && nextOf(before) === next && next - last < leastSafeGap(before.versions.at(-1));
+
+  return last && !wasSoAlready ? { last, next } : null;
 }

@@ -27,6 +27,7 @@ const ROUTINE = [
   'refusedDose',
   'refusedButTaken',
   'omittedDose',
+  'omittedButGiven',
   'awayDatedBack',
   'earlyDose',
   'lateDose',

@@ -44,19 +44,24 @@ export function useDoseForm({ context, slot, original }) {
   const overdue = !original && now >= base.scheduledAt + DOSE_WINDOW;
   const needsChangeReason = Boolean(original) && doseRights(user, original, now).needsReason;
 
+  // An edit keeps the order as it was recorded, unless it moves the dose to a time when another version was in force.
+  const keepsItsOrder = (entry) => original && versionToGive(order, entry) === versionToGive(order, original);
+  const versionOf = (entry) => (keepsItsOrder(entry) ? versionRecorded(original, order) : versionToGive(order, entry));
+  const concernsOf = (entry) => doseConcerns(entry, context, versionOf(entry));
+
   // While the time or the amount is unreadable, the checks that depend on it have nothing to say.
   function entryOf(values, at) {
     const entry = { ...base, ...fieldsFrom(values, at) };
     const givenAt = typeof entry.givenAt === 'number' ? entry.givenAt : Math.min(base.scheduledAt ?? at, at);
-    const { dose } = versionToGive(order, { ...base, givenAt });
+    const { dose } = versionOf({ ...base, givenAt });
 
     return { ...entry, givenAt, doseGiven: typeof entry.doseGiven === 'number' ? entry.doseGiven : dose };
   }
 
   function needsReason(values) {
-    const known = original && !original.varianceReason ? doseConcerns(original, context).map(({ name }) => name) : [];
+    const known = original && !original.varianceReason ? concernsOf(original).map(({ name }) => name) : [];
 
-    return doseConcerns(entryOf(values, clock.now()), context).some(({ name }) => !known.includes(name));
+    return concernsOf(entryOf(values, clock.now())).some(({ name }) => !known.includes(name));
   }
 
   async function create(fields) {
@@ -66,9 +71,6 @@ export function useDoseForm({ context, slot, original }) {
     if (needsOnCall(entry, context)) navigation.replace(routes.dose, entryParams(entry));
   }
 
-  // An edit keeps the order as it was recorded, unless it moves the dose to a time when another version was in force.
-  const keepsItsOrder = (entry) => original && versionToGive(order, entry) === versionToGive(order, original);
-
   function edit(fields, reason) {
     const entry = { ...original, ...fields };
     const ordered = keepsItsOrder(entry) ? {} : orderedFields(versionToGive(order, entry));
@@ -76,7 +78,7 @@ export function useDoseForm({ context, slot, original }) {
     return dispatch(editRecord('medAdmins', original, { ...fields, ...ordered }, { reason }));
   }
 
-  const { dose, unit, route, effectiveFrom } = versionToGive(order, { givenAt: now, ...base });
+  const { dose, unit, route, effectiveFrom } = versionOf({ givenAt: now, ...base });
   const occasion = original ? {} : { openedAt: now, orderedFrom: effectiveFrom };
   const ordered = original?.status === 'given' ? {} : { doseGiven: dose, unit, route };
   const usualTiming = overdue ? null : 'now';
@@ -96,7 +98,7 @@ export function useDoseForm({ context, slot, original }) {
   });
   const values = useWatch({ control: form.control });
   const entry = entryOf(values, now);
-  const version = keepsItsOrder(entry) ? versionRecorded(original, order) : versionToGive(order, entry);
+  const version = versionOf(entry);
 
   useDosageForTime(form, { version, chosenTime: original ? null : `${values.timing} ${values.givenAt}` });
 
@@ -109,6 +111,6 @@ export function useDoseForm({ context, slot, original }) {
     asNeeded,
     overdue,
     needsChangeReason,
-    concerns: doseConcerns(entry, context),
+    concerns: concernsOf(entry),
   };
 }

@@ -139,15 +139,19 @@ test.for(['medAdmins', 'omissions'])(
   },
 );
 
-test('Review says that a refused dose was taken after all', async () => {
-  await send(maria, 'medAdmins', dose({ status: 'refused', refusalReason: 'Asleep' }));
+test.for([
+  ['refusedDose', 'refusedButTaken', 'medAdmins', () => dose({ status: 'refused', refusalReason: 'Asleep' })],
+  ['omittedDose', 'omittedButGiven', 'omissions', notGiven],
+])('Review reads %s as %s while the dose stands as given', async ([flag, flagIfGiven, entity, fields]) => {
+  const given = await send(maria, 'medAdmins', dose({ givenAt: at('08:30') }));
 
-  const taken = await send(maria, 'medAdmins', dose({ givenAt: at('08:30') }));
-
-  expect(await inReview()).toEqual(['refusedButTaken']);
-  await maria.edit('medAdmins', taken, VOID);
+  await send(maria, entity, fields());
+  expect(await inReview()).toEqual([flagIfGiven]);
+  await maria.edit('medAdmins', given, VOID);
   await settle();
-  expect(await inReview()).toEqual(['refusedDose']);
+  expect(await inReview()).toEqual([flag]);
+  await send(maria, 'medAdmins', dose({ givenAt: at('08:40') }));
+  expect(await inReview()).toEqual([flagIfGiven]);
 });
 
 test.for([false, true])(
@@ -160,6 +164,24 @@ test.for([false, true])(
     const doses = [
       dose({ givenAt: at('07:20', -1), createdAt: at('07:20', -1) }, weekly, slotOf(weekly, -1)),
       dose({}, moved),
+    ];
+
+    for (const fields of swapped ? doses.reverse() : doses) await send(maria, 'medAdmins', fields);
+    expect(await inReview()).toEqual(['tooSoon']);
+  },
+);
+
+test.for([false, true])(
+  'a weekly drug that is stopped and ordered anew for the next day is flagged (earlier dose sent last: %s)',
+  async (swapped) => {
+    const [yesterday, today] = [-1, 0].map((offset) => weekdayOf(addDays(world.today(), offset)));
+    const old = await addOrder({ drugName: 'Methotrexate', weekdays: [yesterday] });
+
+    await changeOrder(old, withStop(old, at('10:00', -1)), at('10:00', -1));
+
+    const doses = [
+      dose({ createdAt: at('08:00', -1) }, old, slotOf(old, -1)),
+      dose({}, await addOrder({ drugName: 'Trexall', weekdays: [today] })),
     ];
 
     for (const fields of swapped ? doses.reverse() : doses) await send(maria, 'medAdmins', fields);

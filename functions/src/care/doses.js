@@ -13,20 +13,24 @@ import { drugAround } from './same-drug.js';
 
 const widestSafeGap = ({ versions }) => Math.max(0, ...versions.map(leastSafeGap));
 
-// The order's doses of other days that a scheduled dose may come too close to. A daily order has none unless it has just
-// changed, so the usual dose reads no further day.
+// The doses of other days that a scheduled dose may come too close to. A daily order has none unless it has just changed,
+// or one order for its drug has just replaced another, so the usual dose reads no further day.
 async function neighboursOf(unit, entry) {
   const order = await unit.get('medOrders', entry.orderId);
   const reach = 2 * widestSafeGap(order);
+  const isWithin = (span, at) => Math.abs(entry.givenAt - at) < span;
   const isSparse = reach > DAY && 2 * leastSafeGap(versionToGive(order, entry)) > DAY;
-  const changed = order.versions.slice(1).some(({ effectiveFrom }) => Math.abs(entry.givenAt - effectiveFrom) < reach);
+  const changed = order.versions.slice(1).some(({ effectiveFrom }) => isWithin(reach, effectiveFrom));
+  const ofDrug = [order, ...(order.sameDrug ?? [])];
+  // An order that runs to its end date matters for up to two days more.
+  const replaced = ofDrug.length > 1 && ofDrug.some(({ mattersUntil }) => isWithin(reach + 2 * DAY, mattersUntil));
 
-  if (!isSparse && !changed) return [];
+  if (!isSparse && !changed && !replaced) return [];
 
   const margin = Math.min(Math.ceil(reach / DAY), LONGEST_REACH_DAYS);
   const found = await ofClientDays(unit, 'medAdmins', { clientId: entry.clientId, from: entry.day, margin });
 
-  return found.filter(({ orderId }) => orderId === order.id);
+  return found.filter(({ orderId }) => (replaced ? ofDrug : [order]).some(({ id }) => id === orderId));
 }
 
 async function gather(unit, entry) {
@@ -75,6 +79,8 @@ export const doseRules = {
     if (entry.slotId) {
       await keepNurseHoldInStep(unit, entry.slotId, { entries, omissions });
       await keepMissedInStep(unit, entry);
+      for (const omission of omissions)
+        if (omission.slotId === entry.slotId) await annotate(unit, 'omissions', omission);
     }
 
     // A dose that arrives late can put a colleague's dose of that drug over a limit, and a voided one can clear it.

@@ -1,22 +1,25 @@
+import { wasGiven } from '../../../domain/slot-status.js';
 import { changesMoreThanVoiding, ofSlotDays, slotRefusal } from './dose-records.js';
 import { keepNurseHoldInStep } from './double-doses.js';
 import { keepMissedInStep, openMissedAlert } from './missed-doses.js';
 
 export const omissionRules = {
-  gather: openMissedAlert,
+  async gather(unit, omission) {
+    const [entries] = await Promise.all([ofSlotDays(unit, 'medAdmins', omission), openMissedAlert(unit, omission)]);
+
+    return entries.filter(({ slotId }) => slotId === omission.slotId);
+  },
 
   refusal: (unit, change) =>
     change.before ? changesMoreThanVoiding(change) && 'notAllowed' : slotRefusal(unit, change),
 
-  flags: ({ voided }) => (voided ? [] : ['omittedDose']),
+  flags: ({ voided }, entries) => (voided ? [] : [entries.some(wasGiven) ? 'omittedButGiven' : 'omittedDose']),
 
-  async after(unit, omission) {
+  async after(unit, omission, { gathered: entries }) {
     await keepMissedInStep(unit, omission);
     if (omission.reason !== 'nurseHeld') return;
 
-    const [entries, omissions] = await Promise.all(
-      ['medAdmins', 'omissions'].map((entity) => ofSlotDays(unit, entity, omission)),
-    );
+    const omissions = await ofSlotDays(unit, 'omissions', omission);
 
     await keepNurseHoldInStep(unit, omission.slotId, { entries, omissions });
   },

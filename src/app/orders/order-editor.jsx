@@ -120,7 +120,7 @@ function OrderForm({ clientId, original, title }) {
           }))}
         />
         {begins === 'later' ? <DateTimeField {...field('effectiveFrom')} /> : null}
-        <SchedulePreview clientId={clientId} control={control} original={original} />
+        <SchedulePreview clientId={clientId} control={control} dictionary={checker.dictionary} original={original} />
       </Section>
       <Section gap="lg" title={t('orders:editor.details')}>
         <TextField multiline optional {...field('instructions')} />

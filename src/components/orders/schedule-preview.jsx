@@ -19,7 +19,7 @@ import { scheduleWords } from './schedule-words.js';
 const DOSES_SHOWN = 4;
 
 /** Says the schedule back and lists the doses that saving would leave next, with those that are already recorded. */
-export function SchedulePreview({ control, clientId, original }) {
+export function SchedulePreview({ control, clientId, original, dictionary }) {
   const { t } = useTranslation();
   const { clock } = useServices();
   const format = useFormat();
@@ -29,12 +29,13 @@ export function SchedulePreview({ control, clientId, original }) {
 
   if (!values || records.loading) return null;
 
-  const { versions } = orderChanges(original, values, now, records.timezone);
-  const order = { id: original?.id, clientId, versions };
+  const typed = { id: original?.id, clientId, ...orderChanges(original, values, now, records.timezone) };
+  const order = { ...typed, ...dictionary?.checkOrder(typed, null, now) };
+  const { versions } = order;
   const from = values.begins === 'today' ? versions[0].effectiveFrom : now;
   const slots = upcomingSlots(order, from, records).slice(0, DOSES_SHOWN);
-  const isChange = original?.versions.length > 0 && versions !== original.versions;
-  const crowded = isChange && crowdedDoses({ before: original, after: order }, records);
+  const before = original?.versions.length > 0 ? original : null;
+  const crowded = versions !== original?.versions && crowdedDoses({ before, after: order }, records);
   const when = (at) => `${format.nearDay(at, now)} ${format.time(at)}`;
 
   function lineOf(slot) {
