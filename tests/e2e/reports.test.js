@@ -99,6 +99,7 @@ test('an end date that does not exist stops the report at its field', async () =
   await phone.fill('To', '11/31/2025');
   await phone.tap('Make report');
   await phone.page.getByRole('alert').waitFor();
+  await phone.sees("Correct the period's dates first.");
   await phone.seesNo('Nov 3, 2025');
   await phone.check('report-bad-date');
   await phone.fill('To', '11/30/2025');

@@ -14,11 +14,13 @@ import { useAccount } from '#src/hooks/use-account.js';
 import { useOnline } from '#src/hooks/use-sync-status.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { routes } from '#src/navigation/routes.js';
+import { useToast } from '#src/toast/use-toast.js';
 
 export function ReportScreen({ navigation, route: { params } }) {
   const { report, clientId = null } = params;
   const { t } = useTranslation();
   const online = useOnline();
+  const toast = useToast();
   const usual = periods[PRESETS[report][0]](useToday(), useAccount().agency.weekStart);
   const [request, setRequest] = useState({ report, clientId, ...usual });
   const [tried, setTried] = useState(false);
@@ -32,6 +34,12 @@ export function ReportScreen({ navigation, route: { params } }) {
     navigation.navigate(routes.review);
   }
 
+  function showErrors() {
+    setTried(true);
+    // With large text, the error under the dates is off the screen.
+    if (datesUnfinished) toast(t('reports:correctDates'), { tone: 'danger' });
+  }
+
   const footer = made ? (
     <Button busy={share.busy} icon="share-variant-outline" title={t('reports:share')} onPress={share.run} />
   ) : (
@@ -39,7 +47,7 @@ export function ReportScreen({ navigation, route: { params } }) {
       busy={make.busy}
       disabled={!online}
       title={t('reports:make')}
-      onPress={() => (lacksClient || datesUnfinished ? setTried(true) : make.run(request))}
+      onPress={() => (lacksClient || datesUnfinished ? showErrors() : make.run(request))}
     />
   );
 

@@ -32,7 +32,9 @@ export function VisitSummary({ visit }) {
     <Card>
       <Column gap="xs">
         <Row between wrap>
-          <Text variant="figure">{headline()}</Text>
+          <Text style={FITS} variant="figure">
+            {headline()}
+          </Text>
           {corrected ? <Chip icon="pencil-outline" label={t('fields:value.corrected')} tone="primary" /> : null}
         </Row>
         <Text tabular>{words.span(visit, day)}</Text>
@@ -51,3 +53,5 @@ export function VisitSummary({ visit }) {
     </Card>
   );
 }
+
+const FITS = { maxWidth: '100%' };
