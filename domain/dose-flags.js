@@ -11,6 +11,8 @@ const ON_CALL_FLAGS = ['doubleDose', 'givenAgainstNurse', 'givenDespiteAllergy',
 // People answer an empty "Reaction" box in these ways when there was none.
 const NO_REACTION = /^(|-+|no|none|n\/?a|nil|no reactions?|none (noted|observed|seen)|ninguna|nada|sin reaccion)\.?$/;
 
+export const hadReaction = ({ reaction }) => !NO_REACTION.test(foldName(reaction ?? ''));
+
 // "1 tablet" is another dose once the strength has changed, as a phone without signal may not have heard.
 const wasAnotherProduct = (entry, order) =>
   wasGiven(entry) &&
@@ -37,7 +39,7 @@ export function doseFlags(entry, context) {
     entry.slotId &&
     context.entries.some((other) => other.id !== entry.id && other.slotId === entry.slotId && wasGiven(other));
   const raised = {
-    reaction: !NO_REACTION.test(foldName(entry.reaction ?? '')),
+    reaction: hadReaction(entry),
     givenDespiteAllergy: concerns.has('givenDespiteAllergy'),
     overMaximum: concerns.has('overMaximum'),
     totalUnknown: concerns.has('totalUnknown'),

@@ -1,6 +1,9 @@
 import maxBy from 'lodash/maxBy.js';
 import sortBy from 'lodash/sortBy.js';
 
+import { nurseHoldOn } from './dose-checks.js';
+import { hadReaction } from './dose-flags.js';
+import { isDoubled } from './double-doses.js';
 import { allergyNews, goalNews, holdNews, orderNews } from './handover-plan.js';
 import { isUrgent } from './review.js';
 import { DOSE_WINDOW, isOpen, stands, wasGiven } from './slot-status.js';
@@ -19,14 +22,22 @@ import { visitSpan } from './visit-span.js';
  * @property {string} [name] The allergy or the goal.
  */
 
-const SERIOUS_KINDS = ['allergyAdded', 'reaction', 'injury', 'doubleDose', 'unsafeDose'];
+const SERIOUS_KINDS = [
+  'allergyAdded',
+  'reaction',
+  'injury',
+  'doubleDose',
+  'asNeededTwice',
+  'givenAgainstNurse',
+  'unsafeDose',
+];
 
 /** In the order shown. */
 export const NEWS_KINDS = [
   ...SERIOUS_KINDS,
   ...['orderStopped', 'orderChanged', 'orderAdded', 'orderEnded', 'hold', 'away'],
   ...['holdEnded', 'awayEnded', 'holdVoided', 'awayVoided', 'orderChanging', 'allergyRemoved'],
-  ...['missed', 'omitted', 'refused', 'asNeeded', 'doseVoided', 'doseRemark', 'followUp'],
+  ...['missed', 'omitted', 'refused', 'refusedButTaken', 'asNeeded', 'doseVoided', 'doseRemark', 'followUp'],
   ...['incident', 'note', 'goalAdded', 'goalChanged', 'goalEnded', 'waiverNote', 'addendum'],
   // Days without a signal make dozens of these, which must not hide what the phone does know.
   'unknownDose',
@@ -59,12 +70,17 @@ const careNews = (records, when, timeField, kindOf) =>
     return kind ? { kind, key: [record.id, kind, change?.at].join('@'), at: record[timeField], record, change } : [];
   });
 
-function doseKind(entry, change) {
+function doseKind(entry, change, { orders, entries }) {
+  const { orderId, slotId } = entry;
+  const order = orders.find(({ id }) => id === orderId);
+  const wasTaken = () => slotId && entries.some((other) => other.slotId === slotId && wasGiven(other));
+
   if (!stands(entry)) return 'doseVoided';
-  if (entry.reaction) return 'reaction';
+  if (hadReaction(entry)) return 'reaction';
+  if (!slotId && order && isDoubled(entry, order, entries)) return 'asNeededTwice';
   if (entry.flags?.some(isUrgent)) return 'unsafeDose';
-  if (entry.status === 'refused') return 'refused';
-  if (!entry.slotId) return 'asNeeded';
+  if (entry.status === 'refused') return wasTaken() ? 'refusedButTaken' : 'refused';
+  if (!slotId) return 'asNeeded';
 
   return (change || entry.notes || entry.varianceReason) && 'doseRemark';
 }
@@ -74,9 +90,11 @@ function slotNews(slot, when) {
   const item = (kind, detail) => ({ kind, key: [id, kind, detail].join('@'), at: scheduledAt, record: slot, version });
   const isNews = (record) => isNew(record, when) || changeOf(record, when);
   const given = slot.entries.filter(wasGiven);
+  const nurseHold = given.length > 0 && nurseHoldOn(given[0], slot.omissions);
   const lateAt = scheduledAt + DOSE_WINDOW;
 
   if (given.length > 1 && given.some((entry) => arrivedAt(entry) > when.since)) return item('doubleDose', given.length);
+  if (nurseHold && [nurseHold, ...given].some(isNews)) return item('givenAgainstNurse', nurseHold.id);
   if (omission && !slot.entry) return isNews(omission) ? item('omitted', omission.id) : [];
   // An older dose becomes a missed one when its record is voided.
   if (
@@ -112,7 +130,7 @@ export function handover(
     holdNews({ holds, orders }, when, (record) => isNew(record, when) || changeOf(record, when)),
     goalNews(goals, when),
     slots.flatMap((slot) => slotNews(slot, when)),
-    careNews(entries, when, 'givenAt', doseKind),
+    careNews(entries, when, 'givenAt', (entry, change) => doseKind(entry, change, { orders, entries })),
     careNews(addenda, when, 'createdAt', ({ medAdminId }) => (medAdminId ? 'followUp' : 'addendum')),
     careNews(incidents, when, 'startAt', ({ injury }) => (injury ? 'injury' : 'incident')),
     careNews(notes, when, 'createdAt', () => 'note'),

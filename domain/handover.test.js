@@ -57,6 +57,31 @@ test.for([
   ['a dose over the maximum', { entries: [by('kim', 11, { status: 'given', flags: ['overMaximum'] })] }, 'unsafeDose'],
   ['an as-needed dose', { entries: [by('kim', 11, { status: 'given' })] }, 'asNeeded'],
   ['a refusal', { entries: [by('kim', 11, { status: 'refused', slotId: 's' })] }, 'refused'],
+  [
+    'a refusal of a dose that was then taken',
+    { entries: [by('kim', 11, { status: 'refused', slotId: 's' }), by('kim', 12, GIVEN)] },
+    'refusedButTaken',
+  ],
+  [
+    'an as-needed dose that she had also given',
+    {
+      orders: [orderOf([0])],
+      entries: ['me', 'kim'].map((userId) => by(userId, 10.5, { status: 'given', orderId: 'order' })),
+    },
+    'asNeededTwice',
+  ],
+  [
+    'a dose that a nurse had held',
+    {
+      slots: [
+        slotAt(10, {
+          entries: [by('kim', 11, GIVEN)],
+          omissions: [by('me', 9.5, { slotId: 's', reason: 'nurseHeld' })],
+        }),
+      ],
+    },
+    'givenAgainstNurse',
+  ],
   ['a remark on a dose', { entries: [by('kim', 11, { ...GIVEN, notes: 'Last tablet' })] }, 'doseRemark'],
   [
     "a supervisor's void of her dose",
@@ -111,7 +136,7 @@ test('what is routine, her own or already on the server when she left is not new
   const records = {
     orders: [orderOf([0]), orderOf(), orderOf([0], [200, { dose: 40 }], [200])],
     slots: [slotAt(5), slotAt(21, { hold: {} }), slotAt(49.5)],
-    entries: [by('kim', 11, GIVEN), by('kim', 5, { status: 'refused', receivedAt: at(20) })],
+    entries: [by('kim', 11, { ...GIVEN, reaction: 'None' }), by('kim', 5, { status: 'refused', receivedAt: at(20) })],
     holds: [by('dana', 2, { kind: 'hold' }), by('me', 50, { kind: 'away' })],
     notes: [by('kim', 9), by('me', 11), by('me', 3, changedBy('me', 12))],
   };

@@ -2,6 +2,7 @@ import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 
 import { addDays, instantOf, timeOf } from '../../../../domain/days.js';
+import { nurseHoldOn } from '../../../../domain/dose-checks.js';
 import { isDoubled } from '../../../../domain/double-doses.js';
 import { drugLabel } from '../../../../domain/drug-label.js';
 import { holdPeriods, voidedHolds } from '../../../../domain/holds.js';
@@ -43,9 +44,14 @@ function entryLists({ found, period, timezone, clock }) {
     entry.authorName,
     lines(details),
   ];
+  const givenAfterAll = ({ orderId, slotId }) =>
+    (givenOf[orderId] ?? [])
+      .filter((entry) => slotId && entry.slotId === slotId)
+      .map(({ givenAt, authorName }) => `Also recorded as given by ${authorName}, ${clock.short(givenAt)}`);
   const remarks = (entry) =>
     [
       isDoubled(entry, orderOf(entry), givenOf[entry.orderId]) && 'Recorded as given more than once',
+      wasGiven(entry) && nurseHoldOn(entry, found.omissions) && 'Given against a nurse’s instruction',
       ...remarksOf(entry),
       ...(followUps[entry.id] ?? []).map(
         (one) => `Follow-up by ${one.authorName}, ${clock.short(one.createdAt)}: ${followUpWords(one)}`,
@@ -61,7 +67,10 @@ function entryLists({ found, period, timezone, clock }) {
         drugWords(record),
         record.status ? `Refused at ${timeWords(timeOf(record.givenAt, timezone))}` : 'Not given',
         record.authorName,
-        record.status ? lines([record.refusalReason, ...remarks(record)]) : omissionWords(record),
+        lines([
+          ...(record.status ? [record.refusalReason, ...remarks(record)] : [omissionWords(record)]),
+          ...givenAfterAll(record),
+        ]),
       ]),
     },
     asNeeded: {

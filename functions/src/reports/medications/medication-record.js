@@ -43,7 +43,7 @@ const heading = (client, legend) => [
     [
       allergyRow(client),
       keyRow('Marks', [
-        ['Initials alone', 'given'],
+        ['Initials', 'given, unless a mark is under them'],
         ...Object.values(MARKS).map(({ mark, meaning }) => [mark, meaning]),
         ['Blank', 'not yet due'],
         ['Shaded', 'not scheduled'],

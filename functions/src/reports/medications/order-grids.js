@@ -27,7 +27,7 @@ export const MARKS = {
   byClient: { mark: 'self', meaning: 'the client takes it', look: { color: INK.muted } },
   overdue: { mark: '?', meaning: 'due and not recorded', look: DANGER },
   doubleDose: { mark: 'dbl', meaning: 'possible double dose', look: DANGER },
-  givenAgainstNurse: { mark: '!', meaning: 'given against a nurse’s instruction', look: DANGER },
+  givenAgainstNurse: { mark: 'nurse', meaning: 'given against a nurse’s instruction', look: DANGER },
 };
 
 // Two people may have recorded one slot differently, so each mark goes under its own author's initials.
