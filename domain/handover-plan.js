@@ -98,14 +98,16 @@ export function holdNews({ holds, orders }, { since, now, userId }, isNews) {
     if (!parts.some(isNews) && (hold.voided || ![hold.startAt, until].some(cameDue))) return [];
 
     const ended = until <= now;
+    // One that was ended before it began covered no dose, like a voided one.
+    const isVoid = hold.voided || until < hold.startAt;
     const order = orders.find(({ id }) => id === hold.orderId);
 
     return {
-      kind: HOLD_KINDS[hold.kind][(hold.voided && 'voided') || (ended ? 'ended' : 'stands')],
+      kind: HOLD_KINDS[hold.kind][(isVoid && 'voided') || (ended ? 'ended' : 'stands')],
       key: [hold.id, until, ended, hold.startAt <= now].join('@'),
       at: ended ? until : hold.startAt,
       record: hold,
-      until,
+      until: isVoid ? undefined : until,
       version: order && versionAt(order, now),
     };
   });

@@ -107,6 +107,11 @@ test.for([
     { holds: [by('me', 9, { kind: 'away' }), by('kim', 20, { kind: 'end', endsHoldId: 'me-9' })] },
     'awayEnded',
   ],
+  [
+    'an absence that was called off before it began',
+    { holds: [by('me', 9, { kind: 'away', startAt: at(40) }), by('kim', 20, { kind: 'end', endsHoldId: 'me-9' })] },
+    'awayVoided',
+  ],
   ['a voided hold', { holds: [by('dana', 2, { kind: 'hold', voided: true, ...changedBy('dana', 12) })] }, 'holdVoided'],
   ['a missed dose', { slots: [slotAt(20)] }, 'missed'],
   [

@@ -3,6 +3,7 @@ import { foldName } from './fold-text.js';
 import { followUpAt, takesFollowUp } from './follow-ups.js';
 import { orderState, versionAt } from './order-versions.js';
 import { DOSE_WINDOW, isOpen, stands, statusOf } from './slot-status.js';
+import { dosesOf } from './time-keys.js';
 
 // An unrecorded dose leaves the round as the next day's comes due, so that the two are never offered together.
 const CARRIED_FOR = DAY - DOSE_WINDOW;
@@ -10,11 +11,20 @@ const CARRIED_FOR = DAY - DOSE_WINDOW;
 // About 30 metres: two pins dropped on one house.
 const SAME_PLACE_DEGREES = 0.0003;
 
-/** Today's slots, with last night's that are open or were recorded today and tomorrow's that are already due. */
+const justMovedPastMidnight = (slot) =>
+  dosesOf(versionAt(slot.order, slot.scheduledAt - DAY)).some(
+    ({ key, shift }) => key === slot.key && shift < slot.shift,
+  );
+
+/**
+ * Today's slots, with last night's that are open or were recorded today and tomorrow's that are already due. The round reads
+ * no records from before yesterday, so it leaves out a dose that was moved into yesterday and may have been recorded first.
+ */
 export const roundSlots = (slots, { now, today, midnight }) =>
   slots.filter((slot) => {
     if (slot.day > today) return now >= slot.scheduledAt - DOSE_WINDOW;
-    if (isOpen(slot)) return now < slot.scheduledAt + CARRIED_FOR;
+    if (isOpen(slot))
+      return now < slot.scheduledAt + CARRIED_FOR && (slot.day === today || !justMovedPastMidnight(slot));
 
     return slot.day === today || (slot.entry ?? slot.omission)?.createdAt >= midnight;
   });

@@ -83,6 +83,18 @@ test('the round carries an open dose until the next day’s is due, and never of
   ]);
 });
 
+test('the round does not carry a dose that may have been recorded on the day before, whose records it lacks', () => {
+  const late = orderOf({ times: ['23:30'] });
+  const orders = [{ ...late, versions: withVersion(late, { times: ['05:00'] }, at(-1), 'UTC') }];
+  const hoursAfter = (hours, from, today) =>
+    roundSlots(chart({ orders, from, to: today }), { now: at(hours + 1), today, midnight: at(hours) }).map(
+      ({ scheduledAt }) => (scheduledAt - at(0)) / HOUR,
+    );
+
+  expect(hoursAfter(24, TODAY, '2026-06-03')).toEqual([29]);
+  expect(hoursAfter(48, '2026-06-03', '2026-06-04')).toEqual([29, 53]);
+});
+
 test('the figures count as-needed doses, and narrow to one worker', () => {
   const entries = [onSlot({ status: 'refused' }), onSlot({ status: 'given', slotId: null })];
   const slots = chart({ orders: [orderOf({ times: ['06:00', '08:00', '12:00', '20:00'] })], entries });

@@ -14,6 +14,7 @@ import { useConfirm } from '#src/confirm/use-confirm.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useAction } from '#src/hooks/use-action.js';
 import { useFormat } from '#src/hooks/use-format.js';
+import { useNow } from '#src/hooks/use-now.js';
 import { useServices } from '#src/hooks/use-services.js';
 import { createRecord } from '#src/store/saves.js';
 
@@ -28,24 +29,31 @@ export function HoldCard({ hold: { until, ...hold }, orders, past }) {
   const { id, clientId, orderId, kind, startAt, voided } = hold;
   const order = orders.find((one) => one.id === orderId);
   const version = order && versionAt(order, startAt);
-  const title = t(`orders:hold.end.${kind}`);
+  const hasBegun = useNow(() => startAt) >= startAt;
+  const title = hasBegun ? t(`orders:hold.end.${kind}`) : t('orders:hold.callOff');
   const from = format.dateTime(startAt);
   const end = useAction(async () => {
-    if (
-      await confirm({ title: t('orders:hold.endQuestion'), message: t('orders:hold.endWarning'), confirmLabel: title })
-    )
+    const question = hasBegun
+      ? { title: t('orders:hold.endQuestion'), message: t('orders:hold.endWarning') }
+      : { title: t('orders:hold.callOffQuestion'), message: t('orders:hold.callOffWarning') };
+
+    if (await confirm({ ...question, confirmLabel: title }))
       await dispatch(createRecord('holds', { kind: 'end', clientId, orderId, endsHoldId: id, startAt: clock.now() }));
   });
+
+  function period() {
+    if (until === Infinity) return t('orders:hold.since', { from });
+
+    const times = { from, until: format.dateTime(until) };
+
+    return until < startAt ? t('orders:hold.calledOff', times) : t('orders:hold.between', times);
+  }
 
   return (
     <Card>
       <Text variant="heading">{holdLabel(t, hold)}</Text>
       <Text>{orderId ? version && orderLabel(t, format, version) : t('orders:hold.everything')}</Text>
-      <Text variant="detail">
-        {until === Infinity
-          ? t('orders:hold.since', { from })
-          : t('orders:hold.between', { from, until: format.dateTime(until) })}
-      </Text>
+      <Text variant="detail">{period()}</Text>
       {voided ? (
         <Text color="danger" variant="label">
           {t('medications:void.done', { reason: hold.voidReason })}
