@@ -2,7 +2,8 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { setTimeout as delay } from 'node:timers/promises';
 
-const GRACE_MS = 10_000;
+// The Firebase CLI stops the Firestore emulator last, so killing it early on a busy machine would leave that running.
+const GRACE_MS = 25_000;
 
 // The child leads its own process group, so Ctrl-C reaches it once, through us, and takes its children along.
 export function startChild(command, args, options) {
