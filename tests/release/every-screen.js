@@ -25,6 +25,12 @@ export async function agencyWithEverything() {
 
   await agency.add('waiverNotes', { ...service, visitId, day }, at('10:00'));
   await agency.add('incidents', fall, at('10:00'));
+  await agency.edit(
+    'visits',
+    await agency.add('visits', {}, at('08:00')),
+    { deleted: true },
+    { reason: 'A duplicate' },
+  );
 
   return agency;
 }
@@ -89,6 +95,7 @@ export const WAYS_IN = {
   [routes.reviewItem]: taps(routes.review, /injur/i),
   [routes.reviewRoutine]: taps(routes.review, /routine/i),
   [routes.auditTrail]: taps(routes.agency, 'Audit trail'),
+  [routes.removedRecord]: taps(routes.auditTrail, /^Open: Visit/),
 
   [routes.team]: taps(routes.agency, 'Team'),
   [routes.teamMember]: taps(routes.team, 'Maria Delgado'),
