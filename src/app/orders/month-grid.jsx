@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { addMonths, monthOf, monthRange } from '#domain/days.js';
+import { gridSections } from '#domain/grid-sections.js';
 import { monthGrid } from '#domain/month-grid.js';
 import { EmptyState } from '#src/components/empty-state.jsx';
 import { IconButton } from '#src/components/icon-button.jsx';
@@ -28,7 +29,14 @@ export function MonthGridScreen({ route }) {
   const records = useDoseRecords({ clientId, ...monthRange(month) });
   const { loading, complete, downloading } = records;
   const grid = useMemo(() => (records.loading ? null : monthGrid({ ...records, month, now })), [records, month, now]);
-  const hasRows = grid?.rows.length > 0;
+  const sections = useMemo(() => (grid ? gridSections(grid, records) : []), [grid, records]);
+  const hasRows = sections.length > 0;
+  const notice =
+    loading || complete ? null : (
+      <Column style={styles.above}>
+        <NotDownloaded downloading={downloading} />
+      </Column>
+    );
 
   return (
     <Screen scroll={false} subtitle={useClientName(clientId)} title={t('medications:client.monthGrid')}>
@@ -51,10 +59,13 @@ export function MonthGridScreen({ route }) {
             onPress={() => setMonth(addMonths(month, 1))}
           />
         </Row>
-        {loading || complete ? null : <NotDownloaded downloading={downloading} />}
       </Column>
       {loading ? <Loading /> : null}
-      {hasRows ? <MonthTable key={month} complete={complete} grid={grid} today={today} /> : null}
+      {hasRows ? (
+        <MonthTable key={month} complete={complete} grid={grid} notice={notice} sections={sections} today={today} />
+      ) : (
+        notice
+      )}
       {!loading && complete && !hasRows ? (
         <EmptyState icon="calendar-month-outline" message={t('orders:grid.emptyHint')} title={t('orders:grid.empty')} />
       ) : null}

@@ -1,11 +1,9 @@
-import groupBy from 'lodash/groupBy.js';
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, FlatList, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { drugLabel } from '#domain/drug-label.js';
-import { doseKeyOf } from '#domain/month-grid.js';
 import { doseLabel } from '#src/components/medications/describe.js';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
@@ -51,12 +49,11 @@ function Days({ days, today, layout }) {
   );
 }
 
-function DoseRows({ rows, days, complete, layout }) {
+function OrderSection({ section: { version, ending, rows }, days, complete, layout }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
   const open = useOpenCell();
-  const { version } = rows.at(-1);
   const drug = drugLabel(version);
 
   return (
@@ -69,6 +66,11 @@ function DoseRows({ rows, days, complete, layout }) {
           <Text style={styles.words} variant="detail">
             {doseLabel(format, version)}
           </Text>
+          {ending ? (
+            <Text color="danger" style={styles.words} variant="label">
+              {t(`orders:grid.ending.${ending.kind}`, { when: format.dateTime(ending.at) })}
+            </Text>
+          ) : null}
         </Animated.View>
       </View>
       {rows.map(({ id, time, cells }) => {
@@ -98,9 +100,9 @@ function DoseRows({ rows, days, complete, layout }) {
   );
 }
 
-function ScrollingTable({ grid, today, complete, width }) {
+function ScrollingTable({ grid, sections, notice, today, complete, width }) {
   const styles = useStyles();
-  const { days, rows } = grid;
+  const { days } = grid;
   const { bottom } = useSafeAreaInsets();
   const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_TEXT_SCALE);
   const scroller = useRef(null);
@@ -109,10 +111,7 @@ function ScrollingTable({ grid, today, complete, width }) {
   const daysInView = Math.max(Math.floor((width - timeWidth) / (LEAST_DAY_WIDTH * scale)), 1);
   const dayWidth = (width - timeWidth) / daysInView;
   const layout = { width, timeWidth, dayWidth, pinned: { transform: [{ translateX: scrollX }] } };
-  const items = useMemo(
-    () => [DAYS_ITEM, ...Object.entries(groupBy(rows, doseKeyOf)).map(([id, own]) => ({ id, rows: own }))],
-    [rows],
-  );
+  const items = useMemo(() => [DAYS_ITEM, ...sections], [sections]);
   // Today opens next to last, after the days that have something to read.
   const firstInView = Math.max(days.indexOf(today) - daysInView + 2, 0);
   const showToday = () => scroller.current.scrollTo({ x: firstInView * dayWidth, animated: false });
@@ -133,6 +132,7 @@ function ScrollingTable({ grid, today, complete, width }) {
         nestedScrollEnabled
         ListHeaderComponent={
           <Animated.View style={[layout.pinned, { width }]}>
+            {notice}
             <GridLegend complete={complete} grid={grid} />
           </Animated.View>
         }
@@ -144,7 +144,7 @@ function ScrollingTable({ grid, today, complete, width }) {
         removeClippedSubviews={false}
         renderItem={({ item }) =>
           item.rows ? (
-            <DoseRows complete={complete} days={days} layout={layout} rows={item.rows} />
+            <OrderSection complete={complete} days={days} layout={layout} section={item} />
           ) : (
             <Days days={days} layout={layout} today={today} />
           )
@@ -157,7 +157,10 @@ function ScrollingTable({ grid, today, complete, width }) {
   );
 }
 
-/** A `monthGrid` as a medication record. The drugs, the times and the days stay in view while the cells scroll. */
+/**
+ * A `monthGrid` and its `gridSections` as a medication record. The drugs, the times and the days stay in view while the cells
+ * scroll. `notice` scrolls away with the legend, since a small screen has no room for both it and the table.
+ */
 export function MonthTable(props) {
   const styles = useStyles();
   const [width, setWidth] = useState(useWindowDimensions().width);

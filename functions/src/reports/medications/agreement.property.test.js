@@ -2,9 +2,10 @@ import fc from 'fast-check';
 import sortBy from 'lodash/sortBy.js';
 import { expect, test } from 'vitest';
 
-import { addDays, dayOf, daysFrom, HOUR, MINUTE, monthOf, monthRange, timeOf } from '../../../../domain/days.js';
+import { addDays, dayOf, daysFrom, HOUR, MINUTE, monthOf, timeOf } from '../../../../domain/days.js';
 import { doseRecord, omissionRecord } from '../../../../domain/dose-record.js';
 import { nextSlots } from '../../../../domain/dose-slots.js';
+import { gridSections } from '../../../../domain/grid-sections.js';
 import { monthGrid } from '../../../../domain/month-grid.js';
 import { versionsOnArrival } from '../../../../domain/order-arrival.js';
 import { withStop, withVersion } from '../../../../domain/order-versions.js';
@@ -13,7 +14,7 @@ import { fhirWriter } from '../fhir/bundle.js';
 import { doseResources, orderResources } from '../fhir/medications.js';
 import { clockOf } from '../words.js';
 import { timeWords } from './dose-words.js';
-import { chartedOrders, orderGrids } from './order-grids.js';
+import { orderGrids } from './order-grids.js';
 
 const RUNS = { seed: 2611, numRuns: 150 };
 const STEP = 10 * MINUTE;
@@ -118,12 +119,10 @@ const gridLines = ({ days, rows }) =>
     }),
   );
 
-function pdfLines(grid, { order, timezone }, period) {
+function pdfLines(grid, { order, timezone }) {
   const outcomes = { MD: 'given', 'MD\nref': 'refused', 'MD\nomit': 'omitted', '?': 'missed' };
-  const tables = orderGrids(
-    chartedOrders({ grid, orders: [order], period, timezone, clock: clockOf(timezone) }),
-    grid.days,
-  );
+  const sections = gridSections(grid, { orders: [order], timezone });
+  const tables = orderGrids(sections, { days: grid.days, timezone, clock: clockOf(timezone) });
 
   return tables.flatMap(([{ table }]) => {
     const [[{ stack: band }], , ...rows] = table.body;
@@ -181,7 +180,7 @@ function check(state, start) {
   }
 
   expect(gridLines(grid).sort()).toEqual([...saved, ...missed].sort());
-  expect(pdfLines(grid, state, monthRange(month)).sort()).toEqual([...saved, ...missed].sort());
+  expect(pdfLines(grid, state).sort()).toEqual([...saved, ...missed].sort());
   expect(fhirLines(state).sort()).toEqual(saved);
 }
 

@@ -2,13 +2,14 @@ import uniqBy from 'lodash/uniqBy.js';
 
 import { fullName } from '../../../../domain/clients.js';
 import { monthOf } from '../../../../domain/days.js';
+import { gridSections } from '../../../../domain/grid-sections.js';
 import { monthGrid } from '../../../../domain/month-grid.js';
 import { facts, INK, list, PAGE_WIDTH, table } from '../pdf/parts.js';
 import { renderPdf } from '../pdf/render.js';
 import { choiceTitle, clockOf, dayWords } from '../words.js';
 import { doseLists } from './dose-lists.js';
 import { doseQueries } from './dose-records.js';
-import { chartedOrders, MARKS, orderGrids } from './order-grids.js';
+import { MARKS, orderGrids } from './order-grids.js';
 
 const WIDTH = PAGE_WIDTH.landscape;
 
@@ -71,14 +72,14 @@ export async function medicationRecord(context) {
   const found = await source.read(doseQueries(period));
   const clock = clockOf(timezone);
   const grid = monthGrid({ ...found, client, month: monthOf(period.from), now, timezone });
-  const charted = chartedOrders({ grid, orders: found.orders, period, timezone, clock });
+  const sections = gridSections(grid, { orders: found.orders, timezone });
   const cells = grid.rows.flatMap((row) => row.cells).filter(Boolean);
   const entries = cells.flatMap((cell) => cell.entries);
   const count = (records, wanted) => records.filter(({ status }) => status === wanted).length;
   const content = [
     ...heading(client, grid.legend),
-    charted.length > 0
-      ? orderGrids(charted, grid.days)
+    sections.length > 0
+      ? orderGrids(sections, { days: grid.days, timezone, clock })
       : { text: 'No order was in force in this month.', margin: [0, 12, 0, 0] },
     ...doseLists({ found, period, timezone, clock }).map((one) => list(WIDTH, one)),
   ];
@@ -87,7 +88,7 @@ export async function medicationRecord(context) {
   return {
     bytes: await renderPdf({ ...page, orientation: 'landscape', content }, context),
     summary: {
-      orders: uniqBy(charted, 'orderId').length,
+      orders: uniqBy(sections, 'orderId').length,
       given: count(entries, 'given'),
       refused: count(entries, 'refused'),
       unrecorded: count(cells, 'overdue'),

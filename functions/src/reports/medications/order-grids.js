@@ -1,17 +1,11 @@
-import groupBy from 'lodash/groupBy.js';
-import sortBy from 'lodash/sortBy.js';
-
-import { dayOf } from '../../../../domain/days.js';
 import { drugLabel } from '../../../../domain/drug-label.js';
-import { foldName } from '../../../../domain/fold-text.js';
-import { doseKeyOf } from '../../../../domain/month-grid.js';
-import { spansOf } from '../../../../domain/order-spans.js';
 import { cellLayout, INK, isShort, PAGE_WIDTH, RULE, spanning } from '../pdf/parts.js';
 import { joined } from '../words.js';
 import { orderWords, timeWords } from './dose-words.js';
 
 const TIME_WIDTH = 46;
 const LINES_KEPT_TOGETHER = 12;
+const ENDINGS = { stopped: 'Stopped', changed: 'Changed' };
 
 const WARNING = { color: INK.warning, fillColor: INK.warningTint };
 const DANGER = { color: INK.danger, fillColor: INK.dangerTint, bold: true };
@@ -47,7 +41,7 @@ function gridCell(cell, time) {
 
 const heightOf = ({ cells }) => Math.max(...cells.map((cell) => (cell ? linesOf(cell).length : 1)));
 
-function orderGrid({ version, words, rows, ending }, days) {
+function orderGrid({ version, rows, ending }, { days, timezone, clock }) {
   const width = (PAGE_WIDTH.landscape - TIME_WIDTH - (days.length + 2) * RULE) / days.length;
   const instructions = version.instructions ? `Instructions: ${version.instructions}` : '';
   const small = { style: 'small', alignment: 'center', fillColor: INK.panel };
@@ -58,11 +52,11 @@ function orderGrid({ version, words, rows, ending }, days) {
       {
         text: [
           { text: drugLabel(version), fontSize: 10 },
-          { text: ending ? `   ${ending}` : '', color: INK.danger },
+          { text: ending ? `   ${ENDINGS[ending.kind]} ${clock.short(ending.at)}` : '', color: INK.danger },
         ],
         bold: true,
       },
-      joined([words, isShort(instructions) && instructions], '\n'),
+      joined([orderWords(version, timezone), isShort(instructions) && instructions], '\n'),
     ],
   };
   const body = [
@@ -85,41 +79,5 @@ function orderGrid({ version, words, rows, ending }, days) {
   ];
 }
 
-/*
- * A grid for each order and dose: [{ orderId, version, words, rows, ending }]. An order that was in force has one even if the
- * month holds no dose of it, as with an as-needed drug that was never needed.
- */
-export function chartedOrders({ grid, orders, period, timezone, clock }) {
-  const dayAt = (at) => dayOf(at, timezone);
-  const spans = orders.flatMap((order) =>
-    spansOf(order).map((span, index, all) => ({ ...span, orderId: order.id, next: all[index + 1]?.version })),
-  );
-  const inForce = groupBy(
-    spans.filter(
-      ({ version, from, until, next }) =>
-        !version.stopped &&
-        [dayAt(from), version.startDate].every((day) => day <= period.to) &&
-        [next && dayAt(until - 1), version.endDate].every((day) => !day || day >= period.from),
-    ),
-    doseKeyOf,
-  );
-  const rowsOf = groupBy(grid.rows, doseKeyOf);
-
-  const charted = Object.keys({ ...inForce, ...rowsOf }).map((key) => {
-    const { orderId, version, next, until } = (inForce[key] ?? rowsOf[key]).at(-1);
-    const blank = (version.prn ? [null] : version.times).map((time) => ({ time, cells: grid.days.map(() => null) }));
-    const ending = next && dayAt(until) <= period.to && `${next.stopped ? 'Stopped' : 'Changed'} ${clock.short(until)}`;
-
-    return { orderId, version, words: orderWords(version, timezone), ending, rows: rowsOf[key] ?? blank };
-  });
-
-  return sortBy(
-    charted,
-    'version.prn',
-    ({ version }) => foldName(version.drugName),
-    'orderId',
-    'version.effectiveFrom',
-  );
-}
-
-export const orderGrids = (charted, days) => charted.map((order) => orderGrid(order, days));
+/** A table for each of `gridSections`. */
+export const orderGrids = (sections, context) => sections.map((section) => orderGrid(section, context));
