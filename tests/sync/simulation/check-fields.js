@@ -12,6 +12,7 @@ const DERIVED = ['day', 'outsideRadius'];
 
 // What a decision in Review may write besides the change that waited.
 const DECIDED = {
+  incidents: ['deleted'],
   medAdmins: ['voided', 'voidReason'],
   visits: ['status', 'deleted', 'correctedInAt', 'correctedOutAt', 'correctedBy', 'correctionReason'],
 };

@@ -16,6 +16,7 @@ function mayReadSent(save, later, { copy, conflicts }) {
   const conflict = conflicts.find((one) => holdsSave(one, save));
 
   if (!conflict) return revisionsOf(copy).includes(save.opId) || isRedone(save, later);
+  if (conflict.status === 'closed' && !conflict.resolution) return isRedone(save, later);
 
   // After a change was turned down, a later one of hers that went through makes the record read "Sent" again.
   return conflict.resolution?.decision === 'apply' || (conflict.resolution && later.length > 0);
