@@ -9,6 +9,7 @@ import { emptyBucket, refill } from '#src/storage/bucket.js';
 import { selectDraft } from '#src/store/drafts.js';
 import { selectAccount } from '#src/store/local.js';
 import { querySelectors, readRecords } from '#src/store/queries.js';
+import { readOwnWork } from '#src/store/standing.js';
 import { selectSyncStatus, selectUnsent } from '#src/store/sync-status.js';
 import { openWorkspace } from '#src/store/workspace.js';
 
@@ -136,7 +137,7 @@ test('an upgrade from format 1 that runs twice leaves a draft as it was after on
   expect(selectDraft(getState(), 'note/eleanor')).toEqual({ typed: { text: 'Half a thought' } });
 });
 
-test('format 2 opens with its records, outbox, drafts and what the hand-over card has shown', async () => {
+test('format 2 opens with its records, outbox, drafts, decisions and what the hand-over card has shown', async () => {
   const world = await createWorld();
   const { store, start, syncNow } = await openSample(2, world);
   const read = (...args) => store.dispatch(readRecords(...args));
@@ -152,6 +153,11 @@ test('format 2 opens with its records, outbox, drafts and what the hand-over car
   expect(selectShownBefore(store.getState(), { id: 'next', clientId: 'eleanor' })).toMatchObject({
     keys: ['walk@note@'],
   });
+
+  const { decisions, unseen } = await store.dispatch(readOwnWork());
+
+  expect(decisions).toHaveLength(2);
+  expect(unseen).toMatchObject([{ kind: 'corrected', reason: 'More exact' }]);
 
   start();
   await syncNow();
