@@ -7,6 +7,7 @@ import { Button } from '#src/components/button.jsx';
 import { FieldFrame } from '#src/components/field-frame.jsx';
 import { Input } from '#src/components/input.jsx';
 import { FieldScroll } from '#src/components/layout/field-scroll.jsx';
+import { scrollProps } from '#src/components/layout/scroll-props.js';
 import { Text } from '#src/components/text.jsx';
 import { useConcealed } from '#src/hooks/use-concealed.js';
 import { makeStyles } from '#src/theme/make-styles.js';
@@ -30,6 +31,18 @@ export function ConfirmDialog({ title, message, confirmLabel, cancelLabel, dange
     else onAnswer(text.trim());
   }
 
+  // The buttons stay in sight below a long message. With a field they scroll too, because the keyboard needs the room.
+  const buttons = (
+    <View style={[styles.buttons, !reason && styles.pinned]}>
+      {choices?.map(({ value, label, icon, variant = 'outline' }, index) => (
+        <Button key={index} icon={icon} title={label} variant={variant} onPress={() => onAnswer(value)} />
+      )) ?? <Button title={confirmLabel ?? t('common:ok')} variant={danger ? 'danger' : 'primary'} onPress={accept} />}
+      {cancelLabel === null ? null : (
+        <Button compact title={cancelLabel ?? t('common:cancel')} variant="clear" onPress={cancel} />
+      )}
+    </View>
+  );
+
   // It does not animate, because iOS drops a modal that opens while the one before it is still fading out.
   return (
     <Modal
@@ -42,11 +55,7 @@ export function ConfirmDialog({ title, message, confirmLabel, cancelLabel, dange
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top }]}>
         <View style={styles.dialog}>
-          <FieldScroll
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
-            keyboardShouldPersistTaps="handled"
-          >
+          <FieldScroll alwaysBounceVertical={false} contentContainerStyle={styles.content} {...scrollProps}>
             <Text level={2} variant="heading">
               {title}
             </Text>
@@ -56,21 +65,9 @@ export function ConfirmDialog({ title, message, confirmLabel, cancelLabel, dange
                 <Input multiline invalid={error} label={reasonLabel} value={text} onChangeText={setText} />
               </FieldFrame>
             ) : null}
-            <View style={styles.buttons}>
-              {choices?.map(({ value, label, icon, variant = 'outline' }, index) => (
-                <Button key={index} icon={icon} title={label} variant={variant} onPress={() => onAnswer(value)} />
-              )) ?? (
-                <Button
-                  title={confirmLabel ?? t('common:ok')}
-                  variant={danger ? 'danger' : 'primary'}
-                  onPress={accept}
-                />
-              )}
-              {cancelLabel === null ? null : (
-                <Button compact title={cancelLabel ?? t('common:cancel')} variant="clear" onPress={cancel} />
-              )}
-            </View>
+            {reason ? buttons : null}
           </FieldScroll>
+          {reason ? null : buttons}
         </View>
         {/* The keyboard's room replaces any bottom padding, so a spacer keeps a long question off the system bar. */}
         <View style={{ height: insets.bottom }} />
@@ -101,6 +98,7 @@ const useStyles = makeStyles(({ colors, radius, spacing }) => ({
     maxWidth: 360,
     width: '100%',
   },
-  content: { gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.lg },
+  content: { gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.md },
   buttons: { gap: spacing.sm, marginTop: spacing.sm },
+  pinned: { paddingBottom: spacing.lg, paddingHorizontal: spacing.xl },
 }));

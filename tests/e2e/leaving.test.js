@@ -112,6 +112,11 @@ test('sign-out says what would be lost, and wipes only on confirmation', async (
   await phone.tap('Sign out');
   await phone.sees('Visit: 1');
   await phone.check('sign-out-unsent');
+
+  // The question is longer than the screen, and its answers must not be below it.
+  const stay = await phone.control('Stay signed in').boundingBox();
+
+  expect(stay.y + stay.height).toBeLessThan(phone.page.viewportSize().height);
   await phone.tap('Stay signed in');
   await phone.sees('1 waiting to be sent');
   await phone.tap('Sign out');
