@@ -10,7 +10,7 @@ const GLYPHS = { '½': ' 1/2', '¼': ' 1/4', '¾': ' 3/4', '⅓': ' 1/3', '⅔':
 const FRACTION = /^(?:(\d+)[ -]+)?(\d+) *[/⁄] *(\d+)$/;
 const MILLILITRES_IN = new Map(Object.entries({ ml: 1, cc: 1, tsp: 5, teaspoon: 5, tbsp: 15, tablespoon: 15 }));
 const PIECE =
-  /^(tab|cap(?!ful)|pill|softgel|gelcap|supp?os|lozenge|gumm|packet|puff|spray|comprimido|pastilla|pildora|sobre)/;
+  /^(tab(?!lespoon)|cap(?!ful)|pill|softgel|gelcap|supp?os|lozenge|gumm|packet|puff|spray|comprimido|pastilla|pildora|sobre)/;
 // These measure the drug itself, so they compare whatever the strength.
 const DRUG_MEASURE = /^(unit|unidad|unidade|iu|meq)$/;
 

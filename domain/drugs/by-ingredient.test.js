@@ -44,6 +44,10 @@ describe('a 24-hour maximum', () => {
     [{ drugName: 'APAP', strength: '650 mg', unit: 'suppository', route: 'rectal', dose: 2 }, 4900],
     [{ drugName: 'Percocet', strength: '10/325', dose: 3 }, 3925],
     [{ drugName: 'Hydrocodone-APAP', strength: '7.5-325 mg/15 mL', unit: 'mL', dose: 45 }, 3925],
+    [{ drugName: 'Oxycodone 5/325', dose: 3 }, 3925],
+    [{ drugName: 'Hydrocodone 5mg 325mg', dose: 3 }, 3925],
+    [{ drugName: 'Hydrocodone', strength: '10-325 mg', dose: 3 }, 3925],
+    [{ drugName: 'OXYCODONE-ACETAMINOPHN 7.5-325', dose: 3 }, 3925],
     [{ drugName: 'Tylenol Cold', dose: 2, mgPerDose: { acetaminophen: 700 } }, 3100],
   ])('counts three scheduled doses of %j', (fields, total) => {
     expect(concernsOf(limited, 20, [orderOf('other', fields), 2, 8, 14])).toMatchObject([
@@ -53,6 +57,8 @@ describe('a 24-hour maximum', () => {
 
   test.each([
     { drugName: 'Tylenol' },
+    { drugName: 'Tylenol', strength: '160 mg', unit: 'tablespoon' },
+    { drugName: 'Acetominophen', dose: 1000, unit: 'mg' },
     { drugName: 'Norco', strength: '5-500 mg' },
     { drugName: 'Norco', strength: '5-325 mg', dose: 5, unit: 'mg' },
     { drugName: 'Tylenol Cold', dose: 30, unit: 'mg' },

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { matchingAllergies, unknownAllergies } from './allergies.js';
+import { matchingAllergies, unknownAllergies, unreadAllergies } from './allergies.js';
 
 test.each([
   ['Amoxicillin', 'Penicillin (rash, hives)'],
@@ -22,6 +22,17 @@ test.each([
   ['Echinacea tea', 'Echinacea (hives)'],
   ['Benadryl', 'Benadryl (agitation)'],
   ['Morphine', 'Tolerates Tylenol but not morphine'],
+  ['Amoxicillin', 'Sulfa and penicllin'],
+  ['Bactrim', 'PCN/Bactrum'],
+  ['Keflex', 'PCN & cephalasporins'],
+  ['Keflex', 'PCN - ok with Tylenol / allergic to Keflex'],
+  ['Benadryl', 'Peanuts and Benadryl (hives)'],
+  ['PENICILLN VK TAB 500MG', 'P.C.N.'],
+  ['CIPROFLOXACN TAB', 'Cipro'],
+  ['Trimethoprim/sulf', 'Sulfa'],
+  ['Valacyclovir', 'Acyclovir'],
+  ['Prednisolone', 'Prednisone'],
+  ['Sulfasalazine', 'Aspirin'],
 ])('%s matches an allergy to %s', (drug, allergy) => {
   expect(matchingAllergies(drug, [allergy, 'Latex'])).toEqual([allergy]);
 });
@@ -45,4 +56,22 @@ test.each([
 
 test('an allergy that names no drug or class is reported, so that a misspelling is not taken for safe', () => {
   expect(unknownAllergies(['Sulfa', 'Cuhdeen', 'Latex', 'Motrin'])).toEqual(['Cuhdeen', 'Latex']);
+});
+
+test('a drug that is understood does not hide one beside it that is not', () => {
+  const partly = [
+    'PCN / Baktrim',
+    'Sulfa (rash) and Darvocet',
+    'Codeine - nausea / Vioxx - hives',
+    'Latex and Darvocet',
+  ];
+  const wholly = [
+    'Sulfa drugs',
+    'ACE inhibitors',
+    'codeine - nausea',
+    'Penicillin (throat closed as a child)',
+    "NSAID's",
+  ];
+
+  expect(unreadAllergies([...partly, ...wholly, 'Latex', 'Bee stings', 'Peanuts (hives)'])).toEqual(partly);
 });

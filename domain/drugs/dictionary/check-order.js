@@ -1,13 +1,14 @@
 import isEqual from 'lodash/isEqual.js';
 import round from 'lodash/round.js';
 import sortBy from 'lodash/sortBy.js';
+import uniqBy from 'lodash/uniqBy.js';
 import uniqWith from 'lodash/uniqWith.js';
 
 import { drugOf, drugsNamedIn } from '../order-drugs.js';
 import { readStrength, statedStrength } from '../strength.js';
-import { matchingAllergies } from './allergies.js';
-import { drugsMadeOf, productByCode, productsOf } from './products.js';
-import { activeIngredients, lacksIngredient, readName } from './read-name.js';
+import { matchingAllergies, unreadAllergies } from './allergies.js';
+import { drugsMadeOf, listedDrugs, productByCode, productsOf, recipeOf } from './products.js';
+import { activeIngredients, lacksIngredient, readName, readNameLoosely } from './read-name.js';
 
 // RxTerms lists these both with and without their salt.
 const withoutSalt = (ingredient) => ingredient.replace(/^(lithium|erythromycin) .*/, '$1');
@@ -36,21 +37,32 @@ function milligramsByIngredient(products) {
 /** False if the dictionary lists the RxNorm code for another drug or strength than the one that is typed. */
 export function codeFits({ drugName, strength, rxcui }) {
   const product = productByCode(rxcui);
-  const stated = statedStrength({ drugName, strength });
 
   if (!product) return true;
 
   return (
     isEqual(readName(drugName).ingredients, activeIngredients(product.ingredients)) &&
     (readStrength(product.strength)
-      ? sameStrength(stated, readStrength(product.strength))
+      ? sameStrength(statedStrength({ drugName, strength }), readStrength(product.strength))
       : parseFloat(strength) === parseFloat(product.strength))
   );
 }
 
+// "Oxycodone 5/325" leaves out acetaminophen. These are the products with such a strength, if all have the same ingredients.
+function combinationsWith(named, stated) {
+  if (named.length === 0 || !(stated?.amounts.length > 1)) return [];
+
+  const products = listedDrugs()
+    .filter(({ ingredients }) => ingredients.length > 1 && named.every((name) => ingredients.includes(name)))
+    .flatMap(productsOf)
+    .filter(({ strength }) => sameStrength(stated, readStrength(strength)));
+
+  return uniqBy(products, ({ ingredients }) => recipeOf(ingredients)).length === 1 ? products : [];
+}
+
 // The name is what caregivers read, so the code only fills in what the name leaves open.
 function readDrug(named) {
-  const read = readName(named.drugName);
+  const read = readNameLoosely(named.drugName);
   const product = productByCode(named.rxcui);
   const coded = product && activeIngredients(product.ingredients);
   const agrees =
@@ -58,6 +70,15 @@ function readDrug(named) {
     (read.complete ? isEqual(coded, read.ingredients) : read.ingredients.every((name) => coded.includes(name)));
   const { ingredients, complete } = agrees ? { ingredients: coded, complete: true } : read;
   const stated = statedStrength(named);
+  const implied = complete && ingredients.length > 1 ? [] : combinationsWith(ingredients, stated);
+
+  if (implied.length > 0)
+    return {
+      ingredients: activeIngredients(implied[0].ingredients),
+      complete: false,
+      milligrams: milligramsByIngredient(implied),
+    };
+
   const listed = complete ? drugsMadeOf(ingredients).flatMap(productsOf) : [];
   const products =
     agrees && !named.strength && !stated
@@ -72,8 +93,8 @@ function readDrug(named) {
 }
 
 /**
- * Looks up each drug that an order has named, and checks it against the client's allergies. It gives the fields `drugs` and
- * `allergiesChecked` that the server keeps on the order. A match that is new counts from `at`.
+ * Looks up each drug that an order has named, and checks it against the client's allergies. It gives the fields `drugs`,
+ * `allergiesChecked` and `allergiesUnread` that the server keeps on the order. A match that is new counts from `at`.
  */
 export function checkOrder(order, allergies, at) {
   const drugs = drugsNamedIn(order).map((named) => {
@@ -90,5 +111,5 @@ export function checkOrder(order, allergies, at) {
     };
   });
 
-  return { drugs, allergiesChecked: allergies ?? [] };
+  return { drugs, allergiesChecked: allergies ?? [], allergiesUnread: unreadAllergies(allergies) };
 }

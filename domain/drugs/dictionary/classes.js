@@ -6,8 +6,8 @@
  * loose for one member to stand for the rest, so it matches only an allergy that names it.
  */
 export const DRUG_CLASSES = [
-  { names: /\b(pcns?|pen+[aei]?c[ei]l+[aei]n[ae]?s?|cillins?)\b/, members: /cillin\b/ },
-  { names: /\bce(ph|f)alosporin/, members: /^(cef|cephalexin)/ },
+  { names: /\b(p ?c ?ns?|pen+[aei]?[cs][ei]?l+[aei]*n[ae]?s?|pen [gv]|cillins?)\b/, members: /cillin\b/ },
+  { names: /\bce(ph|f)[aeo]?l+[aeio]?spor[ie]n/, members: /^(cef|cephalexin)/ },
   { names: /\bcarbapenem/, members: /penem$/ },
   { names: /\b(beta|b) ?lactam/, members: /cillin\b|^cef|^cephalexin|penem$|^aztreonam/, namedOnly: true },
   {
@@ -15,17 +15,21 @@ export const DRUG_CLASSES = [
     members: /\bsulfa(methoxazole|diazine|cetamide|salazine)|^mafenide/,
   },
   { names: /\bmacrolid/, members: /thromycin/ },
+  { names: /\bmycins?\b/, members: /m[yi]cin\b/, namedOnly: true },
   { names: /\btetrac[yi]clin/, members: /cycline$/ },
   { names: /quinolon/, members: /oxacin$/ },
   { names: /\baminogl[yu]cosid/, members: /^(amikacin|(genta|plazo)micin|(neo|paromo|strepto|tobra)mycin)$/ },
   { names: /\bnitroimidazol/, members: /^(metro|ti|sec)nidazole$/ },
   { names: /\bazoles?\b/, members: /conazole$|^clotrimazole$/ },
   {
-    names: /\b(nsaids?|aines?|non ?steroidal|anti ?inflam+ator)/,
+    names: /\b(n ?saids?|aines?|non ?steroidal|anti ?inflam+ator)/,
     members:
       /(profen|fenac|oxicam|coxib|olac|fenamate)$|^(aspirin|diflunisal|indomethacin|nabumetone|naproxen|oxaprozin|salsalate|sulindac|tolmetin)$/,
   },
-  { names: /\bsalic[yi]lat/, members: /salicylate$|^(aspirin|balsalazide|diflunisal|mesalamine|salsalate)$/ },
+  {
+    names: /\bsalic[yi]lat/,
+    members: /salicylate$|^(aspirin|balsalazide|diflunisal|mesalamine|salsalate|sulfasalazine)$/,
+  },
   {
     names: /\b(opi[oa]i?(d|t|ce)|opoid|narcotic)/,
     members:
@@ -72,4 +76,17 @@ export const DRUG_CLASSES = [
   { names: /\b(iron|hierro)\b/, members: /\b(iron|ferrous|ferric)\b/, namedOnly: true },
   { names: /\bestrogen/, members: /estradiol$|^estrogens/, namedOnly: true },
   { names: /\b(lithium|litio)\b/, members: /^lithium/ },
+];
+
+/** Ingredients that RxTerms lists apart, though one is a salt or mirror form of another, or turns into it in the body. */
+export const CLOSE_RELATIVES = [
+  /c[yi]clovir$/,
+  /am(ph|f)etamine$/,
+  /cetirizine$/,
+  /^ferrous /,
+  /loratadine$/,
+  /methylphenidate$/,
+  /modafinil$/,
+  /predniso(lo)?ne$/,
+  /^(pali|ris)peridone$/,
 ];

@@ -4,9 +4,12 @@
  * ingredients, such as Zantac, stays out, so that it reads "not checked".
  */
 export const OTHER_NAMES = {
-  acetaminophen: 'apap, paracetamol, acetamin, mapap arthritis, tylenol arthritis, tylenol arthritis pain',
+  acetaminophen: 'apap, paracetamol, acetamin, non aspirin, mapap arthritis, tylenol arthritis, tylenol arthritis pain',
+  'acetaminophen / aspirin / caffeine': 'excedrin migraine',
   'acetaminophen / codeine': 'tylenol 3, tylenol 4, tylenol no 3, tylenol no 4, apap cod, acetaminophen cod',
+  'acetaminophen / diphenhydramine': 'acetaminophen pm',
   'acetaminophen / hydrocodone': 'vicodin, lortab, lorcet',
+  'acetaminophen / ibuprofen': 'advil dual action, motrin dual action',
   'acetaminophen / oxycodone': 'roxicet, tylox',
   albuterol: 'salbutamol',
   'albuterol / ipratropium': 'duoneb',
@@ -40,6 +43,7 @@ export const OTHER_NAMES = {
   'dabigatran etexilate': 'dabigatran',
   'dextromethorphan / guaifenesin': 'mucinex dm, robitussin dm, guaifenesin dm',
   'dextromethorphan / promethazine': 'promethazine dm',
+  'diphenhydramine / ibuprofen': 'advil pm, ibuprofen pm, motrin pm',
   docusate: 'dss, dulcolax stool softener',
   'docusate / sennosides, usp': 'senna s, senna plus, senokot s, peri colace',
   ergocalciferol: 'vitamin d2, vit d2',
@@ -69,7 +73,7 @@ export const OTHER_NAMES = {
   'magnesium oxide': 'mag oxide, mag ox',
   metformin: 'fortamet',
   methotrexate: 'mtx',
-  morphine: 'roxanol',
+  morphine: 'mso4, roxanol',
   nitroglycerin: 'ntg',
   ofloxacin: 'floxin',
   ondansetron: 'zofran',

@@ -1,3 +1,4 @@
+import groupBy from 'lodash/groupBy.js';
 import once from 'lodash/once.js';
 import uniq from 'lodash/uniq.js';
 
@@ -15,6 +16,8 @@ const SHORTEST_CUT_PART = 4;
 const UNIT = /^(g|iu|mcg|mg|units?)$/;
 // Two strengths, as in "75/25" or "5 mg-325 mg", and not one in a volume or a time, as in "160 mg/5 mL".
 const TWO_STRENGTHS = /\d ?(mc?g)? ?[-/] ?\d[\d.,]*(?![\d.,]| ?(ml|cc|g|gm|h|hr|hours?)\b)/i;
+// The number of "Acetaminophen #3" says how much codeine is added.
+const NUMBERED = /(#|\bno\.?) ?[1-4](?![\d.,])/i;
 const INACTIVE = ['inert ingredients', 'water'];
 
 export const wordsIn = (text) => foldText(text).match(WORD) ?? [];
@@ -27,6 +30,8 @@ const plainSpelling = (word) =>
     .replace(/y/g, 'i')
     .replace(/(.)\1/g, '$1')
     .replace(/[aeo]$/, '');
+
+const consonantsOf = (word) => plainSpelling(word).replace(/(?!^)[aeiou]/g, '');
 
 // `names` gives each name's recipes, as lists of ingredients. A brand that is sold with different ingredients has several.
 const index = once(() => {
@@ -50,6 +55,11 @@ const index = once(() => {
     oneWordIngredients: ingredients
       .filter((name) => /^[a-z]+$/.test(name))
       .map((name) => ({ name, plain: plainSpelling(name) })),
+    combinations: listedDrugs().filter(({ isBrand, ingredients: parts }) => !isBrand && parts.length > 1),
+    byConsonants: groupBy(
+      [...names.keys()].filter((name) => /^[a-z]+$/.test(name)),
+      consonantsOf,
+    ),
   };
 });
 
@@ -63,20 +73,14 @@ function ingredientLike(word) {
   return fitting.length === 1 ? fitting[0].name : null;
 }
 
-const withoutVowels = (word) => word.replace(/(?!^)[aeiou]/g, '');
-
-/** The ingredients that a long word may be with a vowel or two wrong. This is too loose for an order, but right for a warning. */
+/** The ingredients of the names that a long word may be with a vowel or two wrong: "Bactrum", "TRAMADL". */
 export function ingredientsSpelledLike(word) {
-  const spelling = plainSpelling(word);
-  const isAlike = ({ plain }) =>
-    Math.abs(plain.length - spelling.length) <= 1 && withoutVowels(plain) === withoutVowels(spelling);
+  const { byConsonants, names } = index();
+  const alike = (word.length > SHORTEST_CUT_NAME && byConsonants[consonantsOf(word)]) || [];
 
-  return word.length > SHORTEST_CUT_NAME
-    ? index()
-        .oneWordIngredients.filter(({ plain }) => plain[0] === spelling[0])
-        .filter(isAlike)
-        .map(({ name }) => name)
-    : [];
+  return alike
+    .filter((name) => Math.abs(plainSpelling(name).length - plainSpelling(word).length) <= 1)
+    .flatMap((name) => names.get(name).flat());
 }
 
 const isNeutral = (word) => /^\d/.test(word) || NEUTRAL_WORDS.has(word) || index().formWords.has(word);
@@ -99,12 +103,20 @@ function nameAtStart(words) {
 const isSaltOf = (ingredients, word) =>
   SALTS.has(word) || ingredients.some((ingredient) => MINERAL_SALTS.get(word)?.test(ingredient));
 
+// The "acet" of "Hydrocodone-Acet" is not acetate, nor is the "sulf" of "Trimethoprim/sulf" sulfate.
+const mayBePartner = (found, word) =>
+  index().combinations.some(
+    ({ ingredients }) =>
+      found.every((name) => ingredients.includes(name)) &&
+      ingredients.some((name) => !found.includes(name) && name.startsWith(word) && !name.startsWith(`${word} `)),
+  );
+
 // A combination's parts are cut shorter still, as in "IPRAT-ALBUT". They count only if a single listed combination fits.
 function combinationLike(found, cutParts) {
   if (found.length + cutParts.length < 2 || cutParts.some((part) => part.length < SHORTEST_CUT_PART)) return null;
 
-  const fitting = listedDrugs().filter(({ isBrand, ingredients }) => {
-    if (isBrand || ingredients.length !== found.length + cutParts.length) return false;
+  const fitting = index().combinations.filter(({ ingredients }) => {
+    if (ingredients.length !== found.length + cutParts.length) return false;
 
     const meant = cutParts.map((part) => ingredients.find((name) => name.startsWith(part)));
 
@@ -114,8 +126,9 @@ function combinationLike(found, cutParts) {
   return fitting.length === 1 ? fitting[0].ingredients : null;
 }
 
-/** Whether a text gives two strengths for one ingredient, so that a second must be missing: "Humalog 75/25". */
-export const lacksIngredient = (ingredients, text) => ingredients.length === 1 && TWO_STRENGTHS.test(text);
+/** Whether a text's numbers show that a second ingredient must be missing: "Humalog 75/25". */
+export const lacksIngredient = (ingredients, text) =>
+  ingredients.length === 1 && (TWO_STRENGTHS.test(text) || NUMBERED.test(text));
 
 /**
  * The ingredients that a text names, sorted. `complete` says that every word was understood and that a listed drug has just
@@ -136,7 +149,11 @@ export function readName(text) {
     const name = nameAt(at);
 
     // "Losartan potassium" is one drug, and "citric acid / potassium citrate" two.
-    if (saltsOf && isSaltOf(saltsOf, word) && !(name && gap.trim())) continue;
+    if (saltsOf && isSaltOf(saltsOf, word) && !(name && gap.trim())) {
+      if (!mayBePartner(saltsOf, word)) continue;
+      ambiguous ||= !gap.trim();
+    }
+
     saltsOf = name ? name.recipes.flat() : null;
 
     if (name) {
@@ -153,6 +170,18 @@ export function readName(text) {
   const isListed = Boolean(all) && ingredients.length > 0 && (ingredients.length === 1 || drugsMadeOf(all).length > 0);
 
   return { ingredients, unknown, complete: isListed && !ambiguous && !lacksIngredient(ingredients, text) };
+}
+
+/** As `readName`, but a name that is not complete also gives the ingredients of the names that it may misspell. */
+export function readNameLoosely(text) {
+  const read = readName(text);
+
+  return read.complete
+    ? read
+    : {
+        ...read,
+        ingredients: activeIngredients([...read.ingredients, ...read.unknown.flatMap(ingredientsSpelledLike)]),
+      };
 }
 
 export const activeIngredients = (ingredients) => uniq(ingredients.filter((name) => !INACTIVE.includes(name))).sort();

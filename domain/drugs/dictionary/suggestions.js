@@ -34,6 +34,16 @@ const searchable = once(() => {
   return [...listedDrugs().map((drug) => entryOf(drug)), ...others].sort((one, other) => one.rank - other.rank);
 });
 
+// The searchable names by the first letter of each of their words, so that a key looks through only a few of them.
+const byInitial = once(() => {
+  const groups = {};
+
+  for (const entry of searchable())
+    for (const initial of new Set(entry.text.match(/ ./g))) (groups[initial] ??= []).push(entry);
+
+  return groups;
+});
+
 const shortStrength = (strength) =>
   strength
     .replace(' var units', '')
@@ -69,7 +79,9 @@ function choicesOf(drug) {
 function drugsNamed(words) {
   const typed = ` ${words.join(' ')}`;
   const starts = words.map((word) => ` ${word}`);
-  const found = searchable().filter(({ text }) => starts.every((start) => text.includes(start)));
+  const found = (byInitial()[typed.slice(0, 2)] ?? []).filter(({ text }) =>
+    starts.every((start) => text.includes(start)),
+  );
   const exact = found.find(({ text }) => text === `${typed} `)?.drug;
   const ranked = [...found.filter(({ text }) => text.startsWith(typed)), ...found].map(({ drug }) => drug);
 

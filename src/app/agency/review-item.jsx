@@ -15,6 +15,7 @@ import { ListRow } from '#src/components/list-row.jsx';
 import { Loading } from '#src/components/loading.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { FlagList } from '#src/components/records/flag-list.jsx';
+import { AllergyButtons } from '#src/components/review/allergy-buttons.jsx';
 import { CorrectTimeButton } from '#src/components/review/correct-time-button.jsx';
 import { OverlappedVisits } from '#src/components/review/overlapped-visits.jsx';
 import { ReviewChoices } from '#src/components/review/review-choices.jsx';
@@ -76,12 +77,16 @@ function Step({ items, later, deciding, onChoose }) {
     if (choices.length > 1) return null;
     if (choices.length === 0) return item.entity === 'visits' ? <CorrectTimeButton visit={item.record} /> : null;
 
-    return (
-      <Button
-        busy={deciding.busy}
-        title={decisionLabel(t, item, choices[0].name)}
-        onPress={() => deciding.run({ items, choice: choices[0] })}
-      />
+    const acknowledge = {
+      busy: deciding.busy,
+      title: decisionLabel(t, item, choices[0].name),
+      onPress: () => deciding.run({ items, choice: choices[0] }),
+    };
+
+    return flagsOf(item).includes('allergyMatch') ? (
+      <AllergyButtons acknowledge={acknowledge} item={item} />
+    ) : (
+      <Button {...acknowledge} />
     );
   }
 

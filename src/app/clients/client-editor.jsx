@@ -4,6 +4,7 @@ import { useDispatch } from 'react-redux';
 
 import { AddProgramButton } from '#src/components/clients/add-program-button.jsx';
 import { ClientLocations } from '#src/components/clients/client-locations.jsx';
+import { UnreadTypedAllergies } from '#src/components/drugs/unread-allergies.jsx';
 import { Section } from '#src/components/layout/section.jsx';
 import { ArchiveButton } from '#src/components/records/archive-button.jsx';
 import { useFieldWords } from '#src/components/records/use-field-words.js';
@@ -82,12 +83,15 @@ function ClientForm({ navigation, original, title }) {
         options={ALLERGY_STATES.map((value) => ({ value, label: t(`roster:client.allergyState.${value}`) }))}
       />
       {form.watch('allergyState') === 'listed' ? (
-        <TextField
-          {...field('allergyText')}
-          multiline
-          hint={t('roster:listHint')}
-          label={t('roster:client.allergicTo')}
-        />
+        <>
+          <TextField
+            {...field('allergyText')}
+            multiline
+            hint={t('roster:listHint')}
+            label={t('roster:client.allergicTo')}
+          />
+          <UnreadTypedAllergies control={form.control} />
+        </>
       ) : null}
       <Section gap="lg" title={t('roster:client.waiver')}>
         <TextField {...field('waiverType')} optional />

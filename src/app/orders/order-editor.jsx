@@ -103,7 +103,7 @@ function OrderForm({ clientId, original, title }) {
         <Notice message={t('orders:editor.changedSinceDraft')} tone="danger" />
       )}
       <DrugFields dictionary={checker.dictionary} form={form} />
-      <DrugWarnings checker={checker} control={control} />
+      <DrugWarnings checker={checker} form={form} />
       <DoseField {...field('dose')} />
       <SuggestedField {...usual('unit')} autoCorrect={false} />
       <SuggestedField {...usual('route')} />
@@ -120,7 +120,7 @@ function OrderForm({ clientId, original, title }) {
           }))}
         />
         {begins === 'later' ? <DateTimeField {...field('effectiveFrom')} /> : null}
-        <SchedulePreview clientId={clientId} control={control} dictionary={checker.dictionary} original={original} />
+        <SchedulePreview clientId={clientId} dictionary={checker.dictionary} form={form} original={original} />
       </Section>
       <Section gap="lg" title={t('orders:editor.details')}>
         <TextField multiline optional {...field('instructions')} />

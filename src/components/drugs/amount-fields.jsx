@@ -1,25 +1,27 @@
 import { useEffect } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ingredientKey, WHOLE_DRUG } from '#domain/dose-amounts.js';
 import { drugLabel } from '#domain/drug-label.js';
 import { Notice } from '#src/components/notice.jsx';
+import { useOrderValues } from '#src/drugs/use-order-values.js';
 import { NumberField } from '#src/forms/number-field.jsx';
 
 const DOSE_FIELDS = ['drugName', 'strength', 'dose', 'unit'];
 
 /** Asks for the milligrams that a 24-hour maximum needs, where the order's unit and strength do not give them. */
-export function AmountFields({ form: { control, setValue, watch }, checker: { check, loading } }) {
+export function AmountFields({ form, checker: { check, loading } }) {
   const { t } = useTranslation();
-  const values = useWatch({ control });
+  const { control, setValue, watch } = form;
+  const values = useOrderValues(form);
 
   // An amount that was entered for one dose is wrong for any other.
   useEffect(
     () =>
       watch(({ mgPerDose }, { name }) => {
         if (DOSE_FIELDS.includes(name))
-          for (const key of Object.keys(mgPerDose)) setValue(`mgPerDose.${key}`, null, { shouldDirty: true });
+          for (const key of Object.keys(mgPerDose))
+            if (mgPerDose[key] !== null) setValue(`mgPerDose.${key}`, null, { shouldDirty: true });
       }).unsubscribe,
     [setValue, watch],
   );

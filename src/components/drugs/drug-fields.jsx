@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Column } from '#src/components/layout/column.jsx';
@@ -6,21 +6,27 @@ import { TextField } from '#src/forms/text-field.jsx';
 
 import { DrugSuggestions } from './drug-suggestions.jsx';
 
+const AS_TYPED = { shouldDirty: true, shouldValidate: true };
+
 /** The order editor's drug and strength. A suggestion fills in both and the RxNorm code, and any text may be typed instead. */
 export function DrugFields({ form: { control, getValues, setValue }, dictionary }) {
   const { t } = useTranslation();
   // The name as it was last typed, until a product is chosen or she goes on to the strength.
   const [typed, setTyped] = useState('');
   const field = (name) => ({ control, name, label: t(`orders:field.${name}`) });
-  const set = (name, value) => setValue(name, value, { shouldDirty: true, shouldValidate: true });
+  const set = (name, value) => setValue(name, value, AS_TYPED);
 
-  // The first search builds the dictionary's index, which should not hold up a key.
-  useEffect(() => void dictionary?.suggestDrugs('aspirin'), [dictionary]);
+  // The first search and the first look-up each build an index, which should not hold up a key.
+  useEffect(() => {
+    dictionary?.suggestDrugs('aspirin');
+    dictionary?.ingredientsOf('aspirin');
+  }, [dictionary]);
 
   // A code that was chosen for one product must not go out in reports with another.
-  function dropOutdatedCode() {
-    if (dictionary && !dictionary.codeFits(getValues())) set('rxcui', '');
-  }
+  const dropOutdatedCode = useCallback(() => {
+    if (dictionary && !dictionary.codeFits(getValues())) setValue('rxcui', '', AS_TYPED);
+  }, [dictionary, getValues, setValue]);
+  const stopSuggesting = useCallback(() => setTyped(''), []);
 
   function suggestFor(name) {
     setTyped(name);
@@ -34,7 +40,7 @@ export function DrugFields({ form: { control, getValues, setValue }, dictionary 
 
   function chooseProduct(product) {
     for (const name of ['drugName', 'strength', 'rxcui']) set(name, product[name] ?? '');
-    setTyped('');
+    stopSuggesting();
   }
 
   return (
@@ -51,7 +57,7 @@ export function DrugFields({ form: { control, getValues, setValue }, dictionary 
         autoCapitalize="none"
         hint={t('orders:editor.strengthHint')}
         onChange={dropOutdatedCode}
-        onFocus={() => setTyped('')}
+        onFocus={stopSuggesting}
       />
     </>
   );

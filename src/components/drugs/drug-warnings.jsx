@@ -1,4 +1,3 @@
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { WHOLE_DRUG } from '#domain/dose-amounts.js';
@@ -6,6 +5,7 @@ import { ingredientNames } from '#domain/drugs/order-drugs.js';
 import { Notice } from '#src/components/notice.jsx';
 import { versionWords } from '#src/components/orders/schedule-words.js';
 import { Text } from '#src/components/text.jsx';
+import { useOrderValues } from '#src/drugs/use-order-values.js';
 import { TextField } from '#src/forms/text-field.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 
@@ -25,10 +25,10 @@ function CheckedFacts({ drug, client, dictionary }) {
 }
 
 /** What the dictionary says of the drug in the order editor. `checker` is from `useOrderCheck`. */
-export function DrugWarnings({ control, checker: { check, client, dictionary, loading } }) {
+export function DrugWarnings({ form, checker: { check, client, dictionary, loading } }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const values = useWatch({ control });
+  const values = useOrderValues(form);
 
   if (loading || !values.drugName.trim()) return null;
 
@@ -61,7 +61,7 @@ export function DrugWarnings({ control, checker: { check, client, dictionary, lo
       {needsReason || reasons.length > 0 ? (
         <TextField
           multiline
-          control={control}
+          control={form.control}
           hint={t('drugs:allergy.reasonHint')}
           label={needsReason ? t('drugs:allergy.reason') : t('drugs:allergy.newReason')}
           name="allergyReason"

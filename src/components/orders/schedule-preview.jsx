@@ -1,4 +1,3 @@
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { crowdedDoses, upcomingSlots } from '#domain/order-preview.js';
@@ -7,6 +6,7 @@ import { Card } from '#src/components/card.jsx';
 import { amountLabel } from '#src/components/medications/describe.js';
 import { Notice } from '#src/components/notice.jsx';
 import { Text } from '#src/components/text.jsx';
+import { useOrderValues } from '#src/drugs/use-order-values.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { useServices } from '#src/hooks/use-services.js';
@@ -19,13 +19,13 @@ import { scheduleWords } from './schedule-words.js';
 const DOSES_SHOWN = 4;
 
 /** Says the schedule back and lists the doses that saving would leave next, with those that are already recorded. */
-export function SchedulePreview({ control, clientId, original, dictionary }) {
+export function SchedulePreview({ form, clientId, original, dictionary }) {
   const { t } = useTranslation();
   const { clock } = useServices();
   const format = useFormat();
   const now = useNow();
   const records = useClientDoses({ clientId, day: useToday() });
-  const { data: values } = scheduleSchema(clock).safeParse(useWatch({ control }));
+  const { data: values } = scheduleSchema(clock).safeParse(useOrderValues(form));
 
   if (!values || records.loading) return null;
 

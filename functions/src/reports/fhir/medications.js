@@ -59,6 +59,8 @@ export function orderResources({ orders, holds }, { now, timezone }, { resource,
       [joined([`${choiceTitle(kind)} from ${time(startAt)}`, until < Infinity && time(until)], ' until '), reason],
       ': ',
     );
+  const allergyWords = ({ allergy, authorName, at, reason }) =>
+    `Ordered despite an allergy to ${allergy}. ${authorName}, ${time(at)}: ${reason}`;
   const request = (key, drug, fields) =>
     resource('MedicationRequest', key, {
       intent: 'order',
@@ -99,6 +101,9 @@ export function orderResources({ orders, holds }, { now, timezone }, { resource,
                 (!orderId || orderId === order.id) && startAt < span.until && until > span.from,
             )
             .map(holdWords),
+          ...(order.allergyReasons ?? [])
+            .filter(({ drugName }) => drugName === span.version.drugName)
+            .map(allergyWords),
         ]),
         dosageInstruction: [dosageOf(span.version, timezone)],
         priorPrescription: index > 0 ? link('MedicationRequest', all[index - 1].key) : null,
