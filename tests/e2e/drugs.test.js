@@ -99,7 +99,7 @@ test('a new allergy puts the running order that matches it in Review', async () 
 
   await agency.add('medOrders', { drugName: 'Augmentin', prn: true });
   await agency.add('medOrders', { drugName: 'Herbal tonic', prn: true });
-  await agency.edit('clients', client, { allergies: ['PCN'] });
+  await agency.edit('clients', client, { allergies: ['PCN', 'Darvocet'] });
 
   const phone = await onOrders(agency);
 
@@ -111,4 +111,10 @@ test('a new allergy puts the running order that matches it in Review', async () 
   for (const step of ['Review', /Order matches an allergy/]) await phone.tap(step);
   await phone.sees('Matching allergies');
   await phone.check('review-allergy');
+  await phone.tap('Stop it or record a reason');
+  await phone.sees('Not checked against: Darvocet.');
+  await phone.fill('Reason to give it anyway', 'Dr. Rao: tolerated it in May');
+  await phone.tap('Save');
+  await phone.sees('PCN: Dr. Rao: tolerated it in May');
+  await phone.seesNo('Stop it or record a reason');
 });
