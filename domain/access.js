@@ -23,6 +23,10 @@ export function mayRead(user, entity, record) {
   );
 }
 
+/** Whether its author may still read a change that was set aside. One to a colleague's visit holds that visit's positions. */
+export const mayFollowChange = (user, { entity, record }) =>
+  entity !== 'visits' || isSupervisor(user) || record.userId === user.id;
+
 /**
  * Whether an edit of a dose comes too late: it was made over a day after the entry, or arrives over a day after the server
  * first had the entry. The second limit goes by the server's clock, so a phone's clock cannot keep an entry open.

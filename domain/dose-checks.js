@@ -13,6 +13,7 @@ import { holdAt, holdPeriods } from './holds.js';
 import { orderState, versionAt } from './order-versions.js';
 import { ordersOfDrug } from './same-drug.js';
 import { DOSE_WINDOW, holdOnDose, stands, wasGiven } from './slot-status.js';
+import { waitingStop } from './waiting-reports.js';
 
 export const differsFrom = (version, { doseGiven, unit, route }) =>
   doseGiven !== version.dose ||
@@ -103,7 +104,7 @@ function isUnordered(entry, order, version, timezone) {
 
 /*
  * Why recording this dose needs a reason, as [{ name, …details }], gravest first. None of them forbids the entry, because what
- * really happened must always be recordable. `orders`, `entries`, `omissions` and `holds` are the client's. An edit passes
+ * really happened must always be recordable. `orders`, `entries`, `omissions` and `holds` are the `client`'s. An edit passes
  * the `version` that the dose was recorded under.
  */
 export function doseConcerns(entry, context, version = versionToGive(context.order, entry)) {
@@ -117,6 +118,7 @@ export function doseConcerns(entry, context, version = versionToGive(context.ord
   const twin = entry.slotId && twinOf(entry, version, { order, orders, entries: others });
   const hold = holdAgainst(entry, order, holds);
   const omission = nurseHoldOn(entry, omissions);
+  const report = waitingStop(context.client, order, entry.givenAt);
   const allergies = unexplainedAllergies(order, version, entry.createdAt);
   const drugContext = { order, orders, entries: others, timezone };
   const crowding = entry.slotId && crowdingDose(entry, version, drugContext);
@@ -127,6 +129,7 @@ export function doseConcerns(entry, context, version = versionToGive(context.ord
     isUnordered(entry, order, version, timezone) && { name: 'orderStopped' },
     hold && { name: 'givenOnHold', hold },
     omission && { name: 'nurseHeld', omission },
+    report && { name: 'stopWaiting', report },
     crowding && crowding !== twin && { name: 'closeToAnother', other: crowding },
     !entry.slotId && intervalConcern(entry, version, drugContext),
     passedMaximum(entry, version, drugContext),

@@ -8,6 +8,7 @@ import { allergyNews, goalNews, holdNews, orderNews } from './handover-plan.js';
 import { isUrgent } from './review.js';
 import { DOSE_WINDOW, isOpen, stands, wasGiven } from './slot-status.js';
 import { visitSpan } from './visit-span.js';
+import { waitingNews } from './waiting-reports.js';
 
 /**
  * One thing that a worker should know as she begins a visit.
@@ -19,13 +20,16 @@ import { visitSpan } from './visit-span.js';
  * @property {object} record What it is about: a record or a slot.
  * @property {object} [change] The latest entry that someone else made in the record's history.
  * @property {object} [version] The version of the order that it is about.
- * @property {string} [name] The allergy or the goal.
+ * @property {string} [name] The allergy, the goal, or what a waiting report is about.
  */
 
 const SERIOUS_KINDS = [
   'allergyAdded',
   'reaction',
+  'reactionWaiting',
   'injury',
+  'injuryWaiting',
+  'stopWaiting',
   'doubleDose',
   'asNeededTwice',
   'givenAgainstNurse',
@@ -126,6 +130,7 @@ export function handover(
 ) {
   const news = [
     allergyNews(client, when),
+    waitingNews(client, when),
     orders.flatMap((order) => orderNews(order, when)),
     holdNews({ holds, orders }, when, (record) => isNew(record, when) || changeOf(record, when)),
     goalNews(goals, when),

@@ -42,6 +42,7 @@ const ROUTINE = [
   'colleaguesVisit',
   'outsideWaiver',
   'unlistedService',
+  'unlistedCode',
   'mockedPosition',
   'selfCorrected',
   'wrongClock',

@@ -11,13 +11,13 @@ import { isUrgent } from './review.js';
  *
  * @typedef {object} Decision
  * @property {string} id
- * @property {'applied'|'turnedDown'|'approved'|'declined'|'acknowledged'|'corrected'|'voided'|'removed'|'restored'} kind
+ * @property {'applied'|'turnedDown'|'approved'|'declined'|'acknowledged'|'corrected'|'voided'|'removed'|'restored'|'replaced'} kind
  * @property {string} userId Whose work it was.
  * @property {string} entity
  * @property {import('./record-subject.js').Subject} subject The record, as the decision left it.
  * @property {{ userId: string, authorName: string }} by The supervisor.
  * @property {?string} reason
- * @property {object} [changes] The worker's own values, where they were turned down.
+ * @property {object} [changes] The worker's own values, where they were turned down, or replaced by a crossing edit.
  * @property {string[]} [flags] Why the record was in Review, for a decision that was made there.
  * @property {number} [raisedAt] When it came into Review.
  * @property {number} [mattersUntil] When it stops showing on its record. Only a routine acknowledgement does.
@@ -38,7 +38,7 @@ import { isUrgent } from './review.js';
 const SHOWN_BEFORE_FIRST_SYNC = 35 * DAY;
 
 const ACCEPTING = ['applied', 'approved'];
-const REJECTING = ['turnedDown', 'declined'];
+const REJECTING = ['turnedDown', 'declined', 'replaced'];
 
 export const overrulesWorker = ({ kind }) => ![...ACCEPTING, 'acknowledged', 'restored'].includes(kind);
 

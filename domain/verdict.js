@@ -55,6 +55,11 @@ function editRefusal({ item: { entity, record, reason }, user, timezone }, { cop
   return refusal || (!entities[entity].movesDay && dayAfterEdit(entity, before, after, timezone) && 'malformed');
 }
 
+// Whether the author's copy, with her edit, says all that the server's does. A match in her own fields alone is not enough,
+// since her next edit could then overwrite what she never saw.
+const agreesWith = (current, { entity, record }) =>
+  changedFields(current, valuesOf(record, without(Object.keys(entities[entity].schema.shape), 'day'))).length === 0;
+
 // Settles an edit against those that reached the server after its author last saw the record.
 function judgeCrossing({ item, current, now, timezone }, changes) {
   const { edits, merge, schema } = entities[item.entity];
@@ -62,7 +67,7 @@ function judgeCrossing({ item, current, now, timezone }, changes) {
   // Values can differ on the same revision, since the author's previous edit may have been merged with someone else's.
   const unseen = without(changedFields(current, item.before ?? {}), 'day');
 
-  if (sameRevision && unseen.length === 0) return { status: 'applied', changes };
+  if ((sameRevision && unseen.length === 0) || agreesWith(current, item)) return { status: 'applied', changes };
 
   const ruled = merge?.({ item, current, changes, now, timezone });
 

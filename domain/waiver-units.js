@@ -1,5 +1,6 @@
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
+import union from 'lodash/union.js';
 
 import { MINUTE } from './days.js';
 import { asItWas, waiverOn } from './past-set-up.js';
@@ -24,6 +25,9 @@ export function billableTime(visit, now) {
 
 // The rule for units that the program had when the visit began.
 export const roundingOf = (visit, program) => asItWas(program, visitSpan(visit).start)?.rounding ?? 'started';
+
+// The service codes that a visit's notes may bill. Where there are none, any code may be typed.
+export const billableCodes = (visit, program) => union([visit?.serviceCode], program?.serviceCodes).filter(Boolean);
 
 // Whether a note's units are billed. The server flags the notes of a removed visit.
 export const isBilled = (note) => !note.deleted && !note.voided && !note.flags?.includes('visitRemoved');
@@ -88,6 +92,7 @@ export function waiverNoteFlags(note, { client, timezone, ...billing }) {
   const raised = {
     overUnits: isOverUnits(note, billing),
     outsideWaiver: isOutsideWaiver(client, visit.correctedInAt == null ? visit.day : startDay(visit, timezone)),
+    unlistedCode: note.codeListed === false,
     colleaguesVisit: note.userId !== visit.userId && note.bySupervisor === false,
   };
 

@@ -24,7 +24,8 @@ function useBadge(record) {
 
   const { state, decision } = standingOf(record, work);
   // Where only an edit was turned down, the record itself still counts.
-  const wording = decision?.changes && !decision.changes.id ? 'changeTurnedDown' : state;
+  const ofEdit = decision?.kind === 'replaced' ? 'changeReplaced' : 'changeTurnedDown';
+  const wording = decision?.changes && !decision.changes.id ? ofEdit : state;
 
   // Set-up records, which have no day, show a badge only when something is amiss.
   if (state === 'sent' && !record.day) return null;

@@ -9,8 +9,9 @@ const initialState = {
   profile: null,
   // The profile's records: 'closed', 'open', 'key-unreadable', 'key-missing' or 'format-newer'.
   vault: 'closed',
-  // Whether someone else's unsent work is on this phone.
+  // Whether someone else's unsent work is on this phone, and when it was left.
   sealedWork: false,
+  sealedAt: null,
   unlocked: false,
   lockedByHand: false,
   signInChosen: false,
@@ -29,8 +30,9 @@ const slice = createSlice({
     vaultChanged(state, { payload: vault }) {
       state.vault = vault;
     },
-    sealedWorkChecked(state, { payload: found }) {
-      state.sealedWork = found;
+    sealedWorkChecked(state, { payload: sealedAt }) {
+      state.sealedWork = sealedAt !== null;
+      state.sealedAt = sealedAt;
     },
     activeChanged({ profile }, { payload: active }) {
       if (profile) profile.deactivated = !active;

@@ -1,10 +1,36 @@
+import isEqual from 'lodash/isEqual.js';
+import max from 'lodash/max.js';
+
+import { DAY } from '#domain/days.js';
 import { journalKeysOf, vaultOwners } from '#src/storage/vault.js';
 import { isItemKey } from '#src/sync/outbox.js';
 
-/** Whether anyone but this user has left unsent work on the phone. It reads storage keys only, and decrypts nothing. */
-export async function hasSealedWork(services, userId) {
+// By user id, when someone else first found her unsent work on the phone. All of that work is older.
+const SEALED_AT = 'sealedAt';
+
+// Long enough for a dose that was given early, and for the 24 hours of a daily maximum.
+const BEARS_ON_DOSES_FOR = 2 * DAY;
+
+/**
+ * When anyone but this user last left unsent work on the phone, or null if there is none. It reads storage keys only, and
+ * decrypts nothing.
+ */
+export async function findSealedWork(services, userId) {
+  const phone = services.storage.open('session');
   const others = (await vaultOwners(services)).filter((owner) => owner !== userId);
   const keys = await Promise.all(others.map((owner) => journalKeysOf(services, owner)));
+  const known = JSON.parse((await phone.getMany([SEALED_AT]))[SEALED_AT] ?? '{}');
+  const times = Object.fromEntries(
+    others
+      .filter((owner, index) => keys[index].some(isItemKey))
+      .map((owner) => [owner, known[owner] ?? services.clock.now()]),
+  );
 
-  return keys.flat().some(isItemKey);
+  // If this cannot be stored, the work counts as newly sealed at the next start.
+  if (!isEqual(times, known)) await phone.setMany({ [SEALED_AT]: JSON.stringify(times) }).catch(() => {});
+
+  return max(Object.values(times)) ?? null;
 }
+
+/** Whether work that was sealed at `sealedAt` could hold the dose of `doseAt`, or one that limits it. */
+export const bearsOnDose = (sealedAt, doseAt) => doseAt < sealedAt + BEARS_ON_DOSES_FOR;

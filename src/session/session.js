@@ -11,7 +11,7 @@ import { watchIdle } from './idle-watch.js';
 import { createLock } from './lock.js';
 import { selectLosses } from './losses.js';
 import { events } from './reducer.js';
-import { hasSealedWork } from './sealed-work.js';
+import { findSealedWork } from './sealed-work.js';
 import { requestAccount, signInProblem } from './sign-in.js';
 import { createSessionState } from './state.js';
 
@@ -73,8 +73,8 @@ function createSession(services) {
   }
 
   const checkSealedWork = (userId) =>
-    hasSealedWork(services, userId).then(
-      (found) => state.apply(events.sealedWorkChecked(found)),
+    findSealedWork(services, userId).then(
+      (sealedAt) => state.apply(events.sealedWorkChecked(sealedAt)),
       (error) => crashReports.capture(error, 'session'),
     );
 

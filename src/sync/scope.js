@@ -3,7 +3,7 @@ import mapValues from 'lodash/mapValues.js';
 import omit from 'lodash/omit.js';
 import union from 'lodash/union.js';
 
-import { isSupervisor, mayRead } from '#domain/access.js';
+import { isSupervisor, mayFollowChange, mayRead } from '#domain/access.js';
 import { sameValue } from '#domain/revisions.js';
 
 import { streamsOf } from './streams.js';
@@ -11,8 +11,9 @@ import { streamsOf } from './streams.js';
 // The stored scope decides, not the user's document, because only the scope changes in one step with cursors and coverage.
 export function isInScope(scope, user, entity, record) {
   const { active, clientIds, supervisor } = scope ?? {};
+  const reader = scope ? { id: user.id, active, clientIds, role: supervisor && 'supervisor' } : user;
 
-  return mayRead(scope ? { id: user.id, active, clientIds, role: supervisor && 'supervisor' } : user, entity, record);
+  return mayRead(reader, entity, record) && (entity !== 'conflicts' || mayFollowChange(reader, record));
 }
 
 // Clients may move from one stream to another, so each starts from the oldest cursor of its kind.

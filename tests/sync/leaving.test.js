@@ -1,7 +1,8 @@
 import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 
-import { MINUTE } from '#domain/days.js';
+import { DAY, MINUTE } from '#domain/days.js';
 import { selectLosses } from '#src/session/losses.js';
+import { bearsOnDose } from '#src/session/sealed-work.js';
 import { keepDraft } from '#src/store/drafts.js';
 import { keepPreference } from '#src/store/preferences.js';
 
@@ -143,6 +144,24 @@ describe('on a shared phone', () => {
     await phone.signIn('james');
     expect(sealedWork()).toBe(false);
     expect(await world.all('medAdmins')).toMatchObject([{ userId: world.staff.maria.id }]);
+  });
+
+  test('sealed work bears on doses for two days from each time that its author left', async () => {
+    const warnsOfDoseNow = () => bearsOnDose(phone.session.getState().sealedAt, world.time.now());
+
+    phone.set({ silentNetwork: true });
+    await record('medAdmins');
+    await phone.signIn('james');
+    await world.time.pass(DAY);
+    expect(warnsOfDoseNow()).toBe(true);
+
+    await world.time.pass(DAY);
+    await restart();
+    expect([sealedWork(), warnsOfDoseNow()]).toEqual([true, false]);
+
+    await phone.signIn('maria');
+    await phone.signIn('james');
+    expect(warnsOfDoseNow()).toBe(true);
   });
 });
 

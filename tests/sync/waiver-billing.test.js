@@ -98,6 +98,18 @@ test('a caregiver’s note on a colleague’s visit is flagged, and a supervisor
   expect((await write(visit, 1, await day.world.phoneOf('james'))).flags).toEqual(['colleaguesVisit']);
 });
 
+test('a code that the program lacks is flagged until it is corrected, and one that is dropped later is not', async () => {
+  const visit = await day.work('09:00', '10:00');
+  const note = await day.create('waiverNotes', { visitId: visit.id, day: visit.day, serviceCode: 'S5125' });
+
+  expect(await day.openFlags()).toEqual(['unlistedCode']);
+  expect(await verification()).toMatchObject([{ Flags: 'Service code not in the program' }]);
+  await day.supervise('waiverNotes', note, { serviceCode: 'T1019' });
+  await day.supervise('programs', { id: 'north' }, { serviceCodes: ['T2021'] });
+  await day.supervise('waiverNotes', note, { units: 2 });
+  expect(await day.openFlags()).toEqual([]);
+});
+
 test('a visit left open for 20 hours offers no units', async () => {
   const visit = await day.clockIn('09:00');
 

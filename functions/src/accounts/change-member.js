@@ -5,6 +5,7 @@ import pick from 'lodash/pick.js';
 import { isSupervisor } from '../../../domain/access.js';
 import { withClients } from '../../../domain/assignment.js';
 import { audit } from '../records/audit.js';
+import { keepReaderInStep } from './conflict-readers.js';
 import { clientIdsIn, nextUpdatedAt } from './members.js';
 
 export const refusal = (reason, message) => new HttpsError('failed-precondition', message, { reason });
@@ -35,6 +36,9 @@ export async function changeMember(unit, before, changes, { actor, action, reaso
   if (supervises(before) && !supervises(after)) await requireAnotherSupervisor(unit, before);
   if (isSupervisor(before) && !isSupervisor(after)) after = { ...after, formerSupervisor: true, demotedAt: unit.now };
   if (fields.includes('programIds')) after = withClients(after, await clientIdsFor(unit, after.programIds), unit.now);
+  if (fields.includes('role'))
+    for (const conflict of await unit.find('conflicts', [['userId', '==', before.id]]))
+      keepReaderInStep(unit, conflict, after);
 
   audit(unit, {
     actor,

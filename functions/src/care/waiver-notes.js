@@ -2,7 +2,7 @@ import { addDays, dayOf } from '../../../domain/days.js';
 import { entities } from '../../../domain/entities.js';
 import { sameValue } from '../../../domain/revisions.js';
 import { isOpen, visitSpan } from '../../../domain/visit-span.js';
-import { isOutsideWaiver, waiverNoteFlags } from '../../../domain/waiver-units.js';
+import { billableCodes, isOutsideWaiver, waiverNoteFlags } from '../../../domain/waiver-units.js';
 import { ofClientDays } from './dose-records.js';
 
 export const notesOn = (unit, visitId) => unit.find('waiverNotes', [['visitId', '==', visitId]]);
@@ -28,9 +28,16 @@ export const waiverNoteRules = {
     return { client, visit, notes, program, author };
   },
 
-  // Only a supervisor may write on someone else's visit, and her role may change later.
-  stamp: (note, { visit, author }, { before }) =>
-    before || note.userId === visit.userId ? {} : { bySupervisor: author?.role === 'supervisor' },
+  // The author's role and the program's codes may change later, so the note keeps what held when it arrived.
+  stamp(note, { visit, program, author }, { before }) {
+    const codes = billableCodes(visit, program);
+    const codeListed = codes.length === 0 || codes.includes(note.serviceCode);
+
+    return {
+      ...(!before && note.userId !== visit.userId && { bySupervisor: author?.role === 'supervisor' }),
+      ...(note.serviceCode !== before?.serviceCode && { codeListed }),
+    };
+  },
 
   flags: (note, gathered, { agency }) => waiverNoteFlags(note, { ...gathered, timezone: agency.timezone }),
 

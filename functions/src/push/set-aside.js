@@ -4,12 +4,14 @@ import pick from 'lodash/pick.js';
 import uniq from 'lodash/uniq.js';
 
 import { mayRead } from '../../../domain/access.js';
+import { hadReaction } from '../../../domain/dose-flags.js';
 import { isUrgent } from '../../../domain/review.js';
 import { sameValue } from '../../../domain/revisions.js';
 import { careRules } from '../care/index.js';
+import { setWaitingReports } from '../care/waiting-reports.js';
 import { annotate, commit, flagsIfStored } from '../records/commit.js';
-import { parentsAgree } from '../records/parents.js';
-import { keepingUrgent, reviewItem, reviseReviewItem, saysOtherwise } from '../records/review-items.js';
+import { parentsAgree, parentsOf } from '../records/parents.js';
+import { keepingUrgent, reviewItem, reviseReviewItem, saysOtherwise, setAsideFor } from '../records/review-items.js';
 
 /**
  * @typedef {object} SetAside A document in `conflicts` that holds one author's run of changes to one record.
@@ -27,6 +29,40 @@ export const conflictIdOf = (user, item) => `${user.id}_${item.opId}`;
 export const holdsOperation = (conflict, opId) =>
   conflict.id === `${conflict.userId}_${opId}` || Boolean(conflict.opIds?.includes(opId));
 
+const isWaitingEdit = ({ status, changes }) => status === 'open' && !changes.id;
+
+/** Whether a new record names one of its author's that is itself still held. */
+export async function hasHeldParent(unit, { user, item }) {
+  for (const { entity, id } of parentsOf(item.entity, item.record)) {
+    const conflicts = (await unit.get(entity, id))
+      ? []
+      : await setAsideFor(unit, { userId: user.id, entity, recordId: id });
+
+    if (conflicts.some(({ status, clientId }) => status === 'open' && clientId === item.record.clientId)) return true;
+  }
+
+  return false;
+}
+
+/**
+ * Voiding or removing a new record that a supervisor has already turned down leaves nothing to decide. Adds such an edit to
+ * the closed conflict and gives that, or gives nothing for any other edit.
+ */
+export function joinTurnedDown(unit, { item, current }, { verdict: { changes }, conflicts }) {
+  const last = maxBy(conflicts, 'createdAt');
+  const onlyWithdraws =
+    (changes.voided || changes.deleted) &&
+    Object.keys(changes).every((field) => ['voided', 'voidReason', 'deleted'].includes(field));
+
+  if (!onlyWithdraws || !last?.changes.id || last.resolution?.decision !== 'keep' || (current && !current.voided))
+    return undefined;
+
+  return reviseReviewItem(unit, 'conflicts', last, {
+    changes: { ...last.changes, ...changes },
+    opIds: [...(last.opIds ?? []), item.opId],
+  });
+}
+
 /** The conflict that holds this item's record as a new one. A held dose that someone else has edited is judged as any other. */
 export function heldCreationOf(conflicts, item, current) {
   if (current && !(current.held && current.rev === item.base)) return undefined;
@@ -41,11 +77,11 @@ export function heldCreationOf(conflicts, item, current) {
 export async function urgencyOf(unit, { user, item: { entity, record }, current }, changes) {
   // Her copy may hold an earlier change that was turned down, so only `changes` are taken from it. A void or a removal that
   // she had not seen must not hide what she reports.
-  const proposed = { ...(current ?? record), ...pick(record, 'voided', 'deleted'), ...changes };
+  const proposed = { ...(current ?? record), ...changes, ...pick(record, 'voided', 'deleted') };
   const flags = (await parentsAgree(unit, entity, record))
     ? await flagsIfStored(unit, { entity, before: current, record: proposed, actor: user })
     : // Its client or order may be held too. What the record itself reports is urgent without them.
-      ['reaction', 'injury'].filter((field) => proposed[field]);
+      compact([!proposed.voided && hadReaction(proposed) && 'reaction', proposed.injury && 'injury']);
   const isRaised = (flag) =>
     isUrgent(flag) && (!current?.flags?.includes(flag) || saysOtherwise(flag, current, proposed));
 
@@ -56,8 +92,8 @@ export async function urgencyOf(unit, { user, item: { entity, record }, current 
 const copyToShow = ({ user, item, current }) =>
   mayRead({ ...user, active: true }, item.entity, current) ? current : { ...item.record, ...item.before };
 
-// Makes a conflict, or adds to `run`, the open one that the item follows on from.
-async function putConflict(unit, arrival, { run, verdict, record, changes, before }) {
+// Makes a conflict, or adds to `run`, the open one that the item follows on from. Colleagues see a `shown` record itself.
+async function putConflict(unit, arrival, { run, verdict, record, changes, before, shown }) {
   const { user, item, clockErrorMs } = arrival;
   const fresh = reviewItem(unit, {
     id: conflictIdOf(user, item),
@@ -76,19 +112,33 @@ async function putConflict(unit, arrival, { run, verdict, record, changes, befor
     userIds: [user.id],
   });
 
-  if (!run) return unit.put('conflicts', fresh);
+  const conflict = run
+    ? reviseReviewItem(unit, 'conflicts', run, {
+        ...fresh,
+        ...pick(run, 'id', 'kind', 'cause', 'day', 'createdAt'),
+        ...keepingUrgent(run, fresh),
+      })
+    : unit.put('conflicts', fresh);
 
-  return reviseReviewItem(unit, 'conflicts', run, {
-    ...fresh,
-    ...pick(run, 'id', 'kind', 'cause', 'day', 'createdAt'),
-    ...keepingUrgent(run, fresh),
-  });
+  await setWaitingReports(unit, conflict, shown ? [] : fresh.flags);
+}
+
+// The waiting edit that this one continues. After a sync her phone shows the server's copy again, so her next edit of a locked
+// record names that copy as its base, and follows on only by its time.
+function runOf(conflicts, { item, clockErrorMs }, verdict) {
+  const waiting = conflicts.filter(isWaitingEdit);
+  const earlier = waiting.filter(({ updatedAt }) => updatedAt <= item.record.updatedAt - clockErrorMs);
+
+  return (
+    waiting.find((one) => holdsOperation(one, item.base)) ??
+    (verdict.cause === 'locked' ? maxBy(earlier, 'updatedAt') : undefined)
+  );
 }
 
 /** Sets aside an edit of a record that the server has. */
 export async function setEditAside(unit, arrival, { verdict, conflicts }) {
   const { item, current, clockErrorMs } = arrival;
-  const run = conflicts.find((one) => one.status === 'open' && !one.changes.id && holdsOperation(one, item.base));
+  const run = runOf(conflicts, arrival, verdict);
   const changes = { ...run?.changes, ...verdict.changes };
   const before = pick({ ...item.before, ...run?.before }, Object.keys(changes));
   const noted = careRules[item.entity]?.onConflict?.(current, verdict.changes, { now: unit.now, clockErrorMs });
@@ -101,15 +151,17 @@ export async function setEditAside(unit, arrival, { verdict, conflicts }) {
  * Closes those of an author's waiting edits that her applied `changes` have replaced, which leaves nothing to decide. Another
  * list may lack an entry of the waiting one, and other words may play down something urgent, so those must be the same.
  */
-export function closeReplaced(unit, conflicts, { changes, saved }) {
-  for (const conflict of conflicts.filter((one) => one.status === 'open' && !one.changes.id)) {
+export async function closeReplaced(unit, conflicts, { changes, saved }) {
+  for (const conflict of conflicts.filter(isWaitingEdit)) {
     const { changes: waiting, flags = [] } = conflict;
     const isReplaced = (field) =>
       field in changes &&
       (sameValue(saved[field], waiting[field]) || (flags.length === 0 && !Array.isArray(waiting[field])));
 
-    if (Object.keys(waiting).every(isReplaced) && flags.every((flag) => saved.flags?.includes(flag)))
+    if (Object.keys(waiting).every(isReplaced) && flags.every((flag) => saved.flags?.includes(flag))) {
       reviseReviewItem(unit, 'conflicts', conflict, { status: 'closed' });
+      await setWaitingReports(unit, conflict, []);
+    }
   }
 }
 
@@ -121,7 +173,7 @@ export async function holdCreation(unit, arrival, { verdict, shown }) {
   const record = { ...heldCreation?.changes, ...verdict.changes, day, updatedAt };
   const run = heldCreation?.status === 'open' ? heldCreation : undefined;
 
-  await putConflict(unit, arrival, { run, verdict, record, changes: record, before: null });
+  await putConflict(unit, arrival, { run, verdict, record, changes: record, before: null, shown });
 
   if (shown) {
     const changes = current ? verdict.changes : { ...record, held: true };

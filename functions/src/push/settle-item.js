@@ -6,16 +6,20 @@ import { commit } from '../records/commit.js';
 import { derivedDay, parentsAgree } from '../records/parents.js';
 import { setAsideFor } from '../records/review-items.js';
 import { hasRoomFor } from '../records/storable.js';
+import { tellOfLostValues } from './lost-values.js';
 import {
   closeReplaced,
   conflictIdOf,
+  hasHeldParent,
   heldCreationOf,
   holdCreation,
   holdsOperation,
+  joinTurnedDown,
   setEditAside,
 } from './set-aside.js';
 
 const refused = (cause) => ({ status: 'refused', cause });
+const answerFor = (conflict) => ({ status: conflict.kind, cause: conflict.cause });
 
 const conflictsOn = (unit, user, { entity, record }) =>
   setAsideFor(unit, { userId: user.id, entity, recordId: record.id });
@@ -72,7 +76,8 @@ async function apply(unit, arrival, { verdict: { changes, superseded }, conflict
     clockErrorMs,
   });
 
-  closeReplaced(unit, conflicts, { changes, saved });
+  await closeReplaced(unit, conflicts, { changes, saved });
+  await tellOfLostValues(unit, arrival, saved);
 
   return { status: 'applied' };
 }
@@ -83,6 +88,10 @@ async function setAside(unit, arrival, { verdict, conflicts }) {
 
   // An opId that is used again for another record must not overwrite what Review holds under it.
   if (await unit.get('conflicts', conflictIdOf(user, item))) return refused('malformed');
+
+  const turnedDown = joinTurnedDown(unit, arrival, { verdict, conflicts });
+
+  if (turnedDown) return answerFor(turnedDown);
 
   if (current && !heldCreation) {
     await setEditAside(unit, arrival, { verdict, conflicts });
@@ -103,7 +112,7 @@ export async function settleItem(unit, { user, item: sent, clockErrorMs }) {
   const earlier = conflicts.find((conflict) => holdsOperation(conflict, sent.opId));
   const current = await unit.get(sent.entity, sent.record.id);
 
-  if (earlier) return { status: earlier.kind, cause: earlier.cause };
+  if (earlier) return answerFor(earlier);
   if (current && includesOperation(current, sent.opId)) return { status: 'applied' };
 
   const heldCreation = heldCreationOf(conflicts, sent, current);
@@ -112,6 +121,8 @@ export async function settleItem(unit, { user, item: sent, clockErrorMs }) {
   const verdict = judge(arrival);
 
   if (verdict.status === 'refused') return verdict;
+  if (verdict.status === 'applied' && !current && (await hasHeldParent(unit, arrival)))
+    return setAside(unit, arrival, { verdict: { ...verdict, status: 'held', cause: 'parentHeld' }, conflicts });
 
   return (verdict.status === 'applied' ? apply : setAside)(unit, arrival, { verdict, conflicts });
 }

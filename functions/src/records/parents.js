@@ -2,12 +2,15 @@ import { dayOf } from '../../../domain/days.js';
 import { entities } from '../../../domain/entities.js';
 import { datingField } from '../../../domain/record-day.js';
 
+/** The records that this one names, its client among them, as [{ entity, id }]. */
+export const parentsOf = (entity, record) =>
+  Object.entries(entity === 'clients' ? {} : { clientId: 'clients', ...entities[entity].parents })
+    .map(([field, parent]) => ({ entity: parent, id: record[field] }))
+    .filter(({ id }) => id);
+
 /** Whether a record names a client that exists, and each of its parents belongs to that same client. */
 export async function parentsAgree(unit, entity, record) {
-  if (!record.clientId || entity === 'clients') return true;
-
-  const named = Object.entries({ clientId: 'clients', ...entities[entity].parents }).filter(([field]) => record[field]);
-  const parents = await Promise.all(named.map(([field, collection]) => unit.get(collection, record[field])));
+  const parents = await Promise.all(parentsOf(entity, record).map((parent) => unit.get(parent.entity, parent.id)));
 
   return parents.every((parent) => parent?.clientId === record.clientId);
 }

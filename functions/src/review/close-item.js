@@ -3,6 +3,7 @@ import compact from 'lodash/compact.js';
 import { entities } from '../../../domain/entities.js';
 import { subjectOfItem } from '../../../domain/record-subject.js';
 import { flagsOf } from '../../../domain/review.js';
+import { setWaitingReports } from '../care/waiting-reports.js';
 import { audit } from '../records/audit.js';
 import { tellWorker } from '../records/decisions.js';
 import { reviseReviewItem } from '../records/review-items.js';
@@ -79,6 +80,7 @@ export async function closeItem(unit, { collection, item, decision, actor, reaso
   });
 
   await tellResolution(unit, { ...item, resolution });
+  if (item.changes) await setWaitingReports(unit, item, []);
 
   return reviseReviewItem(unit, collection, await unit.get(collection, item.id), { status: 'closed', resolution });
 }

@@ -1,4 +1,5 @@
 import { checkDrugs } from './check-drugs.js';
+import { conflictReadersStep } from './conflict-readers.js';
 import { incidentDaysStep } from './incident-days.js';
 import { lostClientsStep } from './lost-clients.js';
 import { pastDecisionsSteps } from './past-decisions.js';
@@ -25,6 +26,7 @@ export const UPGRADE_STEPS = [
   lostClientsStep,
   incidentDaysStep,
   waitingChangesStep,
+  conflictReadersStep,
   addVisitSummaries,
   ...pastSetUpSteps,
   unpaidWorkStep,

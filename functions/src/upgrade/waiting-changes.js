@@ -1,3 +1,4 @@
+import { setWaitingReports } from '../care/waiting-reports.js';
 import { heldCreationOf, urgencyOf } from '../push/set-aside.js';
 import { keepingUrgent, reviseReviewItem, setAsideFor } from '../records/review-items.js';
 
@@ -22,9 +23,11 @@ export const waitingChangesStep = {
 
     if (newest.id === stored.id || newest.status !== 'open') {
       reviseReviewItem(unit, 'conflicts', conflict);
+      await setWaitingReports(unit, conflict, conflict.flags);
     } else {
       const joined = await withUrgency(unit, newest);
 
+      if (!newest.flags) await setWaitingReports(unit, joined, joined.flags);
       reviseReviewItem(unit, 'conflicts', joined, keepingUrgent(conflict, joined));
       reviseReviewItem(unit, 'conflicts', conflict, { status: 'closed', deleted: true });
     }

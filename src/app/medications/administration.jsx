@@ -87,7 +87,7 @@ function AdministrationForm({ context, slot }) {
         />
       ) : null}
       <OmissionNotices omissions={slot?.omissions} />
-      <SealedWorkNotice beforeDose />
+      <SealedWorkNotice doseAt={slot?.scheduledAt ?? now} />
       <StaleSyncNotice now={now} />
       <DrugNotes order={context.order} version={version} />
       <DoseFacts context={context} entryId={entry.id} now={now} version={version} />

@@ -64,7 +64,7 @@ function Checklist({ context, day, scheduledAt }) {
       title={t('checklist:title')}
     >
       <ClientHeading client={context.client} />
-      <SealedWorkNotice beforeDose />
+      <SealedWorkNotice doseAt={scheduledAt} />
       <StaleSyncNotice now={now} />
       {others
         .filter(({ tick }) => tick)

@@ -9,6 +9,7 @@ import { Row } from '#src/components/layout/row.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useConfirm } from '#src/confirm/use-confirm.js';
 import { kindOfDraft } from '#src/drafts/draft-screens.js';
+import { useDraftDrug } from '#src/drafts/use-draft-drug.js';
 import { useDraftScreen } from '#src/drafts/use-draft-screen.js';
 import { useAction } from '#src/hooks/use-action.js';
 import { useClientName } from '#src/hooks/use-client-name.js';
@@ -32,8 +33,9 @@ export function DraftCard({ draft }) {
   const screen = useDraftScreen(draft);
   const kind = kindOfDraft(draft);
   const clientName = useClientName(screen?.params?.[kind === 'client' ? 'id' : 'clientId']);
+  const drug = useDraftDrug(screen);
   const [whole, setWhole] = useState(false);
-  const title = [t(`drafts:kind.${kind}`), clientName].filter(Boolean).join(' · ');
+  const title = [t(`drafts:kind.${kind}`), clientName, drug].filter(Boolean).join(' · ');
   // An omission's reason is a choice.
   const fields = WORDS.filter((field) => draft.typed[field] && !(kind === 'omission' && field === 'reason'));
   const words = fields.map((field) => draft.typed[field]).join('\n');

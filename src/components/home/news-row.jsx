@@ -79,6 +79,15 @@ const dose = timed('pill', ofRecord(routes.dose), (entry, t, format) => [
   ...['refusalReason', 'prnReason', 'varianceReason', 'notes'].map((field) => entry[field]),
 ]);
 
+const waiting = (icon, tab) => ({
+  icon,
+  place: ofClient(routes.client, tab),
+  lines: ({ at, record }, t, format, today) => [
+    line(dayAndTime(format, at, today), record.text),
+    t('profile:handover.waiting', { name: record.authorName }),
+  ],
+});
+
 const KINDS = {
   ...{ allergyAdded: allergy, allergyRemoved: allergy },
   ...{ orderAdded: order, orderChanged: order, orderChanging: order, orderStopped: order, orderEnded: order },
@@ -89,6 +98,9 @@ const KINDS = {
   ...{ incident, injury: incident },
   refused: { ...dose, icon: 'pill-off' },
   refusedButTaken: dose,
+  reactionWaiting: waiting('pill', routes.clientMedications),
+  injuryWaiting: waiting('alert-outline', routes.clientBehavior),
+  stopWaiting: waiting('pause-circle-outline', routes.clientMedications),
   asNeededTwice: { ...dose, icon: 'pill-multiple' },
   givenAgainstNurse: { ...slot, icon: 'pill' },
   doubleDose: timed('pill-multiple', ofSlot, ({ entries }) => entries.filter(wasGiven).map((one) => one.authorName)),
@@ -106,8 +118,9 @@ export function NewsRow({ news }) {
   const today = useToday();
   const { kind, record, version, change } = news;
   const { icon, place, lines } = KINDS[kind];
-  const subject =
-    record.kind === 'hold' ? t('orders:hold.everything') : (record.drugName ?? record.type ?? record.authorName);
+  const subject = ['hold', 'stopWaiting'].includes(record.kind)
+    ? t('orders:hold.everything')
+    : (record.drugName ?? record.type ?? record.authorName);
   const changed =
     change && t('profile:handover.changedBy', { name: change.authorName, time: dayAndTime(format, change.at, today) });
 

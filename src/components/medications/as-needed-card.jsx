@@ -5,7 +5,9 @@ import { drugLabel } from '#domain/drug-label.js';
 import { unexplainedAllergies } from '#domain/drugs/order-drugs.js';
 import { holdAt, holdPeriods } from '#domain/holds.js';
 import { versionAt } from '#domain/order-versions.js';
+import { waitingStop } from '#domain/waiting-reports.js';
 import { useFormat } from '#src/hooks/use-format.js';
+import { useRecordsById } from '#src/hooks/use-record.js';
 import { routes } from '#src/navigation/routes.js';
 
 import { doseLabel, holdLabel, limitsLabel } from './describe.js';
@@ -18,6 +20,8 @@ export function AsNeededCard({ order, holds, now }) {
   const version = versionAt(order, now);
   const hold = holdAt(holdPeriods(holds), { clientId: order.clientId, orderId: order.id }, now);
   const allergies = unexplainedAllergies(order, version).join('; ');
+  const client = useRecordsById('clients').get(order.clientId);
+  const stop = waitingStop(client, order, now) && t('medications:concern.stopWaiting.title');
 
   return (
     <DoseCard
@@ -25,7 +29,7 @@ export function AsNeededCard({ order, holds, now }) {
       drug={drugLabel(version)}
       note={hold ? holdLabel(t, hold) : limitsLabel(t, format, version)}
       status={hold ? 'held' : null}
-      warning={allergies ? t('drugs:allergy.onCard', { allergies }) : null}
+      warning={allergies ? t('drugs:allergy.onCard', { allergies }) : stop}
       when={[t('medications:asNeeded.title'), version.purpose].filter(Boolean).join(' · ')}
       onPress={() => navigation.navigate(routes.administration, { clientId: order.clientId, orderId: order.id })}
     />

@@ -16,13 +16,13 @@ export function ConcernList({ concerns, version }) {
   const today = useToday();
 
   return concerns.map(
-    ({ name, other, nextAt, total, hold, omission, allergies, uncounted, ingredient, limits = version }) => (
+    ({ name, other, nextAt, total, hold, omission, report, allergies, uncounted, ingredient, limits = version }) => (
       <Notice
         key={name}
         announce
         message={t(`medications:concern.${name}.message`, {
           when: (other || nextAt) && whenLabel(format, nextAt ?? other.givenAt, today),
-          name: (other ?? omission)?.authorName,
+          name: (other ?? omission ?? report)?.authorName,
           drug: (other ?? uncounted)?.drugName,
           allergies: allergies?.join('; '),
           hold: hold && holdLabel(t, hold),

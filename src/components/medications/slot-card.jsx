@@ -6,7 +6,9 @@ import { versionToGive } from '#domain/dose-record.js';
 import { drugLabel } from '#domain/drug-label.js';
 import { unexplainedAllergies } from '#domain/drugs/order-drugs.js';
 import { holdOnDose, isOpen, stands, statusOf, versionShown, wasGiven } from '#domain/slot-status.js';
+import { waitingStop } from '#domain/waiting-reports.js';
 import { useFormat } from '#src/hooks/use-format.js';
+import { useRecordsById } from '#src/hooks/use-record.js';
 import { useOpenSlot } from '#src/medications/use-open-slot.js';
 
 import { doseLabel, holdLabel, omissionLabel, whenLabel } from './describe.js';
@@ -24,6 +26,7 @@ export const SlotCard = memo(function SlotCard({ slot, status, now, today, day, 
   const { t } = useTranslation();
   const format = useFormat();
   const open = useOpenSlot();
+  const client = useRecordsById('clients').get(slot.clientId);
   const { entry, entries, omission, omissions, scheduledAt } = slot;
   const version = versionShown(slot, now);
   const given = entries.filter(wasGiven);
@@ -58,6 +61,8 @@ export const SlotCard = memo(function SlotCard({ slot, status, now, today, day, 
     if (given.length > 1) return t('medications:slot.givenTimes', { times: given.length });
     if (given.length > 0) return nurseHoldOn(entry, omissions) && t('flags:givenAgainstNurse.title');
     if (allergies.length > 0) return t('drugs:allergy.onCard', { allergies: allergies.join('; ') });
+    if (isOpen(slot) && waitingStop(client, slot.order, Math.max(now, scheduledAt)))
+      return t('medications:concern.stopWaiting.title');
     if (status !== 'overdue') return null;
 
     const dose = doseLabel(format, versionToGive(slot.order, { scheduledAt, givenAt: now }));

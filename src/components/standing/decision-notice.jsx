@@ -29,7 +29,12 @@ export function DecisionNotice({ decision: { kind, by, reason, flags, changes, c
   return (
     <Notice {...(LOOKS[kind] ?? CHANGED_BY_SUPERVISOR)} message={about} title={title}>
       {reason ? <Text>{kind === 'acknowledged' ? `“${reason}”` : t('review:history.reason', { reason })}</Text> : null}
-      {changes ? <ChangeLines changes={changes} label={t('standing:notApplied')} /> : null}
+      {changes ? (
+        <ChangeLines
+          changes={changes}
+          label={kind === 'replaced' ? t('standing:youSaved') : t('standing:notApplied')}
+        />
+      ) : null}
       <Text variant="detail">{t('standing:decidedAt', { time: format.dateTime(createdAt) })}</Text>
       {children}
     </Notice>

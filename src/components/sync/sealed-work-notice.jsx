@@ -2,21 +2,22 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '#src/components/notice.jsx';
 import { useSessionState } from '#src/hooks/use-session.js';
+import { bearsOnDose } from '#src/session/sealed-work.js';
 
 /**
  * Says, with no details, that a colleague's unsent work is sealed on this phone. Otherwise it draws nothing.
- * `beforeDose` gives the words for a screen that records a dose, since that work could be the same dose.
+ * A screen that records a dose passes its time as `doseAt`, and warns only if that work could bear on it.
  */
-export function SealedWorkNotice({ beforeDose }) {
+export function SealedWorkNotice({ doseAt }) {
   const { t } = useTranslation();
-  const { sealedWork } = useSessionState();
+  const { sealedWork, sealedAt } = useSessionState();
 
-  if (!sealedWork) return null;
+  if (!sealedWork || (doseAt && !bearsOnDose(sealedAt, doseAt))) return null;
 
   return (
     <Notice
       icon="account-lock-outline"
-      message={beforeDose ? t('sync:sealed.beforeDose') : t('sync:sealed.message')}
+      message={doseAt ? t('sync:sealed.beforeDose') : t('sync:sealed.message')}
       title={t('sync:sealed.title')}
       tone="warning"
     />

@@ -1,10 +1,9 @@
-import union from 'lodash/union.js';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { MINUTE } from '#domain/days.js';
 import { isOpen, isOpenTooLong, lacksEnd, needsTimes, startDay, visitSpan } from '#domain/visit-span.js';
-import { billableTime, isOutsideWaiver } from '#domain/waiver-units.js';
+import { billableCodes, billableTime, isOutsideWaiver } from '#domain/waiver-units.js';
 import { Notice } from '#src/components/notice.jsx';
 import { useVisitWords } from '#src/components/visits/use-visit-words.js';
 import { NumberField } from '#src/forms/number-field.jsx';
@@ -15,7 +14,7 @@ import { useFormat } from '#src/hooks/use-format.js';
 import { every, useNow } from '#src/hooks/use-now.js';
 import { useRecord } from '#src/hooks/use-record.js';
 
-const codesOf = (terms) => union([terms?.visit.serviceCode], terms?.program?.serviceCodes).filter(Boolean);
+const codesOf = (terms) => billableCodes(terms?.visit, terms?.program);
 
 // What choosing a visit fills in: the code that it was clocked under, and the units that it has left.
 export function billingDefaults(terms) {

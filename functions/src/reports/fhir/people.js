@@ -1,6 +1,7 @@
 import uniq from 'lodash/uniq.js';
 import uniqBy from 'lodash/uniqBy.js';
 
+import { earlierWaivers } from '../../../../domain/past-set-up.js';
 import { hl7Concept } from './bundle.js';
 
 const GENDERS = ['female', 'male', 'unknown'];
@@ -10,8 +11,11 @@ const NO_KNOWN_ALLERGY = {
 };
 
 export function clientResources({ agency, client }, { resource, subject, organization }) {
-  const { allergies, pastWaivers = [] } = client;
-  const waivers = [client, ...pastWaivers.map((waiver, index) => ({ ...waiver, id: `${client.id}/${index}` }))];
+  const { allergies } = client;
+  const waivers = [
+    client,
+    ...earlierWaivers(client).map((waiver, index) => ({ ...waiver, id: `${client.id}/${index}` })),
+  ];
   const gender = client.gender?.toLowerCase();
   // Allergies that were never recorded give no resource, since that is not the same as having none.
   const substances = allergies?.length === 0 ? [NO_KNOWN_ALLERGY] : uniq(allergies).map((text) => ({ text }));

@@ -1,0 +1,34 @@
+/**
+ * A reaction, an injury or a stop in a change that waits for a supervisor. Colleagues may not read that change, so until it is
+ * decided the server keeps this much of it on the client, in `waitingReports`.
+ *
+ * @typedef {object} WaitingReport
+ * @property {'reactionWaiting'|'injuryWaiting'|'stopWaiting'} kind
+ * @property {string} conflictId
+ * @property {string} userId Who reported it. It also has her `authorName`.
+ * @property {number} at When it reached the server.
+ * @property {?string} what The drug or the type of incident. Null for a hold of every medication.
+ * @property {?string} text Her own words.
+ * @property {number} from When it happened, or when the stop or hold would begin.
+ * @property {?number} [until] When the hold would end.
+ * @property {?string} [orderId] The order that would stop, or null for all.
+ */
+
+/** The stop or hold that would cover a dose of this order at `at`, if a supervisor applied it. */
+export const waitingStop = (client, order, at) =>
+  client?.waitingReports?.find(
+    ({ kind, orderId, from, until }) =>
+      kind === 'stopWaiting' && (orderId ?? order.id) === order.id && from <= at && at < (until ?? Infinity),
+  );
+
+/** The hand-over's news of these reports. See handover.js. */
+export const waitingNews = (client, { since, userId }) =>
+  (client?.waitingReports ?? [])
+    .filter((report) => report.userId !== userId && report.at > since)
+    .map((report) => ({
+      kind: report.kind,
+      key: [report.conflictId, report.kind, report.at].join('@'),
+      at: report.from,
+      name: report.what,
+      record: { ...report, clientId: client.id },
+    }));
