@@ -1,6 +1,6 @@
 import maxBy from 'lodash/maxBy.js';
 
-import { addDays, dayOf } from '#domain/days.js';
+import { addDays, dayOf, instantOf, timeOf } from '#domain/days.js';
 import { routes } from '#src/navigation/routes.js';
 
 import { TIMEZONE } from '../seed/people.js';
@@ -29,6 +29,8 @@ export async function tourOf(all, caregiverId) {
     slotId: dose.slotId.replace(dose.day, tomorrow),
     day: tomorrow,
   };
+  const scheduledAt = instantOf(tomorrow, timeOf(dose.scheduledAt, TIMEZONE), TIMEZONE);
+  const asNeeded = newest(doses.filter(({ slotId }) => !slotId));
   const screen = (name, params) => ({ name, params });
   const tab = (name) => ({ name, within: routes.tabs });
   const profileTab = (name) => ({ name, params: { clientId }, within: routes.client });
@@ -43,10 +45,12 @@ export async function tourOf(all, caregiverId) {
       screen(routes.visit, visit),
       screen(routes.timeRequest, visit),
       screen(routes.doseList, { status: 'given' }),
+      screen(routes.checklist, { ...slot, scheduledAt }),
       screen(routes.administration, slot),
       screen(routes.omission, slot),
       screen(routes.dose, key(dose)),
-      screen(routes.followUp, key(newest(doses.filter(({ slotId }) => !slotId)))),
+      screen(routes.followUp, key(asNeeded)),
+      screen(routes.asNeededDay, { ...key(asNeeded), orderId: asNeeded.orderId }),
       screen(routes.monthGrid, { clientId }),
       screen(routes.noteEditor, { clientId }),
       screen(routes.recentIncidents),
@@ -57,6 +61,8 @@ export async function tourOf(all, caregiverId) {
       screen(routes.waiverAddendum, key(newest(waiverNotes))),
       screen(routes.settings),
       screen(routes.unsentWork),
+      screen(routes.decisions),
+      screen(routes.drafts),
     ],
     supervisor: [
       ...[routes.home, routes.agency].map(tab),
@@ -74,8 +80,10 @@ export async function tourOf(all, caregiverId) {
       screen(routes.programEditor, key(programs[0])),
       screen(routes.review),
       screen(routes.reviewItem, {
-        id: alerts.find(({ entity, status }) => entity === 'timeRequests' && status === 'open').id,
+        ids: [alerts.find(({ entity, status }) => entity === 'timeRequests' && status === 'open').id],
       }),
+      screen(routes.reviewRoutine, { topic: 'all' }),
+      screen(routes.removedRecord, { entity: 'incidents', ...key(newest(incidents)) }),
       screen(routes.auditTrail),
       screen(routes.team),
       screen(routes.teamMember, { id: caregiverId }),

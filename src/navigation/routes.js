@@ -13,7 +13,7 @@ export const routes = {
   openVisits: 'OpenVisits', // { userId?, tooLong? }
   timeCorrection: 'TimeCorrection', // { id, day }
 
-  asNeededDay: 'AsNeededDay',
+  asNeededDay: 'AsNeededDay', // { clientId, orderId, day }
   doseList: 'DoseList', // { status: 'due' | 'overdue' | 'given' | 'refused', userId? }
   checklist: 'Checklist', // { clientId, day, scheduledAt }
   administration: 'Administration', // { orderId, slotId?, day? }
@@ -66,7 +66,7 @@ export const routes = {
 
   settings: 'Settings',
   unsentWork: 'UnsentWork',
-  removedRecord: 'RemovedRecord',
+  removedRecord: 'RemovedRecord', // { entity, clientId, id, day }
   decisions: 'Decisions',
   drafts: 'Drafts',
 };
