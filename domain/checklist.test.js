@@ -29,9 +29,12 @@ function lineAt(hours, records, ticks = []) {
     complete: true,
     ...records,
   };
-  const [slot] = chartSlots({ ...context, from: DAY, to: DAY });
+  const listed = chartSlots({ ...context, from: DAY, to: DAY });
 
-  return checklistLine(slot, { context, ticks, userId: 'maria', now: at(hours) });
+  return checklistLine(
+    listed.find((slot) => slot.order.id === order.id),
+    { context, listed, ticks, userId: 'maria', now: at(hours) },
+  );
 }
 
 const shown = lineAt(8.5).record;
@@ -73,6 +76,16 @@ test.each([
   ['recorded a refusal on its form', { userId: 'maria', status: 'refused' }],
 ])('a tick is done with once she has %s', (name, fields) => {
   expect(lineAt(8.7, { entries: [entry(fields)] }, [tick])).toMatchObject({ isRoutine: false, tick: undefined });
+});
+
+test('a brand and its generic at one time cannot both be ticked, and the second warns once the first is given', () => {
+  const brand = { id: 'brand', clientId: 'c', versions: withVersion(null, { ...FIELDS, drugName: 'Zestril' }, 0) };
+  const orders = [order, brand].map((one) => ({ ...one, ...checkOrder(one, [], 0) }));
+  const ofBrand = (status) => [entry({ orderId: 'brand', slotId: `brand_${DAY}_08:00`, status })];
+
+  expect(lineAt(8.7, { orders })).toMatchObject({ isRoutine: false, sharesIngredient: true });
+  expect(lineAt(8.7, { orders, entries: ofBrand('given') }).concerns).toMatchObject([{ name: 'alreadyGiven' }]);
+  expect(lineAt(8.7, { orders, entries: ofBrand('refused') }).isRoutine).toBe(true);
 });
 
 test('a dose that is alone at its time gets no checklist', () => {

@@ -57,6 +57,8 @@ describe('a 24-hour maximum', () => {
 
   test.each([
     { drugName: 'Tylenol' },
+    { drugName: 'Tylenol', strength: '500 mg (2 tabs)' },
+    { drugName: 'NyQuil', dose: 30, unit: 'mL' },
     { drugName: 'Tylenol', strength: '160 mg', unit: 'tablespoon' },
     { drugName: 'Acetominophen', dose: 1000, unit: 'mg' },
     { drugName: 'Norco', strength: '5-500 mg' },

@@ -8,9 +8,9 @@ const AMOUNT = new RegExp(String.raw`(${NUMBER}) ?(mcg|mg|g)?(?![a-z\d])`, 'g');
 const VOLUME = new RegExp(String.raw`(?:/|\b(?:per|in|por|en)\b) ?(${NUMBER})? ?(?:ml|cc)\b`, 'g');
 const RELEASE_HOURS = /(^|[^/\d ]) ?\b(8|12|24)[ -]?(h|hr|hour)s?\b/g;
 const PER_PIECE = /(\/|\b(per|por)\b) ?(tab|cap|comprimido|puff|spray|actuat|packet|supp)[a-z]*/g;
-// Rates, percentages, multiples and other measures do not say how many milligrams one tablet or millilitre holds.
+// Rates, percentages, counts, multiples and other measures do not say how many milligrams one tablet or millilitre holds.
 const OTHER_MEASURE =
-  /%|[x×*#] ?\d|\d ?[x×*](?![a-z])|\/ ?[\d.]* ?(h|hr|kg|g|l|day|tsp)\b|\b(per|por|units?|unt|iu|meq|ml|to|or|half|media)\b/;
+  /%|[ (][1-4] ?(tab|cap|pill)|[x×*#] ?\d|\d ?[x×*](?![a-z])|\/ ?[\d.]* ?(h|hr|kg|g|l|day|tsp)\b|\b(per|por|units?|unt|iu|meq|ml|to|or|half|media)\b/;
 
 // "1.000 mg" and "1,250 g" could each be read a thousandfold wrong, so they are not read.
 function readNumber(text, unit) {

@@ -21,3 +21,10 @@ export function useCheckedOrders(orders, client) {
     return { orders: needsCheck && dictionary ? orders.map(checked) : orders, loading };
   }, [orders, client, needsCheck, dictionary, loading]);
 }
+
+/** The same for one order. Without a `client` it is given as it is. */
+export function useCheckedOrder(order, client) {
+  const orders = useMemo(() => [order], [order]);
+
+  return useCheckedOrders(orders, client).orders[0];
+}

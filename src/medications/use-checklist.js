@@ -37,7 +37,8 @@ export function useChecklist({ context, slots, scheduledAt }) {
   const ticks = useWatch({ control: form.control, name: 'ticks' });
   // A ticked dose stays on the list even if its order has since moved it to another time.
   const isListed = (slot) => slot.scheduledAt === scheduledAt || ticks.some(({ slotId }) => slotId === slot.id);
-  const lines = slots.filter(isListed).map((slot) => checklistLine(slot, { context, ticks, userId: user.id, now }));
+  const listed = slots.filter(isListed);
+  const lines = listed.map((slot) => checklistLine(slot, { context, listed, ticks, userId: user.id, now }));
   const ready = lines.filter(({ isRoutine, tick }) => isRoutine && tick);
 
   // The checklist stays open while any of its doses still needs her.

@@ -2,7 +2,7 @@ import difference from 'lodash/difference.js';
 
 import { foldText } from '../../fold-text.js';
 import { CLOSE_RELATIVES, DRUG_CLASSES } from './classes.js';
-import { ALLERGY_WORDS, JOINING_WORDS } from './label-words.js';
+import { ALLERGY_WORDS, JOINING_WORDS, REACTIONS } from './label-words.js';
 import { ingredientsSpelledLike, readName, readNameLoosely, wordsIn } from './read-name.js';
 
 // An entry may name a drug that is safe, as in "Penicillin (tolerates Keflex)", or its treatment, as in "Bees (EpiPen)".
@@ -11,7 +11,7 @@ const TOLERATED =
 const REMARK = /[(:,;]| - |\b(carries|gives?|needs|uses?|usa)\b/;
 const TREATMENTS = ['diphenhydramine', 'epinephrine'];
 const NOT_A_DRUG =
-  /\b(bees?|wasps?|stings?|venom|\w*nuts?|\w*fish|shrimp|eggs?|lactosa|lactose|latex|milk|dairy|gluten|wheat|soy|\w*berr(y|ies)|pollen|dust|mold|cats?|dogs?|seasonal|adhesives?|tape|abejas?|mani|nueces|mariscos)\b/;
+  /\b(bees?|wasps?|stings?|venom|\w*nuts?|\w*fish|shrimp|eggs?|lactosa|lactose|latex|milk|dairy|gluten|wheat|soy|\w*berr(y|ies)|pollen|grass|ragweed|dander|dust|mites?|nkd?a|none|mold|cats?|dogs?|seasonal|adhesives?|tape|abejas?|mani|nueces|mariscos)\b/;
 const CLASS_NAMES = new RegExp(`\\w*(${DRUG_CLASSES.map(({ names }) => names.source).join('|')})\\w*`, 'g');
 
 const plainWords = (text) => wordsIn(text).join(' ');
@@ -21,9 +21,7 @@ function allergensIn(allergy) {
   const [subject] = text.split(REMARK);
   const treatments = NOT_A_DRUG.test(subject) ? difference(TREATMENTS, readName(subject).ingredients) : [];
   const read = readName(text);
-  const misspelled = read.unknown
-    .filter((word) => !NOT_A_DRUG.test(word) && !ALLERGY_WORDS.has(word))
-    .flatMap(ingredientsSpelledLike);
+  const misspelled = read.unknown.filter((word) => !NOT_A_DRUG.test(word)).flatMap(ingredientsSpelledLike);
   const ingredients = [...read.ingredients, ...misspelled].filter((name) => !treatments.includes(name));
   const words = plainWords(text);
   const classes = DRUG_CLASSES.filter(
@@ -66,7 +64,7 @@ function unreadWordsIn(allergy) {
 
   return subjects
     .flatMap((subject) => readName(subject).unknown)
-    .filter((word) => word.length > 3 && !ALLERGY_WORDS.has(word) && !JOINING_WORDS.has(word));
+    .filter((word) => word.length > 3 && ![ALLERGY_WORDS, JOINING_WORDS, REACTIONS].some((words) => words.has(word)));
 }
 
 /** The allergies that the dictionary does not wholly understand, such as foods and misspellings. */
@@ -77,8 +75,11 @@ export const unknownAllergies = (allergies) =>
     return (ingredients.length === 0 && classes.length === 0) || unreadWordsIn(allergy).length > 0;
   });
 
+// A comma makes an entry of the "hives" in "Sulfa: rash, hives".
+const mayBeDrug = (allergy) =>
+  NOT_A_DRUG.test(foldText(allergy))
+    ? unreadWordsIn(allergy).some((word) => !NOT_A_DRUG.test(word))
+    : wordsIn(allergy).some((word) => !REACTIONS.has(word));
+
 /** Those of the unknown allergies that may be to a drug. */
-export const unreadAllergies = (allergies) =>
-  unknownAllergies(allergies).filter(
-    (allergy) => !NOT_A_DRUG.test(foldText(allergy)) || unreadWordsIn(allergy).some((word) => !NOT_A_DRUG.test(word)),
-  );
+export const unreadAllergies = (allergies) => unknownAllergies(allergies).filter(mayBeDrug);

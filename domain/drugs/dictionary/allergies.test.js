@@ -73,5 +73,5 @@ test('a drug that is understood does not hide one beside it that is not', () => 
     "NSAID's",
   ];
 
-  expect(unreadAllergies([...partly, ...wholly, 'Latex', 'Bee stings', 'Peanuts (hives)'])).toEqual(partly);
+  expect(unreadAllergies([...partly, ...wholly, 'Latex', 'Tree pollen (substance)', 'hives'])).toEqual(partly);
 });

@@ -42,10 +42,13 @@ export const NEUTRAL_WORDS = wordsOf(`
 /** These join two drugs. With no drug after them, as in "Senna Plus", they hint at an ingredient that is not named. */
 export const JOINING_WORDS = wordsOf('and con for plus w with y');
 
-/** What an allergy list puts around a drug's name: the kind of drug, and the reaction. */
+/** What an allergy list puts beside the name of a drug, a food or a pollen. */
 export const ALLERGY_WORDS = wordsOf(`
-  agents all allergic allergies allergy antibiotic antibiotics based class containing derivatives drug drugs family inhibitor
-  inhibitors medication medications meds other products related alergia medicamentos
+  agents allergic allergies allergy animal antibiotic antibiotics based blocker blockers class containing derivatives drug
+  drugs family house inhibitor inhibitors medication medications meds other products related tree alergia medicamentos
+`);
+
+export const REACTIONS = wordsOf(`
   anaphylaxis angioedema cause caused causes confusion cough diarrhea hives intolerance intolerant itching mild nausea rash
   reaction sensitivity severe stomach swelling upset vomiting ronchas sarpullido
 `);

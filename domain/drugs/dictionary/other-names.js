@@ -4,7 +4,8 @@
  * ingredients, such as Zantac, stays out, so that it reads "not checked".
  */
 export const OTHER_NAMES = {
-  acetaminophen: 'apap, paracetamol, acetamin, non aspirin, mapap arthritis, tylenol arthritis, tylenol arthritis pain',
+  acetaminophen:
+    'apap, paracetamol, acetamin, non aspirin, ofirmev, q pap, mapap arthritis, tylenol arthritis, tylenol arthritis pain',
   'acetaminophen / aspirin / caffeine': 'excedrin migraine',
   'acetaminophen / codeine': 'tylenol 3, tylenol 4, tylenol no 3, tylenol no 4, apap cod, acetaminophen cod',
   'acetaminophen / diphenhydramine': 'acetaminophen pm',
@@ -98,3 +99,8 @@ export const OTHER_NAMES = {
   'vitamin k1': 'phytonadione',
   warfarin: 'coumadin',
 };
+
+/** Brands of many products, most of which have this ingredient. They read "not checked", yet warn and count for it. */
+export const BRAND_FAMILIES = new Map(
+  ['coricidin', 'dayquil', 'midol', 'nyquil', 'theraflu'].map((brand) => [brand, 'acetaminophen']),
+);

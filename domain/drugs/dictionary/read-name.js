@@ -4,7 +4,7 @@ import uniq from 'lodash/uniq.js';
 
 import { foldText } from '../../fold-text.js';
 import { JOINING_WORDS, MINERAL_SALTS, NEUTRAL_WORDS, SALTS } from './label-words.js';
-import { OTHER_NAMES } from './other-names.js';
+import { BRAND_FAMILIES, OTHER_NAMES } from './other-names.js';
 import { drugsMadeOf, listedDrugs, recipeOf } from './products.js';
 import { forms } from './rxterms.js';
 
@@ -172,16 +172,14 @@ export function readName(text) {
   return { ingredients, unknown, complete: isListed && !ambiguous && !lacksIngredient(ingredients, text) };
 }
 
-/** As `readName`, but a name that is not complete also gives the ingredients of the names that it may misspell. */
+/** As `readName`, but a name that is not complete also gives the ingredients that its unknown words probably stand for. */
 export function readNameLoosely(text) {
   const read = readName(text);
+  const likely = read.complete
+    ? []
+    : read.unknown.flatMap((word) => BRAND_FAMILIES.get(word) ?? ingredientsSpelledLike(word));
 
-  return read.complete
-    ? read
-    : {
-        ...read,
-        ingredients: activeIngredients([...read.ingredients, ...read.unknown.flatMap(ingredientsSpelledLike)]),
-      };
+  return { ...read, ingredients: activeIngredients([...read.ingredients, ...likely]) };
 }
 
 export const activeIngredients = (ingredients) => uniq(ingredients.filter((name) => !INACTIVE.includes(name))).sort();
