@@ -22,7 +22,7 @@ export function useCheckedOrders(orders, client) {
   }, [orders, client, needsCheck, dictionary, loading]);
 }
 
-/** The same for one order. Without a `client` it is given as it is. */
+/** The same for one order. */
 export function useCheckedOrder(order, client) {
   const orders = useMemo(() => [order], [order]);
 

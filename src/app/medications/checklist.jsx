@@ -7,6 +7,7 @@ import { fullName } from '#domain/clients.js';
 import { drugLabel } from '#domain/drug-label.js';
 import { allergyReasonsOf } from '#domain/drugs/order-drugs.js';
 import { chartSlots, isOpen } from '#domain/slot-status.js';
+import { UnreadAllergies } from '#src/components/drugs/unread-allergies.jsx';
 import { EmptyState } from '#src/components/empty-state.jsx';
 import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { Section } from '#src/components/layout/section.jsx';
@@ -39,9 +40,10 @@ function Checklist({ context, day, scheduledAt }) {
   const [needForm, settled] = partition(others, ({ slot }) => isOpen(slot));
   const openForm = ({ slot }) => navigation.navigate(routes.administration, slotParams(slot));
 
-  const warningsOf = ({ slot, version, concerns }) => [
+  const warningsOf = ({ slot, version, concerns, sharesIngredient }) => [
     ...concerns.map(({ name }) => t(`medications:concern.${name}.title`)),
     ...allergyReasonsOf(slot.order, version).map(({ allergy }) => t('drugs:allergy.explained', { allergy })),
+    ...(sharesIngredient ? [t('checklist:sharesIngredient')] : []),
   ];
 
   const cardOf = (line) => (
@@ -66,6 +68,7 @@ function Checklist({ context, day, scheduledAt }) {
       <ClientHeading client={context.client} />
       <SealedWorkNotice doseAt={scheduledAt} />
       <StaleSyncNotice now={now} />
+      <UnreadAllergies allergies={routine[0]?.slot.order.allergiesUnread} />
       {others
         .filter(({ tick }) => tick)
         .map((line) => (

@@ -6,6 +6,7 @@ import { unexplainedAllergies } from '#domain/drugs/order-drugs.js';
 import { holdAt, holdPeriods } from '#domain/holds.js';
 import { versionAt } from '#domain/order-versions.js';
 import { waitingStop } from '#domain/waiting-reports.js';
+import { useCheckedOrder } from '#src/drugs/use-checked-orders.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
 import { routes } from '#src/navigation/routes.js';
@@ -19,8 +20,8 @@ export function AsNeededCard({ order, holds, now }) {
   const navigation = useNavigation();
   const version = versionAt(order, now);
   const hold = holdAt(holdPeriods(holds), { clientId: order.clientId, orderId: order.id }, now);
-  const allergies = unexplainedAllergies(order, version).join('; ');
   const client = useRecordsById('clients').get(order.clientId);
+  const allergies = unexplainedAllergies(useCheckedOrder(order, client), version).join('; ');
   const stop = waitingStop(client, order, now) && t('medications:concern.stopWaiting.title');
 
   return (

@@ -7,6 +7,7 @@ import { drugLabel } from '#domain/drug-label.js';
 import { unexplainedAllergies } from '#domain/drugs/order-drugs.js';
 import { holdOnDose, isOpen, stands, statusOf, versionShown, wasGiven } from '#domain/slot-status.js';
 import { waitingStop } from '#domain/waiting-reports.js';
+import { useCheckedOrder } from '#src/drugs/use-checked-orders.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
 import { useOpenSlot } from '#src/medications/use-open-slot.js';
@@ -30,7 +31,8 @@ export const SlotCard = memo(function SlotCard({ slot, status, now, today, day, 
   const { entry, entries, omission, omissions, scheduledAt } = slot;
   const version = versionShown(slot, now);
   const given = entries.filter(wasGiven);
-  const allergies = isOpen(slot) ? unexplainedAllergies(slot.order, version) : [];
+  const checked = useCheckedOrder(slot.order, client);
+  const allergies = isOpen(slot) ? unexplainedAllergies(checked, version) : [];
 
   function givenNotes() {
     const refusal = entries.find((one) => one.status === 'refused' && stands(one));
