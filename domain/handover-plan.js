@@ -11,11 +11,13 @@ const KEPT_ALLERGY_CHANGES = 10;
 
 const without = (list, others) => (list ?? []).filter((entry) => !others?.includes(entry));
 
+export const addedAllergies = (before, after) => without(after.allergies, before?.allergies);
+
 /** The server keeps a client's latest changes of allergies on her record, as `allergyChanges: [{ at, added, removed }]`. */
 export function allergyChangesAfter(before, client, now) {
   const change = {
     at: now,
-    added: without(client.allergies, before?.allergies),
+    added: addedAllergies(before, client),
     removed: without(before?.allergies, client.allergies),
   };
 

@@ -25,6 +25,7 @@ import { waitingNews } from './waiting-reports.js';
 
 const SERIOUS_KINDS = [
   'allergyAdded',
+  'allergyWaiting',
   'reaction',
   'reactionWaiting',
   'injury',

@@ -5,6 +5,7 @@ const URGENT = [
   'doubleDose',
   'givenAgainstNurse',
   'stopWaiting',
+  'allergyWaiting',
   'importDeceased',
   'importStopped',
   'importChanged',

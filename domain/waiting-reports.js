@@ -1,9 +1,9 @@
 /**
- * A reaction, an injury or a stop in a change that waits for a supervisor. Colleagues may not read that change, so until it is
+ * A reaction, injury, allergy or stop in a change that waits for a supervisor. Colleagues may not read that change, so until it is
  * decided the server keeps this much of it on the client, in `waitingReports`.
  *
  * @typedef {object} WaitingReport
- * @property {'reactionWaiting'|'injuryWaiting'|'stopWaiting'} kind
+ * @property {'reactionWaiting'|'injuryWaiting'|'allergyWaiting'|'stopWaiting'} kind
  * @property {string} conflictId
  * @property {string} userId Who reported it. It also has her `authorName`.
  * @property {number} at When it reached the server.

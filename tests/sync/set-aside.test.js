@@ -66,7 +66,7 @@ test.for([
   expect([await inReview(), maria.unsent()]).toEqual([[], []]);
 });
 
-test("a reactivated worker's note waits with the visit that is still held, and is stored after it", async () => {
+test("a reactivated worker's note waits with the visit that is still held, and is stored on its day", async () => {
   const { world, maria, record, settle, offline, inReview, decide } = await offlineWork();
   let visit;
 
@@ -75,7 +75,7 @@ test("a reactivated worker's note waits with the visit that is still held, and i
     await world.changeMember(world.staff.maria, { active: false });
   });
   await world.changeMember(world.staff.maria, { active: true });
-  await record(maria, 'waiverNotes', { visitId: visit.id });
+  await record(maria, 'waiverNotes', { visitId: visit.id, day: '2026-01-01' });
   await settle();
 
   const [note, parent] = await inReview();
@@ -83,7 +83,7 @@ test("a reactivated worker's note waits with the visit that is still held, and i
   expect([note, maria.unsent()]).toMatchObject([{ entity: 'waiverNotes', cause: 'parentHeld' }, []]);
   await decide(parent, 'apply');
   await decide(note, 'apply');
-  expect(await world.all('waiverNotes')).toMatchObject([{ visitId: visit.id }]);
+  expect(await world.all('waiverNotes')).toMatchObject([{ visitId: visit.id, day: visit.day }]);
 });
 
 test("a demoted supervisor no longer reads her conflict on a colleague's visit, which stays in Review", async () => {

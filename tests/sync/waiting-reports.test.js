@@ -72,6 +72,18 @@ test("a deactivated worker's reaction and injury each reach a colleague once, an
   expect(await seriousNews()).toMatchObject([{ kind: 'reaction' }, { kind: 'injuryWaiting', name: 'fall' }]);
 });
 
+test('an allergy in an edit that waits is urgent, and reaches a colleague', async () => {
+  const { world, dana, offline, reviewFlags, seriousNews } = await withColleague();
+
+  await offline(dana, async () => {
+    await dana.edit('clients', await world.get('clients', 'eleanor'), { allergies: ['Latex'] });
+    await world.changeMember(world.staff.dana, { active: false });
+  });
+
+  expect(await reviewFlags()).toEqual([['allergyWaiting', 'held']]);
+  expect(await seriousNews()).toMatchObject([{ kind: 'allergyWaiting', name: 'Latex' }]);
+});
+
 test.for([
   ['stop', 'Lisinopril', ({ dana }, order) => dana.edit('medOrders', order, { versions: withStop(order, dana.now()) })],
   ['hold', 'Lisinopril', ({ dana, record }, order) => record(dana, 'holds', { kind: 'hold', orderId: order.id })],

@@ -3,7 +3,7 @@ import xor from 'lodash/xor.js';
 import { withClients } from '../../../domain/assignment.js';
 import { archivedPeriodsOf } from '../../../domain/clients.js';
 import { dayOf } from '../../../domain/days.js';
-import { allergyChangesAfter } from '../../../domain/handover-plan.js';
+import { addedAllergies, allergyChangesAfter } from '../../../domain/handover-plan.js';
 import { ENDS_WITH_CLIENT, mattersUntil } from '../../../domain/matters-until.js';
 import { pastWaiversAfter } from '../../../domain/past-set-up.js';
 import { sameValue } from '../../../domain/revisions.js';
@@ -22,6 +22,9 @@ export const clientRules = {
   gather: sharingRecordNo,
 
   flags: recordNoFlags,
+
+  waitingFlags: (changes, current) =>
+    current && addedAllergies(current, changes).length > 0 ? ['allergyWaiting'] : [],
 
   // Caregivers see neither an archiving nor a restoring before it arrives, so that is when each counts from.
   stamp(client, gathered, { agency, before, now }) {

@@ -20,7 +20,7 @@ import { waiverNoteRules } from './waiver-notes.js';
  * after(unit, record, { before, gathered, annotate })   effects on other records; `gathered` was read before the write
  * onWrite(unit, record, earlier)     keeps a copy of the record in step, also when a write is no new revision
  * isRoutine(before, after)           an author's edit that needs no audit entry
- * waitingFlags(changes)              why it is urgent that these changes are waiting for a supervisor
+ * waitingFlags(changes, current)     why it is urgent that these changes are waiting for a supervisor
  * onConflict(current, changes, arrival)   fields to note on the server's copy when an edit loses
  * adopt(current, changes, request)   the changes to make when a supervisor applies the edit that lost
  */

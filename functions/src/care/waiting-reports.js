@@ -1,3 +1,4 @@
+import { addedAllergies } from '../../../domain/handover-plan.js';
 import { subjectOf } from '../../../domain/record-subject.js';
 
 async function stopOf(unit, entity, record) {
@@ -16,7 +17,11 @@ async function stopOf(unit, entity, record) {
   return { orderId, what: order?.versions.at(-1)?.drugName ?? null, text: reason, from: startAt, until: endAt };
 }
 
-async function reportOf(unit, flag, entity, record) {
+async function reportOf(unit, flag, { entity, record: stored, changes }) {
+  const record = { ...stored, ...changes };
+
+  if (flag === 'allergyWaiting')
+    return { kind: flag, what: addedAllergies(stored, changes).join('; '), text: null, from: unit.now };
   if (flag === 'reaction')
     return { kind: 'reactionWaiting', what: record.drugName, text: record.reaction, from: record.givenAt };
   if (flag === 'injury')
@@ -29,14 +34,14 @@ async function reportOf(unit, flag, entity, record) {
 
 /** Gives a client the WaitingReports (domain/waiting-reports.js) for these `flags` of a conflict, in place of its earlier ones. */
 export async function setWaitingReports(unit, conflict, flags) {
-  const { id: conflictId, entity, clientId, userId, authorName, record, changes } = conflict;
+  const { id: conflictId, clientId, userId, authorName } = conflict;
   const client = clientId && conflict.flags?.length > 0 && (await unit.get('clients', clientId));
 
   if (!client) return;
 
   const { waitingReports: earlier = [] } = client;
   const others = earlier.filter((report) => report.conflictId !== conflictId);
-  const found = await Promise.all(flags.map((flag) => reportOf(unit, flag, entity, { ...record, ...changes })));
+  const found = await Promise.all(flags.map((flag) => reportOf(unit, flag, conflict)));
   const reports = found.filter(Boolean).map((report) => ({ ...report, conflictId, userId, authorName, at: unit.now }));
 
   if (reports.length > 0 || others.length < earlier.length)

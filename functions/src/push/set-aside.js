@@ -85,7 +85,7 @@ export async function urgencyOf(unit, { user, item: { entity, record }, current 
   const isRaised = (flag) =>
     isUrgent(flag) && (!current?.flags?.includes(flag) || saysOtherwise(flag, current, proposed));
 
-  return [...flags.filter(isRaised), ...(careRules[entity]?.waitingFlags?.(changes) ?? [])];
+  return [...flags.filter(isRaised), ...(careRules[entity]?.waitingFlags?.(changes, current) ?? [])];
 }
 
 // The author reads her conflicts, so one for a client whom she has lost shows only the copy that she had.
@@ -144,7 +144,7 @@ export async function setEditAside(unit, arrival, { verdict, conflicts }) {
   const noted = careRules[item.entity]?.onConflict?.(current, verdict.changes, { now: unit.now, clockErrorMs });
 
   await putConflict(unit, arrival, { run, verdict, record: copyToShow(arrival), changes, before });
-  await annotate(unit, item.entity, current, noted);
+  await annotate(unit, item.entity, await unit.get(item.entity, current.id), noted);
 }
 
 /**

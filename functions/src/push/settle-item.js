@@ -3,7 +3,7 @@ import { includesOperation } from '../../../domain/revisions.js';
 import { judge } from '../../../domain/verdict.js';
 import { careRules } from '../care/index.js';
 import { commit } from '../records/commit.js';
-import { derivedDay, parentsAgree } from '../records/parents.js';
+import { parentsAgree, withDerivedDay } from '../records/parents.js';
 import { setAsideFor } from '../records/review-items.js';
 import { hasRoomFor } from '../records/storable.js';
 import { tellOfLostValues } from './lost-values.js';
@@ -40,9 +40,7 @@ export async function readAhead(unit, user, item) {
 async function withDerived(unit, { user, item, copy }) {
   const record = { ...item.record, authorName: copy?.authorName ?? user.displayName };
 
-  if (record.day) record.day = await derivedDay(unit, item.entity, record);
-
-  return { ...item, record };
+  return { ...item, record: await withDerivedDay(unit, item.entity, record) };
 }
 
 // Why these changes cannot be written, whoever sends them.

@@ -24,3 +24,7 @@ export async function derivedDay(unit, entity, record) {
 
   return field ? dayOf(record[field], unit.agency.timezone) : record.day;
 }
+
+/** The record with that day, if it is of a dated kind. */
+export const withDerivedDay = async (unit, entity, record) =>
+  record.day ? { ...record, day: await derivedDay(unit, entity, record) } : record;

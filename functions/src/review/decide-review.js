@@ -6,7 +6,7 @@ import { changesOnDecision } from '../../../domain/review-outcome.js';
 import { careRules } from '../care/index.js';
 import { decideTimeRequest } from '../care/time-requests.js';
 import { annotate, commit } from '../records/commit.js';
-import { parentsAgree } from '../records/parents.js';
+import { parentsAgree, withDerivedDay } from '../records/parents.js';
 import { closeItem } from './close-item.js';
 
 const refusal = (cause) => new HttpsError('failed-precondition', 'This cannot be decided that way now.', { cause });
@@ -29,7 +29,10 @@ async function decideChange(unit, item, decision, { seenRev, ...request }) {
 
     if (decided) await commit(unit, { entity, before: released, changes: decided, ...request });
   } else if (decided) {
-    const changes = (stored && careRules[entity]?.adopt?.(stored, decided, { ...unit, ...request })) || decided;
+    // A new record that was held together with its parent could not be given that parent's day until now.
+    const changes = stored
+      ? careRules[entity]?.adopt?.(stored, decided, { ...unit, ...request }) || decided
+      : await withDerivedDay(unit, entity, decided);
     const { updatedAt } = item.changes;
 
     if (!stored && !(await parentsAgree(unit, entity, changes))) throw refusal('parentMissing');

@@ -98,6 +98,7 @@ const KINDS = {
   ...{ incident, injury: incident },
   refused: { ...dose, icon: 'pill-off' },
   refusedButTaken: dose,
+  allergyWaiting: waiting('alert-octagon-outline'),
   reactionWaiting: waiting('pill', routes.clientMedications),
   injuryWaiting: waiting('alert-outline', routes.clientBehavior),
   stopWaiting: waiting('pause-circle-outline', routes.clientMedications),
