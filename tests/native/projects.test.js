@@ -1,4 +1,4 @@
-// The Xcode project cannot be compiled here, so these tests read it for what would stop a launch or a store upload.
+// The native projects are not compiled in tests, so these read them for what would break a build's features or its upload.
 import { readdirSync, readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 
@@ -45,4 +45,10 @@ test('the scene manifest names a class that exists, and every source file is com
   expect(read(`ios/Porchlight/${delegate}.swift`)).toContain(`class ${delegate}: UIResponder, UIWindowSceneDelegate`);
   for (const file of sources)
     expect(read('ios/Porchlight.xcodeproj/project.pbxproj')).toContain(`/* ${file} in Sources */,`);
+});
+
+test('the Android manifest asks for exact alarms on every version, whatever limit a library sets', () => {
+  expect(read('android/app/src/main/AndroidManifest.xml')).toMatch(
+    /SCHEDULE_EXACT_ALARM"\s+tools:remove="android:maxSdkVersion"/,
+  );
 });

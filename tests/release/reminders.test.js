@@ -28,3 +28,27 @@ describe.each(PLATFORMS)('%s', (platform) => {
     ]);
   });
 });
+
+test('android: reminders ring on time once exact alarms are allowed, and after a force-stop', async () => {
+  const { agency, phone } = await startShift('android', { times: ['09:30', '11:00'] });
+
+  phone.setExactAlarms(false);
+  await phone.tap('Clock in');
+  await phone.sees('Clock out');
+  await phone.tap('Meds', 'tab');
+  await phone.sees('Reminders can come late');
+  await phone.tap('Open phone settings');
+  await phone.seesNo('Reminders can come late');
+  await phone.advance(MINUTE);
+  await phone.kill();
+  await phone.advance(2 * HOUR);
+
+  phone.dropAlarms();
+  await phone.open();
+  await phone.unlock();
+  await phone.sees('Clock out');
+  await phone.kill();
+  await phone.advance(2 * HOUR);
+
+  expect(phone.notifications().map(({ at }) => at)).toEqual([agency.time('09:30'), agency.time('11:00')]);
+});

@@ -1,6 +1,10 @@
+import { MINUTE } from '#domain/days.js';
+
 import { EMITTER } from '../system/bridge.js';
 
 const [NOT_DETERMINED, DENIED, AUTHORIZED] = [-1, 0, 1];
+// Android may hold an inexact alarm for up to an hour.
+const INEXACT_DELAY_MS = 40 * MINUTE;
 
 /** react-native-notify-kit. The person allows notifications when first asked. */
 export function notifyKit({ clock, isIos, showDialog }) {
@@ -9,9 +13,10 @@ export function notifyKit({ clock, isIos, showDialog }) {
   const showing = new Map();
   const rung = [];
   let status = NOT_DETERMINED;
+  let exactAlarms = true;
 
   const settings = async () => ({
-    android: { alarm: 1 },
+    android: { alarm: Number(exactAlarms) },
     authorizationStatus: status === NOT_DETERMINED && !isIos ? DENIED : status,
     ios: {},
   });
@@ -39,12 +44,15 @@ export function notifyKit({ clock, isIos, showDialog }) {
     getDisplayedNotifications: async () => [...showing].map(([id, notification]) => ({ id, notification })),
     getNotificationSettings: settings,
     getTriggerNotificationIds: async () => [...scheduled.keys()],
+    openAlarmPermissionSettings: async () => void showDialog({ android: 'background' }, () => (exactAlarms = true)),
 
     async createTriggerNotification(notification, { timestamp }) {
       scheduled.get(notification.id)?.();
       scheduled.set(
         notification.id,
-        clock.after(timestamp - clock.now(), () => ring(notification), { isAlarm: true }),
+        clock.after(timestamp - clock.now() + (exactAlarms ? 0 : INEXACT_DELAY_MS), () => ring(notification), {
+          isAlarm: true,
+        }),
       );
     },
 
@@ -63,6 +71,10 @@ export function notifyKit({ clock, isIos, showDialog }) {
     controls: {
       /** Every notification that has rung, as `{ at, title, body }`. */
       notifications: () => rung,
+      /** A force-stop cancels Android's alarms, and the library goes on listing them. */
+      dropAlarms: () => scheduled.forEach((cancelAlarm) => cancelAlarm()),
+      /** Off, as on a new install from Android 14. She switches them on when the app opens that setting. */
+      setExactAlarms: (allowed) => void (exactAlarms = allowed),
       setNotificationsAllowed: (allowed) => void (status = allowed ? AUTHORIZED : DENIED),
     },
     modules: () => ({ NotifeeApiModule: module }),
