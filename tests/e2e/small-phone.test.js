@@ -76,5 +76,10 @@ test("eight allergies leave most of a small phone to the client's records, and a
 
   expect(y + height).toBeLessThan(640 * 0.4);
   await phone.tap(/^8 alergias/);
-  await phone.sees(new RegExp(`^${ALLERGIES.join(', ')}$`));
+  await phone.sees('Datos del cliente');
+  await phone.check('details-eight-allergies');
+
+  const all = await phone.text(new RegExp(`^Alergias: ${ALLERGIES.join(', ')}$`)).boundingBox();
+
+  expect(all.y + all.height).toBeLessThan(640 / 2);
 });

@@ -1,6 +1,9 @@
+import omit from 'lodash/omit.js';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '#src/components/button.jsx';
+import { Allergies } from '#src/components/clients/allergies.jsx';
+import { Row } from '#src/components/layout/row.jsx';
 import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { Section } from '#src/components/layout/section.jsx';
@@ -23,7 +26,10 @@ export function ClientDetailsScreen({ navigation, route }) {
 
   return (
     <Screen title={t('profile:details')}>
-      <RecordFields record={result.record} />
+      <Row>
+        <Allergies client={result.record} />
+      </Row>
+      <RecordFields record={omit(result.record, 'allergies')} />
       {places.length > 0 ? (
         <Section title={t('roster:location.list')}>
           <RowGroup>
