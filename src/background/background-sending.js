@@ -18,7 +18,7 @@ export function startBackgroundSending(services) {
   let isOnScreen = lifecycle.current() === 'active';
   // When she last left the app. It is null while she uses it, and in a process that she has not opened.
   let leftAt = null;
-  // The outbox's counts. They are null until someone's records are open.
+  // The counts of unsent work. They are null until someone's records are open.
   let unsent = null;
   // How many items stood refused when the reminder was set. It is null while this process has no reminder set.
   let refusedAtReminder = null;
@@ -58,7 +58,7 @@ export function startBackgroundSending(services) {
     if (next.waiting === waitingBefore) return;
 
     if (next.waiting === 0) {
-      // What the server refused after she left is still unsent, and only the reminder will tell her.
+      // If the server refused something or a punch failed after she left, only the reminder will tell her.
       if (next.refused <= (refusedAtReminder ?? 0)) cancelReminder();
       inTurn(background.cancelWake);
     } else if (isOnScreen) {

@@ -151,6 +151,13 @@ function createSession(services) {
 
   const open = () => inTurn(() => (state.getState().startUp === 'done' ? openRecords() : load()));
 
+  // iOS can start the app unseen while the Keychain is still locked, and that failure is over by the time she opens it.
+  function retryOnReturn(presence) {
+    const { signInChosen, startUp, vault } = state.getState();
+
+    if (presence === 'active' && !signInChosen && (startUp === 'failed' || vault === 'key-unreadable')) open();
+  }
+
   return {
     ...createLock(services, state, () => idle.restart()),
     getState: state.getState,
@@ -168,6 +175,7 @@ function createSession(services) {
       if (!idle) {
         idle = watchIdle(services, () => state.apply(events.idled()));
         backend.auth.onSignedOut(requireSignIn);
+        lifecycle.subscribe(retryOnReturn);
       }
 
       return open();

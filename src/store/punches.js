@@ -56,9 +56,14 @@ const refuseSecondVisit = () => async (dispatch) => {
 
 const alone = (work) => async (dispatch, getState, local) => {
   if (attempts.has(local)) return null;
-  attempts.set(local, {});
+
+  const attempt = {};
+
+  attempts.set(local, attempt);
   try {
-    return await dispatch(work);
+    attempt.result = dispatch(work);
+
+    return await attempt.result;
   } finally {
     attempts.delete(local);
   }
@@ -110,12 +115,14 @@ const savePunch = (punch) => async (dispatch) => {
   }
 };
 
+const isTooLateForFix = (punch, clock) => Math.abs(clock.now() - punch.at) > LATEST_FIX;
+
 const locate = (punch) => async (dispatch, getState, local) => {
   const { services } = local;
   const attempt = attempts.get(local);
 
   if (punch.fix) return { fix: punch.fix };
-  if (Math.abs(services.clock.now() - punch.at) > LATEST_FIX) return { failure: 'noFix' };
+  if (isTooLateForFix(punch, services.clock)) return { failure: 'noFix' };
 
   const permission = await services.location.requestPermission();
 
@@ -173,6 +180,20 @@ export const resumePunch = () =>
 
     return punch && !punch.failure ? dispatch(completePunch(punch)) : null;
   });
+
+// A background run gets no position, so it leaves a punch that could still get one if she opened the app.
+export const resumePunchOffScreen = () => async (dispatch, getState, local) => {
+  const punch = selectPunch(getState());
+  const attempt = attempts.get(local);
+  const isTooLate = punch && isTooLateForFix(punch, local.services.clock);
+
+  if (!isTooLate || !attempt?.wait) return isTooLate || punch?.fix ? dispatch(resumePunch()) : null;
+
+  // The wait's timer stood still while the app was suspended or the phone slept.
+  attempt.wait.stop();
+
+  return attempt.result;
+};
 
 // Saves a failed punch as it stands, with the time of its tap.
 export const saveFailedPunch = () =>

@@ -1,4 +1,4 @@
-import { combineSlices, configureStore, SHOULD_AUTOBATCH } from '@reduxjs/toolkit';
+import { combineSlices, configureStore, createSelector, SHOULD_AUTOBATCH } from '@reduxjs/toolkit';
 
 import { openAccountStore } from '#src/storage/account-store.js';
 import { openDraftStore } from '#src/storage/draft-store.js';
@@ -10,6 +10,7 @@ import { isInScope } from '#src/sync/scope.js';
 
 import { draftsSlice } from './drafts.js';
 import { localChanged, localReducer } from './local.js';
+import { resumePunchOffScreen, selectPunch } from './punches.js';
 import { syncSlice } from './sync-status.js';
 
 const reducer = combineSlices({ local: localReducer }, syncSlice, draftsSlice);
@@ -18,9 +19,9 @@ const reducer = combineSlices({ local: localReducer }, syncSlice, draftsSlice);
 const batched = (action) => ({ ...action, meta: { [SHOULD_AUTOBATCH]: true } });
 
 /**
- * @typedef {object} UnsentCounts How many items an outbox holds.
- * @property {number} waiting Those that the next push will send.
- * @property {number} refused Those that the server has refused.
+ * @typedef {object} UnsentCounts How much of a user's work the server lacks.
+ * @property {number} waiting What needs nothing from her: the outbox's sendable items, and a punch that waits for GPS.
+ * @property {number} refused What she must see to: items that the server has refused, and a punch that failed.
  */
 
 // Everything that belongs to one signed-in user: her storage, her sync and a store of her own, so that nothing can carry
@@ -73,19 +74,24 @@ export async function openWorkspace(services, { userId, agencyId, account: fresh
     listener(last);
   }
 
+  const selectUnsent = createSelector([({ local }) => local.outbox, selectPunch], (_, punch) => ({
+    waiting: outbox.sendable().length + (punch && !punch.failure ? 1 : 0),
+    refused: outbox.refused().length + (punch?.failure ? 1 : 0),
+  }));
+
   return {
     store,
     start: engine.start,
     stop: engine.stop,
     syncNow: engine.syncNow,
-    pushNow: engine.pushNow,
+
+    async pushNow() {
+      await store.dispatch(resumePunchOffScreen()).catch((error) => services.crashReports.capture(error, 'background'));
+      await engine.pushNow();
+    },
 
     /** @param {(counts: UnsentCounts) => void} listener */
-    watchUnsent: (listener) =>
-      watch(
-        ({ local }) => local.outbox,
-        () => listener({ waiting: outbox.sendable().length, refused: outbox.refused().length }),
-      ),
+    watchUnsent: (listener) => watch(selectUnsent, listener),
 
     // Whether the agency has the user as active, going by the last that the server said.
     watchActive: (listener) => watch(({ local }) => local.account.user.active, listener),

@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { HOUR, MINUTE } from '#domain/days.js';
 
 import { PLATFORMS } from './phone.js';
-import { giveDose, startShift } from './shift.js';
+import { giveDose, pocketFor, startShift } from './shift.js';
 
 const CLIENT_DATA = /Eleanor|Vance|Lisinopril/;
 
@@ -17,6 +17,24 @@ async function leaveWithUnsentDose(platform) {
   await shift.phone.leave();
 
   return shift;
+}
+
+async function pocketClockOutWithoutGps(platform, member) {
+  const shift = await startShift(platform, { times: ['16:00'], member });
+  const { phone } = shift;
+
+  await phone.tap('Clock in');
+  await phone.sees('Clock out');
+  await pocketFor(phone, 5 * MINUTE);
+  await phone.setConnected(false);
+  phone.setPosition(null);
+
+  const tappedAt = phone.now();
+
+  await phone.tap('Clock out');
+  await phone.leave();
+
+  return { ...shift, leftAt: phone.now(), tappedAt };
 }
 
 test.each([
@@ -81,4 +99,78 @@ describe.each(PLATFORMS)('%s', (platform) => {
     expect(await agency.all('medAdmins')).toHaveLength(1);
     expect(phone.notifications()).toEqual([]);
   });
+
+  const POCKETED = [
+    ['keeps running', (phone) => phone.advance(MINUTE)],
+    ['is suspended while the phone sleeps', (phone) => phone.suspend().then(() => phone.sleep(5 * MINUTE))],
+    ['is ended', (phone) => phone.kill()],
+  ];
+
+  test.each(POCKETED)('a clock-out that finds no position rings the reminder, if the app %s', async (_, stop) => {
+    const { agency, leftAt, phone } = await pocketClockOutWithoutGps(platform);
+
+    await stop(phone);
+    await phone.advance(10 * MINUTE);
+    await phone.setConnected(true);
+    await phone.wakeInBackground();
+    await phone.advance(HOUR);
+    expect(phone.notifications()).toMatchObject([{ at: leftAt + 30 * MINUTE, title: 'Some work has not been sent' }]);
+
+    await phone.open();
+    await phone.unlock();
+    await phone.sees('No GPS position found');
+    expect(await agency.all('visits')).toMatchObject([{ status: 'open' }]);
+  });
+
+  test.each(POCKETED)('a clock-out that needs no position is sent from the pocket, if the app %s', async (_, stop) => {
+    const { agency, phone, tappedAt } = await pocketClockOutWithoutGps(platform, { noGpsAllowed: true });
+
+    await stop(phone);
+    await phone.advance(10 * MINUTE);
+    await phone.setConnected(true);
+    await phone.wakeInBackground();
+    expect(await agency.all('visits')).toMatchObject([{ outAt: tappedAt, status: 'closed' }]);
+    await phone.advance(HOUR);
+    expect(phone.notifications()).toEqual([]);
+  });
+
+  test('a run that the system cuts off loses nothing, and the next one sends the dose once', async () => {
+    const { agency, phone } = await leaveWithUnsentDose(platform);
+
+    await phone.advance(MINUTE);
+    await phone.kill();
+    // The server stores the dose, and the app is gone before it has noted that.
+    phone.failWrites('The app was ended');
+    phone.allow(/^Crash report/);
+    await phone.setConnected(true);
+    await phone.wakeInBackground();
+    await phone.kill();
+    expect(await agency.all('medAdmins')).toHaveLength(1);
+
+    phone.failWrites(null);
+    await phone.advance(16 * MINUTE);
+    await phone.wakeInBackground();
+    await phone.advance(HOUR);
+    expect(await agency.all('medAdmins')).toHaveLength(1);
+    expect([await agency.all('conflicts'), phone.notifications()]).toEqual([[], []]);
+  });
+});
+
+test('ios: an app started unseen while the Keychain is locked opens as usual, and sends its dose', async () => {
+  const { agency, phone } = await leaveWithUnsentDose('ios');
+
+  phone.allow(/^Crash report/);
+  await phone.kill();
+  phone.setKeychainLocked(true);
+  await phone.setConnected(true);
+  // The first run ends before the screens are drawn, which try the Keychain once more.
+  await phone.wakeInBackground();
+  await phone.wakeInBackground();
+  expect(phone.screen().allWords()).toContain('storage did not answer');
+
+  phone.setKeychainLocked(false);
+  await phone.open();
+  await phone.advance(5000);
+  expect(phone.screen().allWords()).toContain('Enter your PIN');
+  expect(await agency.all('medAdmins')).toHaveLength(1);
 });

@@ -3,9 +3,9 @@ import { eveningAgency } from '#tests/support/medications.js';
 import { openPhone } from './phone.js';
 
 /** Maria has signed in at Eleanor Vance's home at 08:00, where Lisinopril is due at the given times. */
-export async function startShift(platform, { times = ['08:00'], fingerprint } = {}) {
+export async function startShift(platform, { times = ['08:00'], fingerprint, member } = {}) {
   const agency = await eveningAgency();
-  const maria = await agency.addMember();
+  const maria = await agency.addMember(member);
 
   await agency.add('locations');
 

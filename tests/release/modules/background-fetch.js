@@ -42,9 +42,16 @@ function onIos(system, track) {
 }
 
 // JobScheduler. A job runs once its delay has passed and, if it asked for one, there is a connection.
-function onAndroid(system, track) {
+function onAndroid(system, track, finish) {
   const { clock, events, internet } = system;
   const jobs = new Map();
+  let listener = null;
+
+  // Stopping or replacing a job also ends its present run.
+  function stop(taskId) {
+    finish(taskId);
+    jobs.delete(taskId);
+  }
 
   function schedule(config) {
     const job = { ...config, isDue: false };
@@ -63,7 +70,7 @@ function onAndroid(system, track) {
     if (system.hasWindow) {
       track(taskId, () => {});
       system.run();
-      system.app.emit('fetch', event);
+      if (listener === system.app) listener.emit('fetch', event);
     } else if (enableHeadless) {
       track(taskId, system.startHeadlessTask('BackgroundFetch', event, TIME_LIMIT_MS));
     }
@@ -84,13 +91,19 @@ function onAndroid(system, track) {
   return {
     methods: {
       async configure(config) {
+        listener = system.app;
+        stop(FETCH_TASK);
         schedule({ ...config, delay: config.minimumFetchInterval * MINUTE, periodic: true, taskId: FETCH_TASK });
 
         return AVAILABLE;
       },
 
-      scheduleTask: async (config) => schedule(config),
-      stop: async (taskId) => jobs.delete(taskId ?? FETCH_TASK),
+      async scheduleTask(config) {
+        stop(config.taskId);
+        schedule(config);
+      },
+
+      stop: async (taskId) => stop(taskId ?? FETCH_TASK),
     },
 
     wake: runDueJobs,
@@ -112,11 +125,15 @@ export function backgroundFetch(system) {
   }
 
   function finish(taskId) {
-    running.get(taskId)?.();
-    if (running.delete(taskId)) finished += 1;
+    if (!running.has(taskId)) return;
+    running.get(taskId)();
+    running.delete(taskId);
+    finished += 1;
+    // Only a job keeps a closed Android app alive, so whatever it has left to do after its last one is lost.
+    if (!isIos && !system.hasWindow && running.size === 0) system.kill();
   }
 
-  const scheduler = (isIos ? onIos : onAndroid)(system, track);
+  const scheduler = (isIos ? onIos : onAndroid)(system, track, finish);
 
   events.on('kill', () => running.clear());
 

@@ -1,14 +1,24 @@
 /** react-native-keychain. */
 export function keychain() {
   const entries = new Map();
+  let isLocked = false;
 
   return {
-    controls: { secretNames: () => [...entries.keys()] },
+    controls: {
+      secretNames: () => [...entries.keys()],
+      /** As between a restart of the phone and its first unlock, when iOS may already start the app unseen. */
+      setKeychainLocked: (locked) => void (isLocked = locked),
+    },
     modules: () => ({
       RNKeychainManager: {
         getAllGenericPasswordServices: async () => [...entries.keys()],
         getConstants: () => ({}),
-        getGenericPasswordForOptions: async ({ service }) => entries.get(service) ?? false,
+
+        async getGenericPasswordForOptions({ service }) {
+          if (isLocked) throw new Error('User interaction is not allowed.');
+
+          return entries.get(service) ?? false;
+        },
 
         async resetGenericPasswordForOptions({ service }) {
           entries.delete(service);

@@ -90,8 +90,8 @@ export function createSystem({ platform, bundleFile, now, installers }) {
     open() {
       const isLaunch = !system.app;
 
-      // JavaScript starts loading before iOS calls the app active, and after Android has resumed the activity.
-      if (isLaunch) system.presence = isIos ? 'inactive' : 'active';
+      // JavaScript starts loading before iOS has connected the scene, and after Android has resumed the activity.
+      if (isLaunch) system.presence = isIos ? 'background' : 'active';
       run();
       if (!system.hasWindow) createWindow();
       if (isLaunch) clock.after(0, () => setPresence('active'));
