@@ -17,7 +17,7 @@ export function createLock({ biometrics, cipher, clock }, state, onUnlock) {
       const salt = cipher.randomId();
       const [hash, kind] = await Promise.all([cipher.stretch(digits, salt), biometrics.kind()]);
 
-      await state.apply(events.pinChosen({ pin: { salt, hash }, hasBiometrics: kind !== null }));
+      await state.applyOnceStored(events.pinChosen({ pin: { salt, hash }, hasBiometrics: kind !== null }));
     },
 
     async tryPin(digits) {

@@ -38,7 +38,7 @@ export function createSessionState(services) {
       if (store.getState().profile !== before) await save(store.getState().profile);
     },
 
-    // For a wrong PIN: if the screen showed it first, killing the app in time would buy a free guess.
+    // If the screen showed these events first, ending the app in time would lose a new PIN or forget a wrong one.
     async applyOnceStored(event) {
       await save(sessionReducer(store.getState(), event).profile);
       await this.apply(event);
