@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { HOUR } from '#domain/days.js';
+import { eveningAgency, onRound } from '#tests/support/medications.js';
 import { openClient } from '#tests/support/profile.js';
 import { expectStored, homeCare, phoneOf } from '#tests/support/visits.js';
 
@@ -105,4 +106,19 @@ test('the draft of a waiver note that has since been sent is offered as an adden
 
   await expectStored(agency, 'addenda').toMatchObject([{ text: "Client's response: Ate well, then felt dizzy." }]);
   await phone.seesNo('were not saved when it was sent');
+});
+
+test("a dose's draft names its drug", async () => {
+  const agency = await eveningAgency();
+  const maria = await agency.addMember();
+
+  await agency.add('medOrders');
+
+  const phone = await onRound(maria, { now: agency.time('08:00') });
+
+  await phone.tap('Lisinopril');
+  await phone.fill('Dose given', '5');
+  await restartAfterTyping(phone);
+  await phone.tap('1 unfinished form');
+  await expect.poll(() => phone.text(/^Dose · /).textContent()).toBe('Dose · Eleanor Vance · Lisinopril');
 });
