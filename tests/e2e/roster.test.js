@@ -38,7 +38,6 @@ test('acceptance 2: a client added with a program and a location is found by par
   await phone.fill('Last name', 'Quiñones');
   await phone.fill('Date of birth', 'March 4, 1950');
   await phone.fill('Record number', '0042');
-  await phone.tap('Supported Living');
   await phone.tap('Has allergies');
   await phone.fill('Allergic to', 'Penicillin, latex');
   await phone.control('Save').dblclick();
