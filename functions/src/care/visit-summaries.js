@@ -12,7 +12,7 @@ import { isOpen, visitSpan } from '../../../domain/visit-span.js';
  * @property {?number} outAt
  * @property {'open' | 'closed'} status
  */
-function summaryOf(visit) {
+export function summaryOf(visit) {
   const { start, end } = visitSpan(visit);
 
   return {

@@ -1,5 +1,5 @@
 import map from 'lodash/map.js';
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
@@ -27,6 +27,8 @@ export function ReviewScreen({ navigation }) {
   const count = events.records.length;
   const shown = eventsOnTopic(events.records, topic);
   const routineCount = shown.filter(isRoutineEvent).length;
+  // A screen that opens with a footer draws its whole body in the first frame, so the button comes a frame later.
+  const offersClearing = useDeferredValue(routineCount > 1, false);
   const options = REVIEW_TOPICS.map((value) => ({ value, label: t(`review:topic.${value}`) }));
   const none = {
     icon: 'check-all',
@@ -57,7 +59,7 @@ export function ReviewScreen({ navigation }) {
 
   return (
     <Screen
-      footer={routineCount > 1 ? clear : null}
+      footer={offersClearing ? clear : null}
       scroll={false}
       subtitle={count > 0 ? t('review:count', { count }) : undefined}
       title={t('review:title')}
