@@ -59,6 +59,8 @@ describe('a 24-hour maximum', () => {
     { drugName: 'Tylenol' },
     { drugName: 'Tylenol', strength: '500 mg (2 tabs)' },
     { drugName: 'NyQuil', dose: 30, unit: 'mL' },
+    { drugName: 'Hydrocodone 5/500' },
+    { drugName: 'Oxycodone', strength: '10-650 mg' },
     { drugName: 'Tylenol', strength: '160 mg', unit: 'tablespoon' },
     { drugName: 'Acetominophen', dose: 1000, unit: 'mg' },
     { drugName: 'Norco', strength: '5-500 mg' },

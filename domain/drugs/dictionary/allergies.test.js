@@ -16,6 +16,8 @@ test.each([
   ['Advil', 'NSAIDs'],
   ['Naproxen', 'Aspirin'],
   ['Tylenol with Codeine', 'codeine'],
+  ['Tylenol 2', 'codeine'],
+  ['Acetaminophen #3', 'codeine'],
   ['Lorazepam', 'Ativan'],
   ['Enalapril', 'Lisinopril - cough'],
   ['Tylenol Cold & Flu', 'Acetaminophen'],

@@ -10,6 +10,9 @@ import { matchingAllergies, unreadAllergies } from './allergies.js';
 import { drugsMadeOf, listedDrugs, productByCode, productsOf, recipeOf } from './products.js';
 import { activeIngredients, lacksIngredient, readName, readNameLoosely } from './read-name.js';
 
+const SOLD_WITH_ACETAMINOPHEN = ['codeine', 'hydrocodone', 'oxycodone', 'tramadol'];
+const LEAST_ACETAMINOPHEN_MG = 300;
+
 // RxTerms lists these both with and without their salt.
 const withoutSalt = (ingredient) => ingredient.replace(/^(lithium|erythromycin) .*/, '$1');
 
@@ -60,6 +63,12 @@ function combinationsWith(named, stated) {
   return uniqBy(products, ({ ingredients }) => recipeOf(ingredients)).length === 1 ? products : [];
 }
 
+// "Hydrocodone 5/500" is no longer sold, so no listed product says what its 500 mg is. It is nearly always acetaminophen.
+const hidesAcetaminophen = (named, stated) =>
+  SOLD_WITH_ACETAMINOPHEN.includes(recipeOf(named)) &&
+  stated?.amounts.length === 2 &&
+  Math.max(...stated.amounts) >= LEAST_ACETAMINOPHEN_MG;
+
 // The name is what caregivers read, so the code only fills in what the name leaves open.
 function readDrug(named) {
   const read = readNameLoosely(named.drugName);
@@ -78,6 +87,9 @@ function readDrug(named) {
       complete: false,
       milligrams: milligramsByIngredient(implied),
     };
+
+  if (hidesAcetaminophen(ingredients, stated))
+    return { ingredients: ['acetaminophen', ...ingredients], complete: false, milligrams: {} };
 
   const listed = complete ? drugsMadeOf(ingredients).flatMap(productsOf) : [];
   const products =

@@ -16,8 +16,8 @@ const SHORTEST_CUT_PART = 4;
 const UNIT = /^(g|iu|mcg|mg|units?)$/;
 // Two strengths, as in "75/25" or "5 mg-325 mg", and not one in a volume or a time, as in "160 mg/5 mL".
 const TWO_STRENGTHS = /\d ?(mc?g)? ?[-/] ?\d[\d.,]*(?![\d.,]| ?(ml|cc|g|gm|h|hr|hours?)\b)/i;
-// The number of "Acetaminophen #3" says how much codeine is added.
-const NUMBERED = /(#|\bno\.?) ?[1-4](?![\d.,])/i;
+// The number of "Acetaminophen #3" or "Tylenol 2" says how much codeine is added. That of "Tylenol 2 tablets" does not.
+const NUMBERED = /(#|\bno\.?) ?[1-4](?![\d.,])|\b(acetaminophen|apap|tylenol)[ -]?[1-4]\s*$/i;
 const INACTIVE = ['inert ingredients', 'water'];
 
 export const wordsIn = (text) => foldText(text).match(WORD) ?? [];
@@ -172,14 +172,15 @@ export function readName(text) {
   return { ingredients, unknown, complete: isListed && !ambiguous && !lacksIngredient(ingredients, text) };
 }
 
-/** As `readName`, but a name that is not complete also gives the ingredients that its unknown words probably stand for. */
+/** As `readName`, but a name that is not complete also gives the ingredients that its other words probably stand for. */
 export function readNameLoosely(text) {
   const read = readName(text);
   const likely = read.complete
     ? []
     : read.unknown.flatMap((word) => BRAND_FAMILIES.get(word) ?? ingredientsSpelledLike(word));
+  const numbered = recipeOf(read.ingredients) === 'acetaminophen' && NUMBERED.test(text) ? ['codeine'] : [];
 
-  return { ...read, ingredients: activeIngredients([...read.ingredients, ...likely]) };
+  return { ...read, ingredients: activeIngredients([...read.ingredients, ...likely, ...numbered]) };
 }
 
 export const activeIngredients = (ingredients) => uniq(ingredients.filter((name) => !INACTIVE.includes(name))).sort();

@@ -13,6 +13,9 @@ test.each([
   ['HYDROCO/APAP TAB 5-325MG', 'acetaminophen / hydrocodone'],
   ['Tylenol PM', 'acetaminophen / diphenhydramine'],
   ['Tylenol #3', 'acetaminophen / codeine'],
+  ['Tylenol 4', 'acetaminophen / codeine'],
+  ['Tylenol 2 tablets', 'acetaminophen'],
+  ['Tylenol 1 g', 'acetaminophen'],
   ['Hydrocodone-Acet', 'acetaminophen / hydrocodone'],
   ['Trimethoprim/sulf', 'sulfamethoxazole / trimethoprim'],
   ['Atenolol-chlor 50', 'atenolol / chlorthalidone'],
@@ -34,7 +37,7 @@ test.each([
   ...["Grandma's tonic", '', '500 mg tablet', 'constructor'],
   // There may be an ingredient that the name does not spell out.
   ...['Tylenol Cold & Flu', 'Mucinex D', 'Colace Plus', 'Humalog 75/25', 'Hydrocodone 5-325', 'Vitamin D3 calcium'],
-  ...['Hydrocodone acet', 'Aspirin-Dip', 'Ampicillin-sul', 'Acetaminophen #3', 'Tylenol No. 2'],
+  ...['Hydrocodone acet', 'Aspirin-Dip', 'Ampicillin-sul', 'Acetaminophen #3', 'Tylenol No. 2', 'Tylenol 2', 'APAP 3'],
   // These could be either of two drugs.
   ...['Zantac', 'Vitamin D 2,000 units', 'Prednis', 'Advil or Tylenol', 'Lipitor (simvastatin)'],
 ])('"%s" is not checked', (name) => {
