@@ -16,28 +16,22 @@ import { visitsOverlap } from './visit-span.js';
  * @property {string[]} flags Those of all its items.
  */
 
-// Two items are about one event if they share one of these keys: a record, a visit, a dose's slot, or the same trouble
-// with several of a client's doses that were due together.
+// Two items are about one event if they share one of these keys: a record, a visit or a dose's slot.
 function keysOf(item, overlapping) {
-  const { record, slot, clientId, others = [] } = item;
-  const scheduledAt = (slot ?? record).scheduledAt;
-  const sameTrouble = scheduledAt && `${clientId}/${scheduledAt}/${flagsOf(item)}`;
+  const { record, slot, others = [] } = item;
 
   // A missed dose's record is its order, which the doses of other days share.
-  if (slot) return [slot.id, sameTrouble];
+  if (slot) return [slot.id];
 
   const overlapped = flagsOf(item).includes('overlap')
     ? overlapping[record.userId].filter((visit) => visitsOverlap(record, visit))
     : [];
 
-  return [...[record, ...others, ...overlapped].map(({ id }) => id), record.visitId, record.slotId, sameTrouble].filter(
-    Boolean,
-  );
+  return [...[record, ...others, ...overlapped].map(({ id }) => id), record.visitId, record.slotId].filter(Boolean);
 }
 
-/** @returns {ReviewEvent[]} Most urgent first. */
-export function eventsOf(unordered) {
-  const items = inOrderOfUrgency(unordered);
+// The items as lists that share keys, in the order given.
+function linkedLists(items) {
   const overlapping = groupBy(
     items.filter((item) => flagsOf(item).includes('overlap')).map(({ record }) => record),
     'userId',
@@ -49,7 +43,7 @@ export function eventsOf(unordered) {
   );
   const placed = new Set();
 
-  return items.flatMap(({ id }, first) => {
+  return items.flatMap((item, first) => {
     if (placed.has(first)) return [];
 
     // A Set's loop also visits what is added during it, so this follows every chain of shared keys.
@@ -60,10 +54,30 @@ export function eventsOf(unordered) {
       for (const key of keys[index]) for (const holder of holders[key]) linked.add(holder.index);
     }
 
-    const own = sortBy([...linked]).map((index) => items[index]);
-
-    return [{ id, items: own, flags: uniq(flatMap(own, flagsOf)) }];
+    return [sortBy([...linked]).map((index) => items[index])];
   });
+}
+
+const flagsIn = (items) => uniq(flatMap(items, flagsOf));
+
+// A client's doses that were due together share a card too, but only if all their trouble is the same.
+function cardKeyOf(items, index) {
+  const [{ record, slot, clientId }] = items;
+  const { scheduledAt } = slot ?? record;
+
+  return scheduledAt ? `${clientId}/${scheduledAt}/${flagsIn(items)}` : `alone/${index}`;
+}
+
+/** @returns {ReviewEvent[]} Most urgent first. */
+export function eventsOf(unordered) {
+  const lists = linkedLists(inOrderOfUrgency(unordered)).map((items, index) => ({
+    items,
+    key: cardKeyOf(items, index),
+  }));
+
+  return Object.values(groupBy(lists, 'key'))
+    .map((card) => inOrderOfUrgency(flatMap(card, 'items')))
+    .map((items) => ({ id: items[0].id, items, flags: flagsIn(items) }));
 }
 
 export const isRoutineEvent = ({ items }) => items.every(isRoutine);

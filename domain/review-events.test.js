@@ -77,3 +77,14 @@ test('a double dose takes its entries’ routine alerts onto its card, which is 
   expect(events.map(isRoutineEvent)).toEqual([false, true]);
   expect(map(eventsOnTopic(events, 'time'), 'id')).toEqual(['gps']);
 });
+
+test('a dose that was given against a nurse’s word leaves the other doses not given at that time on their own card', () => {
+  const onSlot = (id, slotId) => ({ id, slotId, scheduledAt: 8 * HOUR });
+  const notGiven = (drug) => item(drug, 'omissions', ['omittedDose'], onSlot(`no-${drug}`, drug));
+  const against = item('against', 'medAdmins', undefined, onSlot('dose', 'warfarin'), { kind: 'givenAgainstNurse' });
+
+  expect(cardsOf([...['aspirin', 'warfarin', 'senna'].map(notGiven), against])).toEqual([
+    ['against', 'warfarin'],
+    ['aspirin', 'senna'],
+  ]);
+});
