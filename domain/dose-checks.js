@@ -13,6 +13,7 @@ import { holdAt, holdPeriods } from './holds.js';
 import { orderState, versionAt } from './order-versions.js';
 import { ordersOfDrug } from './same-drug.js';
 import { DOSE_WINDOW, holdOnDose, stands, wasGiven } from './slot-status.js';
+import { othersMayHaveGiven } from './unrecorded-by-others.js';
 import { waitingStop } from './waiting-reports.js';
 
 export const differsFrom = (version, { doseGiven, unit, route }) =>
@@ -122,6 +123,8 @@ export function doseConcerns(entry, context, version = versionToGive(context.ord
   const allergies = unexplainedAllergies(order, version, entry.createdAt);
   const drugContext = { order, orders, entries: others, timezone };
   const crowding = entry.slotId && crowdingDose(entry, version, drugContext);
+  const tooSoon = !entry.slotId && intervalConcern(entry, version, drugContext);
+  const maximum = passedMaximum(entry, version, drugContext);
 
   return [
     twin && { name: 'alreadyGiven', other: twin },
@@ -131,8 +134,9 @@ export function doseConcerns(entry, context, version = versionToGive(context.ord
     omission && { name: 'nurseHeld', omission },
     report && { name: 'stopWaiting', report },
     crowding && crowding !== twin && { name: 'closeToAnother', other: crowding },
-    !entry.slotId && intervalConcern(entry, version, drugContext),
-    passedMaximum(entry, version, drugContext),
+    tooSoon,
+    maximum,
+    !tooSoon && !maximum && othersMayHaveGiven(entry, version, { ...drugContext, omissions, holds }),
     entry.slotId && timingConcern(entry, order, timezone),
     differsFrom(version, entry) && { name: 'doseDiffers' },
   ].filter(Boolean);

@@ -21,6 +21,10 @@ export const waitingStop = (client, order, at) =>
       kind === 'stopWaiting' && (orderId ?? order.id) === order.id && from <= at && at < (until ?? Infinity),
   );
 
+/** The allergies that wait for a supervisor. No order is checked against them yet, so whoever gives a dose must see them. */
+export const waitingAllergies = ({ waitingReports = [] }) =>
+  waitingReports.filter(({ kind }) => kind === 'allergyWaiting').map(({ what }) => what);
+
 /** The hand-over's news of these reports. See handover.js. */
 export const waitingNews = (client, { since, userId }) =>
   (client?.waitingReports ?? [])

@@ -172,3 +172,36 @@ describe('a new order', () => {
     expect(warningsOf(limited.versions[0], vague)).toMatchObject({ amountsToAsk: [], uncountable: [{ order: vague }] });
   });
 });
+
+describe('doses that the family gives', () => {
+  const times = ['02:00', '08:00', '14:00'];
+  const byFamily = (dose, drugName = 'Tylenol') =>
+    orderOf('home', {
+      drugName,
+      dose,
+      unit: 'mg',
+      times,
+      givenBy: Object.fromEntries(times.map((time) => [time, 'family'])),
+    });
+  const spaced = orderOf('prn', {
+    ...AS_NEEDED,
+    drugName: 'Acetaminophen',
+    dose: 500,
+    unit: 'mg',
+    minIntervalHours: 4,
+  });
+  const asked = [{ name: 'othersMayHaveGiven', other: { drugName: 'Tylenol', givenAt: at(14) } }];
+
+  test('are asked about where, unrecorded, they would break a limit', () => {
+    expect(concernsOf(limited, 20, [byFamily(1000)])).toMatchObject(asked);
+    expect(concernsOf(limited, 25, [byFamily(1000), 2])).toMatchObject(asked);
+    expect(concernsOf(spaced, 17, [byFamily(500)])).toMatchObject(asked);
+  });
+
+  test('raise nothing within the limits, and count once when recorded', () => {
+    expect(concernsOf(spaced, 18, [byFamily(500)])).toEqual([]);
+    expect(concernsOf(limited, 20, [byFamily(1000, 'Metformin')])).toEqual([]);
+    expect(concernsOf(limited, 20, [byFamily(650), 2, 8])).toEqual([]);
+    expect(concernsOf(limited, 20, [byFamily(1000), 2, 8, 14])).toMatchObject([{ name: 'overMaximum', total: 4000 }]);
+  });
+});

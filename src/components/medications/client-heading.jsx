@@ -2,7 +2,9 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { fullName } from '#domain/clients.js';
+import { waitingAllergies } from '#domain/waiting-reports.js';
 import { Avatar } from '#src/components/avatar.jsx';
+import { Chip } from '#src/components/chip.jsx';
 import { Allergies } from '#src/components/clients/allergies.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
@@ -15,6 +17,7 @@ export const ClientHeading = memo(function ClientHeading({ client }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
+  const list = waitingAllergies(client).join('; ');
 
   return (
     <Row gap="md">
@@ -29,6 +32,7 @@ export const ClientHeading = memo(function ClientHeading({ client }) {
           </Text>
         </Row>
         <Allergies client={client} />
+        {list ? <Chip icon="alert" label={t('medications:allergyWaiting', { list })} tone="danger" /> : null}
       </Column>
     </Row>
   );
