@@ -43,6 +43,8 @@ export function doseFlags(entry, context) {
     givenDespiteAllergy: concerns.has('givenDespiteAllergy'),
     overMaximum: concerns.has('overMaximum'),
     totalUnknown: concerns.has('totalUnknown'),
+    // The server reads fewer holds and omissions than a phone, so only a worker's reason shows that she was warned.
+    othersMayHaveGiven: concerns.has('othersMayHaveGiven') && entry.varianceReason,
     tooSoon: concerns.has('tooSoon') || concerns.has('closeToAnother') || (twin && twin.orderId !== entry.orderId),
     orderStopped: concerns.has('orderStopped'),
     givenOnHold: concerns.has('givenOnHold'),

@@ -24,6 +24,7 @@ const ROUTINE = [
   'held',
   'conflict',
   'totalUnknown',
+  'othersMayHaveGiven',
   'doseDiffers',
   'refusedDose',
   'refusedButTaken',

@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 
 import { HOUR } from '../days.js';
 import { doseConcerns } from '../dose-checks.js';
+import { doseFlags } from '../dose-flags.js';
 import { withStop, withVersion } from '../order-versions.js';
 import { checkOrder } from './dictionary/index.js';
 import { isChecked } from './order-drugs.js';
@@ -196,6 +197,13 @@ describe('doses that the family gives', () => {
     expect(concernsOf(limited, 20, [byFamily(1000)])).toMatchObject(asked);
     expect(concernsOf(limited, 25, [byFamily(1000), 2])).toMatchObject(asked);
     expect(concernsOf(spaced, 17, [byFamily(500)])).toMatchObject(asked);
+  });
+
+  test('send the reason of a worker who was warned to Review', () => {
+    const context = { order: limited, orders: [limited, byFamily(1000)], entries: [], holds: [], timezone: 'UTC' };
+    const dose = { ...doseOf(limited, 20), varianceReason: 'Her daughter gave none today' };
+
+    expect(doseFlags(dose, context)).toEqual(['othersMayHaveGiven']);
   });
 
   test('raise nothing within the limits, and count once when recorded', () => {

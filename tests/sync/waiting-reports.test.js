@@ -4,6 +4,7 @@ import { HOUR } from '#domain/days.js';
 import { doseConcerns } from '#domain/dose-checks.js';
 import { handover, isSerious } from '#domain/handover.js';
 import { withStop } from '#domain/order-versions.js';
+import { waitingAllergies } from '#domain/waiting-reports.js';
 
 import { offlineWork } from './rig/offline-work.js';
 
@@ -82,6 +83,7 @@ test('an allergy in an edit that waits is urgent, and reaches a colleague', asyn
 
   expect(await reviewFlags()).toEqual([['allergyWaiting', 'held']]);
   expect(await seriousNews()).toMatchObject([{ kind: 'allergyWaiting', name: 'Latex' }]);
+  expect(waitingAllergies(await world.get('clients', 'eleanor'))).toEqual(['Latex']);
 });
 
 test.for([
