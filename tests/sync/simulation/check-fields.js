@@ -1,6 +1,7 @@
 // No field changes unless someone who saw it changed it.
 import difference from 'lodash/difference.js';
 import pick from 'lodash/pick.js';
+import union from 'lodash/union.js';
 
 import { entities } from '#domain/entities.js';
 import { changedFields, sameValue, valuesOf } from '#domain/revisions.js';
@@ -24,7 +25,12 @@ export const ENTRIES_OF = {
   versions: (versions) => versions.map(({ stopped, instructions }) => (stopped ? 'stop' : (instructions ?? 'first'))),
 };
 
-const gained = (field, from, to) => difference(ENTRIES_OF[field](to[field]), ENTRIES_OF[field](from[field]));
+/** The entries of a list that one copy of a record has beyond another's. An order can gain a second stop. */
+export function gained(field, from, to) {
+  const [had, has] = [from, to].map((record) => ENTRIES_OF[field](record[field]));
+
+  return union(difference(has, had), field === 'versions' ? has.slice(had.length) : []);
+}
 
 function wasMeant(field, { before, after }, saves) {
   const touching = saves.filter((save) => fieldsOf(save).includes(field));

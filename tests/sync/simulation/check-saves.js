@@ -3,7 +3,7 @@ import difference from 'lodash/difference.js';
 import { entities } from '#domain/entities.js';
 import { sameValue } from '#domain/revisions.js';
 
-import { ENTRIES_OF } from './check-fields.js';
+import { ENTRIES_OF, gained } from './check-fields.js';
 import { fieldsOf, holdsSave, revisionsOf } from './ledger.js';
 
 // Other edits write these same values, so they cannot be followed to the end. check-fields.js follows them write by write.
@@ -11,12 +11,11 @@ const SHARED_FIELDS = ['status', 'correctedBy', 'outLat', 'outLng', 'outAccM', '
 
 // An entry that a save added to a list stays until someone who saw it removes it.
 function keepsEntries(save, field, copy, rivals) {
-  const gained = (from, to) => difference(ENTRIES_OF[field](to[field]), ENTRIES_OF[field](from[field]));
   const removed = rivals
     .filter((rival) => fieldsOf(rival).includes(field))
-    .flatMap(({ original, changes }) => gained(changes, original));
+    .flatMap(({ original, changes }) => gained(field, changes, original));
 
-  return difference(gained(save.original, save.changes), ENTRIES_OF[field](copy[field]), removed).length === 0;
+  return difference(gained(field, save.original, save.changes), ENTRIES_OF[field](copy[field]), removed).length === 0;
 }
 
 // A value may give way to an edit by someone who saw it, to a supervisor's decision, or, where the latest edit wins, to that.
