@@ -18,11 +18,15 @@ const DECIDED = {
   visits: ['status', 'deleted', 'correctedInAt', 'correctedOutAt', 'correctedBy', 'correctionReason'],
 };
 
-// A list is followed entry by entry. Each version of an order has instructions of its own, which a stop repeats.
+// A list is followed entry by entry. Each change of an order has instructions of its own, which it keeps when it is applied
+// to an order that stays stopped.
 export const ENTRIES_OF = {
   allergies: (allergies) => allergies,
   programIds: (ids) => ids,
-  versions: (versions) => versions.map(({ stopped, instructions }) => (stopped ? 'stop' : (instructions ?? 'first'))),
+  versions: (versions) =>
+    versions.map(({ stopped, instructions }, index) =>
+      stopped && !versions[index - 1].stopped ? 'stop' : (instructions ?? 'first'),
+    ),
 };
 
 /** The entries of a list that one copy of a record has beyond another's. An order can gain a second stop. */
