@@ -3,8 +3,10 @@ import uniq from 'lodash/uniq.js';
 
 // The client editor refuses a number that is taken, but two phones without a signal cannot see each other's clients.
 
-/** The other clients with this one's record number, as typed or in either case. */
-export async function sharingRecordNo(unit, { id, recordNo }) {
+/** The other clients with this one's record number, as typed or in either case. An import has checked its own. */
+export async function sharingRecordNo(unit, { id, recordNo, flags }) {
+  if (unit.recordNosChecked && !flags?.includes('sameRecordNo')) return [];
+
   const spellings = uniq([recordNo, recordNo.toUpperCase(), recordNo.toLowerCase()]);
   const found = await Promise.all(spellings.map((spelling) => unit.find('clients', [['recordNo', '==', spelling]])));
 

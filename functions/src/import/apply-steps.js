@@ -41,5 +41,6 @@ export const applySteps = (database, { agency, actor, now }, steps) =>
     await Promise.all(
       steps.flatMap((step) => [[step.entity, step.id], ...parentsOf(step)]).map((key) => unit.get(...key)),
     );
-    for (const step of steps) await applyStep(unit, step, actor);
+    // The plan has compared every record number with the whole roster, which spares a query for each client here.
+    for (const step of steps) await applyStep({ ...unit, recordNosChecked: true }, step, actor);
   });
