@@ -18,15 +18,11 @@ const DECIDED = {
   visits: ['status', 'deleted', 'correctedInAt', 'correctedOutAt', 'correctedBy', 'correctionReason'],
 };
 
-// A list is followed entry by entry. Each change of an order has instructions of its own, which it keeps when it is applied
-// to an order that stays stopped.
+// A list is followed entry by entry. Each change of an order has instructions of its own.
 export const ENTRIES_OF = {
   allergies: (allergies) => allergies,
   programIds: (ids) => ids,
-  versions: (versions) =>
-    versions.map(({ stopped, instructions }, index) =>
-      stopped && !versions[index - 1].stopped ? 'stop' : (instructions ?? 'first'),
-    ),
+  versions: (versions) => versions.map(({ stopped, instructions }) => (stopped ? 'stop' : (instructions ?? 'first'))),
 };
 
 /** The entries of a list that one copy of a record has beyond another's. An order can gain a second stop. */
@@ -42,11 +38,15 @@ function wasMeant(field, { before, after }, saves) {
   if (!ENTRIES_OF[field]) return touching.some(({ changes }) => sameValue(changes[field], after[field]));
 
   const added = touching.flatMap(({ original, changes }) => gained(field, original, changes));
+  // A change that is applied to a stopped order is stored as another stop, since the order stays stopped.
+  const staysStopped = field === 'versions' && before.versions.at(-1).stopped ? ['stop'] : [];
   const removed = touching.flatMap(({ original, changes }) => gained(field, changes, original));
 
   return (
-    [difference(gained(field, before, after), added), difference(gained(field, after, before), removed)].flat()
-      .length === 0
+    [
+      difference(gained(field, before, after), added, staysStopped),
+      difference(gained(field, after, before), removed),
+    ].flat().length === 0
   );
 }
 
