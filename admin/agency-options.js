@@ -1,8 +1,8 @@
 import moment from 'moment-timezone';
 import { z } from 'zod';
 
-import { name } from '#domain/schemas/fields.js';
-import { newAgencySchema } from '#functions/accounts/agencies.js';
+import { name } from '#domain/records/fields.js';
+import { newAgencySchema } from '#functions/agency/agencies.js';
 import { staffReference } from '#functions/sign-in/identity.js';
 
 import { CommandError } from './command-line.js';

@@ -3,7 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { promisify } from 'node:util';
 import { expect, test } from 'vitest';
 
-import { findSignInSettings } from '#functions/accounts/agencies.js';
+import { findSignInSettings } from '#functions/agency/agencies.js';
 import { newAgency } from '#tests/support/agency.js';
 import { startFaultyServer } from '#tests/support/faulty-server.js';
 import { addresses, auth, db } from '#tests/support/servers.js';

@@ -1,8 +1,8 @@
-import { findSignInSettings } from '#functions/accounts/agencies.js';
-import { changeMember } from '#functions/accounts/change-member.js';
-import { grantClaims } from '#functions/accounts/claims.js';
-import { addMember } from '#functions/accounts/members.js';
+import { findSignInSettings } from '#functions/agency/agencies.js';
 import { inUnit } from '#functions/records/unit-of-work.js';
+import { changeMember } from '#functions/team/change-member.js';
+import { grantClaims } from '#functions/team/claims.js';
+import { addMember } from '#functions/team/members.js';
 
 import { agencyOptions, readSupervisor } from './agency-options.js';
 import { describeOptions, readOptions } from './command-line.js';

@@ -1,6 +1,6 @@
-import { createAgency, findSignInSettings } from '#functions/accounts/agencies.js';
-import { addMember } from '#functions/accounts/members.js';
+import { createAgency, findSignInSettings } from '#functions/agency/agencies.js';
 import { discover } from '#functions/sign-in/discovery.js';
+import { addMember } from '#functions/team/members.js';
 
 import { agencyOptions, readSupervisor } from './agency-options.js';
 import { CommandError, describeOptions, readOptions } from './command-line.js';

@@ -3,8 +3,8 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
-import { agencyCodeSchema } from '#domain/agency-code.js';
-import { findSignInSettings, readAgency } from '#functions/accounts/agencies.js';
+import { agencyCodeSchema } from '#domain/agency/agency-code.js';
+import { findSignInSettings, readAgency } from '#functions/agency/agencies.js';
 import { firestoreDatabase } from '#functions/records/database.js';
 
 import { CommandError } from './command-line.js';

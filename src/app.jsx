@@ -2,7 +2,8 @@ import { ThemeProvider } from '@rneui/themed';
 import { useEffect } from 'react';
 import { StatusBar } from 'react-native';
 
-import { SessionGate } from './app/auth/session-gate.jsx';
+import { SessionGate } from '#src/app/sign-in/session-gate.jsx';
+
 import { ErrorBoundary } from './errors/error-boundary.jsx';
 import { ServicesContext } from './hooks/use-services.js';
 import { SessionContext } from './hooks/use-session.js';

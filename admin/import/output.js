@@ -3,16 +3,10 @@ import { createInstance } from 'i18next';
 import groupBy from 'lodash/groupBy.js';
 import pick from 'lodash/pick.js';
 
-import { valuesOf } from '#domain/revisions.js';
-import { DEFAULT_RADIUS_M } from '#domain/schemas/roster.js';
+import { DEFAULT_RADIUS_M } from '#domain/clients/schemas.js';
+import { differenceText, leftOutLines, problemCause, problemOutcome, problemPlace } from '#domain/import/wording.js';
+import { valuesOf } from '#domain/records/revisions.js';
 import { previewOf } from '#functions/import/preview.js';
-import {
-  differenceText,
-  leftOutLines,
-  problemCause,
-  problemOutcome,
-  problemPlace,
-} from '#src/components/import/wording.js';
 
 const CLIENT_FIELDS =
   'recordNo firstName lastName dob gender programIds waiverType waiverId waiverStart waiverEnd allergies'.split(' ');

@@ -1,7 +1,7 @@
 import keyBy from 'lodash/keyBy.js';
 
 import { createMemoryDatabase } from '#dev/seed/memory-database.js';
-import { addDays, DAY, dayOf } from '#domain/days.js';
+import { addDays, DAY, dayOf } from '#domain/calendar/days.js';
 
 import { recordWriter } from '../seed/agency-builder.js';
 import { TIMEZONE } from '../seed/people.js';

@@ -2,9 +2,9 @@ import groupBy from 'lodash/groupBy.js';
 import mapValues from 'lodash/mapValues.js';
 import { expect, test } from 'vitest';
 
-import { addDays, instantOf, MINUTE } from '#domain/days.js';
-import { chartSlots, statusOf } from '#domain/slot-status.js';
-import { isOpen } from '#domain/visit-span.js';
+import { addDays, instantOf, MINUTE } from '#domain/calendar/days.js';
+import { chartSlots, statusOf } from '#domain/medications/slot-status.js';
+import { isClockedIn } from '#domain/visits/visit-span.js';
 
 import { demoAgency, TIMEZONE as timezone } from '../seed/people.js';
 import { composeDemo } from './compose.js';
@@ -35,7 +35,7 @@ test.each([
       timezone,
     });
     const byStatus = groupBy(slots, (slot) => statusOf(slot, now));
-    const clockedIn = all.visits.filter(isOpen).map(({ userId }) => userId);
+    const clockedIn = all.visits.filter(isClockedIn).map(({ userId }) => userId);
     const inReview = all.alerts.filter(({ status }) => status === 'open').flatMap(({ flags }) => flags);
 
     expect(byStatus.overdue).toHaveLength(1);

@@ -1,6 +1,6 @@
-import { addDays, daysBetween, HOUR, MINUTE } from '#domain/days.js';
-import { doseRecord, omissionRecord } from '#domain/dose-record.js';
-import { chartSlots, DOSE_WINDOW } from '#domain/slot-status.js';
+import { addDays, daysBetween, HOUR, MINUTE } from '#domain/calendar/days.js';
+import { doseRecord, omissionRecord } from '#domain/medications/dose-record.js';
+import { chartSlots, DOSE_WINDOW } from '#domain/medications/slot-status.js';
 
 import { TIMEZONE } from '../seed/people.js';
 

@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy.js';
 
-import { MINUTE } from '#domain/days.js';
-import { withTrialsCounted } from '#domain/goal-counts.js';
+import { MINUTE } from '#domain/calendar/days.js';
+import { withTrialsCounted } from '#domain/goals/goal-counts.js';
 
 // The chance of success moves from the first figure of `trend` to the second over the weeks.
 const GOALS = [

@@ -1,6 +1,6 @@
 import { createRandom } from '#dev/seed/random.js';
-import { addDays, DAY, dayOf, HOUR, instantOf, MINUTE } from '#domain/days.js';
-import { decisionsFor } from '#domain/review.js';
+import { addDays, DAY, dayOf, HOUR, instantOf, MINUTE } from '#domain/calendar/days.js';
+import { decisionsFor } from '#domain/review/review.js';
 import { decideReview } from '#functions/review/decide-review.js';
 
 import { TIMEZONE } from '../seed/people.js';

@@ -1,4 +1,4 @@
-import { MINUTE } from '#domain/days.js';
+import { MINUTE } from '#domain/calendar/days.js';
 
 // Aaliyah's outbursts come before dinner and are growing rarer. Mei's wandering comes late in the day and is on the rise.
 const PATTERNS = [

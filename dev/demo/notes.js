@@ -1,4 +1,4 @@
-import { MINUTE } from '#domain/days.js';
+import { MINUTE } from '#domain/calendar/days.js';
 
 // For each client, newest first: days ago, category and text.
 const NOTES = {

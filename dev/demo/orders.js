@@ -1,7 +1,7 @@
 import range from 'lodash/range.js';
 
-import { addDays, DAY, dayOf, HOUR, MINUTE, timeOf } from '#domain/days.js';
-import { withVersion } from '#domain/order-versions.js';
+import { addDays, DAY, dayOf, HOUR, MINUTE, timeOf } from '#domain/calendar/days.js';
+import { withVersion } from '#domain/orders/order-versions.js';
 
 import { TIMEZONE } from '../seed/people.js';
 

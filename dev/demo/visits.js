@@ -1,7 +1,7 @@
-import { fullName } from '#domain/clients.js';
-import { correction } from '#domain/corrections.js';
-import { addDays, HOUR, instantOf, MINUTE, weekdayOf } from '#domain/days.js';
-import { punchFields } from '#domain/punches.js';
+import { addDays, HOUR, instantOf, MINUTE, weekdayOf } from '#domain/calendar/days.js';
+import { fullName } from '#domain/clients/clients.js';
+import { correction } from '#domain/visits/corrections.js';
+import { punchFields } from '#domain/visits/punches.js';
 
 import { TIMEZONE } from '../seed/people.js';
 

@@ -1,6 +1,6 @@
-import { HOUR, MINUTE } from '#domain/days.js';
-import { visitLength } from '#domain/visit-span.js';
-import { maxUnits } from '#domain/waiver-units.js';
+import { HOUR, MINUTE } from '#domain/calendar/days.js';
+import { visitLength } from '#domain/visits/visit-span.js';
+import { maxUnits } from '#domain/waiver/waiver-units.js';
 
 // Activities and the client's response.
 const ACCOUNTS = {

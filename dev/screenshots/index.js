@@ -4,7 +4,7 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import kebabCase from 'lodash/kebabCase.js';
 
-import { findSignInSettings } from '#functions/accounts/agencies.js';
+import { findSignInSettings } from '#functions/agency/agencies.js';
 import { firestoreDatabase } from '#functions/records/database.js';
 import { routes } from '#src/navigation/routes.js';
 import { launchChromium } from '#tests/support/chromium.js';

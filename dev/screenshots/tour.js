@@ -1,6 +1,6 @@
 import maxBy from 'lodash/maxBy.js';
 
-import { addDays, dayOf, instantOf, timeOf } from '#domain/days.js';
+import { addDays, dayOf, instantOf, timeOf } from '#domain/calendar/days.js';
 import { routes } from '#src/navigation/routes.js';
 
 import { TIMEZONE } from '../seed/people.js';

@@ -1,9 +1,9 @@
-import { createAgency } from '#functions/accounts/agencies.js';
-import { addMember } from '#functions/accounts/members.js';
+import { createAgency } from '#functions/agency/agencies.js';
 import { commit } from '#functions/records/commit.js';
 import { firestoreDatabase } from '#functions/records/database.js';
 import { storedRecord } from '#functions/records/stored.js';
 import { inUnit } from '#functions/records/unit-of-work.js';
+import { addMember } from '#functions/team/members.js';
 
 import { OAUTH_CLIENT_ID } from '../addresses.js';
 import { addLogin } from '../oauth/logins.js';

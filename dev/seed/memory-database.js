@@ -1,4 +1,4 @@
-import { matches, positionOf } from '#domain/query.js';
+import { matches, positionOf } from '#domain/records/query.js';
 
 function compare(one, other) {
   const index = one.findIndex((value, i) => value !== other[i]);

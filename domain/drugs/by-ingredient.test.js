@@ -1,9 +1,9 @@
 import { describe, expect, test } from 'vitest';
 
-import { HOUR } from '../days.js';
-import { doseConcerns } from '../dose-checks.js';
-import { doseFlags } from '../dose-flags.js';
-import { withStop, withVersion } from '../order-versions.js';
+import { HOUR } from '../calendar/days.js';
+import { doseConcerns } from '../medications/dose-checks.js';
+import { doseFlags } from '../medications/dose-flags.js';
+import { withStop, withVersion } from '../orders/order-versions.js';
 import { checkOrder } from './dictionary/index.js';
 import { isChecked } from './order-drugs.js';
 import { openAllergies, orderWarnings } from './order-warnings.js';

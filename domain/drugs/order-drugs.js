@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual.js';
 import uniqWith from 'lodash/uniqWith.js';
 
-import { spansOf } from '../order-spans.js';
+import { spansOf } from '../orders/order-spans.js';
 
 /**
  * What the dictionary said of one drug that an order names. The server keeps these in the order's `drugs`, so that nothing in

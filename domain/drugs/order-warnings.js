@@ -1,9 +1,9 @@
 import uniq from 'lodash/uniq.js';
 
-import { dayOf } from '../days.js';
-import { amountIn, counted, ingredientKey, milligramsOnLabel, sharedIngredients } from '../dose-amounts.js';
-import { overlappingOrders } from '../same-drug.js';
+import { dayOf } from '../calendar/days.js';
+import { amountIn, counted, ingredientKey, milligramsOnLabel, sharedIngredients } from '../medications/dose-amounts.js';
 import { unexplainedAllergies, versionsAhead } from './order-drugs.js';
+import { overlappingOrders } from './same-drug.js';
 
 /** The allergies that an order matches, with no supervisor's reason, in the versions that can still be given. */
 export const openAllergies = (order, now, timezone) =>

@@ -1,4 +1,4 @@
-import { foldName } from '../fold-text.js';
+import { foldName } from '../typing/fold-text.js';
 
 export const MILLIGRAMS_IN = new Map(Object.entries({ mcg: 0.001, mg: 1, g: 1000 }));
 

@@ -2,7 +2,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { HttpsError, onCall } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 
-import { isSupervisor } from '../../domain/access.js';
+import { isSupervisor } from '../../domain/records/access.js';
 import { firestoreDatabase } from './records/database.js';
 import { fromFirestore } from './records/firestore-codec.js';
 

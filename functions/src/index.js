@@ -2,11 +2,11 @@ import { initializeApp } from 'firebase-admin/app';
 
 initializeApp();
 
-export { updateMember } from './accounts/update-member.js';
-export { countGoalTrials } from './goal-counts/trigger.js';
+export { countGoalTrials } from './goals/recount-trigger.js';
 export { applyImport, previewImport } from './import/callables.js';
-export { sweepAllMissedDoses, sweepMissedDoses } from './missed-doses/triggers.js';
+export { sweepAllMissedDoses, sweepMissedDoses } from './medications/sweep-triggers.js';
 export { pushChanges } from './push/push-changes.js';
 export { exportReport } from './reports/export-report.js';
 export { clearRoutineAlerts, resolveReview } from './review/resolve-review.js';
 export { beginSignIn, exchangeFhirCode } from './sign-in/callables.js';
+export { updateMember } from './team/update-member.js';

@@ -1,5 +1,5 @@
 import { sessionOf } from '#src/session/session.js';
-import { createQueue } from '#src/storage/in-turn.js';
+import { createQueue } from '#src/storage/task-queue.js';
 
 import { cancelUnsentReminder, scheduleUnsentReminder } from './unsent-reminder.js';
 

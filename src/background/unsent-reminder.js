@@ -1,4 +1,4 @@
-import { MINUTE } from '#domain/days.js';
+import { MINUTE } from '#domain/calendar/days.js';
 import { i18n } from '#src/i18n/i18n.js';
 
 export const UNSENT_REMINDER_ID = 'unsent-work';

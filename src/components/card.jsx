@@ -1,9 +1,9 @@
 import { useTheme } from '@rneui/themed';
 import { View } from 'react-native';
 
+import { sentence } from '#src/i18n/sentence.js';
 import { makeStyles } from '#src/theme/make-styles.js';
 
-import { sentence } from './sentence.js';
 import { Touchable } from './touchable.jsx';
 
 /** With `label` or `onPress` the card is read as one sentence, so it must hold no other control. */

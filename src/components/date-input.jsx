@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { parseDate } from '#domain/typed-dates.js';
+import { parseDate } from '#domain/typing/typed-dates.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useToday } from '#src/hooks/use-today.js';
 

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { daysBetween } from '#domain/days.js';
-import { periods } from '#domain/periods.js';
+import { daysBetween } from '#domain/calendar/days.js';
+import { periods } from '#domain/calendar/periods.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useToday } from '#src/hooks/use-today.js';
 

@@ -2,15 +2,15 @@ import upperFirst from 'lodash/upperFirst.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { addDays, daysFrom, FIRST_DAY, LAST_DAY, startOfWeek } from '#domain/days.js';
+import { addDays, daysFrom, FIRST_DAY, LAST_DAY, startOfWeek } from '#domain/calendar/days.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useToday } from '#src/hooks/use-today.js';
+import { sentence } from '#src/i18n/sentence.js';
 import { makeStyles } from '#src/theme/make-styles.js';
 
 import { Button } from './button.jsx';
 import { IconButton } from './icon-button.jsx';
-import { sentence } from './sentence.js';
 import { Text } from './text.jsx';
 import { Touchable } from './touchable.jsx';
 

@@ -1,9 +1,9 @@
 import { useWindowDimensions, View } from 'react-native';
 
+import { sentence } from '#src/i18n/sentence.js';
 import { makeStyles } from '#src/theme/make-styles.js';
 
 import { Icon } from './icon.jsx';
-import { sentence } from './sentence.js';
 import { Text } from './text.jsx';
 import { Touchable } from './touchable.jsx';
 

@@ -4,10 +4,10 @@ import { FlatList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { makeStyles } from '#src/theme/make-styles.js';
+import { scrollProps } from '#src/theme/scroll-props.js';
 
 import { Button } from './button.jsx';
 import { EmptyState } from './empty-state.jsx';
-import { scrollProps } from './layout/scroll-props.js';
 import { Loading } from './loading.jsx';
 import { NotDownloaded } from './not-downloaded.jsx';
 

@@ -5,9 +5,10 @@ import { AccessibilityInfo, Keyboard, Platform, useWindowDimensions, View } from
 import { Dropdown } from 'react-native-element-dropdown';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { foldName } from '#domain/fold-text.js';
+import { foldName } from '#domain/typing/fold-text.js';
 import { useConfirm } from '#src/confirm/use-confirm.js';
 import { useConcealed } from '#src/hooks/use-concealed.js';
+import { sentence } from '#src/i18n/sentence.js';
 import { makeStyles } from '#src/theme/make-styles.js';
 
 import { Icon } from './icon.jsx';
@@ -15,7 +16,6 @@ import { IconButton } from './icon-button.jsx';
 import { useInputBox } from './input.jsx';
 import { Row } from './layout/row.jsx';
 import { SearchBox } from './search-box.jsx';
-import { sentence } from './sentence.js';
 import { Text } from './text.jsx';
 import { Touchable } from './touchable.jsx';
 

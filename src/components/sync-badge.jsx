@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { standingOf } from '#domain/standing.js';
-import { useOwnWork } from '#src/review/use-own-work.js';
+import { standingOf } from '#domain/standing/standing.js';
+import { useOwnWork } from '#src/standing/use-own-work.js';
 import { makeStyles } from '#src/theme/make-styles.js';
 
 import { Icon } from './icon.jsx';

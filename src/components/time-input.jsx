@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { parseTime } from '#domain/typed-dates.js';
+import { parseTime } from '#domain/typing/typed-dates.js';
 import { useFormat } from '#src/hooks/use-format.js';
 
 import { PickerButton } from './picker-button.jsx';

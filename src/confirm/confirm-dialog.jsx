@@ -7,10 +7,10 @@ import { Button } from '#src/components/button.jsx';
 import { FieldFrame } from '#src/components/field-frame.jsx';
 import { Input } from '#src/components/input.jsx';
 import { FieldScroll } from '#src/components/layout/field-scroll.jsx';
-import { scrollProps } from '#src/components/layout/scroll-props.js';
 import { Text } from '#src/components/text.jsx';
 import { useConcealed } from '#src/hooks/use-concealed.js';
 import { makeStyles } from '#src/theme/make-styles.js';
+import { scrollProps } from '#src/theme/scroll-props.js';
 
 const MAX_REASON = 500;
 

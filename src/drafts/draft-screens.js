@@ -1,4 +1,4 @@
-import { parseSlotId } from '#domain/slot-ids.js';
+import { parseSlotId } from '#domain/medications/slot-ids.js';
 import { routes } from '#src/navigation/routes.js';
 import { readRecords } from '#src/store/queries.js';
 

@@ -1,9 +1,9 @@
 import pick from 'lodash/pick.js';
 
-import { ingredientKey } from '#domain/dose-amounts.js';
 import { allergyReasonsOf, drugOf, unexplainedAllergies } from '#domain/drugs/order-drugs.js';
 import { orderWarnings } from '#domain/drugs/order-warnings.js';
-import { amount, day } from '#domain/schemas/fields.js';
+import { ingredientKey } from '#domain/medications/dose-amounts.js';
+import { amount, day } from '#domain/records/fields.js';
 
 const trimmed = (text) => text?.trim() ?? '';
 

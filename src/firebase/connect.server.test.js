@@ -1,6 +1,6 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
 
-import { signInTokenFor } from '#functions/accounts/claims.js';
+import { signInTokenFor } from '#functions/team/claims.js';
 import { newAgency } from '#tests/support/agency.js';
 import { startFaultyServer } from '#tests/support/faulty-server.js';
 import { addresses, auth } from '#tests/support/servers.js';

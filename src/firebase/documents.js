@@ -1,7 +1,7 @@
 import * as live from 'firebase/firestore';
 import * as lite from 'firebase/firestore/lite';
 
-import { receiptCodec } from '#domain/receipt-time.js';
+import { receiptCodec } from '#domain/records/receipt-time.js';
 
 import { backendError } from './errors.js';
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { dayOf, timeOf } from '#domain/days.js';
-import { instantsAt, parseTime } from '#domain/typed-dates.js';
+import { dayOf, timeOf } from '#domain/calendar/days.js';
+import { instantsAt, parseTime } from '#domain/typing/typed-dates.js';
 import { DateInput, useDateParser } from '#src/components/date-input.jsx';
 import { FieldFrame } from '#src/components/field-frame.jsx';
 import { Pair } from '#src/components/layout/pair.jsx';

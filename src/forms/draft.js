@@ -4,7 +4,7 @@ import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
 import pickBy from 'lodash/pickBy.js';
 
-import { sameValue, valuesOf } from '#domain/revisions.js';
+import { sameValue, valuesOf } from '#domain/records/revisions.js';
 
 /**
  * What was typed into a form and not saved. A draft from storage format 1 has only `typed`.

@@ -1,9 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 
+import { clientFormValues, mergeClientDraft } from '#src/clients/client-form.js';
 import { en } from '#src/i18n/en.js';
 
-import { clientFormValues, mergeClientDraft } from './client-form.js';
 import { draftOf, rebaseDraft } from './draft.js';
 
 const NOTE = { text: 'Park walk', category: 'Outing' };

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-import { parseNumber } from '#domain/typed-numbers.js';
+import { parseNumber } from '#domain/typing/typed-numbers.js';
 import { FieldFrame } from '#src/components/field-frame.jsx';
 import { Text } from '#src/components/text.jsx';
 import { problemWith, TypedInput } from '#src/components/typed-input.jsx';

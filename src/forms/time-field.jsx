@@ -1,4 +1,4 @@
-import { parseTime } from '#domain/typed-dates.js';
+import { parseTime } from '#domain/typing/typed-dates.js';
 import { FieldFrame } from '#src/components/field-frame.jsx';
 import { TimeInput } from '#src/components/time-input.jsx';
 import { problemWith } from '#src/components/typed-input.jsx';

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useStore } from 'react-redux';
 
-import { sameValue } from '#domain/revisions.js';
+import { sameValue } from '#domain/records/revisions.js';
 import { useConfirm } from '#src/confirm/use-confirm.js';
 import { useAction } from '#src/hooks/use-action.js';
 import { selectDraft } from '#src/store/drafts.js';

@@ -2,10 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { addDays, DAY, dayOf } from '#domain/days.js';
-import { handover, lastLeftAt } from '#domain/handover.js';
-import { chartSlots } from '#domain/slot-status.js';
-import { visitSpan } from '#domain/visit-span.js';
+import { addDays, DAY, dayOf } from '#domain/calendar/days.js';
+import { handover, lastLeftAt } from '#domain/handover/handover.js';
+import { chartSlots } from '#domain/medications/slot-status.js';
+import { visitSpan } from '#domain/visits/visit-span.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useConcealed } from '#src/hooks/use-concealed.js';
 import { jointState, useRecords } from '#src/hooks/use-records.js';

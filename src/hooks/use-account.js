@@ -1,8 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { useSelector } from 'react-redux';
 
-import { isSupervisor } from '#domain/access.js';
-import { selectAccount } from '#src/store/local.js';
+import { isSupervisor } from '#domain/records/access.js';
+import { selectAccount } from '#src/store/storage-slice.js';
 
 const selectWithRole = createSelector([selectAccount], (account) => ({
   ...account,

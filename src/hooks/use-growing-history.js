@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { addDays } from '#domain/days.js';
+import { addDays } from '#domain/calendar/days.js';
 
 import { useRecords } from './use-records.js';
 import { useToday } from './use-today.js';

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { HOUR, MINUTE } from '#domain/days.js';
+import { HOUR, MINUTE } from '#domain/calendar/days.js';
 
 import { useServices } from './use-services.js';
 

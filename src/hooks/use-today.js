@@ -1,4 +1,4 @@
-import { addDays, dayOf, instantOf } from '#domain/days.js';
+import { addDays, dayOf, instantOf } from '#domain/calendar/days.js';
 
 import { useAccount } from './use-account.js';
 import { useNow } from './use-now.js';

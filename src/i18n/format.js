@@ -1,7 +1,7 @@
 import memoize from 'lodash/memoize.js';
 import moment from 'moment';
 
-import { DAY, dayOf, daysBetween, HOUR, MINUTE, timeOf } from '#domain/days.js';
+import { DAY, dayOf, daysBetween, HOUR, MINUTE, timeOf } from '#domain/calendar/days.js';
 
 import { i18n } from './i18n.js';
 

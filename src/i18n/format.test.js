@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { DAY, HOUR, MINUTE } from '#domain/days.js';
+import { DAY, HOUR, MINUTE } from '#domain/calendar/days.js';
 
 import { formatFor } from './format.js';
 

@@ -2,7 +2,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import groupBy from 'lodash/groupBy.js';
 import mapValues from 'lodash/mapValues.js';
 
-import { chartSlots } from '#domain/slot-status.js';
+import { chartSlots } from '#domain/medications/slot-status.js';
 import { sameList } from '#src/store/queries.js';
 
 const NONE = [];

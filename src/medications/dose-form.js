@@ -1,9 +1,9 @@
 import omit from 'lodash/omit.js';
 import { z } from 'zod';
 
-import { dayOf } from '#domain/days.js';
-import { amount, instant, longText, shortText, wholeBetween } from '#domain/schemas/fields.js';
-import { DOSE_WINDOW } from '#domain/slot-status.js';
+import { dayOf } from '#domain/calendar/days.js';
+import { DOSE_WINDOW } from '#domain/medications/slot-status.js';
+import { amount, instant, longText, shortText, wholeBetween } from '#domain/records/fields.js';
 import { optional, requiredWhen, rule } from '#src/forms/schema.js';
 
 const TEXTS = ['unit', 'route', 'reaction', 'refusalReason', 'prnReason', 'varianceReason', 'notes'];

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { DAY, MINUTE } from '#domain/days.js';
+import { DAY, MINUTE } from '#domain/calendar/days.js';
 
 import { restoredDose } from './dose-form.js';
 

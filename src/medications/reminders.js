@@ -1,6 +1,6 @@
-import { reminderChanges } from '#domain/reminders.js';
+import { reminderChanges } from '#domain/medications/reminders.js';
 import { UNSENT_REMINDER_ID } from '#src/background/unsent-reminder.js';
-import { createQueue } from '#src/storage/in-turn.js';
+import { createQueue } from '#src/storage/task-queue.js';
 
 // One change at a time, or an older plan could schedule what a newer one has just cancelled.
 const inTurn = createQueue();

@@ -1,11 +1,11 @@
 import min from 'lodash/min.js';
 import { useMemo } from 'react';
 
-import { addDays, instantOf } from '#domain/days.js';
-import { openFollowUps } from '#domain/follow-ups.js';
-import { plannedReminders } from '#domain/reminders.js';
-import { roundSlots, turningPoints } from '#domain/round.js';
-import { DOSE_WINDOW } from '#domain/slot-status.js';
+import { addDays, instantOf } from '#domain/calendar/days.js';
+import { openFollowUps } from '#domain/medications/follow-ups.js';
+import { plannedReminders } from '#domain/medications/reminders.js';
+import { roundSlots, turningPoints } from '#domain/medications/round.js';
+import { DOSE_WINDOW } from '#domain/medications/slot-status.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { byId } from '#src/hooks/use-record.js';
 import { useRecords } from '#src/hooks/use-records.js';

@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 
-import { checklistsAmong } from '#domain/checklist.js';
+import { checklistsAmong } from '#domain/medications/checklist.js';
 
 const checklistRows = (dueSlots) =>
   checklistsAmong(dueSlots).map((item) => ({

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { z } from 'zod';
 
-import { checklistLine } from '#domain/checklist.js';
-import { isOpen } from '#domain/slot-status.js';
+import { checklistLine } from '#domain/medications/checklist.js';
+import { awaitsEntry } from '#domain/medications/slot-status.js';
 import { useAppForm } from '#src/forms/use-app-form.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { useServices } from '#src/hooks/use-services.js';
-import { createRecord } from '#src/store/saves.js';
+import { createRecord } from '#src/store/record-thunks.js';
 import { useToast } from '#src/toast/use-toast.js';
 
 const schema = z.object({ ticks: z.array(z.unknown()) });
@@ -45,7 +45,7 @@ export function useChecklist({ context, slots, scheduledAt }) {
   async function save() {
     for (const { record } of ready) await dispatch(createRecord('medAdmins', record));
     toast(t('checklist:saved', { count: ready.length }));
-    if (lines.every((line) => ready.includes(line) || !(line.tick || isOpen(line.slot)))) navigation.goBack();
+    if (lines.every((line) => ready.includes(line) || !(line.tick || awaitsEntry(line.slot)))) navigation.goBack();
   }
 
   function setTicked({ record: { slotId, ordered } }, ticked) {

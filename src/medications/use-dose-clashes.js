@@ -1,7 +1,7 @@
 import unionBy from 'lodash/unionBy.js';
 import { useMemo } from 'react';
 
-import { clashesOf } from '#domain/dose-clashes.js';
+import { clashesOf } from '#domain/medications/dose-clashes.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useRecords } from '#src/hooks/use-records.js';
 

@@ -1,7 +1,7 @@
 import unionBy from 'lodash/unionBy.js';
 import { useMemo } from 'react';
 
-import { limitReachDays } from '#domain/dose-limits.js';
+import { limitReachDays } from '#domain/medications/dose-limits.js';
 import { useCheckedOrders } from '#src/drugs/use-checked-orders.js';
 import { useRecord } from '#src/hooks/use-record.js';
 import { jointState, useRecords } from '#src/hooks/use-records.js';

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { doseFigures } from '#domain/round.js';
+import { doseFigures } from '#domain/medications/round.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useRecord } from '#src/hooks/use-record.js';
 

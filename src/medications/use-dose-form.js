@@ -4,17 +4,17 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { doseConcerns } from '#domain/dose-checks.js';
-import { needsOnCall } from '#domain/dose-flags.js';
-import { doseRecord, orderedFields, versionRecorded, versionToGive } from '#domain/dose-record.js';
-import { doseRights } from '#domain/dose-rights.js';
-import { DOSE_WINDOW } from '#domain/slot-status.js';
+import { doseConcerns } from '#domain/medications/dose-checks.js';
+import { needsOnCall } from '#domain/medications/dose-flags.js';
+import { doseRecord, orderedFields, versionRecorded, versionToGive } from '#domain/medications/dose-record.js';
+import { doseRights } from '#domain/medications/dose-rights.js';
+import { DOSE_WINDOW } from '#domain/medications/slot-status.js';
 import { useAppForm } from '#src/forms/use-app-form.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { useServices } from '#src/hooks/use-services.js';
 import { routes } from '#src/navigation/routes.js';
-import { createRecord, editRecord } from '#src/store/saves.js';
+import { createRecord, editRecord } from '#src/store/record-thunks.js';
 import { useToast } from '#src/toast/use-toast.js';
 
 import { doseFormSchema, fieldsFrom, restoredDose, valuesFrom } from './dose-form.js';

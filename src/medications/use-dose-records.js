@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { addDays } from '#domain/days.js';
+import { addDays } from '#domain/calendar/days.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { jointState, useRecords } from '#src/hooks/use-records.js';
 

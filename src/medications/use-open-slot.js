@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { leadingEntry } from '#domain/slot-status.js';
+import { leadingEntry } from '#domain/medications/slot-status.js';
 import { routes } from '#src/navigation/routes.js';
 
 export const entryParams = ({ id, day, clientId }) => ({ id, day, clientId });

@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { clientIdsAt } from '#domain/round.js';
-import { useOpenVisit } from '#src/hooks/use-open-visit.js';
+import { clientIdsAt } from '#domain/medications/round.js';
 import { useRecords } from '#src/hooks/use-records.js';
 import { keepPreference, selectPreference } from '#src/store/preferences.js';
+import { useOpenVisit } from '#src/visits/use-open-visit.js';
 
 // The id of the visit during which she chose "All my clients".
 const WIDENED_FOR = 'roundWidenedFor';

@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 
-import { followUpAt } from '#domain/follow-ups.js';
-import { statusOf } from '#domain/slot-status.js';
+import { followUpAt } from '#domain/medications/follow-ups.js';
+import { statusOf } from '#domain/medications/slot-status.js';
 
 export const RoundContext = createContext(null);
 

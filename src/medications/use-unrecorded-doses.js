@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
-import { dayOf } from '#domain/days.js';
-import { chartSlots, DOSE_WINDOW, isOpen } from '#domain/slot-status.js';
+import { dayOf } from '#domain/calendar/days.js';
+import { awaitsEntry, chartSlots, DOSE_WINDOW } from '#domain/medications/slot-status.js';
 import { useAccount } from '#src/hooks/use-account.js';
 
 import { useDoseRecords } from './use-dose-records.js';
@@ -15,7 +15,7 @@ export function useUnrecordedDoses(clientId, since, until) {
   const to = skip ? null : dayOf(Math.max(since, until), timezone);
   const records = useDoseRecords({ clientId, from, to, skip });
   const open = useMemo(
-    () => (skip || records.loading ? [] : chartSlots({ ...records, from, to }).filter(isOpen)),
+    () => (skip || records.loading ? [] : chartSlots({ ...records, from, to }).filter(awaitsEntry)),
     [skip, records, from, to],
   );
 

@@ -2,7 +2,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import chunk from 'lodash/chunk.js';
 import memoize from 'lodash/memoize.js';
 
-import { createQueue } from '#src/storage/in-turn.js';
+import { createQueue } from '#src/storage/task-queue.js';
 
 // The library binds a variable for each key, and the SQLite of Android 11 and older allows no more in one statement.
 const MOST_KEYS = 999;

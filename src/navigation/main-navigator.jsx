@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { DOSE_WINDOW } from '#domain/slot-status.js';
+import { DOSE_WINDOW } from '#domain/medications/slot-status.js';
 import { OfflineContext } from '#src/components/layout/offline-banner.jsx';
 import { guardScreen } from '#src/errors/error-boundary.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
@@ -13,7 +13,7 @@ import { useFormat } from '#src/hooks/use-format.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { useOnline } from '#src/hooks/use-sync-status.js';
 import { RoundProvider } from '#src/medications/round-provider.jsx';
-import { OwnWorkProvider } from '#src/review/own-work-provider.jsx';
+import { OwnWorkProvider } from '#src/standing/own-work-provider.jsx';
 import { selectSyncedAt } from '#src/store/sync-status.js';
 import { colors } from '#src/theme/tokens.js';
 

@@ -1,5 +1,8 @@
 import sortBy from 'lodash/sortBy.js';
 
+import { rosterScreens } from '#src/navigation/screens/clients.js';
+import { timeScreens } from '#src/navigation/screens/visits.js';
+
 import { routes } from './routes.js';
 import { agencyScreens } from './screens/agency.js';
 import { goalsScreens } from './screens/goals.js';
@@ -10,9 +13,7 @@ import { ordersScreens } from './screens/orders.js';
 import { profileScreens } from './screens/profile.js';
 import { reportsScreens } from './screens/reports.js';
 import { reviewScreens } from './screens/review.js';
-import { rosterScreens } from './screens/roster.js';
 import { settingsScreens } from './screens/settings.js';
-import { timeScreens } from './screens/time.js';
 
 const ORDER = Object.values(routes);
 

@@ -4,8 +4,8 @@ import map from 'lodash/map.js';
 import uniq from 'lodash/uniq.js';
 
 import { entities } from '#domain/entities.js';
-import { MOST_IN_VALUES } from '#domain/query.js';
-import { subjectOf, subjectOfItem } from '#domain/record-subject.js';
+import { MOST_IN_VALUES } from '#domain/records/query.js';
+import { subjectOf, subjectOfItem } from '#domain/records/record-subject.js';
 
 const isDecision = (entry) => Boolean(entry.after?.about);
 

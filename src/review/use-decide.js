@@ -2,12 +2,12 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { isUrgentItem } from '#domain/review.js';
+import { isUrgentItem } from '#domain/review/review.js';
 import { useConfirm } from '#src/confirm/use-confirm.js';
 import { useAction } from '#src/hooks/use-action.js';
-import { clearRoutine, decide } from '#src/store/review.js';
 import { useToast } from '#src/toast/use-toast.js';
 
+import { clearRoutine, decide } from './review-thunks.js';
 import { useItemWords } from './use-item-words.js';
 import { joined } from './use-subject-words.js';
 

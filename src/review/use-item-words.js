@@ -2,11 +2,11 @@ import compact from 'lodash/compact.js';
 import uniq from 'lodash/uniq.js';
 import { useTranslation } from 'react-i18next';
 
-import { fullName } from '#domain/clients.js';
-import { subjectOfItem } from '#domain/record-subject.js';
-import { flagsOf, voidedIn } from '#domain/review.js';
-import { useFieldWords } from '#src/components/records/use-field-words.js';
+import { fullName } from '#domain/clients/clients.js';
+import { subjectOfItem } from '#domain/records/record-subject.js';
+import { flagsOf, voidedIn } from '#domain/review/review.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
+import { useFieldWords } from '#src/records/use-field-words.js';
 
 import { joined, useSubjectWords } from './use-subject-words.js';
 

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
-import { eventsOf } from '#domain/review-events.js';
-import { isOpenTooLong } from '#domain/visit-span.js';
+import { eventsOf } from '#domain/review/review-events.js';
+import { isOpenTooLong } from '#domain/visits/visit-span.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { jointState, useRecords } from '#src/hooks/use-records.js';

@@ -2,8 +2,8 @@ import { createSelector } from '@reduxjs/toolkit';
 import countBy from 'lodash/countBy.js';
 
 import { selectFormDrafts } from '#src/store/drafts.js';
-import { selectMissedPunches, selectPunch } from '#src/store/punches.js';
 import { selectUnsent } from '#src/store/sync-status.js';
+import { selectMissedPunches, selectPunch } from '#src/visits/punch-thunks.js';
 
 /** What exists only on this phone, and a wipe would erase: `[{ labelKey, count }]`, by kind and with no client data. */
 export const selectLosses = createSelector(

@@ -1,4 +1,4 @@
-import { createQueue } from '#src/storage/in-turn.js';
+import { createQueue } from '#src/storage/task-queue.js';
 
 const PROFILE = 'session-profile';
 const AGENCY_CODE = 'agencyCode';

@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual.js';
 import max from 'lodash/max.js';
 
-import { DAY } from '#domain/days.js';
+import { DAY } from '#domain/calendar/days.js';
 import { journalKeysOf, vaultOwners } from '#src/storage/vault.js';
 import { isItemKey } from '#src/sync/outbox.js';
 

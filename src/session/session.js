@@ -1,7 +1,7 @@
 import memoize from 'lodash/memoize.js';
 
 import { cancelReminders } from '#src/medications/reminders.js';
-import { createQueue } from '#src/storage/in-turn.js';
+import { createQueue } from '#src/storage/task-queue.js';
 import { wipeVault } from '#src/storage/vault.js';
 import { retryRefused } from '#src/store/sync-status.js';
 import { openWorkspace } from '#src/store/workspace.js';

@@ -1,4 +1,4 @@
-import { createQueue } from './in-turn.js';
+import { createQueue } from './task-queue.js';
 import { DAMAGED } from './vault.js';
 
 const KEY = 'account';

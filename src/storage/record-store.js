@@ -8,14 +8,14 @@ import omitBy from 'lodash/omitBy.js';
 import unionBy from 'lodash/unionBy.js';
 import zip from 'lodash/zip.js';
 
-import { isNewerCopy } from '#domain/revisions.js';
+import { isNewerCopy } from '#domain/records/revisions.js';
 
 import { emptyBucket, readBuckets, refill, upsert } from './bucket.js';
 import { createBucketCache } from './bucket-cache.js';
 import { bucketOf, currentBucketOf, entityOfBucket, formerBucketsOf, isBucketName } from './bucket-names.js';
 import { currentOf, keepsCurrent } from './current-records.js';
-import { createQueue } from './in-turn.js';
 import { progressValues, readProgress } from './progress.js';
+import { createQueue } from './task-queue.js';
 
 // The server's copies on this phone. `onChange` gets { buckets }, { progress } or { catalog }.
 export async function openRecordStore(shelf, { userId, mayKeep, onChange, onDamage }) {

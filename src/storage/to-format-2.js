@@ -2,7 +2,7 @@ import isPlainObject from 'lodash/isPlainObject.js';
 import mapValues from 'lodash/mapValues.js';
 import pickBy from 'lodash/pickBy.js';
 
-import { isNewerCopy } from '#domain/revisions.js';
+import { isNewerCopy } from '#domain/records/revisions.js';
 
 import { readBuckets, refill, upsert } from './bucket.js';
 import { formerBucketsOf } from './bucket-names.js';

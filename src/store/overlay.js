@@ -1,6 +1,6 @@
-import { isOwnRecord } from '#domain/access.js';
 import { entities } from '#domain/entities.js';
-import { includesOperation } from '#domain/revisions.js';
+import { isOwnRecord } from '#domain/records/access.js';
+import { includesOperation } from '#domain/records/revisions.js';
 import { currentOf } from '#src/storage/current-records.js';
 import { withChange } from '#src/sync/changes.js';
 

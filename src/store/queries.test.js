@@ -1,11 +1,11 @@
 import times from 'lodash/times.js';
 import { expect, test } from 'vitest';
 
-import { daysFrom } from '#domain/days.js';
+import { daysFrom } from '#domain/calendar/days.js';
 import { createBucketCache, MOST_IDLE_RECORDS } from '#src/storage/bucket-cache.js';
 
-import { localChanged, localReducer } from './local.js';
 import { querySelectors } from './queries.js';
+import { localChanged, localReducer } from './storage-slice.js';
 
 const PERIOD = { from: '2026-06-01', to: '2026-06-10' };
 const DAYS = daysFrom(PERIOD.from, PERIOD.to);

@@ -21,3 +21,9 @@ export const keepCopies =
   (copies) =>
   (dispatch, getState, { records }) =>
     records.merge(copies);
+
+// Runs requests that make the server write a great many records, and pulls those once the requests are done.
+export const withoutListeners =
+  (work) =>
+  (dispatch, getState, { engine }) =>
+    engine.withoutListeners(work);

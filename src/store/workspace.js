@@ -7,10 +7,10 @@ import { openVault } from '#src/storage/vault.js';
 import { createEngine } from '#src/sync/engine.js';
 import { openOutbox } from '#src/sync/outbox.js';
 import { isInScope } from '#src/sync/scope.js';
+import { resumePunchOffScreen, selectPunch } from '#src/visits/punch-thunks.js';
 
 import { draftsSlice } from './drafts.js';
-import { localChanged, localReducer } from './local.js';
-import { resumePunchOffScreen, selectPunch } from './punches.js';
+import { localChanged, localReducer } from './storage-slice.js';
 import { syncSlice } from './sync-status.js';
 
 const reducer = combineSlices({ local: localReducer }, syncSlice, draftsSlice);

@@ -1,4 +1,4 @@
-import { addDays, dayOf } from '#domain/days.js';
+import { addDays, dayOf } from '#domain/calendar/days.js';
 import { entities } from '#domain/entities.js';
 import { bucketsFor } from '#src/storage/bucket-names.js';
 import { currentOf } from '#src/storage/current-records.js';
@@ -6,9 +6,9 @@ import { currentOf } from '#src/storage/current-records.js';
 import { withCovered } from './coverage.js';
 import { downloadStages, jobQuery, latestDoseQuery } from './download-plan.js';
 import { findPages } from './pages.js';
+import { pruneOldDays } from './prune-old-days.js';
 import { MOST_AT_ONCE, settleAll } from './pull.js';
 import { followClients } from './scope.js';
-import { thinOut } from './thin-out.js';
 
 async function latestDoses({ server, records }, clientId, today) {
   const buckets = await records.load([
@@ -58,7 +58,7 @@ export async function backfill(context, { asked, onProgress }) {
       context,
       opened.map(([, query]) => query.clientId),
     );
-    await thinOut(context);
+    await pruneOldDays(context);
 
     const today = dayOf(clock.now(), account.current().agency.timezone);
     const stages = downloadStages(records.progress(), { userId, today, asked: asked() });

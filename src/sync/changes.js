@@ -1,5 +1,5 @@
 import { entities } from '#domain/entities.js';
-import { changedFields, valuesOf } from '#domain/revisions.js';
+import { changedFields, valuesOf } from '#domain/records/revisions.js';
 
 export const creation = (entity, record, { opId }) => ({ opId, op: 'create', entity, record });
 

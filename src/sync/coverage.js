@@ -1,6 +1,6 @@
 import mapValues from 'lodash/mapValues.js';
 
-import { addDays, FIRST_DAY, LAST_DAY } from '#domain/days.js';
+import { addDays, FIRST_DAY, LAST_DAY } from '#domain/calendar/days.js';
 import { entities } from '#domain/entities.js';
 
 import { isAgencyWide, isByClient } from './streams.js';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { addDays, daysFrom } from '#domain/days.js';
+import { addDays, daysFrom } from '#domain/calendar/days.js';
 
 import { AGENCY, gapsOf, narrowedTo, withCovered } from './coverage.js';
 

@@ -2,10 +2,10 @@ import chunk from 'lodash/chunk.js';
 import groupBy from 'lodash/groupBy.js';
 import uniq from 'lodash/uniq.js';
 
-import { addDays, FIRST_DAY, LAST_DAY } from '#domain/days.js';
+import { addDays, FIRST_DAY, LAST_DAY } from '#domain/calendar/days.js';
 import { entities } from '#domain/entities.js';
-import { liveFrom } from '#domain/matters-until.js';
-import { MOST_IN_VALUES } from '#domain/query.js';
+import { liveFrom } from '#domain/records/matters-until.js';
+import { MOST_IN_VALUES } from '#domain/records/query.js';
 import { LATEST_DOSES } from '#src/storage/current-records.js';
 
 import { AGENCY, gapsOf } from './coverage.js';

@@ -1,6 +1,6 @@
 import pickBy from 'lodash/pickBy.js';
 
-import { MINUTE } from '#domain/days.js';
+import { MINUTE } from '#domain/calendar/days.js';
 
 import { backfill } from './backfill.js';
 import { createListeners } from './listen.js';

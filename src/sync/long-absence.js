@@ -2,7 +2,7 @@ import mapValues from 'lodash/mapValues.js';
 import omitBy from 'lodash/omitBy.js';
 import uniq from 'lodash/uniq.js';
 
-import { addDays, DAY, dayOf } from '#domain/days.js';
+import { addDays, DAY, dayOf } from '#domain/calendar/days.js';
 import { entities } from '#domain/entities.js';
 import { currentBucketOf, entityOfBucket } from '#src/storage/bucket-names.js';
 

@@ -1,6 +1,6 @@
 import pick from 'lodash/pick.js';
 
-import { createQueue } from '#src/storage/in-turn.js';
+import { createQueue } from '#src/storage/task-queue.js';
 import { DAMAGED } from '#src/storage/vault.js';
 
 const PREFIX = 'item/';

@@ -1,4 +1,4 @@
-import { positionOf } from '#domain/query.js';
+import { positionOf } from '#domain/records/query.js';
 
 // A page is small enough for a thin connection. Several are stored together, since each write also redraws the screens.
 export const PAGE_SIZE = 500;

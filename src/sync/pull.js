@@ -1,6 +1,6 @@
 import chunk from 'lodash/chunk.js';
 
-import { DAY } from '#domain/days.js';
+import { DAY } from '#domain/calendar/days.js';
 
 import { entitiesBehind, LONG_ABSENCE, outOfTouch, skipLongAbsence } from './long-absence.js';
 import { findPages } from './pages.js';

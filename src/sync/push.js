@@ -1,7 +1,7 @@
 import differenceBy from 'lodash/differenceBy.js';
 import partition from 'lodash/partition.js';
 
-import { buildsOn, sameValue } from '#domain/revisions.js';
+import { buildsOn, sameValue } from '#domain/records/revisions.js';
 
 import { callBatches, splitByRoute, writeBatches } from './batches.js';
 

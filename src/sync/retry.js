@@ -1,4 +1,4 @@
-import { MINUTE } from '#domain/days.js';
+import { MINUTE } from '#domain/calendar/days.js';
 
 const BACKOFF = [5_000, 30_000, 2 * MINUTE, 10 * MINUTE];
 

@@ -3,8 +3,8 @@ import mapValues from 'lodash/mapValues.js';
 import omit from 'lodash/omit.js';
 import union from 'lodash/union.js';
 
-import { isSupervisor, mayFollowChange, mayRead } from '#domain/access.js';
-import { sameValue } from '#domain/revisions.js';
+import { isSupervisor, mayFollowChange, mayRead } from '#domain/records/access.js';
+import { sameValue } from '#domain/records/revisions.js';
 
 import { streamsOf } from './streams.js';
 

@@ -1,8 +1,8 @@
 import chunk from 'lodash/chunk.js';
 
-import { MINUTE } from '#domain/days.js';
+import { MINUTE } from '#domain/calendar/days.js';
 import { entities } from '#domain/entities.js';
-import { MOST_IN_VALUES } from '#domain/query.js';
+import { MOST_IN_VALUES } from '#domain/records/query.js';
 
 // A write can become visible after one that was stamped later, so a read starts this far before its cursor.
 export const OVERLAP = 5 * MINUTE;

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { LONG_VISIT, LONGEST_VISIT, SHORT_VISIT, visitSpan } from '#domain/visit-span.js';
-import { useEndWithoutPunch } from '#src/components/clock/use-end-without-punch.js';
-import { useLooseEnds } from '#src/components/clock/use-loose-ends.js';
-import { usePunch } from '#src/components/clock/use-punch.js';
+import { LONG_VISIT, LONGEST_VISIT, SHORT_VISIT, visitSpan } from '#domain/visits/visit-span.js';
 import { useConfirm } from '#src/confirm/use-confirm.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useServices } from '#src/hooks/use-services.js';
-import { clockOut } from '#src/store/punches.js';
+
+import { clockOut } from './punch-thunks.js';
+import { useEndWithoutPunch } from './use-end-without-punch.js';
+import { useLooseEnds } from './use-loose-ends.js';
+import { usePunch } from './use-punch.js';
 
 /** `press` clocks out of the open visit, after asking about anything that is worth a second look. */
 export function useClockOut(visit) {

@@ -1,5 +1,5 @@
-import { addDays, DAY } from '#domain/days.js';
-import { LONGEST_VISIT, MOST_DAYS_MOVED, visitDaysFor } from '#domain/visit-span.js';
+import { addDays, DAY } from '#domain/calendar/days.js';
+import { LONGEST_VISIT, MOST_DAYS_MOVED, visitDaysFor } from '#domain/visits/visit-span.js';
 import { jointState, useRecords } from '#src/hooks/use-records.js';
 
 /** A worker's visits, removed ones included, and requests that could share time with a visit filed under `day`. */

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { HOUR, MINUTE } from '#domain/days.js';
+import { HOUR, MINUTE } from '#domain/calendar/days.js';
 import { HOME } from '#tests/support/defaults.js';
 import { clockOutAnyway, expectStored, homeCare, phoneOf } from '#tests/support/visits.js';
 

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 
-import { correction } from '#domain/corrections.js';
-import { HOUR } from '#domain/days.js';
-import { GPS_WAIT } from '#domain/gps-fix.js';
+import { HOUR } from '#domain/calendar/days.js';
+import { correction } from '#domain/visits/corrections.js';
+import { GPS_WAIT } from '#domain/visits/gps-fix.js';
 import { expectStored, homeCare, phoneOf } from '#tests/support/visits.js';
 
 // Maria clocked in yesterday at 9:00, and on her phone it is now 12:30 of that day.

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { DAY, weekdayOf } from '#domain/days.js';
-import { withStop, withVersion } from '#domain/order-versions.js';
+import { DAY, weekdayOf } from '#domain/calendar/days.js';
+import { withStop, withVersion } from '#domain/orders/order-versions.js';
 import { eveningAgency, onSlot } from '#tests/support/medications.js';
 import { openPhone } from '#tests/support/phone.js';
 

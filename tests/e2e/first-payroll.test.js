@@ -5,8 +5,8 @@ import { promisify } from 'node:util';
 import { expect, test } from 'vitest';
 
 import { addLogin } from '#dev/oauth/logins.js';
-import { HOUR, MINUTE } from '#domain/days.js';
-import { findSignInSettings } from '#functions/accounts/agencies.js';
+import { HOUR, MINUTE } from '#domain/calendar/days.js';
+import { findSignInSettings } from '#functions/agency/agencies.js';
 import { firestoreDatabase } from '#functions/records/database.js';
 import { connectAs } from '#tests/support/agency.js';
 import { HOME } from '#tests/support/defaults.js';

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { DAY, HOUR, MINUTE } from '#domain/days.js';
-import { withVersion } from '#domain/order-versions.js';
+import { DAY, HOUR, MINUTE } from '#domain/calendar/days.js';
+import { withVersion } from '#domain/orders/order-versions.js';
 import { openClient } from '#tests/support/profile.js';
 import { clockOutAnyway, homeCare, phoneOf } from '#tests/support/visits.js';
 

@@ -1,6 +1,6 @@
 import { test } from 'vitest';
 
-import { HOUR } from '#domain/days.js';
+import { HOUR } from '#domain/calendar/days.js';
 import { homeCare, phoneOf } from '#tests/support/visits.js';
 
 const NOTICE = '1 follow-up is due';

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { limits } from '#domain/limits.js';
+import { limits } from '#domain/records/limits.js';
 import { newAgency } from '#tests/support/agency.js';
 import { allergy, csv, file, HEADER, ndjson, order, patient } from '#tests/support/import-files.js';
 import { openPhone } from '#tests/support/phone.js';

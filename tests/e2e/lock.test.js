@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { HOUR, MINUTE } from '#domain/days.js';
+import { HOUR, MINUTE } from '#domain/calendar/days.js';
 import { newAgency } from '#tests/support/agency.js';
 import { openPhone } from '#tests/support/phone.js';
 

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { MINUTE } from '#domain/days.js';
-import { withStop } from '#domain/order-versions.js';
+import { MINUTE } from '#domain/calendar/days.js';
+import { withStop } from '#domain/orders/order-versions.js';
 import { eveningAgency, onRound, onSlot } from '#tests/support/medications.js';
 
 test('an as-needed dose counts its scheduled twin, can pass a limit with a reason, and is followed up', async () => {

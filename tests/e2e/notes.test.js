@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { DAY } from '#domain/days.js';
+import { DAY } from '#domain/calendar/days.js';
 import { openClient } from '#tests/support/profile.js';
 import { homeCare, phoneOf } from '#tests/support/visits.js';
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { DAY, MINUTE } from '#domain/days.js';
+import { DAY, MINUTE } from '#domain/calendar/days.js';
 import { eveningAgency, onRound } from '#tests/support/medications.js';
 import { openClient } from '#tests/support/profile.js';
 import { expectStored, homeCare, phoneOf } from '#tests/support/visits.js';

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { MINUTE } from '#domain/days.js';
+import { MINUTE } from '#domain/calendar/days.js';
 import { homeCare, phoneOf } from '#tests/support/visits.js';
 
 // Answers in place of the server, as Google's front end does when a service is down or closed to the public.

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { HOUR, MINUTE } from '#domain/days.js';
-import { GPS_WAIT } from '#domain/gps-fix.js';
+import { HOUR, MINUTE } from '#domain/calendar/days.js';
+import { GPS_WAIT } from '#domain/visits/gps-fix.js';
 import { HOME } from '#tests/support/defaults.js';
 import { fixAt } from '#tests/support/visit-samples.js';
 import { clockOutAnyway, expectStored, homeCare, phoneOf } from '#tests/support/visits.js';

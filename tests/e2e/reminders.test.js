@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { MINUTE } from '#domain/days.js';
+import { MINUTE } from '#domain/calendar/days.js';
 import { eveningAgency } from '#tests/support/medications.js';
 import { homeCare, phoneOf } from '#tests/support/visits.js';
 

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { DAY, HOUR } from '#domain/days.js';
-import { withVersion } from '#domain/order-versions.js';
+import { DAY, HOUR } from '#domain/calendar/days.js';
+import { withVersion } from '#domain/orders/order-versions.js';
 import { newAgency } from '#tests/support/agency.js';
 import { eveningAgency, onSlot } from '#tests/support/medications.js';
 import { openPhone } from '#tests/support/phone.js';

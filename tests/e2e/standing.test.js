@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { DAY, HOUR } from '#domain/days.js';
+import { DAY, HOUR } from '#domain/calendar/days.js';
 import { newAgency } from '#tests/support/agency.js';
 import { eveningAgency, onSlot } from '#tests/support/medications.js';
 import { openPhone } from '#tests/support/phone.js';

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { instantOf } from '#domain/days.js';
+import { instantOf } from '#domain/calendar/days.js';
 import { homeCare, phoneOf } from '#tests/support/visits.js';
 
 const counted = (phone, total) => phone.page.getByLabel(`Counted in this period, ${total}`, { exact: true }).waitFor();

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { correction } from '#domain/corrections.js';
-import { HOUR } from '#domain/days.js';
+import { HOUR } from '#domain/calendar/days.js';
+import { correction } from '#domain/visits/corrections.js';
 import { expectStored, homeCare, phoneOf } from '#tests/support/visits.js';
 
 const seesCounted = (phone, words) =>

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { HOUR, MINUTE } from '#domain/days.js';
+import { HOUR, MINUTE } from '#domain/calendar/days.js';
 import { openClient } from '#tests/support/profile.js';
 import { expectStored, homeCare, phoneOf } from '#tests/support/visits.js';
 

@@ -1,7 +1,7 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import { expect, test } from 'vitest';
 
-import { recountDay } from '#functions/goal-counts/recount.js';
+import { recountDay } from '#functions/goals/recount.js';
 import { newAgency } from '#tests/support/agency.js';
 import { db } from '#tests/support/servers.js';
 

@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { expect, test } from 'vitest';
 
-import { limits } from '#domain/limits.js';
+import { limits } from '#domain/records/limits.js';
 import { packBatch } from '#functions/import/batches.js';
 import { newAgency } from '#tests/support/agency.js';
 import { allergy, file, longRoster, ndjson, order, patient, saved } from '#tests/support/import-files.js';

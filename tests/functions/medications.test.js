@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
 
-import { HOUR } from '#domain/days.js';
-import { orderSlotsOn } from '#domain/dose-slots.js';
-import { withStop, withVersion } from '#domain/order-versions.js';
+import { HOUR } from '#domain/calendar/days.js';
+import { orderSlotsOn } from '#domain/medications/dose-slots.js';
+import { withStop, withVersion } from '#domain/orders/order-versions.js';
 import { eveningAgency, onSlot } from '#tests/support/medications.js';
 import { pushAs } from '#tests/support/push-as.js';
 

@@ -1,7 +1,7 @@
 import { expect, test, vi } from 'vitest';
 
-import { DAY, HOUR } from '#domain/days.js';
-import { sweepAgency } from '#functions/missed-doses/sweep.js';
+import { DAY, HOUR } from '#domain/calendar/days.js';
+import { sweepAgency } from '#functions/medications/sweep.js';
 import { firestoreDatabase } from '#functions/records/database.js';
 import { eveningAgency, onSlot } from '#tests/support/medications.js';
 import { db } from '#tests/support/servers.js';

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { correction } from '#domain/corrections.js';
+import { correction } from '#domain/visits/corrections.js';
 import { newAgency } from '#tests/support/agency.js';
 import { pushAs } from '#tests/support/push-as.js';
 

@@ -5,7 +5,7 @@ import { describe, expect, test } from 'vitest';
 
 import { HOST, PROJECT_ID } from '#dev/addresses.js';
 import { addLogin } from '#dev/oauth/logins.js';
-import { MINUTE } from '#domain/days.js';
+import { MINUTE } from '#domain/calendar/days.js';
 import { CALLS_PER_MINUTE, counterFor } from '#functions/sign-in/guards.js';
 import { newAgency } from '#tests/support/agency.js';
 import { startFaultyServer } from '#tests/support/faulty-server.js';

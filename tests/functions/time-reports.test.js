@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 
-import { correction } from '#domain/corrections.js';
-import { daysFrom, HOUR, instantOf, MINUTE } from '#domain/days.js';
-import { reports } from '#domain/reports.js';
-import { dailyTotals, totalBetween } from '#domain/time-totals.js';
+import { daysFrom, HOUR, instantOf, MINUTE } from '#domain/calendar/days.js';
+import { reports } from '#domain/reports/reports.js';
+import { correction } from '#domain/visits/corrections.js';
+import { dailyTotals, totalBetween } from '#domain/visits/time-totals.js';
 import { newAgency } from '#tests/support/agency.js';
 import { HOME } from '#tests/support/defaults.js';
 import { pushAs } from '#tests/support/push-as.js';

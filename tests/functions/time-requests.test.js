@@ -1,6 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
 
-import { visitSpan } from '#domain/visit-span.js';
+import { visitSpan } from '#domain/visits/visit-span.js';
 import { visitServer } from '#tests/support/visit-server.js';
 
 let server;

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { limits } from '#domain/limits.js';
+import { limits } from '#domain/records/limits.js';
 import { newAgency } from '#tests/support/agency.js';
 import { FIRST_VERSION } from '#tests/support/defaults.js';
 import { pushAs } from '#tests/support/push-as.js';

@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import { correction } from '#domain/corrections.js';
-import { DAY, MINUTE } from '#domain/days.js';
+import { DAY, MINUTE } from '#domain/calendar/days.js';
+import { correction } from '#domain/visits/corrections.js';
 import { fixAt } from '#tests/support/visit-samples.js';
 import { AT_HOME, visitServer } from '#tests/support/visit-server.js';
 

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { correction } from '#domain/corrections.js';
-import { HOUR, MINUTE } from '#domain/days.js';
+import { HOUR, MINUTE } from '#domain/calendar/days.js';
+import { correction } from '#domain/visits/corrections.js';
 import { newAgency } from '#tests/support/agency.js';
 import { pushAs } from '#tests/support/push-as.js';
 

@@ -1,6 +1,6 @@
 import pick from 'lodash/pick.js';
 
-import { orderSlotsOn } from '#domain/dose-slots.js';
+import { orderSlotsOn } from '#domain/medications/dose-slots.js';
 import { routes } from '#src/navigation/routes.js';
 
 /** By route, the params that open it on the first caregiver's records in a generated agency. */

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { HOUR, MINUTE } from '#domain/days.js';
+import { HOUR, MINUTE } from '#domain/calendar/days.js';
 
 import { PLATFORMS } from './phone.js';
 import { giveDose, pocketFor, startShift } from './shift.js';

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { MINUTE } from '#domain/days.js';
+import { MINUTE } from '#domain/calendar/days.js';
 import { csv, HEADER } from '#tests/support/import-files.js';
 import { eveningAgency } from '#tests/support/medications.js';
 

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { MINUTE } from '#domain/days.js';
+import { MINUTE } from '#domain/calendar/days.js';
 import { HOME } from '#tests/support/defaults.js';
 
 import { PLATFORMS } from './phone.js';

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { MINUTE } from '#domain/days.js';
+import { MINUTE } from '#domain/calendar/days.js';
 
 import { PLATFORMS } from './phone.js';
 import { pocketFor, startShift } from './shift.js';

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { MINUTE } from '#domain/days.js';
+import { MINUTE } from '#domain/calendar/days.js';
 
 import { openPhone, PLATFORMS } from './phone.js';
 

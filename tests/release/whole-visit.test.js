@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { MINUTE } from '#domain/days.js';
+import { MINUTE } from '#domain/calendar/days.js';
 import { onSlot } from '#tests/support/medications.js';
 import { openClient } from '#tests/support/profile.js';
 

@@ -1,9 +1,9 @@
 import { doc, serverTimestamp, setDoc, Timestamp } from 'firebase/firestore/lite';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
-import { HOUR } from '#domain/days.js';
-import { limits } from '#domain/limits.js';
-import { newRecord } from '#domain/new-record.js';
+import { HOUR } from '#domain/calendar/days.js';
+import { limits } from '#domain/records/limits.js';
+import { newRecord } from '#domain/records/new-record.js';
 import { randomId } from '#functions/records/stored.js';
 import { assembleCast, untilJudged } from '#tests/support/cast.js';
 

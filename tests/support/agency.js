@@ -2,9 +2,9 @@ import { randomBytes } from 'node:crypto';
 import findLast from 'lodash/findLast.js';
 
 import { buildAgency } from '#dev/seed/agency-builder.js';
-import { addDays, dayOf, instantOf } from '#domain/days.js';
-import { signInTokenFor } from '#functions/accounts/claims.js';
+import { addDays, dayOf, instantOf } from '#domain/calendar/days.js';
 import { firestoreDatabase } from '#functions/records/database.js';
+import { signInTokenFor } from '#functions/team/claims.js';
 import { connectFirebase } from '#src/firebase/connect.js';
 
 import { defaults } from './defaults.js';

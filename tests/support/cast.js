@@ -4,7 +4,7 @@ import { connectAuthEmulator, getAuth, signInWithCustomToken } from 'firebase/au
 import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/functions';
 
-import { signInTokenFor } from '#functions/accounts/claims.js';
+import { signInTokenFor } from '#functions/team/claims.js';
 
 import { newAgency } from './agency.js';
 import { addresses, auth } from './servers.js';

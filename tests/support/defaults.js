@@ -2,7 +2,7 @@ import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
 
 import { DEFAULT_CONTROLS } from '#dev/stand-ins/controls.js';
-import { dayOf, HOUR } from '#domain/days.js';
+import { dayOf, HOUR } from '#domain/calendar/days.js';
 
 // A new phone stands here, and so does a new location.
 export const HOME = DEFAULT_CONTROLS.position;

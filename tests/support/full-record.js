@@ -1,8 +1,8 @@
-import { correction } from '#domain/corrections.js';
-import { daysFrom, HOUR, instantOf, MINUTE } from '#domain/days.js';
-import { orderSlotsOn } from '#domain/dose-slots.js';
-import { holdAt, holdPeriods } from '#domain/holds.js';
-import { withStop, withVersion } from '#domain/order-versions.js';
+import { daysFrom, HOUR, instantOf, MINUTE } from '#domain/calendar/days.js';
+import { orderSlotsOn } from '#domain/medications/dose-slots.js';
+import { holdAt, holdPeriods } from '#domain/orders/holds.js';
+import { withStop, withVersion } from '#domain/orders/order-versions.js';
+import { correction } from '#domain/visits/corrections.js';
 import { storedRecord } from '#functions/records/stored.js';
 
 import { newAgency } from './agency.js';

@@ -1,4 +1,4 @@
-import { orderSlotsOn } from '#domain/dose-slots.js';
+import { orderSlotsOn } from '#domain/medications/dose-slots.js';
 
 import { newAgency } from './agency.js';
 import { openPhone } from './phone.js';

@@ -1,4 +1,4 @@
-import { newRecord } from '#domain/new-record.js';
+import { newRecord } from '#domain/records/new-record.js';
 import { randomId } from '#functions/records/stored.js';
 import { creation, edit } from '#src/sync/changes.js';
 

@@ -1,5 +1,5 @@
-import { dayOf, instantOf } from '#domain/days.js';
-import { punchFields } from '#domain/punches.js';
+import { dayOf, instantOf } from '#domain/calendar/days.js';
+import { punchFields } from '#domain/visits/punches.js';
 
 export const ZONE = 'America/Denver';
 export const PLACE = { lat: 39.7392, lng: -104.9903, radiusM: 150 };

@@ -1,6 +1,6 @@
-import { dayOf } from '#domain/days.js';
-import { newRecord } from '#domain/new-record.js';
-import { punchFields } from '#domain/punches.js';
+import { dayOf } from '#domain/calendar/days.js';
+import { newRecord } from '#domain/records/new-record.js';
+import { punchFields } from '#domain/visits/punches.js';
 import { settlePush } from '#functions/push/settle-push.js';
 import { firestoreDatabase } from '#functions/records/database.js';
 import { randomId } from '#functions/records/stored.js';

@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 
-import { DAY } from '#domain/days.js';
-import { reviewOf, standingOf } from '#domain/standing.js';
+import { DAY } from '#domain/calendar/days.js';
+import { reviewOf, standingOf } from '#domain/standing/standing.js';
 import { clearRoutine } from '#functions/review/clear-routine.js';
-import { readOwnWork } from '#src/store/standing.js';
+import { readOwnWork } from '#src/standing/own-work.js';
 
 import { offlineWork } from './rig/offline-work.js';
 

@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, expect, test } from 'vitest';
 
-import { HOUR, MINUTE } from '#domain/days.js';
+import { HOUR, MINUTE } from '#domain/calendar/days.js';
 
 import { createSessionPhone } from './rig/session-phone.js';
 import { createWorld } from './rig/world.js';

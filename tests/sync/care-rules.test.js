@@ -1,10 +1,10 @@
 import { describe, expect, test, vi } from 'vitest';
 
-import { instantOf, MINUTE } from '#domain/days.js';
-import { withVersion } from '#domain/order-versions.js';
-import { voidedIn } from '#domain/review.js';
-import { chartSlots } from '#domain/slot-status.js';
-import { sweepAgency } from '#functions/missed-doses/sweep.js';
+import { instantOf, MINUTE } from '#domain/calendar/days.js';
+import { chartSlots } from '#domain/medications/slot-status.js';
+import { withVersion } from '#domain/orders/order-versions.js';
+import { voidedIn } from '#domain/review/review.js';
+import { sweepAgency } from '#functions/medications/sweep.js';
 import { commit } from '#functions/records/commit.js';
 import { FIRST_VERSION } from '#tests/support/defaults.js';
 

@@ -1,12 +1,12 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import { addDays, HOUR, instantOf, MINUTE, weekdayOf } from '#domain/days.js';
-import { doseRecord, omissionRecord } from '#domain/dose-record.js';
-import { orderSlotsOn } from '#domain/dose-slots.js';
-import { orderState, withStop, withVersion } from '#domain/order-versions.js';
-import { flagsOf } from '#domain/review.js';
-import { parseSyncItem } from '#domain/schemas/sync-item.js';
-import { sweepAgency } from '#functions/missed-doses/sweep.js';
+import { addDays, HOUR, instantOf, MINUTE, weekdayOf } from '#domain/calendar/days.js';
+import { doseRecord, omissionRecord } from '#domain/medications/dose-record.js';
+import { orderSlotsOn } from '#domain/medications/dose-slots.js';
+import { orderState, withStop, withVersion } from '#domain/orders/order-versions.js';
+import { parseSyncItem } from '#domain/records/sync-item.js';
+import { flagsOf } from '#domain/review/review.js';
+import { sweepAgency } from '#functions/medications/sweep.js';
 import { commit } from '#functions/records/commit.js';
 import { decideReview } from '#functions/review/decide-review.js';
 import { FIRST_VERSION } from '#tests/support/defaults.js';

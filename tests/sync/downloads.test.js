@@ -1,7 +1,7 @@
 import countBy from 'lodash/countBy.js';
 import { beforeEach, expect, test } from 'vitest';
 
-import { addDays, DAY, HOUR, MINUTE } from '#domain/days.js';
+import { addDays, DAY, HOUR, MINUTE } from '#domain/calendar/days.js';
 import { PAGE_SIZE } from '#src/sync/pages.js';
 
 import { createDevice } from './rig/device.js';

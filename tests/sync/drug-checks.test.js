@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { HOUR, MINUTE } from '#domain/days.js';
+import { HOUR, MINUTE } from '#domain/calendar/days.js';
 import { commit } from '#functions/records/commit.js';
 import { FIRST_VERSION } from '#tests/support/defaults.js';
 

@@ -1,7 +1,7 @@
 import { beforeEach, expect, test } from 'vitest';
 
-import { correction } from '#domain/corrections.js';
-import { HOUR, MINUTE } from '#domain/days.js';
+import { HOUR, MINUTE } from '#domain/calendar/days.js';
+import { correction } from '#domain/visits/corrections.js';
 
 import { clockOut } from './rig/samples.js';
 import { createWorld } from './rig/world.js';

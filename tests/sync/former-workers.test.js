@@ -1,7 +1,7 @@
 import keyBy from 'lodash/keyBy.js';
 import { expect, test } from 'vitest';
 
-import { DAY, HOUR, MINUTE } from '#domain/days.js';
+import { DAY, HOUR, MINUTE } from '#domain/calendar/days.js';
 
 import { offlineWork } from './rig/offline-work.js';
 import { clockOut } from './rig/samples.js';

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { DAY, HOUR, MINUTE } from '#domain/days.js';
-import { limits } from '#domain/limits.js';
+import { DAY, HOUR, MINUTE } from '#domain/calendar/days.js';
+import { limits } from '#domain/records/limits.js';
 
 import { offlineWork } from './rig/offline-work.js';
 

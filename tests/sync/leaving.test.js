@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 
-import { DAY, MINUTE } from '#domain/days.js';
+import { DAY, MINUTE } from '#domain/calendar/days.js';
 import { selectLosses } from '#src/session/losses.js';
 import { bearsOnDose } from '#src/session/sealed-work.js';
 import { keepDraft } from '#src/store/drafts.js';

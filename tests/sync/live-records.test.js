@@ -1,9 +1,9 @@
 import map from 'lodash/map.js';
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import { DAY, MINUTE } from '#domain/days.js';
-import { holdAt, holdPeriods } from '#domain/holds.js';
-import { withStop, withVersion } from '#domain/order-versions.js';
+import { DAY, MINUTE } from '#domain/calendar/days.js';
+import { holdAt, holdPeriods } from '#domain/orders/holds.js';
+import { withStop, withVersion } from '#domain/orders/order-versions.js';
 import { FIRST_VERSION } from '#tests/support/defaults.js';
 
 import { createWorld } from './rig/world.js';

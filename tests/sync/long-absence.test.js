@@ -1,6 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
 
-import { addDays, DAY, HOUR, MINUTE } from '#domain/days.js';
+import { addDays, DAY, HOUR, MINUTE } from '#domain/calendar/days.js';
 import { commit } from '#functions/records/commit.js';
 
 import { createWorld } from './rig/world.js';

@@ -1,8 +1,8 @@
 import times from 'lodash/times.js';
 import { beforeEach, expect, test } from 'vitest';
 
-import { instantOf, MINUTE } from '#domain/days.js';
-import { MOST_IN_VALUES } from '#domain/query.js';
+import { instantOf, MINUTE } from '#domain/calendar/days.js';
+import { MOST_IN_VALUES } from '#domain/records/query.js';
 import { PAGE_SIZE } from '#src/sync/pages.js';
 
 import { createWorld } from './rig/world.js';

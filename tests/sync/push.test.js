@@ -1,7 +1,7 @@
 import { beforeEach, expect, test, vi } from 'vitest';
 
-import { MINUTE } from '#domain/days.js';
-import { limits } from '#domain/limits.js';
+import { MINUTE } from '#domain/calendar/days.js';
+import { limits } from '#domain/records/limits.js';
 import { discardRefused } from '#src/store/sync-status.js';
 
 import { clockOut } from './rig/samples.js';

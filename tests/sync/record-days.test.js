@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { addDays, DAY, HOUR } from '#domain/days.js';
+import { addDays, DAY, HOUR } from '#domain/calendar/days.js';
 import { emptyBucket, refill } from '#src/storage/bucket.js';
 import { bucketOf } from '#src/storage/bucket-names.js';
 import { toFormat2 } from '#src/storage/to-format-2.js';

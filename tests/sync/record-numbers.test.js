@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { MINUTE } from '#domain/days.js';
+import { MINUTE } from '#domain/calendar/days.js';
 
 import { samples } from './rig/samples.js';
 import { createWorld } from './rig/world.js';

@@ -1,6 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
 
-import { HOUR, MINUTE } from '#domain/days.js';
+import { HOUR, MINUTE } from '#domain/calendar/days.js';
 import { backendError } from '#src/firebase/errors.js';
 import { retryRefused } from '#src/store/sync-status.js';
 

@@ -2,9 +2,9 @@ import map from 'lodash/map.js';
 import pick from 'lodash/pick.js';
 import { beforeEach, expect, test } from 'vitest';
 
-import { DAY, MINUTE } from '#domain/days.js';
-import { withVersion } from '#domain/order-versions.js';
-import { outcomeOf } from '#domain/review-outcome.js';
+import { DAY, MINUTE } from '#domain/calendar/days.js';
+import { withVersion } from '#domain/orders/order-versions.js';
+import { outcomeOf } from '#domain/review/review-outcome.js';
 import { clearRoutine } from '#functions/review/clear-routine.js';
 import { decideReview } from '#functions/review/decide-review.js';
 

@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 
-import { HOUR } from '#domain/days.js';
-import { standingOf } from '#domain/standing.js';
+import { HOUR } from '#domain/calendar/days.js';
+import { standingOf } from '#domain/standing/standing.js';
 import { conflictReadersStep } from '#functions/upgrade/conflict-readers.js';
-import { readOwnWork } from '#src/store/standing.js';
+import { readOwnWork } from '#src/standing/own-work.js';
 
 import { offlineWork } from './rig/offline-work.js';
 import { clockOut } from './rig/samples.js';

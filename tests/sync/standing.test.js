@@ -1,12 +1,12 @@
 import omit from 'lodash/omit.js';
 import { beforeEach, expect, test } from 'vitest';
 
-import { correction } from '#domain/corrections.js';
-import { DAY, HOUR, MINUTE } from '#domain/days.js';
-import { holdPeriods } from '#domain/holds.js';
-import { standingOf } from '#domain/standing.js';
+import { DAY, HOUR, MINUTE } from '#domain/calendar/days.js';
+import { holdPeriods } from '#domain/orders/holds.js';
+import { standingOf } from '#domain/standing/standing.js';
+import { correction } from '#domain/visits/corrections.js';
 import { decideReview } from '#functions/review/decide-review.js';
-import { markDecisionsSeen, readOwnWork } from '#src/store/standing.js';
+import { markDecisionsSeen, readOwnWork } from '#src/standing/own-work.js';
 
 import { clockOut } from './rig/samples.js';
 import { createWorld } from './rig/world.js';

@@ -1,8 +1,8 @@
 import times from 'lodash/times.js';
 import { beforeEach, expect, test, vi } from 'vitest';
 
-import { DAY, MINUTE } from '#domain/days.js';
-import { limits } from '#domain/limits.js';
+import { DAY, MINUTE } from '#domain/calendar/days.js';
+import { limits } from '#domain/records/limits.js';
 import { keepDraft } from '#src/store/drafts.js';
 
 import { createWorld } from './rig/world.js';

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 
-import { correction } from '#domain/corrections.js';
-import { instantOf } from '#domain/days.js';
+import { instantOf } from '#domain/calendar/days.js';
 import { entities } from '#domain/entities.js';
+import { correction } from '#domain/visits/corrections.js';
 import { pushAs } from '#tests/support/push-as.js';
 import { releasedAgency } from '#tests/support/released-agency.js';
 import { csvRows, exportAs } from '#tests/support/reports.js';

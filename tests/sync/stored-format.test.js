@@ -2,14 +2,14 @@ import { readFileSync } from 'node:fs';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { cipher } from '#dev/stand-ins/cipher.js';
-import { DAY } from '#domain/days.js';
+import { DAY } from '#domain/calendar/days.js';
 import { findDraftScreen } from '#src/drafts/draft-screens.js';
 import { selectShownBefore } from '#src/handover/shown-news.js';
+import { readOwnWork } from '#src/standing/own-work.js';
 import { emptyBucket, refill } from '#src/storage/bucket.js';
 import { selectDraft } from '#src/store/drafts.js';
-import { selectAccount } from '#src/store/local.js';
 import { querySelectors, readRecords } from '#src/store/queries.js';
-import { readOwnWork } from '#src/store/standing.js';
+import { selectAccount } from '#src/store/storage-slice.js';
 import { selectSyncStatus, selectUnsent } from '#src/store/sync-status.js';
 import { openWorkspace } from '#src/store/workspace.js';
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { ownWork, standingOf } from '#domain/standing.js';
+import { ownWork, standingOf } from '#domain/standing/standing.js';
 import { firestoreDatabase } from '#functions/records/database.js';
 import { withSubjects } from '#src/review/audit-subjects.js';
 import { releasedAgency } from '#tests/support/released-agency.js';

@@ -1,10 +1,10 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import { addDays, MINUTE } from '#domain/days.js';
-import { overlapsOf, requestedVisit } from '#domain/requested-time.js';
-import { decisionsFor } from '#domain/review.js';
-import { visitUnits } from '#domain/waiver-units.js';
-import { timesheet } from '#functions/reports/visits/timesheet.js';
+import { addDays, MINUTE } from '#domain/calendar/days.js';
+import { decisionsFor } from '#domain/review/review.js';
+import { overlapsOf, requestedVisit } from '#domain/visits/requested-time.js';
+import { visitUnits } from '#domain/waiver/waiver-units.js';
+import { timesheet } from '#functions/visits/reports/timesheet.js';
 import { csvRows } from '#tests/support/reports.js';
 
 import { reportContext } from './rig/hours.js';

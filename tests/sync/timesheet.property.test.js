@@ -4,10 +4,10 @@ import times from 'lodash/times.js';
 import { expect, test } from 'vitest';
 
 import { createRandom } from '#dev/seed/random.js';
-import { correction } from '#domain/corrections.js';
-import { addDays, dayOf, HOUR, instantOf, MINUTE } from '#domain/days.js';
-import { timesheet } from '#functions/reports/visits/timesheet.js';
-import { visitVerification } from '#functions/reports/visits/visit-verification.js';
+import { addDays, dayOf, HOUR, instantOf, MINUTE } from '#domain/calendar/days.js';
+import { correction } from '#domain/visits/corrections.js';
+import { timesheet } from '#functions/visits/reports/timesheet.js';
+import { visitVerification } from '#functions/visits/reports/visit-verification.js';
 
 import { reportContext } from './rig/hours.js';
 

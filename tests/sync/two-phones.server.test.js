@@ -1,7 +1,7 @@
 import { afterEach, beforeEach, expect, test } from 'vitest';
 
-import { correction } from '#domain/corrections.js';
-import { HOUR } from '#domain/days.js';
+import { HOUR } from '#domain/calendar/days.js';
+import { correction } from '#domain/visits/corrections.js';
 import { newAgency } from '#tests/support/agency.js';
 
 import { openEmulatorPhone } from './rig/emulator-phone.js';

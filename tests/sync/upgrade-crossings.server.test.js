@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { DAY } from '#domain/days.js';
+import { DAY } from '#domain/calendar/days.js';
 import { releasedAgency } from '#tests/support/released-agency.js';
 
 test('the upgrade dates lost clients, moves a redated incident and leaves one ranked item for each held record', async () => {

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { HOUR } from '#domain/days.js';
-import { withStop } from '#domain/order-versions.js';
+import { HOUR } from '#domain/calendar/days.js';
+import { withStop } from '#domain/orders/order-versions.js';
 
 import { offlineWork } from './rig/offline-work.js';
 

@@ -1,8 +1,8 @@
 import { beforeEach, expect, test } from 'vitest';
 
-import { mayRead } from '#domain/access.js';
-import { correction } from '#domain/corrections.js';
-import { DAY, HOUR, MINUTE } from '#domain/days.js';
+import { DAY, HOUR, MINUTE } from '#domain/calendar/days.js';
+import { mayRead } from '#domain/records/access.js';
+import { correction } from '#domain/visits/corrections.js';
 
 import { clockOut } from './rig/samples.js';
 import { createWorld } from './rig/world.js';

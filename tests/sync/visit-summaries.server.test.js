@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { visitSpan } from '#domain/visit-span.js';
+import { visitSpan } from '#domain/visits/visit-span.js';
 import { releasedAgency } from '#tests/support/released-agency.js';
 
 import { openEmulatorPhone } from './rig/emulator-phone.js';

@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
 
-import { HOUR } from '#domain/days.js';
-import { doseConcerns } from '#domain/dose-checks.js';
-import { handover, isSerious } from '#domain/handover.js';
-import { withStop } from '#domain/order-versions.js';
-import { waitingAllergies } from '#domain/waiting-reports.js';
+import { HOUR } from '#domain/calendar/days.js';
+import { handover, isSerious } from '#domain/handover/handover.js';
+import { waitingAllergies } from '#domain/handover/waiting-reports.js';
+import { doseConcerns } from '#domain/medications/dose-checks.js';
+import { withStop } from '#domain/orders/order-versions.js';
 
 import { offlineWork } from './rig/offline-work.js';
 

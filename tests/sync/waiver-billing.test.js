@@ -1,9 +1,9 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import { addDays, HOUR } from '#domain/days.js';
-import { decisionsFor } from '#domain/review.js';
-import { noteOutcome, unitAllowance, unitsIn } from '#domain/waiver-units.js';
-import { visitVerification } from '#functions/reports/visits/visit-verification.js';
+import { addDays, HOUR } from '#domain/calendar/days.js';
+import { decisionsFor } from '#domain/review/review.js';
+import { noteOutcome, unitAllowance, unitsIn } from '#domain/waiver/waiver-units.js';
+import { visitVerification } from '#functions/visits/reports/visit-verification.js';
 import { csvRows } from '#tests/support/reports.js';
 
 import { reportContext } from './rig/hours.js';

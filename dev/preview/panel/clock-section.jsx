@@ -1,4 +1,4 @@
-import { DAY, dayOf, HOUR, instantOf, MINUTE, timeOf } from '#domain/days.js';
+import { DAY, dayOf, HOUR, instantOf, MINUTE, timeOf } from '#domain/calendar/days.js';
 
 import { TIMEZONE } from '../../seed/people.js';
 import { useControls } from './fields.jsx';

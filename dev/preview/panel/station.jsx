@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
 
-import { timeOf } from '#domain/days.js';
+import { timeOf } from '#domain/calendar/days.js';
 
 import { TIMEZONE } from '../../seed/people.js';
 import { createClock } from '../../stand-ins/clock.js';

@@ -1,6 +1,6 @@
 import difference from 'lodash/difference.js';
 
-import { foldText } from '../../fold-text.js';
+import { foldText } from '../../typing/fold-text.js';
 import { CLOSE_RELATIVES, DRUG_CLASSES } from './classes.js';
 import { ALLERGY_WORDS, JOINING_WORDS, REACTIONS } from './label-words.js';
 import { ingredientsSpelledLike, readName, readNameLoosely, wordsIn } from './read-name.js';

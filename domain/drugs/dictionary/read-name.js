@@ -2,7 +2,7 @@ import groupBy from 'lodash/groupBy.js';
 import once from 'lodash/once.js';
 import uniq from 'lodash/uniq.js';
 
-import { foldText } from '../../fold-text.js';
+import { foldText } from '../../typing/fold-text.js';
 import { JOINING_WORDS, MINERAL_SALTS, NEUTRAL_WORDS, SALTS } from './label-words.js';
 import { BRAND_FAMILIES, OTHER_NAMES } from './other-names.js';
 import { drugsMadeOf, listedDrugs, recipeOf } from './products.js';

@@ -1,5 +1,5 @@
-import { dayOf } from '../../../domain/days.js';
-import { newRecord } from '../../../domain/new-record.js';
+import { dayOf } from '../../../domain/calendar/days.js';
+import { newRecord } from '../../../domain/records/new-record.js';
 import { commit } from '../records/commit.js';
 import { reviewItem } from '../records/review-items.js';
 import { inUnit } from '../records/unit-of-work.js';

@@ -1,7 +1,7 @@
 import { HttpsError } from 'firebase-functions/https';
 import { z } from 'zod';
 
-import { limits } from '../../../domain/limits.js';
+import { limits } from '../../../domain/records/limits.js';
 import { memberCallable } from '../callable.js';
 import { applySteps } from './apply-steps.js';
 import { batchesOf, packBatch, packedBatchSchema } from './batches.js';

@@ -1,4 +1,4 @@
-import { dayOf } from '../../../domain/days.js';
+import { dayOf } from '../../../domain/calendar/days.js';
 import { planImport } from './plan/plan-import.js';
 import { readFiles } from './read-files.js';
 

@@ -2,8 +2,8 @@ import countBy from 'lodash/countBy.js';
 import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 
-import { fullName } from '../../../domain/clients.js';
-import { changedFields } from '../../../domain/revisions.js';
+import { fullName } from '../../../domain/clients/clients.js';
+import { changedFields } from '../../../domain/records/revisions.js';
 import { shortened } from './values.js';
 
 const COUNTED = ['clients', 'medOrders', 'locations', 'programs'];

@@ -1,4 +1,4 @@
-import { limits } from '../../../domain/limits.js';
+import { limits } from '../../../domain/records/limits.js';
 
 // Why a file or one of its records cannot be used. `code` names a message under import:problem, which `values` fill in.
 export class Refusal extends Error {

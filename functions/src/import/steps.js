@@ -4,10 +4,10 @@ import union from 'lodash/union.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { z } from 'zod';
 
-import { fullName } from '../../../domain/clients.js';
-import { foldName } from '../../../domain/fold-text.js';
-import { changedFields } from '../../../domain/revisions.js';
-import { day, id, latitude, longitude, longText, name, shortText } from '../../../domain/schemas/fields.js';
+import { fullName } from '../../../domain/clients/clients.js';
+import { day, id, latitude, longitude, longText, name, shortText } from '../../../domain/records/fields.js';
+import { changedFields } from '../../../domain/records/revisions.js';
+import { foldName } from '../../../domain/typing/fold-text.js';
 import { Refusal } from './refusal.js';
 
 const MAX_LIST = 100;

@@ -1,4 +1,4 @@
-import { limits } from '../../../domain/limits.js';
+import { limits } from '../../../domain/records/limits.js';
 import { Refusal } from './refusal.js';
 
 export const REQUIRED_FIELDS = ['recordNo', 'firstName', 'lastName', 'dob'];

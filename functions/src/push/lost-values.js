@@ -2,7 +2,7 @@ import groupBy from 'lodash/groupBy.js';
 import maxBy from 'lodash/maxBy.js';
 
 import { entities } from '../../../domain/entities.js';
-import { changedFields, sameValue, valuesOf } from '../../../domain/revisions.js';
+import { changedFields, sameValue, valuesOf } from '../../../domain/records/revisions.js';
 import { tellWorker } from '../records/decisions.js';
 
 /**

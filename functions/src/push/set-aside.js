@@ -3,15 +3,15 @@ import maxBy from 'lodash/maxBy.js';
 import pick from 'lodash/pick.js';
 import uniq from 'lodash/uniq.js';
 
-import { mayRead } from '../../../domain/access.js';
-import { hadReaction } from '../../../domain/dose-flags.js';
-import { isUrgent } from '../../../domain/review.js';
-import { sameValue } from '../../../domain/revisions.js';
-import { careRules } from '../care/index.js';
-import { setWaitingReports } from '../care/waiting-reports.js';
+import { hadReaction } from '../../../domain/medications/dose-flags.js';
+import { mayRead } from '../../../domain/records/access.js';
+import { sameValue } from '../../../domain/records/revisions.js';
+import { isUrgent } from '../../../domain/review/review.js';
+import { setWaitingReports } from '../handover/waiting-reports.js';
 import { annotate, commit, flagsIfStored } from '../records/commit.js';
 import { parentsAgree, parentsOf } from '../records/parents.js';
 import { keepingUrgent, reviewItem, reviseReviewItem, saysOtherwise, setAsideFor } from '../records/review-items.js';
+import { careRules } from '../server-rules.js';
 
 /**
  * @typedef {object} SetAside A document in `conflicts` that holds one author's run of changes to one record.

@@ -1,11 +1,11 @@
 import { entities } from '../../../domain/entities.js';
-import { includesOperation } from '../../../domain/revisions.js';
-import { judge } from '../../../domain/verdict.js';
-import { careRules } from '../care/index.js';
+import { includesOperation } from '../../../domain/records/revisions.js';
+import { judge } from '../../../domain/records/verdict.js';
 import { commit } from '../records/commit.js';
 import { parentsAgree, withDerivedDay } from '../records/parents.js';
 import { setAsideFor } from '../records/review-items.js';
 import { hasRoomFor } from '../records/storable.js';
+import { careRules } from '../server-rules.js';
 import { tellOfLostValues } from './lost-values.js';
 import {
   closeReplaced,

@@ -1,7 +1,7 @@
-import { mayRead } from '../../../domain/access.js';
-import { MOST_IN_VALUES } from '../../../domain/query.js';
-import { buildsOn } from '../../../domain/revisions.js';
-import { parseSyncItem } from '../../../domain/schemas/sync-item.js';
+import { mayRead } from '../../../domain/records/access.js';
+import { MOST_IN_VALUES } from '../../../domain/records/query.js';
+import { buildsOn } from '../../../domain/records/revisions.js';
+import { parseSyncItem } from '../../../domain/records/sync-item.js';
 import { encodable, hasStorableShape } from '../records/storable.js';
 import { inUnit } from '../records/unit-of-work.js';
 import { conflictOf, readAhead, settleItem } from './settle-item.js';

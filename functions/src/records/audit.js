@@ -1,7 +1,7 @@
-import { dayOf } from '../../../domain/days.js';
+import { dayOf } from '../../../domain/calendar/days.js';
 import { randomId } from './stored.js';
 
-// `subjectId` is the person whose record or account it was, and `subject` names the record (domain/record-subject.js).
+// `subjectId` is the person whose record or account it was, and `subject` names the record (domain/records/record-subject.js).
 // `before` and `after` hold the changed fields only, and `rejected` the values of a change that was turned down.
 export function auditEntry({ agency, now }, { actor, action, entity, recordId, subject, rejected, ...details }) {
   const { recordDay = null, clientId = null, subjectId = null, reason = null, before = null, after = null } = details;

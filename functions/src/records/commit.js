@@ -1,9 +1,9 @@
-import { isSupervisor } from '../../../domain/access.js';
-import { ARRIVAL_FLAGS, arrivalFlags } from '../../../domain/arrival-flags.js';
 import { entities } from '../../../domain/entities.js';
-import { subjectOf } from '../../../domain/record-subject.js';
-import { changedFields, sameValue } from '../../../domain/revisions.js';
-import { careRules } from '../care/index.js';
+import { isSupervisor } from '../../../domain/records/access.js';
+import { ARRIVAL_FLAGS, arrivalFlags } from '../../../domain/records/arrival-flags.js';
+import { subjectOf } from '../../../domain/records/record-subject.js';
+import { changedFields, sameValue } from '../../../domain/records/revisions.js';
+import { careRules } from '../server-rules.js';
 import { audit } from './audit.js';
 import { tellAuthor } from './decisions.js';
 import { keepAlertInStep, saysOtherwise } from './review-items.js';

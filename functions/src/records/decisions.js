@@ -1,12 +1,12 @@
-import { DAY } from '../../../domain/days.js';
+import { DAY } from '../../../domain/calendar/days.js';
 import { entities } from '../../../domain/entities.js';
-import { subjectOf } from '../../../domain/record-subject.js';
-import { isRoutineAcknowledgement } from '../../../domain/standing.js';
+import { subjectOf } from '../../../domain/records/record-subject.js';
+import { isRoutineAcknowledgement } from '../../../domain/standing/standing.js';
 import { randomId } from './stored.js';
 
 const ROUTINE_SHOWN_FOR = 35 * DAY;
 
-// Writes a Decision (domain/standing.js) for the phones of the person `userId`.
+// Writes a Decision (domain/standing/standing.js) for the phones of the person `userId`.
 export function tellWorker(unit, { userId, kind, entity, record, actor, reason, ...details }) {
   const decision = {
     id: randomId(),

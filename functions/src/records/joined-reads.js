@@ -1,7 +1,7 @@
 import chunk from 'lodash/chunk.js';
 import memoize from 'lodash/memoize.js';
 
-import { MOST_IN_VALUES } from '../../../domain/query.js';
+import { MOST_IN_VALUES } from '../../../domain/records/query.js';
 
 const remembered = (read) => memoize(read, (...args) => JSON.stringify(args));
 

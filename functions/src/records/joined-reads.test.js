@@ -1,7 +1,7 @@
 import range from 'lodash/range.js';
 import { expect, test, vi } from 'vitest';
 
-import { matches } from '../../../domain/query.js';
+import { matches } from '../../../domain/records/query.js';
 import { joinReads } from './joined-reads.js';
 
 const DOSES = range(200).map((n) => ({ id: `dose${n}`, clientId: `client${n % 3}`, day: `day${n % 35}` }));

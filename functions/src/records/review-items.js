@@ -2,9 +2,9 @@ import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
 import union from 'lodash/union.js';
 
-import { dayOf } from '../../../domain/days.js';
-import { isUrgent } from '../../../domain/review.js';
-import { sameValue } from '../../../domain/revisions.js';
+import { dayOf } from '../../../domain/calendar/days.js';
+import { sameValue } from '../../../domain/records/revisions.js';
+import { isUrgent } from '../../../domain/review/review.js';
 
 const snapshotOf = (record) => record && omit(record, 'history', 'pastRevs');
 

@@ -1,11 +1,11 @@
 import union from 'lodash/union.js';
 import without from 'lodash/without.js';
 
-import { CLOCK_TOLERANCE } from '../../../domain/arrival-flags.js';
 import { entities } from '../../../domain/entities.js';
-import { dayAfterEdit } from '../../../domain/record-day.js';
-import { changedFields, valuesOf } from '../../../domain/revisions.js';
-import { careRules } from '../care/index.js';
+import { CLOCK_TOLERANCE } from '../../../domain/records/arrival-flags.js';
+import { dayAfterEdit } from '../../../domain/records/record-day.js';
+import { changedFields, valuesOf } from '../../../domain/records/revisions.js';
+import { careRules } from '../server-rules.js';
 
 /** The fields that move a record to another day. Phones store records by day, and `pastDays` tells them where it was. */
 export const moveTo = (record, day) => ({ day, pastDays: without(union(record.pastDays, [record.day]), day) });

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
-import { newRecord } from '../../../domain/new-record.js';
+import { newRecord } from '../../../domain/records/new-record.js';
 
 export const randomId = () => randomBytes(12).toString('hex');
 

@@ -1,5 +1,5 @@
-import { daysFrom } from '../../../domain/days.js';
-import { matches } from '../../../domain/query.js';
+import { daysFrom } from '../../../domain/calendar/days.js';
+import { matches } from '../../../domain/records/query.js';
 import { joinReads } from './joined-reads.js';
 
 function createUnit(source, { agency, now }) {

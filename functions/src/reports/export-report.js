@@ -1,4 +1,4 @@
-import { reportRequestSchema } from '../../../domain/reports.js';
+import { reportRequestSchema } from '../../../domain/reports/reports.js';
 import { memberCallable } from '../callable.js';
 import { audit } from '../records/audit.js';
 import { inUnit } from '../records/unit-of-work.js';

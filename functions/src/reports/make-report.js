@@ -1,16 +1,16 @@
 import kebabCase from 'lodash/kebabCase.js';
 
-import { fullName } from '../../../domain/clients.js';
-import { monthOf } from '../../../domain/days.js';
-import { foldText } from '../../../domain/fold-text.js';
-import { MAX_REPORT_MB, reports } from '../../../domain/reports.js';
+import { monthOf } from '../../../domain/calendar/days.js';
+import { fullName } from '../../../domain/clients/clients.js';
+import { MAX_REPORT_MB, reports } from '../../../domain/reports/reports.js';
+import { foldText } from '../../../domain/typing/fold-text.js';
+import { medicationRecord } from '../medications/reports/medication-record.js';
+import { auditPacket } from '../visits/reports/audit-packet.js';
+import { timesheet } from '../visits/reports/timesheet.js';
+import { visitVerification } from '../visits/reports/visit-verification.js';
 import { fhirRecord } from './fhir/fhir-record.js';
-import { medicationRecord } from './medications/medication-record.js';
 import { refusal } from './refusal.js';
 import { openSource } from './source.js';
-import { auditPacket } from './visits/audit-packet.js';
-import { timesheet } from './visits/timesheet.js';
-import { visitVerification } from './visits/visit-verification.js';
 
 const CSV = { extension: 'csv', mimeType: 'text/csv' };
 const PDF = { extension: 'pdf', mimeType: 'application/pdf' };

@@ -1,8 +1,8 @@
 import mapValues from 'lodash/mapValues.js';
 import zipObject from 'lodash/zipObject.js';
 
-import { daysBetween } from '../../../domain/days.js';
-import { reports } from '../../../domain/reports.js';
+import { daysBetween } from '../../../domain/calendar/days.js';
+import { reports } from '../../../domain/reports/reports.js';
 import { refusal } from './refusal.js';
 
 const WITHOUT_CLIENT = ['users', 'programs'];

@@ -1,7 +1,7 @@
 import memoize from 'lodash/memoize.js';
 import moment from 'moment-timezone';
 
-import { HOUR, MINUTE } from '../../../domain/days.js';
+import { HOUR, MINUTE } from '../../../domain/calendar/days.js';
 // A file names things as the screens do in English.
 import fields from '../../../src/i18n/en/fields.json' with { type: 'json' };
 import flags from '../../../src/i18n/en/flags.json' with { type: 'json' };

@@ -1,7 +1,7 @@
 import { HttpsError } from 'firebase-functions/https';
 import uniqBy from 'lodash/uniqBy.js';
 
-import { isRoutine } from '../../../domain/review.js';
+import { isRoutine } from '../../../domain/review/review.js';
 import { closeItem } from './close-item.js';
 
 // Acknowledges routine alerts together, each with its own audit entry. One that was decided or has changed since the

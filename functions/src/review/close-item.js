@@ -1,9 +1,9 @@
 import compact from 'lodash/compact.js';
 
 import { entities } from '../../../domain/entities.js';
-import { subjectOfItem } from '../../../domain/record-subject.js';
-import { flagsOf } from '../../../domain/review.js';
-import { setWaitingReports } from '../care/waiting-reports.js';
+import { subjectOfItem } from '../../../domain/records/record-subject.js';
+import { flagsOf } from '../../../domain/review/review.js';
+import { setWaitingReports } from '../handover/waiting-reports.js';
 import { audit } from '../records/audit.js';
 import { tellWorker } from '../records/decisions.js';
 import { reviseReviewItem } from '../records/review-items.js';

@@ -1,12 +1,12 @@
 import { HttpsError } from 'firebase-functions/https';
 
 import { entities } from '../../../domain/entities.js';
-import { decisionsFor } from '../../../domain/review.js';
-import { changesOnDecision } from '../../../domain/review-outcome.js';
-import { careRules } from '../care/index.js';
-import { decideTimeRequest } from '../care/time-requests.js';
+import { decisionsFor } from '../../../domain/review/review.js';
+import { changesOnDecision } from '../../../domain/review/review-outcome.js';
 import { annotate, commit } from '../records/commit.js';
 import { parentsAgree, withDerivedDay } from '../records/parents.js';
+import { careRules } from '../server-rules.js';
+import { decideTimeRequest } from '../visits/time-requests.js';
 import { closeItem } from './close-item.js';
 
 const refusal = (cause) => new HttpsError('failed-precondition', 'This cannot be decided that way now.', { cause });

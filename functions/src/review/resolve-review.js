@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { limits } from '../../../domain/limits.js';
-import { longText } from '../../../domain/schemas/fields.js';
+import { longText } from '../../../domain/records/fields.js';
+import { limits } from '../../../domain/records/limits.js';
 import { memberCallable } from '../callable.js';
 import { inUnit } from '../records/unit-of-work.js';
 import { clearRoutine } from './clear-routine.js';

@@ -5,10 +5,10 @@ import { warn } from 'firebase-functions/logger';
 import { randomNonce } from 'openid-client';
 import { z } from 'zod';
 
-import { agencyCodeSchema } from '../../../domain/agency-code.js';
-import { findSignInSettings, readAgency } from '../accounts/agencies.js';
-import { signInTokenFor } from '../accounts/claims.js';
-import { addMember } from '../accounts/members.js';
+import { agencyCodeSchema } from '../../../domain/agency/agency-code.js';
+import { findSignInSettings, readAgency } from '../agency/agencies.js';
+import { signInTokenFor } from '../team/claims.js';
+import { addMember } from '../team/members.js';
 import { discover } from './discovery.js';
 import { callerAddress, countCall, spendCode } from './guards.js';
 import { redeemCode } from './identity.js';

@@ -1,5 +1,5 @@
-import { recheckOrders } from '../care/drug-checks.js';
-import { noteSameDrug } from '../care/same-drug.js';
+import { recheckOrders } from '../drugs/drug-checks.js';
+import { noteSameDrug } from '../drugs/same-drug.js';
 import { annotate } from '../records/commit.js';
 
 /** @type {import('./steps.js').UpgradeStep} */

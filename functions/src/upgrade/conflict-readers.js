@@ -1,4 +1,4 @@
-import { keepReaderInStep } from '../accounts/conflict-readers.js';
+import { keepReaderInStep } from '../team/conflict-readers.js';
 
 export const conflictReadersStep = {
   title: "Close colleagues' visits to former supervisors",

@@ -1,4 +1,4 @@
-import { isUrgentItem } from '../../../domain/review.js';
+import { isUrgentItem } from '../../../domain/review/review.js';
 import { tellResolution } from '../review/close-item.js';
 
 // Format 1 told nobody of a decision, so a change that was turned down would read "Sent", and a reviewed injury as if it

@@ -1,8 +1,8 @@
 import sortBy from 'lodash/sortBy.js';
 
-import { dayOf } from '../../../domain/days.js';
-import { pastValuesAfter, pastWaiversAfter } from '../../../domain/past-set-up.js';
-import { sameValue } from '../../../domain/revisions.js';
+import { dayOf } from '../../../domain/calendar/days.js';
+import { pastValuesAfter, pastWaiversAfter } from '../../../domain/clients/past-set-up.js';
+import { sameValue } from '../../../domain/records/revisions.js';
 
 // Format 1 kept no earlier values on a record, but the audit trail has each edit. The step takes the record back to how it
 // began and makes the edits again, keeping `field` as the server does now.

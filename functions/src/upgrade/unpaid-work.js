@@ -1,4 +1,4 @@
-import { needsTimes } from '../../../domain/visit-span.js';
+import { needsTimes } from '../../../domain/visits/visit-span.js';
 import { annotate } from '../records/commit.js';
 import { keepAlertInStep } from '../records/review-items.js';
 

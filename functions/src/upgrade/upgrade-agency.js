@@ -1,4 +1,4 @@
-import { positionOf } from '../../../domain/query.js';
+import { positionOf } from '../../../domain/records/query.js';
 import { inUnit } from '../records/unit-of-work.js';
 import { UPGRADE_STEPS } from './steps.js';
 

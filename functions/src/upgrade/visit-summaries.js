@@ -1,4 +1,4 @@
-import { keepSummaryInStep } from '../care/visit-summaries.js';
+import { keepSummaryInStep } from '../visits/visit-summaries.js';
 
 /** @type {import('./steps.js').UpgradeStep} */
 export const addVisitSummaries = {

@@ -1,4 +1,4 @@
-import { setWaitingReports } from '../care/waiting-reports.js';
+import { setWaitingReports } from '../handover/waiting-reports.js';
 import { heldCreationOf, urgencyOf } from '../push/set-aside.js';
 import { keepingUrgent, reviseReviewItem, setAsideFor } from '../records/review-items.js';
 

@@ -5,10 +5,10 @@ import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { Section } from '#src/components/layout/section.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
-import { useWaitingCount } from '#src/components/team/use-waiting-count.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { routes } from '#src/navigation/routes.js';
 import { useReviewEvents } from '#src/review/use-review-events.js';
+import { useWaitingCount } from '#src/team/use-waiting-count.js';
 
 export const useAgencyAttention = () => useReviewEvents().records.length + useWaitingCount() > 0;
 

@@ -2,16 +2,15 @@ import sortBy from 'lodash/sortBy.js';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
+import { ALLERGY_STATES, clientFormSchema, clientFormValues, mergeClientDraft } from '#src/clients/client-form.js';
 import { AddProgramButton } from '#src/components/clients/add-program-button.jsx';
 import { ClientLocations } from '#src/components/clients/client-locations.jsx';
 import { UnreadTypedAllergies } from '#src/components/drugs/unread-allergies.jsx';
 import { Section } from '#src/components/layout/section.jsx';
 import { ArchiveButton } from '#src/components/records/archive-button.jsx';
-import { useFieldWords } from '#src/components/records/use-field-words.js';
 import { WithOriginal } from '#src/components/records/with-original.jsx';
 import { RecordStanding } from '#src/components/standing/record-standing.jsx';
 import { ChoiceField } from '#src/forms/choice-field.jsx';
-import { ALLERGY_STATES, clientFormSchema, clientFormValues, mergeClientDraft } from '#src/forms/client-form.js';
 import { DateField } from '#src/forms/date-field.jsx';
 import { FormScreen } from '#src/forms/form-screen.jsx';
 import { TextField } from '#src/forms/text-field.jsx';
@@ -19,7 +18,8 @@ import { useAppForm } from '#src/forms/use-app-form.js';
 import { useRecords } from '#src/hooks/use-records.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { routes } from '#src/navigation/routes.js';
-import { saveRecord } from '#src/store/saves.js';
+import { useFieldWords } from '#src/records/use-field-words.js';
+import { saveRecord } from '#src/store/record-thunks.js';
 
 export function ClientEditorScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();

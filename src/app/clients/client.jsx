@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { fullName } from '#domain/clients.js';
+import { fullName } from '#domain/clients/clients.js';
 import { ClientFacts } from '#src/components/clients/client-facts.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { MissingRecord } from '#src/components/records/missing-record.jsx';

@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { z } from 'zod';
 
-import { parseCoordinates, writeCoordinates } from '#domain/coordinates.js';
-import { name, shortText } from '#domain/schemas/fields.js';
-import { DEFAULT_RADIUS_M, locationSchema } from '#domain/schemas/roster.js';
+import { DEFAULT_RADIUS_M, locationSchema } from '#domain/clients/schemas.js';
+import { name, shortText } from '#domain/records/fields.js';
+import { parseCoordinates, writeCoordinates } from '#domain/typing/coordinates.js';
+import { useClientName } from '#src/clients/use-client-name.js';
 import { PositionButton } from '#src/components/clients/position-button.jsx';
 import { ArchiveButton } from '#src/components/records/archive-button.jsx';
 import { WithOriginal } from '#src/components/records/with-original.jsx';
@@ -14,8 +15,7 @@ import { NumberField } from '#src/forms/number-field.jsx';
 import { optional } from '#src/forms/schema.js';
 import { TextField } from '#src/forms/text-field.jsx';
 import { useAppForm } from '#src/forms/use-app-form.js';
-import { useClientName } from '#src/hooks/use-client-name.js';
-import { saveRecord } from '#src/store/saves.js';
+import { saveRecord } from '#src/store/record-thunks.js';
 
 const schema = z.object({
   label: name,

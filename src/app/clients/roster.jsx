@@ -2,8 +2,8 @@ import sortBy from 'lodash/sortBy.js';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { fullName } from '#domain/clients.js';
-import { indexRoster, searchRoster } from '#domain/roster.js';
+import { fullName } from '#domain/clients/clients.js';
+import { indexRoster, searchRoster } from '#domain/clients/roster.js';
 import { AddBar } from '#src/components/add-bar.jsx';
 import { ClientCard } from '#src/components/clients/client-card.jsx';
 import { FilterChips } from '#src/components/filter-chips.jsx';

@@ -1,14 +1,8 @@
 import { memo, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { settleChoice } from '#domain/visit-choice.js';
+import { settleChoice } from '#domain/visits/visit-choice.js';
 import { IncidentSummary } from '#src/components/behavior/incident-summary.jsx';
-import { ClockOutButton } from '#src/components/clock/clock-out-button.jsx';
-import { PunchButton } from '#src/components/clock/punch-button.jsx';
-import { PunchFailure } from '#src/components/clock/punch-failure.jsx';
-import { RunningVisit } from '#src/components/clock/running-visit.jsx';
-import { usePunch } from '#src/components/clock/use-punch.js';
-import { usePunchScroll } from '#src/components/clock/use-punch-scroll.js';
 import { DraftsRow } from '#src/components/drafts/drafts-row.jsx';
 import { TopGoals } from '#src/components/goals/top-goals.jsx';
 import { AfterDoses } from '#src/components/home/after-doses.jsx';
@@ -22,13 +16,19 @@ import { Screen } from '#src/components/layout/screen.jsx';
 import { DoseSummary } from '#src/components/medications/dose-summary.jsx';
 import { UnseenDecisions } from '#src/components/standing/unseen-decisions.jsx';
 import { CaregiverFilter } from '#src/components/visits/caregiver-filter.jsx';
+import { ClockOutButton } from '#src/components/visits/clock-out-button.jsx';
+import { PunchButton } from '#src/components/visits/punch-button.jsx';
+import { PunchFailure } from '#src/components/visits/punch-failure.jsx';
+import { RunningVisit } from '#src/components/visits/running-visit.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
-import { useOpenVisit } from '#src/hooks/use-open-visit.js';
 import { useToday } from '#src/hooks/use-today.js';
-import { useLikelyVisit, useRoster } from '#src/hooks/use-visit-choice.js';
 import { routes } from '#src/navigation/routes.js';
-import { clockIn, resumePunch } from '#src/store/punches.js';
+import { clockIn, resumePunch } from '#src/visits/punch-thunks.js';
+import { useOpenVisit } from '#src/visits/use-open-visit.js';
+import { usePunch } from '#src/visits/use-punch.js';
+import { usePunchScroll } from '#src/visits/use-punch-scroll.js';
+import { useLikelyVisit, useRoster } from '#src/visits/use-visit-choice.js';
 
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy.js';
 import { useTranslation } from 'react-i18next';
 
-import { isOpenTooLong } from '#domain/visit-span.js';
+import { isOpenTooLong } from '#domain/visits/visit-span.js';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { RecordList } from '#src/components/record-list.jsx';
 import { VisitCard } from '#src/components/visits/visit-card.jsx';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { fullName } from '#domain/clients.js';
+import { fullName } from '#domain/clients/clients.js';
+import { useRecentIncidents } from '#src/behavior/use-recent-incidents.js';
 import { IncidentCard } from '#src/components/behavior/incident-card.jsx';
-import { useRecentIncidents } from '#src/components/behavior/use-recent-incidents.js';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { RecordList } from '#src/components/record-list.jsx';
 import { useRecordsById } from '#src/hooks/use-record.js';

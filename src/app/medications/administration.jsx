@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { fullName } from '#domain/clients.js';
+import { fullName } from '#domain/clients/clients.js';
 import { Button } from '#src/components/button.jsx';
 import { DrugNotes } from '#src/components/drugs/drug-notes.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { Section } from '#src/components/layout/section.jsx';
 import { ClientHeading } from '#src/components/medications/client-heading.jsx';
 import { ConcernList } from '#src/components/medications/concern-list.jsx';
-import { whenLabel } from '#src/components/medications/describe.js';
 import { DoseFacts } from '#src/components/medications/dose-facts.jsx';
 import { DoseFields } from '#src/components/medications/dose-fields.jsx';
 import { EntryCard } from '#src/components/medications/entry-card.jsx';
@@ -20,6 +19,7 @@ import { SealedWorkNotice } from '#src/components/sync/sealed-work-notice.jsx';
 import { FormScreen } from '#src/forms/form-screen.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useToday } from '#src/hooks/use-today.js';
+import { whenLabel } from '#src/medications/dose-words.js';
 import { useDoseForm } from '#src/medications/use-dose-form.js';
 import { useJustOpened } from '#src/medications/use-just-opened.js';
 import { slotParams } from '#src/medications/use-open-slot.js';

@@ -1,10 +1,10 @@
 import sortBy from 'lodash/sortBy.js';
 import { useTranslation } from 'react-i18next';
 
+import { useClientName } from '#src/clients/use-client-name.js';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { EntryCard } from '#src/components/medications/entry-card.jsx';
 import { RecordList } from '#src/components/record-list.jsx';
-import { useClientName } from '#src/hooks/use-client-name.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecords } from '#src/hooks/use-records.js';
 import { useToday } from '#src/hooks/use-today.js';

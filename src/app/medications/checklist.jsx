@@ -3,17 +3,16 @@ import partition from 'lodash/partition.js';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { fullName } from '#domain/clients.js';
-import { drugLabel } from '#domain/drug-label.js';
+import { fullName } from '#domain/clients/clients.js';
+import { drugLabel } from '#domain/drugs/drug-label.js';
 import { allergyReasonsOf } from '#domain/drugs/order-drugs.js';
-import { chartSlots, isOpen } from '#domain/slot-status.js';
+import { awaitsEntry, chartSlots } from '#domain/medications/slot-status.js';
 import { UnreadAllergies } from '#src/components/drugs/unread-allergies.jsx';
 import { EmptyState } from '#src/components/empty-state.jsx';
 import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { Section } from '#src/components/layout/section.jsx';
 import { ChecklistRow } from '#src/components/medications/checklist-row.jsx';
 import { ClientHeading } from '#src/components/medications/client-heading.jsx';
-import { whenLabel } from '#src/components/medications/describe.js';
 import { shownStatus, SlotCard } from '#src/components/medications/slot-card.jsx';
 import { StaleSyncNotice } from '#src/components/medications/stale-sync-notice.jsx';
 import { Notice } from '#src/components/notice.jsx';
@@ -22,6 +21,7 @@ import { SealedWorkNotice } from '#src/components/sync/sealed-work-notice.jsx';
 import { FormScreen } from '#src/forms/form-screen.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useToday } from '#src/hooks/use-today.js';
+import { whenLabel } from '#src/medications/dose-words.js';
 import { useChecklist } from '#src/medications/use-checklist.js';
 import { useClientDoses } from '#src/medications/use-dose-context.js';
 import { useJustOpened } from '#src/medications/use-just-opened.js';
@@ -37,7 +37,7 @@ function Checklist({ context, day, scheduledAt }) {
   const slots = useMemo(() => chartSlots({ ...context, from: day, to: day }), [context, day]);
   const { form, lines, ready, now, setTicked } = useChecklist({ context, slots, scheduledAt });
   const [routine, others] = partition(lines, 'isRoutine');
-  const [needForm, settled] = partition(others, ({ slot }) => isOpen(slot));
+  const [needForm, settled] = partition(others, ({ slot }) => awaitsEntry(slot));
   const openForm = ({ slot }) => navigation.navigate(routes.administration, slotParams(slot));
 
   const warningsOf = ({ slot, version, concerns, sharesIngredient }) => [
@@ -53,7 +53,7 @@ function Checklist({ context, day, scheduledAt }) {
       slot={line.slot}
       status={shownStatus(line.slot, { now, complete: context.complete })}
       today={today}
-      warnings={isOpen(line.slot) ? warningsOf(line) : undefined}
+      warnings={awaitsEntry(line.slot) ? warningsOf(line) : undefined}
     />
   );
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { drugLabel } from '#domain/drug-label.js';
+import { drugLabel } from '#domain/drugs/drug-label.js';
 import { ClientHeading } from '#src/components/medications/client-heading.jsx';
 import { ConcernList } from '#src/components/medications/concern-list.jsx';
 import { DoseFields } from '#src/components/medications/dose-fields.jsx';

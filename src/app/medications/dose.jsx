@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import pick from 'lodash/pick.js';
 import { useTranslation } from 'react-i18next';
 
-import { needsOnCall, shownDoseFlags } from '#domain/dose-flags.js';
-import { doseRights } from '#domain/dose-rights.js';
-import { entriesOfSameDose } from '#domain/double-doses.js';
-import { leadingEntry } from '#domain/slot-status.js';
+import { needsOnCall, shownDoseFlags } from '#domain/medications/dose-flags.js';
+import { doseRights } from '#domain/medications/dose-rights.js';
+import { entriesOfSameDose } from '#domain/medications/double-doses.js';
+import { leadingEntry } from '#domain/medications/slot-status.js';
 import { Button } from '#src/components/button.jsx';
 import { Pair } from '#src/components/layout/pair.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';

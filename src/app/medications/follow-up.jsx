@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { z } from 'zod';
 
-import { paragraph, wholeBetween } from '#domain/schemas/fields.js';
+import { paragraph, wholeBetween } from '#domain/records/fields.js';
 import { ClientHeading } from '#src/components/medications/client-heading.jsx';
 import { EntryCard } from '#src/components/medications/entry-card.jsx';
 import { SuggestedField } from '#src/components/medications/suggested-field.jsx';
@@ -13,7 +13,7 @@ import { optional } from '#src/forms/schema.js';
 import { useAppForm } from '#src/forms/use-app-form.js';
 import { useRecord } from '#src/hooks/use-record.js';
 import { useToday } from '#src/hooks/use-today.js';
-import { createRecord } from '#src/store/saves.js';
+import { createRecord } from '#src/store/record-thunks.js';
 import { useToast } from '#src/toast/use-toast.js';
 
 const schema = z.object({ text: paragraph, painScale: optional(wholeBetween(0, 10)) });

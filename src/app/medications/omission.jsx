@@ -3,15 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { z } from 'zod';
 
-import { isNotDueYet } from '#domain/dose-checks.js';
-import { omissionRecord } from '#domain/dose-record.js';
-import { drugLabel } from '#domain/drug-label.js';
-import { OMISSION_REASONS } from '#domain/schemas/doses.js';
-import { longText } from '#domain/schemas/fields.js';
-import { versionShown } from '#domain/slot-status.js';
+import { drugLabel } from '#domain/drugs/drug-label.js';
+import { isNotDueYet } from '#domain/medications/dose-checks.js';
+import { omissionRecord } from '#domain/medications/dose-record.js';
+import { OMISSION_REASONS } from '#domain/medications/schemas.js';
+import { versionShown } from '#domain/medications/slot-status.js';
+import { longText } from '#domain/records/fields.js';
 import { ClientHeading } from '#src/components/medications/client-heading.jsx';
 import { ConcernList } from '#src/components/medications/concern-list.jsx';
-import { doseLabel, whenLabel } from '#src/components/medications/describe.js';
 import { DoseCard } from '#src/components/medications/dose-card.jsx';
 import { WithDose } from '#src/components/medications/with-dose.jsx';
 import { ChoiceField } from '#src/forms/choice-field.jsx';
@@ -22,7 +21,8 @@ import { useAppForm } from '#src/forms/use-app-form.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { useToday } from '#src/hooks/use-today.js';
-import { createRecord } from '#src/store/saves.js';
+import { doseLabel, whenLabel } from '#src/medications/dose-words.js';
+import { createRecord } from '#src/store/record-thunks.js';
 import { useToast } from '#src/toast/use-toast.js';
 
 const schemaFor = (isEarly) =>

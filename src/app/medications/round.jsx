@@ -2,10 +2,10 @@ import groupBy from 'lodash/groupBy.js';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { fullName } from '#domain/clients.js';
-import { foldName } from '#domain/fold-text.js';
-import { followUpAt } from '#domain/follow-ups.js';
-import { asNeededOrders } from '#domain/round.js';
+import { fullName } from '#domain/clients/clients.js';
+import { followUpAt } from '#domain/medications/follow-ups.js';
+import { asNeededOrders } from '#domain/medications/round.js';
+import { foldName } from '#domain/typing/fold-text.js';
 import { FilterChips } from '#src/components/filter-chips.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { DoseRows } from '#src/components/medications/dose-rows.jsx';

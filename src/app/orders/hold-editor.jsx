@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { z } from 'zod';
 
-import { holdPeriods, voidedHolds } from '#domain/holds.js';
-import { orderState, versionAt } from '#domain/order-versions.js';
-import { instant, name } from '#domain/schemas/fields.js';
+import { holdPeriods, voidedHolds } from '#domain/orders/holds.js';
+import { orderState, versionAt } from '#domain/orders/order-versions.js';
+import { instant, name } from '#domain/records/fields.js';
+import { useClientName } from '#src/clients/use-client-name.js';
 import { Section } from '#src/components/layout/section.jsx';
-import { orderLabel } from '#src/components/medications/describe.js';
 import { SuggestedField } from '#src/components/medications/suggested-field.jsx';
 import { EarlierHolds } from '#src/components/orders/earlier-holds.jsx';
 import { HoldCard } from '#src/components/orders/hold-card.jsx';
@@ -18,12 +18,12 @@ import { FormScreen } from '#src/forms/form-screen.jsx';
 import { notBefore, optional } from '#src/forms/schema.js';
 import { useAppForm } from '#src/forms/use-app-form.js';
 import { useAccount } from '#src/hooks/use-account.js';
-import { useClientName } from '#src/hooks/use-client-name.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecords } from '#src/hooks/use-records.js';
 import { useServices } from '#src/hooks/use-services.js';
+import { orderLabel } from '#src/medications/dose-words.js';
 import { useRound } from '#src/medications/use-round.js';
-import { createRecord } from '#src/store/saves.js';
+import { createRecord } from '#src/store/record-thunks.js';
 
 const EVERYTHING = '*';
 

@@ -8,7 +8,6 @@ import { DrugFields } from '#src/components/drugs/drug-fields.jsx';
 import { DrugWarnings } from '#src/components/drugs/drug-warnings.jsx';
 import { Section } from '#src/components/layout/section.jsx';
 import { ClientHeading } from '#src/components/medications/client-heading.jsx';
-import { orderOptions } from '#src/components/medications/describe.js';
 import { DoseField } from '#src/components/medications/dose-field.jsx';
 import { SuggestedField } from '#src/components/medications/suggested-field.jsx';
 import { Notice } from '#src/components/notice.jsx';
@@ -28,8 +27,9 @@ import { TextField } from '#src/forms/text-field.jsx';
 import { useAppForm } from '#src/forms/use-app-form.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useServices } from '#src/hooks/use-services.js';
-import { orderChanges, orderFormSchema, orderValues } from '#src/medications/order-form.js';
-import { saveRecord } from '#src/store/saves.js';
+import { orderOptions } from '#src/medications/dose-words.js';
+import { orderChanges, orderFormSchema, orderValues } from '#src/orders/order-form.js';
+import { saveRecord } from '#src/store/record-thunks.js';
 
 function OrderForm({ clientId, original, title }) {
   const { t } = useTranslation();

@@ -1,15 +1,15 @@
 import sortBy from 'lodash/sortBy.js';
 import { useTranslation } from 'react-i18next';
 
-import { foldName } from '#domain/fold-text.js';
-import { orderState } from '#domain/order-versions.js';
+import { orderState } from '#domain/orders/order-versions.js';
+import { foldName } from '#domain/typing/fold-text.js';
+import { useClientName } from '#src/clients/use-client-name.js';
 import { AddBar } from '#src/components/add-bar.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { OrderCard } from '#src/components/orders/order-card.jsx';
 import { RecordList } from '#src/components/record-list.jsx';
 import { useCheckedOrders } from '#src/drugs/use-checked-orders.js';
 import { useAccount } from '#src/hooks/use-account.js';
-import { useClientName } from '#src/hooks/use-client-name.js';
 import { useRecord } from '#src/hooks/use-record.js';
 import { useRecords } from '#src/hooks/use-records.js';
 import { useRound } from '#src/medications/use-round.js';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { behaviorSummary } from '#domain/behavior.js';
+import { behaviorSummary } from '#domain/behavior/behavior.js';
 import { BarChart } from '#src/components/bar-chart.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';

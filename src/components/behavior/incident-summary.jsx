@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { namesInUse } from '#domain/names-in-use.js';
+import { namesInUse } from '#domain/typing/names-in-use.js';
+import { useRecentIncidents } from '#src/behavior/use-recent-incidents.js';
 import { Row } from '#src/components/layout/row.jsx';
 import { Section } from '#src/components/layout/section.jsx';
 import { NotDownloaded } from '#src/components/not-downloaded.jsx';
 import { Stat } from '#src/components/stat.jsx';
 import { routes } from '#src/navigation/routes.js';
-
-import { useRecentIncidents } from './use-recent-incidents.js';
 
 export function IncidentSummary({ userId }) {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { fullName } from '#domain/clients.js';
+import { fullName } from '#domain/clients/clients.js';
 import { Avatar } from '#src/components/avatar.jsx';
 import { Card } from '#src/components/card.jsx';
 import { Chip } from '#src/components/chip.jsx';

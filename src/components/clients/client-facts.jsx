@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { waiverDaysLeft } from '#domain/clients.js';
+import { waiverDaysLeft } from '#domain/clients/clients.js';
 import { Chip } from '#src/components/chip.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
-import { useFieldWords } from '#src/components/records/use-field-words.js';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useToday } from '#src/hooks/use-today.js';
+import { useFieldWords } from '#src/records/use-field-words.js';
 
 import { Allergies } from './allergies.jsx';
 

@@ -1,12 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isWeakFix } from '#domain/gps-fix.js';
+import { isWeakFix } from '#domain/visits/gps-fix.js';
 import { Button } from '#src/components/button.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { useAction } from '#src/hooks/use-action.js';
 import { useServices } from '#src/hooks/use-services.js';
-import { allowsFix, waitForFix } from '#src/store/gps-wait.js';
+import { allowsFix, waitForFix } from '#src/visits/gps-wait.js';
 
 export function PositionButton({ onFix }) {
   const { t } = useTranslation();

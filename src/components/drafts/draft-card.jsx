@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
+import { useClientName } from '#src/clients/use-client-name.js';
 import { Button } from '#src/components/button.jsx';
 import { Card } from '#src/components/card.jsx';
 import { Row } from '#src/components/layout/row.jsx';
@@ -12,7 +13,6 @@ import { kindOfDraft } from '#src/drafts/draft-screens.js';
 import { useDraftDrug } from '#src/drafts/use-draft-drug.js';
 import { useDraftScreen } from '#src/drafts/use-draft-screen.js';
 import { useAction } from '#src/hooks/use-action.js';
-import { useClientName } from '#src/hooks/use-client-name.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { dropDraft } from '#src/store/drafts.js';
 

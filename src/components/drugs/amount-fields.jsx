@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ingredientKey, WHOLE_DRUG } from '#domain/dose-amounts.js';
-import { drugLabel } from '#domain/drug-label.js';
+import { drugLabel } from '#domain/drugs/drug-label.js';
+import { ingredientKey, WHOLE_DRUG } from '#domain/medications/dose-amounts.js';
 import { Notice } from '#src/components/notice.jsx';
 import { useOrderValues } from '#src/drugs/use-order-values.js';
 import { NumberField } from '#src/forms/number-field.jsx';

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { drugLabel } from '#domain/drug-label.js';
+import { drugLabel } from '#domain/drugs/drug-label.js';
 import { Button } from '#src/components/button.jsx';
 import { ChoiceChip } from '#src/components/choice-chip.jsx';
 import { Row } from '#src/components/layout/row.jsx';

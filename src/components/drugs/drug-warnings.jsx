@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { WHOLE_DRUG } from '#domain/dose-amounts.js';
 import { ingredientNames } from '#domain/drugs/order-drugs.js';
+import { WHOLE_DRUG } from '#domain/medications/dose-amounts.js';
 import { Notice } from '#src/components/notice.jsx';
-import { versionWords } from '#src/components/orders/schedule-words.js';
 import { Text } from '#src/components/text.jsx';
 import { useOrderValues } from '#src/drugs/use-order-values.js';
 import { TextField } from '#src/forms/text-field.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
+import { versionWords } from '#src/orders/schedule-words.js';
 
 import { AllergyReasons } from './allergy-reasons.jsx';
 

@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { parseList } from '#domain/typed-lists.js';
+import { parseList } from '#domain/typing/typed-lists.js';
 import { Notice } from '#src/components/notice.jsx';
 import { useDictionary } from '#src/drugs/use-dictionary.js';
 

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 
-import { countTrials, meetsTarget, successRate, totalOf, weeklyRates } from '#domain/goal-rates.js';
+import { countTrials, meetsTarget, successRate, totalOf, weeklyRates } from '#domain/goals/goal-rates.js';
 import { Card } from '#src/components/card.jsx';
 import { Chip } from '#src/components/chip.jsx';
 import { IconButton } from '#src/components/icon-button.jsx';

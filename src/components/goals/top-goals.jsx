@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { fullName } from '#domain/clients.js';
-import { meetsTarget } from '#domain/goal-rates.js';
+import { fullName } from '#domain/clients/clients.js';
+import { meetsTarget } from '#domain/goals/goal-rates.js';
 import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { Section } from '#src/components/layout/section.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
 import { NotDownloaded } from '#src/components/not-downloaded.jsx';
 import { Text } from '#src/components/text.jsx';
+import { useTopGoals } from '#src/goals/use-top-goals.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { routes } from '#src/navigation/routes.js';
-
-import { useTopGoals } from './use-top-goals.js';
 
 export function TopGoals({ userId }) {
   const { t } = useTranslation();

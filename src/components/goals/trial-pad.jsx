@@ -2,22 +2,21 @@ import { useTheme } from '@rneui/themed';
 import maxBy from 'lodash/maxBy.js';
 import { useTranslation } from 'react-i18next';
 
-import { countTrials } from '#domain/goal-rates.js';
-import { TRIAL_RESULTS } from '#domain/schemas/goals.js';
+import { countTrials } from '#domain/goals/goal-rates.js';
+import { TRIAL_RESULTS } from '#domain/goals/schemas.js';
 import { Button } from '#src/components/button.jsx';
 import { Icon } from '#src/components/icon.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
-import { sentence } from '#src/components/sentence.js';
 import { SyncBadge } from '#src/components/sync-badge.jsx';
 import { Text } from '#src/components/text.jsx';
 import { Touchable } from '#src/components/touchable.jsx';
+import { useTrialTaps } from '#src/goals/use-trial-taps.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useToday } from '#src/hooks/use-today.js';
+import { sentence } from '#src/i18n/sentence.js';
 import { makeStyles } from '#src/theme/make-styles.js';
-
-import { useTrialTaps } from './use-trial-taps.js';
 
 const LOOKS = {
   success: { icon: 'check', tone: 'success' },

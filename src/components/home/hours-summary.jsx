@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { periods } from '#domain/periods.js';
-import { isOpen } from '#domain/visit-span.js';
+import { periods } from '#domain/calendar/periods.js';
+import { isClockedIn } from '#domain/visits/visit-span.js';
 import { Row } from '#src/components/layout/row.jsx';
 import { Section } from '#src/components/layout/section.jsx';
 import { EVERYONE } from '#src/components/visits/caregiver-filter.jsx';
 import { HoursStat } from '#src/components/visits/hours-stat.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
-import { useTimeWorked } from '#src/hooks/use-time-worked.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { routes } from '#src/navigation/routes.js';
+import { useTimeWorked } from '#src/visits/use-time-worked.js';
 
 /** Without a `userId`, the whole agency's hours. */
 export function HoursSummary({ userId }) {
@@ -22,7 +22,10 @@ export function HoursSummary({ userId }) {
   const worked = useTimeWorked({ userId, ...periodOf('thisWeek') });
 
   return (
-    <Section detail={worked.visits.some(isOpen) ? t('home:hours.endedOnly') : undefined} title={t('home:hours.title')}>
+    <Section
+      detail={worked.visits.some(isClockedIn) ? t('home:hours.endedOnly') : undefined}
+      title={t('home:hours.title')}
+    >
       <Row wrap gap="md">
         {['today', 'thisWeek'].map((preset) => (
           <HoursStat

@@ -2,17 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import truncate from 'lodash/truncate.js';
 import { useTranslation } from 'react-i18next';
 
-import { drugLabel } from '#domain/drug-label.js';
-import { isSerious } from '#domain/handover.js';
-import { isUrgent } from '#domain/review.js';
-import { wasGiven } from '#domain/slot-status.js';
+import { drugLabel } from '#domain/drugs/drug-label.js';
+import { isSerious } from '#domain/handover/handover.js';
+import { wasGiven } from '#domain/medications/slot-status.js';
+import { isUrgent } from '#domain/review/review.js';
 import { ListRow } from '#src/components/list-row.jsx';
-import { doseLabel, omissionLabel } from '#src/components/medications/describe.js';
-import { scheduleWords } from '#src/components/orders/schedule-words.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useToday } from '#src/hooks/use-today.js';
+import { doseLabel, omissionLabel } from '#src/medications/dose-words.js';
 import { entryParams, slotParams } from '#src/medications/use-open-slot.js';
 import { routes } from '#src/navigation/routes.js';
+import { scheduleWords } from '#src/orders/schedule-words.js';
 
 const excerpt = (text) => text && truncate(text, { length: 140 });
 const line = (...parts) => parts.filter(Boolean).join(' · ');

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { fullName } from '#domain/clients.js';
+import { fullName } from '#domain/clients/clients.js';
 import { Avatar } from '#src/components/avatar.jsx';
 import { Button } from '#src/components/button.jsx';
 import { Card } from '#src/components/card.jsx';
@@ -10,8 +10,8 @@ import { Row } from '#src/components/layout/row.jsx';
 import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
 import { Text } from '#src/components/text.jsx';
-import { useServiceLine } from '#src/components/visits/use-visit-words.js';
 import { routes } from '#src/navigation/routes.js';
+import { useServiceLine } from '#src/visits/use-visit-words.js';
 
 /** The clock's state while no visit is open, with the visit that "Clock in" would start, if there is one. */
 export function NextVisit({ choice, client }) {

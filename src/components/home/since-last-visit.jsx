@@ -2,8 +2,8 @@ import partition from 'lodash/partition.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MINUTE } from '#domain/days.js';
-import { isSerious } from '#domain/handover.js';
+import { MINUTE } from '#domain/calendar/days.js';
+import { isSerious } from '#domain/handover/handover.js';
 import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { Section } from '#src/components/layout/section.jsx';
 import { ListRow } from '#src/components/list-row.jsx';

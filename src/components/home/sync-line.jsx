@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { MINUTE } from '#domain/days.js';
+import { MINUTE } from '#domain/calendar/days.js';
 import { Icon } from '#src/components/icon.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { ProgressBar } from '#src/components/progress-bar.jsx';
-import { sentence } from '#src/components/sentence.js';
 import { STANDING_LOOKS } from '#src/components/sync-badge.jsx';
 import { Text } from '#src/components/text.jsx';
 import { Touchable } from '#src/components/touchable.jsx';
@@ -13,8 +12,9 @@ import { useFormat } from '#src/hooks/use-format.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { useSessionState } from '#src/hooks/use-session.js';
 import { useSyncStatus } from '#src/hooks/use-sync-status.js';
+import { sentence } from '#src/i18n/sentence.js';
 import { routes } from '#src/navigation/routes.js';
-import { useOwnWork } from '#src/review/use-own-work.js';
+import { useOwnWork } from '#src/standing/use-own-work.js';
 import { makeStyles } from '#src/theme/make-styles.js';
 
 // One lost answer is ordinary, and the next try follows within seconds.

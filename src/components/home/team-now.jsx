@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import sortBy from 'lodash/sortBy.js';
 import { useTranslation } from 'react-i18next';
 
-import { isOpenTooLong } from '#domain/visit-span.js';
+import { isOpenTooLong } from '#domain/visits/visit-span.js';
 import { Avatar } from '#src/components/avatar.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { RowGroup } from '#src/components/layout/row-group.jsx';

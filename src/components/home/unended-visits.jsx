@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import maxBy from 'lodash/maxBy.js';
 import { useTranslation } from 'react-i18next';
 
-import { periods } from '#domain/periods.js';
-import { waitingRequests } from '#domain/requested-time.js';
-import { lacksEnd } from '#domain/visit-span.js';
+import { periods } from '#domain/calendar/periods.js';
+import { waitingRequests } from '#domain/visits/requested-time.js';
+import { lacksEnd } from '#domain/visits/visit-span.js';
 import { Notice } from '#src/components/notice.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { differenceText, leftOutLines } from '#domain/import/wording.js';
 import { Card } from '#src/components/card.jsx';
 import { Chip } from '#src/components/chip.jsx';
 import { Column } from '#src/components/layout/column.jsx';
@@ -12,7 +13,6 @@ import { Text } from '#src/components/text.jsx';
 
 import { ImportProblems } from './import-problems.jsx';
 import { PreviewList } from './preview-list.jsx';
-import { differenceText, leftOutLines } from './wording.js';
 
 const ICONS = {
   clients: 'account-multiple-outline',

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { problemCause, problemOutcome, problemPlace } from '#domain/import/wording.js';
 import { Notice } from '#src/components/notice.jsx';
 import { Text } from '#src/components/text.jsx';
 
 import { PreviewList } from './preview-list.jsx';
-import { problemCause, problemOutcome, problemPlace } from './wording.js';
 
 const MAX_RANGES = 30;
 

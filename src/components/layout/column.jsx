@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { alignments, gaps } from './flex-styles.js';
+import { alignments, gaps } from '#src/theme/flex-styles.js';
 
 /** `grow` takes the room left in a row, which is also what lets long text wrap there. */
 export function Column({ gap = 'sm', align = 'stretch', grow, style, ...rest }) {

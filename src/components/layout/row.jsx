@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { alignments, gaps } from './flex-styles.js';
+import { alignments, gaps } from '#src/theme/flex-styles.js';
 
 export function Row({ gap = 'sm', align = 'center', between, wrap, style, ...rest }) {
   return (

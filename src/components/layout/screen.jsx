@@ -5,12 +5,12 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { makeStyles } from '#src/theme/make-styles.js';
+import { scrollProps } from '#src/theme/scroll-props.js';
 import { useToastClearance } from '#src/toast/use-toast-clearance.js';
 
 import { FieldScroll } from './field-scroll.jsx';
 import { Header } from './header.jsx';
 import { OfflineBanner } from './offline-banner.jsx';
-import { scrollProps } from './scroll-props.js';
 
 /**
  * The frame of every screen. With `scroll={false}` the body is a list or a navigator that scrolls by itself.

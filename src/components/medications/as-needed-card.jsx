@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { drugLabel } from '#domain/drug-label.js';
+import { drugLabel } from '#domain/drugs/drug-label.js';
 import { unexplainedAllergies } from '#domain/drugs/order-drugs.js';
-import { holdAt, holdPeriods } from '#domain/holds.js';
-import { versionAt } from '#domain/order-versions.js';
-import { waitingStop } from '#domain/waiting-reports.js';
+import { waitingStop } from '#domain/handover/waiting-reports.js';
+import { holdAt, holdPeriods } from '#domain/orders/holds.js';
+import { versionAt } from '#domain/orders/order-versions.js';
 import { useCheckedOrder } from '#src/drugs/use-checked-orders.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
+import { doseLabel, holdLabel, limitsLabel } from '#src/medications/dose-words.js';
 import { routes } from '#src/navigation/routes.js';
 
-import { doseLabel, holdLabel, limitsLabel } from './describe.js';
 import { DoseCard } from './dose-card.jsx';
 
 export function AsNeededCard({ order, holds, now }) {

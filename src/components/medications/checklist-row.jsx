@@ -1,18 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
-import { drugLabel } from '#domain/drug-label.js';
+import { drugLabel } from '#domain/drugs/drug-label.js';
 import { drugOf } from '#domain/drugs/order-drugs.js';
 import { Icon } from '#src/components/icon.jsx';
 import { IconButton } from '#src/components/icon-button.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
-import { sentence } from '#src/components/sentence.js';
 import { Text } from '#src/components/text.jsx';
 import { Touchable } from '#src/components/touchable.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
+import { sentence } from '#src/i18n/sentence.js';
+import { doseLabel } from '#src/medications/dose-words.js';
 import { makeStyles } from '#src/theme/make-styles.js';
-
-import { doseLabel } from './describe.js';
 
 /** A routine ChecklistLine, with all that must be checked against the label. `onOpen` is for a refusal or a remark. */
 export function ChecklistRow({ line: { slot, version, tick }, disabled, onChange, onOpen }) {

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { fullName } from '#domain/clients.js';
-import { waitingAllergies } from '#domain/waiting-reports.js';
+import { fullName } from '#domain/clients/clients.js';
+import { waitingAllergies } from '#domain/handover/waiting-reports.js';
 import { Avatar } from '#src/components/avatar.jsx';
 import { Chip } from '#src/components/chip.jsx';
 import { Allergies } from '#src/components/clients/allergies.jsx';

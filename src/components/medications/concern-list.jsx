@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { WHOLE_DRUG } from '#domain/dose-amounts.js';
+import { WHOLE_DRUG } from '#domain/medications/dose-amounts.js';
 import { Notice } from '#src/components/notice.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useToday } from '#src/hooks/use-today.js';
-
-import { amountLabel, doseLabel, holdLabel, whenLabel } from './describe.js';
+import { amountLabel, doseLabel, holdLabel, whenLabel } from '#src/medications/dose-words.js';
 
 const MILD = ['earlyDose', 'doseDiffers', 'totalUnknown'];
 

@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { dosesOfDrug, totalInDayTo } from '#domain/dose-limits.js';
-import { drugLabel } from '#domain/drug-label.js';
+import { drugLabel } from '#domain/drugs/drug-label.js';
+import { dosesOfDrug, totalInDayTo } from '#domain/medications/dose-limits.js';
 import { Card } from '#src/components/card.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useToday } from '#src/hooks/use-today.js';
-
-import { amountLabel, doseLabel, limitsLabel, whenLabel } from './describe.js';
+import { amountLabel, doseLabel, limitsLabel, whenLabel } from '#src/medications/dose-words.js';
 
 /** What to check against the label before giving, and when the drug was last given. */
 export function DoseFacts({ context, version, entryId, now }) {

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-import { parseDose } from '#domain/dose-amounts.js';
+import { parseDose } from '#domain/medications/dose-amounts.js';
 import { NumberField } from '#src/forms/number-field.jsx';
 
 // The decimal pads have no slash for "1/2".

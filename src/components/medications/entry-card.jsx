@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { drugLabel } from '#domain/drug-label.js';
+import { drugLabel } from '#domain/drugs/drug-label.js';
 import { useFormat } from '#src/hooks/use-format.js';
+import { doseLabel, whenLabel } from '#src/medications/dose-words.js';
 import { entryParams } from '#src/medications/use-open-slot.js';
 import { routes } from '#src/navigation/routes.js';
 
-import { doseLabel, whenLabel } from './describe.js';
 import { DoseCard } from './dose-card.jsx';
 
 export function EntryCard({ entry, today, day, still }) {

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '#src/hooks/use-format.js';
+import { whenLabel } from '#src/medications/dose-words.js';
 import { entryParams } from '#src/medications/use-open-slot.js';
 import { routes } from '#src/navigation/routes.js';
 
-import { whenLabel } from './describe.js';
 import { DoseCard } from './dose-card.jsx';
 
 export function FollowUpCard({ entry, today }) {

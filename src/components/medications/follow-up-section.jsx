@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { followUpAt, takesFollowUp } from '#domain/follow-ups.js';
+import { followUpAt, takesFollowUp } from '#domain/medications/follow-ups.js';
 import { Byline } from '#src/components/byline.jsx';
 import { Card } from '#src/components/card.jsx';
 import { Section } from '#src/components/layout/section.jsx';
@@ -9,10 +9,9 @@ import { Notice } from '#src/components/notice.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecords } from '#src/hooks/use-records.js';
+import { whenLabel } from '#src/medications/dose-words.js';
 import { entryParams } from '#src/medications/use-open-slot.js';
 import { routes } from '#src/navigation/routes.js';
-
-import { whenLabel } from './describe.js';
 
 export function FollowUpSection({ entry, today }) {
   const { t } = useTranslation();

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { doseRights } from '#domain/dose-rights.js';
+import { doseRights } from '#domain/medications/dose-rights.js';
 import { Byline } from '#src/components/byline.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { RecordStanding } from '#src/components/standing/record-standing.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useNow } from '#src/hooks/use-now.js';
+import { omissionLabel } from '#src/medications/dose-words.js';
 
-import { omissionLabel } from './describe.js';
 import { VoidButton } from './void-button.jsx';
 
 /** A slot's "not given" records. They stay in view when the dose is given after all, and when they are voided. */

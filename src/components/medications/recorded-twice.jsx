@@ -2,15 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import uniq from 'lodash/uniq.js';
 import { useTranslation } from 'react-i18next';
 
-import { fullName } from '#domain/clients.js';
+import { fullName } from '#domain/clients/clients.js';
 import { Notice } from '#src/components/notice.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
+import { whenLabel } from '#src/medications/dose-words.js';
 import { useDoseClashes } from '#src/medications/use-dose-clashes.js';
 import { entryParams } from '#src/medications/use-open-slot.js';
 import { useRound } from '#src/medications/use-round.js';
 import { routes } from '#src/navigation/routes.js';
-
-import { whenLabel } from './describe.js';
 
 /** Tells a worker of each dose that both she and someone else recorded. */
 export function RecordedTwice() {

@@ -1,18 +1,18 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { nurseHoldOn } from '#domain/dose-checks.js';
-import { versionToGive } from '#domain/dose-record.js';
-import { drugLabel } from '#domain/drug-label.js';
+import { drugLabel } from '#domain/drugs/drug-label.js';
 import { unexplainedAllergies } from '#domain/drugs/order-drugs.js';
-import { holdOnDose, isOpen, stands, statusOf, versionShown, wasGiven } from '#domain/slot-status.js';
-import { waitingStop } from '#domain/waiting-reports.js';
+import { waitingStop } from '#domain/handover/waiting-reports.js';
+import { nurseHoldOn } from '#domain/medications/dose-checks.js';
+import { versionToGive } from '#domain/medications/dose-record.js';
+import { awaitsEntry, holdOnDose, stands, statusOf, versionShown, wasGiven } from '#domain/medications/slot-status.js';
 import { useCheckedOrder } from '#src/drugs/use-checked-orders.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
+import { doseLabel, holdLabel, omissionLabel, whenLabel } from '#src/medications/dose-words.js';
 import { useOpenSlot } from '#src/medications/use-open-slot.js';
 
-import { doseLabel, holdLabel, omissionLabel, whenLabel } from './describe.js';
 import { DoseCard } from './dose-card.jsx';
 
 /** A slot is never called due or overdue while its entry could be among the records that are not on the phone. */
@@ -32,7 +32,7 @@ export const SlotCard = memo(function SlotCard({ slot, status, now, today, day, 
   const version = versionShown(slot, now);
   const given = entries.filter(wasGiven);
   const checked = useCheckedOrder(slot.order, client);
-  const allergies = isOpen(slot) ? unexplainedAllergies(checked, version) : [];
+  const allergies = awaitsEntry(slot) ? unexplainedAllergies(checked, version) : [];
 
   function givenNotes() {
     const refusal = entries.find((one) => one.status === 'refused' && stands(one));
@@ -53,7 +53,7 @@ export const SlotCard = memo(function SlotCard({ slot, status, now, today, day, 
     if (hold)
       return [
         holdLabel(t, hold),
-        isOpen(slot) && t('medications:slot.dueAfterHold', { time: format.time(hold.until) }),
+        awaitsEntry(slot) && t('medications:slot.dueAfterHold', { time: format.time(hold.until) }),
       ];
 
     return [entries.length + omissions.length > 0 ? t('medications:slot.reopened') : version.instructions];
@@ -63,7 +63,7 @@ export const SlotCard = memo(function SlotCard({ slot, status, now, today, day, 
     if (given.length > 1) return t('medications:slot.givenTimes', { times: given.length });
     if (given.length > 0) return nurseHoldOn(entry, omissions) && t('flags:givenAgainstNurse.title');
     if (allergies.length > 0) return t('drugs:allergy.onCard', { allergies: allergies.join('; ') });
-    if (isOpen(slot) && waitingStop(client, slot.order, Math.max(now, scheduledAt)))
+    if (awaitsEntry(slot) && waitingStop(client, slot.order, Math.max(now, scheduledAt)))
       return t('medications:concern.stopWaiting.title');
     if (status !== 'overdue') return null;
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { MINUTE } from '#domain/days.js';
+import { MINUTE } from '#domain/calendar/days.js';
 import { Notice } from '#src/components/notice.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useOnline } from '#src/hooks/use-sync-status.js';

@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 import { Button } from '#src/components/button.jsx';
 import { useConfirm } from '#src/confirm/use-confirm.js';
 import { useAction } from '#src/hooks/use-action.js';
-import { editRecord } from '#src/store/saves.js';
+import { editRecord } from '#src/store/record-thunks.js';
 
 /** Asks for a reason and voids a dose, a "not given" record or a hold. `message` says what voiding it will do. */
 export function VoidButton({ entity, record, message, ...button }) {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { chartSlots } from '#domain/slot-status.js';
+import { chartSlots } from '#domain/medications/slot-status.js';
 import { MissingRecord } from '#src/components/records/missing-record.jsx';
 import { useToday } from '#src/hooks/use-today.js';
 import { useDoseContext } from '#src/medications/use-dose-context.js';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { earlierVersionsOf } from '#domain/note-versions.js';
+import { earlierVersionsOf } from '#domain/notes/note-versions.js';
 import { Button } from '#src/components/button.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text as NativeText } from 'react-native';
 
-import { splitByMatches } from '#domain/note-search.js';
+import { splitByMatches } from '#domain/notes/note-search.js';
 import { Byline } from '#src/components/byline.jsx';
 import { Card } from '#src/components/card.jsx';
 import { IconButton } from '#src/components/icon-button.jsx';

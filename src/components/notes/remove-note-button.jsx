@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 import { IconButton } from '#src/components/icon-button.jsx';
 import { useConfirm } from '#src/confirm/use-confirm.js';
 import { useAction } from '#src/hooks/use-action.js';
-import { editRecord } from '#src/store/saves.js';
+import { editRecord } from '#src/store/record-thunks.js';
 import { useToast } from '#src/toast/use-toast.js';
 
 /** Lets a supervisor remove someone else's note, such as one written on the wrong client. She must give a reason. */

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { needsSupervisor } from '#domain/holds.js';
-import { versionAt } from '#domain/order-versions.js';
+import { needsSupervisor } from '#domain/orders/holds.js';
+import { versionAt } from '#domain/orders/order-versions.js';
 import { Button } from '#src/components/button.jsx';
 import { Byline } from '#src/components/byline.jsx';
 import { Card } from '#src/components/card.jsx';
-import { holdLabel, orderLabel } from '#src/components/medications/describe.js';
 import { VoidButton } from '#src/components/medications/void-button.jsx';
 import { RecordStanding } from '#src/components/standing/record-standing.jsx';
 import { Text } from '#src/components/text.jsx';
@@ -16,7 +15,8 @@ import { useAction } from '#src/hooks/use-action.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { useServices } from '#src/hooks/use-services.js';
-import { createRecord } from '#src/store/saves.js';
+import { holdLabel, orderLabel } from '#src/medications/dose-words.js';
+import { createRecord } from '#src/store/record-thunks.js';
 
 /** A period of `holdPeriods`, or a voided hold. `orders` are the client's, and a `past` one can no longer be ended. */
 export function HoldCard({ hold: { until, ...hold }, orders, past }) {

@@ -1,18 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
-import { drugLabel } from '#domain/drug-label.js';
+import { drugLabel } from '#domain/drugs/drug-label.js';
 import { allergyReasonsOf, drugOf, unexplainedAllergies } from '#domain/drugs/order-drugs.js';
-import { versionAt } from '#domain/order-versions.js';
+import { versionAt } from '#domain/orders/order-versions.js';
 import { Card } from '#src/components/card.jsx';
 import { Chip } from '#src/components/chip.jsx';
 import { Row } from '#src/components/layout/row.jsx';
-import { doseLabel } from '#src/components/medications/describe.js';
 import { SyncBadge, useStandingLabel } from '#src/components/sync-badge.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
-
-import { changeWords } from './change-words.js';
-import { scheduleWords } from './schedule-words.js';
+import { doseLabel } from '#src/medications/dose-words.js';
+import { changeWords } from '#src/orders/change-words.js';
+import { scheduleWords } from '#src/orders/schedule-words.js';
 
 const TONES = { draft: 'warning', active: 'success', upcoming: 'primary' };
 

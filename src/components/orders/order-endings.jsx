@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { withStop } from '#domain/order-versions.js';
+import { withStop } from '#domain/orders/order-versions.js';
 import { Button } from '#src/components/button.jsx';
 import { ArchiveButton } from '#src/components/records/archive-button.jsx';
 import { useClosingAction } from '#src/forms/use-closing-action.js';
 import { useServices } from '#src/hooks/use-services.js';
-import { editRecord } from '#src/store/saves.js';
+import { editRecord } from '#src/store/record-thunks.js';
 
 /** A running order is stopped, and only then archived. */
 export function OrderEndings({ order }) {

@@ -1,7 +1,7 @@
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { OTHER_GIVERS } from '#domain/schemas/orders.js';
+import { OTHER_GIVERS } from '#domain/orders/schemas.js';
 import { Button } from '#src/components/button.jsx';
 import { IconButton } from '#src/components/icon-button.jsx';
 import { Column } from '#src/components/layout/column.jsx';
@@ -13,10 +13,9 @@ import { NumberField } from '#src/forms/number-field.jsx';
 import { TimeField } from '#src/forms/time-field.jsx';
 import { ToggleField } from '#src/forms/toggle-field.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
-import { FREQUENCIES } from '#src/medications/order-form.js';
+import { FREQUENCIES } from '#src/orders/order-form.js';
+import { weekdayLabel } from '#src/orders/schedule-words.js';
 import { makeStyles } from '#src/theme/make-styles.js';
-
-import { weekdayLabel } from './schedule-words.js';
 
 const MOST_TIMES = 24;
 

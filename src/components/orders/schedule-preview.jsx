@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { crowdedDoses, upcomingSlots } from '#domain/order-preview.js';
-import { statusOf, versionShown } from '#domain/slot-status.js';
+import { statusOf, versionShown } from '#domain/medications/slot-status.js';
+import { crowdedDoses, upcomingSlots } from '#domain/orders/order-preview.js';
 import { Card } from '#src/components/card.jsx';
-import { amountLabel } from '#src/components/medications/describe.js';
 import { Notice } from '#src/components/notice.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useOrderValues } from '#src/drugs/use-order-values.js';
@@ -11,10 +10,10 @@ import { useFormat } from '#src/hooks/use-format.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { useServices } from '#src/hooks/use-services.js';
 import { useToday } from '#src/hooks/use-today.js';
-import { orderChanges, scheduleSchema } from '#src/medications/order-form.js';
+import { amountLabel } from '#src/medications/dose-words.js';
 import { useClientDoses } from '#src/medications/use-dose-context.js';
-
-import { scheduleWords } from './schedule-words.js';
+import { orderChanges, scheduleSchema } from '#src/orders/order-form.js';
+import { scheduleWords } from '#src/orders/schedule-words.js';
 
 const DOSES_SHOWN = 4;
 

@@ -3,7 +3,7 @@ import { useDispatch } from 'react-redux';
 
 import { Button } from '#src/components/button.jsx';
 import { useClosingAction } from '#src/forms/use-closing-action.js';
-import { editRecord } from '#src/store/saves.js';
+import { editRecord } from '#src/store/record-thunks.js';
 import { useToast } from '#src/toast/use-toast.js';
 
 // Archives or restores a set-up record from its editor. `warning` says what archiving will do.

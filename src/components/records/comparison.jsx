@@ -2,9 +2,8 @@ import { View } from 'react-native';
 
 import { Column } from '#src/components/layout/column.jsx';
 import { Text } from '#src/components/text.jsx';
+import { useFieldWords } from '#src/records/use-field-words.js';
 import { makeStyles } from '#src/theme/make-styles.js';
-
-import { useFieldWords } from './use-field-words.js';
 
 // The fields of `after`, each beside its value in `before`.
 export function Comparison({ before, after, beforeLabel, afterLabel }) {

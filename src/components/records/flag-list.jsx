@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { isUrgent } from '#domain/review.js';
+import { isUrgent } from '#domain/review/review.js';
 import { Chip } from '#src/components/chip.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';

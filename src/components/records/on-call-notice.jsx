@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { isUrgent } from '#domain/review.js';
-import { reviewOf } from '#domain/standing.js';
+import { isUrgent } from '#domain/review/review.js';
+import { reviewOf } from '#domain/standing/standing.js';
 import { Notice } from '#src/components/notice.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useAction } from '#src/hooks/use-action.js';
 import { useServices } from '#src/hooks/use-services.js';
-import { useOwnWork } from '#src/review/use-own-work.js';
+import { useOwnWork } from '#src/standing/use-own-work.js';
 
 // `flags` are the record's, as its screen shows them.
 export function OnCallNotice({ record, flags }) {

@@ -1,7 +1,6 @@
 import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { ValueRow } from '#src/components/value-row.jsx';
-
-import { useFieldWords } from './use-field-words.js';
+import { useFieldWords } from '#src/records/use-field-words.js';
 
 // Everything that was filled in on a record of any kind.
 export function RecordFields({ record }) {

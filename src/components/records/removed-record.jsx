@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { subjectOf } from '#domain/record-subject.js';
+import { subjectOf } from '#domain/records/record-subject.js';
+import { useClientName } from '#src/clients/use-client-name.js';
 import { Button } from '#src/components/button.jsx';
 import { Byline } from '#src/components/byline.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
@@ -10,9 +11,8 @@ import { RecordStanding } from '#src/components/standing/record-standing.jsx';
 import { useConfirm } from '#src/confirm/use-confirm.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useAction } from '#src/hooks/use-action.js';
-import { useClientName } from '#src/hooks/use-client-name.js';
 import { joined, useSubjectWords } from '#src/review/use-subject-words.js';
-import { editRecord } from '#src/store/saves.js';
+import { editRecord } from '#src/store/record-thunks.js';
 import { useToast } from '#src/toast/use-toast.js';
 
 import { ChangeHistory } from './change-history.jsx';

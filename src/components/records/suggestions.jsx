@@ -1,4 +1,4 @@
-import { foldName } from '#domain/fold-text.js';
+import { foldName } from '#domain/typing/fold-text.js';
 import { ChoiceChip } from '#src/components/choice-chip.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 

@@ -3,10 +3,10 @@ import times from 'lodash/times.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { fullName } from '#domain/clients.js';
-import { addMonths, monthOf, monthRange } from '#domain/days.js';
-import { foldName } from '#domain/fold-text.js';
-import { reports } from '#domain/reports.js';
+import { addMonths, monthOf, monthRange } from '#domain/calendar/days.js';
+import { fullName } from '#domain/clients/clients.js';
+import { reports } from '#domain/reports/reports.js';
+import { foldName } from '#domain/typing/fold-text.js';
 import { DateRange } from '#src/components/date-range.jsx';
 import { FieldFrame } from '#src/components/field-frame.jsx';
 import { Column } from '#src/components/layout/column.jsx';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { fullName } from '#domain/clients.js';
+import { fullName } from '#domain/clients/clients.js';
 import { Button } from '#src/components/button.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { Notice } from '#src/components/notice.jsx';

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { openAllergies } from '#domain/drugs/order-warnings.js';
 import { Button } from '#src/components/button.jsx';
-import { useOpenRecord } from '#src/components/records/use-open-record.js';
 import { useConfirm } from '#src/confirm/use-confirm.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useNow } from '#src/hooks/use-now.js';
+import { useOpenRecord } from '#src/records/use-open-record.js';
 import { useItemRecord } from '#src/review/use-item-record.js';
 
 /** A note in Review settles nothing on the order, so the order comes first. `acknowledge` is the usual button's props. */

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '#src/components/button.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { ChangeCard } from '#src/components/records/change-card.jsx';
-import { useOpenRecord } from '#src/components/records/use-open-record.js';
 import { ChangeLines } from '#src/components/standing/change-lines.jsx';
 import { useRecordsById } from '#src/hooks/use-record.js';
+import { useOpenRecord } from '#src/records/use-open-record.js';
 import { joined, useSubjectWords } from '#src/review/use-subject-words.js';
 
 // One entry of the audit trail. An export and a change to the agency are about no record, so they have no subject.

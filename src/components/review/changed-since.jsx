@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { changedFields, valuesOf } from '#domain/revisions.js';
+import { changedFields, valuesOf } from '#domain/records/revisions.js';
 import { Card } from '#src/components/card.jsx';
 import { Comparison } from '#src/components/records/comparison.jsx';
-import { useFieldWords } from '#src/components/records/use-field-words.js';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
+import { useFieldWords } from '#src/records/use-field-words.js';
 
 // An urgent item stays open when its record no longer says what raised it. This shows what changed, and who changed it.
 export function ChangedSince({ item, history = [] }) {

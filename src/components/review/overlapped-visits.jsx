@@ -2,17 +2,17 @@ import sortBy from 'lodash/sortBy.js';
 import unionBy from 'lodash/unionBy.js';
 import { useTranslation } from 'react-i18next';
 
-import { dayOf } from '#domain/days.js';
-import { subjectOf } from '#domain/record-subject.js';
-import { isOpen, visitDaysFor, visitsOverlap, visitSpan } from '#domain/visit-span.js';
+import { dayOf } from '#domain/calendar/days.js';
+import { subjectOf } from '#domain/records/record-subject.js';
+import { isClockedIn, visitDaysFor, visitsOverlap, visitSpan } from '#domain/visits/visit-span.js';
 import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { Section } from '#src/components/layout/section.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
 import { NotDownloaded } from '#src/components/not-downloaded.jsx';
-import { useOpenRecord } from '#src/components/records/use-open-record.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useRecords } from '#src/hooks/use-records.js';
 import { useToday } from '#src/hooks/use-today.js';
+import { useOpenRecord } from '#src/records/use-open-record.js';
 import { joined, useSubjectWords } from '#src/review/use-subject-words.js';
 
 // The same worker's other visits that share time with this one.
@@ -24,7 +24,7 @@ export function OverlappedVisits({ visit }) {
   const wordsOf = useSubjectWords();
   const { userId, day } = visit;
   const { start, end } = visitSpan(visit);
-  const days = visitDaysFor({ from: day, to: isOpen(visit) ? today : dayOf(end ?? start, timezone) });
+  const days = visitDaysFor({ from: day, to: isClockedIn(visit) ? today : dayOf(end ?? start, timezone) });
   const nearby = useRecords('visits', { userId, ...days });
   const stillOpen = useRecords('visits', { userId, current: true });
   const others = unionBy(nearby.records, stillOpen.records, 'id').filter((other) => visitsOverlap(visit, other));

@@ -1,17 +1,17 @@
 import omit from 'lodash/omit.js';
 import { useTranslation } from 'react-i18next';
 
-import { spansOf } from '#domain/order-spans.js';
-import { outcomeOf } from '#domain/review-outcome.js';
-import { valuesOf } from '#domain/revisions.js';
-import { doseLabel } from '#src/components/medications/describe.js';
-import { versionWords } from '#src/components/orders/schedule-words.js';
-import { useFieldWords } from '#src/components/records/use-field-words.js';
+import { spansOf } from '#domain/orders/order-spans.js';
+import { valuesOf } from '#domain/records/revisions.js';
+import { outcomeOf } from '#domain/review/review-outcome.js';
 import { ChangeLines } from '#src/components/standing/change-lines.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useNow } from '#src/hooks/use-now.js';
+import { doseLabel } from '#src/medications/dose-words.js';
+import { versionWords } from '#src/orders/schedule-words.js';
+import { useFieldWords } from '#src/records/use-field-words.js';
 import { joined } from '#src/review/use-subject-words.js';
 
 // What an entity's outcome says first, and the fields that it thereby covers.

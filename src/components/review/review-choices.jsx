@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { decisionsFor } from '#domain/review.js';
+import { decisionsFor } from '#domain/review/review.js';
 import { Button } from '#src/components/button.jsx';
 import { Card } from '#src/components/card.jsx';
 import { NotDownloaded } from '#src/components/not-downloaded.jsx';
@@ -8,8 +8,13 @@ import { Text } from '#src/components/text.jsx';
 import { decisionLabel } from '#src/review/use-decide.js';
 import { useItemRecord } from '#src/review/use-item-record.js';
 
-import { OUTCOMES } from './outcomes.js';
 import { RecordOutcome } from './record-outcome.jsx';
+import { TimeOutcome } from './time-outcome.jsx';
+import { UnitsOutcome } from './units-outcome.jsx';
+
+// For each entity, the component that shows what one decision would leave standing. Its props are the Review `item`, the
+// server's present copy of the `record`, and the name of the `decision`.
+const OUTCOMES = { visits: TimeOutcome, timeRequests: TimeOutcome, waiverNotes: UnitsOutcome };
 
 // The two ways to decide a change or a request. Each button sits under its result, so that none is pressed unseen.
 export function ReviewChoices({ item, deciding }) {

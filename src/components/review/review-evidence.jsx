@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { subjectOfItem } from '#domain/record-subject.js';
+import { subjectOfItem } from '#domain/records/record-subject.js';
 import { Button } from '#src/components/button.jsx';
 import { Section } from '#src/components/layout/section.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { RecordFields } from '#src/components/records/record-fields.jsx';
-import { useOpenRecord } from '#src/components/records/use-open-record.js';
-import { useRecordTitle } from '#src/components/records/use-record-title.js';
+import { useOpenRecord } from '#src/records/use-open-record.js';
+import { useRecordTitle } from '#src/records/use-record-title.js';
 import { useItemRecord } from '#src/review/use-item-record.js';
 
 import { ChangedSince } from './changed-since.jsx';

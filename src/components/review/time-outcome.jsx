@@ -1,19 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
-import { visitIdOf } from '#domain/requested-time.js';
-import { timeOutcome } from '#domain/time-outcome.js';
-import { dailyTotals } from '#domain/time-totals.js';
-import { isOpen, needsTimes, startDay, visitLength } from '#domain/visit-span.js';
+import { visitIdOf } from '#domain/visits/requested-time.js';
+import { timeOutcome } from '#domain/visits/time-outcome.js';
+import { dailyTotals } from '#domain/visits/time-totals.js';
+import { isClockedIn, needsTimes, startDay, visitLength } from '#domain/visits/visit-span.js';
 import { Column } from '#src/components/layout/column.jsx';
 import { Loading } from '#src/components/loading.jsx';
 import { NotDownloaded } from '#src/components/not-downloaded.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { Text } from '#src/components/text.jsx';
 import { OverlapNotices } from '#src/components/visits/overlap-notices.jsx';
-import { useVisitWords } from '#src/components/visits/use-visit-words.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useTimeAround } from '#src/visits/use-time-around.js';
+import { useVisitWords } from '#src/visits/use-visit-words.js';
 
 /** The hours that will be paid after one decision on a visit or a time request. */
 export function TimeOutcome({ item, decision }) {
@@ -38,13 +38,13 @@ export function TimeOutcome({ item, decision }) {
   const remarks = [
     current?.deleted && t(visit ? 'history:outcome.restored' : 'history:outcome.staysRemoved'),
     item.entity === 'timeRequests' && decision === 'apply' && !record.withdrawn && t('history:outcome.stillToApprove'),
-    !(visit && isOpen(visit)) &&
+    !(visit && isClockedIn(visit)) &&
       t('history:outcome.dayTotal', { name: record.authorName, day: format.day(day), duration: dayTotal }),
   ];
 
   function headline() {
     if (!visit) return t('history:outcome.nothingPaid');
-    if (isOpen(visit)) return t('history:outcome.goesOn');
+    if (isClockedIn(visit)) return t('history:outcome.goesOn');
 
     return needsTimes(visit)
       ? t('history:outcome.needsTimes')

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { noteOutcome } from '#domain/waiver-units.js';
+import { noteOutcome } from '#domain/waiver/waiver-units.js';
 import { Column } from '#src/components/layout/column.jsx';
 import { Loading } from '#src/components/loading.jsx';
 import { NotDownloaded } from '#src/components/not-downloaded.jsx';

@@ -3,9 +3,9 @@ import { useStore } from 'react-redux';
 
 import { useConfirm } from '#src/confirm/use-confirm.js';
 import { useAction } from '#src/hooks/use-action.js';
-import { useOpenVisit } from '#src/hooks/use-open-visit.js';
 import { useSession } from '#src/hooks/use-session.js';
 import { listLosses, selectLosses } from '#src/session/losses.js';
+import { useOpenVisit } from '#src/visits/use-open-visit.js';
 
 import { Button } from '../button.jsx';
 

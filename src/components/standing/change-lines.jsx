@@ -1,5 +1,5 @@
-import { useFieldWords } from '#src/components/records/use-field-words.js';
 import { Text } from '#src/components/text.jsx';
+import { useFieldWords } from '#src/records/use-field-words.js';
 
 // The values of a change, one field to a line. An edit also lists what it emptied, and a new record only what it has.
 export function ChangeLines({ label, changes }) {

@@ -3,10 +3,10 @@ import { useDispatch } from 'react-redux';
 
 import { Button } from '#src/components/button.jsx';
 import { Row } from '#src/components/layout/row.jsx';
-import { useMayOpen, useOpenRecord } from '#src/components/records/use-open-record.js';
 import { useAction } from '#src/hooks/use-action.js';
+import { useMayOpen, useOpenRecord } from '#src/records/use-open-record.js';
 import { joined, useSubjectWords } from '#src/review/use-subject-words.js';
-import { markDecisionsSeen } from '#src/store/standing.js';
+import { markDecisionsSeen } from '#src/standing/own-work.js';
 
 import { DecisionNotice } from './decision-notice.jsx';
 

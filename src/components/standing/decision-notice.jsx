@@ -17,7 +17,7 @@ const LOOKS = {
 
 const CHANGED_BY_SUPERVISOR = { tone: 'warning', icon: 'pencil-outline' };
 
-// One Decision (domain/standing.js): who decided what, why and when. Away from its record, `about` names the record.
+// One Decision (domain/standing/standing.js): who decided what, why and when. Away from its record, `about` names the record.
 export function DecisionNotice({ decision: { kind, by, reason, flags, changes, createdAt }, about, children }) {
   const { t } = useTranslation();
   const format = useFormat();

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { standingOf } from '#domain/standing.js';
+import { standingOf } from '#domain/standing/standing.js';
 import { Notice } from '#src/components/notice.jsx';
 import { routes } from '#src/navigation/routes.js';
-import { useOwnWork } from '#src/review/use-own-work.js';
+import { useOwnWork } from '#src/standing/use-own-work.js';
 
 import { ChangeLines } from './change-lines.jsx';
 import { DecisionNotice } from './decision-notice.jsx';

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import sortBy from 'lodash/sortBy.js';
 import { useTranslation } from 'react-i18next';
 
-import { overrulesWorker } from '#domain/standing.js';
+import { overrulesWorker } from '#domain/standing/standing.js';
 import { Section } from '#src/components/layout/section.jsx';
 import { routes } from '#src/navigation/routes.js';
-import { useOwnWork } from '#src/review/use-own-work.js';
+import { useOwnWork } from '#src/standing/use-own-work.js';
 
 import { DecisionCard } from './decision-card.jsx';
 

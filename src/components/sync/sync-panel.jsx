@@ -14,11 +14,11 @@ import { useFormat } from '#src/hooks/use-format.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { useSessionState } from '#src/hooks/use-session.js';
 import { useSyncStatus } from '#src/hooks/use-sync-status.js';
+import { failureKey } from '#src/i18n/sync-failure-key.js';
 import { routes } from '#src/navigation/routes.js';
-import { useOwnWork } from '#src/review/use-own-work.js';
+import { useOwnWork } from '#src/standing/use-own-work.js';
 import { syncNow } from '#src/store/sync-status.js';
 
-import { failureKey } from './failure-key.js';
 import { SealedWorkNotice } from './sealed-work-notice.jsx';
 
 export function SyncPanel() {

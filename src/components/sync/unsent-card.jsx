@@ -1,21 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { subjectOf } from '#domain/record-subject.js';
+import { subjectOf } from '#domain/records/record-subject.js';
 import { Button } from '#src/components/button.jsx';
 import { Byline } from '#src/components/byline.jsx';
 import { Card } from '#src/components/card.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { RecordFields } from '#src/components/records/record-fields.jsx';
-import { useMayOpen, useOpenRecord } from '#src/components/records/use-open-record.js';
 import { ChangeLines } from '#src/components/standing/change-lines.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useConfirm } from '#src/confirm/use-confirm.js';
 import { useAction } from '#src/hooks/use-action.js';
+import { failureKey } from '#src/i18n/sync-failure-key.js';
+import { useMayOpen, useOpenRecord } from '#src/records/use-open-record.js';
 import { joined, useSubjectWords } from '#src/review/use-subject-words.js';
 import { discardRefused, retryRefused } from '#src/store/sync-status.js';
-
-import { failureKey } from './failure-key.js';
 
 function Heading({ entity, record }) {
   const { title, what } = useSubjectWords()(entity, subjectOf(entity, record));

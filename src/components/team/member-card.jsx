@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { isSupervisor } from '#domain/access.js';
-import { standingOf } from '#domain/team.js';
+import { isSupervisor } from '#domain/records/access.js';
+import { membershipOf } from '#domain/team/team.js';
 
 import { Avatar } from '../avatar.jsx';
 import { Card } from '../card.jsx';
@@ -12,7 +12,7 @@ import { Row } from '../layout/row.jsx';
 import { Text } from '../text.jsx';
 
 function chipsFor(member, programs, t) {
-  const standing = standingOf(member);
+  const standing = membershipOf(member);
 
   if (standing === 'waiting') return [{ label: t('team:standing.waiting'), tone: 'warning' }];
   if (standing === 'deactivated') return [{ label: t('team:standing.deactivated') }];

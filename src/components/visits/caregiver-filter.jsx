@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { foldName } from '#domain/fold-text.js';
+import { foldName } from '#domain/typing/fold-text.js';
 import { Select } from '#src/components/select.jsx';
 import { useRecords } from '#src/hooks/use-records.js';
 

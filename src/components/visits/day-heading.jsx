@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Icon } from '#src/components/icon.jsx';
 import { Column } from '#src/components/layout/column.jsx';
-import { sentence } from '#src/components/sentence.js';
 import { Text } from '#src/components/text.jsx';
 import { Touchable } from '#src/components/touchable.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecords } from '#src/hooks/use-records.js';
+import { sentence } from '#src/i18n/sentence.js';
 import { makeStyles } from '#src/theme/make-styles.js';
-
-import { useVisitWords } from './use-visit-words.js';
+import { useVisitWords } from '#src/visits/use-visit-words.js';
 
 /** A day's total. Its summary opens on a tap, so that scrolling through a year reads no doses or notes. */
 export const DayHeading = memo(function DayHeading({ day, today, counted, requested, startsOpen, ...summary }) {

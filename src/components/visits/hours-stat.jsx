@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { totalBetween } from '#domain/time-totals.js';
+import { totalBetween } from '#domain/visits/time-totals.js';
 import { Stat } from '#src/components/stat.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
-
-import { useVisitWords } from './use-visit-words.js';
+import { useVisitWords } from '#src/visits/use-visit-words.js';
 
 /** A period's counted hours, from useTimeWorked, with requested time apart from them. */
 export function HoursStat({ worked: { result, counted, requested }, period, ...stat }) {

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { overlapsOf } from '#domain/requested-time.js';
+import { overlapsOf } from '#domain/visits/requested-time.js';
 import { Notice } from '#src/components/notice.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { routes } from '#src/navigation/routes.js';
-
-import { useVisitWords } from './use-visit-words.js';
+import { useVisitWords } from '#src/visits/use-visit-words.js';
 
 /** Names each visit or waiting request in `around`, from useTimeAround, that shares time with `visit`. */
 export function OverlapNotices({ visit, around, opens = false }) {

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
-import { CLOCK_TOLERANCE } from '#domain/arrival-flags.js';
-import { distanceM, isOutsideRadius } from '#domain/geofence.js';
+import { CLOCK_TOLERANCE } from '#domain/records/arrival-flags.js';
+import { distanceM, isOutsideRadius } from '#domain/visits/geofence.js';
 import { Card } from '#src/components/card.jsx';
 import { Icon } from '#src/components/icon.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
+import { useVisitWords } from '#src/visits/use-visit-words.js';
 
 import { PIN_COLORS } from './punch-map.jsx';
-import { useVisitWords } from './use-visit-words.js';
 
 export function PunchCard({ punch: { side, at, fix, receivedAt, clockErrorMs }, place }) {
   const { t } = useTranslation();

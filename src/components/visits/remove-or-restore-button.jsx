@@ -5,7 +5,7 @@ import { useDispatch } from 'react-redux';
 import { Button } from '#src/components/button.jsx';
 import { useConfirm } from '#src/confirm/use-confirm.js';
 import { useAction } from '#src/hooks/use-action.js';
-import { editRecord } from '#src/store/saves.js';
+import { editRecord } from '#src/store/record-thunks.js';
 import { useToast } from '#src/toast/use-toast.js';
 
 /** Lets a supervisor remove a visit, or restore one that is removed. She must give a reason. */

@@ -7,7 +7,7 @@ import { Row } from '#src/components/layout/row.jsx';
 import { useConfirm } from '#src/confirm/use-confirm.js';
 import { useAction } from '#src/hooks/use-action.js';
 import { routes } from '#src/navigation/routes.js';
-import { withdrawRequest } from '#src/visits/requests.js';
+import { withdrawRequest } from '#src/visits/time-request-thunks.js';
 
 /** What a worker can do with her own request while it waits. */
 export function RequestActions({ request }) {

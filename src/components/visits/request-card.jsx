@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { requestedChanges, requestState } from '#domain/requested-time.js';
-import { visitLength } from '#domain/visit-span.js';
+import { requestedChanges, requestState } from '#domain/visits/requested-time.js';
+import { visitLength } from '#domain/visits/visit-span.js';
 import { Card } from '#src/components/card.jsx';
 import { Chip } from '#src/components/chip.jsx';
 import { Column } from '#src/components/layout/column.jsx';
@@ -11,9 +11,9 @@ import { SyncBadge, useStandingLabel } from '#src/components/sync-badge.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
+import { useVisitWords } from '#src/visits/use-visit-words.js';
 
 import { RequestActions } from './request-actions.jsx';
-import { useVisitWords } from './use-visit-words.js';
 
 const TONES = {
   waiting: 'warning',

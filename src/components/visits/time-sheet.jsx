@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { timeSheet } from '#domain/time-sheet.js';
+import { timeSheet } from '#domain/visits/time-sheet.js';
 import { Row } from '#src/components/layout/row.jsx';
 import { RecordList } from '#src/components/record-list.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
-import { useTimeWorked } from '#src/hooks/use-time-worked.js';
 import { useToday } from '#src/hooks/use-today.js';
+import { useTimeWorked } from '#src/visits/use-time-worked.js';
 
 import { DayHeading } from './day-heading.jsx';
 import { HoursStat } from './hours-stat.jsx';

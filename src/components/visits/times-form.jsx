@@ -2,12 +2,12 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { CLOCK_TOLERANCE } from '#domain/arrival-flags.js';
-import { spanProblem, wholeMinute } from '#domain/corrections.js';
-import { dayOf } from '#domain/days.js';
-import { requestedChanges } from '#domain/requested-time.js';
-import { paragraph } from '#domain/schemas/fields.js';
-import { visitLength, visitSpan } from '#domain/visit-span.js';
+import { dayOf } from '#domain/calendar/days.js';
+import { CLOCK_TOLERANCE } from '#domain/records/arrival-flags.js';
+import { paragraph } from '#domain/records/fields.js';
+import { spanProblem, wholeMinute } from '#domain/visits/corrections.js';
+import { requestedChanges } from '#domain/visits/requested-time.js';
+import { visitLength, visitSpan } from '#domain/visits/visit-span.js';
 import { DateTimeField } from '#src/forms/date-time-field.jsx';
 import { rule } from '#src/forms/schema.js';
 import { TextField } from '#src/forms/text-field.jsx';

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { shownVisitFlags } from '#domain/visit-flags.js';
-import { isOpen, needsTimes, shownStatus, visitLength } from '#domain/visit-span.js';
+import { shownVisitFlags } from '#domain/visits/visit-flags.js';
+import { isClockedIn, needsTimes, shownStatus, visitLength } from '#domain/visits/visit-span.js';
 import { Card } from '#src/components/card.jsx';
 import { Chip } from '#src/components/chip.jsx';
 import { Column } from '#src/components/layout/column.jsx';
@@ -14,8 +14,7 @@ import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useServices } from '#src/hooks/use-services.js';
 import { routes } from '#src/navigation/routes.js';
-
-import { useVisitWords } from './use-visit-words.js';
+import { useVisitWords } from '#src/visits/use-visit-words.js';
 
 /** `ms` is the visit's share of `day`. `names` are the fields that tell it from its neighbours, the main one first. */
 export const VisitCard = memo(function VisitCard({ visit, day = visit.day, ms = visitLength(visit), names }) {
@@ -28,7 +27,7 @@ export const VisitCard = memo(function VisitCard({ visit, day = visit.day, ms = 
   const [title, ...others] = names.map((field) => visit[field]);
   const flags = shownVisitFlags(visit, { now: clock.now() });
   const span = words.span(visit, day);
-  const counted = isOpen(visit) || needsTimes(visit) ? null : format.duration(ms);
+  const counted = isClockedIn(visit) || needsTimes(visit) ? null : format.duration(ms);
   const whole = ms < visitLength(visit) && t('history:partOf', { duration: format.duration(visitLength(visit)) });
   const status = shownStatus(visit) !== 'closed' && t(`fields:value.${shownStatus(visit)}`);
   const flagTitles = flags.map((flag) => t(`flags:${flag}.title`));
@@ -55,7 +54,7 @@ export const VisitCard = memo(function VisitCard({ visit, day = visit.day, ms = 
       <Row between wrap>
         <SyncBadge record={visit} />
         {status ? (
-          <Chip icon={isOpen(visit) ? 'timer-outline' : 'pencil-outline'} label={status} tone="primary" />
+          <Chip icon={isClockedIn(visit) ? 'timer-outline' : 'pencil-outline'} label={status} tone="primary" />
         ) : null}
       </Row>
     </Card>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { isCorrected, isOpen, needsTimes, startDay, visitLength } from '#domain/visit-span.js';
+import { isClockedIn, isCorrected, needsTimes, startDay, visitLength } from '#domain/visits/visit-span.js';
 import { Card } from '#src/components/card.jsx';
 import { Chip } from '#src/components/chip.jsx';
 import { Column } from '#src/components/layout/column.jsx';
@@ -9,8 +9,7 @@ import { SyncBadge } from '#src/components/sync-badge.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
-
-import { useVisitWords } from './use-visit-words.js';
+import { useVisitWords } from '#src/visits/use-visit-words.js';
 
 /** The time that counts and, after a correction, what was clocked and why it changed. */
 export function VisitSummary({ visit }) {
@@ -23,7 +22,7 @@ export function VisitSummary({ visit }) {
 
   function headline() {
     if (visit.deleted) return t('history:visit.removed');
-    if (isOpen(visit)) return t('fields:value.open');
+    if (isClockedIn(visit)) return t('fields:value.open');
 
     return needsTimes(visit) ? t('history:visit.notCounted') : format.duration(visitLength(visit));
   }

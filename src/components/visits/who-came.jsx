@@ -2,8 +2,8 @@ import orderBy from 'lodash/orderBy.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { dayOf } from '#domain/days.js';
-import { visitSpan } from '#domain/visit-span.js';
+import { dayOf } from '#domain/calendar/days.js';
+import { visitSpan } from '#domain/visits/visit-span.js';
 import { Card } from '#src/components/card.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { RecordList } from '#src/components/record-list.jsx';
@@ -12,8 +12,8 @@ import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { jointState, useRecords } from '#src/hooks/use-records.js';
 import { useToday } from '#src/hooks/use-today.js';
+import { useVisitWords } from '#src/visits/use-visit-words.js';
 
-import { useVisitWords } from './use-visit-words.js';
 import { VisitCard } from './visit-card.jsx';
 
 const NAMES = ['authorName'];

@@ -1,11 +1,10 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { MINUTE } from '#domain/days.js';
-import { isOpen, isOpenTooLong, lacksEnd, needsTimes, startDay, visitSpan } from '#domain/visit-span.js';
-import { billableCodes, billableTime, isOutsideWaiver } from '#domain/waiver-units.js';
+import { MINUTE } from '#domain/calendar/days.js';
+import { isClockedIn, isOpenTooLong, lacksEnd, needsTimes, startDay, visitSpan } from '#domain/visits/visit-span.js';
+import { billableCodes, billableTime, isOutsideWaiver } from '#domain/waiver/waiver-units.js';
 import { Notice } from '#src/components/notice.jsx';
-import { useVisitWords } from '#src/components/visits/use-visit-words.js';
 import { NumberField } from '#src/forms/number-field.jsx';
 import { SelectField } from '#src/forms/select-field.jsx';
 import { TextField } from '#src/forms/text-field.jsx';
@@ -13,6 +12,7 @@ import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { every, useNow } from '#src/hooks/use-now.js';
 import { useRecord } from '#src/hooks/use-record.js';
+import { useVisitWords } from '#src/visits/use-visit-words.js';
 
 const codesOf = (terms) => billableCodes(terms?.visit, terms?.program);
 
@@ -60,7 +60,7 @@ export function BillingFields({ form, visits, clientId, visitIsFixed, onVisitCha
     if (isOpenTooLong(visit, now)) return t('waiver:form.leftOpen');
 
     const length = format.duration(billableTime(visit, now));
-    const allows = t(isOpen(visit) ? 'waiver:form.allowsSoFar' : 'waiver:form.allows', {
+    const allows = t(isClockedIn(visit) ? 'waiver:form.allowsSoFar' : 'waiver:form.allows', {
       length,
       units: t('waiver:units', { count: most }),
     });

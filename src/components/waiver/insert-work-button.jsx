@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { addDays, dayOf } from '#domain/days.js';
-import { TRIAL_RESULTS } from '#domain/schemas/goals.js';
-import { visitSpan } from '#domain/visit-span.js';
-import { workDuring } from '#domain/visit-work.js';
+import { addDays, dayOf } from '#domain/calendar/days.js';
+import { TRIAL_RESULTS } from '#domain/goals/schemas.js';
+import { visitSpan } from '#domain/visits/visit-span.js';
+import { workDuring } from '#domain/waiver/visit-work.js';
 import { Button } from '#src/components/button.jsx';
-import { amountLabel } from '#src/components/medications/describe.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { jointState, useRecords } from '#src/hooks/use-records.js';
 import { useToday } from '#src/hooks/use-today.js';
+import { amountLabel } from '#src/medications/dose-words.js';
 import { useToast } from '#src/toast/use-toast.js';
 import { withLines } from '#src/waiver/inserted-work.js';
 

@@ -7,7 +7,7 @@ import { Row } from '#src/components/layout/row.jsx';
 import { useConfirm } from '#src/confirm/use-confirm.js';
 import { useAction } from '#src/hooks/use-action.js';
 import { routes } from '#src/navigation/routes.js';
-import { editRecord } from '#src/store/saves.js';
+import { editRecord } from '#src/store/record-thunks.js';
 
 /** A supervisor's ways to change what a sent note bills. Without its visit, a note can only be voided. */
 export function NoteCorrections({ note, hasVisit }) {

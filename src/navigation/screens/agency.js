@@ -1,6 +1,6 @@
 import { AgencyScreen, useAgencyAttention } from '#src/app/agency/agency.jsx';
-import { TeamScreen } from '#src/app/agency/team.jsx';
-import { TeamMemberScreen } from '#src/app/agency/team-member.jsx';
+import { TeamScreen } from '#src/app/team/team.jsx';
+import { TeamMemberScreen } from '#src/app/team/team-member.jsx';
 
 import { routes } from '../routes.js';
 

@@ -1,10 +1,10 @@
-import { ClientGoalsScreen } from '#src/app/clients/client-goals.jsx';
-import { ClientWaiverNotesScreen } from '#src/app/clients/client-waiver-notes.jsx';
-import { GoalEditorScreen } from '#src/app/clients/goal-editor.jsx';
-import { WaiverAddendumScreen } from '#src/app/clients/waiver-addendum.jsx';
-import { WaiverCorrectionScreen } from '#src/app/clients/waiver-correction.jsx';
-import { WaiverNoteScreen } from '#src/app/clients/waiver-note.jsx';
-import { WaiverNoteEditorScreen } from '#src/app/clients/waiver-note-editor.jsx';
+import { ClientGoalsScreen } from '#src/app/goals/client-goals.jsx';
+import { GoalEditorScreen } from '#src/app/goals/goal-editor.jsx';
+import { ClientWaiverNotesScreen } from '#src/app/waiver/client-waiver-notes.jsx';
+import { WaiverAddendumScreen } from '#src/app/waiver/waiver-addendum.jsx';
+import { WaiverCorrectionScreen } from '#src/app/waiver/waiver-correction.jsx';
+import { WaiverNoteScreen } from '#src/app/waiver/waiver-note.jsx';
+import { WaiverNoteEditorScreen } from '#src/app/waiver/waiver-note-editor.jsx';
 
 import { routes } from '../routes.js';
 

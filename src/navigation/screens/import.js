@@ -1,4 +1,4 @@
-import { ImportFileScreen } from '#src/app/agency/import-file.jsx';
+import { ImportFileScreen } from '#src/app/import/import-file.jsx';
 
 import { routes } from '../routes.js';
 

@@ -1,5 +1,5 @@
+import { MonthGridScreen } from '#src/app/medications/month-grid.jsx';
 import { HoldEditorScreen } from '#src/app/orders/hold-editor.jsx';
-import { MonthGridScreen } from '#src/app/orders/month-grid.jsx';
 import { OrderEditorScreen } from '#src/app/orders/order-editor.jsx';
 import { OrdersScreen } from '#src/app/orders/orders.jsx';
 import { routes } from '#src/navigation/routes.js';

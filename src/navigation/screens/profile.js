@@ -1,11 +1,11 @@
+import { ClientBehaviorScreen } from '#src/app/behavior/client-behavior.jsx';
+import { IncidentScreen } from '#src/app/behavior/incident.jsx';
+import { IncidentEditorScreen } from '#src/app/behavior/incident-editor.jsx';
 import { ClientScreen } from '#src/app/clients/client.jsx';
-import { ClientBehaviorScreen } from '#src/app/clients/client-behavior.jsx';
 import { ClientDetailsScreen } from '#src/app/clients/client-details.jsx';
-import { ClientNotesScreen } from '#src/app/clients/client-notes.jsx';
-import { IncidentScreen } from '#src/app/clients/incident.jsx';
-import { IncidentEditorScreen } from '#src/app/clients/incident-editor.jsx';
-import { NoteEditorScreen } from '#src/app/clients/note-editor.jsx';
 import { RecentIncidentsScreen } from '#src/app/home/recent-incidents.jsx';
+import { ClientNotesScreen } from '#src/app/notes/client-notes.jsx';
+import { NoteEditorScreen } from '#src/app/notes/note-editor.jsx';
 
 import { routes } from '../routes.js';
 

@@ -1,5 +1,5 @@
-import { ReportScreen } from '#src/app/agency/report.jsx';
-import { ReportsScreen } from '#src/app/agency/reports.jsx';
+import { ReportScreen } from '#src/app/reports/report.jsx';
+import { ReportsScreen } from '#src/app/reports/reports.jsx';
 
 import { routes } from '../routes.js';
 

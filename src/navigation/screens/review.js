@@ -1,10 +1,10 @@
-import { AuditTrailScreen } from '#src/app/agency/audit-trail.jsx';
-import { RemovedRecordScreen } from '#src/app/agency/removed-record.jsx';
-import { ReviewScreen } from '#src/app/agency/review.jsx';
-import { ReviewItemScreen } from '#src/app/agency/review-item.jsx';
-import { ReviewRoutineScreen } from '#src/app/agency/review-routine.jsx';
-import { DecisionsScreen } from '#src/app/settings/decisions.jsx';
-import { UnsentWorkScreen } from '#src/app/settings/unsent-work.jsx';
+import { AuditTrailScreen } from '#src/app/review/audit-trail.jsx';
+import { RemovedRecordScreen } from '#src/app/review/removed-record.jsx';
+import { ReviewScreen } from '#src/app/review/review.jsx';
+import { ReviewItemScreen } from '#src/app/review/review-item.jsx';
+import { ReviewRoutineScreen } from '#src/app/review/review-routine.jsx';
+import { DecisionsScreen } from '#src/app/standing/decisions.jsx';
+import { UnsentWorkScreen } from '#src/app/sync/unsent-work.jsx';
 
 import { routes } from '../routes.js';
 

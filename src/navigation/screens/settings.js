@@ -1,4 +1,4 @@
-import { DraftsScreen } from '#src/app/settings/drafts.jsx';
+import { DraftsScreen } from '#src/app/drafts/drafts.jsx';
 import { SettingsScreen } from '#src/app/settings/settings.jsx';
 
 import { routes } from '../routes.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { MINUTE } from '#domain/days.js';
+import { MINUTE } from '#domain/calendar/days.js';
 
 import { EMITTER } from '../system/bridge.js';
 

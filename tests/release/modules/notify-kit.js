@@ -1,4 +1,4 @@
-import { MINUTE } from '#domain/days.js';
+import { MINUTE } from '#domain/calendar/days.js';
 
 import { EMITTER } from '../system/bridge.js';
 

@@ -1,6 +1,6 @@
 import { HOST } from '#dev/addresses.js';
 import { testAddresses } from '#dev/stack/settings.js';
-import { HOUR } from '#domain/days.js';
+import { HOUR } from '#domain/calendar/days.js';
 
 import { SAMPLE_SETTINGS } from '../../../scripts/bundle/build.js';
 

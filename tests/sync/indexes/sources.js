@@ -1,8 +1,8 @@
-import { monthRange } from '#domain/days.js';
+import { monthRange } from '#domain/calendar/days.js';
 import { entities } from '#domain/entities.js';
-import { reports } from '#domain/reports.js';
+import { reports } from '#domain/reports/reports.js';
 import { makeReport } from '#functions/reports/make-report.js';
-import { auditQuery } from '#src/store/review.js';
+import { auditQuery } from '#src/review/review-thunks.js';
 import { downloadStages, jobQuery, latestDoseQuery } from '#src/sync/download-plan.js';
 import { changesQuery, streamsOf } from '#src/sync/streams.js';
 
@@ -88,28 +88,28 @@ export const SOURCES = {
       'clientId in, mattersUntil >=, status ==, day >=, day <=, by ?, clientId ==, orderId ==, status ==, voided ==, by givenAt',
     queries: SCOPES.flatMap(downloads),
   },
-  'src/store/review.js': {
+  'src/review/review-thunks.js': {
     clauses: 'userIds array-contains, clientId ==, at >=, at <=, by at',
     queries: combinations({ userId: [null, 'me'], clientId: [null, 'client'] }).map((filter) => auditQuery(filter)),
   },
-  'functions/src/care/dose-records.js': {
+  'functions/src/medications/dose-records.js': {
     clauses: 'mattersUntil >=, clientId ==, clientId ==, clientId ==, day >=',
     queries: [
       ...['holds', 'medOrders'].map((collection) => shape(collection, 'clientId ==', 'mattersUntil >=')),
       shape('medAdmins', 'clientId ==', 'day >='),
     ],
   },
-  'functions/src/care/missed-doses.js': {
+  'functions/src/medications/missed-doses.js': {
     clauses: 'status ==, day >=, recordId ==, clientId ==, entity ==, status ==',
     queries: [shape('alerts', 'recordId ==', 'status ==', 'day >=')],
   },
-  'functions/src/care/visits.js': {
+  'functions/src/visits/visits.js': {
     clauses: 'userId ==, day >=, day <=, status ==',
     queries: [shape('visits', 'userId ==', 'day >=')],
   },
   'functions/src/reports/source.js': { clauses: 'clientId ==, day <=, day >=, ? ==', queries: await reportQueries() },
   'functions/src/upgrade/upgrade-agency.js': { clauses: 'by id', queries: [{ collection: 'visits', orderBy: 'id' }] },
-  'functions/src/missed-doses/sweep.js': {
+  'functions/src/medications/sweep.js': {
     clauses: 'scheduledAt >=, scheduledAt <=, archived ==, doseTimes array-contains-any, mattersUntil >=',
     queries: [
       ...['medAdmins', 'omissions'].map((collection) => shape(collection, 'scheduledAt >=')),

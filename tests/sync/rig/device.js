@@ -1,10 +1,10 @@
 import { createControls } from '#dev/stand-ins/controls.js';
-import { MINUTE } from '#domain/days.js';
+import { MINUTE } from '#domain/calendar/days.js';
 import { entityOfBucket, isBucketName } from '#src/storage/bucket-names.js';
 import { fromTables } from '#src/storage/tables.js';
 import { openVault } from '#src/storage/vault.js';
 import { askFor, holdBuckets, querySelectors } from '#src/store/queries.js';
-import { createRecord, editRecord } from '#src/store/saves.js';
+import { createRecord, editRecord } from '#src/store/record-thunks.js';
 import { selectSyncStatus, selectUnsent } from '#src/store/sync-status.js';
 import { openWorkspace } from '#src/store/workspace.js';
 

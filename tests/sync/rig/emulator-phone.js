@@ -7,7 +7,7 @@ import { createControls } from '#dev/stand-ins/controls.js';
 import { createLifecycle } from '#dev/stand-ins/lifecycle.js';
 import { createNetwork } from '#dev/stand-ins/network.js';
 import { readRecords } from '#src/store/queries.js';
-import { createRecord, editRecord } from '#src/store/saves.js';
+import { createRecord, editRecord } from '#src/store/record-thunks.js';
 import { selectSyncStatus } from '#src/store/sync-status.js';
 import { openWorkspace } from '#src/store/workspace.js';
 import { connectAs } from '#tests/support/agency.js';

@@ -1,7 +1,7 @@
-import { grantClaims } from '#functions/accounts/claims.js';
 import { firestoreDatabase } from '#functions/records/database.js';
 import { toFirestore } from '#functions/records/firestore-codec.js';
 import { randomId } from '#functions/records/stored.js';
+import { grantClaims } from '#functions/team/claims.js';
 import { connectAs } from '#tests/support/agency.js';
 import { auth, db } from '#tests/support/servers.js';
 

@@ -1,9 +1,9 @@
 import isMatch from 'lodash/isMatch.js';
 import pick from 'lodash/pick.js';
 
-import { dailyTotals, totalBetween } from '#domain/time-totals.js';
-import { visitDaysFor } from '#domain/visit-span.js';
-import { timesheet } from '#functions/reports/visits/timesheet.js';
+import { dailyTotals, totalBetween } from '#domain/visits/time-totals.js';
+import { visitDaysFor } from '#domain/visits/visit-span.js';
+import { timesheet } from '#functions/visits/reports/timesheet.js';
 
 // What a report is given to work with, reading the world's server in place of Firestore.
 export function reportContext(world, period) {

@@ -1,9 +1,9 @@
 import inRange from 'lodash/inRange.js';
 
-import { isSupervisor, mayRead } from '#domain/access.js';
-import { CLOCK_TOLERANCE } from '#domain/arrival-flags.js';
-import { HOUR } from '#domain/days.js';
+import { HOUR } from '#domain/calendar/days.js';
 import { entities } from '#domain/entities.js';
+import { isSupervisor, mayRead } from '#domain/records/access.js';
+import { CLOCK_TOLERANCE } from '#domain/records/arrival-flags.js';
 
 // What firestore.rules decides about the requests that sync makes. tests/rules checks the real ones.
 

@@ -1,5 +1,5 @@
 import { createMemoryDatabase } from '#dev/seed/memory-database.js';
-import { matches } from '#domain/query.js';
+import { matches } from '#domain/records/query.js';
 import { settlePush } from '#functions/push/settle-push.js';
 import { backendError } from '#src/firebase/errors.js';
 

@@ -1,5 +1,5 @@
-import { MINUTE } from '#domain/days.js';
-import { flagsOf, inOrderOfUrgency } from '#domain/review.js';
+import { MINUTE } from '#domain/calendar/days.js';
+import { flagsOf, inOrderOfUrgency } from '#domain/review/review.js';
 import { decideReview } from '#functions/review/decide-review.js';
 
 import { createWorld } from './world.js';

@@ -1,4 +1,4 @@
-import { HOUR, instantOf } from '#domain/days.js';
+import { HOUR, instantOf } from '#domain/calendar/days.js';
 import { FIRST_VERSION, HOME } from '#tests/support/defaults.js';
 
 // The fields of a valid record of each kind, for a client whose set-up records have the ids that `addClient` gives them.

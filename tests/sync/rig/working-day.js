@@ -1,9 +1,9 @@
-import { correction } from '#domain/corrections.js';
-import { addDays, dayOf, instantOf, MINUTE } from '#domain/days.js';
-import { visitIdOf } from '#domain/requested-time.js';
-import { flagsOf } from '#domain/review.js';
-import { timeOutcome } from '#domain/time-outcome.js';
-import { visitLength } from '#domain/visit-span.js';
+import { addDays, dayOf, instantOf, MINUTE } from '#domain/calendar/days.js';
+import { flagsOf } from '#domain/review/review.js';
+import { correction } from '#domain/visits/corrections.js';
+import { visitIdOf } from '#domain/visits/requested-time.js';
+import { timeOutcome } from '#domain/visits/time-outcome.js';
+import { visitLength } from '#domain/visits/visit-span.js';
 import { decideReview } from '#functions/review/decide-review.js';
 
 import { phoneHours, timesheetHours } from './hours.js';

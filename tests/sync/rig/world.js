@@ -1,10 +1,10 @@
 import { createRandom } from '#dev/seed/random.js';
-import { DAY, dayOf, MINUTE } from '#domain/days.js';
+import { DAY, dayOf, MINUTE } from '#domain/calendar/days.js';
 import { entities } from '#domain/entities.js';
-import { newRecord } from '#domain/new-record.js';
-import { changeMember } from '#functions/accounts/change-member.js';
+import { newRecord } from '#domain/records/new-record.js';
 import { commit } from '#functions/records/commit.js';
 import { inUnit } from '#functions/records/unit-of-work.js';
+import { changeMember } from '#functions/team/change-member.js';
 
 import { createDevice } from './device.js';
 import { createMemoryServer } from './memory-server.js';

@@ -1,5 +1,5 @@
-import { isSupervisor } from '#domain/access.js';
-import { DAY } from '#domain/days.js';
+import { DAY } from '#domain/calendar/days.js';
+import { isSupervisor } from '#domain/records/access.js';
 
 import { clockOut } from '../rig/samples.js';
 import { create, edit, pickRecord } from './ledger.js';

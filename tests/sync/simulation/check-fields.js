@@ -4,7 +4,7 @@ import pick from 'lodash/pick.js';
 import union from 'lodash/union.js';
 
 import { entities } from '#domain/entities.js';
-import { changedFields, sameValue, valuesOf } from '#domain/revisions.js';
+import { changedFields, sameValue, valuesOf } from '#domain/records/revisions.js';
 
 import { fieldsOf, holdsSave, revisionsOf } from './ledger.js';
 import { closedIn } from './server-log.js';

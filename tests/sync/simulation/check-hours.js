@@ -1,5 +1,5 @@
 // The timesheets for any split of a period add up to the hours on the worker's phone.
-import { addDays, dayOf, daysBetween } from '#domain/days.js';
+import { addDays, dayOf, daysBetween } from '#domain/calendar/days.js';
 
 import { phoneHours, timesheetHours } from '../rig/hours.js';
 

@@ -1,6 +1,6 @@
 import isEqual from 'lodash/isEqual.js';
 
-import { addDays, DAY, dayOf } from '#domain/days.js';
+import { addDays, DAY, dayOf } from '#domain/calendar/days.js';
 import { entities } from '#domain/entities.js';
 
 // Who may have what, and who must, is written out here and not read from the table that sync itself goes by.

@@ -1,9 +1,9 @@
 // Whatever can harm a client is urgent in Review, or was closed by a supervisor.
 import groupBy from 'lodash/groupBy.js';
 
-import { dayOf } from '#domain/days.js';
-import { flagsOf, isUrgent } from '#domain/review.js';
-import { chartSlots, isOpen } from '#domain/slot-status.js';
+import { dayOf } from '#domain/calendar/days.js';
+import { awaitsEntry, chartSlots } from '#domain/medications/slot-status.js';
+import { flagsOf, isUrgent } from '#domain/review/review.js';
 
 import { fieldsOf, holdsSave, revisionsOf } from './ledger.js';
 import { closedIn } from './server-log.js';
@@ -57,7 +57,7 @@ function missedDoses({ server, swept, timezone }, count) {
     .flatMap((slot) => {
       const alert = alerts.find((one) => one.slot?.id === slot.id);
 
-      if (!isOpen(slot)) return alert?.status === 'open' ? [`NOT MISSED, YET IN REVIEW: ${slot.id}`] : [];
+      if (!awaitsEntry(slot)) return alert?.status === 'open' ? [`NOT MISSED, YET IN REVIEW: ${slot.id}`] : [];
       count('checked: missed dose');
 
       return alert?.status === 'open' || alert?.resolution ? [] : [`NOT URGENT: missed dose ${slot.id}`];

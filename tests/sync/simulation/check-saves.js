@@ -1,7 +1,7 @@
 import difference from 'lodash/difference.js';
 
 import { entities } from '#domain/entities.js';
-import { sameValue } from '#domain/revisions.js';
+import { sameValue } from '#domain/records/revisions.js';
 
 import { ENTRIES_OF, gained } from './check-fields.js';
 import { fieldsOf, holdsSave, revisionsOf } from './ledger.js';

@@ -3,9 +3,9 @@ import difference from 'lodash/difference.js';
 import groupBy from 'lodash/groupBy.js';
 
 import { entities } from '#domain/entities.js';
-import { sameValue } from '#domain/revisions.js';
-import { standingOf } from '#domain/standing.js';
-import { readOwnWork } from '#src/store/standing.js';
+import { sameValue } from '#domain/records/revisions.js';
+import { standingOf } from '#domain/standing/standing.js';
+import { readOwnWork } from '#src/standing/own-work.js';
 
 import { fieldsOf, holdsSave, revisionsOf } from './ledger.js';
 

@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy.js';
 
-import { isSupervisor } from '#domain/access.js';
-import { changedFields } from '#domain/revisions.js';
+import { isSupervisor } from '#domain/records/access.js';
+import { changedFields } from '#domain/records/revisions.js';
 
 /**
  * One entry of the ledger, which is the simulation's own account of what each person did and was told.

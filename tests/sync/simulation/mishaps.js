@@ -1,8 +1,8 @@
 import sortBy from 'lodash/sortBy.js';
 
-import { addDays, DAY, dayOf, HOUR, MINUTE } from '#domain/days.js';
-import { decisionsFor } from '#domain/review.js';
-import { sweepAgency } from '#functions/missed-doses/sweep.js';
+import { addDays, DAY, dayOf, HOUR, MINUTE } from '#domain/calendar/days.js';
+import { decisionsFor } from '#domain/review/review.js';
+import { sweepAgency } from '#functions/medications/sweep.js';
 import { decideReview } from '#functions/review/decide-review.js';
 
 import { NO_FAULTS } from '../rig/device.js';

@@ -1,12 +1,12 @@
 import mapValues from 'lodash/mapValues.js';
 import union from 'lodash/union.js';
 
-import { isSupervisor } from '#domain/access.js';
-import { correction } from '#domain/corrections.js';
-import { HOUR, MINUTE } from '#domain/days.js';
-import { withStop, withVersion } from '#domain/order-versions.js';
-import { visitSpan } from '#domain/visit-span.js';
-import { clientFormSchema, clientFormValues, mergeClientDraft } from '#src/forms/client-form.js';
+import { HOUR, MINUTE } from '#domain/calendar/days.js';
+import { withStop, withVersion } from '#domain/orders/order-versions.js';
+import { isSupervisor } from '#domain/records/access.js';
+import { correction } from '#domain/visits/corrections.js';
+import { visitSpan } from '#domain/visits/visit-span.js';
+import { clientFormSchema, clientFormValues, mergeClientDraft } from '#src/clients/client-form.js';
 import { draftOf, rebaseDraft } from '#src/forms/draft.js';
 import { dropDraft, keepDraft, selectDraft } from '#src/store/drafts.js';
 

@@ -1,6 +1,6 @@
 import without from 'lodash/without.js';
 
-import { DAY, MINUTE } from '#domain/days.js';
+import { DAY, MINUTE } from '#domain/calendar/days.js';
 
 import { createDevice } from '../rig/device.js';
 import { CLIENTS, createWorld } from '../rig/world.js';

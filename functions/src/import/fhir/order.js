@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { limits } from '../../../../domain/limits.js';
+import { limits } from '../../../../domain/records/limits.js';
 import { Refusal } from '../refusal.js';
 import { checkLengths, shortened } from '../values.js';
 import { dosage, dosageLines, isAsNeeded } from './dosage.js';

@@ -1,7 +1,7 @@
 import pickBy from 'lodash/pickBy.js';
 import { z } from 'zod';
 
-import { day } from '../../../../domain/schemas/fields.js';
+import { day } from '../../../../domain/records/fields.js';
 import { Refusal } from '../refusal.js';
 import { checkBorn, checkLengths, checkPresent, locationOf, quoted } from '../values.js';
 import { element, identifier, isRecordNumber, period, readAs, text } from './shapes.js';

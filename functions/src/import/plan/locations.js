@@ -1,6 +1,6 @@
-import { foldText } from '../../../../domain/fold-text.js';
-import { distanceM } from '../../../../domain/geofence.js';
-import { DEFAULT_RADIUS_M } from '../../../../domain/schemas/roster.js';
+import { DEFAULT_RADIUS_M } from '../../../../domain/clients/schemas.js';
+import { foldText } from '../../../../domain/typing/fold-text.js';
+import { distanceM } from '../../../../domain/visits/geofence.js';
 import { problemAt } from '../refusal.js';
 import { stableId } from '../stable-id.js';
 

@@ -1,5 +1,5 @@
-import { fullName } from '../../../../domain/clients.js';
-import { foldName } from '../../../../domain/fold-text.js';
+import { fullName } from '../../../../domain/clients/clients.js';
+import { foldName } from '../../../../domain/typing/fold-text.js';
 import { attempt, Refusal } from '../refusal.js';
 import { stableId } from '../stable-id.js';
 

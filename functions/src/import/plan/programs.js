@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy.js';
 
-import { foldName } from '../../../../domain/fold-text.js';
+import { foldName } from '../../../../domain/typing/fold-text.js';
 import { stableId } from '../stable-id.js';
 
 // `programsIn` gives the programs, each { id, name }, that a cell's text means, whether they exist yet or not.

@@ -1,8 +1,8 @@
 import mapValues from 'lodash/mapValues.js';
 import pickBy from 'lodash/pickBy.js';
 
-import { foldText } from '../../../../domain/fold-text.js';
-import { parseDate } from '../../../../domain/typed-dates.js';
+import { foldText } from '../../../../domain/typing/fold-text.js';
+import { parseDate } from '../../../../domain/typing/typed-dates.js';
 import { Refusal } from '../refusal.js';
 import { checkBorn, checkLengths, checkPresent, locationOf, quoted } from '../values.js';
 import { parseDegrees } from './degrees.js';

@@ -1,6 +1,6 @@
 import maxBy from 'lodash/maxBy.js';
 
-import { foldText } from '../../../../domain/fold-text.js';
+import { foldText } from '../../../../domain/typing/fold-text.js';
 
 export const HEADER_WITHIN_ROWS = 50;
 

@@ -1,4 +1,4 @@
-import { dateOrderOf } from '../../../../domain/typed-dates.js';
+import { dateOrderOf } from '../../../../domain/typing/typed-dates.js';
 
 const DATE_FIELDS = ['dob', 'waiverStart', 'waiverEnd'];
 const YEAR_LAST = /^\d\d?\D/;

@@ -1,6 +1,6 @@
 import { finished } from 'node:stream/promises';
 
-import { limits } from '../../../../domain/limits.js';
+import { limits } from '../../../../domain/records/limits.js';
 import { checkCount, Refusal } from '../refusal.js';
 import { HEADER_WITHIN_ROWS } from './columns.js';
 

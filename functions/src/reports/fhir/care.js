@@ -1,4 +1,4 @@
-import { isOpen, visitSpan } from '../../../../domain/visit-span.js';
+import { isClockedIn, visitSpan } from '../../../../domain/visits/visit-span.js';
 import { choiceTitle, labelled } from '../words.js';
 import { hl7Coding, notesOf } from './bundle.js';
 
@@ -18,7 +18,7 @@ export const visitResources = (
     const { start, end } = visitSpan(visit);
 
     return resource('Encounter', visit.id, {
-      status: isOpen(visit) ? 'in-progress' : 'finished',
+      status: isClockedIn(visit) ? 'in-progress' : 'finished',
       class: hl7Coding('v3-ActCode', 'HH'),
       type: [{ text: visit.serviceCode }],
       serviceType: { text: programs.find(({ id }) => id === visit.programId)?.name },

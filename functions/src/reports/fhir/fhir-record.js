@@ -1,6 +1,6 @@
 import mapValues from 'lodash/mapValues.js';
 
-import { doseQueries, ofPeriod } from '../medications/dose-records.js';
+import { doseQueries, ofPeriod } from '../../medications/reports/dose-records.js';
 import { bundleOf, fhirWriter } from './bundle.js';
 import { noteResources, observationResources, visitResources } from './care.js';
 import { doseResources, orderResources } from './medications.js';

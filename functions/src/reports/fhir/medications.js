@@ -1,11 +1,11 @@
 import groupBy from 'lodash/groupBy.js';
 import min from 'lodash/min.js';
 
-import { versionRecorded } from '../../../../domain/dose-record.js';
-import { drugLabel } from '../../../../domain/drug-label.js';
-import { holdAt, holdPeriods } from '../../../../domain/holds.js';
-import { spansOf } from '../../../../domain/order-spans.js';
-import { orderState } from '../../../../domain/order-versions.js';
+import { drugLabel } from '../../../../domain/drugs/drug-label.js';
+import { versionRecorded } from '../../../../domain/medications/dose-record.js';
+import { holdAt, holdPeriods } from '../../../../domain/orders/holds.js';
+import { spansOf } from '../../../../domain/orders/order-spans.js';
+import { orderState } from '../../../../domain/orders/order-versions.js';
 import {
   doseWords,
   firstDayOf,
@@ -13,7 +13,7 @@ import {
   omissionWords,
   remarksOf,
   scheduleWords,
-} from '../medications/dose-words.js';
+} from '../../medications/reports/dose-words.js';
 import { choiceTitle, joined, labelled } from '../words.js';
 import { notesOf } from './bundle.js';
 

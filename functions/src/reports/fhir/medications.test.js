@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { withVersion } from '../../../../domain/order-versions.js';
+import { withVersion } from '../../../../domain/orders/order-versions.js';
 import { fhirWriter } from './bundle.js';
 import { orderResources } from './medications.js';
 

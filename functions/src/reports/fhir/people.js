@@ -1,7 +1,7 @@
 import uniq from 'lodash/uniq.js';
 import uniqBy from 'lodash/uniqBy.js';
 
-import { earlierWaivers } from '../../../../domain/past-set-up.js';
+import { earlierWaivers } from '../../../../domain/clients/past-set-up.js';
 import { hl7Concept } from './bundle.js';
 
 const GENDERS = ['female', 'male', 'unknown'];

@@ -1,7 +1,7 @@
 import once from 'lodash/once.js';
 import truncate from 'lodash/truncate.js';
 
-import { fullName } from '../../../../domain/clients.js';
+import { fullName } from '../../../../domain/clients/clients.js';
 import { clockOf, dayWords, joined } from '../words.js';
 import { INK, MARGIN } from './parts.js';
 

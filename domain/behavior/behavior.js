@@ -1,0 +1,32 @@
+import { addDays, dayOf, timeOf } from '../calendar/days.js';
+import { namesInUse } from '../typing/names-in-use.js';
+
+const TREND_WEEKS = 5;
+
+const PARTS_OF_DAY = ['night', 'morning', 'afternoon', 'evening'];
+
+// An edit can move an incident's start away from its fixed day, so counts go by the start.
+export const incidentsBetween = (incidents, { from, to }, timezone) =>
+  incidents.filter(({ startAt }) => {
+    const day = dayOf(startAt, timezone);
+
+    return day >= from && day <= to;
+  });
+
+// Types and times of day over 30 days, and the weeks that end today, oldest first.
+export function behaviorSummary(incidents, today, timezone) {
+  const recent = incidentsBetween(incidents, { from: addDays(today, -29), to: today }, timezone);
+  const parts = recent.map(({ startAt }) => Math.floor(parseInt(timeOf(startAt, timezone), 10) / 6));
+
+  return {
+    total: recent.length,
+    byType: namesInUse(recent, 'type'),
+    byTime: PARTS_OF_DAY.map((name, part) => ({ name, count: parts.filter((one) => one === part).length })),
+    byWeek: Array.from({ length: TREND_WEEKS }, (_, week) => {
+      const to = addDays(today, 7 * (week + 1 - TREND_WEEKS));
+      const from = addDays(to, -6);
+
+      return { from, count: incidentsBetween(incidents, { from, to }, timezone).length };
+    }),
+  };
+}

@@ -1,0 +1,43 @@
+import { z } from 'zod';
+
+import { between, day, id, latitude, longitude, name, record, shortText } from '../records/fields.js';
+
+export const DEFAULT_RADIUS_M = 150;
+export const UNIT_ROUNDINGS = ['started', 'eight-minute', 'completed'];
+
+export const programSchema = record({
+  name,
+  serviceCodes: z.array(name).max(100),
+  rounding: z.enum(UNIT_ROUNDINGS).default('started'),
+  archived: z.boolean().default(false),
+});
+
+export const clientSchema = record({
+  // A client repeats her own id here, so that one query and one rule serve her and all her records.
+  clientId: id,
+  firstName: name,
+  lastName: name,
+  dob: day,
+  gender: shortText.nullish(),
+  recordNo: name,
+  programIds: z.array(id).max(100),
+  waiverType: shortText.nullish(),
+  waiverId: shortText.nullish(),
+  waiverStart: day.nullish(),
+  waiverEnd: day.nullish(),
+  // Null is "not recorded" and an empty list is "none known".
+  allergies: z.array(name).max(100).nullable().default(null),
+  // Her Patient ids in imported FHIR files, by which later orders and allergies find her.
+  sourceIds: z.array(name).max(100).nullish(),
+  archived: z.boolean().default(false),
+}).refine((client) => client.clientId === client.id, { path: ['clientId'], error: 'validation:invalid' });
+
+export const locationSchema = record({
+  clientId: id,
+  label: name,
+  address: shortText.nullish(),
+  lat: latitude,
+  lng: longitude,
+  radiusM: between(10, 50_000).default(DEFAULT_RADIUS_M),
+  archived: z.boolean().default(false),
+}).refine(({ lat, lng }) => lat !== 0 || lng !== 0, { path: ['lat'], error: 'validation:invalid' });

@@ -1,0 +1,70 @@
+import intersection from 'lodash/intersection.js';
+
+import { dayOf, LAST_DAY } from '../calendar/days.js';
+import { foldName } from '../typing/fold-text.js';
+import { drugOf, ingredientNames, versionsAhead } from './order-drugs.js';
+
+// A cream or eye drops do not add to the tablets that have the same ingredient.
+const LOCAL_ROUTES = {
+  skin: /topic|\bskin|\bpiel/,
+  eye: /ophth|oftalm|\beyes?\b|\bojos?\b/,
+  ear: /\botic|\bears?\b|\boido/,
+};
+
+const siteOf = ({ route }) =>
+  Object.keys(LOCAL_ROUTES).find((site) => LOCAL_ROUTES[site].test(foldName(route ?? ''))) ?? 'body';
+
+const ingredientsIn = (order, version) =>
+  ingredientNames(drugOf(order, version)).map((name) => `${name} on ${siteOf(version)}`);
+
+// Two orders that have one of these keys in common are for the same drug.
+const keysOf = (order) => [
+  ...[order.id, ...(order.linkedOrderIds ?? [])].map((orderId) => `order ${orderId}`),
+  ...order.versions.flatMap((version) => [
+    `name ${foldName(version.drugName)}`,
+    ...(version.rxcui ? [`rxcui ${version.rxcui}`] : []),
+    ...(drugOf(order, version)?.known ? [`made of ${ingredientsIn(order, version)}`] : []),
+  ]),
+];
+
+const allIngredientsIn = (order) => order.versions.flatMap((version) => ingredientsIn(order, version));
+
+/**
+ * The order, then the client's others that count with it. They are those for the same drug by ingredients, name, RxNorm code
+ * or a supervisor's link, however indirectly, and those that share an ingredient with it. The server reads only some of a
+ * client's orders, so the ones that it has listed in `sameDrug` count too.
+ */
+export function ordersOfDrug(order, orders) {
+  const found = new Map([[order.id, order]]);
+  const others = orders.filter(
+    ({ id, clientId, versions }) => id !== order.id && clientId === order.clientId && versions.length > 0,
+  );
+  const keys = new Map([order, ...others].map((one) => [one, keysOf(one)]));
+  const ingredients = allIngredientsIn(order);
+
+  found.forEach((member) => {
+    for (const other of others)
+      if (intersection(keys.get(member), keys.get(other)).length > 0) found.set(other.id, other);
+  });
+
+  for (const other of others) {
+    const isListed = order.sameDrug?.some(({ id }) => id === other.id);
+
+    if (isListed || intersection(ingredients, allIngredientsIn(other)).length > 0) found.set(other.id, other);
+  }
+
+  return [...found.values()];
+}
+
+/** The client's other orders for the drug that will run on one of the days of `version`, each as { order, version }. */
+export function overlappingOrders(order, version, { orders, now, timezone }) {
+  const today = dayOf(now, timezone);
+  const lastDayOf = ({ endDate }) => endDate ?? LAST_DAY;
+  const overlaps = (its) =>
+    [today, its.startDate].every((day) => day <= lastDayOf(version)) && version.startDate <= lastDayOf(its);
+
+  return ordersOfDrug(order, orders)
+    .slice(1)
+    .map((other) => ({ order: other, version: versionsAhead(other, now, today).find(overlaps) }))
+    .filter((other) => other.version);
+}

@@ -1,0 +1,51 @@
+import groupBy from 'lodash/groupBy.js';
+import isEmpty from 'lodash/isEmpty.js';
+import mapValues from 'lodash/mapValues.js';
+import merge from 'lodash/merge.js';
+import omitBy from 'lodash/omitBy.js';
+import pickBy from 'lodash/pickBy.js';
+
+import { DAY, dayOf, daysBetween } from '../calendar/days.js';
+import { countsBy, countTrials } from './goal-rates.js';
+
+// Home shows 30 days. The rest allows for time zones and for a phone whose clock is behind.
+const COUNTED_DAYS = 35;
+
+const asRow = ({ success, fail, prompted }) => [success, fail, prompted];
+
+/*
+ * The server keeps one record of each goal's recent days, so that a supervisor's phone needs none of the agency's trials.
+ * Its `byWorker` is { [userId]: { [day]: [success, fail, prompted] } }. `trials` are all of one goal's on the days to count.
+ */
+export function withTrialsCounted(record, trials, now) {
+  const [{ goalId, clientId }] = trials;
+  const counted = mapValues(groupBy(trials, 'userId'), (own) => mapValues(countsBy(own, 'day'), asRow));
+  const recent = (days) => pickBy(days, (_, day) => daysBetween(day, dayOf(now, 'UTC')) < COUNTED_DAYS);
+
+  return {
+    ...record,
+    id: goalId,
+    clientId,
+    byWorker: omitBy(mapValues(merge({}, record?.byWorker, counted), recent), isEmpty),
+    mattersUntil: now + COUNTED_DAYS * DAY,
+    updatedAt: Math.max(now, (record?.updatedAt ?? 0) + 1),
+    deleted: false,
+  };
+}
+
+/** A goal's counts in a period, over everyone or for one worker. */
+export function countsBetween({ byWorker }, from, to, userId) {
+  const sum = countTrials();
+
+  for (const days of userId ? [byWorker[userId]] : Object.values(byWorker)) {
+    for (const day in days) {
+      if (day < from || day > to) continue;
+
+      sum.success += days[day][0];
+      sum.fail += days[day][1];
+      sum.prompted += days[day][2];
+    }
+  }
+
+  return sum;
+}

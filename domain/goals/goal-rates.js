@@ -1,0 +1,47 @@
+import groupBy from 'lodash/groupBy.js';
+import mapValues from 'lodash/mapValues.js';
+import orderBy from 'lodash/orderBy.js';
+import sumBy from 'lodash/sumBy.js';
+
+import { addDays, daysBetween } from '../calendar/days.js';
+import { TRIAL_RESULTS } from './schemas.js';
+
+// Counts are { success, fail, prompted }.
+export function countTrials(trials = []) {
+  const counts = { success: 0, fail: 0, prompted: 0 };
+
+  for (const { result, deleted } of trials) if (!deleted) counts[result] += 1;
+
+  return counts;
+}
+
+export const countsBy = (trials, field) => mapValues(groupBy(trials, field), (group) => countTrials(group));
+
+export const totalOf = (counts) => sumBy(TRIAL_RESULTS, (result) => counts[result]);
+
+// From 0 to 100, or null without trials. A prompted trial counts as one that was not a success.
+export const successRate = (counts) => (totalOf(counts) === 0 ? null : (counts.success * 100) / totalOf(counts));
+
+// The rate is judged as it is shown, in whole percent.
+export const meetsTarget = (rate, { targetRate }) => rate !== null && Math.round(rate) >= targetRate;
+
+// Oldest first. Weeks run back from the period's last day, so the latest is always a whole one.
+export function weeklyRates(trials, { from, to }) {
+  const weeksBack = (day) => Math.floor(daysBetween(day, to) / 7);
+  const inWeek = groupBy(trials, ({ day }) => (day < from ? 'earlier' : weeksBack(day)));
+
+  return Array.from({ length: weeksBack(from) + 1 }, (_, back) => ({
+    from: back === weeksBack(from) ? from : addDays(to, -7 * back - 6),
+    to: addDays(to, -7 * back),
+    rate: successRate(countTrials(inWeek[back])),
+  })).reverse();
+}
+
+// Active goals that have trials, best first. Of equal rates, the one with more trials behind it leads.
+export function rankGoals(goals, countsByGoal) {
+  const rows = goals
+    .filter(({ id, active }) => active && countsByGoal[id] && totalOf(countsByGoal[id]) > 0)
+    .map((goal) => ({ goal, rate: successRate(countsByGoal[goal.id]), total: totalOf(countsByGoal[goal.id]) }));
+
+  return orderBy(rows, ['rate', 'total', 'goal.id'], ['desc', 'desc', 'asc']);
+}

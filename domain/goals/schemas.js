@@ -1,0 +1,14 @@
+import { z } from 'zod';
+
+import { between, careRecord, id, instant, name, record } from '../records/fields.js';
+
+export const TRIAL_RESULTS = ['success', 'fail', 'prompted'];
+
+export const goalSchema = record({
+  clientId: id,
+  title: name,
+  targetRate: between(0, 100),
+  active: z.boolean().default(true),
+});
+
+export const trialSchema = careRecord({ goalId: id, result: z.enum(TRIAL_RESULTS), at: instant });

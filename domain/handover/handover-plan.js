@@ -1,0 +1,127 @@
+import omit from 'lodash/omit.js';
+
+import { holdPeriods } from '../orders/holds.js';
+import { spansOf } from '../orders/order-spans.js';
+import { orderState, versionAt } from '../orders/order-versions.js';
+import { sameValue } from '../records/revisions.js';
+
+// The hand-over's news of how a client is to be cared for: allergies, orders, holds and goals. See handover.js.
+
+const KEPT_ALLERGY_CHANGES = 10;
+
+const without = (list, others) => (list ?? []).filter((entry) => !others?.includes(entry));
+
+export const addedAllergies = (before, after) => without(after.allergies, before?.allergies);
+
+/** The server keeps a client's latest changes of allergies on her record, as `allergyChanges: [{ at, added, removed }]`. */
+export function allergyChangesAfter(before, client, now) {
+  const change = {
+    at: now,
+    added: addedAllergies(before, client),
+    removed: without(before?.allergies, client.allergies),
+  };
+
+  return before && change.added.length + change.removed.length > 0
+    ? { allergyChanges: [...(before.allergyChanges ?? []), change].slice(-KEPT_ALLERGY_CHANGES) }
+    : {};
+}
+
+export function allergyNews(client, { since }) {
+  const latest = new Map();
+
+  for (const { at, added, removed } of client?.allergyChanges ?? []) {
+    for (const name of removed) latest.set(name, { kind: 'allergyRemoved', at });
+    for (const name of added) latest.set(name, { kind: 'allergyAdded', at });
+  }
+
+  return [...latest]
+    .filter(([, { at }]) => at > since)
+    .map(([name, { kind, at }]) => ({ kind, at, name, key: `${name}@${at}`, record: client }));
+}
+
+const whatIsOrdered = (version) => omit(version, 'effectiveFrom', 'statedFrom');
+
+function orderKind(order, version, { since, now, timezone }) {
+  const [earlier, state] = [since, now].map((at) => orderState(order, at, timezone));
+  const [first] = order.versions;
+  // A first version may be dated back to the morning, and an imported order is completed long after it arrived.
+  const addedAt = Math.max(
+    order.firstReceivedAt ?? 0,
+    order.versions.length > 1 ? first.effectiveFrom : order.updatedAt,
+  );
+  const changed = version !== first && version.effectiveFrom > since;
+
+  if (state === 'stopped') return changed && 'orderStopped';
+  if (state === 'ended') return earlier !== 'ended' && 'orderEnded';
+  if (addedAt > since || (earlier === 'upcoming' && state === 'active')) return 'orderAdded';
+
+  return changed && 'orderChanged';
+}
+
+/** One item for an order, with the `version` in force now and the `upcoming` ones. */
+export function orderNews(order, when) {
+  const version = versionAt(order, when.now);
+
+  if (!version) return [];
+
+  // A change that was put off is covered by a copy of the version before it, which is no news.
+  const upcoming = spansOf(order).flatMap(({ version: next, from }, index, spans) =>
+    index > 0 && from > when.now && !sameValue(whatIsOrdered(next), whatIsOrdered(spans[index - 1].version))
+      ? [next]
+      : [],
+  );
+  const kind = orderKind(order, version, when) || (upcoming.length > 0 && 'orderChanging');
+  const starts = [version, ...upcoming].map(({ effectiveFrom }) => effectiveFrom);
+  const key = [order.id, order.versions.length, orderState(order, when.now, when.timezone), ...starts].join('@');
+
+  return kind ? [{ kind, key, at: version.effectiveFrom, record: order, version, upcoming }] : [];
+}
+
+const HOLD_KINDS = {
+  hold: { stands: 'hold', ended: 'holdEnded', voided: 'holdVoided' },
+  away: { stands: 'away', ended: 'awayEnded', voided: 'awayVoided' },
+};
+
+/** One item for each hold or absence that someone else made, ended or voided, or whose set time has come. */
+export function holdNews({ holds, orders }, { since, now, userId }, isNews) {
+  const untils = new Map(holdPeriods(holds).map(({ id, until }) => [id, until]));
+
+  return holds.flatMap((hold) => {
+    const until = untils.get(hold.id);
+    const endings = holds.filter(({ endsHoldId }) => endsHoldId === hold.id);
+    const parts = [hold, ...endings];
+    // She knows of a start or an end that she recorded as it happened.
+    const cameDue = (at) =>
+      at > since &&
+      at <= now &&
+      !parts.some((part) => part.userId === userId && part.startAt === at && at <= part.createdAt);
+
+    if (hold.kind === 'end' || !(until || hold.voided)) return [];
+    if (!parts.some(isNews) && (hold.voided || ![hold.startAt, until].some(cameDue))) return [];
+
+    const ended = until <= now;
+    // One that was ended before it began covered no dose, like a voided one.
+    const isVoid = hold.voided || until < hold.startAt;
+    const order = orders.find(({ id }) => id === hold.orderId);
+
+    return {
+      kind: HOLD_KINDS[hold.kind][(isVoid && 'voided') || (ended ? 'ended' : 'stands')],
+      key: [hold.id, until, ended, hold.startAt <= now].join('@'),
+      at: ended ? until : hold.startAt,
+      record: hold,
+      until: isVoid ? undefined : until,
+      version: order && versionAt(order, now),
+    };
+  });
+}
+
+export const goalNews = (goals, { since }) =>
+  goals
+    .filter(({ receivedAt }) => receivedAt > since)
+    .map((goal) => ({
+      kind: goal.active ? (goal.firstReceivedAt > since ? 'goalAdded' : 'goalChanged') : 'goalEnded',
+      key: `${goal.id}@${goal.rev}`,
+      at: goal.updatedAt,
+      name: goal.title,
+      record: goal,
+    }));

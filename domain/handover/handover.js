@@ -1,0 +1,147 @@
+import maxBy from 'lodash/maxBy.js';
+import sortBy from 'lodash/sortBy.js';
+
+import { nurseHoldOn } from '../medications/dose-checks.js';
+import { hadReaction } from '../medications/dose-flags.js';
+import { isDoubled } from '../medications/double-doses.js';
+import { awaitsEntry, DOSE_WINDOW, stands, wasGiven } from '../medications/slot-status.js';
+import { isUrgent } from '../review/review.js';
+import { visitSpan } from '../visits/visit-span.js';
+import { allergyNews, goalNews, holdNews, orderNews } from './handover-plan.js';
+import { waitingNews } from './waiting-reports.js';
+
+/**
+ * One thing that a worker should know as she begins a visit.
+ *
+ * @typedef {object} News
+ * @property {string} kind One of NEWS_KINDS.
+ * @property {string} key Stays the same until there is something more to tell.
+ * @property {number} at When it happened.
+ * @property {object} record What it is about: a record or a slot.
+ * @property {object} [change] The latest entry that someone else made in the record's history.
+ * @property {object} [version] The version of the order that it is about.
+ * @property {string} [name] The allergy, the goal, or what a waiting report is about.
+ */
+
+const SERIOUS_KINDS = [
+  'allergyAdded',
+  'allergyWaiting',
+  'reaction',
+  'reactionWaiting',
+  'injury',
+  'injuryWaiting',
+  'stopWaiting',
+  'doubleDose',
+  'asNeededTwice',
+  'givenAgainstNurse',
+  'unsafeDose',
+];
+
+/** In the order shown. */
+export const NEWS_KINDS = [
+  ...SERIOUS_KINDS,
+  ...['orderStopped', 'orderChanged', 'orderAdded', 'orderEnded', 'hold', 'away'],
+  ...['holdEnded', 'awayEnded', 'holdVoided', 'awayVoided', 'orderChanging', 'allergyRemoved'],
+  ...['missed', 'omitted', 'refused', 'refusedButTaken', 'asNeeded', 'doseVoided', 'doseRemark', 'followUp'],
+  ...['incident', 'note', 'goalAdded', 'goalChanged', 'goalEnded', 'waiverNote', 'addendum'],
+  // Days without a signal make dozens of these, which must not hide what the phone does know.
+  'unknownDose',
+];
+
+export const isSerious = ({ kind }) => SERIOUS_KINDS.includes(kind);
+
+// When this worker last left the client before `visit`, given her visits to that client.
+export function lastLeftAt(visit, ownVisits) {
+  const earlier = ownVisits.map(visitSpan).filter(({ start }) => start < visitSpan(visit).start);
+  const last = maxBy(earlier, 'start');
+
+  return last ? (last.end ?? last.start) : null;
+}
+
+// A note that is written straight to Firestore has no `firstReceivedAt`, and nothing but an edit moves its `receivedAt`.
+const arrivedAt = (record) => record.firstReceivedAt ?? (record.history ? record.createdAt : record.receivedAt);
+
+const isNew = (record, { since, userId }) => record.userId !== userId && arrivedAt(record) > since;
+
+const changeOf = (record, { since, userId }) =>
+  record.history?.findLast((change) => change.userId !== userId && change.at > since);
+
+// `kindOf(record, change)` gives nothing for a record that is routine.
+const careNews = (records, when, timeField, kindOf) =>
+  records.flatMap((record) => {
+    const change = changeOf(record, when);
+    const kind = (change || isNew(record, when)) && kindOf(record, change);
+
+    return kind ? { kind, key: [record.id, kind, change?.at].join('@'), at: record[timeField], record, change } : [];
+  });
+
+function doseKind(entry, change, { orders, entries }) {
+  const { orderId, slotId } = entry;
+  const order = orders.find(({ id }) => id === orderId);
+  const wasTaken = () => slotId && entries.some((other) => other.slotId === slotId && wasGiven(other));
+
+  if (!stands(entry)) return 'doseVoided';
+  if (hadReaction(entry)) return 'reaction';
+  if (!slotId && order && isDoubled(entry, order, entries)) return 'asNeededTwice';
+  if (entry.flags?.some(isUrgent)) return 'unsafeDose';
+  if (entry.status === 'refused') return wasTaken() ? 'refusedButTaken' : 'refused';
+  if (!slotId) return 'asNeeded';
+
+  return (change || entry.notes || entry.varianceReason) && 'doseRemark';
+}
+
+function slotNews(slot, when) {
+  const { id, version, scheduledAt, omission } = slot;
+  const item = (kind, detail) => ({ kind, key: [id, kind, detail].join('@'), at: scheduledAt, record: slot, version });
+  const isNews = (record) => isNew(record, when) || changeOf(record, when);
+  const given = slot.entries.filter(wasGiven);
+  const nurseHold = given.length > 0 && nurseHoldOn(given[0], slot.omissions);
+  const lateAt = scheduledAt + DOSE_WINDOW;
+
+  if (given.length > 1 && given.some((entry) => arrivedAt(entry) > when.since)) return item('doubleDose', given.length);
+  if (nurseHold && [nurseHold, ...given].some(isNews)) return item('givenAgainstNurse', nurseHold.id);
+  if (omission && !slot.entry) return isNews(omission) ? item('omitted', omission.id) : [];
+  // An older dose becomes a missed one when its record is voided.
+  if (
+    !awaitsEntry(slot) ||
+    lateAt > when.startAt ||
+    (lateAt <= when.since && ![...slot.entries, ...slot.omissions].some(isNews))
+  )
+    return [];
+
+  return item(lateAt > when.syncedAt ? 'unknownDose' : 'missed');
+}
+
+/**
+ * What has happened to a client, most important first.
+ *
+ * @param {object} records The client's records by kind, and her charted `slots`.
+ * @param {object} when
+ * @param {number} when.since News is what reached the server, or took effect, after this. When it was written does not count.
+ * @param {number} when.startAt The start of the worker's visit. Doses that fall due later are hers to give.
+ * @param {number} when.syncedAt When the phone last heard from the server. A later dose without a record may have been given.
+ * @param {number} when.now
+ * @param {string} when.userId The worker, whose own doings are no news to her.
+ * @param {string} when.timezone
+ * @returns {News[]}
+ */
+export function handover(
+  { client, orders, holds, goals, slots, entries, addenda, incidents, notes, waiverNotes },
+  when,
+) {
+  const news = [
+    allergyNews(client, when),
+    waitingNews(client, when),
+    orders.flatMap((order) => orderNews(order, when)),
+    holdNews({ holds, orders }, when, (record) => isNew(record, when) || changeOf(record, when)),
+    goalNews(goals, when),
+    slots.flatMap((slot) => slotNews(slot, when)),
+    careNews(entries, when, 'givenAt', (entry, change) => doseKind(entry, change, { orders, entries })),
+    careNews(addenda, when, 'createdAt', ({ medAdminId }) => (medAdminId ? 'followUp' : 'addendum')),
+    careNews(incidents, when, 'startAt', ({ injury }) => (injury ? 'injury' : 'incident')),
+    careNews(notes, when, 'createdAt', () => 'note'),
+    careNews(waiverNotes, when, 'createdAt', (note) => isNew(note, when) && !note.voided && 'waiverNote'),
+  ];
+
+  return sortBy(news.flat(), [({ kind }) => NEWS_KINDS.indexOf(kind), ({ at }) => -at]);
+}

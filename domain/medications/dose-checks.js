@@ -1,0 +1,143 @@
+import isEqual from 'lodash/isEqual.js';
+import round from 'lodash/round.js';
+
+import { addDays, dayOf } from '../calendar/days.js';
+import { ingredientNames, unexplainedAllergies } from '../drugs/order-drugs.js';
+import { ordersOfDrug } from '../drugs/same-drug.js';
+import { waitingStop } from '../handover/waiting-reports.js';
+import { holdAt, holdPeriods } from '../orders/holds.js';
+import { orderState, versionAt } from '../orders/order-versions.js';
+import { foldName } from '../typing/fold-text.js';
+import { amountIn, counted, sameUnit, sharedIngredients } from './dose-amounts.js';
+import { crowdingDose } from './dose-gaps.js';
+import { intervalConcern, passedMaximum } from './dose-limits.js';
+import { versionToGive } from './dose-record.js';
+import { nextSlots, slotsAndCancelledOn } from './dose-slots.js';
+import { DOSE_WINDOW, holdOnDose, stands, wasGiven } from './slot-status.js';
+import { othersMayHaveGiven } from './unrecorded-by-others.js';
+
+export const differsFrom = (version, { doseGiven, unit, route }) =>
+  doseGiven !== version.dose ||
+  !sameUnit(unit || version.unit, version.unit) ||
+  foldName(route || version.route) !== foldName(version.route);
+
+/** Whether it is over an hour before a scheduled dose's time. */
+export const isNotDueYet = ({ scheduledAt }, at) => at < scheduledAt - DOSE_WINDOW;
+
+function timingConcern({ slotId, scheduledAt, givenAt }, order, timezone) {
+  if (isNotDueYet({ scheduledAt }, givenAt)) return { name: 'earlyDose' };
+
+  const next = nextSlots(order, scheduledAt + 1, 2, timezone).find(({ id }) => id !== slotId);
+
+  return next && givenAt > (scheduledAt + next.scheduledAt) / 2 && { name: 'nearNextDose', nextAt: next.scheduledAt };
+}
+
+// Whether two CountedVersions order the same dose. Amounts that cannot be compared may be the same, so they are asked about.
+function repeats(one, version) {
+  const [ingredient] = sharedIngredients(one, version);
+  const amount = amountIn({ doseGiven: one.dose }, one, version, ingredient);
+  const mayBeSame = !sameUnit(one.unit, version.unit) || one.dose === version.dose;
+  const differInIngredients =
+    one.drug?.known && version.drug?.known && !isEqual(ingredientNames(one.drug), ingredientNames(version.drug));
+
+  return (
+    !differInIngredients &&
+    foldName(one.route) === foldName(version.route) &&
+    (amount === null ? mayBeSame : round(amount, 4) === version.dose)
+  );
+}
+
+// A drug must not come due a second time because it was stopped and written as a new order, or was entered twice.
+function twinOf({ slotId, scheduledAt, givenAt }, version, { order, orders, entries }) {
+  const siblings = ordersOfDrug(order, orders).filter(({ id }) => id !== order.id);
+
+  function wasThisDose(other) {
+    const sibling = siblings.find(({ id }) => id === other.orderId);
+    const its = sibling && versionAt(sibling, givenAt);
+    const apart = Math.abs(other.scheduledAt - scheduledAt);
+
+    return (
+      its &&
+      (its.stopped
+        ? apart <= 2 * DOSE_WINDOW
+        : apart <= DOSE_WINDOW && repeats(counted(sibling, its), counted(order, version)))
+    );
+  }
+
+  return entries.find((other) => wasGiven(other) && (other.slotId === slotId || wasThisDose(other)));
+}
+
+// A change that began only after the dose was given does not count against it.
+function slotWasCancelled({ slotId, scheduledAt, givenAt }, order, timezone) {
+  const day = dayOf(scheduledAt, timezone);
+  const callsForIt = (versions) =>
+    [-1, 0, 1]
+      .flatMap((offset) => slotsAndCancelledOn({ ...order, versions }, addDays(day, offset), timezone))
+      .some(({ id, cancelledAt }) => id === slotId && !cancelledAt);
+
+  return (
+    order.versions.length > 1 &&
+    !callsForIt(order.versions) &&
+    !callsForIt(order.versions.filter(({ effectiveFrom }) => effectiveFrom <= givenAt))
+  );
+}
+
+// A dose that was recorded before anyone placed a hold on its slot, as for a client about to leave, was rightly given.
+function holdAgainst({ slotId, scheduledAt, givenAt, createdAt = Infinity }, order, holds) {
+  const periods = holdPeriods(holds);
+  const dose = { clientId: order.clientId, orderId: order.id, scheduledAt };
+  const placed = periods.filter((hold) => (hold.createdAt ?? 0) <= createdAt);
+
+  return holdAt(periods, dose, givenAt) ?? (slotId && holdOnDose(placed, dose, givenAt));
+}
+
+/** The record on a dose's slot which says that a nurse told the worker not to give it. */
+export const nurseHoldOn = ({ slotId }, omissions) =>
+  omissions.find((omission) => omission.slotId === slotId && omission.reason === 'nurseHeld' && stands(omission));
+
+function isUnordered(entry, order, version, timezone) {
+  const state = orderState(order, entry.givenAt, timezone);
+
+  if (entry.slotId) return (state === 'stopped' && version.stopped) || slotWasCancelled(entry, order, timezone);
+
+  return state !== 'active' || (!version.prn && order.versions.some(({ prn }) => prn));
+}
+
+/*
+ * Why recording this dose needs a reason, as [{ name, …details }], gravest first. None of them forbids the entry, because what
+ * really happened must always be recordable. `orders`, `entries`, `omissions` and `holds` are the `client`'s. An edit passes
+ * the `version` that the dose was recorded under.
+ */
+export function doseConcerns(entry, context, version = versionToGive(context.order, entry)) {
+  const { order, orders, entries, omissions = [], holds, timezone } = context;
+
+  if (!version) return [];
+  if (entry.status !== 'given')
+    return entry.slotId && isNotDueYet(entry, entry.givenAt) ? [{ name: 'notDueYet', nextAt: entry.scheduledAt }] : [];
+
+  const others = entries.filter(({ id }) => id !== entry.id);
+  const twin = entry.slotId && twinOf(entry, version, { order, orders, entries: others });
+  const hold = holdAgainst(entry, order, holds);
+  const omission = nurseHoldOn(entry, omissions);
+  const report = waitingStop(context.client, order, entry.givenAt);
+  const allergies = unexplainedAllergies(order, version, entry.createdAt);
+  const drugContext = { order, orders, entries: others, timezone };
+  const crowding = entry.slotId && crowdingDose(entry, version, drugContext);
+  const tooSoon = !entry.slotId && intervalConcern(entry, version, drugContext);
+  const maximum = passedMaximum(entry, version, drugContext);
+
+  return [
+    twin && { name: 'alreadyGiven', other: twin },
+    allergies.length > 0 && { name: 'givenDespiteAllergy', allergies },
+    isUnordered(entry, order, version, timezone) && { name: 'orderStopped' },
+    hold && { name: 'givenOnHold', hold },
+    omission && { name: 'nurseHeld', omission },
+    report && { name: 'stopWaiting', report },
+    crowding && crowding !== twin && { name: 'closeToAnother', other: crowding },
+    tooSoon,
+    maximum,
+    !tooSoon && !maximum && othersMayHaveGiven(entry, version, { ...drugContext, omissions, holds }),
+    entry.slotId && timingConcern(entry, order, timezone),
+    differsFrom(version, entry) && { name: 'doseDiffers' },
+  ].filter(Boolean);
+}

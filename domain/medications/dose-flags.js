@@ -1,0 +1,75 @@
+import { drugLabel } from '../drugs/drug-label.js';
+import { asStated, versionAt } from '../orders/order-versions.js';
+import { foldName } from '../typing/fold-text.js';
+import { differsFrom, doseConcerns, nurseHoldOn } from './dose-checks.js';
+import { versionToGive } from './dose-record.js';
+import { isDoubled } from './double-doses.js';
+import { DOSE_WINDOW, stands, wasGiven } from './slot-status.js';
+
+const ON_CALL_FLAGS = ['doubleDose', 'givenAgainstNurse', 'givenDespiteAllergy', 'reaction', 'tooSoon', 'overMaximum'];
+
+// People answer an empty "Reaction" box in these ways when there was none.
+const NO_REACTION = /^(|-+|no|none|n\/?a|nil|no reactions?|none (noted|observed|seen)|ninguna|nada|sin reaccion)\.?$/;
+
+export const hadReaction = ({ reaction }) => !NO_REACTION.test(foldName(reaction ?? ''));
+
+// "1 tablet" is another dose once the strength has changed, as a phone without signal may not have heard.
+const wasAnotherProduct = (entry, order) =>
+  wasGiven(entry) &&
+  Boolean(entry.ordered) &&
+  [versionAt(order, entry.givenAt), versionToGive(order, entry)].every(
+    (version) => version && foldName(drugLabel(version)) !== foldName(drugLabel(entry.ordered)),
+  );
+
+/** What a supervisor should see about an entry. It takes what `doseConcerns` does. */
+export function doseFlags(entry, context) {
+  if (!stands(entry)) return [];
+
+  const order = asStated(context.order);
+  const scheduled = entry.status === 'given' && Boolean(entry.slotId);
+  // Of two doses too close together, the one that was both given and recorded first is not at fault.
+  const entries = context.entries.filter(
+    (other) => other.givenAt <= entry.givenAt || other.createdAt < entry.createdAt,
+  );
+  const concerns = new Map(
+    doseConcerns(entry, { ...context, order, entries }).map((concern) => [concern.name, concern]),
+  );
+  const twin = concerns.get('alreadyGiven')?.other;
+  const taken =
+    entry.slotId &&
+    context.entries.some((other) => other.id !== entry.id && other.slotId === entry.slotId && wasGiven(other));
+  const raised = {
+    reaction: hadReaction(entry),
+    givenDespiteAllergy: concerns.has('givenDespiteAllergy'),
+    overMaximum: concerns.has('overMaximum'),
+    totalUnknown: concerns.has('totalUnknown'),
+    // The server reads fewer holds and omissions than a phone, so only a worker's reason shows that she was warned.
+    othersMayHaveGiven: concerns.has('othersMayHaveGiven') && entry.varianceReason,
+    tooSoon: concerns.has('tooSoon') || concerns.has('closeToAnother') || (twin && twin.orderId !== entry.orderId),
+    orderStopped: concerns.has('orderStopped'),
+    givenOnHold: concerns.has('givenOnHold'),
+    doseDiffers:
+      (concerns.has('doseDiffers') && differsFrom(versionAt(order, entry.givenAt), entry)) ||
+      wasAnotherProduct(entry, order),
+    refusedDose: entry.status === 'refused' && !taken,
+    refusedButTaken: entry.status === 'refused' && taken,
+    earlyDose: concerns.has('earlyDose'),
+    lateDose: concerns.has('nearNextDose') || (scheduled && entry.givenAt > entry.scheduledAt + DOSE_WINDOW),
+  };
+
+  return Object.keys(raised).filter((flag) => raised[flag]);
+}
+
+/** The flags that a phone shows: the server's, or its own reckoning while the entry is unsent, and its conflicts. */
+export function shownDoseFlags(entry, context) {
+  const { order, entries, omissions = [] } = context;
+
+  return [
+    ...(isDoubled(entry, order, entries) ? ['doubleDose'] : []),
+    ...(wasGiven(entry) && nurseHoldOn(entry, omissions) ? ['givenAgainstNurse'] : []),
+    ...(entry.sync ? doseFlags(entry, context) : (entry.flags ?? [])),
+  ];
+}
+
+export const needsOnCall = (entry, context) =>
+  shownDoseFlags(entry, context).some((flag) => ON_CALL_FLAGS.includes(flag));

@@ -1,0 +1,52 @@
+import minBy from 'lodash/minBy.js';
+import sortBy from 'lodash/sortBy.js';
+
+import { DAY } from '../calendar/days.js';
+import { ordersOfDrug } from '../drugs/same-drug.js';
+import { orderState, versionAt } from '../orders/order-versions.js';
+import { DOSE_WINDOW, wasGiven } from './slot-status.js';
+
+/** The shortest time from one dose of a version's schedule to the next. */
+export function shortestGap({ times, weekdays, everyDays }) {
+  const cycle = (weekdays?.length ? 7 : (everyDays ?? 1)) * DAY;
+  const days = weekdays?.length ? weekdays : [0];
+  const doses = sortBy(days.flatMap((day) => times.map((time) => day * DAY + Date.parse(`1970-01-01T${time}:00Z`))));
+
+  return Math.min(...doses.map((at, index) => (doses[index + 1] ?? doses[0] + cycle) - at));
+}
+
+/** Two doses of a scheduled order are too close when they are less than this apart. */
+export const leastSafeGap = (version) => (version.prn || version.times.length === 0 ? 0 : shortestGap(version) / 2);
+
+/**
+ * By order id, the least safe gap between a dose of `version` at an instant and that order's doses. It has the order itself
+ * and those that it may have replaced, which are the others for its drug that have stopped or ended.
+ */
+export function safeGapsByOrder(version, at, { order, orders, timezone }) {
+  const least = leastSafeGap(version);
+  const replaced = ordersOfDrug(order, orders)
+    .slice(1)
+    .filter((other) => ['stopped', 'ended'].includes(orderState(other, at, timezone)))
+    .map((other) => [other.id, Math.min(least, leastSafeGap(versionAt(other, at)))]);
+
+  return new Map([[order.id, least], ...replaced].filter(([, gap]) => gap > 0));
+}
+
+const isOnTime = ({ scheduledAt, givenAt }) => Math.abs(givenAt - scheduledAt) <= DOSE_WINDOW;
+
+/**
+ * Another given dose that a scheduled `entry` comes too close to, as when a weekly drug is moved to the day after it was
+ * taken, or is stopped and ordered anew. Two doses that were each on time for slots a usual way apart are never too close.
+ */
+export function crowdingDose(entry, version, context) {
+  const safeGaps = safeGapsByOrder(version, entry.givenAt, context);
+  const gapTo = (other, field = 'givenAt') => Math.abs(other[field] - entry[field]);
+  const isClose = (other, field) => gapTo(other, field) < safeGaps.get(other.orderId);
+  const asScheduled = (other) => isOnTime(entry) && isOnTime(other) && !isClose(other, 'scheduledAt');
+  const others = context.entries.filter((other) => other.slotId !== entry.slotId && wasGiven(other));
+
+  return minBy(
+    others.filter((other) => isClose(other) && !asScheduled(other)),
+    (other) => gapTo(other),
+  );
+}

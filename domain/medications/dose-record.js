@@ -1,0 +1,68 @@
+import { dayOf } from '../calendar/days.js';
+import { versionAt } from '../orders/order-versions.js';
+import { valuesOf } from '../records/revisions.js';
+
+// What a dose or a "not given" record keeps of its order, under `ordered`.
+const ORDERED_FIELDS = ['drugName', 'rxcui', 'strength', 'dose', 'unit', 'route'];
+
+/** The version to give by. A dose that is given late follows the order as it stands by then. */
+export const versionToGive = (order, { scheduledAt, givenAt }) => versionAt(order, Math.max(scheduledAt ?? 0, givenAt));
+
+/** The fields in which a record keeps the version of the order that its author saw. */
+export const orderedFields = (version) => ({ drugName: version.drugName, ordered: valuesOf(version, ORDERED_FIELDS) });
+
+const slotFields = ({ id, orderId, clientId, day, scheduledAt }) => ({
+  slotId: id,
+  orderId,
+  clientId,
+  day,
+  scheduledAt,
+});
+
+/**
+ * The fields of a new `medAdmins` record. `slot` is absent for an as-needed dose. `fields` are what the worker entered,
+ * `status` and `givenAt` at least; a given dose has the ordered amount unless they say otherwise.
+ */
+export function doseRecord({ order, slot, timezone }, fields) {
+  const version = versionToGive(order, { scheduledAt: slot?.scheduledAt, givenAt: fields.givenAt });
+  const { dose, unit, route } = version;
+
+  return {
+    ...(fields.status === 'given' && { doseGiven: dose, unit, route }),
+    ...fields,
+    ...(slot
+      ? slotFields(slot)
+      : { orderId: order.id, clientId: order.clientId, day: dayOf(fields.givenAt, timezone) }),
+    ...orderedFields(version),
+  };
+}
+
+/** The fields of a new `omissions` record. `version` is the one that the slot showed. */
+export const omissionRecord = (slot, version, fields) => ({
+  ...fields,
+  ...slotFields(slot),
+  ...orderedFields(version),
+});
+
+// A record without `ordered` still names its drug and, if it was given, the amount.
+const orderedBy = ({ ordered, drugName, doseGiven }) => ordered ?? { drugName, ...(doseGiven && { dose: doseGiven }) };
+
+/**
+ * The version of the order under which a dose or a "not given" record was made. No later change to the order alters its
+ * drug or its amount. The phone may have missed a change, or have shown one that was about to begin.
+ */
+export function versionRecorded(record, order) {
+  const at = record.givenAt ?? Math.min(record.createdAt, record.scheduledAt);
+  // Most orders never change, and a supervisor's phone asks this of thousands of doses.
+  const inForce = order.versions.length === 1 ? order.versions[0] : versionAt(order, at);
+  const kept = orderedBy(record);
+  const agrees = (version) =>
+    ORDERED_FIELDS.every((field) => kept[field] === undefined || kept[field] === (version[field] ?? null));
+
+  if (!inForce || agrees(inForce)) return inForce;
+
+  const earlier = order.versions.filter(({ effectiveFrom }) => effectiveFrom <= at).reverse();
+  const candidates = [versionAt(order, record.scheduledAt ?? at), ...earlier, versionAt(order, record.createdAt ?? at)];
+
+  return candidates.find(agrees) ?? (record.ordered ? { ...inForce, ...record.ordered } : inForce);
+}

@@ -1,0 +1,33 @@
+import minBy from 'lodash/minBy.js';
+
+import { DAY, HOUR } from '../calendar/days.js';
+import { slotsBetween } from './dose-slots.js';
+
+// One move leaves 8 to 40 hours between a daily dose and its next, and a clock change adds or takes one.
+const SHORTEST_GAP = 7 * HOUR;
+const LONGEST_GAP = 41 * HOUR;
+
+/*
+ * The day shifts that keep each dose of `next` about a day from the one before. Each move is judged alone, so several in
+ * a row, as when a mistyped time is corrected, could otherwise add up to a whole day and double or drop a dose.
+ */
+export function spacedShifts(versions, next, timezone) {
+  const { effectiveFrom: at, timeKeys, dayShifts, weekdays, everyDays } = next;
+  const daily = !(everyDays > 1) && [0, 7].includes(weekdays?.length ?? 0);
+
+  return dayShifts.map((usual, index) => {
+    const choices = [usual, usual + 1, usual - 1].flatMap((shift) => {
+      const order = { versions: [...versions, { ...next, dayShifts: dayShifts.map(() => shift) }] };
+      const slots = slotsBetween(order, at - 2 * DAY, at + 3 * DAY, timezone).filter(
+        ({ key }) => key === timeKeys[index],
+      );
+      const gaps = slots
+        .slice(1)
+        .flatMap(({ scheduledAt }, before) => (scheduledAt < at ? [] : [scheduledAt - slots[before].scheduledAt]));
+
+      return Math.min(...gaps) >= SHORTEST_GAP ? [{ shift, longest: Math.max(...gaps) }] : [];
+    });
+
+    return minBy(choices, ({ longest }) => (daily ? Math.max(longest, LONGEST_GAP) : 0))?.shift ?? usual;
+  });
+}

@@ -1,0 +1,56 @@
+import groupBy from 'lodash/groupBy.js';
+import sortBy from 'lodash/sortBy.js';
+
+import { dayOf } from '../calendar/days.js';
+import { spansOf } from '../orders/order-spans.js';
+import { foldName } from '../typing/fold-text.js';
+import { doseKeyOf } from './month-grid.js';
+
+/**
+ * @typedef {object} GridSection The rows for one dose of one order, which share a heading.
+ * @property {string} id
+ * @property {string} orderId
+ * @property {object} version
+ * @property {import('./month-grid.js').GridRow[]} rows
+ * @property {?{ kind: 'stopped' | 'changed', at: number }} ending Set if the order leaves this dose by the month's end.
+ */
+
+/**
+ * The sections of a `monthGrid`, for the screen and the PDF alike. An order that was in force has one even if the month holds
+ * no dose of it, as with an as-needed drug that was never needed.
+ *
+ * @returns {GridSection[]}
+ */
+export function gridSections({ days, rows }, { orders, timezone }) {
+  const [firstDay, lastDay] = [days[0], days.at(-1)];
+  const dayAt = (at) => dayOf(at, timezone);
+  const spans = orders.flatMap((order) =>
+    spansOf(order).map((span, index, all) => ({ ...span, orderId: order.id, next: all[index + 1]?.version })),
+  );
+  const inForce = groupBy(
+    spans.filter(
+      ({ version, from, until, next }) =>
+        !version.stopped &&
+        [dayAt(from), version.startDate].every((day) => day <= lastDay) &&
+        [next && dayAt(until - 1), version.endDate].every((day) => !day || day >= firstDay),
+    ),
+    doseKeyOf,
+  );
+  const rowsOf = groupBy(rows, doseKeyOf);
+  const blankRow = (time) => ({ id: String(time), time, cells: days.map(() => null) });
+
+  const sections = Object.keys({ ...inForce, ...rowsOf }).map((id) => {
+    const { orderId, version, next, until } = (inForce[id] ?? rowsOf[id]).at(-1);
+    const ending = next && dayAt(until) <= lastDay ? { kind: next.stopped ? 'stopped' : 'changed', at: until } : null;
+
+    return { id, orderId, version, ending, rows: rowsOf[id] ?? (version.prn ? [null] : version.times).map(blankRow) };
+  });
+
+  return sortBy(
+    sections,
+    'version.prn',
+    ({ version }) => foldName(version.drugName),
+    'orderId',
+    'version.effectiveFrom',
+  );
+}

@@ -1,0 +1,83 @@
+import { DAY } from '../calendar/days.js';
+import { orderState, versionAt } from '../orders/order-versions.js';
+import { dosesOf } from '../orders/time-keys.js';
+import { foldName } from '../typing/fold-text.js';
+import { followUpAt, takesFollowUp } from './follow-ups.js';
+import { awaitsEntry, DOSE_WINDOW, stands, statusOf } from './slot-status.js';
+
+// An unrecorded dose leaves the round as the next day's comes due, so that the two are never offered together.
+const CARRIED_FOR = DAY - DOSE_WINDOW;
+
+// About 30 metres: two pins dropped on one house.
+const SAME_PLACE_DEGREES = 0.0003;
+
+const justMovedPastMidnight = (slot) =>
+  dosesOf(versionAt(slot.order, slot.scheduledAt - DAY)).some(
+    ({ key, shift }) => key === slot.key && shift < slot.shift,
+  );
+
+/**
+ * Today's slots, with last night's that are open or were recorded today and tomorrow's that are already due. The round reads
+ * no records from before yesterday, so it leaves out a dose that was moved into yesterday and may have been recorded first.
+ */
+export const roundSlots = (slots, { now, today, midnight }) =>
+  slots.filter((slot) => {
+    if (slot.day > today) return now >= slot.scheduledAt - DOSE_WINDOW;
+    if (awaitsEntry(slot))
+      return now < slot.scheduledAt + CARRIED_FOR && (slot.day === today || !justMovedPastMidnight(slot));
+
+    return slot.day === today || (slot.entry ?? slot.omission)?.createdAt >= midnight;
+  });
+
+/** Every instant at which the round changes by time alone. */
+export function turningPoints({ slots, entries, orders, holds }) {
+  const times = [...new Set(slots.map(({ scheduledAt }) => scheduledAt))];
+
+  return [
+    ...times.flatMap((at) => [at - DOSE_WINDOW, at + DOSE_WINDOW, at + CARRIED_FOR]),
+    ...entries.filter(takesFollowUp).map(followUpAt),
+    ...orders.map(({ versions }) => versions.at(-1)?.effectiveFrom ?? 0),
+    ...holds.flatMap(({ startAt, endAt }) => [startAt, endAt ?? 0]),
+  ];
+}
+
+/*
+ * The doses behind the day's figures. Each word means what it does on the round, and entries for as-needed doses count
+ * beside the slots. With a `worker` they are her own entries and her clients' open slots.
+ */
+export function doseFigures({ slots, entries, now, today, worker }) {
+  const figures = { due: [], overdue: [], given: [], refused: [], pending: [] };
+  const hers = (entry) => !worker || entry.userId === worker.id;
+
+  for (const slot of slots) {
+    const status = statusOf(slot, now);
+    const counts =
+      !worker ||
+      (slot.entry
+        ? slot.entries.some((one) => stands(one) && one.status === status && hers(one))
+        : worker.clientIds.includes(slot.clientId));
+
+    if (counts) figures[status]?.push(slot);
+  }
+
+  for (const entry of entries) {
+    if (!entry.slotId && entry.day === today && stands(entry) && hers(entry)) figures[entry.status].push(entry);
+  }
+
+  return figures;
+}
+
+/** The orders that may be given as needed at an instant. */
+export const asNeededOrders = (orders, now, timezone) =>
+  orders.filter((order) => versionAt(order, now)?.prn && orderState(order, now, timezone) === 'active');
+
+const addressOf = ({ address }) => foldName((address ?? '').replace(/[.,#]/g, ' '));
+
+/** Everyone who is served at a location: a group home has a location for each of its residents. */
+export function clientIdsAt(location, locations) {
+  const address = addressOf(location);
+  const near = ({ lat, lng }) => Math.hypot(lat - location.lat, lng - location.lng) <= SAME_PLACE_DEGREES;
+  const shared = locations.filter((one) => !one.archived && (near(one) || (address && addressOf(one) === address)));
+
+  return [...new Set([location, ...shared].map(({ clientId }) => clientId))];
+}

@@ -1,0 +1,89 @@
+import { z } from 'zod';
+
+import { amount, careRecord, id, instant, longText, name, shortText, wholeBetween } from '../records/fields.js';
+import { parseSlotId } from './slot-ids.js';
+
+export const OMISSION_REASONS = ['noStock', 'dropped', 'nurseHeld', 'other'];
+
+const needs = (status, field) => [
+  (entry) => entry.status !== status || Boolean(entry[field]),
+  { path: [field], error: 'validation:required' },
+];
+
+// A record that was made in error is voided, with a reason, and stays in the history.
+export const voidFields = { voided: z.boolean().default(false), voidReason: longText.nullish() };
+
+export const voidHasReason = [
+  (record) => !record.voided || Boolean(record.voidReason),
+  { path: ['voidReason'], error: 'validation:required' },
+];
+
+// Review items are kept by slot, so a record that named another order's slot could overwrite another client's item.
+const slotIsOfItsOrder = [
+  ({ slotId, orderId }) => slotId == null || parseSlotId(slotId).orderId === orderId,
+  { path: ['slotId'], error: 'validation:invalid' },
+];
+
+// What a version of an order says to give.
+export const whatToGive = {
+  drugName: name,
+  rxcui: shortText.nullish(),
+  strength: shortText.nullish(),
+  dose: amount,
+  unit: name,
+  route: name,
+};
+
+// The order as the record's author saw it. Format 1 records lack it, and `versionRecorded` then works it out.
+const ordered = z.object(whatToGive).nullish();
+
+// "Pending" is never stored: it is what a slot without entries shows.
+export const administrationSchema = careRecord({
+  orderId: id,
+  // Both are absent for an as-needed dose.
+  slotId: name.nullish(),
+  scheduledAt: instant.nullish(),
+  drugName: name,
+  ordered,
+  status: z.enum(['given', 'refused']),
+  // When it was given or refused.
+  givenAt: instant,
+  doseGiven: amount.nullish(),
+  unit: shortText.nullish(),
+  route: shortText.nullish(),
+  painScale: wholeBetween(0, 10).nullish(),
+  reaction: longText.nullish(),
+  refusalReason: longText.nullish(),
+  prnReason: longText.nullish(),
+  varianceReason: longText.nullish(),
+  notes: longText.nullish(),
+  ...voidFields,
+})
+  .refine(...slotIsOfItsOrder)
+  .refine((entry) => (entry.slotId == null) === (entry.scheduledAt == null), {
+    path: ['scheduledAt'],
+    error: 'validation:invalid',
+  })
+  .refine(...needs('given', 'doseGiven'))
+  .refine(...needs('refused', 'refusalReason'))
+  .refine((entry) => entry.status === 'given' || entry.doseGiven == null, {
+    path: ['doseGiven'],
+    error: 'validation:invalid',
+  })
+  .refine(...voidHasReason);
+
+// Explains one scheduled dose that was neither given nor refused.
+export const omissionSchema = careRecord({
+  orderId: id,
+  slotId: name,
+  scheduledAt: instant,
+  drugName: name,
+  ordered,
+  reason: z.enum(OMISSION_REASONS),
+  notes: longText.nullish(),
+  // Why it was recorded over an hour before the dose's time.
+  varianceReason: longText.nullish(),
+  ...voidFields,
+})
+  .refine(...slotIsOfItsOrder)
+  .refine(...voidHasReason);

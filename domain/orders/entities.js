@@ -1,0 +1,17 @@
+import { carePlan } from '../records/rows.js';
+import { mergeOrders } from './order-arrival.js';
+import { holdSchema, orderSchema } from './schemas.js';
+
+export const orderEntities = {
+  medOrders: { ...carePlan, schema: orderSchema, edits: 'kept', merge: mergeOrders },
+  holds: {
+    ...carePlan,
+    schema: holdSchema,
+    owner: 'author',
+    edits: 'kept',
+    history: true,
+    datedBy: ['createdAt'],
+    assigneesOnly: true,
+    parents: { orderId: 'medOrders', endsHoldId: 'holds' },
+  },
+};

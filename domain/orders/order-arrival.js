@@ -1,0 +1,71 @@
+import uniq from 'lodash/uniq.js';
+
+import { slotsBetween } from '../medications/dose-slots.js';
+import { CLOCK_TOLERANCE } from '../records/arrival-flags.js';
+import { stopAt } from './order-spans.js';
+import { onlyAppends, withStop, withVersion } from './order-versions.js';
+
+function onArrival(order, version, { now, timezone }) {
+  const stated = version.effectiveFrom;
+  const hasSlots = (versions) => slotsBetween({ id: order.id, versions }, stated, now, timezone).length > 0;
+  const late =
+    stated < now && (stated < now - CLOCK_TOLERANCE || [order.versions, [...order.versions, version]].some(hasSlots));
+
+  return late ? { ...version, effectiveFrom: now, statedFrom: stated } : version;
+}
+
+/*
+ * The versions that the server keeps when `order` replaces `before`. Caregivers have worked from the stored ones until
+ * now, so those stay as they are and a new one begins no earlier than its arrival.
+ */
+export function versionsOnArrival(order, before, arrival) {
+  const stored = before?.versions ?? [];
+  const append = (versions, version) => [...versions, onArrival({ id: order.id, versions }, version, arrival)];
+  const versions = stored.length === 0 ? order.versions : order.versions.slice(stored.length).reduce(append, stored);
+
+  return (order.archived || order.deleted) && !versions.at(-1)?.stopped
+    ? withStop({ versions }, arrival.now)
+    : versions;
+}
+
+const ownVersions = (order, lost) => lost.filter((version, index) => !onlyAppends([version], [order.versions[index]]));
+
+/**
+ * Applies a change that lost to another. Its own versions go on top of the order's, from `now` at the earliest. If the
+ * order has been stopped since its author saw it running, it takes her fields and stays stopped.
+ */
+export function withLostVersions(order, lost, { now, timezone }) {
+  const own = ownVersions(order, lost);
+  const sawRunning = !lost.at(-own.length - 1)?.stopped;
+  const applied = own.reduce((versions, version) => {
+    const from = Math.max(version.effectiveFrom, now);
+
+    return version.stopped ? withStop({ versions }, from) : withVersion({ versions }, version, from, timezone);
+  }, order.versions);
+
+  return sawRunning && order.versions.at(-1)?.stopped && applied !== order.versions
+    ? [...order.versions, stopAt(applied.at(-1), now)]
+    : applied;
+}
+
+/**
+ * The merge rule of orders. A stop that crossed another supervisor's edit takes effect all the same, on top of that edit.
+ * Any other crossing is a conflict, as usual.
+ */
+export function mergeOrders({ item, current, changes, now }) {
+  const { versions } = changes;
+  const stop = versions?.at(-1);
+
+  if (!stop || !onlyAppends(item.before?.versions, versions)) return null;
+  if (!stop.stopped)
+    return onlyAppends(current.versions, versions) ? null : { status: 'conflict', cause: 'stale', changes };
+
+  const stopped = withStop(current, Math.max(stop.effectiveFrom, now));
+  // It keeps the moment that its author named, so that doses given since then are flagged.
+  const added = stopped.slice(current.versions.length).map((version) => stopAt(version, stop.effectiveFrom));
+
+  return { status: 'applied', changes: { ...changes, versions: [...current.versions, ...added] } };
+}
+
+/** Every time of day at which an order has ever had a dose. The server keeps it on the order, to find what is due by it. */
+export const doseTimesOf = (versions) => uniq(versions.flatMap(({ times }) => times));

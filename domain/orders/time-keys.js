@@ -1,0 +1,74 @@
+import groupBy from 'lodash/groupBy.js';
+import sortBy from 'lodash/sortBy.js';
+import uniq from 'lodash/uniq.js';
+
+import { sameValue } from '../records/revisions.js';
+
+const DAY_MINUTES = 24 * 60;
+
+// 23:00 to 01:00 is the same dose two hours later, but 08:00 to 21:00 is the same day's dose and not tomorrow's.
+const LONGEST_MOVE_ACROSS_MIDNIGHT = 8 * 60 - 1;
+
+const minutesOf = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+
+/** A version's daily doses. `shift` counts the midnights that a dose has been moved across, forward or back. */
+export const dosesOf = ({ times, timeKeys, dayShifts }) =>
+  times.map((time, index) => ({ time, key: timeKeys?.[index] ?? time, shift: dayShifts?.[index] ?? 0 }));
+
+/** The times at which someone other than a worker gives a version's dose, as [['family', ['20:00']]]. */
+export const timesByGiver = ({ times, givenBy }) =>
+  Object.entries(
+    groupBy(
+      times.filter((time) => givenBy?.[time]),
+      (time) => givenBy[time],
+    ),
+  );
+
+// A weekly dose that keeps its weekday stays on that day, however far its time moves.
+function keepsItsDays(next, previous) {
+  const apart =
+    next.everyDays > 1 ||
+    (next.weekdays?.length && !next.weekdays.some((day) => next.weekdays.includes((day % 7) + 1)));
+
+  return apart && ['weekdays', 'everyDays', 'startDate'].every((field) => sameValue(next[field], previous?.[field]));
+}
+
+function moveOf(dose, time, mayCross) {
+  const change = minutesOf(time) - minutesOf(dose.time);
+  const around = DAY_MINUTES - Math.abs(change);
+
+  return mayCross && around <= LONGEST_MOVE_ACROSS_MIDNIGHT
+    ? { ...dose, time, distance: around, shift: dose.shift - Math.sign(change) }
+    : { ...dose, time, distance: Math.abs(change) };
+}
+
+/*
+ * Gives each time of `next` the key of the nearest dose in the `earlier` versions, so that a dose which moves is still the
+ * same dose. Removed doses are matched last, which makes removing a time and then adding one the same as moving it.
+ */
+export function keyTimes(next, earlier, serial) {
+  const times = next.prn ? [] : uniq(next.times).sort();
+  const previous = earlier.at(-1);
+  const known = new Map(
+    earlier.flatMap((version) =>
+      dosesOf(version).map((dose) => [dose.key, { ...dose, removed: version !== previous }]),
+    ),
+  );
+  const mayCross = !keepsItsDays(next, previous);
+  const moves = [...known.values()].flatMap((dose) => times.map((time) => moveOf(dose, time, mayCross)));
+  const placed = new Map();
+  const taken = new Set();
+
+  for (const move of sortBy(moves, 'removed', 'distance')) {
+    if (placed.has(move.time) || taken.has(move.key)) continue;
+
+    placed.set(move.time, move);
+    taken.add(move.key);
+  }
+
+  return {
+    times,
+    timeKeys: times.map((time) => placed.get(time)?.key ?? (known.has(time) ? `${time}-${serial}` : time)),
+    dayShifts: times.map((time) => placed.get(time)?.shift ?? 0),
+  };
+}

@@ -1,0 +1,34 @@
+import difference from 'lodash/difference.js';
+import pickBy from 'lodash/pickBy.js';
+import union from 'lodash/union.js';
+
+import { DAY } from '../calendar/days.js';
+import { isSupervisor } from './access.js';
+
+/** How long after losing a client a worker's unsent work for that client is accepted without a supervisor. */
+export const HAND_IN_TIME = 45 * DAY;
+
+/** The user with these clients. Those that she loses are remembered, with the time, for the sake of her unsent work. */
+export function withClients(user, clientIds, now) {
+  const lostNow = difference(user.clientIds, clientIds).map((id) => [id, now]);
+
+  return {
+    ...user,
+    clientIds,
+    formerClientIds: difference(union(user.formerClientIds, user.clientIds), clientIds),
+    clientLostAt: { ...pickBy(user.clientLostAt, (at) => now <= at + HAND_IN_TIME), ...Object.fromEntries(lostNow) },
+  };
+}
+
+/**
+ * Whether a user serves a client: 'current', 'recent' within the time for handing work in, 'past' or 'never'.
+ * A supervisor serves every client, and loses them all when she is demoted.
+ */
+export function assignmentTo(user, clientId, now) {
+  const isRecent = (lostAt) => lostAt != null && now <= lostAt + HAND_IN_TIME;
+
+  if (isSupervisor(user) || user.clientIds?.includes(clientId)) return 'current';
+  if (isRecent(user.clientLostAt?.[clientId]) || isRecent(user.demotedAt)) return 'recent';
+
+  return user.formerSupervisor || user.formerClientIds?.includes(clientId) ? 'past' : 'never';
+}

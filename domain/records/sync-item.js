@@ -1,0 +1,30 @@
+import { z } from 'zod';
+
+import { entities } from '../entities.js';
+import { id, longText } from './fields.js';
+import { limits } from './limits.js';
+
+const envelope = z.object({
+  opId: id,
+  entity: z.enum(Object.keys(entities).filter((entity) => entities[entity].schema)),
+  // The revision that an edit was made on, and what the fields it changes held there.
+  base: id.nullish(),
+  before: z.record(z.string(), z.unknown()).nullish(),
+  // The edit was made while its record had not yet been sent.
+  unsent: z.boolean().nullish(),
+  reason: longText.nullish(),
+  record: z.looseObject({}),
+});
+
+// Gives the item with a clean record, or null if it is malformed.
+export function parseSyncItem(raw) {
+  const { data: item } = envelope.safeParse(raw);
+
+  if (!item || JSON.stringify(item).length > limits.itemLength) return null;
+
+  const { schema } = entities[item.entity];
+  const { data: record } = schema.safeParse(item.record);
+  const knownFields = Object.keys(item.before ?? {}).every((field) => Object.hasOwn(schema.shape, field));
+
+  return record && knownFields ? { ...item, record } : null;
+}

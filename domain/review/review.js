@@ -1,0 +1,100 @@
+import { needsTimes } from '../visits/visit-span.js';
+
+// Why a record can be before a supervisor, most urgent first. The first list can harm a client.
+const URGENT = [
+  'doubleDose',
+  'givenAgainstNurse',
+  'stopWaiting',
+  'allergyWaiting',
+  'importDeceased',
+  'importStopped',
+  'importChanged',
+  'givenDespiteAllergy',
+  'allergyMatch',
+  'reaction',
+  'injury',
+  'overMaximum',
+  'tooSoon',
+  'orderStopped',
+  'givenOnHold',
+  'missedDose',
+];
+
+const ROUTINE = [
+  'held',
+  'conflict',
+  'totalUnknown',
+  'othersMayHaveGiven',
+  'doseDiffers',
+  'refusedDose',
+  'refusedButTaken',
+  'omittedDose',
+  'omittedButGiven',
+  'awayDatedBack',
+  'earlyDose',
+  'lateDose',
+  'tooLongToCount',
+  'openTooLong',
+  'timeRequest',
+  'missingClockOut',
+  'withdrawnLate',
+  'overlap',
+  'visitRemoved',
+  'overUnits',
+  'colleaguesVisit',
+  'outsideWaiver',
+  'unlistedService',
+  'unlistedCode',
+  'mockedPosition',
+  'selfCorrected',
+  'wrongClock',
+  'latePunch',
+  'outsideRadius',
+  'noGps',
+  'weakFix',
+  'sameRecordNo',
+  'notAssigned',
+  'archivedClient',
+  'futureTime',
+];
+
+const RANKS = new Map([...URGENT, ...ROUTINE].map((flag, rank) => [flag, rank]));
+
+export const isUrgent = (flag) => URGENT.includes(flag);
+
+// An alert has flags. A conflict has a kind, and flags too where the change that waits is urgent.
+export const flagsOf = ({ flags, kind }) => [...(flags ?? []), ...(kind ? [kind] : [])];
+
+export const isUrgentItem = (item) => flagsOf(item).some(isUrgent);
+
+const rankOf = (item) => Math.min(...flagsOf(item).map((flag) => RANKS.get(flag) ?? RANKS.size));
+
+export const inOrderOfUrgency = (items) =>
+  items
+    .map((item) => ({ item, rank: rankOf(item) }))
+    .sort((a, b) => a.rank - b.rank || b.item.createdAt - a.item.createdAt)
+    .map(({ item }) => item);
+
+const choice = (name, needsReason = false) => ({ name, needsReason });
+
+// Pay or billing is wrong while a record has one of these flags, so its item closes only when the record is corrected.
+const NEED_CORRECTING = ['missingClockOut', 'tooLongToCount', 'visitRemoved'];
+
+// What a supervisor can do with an item, the main choice first. Overruling anyone, or closing an urgent item, takes a reason.
+export function decisionsFor(item) {
+  const flags = flagsOf(item);
+
+  if (item.changes) return [choice('apply', true), choice('keep', true)];
+  if (flags.includes('timeRequest')) return [choice('approve'), choice('decline', true)];
+  if (item.stillOpen || flags.some((flag) => NEED_CORRECTING.includes(flag))) return [];
+  // A clock that was set back can also leave a visit unpaid.
+  if (flags.includes('wrongClock') && needsTimes(item.record)) return [];
+
+  return [choice('acknowledge', isUrgentItem(item))];
+}
+
+// A routine item asks only to be seen, so many can be cleared at once.
+export const isRoutine = (item) => decisionsFor(item)[0]?.name === 'acknowledge' && !isUrgentItem(item);
+
+// A double dose stays before a supervisor when an entry is voided, since only she can say that the client had one dose.
+export const voidedIn = ({ record, others }) => (others ? [...others, record].filter(({ voided }) => voided) : []);

@@ -1,0 +1,111 @@
+import groupBy from 'lodash/groupBy.js';
+import maxBy from 'lodash/maxBy.js';
+import orderBy from 'lodash/orderBy.js';
+
+import { DAY } from '../calendar/days.js';
+import { entities } from '../entities.js';
+import { isUrgent } from '../review/review.js';
+
+/**
+ * What a supervisor decided about one person's work. The server writes it to `decisions`, which only that person downloads.
+ *
+ * @typedef {object} Decision
+ * @property {string} id
+ * @property {'applied'|'turnedDown'|'approved'|'declined'|'acknowledged'|'corrected'|'voided'|'removed'|'restored'|'replaced'} kind
+ * @property {string} userId Whose work it was.
+ * @property {string} entity
+ * @property {import('../records/record-subject.js').Subject} subject The record, as the decision left it.
+ * @property {{ userId: string, authorName: string }} by The supervisor.
+ * @property {?string} reason
+ * @property {object} [changes] The worker's own values, where they were turned down, or replaced by a crossing edit.
+ * @property {string[]} [flags] Why the record was in Review, for a decision that was made there.
+ * @property {number} [raisedAt] When it came into Review.
+ * @property {number} [mattersUntil] When it stops showing on its record. Only a routine acknowledgement does.
+ * @property {number} createdAt
+ */
+
+/**
+ * What the server has said about the signed-in person's work.
+ *
+ * @typedef {object} OwnWork
+ * @property {object[]} waiting Her changes that wait for a supervisor, as `conflicts` documents.
+ * @property {Decision[]} decisions The live ones, newest first.
+ * @property {Decision[]} unseen Those that Home shows.
+ * @property {(recordId: string) => Decision[]} decisionsOn Those on one record.
+ */
+
+// A phone cannot know what she saw on another, so a new one shows the decisions of this long before its first sync.
+const SHOWN_BEFORE_FIRST_SYNC = 35 * DAY;
+
+const ACCEPTING = ['applied', 'approved'];
+const REJECTING = ['turnedDown', 'declined', 'replaced'];
+
+export const overrulesWorker = ({ kind }) => ![...ACCEPTING, 'acknowledged', 'restored'].includes(kind);
+
+// A supervisor has only seen a routine flag, such as weak GPS. Every visit can bring one of these, so Home leaves them out.
+export const isRoutineAcknowledgement = ({ kind, reason, flags }) =>
+  kind === 'acknowledged' && !reason && !flags.some(isUrgent);
+
+/** @returns {OwnWork} */
+export function ownWork({ conflicts, decisions, seenIds, firstSyncAt }) {
+  const newestFirst = orderBy(decisions, 'createdAt', 'desc');
+  const seen = new Set(seenIds);
+  const since = (firstSyncAt ?? Infinity) - SHOWN_BEFORE_FIRST_SYNC;
+  const byRecord = new Map(Object.entries(groupBy(newestFirst, 'subject.id')));
+
+  return {
+    waiting: conflicts.filter(({ status, changes }) => status === 'open' && changes),
+    decisions: newestFirst,
+    unseen: newestFirst
+      .filter(({ id, by, userId, createdAt }) => by.userId !== userId && createdAt >= since && !seen.has(id))
+      .filter((decision) => !isRoutineAcknowledgement(decision)),
+    decisionsOn: (recordId) => byRecord.get(recordId) ?? [],
+  };
+}
+
+// The latest decision that turned down a change of hers to this record, while that still matters. On a care record it does
+// until a change that she sent after it is applied. A set-up record is every supervisor's, so there it does until she has seen it.
+function rejectionOf(record, { decisionsOn, unseen }) {
+  const decisions = decisionsOn(record.id);
+  const last = decisions.find(({ kind }) => REJECTING.includes(kind));
+
+  if (!last) return null;
+  if (entities[last.entity].owner !== 'author') return unseen.includes(last) ? last : null;
+
+  const changedSince =
+    record.history?.some(({ userId, at }) => userId === last.userId && at > last.createdAt) ||
+    decisions.some(({ kind, raisedAt }) => ACCEPTING.includes(kind) && raisedAt > last.createdAt);
+
+  return changedSince ? null : last;
+}
+
+/**
+ * Where a record stands for the signed-in person. Every badge, Home and Unsent work go by this.
+ *
+ * @param {object} record As a query gives it, with `sync` while it has changes in the outbox.
+ * @param {OwnWork} work
+ * @returns {{ state: 'notAccepted'|'onPhone'|'waiting'|'turnedDown'|'sent', conflict?: object, decision?: Decision }}
+ */
+export function standingOf(record, work) {
+  if (record.sync) return { state: record.sync === 'refused' ? 'notAccepted' : 'onPhone' };
+
+  const conflict = work.waiting.find(({ recordId }) => recordId === record.id);
+
+  if (conflict || record.held) return { state: 'waiting', conflict };
+
+  const decision = rejectionOf(record, work);
+
+  return decision ? { state: 'turnedDown', decision } : { state: 'sent' };
+}
+
+/** The decision that dealt with all of these flags on her record, or nothing while one of them is still in Review. */
+export function reviewOf(record, flags, { decisionsOn }) {
+  // A reaction or an injury is named after its field, and goes back to Review when that field is changed.
+  const changedSince = (flag, { createdAt }) =>
+    record.history?.some(({ at, after }) => at > createdAt && flag in after);
+  const reviews = flags.map((flag) =>
+    decisionsOn(record.id).find((decision) => decision.flags?.includes(flag) && !changedSince(flag, decision)),
+  );
+
+  return reviews.every(Boolean) ? maxBy(reviews, 'createdAt') : undefined;
+}

@@ -1,0 +1,5 @@
+import { setUp } from '../records/rows.js';
+
+export const teamEntities = {
+  users: { ...setUp, owner: 'server', readers: 'nobody' },
+};

@@ -1,0 +1,50 @@
+import { z } from 'zod';
+
+import { careRecord, id, instant, latitude, longitude, longText, paragraph, shortText } from '../records/fields.js';
+import { spanProblem } from './corrections.js';
+import { visitSpan } from './visit-span.js';
+
+const service = {
+  clientName: z.string().min(1).max(401),
+  programId: id,
+  locationId: id,
+  serviceCode: shortText.nullish(),
+};
+
+// A punch without GPS has a time and no position. A correction stands beside the punches and never replaces them.
+export const visitSchema = careRecord({
+  ...service,
+  status: z.enum(['open', 'closed', 'corrected']),
+  inAt: instant.nullish(),
+  inLat: latitude.nullish(),
+  inLng: longitude.nullish(),
+  inAccM: z.number().nonnegative().nullish(),
+  inMocked: z.boolean().nullish(),
+  outAt: instant.nullish(),
+  outLat: latitude.nullish(),
+  outLng: longitude.nullish(),
+  outAccM: z.number().nonnegative().nullish(),
+  outMocked: z.boolean().nullish(),
+  outsideRadius: z.boolean().default(false),
+  correctedInAt: instant.nullish(),
+  correctedOutAt: instant.nullish(),
+  correctedBy: id.nullish(),
+  correctionReason: longText.nullish(),
+});
+
+// A request has the day of the visit that it would change or make.
+export const timeRequestSchema = careRecord({
+  ...service,
+  // Absent for a visit that was never clocked.
+  visitId: id.nullish(),
+  // For such a visit, the request that first asked for it, when this one changes or withdraws that.
+  firstRequestId: id.nullish(),
+  withdrawn: z.boolean().nullish(),
+  inAt: instant,
+  // Absent when only the start of a running visit is asked for.
+  outAt: instant.nullish(),
+  reason: paragraph,
+}).refine((request) => !spanProblem(visitSpan(request), { endOptional: Boolean(request.visitId) }), {
+  path: ['outAt'],
+  error: 'validation:invalid',
+});

@@ -1,0 +1,56 @@
+import { DAY } from '../calendar/days.js';
+import { CLOCK_TOLERANCE } from '../records/arrival-flags.js';
+import { isWeakFix } from './gps-fix.js';
+import { hasPunchOutside, punchesOf } from './punches.js';
+import {
+  isCorrected,
+  isOpenTooLong,
+  lacksEnd,
+  LONG_VISIT,
+  LONGEST_VISIT,
+  visitLength,
+  visitsOverlap,
+  visitSpan,
+} from './visit-span.js';
+
+// A punch may arrive late, from a phone that was offline, but never before it was made.
+const showsWrongClock = ({ at, receivedAt, clockErrorMs }) =>
+  Math.abs(clockErrorMs ?? 0) > CLOCK_TOLERANCE || at - (receivedAt ?? Infinity) > CLOCK_TOLERANCE;
+
+// The server has only the phone's word for when a punch was made. Past this delay a supervisor is asked to confirm it.
+const LATE_PUNCH = 7 * DAY;
+
+const arrivedLate = ({ at, receivedAt }) => receivedAt !== null && receivedAt - at > LATE_PUNCH;
+
+// The app saves no clock-in this long after its tap.
+const savedLate = ({ inAt, createdAt }) => inAt != null && createdAt - inAt > LONG_VISIT + CLOCK_TOLERANCE;
+
+// `others` are the same worker's visits. A correction settles the doubts about time, and none of those about place.
+export function visitFlags(visit, { location, others = [], now = -Infinity }) {
+  const place = visit.place ?? location;
+  const punches = punchesOf(visit);
+  const fixes = punches.map(({ fix }) => fix).filter(Boolean);
+  const { start, end } = visitSpan(visit);
+  const corrected = visit.status === 'corrected';
+  const ranBackwards = end !== null && end < start;
+  const raised = {
+    missingClockOut: lacksEnd(visit),
+    tooLongToCount: end - start > LONGEST_VISIT,
+    openTooLong: isOpenTooLong(visit, now) || (!corrected && visitLength(visit) > LONG_VISIT),
+    overlap: others.some((other) => visitsOverlap(visit, other)),
+    mockedPosition: fixes.some(({ mocked }) => mocked),
+    selfCorrected: isCorrected(visit) && visit.correctedBy === visit.userId,
+    wrongClock: !corrected && (ranBackwards || punches.some(showsWrongClock)),
+    latePunch: !corrected && (savedLate(visit) || punches.some(arrivedLate)),
+    outsideRadius: place ? hasPunchOutside(visit, place) : visit.outsideRadius,
+    noGps: fixes.length < punches.length,
+    weakFix: fixes.some(isWeakFix),
+  };
+
+  return Object.keys(raised).filter((flag) => raised[flag]);
+}
+
+// What a phone shows: the flags it can work out itself, also for unsent work, and those that only the server can know.
+export const shownVisitFlags = (visit, context) => [
+  ...new Set([...visitFlags(visit, context), ...(visit.flags ?? [])]),
+];

@@ -1,0 +1,100 @@
+import sortBy from 'lodash/sortBy.js';
+import sumBy from 'lodash/sumBy.js';
+import union from 'lodash/union.js';
+
+import { MINUTE } from '../calendar/days.js';
+import { asItWas, waiverOn } from '../clients/past-set-up.js';
+import { isClockedIn, isOpenTooLong, startDay, visitLength, visitSpan } from '../visits/visit-span.js';
+
+const UNIT_MINUTES = 15;
+
+const ROUNDINGS = {
+  started: (minutes) => Math.ceil(minutes / UNIT_MINUTES),
+  'eight-minute': (minutes) => Math.floor((minutes + UNIT_MINUTES - 8) / UNIT_MINUTES),
+  completed: (minutes) => Math.floor(minutes / UNIT_MINUTES),
+};
+
+export const maxUnits = (minutes, rounding) => ROUNDINGS[rounding ?? 'started'](Math.max(0, minutes));
+
+// The time that a visit's notes may bill. An open visit offers its length so far, unless it looks forgotten.
+export function billableTime(visit, now) {
+  if (visit.deleted || isOpenTooLong(visit, now)) return 0;
+
+  return isClockedIn(visit) ? Math.max(0, now - visitSpan(visit).start) : visitLength(visit);
+}
+
+// The rule for units that the program had when the visit began.
+export const roundingOf = (visit, program) => asItWas(program, visitSpan(visit).start)?.rounding ?? 'started';
+
+// The service codes that a visit's notes may bill. Where there are none, any code may be typed.
+export const billableCodes = (visit, program) => union([visit?.serviceCode], program?.serviceCodes).filter(Boolean);
+
+// Whether a note's units are billed. The server flags the notes of a removed visit.
+export const isBilled = (note) => !note.deleted && !note.voided && !note.flags?.includes('visitRemoved');
+
+export const unitsIn = (notes) => sumBy(notes.filter(isBilled), 'units');
+
+// Seconds past a whole minute start no unit, so a visit shown as 45 minutes never bills four.
+export function visitUnits(visit, program, now) {
+  const minutes = billableTime(visit, now) / MINUTE;
+
+  return maxUnits(Math.floor(minutes) || minutes, roundingOf(visit, program));
+}
+
+// How much of a visit is left for the note `noteId`, or for a new one, after the visit's other notes.
+export function unitAllowance({ visit, program, notes, noteId, now }) {
+  const most = visitUnits(visit, program, now);
+  const others = notes.filter(
+    (note) => note.visitId === visit.id && note.id !== noteId && !note.deleted && !note.voided,
+  );
+  const used = sumBy(others, 'units');
+
+  return { most, used, left: Math.max(0, most - used) };
+}
+
+/**
+ * What is billed after a decision on a waiver note, or an edit of one, that was set aside. Applying it writes its changes
+ * as they are.
+ *
+ * @returns {{ note?: object, units: number, total: number, most: number }} The note's units, those of all its visit's
+ *   notes, and the most that the visit allows.
+ */
+export function noteOutcome({ record, changes }, decision, { visit, program, notes, now }) {
+  const current = notes.find(({ id }) => id === record.id);
+  const note = decision === 'apply' ? { ...current, ...changes } : current;
+  const units = note && !visit?.deleted ? unitsIn([note]) : 0;
+  const others = notes.filter((one) => one !== current && one.visitId === record.visitId);
+
+  return { note, units, total: units + unitsIn(others), most: visit ? visitUnits(visit, program, now) : 0 };
+}
+
+export function isOutsideWaiver(client, day) {
+  const { waiverStart, waiverEnd } = waiverOn(client, day);
+
+  return Boolean((waiverStart && day < waiverStart) || (waiverEnd && day > waiverEnd));
+}
+
+// Notes use up a visit in the order in which they were written. An open visit is judged once it ends.
+function isOverUnits(note, { visit, program, notes }) {
+  if (isClockedIn(visit)) return false;
+
+  const inOrder = sortBy([note, ...notes.filter(({ id }) => id !== note.id)], 'createdAt', 'id');
+
+  return note.units > unitAllowance({ visit, program, notes: inOrder.slice(0, inOrder.indexOf(note)) }).left;
+}
+
+export function waiverNoteFlags(note, { client, timezone, ...billing }) {
+  const { visit } = billing;
+
+  if (note.voided) return [];
+  if (visit.deleted) return ['visitRemoved'];
+
+  const raised = {
+    overUnits: isOverUnits(note, billing),
+    outsideWaiver: isOutsideWaiver(client, visit.correctedInAt == null ? visit.day : startDay(visit, timezone)),
+    unlistedCode: note.codeListed === false,
+    colleaguesVisit: note.userId !== visit.userId && note.bySupervisor === false,
+  };
+
+  return Object.keys(raised).filter((flag) => raised[flag]);
+}

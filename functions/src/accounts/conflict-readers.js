@@ -1,9 +1,0 @@
-import { mayFollowChange } from '../../../domain/access.js';
-import { sameValue } from '../../../domain/revisions.js';
-
-/** Lets the author of a change that was set aside read its conflict, or not, as her present role allows. */
-export function keepReaderInStep(unit, conflict, author) {
-  const userIds = mayFollowChange(author, conflict) ? [author.id] : [];
-
-  if (conflict.changes && !sameValue(userIds, conflict.userIds)) unit.put('conflicts', { ...conflict, userIds });
-}

@@ -1,0 +1,68 @@
+import xor from 'lodash/xor.js';
+
+import { dayOf } from '../../../domain/calendar/days.js';
+import { archivedPeriodsOf } from '../../../domain/clients/clients.js';
+import { pastWaiversAfter } from '../../../domain/clients/past-set-up.js';
+import { addedAllergies, allergyChangesAfter } from '../../../domain/handover/handover-plan.js';
+import { withClients } from '../../../domain/records/assignment.js';
+import { ENDS_WITH_CLIENT, mattersUntil } from '../../../domain/records/matters-until.js';
+import { sameValue } from '../../../domain/records/revisions.js';
+import { recheckOrders } from '../drugs/drug-checks.js';
+import { recheckWaiverDates } from '../waiver/waiver-notes.js';
+import { recheckRecordNos, recordNoFlags, sharingRecordNo } from './record-numbers.js';
+
+async function noteArchiving(unit, client, annotate) {
+  for (const entity of ENDS_WITH_CLIENT) {
+    for (const record of await unit.find(entity, [['clientId', '==', client.id]]))
+      await annotate(unit, entity, record, { mattersUntil: mattersUntil(entity, record, client) });
+  }
+}
+
+export const clientRules = {
+  gather: sharingRecordNo,
+
+  flags: recordNoFlags,
+
+  waitingFlags: (changes, current) =>
+    current && addedAllergies(current, changes).length > 0 ? ['allergyWaiting'] : [],
+
+  // Caregivers see neither an archiving nor a restoring before it arrives, so that is when each counts from.
+  stamp(client, gathered, { agency, before, now }) {
+    const archivedPeriods = archivedPeriodsOf(client, now);
+    const pastWaivers = before ? pastWaiversAfter(before, client, dayOf(now, agency.timezone)) : [];
+
+    return {
+      ...allergyChangesAfter(before, client, now),
+      ...(archivedPeriods.length > 0 && { archivedPeriods }),
+      ...((pastWaivers.length > 0 || client.pastWaivers) && { pastWaivers }),
+    };
+  },
+
+  async after(unit, client, { before, annotate }) {
+    await recheckRecordNos(unit, client, { before, annotate });
+    await recheckWaiverDates(unit, client, { before, annotate });
+    if (before && before.archived !== client.archived) await noteArchiving(unit, client, annotate);
+    if (before && !sameValue(before.allergies, client.allergies))
+      await recheckOrders(unit, client, { changedAt: client.updatedAt, annotate });
+
+    // The rules read a worker's clientIds, so they change in the same transaction as the client's programs.
+    for (const programId of xor(before?.programIds, client.programIds)) {
+      for (const user of await unit.find('users', [['programIds', 'array-contains', programId]])) {
+        const assigned = user.programIds.some((id) => client.programIds.includes(id));
+
+        if (assigned === user.clientIds.includes(client.id)) continue;
+
+        // An import adds thousands of clients, and adding one loses none that would need remembering.
+        const changed = assigned
+          ? { ...user, clientIds: [...user.clientIds, client.id] }
+          : withClients(
+              user,
+              user.clientIds.filter((id) => id !== client.id),
+              unit.now,
+            );
+
+        unit.put('users', { ...changed, updatedAt: Math.max(unit.now, user.updatedAt + 1) });
+      }
+    }
+  },
+};

@@ -1,0 +1,40 @@
+import sortBy from 'lodash/sortBy.js';
+
+import { DAY } from '../../../domain/calendar/days.js';
+import { ordersOfDrug } from '../../../domain/drugs/same-drug.js';
+import { limitReachDays, LONGEST_REACH_DAYS } from '../../../domain/medications/dose-limits.js';
+import { orderMattersUntil } from '../../../domain/records/matters-until.js';
+import { ofClientDays } from '../medications/dose-records.js';
+
+// Lists on each of a client's orders her others for its drug, so that a dose need not read every order that she ever had.
+export async function noteSameDrug(unit, clientId, annotate) {
+  const orders = await unit.find('medOrders', [['clientId', '==', clientId]]);
+
+  for (const order of orders) {
+    const others = sortBy(ordersOfDrug({ ...order, sameDrug: null }, orders).slice(1), 'id').map(
+      ({ id, versions }) => ({
+        id,
+        mattersUntil: orderMattersUntil(versions),
+      }),
+    );
+
+    await annotate(unit, 'medOrders', order, { sameDrug: others.length > 0 ? others : null });
+  }
+}
+
+const crossedMidnight = ({ versions }) => versions.some(({ dayShifts }) => dayShifts?.some(Boolean));
+
+// A dose's order, the entries for its drug that are near enough to bear on it, and the orders that may.
+export async function drugAround(unit, { clientId, orderId, day, givenAt }) {
+  const order = await unit.get('medOrders', orderId);
+  const others = order.sameDrug ?? [];
+  const withThose = (wanted) =>
+    Promise.all([order, ...others.filter(wanted).map(({ id }) => unit.get('medOrders', id))]);
+  const isRecent = ({ mattersUntil }) => mattersUntil >= givenAt - LONGEST_REACH_DAYS * DAY;
+  const margin = Math.max(limitReachDays(await withThose(isRecent)), Number(crossedMidnight(order)));
+  const nearby = await ofClientDays(unit, 'medAdmins', { clientId, from: day, margin });
+  const entries = nearby.filter((entry) => [order, ...others].some(({ id }) => id === entry.orderId));
+  const orders = await withThose((other) => isRecent(other) || entries.some((entry) => entry.orderId === other.id));
+
+  return { order, orders, entries };
+}

@@ -1,0 +1,49 @@
+import { addedAllergies } from '../../../domain/handover/handover-plan.js';
+import { subjectOf } from '../../../domain/records/record-subject.js';
+
+async function stopOf(unit, entity, record) {
+  if (entity === 'medOrders') {
+    const from = record.archived ? unit.now : record.versions.at(-1).effectiveFrom;
+
+    return { orderId: record.id, what: subjectOf(entity, record).what ?? null, text: null, from };
+  }
+
+  const { orderId = null, reason = null, startAt, endAt = null } = record;
+  const order = orderId && (await unit.get('medOrders', orderId));
+
+  // An order that is itself held is on nobody's round.
+  if (orderId && !order) return null;
+
+  return { orderId, what: order?.versions.at(-1)?.drugName ?? null, text: reason, from: startAt, until: endAt };
+}
+
+async function reportOf(unit, flag, { entity, record: stored, changes }) {
+  const record = { ...stored, ...changes };
+
+  if (flag === 'allergyWaiting')
+    return { kind: flag, what: addedAllergies(stored, changes).join('; '), text: null, from: unit.now };
+  if (flag === 'reaction')
+    return { kind: 'reactionWaiting', what: record.drugName, text: record.reaction, from: record.givenAt };
+  if (flag === 'injury')
+    return { kind: 'injuryWaiting', what: record.type, text: record.notes || record.behavior, from: record.startAt };
+
+  const stop = flag === 'stopWaiting' && (await stopOf(unit, entity, record));
+
+  return stop && { kind: 'stopWaiting', ...stop };
+}
+
+/** Gives a client the WaitingReports (domain/handover/waiting-reports.js) for these `flags` of a conflict, in place of its earlier ones. */
+export async function setWaitingReports(unit, conflict, flags) {
+  const { id: conflictId, clientId, userId, authorName } = conflict;
+  const client = clientId && conflict.flags?.length > 0 && (await unit.get('clients', clientId));
+
+  if (!client) return;
+
+  const { waitingReports: earlier = [] } = client;
+  const others = earlier.filter((report) => report.conflictId !== conflictId);
+  const found = await Promise.all(flags.map((flag) => reportOf(unit, flag, conflict)));
+  const reports = found.filter(Boolean).map((report) => ({ ...report, conflictId, userId, authorName, at: unit.now }));
+
+  if (reports.length > 0 || others.length < earlier.length)
+    unit.put('clients', { ...client, waitingReports: [...others, ...reports] });
+}

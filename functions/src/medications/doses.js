@@ -1,0 +1,90 @@
+import unionBy from 'lodash/unionBy.js';
+
+import { DAY } from '../../../domain/calendar/days.js';
+import { doseFlags } from '../../../domain/medications/dose-flags.js';
+import { leastSafeGap } from '../../../domain/medications/dose-gaps.js';
+import { LONGEST_REACH_DAYS } from '../../../domain/medications/dose-limits.js';
+import { versionToGive } from '../../../domain/medications/dose-record.js';
+import { sameValue } from '../../../domain/records/revisions.js';
+import { drugAround } from '../drugs/same-drug.js';
+import { ofClientDays, ofClientSince, ofSlotDays, slotRefusal } from './dose-records.js';
+import { keepDoubleDoseInStep, keepNurseHoldInStep } from './double-doses.js';
+import { keepMissedInStep, openMissedAlert } from './missed-doses.js';
+
+const widestSafeGap = ({ versions }) => Math.max(0, ...versions.map(leastSafeGap));
+
+// The doses of other days that a scheduled dose may come too close to. A daily order has none unless it has just changed,
+// or one order for its drug has just replaced another, so the usual dose reads no further day.
+async function neighboursOf(unit, entry) {
+  const order = await unit.get('medOrders', entry.orderId);
+  const reach = 2 * widestSafeGap(order);
+  const isWithin = (span, at) => Math.abs(entry.givenAt - at) < span;
+  const isSparse = reach > DAY && 2 * leastSafeGap(versionToGive(order, entry)) > DAY;
+  const changed = order.versions.slice(1).some(({ effectiveFrom }) => isWithin(reach, effectiveFrom));
+  const ofDrug = [order, ...(order.sameDrug ?? [])];
+  // An order that runs to its end date matters for up to two days more.
+  const replaced = ofDrug.length > 1 && ofDrug.some(({ mattersUntil }) => isWithin(reach + 2 * DAY, mattersUntil));
+
+  if (!isSparse && !changed && !replaced) return [];
+
+  const margin = Math.min(Math.ceil(reach / DAY), LONGEST_REACH_DAYS);
+  const found = await ofClientDays(unit, 'medAdmins', { clientId: entry.clientId, from: entry.day, margin });
+
+  return found.filter(({ orderId }) => (replaced ? ofDrug : [order]).some(({ id }) => id === orderId));
+}
+
+async function gather(unit, entry) {
+  const { clientId, slotId, givenAt, scheduledAt } = entry;
+  const [drug, holds, neighbours, omissions] = await Promise.all([
+    drugAround(unit, entry),
+    ofClientSince(unit, 'holds', clientId, Math.min(givenAt, scheduledAt ?? givenAt)),
+    slotId ? neighboursOf(unit, entry) : [],
+    slotId ? ofSlotDays(unit, 'omissions', entry) : [],
+    slotId && openMissedAlert(unit, entry),
+  ]);
+
+  return {
+    ...drug,
+    entries: unionBy(drug.entries, neighbours, 'id'),
+    holds,
+    omissions,
+    timezone: unit.agency.timezone,
+  };
+}
+
+const movesSlot = ({ before, after }) =>
+  ['slotId', 'scheduledAt'].some((field) => !sameValue(before[field], after[field]));
+
+// Whether `entry` can change the flags of another entry for its drug.
+function bearsOn(entry, other, order) {
+  if (!other.slotId || other.orderId !== entry.orderId) return true;
+
+  return other.slotId === entry.slotId
+    ? other.status === 'refused'
+    : Math.abs(other.givenAt - entry.givenAt) < widestSafeGap(order);
+}
+
+export const doseRules = {
+  gather,
+
+  refusal: (unit, change) => (change.before ? movesSlot(change) && 'notAllowed' : slotRefusal(unit, change)),
+
+  flags: doseFlags,
+
+  async after(unit, entry, { gathered: { order, omissions, ...gathered }, annotate }) {
+    const entries = unionBy([entry], gathered.entries, 'id');
+
+    await keepDoubleDoseInStep(unit, entry, { order, entries });
+
+    if (entry.slotId) {
+      await keepNurseHoldInStep(unit, entry.slotId, { entries, omissions });
+      await keepMissedInStep(unit, entry);
+      for (const omission of omissions)
+        if (omission.slotId === entry.slotId) await annotate(unit, 'omissions', omission);
+    }
+
+    // A dose that arrives late can put a colleague's dose of that drug over a limit, and a voided one can clear it.
+    for (const other of entries)
+      if (other.id !== entry.id && bearsOn(entry, other, order)) await annotate(unit, 'medAdmins', other);
+  },
+};

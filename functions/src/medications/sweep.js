@@ -1,0 +1,87 @@
+import chunk from 'lodash/chunk.js';
+import range from 'lodash/range.js';
+import uniq from 'lodash/uniq.js';
+
+import { DAY, dayOf, daysFrom, instantOf, MINUTE, timeOf } from '../../../domain/calendar/days.js';
+import { slotsBetween } from '../../../domain/medications/dose-slots.js';
+import { DOSE_WINDOW, stands } from '../../../domain/medications/slot-status.js';
+import { MOST_IN_VALUES } from '../../../domain/records/query.js';
+import { inUnit } from '../records/unit-of-work.js';
+import { raiseMissedDoses, SWEEP } from './missed-doses.js';
+
+// After a long outage the sweep catches up over several runs.
+const LONGEST_STEP = 7 * DAY;
+const CLIENTS_PER_TRANSACTION = 10;
+
+// Each time is placed as a slot would be, so one that the clocks skip is found an hour on.
+function timesOfDayIn({ from, until }, timezone) {
+  const days = daysFrom(dayOf(from, timezone), dayOf(until, timezone));
+
+  return range(0, DAY, MINUTE)
+    .map((ms) => timeOf(ms, 'UTC'))
+    .filter((time) => days.map((day) => instantOf(day, time, timezone)).some((at) => at >= from && at < until));
+}
+
+// Most doses are recorded, so plain reads narrow the agency down before any transaction begins.
+async function suspectClientIds(database, agency, { from, until }) {
+  const find = (collection, where) => database.find(agency.id, { collection, where });
+  const inPeriod = [
+    ['scheduledAt', '>=', from],
+    ['scheduledAt', '<=', until],
+  ];
+  const dueAt = (times) => [
+    ['archived', '==', false],
+    ['doseTimes', 'array-contains-any', times],
+    ['mattersUntil', '>=', from],
+  ];
+  const times = chunk(timesOfDayIn({ from, until }, agency.timezone), MOST_IN_VALUES);
+  const [orders, ...recorded] = await Promise.all([
+    Promise.all(times.map((some) => find('medOrders', dueAt(some)))),
+    find('medAdmins', inPeriod),
+    find('omissions', inPeriod),
+  ]);
+  const settled = new Set(
+    recorded
+      .flat()
+      .filter(stands)
+      .map(({ slotId }) => slotId),
+  );
+  const suspect = (order) => slotsBetween(order, from, until, agency.timezone).some(({ id }) => !settled.has(id));
+
+  return uniq(
+    orders
+      .flat()
+      .filter(suspect)
+      .map(({ clientId }) => clientId),
+  );
+}
+
+/*
+ * Raises an alert for each dose that has become overdue since the last sweep. The watermark's `claimed` moves first, so
+ * that a slot which reopens meanwhile is looked at again, and `until` moves last, so that a failed sweep is repeated.
+ */
+export async function sweepAgency({ database, agency, now, stampTime = Date.now }) {
+  // Phones look only a few minutes behind their cursor, so each write is stamped as it is made.
+  const transact = (work) => inUnit(database, { agency, now: stampTime() }, work);
+  const overdue = Math.floor((now - DOSE_WINDOW) / MINUTE) * MINUTE + 1;
+  const first = { id: SWEEP.id, since: overdue - DAY, until: overdue - DAY, claimed: 0 };
+  const advance = (field, to) =>
+    transact(async (unit) => {
+      const mark = (await unit.get(SWEEP.collection, SWEEP.id)) ?? first;
+
+      return to(mark) > mark[field] ? unit.put(SWEEP.collection, { ...mark, [field]: to(mark) }) : mark;
+    });
+  const { until: from, claimed: until } = await advance('claimed', (mark) =>
+    Math.min(overdue, mark.until + LONGEST_STEP),
+  );
+
+  if (from >= until) return;
+
+  for (const clientIds of chunk(await suspectClientIds(database, agency, { from, until }), CLIENTS_PER_TRANSACTION)) {
+    await transact((unit) =>
+      Promise.all(clientIds.map((clientId) => raiseMissedDoses(unit, { clientId, from, until }))),
+    );
+  }
+
+  await advance('until', () => until);
+}

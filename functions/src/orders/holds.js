@@ -1,0 +1,60 @@
+import { DOSE_WINDOW, stands } from '../../../domain/medications/slot-status.js';
+import { holdPeriods, needsSupervisor } from '../../../domain/orders/holds.js';
+import { isSupervisor } from '../../../domain/records/access.js';
+import { OPEN_ENDED } from '../../../domain/records/matters-until.js';
+import { changesMoreThanVoiding, reflagDosesSince } from '../medications/dose-records.js';
+import { closeExplained, resweep } from '../medications/missed-doses.js';
+
+// A hold never matters for longer than its endings do, so a query that finds it finds them too.
+async function noteEnd(unit, holdId, annotate) {
+  const [hold, endings] = await Promise.all([
+    unit.get('holds', holdId),
+    unit.find('holds', [['endsHoldId', '==', holdId]]),
+  ]);
+
+  for (const { until } of holdPeriods([hold, ...endings]))
+    await annotate(unit, 'holds', hold, { mattersUntil: Math.min(until, OPEN_ENDED) });
+}
+
+export const holdRules = {
+  async refusal(unit, { before, after: hold, user }) {
+    // Voiding an ending would stretch its absence back over doses with no flag. The client is marked away again instead.
+    if (before && (hold.endsHoldId || changesMoreThanVoiding({ before, after: hold }))) return 'notAllowed';
+
+    const ended = hold.endsHoldId && (await unit.get('holds', hold.endsHoldId));
+
+    return !isSupervisor(user) && needsSupervisor(hold, ended) && 'notAllowed';
+  },
+
+  // An absence that is dated back clears missed doses from Review, so it goes there in their place. Its phone could give
+  // any `createdAt`, so what counts is when it arrived.
+  flags: (hold) =>
+    hold.kind === 'away' && stands(hold) && hold.firstReceivedAt - hold.startAt > DOSE_WINDOW ? ['awayDatedBack'] : [],
+
+  waitingFlags: (hold) => (hold.kind === 'hold' && stands(hold) ? ['stopWaiting'] : []),
+
+  // An ending that arrives late is live at first, since its phone hears only afterwards that the hold no longer is.
+  stamp: (hold, gathered, { now }) => {
+    if (!stands(hold)) return { mattersUntil: now };
+
+    return { mattersUntil: hold.endsHoldId ? Math.max(hold.startAt, now) : (hold.endAt ?? OPEN_ENDED) };
+  },
+
+  // A hold is often entered after it began, and an ending after the client came back.
+  async after(unit, hold, { annotate }) {
+    const { id, clientId, orderId, endsHoldId, startAt } = hold;
+
+    await noteEnd(unit, endsHoldId ?? id, annotate);
+
+    if (endsHoldId || !stands(hold)) {
+      const lifted = endsHoldId ? await unit.get('holds', endsHoldId) : hold;
+      const from = Math.max(startAt, lifted.startAt) - DOSE_WINDOW;
+
+      await resweep(unit, { clientId, from, until: lifted.endAt ?? Infinity });
+    } else {
+      await closeExplained(unit, clientId, startAt);
+    }
+
+    await reflagDosesSince(unit, { clientId, orderId, since: startAt, annotate });
+  },
+};

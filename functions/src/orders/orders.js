@@ -1,0 +1,41 @@
+import { doseTimesOf, versionsOnArrival } from '../../../domain/orders/order-arrival.js';
+import { asStated, onlyAppends } from '../../../domain/orders/order-versions.js';
+import { mattersUntil } from '../../../domain/records/matters-until.js';
+import { drugFields, orderFlags } from '../drugs/drug-checks.js';
+import { noteSameDrug } from '../drugs/same-drug.js';
+import { reflagDosesSince } from '../medications/dose-records.js';
+import { closeExplained, sweepAhead } from '../medications/missed-doses.js';
+
+export const orderRules = {
+  gather: (unit, { clientId }) => unit.get('clients', clientId),
+
+  refusal: (unit, { before, after }) => !onlyAppends(before?.versions, after.versions) && 'notAllowed',
+
+  waitingFlags: ({ versions, archived }) => (versions?.at(-1)?.stopped || archived ? ['stopWaiting'] : []),
+
+  stamp(order, client, { before, now, agency }) {
+    const versions = versionsOnArrival(order, before, { now, timezone: agency.timezone });
+
+    return {
+      versions,
+      doseTimes: doseTimesOf(order.versions),
+      mattersUntil: mattersUntil('medOrders', { versions }, client),
+      ...drugFields(order, client, order.updatedAt, { now }),
+    };
+  },
+
+  flags: orderFlags,
+
+  async after(unit, order, { before, annotate }) {
+    const added = before ? asStated(order).versions.slice(before.versions.length) : [];
+    const since = Math.min(...added.map(({ effectiveFrom }) => effectiveFrom));
+
+    if (order.versions.length > 0) await noteSameDrug(unit, order.clientId, annotate);
+    if (order.archived && before && !before.archived) await sweepAhead(unit, order.clientId);
+
+    if (added.length > 0) {
+      await closeExplained(unit, order.clientId, since);
+      await reflagDosesSince(unit, { clientId: order.clientId, orderId: order.id, since, annotate });
+    }
+  },
+};

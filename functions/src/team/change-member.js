@@ -1,0 +1,55 @@
+import { HttpsError } from 'firebase-functions/https';
+import isEqual from 'lodash/isEqual.js';
+import pick from 'lodash/pick.js';
+
+import { isSupervisor } from '../../../domain/records/access.js';
+import { withClients } from '../../../domain/records/assignment.js';
+import { audit } from '../records/audit.js';
+import { keepReaderInStep } from './conflict-readers.js';
+import { clientIdsIn, nextUpdatedAt } from './members.js';
+
+export const refusal = (reason, message) => new HttpsError('failed-precondition', message, { reason });
+
+export const supervises = (user) => user.active && isSupervisor(user);
+
+async function clientIdsFor(unit, programIds) {
+  const programs = await Promise.all(programIds.map((id) => unit.get('programs', id)));
+
+  if (programs.includes(null)) throw refusal('unknownProgram', 'One of the programs does not exist.');
+
+  return clientIdsIn(unit, programIds);
+}
+
+async function requireAnotherSupervisor(unit, leaving) {
+  const supervisors = await unit.find('users', [['role', '==', 'supervisor']]);
+
+  if (!supervisors.some((user) => user.id !== leaving.id && supervises(user))) {
+    throw refusal('lastSupervisor', 'An agency needs at least one supervisor.');
+  }
+}
+
+export async function changeMember(unit, before, changes, { actor, action, reason }) {
+  const fields = Object.keys(changes).filter((field) => !isEqual(changes[field], before[field]));
+  let after = { ...before, ...changes, updatedAt: nextUpdatedAt(unit, before) };
+
+  if (fields.length === 0) return before;
+  if (supervises(before) && !supervises(after)) await requireAnotherSupervisor(unit, before);
+  if (isSupervisor(before) && !isSupervisor(after)) after = { ...after, formerSupervisor: true, demotedAt: unit.now };
+  if (fields.includes('programIds')) after = withClients(after, await clientIdsFor(unit, after.programIds), unit.now);
+  if (fields.includes('role'))
+    for (const conflict of await unit.find('conflicts', [['userId', '==', before.id]]))
+      keepReaderInStep(unit, conflict, after);
+
+  audit(unit, {
+    actor,
+    action,
+    reason,
+    entity: 'users',
+    recordId: before.id,
+    subjectId: before.id,
+    before: pick(before, fields),
+    after: pick(after, fields),
+  });
+
+  return unit.put('users', after);
+}

@@ -1,0 +1,49 @@
+import { getAuth } from 'firebase-admin/auth';
+import { HttpsError } from 'firebase-functions/https';
+import { z } from 'zod';
+
+import { id, longText } from '../../../domain/records/fields.js';
+import { mergeList } from '../../../domain/records/merge-list.js';
+import { MEMBER_ACTIONS, memberSettingsSchema, membershipOf } from '../../../domain/team/team.js';
+import { memberCallable } from '../callable.js';
+import { inUnit } from '../records/unit-of-work.js';
+import { changeMember, refusal, supervises } from './change-member.js';
+import { grantClaims } from './claims.js';
+
+const schema = z.object({
+  id,
+  action: z.enum(Object.keys(MEMBER_ACTIONS)),
+  changes: memberSettingsSchema.partial().nullish(),
+  // The worker's programs as the supervisor's form showed them.
+  seenProgramIds: memberSettingsSchema.shape.programIds.nullish(),
+  reason: longText.nullish(),
+});
+
+// Another supervisor may have changed the programs since the form opened, so only this one's ticks and unticks are made.
+const withProgramsMerged = ({ changes, seenProgramIds }, member) =>
+  changes?.programIds && seenProgramIds
+    ? {
+        ...changes,
+        programIds: mergeList({ before: seenProgramIds, after: changes.programIds, onto: member.programIds }),
+      }
+    : changes;
+
+export const updateMember = memberCallable({ supervisor: true, schema }, async ({ database, user, data, ...call }) => {
+  const { action, reason } = data;
+  const { from, sets } = MEMBER_ACTIONS[action];
+
+  const member = await inUnit(database, call, async (unit) => {
+    // The caller is read again, in case another supervisor is removing her at this very moment.
+    const [actor, before] = await Promise.all([unit.get('users', user.id), unit.get('users', data.id)]);
+
+    if (!supervises(actor)) throw new HttpsError('permission-denied', 'Not allowed.');
+    if (!before) throw new HttpsError('not-found', 'There is no such person.');
+    if (membershipOf(before) !== from) throw refusal('changed', 'Someone else has already changed this person.');
+
+    return changeMember(unit, before, { ...withProgramsMerged(data, before), ...sets }, { actor, action, reason });
+  });
+
+  if (member.approved) await grantClaims(getAuth(), member);
+
+  return member;
+});

@@ -1,0 +1,97 @@
+import groupBy from 'lodash/groupBy.js';
+import isEqual from 'lodash/isEqual.js';
+import map from 'lodash/map.js';
+import sortBy from 'lodash/sortBy.js';
+import uniqWith from 'lodash/uniqWith.js';
+
+import { fullName } from '../../../../domain/clients/clients.js';
+import { waiverOn } from '../../../../domain/clients/past-set-up.js';
+import { shownStatus } from '../../../../domain/visits/visit-span.js';
+import { facts, list, PAGE_WIDTH } from '../../reports/pdf/parts.js';
+import { renderPdf } from '../../reports/pdf/render.js';
+import { clockOf, dayWords, duration, flagTitles, joined, periodWords } from '../../reports/words.js';
+import { verificationQueries, verifiedVisits, visitSummary } from './verified-visits.js';
+import { visitPages, waiverWords } from './visit-pages.js';
+
+const WIDTH = PAGE_WIDTH.portrait;
+
+const indexRow = ({ visit, day, worker, serviceCode, ms, units, status, notes, flags, unresolved }, index) => [
+  index + 1,
+  dayWords(day),
+  worker.displayName,
+  serviceCode,
+  duration(ms),
+  units,
+  joined(
+    [
+      unresolved.length > 0 && 'Unresolved',
+      (shownStatus(visit) !== 'closed' || visit.deleted || visit.awaited) && status,
+      flagTitles(flags),
+      notes.every(({ voided }) => voided) && 'No waiver note',
+    ],
+    '; ',
+  ),
+];
+
+function waiverFacts(waiver) {
+  return facts(WIDTH, [
+    ['Waiver', waiverWords(waiver), 3],
+    ['Waiver ID', waiver.waiverId],
+  ]);
+}
+
+function cover({ agency, client, period }, rows, summary) {
+  const waivers = rows.length > 0 ? uniqWith(map(rows, 'waiver'), isEqual) : [waiverOn(client, period.to)];
+
+  return [
+    facts(WIDTH, [
+      ['Client', fullName(client), 2],
+      ['Date of birth', dayWords(client.dob)],
+      ['Record number', client.recordNo],
+    ]),
+    ...waivers.map(waiverFacts),
+    facts(WIDTH, [
+      ['Visits', summary.visits],
+      ['Time', duration(summary.workedMs)],
+      ['Units in notes', summary.units],
+      ['Unresolved visits', summary.unresolved],
+    ]),
+    {
+      style: 'small',
+      text: `Each visit that began in the period is listed whole. Times are in ${agency.timezone}. Lengths drop their seconds, and the total is from exact time.`,
+    },
+    list(WIDTH, {
+      title: 'Visits in this packet',
+      columns: { 'No.': 20, Date: 56, Worker: 105, Service: 48, Length: 48, Units: 24, Remarks: null },
+      rows: rows.map(indexRow),
+    }),
+  ];
+}
+
+export async function auditPacket(context) {
+  const { source, agency, period } = context;
+  const queries = verificationQueries(period);
+  const found = await source.read({ ...queries, addenda: { ...queries.waiverNotes, entity: 'addenda' } });
+  const rows = verifiedVisits(found, period, agency.timezone);
+  const addenda = groupBy(
+    sortBy(
+      found.addenda.filter(({ deleted }) => !deleted),
+      'createdAt',
+    ),
+    'waiverNoteId',
+  );
+  const clock = clockOf(agency.timezone);
+  const summary = visitSummary(rows);
+  const content = [
+    ...cover(context, rows, summary),
+    ...rows.map((row, index) => visitPages(row, index + 1, { addenda, clock })),
+  ];
+
+  return {
+    summary,
+    bytes: await renderPdf(
+      { title: 'Audit packet', subtitle: periodWords(period), orientation: 'portrait', content },
+      context,
+    ),
+  };
+}

@@ -1,0 +1,129 @@
+import groupBy from 'lodash/groupBy.js';
+import keyBy from 'lodash/keyBy.js';
+import sortBy from 'lodash/sortBy.js';
+import sumBy from 'lodash/sumBy.js';
+import uniqBy from 'lodash/uniqBy.js';
+
+import { dayOf, daysFrom } from '../../../../domain/calendar/days.js';
+import { foldName } from '../../../../domain/typing/fold-text.js';
+import { overtimeDaysFor, workWeeks } from '../../../../domain/visits/overtime.js';
+import { dailyTotals } from '../../../../domain/visits/time-totals.js';
+import { visitLength, visitSpan } from '../../../../domain/visits/visit-span.js';
+import { toCsv } from '../../reports/csv.js';
+import { clockOf, decimal, duration, hundredths, joined } from '../../reports/words.js';
+import { causeTitle, proposalWords, spanWords, timeQueries, unresolvedIn } from './unresolved.js';
+
+const VISIT_FIELDS = [
+  ...['id', 'userId', 'authorName', 'clientName', 'status', 'deleted'],
+  ...['inAt', 'outAt', 'correctedInAt', 'correctedOutAt'],
+];
+
+const hours = (ms) => (ms == null ? null : decimal(hundredths(ms)));
+
+const COLUMNS = {
+  Row: ({ kind }) => kind,
+  Worker: ({ worker }) => worker?.displayName,
+  'Worker ID': ({ worker }) => worker?.fhirUser,
+  From: ({ from }) => from,
+  To: ({ to }) => to,
+  Hours: ({ ms }) => hours(ms),
+  'Regular hours': ({ ms, overtime }) => (overtime == null ? null : decimal(hundredths(ms) - hundredths(overtime))),
+  'Hours over 40': ({ overtime }) => hours(overtime),
+  'Hours and minutes': ({ ms }) => (ms == null ? null : duration(ms)),
+  'Unresolved visits': ({ unresolved }) => unresolved,
+  Client: ({ clientName }) => clientName,
+  Note: ({ notes = [] }) => joined(notes, '. '),
+};
+
+// Every figure is rounded from exact time, so rounded parts can miss their total by a few hundredths.
+function roundingNotes(total, parts, partsName) {
+  return Object.entries({ ms: 'hours', overtime: 'hours over 40' }).map(([figure, name]) => {
+    const added = sumBy(parts, (part) => hundredths(part[figure]));
+    const differs = parts.every((part) => figure in part) && added !== hundredths(total[figure]);
+
+    return differs && `The rounded ${partsName} add up to ${decimal(added)} ${name}; this row is from exact time`;
+  });
+}
+
+function totalRow(kind, parts, partsName, fields) {
+  const total = { ms: sumBy(parts, 'ms'), overtime: sumBy(parts, 'overtime') };
+
+  return { kind, ...total, ...fields, notes: [...roundingNotes(total, parts, partsName), ...(fields.notes ?? [])] };
+}
+
+function weekRows(part, totals) {
+  const { week, from, to, earlier } = part;
+  const days = daysFrom(from, to)
+    .filter((day) => totals[day])
+    .map((day) => ({ kind: 'Day', from: day, to: day, ms: totals[day] }));
+  const notes = [
+    (from !== week.from || to !== week.to) && `Part of the work week ${week.from} to ${week.to}`,
+    earlier > 0 && `${hours(earlier)} hours before this period count toward its 40`,
+    ...roundingNotes(part, days, 'days'),
+  ];
+
+  return [{ kind: 'Week', ...part, notes }, ...days];
+}
+
+// `items` are all about one visit.
+function unresolvedRow(items, timezone) {
+  const [{ visit, proposed }] = items;
+  const clock = clockOf(timezone);
+  const day = dayOf(visitSpan(visit ?? proposed).start, timezone);
+  const counted = visit && visitLength(visit) > 0 ? 'Counted' : 'Not counted';
+  const notes = [
+    joined(
+      items.map(({ cause }) => causeTitle(cause)),
+      '; ',
+    ),
+    joined([counted, visit && spanWords(visit, clock.short)], ': '),
+    ...items.map((item) => proposalWords(item, clock)),
+  ];
+
+  return { kind: 'Unresolved', from: day, to: day, clientName: (visit ?? proposed).clientName, notes };
+}
+
+// The first row is the worker's total.
+function workerRows({ visits = [], unresolved = [] }, period, { timezone, weekStart }) {
+  const totals = dailyTotals(visits, timezone);
+  const weeks = workWeeks(totals, period, weekStart).filter(({ ms }) => ms > 0);
+  const listed = Object.values(groupBy(unresolved, 'visitId')).map((items) => unresolvedRow(items, timezone));
+
+  return [
+    totalRow('Worker total', weeks, 'weeks', { ...period, unresolved: listed.length }),
+    ...weeks.flatMap((week) => weekRows(week, totals)),
+    ...listed,
+  ];
+}
+
+export async function timesheet({ source, agency, now, period }) {
+  const deciding = overtimeDaysFor(period, agency.weekStart);
+  const found = await source.read(timeQueries(deciding, VISIT_FIELDS));
+  const unresolved = unresolvedIn(found, deciding, agency.timezone);
+  const subjectOf = ({ visit, proposed }) => visit ?? proposed;
+  const users = keyBy(found.users, 'id');
+  const visitsOf = groupBy(found.visits, 'userId');
+  const unresolvedOf = groupBy(unresolved, (item) => subjectOf(item).userId);
+  const workers = uniqBy([...found.visits, ...unresolved.map(subjectOf)], 'userId').map(
+    ({ userId, authorName }) => users[userId] ?? { id: userId, displayName: authorName },
+  );
+  const sheets = sortBy(workers, ({ displayName }) => foldName(displayName), 'id')
+    .map((worker) =>
+      workerRows({ visits: visitsOf[worker.id], unresolved: unresolvedOf[worker.id] }, period, agency).map((row) => ({
+        ...row,
+        worker,
+      })),
+    )
+    .filter((rows) => rows.length > 1);
+  const totals = sheets.map(([first]) => first);
+  const total = totalRow('Agency total', totals, 'worker totals', {
+    ...period,
+    unresolved: sumBy(totals, 'unresolved'),
+    notes: [`Made ${clockOf(agency.timezone).iso(now)} for ${agency.name}, with days in ${agency.timezone}`],
+  });
+
+  return {
+    bytes: toCsv(COLUMNS, [total, ...sheets.flat()]),
+    summary: { workedMs: total.ms, overtimeMs: total.overtime, workers: sheets.length, unresolved: total.unresolved },
+  };
+}

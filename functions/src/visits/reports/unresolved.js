@@ -1,0 +1,38 @@
+import unionBy from 'lodash/unionBy.js';
+
+import { unresolvedTime } from '../../../../domain/visits/unresolved-time.js';
+import { visitDaysFor, visitSpan } from '../../../../domain/visits/visit-span.js';
+import { flagTitles, joined, labelled } from '../../reports/words.js';
+
+// What it takes to count a period's time and to know what could still change it. `fields` narrows each visit.
+export const timeQueries = (period, fields) => ({
+  users: { entity: 'users', fields: ['id', 'displayName', 'fhirUser'] },
+  visits: { entity: 'visits', days: visitDaysFor(period), fields },
+  openVisits: { entity: 'visits', match: { status: 'open' }, fields },
+  requests: { entity: 'timeRequests', days: visitDaysFor(period) },
+  conflicts: { entity: 'conflicts', match: { status: 'open' } },
+  alerts: { entity: 'alerts', match: { status: 'open', entity: 'visits' }, fields: ['recordId', 'flags'] },
+  requestAlerts: { entity: 'alerts', match: { status: 'open', entity: 'timeRequests' }, fields: ['recordId'] },
+});
+
+export const unresolvedIn = (found, period, timezone) =>
+  unresolvedTime({ ...found, visits: unionBy(found.visits, found.openVisits, 'id') }, period, timezone);
+
+export function spanWords(visit, spell) {
+  const { start, end } = visitSpan(visit);
+
+  return end === null ? `${spell(start)}, with no end` : `${spell(start)} to ${spell(end)}`;
+}
+
+export const causeTitle = (cause) => (cause === 'open' ? 'Still clocked in' : flagTitles([cause]));
+
+function askedFor(proposed, clock) {
+  if (proposed.deleted) return 'removing the visit';
+
+  return proposed.withdrawn ? 'withdrawing the request' : spanWords(proposed, clock.short);
+}
+
+export const proposalWords = ({ proposed, reason }, clock) =>
+  joined([proposed && `Waiting for a decision: ${askedFor(proposed, clock)}`, labelled('Reason', reason)], '. ');
+
+export const unresolvedWords = (item, clock) => joined([causeTitle(item.cause), proposalWords(item, clock)], '. ');

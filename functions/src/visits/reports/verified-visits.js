@@ -1,0 +1,96 @@
+import groupBy from 'lodash/groupBy.js';
+import keyBy from 'lodash/keyBy.js';
+import sortBy from 'lodash/sortBy.js';
+import sumBy from 'lodash/sumBy.js';
+import unionBy from 'lodash/unionBy.js';
+import uniq from 'lodash/uniq.js';
+import without from 'lodash/without.js';
+
+import { dayOf } from '../../../../domain/calendar/days.js';
+import { WAIVER_FIELDS, waiverOn } from '../../../../domain/clients/past-set-up.js';
+import { punchOf } from '../../../../domain/visits/punches.js';
+import { shownStatus, visitDaysFor, visitLength, visitSpan } from '../../../../domain/visits/visit-span.js';
+import { unitsIn, visitUnits } from '../../../../domain/waiver/waiver-units.js';
+import { choiceTitle, joined } from '../../reports/words.js';
+import { timeQueries, unresolvedIn } from './unresolved.js';
+
+export const verificationQueries = (period) => ({
+  ...timeQueries(period),
+  clients: { entity: 'clients', fields: ['id', 'firstName', 'lastName', 'recordNo', 'pastWaivers', ...WAIVER_FIELDS] },
+  programs: { entity: 'programs' },
+  waiverNotes: { entity: 'waiverNotes', days: visitDaysFor(period) },
+});
+
+// A request has no status, and its typed times must not pass for punches.
+const awaitedVisit = (id, proposed) => ({
+  ...proposed,
+  ...(!proposed.status && { inAt: null, outAt: null }),
+  id,
+  awaited: true,
+  listedAt: visitSpan(proposed).start,
+});
+
+const startOf = (visit) => visit.listedAt ?? visitSpan(visit).start;
+
+/*
+ * The visits that began in a period, oldest first, each with what verifies it. Two adjoining periods never share one.
+ * A visit that was removed, or is so far only requested or held, is listed too, with no time that counts.
+ */
+export function verifiedVisits(found, period, timezone) {
+  const [users, clients, programs] = [found.users, found.clients, found.programs].map((list) => keyBy(list, 'id'));
+  const unresolved = unresolvedIn(found, period, timezone);
+  const unresolvedOf = groupBy(unresolved, 'visitId');
+  const notesOf = groupBy(
+    sortBy(
+      found.waiverNotes.filter(({ deleted }) => !deleted),
+      'createdAt',
+    ),
+    'visitId',
+  );
+  const awaited = unresolved.flatMap(({ visit, proposed, visitId }) => (visit ? [] : awaitedVisit(visitId, proposed)));
+
+  function verify({ visit, day }) {
+    const counts = !visit.awaited && !visit.deleted;
+    const ms = counts ? visitLength(visit) : 0;
+    const notes = notesOf[visit.id] ?? [];
+    const program = programs[visit.programId];
+
+    return {
+      visit,
+      day,
+      ms,
+      notes,
+      program,
+      punches: { in: punchOf(visit, 'in'), out: punchOf(visit, 'out') },
+      ...(counts && visitSpan(visit)),
+      status: counts ? choiceTitle(shownStatus(visit)) : visit.awaited ? 'Not approved yet' : 'Removed',
+      client: clients[visit.clientId],
+      waiver: waiverOn(clients[visit.clientId] ?? {}, day),
+      worker: users[visit.userId] ?? { displayName: visit.authorName },
+      correctedBy: users[visit.correctedBy]?.displayName,
+      correctedAt:
+        visit.history?.findLast(({ after }) => 'correctedInAt' in after || 'correctedOutAt' in after)?.at ??
+        (visit.correctedBy ? visit.firstReceivedAt : null),
+      serviceCode:
+        visit.serviceCode ||
+        joined(uniq(notes.filter(({ voided }) => !voided).map(({ serviceCode }) => serviceCode)), '; '),
+      unitsAllowed: ms > 0 ? visitUnits(visit, program) : 0,
+      units: visit.deleted ? 0 : unitsIn(notes),
+      // The status already says that a visit was removed.
+      flags: without(uniq([visit, ...notes].flatMap(({ flags }) => flags ?? [])), 'visitRemoved'),
+      unresolved: unresolvedOf[visit.id] ?? [],
+    };
+  }
+
+  return sortBy(unionBy(found.visits, awaited, 'id'), startOf, 'id')
+    .map((visit) => ({ visit, day: dayOf(startOf(visit), timezone) }))
+    .filter(({ day }) => day >= period.from && day <= period.to)
+    .map(verify);
+}
+
+export const visitSummary = (rows) => ({
+  visits: rows.length,
+  workedMs: sumBy(rows, 'ms'),
+  units: sumBy(rows, 'units'),
+  unresolved: rows.filter(({ unresolved }) => unresolved.length > 0).length,
+});

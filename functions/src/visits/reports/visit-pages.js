@@ -1,0 +1,120 @@
+import { distanceM } from '../../../../domain/visits/geofence.js';
+import { roundingOf } from '../../../../domain/waiver/waiver-units.js';
+import { INK, isShort, PAGE_WIDTH, spanning, table } from '../../reports/pdf/parts.js';
+import { changeWords, choiceTitle, dayWords, duration, flagTitles, joined, labelled } from '../../reports/words.js';
+import { spanWords, unresolvedWords } from './unresolved.js';
+
+// Labelled lines under a title that repeats if they run on to another page. A line is [label, text, style].
+function block(title, lines, { margin, ...titleStyle }) {
+  const filled = lines.filter(([, text]) => text);
+  const body = filled.map(([label, text, style]) => [
+    { text: label, color: INK.muted },
+    { text, ...style },
+  ]);
+  const head = spanning({ text: title, bold: true, ...titleStyle }, 2);
+  const fitsPage = isShort(filled.map(([, text]) => text).join('\n'), { characters: 1500, lines: 24 });
+
+  return { ...table(PAGE_WIDTH.portrait, [76], [head, ...body], { headerRows: 1 }), margin, unbreakable: fitsPage };
+}
+
+const WARNING = { color: INK.warning, bold: true };
+
+function punchWords(punch, place, clock) {
+  if (!punch) return 'No punch';
+
+  const { at, fix, receivedAt } = punch;
+  const position =
+    fix &&
+    joined([
+      `GPS ${fix.lat.toFixed(5)}, ${fix.lng.toFixed(5)}`,
+      fix.accM !== null && `accurate to ${Math.round(fix.accM)} m`,
+      place && `${Math.round(distanceM(fix, place))} m from the location`,
+    ]);
+
+  return `${joined([clock.short(at), receivedAt && `received ${clock.short(receivedAt)}`])}\n${position ?? 'No GPS position'}`;
+}
+
+export function waiverWords({ waiverType, waiverStart, waiverEnd }) {
+  const dates = joined([waiverStart && `from ${dayWords(waiverStart)}`, waiverEnd && `to ${dayWords(waiverEnd)}`], ' ');
+
+  return joined([waiverType, dates], ', ');
+}
+
+const changeLines = ({ history = [] }, clock) =>
+  history.map((change) => [
+    'Changed',
+    joined(
+      [
+        joined([change.authorName, clock.long(change.at)]),
+        labelled('Reason', change.reason),
+        ...changeWords(change, clock),
+      ],
+      '\n',
+    ),
+  ]);
+
+function verificationLines(row, clock) {
+  const { visit, worker, program, start, ms, notes } = row;
+  const { place } = visit;
+  const rounding = choiceTitle(roundingOf(visit, program)).toLowerCase();
+
+  return [
+    ['Worker', joined([worker.displayName, worker.fhirUser])],
+    ['Service', joined([program?.name, row.serviceCode])],
+    ['Waiver', joined([row.waiver.waiverId, waiverWords(row.waiver)])],
+    ['Location', place && joined([place.label, place.address, `radius ${place.radiusM} m`])],
+    ['Time that counts', start ? joined([spanWords(visit, clock.short), duration(ms)]) : 'None', { bold: true }],
+    ['Clock-in', punchWords(row.punches.in, place, clock)],
+    ['Clock-out', punchWords(row.punches.out, place, clock)],
+    // A visit that was never clocked is born corrected, so it has no history to tell of that.
+    [
+      'Entered',
+      !visit.history &&
+        visit.correctedBy &&
+        `${joined([row.correctedBy, clock.long(row.correctedAt)])}\nReason: ${visit.correctionReason}`,
+    ],
+    ...changeLines(visit, clock),
+    ['Flags', flagTitles(visit.flags), WARNING],
+    ...row.unresolved.map((item) => ['Unresolved', unresolvedWords(item, clock), WARNING]),
+    ['Units', `${row.units} in notes, of ${row.unitsAllowed} allowed (${rounding})`],
+    ['Waiver note', notes.every(({ voided }) => voided) && (notes.length > 0 ? 'None that counts' : 'None'), WARNING],
+  ];
+}
+
+const noteLines = (note, addenda, clock) => [
+  ['Service', joined([note.serviceCode, `${note.units} ${note.units === 1 ? 'unit' : 'units'}`])],
+  ['Voided', note.voided && `Its units do not count. Reason: ${note.voidReason}`, WARNING],
+  ['Activities', note.activities],
+  ['Client’s response', note.response],
+  [
+    'Attested by',
+    note.attested &&
+      joined([note.authorName, clock.long(note.createdAt), `received ${clock.long(note.firstReceivedAt)}`]),
+  ],
+  ['Flags', flagTitles(note.flags), WARNING],
+  ...changeLines(note, clock),
+  ...addenda.map(({ authorName, createdAt, text }) => [
+    'Addendum',
+    `${joined([authorName, clock.long(createdAt)])}\n${text}`,
+  ]),
+];
+
+// One visit of the audit packet: its verification, then each waiver note with its addenda.
+export const visitPages = (row, number, { addenda, clock }) => [
+  block(
+    joined([`Visit ${number}`, dayWords(row.day, 'dddd, MMM D, YYYY'), row.status]),
+    verificationLines(row, clock),
+    {
+      fontSize: 10,
+      color: INK.brand,
+      fillColor: INK.tint,
+      margin: [0, 16, 0, 0],
+    },
+  ),
+  ...row.notes.map((note) =>
+    block(`Waiver note for visit ${number}`, noteLines(note, addenda[note.id] ?? [], clock), {
+      fillColor: INK.panel,
+      margin: [0, 4, 0, 0],
+    }),
+  ),
+];

@@ -1,0 +1,68 @@
+import { MINUTE } from '../../../../domain/calendar/days.js';
+import { fullName } from '../../../../domain/clients/clients.js';
+import { distanceM } from '../../../../domain/visits/geofence.js';
+import { toCsv } from '../../reports/csv.js';
+import { clockOf, flagTitles, joined } from '../../reports/words.js';
+import { unresolvedWords } from './unresolved.js';
+import { verificationQueries, verifiedVisits, visitSummary } from './verified-visits.js';
+
+const NOTE_FIELDS = ['visitId', 'serviceCode', 'units', 'createdAt', 'deleted', 'voided', 'flags'];
+
+const round = (number, places = 0) => Math.round(number * 10 ** places) / 10 ** places;
+
+function punchColumns(title, side, clock) {
+  const part =
+    (read) =>
+    ({ visit, punches }) =>
+      read(punches[side] ?? {}, visit.place);
+
+  return {
+    [title]: part(({ at }) => clock.iso(at)),
+    [`${title} latitude`]: part(({ fix }) => fix && round(fix.lat, 6)),
+    [`${title} longitude`]: part(({ fix }) => fix && round(fix.lng, 6)),
+    [`${title} accuracy (m)`]: part(({ fix }) => fix?.accM && round(fix.accM)),
+    [`${title} distance (m)`]: part(({ fix }, place) => fix && place && round(distanceM(fix, place))),
+    [`${title} received`]: part(({ receivedAt }) => clock.iso(receivedAt)),
+  };
+}
+
+const columnsFor = (clock) => ({
+  'Date of service': ({ day }) => day,
+  Client: ({ client, visit }) => (client ? fullName(client) : visit.clientName),
+  'Record number': ({ client }) => client?.recordNo,
+  'Waiver ID': ({ waiver }) => waiver.waiverId,
+  Worker: ({ worker }) => worker.displayName,
+  'Worker ID': ({ worker }) => worker.fhirUser,
+  Program: ({ program }) => program?.name,
+  'Service code': ({ serviceCode }) => serviceCode,
+  Location: ({ visit }) => visit.place?.label,
+  Address: ({ visit }) => visit.place?.address,
+  Start: ({ start }) => clock.iso(start),
+  End: ({ end }) => clock.iso(end),
+  Minutes: ({ ms }) => round(ms / MINUTE, 2),
+  'Units allowed': ({ unitsAllowed }) => unitsAllowed,
+  'Units in notes': ({ units }) => units,
+  Status: ({ status }) => status,
+  Flags: ({ flags }) => flagTitles(flags),
+  Unresolved: ({ unresolved }) =>
+    joined(
+      unresolved.map((item) => unresolvedWords(item, clock)),
+      '; ',
+    ),
+  ...punchColumns('Clock-in', 'in', clock),
+  ...punchColumns('Clock-out', 'out', clock),
+  'Corrected start': ({ visit }) => clock.iso(visit.correctedInAt),
+  'Corrected end': ({ visit }) => clock.iso(visit.correctedOutAt),
+  'Correction reason': ({ visit }) => visit.correctionReason,
+  'Corrected by': ({ correctedBy }) => correctedBy,
+  'Corrected on': ({ correctedAt }) => clock.iso(correctedAt),
+  'Visit ID': ({ visit }) => visit.id,
+});
+
+export async function visitVerification({ source, agency, period }) {
+  const queries = verificationQueries(period);
+  const found = await source.read({ ...queries, waiverNotes: { ...queries.waiverNotes, fields: NOTE_FIELDS } });
+  const rows = verifiedVisits(found, period, agency.timezone);
+
+  return { bytes: toCsv(columnsFor(clockOf(agency.timezone)), rows), summary: visitSummary(rows) };
+}

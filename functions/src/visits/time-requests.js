@@ -1,0 +1,44 @@
+import pick from 'lodash/pick.js';
+
+import { newRecord } from '../../../domain/records/new-record.js';
+import { visitIdOf } from '../../../domain/visits/requested-time.js';
+import { changesOnApproving } from '../../../domain/visits/time-outcome.js';
+import { CHOICE_FIELDS } from '../../../domain/visits/visit-choice.js';
+import { isClockedIn } from '../../../domain/visits/visit-span.js';
+import { annotate, commit } from '../records/commit.js';
+import { impossibleTimes } from './visits.js';
+
+async function grant(unit, request, { actor, reason }) {
+  const { timezone } = unit.agency;
+  const id = visitIdOf(request);
+  const before = await unit.get('visits', id);
+  const corrected = changesOnApproving(before, request, { userId: actor.id, reason, timezone });
+
+  if (!corrected) throw impossibleTimes();
+
+  const author = { id: request.userId, agencyId: request.agencyId, displayName: request.authorName };
+  const fields = { ...pick(request, CHOICE_FIELDS, 'clientName', 'day'), ...corrected };
+  const changes = before ? corrected : newRecord('visits', fields, { id, author, at: unit.now, timezone });
+  // A visit that goes on keeps its revision, so that a clock-out from a phone that has not heard of this still fits.
+  const opId = isClockedIn({ ...before, ...changes }) ? before.rev : undefined;
+
+  await commit(unit, { entity: 'visits', before, changes, actor, reason, opId, seenFlags: request.flags });
+}
+
+// Approval corrects the visit, or makes one that was never clocked. A request is decided once, and is given back decided.
+export async function decideTimeRequest(unit, { id }, { actor, approve, reason }) {
+  const request = await unit.get('timeRequests', id);
+
+  if (request.decision) return request;
+  if (approve) await grant(unit, request, { actor, reason: reason || request.reason });
+
+  return annotate(unit, 'timeRequests', request, {
+    decision: {
+      approved: approve,
+      at: unit.now,
+      userId: actor.id,
+      authorName: actor.displayName,
+      reason: reason || null,
+    },
+  });
+}

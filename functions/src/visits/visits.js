@@ -1,0 +1,103 @@
+import { HttpsError } from 'firebase-functions/https';
+import pick from 'lodash/pick.js';
+import unionBy from 'lodash/unionBy.js';
+
+import { dayOf, daysBetween, LAST_DAY } from '../../../domain/calendar/days.js';
+import { asItWas, DATED_FIELDS } from '../../../domain/clients/past-set-up.js';
+import { MOST_IN_VALUES } from '../../../domain/records/query.js';
+import { sameValue } from '../../../domain/records/revisions.js';
+import { hasPunchOutside, punchesOf } from '../../../domain/visits/punches.js';
+import { changesOnApplying } from '../../../domain/visits/time-outcome.js';
+import { visitFlags } from '../../../domain/visits/visit-flags.js';
+import { isClockedIn, visitDaysFor, visitLength, visitsOverlap, visitSpan } from '../../../domain/visits/visit-span.js';
+import { keepAlertInStep } from '../records/review-items.js';
+import { findByDay } from '../records/unit-of-work.js';
+import { notesOn, recheckWaiverNotes } from '../waiver/waiver-notes.js';
+import { keepSummaryInStep } from './visit-summaries.js';
+
+// The same worker's visits that could share time with this one.
+async function neighboursOf(unit, visit) {
+  const { start } = visitSpan(visit);
+  const [first, last] = [start, start + visitLength(visit)].map((at) => dayOf(at, unit.agency.timezone));
+  const { from, to } = visitDaysFor({ from: first, to: last });
+  const own = ['userId', '==', visit.userId];
+  const until = isClockedIn(visit) ? LAST_DAY : to;
+  const found = await Promise.all([
+    daysBetween(from, until) < MOST_IN_VALUES
+      ? findByDay(unit, 'visits', own, { from, to })
+      : unit.find('visits', [own, ['day', '>=', from], ['day', '<=', until]]),
+    unit.find('visits', [own, ['status', '==', 'open']]),
+  ]);
+
+  return unionBy(...found, 'id');
+}
+
+async function reflagOverlaps(unit, versions, annotate) {
+  const touched = await Promise.all(
+    versions.map(async (visit) => (await neighboursOf(unit, visit)).filter((other) => visitsOverlap(visit, other))),
+  );
+
+  for (const other of unionBy(...touched, 'id')) await annotate(unit, 'visits', other);
+}
+
+const receiptOf = (side, { now, clockErrorMs }) => ({
+  [`${side}ReceivedAt`]: now,
+  [`${side}ClockErrorMs`]: clockErrorMs,
+});
+
+export const impossibleTimes = () =>
+  new HttpsError('failed-precondition', 'These times do not fit the visit.', { cause: 'impossibleTimes' });
+
+export const visitRules = {
+  async gather(unit, visit) {
+    const [location, others] = await Promise.all([
+      unit.get('locations', visit.locationId),
+      neighboursOf(unit, visit),
+      // An ended visit's notes are checked later. Asked for now, those of a whole push share one query.
+      !isClockedIn(visit) && notesOn(unit, visit.id),
+    ]);
+
+    return { location, others };
+  },
+
+  // The visit keeps the place as it then was, so that moving a location later does not rewrite its history.
+  stamp(visit, { location }, arrival) {
+    const place = visit.place ?? (location && pick(asItWas(location, visitSpan(visit).start), DATED_FIELDS.locations));
+    const receipts = punchesOf(visit)
+      .filter(({ receivedAt }) => receivedAt === null)
+      .map(({ side }) => receiptOf(side, arrival));
+
+    return Object.assign({ place, outsideRadius: hasPunchOutside(visit, place) }, ...receipts);
+  },
+
+  // Phones flag a visit that is still open as time passes, so the server does not put it in Review a second time.
+  flags: (visit, gathered) => visitFlags(visit, gathered),
+
+  async after(unit, visit, { before, annotate }) {
+    const retimed = before && !sameValue(visitSpan(before), visitSpan(visit));
+
+    // Each correction of one's own time goes to Review, also when an earlier one was acknowledged.
+    if (retimed && visit.flags?.includes('selfCorrected')) await keepAlertInStep(unit, 'visits', visit);
+    await reflagOverlaps(unit, before ? [before, visit] : [visit], annotate);
+    await recheckWaiverNotes(unit, visit, { before, annotate });
+  },
+
+  onWrite: keepSummaryInStep,
+
+  isRoutine: (before, after) => isClockedIn(before) && after.status === 'closed',
+
+  // A clock-out that loses still ends the visit, or the worker could not clock in to her next one. Its receipt is noted
+  // now, in case a supervisor applies it later.
+  onConflict: (current, changes, arrival) => ({
+    ...(isClockedIn(current) && changes.status === 'closed' && { status: 'closed' }),
+    ...(changes.outAt != null && current.outReceivedAt == null && receiptOf('out', arrival)),
+  }),
+
+  adopt(current, changes, { agency, actor, reason }) {
+    const adopted = changesOnApplying(current, changes, { userId: actor.id, reason, timezone: agency.timezone });
+
+    if (!adopted) throw impossibleTimes();
+
+    return adopted;
+  },
+};

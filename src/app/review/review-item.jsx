@@ -1,0 +1,134 @@
+import { useIsFocused } from '@react-navigation/native';
+import uniq from 'lodash/uniq.js';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { decisionsFor, flagsOf, voidedIn } from '#domain/review/review.js';
+import { stepsOf } from '#domain/review/review-events.js';
+import { Button } from '#src/components/button.jsx';
+import { EmptyState } from '#src/components/empty-state.jsx';
+import { Column } from '#src/components/layout/column.jsx';
+import { RowGroup } from '#src/components/layout/row-group.jsx';
+import { Screen } from '#src/components/layout/screen.jsx';
+import { Section } from '#src/components/layout/section.jsx';
+import { ListRow } from '#src/components/list-row.jsx';
+import { Loading } from '#src/components/loading.jsx';
+import { Notice } from '#src/components/notice.jsx';
+import { FlagList } from '#src/components/records/flag-list.jsx';
+import { AllergyButtons } from '#src/components/review/allergy-buttons.jsx';
+import { CorrectTimeButton } from '#src/components/review/correct-time-button.jsx';
+import { OverlappedVisits } from '#src/components/review/overlapped-visits.jsx';
+import { ReviewChoices } from '#src/components/review/review-choices.jsx';
+import { ReviewEvidence } from '#src/components/review/review-evidence.jsx';
+import { Text } from '#src/components/text.jsx';
+import { decisionLabel, useDecide } from '#src/review/use-decide.js';
+import { useItemWords } from '#src/review/use-item-words.js';
+import { useReviewEvents } from '#src/review/use-review-events.js';
+
+// Works through the items of one card in turn, and goes back to the list once she has settled the last.
+export function ReviewItemScreen({ navigation, route: { params } }) {
+  const { t } = useTranslation();
+  const { records: events, loading } = useReviewEvents();
+  const [chosenId, choose] = useState();
+  const [hasDecided, setHasDecided] = useState(false);
+  const deciding = useDecide(() => setHasDecided(true));
+  const focused = useIsFocused();
+  // Closing one item can split its card in two.
+  const left = events.filter(({ items }) => items.some(({ id }) => params.ids.includes(id)));
+  const steps = stepsOf({ items: left.flatMap(({ items }) => items) });
+  const step = steps.find(([{ id }]) => id === chosenId) ?? steps[0];
+  const leaves = hasDecided && !step && focused;
+
+  useEffect(() => {
+    if (leaves) navigation.goBack();
+  }, [leaves, navigation]);
+
+  if (step) {
+    const later = steps.filter((other) => other !== step);
+
+    return <Step key={step[0].id} deciding={deciding} items={step} later={later} onChoose={choose} />;
+  }
+
+  return (
+    <Screen title={t('review:title')}>
+      {loading ? (
+        <Loading />
+      ) : (
+        <EmptyState
+          action={{ title: t('review:item.back'), onPress: navigation.goBack }}
+          icon="check-all"
+          title={t('review:item.settled')}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function Step({ items, later, deciding, onChoose }) {
+  const { t } = useTranslation();
+  const wordsOf = useItemWords();
+  const [item] = items;
+  const { client, line, remarks } = wordsOf(items);
+  const choices = decisionsFor(item);
+  const overlap = items.find((one) => flagsOf(one).includes('overlap'));
+  const reason = item.entity === 'timeRequests' ? item.record.reason : item.changes && item.reason;
+
+  function footer() {
+    if (choices.length > 1) return null;
+    if (choices.length === 0) return item.entity === 'visits' ? <CorrectTimeButton visit={item.record} /> : null;
+
+    const acknowledge = {
+      busy: deciding.busy,
+      title: decisionLabel(t, item, choices[0].name),
+      onPress: () => deciding.run({ items, choice: choices[0] }),
+    };
+
+    return flagsOf(item).includes('allergyMatch') ? (
+      <AllergyButtons acknowledge={acknowledge} item={item} />
+    ) : (
+      <Button {...acknowledge} />
+    );
+  }
+
+  return (
+    <Screen
+      footer={footer()}
+      subtitle={later.length > 0 ? t('review:item.more', { count: later.length }) : undefined}
+      title={t('review:title')}
+    >
+      <Column gap="xs">
+        <Text level={2} variant="heading">
+          {client}
+        </Text>
+        <Text variant="detail">{line}</Text>
+      </Column>
+      <FlagList flags={uniq(items.flatMap(flagsOf))} />
+      {voidedIn(item).length > 0 ? <Notice icon="cancel" message={remarks} tone="neutral" /> : null}
+      {reason ? <Text>{t('review:item.authorsReason', { name: item.authorName, reason })}</Text> : null}
+      {choices.length > 1 ? <ReviewChoices deciding={deciding} item={item} /> : null}
+      {choices.length === 0 ? <Text color="muted">{t('review:item.untilCorrected')}</Text> : null}
+      {overlap ? <OverlappedVisits visit={overlap.record} /> : null}
+      {items.map((one) => (
+        <ReviewEvidence key={one.id} correctable={choices.length > 0} item={one} />
+      ))}
+      {later.length > 0 ? (
+        <Section title={t('review:item.also')}>
+          <RowGroup>
+            {later.map((step) => {
+              const words = wordsOf(step);
+
+              return (
+                <ListRow
+                  key={step[0].id}
+                  detail={words.line}
+                  title={words.flags}
+                  onPress={() => onChoose(step[0].id)}
+                />
+              );
+            })}
+          </RowGroup>
+        </Section>
+      ) : null}
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { correction } from '#domain/visits/corrections.js';
+import { isClockedIn, visitSpan } from '#domain/visits/visit-span.js';
+import { Notice } from '#src/components/notice.jsx';
+import { MissingRecord } from '#src/components/records/missing-record.jsx';
+import { TimesFields, useTimesForm } from '#src/components/visits/times-form.jsx';
+import { VisitSummary } from '#src/components/visits/visit-summary.jsx';
+import { FormScreen } from '#src/forms/form-screen.jsx';
+import { useAccount } from '#src/hooks/use-account.js';
+import { useRecord } from '#src/hooks/use-record.js';
+import { editRecord } from '#src/store/record-thunks.js';
+import { useToast } from '#src/toast/use-toast.js';
+
+// The visit stays live, so a clock-out that arrives meanwhile shows above the form and makes no conflict.
+export function TimeCorrectionScreen({
+  route: {
+    params: { id, day },
+  },
+}) {
+  const { t } = useTranslation();
+  const result = useRecord('visits', { id, day });
+
+  if (!result.record) return <MissingRecord result={result} title={t('history:correction.title')} />;
+
+  return <CorrectionForm visit={result.record} />;
+}
+
+function CorrectionForm({ visit }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const toast = useToast();
+  const { user } = useAccount();
+  const form = useTimesForm({
+    visit,
+    draftKey: `timeCorrection/${visit.id}`,
+    async onSave({ reason, ...times }) {
+      await dispatch(
+        editRecord('visits', visit, correction(visitSpan(times), { userId: user.id, reason }), { reason }),
+      );
+      toast(t('history:correction.done'));
+    },
+  });
+
+  return (
+    <FormScreen
+      form={form}
+      saveLabel={t('history:correction.save')}
+      subtitle={`${visit.authorName} · ${visit.clientName}`}
+      title={t('history:correction.title')}
+    >
+      <VisitSummary visit={visit} />
+      {isClockedIn(visit) ? <Notice message={t('history:correction.endsVisit')} /> : null}
+      {visit.userId === user.id ? <Notice message={t('history:correction.ownTime')} tone="warning" /> : null}
+      <TimesFields
+        control={form.control}
+        reasonHint={t('history:correction.reasonHint')}
+        userId={visit.userId}
+        visitId={visit.id}
+      />
+    </FormScreen>
+  );
+}

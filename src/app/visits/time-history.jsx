@@ -1,0 +1,86 @@
+import sortBy from 'lodash/sortBy.js';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { periods } from '#domain/calendar/periods.js';
+import { fullName } from '#domain/clients/clients.js';
+import { foldName } from '#domain/typing/fold-text.js';
+import { Button } from '#src/components/button.jsx';
+import { DateRange } from '#src/components/date-range.jsx';
+import { Screen } from '#src/components/layout/screen.jsx';
+import { Select } from '#src/components/select.jsx';
+import { CaregiverFilter, EVERYONE } from '#src/components/visits/caregiver-filter.jsx';
+import { TimeSheet } from '#src/components/visits/time-sheet.jsx';
+import { useAccount } from '#src/hooks/use-account.js';
+import { useRecords } from '#src/hooks/use-records.js';
+import { useToday } from '#src/hooks/use-today.js';
+import { routes } from '#src/navigation/routes.js';
+
+const PRESETS = ['today', 'thisWeek', 'lastWeek', 'last30'];
+const ONE_WORKER = ['clientName'];
+const MANY_WORKERS = ['authorName', 'clientName'];
+
+export function TimeHistoryScreen({ navigation, route: { params = {} } }) {
+  const { t } = useTranslation();
+  const { user, agency, isSupervisor } = useAccount();
+  const today = useToday();
+  const { from, to } = params;
+  const [range, setRange] = useState(from && to ? { from, to } : periods.thisWeek(today, agency.weekStart));
+  const [clientId, setClientId] = useState(params.clientId);
+  const [chosen, setChosen] = useState(params.userId === EVERYONE ? undefined : (params.userId ?? user.id));
+  const period = useDeferredValue(range);
+  const userId = isSupervisor ? chosen : user.id;
+
+  return (
+    <Screen scroll={false} title={t('history:title')}>
+      <TimeSheet
+        clientId={clientId}
+        filters={
+          <>
+            <DateRange presets={PRESETS} value={range} onChange={setRange} />
+            {isSupervisor ? <CaregiverFilter value={userId} onChange={setChosen} /> : null}
+            <ClientFilter period={period} userId={userId} value={clientId} onChange={setClientId} />
+          </>
+        }
+        footer={
+          userId === user.id ? (
+            <Button
+              compact
+              icon="calendar-plus"
+              title={t('history:request.missed')}
+              variant="clear"
+              onPress={() => navigation.navigate(routes.timeRequest)}
+            />
+          ) : null
+        }
+        names={userId ? ONE_WORKER : MANY_WORKERS}
+        period={period}
+        userId={userId}
+      />
+    </Screen>
+  );
+}
+
+// A former client is no longer on the phone, but her name is on the worker's own visits.
+function ClientFilter({ userId, period, value, onChange }) {
+  const { t } = useTranslation();
+  const clients = useRecords('clients').records;
+  const visits = useRecords('visits', userId ? { userId, ...period } : null).records;
+  const options = useMemo(() => {
+    const names = new Map([
+      ...visits.map((visit) => [visit.clientId, visit.clientName]),
+      ...clients.map((client) => [client.id, fullName(client)]),
+    ]);
+
+    return sortBy([...names], ([, name]) => foldName(name)).map(([id, label]) => ({ value: id, label }));
+  }, [clients, visits]);
+
+  return (
+    <Select
+      label={t('clock:picker.label.clientId')}
+      options={[{ value: EVERYONE, label: t('history:allClients') }, ...options]}
+      value={value ?? EVERYONE}
+      onChange={(id) => onChange(id === EVERYONE ? undefined : id)}
+    />
+  );
+}

@@ -1,0 +1,103 @@
+import orderBy from 'lodash/orderBy.js';
+import { useTranslation } from 'react-i18next';
+
+import { punchesOf } from '#domain/visits/punches.js';
+import { visitIdOf, waitingRequests, withReplacements } from '#domain/visits/requested-time.js';
+import { shownVisitFlags } from '#domain/visits/visit-flags.js';
+import { isClockedIn, needsTimes, startDay } from '#domain/visits/visit-span.js';
+import { Button } from '#src/components/button.jsx';
+import { RowGroup } from '#src/components/layout/row-group.jsx';
+import { Screen } from '#src/components/layout/screen.jsx';
+import { Section } from '#src/components/layout/section.jsx';
+import { ChangeHistory } from '#src/components/records/change-history.jsx';
+import { FlagList } from '#src/components/records/flag-list.jsx';
+import { MissingRecord } from '#src/components/records/missing-record.jsx';
+import { RecordStanding } from '#src/components/standing/record-standing.jsx';
+import { ValueRow } from '#src/components/value-row.jsx';
+import { PunchCard } from '#src/components/visits/punch-card.jsx';
+import { PunchMap } from '#src/components/visits/punch-map.jsx';
+import { RemoveOrRestoreButton } from '#src/components/visits/remove-or-restore-button.jsx';
+import { RequestCard } from '#src/components/visits/request-card.jsx';
+import { VisitSummary } from '#src/components/visits/visit-summary.jsx';
+import { useAccount } from '#src/hooks/use-account.js';
+import { useFormat } from '#src/hooks/use-format.js';
+import { useNow } from '#src/hooks/use-now.js';
+import { useRecord } from '#src/hooks/use-record.js';
+import { useRecords } from '#src/hooks/use-records.js';
+import { routes } from '#src/navigation/routes.js';
+import { useEndWithoutPunch } from '#src/visits/use-end-without-punch.js';
+import { useService } from '#src/visits/use-visit-words.js';
+
+export function VisitScreen({
+  navigation,
+  route: {
+    params: { id, day },
+  },
+}) {
+  const { t } = useTranslation();
+  const result = useRecord('visits', { id, day, withRemoved: useAccount().isSupervisor });
+
+  if (!result.record) return <MissingRecord result={result} title={t('fields:entity.visits')} />;
+
+  return <Visit navigation={navigation} visit={result.record} />;
+}
+
+function Visit({ visit, navigation }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const now = useNow();
+  const { user, agency, isSupervisor } = useAccount();
+  const { program, place } = useService(visit);
+  const endWithoutPunch = useEndWithoutPunch();
+  const { id, day, userId } = visit;
+  const shownDay = startDay(visit, agency.timezone);
+  const own = userId === user.id;
+  const punches = punchesOf(visit);
+  const { records } = useRecords('timeRequests', own || isSupervisor ? { userId, from: day, to: day } : null);
+  const requests = withReplacements(records).filter((request) => visitIdOf(request) === id);
+  const go = (route) => () => navigation.navigate(route, { id, day });
+
+  function mainAction() {
+    if (visit.deleted) return <RemoveOrRestoreButton visit={visit} />;
+    if (isSupervisor) return <Button title={t('history:correction.action')} onPress={go(routes.timeCorrection)} />;
+    if (!own) return null;
+    if (isClockedIn(visit))
+      return <Button title={t('clock:end.action')} variant="outline" onPress={() => endWithoutPunch(visit)} />;
+
+    return needsTimes(visit) && waitingRequests(requests).length === 0 ? (
+      <Button title={t('clock:out.requestTrueTime')} onPress={go(routes.timeRequest)} />
+    ) : (
+      <Button title={t('history:request.change')} variant="outline" onPress={go(routes.timeRequest)} />
+    );
+  }
+
+  return (
+    <Screen footer={mainAction()} subtitle={format.longDay(shownDay)} title={visit.clientName}>
+      <VisitSummary visit={visit} />
+      <RecordStanding record={visit} />
+      {visit.deleted ? null : <FlagList flags={shownVisitFlags(visit, { location: place, now })} />}
+      {orderBy(requests, 'createdAt', 'desc').map((request) => (
+        <RequestCard key={request.id} day={shownDay} request={request} />
+      ))}
+      <RowGroup>
+        <ValueRow label={t('history:caregiver')} value={visit.authorName} />
+        <ValueRow label={t('clock:picker.label.programId')} value={program?.name} />
+        <ValueRow label={t('clock:picker.label.serviceCode')} value={visit.serviceCode} />
+        <ValueRow
+          label={t('clock:picker.label.locationId')}
+          value={[place?.label, place?.address].filter(Boolean).join(', ')}
+        />
+      </RowGroup>
+      {punches.length > 0 ? (
+        <Section title={t('history:visit.punches')}>
+          <PunchMap place={place} visit={visit} />
+          {punches.map((punch) => (
+            <PunchCard key={punch.side} place={place} punch={punch} />
+          ))}
+        </Section>
+      ) : null}
+      <ChangeHistory record={visit} />
+      {isSupervisor && !visit.deleted ? <RemoveOrRestoreButton visit={visit} /> : null}
+    </Screen>
+  );
+}

@@ -1,0 +1,23 @@
+import { useMemo } from 'react';
+
+import { incidentsBetween } from '#domain/behavior/behavior.js';
+import { periods } from '#domain/calendar/periods.js';
+import { useAccount } from '#src/hooks/use-account.js';
+import { useGrowingHistory } from '#src/hooks/use-growing-history.js';
+import { useToday } from '#src/hooks/use-today.js';
+
+// The incidents of the last seven days, newest first: everyone's, or one worker's.
+export function useRecentIncidents(userId) {
+  const today = useToday();
+  const { timezone } = useAccount().agency;
+  const { result } = useGrowingHistory('incidents');
+
+  return useMemo(() => {
+    const hers = result.records.filter((incident) => !userId || incident.userId === userId);
+
+    return {
+      ...result,
+      records: incidentsBetween(hers, periods.last7(today), timezone).sort((a, b) => b.startAt - a.startAt),
+    };
+  }, [result, userId, today, timezone]);
+}

@@ -1,0 +1,50 @@
+import { View } from 'react-native';
+
+import { Icon } from '#src/components/icon.jsx';
+import { Column } from '#src/components/layout/column.jsx';
+import { Screen } from '#src/components/layout/screen.jsx';
+import { Mark } from '#src/components/mark.jsx';
+import { Text } from '#src/components/text.jsx';
+import { useAnnouncement } from '#src/hooks/use-announcement.js';
+import { makeStyles } from '#src/theme/make-styles.js';
+
+/**
+ * The frame of the screens before the tabs. No navigator changes them, so each announces its own title.
+ * A `tight` one has little room, so it drops the mark and keeps its words small.
+ */
+export function GateScreen({ icon, markSize = 112, tight, title, message, footer, children }) {
+  const styles = useStyles();
+
+  useAnnouncement(title);
+
+  return (
+    <Screen evening contentStyle={[styles.content, tight && styles.tight]} footer={footer}>
+      <Column align="center" gap={tight ? 'xs' : 'sm'}>
+        {icon ? (
+          <View style={styles.disc}>
+            <Icon color="lamp" name={icon} size={52} />
+          </View>
+        ) : null}
+        {icon || tight ? null : <Mark size={markSize} />}
+        <Text center color="onEvening" level={1} variant={tight ? 'heading' : 'title'}>
+          {title}
+        </Text>
+        <Text center color="onEveningMuted" variant={tight ? 'detail' : 'body'}>
+          {message}
+        </Text>
+      </Column>
+      {children}
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, spacing }) => ({
+  content: { alignSelf: 'center', justifyContent: 'center', maxWidth: 480, width: '100%' },
+  tight: { paddingBottom: 0, paddingTop: spacing.xs },
+  disc: {
+    backgroundColor: colors.eveningRaised,
+    borderRadius: radius.round,
+    marginBottom: spacing.md,
+    padding: spacing.xl,
+  },
+}));

@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { punchOf } from '#domain/visits/punches.js';
+import { isOpenTooLong, LONG_VISIT, visitSpan } from '#domain/visits/visit-span.js';
+import { Card } from '#src/components/card.jsx';
+import { Icon } from '#src/components/icon.jsx';
+import { Column } from '#src/components/layout/column.jsx';
+import { Row } from '#src/components/layout/row.jsx';
+import { Mark } from '#src/components/mark.jsx';
+import { Notice } from '#src/components/notice.jsx';
+import { Text } from '#src/components/text.jsx';
+import { Touchable } from '#src/components/touchable.jsx';
+import { useFormat } from '#src/hooks/use-format.js';
+import { every, useNow } from '#src/hooks/use-now.js';
+import { useToday } from '#src/hooks/use-today.js';
+import { sentence } from '#src/i18n/sentence.js';
+import { routes } from '#src/navigation/routes.js';
+import { useEndWithoutPunch } from '#src/visits/use-end-without-punch.js';
+import { useServiceLine, useVisitWords } from '#src/visits/use-visit-words.js';
+
+export function RunningVisit({ visit }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const words = useVisitWords();
+  const today = useToday();
+  const service = useServiceLine(visit);
+  const endWithoutPunch = useEndWithoutPunch();
+  const { start } = visitSpan(visit);
+  const now = useNow(() => start + LONG_VISIT + 1);
+  const since = t('clock:since', { time: words.timeOn(start, today) });
+  const accuracy = words.accuracy(punchOf(visit, 'in').fix);
+  const position = visit.outsideRadius ? t('clock:gps.outside', { accuracy }) : accuracy;
+
+  return (
+    <>
+      <Card tone="evening">
+        <Row>
+          <Column grow gap="xs">
+            <Text color="onEveningMuted" variant="label">
+              {since}
+            </Text>
+            <Timer since={start} />
+          </Column>
+          <Mark size={48} />
+        </Row>
+        <Touchable
+          label={sentence([visit.clientName, service, position])}
+          onPress={() => navigation.navigate(routes.visit, { id: visit.id, day: visit.day })}
+        >
+          <Row>
+            <Column grow gap="xs">
+              <Text color="onEvening" variant="heading">
+                {visit.clientName}
+              </Text>
+              <Text color="onEveningMuted" variant="detail">
+                {`${service}\n${position}`}
+              </Text>
+            </Column>
+            <Icon color="onEveningMuted" name="chevron-right" />
+          </Row>
+        </Touchable>
+      </Card>
+      {isOpenTooLong(visit, now) ? (
+        <Notice
+          action={{ title: t('clock:forgot.action'), onPress: () => endWithoutPunch(visit) }}
+          message={t('clock:forgot.message')}
+          title={t('clock:forgot.title')}
+          tone="warning"
+        />
+      ) : null}
+    </>
+  );
+}
+
+// The only part of the screen that is drawn again each second.
+function Timer({ since }) {
+  const format = useFormat();
+  const now = useNow(every(1000, since));
+
+  return (
+    <Text color="lamp" maxFontSizeMultiplier={1.3} role="timer" variant="display">
+      {format.timer(now - since)}
+    </Text>
+  );
+}

@@ -1,0 +1,46 @@
+import sortBy from 'lodash/sortBy.js';
+import { useTranslation } from 'react-i18next';
+
+import { fullName } from '#domain/clients/clients.js';
+import { foldName } from '#domain/typing/fold-text.js';
+import { FieldFrame } from '#src/components/field-frame.jsx';
+import { Select } from '#src/components/select.jsx';
+
+/** Takes what settleChoice gives. `onChange` gets the whole choice, and `insist` marks what is still to be chosen. */
+export function VisitPicker({ choice, options, missing, insist, onChange }) {
+  const { t } = useTranslation();
+  const lists = {
+    clientId: options.clients.map((client) => ({ value: client.id, label: fullName(client), detail: client.recordNo })),
+    ...(choice.clientId && {
+      programId: options.programs.map(({ id, name }) => ({ value: id, label: name })),
+      locationId: options.locations.map(({ id, label, address }) => ({ value: id, label, detail: address })),
+    }),
+    ...(options.serviceCodes.length > 0 && {
+      serviceCode: options.serviceCodes.map((code) => ({ value: code, label: code })),
+    }),
+  };
+
+  function errorOf(field) {
+    if (lists[field].length === 0) return t(`clock:picker.none.${field}`);
+
+    return insist && missing === field ? t(`clock:picker.missing.${field}`) : undefined;
+  }
+
+  // Another client's program and code are never carried over unasked.
+  const choose = (field, value) =>
+    onChange({ ...((field !== 'clientId' || value === choice.clientId) && choice), [field]: value });
+
+  return Object.entries(lists).map(([field, list]) => (
+    <FieldFrame key={field} error={errorOf(field)} label={t(`clock:picker.label.${field}`)}>
+      <Select
+        disabled={list.length === 0}
+        invalid={Boolean(errorOf(field))}
+        label={t(`clock:picker.label.${field}`)}
+        options={sortBy(list, ({ label }) => foldName(label))}
+        searchable={field === 'clientId' ? true : undefined}
+        value={choice[field]}
+        onChange={(value) => choose(field, value)}
+      />
+    </FieldFrame>
+  ));
+}

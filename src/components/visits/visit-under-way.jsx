@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { SinceLastVisit } from '#src/components/home/since-last-visit.jsx';
+import { RowGroup } from '#src/components/layout/row-group.jsx';
+import { ListRow } from '#src/components/list-row.jsx';
+import { useConfirm } from '#src/confirm/use-confirm.js';
+import { routes } from '#src/navigation/routes.js';
+import { useClockOut } from '#src/visits/use-clock-out.js';
+import { useEndWithoutPunch } from '#src/visits/use-end-without-punch.js';
+
+import { LooseEnds } from './loose-ends.jsx';
+import { RunningVisit } from './running-visit.jsx';
+
+export function VisitUnderWay({ visit }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const endWithoutPunch = useEndWithoutPunch();
+  const clockOut = useClockOut(visit);
+
+  async function startAnother() {
+    const clocksOut = await confirm({
+      title: t('clock:oneAtATime'),
+      message: t('clock:alreadyOpen'),
+      confirmLabel: t('clock:clockOutOfThis'),
+      cancelLabel: t('common:ok'),
+    });
+
+    if (clocksOut) await clockOut.press();
+  }
+
+  return (
+    <>
+      <SinceLastVisit visit={visit}>
+        <RunningVisit visit={visit} />
+      </SinceLastVisit>
+      <LooseEnds visit={visit} />
+      <RowGroup>
+        <ListRow
+          icon="account-outline"
+          title={t('clock:openProfile')}
+          onPress={() => navigation.navigate(routes.client, { clientId: visit.clientId })}
+        />
+        <ListRow
+          detail={t('clock:clockOutFirst')}
+          icon="swap-horizontal"
+          title={t('clock:startAnother')}
+          onPress={startAnother}
+        />
+        <ListRow
+          detail={t('clock:arrivedEarlier.hint')}
+          icon="clock-start"
+          title={t('clock:arrivedEarlier.action')}
+          onPress={() => navigation.navigate(routes.timeRequest, { id: visit.id, day: visit.day })}
+        />
+        <ListRow
+          detail={t('clock:end.hint')}
+          icon="clock-edit-outline"
+          title={t('clock:end.leftEarlier')}
+          onPress={() => endWithoutPunch(visit)}
+        />
+      </RowGroup>
+    </>
+  );
+}

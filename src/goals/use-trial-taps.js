@@ -1,0 +1,60 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+import { useDispatch } from 'react-redux';
+
+import { useAccount } from '#src/hooks/use-account.js';
+import { useServices } from '#src/hooks/use-services.js';
+import { createRecord } from '#src/store/record-thunks.js';
+import { useToast } from '#src/toast/use-toast.js';
+
+import { undoLastTrial } from './trial-thunks.js';
+
+const DOUBLE_TAP_MS = 600;
+
+// Every tap on a result counts, however quick. Each waits its turn, so that an undo takes back the tap before it.
+export function useTrialTaps(goal, today) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const toast = useToast();
+  const { clock, crashReports } = useServices();
+  const { user } = useAccount();
+  const queue = useRef(Promise.resolve());
+  const lastAt = useRef(0);
+  const undoneAt = useRef(0);
+
+  function enqueue(thunk, words) {
+    queue.current = queue.current
+      .then(async () => {
+        const trial = await dispatch(thunk);
+
+        if (trial) AccessibilityInfo.announceForAccessibility(t(words, { result: t(`fields:value.${trial.result}`) }));
+      })
+      .catch((error) => {
+        crashReports.capture(error, 'action');
+        toast(t('goals:trial.failed'), { tone: 'danger' });
+      });
+  }
+
+  return {
+    record(result) {
+      const now = clock.now();
+      // Taps in one millisecond keep their order.
+      const at = now <= lastAt.current && now > lastAt.current - 1000 ? lastAt.current + 1 : now;
+
+      lastAt.current = at;
+      undoneAt.current = 0;
+      enqueue(
+        createRecord('goalTrials', { clientId: goal.clientId, goalId: goal.id, result, at }),
+        'goals:trial.saved',
+      );
+    },
+
+    // A double tap takes back one trial.
+    undo() {
+      if (Math.abs(clock.now() - undoneAt.current) < DOUBLE_TAP_MS) return;
+      undoneAt.current = clock.now();
+      enqueue(undoLastTrial(goal, user.id, today), 'goals:trial.undone');
+    },
+  };
+}

@@ -1,0 +1,99 @@
+import sumBy from 'lodash/sumBy.js';
+import { useEffect, useRef, useState } from 'react';
+import { useDispatch } from 'react-redux';
+
+import { MINUTE } from '#domain/calendar/days.js';
+import { limits } from '#domain/records/limits.js';
+import { useServices } from '#src/hooks/use-services.js';
+import { callServer, withoutListeners } from '#src/store/server-requests.js';
+
+const START = { phase: 'choosing', files: [], preview: null, sentBatches: 0, failure: null };
+const EXPECTED = ['unreachable', 'denied'];
+
+/*
+ * An import's phases: choosing, reading, then previewing or unread; importing, then finished or stopped.
+ * A `failure` is { refusal } when the files are at fault and { code } otherwise.
+ */
+export function useImport() {
+  const dispatch = useDispatch();
+  const services = useServices();
+  const [state, setState] = useState(START);
+  const open = useRef(true);
+  const update = (changes) => setState((current) => ({ ...current, ...changes }));
+
+  useEffect(() => {
+    open.current = true;
+
+    return () => {
+      open.current = false;
+    };
+  }, []);
+
+  function fail(phase, error) {
+    const code = error.code === 'timeout' ? 'unreachable' : error.code;
+
+    if (error.details?.code) return update({ phase, failure: { refusal: error.details } });
+    if (!EXPECTED.includes(code)) services.crashReports.capture(error, 'import');
+    update({ phase, failure: { code: EXPECTED.includes(code) ? code : 'failed' } });
+  }
+
+  async function read(files) {
+    if (files.length === 0) return setState(START);
+
+    const request = { files: files.map(({ name, base64 }) => ({ name, base64 })) };
+
+    setState({ ...START, phase: 'reading', files });
+    try {
+      const preview = await dispatch(callServer('previewImport', request, { timeoutMs: 5 * MINUTE }));
+
+      update({ phase: 'previewing', preview });
+    } catch (error) {
+      fail('unread', error);
+    }
+  }
+
+  async function addFile() {
+    const picked = await services.files.pick();
+
+    if (!picked) return;
+
+    // A file chosen again is its corrected copy.
+    const others = state.files.filter(({ name }) => name !== picked.name);
+
+    if (sumBy([...others, picked], 'size') > limits.importBytes) {
+      return update({ failure: { refusal: { code: 'tooLarge' }, file: picked.name } });
+    }
+
+    await read([...others, { name: picked.name, size: picked.size, base64: await picked.readBase64() }]);
+  }
+
+  async function apply() {
+    const { batches } = state.preview;
+
+    async function send() {
+      for (let index = state.sentBatches; index < batches.length && open.current; index++) {
+        await dispatch(callServer('applyImport', { packed: batches[index].packed }, { timeoutMs: 2 * MINUTE }));
+        update({ sentBatches: index + 1 });
+      }
+    }
+
+    update({ phase: 'importing', failure: null });
+    try {
+      await (batches.length > 1 ? dispatch(withoutListeners(send)) : send());
+      update({ phase: 'finished', files: [] });
+    } catch (error) {
+      fail('stopped', error);
+    }
+  }
+
+  return {
+    ...state,
+    total: sumBy(state.preview?.batches, 'size'),
+    done: sumBy(state.preview?.batches.slice(0, state.sentBatches), 'size'),
+    addFile,
+    apply,
+    removeFile: (file) => read(state.files.filter((one) => one !== file)),
+    readAgain: () => read(state.files),
+    startOver: () => setState(START),
+  };
+}

@@ -1,0 +1,39 @@
+import { drugLabel } from '#domain/drugs/drug-label.js';
+import { unitFor } from '#domain/medications/unit-words.js';
+
+export const amountLabel = (format, amount, unit) =>
+  [format.number(amount), unitFor(amount, unit)].filter(Boolean).join(' ');
+
+/** What a version orders, or what an entry says was given: "10 mg · oral". */
+export const doseLabel = (format, { dose, doseGiven, unit, route }) =>
+  [amountLabel(format, dose ?? doseGiven, unit), route].filter(Boolean).join(' · ');
+
+/** A time, with its day unless that is `day`. */
+export const whenLabel = (format, at, today, day = today) =>
+  format.date(at) === format.date(day) ? format.time(at) : `${format.nearDay(at, today)} ${format.time(at)}`;
+
+export const holdLabel = (t, { kind, reason }) => [t(`medications:hold.${kind}`), reason].filter(Boolean).join(': ');
+
+export const omissionLabel = (t, { reason, notes }) =>
+  [reason !== 'other' && t(`fields:value.${reason}`), notes].filter(Boolean).join(': ');
+
+export const limitsLabel = (t, format, { minIntervalHours, maxPerDay, unit }) =>
+  [
+    minIntervalHours && t('medications:limits.interval', { hours: format.number(minIntervalHours) }),
+    maxPerDay && t('medications:limits.maximum', { amount: amountLabel(format, maxPerDay, unit) }),
+  ]
+    .filter(Boolean)
+    .join(' ');
+
+/** Names an order so that two for one drug read differently: "Warfarin · 5 mg · 6:00 PM". */
+export const orderLabel = (t, format, version) =>
+  [
+    drugLabel(version),
+    amountLabel(format, version.dose, version.unit),
+    version.prn ? t('medications:asNeeded.title') : version.times.map(format.time).join(', '),
+  ].join(' · ');
+
+export const orderOptions = (orders) =>
+  orders
+    .filter(({ versions, archived }) => versions.length > 0 && !archived)
+    .map(({ id, versions }) => ({ value: id, label: drugLabel(versions.at(-1)) }));

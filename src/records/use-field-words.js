@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '#src/hooks/use-format.js';
+import { useRecordsById } from '#src/hooks/use-record.js';
+import { versionWords } from '#src/orders/schedule-words.js';
+
+const DAY_FIELDS = ['dob', 'waiverStart', 'waiverEnd', 'from', 'to'];
+const CHOICE_FIELDS = ['status', 'result', 'kind', 'reason', 'role', 'gender', 'rounding', 'report'];
+
+const allergiesIn = (drugs) => [...new Set(drugs.flatMap(({ allergies }) => allergies.map(({ allergy }) => allergy)))];
+
+// An order's `drugs` are the server's bookkeeping, unless one matches an allergy.
+const isReadable = (field, value) => (field === 'drugs' ? allergiesIn(value ?? []).length > 0 : value !== undefined);
+
+// Puts any record's fields into words. Only fields that have a label are for people to read.
+export function useFieldWords() {
+  const { t, i18n } = useTranslation();
+  const format = useFormat();
+  const programs = useRecordsById('programs');
+  const { name: labels, value: choices } = i18n.getResourceBundle(i18n.resolvedLanguage, 'fields');
+
+  function describe(field, value) {
+    if (value == null || value === '') return '—';
+    if (value.length === 0 && field === 'allergies') return t('roster:client.allergyState.none');
+    if (value.length === 0) return field === 'versions' ? t('fields:draft') : t('fields:none');
+    if (typeof value === 'boolean') return value ? t('common:yes') : t('common:no');
+    if (field === 'at' || field.endsWith('At')) return format.dateTime(value);
+    if (field === 'versions') return versionWords(t, format, value.at(-1));
+    if (field === 'drugs') return allergiesIn(value).join('; ');
+    if (field === 'allergyReasons') return value.map(({ allergy, reason }) => `${allergy}: ${reason}`).join('\n');
+    if (field === 'about') return value.map((flag) => t(`flags:${flag}.title`)).join(', ');
+    if (field === 'programIds') return value.map((id) => programs.get(id)?.name).join(', ');
+    if (DAY_FIELDS.includes(field)) return format.date(value);
+
+    return CHOICE_FIELDS.includes(field) && Object.hasOwn(choices, value) ? choices[value] : [value].flat().join(', ');
+  }
+
+  return {
+    labels,
+    describe,
+    readable: (values) => Object.keys(labels).filter((field) => isReadable(field, values[field])),
+  };
+}

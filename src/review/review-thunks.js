@@ -1,0 +1,66 @@
+import chunk from 'lodash/chunk.js';
+
+import { limits } from '#domain/records/limits.js';
+import { callServer, findOnServer, keepCopies } from '#src/store/server-requests.js';
+
+import { withSubjects } from './audit-subjects.js';
+
+const OFFLINE = ['unreachable', 'timeout'];
+
+function explained(error) {
+  const cause = error.details?.cause ?? (OFFLINE.includes(error.code) ? 'offline' : null);
+
+  return cause ? Object.assign(error, { messageKey: `review:refusal.${cause}` }) : error;
+}
+
+const callAndKeep = (name, data) => async (dispatch) => {
+  const copies = await dispatch(callServer(name, data)).catch((error) => Promise.reject(explained(error)));
+
+  await dispatch(keepCopies(copies));
+
+  return copies;
+};
+
+// `seenRev` is the revision of the record from which the screen worked out the decision's result.
+export const decide = ({ collection, id, updatedAt }, { decision, reason, seenRev = null }) =>
+  callAndKeep('resolveReview', { collection, id, decision, reason, seenAt: updatedAt, seenRev });
+
+// Acknowledges routine alerts, and gives how many of them are now closed. One that has changed meanwhile stays open.
+export const clearRoutine = (items) => async (dispatch) => {
+  let closed = 0;
+
+  for (const some of chunk(items, limits.alertsClearedAtOnce)) {
+    const seen = some.map(({ id, updatedAt }) => ({ id, seenAt: updatedAt }));
+    const { alerts } = await dispatch(callAndKeep('clearRoutineAlerts', { alerts: seen }));
+
+    closed += alerts.filter(({ status }) => status === 'closed').length;
+  }
+
+  return closed;
+};
+
+// The server also does this on a schedule, so a failure here only delays it.
+export const lookForMissedDoses = () => (dispatch) => dispatch(callServer('sweepMissedDoses', {})).catch(() => {});
+
+export const AUDIT_PAGE_SIZE = 40;
+
+// Newest first, going on from the entry `last`.
+export const auditQuery = ({ userId, clientId, start, end }, last) => ({
+  collection: 'audit',
+  where: [
+    userId && ['userIds', 'array-contains', userId],
+    clientId && ['clientId', '==', clientId],
+    ['at', '>=', start],
+    ['at', '<=', end],
+  ].filter(Boolean),
+  orderBy: 'at',
+  descending: true,
+  after: last && [last.at, last.id],
+  limit: AUDIT_PAGE_SIZE,
+});
+
+export const readAuditPage = (filter, last) => async (dispatch) => {
+  const find = (query) => dispatch(findOnServer(query));
+
+  return withSubjects(await find(auditQuery(filter, last)), find);
+};

@@ -1,0 +1,32 @@
+import union from 'lodash/union.js';
+
+import { ownWork } from '#domain/standing/standing.js';
+import { readRecords } from '#src/store/queries.js';
+import { selectAccount } from '#src/store/storage-slice.js';
+
+export const ownWorkQueries = (userId) => ({
+  conflicts: { current: true, userId },
+  decisions: { current: true, userId },
+});
+
+export const selectSeenDecisionIds = (state) => state.local.progress.seenDecisionIds;
+
+export const selectFirstSyncAt = (state) => state.local.progress.firstSyncAt;
+
+// The OwnWork that screens go by, for code that runs without them.
+export const readOwnWork = () => async (dispatch, getState) => {
+  const queries = ownWorkQueries(selectAccount(getState()).user.id);
+
+  return ownWork({
+    conflicts: await dispatch(readRecords('conflicts', queries.conflicts)),
+    decisions: await dispatch(readRecords('decisions', queries.decisions)),
+    seenIds: selectSeenDecisionIds(getState()),
+    firstSyncAt: selectFirstSyncAt(getState()),
+  });
+};
+
+// Takes decisions off Home. Only this phone remembers it, so it needs no connection.
+export const markDecisionsSeen =
+  (ids) =>
+  (dispatch, getState, { records }) =>
+    records.merge({}, ({ seenDecisionIds }) => ({ seenDecisionIds: union(seenDecisionIds, ids) }));

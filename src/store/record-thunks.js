@@ -1,0 +1,48 @@
+import { entities } from '#domain/entities.js';
+import { newRecord } from '#domain/records/new-record.js';
+import { dayAfterEdit } from '#domain/records/record-day.js';
+import { creation, edit, withChange } from '#src/sync/changes.js';
+
+import { selectAccount } from './storage-slice.js';
+
+// Each save resolves, with the record as screens now see it, once it is safe on the phone. It rejects if it is not.
+async function save({ outbox, engine }, original, item) {
+  await outbox.append(item);
+  engine.sendSoon();
+
+  return withChange(original, item);
+}
+
+export const createRecord = (entity, fields) => async (dispatch, getState, local) => {
+  const { cipher, clock } = local.services;
+  const { user, agency } = selectAccount(getState());
+  const record = newRecord(entity, fields, {
+    id: cipher.randomId(),
+    author: user,
+    at: clock.now(),
+    timezone: agency.timezone,
+  });
+
+  return save(local, null, creation(entity, record, { opId: cipher.randomId() }));
+};
+
+// `original` must be the copy that the person saw, so that an edit which crosses another is noticed. A supervisor's change
+// to someone else's record, or to a locked one, needs a reason.
+export const editRecord =
+  (entity, original, changes, { reason } = {}) =>
+  async (dispatch, getState, local) => {
+    const { cipher, clock } = local.services;
+    const { timezone } = selectAccount(getState()).agency;
+    const day = entities[entity].movesDay && dayAfterEdit(entity, original, { ...original, ...changes }, timezone);
+    const item = edit(entity, original, day ? { ...changes, day } : changes, {
+      opId: cipher.randomId(),
+      now: clock.now(),
+      reason,
+    });
+
+    return item ? save(local, original, item) : original;
+  };
+
+// For an editor that serves both a new record and an existing one.
+export const saveRecord = (entity, original, fields) =>
+  original ? editRecord(entity, original, fields) : createRecord(entity, fields);

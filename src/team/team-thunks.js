@@ -1,0 +1,17 @@
+import { callServer, keepCopies } from '#src/store/server-requests.js';
+
+const REASONS = ['changed', 'lastSupervisor', 'unknownProgram'];
+
+function explained(error) {
+  const reason = ['timeout', 'unreachable'].includes(error.code) ? 'offline' : error.details?.reason;
+  const isExpected = reason === 'offline' || REASONS.includes(reason);
+
+  return isExpected ? Object.assign(error, { messageKey: `team:refusal.${reason}` }) : error;
+}
+
+// Roles and assignments are the server's alone, so this is never queued.
+export const updateMember = (request) => async (dispatch) => {
+  const member = await dispatch(callServer('updateMember', request)).catch((error) => Promise.reject(explained(error)));
+
+  await dispatch(keepCopies({ users: [member] }));
+};

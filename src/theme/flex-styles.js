@@ -1,0 +1,10 @@
+import mapValues from 'lodash/mapValues.js';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from './tokens.js';
+
+const ALIGNMENTS = ['baseline', 'center', 'flex-end', 'flex-start', 'stretch'];
+
+export const gaps = StyleSheet.create(mapValues(spacing, (gap) => ({ gap })));
+
+export const alignments = StyleSheet.create(Object.fromEntries(ALIGNMENTS.map((one) => [one, { alignItems: one }])));

@@ -1,0 +1,237 @@
+import { dayOf } from '#domain/calendar/days.js';
+import { fullName } from '#domain/clients/clients.js';
+import { LATEST_FIX } from '#domain/visits/gps-fix.js';
+import { earlierTry, withFailure, withSuccess } from '#domain/visits/missed-punches.js';
+import { hasPunchOutside, punchFields } from '#domain/visits/punches.js';
+import { isClockedIn } from '#domain/visits/visit-span.js';
+import { dropDraft, keepDraft, selectDraft } from '#src/store/drafts.js';
+import { readRecords } from '#src/store/queries.js';
+import { createRecord, editRecord } from '#src/store/record-thunks.js';
+import { selectAccount } from '#src/store/storage-slice.js';
+
+import { allowsFix, waitForFix } from './gps-wait.js';
+
+// From the tap until it is saved, a punch is a draft, { side, at, visitId, service, visit, fix, failure }, so that it
+// outlives a lock or a restart. A clock-out's `visit` is the copy that was on screen at the tap. Each thunk here resolves
+// with the saved visit, or with null if nothing was saved.
+const DRAFT = 'punch';
+
+// The draft that holds the list of MissedPunch (domain/visits/missed-punches.js).
+const MISSED = 'missedPunches';
+
+// The one punch that each workspace may have under way.
+const attempts = new WeakMap();
+
+// With a fix at hand a clock-out is over in an instant, and the second half of a double tap lands on "Clock in".
+const DOUBLE_TAP_MS = 500;
+const clockOutTaps = new WeakMap();
+
+export const selectPunch = (state) => selectDraft(state, DRAFT) ?? null;
+
+const NONE = [];
+
+export const selectMissedPunches = (state) => selectDraft(state, MISSED) ?? NONE;
+
+const updateMissed = (change) => (dispatch, getState) => {
+  const before = selectMissedPunches(getState());
+  const after = change(before);
+
+  return after === before ? null : dispatch(keepDraft(MISSED, after.length > 0 ? after : null));
+};
+
+const keepFailure = (punch, failure) => (dispatch) =>
+  Promise.all([
+    dispatch(keepDraft(DRAFT, { ...punch, failure })),
+    dispatch(updateMissed((missed) => withFailure(missed, punch))),
+  ]);
+
+const ownVisits = (query) => (dispatch, getState) =>
+  dispatch(readRecords('visits', { ...query, userId: selectAccount(getState()).user.id }));
+
+const refuseSecondVisit = () => async (dispatch) => {
+  if ((await dispatch(ownVisits({ current: true }))).length === 0) return;
+
+  throw Object.assign(new Error('A visit is already open'), { messageKey: 'clock:alreadyOpen' });
+};
+
+const alone = (work) => async (dispatch, getState, local) => {
+  if (attempts.has(local)) return null;
+
+  const attempt = {};
+
+  attempts.set(local, attempt);
+  try {
+    attempt.result = dispatch(work);
+
+    return await attempt.result;
+  } finally {
+    attempts.delete(local);
+  }
+};
+
+// If a supervisor ended or removed the visit after the tap, the clock-out is made on the copy from before. The server then
+// sees two edits that crossed, and puts hers in Review.
+const visitToEnd =
+  ({ at, visitId, visit: tapped }) =>
+  async (dispatch) => {
+    const query = tapped ? { from: tapped.day, to: tapped.day, withRemoved: true } : { current: true };
+    const visit = (await dispatch(ownVisits(query))).find(({ id }) => id === visitId);
+
+    if (visit && isClockedIn(visit) && !visit.deleted) return visit;
+
+    return visit?.outAt === at ? null : tapped;
+  };
+
+const writePunch = (punch) => async (dispatch, getState) => {
+  const { side, at, visitId, service, fix } = punch;
+  const day = dayOf(at, selectAccount(getState()).agency.timezone);
+  const locations = await dispatch(readRecords('locations'));
+  const visit =
+    side === 'out'
+      ? await dispatch(visitToEnd(punch))
+      : (await dispatch(ownVisits({ from: day, to: day }))).find(({ id }) => id === visitId);
+  const place = visit?.place ?? locations.find(({ id }) => id === (visit ?? service)?.locationId);
+  const made = punchFields(side, at, fix);
+  const fields = { ...made, outsideRadius: hasPunchOutside({ ...visit, ...made }, place) };
+
+  if (side === 'out') return visit ? dispatch(editRecord('visits', visit, { ...fields, status: 'closed' })) : null;
+  if (visit) return visit;
+  await dispatch(refuseSecondVisit());
+
+  return dispatch(createRecord('visits', { ...service, ...fields, id: visitId, day, status: 'open' }));
+};
+
+const savePunch = (punch) => async (dispatch) => {
+  try {
+    const visit = await dispatch(writePunch(punch));
+
+    if (visit) await dispatch(updateMissed((missed) => withSuccess(missed, punch, visit)));
+    await dispatch(dropDraft(DRAFT));
+
+    return visit;
+  } catch (error) {
+    await dispatch(error.messageKey ? dropDraft(DRAFT) : keepFailure(punch, 'notSaved'));
+    throw error;
+  }
+};
+
+const isTooLateForFix = (punch, clock) => Math.abs(clock.now() - punch.at) > LATEST_FIX;
+
+const locate = (punch) => async (dispatch, getState, local) => {
+  const { services } = local;
+  const attempt = attempts.get(local);
+
+  if (punch.fix) return { fix: punch.fix };
+  if (isTooLateForFix(punch, services.clock)) return { failure: 'noFix' };
+
+  const permission = await services.location.requestPermission();
+
+  if (!allowsFix(permission) || attempt.cancelled) return { failure: permission };
+
+  const onBetter = (fix) => attempt.cancelled || dispatch(keepDraft(DRAFT, { ...punch, fix }));
+
+  attempt.wait = waitForFix(services, { permission, tappedAt: punch.at, onBetter });
+
+  return attempt.wait.ended;
+};
+
+const completePunch = (punch) => async (dispatch, getState, local) => {
+  dispatch(keepDraft(DRAFT, punch));
+
+  const { fix, failure } = await dispatch(locate(punch)).catch((error) => {
+    local.services.crashReports.capture(error, 'location');
+
+    return { failure: 'noFix' };
+  });
+
+  if (attempts.get(local).cancelled) return null;
+  if (fix || (failure === 'noFix' && selectAccount(getState()).user.noGpsAllowed))
+    return dispatch(savePunch({ ...punch, fix }));
+  await dispatch(keepFailure(punch, failure));
+
+  return null;
+};
+
+export const clockIn = (choice, client) =>
+  alone(async (dispatch, getState, local) => {
+    const { cipher, clock } = local.services;
+    const service = { ...choice, clientName: fullName(client) };
+    const punch = { side: 'in', at: clock.now(), visitId: cipher.randomId(), service };
+
+    if (Math.abs(punch.at - clockOutTaps.get(local)) < DOUBLE_TAP_MS) return null;
+    await dispatch(refuseSecondVisit());
+
+    return dispatch(completePunch(punch));
+  });
+
+export const clockOut = (visit) =>
+  alone((dispatch, getState, local) => {
+    const at = local.services.clock.now();
+
+    clockOutTaps.set(local, at);
+
+    return dispatch(completePunch({ side: 'out', at, visitId: visit.id, visit }));
+  });
+
+// Finishes a punch that was under way when the app was closed.
+export const resumePunch = () =>
+  alone((dispatch, getState) => {
+    const punch = selectPunch(getState());
+
+    return punch && !punch.failure ? dispatch(completePunch(punch)) : null;
+  });
+
+// A background run gets no position, so it leaves a punch that could still get one if she opened the app.
+export const resumePunchOffScreen = () => async (dispatch, getState, local) => {
+  const punch = selectPunch(getState());
+  const attempt = attempts.get(local);
+  const isTooLate = punch && isTooLateForFix(punch, local.services.clock);
+
+  if (!isTooLate || !attempt?.wait) return isTooLate || punch?.fix ? dispatch(resumePunch()) : null;
+
+  // The wait's timer stood still while the app was suspended or the phone slept.
+  attempt.wait.stop();
+
+  return attempt.result;
+};
+
+// Saves a failed punch as it stands, with the time of its tap.
+export const saveFailedPunch = () =>
+  alone((dispatch, getState) => {
+    const punch = selectPunch(getState());
+
+    return punch && (punch.fix || selectAccount(getState()).user.noGpsAllowed) ? dispatch(savePunch(punch)) : null;
+  });
+
+export const abandonPunch = () => (dispatch, getState, local) => {
+  const attempt = attempts.get(local) ?? {};
+
+  attempt.cancelled = true;
+  attempt.wait?.stop();
+
+  return dispatch(dropDraft(DRAFT));
+};
+
+// Forgets the failed punch of this time, and any later try at it, once it has been requested or dismissed.
+export const forgetMissedPunch = (at) => (dispatch, getState) => {
+  const punch = selectPunch(getState());
+  const answered = punch?.failure && (earlierTry(selectMissedPunches(getState()), punch) ?? punch).at === at;
+
+  return Promise.all([
+    answered && dispatch(dropDraft(DRAFT)),
+    dispatch(updateMissed((missed) => missed.filter((one) => one.at !== at))),
+  ]);
+};
+
+export const markPunchRequested = (at) =>
+  updateMissed((missed) => missed.map((one) => (one.at === at ? { ...one, requested: true } : one)));
+
+export const endWithoutPunch = ({ id }) =>
+  alone(async (dispatch, getState) => {
+    const open = (await dispatch(ownVisits({ current: true }))).find((visit) => visit.id === id);
+    const ended = open ? await dispatch(editRecord('visits', open, { status: 'closed' })) : null;
+
+    if (selectPunch(getState())?.visitId === id) await dispatch(dropDraft(DRAFT));
+
+    return ended;
+  });

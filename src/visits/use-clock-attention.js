@@ -1,0 +1,15 @@
+import { useSelector } from 'react-redux';
+
+import { isOpenTooLong, LONG_VISIT, visitSpan } from '#domain/visits/visit-span.js';
+import { useNow } from '#src/hooks/use-now.js';
+
+import { selectPunch } from './punch-thunks.js';
+import { useOpenVisit } from './use-open-visit.js';
+
+export function useClockAttention() {
+  const { visit } = useOpenVisit();
+  const punch = useSelector(selectPunch);
+  const now = useNow(() => visit && visitSpan(visit).start + LONG_VISIT + 1);
+
+  return visit ? isOpenTooLong(visit, now) : punch?.side === 'in' && Boolean(punch.failure);
+}

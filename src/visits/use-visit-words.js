@@ -1,0 +1,61 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { dayOf } from '#domain/calendar/days.js';
+import { isClockedIn, visitSpan } from '#domain/visits/visit-span.js';
+import { useAccount } from '#src/hooks/use-account.js';
+import { useFormat } from '#src/hooks/use-format.js';
+import { useRecord } from '#src/hooks/use-record.js';
+
+function visitWords(t, format, timezone) {
+  const distance = (metres) =>
+    metres < 1000
+      ? t('clock:metres', { value: Math.round(metres) })
+      : t('clock:kilometres', { value: format.number(Math.round(metres / 100) / 10) });
+
+  // The time alone on `day`, and with its date on any other.
+  const timeOn = (at, day) =>
+    dayOf(at, timezone) === day ? format.time(at) : `${format.shortDate(at)}, ${format.time(at)}`;
+
+  return {
+    distance,
+    timeOn,
+    signed: (ms) => `${ms < 0 ? '−' : '+'}${format.duration(Math.abs(ms))}`,
+
+    accuracy(fix) {
+      if (!fix) return t('clock:gps.none');
+
+      return fix.accM == null ? t('clock:gps.unknown') : t('clock:gps.accuracy', { distance: distance(fix.accM) });
+    },
+
+    span(visit, day = visit.day) {
+      const { start, end } = visitSpan(visit);
+
+      if (end !== null) return `${timeOn(start, day)} – ${timeOn(end, day)}`;
+
+      return t(isClockedIn(visit) ? 'history:span.open' : 'history:span.noEnd', { start: timeOn(start, day) });
+    },
+  };
+}
+
+export function useVisitWords() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { timezone } = useAccount().agency;
+
+  return useMemo(() => visitWords(t, format, timezone), [t, format, timezone]);
+}
+
+/** The program and the place of a visit or a choice. A sent visit carries its place as it then was. */
+export function useService({ programId, locationId, place }) {
+  const { record: program } = useRecord('programs', { id: programId });
+  const { record: location } = useRecord('locations', { id: place ? null : locationId });
+
+  return { program, place: place ?? location };
+}
+
+export function useServiceLine(visit) {
+  const { program, place } = useService(visit);
+
+  return [program?.name, visit.serviceCode, place?.label].filter(Boolean).join(' · ');
+}

@@ -1,0 +1,47 @@
+import min from 'lodash/min.js';
+import orderBy from 'lodash/orderBy.js';
+
+import { addDays } from '#domain/calendar/days.js';
+import { entities } from '#domain/entities.js';
+import { isClockedIn, visitSpan } from '#domain/visits/visit-span.js';
+import { unitAllowance } from '#domain/waiver/waiver-units.js';
+import { useAccount } from '#src/hooks/use-account.js';
+import { useRecords } from '#src/hooks/use-records.js';
+import { useServices } from '#src/hooks/use-services.js';
+import { useToday } from '#src/hooks/use-today.js';
+
+// The visits that a note may be written on, the user's current one first, and the terms of each. A caregiver attests
+// only her own. `day` reaches back to one that is older than the days which the phone keeps.
+export function useBillableVisits({ clientId, day, id: noteId }) {
+  const { clock } = useServices();
+  const { user, isSupervisor } = useAccount();
+  const today = useToday();
+  const period = {
+    clientId,
+    from: min([day, addDays(today, 1 - entities.waiverNotes.keepDays)]),
+    to: addDays(today, 1),
+  };
+  const visits = useRecords('visits', isSupervisor ? period : { ...period, userId: user.id });
+  const notes = useRecords('waiverNotes', period);
+  const programs = useRecords('programs');
+  const isCurrent = (visit) => isClockedIn(visit) && visit.userId === user.id;
+
+  return {
+    ...visits,
+    loading: visits.loading || notes.loading || programs.loading,
+    records: orderBy(visits.records, [isCurrent, (visit) => visitSpan(visit).start], ['desc', 'desc']),
+
+    termsOf(visitId) {
+      const visit = visits.records.find(({ id }) => id === visitId);
+      const program = programs.records.find(({ id }) => id === visit?.programId);
+
+      return (
+        visit && {
+          visit,
+          program,
+          ...unitAllowance({ visit, program, notes: notes.records, noteId, now: clock.now() }),
+        }
+      );
+    },
+  };
+}
