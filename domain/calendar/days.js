@@ -1,9 +1,5 @@
 import memoize from 'lodash/memoize.js';
-import moment from 'moment-timezone/moment-timezone.js';
-
-import { timeZones } from './time-zones.js';
-
-moment.tz.load(timeZones);
+import moment from 'moment-timezone';
 
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
@@ -16,7 +12,7 @@ export const LAST_DAY = '9998-12-31';
 // A zone's own offset table answers many times faster than building a moment, and lists ask for thousands of days.
 const zoneNamed = memoize((timezone) => moment.tz.zone(timezone));
 
-// Thousands of records fall on a few days, so each day is spelled, and read, once.
+// Thousands of records fall on a few days, so each conversion between a day's text and its number is remembered.
 const dayNumbered = memoize((number) => new Date(number * DAY).toISOString().slice(0, 10));
 const numberOf = memoize((day) => Date.parse(day) / DAY);
 
@@ -26,7 +22,7 @@ export const dayOf = (at, timezone) => dayNumbered(Math.floor(wallClock(at, time
 
 export const timeOf = (at, timezone) => new Date(wallClock(at, timezone)).toISOString().slice(11, 16);
 
-// A time that the clocks skip moves forward with them, and one that they repeat is its first occurrence.
+// At a daylight saving change, a skipped time moves an hour forward and a repeated time means its first occurrence.
 export function instantOf(day, time, timezone) {
   const wall = Date.parse(`${day}T${time}:00Z`);
 
@@ -40,7 +36,7 @@ export const daysBetween = (from, to) => numberOf(to) - numberOf(from);
 // Both ends are included.
 export const daysFrom = (from, to) => Array.from({ length: daysBetween(from, to) + 1 }, (_, i) => addDays(from, i));
 
-// Monday is 1 and Sunday is 7. The first day was a Monday.
+// Monday is 1 and Sunday is 7. FIRST_DAY is a Monday.
 export const weekdayOf = (day) => (daysBetween(FIRST_DAY, day) % 7) + 1;
 
 export const startOfWeek = (day, weekStart) => addDays(day, -((weekdayOf(day) - weekStart + 7) % 7));

@@ -4,11 +4,6 @@ set -e
 # With a source map beside it, Hermes leaves its debug tables out of the app.
 export SOURCEMAP_FILE="$DERIVED_FILE_DIR/main.jsbundle.map"
 
-if [ "$CONFIGURATION" = "Release" ]; then
-  export STOCK_HERMESC="${HERMES_CLI_PATH:-$PODS_ROOT/hermes-engine/destroot/bin/hermesc}"
-  export HERMES_CLI_PATH="$SRCROOT/scripts/hermesc.sh"
-fi
-
 # Sentry's wrapper also uploads the source map, without which a crash report shows only positions in the bundle.
 if [ -n "$SENTRY_AUTH_TOKEN" ] && [ "$CONFIGURATION" = "Release" ]; then
   /bin/bash ../node_modules/@sentry/react-native/scripts/sentry-xcode.sh
