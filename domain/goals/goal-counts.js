@@ -6,6 +6,7 @@ import omitBy from 'lodash/omitBy.js';
 import pickBy from 'lodash/pickBy.js';
 
 import { DAY, dayOf, daysBetween } from '../calendar/days.js';
+import { nextUpdatedAt } from '../records/revisions.js';
 import { countsBy, countTrials } from './goal-rates.js';
 
 // Home shows 30 days. The rest allows for time zones and for a phone whose clock is behind.
@@ -28,7 +29,7 @@ export function withTrialsCounted(record, trials, now) {
     clientId,
     byWorker: omitBy(mapValues(merge({}, record?.byWorker, counted), recent), isEmpty),
     mattersUntil: now + COUNTED_DAYS * DAY,
-    updatedAt: Math.max(now, (record?.updatedAt ?? 0) + 1),
+    updatedAt: nextUpdatedAt(record, now),
     deleted: false,
   };
 }

@@ -8,6 +8,12 @@ export const includesOperation = (record, opId) => record.rev === opId || Boolea
 export const isNewerCopy = (copy, than) =>
   copy.updatedAt === than.updatedAt ? copy.receivedAt > than.receivedAt : copy.updatedAt > than.updatedAt;
 
+/**
+ * The `updatedAt` of a record's next copy. It is later than that of `before` even if the clock that gave `now` is behind,
+ * because phones ignore a copy that is not newer than theirs. `before` is absent for a new record.
+ */
+export const nextUpdatedAt = (before, now) => Math.max(now, (before?.updatedAt ?? 0) + 1);
+
 export const sameValue = (one, other) => isEqual(one ?? null, other ?? null);
 
 // JSON and Firestore have no undefined, so an absent value is written as null.

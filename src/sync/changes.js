@@ -1,13 +1,12 @@
 import { entities } from '#domain/entities.js';
-import { changedFields, valuesOf } from '#domain/records/revisions.js';
+import { changedFields, nextUpdatedAt, valuesOf } from '#domain/records/revisions.js';
 
 export const creation = (entity, record, { opId }) => ({ opId, op: 'create', entity, record });
 
 // `original` is the copy that the person was looking at. Gives null when nothing differs from it.
 export function edit(entity, original, changes, { opId, now, reason }) {
   const { schema } = entities[entity];
-  // A phone whose clock is behind must still win over the copy that it edited.
-  const record = schema.parse({ ...original, ...changes, updatedAt: Math.max(now, original.updatedAt + 1) });
+  const record = schema.parse({ ...original, ...changes, updatedAt: nextUpdatedAt(original, now) });
   const known = Object.keys(changes).filter((field) => Object.hasOwn(schema.shape, field));
   const fields = changedFields(original, valuesOf(record, known));
 

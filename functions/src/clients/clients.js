@@ -6,7 +6,7 @@ import { pastWaiversAfter } from '../../../domain/clients/past-set-up.js';
 import { addedAllergies, allergyChangesAfter } from '../../../domain/handover/handover-plan.js';
 import { withClients } from '../../../domain/records/assignment.js';
 import { ENDS_WITH_CLIENT, mattersUntil } from '../../../domain/records/matters-until.js';
-import { sameValue } from '../../../domain/records/revisions.js';
+import { nextUpdatedAt, sameValue } from '../../../domain/records/revisions.js';
 import { recheckOrders } from '../drugs/drug-checks.js';
 import { recheckWaiverDates } from '../waiver/waiver-notes.js';
 import { recheckRecordNos, recordNoFlags, sharingRecordNo } from './record-numbers.js';
@@ -61,7 +61,7 @@ export const clientRules = {
               unit.now,
             );
 
-        unit.put('users', { ...changed, updatedAt: Math.max(unit.now, user.updatedAt + 1) });
+        unit.put('users', { ...changed, updatedAt: nextUpdatedAt(user, unit.now) });
       }
     }
   },

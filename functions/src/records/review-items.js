@@ -3,7 +3,7 @@ import pick from 'lodash/pick.js';
 import union from 'lodash/union.js';
 
 import { dayOf } from '../../../domain/calendar/days.js';
-import { sameValue } from '../../../domain/records/revisions.js';
+import { nextUpdatedAt, sameValue } from '../../../domain/records/revisions.js';
 import { isUrgent } from '../../../domain/review/review.js';
 
 const snapshotOf = (record) => record && omit(record, 'history', 'pastRevs');
@@ -28,7 +28,7 @@ export function reviewItem(unit, { id, entity, record, ...details }) {
 }
 
 export const reviseReviewItem = (unit, collection, item, changes) =>
-  unit.put(collection, { ...item, ...changes, updatedAt: Math.max(unit.now, item.updatedAt + 1) });
+  unit.put(collection, { ...item, ...changes, updatedAt: nextUpdatedAt(item, unit.now) });
 
 /** The changes that one person made to a record and that were set aside, open or decided. */
 export async function setAsideFor(unit, { userId, entity, recordId }) {

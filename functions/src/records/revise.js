@@ -4,7 +4,7 @@ import without from 'lodash/without.js';
 import { entities } from '../../../domain/entities.js';
 import { CLOCK_TOLERANCE } from '../../../domain/records/arrival-flags.js';
 import { dayAfterEdit } from '../../../domain/records/record-day.js';
-import { changedFields, valuesOf } from '../../../domain/records/revisions.js';
+import { changedFields, nextUpdatedAt, valuesOf } from '../../../domain/records/revisions.js';
 import { careRules } from '../server-rules.js';
 
 /** The fields that move a record to another day. Phones store records by day, and `pastDays` tells them where it was. */
@@ -21,7 +21,7 @@ export function revise(unit, { entity, before, changes, superseded, actor, opId,
   const record = {
     ...before,
     ...change.after,
-    updatedAt: Math.max(updatedAt, before.updatedAt + 1),
+    updatedAt: nextUpdatedAt(before, updatedAt),
     rev: opId,
     pastRevs: [...(before.pastRevs ?? []), before.rev],
   };

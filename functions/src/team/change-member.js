@@ -4,9 +4,10 @@ import pick from 'lodash/pick.js';
 
 import { isSupervisor } from '../../../domain/records/access.js';
 import { withClients } from '../../../domain/records/assignment.js';
+import { nextUpdatedAt } from '../../../domain/records/revisions.js';
 import { audit } from '../records/audit.js';
 import { keepReaderInStep } from './conflict-readers.js';
-import { clientIdsIn, nextUpdatedAt } from './members.js';
+import { clientIdsIn } from './members.js';
 
 export const refusal = (reason, message) => new HttpsError('failed-precondition', message, { reason });
 
@@ -30,7 +31,7 @@ async function requireAnotherSupervisor(unit, leaving) {
 
 export async function changeMember(unit, before, changes, { actor, action, reason }) {
   const fields = Object.keys(changes).filter((field) => !isEqual(changes[field], before[field]));
-  let after = { ...before, ...changes, updatedAt: nextUpdatedAt(unit, before) };
+  let after = { ...before, ...changes, updatedAt: nextUpdatedAt(before, unit.now) };
 
   if (fields.length === 0) return before;
   if (supervises(before) && !supervises(after)) await requireAnotherSupervisor(unit, before);

@@ -1,14 +1,12 @@
 import { createHash } from 'node:crypto';
 
+import { nextUpdatedAt } from '../../../domain/records/revisions.js';
 import { firestoreDatabase } from '../records/database.js';
 import { inUnit } from '../records/unit-of-work.js';
 
 // Derived from the person's FHIR identity, so that two first sign-ins at once cannot make two people.
 const memberIdFor = (agencyId, fhirUser) =>
   createHash('sha256').update(`${agencyId}\n${fhirUser}`).digest('hex').slice(0, 28);
-
-// It rises even when two servers' clocks disagree.
-export const nextUpdatedAt = (unit, user) => Math.max(unit.now, user.updatedAt + 1);
 
 // Archived clients count, since their records stay readable.
 export async function clientIdsIn(unit, programIds) {
@@ -38,7 +36,8 @@ export function addMember(
   return inUnit(firestoreDatabase(db), { agency: { id: agencyId }, now: Date.now() }, async (unit) => {
     const known = await unit.get('users', id);
 
-    if (known?.deleted) return unit.put('users', { ...known, deleted: false, updatedAt: nextUpdatedAt(unit, known) });
+    if (known?.deleted)
+      return unit.put('users', { ...known, deleted: false, updatedAt: nextUpdatedAt(known, unit.now) });
     if (known) return known;
 
     return unit.put('users', {
