@@ -5,23 +5,35 @@ import { CLOCK_TOLERANCE } from '../records/arrival-flags.js';
 import { stopAt } from './order-spans.js';
 import { onlyAppends, withStop, withVersion } from './order-versions.js';
 
-function onArrival(order, version, { now, timezone }) {
+const beginningAt = (version, now) => ({ ...version, effectiveFrom: now, statedFrom: version.effectiveFrom });
+
+// Whether a version that was meant to begin at once lies in the future only because its author's clock is fast. No screen
+// plans a stop ahead, so a future stop counts also when the clock has been put right since.
+const hasFastClock = ({ effectiveFrom, stopped }, { now, clockErrorMs }) =>
+  effectiveFrom > now + CLOCK_TOLERANCE && (stopped || effectiveFrom <= now + (clockErrorMs ?? 0));
+
+function isLate(order, version, { now, timezone }) {
   const stated = version.effectiveFrom;
   const hasSlots = (versions) => slotsBetween({ id: order.id, versions }, stated, now, timezone).length > 0;
-  const late =
-    stated < now && (stated < now - CLOCK_TOLERANCE || [order.versions, [...order.versions, version]].some(hasSlots));
 
-  return late ? { ...version, effectiveFrom: now, statedFrom: stated } : version;
+  return (
+    stated < now && (stated < now - CLOCK_TOLERANCE || [order.versions, [...order.versions, version]].some(hasSlots))
+  );
 }
 
-/*
- * The versions that the server keeps when `order` replaces `before`. Caregivers have worked from the stored ones until
- * now, so those stay as they are and a new one begins no earlier than its arrival.
+/**
+ * The versions that the server keeps when `order` replaces `before`. Caregivers have worked from the stored versions until
+ * now, so those stay as they are. An added version begins on arrival if it came late, or from a phone whose clock is fast.
  */
 export function versionsOnArrival(order, before, arrival) {
   const stored = before?.versions ?? [];
-  const append = (versions, version) => [...versions, onArrival({ id: order.id, versions }, version, arrival)];
-  const versions = stored.length === 0 ? order.versions : order.versions.slice(stored.length).reduce(append, stored);
+  const versions = order.versions.slice(stored.length).reduce((earlier, version) => {
+    const beginsNow =
+      hasFastClock(version, arrival) ||
+      (stored.length > 0 && isLate({ id: order.id, versions: earlier }, version, arrival));
+
+    return [...earlier, beginsNow ? beginningAt(version, arrival.now) : version];
+  }, stored);
 
   return (order.archived || order.deleted) && !versions.at(-1)?.stopped
     ? withStop({ versions }, arrival.now)

@@ -42,9 +42,13 @@ export function withStop(order, effectiveFrom) {
 
 const asWritten = ({ statedFrom, ...version }) => ({ ...version, effectiveFrom: statedFrom ?? version.effectiveFrom });
 
+const cameLate = ({ statedFrom, effectiveFrom }) => (statedFrom ?? effectiveFrom) < effectiveFrom;
+
 /** The order as its supervisor meant it, had no version reached the server late. */
 export const asStated = (order) =>
-  order.versions.some(({ statedFrom }) => statedFrom) ? { ...order, versions: order.versions.map(asWritten) } : order;
+  order.versions.some(cameLate)
+    ? { ...order, versions: order.versions.map((version) => (cameLate(version) ? asWritten(version) : version)) }
+    : order;
 
 export function onlyAppends(before, after) {
   const written = (version) => version && omitBy(asWritten(version), isNil);

@@ -21,7 +21,7 @@ export const OTHER_GIVERS = ['family', 'client'];
 // Loose, so that an older app carries a newer one's fields along when it appends a version.
 const versionSchema = z.looseObject({
   effectiveFrom: instant,
-  // The moment that its author named, where it reached the server after that and so began on arrival.
+  // The `effectiveFrom` that the author sent, where the server replaced it with the moment of arrival.
   statedFrom: instant.nullish(),
   stopped: z.boolean().default(false),
   ...whatToGive,

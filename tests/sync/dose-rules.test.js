@@ -3,7 +3,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { addDays, HOUR, instantOf, MINUTE, weekdayOf } from '#domain/calendar/days.js';
 import { doseRecord, omissionRecord } from '#domain/medications/dose-record.js';
 import { orderSlotsOn } from '#domain/medications/dose-slots.js';
-import { orderState, withStop, withVersion } from '#domain/orders/order-versions.js';
+import { orderState, versionAt, withStop, withVersion } from '#domain/orders/order-versions.js';
 import { parseSyncItem } from '#domain/records/sync-item.js';
 import { flagsOf } from '#domain/review/review.js';
 import { sweepAgency } from '#functions/medications/sweep.js';
@@ -261,5 +261,44 @@ describe('a stop that crosses another supervisor’s edit', () => {
 
     await world.transact((unit) => decideReview(unit, world.staff.owner, decision));
     expect(await outcome()).toEqual(['stopped', 'Dr. Ito']);
+  });
+});
+
+describe('an order that is changed on a phone whose clock is five hours fast', () => {
+  let dana;
+
+  const stored = () => world.get('medOrders', order.id);
+  const stateNow = async () => orderState(await stored(), world.time.now(), timezone);
+  const stop = () => dana.edit('medOrders', order, { versions: withStop(order, dana.now()) });
+  const change = (original, from) =>
+    dana.edit('medOrders', original, { versions: withVersion(original, { dose: 5 }, from, timezone) });
+
+  beforeEach(async () => {
+    dana = await world.phoneOf('dana');
+    dana.set({ clockOffsetMs: 5 * HOUR });
+  });
+
+  test('stops at once, also when the clock is put right before the stop is sent', async () => {
+    await offline(dana, async () => {
+      await stop();
+      dana.set({ clockOffsetMs: 0 });
+    });
+    expect(await stateNow()).toBe('stopped');
+  });
+
+  test('runs on when it is stopped by mistake and restarted', async () => {
+    await change(await stop(), dana.now());
+    await settle();
+    expect(await stateNow()).toBe('active');
+    expect(await inReview()).toEqual([]);
+  });
+
+  test.for([
+    ['takes a change from now at once', 0, 5],
+    ['waits with a change that is planned for later', HOUR, FIRST_VERSION.dose],
+  ])('%s', async ([, wait, doseNow]) => {
+    await change(order, dana.now() + wait);
+    await settle();
+    expect(versionAt(await stored(), world.time.now()).dose).toBe(doseNow);
   });
 });

@@ -13,8 +13,8 @@ export const orderRules = {
 
   waitingFlags: ({ versions, archived }) => (versions?.at(-1)?.stopped || archived ? ['stopWaiting'] : []),
 
-  stamp(order, client, { before, now, agency }) {
-    const versions = versionsOnArrival(order, before, { now, timezone: agency.timezone });
+  stamp(order, client, { before, now, agency, clockErrorMs }) {
+    const versions = versionsOnArrival(order, before, { now, clockErrorMs, timezone: agency.timezone });
 
     return {
       versions,
