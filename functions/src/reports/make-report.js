@@ -9,7 +9,7 @@ import { auditPacket } from '../visits/reports/audit-packet.js';
 import { timesheet } from '../visits/reports/timesheet.js';
 import { visitVerification } from '../visits/reports/visit-verification.js';
 import { fhirRecord } from './fhir/fhir-record.js';
-import { refusal } from './refusal.js';
+import { reportError } from './report-error.js';
 import { openSource } from './source.js';
 
 const CSV = { extension: 'csv', mimeType: 'text/csv' };
@@ -39,11 +39,11 @@ export async function makeReport(request, { db, agency, user, now }) {
   const source = openSource(db, agency, request);
   const client = clientId && (await source.get('clients', clientId));
 
-  if (clientId && !client) throw refusal('unknownClient');
+  if (clientId && !client) throw reportError('unknownClient');
 
   const { bytes, summary } = await make({ source, agency, user, now, client, period: { from, to } });
 
-  if (bytes.length > MAX_REPORT_MB * 1024 ** 2) throw refusal('tooLarge', { megabytes: MAX_REPORT_MB });
+  if (bytes.length > MAX_REPORT_MB * 1024 ** 2) throw reportError('tooLarge', { megabytes: MAX_REPORT_MB });
 
   return { name: `${fileName(request, client)}.${extension}`, mimeType, bytes, summary };
 }

@@ -3,7 +3,7 @@ import zipObject from 'lodash/zipObject.js';
 
 import { daysBetween } from '../../../domain/calendar/days.js';
 import { reports } from '../../../domain/reports/reports.js';
-import { refusal } from './refusal.js';
+import { reportError } from './report-error.js';
 
 const WITHOUT_CLIENT = ['users', 'programs'];
 
@@ -12,7 +12,7 @@ export function openSource(db, agency, { report, from, to, clientId }) {
   const { maxDays, maxRecords } = reports[report];
   const collection = (entity) => db.collection('agencies').doc(agency.id).collection(entity);
 
-  if (daysBetween(from, to) >= maxDays) throw refusal('periodTooLong', { days: maxDays });
+  if (daysBetween(from, to) >= maxDays) throw reportError('periodTooLong', { days: maxDays });
 
   function toQuery({ entity, days, match, fields }) {
     let query = collection(entity);
@@ -36,7 +36,7 @@ export function openSource(db, agency, { report, from, to, clientId }) {
     );
 
     if (counts.some((answer) => answer.data().count > maxRecords))
-      throw refusal('tooManyRecords', { records: maxRecords });
+      throw reportError('tooManyRecords', { records: maxRecords });
   }
 
   return {
@@ -60,3 +60,7 @@ export function openSource(db, agency, { report, from, to, clientId }) {
     },
   };
 }
+
+/** The records whose day is in a period, without those that were removed. */
+export const recordsInPeriod = (records, { from, to }) =>
+  records.filter(({ day, deleted }) => !deleted && day >= from && day <= to);

@@ -19,8 +19,8 @@ import { versionsOnArrival } from '../../../../domain/orders/order-arrival.js';
 import { withStop, withVersion } from '../../../../domain/orders/order-versions.js';
 import { fhirWriter } from '../../reports/fhir/bundle.js';
 import { doseResources, orderResources } from '../../reports/fhir/medications.js';
-import { clockOf } from '../../reports/words.js';
-import { timeWords } from './dose-words.js';
+import { clockOf } from '../../reports/format.js';
+import { formatTime } from './format-doses.js';
 import { orderGrids } from './order-grids.js';
 
 const RUNS = { seed: 2611, numRuns: 150 };
@@ -113,7 +113,7 @@ const ACTIONS = {
 const lineOf = (day, time, drug, dose, outcome) => [day, time, drug, dose, outcome].join(' ');
 const outcomeOf = ({ status }) => status ?? 'omitted';
 const versionLine = (day, time, { strength, dose }, outcome) =>
-  lineOf(day, timeWords(time), `Warfarin ${strength}`, dose, outcome);
+  lineOf(day, formatTime(time), `Warfarin ${strength}`, dose, outcome);
 const savedLine = (one, timezone) =>
   versionLine(one.day, timeOf(one.scheduledAt, timezone), one.ordered, outcomeOf(one));
 
@@ -157,7 +157,7 @@ function fhirLines(state) {
     const ordered = linked?.dosageInstruction[0].doseAndRate[0].doseQuantity.value ?? parseFloat(noted('Ordered as: '));
     const outcome = dosage ? dosage.dose.value === ordered && 'given' : statusReason[0].coding ? 'refused' : 'omitted';
 
-    return lineOf(due.slice(0, 10), timeWords(due.slice(11, 16)), drug.text, ordered, outcome);
+    return lineOf(due.slice(0, 10), formatTime(due.slice(11, 16)), drug.text, ordered, outcome);
   });
 }
 

@@ -10,37 +10,46 @@ import { holdPeriods, voidedHolds } from '../../../../domain/orders/holds.js';
 import { spansOf } from '../../../../domain/orders/order-spans.js';
 import { versionAt } from '../../../../domain/orders/order-versions.js';
 import { orderMattersUntil } from '../../../../domain/records/matters-until.js';
-import { changeWords, choiceTitle, joined, labelled } from '../../reports/words.js';
-import { ofPeriod } from './dose-records.js';
-import { doseWords, drugWords, followUpWords, omissionWords, orderWords, remarksOf, timeWords } from './dose-words.js';
+import { choiceTitle, formatChangedFields, joinNonEmpty, labelled } from '../../reports/format.js';
+import { recordsInPeriod } from '../../reports/source.js';
+import {
+  formatDose,
+  formatDrug,
+  formatFollowUp,
+  formatOmission,
+  formatOrder,
+  formatTime,
+  remarksOf,
+} from './format-doses.js';
 
 const columns = (when, what, who, detail) => ({ [when]: 112, Medication: 150, [what]: 88, [who]: 96, [detail]: null });
 
-const lines = (parts) => joined(parts, '\n');
+const lines = (parts) => joinNonEmpty(parts, '\n');
 
 const timeOfRecord = ({ givenAt, scheduledAt }) => givenAt ?? scheduledAt;
 
 const changesOf = (record, clock) =>
   record.history?.flatMap((change) => [
-    joined([`${change.authorName}, ${clock.short(change.at)}`, change.reason], ': '),
+    joinNonEmpty([`${change.authorName}, ${clock.short(change.at)}`, change.reason], ': '),
     change.madeAt && `Made on the phone ${clock.short(change.madeAt)}`,
-    ...changeWords(change, clock),
+    ...formatChangedFields(change, clock),
   ]) ?? [labelled('Voided', record.voidReason)];
 
 function entryLists({ found, period, timezone, clock }) {
-  const entries = sortBy(ofPeriod(found.entries, period), 'givenAt');
+  const entries = sortBy(recordsInPeriod(found.entries, period), 'givenAt');
   const given = entries.filter(wasGiven);
   const givenOf = groupBy(found.entries.filter(wasGiven), 'orderId');
   const orderOf = ({ orderId }) => found.orders.find(({ id }) => id === orderId) ?? { versions: [] };
   const followUps = groupBy(sortBy(found.addenda.filter(stands), 'createdAt'), 'medAdminId');
-  const missed = [...entries.filter(({ status }) => status === 'refused'), ...ofPeriod(found.omissions, period)].filter(
-    stands,
-  );
+  const missed = [
+    ...entries.filter(({ status }) => status === 'refused'),
+    ...recordsInPeriod(found.omissions, period),
+  ].filter(stands);
   const dueAt = ({ scheduledAt, givenAt }) => scheduledAt ?? givenAt;
   const row = (entry, details) => [
     clock.short(timeOfRecord(entry)),
-    drugWords(entry),
-    doseWords(entry) || (entry.status ? 'Refused' : 'Not given'),
+    formatDrug(entry),
+    formatDose(entry) || (entry.status ? 'Refused' : 'Not given'),
     entry.authorName,
     lines(details),
   ];
@@ -54,7 +63,7 @@ function entryLists({ found, period, timezone, clock }) {
       wasGiven(entry) && nurseHoldOn(entry, found.omissions) && 'Given against a nurse’s instruction',
       ...remarksOf(entry),
       ...(followUps[entry.id] ?? []).map(
-        (one) => `Follow-up by ${one.authorName}, ${clock.short(one.createdAt)}: ${followUpWords(one)}`,
+        (one) => `Follow-up by ${one.authorName}, ${clock.short(one.createdAt)}: ${formatFollowUp(one)}`,
       ),
     ].filter(Boolean);
 
@@ -64,11 +73,11 @@ function entryLists({ found, period, timezone, clock }) {
       columns: columns('Due', 'Outcome', 'Recorded by', 'Reason'),
       rows: sortBy(missed, dueAt).map((record) => [
         clock.short(dueAt(record)),
-        drugWords(record),
-        record.status ? `Refused at ${timeWords(timeOf(record.givenAt, timezone))}` : 'Not given',
+        formatDrug(record),
+        record.status ? `Refused at ${formatTime(timeOf(record.givenAt, timezone))}` : 'Not given',
         record.authorName,
         lines([
-          ...(record.status ? [record.refusalReason, ...remarks(record)] : [omissionWords(record)]),
+          ...(record.status ? [record.refusalReason, ...remarks(record)] : [formatOmission(record)]),
           ...givenAfterAll(record),
         ]),
       ]),
@@ -88,7 +97,7 @@ function entryLists({ found, period, timezone, clock }) {
     amended: {
       title: 'Changed and voided entries',
       columns: columns('Entry', 'Dose', 'Recorded by', 'Change'),
-      rows: sortBy([...entries, ...ofPeriod(found.omissions, period)], timeOfRecord)
+      rows: sortBy([...entries, ...recordsInPeriod(found.omissions, period)], timeOfRecord)
         .filter(({ history, voided }) => history || voided)
         .map((record) => row(record, changesOf(record, clock))),
     },
@@ -104,9 +113,10 @@ function orderLists({ found: { orders, holds }, period, timezone, clock }) {
       return { version, from, kind: version.stopped ? 'Stopped' : kind, earlier: spans[index - 1]?.version };
     }),
   );
-  const whole = (version) => joined([orderWords(version, timezone), labelled('Instructions', version.instructions)]);
+  const whole = (version) =>
+    joinNonEmpty([formatOrder(version, timezone), labelled('Instructions', version.instructions)]);
 
-  function heldDrug({ orderId, startAt }) {
+  function drugOnHold({ orderId, startAt }) {
     const order = orders.find(({ id }) => id === orderId);
 
     return order
@@ -124,8 +134,8 @@ function orderLists({ found: { orders, holds }, period, timezone, clock }) {
         .filter(({ startAt, until }) => startAt < end && until > Math.max(start, startAt))
         .map((hold) => [
           clock.long(hold.startAt),
-          heldDrug(hold),
-          joined([choiceTitle(hold.kind), hold.voided && 'voided'], ', '),
+          drugOnHold(hold),
+          joinNonEmpty([choiceTitle(hold.kind), hold.voided && 'voided'], ', '),
           hold.authorName,
           lines([
             hold.until === Infinity ? 'No end yet' : `Until ${clock.long(hold.until)}`,
@@ -172,7 +182,7 @@ function orderLists({ found: { orders, holds }, period, timezone, clock }) {
           source.drugName,
           lines([
             source.dosageText,
-            joined([
+            joinNonEmpty([
               labelled('Purpose', source.purpose),
               labelled('Prescriber', source.prescriber),
               labelled('Status', source.status),

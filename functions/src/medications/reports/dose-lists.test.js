@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { instantOf, monthRange } from '../../../../domain/calendar/days.js';
-import { clockOf } from '../../reports/words.js';
+import { clockOf } from '../../reports/format.js';
 import { doseLists } from './dose-lists.js';
 
 const timezone = 'America/New_York';

@@ -4,11 +4,11 @@ import { monthOf } from '../../../../domain/calendar/days.js';
 import { fullName } from '../../../../domain/clients/clients.js';
 import { gridSections } from '../../../../domain/medications/grid-sections.js';
 import { monthGrid } from '../../../../domain/medications/month-grid.js';
+import { choiceTitle, clockOf, formatDay } from '../../reports/format.js';
 import { facts, INK, list, PAGE_WIDTH, table } from '../../reports/pdf/parts.js';
 import { renderPdf } from '../../reports/pdf/render.js';
-import { choiceTitle, clockOf, dayWords } from '../../reports/words.js';
 import { doseLists } from './dose-lists.js';
-import { doseQueries } from './dose-records.js';
+import { doseQueries } from './dose-queries.js';
 import { MARKS, orderGrids } from './order-grids.js';
 
 const WIDTH = PAGE_WIDTH.landscape;
@@ -34,7 +34,7 @@ const keyRow = (label, pairs) => [
 const heading = (client, legend) => [
   facts(WIDTH, [
     ['Client', fullName(client), 3],
-    ['Date of birth', dayWords(client.dob)],
+    ['Date of birth', formatDay(client.dob)],
     ['Gender', choiceTitle(client.gender)],
     ['Record number', client.recordNo, 2],
   ]),
@@ -83,7 +83,7 @@ export async function medicationRecord(context) {
       : { text: 'No order was in force in this month.', margin: [0, 12, 0, 0] },
     ...doseLists({ found, period, timezone, clock }).map((one) => list(WIDTH, one)),
   ];
-  const page = { title: 'Medication administration record', subtitle: dayWords(period.from, 'MMMM YYYY') };
+  const page = { title: 'Medication administration record', subtitle: formatDay(period.from, 'MMMM YYYY') };
 
   return {
     bytes: await renderPdf({ ...page, orientation: 'landscape', content }, context),

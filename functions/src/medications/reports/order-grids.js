@@ -1,7 +1,7 @@
 import { drugLabel } from '../../../../domain/drugs/drug-label.js';
+import { joinNonEmpty } from '../../reports/format.js';
 import { cellLayout, INK, isShort, PAGE_WIDTH, RULE, spanning } from '../../reports/pdf/parts.js';
-import { joined } from '../../reports/words.js';
-import { orderWords, timeWords } from './dose-words.js';
+import { formatOrder, formatTime } from './format-doses.js';
 
 const TIME_WIDTH = 46;
 const LINES_KEPT_TOGETHER = 12;
@@ -56,14 +56,14 @@ function orderGrid({ version, rows, ending }, { days, timezone, clock }) {
         ],
         bold: true,
       },
-      joined([orderWords(version, timezone), isShort(instructions) && instructions], '\n'),
+      joinNonEmpty([formatOrder(version, timezone), isShort(instructions) && instructions], '\n'),
     ],
   };
   const body = [
     spanning(band, days.length + 1),
     ['Day', ...days.map((day) => String(Number(day.slice(8))))].map((text) => ({ text, ...small })),
     ...rows.map(({ time, cells }) => [
-      { text: time ? timeWords(time) : 'As needed', fontSize: 7.5, bold: true, alignment: 'center' },
+      { text: time ? formatTime(time) : 'As needed', fontSize: 7.5, bold: true, alignment: 'center' },
       ...cells.map((cell) => gridCell(cell, time)),
     ]),
   ];

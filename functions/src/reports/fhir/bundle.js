@@ -5,7 +5,7 @@ import memoize from 'lodash/memoize.js';
 import pickBy from 'lodash/pickBy.js';
 import { v5 as nameBasedUuid } from 'uuid';
 
-import { clockOf } from '../words.js';
+import { clockOf } from '../format.js';
 
 const NAMESPACE = '6f0b7c1e-52d4-4a39-9c57-0e8d3b1a74f2';
 

@@ -1,5 +1,5 @@
 import { isClockedIn, visitSpan } from '../../../../domain/visits/visit-span.js';
-import { choiceTitle, labelled } from '../words.js';
+import { choiceTitle, labelled } from '../format.js';
 import { hl7Coding, notesOf } from './bundle.js';
 
 export const visitResources = (

@@ -1,6 +1,7 @@
 import mapValues from 'lodash/mapValues.js';
 
-import { doseQueries, ofPeriod } from '../../medications/reports/dose-records.js';
+import { doseQueries } from '../../medications/reports/dose-queries.js';
+import { recordsInPeriod } from '../source.js';
 import { bundleOf, fhirWriter } from './bundle.js';
 import { noteResources, observationResources, visitResources } from './care.js';
 import { doseResources, orderResources } from './medications.js';
@@ -16,7 +17,7 @@ export async function fhirRecord({ source, agency, client, period, now }) {
     ...each(['visits', 'notes', 'waiverNotes', 'incidents', 'goalTrials'], { days: period }),
   };
   const found = mapValues(await source.read(queries), (records, name) =>
-    queries[name].days ? ofPeriod(records, period) : records,
+    queries[name].days ? recordsInPeriod(records, period) : records,
   );
   const care = Object.keys(found).flatMap((name) => (queries[name].days ? found[name] : []));
   const writer = fhirWriter(agency, client);

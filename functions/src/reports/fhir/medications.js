@@ -7,14 +7,14 @@ import { holdAt, holdPeriods } from '../../../../domain/orders/holds.js';
 import { spansOf } from '../../../../domain/orders/order-spans.js';
 import { orderState } from '../../../../domain/orders/order-versions.js';
 import {
-  doseWords,
   firstDayOf,
-  followUpWords,
-  omissionWords,
+  formatDose,
+  formatFollowUp,
+  formatOmission,
+  formatSchedule,
   remarksOf,
-  scheduleWords,
-} from '../../medications/reports/dose-words.js';
-import { choiceTitle, joined, labelled } from '../words.js';
+} from '../../medications/reports/format-doses.js';
+import { choiceTitle, joinNonEmpty, labelled } from '../format.js';
 import { notesOf } from './bundle.js';
 
 const RXNORM = 'http://www.nlm.nih.gov/research/umls/rxnorm';
@@ -31,7 +31,7 @@ const prescriptionsOf = (order) =>
   spansOf(order).flatMap((span) => (span.version.stopped ? [] : { ...span, key: `${order.id}/${span.from}` }));
 
 const dosageOf = (version, timezone) => ({
-  text: `${doseWords(version)}, ${scheduleWords(version)}`,
+  text: `${formatDose(version)}, ${formatSchedule(version)}`,
   patientInstruction: version.instructions,
   timing: {
     repeat: {
@@ -54,12 +54,15 @@ const dosageOf = (version, timezone) => ({
 
 export function orderResources({ orders, holds }, { now, timezone }, { resource, link, subject, time }) {
   const periods = holdPeriods(holds).filter(({ startAt, until }) => until > startAt);
-  const holdWords = ({ kind, startAt, until, reason }) =>
-    joined(
-      [joined([`${choiceTitle(kind)} from ${time(startAt)}`, until < Infinity && time(until)], ' until '), reason],
+  const formatHold = ({ kind, startAt, until, reason }) =>
+    joinNonEmpty(
+      [
+        joinNonEmpty([`${choiceTitle(kind)} from ${time(startAt)}`, until < Infinity && time(until)], ' until '),
+        reason,
+      ],
       ': ',
     );
-  const allergyWords = ({ allergy, authorName, at, reason }) =>
+  const formatAllergyReason = ({ allergy, authorName, at, reason }) =>
     `Ordered despite an allergy to ${allergy}. ${authorName}, ${time(at)}: ${reason}`;
   const request = (key, drug, fields) =>
     resource('MedicationRequest', key, {
@@ -94,16 +97,16 @@ export function orderResources({ orders, holds }, { now, timezone }, { resource,
       request(span.key, span.version, {
         status: statusOf(order, span, index),
         note: notesOf([
-          joined([`In force from ${time(span.from)}`, span.until < Infinity && time(span.until)], ' until '),
+          joinNonEmpty([`In force from ${time(span.from)}`, span.until < Infinity && time(span.until)], ' until '),
           ...periods
             .filter(
               ({ orderId, startAt, until }) =>
                 (!orderId || orderId === order.id) && startAt < span.until && until > span.from,
             )
-            .map(holdWords),
+            .map(formatHold),
           ...(order.allergyReasons ?? [])
             .filter(({ drugName }) => drugName === span.version.drugName)
-            .map(allergyWords),
+            .map(formatAllergyReason),
         ]),
         dosageInstruction: [dosageOf(span.version, timezone)],
         priorPrescription: index > 0 ? link('MedicationRequest', all[index - 1].key) : null,
@@ -115,7 +118,7 @@ export function orderResources({ orders, holds }, { now, timezone }, { resource,
 // The request that ordered what a record was made under. There is none for a change that was withdrawn before it began.
 function prescriptionFor(recorded, at, spans) {
   const alike = spans.filter(
-    ({ version }) => drugLabel(version) === drugLabel(recorded) && doseWords(version) === doseWords(recorded),
+    ({ version }) => drugLabel(version) === drugLabel(recorded) && formatDose(version) === formatDose(recorded),
   );
 
   return alike.find(({ version }) => version === recorded) ?? alike.findLast(({ from }) => from <= at) ?? alike[0];
@@ -137,7 +140,7 @@ export function doseResources({ orders, entries, omissions, addenda }, { resourc
       performer: [{ actor: authorOf(record) }],
       request: span && link('MedicationRequest', span.key),
       ...fields,
-      note: [...fields.note, ...notesOf([recorded && !span && labelled('Ordered as', doseWords(recorded))])],
+      note: [...fields.note, ...notesOf([recorded && !span && labelled('Ordered as', formatDose(recorded))])],
     });
   }
 
@@ -162,7 +165,7 @@ export function doseResources({ orders, entries, omissions, addenda }, { resourc
           ...(followUps[entry.id] ?? []).map((one) => ({
             authorReference: authorOf(one),
             time: time(one.createdAt),
-            text: followUpWords(one),
+            text: formatFollowUp(one),
           })),
         ],
       }),
@@ -170,7 +173,7 @@ export function doseResources({ orders, entries, omissions, addenda }, { resourc
     ...omissions.map((omission) =>
       administration(omission, omission.scheduledAt, {
         status: omission.voided ? 'entered-in-error' : 'not-done',
-        statusReason: [{ text: omissionWords(omission) }],
+        statusReason: [{ text: formatOmission(omission) }],
         note: notesOf([labelled('Voided', omission.voidReason)]),
       }),
     ),

@@ -2,7 +2,7 @@ import once from 'lodash/once.js';
 import truncate from 'lodash/truncate.js';
 
 import { fullName } from '../../../../domain/clients/clients.js';
-import { clockOf, dayWords, joined } from '../words.js';
+import { clockOf, formatDay, joinNonEmpty } from '../format.js';
 import { INK, MARGIN } from './parts.js';
 
 // Every function shares one bundle, so the library loads only when a PDF is asked for.
@@ -33,9 +33,9 @@ const edge = (left, right, top) => ({
 // A client's document on US Letter. Each page names her and its place in the whole, since pages get separated.
 export async function renderPdf({ title, subtitle, orientation, content }, { agency, client, user, now }) {
   const pdfmake = await loadLibrary();
-  const who = joined([
+  const who = joinNonEmpty([
     truncate(fullName(client), { length: 80 }),
-    `Born ${dayWords(client.dob)}`,
+    `Born ${formatDay(client.dob)}`,
     `Record ${client.recordNo}`,
   ]);
   const made = `Made with Porchlight by ${user.displayName}, ${clockOf(agency.timezone).long(now)}`;
@@ -49,11 +49,11 @@ export async function renderPdf({ title, subtitle, orientation, content }, { age
       pageMargins: [MARGIN, 44, MARGIN, 44],
       defaultStyle: { fontSize: 8.5, color: INK.text },
       styles: STYLES,
-      header: (page) => (page > 1 ? edge(who, joined([title, subtitle]), 22) : null),
-      footer: (page, pages) => edge(joined(['Confidential health record', made]), `Page ${page} of ${pages}`, 12),
+      header: (page) => (page > 1 ? edge(who, joinNonEmpty([title, subtitle]), 22) : null),
+      footer: (page, pages) => edge(joinNonEmpty(['Confidential health record', made]), `Page ${page} of ${pages}`, 12),
       content: [
         { text: title, style: 'title' },
-        { text: joined([subtitle, agency.name]), fontSize: 11, color: INK.muted, margin: [0, 2, 0, 10] },
+        { text: joinNonEmpty([subtitle, agency.name]), fontSize: 11, color: INK.muted, margin: [0, 2, 0, 10] },
         ...content,
       ],
     })

@@ -7,22 +7,22 @@ import uniqWith from 'lodash/uniqWith.js';
 import { fullName } from '../../../../domain/clients/clients.js';
 import { waiverOn } from '../../../../domain/clients/past-set-up.js';
 import { shownStatus } from '../../../../domain/visits/visit-span.js';
+import { clockOf, duration, flagTitles, formatDay, formatPeriod, joinNonEmpty } from '../../reports/format.js';
 import { facts, list, PAGE_WIDTH } from '../../reports/pdf/parts.js';
 import { renderPdf } from '../../reports/pdf/render.js';
-import { clockOf, dayWords, duration, flagTitles, joined, periodWords } from '../../reports/words.js';
-import { verificationQueries, verifiedVisits, visitSummary } from './verified-visits.js';
-import { visitPages, waiverWords } from './visit-pages.js';
+import { verificationQueries, verifiedVisits, visitTotals } from './verified-visits.js';
+import { formatWaiver, visitPages } from './visit-pages.js';
 
 const WIDTH = PAGE_WIDTH.portrait;
 
 const indexRow = ({ visit, day, worker, serviceCode, ms, units, status, notes, flags, unresolved }, index) => [
   index + 1,
-  dayWords(day),
+  formatDay(day),
   worker.displayName,
   serviceCode,
   duration(ms),
   units,
-  joined(
+  joinNonEmpty(
     [
       unresolved.length > 0 && 'Unresolved',
       (shownStatus(visit) !== 'closed' || visit.deleted || visit.awaited) && status,
@@ -35,7 +35,7 @@ const indexRow = ({ visit, day, worker, serviceCode, ms, units, status, notes, f
 
 function waiverFacts(waiver) {
   return facts(WIDTH, [
-    ['Waiver', waiverWords(waiver), 3],
+    ['Waiver', formatWaiver(waiver), 3],
     ['Waiver ID', waiver.waiverId],
   ]);
 }
@@ -46,7 +46,7 @@ function cover({ agency, client, period }, rows, summary) {
   return [
     facts(WIDTH, [
       ['Client', fullName(client), 2],
-      ['Date of birth', dayWords(client.dob)],
+      ['Date of birth', formatDay(client.dob)],
       ['Record number', client.recordNo],
     ]),
     ...waivers.map(waiverFacts),
@@ -81,7 +81,7 @@ export async function auditPacket(context) {
     'waiverNoteId',
   );
   const clock = clockOf(agency.timezone);
-  const summary = visitSummary(rows);
+  const summary = visitTotals(rows);
   const content = [
     ...cover(context, rows, summary),
     ...rows.map((row, index) => visitPages(row, index + 1, { addenda, clock })),
@@ -90,7 +90,7 @@ export async function auditPacket(context) {
   return {
     summary,
     bytes: await renderPdf(
-      { title: 'Audit packet', subtitle: periodWords(period), orientation: 'portrait', content },
+      { title: 'Audit packet', subtitle: formatPeriod(period), orientation: 'portrait', content },
       context,
     ),
   };

@@ -10,8 +10,8 @@ import { overtimeDaysFor, workWeeks } from '../../../../domain/visits/overtime.j
 import { dailyTotals } from '../../../../domain/visits/time-totals.js';
 import { visitLength, visitSpan } from '../../../../domain/visits/visit-span.js';
 import { toCsv } from '../../reports/csv.js';
-import { clockOf, decimal, duration, hundredths, joined } from '../../reports/words.js';
-import { causeTitle, proposalWords, spanWords, timeQueries, unresolvedIn } from './unresolved.js';
+import { clockOf, decimal, duration, hundredths, joinNonEmpty } from '../../reports/format.js';
+import { causeTitle, formatProposal, formatSpan, timeQueries, unresolvedIn } from './unresolved.js';
 
 const VISIT_FIELDS = [
   ...['id', 'userId', 'authorName', 'clientName', 'status', 'deleted'],
@@ -32,7 +32,7 @@ const COLUMNS = {
   'Hours and minutes': ({ ms }) => (ms == null ? null : duration(ms)),
   'Unresolved visits': ({ unresolved }) => unresolved,
   Client: ({ clientName }) => clientName,
-  Note: ({ notes = [] }) => joined(notes, '. '),
+  Note: ({ notes = [] }) => joinNonEmpty(notes, '. '),
 };
 
 // Every figure is rounded from exact time, so rounded parts can miss their total by a few hundredths.
@@ -72,12 +72,12 @@ function unresolvedRow(items, timezone) {
   const day = dayOf(visitSpan(visit ?? proposed).start, timezone);
   const counted = visit && visitLength(visit) > 0 ? 'Counted' : 'Not counted';
   const notes = [
-    joined(
+    joinNonEmpty(
       items.map(({ cause }) => causeTitle(cause)),
       '; ',
     ),
-    joined([counted, visit && spanWords(visit, clock.short)], ': '),
-    ...items.map((item) => proposalWords(item, clock)),
+    joinNonEmpty([counted, visit && formatSpan(visit, clock.short)], ': '),
+    ...items.map((item) => formatProposal(item, clock)),
   ];
 
   return { kind: 'Unresolved', from: day, to: day, clientName: (visit ?? proposed).clientName, notes };

@@ -2,7 +2,7 @@ import unionBy from 'lodash/unionBy.js';
 
 import { unresolvedTime } from '../../../../domain/visits/unresolved-time.js';
 import { visitDaysFor, visitSpan } from '../../../../domain/visits/visit-span.js';
-import { flagTitles, joined, labelled } from '../../reports/words.js';
+import { flagTitles, joinNonEmpty, labelled } from '../../reports/format.js';
 
 // What it takes to count a period's time and to know what could still change it. `fields` narrows each visit.
 export const timeQueries = (period, fields) => ({
@@ -18,7 +18,7 @@ export const timeQueries = (period, fields) => ({
 export const unresolvedIn = (found, period, timezone) =>
   unresolvedTime({ ...found, visits: unionBy(found.visits, found.openVisits, 'id') }, period, timezone);
 
-export function spanWords(visit, spell) {
+export function formatSpan(visit, spell) {
   const { start, end } = visitSpan(visit);
 
   return end === null ? `${spell(start)}, with no end` : `${spell(start)} to ${spell(end)}`;
@@ -29,10 +29,11 @@ export const causeTitle = (cause) => (cause === 'open' ? 'Still clocked in' : fl
 function askedFor(proposed, clock) {
   if (proposed.deleted) return 'removing the visit';
 
-  return proposed.withdrawn ? 'withdrawing the request' : spanWords(proposed, clock.short);
+  return proposed.withdrawn ? 'withdrawing the request' : formatSpan(proposed, clock.short);
 }
 
-export const proposalWords = ({ proposed, reason }, clock) =>
-  joined([proposed && `Waiting for a decision: ${askedFor(proposed, clock)}`, labelled('Reason', reason)], '. ');
+export const formatProposal = ({ proposed, reason }, clock) =>
+  joinNonEmpty([proposed && `Waiting for a decision: ${askedFor(proposed, clock)}`, labelled('Reason', reason)], '. ');
 
-export const unresolvedWords = (item, clock) => joined([causeTitle(item.cause), proposalWords(item, clock)], '. ');
+export const formatUnresolved = (item, clock) =>
+  joinNonEmpty([causeTitle(item.cause), formatProposal(item, clock)], '. ');

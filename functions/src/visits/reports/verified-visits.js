@@ -11,7 +11,7 @@ import { WAIVER_FIELDS, waiverOn } from '../../../../domain/clients/past-set-up.
 import { punchOf } from '../../../../domain/visits/punches.js';
 import { shownStatus, visitDaysFor, visitLength, visitSpan } from '../../../../domain/visits/visit-span.js';
 import { unitsIn, visitUnits } from '../../../../domain/waiver/waiver-units.js';
-import { choiceTitle, joined } from '../../reports/words.js';
+import { choiceTitle, joinNonEmpty } from '../../reports/format.js';
 import { timeQueries, unresolvedIn } from './unresolved.js';
 
 export const verificationQueries = (period) => ({
@@ -73,7 +73,7 @@ export function verifiedVisits(found, period, timezone) {
         (visit.correctedBy ? visit.firstReceivedAt : null),
       serviceCode:
         visit.serviceCode ||
-        joined(uniq(notes.filter(({ voided }) => !voided).map(({ serviceCode }) => serviceCode)), '; '),
+        joinNonEmpty(uniq(notes.filter(({ voided }) => !voided).map(({ serviceCode }) => serviceCode)), '; '),
       unitsAllowed: ms > 0 ? visitUnits(visit, program) : 0,
       units: visit.deleted ? 0 : unitsIn(notes),
       // The status already says that a visit was removed.
@@ -88,7 +88,7 @@ export function verifiedVisits(found, period, timezone) {
     .map(verify);
 }
 
-export const visitSummary = (rows) => ({
+export const visitTotals = (rows) => ({
   visits: rows.length,
   workedMs: sumBy(rows, 'ms'),
   units: sumBy(rows, 'units'),

@@ -1,8 +1,16 @@
 import { distanceM } from '../../../../domain/visits/geofence.js';
 import { roundingOf } from '../../../../domain/waiver/waiver-units.js';
+import {
+  choiceTitle,
+  duration,
+  flagTitles,
+  formatChangedFields,
+  formatDay,
+  joinNonEmpty,
+  labelled,
+} from '../../reports/format.js';
 import { INK, isShort, PAGE_WIDTH, spanning, table } from '../../reports/pdf/parts.js';
-import { changeWords, choiceTitle, dayWords, duration, flagTitles, joined, labelled } from '../../reports/words.js';
-import { spanWords, unresolvedWords } from './unresolved.js';
+import { formatSpan, formatUnresolved } from './unresolved.js';
 
 // Labelled lines under a title that repeats if they run on to another page. A line is [label, text, style].
 function block(title, lines, { margin, ...titleStyle }) {
@@ -19,35 +27,38 @@ function block(title, lines, { margin, ...titleStyle }) {
 
 const WARNING = { color: INK.warning, bold: true };
 
-function punchWords(punch, place, clock) {
+function formatPunch(punch, place, clock) {
   if (!punch) return 'No punch';
 
   const { at, fix, receivedAt } = punch;
   const position =
     fix &&
-    joined([
+    joinNonEmpty([
       `GPS ${fix.lat.toFixed(5)}, ${fix.lng.toFixed(5)}`,
       fix.accM !== null && `accurate to ${Math.round(fix.accM)} m`,
       place && `${Math.round(distanceM(fix, place))} m from the location`,
     ]);
 
-  return `${joined([clock.short(at), receivedAt && `received ${clock.short(receivedAt)}`])}\n${position ?? 'No GPS position'}`;
+  return `${joinNonEmpty([clock.short(at), receivedAt && `received ${clock.short(receivedAt)}`])}\n${position ?? 'No GPS position'}`;
 }
 
-export function waiverWords({ waiverType, waiverStart, waiverEnd }) {
-  const dates = joined([waiverStart && `from ${dayWords(waiverStart)}`, waiverEnd && `to ${dayWords(waiverEnd)}`], ' ');
+export function formatWaiver({ waiverType, waiverStart, waiverEnd }) {
+  const dates = joinNonEmpty(
+    [waiverStart && `from ${formatDay(waiverStart)}`, waiverEnd && `to ${formatDay(waiverEnd)}`],
+    ' ',
+  );
 
-  return joined([waiverType, dates], ', ');
+  return joinNonEmpty([waiverType, dates], ', ');
 }
 
 const changeLines = ({ history = [] }, clock) =>
   history.map((change) => [
     'Changed',
-    joined(
+    joinNonEmpty(
       [
-        joined([change.authorName, clock.long(change.at)]),
+        joinNonEmpty([change.authorName, clock.long(change.at)]),
         labelled('Reason', change.reason),
-        ...changeWords(change, clock),
+        ...formatChangedFields(change, clock),
       ],
       '\n',
     ),
@@ -59,50 +70,50 @@ function verificationLines(row, clock) {
   const rounding = choiceTitle(roundingOf(visit, program)).toLowerCase();
 
   return [
-    ['Worker', joined([worker.displayName, worker.fhirUser])],
-    ['Service', joined([program?.name, row.serviceCode])],
-    ['Waiver', joined([row.waiver.waiverId, waiverWords(row.waiver)])],
-    ['Location', place && joined([place.label, place.address, `radius ${place.radiusM} m`])],
-    ['Time that counts', start ? joined([spanWords(visit, clock.short), duration(ms)]) : 'None', { bold: true }],
-    ['Clock-in', punchWords(row.punches.in, place, clock)],
-    ['Clock-out', punchWords(row.punches.out, place, clock)],
+    ['Worker', joinNonEmpty([worker.displayName, worker.fhirUser])],
+    ['Service', joinNonEmpty([program?.name, row.serviceCode])],
+    ['Waiver', joinNonEmpty([row.waiver.waiverId, formatWaiver(row.waiver)])],
+    ['Location', place && joinNonEmpty([place.label, place.address, `radius ${place.radiusM} m`])],
+    ['Time that counts', start ? joinNonEmpty([formatSpan(visit, clock.short), duration(ms)]) : 'None', { bold: true }],
+    ['Clock-in', formatPunch(row.punches.in, place, clock)],
+    ['Clock-out', formatPunch(row.punches.out, place, clock)],
     // A visit that was never clocked is born corrected, so it has no history to tell of that.
     [
       'Entered',
       !visit.history &&
         visit.correctedBy &&
-        `${joined([row.correctedBy, clock.long(row.correctedAt)])}\nReason: ${visit.correctionReason}`,
+        `${joinNonEmpty([row.correctedBy, clock.long(row.correctedAt)])}\nReason: ${visit.correctionReason}`,
     ],
     ...changeLines(visit, clock),
     ['Flags', flagTitles(visit.flags), WARNING],
-    ...row.unresolved.map((item) => ['Unresolved', unresolvedWords(item, clock), WARNING]),
+    ...row.unresolved.map((item) => ['Unresolved', formatUnresolved(item, clock), WARNING]),
     ['Units', `${row.units} in notes, of ${row.unitsAllowed} allowed (${rounding})`],
     ['Waiver note', notes.every(({ voided }) => voided) && (notes.length > 0 ? 'None that counts' : 'None'), WARNING],
   ];
 }
 
 const noteLines = (note, addenda, clock) => [
-  ['Service', joined([note.serviceCode, `${note.units} ${note.units === 1 ? 'unit' : 'units'}`])],
+  ['Service', joinNonEmpty([note.serviceCode, `${note.units} ${note.units === 1 ? 'unit' : 'units'}`])],
   ['Voided', note.voided && `Its units do not count. Reason: ${note.voidReason}`, WARNING],
   ['Activities', note.activities],
   ['Client’s response', note.response],
   [
     'Attested by',
     note.attested &&
-      joined([note.authorName, clock.long(note.createdAt), `received ${clock.long(note.firstReceivedAt)}`]),
+      joinNonEmpty([note.authorName, clock.long(note.createdAt), `received ${clock.long(note.firstReceivedAt)}`]),
   ],
   ['Flags', flagTitles(note.flags), WARNING],
   ...changeLines(note, clock),
   ...addenda.map(({ authorName, createdAt, text }) => [
     'Addendum',
-    `${joined([authorName, clock.long(createdAt)])}\n${text}`,
+    `${joinNonEmpty([authorName, clock.long(createdAt)])}\n${text}`,
   ]),
 ];
 
 // One visit of the audit packet: its verification, then each waiver note with its addenda.
 export const visitPages = (row, number, { addenda, clock }) => [
   block(
-    joined([`Visit ${number}`, dayWords(row.day, 'dddd, MMM D, YYYY'), row.status]),
+    joinNonEmpty([`Visit ${number}`, formatDay(row.day, 'dddd, MMM D, YYYY'), row.status]),
     verificationLines(row, clock),
     {
       fontSize: 10,

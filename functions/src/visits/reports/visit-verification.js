@@ -2,9 +2,9 @@ import { MINUTE } from '../../../../domain/calendar/days.js';
 import { fullName } from '../../../../domain/clients/clients.js';
 import { distanceM } from '../../../../domain/visits/geofence.js';
 import { toCsv } from '../../reports/csv.js';
-import { clockOf, flagTitles, joined } from '../../reports/words.js';
-import { unresolvedWords } from './unresolved.js';
-import { verificationQueries, verifiedVisits, visitSummary } from './verified-visits.js';
+import { clockOf, flagTitles, joinNonEmpty } from '../../reports/format.js';
+import { formatUnresolved } from './unresolved.js';
+import { verificationQueries, verifiedVisits, visitTotals } from './verified-visits.js';
 
 const NOTE_FIELDS = ['visitId', 'serviceCode', 'units', 'createdAt', 'deleted', 'voided', 'flags'];
 
@@ -45,8 +45,8 @@ const columnsFor = (clock) => ({
   Status: ({ status }) => status,
   Flags: ({ flags }) => flagTitles(flags),
   Unresolved: ({ unresolved }) =>
-    joined(
-      unresolved.map((item) => unresolvedWords(item, clock)),
+    joinNonEmpty(
+      unresolved.map((item) => formatUnresolved(item, clock)),
       '; ',
     ),
   ...punchColumns('Clock-in', 'in', clock),
@@ -64,5 +64,5 @@ export async function visitVerification({ source, agency, period }) {
   const found = await source.read({ ...queries, waiverNotes: { ...queries.waiverNotes, fields: NOTE_FIELDS } });
   const rows = verifiedVisits(found, period, agency.timezone);
 
-  return { bytes: toCsv(columnsFor(clockOf(agency.timezone)), rows), summary: visitSummary(rows) };
+  return { bytes: toCsv(columnsFor(clockOf(agency.timezone)), rows), summary: visitTotals(rows) };
 }

@@ -5,20 +5,20 @@ import { dayOf } from '../../../../domain/calendar/days.js';
 import { drugLabel } from '../../../../domain/drugs/drug-label.js';
 import { unitFor } from '../../../../domain/medications/unit-words.js';
 import { timesByGiver } from '../../../../domain/orders/time-keys.js';
-import { choiceTitle, dayWords, flagTitles, joined, labelled } from '../../reports/words.js';
+import { choiceTitle, flagTitles, formatDay, joinNonEmpty, labelled } from '../../reports/format.js';
 
-export const timeWords = (time) => moment.utc(time, 'HH:mm').format('h:mm A');
+export const formatTime = (time) => moment.utc(time, 'HH:mm').format('h:mm A');
 
 // What a version orders, or what an entry says was given.
-export const doseWords = ({ dose, doseGiven = dose, unit, route }) =>
-  joined([doseGiven && joined([doseGiven, unitFor(doseGiven, unit)], ' '), route], ', ');
+export const formatDose = ({ dose, doseGiven = dose, unit, route }) =>
+  joinNonEmpty([doseGiven && joinNonEmpty([doseGiven, unitFor(doseGiven, unit)], ' '), route], ', ');
 
 // The drug of a dose or a "not given" record, with its strength where the record kept that.
-export const drugWords = (record) => drugLabel(record.ordered ?? record);
+export const formatDrug = (record) => drugLabel(record.ordered ?? record);
 
-export function scheduleWords(version) {
+export function formatSchedule(version) {
   const { prn, times, weekdays, everyDays, minIntervalHours, maxPerDay, unit } = version;
-  const days = joined(
+  const days = joinNonEmpty(
     [
       weekdays?.map((weekday) => moment.weekdaysShort(weekday % 7)).join(', '),
       everyDays > 1 && `every ${everyDays} days`,
@@ -26,10 +26,10 @@ export function scheduleWords(version) {
     ', ',
   );
 
-  return joined(
+  return joinNonEmpty(
     [
-      prn ? 'as needed' : `${days || 'daily'} at ${times.toSorted().map(timeWords).join(', ')}`,
-      ...timesByGiver(version).map(([giver, own]) => `given by the ${giver} at ${own.map(timeWords).join(', ')}`),
+      prn ? 'as needed' : `${days || 'daily'} at ${times.toSorted().map(formatTime).join(', ')}`,
+      ...timesByGiver(version).map(([giver, own]) => `given by the ${giver} at ${own.map(formatTime).join(', ')}`),
       minIntervalHours && `at least ${minIntervalHours} h apart`,
       maxPerDay && `at most ${maxPerDay} ${unitFor(maxPerDay, unit)} in 24 hours`,
     ],
@@ -40,25 +40,25 @@ export function scheduleWords(version) {
 // A later version keeps the order's start date, which must not read as the day that its own dose began.
 export const firstDayOf = ({ startDate, effectiveFrom }, timezone) => max([startDate, dayOf(effectiveFrom, timezone)]);
 
-export const orderWords = (version, timezone) =>
-  joined([
-    `${doseWords(version)}, ${scheduleWords(version)}`,
-    joined([`From ${dayWords(firstDayOf(version, timezone))}`, dayWords(version.endDate)], ' to '),
+export const formatOrder = (version, timezone) =>
+  joinNonEmpty([
+    `${formatDose(version)}, ${formatSchedule(version)}`,
+    joinNonEmpty([`From ${formatDay(firstDayOf(version, timezone))}`, formatDay(version.endDate)], ' to '),
     `Purpose: ${version.purpose || 'not recorded'}`,
     `Prescriber: ${version.prescriber || 'not recorded'}`,
   ]);
 
-export const omissionWords = ({ reason, notes, varianceReason }) =>
-  joined([joined([choiceTitle(reason), notes], ': '), labelled('Recorded ahead of time', varianceReason)]);
+export const formatOmission = ({ reason, notes, varianceReason }) =>
+  joinNonEmpty([joinNonEmpty([choiceTitle(reason), notes], ': '), labelled('Recorded ahead of time', varianceReason)]);
 
-const painWords = ({ painScale }) => painScale != null && `Pain ${painScale} of 10`;
+const formatPain = ({ painScale }) => painScale != null && `Pain ${painScale} of 10`;
 
-export const followUpWords = (addendum) => joined([addendum.text, painWords(addendum)]);
+export const formatFollowUp = (addendum) => joinNonEmpty([addendum.text, formatPain(addendum)]);
 
 // All that an entry says beyond who gave how much and when, and why it was needed or refused.
 export const remarksOf = (entry) =>
   [
-    painWords(entry),
+    formatPain(entry),
     labelled('Reaction', entry.reaction),
     labelled('Reason for the difference', entry.varianceReason),
     labelled('Notes', entry.notes),

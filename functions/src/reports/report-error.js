@@ -1,5 +1,5 @@
 import { HttpsError } from 'firebase-functions/https';
 
 // The phone puts `code` into its user's language.
-export const refusal = (code, values = {}) =>
+export const reportError = (code, values = {}) =>
   new HttpsError('failed-precondition', 'The report was refused.', { code, values });

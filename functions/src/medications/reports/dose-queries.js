@@ -12,6 +12,3 @@ export function doseQueries({ from, to }) {
     addenda: { entity: 'addenda', days },
   };
 }
-
-export const ofPeriod = (records, { from, to }) =>
-  records.filter(({ day, deleted }) => !deleted && day >= from && day <= to);

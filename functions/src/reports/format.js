@@ -6,12 +6,12 @@ import { HOUR, MINUTE } from '../../../domain/calendar/days.js';
 import fields from '../../../src/i18n/en/fields.json' with { type: 'json' };
 import flags from '../../../src/i18n/en/flags.json' with { type: 'json' };
 
-export const joined = (parts, separator = ' · ') => parts.filter(Boolean).join(separator);
+export const joinNonEmpty = (parts, separator = ' · ') => parts.filter(Boolean).join(separator);
 
 export const labelled = (label, value) => (value == null || value === '' ? null : `${label}: ${value}`);
 
 export const flagTitles = (names) =>
-  joined(
+  joinNonEmpty(
     (names ?? []).map((name) => flags[name]?.title ?? name),
     '; ',
   );
@@ -25,11 +25,12 @@ export const decimal = (inHundredths) => (inHundredths / 100).toFixed(2);
 // Whole minutes, as on the phone.
 export const duration = (ms) => `${Math.floor(ms / HOUR)} h ${Math.floor((ms % HOUR) / MINUTE)} min`;
 
-export const dayWords = (day, pattern = 'MMM D, YYYY') => day && moment.utc(day).format(pattern);
+export const formatDay = (day, pattern = 'MMM D, YYYY') => day && moment.utc(day).format(pattern);
 
-export const periodWords = ({ from, to }) => (from === to ? dayWords(from) : `${dayWords(from)} to ${dayWords(to)}`);
+export const formatPeriod = ({ from, to }) =>
+  from === to ? formatDay(from) : `${formatDay(from)} to ${formatDay(to)}`;
 
-const offsetWords = memoize((minutesEast) => moment(0).utcOffset(minutesEast).format('Z'));
+const formatOffset = memoize((minutesEast) => moment(0).utcOffset(minutesEast).format('Z'));
 
 // Spells instants in the agency's zone. Each names its offset or zone, which tells apart the hour that clocks repeat.
 export function clockOf(timezone) {
@@ -43,7 +44,7 @@ export function clockOf(timezone) {
 
     const minutesEast = -zone.utcOffset(at);
 
-    return new Date(at + minutesEast * MINUTE).toISOString().slice(0, 19) + offsetWords(minutesEast);
+    return new Date(at + minutesEast * MINUTE).toISOString().slice(0, 19) + formatOffset(minutesEast);
   }
 
   return {
@@ -54,7 +55,7 @@ export function clockOf(timezone) {
 }
 
 // One entry of a record's history, field by field.
-export function changeWords({ before, after }, clock) {
+export function formatChangedFields({ before, after }, clock) {
   function spell(field, value) {
     if (value == null || value === '') return 'none';
     if (typeof value === 'boolean') return value ? 'yes' : 'no';

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import moment from 'moment-timezone';
 import { expect, test } from 'vitest';
 
-import { clockOf } from './words.js';
+import { clockOf } from './format.js';
 
 test('an instant is written as moment writes it, in zones east and west and with odd offsets', () => {
   const zones = fc.constantFrom('America/New_York', 'America/St_Johns', 'UTC', 'Asia/Kathmandu', 'Pacific/Guam');
