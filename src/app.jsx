@@ -4,11 +4,11 @@ import { StatusBar } from 'react-native';
 
 import { SessionGate } from '#src/app/sign-in/session-gate.jsx';
 
+import { sessionOf } from './app-session.js';
 import { ErrorBoundary } from './errors/error-boundary.jsx';
 import { ServicesContext } from './hooks/use-services.js';
 import { SessionContext } from './hooks/use-session.js';
 import { startI18n } from './i18n/i18n.js';
-import { sessionOf } from './session/session.js';
 import { theme } from './theme/theme.js';
 
 export function App({ services }) {

@@ -1,4 +1,4 @@
-import { sessionOf } from '#src/session/session.js';
+import { sessionOf } from '#src/app-session.js';
 import { createQueue } from '#src/storage/task-queue.js';
 
 import { cancelUnsentReminder, scheduleUnsentReminder } from './unsent-reminder.js';

@@ -1,3 +1,5 @@
+import { codedError } from '#src/errors/coded-error.js';
+
 const CODES = {
   unauthenticated: 'signed-out',
   'permission-denied': 'denied',
@@ -28,5 +30,5 @@ export function backendError(error) {
   const cause = String(error?.code ?? 'unknown').replace(/^\w+\//, '');
   const code = codeOf(cause, error?.message);
 
-  return Object.assign(new Error(`Firebase: ${cause}`), { code, details: error?.details });
+  return Object.assign(codedError(code, `Firebase: ${cause}`), { details: error?.details });
 }

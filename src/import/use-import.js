@@ -4,6 +4,7 @@ import { useDispatch } from 'react-redux';
 
 import { MINUTE } from '#domain/calendar/days.js';
 import { limits } from '#domain/records/limits.js';
+import { isOfflineError } from '#src/errors/coded-error.js';
 import { useServices } from '#src/hooks/use-services.js';
 import { callServer, withoutListeners } from '#src/store/server-requests.js';
 
@@ -30,7 +31,7 @@ export function useImport() {
   }, []);
 
   function fail(phase, error) {
-    const code = error.code === 'timeout' ? 'unreachable' : error.code;
+    const code = isOfflineError(error) ? 'unreachable' : error.code;
 
     if (error.details?.code) return update({ phase, failure: { refusal: error.details } });
     if (!EXPECTED.includes(code)) services.crashReports.capture(error, 'import');

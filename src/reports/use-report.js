@@ -4,12 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { MINUTE } from '#domain/calendar/days.js';
+import { isOfflineError } from '#src/errors/coded-error.js';
 import { useAction } from '#src/hooks/use-action.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useServices } from '#src/hooks/use-services.js';
 import { callServer } from '#src/store/server-requests.js';
 
-const EXPECTED = { unreachable: 'unreachable', timeout: 'unreachable', denied: 'denied' };
+function expectedCause(error) {
+  if (isOfflineError(error)) return 'unreachable';
+
+  return error.code === 'denied' ? 'denied' : null;
+}
 
 // `made` is { request, file, summary }. The file stays in memory until it is shared.
 export function useReport() {
@@ -20,7 +25,7 @@ export function useReport() {
   const [{ made, failure }, setOutcome] = useState({});
 
   function explain(error) {
-    const cause = error.details?.code ?? EXPECTED[error.code];
+    const cause = error.details?.code ?? expectedCause(error);
     const values = mapValues(error.details?.values, (value) => format.number(value));
 
     throw cause ? Object.assign(error, { messageKey: `reports:failure.${cause}`, values }) : error;

@@ -1,14 +1,13 @@
 import chunk from 'lodash/chunk.js';
 
 import { limits } from '#domain/records/limits.js';
+import { isOfflineError } from '#src/errors/coded-error.js';
 import { callServer, findOnServer, keepCopies } from '#src/store/server-requests.js';
 
 import { withSubjects } from './audit-subjects.js';
 
-const OFFLINE = ['unreachable', 'timeout'];
-
 function explained(error) {
-  const cause = error.details?.cause ?? (OFFLINE.includes(error.code) ? 'offline' : null);
+  const cause = error.details?.cause ?? (isOfflineError(error) ? 'offline' : null);
 
   return cause ? Object.assign(error, { messageKey: `review:refusal.${cause}` }) : error;
 }

@@ -112,7 +112,7 @@ export function screenOf({ startUp, profile, vault, unlocked, signInChosen, choo
   if (signInChosen) return 'sign-in';
   if (startUp === 'failed') return 'key-unreadable';
   if (!profile || profile.refused) return 'sign-in';
-  if (profile.deactivated && vault === 'open') return 'hand-over';
+  if (profile.deactivated && vault === 'open') return 'send-last-work';
   if (!unlocked) return profile.pin && !isLockedOut(profile) ? 'unlock' : 'sign-in';
   if (vault !== 'open') return vault === 'closed' ? 'waiting' : vault;
   if (choosingPin) return 'choose-pin';

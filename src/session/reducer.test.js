@@ -108,11 +108,11 @@ describe('a later sign-in', () => {
     expect(after(locked, miss(2), signIn('ben')).profile).toMatchObject({ pin: null, biometrics: false, failures: 0 });
   });
 
-  it('shows a deactivated worker the hand-over and then why her records are gone', () => {
-    const handingOver = [...setUp, ...signIn('ana', false)];
-    const gone = after(handingOver, events.leaving('deactivated'), events.left());
+  it('shows a deactivated worker her last work being sent and then why her records are gone', () => {
+    const sending = [...setUp, ...signIn('ana', false)];
+    const gone = after(sending, events.leaving('deactivated'), events.left());
 
-    expect(screenOf(after(handingOver))).toBe('hand-over');
+    expect(screenOf(after(sending))).toBe('send-last-work');
     expect([screenOf(gone), gone.profile, gone.farewell]).toEqual(['sign-in', null, 'deactivated']);
   });
 });

@@ -1,15 +1,11 @@
 import isEqual from 'lodash/isEqual.js';
 import max from 'lodash/max.js';
 
-import { DAY } from '#domain/calendar/days.js';
 import { journalKeysOf, vaultOwners } from '#src/storage/vault.js';
 import { isItemKey } from '#src/sync/outbox.js';
 
 // By user id, when someone else first found her unsent work on the phone. All of that work is older.
 const SEALED_AT = 'sealedAt';
-
-// Long enough for a dose that was given early, and for the 24 hours of a daily maximum.
-const BEARS_ON_DOSES_FOR = 2 * DAY;
 
 /**
  * When anyone but this user last left unsent work on the phone, or null if there is none. It reads storage keys only, and
@@ -31,6 +27,3 @@ export async function findSealedWork(services, userId) {
 
   return max(Object.values(times)) ?? null;
 }
-
-/** Whether work that was sealed at `sealedAt` could hold the dose of `doseAt`, or one that limits it. */
-export const bearsOnDose = (sealedAt, doseAt) => doseAt < sealedAt + BEARS_ON_DOSES_FOR;

@@ -1,27 +1,27 @@
-import memoize from 'lodash/memoize.js';
-
-import { cancelReminders } from '#src/medications/reminders.js';
+import { OFFLINE_CODES } from '#src/errors/coded-error.js';
+import { withDeadline } from '#src/errors/deadline.js';
 import { createQueue } from '#src/storage/task-queue.js';
 import { wipeVault } from '#src/storage/vault.js';
 import { retryRefused } from '#src/store/sync-status.js';
 import { openWorkspace } from '#src/store/workspace.js';
 
-import { withDeadline } from './deadline.js';
 import { watchIdle } from './idle-watch.js';
 import { createLock } from './lock.js';
-import { selectLosses } from './losses.js';
+import { createLossesSelector } from './losses.js';
 import { events } from './reducer.js';
+import { ANSWER_TIMEOUT_MS } from './rules.js';
 import { findSealedWork } from './sealed-work.js';
 import { requestAccount, signInProblem } from './sign-in.js';
 import { createSessionState } from './state.js';
 
-const EXPECTED_FAILURES = ['denied', 'timeout', 'unreachable'];
+const EXPECTED_FAILURES = ['denied', ...OFFLINE_CODES];
 const LASTING_TROUBLES = ['format-newer', 'key-missing'];
 
 // The effects around the session reducer: whose records are open, and what sign-in and sign-out do to them.
-function createSession(services) {
+export function createSession(services, features) {
   const { backend, clock, crashReports, lifecycle } = services;
   const state = createSessionState(services);
+  const selectLosses = createLossesSelector(features);
   // Sign-ins and wipes take turns, so that one person's wipe can never land on the next person's records.
   const inTurn = createQueue();
   let workspace = null;
@@ -51,10 +51,11 @@ function createSession(services) {
     try {
       const opened = await openWorkspace(
         services,
+        features,
         { userId, agencyId, account },
         {
           onSignInNeeded: () => workspace === opened && requireSignIn(userId),
-          onDeactivated: () => workspace === opened && endHandOver(),
+          onDeactivated: () => workspace === opened && leaveDeactivated(),
         },
       );
 
@@ -102,7 +103,7 @@ function createSession(services) {
     try {
       const signingIn = backend.auth.signIn(token, () => isWanted);
 
-      await withDeadline(clock, signingIn);
+      await withDeadline(clock, ANSWER_TIMEOUT_MS, signingIn);
       account = { user, agency };
       idle.restart();
       await state.apply(events.signedIn(account));
@@ -119,7 +120,7 @@ function createSession(services) {
     await closeRecords();
     await (wiping ? wiping.wipe() : wipeVault(services, state.profile().userId));
     reportUnsent({ waiting: 0, refused: 0 });
-    await cancelReminders(services);
+    for (const clear of features.onLeave) await clear(services);
     await backend.auth.signOut();
     await state.apply(events.left());
   }
@@ -140,7 +141,7 @@ function createSession(services) {
   }
 
   // An empty outbox can still leave an unfinished form or a failed punch behind, and she is then told so.
-  const endHandOver = () =>
+  const leaveDeactivated = () =>
     leave(selectLosses(workspace.store.getState()).length > 0 ? 'deactivated-with-loss' : 'deactivated');
 
   const load = () =>
@@ -168,7 +169,8 @@ function createSession(services) {
     chooseSignIn: (chosen) => state.apply(events.signInChosen(chosen)),
     retry: open,
     signOut: () => leave('signed-out'),
-    endHandOver,
+    leaveDeactivated,
+    selectLosses,
 
     // The screens and each background run call this. Whichever comes first opens the records, and the session stays locked.
     start() {
@@ -194,7 +196,7 @@ function createSession(services) {
     },
 
     // Tries once to send the outbox, and fetches nothing. It ends in time for the 30 seconds that a background run gets.
-    push: async () => workspace && withDeadline(clock, workspace.pushNow()).catch(() => {}),
+    push: async () => workspace && withDeadline(clock, ANSWER_TIMEOUT_MS, workspace.pushNow()).catch(() => {}),
 
     // Gives what went wrong, or null after a success or when the person backs out.
     async signIn(agencyCode) {
@@ -215,7 +217,7 @@ function createSession(services) {
     async sendAll() {
       const { store, syncNow } = workspace;
 
-      return withDeadline(clock, syncNow()).then(
+      return withDeadline(clock, ANSWER_TIMEOUT_MS, syncNow()).then(
         () => store.getState().sync.push.error === null,
         () => false,
       );
@@ -231,9 +233,3 @@ function createSession(services) {
     },
   };
 }
-
-/**
- * The one session of this process. The screens and background runs share it, so a person's storage never has two owners
- * and her outbox never has two senders.
- */
-export const sessionOf = memoize(createSession);

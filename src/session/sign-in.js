@@ -1,25 +1,28 @@
-import { withDeadline } from './deadline.js';
+import { OFFLINE_CODES } from '#src/errors/coded-error.js';
+import { withDeadline } from '#src/errors/deadline.js';
+
+import { ANSWER_TIMEOUT_MS } from './rules.js';
 
 const SERVER_REASONS = ['agency-unreachable', 'awaiting-approval', 'failed', 'too-many-calls'];
 
 // Gives `{ token, user, agency }`, or null when the person backs out. Her time on the agency's page is not limited.
 export async function requestAccount({ backend, browserSignIn, clock }, agencyCode) {
-  const request = await withDeadline(clock, backend.call('beginSignIn', { agencyCode }));
+  const request = await withDeadline(clock, ANSWER_TIMEOUT_MS, backend.call('beginSignIn', { agencyCode }));
   const grant = await browserSignIn.authorize(request);
 
   if (!grant) return null;
 
   const exchange = { ...grant, agencyCode, nonce: request.nonce, redirectUri: browserSignIn.redirectUri };
 
-  return withDeadline(clock, backend.call('exchangeFhirCode', exchange));
+  return withDeadline(clock, ANSWER_TIMEOUT_MS, backend.call('exchangeFhirCode', exchange));
 }
 
 export function signInProblem({ code, details }) {
   if (SERVER_REASONS.includes(details?.reason)) return details.reason;
-  if (code === 'timeout' || code === 'unreachable') return code;
+  if (OFFLINE_CODES.includes(code)) return code;
 
   // The sign-in functions give a reason with every refusal, so a backend failure without one is no fault of hers.
   return code === 'failed' ? 'outage' : 'failed';
 }
 
-export const isOutage = (problem) => ['agency-unreachable', 'outage', 'timeout', 'unreachable'].includes(problem);
+export const isOutage = (problem) => ['agency-unreachable', 'outage', ...OFFLINE_CODES].includes(problem);

@@ -1,3 +1,5 @@
+import { codedError } from '#src/errors/coded-error.js';
+
 import { createQueue } from './task-queue.js';
 import { DAMAGED } from './vault.js';
 
@@ -9,7 +11,7 @@ export async function openAccountStore(journal, { [KEY]: stored }, fresh, onChan
   let account = fresh ?? stored;
 
   if (fresh) await journal.write({ [KEY]: fresh });
-  if (!account || account === DAMAGED) throw Object.assign(new Error('No stored account'), { code: 'signed-out' });
+  if (!account || account === DAMAGED) throw codedError('signed-out', 'No stored account');
 
   return {
     current: () => account,

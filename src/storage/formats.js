@@ -1,3 +1,5 @@
+import { codedError } from '#src/errors/coded-error.js';
+
 import { toFormat2 } from './to-format-2.js';
 
 // Each step takes a vault from one format to the next: the first from 1 to 2, and so on. Steps are only ever appended, and
@@ -11,7 +13,7 @@ export async function upgradeFormat(vault, marker, migrations = steps) {
   const stored = (await marker.getMany([FORMAT_KEY]))[FORMAT_KEY];
 
   if (!stored) return marker.setMany({ [FORMAT_KEY]: String(latest) });
-  if (Number(stored) > latest) throw Object.assign(new Error('A newer app stored this data'), { code: 'format-newer' });
+  if (Number(stored) > latest) throw codedError('format-newer', 'A newer app stored this data');
 
   for (let version = Number(stored); version < latest; version += 1) {
     await migrations[version - 1](vault);

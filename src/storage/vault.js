@@ -1,12 +1,14 @@
 import zipObject from 'lodash/zipObject.js';
 
+import { codedError } from '#src/errors/coded-error.js';
+
 import { FORMAT_KEY, upgradeFormat } from './formats.js';
 
 // What a read gives for a value that is there but does not decrypt.
 export const DAMAGED = Symbol('damaged');
 
 const keyName = (userId) => `records-key-${userId}`;
-const failure = (code) => Object.assign(new Error(`The vault did not open: ${code}`), { code });
+const failure = (code) => codedError(code, `The vault did not open: ${code}`);
 
 // The journal has a database of its own, so that listing it costs the same however many records there are.
 const openStores = (storage, userId) => ['journal', 'records'].map((name) => storage.open(`${name}-${userId}`));

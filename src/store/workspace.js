@@ -1,4 +1,5 @@
 import { combineSlices, configureStore, createSelector, SHOULD_AUTOBATCH } from '@reduxjs/toolkit';
+import sumBy from 'lodash/sumBy.js';
 
 import { openAccountStore } from '#src/storage/account-store.js';
 import { openDraftStore } from '#src/storage/draft-store.js';
@@ -7,7 +8,6 @@ import { openVault } from '#src/storage/vault.js';
 import { createEngine } from '#src/sync/engine.js';
 import { openOutbox } from '#src/sync/outbox.js';
 import { isInScope } from '#src/sync/scope.js';
-import { resumePunchOffScreen, selectPunch } from '#src/visits/punch-thunks.js';
 
 import { draftsSlice } from './drafts.js';
 import { localChanged, localReducer } from './storage-slice.js';
@@ -20,13 +20,13 @@ const batched = (action) => ({ ...action, meta: { [SHOULD_AUTOBATCH]: true } });
 
 /**
  * @typedef {object} UnsentCounts How much of a user's work the server lacks.
- * @property {number} waiting What needs nothing from her: the outbox's sendable items, and a punch that waits for GPS.
- * @property {number} refused What she must see to: items that the server has refused, and a punch that failed.
+ * @property {number} waiting What needs nothing from her: the outbox's sendable items, and features' work under way.
+ * @property {number} refused What she must see to: items that the server has refused, and features' work that failed.
  */
 
 // Everything that belongs to one signed-in user: her storage, her sync and a store of her own, so that nothing can carry
 // over to the next person. `account` is given only after a full sign-in.
-export async function openWorkspace(services, { userId, agencyId, account: fresh }, handlers) {
+export async function openWorkspace(services, features, { userId, agencyId, account: fresh }, handlers) {
   const publish = (change) => store.dispatch(localChanged(change));
   const vault = await openVault(services, userId);
   const [contents, records] = await Promise.all([
@@ -74,9 +74,9 @@ export async function openWorkspace(services, { userId, agencyId, account: fresh
     listener(last);
   }
 
-  const selectUnsent = createSelector([({ local }) => local.outbox, selectPunch], (_, punch) => ({
-    waiting: outbox.sendable().length + (punch && !punch.failure ? 1 : 0),
-    refused: outbox.refused().length + (punch?.failure ? 1 : 0),
+  const selectUnsent = createSelector([({ local }) => local.outbox, ...features.unsentCounts], (_, ...ofFeatures) => ({
+    waiting: outbox.sendable().length + sumBy(ofFeatures, 'waiting'),
+    refused: outbox.refused().length + sumBy(ofFeatures, 'refused'),
   }));
 
   return {
@@ -86,7 +86,10 @@ export async function openWorkspace(services, { userId, agencyId, account: fresh
     syncNow: engine.syncNow,
 
     async pushNow() {
-      await store.dispatch(resumePunchOffScreen()).catch((error) => services.crashReports.capture(error, 'background'));
+      for (const resume of features.beforeBackgroundPush) {
+        await store.dispatch(resume()).catch((error) => services.crashReports.capture(error, 'background'));
+      }
+
       await engine.pushNow();
     },
 

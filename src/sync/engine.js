@@ -1,6 +1,7 @@
 import pickBy from 'lodash/pickBy.js';
 
 import { MINUTE } from '#domain/calendar/days.js';
+import { OFFLINE_CODES } from '#src/errors/coded-error.js';
 
 import { backfill } from './backfill.js';
 import { createListeners } from './listen.js';
@@ -12,7 +13,7 @@ import { reachServer } from './server.js';
 
 // Some networks let requests through and block listeners.
 const POLL_WITHOUT_LISTENERS = 5 * MINUTE;
-const ORDINARY_FAILURES = ['unreachable', 'timeout', 'stopped', 'signed-out', 'denied', 'wiped'];
+const ORDINARY_FAILURES = [...OFFLINE_CODES, 'stopped', 'signed-out', 'denied', 'wiped'];
 
 // Decides when to push, pull and download. Each has a lane of its own, so a long download never holds up a dose.
 export function createEngine(services, local, { onStatus, onSignInNeeded, onDeactivated }) {
@@ -70,13 +71,13 @@ export function createEngine(services, local, { onStatus, onSignInNeeded, onDeac
       },
     });
 
-  const hasHandedOver = () => isRunning() && !account.current().user.active && outbox.isEmpty();
+  const hasSentLastWork = () => isRunning() && !account.current().user.active && outbox.isEmpty();
 
   const pushing = lane('push', async () => {
     await push(context, { greet });
     greet = false;
     // Only a pull lets her go, because she may have been reactivated since the last one.
-    if (hasHandedOver()) pulling.run();
+    if (hasSentLastWork()) pulling.run();
   });
 
   const downloading = lane('download', () =>
@@ -85,7 +86,7 @@ export function createEngine(services, local, { onStatus, onSignInNeeded, onDeac
 
   const pulling = lane('pull', async () => {
     await pull(context);
-    if (hasHandedOver()) onDeactivated();
+    if (hasSentLastWork()) onDeactivated();
     if (!isRunning()) return;
     // A deactivated worker's phone only polls, which is how it learns that she is back.
     if (inFront && online && bulkJobs === 0 && account.current().user.active) listeners.start();

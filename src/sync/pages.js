@@ -1,10 +1,9 @@
 import { positionOf } from '#domain/records/query.js';
+import { isOfflineError } from '#src/errors/coded-error.js';
 
 // A page is small enough for a thin connection. Several are stored together, since each write also redraws the screens.
 export const PAGE_SIZE = 500;
 const PAGES_A_WRITE = 8;
-
-const CONNECTION_FAILURES = ['timeout', 'unreachable'];
 
 // Gives the next `records` of a query and, unless they are its last, the position to go on `after`.
 export async function findPages(server, query, start) {
@@ -19,7 +18,7 @@ export async function findPages(server, query, start) {
       after = page.length === PAGE_SIZE ? positionOf(page.at(-1), query) : undefined;
     } catch (error) {
       // What has arrived is kept, and the next request meets the failure again.
-      if (records.length > 0 && CONNECTION_FAILURES.includes(error.code)) break;
+      if (records.length > 0 && isOfflineError(error)) break;
       throw error;
     }
   } while (after && records.length < PAGES_A_WRITE * PAGE_SIZE);

@@ -1,6 +1,7 @@
 import chunk from 'lodash/chunk.js';
 
 import { DAY } from '#domain/calendar/days.js';
+import { codedError } from '#src/errors/coded-error.js';
 
 import { entitiesBehind, LONG_ABSENCE, outOfTouch, skipLongAbsence } from './long-absence.js';
 import { findPages } from './pages.js';
@@ -52,7 +53,7 @@ async function pullChanges(context) {
 
   const user = await server.get(['users', userId]);
 
-  if (!user) throw Object.assign(new Error('Sync: the account is gone'), { code: 'signed-out' });
+  if (!user) throw codedError('signed-out', 'Sync: the account is gone');
 
   await account.update({ user });
   // The push before this pull usually brings the server's time, but it may have failed.

@@ -2,6 +2,7 @@ import differenceBy from 'lodash/differenceBy.js';
 import partition from 'lodash/partition.js';
 
 import { buildsOn, sameValue } from '#domain/records/revisions.js';
+import { codedError } from '#src/errors/coded-error.js';
 
 import { callBatches, splitByRoute, writeBatches } from './batches.js';
 
@@ -93,7 +94,7 @@ export async function push(context, { greet }) {
       : callWith(context, called, round));
     for (const batch of writeBatches(withoutStuck(direct, round.stuck), attempts))
       await writeDirectly(context, batch, round);
-    if (unanswered().length > 0) throw Object.assign(new Error('Sync: some items got no answer'), { code: 'failed' });
+    if (unanswered().length > 0) throw codedError('failed', 'Sync: some items got no answer');
   } catch (error) {
     const mark = { lastError: String(error?.code ?? 'storage'), refused: error?.code === 'denied' };
 

@@ -1,21 +1,22 @@
+import { codedError } from '#src/errors/coded-error.js';
+import { withDeadline } from '#src/errors/deadline.js';
+
 const TIMEOUT = 30_000;
 
-const failure = (code) => Object.assign(new Error(`Sync: ${code}`), { code });
+const stopped = () => codedError('stopped', 'Sync has stopped');
 
 // The backend as one user's sync sees it: every request has a deadline, and none starts or counts once it is closed.
 export function reachServer({ backend, clock }, { userId, agencyId }) {
   let open = false;
 
-  function request(send) {
-    if (!open) return Promise.reject(failure('stopped'));
+  async function request(send) {
+    if (!open) throw stopped();
 
-    return new Promise((resolve, reject) => {
-      const cancel = clock.after(TIMEOUT, () => reject(failure('timeout')));
+    const answer = await withDeadline(clock, TIMEOUT, send());
 
-      send()
-        .then((answer) => (open ? resolve(answer) : reject(failure('stopped'))), reject)
-        .finally(cancel);
-    });
+    if (!open) throw stopped();
+
+    return answer;
   }
 
   return {

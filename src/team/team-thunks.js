@@ -1,9 +1,10 @@
+import { isOfflineError } from '#src/errors/coded-error.js';
 import { callServer, keepCopies } from '#src/store/server-requests.js';
 
 const REASONS = ['changed', 'lastSupervisor', 'unknownProgram'];
 
 function explained(error) {
-  const reason = ['timeout', 'unreachable'].includes(error.code) ? 'offline' : error.details?.reason;
+  const reason = isOfflineError(error) ? 'offline' : error.details?.reason;
   const isExpected = reason === 'offline' || REASONS.includes(reason);
 
   return isExpected ? Object.assign(error, { messageKey: `team:refusal.${reason}` }) : error;

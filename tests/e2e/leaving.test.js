@@ -149,7 +149,7 @@ test('sign-out first sends what it can', async () => {
   expect(await agency.all('visits')).toMatchObject([{ userId: maria.id }]);
 });
 
-test('a deactivated worker hands over her unsent visit for review, and then her records leave the phone', async () => {
+test('a deactivated worker sends her unsent visit for review, and then her records leave the phone', async () => {
   const { agency, maria, phone } = await withUnsentVisit();
 
   await agency.callAs(agency.supervisor, 'updateMember', { id: maria.id, action: 'deactivate' });
@@ -177,13 +177,13 @@ test('a deactivated worker whose work cannot be sent is told what it is, and can
   await agency.callAs(agency.supervisor, 'updateMember', { id: maria.id, action: 'deactivate' });
   await phone.sees('Some work could not be sent');
   await phone.sees('Unreadable change: 1');
-  await phone.check('hand-over-stuck');
+  await phone.check('send-last-work-stuck');
   await phone.tap('Erase it and finish');
   await phone.sees('with the work that could not be sent');
   expect(await keptFor(phone, maria)).toEqual([]);
 });
 
-test('a deactivated worker who must sign in again sees only the hand-over', async () => {
+test('a deactivated worker who must sign in again sees only her last work being sent', async () => {
   const { agency, maria, phone } = await withUnsentVisit();
   const heldPushes = [];
 
@@ -194,7 +194,7 @@ test('a deactivated worker who must sign in again sees only the hand-over', asyn
   await phone.page.route('**/pushChanges', (route) => heldPushes.push(route));
   await phone.logIn(maria.login);
   await phone.sees('Sending your last work');
-  await phone.check('hand-over');
+  await phone.check('send-last-work');
   await phone.page.unroute('**/pushChanges');
   await Promise.allSettled(heldPushes.map((route) => route.continue()));
   await phone.sees('Your account was deactivated');

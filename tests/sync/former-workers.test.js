@@ -17,7 +17,7 @@ const LOSSES = {
 };
 
 // Maria makes five records and edits each, and is deactivated before her phone sends any of it.
-async function handOver({ world, maria, record, offline }) {
+async function sendLastWork({ world, maria, record, offline }) {
   await offline(maria, async () => {
     const visit = await record(maria, 'visits');
     const edits = [
@@ -45,7 +45,7 @@ test.for([0, 1])(
 
     stage.maria.onRequest = (kind, name, data) =>
       (stage.maria.faults.lostAnswers = Number(data?.items?.length > 0 && (pushes += 1) <= lost));
-    await handOver(stage);
+    await sendLastWork(stage);
 
     const items = await stage.inReview();
 
@@ -62,7 +62,7 @@ test.for([0, 1])(
   },
 );
 
-test('a long hand-over that is sent twice is one item a record', async () => {
+test('a long backlog of last work that is sent twice is one item a record', async () => {
   const { world, maria, record, offline, inReview } = await offlineWork();
   let pushes = 0;
 
@@ -80,7 +80,7 @@ test('a long hand-over that is sent twice is one item a record', async () => {
 test('accepting each of those items stores its record whole', async () => {
   const stage = await offlineWork();
 
-  await handOver(stage);
+  await sendLastWork(stage);
 
   const { visits, ...others } = keyBy(await stage.inReview(), 'entity');
 

@@ -1,8 +1,7 @@
 import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 
 import { DAY, MINUTE } from '#domain/calendar/days.js';
-import { selectLosses } from '#src/session/losses.js';
-import { bearsOnDose } from '#src/session/sealed-work.js';
+import { bearsOnDose } from '#src/medications/sealed-doses.js';
 import { keepDraft } from '#src/store/drafts.js';
 import { keepPreference } from '#src/store/preferences.js';
 
@@ -13,7 +12,7 @@ let world, phone;
 
 const record = (entity, fields) => phone.create(entity, { ...world.sample(entity, 'eleanor'), ...fields });
 const setActive = (active) => world.changeMember(world.staff.maria, { active });
-const losses = () => selectLosses(phone.session.store().getState());
+const losses = () => phone.session.selectLosses(phone.session.store().getState());
 const journal = () => phone.disk.contents.databases[`journal-${world.staff.maria.id}`] ?? {};
 
 async function restart() {
@@ -27,7 +26,7 @@ async function reconnect() {
   await world.time.pass(MINUTE);
 }
 
-// The server refuses a malformed item from anyone, so a hand-over cannot take it either.
+// The server refuses a malformed item from anyone, so a deactivated worker cannot send it either.
 async function leaveRefusedTrial() {
   const item = { opId: 'malformed', op: 'create', entity: 'goalTrials', record: { id: 'trial' } };
 
@@ -53,7 +52,7 @@ beforeEach(async () => {
 afterEach(() => expect(phone.crashes).toEqual([]));
 
 describe('a deactivated worker', () => {
-  test('hands over an item that was refused earlier, and is then let go', async () => {
+  test('sends an item that was refused earlier, and is then let go', async () => {
     await record('goalTrials', { goalId: 'no-such-goal' });
     await world.time.pass(MINUTE);
     expect(phone.status().refusedCount).toBe(1);
@@ -67,18 +66,18 @@ describe('a deactivated worker', () => {
   test.for([
     ['a refused item', leaveRefusedTrial, 'fields:entity.goalTrials'],
     ['an unreadable item', leaveUnreadableDose, 'settings:signOut.unreadable'],
-  ])('with %s hands over the rest, is shown what is left, and can finish', async ([, leaveItem, labelKey]) => {
+  ])('with %s sends the rest, is shown what is left, and can finish', async ([, leaveItem, labelKey]) => {
     await leaveItem();
     phone.set({ airplane: true });
     await record('incidents');
     await setActive(false);
     await reconnect();
 
-    expect(phone.screen()).toBe('hand-over');
+    expect(phone.screen()).toBe('send-last-work');
     expect(await world.all('conflicts')).toContainEqual(expect.objectContaining({ entity: 'incidents' }));
     expect(losses()).toEqual([{ labelKey, count: 1 }]);
 
-    phone.session.endHandOver();
+    phone.session.leaveDeactivated();
     await world.time.pass(MINUTE);
     expect(phone.session.getState()).toMatchObject({ profile: null, farewell: 'deactivated-with-loss' });
     expect([journal(), phone.disk.contents.secrets]).toEqual([{}, {}]);
@@ -96,7 +95,7 @@ describe('a deactivated worker', () => {
     await leaveRefusedTrial();
     await setActive(false);
     await world.time.pass(MINUTE);
-    expect(phone.screen()).toBe('hand-over');
+    expect(phone.screen()).toBe('send-last-work');
 
     await setActive(true);
     await world.time.pass(6 * MINUTE);
@@ -113,7 +112,7 @@ describe('a deactivated worker', () => {
     await record('medAdmins');
     await setActive(false);
     await world.time.pass(MINUTE);
-    expect(phone.screen()).toBe('hand-over');
+    expect(phone.screen()).toBe('send-last-work');
 
     phone.set({ airplane: true });
     phone.connection = connection;

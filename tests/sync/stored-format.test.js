@@ -4,6 +4,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { cipher } from '#dev/stand-ins/cipher.js';
 import { DAY } from '#domain/calendar/days.js';
 import { findDraftScreen } from '#src/drafts/draft-screens.js';
+import { features } from '#src/features.js';
 import { selectShownBefore } from '#src/handover/shown-news.js';
 import { readOwnWork } from '#src/standing/own-work.js';
 import { emptyBucket, refill } from '#src/storage/bucket.js';
@@ -34,7 +35,7 @@ async function openSample(format, world, disk = sampleDisk(format)) {
     lifecycle: SILENT,
     crashReports: { capture: (error) => expect.soft(error).toBeUndefined() },
   };
-  const workspace = await openWorkspace(services, { userId: staff.maria.id, agencyId: server.agency.id }, {});
+  const workspace = await openWorkspace(services, features, { userId: staff.maria.id, agencyId: server.agency.id }, {});
 
   onTestFinished(workspace.stop);
 

@@ -8,9 +8,9 @@ import { screenOf } from '#src/session/reducer.js';
 import { makeStyles } from '#src/theme/make-styles.js';
 
 import { ChoosePin } from './choose-pin.jsx';
-import { HandOver } from './hand-over.jsx';
 import { OfferBiometrics } from './offer-biometrics.jsx';
 import { RecordsTrouble } from './records-trouble.jsx';
+import { SendLastWork } from './send-last-work.jsx';
 import { SignIn } from './sign-in.jsx';
 import { SignedInApp } from './signed-in-app.jsx';
 import { Unlock } from './unlock.jsx';
@@ -20,7 +20,7 @@ const GATES = {
   'choose-pin': ChoosePin,
   'offer-biometrics': OfferBiometrics,
   unlock: Unlock,
-  'hand-over': HandOver,
+  'send-last-work': SendLastWork,
   'key-unreadable': RecordsTrouble,
   'key-missing': RecordsTrouble,
   'format-newer': RecordsTrouble,

@@ -4,7 +4,7 @@ import { useStore } from 'react-redux';
 import { useConfirm } from '#src/confirm/use-confirm.js';
 import { useAction } from '#src/hooks/use-action.js';
 import { useSession } from '#src/hooks/use-session.js';
-import { listLosses, selectLosses } from '#src/session/losses.js';
+import { listLosses } from '#src/session/losses.js';
 import { useOpenVisit } from '#src/visits/use-open-visit.js';
 
 import { Button } from '../button.jsx';
@@ -38,7 +38,8 @@ export function SignOutButton({ isStillWanted }) {
     const reachedServer = await session.sendAll();
 
     // Sending can take a while, and someone who has gone back to work must not be signed out in the middle of it.
-    if (isStillWanted() && (await agrees({ losses: selectLosses(store.getState()), reachedServer }))) session.signOut();
+    if (isStillWanted() && (await agrees({ losses: session.selectLosses(store.getState()), reachedServer })))
+      session.signOut();
   });
 
   return (

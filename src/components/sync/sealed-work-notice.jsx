@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '#src/components/notice.jsx';
 import { useSessionState } from '#src/hooks/use-session.js';
-import { bearsOnDose } from '#src/session/sealed-work.js';
+import { bearsOnDose } from '#src/medications/sealed-doses.js';
 
 /**
  * Says, with no details, that a colleague's unsent work is sealed on this phone. Otherwise it draws nothing.

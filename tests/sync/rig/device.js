@@ -1,5 +1,6 @@
 import { createControls } from '#dev/stand-ins/controls.js';
 import { MINUTE } from '#domain/calendar/days.js';
+import { features } from '#src/features.js';
 import { entityOfBucket, isBucketName } from '#src/storage/bucket-names.js';
 import { fromTables } from '#src/storage/tables.js';
 import { openVault } from '#src/storage/vault.js';
@@ -60,7 +61,7 @@ export function createDevice(world, disk = createDisk()) {
     const handlers = { onSignInNeeded: () => (device.told = 'signIn'), onDeactivated: () => (device.told = 'leave') };
     const who = { userId: device.userId, agencyId: server.agency.id, account };
 
-    workspace = await finish(openWorkspace(app.services, who, handlers));
+    workspace = await finish(openWorkspace(app.services, features, who, handlers));
     workspace.start();
   }
 

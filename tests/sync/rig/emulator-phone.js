@@ -6,6 +6,7 @@ import { createClock } from '#dev/stand-ins/clock.js';
 import { createControls } from '#dev/stand-ins/controls.js';
 import { createLifecycle } from '#dev/stand-ins/lifecycle.js';
 import { createNetwork } from '#dev/stand-ins/network.js';
+import { features } from '#src/features.js';
 import { readRecords } from '#src/store/queries.js';
 import { createRecord, editRecord } from '#src/store/record-thunks.js';
 import { selectSyncStatus } from '#src/store/sync-status.js';
@@ -32,6 +33,7 @@ export async function openEmulatorPhone(agency, member) {
       lifecycle: createLifecycle(controls),
       crashReports: { capture: (error) => crashes.push(error) },
     },
+    features,
     { userId: member.id, agencyId: agency.id, account: { user, agency: agencyCopy } },
     { onSignInNeeded: () => crashes.push(new Error('Asked to sign in')), onDeactivated() {} },
   );

@@ -3,9 +3,9 @@ import { createControls } from '#dev/stand-ins/controls.js';
 import { createLifecycle } from '#dev/stand-ins/lifecycle.js';
 import { createReminders } from '#dev/stand-ins/reminders.js';
 import { MINUTE } from '#domain/calendar/days.js';
+import { sessionOf } from '#src/app-session.js';
 import { startBackgroundSending } from '#src/background/background-sending.js';
 import { screenOf } from '#src/session/reducer.js';
-import { sessionOf } from '#src/session/session.js';
 import { createRecord } from '#src/store/record-thunks.js';
 import { selectSyncStatus } from '#src/store/sync-status.js';
 

@@ -8,23 +8,23 @@ import { useAction } from '#src/hooks/use-action.js';
 import { useSession } from '#src/hooks/use-session.js';
 import { useSyncStatus } from '#src/hooks/use-sync-status.js';
 import { failureKey } from '#src/i18n/sync-failure-key.js';
-import { listLosses, selectLosses } from '#src/session/losses.js';
+import { listLosses } from '#src/session/losses.js';
 
 function Progress() {
   const { t } = useTranslation();
   const session = useSession();
   const send = useAction(session.sendAll);
-  const losses = useSelector(selectLosses);
+  const losses = useSelector(session.selectLosses);
   const { error, pendingCount, refusedCount, unreadableCount } = useSyncStatus();
-  // Sending cannot empty this outbox, so the hand-over ends only when she agrees to erase the rest.
+  // Sending cannot empty this outbox, so her records leave the phone only when she agrees to erase the rest.
   const isStuck = pendingCount > 0 && pendingCount === refusedCount + unreadableCount;
 
   const footer = (
     <>
       {isStuck ? (
-        <Button title={t('auth:handOver.erase')} variant="light" onPress={session.endHandOver} />
+        <Button title={t('auth:lastWork.erase')} variant="light" onPress={session.leaveDeactivated} />
       ) : (
-        <Button busy={send.busy} title={t('auth:handOver.send')} variant="light" onPress={send.run} />
+        <Button busy={send.busy} title={t('auth:lastWork.send')} variant="light" onPress={send.run} />
       )}
       <Button title={t('auth:signIn.other')} variant="clearLight" onPress={() => session.chooseSignIn(true)} />
     </>
@@ -34,8 +34,8 @@ function Progress() {
     <GateScreen
       footer={footer}
       icon={isStuck ? 'cloud-alert-outline' : 'cloud-upload-outline'}
-      message={isStuck ? t('auth:handOver.stuckMessage') : t('auth:handOver.message')}
-      title={isStuck ? t('auth:handOver.stuckTitle') : t('auth:handOver.title')}
+      message={isStuck ? t('auth:lastWork.stuckMessage') : t('auth:lastWork.message')}
+      title={isStuck ? t('auth:lastWork.stuckTitle') : t('auth:lastWork.title')}
     >
       {isStuck ? <Notice message={listLosses(t, losses)} tone="warning" /> : null}
       {error && !isStuck ? <Notice message={t(failureKey(error))} tone="warning" /> : null}
@@ -44,7 +44,7 @@ function Progress() {
 }
 
 /** All that a deactivated worker sees while her last work is sent. It needs no unlock, so it shows no client data. */
-export function HandOver() {
+export function SendLastWork() {
   return (
     <Provider store={useSession().store()}>
       <Progress />

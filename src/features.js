@@ -1,0 +1,25 @@
+import { cancelReminders } from './medications/reminders.js';
+import { resumePunchOffScreen } from './visits/punch-thunks.js';
+import { selectPunchLosses, selectUnsentPunch } from './visits/unsent-punches.js';
+
+/**
+ * What the features add to the session and to each person's workspace, neither of which imports a feature.
+ *
+ * @typedef {object} Features
+ * @property {((state: object) => import('./store/workspace.js').UnsentCounts)[]} unsentCounts Memoized selectors that
+ *   count work which is not yet in the outbox. Background sending and its reminder go by the total.
+ * @property {((state: object) => Record<string, number>)[]} losses Memoized selectors that count what a wipe would
+ *   erase, by the translation key of its name. The person is shown these before she signs out.
+ * @property {(() => Function)[]} beforeBackgroundPush Thunk creators that finish interrupted work while the app is off
+ *   screen, so that the same push sends it.
+ * @property {((services: object) => Promise<void>)[]} onLeave Each clears what a feature left outside a person's
+ *   storage, once that is wiped. They run again if the app is closed before the sign-out ends.
+ */
+
+/** @type {Features} */
+export const features = {
+  unsentCounts: [selectUnsentPunch],
+  losses: [selectPunchLosses],
+  beforeBackgroundPush: [resumePunchOffScreen],
+  onLeave: [cancelReminders],
+};
