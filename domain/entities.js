@@ -10,8 +10,8 @@ import { teamEntities } from './team/entities.js';
 import { visitEntities } from './visits/entities.js';
 import { waiverEntities } from './waiver/entities.js';
 
-// Every subject's rows, by the name of their collection. domain/records/rows.js says what a row holds.
-export const entities = {
+// Every subject's rows, by the name of their collection. Only domain/records/registry.js imports this list.
+export const allRows = {
   ...teamEntities,
   ...clientEntities,
   ...orderEntities,
@@ -24,9 +24,3 @@ export const entities = {
   ...reviewEntities,
   ...standingEntities,
 };
-
-// No edit changes these, nor a record's parents.
-export const fixedFields = (entity) => [
-  ...['id', 'agencyId', 'userId', 'authorName', 'createdAt', 'clientId'],
-  ...Object.keys(entities[entity].parents ?? {}),
-];

@@ -5,6 +5,9 @@ export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
+// How far a phone's clock may be from the server's before it matters.
+export const CLOCK_TOLERANCE = 5 * MINUTE;
+
 // Days are YYYY-MM-DD, so they sort as text. These two stand for the ends of an open range.
 export const FIRST_DAY = '0001-01-01';
 export const LAST_DAY = '9998-12-31';

@@ -11,5 +11,5 @@ export const goalEntities = {
     direct: true,
     parents: { goalId: 'goals' },
   },
-  goalCounts: { ...carePlan, owner: 'server', readers: 'nobody', agencyDays: 0 },
+  goalCounts: { ...carePlan, writer: 'server', readers: 'supervisors', agencyDays: 0 },
 };

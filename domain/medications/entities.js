@@ -7,7 +7,7 @@ export const medicationEntities = {
     schema: administrationSchema,
     datedBy: ['scheduledAt', 'givenAt'],
     // The client has had the dose whatever the supervisor decides, so colleagues must see it on its slot.
-    shownWhileHeld: true,
+    shownBeforeApproval: true,
     edits: 'kept',
     history: true,
     parents: { orderId: 'medOrders' },

@@ -7,7 +7,7 @@ export const orderEntities = {
   holds: {
     ...carePlan,
     schema: holdSchema,
-    owner: 'author',
+    writer: 'author',
     edits: 'kept',
     history: true,
     datedBy: ['createdAt'],

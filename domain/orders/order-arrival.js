@@ -1,7 +1,7 @@
 import uniq from 'lodash/uniq.js';
 
+import { CLOCK_TOLERANCE } from '../calendar/days.js';
 import { slotsBetween } from '../medications/dose-slots.js';
-import { CLOCK_TOLERANCE } from '../records/arrival-flags.js';
 import { stopAt } from './order-spans.js';
 import { onlyAppends, withStop, withVersion } from './order-versions.js';
 

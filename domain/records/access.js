@@ -1,6 +1,6 @@
 import { DAY } from '../calendar/days.js';
-import { entities } from '../entities.js';
 import { visitRefusal } from '../visits/visit-access.js';
+import { entities } from './registry.js';
 
 export const isSupervisor = (user) => user.role === 'supervisor';
 
@@ -18,7 +18,7 @@ export function mayRead(user, entity, record) {
     user.active &&
     (isSupervisor(user) ||
       readers === 'members' ||
-      (readers === 'client' && user.clientIds.includes(record.clientId)) ||
+      (readers === 'assignees' && user.clientIds.includes(record.clientId)) ||
       isOwnRecord(entity, record, user.id))
   );
 }
@@ -41,12 +41,12 @@ export const isCorrection = (user, entity, fields) =>
 
 // Says why `user` may not change these fields of a record, or null if she may. `before` is null for a new one.
 export function writeRefusal({ user, entity, before, after, fields, reason, timezone }) {
-  const { owner, edits, history, authorDeletes, correctable } = entities[entity];
+  const { writer, edits, history, authorDeletes, correctable } = entities[entity];
   const own = after.userId === user.id;
   const toggles = (field) => Boolean(after[field]) !== Boolean(before?.[field]);
 
   if (after.agencyId !== user.agencyId || (!before && !own)) return 'foreign';
-  if (owner !== 'author') return owner === 'agency' && isSupervisor(user) ? null : 'notAllowed';
+  if (writer !== 'author') return writer === 'supervisors' && isSupervisor(user) ? null : 'notAllowed';
   if (!own && !(edits === 'none' ? isCorrection(user, entity, fields) : isSupervisor(user))) return 'notAllowed';
   if (!own && !reason) return 'reasonNeeded';
   if (!isSupervisor(user) && toggles('deleted') && history && !authorDeletes) return 'notAllowed';

@@ -1,7 +1,4 @@
-import { MINUTE } from '../calendar/days.js';
-
-// How far a phone's clock may be from the server's before it matters.
-export const CLOCK_TOLERANCE = 5 * MINUTE;
+import { CLOCK_TOLERANCE } from '../calendar/days.js';
 
 // These describe the moment at which a record arrived, so they stay when its other flags are worked out again.
 export const ARRIVAL_FLAGS = ['futureTime', 'archivedClient', 'notAssigned', 'unlistedService'];

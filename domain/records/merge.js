@@ -1,8 +1,8 @@
 import partition from 'lodash/partition.js';
 import toLower from 'lodash/toLower.js';
 
-import { entities } from '../entities.js';
 import { mergeList } from './merge-list.js';
+import { entities } from './registry.js';
 import { changedFields, sameValue, valuesOf } from './revisions.js';
 
 // Null is a list that is not recorded, which differs from an empty one.

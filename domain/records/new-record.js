@@ -1,5 +1,5 @@
 import { dayOf } from '../calendar/days.js';
-import { entities } from '../entities.js';
+import { entities } from './registry.js';
 
 // Completes a record with its author and times and checks it. It throws a ZodError if the fields are not valid.
 export function newRecord(entity, fields, { id, author, at, timezone }) {

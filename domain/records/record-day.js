@@ -1,5 +1,5 @@
 import { dayOf } from '../calendar/days.js';
-import { entities } from '../entities.js';
+import { entities } from './registry.js';
 
 /** The field that dates this record: an instant, or the id of a parent whose day it takes. */
 export const datingField = (entity, record) => entities[entity].datedBy?.find((field) => record[field] != null);

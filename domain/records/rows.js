@@ -1,7 +1,7 @@
 /*
  * One row for each collection under agencies/{id}. Storage, sync and the server all read this table.
  *
- * owner        who writes it: its 'author', the 'agency' through its supervisors, or only the 'server'
+ * writer        who writes it: its 'author', the 'agency' through its supervisors, or only the 'server'
  * edits        the 'latest' wins field by field, the server's copy is 'kept' and a conflict saved, or there are 'none'
  * lists        fields in which crossing edits keep each other's additions and removals
  * merge        ({ item, current, changes, now, timezone }) => the verdict on an edit that crossed another, or null to go by `edits`
@@ -11,7 +11,7 @@
  * datedBy      the first of these fields that is set gives its `day`: an instant's day, or a parent's
  * movesDay     an edit may take it to another day
  * assigneesOnly    one from a worker who no longer has the client always waits for a supervisor
- * shownWhileHeld   a new one that waits for a supervisor is stored meanwhile, marked `held`
+ * shownBeforeApproval   a new one that waits for a supervisor is stored meanwhile, marked `held`
  * parents      fields that name another record of the same client
  * readers      who reads it besides supervisors: all 'members', those assigned to its 'client', or 'nobody'
  * ofClient     a supervisor's phone also downloads it client by client, although `readers` is 'nobody'
@@ -23,12 +23,20 @@
  * current      what is kept at hand whatever its age: the 'open' ones, each order's 'latest' doses, or the 'live' ones
  *              by `mattersUntil`
  */
-export const setUp = { owner: 'agency', edits: 'latest', readers: 'client', keepDays: Infinity, agencyDays: Infinity };
+export const setUp = {
+  belongsTo: 'client',
+  writer: 'supervisors',
+  edits: 'latest',
+  readers: 'assignees',
+  keepDays: Infinity,
+  agencyDays: Infinity,
+};
 export const carePlan = { ...setUp, splitBy: 'client', current: 'live' };
 export const care = {
-  owner: 'author',
+  belongsTo: 'client',
+  writer: 'author',
   edits: 'none',
-  readers: 'client',
+  readers: 'assignees',
   period: 'day',
   keepDays: 35,
   agencyDays: null,

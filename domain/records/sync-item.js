@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { entities } from '../entities.js';
 import { id, longText } from './fields.js';
 import { limits } from './limits.js';
+import { entities } from './registry.js';
 
 const envelope = z.object({
   opId: id,

@@ -1,18 +1,18 @@
 import without from 'lodash/without.js';
 
 import { DAY } from '../calendar/days.js';
-import { entities, fixedFields } from '../entities.js';
 import { isCorrection, isLocked, isSupervisor, writeRefusal } from './access.js';
 import { assignmentTo } from './assignment.js';
 import { mergeByField } from './merge.js';
 import { dayAfterEdit } from './record-day.js';
+import { entities, fixedFields } from './registry.js';
 import { changedFields, sameValue, valuesOf } from './revisions.js';
 
 /**
  * @typedef {object} Arrival An outbox item as it reaches the server.
  * @property {object} item The well-formed item.
  * @property {object | null} current The server's copy of its record.
- * @property {object} [heldCreation] The conflict that holds the record, if the sender's creation of it was held.
+ * @property {object} [waitingCreation] The conflict that holds the record, if the sender's creation of it was held.
  * @property {object} user The sender.
  * @property {number} now The server's time.
  * @property {number} [clockErrorMs] How far the phone's clock is ahead of it.
@@ -115,7 +115,7 @@ function judgeEdit(arrival) {
 
 // An edit of a record that was held waits with it.
 function judgeEditOfHeld(arrival) {
-  const { changes: copy, cause } = arrival.heldCreation;
+  const { changes: copy, cause } = arrival.waitingCreation;
   const changes = changesOf(arrival.item, copy);
   const refusal = editRefusal(arrival, { copy, changes });
 
@@ -142,7 +142,7 @@ function judgeCreation(arrival) {
  * @returns {Verdict}
  */
 export function judge(arrival) {
-  if (arrival.heldCreation) return judgeEditOfHeld(arrival);
+  if (arrival.waitingCreation) return judgeEditOfHeld(arrival);
 
   return arrival.current ? judgeEdit(arrival) : judgeCreation(arrival);
 }

@@ -1,4 +1,12 @@
-const review = { owner: 'server', readers: 'nobody', period: 'week', keepDays: 35, agencyDays: 0, current: 'open' };
+const review = {
+  belongsTo: 'agency',
+  writer: 'server',
+  readers: 'supervisors',
+  period: 'week',
+  keepDays: 35,
+  agencyDays: 0,
+  current: 'open',
+};
 
 export const reviewEntities = {
   conflicts: { ...review, ownField: 'userIds' },

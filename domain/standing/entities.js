@@ -1,7 +1,8 @@
 export const standingEntities = {
   decisions: {
-    owner: 'server',
-    readers: 'nobody',
+    belongsTo: 'worker',
+    writer: 'server',
+    readers: 'supervisors',
     ownField: 'userId',
     keepDays: Infinity,
     agencyDays: null,

@@ -3,7 +3,7 @@ import maxBy from 'lodash/maxBy.js';
 import orderBy from 'lodash/orderBy.js';
 
 import { DAY } from '../calendar/days.js';
-import { entities } from '../entities.js';
+import { entities } from '../records/registry.js';
 import { isUrgent } from '../review/review.js';
 
 /**
@@ -70,7 +70,7 @@ function rejectionOf(record, { decisionsOn, unseen }) {
   const last = decisions.find(({ kind }) => REJECTING.includes(kind));
 
   if (!last) return null;
-  if (entities[last.entity].owner !== 'author') return unseen.includes(last) ? last : null;
+  if (entities[last.entity].writer !== 'author') return unseen.includes(last) ? last : null;
 
   const changedSince =
     record.history?.some(({ userId, at }) => userId === last.userId && at > last.createdAt) ||

@@ -1,5 +1,5 @@
 import { setUp } from '../records/rows.js';
 
 export const teamEntities = {
-  users: { ...setUp, owner: 'server', readers: 'nobody' },
+  users: { ...setUp, belongsTo: 'agency', writer: 'server', readers: 'supervisors' },
 };

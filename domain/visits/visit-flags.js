@@ -1,5 +1,4 @@
-import { DAY } from '../calendar/days.js';
-import { CLOCK_TOLERANCE } from '../records/arrival-flags.js';
+import { CLOCK_TOLERANCE, DAY } from '../calendar/days.js';
 import { isWeakFix } from './gps-fix.js';
 import { hasPunchOutside, punchesOf } from './punches.js';
 import {

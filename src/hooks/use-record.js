@@ -1,6 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
-import { entities } from '#domain/entities.js';
+import { entities } from '#domain/records/registry.js';
 
 import { useRecords } from './use-records.js';
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { entities } from '#domain/entities.js';
+import { entities } from '#domain/records/registry.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { routes } from '#src/navigation/routes.js';
 
@@ -46,10 +46,10 @@ export function useMayOpen() {
   const { user, isSupervisor } = useAccount();
 
   return (entity, { clientId }) => {
-    const { owner, ownField } = entities[entity] ?? {};
+    const { writer, ownField } = entities[entity] ?? {};
 
     return isSupervisor
-      ? Boolean(owner)
-      : owner === 'author' && (Boolean(ownField) || user.clientIds.includes(clientId));
+      ? Boolean(writer)
+      : writer === 'author' && (Boolean(ownField) || user.clientIds.includes(clientId));
   };
 }

@@ -3,9 +3,9 @@ import groupBy from 'lodash/groupBy.js';
 import map from 'lodash/map.js';
 import uniq from 'lodash/uniq.js';
 
-import { entities } from '#domain/entities.js';
 import { MOST_IN_VALUES } from '#domain/records/query.js';
 import { subjectOf, subjectOfItem } from '#domain/records/record-subject.js';
+import { entities } from '#domain/records/registry.js';
 
 const isDecision = (entry) => Boolean(entry.after?.about);
 

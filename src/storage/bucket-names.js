@@ -2,7 +2,7 @@ import uniq from 'lodash/uniq.js';
 import without from 'lodash/without.js';
 
 import { daysBetween, daysFrom, FIRST_DAY, LAST_DAY, startOfWeek } from '#domain/calendar/days.js';
-import { entities } from '#domain/entities.js';
+import { entities } from '#domain/records/registry.js';
 
 // Up to this many days, a query's buckets are named outright. Beyond it, or without ends, they are looked up.
 const MOST_NAMED_DAYS = 400;

@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy.js';
 
-import { entities } from '#domain/entities.js';
 import { liveFrom, OPEN_ENDED } from '#domain/records/matters-until.js';
+import { entities } from '#domain/records/registry.js';
 
 // Two of each order, so that the last dose is still known when the newest entry is voided.
 export const LATEST_DOSES = 2;

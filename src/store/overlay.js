@@ -1,5 +1,5 @@
-import { entities } from '#domain/entities.js';
 import { isOwnRecord } from '#domain/records/access.js';
+import { entities } from '#domain/records/registry.js';
 import { includesOperation } from '#domain/records/revisions.js';
 import { currentOf } from '#src/storage/current-records.js';
 import { withChange } from '#src/sync/changes.js';

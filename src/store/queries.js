@@ -1,7 +1,7 @@
 import { lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import map from 'lodash/map.js';
 
-import { entities } from '#domain/entities.js';
+import { entities } from '#domain/records/registry.js';
 import { extractName } from '#src/storage/bucket-cache.js';
 import { bucketsFor } from '#src/storage/bucket-names.js';
 import { gapsOf } from '#src/sync/coverage.js';

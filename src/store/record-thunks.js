@@ -1,6 +1,6 @@
-import { entities } from '#domain/entities.js';
 import { newRecord } from '#domain/records/new-record.js';
 import { dayAfterEdit } from '#domain/records/record-day.js';
+import { entities } from '#domain/records/registry.js';
 import { creation, edit, withChange } from '#src/sync/changes.js';
 
 import { selectAccount } from './storage-slice.js';

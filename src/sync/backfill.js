@@ -1,5 +1,5 @@
 import { addDays, dayOf } from '#domain/calendar/days.js';
-import { entities } from '#domain/entities.js';
+import { entities } from '#domain/records/registry.js';
 import { bucketsFor } from '#src/storage/bucket-names.js';
 import { currentOf } from '#src/storage/current-records.js';
 

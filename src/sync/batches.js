@@ -1,7 +1,7 @@
 import partition from 'lodash/partition.js';
 
-import { entities } from '#domain/entities.js';
 import { limits } from '#domain/records/limits.js';
+import { entities } from '#domain/records/registry.js';
 
 const MOST_CHARACTERS = 1_000_000;
 // The rules may look up 20 documents for one batch, and one of them is the user's own.

@@ -1,4 +1,4 @@
-import { entities } from '#domain/entities.js';
+import { entities } from '#domain/records/registry.js';
 import { changedFields, nextUpdatedAt, valuesOf } from '#domain/records/revisions.js';
 
 export const creation = (entity, record, { opId }) => ({ opId, op: 'create', entity, record });

@@ -1,7 +1,7 @@
 import mapValues from 'lodash/mapValues.js';
 
 import { addDays, FIRST_DAY, LAST_DAY } from '#domain/calendar/days.js';
-import { entities } from '#domain/entities.js';
+import { entities } from '#domain/records/registry.js';
 
 import { isAgencyWide, isByClient } from './streams.js';
 

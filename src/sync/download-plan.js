@@ -3,9 +3,9 @@ import groupBy from 'lodash/groupBy.js';
 import uniq from 'lodash/uniq.js';
 
 import { addDays, FIRST_DAY, LAST_DAY } from '#domain/calendar/days.js';
-import { entities } from '#domain/entities.js';
 import { liveFrom } from '#domain/records/matters-until.js';
 import { MOST_IN_VALUES } from '#domain/records/query.js';
+import { entities } from '#domain/records/registry.js';
 import { LATEST_DOSES } from '#src/storage/current-records.js';
 
 import { AGENCY, gapsOf } from './coverage.js';

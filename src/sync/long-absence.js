@@ -3,7 +3,7 @@ import omitBy from 'lodash/omitBy.js';
 import uniq from 'lodash/uniq.js';
 
 import { addDays, DAY, dayOf } from '#domain/calendar/days.js';
-import { entities } from '#domain/entities.js';
+import { entities } from '#domain/records/registry.js';
 import { currentBucketOf, entityOfBucket } from '#src/storage/bucket-names.js';
 
 import { movedCursors, streamsOf } from './streams.js';

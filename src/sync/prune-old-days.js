@@ -1,6 +1,6 @@
 import { addDays, dayOf } from '#domain/calendar/days.js';
-import { entities } from '#domain/entities.js';
 import { isOwnRecord } from '#domain/records/access.js';
+import { entities } from '#domain/records/registry.js';
 import { bucketsFor } from '#src/storage/bucket-names.js';
 
 import { narrowedTo } from './coverage.js';

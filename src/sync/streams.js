@@ -1,8 +1,8 @@
 import chunk from 'lodash/chunk.js';
 
 import { MINUTE } from '#domain/calendar/days.js';
-import { entities } from '#domain/entities.js';
 import { MOST_IN_VALUES } from '#domain/records/query.js';
+import { entities } from '#domain/records/registry.js';
 
 // A write can become visible after one that was stamped later, so a read starts this far before its cursor.
 export const OVERLAP = 5 * MINUTE;
@@ -17,7 +17,7 @@ export function isAgencyWide(entity, scope) {
 export function isByClient(entity, scope) {
   const { readers, ofClient } = entities[entity];
 
-  return readers === 'client' || Boolean(scope.supervisor && ofClient);
+  return readers === 'assignees' || Boolean(scope.supervisor && ofClient);
 }
 
 export function ownFilter(entity, userId) {
@@ -33,7 +33,7 @@ export function streamsOf(scope, userId) {
 
     if (isAgencyWide(entity, scope)) return [stream('all')];
 
-    const groups = readers === 'client' ? chunk(scope.clientIds, MOST_IN_VALUES) : [];
+    const groups = readers === 'assignees' ? chunk(scope.clientIds, MOST_IN_VALUES) : [];
 
     return [
       ...groups.map((ids, index) => stream(index, ['clientId', 'in', ids])),

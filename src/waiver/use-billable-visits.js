@@ -2,7 +2,7 @@ import min from 'lodash/min.js';
 import orderBy from 'lodash/orderBy.js';
 
 import { addDays } from '#domain/calendar/days.js';
-import { entities } from '#domain/entities.js';
+import { entities } from '#domain/records/registry.js';
 import { isClockedIn, visitSpan } from '#domain/visits/visit-span.js';
 import { unitAllowance } from '#domain/waiver/waiver-units.js';
 import { useAccount } from '#src/hooks/use-account.js';

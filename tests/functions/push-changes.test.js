@@ -1,9 +1,9 @@
 import times from 'lodash/times.js';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
-import { entities } from '#domain/entities.js';
 import { limits } from '#domain/records/limits.js';
 import { newRecord } from '#domain/records/new-record.js';
+import { entities } from '#domain/records/registry.js';
 import { randomId } from '#functions/records/stored.js';
 import { creation, edit } from '#src/sync/changes.js';
 import { assembleCast, expecting } from '#tests/support/cast.js';

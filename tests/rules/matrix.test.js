@@ -13,7 +13,7 @@ import {
 } from 'firebase/firestore/lite';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
-import { entities } from '#domain/entities.js';
+import { entities } from '#domain/records/registry.js';
 import { randomId } from '#functions/records/stored.js';
 import { ACTIVE, assembleCast, EVERYONE, expecting, OUTSIDERS, untilJudged } from '#tests/support/cast.js';
 import { db } from '#tests/support/servers.js';

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { instantOf } from '#domain/calendar/days.js';
-import { entities } from '#domain/entities.js';
+import { entities } from '#domain/records/registry.js';
 import { correction } from '#domain/visits/corrections.js';
 import { pushAs } from '#tests/support/push-as.js';
 import { releasedAgency } from '#tests/support/released-agency.js';

@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy.js';
 import maxBy from 'lodash/maxBy.js';
 
-import { entities } from '../../../domain/entities.js';
+import { entities } from '../../../domain/records/registry.js';
 import { changedFields, sameValue, valuesOf } from '../../../domain/records/revisions.js';
 import { tellWorker } from '../records/decisions.js';
 
@@ -11,9 +11,9 @@ import { tellWorker } from '../records/decisions.js';
  */
 export async function tellOfLostValues(unit, { user, item, current }, saved) {
   const { entity, before, record } = item;
-  const { owner, edits, lists = [] } = entities[entity];
+  const { writer, edits, lists = [] } = entities[entity];
 
-  if (owner !== 'agency' || edits !== 'latest' || !current || !before) return;
+  if (writer !== 'supervisors' || edits !== 'latest' || !current || !before) return;
 
   const contested = changedFields(current, before).filter(
     (field) => !lists.includes(field) && !sameValue(current[field], record[field]),

@@ -64,7 +64,7 @@ export function joinTurnedDown(unit, { item, current }, { verdict: { changes }, 
 }
 
 /** The conflict that holds this item's record as a new one. A held dose that someone else has edited is judged as any other. */
-export function heldCreationOf(conflicts, item, current) {
+export function waitingCreationOf(conflicts, item, current) {
   if (current && !(current.held && current.rev === item.base)) return undefined;
 
   return maxBy(
@@ -167,11 +167,11 @@ export async function closeReplaced(unit, conflicts, { changes, saved }) {
 
 /** Holds a new record, or takes an edit into one that is held. With `shown` it is also stored, marked as held. */
 export async function holdCreation(unit, arrival, { verdict, shown }) {
-  const { user, item, current, heldCreation } = arrival;
+  const { user, item, current, waitingCreation } = arrival;
   const { entity, opId, reason } = item;
   const { day, updatedAt } = item.record;
-  const record = { ...heldCreation?.changes, ...verdict.changes, day, updatedAt };
-  const run = heldCreation?.status === 'open' ? heldCreation : undefined;
+  const record = { ...waitingCreation?.changes, ...verdict.changes, day, updatedAt };
+  const run = waitingCreation?.status === 'open' ? waitingCreation : undefined;
 
   await putConflict(unit, arrival, { run, verdict, record, changes: record, before: null, shown });
 

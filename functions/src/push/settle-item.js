@@ -1,4 +1,4 @@
-import { entities } from '../../../domain/entities.js';
+import { entities } from '../../../domain/records/registry.js';
 import { includesOperation } from '../../../domain/records/revisions.js';
 import { judge } from '../../../domain/records/verdict.js';
 import { commit } from '../records/commit.js';
@@ -11,11 +11,11 @@ import {
   closeReplaced,
   conflictIdOf,
   hasHeldParent,
-  heldCreationOf,
   holdCreation,
   holdsOperation,
   joinTurnedDown,
   setEditAside,
+  waitingCreationOf,
 } from './set-aside.js';
 
 const refused = (cause) => ({ status: 'refused', cause });
@@ -81,7 +81,7 @@ async function apply(unit, arrival, { verdict: { changes, superseded }, conflict
 }
 
 async function setAside(unit, arrival, { verdict, conflicts }) {
-  const { user, item, current, heldCreation } = arrival;
+  const { user, item, current, waitingCreation } = arrival;
   const { status, cause, changes } = verdict;
 
   // An opId that is used again for another record must not overwrite what Review holds under it.
@@ -91,11 +91,11 @@ async function setAside(unit, arrival, { verdict, conflicts }) {
 
   if (turnedDown) return answerFor(turnedDown);
 
-  if (current && !heldCreation) {
+  if (current && !waitingCreation) {
     await setEditAside(unit, arrival, { verdict, conflicts });
   } else {
-    const shown = entities[item.entity].shownWhileHeld && (await parentsAgree(unit, item.entity, item.record));
-    const fault = shown && (await faultOf(unit, arrival, { ...heldCreation?.changes, ...changes }));
+    const shown = entities[item.entity].shownBeforeApproval && (await parentsAgree(unit, item.entity, item.record));
+    const fault = shown && (await faultOf(unit, arrival, { ...waitingCreation?.changes, ...changes }));
 
     if (fault) return refused(fault);
     await holdCreation(unit, arrival, { verdict, shown });
@@ -113,9 +113,9 @@ export async function settleItem(unit, { user, item: sent, clockErrorMs }) {
   if (earlier) return answerFor(earlier);
   if (current && includesOperation(current, sent.opId)) return { status: 'applied' };
 
-  const heldCreation = heldCreationOf(conflicts, sent, current);
-  const item = await withDerived(unit, { user, item: sent, copy: current ?? heldCreation?.changes });
-  const arrival = { item, current, heldCreation, user, now: unit.now, clockErrorMs, timezone: unit.agency.timezone };
+  const waitingCreation = waitingCreationOf(conflicts, sent, current);
+  const item = await withDerived(unit, { user, item: sent, copy: current ?? waitingCreation?.changes });
+  const arrival = { item, current, waitingCreation, user, now: unit.now, clockErrorMs, timezone: unit.agency.timezone };
   const verdict = judge(arrival);
 
   if (verdict.status === 'refused') return verdict;

@@ -1,7 +1,7 @@
-import { entities } from '../../../domain/entities.js';
 import { isSupervisor } from '../../../domain/records/access.js';
 import { ARRIVAL_FLAGS, arrivalFlags } from '../../../domain/records/arrival-flags.js';
 import { subjectOf } from '../../../domain/records/record-subject.js';
+import { entities } from '../../../domain/records/registry.js';
 import { changedFields, sameValue } from '../../../domain/records/revisions.js';
 import { careRules } from '../server-rules.js';
 import { audit } from './audit.js';
@@ -47,7 +47,7 @@ export async function annotate(unit, entity, record, fields = {}) {
 async function admit(unit, { entity, changes, actor, opId, reason }) {
   const record = { ...changes, rev: opId, firstReceivedAt: unit.now };
 
-  if (entities[entity].owner === 'author') {
+  if (entities[entity].writer === 'author') {
     const [client, program] = await Promise.all([
       unit.get('clients', record.clientId),
       record.programId && unit.get('programs', record.programId),
@@ -99,7 +99,7 @@ export async function commit(unit, { opId = randomId(), clockErrorMs = null, see
       recordId: saved.id,
       recordDay: saved.day,
       clientId: saved.clientId,
-      subjectId: entities[entity].owner === 'author' ? saved.userId : null,
+      subjectId: entities[entity].writer === 'author' ? saved.userId : null,
       subject: subjectOf(entity, saved),
       ...change,
     });

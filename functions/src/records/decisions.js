@@ -1,6 +1,6 @@
 import { DAY } from '../../../domain/calendar/days.js';
-import { entities } from '../../../domain/entities.js';
 import { subjectOf } from '../../../domain/records/record-subject.js';
+import { entities } from '../../../domain/records/registry.js';
 import { isRoutineAcknowledgement } from '../../../domain/standing/standing.js';
 import { randomId } from './stored.js';
 
@@ -37,6 +37,6 @@ function kindOfChange(before, record) {
 export function tellAuthor(unit, { entity, before, record, actor, reason }) {
   const { userId } = record;
 
-  if (entities[entity].owner === 'author' && userId !== actor.id && userId !== unit.decidingFor)
+  if (entities[entity].writer === 'author' && userId !== actor.id && userId !== unit.decidingFor)
     tellWorker(unit, { userId, kind: kindOfChange(before, record), entity, record, actor, reason });
 }

@@ -1,6 +1,6 @@
 import { dayOf } from '../../../domain/calendar/days.js';
-import { entities } from '../../../domain/entities.js';
 import { datingField } from '../../../domain/records/record-day.js';
+import { entities } from '../../../domain/records/registry.js';
 
 /** The records that this one names, its client among them, as [{ entity, id }]. */
 export const parentsOf = (entity, record) =>

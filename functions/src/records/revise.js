@@ -1,9 +1,9 @@
 import union from 'lodash/union.js';
 import without from 'lodash/without.js';
 
-import { entities } from '../../../domain/entities.js';
-import { CLOCK_TOLERANCE } from '../../../domain/records/arrival-flags.js';
+import { CLOCK_TOLERANCE } from '../../../domain/calendar/days.js';
 import { dayAfterEdit } from '../../../domain/records/record-day.js';
+import { entities } from '../../../domain/records/registry.js';
 import { changedFields, nextUpdatedAt, valuesOf } from '../../../domain/records/revisions.js';
 import { careRules } from '../server-rules.js';
 

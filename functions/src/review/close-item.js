@@ -1,7 +1,7 @@
 import compact from 'lodash/compact.js';
 
-import { entities } from '../../../domain/entities.js';
 import { subjectOfItem } from '../../../domain/records/record-subject.js';
+import { entities } from '../../../domain/records/registry.js';
 import { flagsOf } from '../../../domain/review/review.js';
 import { setWaitingReports } from '../handover/waiting-reports.js';
 import { audit } from '../records/audit.js';
@@ -21,7 +21,7 @@ const KINDS = {
 function workIn({ entity, record, others = [], omission, changes, userId }) {
   if (changes) return [{ userId, record }];
 
-  return entities[entity].owner === 'author'
+  return entities[entity].writer === 'author'
     ? compact([omission, ...others, record]).map((one) => ({ userId: one.userId, record: one }))
     : [];
 }

@@ -1,6 +1,6 @@
 import { HttpsError } from 'firebase-functions/https';
 
-import { entities } from '../../../domain/entities.js';
+import { entities } from '../../../domain/records/registry.js';
 import { decisionsFor } from '../../../domain/review/review.js';
 import { changesOnDecision } from '../../../domain/review/review-outcome.js';
 import { annotate, commit } from '../records/commit.js';

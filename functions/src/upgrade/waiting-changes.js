@@ -1,5 +1,5 @@
 import { setWaitingReports } from '../handover/waiting-reports.js';
-import { heldCreationOf, urgencyOf } from '../push/set-aside.js';
+import { urgencyOf, waitingCreationOf } from '../push/set-aside.js';
 import { keepingUrgent, reviseReviewItem, setAsideFor } from '../records/review-items.js';
 
 async function withUrgency(unit, conflict) {
@@ -19,7 +19,7 @@ export const waitingChangesStep = {
     if (stored.status !== 'open' || !stored.changes || stored.flags) return;
 
     const conflict = await withUrgency(unit, stored);
-    const newest = stored.changes.id ? heldCreationOf(await setAsideFor(unit, stored)) : stored;
+    const newest = stored.changes.id ? waitingCreationOf(await setAsideFor(unit, stored)) : stored;
 
     if (newest.id === stored.id || newest.status !== 'open') {
       reviseReviewItem(unit, 'conflicts', conflict);

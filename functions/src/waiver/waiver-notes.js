@@ -1,5 +1,5 @@
 import { addDays, dayOf } from '../../../domain/calendar/days.js';
-import { entities } from '../../../domain/entities.js';
+import { entities } from '../../../domain/records/registry.js';
 import { sameValue } from '../../../domain/records/revisions.js';
 import { isClockedIn, visitSpan } from '../../../domain/visits/visit-span.js';
 import { billableCodes, isOutsideWaiver, waiverNoteFlags } from '../../../domain/waiver/waiver-units.js';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { CLOCK_TOLERANCE } from '#domain/records/arrival-flags.js';
+import { CLOCK_TOLERANCE } from '#domain/calendar/days.js';
 import { distanceM, isOutsideRadius } from '#domain/visits/geofence.js';
 import { Card } from '#src/components/card.jsx';
 import { Icon } from '#src/components/icon.jsx';

@@ -2,8 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { dayOf } from '#domain/calendar/days.js';
-import { CLOCK_TOLERANCE } from '#domain/records/arrival-flags.js';
+import { CLOCK_TOLERANCE, dayOf } from '#domain/calendar/days.js';
 import { paragraph } from '#domain/records/fields.js';
 import { spanProblem, wholeMinute } from '#domain/visits/corrections.js';
 import { requestedChanges } from '#domain/visits/requested-time.js';

@@ -1,5 +1,5 @@
 import { monthRange } from '#domain/calendar/days.js';
-import { entities } from '#domain/entities.js';
+import { entities } from '#domain/records/registry.js';
 import { reports } from '#domain/reports/reports.js';
 import { makeReport } from '#functions/reports/make-report.js';
 import { auditQuery } from '#src/review/review-thunks.js';

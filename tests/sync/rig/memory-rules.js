@@ -1,9 +1,8 @@
 import inRange from 'lodash/inRange.js';
 
-import { HOUR } from '#domain/calendar/days.js';
-import { entities } from '#domain/entities.js';
+import { CLOCK_TOLERANCE, HOUR } from '#domain/calendar/days.js';
 import { isSupervisor, mayRead } from '#domain/records/access.js';
-import { CLOCK_TOLERANCE } from '#domain/records/arrival-flags.js';
+import { entities } from '#domain/records/registry.js';
 
 // What firestore.rules decides about the requests that sync makes. tests/rules checks the real ones.
 

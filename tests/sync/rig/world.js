@@ -1,7 +1,7 @@
 import { createRandom } from '#dev/seed/random.js';
 import { DAY, dayOf, MINUTE } from '#domain/calendar/days.js';
-import { entities } from '#domain/entities.js';
 import { newRecord } from '#domain/records/new-record.js';
+import { entities } from '#domain/records/registry.js';
 import { commit } from '#functions/records/commit.js';
 import { inUnit } from '#functions/records/unit-of-work.js';
 import { changeMember } from '#functions/team/change-member.js';

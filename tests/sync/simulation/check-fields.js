@@ -3,7 +3,7 @@ import difference from 'lodash/difference.js';
 import pick from 'lodash/pick.js';
 import union from 'lodash/union.js';
 
-import { entities } from '#domain/entities.js';
+import { entities } from '#domain/records/registry.js';
 import { changedFields, sameValue, valuesOf } from '#domain/records/revisions.js';
 
 import { fieldsOf, holdsSave, revisionsOf } from './ledger.js';

@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual.js';
 
 import { addDays, DAY, dayOf } from '#domain/calendar/days.js';
-import { entities } from '#domain/entities.js';
+import { entities } from '#domain/records/registry.js';
 
 // Who may have what, and who must, is written out here and not read from the table that sync itself goes by.
 const SET_UP = ['programs', 'clients', 'locations', 'medOrders', 'goals', 'holds', 'users', 'goalCounts'];

@@ -1,6 +1,6 @@
 import difference from 'lodash/difference.js';
 
-import { entities } from '#domain/entities.js';
+import { entities } from '#domain/records/registry.js';
 import { sameValue } from '#domain/records/revisions.js';
 
 import { ENTRIES_OF, gained } from './check-fields.js';
@@ -64,7 +64,7 @@ function deservesRefusal(save, { ledger, server, demoted }) {
   const { orphan, parentId } = origin(save.id);
   const parentHeld = server.conflicts.some(({ recordId, kind }) => recordId === parentId && kind === 'held');
   const usesPower =
-    entities[save.entity].owner === 'agency' ||
+    entities[save.entity].writer === 'supervisors' ||
     save.record.userId !== save.userId ||
     save.record.correctedBy ||
     save.record.kind === 'hold' ||

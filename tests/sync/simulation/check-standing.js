@@ -2,7 +2,7 @@
 import difference from 'lodash/difference.js';
 import groupBy from 'lodash/groupBy.js';
 
-import { entities } from '#domain/entities.js';
+import { entities } from '#domain/records/registry.js';
 import { sameValue } from '#domain/records/revisions.js';
 import { standingOf } from '#domain/standing/standing.js';
 import { readOwnWork } from '#src/standing/own-work.js';
@@ -54,7 +54,7 @@ function reasonsFor(userId, { log, ledger }) {
   return log.flat().flatMap(({ entity, before, after }) => {
     if (!before || after.userId !== userId) return [];
     if (before.status === 'open' && after.resolution) return [after.resolution.reason];
-    if (entities[entity]?.owner !== 'author') return [];
+    if (entities[entity]?.writer !== 'author') return [];
 
     const arrived = difference(revisionsOf(after), revisionsOf(before));
     const stands = (save) => (field) =>
