@@ -4,7 +4,7 @@ import { parseArgs } from 'node:util';
 import sumBy from 'lodash/sumBy.js';
 
 import { prepareImport } from '#functions/import/prepare-import.js';
-import { checkSize, Refusal } from '#functions/import/refusal.js';
+import { checkSize, ImportProblem } from '#functions/import/problems.js';
 
 import { CommandError } from './command-line.js';
 import { causeOf, planAsJson, previewAsText } from './import/output.js';
@@ -80,6 +80,6 @@ export async function run(args) {
   }
 
   await importFiles(paths, values).catch((error) => {
-    throw error instanceof Refusal ? new CommandError(causeOf(error)) : error;
+    throw error instanceof ImportProblem ? new CommandError(causeOf(error)) : error;
   });
 }

@@ -3,7 +3,7 @@ import { newRecord } from '../../../domain/records/new-record.js';
 import { commit } from '../records/commit.js';
 import { reviewItem } from '../records/review-items.js';
 import { inUnit } from '../records/unit-of-work.js';
-import { Refusal } from './refusal.js';
+import { ImportProblem } from './problems.js';
 import { effectOf } from './steps.js';
 
 const REASON = 'Import';
@@ -23,7 +23,7 @@ async function applyStep(unit, step, actor) {
   const parents = await Promise.all(parentsOf(step).map((key) => unit.get(...key)));
   const { status, changes: values, alert } = effectOf(step, before);
 
-  if (!parents.every(Boolean)) throw new Refusal('stale');
+  if (!parents.every(Boolean)) throw new ImportProblem('stale');
   if (status === 'unchanged') return;
   if (entity === 'alerts') return openAlert(unit, alert, { id, entity: 'clients', record: parents[0], actor });
 

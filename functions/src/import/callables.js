@@ -7,7 +7,7 @@ import { applySteps } from './apply-steps.js';
 import { batchesOf, packBatch, packedBatchSchema } from './batches.js';
 import { prepareImport } from './prepare-import.js';
 import { previewOf } from './preview.js';
-import { Refusal } from './refusal.js';
+import { ImportProblem } from './problems.js';
 
 const LISTED_ON_PHONE = 500;
 
@@ -19,7 +19,7 @@ const filesSchema = z.object({
 });
 
 function explain(error) {
-  if (!(error instanceof Refusal)) throw error;
+  if (!(error instanceof ImportProblem)) throw error;
 
   throw new HttpsError('failed-precondition', 'The import was refused.', { code: error.code, values: error.values });
 }

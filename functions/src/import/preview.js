@@ -6,7 +6,7 @@ import { fullName } from '../../../domain/clients/clients.js';
 import { changedFields } from '../../../domain/records/revisions.js';
 import { shortened } from './values.js';
 
-const COUNTED = ['clients', 'medOrders', 'locations', 'programs'];
+const COUNTED_ENTITIES = ['clients', 'medOrders', 'locations', 'programs'];
 const WORST_FIRST = ['file', 'record', 'value'];
 
 const shown = (value) => shortened([value ?? []].flat().join(', '), 1000);
@@ -49,10 +49,10 @@ function grouped(problems) {
 export function previewOf({ steps, programNames, problems, leftOut, ignoredColumns }, { limit = Infinity } = {}) {
   const byEntity = groupBy(steps, 'step.entity');
   const listOf = (all, itemOf) => ({ total: all.length, items: all.slice(0, limit).map(itemOf) });
-  const stepsWhere = (holds) => listOf(steps.filter(holds), (one) => describe(one, programNames));
+  const stepsWhere = (matches) => listOf(steps.filter(matches), (one) => describe(one, programNames));
 
   return {
-    counts: COUNTED.filter((entity) => byEntity[entity]).map((entity) => ({
+    counts: COUNTED_ENTITIES.filter((entity) => byEntity[entity]).map((entity) => ({
       entity,
       ...{ new: 0, changed: 0, unchanged: 0, ...countBy(byEntity[entity], 'effect.status') },
     })),

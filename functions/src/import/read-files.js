@@ -2,7 +2,7 @@ import sumBy from 'lodash/sumBy.js';
 
 import { readFhir } from './fhir/read-fhir.js';
 import { resourcesIn } from './fhir/resources.js';
-import { checkCount, checkSize, problemAt, Refusal } from './refusal.js';
+import { checkCount, checkSize, ImportProblem, problemAt } from './problems.js';
 import { csvRows } from './roster/csv-rows.js';
 import { readRoster } from './roster/read-roster.js';
 import { workbookSheets } from './roster/workbook-sheets.js';
@@ -15,7 +15,7 @@ function textOf(bytes) {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
-    throw new Refusal('notUtf8');
+    throw new ImportProblem('notUtf8');
   }
 }
 
@@ -23,7 +23,7 @@ function textOf(bytes) {
 async function readFile({ name: file, bytes }, today) {
   const signature = bytes.toString('hex', 0, 4);
 
-  if (signature === OLD_OFFICE_SIGNATURE) throw new Refusal('oldWorkbook');
+  if (signature === OLD_OFFICE_SIGNATURE) throw new ImportProblem('oldWorkbook');
   if (signature === ZIP_SIGNATURE) return readRoster(await workbookSheets(bytes), { file, today });
 
   const text = textOf(bytes);
@@ -34,7 +34,7 @@ async function readFile({ name: file, bytes }, today) {
     return { count: resources.length, resources };
   }
 
-  if (/^\s*(<|%PDF)/.test(text)) throw new Refusal('unknownFormat');
+  if (/^\s*(<|%PDF)/.test(text)) throw new ImportProblem('unknownFormat');
 
   return readRoster([{ rows: csvRows(text) }], { file, today });
 }
@@ -55,7 +55,7 @@ export async function readFiles(files, { today }) {
     try {
       readings.push(await readFile(file, today));
     } catch (error) {
-      if (!(error instanceof Refusal) || error.code === 'tooMany') throw error;
+      if (!(error instanceof ImportProblem) || error.code === 'tooMany') throw error;
       readings.push({ count: 0, problems: [problemAt({ file: file.name }, 'file', error)] });
     }
 

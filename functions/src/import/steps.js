@@ -8,7 +8,7 @@ import { fullName } from '../../../domain/clients/clients.js';
 import { day, id, latitude, longitude, longText, name, shortText } from '../../../domain/records/fields.js';
 import { changedFields } from '../../../domain/records/revisions.js';
 import { foldName } from '../../../domain/typing/fold-text.js';
-import { Refusal } from './refusal.js';
+import { ImportProblem } from './problems.js';
 
 const MAX_LIST = 100;
 const CLINICAL = ['drugName', 'rxcui', 'dosageText', 'prn', 'status'];
@@ -67,7 +67,7 @@ function mergeClient(before, { programIds, sourceIds, allergies, ...fields }) {
     (key) => before?.[key] && (key === 'recordNo' || foldName(before[key]) === foldName(fields[key])),
   );
 
-  if (field) throw new Refusal('listTooLong', { field, name: fullName(before ?? fields), limit: MAX_LIST });
+  if (field) throw new ImportProblem('listTooLong', { field, name: fullName(before ?? fields), limit: MAX_LIST });
 
   return { ...fields, ...lists, ...pick(before, kept) };
 }

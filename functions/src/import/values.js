@@ -1,5 +1,5 @@
 import { limits } from '../../../domain/records/limits.js';
-import { Refusal } from './refusal.js';
+import { ImportProblem } from './problems.js';
 
 export const REQUIRED_FIELDS = ['recordNo', 'firstName', 'lastName', 'dob'];
 
@@ -18,17 +18,17 @@ export const quoted = (text) => shortened(text, 60);
 export function checkLengths(fields) {
   const field = Object.keys(fields).find((name) => fields[name]?.length > limits.shortText);
 
-  if (field) throw new Refusal('tooLong', { field, limit: limits.shortText });
+  if (field) throw new ImportProblem('tooLong', { field, limit: limits.shortText });
 }
 
 export function checkPresent(fields) {
   const missing = REQUIRED_FIELDS.filter((field) => !fields[field]);
 
-  if (missing.length > 0) throw new Refusal('missing', { fields: missing });
+  if (missing.length > 0) throw new ImportProblem('missing', { fields: missing });
 }
 
 export function checkBorn(dob, today) {
-  if (dob > today) throw new Refusal('futureBirth', { value: dob });
+  if (dob > today) throw new ImportProblem('futureBirth', { value: dob });
 }
 
 // Nothing here looks an address up, and a visit is verified against the pin, so a location needs real coordinates.

@@ -10,9 +10,9 @@ import { findSignInSettings, readAgency } from '../agency/agencies.js';
 import { signInTokenFor } from '../team/claims.js';
 import { addMember } from '../team/members.js';
 import { discover } from './discovery.js';
+import { agencyUnreachable, awaitingApproval, signInFailed } from './errors.js';
 import { callerAddress, countCall, spendCode } from './guards.js';
 import { redeemCode } from './identity.js';
-import { agencyUnreachable, awaitingApproval, signInFailed } from './refusals.js';
 
 const beginSchema = z.object({ agencyCode: agencyCodeSchema });
 

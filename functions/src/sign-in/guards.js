@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { FieldValue, GrpcStatus, Timestamp } from 'firebase-admin/firestore';
 
 import { DAY, MINUTE } from '../../../domain/calendar/days.js';
-import { signInFailed, tooManyCalls } from './refusals.js';
+import { signInFailed, tooManyCalls } from './errors.js';
 
 // Two calls make a sign-in, so 300 people behind one office router can sign in within the same minute.
 export const CALLS_PER_MINUTE = 600;

@@ -9,14 +9,14 @@ import { audit } from '../records/audit.js';
 import { keepReaderInStep } from './conflict-readers.js';
 import { clientIdsIn } from './members.js';
 
-export const refusal = (reason, message) => new HttpsError('failed-precondition', message, { reason });
+export const teamError = (reason, message) => new HttpsError('failed-precondition', message, { reason });
 
 export const supervises = (user) => user.active && isSupervisor(user);
 
 async function clientIdsFor(unit, programIds) {
   const programs = await Promise.all(programIds.map((id) => unit.get('programs', id)));
 
-  if (programs.includes(null)) throw refusal('unknownProgram', 'One of the programs does not exist.');
+  if (programs.includes(null)) throw teamError('unknownProgram', 'One of the programs does not exist.');
 
   return clientIdsIn(unit, programIds);
 }
@@ -25,7 +25,7 @@ async function requireAnotherSupervisor(unit, leaving) {
   const supervisors = await unit.find('users', [['role', '==', 'supervisor']]);
 
   if (!supervisors.some((user) => user.id !== leaving.id && supervises(user))) {
-    throw refusal('lastSupervisor', 'An agency needs at least one supervisor.');
+    throw teamError('lastSupervisor', 'An agency needs at least one supervisor.');
   }
 }
 

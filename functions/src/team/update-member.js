@@ -7,7 +7,7 @@ import { mergeList } from '../../../domain/records/merge-list.js';
 import { MEMBER_ACTIONS, memberSettingsSchema, membershipOf } from '../../../domain/team/team.js';
 import { memberCallable } from '../callable.js';
 import { inUnit } from '../records/unit-of-work.js';
-import { changeMember, refusal, supervises } from './change-member.js';
+import { changeMember, supervises, teamError } from './change-member.js';
 import { grantClaims } from './claims.js';
 
 const schema = z.object({
@@ -38,7 +38,7 @@ export const updateMember = memberCallable({ supervisor: true, schema }, async (
 
     if (!supervises(actor)) throw new HttpsError('permission-denied', 'Not allowed.');
     if (!before) throw new HttpsError('not-found', 'There is no such person.');
-    if (membershipOf(before) !== from) throw refusal('changed', 'Someone else has already changed this person.');
+    if (membershipOf(before) !== from) throw teamError('changed', 'Someone else has already changed this person.');
 
     return changeMember(unit, before, { ...withProgramsMerged(data, before), ...sets }, { actor, action, reason });
   });

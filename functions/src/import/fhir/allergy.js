@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { Refusal } from '../refusal.js';
+import { ImportProblem } from '../problems.js';
 import { shortened } from '../values.js';
 import { codesOf, concept, element, readAs, reference, wordsOf } from './shapes.js';
 
@@ -26,7 +26,7 @@ function namesOf({ clinicalStatus, verificationStatus, code, reaction }) {
 
   const names = wordsOf(code) ? [wordsOf(code)] : (reaction ?? []).flatMap(({ substance }) => wordsOf(substance) || []);
 
-  if (names.length === 0) throw new Refusal('unnamedAllergy');
+  if (names.length === 0) throw new ImportProblem('unnamedAllergy');
 
   return names.map((name) => shortened(name));
 }

@@ -47,31 +47,33 @@ export const dosage = element({
   }),
 });
 
-const joined = (parts, separator) => parts.filter(Boolean).join(separator);
+const joinNonEmpty = (parts, separator) => parts.filter(Boolean).join(separator);
 const after = (label, words) => words && `${label} ${words}`;
-const said = (coded) => wordsOf(coded) ?? codesOf(coded)[0];
-const amount = (of) => of?.value != null && joined([`${of.comparator ?? ''}${of.value}`, of.unit ?? of.code], ' ');
-const per = (of) => of && joined([amount(of.numerator), amount(of.denominator)], ' per ');
-const between = (low, high) => joined([after('from', low), after(low ? 'to' : 'up to', high)], ' ');
+const conceptText = (coded) => wordsOf(coded) ?? codesOf(coded)[0];
+const amount = (of) =>
+  of?.value != null && joinNonEmpty([`${of.comparator ?? ''}${of.value}`, of.unit ?? of.code], ' ');
+const per = (of) => of && joinNonEmpty([amount(of.numerator), amount(of.denominator)], ' per ');
+const between = (low, high) => joinNonEmpty([after('from', low), after(low ? 'to' : 'up to', high)], ' ');
 const span = (of) => of && between(amount(of.low), amount(of.high));
-const counted = (low, high, noun) => low && `${joined([low, high], ' to ')} ${noun}${(high ?? low) === 1 ? '' : 's'}`;
+const formatCount = (low, high, noun) =>
+  low && `${joinNonEmpty([low, high], ' to ')} ${noun}${(high ?? low) === 1 ? '' : 's'}`;
 
 function timingOf({ code, event, repeat }) {
   const { frequency, frequencyMax, periodMax, periodUnit, boundsPeriod, ...rest } = repeat ?? {};
-  const interval = counted(rest.period, periodMax, UNITS.get(periodUnit) ?? 'unstated unit');
+  const interval = formatCount(rest.period, periodMax, UNITS.get(periodUnit) ?? 'unstated unit');
 
   return [
-    said(code),
-    joined(
-      [counted(frequency, frequencyMax, 'time'), after('every', interval && interval.replace(/^1 (?!to)/, ''))],
+    conceptText(code),
+    joinNonEmpty(
+      [formatCount(frequency, frequencyMax, 'time'), after('every', interval && interval.replace(/^1 (?!to)/, ''))],
       ' ',
     ),
-    after('on', joined([...(event ?? []), ...(rest.dayOfWeek ?? [])], ', ')),
-    after('at', joined([...(rest.timeOfDay ?? []), ...(rest.when ?? [])], ', ')),
-    after('offset', counted(rest.offset, null, 'minute')),
+    after('on', joinNonEmpty([...(event ?? []), ...(rest.dayOfWeek ?? [])], ', ')),
+    after('at', joinNonEmpty([...(rest.timeOfDay ?? []), ...(rest.when ?? [])], ', ')),
+    after('offset', formatCount(rest.offset, null, 'minute')),
     after('for', amount(rest.boundsDuration)),
     after('lasting', span(rest.boundsRange)),
-    after('in all', counted(rest.count, rest.countMax, 'time')),
+    after('in all', formatCount(rest.count, rest.countMax, 'time')),
     between(boundsPeriod?.start, boundsPeriod?.end),
   ];
 }
@@ -79,18 +81,18 @@ function timingOf({ code, event, repeat }) {
 export const isAsNeeded = (step) => (step.asNeededCodeableConcept ? true : step.asNeededBoolean);
 
 function stepText(step) {
-  const written = new Set([step.text, step.patientInstruction, ...(step.additionalInstruction ?? []).map(said)]);
-  const words = joined([...written], '; ');
-  const coded = joined(
+  const written = new Set([step.text, step.patientInstruction, ...(step.additionalInstruction ?? []).map(conceptText)]);
+  const words = joinNonEmpty([...written], '; ');
+  const coded = joinNonEmpty(
     [
       ...(step.doseAndRate ?? []).flatMap((of) => [
         after('dose', amount(of.doseQuantity) || span(of.doseRange)),
         after('rate', amount(of.rateQuantity) || span(of.rateRange) || per(of.rateRatio)),
       ]),
-      said(step.route),
-      said(step.site),
+      conceptText(step.route),
+      conceptText(step.site),
       ...timingOf(step.timing ?? {}),
-      isAsNeeded(step) && joined(['as needed', after('for', said(step.asNeededCodeableConcept))], ' '),
+      isAsNeeded(step) && joinNonEmpty(['as needed', after('for', conceptText(step.asNeededCodeableConcept))], ' '),
       after('at most', per(step.maxDosePerPeriod)),
       after('each dose at most', amount(step.maxDosePerAdministration)),
     ],

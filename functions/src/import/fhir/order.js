@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { limits } from '../../../../domain/records/limits.js';
-import { Refusal } from '../refusal.js';
+import { ImportProblem } from '../problems.js';
 import { checkLengths, shortened } from '../values.js';
 import { dosage, dosageLines, isAsNeeded } from './dosage.js';
 import { concept, element, identifier, readAs, reference, text, wordsOf } from './shapes.js';
@@ -40,7 +40,7 @@ function drugOf({ medicationCodeableConcept, medicationReference: link, containe
 }
 
 function statusOf({ status, intent, doNotPerform }) {
-  if (!status) throw new Refusal('noStatus');
+  if (!status) throw new ImportProblem('noStatus');
   if (doNotPerform) return 'do-not-give';
 
   return ['proposal', 'option'].includes(intent) ? 'proposed' : brief(status.toLowerCase());
@@ -68,9 +68,9 @@ export function readOrder(resource, { patientOf, resolve }) {
 
   // That an order has stopped must get through, whatever else is wrong with it.
   if (status !== 'active') return { ...order, source: { status } };
-  if (!drug.drugName) throw new Refusal('unnamedDrug');
+  if (!drug.drugName) throw new ImportProblem('unnamedDrug');
   if (dosageText?.length > limits.longText)
-    throw new Refusal('tooLong', { field: 'dosageText', limit: limits.longText });
+    throw new ImportProblem('tooLong', { field: 'dosageText', limit: limits.longText });
   checkLengths({ rxcui: drug.rxcui });
 
   return {

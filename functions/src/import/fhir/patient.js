@@ -2,7 +2,7 @@ import pickBy from 'lodash/pickBy.js';
 import { z } from 'zod';
 
 import { day } from '../../../../domain/records/fields.js';
-import { Refusal } from '../refusal.js';
+import { ImportProblem } from '../problems.js';
 import { checkBorn, checkLengths, checkPresent, locationOf, quoted } from '../values.js';
 import { element, identifier, isRecordNumber, period, readAs, text } from './shapes.js';
 
@@ -39,7 +39,8 @@ function nameOf({ name }) {
 
 function homeOf(patient, today) {
   const home = patient.address?.find(
-    ({ use, type, period: held }) => (use ?? 'home') === 'home' && type !== 'postal' && !(held?.end < today),
+    ({ use, type, period: livedThere }) =>
+      (use ?? 'home') === 'home' && type !== 'postal' && !(livedThere?.end < today),
   );
 
   if (!home) return {};
@@ -69,7 +70,7 @@ export function readPatient(resource, { key, today, warn }) {
 
   checkLengths({ ...fields, address: home.address, sourceIds: key });
   checkPresent(fields);
-  if (!day.safeParse(fields.dob).success) throw new Refusal('partialBirthDate', { value: quoted(fields.dob) });
+  if (!day.safeParse(fields.dob).success) throw new ImportProblem('partialBirthDate', { value: quoted(fields.dob) });
   checkBorn(fields.dob, today);
 
   const client = { kind: 'client', fields, sourceId: key };

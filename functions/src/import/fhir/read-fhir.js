@@ -1,4 +1,4 @@
-import { attempt, problemAt, Refusal } from '../refusal.js';
+import { attempt, ImportProblem, problemAt } from '../problems.js';
 import { readAllergy } from './allergy.js';
 import { readOrder } from './order.js';
 import { readPatient } from './patient.js';
@@ -37,7 +37,7 @@ function linksBetween(found) {
       if (type === 'Patient' || type === 'urn:uuid') return { sourceId: id };
       if (to?.identifier && isRecordNumber(to.identifier)) return { recordNo: to.identifier.value };
 
-      throw new Refusal('noPatient');
+      throw new ImportProblem('noPatient');
     },
   };
 }
@@ -52,8 +52,8 @@ export function readFhir(found, { today }) {
     const warn = (code, values) => void problems.push(problemAt(at, 'value', { code, values }));
 
     attempt(problems, at, () => {
-      if (resource === undefined) throw new Refusal('damagedJson');
-      if (typeof resource?.resourceType !== 'string') throw new Refusal('notFhir');
+      if (resource === undefined) throw new ImportProblem('damagedJson');
+      if (typeof resource?.resourceType !== 'string') throw new ImportProblem('notFhir');
 
       const read = READERS.get(resource.resourceType);
       const entry = read?.(resource, { ...links, key: keyOf({ resource, fullUrl }), today, warn });

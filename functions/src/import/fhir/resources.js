@@ -1,4 +1,4 @@
-import { checkCount, Refusal } from '../refusal.js';
+import { checkCount, ImportProblem } from '../problems.js';
 
 const MAX_NESTING = 5;
 
@@ -36,7 +36,7 @@ function fromLines(text) {
   text.split(/\r\n?|\n/).forEach((line, index) => {
     if (line.trim()) checkCount(lines.push({ json: line.trim(), row: index + 1 }));
   });
-  if (!/^\{.*\}\s*$/m.test(text)) throw new Refusal('damagedJson');
+  if (!/^\{.*\}\s*$/m.test(text)) throw new ImportProblem('damagedJson');
 
   return lines.flatMap(({ json, row }) => unbundled(parsed(json)).map((found) => ({ ...found, place: 'line', row })));
 }
@@ -47,7 +47,7 @@ export function resourcesIn(text) {
   const found = document ? fromDocument(document) : fromLines(text);
 
   checkCount(found.length);
-  if (found.length === 0) throw new Refusal('empty');
+  if (found.length === 0) throw new ImportProblem('empty');
 
   return found;
 }

@@ -1,7 +1,7 @@
 import mapValues from 'lodash/mapValues.js';
 import { z } from 'zod';
 
-import { Refusal } from '../refusal.js';
+import { ImportProblem } from '../problems.js';
 import { tidy } from '../values.js';
 
 // Only the elements named in a shape are read. Everything else in a resource is dropped here.
@@ -16,7 +16,7 @@ export const period = element({ start: text, end: text });
 export function readAs(shape, resource) {
   const { data, error } = shape.safeParse(resource);
 
-  if (error) throw new Refusal('badElement', { path: error.issues[0].path.join('.') });
+  if (error) throw new ImportProblem('badElement', { path: error.issues[0].path.join('.') });
 
   return data;
 }

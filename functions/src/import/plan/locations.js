@@ -1,7 +1,7 @@
 import { DEFAULT_RADIUS_M } from '../../../../domain/clients/schemas.js';
 import { foldText } from '../../../../domain/typing/fold-text.js';
 import { distanceM } from '../../../../domain/visits/geofence.js';
-import { problemAt } from '../refusal.js';
+import { problemAt } from '../problems.js';
 import { stableId } from '../stable-id.js';
 
 const addressKey = ({ address }) => foldText(address ?? '').replace(/[^\p{L}\d]/gu, '');

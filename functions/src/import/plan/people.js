@@ -1,6 +1,6 @@
 import { fullName } from '../../../../domain/clients/clients.js';
 import { foldName } from '../../../../domain/typing/fold-text.js';
-import { attempt, Refusal } from '../refusal.js';
+import { attempt, ImportProblem } from '../problems.js';
 import { stableId } from '../stable-id.js';
 
 const numberOf = ({ recordNo }) => foldName(recordNo);
@@ -29,7 +29,7 @@ function indexBy(items, keysOf) {
 }
 
 // Several rows may describe one person, as when a roster has a row for each of her programs.
-function gather(entries, problems) {
+function groupByRecordNo(entries, problems) {
   const people = new Map();
 
   for (const entry of entries) {
@@ -39,7 +39,7 @@ function gather(entries, problems) {
         (name) => entry.fields[name] && foldName(entry.fields[name]) !== foldName(person.fields[name]),
       );
 
-      if (field) throw new Refusal('repeatedNumber', { field, value: entry.fields.recordNo });
+      if (field) throw new ImportProblem('repeatedNumber', { field, value: entry.fields.recordNo });
       person.fields = { ...entry.fields, ...person.fields };
       person.entries.push(entry);
       people.set(numberOf(entry.fields), person);
@@ -54,7 +54,7 @@ function gather(entries, problems) {
  * `personOf` finds the one whom an order or an allergy names, in these files or among those imported earlier.
  */
 export function matchPeople(entries, { agencyId, clients, problems }) {
-  const listed = gather(entries, problems);
+  const listed = groupByRecordNo(entries, problems);
   const present = clients.filter(({ deleted }) => !deleted);
   const withId = indexBy(clients, ({ id }) => [id]);
   const withNumber = indexBy(present, (client) => [numberOf(client)]);
@@ -69,7 +69,7 @@ export function matchPeople(entries, { agencyId, clients, problems }) {
     const namesakes = withIdentity(identityOf(fields)).filter(unclaimed);
 
     if (numbered.length > 0 && !numbered.some(same)) {
-      throw new Refusal('numberTaken', { value: fields.recordNo, name: fullName(numbered[0]) });
+      throw new ImportProblem('numberTaken', { value: fields.recordNo, name: fullName(numbered[0]) });
     }
 
     const stored =
@@ -80,7 +80,7 @@ export function matchPeople(entries, { agencyId, clients, problems }) {
       namesakes.find((client) => unpadded(client) === unpadded(fields));
 
     if (!stored && namesakes.length > 0) {
-      throw new Refusal('namesake', { value: namesakes[0].recordNo, name: fullName(namesakes[0]) });
+      throw new ImportProblem('namesake', { value: namesakes[0].recordNo, name: fullName(namesakes[0]) });
     }
 
     return stored;
@@ -93,7 +93,7 @@ export function matchPeople(entries, { agencyId, clients, problems }) {
       const stored = storedAs({ ...person, sourceIds }, newId);
       const id = stored?.id ?? newId;
 
-      if (people.has(id)) throw new Refusal('namesake', { value: stored.recordNo, name: fullName(stored) });
+      if (people.has(id)) throw new ImportProblem('namesake', { value: stored.recordNo, name: fullName(stored) });
       people.set(id, { ...person, id, sourceIds, stored });
     });
   }
@@ -108,8 +108,8 @@ export function matchPeople(entries, { agencyId, clients, problems }) {
     const found = named ? current : earlier.map((stored) => people.get(stored.id) ?? { id: stored.id, stored });
 
     if (found.length === 0 && optional) return undefined;
-    if (found.length === 0) throw new Refusal(named ? 'patientLeftOut' : 'unknownPatient');
-    if (found.length > 1) throw new Refusal('ambiguousPatient');
+    if (found.length === 0) throw new ImportProblem(named ? 'patientLeftOut' : 'unknownPatient');
+    if (found.length > 1) throw new ImportProblem('ambiguousPatient');
     if (!people.has(found[0].id)) people.set(found[0].id, { ...found[0], fields: {}, entries: [], sourceIds: [] });
 
     return people.get(found[0].id);

@@ -2,7 +2,7 @@ import groupBy from 'lodash/groupBy.js';
 import isEqual from 'lodash/isEqual.js';
 import sortBy from 'lodash/sortBy.js';
 
-import { attempt, Refusal } from '../refusal.js';
+import { attempt, ImportProblem } from '../problems.js';
 import { stableId } from '../stable-id.js';
 import { effectOf } from '../steps.js';
 import { locationSteps } from './locations.js';
@@ -69,7 +69,7 @@ export function planImport(reading, { agencyId = null, stored = {} } = {}) {
 
     // Files do not say which of two copies is newer, and a stop is the one that must not be missed.
     if (!earlier || !active) person.orders.set(id, source);
-    if (earlier && !isEqual(earlier, source)) throw new Refusal('repeatedOrder');
+    if (earlier && !isEqual(earlier, source)) throw new ImportProblem('repeatedOrder');
   }
 
   function stepsFor(person) {

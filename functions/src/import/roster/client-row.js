@@ -3,7 +3,7 @@ import pickBy from 'lodash/pickBy.js';
 
 import { foldText } from '../../../../domain/typing/fold-text.js';
 import { parseDate } from '../../../../domain/typing/typed-dates.js';
-import { Refusal } from '../refusal.js';
+import { ImportProblem } from '../problems.js';
 import { checkBorn, checkLengths, checkPresent, locationOf, quoted } from '../values.js';
 import { parseDegrees } from './degrees.js';
 
@@ -25,10 +25,10 @@ const withoutFiller = (text, field) =>
   SHEET_ERROR.test(text) || (NOTHING.test(text) && !field.endsWith('Name')) ? '' : text;
 
 // ="007" and '007 are how people make a spreadsheet keep the zeros.
-const unguarded = (text = '') => text.replace(/^="(.*)"$|^'(.*)$/, '$1$2');
+const withoutTextMarks = (text = '') => text.replace(/^="(.*)"$|^'(.*)$/, '$1$2');
 
 function refuse(code, values) {
-  throw new Refusal(code, values);
+  throw new ImportProblem(code, values);
 }
 
 // `row` is a row's text by field. A fault in a required cell refuses the row; any other goes to `warn` and costs only its value.
@@ -57,10 +57,10 @@ export function clientOfRow(row, { today, dateOrders, warn }) {
       onFault,
     );
   const identifier = (field, onFault) =>
-    ROUNDED.test(cells[field]) ? onFault('rounded', { field, value: cells[field] }) : unguarded(cells[field]);
+    ROUNDED.test(cells[field]) ? onFault('rounded', { field, value: cells[field] }) : withoutTextMarks(cells[field]);
 
   checkLengths(cells);
-  checkPresent({ ...cells, recordNo: unguarded(cells.recordNo) });
+  checkPresent({ ...cells, recordNo: withoutTextMarks(cells.recordNo) });
 
   const person = { recordNo: identifier('recordNo', refuse), firstName: cells.firstName, lastName: cells.lastName };
   const dob = date('dob', refuse);

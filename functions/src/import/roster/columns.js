@@ -24,16 +24,16 @@ const HEADINGS = {
 };
 
 // "Date_of_Birth", "DATE OF BIRTH*" and "Date of birth (required)" are one heading.
-const squeeze = (heading) =>
+const headingKey = (heading) =>
   foldText(heading)
     .replace('#', 'number')
     .replace(/\([^()]*\)|[^a-z0-9]/g, '');
 
 const FIELDS = new Map(
-  Object.entries(HEADINGS).flatMap(([field, list]) => list.split(', ').map((heading) => [squeeze(heading), field])),
+  Object.entries(HEADINGS).flatMap(([field, list]) => list.split(', ').map((heading) => [headingKey(heading), field])),
 );
 
-export const fieldOf = (heading) => FIELDS.get(squeeze(heading));
+export const fieldOf = (heading) => FIELDS.get(headingKey(heading));
 
 // The header is the row near the top that names the most columns, so titles and notes may stand above it.
 export function findHeader(rows) {

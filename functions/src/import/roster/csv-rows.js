@@ -1,7 +1,7 @@
 import maxBy from 'lodash/maxBy.js';
 import Papa from 'papaparse';
 
-import { checkCount, Refusal } from '../refusal.js';
+import { checkCount, ImportProblem } from '../problems.js';
 import { findHeader, HEADER_WITHIN_ROWS } from './columns.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -23,7 +23,7 @@ export function csvRows(text) {
       const blank = data.every((cell) => !cell.trim());
 
       // After a stray quotation mark, nobody can tell where the rows end.
-      if (errors.length > 0) throw new Refusal('strayQuote', { row: rows.length + 1 });
+      if (errors.length > 0) throw new ImportProblem('strayQuote', { row: rows.length + 1 });
       if (!blank) checkCount(++filled - HEADER_WITHIN_ROWS);
       rows.push(blank ? BLANK : data);
     },

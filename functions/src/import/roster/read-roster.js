@@ -1,6 +1,6 @@
 import maxBy from 'lodash/maxBy.js';
 
-import { attempt, checkCount, problemAt, Refusal } from '../refusal.js';
+import { attempt, checkCount, ImportProblem, problemAt } from '../problems.js';
 import { quoted, REQUIRED_FIELDS, tidy } from '../values.js';
 import { clientOfRow } from './client-row.js';
 import { fieldOf, findHeader } from './columns.js';
@@ -11,9 +11,9 @@ const missingFrom = (header) => REQUIRED_FIELDS.filter((field) => !header.fields
 function checkHeader({ header, rows }) {
   const repeated = header.fields.find((field, column) => field && header.fields.indexOf(field) < column);
 
-  if (rows.every((row) => row.length === 0)) throw new Refusal('empty');
-  if (missingFrom(header).length > 0) throw new Refusal('missingColumns', { fields: missingFrom(header) });
-  if (repeated) throw new Refusal('repeatedColumn', { field: repeated });
+  if (rows.every((row) => row.length === 0)) throw new ImportProblem('empty');
+  if (missingFrom(header).length > 0) throw new ImportProblem('missingColumns', { fields: missingFrom(header) });
+  if (repeated) throw new ImportProblem('repeatedColumn', { field: repeated });
 }
 
 function recordsOf({ header, rows }) {
@@ -42,7 +42,7 @@ export function readRoster(sheets, { file, today }) {
   const [first, ...others] = headed.filter(({ header }) => missingFrom(header).length === 0);
   const sheet = first ?? maxBy(headed, 'header.known');
 
-  if (!sheet) throw new Refusal('empty');
+  if (!sheet) throw new ImportProblem('empty');
   checkHeader(sheet);
 
   const { headings, fields } = sheet.header;
@@ -55,14 +55,14 @@ export function readRoster(sheets, { file, today }) {
   const problems = others.map(({ name }) => problemAt({ file }, 'record', { code: 'otherSheet', values: { name } }));
   const entries = [];
 
-  if (records.length === 0) throw new Refusal('empty');
+  if (records.length === 0) throw new ImportProblem('empty');
   for (const { row, cells, overflows } of records) {
     const at = { file, place: 'row', row };
     const warn = (code, values) => void problems.push(problemAt(at, 'value', { code, values }));
 
     attempt(problems, at, () => {
       // In CSV, an unquoted comma has moved every later cell into the wrong column.
-      if (overflows && !sheet.name) throw new Refusal('extraCells');
+      if (overflows && !sheet.name) throw new ImportProblem('extraCells');
       entries.push({ kind: 'client', at, ...clientOfRow(cells, { today, dateOrders, warn }) });
     });
   }

@@ -1,7 +1,7 @@
 import { finished } from 'node:stream/promises';
 
 import { limits } from '../../../../domain/records/limits.js';
-import { checkCount, Refusal } from '../refusal.js';
+import { checkCount, ImportProblem } from '../problems.js';
 import { HEADER_WITHIN_ROWS } from './columns.js';
 
 // A roster of 20,000 rows and 30 columns unpacks to about half of this.
@@ -18,7 +18,7 @@ async function unpackedSize(bytes) {
 
   for await (const part of archive.eachEntry()) {
     total += part.uncompressedSize;
-    if (total > MAX_UNPACKED_BYTES || archive.entryCount > MAX_PARTS) throw new Refusal('unpacksTooLarge');
+    if (total > MAX_UNPACKED_BYTES || archive.entryCount > MAX_PARTS) throw new ImportProblem('unpacksTooLarge');
     await finished((await archive.openReadStreamPromise(part)).resume());
   }
 
@@ -61,5 +61,5 @@ async function readSheets(bytes) {
 
 export const workbookSheets = (bytes) =>
   readSheets(bytes).catch((error) => {
-    throw error instanceof Refusal ? error : new Refusal('damagedWorkbook');
+    throw error instanceof ImportProblem ? error : new ImportProblem('damagedWorkbook');
   });

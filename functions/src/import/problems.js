@@ -1,7 +1,7 @@
 import { limits } from '../../../domain/records/limits.js';
 
 // Why a file or one of its records cannot be used. `code` names a message under import:problem, which `values` fill in.
-export class Refusal extends Error {
+export class ImportProblem extends Error {
   constructor(code, values = {}) {
     super(code);
     Object.assign(this, { code, values });
@@ -9,11 +9,11 @@ export class Refusal extends Error {
 }
 
 export function checkSize(bytes) {
-  if (bytes > limits.importBytes) throw new Refusal('tooLarge');
+  if (bytes > limits.importBytes) throw new ImportProblem('tooLarge');
 }
 
 export function checkCount(records) {
-  if (records > limits.importRecords) throw new Refusal('tooMany');
+  if (records > limits.importRecords) throw new ImportProblem('tooMany');
 }
 
 // `at` is { file, place, row }. `lost` is what the problem costs: the 'file', the 'record' or only a 'value'.
@@ -24,7 +24,7 @@ export function attempt(problems, at, work) {
   try {
     work();
   } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
+    if (!(error instanceof ImportProblem)) throw error;
     problems.push(problemAt(at, 'record', error));
   }
 }
