@@ -1,37 +1,51 @@
 import sortBy from 'lodash/sortBy.js';
 
-import { rosterScreens } from '#src/navigation/screens/clients.js';
-import { timeScreens } from '#src/navigation/screens/visits.js';
-
 import { routes } from './routes.js';
 import { agencyScreens } from './screens/agency.js';
+import { behaviorScreens } from './screens/behavior.js';
+import { clientsScreens } from './screens/clients.js';
+import { draftsScreens } from './screens/drafts.js';
 import { goalsScreens } from './screens/goals.js';
 import { homeScreens } from './screens/home.js';
 import { importScreens } from './screens/import.js';
 import { medicationsScreens } from './screens/medications.js';
+import { notesScreens } from './screens/notes.js';
 import { ordersScreens } from './screens/orders.js';
-import { profileScreens } from './screens/profile.js';
+import { recordsScreens } from './screens/records.js';
 import { reportsScreens } from './screens/reports.js';
 import { reviewScreens } from './screens/review.js';
 import { settingsScreens } from './screens/settings.js';
+import { standingScreens } from './screens/standing.js';
+import { syncScreens } from './screens/sync.js';
+import { teamScreens } from './screens/team.js';
+import { visitsScreens } from './screens/visits.js';
+import { waiverScreens } from './screens/waiver.js';
 
 const ORDER = Object.values(routes);
 
-// Each is { name, component, supervisorOnly?, tab?, profileTab? }. Tabs appear in the order of routes.js.
+// Each folder of src/app lists its screens as { name, component, supervisorOnly?, tab?, profileTab? }. Tabs appear in
+// the order of routes.js.
 const screens = sortBy(
   [
     agencyScreens,
+    behaviorScreens,
+    clientsScreens,
+    draftsScreens,
     goalsScreens,
     homeScreens,
     importScreens,
     medicationsScreens,
+    notesScreens,
     ordersScreens,
-    profileScreens,
+    recordsScreens,
     reportsScreens,
     reviewScreens,
-    rosterScreens,
     settingsScreens,
-    timeScreens,
+    standingScreens,
+    syncScreens,
+    teamScreens,
+    visitsScreens,
+    waiverScreens,
   ].flat(),
   ({ name }) => ORDER.indexOf(name),
 );

@@ -10,8 +10,6 @@ import { routes } from '#src/navigation/routes.js';
 import { useReviewEvents } from '#src/review/use-review-events.js';
 import { useWaitingCount } from '#src/team/use-waiting-count.js';
 
-export const useAgencyAttention = () => useReviewEvents().records.length + useWaitingCount() > 0;
-
 export function AgencyScreen({ navigation }) {
   const { t } = useTranslation();
   const { agency } = useAccount();

@@ -5,14 +5,14 @@ import { settleChoice } from '#domain/visits/visit-choice.js';
 import { IncidentSummary } from '#src/components/behavior/incident-summary.jsx';
 import { DraftsRow } from '#src/components/drafts/drafts-row.jsx';
 import { TopGoals } from '#src/components/goals/top-goals.jsx';
-import { AfterDoses } from '#src/components/home/after-doses.jsx';
+import { HandoverCard } from '#src/components/handover/handover-card.jsx';
 import { HoursSummary } from '#src/components/home/hours-summary.jsx';
 import { NextVisit } from '#src/components/home/next-visit.jsx';
-import { SinceLastVisit } from '#src/components/home/since-last-visit.jsx';
 import { SyncLine } from '#src/components/home/sync-line.jsx';
 import { TeamNow } from '#src/components/home/team-now.jsx';
 import { UnendedVisits } from '#src/components/home/unended-visits.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
+import { AfterDosesLoad } from '#src/components/medications/after-doses-load.jsx';
 import { DoseSummary } from '#src/components/medications/dose-summary.jsx';
 import { UnseenDecisions } from '#src/components/standing/unseen-decisions.jsx';
 import { CaregiverFilter } from '#src/components/visits/caregiver-filter.jsx';
@@ -72,9 +72,9 @@ export function HomeScreen({ navigation }) {
       <SyncLine />
       <PunchFailure visit={visit} />
       {visit ? (
-        <SinceLastVisit visit={visit}>
+        <HandoverCard visit={visit}>
           <RunningVisit visit={visit} />
-        </SinceLastVisit>
+        </HandoverCard>
       ) : null}
       {visit || loading ? null : <NextVisit choice={choice} client={client} />}
       <UnendedVisits />
@@ -100,11 +100,11 @@ const Figures = memo(function Figures() {
         </>
       ) : null}
       <DoseSummary userId={userId} />
-      <AfterDoses>
+      <AfterDosesLoad>
         <HoursSummary userId={isSupervisor ? userId : user.id} />
         <IncidentSummary userId={userId} />
         <TopGoals userId={userId} />
-      </AfterDoses>
+      </AfterDosesLoad>
     </>
   );
 });

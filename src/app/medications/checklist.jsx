@@ -13,7 +13,7 @@ import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { Section } from '#src/components/layout/section.jsx';
 import { ChecklistRow } from '#src/components/medications/checklist-row.jsx';
 import { ClientHeading } from '#src/components/medications/client-heading.jsx';
-import { shownStatus, SlotCard } from '#src/components/medications/slot-card.jsx';
+import { SlotCard } from '#src/components/medications/slot-card.jsx';
 import { StaleSyncNotice } from '#src/components/medications/stale-sync-notice.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { MissingRecord } from '#src/components/records/missing-record.jsx';
@@ -22,6 +22,7 @@ import { FormScreen } from '#src/forms/form-screen.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { whenLabel } from '#src/medications/dose-words.js';
+import { shownSlotStatus } from '#src/medications/shown-slot-status.js';
 import { useChecklist } from '#src/medications/use-checklist.js';
 import { useClientDoses } from '#src/medications/use-dose-context.js';
 import { useJustOpened } from '#src/medications/use-just-opened.js';
@@ -51,7 +52,7 @@ function Checklist({ context, day, scheduledAt }) {
       key={line.slot.id}
       now={now}
       slot={line.slot}
-      status={shownStatus(line.slot, { now, complete: context.complete })}
+      status={shownSlotStatus(line.slot, { now, complete: context.complete })}
       today={today}
       warnings={awaitsEntry(line.slot) ? warningsOf(line) : undefined}
     />

@@ -16,11 +16,12 @@ import { AsNeededCard } from '#src/components/medications/as-needed-card.jsx';
 import { ChecklistButton } from '#src/components/medications/checklist-button.jsx';
 import { ClientMedicationLinks } from '#src/components/medications/client-medication-links.jsx';
 import { EntryCard } from '#src/components/medications/entry-card.jsx';
-import { shownStatus, SlotCard } from '#src/components/medications/slot-card.jsx';
+import { SlotCard } from '#src/components/medications/slot-card.jsx';
 import { NotDownloaded } from '#src/components/not-downloaded.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { holdLabel } from '#src/medications/dose-words.js';
+import { shownSlotStatus } from '#src/medications/shown-slot-status.js';
 import { useDoseRecords } from '#src/medications/use-dose-records.js';
 import { useRound } from '#src/medications/use-round.js';
 import { routes } from '#src/navigation/routes.js';
@@ -65,16 +66,18 @@ export function ClientMedicationsScreen({ navigation, route }) {
       {loading || complete ? null : <NotDownloaded downloading={records.downloading} />}
       {slots.length > 0 ? (
         <Section title={t('medications:round.scheduled')}>
-          {checklistsAmong(slots.filter((slot) => shownStatus(slot, { now, complete }) === 'due')).map((checklist) => (
-            <ChecklistButton key={checklist.scheduledAt} checklist={checklist} />
-          ))}
+          {checklistsAmong(slots.filter((slot) => shownSlotStatus(slot, { now, complete }) === 'due')).map(
+            (checklist) => (
+              <ChecklistButton key={checklist.scheduledAt} checklist={checklist} />
+            ),
+          )}
           {slots.map((slot) => (
             <SlotCard
               key={slot.id}
               day={day}
               now={now}
               slot={slot}
-              status={shownStatus(slot, { now, complete })}
+              status={shownSlotStatus(slot, { now, complete })}
               today={today}
             />
           ))}

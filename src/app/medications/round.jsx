@@ -10,12 +10,12 @@ import { FilterChips } from '#src/components/filter-chips.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { DoseRows } from '#src/components/medications/dose-rows.jsx';
 import { RecordedTwice } from '#src/components/medications/recorded-twice.jsx';
-import { shownStatus } from '#src/components/medications/slot-card.jsx';
+import { ReminderNotice } from '#src/components/reminders/reminder-notice.jsx';
 import { SearchBox } from '#src/components/search-box.jsx';
 import { Segmented } from '#src/components/segmented.jsx';
-import { ReminderNotice } from '#src/components/settings/reminder-notice.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { clientRows, sectionRows } from '#src/medications/round-rows.js';
+import { shownSlotStatus } from '#src/medications/shown-slot-status.js';
 import { useRound } from '#src/medications/use-round.js';
 
 // Statuses that share a section. Every other status has its own.
@@ -37,7 +37,7 @@ function rowsOf(round, view, search) {
   }
 
   const slots = groupBy(round.slots.filter(shown), (slot) => {
-    const status = shownStatus(slot, round);
+    const status = shownSlotStatus(slot, round);
 
     return SHARED_SECTIONS[status] ?? status;
   });

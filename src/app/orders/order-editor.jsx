@@ -11,7 +11,6 @@ import { ClientHeading } from '#src/components/medications/client-heading.jsx';
 import { DoseField } from '#src/components/medications/dose-field.jsx';
 import { SuggestedField } from '#src/components/medications/suggested-field.jsx';
 import { Notice } from '#src/components/notice.jsx';
-import { isWithdrawn } from '#src/components/orders/order-card.jsx';
 import { OrderEndings } from '#src/components/orders/order-endings.jsx';
 import { ScheduleFields } from '#src/components/orders/schedule-fields.jsx';
 import { SchedulePreview } from '#src/components/orders/schedule-preview.jsx';
@@ -28,6 +27,7 @@ import { useAppForm } from '#src/forms/use-app-form.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useServices } from '#src/hooks/use-services.js';
 import { orderOptions } from '#src/medications/dose-words.js';
+import { isWithdrawnAtSource } from '#src/orders/imported-order.js';
 import { orderChanges, orderFormSchema, orderValues } from '#src/orders/order-form.js';
 import { saveRecord } from '#src/store/record-thunks.js';
 
@@ -94,7 +94,7 @@ function OrderForm({ clientId, original, title }) {
       {client ? <ClientHeading client={client} /> : null}
       <RecordStanding setUp record={original} />
       {original?.archived ? <Notice message={t('orders:editor.archived')} tone="neutral" /> : null}
-      {original && isWithdrawn(original) ? <Notice message={t('orders:withdrawn')} tone="danger" /> : null}
+      {original && isWithdrawnAtSource(original) ? <Notice message={t('orders:withdrawn')} tone="danger" /> : null}
       {original?.source?.dosageText ? (
         <Notice message={original.source.dosageText} title={t('orders:editor.imported')} />
       ) : null}

@@ -6,13 +6,14 @@ import { reports } from '#domain/reports/reports.js';
 import { Button } from '#src/components/button.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { Notice } from '#src/components/notice.jsx';
-import { PRESETS, ReportChoices } from '#src/components/reports/report-choices.jsx';
+import { ReportChoices } from '#src/components/reports/report-choices.jsx';
 import { ReportSummary } from '#src/components/reports/report-summary.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useOnline } from '#src/hooks/use-sync-status.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { routes } from '#src/navigation/routes.js';
+import { REPORT_PERIODS } from '#src/reports/report-periods.js';
 import { useReport } from '#src/reports/use-report.js';
 import { useToast } from '#src/toast/use-toast.js';
 
@@ -21,7 +22,7 @@ export function ReportScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
   const online = useOnline();
   const toast = useToast();
-  const usual = periods[PRESETS[report][0]](useToday(), useAccount().agency.weekStart);
+  const usual = periods[REPORT_PERIODS[report][0]](useToday(), useAccount().agency.weekStart);
   const [request, setRequest] = useState({ report, clientId, ...usual });
   const [tried, setTried] = useState(false);
   const [datesUnfinished, setDatesUnfinished] = useState(false);

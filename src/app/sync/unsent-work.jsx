@@ -6,7 +6,7 @@ import { Button } from '#src/components/button.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { RecordList } from '#src/components/record-list.jsx';
-import { ReminderNotice } from '#src/components/settings/reminder-notice.jsx';
+import { ReminderNotice } from '#src/components/reminders/reminder-notice.jsx';
 import { SealedWorkNotice } from '#src/components/sync/sealed-work-notice.jsx';
 import { HeldCard, UnsentCard } from '#src/components/sync/unsent-card.jsx';
 import { useAction } from '#src/hooks/use-action.js';

@@ -5,13 +5,14 @@ import { correction } from '#domain/visits/corrections.js';
 import { isClockedIn, visitSpan } from '#domain/visits/visit-span.js';
 import { Notice } from '#src/components/notice.jsx';
 import { MissingRecord } from '#src/components/records/missing-record.jsx';
-import { TimesFields, useTimesForm } from '#src/components/visits/times-form.jsx';
+import { TimesFields } from '#src/components/visits/times-fields.jsx';
 import { VisitSummary } from '#src/components/visits/visit-summary.jsx';
 import { FormScreen } from '#src/forms/form-screen.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useRecord } from '#src/hooks/use-record.js';
 import { editRecord } from '#src/store/record-thunks.js';
 import { useToast } from '#src/toast/use-toast.js';
+import { useTimesForm } from '#src/visits/use-times-form.js';
 
 // The visit stays live, so a clock-out that arrives meanwhile shows above the form and makes no conflict.
 export function TimeCorrectionScreen({

@@ -9,12 +9,13 @@ import { Button } from '#src/components/button.jsx';
 import { DateRange } from '#src/components/date-range.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { Select } from '#src/components/select.jsx';
-import { CaregiverFilter, EVERYONE } from '#src/components/visits/caregiver-filter.jsx';
+import { CaregiverFilter } from '#src/components/visits/caregiver-filter.jsx';
 import { TimeSheet } from '#src/components/visits/time-sheet.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useRecords } from '#src/hooks/use-records.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { routes } from '#src/navigation/routes.js';
+import { EVERYONE } from '#src/visits/visit-filters.js';
 
 const PRESETS = ['today', 'thisWeek', 'lastWeek', 'last30'];
 const ONE_WORKER = ['clientName'];

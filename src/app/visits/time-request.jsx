@@ -13,7 +13,7 @@ import { Column } from '#src/components/layout/column.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { MissingRecord } from '#src/components/records/missing-record.jsx';
 import { WithOriginal } from '#src/components/records/with-original.jsx';
-import { TimesFields, useTimesForm } from '#src/components/visits/times-form.jsx';
+import { TimesFields } from '#src/components/visits/times-fields.jsx';
 import { VisitPicker } from '#src/components/visits/visit-picker.jsx';
 import { FormScreen } from '#src/forms/form-screen.jsx';
 import { useField } from '#src/forms/use-field.js';
@@ -22,6 +22,7 @@ import { useRecords } from '#src/hooks/use-records.js';
 import { useToast } from '#src/toast/use-toast.js';
 import { forgetMissedPunch, selectMissedPunches } from '#src/visits/punch-thunks.js';
 import { aboutVisit, sendRequest } from '#src/visits/time-request-thunks.js';
+import { useTimesForm } from '#src/visits/use-times-form.js';
 import { useRoster } from '#src/visits/use-visit-choice.js';
 
 /**

@@ -5,12 +5,12 @@ import { periods } from '#domain/calendar/periods.js';
 import { isClockedIn } from '#domain/visits/visit-span.js';
 import { Row } from '#src/components/layout/row.jsx';
 import { Section } from '#src/components/layout/section.jsx';
-import { EVERYONE } from '#src/components/visits/caregiver-filter.jsx';
 import { HoursStat } from '#src/components/visits/hours-stat.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { routes } from '#src/navigation/routes.js';
 import { useTimeWorked } from '#src/visits/use-time-worked.js';
+import { EVERYONE } from '#src/visits/visit-filters.js';
 
 /** Without a `userId`, the whole agency's hours. */
 export function HoursSummary({ userId }) {

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Section } from '#src/components/layout/section.jsx';
 import { RecordList } from '#src/components/record-list.jsx';
+import { shownSlotStatus } from '#src/medications/shown-slot-status.js';
 import { useRound } from '#src/medications/use-round.js';
 
 import { AsNeededCard } from './as-needed-card.jsx';
@@ -9,7 +10,7 @@ import { ChecklistButton } from './checklist-button.jsx';
 import { ClientHeading } from './client-heading.jsx';
 import { EntryCard } from './entry-card.jsx';
 import { FollowUpCard } from './follow-up-card.jsx';
-import { shownStatus, SlotCard } from './slot-card.jsx';
+import { SlotCard } from './slot-card.jsx';
 
 /** Lists rows of the round, as `clientRows` and `sectionRows` make them. */
 export function DoseRows({ rows, ...list }) {
@@ -22,7 +23,7 @@ export function DoseRows({ rows, ...list }) {
     ),
     client: (client) => <ClientHeading client={client} />,
     checklist: (checklist) => <ChecklistButton checklist={checklist} />,
-    slot: (slot) => <SlotCard now={now} slot={slot} status={shownStatus(slot, round)} today={today} />,
+    slot: (slot) => <SlotCard now={now} slot={slot} status={shownSlotStatus(slot, round)} today={today} />,
     entry: (entry) => <EntryCard entry={entry} today={today} />,
     followUp: (entry) => <FollowUpCard entry={entry} today={today} />,
     order: (order) => <AsNeededCard holds={holds} now={now} order={order} />,

@@ -6,7 +6,7 @@ import { unexplainedAllergies } from '#domain/drugs/order-drugs.js';
 import { waitingStop } from '#domain/handover/waiting-reports.js';
 import { nurseHoldOn } from '#domain/medications/dose-checks.js';
 import { versionToGive } from '#domain/medications/dose-record.js';
-import { awaitsEntry, holdOnDose, stands, statusOf, versionShown, wasGiven } from '#domain/medications/slot-status.js';
+import { awaitsEntry, holdOnDose, stands, versionShown, wasGiven } from '#domain/medications/slot-status.js';
 import { useCheckedOrder } from '#src/drugs/use-checked-orders.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
@@ -14,13 +14,6 @@ import { doseLabel, holdLabel, omissionLabel, whenLabel } from '#src/medications
 import { useOpenSlot } from '#src/medications/use-open-slot.js';
 
 import { DoseCard } from './dose-card.jsx';
-
-/** A slot is never called due or overdue while its entry could be among the records that are not on the phone. */
-export function shownStatus(slot, { now, complete }) {
-  const status = statusOf(slot, now);
-
-  return complete || !['due', 'overdue'].includes(status) ? status : 'unknown';
-}
 
 /** `day` is the day that the list around it shows. `warnings` replace the card's own. */
 export const SlotCard = memo(function SlotCard({ slot, status, now, today, day, warnings }) {

@@ -11,11 +11,10 @@ import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { doseLabel } from '#src/medications/dose-words.js';
 import { changeWords } from '#src/orders/change-words.js';
+import { isWithdrawnAtSource } from '#src/orders/imported-order.js';
 import { scheduleWords } from '#src/orders/schedule-words.js';
 
 const TONES = { draft: 'warning', active: 'success', upcoming: 'primary' };
-
-export const isWithdrawn = ({ source }) => Boolean(source?.status) && source.status !== 'active';
 
 export function OrderCard({ order, state, now, onPress }) {
   const { t } = useTranslation();
@@ -43,7 +42,7 @@ export function OrderCard({ order, state, now, onPress }) {
     ...allergyReasonsOf(order, named).map(({ allergy }) => t('drugs:allergy.explained', { allergy })),
   ].filter(Boolean);
   const warning = [
-    isWithdrawn(order) && !version?.stopped && t('orders:withdrawn'),
+    isWithdrawnAtSource(order) && !version?.stopped && t('orders:withdrawn'),
     allergies.length > 0 && t('drugs:allergy.onCard', { allergies: allergies.join('; ') }),
   ]
     .filter(Boolean)

@@ -15,21 +15,10 @@ import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
 import { useToday } from '#src/hooks/use-today.js';
-
-// The first of each is chosen to begin with. A third would push "Other dates" off a small screen.
-export const PRESETS = {
-  timesheet: ['lastWeek', 'thisWeek'],
-  visitVerification: ['lastWeek', 'thisWeek'],
-  medicationRecord: ['thisMonth'],
-  auditPacket: ['lastMonth', 'last90'],
-  fhirRecord: ['last90', 'last30'],
-};
+import { periodLabel, REPORT_PERIODS } from '#src/reports/report-periods.js';
 
 const EVERYONE = 'everyone';
 const MONTHS_OFFERED = 120;
-
-export const periodLabel = (format, { report, from, to }) =>
-  reports[report].monthly ? format.month(from) : `${format.date(from)} – ${format.date(to)}`;
 
 export function ReportChoices({ request, clientError, datesUnfinished, insist, onChange, onDatesUnfinished }) {
   const { t } = useTranslation();
@@ -57,7 +46,7 @@ export function ReportChoices({ request, clientError, datesUnfinished, insist, o
             <DateRange
               insist={insist}
               maxDays={maxDays}
-              presets={PRESETS[request.report]}
+              presets={REPORT_PERIODS[request.report]}
               value={request}
               onChange={onChange}
               onUnfinished={onDatesUnfinished}

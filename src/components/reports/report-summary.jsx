@@ -7,8 +7,7 @@ import { Notice } from '#src/components/notice.jsx';
 import { Stat } from '#src/components/stat.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
-
-import { periodLabel } from './report-choices.jsx';
+import { periodLabel } from '#src/reports/report-periods.js';
 
 const TONES = { unresolved: 'warning', unrecorded: 'danger' };
 

@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { foldName } from '#domain/typing/fold-text.js';
 import { Select } from '#src/components/select.jsx';
 import { useRecords } from '#src/hooks/use-records.js';
-
-export const EVERYONE = 'all';
+import { EVERYONE } from '#src/visits/visit-filters.js';
 
 /** For supervisors. `value` is a user's id, or undefined for everyone. People who have left keep their hours. */
 export function CaregiverFilter({ value, onChange }) {

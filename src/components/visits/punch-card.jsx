@@ -8,9 +8,8 @@ import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
+import { PIN_COLORS } from '#src/visits/pin-colors.js';
 import { useVisitWords } from '#src/visits/use-visit-words.js';
-
-import { PIN_COLORS } from './punch-map.jsx';
 
 export function PunchCard({ punch: { side, at, fix, receivedAt, clockErrorMs }, place }) {
   const { t } = useTranslation();

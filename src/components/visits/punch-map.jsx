@@ -5,8 +5,7 @@ import { View } from 'react-native';
 import { punchesOf } from '#domain/visits/punches.js';
 import { useServices } from '#src/hooks/use-services.js';
 import { makeStyles } from '#src/theme/make-styles.js';
-
-export const PIN_COLORS = { in: 'success', out: 'danger' };
+import { PIN_COLORS } from '#src/visits/pin-colors.js';
 
 /** The punch cards say in words all that this shows, so screen readers skip it and nothing is lost offline. */
 export function PunchMap({ visit, place }) {

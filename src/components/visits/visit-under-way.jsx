@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { SinceLastVisit } from '#src/components/home/since-last-visit.jsx';
+import { HandoverCard } from '#src/components/handover/handover-card.jsx';
 import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
 import { useConfirm } from '#src/confirm/use-confirm.js';
@@ -32,9 +32,9 @@ export function VisitUnderWay({ visit }) {
 
   return (
     <>
-      <SinceLastVisit visit={visit}>
+      <HandoverCard visit={visit}>
         <RunningVisit visit={visit} />
-      </SinceLastVisit>
+      </HandoverCard>
       <LooseEnds visit={visit} />
       <RowGroup>
         <ListRow

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MINUTE } from '#domain/calendar/days.js';
 import { isClockedIn, isOpenTooLong, lacksEnd, needsTimes, startDay, visitSpan } from '#domain/visits/visit-span.js';
-import { billableCodes, billableTime, isOutsideWaiver } from '#domain/waiver/waiver-units.js';
+import { billableTime, isOutsideWaiver } from '#domain/waiver/waiver-units.js';
 import { Notice } from '#src/components/notice.jsx';
 import { NumberField } from '#src/forms/number-field.jsx';
 import { SelectField } from '#src/forms/select-field.jsx';
@@ -13,19 +13,7 @@ import { useFormat } from '#src/hooks/use-format.js';
 import { every, useNow } from '#src/hooks/use-now.js';
 import { useRecord } from '#src/hooks/use-record.js';
 import { useVisitWords } from '#src/visits/use-visit-words.js';
-
-const codesOf = (terms) => billableCodes(terms?.visit, terms?.program);
-
-// What choosing a visit fills in: the code that it was clocked under, and the units that it has left.
-export function billingDefaults(terms) {
-  const codes = codesOf(terms);
-
-  return {
-    visitId: terms?.visit.id ?? null,
-    serviceCode: terms?.visit.serviceCode ?? (codes.length === 1 ? codes[0] : ''),
-    units: terms?.left || null,
-  };
-}
+import { billingDefaults, serviceCodesOf } from '#src/waiver/billing-defaults.js';
 
 export function BillingFields({ form, visits, clientId, visitIsFixed, onVisitChange }) {
   const { t } = useTranslation();
@@ -37,7 +25,7 @@ export function BillingFields({ form, visits, clientId, visitIsFixed, onVisitCha
   const { record: client } = useRecord('clients', { id: clientId });
   const terms = visits.termsOf(useWatch({ control, name: 'visitId' }));
   const now = useNow(every(MINUTE, terms ? visitSpan(terms.visit).start : 0));
-  const codes = codesOf(terms).map((code) => ({ value: code, label: code }));
+  const codes = serviceCodesOf(terms).map((code) => ({ value: code, label: code }));
   const code = { control, name: 'serviceCode', label: t('fields:name.serviceCode') };
 
   const options = visits.records.map((visit) => ({

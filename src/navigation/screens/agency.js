@@ -1,8 +1,6 @@
-import { AgencyScreen, useAgencyAttention } from '#src/app/agency/agency.jsx';
-import { TeamScreen } from '#src/app/team/team.jsx';
-import { TeamMemberScreen } from '#src/app/team/team-member.jsx';
-
-import { routes } from '../routes.js';
+import { useAgencyAttention } from '#src/agency/use-agency-attention.js';
+import { AgencyScreen } from '#src/app/agency/agency.jsx';
+import { routes } from '#src/navigation/routes.js';
 
 export const agencyScreens = [
   {
@@ -11,6 +9,4 @@ export const agencyScreens = [
     supervisorOnly: true,
     tab: { icon: 'office-building-outline', labelKey: 'team:hub.title', useAttention: useAgencyAttention },
   },
-  { name: routes.team, component: TeamScreen, supervisorOnly: true },
-  { name: routes.teamMember, component: TeamMemberScreen, supervisorOnly: true },
 ];

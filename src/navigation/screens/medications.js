@@ -6,6 +6,7 @@ import { DoseScreen } from '#src/app/medications/dose.jsx';
 import { DoseEditorScreen } from '#src/app/medications/dose-editor.jsx';
 import { DoseListScreen } from '#src/app/medications/dose-list.jsx';
 import { FollowUpScreen } from '#src/app/medications/follow-up.jsx';
+import { MonthGridScreen } from '#src/app/medications/month-grid.jsx';
 import { OmissionScreen } from '#src/app/medications/omission.jsx';
 import { RoundScreen } from '#src/app/medications/round.jsx';
 import { useRoundAttention } from '#src/medications/use-round.js';
@@ -30,4 +31,5 @@ export const medicationsScreens = [
   { name: routes.dose, component: DoseScreen },
   { name: routes.doseEditor, component: DoseEditorScreen },
   { name: routes.followUp, component: FollowUpScreen },
+  { name: routes.monthGrid, component: MonthGridScreen },
 ];

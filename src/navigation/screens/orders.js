@@ -1,4 +1,3 @@
-import { MonthGridScreen } from '#src/app/medications/month-grid.jsx';
 import { HoldEditorScreen } from '#src/app/orders/hold-editor.jsx';
 import { OrderEditorScreen } from '#src/app/orders/order-editor.jsx';
 import { OrdersScreen } from '#src/app/orders/orders.jsx';
@@ -8,5 +7,4 @@ export const ordersScreens = [
   { name: routes.orders, component: OrdersScreen },
   { name: routes.orderEditor, component: OrderEditorScreen, supervisorOnly: true },
   { name: routes.holdEditor, component: HoldEditorScreen },
-  { name: routes.monthGrid, component: MonthGridScreen },
 ];

@@ -1,5 +1,6 @@
 import { ClientVisitsScreen } from '#src/app/visits/client-visits.jsx';
 import { ClockScreen } from '#src/app/visits/clock.jsx';
+import { OpenVisitsScreen } from '#src/app/visits/open-visits.jsx';
 import { TimeCorrectionScreen } from '#src/app/visits/time-correction.jsx';
 import { TimeHistoryScreen } from '#src/app/visits/time-history.jsx';
 import { TimeRequestScreen } from '#src/app/visits/time-request.jsx';
@@ -7,7 +8,8 @@ import { VisitScreen } from '#src/app/visits/visit.jsx';
 import { routes } from '#src/navigation/routes.js';
 import { useClockAttention } from '#src/visits/use-clock-attention.js';
 
-export const timeScreens = [
+export const visitsScreens = [
+  { name: routes.openVisits, component: OpenVisitsScreen, supervisorOnly: true },
   {
     name: routes.clock,
     component: ClockScreen,

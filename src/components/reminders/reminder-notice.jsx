@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { Notice } from '#src/components/notice.jsx';
 import { useAction } from '#src/hooks/use-action.js';
 import { useServices } from '#src/hooks/use-services.js';
 import { useReminderPermission } from '#src/reminders/use-reminder-permission.js';
-
-import { Notice } from '../notice.jsx';
 
 /** Says that the phone blocks or delays reminders, and opens the setting that mends it. Otherwise it draws nothing. */
 export function ReminderNotice() {

@@ -7,6 +7,7 @@ import { isSerious } from '#domain/handover/handover.js';
 import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { Section } from '#src/components/layout/section.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
+import { AfterDosesLoad } from '#src/components/medications/after-doses-load.jsx';
 import { NotDownloaded } from '#src/components/not-downloaded.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { Text } from '#src/components/text.jsx';
@@ -14,7 +15,6 @@ import { HANDOVER_DAYS, useHandover } from '#src/handover/use-handover.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useNow } from '#src/hooks/use-now.js';
 
-import { AfterDoses } from './after-doses.jsx';
 import { NewsRow } from './news-row.jsx';
 
 const FIRST_SHOWN = 4;
@@ -24,11 +24,11 @@ const STALE_AFTER = 15 * MINUTE;
  * The hand-over card: what has happened to a visit's client that the worker has not been shown. `children` is the running
  * visit, which fills a small screen, so serious news goes above it and the rest below.
  */
-export function SinceLastVisit({ visit, children }) {
+export function HandoverCard({ visit, children }) {
   return (
-    <AfterDoses fallback={children}>
+    <AfterDosesLoad fallback={children}>
       <News visit={visit}>{children}</News>
-    </AfterDoses>
+    </AfterDosesLoad>
   );
 }
 

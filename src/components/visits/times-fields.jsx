@@ -1,0 +1,46 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { dayOf } from '#domain/calendar/days.js';
+import { requestedChanges } from '#domain/visits/requested-time.js';
+import { visitLength } from '#domain/visits/visit-span.js';
+import { DateTimeField } from '#src/forms/date-time-field.jsx';
+import { TextField } from '#src/forms/text-field.jsx';
+import { useAccount } from '#src/hooks/use-account.js';
+import { useFormat } from '#src/hooks/use-format.js';
+import { useNow } from '#src/hooks/use-now.js';
+import { useTimeAround } from '#src/visits/use-time-around.js';
+import { isTime } from '#src/visits/use-times-form.js';
+
+import { OverlapNotices } from './overlap-notices.jsx';
+
+/** `userId` is the worker's, and `visitId` that of the visit which these times would change or make. */
+export function TimesFields({ control, userId, visitId, startOnly = false, reasonHint }) {
+  const { t } = useTranslation();
+  const { timezone } = useAccount().agency;
+  const format = useFormat();
+  const now = useNow();
+  const [inAt, typedEnd] = useWatch({ control, name: ['inAt', 'outAt'] });
+  const outAt = startOnly ? now : typedEnd;
+  const day = isTime(inAt) ? dayOf(inAt, timezone) : undefined;
+  const around = useTimeAround({ userId, day });
+  const typed = day && isTime(outAt) && { id: visitId, userId, day, ...requestedChanges({ inAt, outAt }) };
+  const length = typed ? visitLength(typed) : 0;
+
+  return (
+    <>
+      <DateTimeField control={control} label={t('fields:name.inAt')} name="inAt" />
+      {startOnly ? null : (
+        <DateTimeField
+          control={control}
+          defaultDay={day}
+          hint={length > 0 ? t('history:times.length', { duration: format.duration(length) }) : undefined}
+          label={t('fields:name.outAt')}
+          name="outAt"
+        />
+      )}
+      {length > 0 ? <OverlapNotices around={around} visit={typed} /> : null}
+      <TextField multiline control={control} hint={reasonHint} label={t('common:reason')} name="reason" />
+    </>
+  );
+}
