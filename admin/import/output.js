@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import { createInstance } from 'i18next';
 import groupBy from 'lodash/groupBy.js';
 import pick from 'lodash/pick.js';
@@ -8,17 +7,20 @@ import { differenceText, leftOutLines, problemCause, problemOutcome, problemPlac
 import { valuesOf } from '#domain/records/revisions.js';
 import { previewOf } from '#functions/import/preview.js';
 
+import flags from '../../locales/en/flags.json' with { type: 'json' };
+import importWords from '../../locales/en/import.json' with { type: 'json' };
+import validation from '../../locales/en/validation.json' with { type: 'json' };
+
 const CLIENT_FIELDS =
   'recordNo firstName lastName dob gender programIds waiverType waiverId waiverStart waiverEnd allergies'.split(' ');
 const SOURCE_FIELDS = ['drugName', 'rxcui', 'prn', 'dosageText', 'prescriber', 'purpose', 'status'];
 const UNSET = { dose: null, unit: null, route: null, times: [], startDate: null, endDate: null };
 
-const wordsIn = (name) => [name, JSON.parse(readFileSync(new URL(`../../src/i18n/en/${name}.json`, import.meta.url)))];
 const i18n = createInstance();
 
 i18n.init({
   lng: 'en',
-  resources: { en: Object.fromEntries(['import', 'validation', 'flags'].map(wordsIn)) },
+  resources: { en: { flags, import: importWords, validation } },
   initAsync: false,
   interpolation: { escapeValue: false },
 });

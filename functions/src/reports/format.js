@@ -3,8 +3,8 @@ import moment from 'moment-timezone';
 
 import { HOUR, MINUTE } from '../../../domain/calendar/days.js';
 // A file names things as the screens do in English.
-import fields from '../../../src/i18n/en/fields.json' with { type: 'json' };
-import flags from '../../../src/i18n/en/flags.json' with { type: 'json' };
+import fields from '../../../locales/en/fields.json' with { type: 'json' };
+import flags from '../../../locales/en/flags.json' with { type: 'json' };
 
 export const joinNonEmpty = (parts, separator = ' · ') => parts.filter(Boolean).join(separator);
 
