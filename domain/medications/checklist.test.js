@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
 
+import { sampleOrder } from '#tests/support/order-samples.js';
+
 import { HOUR } from '../calendar/days.js';
 import { checkOrder } from '../drugs/dictionary/index.js';
 import { withStop, withVersion } from '../orders/order-versions.js';
@@ -8,15 +10,7 @@ import { chartSlots } from './slot-status.js';
 
 const DAY = '2026-06-01';
 const at = (hours) => Date.parse(DAY) + hours * HOUR;
-const FIELDS = {
-  drugName: 'Lisinopril',
-  dose: 10,
-  unit: 'mg',
-  route: 'oral',
-  times: ['08:00'],
-  startDate: '2026-01-01',
-};
-const order = { id: 'order', clientId: 'c', versions: withVersion(null, FIELDS, 0) };
+const order = sampleOrder({}, 'order');
 const allergic = { ...order, ...checkOrder(order, ['ACE inhibitors'], 0) };
 
 function lineAt(hours, records, ticks = []) {
@@ -79,7 +73,7 @@ test.each([
 });
 
 test('a brand and its generic at one time cannot both be ticked, and the second warns once the first is given', () => {
-  const brand = { id: 'brand', clientId: 'c', versions: withVersion(null, { ...FIELDS, drugName: 'Zestril' }, 0) };
+  const brand = sampleOrder({ drugName: 'Zestril' }, 'brand');
   const orders = [order, brand].map((one) => ({ ...one, ...checkOrder(one, [], 0) }));
   const ofBrand = (status) => [entry({ orderId: 'brand', slotId: `brand_${DAY}_08:00`, status })];
 

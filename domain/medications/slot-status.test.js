@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
 
+import { sampleOrder } from '#tests/support/order-samples.js';
+
 import { HOUR } from '../calendar/days.js';
 import { withStop, withVersion } from '../orders/order-versions.js';
 import { monthGrid } from './month-grid.js';
@@ -9,15 +11,6 @@ import { chartSlots, statusOf } from './slot-status.js';
 
 const TODAY = '2026-06-02';
 const at = (hours) => Date.parse(TODAY) + hours * HOUR;
-const FIELDS = {
-  drugName: 'Lisinopril',
-  dose: 10,
-  unit: 'mg',
-  route: 'oral',
-  times: ['08:00'],
-  startDate: '2026-06-01',
-};
-const orderOf = (fields, id = 'o') => ({ id, clientId: 'c', versions: withVersion(null, { ...FIELDS, ...fields }, 0) });
 const MARIA = { userId: 'maria', authorName: 'Maria Delgado' };
 const onSlot = (fields) => ({
   orderId: 'o',
@@ -29,11 +22,18 @@ const onSlot = (fields) => ({
   ...MARIA,
   ...fields,
 });
-const records = (some) => ({ orders: [orderOf()], entries: [], omissions: [], holds: [], timezone: 'UTC', ...some });
+const records = (some) => ({
+  orders: [sampleOrder()],
+  entries: [],
+  omissions: [],
+  holds: [],
+  timezone: 'UTC',
+  ...some,
+});
 const chart = (some) => chartSlots({ from: TODAY, to: TODAY, ...records(some) });
 const away = { id: 'h', kind: 'away', clientId: 'c', startAt: at(-5) };
 const back = (hours) => ({ kind: 'end', clientId: 'c', endsHoldId: 'h', startAt: at(hours) });
-const stopped = { ...orderOf(), versions: withStop(orderOf(), at(7)) };
+const stopped = { ...sampleOrder(), versions: withStop(sampleOrder(), at(7)) };
 
 test('an open slot is due from an hour before its time and overdue an hour after', () => {
   expect([at(7) - 1, at(7), at(9) - 1, at(9)].map((now) => statusOf(chart()[0], now))).toEqual([
@@ -69,7 +69,7 @@ test.each([
 });
 
 test('the round carries an open dose until the next day’s is due, and never offers the two together', () => {
-  const slots = chart({ orders: [orderOf({ times: ['00:30', '08:00'] })], from: '2026-06-01', to: '2026-06-03' });
+  const slots = chart({ orders: [sampleOrder({ times: ['00:30', '08:00'] })], from: '2026-06-01', to: '2026-06-03' });
   const hoursAt = (hours) =>
     roundSlots(slots, { now: at(hours), today: TODAY, midnight: at(0) }).map(
       ({ scheduledAt }) => (scheduledAt - at(0)) / HOUR,
@@ -84,7 +84,7 @@ test('the round carries an open dose until the next day’s is due, and never of
 });
 
 test('the round does not carry a dose that may have been recorded on the day before, whose records it lacks', () => {
-  const late = orderOf({ times: ['23:30'] });
+  const late = sampleOrder({ times: ['23:30'] });
   const orders = [{ ...late, versions: withVersion(late, { times: ['05:00'] }, at(-1), 'UTC') }];
   const hoursAfter = (hours, from, today) =>
     roundSlots(chart({ orders, from, to: today }), { now: at(hours + 1), today, midnight: at(hours) }).map(
@@ -97,7 +97,7 @@ test('the round does not carry a dose that may have been recorded on the day bef
 
 test('the figures count as-needed doses, and narrow to one worker', () => {
   const entries = [onSlot({ status: 'refused' }), onSlot({ status: 'given', slotId: null })];
-  const slots = chart({ orders: [orderOf({ times: ['06:00', '08:00', '12:00', '20:00'] })], entries });
+  const slots = chart({ orders: [sampleOrder({ times: ['06:00', '08:00', '12:00', '20:00'] })], entries });
   const counts = (worker) =>
     Object.values(doseFigures({ slots, entries, now: at(12), today: TODAY, worker })).map(({ length }) => length);
 
@@ -119,7 +119,7 @@ test('people share an address by its words or by its pin', () => {
 });
 
 test('reminders are one to a time, never ring twice and go when recorded', () => {
-  const orders = [orderOf({ times: ['06:00', '07:00', '08:00', '20:00'] }), orderOf({ times: ['20:00'] }, 'p')];
+  const orders = [sampleOrder({ times: ['06:00', '07:00', '08:00', '20:00'] }), sampleOrder({ times: ['20:00'] }, 'p')];
   const plan = plannedReminders(chart({ orders, entries: [onSlot({ status: 'given' })] }), [{ givenAt: at(7) }]);
   const { cancel, schedule } = reminderChanges(plan, [`dose-${at(7)}`, `dose-${at(8)}`], at(7.5));
 
@@ -132,8 +132,8 @@ test('reminders are one to a time, never ring twice and go when recorded', () =>
 
 test('the month grid starts a line for a new dose, and tells shared initials apart', () => {
   const orders = [
-    { ...orderOf(), versions: withVersion(orderOf(), { dose: 5 }, at(12), 'UTC') },
-    orderOf({ prn: true }, 'p'),
+    { ...sampleOrder(), versions: withVersion(sampleOrder(), { dose: 5 }, at(12), 'UTC') },
+    sampleOrder({ prn: true }, 'p'),
   ];
   const entries = [
     onSlot({ status: 'given' }),
