@@ -13,11 +13,11 @@ export function useRecentIncidents(userId) {
   const { result } = useGrowingHistory('incidents');
 
   return useMemo(() => {
-    const hers = result.records.filter((incident) => !userId || incident.userId === userId);
+    const matching = result.records.filter((incident) => !userId || incident.userId === userId);
 
     return {
       ...result,
-      records: incidentsBetween(hers, periods.last7(today), timezone).sort((a, b) => b.startAt - a.startAt),
+      records: incidentsBetween(matching, periods.last7(today), timezone).sort((a, b) => b.startAt - a.startAt),
     };
   }, [result, userId, today, timezone]);
 }

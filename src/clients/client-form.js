@@ -35,7 +35,7 @@ export function clientFormValues(client) {
   };
 }
 
-// An untouched list is kept as it is, since an imported entry may hold a comma.
+// An unedited list of allergies is not parsed again, since an imported allergy may contain a comma.
 function allergiesOf({ allergyState, allergyText }, original) {
   if (allergyState !== 'listed') return allergyState === 'none' ? [] : null;
 
@@ -57,13 +57,17 @@ function mergedAllergies({ typed, madeOn, current }) {
   return bothChanged && list.length > 0 ? { allergyState: 'listed', allergyText: list.join('\n') } : {};
 }
 
-/** A restored draft adds and removes only the allergies and programs that its author did. */
+/**
+ * Merges a restored draft with a client who has changed since. Only the allergies and programs that the draft's author
+ * added or removed are changed.
+ */
 export function mergeClientDraft({ typed, madeOn, current }) {
   const programs = { before: madeOn.programIds, after: typed.programIds, onto: current.programIds };
 
   return {
     ...mergedAllergies({ typed, madeOn, current }),
-    // Without the earlier list, a program that someone has removed would look like an addition, and restore access.
+    // Programs merge only if the draft has the list that it was made on. Without that list, a program that someone has
+    // since removed would look like an addition, and give its workers access again.
     ...(typed.programIds && madeOn.programIds && { programIds: mergeList(programs) }),
   };
 }

@@ -24,8 +24,9 @@ const FORMS = {
 export const kindOfDraft = ({ key }) => key.split('/')[0];
 
 /**
- * Finds the screen of a draft from storage format 1, which kept only its key. The id in a key is "new", a failed clock-in's
- * time, a client's, a slot's, an as-needed order's or the edited record's. Gives null if the phone no longer has that.
+ * Finds the screen of a draft from storage format 1, which kept only the draft's key. The part after the slash is
+ * "new", a failed clock-in's time, or the id of a client, a slot, an as-needed order or the edited record. Gives null
+ * if the phone no longer has that record.
  */
 export const findDraftScreen = (key) => async (dispatch) => {
   const [kind, id] = key.split('/');

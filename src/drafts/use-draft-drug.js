@@ -1,7 +1,10 @@
 import { useRecord } from '#src/hooks/use-record.js';
 import { routes } from '#src/navigation/routes.js';
 
-/** The drug that a draft's screen is about, if any. A new dose or omission names its order, and an edit or follow-up its entry. */
+/**
+ * The name of the drug that a draft is about, if any. The screen of a new dose or omission names an order, and that of
+ * an edit or a follow-up names an entry.
+ */
 export function useDraftDrug(screen) {
   const { id, day, clientId, orderId } = screen?.params ?? {};
   const isOfEntry = [routes.doseEditor, routes.followUp].includes(screen?.name);

@@ -6,7 +6,10 @@ import { ScreensContext } from '#src/navigation/screens-context.js';
 
 import { findDraftScreen } from './draft-screens.js';
 
-/** The route that opens a draft, or null if the user has lost the role or the client that its form needs. Undefined while it is looked up. */
+/**
+ * The route that opens a draft: null if the user has lost the role or the client that its form needs, and undefined
+ * while the route is looked up.
+ */
 export function useDraftScreen({ key, screen: stored }) {
   const dispatch = useDispatch();
   const screens = useContext(ScreensContext);

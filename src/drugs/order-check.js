@@ -62,7 +62,10 @@ export function enteredAmounts(values, { amountsToAsk }) {
   return keys.length > 0 ? pick(values.mgPerDose, keys) : null;
 }
 
-/** The change that adds a supervisor's reason to an order, for each allergy that needs one, or else to replace the earlier ones. */
+/**
+ * The change that adds a supervisor's reason to an order, once for each matching allergy that lacks a reason. If all
+ * have one, the new reason supersedes those.
+ */
 export function withAllergyReason(original, { drugName, allergyReason }, { allergies, reasons }, { user, at }) {
   const covered = allergies.length > 0 ? allergies : reasons.map(({ allergy }) => allergy);
   const added = covered.map((allergy) => ({

@@ -5,8 +5,8 @@ import { isChecked } from '#domain/drugs/order-drugs.js';
 import { useDictionary } from './use-dictionary.js';
 
 /**
- * A client's orders with up-to-date `drugs`: { orders, loading }. The server's are used as they are. The phone looks an order
- * up itself only when the server has not seen it, or her allergies, as they now stand.
+ * A client's orders with up-to-date drug checks, as { orders, loading }. The server's checks are used where it has made
+ * them. The phone checks an order itself only if the order or the client's allergies have changed since.
  */
 export function useCheckedOrders(orders, client) {
   const needsCheck = Boolean(client) && orders.some((order) => !isChecked(order, client.allergies));
@@ -22,7 +22,7 @@ export function useCheckedOrders(orders, client) {
   }, [orders, client, needsCheck, dictionary, loading]);
 }
 
-/** The same for one order. */
+/** `useCheckedOrders` for a single order. */
 export function useCheckedOrder(order, client) {
   const orders = useMemo(() => [order], [order]);
 

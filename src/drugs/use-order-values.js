@@ -5,7 +5,10 @@ import { useServices } from '#src/hooks/use-services.js';
 
 const PAUSE_MS = 400;
 
-/** The order editor's values. They follow the drug's name only once typing pauses, so that a key draws just its suggestions. */
+/**
+ * The order editor's values, for the drug checks and the preview. The drug's name is updated only once typing pauses,
+ * so that a keystroke redraws just the suggestions.
+ */
 export function useOrderValues({ getValues, watch }) {
   const { clock } = useServices();
   const [values, setValues] = useState(() => cloneDeep(getValues()));

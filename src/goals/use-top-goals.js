@@ -10,7 +10,10 @@ import { useToday } from '#src/hooks/use-today.js';
 
 const SHOWN = 3;
 
-// A supervisor's phone has trials only for the clients that she follows, so hers come from the server's counts.
+/**
+ * The goals that Home lists, ranked over the last 30 days. A supervisor's phone has trials only for the clients that it
+ * follows, so it reads the server's `goalCounts` instead.
+ */
 export function useTopGoals(userId) {
   const { isSupervisor } = useAccount();
   const { from, to } = periods.last30(useToday());

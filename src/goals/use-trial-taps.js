@@ -12,7 +12,10 @@ import { undoLastTrial } from './trial-thunks.js';
 
 const DOUBLE_TAP_MS = 600;
 
-// Every tap on a result counts, however quick. Each waits its turn, so that an undo takes back the tap before it.
+/**
+ * `record` and `undo` for a goal's trials. Every tap on a result counts, however quick. Saves run in order, so that an
+ * undo removes the trial tapped just before it.
+ */
 export function useTrialTaps(goal, today) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
@@ -39,7 +42,7 @@ export function useTrialTaps(goal, today) {
   return {
     record(result) {
       const now = clock.now();
-      // Taps in one millisecond keep their order.
+      // A tap in the same millisecond as the last is stamped 1 ms later, so that the trials keep their order.
       const at = now <= lastAt.current && now > lastAt.current - 1000 ? lastAt.current + 1 : now;
 
       lastAt.current = at;
@@ -50,7 +53,7 @@ export function useTrialTaps(goal, today) {
       );
     },
 
-    // A double tap takes back one trial.
+    // A double tap on Undo removes only one trial.
     undo() {
       if (Math.abs(clock.now() - undoneAt.current) < DOUBLE_TAP_MS) return;
       undoneAt.current = clock.now();

@@ -5,8 +5,8 @@ import { OVERLAP } from '#src/sync/streams.js';
  * phone knew and not by the time of the visit.
  *
  * @typedef {object} ShownNews
- * @property {number} knownAt The phone had all that reached the server by this time.
- * @property {string[]} keys The news that it had, which includes some from after that time.
+ * @property {number} knownAt The phone had every record that reached the server by this time.
+ * @property {string[]} keys The keys of the news that the card had, some of which is later than `knownAt`.
  */
 
 /** What was last shown for a visit's client before that visit, or undefined. */
@@ -16,16 +16,19 @@ export function selectShownBefore(state, { id, clientId }) {
   return kept?.visitId === id ? kept.before : kept?.shown;
 }
 
-// Some writes become visible only minutes after their stamp.
+/**
+ * The time up to which the phone surely has every record. It is earlier than the cursors, since a write can become
+ * visible minutes after its stamp.
+ */
 export const selectKnownAt = (state) => Math.min(...Object.values(state.local.progress.cursors)) - OVERLAP;
 
-/** @param {ShownNews} shown */
+/** Stores the ShownNews of a visit's hand-over card on the phone. */
 export const keepShown =
   (visit, shown) =>
   (dispatch, getState, { records }) => {
     const kept = { visitId: visit.id, before: selectShownBefore(getState(), visit), shown };
 
-    // If this cannot be stored, the next visit only repeats some news.
+    // A failed write is ignored, since the next visit's card then only repeats some news.
     return records
       .merge({}, ({ handovers }) => ({ handovers: { ...handovers, [visit.clientId]: kept } }))
       .catch(() => {});

@@ -9,4 +9,5 @@ const selectWithRole = createSelector([selectAccount], (account) => ({
   isSupervisor: isSupervisor(account.user),
 }));
 
+/** The signed-in `user`, her `agency`, and `isSupervisor`. */
 export const useAccount = () => useSelector(selectWithRole);

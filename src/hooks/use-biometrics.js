@@ -5,7 +5,10 @@ import { useServices } from './use-services.js';
 
 const ICONS = { face: 'face-recognition', fingerprint: 'fingerprint', generic: 'fingerprint' };
 
-// `kind` is null on a phone without a usable sensor, and undefined until that is known.
+/**
+ * The phone's biometric sensor, with its icon and wording. `kind` is null without a usable sensor, and undefined until
+ * the phone has answered.
+ */
 export function useBiometrics() {
   const { biometrics } = useServices();
   const { t } = useTranslation();

@@ -7,8 +7,10 @@ import { useToday } from './use-today.js';
 
 const KEPT_DAYS = 35;
 
-// A client's records over the days that every phone keeps. `showEarlier` reaches back three times as far, and what is
-// already on screen stays there while the rest is read.
+/**
+ * The records of the days that every phone keeps, for one client or for all. Each `showEarlier` triples the period, and
+ * the records on screen stay there while the rest load.
+ */
 export function useGrowingHistory(entity, clientId) {
   const today = useToday();
   const [days, setDays] = useState(KEPT_DAYS);

@@ -4,7 +4,7 @@ import { HOUR, MINUTE } from '#domain/calendar/days.js';
 
 import { useServices } from './use-services.js';
 
-/** A `nextMoment` for each whole `step` of milliseconds after `since`. */
+/** Makes a `nextMoment` for `useNow` that renews the time every `step` milliseconds, counted from `since`. */
 export const every =
   (step, since = 0) =>
   (now) =>

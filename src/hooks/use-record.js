@@ -6,9 +6,11 @@ import { useRecords } from './use-records.js';
 
 export const byId = weakMapMemoize((records) => new Map(records.map((record) => [record.id, record])));
 
-// One live record. A dated one also needs its day, and its clientId where its buckets are split by client. It also finds a
-// record that the server refused, so that its author can read and correct it, and one that has left that day. Unless
-// `withRemoved` is set, a removed record is given as `removed` and not as `record`.
+/**
+ * One live record. A dated record also needs its `day`, and its `clientId` where buckets are split by client. A record
+ * that the server refused is found too, so that its author can correct it, and so is a record that has moved to another
+ * day. Unless `withRemoved` is set, a removed record is given as `removed` and not as `record`.
+ */
 export function useRecord(entity, { id, day, clientId, withRemoved } = {}) {
   const place = entities[entity].period ? { clientId, from: day, to: day } : { clientId };
   const { records, ...state } = useRecords(

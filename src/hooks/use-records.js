@@ -8,7 +8,7 @@ const SKIPPED = { names: () => NONE, records: () => NONE, complete: () => true }
 
 const canDownload = ({ sync }) => sync.online && !sync.download.error && !sync.pull.error;
 
-// The state of an answer that is made from several results.
+/** Combines `loading`, `complete` and `downloading` of several `useRecords` results. */
 export const jointState = (results) => ({
   loading: results.some(({ loading }) => loading),
   complete: results.every(({ complete }) => complete),
@@ -16,7 +16,7 @@ export const jointState = (results) => ({
 });
 
 /*
- * The live records of one entity, unsent work included, in no particular order. The query may hold clientId, userId, from,
+ * The live records of one entity, unsent work included, in no particular order. The query may have clientId, userId, from,
  * to and current; null skips it. `complete` is false while some of the period is not on the phone, and a screen must then
  * not present its figures as the whole truth.
  */

@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
 
-// The latest report of a service such as `network`, for the screens that have no store.
+/**
+ * The latest value from a service that has `subscribe`, such as `network`. It is for screens that have no store yet.
+ */
 export function useServiceValue(service, initial) {
   const [value, setValue] = useState(initial);
 

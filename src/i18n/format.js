@@ -17,36 +17,36 @@ function createFormat(language, timezone) {
   // Doses are written with a decimal point in both languages, as on a US pharmacy label.
   const numbers = new Intl.NumberFormat('en-US', { maximumFractionDigits: 6 });
 
-  // A long list repeats few days and times, so each is spelled once.
-  function speller(read, given, pattern) {
-    const spell = memoize((text) => moment.utc(text, given).locale(language).format(pattern));
+  // A long list repeats the same few days and times, so each formatter remembers its results.
+  function formatter(read, given, pattern) {
+    const formatText = memoize((text) => moment.utc(text, given).locale(language).format(pattern));
 
-    return (when) => (when == null ? NOTHING : spell(read(when)));
+    return (when) => (when == null ? NOTHING : formatText(read(when)));
   }
 
-  const daySpeller = (pattern) => speller(asDay, 'YYYY-MM-DD', pattern);
-  const time = speller(asTime, 'HH:mm', 'LT');
-  const day = daySpeller(t('common:format.day'));
-  const date = daySpeller(t('common:format.date'));
+  const dayFormatter = (pattern) => formatter(asDay, 'YYYY-MM-DD', pattern);
+  const time = formatter(asTime, 'HH:mm', 'LT');
+  const day = dayFormatter(t('common:format.day'));
+  const date = dayFormatter(t('common:format.date'));
 
-  const spellMinutes = memoize((total) => {
+  const formatMinutes = memoize((total) => {
     const parts = { hours: Math.floor(total / 60), minutes: total % 60 };
 
     if (!parts.hours) return t('common:format.minutes', parts);
 
     return t(parts.minutes ? 'common:format.hoursMinutes' : 'common:format.hours', parts);
   });
-  const duration = (ms) => spellMinutes(Math.floor(Math.max(ms, 0) / MINUTE));
+  const duration = (ms) => formatMinutes(Math.floor(Math.max(ms, 0) / MINUTE));
 
   return {
     time,
     day,
     date,
     duration,
-    shortDate: daySpeller(t('common:format.shortDate')),
-    longDay: daySpeller(t('common:format.longDay')),
-    month: daySpeller(t('common:format.month')),
-    weekday: daySpeller('ddd'),
+    shortDate: dayFormatter(t('common:format.shortDate')),
+    longDay: dayFormatter(t('common:format.longDay')),
+    month: dayFormatter(t('common:format.month')),
+    weekday: dayFormatter('ddd'),
     dateTime: (at) => (at == null ? NOTHING : `${date(at)}, ${time(at)}`),
     number: (value) => (value == null ? NOTHING : numbers.format(value)),
     percent: (value) => (value == null ? NOTHING : `${Math.round(value)}%`),

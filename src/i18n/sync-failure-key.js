@@ -2,5 +2,8 @@ import { OFFLINE_CODES } from '#src/errors/coded-error.js';
 
 const EXPLAINED = [...OFFLINE_CODES, 'signed-out', 'denied', 'failed'];
 
-// The server's failures all have one of these codes, so any other comes from the phone's storage.
+/**
+ * The translation key for a sync failure. Every server failure has a code in EXPLAINED, so any other code comes from
+ * the phone's storage.
+ */
 export const failureKey = (code) => `sync:failure.${EXPLAINED.includes(code) ? code : 'storage'}`;

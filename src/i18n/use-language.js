@@ -5,7 +5,7 @@ import { useServices } from '#src/hooks/use-services.js';
 
 import { chooseLanguage, languageChoice, LANGUAGES, PHONE_LANGUAGE } from './i18n.js';
 
-/** The language being spoken, and the `choice` among `options` that led to it. */
+/** The app's present `language`, and the user's `choice` among `options`, which may be to follow the phone. */
 export function useLanguage() {
   const services = useServices();
   const { t, i18n } = useTranslation();

@@ -2,7 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 const KEY = /^\w+:[\w.-]+$/;
 
-/** A schema's message is a key, or a finished sentence where it had to carry a number or a name. */
+/**
+ * Translates a validation message. Most are keys, but a message with a number or a name in it is already a sentence.
+ */
 export function useMessage(message) {
   const { t } = useTranslation();
 

@@ -11,22 +11,23 @@ import { callServer, withoutListeners } from '#src/store/server-requests.js';
 const START = { phase: 'choosing', files: [], preview: null, sentBatches: 0, failure: null };
 const EXPECTED = ['unreachable', 'denied'];
 
-/*
- * An import's phases: choosing, reading, then previewing or unread; importing, then finished or stopped.
- * A `failure` is { refusal } when the files are at fault and { code } otherwise.
+/**
+ * The state and actions of the import screen. `phase` goes from choosing to reading, then to previewing, or to unread
+ * if the files could not be read. From there it goes to importing, then to finished or stopped. A `failure` is {
+ * refusal } when the files are at fault and { code } otherwise.
  */
 export function useImport() {
   const dispatch = useDispatch();
   const services = useServices();
   const [state, setState] = useState(START);
-  const open = useRef(true);
+  const isMounted = useRef(true);
   const update = (changes) => setState((current) => ({ ...current, ...changes }));
 
   useEffect(() => {
-    open.current = true;
+    isMounted.current = true;
 
     return () => {
-      open.current = false;
+      isMounted.current = false;
     };
   }, []);
 
@@ -58,7 +59,7 @@ export function useImport() {
 
     if (!picked) return;
 
-    // A file chosen again is its corrected copy.
+    // A file with the name of one already chosen replaces it, as its corrected copy.
     const others = state.files.filter(({ name }) => name !== picked.name);
 
     if (sumBy([...others, picked], 'size') > limits.importBytes) {
@@ -72,7 +73,7 @@ export function useImport() {
     const { batches } = state.preview;
 
     async function send() {
-      for (let index = state.sentBatches; index < batches.length && open.current; index++) {
+      for (let index = state.sentBatches; index < batches.length && isMounted.current; index++) {
         await dispatch(callServer('applyImport', { packed: batches[index].packed }, { timeoutMs: 2 * MINUTE }));
         update({ sentBatches: index + 1 });
       }

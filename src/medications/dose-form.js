@@ -22,7 +22,10 @@ export const valuesFrom = (entry) => ({
   painScale: entry.painScale ?? null,
 });
 
-/** The entry's fields for the form's values. Those of the other status are dropped, and "now" is the moment of saving. */
+/**
+ * An entry's fields from the form's values. A refusal drops the dosage, and a given dose drops the refusal reason.
+ * `now` is the moment of saving.
+ */
 export function fieldsFrom({ timing, changeReason, ...values }, now) {
   const unused = isRefusal(values) ? ['doseGiven', 'unit', 'route', 'prnReason'] : ['refusalReason'];
 
@@ -34,10 +37,11 @@ export function fieldsFrom({ timing, changeReason, ...values }, now) {
   };
 }
 
-/*
- * What still holds of a new entry's draft, which carries the `occasion` of its own form: { openedAt, orderedFrom }. An
- * amount typed for another version of the order is dropped. An old draft's time is asked for again, and an old as-needed
- * one may be about another dose altogether, so it decides nothing about this one.
+/**
+ * The values to restore from a new entry's draft. `occasion` is { openedAt, orderedFrom }: when the form opened and
+ * which version of the order it showed. The draft has the same two from its own form. An amount typed for another
+ * version is dropped, and an old draft's time is asked for again. An old as-needed draft may be about another dose, so
+ * it also loses its dosage, status and pain score.
  */
 export function restoredDose(draft, occasion, asNeeded) {
   const old = Math.abs(occasion.openedAt - draft.openedAt) > DOSE_WINDOW;
@@ -51,19 +55,23 @@ export function restoredDose(draft, occasion, asNeeded) {
   return otherDose || (old && !namesTime(draft)) ? { ...kept, timing: null } : kept;
 }
 
-/** `needsReason(values)` says whether the dose checks ask for one. `original` is the entry being edited, if any. */
+/**
+ * The dose form's schema. `needsReason(values)` says whether the dose checks call for a `varianceReason`. `original` is
+ * the entry being edited, if any.
+ */
 export function doseFormSchema({ clock, timezone, asNeeded, original, needsReason, needsChangeReason }) {
-  const typedTime = (holds) => (values) =>
+  const typedTime = (test) => (values) =>
     !namesTime(values) ||
     typeof values.givenAt !== 'number' ||
     values.givenAt === original?.givenAt ||
-    holds(values.givenAt);
+    test(values.givenAt);
 
   return z
     .object({
       status: z.enum(['given', 'refused']).nullable(),
       timing: z.enum(['now', 'earlier'], 'medications:form.errors.timing'),
-      // These two may be out of sight, where what they hold does not matter.
+      // The time and the amount can be hidden, and any value is then allowed. The rules below check them when they are
+      // shown.
       givenAt: z.unknown(),
       doseGiven: z.unknown(),
       unit: optional(shortText),

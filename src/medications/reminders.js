@@ -2,7 +2,7 @@ import { reminderChanges } from '#domain/medications/reminders.js';
 import { UNSENT_REMINDER_ID } from '#src/background/unsent-reminder.js';
 import { createQueue } from '#src/storage/task-queue.js';
 
-// One change at a time, or an older plan could schedule what a newer one has just cancelled.
+// Plans are applied one at a time, or an older plan could schedule a reminder that a newer plan has just cancelled.
 const inTurn = createQueue();
 
 /**

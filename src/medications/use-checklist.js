@@ -16,8 +16,8 @@ import { useToast } from '#src/toast/use-toast.js';
 const schema = z.object({ ticks: z.array(z.unknown()) });
 
 /**
- * The checklist for one time, out of a client's `slots` of that day. Its ticks are a draft until they are saved. `lines` are ChecklistLines,
- * and `ready` those that a save would record.
+ * The checklist for the doses at `scheduledAt`, out of a client's `slots` of that day. Ticks are a draft until they are
+ * saved. `lines` are ChecklistLines, and `ready` the lines that a save would record.
  */
 export function useChecklist({ context, slots, scheduledAt }) {
   const { t } = useTranslation();
@@ -41,7 +41,7 @@ export function useChecklist({ context, slots, scheduledAt }) {
   const lines = listed.map((slot) => checklistLine(slot, { context, listed, ticks, userId: user.id, now }));
   const ready = lines.filter(({ isRoutine, tick }) => isRoutine && tick);
 
-  // The checklist stays open while any of its doses still needs her.
+  // After a save, the screen stays open if any dose on it is still to be recorded.
   async function save() {
     for (const { record } of ready) await dispatch(createRecord('medAdmins', record));
     toast(t('checklist:saved', { count: ready.length }));

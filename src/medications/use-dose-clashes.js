@@ -8,8 +8,9 @@ import { useRecords } from '#src/hooks/use-records.js';
 import { useRound } from './use-round.js';
 
 /**
- * The signed-in worker's doses that clash with another record. The phone sees recent ones for itself. A conflict covers one
- * that came to light days later, and a supervisor's closing it ends the clash.
+ * The signed-in worker's doses that clash with another record, as when two people give one dose. Recent clashes are
+ * found in the round's entries, and older ones come from open conflicts. A clash is left out once a supervisor has
+ * closed its conflict.
  */
 export function useDoseClashes() {
   const { user } = useAccount();

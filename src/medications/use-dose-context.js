@@ -27,7 +27,7 @@ export function useClientDoses({ clientId, day, margin = 1 }) {
   );
 }
 
-/** The same, with one of her orders as `order` and as many days as its limits reach. */
+/** `useClientDoses` with one order picked out as `order`, over as many days as that order's limits look back. */
 export function useDoseContext({ clientId, orderId, day }) {
   const { record } = useRecord('medOrders', { id: orderId, clientId });
   const doses = useClientDoses({ clientId, day, margin: limitReachDays(record ? [record] : []) + 1 });

@@ -6,7 +6,7 @@ import { useRecord } from '#src/hooks/use-record.js';
 
 import { useRound } from './use-round.js';
 
-/** The doses behind each of Home's figures. Only a supervisor narrows them to one worker. */
+/** The doses that Home counts, by status. A supervisor can narrow them to one worker with `userId`. */
 export function useDoseFigures(userId) {
   const { isSupervisor } = useAccount();
   const { slots, entries, now, today } = useRound();

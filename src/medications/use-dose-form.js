@@ -49,7 +49,8 @@ export function useDoseForm({ context, slot, original }) {
   const versionOf = (entry) => (keepsItsOrder(entry) ? versionRecorded(original, order) : versionToGive(order, entry));
   const concernsOf = (entry) => doseConcerns(entry, context, versionOf(entry));
 
-  // While the time or the amount is unreadable, the checks that depend on it have nothing to say.
+  // The entry for the dose checks. A half-typed time or amount is replaced by the ordered one, so that it raises no
+  // concern of its own.
   function entryOf(values, at) {
     const entry = { ...base, ...fieldsFrom(values, at) };
     const givenAt = typeof entry.givenAt === 'number' ? entry.givenAt : Math.min(base.scheduledAt ?? at, at);

@@ -4,7 +4,9 @@ import { useServices } from '#src/hooks/use-services.js';
 
 const DOUBLE_TAP_MS = 400;
 
-/** True for a screen's first moment, when the second half of the double tap that opened it could record a dose. */
+/**
+ * True for a moment after a screen opens. Dose forms ignore taps then, or a double tap on a card could record the dose.
+ */
 export function useJustOpened() {
   const { clock } = useServices();
   const [justOpened, setJustOpened] = useState(true);

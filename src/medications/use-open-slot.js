@@ -7,7 +7,7 @@ export const entryParams = ({ id, day, clientId }) => ({ id, day, clientId });
 
 export const slotParams = ({ id, orderId, clientId, day }) => ({ slotId: id, orderId, clientId, day });
 
-/** Opens a slot's entry, or the form for one that has none. */
+/** Gives a function that opens a slot's entry, or the dose form if the slot has no entry. */
 export function useOpenSlot() {
   const navigation = useNavigation();
 
@@ -17,7 +17,10 @@ export function useOpenSlot() {
       : navigation.navigate(routes.administration, slotParams(slot));
 }
 
-/** Opens a cell of the month grid. A dose's own screen lists the rest of its slot, but as-needed doses need a list. */
+/**
+ * Gives a function that opens a cell of the month grid. A dose's screen lists the other entries of its slot, but
+ * several as-needed doses share no slot, so they open as a list.
+ */
 export function useOpenCell() {
   const navigation = useNavigation();
   const openSlot = useOpenSlot();

@@ -19,7 +19,7 @@ function selectWorkIsStuck(state) {
  * nothing, because Android unmounts the app when it is swiped away.
  *
  * Permission is asked at clock-in, or when work first fails to send. The reminder of unsent work needs it too, and that
- * one is set as she leaves the app, too late for a question.
+ * reminder is set as the worker leaves the app, when it is too late to ask.
  */
 export function useReminders(plan, { clockedIn }) {
   const { t, i18n } = useTranslation();

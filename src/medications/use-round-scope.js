@@ -6,10 +6,13 @@ import { useRecords } from '#src/hooks/use-records.js';
 import { keepPreference, selectPreference } from '#src/store/preferences.js';
 import { useOpenVisit } from '#src/visits/use-open-visit.js';
 
-// The id of the visit during which she chose "All my clients".
+// The preference that stores the id of the visit during which the worker chose "All my clients".
 const WIDENED_FOR = 'roundWidenedFor';
 
-/** Whose doses the round and the reminders cover. Each new visit starts with everyone at its address. */
+/**
+ * Whose doses the round and the reminders cover. During a visit that is the clients at its address, unless the worker
+ * widens it to all of hers.
+ */
 export function useRoundScope() {
   const { visit, loading: findingVisit } = useOpenVisit();
   const locations = useRecords('locations', visit ? {} : null);

@@ -35,7 +35,7 @@ export function MainNavigator() {
 
   return (
     <ScreensContext value={screens}>
-      <Connection>
+      <OfflineBannerProvider>
         <OwnWorkProvider>
           <RoundProvider>
             <NavigationContainer ref={navigationRef} documentTitle={NO_TITLE} theme={THEME}>
@@ -50,20 +50,22 @@ export function MainNavigator() {
             </NavigationContainer>
           </RoundProvider>
         </OwnWorkProvider>
-      </Connection>
+      </OfflineBannerProvider>
     </ScreensContext>
   );
 }
 
-// Apart from the navigator, so that losing the signal redraws only the banners.
-function Connection({ children }) {
+// Provides the offline banner's text. It is a component of its own, so that losing the signal does not redraw the
+// navigator.
+function OfflineBannerProvider({ children }) {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
   const online = useOnline();
   const syncedAt = useSelector(selectSyncedAt);
   const offline = online ? null : t('common:offline');
-  // After this long a dose can turn overdue here although a colleague has given it, so every screen says how old it is.
+  // After DOSE_WINDOW without a sync, a dose that a colleague gave can show as overdue, so the banner says when the
+  // phone last synced.
   const isOld = syncedAt > 0 && now - syncedAt >= DOSE_WINDOW;
   const old =
     isOld && t(online ? 'common:lastSynced' : 'common:offlineLastSynced', { ago: format.relative(syncedAt, now) });

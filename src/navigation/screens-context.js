@@ -1,4 +1,7 @@
 import { createContext } from 'react';
 
-// The screens that this person may open. The client profile is one of them, so its tabs cannot import the list.
+/**
+ * The screens that the signed-in user may open. The client profile's tabs read them here, since importing screens.js
+ * would be circular.
+ */
 export const ScreensContext = createContext([]);

@@ -18,7 +18,7 @@ export function MainTabs() {
   return <Tabs backBehavior="firstRoute" kind="tab" />;
 }
 
-/** Back leaves the profile from whichever tab is open. */
+/** The tabs of a client's profile. Back leaves the profile from whichever tab is open. */
 export function ProfileTabs({ clientId }) {
   return <Tabs key={clientId} backBehavior="none" kind="profileTab" params={{ clientId }} />;
 }
@@ -43,7 +43,8 @@ function Tabs({ kind, params, backBehavior }) {
   );
 }
 
-// A hidden tab stays mounted. The navigator hides it from screen readers, and this keeps a browser's keyboard out too.
+// A hidden tab stays mounted. The navigator hides it from screen readers, and `inert` keeps a browser's keyboard focus
+// out too.
 function Scene({ children }) {
   const focused = useIsFocused();
 

@@ -29,14 +29,18 @@ function otherGivers(times) {
 
 const hasWaitingChange = (order, now) => order?.versions.length > 1 && order.versions.at(-1).effectiveFrom > now;
 
-// Versions are only ever appended, so a change that is put off is covered by a copy of the present one.
+// Versions are only ever appended. To postpone a scheduled change, a copy of the present version is added at the same
+// time, and overrides it.
 function withoutWaitingChange(order, now) {
   const { effectiveFrom } = order.versions.at(-1);
 
   return { versions: [...order.versions, { ...versionAt(order, now), effectiveFrom, statedFrom: null }] };
 }
 
-/** The editor's values for an order, an imported draft or nothing. A draft's schedule is never guessed. */
+/**
+ * The editor's values for an order, or for a new one. An imported order that is not yet set up gets no default
+ * schedule.
+ */
 export function orderValues(order, now, timezone) {
   const last = order?.versions.at(-1);
   const known = last ?? order?.source ?? {};
@@ -105,11 +109,11 @@ function checkTimes({ frequency, times }, context) {
   });
 }
 
-// A field that belongs to another frequency is out of sight, so what it holds does not matter.
+// Checks a field only under its own frequency. Under any other the field is hidden, so its value does not matter.
 const onlyFor = (frequency, field, schema, message) =>
   rule(field, (values) => values.frequency !== frequency || fits(schema, values[field]), message);
 
-/** With `shape` empty this checks only what the preview of the schedule needs. */
+/** The schema of an order's schedule, which is all that the preview needs. `shape` adds the editor's other fields. */
 export const scheduleSchema = (clock, shape = {}) =>
   z.looseObject({ ...shape, frequency: z.enum(FREQUENCIES), startDate: day, endDate: optional(day) }).check(
     notBefore('endDate', 'startDate'),

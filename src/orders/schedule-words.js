@@ -31,7 +31,9 @@ export function scheduleWords(t, format, version, today) {
     .join(' ');
 }
 
-/** All that a version orders, so that two which differ in what is given never read alike. */
+/**
+ * A version of an order in full: drug, dose, schedule and instructions. Versions that differ in these never read alike.
+ */
 export const versionWords = (t, format, version) =>
   [
     `${drugLabel(version)}: ${doseLabel(format, version)}.`,

@@ -12,7 +12,10 @@ const allergiesIn = (drugs) => [...new Set(drugs.flatMap(({ allergies }) => alle
 // An order's `drugs` are the server's bookkeeping, unless one matches an allergy.
 const isReadable = (field, value) => (field === 'drugs' ? allergiesIn(value ?? []).length > 0 : value !== undefined);
 
-// Puts any record's fields into words. Only fields that have a label are for people to read.
+/**
+ * Puts any record's fields into words. `readable(values)` lists the fields to show, which are those with a label in
+ * fields.json.
+ */
 export function useFieldWords() {
   const { t, i18n } = useTranslation();
   const format = useFormat();

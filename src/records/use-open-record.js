@@ -21,7 +21,7 @@ const PROFILE_TABS = { notes: routes.clientNotes, goalTrials: routes.clientGoals
 
 function placeOf(entity, { id, day, clientId, userId, visitId, medAdminId, waiverNoteId, orderId, slotId, removed }) {
   if (removed) return [routes.removedRecord, { entity, id, day, clientId }];
-  // An order with a slot is a missed dose.
+  // A missed dose has no record, so Review names it by its order and `slotId`.
   if (entity === 'medOrders' && slotId) return [routes.administration, { clientId, orderId: id, slotId, day }];
   if (entity === 'omissions' && slotId) return [routes.administration, { clientId, orderId, slotId, day }];
   if (entity === 'holds') return [routes.holdEditor, { clientId }];
@@ -34,14 +34,17 @@ function placeOf(entity, { id, day, clientId, userId, visitId, medAdminId, waive
   return [routes.client, { clientId, screen: PROFILE_TABS[entity] ?? routes.clientMedications, params: { day } }];
 }
 
-// Opens a record of any kind at its own screen, or where it is listed.
+/** Gives a function that opens a record of any kind at its own screen, or at the screen that lists it. */
 export function useOpenRecord() {
   const navigation = useNavigation();
 
   return (entity, record) => navigation.navigate(...placeOf(entity, record));
 }
 
-// Whether the signed-in person has a screen for a record. A worker has none for set-up records or for a client she lost.
+/**
+ * Gives a function that says whether the user can open a record. A caregiver cannot open set-up records, or those of a
+ * client she no longer serves.
+ */
 export function useMayOpen() {
   const { user, isSupervisor } = useAccount();
 

@@ -16,7 +16,10 @@ function expectedCause(error) {
   return error.code === 'denied' ? 'denied' : null;
 }
 
-// `made` is { request, file, summary }. The file stays in memory until it is shared.
+/**
+ * Makes a report on the server and shares it. `made` is { request, file, summary }. The file stays in memory until it
+ * is shared.
+ */
 export function useReport() {
   const { t } = useTranslation();
   const dispatch = useDispatch();

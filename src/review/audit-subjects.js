@@ -10,8 +10,8 @@ import { entities } from '#domain/records/registry.js';
 const isDecision = (entry) => Boolean(entry.after?.about);
 
 /**
- * Gives audit entries that lack a `subject`, as all of format 1's do, one from what the server still has: the Review item
- * that a decision closed, with its `rejected` values, or else the record. `find` runs a query on the server.
+ * Adds a `subject` to audit entries that lack one, as all of format 1's do. It comes from the Review item that the
+ * entry's decision closed, with its `rejected` values, or else from the record. `find` runs a query on the server.
  */
 export async function withSubjects(entries, find) {
   const bare = entries.filter(({ subject, entity }) => !subject && entities[entity]);
@@ -38,7 +38,7 @@ export async function withSubjects(entries, find) {
 
     if (item) return { subject: subjectOfItem(item), ...(action === 'keep' && { rejected: item.changes }) };
 
-    // What the entry itself wrote is truer to its day than the record is now.
+    // The record may have changed since the entry, so the values that the entry wrote take precedence.
     return record && { subject: subjectOf(entity, { ...record, ...after }) };
   }
 

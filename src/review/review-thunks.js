@@ -20,7 +20,10 @@ const callAndKeep = (name, data) => async (dispatch) => {
   return copies;
 };
 
-// `seenRev` is the revision of the record from which the screen worked out the decision's result.
+/**
+ * Sends a supervisor's decision on a Review item. `seenRev` is the revision of the record from which the screen
+ * previewed the result.
+ */
 export const decide = ({ collection, id, updatedAt }, { decision, reason, seenRev = null }) =>
   callAndKeep('resolveReview', { collection, id, decision, reason, seenAt: updatedAt, seenRev });
 
@@ -38,12 +41,12 @@ export const clearRoutine = (items) => async (dispatch) => {
   return closed;
 };
 
-// The server also does this on a schedule, so a failure here only delays it.
+/** Asks the server to raise alerts for missed doses now. It also sweeps on a schedule, so a failure here is ignored. */
 export const lookForMissedDoses = () => (dispatch) => dispatch(callServer('sweepMissedDoses', {})).catch(() => {});
 
 export const AUDIT_PAGE_SIZE = 40;
 
-// Newest first, going on from the entry `last`.
+/** The query for one page of the audit trail, newest first, that follows the entry `last`. */
 export const auditQuery = ({ userId, clientId, start, end }, last) => ({
   collection: 'audit',
   where: [

@@ -5,7 +5,9 @@ import { useOnline } from '#src/hooks/use-sync-status.js';
 
 import { AUDIT_PAGE_SIZE, readAuditPage } from './review-thunks.js';
 
-// The audit trail is not kept on phones, so it is read from the server a page at a time.
+/**
+ * The audit entries that match `filter`. Phones do not keep them, so they are read from the server a page at a time.
+ */
 export function useAuditTrail(filter) {
   const dispatch = useDispatch();
   const online = useOnline();

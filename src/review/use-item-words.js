@@ -12,7 +12,8 @@ import { joined, useSubjectWords } from './use-subject-words.js';
 
 const listed = (words) => uniq(compact(words)).join(', ');
 
-// A missed dose and an import's news are about an order or a client, so whoever first entered those is not named.
+// The people to name on a card. An item about a set-up record (it has no `day`), such as a missed dose, names nobody,
+// since whoever entered the order or client did not cause it.
 function authorsOf({ record, others = [], changes, authorName }) {
   if (changes) return [authorName];
 

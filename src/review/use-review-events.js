@@ -6,7 +6,8 @@ import { useAccount } from '#src/hooks/use-account.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { jointState, useRecords } from '#src/hooks/use-records.js';
 
-// Nothing is written when a visit runs past its limit, so the phone makes that item, and only an end time clears it.
+// The server writes no alert when a visit stays open too long, so the phone makes up that Review item. Only ending the
+// visit clears it.
 const forgottenVisit = (visit) => ({
   ...visit,
   id: `open_${visit.id}`,
@@ -17,7 +18,9 @@ const forgottenVisit = (visit) => ({
   stillOpen: true,
 });
 
-// Everything that waits for a supervisor, as ReviewEvents in the shape of a result of useRecords.
+/**
+ * Everything that waits for a supervisor, as a `useRecords` result of ReviewEvents. Each event is one card in Review.
+ */
 export function useReviewEvents() {
   const open = useAccount().isSupervisor ? { current: true } : null;
   const conflicts = useRecords('conflicts', open);

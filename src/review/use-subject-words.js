@@ -18,7 +18,7 @@ export function useSubjectWords() {
   const { timezone } = useAccount().agency;
   const thisYear = useToday().slice(0, 4);
 
-  // Leaving out this year lets who, what and when fit one line.
+  // A date in the present year is shown without the year, so that a card's details fit on one line.
   const moment = (at) =>
     dayOf(at, timezone).startsWith(thisYear) ? `${format.shortDate(at)}, ${format.time(at)}` : format.dateTime(at);
 

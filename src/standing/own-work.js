@@ -13,7 +13,7 @@ export const selectSeenDecisionIds = (state) => state.local.progress.seenDecisio
 
 export const selectFirstSyncAt = (state) => state.local.progress.firstSyncAt;
 
-// The OwnWork that screens go by, for code that runs without them.
+/** Reads what `useOwnWork` gives, for code that runs outside React. */
 export const readOwnWork = () => async (dispatch, getState) => {
   const queries = ownWorkQueries(selectAccount(getState()).user.id);
 
@@ -25,7 +25,9 @@ export const readOwnWork = () => async (dispatch, getState) => {
   });
 };
 
-// Takes decisions off Home. Only this phone remembers it, so it needs no connection.
+/**
+ * Marks decisions as seen, which takes them off Home. The mark is kept only on this phone, so it needs no connection.
+ */
 export const markDecisionsSeen =
   (ids) =>
   (dispatch, getState, { records }) =>

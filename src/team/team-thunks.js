@@ -10,7 +10,9 @@ function explained(error) {
   return isExpected ? Object.assign(error, { messageKey: `team:refusal.${reason}` }) : error;
 }
 
-// Roles and assignments are the server's alone, so this is never queued.
+/**
+ * Changes a team member. Only the server writes roles and assignments, so this needs a connection and is never queued.
+ */
 export const updateMember = (request) => async (dispatch) => {
   const member = await dispatch(callServer('updateMember', request)).catch((error) => Promise.reject(explained(error)));
 

@@ -5,7 +5,10 @@ const APPROXIMATE_WAIT = 3000;
 
 export const allowsFix = (permission) => permission === 'granted' || permission === 'approximate';
 
-// Listens until a good fix comes or the wait is over. `ended` gives { fix, failure }, where a weak fix is still a fix.
+/**
+ * Watches the GPS until an accurate position (a fix) comes or the wait is over. `ended` resolves to { fix, failure },
+ * with the best fix so far even if it is weak.
+ */
 export function waitForFix({ clock, lifecycle, location }, { permission, tappedAt, onBetter }) {
   const [wait, noFixCause] = permission === 'approximate' ? [APPROXIMATE_WAIT, 'approximate'] : [GPS_WAIT, 'noFix'];
   const heard = [];
@@ -29,7 +32,8 @@ export function waitForFix({ clock, lifecycle, location }, { permission, tappedA
   const stops = [
     location.watch(hear, (cause) => cause !== 'unavailable' && finish(cause)),
     clock.after(wait, () => finish()),
-    // The system may suspend the app at any moment from here on, so a weak fix in hand is taken.
+    // The system may suspend an app in the background at any moment, so the wait then ends with a weak fix if there is
+    // one.
     lifecycle.subscribe((state) => state === 'background' && fix && finish()),
   ];
 

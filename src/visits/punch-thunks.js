@@ -16,13 +16,14 @@ import { allowsFix, waitForFix } from './gps-wait.js';
 // with the saved visit, or with null if nothing was saved.
 const DRAFT = 'punch';
 
-// The draft that holds the list of MissedPunch (domain/visits/missed-punches.js).
+// The key of the draft that stores the list of MissedPunch (domain/visits/missed-punches.js).
 const MISSED = 'missedPunches';
 
 // The one punch that each workspace may have under way.
 const attempts = new WeakMap();
 
-// With a fix at hand a clock-out is over in an instant, and the second half of a double tap lands on "Clock in".
+// A clock-in this soon after a clock-out is ignored. A clock-out can finish in an instant, and the second half of a
+// double tap then lands on "Clock in".
 const DOUBLE_TAP_MS = 500;
 const clockOutTaps = new WeakMap();
 
@@ -54,7 +55,7 @@ const refuseSecondVisit = () => async (dispatch) => {
   throw Object.assign(new Error('A visit is already open'), { messageKey: 'clock:alreadyOpen' });
 };
 
-const alone = (work) => async (dispatch, getState, local) => {
+const onePunchAtATime = (work) => async (dispatch, getState, local) => {
   if (attempts.has(local)) return null;
 
   const attempt = {};
@@ -69,8 +70,8 @@ const alone = (work) => async (dispatch, getState, local) => {
   }
 };
 
-// If a supervisor ended or removed the visit after the tap, the clock-out is made on the copy from before. The server then
-// sees two edits that crossed, and puts hers in Review.
+// If a supervisor ended or removed the visit after the worker's tap, the clock-out edits the copy from the time of the
+// tap. The server then sees two edits that crossed, and puts the clock-out in Review.
 const visitToEnd =
   ({ at, visitId, visit: tapped }) =>
   async (dispatch) => {
@@ -153,7 +154,7 @@ const completePunch = (punch) => async (dispatch, getState, local) => {
 };
 
 export const clockIn = (choice, client) =>
-  alone(async (dispatch, getState, local) => {
+  onePunchAtATime(async (dispatch, getState, local) => {
     const { cipher, clock } = local.services;
     const service = { ...choice, clientName: fullName(client) };
     const punch = { side: 'in', at: clock.now(), visitId: cipher.randomId(), service };
@@ -165,7 +166,7 @@ export const clockIn = (choice, client) =>
   });
 
 export const clockOut = (visit) =>
-  alone((dispatch, getState, local) => {
+  onePunchAtATime((dispatch, getState, local) => {
     const at = local.services.clock.now();
 
     clockOutTaps.set(local, at);
@@ -175,13 +176,16 @@ export const clockOut = (visit) =>
 
 // Finishes a punch that was under way when the app was closed.
 export const resumePunch = () =>
-  alone((dispatch, getState) => {
+  onePunchAtATime((dispatch, getState) => {
     const punch = selectPunch(getState());
 
     return punch && !punch.failure ? dispatch(completePunch(punch)) : null;
   });
 
-// A background run gets no position, so it leaves a punch that could still get one if she opened the app.
+/**
+ * `resumePunch` for a background run. No position can be had then, so a punch is left alone if it could still get one
+ * when the worker opens the app.
+ */
 export const resumePunchOffScreen = () => async (dispatch, getState, local) => {
   const punch = selectPunch(getState());
   const attempt = attempts.get(local);
@@ -197,7 +201,7 @@ export const resumePunchOffScreen = () => async (dispatch, getState, local) => {
 
 // Saves a failed punch as it stands, with the time of its tap.
 export const saveFailedPunch = () =>
-  alone((dispatch, getState) => {
+  onePunchAtATime((dispatch, getState) => {
     const punch = selectPunch(getState());
 
     return punch && (punch.fix || selectAccount(getState()).user.noGpsAllowed) ? dispatch(savePunch(punch)) : null;
@@ -212,7 +216,10 @@ export const abandonPunch = () => (dispatch, getState, local) => {
   return dispatch(dropDraft(DRAFT));
 };
 
-// Forgets the failed punch of this time, and any later try at it, once it has been requested or dismissed.
+/**
+ * Forgets the punch that failed at the time `at`, and any later try at it, once its time has been requested or its
+ * notice dismissed.
+ */
 export const forgetMissedPunch = (at) => (dispatch, getState) => {
   const punch = selectPunch(getState());
   const answered = punch?.failure && (earlierTry(selectMissedPunches(getState()), punch) ?? punch).at === at;
@@ -227,7 +234,7 @@ export const markPunchRequested = (at) =>
   updateMissed((missed) => missed.map((one) => (one.at === at ? { ...one, requested: true } : one)));
 
 export const endWithoutPunch = ({ id }) =>
-  alone(async (dispatch, getState) => {
+  onePunchAtATime(async (dispatch, getState) => {
     const open = (await dispatch(ownVisits({ current: true }))).find((visit) => visit.id === id);
     const ended = open ? await dispatch(editRecord('visits', open, { status: 'closed' })) : null;
 

@@ -9,7 +9,8 @@ import { createRecord } from '#src/store/record-thunks.js';
 
 import { markPunchRequested } from './punch-thunks.js';
 
-// The newest request for a visit is the one that counts, so this one is dated later even if the clock was set back.
+// The newest request for a visit is the one that counts, so the replacement is dated after `earlier` even if the clock
+// was set back.
 const replaceRequest =
   (earlier, fields) =>
   (dispatch, getState, { services }) =>
@@ -27,7 +28,10 @@ export const withdrawRequest = (request) =>
     withdrawn: true,
   });
 
-/** Saves a time request, in place of `earlier` if there is one. Another day or service makes it a request for another visit. */
+/**
+ * Saves a time request in place of `earlier`, if given. With another day or service it is for another visit, so
+ * `earlier` is withdrawn.
+ */
 export const sendRequest = (fields, earlier) => async (dispatch) => {
   const sameVisit =
     earlier && (fields.visitId || changedFields(earlier, pick(fields, CHOICE_FIELDS, 'day')).length === 0);

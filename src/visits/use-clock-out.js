@@ -10,7 +10,10 @@ import { useEndWithoutPunch } from './use-end-without-punch.js';
 import { useLooseEnds } from './use-loose-ends.js';
 import { usePunch } from './use-punch.js';
 
-/** `press` clocks out of the open visit, after asking about anything that is worth a second look. */
+/**
+ * `press` clocks out of the open visit. It asks first if the visit is very short or long, or has something still to
+ * record.
+ */
 export function useClockOut(visit) {
   const { t } = useTranslation();
   const { clock } = useServices();

@@ -8,7 +8,10 @@ import { routes } from '#src/navigation/routes.js';
 
 import { endWithoutPunch } from './punch-thunks.js';
 
-/** Ends the visit first and then opens the request, so that leaving the form never keeps anyone from her next visit. */
+/**
+ * Gives a function that ends a visit without a clock-out, then opens a time request for its end. The visit ends first,
+ * so that a worker who leaves the form can still start her next visit.
+ */
 export function useEndWithoutPunch() {
   const { t } = useTranslation();
   const navigation = useNavigation();

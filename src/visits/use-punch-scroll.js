@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 
 import { selectPunch } from './punch-thunks.js';
 
-/** A Screen's `scrollRef`. The outcome of a punch shows at the top, so the screen returns there. */
+/** Gives a `scrollRef` for a Screen, and scrolls to the top after a punch, since its outcome shows there. */
 export function usePunchScroll(openVisitId) {
   const scroll = useRef(null);
   const failure = useSelector((state) => selectPunch(state)?.failure);

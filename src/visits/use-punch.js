@@ -11,7 +11,10 @@ import { useVisitWords } from './use-visit-words.js';
 
 const selectLocating = (state) => selectPunch(state) !== null && !selectPunch(state).failure;
 
-/** `run` takes a thunk from store/punches.js and says what it saved. `busy` holds whichever screen began the punch. */
+/**
+ * `run` dispatches a thunk from punch-thunks.js and confirms the saved punch in a toast. `busy` is true during any
+ * punch, whichever screen began it.
+ */
 export function usePunch() {
   const { t } = useTranslation();
   const dispatch = useDispatch();

@@ -2,7 +2,7 @@ import { addDays, DAY } from '#domain/calendar/days.js';
 import { LONGEST_VISIT, MOST_DAYS_MOVED, visitDaysFor } from '#domain/visits/visit-span.js';
 import { jointState, useRecords } from '#src/hooks/use-records.js';
 
-/** A worker's visits, removed ones included, and requests that could share time with a visit filed under `day`. */
+/** A worker's visits, removed ones included, and time requests that could overlap a visit filed under `day`. */
 export function useTimeAround({ userId, day }) {
   const reach = day && {
     from: addDays(day, -MOST_DAYS_MOVED),

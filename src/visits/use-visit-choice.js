@@ -7,7 +7,7 @@ import { every, useNow } from '#src/hooks/use-now.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
 import { useRecords } from '#src/hooks/use-records.js';
 
-// What a visit can be chosen from.
+/** The clients, programs and locations from which a visit is chosen, each as a Map by id. */
 export function useRoster() {
   const clients = useRecordsById('clients');
   const programs = useRecordsById('programs');
@@ -16,6 +16,7 @@ export function useRoster() {
   return useMemo(() => ({ clients, programs, locations }), [clients, programs, locations]);
 }
 
+/** The visit that the user is most likely to start now, judged by her recent visits. */
 export function useLikelyVisit(roster) {
   const { user, agency } = useAccount();
   const { timezone } = agency;

@@ -15,6 +15,9 @@ export function withoutSentences(text, sentences, openings = []) {
     .trim();
 }
 
-/** Puts `lines` at the end of the text, in place of the `earlier` ones and of any other count of the same goals. */
+/**
+ * Appends `lines` to a note's text. It first takes out the `earlier` lines, and any sentence that starts with one of
+ * `openings`, which is an older count for the same goal.
+ */
 export const withLines = (text, lines, { earlier = [], openings }) =>
   [withoutSentences(text, [...earlier, ...lines], openings), ...lines].filter(Boolean).join('\n');

@@ -2,7 +2,10 @@ import { z } from 'zod';
 
 export const units = z.int().min(1, 'waiver:form.atLeastOne');
 
-// A rule for `schema.check(…)`. The limit is worked out at each check, because an open visit grows while its note is written.
+/**
+ * A rule for `schema.check(…)`: a note bills no more units than its visit has left. The limit is worked out at each
+ * check, because an open visit grows while its note is written.
+ */
 export function withinUnitsLeft(t, termsFor) {
   const leftOn = (values) => termsFor(values)?.left ?? Infinity;
 

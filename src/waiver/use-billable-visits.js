@@ -10,8 +10,11 @@ import { useRecords } from '#src/hooks/use-records.js';
 import { useServices } from '#src/hooks/use-services.js';
 import { useToday } from '#src/hooks/use-today.js';
 
-// The visits that a note may be written on, the user's current one first, and the terms of each. A caregiver attests
-// only her own. `day` reaches back to one that is older than the days which the phone keeps.
+/**
+ * The visits that a waiver note may be written on, with the user's open visit first. A caregiver gets only her own.
+ * `termsOf(visitId)` gives the visit, its program and its units. `day` extends the period to a visit older than the
+ * days that the phone keeps.
+ */
 export function useBillableVisits({ clientId, day, id: noteId }) {
   const { clock } = useServices();
   const { user, isSupervisor } = useAccount();

@@ -98,7 +98,7 @@ function IncidentForm({ navigation, clientId, original, title }) {
       createRecord('incidents', { ...fields, clientId, day: dayOf(fields.startAt, agency.timezone) }),
     );
 
-    // The incident's own screen offers the on-call number.
+    // After an injury the worker goes on to the incident's screen, which offers the on-call number.
     if (fields.injury) navigation.replace(routes.incident, { id, day, clientId });
   }
 

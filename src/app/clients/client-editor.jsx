@@ -48,7 +48,7 @@ function ClientForm({ navigation, original, title }) {
     async onSave(values) {
       const { id } = await dispatch(saveRecord('clients', original, values));
 
-      // Nobody can clock in for a client without a location, so that is the next step.
+      // Nobody can clock in for a client who has no location, so a new client leads straight to the location editor.
       if (!original) navigation.replace(routes.locationEditor, { clientId: id });
     },
   });

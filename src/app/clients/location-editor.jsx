@@ -55,7 +55,7 @@ function LocationForm({ clientId, original, title }) {
     },
 
     onSave({ position, ...values }) {
-      // The field shows a rounded position, and saving that untouched would count as moving the place.
+      // The field shows rounded coordinates. They are saved only if edited, or every save would move the location.
       const moved = !original || writeCoordinates(position) !== writeCoordinates(original);
 
       return dispatch(saveRecord('locations', original, { clientId, ...values, ...(moved && position) }));

@@ -44,7 +44,7 @@ export function RosterScreen({ navigation }) {
   const found = useMemo(() => searchRoster(index, typed), [index, typed]);
   const shown = useMemo(() => found.filter((client) => filtersOf(client).includes(filter)), [found, filter]);
 
-  // The search may have found someone whom the filter hides.
+  // An empty list names a client who matches the search but is hidden by the chosen filter, and offers to show her.
   function whyNoMatches() {
     const hidden = found.find(({ archived }) => !archived) ?? found[0];
 

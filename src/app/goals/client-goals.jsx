@@ -30,7 +30,7 @@ export function ClientGoalsScreen({ navigation, route }) {
   const inPeriod = useTrialsByGoal({ clientId, ...period });
   const ofToday = useTrialsByGoal({ clientId, ...periods.today(today) });
   const archived = goals.records.filter(({ active }) => !active).length;
-  // The goal that was opened from elsewhere comes first.
+  // `goalId` is the goal that was tapped on another screen, such as Home, and is listed first.
   const inOrder = sortBy(goals.records, [({ id }) => id !== goalId, ({ active }) => !active, 'createdAt', 'title']);
 
   return (

@@ -58,7 +58,7 @@ export function ImportFileScreen({ navigation }) {
     </>
   );
 
-  // The key returns the page to its top, where each phase has its news.
+  // A new `key` remounts the Screen and so scrolls to the top, where each phase shows its result.
   return (
     <Screen key={phase} footer={mainAction ? footer : null} title={t('import:title')}>
       {online || failure || phase === 'finished' ? null : (

@@ -9,7 +9,7 @@ import { useFormat } from '#src/hooks/use-format.js';
 import { useRecords } from '#src/hooks/use-records.js';
 import { useToday } from '#src/hooks/use-today.js';
 
-/** One day's entries for one as-needed order: what a cell of the month grid holds. */
+/** Lists one day's entries for one as-needed order. A cell of the month grid with several entries opens it. */
 export function AsNeededDayScreen({ route }) {
   const { t } = useTranslation();
   const { clientId, orderId, day } = route.params;

@@ -113,7 +113,7 @@ export function ChecklistScreen({ route: { params } }) {
   const { t } = useTranslation();
   const { clientId, day, scheduledAt } = params;
   const context = useClientDoses({ clientId, day });
-  // The last whole context stays on screen while a newer one loads, so that the ticks do too.
+  // The last loaded records stay on screen while newer ones load. A spinner would unmount the form and its ticks.
   const [shown, setShown] = useState(null);
 
   if (shown !== context && !context.loading && context.client) setShown(context);

@@ -12,8 +12,9 @@ import { useGrowingHistory } from '#src/hooks/use-growing-history.js';
 import { useRecords } from '#src/hooks/use-records.js';
 import { routes } from '#src/navigation/routes.js';
 
-// A list too short to scroll may never report reaching its end.
-const SURE_TO_SCROLL = 15;
+// A list too short to scroll may never fire onEndReached, so with fewer recent notes than this all notes are read at
+// once.
+const NOTES_TO_FILL_A_SCREEN = 15;
 
 export function ClientNotesScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -24,7 +25,7 @@ export function ClientNotesScreen({ navigation, route }) {
   const words = useMemo(() => searchWords(typed), [typed]);
   // The tab opens on recent notes. The rest are read once someone searches or scrolls to the end.
   const { result: recent } = useGrowingHistory('notes', clientId);
-  const needsAll = wantsAll || (!recent.loading && recent.records.length < SURE_TO_SCROLL);
+  const needsAll = wantsAll || (!recent.loading && recent.records.length < NOTES_TO_FILL_A_SCREEN);
   const all = useRecords('notes', needsAll ? { clientId } : null);
   const result = needsAll && !all.loading ? all : recent;
   const shown = useMemo(

@@ -31,7 +31,7 @@ const schema = z
   .object({ covers: name, reason: name, startAt: instant, endAt: optional(instant) })
   .check(notBefore('endAt', 'startAt'));
 
-// Those that have not ended, and those that have or were voided, each newest first.
+// Splits holds into [current or upcoming, ended or voided], each newest first.
 function holdsByState(records, now) {
   const all = sortBy([...holdPeriods(records), ...voidedHolds(records)], ({ startAt }) => -startAt);
 
@@ -61,7 +61,8 @@ export function HoldEditorScreen({ route }) {
   const form = useAppForm({
     draftKey: `hold/${clientId}`,
     schema,
-    // Holding everything by oversight would stop every dose, so a supervisor has to choose it.
+    // A hold on everything, chosen by oversight, would pause all of the client's doses, so it is not a supervisor's
+    // default. A caregiver can only record that the client is away, which covers every order.
     defaultValues: {
       covers: isSupervisor ? (orderId ?? null) : EVERYTHING,
       reason: '',

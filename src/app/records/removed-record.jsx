@@ -6,7 +6,10 @@ import { MissingRecord } from '#src/components/records/missing-record.jsx';
 import { useRecord } from '#src/hooks/use-record.js';
 import { useOpenRecord } from '#src/records/use-open-record.js';
 
-// Where an audit entry or a decision about a removal leads. The record may have been restored since.
+/**
+ * Opened from an audit entry or a decision about a removal. MissingRecord shows what the removed record said. A record
+ * that has since been restored gets a link to its own screen.
+ */
 export function RemovedRecordScreen({ route: { params } }) {
   const { t } = useTranslation();
   const open = useOpenRecord();

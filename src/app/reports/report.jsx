@@ -29,7 +29,7 @@ export function ReportScreen({ navigation, route: { params } }) {
   const { made, failure, make, share, discard } = useReport();
   const lacksClient = reports[report].client === 'required' && !request.clientId;
 
-  // What she settles in Review makes this file stale.
+  // Decisions made in Review would outdate the finished report, so it is discarded on the way there.
   function review() {
     discard();
     navigation.navigate(routes.review);
@@ -37,7 +37,7 @@ export function ReportScreen({ navigation, route: { params } }) {
 
   function showErrors() {
     setTried(true);
-    // With large text, the error under the dates is off the screen.
+    // With large text the error under the dates is off the screen, so a toast also points to it.
     if (datesUnfinished) toast(t('reports:correctDates'), { tone: 'danger' });
   }
 
@@ -52,7 +52,7 @@ export function ReportScreen({ navigation, route: { params } }) {
     />
   );
 
-  // The key returns the page to its top, where each outcome has its news.
+  // A new `key` remounts the Screen and so scrolls to the top, where the summary or the failure shows.
   return (
     <Screen key={made ? 'made' : failure} footer={footer} title={t(`fields:value.${report}`)}>
       {made ? (

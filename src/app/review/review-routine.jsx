@@ -16,7 +16,8 @@ import { useReviewEvents } from '#src/review/use-review-events.js';
 import { joined } from '#src/review/use-subject-words.js';
 import { useToast } from '#src/toast/use-toast.js';
 
-// A tick is for a card as it then was, so one that arrives or changes while this screen is open is not cleared unseen.
+// A tick names a card's items and when each was last updated. A card that arrives or changes while this screen is open
+// is therefore unticked, and is not cleared unseen.
 const tickOf = ({ items }) => items.map(({ id, updatedAt }) => `${id}@${updatedAt}`).join();
 
 export function ReviewRoutineScreen({ navigation, route: { params } }) {

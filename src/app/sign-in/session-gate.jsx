@@ -31,13 +31,13 @@ export function SessionGate() {
   const session = useSession();
   const state = useSessionState();
   const { lifecycle } = useServices();
-  // iOS can render the app when it starts it for a background run, and no Face ID prompt may open then.
+  // iOS may render the app during a background run. The unlock screen is told, so that it opens no Face ID prompt then.
   const presence = useSyncExternalStore(lifecycle.subscribe, lifecycle.current);
   const screen = screenOf(state);
   const Gate = GATES[screen];
   const covered = presence !== 'active' || screen === 'waiting';
 
-  // Neither typing nor a screen reader touches a view, so changes and clicks count as activity too.
+  // Any input restarts the idle timer. Typing and screen readers send no touch, so changes, keys and clicks count too.
   return (
     <View
       style={styles.root}

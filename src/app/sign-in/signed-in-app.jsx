@@ -10,7 +10,10 @@ import { ToastProvider } from '#src/toast/toast-provider.jsx';
 
 const Screens = memo(MainNavigator);
 
-// It stays mounted under the lock, so that unlocking returns to the same screen with what was typed.
+/**
+ * The app's screens. They stay mounted while the app is locked, so that unlocking returns to the same screen with what
+ * was typed.
+ */
 export function SignedInApp({ covered, locked }) {
   const [store] = useState(useSession().store);
   const [entered, setEntered] = useState(false);
@@ -22,7 +25,8 @@ export function SignedInApp({ covered, locked }) {
     Keyboard.dismiss();
     if (Platform.OS !== 'android') return undefined;
 
-    // Back would otherwise close the hidden screens one by one.
+    // While the app is locked, Android's Back button leaves it. Otherwise Back would close the hidden screens one by
+    // one.
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       BackHandler.exitApp();
 

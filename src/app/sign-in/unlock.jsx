@@ -21,10 +21,10 @@ export function Unlock({ state: { profile, lockedByHand }, inBackground }) {
     },
     { onFailure: setProblem },
   );
-  // Face ID would at once undo a lock that she has just asked for.
+  // After "Lock now" no scan starts by itself, because Face ID would unlock the app again at once.
   const offerScan = useEffectEvent(() => profile.biometrics && !lockedByHand && scan.run());
 
-  // The prompt itself makes iOS call the app inactive, so only a return from the background asks again.
+  // iOS reports the app as inactive during the Face ID prompt, so only a return from the background starts a new scan.
   useEffect(() => {
     if (!inBackground) offerScan();
   }, [inBackground]);

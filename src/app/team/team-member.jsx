@@ -23,7 +23,7 @@ import { useOnline } from '#src/hooks/use-sync-status.js';
 import { updateMember } from '#src/team/team-thunks.js';
 import { useToast } from '#src/toast/use-toast.js';
 
-// What the main button and the red one do for a person of each standing.
+// For each state of membership, the `updateMember` action of the save button and of the red button.
 const ACTIONS = {
   waiting: { save: 'approve', remove: 'decline' },
   declined: { save: 'approve' },

@@ -14,7 +14,10 @@ import { editRecord } from '#src/store/record-thunks.js';
 import { useToast } from '#src/toast/use-toast.js';
 import { useTimesForm } from '#src/visits/use-times-form.js';
 
-// The visit stays live, so a clock-out that arrives meanwhile shows above the form and makes no conflict.
+/**
+ * A supervisor corrects a visit's times. Unlike other editors, this one saves against the live visit: a clock-out that
+ * arrives meanwhile shows above the form, and makes no conflict.
+ */
 export function TimeCorrectionScreen({
   route: {
     params: { id, day },

@@ -62,7 +62,7 @@ export function TimeHistoryScreen({ navigation, route: { params = {} } }) {
   );
 }
 
-// A former client is no longer on the phone, but her name is on the worker's own visits.
+// The filter also takes names from the worker's visits, because a client she no longer serves is not on her phone.
 function ClientFilter({ userId, period, value, onChange }) {
   const { t } = useTranslation();
   const clients = useRecords('clients').records;

@@ -26,8 +26,9 @@ import { useTimesForm } from '#src/visits/use-times-form.js';
 import { useRoster } from '#src/visits/use-visit-choice.js';
 
 /**
- * `id` and `day` name the visit to change. For one that was never clocked, `requestId` and `day` name the waiting request to
- * change, or `known` holds what a failed clock-in knew.
+ * A worker asks for a visit's times to be changed or added. `id` and `day` name the visit. A visit that was never
+ * clocked has no id: `requestId` and `day` then name a waiting request to edit. `known` has values to start from, such
+ * as a failed punch's time.
  */
 export function TimeRequestScreen({ route: { params: { id, requestId, day, known = {} } = {} } }) {
   const { t } = useTranslation();

@@ -21,7 +21,7 @@ export function ClientWaiverNotesScreen({ navigation, route }) {
   const date = useFormat().date(from);
   const units = t('waiver:units', { count: unitsIn(result.records) });
 
-  function reachBack() {
+  function showEarlierWithAddenda() {
     showEarlier();
     addenda.showEarlier();
   }
@@ -45,7 +45,7 @@ export function ClientWaiverNotesScreen({ navigation, route }) {
         initialNumToRender={4}
         renderItem={({ item }) => <WaiverNoteCard addenda={addendaOn[item.id]} note={item} />}
         result={result}
-        onMore={showEarlier ? reachBack : undefined}
+        onMore={showEarlier ? showEarlierWithAddenda : undefined}
       />
     </Screen>
   );

@@ -43,7 +43,7 @@ export function WaiverNoteEditorScreen({ route: { params } }) {
   const { t } = useTranslation();
   const title = params.id ? t('waiver:form.edit') : t('waiver:form.new');
   const visits = useBillableVisits(params);
-  // Once shown, the form stays, also while midnight makes the visits load again.
+  // Once shown, the form stays mounted, even when the day turns at midnight and the visits load again.
   const [ready, setReady] = useState(false);
 
   if (!ready && !visits.loading && visits.records.length > 0) setReady(true);
@@ -69,7 +69,8 @@ function NoteForm({ original, params, title, visits }) {
   const sentMeanwhile = Boolean(live) && !live.sync;
   const billing = billingDefaults(visits.termsOf(params.visitId ?? visits.records[0]?.id));
   const blank = { ...billing, activities: '', response: '' };
-  // A client has one draft, and today's words must not be billed to its visit unnoticed, under that day's signature.
+  // A client's new notes share one draft, which may have been begun for another visit. Such a draft shows a warning and
+  // must be attested again, so that today's work is not billed to that visit unnoticed.
   const isOtherVisit = (visitId) => !original && visitId !== billing.visitId;
 
   function onSave(values) {
@@ -97,8 +98,8 @@ function NoteForm({ original, params, title, visits }) {
   const visit = visits.termsOf(useWatch({ control, name: 'visitId' }))?.visit;
   const field = (key) => ({ control, name: key, label: t(`fields:name.${key}`) });
 
-  // The inserted lines and the attestation were about the visit chosen before.
-  function leaveVisit() {
+  // Choosing another visit takes out the inserted lines and the attestation, which were about the previous visit.
+  function clearPreviousVisit() {
     const { activities, inserted } = form.getValues();
 
     form.setValue('activities', withoutSentences(activities, inserted));
@@ -122,7 +123,7 @@ function NoteForm({ original, params, title, visits }) {
         form={form}
         visitIsFixed={Boolean(original)}
         visits={visits}
-        onVisitChange={leaveVisit}
+        onVisitChange={clearPreviousVisit}
       />
       <TextField {...field('activities')} multiline hint={t('waiver:form.activitiesHint')} />
       {visit ? <InsertWorkButton form={form} visit={visit} /> : null}

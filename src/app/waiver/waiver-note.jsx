@@ -42,7 +42,7 @@ export function WaiverNoteScreen({ navigation, route: { params } }) {
 
   if (!note) return <MissingRecord result={result} title={title} />;
 
-  // A sent note can have a supervisor's unsent correction on it.
+  // `sync` cannot tell whether the note was sent, since a supervisor's unsent correction also sets it.
   const unsent = note.receivedAt == null;
   const visitDay = visit ? startDay(visit, agency.timezone) : day;
   const action = (

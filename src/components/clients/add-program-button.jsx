@@ -7,7 +7,7 @@ import { Button } from '#src/components/button.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { routes } from '#src/navigation/routes.js';
 
-/** Opens the program editor, and calls `onAdded` with the id of the program that this user then saves. */
+/** Opens the program editor, and calls `onAdded` with the id of the program that the signed-in user then saves. */
 export function AddProgramButton({ programs, onAdded }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

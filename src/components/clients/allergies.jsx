@@ -5,10 +5,13 @@ import { Chip } from '#src/components/chip.jsx';
 import { Touchable } from '#src/components/touchable.jsx';
 import { sizes } from '#src/theme/tokens.js';
 
-// About what two lines hold on a small phone with large text.
+// Roughly the characters that fit on two lines of a small phone with large text.
 const SHORT_LIST_LENGTH = 40;
 
-/** With `onSeeAll`, a long list is cut to two lines that begin with its count, and a tap opens the whole of it. */
+/**
+ * A client's allergies as a chip. With `onSeeAll`, a long list is cut to two lines that begin with its count, and a tap
+ * calls `onSeeAll`.
+ */
 export function Allergies({ client: { allergies }, onSeeAll }) {
   const { t } = useTranslation();
 

@@ -14,7 +14,10 @@ import { Allergies } from './allergies.jsx';
 
 const line = (parts, between = ' · ') => parts.filter(Boolean).join(between);
 
-// The profile's header never scrolls away, so each line is cut short and the details screen has the whole of it.
+/**
+ * The facts in the header of a client's profile. That header never scrolls away, so each line is cut short, and the
+ * details screen has the full text.
+ */
 export function ClientFacts({ client, onSeeAll }) {
   const { t } = useTranslation();
   const format = useFormat();

@@ -16,8 +16,9 @@ import { useAction } from '#src/hooks/use-action.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { dropDraft } from '#src/store/drafts.js';
 
-// The fields of all forms that hold the author's own words. The rest are ids, times and choices that only a form can show.
-const WORDS = [
+// The free-text fields of all forms, which the card quotes. Other fields are ids, times and choices that only their
+// form can show.
+const FREE_TEXT_FIELDS = [
   ...['firstName', 'lastName', 'name', 'label', 'address', 'title', 'drugName', 'instructions', 'allergyText'],
   ...['type', 'antecedent', 'behavior', 'consequence', 'text', 'activities', 'response'],
   ...['reaction', 'refusalReason', 'prnReason', 'varianceReason', 'reason', 'notes'],
@@ -36,8 +37,8 @@ export function DraftCard({ draft }) {
   const drug = useDraftDrug(screen);
   const [whole, setWhole] = useState(false);
   const title = [t(`drafts:kind.${kind}`), clientName, drug].filter(Boolean).join(' · ');
-  // An omission's reason is a choice.
-  const fields = WORDS.filter((field) => draft.typed[field] && !(kind === 'omission' && field === 'reason'));
+  // An omission's `reason` is the code of a choice and not free text, so it is not quoted.
+  const fields = FREE_TEXT_FIELDS.filter((field) => draft.typed[field] && !(kind === 'omission' && field === 'reason'));
   const words = fields.map((field) => draft.typed[field]).join('\n');
   const isCut = !whole && words.length > EXCERPT_LENGTH;
 

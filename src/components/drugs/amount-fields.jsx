@@ -15,7 +15,7 @@ export function AmountFields({ form, checker: { check, loading } }) {
   const { control, setValue, watch } = form;
   const values = useOrderValues(form);
 
-  // An amount that was entered for one dose is wrong for any other.
+  // The entered milligrams are cleared when the drug, strength, dose or unit changes, since they would then be wrong.
   useEffect(
     () =>
       watch(({ mgPerDose }, { name }) => {

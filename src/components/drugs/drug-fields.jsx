@@ -11,18 +11,20 @@ const AS_TYPED = { shouldDirty: true, shouldValidate: true };
 /** The order editor's drug and strength. A suggestion fills in both and the RxNorm code, and any text may be typed instead. */
 export function DrugFields({ form: { control, getValues, setValue }, dictionary }) {
   const { t } = useTranslation();
-  // The name as it was last typed, until a product is chosen or she goes on to the strength.
+  // The text to suggest drugs for. It is cleared once a product is chosen or the strength field takes the focus.
   const [typed, setTyped] = useState('');
   const field = (name) => ({ control, name, label: t(`orders:field.${name}`) });
   const set = (name, value) => setValue(name, value, AS_TYPED);
 
-  // The first search and the first look-up each build an index, which should not hold up a key.
+  // The dictionary builds an index at its first search and at its first look-up. Both run now, so that neither delays
+  // typing.
   useEffect(() => {
     dictionary?.suggestDrugs('aspirin');
     dictionary?.ingredientsOf('aspirin');
   }, [dictionary]);
 
-  // A code that was chosen for one product must not go out in reports with another.
+  // An RxNorm code names one product. It is cleared once the name or strength no longer fits, or reports would name the
+  // wrong drug.
   const dropOutdatedCode = useCallback(() => {
     if (dictionary && !dictionary.codeFits(getValues())) setValue('rxcui', '', AS_TYPED);
   }, [dictionary, getValues, setValue]);

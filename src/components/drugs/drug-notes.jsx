@@ -6,7 +6,10 @@ import { Notice } from '#src/components/notice.jsx';
 import { AllergyReasons } from './allergy-reasons.jsx';
 import { UnreadAllergies } from './unread-allergies.jsx';
 
-/** What whoever gives a dose should know of its drug that needs no reason from her. */
+/**
+ * Notices on a dose form that ask no reason of the worker: why the drug was ordered despite an allergy, and what could
+ * not be checked.
+ */
 export function DrugNotes({ order, version }) {
   const { t } = useTranslation();
   const drug = drugOf(order, version);

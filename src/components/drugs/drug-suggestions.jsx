@@ -9,7 +9,7 @@ import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
 import { makeStyles } from '#src/theme/make-styles.js';
 
-// As many as fit above a keyboard.
+// As many products as fit above an open keyboard.
 const SHOWN_AT_FIRST = 4;
 
 /** The dictionary's products and other names for what has been `typed`. */

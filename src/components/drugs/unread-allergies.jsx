@@ -19,7 +19,7 @@ export function UnreadAllergies({ allergies, advice = 'compare' }) {
   ) : null;
 }
 
-/** The same for the client editor's list as it is typed, while a misspelling is easiest to mend. */
+/** UnreadAllergies for the list being typed in the client editor, where a misspelling is easiest to correct. */
 export function UnreadTypedAllergies({ control }) {
   const { dictionary } = useDictionary();
   const typed = useWatch({ control, name: 'allergyText' });

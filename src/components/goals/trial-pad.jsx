@@ -24,7 +24,7 @@ const LOOKS = {
   prompted: { icon: 'hand-pointing-right', tone: 'warning' },
 };
 
-// The three buttons, each with today's count, and under them the user's last trial with its undo.
+/** A button for each result of a trial, with today's count. Beneath them is the user's last trial, with Undo. */
 export function TrialPad({ goal, trialsToday = [] }) {
   const styles = useStyles();
   const { tones } = useTheme().theme;

@@ -9,17 +9,17 @@ import { makeStyles } from '#src/theme/make-styles.js';
 
 const MOST_LABELLED = 6;
 
-// A column for each week's rate, with the target as a line across them. It is read out as one summary.
+/** A chart of each week's success rate, with the target as a line across it. A screen reader reads one summary. */
 export function WeeklyTrend({ goal, weeks }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
   const rated = weeks.filter(({ rate }) => rate !== null);
   const met = rated.filter(({ rate }) => meetsTarget(rate, goal)).length;
-  const verdict = t('goals:trend.met', { met, count: rated.length });
+  const weeksOnTarget = t('goals:trend.met', { met, count: rated.length });
   const spoken = [
     t('goals:trend.spoken', { target: format.percent(goal.targetRate) }),
-    verdict,
+    weeksOnTarget,
     ...rated.map(({ to, rate }) => t('goals:trend.week', { date: format.shortDate(to), rate: format.percent(rate) })),
   ];
 
@@ -27,7 +27,7 @@ export function WeeklyTrend({ goal, weeks }) {
     <View accessible aria-label={spoken.join('. ')} role="img" style={styles.chart}>
       <Row between wrap gap="xs">
         <Text variant="label">{t('goals:trend.title')}</Text>
-        <Text variant="detail">{verdict}</Text>
+        <Text variant="detail">{weeksOnTarget}</Text>
       </Row>
       <View style={styles.plot}>
         {weeks.map(({ to, rate }) => (

@@ -21,8 +21,8 @@ const FIRST_SHOWN = 4;
 const STALE_AFTER = 15 * MINUTE;
 
 /**
- * The hand-over card: what has happened to a visit's client that the worker has not been shown. `children` is the running
- * visit, which fills a small screen, so serious news goes above it and the rest below.
+ * The hand-over card: what has happened to a visit's client that the worker has not yet been shown. `children` is the
+ * running visit's card, which fills a small screen, so serious news goes above that card and the rest below.
  */
 export function HandoverCard({ visit, children }) {
   return (

@@ -12,7 +12,7 @@ import { routes } from '#src/navigation/routes.js';
 import { useTimeWorked } from '#src/visits/use-time-worked.js';
 import { EVERYONE } from '#src/visits/visit-filters.js';
 
-/** Without a `userId`, the whole agency's hours. */
+/** A worker's hours today and this week. Without a `userId`, the whole agency's. */
 export function HoursSummary({ userId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -13,7 +13,7 @@ import { Text } from '#src/components/text.jsx';
 import { routes } from '#src/navigation/routes.js';
 import { useServiceLine } from '#src/visits/use-visit-words.js';
 
-/** The clock's state while no visit is open, with the visit that "Clock in" would start, if there is one. */
+/** Tells a worker on Home that she is clocked out. With a `choice`, it shows the visit that "Clock in" would start. */
 export function NextVisit({ choice, client }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

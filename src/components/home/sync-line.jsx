@@ -17,9 +17,10 @@ import { routes } from '#src/navigation/routes.js';
 import { useOwnWork } from '#src/standing/use-own-work.js';
 import { makeStyles } from '#src/theme/make-styles.js';
 
-// One lost answer is ordinary, and the next try follows within seconds.
+// Home warns only after sync has failed for this long, since one lost answer is ordinary and is retried within seconds.
 const SILENT_AFTER_MS = 2 * MINUTE;
 
+/** Home's summary of the user's work: what is unsent, refused or waiting for a supervisor, or that all is sent. */
 export function SyncLine() {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -28,7 +29,8 @@ export function SyncLine() {
   const now = useNow();
   const { sealedWork } = useSessionState();
   const { online, error, lastSyncAt, pendingCount, refusedCount, downloaded } = useSyncStatus();
-  // A phone that knows it is offline has the banner. This is for one that seems connected and cannot sync.
+  // A phone that knows it is offline shows the offline banner. This warning is for a phone that seems connected but
+  // cannot sync.
   const isSilent = online && error !== null && now - (lastSyncAt ?? 0) >= SILENT_AFTER_MS;
   const heldCount = useOwnWork().waiting.length;
   const lines = [

@@ -19,7 +19,7 @@ import { useReviewEvents } from '#src/review/use-review-events.js';
 
 const MOST_ROWS = 4;
 
-/** For supervisors: what needs one, and who is at work. */
+/** For a supervisor's Home: how much is in Review, how many visits are open too long, and who is clocked in. */
 export function TeamNow({ userId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -67,7 +67,7 @@ export function TeamNow({ userId }) {
   );
 }
 
-// The whole agency's, whoever is chosen in the filter, so that nothing urgent is hidden.
+// The count covers the whole agency and ignores the caregiver filter, so that nothing urgent is hidden.
 function ReviewCount() {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -12,7 +12,10 @@ import { useRecords } from '#src/hooks/use-records.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { routes } from '#src/navigation/routes.js';
 
-/** A visit without an end is unpaid, so Home asks about it, one visit at a time, unless a request for its end is waiting. */
+/**
+ * Asks the worker for the end time of her latest visit that lacks one, since such a visit is unpaid. A visit whose end
+ * she has already requested is skipped.
+ */
 export function UnendedVisits() {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -6,7 +6,7 @@ import { routes } from '#src/navigation/routes.js';
 
 import { ImportProblems } from './import-problems.jsx';
 
-// What was saved, and what the supervisor still has to do about it.
+/** What a finished import saved, and the supervisor's next steps, such as setting up imported orders. */
 export function ImportOutcome({ preview, total }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -9,6 +9,9 @@ import { useFormat } from '#src/hooks/use-format.js';
 const AT_FIRST = 5;
 const STEP = 50;
 
+/**
+ * One list of an import's preview, shown a few items at a time. `total` may exceed the `items` that the server sent.
+ */
 export function PreviewList({ name, list: { items, total }, count = total, Item }) {
   const { t } = useTranslation();
   const format = useFormat();

@@ -2,7 +2,7 @@ import { useDeferredValue, useState } from 'react';
 
 import { useRound } from '#src/medications/use-round.js';
 
-/** Holds back what reads weeks of records until today's doses, which matter first, are on screen. */
+/** Delays `children`, which read weeks of records, until today's doses are on screen, since doses matter first. */
 export function AfterDosesLoad({ children, fallback = null }) {
   const { loading } = useRound();
   const [begun, setBegun] = useState(false);

@@ -5,7 +5,7 @@ import { Button } from '#src/components/button.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { routes } from '#src/navigation/routes.js';
 
-/** Opens one of `checklistsAmong`. */
+/** Opens the checklist for a client's doses that are due at one time. `checklist` is an item of `checklistsAmong`. */
 export function ChecklistButton({ checklist: { count, ...params } }) {
   const { t } = useTranslation();
   const format = useFormat();

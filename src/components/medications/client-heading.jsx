@@ -12,7 +12,7 @@ import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { makeStyles } from '#src/theme/make-styles.js';
 
-/** Says whose doses follow. */
+/** Heads a client's doses with her name, date of birth and allergies. */
 export const ClientHeading = memo(function ClientHeading({ client }) {
   const styles = useStyles();
   const { t } = useTranslation();

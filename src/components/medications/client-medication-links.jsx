@@ -8,7 +8,7 @@ import { Text } from '#src/components/text.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { routes } from '#src/navigation/routes.js';
 
-/** The orders that still need setting up, and the ways to the client's other medication screens. */
+/** A client's imported orders that still need setting up, and links to her other medication screens. */
 export function ClientMedicationLinks({ clientId, orders }) {
   const { t } = useTranslation();
   const { isSupervisor } = useAccount();

@@ -9,6 +9,7 @@ import { amountLabel, doseLabel, holdLabel, whenLabel } from '#src/medications/d
 
 const MILD = ['earlyDose', 'doseDiffers', 'totalUnknown'];
 
+/** A warning for each of `doseConcerns`, such as an allergy or an early dose. `version` is the order's version. */
 export function ConcernList({ concerns, version }) {
   const { t } = useTranslation();
   const format = useFormat();

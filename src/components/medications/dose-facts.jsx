@@ -9,7 +9,7 @@ import { useFormat } from '#src/hooks/use-format.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { amountLabel, doseLabel, limitsLabel, whenLabel } from '#src/medications/dose-words.js';
 
-/** What to check against the label before giving, and when the drug was last given. */
+/** What to check against the pharmacy label before giving a dose, and when the drug was last given. */
 export function DoseFacts({ context, version, entryId, now }) {
   const { t } = useTranslation();
   const format = useFormat();

@@ -13,7 +13,10 @@ import { ConcernList } from './concern-list.jsx';
 import { DoseField } from './dose-field.jsx';
 import { SuggestedField } from './suggested-field.jsx';
 
-/** The fields of `useDoseForm`. An edit has its time already, so it is not asked whether that was now or earlier. */
+/**
+ * The fields of the dose form. `dose` is from `useDoseForm`. When `editing`, the entry already has its time, so "now or
+ * earlier" is not asked.
+ */
 export function DoseFields({ dose, day, editing }) {
   const { t } = useTranslation();
   const { form, values, version, concerns, asNeeded, overdue } = dose;
@@ -25,7 +28,8 @@ export function DoseFields({ dose, day, editing }) {
   const explains = concerns.length > 0 || values.varianceReason || form.formState.errors.varianceReason;
   const pain = <ScaleField optional {...field('painScale')} hint={t('medications:form.painHint')} max={10} min={0} />;
   const folded = ['reaction', !asNeeded && 'painScale', 'notes', !refusing && 'route'].filter(Boolean);
-  // Nothing that a draft holds, or that differs from the order, stays out of sight.
+  // The folded fields open if one has a value, as from a draft, or if the route differs from the order, so that nothing
+  // is saved unseen.
   const isFoldInUse = folded.some((name) =>
     name === 'route' ? values.route !== version.route : !isBlank(values[name]),
   );

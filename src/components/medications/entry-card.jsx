@@ -8,6 +8,10 @@ import { routes } from '#src/navigation/routes.js';
 
 import { DoseCard } from './dose-card.jsx';
 
+/**
+ * A recorded dose, which opens on a tap. With `asHeading` it tops a screen about that dose, so it has no link or
+ * reason.
+ */
 export function EntryCard({ entry, today, day, still }) {
   const format = useFormat();
   const navigation = useNavigation();

@@ -8,7 +8,7 @@ import { sentence } from '#src/i18n/sentence.js';
 import { cellLines, SIGNS, signTitle } from '#src/medications/grid-signs.js';
 import { makeStyles } from '#src/theme/make-styles.js';
 
-// The gravest comes first, and gives a cell with several lines its colour.
+// Listed from the most serious down. A cell with several lines takes the colour of its most serious line.
 const TONES = Object.entries({
   doubleDose: 'danger',
   givenAgainstNurse: 'danger',

@@ -17,12 +17,12 @@ import { GridLegend } from './grid-legend.jsx';
 const TIME_WIDTH = 76;
 const LEAST_DAY_WIDTH = 44;
 const DAYS_ITEM = { id: 'days' };
-// The legend is the list's header, so the days come second.
+// The row of days sticks to the top. Its index is 1 because the legend, as the list's header, is 0.
 const STICKY_DAYS = [1];
 
 /**
  * @typedef {object} Layout
- * @property {number} width Of the part in view.
+ * @property {number} width The width of the part of the table that is in view.
  * @property {number} timeWidth
  * @property {number} dayWidth A whole number of days fits beside the times.
  * @property {object} pinned A style that keeps a view at the left edge while the days scroll.
@@ -112,7 +112,7 @@ function ScrollingTable({ grid, sections, notice, today, complete, width }) {
   const dayWidth = (width - timeWidth) / daysInView;
   const layout = { width, timeWidth, dayWidth, pinned: { transform: [{ translateX: scrollX }] } };
   const items = useMemo(() => [DAYS_ITEM, ...sections], [sections]);
-  // Today opens next to last, after the days that have something to read.
+  // The table opens with today as the last column but one, since the days before today are those with entries.
   const firstInView = Math.max(days.indexOf(today) - daysInView + 2, 0);
   const showToday = () => scroller.current.scrollTo({ x: firstInView * dayWidth, animated: false });
 
@@ -165,7 +165,8 @@ export function MonthTable(props) {
   const styles = useStyles();
   const [width, setWidth] = useState(useWindowDimensions().width);
 
-  // A screen that is covered by another reports no width, and must come back as it was left.
+  // A screen that is covered by another reports a width of 0. That is ignored, so that the table comes back as it was
+  // left.
   const measure = ({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width);
 
   return (

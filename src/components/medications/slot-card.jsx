@@ -15,7 +15,10 @@ import { useOpenSlot } from '#src/medications/use-open-slot.js';
 
 import { DoseCard } from './dose-card.jsx';
 
-/** `day` is the day that the list around it shows. `warnings` replace the card's own. */
+/**
+ * A scheduled dose and what was recorded for it. `day` is the day of the surrounding list, and a time on any other day
+ * shows its date. `warnings` replace those that the card would work out.
+ */
 export const SlotCard = memo(function SlotCard({ slot, status, now, today, day, warnings }) {
   const { t } = useTranslation();
   const format = useFormat();

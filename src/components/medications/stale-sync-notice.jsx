@@ -7,9 +7,12 @@ import { useFormat } from '#src/hooks/use-format.js';
 import { useOnline } from '#src/hooks/use-sync-status.js';
 import { selectSyncedAt } from '#src/store/sync-status.js';
 
-// A phone with signal and no listener pulls every five minutes. One without signal may have missed a dose at once.
+// A phone with signal pulls at least every five minutes, so only a longer gap means that its records are stale.
 const STALE_AFTER = 6 * MINUTE;
 
+/**
+ * Warns before a dose that a colleague's entry may be missing, because the phone is offline or has not synced lately.
+ */
 export function StaleSyncNotice({ now }) {
   const { t } = useTranslation();
   const format = useFormat();

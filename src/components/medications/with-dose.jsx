@@ -6,8 +6,9 @@ import { useToday } from '#src/hooks/use-today.js';
 import { useDoseContext } from '#src/medications/use-dose-context.js';
 
 /**
- * Hands a screen the live context of an order, and the slot if it names one. Once shown they stay, even if the order is
- * stopped meanwhile, because the dose may already be in the client's hand and must still be recordable.
+ * Calls `children` with `{ context, slot }`: an order's live records from `useDoseContext`, and the slot that `slotId`
+ * names. Once shown, both stay even if the order is stopped meanwhile, because the dose may already be in the client's
+ * hand and must still be recordable.
  */
 export function WithDose({ title, clientId, orderId, slotId, day, children }) {
   const today = useToday();

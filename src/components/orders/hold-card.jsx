@@ -18,7 +18,10 @@ import { useServices } from '#src/hooks/use-services.js';
 import { holdLabel, orderLabel } from '#src/medications/dose-words.js';
 import { createRecord } from '#src/store/record-thunks.js';
 
-/** A period of `holdPeriods`, or a voided hold. `orders` are the client's, and a `past` one can no longer be ended. */
+/**
+ * A hold or an absence, as `holdPeriods` or `voidedHolds` gives it. `orders` are the client's. A `past` hold has no
+ * button to end it.
+ */
 export function HoldCard({ hold: { until, ...hold }, orders, past }) {
   const { t } = useTranslation();
   const { user, isSupervisor } = useAccount();

@@ -8,7 +8,7 @@ import { useClosingAction } from '#src/forms/use-closing-action.js';
 import { useServices } from '#src/hooks/use-services.js';
 import { editRecord } from '#src/store/record-thunks.js';
 
-/** A running order is stopped, and only then archived. */
+/** The order editor's Stop button, or Archive once the order is not running. */
 export function OrderEndings({ order }) {
   const { t } = useTranslation();
   const { clock } = useServices();

@@ -17,7 +17,10 @@ import { scheduleWords } from '#src/orders/schedule-words.js';
 
 const DOSES_SHOWN = 4;
 
-/** Says the schedule back and lists the doses that saving would leave next, with those that are already recorded. */
+/**
+ * Puts the order editor's schedule into words, and lists the next doses as they would be after saving, recorded ones
+ * included.
+ */
 export function SchedulePreview({ form, clientId, original, dictionary }) {
   const { t } = useTranslation();
   const { clock } = useServices();

@@ -5,7 +5,7 @@ import { useAction } from '#src/hooks/use-action.js';
 import { useServices } from '#src/hooks/use-services.js';
 import { useReminderPermission } from '#src/reminders/use-reminder-permission.js';
 
-/** Says that the phone blocks or delays reminders, and opens the setting that mends it. Otherwise it draws nothing. */
+/** Shows only if the phone blocks or delays reminders, and opens the phone's setting that allows them. */
 export function ReminderNotice() {
   const { t } = useTranslation();
   const { reminders } = useServices();

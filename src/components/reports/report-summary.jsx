@@ -11,7 +11,7 @@ import { periodLabel } from '#src/reports/report-periods.js';
 
 const TONES = { unresolved: 'warning', unrecorded: 'danger' };
 
-// What a finished report holds, so that a supervisor learns of a gap before payroll or an auditor does.
+/** A finished report's figures, so that a supervisor learns of a gap before payroll or an auditor does. */
 export function ReportSummary({ request, summary, onReview, onChange }) {
   const { t } = useTranslation();
   const format = useFormat();

@@ -8,7 +8,10 @@ import { useNow } from '#src/hooks/use-now.js';
 import { useOpenRecord } from '#src/records/use-open-record.js';
 import { useItemRecord } from '#src/review/use-item-record.js';
 
-/** A note in Review settles nothing on the order, so the order comes first. `acknowledge` is the usual button's props. */
+/**
+ * The buttons for an alert that an order matches an allergy. Acknowledging the alert leaves the order unchanged, so
+ * opening the order is the main action while the match is unexplained. `acknowledge` is the Acknowledge button's props.
+ */
 export function AllergyButtons({ item, acknowledge }) {
   const { t } = useTranslation();
   const open = useOpenRecord();

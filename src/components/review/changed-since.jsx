@@ -7,7 +7,10 @@ import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useFieldWords } from '#src/records/use-field-words.js';
 
-// An urgent item stays open when its record no longer says what raised it. This shows what changed, and who changed it.
+/**
+ * Shows how a record has changed since it raised an urgent Review item, and who changed it. Such an item stays open
+ * even if an edit takes out its cause, such as a reaction.
+ */
 export function ChangedSince({ item, history = [] }) {
   const { t } = useTranslation();
   const format = useFormat();

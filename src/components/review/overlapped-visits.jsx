@@ -15,7 +15,7 @@ import { useToday } from '#src/hooks/use-today.js';
 import { useOpenRecord } from '#src/records/use-open-record.js';
 import { joined, useSubjectWords } from '#src/review/use-subject-words.js';
 
-// The same worker's other visits that share time with this one.
+/** Lists the same worker's other visits that overlap `visit` in time. */
 export function OverlappedVisits({ visit }) {
   const { t } = useTranslation();
   const { timezone } = useAccount().agency;

@@ -14,7 +14,8 @@ import { versionWords } from '#src/orders/schedule-words.js';
 import { useFieldWords } from '#src/records/use-field-words.js';
 import { joined } from '#src/review/use-subject-words.js';
 
-// What an entity's outcome says first, and the fields that it thereby covers.
+// By entity, the component that sums the outcome up, and the fields that the summary `covers`, which are not listed
+// again.
 const SUMMARIES = {
   medAdmins: {
     Summary: DoseSummary,
@@ -24,13 +25,13 @@ const SUMMARIES = {
   clients: { Summary: AllergySummary, covers: ['allergies'] },
 };
 
-// The record as one decision on a waiting change would leave it.
+/** Shows a record as it would be if the supervisor made `decision` on the change that waits in `item`. */
 export function RecordOutcome({ item, record, decision }) {
   const { t } = useTranslation();
   const { timezone } = useAccount().agency;
   const now = useNow();
   const isNew = Boolean(item.changes.id);
-  // A new record that waits has no revision until the server stores it.
+  // A new record that needs approval has no `rev` until the server stores it, and so no current copy.
   const current = isNew && !record.rev ? null : record;
   const outcome = outcomeOf(item, decision, current, { now, timezone });
   const { Summary, covers = [] } = SUMMARIES[item.entity] ?? {};

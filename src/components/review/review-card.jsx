@@ -3,7 +3,7 @@ import { Column } from '#src/components/layout/column.jsx';
 import { FlagList } from '#src/components/records/flag-list.jsx';
 import { Text } from '#src/components/text.jsx';
 
-// One ReviewEvent. `words` are its items', from useItemWords.
+/** A card of the Review list: one ReviewEvent, with the `words` that `useItemWords` gives for its items. */
 export function ReviewCard({ event, words: { flags, client, line, remarks }, onPress }) {
   return (
     <Card label={[flags, client, line, remarks]} onPress={onPress}>

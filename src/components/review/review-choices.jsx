@@ -12,11 +12,14 @@ import { RecordOutcome } from './record-outcome.jsx';
 import { TimeOutcome } from './time-outcome.jsx';
 import { UnitsOutcome } from './units-outcome.jsx';
 
-// For each entity, the component that shows what one decision would leave standing. Its props are the Review `item`, the
-// server's present copy of the `record`, and the name of the `decision`.
+// By entity, the component that previews the result of one decision. Its props are the Review `item`, the server's
+// present copy of the `record`, and the name of the `decision`.
 const OUTCOMES = { visits: TimeOutcome, timeRequests: TimeOutcome, waiverNotes: UnitsOutcome };
 
-// The two ways to decide a change or a request. Each button sits under its result, so that none is pressed unseen.
+/**
+ * A card for each way to decide a change or a request. Each button sits under its result, so that the supervisor sees
+ * the result first.
+ */
 export function ReviewChoices({ item, deciding }) {
   const { t } = useTranslation();
   const { record, stored, known, downloading } = useItemRecord(item);

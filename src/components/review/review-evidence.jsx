@@ -12,7 +12,10 @@ import { useItemRecord } from '#src/review/use-item-record.js';
 import { ChangedSince } from './changed-since.jsx';
 import { CorrectTimeButton } from './correct-time-button.jsx';
 
-// The records behind one Review item, and the ways to them. `correctable` is false where the screen's footer has that button.
+/**
+ * The records that a Review item is about, with a button to open them. `correctable` adds a button to correct a visit's
+ * times, and is false where the screen's footer already has one.
+ */
 export function ReviewEvidence({ item, correctable }) {
   const { t } = useTranslation();
   const open = useOpenRecord();

@@ -16,7 +16,7 @@ export function SignOutButton({ isStillWanted }) {
   const confirm = useConfirm();
   const { visit, loading } = useOpenVisit();
 
-  // One question gives every reason to stay, and takes its title from the gravest.
+  // One dialog lists every reason to stay signed in, and takes its title from the most serious.
   function agrees({ losses, reachedServer }) {
     const reasons = [losses.length > 0 && 'loss', visit && 'clockedIn', !reachedServer && 'offline'].filter(Boolean);
 
@@ -37,7 +37,8 @@ export function SignOutButton({ isStillWanted }) {
   const signOut = useAction(async () => {
     const reachedServer = await session.sendAll();
 
-    // Sending can take a while, and someone who has gone back to work must not be signed out in the middle of it.
+    // Sending can take a while. `isStillWanted` is false if the user has left Settings meanwhile, and she then stays
+    // signed in.
     if (isStillWanted() && (await agrees({ losses: session.selectLosses(store.getState()), reachedServer })))
       session.signOut();
   });

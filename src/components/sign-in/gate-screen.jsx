@@ -9,8 +9,8 @@ import { useAnnouncement } from '#src/hooks/use-announcement.js';
 import { makeStyles } from '#src/theme/make-styles.js';
 
 /**
- * The frame of the screens before the tabs. No navigator changes them, so each announces its own title.
- * A `tight` one has little room, so it drops the mark and keeps its words small.
+ * The frame of the sign-in and lock screens. They are outside the navigator, so each announces its own title to a
+ * screen reader. With `tight`, for a short screen, the logo is left out and the text is smaller.
  */
 export function GateScreen({ icon, markSize = 112, tight, title, message, footer, children }) {
   const styles = useStyles();

@@ -10,7 +10,7 @@ import { markDecisionsSeen } from '#src/standing/own-work.js';
 
 import { DecisionNotice } from './decision-notice.jsx';
 
-// A decision in a list, where it names its record and opens it.
+/** A supervisor's decision in a list, with the name of its record and a button to open that record. */
 export function DecisionCard({ decision, unseen }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
@@ -19,7 +19,7 @@ export function DecisionCard({ decision, unseen }) {
   const { title, what, when } = useSubjectWords()(entity, subject);
   const about = joined([title, what, when]);
   const markSeen = useAction(() => dispatch(markDecisionsSeen([id])));
-  // A new record that was turned down never reached its list.
+  // A new record that was turned down (its `changes` have an id) has no screen to open.
   const opens = useMayOpen()(entity, subject) && !changes?.id;
 
   return (

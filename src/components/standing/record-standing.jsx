@@ -9,9 +9,10 @@ import { useOwnWork } from '#src/standing/use-own-work.js';
 import { ChangeLines } from './change-lines.jsx';
 import { DecisionNotice } from './decision-notice.jsx';
 
-/*
- * For a record's own screen: says that her change was not accepted or waits for a supervisor, and lists the decisions on
- * it. A set-up record outlives its decisions, so with `setUp` it lists only those that she has not seen.
+/**
+ * For a record's own screen: says that the user's change was not accepted or waits for a supervisor, and lists the
+ * decisions on the record. A set-up record is in use long after a decision on it, so with `setUp` only unseen decisions
+ * are listed.
  */
 export function RecordStanding({ record, setUp }) {
   const { t } = useTranslation();

@@ -11,7 +11,7 @@ import { DecisionCard } from './decision-card.jsx';
 
 const MOST_ON_HOME = 2;
 
-// Home's list of the decisions that she has not yet marked as seen. Those that changed or rejected her work come first.
+/** Home's list of the decisions that the user has not marked as seen. Those that overruled her work come first. */
 export function UnseenDecisions() {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -5,8 +5,9 @@ import { useSessionState } from '#src/hooks/use-session.js';
 import { bearsOnDose } from '#src/medications/sealed-doses.js';
 
 /**
- * Says, with no details, that a colleague's unsent work is sealed on this phone. Otherwise it draws nothing.
- * A screen that records a dose passes its time as `doseAt`, and warns only if that work could bear on it.
+ * Shows only if a colleague left unsent work on this phone. That work is sealed under her key, so the notice has no
+ * details. A screen that records a dose passes the dose's time as `doseAt`, and then warns only if the sealed work
+ * could include that dose.
  */
 export function SealedWorkNotice({ doseAt }) {
   const { t } = useTranslation();

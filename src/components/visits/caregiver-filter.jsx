@@ -7,7 +7,10 @@ import { Select } from '#src/components/select.jsx';
 import { useRecords } from '#src/hooks/use-records.js';
 import { EVERYONE } from '#src/visits/visit-filters.js';
 
-/** For supervisors. `value` is a user's id, or undefined for everyone. People who have left keep their hours. */
+/**
+ * Lets a supervisor choose one worker. `value` is a user's id, or undefined for everyone. Deactivated workers are
+ * listed last, since their hours still count.
+ */
 export function CaregiverFilter({ value, onChange }) {
   const { t } = useTranslation();
   const { records } = useRecords('users');

@@ -11,7 +11,10 @@ import { sentence } from '#src/i18n/sentence.js';
 import { makeStyles } from '#src/theme/make-styles.js';
 import { useVisitWords } from '#src/visits/use-visit-words.js';
 
-/** A day's total. Its summary opens on a tap, so that scrolling through a year reads no doses or notes. */
+/**
+ * Heads a day of the time sheet with its hours. The counts of doses and notes open on a tap, so that scrolling through
+ * a year does not read those records.
+ */
 export const DayHeading = memo(function DayHeading({ day, today, counted, requested, startsOpen, ...summary }) {
   const styles = useStyles();
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { Stat } from '#src/components/stat.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useVisitWords } from '#src/visits/use-visit-words.js';
 
-/** A period's counted hours, from useTimeWorked, with requested time apart from them. */
+/** A period's paid hours, with any requested time shown separately. `worked` is from `useTimeWorked`. */
 export function HoursStat({ worked: { result, counted, requested }, period, ...stat }) {
   const { t } = useTranslation();
   const format = useFormat();

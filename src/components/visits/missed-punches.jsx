@@ -16,14 +16,15 @@ import { forgetMissedPunch, selectMissedPunches } from '#src/visits/punch-thunks
 import { requestIfOvertaken } from '#src/visits/time-request-thunks.js';
 import { useVisitWords } from '#src/visits/use-visit-words.js';
 
-/** Offers to request the time of each earlier punch that failed. `except` is one that another notice already covers. */
+/** Offers a time request for each earlier punch that failed. `except` is a punch that PunchFailure already shows. */
 export function MissedPunches({ except }) {
   return useSelector(selectMissedPunches)
     .filter((missed) => missed !== except)
     .map((missed) => <MissedPunch key={missed.at} missed={missed} />);
 }
 
-// She can still clock out of an open visit, and Home already asks about one that has no end.
+// A failed clock-out needs no notice while its visit has no end: the worker can still clock out, or UnendedVisits asks
+// her for the time.
 const awaitsEnd = (visit) => !visit.deleted && visitSpan(visit).end === null;
 
 function MissedPunch({ missed }) {
@@ -41,7 +42,7 @@ function MissedPunch({ missed }) {
     if (covered) dispatch(forgetMissedPunch(at));
   }, [at, covered, dispatch]);
 
-  // If the request cannot be saved, the notice goes on offering it.
+  // If the automatic time request cannot be saved, the notice still offers to make it by hand.
   useEffect(() => {
     if (visit)
       dispatch(requestIfOvertaken(missed, visit, t('clock:missed.reason'))).catch((error) =>

@@ -7,7 +7,7 @@ import { useFormat } from '#src/hooks/use-format.js';
 import { routes } from '#src/navigation/routes.js';
 import { useVisitWords } from '#src/visits/use-visit-words.js';
 
-/** Names each visit or waiting request in `around`, from useTimeAround, that shares time with `visit`. */
+/** Warns of each visit or waiting time request that overlaps `visit`. `around` is from `useTimeAround`. */
 export function OverlapNotices({ visit, around, opens = false }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -21,9 +21,12 @@ import { useVisitWords } from '#src/visits/use-visit-words.js';
 
 import { MissedPunches } from './missed-punches.jsx';
 
-const MENDED_IN_SETTINGS = ['approximate', 'denied', 'disabled'];
+const FIXED_IN_SETTINGS = ['approximate', 'denied', 'disabled'];
 
-/** Says why the last punch was not saved, and the ways on, above any earlier ones. `visit` is the open one, if any. */
+/**
+ * Says why the last punch was not saved and what the worker can do, above the notices of earlier failed punches.
+ * `visit` is her open visit, if any.
+ */
 export function PunchFailure({ visit }) {
   const punch = useSelector(selectPunch);
   const stillMatters = punch?.side === 'in' ? !visit : visit?.id === punch?.visitId;
@@ -62,7 +65,7 @@ function Failure({ punch, firstAt, visit }) {
     t(`clock:failureMessage.${failure}`),
   ];
 
-  function wayOn() {
+  function nextStep() {
     if (savable && failure === 'notSaved') return { title: t('common:retry'), onPress: save };
     if (savable && noGpsAllowed) return { title: t(`clock:withoutGps.${side}`), onPress: save };
     if (side === 'in') return { title: t('clock:requestThisVisit'), onPress: request };
@@ -79,10 +82,10 @@ function Failure({ punch, firstAt, visit }) {
       tone="danger"
     >
       <Row wrap>
-        {MENDED_IN_SETTINGS.includes(failure) ? (
+        {FIXED_IN_SETTINGS.includes(failure) ? (
           <Button compact title={t('clock:openSettings')} onPress={openSettings} />
         ) : null}
-        <Button compact style={FITS} variant="outline" {...wayOn()} />
+        <Button compact style={FITS} variant="outline" {...nextStep()} />
         <Button
           compact
           title={t('clock:dismiss')}

@@ -7,7 +7,10 @@ import { useServices } from '#src/hooks/use-services.js';
 import { makeStyles } from '#src/theme/make-styles.js';
 import { PIN_COLORS } from '#src/visits/pin-colors.js';
 
-/** The punch cards say in words all that this shows, so screen readers skip it and nothing is lost offline. */
+/**
+ * A map of a visit's punches. Each PunchCard gives the same facts in words, so screen readers skip the map and nothing
+ * is lost offline.
+ */
 export function PunchMap({ visit, place }) {
   const styles = useStyles();
   const { colors } = useTheme().theme;

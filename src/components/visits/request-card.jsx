@@ -23,7 +23,7 @@ const TONES = {
   withdrawn: 'neutral',
 };
 
-/** `ms` is the request's share of `day`, where it is listed by day. */
+/** A time request and its state. In a list by day, `ms` is the part of the requested time that falls on `day`. */
 export function RequestCard({ request, day = request.day, ms, names = [] }) {
   const { t } = useTranslation();
   const standing = useStandingLabel(request);

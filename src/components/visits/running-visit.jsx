@@ -73,7 +73,7 @@ export function RunningVisit({ visit }) {
   );
 }
 
-// The only part of the screen that is drawn again each second.
+// A component of its own, so that only the timer is drawn again each second.
 function Timer({ since }) {
   const format = useFormat();
   const now = useNow(every(1000, since));

@@ -14,7 +14,10 @@ import { isTime } from '#src/visits/use-times-form.js';
 
 import { OverlapNotices } from './overlap-notices.jsx';
 
-/** `userId` is the worker's, and `visitId` that of the visit which these times would change or make. */
+/**
+ * The fields of `useTimesForm`, with a warning if the times overlap another visit of the worker `userId`. `visitId` is
+ * the visit that the times would change or create.
+ */
 export function TimesFields({ control, userId, visitId, startOnly = false, reasonHint }) {
   const { t } = useTranslation();
   const { timezone } = useAccount().agency;

@@ -16,7 +16,10 @@ import { useServices } from '#src/hooks/use-services.js';
 import { routes } from '#src/navigation/routes.js';
 import { useVisitWords } from '#src/visits/use-visit-words.js';
 
-/** `ms` is the visit's share of `day`. `names` are the fields that tell it from its neighbours, the main one first. */
+/**
+ * A visit in a list. `ms` is the part of its time that falls on `day`. `names` are the fields to show, such as
+ * `clientName`, with the title first.
+ */
 export const VisitCard = memo(function VisitCard({ visit, day = visit.day, ms = visitLength(visit), names }) {
   const { t } = useTranslation();
   const standing = useStandingLabel(visit);

@@ -6,7 +6,10 @@ import { foldName } from '#domain/typing/fold-text.js';
 import { FieldFrame } from '#src/components/field-frame.jsx';
 import { Select } from '#src/components/select.jsx';
 
-/** Takes what settleChoice gives. `onChange` gets the whole choice, and `insist` marks what is still to be chosen. */
+/**
+ * Chooses a visit's client, program, location and service code. `choice`, `options` and `missing` are from
+ * `settleChoice`. `onChange` gets the whole choice, and `insist` shows an error on the missing field.
+ */
 export function VisitPicker({ choice, options, missing, insist, onChange }) {
   const { t } = useTranslation();
   const lists = {
@@ -26,7 +29,8 @@ export function VisitPicker({ choice, options, missing, insist, onChange }) {
     return insist && missing === field ? t(`clock:picker.missing.${field}`) : undefined;
   }
 
-  // Another client's program and code are never carried over unasked.
+  // Choosing another client clears the rest, so that the previous client's program and service code are not carried
+  // over.
   const choose = (field, value) =>
     onChange({ ...((field !== 'clientId' || value === choice.clientId) && choice), [field]: value });
 

@@ -12,6 +12,7 @@ import { useEndWithoutPunch } from '#src/visits/use-end-without-punch.js';
 import { LooseEnds } from './loose-ends.jsx';
 import { RunningVisit } from './running-visit.jsx';
 
+/** The Clock tab during a visit: the hand-over, the timer, what is still to record, and ways to correct the visit. */
 export function VisitUnderWay({ visit }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -13,8 +13,10 @@ import { amountLabel } from '#src/medications/dose-words.js';
 import { useToast } from '#src/toast/use-toast.js';
 import { withLines } from '#src/waiver/inserted-work.js';
 
-// Adds the visit's trials and doses to the activities, a line each. Lines that it wrote before are replaced, and the note
-// must then be attested again.
+/**
+ * Adds the visit's trials and doses to a waiver note's activities, a line each. A second press replaces the earlier
+ * lines, and the note must then be attested again.
+ */
 export function InsertWorkButton({ form, visit }) {
   const { t } = useTranslation();
   const toast = useToast();
