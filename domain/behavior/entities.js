@@ -1,4 +1,5 @@
 import { care } from '../records/rows.js';
+import { inConflict } from '../records/verdict-kinds.js';
 import { incidentSchema } from './schemas.js';
 
 export const behaviorEntities = {
@@ -6,13 +7,14 @@ export const behaviorEntities = {
     ...care,
     schema: incidentSchema,
     datedBy: ['startAt'],
+    happenedAt: 'endAt',
     movesDay: true,
     edits: 'latest',
-    // An injury that is added to an incident which a supervisor has removed would otherwise reach nobody.
-    merge: ({ current, changes }) =>
-      current.deleted && changes.injury ? { status: 'conflict', cause: 'stale', changes } : null,
+    // An edit that reports an injury goes to Review if the incident was removed meanwhile. Merged, nobody would see it.
+    merge: ({ current, changes }) => (current.deleted && changes.injury ? inConflict(changes) : null),
     history: true,
     period: 'week',
     agencyDays: 35,
+    describe: ({ type, startAt }) => ({ what: type, at: startAt }),
   },
 };

@@ -1,8 +1,13 @@
-import { setUp } from '../records/rows.js';
+import { agencySetUp, setUp } from '../records/rows.js';
 import { clientSchema, locationSchema, programSchema } from './schemas.js';
 
 export const clientEntities = {
-  programs: { ...setUp, schema: programSchema, belongsTo: 'agency', readers: 'members', lists: ['serviceCodes'] },
+  programs: {
+    ...agencySetUp,
+    schema: programSchema,
+    lists: ['serviceCodes'],
+    describe: ({ name }) => ({ what: name }),
+  },
   clients: { ...setUp, schema: clientSchema, lists: ['allergies', 'programIds'] },
-  locations: { ...setUp, schema: locationSchema },
+  locations: { ...setUp, schema: locationSchema, describe: ({ label }) => ({ what: label }) },
 };

@@ -1,27 +1,40 @@
+import { DAY } from '../calendar/days.js';
 import { care } from '../records/rows.js';
 import { administrationSchema, omissionSchema } from './schemas.js';
+
+const describe = ({ orderId, slotId, drugName, givenAt, scheduledAt }) => ({
+  orderId,
+  slotId,
+  what: drugName,
+  at: givenAt ?? scheduledAt,
+});
 
 export const medicationEntities = {
   medAdmins: {
     ...care,
     schema: administrationSchema,
     datedBy: ['scheduledAt', 'givenAt'],
+    happenedAt: 'givenAt',
     // The client has had the dose whatever the supervisor decides, so colleagues must see it on its slot.
     shownBeforeApproval: true,
     edits: 'kept',
+    locksAfter: DAY,
     history: true,
     parents: { orderId: 'medOrders' },
     agencyDays: 2,
     current: 'latest',
+    describe,
   },
   omissions: {
     ...care,
     schema: omissionSchema,
     datedBy: ['scheduledAt'],
     edits: 'kept',
+    locksAfter: DAY,
     history: true,
     parents: { orderId: 'medOrders' },
     period: 'week',
     agencyDays: 2,
+    describe,
   },
 };

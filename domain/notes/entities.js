@@ -21,5 +21,6 @@ export const noteEntities = {
     datedBy: ['waiverNoteId', 'medAdminId'],
     parents: { waiverNoteId: 'waiverNotes', medAdminId: 'medAdmins' },
     period: 'week',
+    describe: ({ waiverNoteId, medAdminId }) => ({ waiverNoteId, medAdminId }),
   },
 };

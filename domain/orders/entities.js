@@ -1,9 +1,17 @@
+import { orderMattersUntil } from '../records/matters-until.js';
 import { carePlan } from '../records/rows.js';
 import { mergeOrders } from './order-arrival.js';
 import { holdSchema, orderSchema } from './schemas.js';
 
 export const orderEntities = {
-  medOrders: { ...carePlan, schema: orderSchema, edits: 'kept', merge: mergeOrders },
+  medOrders: {
+    ...carePlan,
+    schema: orderSchema,
+    edits: 'kept',
+    merge: mergeOrders,
+    endsAt: ({ versions }) => orderMattersUntil(versions),
+    describe: ({ versions, source }) => ({ what: (versions?.at(-1) ?? source)?.drugName }),
+  },
   holds: {
     ...carePlan,
     schema: holdSchema,
@@ -13,5 +21,6 @@ export const orderEntities = {
     datedBy: ['createdAt'],
     assigneesOnly: true,
     parents: { orderId: 'medOrders', endsHoldId: 'holds' },
+    describe: ({ orderId, startAt }) => ({ orderId, at: startAt }),
   },
 };

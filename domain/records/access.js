@@ -1,16 +1,15 @@
-import { DAY } from '../calendar/days.js';
-import { visitRefusal } from '../visits/visit-access.js';
 import { entities } from './registry.js';
 
 export const isSupervisor = (user) => user.role === 'supervisor';
 
+/** Whether the field that the row names as `ownField` names this user. */
 export function isOwnRecord(entity, record, userId) {
   const { ownField } = entities[entity];
 
   return Boolean(ownField) && [record[ownField]].flat().includes(userId);
 }
 
-// firestore.rules says the same to Firestore.
+/** Whether a user may read a record. firestore.rules enforces the same, and tests/rules/ compares the two. */
 export function mayRead(user, entity, record) {
   const { readers } = entities[entity];
 
@@ -23,25 +22,47 @@ export function mayRead(user, entity, record) {
   );
 }
 
-/** Whether its author may still read a change that was set aside. One to a colleague's visit holds that visit's positions. */
+/**
+ * Whether the author of a change that was set aside may still read its conflict. A conflict contains the record, so a
+ * demoted supervisor loses those on other people's records that only supervisors read. A newer app may have sent an entity
+ * that has no row here.
+ */
 export const mayFollowChange = (user, { entity, record }) =>
-  entity !== 'visits' || isSupervisor(user) || record.userId === user.id;
+  entities[entity]?.readers !== 'supervisors' || isSupervisor(user) || isOwnRecord(entity, record, user.id);
 
 /**
- * Whether an edit of a dose comes too late: it was made over a day after the entry, or arrives over a day after the server
- * first had the entry. The second limit goes by the server's clock, so a phone's clock cannot keep an entry open.
+ * Whether an edit comes after the row's `locksAfter`: it was made that long after the record, or arrives that long after the
+ * server first had the record. The second limit goes by the server's clock, so a phone's clock cannot keep a record open.
  */
-export const isLocked = (entity, record, now, madeAt = now) =>
-  ['medAdmins', 'omissions'].includes(entity) &&
-  (madeAt > record.createdAt + DAY || now > (record.firstReceivedAt ?? Infinity) + DAY);
+export function isLocked(entity, record, now, madeAt = now) {
+  const { locksAfter = Infinity } = entities[entity];
+
+  return madeAt > record.createdAt + locksAfter || now > (record.firstReceivedAt ?? Infinity) + locksAfter;
+}
 
 /** Whether this is a supervisor's change to fields that stay open to her after the record has become read-only. */
 export const isCorrection = (user, entity, fields) =>
   isSupervisor(user) && fields.length > 0 && fields.every((field) => entities[entity].correctable?.includes(field));
 
-// Says why `user` may not change these fields of a record, or null if she may. `before` is null for a new one.
-export function writeRefusal({ user, entity, before, after, fields, reason, timezone }) {
-  const { writer, edits, history, authorDeletes, correctable } = entities[entity];
+/**
+ * @typedef {object} WriteRequest
+ * @property {object} user Who writes.
+ * @property {string} entity
+ * @property {object | null} before The record without the change, or null for a new one.
+ * @property {object} after The record with the change.
+ * @property {string[]} fields The fields that the change sets.
+ * @property {string} [reason] What she typed to explain it.
+ * @property {string} timezone The agency's.
+ */
+
+/**
+ * Gives the cause for which the user may not make this change, or null if she may.
+ *
+ * @param {WriteRequest} request
+ */
+export function writeRefusal(request) {
+  const { user, entity, before, after, fields, reason } = request;
+  const { writer, edits, history, authorDeletes, correctable, refusal } = entities[entity];
   const own = after.userId === user.id;
   const toggles = (field) => Boolean(after[field]) !== Boolean(before?.[field]);
 
@@ -52,5 +73,5 @@ export function writeRefusal({ user, entity, before, after, fields, reason, time
   if (!isSupervisor(user) && toggles('deleted') && history && !authorDeletes) return 'notAllowed';
   if (!isSupervisor(user) && toggles('voided') && correctable?.includes('voided')) return 'notAllowed';
 
-  return entity === 'visits' ? visitRefusal({ user, before, after, fields, reason, timezone }) : null;
+  return refusal?.(request) ?? null;
 }

@@ -1,28 +1,34 @@
 import { CLOCK_TOLERANCE } from '../calendar/days.js';
+import { entities } from './registry.js';
 
-// These describe the moment at which a record arrived, so they stay when its other flags are worked out again.
-export const ARRIVAL_FLAGS = ['futureTime', 'archivedClient', 'notAssigned', 'unlistedService'];
-
-// When the care happened. A hold is missing because it may be planned ahead.
-const EVENT_FIELD = {
-  visits: 'inAt',
-  timeRequests: 'outAt',
-  medAdmins: 'givenAt',
-  incidents: 'endAt',
-  goalTrials: 'at',
+const CLIENT_TESTS = {
+  archivedClient: (record, { client }) => client.archived || client.deleted,
+  notAssigned: (record, { assigned }) => !assigned,
 };
 
-const offersService = (client, program, { programId, serviceCode }) =>
-  client.programIds.includes(programId) && (!serviceCode || Boolean(program?.serviceCodes.includes(serviceCode)));
+function testsOf(entity) {
+  const { belongsTo, happenedAt, arrivalFlags: own } = entities[entity];
 
-// `program` is the one that a visit or a time request names.
-export function arrivalFlags(entity, record, { client, program, assigned, now }) {
-  const raised = {
-    futureTime: Math.max(record.createdAt, record[EVENT_FIELD[entity]] ?? 0) > now + CLOCK_TOLERANCE,
-    archivedClient: client.archived || client.deleted,
-    notAssigned: !assigned,
-    unlistedService: Boolean(record.programId) && !offersService(client, program, record),
+  return {
+    futureTime: (record, { now }) => Math.max(record.createdAt, record[happenedAt] ?? 0) > now + CLOCK_TOLERANCE,
+    ...(belongsTo === 'client' && CLIENT_TESTS),
+    ...own,
   };
-
-  return ARRIVAL_FLAGS.filter((flag) => raised[flag]);
 }
+
+/** Whether a flag describes the moment at which a record arrived. It then stays when the other flags are worked out again. */
+export const isArrivalFlag = (entity, flag) => Object.hasOwn(testsOf(entity), flag);
+
+/**
+ * The flags that a new record gets on reaching the server.
+ *
+ * @param {object} arrival
+ * @param {object | null} arrival.client The client that the record names, if any.
+ * @param {object | null} arrival.program The program that it names, if any.
+ * @param {boolean} arrival.assigned Whether its sender serves that client now.
+ * @param {number} arrival.now The server's time.
+ */
+export const arrivalFlags = (entity, record, arrival) =>
+  Object.entries(testsOf(entity)).flatMap(([flag, isRaised]) => (isRaised(record, arrival) ? [flag] : []));
+
+export const ARRIVAL_FLAGS = ['futureTime', 'archivedClient', 'notAssigned', 'unlistedService'];

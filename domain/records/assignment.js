@@ -5,10 +5,10 @@ import union from 'lodash/union.js';
 import { DAY } from '../calendar/days.js';
 import { isSupervisor } from './access.js';
 
-/** How long after losing a client a worker's unsent work for that client is accepted without a supervisor. */
+/** How long after losing a client a worker's unsent work for that client is accepted without a supervisor's approval. */
 export const HAND_IN_TIME = 45 * DAY;
 
-/** The user with these clients. Those that she loses are remembered, with the time, for the sake of her unsent work. */
+/** The user, assigned to exactly these clients. Notes which ones she loses and when, since she may have unsent work for them. */
 export function withClients(user, clientIds, now) {
   const lostNow = difference(user.clientIds, clientIds).map((id) => [id, now]);
 
@@ -21,8 +21,8 @@ export function withClients(user, clientIds, now) {
 }
 
 /**
- * Whether a user serves a client: 'current', 'recent' within the time for handing work in, 'past' or 'never'.
- * A supervisor serves every client, and loses them all when she is demoted.
+ * Whether a user serves a client: 'current' if she does, 'recent' if she did within `HAND_IN_TIME`, 'past' if she did before
+ * that, or 'never'. A supervisor serves every client, and loses them all when she is demoted.
  */
 export function assignmentTo(user, clientId, now) {
   const isRecent = (lostAt) => lostAt != null && now <= lostAt + HAND_IN_TIME;

@@ -34,5 +34,5 @@ export const record = (shape) =>
     ...shape,
   });
 
-// A record of care belongs to one client and one day for good.
+// A care record also names its client and the day under which it is filed.
 export const careRecord = (shape) => record({ clientId: id, day, ...shape });

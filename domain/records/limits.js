@@ -1,4 +1,4 @@
-// All are set above real use. firestore.rules repeats the two text lengths.
+// The most that the app and the server accept. Each is well above real use. firestore.rules repeats the two text lengths.
 export const limits = {
   shortText: 200,
   longText: 10_000,

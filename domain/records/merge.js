@@ -5,14 +5,14 @@ import { mergeList } from './merge-list.js';
 import { entities } from './registry.js';
 import { changedFields, sameValue, valuesOf } from './revisions.js';
 
-// Null is a list that is not recorded, which differs from an empty one.
+// A null list means "not recorded" and an empty one means "none", so a merge must not turn null into an empty list.
 function mergeNullableList(lists) {
   const merged = mergeList(lists, toLower);
 
   return merged.length === 0 && !lists.after ? null : merged;
 }
 
-/** An edit's changes, with each of the entity's lists merged into the server's copy. `before` is what its author saw. */
+/** An edit's changes, with each of the row's `lists` merged into `current`, the server's copy. `before` is what its author saw. */
 export function withListsMerged(entity, current, changes, before) {
   const crossed = (entities[entity].lists ?? []).filter(
     (field) => field in changes && before && !sameValue(current[field], before[field]),

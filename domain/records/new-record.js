@@ -5,6 +5,7 @@ import { entities } from './registry.js';
 export function newRecord(entity, fields, { id, author, at, timezone }) {
   return entities[entity].schema.parse({
     id,
+    // A client is her own record's client, so that one query and one rule serve her and all that belongs to her.
     ...(entity === 'clients' && { clientId: fields.id ?? id }),
     day: dayOf(at, timezone),
     createdAt: at,

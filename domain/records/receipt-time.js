@@ -1,5 +1,6 @@
-// Every instant is epoch milliseconds but receivedAt, which Firestore holds as a Timestamp so that the rules can check
-// it. Its microseconds survive as a fraction, since a page of results resumes from the exact value.
+// Converts `receivedAt` between epoch milliseconds and the SDK's `Timestamp`. It is the only instant that Firestore stores as a
+// Timestamp, which lets the rules compare it with the request's time. Its microseconds are kept as a fraction, since the next
+// page of a query starts from the exact value.
 export function receiptCodec(Timestamp) {
   function toTimestamp(ms) {
     const micros = Math.round(ms * 1000);

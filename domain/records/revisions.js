@@ -1,10 +1,12 @@
 import isEqual from 'lodash/isEqual.js';
 
-// A record's revision is the id of the last operation applied to it. An edit can so name what it was made on in one way,
-// whether that was a server copy or the same phone's unsent edit.
+/**
+ * Whether the outbox item `opId` has been applied to this copy. A record's revision, `rev`, is the `opId` of the last item
+ * applied to it, so an edit names its base in the same way whether that is a server copy or the same phone's unsent edit.
+ */
 export const includesOperation = (record, opId) => record.rev === opId || Boolean(record.pastRevs?.includes(opId));
 
-// The server never lowers updatedAt, and flags raise only receivedAt.
+/** Compares two server copies of a record. An edit raises `updatedAt`; a change of its flags raises only `receivedAt`. */
 export const isNewerCopy = (copy, than) =>
   copy.updatedAt === than.updatedAt ? copy.receivedAt > than.receivedAt : copy.updatedAt > than.updatedAt;
 
@@ -22,5 +24,5 @@ export const valuesOf = (record, fields) => Object.fromEntries(fields.map((field
 export const changedFields = (before, changes) =>
   Object.keys(changes).filter((field) => field !== 'updatedAt' && !sameValue(before[field], changes[field]));
 
-// Whether a record is one of these, or names one as its parent.
+/** Whether a record's own id, or that of one of its parents, is in the set `ids`. */
 export const buildsOn = (record, ids) => Object.values(record).some((value) => ids.has(value));

@@ -1,28 +1,77 @@
-/*
- * One row for each collection under agencies/{id}. Storage, sync and the server all read this table.
+/**
+ * A row describes one entity: a kind of record, kept in the collection of that name under agencies/{id}. Storage, sync and
+ * the server's push know an entity only by its row. docs/architecture.md has the steps for adding one.
  *
- * writer        who writes it: its 'author', the 'agency' through its supervisors, or only the 'server'
- * edits        the 'latest' wins field by field, the server's copy is 'kept' and a conflict saved, or there are 'none'
- * lists        fields in which crossing edits keep each other's additions and removals
- * merge        ({ item, current, changes, now, timezone }) => the verdict on an edit that crossed another, or null to go by `edits`
- * correctable  fields that a supervisor may change, with a reason, although `edits` is 'none'
- * direct       the phone writes a new one straight to Firestore, under the rules
- * history      the record carries its earlier values, and only a supervisor removes it, unless `authorDeletes`
- * datedBy      the first of these fields that is set gives its `day`: an instant's day, or a parent's
- * movesDay     an edit may take it to another day
- * assigneesOnly    one from a worker who no longer has the client always waits for a supervisor
- * shownBeforeApproval   a new one that waits for a supervisor is stored meanwhile, marked `held`
- * parents      fields that name another record of the same client
- * readers      who reads it besides supervisors: all 'members', those assigned to its 'client', or 'nobody'
- * ofClient     a supervisor's phone also downloads it client by client, although `readers` is 'nobody'
- * ownField     the field by which a worker reads her own, whatever her assignments
- * period       a bucket on the phone holds a 'day' or a 'week'; without one, it holds records of every age
- * splitBy      buckets are also split by 'client', or into the worker's 'own' and the rest
- * keepDays     how far back a phone downloads for the clients it follows
- * agencyDays   how far back a supervisor downloads for the whole agency; null for only the clients she follows
- * current      what is kept at hand whatever its age: the 'open' ones, each order's 'latest' doses, or the 'live' ones
- *              by `mattersUntil`
+ * @typedef {Access & Editing & Arriving & Keeping & Naming} Row
  */
+
+/**
+ * @typedef {object} Access Whose a record is, and who may read and write it.
+ * @property {'client' | 'worker' | 'agency'} belongsTo A client's record has a `clientId`, and only someone who serves that
+ *   client may send one. The other two need no client, and a change of assignments does not affect them.
+ * @property {'author' | 'supervisors' | 'server'} writer With 'author', any member creates and edits her own, and a
+ *   supervisor who edits someone else's gives a reason. With 'server', no phone writes it.
+ * @property {import('zod').ZodObject} [schema] The fields that a phone writes. Absent if only the server writes.
+ * @property {'members' | 'assignees' | 'supervisors'} readers Who reads it: every active member, the workers assigned to its
+ *   client, or only supervisors, who read everything. firestore.rules must say the same.
+ * @property {string} [ownField] The field that names a worker who reads it whatever `readers` says. `userIds` is a list.
+ * @property {(request: import('./access.js').WriteRequest) => string | null} [refusal] This entity's own limits on who
+ *   changes which field. Gives the cause for refusing the write, or null.
+ */
+
+/**
+ * @typedef {object} Editing What happens to edits. Two edits cross when neither author had seen the other's.
+ * @property {'latest' | 'kept' | 'none'} [edits] With 'latest', crossing edits are merged, and the later one wins a field that
+ *   both changed. With 'kept', the server's copy stays and the second edit goes to Review. With 'none', the record is
+ *   read-only once sent, so an edit needs approval.
+ * @property {string[]} [lists] List fields in which crossing edits keep each other's additions and removals.
+ * @property {(crossing: { item, current, changes, now, timezone }) => import('./verdict-kinds.js').Verdict | null} [merge]
+ *   Decides a crossing edit in a special case, or gives null to go by `edits`. `current` is the server's copy.
+ * @property {number} [locksAfter] Milliseconds after its creation from which its author's edits need approval.
+ * @property {string[]} [correctable] Fields that a supervisor may change, with a reason, although `edits` is 'none'.
+ * @property {boolean} [history] The record carries its earlier values, and only a supervisor removes it.
+ * @property {boolean} [authorDeletes] Its author may remove it too, although it has `history`.
+ * @property {boolean} [movesDay] An edit may take it to another day. Otherwise such an edit is refused.
+ */
+
+/**
+ * @typedef {object} Arriving How a new record reaches the server, and what is checked there.
+ * @property {boolean} [direct] The phone writes a new one straight to Firestore, which takes a `create` rule for it.
+ * @property {Record<string, string>} [parents] The fields that name another record, each with that record's entity. The
+ *   parent must exist, and no edit changes these fields.
+ * @property {string[]} [datedBy] The first of these fields that is set gives the record's `day`: the day of that instant, or
+ *   the day of that parent.
+ * @property {string} [happenedAt] The field with the instant at which it happened. One in the future is flagged.
+ * @property {Record<string, (record, related: { client, program }) => boolean>} [arrivalFlags] Flags that are decided once,
+ *   when the record arrives, each with its test.
+ * @property {boolean} [assigneesOnly] One from a worker who has lost the client always needs approval, however recent the loss.
+ * @property {boolean} [shownBeforeApproval] A new one that needs approval is stored meanwhile, so that colleagues see it.
+ */
+
+/**
+ * @typedef {object} Keeping What a phone downloads, and how it groups the records into buckets on its disk.
+ * @property {'day' | 'week'} [period] The days in one bucket. Without it, records of every age are downloaded and kept together.
+ * @property {'client' | 'own'} [splitBy] Buckets are also split by client, or into the user's own records and the rest. With
+ *   'own', her phone downloads her own of every age.
+ * @property {number} keepDays How many days back a phone downloads, for the clients that it follows and for its own user.
+ * @property {number | null} agencyDays How many days back a phone that may read the whole agency's downloads them. With 0 it
+ *   only hears of changes. With null even a supervisor's phone goes client by client.
+ * @property {boolean} [ofClient] A supervisor's phone also downloads it client by client, although workers' phones cannot.
+ * @property {'open' | 'latest' | 'live'} [current] Which records are kept at hand whatever their age: those whose `status`
+ *   is 'open', the latest few, or those whose `mattersUntil` has not passed.
+ * @property {(record) => number} [endsAt] For a live record that also ends when its client is archived: the instant at which it
+ *   would otherwise stop mattering.
+ */
+
+/**
+ * @typedef {object} Naming
+ * @property {(record) => Partial<import('./record-subject.js').Subject>} [describe] What Review, the audit trail and Unsent
+ *   work need to name a record in one line and to open it, beyond its id, day, client and author.
+ */
+
+// Rows are made by spreading one of these and overriding what differs.
+
+/** What supervisors enter about a client beforehand. Phones keep all of it. */
 export const setUp = {
   belongsTo: 'client',
   writer: 'supervisors',
@@ -31,7 +80,14 @@ export const setUp = {
   keepDays: Infinity,
   agencyDays: Infinity,
 };
+
+/** What supervisors enter for the whole agency, and every member reads. */
+export const agencySetUp = { ...setUp, belongsTo: 'agency', readers: 'members' };
+
+/** A client's set-up that piles up over the years, so that the live records are kept apart from the rest. */
 export const carePlan = { ...setUp, splitBy: 'client', current: 'live' };
+
+/** What a worker records about a client on one day. */
 export const care = {
   belongsTo: 'client',
   writer: 'author',
@@ -41,3 +97,6 @@ export const care = {
   keepDays: 35,
   agencyDays: null,
 };
+
+/** Spread after one of the above: only the worker named in `userId` and supervisors read it. */
+export const hiddenFromColleagues = { readers: 'supervisors', ownField: 'userId', agencyDays: 35 };

@@ -7,27 +7,18 @@ import { mergeByField } from './merge.js';
 import { dayAfterEdit } from './record-day.js';
 import { entities, fixedFields } from './registry.js';
 import { changedFields, sameValue, valuesOf } from './revisions.js';
+import { applied, inConflict, needsApproval, refused } from './verdict-kinds.js';
 
 /**
  * @typedef {object} Arrival An outbox item as it reaches the server.
  * @property {object} item The well-formed item.
  * @property {object | null} current The server's copy of its record.
- * @property {object} [waitingCreation] The conflict that holds the record, if the sender's creation of it was held.
+ * @property {object} [waitingCreation] The conflict that contains the record, if the sender's creation of it needed approval.
  * @property {object} user The sender.
  * @property {number} now The server's time.
  * @property {number} [clockErrorMs] How far the phone's clock is ahead of it.
  * @property {string} timezone The agency's.
- *
- * @typedef {object} Verdict
- * @property {'applied' | 'conflict' | 'held' | 'refused'} status
- * @property {string} [cause] Why it was not applied.
- * @property {object} [changes] The fields to write or to set aside. For a new record, all of it.
- * @property {object} [superseded] The values of an applied edit that a later edit had already replaced.
  */
-
-const refused = (cause) => ({ status: 'refused', cause });
-const held = (cause, changes) => ({ status: 'held', cause, changes });
-const conflict = (changes) => ({ status: 'conflict', cause: 'stale', changes });
 
 // The fields that an edit sets. `day` is never among them, since the server derives it.
 function changesOf({ entity, record, before }, copy) {
@@ -36,13 +27,17 @@ function changesOf({ entity, record, before }, copy) {
   return valuesOf(record, without(named, 'day', 'updatedAt', ...fixedFields(entity)));
 }
 
-// Why all that this user sends for the record's client must wait for a supervisor, or null.
-function senderCause({ item: { entity, record }, user, now }) {
-  const accepted = entities[entity].assigneesOnly ? ['current'] : ['current', 'recent'];
+// Only a client's records depend on the sender's assignments.
+const senderAssignment = ({ item: { entity, record }, user, now }) =>
+  entities[entity].belongsTo === 'client' ? assignmentTo(user, record.clientId, now) : 'current';
 
-  if (!user.active) return 'inactive';
+// Why the item needs approval on account of who sends it, or null.
+function senderCause(arrival) {
+  const accepted = entities[arrival.item.entity].assigneesOnly ? ['current'] : ['current', 'recent'];
 
-  return accepted.includes(assignmentTo(user, record.clientId, now)) ? null : 'unassigned';
+  if (!arrival.user.active) return 'inactive';
+
+  return accepted.includes(senderAssignment(arrival)) ? null : 'unassigned';
 }
 
 function editRefusal({ item: { entity, record, reason }, user, timezone }, { copy, before = copy, changes }) {
@@ -55,8 +50,8 @@ function editRefusal({ item: { entity, record, reason }, user, timezone }, { cop
   return refusal || (!entities[entity].movesDay && dayAfterEdit(entity, before, after, timezone) && 'malformed');
 }
 
-// Whether the author's copy, with her edit, says all that the server's does. A match in her own fields alone is not enough,
-// since her next edit could then overwrite what she never saw.
+// Whether the edited record equals the server's copy in every field, so that no crossing is left to settle. Comparing only
+// the edited fields is not enough, since the author's next edit could then overwrite a value that she never saw.
 const agreesWith = (current, { entity, record }) =>
   changedFields(current, valuesOf(record, without(Object.keys(entities[entity].schema.shape), 'day'))).length === 0;
 
@@ -67,24 +62,23 @@ function judgeCrossing({ item, current, now, timezone }, changes) {
   // Values can differ on the same revision, since the author's previous edit may have been merged with someone else's.
   const unseen = without(changedFields(current, item.before ?? {}), 'day');
 
-  if ((sameRevision && unseen.length === 0) || agreesWith(current, item)) return { status: 'applied', changes };
+  if ((sameRevision && unseen.length === 0) || agreesWith(current, item)) return applied(changes);
 
   const ruled = merge?.({ item, current, changes, now, timezone });
 
   if (ruled) return ruled;
-  // A clock-out that was set aside has ended its visit without a new revision.
-  if (edits !== 'latest')
-    return sameRevision && !unseen.includes('status') ? { status: 'applied', changes } : conflict(changes);
+  if (edits !== 'latest') return sameRevision ? applied(changes) : inConflict(changes);
 
   const merged = mergeByField({ item, current, changes });
 
-  // Two valid edits can make an invalid record, such as an incident that ends before it starts.
+  // Two valid edits can make an invalid record, such as one that ends before it starts.
   return schema.safeParse({ ...current, ...merged.changes }).success
     ? { status: 'applied', ...merged }
-    : conflict(changes);
+    : inConflict(changes);
 }
 
-// A record that is read-only once sent takes an edit that was made before its phone knew it as sent, for a day.
+// Where `edits` is 'none', a record is read-only once sent. Two edits still pass: a supervisor's correction, and one that was
+// made before the phone knew the record as sent and that arrives within a day of it.
 function isReadOnly({ item, current, user, now, clockErrorMs = 0 }, changes) {
   if (entities[item.entity].edits !== 'none') return false;
   if (item.reason && isCorrection(user, item.entity, Object.keys(changes))) return false;
@@ -110,39 +104,39 @@ function judgeEdit(arrival) {
   const locked = isLocked(entity, current, now, record.updatedAt) && !(isSupervisor(user) && reason);
   const cause = senderCause(arrival) ?? (locked || isReadOnly(arrival, changes) ? 'locked' : null);
 
-  return cause ? held(cause, changes) : verdict;
+  return cause ? needsApproval(cause, changes) : verdict;
 }
 
-// An edit of a record that was held waits with it.
-function judgeEditOfHeld(arrival) {
+// An edit of a new record that needs approval waits with that record.
+function judgeEditOfWaiting(arrival) {
   const { changes: copy, cause } = arrival.waitingCreation;
   const changes = changesOf(arrival.item, copy);
   const refusal = editRefusal(arrival, { copy, changes });
 
-  return refusal ? refused(refusal) : held(cause, changes);
+  return refusal ? refused(refusal) : needsApproval(cause, changes);
 }
 
 function judgeCreation(arrival) {
-  const { item, user, now, timezone } = arrival;
+  const { item, user, timezone } = arrival;
   const { entity, record, reason } = item;
   const fields = Object.keys(record);
   const refusal = writeRefusal({ user, entity, before: null, after: record, fields, reason, timezone });
   const cause = senderCause(arrival);
 
   if (refusal) return refused(refusal);
-  if (assignmentTo(user, record.clientId, now) === 'never') return refused('foreign');
+  if (senderAssignment(arrival) === 'never') return refused('foreign');
 
-  return cause ? held(cause, record) : { status: 'applied', changes: record };
+  return cause ? needsApproval(cause, record) : applied(record);
 }
 
 /**
  * Decides an item before anything is written.
  *
  * @param {Arrival} arrival
- * @returns {Verdict}
+ * @returns {import('./verdict-kinds.js').Verdict}
  */
 export function judge(arrival) {
-  if (arrival.waitingCreation) return judgeEditOfHeld(arrival);
+  if (arrival.waitingCreation) return judgeEditOfWaiting(arrival);
 
   return arrival.current ? judgeEdit(arrival) : judgeCreation(arrival);
 }

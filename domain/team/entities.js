@@ -1,5 +1,10 @@
-import { setUp } from '../records/rows.js';
+import { agencySetUp } from '../records/rows.js';
 
 export const teamEntities = {
-  users: { ...setUp, belongsTo: 'agency', writer: 'server', readers: 'supervisors' },
+  users: {
+    ...agencySetUp,
+    writer: 'server',
+    readers: 'supervisors',
+    describe: ({ displayName }) => ({ what: displayName }),
+  },
 };

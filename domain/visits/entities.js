@@ -1,36 +1,41 @@
-import { sameValue } from '../records/revisions.js';
-import { care } from '../records/rows.js';
+import { care, hiddenFromColleagues } from '../records/rows.js';
 import { timeRequestSchema, visitSchema } from './schemas.js';
+import { visitRefusal } from './visit-access.js';
+import { isUnlistedService, mergeVisits } from './visit-arrival.js';
+import { visitSpan } from './visit-span.js';
+
+function describe(record) {
+  const { clientName, programId, visitId } = record;
+  const { start, end } = visitSpan(record);
+
+  return { clientName, programId, visitId, at: start, until: end };
+}
+
+// A worker's hours and positions are private. Her colleagues read `visitSummaries` instead.
+const timeWorked = { ...care, ...hiddenFromColleagues, arrivalFlags: { unlistedService: isUnlistedService }, describe };
 
 export const visitEntities = {
   visits: {
-    ...care,
+    ...timeWorked,
     schema: visitSchema,
+    refusal: visitRefusal,
     datedBy: ['inAt'],
+    happenedAt: 'inAt',
     edits: 'kept',
-    // Approving a running visit's start makes no new revision, and a correction made without seeing it has still crossed it.
-    merge: ({ item, current, changes }) =>
-      'correctedInAt' in changes && !sameValue(item.before?.correctedInAt, current.correctedInAt)
-        ? { status: 'conflict', cause: 'stale', changes }
-        : null,
+    merge: mergeVisits,
     history: true,
     parents: { locationId: 'locations' },
-    readers: 'supervisors',
     ofClient: true,
-    ownField: 'userId',
     splitBy: 'own',
-    agencyDays: 35,
     current: 'open',
   },
   visitSummaries: { ...care, writer: 'server', period: 'week' },
   timeRequests: {
-    ...care,
+    ...timeWorked,
     schema: timeRequestSchema,
     datedBy: ['visitId', 'firstRequestId', 'inAt'],
+    happenedAt: 'outAt',
     parents: { locationId: 'locations', visitId: 'visits', firstRequestId: 'timeRequests' },
-    readers: 'supervisors',
-    ownField: 'userId',
     period: 'week',
-    agencyDays: 35,
   },
 };

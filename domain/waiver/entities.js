@@ -10,5 +10,6 @@ export const waiverEntities = {
     history: true,
     parents: { visitId: 'visits' },
     period: 'week',
+    describe: ({ visitId, serviceCode }) => ({ visitId, what: serviceCode }),
   },
 };

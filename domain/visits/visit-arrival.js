@@ -1,0 +1,17 @@
+import { sameValue } from '../records/revisions.js';
+import { inConflict } from '../records/verdict-kinds.js';
+
+/** Whether a visit or a time request names a program that its client is not in, or a service code that the program lacks. */
+export const isUnlistedService = ({ programId, serviceCode }, { client, program }) =>
+  !client.programIds.includes(programId) || Boolean(serviceCode && !program?.serviceCodes.includes(serviceCode));
+
+/**
+ * The merge rule of visits. The server changes two fields without making a new revision: `correctedInAt` when it approves a
+ * running visit's start, and `status` when it sets a clock-out aside. An edit of either field whose author had not seen that
+ * change is a conflict, although the revisions match.
+ */
+export function mergeVisits({ item: { before }, current, changes }) {
+  const isUnseen = (field) => field in changes && !sameValue(before?.[field], current[field]);
+
+  return isUnseen('correctedInAt') || (before && isUnseen('status')) ? inConflict(changes) : null;
+}
