@@ -13,7 +13,7 @@ import { awaitsEntry, statusOf } from './slot-status.js';
  * @typedef {object} Tick
  * @property {string} id The id that its record will have, so that saving twice cannot double it.
  * @property {string} slotId
- * @property {number} givenAt When she ticked it.
+ * @property {number} givenAt When the worker ticked the drug.
  * @property {object} ordered The order as the checklist showed it then.
  */
 
@@ -24,19 +24,23 @@ import { awaitsEntry, statusOf } from './slot-status.js';
  * @property {object} version The version of the order to give.
  * @property {object[]} concerns What `doseConcerns` says of that record.
  * @property {boolean} sharesIngredient Another dose on the list that is still to give has one of its ingredients.
- * @property {boolean} isRoutine It is due and has no warning, so a tick is enough. Any other line opens its own form.
- * @property {Tick} [tick] Absent once she has recorded the dose. On a line that is not routine, something has changed since.
+ * @property {boolean} isRoutine The dose is due and has no warning. Any other line opens the full dose form.
+ * @property {Tick} [tick] Absent once the worker has recorded the dose. A tick on a line that cannot be ticked means
+ *   that the order or its records changed after the tick was made.
  */
 
-/** One client's due slots that share a time with another, as [{ clientId, day, scheduledAt, count }]. Each is a checklist. */
+/**
+ * The checklists among one client's due slots, as [{ clientId, day, scheduledAt, count }]. Two or more doses that are
+ * due at the same time make a checklist.
+ */
 export const checklistsAmong = (dueSlots) =>
   Object.values(groupBy(dueSlots, 'scheduledAt'))
     .filter((slots) => slots.length > 1)
     .map(([{ clientId, day, scheduledAt }, ...others]) => ({ clientId, day, scheduledAt, count: others.length + 1 }));
 
 /**
- * `context` is what `doseConcerns` takes, without an order, and whether the phone has the day's records `complete`.
- * `listed` are the checklist's slots.
+ * One slot's line on a checklist. `listed` are all of the checklist's slots. `context` is that of `doseConcerns`
+ * without an order, plus `complete`: whether the phone has all of the day's records.
  *
  * @returns {ChecklistLine}
  */

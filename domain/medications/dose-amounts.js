@@ -11,7 +11,7 @@ const FRACTION = /^(?:(\d+)[ -]+)?(\d+) *[/⁄] *(\d+)$/;
 const MILLILITRES_IN = new Map(Object.entries({ ml: 1, cc: 1, tsp: 5, teaspoon: 5, tbsp: 15, tablespoon: 15 }));
 const PIECE =
   /^(tab(?!lespoon)|cap(?!ful)|pill|softgel|gelcap|supp?os|lozenge|gumm|packet|puff|spray|comprimido|pastilla|pildora|sobre)/;
-// These measure the drug itself, so they compare whatever the strength.
+// These units measure the drug itself, so amounts in them can be compared whatever the product's strength.
 const DRUG_MEASURE = /^(unit|unidad|unidade|iu|meq)$/;
 
 /** Stands for the ingredient of a drug that the dictionary does not know. */

@@ -16,12 +16,13 @@ import { nextSlots, slotsAndCancelledOn } from './dose-slots.js';
 import { DOSE_WINDOW, holdOnDose, stands, wasGiven } from './slot-status.js';
 import { othersMayHaveGiven } from './unrecorded-by-others.js';
 
+/** Whether an entry's amount, unit or route is not what the version of the order says. */
 export const differsFrom = (version, { doseGiven, unit, route }) =>
   doseGiven !== version.dose ||
   !sameUnit(unit || version.unit, version.unit) ||
   foldName(route || version.route) !== foldName(version.route);
 
-/** Whether it is over an hour before a scheduled dose's time. */
+/** Whether the instant `at` is over an hour before a scheduled dose's time. */
 export const isNotDueYet = ({ scheduledAt }, at) => at < scheduledAt - DOSE_WINDOW;
 
 function timingConcern({ slotId, scheduledAt, givenAt }, order, timezone) {
@@ -47,7 +48,8 @@ function repeats(one, version) {
   );
 }
 
-// A drug must not come due a second time because it was stopped and written as a new order, or was entered twice.
+// The entry that already gave this scheduled dose. It may belong to another order for the drug, because a dose must not
+// come due twice when an order was stopped and written anew, or was entered twice.
 function twinOf({ slotId, scheduledAt, givenAt }, version, { order, orders, entries }) {
   const siblings = ordersOfDrug(order, orders).filter(({ id }) => id !== order.id);
 
@@ -67,7 +69,8 @@ function twinOf({ slotId, scheduledAt, givenAt }, version, { order, orders, entr
   return entries.find((other) => wasGiven(other) && (other.slotId === slotId || wasThisDose(other)));
 }
 
-// A change that began only after the dose was given does not count against it.
+// Whether a change to the order took the entry's slot away. A change that began after the dose was given does not
+// count.
 function slotWasCancelled({ slotId, scheduledAt, givenAt }, order, timezone) {
   const day = dayOf(scheduledAt, timezone);
   const callsForIt = (versions) =>
@@ -82,7 +85,8 @@ function slotWasCancelled({ slotId, scheduledAt, givenAt }, order, timezone) {
   );
 }
 
-// A dose that was recorded before anyone placed a hold on its slot, as for a client about to leave, was rightly given.
+// The hold or absence that the dose was given against. A hold that covers the slot but was placed after the dose was
+// recorded does not count, as when a client takes a dose just before she leaves.
 function holdAgainst({ slotId, scheduledAt, givenAt, createdAt = Infinity }, order, holds) {
   const periods = holdPeriods(holds);
   const dose = { clientId: order.clientId, orderId: order.id, scheduledAt };
@@ -91,7 +95,7 @@ function holdAgainst({ slotId, scheduledAt, givenAt, createdAt = Infinity }, ord
   return holdAt(periods, dose, givenAt) ?? (slotId && holdOnDose(placed, dose, givenAt));
 }
 
-/** The record on a dose's slot which says that a nurse told the worker not to give it. */
+/** The "not given" record on a dose's slot which says that a nurse told the worker to hold the dose, if there is one. */
 export const nurseHoldOn = ({ slotId }, omissions) =>
   omissions.find((omission) => omission.slotId === slotId && omission.reason === 'nurseHeld' && stands(omission));
 
@@ -103,9 +107,10 @@ function isUnordered(entry, order, version, timezone) {
   return state !== 'active' || (!version.prn && order.versions.some(({ prn }) => prn));
 }
 
-/*
- * Why recording this dose needs a reason, as [{ name, …details }], gravest first. None of them forbids the entry, because what
- * really happened must always be recordable. `orders`, `entries`, `omissions` and `holds` are the `client`'s. An edit passes
+/**
+ * The warnings about a dose entry, as [{ name, …details }], gravest first. The worker must give a reason to go on, but
+ * no warning forbids the entry, because what really happened must always be recordable. `context` has the entry's
+ * `order`, its `client`, that client's `orders`, `entries`, `omissions` and `holds`, and the `timezone`. An edit passes
  * the `version` that the dose was recorded under.
  */
 export function doseConcerns(entry, context, version = versionToGive(context.order, entry)) {

@@ -5,7 +5,7 @@ import { entriesOfSameDose } from './double-doses.js';
 import { stands, wasGiven } from './slot-status.js';
 
 /**
- * Records of one dose that their authors must be told of.
+ * Records of one dose that repeat or contradict each other, so that their authors must be told.
  *
  * @typedef {object} DoseClash
  * @property {'doubleDose' | 'givenAgainstNurse' | 'recordedTwice'} kind

@@ -13,7 +13,8 @@ const NO_REACTION = /^(|-+|no|none|n\/?a|nil|no reactions?|none (noted|observed|
 
 export const hadReaction = ({ reaction }) => !NO_REACTION.test(foldName(reaction ?? ''));
 
-// "1 tablet" is another dose once the strength has changed, as a phone without signal may not have heard.
+// Whether the order named another drug or strength than the worker's phone showed. "1 tablet" is a different dose once
+// the strength has changed, and a phone without signal may have missed the change.
 const wasAnotherProduct = (entry, order) =>
   wasGiven(entry) &&
   Boolean(entry.ordered) &&
@@ -21,7 +22,7 @@ const wasAnotherProduct = (entry, order) =>
     (version) => version && foldName(drugLabel(version)) !== foldName(drugLabel(entry.ordered)),
   );
 
-/** What a supervisor should see about an entry. It takes what `doseConcerns` does. */
+/** The flags that bring a dose entry before a supervisor. `context` is that of `doseConcerns`. */
 export function doseFlags(entry, context) {
   if (!stands(entry)) return [];
 
@@ -43,7 +44,8 @@ export function doseFlags(entry, context) {
     givenDespiteAllergy: concerns.has('givenDespiteAllergy'),
     overMaximum: concerns.has('overMaximum'),
     totalUnknown: concerns.has('totalUnknown'),
-    // The server reads fewer holds and omissions than a phone, so only a worker's reason shows that she was warned.
+    // The server reads fewer holds and omissions than a phone, so it may find this concern where the phone rightly did
+    // not. A reason on the entry shows that the phone warned the worker too.
     othersMayHaveGiven: concerns.has('othersMayHaveGiven') && entry.varianceReason,
     tooSoon: concerns.has('tooSoon') || concerns.has('closeToAnother') || (twin && twin.orderId !== entry.orderId),
     orderStopped: concerns.has('orderStopped'),
@@ -60,7 +62,10 @@ export function doseFlags(entry, context) {
   return Object.keys(raised).filter((flag) => raised[flag]);
 }
 
-/** The flags that a phone shows: the server's, or its own reckoning while the entry is unsent, and its conflicts. */
+/**
+ * The flags that a phone shows on an entry: its clashes with other records, then the server's flags. While the entry is
+ * unsent, the phone works out the server's flags itself.
+ */
 export function shownDoseFlags(entry, context) {
   const { order, entries, omissions = [] } = context;
 
@@ -71,5 +76,6 @@ export function shownDoseFlags(entry, context) {
   ];
 }
 
+/** Whether an entry has a flag so serious that the worker should ring the on-call number. */
 export const needsOnCall = (entry, context) =>
   shownDoseFlags(entry, context).some((flag) => ON_CALL_FLAGS.includes(flag));

@@ -15,12 +15,14 @@ export function shortestGap({ times, weekdays, everyDays }) {
   return Math.min(...doses.map((at, index) => (doses[index + 1] ?? doses[0] + cycle) - at));
 }
 
-/** Two doses of a scheduled order are too close when they are less than this apart. */
+/**
+ * The least safe time between two doses of a scheduled version: half of its shortest gap. It is 0 for an as-needed one.
+ */
 export const leastSafeGap = (version) => (version.prn || version.times.length === 0 ? 0 : shortestGap(version) / 2);
 
 /**
- * By order id, the least safe gap between a dose of `version` at an instant and that order's doses. It has the order itself
- * and those that it may have replaced, which are the others for its drug that have stopped or ended.
+ * A Map from order id to the least safe gap between a dose of `version` at `at` and that order's doses. The Map covers
+ * `order` and the orders that it may have replaced, which are the stopped or ended ones for the same drug.
  */
 export function safeGapsByOrder(version, at, { order, orders, timezone }) {
   const least = leastSafeGap(version);
@@ -35,8 +37,9 @@ export function safeGapsByOrder(version, at, { order, orders, timezone }) {
 const isOnTime = ({ scheduledAt, givenAt }) => Math.abs(givenAt - scheduledAt) <= DOSE_WINDOW;
 
 /**
- * Another given dose that a scheduled `entry` comes too close to, as when a weekly drug is moved to the day after it was
- * taken, or is stopped and ordered anew. Two doses that were each on time for slots a usual way apart are never too close.
+ * The given dose that a scheduled `entry` comes too close to, as when a weekly drug is moved to the day after it was
+ * taken, or is stopped and ordered anew. Two doses are never too close if each was on time and their slots are a safe
+ * gap apart.
  */
 export function crowdingDose(entry, version, context) {
   const safeGaps = safeGapsByOrder(version, entry.givenAt, context);

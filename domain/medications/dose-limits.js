@@ -15,7 +15,7 @@ export const LONGEST_REACH_DAYS = 31;
 /**
  * @typedef {object} CountedDose
  * @property {object} entry
- * @property {Object<string, number | null>} amounts By ingredient, what it comes to in the unit of the order that it counts
+ * @property {Object<string, number | null>} amounts By ingredient, the entry's amount in the unit of the order that it counts
  *   toward. Null where that cannot be worked out.
  */
 const countDose = (entry, from, to) => ({
@@ -73,7 +73,7 @@ function maximumConcern(dose, others, limits) {
   return uncounted && { name: 'totalUnknown', uncounted, limits };
 }
 
-/** The as-needed dose that is closer to `entry` than its `version` allows, as a concern. */
+/** A 'tooSoon' concern if another dose of the drug is closer to `entry` than the minimum interval of `version`. */
 export function intervalConcern(entry, version, context) {
   const gapTo = (dose) => Math.abs(dose.entry.givenAt - entry.givenAt);
   const nearest = version.minIntervalHours && minBy(dosesOfDrug(context, version), gapTo);
@@ -82,8 +82,9 @@ export function intervalConcern(entry, version, context) {
 }
 
 /**
- * The 24-hour maximum that `entry` passes, or may pass, as a concern. It may be its own order's, or that of another running
- * as-needed order with one of its ingredients. Scheduled doses alone pass none, since all of them were ordered.
+ * An 'overMaximum' concern if `entry` takes a 24-hour total over a maximum, or 'totalUnknown' if the total cannot be
+ * added up. The maximum may be that of the entry's order, or of another active as-needed order with one of its
+ * ingredients. Scheduled doses alone never raise the concern, since all of them were ordered.
  */
 export function passedMaximum(entry, version, context) {
   const { order, orders, timezone } = context;

@@ -5,7 +5,7 @@ import { valuesOf } from '../records/revisions.js';
 // What a dose or a "not given" record keeps of its order, under `ordered`.
 const ORDERED_FIELDS = ['drugName', 'rxcui', 'strength', 'dose', 'unit', 'route'];
 
-/** The version to give by. A dose that is given late follows the order as it stands by then. */
+/** The version of the order that a dose must follow. A dose that is given late follows the version in force by then. */
 export const versionToGive = (order, { scheduledAt, givenAt }) => versionAt(order, Math.max(scheduledAt ?? 0, givenAt));
 
 /** The fields in which a record keeps the version of the order that its author saw. */
@@ -48,12 +48,14 @@ export const omissionRecord = (slot, version, fields) => ({
 const orderedBy = ({ ordered, drugName, doseGiven }) => ordered ?? { drugName, ...(doseGiven && { dose: doseGiven }) };
 
 /**
- * The version of the order under which a dose or a "not given" record was made. No later change to the order alters its
- * drug or its amount. The phone may have missed a change, or have shown one that was about to begin.
+ * The version of the order under which a dose or a "not given" record was made. That is not always the version in force
+ * at the time: the phone may have missed a change, or shown a change that was about to begin. So the version is matched
+ * by the drug and amount that the record kept, which no later change to the order alters.
  */
 export function versionRecorded(record, order) {
   const at = record.givenAt ?? Math.min(record.createdAt, record.scheduledAt);
-  // Most orders never change, and a supervisor's phone asks this of thousands of doses.
+  // A shortcut for speed: most orders never change, and a supervisor's phone calls this function for thousands of
+  // doses.
   const inForce = order.versions.length === 1 ? order.versions[0] : versionAt(order, at);
   const kept = orderedBy(record);
   const agrees = (version) =>

@@ -19,7 +19,7 @@ import { slotIdOf } from './slot-ids.js';
  * @property {number} scheduledAt
  * @property {object} version The order's version at its time.
  * @property {'family' | 'client'} [givenBy] Who gives it, where that is not a worker.
- * @property {number} [cancelledAt] When a stop or a change took it away, if that was within an hour of its time.
+ * @property {number} [cancelledAt] When a stop or a change took the dose away, if within an hour of its time.
  */
 
 // A dose is on time from an hour before its slot until an hour after it.
@@ -28,7 +28,7 @@ export const DOSE_WINDOW = HOUR;
 // A search for the next dose gives up after the longest gap that an order can have.
 const LONGEST_GAP_DAYS = 366;
 
-// Thousands of orders share a handful of times.
+// Memoized, because thousands of orders share a handful of times.
 const instantsIn = memoize((timezone) => memoize((day) => memoize((time) => instantOf(day, time, timezone))));
 
 export const byTime = (one, other) => one.scheduledAt - other.scheduledAt;
@@ -41,7 +41,8 @@ const runsOn = ({ prn, stopped, startDate, endDate, weekdays, everyDays }, day) 
   (!weekdays?.length || weekdays.includes(weekdayOf(day))) &&
   (!everyDays || daysBetween(startDate, day) % everyDays === 0);
 
-// The id names the day that the dose had before it crossed midnight, so phones with either version agree on it.
+// A dose whose time was moved across midnight keeps its original day in its id, so that phones with the old and the new
+// version of the order agree on the id. `shift` is the number of midnights crossed.
 const slotOf = (order, version, { time, key, shift }, day, timezone) => ({
   id: slotIdOf(order.id, shift ? addDays(day, -shift) : day, key),
   orderId: order.id,
@@ -58,12 +59,13 @@ const slotOf = (order, version, { time, key, shift }, day, timezone) => ({
 const versionSlots = (order, version, day, timezone) =>
   runsOn(version, day) ? dosesOf(version).map((dose) => slotOf(order, version, dose, day, timezone)) : [];
 
-/** A day's slots for one version alone, given flat with its order's id and clientId. */
+/** A day's slots under a single version. `order` has the version's fields beside the order's `id` and `clientId`. */
 export const slotsOn = (order, day, timezone) => uniqBy(versionSlots(order, order, day, timezone), 'id').sort(byTime);
 
 /*
- * Follows one dose through the versions. It can be moved until its time comes, and cancelled until an hour after that. A
- * dose moved to a time that has already passed keeps its old time for that day, so it is neither dropped nor overdue at once.
+ * Follows one dose through the order's versions and returns its slot, or null. A dose can be moved until its time
+ * comes, and cancelled until an hour after that. A dose moved to a time that has already passed keeps its old time for
+ * that day, so that it is neither dropped nor overdue at once.
  */
 function settle(order, spans, { day, key, shift }, timezone) {
   let waiting = null;

@@ -3,13 +3,14 @@ import minBy from 'lodash/minBy.js';
 import { DAY, HOUR } from '../calendar/days.js';
 import { slotsBetween } from './dose-slots.js';
 
-// One move leaves 8 to 40 hours between a daily dose and its next, and a clock change adds or takes one.
+// Moving a daily dose's time once leaves 8 to 40 hours until the next dose. Daylight saving adds or takes an hour.
 const SHORTEST_GAP = 7 * HOUR;
 const LONGEST_GAP = 41 * HOUR;
 
-/*
- * The day shifts that keep each dose of `next` about a day from the one before. Each move is judged alone, so several in
- * a row, as when a mistyped time is corrected, could otherwise add up to a whole day and double or drop a dose.
+/**
+ * The `dayShifts` for the new version `next` that keep each dose about a day after the dose before it. `keyTimes`
+ * judges each move of a time alone, so several moves in a row, as when a mistyped time is corrected, could otherwise
+ * add up to a whole day and double or drop a dose.
  */
 export function spacedShifts(versions, next, timezone) {
   const { effectiveFrom: at, timeKeys, dayShifts, weekdays, everyDays } = next;

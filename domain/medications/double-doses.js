@@ -2,7 +2,9 @@ import { HOUR } from '../calendar/days.js';
 import { versionAt } from '../orders/order-versions.js';
 import { DOSE_WINDOW, wasGiven } from './slot-status.js';
 
-// Two workers gave it within the hour, or within the order's interval without the reason that the form asks of one who knows.
+// Two workers' as-needed entries are for the same dose if they are closer than the order's minimum interval, or than an
+// hour if it has none. From an hour apart, a reason on the later entry shows that its author knew of the earlier dose,
+// and the two count as separate doses.
 function isAsNeededPair(one, other, order) {
   const later = one.givenAt > other.givenAt ? one : other;
   const gap = Math.abs(one.givenAt - other.givenAt);

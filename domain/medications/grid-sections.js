@@ -12,12 +12,12 @@ import { doseKeyOf } from './month-grid.js';
  * @property {string} orderId
  * @property {object} version
  * @property {import('./month-grid.js').GridRow[]} rows
- * @property {?{ kind: 'stopped' | 'changed', at: number }} ending Set if the order leaves this dose by the month's end.
+ * @property {?{ kind: 'stopped' | 'changed', at: number }} ending Set if this dose was stopped or changed by the month's end.
  */
 
 /**
- * The sections of a `monthGrid`, for the screen and the PDF alike. An order that was in force has one even if the month holds
- * no dose of it, as with an as-needed drug that was never needed.
+ * The sections of a `monthGrid`, for the screen and the PDF alike. An order that was in force gets a section even if
+ * the month has no dose of it, as with an as-needed drug that was never needed.
  *
  * @returns {GridSection[]}
  */

@@ -51,7 +51,8 @@ export const doseKeyOf = ({ orderId, version }) =>
 
 const rowIdOf = (item) => `${doseKeyOf(item)} ${item.slot?.key} ${item.time}`;
 
-// Each record goes where it was recorded, even if another on its slot was made under a different version of the order.
+// A record goes in the row of the version that it was made under, even if another record on its slot was made under a
+// different version.
 const recordItem = (record, order, slot, timezone) => ({
   orderId: order.id,
   day: record.day,
@@ -92,7 +93,8 @@ function clashOf(entries, slot, records) {
 }
 
 /**
- * One client's month, for the screen and the PDF alike. It takes what `chartSlots` does.
+ * One client's month of doses, for the screen and the PDF alike. `records` are the arguments of `chartSlots` without
+ * the days.
  *
  * @returns {{ days: string[], rows: GridRow[], legend: { userId: string, name: string, initials: string }[] }}
  */

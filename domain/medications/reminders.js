@@ -15,7 +15,10 @@ export function plannedReminders(slots, followUps) {
   return sortBy([...of('dose', doseTimes), ...of('followUp', followUps.map(followUpAt))], 'at');
 }
 
-/** What brings the phone's reminders in line with a plan. One that has rung stays while it is wanted, and never rings again. */
+/**
+ * The reminders to cancel and to schedule so that the phone's match `plan`. A reminder that has already rung stays for
+ * as long as the plan has it, and is never scheduled again.
+ */
 export function reminderChanges(plan, presentIds, now) {
   const coming = plan.filter(({ at }) => at > now).slice(0, MOST_SCHEDULED);
   const wanted = new Set([...plan.filter(({ at }) => at <= now), ...coming].map(({ id }) => id));

@@ -17,8 +17,9 @@ const justMovedPastMidnight = (slot) =>
   );
 
 /**
- * Today's slots, with last night's that are open or were recorded today and tomorrow's that are already due. The round reads
- * no records from before yesterday, so it leaves out a dose that was moved into yesterday and may have been recorded first.
+ * The slots that the round shows: today's, yesterday's that are unrecorded or were recorded today, and tomorrow's that
+ * are already due. An unrecorded dose that was just moved past midnight into yesterday is left out, because it may have
+ * been recorded the day before, and the round reads no records that old.
  */
 export const roundSlots = (slots, { now, today, midnight }) =>
   slots.filter((slot) => {
@@ -41,9 +42,9 @@ export function turningPoints({ slots, entries, orders, holds }) {
   ];
 }
 
-/*
- * The doses behind the day's figures. Each word means what it does on the round, and entries for as-needed doses count
- * beside the slots. With a `worker` they are her own entries and her clients' open slots.
+/**
+ * The doses behind the day's figures, by status: { due, overdue, given, refused, pending }. The lists have slots and
+ * today's as-needed entries. With a `worker`, only her own entries and her clients' unrecorded slots count.
  */
 export function doseFigures({ slots, entries, now, today, worker }) {
   const figures = { due: [], overdue: [], given: [], refused: [], pending: [] };
@@ -73,7 +74,10 @@ export const asNeededOrders = (orders, now, timezone) =>
 
 const addressOf = ({ address }) => foldName((address ?? '').replace(/[.,#]/g, ' '));
 
-/** Everyone who is served at a location: a group home has a location for each of its residents. */
+/**
+ * The ids of all clients who are served at the same place as `location`. A group home has a location record for each
+ * resident, so the records are matched by pin or address.
+ */
 export function clientIdsAt(location, locations) {
   const address = addressOf(location);
   const near = ({ lat, lng }) => Math.hypot(lat - location.lat, lng - location.lng) <= SAME_PLACE_DEGREES;

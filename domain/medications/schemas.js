@@ -40,13 +40,13 @@ const ordered = z.object(whatToGive).nullish();
 // "Pending" is never stored: it is what a slot without entries shows.
 export const administrationSchema = careRecord({
   orderId: id,
-  // Both are absent for an as-needed dose.
+  // `slotId` and `scheduledAt` are absent for an as-needed dose.
   slotId: name.nullish(),
   scheduledAt: instant.nullish(),
   drugName: name,
   ordered,
   status: z.enum(['given', 'refused']),
-  // When it was given or refused.
+  // When the dose was given or refused.
   givenAt: instant,
   doseGiven: amount.nullish(),
   unit: shortText.nullish(),
@@ -81,7 +81,7 @@ export const omissionSchema = careRecord({
   ordered,
   reason: z.enum(OMISSION_REASONS),
   notes: longText.nullish(),
-  // Why it was recorded over an hour before the dose's time.
+  // Why the omission was recorded over an hour before the dose's time.
   varianceReason: longText.nullish(),
   ...voidFields,
 })

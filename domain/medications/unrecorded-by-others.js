@@ -18,8 +18,8 @@ function presumedDoses({ slotId, givenAt }, context) {
 }
 
 /**
- * A concern if `entry` would break a limit once the doses that the family or the client gives are counted. Those are seldom
- * recorded, so the worker must ask. It takes what `doseConcerns` does.
+ * A concern if `entry` would break a limit once the doses that the family or the client gives are counted. Those doses
+ * are seldom recorded, so the worker must ask. `context` is that of `doseConcerns`.
  */
 export function othersMayHaveGiven(entry, version, context) {
   const presumed = context.orders.some(hasOtherGivers) ? presumedDoses(entry, context) : [];

@@ -1,4 +1,7 @@
-/** Holds as periods: each hold or absence with `until`, its own end or an earlier ending, and Infinity while it is open. */
+/**
+ * The holds and absences that are not voided, each with `until`: the earlier of its planned end and the start of a
+ * record that ends it, or Infinity if it has neither.
+ */
 export function holdPeriods(holds) {
   const standing = holds.filter(({ deleted, voided }) => !deleted && !voided);
   const endings = new Map();
@@ -16,7 +19,10 @@ export function holdPeriods(holds) {
 export const voidedHolds = (holds) =>
   holds.filter(({ voided }) => voided).map((hold) => ({ ...hold, until: hold.endAt ?? Infinity }));
 
-/** The period that covers an order at an instant, or null. Without `orderId`, one that covers the whole client. */
+/**
+ * The hold or absence that covers an order at an instant, or null. Without `orderId`, only those on all of the client's
+ * orders count.
+ */
 export const holdAt = (periods, { clientId, orderId }, at) =>
   periods.find(
     (hold) =>
@@ -26,5 +32,8 @@ export const holdAt = (periods, { clientId, orderId }, at) =>
       at < hold.until,
   ) ?? null;
 
-/** A caregiver marks a whole client away and back. Everything else is a supervisor's. `ended` is the hold that an ending names. */
+/**
+ * Whether only a supervisor may record `hold`. A caregiver may mark a client away, for all orders, and back again. When
+ * `hold` is an ending, `ended` is the hold that it ends.
+ */
 export const needsSupervisor = (hold, ended) => (ended ?? hold).kind !== 'away' || Boolean((ended ?? hold).orderId);

@@ -43,8 +43,9 @@ export function versionsOnArrival(order, before, arrival) {
 const ownVersions = (order, lost) => lost.filter((version, index) => !onlyAppends([version], [order.versions[index]]));
 
 /**
- * Applies a change that lost to another. Its own versions go on top of the order's, from `now` at the earliest. If the
- * order has been stopped since its author saw it running, it takes her fields and stays stopped.
+ * The order's versions after a supervisor applies a change that was set aside. The versions that the change added go on
+ * top of the order's, from `now` at the earliest. If the order was stopped after the change's author saw it running,
+ * the order takes the changed fields and stays stopped.
  */
 export function withLostVersions(order, lost, { now, timezone }) {
   const own = ownVersions(order, lost);
@@ -73,11 +74,14 @@ export function mergeOrders({ item, current, changes, now }) {
     return onlyAppends(current.versions, versions) ? null : { status: 'conflict', cause: 'stale', changes };
 
   const stopped = withStop(current, Math.max(stop.effectiveFrom, now));
-  // It keeps the moment that its author named, so that doses given since then are flagged.
+  // The stop keeps the moment that its author named, so that doses given since then are flagged.
   const added = stopped.slice(current.versions.length).map((version) => stopAt(version, stop.effectiveFrom));
 
   return { status: 'applied', changes: { ...changes, versions: [...current.versions, ...added] } };
 }
 
-/** Every time of day at which an order has ever had a dose. The server keeps it on the order, to find what is due by it. */
+/**
+ * Every time of day at which an order has ever had a dose. The server stores the list on the order as `doseTimes`, by
+ * which the missed-dose sweep finds the orders that are due.
+ */
 export const doseTimesOf = (versions) => uniq(versions.flatMap(({ times }) => times));

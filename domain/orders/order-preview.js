@@ -17,8 +17,8 @@ const chartDays = (order, days, records) =>
     .flatMap((day) => chartSlots({ ...records, orders: [order], from: day, to: day }));
 
 /**
- * The next slots of an order as the round would have them, from the first that is still on time at an instant. `records`
- * has what `chartSlots` takes besides the orders and the days.
+ * The next slots of an order as the round would show them, from the first that is still on time at `at`. `records` are
+ * the arguments of `chartSlots` without the orders and the days.
  */
 export function upcomingSlots(order, at, records) {
   const { timezone } = records;
@@ -30,10 +30,11 @@ export function upcomingSlots(order, at, records) {
   );
 }
 
-// Nobody has recorded it, and nothing stands in its way. A past one may have been given on a phone without signal.
+// Whether a slot is unrecorded, and neither held nor cancelled. Such a slot in the past may have been given and
+// recorded on a phone without signal.
 const mayBeGiven = (slot) => awaitsEntry({ ...slot, givenBy: null });
 
-// When an order's latest dose was given or, if its time came before an instant, may have been.
+// The time of an order's latest dose. An unrecorded slot before `at` counts as a dose, since it may have been given.
 function lastDoseOf(order, at, records) {
   const pastDays = lastSlots(order, at, SLOTS_SEARCHED, records.timezone).map(({ day }) => day);
 

@@ -1,6 +1,9 @@
 export const stopAt = (version, effectiveFrom) => ({ ...version, effectiveFrom, statedFrom: null, stopped: true });
 
-/** When each version rules, in time order: [{ version, from, until }]. A later one replaces any still waiting to begin. */
+/**
+ * When each version is in force, in time order: [{ version, from, until }]. A later version replaces any earlier
+ * version that has not begun by then.
+ */
 export function spansOf({ versions, archived, updatedAt }) {
   const last = versions.at(-1);
   const all = archived && last && !last.stopped ? [...versions, stopAt(last, updatedAt)] : versions;

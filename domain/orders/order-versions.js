@@ -7,7 +7,9 @@ import { spacedShifts } from '../medications/dose-spacing.js';
 import { spansOf, stopAt } from './order-spans.js';
 import { keyTimes } from './time-keys.js';
 
-/** The version in force at an instant. Before the order begins that is its first, and a draft has none. */
+/**
+ * The version in force at an instant. Before the order begins that is its first version. An imported draft gives null.
+ */
 export const versionAt = (order, at) => spansOf(order).find(({ until }) => at < until)?.version ?? null;
 
 /** One of 'draft', 'upcoming', 'active', 'ended' and 'stopped'. */
@@ -22,7 +24,10 @@ export function orderState(order, at, timezone) {
   return at < version.effectiveFrom || day < version.startDate ? 'upcoming' : 'active';
 }
 
-/** The order's versions and one more, which starts, changes or restarts it. `order` is null for a new one. */
+/**
+ * The order's versions with a new version added, which starts, changes or restarts the order. `order` is null for a new
+ * order.
+ */
 export function withVersion(order, fields, effectiveFrom, timezone) {
   const versions = order?.versions ?? [];
   const earlier = spansOf({ versions }).flatMap(({ version, from }) => (from <= effectiveFrom ? [version] : []));
@@ -32,7 +37,7 @@ export function withVersion(order, fields, effectiveFrom, timezone) {
   return [...versions, earlier.length > 0 ? { ...keyed, dayShifts: spacedShifts(versions, keyed, timezone) } : keyed];
 }
 
-/** The order's versions and one that stops it. Archiving an order stops it too. */
+/** The order's versions with a stop added, or unchanged if the order is already stopped from then on. */
 export function withStop(order, effectiveFrom) {
   const { versions } = order;
   const running = spansOf({ versions }).some(({ version, until }) => !version.stopped && until > effectiveFrom);
@@ -50,6 +55,7 @@ export const asStated = (order) =>
     ? { ...order, versions: order.versions.map((version) => (cameLate(version) ? asWritten(version) : version)) }
     : order;
 
+/** Whether the list of versions `after` keeps every version of `before` as its author wrote it. */
 export function onlyAppends(before, after) {
   const written = (version) => version && omitBy(asWritten(version), isNil);
 

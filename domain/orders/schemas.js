@@ -26,9 +26,10 @@ const versionSchema = z.looseObject({
   stopped: z.boolean().default(false),
   ...whatToGive,
   times: z.array(clockTime).max(48),
-  // The key of each time, in the same order. It stays with a dose that moves, and is the time itself when absent.
+  // A key for each of `times`. A dose keeps its key when its time is moved. Without this list, each time is its own
+  // key.
   timeKeys: z.array(name).nullish(),
-  // How many midnights each time has been moved across, in the same order.
+  // For each of `times`, how many midnights the dose has been moved across.
   dayShifts: z.array(wholeBetween(-366, 366)).nullish(),
   // Who gives the dose at a time, for the times at which that is not a worker.
   givenBy: z.record(clockTime, z.enum(OTHER_GIVERS)).nullish(),
@@ -63,7 +64,8 @@ export const orderSchema = record({
   archived: z.boolean().default(false),
 }).refine((order) => order.versions.length > 0 || order.source, { path: ['versions'], error: 'validation:required' });
 
-// A hold covers one order or, without orderId, the whole client. A later one of kind "end" ends it at its own startAt.
+// A hold covers one order or, without `orderId`, all of the client's orders. It is ended by a second record of kind
+// "end", which names the hold in `endsHoldId` and whose `startAt` is the moment of the end.
 export const holdSchema = careRecord({
   kind: z.enum(['hold', 'away', 'end']),
   orderId: id.nullish(),

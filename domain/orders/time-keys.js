@@ -6,7 +6,8 @@ import { sameValue } from '../records/revisions.js';
 
 const DAY_MINUTES = 24 * 60;
 
-// 23:00 to 01:00 is the same dose two hours later, but 08:00 to 21:00 is the same day's dose and not tomorrow's.
+// In minutes. A move from 23:00 to 01:00 crosses midnight and makes the dose two hours later. A move from 08:00 to
+// 21:00 stays on the same day.
 const LONGEST_MOVE_ACROSS_MIDNIGHT = 8 * 60 - 1;
 
 const minutesOf = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
@@ -42,9 +43,10 @@ function moveOf(dose, time, mayCross) {
     : { ...dose, time, distance: Math.abs(change) };
 }
 
-/*
- * Gives each time of `next` the key of the nearest dose in the `earlier` versions, so that a dose which moves is still the
- * same dose. Removed doses are matched last, which makes removing a time and then adding one the same as moving it.
+/**
+ * The `times`, `timeKeys` and `dayShifts` of the new version `next`. Each time takes the key of the nearest dose in the
+ * `earlier` versions, so that a dose which moves is still the same dose. Removed doses are matched last, which makes
+ * removing a time and then adding another the same as moving it.
  */
 export function keyTimes(next, earlier, serial) {
   const times = next.prn ? [] : uniq(next.times).sort();
