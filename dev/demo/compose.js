@@ -27,7 +27,7 @@ async function addRoster(agency, author, now) {
   return { clients, locations };
 }
 
-// Plays the demo agency's past through the server's code in memory, which takes a fraction of the time that thousands of
+// Runs the demo agency's past through the server's code in memory, which takes a fraction of the time that thousands of
 // transactions would. `members` are by username. Resolves to the documents, as [{ collection, record }].
 export async function composeDemo(settings, members, now) {
   const database = createMemoryDatabase();

@@ -4,7 +4,7 @@ import { chartSlots, DOSE_WINDOW } from '#domain/medications/slot-status.js';
 
 import { TIMEZONE } from '../seed/people.js';
 
-// By order and days ago.
+// Each key is an order's id and a number of days ago.
 const REFUSALS = {
   'donepezil 1': 'Said that it upsets her stomach. Offered again with crackers, and she still said no.',
   'donepezil 15': 'Was sure that she had already taken it.',
@@ -41,7 +41,7 @@ async function easeKneePain({ agency }, order, { author, inAt, daysAgo }) {
   await agency.add('addenda', { clientId, day, medAdminId: id, text, painScale: after }, { author, at: at + HOUR });
 }
 
-// Everything is recorded but for what is due now and the last dose of one antibiotic.
+/** Records every dose except those due now and the last dose of one antibiotic. */
 export async function addDoses(demo, shifts) {
   const { agency, now, today } = demo;
   const [orders, holds] = await Promise.all([agency.all('medOrders'), agency.all('holds')]);

@@ -46,7 +46,7 @@ const STANDING = [
   tablet('aaliyah', 'Albuterol', 2, 'Wheezing', { ...asNeeded(4, 12), unit: 'puffs', route: 'inhaled' }),
 ];
 
-// These short courses run round the clock from the present hour, so that one dose is overdue and two are due.
+// Short courses timed from the present hour, so that whenever the demo starts, one dose is overdue and two are due.
 function shortCourses({ now, today }) {
   const next = Math.ceil(now / HALF_HOUR) * HALF_HOUR;
   const every = (hours, at) => ({

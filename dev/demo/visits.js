@@ -35,7 +35,7 @@ const MISHAPS = {
   'eleanor 17': { inFix: { accM: 165 } },
 };
 
-// María is the one to try the app as, so she is never on a visit.
+// People try the app as María, so she has no open visit and can clock in.
 function timesOf({ random, latest }, shift, day, worker) {
   const due = instantOf(day, shift.start, TIMEZONE);
   const inAt = due - random.between(0, 6 * MINUTE);

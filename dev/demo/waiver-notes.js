@@ -2,7 +2,7 @@ import { HOUR, MINUTE } from '#domain/calendar/days.js';
 import { visitLength } from '#domain/visits/visit-span.js';
 import { maxUnits } from '#domain/waiver/waiver-units.js';
 
-// Activities and the client's response.
+// For each client, the texts of her waiver notes as [activities, response].
 const ACCOUNTS = {
   eleanor: [
     [

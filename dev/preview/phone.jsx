@@ -17,13 +17,13 @@ const services = createServices({ addresses: addressesFrom(Number(location.port)
 
 const Phone = () => <App services={services} />;
 
-// Layouts also read the scale from the window's measures, where a browser always has 1.
+// Applies the panel's text size. Layouts also read it from Dimensions, where a browser always reports a fontScale of 1.
 function scaleText() {
   document.documentElement.style.setProperty('--text-scale', controls.get().textScale);
   Dimensions.get('window').fontScale = controls.get().textScale;
 }
 
-// A phone does this by default: a tab that is not showing cannot take the focus.
+// On by default on a phone. It keeps a hidden tab from taking the focus.
 enableScreens();
 
 scaleText();

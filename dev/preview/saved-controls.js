@@ -2,8 +2,10 @@ import { createControls, DEFAULT_CONTROLS } from '../stand-ins/controls.js';
 
 export const controlKey = (phoneId, name) => `phone-${phoneId}-control-${name}`;
 
-// localStorage carries the controls across a reload, and between the panel's page and the phone's.
-// Each has its own key, so that the two pages never overwrite one another's changes.
+/**
+ * Keeps a phone's controls in localStorage, so that they survive a reload and are shared by the panel's page and the
+ * phone's. Each control has its own key, so that the two pages never overwrite one another's changes.
+ */
 export function openControls(phoneId) {
   const names = Object.keys(DEFAULT_CONTROLS);
   const keyOf = (name) => controlKey(phoneId, name);

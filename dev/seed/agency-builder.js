@@ -10,7 +10,7 @@ import { addLogin } from '../oauth/logins.js';
 
 // Writes records with the server's own code, so flags, alerts, assignments and the audit trail follow by themselves.
 export function recordWriter(database, agency) {
-  // Nothing is received in the future, where a phone's cursor would follow it.
+  // No record is stamped in the future, since a phone's cursor would move past the present and skip later writes.
   const asOf = (at, work) => inUnit(database, { agency, now: Math.min(at, Date.now()) }, work);
 
   return {

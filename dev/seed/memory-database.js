@@ -38,7 +38,7 @@ export function createMemoryDatabase(checkQuery) {
     store,
     find: async (agencyId, query) => select(query),
 
-    // Its users run one request at a time, so no transaction can meet another.
+    // Callers run one request at a time, so transactions need no isolation.
     async transact(agencyId, work) {
       const { result, writes } = await work({
         getAll: async (keys) => keys.map(({ collection, id }) => get(collection, id)),

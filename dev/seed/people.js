@@ -21,7 +21,7 @@ export const emptyAgency = {
   staff: [{ username: 'ruth', name: 'Ruth Abernathy', role: 'supervisor' }],
 };
 
-// The sign-in server knows these two, and no agency does.
+/** People whom the sign-in server knows, and who belong to no agency. */
 export const outsiders = [
   { username: 'tasha', name: 'Tasha Greene', fhirUser: 'Practitioner/tasha', role: 'new hire, not yet approved' },
   { username: 'walter', name: 'Walter Brandt', fhirUser: 'Patient/walter', role: 'a patient, who is refused' },

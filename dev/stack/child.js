@@ -5,7 +5,10 @@ import { setTimeout as delay } from 'node:timers/promises';
 // The Firebase CLI stops the Firestore emulator last, so killing it early on a busy machine would leave that running.
 const GRACE_MS = 25_000;
 
-// The child leads its own process group, so Ctrl-C reaches it once, through us, and takes its children along.
+/**
+ * Starts a child in a process group of its own. Ctrl-C then reaches the child only once, from this process, and also
+ * stops the child's children.
+ */
 export function startChild(command, args, options) {
   const child = spawn(command, args, { detached: true, ...options });
   const exited = once(child, 'exit');

@@ -5,7 +5,7 @@ import path from 'node:path';
 
 import { HOST } from '../addresses.js';
 
-// Its message is the whole story, so it is printed without a stack trace.
+/** An error whose message says what to do, so it is printed without a stack trace. */
 export class SetupError extends Error {}
 
 export function findProgram(names, advice) {

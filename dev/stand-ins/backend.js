@@ -4,7 +4,9 @@ import { backendError } from '#src/firebase/errors.js';
 
 const isCutOff = ({ airplane, silentNetwork }) => airplane || silentNetwork;
 
-// The real Firebase connection, behind a radio that the controls can switch off.
+/**
+ * Wraps the real Firebase connection, so that the controls can cut it off, as airplane mode or a silent network does.
+ */
 export function withRadio(backend, controls) {
   const silenceEnds = () =>
     new Promise((resolve) => {

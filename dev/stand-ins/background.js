@@ -1,4 +1,4 @@
-// The panel, or a test, plays the system: each step of `backgroundRuns` wakes the app once.
+/** The panel or a test takes the part of the phone's system: each change of `backgroundRuns` wakes the app once. */
 export const createBackground = (controls) => ({
   onWake: (work) => void controls.watch(({ backgroundRuns }) => backgroundRuns, work),
   requestWake: async () => controls.set({ wakeRequested: true }),

@@ -17,7 +17,7 @@ export const DEFAULT_CONTROLS = {
   backgroundRuns: 0,
   textScale: 1,
   language: 'en-US',
-  // Time that has passed in a jump, which also runs the timers that fell due.
+  // The total time skipped ahead. A skip also runs the timers that fell due.
   skippedMs: 0,
   // How wrong the phone's clock is. Timers take no notice of it.
   clockOffsetMs: 0,
@@ -28,7 +28,10 @@ export const DEFAULT_CONTROLS = {
   notice: null,
 };
 
-// The world around one phone. The panel and the tests change it, and the stand-ins report it to the app.
+/**
+ * The conditions of one pretend phone, such as its signal and position. The panel and the tests change them, and the
+ * stand-ins report them to the app.
+ */
 export function createControls(initial) {
   const listeners = new Set();
   let values = { ...DEFAULT_CONTROLS, ...initial };

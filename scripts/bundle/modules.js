@@ -17,7 +17,10 @@ export function readModules(bundleFile, mapFile) {
   return definitions.map((code, index) => ({ file: path.relative('.', files[index]).replaceAll(path.sep, '/'), code }));
 }
 
-// A scope counts as one package, and white space is left out.
+/**
+ * The largest packages and their shares of the bundle. An npm scope counts as one package, and white space is not
+ * counted.
+ */
 export function largestPackages(modules) {
   const sizeOf = (some) => sumBy(some, ({ code }) => code.replace(/\s/g, '').length);
   const total = sizeOf(modules);

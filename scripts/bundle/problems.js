@@ -18,7 +18,7 @@ const UNREACHED = {
   i18next: /^Intl\.(ListFormat|Locale|RelativeTimeFormat)$/,
   // Firebase looks for IndexedDB before it calls this package.
   idb: /^(DOMException|IDB\w+|indexedDB)$/,
-  // These are behind a test other than `typeof`.
+  // These packages test for the name first, by some means other than `typeof`.
   '@firebase/webchannel-wrapper': /^Image$/,
   re2js: /^TextDecoder$/,
   'react-hook-form': /^HTMLFormElement$/,

@@ -31,7 +31,7 @@ export async function openPhone(platform, { now = Date.now() } = {}) {
       ...internet.crashReports.map(({ exception }) => `Crash report: ${JSON.stringify(exception.values)}`),
     ].filter((problem) => !allowed.some((pattern) => pattern.test(problem)));
 
-  // The limit is in the phone's time, which here runs no faster than real time and stops while a server answers.
+  // STEP_TIMEOUT_MS is in the phone's time, which here runs no faster than real time and stops while a server answers.
   async function until(find, what = String(find)) {
     await clock.advance(0);
 

@@ -26,7 +26,7 @@ export async function giveDose(phone) {
   await phone.tap('Back');
 }
 
-/** The phone goes into a pocket, and comes out again. */
+/** Leaves the app for `ms`, then opens it again. */
 export async function pocketFor(phone, ms) {
   await phone.leave();
   await phone.advance(ms);

@@ -16,7 +16,8 @@ async function wcagViolations(page) {
       options,
     );
   const violations = await run({ runOnly: WCAG_22_AA, rules: { [LABEL_IN_NAME]: { enabled: false } } });
-  // An avatar is a picture, and this one rule would take its initials for part of the label.
+  // Avatars are hidden for the label-in-name rule, which would take their initials for part of a button's visible
+  // label.
   const noPictures = await page.addStyleTag({ content: 'button [aria-hidden=true] { visibility: hidden }' });
 
   violations.push(...(await run({ runOnly: [LABEL_IN_NAME] })));

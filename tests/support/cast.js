@@ -32,12 +32,17 @@ async function connect(token) {
   };
 }
 
-// The emulator aborts a write that waits long for another test's transaction. That is no verdict of the rules, so it is sent again.
+/**
+ * Repeats a write until the rules allow or deny it. The emulator aborts a write that waits long for another test's
+ * transaction.
+ */
 export const untilJudged = (write) =>
   write().catch((error) => (error.code === 'aborted' ? untilJudged(write) : Promise.reject(error)));
 
-// An agency with one client, and a signed-in caller of each standing. The owner and her colleague serve that client. Those who
-// were demoted or deactivated still hold the token that they had before.
+/**
+ * An agency with one client, and a signed-in caller of each kind in EVERYONE. The owner and her colleague serve that
+ * client. Demoted and deactivated callers still have the token from before.
+ */
 export async function assembleCast() {
   const [agency, elsewhere] = await Promise.all([newAgency(), newAgency()]);
   const client = await agency.add('clients');
@@ -76,7 +81,7 @@ export async function assembleCast() {
     cast,
     close: () => Promise.all(Object.values(cast).map(({ close }) => close())),
 
-    // Has everyone try, and gives what came of it by name: the result, or the error's code.
+    // Runs `attempt` as each caller, and gives the outcomes by name: the result, or the error's code.
     async outcomes(attempt) {
       const codeOf = (error) => error.code?.replace('functions/', '') ?? Promise.reject(error);
       const outcomes = {};

@@ -5,7 +5,8 @@ import { findProgram } from '#dev/stack/prerequisites.js';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-// The first four load two hidden pages for every window. This list replaces Playwright's own, so the rest repeat from that.
+// Chromium features to disable. The first four load two hidden pages for every window. This list replaces Playwright's
+// own, so the rest are taken from Playwright's.
 const UNWANTED = [
   ...['InitialWebUI', 'PreloadTopChromeWebUI', 'WebUIOmniboxAimPopup', 'WebUIOmniboxPopup'],
   ...['AimEnabled', 'DestroyProfileOnBrowserClose', 'HttpsUpgrades', 'LensOverlay', 'MediaRouter', 'PaintHolding'],

@@ -4,7 +4,7 @@ import pick from 'lodash/pick.js';
 import { DEFAULT_CONTROLS } from '#dev/stand-ins/controls.js';
 import { dayOf, HOUR } from '#domain/calendar/days.js';
 
-// A new phone stands here, and so does a new location.
+/** The default position of both a test's phone and a client's location. */
 export const HOME = DEFAULT_CONTROLS.position;
 
 const ORDER_FIELDS = ['id', 'clientId', 'versions', 'source', 'linkedOrderIds', 'archived', 'deleted'];

@@ -9,7 +9,10 @@ import { addresses } from './servers.js';
 
 const PORTS_IN_A_STACK = Object.keys(addresses.ports).length;
 
-// Stands in front of a real local server for one test, to break it. `answer(path, body, type)` gives a Response.
+/**
+ * A local server for one test, which takes the place of a real one to answer wrongly. `answer(path, body, type)` gives
+ * a Response.
+ */
 export async function startFaultyServer(answer) {
   const port = addresses.ports.preview + PORTS_IN_A_STACK + Number(process.env.VITEST_POOL_ID);
   const server = createServer(async (request, response) => {

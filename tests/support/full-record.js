@@ -7,7 +7,7 @@ import { storedRecord } from '#functions/records/stored.js';
 
 import { newAgency } from './agency.js';
 
-// The clocks go back on its first day.
+/** Daylight saving time ends on this month's first day. */
 export const NOVEMBER = { from: '2020-11-01', to: '2020-11-30' };
 
 const TIMEZONE = 'America/New_York';

@@ -3,7 +3,10 @@ import { orderSlotsOn } from '#domain/medications/dose-slots.js';
 import { newAgency } from './agency.js';
 import { openPhone } from './phone.js';
 
-// It is between 18:00 and 19:00 there, so that the day's doses are neither in the server's future nor old enough to lock.
+/**
+ * A time zone in which it is now between 18:00 and 19:00, so that the day's doses are neither in the server's future
+ * nor old enough to lock.
+ */
 export function eveningZone() {
   const ahead = ((18 - new Date().getUTCHours() + 36) % 24) - 12;
 

@@ -15,7 +15,7 @@ export async function setup() {
   findChromium();
   await requireFreePort(port);
 
-  // A process of its own, because React keeps its warnings only where NODE_ENV says development.
+  // Vite builds in a process of its own, because React keeps its warnings only where NODE_ENV is development.
   await promisify(execFile)('npx', ['vite', 'build', '--mode', 'development', '--logLevel', 'error'], {
     cwd: ROOT,
     env: { ...process.env, NODE_ENV: 'development' },

@@ -3,7 +3,7 @@ import { HOST } from '#dev/addresses.js';
 // Chromium logs every refusal by a server, though the app expects some and explains them on screen.
 const REFUSAL = /^Failed to load resource: the server responded with a status of 4/;
 
-// Collects whatever a healthy app never does, from every page of a browser context.
+/** Collects signs of a fault, such as uncaught errors and console warnings, from every page of a browser context. */
 export function watchForProblems(context, previewUrl) {
   const problems = [];
 

@@ -6,7 +6,7 @@ export const TAPPABLE_ROLES = ['button', 'tab', 'link', 'radio', 'checkbox', 'sw
 const ON_TOP = ':not([aria-hidden=true] *, [inert] *)';
 const WITHIN_REACH = `body:not(:has([aria-modal])) ${ON_TOP}, [aria-modal][role] ${ON_TOP}`;
 
-// A card's label is several phrases in a row, and any whole one of them names it.
+/** Matches a label that has `name` as a whole phrase, since a card's label is several phrases in a row. */
 export const phrase = (name) =>
   name instanceof RegExp ? name : new RegExp(`(^|[.,:] )${escapeRegExp(name)}([.,:]( |$)|$)`);
 

@@ -15,7 +15,7 @@ export const fixAt = (metresNorth, accM = 10, from = PLACE) => ({
   accM,
 });
 
-// Clocked at the door, and open unless it has an end.
+/** A visit with its punches at the client's location. It is open unless `end` is given. */
 export const sampleVisit = (start, end, fields) => ({
   id: start,
   userId: 'ana',

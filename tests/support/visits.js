@@ -21,7 +21,7 @@ export async function phoneOf(member, options) {
   return phone;
 }
 
-// For a visit that is short or has something unrecorded, which asks first.
+/** Clocks out of a visit that is short or has something unrecorded, for which the app asks first. */
 export async function clockOutAnyway(phone) {
   await phone.tap('Clock out');
   await phone.tap('Clock out now');

@@ -6,7 +6,10 @@ export function keychain() {
   return {
     controls: {
       secretNames: () => [...entries.keys()],
-      /** As between a restart of the phone and its first unlock, when iOS may already start the app unseen. */
+      /**
+       * The keychain is locked between a phone's restart and its first unlock, when iOS may already run the app in the
+       * background.
+       */
       setKeychainLocked: (locked) => void (isLocked = locked),
     },
     modules: () => ({

@@ -3,7 +3,7 @@ import { MINUTE } from '#domain/calendar/days.js';
 import { EMITTER } from '../system/bridge.js';
 
 const [NOT_DETERMINED, DENIED, AUTHORIZED] = [-1, 0, 1];
-// Android may hold an inexact alarm for up to an hour.
+// Android may delay an inexact alarm for up to an hour.
 const INEXACT_DELAY_MS = 40 * MINUTE;
 
 /** react-native-notify-kit. The person allows notifications when first asked. */
@@ -73,7 +73,10 @@ export function notifyKit({ clock, isIos, showDialog }) {
       notifications: () => rung,
       /** A force-stop cancels Android's alarms, and the library goes on listing them. */
       dropAlarms: () => scheduled.forEach((cancelAlarm) => cancelAlarm()),
-      /** Off, as on a new install from Android 14. She switches them on when the app opens that setting. */
+      /**
+       * Exact alarms are off on a new install from Android 14. The user switches them on when the app opens that
+       * setting.
+       */
       setExactAlarms: (allowed) => void (exactAlarms = allowed),
       setNotificationsAllowed: (allowed) => void (status = allowed ? AUTHORIZED : DENIED),
     },

@@ -36,10 +36,10 @@ const ANDROID = {
   StatusBarManager: { ...constants({ HEIGHT: 47 }), ...ignored('setColor setHidden setStyle setTranslucent') },
 };
 
-// React Native looks for these and does without them. So it does for the other platform's modules.
+// Modules that React Native looks for but does not need, the other platform's among them.
 const ABSENT = ['FrameRateLogger', 'NativePerformanceCxx', ...Object.keys({ ...IOS, ...ANDROID })];
 
-/** React Native's own modules that hold no state. */
+/** React Native's own modules that keep no state. */
 export const reactNative = ({ isIos, problems }) => ({
   modules: (app) => ({
     ...Object.fromEntries(ABSENT.map((name) => [name, null])),

@@ -39,7 +39,7 @@ export function createClock(startAt) {
   return {
     /** Milliseconds since the test began. */
     elapsed: () => elapsed,
-    /** The same without the time that the phone has slept, as in `performance.now()`. */
+    /** `elapsed` without the time that the phone has slept, as in `performance.now()`. */
     awake: () => elapsed - slept,
     /** The right time, as satellites give it. */
     trueNow: () => startAt + elapsed,

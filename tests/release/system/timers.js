@@ -1,7 +1,7 @@
 const FRAME_MS = 16;
 const PRIORITIES = { Immediate: 1, UserBlocking: 2, Normal: 3, Low: 4, Idle: 5 };
 
-/** The globals of React Native's TimerManager. `setPaused` holds back every timer, as Android's JavaTimerManager does. */
+/** The globals of React Native's TimerManager. `setPaused` delays every timer, as Android's JavaTimerManager does. */
 export function createTimers(clock, post) {
   const cancels = new Map();
   const overdue = [];

@@ -9,7 +9,7 @@ const NEEDS_ROOM = ['setMany', 'set'];
 
 const isOnline = ({ airplane }) => !airplane;
 
-// The services for one run of the app. Once it is killed none of them answers again, so none of its code runs.
+/** The services for one run of the app. After `kill`, no service answers again, so none of that run's code goes on. */
 export function startProcess(world, device) {
   const { time, random, count } = world;
   const { controls, faults, disk } = device;

@@ -3,8 +3,10 @@ import { backendError } from '#src/firebase/errors.js';
 const isCutOff = ({ airplane, silentNetwork }) => airplane || silentNetwork;
 const unreachable = () => backendError({ code: 'unavailable' });
 
-// The backend as one run of the app reaches it, over a network with delays and faults. `after` dies with the app, while a
-// request that has left the phone goes on in the world's time.
+/**
+ * The backend as one run of the app reaches it, over a network with delays and faults. Timers set with `after` end when
+ * the app is killed, but a request that has left the phone still reaches the server.
+ */
 export function createLink({ time, random, count }, device, after) {
   const { controls, faults } = device;
   const hop = () => random.between(20, 400);

@@ -17,7 +17,7 @@ const editable = ({ user }) => ({
   where: (record) => (isSupervisor(user) || record.userId === user.id) && !record.voided && !record.endsHoldId,
 });
 
-// Every edit writes a value that occurs nowhere else, so the oracle can follow it.
+/** What caregivers do. Every edit writes a value that occurs nowhere else, so that the checks can trace it. */
 export const careWork = {
   record: (turn) =>
     create(turn, turn.world.random.pick(['notes', 'incidents', 'medAdmins', 'medAdmins', 'goalTrials'])),

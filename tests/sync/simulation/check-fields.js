@@ -1,4 +1,4 @@
-// No field changes unless someone who saw it changed it.
+// Checks that a field changes only when someone who saw its value changed it.
 import difference from 'lodash/difference.js';
 import pick from 'lodash/pick.js';
 import union from 'lodash/union.js';

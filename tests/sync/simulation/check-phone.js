@@ -3,7 +3,8 @@ import isEqual from 'lodash/isEqual.js';
 import { addDays, DAY, dayOf } from '#domain/calendar/days.js';
 import { entities } from '#domain/records/registry.js';
 
-// Who may have what, and who must, is written out here and not read from the table that sync itself goes by.
+// Which records a phone may have, and which it must, is written out here. Reading it from the entity rows would let a
+// wrong row pass.
 const SET_UP = ['programs', 'clients', 'locations', 'medOrders', 'goals', 'holds', 'users', 'goalCounts'];
 const SUPERVISORS_ONLY = ['users', 'timeRequests', 'goalCounts', 'conflicts', 'alerts', 'decisions', 'visits'];
 const KEPT_WHILE_OPEN = ['visits', 'conflicts', 'alerts'];
@@ -16,17 +17,17 @@ const isOwn = (user, entity, record) =>
 
 const isFor = (clientIds, entity, record) => !SUPERVISORS_ONLY.includes(entity) && clientIds.includes(record.clientId);
 
-const mayHold = (user, entity, record) =>
+const mayHave = (user, entity, record) =>
   user.active &&
   (user.role === 'supervisor' ||
     entity === 'programs' ||
     isOwn(user, entity, record) ||
     isFor(user.clientIds, entity, record));
 
-function mustHold({ user, followed, today }, entity, record) {
+function mustHave({ user, followed, today }, entity, record) {
   const within = (days) => record.day > addDays(today, -days);
 
-  if (!mayHold(user, entity, record)) return false;
+  if (!mayHave(user, entity, record)) return false;
   if (SET_UP.includes(entity) || (KEPT_WHILE_OPEN.includes(entity) && record.status === 'open')) return true;
   if (isOwn(user, entity, record)) return ['visits', 'decisions'].includes(entity) || within(35);
   if (isFor(followed, entity, record)) return entity === 'notes' || within(35);
@@ -47,7 +48,7 @@ export async function checkPhone(world, device) {
 
   if (pendingCount > refusedCount || (error && user.active)) report(`STUCK (${error})`, 'users', user);
   for (const [entity, record] of await device.stored())
-    if (!mayHold(user, entity, record)) report('FORBIDDEN', entity, record);
+    if (!mayHave(user, entity, record)) report('FORBIDDEN', entity, record);
 
   for (const [entity, { current }] of Object.entries(entities)) {
     const shown = (await device.read(entity)).filter(({ sync, receivedAt }) => !sync || receivedAt);
@@ -57,7 +58,7 @@ export async function checkPhone(world, device) {
     for (const record of shown)
       if (!server[entity].some(({ id }) => id === record.id)) report('NOT ON THE SERVER', entity, record);
 
-    for (const record of server[entity].filter((one) => mustHold(scope, entity, one))) {
+    for (const record of server[entity].filter((one) => mustHave(scope, entity, one))) {
       const copies = shown.filter(({ id }) => id === record.id).map(({ sync, ...copy }) => copy);
       const liveCopy = live?.find(({ id }) => id === record.id);
       const isOpen = current === 'open' && record.status === 'open' && !record.deleted;

@@ -1,4 +1,4 @@
-// Whatever can harm a client is urgent in Review, or was closed by a supervisor.
+// Checks that whatever can harm a client is urgent in Review, or was closed by a supervisor.
 import groupBy from 'lodash/groupBy.js';
 
 import { dayOf } from '#domain/calendar/days.js';
@@ -17,7 +17,8 @@ function reactionsAndInjuries({ ledger, log, server }, count) {
     const brings = ({ entity, after }) =>
       entity === 'conflicts' ? holdsSave(after, save) : revisionsOf(after).includes(save.opId);
     const arrival = log.findIndex((writes) => writes.some(brings));
-    // Each reaction has words of its own, while a second report of one injury is no news.
+    // A reaction needs an item closed after it arrived, since each has its own text. An injury needs only one item,
+    // however often it is reported.
     const closed = log.slice(flag === 'reaction' ? arrival : 0).flatMap(closedIn);
     const raises = (item) => item.recordId === save.id && flagsOf(item).filter(isUrgent).includes(flag);
 

@@ -6,7 +6,8 @@ import { sameValue } from '#domain/records/revisions.js';
 import { ENTRIES_OF, gained } from './check-fields.js';
 import { fieldsOf, holdsSave, revisionsOf } from './ledger.js';
 
-// Other edits write these same values, so they cannot be followed to the end. check-fields.js follows them write by write.
+// Many edits write the same values to these fields, so a final value cannot be traced to one save. check-fields.js
+// checks them write by write.
 const SHARED_FIELDS = ['status', 'correctedBy', 'outLat', 'outLng', 'outAccM', 'injury', 'deleted', 'voided'];
 
 // An entry that a save added to a list stays until someone who saw it removes it.
@@ -18,7 +19,8 @@ function keepsEntries(save, field, copy, rivals) {
   return difference(gained(field, save.original, save.changes), ENTRIES_OF[field](copy[field]), removed).length === 0;
 }
 
-// A value may give way to an edit by someone who saw it, to a supervisor's decision, or, where the latest edit wins, to that.
+// A saved value may be replaced by someone who saw it, by a supervisor's decision, or by a later edit where the latest
+// edit wins.
 function wasReplaced(save, field, { rivals, decided }) {
   const sawIt = (rival) => fieldsOf(rival).includes(field) && sameValue(rival.original[field], save.record[field]);
   // The server moves updatedAt on by a millisecond for each edit from a slower clock.
@@ -36,7 +38,7 @@ function wasReplaced(save, field, { rivals, decided }) {
 
 function lostFields(save, copy, context) {
   const edited = context.rivals.flatMap(fieldsOf);
-  // A supervisor who turns a held dose down voids it.
+  // A creation's fields are compared unless another save edited them.
   const created = Object.keys(save.record).filter(
     (field) => !['rev', 'sync', 'updatedAt', 'day', ...edited].includes(field),
   );
@@ -58,11 +60,12 @@ const changedSilently = (save, copy) =>
       ),
   );
 
-// Care that happened is always stored, so only a missing parent or a power that the author no longer has explains a refusal.
+// Care that happened is always stored. A refusal is right only if a parent record is missing, or the save needs a role
+// that its author has lost.
 function deservesRefusal(save, { ledger, server, demoted }) {
   const origin = (id) => ledger.find((other) => other.id === id && !other.original) ?? {};
   const { orphan, parentId } = origin(save.id);
-  const parentHeld = server.conflicts.some(({ recordId, kind }) => recordId === parentId && kind === 'held');
+  const parentNeedsApproval = server.conflicts.some(({ recordId, kind }) => recordId === parentId && kind === 'held');
   const usesPower =
     entities[save.entity].writer === 'supervisors' ||
     save.record.userId !== save.userId ||
@@ -70,10 +73,10 @@ function deservesRefusal(save, { ledger, server, demoted }) {
     save.record.kind === 'hold' ||
     (save.entity === 'visits' && save.record.deleted);
 
-  return orphan || origin(parentId).orphan || parentHeld || (usesPower && demoted.has(save.userId));
+  return orphan || origin(parentId).orphan || parentNeedsApproval || (usesPower && demoted.has(save.userId));
 }
 
-// What became of one saved change. A fate in capitals breaks a promise.
+// What became of one saved change. A result in capitals, such as LOST, fails the run.
 function fateOf(save, facts) {
   const { ledger, server, refused, discarded } = facts;
   const { entity, id, opId } = save;
@@ -87,7 +90,7 @@ function fateOf(save, facts) {
   const laterSaves = ledger
     .slice(ledger.indexOf(save) + 1)
     .filter((other) => other.id === id && other.userId === save.userId);
-  // A held dose also stands on its slot.
+  // A new dose that needs approval is stored as a dose as well as set aside, so it appears twice.
   const onSlot = entity === 'medAdmins' && setAside[0]?.kind === 'held' && setAside[0].changes.id;
 
   if (revisions.length + setAside.length > (onSlot ? 2 : 1)) return 'DOUBLED';
@@ -116,7 +119,7 @@ function fateOf(save, facts) {
   if (discarded.has(opId)) return 'discarded at sign-out';
 
   // An edit of a refused creation carries the whole record.
-  const heldWhole = server.conflicts.some(
+  const setAsideWhole = server.conflicts.some(
     ({ changes }) => changes?.id === id && changes.updatedAt > save.record.updatedAt,
   );
   // A refused edit leaves the phone once its author has changed the same fields again.
@@ -124,7 +127,7 @@ function fateOf(save, facts) {
   const corrected =
     save.original && deservesRefusal(save, facts) && fieldsOf(save).every((field) => redone.includes(field));
 
-  return heldWhole || corrected ? 'replaced by a later edit' : 'LOST';
+  return setAsideWhole || corrected ? 'replaced by a later edit' : 'LOST';
 }
 
 function cameFromNowhere({ ledger, server }, ownerId) {

@@ -1,4 +1,4 @@
-// A phone says "Sent" only where the server holds what she saved, and shows every decision on her work.
+// Checks that a phone says "Sent" only if the server has what its user saved, and shows every decision on her work.
 import difference from 'lodash/difference.js';
 import groupBy from 'lodash/groupBy.js';
 
@@ -9,7 +9,7 @@ import { readOwnWork } from '#src/standing/own-work.js';
 
 import { fieldsOf, holdsSave, revisionsOf } from './ledger.js';
 
-// She has since saved the same fields again, and the badge speaks of that.
+// Whether the user has since saved the same fields again. The badge then describes the later save.
 const isRedone = (save, later) => save.original && difference(fieldsOf(save), later.flatMap(fieldsOf)).length === 0;
 
 function mayReadSent(save, later, { copy, conflicts }) {
@@ -22,7 +22,7 @@ function mayReadSent(save, later, { copy, conflicts }) {
   return conflict.resolution?.decision === 'apply' || (conflict.resolution && later.length > 0);
 }
 
-/** Holds at any moment, whatever has happened to the phone. */
+/** Checks each "Sent" badge. It can run at any moment, whatever has happened to the phone. */
 export async function checkSent(world, device, { ledger, discarded }) {
   const hers = ledger.filter((save) => save.userId === device.userId && save.outcome !== 'failed');
   const madeHere = hers.filter((save) => save.device === device && save.opId && !discarded.has(save.opId));
@@ -71,7 +71,7 @@ function reasonsFor(userId, { log, ledger }) {
   });
 }
 
-/** For a phone that has had time to settle. */
+/** Checks that a phone which has had time to sync shows every decision on its user's work. */
 export async function checkDecisions(world, device, facts) {
   const { unseen } = await device.dispatch(readOwnWork());
   const reasons = reasonsFor(device.userId, facts);

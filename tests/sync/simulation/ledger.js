@@ -43,7 +43,7 @@ async function attempt({ ledger, device, user, world }, entry, save) {
 export async function pickRecord({ device, world }, entity, { query, where = () => true } = {}) {
   const records = (await device.read(entity, { ...query, withRefused: true })).filter(where);
 
-  // Mostly the newest few, so that people meet on the same record.
+  // Usually one of the newest three, so that several people edit the same record.
   return world.random.pick(sortBy(records, 'createdAt', 'id').slice(world.random.chance(0.8) ? -3 : 0));
 }
 
@@ -55,7 +55,7 @@ export async function create(turn, entity, given = {}, expectations = {}) {
 
   const fields = { ...world.sample(entity, clientId, device.now()), ...given, id: world.random.id() };
 
-  // She works from the client's profile, which makes a supervisor's phone follow that client.
+  // Users record from a client's profile, and opening it makes a supervisor's phone follow that client.
   device.show('notes', { clientId });
   await attempt(turn, { entity, id: fields.id, ...expectations }, () => device.create(entity, fields));
 }

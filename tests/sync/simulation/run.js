@@ -40,7 +40,7 @@ const SOMETIMES = {
 };
 const DECK = Object.keys(actions).flatMap((name) => Array({ ...OFTEN, ...SOMETIMES }[name] ?? 1).fill(name));
 
-// The longest wait between two tries, and a little more.
+// A little more than the longest wait between two tries at sync.
 const TIME_TO_SETTLE = 15 * MINUTE;
 const EXPECTED_CRASH = 'A bucket was damaged';
 
@@ -145,7 +145,7 @@ export async function simulate({ seed, server, steps = 70 }) {
   const facts = { ledger: [], log, problems, discarded: new Set(), demoted: new Set() };
 
   for (const [index, name] of onDuty.entries()) await devices[index].signIn(world.staff[name]);
-  // The other runs meet their mishaps during the first sync.
+  // Most runs finish the first sync before anything happens. The rest meet their mishaps during it.
   if (random.chance(0.8)) await time.pass(MINUTE);
 
   for (let step = 0; step < steps; step += 1) {
