@@ -8,6 +8,6 @@
   </head>
   <body>
     <div id="root"></div>
-    <script type="module" src="./desk.jsx"></script>
+    <script type="module" src="./preview-page.jsx"></script>
   </body>
 </html>

@@ -3,8 +3,8 @@ import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { expect, test } from 'vitest';
 
+import { withoutOpIdCheck, withoutOverlap } from './simulation/broken-servers.js';
 import { simulate } from './simulation/run.js';
-import { withoutOpIdCheck, withoutOverlap } from './simulation/undone.js';
 
 const COMMAND = fileURLToPath(new URL('./simulation/command.js', import.meta.url));
 const SLOW = { timeout: 600_000 };

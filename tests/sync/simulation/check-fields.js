@@ -6,7 +6,7 @@ import union from 'lodash/union.js';
 import { entities } from '#domain/records/registry.js';
 import { changedFields, sameValue, valuesOf } from '#domain/records/revisions.js';
 
-import { fieldsOf, holdsSave, revisionsOf } from './ledger.js';
+import { containsSave, fieldsOf, revisionsOf } from './ledger.js';
 import { closedIn } from './server-log.js';
 
 const DERIVED = ['day', 'outsideRadius'];
@@ -55,7 +55,7 @@ function unmeantFields(write, writes, ledger) {
   const newRevisions = difference(revisionsOf(after), revisionsOf(before));
   const conflicts = writes.filter((other) => other.entity === 'conflicts').map((other) => other.after);
   const tookEffect = (save) =>
-    save.outcome === 'unknown' || newRevisions.includes(save.opId) || conflicts.some((one) => holdsSave(one, save));
+    save.outcome === 'unknown' || newRevisions.includes(save.opId) || conflicts.some((one) => containsSave(one, save));
   const saves = ledger.filter((save) => save.id === after.id && save.outcome !== 'failed' && tookEffect(save));
   const decided = closedIn(writes).length > 0 ? (DECIDED[entity] ?? []) : [];
   const fields = difference(Object.keys(entities[entity].schema.shape), DERIVED, decided);

@@ -5,7 +5,7 @@ import { dayOf } from '#domain/calendar/days.js';
 import { awaitsEntry, chartSlots } from '#domain/medications/slot-status.js';
 import { flagsOf, isUrgent } from '#domain/review/review.js';
 
-import { fieldsOf, holdsSave, revisionsOf } from './ledger.js';
+import { containsSave, fieldsOf, revisionsOf } from './ledger.js';
 import { closedIn } from './server-log.js';
 
 const reports = (save, field) => save.record[field] && (!save.original || fieldsOf(save).includes(field));
@@ -15,7 +15,7 @@ function reactionsAndInjuries({ ledger, log, server }, count) {
 
   function problemWith(save, flag) {
     const brings = ({ entity, after }) =>
-      entity === 'conflicts' ? holdsSave(after, save) : revisionsOf(after).includes(save.opId);
+      entity === 'conflicts' ? containsSave(after, save) : revisionsOf(after).includes(save.opId);
     const arrival = log.findIndex((writes) => writes.some(brings));
     // A reaction needs an item closed after it arrived, since each has its own text. An injury needs only one item,
     // however often it is reported.

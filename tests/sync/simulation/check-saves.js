@@ -4,7 +4,7 @@ import { entities } from '#domain/records/registry.js';
 import { sameValue } from '#domain/records/revisions.js';
 
 import { ENTRIES_OF, gained } from './check-fields.js';
-import { fieldsOf, holdsSave, revisionsOf } from './ledger.js';
+import { containsSave, fieldsOf, revisionsOf } from './ledger.js';
 
 // Many edits write the same values to these fields, so a final value cannot be traced to one save. check-fields.js
 // checks them write by write.
@@ -82,7 +82,7 @@ function fateOf(save, facts) {
   const { entity, id, opId } = save;
   const copy = server[entity].find((record) => record.id === id);
   const revisions = revisionsOf(copy).filter((rev) => rev.includes(opId));
-  const setAside = server.conflicts.filter((conflict) => holdsSave(conflict, save));
+  const setAside = server.conflicts.filter((conflict) => containsSave(conflict, save));
   const context = {
     rivals: ledger.filter((other) => other !== save && other.id === id && other.outcome !== 'failed'),
     decided: server.conflicts.filter(({ recordId, resolution }) => recordId === id && resolution?.decision === 'apply'),
@@ -102,7 +102,7 @@ function fateOf(save, facts) {
     if (userId !== save.userId) return 'UNDER ANOTHER NAME';
 
     // A run of edits waits as one item, in its final state.
-    const redone = laterSaves.filter((other) => !other.opId || holdsSave(setAside[0], other)).flatMap(fieldsOf);
+    const redone = laterSaves.filter((other) => !other.opId || containsSave(setAside[0], other)).flatMap(fieldsOf);
 
     return difference(fieldsOf(save), redone).every((field) => sameValue(changes[field], save.record[field]))
       ? kind

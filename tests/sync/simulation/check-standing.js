@@ -7,13 +7,13 @@ import { sameValue } from '#domain/records/revisions.js';
 import { standingOf } from '#domain/standing/standing.js';
 import { readOwnWork } from '#src/standing/own-work.js';
 
-import { fieldsOf, holdsSave, revisionsOf } from './ledger.js';
+import { containsSave, fieldsOf, revisionsOf } from './ledger.js';
 
 // Whether the user has since saved the same fields again. The badge then describes the later save.
 const isRedone = (save, later) => save.original && difference(fieldsOf(save), later.flatMap(fieldsOf)).length === 0;
 
 function mayReadSent(save, later, { copy, conflicts }) {
-  const conflict = conflicts.find((one) => holdsSave(one, save));
+  const conflict = conflicts.find((one) => containsSave(one, save));
 
   if (!conflict) return revisionsOf(copy).includes(save.opId) || isRedone(save, later);
   if (conflict.status === 'closed' && !conflict.resolution) return isRedone(save, later);

@@ -22,7 +22,7 @@ export const fieldsOf = ({ original, changes }) => (original ? changedFields(ori
 
 export const revisionsOf = (record) => (record ? [record.rev, ...(record.pastRevs ?? [])] : []);
 
-export const holdsSave = (conflict, { opId }) =>
+export const containsSave = (conflict, { opId }) =>
   [conflict.id, ...(conflict.opIds ?? [])].some((id) => id.includes(opId));
 
 async function attempt({ ledger, device, user, world }, entry, save) {

@@ -1,9 +1,9 @@
-import './desk.css';
+import './preview-page.css';
 
 import { createRoot } from 'react-dom/client';
 
 import { Logins } from './panel/logins.jsx';
-import { Station } from './panel/station.jsx';
+import { PhoneWithPanel } from './panel/phone-with-panel.jsx';
 import { openControls } from './saved-controls.js';
 
 const hasTwo = new URLSearchParams(location.search).get('phones') === '2';
@@ -18,7 +18,7 @@ createRoot(document.getElementById('root')).render(
     </header>
     <main>
       {phones.map(({ id, number }) => (
-        <Station key={id} controls={openControls(id)} name={`Phone ${number}`} phoneId={id} />
+        <PhoneWithPanel key={id} controls={openControls(id)} name={`Phone ${number}`} phoneId={id} />
       ))}
     </main>
   </>,

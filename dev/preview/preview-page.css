@@ -66,7 +66,7 @@ button {
   }
 }
 
-.station {
+.phone-with-panel {
   display: flex;
   gap: 16px;
   height: clamp(660px, 100vh - 78px, 880px);

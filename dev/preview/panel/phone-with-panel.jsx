@@ -27,14 +27,14 @@ function usePhoneTime(controls) {
 }
 
 // The app runs in a frame of its own, so that its window size and its dialogs are the phone's.
-export function Station({ controls, name, phoneId }) {
+export function PhoneWithPanel({ controls, name, phoneId }) {
   const screen = useRef(null);
   const now = usePhoneTime(controls);
   const { airplane } = useSyncExternalStore(controls.subscribe, controls.get);
 
   return (
     <ControlsContext value={controls}>
-      <div className="station">
+      <div className="phone-with-panel">
         <div className="frame">
           <div className="status-bar">
             <span>{timeOf(now, TIMEZONE)}</span>
