@@ -40,16 +40,17 @@ export function versionsOnArrival(order, before, arrival) {
     : versions;
 }
 
-const ownVersions = (order, lost) => lost.filter((version, index) => !onlyAppends([version], [order.versions[index]]));
+const ownVersions = (order, setAside) =>
+  setAside.filter((version, index) => !onlyAppends([version], [order.versions[index]]));
 
 /**
  * The order's versions after a supervisor applies a change that was set aside. The versions that the change added go on
  * top of the order's, from `now` at the earliest. If the order was stopped after the change's author saw it running,
  * the order takes the changed fields and stays stopped.
  */
-export function withLostVersions(order, lost, { now, timezone }) {
-  const own = ownVersions(order, lost);
-  const sawRunning = !lost.at(-own.length - 1)?.stopped;
+export function withSetAsideVersions(order, setAside, { now, timezone }) {
+  const own = ownVersions(order, setAside);
+  const sawRunning = !setAside.at(-own.length - 1)?.stopped;
   const applied = own.reduce((versions, version) => {
     const from = Math.max(version.effectiveFrom, now);
 

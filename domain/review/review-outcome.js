@@ -1,4 +1,4 @@
-import { withLostVersions } from '../orders/order-arrival.js';
+import { withSetAsideVersions } from '../orders/order-arrival.js';
 import { withListsMerged } from '../records/merge.js';
 
 // A change that format 1 set aside does not say what its author saw. Its allergies all count as added, so none is dropped.
@@ -24,7 +24,7 @@ export function changesOnDecision(item, decision, current, { now, timezone, reas
     ...withListsMerged(entity, current, changes, seenBy(item, current)),
     // An injury on a removed incident would be in no list or report.
     ...(changes.injury && current.deleted && { deleted: false }),
-    ...(changes.versions && { versions: withLostVersions(current, changes.versions, { now, timezone }) }),
+    ...(changes.versions && { versions: withSetAsideVersions(current, changes.versions, { now, timezone }) }),
   };
 }
 
