@@ -5,7 +5,7 @@ const TREND_WEEKS = 5;
 
 const PARTS_OF_DAY = ['night', 'morning', 'afternoon', 'evening'];
 
-// An edit can move an incident's start away from its fixed day, so counts go by the start.
+/** The incidents that began in a period. They are chosen by `startAt`, because an edit can move the start off `day`. */
 export const incidentsBetween = (incidents, { from, to }, timezone) =>
   incidents.filter(({ startAt }) => {
     const day = dayOf(startAt, timezone);
@@ -13,7 +13,10 @@ export const incidentsBetween = (incidents, { from, to }, timezone) =>
     return day >= from && day <= to;
   });
 
-// Types and times of day over 30 days, and the weeks that end today, oldest first.
+/**
+ * A client's incident counts: by type and by time of day over the last 30 days, and by week for the weeks that end
+ * today, oldest first.
+ */
 export function behaviorSummary(incidents, today, timezone) {
   const recent = incidentsBetween(incidents, { from: addDays(today, -29), to: today }, timezone);
   const parts = recent.map(({ startAt }) => Math.floor(parseInt(timeOf(startAt, timezone), 10) / 6));

@@ -3,7 +3,10 @@ import { DAY, HOUR } from '../calendar/days.js';
 const LONG_AGO = 7 * DAY;
 const VERY_LONG = 8 * HOUR;
 
-/** What is more likely a slip than a fact in an incident's times: 'veryLong', 'longAgo' or null. Unchanged times pass. */
+/**
+ * Whether an incident's times look like a typing mistake: 'veryLong', 'longAgo' or null. Times that are the same as in
+ * the `original` record are not questioned again.
+ */
 export function unlikelyDates({ startAt, endAt }, original, now) {
   const newStart = startAt !== original?.startAt;
 

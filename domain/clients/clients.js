@@ -4,16 +4,19 @@ export const fullName = (client) => `${client.firstName} ${client.lastName}`;
 
 const NOTICE_DAYS = 30;
 
-// The days that a waiver has left once it is near its end, negative after it, and otherwise null.
+/**
+ * The days left on a client's waiver, negative once it has ended. Null if the waiver has no end, or the end is not
+ * near.
+ */
 export function waiverDaysLeft({ waiverEnd }, today) {
   const left = waiverEnd ? daysBetween(today, waiverEnd) : Infinity;
 
   return left <= NOTICE_DAYS ? left : null;
 }
 
-/*
- * When a client was archived, as [{ from, until }] with a null `until` while she still is. The server keeps the list, and
- * an archiving or restoring that is not on it yet counts from `at`.
+/**
+ * The periods in which a client was archived, as [{ from, until }], with a null `until` while she is still archived.
+ * The server keeps the list. An archiving or restoring that the list does not have yet counts from `at`.
  */
 export function archivedPeriodsOf(client, at = client.updatedAt) {
   const periods = client.archivedPeriods ?? [];

@@ -2,11 +2,11 @@ import { addDays } from '../calendar/days.js';
 import { changedFields, valuesOf } from '../records/revisions.js';
 
 /*
- * A visit is judged and reported by the set-up that held when it happened, however late it reaches the server. For that
+ * A visit is judged and reported by the set-up in force when it happened, however late it reaches the server. For that
  * the server keeps earlier values, oldest first:
  *
- *   pastValues    on a program or location: its DATED_FIELDS, and the instant `until` which they held
- *   pastWaivers   on a client: her WAIVER_FIELDS, and the day `until` which they held, not included
+ *   pastValues    on a program or location: its DATED_FIELDS, and `until`, the instant at which they were replaced
+ *   pastWaivers   on a client: her WAIVER_FIELDS, and `until`, the first day of the next waiver
  *
  * A new waiver ID on its own corrects a typing mistake, but it may be the first half of a renewal. So the last of `pastWaivers`
  * can have a `renamedOn` day in place of `until`. It covers no day unless new dates follow within RENEWAL_DAYS.
@@ -16,7 +16,7 @@ export const WAIVER_FIELDS = ['waiverType', 'waiverId', 'waiverStart', 'waiverEn
 
 const RENEWAL_DAYS = 14;
 
-// A program or location as it was at an instant.
+/** A program or location with the values that it had at the instant `at`. */
 export const asItWas = (record, at) => record && { ...record, ...record.pastValues?.find(({ until }) => at < until) };
 
 // The `pastValues` of a program or location after an edit that took effect at `at`.
@@ -27,14 +27,14 @@ export function pastValuesAfter(entity, before, after, at) {
   return changedFields(after, values).length > 0 ? [...past, { ...values, until: at }] : past;
 }
 
-// The waiver by which a day is judged. The day may still lie outside its dates.
+/** The waiver that a client had on `day`. The day may still lie outside that waiver's dates. */
 export const waiverOn = (client, day) =>
   valuesOf(client.pastWaivers?.find(({ until }) => day < until) ?? client, WAIVER_FIELDS);
 
 const isRenamed = (before, after) =>
   ['waiverType', 'waiverId'].some((field) => before[field] && before[field] !== after[field]);
 
-// The day from which an edit puts a new waiver in the old one's place, or null if it only corrects the old one.
+// The day from which an edit replaces the client's waiver with a new waiver, or null if the edit is only a correction.
 function replacedFrom(before, after, today) {
   const isLater = (field) => Boolean(before[field] && after[field]) && after[field] > before[field];
   const renamed = isRenamed(before, after);
@@ -47,7 +47,8 @@ function replacedFrom(before, after, today) {
   return renamed && !after.waiverStart ? today : null;
 }
 
-// A corrected start moves the day on which the waiver took over. Moved back far enough, it undoes a mistaken renewal.
+// Correcting the present waiver's start also moves the day on which the waiver before it ended. A start that is moved
+// back to or before an earlier waiver's start drops that waiver, which undoes a mistaken renewal.
 function withStartCorrected(past, before, { waiverStart: start }) {
   if (!start || start === before.waiverStart) return past;
 

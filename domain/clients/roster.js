@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy.js';
 
 import { foldName } from '../typing/fold-text.js';
 
-// People leave these out as they type, so "ohagan" finds O'Hagan and "vanzandt" finds Van Zandt.
+// People leave out apostrophes, spaces and hyphens, so "ohagan" must find O'Hagan and "vanzandt" Van Zandt.
 const withoutSeparators = (name) => foldName(name).replace(/['. -]/g, '');
 
 // Folds and sorts the roster once, so that each keystroke is only a scan.
@@ -22,5 +22,6 @@ export function searchRoster(index, search) {
   return index.filter(({ text }) => words.every((word) => text.includes(word))).map(({ client }) => client);
 }
 
+/** Whether a record other than `ownId` already has this value in `field`, ignoring case and accents. */
 export const isTaken = (records, field, value, ownId) =>
   records.some((record) => record.id !== ownId && foldName(record[field]) === foldName(value ?? ''));

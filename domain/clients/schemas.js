@@ -27,7 +27,7 @@ export const clientSchema = record({
   waiverEnd: day.nullish(),
   // Null is "not recorded" and an empty list is "none known".
   allergies: z.array(name).max(100).nullable().default(null),
-  // Her Patient ids in imported FHIR files, by which later orders and allergies find her.
+  // The client's Patient ids in imported FHIR files, by which the orders and allergies of a later import find her.
   sourceIds: z.array(name).max(100).nullish(),
   archived: z.boolean().default(false),
 }).refine((client) => client.clientId === client.id, { path: ['clientId'], error: 'validation:invalid' });

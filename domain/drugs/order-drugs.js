@@ -11,7 +11,7 @@ import { spansOf } from '../orders/order-spans.js';
  * @property {string} drugName
  * @property {string | null} strength
  * @property {string | null} rxcui
- * @property {boolean} known False reads "not checked": `ingredients` then holds only those that could be made out.
+ * @property {boolean} known False reads "not checked": `ingredients` then lists only what could be made out.
  * @property {{ name: string, mg?: number, perMl?: boolean }[]} ingredients `mg` is in one piece, or in one millilitre.
  * @property {{ allergy: string, since: number }[]} allergies The client's allergies that it matches.
  */
@@ -34,7 +34,8 @@ export const ingredientNames = (drug) => drug?.ingredients.map(({ name }) => nam
 export const isChecked = (order, allergies) =>
   isEqual(order.allergiesChecked, allergies ?? []) && drugsNamedIn(order).every((named) => drugOf(order, named));
 
-// Reasons are only ever added. The first lets the drug be given, and the last is the one to show.
+// The supervisors' reasons for ordering a drug despite an allergy. Reasons are only ever added: the drug may be given
+// from the time of the first, and screens show the last.
 const reasonsFor = (order, { drugName }, allergy) =>
   order.allergyReasons?.filter((given) => given.drugName === drugName && given.allergy === allergy) ?? [];
 
@@ -42,7 +43,10 @@ const reasonsFor = (order, { drugName }, allergy) =>
 export const allergyReasonsOf = (order, version) =>
   (drugOf(order, version)?.allergies ?? []).flatMap(({ allergy }) => reasonsFor(order, version, allergy).slice(-1));
 
-/** The allergies that a version's drug matches with no supervisor's reason, as things stood at an instant or stand now. */
+/**
+ * The allergies that a version's drug matches and that no supervisor's reason covers, as of the instant `at`, or of
+ * now.
+ */
 export const unexplainedAllergies = (order, version, at = Infinity) =>
   (drugOf(order, version)?.allergies ?? [])
     .filter(({ allergy, since }) => since <= at && !reasonsFor(order, version, allergy).some((given) => given.at <= at))

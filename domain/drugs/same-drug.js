@@ -30,9 +30,9 @@ const keysOf = (order) => [
 const allIngredientsIn = (order) => order.versions.flatMap((version) => ingredientsIn(order, version));
 
 /**
- * The order, then the client's others that count with it. They are those for the same drug by ingredients, name, RxNorm code
- * or a supervisor's link, however indirectly, and those that share an ingredient with it. The server reads only some of a
- * client's orders, so the ones that it has listed in `sameDrug` count too.
+ * `order` first, then the client's other orders whose doses count with its own. Those are the orders that share an
+ * ingredient with it, and the orders joined to it, even through others, by ingredients, name, RxNorm code or a
+ * supervisor's link. The server reads only some of a client's orders, so those listed in `order.sameDrug` count too.
  */
 export function ordersOfDrug(order, orders) {
   const found = new Map([[order.id, order]]);

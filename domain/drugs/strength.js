@@ -8,7 +8,8 @@ const AMOUNT = new RegExp(String.raw`(${NUMBER}) ?(mcg|mg|g)?(?![a-z\d])`, 'g');
 const VOLUME = new RegExp(String.raw`(?:/|\b(?:per|in|por|en)\b) ?(${NUMBER})? ?(?:ml|cc)\b`, 'g');
 const RELEASE_HOURS = /(^|[^/\d ]) ?\b(8|12|24)[ -]?(h|hr|hour)s?\b/g;
 const PER_PIECE = /(\/|\b(per|por)\b) ?(tab|cap|comprimido|puff|spray|actuat|packet|supp)[a-z]*/g;
-// Rates, percentages, counts, multiples and other measures do not say how many milligrams one tablet or millilitre holds.
+// Rates, percentages, counts, multiples and other measures do not say how many milligrams are in a tablet or
+// millilitre.
 const OTHER_MEASURE =
   /%|[ (][1-4] ?(tab|cap|pill)|[x×*#] ?\d|\d ?[x×*](?![a-z])|\/ ?[\d.]* ?(h|hr|kg|g|l|day|tsp)\b|\b(per|por|units?|unt|iu|meq|ml|to|or|half|media)\b/;
 
@@ -23,7 +24,7 @@ function readNumber(text, unit) {
 /**
  * @typedef {object} Strength
  * @property {number[]} amounts Each number that it states, in milligrams: one for a single drug, more for a combination.
- * @property {number | null} millilitres The volume that holds them, or null for a tablet or other piece.
+ * @property {number | null} millilitres The volume that contains the amounts, or null for a tablet or other piece.
  * @property {boolean} hasUnit False for bare numbers, as in "Norco 5-325", which mean something only beside a known product.
  */
 
@@ -51,5 +52,5 @@ export function readStrength(text) {
   return readable ? { amounts, millilitres: volumes[0] ?? null, hasUnit: Boolean(found.at(-1)[2]) } : null;
 }
 
-/** The strength that an order's version states. An imported or typed name often holds it when the field is blank. */
+/** The strength that an order's version states. When the field is blank, the drug's name often includes the strength. */
 export const statedStrength = ({ strength, drugName }) => readStrength(strength || drugName);

@@ -14,9 +14,10 @@ const COUNTED_DAYS = 35;
 
 const asRow = ({ success, fail, prompted }) => [success, fail, prompted];
 
-/*
- * The server keeps one record of each goal's recent days, so that a supervisor's phone needs none of the agency's trials.
- * Its `byWorker` is { [userId]: { [day]: [success, fail, prompted] } }. `trials` are all of one goal's on the days to count.
+/**
+ * A goal's `goalCounts` record with some days counted afresh. `trials` must be all of the goal's trials on those days.
+ * The server keeps this record so that a supervisor's phone need not download the agency's trials. Its `byWorker` is {
+ * [userId]: { [day]: [success, fail, prompted] } }.
  */
 export function withTrialsCounted(record, trials, now) {
   const [{ goalId, clientId }] = trials;

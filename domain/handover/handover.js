@@ -17,7 +17,7 @@ import { waitingNews } from './waiting-reports.js';
  * @property {string} kind One of NEWS_KINDS.
  * @property {string} key Stays the same until there is something more to tell.
  * @property {number} at When it happened.
- * @property {object} record What it is about: a record or a slot.
+ * @property {object} record The record or the slot that the news is about.
  * @property {object} [change] The latest entry that someone else made in the record's history.
  * @property {object} [version] The version of the order that it is about.
  * @property {string} [name] The allergy, the goal, or what a waiting report is about.
@@ -37,20 +37,21 @@ const SERIOUS_KINDS = [
   'unsafeDose',
 ];
 
-/** In the order shown. */
+/** Every kind of news, in the order in which the hand-over card shows them. */
 export const NEWS_KINDS = [
   ...SERIOUS_KINDS,
   ...['orderStopped', 'orderChanged', 'orderAdded', 'orderEnded', 'hold', 'away'],
   ...['holdEnded', 'awayEnded', 'holdVoided', 'awayVoided', 'orderChanging', 'allergyRemoved'],
   ...['missed', 'omitted', 'refused', 'refusedButTaken', 'asNeeded', 'doseVoided', 'doseRemark', 'followUp'],
   ...['incident', 'note', 'goalAdded', 'goalChanged', 'goalEnded', 'waiverNote', 'addendum'],
-  // Days without a signal make dozens of these, which must not hide what the phone does know.
+  // Unknown doses come last. Days without a signal make dozens of them, and they must not hide what the phone does
+  // know.
   'unknownDose',
 ];
 
 export const isSerious = ({ kind }) => SERIOUS_KINDS.includes(kind);
 
-// When this worker last left the client before `visit`, given her visits to that client.
+/** When the worker last left the client before `visit`, or null. `ownVisits` are the worker's visits to that client. */
 export function lastLeftAt(visit, ownVisits) {
   const earlier = ownVisits.map(visitSpan).filter(({ start }) => start < visitSpan(visit).start);
   const last = maxBy(earlier, 'start');
@@ -58,7 +59,8 @@ export function lastLeftAt(visit, ownVisits) {
   return last ? (last.end ?? last.start) : null;
 }
 
-// A note that is written straight to Firestore has no `firstReceivedAt`, and nothing but an edit moves its `receivedAt`.
+// When a record first reached the server. A note that is written straight to Firestore has no `firstReceivedAt`, so its
+// `receivedAt` is used, or its `createdAt` once an edit has moved `receivedAt`.
 const arrivedAt = (record) => record.firstReceivedAt ?? (record.history ? record.createdAt : record.receivedAt);
 
 const isNew = (record, { since, userId }) => record.userId !== userId && arrivedAt(record) > since;
@@ -66,7 +68,8 @@ const isNew = (record, { since, userId }) => record.userId !== userId && arrived
 const changeOf = (record, { since, userId }) =>
   record.history?.findLast((change) => change.userId !== userId && change.at > since);
 
-// `kindOf(record, change)` gives nothing for a record that is routine.
+// News of the care records that someone else added or changed. `kindOf(record, change)` gives the kind of news, or
+// nothing for a record that is not worth telling.
 const careNews = (records, when, timeField, kindOf) =>
   records.flatMap((record) => {
     const change = changeOf(record, when);
@@ -101,7 +104,8 @@ function slotNews(slot, when) {
   if (given.length > 1 && given.some((entry) => arrivedAt(entry) > when.since)) return item('doubleDose', given.length);
   if (nurseHold && [nurseHold, ...given].some(isNews)) return item('givenAgainstNurse', nurseHold.id);
   if (omission && !slot.entry) return isNews(omission) ? item('omitted', omission.id) : [];
-  // An older dose becomes a missed one when its record is voided.
+  // A dose that was overdue before `since` is news only if its records changed, as when voiding an entry leaves it
+  // missed.
   if (
     !awaitsEntry(slot) ||
     lateAt > when.startAt ||

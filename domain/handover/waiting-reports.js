@@ -5,16 +5,16 @@
  * @typedef {object} WaitingReport
  * @property {'reactionWaiting'|'injuryWaiting'|'allergyWaiting'|'stopWaiting'} kind
  * @property {string} conflictId
- * @property {string} userId Who reported it. It also has her `authorName`.
- * @property {number} at When it reached the server.
+ * @property {string} userId Who made the change. The report also has that person's `authorName`.
+ * @property {number} at When the change reached the server.
  * @property {?string} what The drug or the type of incident. Null for a hold of every medication.
- * @property {?string} text Her own words.
- * @property {number} from When it happened, or when the stop or hold would begin.
+ * @property {?string} text The author's own words.
+ * @property {number} from When the reaction or injury happened, or when the stop or hold would begin.
  * @property {?number} [until] When the hold would end.
  * @property {?string} [orderId] The order that would stop, or null for all.
  */
 
-/** The stop or hold that would cover a dose of this order at `at`, if a supervisor applied it. */
+/** The waiting stop or hold that would cover a dose of `order` at `at` if a supervisor applied it. */
 export const waitingStop = (client, order, at) =>
   client?.waitingReports?.find(
     ({ kind, orderId, from, until }) =>
@@ -25,7 +25,7 @@ export const waitingStop = (client, order, at) =>
 export const waitingAllergies = ({ waitingReports = [] }) =>
   waitingReports.filter(({ kind }) => kind === 'allergyWaiting').map(({ what }) => what);
 
-/** The hand-over's news of these reports. See handover.js. */
+/** The hand-over's news of a client's waiting reports. See handover.js. */
 export const waitingNews = (client, { since, userId }) =>
   (client?.waitingReports ?? [])
     .filter((report) => report.userId !== userId && report.at > since)

@@ -1,4 +1,4 @@
-// The preview's sentences. The operator's command prints the same ones.
+// The sentences of an import's preview, shared by the app and the operator's command.
 
 const labelOf = (t, field) => t(`import:field.${field}`);
 

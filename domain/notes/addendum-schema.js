@@ -1,6 +1,7 @@
 import { careRecord, id, paragraph, wholeBetween } from '../records/fields.js';
 
-// Adds to a waiver note, or follows up an as-needed dose. It takes that record's day, so the two load together.
+// An addendum adds to a waiver note, or follows up an as-needed dose. It has that record's day, so the two load
+// together.
 export const addendumSchema = careRecord({
   waiverNoteId: id.nullish(),
   medAdminId: id.nullish(),

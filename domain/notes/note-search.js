@@ -1,6 +1,7 @@
 import { foldText } from '../typing/fold-text.js';
 
-// A list of notes never changes in place, so it is folded once however many letters are typed.
+// The notes' text without case or accents, cached by list so that it is not worked out again for each letter typed. A
+// list of notes never changes in place.
 const folded = new WeakMap();
 
 const searchable = ({ text, category }) => [foldText(text), foldText(category ?? '')];
@@ -17,7 +18,10 @@ export function searchNotes(notes, words) {
   return notes.filter((_, index) => matches(texts[index]));
 }
 
-// Cuts text into [{ text, match }]. Folding can change a letter's length, so each folded position remembers its letter.
+/**
+ * Cuts a text into parts for highlighting, as [{ text, match }]. Removing case and accents can change a letter's
+ * length, so each position in the folded text is mapped back to its letter.
+ */
 export function splitByMatches(text, words) {
   if (words.length === 0) return [{ text, match: false }];
 

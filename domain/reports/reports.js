@@ -16,7 +16,7 @@ export const reports = {
   fhirRecord: { client: 'required', maxDays: 3660, maxRecords: 20_000 },
 };
 
-// As base64 this stays under the 32 MB that a function may answer with.
+// A file of this size, sent as base64, stays under the 32 MB that a Cloud Function may answer with.
 export const MAX_REPORT_MB = 20;
 
 const isWholeMonth = ({ from, to }) => from.endsWith('-01') && to === monthRange(monthOf(from)).to;

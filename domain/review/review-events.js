@@ -11,16 +11,17 @@ import { decisionsFor, flagsOf, inOrderOfUrgency, isRoutine } from './review.js'
  * The Review items about one thing that happened, which share a card.
  *
  * @typedef {object} ReviewEvent
- * @property {string} id Its first item's.
+ * @property {string} id The id of the first item.
  * @property {object[]} items Most urgent first.
- * @property {string[]} flags Those of all its items.
+ * @property {string[]} flags The flags of all the items.
  */
 
 // Two items are about one event if they share one of these keys: a record, a visit or a dose's slot.
 function keysOf(item, overlapping) {
   const { record, slot, others = [] } = item;
 
-  // A missed dose's record is its order, which the doses of other days share.
+  // A missed-dose item is keyed by its slot alone. Its `record` is the order, which would link missed doses of
+  // different days.
   if (slot) return [slot.id];
 
   const overlapped = flagsOf(item).includes('overlap')
@@ -30,7 +31,7 @@ function keysOf(item, overlapping) {
   return [...[record, ...others, ...overlapped].map(({ id }) => id), record.visitId, record.slotId].filter(Boolean);
 }
 
-// The items as lists that share keys, in the order given.
+// Groups the items that share a key, directly or through other items. Each group keeps the order of `items`.
 function linkedLists(items) {
   const overlapping = groupBy(
     items.filter((item) => flagsOf(item).includes('overlap')).map(({ record }) => record),
@@ -60,7 +61,7 @@ function linkedLists(items) {
 
 const flagsIn = (items) => uniq(flatMap(items, flagsOf));
 
-// A client's doses that were due together share a card too, but only if all their trouble is the same.
+// A client's doses that were due at the same time share a card too, but only if they have the same flags.
 function cardKeyOf(items, index) {
   const [{ record, slot, clientId }] = items;
   const { scheduledAt } = slot ?? record;
@@ -68,7 +69,11 @@ function cardKeyOf(items, index) {
   return scheduledAt ? `${clientId}/${scheduledAt}/${flagsIn(items)}` : `alone/${index}`;
 }
 
-/** @returns {ReviewEvent[]} Most urgent first. */
+/**
+ * Groups Review items into events, most urgent first.
+ *
+ * @returns {ReviewEvent[]}
+ */
 export function eventsOf(unordered) {
   const lists = linkedLists(inOrderOfUrgency(unordered)).map((items, index) => ({
     items,
@@ -83,8 +88,9 @@ export function eventsOf(unordered) {
 export const isRoutineEvent = ({ items }) => items.every(isRoutine);
 
 /**
- * An event's items as the lists that a supervisor decides in turn. The routine ones are one list, and each other item is
- * alone. Those that only a correction closes come last, since an approved request may be that correction.
+ * An event's items as the steps that a supervisor decides in turn. The routine items make one step, and each other item
+ * is a step of its own. Items that only a correction closes come last, since approving a request may be that
+ * correction.
  */
 export function stepsOf({ items }) {
   const [routine, single] = partition(items, isRoutine);

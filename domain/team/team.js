@@ -11,7 +11,8 @@ export const memberSettingsSchema = z.strictObject({
   noGpsAllowed: z.boolean(),
 });
 
-// What a supervisor can do to a person, from which standing, and what it sets.
+// What a supervisor can do to a member. `from` is the membership that the member must have, and `sets` the fields to
+// write.
 export const MEMBER_ACTIONS = {
   approve: { from: 'waiting', sets: { approved: true, active: true } },
   decline: { from: 'waiting', sets: { deleted: true } },

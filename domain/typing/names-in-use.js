@@ -2,8 +2,10 @@ import sortBy from 'lodash/sortBy.js';
 
 import { foldName } from './fold-text.js';
 
-// The values of a freely typed field as [{ name, count }], commonest first. Spellings that fold alike count as one, under
-// the earliest of them.
+/**
+ * The values of a freely typed field as [{ name, count }], commonest first. Spellings that differ only in case, accents
+ * or spaces are counted together, under the earliest spelling.
+ */
 export function namesInUse(records, field) {
   const groups = new Map();
 
@@ -18,6 +20,9 @@ export function namesInUse(records, field) {
   return sortBy([...groups.values()], ({ count }) => -count);
 }
 
-// A value that is still the record's `stored` one is left alone, since nobody has touched it.
+/**
+ * The spelling already in use for a typed name, or the name as typed if it is new. A value that equals the record's
+ * `stored` value is left alone, since the user has not touched it.
+ */
 export const usualSpelling = (typed, inUse, stored) =>
   typed === stored ? typed : ((typed && inUse.find(({ name }) => foldName(name) === foldName(typed))?.name) ?? typed);

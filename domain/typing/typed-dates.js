@@ -103,7 +103,10 @@ export function parseDate(text, { order, today, past } = {}) {
   return exists ? { value } : { cause: 'noSuchDate' };
 }
 
-/** The order that a column of dates proves by its days past the 12th, if they agree on one. */
+/**
+ * Whether a column's dates are 'dmy' or 'mdy', going by those whose day is past the 12th. Undefined if none is, or they
+ * disagree.
+ */
 export function dateOrderOf(texts) {
   const orders = [...new Set(texts.map((text) => provenOrder(wordsOf(text))))].filter(Boolean);
 
@@ -125,7 +128,7 @@ export function parseTime(text) {
   return { value: `${pad(half ? (hours % 12) + (half === 'p' ? 12 : 0) : hours)}:${minutes}` };
 }
 
-/** When the clocks read this: once, or never or twice on the night that they change. */
+/** The instants at which the zone's clocks show `time` on `day`: usually one, but none or two when the clocks change. */
 export function instantsAt(day, time, timezone) {
   const first = instantOf(day, time, timezone);
 

@@ -1,17 +1,17 @@
 import { dayOf, daysBetween, MINUTE } from '../calendar/days.js';
 import { LONGEST_VISIT, MOST_DAYS_MOVED } from './visit-span.js';
 
-// Screens show a time without its seconds, so 9:00:02 to a typed 1:00 PM must count as the four hours that it reads as.
+/** Drops an instant's seconds. Screens show no seconds, so 9:00:02 to a typed 1:00 PM must count as four hours. */
 export const wholeMinute = (at) => (at == null ? null : Math.floor(at / MINUTE) * MINUTE);
 
-// The changes that move only a visit's start. The visit goes on, or keeps the end that it has.
+/** The changes that correct only a visit's start. An open visit stays open, and an ended visit keeps its end. */
 export const startCorrection = (start, { userId, reason }) => ({
   correctedInAt: wholeMinute(start),
   correctedBy: userId,
   correctionReason: reason,
 });
 
-// The changes that correct both of a visit's times. They stand beside its punches.
+/** The changes that correct both of a visit's times. The original punches are kept in their own fields. */
 export const correction = ({ start, end }, author) => ({
   ...startCorrection(start, author),
   correctedOutAt: wholeMinute(end),
@@ -20,7 +20,10 @@ export const correction = ({ start, end }, author) => ({
 
 export const NO_CORRECTION = { correctedInAt: null, correctedOutAt: null, correctedBy: null, correctionReason: null };
 
-// Why typed times cannot be a visit's, or null. `day` is that of the visit that they would change, if there is one.
+/**
+ * Why typed times are not valid for a visit, or null if they are. `day` is that of the visit being changed, if there is
+ * one.
+ */
 export function spanProblem({ start, end }, { day, timezone, endOptional = false } = {}) {
   if (start == null || (end == null ? !endOptional : end <= start)) return 'endBeforeStart';
   if (end - start > LONGEST_VISIT) return 'tooLong';

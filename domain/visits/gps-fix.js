@@ -13,15 +13,18 @@ const STEADY = 2000;
 
 const ageOf = (fix) => fix.heardAt - fix.at;
 
-// A cached fix grows older each time it is heard. Live ones keep one age, however far the phone's clock is from the
-// satellites', so a wrong clock does not make every fix look old.
+// Whether a GPS fix is live and not cached. A cached fix is older each time the phone reports it. Live fixes all have
+// the same age, however far the phone's clock is from the satellites', so a wrong clock does not make them look cached.
 const isLive = (fix, fixes) =>
   Math.abs(ageOf(fix)) <= FRESH ||
   fixes.some((earlier) => fix.at - earlier.at > 2 * STEADY && Math.abs(ageOf(fix) - ageOf(earlier)) < STEADY);
 
 export const isWeakFix = (fix) => fix.accM == null || fix.accM > GOOD_ACCURACY_M;
 
-// The most accurate fix that can stand for a tap, or null. Each fix has its own time, `at`, and the phone's, `heardAt`.
+/**
+ * The most accurate GPS fix that shows where the worker tapped, or null. A fix's `at` is its own time, and `heardAt` is
+ * the phone's time on receiving it.
+ */
 export function chooseFix(fixes, tappedAt) {
   const usable = fixes.filter((fix) => Math.abs(fix.heardAt - tappedAt) <= LATEST_FIX && isLive(fix, fixes));
 

@@ -10,7 +10,7 @@ import { visitSpan } from './visit-span.js';
  * @property {number} at
  * @property {object} [service] What a clock-in was for.
  * @property {{ id: string, day: string }} [visit] The visit of a clock-out, or the one that a later clock-in began.
- * @property {boolean} [requested] Whether the phone has requested this time for her.
+ * @property {boolean} [requested] Whether the phone has sent a time request for this punch.
  */
 
 // A clock-in for the same client within this time is another try at the same visit.
@@ -18,7 +18,7 @@ const RETRY_WINDOW = 2 * HOUR;
 // A clock-in that works this soon after the first try is not worth a request.
 const PROMPT_RETRY = 5 * MINUTE;
 
-// The earlier try at the same punch, if there was one.
+/** The missed punch that was an earlier try at the same clock-in or clock-out, if there is one. */
 export const earlierTry = (missed, { side, at, service, visitId }) =>
   missed.find((one) => {
     if (one.side !== side) return false;
@@ -28,7 +28,10 @@ export const earlierTry = (missed, { side, at, service, visitId }) =>
       : !one.visit && one.service.clientId === service.clientId && at >= one.at && at - one.at <= RETRY_WINDOW;
   });
 
-// She was there from her first try at clocking in until her last try at clocking out.
+/**
+ * The missed punches after `punch` has failed. The list keeps the first try at clocking in and the last try at clocking
+ * out, because the worker was there for all of that time.
+ */
 export function withFailure(missed, punch) {
   const { side, at, service, visit } = punch;
   const earlier = earlierTry(missed, punch);
@@ -40,7 +43,10 @@ export function withFailure(missed, punch) {
     : missed;
 }
 
-// A clock-in that worked only later leaves its first try to be offered as the visit's start.
+/**
+ * The missed punches after `punch` has been saved. If a clock-in worked only well after the first try, that try stays
+ * in the list, to be offered as the visit's start.
+ */
 export function withSuccess(missed, punch, { id, day }) {
   const earlier = earlierTry(missed, punch);
   const others = missed.filter((one) => one !== earlier);
@@ -52,7 +58,7 @@ export function withSuccess(missed, punch, { id, day }) {
     : others;
 }
 
-// Whether the visit now counts this time, as after a supervisor's correction.
+/** Whether a visit's time already includes a missed punch, as after a supervisor's correction. */
 export function isCovered({ side, at }, visit) {
   const { start, end } = visitSpan(visit);
 

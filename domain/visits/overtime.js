@@ -8,10 +8,10 @@ const beyondFullWeek = (ms) => Math.max(0, ms - FULL_WEEK);
 // The days whose time decides a period's overtime.
 export const overtimeDaysFor = ({ from, to }, weekStart) => ({ from: startOfWeek(from, weekStart), to });
 
-/*
+/**
  * A worker's period by work week: [{ week, from, to, ms, overtime, earlier }]. Overtime is the time after a week's
- * fortieth hour, so a week's `earlier` time counts even though it lies before the period. Two periods that cut a week
- * then share its overtime, and neither loses or repeats any.
+ * fortieth hour, so the time worked `earlier` in the week, before the period began, counts toward the forty. When a
+ * week is split between two periods, each minute of its overtime is in exactly one of them.
  */
 export function workWeeks(totals, period, weekStart) {
   const weeks = [];

@@ -3,7 +3,7 @@ import { LONG_VISIT } from './visit-span.js';
 
 const PUNCH_SIDES = ['in', 'out'];
 
-// The fields of a visit that hold one punch. Without a fix it has a time and no position.
+/** The visit fields that store one punch. A punch without a GPS fix has a time and no position. */
 export const punchFields = (side, at, fix) => ({
   [`${side}At`]: at,
   [`${side}Lat`]: fix?.lat ?? null,
@@ -33,5 +33,8 @@ export const punchesOf = (visit) => PUNCH_SIDES.map((side) => punchOf(visit, sid
 export const hasPunchOutside = (visit, location) =>
   Boolean(location) && punchesOf(visit).some(({ fix }) => fix !== null && isOutsideRadius(fix, location));
 
-// Yesterday's failed clock-in, saved by a tap meant for today's, would start the visit a day early.
+/**
+ * Whether a failed clock-in is too old to save. A tap meant for today's visit would otherwise save yesterday's
+ * clock-in, and start the visit a day early.
+ */
 export const isTooOldToSave = ({ side, at }, now) => side === 'in' && now - at > LONG_VISIT;

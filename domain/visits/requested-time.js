@@ -7,10 +7,11 @@ import { correction, startCorrection } from './corrections.js';
 import { dailyTotals } from './time-totals.js';
 import { sharedTime, visitsOverlap, visitSpan } from './visit-span.js';
 
-/*
- * A sent request never changes. The worker sends a newer one for the same visit, which replaces it, or one marked
- * `withdrawn`, which asks for nothing. The server notes `replacedBy` on the older one, and on a decided one its
- * `decision`: { approved, at, userId, authorName, reason }.
+/**
+ * A time request's state: 'waiting', 'approved', 'declined', 'replaced' or 'withdrawn'. A worker never edits a sent
+ * request. She replaces it with a newer request for the same visit, which is marked `withdrawn` if it asks for nothing.
+ * The server writes `replacedBy` on the older request, and `decision`: { approved, at, userId, authorName, reason } on
+ * a decided request.
  */
 export function requestState({ decision, replacedBy, withdrawn }) {
   if (decision) return decision.approved ? 'approved' : 'declined';
@@ -19,10 +20,15 @@ export function requestState({ decision, replacedBy, withdrawn }) {
   return withdrawn ? 'withdrawn' : 'waiting';
 }
 
-// A visit that was never clocked takes, on approval, the id of the first request for it.
+/**
+ * The id of the visit that a request is about. A visit that was never clocked takes the id of the first request for it.
+ */
 export const visitIdOf = (request) => request.visitId ?? request.firstRequestId ?? request.id;
 
-// Notes `replacedBy` as the server will, so that a phone with no signal already shows one live request for each visit.
+/**
+ * Sets `replacedBy` on older requests as the server will, so that a phone without signal shows one waiting request for
+ * each visit.
+ */
 export const withReplacements = (requests) =>
   Object.values(
     groupBy(
@@ -41,13 +47,16 @@ export const withReplacements = (requests) =>
 export const waitingRequests = (requests) =>
   withReplacements(requests).filter((request) => requestState(request) === 'waiting');
 
-// The changes to its visit that a request asks for. One without an end moves only the start.
+/** The changes that a request asks for in its visit. A request without an end moves only the start. */
 export const requestedChanges = (request, approver = {}) => ({
   ...(request.outAt == null ? startCorrection(request.inAt, approver) : correction(visitSpan(request), approver)),
   deleted: false,
 });
 
-// The visit as a request would have it. `visits` holds the one that it changes, unless that was never clocked.
+/**
+ * The visit as it would be if `request` were approved. A visit that was never clocked is not in `visits`, and is made
+ * up from the request.
+ */
 export function requestedVisit(request, visits) {
   const id = visitIdOf(request);
   const visit = visits.find((one) => one.id === id) ?? { id, ...pick(request, 'userId', 'day', 'clientName') };
@@ -55,7 +64,7 @@ export function requestedVisit(request, visits) {
   return { ...visit, ...requestedChanges(request) };
 }
 
-// What approving them would add to each day's counted time, or take from it, in milliseconds.
+/** What approving the waiting requests would add to each day's paid time, or take from it, in milliseconds. */
 export function requestedTotals(requests, visits, timezone) {
   const waiting = waitingRequests(requests);
   const changed = new Set(waiting.map(visitIdOf));

@@ -11,7 +11,7 @@ const service = {
   serviceCode: shortText.nullish(),
 };
 
-// A punch without GPS has a time and no position. A correction stands beside the punches and never replaces them.
+// A punch without GPS has a time and no position. A correction has fields of its own, and never overwrites a punch.
 export const visitSchema = careRecord({
   ...service,
   status: z.enum(['open', 'closed', 'corrected']),
@@ -37,7 +37,7 @@ export const timeRequestSchema = careRecord({
   ...service,
   // Absent for a visit that was never clocked.
   visitId: id.nullish(),
-  // For such a visit, the request that first asked for it, when this one changes or withdraws that.
+  // The first request for a visit that was never clocked. Set on later requests that change or withdraw that request.
   firstRequestId: id.nullish(),
   withdrawn: z.boolean().nullish(),
   inAt: instant,

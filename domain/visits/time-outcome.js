@@ -7,7 +7,8 @@ import { isClockedIn, isCorrected, visitSpan } from './visit-span.js';
 
 // What a supervisor's decision does to a visit. The server writes these changes, and Review shows their hours beforehand.
 
-// The clock-out becomes the end that is paid. A start that a supervisor moved stays, since a clock-out says nothing of it.
+// The changes that make a clock-out the visit's paid end. A start that a supervisor corrected is kept, since the
+// clock-out says nothing about the start.
 function endAtClockOut(visit, outAt, decider) {
   const { start } = visitSpan(visit);
   const keepsStart = wholeMinute(start) !== wholeMinute(visit.inAt) && start < outAt;
@@ -48,8 +49,8 @@ function ifPossible(visit, changes, timezone) {
 
 /**
  * @typedef {object} Decider
- * @property {string} timezone The agency's.
- * @property {string} [userId] The supervisor who decides. A preview leaves her and her reason out.
+ * @property {string} timezone The agency's time zone.
+ * @property {string} [userId] The supervisor who decides. A preview has no `userId` or `reason`.
  * @property {string} [reason]
  */
 
@@ -58,9 +59,13 @@ function ifPossible(visit, changes, timezone) {
 export const changesOnApplying = (visit, changes, decider) =>
   ifPossible(visit, appliedChanges(visit, changes, decider), decider.timezone);
 
-// The changes that approving a request makes, or null if it cannot be approved. `visit` is absent if it was never clocked.
+/**
+ * The changes that approving a request makes, or null if it cannot be approved. `visit` is absent for a visit that was
+ * never clocked.
+ */
 export function changesOnApproving(visit, request, decider) {
-  // A visit with the id of a request that is still undecided cannot have come from that request.
+  // A request may not change a colleague's visit. Nor may a request for a new visit overwrite a visit that already has
+  // its id.
   if (visit && (visit.userId !== request.userId || visitIdOf(request) === request.id)) return null;
 
   return ifPossible(visit ?? { day: request.day }, requestedChanges(request, decider), decider.timezone);

@@ -6,8 +6,10 @@ import { startDay, visitSpan } from './visit-span.js';
 
 const LISTED_STATES = ['waiting', 'declined', 'withdrawn'];
 
-// A period's days, newest first, as { day, entries }. An entry is { id, visit, ms } or { id, request, ms }. One
-// that crosses midnight is on each of its days with that day's share. An approved request shows only as its visit.
+/**
+ * A period's days, newest first, as { day, entries }. An entry is { id, visit, ms } or { id, request, ms }. An entry
+ * that crosses midnight is on each of its days with that day's share. An approved request shows only as its visit.
+ */
 export function timeSheet({ visits, requests }, { from, to }, timezone) {
   const days = new Map();
 

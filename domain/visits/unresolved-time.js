@@ -33,10 +33,10 @@ function ifApplied({ entity, record, changes }, visit, timezone) {
 // A request for an earlier start keeps whatever end its visit has.
 const withEnd = (request, visit) => ({ ...request, outAt: request.outAt ?? (visit && visitSpan(visit).end) });
 
-/*
- * All that may yet change a period's hours, oldest first: [{ cause, visitId, visit, proposed, reason }]. The cause is
- * 'open' or a Review flag. `visit` is the one that counts now, if there is one, and `proposed` what waits to replace it.
- * `conflicts`, `alerts` on visits and `requestAlerts` are the open ones.
+/**
+ * Everything that may still change a period's hours, oldest first: [{ cause, visitId, visit, proposed, reason }].
+ * `cause` is 'open' or a Review flag. `visit` is the stored visit, if there is one, and `proposed` is the change or
+ * request that waits to replace it. Pass only open `conflicts`, `alerts` (on visits) and `requestAlerts`.
  */
 export function unresolvedTime({ visits, requests, conflicts, alerts, requestAlerts }, period, timezone) {
   const kept = visits.filter(({ deleted }) => !deleted);

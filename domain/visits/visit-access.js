@@ -13,7 +13,10 @@ function correctionRefusal({ user, after, reason, timezone }) {
   return spanProblem(visitSpan(after), { day: after.day, timezone }) && 'malformed';
 }
 
-// Only typed times must be in order. A punch from a clock that was set back is stored, and flagged.
+/**
+ * Why a write to a visit is refused, or a falsy value if it is allowed. Only corrected times must be in order: a punch
+ * from a clock that was set back is stored, and flagged.
+ */
 export function visitRefusal(request) {
   const { user, before, after, fields } = request;
   const punches = fields.filter((field) => PUNCH_FIELD.test(field));

@@ -5,14 +5,18 @@ import sumBy from 'lodash/sumBy.js';
 import { DAY, dayOf, timeOf, weekdayOf } from '../calendar/days.js';
 import { visitSpan } from './visit-span.js';
 
-// A choice is { clientId, programId, locationId, serviceCode }. A roster holds clients, programs and locations as Maps.
+// A choice is { clientId, programId, locationId, serviceCode }. A roster has `clients`, `programs` and `locations` as
+// Maps by id.
 export const CHOICE_FIELDS = ['clientId', 'programId', 'locationId', 'serviceCode'];
 
 export const HABIT_DAYS = 28;
 
 const inUse = (record) => Boolean(record) && !record.archived && !record.deleted;
 
-// Keeps what is still possible of a choice and fills in whatever has one option. `missing` is the first field left to choose.
+/**
+ * Keeps the fields of a `wanted` choice that the roster still allows, and fills in each field that has only one option.
+ * In the result, `missing` is the first field that is left to choose.
+ */
 export function settleChoice(wanted, roster) {
   const keep = (options, value) => (options.length === 1 ? options[0] : (options.find((one) => one === value) ?? null));
   const keepRecord = (records, id) =>
@@ -50,8 +54,8 @@ function hoursApart(one, other, timezone) {
   return Math.min(apart, 24 - apart);
 }
 
-// How much like visits say about the present: most when they began at this hour, on this weekday, not long ago, and
-// hardly anything when the one for that hour has already been made today.
+// How strongly past visits with the same choice suggest that choice now. A visit scores most if it was recent and began
+// at this hour on this weekday. It scores almost nothing if the worker has already made that hour's visit today.
 function pull(alike, now, timezone) {
   const today = dayOf(now, timezone);
   const madeToday = alike.filter(({ day }) => day === today).map((visit) => visitSpan(visit).start);

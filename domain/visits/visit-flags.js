@@ -21,10 +21,13 @@ const LATE_PUNCH = 7 * DAY;
 
 const arrivedLate = ({ at, receivedAt }) => receivedAt !== null && receivedAt - at > LATE_PUNCH;
 
-// The app saves no clock-in this long after its tap.
+// The app never saves a clock-in more than LONG_VISIT after the tap, so a longer delay is suspect.
 const savedLate = ({ inAt, createdAt }) => inAt != null && createdAt - inAt > LONG_VISIT + CLOCK_TOLERANCE;
 
-// `others` are the same worker's visits. A correction settles the doubts about time, and none of those about place.
+/**
+ * A visit's flags. `others` are the same worker's visits. Correcting the visit's times clears the flags about its
+ * punches' times, but none about its place.
+ */
 export function visitFlags(visit, { location, others = [], now = -Infinity }) {
   const place = visit.place ?? location;
   const punches = punchesOf(visit);
@@ -49,7 +52,9 @@ export function visitFlags(visit, { location, others = [], now = -Infinity }) {
   return Object.keys(raised).filter((flag) => raised[flag]);
 }
 
-// What a phone shows: the flags it can work out itself, also for unsent work, and those that only the server can know.
+/**
+ * The flags that a phone shows on a visit: those that it can work out itself, also for unsent work, and the server's.
+ */
 export const shownVisitFlags = (visit, context) => [
   ...new Set([...visitFlags(visit, context), ...(visit.flags ?? [])]),
 ];

@@ -3,7 +3,8 @@ import { addDays, DAY, dayOf, HOUR, MINUTE } from '../calendar/days.js';
 export const SHORT_VISIT = MINUTE;
 export const LONG_VISIT = 16 * HOUR;
 
-// Visits are found by their fixed day, so these bound how far from that day a visit's time can lie.
+// Queries find a visit by its `day`, which never changes. These two limits bound how far from that day its times can
+// lie.
 export const LONGEST_VISIT = 3 * DAY;
 export const MOST_DAYS_MOVED = 1;
 
@@ -23,22 +24,25 @@ export function visitLength(visit) {
 
 export const isClockedIn = (visit) => visit.status === 'open';
 
-// Ended without a punch, and not yet corrected.
+/** Whether a visit was ended without a clock-out and has not been given a corrected end. */
 export const lacksEnd = (visit) => !isClockedIn(visit) && visitSpan(visit).end === null;
 
-// Ended, but unpaid until a supervisor gives it times that can count.
+/** Whether a visit has ended, but stays unpaid until a supervisor corrects its times. */
 export function needsTimes(visit) {
   const { start, end } = visitSpan(visit);
 
   return !isClockedIn(visit) && visitLength(visit) === 0 && end !== start;
 }
 
-// The status is 'corrected' only when both times are. A visit whose start alone was moved stays open or closed.
+/** Whether either of a visit's times was corrected. The stored `status` is 'corrected' only when both were. */
 export const isCorrected = (visit) => visit.correctedInAt != null || visit.correctedOutAt != null;
 
 export const shownStatus = (visit) => (!isClockedIn(visit) && isCorrected(visit) ? 'corrected' : visit.status);
 
-// The day on which the counted time begins. A correction can move that off `day`, under which the visit stays filed.
+/**
+ * The day on which a visit's paid time begins. After a correction this can differ from the visit's `day`, which never
+ * changes.
+ */
 export const startDay = (visit, timezone) => dayOf(visitSpan(visit).start, timezone);
 
 export const isOpenTooLong = (visit, now) => isClockedIn(visit) && now - visitSpan(visit).start > LONG_VISIT;
@@ -50,7 +54,7 @@ export const visitDaysFor = ({ from, to }) => ({
   to: addDays(to, MOST_DAYS_MOVED),
 });
 
-// An open visit runs on for ever, and one that ended without a time is only known at its start.
+// For overlaps, an open visit lasts for ever, and a visit that ended without a clock-out takes up only its start.
 function reach(visit) {
   const { start, end } = visitSpan(visit);
 
@@ -67,7 +71,7 @@ export function visitsOverlap(one, other) {
   return a.start + slack < b.end && b.start + slack < a.end;
 }
 
-// The milliseconds that both visits count, and that are so paid twice.
+/** The milliseconds that lie in both visits, and so are paid twice. */
 export function sharedTime(one, other) {
   const starts = [one, other].map((visit) => visitSpan(visit).start);
   const firstEnd = Math.min(starts[0] + visitLength(one), starts[1] + visitLength(other));

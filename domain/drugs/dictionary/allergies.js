@@ -54,7 +54,8 @@ export function matchingAllergies(drugName, allergies, { ingredients, complete }
   });
 }
 
-// One drug that is understood must not hide another that is not, as in "PCN / Baktrim".
+// The words of an allergy that the dictionary does not know. Each part is read alone, so that the known drug in "PCN /
+// Baktrim" does not hide the unknown drug.
 function unreadWordsIn(allergy) {
   const subjects = foldText(allergy)
     .replace(TOLERATED, '$1')
@@ -75,11 +76,12 @@ export const unknownAllergies = (allergies) =>
     return (ingredients.length === 0 && classes.length === 0) || unreadWordsIn(allergy).length > 0;
   });
 
-// A comma makes an entry of the "hives" in "Sulfa: rash, hives".
+// Whether an allergy may name a drug, and not just a food or a reaction. Typing "Sulfa: rash, hives" makes "hives" an
+// entry.
 const mayBeDrug = (allergy) =>
   NOT_A_DRUG.test(foldText(allergy))
     ? unreadWordsIn(allergy).some((word) => !NOT_A_DRUG.test(word))
     : wordsIn(allergy).some((word) => !REACTIONS.has(word));
 
-/** Those of the unknown allergies that may be to a drug. */
+/** The unknown allergies that may be to a drug, so that no order could be fully checked against them. */
 export const unreadAllergies = (allergies) => unknownAllergies(allergies).filter(mayBeDrug);

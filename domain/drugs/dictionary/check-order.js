@@ -13,7 +13,7 @@ import { activeIngredients, lacksIngredient, readName, readNameLoosely } from '.
 const SOLD_WITH_ACETAMINOPHEN = ['codeine', 'hydrocodone', 'oxycodone', 'tramadol'];
 const LEAST_ACETAMINOPHEN_MG = 300;
 
-// RxTerms lists these both with and without their salt.
+// RxTerms lists lithium and erythromycin both with and without their salt.
 const withoutSalt = (ingredient) => ingredient.replace(/^(lithium|erythromycin) .*/, '$1');
 
 const concentrations = ({ amounts, millilitres }) => amounts.map((mg) => mg / (millilitres ?? 1));
@@ -51,7 +51,8 @@ export function codeFits({ drugName, strength, rxcui }) {
   );
 }
 
-// "Oxycodone 5/325" leaves out acetaminophen. These are the products with such a strength, if all have the same ingredients.
+// The combination products that have the `named` ingredients at the `stated` strength, since "Oxycodone 5/325" does not
+// name its acetaminophen. The list is empty unless all such products have the same ingredients.
 function combinationsWith(named, stated) {
   if (named.length === 0 || !(stated?.amounts.length > 1)) return [];
 
@@ -69,7 +70,7 @@ const hidesAcetaminophen = (named, stated) =>
   stated?.amounts.length === 2 &&
   Math.max(...stated.amounts) >= LEAST_ACETAMINOPHEN_MG;
 
-// The name is what caregivers read, so the code only fills in what the name leaves open.
+// Caregivers go by the drug's name, so its RxNorm code only fills in what the name leaves open.
 function readDrug(named) {
   const read = readNameLoosely(named.drugName);
   const product = productByCode(named.rxcui);

@@ -39,7 +39,9 @@ export const NEUTRAL_WORDS = wordsOf(`
   adult adults child children childrens infant infants junior s extra regular maximum max strength low generic nda nf otc usp
 `);
 
-/** These join two drugs. With no drug after them, as in "Senna Plus", they hint at an ingredient that is not named. */
+/**
+ * Words that join two drugs. With no drug after them, as in "Senna Plus", they hint at an ingredient that is not named.
+ */
 export const JOINING_WORDS = wordsOf('and con for plus w with y');
 
 /** What an allergy list puts beside the name of a drug, a food or a pollen. */

@@ -100,7 +100,10 @@ export const OTHER_NAMES = {
   warfarin: 'coumadin',
 };
 
-/** Brands of many products, most of which have this ingredient. They read "not checked", yet warn and count for it. */
+/**
+ * Brands that cover many products, each with the ingredient that most of the products have. An order for such a brand
+ * reads "not checked", but allergy warnings and dose limits still use that ingredient.
+ */
 export const BRAND_FAMILIES = new Map(
   ['coricidin', 'dayquil', 'midol', 'nyquil', 'theraflu'].map((brand) => [brand, 'acetaminophen']),
 );

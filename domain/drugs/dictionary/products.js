@@ -36,6 +36,7 @@ export const productsOf = ({ name, ingredients, packed }) =>
       return { rxcui, name, ingredients, strength, form: forms[form] };
     });
 
+/** A set of ingredients as one key, such as "acetaminophen / codeine". */
 export const recipeOf = (ingredients) => [...ingredients].sort().join(' / ');
 
 const byRecipe = once(() => groupBy(listedDrugs(), ({ ingredients }) => recipeOf(ingredients)));

@@ -73,7 +73,7 @@ function ingredientLike(word) {
   return fitting.length === 1 ? fitting[0].name : null;
 }
 
-/** The ingredients of the names that a long word may be with a vowel or two wrong: "Bactrum", "TRAMADL". */
+/** The ingredients of the names that a long word matches if its vowels are ignored, as with "Bactrum" or "TRAMADL". */
 export function ingredientsSpelledLike(word) {
   const { byConsonants, names } = index();
   const alike = (word.length > SHORTEST_CUT_NAME && byConsonants[consonantsOf(word)]) || [];
@@ -103,7 +103,8 @@ function nameAtStart(words) {
 const isSaltOf = (ingredients, word) =>
   SALTS.has(word) || ingredients.some((ingredient) => MINERAL_SALTS.get(word)?.test(ingredient));
 
-// The "acet" of "Hydrocodone-Acet" is not acetate, nor is the "sulf" of "Trimethoprim/sulf" sulfate.
+// Whether a word that looks like a salt may be the start of a combination's other ingredient. The "acet" of
+// "Hydrocodone-Acet" is not acetate, nor is the "sulf" of "Trimethoprim/sulf" sulfate.
 const mayBePartner = (found, word) =>
   index().combinations.some(
     ({ ingredients }) =>

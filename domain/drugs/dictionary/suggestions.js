@@ -16,7 +16,8 @@ const MOST_NAMES = 6;
 const genericsOf = (ingredients) => drugsMadeOf(ingredients).filter(({ isBrand }) => !isBrand);
 const isPill = (form) => /Tablet$|Capsule$/.test(form);
 
-// Home care gives mostly pills, so those come first: single generics, brands, then combinations, each with the most varied first.
+// The names to search, likeliest first. Home care gives mostly pills, so pills lead: single generics, then brands, then
+// combinations. Within each group, a drug with more products comes first.
 const searchable = once(() => {
   const pills = new RegExp(`;(${forms.flatMap((form, at) => (isPill(form) ? [at] : [])).join('|')})(\\||$)`);
   const rankOf = ({ ingredients, isBrand, packed }) =>
@@ -34,7 +35,7 @@ const searchable = once(() => {
   return [...listedDrugs().map((drug) => entryOf(drug)), ...others].sort((one, other) => one.rank - other.rank);
 });
 
-// The searchable names by the first letter of each of their words, so that a key looks through only a few of them.
+// The searchable names by the first letter of each of their words, so that each keystroke searches only a few names.
 const byInitial = once(() => {
   const groups = {};
 
@@ -58,7 +59,8 @@ const shortForm = (form) =>
     .replace('extended release', 'ER')
     .replace('delayed release', 'DR');
 
-// Products that RxTerms tells apart and this table does not, such as 12-hour and 24-hour tablets, are offered without a code.
+// A drug's products as choices for the order form. Products that would read the same, such as 12-hour and 24-hour
+// tablets, are offered once and without an RxNorm code.
 function choicesOf(drug) {
   const amountOf = ({ strength }) =>
     readStrength(strength)?.amounts.reduce((sum, mg) => sum + mg) ?? parseFloat(strength);
@@ -75,7 +77,8 @@ function choicesOf(drug) {
   return uniqBy(choices, 'strength').map((choice) => (isAlone(choice) ? choice : { ...choice, rxcui: null }));
 }
 
-// The drugs whose names have words that start as these do, likeliest first, and the one that they name in full, if any.
+// `fitting` are the drugs whose names have a word that starts with each typed word, likeliest first. `exact` is the
+// drug that the words name in full, if there is one.
 function drugsNamed(words) {
   const typed = ` ${words.join(' ')}`;
   const starts = words.map((word) => ` ${word}`);
