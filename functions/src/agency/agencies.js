@@ -29,7 +29,10 @@ export const newAgencySchema = z.object({
 
 const settingsRef = (db, code) => db.doc(`signInSettings/${code}`);
 
-// The sign-in settings sit outside the agency's tree, where no rule lets a phone read them.
+/**
+ * Creates an agency and its sign-in settings. The settings are stored outside the agency's tree, where no phone can
+ * read them.
+ */
 export async function createAgency(db, { id = db.collection('agencies').doc().id, ...input }) {
   const { fhirBaseUrl, clientId, ...fields } = newAgencySchema.parse(input);
   const now = Date.now();

@@ -26,7 +26,7 @@ export const clientRules = {
   waitingFlags: (changes, current) =>
     current && addedAllergies(current, changes).length > 0 ? ['allergyWaiting'] : [],
 
-  // Caregivers see neither an archiving nor a restoring before it arrives, so that is when each counts from.
+  // Archiving or restoring a client counts from its arrival at the server, since caregivers cannot know of it earlier.
   stamp(client, gathered, { agency, before, now }) {
     const archivedPeriods = archivedPeriodsOf(client, now);
     const pastWaivers = before ? pastWaiversAfter(before, client, dayOf(now, agency.timezone)) : [];
@@ -45,14 +45,16 @@ export const clientRules = {
     if (before && !sameValue(before.allergies, client.allergies))
       await recheckOrders(unit, client, { changedAt: client.updatedAt, annotate });
 
-    // The rules read a worker's clientIds, so they change in the same transaction as the client's programs.
+    // Firestore's rules read a worker's `clientIds`, so that list changes in the same transaction as the client's
+    // programs.
     for (const programId of xor(before?.programIds, client.programIds)) {
       for (const user of await unit.find('users', [['programIds', 'array-contains', programId]])) {
         const assigned = user.programIds.some((id) => client.programIds.includes(id));
 
         if (assigned === user.clientIds.includes(client.id)) continue;
 
-        // An import adds thousands of clients, and adding one loses none that would need remembering.
+        // Adding a client skips `withClients`, which records lost clients and would be slow for the thousands that an
+        // import adds.
         const changed = assigned
           ? { ...user, clientIds: [...user.clientIds, client.id] }
           : withClients(

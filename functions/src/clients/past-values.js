@@ -1,6 +1,9 @@
 import { pastValuesAfter } from '../../../domain/clients/past-set-up.js';
 
-// The rules of programs and locations. Workers cannot know of an edit before it arrives, so it holds from then.
+/**
+ * The server rules of programs and locations, which keep a record's earlier values in `pastValues`. An edit takes
+ * effect when it arrives, since workers cannot know of it earlier.
+ */
 export const keepsPastValues = (entity) => ({
   stamp(record, gathered, { before, now }) {
     const pastValues = before ? pastValuesAfter(entity, before, record, now) : [];

@@ -3,7 +3,10 @@ import uniq from 'lodash/uniq.js';
 
 // The client editor refuses a number that is taken, but two phones without a signal cannot see each other's clients.
 
-/** The other clients with this one's record number, as typed or in either case. An import has checked its own. */
+/**
+ * The other clients who have a client's record number, as typed or in upper or lower case. An import has compared the
+ * numbers already, and sets `recordNosChecked` to skip the queries.
+ */
 export async function sharingRecordNo(unit, { id, recordNo, flags }) {
   if (unit.recordNosChecked && !flags?.includes('sameRecordNo')) return [];
 
@@ -17,7 +20,9 @@ export async function sharingRecordNo(unit, { id, recordNo, flags }) {
 export const recordNoFlags = (client, sharing) =>
   sortBy([client, ...sharing], 'firstReceivedAt', 'id')[0] === client ? [] : ['sameRecordNo'];
 
-/** A changed number can make or clear the flag of the clients who have the old one or the new one. */
+/**
+ * Updates the flags of the other clients who have a client's old or new record number, after that number has changed.
+ */
 export async function recheckRecordNos(unit, client, { before, annotate }) {
   if (before?.recordNo === client.recordNo) return;
 

@@ -25,7 +25,8 @@ export async function recheckOrders(unit, client, { changedAt, annotate }) {
     const fields = drugFields(order, client, changedAt, unit);
     const isNewMatch = difference(openIn({ ...order, ...fields }), openIn(order)).length > 0;
 
-    // Only a flag that the order lacked opens its item again, and an earlier match may have been acknowledged.
+    // A supervisor may have acknowledged an earlier match. Only a new flag reopens the Review item, so the old flag is
+    // dropped first.
     await annotate(unit, 'medOrders', isNewMatch ? { ...order, flags: without(order.flags, FLAG) } : order, fields);
     if (isNewMatch)
       await reflagDosesSince(unit, { clientId: client.id, orderId: order.id, since: changedAt, annotate });

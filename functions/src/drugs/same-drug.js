@@ -6,7 +6,10 @@ import { limitReachDays, LONGEST_REACH_DAYS } from '../../../domain/medications/
 import { orderMattersUntil } from '../../../domain/records/matters-until.js';
 import { ofClientDays } from '../medications/dose-records.js';
 
-// Lists on each of a client's orders her others for its drug, so that a dose need not read every order that she ever had.
+/**
+ * Stores `sameDrug` on each of a client's orders: the other orders for its drug. Checking a dose then need not read
+ * every order that the client ever had.
+ */
 export async function noteSameDrug(unit, clientId, annotate) {
   const orders = await unit.find('medOrders', [['clientId', '==', clientId]]);
 
@@ -24,7 +27,10 @@ export async function noteSameDrug(unit, clientId, annotate) {
 
 const crossedMidnight = ({ versions }) => versions.some(({ dayShifts }) => dayShifts?.some(Boolean));
 
-// A dose's order, the entries for its drug that are near enough to bear on it, and the orders that may.
+/**
+ * What the checks of a dose need: its `order`, the `entries` for the same drug on the days that its limits reach, and
+ * the `orders` for that drug which are recent or have one of those entries.
+ */
 export async function drugAround(unit, { clientId, orderId, day, givenAt }) {
   const order = await unit.get('medOrders', orderId);
   const others = order.sameDrug ?? [];

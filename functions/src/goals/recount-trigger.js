@@ -3,7 +3,7 @@ import { onDocumentWritten } from 'firebase-functions/firestore';
 
 import { recountDay } from './recount.js';
 
-// Few run at once, so that a batch's events find it counted and do not each count it again.
+// Few instances run at once, so that most events from a batch of trials find the day already counted.
 const OPTIONS = { document: 'agencies/{agencyId}/goalTrials/{id}', retry: true, concurrency: 1, maxInstances: 4 };
 
 export const countGoalTrials = onDocumentWritten(OPTIONS, async ({ params: { agencyId }, data: { after } }) => {

@@ -6,9 +6,10 @@ import { withTrialsCounted } from '../../../domain/goals/goal-counts.js';
 import { firestoreDatabase } from '../records/database.js';
 import { inUnit } from '../records/unit-of-work.js';
 
-/*
- * Counts a trial's day afresh, so that events may repeat or come in any order. `countedAt` holds, by day, the moment at which
- * Firestore read its trials, as sortable text. The first event of a batch counts all of it, and the others cost one read.
+/**
+ * Counts all trials of a goal on one day afresh, so that the trigger's events may repeat or come in any order.
+ * `countedAt` has, by day, the moment at which the trials were read, as sortable text. The first event from a batch of
+ * trials counts the whole batch, and each later event costs one read.
  */
 export async function recountDay(db, { agencyId, trial: { goalId, day }, writtenAt }) {
   const agency = db.collection('agencies').doc(agencyId);
@@ -16,14 +17,15 @@ export async function recountDay(db, { agencyId, trial: { goalId, day }, written
 
   if (covers((await agency.collection('goalCounts').doc(goalId).get()).data(), writtenAt)) return;
 
-  // The trials are read outside the transaction, which would hold up the phones that are writing more.
+  // The trials are read outside the transaction, whose locks would delay the phones that are writing more trials.
   const { docs, readTime } = await agency
     .collection('goalTrials')
     .where('goalId', '==', goalId)
     .where('day', '==', day)
     .get();
   const trials = docs.map((snapshot) => snapshot.data());
-  // No function runs for an hour, so an older moment has no slower count left to turn away.
+  // `countedAt` stops a slow count from overwriting a newer count. No function runs for an hour, so older moments are
+  // dropped.
   const isRecent = (moment) => moment > Timestamp.fromMillis(readTime.toMillis() - HOUR).valueOf();
 
   if (trials.length === 0) return;

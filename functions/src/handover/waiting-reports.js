@@ -11,7 +11,8 @@ async function stopOf(unit, entity, record) {
   const { orderId = null, reason = null, startAt, endAt = null } = record;
   const order = orderId && (await unit.get('medOrders', orderId));
 
-  // An order that is itself held is on nobody's round.
+  // An order that still needs approval is not stored yet, so it is on nobody's round and there is no dose to warn
+  // about.
   if (orderId && !order) return null;
 
   return { orderId, what: order?.versions.at(-1)?.drugName ?? null, text: reason, from: startAt, until: endAt };
@@ -32,7 +33,10 @@ async function reportOf(unit, flag, { entity, record: stored, changes }) {
   return stop && { kind: 'stopWaiting', ...stop };
 }
 
-/** Gives a client the WaitingReports (domain/handover/waiting-reports.js) for these `flags` of a conflict, in place of its earlier ones. */
+/**
+ * Replaces the client's waiting reports from one conflict with a report for each of `flags` that needs one. See
+ * WaitingReport in domain/handover/waiting-reports.js.
+ */
 export async function setWaitingReports(unit, conflict, flags) {
   const { id: conflictId, clientId, userId, authorName } = conflict;
   const client = clientId && conflict.flags?.length > 0 && (await unit.get('clients', clientId));

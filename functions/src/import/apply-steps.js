@@ -34,10 +34,13 @@ async function applyStep(unit, step, actor) {
   if (alert) openAlert(unit, alert, { id: `${alert.flag}_${record.rev}`, entity, record, actor });
 }
 
-// One batch is one transaction. Each step is weighed against the record as it is now, not as the preview saw it.
+/**
+ * Applies one batch of steps in one transaction. Each step is compared with its record as it is now, not as the preview
+ * saw it.
+ */
 export const applySteps = (database, { agency, actor, now }, steps) =>
   inUnit(database, { agency, now }, async (unit) => {
-    // Asked for together, the reads go out as one request.
+    // Reading every record ahead, all at once, sends the reads as one request.
     await Promise.all(
       steps.flatMap((step) => [[step.entity, step.id], ...parentsOf(step)]).map((key) => unit.get(...key)),
     );

@@ -7,7 +7,10 @@ import { stepSchema } from './steps.js';
 const MAX_STEPS = 500;
 const MAX_BYTES = 1_000_000;
 
-// The steps that change something, in order, so that a record's parents are in its own batch or an earlier one.
+/**
+ * Splits the steps that change something into batches. The order is kept, so that a record's parents are never in a
+ * later batch.
+ */
 export function batchesOf(plan) {
   const batches = [];
   let bytes = Infinity;
@@ -27,7 +30,10 @@ export function batchesOf(plan) {
   return batches;
 }
 
-// The phone holds the batches between the preview and the import, so the server keeps no copy of a file and reads it once.
+/**
+ * Packs a batch for the phone, which keeps it between the preview and the import. The server thus reads a file once and
+ * keeps no copy.
+ */
 export const packBatch = (steps) => ({
   size: steps.length,
   packed: gzipSync(JSON.stringify(steps)).toString('base64'),

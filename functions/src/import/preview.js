@@ -34,7 +34,7 @@ function describe(planned, programNames) {
   };
 }
 
-// Rows that share a cause are told once.
+// Problems with the same cause are listed once, with all of their rows.
 function grouped(problems) {
   const groups = groupBy(problems, ({ file, lost, code, values }) => JSON.stringify([file, lost, code, values]));
 
@@ -45,7 +45,10 @@ function grouped(problems) {
   });
 }
 
-// What a person needs to know before she agrees to a plan. Each list is { total, items }, with at most `limit` items.
+/**
+ * The preview that a supervisor or the operator sees before an import. Each list is { total, items }, with at most
+ * `limit` items.
+ */
 export function previewOf({ steps, programNames, problems, leftOut, ignoredColumns }, { limit = Infinity } = {}) {
   const byEntity = groupBy(steps, 'step.entity');
   const listOf = (all, itemOf) => ({ total: all.length, items: all.slice(0, limit).map(itemOf) });

@@ -19,7 +19,9 @@ export function checkCount(records) {
 // `at` is { file, place, row }. `lost` is what the problem costs: the 'file', the 'record' or only a 'value'.
 export const problemAt = (at, lost, { code, values = {} }) => ({ ...at, lost, code, values });
 
-// Runs `work` for one record, and turns a refusal into a problem so that the other records go on.
+/**
+ * Runs `work` for one record. An ImportProblem that it throws is added to `problems`, so that the other records go on.
+ */
 export function attempt(problems, at, work) {
   try {
     work();

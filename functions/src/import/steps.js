@@ -16,7 +16,8 @@ const CLINICAL = ['drugName', 'rxcui', 'dosageText', 'prn', 'status'];
 const step = (entity, fields, key = id) => z.object({ entity: z.literal(entity), id: key, fields });
 const some = (shape) => z.object(shape).partial();
 
-// A step says what the files hold for one record, not what to write. So it can be applied late, or twice, without harm.
+// A step says what the files contain for one record, not what to write, so the step can be applied late, or twice,
+// without harm.
 export const stepSchema = z.discriminatedUnion('entity', [
   step('programs', z.object({ name })),
   step(
@@ -62,7 +63,8 @@ function mergeClient(before, { programIds, sourceIds, allergies, ...fields }) {
     ...(allergies && { allergies: [...known, ...differenceBy(uniqBy(allergies, foldName), known, foldName)] }),
   };
   const field = Object.keys(lists).find((list) => lists[list].length > MAX_LIST);
-  // An export that drops case and accents does not respell a name, and no file renumbers a client.
+  // The stored values that stay: the record number, and any value from which the file differs only in case, accents or
+  // spaces.
   const kept = Object.keys(fields).filter(
     (key) => before?.[key] && (key === 'recordNo' || foldName(before[key]) === foldName(fields[key])),
   );
@@ -88,7 +90,7 @@ const effects = {
   clients: (before, fields) => ({ values: mergeClient(before, fields) }),
   alerts: (before, { detail }) => ({ values: {}, alert: before ? undefined : { flag: 'importDeceased', detail } }),
 
-  // What caregivers give is in `versions`, which only a supervisor writes.
+  // An import writes only an order's `source`. Caregivers give what is in `versions`, which only a supervisor writes.
   medOrders(before, { clientId, source: stated }) {
     const source = { ...before?.source, ...stated };
 
@@ -98,7 +100,7 @@ const effects = {
   },
 };
 
-// What a step does to the record as it stands. The preview and the write both ask here, so they agree.
+/** What a step does to the stored record `before`. The preview and the write both call this function, so they agree. */
 export function effectOf({ entity, fields }, before) {
   const { values, alert } = effects[entity](before, fields);
 

@@ -31,7 +31,10 @@ export function checkBorn(dob, today) {
   if (dob > today) throw new ImportProblem('futureBirth', { value: dob });
 }
 
-// Nothing here looks an address up, and a visit is verified against the pin, so a location needs real coordinates.
+/**
+ * A row's location, or undefined if it has no usable coordinates. Visits are verified against the pin, and Porchlight
+ * does not look addresses up, so an address alone is not enough.
+ */
 export function locationOf({ address, lat, lng }, warn) {
   if (lat == null && lng == null) return address ? warn('noCoordinates') : undefined;
   if (lat == null || lng == null) return warn('oneCoordinate');

@@ -29,8 +29,9 @@ export async function ofSlotDays(unit, entity, { clientId, orderId, day }) {
 }
 
 /**
- * Refuses a new record whose time is not on its slot's day, where no check would look for it. A supervisor's phone may
- * have moved the dose across midnight in a change that the server has set aside.
+ * Refuses a new record whose `scheduledAt` is not on its slot's day, because no check for double doses would find it
+ * there. A supervisor is allowed one day more, since her phone may have moved the dose across midnight in a change that
+ * was set aside.
  */
 export async function slotRefusal(unit, { after: { orderId, slotId, scheduledAt }, user }) {
   if (!slotId) return null;
@@ -45,7 +46,7 @@ export async function slotRefusal(unit, { after: { orderId, slotId, scheduledAt 
 export const changesMoreThanVoiding = ({ before, after }) =>
   !after.voided || changedFields(before, after).some((field) => !['voided', 'voidReason'].includes(field));
 
-// A slot's id may be long and holds a colon, so a Review item takes its digest.
+/** The id of a slot's Review item. A slot's id may be long and contains a colon, so its digest is used. */
 export const slotItemId = (kind, slotId) => `${kind}_${createHash('sha256').update(slotId).digest('hex').slice(0, 32)}`;
 
 // A dose may reach the server before the stop or hold that it was given against. Without `orderId` it is every order's.

@@ -5,7 +5,10 @@ import { ofClientDays, ofClientSince, slotItemId } from './dose-records.js';
 
 export const SWEEP = { collection: 'sweeps', id: 'missedDoses' };
 
-// Few slots have one, so a backlog's doses share a query and do not each read a document that is not there.
+/**
+ * A slot's open missed-dose alert, if it has one. Few slots do, so the doses of a long push share one query instead of
+ * each reading a document that does not exist.
+ */
 export async function openMissedAlert(unit, { orderId, slotId, day }) {
   const open = await unit.find('alerts', [
     ['status', '==', 'open'],
@@ -30,17 +33,18 @@ function raise(unit, { slot, order, alert }) {
     flags: ['missedDose'],
     slot: { id, day, scheduledAt, drugName: version.drugName },
     day,
-    // The order's author did not miss the dose.
+    // The alert names no worker. It would otherwise name the order's author, who did not miss the dose.
     userId: null,
     authorName: null,
     resolution: null,
   });
 
-  // One that still has its flag is open already, or a supervisor has dealt with it.
+  // An alert that still has its flag is left alone: either it is open, or a supervisor has acknowledged it. An alert
+  // that the server closed has no flags, and is reopened, as when the dose's entry is voided.
   if (!alert?.flags.length) reviseReviewItem(unit, 'alerts', alert ?? item, item);
 }
 
-/** Raises an alert for each of a client's slots, from one instant up to another, that nothing accounts for. */
+/** Raises a missed-dose alert for each of a client's slots, from `from` up to `until`, that still needs a record. */
 export async function raiseMissedDoses(unit, { clientId, from, until, slotId }) {
   const { timezone } = unit.agency;
   const days = { from: dayOf(from, timezone), to: dayOf(until, timezone) };
@@ -61,7 +65,7 @@ export async function raiseMissedDoses(unit, { clientId, from, until, slotId }) 
   );
 }
 
-/** For slots that open again behind the sweep, as when an entry is voided. */
+/** Looks again for missed doses in a period that the sweep has already passed, as when an entry there is voided. */
 export async function resweep(unit, { clientId, ...period }) {
   const swept = await unit.get(SWEEP.collection, SWEEP.id);
 
@@ -72,7 +76,10 @@ export async function resweep(unit, { clientId, ...period }) {
   if (from < until) await raiseMissedDoses(unit, { clientId, from, until });
 }
 
-/** A record closes its slot's alert. Voiding it opens the slot again, at whatever time the order now has for it. */
+/**
+ * Closes the missed-dose alert of a record's slot. If the record is voided, the slot is checked again, at whatever time
+ * the order now has for it.
+ */
 export async function keepMissedInStep(unit, record) {
   const { clientId, slotId, scheduledAt } = record;
 
@@ -80,7 +87,10 @@ export async function keepMissedInStep(unit, record) {
   else await resweep(unit, { clientId, slotId, from: scheduledAt - DAY, until: scheduledAt + DAY });
 }
 
-/** Closes the alerts of a client's doses that a hold, a stop or a change from `since` accounts for. */
+/**
+ * Closes a client's missed-dose alerts for doses that are no longer due, after a hold, a stop or a change that began at
+ * `since`.
+ */
 export async function closeExplained(unit, clientId, since) {
   const open = await unit.find('alerts', [
     ['clientId', '==', clientId],
@@ -101,7 +111,10 @@ export async function closeExplained(unit, clientId, since) {
   }
 }
 
-/** The sweep passes archived orders by, so archiving one first looks at the overdue doses that it has not reached. */
+/**
+ * Raises the alerts for a client's overdue doses that the sweep has not reached yet. Archiving an order calls this,
+ * because the sweep skips archived orders.
+ */
 export async function sweepAhead(unit, clientId) {
   const swept = await unit.get(SWEEP.collection, SWEEP.id);
   const until = unit.now - DOSE_WINDOW;

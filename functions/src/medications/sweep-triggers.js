@@ -6,7 +6,7 @@ import { logFailure, memberCallable } from '../callable.js';
 import { firestoreDatabase } from '../records/database.js';
 import { sweepAgency } from './sweep.js';
 
-// A sweep may hold all of a large agency's orders and days of its doses, which the default 256 MiB cannot.
+// A sweep may load all of a large agency's orders and days of its doses, which do not fit in the default 256 MiB.
 const options = { memory: '1GiB', concurrency: 4, timeoutSeconds: 540 };
 
 export const sweepMissedDoses = memberCallable({ supervisor: true, schema: z.unknown(), options }, sweepAgency);

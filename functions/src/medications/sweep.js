@@ -13,7 +13,8 @@ import { raiseMissedDoses, SWEEP } from './missed-doses.js';
 const LONGEST_STEP = 7 * DAY;
 const CLIENTS_PER_TRANSACTION = 10;
 
-// Each time is placed as a slot would be, so one that the clocks skip is found an hour on.
+// The times of day, as HH:mm, whose slots fall in a period. A time that daylight saving skips falls an hour later, as
+// its slot does.
 function timesOfDayIn({ from, until }, timezone) {
   const days = daysFrom(dayOf(from, timezone), dayOf(until, timezone));
 
@@ -22,7 +23,8 @@ function timesOfDayIn({ from, until }, timezone) {
     .filter((time) => days.map((day) => instantOf(day, time, timezone)).some((at) => at >= from && at < until));
 }
 
-// Most doses are recorded, so plain reads narrow the agency down before any transaction begins.
+// The clients who have an unrecorded slot in the period. Most doses are recorded, so these reads outside a transaction
+// leave few clients to check inside one.
 async function suspectClientIds(database, agency, { from, until }) {
   const find = (collection, where) => database.find(agency.id, { collection, where });
   const inPeriod = [
@@ -56,12 +58,14 @@ async function suspectClientIds(database, agency, { from, until }) {
   );
 }
 
-/*
- * Raises an alert for each dose that has become overdue since the last sweep. The watermark's `claimed` moves first, so
- * that a slot which reopens meanwhile is looked at again, and `until` moves last, so that a failed sweep is repeated.
+/**
+ * Raises an alert for each dose that has become overdue since the last sweep. The sweep's progress is stored as two
+ * instants. `claimed` moves before the work, so that `resweep` covers a slot whose entry is voided meanwhile. `until`
+ * moves after the work, so that a failed sweep is repeated.
  */
 export async function sweepAgency({ database, agency, now, stampTime = Date.now }) {
-  // Phones look only a few minutes behind their cursor, so each write is stamped as it is made.
+  // Each transaction takes the current time and not the sweep's `now`. Phones pull only a few minutes behind their
+  // cursor, and would miss an alert that a long sweep stamped with its start.
   const transact = (work) => inUnit(database, { agency, now: stampTime() }, work);
   const overdue = Math.floor((now - DOSE_WINDOW) / MINUTE) * MINUTE + 1;
   const first = { id: SWEEP.id, since: overdue - DAY, until: overdue - DAY, claimed: 0 };

@@ -5,7 +5,8 @@ import { OPEN_ENDED } from '../../../domain/records/matters-until.js';
 import { changesMoreThanVoiding, reflagDosesSince } from '../medications/dose-records.js';
 import { closeExplained, resweep } from '../medications/missed-doses.js';
 
-// A hold never matters for longer than its endings do, so a query that finds it finds them too.
+// Sets a hold's `mattersUntil` to its end. That is never later than its endings' own, so a query that finds the hold
+// finds them too.
 async function noteEnd(unit, holdId, annotate) {
   const [hold, endings] = await Promise.all([
     unit.get('holds', holdId),
@@ -18,7 +19,8 @@ async function noteEnd(unit, holdId, annotate) {
 
 export const holdRules = {
   async refusal(unit, { before, after: hold, user }) {
-    // Voiding an ending would stretch its absence back over doses with no flag. The client is marked away again instead.
+    // An ending cannot be voided, because the absence would then cover past doses again with no flag. The worker marks
+    // the client away again instead.
     if (before && (hold.endsHoldId || changesMoreThanVoiding({ before, after: hold }))) return 'notAllowed';
 
     const ended = hold.endsHoldId && (await unit.get('holds', hold.endsHoldId));
@@ -26,14 +28,15 @@ export const holdRules = {
     return !isSupervisor(user) && needsSupervisor(hold, ended) && 'notAllowed';
   },
 
-  // An absence that is dated back clears missed doses from Review, so it goes there in their place. Its phone could give
-  // any `createdAt`, so what counts is when it arrived.
+  // An absence that is dated back clears missed doses from Review, so the absence goes to Review in their place. The
+  // delay is measured to its arrival, since a phone could give any `createdAt`.
   flags: (hold) =>
     hold.kind === 'away' && stands(hold) && hold.firstReceivedAt - hold.startAt > DOSE_WINDOW ? ['awayDatedBack'] : [],
 
   waitingFlags: (hold) => (hold.kind === 'hold' && stands(hold) ? ['stopWaiting'] : []),
 
-  // An ending that arrives late is live at first, since its phone hears only afterwards that the hold no longer is.
+  // An ending that arrives late matters until its arrival. Otherwise its phone would drop the ending before hearing
+  // that the hold is over, and would show the hold as open.
   stamp: (hold, gathered, { now }) => {
     if (!stands(hold)) return { mattersUntil: now };
 

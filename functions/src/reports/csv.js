@@ -1,9 +1,10 @@
 import Papa from 'papaparse';
 
-// The library's own pattern misses text that has a line break or starts with a space.
+// Text that a spreadsheet would run as a formula. Papa Parse's own pattern misses text that has a line break or starts
+// with a space.
 const FORMULA = /^(\s*[=+\-@＝＋－＠]|[\t\r])/;
 
-// Excel reads accents only after this mark.
+// Excel reads a CSV file as UTF-8 only if it starts with this mark.
 const BYTE_ORDER_MARK = '\uFEFF';
 
 // `columns` maps each heading to the function that gives its cell. Only text is escaped, so a number may be negative.

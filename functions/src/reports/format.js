@@ -2,7 +2,7 @@ import memoize from 'lodash/memoize.js';
 import moment from 'moment-timezone';
 
 import { HOUR, MINUTE } from '../../../domain/calendar/days.js';
-// A file names things as the screens do in English.
+// Text for reports. Reports are in English, and name things as the English screens do.
 import fields from '../../../locales/en/fields.json' with { type: 'json' };
 import flags from '../../../locales/en/flags.json' with { type: 'json' };
 
@@ -22,7 +22,7 @@ export const hundredths = (ms) => Math.round(ms / (HOUR / 100));
 
 export const decimal = (inHundredths) => (inHundredths / 100).toFixed(2);
 
-// Whole minutes, as on the phone.
+/** A length of time in hours and whole minutes, as on the phone. */
 export const duration = (ms) => `${Math.floor(ms / HOUR)} h ${Math.floor((ms % HOUR) / MINUTE)} min`;
 
 export const formatDay = (day, pattern = 'MMM D, YYYY') => day && moment.utc(day).format(pattern);
@@ -32,13 +32,16 @@ export const formatPeriod = ({ from, to }) =>
 
 const formatOffset = memoize((minutesEast) => moment(0).utcOffset(minutesEast).format('Z'));
 
-// Spells instants in the agency's zone. Each names its offset or zone, which tells apart the hour that clocks repeat.
+/**
+ * Formatters for instants in the agency's zone. Each names the offset or zone, to tell apart the hour that repeats when
+ * clocks go back.
+ */
 export function clockOf(timezone) {
   const spell = (pattern) => (at) => (at == null ? null : moment.tz(at, timezone).format(pattern));
 
   const zone = moment.tz.zone(timezone);
 
-  // A large file has some hundred thousand of these, too many to build a moment for each.
+  // A large file has some hundred thousand ISO times, too many to build a moment object for each.
   function iso(at) {
     if (at == null) return null;
 
@@ -54,7 +57,7 @@ export function clockOf(timezone) {
   };
 }
 
-// One entry of a record's history, field by field.
+/** One entry of a record's history, as a line for each field that changed. */
 export function formatChangedFields({ before, after }, clock) {
   function spell(field, value) {
     if (value == null || value === '') return 'none';

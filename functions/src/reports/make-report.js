@@ -20,7 +20,7 @@ const MAKERS = {
   visitVerification: { make: visitVerification, ...CSV },
   medicationRecord: { make: medicationRecord, ...PDF },
   auditPacket: { make: auditPacket, ...PDF },
-  // Share sheets offer few apps for FHIR's own media type.
+  // The bundle is labelled as plain JSON, because share sheets offer few apps for FHIR's own media type.
   fhirRecord: { make: fhirRecord, extension: 'json', mimeType: 'application/json' },
 };
 
@@ -32,7 +32,10 @@ function fileName({ report, from, to }, client) {
     .join('_');
 }
 
-// Gives { name, mimeType, bytes, summary }. The summary holds the figures that the phone shows before sharing.
+/**
+ * Makes a report's file, as { name, mimeType, bytes, summary }. `summary` has the figures that the phone shows before
+ * sharing.
+ */
 export async function makeReport(request, { db, agency, user, now }) {
   const { report, from, to, clientId } = request;
   const { make, extension, mimeType } = MAKERS[report];

@@ -1,5 +1,5 @@
 import { HttpsError } from 'firebase-functions/https';
 
-// The phone puts `code` into its user's language.
+/** The error for a report that cannot be made. The phone translates `code`, filling in `values`. */
 export const reportError = (code, values = {}) =>
   new HttpsError('failed-precondition', 'The report was refused.', { code, values });

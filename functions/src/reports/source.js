@@ -7,7 +7,10 @@ import { reportError } from './report-error.js';
 
 const WITHOUT_CLIENT = ['users', 'programs'];
 
-// A report's view of Firestore. It keeps to the request's client, if it names one, and to the report's limits.
+/**
+ * A report's reader of Firestore. It reads only the request's client, if the request names one, and enforces the
+ * report's limits.
+ */
 export function openSource(db, agency, { report, from, to, clientId }) {
   const { maxDays, maxRecords } = reports[report];
   const collection = (entity) => db.collection('agencies').doc(agency.id).collection(entity);

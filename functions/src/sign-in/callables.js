@@ -24,7 +24,8 @@ const exchangeSchema = beginSchema.extend({
   redirectUri: z.url().max(2048),
 });
 
-// The address comes from the stored settings alone: nothing that a caller sends is ever contacted.
+// A callable for one step of signing in. The agency server's address comes from the stored settings alone, so no
+// address that a caller sends is ever contacted.
 function signInCallable(schema, handle) {
   return onCall(async (request) => {
     const db = getFirestore();
@@ -54,7 +55,7 @@ export const beginSignIn = signInCallable(beginSchema, ({ settings, server }) =>
   clientId: settings.clientId,
   scopes: ['openid', 'fhirUser', 'profile'],
   nonce: randomNonce(),
-  // A shared phone's browser may still hold the last worker's cookie, so the page must always ask for credentials.
+  // A shared phone's browser may still have the last worker's cookie, so the page must always ask for credentials.
   parameters: { aud: settings.fhirBaseUrl, prompt: 'login' },
 }));
 

@@ -1,6 +1,6 @@
 import { HttpsError } from 'firebase-functions/https';
 
-// The phone chooses its words by `reason`. A failure never says which check failed.
+/** The errors of signing in. The phone chooses its message by `reason`, and a failure never says which check failed. */
 export const signInFailed = () => new HttpsError('permission-denied', 'Sign-in failed.', { reason: 'failed' });
 
 export const awaitingApproval = () =>

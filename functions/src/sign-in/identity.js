@@ -5,7 +5,10 @@ import { REQUEST_TIMEOUT_S } from './discovery.js';
 const STAFF_REFERENCE = /^(Practitioner|PractitionerRole|Person)\/[A-Za-z0-9._-]{1,128}$/;
 const NAME_LENGTH = 120;
 
-// Gives `Practitioner/123` for a relative or an absolute reference, and null for a patient, a relative or a stranger.
+/**
+ * The `Practitioner/123` form of a relative or absolute `fhirUser`. Null for a patient, a family member or another
+ * server's user.
+ */
 export function staffReference(fhirUser, fhirBaseUrl) {
   const text = String(fhirUser);
   const relative = text.startsWith(`${fhirBaseUrl}/`) ? text.slice(fhirBaseUrl.length + 1) : text;
@@ -24,7 +27,7 @@ export async function redeemCode(server, { clientId, fhirBaseUrl }, { code, code
   const callback = new URL(redirectUri);
 
   client.timeout = REQUEST_TIMEOUT_S;
-  // Without this the library trusts TLS and skips the ID token's signature.
+  // Without this call the library trusts TLS and skips the ID token's signature.
   oidc.enableNonRepudiationChecks(client);
   // An agency's stored address is plain http only on loopback.
   if (fhirBaseUrl.startsWith('http:')) oidc.allowInsecureRequests(client);

@@ -1,4 +1,7 @@
-// Claims put in a custom token would outlive a demotion, so they are only ever set on the account.
+/**
+ * Sets a member's agency and role on her Firebase account. Claims in a custom token would outlive a demotion, so none
+ * go there.
+ */
 export async function grantClaims(auth, { id, agencyId, role }) {
   await auth.createUser({ uid: id }).catch((error) => {
     if (error.code !== 'auth/uid-already-exists') throw error;

@@ -1,7 +1,7 @@
 import { mayFollowChange } from '../../../domain/records/access.js';
 import { sameValue } from '../../../domain/records/revisions.js';
 
-/** Lets the author of a change that was set aside read its conflict, or not, as her present role allows. */
+/** Updates whether the author of a set-aside change may read its conflict, going by the author's present role. */
 export function keepReaderInStep(unit, conflict, author) {
   const userIds = mayFollowChange(author, conflict) ? [author.id] : [];
 

@@ -4,11 +4,11 @@ import { nextUpdatedAt } from '../../../domain/records/revisions.js';
 import { firestoreDatabase } from '../records/database.js';
 import { inUnit } from '../records/unit-of-work.js';
 
-// Derived from the person's FHIR identity, so that two first sign-ins at once cannot make two people.
+// A member's id comes from her FHIR identity, so that two first sign-ins at once cannot make two members.
 const memberIdFor = (agencyId, fhirUser) =>
   createHash('sha256').update(`${agencyId}\n${fhirUser}`).digest('hex').slice(0, 28);
 
-// Archived clients count, since their records stay readable.
+/** The ids of the clients in these programs. Archived clients are included, since their records stay readable. */
 export async function clientIdsIn(unit, programIds) {
   const groups = await Promise.all(
     programIds.map((id) => unit.find('clients', [['programIds', 'array-contains', id]])),
@@ -17,7 +17,10 @@ export async function clientIdsIn(unit, programIds) {
   return [...new Set(groups.flat().map(({ id }) => id))].sort();
 }
 
-// Someone who is already a member keeps her standing, except that a declined request comes back on the list.
+/**
+ * Adds a person to an agency. An existing member is left as she is, except that a declined person waits for approval
+ * again.
+ */
 export function addMember(
   db,
   {

@@ -19,7 +19,8 @@ const schema = z.object({
   reason: longText.nullish(),
 });
 
-// Another supervisor may have changed the programs since the form opened, so only this one's ticks and unticks are made.
+// Another supervisor may have changed the member's programs since the form opened, so only the programs that the caller
+// ticked or unticked are changed.
 const withProgramsMerged = ({ changes, seenProgramIds }, member) =>
   changes?.programIds && seenProgramIds
     ? {

@@ -20,7 +20,7 @@ import { waitingChangesStep } from './waiting-changes.js';
 
 /** @type {UpgradeStep[]} In the order in which they run. */
 export const UPGRADE_STEPS = [
-  // First, since a later step may open a decided item again.
+  // Past decisions come first, since a later step may reopen a decided item.
   ...pastDecisionsSteps,
   checkDrugs,
   lostClientsStep,

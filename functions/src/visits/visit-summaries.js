@@ -27,7 +27,7 @@ export function summaryOf(visit) {
 export function keepSummaryInStep(unit, visit, earlier) {
   const summary = summaryOf(visit);
 
-  // The visit's stamps only ever rise, so the summary can take them without being read first.
+  // A visit's `updatedAt` and `receivedAt` only ever rise, so the summary can copy them without being read first.
   if (!earlier || !sameValue(summary, summaryOf(earlier)))
     unit.put('visitSummaries', { ...summary, ...pick(visit, 'updatedAt', 'receivedAt') });
 }

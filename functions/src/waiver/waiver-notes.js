@@ -28,7 +28,7 @@ export const waiverNoteRules = {
     return { client, visit, notes, program, author };
   },
 
-  // The author's role and the program's codes may change later, so the note keeps what held when it arrived.
+  // The author's role and the program's codes may change later, so the note keeps what was true when it arrived.
   stamp(note, { visit, program, author }, { before }) {
     const codes = billableCodes(visit, program);
     const codeListed = codes.length === 0 || codes.includes(note.serviceCode);
@@ -41,16 +41,23 @@ export const waiverNoteRules = {
 
   flags: (note, gathered, { agency }) => waiverNoteFlags(note, { ...gathered, timezone: agency.timezone }),
 
-  // A note from a phone that was offline may take units that a later one has already claimed.
+  // A note from a phone that was offline may take units that a later note has claimed, so all the visit's notes are
+  // checked again.
   after: (unit, { visitId }, { annotate }) => reflagNotes(unit, visitId, annotate),
 };
 
-// A visit that ends, is corrected or is removed may no longer cover its notes' units, or may cover them again.
+/**
+ * Updates the flags of a visit's notes when the visit ends, is corrected or is removed, since the units that it allows
+ * may change.
+ */
 export async function recheckWaiverNotes(unit, visit, { before, annotate }) {
   if (before && !sameValue(billingOf(before), billingOf(visit))) await reflagNotes(unit, visit.id, annotate);
 }
 
-// Older notes have been billed, and keep the judgement that they had.
+/**
+ * Updates the flags of a client's recent notes when her waiver's dates change. Older notes have been billed, and keep
+ * their flags.
+ */
 export async function recheckWaiverDates(unit, client, { before, annotate }) {
   if (!before || ['waiverStart', 'waiverEnd'].every((field) => sameValue(before[field], client[field]))) return;
 

@@ -53,7 +53,8 @@ export function readOrder(resource, { patientOf, resolve }) {
   const steps = request.dosageInstruction ?? [];
   const asNeeded = [...new Set(steps.map(isAsNeeded))];
   const notes = (request.note ?? []).flatMap((note) => note.text || []);
-  // RxNorm's name for a pack lists every tablet in it, and can outrun the name field.
+  // RxNorm's name for a pack lists every tablet in it. A name that is too long for its field is kept whole in the
+  // dosage text.
   const fullName = drug.drugName?.length > limits.shortText ? [drug.drugName] : [];
   const dosageText = [...fullName, ...dosageLines(steps), ...notes].join('\n') || null;
   const reasons = [
@@ -66,7 +67,7 @@ export function readOrder(resource, { patientOf, resolve }) {
     key: request.id || request.identifier?.[0]?.value || [drug.drugName, request.authoredOn, dosageText].join('|'),
   };
 
-  // That an order has stopped must get through, whatever else is wrong with it.
+  // An order that is not active skips the checks below, so that no fault in it can hide that it has stopped.
   if (status !== 'active') return { ...order, source: { status } };
   if (!drug.drugName) throw new ImportProblem('unnamedDrug');
   if (dosageText?.length > limits.longText)

@@ -42,7 +42,10 @@ function linksBetween(found) {
   };
 }
 
-// `found` lists the resources of all the files together, because an order's Medication may be in another one.
+/**
+ * Reads FHIR resources as { entries, problems }. `found` has the resources of all the files together, because an
+ * order's Medication may be in another file.
+ */
 export function readFhir(found, { today }) {
   const links = linksBetween(found);
   const entries = [];

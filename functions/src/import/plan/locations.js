@@ -6,7 +6,10 @@ import { stableId } from '../stable-id.js';
 
 const addressKey = ({ address }) => foldText(address ?? '').replace(/[^\p{L}\d]/gu, '');
 
-// Visits were verified against a stored pin, and a supervisor may have set it at the door, so import only ever adds one.
+/**
+ * The steps for a person's locations. An import adds locations but never moves a stored pin, because visits were
+ * verified against that pin and a supervisor may have set it at the door.
+ */
 export function locationSteps({ id: clientId, entries }, { stored = [], problems }) {
   const known = [...stored];
   const steps = new Map();

@@ -8,7 +8,8 @@ const unpadded = (client) => numberOf(client).replace(/^0+/, '');
 const traitsOf = ({ firstName, lastName, dob }) => [foldName(firstName), foldName(lastName), dob];
 const identityOf = (client) => traitsOf(client).join('|');
 
-// One difference is a correction or a marriage. Two are somebody else.
+// One difference among first name, last name and birth date may be a correction or a marriage. Two mean a different
+// person.
 function isSamePerson(one, other) {
   const traits = traitsOf(other);
 

@@ -19,9 +19,9 @@ function whyLeftOut(person) {
   return inactive ? 'inactiveClients' : null;
 }
 
-/*
- * Works out what a reading would do to an agency. `stored` has the agency's records by collection, and is empty when there
- * is no agency. Each step comes with the record as it stands (`before`), its `effect` and its `client`.
+/**
+ * Works out what the result of `readFiles` would do to an agency. `stored` has the agency's records by collection, and
+ * is empty when there is no agency. Each step comes with the stored record (`before`), its `effect` and its `client`.
  */
 export function planImport(reading, { agencyId = null, stored = {} } = {}) {
   const {
@@ -67,7 +67,8 @@ export function planImport(reading, { agencyId = null, stored = {} } = {}) {
 
     const earlier = (person.orders ??= new Map()).get(id);
 
-    // Files do not say which of two copies is newer, and a stop is the one that must not be missed.
+    // When the files have an order twice, they do not say which copy is newer. A copy that is not active wins, so that
+    // no stop is missed.
     if (!earlier || !active) person.orders.set(id, source);
     if (earlier && !isEqual(earlier, source)) throw new ImportProblem('repeatedOrder');
   }

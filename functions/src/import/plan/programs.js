@@ -7,7 +7,7 @@ import { stableId } from '../stable-id.js';
 export function matchPrograms(entries, { agencyId, programs }) {
   const known = new Map();
 
-  // Of two with one name, the one in use comes last and wins.
+  // Of two programs with the same name, the program that is in use sorts last and wins.
   for (const { id, name } of sortBy(programs, ({ archived, deleted }) => !archived && !deleted)) {
     known.set(foldName(name), { id, name });
   }
@@ -20,7 +20,7 @@ export function matchPrograms(entries, { agencyId, programs }) {
     if (!known.has(key)) known.set(key, { id: stableId(agencyId, 'program', key), name });
   }
 
-  // A comma can be part of a name, so it separates only names that are known by themselves.
+  // A comma can be part of a program's name, so a cell is split at commas only if every part is itself a known program.
   function programsIn(text) {
     const parts = text.split(',').map((part) => known.get(foldName(part)));
 

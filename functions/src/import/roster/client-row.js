@@ -20,7 +20,8 @@ const GENDERS = new Map(
   }).flatMap(([gender, spellings]) => spellings.split(' ').map((spelling) => [spelling, gender])),
 );
 
-// Na and Null are real names.
+// Blanks a spreadsheet error, or filler such as "n/a" and "none". Name fields keep such words, since Na and Null are
+// real names.
 const withoutFiller = (text, field) =>
   SHEET_ERROR.test(text) || (NOTHING.test(text) && !field.endsWith('Name')) ? '' : text;
 
@@ -51,7 +52,7 @@ export function clientOfRow(row, { today, dateOrders, warn }) {
         const options = { order: dateOrders[field], past: field === 'dob' };
         const written = parseDate(text, options);
 
-        // Today may supply a century, but never a whole year.
+        // `today` is passed only to complete a two-digit year. A date with no year at all stays a problem.
         return written.cause === 'ambiguousYear' ? parseDate(text, { ...options, today }) : written;
       },
       onFault,

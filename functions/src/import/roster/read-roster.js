@@ -51,7 +51,7 @@ export function readRoster(sheets, { file, today }) {
     records.map(({ cells }) => cells),
     (field) => headings[fields.indexOf(field)],
   );
-  // A second sheet of people may well be those who were discharged.
+  // Only the first sheet of people is imported. A second is reported, since it may well list discharged clients.
   const problems = others.map(({ name }) => problemAt({ file }, 'record', { code: 'otherSheet', values: { name } }));
   const entries = [];
 

@@ -4,7 +4,7 @@ import { limits } from '../../../../domain/records/limits.js';
 import { checkCount, ImportProblem } from '../problems.js';
 import { HEADER_WITHIN_ROWS } from './columns.js';
 
-// A roster of 20,000 rows and 30 columns unpacks to about half of this.
+// A roster of 20,000 rows and 30 columns unpacks to about half of this limit.
 const MAX_UNPACKED_BYTES = 60 * 1024 * 1024;
 const SLOW_TO_READ_BYTES = 10 * 1024 * 1024;
 const MAX_PARTS = 2000;
@@ -28,12 +28,12 @@ async function unpackedSize(bytes) {
 async function readSheets(bytes) {
   const size = await unpackedSize(bytes);
 
-  // Loaded on demand, or every function would pay for it at a cold start.
+  // The workbook library is loaded on demand, or it would slow every function's cold start.
   const { formatValue, readXlsx } = await import('hucre');
   const read = async (options) =>
     (await readXlsx(bytes, { sheets: ({ hidden, veryHidden }) => !hidden && !veryHidden, ...options })).sheets;
 
-  // The top of a long sheet is enough to refuse it.
+  // A large workbook is first read only as far as the row limit, so that a sheet with too many rows is refused quickly.
   if (size > SLOW_TO_READ_BYTES) {
     for (const { rows } of await read({ maxRows: limits.importRecords + 2 * HEADER_WITHIN_ROWS })) {
       checkCount(rows.filter((row) => row.some(Boolean)).length - HEADER_WITHIN_ROWS);

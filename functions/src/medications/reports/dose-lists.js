@@ -193,7 +193,10 @@ function orderLists({ found: { orders, holds }, period, timezone, clock }) {
   };
 }
 
-// What a paper record has on its back. The first four lists appear even when empty, to show that nothing was left out.
+/**
+ * The lists that follow the grid, as on the back of a paper medication record. The first four appear even when empty,
+ * to show that nothing was left out.
+ */
 export function doseLists(context) {
   const { missed, asNeeded, remarked, amended } = entryLists(context);
   const { holds, changes, despiteAllergy, drafts } = orderLists(context);

@@ -1,6 +1,9 @@
 import { addDays } from '../../../../domain/calendar/days.js';
 
-// A dose that moved across midnight may have been recorded on its other day, so these reach a day further each way.
+/**
+ * The queries for a period's doses. They read one more day on each side, because a dose that was moved across midnight
+ * may have been recorded on its other day.
+ */
 export function doseQueries({ from, to }) {
   const days = { from: addDays(from, -1), to: addDays(to, 1) };
 

@@ -9,7 +9,7 @@ import { choiceTitle, flagTitles, formatDay, joinNonEmpty, labelled } from '../.
 
 export const formatTime = (time) => moment.utc(time, 'HH:mm').format('h:mm A');
 
-// What a version orders, or what an entry says was given.
+/** The amount and route that a version orders, or that an entry says was given. */
 export const formatDose = ({ dose, doseGiven = dose, unit, route }) =>
   joinNonEmpty([doseGiven && joinNonEmpty([doseGiven, unitFor(doseGiven, unit)], ' '), route], ', ');
 
@@ -37,7 +37,10 @@ export function formatSchedule(version) {
   );
 }
 
-// A later version keeps the order's start date, which must not read as the day that its own dose began.
+/**
+ * The first day of one version of an order. A later version keeps the order's `startDate`, so that date alone is too
+ * early.
+ */
 export const firstDayOf = ({ startDate, effectiveFrom }, timezone) => max([startDate, dayOf(effectiveFrom, timezone)]);
 
 export const formatOrder = (version, timezone) =>

@@ -24,7 +24,10 @@ export const hl7Concept = (system, code) => ({ coding: [hl7Coding(system, code)]
 
 export const notesOf = (texts) => texts.filter(Boolean).map((text) => ({ text }));
 
-// What every resource is written with. A record has the same id in each export, so a receiver can merge them.
+/**
+ * The helpers and references with which a client's resources are written. A record has the same id in each export, so a
+ * receiver can merge exports.
+ */
 export function fhirWriter(agency, client) {
   const uuidOf = memoize((name) => nameBasedUuid(`${agency.id}/${name}`, NAMESPACE));
   const link = (type, key, display) => ({ reference: `urn:uuid:${uuidOf(`${type}/${key}`)}`, display });

@@ -9,7 +9,7 @@ import { authorResources, clientResources } from './people.js';
 
 const each = (entities, query) => Object.fromEntries(entities.map((entity) => [entity, { entity, ...query }]));
 
-// The client as she is now, with all her orders and goals, and the care recorded in the period.
+/** A client's FHIR bundle: her present details, all her orders and goals, and the care recorded in the period. */
 export async function fhirRecord({ source, agency, client, period, now }) {
   const queries = {
     ...doseQueries(period),

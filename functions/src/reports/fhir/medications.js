@@ -26,7 +26,7 @@ const drugOf = (drug) => ({
   text: drugLabel(drug),
 });
 
-// FHIR has a request for each version that ordered something. A stop only ends the one before it.
+// Each version of an order becomes one MedicationRequest, except a stop, which only ends the request before it.
 const prescriptionsOf = (order) =>
   spansOf(order).flatMap((span) => (span.version.stopped ? [] : { ...span, key: `${order.id}/${span.from}` }));
 
@@ -67,7 +67,7 @@ export function orderResources({ orders, holds }, { now, timezone }, { resource,
   const request = (key, drug, fields) =>
     resource('MedicationRequest', key, {
       intent: 'order',
-      // The agency keeps a copy of what a prescriber ordered.
+      // The request is "reported", because the agency has only a copy of what the prescriber ordered.
       reportedBoolean: true,
       medicationCodeableConcept: drugOf(drug),
       subject,
@@ -115,7 +115,8 @@ export function orderResources({ orders, holds }, { now, timezone }, { resource,
   });
 }
 
-// The request that ordered what a record was made under. There is none for a change that was withdrawn before it began.
+// The prescription for the version `recorded` that a dose was made under. A version that was withdrawn before it began
+// has none.
 function prescriptionFor(recorded, at, spans) {
   const alike = spans.filter(
     ({ version }) => drugLabel(version) === drugLabel(recorded) && formatDose(version) === formatDose(recorded),

@@ -32,7 +32,7 @@ export const cellLayout = ({ across = PADDING, down = 3, boxed = false, openTop 
   paddingBottom: () => down,
 });
 
-// The library drops whatever is kept together and is taller than a page, so only short text may be.
+/** Whether a text is short enough to keep on one page. pdfmake drops an unbreakable block that is taller than a page. */
 export const isShort = (text, { characters = 600, lines = 12 } = {}) =>
   text.length < characters && text.split('\n').length < lines;
 

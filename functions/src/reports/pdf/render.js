@@ -30,7 +30,10 @@ const edge = (left, right, top) => ({
   columns: [left, { text: right, width: 'auto' }],
 });
 
-// A client's document on US Letter. Each page names her and its place in the whole, since pages get separated.
+/**
+ * Renders a client's PDF on US Letter. Each page has the client's name and "Page 2 of 5", since printed pages get
+ * separated.
+ */
 export async function renderPdf({ title, subtitle, orientation, content }, { agency, client, user, now }) {
   const pdfmake = await loadLibrary();
   const who = joinNonEmpty([

@@ -4,7 +4,10 @@ import { unresolvedTime } from '../../../../domain/visits/unresolved-time.js';
 import { visitDaysFor, visitSpan } from '../../../../domain/visits/visit-span.js';
 import { flagTitles, joinNonEmpty, labelled } from '../../reports/format.js';
 
-// What it takes to count a period's time and to know what could still change it. `fields` narrows each visit.
+/**
+ * The queries for a period's visits and for everything that could still change their time. `fields` limits what is read
+ * of a visit.
+ */
 export const timeQueries = (period, fields) => ({
   users: { entity: 'users', fields: ['id', 'displayName', 'fhirUser'] },
   visits: { entity: 'visits', days: visitDaysFor(period), fields },

@@ -21,7 +21,8 @@ export const verificationQueries = (period) => ({
   waiverNotes: { entity: 'waiverNotes', days: visitDaysFor(period) },
 });
 
-// A request has no status, and its typed times must not pass for punches.
+// A stand-in for a visit that is only requested or still needs approval. A time request, known by its lack of `status`,
+// loses its typed times here so that they cannot pass for punches.
 const awaitedVisit = (id, proposed) => ({
   ...proposed,
   ...(!proposed.status && { inAt: null, outAt: null }),
@@ -32,9 +33,9 @@ const awaitedVisit = (id, proposed) => ({
 
 const startOf = (visit) => visit.listedAt ?? visitSpan(visit).start;
 
-/*
- * The visits that began in a period, oldest first, each with what verifies it. Two adjoining periods never share one.
- * A visit that was removed, or is so far only requested or held, is listed too, with no time that counts.
+/**
+ * The visits that began in a period, oldest first, each with what verifies it. No visit is in two adjoining periods. A
+ * visit that was removed, is only requested or still needs approval is listed too, with no paid time.
  */
 export function verifiedVisits(found, period, timezone) {
   const [users, clients, programs] = [found.users, found.clients, found.programs].map((list) => keyBy(list, 'id'));

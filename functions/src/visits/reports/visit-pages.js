@@ -77,7 +77,7 @@ function verificationLines(row, clock) {
     ['Time that counts', start ? joinNonEmpty([formatSpan(visit, clock.short), duration(ms)]) : 'None', { bold: true }],
     ['Clock-in', formatPunch(row.punches.in, place, clock)],
     ['Clock-out', formatPunch(row.punches.out, place, clock)],
-    // A visit that was never clocked is born corrected, so it has no history to tell of that.
+    // A visit that was never clocked is created with corrected times, so no history entry says who entered them.
     [
       'Entered',
       !visit.history &&
