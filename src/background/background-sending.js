@@ -20,7 +20,7 @@ export function startBackgroundSending(services) {
   let leftAt = null;
   // The counts of unsent work. They are null until someone's records are open.
   let unsent = null;
-  // How many items stood refused when the reminder was set. It is null while this process has no reminder set.
+  // The count of refused items when the reminder was set. It is null while this process has no reminder set.
   let refusedAtReminder = null;
 
   async function send() {
@@ -28,7 +28,8 @@ export function startBackgroundSending(services) {
     await session.push();
     // Until someone signs in, more runs would only drain the battery.
     if (session.needsSignIn()) inTurn(background.cancelWake);
-    // The system may suspend the app as soon as this resolves, so a sent outbox must first cancel its reminder.
+    // The system may suspend the app as soon as this resolves, so it waits for queued requests, such as the reminder's
+    // cancellation.
     await inTurn(() => {});
   }
 
@@ -58,11 +59,11 @@ export function startBackgroundSending(services) {
     if (next.waiting === waitingBefore) return;
 
     if (next.waiting === 0) {
-      // If the server refused something or a punch failed after she left, only the reminder will tell her.
+      // The reminder stays if more work was refused or failed after she left the app, since nothing else would tell her.
       if (next.refused <= (refusedAtReminder ?? 0)) cancelReminder();
       inTurn(background.cancelWake);
     } else if (isOnScreen) {
-      // Asking now, and not only when she leaves, covers a crash or a flat battery.
+      // A background run is requested now, and not only when she leaves, so the work is sent after a crash or a flat battery.
       if (!waitingBefore) inTurn(background.requestWake);
     } else if (leftAt !== null && next.waiting > (waitingBefore ?? 0)) {
       // A save, such as a clock-out that was waiting for GPS, can reach the disk after she has left.

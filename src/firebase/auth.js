@@ -10,7 +10,7 @@ import {
 import { backendError } from './errors.js';
 import { createTokenStore } from './token-store.js';
 
-// Any other answer, such as a 503 or a 429, says nothing about the account.
+// The errors that mean that the server refuses the account. Any other, such as a 503 or a 429, says nothing about it.
 const REFUSALS = [
   'auth/invalid-refresh-token',
   'auth/invalid-user-token',
@@ -41,7 +41,7 @@ export function connectAuth(app, emulators, secrets) {
   }
 
   return {
-    // Given a role, it also renews a token that was issued before a promotion or a demotion.
+    // Resolves once this user has a valid token. Given a role, it also renews one issued for another role.
     async ready(userId, role) {
       const isFirstUse = !auth.currentUser;
 
@@ -64,7 +64,7 @@ export function connectAuth(app, emulators, secrets) {
 
     // An answer that comes after `isWanted` has turned false must not replace whoever has the phone by then.
     async signIn(token, isWanted = () => true) {
-      // Unreadable old tokens are about to be replaced.
+      // It does not matter if the stored tokens cannot be read, because this sign-in replaces them.
       await restore().catch(() => {});
 
       const unsubscribe = beforeAuthStateChanged(auth, () => {

@@ -63,7 +63,7 @@ export function connectDocuments(app, emulators) {
       return batch.commit().catch(rethrow);
     },
 
-    // Watches a query, or one document by { path }. onChange gets the changed records and whether the server is in touch.
+    // Watches a query, or one document by { path }. onChange gets the changed records and whether the server is connected.
     listen(agencyId, target, onChange, onError) {
       stream ??= open(live, live.getFirestore(app), emulators);
 

@@ -16,7 +16,7 @@ const NO_ANSWER = {
 };
 
 // Google's front end answers 401 or 403 itself when a function is closed to the public or its project is suspended. That
-// is an outage, and no verdict on the caller. Such an answer has no error body, so the SDK's message is only the code.
+// is an outage, and no refusal of the user. Such an answer has no error body, so the SDK's message is only the code.
 const FRONT_END_REFUSAL = /^(unauthenticated|permission-denied) \[\d+]$/;
 
 function codeOf(cause, message) {

@@ -5,7 +5,8 @@ const SECRET = 'firebase-user';
  * browser and Node builds do not export.
  *
  * At start-up the SDK checks a stored user with the server, waits up to a minute for the answer and deletes her on any
- * error, a 503 included. So the store looks empty until `reveal()`, which hands her over as a change made elsewhere.
+ * error, a 503 included. So the store looks empty until `reveal()`, which tells the SDK of the stored user as though
+ * another browser tab had signed her in.
  */
 export function createTokenStore(secrets) {
   let revealed = false;

@@ -33,7 +33,7 @@ function onAndroid() {
   AppRegistry.registerHeadlessTask('HeadlessTimers', () => () => Promise.allSettled([running]));
 
   return {
-    // Configuring the library here would replace, and so end, the very job that started a closed app.
+    // This must not call BackgroundFetch.configure, which would replace, and so end, the job that started a closed app.
     onWake(work) {
       handleWake = handlerFor(work);
       BackgroundFetch.registerHeadlessTask(async ({ taskId, timeout }) => (timeout ? finish : handleWake)(taskId));

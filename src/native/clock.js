@@ -7,7 +7,7 @@ export const clock = {
   // `performance.now()` stops while the phone sleeps, on both platforms, so this is a native module of the app's own.
   uptime: () => NativeModules.Uptime.now(),
 
-  // These timers outlast the screen but not a suspended app, so callers also compare times on return.
+  // These timers run while the app is off screen but not while it is suspended, so callers also check the time on return.
   after(ms, callback) {
     const timer = BackgroundTimer.setTimeout(callback, Math.max(0, ms));
 

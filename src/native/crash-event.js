@@ -36,7 +36,7 @@ const safeFrames = (frames = []) =>
     .filter(({ filename }) => BUNDLE.test(filename))
     .map((frame) => pick(frame, 'filename', 'lineno', 'colno', 'in_app'));
 
-/** Rebuilds a Sentry event from the fields that cannot hold client data. A message can, so none is kept. */
+/** Rebuilds a Sentry event from the fields that cannot contain client data. A message can, so none is kept. */
 export function safeEvent(event, { originalException }) {
   const reported = String(originalException?.code).replace('functions/', '');
   const code = ERROR_CODES.has(reported) ? reported : undefined;

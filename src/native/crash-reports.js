@@ -33,7 +33,7 @@ export function startCrashReports(dsn) {
       ...NO_NATIVE_EVENTS,
       dsn,
       beforeSend(event, hint) {
-        // Attachments travel beside the event, not in it.
+        // Sentry sends attachments apart from the event, so safeEvent cannot remove them.
         hint.attachments = [];
 
         return safeEvent(event, hint);

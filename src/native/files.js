@@ -8,7 +8,7 @@ import { clock } from './clock.js';
 // Android's share sheet answers when an app is chosen, before that app has read the file.
 const ANDROID_READ_TIME_MS = 5 * 60_000;
 
-// It rejects when there is nothing to delete, and whatever is left is tried again at the next start.
+// `unlink` rejects when there is nothing to delete. A file that it fails to delete is tried again at the next start.
 const discard = (path) => FileSystem.unlink(path).catch(() => {});
 
 export function startFiles() {

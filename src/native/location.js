@@ -17,7 +17,7 @@ const WATCH_OPTIONS = {
   fastestInterval: 500,
   // GPS alone will do when network location is off, as in airplane mode.
   forceRequestLocation: true,
-  // Accepting that dialog after the watch has ended would leave GPS running for good.
+  // If Android's offer to switch location on were accepted after the watch had ended, GPS would never stop.
   showLocationDialog: false,
 };
 
@@ -57,7 +57,7 @@ export const location = {
     const watchId = Geolocation.watchPosition(
       ({ coords, timestamp, mocked = false }) => {
         // iOS opens with its last fix, perhaps from the previous home, and marks an invalid one by negative accuracy.
-        // Android's times come from satellites, so they cannot be held against the phone's clock.
+        // Android's times come from satellites, so they cannot be compared with the phone's clock.
         if (IS_IOS && (timestamp < earliest || coords.accuracy < 0)) return;
         onFix({
           lat: coords.latitude,

@@ -10,7 +10,7 @@ import {
 const PROTECTION = {
   // Never moves to another phone, and stays readable to a sync that finishes after the screen has locked.
   accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-  // A key bound to biometrics dies when a finger is enrolled, and would take unsent work with it.
+  // Android destroys a key that needs biometrics when a new finger is enrolled, which would make unsent work unreadable.
   storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
 };
 

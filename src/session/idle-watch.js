@@ -1,10 +1,10 @@
 import { hasIdled, IDLE_MS } from './rules.js';
 
-// A cancelled timer still runs out on the native side, so a burst of touches sets only one.
+// The timer library keeps a cancelled timer running natively, so touches this close together share one timer.
 const BURST_MS = 10_000;
 
-// A timer locks an app that is running. Timers stop while the phone sleeps, so each return and each touch also compares
-// two clocks with the last touch: the time of day, and the phone's uptime, which nobody can set.
+// Calls `onIdle` when the app has gone untouched for IDLE_MS. Timers stop while the phone sleeps, so each return to the app
+// and each touch also measures the time since the last touch: by the time of day, and by the uptime, which nobody can set.
 export function watchIdle({ clock, lifecycle }, onIdle) {
   let activeAt, activeUptime, cancelTimer;
 

@@ -1,6 +1,7 @@
 import { events } from './reducer.js';
 import { isLockedOut, mayTryPin } from './rules.js';
 
+// The app's lock: choosing a PIN, and unlocking with it or with biometrics.
 export function createLock({ biometrics, cipher, clock }, state, onUnlock) {
   const fail = (lockout) => state.applyOnceStored(events.unlockFailed({ at: clock.now(), lockout }));
 
@@ -43,7 +44,7 @@ export function createLock({ biometrics, cipher, clock }, state, onUnlock) {
       return outcome;
     },
 
-    // One successful check shows that the sensor knows her before she comes to rely on it.
+    // Biometric unlock is switched on only after one successful prompt, which shows that the sensor recognises her.
     async enableBiometrics(labels) {
       const outcome = await biometrics.prompt(labels);
 

@@ -5,9 +5,9 @@ import { isLockedOut, UNLOCK_TRIES } from './rules.js';
 const initialState = {
   // How reading the stored profile went: 'pending', 'done' or 'failed'.
   startUp: 'pending',
-  // The only part that survives a restart.
+  // Who is signed in, with the fields that `signedIn` sets. It is the only part of this state that survives a restart.
   profile: null,
-  // The profile's records: 'closed', 'open', 'key-unreadable', 'key-missing' or 'format-newer'.
+  // The state of her encrypted records: 'closed', 'open', 'key-unreadable', 'key-missing' or 'format-newer'.
   vault: 'closed',
   // Whether someone else's unsent work is on this phone, and when it was left.
   sealedWork: false,
@@ -47,7 +47,7 @@ const slice = createSlice({
         ...initialState,
         startUp: 'done',
         unlocked: true,
-        // Unless the server asked for this sign-in, she is new here or could not unlock.
+        // She keeps her PIN if this sign-in only replaces a refused token. Otherwise she is new here or has forgotten it.
         choosingPin: !(before?.pin && before.refused && !isLockedOut(before)),
         profile: {
           userId: user.id,
@@ -58,7 +58,9 @@ const slice = createSlice({
           biometrics: before?.biometrics ?? false,
           failures: 0,
           failedAt: 0,
+          // Whether the server has refused her token, so that she must sign in again.
           refused: false,
+          // While her records are being wiped, the reason, which then becomes the `farewell`.
           leaving: null,
         },
       };

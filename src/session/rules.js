@@ -10,7 +10,7 @@ export const ANSWER_TIMEOUT_MS = 20 * SECOND;
 // The wait before each of the ten tries that the sign-in screen allows while the server is unreachable.
 const OFFLINE_WAITS_MS = [0, 5, 15, 30, 60, 120, 300, 600, 900, 1800].map((seconds) => seconds * SECOND);
 
-// The network nudges a phone's clock by seconds. More than this is someone setting it back.
+// Automatic time corrections move a phone's clock by seconds. A larger step back counts as idling, and locks the app.
 const CLOCK_NUDGE_MS = MINUTE;
 
 export const isLockedOut = (profile) => profile.failures >= UNLOCK_TRIES;
@@ -19,7 +19,7 @@ export const hasIdled = (activeAt, now) => now - activeAt >= IDLE_MS || now < ac
 
 export const offlineTriesLeft = (profile) => UNLOCK_TRIES + OFFLINE_WAITS_MS.length - profile.failures;
 
-// Airplane mode is no way around a server that has already refused this account.
+// Once the server has refused the account its PIN stops working, or airplane mode would let the person back in.
 const pinStillCounts = (profile) => Boolean(profile?.pin) && !profile.refused && offlineTriesLeft(profile) > 0;
 
 export const allowsOfflinePin = (profile) => pinStillCounts(profile) && isLockedOut(profile);
@@ -27,7 +27,7 @@ export const allowsOfflinePin = (profile) => pinStillCounts(profile) && isLocked
 export function pinWaitMs(profile, now) {
   const wait = OFFLINE_WAITS_MS[profile.failures - UNLOCK_TRIES] ?? 0;
 
-  // A corrected clock must not stretch the wait to days. The count, not the wait, is what stops guessing.
+  // There is no wait if the clock was set back since the failure, or it could last days. The limit on tries still applies.
   return now < profile.failedAt ? 0 : Math.max(0, profile.failedAt + wait - now);
 }
 

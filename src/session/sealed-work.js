@@ -4,7 +4,8 @@ import max from 'lodash/max.js';
 import { journalKeysOf, vaultOwners } from '#src/storage/vault.js';
 import { isItemKey } from '#src/sync/outbox.js';
 
-// By user id, when someone else first found her unsent work on the phone. All of that work is older.
+// Sealed work is unsent work that an earlier user left on this phone, encrypted with her key. This entry has, by her user
+// id, the time at which someone else's session first found it. All of that work was recorded before then.
 const SEALED_AT = 'sealedAt';
 
 /**

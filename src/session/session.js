@@ -2,90 +2,40 @@ import { OFFLINE_CODES } from '#src/errors/coded-error.js';
 import { withDeadline } from '#src/errors/deadline.js';
 import { createQueue } from '#src/storage/task-queue.js';
 import { wipeVault } from '#src/storage/vault.js';
-import { retryRefused } from '#src/store/sync-status.js';
-import { openWorkspace } from '#src/store/workspace.js';
 
+import { createCurrentWorkspace } from './current-workspace.js';
 import { watchIdle } from './idle-watch.js';
 import { createLock } from './lock.js';
 import { createLossesSelector } from './losses.js';
 import { events } from './reducer.js';
 import { ANSWER_TIMEOUT_MS } from './rules.js';
-import { findSealedWork } from './sealed-work.js';
 import { requestAccount, signInProblem } from './sign-in.js';
 import { createSessionState } from './state.js';
 
 const EXPECTED_FAILURES = ['denied', ...OFFLINE_CODES];
-const LASTING_TROUBLES = ['format-newer', 'key-missing'];
 
-// The effects around the session reducer: whose records are open, and what sign-in and sign-out do to them.
+/**
+ * Decides who is signed in on this phone, and when her records are wiped. Only three things wipe them: she signs out, she
+ * is deactivated and has sent or given up her last work, or she agrees to erase records whose key is gone.
+ *
+ * @param {import('#src/hooks/use-services.js').Services} services
+ * @param {import('#src/features.js').Features} features
+ */
 export function createSession(services, features) {
   const { backend, clock, crashReports, lifecycle } = services;
   const state = createSessionState(services);
   const selectLosses = createLossesSelector(features);
-  // Sign-ins and wipes take turns, so that one person's wipe can never land on the next person's records.
+  // Sign-ins and wipes run one at a time, so that one person's wipe can never erase the next person's records.
   const inTurn = createQueue();
-  let workspace = null;
-  // What the last sign-in brought, until a workspace has stored it.
-  let account;
-  let idle;
   const unsentListeners = new Set();
+  let idle;
 
   const reportUnsent = (counts) => unsentListeners.forEach((listener) => listener(counts));
-
-  async function closeRecords() {
-    const closing = workspace;
-
-    state.apply(events.vaultChanged('closed'));
-    workspace = null;
-    await closing?.stop();
-  }
-
-  async function openRecords() {
-    const { userId, agencyId, refused } = state.profile() ?? {};
-
-    if (!userId || refused || workspace) return;
-    state.apply(events.vaultChanged('closed'));
-
-    const checkingSealed = checkSealedWork(userId);
-
-    try {
-      const opened = await openWorkspace(
-        services,
-        features,
-        { userId, agencyId, account },
-        {
-          onSignInNeeded: () => workspace === opened && requireSignIn(userId),
-          onDeactivated: () => workspace === opened && leaveDeactivated(),
-        },
-      );
-
-      await checkingSealed;
-      workspace = opened;
-      account = undefined;
-      workspace.start({ inBackground: lifecycle.current() === 'background' });
-      workspace.watchUnsent((counts) => workspace === opened && reportUnsent(counts));
-      workspace.watchActive((active) => workspace === opened && followAccount(active));
-      state.apply(events.vaultChanged('open'));
-    } catch (error) {
-      if (error.code === 'signed-out') return requireSignIn(userId);
-      crashReports.capture(error, 'session');
-      state.apply(events.vaultChanged(LASTING_TROUBLES.includes(error.code) ? error.code : 'key-unreadable'));
-    }
-  }
-
-  const checkSealedWork = (userId) =>
-    findSealedWork(services, userId).then(
-      (sealedAt) => state.apply(events.sealedWorkChecked(sealedAt)),
-      (error) => crashReports.capture(error, 'session'),
-    );
-
-  function followAccount(active) {
-    const isNewlyDeactivated = !active && !state.profile().deactivated;
-
-    state.apply(events.activeChanged(active));
-    // The server holds a deactivated worker's work for review, so what it refused before gets one last try.
-    if (isNewlyDeactivated) workspace.store.dispatch(retryRefused());
-  }
+  const workspace = createCurrentWorkspace(services, features, state, {
+    onSignInNeeded: requireSignIn,
+    onDeactivated: leaveDeactivated,
+    onUnsentChange: reportUnsent,
+  });
 
   function requireSignIn(userId) {
     const profile = state.profile();
@@ -93,31 +43,32 @@ export function createSession(services, features) {
     if (profile?.userId === userId && !profile.leaving) state.apply(events.refused());
   }
 
-  async function admit({ token, user, agency }) {
+  async function switchUser({ token, user, agency }) {
     let isWanted = true;
 
     await state.rememberAgency(agency.code);
-    // The last person's sync ends before the token changes, so nothing of hers goes out under the new name.
-    await closeRecords();
+    // The last person's sync ends before the token changes, so nothing of hers is sent under the new name.
+    await workspace.close();
 
     try {
       const signingIn = backend.auth.signIn(token, () => isWanted);
 
       await withDeadline(clock, ANSWER_TIMEOUT_MS, signingIn);
-      account = { user, agency };
+      workspace.storeOnNextOpen({ user, agency });
       idle.restart();
-      await state.apply(events.signedIn(account));
+      await state.apply(events.signedIn({ user, agency }));
     } finally {
       isWanted = false;
-      await openRecords();
+      // After a failure the profile is still the last person's, so this opens her records again.
+      await workspace.open();
     }
   }
 
-  // The profile says `leaving` until the last step, so a restart finishes a wipe that was cut short.
+  // The stored profile says `leaving` until the last step, so a restart finishes a wipe that was cut short.
   async function finishLeaving() {
-    const wiping = workspace;
+    const wiping = workspace.get();
 
-    await closeRecords();
+    await workspace.close();
     await (wiping ? wiping.wipe() : wipeVault(services, state.profile().userId));
     reportUnsent({ waiting: 0, refused: 0 });
     for (const clear of features.onLeave) await clear(services);
@@ -134,25 +85,27 @@ export function createSession(services, features) {
     const { userId } = state.profile();
 
     inTurn(async () => {
+      // Someone else may have signed in while this waited for its turn.
       if (state.profile()?.userId !== userId) return;
       await state.apply(events.leaving(reason));
       await finishLeaving();
     }).catch(offerRetry);
   }
 
-  // An empty outbox can still leave an unfinished form or a failed punch behind, and she is then told so.
-  const leaveDeactivated = () =>
-    leave(selectLosses(workspace.store.getState()).length > 0 ? 'deactivated-with-loss' : 'deactivated');
+  // Even with an empty outbox the wipe can erase something, such as an unfinished form. The next screen then says so.
+  function leaveDeactivated() {
+    leave(selectLosses(workspace.get().store.getState()).length > 0 ? 'deactivated-with-loss' : 'deactivated');
+  }
 
   const load = () =>
     state
       .load()
-      .then(() => (state.profile()?.leaving ? finishLeaving() : openRecords()))
+      .then(() => (state.profile()?.leaving ? finishLeaving() : workspace.open()))
       .catch(offerRetry);
 
-  const open = () => inTurn(() => (state.getState().startUp === 'done' ? openRecords() : load()));
+  const open = () => inTurn(() => (state.getState().startUp === 'done' ? workspace.open() : load()));
 
-  // iOS can start the app unseen while the Keychain is still locked, and that failure is over by the time she opens it.
+  // iOS can start the app in the background while the Keychain is locked. It can be read once she opens the app.
   function retryOnReturn(presence) {
     const { signInChosen, startUp, vault } = state.getState();
 
@@ -164,7 +117,7 @@ export function createSession(services, features) {
     getState: state.getState,
     subscribe: state.subscribe,
     agencyCode: state.agencyCode,
-    store: () => workspace.store,
+    store: () => workspace.get().store,
     touch: () => idle?.touch(),
     chooseSignIn: (chosen) => state.apply(events.signInChosen(chosen)),
     retry: open,
@@ -172,7 +125,7 @@ export function createSession(services, features) {
     leaveDeactivated,
     selectLosses,
 
-    // The screens and each background run call this. Whichever comes first opens the records, and the session stays locked.
+    // The screens and each background run call this. The first call opens the records, and none unlocks the app.
     start() {
       if (!idle) {
         idle = watchIdle(services, () => state.apply(events.idled()));
@@ -183,7 +136,7 @@ export function createSession(services, features) {
       return open();
     },
 
-    // Android closes the screens when the app is swiped away, and may keep the process, which then goes on sending.
+    // When the app is swiped away, Android may keep its process to go on sending. The app must be locked when it reopens.
     screensClosed: () => state.apply(events.idled()),
 
     /** @param {(counts: import('#src/store/workspace.js').UnsentCounts) => void} listener */
@@ -195,15 +148,17 @@ export function createSession(services, features) {
       return startUp === 'done' && (!profile || profile.refused);
     },
 
-    // Tries once to send the outbox, and fetches nothing. It ends in time for the 30 seconds that a background run gets.
-    push: async () => workspace && withDeadline(clock, ANSWER_TIMEOUT_MS, workspace.pushNow()).catch(() => {}),
+    // Tries once to send the outbox, and fetches nothing. It ends within the 30 seconds that a background run gets.
+    async push() {
+      if (workspace.get()) await withDeadline(clock, ANSWER_TIMEOUT_MS, workspace.get().pushNow()).catch(() => {});
+    },
 
     // Gives what went wrong, or null after a success or when the person backs out.
     async signIn(agencyCode) {
       try {
         const answer = await requestAccount(services, agencyCode);
 
-        if (answer) await inTurn(() => admit(answer));
+        if (answer) await inTurn(() => switchUser(answer));
 
         return null;
       } catch (error) {
@@ -215,7 +170,7 @@ export function createSession(services, features) {
 
     // Tries to send everything, and gives whether the server answered.
     async sendAll() {
-      const { store, syncNow } = workspace;
+      const { store, syncNow } = workspace.get();
 
       return withDeadline(clock, ANSWER_TIMEOUT_MS, syncNow()).then(
         () => store.getState().sync.push.error === null,
@@ -223,13 +178,14 @@ export function createSession(services, features) {
       );
     },
 
-    // For records whose key is gone. Without a fresh sign-in, nothing is left that says who she is.
+    // Erases records whose key is gone. Her account is stored with them, so she stays signed in only if she has just
+    // signed in and the account is still in memory.
     async eraseUnreadable() {
+      const account = workspace.unstoredAccount();
+
       if (!account) return leave('signed-out');
 
-      const { id } = account.user;
-
-      return inTurn(() => wipeVault(services, id).then(openRecords, offerRetry));
+      return inTurn(() => wipeVault(services, account.user.id).then(workspace.open, offerRetry));
     },
   };
 }

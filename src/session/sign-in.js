@@ -21,7 +21,7 @@ export function signInProblem({ code, details }) {
   if (SERVER_REASONS.includes(details?.reason)) return details.reason;
   if (OFFLINE_CODES.includes(code)) return code;
 
-  // The sign-in functions give a reason with every refusal, so a backend failure without one is no fault of hers.
+  // The sign-in functions give a reason with every refusal, so a server failure without one is shown as an outage.
   return code === 'failed' ? 'outage' : 'failed';
 }
 

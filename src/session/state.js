@@ -23,7 +23,7 @@ export function createSessionState(services) {
       store.dispatch(events.started(stored.profile));
     },
 
-    // The stored profile stays as it is, for the next try.
+    // This empties the state without saving it, so the stored profile is still there for the next try.
     failToLoad: () => store.dispatch(events.startFailed()),
 
     async rememberAgency(code) {
@@ -38,7 +38,7 @@ export function createSessionState(services) {
       if (store.getState().profile !== before) await save(store.getState().profile);
     },
 
-    // If the screen showed these events first, ending the app in time would lose a new PIN or forget a wrong one.
+    // Stores the profile before the screen changes, so that closing the app can neither lose a new PIN nor undo a wrong try.
     async applyOnceStored(event) {
       await save(sessionReducer(store.getState(), event).profile);
       await this.apply(event);

@@ -64,6 +64,7 @@ export function createSessionPhone(world) {
     };
 
     startBackgroundSending(services);
+    phone.services = services;
     phone.session = sessionOf(services);
   }
 
@@ -96,8 +97,13 @@ export function createSessionPhone(world) {
       return wake();
     },
 
-    async signIn(name) {
+    // Names the person who will enter her password on the agency's page.
+    async chooseUser(name) {
       signingIn = await world.get('users', world.staff[name].id);
+    },
+
+    async signIn(name) {
+      await phone.chooseUser(name);
       await phone.open();
       await finish(phone.session.signIn(agency.code));
       await finish(phone.session.choosePin(PIN));
