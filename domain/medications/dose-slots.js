@@ -42,14 +42,14 @@ const runsOn = ({ prn, stopped, startDate, endDate, weekdays, everyDays }, day) 
   (!everyDays || daysBetween(startDate, day) % everyDays === 0);
 
 // A dose whose time was moved across midnight keeps its original day in its id, so that phones with the old and the new
-// version of the order agree on the id. `shift` is the number of midnights crossed.
-const slotOf = (order, version, { time, key, shift }, day, timezone) => ({
-  id: slotIdOf(order.id, shift ? addDays(day, -shift) : day, key),
+// version of the order agree on the id. `dayShift` is the number of midnights crossed.
+const slotOf = (order, version, { time, key, dayShift }, day, timezone) => ({
+  id: slotIdOf(order.id, dayShift ? addDays(day, -dayShift) : day, key),
   orderId: order.id,
   clientId: order.clientId,
   day,
   key,
-  shift,
+  dayShift,
   time,
   scheduledAt: instantsIn(timezone)(day)(time),
   version,
@@ -67,7 +67,7 @@ export const slotsOn = (order, day, timezone) => uniqBy(versionSlots(order, orde
  * comes, and cancelled until an hour after that. A dose moved to a time that has already passed keeps its old time for
  * that day, so that it is neither dropped nor overdue at once.
  */
-function settle(order, spans, { day, key, shift }, timezone) {
+function settle(order, spans, { day, key, dayShift }, timezone) {
   let waiting = null;
   let cancelled = null;
 
@@ -75,7 +75,7 @@ function settle(order, spans, { day, key, shift }, timezone) {
     if (waiting && from >= waiting.scheduledAt + DOSE_WINDOW) break;
 
     const dose = dosesOf(version).find((one) => one.key === key);
-    const itsDay = dose && addDays(day, dose.shift - shift);
+    const itsDay = dose && addDays(day, dose.dayShift - dayShift);
     const slot = dose && runsOn(version, itsDay) ? slotOf(order, version, dose, itsDay, timezone) : null;
 
     if (waiting && waiting.scheduledAt < from) {

@@ -17,8 +17,8 @@ export function spacedShifts(versions, next, timezone) {
   const daily = !(everyDays > 1) && [0, 7].includes(weekdays?.length ?? 0);
 
   return dayShifts.map((usual, index) => {
-    const choices = [usual, usual + 1, usual - 1].flatMap((shift) => {
-      const order = { versions: [...versions, { ...next, dayShifts: dayShifts.map(() => shift) }] };
+    const choices = [usual, usual + 1, usual - 1].flatMap((dayShift) => {
+      const order = { versions: [...versions, { ...next, dayShifts: dayShifts.map(() => dayShift) }] };
       const slots = slotsBetween(order, at - 2 * DAY, at + 3 * DAY, timezone).filter(
         ({ key }) => key === timeKeys[index],
       );
@@ -26,9 +26,9 @@ export function spacedShifts(versions, next, timezone) {
         .slice(1)
         .flatMap(({ scheduledAt }, before) => (scheduledAt < at ? [] : [scheduledAt - slots[before].scheduledAt]));
 
-      return Math.min(...gaps) >= SHORTEST_GAP ? [{ shift, longest: Math.max(...gaps) }] : [];
+      return Math.min(...gaps) >= SHORTEST_GAP ? [{ dayShift, longest: Math.max(...gaps) }] : [];
     });
 
-    return minBy(choices, ({ longest }) => (daily ? Math.max(longest, LONGEST_GAP) : 0))?.shift ?? usual;
+    return minBy(choices, ({ longest }) => (daily ? Math.max(longest, LONGEST_GAP) : 0))?.dayShift ?? usual;
   });
 }

@@ -13,7 +13,7 @@ const SAME_PLACE_DEGREES = 0.0003;
 
 const justMovedPastMidnight = (slot) =>
   dosesOf(versionAt(slot.order, slot.scheduledAt - DAY)).some(
-    ({ key, shift }) => key === slot.key && shift < slot.shift,
+    ({ key, dayShift }) => key === slot.key && dayShift < slot.dayShift,
   );
 
 /**

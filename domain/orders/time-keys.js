@@ -12,9 +12,9 @@ const LONGEST_MOVE_ACROSS_MIDNIGHT = 8 * 60 - 1;
 
 const minutesOf = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 
-/** A version's daily doses. `shift` counts the midnights that a dose has been moved across, forward or back. */
+/** A version's daily doses. `dayShift` counts the midnights that a dose has been moved across, forward or back. */
 export const dosesOf = ({ times, timeKeys, dayShifts }) =>
-  times.map((time, index) => ({ time, key: timeKeys?.[index] ?? time, shift: dayShifts?.[index] ?? 0 }));
+  times.map((time, index) => ({ time, key: timeKeys?.[index] ?? time, dayShift: dayShifts?.[index] ?? 0 }));
 
 /** The times at which someone other than a worker gives a version's dose, as [['family', ['20:00']]]. */
 export const timesByGiver = ({ times, givenBy }) =>
@@ -39,7 +39,7 @@ function moveOf(dose, time, mayCross) {
   const around = DAY_MINUTES - Math.abs(change);
 
   return mayCross && around <= LONGEST_MOVE_ACROSS_MIDNIGHT
-    ? { ...dose, time, distance: around, shift: dose.shift - Math.sign(change) }
+    ? { ...dose, time, distance: around, dayShift: dose.dayShift - Math.sign(change) }
     : { ...dose, time, distance: Math.abs(change) };
 }
 
@@ -71,6 +71,6 @@ export function keyTimes(next, earlier, serial) {
   return {
     times,
     timeKeys: times.map((time) => placed.get(time)?.key ?? (known.has(time) ? `${time}-${serial}` : time)),
-    dayShifts: times.map((time) => placed.get(time)?.shift ?? 0),
+    dayShifts: times.map((time) => placed.get(time)?.dayShift ?? 0),
   };
 }
