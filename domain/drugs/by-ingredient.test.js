@@ -73,7 +73,7 @@ describe('a 24-hour maximum', () => {
     ]);
   });
 
-  test('holds an as-needed combination to the maximum of another order', () => {
+  test('limits an as-needed combination by the maximum of another order', () => {
     const percocet = orderOf('percocet', { ...AS_NEEDED, drugName: 'Percocet', strength: '5-325 mg' });
 
     expect(concernsOf(percocet, 20, [limited, 2, 8])).toEqual([]);

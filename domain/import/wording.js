@@ -35,6 +35,7 @@ export function problemPlace(t, { file, place, rows }, maxRanges = Infinity) {
   return t(`import:place.${place}`, { count: rows.length, rows: listed, file });
 }
 
+/** The sentence that says what a problem costs: the file, the record or one value. */
 export const problemOutcome = (t, { lost }) => t(`import:lost.${lost}`);
 
 export const differenceText = (t, { field, before, after }) =>

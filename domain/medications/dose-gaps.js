@@ -16,7 +16,7 @@ export function shortestGap({ times, weekdays, everyDays }) {
 }
 
 /**
- * The least safe time between two doses of a scheduled version: half of its shortest gap. It is 0 for an as-needed one.
+ * The least safe time between two doses of a version: half of its shortest gap, or 0 if it has no schedule.
  */
 export const leastSafeGap = (version) => (version.prn || version.times.length === 0 ? 0 : shortestGap(version) / 2);
 

@@ -3,6 +3,7 @@ import { wasGiven } from './slot-status.js';
 
 export const followUpAt = (entry) => entry.givenAt + HOUR;
 
+/** Whether an entry is an as-needed dose that was given, whose effect the worker is asked to record. */
 export const takesFollowUp = (entry) => !entry.slotId && wasGiven(entry);
 
 /** The last day's as-needed doses whose effect nobody has recorded, oldest first. */

@@ -1,6 +1,6 @@
 const NUMBER = String.raw`[-+]?\d{1,3}(?:\.\d+)?`;
 
-// A map's link can hold both its pin and the centre of its view, so the pin's forms come first.
+// A map's link can contain both its pin and the centre of its view, so the pin's forms come first.
 const IN_LINKS = [
   `!3d(${NUMBER})!4d(${NUMBER})`,
   `[?&]mlat=(${NUMBER})&mlon=(${NUMBER})`,

@@ -8,7 +8,7 @@ import { expect, test } from 'vitest';
 import { addDays, DAY, daysFrom, HOUR, startOfWeek } from '../calendar/days.js';
 import { workWeeks } from './overtime.js';
 
-test('wherever two periods meet, together they hold each week’s hours and overtime exactly once', () => {
+test('wherever two periods meet, together they count each week’s hours and overtime exactly once', () => {
   const worked = fc.array(fc.nat(DAY), { minLength: 21, maxLength: 21 });
 
   fc.assert(

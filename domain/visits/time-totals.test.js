@@ -89,7 +89,7 @@ describe('for any visits around a clock change', () => {
       expect(totalBetween(dailyTotals(visits, zone), always)).toBe(lengthOf(visits));
     }));
 
-  test('a day holds just the time between its own midnights', () =>
+  test('a day counts just the time between its own midnights', () =>
     holds(({ zone, visits }) => {
       for (const [day, ms] of Object.entries(dailyTotals(visits, zone))) {
         const [from, to] = [0, 1].map(

@@ -3,6 +3,7 @@ import { ImportProblem } from './problems.js';
 
 export const REQUIRED_FIELDS = ['recordNo', 'firstName', 'lastName', 'dob'];
 
+/** A text without invisible characters or extra spaces. */
 export const tidy = (text) =>
   (text ?? '')
     .replace(/[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g, '')
@@ -13,6 +14,7 @@ export const tidy = (text) =>
 export const shortened = (text, length = limits.shortText) =>
   text.length > length ? `${text.slice(0, length - 1).toWellFormed()}…` : text;
 
+/** A value cut short enough to quote in a problem's message. */
 export const quoted = (text) => shortened(text, 60);
 
 export function checkLengths(fields) {

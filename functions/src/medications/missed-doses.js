@@ -3,6 +3,7 @@ import { awaitsEntry, chartSlots, DOSE_WINDOW, stands } from '../../../domain/me
 import { reviewItem, reviseReviewItem } from '../records/review-items.js';
 import { ofClientDays, ofClientSince, slotItemId } from './dose-records.js';
 
+/** The document that stores how far the missed-dose sweep has got. See sweep.js. */
 export const SWEEP = { collection: 'sweeps', id: 'missedDoses' };
 
 /**

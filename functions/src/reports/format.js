@@ -16,8 +16,10 @@ export const flagTitles = (names) =>
     '; ',
   );
 
+/** The English label of a stored value, such as a status or a gender, or the value itself if it has no label. */
 export const choiceTitle = (value) => (Object.hasOwn(fields.value, value) ? fields.value[value] : value);
 
+/** Milliseconds as whole hundredths of an hour. */
 export const hundredths = (ms) => Math.round(ms / (HOUR / 100));
 
 export const decimal = (inHundredths) => (inHundredths / 100).toFixed(2);

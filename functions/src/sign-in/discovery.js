@@ -28,6 +28,7 @@ const smartConfigurationSchema = z.looseObject(
   'it is not a JSON object',
 );
 
+/** Fetches and checks the SMART configuration of an agency's FHIR server, which lists its sign-in endpoints. */
 export async function discover(fhirBaseUrl) {
   const address = `${fhirBaseUrl}/.well-known/smart-configuration`;
   const response = await fetch(address, {

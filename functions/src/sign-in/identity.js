@@ -22,6 +22,7 @@ function nameIn(claims) {
   return String(claims.name || parts || claims.preferred_username || claims.fhirUser).slice(0, NAME_LENGTH);
 }
 
+/** Exchanges an authorization code at the agency's server for the person's verified { fhirUser, displayName }. */
 export async function redeemCode(server, { clientId, fhirBaseUrl }, { code, codeVerifier, nonce, iss, redirectUri }) {
   const client = new oidc.Configuration(server, clientId, undefined, oidc.None());
   const callback = new URL(redirectUri);

@@ -29,6 +29,7 @@ async function requireAnotherSupervisor(unit, leaving) {
   }
 }
 
+/** Writes and audits a change to a member, with its effects on the clients and conflicts that the member may read. */
 export async function changeMember(unit, before, changes, { actor, action, reason }) {
   const fields = Object.keys(changes).filter((field) => !isEqual(changes[field], before[field]));
   let after = { ...before, ...changes, updatedAt: nextUpdatedAt(before, unit.now) };

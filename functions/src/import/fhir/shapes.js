@@ -21,6 +21,7 @@ export function readAs(shape, resource) {
   return data;
 }
 
+/** The readable text of a FHIR CodeableConcept. */
 export const wordsOf = (coded) => coded?.text || coded?.coding?.find(({ display }) => display)?.display;
 
 export const codesOf = (coded) => coded?.coding?.map(({ code }) => code) ?? [];

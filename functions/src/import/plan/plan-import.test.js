@@ -104,7 +104,7 @@ describe('a later import', () => {
     expect(await rehearse(ndjson(resource), later.stored)).toMatchObject({ alerts: [], writes: [] });
   });
 
-  test('believes the stop when it holds an order twice', async () => {
+  test('believes the stop when the files have an order twice', async () => {
     const { stored } = await rehearse(ndjson(patient(), order()));
     const copies = [order(), order({ status: 'stopped' })];
 

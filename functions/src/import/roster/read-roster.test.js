@@ -137,7 +137,7 @@ describe('problems', () => {
 });
 
 describe('limits', () => {
-  test('they hold for the files together', async () => {
+  test('they apply to the files together', async () => {
     const half = file(Buffer.alloc(10 * 1024 * 1024 + 1));
 
     await expect(rehearse([half, half])).rejects.toThrow('tooLarge');

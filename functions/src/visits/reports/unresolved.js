@@ -18,6 +18,7 @@ export const timeQueries = (period, fields) => ({
   requestAlerts: { entity: 'alerts', match: { status: 'open', entity: 'timeRequests' }, fields: ['recordId'] },
 });
 
+/** What may still change a period's hours. `found` is the answer to `timeQueries`. */
 export const unresolvedIn = (found, period, timezone) =>
   unresolvedTime({ ...found, visits: unionBy(found.visits, found.openVisits, 'id') }, period, timezone);
 
