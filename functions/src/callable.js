@@ -26,7 +26,29 @@ async function callerOf(db, auth) {
   return snapshots.map((snapshot) => fromFirestore(snapshot.data()));
 }
 
-// A function for an agency's people. It trusts the caller's document over her token, so a demotion acts at once.
+/**
+ * What the handler of a `memberCallable` is given.
+ *
+ * @typedef {object} Call
+ * @property {import('./records/database.js').Database} database For `inUnit`, and for queries written as plain data.
+ * @property {import('firebase-admin/firestore').Firestore} db The Admin SDK itself, for what `database` does not offer.
+ * @property {object} agency The document of the caller's agency.
+ * @property {object} user The caller's document.
+ * @property {number} now When the call arrived.
+ * @property {object} data The request, as its `schema` parsed it.
+ */
+
+/**
+ * A callable function for an agency's members. The caller's role is read from her document and not from her token, which can be
+ * an hour old, so a demotion acts at once.
+ *
+ * @param {object} access
+ * @param {boolean} [access.supervisor] Only supervisors may call it.
+ * @param {boolean} [access.allowInactive] A deactivated member may call it too.
+ * @param {import('zod').ZodType} access.schema
+ * @param {object} [access.options] Firebase's options for the function.
+ * @param {(call: Call) => Promise<object>} handler
+ */
 export const memberCallable = ({ supervisor = false, allowInactive = false, schema, options = {} }, handler) =>
   onCall(options, async (request) => {
     const now = Date.now();

@@ -1,7 +1,8 @@
+import compact from 'lodash/compact.js';
 import unionBy from 'lodash/unionBy.js';
 
 import { DAY } from '../../../domain/calendar/days.js';
-import { doseFlags } from '../../../domain/medications/dose-flags.js';
+import { doseFlags, hadReaction } from '../../../domain/medications/dose-flags.js';
 import { leastSafeGap } from '../../../domain/medications/dose-gaps.js';
 import { LONGEST_REACH_DAYS } from '../../../domain/medications/dose-limits.js';
 import { versionToGive } from '../../../domain/medications/dose-record.js';
@@ -70,6 +71,14 @@ export const doseRules = {
   refusal: (unit, change) => (change.before ? movesSlot(change) && 'notAllowed' : slotRefusal(unit, change)),
 
   flags: doseFlags,
+
+  flagsWithoutParents: (entry) => (!entry.voided && hadReaction(entry) ? ['reaction'] : []),
+
+  // A supervisor who has acknowledged "mild rash" must still hear that it now reads "throat swelling".
+  raisesAgain: (flag, before, after) => flag === 'reaction' && !sameValue(before.reaction, after.reaction),
+
+  // A double dose is about each of its entries, and a dose given against a nurse's word also about the record of that word.
+  recordsInItem: ({ record, others = [], omission }) => compact([omission, ...others, record]),
 
   async after(unit, entry, { gathered: { order, omissions, ...gathered }, annotate }) {
     const entries = unionBy([entry], gathered.entries, 'id');

@@ -6,8 +6,8 @@ import { changedFields, sameValue, valuesOf } from '../../../domain/records/revi
 import { tellWorker } from '../records/decisions.js';
 
 /**
- * Where two supervisors changed one field of a set-up record unaware of each other, tells the one whose value lost, whichever
- * edit arrived first. A care record needs none of this, since its history keeps both values.
+ * When two supervisors' edits of one field of a set-up record cross, tells the one whose value was replaced, whichever edit
+ * arrived first. Nobody is told of a care record's, since its history keeps both values.
  */
 export async function tellOfLostValues(unit, { user, item, current }, saved) {
   const { entity, before, record } = item;

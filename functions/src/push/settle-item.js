@@ -1,42 +1,30 @@
 import { entities } from '../../../domain/records/registry.js';
 import { includesOperation } from '../../../domain/records/revisions.js';
 import { judge } from '../../../domain/records/verdict.js';
+import { needsApproval, refused } from '../../../domain/records/verdict-kinds.js';
 import { commit } from '../records/commit.js';
 import { parentsAgree, withDerivedDay } from '../records/parents.js';
-import { setAsideFor } from '../records/review-items.js';
+import { rulesOf } from '../records/rules.js';
 import { hasRoomFor } from '../records/storable.js';
-import { careRules } from '../server-rules.js';
+import { conflictIdOf, conflictsOn, hasOperation, hasWaitingParent, waitingCreationOf } from './find-conflicts.js';
 import { tellOfLostValues } from './lost-values.js';
-import {
-  closeReplaced,
-  conflictIdOf,
-  hasHeldParent,
-  holdCreation,
-  holdsOperation,
-  joinTurnedDown,
-  setEditAside,
-  waitingCreationOf,
-} from './set-aside.js';
+import { closeReplaced, joinTurnedDown } from './nothing-to-decide.js';
+import { setCreationAside, setEditAside } from './set-aside.js';
 
-const refused = (cause) => ({ status: 'refused', cause });
+// The cause of a new record that needs approval because its parent does, as stored data spells it.
+const PARENT_NEEDS_APPROVAL = 'parentHeld';
+
 const answerFor = (conflict) => ({ status: conflict.kind, cause: conflict.cause });
 
-const conflictsOn = (unit, user, { entity, record }) =>
-  setAsideFor(unit, { userId: user.id, entity, recordId: record.id });
-
-/** The conflict that holds this item, if it was set aside. */
-export const conflictOf = async (unit, user, item) =>
-  (await conflictsOn(unit, user, item)).find((conflict) => holdsOperation(conflict, item.opId));
-
-/** Starts the reads that settling this item will make. The unit remembers their answers. */
+/** Makes the reads that settling this item will need, so that a push can send those of all its items together. */
 export async function readAhead(unit, user, item) {
   const { entity, record } = item;
   const [agree] = await Promise.all([parentsAgree(unit, entity, record), unit.get(entity, record.id)]);
 
-  await Promise.all([conflictsOn(unit, user, item), agree && careRules[entity]?.gather?.(unit, record)]);
+  await Promise.all([conflictsOn(unit, user, item), agree && rulesOf(entity).gather?.(unit, record)]);
 }
 
-// The author's name and the day are the server's to give.
+// A phone could send any `authorName` and `day`, so the server puts its own in their place.
 async function withDerived(unit, { user, item, copy }) {
   const record = { ...item.record, authorName: copy?.authorName ?? user.displayName };
 
@@ -50,7 +38,7 @@ async function faultOf(unit, { user, item: { entity }, current }, changes) {
   if (!current && !(await parentsAgree(unit, entity, after))) return 'unknownParent';
   if (current && !entities[entity].schema.safeParse(after).success) return 'malformed';
 
-  return careRules[entity]?.refusal?.(unit, { before: current, after, user });
+  return rulesOf(entity).refusal?.(unit, { before: current, after, user });
 }
 
 async function apply(unit, arrival, { verdict: { changes, superseded }, conflicts }) {
@@ -84,8 +72,8 @@ async function setAside(unit, arrival, { verdict, conflicts }) {
   const { user, item, current, waitingCreation } = arrival;
   const { status, cause, changes } = verdict;
 
-  // An opId that is used again for another record must not overwrite what Review holds under it.
-  if (await unit.get('conflicts', conflictIdOf(user, item))) return refused('malformed');
+  // A conflict is named after its opId, so an opId that is sent again with another record would overwrite the first one's.
+  if (await unit.get('conflicts', conflictIdOf(user.id, item.opId))) return refused('malformed');
 
   const turnedDown = joinTurnedDown(unit, arrival, { verdict, conflicts });
 
@@ -98,16 +86,16 @@ async function setAside(unit, arrival, { verdict, conflicts }) {
     const fault = shown && (await faultOf(unit, arrival, { ...waitingCreation?.changes, ...changes }));
 
     if (fault) return refused(fault);
-    await holdCreation(unit, arrival, { verdict, shown });
+    await setCreationAside(unit, arrival, { verdict, shown });
   }
 
   return { status, cause };
 }
 
-/** Decides one well-formed item and writes what follows. Asked again, it gives its first answer and writes nothing. */
+/** Decides one well-formed outbox item and writes what follows. An item that is sent again gets its first answer. */
 export async function settleItem(unit, { user, item: sent, clockErrorMs }) {
   const conflicts = await conflictsOn(unit, user, sent);
-  const earlier = conflicts.find((conflict) => holdsOperation(conflict, sent.opId));
+  const earlier = conflicts.find((conflict) => hasOperation(conflict, sent.opId));
   const current = await unit.get(sent.entity, sent.record.id);
 
   if (earlier) return answerFor(earlier);
@@ -119,8 +107,8 @@ export async function settleItem(unit, { user, item: sent, clockErrorMs }) {
   const verdict = judge(arrival);
 
   if (verdict.status === 'refused') return verdict;
-  if (verdict.status === 'applied' && !current && (await hasHeldParent(unit, arrival)))
-    return setAside(unit, arrival, { verdict: { ...verdict, status: 'held', cause: 'parentHeld' }, conflicts });
+  if (verdict.status === 'applied' && !current && (await hasWaitingParent(unit, arrival)))
+    return setAside(unit, arrival, { verdict: needsApproval(PARENT_NEEDS_APPROVAL, verdict.changes), conflicts });
 
   return (verdict.status === 'applied' ? apply : setAside)(unit, arrival, { verdict, conflicts });
 }

@@ -4,7 +4,8 @@ import { buildsOn } from '../../../domain/records/revisions.js';
 import { parseSyncItem } from '../../../domain/records/sync-item.js';
 import { encodable, hasStorableShape } from '../records/storable.js';
 import { inUnit } from '../records/unit-of-work.js';
-import { conflictOf, readAhead, settleItem } from './settle-item.js';
+import { conflictOf } from './find-conflicts.js';
+import { readAhead, settleItem } from './settle-item.js';
 
 async function settleAll(unit, { user, items, clockErrorMs, presumedNew = [] }) {
   const verdicts = [];

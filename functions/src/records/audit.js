@@ -1,8 +1,11 @@
 import { dayOf } from '../../../domain/calendar/days.js';
 import { randomId } from './stored.js';
 
-// `subjectId` is the person whose record or account it was, and `subject` names the record (domain/records/record-subject.js).
-// `before` and `after` hold the changed fields only, and `rejected` the values of a change that was turned down.
+/**
+ * A document for `audit`. `subject` names the record (domain/records/record-subject.js), while `subjectId` is the person whose
+ * record or account it is. `before` and `after` have only the changed fields, and `rejected` the values of a change that was
+ * turned down. `clientId` and `recordDay` are null for a record that has none.
+ */
 export function auditEntry({ agency, now }, { actor, action, entity, recordId, subject, rejected, ...details }) {
   const { recordDay = null, clientId = null, subjectId = null, reason = null, before = null, after = null } = details;
 

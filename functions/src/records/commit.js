@@ -3,28 +3,29 @@ import { ARRIVAL_FLAGS, arrivalFlags } from '../../../domain/records/arrival-fla
 import { subjectOf } from '../../../domain/records/record-subject.js';
 import { entities } from '../../../domain/records/registry.js';
 import { changedFields, sameValue } from '../../../domain/records/revisions.js';
-import { careRules } from '../server-rules.js';
+import { keepAlertInStep } from './alerts.js';
 import { audit } from './audit.js';
 import { tellAuthor } from './decisions.js';
-import { keepAlertInStep, saysOtherwise } from './review-items.js';
+import { workerOf } from './owners.js';
 import { revise } from './revise.js';
+import { rulesOf } from './rules.js';
 import { randomId } from './stored.js';
 
-const gather = (unit, entity, record) => careRules[entity]?.gather?.(unit, record);
+const gather = (unit, entity, record) => rulesOf(entity).gather?.(unit, record);
 
 function flagsOf(unit, entity, record, gathered) {
   if (record.deleted) return [];
 
-  const rules = careRules[entity];
-  const lasting = rules?.isRetracted?.(record)
+  const rules = rulesOf(entity);
+  const fromArrival = rules.isRetracted?.(record)
     ? []
     : (record.flags ?? []).filter((flag) => ARRIVAL_FLAGS.includes(flag));
 
-  return [...lasting, ...(rules?.flags?.(record, gathered, unit) ?? [])];
+  return [...fromArrival, ...(rules.flags?.(record, gathered, unit) ?? [])];
 }
 
 async function putFlagged(unit, entity, record, flags, earlierFlags) {
-  const onWrite = careRules[entity]?.onWrite;
+  const { onWrite } = rulesOf(entity);
   const earlier = onWrite && (await unit.get(entity, record.id));
   const saved = unit.put(entity, flags.length > 0 || record.flags ? { ...record, flags } : record);
 
@@ -34,8 +35,10 @@ async function putFlagged(unit, entity, record, flags, earlierFlags) {
   return saved;
 }
 
-// Works a record's flags out again, with any other fields that the server keeps on it. This is no new revision, so the
-// author's next edit still fits.
+/**
+ * Works a record's flags out again, and sets any other `fields` that the server keeps on it. It makes no new revision, so the
+ * author's next edit is not taken for one that crossed another.
+ */
 export async function annotate(unit, entity, record, fields = {}) {
   const noted = { ...record, ...fields };
   const flags = flagsOf(unit, entity, noted, await gather(unit, entity, noted));
@@ -44,16 +47,23 @@ export async function annotate(unit, entity, record, fields = {}) {
   return unchanged ? record : putFlagged(unit, entity, noted, flags, record.flags);
 }
 
-async function admit(unit, { entity, changes, actor, opId, reason }) {
+async function flagsOnArrival(unit, entity, record, actor) {
+  const { clientId } = record;
+  const [client, gathered] = await Promise.all([
+    clientId ? unit.get('clients', clientId) : null,
+    rulesOf(entity).gatherOnArrival?.(unit, record),
+  ]);
+  const assigned = !clientId || isSupervisor(actor) || actor.clientIds.includes(clientId);
+
+  return arrivalFlags(entity, record, { ...gathered, client, assigned, now: unit.now });
+}
+
+// A new record, in the shape that `revise` gives. A worker's own entry is its own evidence, so it has no `change` to audit.
+async function firstRevision(unit, { entity, changes, actor, opId, reason }) {
   const record = { ...changes, rev: opId, firstReceivedAt: unit.now };
 
   if (entities[entity].writer === 'author') {
-    const [client, program] = await Promise.all([
-      unit.get('clients', record.clientId),
-      record.programId && unit.get('programs', record.programId),
-    ]);
-    const assigned = isSupervisor(actor) || actor.clientIds.includes(record.clientId);
-    const flags = arrivalFlags(entity, record, { client, program, assigned, now: unit.now });
+    const flags = await flagsOnArrival(unit, entity, record, actor);
 
     if (flags.length > 0) record.flags = flags;
     if (actor.id === record.userId) return { record };
@@ -66,7 +76,7 @@ async function stampAndFlag(unit, { entity, before, record, actor, clockErrorMs 
   const gathered = await gather(unit, entity, record);
   const stamped = {
     ...record,
-    ...careRules[entity]?.stamp?.(record, gathered, { ...unit, actor, before, clockErrorMs }),
+    ...rulesOf(entity).stamp?.(record, gathered, { ...unit, actor, before, clockErrorMs }),
   };
 
   return { stamped, gathered, flags: flagsOf(unit, entity, stamped, gathered) };
@@ -75,21 +85,30 @@ async function stampAndFlag(unit, { entity, before, record, actor, clockErrorMs 
 /** The flags that `record` would have if `actor` stored it in place of `before`. Nothing is written. */
 export const flagsIfStored = async (unit, request) => (await stampAndFlag(unit, request)).flags;
 
-/*
- * The one way in which the server writes a revision: it keeps the history, the audit trail, the flags and whatever else
- * follows from it. `before` is null for a new record, and `changes` is then the whole of it. `seenFlags` are those that
- * the supervisor who applies a waiting change has just dealt with, so they raise no second alert.
+/**
+ * Writes a revision of a record, with its history, its audit entry, its flags and its effects on other records. Every revision
+ * that the server makes goes through here.
+ *
+ * @param {import('./unit-of-work.js').Unit} unit
+ * @param {object} request An edit can also have the `updatedAt` and `superseded` that `revise` takes.
+ * @param {string} request.entity
+ * @param {?object} request.before The server's copy, or null for a new record.
+ * @param {object} request.changes The fields to set. For a new record, all of it.
+ * @param {object} request.actor The user who makes the change.
+ * @param {?string} [request.reason]
+ * @param {string} [request.opId] Becomes the record's `rev`.
+ * @param {?number} [request.clockErrorMs] How far the sending phone's clock is ahead of the server's.
+ * @param {string[]} [request.seenFlags] Flags that a supervisor has just dealt with in Review, which so raise no second alert.
+ * @returns {Promise<object>} The record as it will be stored.
  */
 export async function commit(unit, { opId = randomId(), clockErrorMs = null, seenFlags = [], ...request }) {
   const { entity, before, actor } = request;
-  const rules = careRules[entity];
-  const { record, change } = await (before ? revise : admit)(unit, { ...request, opId });
+  const rules = rulesOf(entity);
+  const { record, change } = await (before ? revise : firstRevision)(unit, { ...request, opId });
   const { stamped, gathered, flags } = await stampAndFlag(unit, { entity, before, record, actor, clockErrorMs });
-  // A reaction whose text changes is news, also to a supervisor who has acknowledged the earlier one.
-  const oldFlags = (before?.flags ?? []).filter(
-    (flag) => !(flags.includes(flag) && saysOtherwise(flag, before, stamped)),
-  );
-  const saved = await putFlagged(unit, entity, stamped, flags, [...oldFlags, ...seenFlags]);
+  const isRaisedAgain = (flag) => flags.includes(flag) && rules.raisesAgain?.(flag, before, stamped);
+  const earlierFlags = (before?.flags ?? []).filter((flag) => !isRaisedAgain(flag));
+  const saved = await putFlagged(unit, entity, stamped, flags, [...earlierFlags, ...seenFlags]);
 
   if (change) {
     audit(unit, {
@@ -99,14 +118,14 @@ export async function commit(unit, { opId = randomId(), clockErrorMs = null, see
       recordId: saved.id,
       recordDay: saved.day,
       clientId: saved.clientId,
-      subjectId: entities[entity].writer === 'author' ? saved.userId : null,
+      subjectId: workerOf(entity, saved),
       subject: subjectOf(entity, saved),
       ...change,
     });
     if (before) tellAuthor(unit, { entity, before, record: saved, actor, reason: change.reason });
   }
 
-  await rules?.after?.(unit, saved, { before, gathered, annotate });
+  await rules.after?.(unit, saved, { before, gathered, annotate });
 
   return unit.get(entity, saved.id);
 }

@@ -1,14 +1,10 @@
-import { DAY } from '../../../domain/calendar/days.js';
 import { subjectOf } from '../../../domain/records/record-subject.js';
 import { entities } from '../../../domain/records/registry.js';
-import { isRoutineAcknowledgement } from '../../../domain/standing/standing.js';
 import { randomId } from './stored.js';
 
-const ROUTINE_SHOWN_FOR = 35 * DAY;
-
-// Writes a Decision (domain/standing/standing.js) for the phones of the person `userId`.
+/** Writes a document to `decisions`, by which the phones of the person `userId` learn what `actor` did to her work. */
 export function tellWorker(unit, { userId, kind, entity, record, actor, reason, ...details }) {
-  const decision = {
+  unit.put('decisions', {
     id: randomId(),
     kind,
     userId,
@@ -20,10 +16,7 @@ export function tellWorker(unit, { userId, kind, entity, record, actor, reason, 
     updatedAt: unit.now,
     deleted: false,
     ...details,
-  };
-
-  if (isRoutineAcknowledgement(decision)) decision.mattersUntil = decision.createdAt + ROUTINE_SHOWN_FOR;
-  unit.put('decisions', decision);
+  });
 }
 
 function kindOfChange(before, record) {
@@ -32,8 +25,10 @@ function kindOfChange(before, record) {
   return record.voided && !before.voided ? 'voided' : 'corrected';
 }
 
-// Tells a care record's author that someone else changed it. While Review carries out a decision on one person's item,
-// `unit.decidingFor` names her, and Review tells her itself.
+/**
+ * Tells a worker that someone else changed a record of hers. If the change comes from a decision on her own Review item
+ * (`unit.decidingFor`), closing that item tells her, so she is not told twice.
+ */
 export function tellAuthor(unit, { entity, before, record, actor, reason }) {
   const { userId } = record;
 

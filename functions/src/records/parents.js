@@ -1,30 +1,33 @@
 import { dayOf } from '../../../domain/calendar/days.js';
 import { datingField } from '../../../domain/records/record-day.js';
 import { entities } from '../../../domain/records/registry.js';
+import { mayName } from './owners.js';
 
-/** The records that this one names, its client among them, as [{ entity, id }]. */
+/** The records that this one names, as [{ entity, id }]. Its client is one, but a client's `clientId` is her own id. */
 export const parentsOf = (entity, record) =>
   Object.entries(entity === 'clients' ? {} : { clientId: 'clients', ...entities[entity].parents })
     .map(([field, parent]) => ({ entity: parent, id: record[field] }))
     .filter(({ id }) => id);
 
-/** Whether a record names a client that exists, and each of its parents belongs to that same client. */
+/** Whether every record that this one names is stored, and none is another client's or another worker's. */
 export async function parentsAgree(unit, entity, record) {
-  const parents = await Promise.all(parentsOf(entity, record).map((parent) => unit.get(parent.entity, parent.id)));
+  const parents = await Promise.all(
+    parentsOf(entity, record).map(async (parent) => ({ ...parent, record: await unit.get(parent.entity, parent.id) })),
+  );
 
-  return parents.every((parent) => parent?.clientId === record.clientId);
+  return parents.every((parent) => parent.record && mayName({ entity, record }, parent));
 }
 
-/** The day that a record's own times or its parent give it. It keeps the day that it names only where there is neither. */
+/** A record's day, by the instant or the parent that dates it. With neither, it is the day that the phone sent. */
 export async function derivedDay(unit, entity, record) {
   const field = datingField(entity, record);
-  const parents = entities[entity].parents?.[field];
+  const parentEntity = entities[entity].parents?.[field];
 
-  if (parents) return (await unit.get(parents, record[field]))?.day ?? record.day;
+  if (parentEntity) return (await unit.get(parentEntity, record[field]))?.day ?? record.day;
 
   return field ? dayOf(record[field], unit.agency.timezone) : record.day;
 }
 
-/** The record with that day, if it is of a dated kind. */
+/** The record with its `derivedDay`. A kind of record that has no day is left as it is. */
 export const withDerivedDay = async (unit, entity, record) =>
   record.day ? { ...record, day: await derivedDay(unit, entity, record) } : record;

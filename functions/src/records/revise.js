@@ -5,7 +5,7 @@ import { CLOCK_TOLERANCE } from '../../../domain/calendar/days.js';
 import { dayAfterEdit } from '../../../domain/records/record-day.js';
 import { entities } from '../../../domain/records/registry.js';
 import { changedFields, nextUpdatedAt, valuesOf } from '../../../domain/records/revisions.js';
-import { careRules } from '../server-rules.js';
+import { rulesOf } from './rules.js';
 
 /** The fields that move a record to another day. Phones store records by day, and `pastDays` tells them where it was. */
 export const moveTo = (record, day) => ({ day, pastDays: without(union(record.pastDays, [record.day]), day) });
@@ -26,8 +26,7 @@ export function revise(unit, { entity, before, changes, superseded, actor, opId,
     pastRevs: [...(before.pastRevs ?? []), before.rev],
   };
   const newDay = movesDay && dayAfterEdit(entity, before, record, unit.agency.timezone);
-  const routine =
-    actor.id === before.userId && ((direct && !history) || careRules[entity]?.isRoutine?.(before, record));
+  const routine = actor.id === before.userId && ((direct && !history) || rulesOf(entity).isRoutine?.(before, record));
 
   if (newDay) Object.assign(record, moveTo(before, newDay));
   // The latest edit wins field by field, so each field needs its own time.
@@ -38,7 +37,7 @@ export function revise(unit, { entity, before, changes, superseded, actor, opId,
     const entry = { at: unit.now, userId: actor.id, authorName: actor.displayName, ...change };
 
     if (superseded) entry.superseded = superseded;
-    // By its arrival alone, an edit that waited for a signal would look as if it had been made after the lock.
+    // `at` is when the edit arrived. One that was made offline also says when, or it could seem to come after the record locked.
     if (updatedAt < unit.now - CLOCK_TOLERANCE) entry.madeAt = updatedAt;
     record.history = [...(before.history ?? []), entry];
   }

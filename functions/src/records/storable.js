@@ -1,6 +1,6 @@
 import pick from 'lodash/pick.js';
 
-// A document holds 1 MiB, by a count of Firestore's own.
+// Firestore limits a document to 1 MiB. It counts bytes differently from JSON, so this leaves a margin.
 const MOST_BYTES = 900_000;
 // Firestore allows 20 levels. A conflict or a history entry puts a record's values a few levels deeper.
 const MOST_LEVELS = 10;
@@ -24,7 +24,7 @@ export function hasStorableShape(data, levelsLeft = MOST_LEVELS) {
   return levelsLeft > 0 && Object.entries(data).every(fits);
 }
 
-/** Whether a record still fits in a document after an edit, which its history holds as both the old and the new values. */
+/** Whether a record still fits in a document after an edit, whose old and new values are both added to its history. */
 export const hasRoomFor = (record, changes) =>
   Buffer.byteLength(JSON.stringify([{ ...record, ...changes }, pick(record, Object.keys(changes)), changes])) <
   MOST_BYTES;

@@ -4,7 +4,7 @@ import { newRecord } from '../../../domain/records/new-record.js';
 
 export const randomId = () => randomBytes(12).toString('hex');
 
-// A record that the server makes itself, in the shape of one that `author`, a user document, pushed at `at`.
+/** A new record with the server's own fields, as if the user `author` had pushed it at the instant `at`. */
 export function storedRecord(entity, fields, { author, at, timezone }) {
   return {
     rev: randomId(),

@@ -4,8 +4,10 @@ import uniqBy from 'lodash/uniqBy.js';
 import { isRoutine } from '../../../domain/review/review.js';
 import { closeItem } from './close-item.js';
 
-// Acknowledges routine alerts together, each with its own audit entry. One that was decided or has changed since the
-// supervisor saw it is left as it is. Gives every alert's present copy.
+/**
+ * Acknowledges routine alerts together, each with its own audit entry. An alert that was decided or changed after the supervisor
+ * saw it (`seenAt`) is left as it is. Gives the server's copy of every alert that she sent.
+ */
 export async function clearRoutine(unit, actor, { alerts: sent }) {
   const seen = uniqBy(sent, 'id');
   const alerts = await Promise.all(seen.map(({ id }) => unit.get('alerts', id)));

@@ -1,12 +1,12 @@
 import { HttpsError } from 'firebase-functions/https';
 
 import { entities } from '../../../domain/records/registry.js';
+import { NEEDS_APPROVAL } from '../../../domain/records/verdict-kinds.js';
 import { decisionsFor } from '../../../domain/review/review.js';
 import { changesOnDecision } from '../../../domain/review/review-outcome.js';
 import { annotate, commit } from '../records/commit.js';
 import { parentsAgree, withDerivedDay } from '../records/parents.js';
-import { careRules } from '../server-rules.js';
-import { decideTimeRequest } from '../visits/time-requests.js';
+import { rulesOf } from '../records/rules.js';
 import { closeItem } from './close-item.js';
 
 const refusal = (cause) => new HttpsError('failed-precondition', 'This cannot be decided that way now.', { cause });
@@ -23,15 +23,15 @@ async function decideChange(unit, item, decision, { seenRev, ...request }) {
     reason: request.reason,
   });
 
-  // A new record that was stored while it waited is released either way.
-  if (item.changes.id && stored?.held) {
-    const released = await annotate(unit, entity, stored, { held: false });
+  // A new record that was stored before its approval loses that mark, whether it is applied or turned down.
+  if (item.changes.id && stored?.[NEEDS_APPROVAL]) {
+    const released = await annotate(unit, entity, stored, { [NEEDS_APPROVAL]: false });
 
     if (decided) await commit(unit, { entity, before: released, changes: decided, ...request });
   } else if (decided) {
-    // A new record that was held together with its parent could not be given that parent's day until now.
+    // A new record's day is derived again, since the parent that dates it may not have been stored when it arrived.
     const changes = stored
-      ? careRules[entity]?.adopt?.(stored, decided, { ...unit, ...request }) || decided
+      ? rulesOf(entity).adopt?.(stored, decided, { ...unit, ...request }) || decided
       : await withDerivedDay(unit, entity, decided);
     const { updatedAt } = item.changes;
 
@@ -45,11 +45,13 @@ async function decideChange(unit, item, decision, { seenRev, ...request }) {
 async function carryOut(unit, item, decision, { seenRev, ...request }) {
   if (item.changes) await decideChange(unit, item, decision, { seenRev, ...request });
   else if (decision !== 'acknowledge')
-    await decideTimeRequest(unit, item.record, { ...request, approve: decision === 'approve' });
+    await rulesOf(item.entity).decide(unit, item.record, { ...request, decision }, { commit, annotate });
 }
 
-// Closes one Review item. So that the supervisor decides nothing unseen, `seenAt` is the item's updatedAt as she saw it, and
-// `seenRev` the revision of the record from which her screen worked out the result.
+/**
+ * Carries out a supervisor's decision on one Review item, and closes it. It refuses if the item or its record has changed since
+ * she saw it: `seenAt` is the item's `updatedAt` on her screen, and `seenRev` the revision of the record in her preview.
+ */
 export async function decideReview(unit, actor, { collection, id, decision, reason, seenAt, seenRev }) {
   const item = await unit.get(collection, id);
   const choice = item && decisionsFor(item).find(({ name }) => name === decision);

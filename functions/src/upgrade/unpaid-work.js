@@ -1,6 +1,6 @@
 import { needsTimes } from '../../../domain/visits/visit-span.js';
+import { keepAlertInStep } from '../records/alerts.js';
 import { annotate } from '../records/commit.js';
-import { keepAlertInStep } from '../records/review-items.js';
 
 const NEEDS_CORRECTING = {
   visits: (unit, visit) => needsTimes(visit),

@@ -1,6 +1,8 @@
 import { setWaitingReports } from '../handover/waiting-reports.js';
-import { urgencyOf, waitingCreationOf } from '../push/set-aside.js';
-import { keepingUrgent, reviseReviewItem, setAsideFor } from '../records/review-items.js';
+import { waitingCreationOf } from '../push/find-conflicts.js';
+import { urgencyOf } from '../push/urgency.js';
+import { keepingUrgent } from '../records/alerts.js';
+import { reviseReviewItem, setAsideFor } from '../records/review-items.js';
 
 async function withUrgency(unit, conflict) {
   const { entity, recordId, userId, changes } = conflict;
@@ -10,7 +12,7 @@ async function withUrgency(unit, conflict) {
   return { flags: await urgencyOf(unit, { user, item, current }, changes), ...conflict };
 }
 
-// In format 1 a change that waited had no urgency, and each edit of a held record made another copy of it in Review.
+// In format 1 a change that waited had no urgency, and each edit of a new record that waited made another copy in Review.
 export const waitingChangesStep = {
   title: 'Rank the changes that wait in Review, and join the copies of each held record',
   collection: 'conflicts',

@@ -1,6 +1,7 @@
 import maxBy from 'lodash/maxBy.js';
 
 import { requestState, visitIdOf } from '../../../domain/visits/requested-time.js';
+import { decideTimeRequest } from './time-requests.js';
 
 // The worker's other requests for the same visit. They all have that visit's day.
 async function othersForVisit(unit, request) {
@@ -48,4 +49,6 @@ export const timeRequestRules = {
         await annotate(unit, 'timeRequests', earlier, { replacedBy: request.id });
     }
   },
+
+  decide: decideTimeRequest,
 };

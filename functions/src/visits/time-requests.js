@@ -5,10 +5,9 @@ import { visitIdOf } from '../../../domain/visits/requested-time.js';
 import { changesOnApproving } from '../../../domain/visits/time-outcome.js';
 import { CHOICE_FIELDS } from '../../../domain/visits/visit-choice.js';
 import { isClockedIn } from '../../../domain/visits/visit-span.js';
-import { annotate, commit } from '../records/commit.js';
 import { impossibleTimes } from './visits.js';
 
-async function grant(unit, request, { actor, reason }) {
+async function grant(unit, request, { actor, reason, commit }) {
   const { timezone } = unit.agency;
   const id = visitIdOf(request);
   const before = await unit.get('visits', id);
@@ -26,11 +25,12 @@ async function grant(unit, request, { actor, reason }) {
 }
 
 // Approval corrects the visit, or makes one that was never clocked. A request is decided once, and is given back decided.
-export async function decideTimeRequest(unit, { id }, { actor, approve, reason }) {
+export async function decideTimeRequest(unit, { id }, { decision, actor, reason }, { commit, annotate }) {
+  const approve = decision === 'approve';
   const request = await unit.get('timeRequests', id);
 
   if (request.decision) return request;
-  if (approve) await grant(unit, request, { actor, reason: reason || request.reason });
+  if (approve) await grant(unit, request, { actor, reason: reason || request.reason, commit });
 
   return annotate(unit, 'timeRequests', request, {
     decision: {

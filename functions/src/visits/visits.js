@@ -10,7 +10,6 @@ import { hasPunchOutside, punchesOf } from '../../../domain/visits/punches.js';
 import { changesOnApplying } from '../../../domain/visits/time-outcome.js';
 import { visitFlags } from '../../../domain/visits/visit-flags.js';
 import { isClockedIn, visitDaysFor, visitLength, visitsOverlap, visitSpan } from '../../../domain/visits/visit-span.js';
-import { keepAlertInStep } from '../records/review-items.js';
 import { findByDay } from '../records/unit-of-work.js';
 import { notesOn, recheckWaiverNotes } from '../waiver/waiver-notes.js';
 import { keepSummaryInStep } from './visit-summaries.js';
@@ -73,11 +72,10 @@ export const visitRules = {
   // Phones flag a visit that is still open as time passes, so the server does not put it in Review a second time.
   flags: (visit, gathered) => visitFlags(visit, gathered),
 
-  async after(unit, visit, { before, annotate }) {
-    const retimed = before && !sameValue(visitSpan(before), visitSpan(visit));
+  // Each correction of one's own time goes to Review, also when an earlier one was acknowledged.
+  raisesAgain: (flag, before, after) => flag === 'selfCorrected' && !sameValue(visitSpan(before), visitSpan(after)),
 
-    // Each correction of one's own time goes to Review, also when an earlier one was acknowledged.
-    if (retimed && visit.flags?.includes('selfCorrected')) await keepAlertInStep(unit, 'visits', visit);
+  async after(unit, visit, { before, annotate }) {
     await reflagOverlaps(unit, before ? [before, visit] : [visit], annotate);
     await recheckWaiverNotes(unit, visit, { before, annotate });
   },

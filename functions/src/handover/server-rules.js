@@ -1,0 +1,3 @@
+import { setWaitingReports } from './waiting-reports.js';
+
+export const handoverSharedRules = { reportWaiting: setWaitingReports };

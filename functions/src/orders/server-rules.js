@@ -1,0 +1,4 @@
+import { holdRules } from './holds.js';
+import { orderRules } from './orders.js';
+
+export const orderServerRules = { medOrders: orderRules, holds: holdRules };

@@ -1,0 +1,3 @@
+import { isUrgent } from '../../../domain/review/review.js';
+
+export const reviewSharedRules = { isUrgent };

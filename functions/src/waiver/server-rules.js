@@ -1,0 +1,3 @@
+import { waiverNoteRules } from './waiver-notes.js';
+
+export const waiverServerRules = { waiverNotes: waiverNoteRules };
