@@ -9,18 +9,18 @@ export const routes = {
 
   timeHistory: 'TimeHistory', // { userId?: an id or 'all', clientId?, from?, to? }
   visit: 'Visit', // { id, day }
-  timeRequest: 'TimeRequest', // { id?, day? }: the visit, absent for one never clocked; { known? }: fields to start from
+  timeRequest: 'TimeRequest', // { id?, requestId?, day?, known? }: see TimeRequestScreen
   openVisits: 'OpenVisits', // { userId?, tooLong? }
   timeCorrection: 'TimeCorrection', // { id, day }
 
   asNeededDay: 'AsNeededDay', // { clientId, orderId, day }
-  doseList: 'DoseList', // { status: 'due' | 'overdue' | 'given' | 'refused', userId? }
+  doseList: 'DoseList', // { status: 'pending' | 'due' | 'overdue' | 'given' | 'refused', userId? }
   checklist: 'Checklist', // { clientId, day, scheduledAt }
-  administration: 'Administration', // { orderId, slotId?, day? }
+  administration: 'Administration', // { clientId, orderId, slotId?, day? }
   dose: 'Dose', // { id, day, clientId }
   doseEditor: 'DoseEditor', // { id, day, clientId }
   followUp: 'FollowUp', // { id, day, clientId }: the as-needed dose
-  omission: 'Omission', // { orderId, slotId, day }
+  omission: 'Omission', // { clientId, orderId, slotId, day }
   orderEditor: 'OrderEditor', // { clientId, id? }
   orders: 'Orders', // { clientId }
   holdEditor: 'HoldEditor', // { clientId, orderId? }
