@@ -28,6 +28,43 @@ const forbid = (files, ...patterns) => ({
   rules: { 'no-restricted-imports': ['error', { patterns: [walls.tooling, walls.lodash, ...patterns] }] },
 });
 
+const PHONE_ENGINE = ['storage', 'sync', 'store', 'session', 'firebase'];
+const SERVER_ENGINE = ['records', 'push'];
+
+const under = (folder, names) => names.map((name) => `${folder}/${name}`);
+
+// An allow-list, so that a new feature's folder is closed to the engine from the day that it is made.
+const engineWall = (target, from, allowed) => ({
+  target,
+  from,
+  except: allowed,
+  message: 'The engine imports no feature. Use an entity row, src/features.js or functions/src/server-rules.js.',
+});
+
+// These go by the file that an import leads to, however its path is written.
+const zones = [
+  engineWall(under('src', PHONE_ENGINE), 'src', [...PHONE_ENGINE, 'errors/coded-error.js', 'errors/deadline.js']),
+  engineWall(under('functions/src', SERVER_ENGINE), 'functions/src', [
+    ...SERVER_ENGINE,
+    'callable.js',
+    'server-rules.js',
+  ]),
+  engineWall([...under('src', PHONE_ENGINE), ...under('functions/src', SERVER_ENGINE)], 'domain', [
+    'records',
+    'calendar',
+    'typing',
+  ]),
+  { target: ['admin', 'functions'], from: 'src', message: 'What is shared with the app goes in domain/ or locales/.' },
+  { target: 'src', from: ['admin', 'functions'], message: 'What is shared with the server goes in domain/.' },
+  { target: 'src/components', from: 'src/app', message: 'A component imports no screen.' },
+];
+
+const forbidSyntax = (files, selector, message) => ({
+  files,
+  ignores: TESTS,
+  rules: { 'no-restricted-syntax': ['error', { selector, message }] },
+});
+
 export default defineConfig([
   globalIgnores(['.cache/', 'android/', 'dist/', 'functions/lib/', 'ios/', 'vendor/']),
   js.configs.recommended,
@@ -76,4 +113,11 @@ export default defineConfig([
   forbid(['src/!(firebase|native)/**', 'src/*'], walls.native, walls.firebase, walls.dictionary),
   forbid(['src/{app,components,navigation}/**'], walls.native, walls.firebase, walls.storage, walls.dictionary),
   forbid(['domain/**'], walls.impure, walls.dictionary),
+  {
+    files: ['{admin,domain,functions,src}/**/*.{js,jsx}'],
+    // The registry is where the subjects' rows enter the engine.
+    ignores: [...TESTS, 'domain/records/registry.js'],
+    rules: { 'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }] },
+  },
+  forbidSyntax(['src/components/**/*.js'], 'Program', "Only components go here. Move this to its feature's folder."),
 ]);
