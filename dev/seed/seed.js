@@ -1,6 +1,7 @@
 import chunk from 'lodash/chunk.js';
 
 import { toFirestore } from '#functions/records/firestore-codec.js';
+import { AGENCY_DOCUMENT } from '#functions/records/unit-of-work.js';
 
 import { HOST } from '../addresses.js';
 import { composeDemo } from '../demo/compose.js';
@@ -42,8 +43,12 @@ export async function seed(stack, now = Date.now()) {
   for (const part of chunk(documents, BATCH_SIZE)) {
     const batch = db.batch();
 
-    for (const { collection, record } of part)
-      batch.set(db.doc(`agencies/${agency.id}/${collection}/${record.id}`), toFirestore(record));
+    for (const { collection, record } of part) {
+      if (collection === AGENCY_DOCUMENT)
+        batch.update(db.doc(`agencies/${agency.id}`), { oldestFormat: record.oldestFormat });
+      else batch.set(db.doc(`agencies/${agency.id}/${collection}/${record.id}`), toFirestore(record));
+    }
+
     await batch.commit();
   }
 

@@ -6,11 +6,15 @@ import sumBy from 'lodash/sumBy.js';
 import { addDays, daysBetween } from '../calendar/days.js';
 import { TRIAL_RESULTS } from './schemas.js';
 
-// Counts are { success, fail, prompted }.
+// Counts are { success, fail, prompted }, with `hasUnknown` if a trial has a result that a later release added.
 export function countTrials(trials = []) {
   const counts = { success: 0, fail: 0, prompted: 0 };
 
-  for (const { result, deleted } of trials) if (!deleted) counts[result] += 1;
+  for (const { result, deleted } of trials) {
+    if (deleted) continue;
+    if (TRIAL_RESULTS.includes(result)) counts[result] += 1;
+    else counts.hasUnknown = true;
+  }
 
   return counts;
 }
@@ -19,8 +23,9 @@ export const countsBy = (trials, field) => mapValues(groupBy(trials, field), (gr
 
 export const totalOf = (counts) => sumBy(TRIAL_RESULTS, (result) => counts[result]);
 
-// From 0 to 100, or null without trials. A prompted trial counts as one that was not a success.
-export const successRate = (counts) => (totalOf(counts) === 0 ? null : (counts.success * 100) / totalOf(counts));
+// From 0 to 100, or null without trials or with an unknown one. A prompted trial counts as one that was not a success.
+export const successRate = (counts) =>
+  totalOf(counts) === 0 || counts.hasUnknown ? null : (counts.success * 100) / totalOf(counts);
 
 // The rate is judged as it is shown, in whole percent.
 export const meetsTarget = (rate, { targetRate }) => rate !== null && Math.round(rate) >= targetRate;
@@ -40,7 +45,7 @@ export function weeklyRates(trials, { from, to }) {
 // Active goals that have trials, best first. Of equal rates, the one with more trials behind it leads.
 export function rankGoals(goals, countsByGoal) {
   const rows = goals
-    .filter(({ id, active }) => active && countsByGoal[id] && totalOf(countsByGoal[id]) > 0)
+    .filter(({ id, active }) => active && countsByGoal[id] && successRate(countsByGoal[id]) !== null)
     .map((goal) => ({ goal, rate: successRate(countsByGoal[goal.id]), total: totalOf(countsByGoal[goal.id]) }));
 
   return orderBy(rows, ['rate', 'total', 'goal.id'], ['desc', 'desc', 'asc']);

@@ -105,7 +105,7 @@ export function holdNews({ holds, orders }, { since, now, userId }, isNews) {
     const order = orders.find(({ id }) => id === hold.orderId);
 
     return {
-      kind: HOLD_KINDS[hold.kind][(isVoid && 'voided') || (ended ? 'ended' : 'stands')],
+      kind: (HOLD_KINDS[hold.kind] ?? HOLD_KINDS.hold)[(isVoid && 'voided') || (ended ? 'ended' : 'stands')],
       key: [hold.id, until, ended, hold.startAt <= now].join('@'),
       at: ended ? until : hold.startAt,
       record: hold,

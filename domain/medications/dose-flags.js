@@ -43,6 +43,7 @@ export function doseFlags(entry, context) {
     reaction: hadReaction(entry),
     givenDespiteAllergy: concerns.has('givenDespiteAllergy'),
     overMaximum: concerns.has('overMaximum'),
+    outdatedApp: entry.outdatedApp,
     totalUnknown: concerns.has('totalUnknown'),
     // The server reads fewer holds and omissions than a phone, so it may find this concern where the phone rightly did
     // not. A reason on the entry shows that the phone warned the worker too.

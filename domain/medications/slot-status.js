@@ -150,7 +150,7 @@ export function statusOf(slot, now) {
   if (slot.omission) return 'omitted';
   if (slot.unscheduled || slot.cancelledAt <= Math.max(now, slot.scheduledAt)) return 'cancelled';
   if (holdOnDose(slot.holds, slot, now)) return 'held';
-  if (slot.givenBy) return STATUS_BY_GIVER[slot.givenBy];
+  if (slot.givenBy) return STATUS_BY_GIVER[slot.givenBy] ?? 'unknown';
   if (now >= slot.scheduledAt + DOSE_WINDOW) return 'overdue';
 
   return now >= slot.scheduledAt - DOSE_WINDOW ? 'due' : 'pending';

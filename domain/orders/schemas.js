@@ -18,8 +18,8 @@ import {
 
 export const OTHER_GIVERS = ['family', 'client'];
 
-// Loose, so that an older app carries a newer one's fields along when it appends a version.
-const versionSchema = z.looseObject({
+// A new field also needs its format, in order-format.js.
+export const versionSchema = z.object({
   effectiveFrom: instant,
   // The `effectiveFrom` that the author sent, where the server replaced it with the moment of arrival.
   statedFrom: instant.nullish(),

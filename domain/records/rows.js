@@ -44,6 +44,7 @@
  * @property {string} [happenedAt] The field with the instant at which it happened. One in the future is flagged.
  * @property {Record<string, (record, related: { client, program }) => boolean>} [arrivalFlags] Flags that are decided once,
  *   when the record arrives, each with its test.
+ * @property {boolean} [needsOldestFormat] One that an app below the agency's `oldestFormat` made is stored with `outdatedApp`.
  * @property {boolean} [assigneesOnly] One from a worker who has lost the client always needs approval, however recent the loss.
  * @property {boolean} [shownBeforeApproval] A new one that needs approval is stored meanwhile, so that colleagues see it.
  */
@@ -56,6 +57,7 @@
  * @property {number} keepDays How many days back a phone downloads, for the clients that it follows and for its own user.
  * @property {number | null} agencyDays How many days back a phone that may read the whole agency's downloads them. With 0 it
  *   only hears of changes. With null even a supervisor's phone goes client by client.
+ * @property {number} [sinceFormat] The format that added this entity. A phone does not ask an older server for it.
  * @property {boolean} [ofClient] A supervisor's phone also downloads it client by client, although workers' phones cannot.
  * @property {'open' | 'latest' | 'live'} [current] Which records are kept at hand whatever their age: those whose `status`
  *   is 'open', the latest few, or those whose `mattersUntil` has not passed.

@@ -6,7 +6,9 @@ import { entities } from './registry.js';
 
 const envelope = z.object({
   opId: id,
-  entity: z.enum(Object.keys(entities).filter((entity) => entities[entity].schema)),
+  // The format of the app that made the item, which may have been updated before it sent it.
+  format: z.int().positive().optional(),
+  entity: z.string().refine((entity) => Object.hasOwn(entities, entity) && Boolean(entities[entity].schema)),
   // The revision that an edit was made on, and what the fields it changes held there.
   base: id.nullish(),
   before: z.record(z.string(), z.unknown()).nullish(),

@@ -23,6 +23,7 @@ const URGENT = [
 const ROUTINE = [
   'held',
   'conflict',
+  'outdatedApp',
   'totalUnknown',
   'othersMayHaveGiven',
   'doseDiffers',
@@ -60,14 +61,17 @@ const ROUTINE = [
 
 const RANKS = new Map([...URGENT, ...ROUTINE].map((flag, rank) => [flag, rank]));
 
-export const isUrgent = (flag) => URGENT.includes(flag);
+export const isKnownFlag = (flag) => RANKS.has(flag);
+
+// A flag that a later release added may be urgent, so it counts as such.
+export const isUrgent = (flag) => URGENT.includes(flag) || !isKnownFlag(flag);
 
 // An alert has flags. A conflict has a kind, and flags too where the change that waits is urgent.
 export const flagsOf = ({ flags, kind }) => [...(flags ?? []), ...(kind ? [kind] : [])];
 
 export const isUrgentItem = (item) => flagsOf(item).some(isUrgent);
 
-const rankOf = (item) => Math.min(...flagsOf(item).map((flag) => RANKS.get(flag) ?? RANKS.size));
+const rankOf = (item) => Math.min(...flagsOf(item).map((flag) => RANKS.get(flag) ?? URGENT.length - 1));
 
 export const inOrderOfUrgency = (items) =>
   items

@@ -16,9 +16,9 @@ test('a double dose comes first, then an import’s news, and each item ranks by
     'double',
     'import',
     'reaction',
+    'unknown',
     'newer visit',
     'older visit',
-    'unknown',
   ]);
 });
 

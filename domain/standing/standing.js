@@ -70,7 +70,7 @@ function rejectionOf(record, { decisionsOn, unseen }) {
   const last = decisions.find(({ kind }) => REJECTING.includes(kind));
 
   if (!last) return null;
-  if (entities[last.entity].writer !== 'author') return unseen.includes(last) ? last : null;
+  if (entities[last.entity]?.writer !== 'author') return unseen.includes(last) ? last : null;
 
   const changedSince =
     record.history?.some(({ userId, at }) => userId === last.userId && at > last.createdAt) ||

@@ -14,7 +14,8 @@ const ROUNDINGS = {
   completed: (minutes) => Math.floor(minutes / UNIT_MINUTES),
 };
 
-export const maxUnits = (minutes, rounding) => ROUNDINGS[rounding ?? 'started'](Math.max(0, minutes));
+/** Null for a rounding that a later release added. So are the `most` and `left` that are worked out from it. */
+export const maxUnits = (minutes, rounding) => ROUNDINGS[rounding ?? 'started']?.(Math.max(0, minutes)) ?? null;
 
 // The time that a visit's notes may bill. An open visit offers its length so far, unless it looks forgotten.
 export function billableTime(visit, now) {
@@ -49,7 +50,7 @@ export function unitAllowance({ visit, program, notes, noteId, now }) {
   );
   const used = sumBy(others, 'units');
 
-  return { most, used, left: Math.max(0, most - used) };
+  return { most, used, left: most === null ? null : Math.max(0, most - used) };
 }
 
 /**

@@ -30,5 +30,5 @@ export function backendError(error) {
   const cause = String(error?.code ?? 'unknown').replace(/^\w+\//, '');
   const code = codeOf(cause, error?.message);
 
-  return Object.assign(codedError(code, `Firebase: ${cause}`), { details: error?.details });
+  return Object.assign(codedError(code, `Firebase: ${cause}`), { status: cause, details: error?.details });
 }

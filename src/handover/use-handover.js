@@ -36,7 +36,13 @@ function useClientRecords(period) {
   const notes = useRecords('notes', period);
   const waiverNotes = useRecords('waiverNotes', period);
   const { from, to } = period;
-  const slots = useMemo(() => (doses.loading ? [] : chartSlots({ ...doses, from, to })), [doses, from, to]);
+  const { mustUpdate } = useRound();
+  const slots = useMemo(() => {
+    const charted = doses.loading ? [] : chartSlots({ ...doses, from, to });
+
+    // An app that cannot read the orders knows what was recorded, but not what was missed.
+    return mustUpdate ? charted.filter(({ entry, omission }) => entry || omission) : charted;
+  }, [doses, from, to, mustUpdate]);
 
   return useMemo(
     () => ({

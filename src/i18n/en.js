@@ -23,6 +23,7 @@ import standing from '../../locales/en/standing.json';
 import sync from '../../locales/en/sync.json';
 import team from '../../locales/en/team.json';
 import validation from '../../locales/en/validation.json';
+import versions from '../../locales/en/versions.json';
 import waiver from '../../locales/en/waiver.json';
 
 export const en = {
@@ -51,5 +52,6 @@ export const en = {
   sync,
   team,
   validation,
+  versions,
   waiver,
 };

@@ -23,6 +23,7 @@ import standing from '../../locales/es/standing.json';
 import sync from '../../locales/es/sync.json';
 import team from '../../locales/es/team.json';
 import validation from '../../locales/es/validation.json';
+import versions from '../../locales/es/versions.json';
 import waiver from '../../locales/es/waiver.json';
 
 export const es = {
@@ -51,5 +52,6 @@ export const es = {
   sync,
   team,
   validation,
+  versions,
   waiver,
 };

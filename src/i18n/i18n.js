@@ -8,6 +8,7 @@ import { initReactI18next } from 'react-i18next';
 import { en } from './en.js';
 import { es } from './es.js';
 import { spanishCalendar } from './spanish-calendar.js';
+import { fallbackKey } from './unknown-values.js';
 
 const CHOICE_KEY = 'language';
 
@@ -30,6 +31,8 @@ i18n.init({
   defaultNS: 'common',
   initAsync: false,
   interpolation: { escapeValue: false },
+  appendNamespaceToMissingKey: true,
+  parseMissingKeyHandler: (key, defaultValue, { lng }) => i18n.t(fallbackKey(key), { lng }),
 });
 
 let choice = PHONE_LANGUAGE;

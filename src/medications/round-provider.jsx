@@ -6,6 +6,8 @@ import { openFollowUps } from '#domain/medications/follow-ups.js';
 import { plannedReminders } from '#domain/medications/reminders.js';
 import { roundSlots, turningPoints } from '#domain/medications/round.js';
 import { DOSE_WINDOW } from '#domain/medications/slot-status.js';
+import { mustUpdateToChart } from '#domain/orders/order-format.js';
+import { useAccount } from '#src/hooks/use-account.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { byId } from '#src/hooks/use-record.js';
 import { useRecords } from '#src/hooks/use-records.js';
@@ -31,6 +33,9 @@ export function RoundProvider({ children }) {
   const to = useNow(() => lastHour) >= lastHour || scope.clockedIn ? days.to : today;
   const midnight = instantOf(today, '00:00', timezone);
   const loading = records.loading || addenda.loading || scope.loading;
+
+  const { agency } = useAccount();
+  const mustUpdate = useMemo(() => mustUpdateToChart(agency, orders), [agency, orders]);
 
   const charted = useMemo(
     () => (loading ? [] : chartClients(clients, { orders, holds, entries, omissions }, { from, to, timezone })),
@@ -66,9 +71,10 @@ export function RoundProvider({ children }) {
       clientsById,
       followUps,
       hasReminders,
+      mustUpdate,
       slots: roundSlots(charted, { now, today, midnight }),
     }),
-    [records, scope, loading, now, today, from, midnight, clientsById, followUps, hasReminders, charted],
+    [records, scope, loading, now, today, from, midnight, clientsById, followUps, hasReminders, mustUpdate, charted],
   );
 
   return <RoundContext value={round}>{children}</RoundContext>;

@@ -15,8 +15,8 @@ export function useDueFollowUps() {
 }
 
 export function useRoundAttention() {
-  const { slots, inScope, complete, now } = useRound();
+  const { slots, inScope, complete, now, mustUpdate } = useRound();
   const waits = (slot) => ['due', 'overdue'].includes(statusOf(slot, now)) && inScope(slot);
 
-  return useDueFollowUps().length > 0 || (complete && slots.some(waits));
+  return useDueFollowUps().length > 0 || mustUpdate || (complete && slots.some(waits));
 }

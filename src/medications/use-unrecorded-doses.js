@@ -5,11 +5,13 @@ import { awaitsEntry, chartSlots, DOSE_WINDOW } from '#domain/medications/slot-s
 import { useAccount } from '#src/hooks/use-account.js';
 
 import { useDoseRecords } from './use-dose-records.js';
+import { useRound } from './use-round.js';
 
 /** A client's open slots that were due at some point between two instants. Without a client there are none. */
 export function useUnrecordedDoses(clientId, since, until) {
   const { timezone } = useAccount().agency;
-  const skip = !clientId;
+  const { mustUpdate } = useRound();
+  const skip = !clientId || mustUpdate;
   const start = since - DOSE_WINDOW;
   const from = skip ? null : dayOf(start, timezone);
   const to = skip ? null : dayOf(Math.max(since, until), timezone);

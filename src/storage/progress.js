@@ -4,7 +4,7 @@ import { DAMAGED } from './vault.js';
 
 // How far sync has come, by storage key, as it starts out. Every sync moves the cursors, and few change the long coverage.
 const AT_FIRST = {
-  'progress/cursors': { cursors: {}, serverTime: null, firstSyncAt: null, lastSyncAt: null },
+  'progress/cursors': { cursors: {}, serverTime: null, serverFormat: null, firstSyncAt: null, lastSyncAt: null },
   'progress/coverage': { scope: null, coverage: {}, resume: {}, thinnedOn: null },
   'progress/decisions': { seenDecisionIds: [] },
   'progress/handovers': { handovers: {} },

@@ -2,6 +2,8 @@ import { createSelector, createSlice } from '@reduxjs/toolkit';
 import groupBy from 'lodash/groupBy.js';
 import merge from 'lodash/merge.js';
 
+import { SERVER_OUTDATED } from '#src/errors/coded-error.js';
+
 const IDLE = { busy: false, error: null, retryAt: null };
 
 export const syncSlice = createSlice({
@@ -52,6 +54,8 @@ export const selectSyncStatus = createSelector(
       downloaded,
       pendingCount: unsent.length + unreadable,
       refusedCount: unsent.filter(({ refused }) => refused).length,
+      // Those of the pending records that the server is too old to take.
+      tooNewCount: unsent.filter(({ lastError }) => lastError === SERVER_OUTDATED).length,
       unreadableCount: unreadable,
     };
   },

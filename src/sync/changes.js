@@ -1,12 +1,14 @@
 import { entities } from '#domain/records/registry.js';
 import { changedFields, nextUpdatedAt, valuesOf } from '#domain/records/revisions.js';
+import { parseEdited } from '#domain/versions/edited-record.js';
+import { FORMAT } from '#domain/versions/format.js';
 
-export const creation = (entity, record, { opId }) => ({ opId, op: 'create', entity, record });
+export const creation = (entity, record, { opId }) => ({ opId, op: 'create', format: FORMAT, entity, record });
 
 // `original` is the copy that the person was looking at. Gives null when nothing differs from it.
 export function edit(entity, original, changes, { opId, now, reason }) {
   const { schema } = entities[entity];
-  const record = schema.parse({ ...original, ...changes, updatedAt: nextUpdatedAt(original, now) });
+  const record = parseEdited(schema, original, { ...original, ...changes, updatedAt: nextUpdatedAt(original, now) });
   const known = Object.keys(changes).filter((field) => Object.hasOwn(schema.shape, field));
   const fields = changedFields(original, valuesOf(record, known));
 
@@ -15,6 +17,7 @@ export function edit(entity, original, changes, { opId, now, reason }) {
   return {
     opId,
     op: fields.includes('deleted') && record.deleted ? 'delete' : 'update',
+    format: FORMAT,
     entity,
     record: { ...record, ...valuesOf(record, fields) },
     base: original.rev,

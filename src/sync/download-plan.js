@@ -9,7 +9,7 @@ import { entities } from '#domain/records/registry.js';
 import { LATEST_DOSES } from '#src/storage/current-records.js';
 
 import { AGENCY, gapsOf } from './coverage.js';
-import { isAgencyWide, ownFilter } from './streams.js';
+import { isAgencyWide, isUnknownToServer, ownFilter } from './streams.js';
 
 const FIRST_DAYS = 2;
 
@@ -46,7 +46,8 @@ function standingWants({ scope, userId, today }, mostDays) {
 export function downloadStages(progress, { userId, today, asked }) {
   const { scope } = progress;
   const followed = new Set(scope.clientIds);
-  const mayFetch = ({ holder }) => !isClient(holder) || followed.has(holder);
+  const mayFetch = ({ entity, holder }) =>
+    !isUnknownToServer(entity, scope) && (!isClient(holder) || followed.has(holder));
 
   function jobsFor(wants) {
     const gaps = wants.flatMap(([entity, query]) => gapsOf(progress, userId, entity, query)).filter(mayFetch);

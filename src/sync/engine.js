@@ -1,7 +1,7 @@
 import pickBy from 'lodash/pickBy.js';
 
 import { MINUTE } from '#domain/calendar/days.js';
-import { OFFLINE_CODES } from '#src/errors/coded-error.js';
+import { OFFLINE_CODES, SERVER_OUTDATED } from '#src/errors/coded-error.js';
 
 import { backfill } from './backfill.js';
 import { createListeners } from './listen.js';
@@ -13,7 +13,9 @@ import { reachServer } from './server.js';
 
 // Some networks let requests through and block listeners.
 const POLL_WITHOUT_LISTENERS = 5 * MINUTE;
-const ORDINARY_FAILURES = [...OFFLINE_CODES, 'stopped', 'signed-out', 'denied', 'wiped'];
+// Nothing tells a phone that the server has been updated, so work that waits for that is offered again this often.
+const RETRY_OUTDATED_SERVER = 30 * MINUTE;
+const ORDINARY_FAILURES = [...OFFLINE_CODES, SERVER_OUTDATED, 'stopped', 'signed-out', 'denied', 'wiped'];
 
 // Decides when to push, pull and download. Each has a lane of its own, so a long download never holds up a dose.
 export function createEngine(services, local, { onStatus, onSignInNeeded, onDeactivated }) {
@@ -28,6 +30,7 @@ export function createEngine(services, local, { onStatus, onSignInNeeded, onDeac
   let breaks = 0;
   let bulkJobs = 0;
   let cancelPoll;
+  let cancelResend;
 
   const isRunning = () => subscriptions.length > 0;
   const canReach = () => isRunning() && online;
@@ -76,6 +79,9 @@ export function createEngine(services, local, { onStatus, onSignInNeeded, onDeac
   const pushing = lane('push', async () => {
     await push(context, { greet });
     greet = false;
+    cancelResend?.();
+    if (outbox.waitsForServerUpdate())
+      cancelResend = clock.after(RETRY_OUTDATED_SERVER, () => canReach() && pushing.run());
     // Only a pull lets her go, because she may have been reactivated since the last one.
     if (hasSentLastWork()) pulling.run();
   });
@@ -173,6 +179,7 @@ export function createEngine(services, local, { onStatus, onSignInNeeded, onDeac
       subscriptions.forEach((unsubscribe) => unsubscribe());
       subscriptions = [];
       server.setOpen(false);
+      cancelResend?.();
       [pushing, pulling, downloading].forEach((one) => one.rest());
 
       return rest();

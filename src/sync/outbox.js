@@ -1,5 +1,6 @@
 import pick from 'lodash/pick.js';
 
+import { SERVER_OUTDATED } from '#src/errors/coded-error.js';
 import { createQueue } from '#src/storage/task-queue.js';
 import { DAMAGED } from '#src/storage/vault.js';
 
@@ -45,6 +46,7 @@ export function openOutbox(journal, { [MARKS]: storedMarks, ...contents }, onCha
     isEmpty: () => items.length + saving + unreadable === 0,
     sendable: () => items.filter(({ opId }) => !marks[opId]?.refused),
     refused: () => items.filter(({ opId }) => marks[opId]?.refused),
+    waitsForServerUpdate: () => items.some(({ opId }) => marks[opId]?.lastError === SERVER_OUTDATED),
     wasSubmitted: (item) => submitted.has(item),
     noteSubmitted: (some) => some.forEach((item) => submitted.add(item)),
     clearMarks: () => setMarks({}),
@@ -79,11 +81,11 @@ export function openOutbox(journal, { [MARKS]: storedMarks, ...contents }, onCha
       onChange(snapshot());
     },
 
-    // Takes [{ opId, lastError, refused }].
+    // Takes [{ opId, lastError, refused }], and counts one more attempt for each unless it names its `attempts`.
     async markFailed(failures) {
       const counted = failures.map(({ opId, ...mark }) => [
         opId,
-        { ...mark, attempts: (marks[opId]?.attempts ?? 0) + 1 },
+        { attempts: (marks[opId]?.attempts ?? 0) + 1, ...mark },
       ]);
 
       if (counted.length > 0) await setMarks({ ...marks, ...Object.fromEntries(counted) });

@@ -38,9 +38,9 @@ async function catchUp({ server, records }, scope, stream) {
 
 // The first cursors start here. Any earlier guess would bring the agency's whole history since then.
 async function learnServerTime({ server, records }) {
-  const { serverTime } = await server.push([]);
+  const { serverTime, format } = await server.push([]);
 
-  await records.merge({}, () => ({ serverTime }));
+  await records.merge({}, () => ({ serverTime, serverFormat: format }));
 }
 
 async function pullChanges(context) {

@@ -1,8 +1,10 @@
+import difference from 'lodash/difference.js';
 import differenceBy from 'lodash/differenceBy.js';
 import partition from 'lodash/partition.js';
 
 import { buildsOn, sameValue } from '#domain/records/revisions.js';
-import { codedError } from '#src/errors/coded-error.js';
+import { withDependents } from '#domain/versions/too-new.js';
+import { codedError, SERVER_OUTDATED } from '#src/errors/coded-error.js';
 
 import { callBatches, splitByRoute, writeBatches } from './batches.js';
 
@@ -15,7 +17,7 @@ const corrects = (item, copy, old) =>
   );
 
 // The copies are stored before their items leave the outbox, so a kill in between only sends those again.
-async function storeAnswers({ account, outbox, records }, items, { answers, serverTime, user }) {
+async function storeAnswers({ account, outbox, records }, items, { answers, serverTime, format, user }) {
   const sent = new Map(items.map((item) => [item.opId, item]));
   const [refused, settled] = partition(answers, { status: 'refused' });
   const copies = {};
@@ -29,7 +31,7 @@ async function storeAnswers({ account, outbox, records }, items, { answers, serv
   const isCorrected = (old) => settled.some(({ opId, record }) => corrects(sent.get(opId), record, old));
 
   if (user) await account.update({ user });
-  await records.merge(copies, () => (serverTime ? { serverTime } : {}));
+  await records.merge(copies, () => (serverTime ? { serverTime, serverFormat: format } : {}));
   await outbox.markFailed(refused.map(({ opId, cause }) => ({ opId, lastError: cause, refused: true })));
   await outbox.remove([...done, ...outbox.refused().filter(isCorrected)]);
 }
@@ -41,16 +43,29 @@ function withoutStuck(items, stuck) {
   return items.filter(({ record }) => !stuck.has(record.id));
 }
 
-async function callWith(context, items, { attempts, stuck }) {
+// The items that the server is too old to take are sent again with the next push, and so is what builds on them. The
+// connection was fine, so this is no failed attempt and makes no batch smaller.
+function keepForNewerServer({ outbox }, round, opIds) {
+  round.tooNew = withDependents(round.items, (item) => opIds.includes(item.opId) || round.tooNew.includes(item));
+
+  return outbox.markFailed(
+    round.tooNew.map(({ opId }) => ({ opId, lastError: SERVER_OUTDATED, refused: false, attempts: 0 })),
+  );
+}
+
+async function callWith(context, items, round) {
+  const { attempts, stuck } = round;
+
   for (const planned of callBatches(items, attempts)) {
-    const batch = withoutStuck(planned, stuck);
+    const batch = withoutStuck(difference(planned, round.tooNew), stuck);
 
     context.outbox.noteSubmitted(batch);
 
     const reply = await context.server.push(batch);
 
     await storeAnswers(context, batch, reply);
-    for (const { record } of differenceBy(batch, reply.answers, 'opId')) stuck.add(record.id);
+    if (reply.tooNew?.length > 0) await keepForNewerServer(context, round, reply.tooNew);
+    for (const { record } of differenceBy(batch, reply.answers, round.tooNew, 'opId')) stuck.add(record.id);
   }
 }
 
@@ -82,8 +97,8 @@ export async function push(context, { greet }) {
   const items = outbox.sendable();
   const attempts = outbox.snapshot().marks[items[0]?.opId]?.attempts ?? 0;
   const [direct, called] = splitByRoute(items, outbox.wasSubmitted);
-  const round = { attempts, stuck: new Set() };
-  const unanswered = () => outbox.sendable().filter((item) => items.includes(item));
+  const round = { items, attempts, stuck: new Set(), tooNew: [] };
+  const unanswered = () => outbox.sendable().filter((item) => items.includes(item) && !round.tooNew.includes(item));
 
   if (items.length === 0 && !greet) return;
 
@@ -92,7 +107,7 @@ export async function push(context, { greet }) {
     await (called.length === 0 && greet
       ? storeAnswers(context, [], await server.push([]))
       : callWith(context, called, round));
-    for (const batch of writeBatches(withoutStuck(direct, round.stuck), attempts))
+    for (const batch of writeBatches(withoutStuck(difference(direct, round.tooNew), round.stuck), attempts))
       await writeDirectly(context, batch, round);
     if (unanswered().length > 0) throw codedError('failed', 'Sync: some items got no answer');
   } catch (error) {

@@ -17,7 +17,8 @@ export function isInScope(scope, user, entity, record) {
 }
 
 // Clients may move from one stream to another, so each starts from the oldest cursor of its kind.
-function withScope(scope, { cursors, serverTime }, userId) {
+function withScope(followed, { cursors, serverTime, serverFormat }, userId) {
+  const scope = { ...followed, serverFormat };
   const oldest = (entity) => {
     const known = Object.entries(cursors).filter(([key]) => key.startsWith(`${entity}:`));
 
@@ -46,7 +47,8 @@ function scopeChange(progress, user) {
   // An update of the app can add a kind of record, whose stream then has no cursor yet.
   const hasCursors = streamsOf(scope, user.id).every(({ key }) => key in progress.cursors);
 
-  if (hasCursors && sameValue(clientIds, scope.clientIds)) return undefined;
+  if (hasCursors && scope.serverFormat === progress.serverFormat && sameValue(clientIds, scope.clientIds))
+    return undefined;
   if (removed.length === 0) return withScope({ ...scope, clientIds }, progress, user.id);
 
   return {

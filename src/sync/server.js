@@ -1,4 +1,5 @@
-import { codedError } from '#src/errors/coded-error.js';
+import { FIRST_FORMAT, FORMAT } from '#domain/versions/format.js';
+import { codedError, SERVER_OUTDATED } from '#src/errors/coded-error.js';
 import { withDeadline } from '#src/errors/deadline.js';
 
 const TIMEOUT = 30_000;
@@ -19,11 +20,27 @@ export function reachServer({ backend, clock }, { userId, agencyId }) {
     return answer;
   }
 
+  // A server of format 1 would drop the fields that it does not know. It requires `sentAt`, so it turns this whole call down.
+  async function push(outboxItems) {
+    const items = outboxItems.map((item) => ({ format: FIRST_FORMAT, ...item }));
+
+    try {
+      return await backend.call(
+        'pushChanges',
+        { userId, format: FORMAT, phoneTime: clock.now(), items },
+        { timeoutMs: TIMEOUT },
+      );
+    } catch (error) {
+      throw error.status === 'invalid-argument'
+        ? codedError(SERVER_OUTDATED, 'The server cannot read this push')
+        : error;
+    }
+  }
+
   return {
     setOpen: (value) => (open = value),
     ready: (role) => request(() => backend.auth.ready(userId, role)),
-    push: (items) =>
-      request(() => backend.call('pushChanges', { userId, sentAt: clock.now(), items }, { timeoutMs: TIMEOUT })),
+    push: (items) => request(() => push(items)),
     write: (writes) => request(() => backend.documents.write(agencyId, writes)),
     find: (query) => request(() => backend.documents.find(agencyId, query)),
     get: (path) => request(() => backend.documents.get([agencyId, ...path])),

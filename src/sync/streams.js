@@ -20,6 +20,9 @@ export function isByClient(entity, scope) {
   return readers === 'assignees' || Boolean(scope.supervisor && ofClient);
 }
 
+// An older server's rules deny a collection that they do not know, which would fail the whole pull.
+export const isUnknownToServer = (entity, scope) => entities[entity].sinceFormat > scope.serverFormat;
+
 export function ownFilter(entity, userId) {
   const { ownField } = entities[entity];
 
@@ -31,6 +34,7 @@ export function streamsOf(scope, userId) {
   return Object.entries(entities).flatMap(([entity, { readers, ownField }]) => {
     const stream = (name, ...where) => ({ entity, key: `${entity}:${name}`, where });
 
+    if (isUnknownToServer(entity, scope)) return [];
     if (isAgencyWide(entity, scope)) return [stream('all')];
 
     const groups = readers === 'assignees' ? chunk(scope.clientIds, MOST_IN_VALUES) : [];

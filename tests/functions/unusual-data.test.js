@@ -37,7 +37,9 @@ test.for([
 ])('an order with %s, which Firestore cannot store, is refused', async ([, extra]) => {
   const { clientId, push } = await setUp();
 
-  expect(await push.create('medOrders', { clientId, versions: [{ ...FIRST_VERSION, ...extra }] })).toMatchObject({
+  expect(
+    await push.create('medOrders', { clientId, versions: [], source: { drugName: 'Aspirin', ...extra } }),
+  ).toMatchObject({
     status: 'refused',
     cause: 'malformed',
   });

@@ -13,7 +13,8 @@ export const omissionRules = {
   refusal: (unit, change) =>
     change.before ? changesMoreThanVoiding(change) && 'notAllowed' : slotRefusal(unit, change),
 
-  flags: ({ voided }, entries) => (voided ? [] : [entries.some(wasGiven) ? 'omittedButGiven' : 'omittedDose']),
+  flags: ({ voided, outdatedApp }, entries) =>
+    voided ? [] : [entries.some(wasGiven) ? 'omittedButGiven' : 'omittedDose', ...(outdatedApp ? ['outdatedApp'] : [])],
 
   async after(unit, omission, { gathered: entries }) {
     await keepMissedInStep(unit, omission);

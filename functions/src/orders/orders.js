@@ -5,6 +5,7 @@ import { drugFields, orderFlags } from '../drugs/drug-checks.js';
 import { noteSameDrug } from '../drugs/same-drug.js';
 import { reflagDosesSince } from '../medications/dose-records.js';
 import { closeExplained, sweepAhead } from '../medications/missed-doses.js';
+import { raiseOldestFormat } from './oldest-format.js';
 
 export const orderRules = {
   gather: (unit, { clientId }) => unit.get('clients', clientId),
@@ -30,6 +31,7 @@ export const orderRules = {
     const added = before ? asStated(order).versions.slice(before.versions.length) : [];
     const since = Math.min(...added.map(({ effectiveFrom }) => effectiveFrom));
 
+    await raiseOldestFormat(unit, order);
     if (order.versions.length > 0) await noteSameDrug(unit, order.clientId, annotate);
     if (order.archived && before && !before.archived) await sweepAhead(unit, order.clientId);
 

@@ -5,11 +5,16 @@ import { limits } from '../../../domain/records/limits.js';
 import { logFailure, memberCallable } from '../callable.js';
 import { settlePush } from './settle-push.js';
 
-const schema = z.object({
-  userId: z.string(),
-  sentAt: z.number(),
-  items: z.array(z.looseObject({ opId: z.string() })).max(limits.itemsPerPush),
-});
+const schema = z
+  .object({
+    userId: z.string(),
+    format: z.int().positive().optional(),
+    // The phone's clock. Format 1 calls it `sentAt`.
+    phoneTime: z.number().optional(),
+    sentAt: z.number().optional(),
+    items: z.array(z.looseObject({ opId: z.string() })).max(limits.itemsPerPush),
+  })
+  .refine(({ sentAt, phoneTime = sentAt }) => phoneTime !== undefined, { path: ['phoneTime'] });
 
 // The defaults would let 80 backlogs share 256 MiB, of which the libraries alone take about 100.
 const options = { memory: '1GiB', concurrency: 20 };

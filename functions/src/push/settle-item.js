@@ -2,6 +2,7 @@ import { entities } from '../../../domain/records/registry.js';
 import { includesOperation } from '../../../domain/records/revisions.js';
 import { judge } from '../../../domain/records/verdict.js';
 import { needsApproval, refused } from '../../../domain/records/verdict-kinds.js';
+import { isTooOldFor } from '../../../domain/versions/format.js';
 import { commit } from '../records/commit.js';
 import { parentsAgree, withDerivedDay } from '../records/parents.js';
 import { rulesOf } from '../records/rules.js';
@@ -27,6 +28,9 @@ export async function readAhead(unit, user, item) {
 // A phone could send any `authorName` and `day`, so the server puts its own in their place.
 async function withDerived(unit, { user, item, copy }) {
   const record = { ...item.record, authorName: copy?.authorName ?? user.displayName };
+
+  if (!copy && entities[item.entity].needsOldestFormat && isTooOldFor(unit.agency, item.format))
+    record.outdatedApp = true;
 
   return { ...item, record: await withDerivedDay(unit, item.entity, record) };
 }

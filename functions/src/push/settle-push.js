@@ -1,7 +1,11 @@
+import difference from 'lodash/difference.js';
+
 import { mayRead } from '../../../domain/records/access.js';
 import { MOST_IN_VALUES } from '../../../domain/records/query.js';
 import { buildsOn } from '../../../domain/records/revisions.js';
 import { parseSyncItem } from '../../../domain/records/sync-item.js';
+import { FIRST_FORMAT, FORMAT } from '../../../domain/versions/format.js';
+import { isTooNew, withDependents } from '../../../domain/versions/too-new.js';
 import { encodable, hasStorableShape } from '../records/storable.js';
 import { inUnit } from '../records/unit-of-work.js';
 import { conflictOf } from './find-conflicts.js';
@@ -44,14 +48,18 @@ async function settleSingly(settle, items, onFailure) {
 }
 
 // Answers each item with its verdict and, where the caller may read them, the server's copy and the conflict it made.
-export async function settlePush({ database, agency, user, now, sentAt, items, onFailure }) {
+export async function settlePush({ database, agency, user, now, onFailure, ...push }) {
+  const { format = FIRST_FORMAT, phoneTime = push.sentAt } = push;
+  const sent = push.items.map((item) => ({ format, ...item }));
+  const tooNew = withDependents(sent, (item) => hasStorableShape(item) && isTooNew(item));
+  const items = difference(sent, tooNew);
   const parsed = items.map((item) => (hasStorableShape(item) ? parseSyncItem(encodable(item)) : null));
   const wellFormed = parsed.filter(Boolean);
   const settle = (some, presumedNew) =>
     inUnit(database, { agency, now }, (unit) =>
       settleAll(
         { ...unit, isBacklog: some.length > MOST_IN_VALUES },
-        { user, items: some, clockErrorMs: sentAt - now, presumedNew },
+        { user, items: some, clockErrorMs: phoneTime - now, presumedNew },
       ),
     );
   // A creation is seldom sent twice, so its record is looked for only once a first try has failed.
@@ -65,6 +73,9 @@ export async function settlePush({ database, agency, user, now, sentAt, items, o
 
   return {
     serverTime: now,
+    format: FORMAT,
+    // These are apart from the answers, because a phone of format 1 takes any answer but a refusal to mean that it is stored.
+    tooNew: tooNew.map(({ opId }) => opId),
     active: user.active,
     // A deactivated worker may not read what is held of her work, so her phone must learn at once why it is not on the record.
     ...(!user.active && { user }),

@@ -2,6 +2,7 @@ import { FieldPath } from 'firebase-admin/firestore';
 
 import { fromFirestore, toFieldValue, toFirestore } from './firestore-codec.js';
 import { encodable } from './storable.js';
+import { AGENCY_DOCUMENT } from './unit-of-work.js';
 
 // The little that the server's decisions need of Firestore. Records and queries are plain data on this side of it.
 export function firestoreDatabase(db) {
@@ -28,7 +29,10 @@ export function firestoreDatabase(db) {
     // `work` reads through the source it is given and returns { result, writes }. It may run more than once.
     transact: (agencyId, work) =>
       db.runTransaction(async (transaction) => {
-        const refOf = ({ collection, id }) => collectionOf(agencyId, collection).doc(id);
+        const refOf = ({ collection, id }) =>
+          collection === AGENCY_DOCUMENT
+            ? db.collection('agencies').doc(agencyId)
+            : collectionOf(agencyId, collection).doc(id);
         const { result, writes } = await work({
           getAll: async (keys) => read(await transaction.getAll(...keys.map(refOf))),
           find: async (query) => read((await transaction.get(toQuery(agencyId, query))).docs),

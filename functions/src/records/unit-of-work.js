@@ -2,6 +2,9 @@ import { daysFrom } from '../../../domain/calendar/days.js';
 import { matches } from '../../../domain/records/query.js';
 import { joinReads } from './joined-reads.js';
 
+/** In place of a collection, with the agency's id, this names the agency's own document. */
+export const AGENCY_DOCUMENT = 'agency';
+
 function createUnit(source, { agency, now }) {
   const reads = joinReads(source);
   const written = new Map();

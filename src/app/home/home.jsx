@@ -15,6 +15,7 @@ import { Screen } from '#src/components/layout/screen.jsx';
 import { AfterDosesLoad } from '#src/components/medications/after-doses-load.jsx';
 import { DoseSummary } from '#src/components/medications/dose-summary.jsx';
 import { UnseenDecisions } from '#src/components/standing/unseen-decisions.jsx';
+import { UpdateNotice } from '#src/components/versions/update-needed.jsx';
 import { CaregiverFilter } from '#src/components/visits/caregiver-filter.jsx';
 import { ClockOutButton } from '#src/components/visits/clock-out-button.jsx';
 import { PunchButton } from '#src/components/visits/punch-button.jsx';
@@ -71,6 +72,7 @@ export function HomeScreen({ navigation }) {
     >
       <SyncLine />
       <PunchFailure visit={visit} />
+      <UpdateNotice />
       {visit ? (
         <HandoverCard visit={visit}>
           <RunningVisit visit={visit} />

@@ -19,7 +19,7 @@ import { shownSlotStatus } from '#src/medications/shown-slot-status.js';
 import { useRound } from '#src/medications/use-round.js';
 
 // Statuses that share a section. Every other status has its own.
-const SHARED_SECTIONS = { given: 'done', refused: 'done', omitted: 'done', byFamily: 'others', byClient: 'others' };
+const SHARED_SECTIONS = { omitted: 'done', byFamily: 'others', byClient: 'others' };
 const SEARCH_FROM_CLIENTS = 12;
 
 function rowsOf(round, view, search) {
@@ -39,7 +39,8 @@ function rowsOf(round, view, search) {
   const slots = groupBy(round.slots.filter(shown), (slot) => {
     const status = shownSlotStatus(slot, round);
 
-    return SHARED_SECTIONS[status] ?? status;
+    // An entry settles its slot, also with a status that a later release added.
+    return slot.entry ? 'done' : (SHARED_SECTIONS[status] ?? status);
   });
   const section = (name) => sectionRows(name, 'slot', slots[name], clientsById);
   const followUps = round.followUps.filter((entry) => shown(entry) && followUpAt(entry) <= now);

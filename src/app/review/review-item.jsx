@@ -3,6 +3,8 @@ import uniq from 'lodash/uniq.js';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { entities } from '#domain/records/registry.js';
+import { isFromLaterRelease } from '#domain/review/later-items.js';
 import { decisionsFor, flagsOf, voidedIn } from '#domain/review/review.js';
 import { stepsOf } from '#domain/review/review-events.js';
 import { Button } from '#src/components/button.jsx';
@@ -21,6 +23,7 @@ import { OverlappedVisits } from '#src/components/review/overlapped-visits.jsx';
 import { ReviewChoices } from '#src/components/review/review-choices.jsx';
 import { ReviewEvidence } from '#src/components/review/review-evidence.jsx';
 import { Text } from '#src/components/text.jsx';
+import { useRound } from '#src/medications/use-round.js';
 import { decisionLabel, useDecide } from '#src/review/use-decide.js';
 import { useItemWords } from '#src/review/use-item-words.js';
 import { useReviewEvents } from '#src/review/use-review-events.js';
@@ -69,7 +72,9 @@ function Step({ items, later, deciding, onChoose }) {
   const wordsOf = useItemWords();
   const [item] = items;
   const { client, line, remarks } = wordsOf(items);
-  const choices = decisionsFor(item);
+  const { mustUpdate } = useRound();
+  const needsUpdate = items.some(isFromLaterRelease) || (mustUpdate && item.entity === 'medOrders');
+  const choices = needsUpdate ? [] : decisionsFor(item);
   const overlap = items.find((one) => flagsOf(one).includes('overlap'));
   const reason = item.entity === 'timeRequests' ? item.record.reason : item.changes && item.reason;
 
@@ -106,11 +111,16 @@ function Step({ items, later, deciding, onChoose }) {
       {voidedIn(item).length > 0 ? <Notice icon="cancel" message={remarks} tone="neutral" /> : null}
       {reason ? <Text>{t('review:item.authorsReason', { name: item.authorName, reason })}</Text> : null}
       {choices.length > 1 ? <ReviewChoices deciding={deciding} item={item} /> : null}
-      {choices.length === 0 ? <Text color="muted">{t('review:item.untilCorrected')}</Text> : null}
+      {needsUpdate ? (
+        <Notice icon="cellphone-arrow-down" message={t('versions:toDecide')} title={t('versions:update')} />
+      ) : null}
+      {choices.length === 0 && !needsUpdate ? <Text color="muted">{t('review:item.untilCorrected')}</Text> : null}
       {overlap ? <OverlappedVisits visit={overlap.record} /> : null}
-      {items.map((one) => (
-        <ReviewEvidence key={one.id} correctable={choices.length > 0} item={one} />
-      ))}
+      {items
+        .filter(({ entity }) => entities[entity])
+        .map((one) => (
+          <ReviewEvidence key={one.id} correctable={choices.length > 0} item={one} />
+        ))}
       {later.length > 0 ? (
         <Section title={t('review:item.also')}>
           <RowGroup>

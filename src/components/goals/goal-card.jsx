@@ -67,7 +67,8 @@ function Rate({ goal, counts }) {
   const format = useFormat();
   const rate = counts && successRate(counts);
   const total = counts ? totalOf(counts) : 0;
-  const tally = total > 0 ? t('goals:tally', { successes: counts.success, count: total }) : t('goals:noTrials');
+  const counted = total > 0 ? t('goals:tally', { successes: counts.success, count: total }) : t('goals:noTrials');
+  const tally = counts?.hasUnknown ? t('versions:unknown.value') : counted;
 
   return (
     <Column gap="xs">

@@ -11,6 +11,7 @@ import { useFormat } from '#src/hooks/use-format.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { doseLabel, omissionLabel } from '#src/medications/dose-words.js';
 import { entryParams, slotParams } from '#src/medications/use-open-slot.js';
+import { useRound } from '#src/medications/use-round.js';
 import { routes } from '#src/navigation/routes.js';
 import { scheduleWords } from '#src/orders/schedule-words.js';
 
@@ -63,6 +64,7 @@ function holdLines({ record, until }, t, format) {
 
 const allergy = timed('alert-octagon-outline', ofClient(routes.client));
 const order = { icon: 'prescription', place: ofClient(routes.orders), lines: orderLines };
+const unreadableOrder = { ...order, lines: (news, t) => [t('versions:toReadOrder')] };
 const hold = { icon: 'pause-circle-outline', place: ofClient(routes.holdEditor), lines: holdLines };
 const endedHold = { ...hold, icon: 'play-circle-outline' };
 const slot = timed('pill-off', ofSlot, ({ omission }, t) => [omission && omissionLabel(t, omission)]);
@@ -118,7 +120,10 @@ export function NewsRow({ news }) {
   const format = useFormat();
   const today = useToday();
   const { kind, record, version, change } = news;
-  const { icon, place, lines } = KINDS[kind];
+  const { mustUpdate } = useRound();
+  // The server names the kinds of waiting reports, and a later release may add one.
+  const sort = KINDS[kind] ?? waiting('help-circle-outline');
+  const { icon, place, lines } = mustUpdate && sort === order ? unreadableOrder : sort;
   const subject = ['hold', 'stopWaiting'].includes(record.kind)
     ? t('orders:hold.everything')
     : (record.drugName ?? record.type ?? record.authorName);

@@ -6,26 +6,23 @@ import { Row } from '#src/components/layout/row.jsx';
 import { ChangeCard } from '#src/components/records/change-card.jsx';
 import { ChangeLines } from '#src/components/standing/change-lines.jsx';
 import { useRecordsById } from '#src/hooks/use-record.js';
-import { useOpenRecord } from '#src/records/use-open-record.js';
+import { useMayOpen, useOpenRecord } from '#src/records/use-open-record.js';
 import { joined, useSubjectWords } from '#src/review/use-subject-words.js';
 
 // One entry of the audit trail. An export and a change to the agency are about no record, so they have no subject.
 export function AuditCard({ entry }) {
   const { t } = useTranslation();
   const open = useOpenRecord();
+  const mayOpen = useMayOpen();
   const { action, entity, clientId, subject, subjectId, rejected } = entry;
   const worker = useRecordsById('users').get(subjectId)?.displayName;
   const { title, what, when } = useSubjectWords()(entity, subject ?? { clientId });
   const about = joined(uniq([subject?.authorName ?? worker, what, when]));
   // A new record that was turned down has no screen, and the entry lists all that it said.
-  const opens = subject && !rejected?.id;
+  const opens = subject && !rejected?.id && mayOpen(entity, subject);
 
   return (
-    <ChangeCard
-      about={about}
-      change={entry}
-      title={`${t([`review:action.${action}`, 'review:action.edit'])}: ${title}`}
-    >
+    <ChangeCard about={about} change={entry} title={`${t(`review:action.${action}`)}: ${title}`}>
       {rejected ? <ChangeLines changes={rejected} label={t('standing:notApplied')} /> : null}
       {opens ? (
         <Row>

@@ -30,7 +30,8 @@ export function UnitsOutcome({ item, decision }) {
       <Text variant="heading">
         {units > 0 ? t('waiver:outcome.billed', { count: units, code: note.serviceCode }) : t('waiver:outcome.nothing')}
       </Text>
-      {visit ? (
+      {most === null ? <Text variant="detail">{t('versions:unknown.units')}</Text> : null}
+      {visit && most !== null ? (
         <Text color={total > most ? 'danger' : 'muted'} variant="detail">
           {t(total > most ? 'waiver:outcome.over' : 'waiver:outcome.within', { total, most })}
         </Text>

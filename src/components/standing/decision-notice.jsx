@@ -21,7 +21,7 @@ const CHANGED_BY_SUPERVISOR = { tone: 'warning', icon: 'pencil-outline' };
 export function DecisionNotice({ decision: { kind, by, reason, flags, changes, createdAt }, about, children }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const title = t([`standing:decision.${kind}`, 'standing:decision.corrected'], {
+  const title = t([`standing:decision.${kind}`, 'versions:unknown.decision'], {
     name: by.authorName,
     flags: flags?.map((flag) => t(`flags:${flag}.title`)).join(', '),
   });

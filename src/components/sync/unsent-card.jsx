@@ -10,6 +10,7 @@ import { RecordFields } from '#src/components/records/record-fields.jsx';
 import { ChangeLines } from '#src/components/standing/change-lines.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useConfirm } from '#src/confirm/use-confirm.js';
+import { SERVER_OUTDATED } from '#src/errors/coded-error.js';
 import { useAction } from '#src/hooks/use-action.js';
 import { failureKey } from '#src/i18n/sync-failure-key.js';
 import { useMayOpen, useOpenRecord } from '#src/records/use-open-record.js';
@@ -25,6 +26,7 @@ function Heading({ entity, record }) {
 export function UnsentCard({ work }) {
   const { t } = useTranslation();
   const { entity, record, refused, lastError } = work;
+  const whatNext = lastError === SERVER_OUTDATED ? t('versions:server.whatNext') : t('sync:waiting');
 
   return (
     <Card>
@@ -33,7 +35,7 @@ export function UnsentCard({ work }) {
       {refused ? (
         <Refusal work={work} />
       ) : (
-        <Text>{[lastError && t(failureKey(lastError)), t('sync:waiting')].join(' ').trim()}</Text>
+        <Text>{[lastError && t(failureKey(lastError)), whatNext].join(' ').trim()}</Text>
       )}
     </Card>
   );
@@ -58,7 +60,7 @@ function Refusal({ work: { entity, record, lastError } }) {
 
   return (
     <>
-      <Text>{t([`sync:refusal.${lastError}`, 'sync:refusal.notAllowed'])}</Text>
+      <Text>{t([`sync:refusal.${lastError}`, 'versions:unknown.refusal'])}</Text>
       <RecordFields record={record} />
       <Row wrap>
         {mayOpen ? (

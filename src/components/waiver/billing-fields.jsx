@@ -46,6 +46,7 @@ export function BillingFields({ form, visits, clientId, visitIsFixed, onVisitCha
   function unitsHint({ visit, most, used }) {
     if (needsTimes(visit)) return t(lacksEnd(visit) ? 'waiver:form.noEnd' : 'waiver:form.notCounted');
     if (isOpenTooLong(visit, now)) return t('waiver:form.leftOpen');
+    if (most === null) return t('versions:unknown.units');
 
     const length = format.duration(billableTime(visit, now));
     const allows = t(isClockedIn(visit) ? 'waiver:form.allowsSoFar' : 'waiver:form.allows', {

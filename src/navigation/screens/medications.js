@@ -9,27 +9,28 @@ import { FollowUpScreen } from '#src/app/medications/follow-up.jsx';
 import { MonthGridScreen } from '#src/app/medications/month-grid.jsx';
 import { OmissionScreen } from '#src/app/medications/omission.jsx';
 import { RoundScreen } from '#src/app/medications/round.jsx';
+import { unlessTooOld } from '#src/components/versions/update-needed.jsx';
 import { useRoundAttention } from '#src/medications/use-round.js';
 import { routes } from '#src/navigation/routes.js';
 
 export const medicationsScreens = [
   {
     name: routes.round,
-    component: RoundScreen,
+    component: unlessTooOld(RoundScreen),
     tab: { icon: 'pill', labelKey: 'medications:tab', useAttention: useRoundAttention },
   },
   {
     name: routes.clientMedications,
-    component: ClientMedicationsScreen,
+    component: unlessTooOld(ClientMedicationsScreen, { headerless: true }),
     profileTab: { icon: 'pill', labelKey: 'medications:tab' },
   },
-  { name: routes.asNeededDay, component: AsNeededDayScreen },
-  { name: routes.doseList, component: DoseListScreen },
-  { name: routes.checklist, component: ChecklistScreen },
-  { name: routes.administration, component: AdministrationScreen },
-  { name: routes.omission, component: OmissionScreen },
+  { name: routes.asNeededDay, component: unlessTooOld(AsNeededDayScreen) },
+  { name: routes.doseList, component: unlessTooOld(DoseListScreen) },
+  { name: routes.checklist, component: unlessTooOld(ChecklistScreen) },
+  { name: routes.administration, component: unlessTooOld(AdministrationScreen) },
+  { name: routes.omission, component: unlessTooOld(OmissionScreen) },
   { name: routes.dose, component: DoseScreen },
-  { name: routes.doseEditor, component: DoseEditorScreen },
+  { name: routes.doseEditor, component: unlessTooOld(DoseEditorScreen) },
   { name: routes.followUp, component: FollowUpScreen },
-  { name: routes.monthGrid, component: MonthGridScreen },
+  { name: routes.monthGrid, component: unlessTooOld(MonthGridScreen) },
 ];

@@ -25,6 +25,7 @@ export function mayWrite(user, { collection, record }, { database, now }) {
   if (!WRITABLE.includes(collection) || !isOwn || database.get(collection, record.id)) return false;
 
   return (
+    Object.keys(record).every((field) => field === 'rev' || field in entities[collection].schema.shape) &&
     record.authorName === user.displayName &&
     inRange(sinceMidnightUtc, -14 * HOUR, 36 * HOUR) &&
     Math.max(record.createdAt, record.at ?? 0) <= now + CLOCK_TOLERANCE &&

@@ -1,6 +1,7 @@
 import { createMemoryDatabase } from '#dev/seed/memory-database.js';
 import { matches } from '#domain/records/query.js';
 import { settlePush } from '#functions/push/settle-push.js';
+import { AGENCY_DOCUMENT } from '#functions/records/unit-of-work.js';
 import { backendError } from '#src/firebase/errors.js';
 
 import { requireIndex } from '../indexes/planner.js';
@@ -11,8 +12,10 @@ const START = Date.UTC(2026, 5, 9, 11);
 
 const denied = () => backendError({ code: 'permission-denied' });
 
+const latest = (database, agency) => database.get(AGENCY_DOCUMENT, agency.id) ?? agency;
+
 function documentsFor(database, { agency, caller, now }) {
-  const byPath = ([, collection, id]) => (collection ? database.get(collection, id) : agency);
+  const byPath = ([, collection, id]) => (collection ? database.get(collection, id) : latest(database, agency));
   const allows = (target) => (target.path ? target.path.length > 1 || caller().active : mayQuery(caller(), target));
 
   return {
@@ -33,7 +36,7 @@ function documentsFor(database, { agency, caller, now }) {
     },
 
     listen(agencyId, target, onChange, onError) {
-      const { path, collection = path[1], where = [['id', '==', path[2]]] } = target;
+      const { path, collection = path[1] ?? AGENCY_DOCUMENT, where = [['id', '==', path.at(-1)]] } = target;
 
       const unwatch = database.watch((writes) => {
         const changed = writes.filter((write) => write.collection === collection && matches(write.record, where));
@@ -85,7 +88,13 @@ export function createMemoryServer() {
       async call(name, data) {
         requireUser(data.userId);
 
-        const request = { ...JSON.parse(JSON.stringify(data)), database, agency, user: stored(), now };
+        const request = {
+          ...JSON.parse(JSON.stringify(data)),
+          database,
+          agency: latest(database, agency),
+          user: stored(),
+          now,
+        };
 
         return JSON.parse(JSON.stringify(await settlePush({ ...request, onFailure: (error) => failures.push(error) })));
       },

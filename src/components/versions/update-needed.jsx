@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '#src/components/empty-state.jsx';
+import { Screen } from '#src/components/layout/screen.jsx';
+import { Notice } from '#src/components/notice.jsx';
+import { useAccount } from '#src/hooks/use-account.js';
+import { useAction } from '#src/hooks/use-action.js';
+import { useServices } from '#src/hooks/use-services.js';
+import { useRound } from '#src/medications/use-round.js';
+
+function useUpdateWords() {
+  const { t } = useTranslation();
+  const { device } = useServices();
+  const number = useAccount().agency.onCallPhone;
+  const call = useAction(() => device.dial(number));
+
+  return {
+    icon: 'cellphone-arrow-down',
+    title: t('versions:update'),
+    message: t('versions:doses.message', {
+      meanwhile: number ? t('versions:doses.callOnCall') : t('versions:doses.callSupervisor'),
+    }),
+    action: number ? { icon: 'phone', title: t('review:onCall.call', { number }), onPress: call.run } : undefined,
+  };
+}
+
+/** Says on Home that this app is too old to chart the agency's orders. Otherwise it draws nothing. */
+export function UpdateNotice() {
+  const words = useUpdateWords();
+
+  return useRound().mustUpdate ? <Notice {...words} tone="warning" /> : null;
+}
+
+function UpdateScreen({ headerless }) {
+  const { t } = useTranslation();
+
+  return (
+    <Screen headerless={headerless} title={t('medications:title')}>
+      <EmptyState {...useUpdateWords()} />
+    </Screen>
+  );
+}
+
+/** Wraps a screen that reads orders, so that an app which is too old for them asks for an update in its place. */
+export const unlessTooOld = (OrdersScreen, { headerless } = {}) =>
+  function UnlessTooOld(props) {
+    return useRound().mustUpdate ? <UpdateScreen headerless={headerless} /> : <OrdersScreen {...props} />;
+  };

@@ -1,0 +1,166 @@
+import omit from 'lodash/omit.js';
+import { afterEach, beforeEach, expect, test } from 'vitest';
+import { z } from 'zod';
+
+import { HOUR, MINUTE } from '#domain/calendar/days.js';
+import { orderedFields } from '#domain/medications/dose-record.js';
+import { FORMAT } from '#domain/versions/format.js';
+import { backendError } from '#src/firebase/errors.js';
+import { FIRST_VERSION } from '#tests/support/defaults.js';
+
+import { changeRow, narrowSchema, relayPushes } from './rig/older-release.js';
+import { clockOut } from './rig/samples.js';
+import { createWorld } from './rig/world.js';
+
+let world, phone;
+
+const WAITING = { refused: false, lastError: 'server-outdated' };
+
+const record = (entity, fields) => phone.create(entity, { ...world.sample(entity, 'eleanor'), ...fields });
+const lacking = (field) => (shape) => omit(shape, field);
+
+async function reconnect() {
+  phone.set({ airplane: false });
+  await world.time.pass(MINUTE);
+}
+
+beforeEach(async () => {
+  world = await createWorld();
+  phone = await world.phoneOf('dana');
+  phone.set({ airplane: true });
+});
+
+afterEach(() => expect([...phone.crashes, ...world.server.failures]).toEqual([]));
+
+test.for([
+  ['field', 'incidents', { notes: 'Ice applied' }, lacking('notes')],
+  ['field of a direct write', 'notes', { category: 'Mood' }, lacking('category')],
+  ['value', 'omissions', { reason: 'dropped' }, (shape) => ({ ...shape, reason: z.enum(['noStock']) })],
+  [
+    'field of an object',
+    'medAdmins',
+    orderedFields(FIRST_VERSION),
+    (shape) => ({ ...shape, ordered: z.object({ drugName: z.string() }) }),
+  ],
+  [
+    'field in a list',
+    'medOrders',
+    { id: 'second', versions: [{ ...FIRST_VERSION, everyDays: 2 }] },
+    (shape) => ({ ...shape, versions: z.array(z.object(omit(shape.versions.element.shape, 'everyDays'))) }),
+  ],
+])('a record with an unknown %s waits, and arrives whole once the server is updated', async (row) => {
+  const [, entity, fields, narrow] = row;
+  const { id } = await record(entity, fields);
+  const updateServer = narrowSchema(entity, narrow);
+
+  await reconnect();
+
+  expect(await world.get(entity, id)).toBeNull();
+  expect(phone.unsent()).toMatchObject([{ record: fields, ...WAITING }]);
+  expect(phone.status()).toMatchObject({ error: null, live: true, pendingCount: 1, tooNewCount: 1 });
+
+  updateServer();
+  await world.time.pass(31 * MINUTE);
+
+  expect(await world.get(entity, id)).toMatchObject(fields);
+  expect(phone.status().pendingCount).toBe(0);
+});
+
+test.for([
+  ['an unknown entity', (item) => ({ ...item, entity: 'readings' })],
+  ['a wider limit', (item) => ({ ...item, format: FORMAT + 1, record: { ...item.record, intensity: 9 } })],
+  ['more than its record', (item) => ({ ...item, format: FORMAT + 1, witnessId: 'james' })],
+])("an item with %s waits, while the later format's plain dose goes through", async ([, fromTheFuture]) => {
+  const plain = (item) => ({ ...item, format: FORMAT + 1, record: { ...item.record, site: null } });
+
+  relayPushes(phone, (data, send) =>
+    send({ ...data, items: data.items.map((item) => (item.entity === 'incidents' ? fromTheFuture : plain)(item)) }),
+  );
+  await record('incidents');
+  await record('medAdmins');
+  await reconnect();
+
+  expect(phone.unsent()).toMatchObject([{ entity: 'incidents', ...WAITING }]);
+  expect(await world.all('medAdmins')).toMatchObject([{ status: 'given' }]);
+});
+
+test('what builds on a waiting record waits with it, and the phone asks twice an hour', async () => {
+  const visit = await record('visits', { serviceCode: 'T1019' });
+  const goal = await record('goals', { id: 'stairs' });
+  let requests = 0;
+
+  await phone.edit('visits', visit, clockOut(phone.now() + MINUTE));
+  await record('waiverNotes', { visitId: visit.id });
+  await record('goalTrials', { goalId: goal.id });
+  await record('notes');
+
+  const updates = [narrowSchema('visits', lacking('serviceCode')), narrowSchema('goals', lacking('targetRate'))];
+
+  await reconnect();
+  phone.onRequest = (kind) => (requests += Number(['call', 'write'].includes(kind)));
+  await world.time.pass(2 * HOUR);
+
+  expect(phone.unsent()).toMatchObject(Array(4).fill(WAITING));
+  expect(await world.all('notes')).toHaveLength(1);
+  expect(requests).toBe(4);
+
+  updates.forEach((update) => update());
+  await phone.syncNow();
+
+  expect(await world.all('visits')).toMatchObject([{ serviceCode: 'T1019', status: 'closed' }]);
+  expect([phone.unsent(), await world.all('conflicts')]).toEqual([[], []]);
+});
+
+test("a client's waiting edit holds up her later edits, but not her dose", async () => {
+  const edited = await phone.edit('clients', await world.get('clients', 'eleanor'), { gender: 'female' });
+
+  await phone.edit('clients', edited, { lastName: 'Ortiz' });
+  await record('medAdmins');
+
+  const updateServer = narrowSchema('clients', lacking('gender'));
+
+  await reconnect();
+
+  expect(await world.all('medAdmins')).toHaveLength(1);
+  expect(await world.get('clients', 'eleanor')).toMatchObject({ lastName: 'Vance' });
+
+  updateServer();
+  await phone.syncNow();
+
+  expect(await world.get('clients', 'eleanor')).toMatchObject({ lastName: 'Ortiz', gender: 'female' });
+});
+
+test('a server of format 1, which requires `sentAt`, is given nothing to trim', async () => {
+  const updateServer = relayPushes(phone, (data, send) =>
+    'sentAt' in data ? send(data) : Promise.reject(backendError({ code: 'functions/invalid-argument' })),
+  );
+
+  await record('medAdmins');
+  await reconnect();
+
+  expect(phone.unsent()).toMatchObject([WAITING]);
+
+  updateServer();
+  await world.time.pass(10 * MINUTE);
+
+  expect(await world.all('medAdmins')).toHaveLength(1);
+});
+
+test('a phone asks for a kind of record only once the server has the format that added it', async () => {
+  const asked = new Set();
+
+  changeRow('incidents', { sinceFormat: FORMAT + 1 });
+  phone = await world.phoneOf('maria');
+  phone.onRequest = (kind, agencyId, query) => asked.add(query?.collection);
+  await world.addOld('incidents', 'eleanor', HOUR);
+  await phone.syncNow();
+
+  expect([asked.has('notes'), asked.has('incidents')]).toEqual([true, false]);
+  expect(phone.isComplete('incidents', { from: world.today() })).toBe(false);
+
+  relayPushes(phone, async (data, send) => ({ ...(await send(data)), format: FORMAT + 1 }));
+  await phone.syncNow();
+  await world.time.pass(MINUTE);
+
+  expect(await phone.read('incidents')).toHaveLength(1);
+});
