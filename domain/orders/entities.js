@@ -1,6 +1,6 @@
-import { orderMattersUntil } from '../records/matters-until.js';
 import { carePlan } from '../records/rows.js';
 import { mergeOrders } from './order-arrival.js';
+import { orderMattersUntil } from './order-spans.js';
 import { holdSchema, orderSchema } from './schemas.js';
 
 export const orderEntities = {

@@ -5,7 +5,7 @@ import { dayOf } from '../calendar/days.js';
 import { leastSafeGap, safeGapsByOrder } from '../medications/dose-gaps.js';
 import { DOSE_WINDOW, lastSlots, nextSlots } from '../medications/dose-slots.js';
 import { awaitsEntry, chartSlots, wasGiven } from '../medications/slot-status.js';
-import { orderMattersUntil } from '../records/matters-until.js';
+import { orderMattersUntil } from './order-spans.js';
 
 // Enough to get past the doses that were recorded ahead of their time, refused or held.
 const SLOTS_SEARCHED = 8;

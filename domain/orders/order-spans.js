@@ -1,3 +1,5 @@
+import { DAY, LAST_DAY } from '../calendar/days.js';
+
 export const stopAt = (version, effectiveFrom) => ({ ...version, effectiveFrom, statedFrom: null, stopped: true });
 
 /**
@@ -13,4 +15,13 @@ export function spansOf({ versions, archived, updatedAt }) {
 
     return version.effectiveFrom < until ? [{ version, from: version.effectiveFrom, until }, ...spans] : spans;
   }, []);
+}
+
+/** An instant after which an order neither runs nor has a slot, in any time zone. */
+export function orderMattersUntil(versions) {
+  if (versions.length === 0) return 0;
+
+  const { effectiveFrom, endDate, stopped } = versions.at(-1);
+
+  return Math.max(effectiveFrom, stopped ? 0 : Date.parse(endDate ?? LAST_DAY) + 2 * DAY);
 }

@@ -22,13 +22,10 @@ export const isArrivalFlag = (entity, flag) => Object.hasOwn(testsOf(entity), fl
 /**
  * The flags that a new record gets on reaching the server.
  *
- * @param {object} arrival
+ * @param {object} arrival Also has what the entity's server rule `gatherOnArrival` read for the row's own flags.
  * @param {object | null} arrival.client The client that the record names, if any.
- * @param {object | null} arrival.program The program that it names, if any.
  * @param {boolean} arrival.assigned Whether its sender serves that client now.
  * @param {number} arrival.now The server's time.
  */
 export const arrivalFlags = (entity, record, arrival) =>
   Object.entries(testsOf(entity)).flatMap(([flag, isRaised]) => (isRaised(record, arrival) ? [flag] : []));
-
-export const ARRIVAL_FLAGS = ['futureTime', 'archivedClient', 'notAssigned', 'unlistedService'];

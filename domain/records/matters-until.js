@@ -1,36 +1,17 @@
-import { DAY, LAST_DAY } from '../calendar/days.js';
-import { archivedPeriodsOf } from '../clients/clients.js';
+import { DAY } from '../calendar/days.js';
 
 /*
- * The server keeps `mattersUntil` on orders, holds, goals and goal counts: an instant after which the record bears on no dose
- * and no dashboard. It lets the day's work pass by what the years have left behind.
+ * Where a row has `current: 'live'`, the server keeps `mattersUntil` on each record: the instant after which no daily work
+ * needs it, such as the end of an order. Phones and the server filter on it, so that they read no more as history grows.
  */
+
+/** The `mattersUntil` of a record that has no end yet. */
 export const OPEN_ENDED = Number.MAX_SAFE_INTEGER;
 
 const WEEK = 7 * DAY;
 
-/** A bound that holds for a week at a time, so that what depends on it is shared and seldom redone. */
+/** Rounds an instant down to a whole number of weeks, so that a query or a cache that uses it stays the same for a week. */
 export const weekBound = (at) => at - (at % WEEK);
 
-/** Records that matter from this instant on are live. The week to spare is for last night's doses and for wrong clocks. */
+/** A record is live if its `mattersUntil` is this instant or later. The spare week covers late entries and wrong clocks. */
 export const liveFrom = (now) => weekBound(now - WEEK);
-
-/** An instant after which an order neither runs nor has a slot, in any zone. */
-export function orderMattersUntil(versions) {
-  if (versions.length === 0) return 0;
-
-  const { effectiveFrom, endDate, stopped } = versions.at(-1);
-
-  return Math.max(effectiveFrom, stopped ? 0 : Date.parse(endDate ?? LAST_DAY) + 2 * DAY);
-}
-
-const OWN_END = {
-  medOrders: ({ versions }) => orderMattersUntil(versions),
-  goals: ({ active, updatedAt }) => (active ? OPEN_ENDED : updatedAt),
-};
-
-/** These stay as they are when their client is archived, and matter no more until she is restored. */
-export const ENDS_WITH_CLIENT = Object.keys(OWN_END);
-
-export const mattersUntil = (entity, record, client) =>
-  Math.min(OWN_END[entity](record), client.archived ? archivedPeriodsOf(client).at(-1).from : OPEN_ENDED);

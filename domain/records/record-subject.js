@@ -28,10 +28,3 @@ export const subjectOf = (entity, record) =>
     },
     isNil,
   );
-
-/** The Subject of a Review item. A missed dose has no record of its own, so it is its order at the time of the slot. */
-export function subjectOfItem({ entity, record, slot }) {
-  const subject = subjectOf(entity, record);
-
-  return slot ? { ...subject, what: slot.drugName, at: slot.scheduledAt, day: slot.day, slotId: slot.id } : subject;
-}

@@ -4,8 +4,9 @@ import map from 'lodash/map.js';
 import uniq from 'lodash/uniq.js';
 
 import { MOST_IN_VALUES } from '#domain/records/query.js';
-import { subjectOf, subjectOfItem } from '#domain/records/record-subject.js';
+import { subjectOf } from '#domain/records/record-subject.js';
 import { entities } from '#domain/records/registry.js';
+import { subjectOfItem } from '#domain/review/item-subject.js';
 
 const isDecision = (entry) => Boolean(entry.after?.about);
 

@@ -3,7 +3,7 @@ import uniq from 'lodash/uniq.js';
 import { useTranslation } from 'react-i18next';
 
 import { fullName } from '#domain/clients/clients.js';
-import { subjectOfItem } from '#domain/records/record-subject.js';
+import { subjectOfItem } from '#domain/review/item-subject.js';
 import { flagsOf, voidedIn } from '#domain/review/review.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
 import { useFieldWords } from '#src/records/use-field-words.js';

@@ -2,17 +2,17 @@ import xor from 'lodash/xor.js';
 
 import { dayOf } from '../../../domain/calendar/days.js';
 import { archivedPeriodsOf } from '../../../domain/clients/clients.js';
+import { entitiesEndingWithClient, mattersUntil } from '../../../domain/clients/ends-with-client.js';
 import { pastWaiversAfter } from '../../../domain/clients/past-set-up.js';
 import { addedAllergies, allergyChangesAfter } from '../../../domain/handover/handover-plan.js';
 import { withClients } from '../../../domain/records/assignment.js';
-import { ENDS_WITH_CLIENT, mattersUntil } from '../../../domain/records/matters-until.js';
 import { nextUpdatedAt, sameValue } from '../../../domain/records/revisions.js';
 import { recheckOrders } from '../drugs/drug-checks.js';
 import { recheckWaiverDates } from '../waiver/waiver-notes.js';
 import { recheckRecordNos, recordNoFlags, sharingRecordNo } from './record-numbers.js';
 
 async function noteArchiving(unit, client, annotate) {
-  for (const entity of ENDS_WITH_CLIENT) {
+  for (const entity of entitiesEndingWithClient()) {
     for (const record of await unit.find(entity, [['clientId', '==', client.id]]))
       await annotate(unit, entity, record, { mattersUntil: mattersUntil(entity, record, client) });
   }

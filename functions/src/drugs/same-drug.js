@@ -3,7 +3,7 @@ import sortBy from 'lodash/sortBy.js';
 import { DAY } from '../../../domain/calendar/days.js';
 import { ordersOfDrug } from '../../../domain/drugs/same-drug.js';
 import { limitReachDays, LONGEST_REACH_DAYS } from '../../../domain/medications/dose-limits.js';
-import { orderMattersUntil } from '../../../domain/records/matters-until.js';
+import { orderMattersUntil } from '../../../domain/orders/order-spans.js';
 import { ofClientDays } from '../medications/dose-records.js';
 
 /**

@@ -1,4 +1,4 @@
-import { mattersUntil } from '../../../domain/records/matters-until.js';
+import { mattersUntil } from '../../../domain/clients/ends-with-client.js';
 
 export const goalServerRules = {
   goals: {

@@ -1,6 +1,6 @@
+import { mattersUntil } from '../../../domain/clients/ends-with-client.js';
 import { doseTimesOf, versionsOnArrival } from '../../../domain/orders/order-arrival.js';
 import { asStated, onlyAppends } from '../../../domain/orders/order-versions.js';
-import { mattersUntil } from '../../../domain/records/matters-until.js';
 import { drugFields, orderFlags } from '../drugs/drug-checks.js';
 import { noteSameDrug } from '../drugs/same-drug.js';
 import { reflagDosesSince } from '../medications/dose-records.js';

@@ -1,5 +1,5 @@
 import { isSupervisor } from '../../../domain/records/access.js';
-import { ARRIVAL_FLAGS, arrivalFlags } from '../../../domain/records/arrival-flags.js';
+import { arrivalFlags, isArrivalFlag } from '../../../domain/records/arrival-flags.js';
 import { subjectOf } from '../../../domain/records/record-subject.js';
 import { entities } from '../../../domain/records/registry.js';
 import { changedFields, sameValue } from '../../../domain/records/revisions.js';
@@ -19,7 +19,7 @@ function flagsOf(unit, entity, record, gathered) {
   const rules = rulesOf(entity);
   const fromArrival = rules.isRetracted?.(record)
     ? []
-    : (record.flags ?? []).filter((flag) => ARRIVAL_FLAGS.includes(flag));
+    : (record.flags ?? []).filter((flag) => isArrivalFlag(entity, flag));
 
   return [...fromArrival, ...(rules.flags?.(record, gathered, unit) ?? [])];
 }

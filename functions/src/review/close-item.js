@@ -1,6 +1,6 @@
 import { DAY } from '../../../domain/calendar/days.js';
-import { subjectOfItem } from '../../../domain/records/record-subject.js';
 import { entities } from '../../../domain/records/registry.js';
+import { subjectOfItem } from '../../../domain/review/item-subject.js';
 import { flagsOf } from '../../../domain/review/review.js';
 import { isRoutineAcknowledgement } from '../../../domain/standing/standing.js';
 import { audit } from '../records/audit.js';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { subjectOfItem } from '#domain/records/record-subject.js';
+import { subjectOfItem } from '#domain/review/item-subject.js';
 import { Button } from '#src/components/button.jsx';
 import { Section } from '#src/components/layout/section.jsx';
 import { Notice } from '#src/components/notice.jsx';

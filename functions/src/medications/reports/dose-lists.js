@@ -7,9 +7,8 @@ import { nurseHoldOn } from '../../../../domain/medications/dose-checks.js';
 import { isDoubled } from '../../../../domain/medications/double-doses.js';
 import { stands, wasGiven } from '../../../../domain/medications/slot-status.js';
 import { holdPeriods, voidedHolds } from '../../../../domain/orders/holds.js';
-import { spansOf } from '../../../../domain/orders/order-spans.js';
+import { orderMattersUntil, spansOf } from '../../../../domain/orders/order-spans.js';
 import { versionAt } from '../../../../domain/orders/order-versions.js';
-import { orderMattersUntil } from '../../../../domain/records/matters-until.js';
 import { choiceTitle, formatChangedFields, joinNonEmpty, labelled } from '../../reports/format.js';
 import { recordsInPeriod } from '../../reports/source.js';
 import {
