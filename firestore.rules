@@ -1,7 +1,7 @@
 rules_version = '2';
 
-// A phone writes only its own user's new notes and goal trials. Everything else goes through the functions, edits too, so
-// that none can leave out the record's history. Whatever is not named here, such as the sign-in settings, is closed.
+// A phone writes only its own user's new notes and goal trials. Everything else goes through the functions. So do edits,
+// which must add to the record's history. Whatever is not named here, such as the sign-in settings, is closed.
 service cloud.firestore {
   match /databases/{database}/documents {
     match /agencies/{agencyId} {
@@ -86,24 +86,28 @@ service cloud.firestore {
         allow get: if signedIn() && id == request.auth.uid;
       }
 
-      match /programs/{id} {
-        allow read: if member();
-      }
-
+      // Each list repeats a setting of the rows in domain/*/entities.js. tests/rules/rows.test.js compares them.
       match /{collection}/{id} {
+        // readers: 'members'
+        allow read: if collection in ['programs'] && member();
+
+        // readers: 'assignees'
         allow read: if collection in [
             'clients', 'locations', 'medOrders', 'goals', 'holds', 'visitSummaries', 'medAdmins', 'omissions',
             'notes', 'incidents', 'goalTrials', 'waiverNotes', 'addenda'
           ] && serves(resource.data.clientId);
+
+        // readers: 'supervisors', and the audit trail, which has no row because no phone keeps it
         allow read: if collection in [
             'users', 'visits', 'timeRequests', 'goalCounts', 'conflicts', 'alerts', 'decisions', 'audit'
           ] && member() && supervises();
+
+        // ownField: 'userId'
         allow read: if collection in ['visits', 'timeRequests', 'decisions']
           && member() && resource.data.userId == request.auth.uid;
-      }
 
-      match /conflicts/{id} {
-        allow read: if member() && request.auth.uid in resource.data.userIds;
+        // ownField: 'userIds'
+        allow read: if collection in ['conflicts'] && member() && request.auth.uid in resource.data.userIds;
       }
 
       match /notes/{id} {

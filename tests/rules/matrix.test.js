@@ -92,6 +92,13 @@ test('the matrix has every collection', () => {
   expect(Object.keys(MATRIX)).toEqual(expect.arrayContaining(Object.keys(entities)));
 });
 
+test('a phone writes straight to the collections whose rows say so, and to no others', () => {
+  const writable = Object.keys(MATRIX).filter((name) => MATRIX[name].write.length > 0);
+  const direct = Object.keys(entities).filter((name) => entities[name].direct);
+
+  expect(writable.sort()).toEqual(direct.sort());
+});
+
 describe.for(Object.entries(MATRIX))('%s', ([name, may]) => {
   const folder = ({ firestore }) => collection(firestore, 'agencies', stage.agency.id, name);
   const list = (person, ...filter) => getDocs(query(folder(person), where(...filter)));
