@@ -8,7 +8,7 @@ import { Notice } from '#src/components/notice.jsx';
 import { RecordList } from '#src/components/record-list.jsx';
 import { ReminderNotice } from '#src/components/reminders/reminder-notice.jsx';
 import { SealedWorkNotice } from '#src/components/sync/sealed-work-notice.jsx';
-import { HeldCard, UnsentCard } from '#src/components/sync/unsent-card.jsx';
+import { SetAsideCard, UnsentCard } from '#src/components/sync/unsent-card.jsx';
 import { useAction } from '#src/hooks/use-action.js';
 import { useSessionState } from '#src/hooks/use-session.js';
 import { useOwnWork } from '#src/standing/use-own-work.js';
@@ -17,8 +17,8 @@ import { selectSyncStatus, selectUnsent, syncNow } from '#src/store/sync-status.
 export function UnsentWorkScreen() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const held = useOwnWork().waiting;
-  const [refused, waiting] = partition(useSelector(selectUnsent), 'refused');
+  const setAside = useOwnWork().waiting;
+  const [refused, pending] = partition(useSelector(selectUnsent), 'refused');
   const unreadable = useSelector((state) => selectSyncStatus(state).unreadableCount);
   const sync = useAction(() => dispatch(syncNow()));
   const { sealedWork } = useSessionState();
@@ -33,9 +33,9 @@ export function UnsentWorkScreen() {
       title={t('sync:title')}
     >
       <RecordList
-        data={[...refused, ...held, ...waiting]}
+        data={[...refused, ...setAside, ...pending]}
         empty={unreadable ? null : { icon: 'cloud-check-outline', ...sent }}
-        footer={waiting.length > 0 ? <ReminderNotice /> : null}
+        footer={pending.length > 0 ? <ReminderNotice /> : null}
         header={
           unreadable || sealedWork ? (
             <>
@@ -45,7 +45,7 @@ export function UnsentWorkScreen() {
           ) : null
         }
         keyExtractor={(item) => item.id ?? item.record.id}
-        renderItem={({ item }) => (item.changes ? <HeldCard conflict={item} /> : <UnsentCard work={item} />)}
+        renderItem={({ item }) => (item.changes ? <SetAsideCard conflict={item} /> : <UnsentCard work={item} />)}
       />
     </Screen>
   );

@@ -56,8 +56,8 @@ function MemberForm({ member, onRemoved }) {
   const online = useOnline();
   const isMe = useAccount().user.id === member.id;
   const programs = useProgramOptions(member);
-  const standing = membershipOf(member);
-  const { save, remove } = ACTIONS[standing];
+  const membership = membershipOf(member);
+  const { save, remove } = ACTIONS[membership];
   const name = member.displayName;
 
   async function send(action, details) {
@@ -96,8 +96,8 @@ function MemberForm({ member, onRemoved }) {
   return (
     <FormScreen form={form} saveLabel={t(`team:action.${save}`)} title={name}>
       {online ? null : <Notice message={t('team:needsConnection')} tone="warning" />}
-      {standing === 'waiting' || standing === 'deactivated' ? (
-        <Notice message={t(`team:about.${standing}`)} title={t(`team:standing.${standing}`)} />
+      {membership === 'waiting' || membership === 'deactivated' ? (
+        <Notice message={t(`team:about.${membership}`)} title={t(`team:membership.${membership}`)} />
       ) : null}
       <TextField
         control={control}

@@ -32,7 +32,7 @@ export function SyncLine() {
   // A phone that knows it is offline shows the offline banner. This warning is for a phone that seems connected but
   // cannot sync.
   const isSilent = online && error !== null && now - (lastSyncAt ?? 0) >= SILENT_AFTER_MS;
-  const heldCount = useOwnWork().waiting.length;
+  const setAsideCount = useOwnWork().waiting.length;
   const waitingCount = pendingCount - refusedCount - tooNewCount;
   const lines = [
     refusedCount > 0 && { ...STANDING_LOOKS.notAccepted, text: t('home:sync.refused', { count: refusedCount }) },
@@ -41,7 +41,7 @@ export function SyncLine() {
       text: t('home:sync.waiting', { count: waitingCount }),
     },
     tooNewCount > 0 && { ...STANDING_LOOKS.onPhone, text: t('versions:server.waiting', { count: tooNewCount }) },
-    heldCount > 0 && { ...STANDING_LOOKS.waiting, text: t('standing:waiting', { count: heldCount }) },
+    setAsideCount > 0 && { ...STANDING_LOOKS.waiting, text: t('standing:waiting', { count: setAsideCount }) },
     sealedWork && { icon: 'account-lock-outline', color: 'warning', text: t('sync:sealed.title') },
     isSilent && {
       icon: 'cloud-alert-outline',

@@ -46,15 +46,15 @@ export function ImportPreview({ preview }) {
   const { t } = useTranslation();
   const leftOut = leftOutLines(t, preview);
   const usable = preview.counts.length > 0;
-  const verdict = usable ? 'nothingNew' : 'nothingUsable';
+  const cause = usable ? 'nothingNew' : 'nothingUsable';
 
   return (
     <>
       {preview.batches.length === 0 ? (
         <Notice
           announce
-          message={t(`import:verdict.${verdict}.message`)}
-          title={t(`import:verdict.${verdict}.title`)}
+          message={t(`import:nothingToSave.${cause}.message`)}
+          title={t(`import:nothingToSave.${cause}.title`)}
           tone={usable ? 'success' : 'neutral'}
         />
       ) : null}

@@ -39,7 +39,7 @@ export function RecordStanding({ record, setUp }) {
           <Notice
             key={id}
             icon="account-clock-outline"
-            message={t(`sync:held.${cause}`)}
+            message={t(`sync:setAside.${cause}`)}
             title={t('standing:state.waiting')}
             tone="warning"
           >

@@ -28,14 +28,14 @@ export function SyncPanel() {
   const format = useFormat();
   const now = useNow();
   const { sealedWork } = useSessionState();
-  const held = useOwnWork().waiting;
+  const setAside = useOwnWork().waiting;
   const { live, lastSyncAt, error, retryAt, downloaded, pendingCount, refusedCount } = useSyncStatus();
   const sync = useAction(() => dispatch(syncNow()));
   const syncedAt = live && !error ? Math.max(now, lastSyncAt) : lastSyncAt;
   const counts = [
     pendingCount > refusedCount && t('sync:panel.pending', { count: pendingCount - refusedCount }),
     refusedCount > 0 && t('sync:panel.refused', { count: refusedCount }),
-    held.length > 0 && t('sync:panel.held', { count: held.length }),
+    setAside.length > 0 && t('sync:panel.setAside', { count: setAside.length }),
   ].filter(Boolean);
 
   return (

@@ -73,7 +73,7 @@ function Refusal({ work: { entity, record, lastError } }) {
   );
 }
 
-export function HeldCard({ conflict }) {
+export function SetAsideCard({ conflict }) {
   const { t } = useTranslation();
   const { entity, record, recordId, cause, changes } = conflict;
 
@@ -81,7 +81,7 @@ export function HeldCard({ conflict }) {
     <Card>
       <Heading entity={entity} record={record} />
       <Byline record={{ ...conflict, id: recordId }} />
-      <Text>{t(`sync:held.${cause}`)}</Text>
+      <Text>{t(`sync:setAside.${cause}`)}</Text>
       <ChangeLines changes={changes} label={t('standing:notYetApplied')} />
     </Card>
   );

@@ -12,10 +12,10 @@ import { Row } from '../layout/row.jsx';
 import { Text } from '../text.jsx';
 
 function chipsFor(member, programs, t) {
-  const standing = membershipOf(member);
+  const membership = membershipOf(member);
 
-  if (standing === 'waiting') return [{ label: t('team:standing.waiting'), tone: 'warning' }];
-  if (standing === 'deactivated') return [{ label: t('team:standing.deactivated') }];
+  if (membership === 'waiting') return [{ label: t('team:membership.waiting'), tone: 'warning' }];
+  if (membership === 'deactivated') return [{ label: t('team:membership.deactivated') }];
 
   return [
     ...member.programIds.map((id) => programs.has(id) && { label: programs.get(id).name, tone: 'primary' }),
