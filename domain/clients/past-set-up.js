@@ -17,7 +17,7 @@ export const WAIVER_FIELDS = ['waiverType', 'waiverId', 'waiverStart', 'waiverEn
 const RENEWAL_DAYS = 14;
 
 /** A program or location with the values that it had at the instant `at`. */
-export const asItWas = (record, at) => record && { ...record, ...record.pastValues?.find(({ until }) => at < until) };
+export const setUpAsOf = (record, at) => record && { ...record, ...record.pastValues?.find(({ until }) => at < until) };
 
 // The `pastValues` of a program or location after an edit that took effect at `at`.
 export function pastValuesAfter(entity, before, after, at) {

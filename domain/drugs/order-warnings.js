@@ -1,7 +1,13 @@
 import uniq from 'lodash/uniq.js';
 
 import { dayOf } from '../calendar/days.js';
-import { amountIn, counted, ingredientKey, milligramsOnLabel, sharedIngredients } from '../medications/dose-amounts.js';
+import {
+  amountIn,
+  ingredientKey,
+  milligramsOnLabel,
+  sharedIngredients,
+  versionWithDrug,
+} from '../medications/dose-amounts.js';
 import { unexplainedAllergies, versionsAhead } from './order-drugs.js';
 import { overlappingOrders } from './same-drug.js';
 
@@ -11,7 +17,7 @@ export const openAllergies = (order, now, timezone) =>
     ? uniq(versionsAhead(order, now, dayOf(now, timezone)).flatMap((version) => unexplainedAllergies(order, version)))
     : [];
 
-// The ingredients that two CountedVersions cannot add up, where one of them has a 24-hour maximum.
+// The ingredients that two VersionWithDrug objects cannot add up, where one of them has a 24-hour maximum.
 const unconvertible = (one, other) =>
   [one, other].some(({ prn, maxPerDay }) => prn && maxPerDay)
     ? sharedIngredients(one, other).filter((name) => amountIn({ doseGiven: 1 }, one, other, name) === null)
@@ -25,9 +31,9 @@ const unconvertible = (one, other) =>
  * - `uncountable`: those of the duplicates that lack such an amount themselves.
  */
 export function orderWarnings(order, version, surroundings) {
-  const own = counted(order, { ...version, mgPerDose: null });
+  const own = versionWithDrug(order, { ...version, mgPerDose: null });
   const duplicates = overlappingOrders(order, version, surroundings)
-    .map((other) => ({ order: other.order, version: counted(other.order, other.version) }))
+    .map((other) => ({ order: other.order, version: versionWithDrug(other.order, other.version) }))
     .map((other) => ({ ...other, shared: sharedIngredients(other.version, own) }))
     .filter(({ shared }) => shared.length > 0);
   const lackedBy = (one, other) =>

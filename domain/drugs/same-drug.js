@@ -60,8 +60,9 @@ export function ordersOfDrug(order, orders) {
 export function overlappingOrders(order, version, { orders, now, timezone }) {
   const today = dayOf(now, timezone);
   const lastDayOf = ({ endDate }) => endDate ?? LAST_DAY;
-  const overlaps = (its) =>
-    [today, its.startDate].every((day) => day <= lastDayOf(version)) && version.startDate <= lastDayOf(its);
+  const overlaps = (otherVersion) =>
+    [today, otherVersion.startDate].every((day) => day <= lastDayOf(version)) &&
+    version.startDate <= lastDayOf(otherVersion);
 
   return ordersOfDrug(order, orders)
     .slice(1)

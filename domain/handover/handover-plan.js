@@ -78,8 +78,8 @@ export function orderNews(order, when) {
 }
 
 const HOLD_KINDS = {
-  hold: { stands: 'hold', ended: 'holdEnded', voided: 'holdVoided' },
-  away: { stands: 'away', ended: 'awayEnded', voided: 'awayVoided' },
+  hold: { active: 'hold', ended: 'holdEnded', voided: 'holdVoided' },
+  away: { active: 'away', ended: 'awayEnded', voided: 'awayVoided' },
 };
 
 /** One item for each hold or absence that someone else made, ended or voided, or whose set time has come. */
@@ -105,7 +105,7 @@ export function holdNews({ holds, orders }, { since, now, userId }, isNews) {
     const order = orders.find(({ id }) => id === hold.orderId);
 
     return {
-      kind: (HOLD_KINDS[hold.kind] ?? HOLD_KINDS.hold)[(isVoid && 'voided') || (ended ? 'ended' : 'stands')],
+      kind: (HOLD_KINDS[hold.kind] ?? HOLD_KINDS.hold)[(isVoid && 'voided') || (ended ? 'ended' : 'active')],
       key: [hold.id, until, ended, hold.startAt <= now].join('@'),
       at: ended ? until : hold.startAt,
       record: hold,

@@ -44,12 +44,12 @@ export const ingredientKey = (ingredient) => ingredient.replace(/\W+/g, '_');
 /**
  * A version together with what its order says of the drug, which is all that converting an amount needs.
  *
- * @typedef {object} CountedVersion The version's own fields, and:
+ * @typedef {object} VersionWithDrug The version's own fields, and:
  * @property {import('../drugs/order-drugs.js').OrderDrug} [drug]
  * @property {string} orderId
  * @property {string[]} linkedOrderIds
  */
-export const counted = (order, version) => ({
+export const versionWithDrug = (order, version) => ({
   ...version,
   drug: drugOf(order, version),
   orderId: order.id,
@@ -90,7 +90,7 @@ const isSameProduct = (one, other) =>
 
 /**
  * What an entry made under `from` comes to in the unit of `to`, going by one ingredient: two Norco 5-325 are 650 mg of
- * Tylenol. Both are CountedVersions. It is null where that cannot be worked out, and is never guessed.
+ * Tylenol. Both are VersionWithDrug objects. It is null where that cannot be worked out, and is never guessed.
  */
 export function amountIn({ doseGiven, unit: entered }, from, to, ingredient = WHOLE_DRUG) {
   const unit = entered || from.unit;
@@ -104,7 +104,7 @@ export function amountIn({ doseGiven, unit: entered }, from, to, ingredient = WH
 }
 
 /**
- * The ingredients by which a dose of `from` counts toward `to`, two CountedVersions whose orders are for the same drug. Where
+ * The ingredients by which a dose of `from` counts toward `to`, two VersionWithDrug objects whose orders are for the same drug. Where
  * only a name, a code or a supervisor's link says so, it is the WHOLE_DRUG.
  */
 export function sharedIngredients(from, to) {

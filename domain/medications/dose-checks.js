@@ -8,7 +8,7 @@ import { waitingStop } from '../handover/waiting-reports.js';
 import { holdAt, holdPeriods } from '../orders/holds.js';
 import { orderState, versionAt } from '../orders/order-versions.js';
 import { foldName } from '../typing/fold-text.js';
-import { amountIn, counted, sameUnit, sharedIngredients } from './dose-amounts.js';
+import { amountIn, sameUnit, sharedIngredients, versionWithDrug } from './dose-amounts.js';
 import { crowdingDose } from './dose-gaps.js';
 import { intervalConcern, passedMaximum } from './dose-limits.js';
 import { versionToGive } from './dose-record.js';
@@ -33,8 +33,8 @@ function timingConcern({ slotId, scheduledAt, givenAt }, order, timezone) {
   return next && givenAt > (scheduledAt + next.scheduledAt) / 2 && { name: 'nearNextDose', nextAt: next.scheduledAt };
 }
 
-// Whether two CountedVersions order the same dose. Amounts that cannot be compared may be the same, so they are asked about.
-function repeats(one, version) {
+// Whether two VersionWithDrug objects order the same dose. Amounts that cannot be compared may be the same, so they are asked about.
+function ordersSameDose(one, version) {
   const [ingredient] = sharedIngredients(one, version);
   const amount = amountIn({ doseGiven: one.dose }, one, version, ingredient);
   const mayBeSame = !sameUnit(one.unit, version.unit) || one.dose === version.dose;
@@ -50,19 +50,20 @@ function repeats(one, version) {
 
 // The entry that already gave this scheduled dose. It may belong to another order for the drug, because a dose must not
 // come due twice when an order was stopped and written anew, or was entered twice.
-function twinOf({ slotId, scheduledAt, givenAt }, version, { order, orders, entries }) {
+function sameDoseGiven({ slotId, scheduledAt, givenAt }, version, { order, orders, entries }) {
   const siblings = ordersOfDrug(order, orders).filter(({ id }) => id !== order.id);
 
   function wasThisDose(other) {
     const sibling = siblings.find(({ id }) => id === other.orderId);
-    const its = sibling && versionAt(sibling, givenAt);
+    const siblingVersion = sibling && versionAt(sibling, givenAt);
     const apart = Math.abs(other.scheduledAt - scheduledAt);
 
     return (
-      its &&
-      (its.stopped
+      siblingVersion &&
+      (siblingVersion.stopped
         ? apart <= 2 * DOSE_WINDOW
-        : apart <= DOSE_WINDOW && repeats(counted(sibling, its), counted(order, version)))
+        : apart <= DOSE_WINDOW &&
+          ordersSameDose(versionWithDrug(sibling, siblingVersion), versionWithDrug(order, version)))
     );
   }
 
@@ -121,7 +122,7 @@ export function doseConcerns(entry, context, version = versionToGive(context.ord
     return entry.slotId && isNotDueYet(entry, entry.givenAt) ? [{ name: 'notDueYet', nextAt: entry.scheduledAt }] : [];
 
   const others = entries.filter(({ id }) => id !== entry.id);
-  const twin = entry.slotId && twinOf(entry, version, { order, orders, entries: others });
+  const sameDose = entry.slotId && sameDoseGiven(entry, version, { order, orders, entries: others });
   const hold = holdAgainst(entry, order, holds);
   const omission = nurseHoldOn(entry, omissions);
   const report = waitingStop(context.client, order, entry.givenAt);
@@ -132,13 +133,13 @@ export function doseConcerns(entry, context, version = versionToGive(context.ord
   const maximum = passedMaximum(entry, version, drugContext);
 
   return [
-    twin && { name: 'alreadyGiven', other: twin },
+    sameDose && { name: 'alreadyGiven', other: sameDose },
     allergies.length > 0 && { name: 'givenDespiteAllergy', allergies },
     isUnordered(entry, order, version, timezone) && { name: 'orderStopped' },
     hold && { name: 'givenOnHold', hold },
     omission && { name: 'nurseHeld', omission },
     report && { name: 'stopWaiting', report },
-    crowding && crowding !== twin && { name: 'closeToAnother', other: crowding },
+    crowding && crowding !== sameDose && { name: 'closeToAnother', other: crowding },
     tooSoon,
     maximum,
     !tooSoon && !maximum && othersMayHaveGiven(entry, version, { ...drugContext, omissions, holds }),

@@ -27,14 +27,14 @@ function clashOn(entry, { orders, entries, omissions }) {
 
 /** @returns {DoseClash[]} The clashes that one worker's records are part of. */
 export function clashesOf(userId, known) {
-  const isHers = (record) => record.userId === userId && stands(record);
-  const heldByHer = new Set(known.omissions.filter(isHers).map(({ slotId }) => slotId));
+  const isOwn = (record) => record.userId === userId && stands(record);
+  const ownOmittedSlotIds = new Set(known.omissions.filter(isOwn).map(({ slotId }) => slotId));
   const clashes = [
-    ...known.entries.filter(isHers),
-    ...known.entries.filter((one) => heldByHer.has(one.slotId) && wasGiven(one)),
+    ...known.entries.filter(isOwn),
+    ...known.entries.filter((one) => ownOmittedSlotIds.has(one.slotId) && wasGiven(one)),
   ]
     .flatMap((entry) => clashOn(entry, known))
-    .filter(({ records }) => records.some(isHers));
+    .filter(({ records }) => records.some(isOwn));
 
   return uniqBy(clashes, ({ records }) => String(records.map(({ id }) => id).sort()));
 }

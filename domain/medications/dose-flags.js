@@ -35,7 +35,7 @@ export function doseFlags(entry, context) {
   const concerns = new Map(
     doseConcerns(entry, { ...context, order, entries }).map((concern) => [concern.name, concern]),
   );
-  const twin = concerns.get('alreadyGiven')?.other;
+  const sameDose = concerns.get('alreadyGiven')?.other;
   const taken =
     entry.slotId &&
     context.entries.some((other) => other.id !== entry.id && other.slotId === entry.slotId && wasGiven(other));
@@ -48,7 +48,8 @@ export function doseFlags(entry, context) {
     // The server reads fewer holds and omissions than a phone, so it may find this concern where the phone rightly did
     // not. A reason on the entry shows that the phone warned the worker too.
     othersMayHaveGiven: concerns.has('othersMayHaveGiven') && entry.varianceReason,
-    tooSoon: concerns.has('tooSoon') || concerns.has('closeToAnother') || (twin && twin.orderId !== entry.orderId),
+    tooSoon:
+      concerns.has('tooSoon') || concerns.has('closeToAnother') || (sameDose && sameDose.orderId !== entry.orderId),
     orderStopped: concerns.has('orderStopped'),
     givenOnHold: concerns.has('givenOnHold'),
     doseDiffers:

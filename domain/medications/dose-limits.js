@@ -6,7 +6,7 @@ import sumBy from 'lodash/sumBy.js';
 import { DAY, HOUR } from '../calendar/days.js';
 import { ordersOfDrug } from '../drugs/same-drug.js';
 import { orderState, versionAt } from '../orders/order-versions.js';
-import { amountIn, counted, sharedIngredients, WHOLE_DRUG } from './dose-amounts.js';
+import { amountIn, sharedIngredients, versionWithDrug, WHOLE_DRUG } from './dose-amounts.js';
 import { versionRecorded } from './dose-record.js';
 import { wasGiven } from './slot-status.js';
 
@@ -31,9 +31,13 @@ export function dosesOfDrug({ order, orders, entries }, version) {
     .filter((entry) => wasGiven(entry) && related.has(entry.orderId))
     .sort((one, other) => other.givenAt - one.givenAt)
     .map((entry) => {
-      const its = related.get(entry.orderId);
+      const entryOrder = related.get(entry.orderId);
 
-      return countDose(entry, counted(its, versionRecorded(entry, its)), counted(order, version));
+      return countDose(
+        entry,
+        versionWithDrug(entryOrder, versionRecorded(entry, entryOrder)),
+        versionWithDrug(order, version),
+      );
     })
     .filter(({ amounts }) => Object.keys(amounts).length > 0);
 }
@@ -97,8 +101,8 @@ export function passedMaximum(entry, version, context) {
 
     const dose = countDose(
       { drugName: version.drugName, ...entry },
-      counted(order, version),
-      counted(limiting, limits),
+      versionWithDrug(order, version),
+      versionWithDrug(limiting, limits),
     );
     const others = dosesOfDrug({ ...context, order: limiting }, limits);
     const isAsNeeded = (one) => !one.entry.slotId && Math.abs(one.entry.givenAt - entry.givenAt) < DAY;

@@ -67,7 +67,7 @@ export const slotsOn = (order, day, timezone) => uniqBy(versionSlots(order, orde
  * comes, and cancelled until an hour after that. A dose moved to a time that has already passed keeps its old time for
  * that day, so that it is neither dropped nor overdue at once.
  */
-function settle(order, spans, { day, key, dayShift }, timezone) {
+function followDose(order, spans, { day, key, dayShift }, timezone) {
   let waiting = null;
   let cancelled = null;
 
@@ -75,8 +75,8 @@ function settle(order, spans, { day, key, dayShift }, timezone) {
     if (waiting && from >= waiting.scheduledAt + DOSE_WINDOW) break;
 
     const dose = dosesOf(version).find((one) => one.key === key);
-    const itsDay = dose && addDays(day, dose.dayShift - dayShift);
-    const slot = dose && runsOn(version, itsDay) ? slotOf(order, version, dose, itsDay, timezone) : null;
+    const doseDay = dose && addDays(day, dose.dayShift - dayShift);
+    const slot = dose && runsOn(version, doseDay) ? slotOf(order, version, dose, doseDay, timezone) : null;
 
     if (waiting && waiting.scheduledAt < from) {
       waiting = slot
@@ -101,7 +101,7 @@ export function slotsAndCancelledOn(order, day, timezone) {
   const slots =
     spans.length === 1
       ? candidates.filter(({ scheduledAt }) => scheduledAt >= spans[0].from)
-      : candidates.map((slot) => settle(order, spans, slot, timezone)).filter((slot) => slot?.day === day);
+      : candidates.map((slot) => followDose(order, spans, slot, timezone)).filter((slot) => slot?.day === day);
 
   return slots.sort(byTime);
 }
@@ -118,7 +118,7 @@ export const slotsBetween = (order, from, until, timezone) =>
     .flatMap((day) => orderSlotsOn(order, day, timezone))
     .filter(({ scheduledAt }) => scheduledAt >= from && scheduledAt < until);
 
-function walk(order, at, { step, count, wanted }, timezone) {
+function searchSlots(order, at, { step, count, wanted }, timezone) {
   const found = [];
 
   for (
@@ -137,8 +137,8 @@ function walk(order, at, { step, count, wanted }, timezone) {
 
 /** Up to `count` slots at or after an instant. */
 export const nextSlots = (order, at, count, timezone) =>
-  walk(order, at, { step: 1, count, wanted: ({ scheduledAt }) => scheduledAt >= at }, timezone);
+  searchSlots(order, at, { step: 1, count, wanted: ({ scheduledAt }) => scheduledAt >= at }, timezone);
 
 /** Up to `count` slots before an instant, the latest first. */
 export const lastSlots = (order, at, count, timezone) =>
-  walk(order, at, { step: -1, count, wanted: ({ scheduledAt }) => scheduledAt < at }, timezone);
+  searchSlots(order, at, { step: -1, count, wanted: ({ scheduledAt }) => scheduledAt < at }, timezone);

@@ -48,21 +48,21 @@ export function turningPoints({ slots, entries, orders, holds }) {
  */
 export function doseFigures({ slots, entries, now, today, worker }) {
   const figures = { due: [], overdue: [], given: [], refused: [], pending: [] };
-  const hers = (entry) => !worker || entry.userId === worker.id;
+  const isOwn = (entry) => !worker || entry.userId === worker.id;
 
   for (const slot of slots) {
     const status = statusOf(slot, now);
     const counts =
       !worker ||
       (slot.entry
-        ? slot.entries.some((one) => stands(one) && one.status === status && hers(one))
+        ? slot.entries.some((one) => stands(one) && one.status === status && isOwn(one))
         : worker.clientIds.includes(slot.clientId));
 
     if (counts) figures[status]?.push(slot);
   }
 
   for (const entry of entries) {
-    if (!entry.slotId && entry.day === today && stands(entry) && hers(entry)) figures[entry.status].push(entry);
+    if (!entry.slotId && entry.day === today && stands(entry) && isOwn(entry)) figures[entry.status].push(entry);
   }
 
   return figures;

@@ -26,8 +26,9 @@ export function othersMayHaveGiven(entry, version, context) {
 
   if (presumed.length === 0) return undefined;
 
-  const counted = { ...context, entries: [...context.entries, ...presumed] };
-  const broken = (!entry.slotId && intervalConcern(entry, version, counted)) || passedMaximum(entry, version, counted);
+  const withPresumed = { ...context, entries: [...context.entries, ...presumed] };
+  const broken =
+    (!entry.slotId && intervalConcern(entry, version, withPresumed)) || passedMaximum(entry, version, withPresumed);
 
   return broken && { name: 'othersMayHaveGiven', other: presumed.at(-1) };
 }

@@ -63,9 +63,9 @@ export function crowdedDoses({ before, after }, records) {
   const last = max(
     [...safeGapsByOrder(version, next, { ...records, order: after })].flatMap(([id, gap]) => {
       const order = id === after.id ? before && after : records.orders.find((one) => one.id === id);
-      const its = order && orderMattersUntil(order.versions) > next - gap && lastDoseOf(order, at, records);
+      const lastDoseAt = order && orderMattersUntil(order.versions) > next - gap && lastDoseOf(order, at, records);
 
-      return its && next - its < gap ? its : [];
+      return lastDoseAt && next - lastDoseAt < gap ? lastDoseAt : [];
     }),
   );
   const wasSoAlready = before && nextOf(before) === next && next - last < leastSafeGap(before.versions.at(-1));

@@ -38,7 +38,7 @@ function linkedLists(items) {
     'userId',
   );
   const keys = items.map((item) => keysOf(item, overlapping));
-  const holders = groupBy(
+  const itemsByKey = groupBy(
     keys.flatMap((own, index) => own.map((key) => ({ key, index }))),
     'key',
   );
@@ -52,7 +52,7 @@ function linkedLists(items) {
 
     for (const index of linked) {
       placed.add(index);
-      for (const key of keys[index]) for (const holder of holders[key]) linked.add(holder.index);
+      for (const key of keys[index]) for (const other of itemsByKey[key]) linked.add(other.index);
     }
 
     return [sortBy([...linked]).map((index) => items[index])];

@@ -20,7 +20,7 @@ const URGENT = [
   'missedDose',
 ];
 
-const ROUTINE = [
+const NOT_URGENT = [
   'held',
   'conflict',
   'outdatedApp',
@@ -59,7 +59,7 @@ const ROUTINE = [
   'futureTime',
 ];
 
-const RANKS = new Map([...URGENT, ...ROUTINE].map((flag, rank) => [flag, rank]));
+const RANKS = new Map([...URGENT, ...NOT_URGENT].map((flag, rank) => [flag, rank]));
 
 export const isKnownFlag = (flag) => RANKS.has(flag);
 

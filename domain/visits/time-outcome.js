@@ -80,8 +80,8 @@ export function changesOnApproving(visit, request, decider) {
  * @returns {{ visit?: object, impossible?: true }} No `visit` means that there will be none to pay.
  */
 export function timeOutcome({ entity, record, changes }, decision, visit, timezone) {
-  const standing = (after) => (after && !after.deleted ? { visit: after } : {});
-  const changed = (base, made) => (made ? standing({ ...base, ...made }) : { impossible: true });
+  const toOutcome = (after) => (after && !after.deleted ? { visit: after } : {});
+  const changed = (base, made) => (made ? toOutcome({ ...base, ...made }) : { impossible: true });
 
   if (decision === 'approve') {
     const { userId, day } = record;
@@ -89,7 +89,7 @@ export function timeOutcome({ entity, record, changes }, decision, visit, timezo
     return changed(visit ?? { id: visitIdOf(record), userId, day }, changesOnApproving(visit, record, { timezone }));
   }
 
-  if (decision !== 'apply' || entity !== 'visits') return standing(visit);
+  if (decision !== 'apply' || entity !== 'visits') return toOutcome(visit);
 
-  return visit ? changed(visit, changesOnApplying(visit, changes, { timezone })) : standing(changes);
+  return visit ? changed(visit, changesOnApplying(visit, changes, { timezone })) : toOutcome(changes);
 }

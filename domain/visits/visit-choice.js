@@ -56,7 +56,7 @@ function hoursApart(one, other, timezone) {
 
 // How strongly past visits with the same choice suggest that choice now. A visit scores most if it was recent and began
 // at this hour on this weekday. It scores almost nothing if the worker has already made that hour's visit today.
-function pull(alike, now, timezone) {
+function habitScore(alike, now, timezone) {
   const today = dayOf(now, timezone);
   const madeToday = alike.filter(({ day }) => day === today).map((visit) => visitSpan(visit).start);
 
@@ -74,7 +74,7 @@ function pull(alike, now, timezone) {
 export function likelyVisit(visits, roster, { now, timezone }) {
   const habits = Object.values(groupBy(visits, (visit) => CHOICE_FIELDS.map((field) => visit[field] ?? '')));
 
-  for (const [visit] of sortBy(habits, (alike) => -pull(alike, now, timezone))) {
+  for (const [visit] of sortBy(habits, (alike) => -habitScore(alike, now, timezone))) {
     const { choice, missing } = settleChoice(visit, roster);
 
     if (!missing && choice.clientId === visit.clientId) return choice;

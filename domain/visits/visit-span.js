@@ -55,7 +55,7 @@ export const visitDaysFor = ({ from, to }) => ({
 });
 
 // For overlaps, an open visit lasts for ever, and a visit that ended without a clock-out takes up only its start.
-function reach(visit) {
+function occupiedSpan(visit) {
   const { start, end } = visitSpan(visit);
 
   return { start, end: isClockedIn(visit) ? Infinity : Math.max(start, end ?? start) };
@@ -64,7 +64,7 @@ function reach(visit) {
 export function visitsOverlap(one, other) {
   if (one.id === other.id || one.userId !== other.userId || one.deleted || other.deleted) return false;
 
-  const [a, b] = [reach(one), reach(other)];
+  const [a, b] = [occupiedSpan(one), occupiedSpan(other)];
   // A corrected start has lost its seconds, which must not make it overlap a visit that ended in the same minute.
   const slack = isCorrected(one) || isCorrected(other) ? MINUTE - 1 : 0;
 

@@ -3,7 +3,7 @@ import sumBy from 'lodash/sumBy.js';
 import union from 'lodash/union.js';
 
 import { MINUTE } from '../calendar/days.js';
-import { asItWas, waiverOn } from '../clients/past-set-up.js';
+import { setUpAsOf, waiverOn } from '../clients/past-set-up.js';
 import { isClockedIn, isOpenTooLong, startDay, visitLength, visitSpan } from '../visits/visit-span.js';
 
 const UNIT_MINUTES = 15;
@@ -25,7 +25,7 @@ export function billableTime(visit, now) {
 }
 
 // The rule for units that the program had when the visit began.
-export const roundingOf = (visit, program) => asItWas(program, visitSpan(visit).start)?.rounding ?? 'started';
+export const roundingOf = (visit, program) => setUpAsOf(program, visitSpan(visit).start)?.rounding ?? 'started';
 
 // The service codes that a visit's notes may bill. Where there are none, any code may be typed.
 export const billableCodes = (visit, program) => union([visit?.serviceCode], program?.serviceCodes).filter(Boolean);

@@ -72,8 +72,8 @@ export async function keepDoubleDoseInStep(unit, entry, { order, entries: nearby
 
 /** For a slot that one worker gave while another recorded that a nurse had said not to. */
 export async function keepNurseHoldInStep(unit, slotId, { entries, omissions }) {
-  const standing = nurseHoldOn({ slotId }, omissions);
-  const omission = standing ?? omissions.find((one) => one.slotId === slotId && one.reason === 'nurseHeld');
+  const nurseHold = nurseHoldOn({ slotId }, omissions);
+  const omission = nurseHold ?? omissions.find((one) => one.slotId === slotId && one.reason === 'nurseHeld');
 
   if (!omission) return;
 
@@ -82,6 +82,6 @@ export async function keepNurseHoldInStep(unit, slotId, { entries, omissions }) 
     key: slotId,
     entries: entries.filter((entry) => entry.slotId === slotId),
     omission,
-    isRaised: Boolean(standing),
+    isRaised: Boolean(nurseHold),
   });
 }
