@@ -1,30 +1,24 @@
-import { View } from 'react-native';
-
-import { makeStyles } from '#src/theme/make-styles.js';
+import { Avatar as ThemedAvatar } from '@rneui/themed';
 
 import { Text } from './text.jsx';
 
+/**
+ * A person's initials in a disc, which screen readers skip.
+ *
+ * @param {{ name: string, size?: number }} props
+ */
 export function Avatar({ name, size = 44 }) {
-  const styles = useStyles();
   const [first, ...others] = name
     .trim()
     .split(/\s+/)
     .map((word) => [...word][0]);
 
+  // The library's `title` grows with the phone's text size, and would spill out of the disc.
   return (
-    <View aria-hidden style={[styles.disc, { height: size, width: size }]}>
+    <ThemedAvatar aria-hidden size={size}>
       <Text allowFontScaling={false} color="primary" variant={size < 40 ? 'label' : 'strong'}>
         {[first, others.at(-1)].join('').toUpperCase()}
       </Text>
-    </View>
+    </ThemedAvatar>
   );
 }
-
-const useStyles = makeStyles(({ colors, radius }) => ({
-  disc: {
-    alignItems: 'center',
-    backgroundColor: colors.primaryTint,
-    borderRadius: radius.round,
-    justifyContent: 'center',
-  },
-}));

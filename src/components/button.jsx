@@ -1,71 +1,38 @@
-import { useTheme } from '@rneui/themed';
+import { Button as ThemedButton } from '@rneui/themed';
 import { ActivityIndicator } from 'react-native';
 
-import { makeStyles } from '#src/theme/make-styles.js';
+import { buttonVariants } from '#src/theme/components.js';
+import { colors } from '#src/theme/tokens.js';
 
 import { Icon } from './icon.jsx';
-import { Text } from './text.jsx';
-import { Touchable } from './touchable.jsx';
 
-const INKS = {
-  primary: 'onEvening',
-  outline: 'primary',
-  danger: 'onEvening',
-  dangerOutline: 'danger',
-  clear: 'primary',
-  light: 'evening',
-  clearLight: 'onEvening',
-};
-
-export function Button({
-  title,
-  label = title,
-  variant = 'primary',
-  icon,
-  compact,
-  busy = false,
-  style,
-  onPress,
-  ...rest
-}) {
-  const styles = useStyles();
-  const { theme } = useTheme();
-  const ink = INKS[variant];
+/**
+ * @param {object} props
+ * @param {string} props.title
+ * @param {string} [props.label] What a screen reader says in place of the title.
+ * @param {'primary'|'outline'|'danger'|'dangerOutline'|'clear'|'light'|'clearLight'} [props.variant] The last two are
+ *   for the dark `evening` background.
+ * @param {string} [props.icon]
+ * @param {boolean} [props.compact]
+ * @param {boolean} [props.busy] Shows a spinner and ignores presses. Unlike the library's `loading`, it keeps the title.
+ * @param {boolean} [props.disabled]
+ * @param {object} [props.style] Places the button. Its padding is in `buttonStyle`.
+ * @param {() => void} props.onPress
+ */
+export function Button({ title, label = title, variant = 'primary', icon, busy = false, style, onPress, ...rest }) {
+  const { ink } = buttonVariants[variant];
+  const picture = icon ? <Icon color={ink} name={icon} size={20} /> : null;
 
   return (
-    <Touchable
+    <ThemedButton
       aria-busy={busy}
-      label={label}
-      style={[styles.button, styles[variant], compact && styles.compact, style]}
+      aria-label={label}
+      containerStyle={[style]}
+      icon={busy ? <ActivityIndicator aria-hidden color={colors[ink]} /> : picture}
+      title={title}
+      variant={variant}
       onPress={busy ? undefined : () => onPress()}
       {...rest}
-    >
-      {busy ? <ActivityIndicator aria-hidden color={theme.colors[ink]} /> : null}
-      {icon && !busy ? <Icon color={ink} name={icon} size={20} /> : null}
-      <Text center color={ink} style={styles.title} variant="strong">
-        {title}
-      </Text>
-    </Touchable>
+    />
   );
 }
-
-const useStyles = makeStyles(({ colors, radius, sizes, spacing }) => ({
-  button: {
-    alignItems: 'center',
-    borderRadius: radius.control,
-    flexDirection: 'row',
-    gap: spacing.sm,
-    justifyContent: 'center',
-    minHeight: sizes.button,
-    minWidth: sizes.target,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
-  compact: { gap: spacing.xs, minHeight: sizes.target, paddingHorizontal: spacing.md },
-  title: { flexShrink: 1 },
-  primary: { backgroundColor: colors.primary },
-  outline: { backgroundColor: colors.page, borderColor: colors.primary, borderWidth: 1 },
-  danger: { backgroundColor: colors.danger },
-  dangerOutline: { backgroundColor: colors.page, borderColor: colors.danger, borderWidth: 1 },
-  light: { backgroundColor: colors.page },
-}));

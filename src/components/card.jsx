@@ -1,31 +1,36 @@
-import { useTheme } from '@rneui/themed';
-import { View } from 'react-native';
+import { Card as ThemedCard } from '@rneui/themed';
+import { StyleSheet } from 'react-native';
 
 import { sentence } from '#src/i18n/sentence.js';
-import { makeStyles } from '#src/theme/make-styles.js';
 
 import { Touchable } from './touchable.jsx';
 
-/** With `label` or `onPress` the card is read as one sentence, so it must hold no other control. */
-export function Card({ label, tone, style, onPress, ...rest }) {
-  const styles = useStyles();
-  const { theme } = useTheme();
-  const fill = tone === 'evening' ? theme.colors.evening : theme.tones[tone]?.tint;
-  const look = [styles.card, fill && { backgroundColor: fill, borderColor: fill }, style];
+/**
+ * An outlined box. With `label` or `onPress` a screen reader reads it as one item, so it must contain no other control.
+ *
+ * @param {object} props
+ * @param {string|string[]} [props.label] What a screen reader says. A list is joined into one sentence.
+ * @param {string} [props.tone] A tone, or `evening`, to fill the card with.
+ * @param {object} [props.style] Places the card.
+ * @param {object} [props.contentStyle] Pads and arranges its children.
+ * @param {() => void} [props.onPress]
+ */
+export function Card({ label, tone, style, contentStyle, onPress, children, ...rest }) {
   const spoken = sentence(label);
+  const card = { tone, wrapperStyle: [contentStyle], children };
 
-  if (onPress) return <Touchable label={spoken} style={look} onPress={() => onPress()} {...rest} />;
+  if (!onPress) {
+    const group = spoken && { accessible: true, 'aria-label': spoken, role: 'group' };
 
-  return <View {...(spoken && { accessible: true, 'aria-label': spoken, role: 'group' })} style={look} {...rest} />;
+    return <ThemedCard containerStyle={[style]} {...card} {...group} {...rest} />;
+  }
+
+  return (
+    <Touchable label={spoken} style={[styles.pressable, style]} onPress={() => onPress()} {...rest}>
+      <ThemedCard containerStyle={styles.fill} {...card} />
+    </Touchable>
+  );
 }
 
-const useStyles = makeStyles(({ colors, radius, spacing }) => ({
-  card: {
-    backgroundColor: colors.page,
-    borderColor: colors.outline,
-    borderRadius: radius.card,
-    borderWidth: 1,
-    gap: spacing.sm,
-    padding: spacing.lg,
-  },
-}));
+// The library's card cannot be pressed, so it fills a Touchable in both directions.
+const styles = StyleSheet.create({ pressable: { flexDirection: 'row' }, fill: { flex: 1 } });

@@ -22,7 +22,7 @@ export function EmptyState({ icon = 'tray', title, message, action }) {
           {message}
         </Text>
       ) : null}
-      {action ? <Button style={styles.action} {...action} /> : null}
+      {action ? <Button buttonStyle={styles.wide} style={styles.action} {...action} /> : null}
     </View>
   );
 }
@@ -38,5 +38,6 @@ const useStyles = makeStyles(({ colors, radius, spacing }) => ({
     marginBottom: spacing.sm,
     width: 72,
   },
-  action: { marginTop: spacing.md, maxWidth: '100%', paddingHorizontal: spacing.xl },
+  action: { marginTop: spacing.md, maxWidth: '100%' },
+  wide: { paddingHorizontal: spacing.xl },
 }));

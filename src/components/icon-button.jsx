@@ -1,18 +1,26 @@
-import { makeStyles } from '#src/theme/make-styles.js';
+import { Icon } from '@rneui/themed';
 
-import { Icon } from './icon.jsx';
-import { Touchable } from './touchable.jsx';
+import { colors } from '#src/theme/tokens.js';
 
+/**
+ * A button that shows only an icon.
+ *
+ * @param {object} props
+ * @param {string} props.icon
+ * @param {string} props.label What a screen reader says.
+ * @param {string} [props.color] A colour token.
+ * @param {boolean} [props.disabled]
+ * @param {() => void} props.onPress
+ */
 export function IconButton({ icon, label, color = 'primary', style, onPress, ...rest }) {
-  const styles = useStyles();
-
   return (
-    <Touchable label={label} style={[styles.button, style]} onPress={() => onPress()} {...rest}>
-      <Icon color={color} name={icon} />
-    </Touchable>
+    <Icon
+      aria-label={label}
+      color={colors[color]}
+      containerStyle={[style]}
+      name={icon}
+      onPress={() => onPress()}
+      {...rest}
+    />
   );
 }
-
-const useStyles = makeStyles(({ sizes }) => ({
-  button: { alignItems: 'center', height: sizes.target, justifyContent: 'center', width: sizes.target },
-}));

@@ -1,8 +1,15 @@
-import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
+import { Icon as ThemedIcon } from '@rneui/themed';
 
 import { colors } from '#src/theme/tokens.js';
 
-/** Always decoration: the words beside an icon, or its control's label, carry the meaning. */
+/**
+ * Decoration, which screen readers skip: the words beside an icon, or its control's label, carry the meaning.
+ *
+ * @param {object} props
+ * @param {string} props.name A Material Design Icons name.
+ * @param {number} [props.size]
+ * @param {string} [props.color] A colour token.
+ */
 export function Icon({ name, size = 24, color = 'muted', style }) {
-  return <MaterialDesignIcons aria-hidden color={colors[color]} name={name} size={size} style={style} />;
+  return <ThemedIcon color={colors[color]} containerStyle={[style]} name={name} size={size} />;
 }

@@ -1,30 +1,29 @@
-import { useTheme } from '@rneui/themed';
+import { LinearProgress } from '@rneui/themed';
 import clamp from 'lodash/clamp.js';
-import { View } from 'react-native';
 
-import { makeStyles } from '#src/theme/make-styles.js';
+import { colors } from '#src/theme/tokens.js';
 
-/** Without a `label` the bar only illustrates a figure written beside it. */
+/**
+ * @param {object} props
+ * @param {number} props.value
+ * @param {number} [props.total]
+ * @param {string} [props.label] Without one, screen readers skip the bar, which must illustrate a figure beside it.
+ * @param {string} [props.color] A colour token.
+ */
 export function ProgressBar({ value, total = 100, label, color = 'primary' }) {
-  const styles = useStyles();
-  const { colors } = useTheme().theme;
   const percent = total ? Math.round(clamp(value / total, 0, 1) * 100) : 0;
-  const spoken = {
-    accessible: true,
-    'aria-label': label,
-    'aria-valuemax': 100,
-    'aria-valuemin': 0,
-    'aria-valuenow': percent,
-    role: 'progressbar',
-  };
 
+  // The value is given in percent because the library rounds its own down, and would say 0 until the bar is full.
   return (
-    <View {...(label && spoken)} style={styles.track}>
-      <View style={[styles.track, { backgroundColor: colors[color], width: `${percent}%` }]} />
-    </View>
+    <LinearProgress
+      accessible={Boolean(label)}
+      aria-hidden={!label}
+      aria-label={label}
+      aria-valuemax={100}
+      aria-valuemin={0}
+      aria-valuenow={percent}
+      color={colors[color]}
+      value={percent / 100}
+    />
   );
 }
-
-const useStyles = makeStyles(({ colors, radius, spacing }) => ({
-  track: { backgroundColor: colors.neutralTint, borderRadius: radius.round, height: spacing.sm },
-}));

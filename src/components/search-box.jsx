@@ -1,13 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { makeStyles } from '#src/theme/make-styles.js';
-
 import { Icon } from './icon.jsx';
 import { IconButton } from './icon-button.jsx';
 import { Input } from './input.jsx';
 
 export function SearchBox({ label, value, onChange, ...rest }) {
-  const styles = useStyles();
   const { t } = useTranslation();
   const name = label ?? t('common:search');
 
@@ -17,7 +14,7 @@ export function SearchBox({ label, value, onChange, ...rest }) {
       autoCorrect={false}
       enterKeyHint="search"
       label={name}
-      left={<Icon name="magnify" size={22} style={styles.glass} />}
+      left={<Icon name="magnify" size={22} />}
       placeholder={name}
       right={
         value ? (
@@ -31,5 +28,3 @@ export function SearchBox({ label, value, onChange, ...rest }) {
     />
   );
 }
-
-const useStyles = makeStyles(({ spacing }) => ({ glass: { marginLeft: spacing.md, marginRight: -spacing.xs } }));

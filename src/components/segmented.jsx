@@ -1,35 +1,38 @@
+import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
 
-import { makeStyles } from '#src/theme/make-styles.js';
+import { ChoiceChip } from './choice-chip.jsx';
 
-import { Text } from './text.jsx';
-import { Touchable } from './touchable.jsx';
-
-/** Two to four short choices side by side. They wrap when large text leaves no room. */
+/**
+ * Two to four short choices side by side, which wrap when large text leaves no room. It is made of chips because the
+ * library's ButtonGroup gives all its buttons the same accessibility props, so none can say that it is the chosen one.
+ *
+ * @param {object} props
+ * @param {string} props.label Names the group for screen readers, and is not shown.
+ * @param {{ value: *, label: string }[]} props.options
+ * @param {*} props.value
+ * @param {(value: *) => void} props.onChange
+ */
 export function Segmented({ label, options, value, onChange }) {
   const styles = useStyles();
 
   return (
     <View aria-label={label} role="radiogroup" style={styles.track}>
       {options.map((option) => (
-        <Touchable
+        <ChoiceChip
           key={String(option.value)}
-          aria-checked={option.value === value}
+          chosen={option.value === value}
           label={option.label}
-          role="radio"
-          style={[styles.segment, option.value === value && styles.chosen]}
+          shape="segment"
+          style={styles.segment}
           onPress={() => onChange(option.value)}
-        >
-          <Text center color={option.value === value ? 'onEvening' : 'text'} variant="label">
-            {option.label}
-          </Text>
-        </Touchable>
+        />
       ))}
     </View>
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, sizes, spacing }) => ({
+const useStyles = makeStyles(({ colors, radius, spacing }) => ({
   track: {
     backgroundColor: colors.neutralTint,
     borderRadius: radius.card,
@@ -37,14 +40,5 @@ const useStyles = makeStyles(({ colors, radius, sizes, spacing }) => ({
     flexWrap: 'wrap',
     padding: spacing.xs,
   },
-  segment: {
-    borderRadius: radius.control,
-    flexGrow: 1,
-    justifyContent: 'center',
-    maxWidth: '100%',
-    minHeight: sizes.target,
-    minWidth: '25%',
-    paddingHorizontal: spacing.sm,
-  },
-  chosen: { backgroundColor: colors.primary },
+  segment: { flexGrow: 1, maxWidth: '100%', minWidth: '25%' },
 }));

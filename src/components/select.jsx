@@ -9,11 +9,11 @@ import { foldName } from '#domain/typing/fold-text.js';
 import { useConfirm } from '#src/confirm/use-confirm.js';
 import { useConcealed } from '#src/hooks/use-concealed.js';
 import { sentence } from '#src/i18n/sentence.js';
+import { fieldBox } from '#src/theme/components.js';
 import { makeStyles } from '#src/theme/make-styles.js';
 
 import { Icon } from './icon.jsx';
 import { IconButton } from './icon-button.jsx';
-import { useInputBox } from './input.jsx';
 import { Row } from './layout/row.jsx';
 import { SearchBox } from './search-box.jsx';
 import { Text } from './text.jsx';
@@ -34,7 +34,6 @@ export function Select({
   onChange,
 }) {
   const styles = useStyles();
-  const box = useInputBox();
   const { colors } = useTheme().theme;
   const { t } = useTranslation();
   const place = useListPlace(searchable);
@@ -89,7 +88,7 @@ export function Select({
       <Touchable
         disabled={disabled}
         label={sentence([label, shown])}
-        style={[box.box, styles.trigger, invalid && box.invalid]}
+        style={[fieldBox({ invalid }), styles.trigger]}
         onPress={open}
       >
         <Text color={chosen ? 'text' : 'muted'} style={styles.words}>

@@ -11,7 +11,13 @@ export function Stat({ label, value, detail, tone, style, onPress }) {
   const color = useTheme().theme.tones[tone]?.color;
 
   return (
-    <Card label={[label, value, detail]} style={[styles.tile, style]} tone={tone} onPress={onPress}>
+    <Card
+      contentStyle={styles.content}
+      label={[label, value, detail]}
+      style={[styles.tile, style]}
+      tone={tone}
+      onPress={onPress}
+    >
       <Text color={color ?? 'muted'} variant="label">
         {label}
       </Text>
@@ -24,7 +30,8 @@ export function Stat({ label, value, detail, tone, style, onPress }) {
 }
 
 const useStyles = makeStyles(({ spacing }) => ({
-  tile: { alignSelf: 'stretch', flexBasis: '40%', flexGrow: 1, flexShrink: 1, gap: spacing.xs, padding: spacing.md },
+  tile: { alignSelf: 'stretch', flexBasis: '40%', flexGrow: 1, flexShrink: 1 },
+  content: { gap: spacing.xs, padding: spacing.md },
   // A week's hours and minutes fit half a small screen at this size.
   value: { fontSize: 22, lineHeight: 28 },
 }));

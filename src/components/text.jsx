@@ -1,30 +1,26 @@
-import mapValues from 'lodash/mapValues.js';
-import { StyleSheet, Text as NativeText } from 'react-native';
+import { Text as ThemedText } from '@rneui/themed';
 
-import { colors, MAX_TEXT_SCALE, type } from '#src/theme/tokens.js';
-
-/** `color` names a token. `level` makes the text a heading for screen readers. */
-export function Text({
-  variant = 'body',
-  color = variant === 'detail' ? 'muted' : 'text',
-  center,
-  tabular,
-  level,
-  style,
-  ...rest
-}) {
+/**
+ * All text in the app. It also takes the props of React Native's Text.
+ *
+ * @param {object} props
+ * @param {'display'|'title'|'figure'|'heading'|'strong'|'body'|'label'|'detail'|'caption'} [props.variant]
+ * @param {string} [props.color] A colour token.
+ * @param {boolean} [props.center]
+ * @param {boolean} [props.tabular] Gives all digits one width, for figures that change or line up.
+ * @param {number} [props.level] Makes the text a heading of that level for screen readers.
+ */
+export function Text({ variant = 'body', color = variant === 'detail' ? 'muted' : 'text', level, style, ...rest }) {
   return (
-    <NativeText
+    <ThemedText
+      // The library's own role, "text", would compete with `role`.
+      accessibilityRole={undefined}
       aria-level={level}
-      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      ink={color}
       role={level ? 'heading' : undefined}
-      style={[variants[variant], inks[color], center && styles.center, tabular && styles.tabular, style]}
+      style={[style]}
+      variant={variant}
       {...rest}
     />
   );
 }
-
-// A list mounts thousands of these, so their styles are built once and not for each of them.
-const variants = StyleSheet.create(type);
-const inks = StyleSheet.create(mapValues(colors, (color) => ({ color })));
-const styles = StyleSheet.create({ center: { textAlign: 'center' }, tabular: { fontVariant: ['tabular-nums'] } });

@@ -1,58 +1,58 @@
-import { useTheme } from '@rneui/themed';
-import { Platform, Switch, View } from 'react-native';
+import { ListItem, makeStyles, Switch } from '@rneui/themed';
+import { View } from 'react-native';
 
-import { makeStyles } from '#src/theme/make-styles.js';
-
-import { Icon } from './icon.jsx';
+import { CheckBox } from './check-box.jsx';
 import { Text } from './text.jsx';
-import { Touchable } from './touchable.jsx';
 
-/** The whole row is the control, so the switch or box in it only shows the state. */
+/**
+ * A setting that is on or off. The whole row is the control, so the switch or box in it only shows the state.
+ *
+ * @param {object} props
+ * @param {string} props.label
+ * @param {string} [props.detail] Shown below the label.
+ * @param {boolean} props.value
+ * @param {boolean} [props.checkbox] Shows a box to tick in place of the switch.
+ * @param {boolean} [props.disabled]
+ * @param {(value: boolean) => void} props.onChange
+ */
 export function ToggleRow({ label, detail, value, checkbox, disabled, onChange }) {
   const styles = useStyles();
-  const { colors } = useTheme().theme;
   const on = Boolean(value);
+  const words = (
+    <ListItem.Content>
+      <Text variant={checkbox ? 'body' : 'strong'}>{label}</Text>
+      {detail ? <Text variant="detail">{detail}</Text> : null}
+    </ListItem.Content>
+  );
+
+  if (checkbox) {
+    return (
+      <CheckBox accessibilityHint={detail} checked={on} disabled={disabled} label={label} onChange={onChange}>
+        {words}
+      </CheckBox>
+    );
+  }
 
   return (
-    <Touchable
+    <ListItem
       accessibilityHint={detail}
       aria-checked={on}
+      aria-label={label}
+      containerStyle={styles.row}
       disabled={disabled}
-      label={label}
-      role={checkbox ? 'checkbox' : 'switch'}
-      style={styles.row}
+      pad={0}
+      role="switch"
       onPress={() => onChange(!on)}
     >
-      {checkbox ? (
-        <Icon color={on ? 'primary' : 'muted'} name={on ? 'checkbox-marked' : 'checkbox-blank-outline'} size={28} />
-      ) : null}
-      <View style={styles.words}>
-        <Text variant={checkbox ? 'body' : 'strong'}>{label}</Text>
-        {detail ? <Text variant="detail">{detail}</Text> : null}
+      {words}
+      <View aria-hidden inert style={styles.picture}>
+        <Switch value={on} />
       </View>
-      {checkbox ? null : (
-        <View aria-hidden inert style={styles.picture}>
-          <Switch
-            ios_backgroundColor={colors.control}
-            thumbColor={colors.panel}
-            trackColor={{ false: colors.control, true: colors.primary }}
-            value={on}
-            {...Platform.select({ web: { activeThumbColor: colors.panel } })}
-          />
-        </View>
-      )}
-    </Touchable>
+    </ListItem>
   );
 }
 
-const useStyles = makeStyles(({ sizes, spacing }) => ({
-  row: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    gap: spacing.md,
-    minHeight: sizes.button,
-    paddingVertical: spacing.sm,
-  },
-  words: { flex: 1 },
-  picture: { pointerEvents: 'none' },
+const useStyles = makeStyles(({ spacing }) => ({
+  row: { gap: 0, paddingVertical: spacing.sm },
+  picture: { marginLeft: spacing.md, pointerEvents: 'none' },
 }));

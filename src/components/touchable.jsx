@@ -1,16 +1,15 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable } from 'react-native';
 
-/** A button with no look of its own, which shows that it is pressed or disabled. */
+import { pressFeedback } from '#src/theme/press-feedback.js';
+
+/**
+ * A pressable area with no look of its own, which React Native Elements lacks. It also takes Pressable's props.
+ *
+ * @param {object} props
+ * @param {string} [props.label] What a screen reader says in place of the text inside.
+ * @param {string} [props.role]
+ * @param {boolean} [props.disabled]
+ */
 export function Touchable({ role = 'button', label, disabled, style, ...rest }) {
-  return (
-    <Pressable
-      aria-label={label}
-      disabled={disabled}
-      role={role}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
-      {...rest}
-    />
-  );
+  return <Pressable aria-label={label} disabled={disabled} role={role} {...pressFeedback(disabled, style)} {...rest} />;
 }
-
-const styles = StyleSheet.create({ pressed: { opacity: 0.65 }, disabled: { opacity: 0.45 } });

@@ -1,6 +1,7 @@
+import { Dialog, useTheme } from '@rneui/themed';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '#src/components/button.jsx';
@@ -17,7 +18,7 @@ const MAX_REASON = 500;
 export function ConfirmDialog({ title, message, confirmLabel, cancelLabel, danger, reason, choices, onAnswer }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
+  const place = useDialogPlace();
   const concealed = useConcealed();
   const [text, setText] = useState(reason?.initial ?? '');
   const [tried, setTried] = useState(false);
@@ -45,35 +46,35 @@ export function ConfirmDialog({ title, message, confirmLabel, cancelLabel, dange
 
   // It does not animate, because iOS drops a modal that opens while the one before it is still fading out.
   return (
-    <Modal
-      navigationBarTranslucent
-      statusBarTranslucent
-      transparent
-      aria-label={title}
-      visible={!concealed}
-      onRequestClose={cancel}
-    >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top }]}>
-        <View style={styles.dialog}>
-          <FieldScroll alwaysBounceVertical={false} contentContainerStyle={styles.content} {...scrollProps}>
-            <Text level={2} variant="heading">
-              {title}
-            </Text>
-            {message ? <Text color="muted">{message}</Text> : null}
-            {reason ? (
-              <FieldFrame error={error} hint={reason.hint} label={reasonLabel}>
-                <Input multiline invalid={error} label={reasonLabel} value={text} onChangeText={setText} />
-              </FieldFrame>
-            ) : null}
-            {reason ? buttons : null}
-          </FieldScroll>
-          {reason ? null : buttons}
-        </View>
-        {/* The keyboard's room replaces any bottom padding, so a spacer keeps a long question off the system bar. */}
-        <View style={{ height: insets.bottom }} />
-      </KeyboardAvoidingView>
-    </Modal>
+    <Dialog aria-label={title} isVisible={!concealed} overlayStyle={place} onRequestClose={cancel}>
+      <FieldScroll alwaysBounceVertical={false} contentContainerStyle={styles.content} {...scrollProps}>
+        <Text level={2} variant="heading">
+          {title}
+        </Text>
+        {message ? <Text color="muted">{message}</Text> : null}
+        {reason ? (
+          <FieldFrame error={error} hint={reason.hint} label={reasonLabel}>
+            <Input multiline invalid={error} label={reasonLabel} value={text} onChangeText={setText} />
+          </FieldFrame>
+        ) : null}
+        {reason ? buttons : null}
+      </FieldScroll>
+      {reason ? null : buttons}
+    </Dialog>
   );
+}
+
+// Keeps a long question off the system's bars and the sides of the screen.
+function useDialogPlace() {
+  const { spacing } = useTheme().theme;
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+
+  return {
+    marginBottom: insets.bottom + spacing.md,
+    marginTop: insets.top + spacing.md,
+    width: width - 2 * spacing.xl,
+  };
 }
 
 function reasonProblem(text) {
@@ -82,22 +83,7 @@ function reasonProblem(text) {
   return text.length > MAX_REASON ? 'validation:tooLong' : undefined;
 }
 
-const useStyles = makeStyles(({ colors, radius, spacing }) => ({
-  scrim: {
-    alignItems: 'center',
-    backgroundColor: colors.scrim,
-    flex: 1,
-    justifyContent: 'center',
-    paddingHorizontal: spacing.xl,
-  },
-  dialog: {
-    backgroundColor: colors.page,
-    borderRadius: radius.card,
-    flexShrink: 1,
-    marginVertical: spacing.md,
-    maxWidth: 360,
-    width: '100%',
-  },
+const useStyles = makeStyles(({ spacing }) => ({
   content: { gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.md },
   buttons: { gap: spacing.sm, marginTop: spacing.sm },
   pinned: { paddingBottom: spacing.lg, paddingHorizontal: spacing.xl },

@@ -38,4 +38,4 @@ export function NumberField({ whole, signed, unit, parse = parseNumber, ...props
   );
 }
 
-const useStyles = makeStyles(({ spacing }) => ({ unit: { maxWidth: '60%', paddingHorizontal: spacing.md } }));
+const useStyles = makeStyles(({ spacing }) => ({ unit: { flexShrink: 1, paddingHorizontal: spacing.md } }));

@@ -26,7 +26,8 @@ export const ScaleField = memo(function ScaleField({ min, max, ...props }) {
           <ChoiceChip
             key={step}
             chosen={step === value}
-            label={String(step)}
+            label={step}
+            shape="square"
             style={[styles.step, steps.length <= STEPS_IN_A_LINE && styles.wide]}
             onPress={() => change(step)}
           />
@@ -43,7 +44,7 @@ export const ScaleField = memo(function ScaleField({ min, max, ...props }) {
   );
 });
 
-const useStyles = makeStyles(({ radius, sizes }) => ({
-  step: { borderRadius: radius.control, flexBasis: '14.3%', minHeight: sizes.control, paddingHorizontal: 0 },
+const useStyles = makeStyles(({ sizes }) => ({
+  step: { flexBasis: '14.3%', minWidth: sizes.target },
   wide: { flexGrow: 1 },
 }));

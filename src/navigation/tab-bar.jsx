@@ -1,4 +1,5 @@
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
+import { Badge } from '@rneui/themed';
 import { memo, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
@@ -63,7 +64,7 @@ const Tab = memo(function Tab({ icon, labelKey, useAttention = useNoAttention, c
     >
       <View style={[styles.pill, !crowded && styles.widePill, selected && styles.selected]}>
         <Icon color={color} name={icon} />
-        {attention ? <View style={styles.dot} /> : null}
+        {attention ? <Badge containerStyle={styles.dot} /> : null}
       </View>
       <Text
         center
@@ -109,15 +110,5 @@ const useStyles = makeStyles(({ colors, radius, sizes, spacing }) => ({
   widePill: { width: 56 },
   selected: { backgroundColor: colors.primaryTint },
   small: { fontSize: 11, lineHeight: 14 },
-  dot: {
-    backgroundColor: colors.danger,
-    borderColor: colors.page,
-    borderRadius: radius.round,
-    borderWidth: 2,
-    height: 12,
-    position: 'absolute',
-    right: spacing.md,
-    top: 1,
-    width: 12,
-  },
+  dot: { position: 'absolute', right: spacing.md, top: 1 },
 }));

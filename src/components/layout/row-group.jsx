@@ -1,26 +1,21 @@
-import { Children } from 'react';
-import { View } from 'react-native';
-
-import { makeStyles } from '#src/theme/make-styles.js';
+import { Divider } from '@rneui/themed';
+import { Children, Fragment } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '../card.jsx';
 
-/** A card of rows with a rule between each two. */
+/** A card of ListRows, ValueRows or ToggleRows, with a line between each two. */
 export function RowGroup({ children }) {
-  const styles = useStyles();
-
   return (
-    <Card style={styles.group}>
+    <Card contentStyle={styles.rows}>
       {Children.toArray(children).map((row, index) => (
-        <View key={row.key} style={index > 0 ? styles.rule : null}>
+        <Fragment key={row.key}>
+          {index > 0 ? <Divider /> : null}
           {row}
-        </View>
+        </Fragment>
       ))}
     </Card>
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
-  group: { gap: 0, paddingVertical: 0 },
-  rule: { borderTopColor: colors.outline, borderTopWidth: 1 },
-}));
+const styles = StyleSheet.create({ rows: { gap: 0, paddingVertical: 0 } });

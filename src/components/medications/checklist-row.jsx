@@ -2,12 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { drugLabel } from '#domain/drugs/drug-label.js';
 import { drugOf } from '#domain/drugs/order-drugs.js';
-import { Icon } from '#src/components/icon.jsx';
+import { CheckBox } from '#src/components/check-box.jsx';
 import { IconButton } from '#src/components/icon-button.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { Text } from '#src/components/text.jsx';
-import { Touchable } from '#src/components/touchable.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { sentence } from '#src/i18n/sentence.js';
 import { doseLabel } from '#src/medications/dose-words.js';
@@ -26,27 +25,27 @@ export function ChecklistRow({ line: { slot, version, tick }, disabled, onChange
 
   return (
     <Row gap="xs">
-      <Touchable
-        aria-checked={Boolean(tick)}
+      <CheckBox
+        checked={Boolean(tick)}
+        color="success"
         disabled={disabled}
         label={sentence([drug, dose, ...details])}
-        role="checkbox"
+        size={32}
         style={styles.tick}
-        onPress={() => onChange(!tick)}
+        onChange={onChange}
       >
-        <Icon color={tick ? 'success' : 'muted'} name={tick ? 'checkbox-marked' : 'checkbox-blank-outline'} size={32} />
         <Column grow style={styles.words}>
           <Text variant="strong">{drug}</Text>
           <Text>{dose}</Text>
           {details.length > 0 ? <Text variant="detail">{details.join('\n')}</Text> : null}
         </Column>
-      </Touchable>
+      </CheckBox>
       <IconButton icon="dots-vertical" label={t('checklist:otherOutcome', { drug })} onPress={onOpen} />
     </Row>
   );
 }
 
-const useStyles = makeStyles(({ spacing }) => ({
-  tick: { alignItems: 'center', flex: 1, flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.sm },
+const useStyles = makeStyles(() => ({
+  tick: { flex: 1 },
   words: { gap: 0 },
 }));

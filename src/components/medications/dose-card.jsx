@@ -22,8 +22,8 @@ export function DoseCard({ when, status, drug, dose, note, warning, record, onPr
 
   return (
     <Card
+      contentStyle={styles.card}
       label={[drug, when, status && t(`medications:status.${status}`), dose, note, warning, ...signed]}
-      style={styles.card}
       onPress={onPress}
     >
       <Column gap="xs" style={styles.head}>

@@ -29,7 +29,7 @@ function Figures({ userId }) {
   const total = done + figures.due.length + figures.overdue.length + figures.pending.length;
 
   return (
-    <Card style={styles.card}>
+    <Card contentStyle={styles.card}>
       <ProgressRing label={t('medications:summary.ring', { done, total })} total={total} value={done}>
         <Text tabular variant={done > 999 ? 'heading' : 'figure'}>
           {done}
