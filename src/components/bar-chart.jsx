@@ -5,7 +5,15 @@ import { makeStyles } from '#src/theme/make-styles.js';
 import { Card } from './card.jsx';
 import { Text } from './text.jsx';
 
-// Draws [{ label, count }] as rows, or as `columns` where the labels are short. It is read out as one summary.
+/**
+ * A card of counts drawn as bars, which a screen reader reads as one summary.
+ *
+ * @param {object} props
+ * @param {string} props.title
+ * @param {string} [props.remark] Shown below the title.
+ * @param {{ label: string, count: number }[]} props.bars
+ * @param {boolean} [props.columns] Stands the bars upright, which needs short labels.
+ */
 export function BarChart({ title, remark, bars, columns }) {
   const styles = useStyles();
   const most = Math.max(1, ...bars.map(({ count }) => count));

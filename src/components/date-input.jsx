@@ -7,6 +7,14 @@ import { useToday } from '#src/hooks/use-today.js';
 import { PickerButton } from './picker-button.jsx';
 import { TypedInput } from './typed-input.jsx';
 
+/**
+ * A TypedInput for a date, with a button that opens the phone's picker.
+ *
+ * @param {object} props
+ * @param {string} props.label
+ * @param {string|null} props.value A day, as `YYYY-MM-DD`.
+ * @param {boolean} [props.past] For a birth date: the year must be typed, and two digits are read as a past year.
+ */
 export function DateInput({ label, value, past, onChange, ...rest }) {
   const { t } = useTranslation();
   const format = useFormat();

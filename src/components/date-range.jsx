@@ -17,8 +17,16 @@ const CUSTOM = 'custom';
 const USUAL = ['thisWeek', 'lastWeek', 'last30'];
 
 /**
- * `onChange` only ever gets a whole { from, to } that is in order and no longer than `maxDays`. While the fields hold
- * anything else, `value` is not what she typed: `onUnfinished` is told so, and `insist` shows the error at once.
+ * Chooses a period from presets or by two typed dates.
+ *
+ * @param {object} props
+ * @param {{ from: string, to: string }} props.value To start on a preset, take its value from `periods`.
+ * @param {string[]} [props.presets] Keys of `periods` in domain/calendar/periods.js.
+ * @param {number} [props.maxDays]
+ * @param {(range: object) => void} props.onChange Gets only a period that is in order and within `maxDays`.
+ * @param {(unfinished: boolean) => void} [props.onUnfinished] Gets true while the typed dates are no such period, so
+ *   that `value` is not what the fields show.
+ * @param {boolean} [props.insist] Shows the error in the typed dates even while a field has the focus.
  */
 export function DateRange({ value, presets = USUAL, maxDays = 366, insist = false, onChange, onUnfinished }) {
   const { t } = useTranslation();

@@ -16,7 +16,15 @@ import { Touchable } from './touchable.jsx';
 
 const TEXT_SCALE = 1.3;
 
-/** The agency's week around the chosen day. */
+/**
+ * The agency's week around the chosen day. Days are `YYYY-MM-DD`. React Native Elements has no calendar.
+ *
+ * @param {object} props
+ * @param {string} props.value
+ * @param {string} [props.min]
+ * @param {string} [props.max]
+ * @param {(day: string) => void} props.onChange
+ */
 export function DayStrip({ value, min = FIRST_DAY, max = LAST_DAY, onChange }) {
   const styles = useStyles();
   const { t } = useTranslation();

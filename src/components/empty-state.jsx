@@ -6,6 +6,15 @@ import { Button } from './button.jsx';
 import { Icon } from './icon.jsx';
 import { Text } from './text.jsx';
 
+/**
+ * Fills a screen or a list that has nothing to show, and says what to do next.
+ *
+ * @param {object} props
+ * @param {string} [props.icon]
+ * @param {string} props.title
+ * @param {string} [props.message]
+ * @param {object} [props.action] A Button's props.
+ */
 export function EmptyState({ icon = 'tray', title, message, action }) {
   const styles = useStyles();
 

@@ -9,7 +9,16 @@ import { makeStyles } from '#src/theme/make-styles.js';
 import { Icon } from './icon.jsx';
 import { Text } from './text.jsx';
 
-/** A control's label above it, and its error and hint below. */
+/**
+ * A control's label above it, and its error and hint below. It serves every kind of control and announces its error,
+ * which the label and error of the library's Input do not.
+ *
+ * @param {object} props
+ * @param {string} [props.label]
+ * @param {boolean} [props.optional] Says "Optional" beside the label.
+ * @param {string} [props.hint]
+ * @param {string} [props.error] A translation key or a translated sentence.
+ */
 export function FieldFrame({ ref, label, optional, hint, error, style, children }) {
   const styles = useStyles();
   const { t } = useTranslation();

@@ -4,7 +4,15 @@ import { makeStyles } from '#src/theme/make-styles.js';
 
 import { ChoiceChip } from './choice-chip.jsx';
 
-/** One line of choices that scrolls sideways, out to the edges of the screen. An agency can have hundreds. */
+/**
+ * One line of choices that scrolls sideways. It is a FlatList because an agency can have hundreds of them.
+ *
+ * @param {object} props
+ * @param {string} props.label Names the group for screen readers, and is not shown.
+ * @param {{ value: *, label: string, icon?: string }[]} props.options
+ * @param {*} props.value
+ * @param {(value: *) => void} props.onChange
+ */
 export function FilterChips({ label, options, value, onChange }) {
   const styles = useStyles();
 

@@ -6,6 +6,13 @@ import { makeStyles } from '#src/theme/make-styles.js';
 
 import { Text } from './text.jsx';
 
+/**
+ * A spinner that fills the room it is given.
+ *
+ * @param {object} props
+ * @param {string} [props.label] Shown below the spinner.
+ * @param {string} [props.color] A colour token.
+ */
 export function Loading({ label, color = 'primary' }) {
   const styles = useStyles();
   const { theme } = useTheme();

@@ -2,7 +2,11 @@ import { useTheme } from '@rneui/themed';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
-/** The porch lantern. Its flame is amber, so it belongs on the evening ground. */
+/**
+ * The app's lantern, which screen readers skip. It is white and amber, so it needs the `evening` background.
+ *
+ * @param {{ size?: number }} props
+ */
 export function Mark({ size = 96 }) {
   const { colors } = useTheme().theme;
 

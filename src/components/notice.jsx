@@ -17,7 +17,17 @@ const ICONS = {
   danger: 'alert-circle-outline',
 };
 
-/** `announce` is for a notice that answers something the person just did. */
+/**
+ * A tinted message, with any children below it. React Native Elements has no such component.
+ *
+ * @param {object} props
+ * @param {string} [props.tone]
+ * @param {string} [props.icon] By default the tone's own.
+ * @param {string} [props.title]
+ * @param {string} [props.message]
+ * @param {object} [props.action] A Button's props.
+ * @param {boolean} [props.announce] Has screen readers say it at once, for a notice that answers a press.
+ */
 export function Notice({ tone = 'primary', icon = ICONS[tone], title, message, action, announce, style, children }) {
   const styles = useStyles();
   const { color, tint } = useTheme().theme.tones[tone];

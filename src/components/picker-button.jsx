@@ -7,7 +7,15 @@ import { useServices } from '#src/hooks/use-services.js';
 
 import { IconButton } from './icon-button.jsx';
 
-/** Opens the phone's own date or time picker. */
+/**
+ * Opens the phone's own date or time picker.
+ *
+ * @param {object} props
+ * @param {'date'|'time'} props.mode
+ * @param {string} props.title
+ * @param {string} props.value `YYYY-MM-DD` or `HH:mm`, where the picker starts.
+ * @param {(value: string) => void} props.onPick
+ */
 export function PickerButton({ mode, title, value, onPick }) {
   const { DatePicker } = useServices();
   const { t, i18n } = useTranslation();

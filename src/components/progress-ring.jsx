@@ -7,6 +7,16 @@ import { makeStyles } from '#src/theme/make-styles.js';
 
 const STROKE = 9;
 
+/**
+ * Progress as a ring around its children. React Native Elements has only a bar.
+ *
+ * @param {object} props
+ * @param {number} props.value
+ * @param {number} props.total
+ * @param {string} props.label What a screen reader says in place of the children.
+ * @param {string} [props.color] A colour token.
+ * @param {number} [props.size]
+ */
 export function ProgressRing({ value, total, label, color = 'primary', size = 96, children }) {
   const styles = useStyles();
   const { colors } = useTheme().theme;

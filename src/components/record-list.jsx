@@ -11,7 +11,19 @@ import { EmptyState } from './empty-state.jsx';
 import { Loading } from './loading.jsx';
 import { NotDownloaded } from './not-downloaded.jsx';
 
-/** Lists the result of useRecords. It says "empty" only when the whole period is on the phone. */
+/**
+ * A list of records, which says that it is empty only when its whole period is on the phone. It also takes FlatList's
+ * props, such as `renderItem`.
+ *
+ * @param {object} props
+ * @param {object} [props.result] What useRecords gave.
+ * @param {{ id: string }[]} [props.data] The items, if the result's records need sorting or grouping.
+ * @param {React.ReactNode} [props.header]
+ * @param {React.ReactNode} [props.footer]
+ * @param {object} [props.empty] EmptyState's props, or an element.
+ * @param {() => void} [props.onMore] Adds a button below the list.
+ * @param {string} [props.moreLabel] That button's title, by default "Show earlier".
+ */
 export function RecordList({ result, data = result.records, header, footer, empty, moreLabel, onMore, ...rest }) {
   const styles = useStyles();
   const { t } = useTranslation();

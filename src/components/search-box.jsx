@@ -4,6 +4,14 @@ import { Icon } from './icon.jsx';
 import { IconButton } from './icon-button.jsx';
 import { Input } from './input.jsx';
 
+/**
+ * An Input for searching. The library's SearchBar ignores the theme's Input, and its clear button is 18 px and unnamed.
+ *
+ * @param {object} props
+ * @param {string} [props.label] Also the placeholder.
+ * @param {string} props.value
+ * @param {(text: string) => void} props.onChange
+ */
 export function SearchBox({ label, value, onChange, ...rest }) {
   const { t } = useTranslation();
   const name = label ?? t('common:search');

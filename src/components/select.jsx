@@ -23,6 +23,20 @@ const SEARCH_FROM = 7;
 const MAX_WIDTH = 420;
 const MAX_HEIGHT_SHARE = 0.8;
 
+/**
+ * A field that opens a list of options. React Native Elements has none, so the library in this file is
+ * react-native-element-dropdown.
+ *
+ * @param {object} props
+ * @param {string} props.label The list's title, and the field's name for screen readers.
+ * @param {{ value: *, label: string, detail?: string }[]} props.options
+ * @param {*} props.value
+ * @param {string} [props.placeholder]
+ * @param {boolean} [props.searchable] By default, true from seven options.
+ * @param {boolean} [props.invalid]
+ * @param {boolean} [props.disabled]
+ * @param {(value: *) => void} props.onChange
+ */
 export function Select({
   label,
   options,

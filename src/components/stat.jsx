@@ -5,7 +5,16 @@ import { makeStyles } from '#src/theme/make-styles.js';
 import { Card } from './card.jsx';
 import { Text } from './text.jsx';
 
-/** One figure. Tiles in a wrapping row fall two to a line. */
+/**
+ * A tile with one figure. In `<Row wrap>`, two fit on a line.
+ *
+ * @param {object} props
+ * @param {string} props.label
+ * @param {string|number} props.value
+ * @param {string} [props.detail]
+ * @param {string} [props.tone]
+ * @param {() => void} [props.onPress]
+ */
 export function Stat({ label, value, detail, tone, style, onPress }) {
   const styles = useStyles();
   const color = useTheme().theme.tones[tone]?.color;

@@ -36,6 +36,12 @@ function useBadge(record) {
 /** The badge's words, for the sentence that a card is read as. */
 export const useStandingLabel = (record) => useBadge(record)?.label;
 
+/**
+ * A record's standing: on this phone, sent, waiting for a supervisor, turned down or not accepted. A set-up record that
+ * is sent has no badge.
+ *
+ * @param {{ record: object }} props
+ */
 export function SyncBadge({ record }) {
   const styles = useStyles();
   const badge = useBadge(record);

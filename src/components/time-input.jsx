@@ -7,6 +7,13 @@ import { PickerButton } from './picker-button.jsx';
 import { Text } from './text.jsx';
 import { TypedInput } from './typed-input.jsx';
 
+/**
+ * A TypedInput for a time of day, with a button that opens the phone's picker.
+ *
+ * @param {object} props
+ * @param {string} props.label
+ * @param {string|null} props.value `HH:mm`.
+ */
 export function TimeInput({ label, value, onChange, ...rest }) {
   const { t } = useTranslation();
   const format = useFormat();

@@ -3,8 +3,16 @@ import { useState } from 'react';
 import { Input } from './input.jsx';
 
 /**
- * Text that stands for a value. `onChange` gets the value, null when blank, or else the unreadable text itself, which
- * a schema refuses and a draft keeps. On leaving, the text is respelled to show how it was understood.
+ * An Input whose text is parsed into a value, such as a date. When it loses the focus, the text is rewritten to show
+ * how it was understood.
+ *
+ * @param {object} props
+ * @param {*} props.value
+ * @param {(text: string) => { value?: *, cause?: string }} props.parse Gives a `cause` for text that it cannot read.
+ * @param {(value: *) => string} props.spell Writes a value as text.
+ * @param {(text: string) => React.ReactNode} [props.renderRight] For a `right` that depends on the text.
+ * @param {(value: *) => void} props.onChange Gets the value, or null when blank. Unreadable text is passed as it is, so
+ *   that a draft keeps it and the schema refuses it.
  */
 export function TypedInput({ value, parse, spell, renderRight, onChange, onBlur, ...rest }) {
   const [typing, setTyping] = useState(null);

@@ -4,7 +4,14 @@ import { makeStyles } from '#src/theme/make-styles.js';
 
 import { Text } from './text.jsx';
 
-/** A value too long to sit beside its label drops below it. */
+/**
+ * A label and its value. A value too long to sit beside the label drops below it.
+ *
+ * @param {object} props
+ * @param {string} props.label
+ * @param {string|number} [props.value] A missing one shows as a dash.
+ * @param {string} [props.color] A colour token for the value.
+ */
 export function ValueRow({ label, value, color }) {
   const styles = useStyles();
 

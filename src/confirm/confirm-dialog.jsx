@@ -15,6 +15,7 @@ import { scrollProps } from '#src/theme/scroll-props.js';
 
 const MAX_REASON = 500;
 
+/** Shows a Question, which use-confirm.js describes, and calls `onAnswer` with the answer. */
 export function ConfirmDialog({ title, message, confirmLabel, cancelLabel, danger, reason, choices, onAnswer }) {
   const styles = useStyles();
   const { t } = useTranslation();

@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 import { ConfirmDialog } from './confirm-dialog.jsx';
 import { ConfirmContext } from './use-confirm.js';
 
+/** Shows the questions of useConfirm over the whole app, one at a time. */
 export function ConfirmProvider({ children }) {
   const [question, setQuestion] = useState(null);
   const settle = useRef(null);

@@ -8,7 +8,15 @@ import { makeStyles } from '#src/theme/make-styles.js';
 
 import { useField } from './use-field.js';
 
-/** One choice, or a list of them with `multiple`. A second tap clears an `optional` one. */
+/**
+ * A field whose options are all in view, as chips. Its value is the chosen option's, and a second tap clears an
+ * `optional` one.
+ *
+ * @param {import('./use-field.js').FieldProps} props
+ * @param {{ value: *, label: string, icon?: string }[]} props.options
+ * @param {boolean} [props.multiple] Makes the value a list of those chosen.
+ * @param {boolean} [props.segmented] Shows two to four short options as one bar.
+ */
 export function ChoiceField({ options, multiple, segmented, ...props }) {
   const styles = useStyles();
   const { value, change, frame } = useField(props);

@@ -4,6 +4,12 @@ import { problemWith } from '#src/components/typed-input.jsx';
 
 import { useField } from './use-field.js';
 
+/**
+ * A field whose value is `YYYY-MM-DD`, or null while it is blank.
+ *
+ * @param {import('./use-field.js').FieldProps} props
+ * @param {boolean} [props.past] For a birth date: the year must be typed, and two digits are read as a past year.
+ */
 export function DateField(props) {
   const parse = useDateParser(props.past);
   const { value, change, onBlur, frame, rest } = useField(props, (typed) => problemWith(typed, parse));

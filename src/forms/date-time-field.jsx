@@ -16,8 +16,12 @@ import { useToday } from '#src/hooks/use-today.js';
 import { useField } from './use-field.js';
 
 /**
- * The value is epoch milliseconds, null while it is blank, or both halves as JSON while they name no instant. An optional
- * one shows no date until it has a time, so that a date alone is always one that the person typed, and is never dropped.
+ * A date and a time in the agency's zone. The value is epoch milliseconds, or null while it is blank. While the two do
+ * not make an instant it is `{ day, time }` as JSON, which a draft keeps and the schema refuses. An `optional` field
+ * starts with no date, so a date without a time was typed on purpose and gets an error instead of being dropped.
+ *
+ * @param {import('./use-field.js').FieldProps} props
+ * @param {string} [props.defaultDay] The date that a typed time gets, by default today.
  */
 export function DateTimeField({ defaultDay, ...props }) {
   const { t } = useTranslation();
@@ -52,7 +56,7 @@ export function DateTimeField({ defaultDay, ...props }) {
   function changeHalf(half) {
     const next = { ...halves, ...half };
 
-    // The usual day comes with the time, and goes with it.
+    // Typing a time fills in a missing date. Clearing the time of an optional field clears that date again.
     if (half.time && !next.day) next.day = usualDay;
     if (halves.time && !next.time && next.day === usualDay) next.day = blankDay;
     setTyped(next);

@@ -4,7 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '#src/components/notice.jsx';
 import { Segmented } from '#src/components/segmented.jsx';
 
-/** The names of the fields that both a restored draft and its record have changed. Joined by commas, to compare equal. */
+/**
+ * The names of the fields that both a restored draft and its record have changed, joined by commas. A list would be a
+ * new value at each render, and would redraw every field.
+ */
 export const CrossedFieldsContext = createContext('');
 
 /** Says that a form shows a draft, and lets its author choose where the record has changed in the same fields. */

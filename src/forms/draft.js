@@ -11,13 +11,13 @@ import { sameValue, valuesOf } from '#domain/records/revisions.js';
  *
  * @typedef {object} Draft
  * @property {object} typed The fields that its author changed, and those that the form always keeps.
- * @property {object} [madeOn] The form's values before she changed them.
+ * @property {object} [madeOn] The form's values before its author changed them.
  * @property {{ name: string, params?: object }} [screen] The route that opens the form.
- * @property {number} [keptAt] When she last typed.
+ * @property {number} [keptAt] When its author last typed.
  */
 
 /**
- * The draft of a form that began with the values `blank` and now holds `values`, or null if nothing was changed.
+ * The draft of a form that began with the values `blank` and now has `values`, or null if nothing was changed.
  * `setAside` is the part of a restored draft that the form is not showing, which must not be lost by typing elsewhere.
  */
 export function draftOf(blank, values, { alwaysKept = [], setAside = { typed: {} } } = {}) {

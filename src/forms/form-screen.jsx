@@ -10,6 +10,17 @@ import { CrossedFieldsContext, DraftNotice } from './draft-notice.jsx';
 import { FormContext } from './use-closing-action.js';
 import { FieldFramesContext } from './use-field-frames.js';
 
+/**
+ * A Screen for a form, with its Save button, a failed save's message and the notice of a restored draft. It also takes
+ * Screen's props.
+ *
+ * @param {object} props
+ * @param {object} props.form What useAppForm gave.
+ * @param {string} [props.saveLabel]
+ * @param {string} [props.saveVariant] A Button's variant.
+ * @param {boolean} [props.saveDisabled]
+ * @param {React.ReactNode} [props.footer] Goes below Save.
+ */
 export function FormScreen({ form, saveLabel, saveVariant, saveDisabled, footer, children, ...screen }) {
   const { t } = useTranslation();
   const failure = useMessage(form.failure);

@@ -11,6 +11,15 @@ import { useField } from './use-field.js';
 // The number pads of iOS have no minus sign.
 const SIGNED_KEYBOARD = Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation';
 
+/**
+ * A field whose value is a number, or null while it is blank.
+ *
+ * @param {import('./use-field.js').FieldProps} props
+ * @param {boolean} [props.whole] Offers a keypad without a decimal point.
+ * @param {boolean} [props.signed] Offers a keypad with a minus sign.
+ * @param {string} [props.unit] Shown after the number.
+ * @param {Function} [props.parse] Reads the text in place of parseNumber.
+ */
 export function NumberField({ whole, signed, unit, parse = parseNumber, ...props }) {
   const styles = useStyles();
   const { value, change, onBlur, frame, rest } = useField(props, (typed) => problemWith(typed, parse));

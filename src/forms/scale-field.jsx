@@ -12,7 +12,14 @@ import { useField } from './use-field.js';
 
 const STEPS_IN_A_LINE = 6;
 
-/** An `optional` scale can be cleared, because "not asked" is not the same as 0. */
+/**
+ * A field whose value is a whole number on a scale, or null. An `optional` one can be cleared, because "not asked" is
+ * not the same as 0.
+ *
+ * @param {import('./use-field.js').FieldProps} props
+ * @param {number} props.min
+ * @param {number} props.max
+ */
 export const ScaleField = memo(function ScaleField({ min, max, ...props }) {
   const styles = useStyles();
   const { t } = useTranslation();

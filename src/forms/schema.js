@@ -7,13 +7,15 @@ export const optional = (schema) => z.preprocess((value) => (isBlank(value) ? nu
 
 /**
  * A rule across fields, for `schema.check(…)`, whose message appears at `name`. Unlike `refine` it runs while other
- * fields are still wrong, so that all errors show at once; `holds` may therefore meet blank or unreadable values.
+ * fields are still wrong, so that all errors show at once; `isValid` may therefore meet blank or unreadable values.
  */
-export const rule = (name, holds, message) => z.refine(holds, { path: name.split('.'), message, when: () => true });
+export const rule = (name, isValid, message) => z.refine(isValid, { path: name.split('.'), message, when: () => true });
 
+/** A rule that the field `name` is filled in whenever `applies(values)` is true. */
 export const requiredWhen = (name, applies, message = 'validation:required') =>
   rule(name, (values) => !applies(values) || !isBlank(values[name]), message);
 
+/** A rule that the field `end` is not less than the field `start`, if both are filled in. */
 export const notBefore = (end, start, message = 'validation:endBeforeStart') =>
   rule(end, (values) => isBlank(values[end]) || isBlank(values[start]) || !(values[end] < values[start]), message);
 

@@ -5,6 +5,11 @@ import { Input } from '#src/components/input.jsx';
 
 import { useField } from './use-field.js';
 
+/**
+ * A field whose value is text. It also takes TextInput's props, such as `multiline`.
+ *
+ * @param {import('./use-field.js').FieldProps} props
+ */
 export const TextField = memo(function TextField(props) {
   const { value, change, onBlur, frame, rest } = useField(props);
 

@@ -5,6 +5,11 @@ import { problemWith } from '#src/components/typed-input.jsx';
 
 import { useField } from './use-field.js';
 
+/**
+ * A field whose value is `HH:mm`, or null while it is blank.
+ *
+ * @param {import('./use-field.js').FieldProps} props
+ */
 export function TimeField(props) {
   const { value, change, onBlur, frame, rest } = useField(props, (typed) => problemWith(typed, parseTime));
 

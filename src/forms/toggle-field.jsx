@@ -3,7 +3,12 @@ import { ToggleRow } from '#src/components/toggle-row.jsx';
 
 import { useField } from './use-field.js';
 
-/** A switch, or a box to tick with `checkbox`. */
+/**
+ * A field whose value is true or false.
+ *
+ * @param {import('./use-field.js').FieldProps} props
+ * @param {boolean} [props.checkbox] Shows a box to tick in place of a switch.
+ */
 export function ToggleField(props) {
   const { value, change, frame, rest } = useField(props);
 

@@ -18,14 +18,28 @@ import { useDraft } from './use-draft.js';
 import { useFieldFrames } from './use-field-frames.js';
 
 /**
- * A react-hook-form for FormScreen. `onSave` gets the schema's output, and returns false to stay with nothing saved.
- * `after` says what follows a save: 'back', 'reset' for the next entry, or 'stay'. `restore` gives what still holds of a
- * kept draft. `alwaysKept` names fields whose default will have moved on when the draft is opened, such as the present time.
- * `merge` combines a draft's fields with changes made to the record since; see rebaseDraft.
+ * A react-hook-form for FormScreen. It scrolls to the first error, saves once, shows a failed save, asks before
+ * discarding and keeps an encrypted draft.
+ *
+ * @param {object} options
+ * @param {string} [options.draftKey] `kind/id`, made of ids and never of names. Without one, no draft is kept.
+ * @param {object} options.schema A zod schema.
+ * @param {object} options.defaultValues Read once, so mount the form after its record has loaded.
+ * @param {string[]} [options.alwaysKept] Fields that a draft keeps even if unchanged, because their default will be
+ *   different when it is opened, as the present time is.
+ * @param {(typed: object) => object} [options.restore] Gives the part of a draft that is still valid when the form
+ *   opens.
+ * @param {(sides: { typed, madeOn, current }) => object} [options.merge] In an editor, gives the fields in which the
+ *   draft's changes and the record's can be combined without asking. See rebaseDraft.
+ * @param {'back'|'reset'|'stay'} [options.after] What follows a save. `back` is skipped if `onSave` navigated, and
+ *   `reset` clears the form for the next entry.
+ * @param {(values: object, form: object) => *} options.onSave Gets the schema's output. It returns false to stay with
+ *   nothing saved, as after a declined question, and throws to show a failure.
+ * @returns {object} What useForm gives, with `submit`, `saving` and `leave`.
  */
 export function useAppForm({ draftKey, schema, defaultValues, alwaysKept, restore, merge, after = 'back', onSave }) {
   const navigation = useNavigation();
-  // A new record's defaults also change between openings, but that is nobody's work to protect.
+  // Only a draft of an existing record can cross someone else's change. A new record's draft is restored as it is.
   const editsRecord = Boolean(useRoute().params?.id);
   const store = useStore();
   const confirm = useConfirm();
@@ -41,7 +55,7 @@ export function useAppForm({ draftKey, schema, defaultValues, alwaysKept, restor
 
     return editsRecord ? rebaseDraft({ ...kept, typed }, defaultValues, { alwaysKept, merge }) : { typed };
   });
-  // The fields that both the draft and the record have changed, and whose values she chose for them: 'record' or 'draft'.
+  // The fields that both the draft and the record have changed, and the side chosen for them: 'record' or 'draft'.
   const crossed = Object.keys(draft?.setAside?.typed ?? {});
   const [choice, setChoice] = useState(null);
   const [failure, setFailure] = useState(null);
@@ -82,7 +96,7 @@ export function useAppForm({ draftKey, schema, defaultValues, alwaysKept, restor
 
     if (leavesOutTyping && !(await agreesToLeaveOut())) return;
 
-    // onSave may navigate by itself, which is no reason to ask about discarding.
+    // If onSave navigates away by itself, the question about discarding must not appear.
     mayLeave.current = true;
     try {
       saved = (await onSave(values, form)) !== false;

@@ -7,8 +7,8 @@ import { useAction } from '#src/hooks/use-action.js';
 export const FormContext = createContext(null);
 
 /**
- * An action inside a FormScreen that closes it without saving, such as Archive. The person confirms `question` first, and
- * is told there if she would lose unsaved changes. With `onlyIfUnsaved`, she is asked only in that case.
+ * An action inside a FormScreen that closes it without saving, such as Archive. It first asks `question`, adding a
+ * warning if the form has unsaved changes. With `onlyIfUnsaved`, it asks only in that case.
  */
 export function useClosingAction({ onlyIfUnsaved, ...question }, work) {
   const { t } = useTranslation();

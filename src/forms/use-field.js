@@ -7,6 +7,18 @@ import { isBlank } from './schema.js';
 import { FieldFramesContext } from './use-field-frames.js';
 
 /**
+ * The props that every field takes.
+ *
+ * @typedef {object} FieldProps
+ * @property {object} control The form's `control`.
+ * @property {string} name
+ * @property {string} label
+ * @property {string} [hint]
+ * @property {boolean} [optional] Says "Optional" beside the label. The schema decides whether a blank is allowed.
+ * @property {(value: *) => void} [onChange] Is told of each new value.
+ */
+
+/**
  * Binds a field to its form, and splits its props into those of its frame and the `rest` for its control.
  * `explain(value)` may give a more exact message than the schema's.
  */

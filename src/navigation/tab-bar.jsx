@@ -15,7 +15,13 @@ const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const useNoAttention = () => false;
 
-/** Unlike the stock bar, a crowded one gives each tab the width of its label, so that six fit a small phone. */
+/**
+ * The bottom tabs. React Navigation's bar and React Native Elements' Tab make all tabs equally wide, which cuts labels
+ * off when six share a small phone. Here each tab of a crowded bar is as wide as its label needs.
+ *
+ * @param {object} props
+ * @param {Object<string, { icon: string, labelKey: string, useAttention?: () => boolean }>} props.tabs By route name.
+ */
 export function TabBar({ tabs, state, navigation, insets }) {
   const styles = useStyles();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);

@@ -22,7 +22,7 @@ export const colors = {
   scrim: 'rgba(8, 30, 34, 0.55)',
 };
 
-// A tone pairs a text colour's name with the tint that it is legible on.
+// A tone is the name of a text colour, and a background on which that colour has enough contrast.
 export const tones = {
   neutral: { color: 'muted', tint: colors.neutralTint },
   primary: { color: 'primary', tint: colors.primaryTint },

@@ -18,6 +18,7 @@ import { ToastClearanceContext } from './use-toast-clearance.js';
 const BRIEF_MS = 3500;
 const LONG_MS = 8000;
 
+/** Shows the messages of useToast over the whole app. React Native Elements has no toast. */
 export function ToastProvider({ children }) {
   const styles = useStyles();
   const { clock } = useServices();

@@ -2,5 +2,9 @@ import { createContext, useContext } from 'react';
 
 export const ToastContext = createContext(null);
 
-/** Gives `toast(message, { tone: 'success' | 'danger', onUndo })`. A new toast replaces the one showing. */
+/**
+ * Gives the function that shows a brief message, in place of any that is showing. `onUndo` adds an Undo button.
+ *
+ * @returns {(message: string, options?: { tone?: 'danger', onUndo?: Function }) => void}
+ */
 export const useToast = () => useContext(ToastContext);

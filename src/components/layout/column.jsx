@@ -2,7 +2,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { alignments, gaps } from '#src/theme/flex-styles.js';
 
-/** `grow` takes the room left in a row, which is also what lets long text wrap there. */
+/**
+ * A View that stacks its children.
+ *
+ * @param {object} props
+ * @param {string} [props.gap] A spacing token.
+ * @param {string} [props.align] A value of `alignItems`.
+ * @param {boolean} [props.grow] Takes the room left in a Row, which also lets long text wrap there.
+ */
 export function Column({ gap = 'sm', align = 'stretch', grow, style, ...rest }) {
   return <View style={[gaps[gap], alignments[align], grow && styles.grow, style]} {...rest} />;
 }

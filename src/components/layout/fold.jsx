@@ -2,7 +2,14 @@ import { useState } from 'react';
 
 import { Button } from '../button.jsx';
 
-/** Keeps rarely used fields behind a button until it is pressed or `open` is true. It never folds them away again. */
+/**
+ * A button that gives way to its children, for rarely used fields. Unlike an accordion it never hides them again, so no
+ * typed value or error goes out of sight.
+ *
+ * @param {object} props
+ * @param {string} props.title
+ * @param {boolean} [props.open] Shows the children without a press.
+ */
 export function Fold({ title, open, children }) {
   const [opened, setOpened] = useState(false);
 

@@ -6,9 +6,10 @@ import { Icon } from '../icon.jsx';
 import { Text } from '../text.jsx';
 import { Row } from './row.jsx';
 
-// The banner's words, or null while it has nothing to say. A context rather than the store, because the sign-in screens have none.
+/** The banner's text, or null to hide it. It is a context because the sign-in screens have no Redux store. */
 export const OfflineContext = createContext(null);
 
+/** The strip below a Screen's header that shows the text of OfflineContext. */
 export function OfflineBanner() {
   const styles = useStyles();
   const words = useContext(OfflineContext);

@@ -13,8 +13,22 @@ import { Header } from './header.jsx';
 import { OfflineBanner } from './offline-banner.jsx';
 
 /**
- * The frame of every screen. With `scroll={false}` the body is a list or a navigator that scrolls by itself.
- * A `headerless` screen sits inside another one, which already clears the status bar and the keyboard.
+ * The frame of every screen. It pads and spaces a scrolling body, and adds the header with Back, the offline banner and
+ * room for the keyboard.
+ *
+ * @param {object} props
+ * @param {string} [props.title]
+ * @param {string} [props.subtitle]
+ * @param {{ icon: string, label: string, onPress: Function }[]} [props.actions] The header's buttons.
+ * @param {React.ReactNode} [props.headerContent] Goes below the title, on the `evening` background.
+ * @param {boolean} [props.headerless] For a screen inside another, such as a profile tab, which needs no room for the
+ *   status bar or the keyboard.
+ * @param {boolean} [props.evening] Gives the whole screen the dark background.
+ * @param {boolean} [props.scroll] False around a list or a navigator, which scrolls by itself.
+ * @param {React.Ref} [props.scrollRef]
+ * @param {object} [props.contentStyle]
+ * @param {React.ReactNode} [props.footer] The main Button, which stays in view.
+ * @param {() => void} [props.onBack] Replaces going back to the previous route.
  */
 export function Screen({
   title,
@@ -39,7 +53,8 @@ export function Screen({
   const bottom = inTabs ? 0 : insets.bottom;
   const sides = headerless ? null : { paddingLeft: insets.left, paddingRight: insets.right };
   const goBack = navigation && !inTabs ? () => navigation.goBack() : undefined;
-  // A tap shows the new screen's frame at once and its body next. A main action never shows before what it acts on.
+  // The body is drawn one render after the header, so that a tap opens the screen quickly. With a footer it is drawn at
+  // once, because nobody should see a button such as Given before the dose that it is for.
   const atOnce = !navigation || Boolean(footer);
   const ready = useDeferredValue(true, atOnce) || atOnce;
   const body = ready ? children : null;

@@ -5,6 +5,15 @@ import { Text } from '../text.jsx';
 import { Column } from './column.jsx';
 import { Row } from './row.jsx';
 
+/**
+ * A heading and its children.
+ *
+ * @param {object} props
+ * @param {string} props.title
+ * @param {string} [props.detail] Shown beside the title, such as a total.
+ * @param {object} [props.action] A Button's props.
+ * @param {string} [props.gap] A spacing token.
+ */
 export function Section({ title, detail, action, gap = 'md', children }) {
   const styles = useStyles();
 

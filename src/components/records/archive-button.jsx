@@ -6,7 +6,14 @@ import { useClosingAction } from '#src/forms/use-closing-action.js';
 import { editRecord } from '#src/store/record-thunks.js';
 import { useToast } from '#src/toast/use-toast.js';
 
-// Archives or restores a set-up record from its editor. `warning` says what archiving will do.
+/**
+ * Archives or restores a set-up record, and closes the FormScreen that it is in.
+ *
+ * @param {object} props
+ * @param {string} props.entity
+ * @param {object} props.record
+ * @param {string} [props.warning] Says what archiving will do, in the question before it.
+ */
 export function ArchiveButton({ entity, record, warning }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();

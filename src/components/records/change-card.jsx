@@ -7,7 +7,14 @@ import { useFormat } from '#src/hooks/use-format.js';
 import { Comparison } from './comparison.jsx';
 import { RecordFields } from './record-fields.jsx';
 
-// One entry of a record's history or of the audit trail.
+/**
+ * One entry of a record's history or of the audit trail.
+ *
+ * @param {object} props
+ * @param {string} [props.title]
+ * @param {string} [props.about] Says which record was changed.
+ * @param {object} props.change Its `authorName` and `at`, and any `madeAt`, `reason`, `before` and `after`.
+ */
 export function ChangeCard({ title, about, change: { authorName, at, madeAt, reason, before, after }, children }) {
   const { t } = useTranslation();
   const format = useFormat();

@@ -6,6 +6,11 @@ import { Text } from '#src/components/text.jsx';
 import { ChangeCard } from './change-card.jsx';
 import { RecordFields } from './record-fields.jsx';
 
+/**
+ * A record's edits, newest first, or nothing if it has none.
+ *
+ * @param {{ record: object }} props
+ */
 export function ChangeHistory({ record: { history } }) {
   const { t } = useTranslation();
 

@@ -5,7 +5,11 @@ import { Text } from '#src/components/text.jsx';
 import { useFieldWords } from '#src/records/use-field-words.js';
 import { makeStyles } from '#src/theme/make-styles.js';
 
-// The fields of `after`, each beside its value in `before`.
+/**
+ * The fields of `after`, each beside its value in `before`.
+ *
+ * @param {{ before: object, after: object, beforeLabel: string, afterLabel: string }} props
+ */
 export function Comparison({ before, after, beforeLabel, afterLabel }) {
   const styles = useStyles();
   const { labels, describe, readable } = useFieldWords();

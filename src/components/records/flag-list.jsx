@@ -8,7 +8,13 @@ import { Notice } from '#src/components/notice.jsx';
 
 const toneOf = (flag) => (isUrgent(flag) ? 'danger' : 'warning');
 
-// Explains each flag in words or, when `compact`, names it on a chip.
+/**
+ * Explains each flag in a Notice. A flag has its words under `flags:`, and `isUrgent` decides its tone.
+ *
+ * @param {object} props
+ * @param {string[]} [props.flags]
+ * @param {boolean} [props.compact] Only names each flag, on a Chip.
+ */
 export function FlagList({ flags, compact }) {
   const { t } = useTranslation();
 

@@ -9,7 +9,14 @@ import { useAccount } from '#src/hooks/use-account.js';
 
 import { RemovedRecord } from './removed-record.jsx';
 
-// The screen for a result of useRecord that has no record. A removed record stays readable to its author and to supervisors.
+/**
+ * The screen for a record that is loading, not downloaded or gone. A removed record stays readable to its author and to
+ * supervisors.
+ *
+ * @param {object} props
+ * @param {string} props.title
+ * @param {object} props.result What useRecord gave when it found no record.
+ */
 export function MissingRecord({ title, result: { id, entity, removed, loading, complete, downloading } }) {
   const { t } = useTranslation();
   const { user, isSupervisor } = useAccount();

@@ -8,7 +8,13 @@ import { useAction } from '#src/hooks/use-action.js';
 import { useServices } from '#src/hooks/use-services.js';
 import { useOwnWork } from '#src/standing/use-own-work.js';
 
-// `flags` are the record's, as its screen shows them.
+/**
+ * Says whether supervisors have heard of an urgent record, and offers to call the agency's on-call number.
+ *
+ * @param {object} props
+ * @param {object} props.record
+ * @param {string[]} props.flags The flags that the record's screen shows.
+ */
 export function OnCallNotice({ record, flags }) {
   const { t } = useTranslation();
   const { device } = useServices();
@@ -22,7 +28,7 @@ export function OnCallNotice({ record, flags }) {
     if (unsent) return t('review:onCall.unsent');
     if (review) return t('standing:onCall.reviewed', { name: review.by.authorName });
 
-    // Only the author's phone hears when the item is closed.
+    // Only the author's phone learns that a supervisor has reviewed the record, so others can say only that it was sent.
     return record.userId === user.id ? t('review:onCall.told') : t('standing:onCall.sent');
   }
 

@@ -2,7 +2,11 @@ import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { ValueRow } from '#src/components/value-row.jsx';
 import { useFieldWords } from '#src/records/use-field-words.js';
 
-// Everything that was filled in on a record of any kind.
+/**
+ * Everything that was filled in on a record of any kind. A field shows once it has a label under `fields:name`.
+ *
+ * @param {{ record: object }} props
+ */
 export function RecordFields({ record }) {
   const { labels, describe, readable } = useFieldWords();
   const filled = readable(record).filter((field) => record[field] || record[field] === 0);

@@ -18,7 +18,11 @@ import { useToast } from '#src/toast/use-toast.js';
 import { ChangeHistory } from './change-history.jsx';
 import { RecordFields } from './record-fields.jsx';
 
-// What a removed record said, for its author or a supervisor. A supervisor can restore it, with a reason.
+/**
+ * The screen that shows a removed record to its author or a supervisor. A supervisor can restore it, with a reason.
+ *
+ * @param {{ entity: string, record: object }} props
+ */
 export function RemovedRecord({ entity, record }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();

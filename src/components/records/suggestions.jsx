@@ -4,7 +4,14 @@ import { Row } from '#src/components/layout/row.jsx';
 
 const MOST_SHOWN = 8;
 
-// Offers the names already in use for a form's text field, narrowed by what has been typed.
+/**
+ * Offers the names already in use for a form's text field, narrowed by what has been typed.
+ *
+ * @param {object} props
+ * @param {object} props.form What useAppForm gave.
+ * @param {string} props.name The field's name.
+ * @param {{ name: string }[]} props.inUse
+ */
 export function Suggestions({ form, name, inUse }) {
   const typed = form.watch(name) ?? '';
   const offered = inUse.filter((used) => used.name !== typed && foldName(used.name).includes(foldName(typed)));

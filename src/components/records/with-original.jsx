@@ -4,8 +4,16 @@ import { useRecord } from '#src/hooks/use-record.js';
 
 import { MissingRecord } from './missing-record.jsx';
 
-// Hands an editor its record as it was on opening, or nothing for a new one. Saving against that copy, and not the live
-// one, is what keeps the form's stale values from undoing someone else's change.
+/**
+ * Gives an editor its record as it was when the editor opened. An edit is the difference from that copy: compared with
+ * the live record, the form's old values would undo a change that someone else has made since.
+ *
+ * @param {object} props
+ * @param {string} props.entity
+ * @param {object} [props.params] The route's params, for useRecord. Without an `id` the editor makes a new record.
+ * @param {string} props.title The screen's title while the record is missing.
+ * @param {(original?: object) => React.ReactNode} props.children
+ */
 export function WithOriginal({ entity, params, title, children }) {
   const result = useRecord(entity, params);
   const [original, setOriginal] = useState(result.record);
