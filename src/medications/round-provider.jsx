@@ -13,7 +13,7 @@ import { byId } from '#src/hooks/use-record.js';
 import { useRecords } from '#src/hooks/use-records.js';
 import { useToday } from '#src/hooks/use-today.js';
 
-import { chartClients } from './charts.js';
+import { chartClients } from './chart-clients.js';
 import { useDoseRecords } from './use-dose-records.js';
 import { useReminders } from './use-reminders.js';
 import { RoundContext } from './use-round.js';

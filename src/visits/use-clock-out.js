@@ -7,8 +7,8 @@ import { useServices } from '#src/hooks/use-services.js';
 
 import { clockOut } from './punch-thunks.js';
 import { useEndWithoutPunch } from './use-end-without-punch.js';
-import { useLooseEnds } from './use-loose-ends.js';
 import { usePunch } from './use-punch.js';
+import { useStillToRecord } from './use-still-to-record.js';
 
 /**
  * `press` clocks out of the open visit. It asks first if the visit is very short or long, or has something still to
@@ -21,7 +21,7 @@ export function useClockOut(visit) {
   const confirm = useConfirm();
   const punch = usePunch();
   const endWithoutPunch = useEndWithoutPunch();
-  const looseEnds = useLooseEnds(visit);
+  const stillToRecord = useStillToRecord(visit);
 
   function ask(elapsed) {
     const short = elapsed >= 0 && elapsed < SHORT_VISIT;
@@ -30,7 +30,8 @@ export function useClockOut(visit) {
       short && t('clock:out.short'),
       elapsed < 0 && t('clock:out.clockBehind'),
       elapsed > LONG_VISIT && t('clock:out.long', { duration: format.duration(elapsed) }),
-      looseEnds.length > 0 && [t('clock:out.unrecorded'), ...looseEnds.map(({ title }) => `• ${title}`)].join('\n'),
+      stillToRecord.length > 0 &&
+        [t('clock:out.unrecorded'), ...stillToRecord.map(({ title }) => `• ${title}`)].join('\n'),
     ].filter(Boolean);
     const choices = [
       doubtful && { value: 'request', label: t('clock:out.requestTrueTime'), variant: 'primary' },

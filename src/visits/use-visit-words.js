@@ -47,7 +47,7 @@ export function useVisitWords() {
 }
 
 /** The program and the place of a visit or a choice. A sent visit carries its place as it then was. */
-export function useService({ programId, locationId, place }) {
+export function useProgramAndPlace({ programId, locationId, place }) {
   const { record: program } = useRecord('programs', { id: programId });
   const { record: location } = useRecord('locations', { id: place ? null : locationId });
 
@@ -55,7 +55,7 @@ export function useService({ programId, locationId, place }) {
 }
 
 export function useServiceLine(visit) {
-  const { program, place } = useService(visit);
+  const { program, place } = useProgramAndPlace(visit);
 
   return [program?.name, visit.serviceCode, place?.label].filter(Boolean).join(' · ');
 }

@@ -8,13 +8,13 @@ import { ListRow } from '#src/components/list-row.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { routes } from '#src/navigation/routes.js';
 import { useReviewEvents } from '#src/review/use-review-events.js';
-import { useWaitingCount } from '#src/team/use-waiting-count.js';
+import { useWaitingMemberCount } from '#src/team/use-waiting-member-count.js';
 
 export function AgencyScreen({ navigation }) {
   const { t } = useTranslation();
   const { agency } = useAccount();
   const open = useReviewEvents().records.length;
-  const waiting = useWaitingCount();
+  const waiting = useWaitingMemberCount();
 
   function link(name, icon, badge) {
     const [title, detail] = [t(`team:hub.titles.${name}`), t(`team:hub.details.${name}`)];

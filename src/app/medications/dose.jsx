@@ -76,7 +76,7 @@ function Dose({ entry, context }) {
   return (
     <Screen footer={mayChange && !voided ? <Changes entry={entry} /> : null} title={t('medications:dose.title')}>
       <ClientHeading client={context.client} />
-      <EntryCard still entry={entry} today={today} />
+      <EntryCard asHeading entry={entry} today={today} />
       <FlagList compact={urgent} flags={flags.filter((flag) => flag !== 'refusedDose')} />
       {urgent ? <OnCallNotice flags={flags} record={unsent ?? entry} /> : null}
       <RecordStanding record={entry} />

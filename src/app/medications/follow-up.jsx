@@ -38,7 +38,7 @@ function FollowUpForm({ entry }) {
   return (
     <FormScreen form={form} title={t('medications:followUp.title')}>
       {client ? <ClientHeading client={client} /> : null}
-      <EntryCard still entry={entry} today={today} />
+      <EntryCard asHeading entry={entry} today={today} />
       <SuggestedField
         form={form}
         hint={prnReason ? t('medications:facts.purpose', { purpose: prnReason }) : undefined}

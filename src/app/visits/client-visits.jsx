@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { periods } from '#domain/calendar/periods.js';
 import { DateRange } from '#src/components/date-range.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
+import { ClientVisitList } from '#src/components/visits/client-visit-list.jsx';
 import { TimeSheet } from '#src/components/visits/time-sheet.jsx';
-import { WhoCame } from '#src/components/visits/who-came.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useToday } from '#src/hooks/use-today.js';
 
@@ -22,7 +22,7 @@ export function ClientVisitsScreen({ route: { params } }) {
       {isSupervisor ? (
         <TimeSheet clientId={params.clientId} filters={filters} names={NAMES} period={period} />
       ) : (
-        <WhoCame clientId={params.clientId} filters={filters} period={period} />
+        <ClientVisitList clientId={params.clientId} filters={filters} period={period} />
       )}
     </Screen>
   );

@@ -26,7 +26,7 @@ import { useRecord } from '#src/hooks/use-record.js';
 import { useRecords } from '#src/hooks/use-records.js';
 import { routes } from '#src/navigation/routes.js';
 import { useEndWithoutPunch } from '#src/visits/use-end-without-punch.js';
-import { useService } from '#src/visits/use-visit-words.js';
+import { useProgramAndPlace } from '#src/visits/use-visit-words.js';
 
 export function VisitScreen({
   navigation,
@@ -47,7 +47,7 @@ function Visit({ visit, navigation }) {
   const format = useFormat();
   const now = useNow();
   const { user, agency, isSupervisor } = useAccount();
-  const { program, place } = useService(visit);
+  const { program, place } = useProgramAndPlace(visit);
   const endWithoutPunch = useEndWithoutPunch();
   const { id, day, userId } = visit;
   const shownDay = startDay(visit, agency.timezone);

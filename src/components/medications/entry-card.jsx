@@ -12,7 +12,7 @@ import { DoseCard } from './dose-card.jsx';
  * A recorded dose, which opens on a tap. With `asHeading` it tops a screen about that dose, so it has no link or
  * reason.
  */
-export function EntryCard({ entry, today, day, still }) {
+export function EntryCard({ entry, today, day, asHeading }) {
   const format = useFormat();
   const navigation = useNavigation();
 
@@ -20,11 +20,11 @@ export function EntryCard({ entry, today, day, still }) {
     <DoseCard
       dose={entry.status === 'given' && doseLabel(format, entry)}
       drug={drugLabel(entry.ordered ?? entry)}
-      note={!still && (entry.voidReason ?? entry.refusalReason ?? entry.prnReason)}
+      note={!asHeading && (entry.voidReason ?? entry.refusalReason ?? entry.prnReason)}
       record={entry}
       status={entry.voided ? 'voided' : entry.status}
       when={whenLabel(format, entry.givenAt, today, day)}
-      onPress={still ? undefined : () => navigation.push(routes.dose, entryParams(entry))}
+      onPress={asHeading ? undefined : () => navigation.push(routes.dose, entryParams(entry))}
     />
   );
 }

@@ -9,8 +9,8 @@ import { routes } from '#src/navigation/routes.js';
 import { useClockOut } from '#src/visits/use-clock-out.js';
 import { useEndWithoutPunch } from '#src/visits/use-end-without-punch.js';
 
-import { LooseEnds } from './loose-ends.jsx';
 import { RunningVisit } from './running-visit.jsx';
+import { StillToRecord } from './still-to-record.jsx';
 
 /** The Clock tab during a visit: the hand-over, the timer, what is still to record, and ways to correct the visit. */
 export function VisitUnderWay({ visit }) {
@@ -36,7 +36,7 @@ export function VisitUnderWay({ visit }) {
       <HandoverCard visit={visit}>
         <RunningVisit visit={visit} />
       </HandoverCard>
-      <LooseEnds visit={visit} />
+      <StillToRecord visit={visit} />
       <RowGroup>
         <ListRow
           icon="account-outline"

@@ -19,7 +19,7 @@ import { VisitCard } from './visit-card.jsx';
 const NAMES = ['authorName'];
 
 /** A client's visits as a caregiver may see them: her own in full, and of her colleagues' only who came and when. */
-export function WhoCame({ clientId, period, filters }) {
+export function ClientVisitList({ clientId, period, filters }) {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useVisitWords();

@@ -12,7 +12,7 @@ import { useUnrecordedDoses } from '#src/medications/use-unrecorded-doses.js';
 import { routes } from '#src/navigation/routes.js';
 
 /** What is still to record for an open visit, as { id, icon, title, route, params }. */
-export function useLooseEnds({ id, clientId, day, inAt }) {
+export function useStillToRecord({ id, clientId, day, inAt }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { timezone } = useAccount().agency;
@@ -36,7 +36,7 @@ export function useLooseEnds({ id, clientId, day, inAt }) {
   const note = {
     id: 'waiverNote',
     icon: 'file-sign',
-    title: t('clock:looseEnds.waiverNote'),
+    title: t('clock:stillToRecord.waiverNote'),
     route: routes.waiverNoteEditor,
     params: { clientId, visitId: id, day },
   };

@@ -4,19 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { Section } from '#src/components/layout/section.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
-import { useLooseEnds } from '#src/visits/use-loose-ends.js';
+import { useStillToRecord } from '#src/visits/use-still-to-record.js';
 
-export function LooseEnds({ visit }) {
+export function StillToRecord({ visit }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const ends = useLooseEnds(visit);
+  const items = useStillToRecord(visit);
 
-  if (ends.length === 0) return null;
+  if (items.length === 0) return null;
 
   return (
-    <Section title={t('clock:looseEnds.title')}>
+    <Section title={t('clock:stillToRecord.title')}>
       <RowGroup>
-        {ends.map(({ id, icon, title, route, params }) => (
+        {items.map(({ id, icon, title, route, params }) => (
           <ListRow key={id} icon={icon} title={title} onPress={() => navigation.navigate(route, params)} />
         ))}
       </RowGroup>
