@@ -4,7 +4,8 @@ import sortBy from 'lodash/sortBy.js';
 import { nurseHoldOn } from '../medications/dose-checks.js';
 import { hadReaction } from '../medications/dose-flags.js';
 import { isDoubled } from '../medications/double-doses.js';
-import { awaitsEntry, DOSE_WINDOW, stands, wasGiven } from '../medications/slot-status.js';
+import { awaitsEntry, DOSE_WINDOW, wasGiven } from '../medications/slot-status.js';
+import { stillCounts } from '../records/voiding.js';
 import { isUrgent } from '../review/review.js';
 import { visitSpan } from '../visits/visit-span.js';
 import { allergyNews, goalNews, holdNews, orderNews } from './handover-plan.js';
@@ -83,7 +84,7 @@ function doseKind(entry, change, { orders, entries }) {
   const order = orders.find(({ id }) => id === orderId);
   const wasTaken = () => slotId && entries.some((other) => other.slotId === slotId && wasGiven(other));
 
-  if (!stands(entry)) return 'doseVoided';
+  if (!stillCounts(entry)) return 'doseVoided';
   if (hadReaction(entry)) return 'reaction';
   if (!slotId && order && isDoubled(entry, order, entries)) return 'asNeededTwice';
   if (entry.flags?.some(isUrgent)) return 'unsafeDose';

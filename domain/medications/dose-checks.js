@@ -7,13 +7,14 @@ import { ordersOfDrug } from '../drugs/same-drug.js';
 import { waitingStop } from '../handover/waiting-reports.js';
 import { holdAt, holdPeriods } from '../orders/holds.js';
 import { orderState, versionAt } from '../orders/order-versions.js';
+import { stillCounts } from '../records/voiding.js';
 import { foldName } from '../typing/fold-text.js';
 import { amountIn, sameUnit, sharedIngredients, versionWithDrug } from './dose-amounts.js';
 import { crowdingDose } from './dose-gaps.js';
 import { intervalConcern, passedMaximum } from './dose-limits.js';
 import { versionToGive } from './dose-record.js';
 import { nextSlots, slotsAndCancelledOn } from './dose-slots.js';
-import { DOSE_WINDOW, holdOnDose, stands, wasGiven } from './slot-status.js';
+import { DOSE_WINDOW, holdOnDose, wasGiven } from './slot-status.js';
 import { othersMayHaveGiven } from './unrecorded-by-others.js';
 
 /** Whether an entry's amount, unit or route is not what the version of the order says. */
@@ -98,7 +99,7 @@ function holdAgainst({ slotId, scheduledAt, givenAt, createdAt = Infinity }, ord
 
 /** The "not given" record on a dose's slot which says that a nurse told the worker to hold the dose, if there is one. */
 export const nurseHoldOn = ({ slotId }, omissions) =>
-  omissions.find((omission) => omission.slotId === slotId && omission.reason === 'nurseHeld' && stands(omission));
+  omissions.find((omission) => omission.slotId === slotId && omission.reason === 'nurseHeld' && stillCounts(omission));
 
 function isUnordered(entry, order, version, timezone) {
   const state = orderState(order, entry.givenAt, timezone);

@@ -1,8 +1,9 @@
 import uniqBy from 'lodash/uniqBy.js';
 
+import { stillCounts } from '../records/voiding.js';
 import { nurseHoldOn } from './dose-checks.js';
 import { entriesOfSameDose } from './double-doses.js';
-import { stands, wasGiven } from './slot-status.js';
+import { wasGiven } from './slot-status.js';
 
 /**
  * Records of one dose that repeat or contradict each other, so that their authors must be told.
@@ -15,7 +16,7 @@ import { stands, wasGiven } from './slot-status.js';
 
 function clashOn(entry, { orders, entries, omissions }) {
   const order = orders.find(({ id }) => id === entry.orderId) ?? { versions: [] };
-  const records = [entry, ...entriesOfSameDose(entry, order, entries)].filter(stands);
+  const records = [entry, ...entriesOfSameDose(entry, order, entries)].filter(stillCounts);
   const given = records.filter(wasGiven);
   const omission = nurseHoldOn(entry, omissions);
 
@@ -27,7 +28,7 @@ function clashOn(entry, { orders, entries, omissions }) {
 
 /** @returns {DoseClash[]} The clashes that one worker's records are part of. */
 export function clashesOf(userId, known) {
-  const isOwn = (record) => record.userId === userId && stands(record);
+  const isOwn = (record) => record.userId === userId && stillCounts(record);
   const ownOmittedSlotIds = new Set(known.omissions.filter(isOwn).map(({ slotId }) => slotId));
   const clashes = [
     ...known.entries.filter(isOwn),

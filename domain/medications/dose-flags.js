@@ -1,10 +1,11 @@
 import { drugLabel } from '../drugs/drug-label.js';
 import { asStated, versionAt } from '../orders/order-versions.js';
+import { stillCounts } from '../records/voiding.js';
 import { foldName } from '../typing/fold-text.js';
 import { differsFrom, doseConcerns, nurseHoldOn } from './dose-checks.js';
 import { versionToGive } from './dose-record.js';
 import { isDoubled } from './double-doses.js';
-import { DOSE_WINDOW, stands, wasGiven } from './slot-status.js';
+import { DOSE_WINDOW, wasGiven } from './slot-status.js';
 
 const ON_CALL_FLAGS = ['doubleDose', 'givenAgainstNurse', 'givenDespiteAllergy', 'reaction', 'tooSoon', 'overMaximum'];
 
@@ -24,7 +25,7 @@ const wasAnotherProduct = (entry, order) =>
 
 /** The flags that bring a dose entry before a supervisor. `context` is that of `doseConcerns`. */
 export function doseFlags(entry, context) {
-  if (!stands(entry)) return [];
+  if (!stillCounts(entry)) return [];
 
   const order = asStated(context.order);
   const scheduled = entry.status === 'given' && Boolean(entry.slotId);

@@ -4,11 +4,12 @@ import uniqBy from 'lodash/uniqBy.js';
 
 import { addDays, daysFrom, monthRange, timeOf } from '../calendar/days.js';
 import { drugLabel } from '../drugs/drug-label.js';
+import { stillCounts } from '../records/voiding.js';
 import { foldName } from '../typing/fold-text.js';
 import { differsFrom, nurseHoldOn } from './dose-checks.js';
 import { versionRecorded } from './dose-record.js';
 import { isDoubled } from './double-doses.js';
-import { chartSlots, leadingEntry, stands, statusOf, versionShown, wasGiven } from './slot-status.js';
+import { chartSlots, leadingEntry, statusOf, versionShown, wasGiven } from './slot-status.js';
 
 /**
  * @typedef {object} GridRow One dose of one order at one time of day. As on paper, a new dose or time starts a new row.
@@ -64,7 +65,7 @@ const recordItem = (record, order, slot, timezone) => ({
 
 function slotItems(slot, now, timezone) {
   const { orderId, day, scheduledAt, order, omission, entries } = slot;
-  const records = [...(omission ? [omission] : []), ...entries.filter(stands)];
+  const records = [...(omission ? [omission] : []), ...entries.filter(stillCounts)];
 
   return records.length > 0
     ? records.map((record) => recordItem(record, order, slot, timezone))
@@ -73,7 +74,7 @@ function slotItems(slot, now, timezone) {
 
 const asNeededItems = ({ entries, orders, timezone }) =>
   entries.flatMap((entry) => {
-    const order = !entry.slotId && stands(entry) && orders.find(({ id }) => id === entry.orderId);
+    const order = !entry.slotId && stillCounts(entry) && orders.find(({ id }) => id === entry.orderId);
 
     return order?.versions?.length ? recordItem(entry, order, null, timezone) : [];
   });

@@ -1,9 +1,10 @@
 import { DAY } from '../calendar/days.js';
 import { orderState, versionAt } from '../orders/order-versions.js';
 import { dosesOf } from '../orders/time-keys.js';
+import { stillCounts } from '../records/voiding.js';
 import { foldName } from '../typing/fold-text.js';
 import { followUpAt, takesFollowUp } from './follow-ups.js';
-import { awaitsEntry, DOSE_WINDOW, stands, statusOf } from './slot-status.js';
+import { awaitsEntry, DOSE_WINDOW, statusOf } from './slot-status.js';
 
 // An unrecorded dose leaves the round as the next day's comes due, so that the two are never offered together.
 const CARRIED_FOR = DAY - DOSE_WINDOW;
@@ -55,14 +56,14 @@ export function doseFigures({ slots, entries, now, today, worker }) {
     const counts =
       !worker ||
       (slot.entry
-        ? slot.entries.some((one) => stands(one) && one.status === status && isOwn(one))
+        ? slot.entries.some((one) => stillCounts(one) && one.status === status && isOwn(one))
         : worker.clientIds.includes(slot.clientId));
 
     if (counts) figures[status]?.push(slot);
   }
 
   for (const entry of entries) {
-    if (!entry.slotId && entry.day === today && stands(entry) && isOwn(entry)) figures[entry.status].push(entry);
+    if (!entry.slotId && entry.day === today && stillCounts(entry) && isOwn(entry)) figures[entry.status].push(entry);
   }
 
   return figures;

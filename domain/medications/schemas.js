@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { amount, careRecord, id, instant, longText, name, shortText, wholeBetween } from '../records/fields.js';
+import { voidFields, voidHasReason } from '../records/voiding.js';
 import { parseSlotId } from './slot-ids.js';
 
 export const OMISSION_REASONS = ['noStock', 'dropped', 'nurseHeld', 'other'];
@@ -8,14 +9,6 @@ export const OMISSION_REASONS = ['noStock', 'dropped', 'nurseHeld', 'other'];
 const needs = (status, field) => [
   (entry) => entry.status !== status || Boolean(entry[field]),
   { path: [field], error: 'validation:required' },
-];
-
-// A record that was made in error is voided, with a reason, and stays in the history.
-export const voidFields = { voided: z.boolean().default(false), voidReason: longText.nullish() };
-
-export const voidHasReason = [
-  (record) => !record.voided || Boolean(record.voidReason),
-  { path: ['voidReason'], error: 'validation:required' },
 ];
 
 // Review items are kept by slot, so a record that named another order's slot could overwrite another client's item.

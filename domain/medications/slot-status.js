@@ -6,6 +6,7 @@ import { daysFrom, timeOf } from '../calendar/days.js';
 import { archivedPeriodsOf } from '../clients/clients.js';
 import { holdAt, holdPeriods } from '../orders/holds.js';
 import { versionAt } from '../orders/order-versions.js';
+import { stillCounts } from '../records/voiding.js';
 import { versionRecorded } from './dose-record.js';
 import { byTime, DOSE_WINDOW, slotsAndCancelledOn } from './dose-slots.js';
 import { parseSlotId } from './slot-ids.js';
@@ -32,12 +33,10 @@ export { DOSE_WINDOW };
 const NONE = Object.freeze([]);
 const STATUS_BY_GIVER = { family: 'byFamily', client: 'byClient' };
 
-export const stands = (entry) => !entry.voided && !entry.deleted;
-
-export const wasGiven = (entry) => entry.status === 'given' && stands(entry);
+export const wasGiven = (entry) => entry.status === 'given' && stillCounts(entry);
 
 /** The entry that speaks for a slot: given outranks refused. */
-export const leadingEntry = (entries) => entries.find(wasGiven) ?? entries.findLast(stands) ?? null;
+export const leadingEntry = (entries) => entries.find(wasGiven) ?? entries.findLast(stillCounts) ?? null;
 
 // An instant, moved into the hour after a dose's time. Changes before that hour ends still bear on the dose.
 const withinHourOf = ({ scheduledAt }, at) => clamp(at, scheduledAt, scheduledAt + DOSE_WINDOW - 1);
@@ -77,7 +76,7 @@ function addRecords(slot, { entries = NONE, omissions = NONE }, timezone) {
   slot.entries = entries.length > 1 ? sortBy(entries, 'givenAt') : entries;
   slot.entry = leadingEntry(slot.entries);
   slot.omissions = omissions.length > 1 ? sortBy(omissions, 'createdAt') : omissions;
-  slot.omission = slot.omissions.findLast(stands) ?? null;
+  slot.omission = slot.omissions.findLast(stillCounts) ?? null;
 
   const record = slot.entry ?? slot.omission;
 

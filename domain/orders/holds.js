@@ -1,16 +1,18 @@
+import { stillCounts } from '../records/voiding.js';
+
 /**
  * The holds and absences that are not voided, each with `until`: the earlier of its planned end and the start of a
  * record that ends it, or Infinity if it has neither.
  */
 export function holdPeriods(holds) {
-  const standing = holds.filter(({ deleted, voided }) => !deleted && !voided);
+  const counting = holds.filter(stillCounts);
   const endings = new Map();
 
-  for (const { endsHoldId, startAt } of standing) {
+  for (const { endsHoldId, startAt } of counting) {
     if (endsHoldId) endings.set(endsHoldId, Math.min(startAt, endings.get(endsHoldId) ?? Infinity));
   }
 
-  return standing
+  return counting
     .filter(({ kind }) => kind !== 'end')
     .map((hold) => ({ ...hold, until: Math.min(hold.endAt ?? Infinity, endings.get(hold.id) ?? Infinity) }));
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { voidFields, voidHasReason, whatToGive } from '../medications/schemas.js';
+import { whatToGive } from '../medications/schemas.js';
 import {
   amount,
   careRecord,
@@ -15,6 +15,7 @@ import {
   shortText,
   wholeBetween,
 } from '../records/fields.js';
+import { voidFields, voidHasReason } from '../records/voiding.js';
 
 export const OTHER_GIVERS = ['family', 'client'];
 

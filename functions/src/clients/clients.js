@@ -11,7 +11,7 @@ import { recheckOrders } from '../drugs/drug-checks.js';
 import { recheckWaiverDates } from '../waiver/waiver-notes.js';
 import { recheckRecordNos, recordNoFlags, sharingRecordNo } from './record-numbers.js';
 
-async function noteArchiving(unit, client, annotate) {
+async function updateMattersUntil(unit, client, annotate) {
   for (const entity of entitiesEndingWithClient()) {
     for (const record of await unit.find(entity, [['clientId', '==', client.id]]))
       await annotate(unit, entity, record, { mattersUntil: mattersUntil(entity, record, client) });
@@ -41,7 +41,7 @@ export const clientRules = {
   async after(unit, client, { before, annotate }) {
     await recheckRecordNos(unit, client, { before, annotate });
     await recheckWaiverDates(unit, client, { before, annotate });
-    if (before && before.archived !== client.archived) await noteArchiving(unit, client, annotate);
+    if (before && before.archived !== client.archived) await updateMattersUntil(unit, client, annotate);
     if (before && !sameValue(before.allergies, client.allergies))
       await recheckOrders(unit, client, { changedAt: client.updatedAt, annotate });
 

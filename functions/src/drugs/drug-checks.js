@@ -4,7 +4,7 @@ import without from 'lodash/without.js';
 import { checkOrder } from '../../../domain/drugs/dictionary/index.js';
 import { isChecked } from '../../../domain/drugs/order-drugs.js';
 import { openAllergies } from '../../../domain/drugs/order-warnings.js';
-import { reflagDosesSince } from '../medications/dose-records.js';
+import { reflagDosesSince } from '../medications/reflag-doses.js';
 
 const FLAG = 'allergyMatch';
 

@@ -4,13 +4,13 @@ import { DAY } from '../../../domain/calendar/days.js';
 import { ordersOfDrug } from '../../../domain/drugs/same-drug.js';
 import { limitReachDays, LONGEST_REACH_DAYS } from '../../../domain/medications/dose-limits.js';
 import { orderMattersUntil } from '../../../domain/orders/order-spans.js';
-import { ofClientDays } from '../medications/dose-records.js';
+import { findClientRecordsByDay } from '../clients/client-records.js';
 
 /**
  * Stores `sameDrug` on each of a client's orders: the other orders for its drug. Checking a dose then need not read
  * every order that the client ever had.
  */
-export async function noteSameDrug(unit, clientId, annotate) {
+export async function storeSameDrug(unit, clientId, annotate) {
   const orders = await unit.find('medOrders', [['clientId', '==', clientId]]);
 
   for (const order of orders) {
@@ -31,14 +31,14 @@ const crossedMidnight = ({ versions }) => versions.some(({ dayShifts }) => daySh
  * What the checks of a dose need: its `order`, the `entries` for the same drug on the days that its limits reach, and
  * the `orders` for that drug which are recent or have one of those entries.
  */
-export async function drugAround(unit, { clientId, orderId, day, givenAt }) {
+export async function readDrugContext(unit, { clientId, orderId, day, givenAt }) {
   const order = await unit.get('medOrders', orderId);
   const others = order.sameDrug ?? [];
   const withThose = (wanted) =>
     Promise.all([order, ...others.filter(wanted).map(({ id }) => unit.get('medOrders', id))]);
   const isRecent = ({ mattersUntil }) => mattersUntil >= givenAt - LONGEST_REACH_DAYS * DAY;
   const margin = Math.max(limitReachDays(await withThose(isRecent)), Number(crossedMidnight(order)));
-  const nearby = await ofClientDays(unit, 'medAdmins', { clientId, from: day, margin });
+  const nearby = await findClientRecordsByDay(unit, 'medAdmins', { clientId, from: day, margin });
   const entries = nearby.filter((entry) => [order, ...others].some(({ id }) => id === entry.orderId));
   const orders = await withThose((other) => isRecent(other) || entries.some((entry) => entry.orderId === other.id));
 

@@ -7,10 +7,11 @@ import { leastSafeGap } from '../../../domain/medications/dose-gaps.js';
 import { LONGEST_REACH_DAYS } from '../../../domain/medications/dose-limits.js';
 import { versionToGive } from '../../../domain/medications/dose-record.js';
 import { sameValue } from '../../../domain/records/revisions.js';
-import { drugAround } from '../drugs/same-drug.js';
-import { ofClientDays, ofClientSince, ofSlotDays, slotRefusal } from './dose-records.js';
+import { findClientRecordsByDay, findClientRecordsSince } from '../clients/client-records.js';
+import { readDrugContext } from '../drugs/same-drug.js';
 import { keepDoubleDoseInStep, keepNurseHoldInStep } from './double-doses.js';
-import { keepMissedInStep, openMissedAlert } from './missed-doses.js';
+import { findOpenMissedAlert, keepMissedInStep } from './missed-doses.js';
+import { findRecordsOnSlotDays, slotRefusal } from './slot-records.js';
 
 const widestSafeGap = ({ versions }) => Math.max(0, ...versions.map(leastSafeGap));
 
@@ -29,7 +30,7 @@ async function neighboursOf(unit, entry) {
   if (!isSparse && !changed && !replaced) return [];
 
   const margin = Math.min(Math.ceil(reach / DAY), LONGEST_REACH_DAYS);
-  const found = await ofClientDays(unit, 'medAdmins', { clientId: entry.clientId, from: entry.day, margin });
+  const found = await findClientRecordsByDay(unit, 'medAdmins', { clientId: entry.clientId, from: entry.day, margin });
 
   return found.filter(({ orderId }) => (replaced ? ofDrug : [order]).some(({ id }) => id === orderId));
 }
@@ -37,11 +38,11 @@ async function neighboursOf(unit, entry) {
 async function gather(unit, entry) {
   const { clientId, slotId, givenAt, scheduledAt } = entry;
   const [drug, holds, neighbours, omissions] = await Promise.all([
-    drugAround(unit, entry),
-    ofClientSince(unit, 'holds', clientId, Math.min(givenAt, scheduledAt ?? givenAt)),
+    readDrugContext(unit, entry),
+    findClientRecordsSince(unit, 'holds', clientId, Math.min(givenAt, scheduledAt ?? givenAt)),
     slotId ? neighboursOf(unit, entry) : [],
-    slotId ? ofSlotDays(unit, 'omissions', entry) : [],
-    slotId && openMissedAlert(unit, entry),
+    slotId ? findRecordsOnSlotDays(unit, 'omissions', entry) : [],
+    slotId && findOpenMissedAlert(unit, entry),
   ]);
 
   return {

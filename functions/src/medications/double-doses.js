@@ -7,7 +7,7 @@ import { entriesOfSameDose } from '../../../domain/medications/double-doses.js';
 import { wasGiven } from '../../../domain/medications/slot-status.js';
 import { assignmentTo } from '../../../domain/records/assignment.js';
 import { reviewItem, reviseReviewItem, snapshotOf } from '../records/review-items.js';
-import { slotItemId } from './dose-records.js';
+import { slotItemId } from './slot-records.js';
 
 // The conflict carries colleagues' entries, so an author who has since lost the client no longer reads it.
 async function readersOf(unit, records) {

@@ -1,7 +1,9 @@
 import { addDays, DAY, dayOf, monthOf } from '../../../domain/calendar/days.js';
-import { awaitsEntry, chartSlots, DOSE_WINDOW, stands } from '../../../domain/medications/slot-status.js';
+import { awaitsEntry, chartSlots, DOSE_WINDOW } from '../../../domain/medications/slot-status.js';
+import { stillCounts } from '../../../domain/records/voiding.js';
+import { findClientRecordsByDay, findClientRecordsSince } from '../clients/client-records.js';
 import { reviewItem, reviseReviewItem } from '../records/review-items.js';
-import { ofClientDays, ofClientSince, slotItemId } from './dose-records.js';
+import { slotItemId } from './slot-records.js';
 
 /** The document that stores how far the missed-dose sweep has got. See sweep.js. */
 export const SWEEP = { collection: 'sweeps', id: 'missedDoses' };
@@ -10,7 +12,7 @@ export const SWEEP = { collection: 'sweeps', id: 'missedDoses' };
  * A slot's open missed-dose alert, if it has one. Few slots do, so the doses of a long push share one query instead of
  * each reading a document that does not exist.
  */
-export async function openMissedAlert(unit, { orderId, slotId, day }) {
+export async function findOpenMissedAlert(unit, { orderId, slotId, day }) {
   const open = await unit.find('alerts', [
     ['status', '==', 'open'],
     // A slot that moved across midnight has its alert on another day.
@@ -51,8 +53,10 @@ export async function raiseMissedDoses(unit, { clientId, from, until, slotId }) 
   const days = { from: dayOf(from, timezone), to: dayOf(until, timezone) };
   const [client, orders, holds, entries, omissions] = await Promise.all([
     unit.get('clients', clientId),
-    ...['medOrders', 'holds'].map((entity) => ofClientSince(unit, entity, clientId, from)),
-    ...['medAdmins', 'omissions'].map((entity) => ofClientDays(unit, entity, { clientId, ...days, margin: 1 })),
+    ...['medOrders', 'holds'].map((entity) => findClientRecordsSince(unit, entity, clientId, from)),
+    ...['medAdmins', 'omissions'].map((entity) =>
+      findClientRecordsByDay(unit, entity, { clientId, ...days, margin: 1 }),
+    ),
   ]);
   const live = client.deleted ? [] : orders.filter(({ deleted }) => !deleted);
   const missed = chartSlots({ client, orders: live, holds, entries, omissions, ...days, timezone }).filter(
@@ -84,7 +88,7 @@ export async function resweep(unit, { clientId, ...period }) {
 export async function keepMissedInStep(unit, record) {
   const { clientId, slotId, scheduledAt } = record;
 
-  if (stands(record)) closeAlert(unit, await openMissedAlert(unit, record));
+  if (stillCounts(record)) closeAlert(unit, await findOpenMissedAlert(unit, record));
   else await resweep(unit, { clientId, slotId, from: scheduledAt - DAY, until: scheduledAt + DAY });
 }
 
@@ -92,7 +96,7 @@ export async function keepMissedInStep(unit, record) {
  * Closes a client's missed-dose alerts for doses that are no longer due, after a hold, a stop or a change that began at
  * `since`.
  */
-export async function closeExplained(unit, clientId, since) {
+export async function closeExplainedAlerts(unit, clientId, since) {
   const open = await unit.find('alerts', [
     ['clientId', '==', clientId],
     ['entity', '==', 'medOrders'],
@@ -103,7 +107,7 @@ export async function closeExplained(unit, clientId, since) {
     const { id, day, scheduledAt } = alert.slot;
     const [order, holds] = await Promise.all([
       unit.get('medOrders', alert.recordId),
-      ofClientSince(unit, 'holds', clientId, scheduledAt),
+      findClientRecordsSince(unit, 'holds', clientId, scheduledAt),
     ]);
     const days = { from: day, to: day, timezone: unit.agency.timezone };
     const slots = chartSlots({ orders: [order], holds, entries: [], omissions: [], ...days });

@@ -1,11 +1,15 @@
 import { wasGiven } from '../../../domain/medications/slot-status.js';
-import { changesMoreThanVoiding, ofSlotDays, slotRefusal } from './dose-records.js';
+import { changesMoreThanVoiding } from '../../../domain/records/voiding.js';
 import { keepNurseHoldInStep } from './double-doses.js';
-import { keepMissedInStep, openMissedAlert } from './missed-doses.js';
+import { findOpenMissedAlert, keepMissedInStep } from './missed-doses.js';
+import { findRecordsOnSlotDays, slotRefusal } from './slot-records.js';
 
 export const omissionRules = {
   async gather(unit, omission) {
-    const [entries] = await Promise.all([ofSlotDays(unit, 'medAdmins', omission), openMissedAlert(unit, omission)]);
+    const [entries] = await Promise.all([
+      findRecordsOnSlotDays(unit, 'medAdmins', omission),
+      findOpenMissedAlert(unit, omission),
+    ]);
 
     return entries.filter(({ slotId }) => slotId === omission.slotId);
   },
@@ -20,7 +24,7 @@ export const omissionRules = {
     await keepMissedInStep(unit, omission);
     if (omission.reason !== 'nurseHeld') return;
 
-    const omissions = await ofSlotDays(unit, 'omissions', omission);
+    const omissions = await findRecordsOnSlotDays(unit, 'omissions', omission);
 
     await keepNurseHoldInStep(unit, omission.slotId, { entries, omissions });
   },

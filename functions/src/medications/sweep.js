@@ -4,8 +4,9 @@ import uniq from 'lodash/uniq.js';
 
 import { DAY, dayOf, daysFrom, instantOf, MINUTE, timeOf } from '../../../domain/calendar/days.js';
 import { slotsBetween } from '../../../domain/medications/dose-slots.js';
-import { DOSE_WINDOW, stands } from '../../../domain/medications/slot-status.js';
+import { DOSE_WINDOW } from '../../../domain/medications/slot-status.js';
 import { MOST_IN_VALUES } from '../../../domain/records/query.js';
+import { stillCounts } from '../../../domain/records/voiding.js';
 import { inUnit } from '../records/unit-of-work.js';
 import { raiseMissedDoses, SWEEP } from './missed-doses.js';
 
@@ -45,7 +46,7 @@ async function suspectClientIds(database, agency, { from, until }) {
   const settled = new Set(
     recorded
       .flat()
-      .filter(stands)
+      .filter(stillCounts)
       .map(({ slotId }) => slotId),
   );
   const suspect = (order) => slotsBetween(order, from, until, agency.timezone).some(({ id }) => !settled.has(id));

@@ -2,9 +2,9 @@ import { mattersUntil } from '../../../domain/clients/ends-with-client.js';
 import { doseTimesOf, versionsOnArrival } from '../../../domain/orders/order-arrival.js';
 import { asStated, onlyAppends } from '../../../domain/orders/order-versions.js';
 import { drugFields, orderFlags } from '../drugs/drug-checks.js';
-import { noteSameDrug } from '../drugs/same-drug.js';
-import { reflagDosesSince } from '../medications/dose-records.js';
-import { closeExplained, sweepAhead } from '../medications/missed-doses.js';
+import { storeSameDrug } from '../drugs/same-drug.js';
+import { closeExplainedAlerts, sweepAhead } from '../medications/missed-doses.js';
+import { reflagDosesSince } from '../medications/reflag-doses.js';
 import { raiseOldestFormat } from './oldest-format.js';
 
 export const orderRules = {
@@ -32,11 +32,11 @@ export const orderRules = {
     const since = Math.min(...added.map(({ effectiveFrom }) => effectiveFrom));
 
     await raiseOldestFormat(unit, order);
-    if (order.versions.length > 0) await noteSameDrug(unit, order.clientId, annotate);
+    if (order.versions.length > 0) await storeSameDrug(unit, order.clientId, annotate);
     if (order.archived && before && !before.archived) await sweepAhead(unit, order.clientId);
 
     if (added.length > 0) {
-      await closeExplained(unit, order.clientId, since);
+      await closeExplainedAlerts(unit, order.clientId, since);
       await reflagDosesSince(unit, { clientId: order.clientId, orderId: order.id, since, annotate });
     }
   },

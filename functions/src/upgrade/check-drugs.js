@@ -1,5 +1,5 @@
 import { recheckOrders } from '../drugs/drug-checks.js';
-import { noteSameDrug } from '../drugs/same-drug.js';
+import { storeSameDrug } from '../drugs/same-drug.js';
 import { annotate } from '../records/commit.js';
 
 /** @type {import('./steps.js').UpgradeStep} */
@@ -9,6 +9,6 @@ export const checkDrugs = {
 
   async upgrade(unit, client) {
     await recheckOrders(unit, client, { changedAt: unit.now, annotate });
-    await noteSameDrug(unit, client.id, annotate);
+    await storeSameDrug(unit, client.id, annotate);
   },
 };

@@ -11,7 +11,7 @@ import { changesOnApplying } from '../../../domain/visits/time-outcome.js';
 import { visitFlags } from '../../../domain/visits/visit-flags.js';
 import { isClockedIn, visitDaysFor, visitLength, visitsOverlap, visitSpan } from '../../../domain/visits/visit-span.js';
 import { findByDay } from '../records/unit-of-work.js';
-import { notesOn, recheckWaiverNotes } from '../waiver/waiver-notes.js';
+import { findVisitNotes, recheckWaiverNotes } from '../waiver/waiver-notes.js';
 import { keepSummaryInStep } from './visit-summaries.js';
 
 // The same worker's visits that could share time with this one.
@@ -53,7 +53,7 @@ export const visitRules = {
       unit.get('locations', visit.locationId),
       neighboursOf(unit, visit),
       // An ended visit's notes are checked later. Asked for now, those of a whole push share one query.
-      !isClockedIn(visit) && notesOn(unit, visit.id),
+      !isClockedIn(visit) && findVisitNotes(unit, visit.id),
     ]);
 
     return { location, others };

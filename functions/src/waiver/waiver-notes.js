@@ -3,12 +3,12 @@ import { entities } from '../../../domain/records/registry.js';
 import { sameValue } from '../../../domain/records/revisions.js';
 import { isClockedIn, visitSpan } from '../../../domain/visits/visit-span.js';
 import { billableCodes, isOutsideWaiver, waiverNoteFlags } from '../../../domain/waiver/waiver-units.js';
-import { ofClientDays } from '../medications/dose-records.js';
+import { findClientRecordsByDay } from '../clients/client-records.js';
 
-export const notesOn = (unit, visitId) => unit.find('waiverNotes', [['visitId', '==', visitId]]);
+export const findVisitNotes = (unit, visitId) => unit.find('waiverNotes', [['visitId', '==', visitId]]);
 
 async function reflagNotes(unit, visitId, annotate) {
-  for (const note of await notesOn(unit, visitId)) await annotate(unit, 'waiverNotes', note);
+  for (const note of await findVisitNotes(unit, visitId)) await annotate(unit, 'waiverNotes', note);
 }
 
 const billingOf = (visit) => [visitSpan(visit), isClockedIn(visit), visit.deleted, visit.programId];
@@ -18,7 +18,7 @@ export const waiverNoteRules = {
     const [client, visit, notes] = await Promise.all([
       unit.get('clients', clientId),
       unit.get('visits', visitId),
-      notesOn(unit, visitId),
+      findVisitNotes(unit, visitId),
     ]);
     const [program, author] = await Promise.all([
       unit.get('programs', visit.programId),
@@ -64,7 +64,7 @@ export async function recheckWaiverDates(unit, client, { before, annotate }) {
   const to = dayOf(unit.now, unit.agency.timezone);
   const from = addDays(to, -entities.waiverNotes.keepDays);
 
-  for (const note of await ofClientDays(unit, 'waiverNotes', { clientId: client.id, from, to }))
+  for (const note of await findClientRecordsByDay(unit, 'waiverNotes', { clientId: client.id, from, to }))
     if (isOutsideWaiver(before, note.day) !== isOutsideWaiver(client, note.day))
       await annotate(unit, 'waiverNotes', note);
 }

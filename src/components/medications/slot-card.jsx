@@ -6,7 +6,8 @@ import { unexplainedAllergies } from '#domain/drugs/order-drugs.js';
 import { waitingStop } from '#domain/handover/waiting-reports.js';
 import { nurseHoldOn } from '#domain/medications/dose-checks.js';
 import { versionToGive } from '#domain/medications/dose-record.js';
-import { awaitsEntry, holdOnDose, stands, versionShown, wasGiven } from '#domain/medications/slot-status.js';
+import { awaitsEntry, holdOnDose, versionShown, wasGiven } from '#domain/medications/slot-status.js';
+import { stillCounts } from '#domain/records/voiding.js';
 import { useCheckedOrder } from '#src/drugs/use-checked-orders.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
@@ -31,7 +32,7 @@ export const SlotCard = memo(function SlotCard({ slot, status, now, today, day, 
   const allergies = awaitsEntry(slot) ? unexplainedAllergies(checked, version) : [];
 
   function givenNotes() {
-    const refusal = entries.find((one) => one.status === 'refused' && stands(one));
+    const refusal = entries.find((one) => one.status === 'refused' && stillCounts(one));
 
     return [
       refusal &&

@@ -92,12 +92,13 @@ export const SOURCES = {
     clauses: 'userIds array-contains, clientId ==, at >=, at <=, by at',
     queries: combinations({ userId: [null, 'me'], clientId: [null, 'client'] }).map((filter) => auditQuery(filter)),
   },
-  'functions/src/medications/dose-records.js': {
-    clauses: 'mattersUntil >=, clientId ==, clientId ==, clientId ==, day >=',
-    queries: [
-      ...['holds', 'medOrders'].map((collection) => shape(collection, 'clientId ==', 'mattersUntil >=')),
-      shape('medAdmins', 'clientId ==', 'day >='),
-    ],
+  'functions/src/clients/client-records.js': {
+    clauses: 'mattersUntil >=, clientId ==, clientId ==',
+    queries: ['holds', 'medOrders'].map((collection) => shape(collection, 'clientId ==', 'mattersUntil >=')),
+  },
+  'functions/src/medications/reflag-doses.js': {
+    clauses: 'clientId ==, day >=',
+    queries: [shape('medAdmins', 'clientId ==', 'day >=')],
   },
   'functions/src/medications/missed-doses.js': {
     clauses: 'status ==, day >=, recordId ==, clientId ==, entity ==, status ==',

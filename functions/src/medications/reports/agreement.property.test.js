@@ -10,13 +10,13 @@ import { monthGrid } from '../../../../domain/medications/month-grid.js';
 import {
   awaitsEntry,
   chartSlots,
-  stands,
   statusOf,
   versionShown,
   wasGiven,
 } from '../../../../domain/medications/slot-status.js';
 import { versionsOnArrival } from '../../../../domain/orders/order-arrival.js';
 import { withStop, withVersion } from '../../../../domain/orders/order-versions.js';
+import { stillCounts } from '../../../../domain/records/voiding.js';
 import { fhirWriter } from '../../reports/fhir/bundle.js';
 import { doseResources, orderResources } from '../../reports/fhir/medications.js';
 import { clockOf } from '../../reports/format.js';
@@ -170,7 +170,7 @@ function check(state, start) {
   );
   const cardLine = (slot, outcome) =>
     versionLine(slot.day, timeOf(slot.scheduledAt, timezone), versionShown(slot, now), outcome);
-  const standing = [...entries, ...omissions].filter(stands);
+  const standing = [...entries, ...omissions].filter(stillCounts);
   const saved = standing.map((one) => savedLine(one, timezone)).sort();
   const missed = slots.filter((slot) => statusOf(slot, now) === 'overdue').map((slot) => cardLine(slot, 'missed'));
   const grid = monthGrid({ ...state, orders: [state.order], month });

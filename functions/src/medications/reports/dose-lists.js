@@ -5,10 +5,11 @@ import { addDays, instantOf, timeOf } from '../../../../domain/calendar/days.js'
 import { drugLabel } from '../../../../domain/drugs/drug-label.js';
 import { nurseHoldOn } from '../../../../domain/medications/dose-checks.js';
 import { isDoubled } from '../../../../domain/medications/double-doses.js';
-import { stands, wasGiven } from '../../../../domain/medications/slot-status.js';
+import { wasGiven } from '../../../../domain/medications/slot-status.js';
 import { holdPeriods, voidedHolds } from '../../../../domain/orders/holds.js';
 import { orderMattersUntil, spansOf } from '../../../../domain/orders/order-spans.js';
 import { versionAt } from '../../../../domain/orders/order-versions.js';
+import { stillCounts } from '../../../../domain/records/voiding.js';
 import { choiceTitle, formatChangedFields, joinNonEmpty, labelled } from '../../reports/format.js';
 import { recordsInPeriod } from '../../reports/source.js';
 import {
@@ -39,11 +40,11 @@ function entryLists({ found, period, timezone, clock }) {
   const given = entries.filter(wasGiven);
   const givenOf = groupBy(found.entries.filter(wasGiven), 'orderId');
   const orderOf = ({ orderId }) => found.orders.find(({ id }) => id === orderId) ?? { versions: [] };
-  const followUps = groupBy(sortBy(found.addenda.filter(stands), 'createdAt'), 'medAdminId');
+  const followUps = groupBy(sortBy(found.addenda.filter(stillCounts), 'createdAt'), 'medAdminId');
   const missed = [
     ...entries.filter(({ status }) => status === 'refused'),
     ...recordsInPeriod(found.omissions, period),
-  ].filter(stands);
+  ].filter(stillCounts);
   const dueAt = ({ scheduledAt, givenAt }) => scheduledAt ?? givenAt;
   const row = (entry, details) => [
     clock.short(timeOfRecord(entry)),
