@@ -1,12 +1,13 @@
 import { drugLabel } from '#domain/drugs/drug-label.js';
 import { unitFor } from '#domain/medications/unit-words.js';
+import { joinWithDots } from '#src/i18n/join-with-dots.js';
 
 export const amountLabel = (format, amount, unit) =>
   [format.number(amount), unitFor(amount, unit)].filter(Boolean).join(' ');
 
 /** What a version orders, or what an entry says was given: "10 mg · oral". */
 export const doseLabel = (format, { dose, doseGiven, unit, route }) =>
-  [amountLabel(format, dose ?? doseGiven, unit), route].filter(Boolean).join(' · ');
+  joinWithDots([amountLabel(format, dose ?? doseGiven, unit), route]);
 
 /** A time, with its day unless that is `day`. */
 export const whenLabel = (format, at, today, day = today) =>

@@ -5,11 +5,11 @@ import { useDispatch } from 'react-redux';
 import { isUrgentItem } from '#domain/review/review.js';
 import { useConfirm } from '#src/confirm/use-confirm.js';
 import { useAction } from '#src/hooks/use-action.js';
+import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { useToast } from '#src/toast/use-toast.js';
 
 import { clearRoutine, decide } from './review-thunks.js';
 import { useItemWords } from './use-item-words.js';
-import { joined } from './use-subject-words.js';
 
 export function decisionLabel(t, item, name) {
   if (name === 'acknowledge' && isUrgentItem(item)) return t('review:acknowledgeWithNote');
@@ -36,7 +36,7 @@ export function useDecide(onDecided) {
     const { client, line } = wordsOf([item]);
     const reason = await confirm({
       title: decisionLabel(t, item, name),
-      message: joined([client, line]),
+      message: joinWithDots([client, line]),
       confirmLabel: t('review:confirm'),
       reason: { hint: t('review:reasonHint'), ...(isNote && { label: t('review:note'), initial: lastNote.current }) },
     });

@@ -6,9 +6,10 @@ import { fullName } from '#domain/clients/clients.js';
 import { subjectOfItem } from '#domain/review/item-subject.js';
 import { flagsOf, voidedIn } from '#domain/review/review.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
+import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { useFieldWords } from '#src/records/use-field-words.js';
 
-import { joined, useSubjectWords } from './use-subject-words.js';
+import { useSubjectWords } from './use-subject-words.js';
 
 const listed = (words) => uniq(compact(words)).join(', ');
 
@@ -50,7 +51,7 @@ export function useItemWords() {
     return {
       flags: listed(items.flatMap(flagsOf).map((flag) => t(`flags:${flag}.title`))),
       client: client ? fullName(client) : (record.clientName ?? kind),
-      line: joined([
+      line: joinWithDots([
         listed(items.flatMap(authorsOf)),
         listed(subjects.map(({ what }) => what)) || kind,
         subjects[0].start,

@@ -5,8 +5,6 @@ import { useRecordsById } from '#src/hooks/use-record.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { useRecordTitle } from '#src/records/use-record-title.js';
 
-export const joined = (parts) => parts.filter(Boolean).join(' · ');
-
 /**
  * Puts a Subject (domain/records/record-subject.js) into words: a `title` such as "Dose · Eleanor Vance", `what` it was about,
  * such as the drug or a visit's program, its `start`, and `when` it was, which for a visit includes its end.

@@ -6,6 +6,7 @@ import { isClockedIn, visitSpan } from '#domain/visits/visit-span.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecord } from '#src/hooks/use-record.js';
+import { joinWithDots } from '#src/i18n/join-with-dots.js';
 
 function visitWords(t, format, timezone) {
   const distance = (metres) =>
@@ -57,5 +58,5 @@ export function useProgramAndPlace({ programId, locationId, place }) {
 export function useServiceLine(visit) {
   const { program, place } = useProgramAndPlace(visit);
 
-  return [program?.name, visit.serviceCode, place?.label].filter(Boolean).join(' · ');
+  return joinWithDots([program?.name, visit.serviceCode, place?.label]);
 }

@@ -10,10 +10,10 @@ import { RecordList } from '#src/components/record-list.jsx';
 import { Text } from '#src/components/text.jsx';
 import { ToggleRow } from '#src/components/toggle-row.jsx';
 import { useAction } from '#src/hooks/use-action.js';
+import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { clearRoutine } from '#src/review/review-thunks.js';
 import { useItemWords } from '#src/review/use-item-words.js';
 import { useReviewEvents } from '#src/review/use-review-events.js';
-import { joined } from '#src/review/use-subject-words.js';
 import { useToast } from '#src/toast/use-toast.js';
 
 // A tick names a card's items and when each was last updated. A card that arrives or changes while this screen is open
@@ -47,7 +47,7 @@ export function ReviewRoutineScreen({ navigation, route: { params } }) {
       <ToggleRow
         checkbox
         detail={line}
-        label={joined([flags, client])}
+        label={joinWithDots([flags, client])}
         value={ticked.includes(event)}
         onChange={() => setTicks(xor(ticks, [tickOf(event)]))}
       />

@@ -9,6 +9,7 @@ import { Row } from '#src/components/layout/row.jsx';
 import { useStandingLabel } from '#src/components/sync-badge.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
+import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { routes } from '#src/navigation/routes.js';
 
 export const IncidentCard = memo(function IncidentCard({ incident, clientName }) {
@@ -17,7 +18,7 @@ export const IncidentCard = memo(function IncidentCard({ incident, clientName })
   const navigation = useNavigation();
   const format = useFormat();
   const { id, day, clientId, type, behavior, startAt, authorName } = incident;
-  const title = [clientName, type].filter(Boolean).join(' · ');
+  const title = joinWithDots([clientName, type]);
   const intensity = t('behavior:intensity', { level: incident.intensity });
   const injury = incident.injury && t('flags:injury.title');
 

@@ -7,6 +7,7 @@ import { Row } from '#src/components/layout/row.jsx';
 import { Section } from '#src/components/layout/section.jsx';
 import { NotDownloaded } from '#src/components/not-downloaded.jsx';
 import { Stat } from '#src/components/stat.jsx';
+import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { routes } from '#src/navigation/routes.js';
 
 export function IncidentSummary({ userId }) {
@@ -25,7 +26,7 @@ export function IncidentSummary({ userId }) {
       {complete ? (
         <Row>
           <Stat
-            detail={[...commonest, injuries > 0 && t('behavior:withInjury', { injuries })].filter(Boolean).join(' · ')}
+            detail={joinWithDots([...commonest, injuries > 0 && t('behavior:withInjury', { injuries })])}
             label={t('behavior:recent')}
             value={records.length}
             onPress={() => navigation.navigate(routes.recentIncidents, { userId })}

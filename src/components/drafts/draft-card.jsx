@@ -14,6 +14,7 @@ import { useDraftDrug } from '#src/drafts/use-draft-drug.js';
 import { useDraftScreen } from '#src/drafts/use-draft-screen.js';
 import { useAction } from '#src/hooks/use-action.js';
 import { useFormat } from '#src/hooks/use-format.js';
+import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { dropDraft } from '#src/store/drafts.js';
 
 // The free-text fields of all forms, which the card quotes. Other fields are ids, times and choices that only their
@@ -36,7 +37,7 @@ export function DraftCard({ draft }) {
   const clientName = useClientName(screen?.params?.[kind === 'client' ? 'id' : 'clientId']);
   const drug = useDraftDrug(screen);
   const [whole, setWhole] = useState(false);
-  const title = [t(`drafts:kind.${kind}`), clientName, drug].filter(Boolean).join(' · ');
+  const title = joinWithDots([t(`drafts:kind.${kind}`), clientName, drug]);
   // An omission's `reason` is the code of a choice and not free text, so it is not quoted.
   const fields = FREE_TEXT_FIELDS.filter((field) => draft.typed[field] && !(kind === 'omission' && field === 'reason'));
   const words = fields.map((field) => draft.typed[field]).join('\n');

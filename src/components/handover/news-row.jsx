@@ -9,6 +9,7 @@ import { isUrgent } from '#domain/review/review.js';
 import { ListRow } from '#src/components/list-row.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useToday } from '#src/hooks/use-today.js';
+import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { doseLabel, omissionLabel } from '#src/medications/dose-words.js';
 import { entryParams, slotParams } from '#src/medications/use-open-slot.js';
 import { useRound } from '#src/medications/use-round.js';
@@ -16,7 +17,7 @@ import { routes } from '#src/navigation/routes.js';
 import { scheduleWords } from '#src/orders/schedule-words.js';
 
 const excerpt = (text) => text && truncate(text, { length: 140 });
-const line = (...parts) => parts.filter(Boolean).join(' · ');
+const line = (...parts) => joinWithDots(parts);
 const dayAndTime = (format, at, today) => `${format.nearDay(at, today)}, ${format.time(at)}`;
 
 // Each sort of news has an icon, the place that it opens, and its lines of detail.

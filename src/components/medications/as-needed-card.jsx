@@ -9,6 +9,7 @@ import { versionAt } from '#domain/orders/order-versions.js';
 import { useCheckedOrder } from '#src/drugs/use-checked-orders.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
+import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { doseLabel, holdLabel, limitsLabel } from '#src/medications/dose-words.js';
 import { routes } from '#src/navigation/routes.js';
 
@@ -31,7 +32,7 @@ export function AsNeededCard({ order, holds, now }) {
       note={hold ? holdLabel(t, hold) : limitsLabel(t, format, version)}
       status={hold ? 'held' : null}
       warning={allergies ? t('drugs:allergy.onCard', { allergies }) : stop}
-      when={[t('medications:asNeeded.title'), version.purpose].filter(Boolean).join(' · ')}
+      when={joinWithDots([t('medications:asNeeded.title'), version.purpose])}
       onPress={() => navigation.navigate(routes.administration, { clientId: order.clientId, orderId: order.id })}
     />
   );

@@ -10,6 +10,7 @@ import { useFormat } from '#src/hooks/use-format.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { useServices } from '#src/hooks/use-services.js';
 import { useToday } from '#src/hooks/use-today.js';
+import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { amountLabel } from '#src/medications/dose-words.js';
 import { useClientDoses } from '#src/medications/use-dose-context.js';
 import { orderChanges, scheduleSchema } from '#src/orders/order-form.js';
@@ -60,7 +61,7 @@ export function SchedulePreview({ form, clientId, original, dictionary }) {
         )}
         {slots.map((slot) => (
           <Text key={slot.id} tabular>
-            {lineOf(slot).filter(Boolean).join(' · ')}
+            {joinWithDots(lineOf(slot))}
           </Text>
         ))}
       </Card>

@@ -11,7 +11,8 @@ import { RecordStanding } from '#src/components/standing/record-standing.jsx';
 import { useConfirm } from '#src/confirm/use-confirm.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useAction } from '#src/hooks/use-action.js';
-import { joined, useSubjectWords } from '#src/review/use-subject-words.js';
+import { joinWithDots } from '#src/i18n/join-with-dots.js';
+import { useSubjectWords } from '#src/review/use-subject-words.js';
 import { editRecord } from '#src/store/record-thunks.js';
 import { useToast } from '#src/toast/use-toast.js';
 
@@ -34,7 +35,7 @@ export function RemovedRecord({ entity, record }) {
   const restore = useAction(async () => {
     const reason = await confirm({
       title: t('review:removed.question'),
-      message: joined([title, what, when]),
+      message: joinWithDots([title, what, when]),
       confirmLabel: t('review:confirm'),
       reason: { hint: t('review:reasonHint') },
     });

@@ -6,8 +6,9 @@ import { Row } from '#src/components/layout/row.jsx';
 import { ChangeCard } from '#src/components/records/change-card.jsx';
 import { ChangeLines } from '#src/components/standing/change-lines.jsx';
 import { useRecordsById } from '#src/hooks/use-record.js';
+import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { useMayOpen, useOpenRecord } from '#src/records/use-open-record.js';
-import { joined, useSubjectWords } from '#src/review/use-subject-words.js';
+import { useSubjectWords } from '#src/review/use-subject-words.js';
 
 // One entry of the audit trail. An export and a change to the agency are about no record, so they have no subject.
 export function AuditCard({ entry }) {
@@ -17,7 +18,7 @@ export function AuditCard({ entry }) {
   const { action, entity, clientId, subject, subjectId, rejected } = entry;
   const worker = useRecordsById('users').get(subjectId)?.displayName;
   const { title, what, when } = useSubjectWords()(entity, subject ?? { clientId });
-  const about = joined(uniq([subject?.authorName ?? worker, what, when]));
+  const about = joinWithDots(uniq([subject?.authorName ?? worker, what, when]));
   // A new record that was turned down has no screen, and the entry lists all that it said.
   const opens = subject && !rejected?.id && mayOpen(entity, subject);
 
@@ -28,7 +29,7 @@ export function AuditCard({ entry }) {
         <Row>
           <Button
             compact
-            label={`${t('sync:open')}: ${joined([title, about])}`}
+            label={`${t('sync:open')}: ${joinWithDots([title, about])}`}
             title={t('sync:open')}
             variant="outline"
             onPress={() => open(entity, subject)}

@@ -12,8 +12,9 @@ import { NotDownloaded } from '#src/components/not-downloaded.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useRecords } from '#src/hooks/use-records.js';
 import { useToday } from '#src/hooks/use-today.js';
+import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { useOpenRecord } from '#src/records/use-open-record.js';
-import { joined, useSubjectWords } from '#src/review/use-subject-words.js';
+import { useSubjectWords } from '#src/review/use-subject-words.js';
 
 /** Lists the same worker's other visits that overlap `visit` in time. */
 export function OverlappedVisits({ visit }) {
@@ -38,7 +39,12 @@ export function OverlappedVisits({ visit }) {
           const { title, what, when } = wordsOf('visits', subjectOf('visits', other));
 
           return (
-            <ListRow key={other.id} detail={joined([what, when])} title={title} onPress={() => open('visits', other)} />
+            <ListRow
+              key={other.id}
+              detail={joinWithDots([what, when])}
+              title={title}
+              onPress={() => open('visits', other)}
+            />
           );
         })}
       </RowGroup>

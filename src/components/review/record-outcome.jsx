@@ -9,10 +9,10 @@ import { Text } from '#src/components/text.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useNow } from '#src/hooks/use-now.js';
+import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { doseLabel } from '#src/medications/dose-words.js';
 import { versionWords } from '#src/orders/schedule-words.js';
 import { useFieldWords } from '#src/records/use-field-words.js';
-import { joined } from '#src/review/use-subject-words.js';
 
 // By entity, the component that sums the outcome up, and the fields that the summary `covers`, which are not listed
 // again.
@@ -59,7 +59,7 @@ function DoseSummary({ record: dose }) {
     <Text variant="strong">
       {dose.voided
         ? t('review:outcome.voided')
-        : joined([t(`fields:value.${dose.status}`), amount, format.dateTime(dose.givenAt)])}
+        : joinWithDots([t(`fields:value.${dose.status}`), amount, format.dateTime(dose.givenAt)])}
     </Text>
   );
 }

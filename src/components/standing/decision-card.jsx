@@ -4,8 +4,9 @@ import { useDispatch } from 'react-redux';
 import { Button } from '#src/components/button.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { useAction } from '#src/hooks/use-action.js';
+import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { useMayOpen, useOpenRecord } from '#src/records/use-open-record.js';
-import { joined, useSubjectWords } from '#src/review/use-subject-words.js';
+import { useSubjectWords } from '#src/review/use-subject-words.js';
 import { markDecisionsSeen } from '#src/standing/own-work.js';
 
 import { DecisionNotice } from './decision-notice.jsx';
@@ -17,7 +18,7 @@ export function DecisionCard({ decision, unseen }) {
   const open = useOpenRecord();
   const { id, entity, subject, changes } = decision;
   const { title, what, when } = useSubjectWords()(entity, subject);
-  const about = joined([title, what, when]);
+  const about = joinWithDots([title, what, when]);
   const markSeen = useAction(() => dispatch(markDecisionsSeen([id])));
   // A new record that was turned down (its `changes` have an id) has no screen to open.
   const opens = useMayOpen()(entity, subject) && !changes?.id;

@@ -12,15 +12,16 @@ import { Text } from '#src/components/text.jsx';
 import { useConfirm } from '#src/confirm/use-confirm.js';
 import { SERVER_OUTDATED } from '#src/errors/coded-error.js';
 import { useAction } from '#src/hooks/use-action.js';
+import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { failureKey } from '#src/i18n/sync-failure-key.js';
 import { useMayOpen, useOpenRecord } from '#src/records/use-open-record.js';
-import { joined, useSubjectWords } from '#src/review/use-subject-words.js';
+import { useSubjectWords } from '#src/review/use-subject-words.js';
 import { discardRefused, retryRefused } from '#src/store/sync-status.js';
 
 function Heading({ entity, record }) {
   const { title, what } = useSubjectWords()(entity, subjectOf(entity, record));
 
-  return <Text variant="strong">{joined([title, what])}</Text>;
+  return <Text variant="strong">{joinWithDots([title, what])}</Text>;
 }
 
 export function UnsentCard({ work }) {

@@ -12,6 +12,7 @@ import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { every, useNow } from '#src/hooks/use-now.js';
 import { useRecord } from '#src/hooks/use-record.js';
+import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { useVisitWords } from '#src/visits/use-visit-words.js';
 import { billingDefaults, serviceCodesOf } from '#src/waiver/billing-defaults.js';
 
@@ -31,9 +32,7 @@ export function BillingFields({ form, visits, clientId, visitIsFixed, onVisitCha
   const options = visits.records.map((visit) => ({
     value: visit.id,
     label: `${format.nearDay(dayFor(visit), now)} · ${words.span(visit, dayFor(visit))}`,
-    detail: [visit.authorName, visits.termsOf(visit.id).used > 0 && t('waiver:form.hasNote')]
-      .filter(Boolean)
-      .join(' · '),
+    detail: joinWithDots([visit.authorName, visits.termsOf(visit.id).used > 0 && t('waiver:form.hasNote')]),
   }));
 
   function follow(visitId) {
