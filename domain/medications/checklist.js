@@ -24,7 +24,7 @@ import { awaitsEntry, statusOf } from './slot-status.js';
  * @property {object} version The version of the order to give.
  * @property {object[]} concerns What `doseConcerns` says of that record.
  * @property {boolean} sharesIngredient Another dose on the list that is still to give has one of its ingredients.
- * @property {boolean} isRoutine The dose is due and has no warning. Any other line opens the full dose form.
+ * @property {boolean} canTick The dose is due and has no warning. Any other line opens the full dose form.
  * @property {Tick} [tick] Absent once the worker has recorded the dose. A tick on a line that cannot be ticked means
  *   that the order or its records changed after the tick was made.
  */
@@ -57,7 +57,7 @@ export function checklistLine(slot, { context, listed, ticks, userId, now }) {
   const sharesIngredient = ordersOfDrug(order, context.orders)
     .slice(1)
     .some(({ id }) => listed.some((other) => other.order.id === id && awaitsEntry(other)));
-  const isRoutine =
+  const canTick =
     context.complete &&
     statusOf(slot, givenAt) === 'due' &&
     concerns.length === 0 &&
@@ -65,5 +65,5 @@ export function checklistLine(slot, { context, listed, ticks, userId, now }) {
     allergyReasonsOf(order, version).length === 0 &&
     (!tick || sameValue(tick.ordered, record.ordered));
 
-  return { slot, record, version, concerns, sharesIngredient, isRoutine, tick };
+  return { slot, record, version, concerns, sharesIngredient, canTick, tick };
 }

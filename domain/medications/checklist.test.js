@@ -37,7 +37,7 @@ const entry = (fields) => ({ ...shown, id: 'other', userId: 'james', createdAt: 
 
 test('a tick records the ordered dose at the time of the tick, also when it is saved after the hour has passed', () => {
   expect(lineAt(9.2, {}, [tick])).toMatchObject({
-    isRoutine: true,
+    canTick: true,
     record: { id: 'hers', status: 'given', doseGiven: 10, unit: 'mg', route: 'oral', givenAt: at(8.5), day: DAY },
   });
 });
@@ -54,7 +54,7 @@ test.each([
     { orders: [{ ...allergic, allergyReasons: [{ allergy: 'ACE inhibitors', drugName: 'Lisinopril', at: 0 }] }] },
   ],
 ])('a dose that is %s cannot be ticked', (name, hours, records) => {
-  expect(lineAt(hours, records).isRoutine).toBe(false);
+  expect(lineAt(hours, records).canTick).toBe(false);
 });
 
 test.each([
@@ -62,14 +62,14 @@ test.each([
   ['its order is stopped', { orders: [{ ...order, versions: withStop(order, at(8.2)) }] }],
   ['its amount is changed', { orders: [{ ...order, versions: withVersion(order, { dose: 40 }, at(8.2), 'UTC') }] }],
 ])('a tick is neither saved nor forgotten when %s', (name, records) => {
-  expect(lineAt(8.7, records, [tick])).toMatchObject({ isRoutine: false, tick });
+  expect(lineAt(8.7, records, [tick])).toMatchObject({ canTick: false, tick });
 });
 
 test.each([
   ['saved it', { id: 'hers' }],
   ['recorded a refusal on its form', { userId: 'maria', status: 'refused' }],
 ])('a tick is done with once she has %s', (name, fields) => {
-  expect(lineAt(8.7, { entries: [entry(fields)] }, [tick])).toMatchObject({ isRoutine: false, tick: undefined });
+  expect(lineAt(8.7, { entries: [entry(fields)] }, [tick])).toMatchObject({ canTick: false, tick: undefined });
 });
 
 test('a brand and its generic at one time cannot both be ticked, and the second warns once the first is given', () => {
@@ -77,9 +77,9 @@ test('a brand and its generic at one time cannot both be ticked, and the second 
   const orders = [order, brand].map((one) => ({ ...one, ...checkOrder(one, [], 0) }));
   const ofBrand = (status) => [entry({ orderId: 'brand', slotId: `brand_${DAY}_08:00`, status })];
 
-  expect(lineAt(8.7, { orders })).toMatchObject({ isRoutine: false, sharesIngredient: true });
+  expect(lineAt(8.7, { orders })).toMatchObject({ canTick: false, sharesIngredient: true });
   expect(lineAt(8.7, { orders, entries: ofBrand('given') }).concerns).toMatchObject([{ name: 'alreadyGiven' }]);
-  expect(lineAt(8.7, { orders, entries: ofBrand('refused') }).isRoutine).toBe(true);
+  expect(lineAt(8.7, { orders, entries: ofBrand('refused') }).canTick).toBe(true);
 });
 
 test('a dose that is alone at its time gets no checklist', () => {

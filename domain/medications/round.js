@@ -32,7 +32,7 @@ export const roundSlots = (slots, { now, today, midnight }) =>
   });
 
 /** Every instant at which the round changes by time alone. */
-export function turningPoints({ slots, entries, orders, holds }) {
+export function roundChangeTimes({ slots, entries, orders, holds }) {
   const times = [...new Set(slots.map(({ scheduledAt }) => scheduledAt))];
 
   return [

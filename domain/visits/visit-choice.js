@@ -17,7 +17,7 @@ const inUse = (record) => Boolean(record) && !record.archived && !record.deleted
  * Keeps the fields of a `wanted` choice that the roster still allows, and fills in each field that has only one option.
  * In the result, `missing` is the first field that is left to choose.
  */
-export function settleChoice(wanted, roster) {
+export function completeChoice(wanted, roster) {
   const keep = (options, value) => (options.length === 1 ? options[0] : (options.find((one) => one === value) ?? null));
   const keepRecord = (records, id) =>
     keep(
@@ -75,7 +75,7 @@ export function likelyVisit(visits, roster, { now, timezone }) {
   const habits = Object.values(groupBy(visits, (visit) => CHOICE_FIELDS.map((field) => visit[field] ?? '')));
 
   for (const [visit] of sortBy(habits, (alike) => -habitScore(alike, now, timezone))) {
-    const { choice, missing } = settleChoice(visit, roster);
+    const { choice, missing } = completeChoice(visit, roster);
 
     if (!missing && choice.clientId === visit.clientId) return choice;
   }

@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 
 import { at, sampleVisit, ZONE } from '#tests/support/visit-samples.js';
 
-import { likelyVisit, settleChoice } from './visit-choice.js';
+import { completeChoice, likelyVisit } from './visit-choice.js';
 
 const byId = (...records) => new Map(records.map((record) => [record.id, record]));
 
@@ -24,9 +24,9 @@ const roster = {
   }),
 };
 
-describe('settleChoice', () => {
+describe('completeChoice', () => {
   test('fills in whatever has one option', () => {
-    expect(settleChoice({ clientId: 'ada' }, roster)).toMatchObject({
+    expect(completeChoice({ clientId: 'ada' }, roster)).toMatchObject({
       choice: { clientId: 'ada', programId: 'care', locationId: 'ada-home', serviceCode: 'T1019' },
       missing: null,
     });
@@ -39,11 +39,11 @@ describe('settleChoice', () => {
     [{ clientId: 'bo', programId: 'respite', serviceCode: 'T1019' }, 'serviceCode'],
     [{ clientId: 'bo', programId: 'private' }, null],
   ])('%j lacks %s', (wanted, missing) => {
-    expect(settleChoice(wanted, roster).missing).toBe(missing);
+    expect(completeChoice(wanted, roster).missing).toBe(missing);
   });
 
   test("drops another client's program and location", () => {
-    const { choice } = settleChoice({ clientId: 'ada', programId: 'respite', locationId: 'bo-home' }, roster);
+    const { choice } = completeChoice({ clientId: 'ada', programId: 'respite', locationId: 'bo-home' }, roster);
 
     expect(choice).toMatchObject({ programId: 'care', locationId: 'ada-home' });
   });

@@ -37,7 +37,7 @@ export function needsTimes(visit) {
 /** Whether either of a visit's times was corrected. The stored `status` is 'corrected' only when both were. */
 export const isCorrected = (visit) => visit.correctedInAt != null || visit.correctedOutAt != null;
 
-export const shownStatus = (visit) => (!isClockedIn(visit) && isCorrected(visit) ? 'corrected' : visit.status);
+export const visitDisplayStatus = (visit) => (!isClockedIn(visit) && isCorrected(visit) ? 'corrected' : visit.status);
 
 /**
  * The day on which a visit's paid time begins. After a correction this can differ from the visit's `day`, which never

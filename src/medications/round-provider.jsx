@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { addDays, instantOf } from '#domain/calendar/days.js';
 import { openFollowUps } from '#domain/medications/follow-ups.js';
 import { plannedReminders } from '#domain/medications/reminders.js';
-import { roundSlots, turningPoints } from '#domain/medications/round.js';
+import { roundChangeTimes, roundSlots } from '#domain/medications/round.js';
 import { DOSE_WINDOW } from '#domain/medications/slot-status.js';
 import { mustUpdateToChart } from '#domain/orders/order-format.js';
 import { useAccount } from '#src/hooks/use-account.js';
@@ -42,7 +42,7 @@ export function RoundProvider({ children }) {
     [loading, clients, orders, holds, entries, omissions, from, to, timezone],
   );
   const turns = useMemo(
-    () => turningPoints({ slots: charted, entries, orders, holds }),
+    () => roundChangeTimes({ slots: charted, entries, orders, holds }),
     [charted, entries, orders, holds],
   );
   const clientsById = byId(clients);

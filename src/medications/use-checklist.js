@@ -39,7 +39,7 @@ export function useChecklist({ context, slots, scheduledAt }) {
   const isListed = (slot) => slot.scheduledAt === scheduledAt || ticks.some(({ slotId }) => slotId === slot.id);
   const listed = slots.filter(isListed);
   const lines = listed.map((slot) => checklistLine(slot, { context, listed, ticks, userId: user.id, now }));
-  const ready = lines.filter(({ isRoutine, tick }) => isRoutine && tick);
+  const ready = lines.filter(({ canTick, tick }) => canTick && tick);
 
   // After a save, the screen stays open if any dose on it is still to be recorded.
   async function save() {

@@ -1,7 +1,7 @@
 import { memo, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { settleChoice } from '#domain/visits/visit-choice.js';
+import { completeChoice } from '#domain/visits/visit-choice.js';
 import { IncidentSummary } from '#src/components/behavior/incident-summary.jsx';
 import { DraftsRow } from '#src/components/drafts/drafts-row.jsx';
 import { TopGoals } from '#src/components/goals/top-goals.jsx';
@@ -116,7 +116,7 @@ function useOffer() {
   const { isSupervisor } = useAccount();
   const roster = useRoster();
   const likely = useLikelyVisit(roster);
-  const { choice, missing } = settleChoice(likely ?? {}, roster);
+  const { choice, missing } = completeChoice(likely ?? {}, roster);
 
   return missing || (isSupervisor && !likely) ? {} : { choice, client: roster.clients.get(choice.clientId) };
 }

@@ -37,7 +37,7 @@ function Checklist({ context, day, scheduledAt }) {
   const justOpened = useJustOpened();
   const slots = useMemo(() => chartSlots({ ...context, from: day, to: day }), [context, day]);
   const { form, lines, ready, now, setTicked } = useChecklist({ context, slots, scheduledAt });
-  const [routine, others] = partition(lines, 'isRoutine');
+  const [routine, others] = partition(lines, 'canTick');
   const [needForm, settled] = partition(others, ({ slot }) => awaitsEntry(slot));
   const openForm = ({ slot }) => navigation.navigate(routes.administration, slotParams(slot));
 

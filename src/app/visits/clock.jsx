@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { settleChoice } from '#domain/visits/visit-choice.js';
+import { completeChoice } from '#domain/visits/visit-choice.js';
 import { EmptyState } from '#src/components/empty-state.jsx';
 import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
@@ -41,7 +41,7 @@ function ClockedOut({ loading, navigation }) {
   const likely = useLikelyVisit(roster);
   const [picked, setPicked] = useState(null);
   const [tried, setTried] = useState(false);
-  const settled = settleChoice(picked ?? likely ?? {}, roster);
+  const settled = completeChoice(picked ?? likely ?? {}, roster);
   const { choice, missing, options } = settled;
 
   const start = () => (missing ? setTried(true) : punch.run(clockIn(choice, roster.clients.get(choice.clientId))));

@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { dayOf } from '#domain/calendar/days.js';
 import { fullName } from '#domain/clients/clients.js';
 import { visitIdOf, waitingRequests } from '#domain/visits/requested-time.js';
-import { CHOICE_FIELDS, settleChoice } from '#domain/visits/visit-choice.js';
+import { CHOICE_FIELDS, completeChoice } from '#domain/visits/visit-choice.js';
 import { isClockedIn } from '#domain/visits/visit-span.js';
 import { Column } from '#src/components/layout/column.jsx';
 import { Notice } from '#src/components/notice.jsx';
@@ -62,7 +62,7 @@ function RequestForm({ visit, earlier, known }) {
   function serviceOf(wanted, inAt) {
     if (visit) return aboutVisit(visit);
 
-    const { choice } = settleChoice(wanted, roster);
+    const { choice } = completeChoice(wanted, roster);
 
     return { ...choice, clientName: fullName(roster.clients.get(choice.clientId)), day: dayOf(inAt, agency.timezone) };
   }
@@ -71,7 +71,7 @@ function RequestForm({ visit, earlier, known }) {
     visit,
     startOnly,
     draftKey: `timeRequest/${visit?.id ?? earlier?.id ?? known.inAt ?? 'new'}`,
-    shape: { choice: z.custom((wanted) => visit || !settleChoice(wanted, roster).missing) },
+    shape: { choice: z.custom((wanted) => visit || !completeChoice(wanted, roster).missing) },
     defaultValues: {
       choice: pick(earlier, CHOICE_FIELDS),
       ...pickBy(pick(earlier, 'inAt', 'outAt', 'reason')),
@@ -112,7 +112,7 @@ function ChoiceFields({ control, roster }) {
 
   return (
     <Column ref={frame.ref} collapsable={false} gap="lg">
-      <VisitPicker {...settleChoice(value, roster)} insist={Boolean(frame.error)} onChange={change} />
+      <VisitPicker {...completeChoice(value, roster)} insist={Boolean(frame.error)} onChange={change} />
     </Column>
   );
 }

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { shownVisitFlags } from '#domain/visits/visit-flags.js';
-import { isClockedIn, needsTimes, shownStatus, visitLength } from '#domain/visits/visit-span.js';
+import { isClockedIn, needsTimes, visitDisplayStatus, visitLength } from '#domain/visits/visit-span.js';
 import { Card } from '#src/components/card.jsx';
 import { Chip } from '#src/components/chip.jsx';
 import { Column } from '#src/components/layout/column.jsx';
@@ -32,7 +32,7 @@ export const VisitCard = memo(function VisitCard({ visit, day = visit.day, ms = 
   const span = words.span(visit, day);
   const counted = isClockedIn(visit) || needsTimes(visit) ? null : format.duration(ms);
   const whole = ms < visitLength(visit) && t('history:partOf', { duration: format.duration(visitLength(visit)) });
-  const status = shownStatus(visit) !== 'closed' && t(`fields:value.${shownStatus(visit)}`);
+  const status = visitDisplayStatus(visit) !== 'closed' && t(`fields:value.${visitDisplayStatus(visit)}`);
   const flagTitles = flags.map((flag) => t(`flags:${flag}.title`));
 
   return (

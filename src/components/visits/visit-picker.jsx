@@ -8,7 +8,7 @@ import { Select } from '#src/components/select.jsx';
 
 /**
  * Chooses a visit's client, program, location and service code. `choice`, `options` and `missing` are from
- * `settleChoice`. `onChange` gets the whole choice, and `insist` shows an error on the missing field.
+ * `completeChoice`. `onChange` gets the whole choice, and `insist` shows an error on the missing field.
  */
 export function VisitPicker({ choice, options, missing, insist, onChange }) {
   const { t } = useTranslation();

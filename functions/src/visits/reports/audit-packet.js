@@ -6,7 +6,7 @@ import uniqWith from 'lodash/uniqWith.js';
 
 import { fullName } from '../../../../domain/clients/clients.js';
 import { waiverOn } from '../../../../domain/clients/past-set-up.js';
-import { shownStatus } from '../../../../domain/visits/visit-span.js';
+import { visitDisplayStatus } from '../../../../domain/visits/visit-span.js';
 import { clockOf, duration, flagTitles, formatDay, formatPeriod, joinNonEmpty } from '../../reports/format.js';
 import { facts, list, PAGE_WIDTH } from '../../reports/pdf/parts.js';
 import { renderPdf } from '../../reports/pdf/render.js';
@@ -25,7 +25,7 @@ const indexRow = ({ visit, day, worker, serviceCode, ms, units, status, notes, f
   joinNonEmpty(
     [
       unresolved.length > 0 && 'Unresolved',
-      (shownStatus(visit) !== 'closed' || visit.deleted || visit.awaited) && status,
+      (visitDisplayStatus(visit) !== 'closed' || visit.deleted || visit.awaited) && status,
       flagTitles(flags),
       notes.every(({ voided }) => voided) && 'No waiver note',
     ],

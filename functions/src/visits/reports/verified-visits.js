@@ -9,7 +9,7 @@ import without from 'lodash/without.js';
 import { dayOf } from '../../../../domain/calendar/days.js';
 import { WAIVER_FIELDS, waiverOn } from '../../../../domain/clients/past-set-up.js';
 import { punchOf } from '../../../../domain/visits/punches.js';
-import { shownStatus, visitDaysFor, visitLength, visitSpan } from '../../../../domain/visits/visit-span.js';
+import { visitDaysFor, visitDisplayStatus, visitLength, visitSpan } from '../../../../domain/visits/visit-span.js';
 import { unitsIn, visitUnits } from '../../../../domain/waiver/waiver-units.js';
 import { choiceTitle, joinNonEmpty } from '../../reports/format.js';
 import { timeQueries, unresolvedIn } from './unresolved.js';
@@ -64,7 +64,7 @@ export function verifiedVisits(found, period, timezone) {
       program,
       punches: { in: punchOf(visit, 'in'), out: punchOf(visit, 'out') },
       ...(counts && visitSpan(visit)),
-      status: counts ? choiceTitle(shownStatus(visit)) : visit.awaited ? 'Not approved yet' : 'Removed',
+      status: counts ? choiceTitle(visitDisplayStatus(visit)) : visit.awaited ? 'Not approved yet' : 'Removed',
       client: clients[visit.clientId],
       waiver: waiverOn(clients[visit.clientId] ?? {}, day),
       worker: users[visit.userId] ?? { displayName: visit.authorName },
