@@ -1,6 +1,5 @@
+import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
-
-import { makeStyles } from '#src/theme/make-styles.js';
 
 import { Card } from './card.jsx';
 import { Text } from './text.jsx';

@@ -1,5 +1,6 @@
+import { makeStyles } from '@rneui/themed';
+
 import { useFormat } from '#src/hooks/use-format.js';
-import { makeStyles } from '#src/theme/make-styles.js';
 
 import { Row } from './layout/row.jsx';
 import { SyncBadge } from './sync-badge.jsx';

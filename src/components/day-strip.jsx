@@ -1,3 +1,4 @@
+import { makeStyles } from '@rneui/themed';
 import upperFirst from 'lodash/upperFirst.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,7 +8,6 @@ import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { sentence } from '#src/i18n/sentence.js';
-import { makeStyles } from '#src/theme/make-styles.js';
 
 import { Button } from './button.jsx';
 import { IconButton } from './icon-button.jsx';

@@ -1,6 +1,5 @@
+import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
-
-import { makeStyles } from '#src/theme/make-styles.js';
 
 import { Button } from './button.jsx';
 import { Icon } from './icon.jsx';

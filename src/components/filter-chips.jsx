@@ -1,6 +1,5 @@
+import { makeStyles } from '@rneui/themed';
 import { FlatList } from 'react-native';
-
-import { makeStyles } from '#src/theme/make-styles.js';
 
 import { ChoiceChip } from './choice-chip.jsx';
 

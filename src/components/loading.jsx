@@ -1,8 +1,6 @@
-import { useTheme } from '@rneui/themed';
+import { makeStyles, useTheme } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-
-import { makeStyles } from '#src/theme/make-styles.js';
 
 import { Text } from './text.jsx';
 

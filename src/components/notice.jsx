@@ -1,9 +1,8 @@
-import { useTheme } from '@rneui/themed';
+import { makeStyles, useTheme } from '@rneui/themed';
 import { View } from 'react-native';
 
 import { useAnnouncement } from '#src/hooks/use-announcement.js';
 import { sentence } from '#src/i18n/sentence.js';
-import { makeStyles } from '#src/theme/make-styles.js';
 
 import { Button } from './button.jsx';
 import { Icon } from './icon.jsx';

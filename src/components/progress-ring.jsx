@@ -1,9 +1,7 @@
-import { useTheme } from '@rneui/themed';
+import { makeStyles, useTheme } from '@rneui/themed';
 import clamp from 'lodash/clamp.js';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-
-import { makeStyles } from '#src/theme/make-styles.js';
 
 const STROKE = 9;
 

@@ -1,9 +1,9 @@
+import { makeStyles } from '@rneui/themed';
 import { isValidElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { makeStyles } from '#src/theme/make-styles.js';
 import { scrollProps } from '#src/theme/scroll-props.js';
 
 import { Button } from './button.jsx';

@@ -1,4 +1,4 @@
-import { useTheme } from '@rneui/themed';
+import { makeStyles, useTheme } from '@rneui/themed';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard, Platform, useWindowDimensions, View } from 'react-native';
@@ -10,7 +10,6 @@ import { useConfirm } from '#src/confirm/use-confirm.js';
 import { useConcealed } from '#src/hooks/use-concealed.js';
 import { sentence } from '#src/i18n/sentence.js';
 import { fieldBox } from '#src/theme/components.js';
-import { makeStyles } from '#src/theme/make-styles.js';
 
 import { Icon } from './icon.jsx';
 import { IconButton } from './icon-button.jsx';

@@ -1,6 +1,4 @@
-import { useTheme } from '@rneui/themed';
-
-import { makeStyles } from '#src/theme/make-styles.js';
+import { makeStyles, useTheme } from '@rneui/themed';
 
 import { Card } from './card.jsx';
 import { Text } from './text.jsx';

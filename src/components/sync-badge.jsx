@@ -1,8 +1,8 @@
+import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 
 import { standingOf } from '#domain/standing/standing.js';
 import { useOwnWork } from '#src/standing/use-own-work.js';
-import { makeStyles } from '#src/theme/make-styles.js';
 
 import { Icon } from './icon.jsx';
 import { Row } from './layout/row.jsx';

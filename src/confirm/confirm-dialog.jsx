@@ -1,4 +1,4 @@
-import { Dialog, useTheme } from '@rneui/themed';
+import { Dialog, makeStyles, useTheme } from '@rneui/themed';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -10,7 +10,6 @@ import { Input } from '#src/components/input.jsx';
 import { FieldScroll } from '#src/components/layout/field-scroll.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useConcealed } from '#src/hooks/use-concealed.js';
-import { makeStyles } from '#src/theme/make-styles.js';
 import { scrollProps } from '#src/theme/scroll-props.js';
 
 const MAX_REASON = 500;

@@ -1,10 +1,10 @@
+import { makeStyles } from '@rneui/themed';
 import xor from 'lodash/xor.js';
 
 import { ChoiceChip } from '#src/components/choice-chip.jsx';
 import { FieldFrame } from '#src/components/field-frame.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { Segmented } from '#src/components/segmented.jsx';
-import { makeStyles } from '#src/theme/make-styles.js';
 
 import { useField } from './use-field.js';
 

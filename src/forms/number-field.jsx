@@ -1,10 +1,10 @@
+import { makeStyles } from '@rneui/themed';
 import { Platform } from 'react-native';
 
 import { parseNumber } from '#domain/typing/typed-numbers.js';
 import { FieldFrame } from '#src/components/field-frame.jsx';
 import { Text } from '#src/components/text.jsx';
 import { problemWith, TypedInput } from '#src/components/typed-input.jsx';
-import { makeStyles } from '#src/theme/make-styles.js';
 
 import { useField } from './use-field.js';
 

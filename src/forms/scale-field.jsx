@@ -1,3 +1,4 @@
+import { makeStyles } from '@rneui/themed';
 import range from 'lodash/range.js';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,6 @@ import { ChoiceChip } from '#src/components/choice-chip.jsx';
 import { FieldFrame } from '#src/components/field-frame.jsx';
 import { IconButton } from '#src/components/icon-button.jsx';
 import { Row } from '#src/components/layout/row.jsx';
-import { makeStyles } from '#src/theme/make-styles.js';
 
 import { useField } from './use-field.js';
 

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
-import { Badge } from '@rneui/themed';
+import { Badge, makeStyles } from '@rneui/themed';
 import { memo, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
@@ -7,7 +7,6 @@ import { Platform, View } from 'react-native';
 import { Icon } from '#src/components/icon.jsx';
 import { Text } from '#src/components/text.jsx';
 import { Touchable } from '#src/components/touchable.jsx';
-import { makeStyles } from '#src/theme/make-styles.js';
 
 const ROOMY_TABS = 5;
 // VoiceOver has no trait for a tab, and would read one as plain text.

@@ -1,4 +1,4 @@
-import { useTheme } from '@rneui/themed';
+import { makeStyles, useTheme } from '@rneui/themed';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, KeyboardAvoidingView, View } from 'react-native';
@@ -10,7 +10,6 @@ import { Text } from '#src/components/text.jsx';
 import { useAction } from '#src/hooks/use-action.js';
 import { useConcealed } from '#src/hooks/use-concealed.js';
 import { useServices } from '#src/hooks/use-services.js';
-import { makeStyles } from '#src/theme/make-styles.js';
 
 import { ToastContext } from './use-toast.js';
 import { ToastClearanceContext } from './use-toast-clearance.js';

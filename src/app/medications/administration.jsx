@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 
 import { fullName } from '#domain/clients/clients.js';
@@ -24,7 +25,6 @@ import { useDoseForm } from '#src/medications/use-dose-form.js';
 import { useJustOpened } from '#src/medications/use-just-opened.js';
 import { slotParams } from '#src/medications/use-open-slot.js';
 import { routes } from '#src/navigation/routes.js';
-import { makeStyles } from '#src/theme/make-styles.js';
 
 function AdministrationForm({ context, slot }) {
   const styles = useStyles();

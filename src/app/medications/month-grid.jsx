@@ -1,3 +1,4 @@
+import { makeStyles } from '@rneui/themed';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,7 +18,6 @@ import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useDoseRecords } from '#src/medications/use-dose-records.js';
 import { useRound } from '#src/medications/use-round.js';
-import { makeStyles } from '#src/theme/make-styles.js';
 
 export function MonthGridScreen({ route }) {
   const styles = useStyles();

@@ -1,3 +1,4 @@
+import { makeStyles } from '@rneui/themed';
 import { useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -5,7 +6,6 @@ import { Mark } from '#src/components/mark.jsx';
 import { useServices } from '#src/hooks/use-services.js';
 import { useSession, useSessionState } from '#src/hooks/use-session.js';
 import { screenOf } from '#src/session/reducer.js';
-import { makeStyles } from '#src/theme/make-styles.js';
 
 import { ChoosePin } from './choose-pin.jsx';
 import { OfferBiometrics } from './offer-biometrics.jsx';

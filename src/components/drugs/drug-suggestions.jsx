@@ -1,3 +1,4 @@
+import { makeStyles } from '@rneui/themed';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +8,6 @@ import { ChoiceChip } from '#src/components/choice-chip.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
-import { makeStyles } from '#src/theme/make-styles.js';
 
 // As many products as fit above an open keyboard.
 const SHOWN_AT_FIRST = 4;

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { makeStyles } from '@rneui/themed';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
@@ -15,7 +16,6 @@ import { Text } from '#src/components/text.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { routes } from '#src/navigation/routes.js';
-import { makeStyles } from '#src/theme/make-styles.js';
 
 import { TrialPad } from './trial-pad.jsx';
 import { WeeklyTrend } from './weekly-trend.jsx';

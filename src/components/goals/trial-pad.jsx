@@ -1,4 +1,4 @@
-import { useTheme } from '@rneui/themed';
+import { makeStyles, useTheme } from '@rneui/themed';
 import maxBy from 'lodash/maxBy.js';
 import { useTranslation } from 'react-i18next';
 
@@ -16,7 +16,6 @@ import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { sentence } from '#src/i18n/sentence.js';
-import { makeStyles } from '#src/theme/make-styles.js';
 
 const LOOKS = {
   success: { icon: 'check', tone: 'success' },

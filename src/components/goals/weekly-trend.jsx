@@ -1,3 +1,4 @@
+import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -5,7 +6,6 @@ import { meetsTarget } from '#domain/goals/goal-rates.js';
 import { Row } from '#src/components/layout/row.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
-import { makeStyles } from '#src/theme/make-styles.js';
 
 const MOST_LABELLED = 6;
 

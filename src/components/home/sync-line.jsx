@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 
 import { MINUTE } from '#domain/calendar/days.js';
@@ -15,7 +16,6 @@ import { useSyncStatus } from '#src/hooks/use-sync-status.js';
 import { sentence } from '#src/i18n/sentence.js';
 import { routes } from '#src/navigation/routes.js';
 import { useOwnWork } from '#src/standing/use-own-work.js';
-import { makeStyles } from '#src/theme/make-styles.js';
 
 // Home warns only after sync has failed for this long, since one lost answer is ordinary and is retried within seconds.
 const SILENT_AFTER_MS = 2 * MINUTE;

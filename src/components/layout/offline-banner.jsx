@@ -1,6 +1,5 @@
+import { makeStyles } from '@rneui/themed';
 import { createContext, useContext } from 'react';
-
-import { makeStyles } from '#src/theme/make-styles.js';
 
 import { Icon } from '../icon.jsx';
 import { Text } from '../text.jsx';

@@ -1,10 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext } from '@react-navigation/native';
+import { makeStyles } from '@rneui/themed';
 import { useContext, useDeferredValue, useState } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { makeStyles } from '#src/theme/make-styles.js';
 import { scrollProps } from '#src/theme/scroll-props.js';
 import { useToastClearance } from '#src/toast/use-toast-clearance.js';
 

@@ -1,4 +1,4 @@
-import { makeStyles } from '#src/theme/make-styles.js';
+import { makeStyles } from '@rneui/themed';
 
 import { Button } from '../button.jsx';
 import { Text } from '../text.jsx';

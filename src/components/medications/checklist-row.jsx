@@ -1,3 +1,4 @@
+import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 
 import { drugLabel } from '#domain/drugs/drug-label.js';
@@ -10,7 +11,6 @@ import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { sentence } from '#src/i18n/sentence.js';
 import { doseLabel } from '#src/medications/dose-words.js';
-import { makeStyles } from '#src/theme/make-styles.js';
 
 /** A routine ChecklistLine, with all that must be checked against the label. `onOpen` is for a refusal or a remark. */
 export function ChecklistRow({ line: { slot, version, tick }, disabled, onChange, onOpen }) {

@@ -1,3 +1,4 @@
+import { makeStyles } from '@rneui/themed';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +11,6 @@ import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
-import { makeStyles } from '#src/theme/make-styles.js';
 
 /** Heads a client's doses with her name, date of birth and allergies. */
 export const ClientHeading = memo(function ClientHeading({ client }) {

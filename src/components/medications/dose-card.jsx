@@ -1,3 +1,4 @@
+import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 
 import { Byline } from '#src/components/byline.jsx';
@@ -7,7 +8,6 @@ import { Row } from '#src/components/layout/row.jsx';
 import { useStandingLabel } from '#src/components/sync-badge.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
-import { makeStyles } from '#src/theme/make-styles.js';
 
 import { StatusChip } from './status-chip.jsx';
 

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '#src/components/card.jsx';
@@ -14,7 +15,6 @@ import { sentence } from '#src/i18n/sentence.js';
 import { useDoseFigures } from '#src/medications/use-dose-figures.js';
 import { useDueFollowUps, useRound } from '#src/medications/use-round.js';
 import { routes } from '#src/navigation/routes.js';
-import { makeStyles } from '#src/theme/make-styles.js';
 
 import { RecordedTwice } from './recorded-twice.jsx';
 

@@ -1,4 +1,4 @@
-import { useTheme } from '@rneui/themed';
+import { makeStyles, useTheme } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -6,7 +6,6 @@ import { Text } from '#src/components/text.jsx';
 import { Touchable } from '#src/components/touchable.jsx';
 import { sentence } from '#src/i18n/sentence.js';
 import { cellLines, SIGNS, signTitle } from '#src/medications/grid-signs.js';
-import { makeStyles } from '#src/theme/make-styles.js';
 
 // Listed from the most serious down. A cell with several lines takes the colour of its most serious line.
 const TONES = Object.entries({

@@ -1,9 +1,9 @@
+import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 
 import { Row } from '#src/components/layout/row.jsx';
 import { Text } from '#src/components/text.jsx';
 import { cellLines, SIGNS, signTitle } from '#src/medications/grid-signs.js';
-import { makeStyles } from '#src/theme/make-styles.js';
 
 /** Explains the initials and the signs that a month's grid uses. */
 export function GridLegend({ grid: { rows, legend }, complete }) {

@@ -1,3 +1,4 @@
+import { makeStyles } from '@rneui/themed';
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, FlatList, Platform, useWindowDimensions, View } from 'react-native';
@@ -8,7 +9,6 @@ import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { doseLabel } from '#src/medications/dose-words.js';
 import { useOpenCell } from '#src/medications/use-open-slot.js';
-import { makeStyles } from '#src/theme/make-styles.js';
 import { MAX_TEXT_SCALE } from '#src/theme/tokens.js';
 
 import { GridCell } from './grid-cell.jsx';

@@ -1,3 +1,4 @@
+import { makeStyles } from '@rneui/themed';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,7 +7,6 @@ import { earlierVersionsOf } from '#domain/notes/note-versions.js';
 import { Button } from '#src/components/button.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
-import { makeStyles } from '#src/theme/make-styles.js';
 
 export function EarlierVersions({ note }) {
   const { t } = useTranslation();

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { makeStyles } from '@rneui/themed';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text as NativeText } from 'react-native';
@@ -14,7 +15,6 @@ import { Text } from '#src/components/text.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { routes } from '#src/navigation/routes.js';
-import { makeStyles } from '#src/theme/make-styles.js';
 
 import { EarlierVersions } from './earlier-versions.jsx';
 import { RemoveNoteButton } from './remove-note-button.jsx';

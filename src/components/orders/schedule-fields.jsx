@@ -1,3 +1,4 @@
+import { makeStyles } from '@rneui/themed';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -15,7 +16,6 @@ import { ToggleField } from '#src/forms/toggle-field.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { FREQUENCIES } from '#src/orders/order-form.js';
 import { weekdayLabel } from '#src/orders/schedule-words.js';
-import { makeStyles } from '#src/theme/make-styles.js';
 
 const MOST_TIMES = 24;
 

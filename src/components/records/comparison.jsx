@@ -1,9 +1,9 @@
+import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
 
 import { Column } from '#src/components/layout/column.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useFieldWords } from '#src/records/use-field-words.js';
-import { makeStyles } from '#src/theme/make-styles.js';
 
 /**
  * The fields of `after`, each beside its value in `before`.

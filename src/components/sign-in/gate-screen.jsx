@@ -1,3 +1,4 @@
+import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
 
 import { Icon } from '#src/components/icon.jsx';
@@ -6,7 +7,6 @@ import { Screen } from '#src/components/layout/screen.jsx';
 import { Mark } from '#src/components/mark.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useAnnouncement } from '#src/hooks/use-announcement.js';
-import { makeStyles } from '#src/theme/make-styles.js';
 
 /**
  * The frame of the sign-in and lock screens. They are outside the navigator, so each announces its own title to a

@@ -1,3 +1,4 @@
+import { makeStyles } from '@rneui/themed';
 import chunk from 'lodash/chunk.js';
 import clamp from 'lodash/clamp.js';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,6 @@ import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { Text } from '#src/components/text.jsx';
 import { Touchable } from '#src/components/touchable.jsx';
-import { makeStyles } from '#src/theme/make-styles.js';
 import { sizes } from '#src/theme/tokens.js';
 
 const KEYS_PER_SCREEN_HEIGHT = 13;

@@ -1,3 +1,4 @@
+import { makeStyles } from '@rneui/themed';
 import range from 'lodash/range.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +12,6 @@ import { Text } from '#src/components/text.jsx';
 import { useAction } from '#src/hooks/use-action.js';
 import { useAnnouncement } from '#src/hooks/use-announcement.js';
 import { PIN_LENGTH } from '#src/session/rules.js';
-import { makeStyles } from '#src/theme/make-styles.js';
 
 import { GateScreen } from './gate-screen.jsx';
 import { Keypad } from './keypad.jsx';

@@ -1,3 +1,4 @@
+import { makeStyles } from '@rneui/themed';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +9,6 @@ import { Touchable } from '#src/components/touchable.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecords } from '#src/hooks/use-records.js';
 import { sentence } from '#src/i18n/sentence.js';
-import { makeStyles } from '#src/theme/make-styles.js';
 import { useVisitWords } from '#src/visits/use-visit-words.js';
 
 /**

@@ -1,10 +1,9 @@
-import { useTheme } from '@rneui/themed';
+import { makeStyles, useTheme } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { punchesOf } from '#domain/visits/punches.js';
 import { useServices } from '#src/hooks/use-services.js';
-import { makeStyles } from '#src/theme/make-styles.js';
 import { PIN_COLORS } from '#src/visits/pin-colors.js';
 
 /**
