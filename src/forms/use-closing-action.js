@@ -7,17 +7,20 @@ import { useAction } from '#src/hooks/use-action.js';
 export const FormContext = createContext(null);
 
 /**
- * An action inside a FormScreen that closes it without saving, such as Archive. It first asks `question`, adding a
- * warning if the form has unsaved changes. With `onlyIfUnsaved`, it asks only in that case.
+ * An action inside a FormScreen that closes the form without saving, such as Archive. The user confirms `question`
+ * first. The question also warns of unsaved changes, unless `warnsOfUnsaved` is false, as when the record itself is
+ * being removed. With `onlyIfUnsaved`, the user is asked only if there are such changes.
  */
-export function useClosingAction({ onlyIfUnsaved, ...question }, work) {
+export function useClosingAction({ onlyIfUnsaved, warnsOfUnsaved = true, ...question }, work) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const form = useContext(FormContext);
   const unsaved = form.formState.isDirty || form.restored;
 
   return useAction(async () => {
-    const message = [question.message, unsaved && t('roster:archive.dropsChanges')].filter(Boolean).join(' ');
+    const message = [question.message, unsaved && warnsOfUnsaved && t('roster:archive.dropsChanges')]
+      .filter(Boolean)
+      .join(' ');
 
     if ((unsaved || !onlyIfUnsaved) && !(await confirm({ ...question, message, danger: true }))) return;
 

@@ -9,12 +9,11 @@ import { useClientName } from '#src/clients/use-client-name.js';
 import { Button } from '#src/components/button.jsx';
 import { Suggestions } from '#src/components/records/suggestions.jsx';
 import { WithOriginal } from '#src/components/records/with-original.jsx';
-import { useConfirm } from '#src/confirm/use-confirm.js';
 import { FormScreen } from '#src/forms/form-screen.jsx';
 import { optional } from '#src/forms/schema.js';
 import { TextField } from '#src/forms/text-field.jsx';
 import { useAppForm } from '#src/forms/use-app-form.js';
-import { useAction } from '#src/hooks/use-action.js';
+import { useClosingAction } from '#src/forms/use-closing-action.js';
 import { useGrowingHistory } from '#src/hooks/use-growing-history.js';
 import { editRecord, saveRecord } from '#src/store/record-thunks.js';
 import { useToast } from '#src/toast/use-toast.js';
@@ -35,8 +34,6 @@ export function NoteEditorScreen({ route: { params } }) {
 function NoteForm({ clientId, original, title }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const confirm = useConfirm();
-  const toast = useToast();
   const { records } = useGrowingHistory('notes', clientId).result;
   const categories = useMemo(() => namesInUse(records, 'category'), [records]);
   const form = useAppForm({
@@ -52,33 +49,32 @@ function NoteForm({ clientId, original, title }) {
         }),
       ),
   });
-  const remove = useAction(async () => {
-    const question = {
-      title: t('notes:remove.question'),
-      message: t('notes:remove.message'),
-      confirmLabel: t('common:remove'),
-    };
-
-    if (!(await confirm({ ...question, danger: true }))) return;
-
-    await dispatch(editRecord('notes', original, { deleted: true }));
-    toast(t('notes:remove.done'));
-    await form.leave();
-  });
 
   return (
     <FormScreen form={form} subtitle={useClientName(clientId)} title={title}>
       <TextField multiline control={form.control} label={t('fields:entity.notes')} name="text" />
       <TextField optional control={form.control} label={t('fields:name.category')} name="category" />
       <Suggestions form={form} inUse={categories} name="category" />
-      {original ? (
-        <Button
-          icon="trash-can-outline"
-          title={t('notes:remove.action')}
-          variant="dangerOutline"
-          onPress={remove.run}
-        />
-      ) : null}
+      {original ? <RemoveButton note={original} /> : null}
     </FormScreen>
+  );
+}
+
+function RemoveButton({ note }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const toast = useToast();
+  const question = {
+    title: t('notes:remove.question'),
+    message: t('notes:remove.message'),
+    confirmLabel: t('common:remove'),
+  };
+  const remove = useClosingAction({ ...question, warnsOfUnsaved: false }, async () => {
+    await dispatch(editRecord('notes', note, { deleted: true }));
+    toast(t('notes:remove.done'));
+  });
+
+  return (
+    <Button icon="trash-can-outline" title={t('notes:remove.action')} variant="dangerOutline" onPress={remove.run} />
   );
 }
