@@ -38,7 +38,8 @@ export async function seed(stack, now = Date.now()) {
   const { agency, members } = await seedAgency(stack, demoAgency);
   const documents = await composeDemo(agency, members, now);
 
-  // The history brings its own goal counts, and a trigger for each trial would keep the emulator busy for minutes.
+  // Triggers are off for these writes. The demo already has its goal counts, and a trigger for each trial would take
+  // minutes.
   await switchTriggers(addresses, 'disable');
   for (const part of chunk(documents, BATCH_SIZE)) {
     const batch = db.batch();

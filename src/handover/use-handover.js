@@ -15,7 +15,10 @@ import { selectSyncedAt } from '#src/store/sync-status.js';
 
 import { keepShown, selectKnownAt, selectShownBefore } from './shown-news.js';
 
-// With the day of margin that doses take, this stays within what every phone keeps.
+/**
+ * How far back the hand-over looks. With the extra day that `useDoseRecords` reads, it stays within the days that every
+ * phone keeps.
+ */
 export const HANDOVER_DAYS = 30;
 
 function useLastLeftAt(visit, from) {
@@ -27,7 +30,8 @@ function useLastLeftAt(visit, from) {
   return { leftAt: lately ?? lastLeftAt(visit, older.records), ...jointState([recent, older]) };
 }
 
-// The whole period is read however lately she was here, because an old record may have just arrived or changed.
+// The whole period is read even if the worker's last visit was yesterday, because an old record may have just arrived
+// or changed.
 function useClientRecords(period) {
   const doses = useDoseRecords(period);
   const goals = useRecords('goals', { clientId: period.clientId });
@@ -59,7 +63,10 @@ function useClientRecords(period) {
   );
 }
 
-/** The news for a visit, which counts as shown while its screen is in front. On a first visit `leftAt` is null. */
+/**
+ * The hand-over news for a visit, which counts as shown while its screen is in front. `leftAt` is when the worker last
+ * left this client, or null on a first visit.
+ */
 export function useHandover(visit) {
   const dispatch = useDispatch();
   const { timezone } = useAccount().agency;
@@ -75,10 +82,11 @@ export function useHandover(visit) {
   const concealed = useConcealed();
   const isShown = useIsFocused() && !concealed && !loading;
   const since = Math.min(leftAt ?? startAt - 7 * DAY, shownBefore?.knownAt ?? Infinity);
-  // A card with records still to download has not told her everything, so the next one starts where this one did.
+  // While records are still to download, the card may lack some news, so the next visit's card starts from the same
+  // time.
   const knownAt = useSelector((state) => (complete ? selectKnownAt(state) : since));
 
-  // Until the doses are downloaded, a slot without a record says nothing.
+  // Slots are left out until the doses are downloaded, or each slot without an entry would look like a missed dose.
   const all = useMemo(
     () =>
       loading

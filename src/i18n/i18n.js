@@ -12,7 +12,7 @@ import { fallbackKey } from './unknown-values.js';
 
 const CHOICE_KEY = 'language';
 
-// Each language is named in itself, so that someone who cannot read the present one finds her own.
+/** Each language has its own name for a label, so that someone who cannot read the present language finds hers. */
 export const LANGUAGES = [
   { value: 'en', label: 'English' },
   { value: 'es', label: 'Español' },
@@ -49,7 +49,7 @@ function follow(device, chosen) {
 
 export const languageChoice = () => choice;
 
-/** Speaks the phone's language at once, then the stored choice if there is one. It never rejects. */
+/** Switches to the phone's language at once, then to the stored choice if there is one. It never rejects. */
 export async function startI18n({ crashReports, device, storage }) {
   try {
     await follow(device, PHONE_LANGUAGE);

@@ -19,7 +19,10 @@ import { useReminders } from './use-reminders.js';
 import { RoundContext } from './use-round.js';
 import { useRoundScope } from './use-round-scope.js';
 
-// Slots are worked out once for the tab's dot, Home, the round and the reminders, since an agency has thousands of orders.
+/**
+ * Provides the round, which is today's doses for all of the user's clients. An agency has thousands of orders, so the
+ * slots are worked out once for Home, the Meds tab, its dot and the reminders.
+ */
 export function RoundProvider({ children }) {
   const today = useToday();
   const from = addDays(today, -1);
@@ -28,7 +31,7 @@ export function RoundProvider({ children }) {
   const addenda = useRecords('addenda', days);
   const scope = useRoundScope();
   const { clients, orders, holds, entries, omissions, timezone } = records;
-  // Tomorrow's slots matter only to reminders, until the first of them can be due.
+  // Tomorrow's slots are worked out only for a clocked-in worker's reminders, or once a dose at midnight can be due.
   const lastHour = instantOf(days.to, '00:00', timezone) - DOSE_WINDOW;
   const to = useNow(() => lastHour) >= lastHour || scope.clockedIn ? days.to : today;
   const midnight = instantOf(today, '00:00', timezone);

@@ -14,6 +14,7 @@ export function useDueFollowUps() {
   return followUps.filter((entry) => inScope(entry) && followUpAt(entry) <= now);
 }
 
+/** Whether the Meds tab shows its dot: a dose or a follow-up is due or overdue. */
 export function useRoundAttention() {
   const { slots, inScope, complete, now, mustUpdate } = useRound();
   const waits = (slot) => ['due', 'overdue'].includes(statusOf(slot, now)) && inScope(slot);

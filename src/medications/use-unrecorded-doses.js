@@ -7,7 +7,7 @@ import { useAccount } from '#src/hooks/use-account.js';
 import { useDoseRecords } from './use-dose-records.js';
 import { useRound } from './use-round.js';
 
-/** A client's open slots that were due at some point between two instants. Without a client there are none. */
+/** A client's slots that still await an entry and were due between two instants. Without a client there are none. */
 export function useUnrecordedDoses(clientId, since, until) {
   const { timezone } = useAccount().agency;
   const { mustUpdate } = useRound();
@@ -16,10 +16,10 @@ export function useUnrecordedDoses(clientId, since, until) {
   const from = skip ? null : dayOf(start, timezone);
   const to = skip ? null : dayOf(Math.max(since, until), timezone);
   const records = useDoseRecords({ clientId, from, to, skip });
-  const open = useMemo(
+  const unrecorded = useMemo(
     () => (skip || records.loading ? [] : chartSlots({ ...records, from, to }).filter(awaitsEntry)),
     [skip, records, from, to],
   );
 
-  return open.filter(({ scheduledAt }) => scheduledAt > start && scheduledAt <= until);
+  return unrecorded.filter(({ scheduledAt }) => scheduledAt > start && scheduledAt <= until);
 }

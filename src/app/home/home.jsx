@@ -37,7 +37,7 @@ export function HomeScreen({ navigation }) {
   const today = useToday();
   const { user, isSupervisor } = useAccount();
   const { visit, loading } = useOpenVisit();
-  const { choice, client } = useOffer();
+  const { choice, client } = useSuggestedVisit();
   const punch = usePunch();
   const scroll = usePunchScroll(visit?.id);
   const resume = useEffectEvent(() => punch.run(resumePunch()));
@@ -82,13 +82,13 @@ export function HomeScreen({ navigation }) {
       <UnendedVisits />
       <UnseenDecisions />
       <DraftsRow />
-      <Figures />
+      <Dashboard />
     </Screen>
   );
 }
 
-// Apart from the screen, which each stage of a punch draws again.
-const Figures = memo(function Figures() {
+// Memoized because HomeScreen renders again at each stage of a punch, and these sections are costly to draw.
+const Dashboard = memo(function Dashboard() {
   const { user, isSupervisor } = useAccount();
   const [filter, setFilter] = useState();
   const userId = isSupervisor ? filter : undefined;
@@ -111,8 +111,9 @@ const Figures = memo(function Figures() {
   );
 });
 
-// The visit that one tap starts: the likely one, or for a new caregiver the only one that she could make.
-function useOffer() {
+// The visit that Home's "Clock in" starts: the one that the worker's habits suggest, or the only visit that a new
+// caregiver could make. A supervisor gets a suggestion only from her habits.
+function useSuggestedVisit() {
   const { isSupervisor } = useAccount();
   const roster = useRoster();
   const likely = useLikelyVisit(roster);

@@ -18,7 +18,7 @@ import { clientRows, sectionRows } from '#src/medications/round-rows.js';
 import { shownSlotStatus } from '#src/medications/shown-slot-status.js';
 import { useRound } from '#src/medications/use-round.js';
 
-// Statuses that share a section. Every other status has its own.
+// The round's section for each slot status that shares one. Any other status has a section of its own name.
 const SHARED_SECTIONS = { omitted: 'done', byFamily: 'others', byClient: 'others' };
 const SEARCH_FROM_CLIENTS = 12;
 

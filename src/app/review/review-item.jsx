@@ -28,7 +28,7 @@ import { decisionLabel, useDecide } from '#src/review/use-decide.js';
 import { useItemWords } from '#src/review/use-item-words.js';
 import { useReviewEvents } from '#src/review/use-review-events.js';
 
-// Works through the items of one card in turn, and goes back to the list once she has settled the last.
+/** Shows the items of one Review card in turn, and returns to the list once the supervisor has decided the last. */
 export function ReviewItemScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
   const { records: events, loading } = useReviewEvents();
@@ -36,9 +36,9 @@ export function ReviewItemScreen({ navigation, route: { params } }) {
   const [hasDecided, setHasDecided] = useState(false);
   const deciding = useDecide(() => setHasDecided(true));
   const focused = useIsFocused();
-  // Closing one item can split its card in two.
-  const left = events.filter(({ items }) => items.some(({ id }) => params.ids.includes(id)));
-  const steps = stepsOf({ items: left.flatMap(({ items }) => items) });
+  // Closing one item can regroup the others into two cards, so every card with one of the original items counts.
+  const remaining = events.filter(({ items }) => items.some(({ id }) => params.ids.includes(id)));
+  const steps = stepsOf({ items: remaining.flatMap(({ items }) => items) });
   const step = steps.find(([{ id }]) => id === chosenId) ?? steps[0];
   const leaves = hasDecided && !step && focused;
 

@@ -20,11 +20,14 @@ import { routes } from '#src/navigation/routes.js';
 import { TrialPad } from './trial-pad.jsx';
 import { WeeklyTrend } from './weekly-trend.jsx';
 
-// A trial regroups every goal's lists, and changes only one goal's.
+// A new trial gives every card a new array of trials. Comparing the props' contents redraws only the card of that
+// trial's goal.
 const sameContents = (one, other) => Object.keys(one).every((name) => shallowEqual(one[name], other[name]));
 
-// `trials` is null while some of the period is not on the phone. Nothing above the buttons changes height with a new
-// trial, so they stay under a thumb that taps fast.
+/**
+ * A goal with its success rate and trial buttons. `trials` is null while some of the period is not on the phone.
+ * Nothing above the buttons changes height with a new trial, so the buttons stay under a thumb that taps fast.
+ */
 export const GoalCard = memo(function GoalCard({ goal, period, trials, trialsToday }) {
   const styles = useStyles();
   const { t } = useTranslation();

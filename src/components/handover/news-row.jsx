@@ -20,7 +20,8 @@ const excerpt = (text) => text && truncate(text, { length: 140 });
 const line = (...parts) => joinWithDots(parts);
 const dayAndTime = (format, at, today) => `${format.nearDay(at, today)}, ${format.time(at)}`;
 
-// Each sort of news has an icon, the place that it opens, and its lines of detail.
+// Each kind of news in KINDS has an `icon`, the `place` that a tap opens, as [route, params], and its `lines` of
+// detail. `timed` makes a kind whose detail starts with when it happened.
 const timed = (icon, place, words = () => []) => ({
   icon,
   place,

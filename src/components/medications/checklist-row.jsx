@@ -12,7 +12,10 @@ import { useFormat } from '#src/hooks/use-format.js';
 import { sentence } from '#src/i18n/sentence.js';
 import { doseLabel } from '#src/medications/dose-words.js';
 
-/** A routine ChecklistLine, with all that must be checked against the label. `onOpen` is for a refusal or a remark. */
+/**
+ * A dose that one tick records, with all that must be checked against the pharmacy label. `onOpen` opens the full dose
+ * form, for a refusal or a remark.
+ */
 export function ChecklistRow({ line: { slot, version, tick }, disabled, onChange, onOpen }) {
   const styles = useStyles();
   const { t } = useTranslation();

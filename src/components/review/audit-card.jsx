@@ -19,7 +19,7 @@ export function AuditCard({ entry }) {
   const worker = useRecordsById('users').get(subjectId)?.displayName;
   const { title, what, when } = useSubjectWords()(entity, subject ?? { clientId });
   const about = joinWithDots(uniq([subject?.authorName ?? worker, what, when]));
-  // A new record that was turned down has no screen, and the entry lists all that it said.
+  // A new record that a supervisor turned down has no screen to open. The card lists all of its values instead.
   const opens = subject && !rejected?.id && mayOpen(entity, subject);
 
   return (

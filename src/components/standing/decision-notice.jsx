@@ -17,7 +17,10 @@ const LOOKS = {
 
 const CHANGED_BY_SUPERVISOR = { tone: 'warning', icon: 'pencil-outline' };
 
-// One Decision (domain/standing/standing.js): who decided what, why and when. Away from its record, `about` names the record.
+/**
+ * One Decision (domain/standing/standing.js): who decided what, why and when. `about` names the record, for screens
+ * other than the record's own.
+ */
 export function DecisionNotice({ decision: { kind, by, reason, flags, changes, createdAt }, about, children }) {
   const { t } = useTranslation();
   const format = useFormat();

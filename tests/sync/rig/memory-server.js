@@ -65,7 +65,8 @@ export function createMemoryServer() {
   const database = createMemoryDatabase(requireIndex);
   const failures = [];
 
-  // A sign-in gives the backend as it answers that user's request, which the server stamps with `now`.
+  // Resolves to a function of `now` that gives this user's backend. The server stamps the backend's requests with
+  // `now`.
   async function signIn({ id, role }) {
     const stored = () => database.get('users', id);
     let claimed = role;
