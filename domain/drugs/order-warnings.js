@@ -17,7 +17,8 @@ export const openAllergies = (order, now, timezone) =>
     ? uniq(versionsAhead(order, now, dayOf(now, timezone)).flatMap((version) => unexplainedAllergies(order, version)))
     : [];
 
-// The ingredients that two VersionWithDrug objects cannot add up, where one of them has a 24-hour maximum.
+// The shared ingredients whose amounts cannot be converted between two versions, if either has a 24-hour maximum. Both
+// arguments are VersionWithDrug objects.
 const unconvertible = (one, other) =>
   [one, other].some(({ prn, maxPerDay }) => prn && maxPerDay)
     ? sharedIngredients(one, other).filter((name) => amountIn({ doseGiven: 1 }, one, other, name) === null)

@@ -30,7 +30,10 @@ export const successRate = (counts) =>
 // The rate is judged as it is shown, in whole percent.
 export const meetsTarget = (rate, { targetRate }) => rate !== null && Math.round(rate) >= targetRate;
 
-// Oldest first. Weeks run back from the period's last day, so the latest is always a whole one.
+/**
+ * The success rate of each week of a period, oldest first. Weeks are counted back from the period's last day, so only
+ * the oldest week can be short.
+ */
 export function weeklyRates(trials, { from, to }) {
   const weeksBack = (day) => Math.floor(daysBetween(day, to) / 7);
   const inWeek = groupBy(trials, ({ day }) => (day < from ? 'earlier' : weeksBack(day)));
@@ -42,7 +45,9 @@ export function weeklyRates(trials, { from, to }) {
   })).reverse();
 }
 
-// Active goals that have trials, best first. Of equal rates, the one with more trials behind it leads.
+/**
+ * The active goals that have trials, best rate first. Of two goals with the same rate, the goal with more trials leads.
+ */
 export function rankGoals(goals, countsByGoal) {
   const rows = goals
     .filter(({ id, active }) => active && countsByGoal[id] && successRate(countsByGoal[id]) !== null)

@@ -44,7 +44,8 @@ const whatIsOrdered = (version) => omit(version, 'effectiveFrom', 'statedFrom');
 function orderKind(order, version, { since, now, timezone }) {
   const [earlier, state] = [since, now].map((at) => orderState(order, at, timezone));
   const [first] = order.versions;
-  // A first version may be dated back to the morning, and an imported order is completed long after it arrived.
+  // When the order began to show on the round. `effectiveFrom` alone does not say, because a first version may be dated
+  // back to the morning. Nor does `firstReceivedAt`, because an imported draft is completed long after it arrived.
   const addedAt = Math.max(
     order.firstReceivedAt ?? 0,
     order.versions.length > 1 ? first.effectiveFrom : order.updatedAt,
@@ -58,13 +59,13 @@ function orderKind(order, version, { since, now, timezone }) {
   return changed && 'orderChanged';
 }
 
-/** One item for an order, with the `version` in force now and the `upcoming` ones. */
+/** The news of an order, if there is any: one item with the `version` in force now and the `upcoming` versions. */
 export function orderNews(order, when) {
   const version = versionAt(order, when.now);
 
   if (!version) return [];
 
-  // A change that was put off is covered by a copy of the version before it, which is no news.
+  // Putting off a planned change leaves an upcoming version that equals the version before it. Such a copy is not news.
   const upcoming = spansOf(order).flatMap(({ version: next, from }, index, spans) =>
     index > 0 && from > when.now && !sameValue(whatIsOrdered(next), whatIsOrdered(spans[index - 1].version))
       ? [next]
@@ -82,7 +83,10 @@ const HOLD_KINDS = {
   away: { active: 'away', ended: 'awayEnded', voided: 'awayVoided' },
 };
 
-/** One item for each hold or absence that someone else made, ended or voided, or whose set time has come. */
+/**
+ * One news item for each hold or absence that someone else made, ended or voided, or whose planned start or end has
+ * come.
+ */
 export function holdNews({ holds, orders }, { since, now, userId }, isNews) {
   const untils = new Map(holdPeriods(holds).map(({ id, until }) => [id, until]));
 
@@ -90,7 +94,7 @@ export function holdNews({ holds, orders }, { since, now, userId }, isNews) {
     const until = untils.get(hold.id);
     const endings = holds.filter(({ endsHoldId }) => endsHoldId === hold.id);
     const parts = [hold, ...endings];
-    // She knows of a start or an end that she recorded as it happened.
+    // A start or an end is not news to the worker who recorded it as it happened.
     const cameDue = (at) =>
       at > since &&
       at <= now &&
@@ -100,7 +104,7 @@ export function holdNews({ holds, orders }, { since, now, userId }, isNews) {
     if (!parts.some(isNews) && (hold.voided || ![hold.startAt, until].some(cameDue))) return [];
 
     const ended = until <= now;
-    // One that was ended before it began covered no dose, like a voided one.
+    // A hold that was ended before it began covered no dose, so it is shown as voided.
     const isVoid = hold.voided || until < hold.startAt;
     const order = orders.find(({ id }) => id === hold.orderId);
 

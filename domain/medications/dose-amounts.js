@@ -89,8 +89,9 @@ const isSameProduct = (one, other) =>
   Boolean(one.orderId === other.orderId || one.strength || statedStrength(one));
 
 /**
- * What an entry made under `from` comes to in the unit of `to`, going by one ingredient: two Norco 5-325 are 650 mg of
- * Tylenol. Both are VersionWithDrug objects. It is null where that cannot be worked out, and is never guessed.
+ * Converts the amount of an entry made under the version `from` into the unit of the version `to`, going by one
+ * ingredient: two Norco 5-325 are 650 mg of Tylenol. Each version is a VersionWithDrug. Returns null where the amount
+ * cannot be worked out, and never guesses.
  */
 export function amountIn({ doseGiven, unit: entered }, from, to, ingredient = WHOLE_DRUG) {
   const unit = entered || from.unit;
@@ -104,8 +105,9 @@ export function amountIn({ doseGiven, unit: entered }, from, to, ingredient = WH
 }
 
 /**
- * The ingredients by which a dose of `from` counts toward `to`, two VersionWithDrug objects whose orders are for the same drug. Where
- * only a name, a code or a supervisor's link says so, it is the WHOLE_DRUG.
+ * The ingredients by which a dose of `from` counts toward the limits of `to`. Each is a VersionWithDrug, and their
+ * orders are for the same drug. Where only a name, a code or a supervisor's link joins the orders, the result is
+ * [WHOLE_DRUG].
  */
 export function sharedIngredients(from, to) {
   const shared = intersection(ingredientNames(from.drug), ingredientNames(to.drug));

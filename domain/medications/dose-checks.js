@@ -34,7 +34,8 @@ function timingConcern({ slotId, scheduledAt, givenAt }, order, timezone) {
   return next && givenAt > (scheduledAt + next.scheduledAt) / 2 && { name: 'nearNextDose', nextAt: next.scheduledAt };
 }
 
-// Whether two VersionWithDrug objects order the same dose. Amounts that cannot be compared may be the same, so they are asked about.
+// Both arguments are VersionWithDrug objects. Amounts that cannot be compared count as the same dose, so that the
+// worker is warned.
 function ordersSameDose(one, version) {
   const [ingredient] = sharedIngredients(one, version);
   const amount = amountIn({ doseGiven: one.dose }, one, version, ingredient);

@@ -22,11 +22,11 @@ export { DOSE_WINDOW };
  * @typedef {object} Charted
  * @property {object} order
  * @property {object[]} entries Its `medAdmins` records, oldest first, voided ones too.
- * @property {?object} entry The entry that gives it its status.
+ * @property {?object} entry The entry that decides the slot's status.
  * @property {object[]} omissions Its "not given" records, oldest first, voided ones too.
- * @property {?object} omission The latest of those that is not voided.
+ * @property {?object} omission The latest "not given" record that is not voided.
  * @property {object[]} holds The holds and absences that cover any of the hour after its time.
- * @property {?object} hold The one that still covers it when that hour ends, so that it is never missed.
+ * @property {?object} hold The hold or absence that covers the dose when that hour ends. Such a dose is never missed.
  * @property {boolean} [unscheduled] The order no longer has this slot, which stays for its records.
  */
 
@@ -35,10 +35,11 @@ const STATUS_BY_GIVER = { family: 'byFamily', client: 'byClient' };
 
 export const wasGiven = (entry) => entry.status === 'given' && stillCounts(entry);
 
-/** The entry that speaks for a slot: given outranks refused. */
+/** The entry that decides a slot's status. A given dose outranks a refusal, and voided entries do not count. */
 export const leadingEntry = (entries) => entries.find(wasGiven) ?? entries.findLast(stillCounts) ?? null;
 
-// An instant, moved into the hour after a dose's time. Changes before that hour ends still bear on the dose.
+// Clamps `at` to the hour after a dose's time, since a hold or a change to the order affects the dose until that hour
+// ends.
 const withinHourOf = ({ scheduledAt }, at) => clamp(at, scheduledAt, scheduledAt + DOSE_WINDOW - 1);
 
 /**
@@ -57,7 +58,7 @@ export function holdOnDose(periods, dose, at) {
   );
 }
 
-// Where and what a dose was when it was recorded, whatever has happened to its order since.
+// The day, time and version that a dose had when it was recorded, whatever has happened to its order since.
 const asRecorded = (record, order, timezone) => ({
   day: record.day,
   time: timeOf(record.scheduledAt, timezone),
@@ -136,13 +137,13 @@ export function chartSlots({ client, orders, entries, omissions, holds, from, to
   return [...slots.values()].filter(inPeriod).sort(byTime);
 }
 
-/** Whether a charted slot waits for a worker to record it, and is missed if none does. */
+/** Whether a charted slot still needs a worker's record, and so becomes a missed dose if nobody records it. */
 export const awaitsEntry = (slot) =>
   !slot.entry && !slot.omission && !slot.hold && !slot.unscheduled && !slot.cancelledAt && !slot.givenBy;
 
 /**
- * What was recorded: 'given', 'refused' or 'omitted'. Otherwise why no worker need give it: 'cancelled', 'held', 'byFamily'
- * or 'byClient'. Otherwise 'pending', 'due' or 'overdue'.
+ * A slot's status. A recorded slot is 'given', 'refused' or 'omitted'. A slot that no worker need give is 'cancelled',
+ * 'held', 'byFamily' or 'byClient'. Any other is 'pending', 'due' or 'overdue'.
  */
 export function statusOf(slot, now) {
   if (slot.entry) return slot.entry.status;

@@ -1,5 +1,6 @@
 import { DAY, LAST_DAY } from '../calendar/days.js';
 
+/** A copy of `version` that stops its order at `effectiveFrom`. */
 export const stopAt = (version, effectiveFrom) => ({ ...version, effectiveFrom, statedFrom: null, stopped: true });
 
 /**

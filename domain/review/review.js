@@ -1,6 +1,7 @@
 import { needsTimes } from '../visits/visit-span.js';
 
-// Why a record can be before a supervisor, most urgent first. The first list can harm a client.
+// The flags that bring a record before a supervisor, most urgent first. An URGENT flag means that a client may be
+// harmed.
 const URGENT = [
   'doubleDose',
   'givenAgainstNurse',
@@ -66,7 +67,10 @@ export const isKnownFlag = (flag) => RANKS.has(flag);
 // A flag that a later release added may be urgent, so it counts as such.
 export const isUrgent = (flag) => URGENT.includes(flag) || !isKnownFlag(flag);
 
-// An alert has flags. A conflict has a kind, and flags too where the change that waits is urgent.
+/**
+ * A Review item's flags. An alert has `flags`. A conflict has a `kind`, and `flags` too if its waiting change is
+ * urgent.
+ */
 export const flagsOf = ({ flags, kind }) => [...(flags ?? []), ...(kind ? [kind] : [])];
 
 export const isUrgentItem = (item) => flagsOf(item).some(isUrgent);
@@ -84,7 +88,10 @@ const choice = (name, needsReason = false) => ({ name, needsReason });
 // Pay or billing is wrong while a record has one of these flags, so its item closes only when the record is corrected.
 const NEED_CORRECTING = ['missingClockOut', 'tooLongToCount', 'visitRemoved'];
 
-// What a supervisor can do with an item, the main choice first. Overruling anyone, or closing an urgent item, takes a reason.
+/**
+ * The decisions that a supervisor can make on a Review item, the main choice first. Overruling anyone, or closing an
+ * urgent item, takes a reason.
+ */
 export function decisionsFor(item) {
   const flags = flagsOf(item);
 
@@ -100,5 +107,8 @@ export function decisionsFor(item) {
 // A routine item asks only to be seen, so many can be cleared at once.
 export const isRoutine = (item) => decisionsFor(item)[0]?.name === 'acknowledge' && !isUrgentItem(item);
 
-// A double dose stays before a supervisor when an entry is voided, since only she can say that the client had one dose.
+/**
+ * The voided entries of a double-dose item. Voiding does not close the item, since only a supervisor can confirm that
+ * the client had one dose.
+ */
 export const voidedIn = ({ record, others }) => (others ? [...others, record].filter(({ voided }) => voided) : []);

@@ -28,13 +28,14 @@ import { isUrgent } from '../review/review.js';
  * What the server has said about the signed-in person's work.
  *
  * @typedef {object} OwnWork
- * @property {object[]} waiting Her changes that wait for a supervisor, as `conflicts` documents.
- * @property {Decision[]} decisions The live ones, newest first.
- * @property {Decision[]} unseen Those that Home shows.
- * @property {(recordId: string) => Decision[]} decisionsOn Those on one record.
+ * @property {object[]} waiting The person's changes that wait for a supervisor, as `conflicts` documents.
+ * @property {Decision[]} decisions The decisions that still show on their records, newest first.
+ * @property {Decision[]} unseen The decisions that Home shows until the person has seen them.
+ * @property {(recordId: string) => Decision[]} decisionsOn The decisions on one record.
  */
 
-// A phone cannot know what she saw on another, so a new one shows the decisions of this long before its first sync.
+// A phone cannot know which decisions its user saw on another phone, so a new phone shows all from this long before its
+// first sync.
 const SHOWN_BEFORE_FIRST_SYNC = 35 * DAY;
 
 const ACCEPTING = ['applied', 'approved'];
@@ -42,7 +43,10 @@ const REJECTING = ['turnedDown', 'declined', 'replaced'];
 
 export const overrulesWorker = ({ kind }) => ![...ACCEPTING, 'acknowledged', 'restored'].includes(kind);
 
-// A supervisor has only seen a routine flag, such as weak GPS. Every visit can bring one of these, so Home leaves them out.
+/**
+ * Whether a supervisor merely saw a routine flag, such as weak GPS. Any visit can bring such a decision, so Home leaves
+ * them out.
+ */
 export const isRoutineAcknowledgement = ({ kind, reason, flags }) =>
   kind === 'acknowledged' && !reason && !flags.some(isUrgent);
 
@@ -63,8 +67,9 @@ export function ownWork({ conflicts, decisions, seenIds, firstSyncAt }) {
   };
 }
 
-// The latest decision that turned down a change of hers to this record, while that still matters. On a care record it does
-// until a change that she sent after it is applied. A set-up record is every supervisor's, so there it does until she has seen it.
+// The latest decision that turned down the signed-in person's change to a record, while the record should still show
+// it. A care record shows the decision until a later change by that person is applied. A set-up record is shared by all
+// supervisors, so it shows the decision only until the person has seen it.
 function rejectionOf(record, { decisionsOn, unseen }) {
   const decisions = decisionsOn(record.id);
   const last = decisions.find(({ kind }) => REJECTING.includes(kind));
@@ -98,9 +103,13 @@ export function standingOf(record, work) {
   return decision ? { state: 'turnedDown', decision } : { state: 'sent' };
 }
 
-/** The decision that dealt with all of these flags on her record, or nothing while one of them is still in Review. */
+/**
+ * The latest of the decisions that dealt with `flags` on the person's record, or undefined while any flag is still in
+ * Review.
+ */
 export function reviewOf(record, flags, { decisionsOn }) {
-  // A reaction or an injury is named after its field, and goes back to Review when that field is changed.
+  // The flags 'reaction' and 'injury' are named after fields, and the record goes back to Review when that field is
+  // changed.
   const changedSince = (flag, { createdAt }) =>
     record.history?.some(({ at, after }) => at > createdAt && flag in after);
   const reviews = flags.map((flag) =>

@@ -37,6 +37,7 @@ export function needsTimes(visit) {
 /** Whether either of a visit's times was corrected. The stored `status` is 'corrected' only when both were. */
 export const isCorrected = (visit) => visit.correctedInAt != null || visit.correctedOutAt != null;
 
+/** A visit's status as screens and reports show it. An ended visit reads 'corrected' if either of its times was. */
 export const visitDisplayStatus = (visit) => (!isClockedIn(visit) && isCorrected(visit) ? 'corrected' : visit.status);
 
 /**

@@ -24,7 +24,7 @@ export function billableTime(visit, now) {
   return isClockedIn(visit) ? Math.max(0, now - visitSpan(visit).start) : visitLength(visit);
 }
 
-// The rule for units that the program had when the visit began.
+/** The rounding rule for units that the program had when the visit began. */
 export const roundingOf = (visit, program) => setUpAsOf(program, visitSpan(visit).start)?.rounding ?? 'started';
 
 // The service codes that a visit's notes may bill. Where there are none, any code may be typed.
@@ -35,14 +35,17 @@ export const isBilled = (note) => !note.deleted && !note.voided && !note.flags?.
 
 export const unitsIn = (notes) => sumBy(notes.filter(isBilled), 'units');
 
-// Seconds past a whole minute start no unit, so a visit shown as 45 minutes never bills four.
+/**
+ * The most units that a visit may bill. Seconds past a whole minute start no unit, so a visit shown as 45 minutes never
+ * bills four.
+ */
 export function visitUnits(visit, program, now) {
   const minutes = billableTime(visit, now) / MINUTE;
 
   return maxUnits(Math.floor(minutes) || minutes, roundingOf(visit, program));
 }
 
-// How much of a visit is left for the note `noteId`, or for a new one, after the visit's other notes.
+/** A visit's units as { most, used, left }, where `used` counts the visit's notes other than `noteId`. */
 export function unitAllowance({ visit, program, notes, noteId, now }) {
   const most = visitUnits(visit, program, now);
   const others = notes.filter(
@@ -75,7 +78,8 @@ export function isOutsideWaiver(client, day) {
   return Boolean((waiverStart && day < waiverStart) || (waiverEnd && day > waiverEnd));
 }
 
-// Notes use up a visit in the order in which they were written. An open visit is judged once it ends.
+// Whether a note bills more units than the visit's earlier notes have left. An open visit's notes are checked once it
+// ends.
 function isOverUnits(note, { visit, program, notes }) {
   if (isClockedIn(visit)) return false;
 

@@ -15,8 +15,9 @@ import { findRecordsOnSlotDays, slotRefusal } from './slot-records.js';
 
 const widestSafeGap = ({ versions }) => Math.max(0, ...versions.map(leastSafeGap));
 
-// The doses of other days that a scheduled dose may come too close to. A daily order has none unless it has just changed,
-// or one order for its drug has just replaced another, so the usual dose reads no further day.
+// The doses on other days that a scheduled dose may come too close to. They are read only if the order's doses are over
+// a day apart, the order has just changed, or one order for the drug has just replaced another. The usual daily dose
+// reads none.
 async function neighboursOf(unit, entry) {
   const order = await unit.get('medOrders', entry.orderId);
   const reach = 2 * widestSafeGap(order);
@@ -24,7 +25,7 @@ async function neighboursOf(unit, entry) {
   const isSparse = reach > DAY && 2 * leastSafeGap(versionToGive(order, entry)) > DAY;
   const changed = order.versions.slice(1).some(({ effectiveFrom }) => isWithin(reach, effectiveFrom));
   const ofDrug = [order, ...(order.sameDrug ?? [])];
-  // An order that runs to its end date matters for up to two days more.
+  // The `mattersUntil` of an order that runs to its end date is up to two days past that date, hence the extra days.
   const replaced = ofDrug.length > 1 && ofDrug.some(({ mattersUntil }) => isWithin(reach + 2 * DAY, mattersUntil));
 
   if (!isSparse && !changed && !replaced) return [];
@@ -93,7 +94,8 @@ export const doseRules = {
         if (omission.slotId === entry.slotId) await annotate(unit, 'omissions', omission);
     }
 
-    // A dose that arrives late can put a colleague's dose of that drug over a limit, and a voided one can clear it.
+    // A dose that arrives late can put a colleague's dose of that drug over a limit, and voiding a dose can clear that
+    // flag.
     for (const other of entries)
       if (other.id !== entry.id && bearsOn(entry, other, order)) await annotate(unit, 'medAdmins', other);
   },

@@ -9,7 +9,8 @@ import { assignmentTo } from '../../../domain/records/assignment.js';
 import { reviewItem, reviseReviewItem, snapshotOf } from '../records/review-items.js';
 import { slotItemId } from './slot-records.js';
 
-// The conflict carries colleagues' entries, so an author who has since lost the client no longer reads it.
+// The authors who may read the conflict. It contains colleagues' entries, so an author who has since lost the client is
+// left out.
 async function readersOf(unit, records) {
   const authors = await Promise.all(uniq(records.map(({ userId }) => userId)).map((id) => unit.get('users', id)));
 
@@ -19,8 +20,8 @@ async function readersOf(unit, records) {
 }
 
 /*
- * Keeps one conflict for the entries of one dose, which the workers involved can read. Each further given entry opens it
- * again. Voiding a record shows on it but does not close it, since only a supervisor can say what the client really had.
+ * Keeps one conflict for the entries of one dose, which the workers involved can read. Each further given entry reopens
+ * the conflict. Voiding an entry does not close it, since only a supervisor can say what the client really had.
  */
 async function keepConflictInStep(unit, { kind, key, entries, omission, isRaised }) {
   const id = slotItemId(kind, key);
@@ -56,6 +57,7 @@ async function keepConflictInStep(unit, { kind, key, entries, omission, isRaised
   );
 }
 
+/** Raises or updates the conflict for a dose that more than one entry says was given. */
 export async function keepDoubleDoseInStep(unit, entry, { order, entries: nearby }) {
   const entries = [entry, ...entriesOfSameDose(entry, order, nearby)];
 
@@ -70,7 +72,10 @@ export async function keepDoubleDoseInStep(unit, entry, { order, entries: nearby
   });
 }
 
-/** For a slot that one worker gave while another recorded that a nurse had said not to. */
+/**
+ * Raises or updates the conflict for a dose that one worker gave while another recorded a nurse's instruction to hold
+ * it.
+ */
 export async function keepNurseHoldInStep(unit, slotId, { entries, omissions }) {
   const nurseHold = nurseHoldOn({ slotId }, omissions);
   const omission = nurseHold ?? omissions.find((one) => one.slotId === slotId && one.reason === 'nurseHeld');

@@ -14,7 +14,7 @@ async function withUrgency(unit, conflict) {
 
 // In format 1 a change that waited had no urgency, and each edit of a new record that waited made another copy in Review.
 export const waitingChangesStep = {
-  title: 'Rank the changes that wait in Review, and join the copies of each held record',
+  title: 'Rank the changes that wait in Review, and join the copies of each record that needs approval',
   collection: 'conflicts',
 
   async upgrade(unit, stored) {

@@ -15,8 +15,9 @@ async function othersForVisit(unit, request) {
   return ofDay.filter((other) => other.id !== request.id && visitIdOf(other) === visitIdOf(request));
 }
 
-// Whether a withdrawal crossed an approval: of the request that it withdraws, or of one that she had changed into that.
-// Once she knows that a missed visit is approved, her requests name it in `visitId`.
+// Whether the worker withdrew a request without knowing that a supervisor had approved it, or an earlier request that
+// it replaced. A withdrawal without `visitId` has not seen any approval, since a phone that knows of the new visit
+// names it there.
 function crossedApproval({ visitId }, others) {
   const withdrawn = maxBy(others, 'createdAt');
 
@@ -40,7 +41,8 @@ export const timeRequestRules = {
     return state === 'withdrawn' && crossedApproval(request, others) ? ['withdrawnLate'] : [];
   },
 
-  // A worker changes or withdraws a request by sending another, and the first must not be approved after that.
+  // A worker changes or withdraws a request by sending another, so earlier requests are marked replaced and cannot be
+  // approved.
   async after(unit, request, { before, gathered: others, annotate }) {
     if (before) return;
 

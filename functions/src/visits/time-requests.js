@@ -18,13 +18,17 @@ async function grant(unit, request, { actor, reason, commit }) {
   const author = { id: request.userId, agencyId: request.agencyId, displayName: request.authorName };
   const fields = { ...pick(request, CHOICE_FIELDS, 'clientName', 'day'), ...corrected };
   const changes = before ? corrected : newRecord('visits', fields, { id, author, at: unit.now, timezone });
-  // A visit that goes on keeps its revision, so that a clock-out from a phone that has not heard of this still fits.
+  // A visit that is still open keeps its revision, so that a clock-out from a phone that has not heard of the approval
+  // is no conflict.
   const opId = isClockedIn({ ...before, ...changes }) ? before.rev : undefined;
 
   await commit(unit, { entity: 'visits', before, changes, actor, reason, opId, seenFlags: request.flags });
 }
 
-// Approval corrects the visit, or makes one that was never clocked. A request is decided once, and is given back decided.
+/**
+ * Approves or declines a time request, and returns it with its `decision`. Approval corrects the visit, or creates a
+ * visit that was never clocked. A request that is already decided is returned unchanged.
+ */
 export async function decideTimeRequest(unit, { id }, { decision, actor, reason }, { commit, annotate }) {
   const approve = decision === 'approve';
   const request = await unit.get('timeRequests', id);

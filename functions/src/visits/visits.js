@@ -14,7 +14,7 @@ import { findByDay } from '../records/unit-of-work.js';
 import { findVisitNotes, recheckWaiverNotes } from '../waiver/waiver-notes.js';
 import { keepSummaryInStep } from './visit-summaries.js';
 
-// The same worker's visits that could share time with this one.
+// The same worker's visits that could overlap `visit`.
 async function neighboursOf(unit, visit) {
   const { start } = visitSpan(visit);
   const [first, last] = [start, start + visitLength(visit)].map((at) => dayOf(at, unit.agency.timezone));
@@ -52,7 +52,8 @@ export const visitRules = {
     const [location, others] = await Promise.all([
       unit.get('locations', visit.locationId),
       neighboursOf(unit, visit),
-      // An ended visit's notes are checked later. Asked for now, those of a whole push share one query.
+      // `after` checks an ended visit's waiver notes. Reading them ahead here lets all the visits of a push share one
+      // query.
       !isClockedIn(visit) && findVisitNotes(unit, visit.id),
     ]);
 
@@ -70,7 +71,8 @@ export const visitRules = {
     return Object.assign({ place, outsideRadius: hasPunchOutside(visit, place) }, ...receipts);
   },
 
-  // Phones flag a visit that is still open as time passes, so the server does not put it in Review a second time.
+  // No `now` is passed, so a visit that is still open is not flagged as too long. Phones add that item to Review as
+  // time passes.
   flags: (visit, gathered) => visitFlags(visit, gathered),
 
   // Each correction of one's own time goes to Review, also when an earlier one was acknowledged.
@@ -85,8 +87,8 @@ export const visitRules = {
 
   isRoutine: (before, after) => isClockedIn(before) && after.status === 'closed',
 
-  // A clock-out that loses still ends the visit, or the worker could not clock in to her next one. Its receipt is noted
-  // now, in case a supervisor applies it later.
+  // A clock-out that is set aside as a conflict still ends the visit, or the worker could not clock in to her next
+  // visit. The time of its arrival is stored now, in case a supervisor applies the clock-out later.
   onConflict: (current, changes, arrival) => ({
     ...(isClockedIn(current) && changes.status === 'closed' && { status: 'closed' }),
     ...(changes.outAt != null && current.outReceivedAt == null && receiptOf('out', arrival)),
