@@ -49,7 +49,7 @@ const zones = [
     'callable.js',
     'server-rules.js',
   ]),
-  engineWall([...under('src', PHONE_ENGINE), ...under('functions/src', SERVER_ENGINE)], 'domain', [
+  engineWall([...under('src', PHONE_ENGINE), ...under('functions/src', SERVER_ENGINE), 'domain/records'], 'domain', [
     'records',
     'calendar',
     'typing',
@@ -64,6 +64,14 @@ const forbidSyntax = (files, selector, message) => ({
   ignores: TESTS,
   rules: { 'no-restricted-syntax': ['error', { selector, message }] },
 });
+
+const HOOK_NAME = '/^use[A-Z]/';
+// Styles from makeStyles are hooks too, and components may share those.
+const EXPORTED_HOOK = [
+  `ExportNamedDeclaration > FunctionDeclaration[id.name=${HOOK_NAME}]`,
+  `ExportNamedDeclaration > * > VariableDeclarator[id.name=${HOOK_NAME}][init.callee.name!='makeStyles']`,
+  `ExportSpecifier[exported.name=${HOOK_NAME}]`,
+].join();
 
 export default defineConfig([
   globalIgnores(['.cache/', 'android/', 'dist/', 'functions/lib/', 'ios/', 'vendor/']),
@@ -120,4 +128,5 @@ export default defineConfig([
     rules: { 'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }] },
   },
   forbidSyntax(['src/components/**/*.js'], 'Program', "Only components go here. Move this to its feature's folder."),
+  forbidSyntax(['src/components/**/*.jsx'], EXPORTED_HOOK, "Move a shared hook to its feature's folder."),
 ]);

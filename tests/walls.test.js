@@ -21,6 +21,7 @@ test.for([
   ['src/sync/new.js', '#src/features.js', ENGINE],
   ['src/storage/new.js', '#domain/visits/punches.js', ENGINE],
   ['src/firebase/new.js', '#src/native/secrets.js', ENGINE],
+  ['domain/records/new.js', '../visits/punches.js', ENGINE],
   ['functions/src/records/new.js', '../team/members.js', ENGINE],
   ['functions/src/push/new.js', '../../../domain/visits/punches.js', ENGINE],
   ['domain/visits/new.js', '#src/features.js', 'domain/ is pure'],
@@ -49,9 +50,11 @@ test.for([
   expect(await complaintsAbout(file, `import '${source}';`)).toBe('');
 });
 
-test.for([['new.js', 'export const total = 1;', 'Only components go here']])(
-  'src/components/visits/%s may not say `%s`',
-  async ([name, code, complaint]) => {
-    expect(await complaintsAbout(`src/components/visits/${name}`, code)).toContain(complaint);
-  },
-);
+test.for([
+  ['new.js', 'export const total = 1;', 'Only components go here'],
+  ['new.jsx', 'export function useTotal() {}', 'Move a shared hook'],
+  ['new.jsx', 'export const useTotal = () => 1;', 'Move a shared hook'],
+  ['new.jsx', 'const useTotal = () => 1; export { useTotal };', 'Move a shared hook'],
+])('src/components/visits/%s may not say `%s`', async ([name, code, complaint]) => {
+  expect(await complaintsAbout(`src/components/visits/${name}`, code)).toContain(complaint);
+});

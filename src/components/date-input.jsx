@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { parseDate } from '#domain/typing/typed-dates.js';
+import { useDateParser } from '#src/hooks/use-date-parser.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useToday } from '#src/hooks/use-today.js';
 
@@ -35,12 +35,4 @@ export function DateInput({ label, value, past, onChange, ...rest }) {
       {...rest}
     />
   );
-}
-
-export function useDateParser(past) {
-  const today = useToday();
-  // Spanish speakers in the US write 3/4 both ways round, so they are asked which they mean.
-  const order = useTranslation().i18n.language === 'en' ? 'mdy' : undefined;
-
-  return (text) => parseDate(text, { order, past, today });
 }

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { daysBetween } from '#domain/calendar/days.js';
 import { periods } from '#domain/calendar/periods.js';
 import { useAccount } from '#src/hooks/use-account.js';
+import { useDateParser } from '#src/hooks/use-date-parser.js';
 import { useToday } from '#src/hooks/use-today.js';
 
-import { DateInput, useDateParser } from './date-input.jsx';
+import { DateInput } from './date-input.jsx';
 import { FieldFrame } from './field-frame.jsx';
 import { FilterChips } from './filter-chips.jsx';
 import { Column } from './layout/column.jsx';

@@ -1,8 +1,6 @@
 import { makeStyles } from '@rneui/themed';
-import { useTranslation } from 'react-i18next';
 
-import { standingOf } from '#domain/standing/standing.js';
-import { useOwnWork } from '#src/standing/use-own-work.js';
+import { useStanding } from '#src/standing/use-standing.js';
 
 import { Icon } from './icon.jsx';
 import { Row } from './layout/row.jsx';
@@ -16,26 +14,6 @@ export const STANDING_LOOKS = {
   notAccepted: { icon: 'alert-circle-outline', color: 'danger' },
 };
 
-function useBadge(record) {
-  const { t } = useTranslation();
-  const work = useOwnWork();
-
-  if (!record) return null;
-
-  const { state, decision } = standingOf(record, work);
-  // Where only an edit was turned down, the record itself still counts.
-  const ofEdit = decision?.kind === 'replaced' ? 'changeReplaced' : 'changeTurnedDown';
-  const wording = decision?.changes && !decision.changes.id ? ofEdit : state;
-
-  // Set-up records, which have no day, show a badge only when something is amiss.
-  if (state === 'sent' && !record.day) return null;
-
-  return { ...STANDING_LOOKS[state], label: t(`standing:state.${wording}`, { name: decision?.by.authorName }) };
-}
-
-/** The badge's words, for the sentence that a card is read as. */
-export const useStandingLabel = (record) => useBadge(record)?.label;
-
 /**
  * A record's standing: on this phone, sent, waiting for a supervisor, turned down or not accepted. A set-up record that
  * is sent has no badge.
@@ -44,13 +22,14 @@ export const useStandingLabel = (record) => useBadge(record)?.label;
  */
 export function SyncBadge({ record }) {
   const styles = useStyles();
-  const badge = useBadge(record);
+  const standing = useStanding(record);
+  const look = STANDING_LOOKS[standing?.state];
 
-  return badge ? (
+  return standing ? (
     <Row gap="xs" style={styles.shrinks}>
-      <Icon color={badge.color} name={badge.icon} size={16} />
-      <Text color={badge.color} style={styles.shrinks} variant="detail">
-        {badge.label}
+      <Icon color={look.color} name={look.icon} size={16} />
+      <Text color={look.color} style={styles.shrinks} variant="detail">
+        {standing.label}
       </Text>
     </Row>
   ) : null;

@@ -1,6 +1,7 @@
-import { DateInput, useDateParser } from '#src/components/date-input.jsx';
+import { DateInput } from '#src/components/date-input.jsx';
 import { FieldFrame } from '#src/components/field-frame.jsx';
 import { problemWith } from '#src/components/typed-input.jsx';
+import { useDateParser } from '#src/hooks/use-date-parser.js';
 
 import { useField } from './use-field.js';
 

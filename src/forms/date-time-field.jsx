@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { dayOf, timeOf } from '#domain/calendar/days.js';
 import { instantsAt, parseTime } from '#domain/typing/typed-dates.js';
-import { DateInput, useDateParser } from '#src/components/date-input.jsx';
+import { DateInput } from '#src/components/date-input.jsx';
 import { FieldFrame } from '#src/components/field-frame.jsx';
 import { Pair } from '#src/components/layout/pair.jsx';
 import { Segmented } from '#src/components/segmented.jsx';
@@ -11,6 +11,7 @@ import { Text } from '#src/components/text.jsx';
 import { TimeInput } from '#src/components/time-input.jsx';
 import { problemWith } from '#src/components/typed-input.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
+import { useDateParser } from '#src/hooks/use-date-parser.js';
 import { useToday } from '#src/hooks/use-today.js';
 
 import { useField } from './use-field.js';

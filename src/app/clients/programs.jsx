@@ -7,10 +7,11 @@ import { Chip } from '#src/components/chip.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { RecordList } from '#src/components/record-list.jsx';
-import { SyncBadge, useStandingLabel } from '#src/components/sync-badge.jsx';
+import { SyncBadge } from '#src/components/sync-badge.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useRecords } from '#src/hooks/use-records.js';
 import { routes } from '#src/navigation/routes.js';
+import { useStandingLabel } from '#src/standing/use-standing.js';
 
 export function ProgramsScreen({ navigation }) {
   const { t } = useTranslation();

@@ -6,11 +6,11 @@ import { Byline } from '#src/components/byline.jsx';
 import { Card } from '#src/components/card.jsx';
 import { Chip } from '#src/components/chip.jsx';
 import { Row } from '#src/components/layout/row.jsx';
-import { useStandingLabel } from '#src/components/sync-badge.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { routes } from '#src/navigation/routes.js';
+import { useStandingLabel } from '#src/standing/use-standing.js';
 
 export const IncidentCard = memo(function IncidentCard({ incident, clientName }) {
   const { t } = useTranslation();

@@ -8,10 +8,11 @@ import { Card } from '#src/components/card.jsx';
 import { Chip } from '#src/components/chip.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
-import { SyncBadge, useStandingLabel } from '#src/components/sync-badge.jsx';
+import { SyncBadge } from '#src/components/sync-badge.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { routes } from '#src/navigation/routes.js';
+import { useStandingLabel } from '#src/standing/use-standing.js';
 
 export const ClientCard = memo(function ClientCard({ client, programs, today }) {
   const { t } = useTranslation();

@@ -5,9 +5,9 @@ import { Byline } from '#src/components/byline.jsx';
 import { Card } from '#src/components/card.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
-import { useStandingLabel } from '#src/components/sync-badge.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
+import { useStandingLabel } from '#src/standing/use-standing.js';
 
 import { StatusChip } from './status-chip.jsx';
 

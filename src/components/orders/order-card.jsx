@@ -6,13 +6,14 @@ import { versionAt } from '#domain/orders/order-versions.js';
 import { Card } from '#src/components/card.jsx';
 import { Chip } from '#src/components/chip.jsx';
 import { Row } from '#src/components/layout/row.jsx';
-import { SyncBadge, useStandingLabel } from '#src/components/sync-badge.jsx';
+import { SyncBadge } from '#src/components/sync-badge.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { doseLabel } from '#src/medications/dose-words.js';
 import { changeWords } from '#src/orders/change-words.js';
 import { isWithdrawnAtSource } from '#src/orders/imported-order.js';
 import { scheduleWords } from '#src/orders/schedule-words.js';
+import { useStandingLabel } from '#src/standing/use-standing.js';
 
 const TONES = { draft: 'warning', active: 'success', upcoming: 'primary' };
 

@@ -7,10 +7,11 @@ import { Chip } from '#src/components/chip.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { FlagList } from '#src/components/records/flag-list.jsx';
-import { SyncBadge, useStandingLabel } from '#src/components/sync-badge.jsx';
+import { SyncBadge } from '#src/components/sync-badge.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
+import { useStandingLabel } from '#src/standing/use-standing.js';
 import { useVisitWords } from '#src/visits/use-visit-words.js';
 
 import { RequestActions } from './request-actions.jsx';

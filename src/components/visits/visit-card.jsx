@@ -9,11 +9,12 @@ import { Chip } from '#src/components/chip.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { FlagList } from '#src/components/records/flag-list.jsx';
-import { SyncBadge, useStandingLabel } from '#src/components/sync-badge.jsx';
+import { SyncBadge } from '#src/components/sync-badge.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useServices } from '#src/hooks/use-services.js';
 import { routes } from '#src/navigation/routes.js';
+import { useStandingLabel } from '#src/standing/use-standing.js';
 import { useVisitWords } from '#src/visits/use-visit-words.js';
 
 /**

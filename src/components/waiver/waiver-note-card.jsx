@@ -8,10 +8,10 @@ import { Card } from '#src/components/card.jsx';
 import { Chip } from '#src/components/chip.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { FlagList } from '#src/components/records/flag-list.jsx';
-import { useStandingLabel } from '#src/components/sync-badge.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { routes } from '#src/navigation/routes.js';
+import { useStandingLabel } from '#src/standing/use-standing.js';
 
 export const WaiverNoteCard = memo(function WaiverNoteCard({ note, addenda = 0 }) {
   const { t } = useTranslation();
