@@ -27,9 +27,9 @@ const USUAL = ['thisWeek', 'lastWeek', 'last30'];
  * @param {(range: object) => void} props.onChange Gets only a period that is in order and within `maxDays`.
  * @param {(unfinished: boolean) => void} [props.onUnfinished] Gets true while the typed dates are no such period, so
  *   that `value` is not what the fields show.
- * @param {boolean} [props.insist] Shows the error in the typed dates even while a field has the focus.
+ * @param {boolean} [props.showErrors] Shows the error in the typed dates even while a field has the focus.
  */
-export function DateRange({ value, presets = USUAL, maxDays = 366, insist = false, onChange, onUnfinished }) {
+export function DateRange({ value, presets = USUAL, maxDays = 366, showErrors = false, onChange, onUnfinished }) {
   const { t } = useTranslation();
   const today = useToday();
   const { weekStart } = useAccount().agency;
@@ -55,8 +55,8 @@ export function DateRange({ value, presets = USUAL, maxDays = 366, insist = fals
       />
       {chosen === CUSTOM ? (
         <Ends
-          insist={insist}
           maxDays={maxDays}
+          showErrors={showErrors}
           value={value}
           onChange={(range) => pick(CUSTOM, range)}
           onUnfinished={onUnfinished}
@@ -66,7 +66,7 @@ export function DateRange({ value, presets = USUAL, maxDays = 366, insist = fals
   );
 }
 
-function Ends({ value, maxDays, insist, onChange, onUnfinished }) {
+function Ends({ value, maxDays, showErrors, onChange, onUnfinished }) {
   const { t } = useTranslation();
   const parse = useDateParser();
   const [unfinished, setUnfinished] = useState(null);
@@ -99,7 +99,7 @@ function Ends({ value, maxDays, insist, onChange, onUnfinished }) {
   }
 
   return (
-    <FieldFrame error={unfinished && (insist || !editing) ? problemOf(unfinished) : undefined}>
+    <FieldFrame error={unfinished && (showErrors || !editing) ? problemOf(unfinished) : undefined}>
       <Pair>
         {[
           ['from', t('common:range.from')],

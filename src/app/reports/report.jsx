@@ -65,8 +65,8 @@ export function ReportScreen({ navigation, route: { params } }) {
           <ReportChoices
             clientError={tried && lacksClient ? t('reports:chooseClient') : undefined}
             datesUnfinished={datesUnfinished}
-            insist={tried}
             request={request}
+            showErrors={tried}
             onChange={(changes) => setRequest({ ...request, ...changes })}
             onDatesUnfinished={setDatesUnfinished}
           />

@@ -54,7 +54,7 @@ function ClockedOut({ loading, navigation }) {
       footer={<PunchButton busy={punch.busy} icon="login" title={t('clock:clockIn')} onPress={start} />}
       navigation={navigation}
     >
-      <VisitPicker {...settled} insist={tried} onChange={setPicked} />
+      <VisitPicker {...settled} showErrors={tried} onChange={setPicked} />
     </Frame>
   );
 }

@@ -112,7 +112,7 @@ function ChoiceFields({ control, roster }) {
 
   return (
     <Column ref={frame.ref} collapsable={false} gap="lg">
-      <VisitPicker {...completeChoice(value, roster)} insist={Boolean(frame.error)} onChange={change} />
+      <VisitPicker {...completeChoice(value, roster)} showErrors={Boolean(frame.error)} onChange={change} />
     </Column>
   );
 }

@@ -20,7 +20,7 @@ import { periodLabel, REPORT_PERIODS } from '#src/reports/report-periods.js';
 const EVERYONE = 'everyone';
 const MONTHS_OFFERED = 120;
 
-export function ReportChoices({ request, clientError, datesUnfinished, insist, onChange, onDatesUnfinished }) {
+export function ReportChoices({ request, clientError, datesUnfinished, showErrors, onChange, onDatesUnfinished }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { client, monthly, maxDays } = reports[request.report];
@@ -44,9 +44,9 @@ export function ReportChoices({ request, clientError, datesUnfinished, insist, o
               {datesUnfinished ? '—' : periodLabel(format, request)}
             </Text>
             <DateRange
-              insist={insist}
               maxDays={maxDays}
               presets={REPORT_PERIODS[request.report]}
+              showErrors={showErrors}
               value={request}
               onChange={onChange}
               onUnfinished={onDatesUnfinished}

@@ -8,9 +8,9 @@ import { Select } from '#src/components/select.jsx';
 
 /**
  * Chooses a visit's client, program, location and service code. `choice`, `options` and `missing` are from
- * `completeChoice`. `onChange` gets the whole choice, and `insist` shows an error on the missing field.
+ * `completeChoice`. `onChange` gets the whole choice, and `showErrors` shows an error on the missing field.
  */
-export function VisitPicker({ choice, options, missing, insist, onChange }) {
+export function VisitPicker({ choice, options, missing, showErrors, onChange }) {
   const { t } = useTranslation();
   const lists = {
     clientId: options.clients.map((client) => ({ value: client.id, label: fullName(client), detail: client.recordNo })),
@@ -26,7 +26,7 @@ export function VisitPicker({ choice, options, missing, insist, onChange }) {
   function errorOf(field) {
     if (lists[field].length === 0) return t(`clock:picker.none.${field}`);
 
-    return insist && missing === field ? t(`clock:picker.missing.${field}`) : undefined;
+    return showErrors && missing === field ? t(`clock:picker.missing.${field}`) : undefined;
   }
 
   // Choosing another client clears the rest, so that the previous client's program and service code are not carried
