@@ -45,8 +45,6 @@ export function createMemoryDatabase(checkQuery) {
         find: async (query) => select(query),
       });
 
-      if (writes.some(({ collection, record, isNew }) => isNew && get(collection, record.id)))
-        throw new Error('The record already exists');
       store(writes);
 
       return result;

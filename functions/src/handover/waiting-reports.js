@@ -1,5 +1,6 @@
 import { addedAllergies } from '../../../domain/handover/handover-plan.js';
 import { subjectOf } from '../../../domain/records/record-subject.js';
+import { entities } from '../../../domain/records/registry.js';
 
 async function stopOf(unit, entity, record) {
   if (entity === 'medOrders') {
@@ -38,10 +39,11 @@ async function reportOf(unit, flag, { entity, record: stored, changes }) {
  * WaitingReport in domain/handover/waiting-reports.js.
  */
 export async function setWaitingReports(unit, conflict, flags) {
-  const { id: conflictId, clientId, userId, authorName } = conflict;
+  const { id: conflictId, entity, clientId, userId, authorName } = conflict;
   const client = clientId && conflict.flags?.length > 0 && (await unit.get('clients', clientId));
 
-  if (!client) return;
+  // Every worker of the client reads these reports, so none is made of a kind of record that is only for supervisors.
+  if (!client || entities[entity].readers === 'supervisors') return;
 
   const { waitingReports: earlier = [] } = client;
   const others = earlier.filter((report) => report.conflictId !== conflictId);

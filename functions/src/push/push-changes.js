@@ -16,7 +16,7 @@ const schema = z
   })
   .refine(({ sentAt, phoneTime = sentAt }) => phoneTime !== undefined, { path: ['phoneTime'] });
 
-// The defaults would let 80 backlogs share 256 MiB, of which the libraries alone take about 100.
+// By default an instance serves 80 pushes at once in 256 MiB. The libraries take about 100 MiB, which leaves long pushes too little.
 const options = { memory: '1GiB', concurrency: 20 };
 
 export const pushChanges = memberCallable(

@@ -1,7 +1,6 @@
 import difference from 'lodash/difference.js';
 
 import { mayRead } from '../../../domain/records/access.js';
-import { MOST_IN_VALUES } from '../../../domain/records/query.js';
 import { buildsOn } from '../../../domain/records/revisions.js';
 import { parseSyncItem } from '../../../domain/records/sync-item.js';
 import { FIRST_FORMAT, FORMAT } from '../../../domain/versions/format.js';
@@ -11,11 +10,10 @@ import { inUnit } from '../records/unit-of-work.js';
 import { conflictOf } from './find-conflicts.js';
 import { readAhead, settleItem } from './settle-item.js';
 
-async function settleAll(unit, { user, items, clockErrorMs, presumedNew = [] }) {
+async function settleAll(unit, { user, items, clockErrorMs }) {
   const verdicts = [];
   const readable = (entity, record) => (record && mayRead(user, entity, record) ? record : null);
 
-  for (const { entity, record } of presumedNew) unit.presumeNew(entity, record.id);
   await Promise.all(items.map((item) => readAhead(unit, user, item)));
   for (const item of items) verdicts.push(await settleItem(unit, { user, item, clockErrorMs }));
 
@@ -29,7 +27,8 @@ async function settleAll(unit, { user, items, clockErrorMs, presumedNew = [] }) 
   );
 }
 
-// An item that fails alone gets no answer, nor do the items that build on it, and the phone sends those again later.
+// Once a whole push has failed, gives each item a transaction of its own, so that one cannot block the rest. An item that fails
+// again gets no answer, nor do those that build on it, and the phone sends them again later.
 async function settleSingly(settle, items, onFailure) {
   const stuck = new Set();
   const answers = [];
@@ -47,7 +46,7 @@ async function settleSingly(settle, items, onFailure) {
   return answers;
 }
 
-// Answers each item with its verdict and, where the caller may read them, the server's copy and the conflict it made.
+/** Answers each outbox item with its verdict and, where the sender may read them, the server's copy and its conflict. */
 export async function settlePush({ database, agency, user, now, onFailure, ...push }) {
   const { format = FIRST_FORMAT, phoneTime = push.sentAt } = push;
   const sent = push.items.map((item) => ({ format, ...item }));
@@ -55,19 +54,11 @@ export async function settlePush({ database, agency, user, now, onFailure, ...pu
   const items = difference(sent, tooNew);
   const parsed = items.map((item) => (hasStorableShape(item) ? parseSyncItem(encodable(item)) : null));
   const wellFormed = parsed.filter(Boolean);
-  const settle = (some, presumedNew) =>
-    inUnit(database, { agency, now }, (unit) =>
-      settleAll(
-        { ...unit, isBacklog: some.length > MOST_IN_VALUES },
-        { user, items: some, clockErrorMs: phoneTime - now, presumedNew },
-      ),
-    );
-  // A creation is seldom sent twice, so its record is looked for only once a first try has failed.
-  const creations = wellFormed.filter(({ before }) => !before);
+  const clockErrorMs = phoneTime - now;
+  const settle = (some) =>
+    inUnit(database, { agency, now }, (unit) => settleAll(unit, { user, items: some, clockErrorMs }));
   const answers = wellFormed.length
-    ? await settle(wellFormed, creations)
-        .catch(() => settle(wellFormed))
-        .catch(() => settleSingly(settle, wellFormed, onFailure))
+    ? await settle(wellFormed).catch(() => settleSingly(settle, wellFormed, onFailure))
     : [];
   const malformed = items.filter((_, index) => !parsed[index]);
 
@@ -77,7 +68,7 @@ export async function settlePush({ database, agency, user, now, onFailure, ...pu
     // These are apart from the answers, because a phone of format 1 takes any answer but a refusal to mean that it is stored.
     tooNew: tooNew.map(({ opId }) => opId),
     active: user.active,
-    // A deactivated worker may not read what is held of her work, so her phone must learn at once why it is not on the record.
+    // A deactivated worker can no longer read her conflicts. Her own document tells her phone why her work needs approval.
     ...(!user.active && { user }),
     answers: [...answers, ...malformed.map(({ opId }) => ({ opId, status: 'refused', cause: 'malformed' }))],
   };

@@ -4,7 +4,24 @@ import { fromFirestore, toFieldValue, toFirestore } from './firestore-codec.js';
 import { encodable } from './storable.js';
 import { AGENCY_DOCUMENT } from './unit-of-work.js';
 
-// The little that the server's decisions need of Firestore. Records and queries are plain data on this side of it.
+/**
+ * The part of Firestore that the server's rules use. Records are plain data, and so are queries (domain/records/query.js).
+ *
+ * @typedef {object} Database
+ * @property {(agencyId: string, query: object) => Promise<object[]>} find A query outside any transaction.
+ * @property {(agencyId: string, work: (source: Source) => Promise<{ result, writes }>) => Promise<*>} transact Runs `work` in a
+ *   transaction, perhaps more than once. Stores its `writes`, each { collection, record }, and gives its `result`.
+ */
+
+/**
+ * A transaction's reads, of which each call is one request.
+ *
+ * @typedef {object} Source
+ * @property {(keys: { collection: string, id: string }[]) => Promise<Array<?object>>} getAll
+ * @property {(query: object) => Promise<object[]>} find
+ */
+
+/** @returns {Database} */
 export function firestoreDatabase(db) {
   const collectionOf = (agencyId, name) => db.collection('agencies').doc(agencyId).collection(name);
   const read = (snapshots) => snapshots.map((snapshot) => fromFirestore(snapshot.data()));
@@ -26,7 +43,6 @@ export function firestoreDatabase(db) {
   return {
     find: async (agencyId, query) => read((await toQuery(agencyId, query).get()).docs),
 
-    // `work` reads through the source it is given and returns { result, writes }. It may run more than once.
     transact: (agencyId, work) =>
       db.runTransaction(async (transaction) => {
         const refOf = ({ collection, id }) =>
@@ -38,11 +54,8 @@ export function firestoreDatabase(db) {
           find: async (query) => read((await transaction.get(toQuery(agencyId, query))).docs),
         });
 
-        for (const { collection, record, isNew } of writes) {
-          const data = toFirestore(encodable(record));
-
-          transaction[isNew ? 'create' : 'set'](refOf({ collection, id: record.id }), data);
-        }
+        for (const { collection, record } of writes)
+          transaction.set(refOf({ collection, id: record.id }), toFirestore(encodable(record)));
 
         return result;
       }),

@@ -1,32 +1,33 @@
 import { daysFrom } from '../../../domain/calendar/days.js';
 import { matches } from '../../../domain/records/query.js';
-import { joinReads } from './joined-reads.js';
+import { batchReads } from './batched-reads.js';
 
 /** In place of a collection, with the agency's id, this names the agency's own document. */
 export const AGENCY_DOCUMENT = 'agency';
 
-function createUnit(source, { agency, now }) {
-  const reads = joinReads(source);
-  const written = new Map();
-  const presumed = new Map();
-  const isPresumed = (collection, id) => presumed.get(id) === collection;
+/**
+ * A unit of work: one transaction on one agency's documents. Firestore wants every read before the first write, so a unit keeps
+ * its writes until the end, and its reads answer as if those writes were already stored.
+ *
+ * @typedef {object} Unit
+ * @property {object} agency The agency's document.
+ * @property {number} now The server's time, which stands still for the whole unit.
+ * @property {(collection: string, id: string) => Promise<?object>} get A document, or nothing if there is none.
+ * @property {(collection: string, where: Array[]) => Promise<object[]>} find The documents that pass every filter
+ *   `[field, operator, value]`, in no particular order.
+ * @property {(collection: string, record: object) => object} put Writes a whole document, and gives it with its new `receivedAt`.
+ *   Leave the old `receivedAt` on a changed one, so that the new one is sure to be later.
+ * @property {string} [decidingFor] While Review carries out a decision, the id of the person whose item it is.
+ */
 
+/** @returns {Unit} */
+function createUnit({ agency, now }, reads, written) {
   return {
     agency,
     now,
 
-    get: async (collection, id) =>
-      written.get(collection)?.get(id) ?? (isPresumed(collection, id) ? null : reads.get(collection, id)),
+    get: async (collection, id) => written.get(collection)?.get(id) ?? reads.get(collection, id),
 
-    // This unit's own write of a record, if it has made one.
-    written: (collection, id) => written.get(collection)?.get(id) ?? null,
-
-    // Spares the read of a record that should not exist yet. If it does, the whole unit fails and writes nothing.
-    presumeNew(collection, id) {
-      if (!presumed.has(id)) presumed.set(id, collection);
-    },
-
-    // The answer includes this unit's own writes, in no particular order.
     async find(collection, where) {
       const stored = await reads.find(collection, where);
       const own = written.get(collection) ?? new Map();
@@ -37,7 +38,6 @@ function createUnit(source, { agency, now }) {
       ];
     },
 
-    // Pass a changed record with its old receivedAt still on it, so that the new one is sure to be later.
     put(collection, record) {
       const stamped = { ...record, receivedAt: Math.max(now, Math.floor(record.receivedAt ?? 0) + 1) };
 
@@ -45,31 +45,28 @@ function createUnit(source, { agency, now }) {
 
       return stamped;
     },
-
-    // The database refuses a write that `isNew` if the record exists. What was presumed and is not written is read instead.
-    async writes() {
-      const unwritten = [...presumed].filter(([id, collection]) => !written.get(collection)?.has(id));
-      const found = await Promise.all(unwritten.map(([id, collection]) => reads.get(collection, id)));
-
-      if (found.some(Boolean)) throw new Error('A record that was presumed new exists');
-
-      return [...written].flatMap(([collection, records]) =>
-        [...records.values()].map((record) => ({ collection, record, isNew: isPresumed(collection, record.id) })),
-      );
-    },
   };
 }
 
-// Runs `work` in one transaction. Firestore wants every read before the first write, so the unit saves writes for the end
-// and lays them over what it reads.
+/**
+ * Runs `work` in one transaction, and gives its result. `work` runs again if another transaction changes what it has read.
+ *
+ * @param {import('./database.js').Database} database
+ * @param {{ agency: object, now: number }} moment
+ * @param {(unit: Unit) => *} work
+ */
 export const inUnit = (database, { agency, now }, work) =>
   database.transact(agency.id, async (source) => {
-    const unit = createUnit(source, { agency, now });
+    const written = new Map();
+    const result = await work(createUnit({ agency, now }, batchReads(source), written));
+    const writes = [...written].flatMap(([collection, byId]) =>
+      [...byId.values()].map((record) => ({ collection, record })),
+    );
 
-    return { result: await work(unit), writes: await unit.writes() };
+    return { result, writes };
   });
 
-// Asks for each day apart, so that periods which overlap read a day once and go out as one query.
+/** The records of a period that pass `filter`. Each day is asked for by itself, so that overlapping periods read it only once. */
 export async function findByDay(unit, collection, filter, { from, to }) {
   const found = await Promise.all(daysFrom(from, to).map((day) => unit.find(collection, [filter, ['day', '==', day]])));
 
