@@ -53,6 +53,7 @@ const zones = [
     'records',
     'calendar',
     'typing',
+    'versions',
   ]),
   { target: ['admin', 'functions'], from: 'src', message: 'What is shared with the app goes in domain/ or locales/.' },
   { target: 'src', from: ['admin', 'functions'], message: 'What is shared with the server goes in domain/.' },
