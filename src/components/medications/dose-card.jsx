@@ -11,7 +11,10 @@ import { useStandingLabel } from '#src/standing/use-standing.js';
 
 import { StatusChip } from './status-chip.jsx';
 
-/** The card of a slot, an entry or an order. `record` is what was written for it, and `warning` is said in red. */
+/**
+ * The card of a slot, an entry or an order. `record` is the entry or omission whose author it names, and `warning`
+ * shows in red.
+ */
 export function DoseCard({ when, status, drug, dose, note, warning, record, onPress }) {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -51,7 +54,7 @@ export function DoseCard({ when, status, drug, dose, note, warning, record, onPr
 
 const useStyles = makeStyles(({ spacing }) => ({
   card: { gap: spacing.xs / 2, paddingVertical: spacing.md },
-  // The eye scans a list by its times, but a screen reader should say the drug first.
+  // The time is drawn above the drug, since the eye scans a list by time. The drug stays first for a screen reader.
   head: { flexDirection: 'column-reverse' },
   when: { maxWidth: '100%' },
   struck: { textDecorationLine: 'line-through' },
