@@ -7,6 +7,9 @@ export function isFromLaterRelease(item) {
   const { entity, record, changes } = item;
 
   if (!entities[entity] || !flagsOf(item).every(isKnownFlag)) return true;
+  if (!changes) return false;
 
-  return Boolean(changes) && hasUnknownParts(entities[entity].schema, { ...record, ...changes }, Object.keys(changes));
+  const { schema } = entities[entity];
+
+  return !schema || hasUnknownParts(schema, { ...record, ...changes }, Object.keys(changes));
 }

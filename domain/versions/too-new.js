@@ -9,6 +9,9 @@ import { hasUnknownParts } from './unknown-parts.js';
 // A phone keeps these on an outbox item for itself.
 const OUTBOX_FIELDS = ['seq', 'op'];
 
+// These have no row, and no release will let a phone write them.
+const CLOSED_COLLECTIONS = ['agencies', 'audit'];
+
 // What looks malformed here may be valid in a later format, which may also have added to the item itself.
 function isReadWhole(item) {
   const parsed = parseSyncItem(item);
@@ -20,7 +23,7 @@ function isReadWhole(item) {
 export function isTooNew(item) {
   const { entity, record, before, format } = item;
 
-  if (typeof entity !== 'string' || !isPlainObject(record)) return false;
+  if (typeof entity !== 'string' || CLOSED_COLLECTIONS.includes(entity) || !isPlainObject(record)) return false;
   if (!Object.hasOwn(entities, entity) || (format > FORMAT && !isReadWhole(item))) return true;
 
   const { schema } = entities[entity];

@@ -22,9 +22,16 @@ test('a phone that is too old asks for an update in place of doses, and still cl
   await phone.seesNo('Lisinopril');
   await phone.check('update-round');
   await phone.tap('Home', 'tab');
+  await phone.seesNo('Medications today');
   await phone.check('update-home');
   await phone.tap('Clock in');
+  await phone.sees('Update Porchlight to read this order');
   await expect.poll(() => agency.all('visits')).toHaveLength(1);
+  await phone.tap('Clients', 'tab');
+  await phone.tap('Eleanor Vance');
+  await phone.tap('Meds', 'tab');
+  await phone.sees('it cannot show or record doses');
+  await phone.check('update-profile');
 });
 
 test('work that the server is too old to take is shown as saved on the phone, and is sent after its update', async () => {
@@ -65,7 +72,7 @@ test('Review shows an unknown kind of item, and offers no decision on it', async
 
   const office = await phoneOf(agency.supervisor, { size: 'small' });
 
-  await office.tap('Review', 'tab');
+  await office.tap('To review');
   await office.tap('New kind of alert');
   await office.sees('Update Porchlight to decide on it');
   await office.seesNo('Acknowledge');

@@ -7,8 +7,20 @@ import { holdNews } from '#domain/handover/handover-plan.js';
 import { formatOfOrder } from '#domain/orders/order-format.js';
 import { isFromLaterRelease } from '#domain/review/later-items.js';
 import { inOrderOfUrgency, isRoutine } from '#domain/review/review.js';
+import { FORMAT } from '#domain/versions/format.js';
 import { unitAllowance } from '#domain/waiver/waiver-units.js';
 import { i18n } from '#src/i18n/i18n.js';
+import { FORMAT_KEY, upgradeFormat } from '#src/storage/formats.js';
+
+import { createDisk } from './rig/disk.js';
+
+test("a phone's storage has the format that its pushes name", async () => {
+  const marker = createDisk().storage.open('journal');
+
+  await upgradeFormat({}, marker);
+
+  expect(await marker.getMany([FORMAT_KEY])).toEqual({ [FORMAT_KEY]: String(FORMAT) });
+});
 
 test('an unknown rounding gives no figure', () => {
   const visit = { id: 'visit', status: 'closed', inAt: 0, outAt: HOUR };

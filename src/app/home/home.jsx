@@ -72,13 +72,13 @@ export function HomeScreen({ navigation }) {
     >
       <SyncLine />
       <PunchFailure visit={visit} />
-      <UpdateNotice />
       {visit ? (
         <HandoverCard visit={visit}>
           <RunningVisit visit={visit} />
         </HandoverCard>
       ) : null}
       {visit || loading ? null : <NextVisit choice={choice} client={client} />}
+      <UpdateNotice />
       <UnendedVisits />
       <UnseenDecisions />
       <DraftsRow />

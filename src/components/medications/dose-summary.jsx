@@ -69,10 +69,12 @@ function Figures({ userId }) {
 export function DoseSummary({ userId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { loading, complete, downloading } = useRound();
+  const { loading, complete, downloading, mustUpdate } = useRound();
   const followUps = useDueFollowUps().filter((entry) => !userId || entry.userId === userId);
   const openRound = () => navigation.navigate(routes.round);
   const figures = complete ? <Figures userId={userId} /> : <NotDownloaded downloading={downloading} />;
+
+  if (mustUpdate) return null;
 
   return (
     <Section title={t('medications:summary.title')}>

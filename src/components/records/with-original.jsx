@@ -1,5 +1,10 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { entities } from '#domain/records/registry.js';
+import { unknownChoices } from '#domain/versions/unknown-parts.js';
+import { EmptyState } from '#src/components/empty-state.jsx';
+import { Screen } from '#src/components/layout/screen.jsx';
 import { useRecord } from '#src/hooks/use-record.js';
 
 import { MissingRecord } from './missing-record.jsx';
@@ -15,10 +20,21 @@ import { MissingRecord } from './missing-record.jsx';
  * @param {(original?: object) => React.ReactNode} props.children
  */
 export function WithOriginal({ entity, params, title, children }) {
+  const { t } = useTranslation();
+  const { schema } = entities[entity];
   const result = useRecord(entity, params);
   const [original, setOriginal] = useState(result.record);
 
   if (!original && result.record) setOriginal(result.record);
+
+  // A form offers only the choices that it knows, so saving it would replace one that a later release added.
+  if (original && schema && unknownChoices(schema, original).length > 0) {
+    return (
+      <Screen title={title}>
+        <EmptyState icon="cellphone-arrow-down" message={t('versions:toEdit')} title={t('versions:update')} />
+      </Screen>
+    );
+  }
 
   return params?.id && !original ? <MissingRecord result={result} title={title} /> : children(original);
 }
