@@ -1,4 +1,7 @@
+import { shownNewsEntry } from './handover/shown-news.js';
 import { cancelReminders } from './medications/reminders.js';
+import { toFormat2 } from './migrations/to-format-2.js';
+import { seenDecisionsEntry } from './standing/own-work.js';
 import { resumePunchOffScreen } from './visits/punch-thunks.js';
 import { selectPunchLosses, selectUnsentPunch } from './visits/unsent-punches.js';
 
@@ -14,6 +17,10 @@ import { selectPunchLosses, selectUnsentPunch } from './visits/unsent-punches.js
  *   screen, so that the same push sends it.
  * @property {((services: object) => Promise<void>)[]} onLeave Each clears what a feature left outside a person's
  *   storage, once that is wiped. They run again if the app is closed before the sign-out ends.
+ * @property {{ key: string, initial: object }[]} progressEntries Fields that a feature stores with sync's progress, under a
+ *   storage key of its own. They return to `initial` whenever the phone has to download everything again.
+ * @property {import('./storage/formats.js').Migration[]} migrations The steps from each stored format to the next, starting
+ *   at format 1. The list is only ever appended to.
  */
 
 /** @type {Features} */
@@ -22,4 +29,6 @@ export const features = {
   losses: [selectPunchLosses],
   beforeBackgroundPush: [resumePunchOffScreen],
   onLeave: [cancelReminders],
+  progressEntries: [seenDecisionsEntry, shownNewsEntry],
+  migrations: [toFormat2],
 };

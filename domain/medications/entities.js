@@ -17,6 +17,8 @@ export const medicationEntities = {
     happenedAt: 'givenAt',
     // The client has had the dose whatever the supervisor decides, so colleagues must see it on its slot.
     shownBeforeApproval: true,
+    // Hiding a given dose that the server refused would show it as due again.
+    shownIfRefused: ({ status }) => status === 'given',
     edits: 'kept',
     locksAfter: DAY,
     history: true,
@@ -24,6 +26,16 @@ export const medicationEntities = {
     needsOldestFormat: true,
     agencyDays: 2,
     current: 'latest',
+    latest: {
+      per: 'orderId',
+      by: 'givenAt',
+      // Two, so that the last dose is still known when the newest entry is voided.
+      count: 2,
+      where: [
+        ['status', '==', 'given'],
+        ['voided', '==', false],
+      ],
+    },
     describe,
   },
   omissions: {

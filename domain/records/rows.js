@@ -47,6 +47,8 @@
  * @property {boolean} [needsOldestFormat] One that an app below the agency's `oldestFormat` made is stored with `outdatedApp`.
  * @property {boolean} [assigneesOnly] One from a worker who has lost the client always needs approval, however recent the loss.
  * @property {boolean} [shownBeforeApproval] A new one that needs approval is stored meanwhile, so that colleagues see it.
+ * @property {(record) => boolean} [shownIfRefused] Whether a new one that the server refused still counts on its author's
+ *   phone. Otherwise it is left out of every list and total.
  */
 
 /**
@@ -60,9 +62,21 @@
  * @property {number} [sinceFormat] The format that added this entity. A phone does not ask an older server for it.
  * @property {boolean} [ofClient] A supervisor's phone also downloads it client by client, although workers' phones cannot.
  * @property {'open' | 'latest' | 'live'} [current] Which records are kept at hand whatever their age: those whose `status`
- *   is 'open', the latest few, or those whose `mattersUntil` has not passed.
+ *   is 'open', those that `latest` picks, or those whose `mattersUntil` has not passed.
+ * @property {Latest} [latest] Needed when `current` is 'latest'.
  * @property {(record) => number} [endsAt] For a live record that also ends when its client is archived: the instant at which it
  *   would otherwise stop mattering.
+ */
+
+/**
+ * @typedef {object} Latest Picks a client's newest records in each of several groups, such as each order's last doses. It is
+ *   for rows whose `readers` are 'assignees', and needs an index on `clientId`, `per`, the fields of `where` and `by` descending.
+ * @property {string} per The field whose value is a record's group.
+ * @property {string[]} [groups] Every value of that field. Leave it out if `per` is one of the row's `parents`: the groups are
+ *   then the client's records of that entity, except archived ones.
+ * @property {string} by The instant that says which record is newest.
+ * @property {number} count How many of each group are kept.
+ * @property {[string, '==', unknown][]} [where] Only the records that pass these filters count.
  */
 
 /**

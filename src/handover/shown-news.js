@@ -9,6 +9,9 @@ import { OVERLAP } from '#src/sync/streams.js';
  * @property {string[]} keys The keys of the news that the card had, some of which is later than `knownAt`.
  */
 
+/** Where the phone stores what each client's card has shown. */
+export const shownNewsEntry = { key: 'progress/handovers', initial: { handovers: {} } };
+
 /** What was last shown for a visit's client before that visit, or undefined. */
 export function selectShownBefore(state, { id, clientId }) {
   const kept = state.local.progress.handovers[clientId];
@@ -30,6 +33,6 @@ export const keepShown =
 
     // A failed write is ignored, since the next visit's card then only repeats some news.
     return records
-      .merge({}, ({ handovers }) => ({ handovers: { ...handovers, [visit.clientId]: kept } }))
+      .updateProgress(({ handovers }) => ({ handovers: { ...handovers, [visit.clientId]: kept } }))
       .catch(() => {});
   };

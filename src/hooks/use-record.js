@@ -4,10 +4,11 @@ import { entities } from '#domain/records/registry.js';
 
 import { useRecords } from './use-records.js';
 
+// A list's records as a Map by id, made once for each list.
 export const byId = weakMapMemoize((records) => new Map(records.map((record) => [record.id, record])));
 
 /**
- * One live record. A dated record also needs its `day`, and its `clientId` where buckets are split by client. A record
+ * One record. A dated record also needs its `day`, and its `clientId` where buckets are split by client. A record
  * that the server refused is found too, so that its author can correct it, and so is a record that has moved to another
  * day. Unless `withRemoved` is set, a removed record is given as `removed` and not as `record`.
  */

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { askFor, holdBuckets, querySelectors } from '#src/store/queries.js';
+import { openQuery, querySelectors, retainBuckets } from '#src/store/queries.js';
 
 const NONE = Object.freeze([]);
 const SKIPPED = { names: () => NONE, records: () => NONE, complete: () => true };
@@ -16,15 +16,16 @@ export const jointState = (results) => ({
 });
 
 /*
- * The live records of one entity, unsent work included, in no particular order. The query may have clientId, userId, from,
+ * The records of one entity, unsent work included, in no particular order. The query may have clientId, userId, from,
  * to and current; null skips it. `complete` is false while some of the period is not on the phone, and a screen must then
  * not present its figures as the whole truth.
  */
 export function useRecords(entity, query = {}) {
   const dispatch = useDispatch();
+  // Callers make a new query object on every render, so it is compared by its JSON.
   const text = JSON.stringify(query);
-  const asked = useMemo(() => JSON.parse(text), [text]);
-  const select = useMemo(() => (asked ? querySelectors(entity, asked) : SKIPPED), [entity, asked]);
+  const stableQuery = useMemo(() => JSON.parse(text), [text]);
+  const select = useMemo(() => (stableQuery ? querySelectors(entity, stableQuery) : SKIPPED), [entity, stableQuery]);
   const names = useSelector(select.names);
   const records = useSelector(select.records);
   const complete = useSelector(select.complete);
@@ -32,14 +33,17 @@ export function useRecords(entity, query = {}) {
   const [failure, setFailure] = useState(null);
 
   useEffect(() => {
-    const { release, loaded } = dispatch(holdBuckets(names, select.only));
+    const { release, loaded } = dispatch(retainBuckets(names, select.only));
 
     loaded.catch((error) => error.code !== 'wiped' && setFailure(error));
 
     return release;
   }, [dispatch, names, select]);
 
-  useEffect(() => (asked ? dispatch(askFor(entity, asked, complete)) : undefined), [dispatch, entity, asked, complete]);
+  useEffect(
+    () => (stableQuery ? dispatch(openQuery(entity, stableQuery, complete)) : undefined),
+    [dispatch, entity, stableQuery, complete],
+  );
 
   // An unreadable disk must not look like an empty list, so it goes to the error screen.
   if (failure) throw failure;

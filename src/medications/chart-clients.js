@@ -1,9 +1,9 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import groupBy from 'lodash/groupBy.js';
 import mapValues from 'lodash/mapValues.js';
+import { shallowEqual } from 'react-redux';
 
 import { chartSlots } from '#domain/medications/slot-status.js';
-import { sameList } from '#src/store/queries.js';
 
 const NONE = [];
 const charts = new WeakMap();
@@ -19,7 +19,7 @@ export function chartClients(clients, records, period) {
     const own = (kind) => grouped[kind][client.id] ?? NONE;
     const known = charts.get(client);
 
-    if (known?.when === when && kinds.every((kind) => sameList(own(kind), known.lists[kind]))) return known.slots;
+    if (known?.when === when && kinds.every((kind) => shallowEqual(own(kind), known.lists[kind]))) return known.slots;
 
     const lists = mapValues(grouped, (_, kind) => own(kind));
     const slots = chartSlots({ client, ...period, ...lists });

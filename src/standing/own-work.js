@@ -9,6 +9,9 @@ export const ownWorkQueries = (userId) => ({
   decisions: { current: true, userId },
 });
 
+/** Where the phone stores which decisions the user has seen. */
+export const seenDecisionsEntry = { key: 'progress/decisions', initial: { seenDecisionIds: [] } };
+
 export const selectSeenDecisionIds = (state) => state.local.progress.seenDecisionIds;
 
 export const selectFirstSyncAt = (state) => state.local.progress.firstSyncAt;
@@ -31,4 +34,4 @@ export const readOwnWork = () => async (dispatch, getState) => {
 export const markDecisionsSeen =
   (ids) =>
   (dispatch, getState, { records }) =>
-    records.merge({}, ({ seenDecisionIds }) => ({ seenDecisionIds: union(seenDecisionIds, ids) }));
+    records.updateProgress(({ seenDecisionIds }) => ({ seenDecisionIds: union(seenDecisionIds, ids) }));

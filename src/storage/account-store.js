@@ -5,7 +5,17 @@ import { DAMAGED } from './vault.js';
 
 const KEY = 'account';
 
-// The user's and the agency's documents, from which the app opens without the server. `fresh` comes from a sign-in.
+/**
+ * @typedef {object} AccountStore The user's and the agency's documents, stored so that the app opens without the server.
+ * @property {() => { user: object, agency: object }} current
+ * @property {(copies: { user?: object, agency?: object }) => Promise<void>} update Ignores a copy that is not newer.
+ */
+
+/**
+ * `fresh` has both documents just after a sign-in, and then replaces what was stored.
+ *
+ * @returns {Promise<AccountStore>}
+ */
 export async function openAccountStore(journal, { [KEY]: stored }, fresh, onChange) {
   const inTurn = createQueue();
   let account = fresh ?? stored;
@@ -16,7 +26,6 @@ export async function openAccountStore(journal, { [KEY]: stored }, fresh, onChan
   return {
     current: () => account,
 
-    // Takes { user } or { agency }, and ignores a copy that is no newer.
     update: (copies) =>
       inTurn(async () => {
         const newer = Object.entries(copies).filter(([part, copy]) => copy.receivedAt > account[part].receivedAt);

@@ -2,28 +2,43 @@ import uniq from 'lodash/uniq.js';
 import without from 'lodash/without.js';
 
 import { daysBetween, daysFrom, FIRST_DAY, LAST_DAY, startOfWeek } from '#domain/calendar/days.js';
+import { isOwnRecord } from '#domain/records/access.js';
 import { entities } from '#domain/records/registry.js';
 
-// Up to this many days, a query's buckets are named outright. Beyond it, or without ends, they are looked up.
+/*
+ * A bucket's name is its storage key, and follows from the `period` and `splitBy` of the entity's row:
+ *
+ * {entity}                       undated records
+ * {entity}/{start of clientId}   undated records, split by client
+ * {entity}/{split}/{first day}   a day's or a week's records. The split is a client's id, "own" or "all"
+ * {entity}.current               a second copy of the current records
+ * {entity}.current/{clientId}    the same, where those are a client's latest
+ */
+
+// A query of up to this many days names its buckets by counting days. A longer or open-ended one looks in the catalog.
 const MOST_NAMED_DAYS = 400;
 
 // Clients whose ids begin alike share an undated bucket, which spares a large agency thousands of small writes.
 const SHARED_ID_LENGTH = 2;
 
-// A bucket is named after its first day. A worker's own visits are few, so they go by the week whatever the others' do.
-const firstDayOf = (entity, holder, day) =>
-  holder === 'own' || entities[entity].period === 'week' ? startOfWeek(day, 1) : day;
+// One person's own records are few, so they go by the week even where everyone else's go by the day.
+const firstDayOf = (entity, split, day) =>
+  split === 'own' || entities[entity].period === 'week' ? startOfWeek(day, 1) : day;
 
-export function bucketOf(entity, record, userId) {
+function nameOf(entity, { clientId, day }, isOwn) {
   const { period, splitBy } = entities[entity];
 
-  if (!period) return splitBy ? `${entity}/${record.clientId.slice(0, SHARED_ID_LENGTH)}` : entity;
+  if (!period) return splitBy === 'client' ? `${entity}/${clientId.slice(0, SHARED_ID_LENGTH)}` : entity;
 
-  const others = splitBy === 'client' ? record.clientId : 'all';
-  const holder = splitBy === 'own' && record.userId === userId ? 'own' : others;
+  const others = splitBy === 'client' ? clientId : 'all';
+  const split = splitBy === 'own' && isOwn ? 'own' : others;
 
-  return `${entity}/${holder}/${firstDayOf(entity, holder, record.day)}`;
+  return `${entity}/${split}/${firstDayOf(entity, split, day)}`;
 }
+
+// The bucket for a record on the phone of the user with this id.
+export const bucketOf = (entity, record, userId) =>
+  nameOf(entity, record, entities[entity].splitBy === 'own' && isOwnRecord(entity, record, userId));
 
 // The buckets that a record has left by moving to another day.
 export const formerBucketsOf = (entity, record, userId) =>
@@ -32,43 +47,45 @@ export const formerBucketsOf = (entity, record, userId) =>
     bucketOf(entity, record, userId),
   );
 
-// A second copy of the records that must be found without knowing their day.
+// Current records must be found without knowing their day, so they have a second copy in this bucket.
 export const currentBucketOf = (entity, clientId) =>
   entities[entity].current === 'latest' ? `${entity}.current/${clientId}` : `${entity}.current`;
 
 export const entityOfBucket = (name) => name.split(/[./]/)[0];
 
+// A key with "#" is one part of a long bucket.
 export const isBucketName = (key) => !key.includes('#') && Object.hasOwn(entities, entityOfBucket(key));
 
-function lookUp(catalog, entity, { clientId, from = FIRST_DAY, to = LAST_DAY }, onlyOwn) {
+function findInCatalog(catalog, entity, { clientId, from = FIRST_DAY, to = LAST_DAY }, onlyOwn) {
   if (!entities[entity].period) return catalog.filter((name) => name.startsWith(`${entity}/`));
 
-  const split = onlyOwn ? 'own' : entities[entity].splitBy === 'client' && clientId;
-  const prefix = split ? `${entity}/${split}/` : `${entity}/`;
+  const wantedSplit = onlyOwn ? 'own' : entities[entity].splitBy === 'client' && clientId;
+  const prefix = wantedSplit ? `${entity}/${wantedSplit}/` : `${entity}/`;
 
   return catalog.filter((name) => {
-    const [, holder, day] = name.startsWith(prefix) ? name.split('/') : [];
+    const [, split, day] = name.startsWith(prefix) ? name.split('/') : [];
 
-    return day && day >= firstDayOf(entity, holder, from) && day <= to;
+    return day && day >= firstDayOf(entity, split, from) && day <= to;
   });
 }
 
-// The buckets that can hold a query's records, or null if that takes the catalog and there is none yet.
+/**
+ * The buckets in which a query's records can be. `catalog` lists every stored bucket, and is null until it has been read.
+ * Gives null for a query that needs the catalog while it is null.
+ */
 export function bucketsFor(entity, query, userId, catalog) {
   const { period, splitBy } = entities[entity];
   const { clientId, from, to } = query;
+  const spansClients = splitBy === 'client' && !clientId;
+  const spansManyDays = period && !(from && to && daysBetween(from, to) <= MOST_NAMED_DAYS);
 
   if (query.current) return [currentBucketOf(entity, clientId)];
-  if (!period && (!splitBy || clientId)) return [bucketOf(entity, query)];
+  if (spansClients || spansManyDays)
+    return catalog && findInCatalog(catalog, entity, query, splitBy === 'own' && query.userId === userId);
+  if (!period) return [nameOf(entity, query)];
 
-  const named = from && to && daysBetween(from, to) <= MOST_NAMED_DAYS && (splitBy !== 'client' || clientId);
-
-  if (!named) return catalog && lookUp(catalog, entity, query, splitBy === 'own' && query.userId === userId);
-
-  const authors = query.userId ? [query.userId] : [userId, null];
+  const ownOrNot = query.userId ? [query.userId === userId] : [true, false];
   const days = daysFrom(from, to);
 
-  return uniq(
-    authors.flatMap((author) => days.map((day) => bucketOf(entity, { clientId, day, userId: author }, userId))),
-  );
+  return uniq(ownOrNot.flatMap((isOwn) => days.map((day) => nameOf(entity, { clientId, day }, isOwn))));
 }

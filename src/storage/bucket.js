@@ -5,17 +5,24 @@ import times from 'lodash/times.js';
 
 import { fromTables, toTables } from './tables.js';
 
+/**
+ * @typedef {object} Bucket Records that are stored and read together.
+ * @property {string} name See bucket-names.js.
+ * @property {object[][]} parts Its records, divided as they are among stored values.
+ * @property {object[]} records All of them in one list.
+ */
+
 // Android cannot read a value near 2 MB back. Parts of this many characters stay far below that, and a change to one
 // record rewrites only its part.
 const PART_LENGTH = 200_000;
 const PART_RECORDS = 400;
-// A phone decrypts on the thread that draws, so it can draw only between reads.
+// Decrypting blocks the JavaScript thread, so a long bucket is read a few parts at a time to let screens update in between.
 const PARTS_AT_ONCE = 8;
 
 // A bucket of one part is stored under its name. A longer one has only its number of parts there.
 const partKeys = (name, count) => (count > 1 ? times(count, (index) => `${name}#${index}`) : [name]);
 
-// Frozen, since the store and every screen share the list.
+// The list is frozen because the Redux store and every screen share it.
 const bucketWith = (name, parts) => ({ name, parts, records: Object.freeze([].concat(...parts)) });
 
 export const emptyBucket = (name) => bucketWith(name, [[]]);
@@ -23,8 +30,8 @@ export const emptyBucket = (name) => bucketWith(name, [[]]);
 const recordsOf = (part) => part?.tables && fromTables(part.tables);
 
 // Gives each bucket, or { name, damagedKeys } for one that cannot be read whole. `onlyShort` leaves out those in several parts.
-export async function readBuckets(shelf, names, { onlyShort = false } = {}) {
-  const heads = await shelf.read(names);
+export async function readBuckets(database, names, { onlyShort = false } = {}) {
+  const heads = await database.read(names);
   const buckets = [];
 
   for (const [index, name] of names.entries()) {
@@ -34,7 +41,7 @@ export async function readBuckets(shelf, names, { onlyShort = false } = {}) {
 
     if (head.parts) {
       if (onlyShort) continue;
-      for (const some of chunk(keys, PARTS_AT_ONCE)) parts.push(...(await shelf.read(some)).map(recordsOf));
+      for (const some of chunk(keys, PARTS_AT_ONCE)) parts.push(...(await database.read(some)).map(recordsOf));
     }
 
     buckets.push(parts.every(Boolean) ? bucketWith(name, parts) : { name, damagedKeys: keys });
@@ -43,19 +50,19 @@ export async function readBuckets(shelf, names, { onlyShort = false } = {}) {
   return buckets;
 }
 
-// The records as parts that are short enough: [{ records, tables }].
-function fitted(records) {
-  if (records.length > PART_RECORDS) return chunk(records, PART_RECORDS).flatMap(fitted);
+// Divides records into parts that are within both limits: [{ records, tables }].
+function toParts(records) {
+  if (records.length > PART_RECORDS) return chunk(records, PART_RECORDS).flatMap(toParts);
 
   const tables = toTables(records);
   const needed = Math.min(records.length, Math.ceil(JSON.stringify(tables).length / PART_LENGTH));
 
-  return needed > 1 ? chunk(records, Math.ceil(records.length / needed)).flatMap(fitted) : [{ records, tables }];
+  return needed > 1 ? chunk(records, Math.ceil(records.length / needed)).flatMap(toParts) : [{ records, tables }];
 }
 
 // Gives the bucket with these parts, and the values to write for it. What outgrows its part goes to new ones at the end.
 function withParts({ name, parts: before }, wanted) {
-  const pieces = wanted.map((records, index) => (records === before[index] ? [{ records }] : fitted(records)));
+  const pieces = wanted.map((records, index) => (records === before[index] ? [{ records }] : toParts(records)));
   const parts = [...pieces.map(([first]) => first), ...pieces.flatMap(([, ...overflow]) => overflow)];
   const keys = partKeys(name, parts.length);
   // The count is written first, so a write that is cut short leaves a bucket that is seen to lack a part.
@@ -70,22 +77,25 @@ function withParts({ name, parts: before }, wanted) {
 // Gives a bucket of just these records, and the values to write for it.
 export const refill = (bucket, records) => withParts(bucket, [[...records]]);
 
-// Puts in each copy that `replaces(copy, held)` the one held. New records join the last part, so that a long download does
-// not rewrite its earlier pages. Gives the bucket, the values to write, and the copy that it now holds of each record offered.
+/**
+ * Adds copies to a bucket. Where it already has the record, `replaces(copy, stored)` says whether the copy takes its place.
+ * New records join the last part, so that a long download does not rewrite its earlier pages. Gives the new `bucket`, the
+ * `values` to write, and as `newest` the copy that the bucket now has of each record in `copies`.
+ */
 export function upsert(before, copies, replaces) {
-  const kept = new Map();
+  const newest = new Map();
 
-  for (const copy of copies) if (!kept.has(copy.id) || replaces(copy, kept.get(copy.id))) kept.set(copy.id, copy);
+  for (const copy of copies) if (!newest.has(copy.id) || replaces(copy, newest.get(copy.id))) newest.set(copy.id, copy);
 
-  const unknown = new Map(kept);
+  const unknown = new Map(newest);
   const parts = [...before.parts];
 
   before.parts.forEach((part, index) =>
     part.forEach((record, place) => {
       if (!unknown.delete(record.id)) return;
-      if (!replaces(kept.get(record.id), record)) return void kept.set(record.id, record);
+      if (!replaces(newest.get(record.id), record)) return void newest.set(record.id, record);
       if (parts[index] === part) parts[index] = [...part];
-      parts[index][place] = kept.get(record.id);
+      parts[index][place] = newest.get(record.id);
     }),
   );
 
@@ -93,5 +103,5 @@ export function upsert(before, copies, replaces) {
 
   const changed = parts.some((part, index) => part !== before.parts[index]);
 
-  return { ...(changed ? withParts(before, parts) : { bucket: before, values: {} }), held: [...kept.values()] };
+  return { ...(changed ? withParts(before, parts) : { bucket: before, values: {} }), newest: [...newest.values()] };
 }

@@ -6,18 +6,18 @@ import { expect, test } from 'vitest';
 import { emptyBucket, readBuckets, refill, upsert } from './bucket.js';
 import { DAMAGED } from './vault.js';
 
-const isLater = (copy, held) => copy.version > held.version;
+const isLater = (copy, stored) => copy.version > stored.version;
 const note = (number, version = 1, length = 10_000) => ({ id: number, version, text: `${number}`.padEnd(length, 'a') });
 const LONG = times(100, (number) => note(number));
 const split = upsert(emptyBucket('notes'), LONG, isLater);
 
-const shelfOf = (values) => ({ read: async (keys) => keys.map((key) => values[key] ?? null) });
-const readOne = async (values) => (await readBuckets(shelfOf(values), ['notes']))[0];
+const databaseOf = (values) => ({ read: async (keys) => keys.map((key) => values[key] ?? null) });
+const readOne = async (values) => (await readBuckets(databaseOf(values), ['notes']))[0];
 
 test('an older copy changes nothing, and a later one takes its place', () => {
   const { bucket } = upsert(emptyBucket('notes'), [{ id: 'a', version: 2 }], isLater);
 
-  expect(upsert(bucket, [{ id: 'a', version: 1 }], isLater)).toEqual({ bucket, values: {}, held: bucket.records });
+  expect(upsert(bucket, [{ id: 'a', version: 1 }], isLater)).toEqual({ bucket, values: {}, newest: bucket.records });
   expect(upsert(bucket, [{ id: 'a', version: 3 }], isLater).bucket.records).toEqual([{ id: 'a', version: 3 }]);
 });
 
@@ -69,7 +69,7 @@ test('after any additions, growth and removals, the disk holds the latest copies
 test('short buckets can be read without the long ones', async () => {
   const disk = { ...split.values, ...upsert(emptyBucket('goals'), [note(1)], isLater).values };
 
-  expect(await readBuckets(shelfOf(disk), ['notes', 'goals', 'holds'], { onlyShort: true })).toMatchObject([
+  expect(await readBuckets(databaseOf(disk), ['notes', 'goals', 'holds'], { onlyShort: true })).toMatchObject([
     { name: 'goals', records: [note(1)] },
     { name: 'holds', records: [] },
   ]);

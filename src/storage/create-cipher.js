@@ -27,7 +27,7 @@ export const createCipher = (
       .setAuthTag(bytes.subarray(-TAG_BYTES));
     const plain = opener.update(bytes.subarray(NONCE_BYTES, -TAG_BYTES));
 
-    // GCM holds no bytes back, so this only checks the tag.
+    // In GCM, update() has already given all the text. This call only checks the tag, and throws if it is wrong.
     opener.final();
 
     return toText(plain, 'utf8');

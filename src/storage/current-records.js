@@ -1,34 +1,37 @@
 import groupBy from 'lodash/groupBy.js';
+import orderBy from 'lodash/orderBy.js';
 
 import { liveFrom, OPEN_ENDED } from '#domain/records/matters-until.js';
+import { matches } from '#domain/records/query.js';
 import { entities } from '#domain/records/registry.js';
 
-// Two of each order, so that the last dose is still known when the newest entry is voided.
-export const LATEST_DOSES = 2;
-
-const latestDoses = (doses) =>
-  Object.values(
-    groupBy(
-      doses.filter((dose) => dose.status === 'given' && !dose.voided),
-      'orderId',
-    ),
-  ).flatMap((given) => given.sort((a, b) => b.givenAt - a.givenAt).slice(0, LATEST_DOSES));
-
-const CHOICES = {
-  open: (records) => records.filter(({ status }) => status === 'open'),
-  latest: latestDoses,
-  live: (records, now) =>
-    now ? records.filter(({ mattersUntil = OPEN_ENDED }) => mattersUntil >= liveFrom(now)) : records,
-};
-
-// The records that stay at hand whatever their age. Only the server's time takes one out of the live ones.
-export const currentOf = (entity, records, serverTime) =>
-  CHOICES[entities[entity].current](
-    records.filter((record) => !record.deleted),
-    serverTime,
+function latestOf(records, { per, by, count, where }) {
+  const groups = groupBy(
+    records.filter((record) => matches(record, where)),
+    per,
   );
 
-// A supervisor's phone hears of every dose in the agency, and needs the latest only of the clients that she follows.
+  return Object.values(groups).flatMap((group) => orderBy(group, by, 'desc').slice(0, count));
+}
+
+/**
+ * Picks an entity's current records: those that the phone keeps at hand whatever their age, by the row's `current`. A record
+ * stops being live only by `serverTime`, and never without it, because the phone's own clock may be far ahead.
+ */
+export function currentOf(entity, all, serverTime) {
+  const { current, latest } = entities[entity];
+  const records = all.filter((record) => !record.deleted);
+
+  if (current === 'open') return records.filter(({ status }) => status === 'open');
+  if (current === 'latest') return latestOf(records, latest);
+
+  return serverTime ? records.filter(({ mattersUntil = OPEN_ENDED }) => mattersUntil >= liveFrom(serverTime)) : records;
+}
+
+/**
+ * Whether a record is a candidate for this phone's current records. A supervisor's phone may receive the whole agency's
+ * records, and keeps the latest only for the clients that she follows, since each client's bucket costs a write.
+ */
 export function keepsCurrent(scope, entity, { clientId }) {
   const { current } = entities[entity];
 

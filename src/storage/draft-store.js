@@ -3,7 +3,7 @@ import { DAMAGED } from './vault.js';
 
 const PREFIX = 'draft/';
 
-// What was typed into forms and not yet saved. `contents` is the journal at opening.
+// Stores what was typed into forms and not yet saved. `contents` is all that the journal had when the vault was opened.
 export function openDraftStore(journal, contents) {
   const inTurn = createQueue();
   const waiting = new Map();

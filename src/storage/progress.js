@@ -2,28 +2,53 @@ import pick from 'lodash/pick.js';
 
 import { DAMAGED } from './vault.js';
 
-// How far sync has come, by storage key, as it starts out. Every sync moves the cursors, and few change the long coverage.
-const AT_FIRST = {
-  'progress/cursors': { cursors: {}, serverTime: null, serverFormat: null, firstSyncAt: null, lastSyncAt: null },
-  'progress/coverage': { scope: null, coverage: {}, resume: {}, thinnedOn: null },
-  'progress/decisions': { seenDecisionIds: [] },
-  'progress/handovers': { handovers: {} },
-};
+/**
+ * How far sync has come. It is stored beside the records, and in the same writes, so the two always agree. Features may add
+ * fields of their own (`progressEntries` in src/features.js).
+ *
+ * @typedef {object} Progress
+ * @property {import('#src/sync/scope.js').Scope | null} scope Null until the first pull.
+ * @property {Record<string, number>} cursors By stream key, the `receivedAt` up to which the stream's changes are stored.
+ * @property {import('#src/sync/coverage.js').Coverage} coverage
+ * @property {Record<string, unknown[]>} resume For each unfinished download, the position of the last record stored.
+ * @property {number | null} serverTime The server's clock at its last answer to a push.
+ * @property {number | null} serverFormat The format that the server named in that answer.
+ * @property {number | null} firstSyncAt The server's clock when the first pull ended.
+ * @property {number | null} lastSyncAt The phone's clock when the last successful pull began.
+ * @property {string | null} thinnedOn The day on which old days were last pruned (src/sync/prune-old-days.js).
+ */
 
-export async function readProgress(shelf) {
-  const stored = await shelf.read(Object.keys(AT_FIRST));
-  const damaged = stored.includes(DAMAGED);
+// The fields under each storage key, with their first values. Every sync moves the cursors, so they are stored apart from
+// the coverage, which is long and seldom changes.
+const SYNC_ENTRIES = [
+  {
+    key: 'progress/cursors',
+    initial: { cursors: {}, serverTime: null, serverFormat: null, firstSyncAt: null, lastSyncAt: null },
+  },
+  { key: 'progress/coverage', initial: { scope: null, coverage: {}, resume: {}, thinnedOn: null } },
+];
 
-  // Without it nothing here can be trusted to be whole, and the server has all of it.
-  if (damaged) await shelf.clear();
+export function createProgressStorage(database, featureEntries) {
+  const entries = [...SYNC_ENTRIES, ...featureEntries];
 
-  return Object.assign({}, ...Object.values(AT_FIRST), ...(damaged ? [] : stored));
+  return {
+    /** @returns {Promise<Progress>} */
+    async read() {
+      const stored = await database.read(entries.map(({ key }) => key));
+      const damaged = stored.includes(DAMAGED);
+
+      // Without its progress the phone cannot tell which records it lacks, so it starts over. The server has them all.
+      if (damaged) await database.clear();
+
+      return Object.assign({}, ...entries.map(({ initial }) => initial), ...(damaged ? [] : stored));
+    },
+
+    // The values to write, by storage key, when these fields of the progress change.
+    valuesFor: (progress, changes) =>
+      Object.fromEntries(
+        entries
+          .filter(({ initial }) => Object.keys(changes).some((field) => field in initial))
+          .map(({ key, initial }) => [key, pick({ ...progress, ...changes }, Object.keys(initial))]),
+      ),
+  };
 }
-
-// The values to write for an advance, in the same step as the records that it speaks of.
-export const progressValues = (progress, advance) =>
-  Object.fromEntries(
-    Object.entries(AT_FIRST)
-      .filter(([, parts]) => Object.keys(advance).some((part) => part in parts))
-      .map(([key, parts]) => [key, pick({ ...progress, ...advance }, Object.keys(parts))]),
-  );

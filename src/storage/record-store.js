@@ -14,42 +14,70 @@ import { emptyBucket, readBuckets, refill, upsert } from './bucket.js';
 import { createBucketCache } from './bucket-cache.js';
 import { bucketOf, currentBucketOf, entityOfBucket, formerBucketsOf, isBucketName } from './bucket-names.js';
 import { currentOf, keepsCurrent } from './current-records.js';
-import { progressValues, readProgress } from './progress.js';
+import { createProgressStorage } from './progress.js';
 import { createQueue } from './task-queue.js';
 
-// The server's copies on this phone. `onChange` gets { buckets }, { progress } or { catalog }.
-export async function openRecordStore(shelf, { userId, mayKeep, onChange, onDamage }) {
+const BUCKETS_PURGED_AT_ONCE = 50;
+
+/**
+ * @typedef {import('./progress.js').Progress} Progress
+ *
+ * @typedef {object} RecordStore The server's copies on this phone, and how far sync has come.
+ * @property {() => Progress} progress
+ * @property {(names: string[]) => Promise<import('./bucket.js').Bucket[]>} load Reads buckets into memory.
+ * @property {(names: string[], only?: object) => () => void} retain Keeps buckets in memory; see bucket-cache.js.
+ * @property {() => Promise<string[]>} catalog The names of all stored buckets.
+ * @property {(copies: Record<string, object[]>, change?: (progress: Progress) => object) => Promise<void>} merge Stores
+ *   copies, given by entity, in one write with the fields of the progress that `change` returns. Older copies are ignored.
+ * @property {(change: (progress: Progress) => object) => Promise<void>} updateProgress The same, without copies.
+ * @property {(names?: string[], stays?: (entity: string, record: object) => boolean) => Promise<void>} purge Removes from
+ *   the named buckets each record for which `stays` is false. By default, from all buckets those that `mayKeep` rejects.
+ */
+
+/**
+ * `mayKeep(entity, record)` says whether the user may have a record. `onChange` gets { buckets }, { progress } or { catalog }
+ * after each change in memory, and `onDamage` is called once a bucket that did not decrypt has been replaced.
+ *
+ * @param {import('./vault.js').Database} database
+ * @returns {Promise<RecordStore>}
+ */
+export async function openRecordStore(database, { userId, progressEntries, mayKeep, onChange, onDamage }) {
   const inTurn = createQueue();
   const cache = createBucketCache((buckets) => onChange({ buckets }));
-  let progress = await readProgress(shelf);
+  const progressStorage = createProgressStorage(database, progressEntries);
+  let progress = await progressStorage.read();
   let catalog = null;
-  let waiting = null;
+  let nextRead = null;
 
-  // Memory changes only once the write has succeeded.
-  async function commit(updates, wanted) {
-    const advance = omitBy(wanted, (value, part) => isEqual(value, progress[part]));
-    // Progress goes last, since a phone stores a very large write in steps.
-    const values = Object.assign({}, ...updates.map((update) => update.values), progressValues(progress, advance));
+  // Writes bucket updates and fields of the progress. Memory changes only once the write has succeeded.
+  async function commit(updates, progressFields) {
+    const changes = omitBy(progressFields, (value, field) => isEqual(value, progress[field]));
+    // A phone stores a very large write in steps. The progress comes last, so it never counts records that a kill cut off.
+    const values = Object.assign(
+      {},
+      ...updates.map((update) => update.values),
+      progressStorage.valuesFor(progress, changes),
+    );
 
     if (Object.keys(values).length === 0) return;
 
-    await shelf.write(values);
+    await database.write(values);
 
     const added = catalog ? difference(map(updates, 'bucket.name'), catalog) : [];
 
     cache.put(updates.map(({ bucket }) => bucket));
     if (added.length > 0) onChange({ catalog: (catalog = [...catalog, ...added]) });
-    if (Object.keys(advance).length > 0) onChange({ progress: (progress = { ...progress, ...advance }) });
+    if (Object.keys(changes).length > 0) onChange({ progress: (progress = { ...progress, ...changes }) });
   }
 
-  // The kind's records then count as not downloaded, which is what makes sync fetch them again.
+  // Empties a damaged bucket and forgets its entity's coverage, so that sync downloads that entity again.
   async function replaceDamaged({ name, damagedKeys }) {
     const fresh = refill(emptyBucket(name), []);
     const coverage = omitBy(progress.coverage, (_, key) => entityOfBucket(key) === entityOfBucket(name));
 
-    await shelf.setAside(damagedKeys);
+    await database.quarantine(damagedKeys);
     await commit([fresh], { coverage, resume: {} });
-    await shelf.remove((await shelf.keys()).filter((key) => key.startsWith(`${name}#`)));
+    await database.remove((await database.keys()).filter((key) => key.startsWith(`${name}#`)));
     onDamage();
 
     return fresh.bucket;
@@ -58,7 +86,7 @@ export async function openRecordStore(shelf, { userId, mayKeep, onChange, onDama
   async function load(names, options) {
     const found = new Map(names.map((name) => [name, cache.get(name)]));
     const missing = names.filter((name) => !found.get(name));
-    const read = await readBuckets(shelf, missing, options);
+    const read = await readBuckets(database, missing, options);
 
     for (const bucket of read) found.set(bucket.name, bucket.damagedKeys ? await replaceDamaged(bucket) : bucket);
     cache.put(read.filter((bucket) => !bucket.damagedKeys));
@@ -66,23 +94,23 @@ export async function openRecordStore(shelf, { userId, mayKeep, onChange, onDama
     return [...found.values()];
   }
 
-  // A screen asks for many buckets at once. The short ones then take one trip to the disk, and one redraw. Each long one
-  // takes a turn of its own, so that the rest of the screen does not wait for a whole agency's week.
-  async function loadWithOthers(names) {
-    if (!waiting) {
+  // A screen's queries each ask for buckets as it opens. All their short buckets are read together, in one trip to the disk
+  // and one render, and the long ones after that. Reading query by query made a large agency's dashboard about a quarter slower.
+  async function loadShortOnesFirst(names) {
+    if (!nextRead) {
       const all = new Set();
       const loaded = inTurn(async () => {
-        waiting = null;
+        nextRead = null;
 
         return new Map(zip([...all], await load([...all], { onlyShort: true })));
       });
 
-      waiting = { all, loaded };
+      nextRead = { all, loaded };
     }
 
-    for (const name of names) waiting.all.add(name);
+    for (const name of names) nextRead.all.add(name);
 
-    const short = await waiting.loaded;
+    const short = await nextRead.loaded;
     const buckets = [];
 
     for (const name of names) buckets.push(short.get(name) ?? (await inTurn(() => load([name])))[0]);
@@ -90,8 +118,9 @@ export async function openRecordStore(shelf, { userId, mayKeep, onChange, onDama
     return buckets;
   }
 
-  async function mergeCurrent(entity, held) {
-    const wanted = held.filter((record) => keepsCurrent(progress.scope, entity, record));
+  // Brings the entity's buckets of current records up to date with copies that have just been stored.
+  async function mergeCurrent(entity, copies) {
+    const wanted = copies.filter((record) => !record.movedAway && keepsCurrent(progress.scope, entity, record));
     const groups = groupBy(wanted, (record) => currentBucketOf(entity, record.clientId));
 
     return (await load(Object.keys(groups))).map((bucket) => {
@@ -100,30 +129,32 @@ export async function openRecordStore(shelf, { userId, mayKeep, onChange, onDama
       const staying = new Set(records.map(({ id }) => id));
       const arriving = records.filter((record) => !before.has(record));
 
+      // upsert rewrites only the parts that change, but cannot take a record out.
       return bucket.records.every(({ id }) => staying.has(id))
         ? upsert(bucket, arriving, isNewerCopy)
         : refill(bucket, records);
     });
   }
 
-  async function mergeKind(entity, copies) {
+  async function mergeEntity(entity, copies) {
     const kept = copies.filter((copy) => mayKeep(entity, copy));
     const groups = groupBy(kept, (copy) => bucketOf(entity, copy, userId));
 
-    // A marked copy replaces the old one in each bucket that a record has left, and keeps out an old one that arrives late.
+    // A record that has moved to another day leaves a copy marked `movedAway` in its former buckets. If it were only removed
+    // from them, an old copy that arrived late would be stored there again.
     for (const copy of kept.filter(({ pastDays }) => pastDays))
       for (const name of formerBucketsOf(entity, copy, userId))
         (groups[name] ??= []).push({ ...copy, movedAway: true });
 
     const buckets = await load(Object.keys(groups));
     const results = buckets.map((bucket) => upsert(bucket, groups[bucket.name], isNewerCopy));
-    const held = results.flatMap((result) => result.held);
+    const newest = results.flatMap((result) => result.newest);
 
-    return [...results, ...(await mergeCurrent(entity, held))].filter(({ values }) => !isEmpty(values));
+    return [...results, ...(await mergeCurrent(entity, newest))].filter(({ values }) => !isEmpty(values));
   }
 
   async function listBuckets() {
-    if (!catalog) onChange({ catalog: (catalog = (await shelf.keys()).filter(isBucketName)) });
+    if (!catalog) onChange({ catalog: (catalog = (await database.keys()).filter(isBucketName)) });
 
     return catalog;
   }
@@ -132,23 +163,23 @@ export async function openRecordStore(shelf, { userId, mayKeep, onChange, onDama
     progress: () => progress,
     retain: cache.retain,
     catalog: async () => catalog ?? inTurn(listBuckets),
-    load: async (names) => (names.every(cache.get) ? names.map(cache.get) : loadWithOthers(names)),
+    load: async (names) => (names.every(cache.get) ? names.map(cache.get) : loadShortOnesFirst(names)),
 
-    // Stores copies, given by entity, together with the progress that `advance(progress)` returns. Older copies are ignored.
-    merge: (copies, advance) =>
+    merge: (copies, change) =>
       inTurn(async () => {
         const updates = [];
 
-        for (const [entity, records] of Object.entries(copies)) updates.push(...(await mergeKind(entity, records)));
+        for (const [entity, records] of Object.entries(copies)) updates.push(...(await mergeEntity(entity, records)));
 
-        await commit(updates, advance?.(progress));
+        await commit(updates, change?.(progress));
       }),
 
-    // Removes every record that the user may no longer keep or, from the buckets named, those that `stays` turns down.
-    sweep: (only, stays = mayKeep) =>
+    updateProgress: (change) => inTurn(() => commit([], change(progress))),
+
+    purge: (names, stays = mayKeep) =>
       inTurn(async () => {
-        for (const names of chunk(only ?? (await listBuckets()), 50)) {
-          const updates = (await load(names)).flatMap((bucket) => {
+        for (const some of chunk(names ?? (await listBuckets()), BUCKETS_PURGED_AT_ONCE)) {
+          const updates = (await load(some)).flatMap((bucket) => {
             const records = bucket.records.filter((record) => stays(entityOfBucket(bucket.name), record));
 
             return records.length < bucket.records.length ? [refill(bucket, records)] : [];

@@ -13,7 +13,7 @@ function groupByFields(records) {
 }
 
 /*
- * Records of one kind repeat their field names and many of their values. Those with the same fields are stored as a table:
+ * Records of one entity repeat their field names and many of their values. Those with the same fields are stored as a table:
  * [the first record, the fields that vary, the others' values for these]. That halves what is read and decrypted.
  */
 export const toTables = (records) =>

@@ -17,7 +17,7 @@ async function keyFor({ secrets, cipher }, userId, journal) {
   const stored = await secrets.get(keyName(userId)).catch(() => Promise.reject(failure('key-unreadable')));
 
   if (stored) return stored;
-  // A new key would make what is stored unreadable for good, so that is the person's decision.
+  // With a new key the stored data could never be read again, so the user is asked before it is erased.
   if ((await journal.getAllKeys()).length > 0) throw failure('key-missing');
 
   const key = await cipher.createKey();
@@ -27,6 +27,18 @@ async function keyFor({ secrets, cipher }, userId, journal) {
   return key;
 }
 
+/**
+ * @typedef {object} Database An encrypted store of JSON values by storage key.
+ * @property {() => Promise<string[]>} keys
+ * @property {(keys: string[]) => Promise<unknown[]>} read A value for each key, in order: null if it is absent, or DAMAGED.
+ * @property {() => Promise<Record<string, unknown>>} readAll
+ * @property {(values: Record<string, unknown>) => Promise<void>} write
+ * @property {(keys: string[]) => Promise<void>} remove
+ * @property {() => Promise<void>} clear
+ * @property {(keys: string[]) => Promise<void>} quarantine Copies damaged values to keys under `damaged/`.
+ */
+
+/** @returns {Database} */
 function encrypted(store, { cipher, key, guarded }) {
   const unseal = (name, sealed) =>
     cipher
@@ -36,7 +48,6 @@ function encrypted(store, { cipher, key, guarded }) {
 
   const keys = async () => (await store.getAllKeys()).filter((name) => name !== FORMAT_KEY);
 
-  // Gives a value for each name, in order: null if it is absent.
   async function read(names) {
     const sealed = names.length > 0 ? await store.getMany(names) : {};
 
@@ -63,7 +74,7 @@ function encrypted(store, { cipher, key, guarded }) {
 
     clear: guarded(() => store.clear()),
 
-    setAside: guarded(async (names) => {
+    quarantine: guarded(async (names) => {
       const found = Object.entries(await store.getMany(names)).filter(([, sealed]) => sealed);
 
       await store.setMany(Object.fromEntries(found.map(([name, sealed]) => [`damaged/${name}`, sealed])));
@@ -78,10 +89,10 @@ export async function vaultOwners({ secrets }) {
   return (await secrets.names()).flatMap((name) => (name.startsWith(prefix) ? [name.slice(prefix.length)] : []));
 }
 
-// Storage keys are in clear, so this needs no access to the vault.
+// Storage keys are not encrypted, so they can be listed without the user's encryption key.
 export const journalKeysOf = ({ storage }, userId) => openStores(storage, userId)[0].getAllKeys();
 
-// The key goes last, so that a wipe cut short never leaves data without it.
+// The encryption key is removed last. Data that an interrupted wipe left without its key would stop the next sign-in.
 export async function wipeVault({ storage, secrets }, userId) {
   const [journal, records] = openStores(storage, userId);
 
@@ -90,13 +101,14 @@ export async function wipeVault({ storage, secrets }, userId) {
   await secrets.remove(keyName(userId));
 }
 
-// One user's encrypted storage: the journal holds what exists only on this phone, and records hold the server's copies.
-export async function openVault(services, userId) {
+// Opens one user's two databases: `journal` for what exists only on this phone, and `records` for the server's copies.
+export async function openVault(services, userId, migrations) {
   const stores = openStores(services.storage, userId);
   const key = await keyFor(services, userId, stores[0]);
   const writing = new Set();
   let wiped = false;
 
+  // A wipe waits for the writes under way and refuses later ones, so that nothing is stored after it.
   const guarded = (write) => (values) => {
     if (wiped) return Promise.reject(failure('wiped'));
 
@@ -109,7 +121,7 @@ export async function openVault(services, userId) {
 
   const [journal, records] = stores.map((store) => encrypted(store, { cipher: services.cipher, key, guarded }));
 
-  await upgradeFormat({ journal, records }, stores[0]);
+  await upgradeFormat({ journal, records }, stores[0], migrations);
 
   return {
     journal,

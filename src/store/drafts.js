@@ -13,14 +13,15 @@ export const draftsSlice = createSlice({
 
 export const selectDraft = (state, key) => state.drafts[key];
 
-// The forms' drafts, latest first, each with its `key`. A form's key is "kind/id". A punch under way has no id.
+// The forms' drafts, latest first, each with its `key`. A form's key is "{form}/{id}". A key without a slash is
+// something else that is stored as a draft, such as a preference.
 export const selectFormDrafts = createSelector([(state) => state.drafts], (drafts) =>
   Object.entries(drafts)
     .flatMap(([key, draft]) => (key.includes('/') ? [{ ...draft, key }] : []))
     .sort((one, other) => (other.keptAt ?? 0) - (one.keptAt ?? 0)),
 );
 
-// The key becomes a storage key, so it is made of ids and holds no names.
+// The key is stored without encryption, so it must be made of ids and have no names in it.
 export const keepDraft =
   (key, typed) =>
   (dispatch, getState, { drafts, services }) => {

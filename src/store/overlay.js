@@ -4,17 +4,20 @@ import { includesOperation } from '#domain/records/revisions.js';
 import { currentOf } from '#src/storage/current-records.js';
 import { withChange } from '#src/sync/changes.js';
 
+// Gives the test of whether a record fits a query's client, worker and days.
 export function matcherFor(entity, { clientId, userId, from, to, withMoved }) {
-  const { period, movesDay } = entities[entity];
+  const { belongsTo, ownField, period, movesDay } = entities[entity];
+  // A supervisor may write a record that belongs to a worker. It is then among the worker's records, and not among her own.
+  const authorCounts = !(belongsTo === 'worker' && ownField);
   const dated = Boolean(period) && !(movesDay && withMoved);
 
   return (record) =>
     (!clientId || record.clientId === clientId) &&
-    (!userId || record.userId === userId || isOwnRecord(entity, record, userId)) &&
+    (!userId || (authorCounts && record.userId === userId) || isOwnRecord(entity, record, userId)) &&
     (!dated || ((!from || record.day >= from) && (!to || record.day <= to)));
 }
 
-// An unsent edit may take a record out of the query's days, so it is needed whatever its own day.
+// The outbox items that bear on a query. They include edits dated outside its days, which may move a record out of them.
 export function itemsFor(entity, query, items) {
   const matches = matcherFor(entity, { ...query, withMoved: true });
 
@@ -28,20 +31,18 @@ function layOver(copy, item, refused) {
   return copy && includesOperation(copy, item.opId) ? copy : withChange(copy, item);
 }
 
-// The client has had a given dose whatever the server says, so hiding the entry would show that dose as due again.
-const isGivenDose = (entity, record) => entity === 'medAdmins' && record.status === 'given';
-
 const isRefusedNewRecord = (record) => record.sync === 'refused' && record.receivedAt == null;
 
 /*
  * A query's answer: the server's copies in `buckets` with this phone's unsent `items` laid over them. Removed records are
- * left out unless the query has `withRemoved`. So are new records that the server refused, unless it has `withRefused`,
- * which keeps them out of every round, total and list. `withMoved` also gives records that have since moved to another day.
+ * left out unless the query has `withRemoved`. New records that the server refused are left out unless it has `withRefused`
+ * or the row's `shownIfRefused` keeps them. With `withMoved` it also gives records that have since moved to another day.
  */
 export function visibleRecords(entity, query, buckets, items, marks) {
   const matches = matcherFor(entity, query);
   const exists = (record) => !record.deleted || query.withRemoved;
-  const counts = (record) => query.withRefused || !isRefusedNewRecord(record) || isGivenDose(entity, record);
+  const counts = (record) =>
+    query.withRefused || !isRefusedNewRecord(record) || entities[entity].shownIfRefused?.(record);
   const unsent = new Map(items.map(({ record }) => [record.id, null]));
   const records = [];
 

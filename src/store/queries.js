@@ -1,5 +1,6 @@
-import { lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
 import map from 'lodash/map.js';
+import { shallowEqual } from 'react-redux';
 
 import { entities } from '#domain/records/registry.js';
 import { extractName } from '#src/storage/bucket-cache.js';
@@ -11,48 +12,30 @@ import { itemsFor, matcherFor, visibleRecords } from './overlay.js';
 const NONE = Object.freeze([]);
 const NO_MARKS = {};
 
-const sameStorage = (one, other) => one.local === other.local;
-
-// A screen makes dozens of these as it opens, and createSelector is slow to set up. Each is asked again after every action,
-// and only a change in storage can alter its answer.
-function derived(inputs, compute, options) {
-  const remembered = lruMemoize(compute, options);
-
-  return lruMemoize((state) => remembered(...inputs.map((input) => input(state))), sameStorage);
-}
-
-export const sameList = (one, other) =>
-  one === other || (one?.length === other?.length && one.every((value, i) => value === other[i]));
-
-// Gives back the same list while its members are the same, so that a change elsewhere redraws nothing here.
-const stableList = (inputs, compute) => derived(inputs, compute, { resultEqualityCheck: sameList });
+// A selector that gives the same list for as long as its members are the same, so that a change to other buckets or items
+// renders nothing again.
+const createListSelector = (inputs, compute) =>
+  createSelector(inputs, compute, { memoizeOptions: { resultEqualityCheck: shallowEqual } });
 
 const selectUserId = (state) => state.local.account.user.id;
 
-const answerFor = weakMapMemoize(() => ({}));
-
-// All who ask the same get the same list, which is made once and goes when its buckets do.
-function sharedRecords(entity, query, buckets, items, marks) {
-  const answer = answerFor(...buckets, ...items, marks, entity + JSON.stringify(query));
-
-  return (answer.records ??= visibleRecords(entity, query, buckets, items, marks));
-}
-
-// The selectors behind one query: its bucket names, its records (null until they are read), and whether they are all there.
-// `only` is the part of those buckets that a query for one client or worker needs.
+/**
+ * The selectors for one query: the `names` of its buckets, its `records` (null until those buckets are in memory), and whether
+ * the answer is `complete`, with every day downloaded. `only` is the share of the buckets that one client's or worker's query needs.
+ */
 export function querySelectors(entity, query) {
   const key = JSON.stringify(query);
-  const names = stableList([selectUserId, (state) => state.local.catalog], (userId, catalog) =>
+  const names = createListSelector([selectUserId, (state) => state.local.catalog], (userId, catalog) =>
     bucketsFor(entity, query, userId, catalog),
   );
-  const buckets = stableList([names, (state) => state.local.buckets], (wanted, loaded) => {
+  const buckets = createListSelector([names, (state) => state.local.buckets], (wanted, loaded) => {
     const found = wanted?.map((name) => loaded[name] ?? loaded[extractName(name, key)]);
 
     return found?.every(Boolean) ? found : null;
   });
-  const items = stableList([(state) => state.local.outbox.items], (all) => itemsFor(entity, query, all));
+  const items = createListSelector([(state) => state.local.outbox.items], (all) => itemsFor(entity, query, all));
   const marks = (state) => (items(state).length > 0 ? state.local.outbox.marks : NO_MARKS);
-  const covered = derived(
+  const covered = createSelector(
     [(state) => state.local.progress.scope, (state) => state.local.progress.coverage, selectUserId],
     (scope, coverage, userId) => Boolean(scope) && gapsOf({ scope, coverage }, userId, entity, query).length === 0,
   );
@@ -60,33 +43,34 @@ export function querySelectors(entity, query) {
   return {
     names,
     only: query.clientId || query.userId ? { key, matches: matcherFor(entity, query) } : null,
-    records: derived(
+    records: createSelector(
       [buckets, items, marks],
-      (loaded, ...unsent) => loaded && sharedRecords(entity, query, loaded, ...unsent),
+      (loaded, ...unsent) => loaded && visibleRecords(entity, query, loaded, ...unsent),
     ),
     complete: (state) => !state.sync.behind[entity] && covered(state),
   };
 }
 
-// Reads buckets into the store and keeps them there until `release` is called. Null names need the catalog first.
-export const holdBuckets =
+// Reads buckets into the store and keeps them there until `release` is called. If `names` is null, it reads the
+// catalog instead, from which the query's names can then be selected.
+export const retainBuckets =
   (names, only) =>
   (dispatch, getState, { records }) => ({
     release: records.retain(names ?? NONE, only),
     loaded: names ? records.load(names) : records.catalog(),
   });
 
-// Has sync fetch what this query lacks, for as long as a screen shows it.
-export const askFor =
+// Tells sync that a screen shows this query, so that it downloads what is missing. Gives the function to call when it closes.
+export const openQuery =
   (entity, query, complete) =>
   (dispatch, getState, { engine }) => {
     const { scope } = getState().local.progress;
     const opensClient = entities[entity].period && query.clientId && !scope?.clientIds.includes(query.clientId);
-    const forget = engine.ask(entity, query);
+    const close = engine.openQuery(entity, query);
 
     if (!complete || opensClient) engine.downloadSoon();
 
-    return forget;
+    return close;
   };
 
 // What a screen would show for this query, for code that needs it once.

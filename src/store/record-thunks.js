@@ -13,8 +13,8 @@ async function save({ outbox, engine }, original, item) {
   return withChange(original, item);
 }
 
-export const createRecord = (entity, fields) => async (dispatch, getState, local) => {
-  const { cipher, clock } = local.services;
+export const createRecord = (entity, fields) => async (dispatch, getState, extra) => {
+  const { cipher, clock } = extra.services;
   const { user, agency } = selectAccount(getState());
   const record = newRecord(entity, fields, {
     id: cipher.randomId(),
@@ -23,15 +23,15 @@ export const createRecord = (entity, fields) => async (dispatch, getState, local
     timezone: agency.timezone,
   });
 
-  return save(local, null, creation(entity, record, { opId: cipher.randomId() }));
+  return save(extra, null, creation(entity, record, { opId: cipher.randomId() }));
 };
 
 // `original` must be the copy that the person saw, so that an edit which crosses another is noticed. A supervisor's change
 // to someone else's record, or to a locked one, needs a reason.
 export const editRecord =
   (entity, original, changes, { reason } = {}) =>
-  async (dispatch, getState, local) => {
-    const { cipher, clock } = local.services;
+  async (dispatch, getState, extra) => {
+    const { cipher, clock } = extra.services;
     const { timezone } = selectAccount(getState()).agency;
     const day = entities[entity].movesDay && dayAfterEdit(entity, original, { ...original, ...changes }, timezone);
     const item = edit(entity, original, day ? { ...changes, day } : changes, {
@@ -40,7 +40,7 @@ export const editRecord =
       reason,
     });
 
-    return item ? save(local, original, item) : original;
+    return item ? save(extra, original, item) : original;
   };
 
 // For an editor that serves both a new record and an existing one.

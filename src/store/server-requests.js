@@ -1,4 +1,4 @@
-// For the few things that only the server can do. Both reject with a `code` such as 'unreachable' or 'denied'.
+// Thunks for the few things that only the server can do. A request rejects with a `code` such as 'unreachable' or 'denied'.
 
 export const callServer =
   (name, data, { timeoutMs = 30_000 } = {}) =>
@@ -22,7 +22,7 @@ export const keepCopies =
   (dispatch, getState, { records }) =>
     records.merge(copies);
 
-// Runs requests that make the server write a great many records, and pulls those once the requests are done.
+// Runs `work`, which makes the server write thousands of records, with the listeners off, and pulls those records afterwards.
 export const withoutListeners =
   (work) =>
   (dispatch, getState, { engine }) =>

@@ -12,8 +12,8 @@ function withBuckets(before, changed) {
   return buckets;
 }
 
-// A mirror of what storage holds in memory. Storage is the only writer, and tells the store after each write succeeds.
-// Every save and every read passes here, so it does without Immer's drafts.
+// A mirror of what storage has in memory. Only storage changes it, after each read and each successful write. It is a plain
+// reducer because createSlice would deep-freeze these objects, which belong to storage.
 export function localReducer(state = NOTHING, action) {
   if (!localChanged.match(action)) return state;
 

@@ -13,7 +13,7 @@ export const syncSlice = createSlice({
     live: false,
     liveUntil: null,
     downloaded: null,
-    // True by entity while the phone has missed too many of its changes to call any period whole.
+    // By entity: true while the phone has missed so many changes that screens must say "not downloaded".
     behind: {},
     push: IDLE,
     pull: IDLE,
@@ -22,7 +22,7 @@ export const syncSlice = createSlice({
   reducers: { syncChanged: (state, { payload }) => void merge(state, payload) },
 });
 
-// One row for each record in the outbox, however many edits it has there.
+// One entry for each record in the outbox, however many edits it has there.
 export const selectUnsent = createSelector([(state) => state.local.outbox], ({ items, marks }) =>
   Object.values(groupBy(items, ({ entity, record }) => `${entity}/${record.id}`)).map((edits) => {
     const { entity, record } = edits.at(-1);
@@ -44,7 +44,7 @@ export const selectSyncStatus = createSelector(
 
     return {
       online,
-      // While this holds, the phone hears of each change as it happens, however old lastSyncAt is.
+      // While this is true, the phone hears of each change as it happens, however old lastSyncAt is.
       live,
       syncing: push.busy || pull.busy,
       lastSyncAt: pulledAt && Math.max(pulledAt, liveUntil ?? 0),
@@ -73,7 +73,7 @@ export const syncNow =
   (dispatch, getState, { engine }) =>
     engine.syncNow();
 
-// Drops what the server refused of one record. The person has confirmed it.
+// Removes a record's refused items from the outbox for good. The caller asks the user first.
 export const discardRefused =
   (recordId) =>
   (dispatch, getState, { outbox }) =>

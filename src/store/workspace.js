@@ -1,4 +1,4 @@
-import { combineSlices, configureStore, createSelector, SHOULD_AUTOBATCH } from '@reduxjs/toolkit';
+import { combineSlices, configureStore, createSelector } from '@reduxjs/toolkit';
 import sumBy from 'lodash/sumBy.js';
 
 import { openAccountStore } from '#src/storage/account-store.js';
@@ -15,8 +15,14 @@ import { syncSlice } from './sync-status.js';
 
 const reducer = combineSlices({ local: localReducer }, syncSlice, draftsSlice);
 
-// Reads and sync change the store many times in a row, and screens need only hear of it once a frame.
-const batched = (action) => ({ ...action, meta: { [SHOULD_AUTOBATCH]: true } });
+/**
+ * @typedef {object} ThunkExtra The third argument of every thunk that is dispatched to a workspace's store.
+ * @property {object} services What the app was started with; see docs/services.md.
+ * @property {import('#src/sync/outbox.js').Outbox} outbox
+ * @property {ReturnType<typeof openDraftStore>} drafts
+ * @property {import('#src/storage/record-store.js').RecordStore} records
+ * @property {ReturnType<typeof createEngine>} engine
+ */
 
 /**
  * @typedef {object} UnsentCounts How much of a user's work the server lacks.
@@ -28,13 +34,14 @@ const batched = (action) => ({ ...action, meta: { [SHOULD_AUTOBATCH]: true } });
 // over to the next person. `account` is given only after a full sign-in.
 export async function openWorkspace(services, features, { userId, agencyId, account: fresh }, handlers) {
   const publish = (change) => store.dispatch(localChanged(change));
-  const vault = await openVault(services, userId);
+  const vault = await openVault(services, userId, features.migrations);
   const [contents, records] = await Promise.all([
     vault.journal.readAll(),
     openRecordStore(vault.records, {
       userId,
+      progressEntries: features.progressEntries,
       mayKeep: (entity, record) => isInScope(records.progress().scope, account.current().user, entity, record),
-      onChange: (change) => store.dispatch(batched(localChanged(change))),
+      onChange: publish,
       onDamage() {
         services.crashReports.capture(new Error('A bucket was damaged'), 'storage');
         engine.downloadSoon();
@@ -44,17 +51,19 @@ export async function openWorkspace(services, features, { userId, agencyId, acco
   const account = await openAccountStore(vault.journal, contents, fresh, (next) => publish({ account: next }));
   const outbox = openOutbox(vault.journal, contents, (next) => publish({ outbox: next }));
   const drafts = openDraftStore(vault.journal, contents);
-  const onStatus = (status) => store.dispatch(batched(syncSlice.actions.syncChanged(status)));
+  const onStatus = (status) => store.dispatch(syncSlice.actions.syncChanged(status));
   const engine = createEngine(services, { userId, agencyId, account, outbox, records }, { ...handlers, onStatus });
 
+  /** @type {ThunkExtra} */
+  const extraArgument = { services, outbox, drafts, records, engine };
   const store = configureStore({
     reducer,
     devTools: false,
     preloadedState: { drafts: drafts.stored },
-    // The two checks walk every record in memory after every action.
+    // The two development checks are off because they would walk every record in memory after every action.
     middleware: (defaults) =>
       defaults({
-        thunk: { extraArgument: { services, outbox, drafts, records, engine } },
+        thunk: { extraArgument },
         immutableCheck: false,
         serializableCheck: false,
       }),

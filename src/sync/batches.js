@@ -3,15 +3,16 @@ import partition from 'lodash/partition.js';
 import { limits } from '#domain/records/limits.js';
 import { entities } from '#domain/records/registry.js';
 
+// The most JSON in one call of pushChanges.
 const MOST_CHARACTERS = 1_000_000;
-// The rules may look up 20 documents for one batch, and one of them is the user's own.
+// Firestore lets its rules read 20 documents for one batch, and one of them is the user's own.
 const MOST_LOOKUPS = 19;
-// The rules judge a batch one write at a time, so a longer backlog arrives sooner through the function.
+// Firestore checks its rules one write at a time, so a longer backlog arrives sooner through pushChanges.
 const MOST_DIRECT_ITEMS = 20;
 
 /**
- * Gives the new records to write straight to Firestore, and the items for the function. The function takes every edit, with
- * the creation that it follows, and any item that it may already have judged, since a write would bypass that verdict.
+ * Gives [the new records to write straight to Firestore, the items for pushChanges]. A new record goes to pushChanges too if
+ * an edit of it is waiting, or if pushChanges may already have given it a verdict, which a direct write would bypass.
  */
 export function splitByRoute(items, wasSubmitted) {
   const edited = new Set(items.filter(({ before }) => before).map(({ record }) => record.id));
@@ -35,9 +36,10 @@ function pack(list, fits) {
   return batches;
 }
 
-// Each failed attempt halves the batch, so that a thin connection still gets something through.
+// Each failed attempt halves the batch, so that a weak connection still gets something through.
 const mostItems = (attempts) => Math.max(10, limits.itemsPerPush >> Math.min(attempts, 8));
 
+// Divides items into calls of pushChanges. `attempts` is how often sending them has failed.
 export function callBatches(items, attempts) {
   let total = 0;
   const spans = new Map(items.map((item) => [item, { start: total, end: (total += JSON.stringify(item).length) }]));
@@ -49,9 +51,11 @@ export function callBatches(items, attempts) {
   );
 }
 
+// The ids of the documents that the rules read for a direct write: the record's client, if it has one, and its parents.
 const lookupsOf = ({ entity, record }) =>
-  ['clientId', ...Object.keys(entities[entity].parents ?? {})].map((field) => record[field]);
+  ['clientId', ...Object.keys(entities[entity].parents ?? {})].map((field) => record[field]).filter(Boolean);
 
+// Divides new records into batches of direct writes.
 export const writeBatches = (items, attempts) =>
   pack(
     items,

@@ -3,9 +3,10 @@ import { changedFields, nextUpdatedAt, valuesOf } from '#domain/records/revision
 import { parseEdited } from '#domain/versions/edited-record.js';
 import { FORMAT } from '#domain/versions/format.js';
 
+// The outbox item for a new record.
 export const creation = (entity, record, { opId }) => ({ opId, op: 'create', format: FORMAT, entity, record });
 
-// `original` is the copy that the person was looking at. Gives null when nothing differs from it.
+// The outbox item for an edit of `original`, the copy that the user was looking at. Gives null if nothing differs from it.
 export function edit(entity, original, changes, { opId, now, reason }) {
   const { schema } = entities[entity];
   const record = parseEdited(schema, original, { ...original, ...changes, updatedAt: nextUpdatedAt(original, now) });
@@ -27,7 +28,7 @@ export function edit(entity, original, changes, { opId, now, reason }) {
   };
 }
 
-// The record as it reads with an unsent item laid over `copy`, the latest one known.
+// The record as screens show it: `copy`, the newest one that the phone has, with an unsent item applied to it.
 export function withChange(copy, { record, before, opId }) {
   const changed = copy && before ? valuesOf(record, [...Object.keys(before), 'updatedAt']) : record;
 

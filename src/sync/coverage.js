@@ -5,16 +5,33 @@ import { entities } from '#domain/records/registry.js';
 
 import { isAgencyWide, isByClient } from './streams.js';
 
-/*
- * Coverage says which days are whole on the phone: { [kind]: { [holder]: [[from, to], …] } }. A kind is an entity, or its
- * current records. A holder is a client's id, a worker's id after "@", or the whole agency.
+/**
+ * Which days the phone has downloaded whole: { [entity]: { [party]: [[from, to], …] } }. A party says whose records they
+ * are: a client's id, a worker's id after "@", or AGENCY, whose days count for everyone. An entity's current records are
+ * listed apart, under "{entity}.current". They and undated records are covered from FIRST_DAY to LAST_DAY, or not at all.
+ *
+ * @typedef {Record<string, Record<string, [string, string][]>>} Coverage
  */
+
+/**
+ * @typedef {object} Gap Days that a query needs and the phone has not downloaded.
+ * @property {string} entity
+ * @property {boolean} current Whether only the current records are needed.
+ * @property {string} party
+ * @property {string} from
+ * @property {string} to
+ */
+
 export const AGENCY = '*';
+export const workerParty = (userId) => `@${userId}`;
+export const workerIdOf = (party) => (party.startsWith('@') ? party.slice(1) : null);
+export const isClientParty = (party) => party !== AGENCY && !workerIdOf(party);
 
-const kindOf = (entity, current) => (current ? `${entity}.current` : entity);
+const coverageKey = (entity, current) => (current ? `${entity}.current` : entity);
 
-const without = (ranges, covered = []) =>
-  covered.reduce(
+// The days of `ranges` that are in none of `removed`.
+const subtract = (ranges, removed = []) =>
+  removed.reduce(
     (left, [start, end]) =>
       left.flatMap(([from, to]) => {
         if (end < from || start > to) return [[from, to]];
@@ -24,60 +41,64 @@ const without = (ranges, covered = []) =>
     ranges,
   );
 
-function holdersOf(entity, query, scope, userId) {
+// The parties whose records together answer a query. A query with `followed` is for the clients that the phone follows.
+function partiesOf(entity, query, scope, userId) {
   const { ownField, current } = entities[entity];
   const byClient = isByClient(entity, scope);
+  const forLatest = query.current && current === 'latest';
+  const forWorker = ownField && query.userId && (scope.supervisor || query.userId === userId);
 
-  if (ownField && query.userId && (scope.supervisor || query.userId === userId)) return [`@${query.userId}`];
+  if (forWorker && !forLatest) return [workerParty(query.userId)];
   if (byClient && query.clientId) return [query.clientId];
-  if (query.followed || (query.current && current === 'latest')) return byClient ? scope.clientIds : [];
+  if (query.followed || forLatest) return byClient ? scope.clientIds : [];
   if (isAgencyWide(entity, scope)) return [AGENCY];
 
-  return [...(byClient ? scope.clientIds : []), ...(ownField ? [`@${userId}`] : [])];
+  return [...(byClient ? scope.clientIds : []), ...(ownField ? [workerParty(userId)] : [])];
 }
 
-// What is missing before a query's answer is whole: [{ entity, current, holder, from, to }].
+/** @returns {Gap[]} What must be downloaded before the query's answer is whole. */
 export function gapsOf({ scope, coverage }, userId, entity, query) {
-  // Only a whole agency's live records are worth fetching apart from the rest.
+  // Live records are fetched apart from the ended ones only for a whole agency. A few clients' records all come together.
   const comesWhole = entities[entity].current === 'live' && (query.clientId || !isAgencyWide(entity, scope));
   const current = Boolean(query.current) && !comesWhole;
   const dated = entities[entity].period && !current;
-  const covered = coverage[kindOf(entity, current)] ?? {};
-  const asked = [(dated && query.from) || FIRST_DAY, (dated && query.to) || LAST_DAY];
-  const open = without([asked], covered[AGENCY]);
+  const covered = coverage[coverageKey(entity, current)] ?? {};
+  const period = [(dated && query.from) || FIRST_DAY, (dated && query.to) || LAST_DAY];
+  const missing = subtract([period], covered[AGENCY]);
 
-  // A period that ends before it begins could never count as downloaded.
-  if (open.length === 0 || asked[0] > asked[1]) return [];
+  // A period that ends before it begins has no days. As a gap it could never be filled, and would be fetched for ever.
+  if (missing.length === 0 || period[0] > period[1]) return [];
 
-  return holdersOf(entity, query, scope, userId).flatMap((holder) =>
-    without(open, covered[holder]).map(([from, to]) => ({ entity, current, holder, from, to })),
+  return partiesOf(entity, query, scope, userId).flatMap((party) =>
+    subtract(missing, covered[party]).map(([from, to]) => ({ entity, current, party, from, to })),
   );
 }
 
-export function withCovered(coverage, { entity, current, holders, from, to }) {
-  const kind = kindOf(entity, current);
-  const always = [[FIRST_DAY, LAST_DAY]];
-  // Taking away what is still missing leaves the covered days joined up and in order.
-  const extended = (ranges = []) => without(always, without(always, [...ranges, [from, to]]));
+/** The coverage once a job has been downloaded. */
+export function withCovered(coverage, { entity, current, parties, from, to }) {
+  const key = coverageKey(entity, current);
+  const allDays = [[FIRST_DAY, LAST_DAY]];
+  // All days, less those that are still missing, are the covered ranges joined up and in order.
+  const extended = (ranges = []) => subtract(allDays, subtract(allDays, [...ranges, [from, to]]));
 
   return {
     ...coverage,
-    [kind]: {
-      ...coverage[kind],
-      ...Object.fromEntries(holders.map((holder) => [holder, extended(coverage[kind]?.[holder])])),
+    [key]: {
+      ...coverage[key],
+      ...Object.fromEntries(parties.map((party) => [party, extended(coverage[key]?.[party])])),
     },
   };
 }
 
-// Gives up these days for all but `holders`, for whom those that were whole stay so.
-export function narrowedTo(coverage, { entity, holders, from, to }) {
-  const whole = coverage[entity]?.[AGENCY] ?? [];
-  const left = mapValues(coverage[entity], (ranges, holder) =>
-    holders.includes(holder) ? ranges : without(ranges, [[from, to]]),
+/** The coverage once a period's records are removed for everyone but `parties`, who also keep the days that the agency had. */
+export function narrowedTo(coverage, { entity, parties, from, to }) {
+  const agencyRanges = coverage[entity]?.[AGENCY] ?? [];
+  const left = mapValues(coverage[entity], (ranges, party) =>
+    parties.includes(party) ? ranges : subtract(ranges, [[from, to]]),
   );
 
-  return without(whole, left[AGENCY]).reduce(
-    (next, range) => withCovered(next, { entity, holders, from: range[0], to: range[1] }),
+  return subtract(agencyRanges, left[AGENCY]).reduce(
+    (next, range) => withCovered(next, { entity, parties, from: range[0], to: range[1] }),
     { ...coverage, [entity]: left },
   );
 }

@@ -9,8 +9,8 @@ const CAREGIVER = { supervisor: false, clientIds: ['ann', 'bob'] };
 const SUPERVISOR = { supervisor: true, clientIds: ['ann'] };
 const JUNE = { from: '2026-06-01', to: '2026-06-30' };
 
-const covering = (holders, periods) =>
-  periods.reduce((coverage, period) => withCovered(coverage, { entity: 'medAdmins', holders, ...period }), {});
+const covering = (parties, periods) =>
+  periods.reduce((coverage, period) => withCovered(coverage, { entity: 'medAdmins', parties, ...period }), {});
 const gaps = (scope, coverage, query) => gapsOf({ scope, coverage }, 'me', 'medAdmins', query);
 
 test('the gaps are exactly the days asked for that no download has covered', () => {
@@ -31,8 +31,8 @@ test('the gaps are exactly the days asked for that no download has covered', () 
 });
 
 test("a query for no client in particular needs each of a caregiver's clients, and a supervisor's whole agency", () => {
-  expect(gaps(CAREGIVER, covering(['ann'], [JUNE]), JUNE)).toMatchObject([{ holder: 'bob', ...JUNE }]);
-  expect(gaps(SUPERVISOR, covering(['ann'], [JUNE]), JUNE)).toMatchObject([{ holder: AGENCY, ...JUNE }]);
+  expect(gaps(CAREGIVER, covering(['ann'], [JUNE]), JUNE)).toMatchObject([{ party: 'bob', ...JUNE }]);
+  expect(gaps(SUPERVISOR, covering(['ann'], [JUNE]), JUNE)).toMatchObject([{ party: AGENCY, ...JUNE }]);
 });
 
 test("the agency's days count for each client, but not for her latest doses", () => {
@@ -47,7 +47,7 @@ test('a period that ends before it begins lacks nothing', () => {
 test('days that the agency gives up stay whole for a followed client only if they were', () => {
   const coverage = narrowedTo(covering([AGENCY], [JUNE]), {
     entity: 'medAdmins',
-    holders: ['ann'],
+    parties: ['ann'],
     from: '2026-05-30',
     to: '2026-06-02',
   });
@@ -60,8 +60,8 @@ test('days that the agency gives up stay whole for a followed client only if the
 });
 
 test("a worker's days that were downloaded apart go with the agency's", () => {
-  const coverage = withCovered({}, { entity: 'visits', holders: [AGENCY, '@maria'], ...JUNE });
-  const left = narrowedTo(coverage, { entity: 'visits', holders: ['@me'], ...JUNE });
+  const coverage = withCovered({}, { entity: 'visits', parties: [AGENCY, '@maria'], ...JUNE });
+  const left = narrowedTo(coverage, { entity: 'visits', parties: ['@me'], ...JUNE });
   const gapsFor = (userId) => gapsOf({ scope: SUPERVISOR, coverage: left }, 'me', 'visits', { userId, ...JUNE });
 
   expect([gapsFor('me'), gapsFor('maria')]).toMatchObject([[], [JUNE]]);

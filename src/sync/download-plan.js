@@ -1,103 +1,123 @@
 import chunk from 'lodash/chunk.js';
 import groupBy from 'lodash/groupBy.js';
+import map from 'lodash/map.js';
 import uniq from 'lodash/uniq.js';
 
 import { addDays, FIRST_DAY, LAST_DAY } from '#domain/calendar/days.js';
 import { liveFrom } from '#domain/records/matters-until.js';
 import { MOST_IN_VALUES } from '#domain/records/query.js';
 import { entities } from '#domain/records/registry.js';
-import { LATEST_DOSES } from '#src/storage/current-records.js';
 
-import { AGENCY, gapsOf } from './coverage.js';
+import { AGENCY, gapsOf, isClientParty, workerIdOf } from './coverage.js';
 import { isAgencyWide, isUnknownToServer, ownFilter } from './streams.js';
 
+/**
+ * One download: a gap in the coverage, for one party or for several clients who have the same gap.
+ *
+ * @typedef {Omit<import('./coverage.js').Gap, 'party'> & { parties: string[] }} Job
+ */
+
+// Today and yesterday are downloaded first, since the app can be used once it has them.
 const FIRST_DAYS = 2;
 
-// What is no longer live comes last, since nothing needs it until its client is opened.
-const NO_LONGER_LIVE = Object.entries(entities).flatMap(([entity, { current, agencyDays }]) =>
-  current === 'live' && agencyDays ? [[entity, {}]] : [],
-);
+export const isLatestJob = ({ entity, current }) => current && entities[entity].current === 'latest';
 
-const isClient = (holder) => holder !== AGENCY && !holder.startsWith('@');
+// The key of a job's position in `progress.resume`. It is stored, so its fields keep these names and this order.
+export const resumeKey = ({ entity, current, parties, from, to }) =>
+  JSON.stringify({ entity, current, holders: parties, from, to });
 
-// What a phone keeps without being asked, going back at most `mostDays`, as [entity, query] pairs in stages. The whole
-// agency comes first, because what it covers need not be fetched again for each client.
-function standingWants({ scope, userId, today }, mostDays) {
+// [entity, query] pairs from every row. `queriesOf(row, entity)` gives a list, in which it may leave false values.
+const fromRows = (queriesOf) =>
+  Object.entries(entities).flatMap(([entity, row]) =>
+    queriesOf(row, entity)
+      .filter(Boolean)
+      .map((query) => [entity, query]),
+  );
+
+// What a phone downloads without a screen asking, going back at most `mostDays`, in two stages. The whole agency's records
+// come first, because the days that they cover need not be fetched again for each client.
+function defaultQueries({ scope, userId, today }, mostDays) {
   const since = (days) =>
     Math.min(days, mostDays) === Infinity ? {} : { from: addDays(today, 1 - Math.min(days, mostDays)) };
-  const rows = Object.entries(entities);
 
   return [
-    rows.flatMap(([entity, { agencyDays, current }]) => {
+    fromRows(({ agencyDays, keepDays, current }, entity) => {
       if (!isAgencyWide(entity, scope)) return [];
-      if (current === 'live') return [[entity, { current: true }]];
 
-      return agencyDays ? [[entity, since(agencyDays)]] : [];
+      return [current === 'live' ? { current: true } : agencyDays !== 0 && since(agencyDays ?? keepDays)];
     }),
-    rows.flatMap(([entity, { keepDays, ownField, splitBy, current }]) => [
-      [entity, { followed: true, ...since(keepDays) }],
-      ...(ownField ? [[entity, { userId, ...since(splitBy === 'own' ? Infinity : keepDays) }]] : []),
-      ...(current === 'open' ? [[entity, { current: true }]] : []),
+    fromRows(({ keepDays, ownField, splitBy, current }) => [
+      { followed: true, ...since(keepDays) },
+      ownField && { userId, ...since(splitBy === 'own' ? Infinity : keepDays) },
+      current === 'open' && { current: true },
     ]),
   ];
 }
 
-// Gives the jobs still to do in stages, most urgent first. `asked` is what the open screens are showing.
-export function downloadStages(progress, { userId, today, asked }) {
+/**
+ * The jobs that are still to do, in stages, the most urgent first. `openQueries` has an [entity, query] pair for each query
+ * that a screen is showing.
+ *
+ * @returns {Job[][]}
+ */
+export function downloadStages(progress, { userId, today, openQueries }) {
   const { scope } = progress;
   const followed = new Set(scope.clientIds);
-  const mayFetch = ({ entity, holder }) =>
-    !isUnknownToServer(entity, scope) && (!isClient(holder) || followed.has(holder));
 
-  function jobsFor(wants) {
-    const gaps = wants.flatMap(([entity, query]) => gapsOf(progress, userId, entity, query)).filter(mayFetch);
+  // Downloaded days count as whole from then on, so only those are fetched whose later changes a stream will bring.
+  function hasStream({ entity, party }) {
+    if (isUnknownToServer(entity, scope)) return false;
+
+    return isClientParty(party) ? followed.has(party) : workerIdOf(party) === userId || isAgencyWide(entity, scope);
+  }
+
+  function jobsFor(queries) {
+    const gaps = queries.flatMap(([entity, query]) => gapsOf(progress, userId, entity, query)).filter(hasStream);
+    // Clients with the same gap share a job. A worker and the agency each take one of their own.
     const alike = groupBy(gaps, (gap) => [
       gap.entity,
       gap.current,
       gap.from,
       gap.to,
-      isClient(gap.holder) || gap.holder,
+      isClientParty(gap.party) || gap.party,
     ]);
 
     return Object.values(alike).flatMap((group) => {
       const { entity, current, from, to } = group[0];
-      const size = current && entities[entity].current === 'latest' ? 1 : MOST_IN_VALUES;
+      const size = isLatestJob(group[0]) ? 1 : MOST_IN_VALUES;
 
-      return chunk(uniq(group.map(({ holder }) => holder)), size).map((holders) => ({
-        entity,
-        current,
-        holders,
-        from,
-        to,
-      }));
+      return chunk(uniq(map(group, 'party')), size).map((parties) => ({ entity, current, parties, from, to }));
     });
   }
 
   return [
-    ...standingWants({ scope, userId, today }, FIRST_DAYS),
-    asked,
-    [['medAdmins', { current: true }]],
-    ...standingWants({ scope, userId, today }, Infinity),
-    NO_LONGER_LIVE,
+    ...defaultQueries({ scope, userId, today }, FIRST_DAYS),
+    openQueries,
+    fromRows(({ current }) => [current === 'latest' && { current: true }]),
+    ...defaultQueries({ scope, userId, today }, Infinity),
+    // The agency's records that are no longer live come last, since no screen needs them until their client is opened.
+    fromRows(({ current, agencyDays }) => [current === 'live' && agencyDays > 0 && {}]),
   ].map(jobsFor);
 }
 
 // Pages come in the order of their buckets where they can, so that each bucket is written once.
-function pageOrder({ entity, current, holders }) {
+function pageOrder({ entity, current, parties }) {
   const row = entities[entity];
 
   if (current) return row.current === 'live' ? 'mattersUntil' : undefined;
   if (row.period) return 'day';
 
-  return row.splitBy && holders[0] === AGENCY ? 'clientId' : undefined;
+  return row.splitBy === 'client' && parties[0] === AGENCY ? 'clientId' : undefined;
 }
 
+// The server query for a job. A job for the latest records has several, which latest-records.js makes.
 export function jobQuery(job, serverTime) {
-  const { entity, current, holders, from, to } = job;
+  const { entity, current, parties, from, to } = job;
   const isLive = entities[entity].current === 'live';
+  const workerId = workerIdOf(parties[0]);
   const where = [
-    isClient(holders[0]) && ['clientId', 'in', holders],
-    holders[0].startsWith('@') && ownFilter(entity, holders[0].slice(1)),
+    isClientParty(parties[0]) && ['clientId', 'in', parties],
+    workerId && ownFilter(entity, workerId),
     current && (isLive ? ['mattersUntil', '>=', liveFrom(serverTime)] : ['status', '==', 'open']),
     from > FIRST_DAY && ['day', '>=', from],
     to < LAST_DAY && ['day', '<=', to],
@@ -109,16 +129,3 @@ export function jobQuery(job, serverTime) {
     orderBy: pageOrder(job),
   };
 }
-
-export const latestDoseQuery = (order) => ({
-  collection: 'medAdmins',
-  where: [
-    ['clientId', '==', order.clientId],
-    ['orderId', '==', order.id],
-    ['status', '==', 'given'],
-    ['voided', '==', false],
-  ],
-  orderBy: 'givenAt',
-  descending: true,
-  limit: LATEST_DOSES,
-});

@@ -3,31 +3,59 @@ import pickBy from 'lodash/pickBy.js';
 import { MINUTE } from '#domain/calendar/days.js';
 import { OFFLINE_CODES, SERVER_OUTDATED } from '#src/errors/coded-error.js';
 
-import { backfill } from './backfill.js';
+import { download } from './download.js';
 import { createListeners } from './listen.js';
 import { outOfTouch } from './long-absence.js';
 import { pull } from './pull.js';
 import { push } from './push.js';
-import { backoffAfter, createLane } from './retry.js';
-import { reachServer } from './server.js';
+import { backoffAfter, createRetryingTask } from './retry.js';
+import { createServerClient } from './server.js';
 
-// Some networks let requests through and block listeners.
+// Some networks let requests through and block listeners. The phone then pulls this often.
 const POLL_WITHOUT_LISTENERS = 5 * MINUTE;
 // Nothing tells a phone that the server has been updated, so work that waits for that is offered again this often.
 const RETRY_OUTDATED_SERVER = 30 * MINUTE;
+// Failures that are no fault of the app, and so are not reported as crashes.
 const ORDINARY_FAILURES = [...OFFLINE_CODES, SERVER_OUTDATED, 'stopped', 'signed-out', 'denied', 'wiped'];
 
-// Decides when to push, pull and download. Each has a lane of its own, so a long download never holds up a dose.
-export function createEngine(services, local, { onStatus, onSignInNeeded, onDeactivated }) {
+/**
+ * @typedef {object} UserData The signed-in user, and what the phone stores for her.
+ * @property {string} userId
+ * @property {string} agencyId
+ * @property {import('#src/storage/account-store.js').AccountStore} account
+ * @property {import('./outbox.js').Outbox} outbox
+ * @property {import('#src/storage/record-store.js').RecordStore} records
+ */
+
+/**
+ * What each step of sync is given.
+ *
+ * @typedef {UserData & SyncParts} SyncContext
+ *
+ * @typedef {object} SyncParts
+ * @property {ReturnType<typeof createServerClient>} server
+ * @property {ReturnType<typeof createListeners>} listeners
+ * @property {{ now: () => number }} clock The phone's clock, which may be wrong.
+ * @property {(status: object) => void} onStatus Merges fields into the sync status that screens show.
+ * @property {() => void} downloadSoon Starts downloading whatever is missing, if the phone is online.
+ */
+
+/**
+ * Decides when to push the outbox, pull changes and download missing days. The three are separate tasks, so that a long
+ * download never delays sending a record.
+ *
+ * @param {UserData} userData
+ */
+export function createEngine(services, userData, { onStatus, onSignInNeeded, onDeactivated }) {
   const { clock, network, lifecycle, crashReports } = services;
-  const { outbox, account } = local;
-  const server = reachServer(services, local);
-  const asked = new Set();
+  const { outbox, account } = userData;
+  const server = createServerClient(services, userData);
+  const openQueries = new Set();
   let subscriptions = [];
   let online = true;
   let inFront = true;
-  let greet = false;
-  let breaks = 0;
+  let needsServerTime = false;
+  let listenerFailures = 0;
   let bulkJobs = 0;
   let cancelPoll;
   let cancelResend;
@@ -37,32 +65,33 @@ export function createEngine(services, local, { onStatus, onSignInNeeded, onDeac
 
   function pullAfter(wait) {
     cancelPoll?.();
-    if (wait && canReach() && inFront) cancelPoll = clock.after(wait, round);
+    if (wait && canReach() && inFront) cancelPoll = clock.after(wait, pushThenPull);
   }
 
   const listeners = createListeners(
-    { ...local, server },
+    { ...userData, server },
     {
       onAccount({ user, agency }) {
-        if (user?.receivedAt > account.current().user.receivedAt) round();
+        // A change to the user may change the phone's scope, so it is left to a pull, which stores the two in order.
+        if (user?.receivedAt > account.current().user.receivedAt) pushThenPull();
 
         return agency && account.update({ agency });
       },
-      onLive(live) {
-        if (live) breaks = 0;
+      onListening(live) {
+        if (live) listenerFailures = 0;
         pullAfter(live ? null : POLL_WITHOUT_LISTENERS);
         onStatus({ live, liveUntil: clock.now() });
       },
-      // The usual cause is a change of assignments, which the next pull learns of.
-      onBroken: () => pullAfter((breaks += 1) === 1 ? 1 : backoffAfter(breaks - 1)),
+      // A listener usually fails because the user has lost a client, which a pull puts right. So the first pull is at once.
+      onBroken: () => pullAfter((listenerFailures += 1) === 1 ? 1 : backoffAfter(listenerFailures - 1)),
     },
   );
   const downloadSoon = () => canReach() && downloading.run();
-  const context = { ...local, server, listeners, clock, onStatus, downloadSoon };
-  const noteAbsence = () => onStatus({ behind: pickBy(outOfTouch(local.records.progress(), clock.now())) });
+  const context = { ...userData, server, listeners, clock, onStatus, downloadSoon };
+  const reportOutOfTouch = () => onStatus({ behind: pickBy(outOfTouch(userData.records.progress(), clock.now())) });
 
-  const lane = (name, work) =>
-    createLane(work, {
+  const createTask = (name, work) =>
+    createRetryingTask(work, {
       clock,
       onState: (state) => onStatus({ [name]: state }),
       onFailure(error) {
@@ -76,39 +105,40 @@ export function createEngine(services, local, { onStatus, onSignInNeeded, onDeac
 
   const hasSentLastWork = () => isRunning() && !account.current().user.active && outbox.isEmpty();
 
-  const pushing = lane('push', async () => {
-    await push(context, { greet });
-    greet = false;
+  const pushing = createTask('push', async () => {
+    await push(context, { needsServerTime });
+    needsServerTime = false;
     cancelResend?.();
     if (outbox.waitsForServerUpdate())
       cancelResend = clock.after(RETRY_OUTDATED_SERVER, () => canReach() && pushing.run());
-    // Only a pull lets her go, because she may have been reactivated since the last one.
+    // A deactivated user is signed out only after a new pull, because she may have been reactivated since the last one.
     if (hasSentLastWork()) pulling.run();
   });
 
-  const downloading = lane('download', () =>
-    backfill(context, { asked: () => [...asked], onProgress: (downloaded) => onStatus({ downloaded }) }),
+  const downloading = createTask('download', () =>
+    download(context, { openQueries: () => [...openQueries], onProgress: (downloaded) => onStatus({ downloaded }) }),
   );
 
-  const pulling = lane('pull', async () => {
+  const pulling = createTask('pull', async () => {
     await pull(context);
     if (hasSentLastWork()) onDeactivated();
     if (!isRunning()) return;
-    // A deactivated worker's phone only polls, which is how it learns that she is back.
+    // The rules deny a deactivated user's listeners, so her phone only polls to learn whether she has been reactivated.
     if (inFront && online && bulkJobs === 0 && account.current().user.active) listeners.start();
-    if (!listeners.isLive()) pullAfter(POLL_WITHOUT_LISTENERS);
+    if (!listeners.isListening()) pullAfter(POLL_WITHOUT_LISTENERS);
     downloading.run();
   });
 
-  async function round() {
+  async function pushThenPull() {
     if (!isRunning()) return;
 
-    greet = true;
+    needsServerTime = true;
     await pushing.run();
     await pulling.run();
   }
 
-  function rest() {
+  // Stops the listeners and the polling. Resolves once their last snapshot is stored.
+  function stopListening() {
     const stored = listeners.stop();
 
     pullAfter(null);
@@ -121,33 +151,33 @@ export function createEngine(services, local, { onStatus, onSignInNeeded, onDeac
 
     online = connected;
     onStatus({ online });
-    if (changed) (online ? round : rest)();
+    if (changed) (online ? pushThenPull : stopListening)();
   }
 
   function onLifecycle(state) {
     if (state === 'inactive' || inFront === (state === 'active')) return;
 
     inFront = state === 'active';
-    noteAbsence();
-    (inFront ? round : rest)();
+    reportOutOfTouch();
+    (inFront ? pushThenPull : stopListening)();
   }
 
   return {
     server,
-    syncNow: round,
-    // It does not ask whether the phone is online, because a suspended app misses the network's reports.
+    syncNow: pushThenPull,
+    // For background runs. It ignores `online`, which can be out of date because a suspended app gets no network events.
     pushNow: async () => isRunning() && outbox.sendable().length > 0 && pushing.run(),
-    // The screen says saved before the sending starts.
+    // The timer lets the screen say "saved" before the work of sending starts.
     sendSoon: () => clock.after(0, () => canReach() && pushing.run()),
     downloadSoon,
 
-    // Says that a screen is showing this query, until the function that it returns is called.
-    ask(entity, query) {
-      const want = [entity, query];
+    // Adds a screen's query to those that downloads must answer, until the function that it returns is called.
+    openQuery(entity, query) {
+      const pair = [entity, query];
 
-      asked.add(want);
+      openQueries.add(pair);
 
-      return () => asked.delete(want);
+      return () => openQueries.delete(pair);
     },
 
     // For work that writes thousands of records, which one pull afterwards brings far faster than listeners do.
@@ -155,24 +185,24 @@ export function createEngine(services, local, { onStatus, onSignInNeeded, onDeac
       bulkJobs += 1;
 
       try {
-        await rest();
+        await stopListening();
 
         return await work();
       } finally {
         bulkJobs -= 1;
-        if (canReach()) round();
+        if (canReach()) pushThenPull();
       }
     },
 
-    // Started in the background, it leaves the first round until the app is opened.
+    // With `inBackground`, the first push and pull wait until the app is opened.
     start({ inBackground = false } = {}) {
       if (isRunning()) return;
 
       inFront = !inBackground;
-      noteAbsence();
+      reportOutOfTouch();
       server.setOpen(true);
       subscriptions = [network.subscribe(onNetwork), lifecycle.subscribe(onLifecycle)];
-      if (online && inFront) round();
+      if (online && inFront) pushThenPull();
     },
 
     stop() {
@@ -180,9 +210,9 @@ export function createEngine(services, local, { onStatus, onSignInNeeded, onDeac
       subscriptions = [];
       server.setOpen(false);
       cancelResend?.();
-      [pushing, pulling, downloading].forEach((one) => one.rest());
+      [pushing, pulling, downloading].forEach((task) => task.cancelRetry());
 
-      return rest();
+      return stopListening();
     },
   };
 }

@@ -1,15 +1,18 @@
 import { changesQuery, movedCursors, streamsOf } from './streams.js';
 
-// Keeps the phone current between pulls. `onLive` says whether every listener is in touch with the server.
-export function createListeners({ server, records, userId }, { onAccount, onLive, onBroken }) {
+/**
+ * Firestore listeners on the user, the agency and every stream, which bring changes between pulls. `onListening` is told
+ * whether all of them are connected to the server, and `onBroken` that one has failed and all have stopped.
+ */
+export function createListeners({ server, records, userId }, { onAccount, onListening, onBroken }) {
   const running = new Map();
   let storing = Promise.resolve();
-  let live = false;
+  let listening = false;
 
   function report() {
-    const allInTouch = running.size > 0 && [...running.values()].every(({ inTouch }) => inTouch);
+    const allConnected = running.size > 0 && [...running.values()].every(({ connected }) => connected);
 
-    if (allInTouch !== live) onLive((live = allInTouch));
+    if (allConnected !== listening) onListening((listening = allConnected));
   }
 
   function end(name) {
@@ -26,10 +29,10 @@ export function createListeners({ server, records, userId }, { onAccount, onLive
   }
 
   function begin(name, { target, store }) {
-    const listener = { inTouch: false };
+    const listener = { connected: false };
     const isRunning = () => running.get(name) === listener;
 
-    // A listener ends at its first failure, or its next snapshot would move the cursor past the one that was lost.
+    // Listening stops at the first failure. Otherwise the next snapshot would move the cursor past one that was not stored.
     function fail(error) {
       if (!isRunning()) return;
 
@@ -37,10 +40,10 @@ export function createListeners({ server, records, userId }, { onAccount, onLive
       onBroken(error);
     }
 
-    async function receive(changed, inTouch) {
-      if (isRunning() && changed.length > 0) await store(changed, inTouch);
+    async function receive(changed, connected) {
+      if (isRunning() && changed.length > 0) await store(changed, connected);
 
-      listener.inTouch = inTouch;
+      listener.connected = connected;
       report();
     }
 
@@ -56,12 +59,12 @@ export function createListeners({ server, records, userId }, { onAccount, onLive
     const { scope, cursors } = records.progress();
     const watch = (stream) => ({
       target: changesQuery(stream, cursors),
-      store(changed, inTouch) {
+      store(changed, connected) {
         const latest = changed.reduce((most, { receivedAt }) => Math.max(most, receivedAt), 0);
 
-        // A snapshot that the server has not confirmed may lack earlier records.
+        // A snapshot from the SDK's cache may lack earlier records, so it moves no cursor.
         return records.merge({ [stream.entity]: changed }, (progress) =>
-          inTouch ? movedCursors(progress, [stream.key], latest) : {},
+          connected ? movedCursors(progress, [stream.key], latest) : {},
         );
       },
     });
@@ -73,6 +76,7 @@ export function createListeners({ server, records, userId }, { onAccount, onLive
     ]);
   }
 
+  // Starts the listeners that the scope calls for, and ends those that it no longer does.
   function start() {
     const next = wanted();
 
@@ -80,5 +84,5 @@ export function createListeners({ server, records, userId }, { onAccount, onLive
     for (const [name, listener] of next) if (!running.has(name)) begin(name, listener);
   }
 
-  return { start, stop, renew: () => running.size > 0 && start(), isLive: () => live };
+  return { start, stop, renew: () => running.size > 0 && start(), isListening: () => listening };
 }

@@ -3,23 +3,25 @@ import omitBy from 'lodash/omitBy.js';
 import uniq from 'lodash/uniq.js';
 
 import { addDays, DAY, dayOf } from '#domain/calendar/days.js';
+import { isOwnRecord } from '#domain/records/access.js';
 import { entities } from '#domain/records/registry.js';
+import { care } from '#domain/records/rows.js';
 import { currentBucketOf, entityOfBucket } from '#src/storage/bucket-names.js';
 
 import { movedCursors, streamsOf } from './streams.js';
 
-/** After this long without a sync, a phone downloads dated care afresh, newest first, and does not read every change since. */
+/** After this long without a sync, a phone downloads recent days again, today first, instead of reading every change since. */
 export const LONG_ABSENCE = 7 * DAY;
 
-/** The entities that have a stream whose cursor is older than `age`, among the streams that `counts`. */
+/** The entities that have a stream whose cursor is older than `age`. `counts(stream)` can leave streams out. */
 export function entitiesBehind({ scope, cursors, serverTime }, userId, age, counts = () => true) {
   const old = streamsOf(scope, userId).filter((stream) => counts(stream) && serverTime - cursors[stream.key] > age);
 
   return uniq(old.map(({ entity }) => entity));
 }
 
-// By then every day that a phone keeps has passed since its last sync.
-const OUT_OF_TOUCH = entities.medAdmins.keepDays * DAY;
+// After this long without a sync, a phone has seen none of the days of care that it should have.
+const OUT_OF_TOUCH = care.keepDays * DAY;
 
 /** For each entity, whether the last sync is too old for figures to be shown, with or without a signal. */
 export const outOfTouch = ({ lastSyncAt }, now) =>
@@ -27,16 +29,19 @@ export const outOfTouch = ({ lastSyncAt }, now) =>
     Boolean((period || current) && lastSyncAt && now - lastSyncAt > OUT_OF_TOUCH),
   );
 
-// A new phone takes all set-up records, notes and her own visits, so reading just their changes is always less.
-const hasWindow = ({ entity, key }) => entities[entity].keepDays < Infinity && !key.endsWith(':own');
+// Whether a new phone downloads only recent days of a stream. For the other streams, and for the user's own few records,
+// reading the missed changes costs less than downloading again.
+const keepsRecentDaysOnly = ({ entity, key }) => entities[entity].keepDays < Infinity && !key.endsWith(':own');
 
 /**
- * Gives up the changes that a long-absent phone has missed, for the entities of which a new phone takes only recent days.
+ * Skips the changes that a long-absent phone has missed, for the entities of which a new phone downloads only recent days.
  * All their days then count as not downloaded. The records stay on the phone, and each download brings its days up to date.
+ *
+ * @param {import('./engine.js').SyncContext} context
  */
 export async function skipLongAbsence({ records, listeners, account, userId }) {
   const { scope, serverTime } = records.progress();
-  const skipped = entitiesBehind(records.progress(), userId, LONG_ABSENCE, hasWindow);
+  const skipped = entitiesBehind(records.progress(), userId, LONG_ABSENCE, keepsRecentDaysOnly);
 
   if (skipped.length === 0) return;
 
@@ -48,13 +53,14 @@ export async function skipLongAbsence({ records, listeners, account, userId }) {
         ? scope.clientIds.map((clientId) => currentBucketOf(entity, clientId))
         : currentBucketOf(entity),
     );
-  // No download would say that an old Review item has been closed, or an old latest dose voided.
-  const comesAgain = (entity, record) =>
+  // A current record may have stopped being current in a skipped change. It stays only if its day will be downloaded again,
+  // which would bring that change. The others are purged, and come back if they are still current.
+  const isDownloadedAgain = (entity, record) =>
     entities[entity].current === 'latest'
       ? record.day > addDays(today, -entities[entity].keepDays)
-      : entities[entity].splitBy === 'own' && record.userId === userId;
-  // A new epoch voids the downloads under way, whose pages may be older than the new cursors.
-  const uncovered = (progress) => ({
+      : entities[entity].splitBy === 'own' && isOwnRecord(entity, record, userId);
+  // A new epoch makes the downloads under way start again, since their pages may be older than the new cursors.
+  const withoutCoverage = (progress) => ({
     scope: { ...progress.scope, epoch: progress.scope.epoch + 1 },
     coverage: omitBy(progress.coverage, (_, kind) => skipped.includes(entityOfBucket(kind))),
     resume: {},
@@ -62,13 +68,13 @@ export async function skipLongAbsence({ records, listeners, account, userId }) {
 
   // The cursors move last, so that the next pull starts this again if the app is killed in between.
   await listeners.stop();
-  await records.merge({}, uncovered);
-  await records.sweep(currentBuckets, comesAgain);
-  await records.merge({}, (progress) => {
+  await records.updateProgress(withoutCoverage);
+  await records.purge(currentBuckets, isDownloadedAgain);
+  await records.updateProgress((progress) => {
     const streams = streamsOf(progress.scope, userId).filter(({ entity }) => skipped.includes(entity));
 
     return {
-      ...uncovered(progress),
+      ...withoutCoverage(progress),
       ...movedCursors(
         progress,
         streams.map(({ key }) => key),

@@ -11,10 +11,20 @@ const keyOf = (item) => PREFIX + item.seq;
 
 export const isItemKey = (key) => key.startsWith(PREFIX);
 
-/*
- * The journal of work that the server has not answered for. An item never changes once written. What happens to it
- * afterwards is its mark, { attempts, lastError, refused }, kept apart by opId.
+/**
+ * @typedef {object} OutboxItem One unsent creation or edit, as changes.js makes it. It never changes once it is stored.
+ * @property {number} seq Its place in the order of saving.
+ * @property {string} opId
+ * @property {string} entity
+ * @property {object} record The whole record, with the change made.
+ * @property {object} [before] For an edit, the earlier values of the fields that it changes.
+ *
+ * @typedef {{ attempts: number, lastError: string, refused: boolean }} Mark How the attempts to send an item have gone.
+ *
+ * @typedef {ReturnType<typeof openOutbox>} Outbox
  */
+
+// The items that the server has not answered yet, and their marks by opId. The second argument is the journal's contents.
 export function openOutbox(journal, { [MARKS]: storedMarks, ...contents }, onChange) {
   const keys = Object.keys(contents).filter(isItemKey);
   const stored = keys.map((key) => contents[key]);
@@ -25,12 +35,12 @@ export function openOutbox(journal, { [MARKS]: storedMarks, ...contents }, onCha
   let marks = storedMarks === DAMAGED ? {} : (storedMarks ?? {});
   let lastSeq = keys.reduce((last, key) => Math.max(last, Number(key.slice(PREFIX.length))), 0);
   let saving = 0;
-  // Items that the function may have judged. One from an earlier run may have been sent just before the app was killed.
+  // Items that pushChanges may have seen. That includes all from an earlier run, which may have been killed during a push.
   const submitted = new WeakSet(items);
 
   const snapshot = () => ({ items: Object.freeze(items), marks, unreadable });
 
-  // Marks only spare the server a repeat, so they take effect even when the disk will not have them.
+  // A failed write is ignored, since a lost mark only means that its item is sent once more after a restart.
   function setMarks(next) {
     marks = pick(
       next,
@@ -52,7 +62,7 @@ export function openOutbox(journal, { [MARKS]: storedMarks, ...contents }, onCha
     clearMarks: () => setMarks({}),
 
     async append(change) {
-      // The item is held as it will read back from the disk: without undefined values, which Firestore refuses.
+      // Going through JSON makes the item what it will be after a restart, and drops undefined values, which Firestore refuses.
       const item = JSON.parse(JSON.stringify({ ...change, seq: (lastSeq += 1) }));
 
       saving += 1;
@@ -60,7 +70,7 @@ export function openOutbox(journal, { [MARKS]: storedMarks, ...contents }, onCha
       try {
         await journal.write({ [keyOf(item)]: item });
       } catch (error) {
-        // The person is about to be told that it failed and will save again, so no copy may linger.
+        // The user will be told that the save failed and will save again. If this item had reached the disk, both would be sent.
         await journal.remove([keyOf(item)]).catch(() => {});
         throw error;
       } finally {

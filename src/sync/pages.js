@@ -1,11 +1,11 @@
 import { positionOf } from '#domain/records/query.js';
 import { isOfflineError } from '#src/errors/coded-error.js';
 
-// A page is small enough for a thin connection. Several are stored together, since each write also redraws the screens.
+// A page is small enough for a weak connection. Several are stored together, since each write also redraws the screens.
 export const PAGE_SIZE = 500;
 const PAGES_A_WRITE = 8;
 
-// Gives the next `records` of a query and, unless they are its last, the position to go on `after`.
+// Gives a query's next `records` from the position `start`, and as `after` the position to go on from if there may be more.
 export async function findPages(server, query, start) {
   const records = [];
   let after = start;
@@ -17,7 +17,7 @@ export async function findPages(server, query, start) {
       records.push(...page);
       after = page.length === PAGE_SIZE ? positionOf(page.at(-1), query) : undefined;
     } catch (error) {
-      // What has arrived is kept, and the next request meets the failure again.
+      // The pages that have arrived are returned for storing. If the connection is still down, the next call throws.
       if (records.length > 0 && isOfflineError(error)) break;
       throw error;
     }

@@ -5,21 +5,15 @@ import { codedError } from '#src/errors/coded-error.js';
 
 import { entitiesBehind, LONG_ABSENCE, outOfTouch, skipLongAbsence } from './long-absence.js';
 import { findPages } from './pages.js';
+import { finishAll, MOST_AT_ONCE } from './requests.js';
 import { adoptScope } from './scope.js';
 import { changesQuery, movedCursors, streamsOf } from './streams.js';
 
-export const MOST_AT_ONCE = 24;
+// If the scope gained a client while a stream was being read, the answer lacks her changes, so the cursor must not move.
+const movedIfSameScope = (scope, progress, keys, to) =>
+  progress.scope === scope ? movedCursors(progress, keys, to) : {};
 
-// Waits for every one before failing, so that nothing is still writing when the next attempt starts.
-export async function settleAll(tasks) {
-  const failed = (await Promise.allSettled(tasks)).find(({ status }) => status === 'rejected');
-
-  if (failed) throw failed.reason;
-}
-
-// A client who joined a stream while it was being read is not in the answer, so the cursor then stays where it is.
-const movedWithin = (scope, progress, keys, to) => (progress.scope === scope ? movedCursors(progress, keys, to) : {});
-
+// Reads and stores a stream's changes since its cursor.
 async function catchUp({ server, records }, scope, stream) {
   const query = changesQuery(stream, records.progress().cursors);
   let found;
@@ -31,21 +25,21 @@ async function catchUp({ server, records }, scope, stream) {
 
     if (last)
       await records.merge({ [stream.entity]: found.records }, (progress) =>
-        movedWithin(scope, progress, [stream.key], last.receivedAt),
+        movedIfSameScope(scope, progress, [stream.key], last.receivedAt),
       );
   } while (found.after);
 }
 
-// The first cursors start here. Any earlier guess would bring the agency's whole history since then.
+// New cursors start at the server's time. The phone's clock will not do: if it is behind, a pull would read every change since.
 async function learnServerTime({ server, records }) {
   const { serverTime, format } = await server.push([]);
 
-  await records.merge({}, () => ({ serverTime, serverFormat: format }));
+  await records.updateProgress(() => ({ serverTime, serverFormat: format }));
 }
 
 async function pullChanges(context) {
   const { server, records, account, clock, userId, onStatus } = context;
-  // Taken before any read, so that it is a time by which the server already had all that this pull will find.
+  // The cursors end at this `serverTime`. It is taken before any read, so the pull finds every change up to it.
   const { serverTime, lastSyncAt } = records.progress();
   const startedAt = clock.now();
 
@@ -61,10 +55,10 @@ async function pullChanges(context) {
   await adoptScope(context, user);
   if (!user.active) return;
 
-  // The rules also read the role in her token, which a promotion leaves behind.
+  // Firestore's rules also check the role in the user's token, so the token is renewed if her role has changed.
   await server.ready(user.role);
 
-  // A day of missed changes would show recorded doses as overdue, so screens call these not downloaded until they are read.
+  // With a day of changes missing, screens would show work that was done as not done. They say "not downloaded" meanwhile.
   const behind = entitiesBehind(records.progress(), userId, DAY);
 
   if (behind.length > 0) {
@@ -89,10 +83,10 @@ async function pullChanges(context) {
 
   const tasks = [readAgency, ...streams.map((stream) => () => read(stream))];
 
-  for (const some of chunk(tasks, MOST_AT_ONCE)) await settleAll(some.map((task) => task()));
+  for (const some of chunk(tasks, MOST_AT_ONCE)) await finishAll(some.map((task) => task()));
 
-  await records.merge({}, (progress) => ({
-    ...movedWithin(
+  await records.updateProgress((progress) => ({
+    ...movedIfSameScope(
       scope,
       progress,
       streams.map(({ key }) => key),
@@ -103,12 +97,16 @@ async function pullChanges(context) {
   }));
 }
 
-// Reads the user's document, which says what she may have, and then everything that changed within that.
+/**
+ * Reads the user's document, sets the phone's scope from it, and then reads every change within that scope.
+ *
+ * @param {import('./engine.js').SyncContext} context
+ */
 export async function pull(context) {
   try {
     await pullChanges(context);
   } finally {
-    // If the signal has gone again, the phone goes on with what it has, as it does offline.
+    // After a failed pull, screens stop waiting for the missed changes and show what the phone has, as they do offline.
     context.onStatus({ behind: outOfTouch(context.records.progress(), context.clock.now()) });
   }
 }

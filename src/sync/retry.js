@@ -4,11 +4,12 @@ const BACKOFF = [5_000, 30_000, 2 * MINUTE, 10 * MINUTE];
 
 export const backoffAfter = (failures) => BACKOFF[Math.min(failures, BACKOFF.length) - 1];
 
-/*
- * Runs `work` one at a time, and again after a failure with a growing wait. A request made while it runs gets one more run.
- * `onState` gets { busy, error, retryAt }, and `onFailure(error)` says whether trying again is worth it.
+/**
+ * A task whose run() starts `work`, which is tried again after a failure with a growing wait. It never runs twice at once: any
+ * calls of run() meanwhile make one more run afterwards. `onState` gets { busy, error, retryAt }, and `onFailure(error)` says
+ * whether to try again.
  */
-export function createLane(work, { clock, onState, onFailure }) {
+export function createRetryingTask(work, { clock, onState, onFailure }) {
   let running = null;
   let again = false;
   let failures = 0;
@@ -32,7 +33,7 @@ export function createLane(work, { clock, onState, onFailure }) {
     }
   }
 
-  async function drain() {
+  async function runUntilIdle() {
     let outcome;
 
     onState({ busy: true });
@@ -46,10 +47,10 @@ export function createLane(work, { clock, onState, onFailure }) {
 
   function run() {
     if (running) again = true;
-    else running = drain();
+    else running = runUntilIdle();
 
     return running;
   }
 
-  return { run, rest: () => cancelRetry?.() };
+  return { run, cancelRetry: () => cancelRetry?.() };
 }

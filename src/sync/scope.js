@@ -8,7 +8,18 @@ import { sameValue } from '#domain/records/revisions.js';
 
 import { streamsOf } from './streams.js';
 
-// The stored scope decides, not the user's document, because only the scope changes in one step with cursors and coverage.
+/**
+ * @typedef {object} Scope Which records a phone follows. It is part of the stored progress, and each pull renews it.
+ * @property {boolean} supervisor
+ * @property {boolean} active False for a deactivated user, whose phone keeps no records.
+ * @property {string[]} clientIds The user's assigned clients and, for a supervisor, those that she has opened.
+ * @property {number} epoch Rises whenever stored records are to be purged, so that downloads under way start again.
+ * @property {boolean} unswept True until the records that are outside this scope have been purged.
+ * @property {number} [serverFormat] The server's format when the streams were chosen.
+ */
+
+// Whether the phone may keep a record. This goes by the stored scope, and by the user's document only before there is one,
+// because cursors and coverage change in the same write as the scope and must agree with what is kept.
 export function isInScope(scope, user, entity, record) {
   const { active, clientIds, supervisor } = scope ?? {};
   const reader = scope ? { id: user.id, active, clientIds, role: supervisor && 'supervisor' } : user;
@@ -16,7 +27,8 @@ export function isInScope(scope, user, entity, record) {
   return mayRead(reader, entity, record) && (entity !== 'conflicts' || mayFollowChange(reader, record));
 }
 
-// Clients may move from one stream to another, so each starts from the oldest cursor of its kind.
+// A scope with cursors for its streams. A change of clients can move a client to another stream, so every stream of an entity
+// starts from the oldest cursor that the entity had. A new entity starts now, and its earlier records are downloaded.
 function withScope(followed, { cursors, serverTime, serverFormat }, userId) {
   const scope = { ...followed, serverFormat };
   const oldest = (entity) => {
@@ -31,7 +43,11 @@ function withScope(followed, { cursors, serverTime, serverFormat }, userId) {
   };
 }
 
-// `epoch` rises whenever the phone loses the right to something, and voids the downloads that are under way.
+// False after an update of the app has added an entity, until the next pull gives its streams their cursors.
+export const hasAllCursors = ({ scope, cursors }, userId) =>
+  streamsOf(scope, userId).every(({ key }) => key in cursors);
+
+// The fields of the progress that must change for it to match the user's document, or undefined if none must.
 function scopeChange(progress, user) {
   const { scope, coverage } = progress;
   const role = { supervisor: isSupervisor(user), active: user.active };
@@ -44,8 +60,7 @@ function scopeChange(progress, user) {
 
   const removed = role.supervisor ? [] : difference(scope.clientIds, user.clientIds);
   const clientIds = union(difference(scope.clientIds, removed), user.clientIds);
-  // An update of the app can add a kind of record, whose stream then has no cursor yet.
-  const hasCursors = streamsOf(scope, user.id).every(({ key }) => key in progress.cursors);
+  const hasCursors = hasAllCursors(progress, user.id);
 
   if (hasCursors && scope.serverFormat === progress.serverFormat && sameValue(clientIds, scope.clientIds))
     return undefined;
@@ -53,21 +68,21 @@ function scopeChange(progress, user) {
 
   return {
     ...withScope({ ...scope, clientIds, epoch: scope.epoch + 1, unswept: true }, progress, user.id),
-    coverage: mapValues(coverage, (holders) => omit(holders, removed)),
+    coverage: mapValues(coverage, (parties) => omit(parties, removed)),
     resume: {},
   };
 }
 
-// Brings what the phone follows in line with the user's document, as the server has just given it.
+// Sets the scope from the user's document, as the server has just given it, and purges the records that are now outside it.
 export async function adoptScope({ records, listeners }, user) {
   if (scopeChange(records.progress(), user)) {
     await listeners.stop();
-    await records.merge({}, (progress) => scopeChange(progress, user));
+    await records.updateProgress((progress) => scopeChange(progress, user));
   }
 
   if (records.progress().scope.unswept) {
-    await records.sweep();
-    await records.merge({}, ({ scope }) => ({ scope: { ...scope, unswept: false } }));
+    await records.purge();
+    await records.updateProgress(({ scope }) => ({ scope: { ...scope, unswept: false } }));
   }
 }
 
@@ -77,7 +92,7 @@ export async function followClients({ records, listeners, userId }, clientIds) {
 
   if (!scope.supervisor || difference(clientIds, scope.clientIds).length === 0) return;
 
-  await records.merge({}, (progress) =>
+  await records.updateProgress((progress) =>
     progress.scope.supervisor
       ? withScope({ ...progress.scope, clientIds: union(progress.scope.clientIds, clientIds) }, progress, userId)
       : undefined,

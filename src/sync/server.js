@@ -6,8 +6,9 @@ const TIMEOUT = 30_000;
 
 const stopped = () => codedError('stopped', 'Sync has stopped');
 
-// The backend as one user's sync sees it: every request has a deadline, and none starts or counts once it is closed.
-export function reachServer({ backend, clock }, { userId, agencyId }) {
+// The requests that one user's sync makes. Each has a deadline. After setOpen(false) they reject with 'stopped', also those
+// under way, so that a late answer is not stored once the user has left.
+export function createServerClient({ backend, clock }, { userId, agencyId }) {
   let open = false;
 
   async function request(send) {

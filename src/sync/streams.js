@@ -7,6 +7,7 @@ import { entities } from '#domain/records/registry.js';
 // A write can become visible after one that was stamped later, so a read starts this far before its cursor.
 export const OVERLAP = 5 * MINUTE;
 
+// Whether this phone follows the changes to all of the agency's records of an entity.
 export function isAgencyWide(entity, scope) {
   const { readers, agencyDays } = entities[entity];
 
@@ -23,13 +24,15 @@ export function isByClient(entity, scope) {
 // An older server's rules deny a collection that they do not know, which would fail the whole pull.
 export const isUnknownToServer = (entity, scope) => entities[entity].sinceFormat > scope.serverFormat;
 
+// The filter for one worker's own records.
 export function ownFilter(entity, userId) {
   const { ownField } = entities[entity];
 
   return [ownField, ownField === 'userIds' ? 'array-contains' : '==', userId];
 }
 
-// The queries that together bring every change within a phone's scope. Each has a cursor of its own under `key`.
+// A stream is one query for an entity's changes, { entity, key, where }, whose cursor is stored under `key`. Together these
+// streams bring every change within the phone's scope.
 export function streamsOf(scope, userId) {
   return Object.entries(entities).flatMap(([entity, { readers, ownField }]) => {
     const stream = (name, ...where) => ({ entity, key: `${entity}:${name}`, where });
@@ -52,6 +55,7 @@ export const changesQuery = ({ entity, key, where }, cursors) => ({
   orderBy: 'receivedAt',
 });
 
+// Moves these cursors forward to `to`, and never back.
 export const movedCursors = ({ cursors }, keys, to) => ({
   cursors: { ...cursors, ...Object.fromEntries(keys.map((key) => [key, Math.max(cursors[key], to)])) },
 });

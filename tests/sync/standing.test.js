@@ -244,7 +244,7 @@ test('a phone whose stored cursors lack the decisions, as format 1’s do, start
   await lateVoid();
   maria.set({ airplane: true });
   await maria.dispatch((dispatch, getState, { records }) =>
-    records.merge({}, ({ cursors }) => ({ cursors: omit(cursors, 'decisions:own'), firstSyncAt: null })),
+    records.updateProgress(({ cursors }) => ({ cursors: omit(cursors, 'decisions:own'), firstSyncAt: null })),
   );
   await decide('conflicts', 'keep', 'She took it');
   await maria.restart();

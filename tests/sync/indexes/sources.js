@@ -1,9 +1,12 @@
+import partition from 'lodash/partition.js';
+
 import { monthRange } from '#domain/calendar/days.js';
 import { entities } from '#domain/records/registry.js';
 import { reports } from '#domain/reports/reports.js';
 import { makeReport } from '#functions/reports/make-report.js';
 import { auditQuery } from '#src/review/review-thunks.js';
-import { downloadStages, jobQuery, latestDoseQuery } from '#src/sync/download-plan.js';
+import { downloadStages, isLatestJob, jobQuery } from '#src/sync/download-plan.js';
+import { latestQuery } from '#src/sync/latest-records.js';
 import { changesQuery, streamsOf } from '#src/sync/streams.js';
 
 const SCOPES = [false, true].map((supervisor) => ({ supervisor, active: true, clientIds: ['client'] }));
@@ -14,21 +17,21 @@ const combinations = (choices) =>
     [{}],
   );
 
-function downloads(scope) {
+function downloadJobs(scope) {
   const queries = combinations({
     clientId: [null, 'client'],
     userId: [null, 'me', 'other'],
     from: [null, '2026-01-01'],
     current: [false, true],
   });
-  const asked = Object.entries(entities).flatMap(([entity, { current }]) =>
+  const openQueries = Object.entries(entities).flatMap(([entity, { current }]) =>
     queries.filter((query) => current || !query.current).map((query) => [entity, query]),
   );
 
-  return downloadStages({ scope, coverage: {} }, { userId: 'me', today: '2026-06-09', asked })
-    .flat()
-    .map((job) => (job.current && entities[job.entity].current === 'latest' ? latestDoseQuery({}) : jobQuery(job)));
+  return downloadStages({ scope, coverage: {} }, { userId: 'me', today: '2026-06-09', openQueries }).flat();
 }
+
+const [latestJobs, otherJobs] = partition(SCOPES.flatMap(downloadJobs), isLatestJob);
 
 export const shape = (collection, ...filters) => ({ collection, where: filters.map((filter) => filter.split(' ')) });
 
@@ -84,9 +87,12 @@ export const SOURCES = {
     queries: SCOPES.flatMap((scope) => streamsOf(scope, 'me')).map((stream) => changesQuery(stream, {})),
   },
   'src/sync/download-plan.js': {
-    clauses:
-      'clientId in, mattersUntil >=, status ==, day >=, day <=, by ?, clientId ==, orderId ==, status ==, voided ==, by givenAt',
-    queries: SCOPES.flatMap(downloads),
+    clauses: 'clientId in, mattersUntil >=, status ==, day >=, day <=, by ?',
+    queries: otherJobs.map((job) => jobQuery(job)),
+  },
+  'src/sync/latest-records.js': {
+    clauses: 'clientId ==, ? ==, by ?',
+    queries: latestJobs.map(({ entity }) => latestQuery(entity)),
   },
   'src/review/review-thunks.js': {
     clauses: 'userIds array-contains, clientId ==, at >=, at <=, by at',

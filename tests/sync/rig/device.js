@@ -4,7 +4,7 @@ import { features } from '#src/features.js';
 import { entityOfBucket, isBucketName } from '#src/storage/bucket-names.js';
 import { fromTables } from '#src/storage/tables.js';
 import { openVault } from '#src/storage/vault.js';
-import { askFor, holdBuckets, querySelectors } from '#src/store/queries.js';
+import { openQuery, querySelectors, retainBuckets } from '#src/store/queries.js';
 import { createRecord, editRecord } from '#src/store/record-thunks.js';
 import { selectSyncStatus, selectUnsent } from '#src/store/sync-status.js';
 import { openWorkspace } from '#src/store/workspace.js';
@@ -25,7 +25,7 @@ export const NO_FAULTS = {
 
 // What useRecords does, without React.
 const readAsScreen = (select) => async (dispatch, getState) => {
-  const { release, loaded } = dispatch(holdBuckets(select.names(getState()), select.only));
+  const { release, loaded } = dispatch(retainBuckets(select.names(getState()), select.only));
 
   return loaded.then(() => select.records(getState()) ?? dispatch(readAsScreen(select))).finally(release);
 };
@@ -102,11 +102,11 @@ export function createDevice(world, disk = createDisk()) {
     read: (entity, query = {}) => dispatch(readAsScreen(querySelectors(entity, query))),
     isComplete: (entity, query = {}) => querySelectors(entity, query).complete(state()),
     // Opens a screen on this query, and gives the function that closes it.
-    show: (entity, query) => workspace.store.dispatch(askFor(entity, query, device.isComplete(entity, query))),
+    show: (entity, query) => workspace.store.dispatch(openQuery(entity, query, device.isComplete(entity, query))),
 
     // Every server copy on the disk as [entity, record], whether or not any screen would show it.
     async stored() {
-      const { records } = await openVault({ ...disk, cipher: world.cipher }, device.userId);
+      const { records } = await openVault({ ...disk, cipher: world.cipher }, device.userId, features.migrations);
       const keys = (await records.keys()).filter((key) => isBucketName(key.split('#')[0]));
 
       return (await records.read(keys)).flatMap((part, i) =>

@@ -3,18 +3,18 @@ import mapValues from 'lodash/mapValues.js';
 import pickBy from 'lodash/pickBy.js';
 
 import { isNewerCopy } from '#domain/records/revisions.js';
+import { readBuckets, refill, upsert } from '#src/storage/bucket.js';
+import { formerBucketsOf } from '#src/storage/bucket-names.js';
 
-import { readBuckets, refill, upsert } from './bucket.js';
-import { formerBucketsOf } from './bucket-names.js';
-
-// A form's draft was its typed fields alone. They move under `typed`, which is the name of no field in format 1.
+// In format 1 a form's draft was just its fields, and format 2 has them under `typed`. No format 1 form had a field of that
+// name, so a draft that has it is already upgraded.
 async function wrapDrafts(journal) {
   const isBare = (value, key) => /^draft\/.+\//.test(key) && isPlainObject(value) && !value.typed;
 
   await journal.write(mapValues(pickBy(await journal.readAll(), isBare), (typed) => ({ typed })));
 }
 
-// In format 1 a caregiver's phone held her colleagues' whole visits, which she may no longer read.
+// In format 1 a caregiver's phone stored her colleagues' whole visits, which she may no longer read.
 async function dropColleaguesVisits({ journal, records }) {
   const [account] = await journal.read(['account']);
   const [progress] = await records.read(['progress/coverage']);
@@ -28,7 +28,7 @@ async function dropColleaguesVisits({ journal, records }) {
   await records.remove((await records.keys()).filter((key) => /^(visits\/all\/|damaged\/visits(?!\/own))/.test(key)));
 }
 
-// A format 1 phone that heard of an incident's move to another day kept its old copy beside the new one.
+// When an incident moved to another day, a format 1 phone left the old copy in the old day's bucket and listed it twice.
 async function markMovedIncidents(records) {
   const names = (await records.keys()).filter((key) => /^incidents\/[^#]+$/.test(key));
   const buckets = (await readBuckets(records, names)).filter((bucket) => bucket.records);
@@ -42,6 +42,7 @@ async function markMovedIncidents(records) {
   }
 }
 
+/** @type {import('#src/storage/formats.js').Migration} */
 export async function toFormat2({ journal, records }) {
   await dropColleaguesVisits({ journal, records });
   await wrapDrafts(journal);
