@@ -10,8 +10,8 @@ export const syncSlice = createSlice({
   name: 'sync',
   initialState: {
     online: true,
-    live: false,
-    liveUntil: null,
+    listening: false,
+    listenedUntil: null,
     downloaded: null,
     // By entity: true while the phone has missed so many changes that screens must say "not downloaded".
     behind: {},
@@ -39,15 +39,15 @@ export const selectSyncStatus = createSelector(
     (state) => state.local.outbox.unreadable,
     selectUnsent,
   ],
-  ({ online, live, liveUntil, downloaded, push, pull, download }, pulledAt, unreadable, unsent) => {
+  ({ online, listening, listenedUntil, downloaded, push, pull, download }, pulledAt, unreadable, unsent) => {
     const failing = [push, pull, download].find(({ error }) => error && error !== 'stopped');
 
     return {
       online,
       // While this is true, the phone hears of each change as it happens, however old lastSyncAt is.
-      live,
+      listening,
       syncing: push.busy || pull.busy,
-      lastSyncAt: pulledAt && Math.max(pulledAt, liveUntil ?? 0),
+      lastSyncAt: pulledAt && Math.max(pulledAt, listenedUntil ?? 0),
       error: failing?.error ?? null,
       retryAt: failing?.retryAt ?? null,
       // From 0 to 1 while history is being downloaded, and otherwise null.
@@ -63,9 +63,9 @@ export const selectSyncStatus = createSelector(
 
 /** When the phone last heard from the server: Infinity while it hears of each change as it happens, and 0 if it never has. */
 export function selectSyncedAt(state) {
-  const { live, online, lastSyncAt } = selectSyncStatus(state);
+  const { listening, online, lastSyncAt } = selectSyncStatus(state);
 
-  return live && online ? Infinity : (lastSyncAt ?? 0);
+  return listening && online ? Infinity : (lastSyncAt ?? 0);
 }
 
 export const syncNow =

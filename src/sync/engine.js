@@ -77,10 +77,10 @@ export function createEngine(services, userData, { onStatus, onSignInNeeded, onD
 
         return agency && account.update({ agency });
       },
-      onListening(live) {
-        if (live) listenerFailures = 0;
-        pullAfter(live ? null : POLL_WITHOUT_LISTENERS);
-        onStatus({ live, liveUntil: clock.now() });
+      onListening(listening) {
+        if (listening) listenerFailures = 0;
+        pullAfter(listening ? null : POLL_WITHOUT_LISTENERS);
+        onStatus({ listening, listenedUntil: clock.now() });
       },
       // A listener usually fails because the user has lost a client, which a pull puts right. So the first pull is at once.
       onBroken: () => pullAfter((listenerFailures += 1) === 1 ? 1 : backoffAfter(listenerFailures - 1)),

@@ -62,7 +62,7 @@ test.each([0, 15, 40, 100, 400, 900])(
 
     expect(pushedItems().map(({ entity }) => entity)).toEqual(['medAdmins', 'incidents']);
     expect(phone.screen()).toBe('app');
-    expect(phone.status()).toMatchObject({ live: true, pendingCount: 0 });
+    expect(phone.status()).toMatchObject({ listening: true, pendingCount: 0 });
   },
 );
 

@@ -57,7 +57,7 @@ test.for([
 
   expect(await world.get(entity, id)).toBeNull();
   expect(phone.unsent()).toMatchObject([{ record: fields, ...WAITING }]);
-  expect(phone.status()).toMatchObject({ error: null, live: true, pendingCount: 1, tooNewCount: 1 });
+  expect(phone.status()).toMatchObject({ error: null, listening: true, pendingCount: 1, tooNewCount: 1 });
 
   updateServer();
   await world.time.pass(31 * MINUTE);

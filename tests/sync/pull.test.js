@@ -88,10 +88,10 @@ test('a phone that a refused record keeps signed in after a deactivation notices
 
 test('bulk work rests the listeners, and one pull catches up even if that work fails', async () => {
   const dana = await world.phoneOf('dana');
-  let liveMeanwhile;
+  let listeningMeanwhile;
 
   async function work() {
-    liveMeanwhile = dana.status().live;
+    listeningMeanwhile = dana.status().listening;
     await world.add([['clients', { ...world.sample('clients', 'mei'), programIds: ['north'] }]]);
     throw new Error('Cut short');
   }
@@ -102,6 +102,6 @@ test('bulk work rests the listeners, and one pull catches up even if that work f
   await expect(engine.withoutListeners(work)).rejects.toThrow('Cut short');
   await world.time.pass(MINUTE);
 
-  expect([liveMeanwhile, dana.status().live]).toEqual([false, true]);
+  expect([listeningMeanwhile, dana.status().listening]).toEqual([false, true]);
   expect(await checkPhone(world, dana)).toEqual([]);
 });

@@ -118,7 +118,7 @@ test.for(['medAdmins', 'notes'])('a timeout is never shown as success (%s)', asy
   await phone.create(entity, world.sample(entity, 'eleanor'));
   await phone.syncNow();
 
-  expect(phone.status()).toMatchObject({ error: 'timeout', pendingCount: 1, live: false });
+  expect(phone.status()).toMatchObject({ error: 'timeout', pendingCount: 1, listening: false });
   expect(phone.state().local.progress.lastSyncAt).toBe(lastSyncAt);
   expect(await phone.read(entity)).toMatchObject([{ sync: 'pending' }]);
   expect(await world.all(entity)).toEqual([]);

@@ -8,7 +8,7 @@ import { openEmulatorPhone } from './rig/emulator-phone.js';
 
 let agency, client, maria, dana;
 
-const settled = (phone) => expect.poll(phone.status).toMatchObject({ live: true, pendingCount: 0, error: null });
+const settled = (phone) => expect.poll(phone.status).toMatchObject({ listening: true, pendingCount: 0, error: null });
 const shows = (phone, entity, records) => expect.poll(() => phone.read(entity)).toMatchObject(records);
 
 beforeEach(async () => {

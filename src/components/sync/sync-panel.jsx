@@ -29,9 +29,9 @@ export function SyncPanel() {
   const now = useNow();
   const { sealedWork } = useSessionState();
   const setAside = useOwnWork().waiting;
-  const { live, lastSyncAt, error, retryAt, downloaded, pendingCount, refusedCount } = useSyncStatus();
+  const { listening, lastSyncAt, error, retryAt, downloaded, pendingCount, refusedCount } = useSyncStatus();
   const sync = useAction(() => dispatch(syncNow()));
-  const syncedAt = live && !error ? Math.max(now, lastSyncAt) : lastSyncAt;
+  const syncedAt = listening && !error ? Math.max(now, lastSyncAt) : lastSyncAt;
   const counts = [
     pendingCount > refusedCount && t('sync:panel.pending', { count: pendingCount - refusedCount }),
     refusedCount > 0 && t('sync:panel.refused', { count: refusedCount }),
