@@ -23,7 +23,10 @@ export const countsBy = (trials, field) => mapValues(groupBy(trials, field), (gr
 
 export const totalOf = (counts) => sumBy(TRIAL_RESULTS, (result) => counts[result]);
 
-// From 0 to 100, or null without trials or with an unknown one. A prompted trial counts as one that was not a success.
+/**
+ * The percentage of trials that succeeded. A prompted trial is not a success. Null if there are no trials, or if a trial has
+ * a result that this release does not know.
+ */
 export const successRate = (counts) =>
   totalOf(counts) === 0 || counts.hasUnknown ? null : (counts.success * 100) / totalOf(counts);
 

@@ -75,7 +75,7 @@ export const visitRules = {
   // time passes.
   flags: (visit, gathered) => visitFlags(visit, gathered),
 
-  // Each correction of one's own time goes to Review, also when an earlier one was acknowledged.
+  // A supervisor's correction of her own visit always goes to Review, even if an earlier correction was acknowledged.
   raisesAgain: (flag, before, after) => flag === 'selfCorrected' && !sameValue(visitSpan(before), visitSpan(after)),
 
   async after(unit, visit, { before, annotate }) {
