@@ -30,6 +30,7 @@ const forbid = (files, ...patterns) => ({
 
 const PHONE_ENGINE = ['storage', 'sync', 'store', 'session', 'firebase'];
 const SERVER_ENGINE = ['records', 'push'];
+const DOMAIN_ENGINE = ['records', 'versions', 'calendar', 'typing'];
 
 const under = (folder, names) => names.map((name) => `${folder}/${name}`);
 
@@ -49,12 +50,11 @@ const zones = [
     'callable.js',
     'server-rules.js',
   ]),
-  engineWall([...under('src', PHONE_ENGINE), ...under('functions/src', SERVER_ENGINE), 'domain/records'], 'domain', [
-    'records',
-    'calendar',
-    'typing',
-    'versions',
-  ]),
+  engineWall(
+    [...under('src', PHONE_ENGINE), ...under('functions/src', SERVER_ENGINE), ...under('domain', DOMAIN_ENGINE)],
+    'domain',
+    DOMAIN_ENGINE,
+  ),
   { target: ['admin', 'functions'], from: 'src', message: 'What is shared with the app goes in domain/ or locales/.' },
   { target: 'src', from: ['admin', 'functions'], message: 'What is shared with the server goes in domain/.' },
   { target: 'src/components', from: 'src/app', message: 'A component imports no screen.' },

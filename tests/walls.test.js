@@ -22,6 +22,7 @@ test.for([
   ['src/storage/new.js', '#domain/visits/punches.js', ENGINE],
   ['src/firebase/new.js', '#src/native/secrets.js', ENGINE],
   ['domain/records/new.js', '../visits/punches.js', ENGINE],
+  ['domain/calendar/new.js', '../visits/punches.js', ENGINE],
   ['functions/src/records/new.js', '../team/members.js', ENGINE],
   ['functions/src/push/new.js', '../../../domain/visits/punches.js', ENGINE],
   ['domain/visits/new.js', '#src/features.js', 'domain/ is pure'],

@@ -55,7 +55,7 @@ async function envelopes() {
   return native.captureEnvelope.mock.calls.map(([base64]) => Buffer.from(base64, 'base64').toString());
 }
 
-test('no event holds client data from errors, taps, requests or the scope', async () => {
+test('no event contains client data from errors, taps, requests or the scope', async () => {
   async function open() {
     await fetch(`http://127.0.0.1/clients?name=${NAME}`, { method: 'POST', body: 'warfarin' });
     crashReports.capture(new Error(`Could not open ${NAME}`), 'screen');

@@ -9,7 +9,7 @@ export function PinMap({ pins, circle, style }) {
 
   if (places.length === 0) return null;
 
-  // The map holds still so that the page around it can scroll.
+  // The map cannot be dragged, so that the page around it can scroll.
   return (
     <MapView
       moveOnMarkerPress={false}

@@ -20,7 +20,7 @@ fakeNativeModule('RNMapsAirModule', {});
 const { PinMap } = require('./pin-map.jsx');
 
 const PATIENCE = { timeout: 30_000 };
-// This seed's three days hold an incident and an item for Review.
+// This seed's three days include an incident and an item for Review.
 const generated = generateAgency({ seed: 1, clients: 4, workers: 1, days: 3 });
 const params = screenParams(generated);
 

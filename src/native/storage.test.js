@@ -25,7 +25,7 @@ test('several values go to the named database in one write', async () => {
   ]);
 });
 
-test('no call holds more keys than an older Android allows', async () => {
+test('no call has more keys than an older Android allows', async () => {
   const store = storage.open('journal');
   const keys = Array.from({ length: 2000 }, (_, index) => `item/${index}`);
   const values = Object.fromEntries(keys.map((key) => [key, key]));

@@ -102,7 +102,7 @@ describe('a member', () => {
     expect((await exchange(await logIn(login))).user.id).toBe(agency.supervisor.id);
   });
 
-  test('can still sign in after deactivation, to hand over her work', async () => {
+  test('can still sign in after deactivation, to send her last work', async () => {
     const maria = await (await newAgency()).addMember({ active: false });
 
     expect(await exchange(await logIn(maria.login))).toMatchObject({

@@ -73,7 +73,7 @@ export const exchangeFhirCode = signInCallable(exchangeSchema, async ({ db, sett
 
   const user = await addMember(db, { agencyId, ...identity, approved: false });
 
-  // A deactivated worker is let through: the rules give her nothing to read, and her phone can hand over its work.
+  // A deactivated worker is let through: the rules give her nothing to read, and her phone can send her last work.
   if (!user.approved) throw awaitingApproval();
 
   return { token: await signInTokenFor(getAuth(), user), user, agency: await readAgency(db, agencyId) };
