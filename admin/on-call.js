@@ -15,6 +15,7 @@ ${describeOptions(optionsSchema)}`;
 export async function run(args) {
   const { code, project, 'on-call': onCallPhone } = readOptions(args, optionsSchema);
   const { db, agency, actor } = await findAgency(code, project);
+  // Phones ignore a copy of the agency whose receivedAt is not later, and this computer's clock may be behind.
   const now = Math.max(Date.now(), Math.floor(agency.receivedAt) + 1);
   const change = { before: { onCallPhone: agency.onCallPhone }, after: { onCallPhone } };
   const entry = auditEntry(
