@@ -18,7 +18,9 @@ export const orderEntities = {
     writer: 'author',
     edits: 'kept',
     history: true,
+    // It has no `happenedAt`, since a hold may be planned ahead.
     datedBy: ['createdAt'],
+    // A hold stops doses on colleagues' rounds, so a former assignee's must not take effect unchecked.
     assigneesOnly: true,
     parents: { orderId: 'medOrders', endsHoldId: 'holds' },
     describe: ({ orderId, startAt }) => ({ orderId, at: startAt }),

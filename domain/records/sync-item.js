@@ -9,7 +9,7 @@ const envelope = z.object({
   // The format of the app that made the item, which may have been updated before it sent it.
   format: z.int().positive().optional(),
   entity: z.string().refine((entity) => Object.hasOwn(entities, entity) && Boolean(entities[entity].schema)),
-  // The revision that an edit was made on, and what the fields it changes held there.
+  // The revision that an edit was made on, and the values that its fields had in that revision.
   base: id.nullish(),
   before: z.record(z.string(), z.unknown()).nullish(),
   // The edit was made while its record had not yet been sent.
@@ -18,7 +18,7 @@ const envelope = z.object({
   record: z.looseObject({}),
 });
 
-// Gives the item with a clean record, or null if it is malformed.
+/** Checks an outbox item that a phone sent. Gives it with its record as the schema reads it, or null if it is malformed. */
 export function parseSyncItem(raw) {
   const { data: item } = envelope.safeParse(raw);
 

@@ -110,7 +110,7 @@ test('two edits that together would end an incident before its start are a confl
   expect(outcome(verdict)).toBe('conflict: stale');
 });
 
-test('a wrong account of what an incident held does not let a caregiver delete it', () => {
+test("a wrong account of an incident's earlier values does not let a caregiver delete it", () => {
   const verdict = edited('incidents', { changes: { deleted: true }, before: { deleted: true }, server: CROSSED });
 
   expect(outcome(verdict)).toBe('refused: notAllowed');

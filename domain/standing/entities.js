@@ -1,4 +1,5 @@
 export const standingEntities = {
+  // What a supervisor decided about, or changed in, one person's work.
   decisions: {
     belongsTo: 'worker',
     writer: 'server',
