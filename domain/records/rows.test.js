@@ -29,6 +29,12 @@ describe.for(Object.entries(entities))('the row of %s', ([, row]) => {
     expect(Object.values(parents).filter((parent) => !entities[parent])).toEqual([]);
   });
 
+  test('says how far back phones download it, and which records are the latest if they keep those', () => {
+    expect(row.keepDays).toBeGreaterThan(0);
+    expect(row.agencyDays).not.toBeUndefined();
+    expect(Boolean(row.latest)).toBe(row.current === 'latest');
+  });
+
   test('goes by client only if it belongs to one', () => {
     const needsClient = [
       readers === 'assignees',
