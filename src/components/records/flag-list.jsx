@@ -9,7 +9,7 @@ import { Notice } from '#src/components/notice.jsx';
 const toneOf = (flag) => (isUrgent(flag) ? 'danger' : 'warning');
 
 /**
- * Explains each flag in a Notice. A flag has its words under `flags:`, and `isUrgent` decides its tone.
+ * Explains each flag in a Notice. A flag has its words in flags.json, and `isUrgent` decides its tone.
  *
  * @param {object} props
  * @param {string[]} [props.flags]

@@ -3,7 +3,7 @@ import { ValueRow } from '#src/components/value-row.jsx';
 import { useFieldWords } from '#src/records/use-field-words.js';
 
 /**
- * Everything that was filled in on a record of any kind. A field shows once it has a label under `fields:name`.
+ * Everything that was filled in on a record of any kind. A field shows once it has a label in fields.json.
  *
  * @param {{ record: object }} props
  */
