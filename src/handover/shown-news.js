@@ -14,7 +14,7 @@ export const shownNewsEntry = { key: 'progress/handovers', initial: { handovers:
 
 /** What was last shown for a visit's client before that visit, or undefined. */
 export function selectShownBefore(state, { id, clientId }) {
-  const kept = state.local.progress.handovers[clientId];
+  const kept = state.storage.progress.handovers[clientId];
 
   return kept?.visitId === id ? kept.before : kept?.shown;
 }
@@ -23,7 +23,7 @@ export function selectShownBefore(state, { id, clientId }) {
  * The time up to which the phone surely has every record. It is earlier than the cursors, since a write can become
  * visible minutes after its stamp.
  */
-export const selectKnownAt = (state) => Math.min(...Object.values(state.local.progress.cursors)) - OVERLAP;
+export const selectKnownAt = (state) => Math.min(...Object.values(state.storage.progress.cursors)) - OVERLAP;
 
 /** Stores the ShownNews of a visit's hand-over card on the phone. */
 export const keepShown =

@@ -10,7 +10,7 @@ import { selectUnsent } from '#src/store/sync-status.js';
  */
 export const createLossesSelector = (features) =>
   createSelector(
-    [selectUnsent, (state) => state.local.outbox.unreadable, selectFormDrafts, ...features.losses],
+    [selectUnsent, (state) => state.storage.outbox.unreadable, selectFormDrafts, ...features.losses],
     (unsent, unreadable, drafts, ...ofFeatures) =>
       [
         countBy(unsent, ({ entity }) => `fields:entity.${entity}`),

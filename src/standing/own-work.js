@@ -12,9 +12,9 @@ export const ownWorkQueries = (userId) => ({
 /** Where the phone stores which decisions the user has seen. */
 export const seenDecisionsEntry = { key: 'progress/decisions', initial: { seenDecisionIds: [] } };
 
-export const selectSeenDecisionIds = (state) => state.local.progress.seenDecisionIds;
+export const selectSeenDecisionIds = (state) => state.storage.progress.seenDecisionIds;
 
-export const selectFirstSyncAt = (state) => state.local.progress.firstSyncAt;
+export const selectFirstSyncAt = (state) => state.storage.progress.firstSyncAt;
 
 /** Reads what `useOwnWork` gives, for code that runs outside React. */
 export const readOwnWork = () => async (dispatch, getState) => {

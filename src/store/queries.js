@@ -17,7 +17,7 @@ const NO_MARKS = {};
 const createListSelector = (inputs, compute) =>
   createSelector(inputs, compute, { memoizeOptions: { resultEqualityCheck: shallowEqual } });
 
-const selectUserId = (state) => state.local.account.user.id;
+const selectUserId = (state) => state.storage.account.user.id;
 
 /**
  * The selectors for one query: the `names` of its buckets, its `records` (null until those buckets are in memory), and whether
@@ -25,18 +25,18 @@ const selectUserId = (state) => state.local.account.user.id;
  */
 export function querySelectors(entity, query) {
   const key = JSON.stringify(query);
-  const names = createListSelector([selectUserId, (state) => state.local.catalog], (userId, catalog) =>
+  const names = createListSelector([selectUserId, (state) => state.storage.catalog], (userId, catalog) =>
     bucketsFor(entity, query, userId, catalog),
   );
-  const buckets = createListSelector([names, (state) => state.local.buckets], (wanted, loaded) => {
+  const buckets = createListSelector([names, (state) => state.storage.buckets], (wanted, loaded) => {
     const found = wanted?.map((name) => loaded[name] ?? loaded[extractName(name, key)]);
 
     return found?.every(Boolean) ? found : null;
   });
-  const items = createListSelector([(state) => state.local.outbox.items], (all) => itemsFor(entity, query, all));
-  const marks = (state) => (items(state).length > 0 ? state.local.outbox.marks : NO_MARKS);
+  const items = createListSelector([(state) => state.storage.outbox.items], (all) => itemsFor(entity, query, all));
+  const marks = (state) => (items(state).length > 0 ? state.storage.outbox.marks : NO_MARKS);
   const covered = createSelector(
-    [(state) => state.local.progress.scope, (state) => state.local.progress.coverage, selectUserId],
+    [(state) => state.storage.progress.scope, (state) => state.storage.progress.coverage, selectUserId],
     (scope, coverage, userId) => Boolean(scope) && gapsOf({ scope, coverage }, userId, entity, query).length === 0,
   );
 
@@ -64,7 +64,7 @@ export const retainBuckets =
 export const openQuery =
   (entity, query, complete) =>
   (dispatch, getState, { engine }) => {
-    const { scope } = getState().local.progress;
+    const { scope } = getState().storage.progress;
     const opensClient = entities[entity].period && query.clientId && !scope?.clientIds.includes(query.clientId);
     const close = engine.openQuery(entity, query);
 
@@ -78,7 +78,7 @@ export const readRecords =
   (entity, query = {}) =>
   async (dispatch, getState, { records }) => {
     // Taken before the buckets, since an item leaves the outbox only after its record has reached one.
-    const { items, marks } = getState().local.outbox;
+    const { items, marks } = getState().storage.outbox;
     const namesBy = (catalog) => bucketsFor(entity, query, selectUserId(getState()), catalog);
     const buckets = await records.load(namesBy(null) ?? namesBy(await records.catalog()));
 

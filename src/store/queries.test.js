@@ -5,7 +5,7 @@ import { daysFrom } from '#domain/calendar/days.js';
 import { createBucketCache, MOST_IDLE_RECORDS } from '#src/storage/bucket-cache.js';
 
 import { querySelectors } from './queries.js';
-import { localChanged, localReducer } from './storage-slice.js';
+import { storageChanged, storageReducer } from './storage-slice.js';
 
 const PERIOD = { from: '2026-06-01', to: '2026-06-10' };
 const DAYS = daysFrom(PERIOD.from, PERIOD.to);
@@ -13,11 +13,11 @@ const A_DAY = MOST_IDLE_RECORDS / 2;
 
 // A phone whose every day has one dose for each of thousands of clients.
 function busyPhone() {
-  let local = localReducer(undefined, localChanged({ account: { user: { id: 'dana' } }, outbox: { items: [] } }));
-  const cache = createBucketCache((buckets) => (local = localReducer(local, localChanged({ buckets }))));
+  let storage = storageReducer(undefined, storageChanged({ account: { user: { id: 'dana' } }, outbox: { items: [] } }));
+  const cache = createBucketCache((buckets) => (storage = storageReducer(storage, storageChanged({ buckets }))));
 
   return {
-    inMemory: () => new Set(Object.values(local.buckets).flat()).size,
+    inMemory: () => new Set(Object.values(storage.buckets).flat()).size,
 
     readDays(status) {
       for (const day of DAYS) {
@@ -30,7 +30,10 @@ function busyPhone() {
     show(query) {
       const select = querySelectors('medAdmins', { ...PERIOD, ...query });
 
-      return { close: cache.retain(select.names({ local }), select.only), records: () => select.records({ local }) };
+      return {
+        close: cache.retain(select.names({ storage }), select.only),
+        records: () => select.records({ storage }),
+      };
     },
   };
 }

@@ -23,7 +23,7 @@ export const syncSlice = createSlice({
 });
 
 // One entry for each record in the outbox, however many edits it has there.
-export const selectUnsent = createSelector([(state) => state.local.outbox], ({ items, marks }) =>
+export const selectUnsent = createSelector([(state) => state.storage.outbox], ({ items, marks }) =>
   Object.values(groupBy(items, ({ entity, record }) => `${entity}/${record.id}`)).map((edits) => {
     const { entity, record } = edits.at(-1);
     const mark = edits.map(({ opId }) => marks[opId]).find((one) => one?.refused) ?? marks[edits[0].opId];
@@ -35,8 +35,8 @@ export const selectUnsent = createSelector([(state) => state.local.outbox], ({ i
 export const selectSyncStatus = createSelector(
   [
     (state) => state.sync,
-    (state) => state.local.progress.lastSyncAt,
-    (state) => state.local.outbox.unreadable,
+    (state) => state.storage.progress.lastSyncAt,
+    (state) => state.storage.outbox.unreadable,
     selectUnsent,
   ],
   ({ online, listening, listenedUntil, downloaded, push, pull, download }, pulledAt, unreadable, unsent) => {

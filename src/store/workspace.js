@@ -10,10 +10,10 @@ import { openOutbox } from '#src/sync/outbox.js';
 import { isInScope } from '#src/sync/scope.js';
 
 import { draftsSlice } from './drafts.js';
-import { localChanged, localReducer } from './storage-slice.js';
+import { storageChanged, storageReducer } from './storage-slice.js';
 import { syncSlice } from './sync-status.js';
 
-const reducer = combineSlices({ local: localReducer }, syncSlice, draftsSlice);
+const reducer = combineSlices({ storage: storageReducer }, syncSlice, draftsSlice);
 
 /**
  * @typedef {object} ThunkExtra The third argument of every thunk that is dispatched to a workspace's store.
@@ -33,7 +33,7 @@ const reducer = combineSlices({ local: localReducer }, syncSlice, draftsSlice);
 // Everything that belongs to one signed-in user: her storage, her sync and a store of her own, so that nothing can carry
 // over to the next person. `account` is given only after a full sign-in.
 export async function openWorkspace(services, features, { userId, agencyId, account: fresh }, handlers) {
-  const publish = (change) => store.dispatch(localChanged(change));
+  const publish = (change) => store.dispatch(storageChanged(change));
   const vault = await openVault(services, userId, features.migrations);
   const [contents, records] = await Promise.all([
     vault.journal.readAll(),
@@ -83,10 +83,13 @@ export async function openWorkspace(services, features, { userId, agencyId, acco
     listener(last);
   }
 
-  const selectUnsent = createSelector([({ local }) => local.outbox, ...features.unsentCounts], (_, ...ofFeatures) => ({
-    waiting: outbox.sendable().length + sumBy(ofFeatures, 'waiting'),
-    refused: outbox.refused().length + sumBy(ofFeatures, 'refused'),
-  }));
+  const selectUnsent = createSelector(
+    [({ storage }) => storage.outbox, ...features.unsentCounts],
+    (_, ...ofFeatures) => ({
+      waiting: outbox.sendable().length + sumBy(ofFeatures, 'waiting'),
+      refused: outbox.refused().length + sumBy(ofFeatures, 'refused'),
+    }),
+  );
 
   return {
     store,
@@ -106,7 +109,7 @@ export async function openWorkspace(services, features, { userId, agencyId, acco
     watchUnsent: (listener) => watch(selectUnsent, listener),
 
     // Whether the agency has the user as active, going by the last that the server said.
-    watchActive: (listener) => watch(({ local }) => local.account.user.active, listener),
+    watchActive: (listener) => watch(({ storage }) => storage.account.user.active, listener),
 
     async wipe() {
       await engine.stop();

@@ -55,18 +55,18 @@ const refuseSecondVisit = () => async (dispatch) => {
   throw Object.assign(new Error('A visit is already open'), { messageKey: 'clock:alreadyOpen' });
 };
 
-const onePunchAtATime = (work) => async (dispatch, getState, local) => {
-  if (attempts.has(local)) return null;
+const onePunchAtATime = (work) => async (dispatch, getState, extra) => {
+  if (attempts.has(extra)) return null;
 
   const attempt = {};
 
-  attempts.set(local, attempt);
+  attempts.set(extra, attempt);
   try {
     attempt.result = dispatch(work);
 
     return await attempt.result;
   } finally {
-    attempts.delete(local);
+    attempts.delete(extra);
   }
 };
 
@@ -118,9 +118,9 @@ const savePunch = (punch) => async (dispatch) => {
 
 const isTooLateForFix = (punch, clock) => Math.abs(clock.now() - punch.at) > LATEST_FIX;
 
-const locate = (punch) => async (dispatch, getState, local) => {
-  const { services } = local;
-  const attempt = attempts.get(local);
+const locate = (punch) => async (dispatch, getState, extra) => {
+  const { services } = extra;
+  const attempt = attempts.get(extra);
 
   if (punch.fix) return { fix: punch.fix };
   if (isTooLateForFix(punch, services.clock)) return { failure: 'noFix' };
@@ -136,16 +136,16 @@ const locate = (punch) => async (dispatch, getState, local) => {
   return attempt.wait.ended;
 };
 
-const completePunch = (punch) => async (dispatch, getState, local) => {
+const completePunch = (punch) => async (dispatch, getState, extra) => {
   dispatch(keepDraft(DRAFT, punch));
 
   const { fix, failure } = await dispatch(locate(punch)).catch((error) => {
-    local.services.crashReports.capture(error, 'location');
+    extra.services.crashReports.capture(error, 'location');
 
     return { failure: 'noFix' };
   });
 
-  if (attempts.get(local).cancelled) return null;
+  if (attempts.get(extra).cancelled) return null;
   if (fix || (failure === 'noFix' && selectAccount(getState()).user.noGpsAllowed))
     return dispatch(savePunch({ ...punch, fix }));
   await dispatch(keepFailure(punch, failure));
@@ -154,22 +154,22 @@ const completePunch = (punch) => async (dispatch, getState, local) => {
 };
 
 export const clockIn = (choice, client) =>
-  onePunchAtATime(async (dispatch, getState, local) => {
-    const { cipher, clock } = local.services;
+  onePunchAtATime(async (dispatch, getState, extra) => {
+    const { cipher, clock } = extra.services;
     const service = { ...choice, clientName: fullName(client) };
     const punch = { side: 'in', at: clock.now(), visitId: cipher.randomId(), service };
 
-    if (Math.abs(punch.at - clockOutTaps.get(local)) < DOUBLE_TAP_MS) return null;
+    if (Math.abs(punch.at - clockOutTaps.get(extra)) < DOUBLE_TAP_MS) return null;
     await dispatch(refuseSecondVisit());
 
     return dispatch(completePunch(punch));
   });
 
 export const clockOut = (visit) =>
-  onePunchAtATime((dispatch, getState, local) => {
-    const at = local.services.clock.now();
+  onePunchAtATime((dispatch, getState, extra) => {
+    const at = extra.services.clock.now();
 
-    clockOutTaps.set(local, at);
+    clockOutTaps.set(extra, at);
 
     return dispatch(completePunch({ side: 'out', at, visitId: visit.id, visit }));
   });
@@ -186,10 +186,10 @@ export const resumePunch = () =>
  * `resumePunch` for a background run. No position can be had then, so a punch is left alone if it could still get one
  * when the worker opens the app.
  */
-export const resumePunchOffScreen = () => async (dispatch, getState, local) => {
+export const resumePunchOffScreen = () => async (dispatch, getState, extra) => {
   const punch = selectPunch(getState());
-  const attempt = attempts.get(local);
-  const isTooLate = punch && isTooLateForFix(punch, local.services.clock);
+  const attempt = attempts.get(extra);
+  const isTooLate = punch && isTooLateForFix(punch, extra.services.clock);
 
   if (!isTooLate || !attempt?.wait) return isTooLate || punch?.fix ? dispatch(resumePunch()) : null;
 
@@ -207,8 +207,8 @@ export const saveFailedPunch = () =>
     return punch && (punch.fix || selectAccount(getState()).user.noGpsAllowed) ? dispatch(savePunch(punch)) : null;
   });
 
-export const abandonPunch = () => (dispatch, getState, local) => {
-  const attempt = attempts.get(local) ?? {};
+export const abandonPunch = () => (dispatch, getState, extra) => {
+  const attempt = attempts.get(extra) ?? {};
 
   attempt.cancelled = true;
   attempt.wait?.stop();

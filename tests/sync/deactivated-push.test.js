@@ -28,5 +28,5 @@ test('a phone learns of a deactivation from the answer that holds its work, with
   await maria.create('incidents', world.sample('incidents', 'eleanor'));
   await world.time.passUntil(() => maria.unsent().length === 0, MINUTE);
 
-  expect(maria.state().local.account.user.active).toBe(false);
+  expect(maria.state().storage.account.user.active).toBe(false);
 });

@@ -97,7 +97,7 @@ test('bulk work rests the listeners, and one pull catches up even if that work f
   }
 
   // The server's reads take real turns of the event loop, which a wait in the world's time would outrun.
-  const engine = await dana.dispatch((dispatch, getState, local) => local.engine);
+  const engine = await dana.dispatch((dispatch, getState, extra) => extra.engine);
 
   await expect(engine.withoutListeners(work)).rejects.toThrow('Cut short');
   await world.time.pass(MINUTE);

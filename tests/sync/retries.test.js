@@ -112,14 +112,14 @@ test('a refused token asks for a sign-in and keeps the work', async () => {
 });
 
 test.for(['medAdmins', 'notes'])('a timeout is never shown as success (%s)', async (entity) => {
-  const { lastSyncAt } = phone.state().local.progress;
+  const { lastSyncAt } = phone.state().storage.progress;
 
   phone.set({ silentNetwork: true });
   await phone.create(entity, world.sample(entity, 'eleanor'));
   await phone.syncNow();
 
   expect(phone.status()).toMatchObject({ error: 'timeout', pendingCount: 1, listening: false });
-  expect(phone.state().local.progress.lastSyncAt).toBe(lastSyncAt);
+  expect(phone.state().storage.progress.lastSyncAt).toBe(lastSyncAt);
   expect(await phone.read(entity)).toMatchObject([{ sync: 'pending' }]);
   expect(await world.all(entity)).toEqual([]);
 });

@@ -101,7 +101,7 @@ test('a format 1 phone goes on pulling, also the kinds of record that were added
   await syncNow();
 
   expect(selectSyncStatus(store.getState()).error).toBeNull();
-  expect(Object.values(store.getState().local.progress.cursors).filter((at) => !(at > 0))).toEqual([]);
+  expect(Object.values(store.getState().storage.progress.cursors).filter((at) => !(at > 0))).toEqual([]);
   expect(await summaries()).toContain(visit.id);
 });
 

@@ -30,5 +30,5 @@ export const timesheetHours = async (world, period) => (await timesheet(reportCo
 export async function phoneHours(phone, period) {
   const visits = await phone.read('visits', { userId: phone.userId, ...visitDaysFor(period) });
 
-  return totalBetween(dailyTotals(visits, phone.state().local.account.agency.timezone), period);
+  return totalBetween(dailyTotals(visits, phone.state().storage.account.agency.timezone), period);
 }

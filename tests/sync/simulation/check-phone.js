@@ -40,7 +40,7 @@ export async function checkPhone(world, device) {
   const server = await world.everything();
   const { timezone } = world.server.agency;
   const user = server.users.find(({ id }) => id === device.userId);
-  const opened = user.role === 'supervisor' ? device.state().local.progress.scope.clientIds : [];
+  const opened = user.role === 'supervisor' ? device.state().storage.progress.scope.clientIds : [];
   const scope = { user, followed: [...user.clientIds, ...opened], today: dayOf(device.now(), timezone) };
   const { pendingCount, refusedCount, error } = device.status();
   const problems = [];

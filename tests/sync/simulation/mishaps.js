@@ -75,7 +75,8 @@ export const mishaps = {
   async signOut({ device, world, discarded }) {
     const told = device.unsent().map(({ record }) => record.id);
 
-    for (const { opId, record } of device.state().local.outbox.items) if (told.includes(record.id)) discarded.add(opId);
+    for (const { opId, record } of device.state().storage.outbox.items)
+      if (told.includes(record.id)) discarded.add(opId);
     await device.signOut();
     await device.signIn(someone(world));
   },

@@ -16,7 +16,7 @@ import { officeWork } from './office-work.js';
 import { logTransactions } from './server-log.js';
 
 // A phone that knows its worker to be deactivated shows her no records.
-const showsRecords = (device) => device.state().local.account.user.active;
+const showsRecords = (device) => device.state().storage.account.user.active;
 
 async function readBadges({ world, device, problems, ...facts }) {
   if (showsRecords(device)) problems.push(...(await checkSent(world, device, facts)));
@@ -64,7 +64,7 @@ async function takeTurn(turn, name) {
       await device
         .restart()
         .catch((error) => (error.code === 'signed-out' ? device.signIn({ id: device.userId }) : Promise.reject(error)));
-    await actions[name]({ ...turn, user: device.state().local.account.user });
+    await actions[name]({ ...turn, user: device.state().storage.account.user });
   } catch (error) {
     if (error.code !== 'killed' && error.code !== 'disk-full') throw error;
     if (name === 'mend') mend(device);
@@ -72,7 +72,7 @@ async function takeTurn(turn, name) {
 }
 
 const refusedOn = (device) => {
-  const { items, marks } = device.state().local.outbox;
+  const { items, marks } = device.state().storage.outbox;
 
   return items.map(({ opId }) => opId).filter((opId) => marks[opId]?.refused);
 };
