@@ -1,7 +1,7 @@
 import { MINUTE } from '#domain/calendar/days.js';
 import { i18n } from '#src/i18n/i18n.js';
 
-export const UNSENT_REMINDER_ID = 'unsent-work';
+import { UNSENT_REMINDER_ID } from './reminder-id.js';
 
 const REMIND_AFTER_MS = 30 * MINUTE;
 

@@ -1,5 +1,5 @@
 import { reminderChanges } from '#domain/medications/reminders.js';
-import { UNSENT_REMINDER_ID } from '#src/background/unsent-reminder.js';
+import { UNSENT_REMINDER_ID } from '#src/background/reminder-id.js';
 import { createQueue } from '#src/storage/task-queue.js';
 
 // Plans are applied one at a time, or an older plan could schedule a reminder that a newer plan has just cancelled.
