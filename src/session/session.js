@@ -29,6 +29,8 @@ export function createSession(services, features) {
   const inTurn = createQueue();
   const unsentListeners = new Set();
   let idle;
+  // The person whose wipe has begun and not ended.
+  let leavingUserId = null;
 
   const reportUnsent = (counts) => unsentListeners.forEach((listener) => listener(counts));
   const workspace = createCurrentWorkspace(services, features, state, {
@@ -49,6 +51,8 @@ export function createSession(services, features) {
     await state.rememberAgency(agency.code);
     // The last person's sync ends before the token changes, so nothing of hers is sent under the new name.
     await workspace.close();
+    // The new profile replaces the stored `leaving` mark, so a wipe that failed must be finished first.
+    if (leavingUserId) await finishLeaving(leavingUserId);
 
     try {
       const signingIn = backend.auth.signIn(token, () => isWanted);
@@ -65,15 +69,17 @@ export function createSession(services, features) {
   }
 
   // The stored profile says `leaving` until the last step, so a restart finishes a wipe that was cut short.
-  async function finishLeaving() {
+  async function finishLeaving(userId) {
     const wiping = workspace.get();
 
+    leavingUserId = userId;
     await workspace.close();
-    await (wiping ? wiping.wipe() : wipeVault(services, state.profile().userId));
+    await (wiping ? wiping.wipe() : wipeVault(services, userId));
     reportUnsent({ waiting: 0, refused: 0 });
     for (const clear of features.onLeave) await clear(services);
     await backend.auth.signOut();
     await state.apply(events.left());
+    leavingUserId = null;
   }
 
   function offerRetry(error) {
@@ -88,7 +94,7 @@ export function createSession(services, features) {
       // Someone else may have signed in while this waited for its turn.
       if (state.profile()?.userId !== userId) return;
       await state.apply(events.leaving(reason));
-      await finishLeaving();
+      await finishLeaving(userId);
     }).catch(offerRetry);
   }
 
@@ -100,7 +106,7 @@ export function createSession(services, features) {
   const load = () =>
     state
       .load()
-      .then(() => (state.profile()?.leaving ? finishLeaving() : workspace.open()))
+      .then(() => (state.profile()?.leaving ? finishLeaving(state.profile().userId) : workspace.open()))
       .catch(offerRetry);
 
   const open = () => inTurn(() => (state.getState().startUp === 'done' ? workspace.open() : load()));

@@ -115,6 +115,16 @@ describe('a sign-out', () => {
     await phone.finish(phone.session.retry());
     expectWiped('signed-out');
   });
+
+  test('that fails is finished when someone else signs in', async () => {
+    vi.spyOn(phone.services.secrets, 'remove').mockRejectedValueOnce(codedError('locked', 'The Keychain is locked'));
+    phone.session.signOut();
+    await settle();
+    expect(takeCrashCodes()).toEqual(['locked']);
+
+    await phone.signIn('james');
+    expect([state().profile.userId, keyNameOf(maria), databasesOf(maria)]).toEqual([james.id, undefined, {}]);
+  });
 });
 
 describe('a deactivated worker', () => {
