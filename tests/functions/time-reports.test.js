@@ -104,7 +104,7 @@ test('both files list every visit whose time is not settled', async () => {
     'Missing clock-out. Not counted: Mar 11, 8:00 AM EDT, with no end',
     'Conflict. Counted: Mar 12, 8:00 AM EDT to Mar 12, 9:00 AM EDT. Waiting for a decision: Mar 12, 8:00 AM EDT to Mar 12, 11:00 AM EDT',
     'Time request. Not counted. Waiting for a decision: Mar 13, 8:00 AM EDT to Mar 13, 10:00 AM EDT. Reason: Phone was flat',
-    'Held. Not counted. Waiting for a decision: Mar 14, 8:00 AM EDT to Mar 14, 10:00 AM EDT',
+    'Needs approval. Not counted. Waiting for a decision: Mar 14, 8:00 AM EDT to Mar 14, 10:00 AM EDT',
     'Still clocked in. Not counted: Mar 15, 8:00 AM EDT, with no end',
   ]);
   expect(
@@ -118,7 +118,7 @@ test('both files list every visit whose time is not settled', async () => {
     ['Ended', '0', '2024-03-11T08:00:00-04:00', 'Missing clock-out'],
     ['Corrected', '60', '2024-03-12T08:00:00-04:00', 'Conflict'],
     ['Not approved yet', '0', '', 'Time request'],
-    ['Not approved yet', '0', '2024-03-14T08:00:00-04:00', 'Held'],
+    ['Not approved yet', '0', '2024-03-14T08:00:00-04:00', 'Needs approval'],
     ['In progress', '0', '2024-03-15T08:00:00-04:00', 'Still clocked in'],
   ]);
   expect(await rowsOf('timesheet', { from: '2024-03-03', to: '2024-03-09' })).toHaveLength(1);

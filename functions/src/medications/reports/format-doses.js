@@ -66,5 +66,5 @@ export const remarksOf = (entry) =>
     labelled('Reason for the difference', entry.varianceReason),
     labelled('Notes', entry.notes),
     labelled('Flags', flagTitles(entry.flags?.filter((flag) => flag !== 'refusedDose' && flag !== 'reaction'))),
-    entry.held && 'Held for a supervisor’s decision',
+    entry.held && 'Waiting for a supervisor’s approval',
   ].filter(Boolean);
