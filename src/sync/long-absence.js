@@ -62,7 +62,7 @@ export async function skipLongAbsence({ records, listeners, account, userId }) {
   // A new epoch makes the downloads under way start again, since their pages may be older than the new cursors.
   const withoutCoverage = (progress) => ({
     scope: { ...progress.scope, epoch: progress.scope.epoch + 1 },
-    coverage: omitBy(progress.coverage, (_, kind) => skipped.includes(entityOfBucket(kind))),
+    coverage: omitBy(progress.coverage, (_, key) => skipped.includes(entityOfBucket(key))),
     resume: {},
   });
 
