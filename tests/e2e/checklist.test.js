@@ -34,6 +34,11 @@ test('eight routine pills take ten taps, without signal', async () => {
 
   await phone.sees('8:00 AM checklist');
   await phone.check('round-with-checklist');
+  // A dose can be ticked only once the client's earlier doses are on the phone, and Home says when they are.
+  await phone.tap('Home', 'tab');
+  await phone.sees('Medications today');
+  await phone.seesNo('Downloading records');
+  await phone.tap('Meds', 'tab');
   await phone.set({ airplane: true });
   await phone.tap('8:00 AM checklist');
   for (const [drug] of PILLS) await phone.tap(new RegExp(`^${drug}`), 'checkbox');
