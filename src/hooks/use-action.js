@@ -7,7 +7,13 @@ import { useServices } from './use-services.js';
 
 /**
  * Wraps an async press handler. `run` ignores presses until the first one ends, and never rejects.
- * An error with a `messageKey` is an expected refusal: its words are shown and no crash is reported.
+ * An error with a `messageKey` (and `values`) is an expected refusal: its words are shown and no crash is reported.
+ *
+ * @param {Function} action
+ * @param {object} [options]
+ * @param {string} [options.failure] The message for any other error.
+ * @param {(message: string) => void} [options.onFailure] Shows the message, in place of a toast.
+ * @returns {{ run: Function, busy: boolean }}
  */
 export function useAction(action, { failure, onFailure } = {}) {
   const { crashReports } = useServices();

@@ -10,7 +10,10 @@ export const every =
   (now) =>
     since + (Math.floor((now - since) / step) + 1) * step;
 
-/** The time, renewed at `nextMoment(now)` and on return to the app, where timers may have been suspended. */
+/**
+ * The time, renewed at `nextMoment(now)`, by default each minute, and on return to the app, where timers may have been
+ * suspended. `useNow(every(1000, visit.inAt))` ticks a timer.
+ */
 export function useNow(nextMoment = every(MINUTE)) {
   const { clock, lifecycle } = useServices();
   const [reading, setReading] = useState(() => ({ now: clock.now() }));
