@@ -21,6 +21,18 @@ export const wholeBetween = (low, high) => between(low, high).int(INVALID);
 export const latitude = between(-90, 90);
 export const longitude = between(-180, 180);
 
+// Seven to 15 digits and perhaps an extension, kept as written. A number pasted from a contact card comes with invisible
+// direction marks and typographic hyphens and spaces.
+export const phoneNumber = shortText
+  .overwrite((text) =>
+    text
+      .replace(/[\u200e\u200f\u202a-\u202e]/g, '')
+      .replace(/[\u2010-\u2015]/g, '-')
+      .replace(/\s+/g, ' ')
+      .trim(),
+  )
+  .regex(/^\(?\+?(?:[ ()./-]*\d){7,15}(?:,? ?(?:ext(?:ension|\.)?|x|#) ?\d{1,6})?$/i, 'validation:phone');
+
 // Every record that a phone writes says who made it and when.
 export const record = (shape) =>
   z.object({

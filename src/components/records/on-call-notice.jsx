@@ -4,8 +4,7 @@ import { isUrgent } from '#domain/review/review.js';
 import { reviewOf } from '#domain/standing/standing.js';
 import { Notice } from '#src/components/notice.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
-import { useAction } from '#src/hooks/use-action.js';
-import { useServices } from '#src/hooks/use-services.js';
+import { useCall } from '#src/hooks/use-call.js';
 import { useOwnWork } from '#src/standing/use-own-work.js';
 
 /**
@@ -17,11 +16,9 @@ import { useOwnWork } from '#src/standing/use-own-work.js';
  */
 export function OnCallNotice({ record, flags }) {
   const { t } = useTranslation();
-  const { device } = useServices();
   const { user, agency } = useAccount();
   const review = reviewOf(record, flags.filter(isUrgent), useOwnWork());
-  const number = agency.onCallPhone;
-  const call = useAction(() => device.dial(number));
+  const call = useCall(agency.onCallPhone);
   const unsent = Boolean(record.sync);
 
   function whereItIs() {
@@ -34,7 +31,7 @@ export function OnCallNotice({ record, flags }) {
 
   return (
     <Notice
-      action={number ? { icon: 'phone', title: t('review:onCall.call', { number }), onPress: call.run } : undefined}
+      action={call}
       icon="phone-alert-outline"
       message={whereItIs()}
       title={unsent ? t('review:onCall.notTold') : t('review:onCall.title')}

@@ -4,23 +4,20 @@ import { EmptyState } from '#src/components/empty-state.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
-import { useAction } from '#src/hooks/use-action.js';
-import { useServices } from '#src/hooks/use-services.js';
+import { useCall } from '#src/hooks/use-call.js';
 import { useRound } from '#src/medications/use-round.js';
 
 function useUpdateWords() {
   const { t } = useTranslation();
-  const { device } = useServices();
-  const number = useAccount().agency.onCallPhone;
-  const call = useAction(() => device.dial(number));
+  const call = useCall(useAccount().agency.onCallPhone);
 
   return {
     icon: 'cellphone-arrow-down',
     title: t('versions:update'),
     message: t('versions:doses.message', {
-      meanwhile: number ? t('versions:doses.callOnCall') : t('versions:doses.callSupervisor'),
+      meanwhile: call ? t('versions:doses.callOnCall') : t('versions:doses.callSupervisor'),
     }),
-    action: number ? { icon: 'phone', title: t('review:onCall.call', { number }), onPress: call.run } : undefined,
+    action: call,
   };
 }
 
