@@ -38,8 +38,14 @@ export function problemPlace(t, { file, place, rows }, maxRanges = Infinity) {
 /** The sentence that says what a problem costs: the file, the record or one value. */
 export const problemOutcome = (t, { lost }) => t(`import:lost.${lost}`);
 
-export const differenceText = (t, { field, before, after }) =>
-  t(before ? 'import:difference' : 'import:addition', { field: labelOf(t, field), before, after: after || '—' });
+const YES_OR_NO_FIELDS = ['prn', 'listed'];
+
+export function differenceText(t, { field, before, after }) {
+  const words = (value) => (value && YES_OR_NO_FIELDS.includes(field) ? t(`import:answer.${value}`) : value);
+  const values = { field: labelOf(t, field), before: words(before), after: words(after) || '—' };
+
+  return t(before ? 'import:difference' : 'import:addition', values);
+}
 
 export const leftOutLines = (t, { leftOut, ignoredColumns }) => [
   ...Object.entries(leftOut)

@@ -66,5 +66,10 @@ export async function readFiles(files, { today }) {
 
   readings.push(readFhir(all('resources'), { today }));
 
-  return { entries: all('entries'), problems: all('problems'), ignoredColumns: [...new Set(all('ignoredColumns'))] };
+  return {
+    entries: all('entries'),
+    problems: all('problems'),
+    ignoredColumns: [...new Set(all('ignoredColumns'))],
+    today,
+  };
 }

@@ -8,10 +8,10 @@ import { fullName } from '../../../domain/clients/clients.js';
 import { day, id, latitude, longitude, longText, name, shortText } from '../../../domain/records/fields.js';
 import { changedFields } from '../../../domain/records/revisions.js';
 import { foldName } from '../../../domain/typing/fold-text.js';
+import { orderEffect } from './order-effect.js';
 import { ImportProblem } from './problems.js';
 
 const MAX_LIST = 100;
-const CLINICAL = ['drugName', 'rxcui', 'dosageText', 'prn', 'status'];
 
 const step = (entity, fields, key = id) => z.object({ entity: z.literal(entity), id: key, fields });
 const some = (shape) => z.object(shape).partial();
@@ -49,6 +49,9 @@ export const stepSchema = z.discriminatedUnion('entity', [
         prn: z.boolean().nullable(),
         prescriber: name.nullable(),
         purpose: name.nullable(),
+        // An order from a spreadsheet has the origin 'list'. One from FHIR has none.
+        origin: z.literal('list'),
+        listed: z.literal(false),
       }).extend({ status: name }),
     }),
   ),
@@ -74,30 +77,12 @@ function mergeClient(before, { programIds, sourceIds, allergies, ...fields }) {
   return { ...fields, ...lists, ...pick(before, kept) };
 }
 
-function orderAlert(before, source) {
-  const detail = [source.drugName, source.dosageText].filter(Boolean).join('\n');
-
-  if (!changedFields(before.source ?? {}, source).some((field) => CLINICAL.includes(field))) return undefined;
-
-  return source.status === 'active'
-    ? { flag: 'importChanged', detail }
-    : { flag: 'importStopped', detail: `${source.drugName}: ${source.status}` };
-}
-
 const effects = {
   programs: (before, fields) => ({ values: before ? {} : { ...fields, serviceCodes: [] } }),
   locations: (before, fields) => ({ values: before ? {} : fields }),
   clients: (before, fields) => ({ values: mergeClient(before, fields) }),
   alerts: (before, { detail }) => ({ values: {}, alert: before ? undefined : { flag: 'importDeceased', detail } }),
-
-  // An import writes only an order's `source`. Caregivers give what is in `versions`, which only a supervisor writes.
-  medOrders(before, { clientId, source: stated }) {
-    const source = { ...before?.source, ...stated };
-
-    return before
-      ? { values: { source }, alert: orderAlert(before, source) }
-      : { values: { clientId, source, versions: [] } };
-  },
+  medOrders: orderEffect,
 };
 
 /** What a step does to the stored record `before`. The preview and the write both call this function, so they agree. */

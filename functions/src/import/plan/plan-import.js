@@ -1,11 +1,10 @@
 import groupBy from 'lodash/groupBy.js';
-import isEqual from 'lodash/isEqual.js';
 import sortBy from 'lodash/sortBy.js';
 
-import { attempt, ImportProblem } from '../problems.js';
-import { stableId } from '../stable-id.js';
+import { attempt } from '../problems.js';
 import { effectOf } from '../steps.js';
 import { locationSteps } from './locations.js';
+import { matchOrders } from './orders.js';
 import { matchPeople } from './people.js';
 import { matchPrograms } from './programs.js';
 
@@ -39,6 +38,13 @@ export function planImport(reading, { agencyId = null, stored = {} } = {}) {
   );
   const leftOut = other.length > 0 ? { otherResources: other.length } : {};
   const leaveOut = (reason) => (leftOut[reason] = (leftOut[reason] ?? 0) + 1);
+  const { takeOrder, orderSteps } = matchOrders({
+    orders: stored.medOrders ?? [],
+    today: reading.today,
+    personOf,
+    whyLeftOut,
+    leaveOut,
+  });
   const steps = new Map();
 
   function planned(step, person) {
@@ -56,23 +62,6 @@ export function planImport(reading, { agencyId = null, stored = {} } = {}) {
     (person.allergies ??= []).push(...names);
   }
 
-  function takeOrder({ patient, key, source }) {
-    const active = source.status === 'active';
-    const person = personOf(patient, { optional: !active });
-    const id = person && stableId(person.id, 'order', key);
-
-    if (!active && !records.has(`medOrders/${id}`) && !person?.orders?.has(id)) leaveOut('inactiveOrders');
-    else if (whyLeftOut(person)) leaveOut('theirOrders');
-    if (!person) return;
-
-    const earlier = (person.orders ??= new Map()).get(id);
-
-    // When the files have an order twice, they do not say which copy is newer. A copy that is not active wins, so that
-    // no stop is missed.
-    if (!earlier || !active) person.orders.set(id, source);
-    if (earlier && !isEqual(earlier, source)) throw new ImportProblem('repeatedOrder');
-  }
-
   function stepsFor(person) {
     const { id: clientId, entries, fields, sourceIds } = person;
     const programs = [...new Set(entries.flatMap((entry) => entry.programs ?? []).flatMap(programsIn))];
@@ -82,9 +71,7 @@ export function planImport(reading, { agencyId = null, stored = {} } = {}) {
       ...programs.map(({ id, name }) => ({ entity: 'programs', id, fields: { name } })),
       { entity: 'clients', id: clientId, fields: { ...fields, programIds, sourceIds, allergies: person.allergies } },
       ...locationSteps(person, { stored: locationsOf.get(clientId), problems }),
-      ...[...(person.orders ?? [])]
-        .filter(([id, { status }]) => status === 'active' || records.has(`medOrders/${id}`))
-        .map(([id, source]) => ({ entity: 'medOrders', id, fields: { clientId, source } })),
+      ...orderSteps(person),
     ];
   }
 
