@@ -1,11 +1,18 @@
 const NUMBER = String.raw`[-+]?\d{1,3}(?:\.\d+)?`;
 
+// The second number of a pair in a link. Without decimals it has to end its part of the link, or the search for an address,
+// such as `?q=12,+34th+Street`, would be read as a position.
+const LAST_NUMBER = String.raw`[-+]?\d{1,3}(?:\.\d+(?!\w|\+\w)|(?=$|[&#;?!]|,[\d.]+[zm]))`;
+
+// Longer than any map's link.
+const MAX_LENGTH = 4000;
+
 // A map's link can contain both its pin and the centre of its view, so the pin's forms come first.
 const IN_LINKS = [
-  `!3d(${NUMBER})!4d(${NUMBER})`,
-  `[?&]mlat=(${NUMBER})&mlon=(${NUMBER})`,
-  `[?&](?:q|query|ll|coordinate|destination)=(${NUMBER}),[ +]?(${NUMBER})`,
-  `(?:@|geo:)(${NUMBER}),(${NUMBER})`,
+  `!3d(${NUMBER})!4d(${LAST_NUMBER})`,
+  `[?&]mlat=(${NUMBER})&mlon=(${LAST_NUMBER})`,
+  `[?&](?:q|query|ll|coordinate|destination)=(${NUMBER}),[ +]?(${LAST_NUMBER})`,
+  `(?:@|geo:)(${NUMBER}),(${LAST_NUMBER})`,
 ].map((pattern) => new RegExp(pattern));
 
 const DECIMAL = String.raw`\d+(?:\.\d+)?`;
@@ -23,7 +30,12 @@ function pairIn(text) {
 
   if (link) return [degrees(link[1]), degrees(link[2])];
 
-  const plain = text.replace(/[()]/g, '').replace(/[−–]/g, '-').replace(/[′’]/g, "'").replace(/[″”]/g, '"').trim();
+  const plain = text
+    .replace(/[() ]+/g, (run) => (run.includes(' ') ? ' ' : ''))
+    .replace(/[−–]/g, '-')
+    .replace(/[′’]/g, "'")
+    .replace(/[″”]/g, '"')
+    .trim();
   // Two commas between digits can only be decimal commas, while one is the separator.
   const parts = (plain.match(/\d,\d/g)?.length === 2 ? plain.replace(/(\d),(\d)/g, '$1.$2') : plain).match(PAIR);
 
@@ -33,7 +45,9 @@ function pairIn(text) {
 
 // Reads a position as people copy it from a map. Gives { value: { lat, lng } } or { cause }.
 export function parseCoordinates(text) {
-  const pair = pairIn(text);
+  // PAIR would try every way of splitting a run of spaces, so each run becomes one space.
+  const tidy = text.replace(/\s+/g, ' ').trim();
+  const pair = tidy.length <= MAX_LENGTH && pairIn(tidy);
 
   if (!pair) return { cause: /https?:/.test(text) ? 'linkWithoutPosition' : 'unreadable' };
 
