@@ -1,4 +1,5 @@
 import { agencySetUp, setUp } from '../records/rows.js';
+import { mergeLocations } from './location-changes.js';
 import { clientSchema, locationSchema, programSchema } from './schemas.js';
 
 export const clientEntities = {
@@ -9,5 +10,5 @@ export const clientEntities = {
     describe: ({ name }) => ({ what: name }),
   },
   clients: { ...setUp, schema: clientSchema, lists: ['allergies', 'programIds'] },
-  locations: { ...setUp, schema: locationSchema, describe: ({ label }) => ({ what: label }) },
+  locations: { ...setUp, schema: locationSchema, merge: mergeLocations, describe: ({ label }) => ({ what: label }) },
 };

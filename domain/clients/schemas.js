@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { between, day, id, latitude, longitude, name, record, shortText } from '../records/fields.js';
+import { between, day, id, instant, latitude, longitude, name, record, shortText } from '../records/fields.js';
+import { hasPin } from './places.js';
 
 export const DEFAULT_RADIUS_M = 150;
 export const UNIT_ROUNDINGS = ['started', 'eight-minute', 'completed'];
@@ -36,8 +37,13 @@ export const locationSchema = record({
   clientId: id,
   label: name,
   address: shortText.nullish(),
+  // These two are NO_PIN while only the address is known.
   lat: latitude,
   lng: longitude,
   radiusM: between(10, 50_000).default(DEFAULT_RADIUS_M),
+  // Housemates' locations have one `placeIdOf`.
+  placeId: id.nullish(),
+  // An edit that sets this corrects the address or pin for earlier visits too; see location-changes.js.
+  correctedAt: instant.nullish(),
   archived: z.boolean().default(false),
-}).refine(({ lat, lng }) => lat !== 0 || lng !== 0, { path: ['lat'], error: 'validation:invalid' });
+}).refine((location) => hasPin(location) || Boolean(location.address), { path: ['lat'], error: 'validation:invalid' });

@@ -1,8 +1,8 @@
 import { DAY } from '../calendar/days.js';
+import { addressKey, hasPin } from '../clients/places.js';
 import { orderState, versionAt } from '../orders/order-versions.js';
 import { dosesOf } from '../orders/time-keys.js';
 import { stillCounts } from '../records/voiding.js';
-import { foldName } from '../typing/fold-text.js';
 import { followUpAt, takesFollowUp } from './follow-ups.js';
 import { awaitsEntry, DOSE_WINDOW, statusOf } from './slot-status.js';
 
@@ -73,16 +73,14 @@ export function doseFigures({ slots, entries, now, today, worker }) {
 export const asNeededOrders = (orders, now, timezone) =>
   orders.filter((order) => versionAt(order, now)?.prn && orderState(order, now, timezone) === 'active');
 
-const addressOf = ({ address }) => foldName((address ?? '').replace(/[.,#]/g, ' '));
-
 /**
  * The ids of all clients who are served at the same place as `location`. A group home has a location record for each
  * resident, so the records are matched by pin or address.
  */
 export function clientIdsAt(location, locations) {
-  const address = addressOf(location);
-  const near = ({ lat, lng }) => Math.hypot(lat - location.lat, lng - location.lng) <= SAME_PLACE_DEGREES;
-  const shared = locations.filter((one) => !one.archived && (near(one) || (address && addressOf(one) === address)));
+  const address = addressKey(location);
+  const near = (one) => hasPin(one) && Math.hypot(one.lat - location.lat, one.lng - location.lng) <= SAME_PLACE_DEGREES;
+  const shared = locations.filter((one) => !one.archived && (near(one) || (address && addressKey(one) === address)));
 
   return [...new Set([location, ...shared].map(({ clientId }) => clientId))];
 }

@@ -52,6 +52,7 @@ const NOT_URGENT = [
   'wrongClock',
   'latePunch',
   'outsideRadius',
+  'noPin',
   'noGps',
   'weakFix',
   'sameRecordNo',

@@ -1,3 +1,4 @@
+import { hasPin } from '../clients/places.js';
 import { isOutsideRadius } from './geofence.js';
 import { LONG_VISIT } from './visit-span.js';
 
@@ -31,7 +32,7 @@ export function punchOf(visit, side) {
 export const punchesOf = (visit) => PUNCH_SIDES.map((side) => punchOf(visit, side)).filter(Boolean);
 
 export const hasPunchOutside = (visit, location) =>
-  Boolean(location) && punchesOf(visit).some(({ fix }) => fix !== null && isOutsideRadius(fix, location));
+  hasPin(location) && punchesOf(visit).some(({ fix }) => fix !== null && isOutsideRadius(fix, location));
 
 /**
  * Whether a failed clock-in is too old to save. A tap meant for today's visit would otherwise save yesterday's

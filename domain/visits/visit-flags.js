@@ -1,4 +1,5 @@
 import { CLOCK_TOLERANCE, DAY } from '../calendar/days.js';
+import { hasPin } from '../clients/places.js';
 import { isWeakFix } from './gps-fix.js';
 import { hasPunchOutside, punchesOf } from './punches.js';
 import {
@@ -45,6 +46,7 @@ export function visitFlags(visit, { location, others = [], now = -Infinity }) {
     wrongClock: !corrected && (ranBackwards || punches.some(showsWrongClock)),
     latePunch: !corrected && (savedLate(visit) || punches.some(arrivedLate)),
     outsideRadius: place ? hasPunchOutside(visit, place) : visit.outsideRadius,
+    noPin: Boolean(place) && !hasPin(place) && fixes.length > 0,
     noGps: fixes.length < punches.length,
     weakFix: fixes.some(isWeakFix),
   };

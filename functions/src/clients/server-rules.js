@@ -1,8 +1,9 @@
 import { clientRules } from './clients.js';
-import { keepsPastValues } from './past-values.js';
+import { locationRules } from './locations.js';
+import { programRules } from './programs.js';
 
 export const clientServerRules = {
   clients: clientRules,
-  programs: keepsPastValues('programs'),
-  locations: keepsPastValues('locations'),
+  programs: programRules,
+  locations: locationRules,
 };

@@ -125,7 +125,7 @@ export async function commit(unit, { opId = randomId(), clockErrorMs = null, see
     if (before) tellAuthor(unit, { entity, before, record: saved, actor, reason: change.reason });
   }
 
-  await rules.after?.(unit, saved, { before, gathered, annotate });
+  await rules.after?.(unit, saved, { before, gathered, actor, reason: request.reason, annotate, commit });
 
   return unit.get(entity, saved.id);
 }

@@ -24,7 +24,8 @@ export { sharedRules } from '../server-rules.js';
  * @property {(before, after) => boolean} [isRoutine] Whether an author's own edit needs no history or audit entry.
  * @property {(unit, record, earlier) => void} [onWrite] Updates a document that mirrors the record. It runs on every write,
  *   also one that makes no new revision.
- * @property {(unit, record, { before, gathered, annotate }) => Promise<void>} [after] A new revision's effects on other records.
+ * @property {(unit, record, { before, gathered, actor, reason, annotate, commit }) => Promise<void>} [after] A new revision's
+ *   effects on other records.
  *
  * When a change is set aside for a supervisor:
  * @property {(changes, current) => string[]} [waitingFlags] Why it is urgent that these changes are not yet applied.

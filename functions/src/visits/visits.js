@@ -1,9 +1,8 @@
 import { HttpsError } from 'firebase-functions/https';
-import pick from 'lodash/pick.js';
 import unionBy from 'lodash/unionBy.js';
 
 import { dayOf, daysBetween, LAST_DAY } from '../../../domain/calendar/days.js';
-import { DATED_FIELDS, setUpAsOf } from '../../../domain/clients/past-set-up.js';
+import { placeAt } from '../../../domain/clients/location-changes.js';
 import { MOST_IN_VALUES } from '../../../domain/records/query.js';
 import { sameValue } from '../../../domain/records/revisions.js';
 import { hasPunchOutside, punchesOf } from '../../../domain/visits/punches.js';
@@ -62,8 +61,7 @@ export const visitRules = {
 
   // The visit keeps the place as it then was, so that moving a location later does not rewrite its history.
   stamp(visit, { location }, arrival) {
-    const place =
-      visit.place ?? (location && pick(setUpAsOf(location, visitSpan(visit).start), DATED_FIELDS.locations));
+    const place = visit.place ?? (location && placeAt(location, visitSpan(visit).start));
     const receipts = punchesOf(visit)
       .filter(({ receivedAt }) => receivedAt === null)
       .map(({ side }) => receiptOf(side, arrival));

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { CLOCK_TOLERANCE } from '#domain/calendar/days.js';
+import { hasPin } from '#domain/clients/places.js';
 import { distanceM, isOutsideRadius } from '#domain/visits/geofence.js';
 import { Card } from '#src/components/card.jsx';
 import { Icon } from '#src/components/icon.jsx';
@@ -18,7 +19,7 @@ export function PunchCard({ punch: { side, at, fix, receivedAt, clockErrorMs }, 
   const title = t(`history:punch.title.${side}`);
   const where =
     fix &&
-    place &&
+    hasPin(place) &&
     t(isOutsideRadius(fix, place) ? 'history:punch.outside' : 'history:punch.inside', {
       distance: words.distance(distanceM(fix, place)),
       place: place.label,

@@ -2,6 +2,7 @@ import { makeStyles, useTheme } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { hasPin } from '#domain/clients/places.js';
 import { punchesOf } from '#domain/visits/punches.js';
 import { useServices } from '#src/hooks/use-services.js';
 import { PIN_COLORS } from '#src/visits/pin-colors.js';
@@ -30,7 +31,9 @@ export function PunchMap({ visit, place }) {
   return (
     <View aria-hidden style={styles.frame}>
       <PinMap
-        circle={place ? { lat: place.lat, lng: place.lng, radiusM: place.radiusM, color: colors.primary } : null}
+        circle={
+          hasPin(place) ? { lat: place.lat, lng: place.lng, radiusM: place.radiusM, color: colors.primary } : null
+        }
         pins={pins}
         style={styles.map}
       />

@@ -1,3 +1,4 @@
+import { hasPin } from '../../../../domain/clients/places.js';
 import { isClockedIn, visitSpan } from '../../../../domain/visits/visit-span.js';
 import { choiceTitle, labelled } from '../format.js';
 import { hl7Coding, notesOf } from './bundle.js';
@@ -11,7 +12,7 @@ export const visitResources = (
       status: location.archived || location.deleted ? 'inactive' : 'active',
       name: location.label,
       address: { text: location.address },
-      position: { longitude: location.lng, latitude: location.lat },
+      position: hasPin(location) ? { longitude: location.lng, latitude: location.lat } : null,
     }),
   ),
   ...visits.map((visit) => {
