@@ -1,4 +1,4 @@
-import difference from 'lodash/difference.js';
+import countBy from 'lodash/countBy.js';
 import map from 'lodash/map.js';
 import reject from 'lodash/reject.js';
 
@@ -27,7 +27,7 @@ export function latestQuery(entity, clientId, group) {
 
 /**
  * Gives the client's latest records of each group. Call it only once the last two days and the group entity are
- * downloaded: a group with a record in those days then needs no query.
+ * downloaded: a group with enough records in those days then needs no query.
  *
  * @param {import('./engine.js').SyncContext} context
  */
@@ -38,11 +38,12 @@ export async function findLatest({ server, records }, entity, clientId, today) {
     return buckets.flatMap((bucket) => bucket.records.filter((record) => record.clientId === clientId));
   }
 
-  const groups =
-    entities[entity].latest.groups ?? map(reject(await storedForClient(groupEntityOf(entity)), 'archived'), 'id');
+  const { latest } = entities[entity];
+  const groups = latest.groups ?? map(reject(await storedForClient(groupEntityOf(entity)), 'archived'), 'id');
   const lastDays = await storedForClient(entity, { from: addDays(today, -1), to: addDays(today, 1) });
   const recent = currentOf(entity, reject(lastDays, 'movedAway'));
-  const otherGroups = difference(groups, map(recent, entities[entity].latest.per));
+  const recentCounts = countBy(recent, latest.per);
+  const otherGroups = groups.filter((group) => (recentCounts[group] ?? 0) < latest.count);
   const older = await Promise.all(otherGroups.map((group) => server.find(latestQuery(entity, clientId, group))));
 
   return [...recent, ...older.flat()];
