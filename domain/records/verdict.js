@@ -31,8 +31,8 @@ function changesOf({ entity, record, before }, copy) {
 const senderAssignment = ({ item: { entity, record }, user, now }) =>
   entities[entity].belongsTo === 'client' ? assignmentTo(user, record.clientId, now) : 'current';
 
-// Why the item needs approval on account of who sends it, or null.
-function senderCause(arrival) {
+/** Why the item needs approval on account of who sends it, or null. */
+export function senderCause(arrival) {
   const accepted = entities[arrival.item.entity].assigneesOnly ? ['current'] : ['current', 'recent'];
 
   if (!arrival.user.active) return 'inactive';

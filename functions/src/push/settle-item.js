@@ -1,6 +1,6 @@
 import { entities } from '../../../domain/records/registry.js';
 import { includesOperation } from '../../../domain/records/revisions.js';
-import { judge } from '../../../domain/records/verdict.js';
+import { judge, senderCause } from '../../../domain/records/verdict.js';
 import { needsApproval, refused } from '../../../domain/records/verdict-kinds.js';
 import { isTooOldFor } from '../../../domain/versions/format.js';
 import { commit } from '../records/commit.js';
@@ -22,7 +22,11 @@ export async function readAhead(unit, user, item) {
   const { entity, record } = item;
   const [agree] = await Promise.all([parentsAgree(unit, entity, record), unit.get(entity, record.id)]);
 
-  await Promise.all([conflictsOn(unit, user, item), agree && rulesOf(entity).gather?.(unit, record)]);
+  await Promise.all([
+    conflictsOn(unit, user, item),
+    agree && rulesOf(entity).gather?.(unit, record),
+    senderCause({ item, user, now: unit.now }) && unit.get('conflicts', conflictIdOf(user.id, item.opId)),
+  ]);
 }
 
 // A phone could send any `authorName` and `day`, so the server puts its own in their place.

@@ -41,7 +41,10 @@ export async function keepAlertInStep(unit, entity, record, earlierFlags = []) {
   if (record[NEEDS_APPROVAL]) return flagWaitingCreation(unit, entity, record);
 
   const id = `${entity}_${record.id}`;
-  const alert = await unit.get('alerts', id);
+  // A record that arrived in this transaction has no stored alert. Looking for one would make a long push wait for Firestore
+  // once for each flagged record, and all the work of a former assignee is flagged.
+  const isNew = record.firstReceivedAt === unit.now && earlierFlags.length === 0;
+  const alert = isNew ? unit.written('alerts', id) : await unit.get('alerts', id);
   const isOpen = alert?.status === 'open';
   // Phones store an alert under its `day`, so it keeps its first one when its record moves to another.
   const opened = reviewItem(unit, { id, entity, record, flags, resolution: null, ...pick(alert, 'day') });

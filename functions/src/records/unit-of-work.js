@@ -13,6 +13,7 @@ export const AGENCY_DOCUMENT = 'agency';
  * @property {object} agency The agency's document.
  * @property {number} now The server's time, which stands still for the whole unit.
  * @property {(collection: string, id: string) => Promise<?object>} get A document, or nothing if there is none.
+ * @property {(collection: string, id: string) => ?object} written The document, if this unit has written it. It reads nothing.
  * @property {(collection: string, where: Array[]) => Promise<object[]>} find The documents that pass every filter
  *   `[field, operator, value]`, in no particular order.
  * @property {(collection: string, record: object) => object} put Writes a whole document, and gives it with its new `receivedAt`.
@@ -22,11 +23,14 @@ export const AGENCY_DOCUMENT = 'agency';
 
 /** @returns {Unit} */
 function createUnit({ agency, now }, reads, written) {
+  const ownWrite = (collection, id) => written.get(collection)?.get(id);
+
   return {
     agency,
     now,
 
-    get: async (collection, id) => written.get(collection)?.get(id) ?? reads.get(collection, id),
+    written: ownWrite,
+    get: async (collection, id) => ownWrite(collection, id) ?? reads.get(collection, id),
 
     async find(collection, where) {
       const stored = await reads.find(collection, where);
