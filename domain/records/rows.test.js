@@ -1,13 +1,26 @@
 import { readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 
+import { FIRST_FORMAT, FORMAT } from '../versions/format.js';
 import { entities } from './registry.js';
 
 const typedefs = readFileSync(new URL('rows.js', import.meta.url), 'utf8');
 const isDocumented = (setting) => new RegExp(`@property .*\\} \\[?${setting}[\\]\\s]`).test(typedefs);
 
+// The entities that each released format added.
+const RELEASED = new Map([
+  [
+    1,
+    [
+      ...['users', 'programs', 'clients', 'locations', 'medOrders', 'holds', 'medAdmins', 'omissions', 'visits'],
+      ...['timeRequests', 'notes', 'addenda', 'incidents', 'goals', 'goalTrials', 'goalCounts', 'waiverNotes'],
+      ...['conflicts', 'alerts'],
+    ],
+  ],
+]);
+
 // The engine would pass over a misspelt or contradictory setting in silence, so each row is checked here.
-describe.for(Object.entries(entities))('the row of %s', ([, row]) => {
+describe.for(Object.entries(entities))('the row of %s', ([entity, row]) => {
   const { belongsTo, writer, readers, schema, parents = {} } = row;
 
   test('has only settings that rows.js describes', () => {
@@ -33,6 +46,12 @@ describe.for(Object.entries(entities))('the row of %s', ([, row]) => {
     expect(row.keepDays).toBeGreaterThan(0);
     expect(row.agencyDays).not.toBeUndefined();
     expect(Boolean(row.latest)).toBe(row.current === 'latest');
+  });
+
+  test('has the `sinceFormat` that added it, or a phone would ask an older server for it and fail every pull', () => {
+    const [addedIn] = [...RELEASED].find(([, added]) => added.includes(entity)) ?? [FORMAT];
+
+    expect(row.sinceFormat ?? FIRST_FORMAT).toBe(addedIn);
   });
 
   test('goes by client only if it belongs to one', () => {

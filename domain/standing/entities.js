@@ -8,5 +8,6 @@ export const standingEntities = {
     keepDays: Infinity,
     agencyDays: null,
     current: 'live',
+    sinceFormat: 2,
   },
 };

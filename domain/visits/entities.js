@@ -29,7 +29,7 @@ export const visitEntities = {
     splitBy: 'own',
     current: 'open',
   },
-  visitSummaries: { ...care, writer: 'server', period: 'week' },
+  visitSummaries: { ...care, writer: 'server', period: 'week', sinceFormat: 2 },
   timeRequests: {
     ...timeWorked,
     schema: timeRequestSchema,

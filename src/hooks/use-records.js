@@ -1,12 +1,10 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { openQuery, querySelectors, retainBuckets } from '#src/store/queries.js';
+import { openQuery, querySelectors, retainBuckets, selectCanDownload } from '#src/store/queries.js';
 
 const NONE = Object.freeze([]);
 const SKIPPED = { names: () => NONE, records: () => NONE, complete: () => true };
-
-const canDownload = ({ sync }) => sync.online && !sync.download.error && !sync.pull.error;
 
 /** Combines `loading`, `complete` and `downloading` of several `useRecords` results. */
 export const jointState = (results) => ({
@@ -29,7 +27,7 @@ export function useRecords(entity, query = {}) {
   const names = useSelector(select.names);
   const records = useSelector(select.records);
   const complete = useSelector(select.complete);
-  const downloading = useSelector((state) => !complete && canDownload(state));
+  const downloading = useSelector((state) => !complete && selectCanDownload(state, entity));
   const [failure, setFailure] = useState(null);
 
   useEffect(() => {

@@ -6,6 +6,7 @@ import { entities } from '#domain/records/registry.js';
 import { extractName } from '#src/storage/bucket-cache.js';
 import { bucketsFor } from '#src/storage/bucket-names.js';
 import { gapsOf } from '#src/sync/coverage.js';
+import { isUnknownToServer } from '#src/sync/streams.js';
 
 import { itemsFor, matcherFor, visibleRecords } from './overlay.js';
 
@@ -49,6 +50,13 @@ export function querySelectors(entity, query) {
     ),
     complete: (state) => !state.sync.behind[entity] && covered(state),
   };
+}
+
+// Whether what the phone lacks of an entity is on its way.
+export function selectCanDownload({ storage, sync }, entity) {
+  const { scope } = storage.progress;
+
+  return sync.online && !sync.download.error && !sync.pull.error && !(scope && isUnknownToServer(entity, scope));
 }
 
 // Reads buckets into the store and keeps them there until `release` is called. If `names` is null, it reads the

@@ -1,7 +1,7 @@
 import pickBy from 'lodash/pickBy.js';
 
 import { MINUTE } from '#domain/calendar/days.js';
-import { OFFLINE_CODES, SERVER_OUTDATED } from '#src/errors/coded-error.js';
+import { OFFLINE_CODES } from '#src/errors/coded-error.js';
 
 import { download } from './download.js';
 import { createListeners } from './listen.js';
@@ -16,7 +16,7 @@ const POLL_WITHOUT_LISTENERS = 5 * MINUTE;
 // Nothing tells a phone that the server has been updated, so work that waits for that is offered again this often.
 const RETRY_OUTDATED_SERVER = 30 * MINUTE;
 // Failures that are no fault of the app, and so are not reported as crashes.
-const ORDINARY_FAILURES = [...OFFLINE_CODES, SERVER_OUTDATED, 'stopped', 'signed-out', 'denied', 'wiped'];
+const ORDINARY_FAILURES = [...OFFLINE_CODES, 'stopped', 'signed-out', 'denied', 'wiped'];
 
 /**
  * @typedef {object} UserData The signed-in user, and what the phone stores for her.

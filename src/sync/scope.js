@@ -1,12 +1,13 @@
 import difference from 'lodash/difference.js';
 import mapValues from 'lodash/mapValues.js';
 import omit from 'lodash/omit.js';
+import pickBy from 'lodash/pickBy.js';
 import union from 'lodash/union.js';
 
 import { isSupervisor, mayFollowChange, mayRead } from '#domain/records/access.js';
 import { sameValue } from '#domain/records/revisions.js';
 
-import { streamsOf } from './streams.js';
+import { isUnknownToServer, streamsOf } from './streams.js';
 
 /**
  * @typedef {object} Scope Which records a phone follows. It is part of the stored progress, and each pull renews it.
@@ -36,11 +37,11 @@ function withScope(followed, { cursors, serverTime, serverFormat }, userId) {
 
     return known.length > 0 ? Math.min(...known.map(([, cursor]) => cursor)) : serverTime;
   };
+  const ofStreams = Object.fromEntries(streamsOf(scope, userId).map(({ key, entity }) => [key, oldest(entity)]));
+  // If the server is rolled back, its next update must bring the changes since these, as their days still count as downloaded.
+  const paused = pickBy(cursors, (_, key) => isUnknownToServer(key.split(':')[0], scope));
 
-  return {
-    scope,
-    cursors: Object.fromEntries(streamsOf(scope, userId).map(({ key, entity }) => [key, oldest(entity)])),
-  };
+  return { scope, cursors: { ...paused, ...ofStreams } };
 }
 
 // False after an update of the app has added an entity, until the next pull gives its streams their cursors.

@@ -1,5 +1,5 @@
 import { FIRST_FORMAT, FORMAT } from '#domain/versions/format.js';
-import { codedError, SERVER_OUTDATED } from '#src/errors/coded-error.js';
+import { codedError } from '#src/errors/coded-error.js';
 import { withDeadline } from '#src/errors/deadline.js';
 
 const TIMEOUT = 30_000;
@@ -21,20 +21,20 @@ export function createServerClient({ backend, clock }, { userId, agencyId }) {
     return answer;
   }
 
-  // A server of format 1 would drop the fields that it does not know. It requires `sentAt`, so it turns this whole call down.
+  // A server of format 1 would drop the fields that it does not know. It requires `sentAt`, so it turns the first call down.
+  // The second call gives it no items and brings its time, without which the phone could not pull.
   async function push(outboxItems) {
     const items = outboxItems.map((item) => ({ format: FIRST_FORMAT, ...item }));
+    const call = (data) => backend.call('pushChanges', { userId, format: FORMAT, ...data }, { timeoutMs: TIMEOUT });
 
     try {
-      return await backend.call(
-        'pushChanges',
-        { userId, format: FORMAT, phoneTime: clock.now(), items },
-        { timeoutMs: TIMEOUT },
-      );
+      return await call({ phoneTime: clock.now(), items });
     } catch (error) {
-      throw error.status === 'invalid-argument'
-        ? codedError(SERVER_OUTDATED, 'The server cannot read this push')
-        : error;
+      if (error.status !== 'invalid-argument') throw error;
+
+      const reply = await call({ sentAt: clock.now(), items: [] });
+
+      return { format: FIRST_FORMAT, ...reply, tooNew: items.map(({ opId }) => opId) };
     }
   }
 

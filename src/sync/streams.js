@@ -22,7 +22,7 @@ export function isByClient(entity, scope) {
 }
 
 // An older server's rules deny a collection that they do not know, which would fail the whole pull.
-export const isUnknownToServer = (entity, scope) => entities[entity].sinceFormat > scope.serverFormat;
+export const isUnknownToServer = (entity, scope) => entities[entity]?.sinceFormat > scope.serverFormat;
 
 // The filter for one worker's own records.
 export function ownFilter(entity, userId) {

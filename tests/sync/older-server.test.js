@@ -1,13 +1,16 @@
 import omit from 'lodash/omit.js';
-import { afterEach, beforeEach, expect, test } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { z } from 'zod';
 
 import { HOUR, MINUTE } from '#domain/calendar/days.js';
 import { orderedFields } from '#domain/medications/dose-record.js';
+import { entities } from '#domain/records/registry.js';
 import { FORMAT } from '#domain/versions/format.js';
 import { backendError } from '#src/firebase/errors.js';
+import { selectCanDownload } from '#src/store/queries.js';
 import { FIRST_VERSION } from '#tests/support/defaults.js';
 
+import { createDevice } from './rig/device.js';
 import { changeRow, narrowSchema, relayPushes } from './rig/older-release.js';
 import { clockOut } from './rig/samples.js';
 import { createWorld } from './rig/world.js';
@@ -130,20 +133,74 @@ test("a client's waiting edit holds up her later edits, but not her dose", async
   expect(await world.get('clients', 'eleanor')).toMatchObject({ lastName: 'Ortiz', gender: 'female' });
 });
 
-test('a server of format 1, which requires `sentAt`, is given nothing to trim', async () => {
-  const updateServer = relayPushes(phone, (data, send) =>
-    'sentAt' in data ? send(data) : Promise.reject(backendError({ code: 'functions/invalid-argument' })),
-  );
+describe('a server of format 1', () => {
+  const isKnown = ({ collection }) => !entities[collection]?.sinceFormat;
 
-  await record('medAdmins');
-  await reconnect();
+  // It requires `sentAt`, names no format, and its rules deny the collections of later formats.
+  function playFormat1(device) {
+    const { connection } = device;
 
-  expect(phone.unsent()).toMatchObject([WAITING]);
+    device.connection = (now) => {
+      const { documents, ...backend } = connection(now);
+      const find = async (agencyId, query) =>
+        isKnown(query) ? documents.find(agencyId, query) : Promise.reject(backendError({ code: 'permission-denied' }));
 
-  updateServer();
-  await world.time.pass(10 * MINUTE);
+      return { ...backend, documents: { ...documents, find } };
+    };
 
-  expect(await world.all('medAdmins')).toHaveLength(1);
+    relayPushes(device, async (data, send) => {
+      if (!('sentAt' in data)) throw backendError({ code: 'functions/invalid-argument' });
+
+      return omit(await send(data), 'format', 'tooNew');
+    });
+
+    return () => void (device.connection = connection);
+  }
+
+  test('is given nothing to trim, and still takes direct writes', async () => {
+    const updateServer = playFormat1(phone);
+
+    await record('medAdmins');
+    await record('notes');
+    await reconnect();
+
+    expect(phone.unsent()).toMatchObject([{ entity: 'medAdmins', ...WAITING }]);
+    expect(await world.all('medAdmins')).toEqual([]);
+
+    updateServer();
+    await world.time.pass(31 * MINUTE);
+
+    expect(await world.all('medAdmins')).toHaveLength(1);
+  });
+
+  test("gives a new phone its clients, and then a colleague's dose at once", async () => {
+    phone = createDevice(world);
+    phone.set({ airplane: true });
+    await phone.signIn(world.staff.maria);
+    playFormat1(phone);
+    await reconnect();
+    await world.addOld('medAdmins', 'eleanor', 0);
+    await world.time.pass(1000);
+
+    expect(phone.status()).toMatchObject({ error: null, listening: true });
+    expect(await phone.read('clients')).toHaveLength(2);
+    expect(await phone.read('medAdmins')).toHaveLength(1);
+    expect(['notes', 'decisions'].map((entity) => selectCanDownload(phone.state(), entity))).toEqual([true, false]);
+  });
+
+  test('that replaces a newer one for a while costs the phone no change', async () => {
+    phone = await world.phoneOf('maria');
+
+    const updateServer = playFormat1(phone);
+
+    await phone.syncNow();
+    updateServer();
+    await world.addOld('visits', 'eleanor', 0);
+    await world.time.pass(HOUR);
+    await phone.syncNow();
+
+    expect(await phone.read('visitSummaries')).toHaveLength(1);
+  });
 });
 
 test('a phone asks for a kind of record only once the server has the format that added it', async () => {
