@@ -4,41 +4,18 @@ import { entities } from '#domain/records/registry.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { routes } from '#src/navigation/routes.js';
 
-const SCREENS = {
-  users: routes.teamMember,
-  clients: routes.clientEditor,
-  programs: routes.programEditor,
-  locations: routes.locationEditor,
-  medOrders: routes.orderEditor,
-  goals: routes.goalEditor,
-  visits: routes.visit,
-  medAdmins: routes.dose,
-  incidents: routes.incident,
-  waiverNotes: routes.waiverNote,
-};
-
-const PROFILE_TABS = { notes: routes.clientNotes, goalTrials: routes.clientGoals };
-
-function placeOf(entity, { id, day, clientId, userId, visitId, medAdminId, waiverNoteId, orderId, slotId, removed }) {
-  if (removed) return [routes.removedRecord, { entity, id, day, clientId }];
-  // A missed dose has no record, so Review names it by its order and `slotId`.
-  if (entity === 'medOrders' && slotId) return [routes.administration, { clientId, orderId: id, slotId, day }];
-  if (entity === 'omissions' && slotId) return [routes.administration, { clientId, orderId, slotId, day }];
-  if (entity === 'holds') return [routes.holdEditor, { clientId }];
-  if (SCREENS[entity]) return [SCREENS[entity], { id, day, clientId }];
-  if (entity === 'addenda')
-    return [medAdminId ? routes.dose : routes.waiverNote, { id: medAdminId ?? waiverNoteId, day, clientId }];
-  if (entity === 'timeRequests')
-    return visitId ? [routes.visit, { id: visitId, day }] : [routes.timeHistory, { userId, from: day, to: day }];
-
-  return [routes.client, { clientId, screen: PROFILE_TABS[entity] ?? routes.clientMedications, params: { day } }];
-}
+import { recordScreens } from './record-screens.js';
 
 /** Gives a function that opens a record of any kind at its own screen, or at the screen that lists it. */
 export function useOpenRecord() {
   const navigation = useNavigation();
 
-  return (entity, record) => navigation.navigate(...placeOf(entity, record));
+  return function open(entity, subject) {
+    const { id, day, clientId, removed } = subject;
+
+    if (removed) navigation.navigate(routes.removedRecord, { entity, id, day, clientId });
+    else navigation.navigate(...recordScreens[entity](subject));
+  };
 }
 
 /**
@@ -49,10 +26,10 @@ export function useMayOpen() {
   const { user, isSupervisor } = useAccount();
 
   return (entity, { clientId }) => {
-    const { writer, ownField } = entities[entity] ?? {};
+    if (!recordScreens[entity]) return false;
 
-    return isSupervisor
-      ? Boolean(writer)
-      : writer === 'author' && (Boolean(ownField) || user.clientIds.includes(clientId));
+    const { writer, ownField } = entities[entity];
+
+    return isSupervisor || (writer === 'author' && (Boolean(ownField) || user.clientIds.includes(clientId)));
   };
 }

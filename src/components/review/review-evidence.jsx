@@ -5,7 +5,7 @@ import { Button } from '#src/components/button.jsx';
 import { Section } from '#src/components/layout/section.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { RecordFields } from '#src/components/records/record-fields.jsx';
-import { useOpenRecord } from '#src/records/use-open-record.js';
+import { useMayOpen, useOpenRecord } from '#src/records/use-open-record.js';
 import { useRecordTitle } from '#src/records/use-record-title.js';
 import { useItemRecord } from '#src/review/use-item-record.js';
 
@@ -22,7 +22,7 @@ export function ReviewEvidence({ item, correctable }) {
   const titleOf = useRecordTitle();
   const { record, stored } = useItemRecord(item);
   const { entity, changes, detail, omission, others, raisedOn, slot } = item;
-  const opens = !record.deleted && (Boolean(stored) || !changes?.id);
+  const opens = useMayOpen()(entity, record) && !record.deleted && (Boolean(stored) || !changes?.id);
 
   return (
     <>

@@ -1,0 +1,45 @@
+import { routes } from '#src/navigation/routes.js';
+
+const ownScreen =
+  (route) =>
+  ({ id, day, clientId }) => [route, { id, day, clientId }];
+
+const profileTab =
+  (screen) =>
+  ({ day, clientId }) => [routes.client, { clientId, screen, params: { day } }];
+
+const slotScreen = ({ clientId, orderId, slotId, day }) => [routes.administration, { clientId, orderId, slotId, day }];
+
+/**
+ * For each entity, the route and params of the screen that shows a record, or that lists it.
+ *
+ * @type {Record<string, (subject: import('#domain/records/record-subject.js').Subject) => [string, object]>}
+ */
+export const recordScreens = {
+  users: ownScreen(routes.teamMember),
+  clients: ownScreen(routes.clientEditor),
+  programs: ownScreen(routes.programEditor),
+  locations: ownScreen(routes.locationEditor),
+
+  // A missed dose has no record, so Review names it by its order and `slotId`.
+  medOrders: (order) =>
+    order.slotId ? slotScreen({ ...order, orderId: order.id }) : ownScreen(routes.orderEditor)(order),
+  holds: ({ clientId }) => [routes.holdEditor, { clientId }],
+  medAdmins: ownScreen(routes.dose),
+  omissions: (omission) => (omission.slotId ? slotScreen : profileTab(routes.clientMedications))(omission),
+
+  visits: ownScreen(routes.visit),
+  timeRequests: ({ visitId, userId, day }) =>
+    visitId ? [routes.visit, { id: visitId, day }] : [routes.timeHistory, { userId, from: day, to: day }],
+  waiverNotes: ownScreen(routes.waiverNote),
+
+  notes: profileTab(routes.clientNotes),
+  addenda: ({ medAdminId, waiverNoteId, day, clientId }) => [
+    medAdminId ? routes.dose : routes.waiverNote,
+    { id: medAdminId ?? waiverNoteId, day, clientId },
+  ],
+  incidents: ownScreen(routes.incident),
+
+  goals: ownScreen(routes.goalEditor),
+  goalTrials: profileTab(routes.clientGoals),
+};
