@@ -9,6 +9,10 @@ export const UNIT_ROUNDINGS = ['started', 'eight-minute', 'completed'];
 export const programSchema = record({
   name,
   serviceCodes: z.array(name).max(100),
+  serviceNames: z
+    .array(z.object({ code: name, name }))
+    .max(1000)
+    .nullish(),
   rounding: z.enum(UNIT_ROUNDINGS).default('started'),
   archived: z.boolean().default(false),
 });

@@ -4,6 +4,7 @@ import { useFormat } from '#src/hooks/use-format.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { useRecordTitle } from '#src/records/use-record-title.js';
+import { useServiceName } from '#src/waiver/use-service-name.js';
 
 /**
  * Puts a Subject (domain/records/record-subject.js) into words: a `title` such as "Dose · Eleanor Vance", `what` it was about,
@@ -13,6 +14,7 @@ export function useSubjectWords() {
   const format = useFormat();
   const titleOf = useRecordTitle();
   const programs = useRecordsById('programs');
+  const serviceNameOf = useServiceName();
   const { timezone } = useAccount().agency;
   const thisYear = useToday().slice(0, 4);
 
@@ -21,13 +23,14 @@ export function useSubjectWords() {
     dayOf(at, timezone).startsWith(thisYear) ? `${format.shortDate(at)}, ${format.time(at)}` : format.dateTime(at);
 
   return (entity, subject) => {
-    const { what, programId, at, until } = subject;
+    const { what, clientId, programId, at, until } = subject;
+    const service = entity === 'waiverNotes' ? serviceNameOf({ clientId, serviceCode: what }) : null;
     const start = at && moment(at);
     const end = until && (dayOf(at, timezone) === dayOf(until, timezone) ? format.time(until) : moment(until));
 
     return {
       title: titleOf(entity, subject),
-      what: what ?? programs.get(programId)?.name,
+      what: service ?? what ?? programs.get(programId)?.name,
       start,
       when: end ? `${start} – ${end}` : start,
     };

@@ -2,6 +2,8 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { dayOf } from '#domain/calendar/days.js';
+import { serviceNameIn } from '#domain/clients/service-names.js';
+import { foldName } from '#domain/typing/fold-text.js';
 import { isClockedIn, visitSpan } from '#domain/visits/visit-span.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
@@ -57,6 +59,8 @@ export function useProgramAndPlace({ programId, locationId, place }) {
 
 export function useServiceLine(visit) {
   const { program, place } = useProgramAndPlace(visit);
+  const service = serviceNameIn(program, visit.serviceCode) ?? visit.serviceCode;
+  const repeatsProgram = service && program && foldName(service) === foldName(program.name);
 
-  return joinWithDots([program?.name, visit.serviceCode, place?.label]);
+  return joinWithDots([program?.name, !repeatsProgram && service, place?.label]);
 }

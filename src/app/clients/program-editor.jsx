@@ -4,8 +4,10 @@ import { z } from 'zod';
 
 import { isTaken } from '#domain/clients/roster.js';
 import { programSchema, UNIT_ROUNDINGS } from '#domain/clients/schemas.js';
+import { serviceNamesToStore } from '#domain/clients/service-names.js';
 import { name } from '#domain/records/fields.js';
 import { parseList } from '#domain/typing/typed-lists.js';
+import { ServiceNameFields } from '#src/components/clients/service-name-fields.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { ArchiveButton } from '#src/components/records/archive-button.jsx';
 import { WithOriginal } from '#src/components/records/with-original.jsx';
@@ -26,6 +28,7 @@ const schemaFor = (original, programs) =>
       .transform(parseList)
       .refine((codes) => codes.length > 0, 'validation:required')
       .refine((codes) => programSchema.shape.serviceCodes.safeParse(codes).success, 'validation:tooLong'),
+    serviceNames: z.array(z.object({ code: z.string(), name: z.string() })),
     rounding: z.enum(UNIT_ROUNDINGS),
   });
 
@@ -49,9 +52,11 @@ function ProgramForm({ original, title }) {
     defaultValues: {
       name: original?.name ?? '',
       serviceCodes: original?.serviceCodes.join(', ') ?? '',
+      serviceNames: original?.serviceNames ?? [],
       rounding: original?.rounding ?? 'started',
     },
-    onSave: (values) => dispatch(saveRecord('programs', original, values)),
+    onSave: (values) =>
+      dispatch(saveRecord('programs', original, { ...values, serviceNames: serviceNamesToStore(values, original) })),
   });
   const { control } = form;
 
@@ -67,6 +72,7 @@ function ProgramForm({ original, title }) {
         label={t('fields:name.serviceCodes')}
         name="serviceCodes"
       />
+      <ServiceNameFields control={control} />
       <ChoiceField
         control={control}
         hint={t(`roster:program.roundingHint.${form.watch('rounding')}`)}

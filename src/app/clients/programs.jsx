@@ -1,6 +1,7 @@
 import sortBy from 'lodash/sortBy.js';
 import { useTranslation } from 'react-i18next';
 
+import { nameWithCode, serviceNameIn } from '#domain/clients/service-names.js';
 import { AddBar } from '#src/components/add-bar.jsx';
 import { Card } from '#src/components/card.jsx';
 import { Chip } from '#src/components/chip.jsx';
@@ -45,17 +46,18 @@ export function ProgramsScreen({ navigation }) {
 
 function ProgramCard({ program, detail, onPress }) {
   const standing = useStandingLabel(program);
+  const services = program.serviceCodes.map((code) => nameWithCode(serviceNameIn(program, code), code));
 
   return (
-    <Card label={[program.name, detail, standing, ...program.serviceCodes]} onPress={onPress}>
+    <Card label={[program.name, detail, standing, ...services]} onPress={onPress}>
       <Text variant="strong">{program.name}</Text>
       <Row between wrap>
         <Text variant="detail">{detail}</Text>
         <SyncBadge record={program} />
       </Row>
       <Row wrap gap="xs">
-        {program.serviceCodes.map((code) => (
-          <Chip key={code} label={code} />
+        {services.map((service) => (
+          <Chip key={service} label={service} />
         ))}
       </Row>
     </Card>

@@ -1,6 +1,7 @@
 import orderBy from 'lodash/orderBy.js';
 import { useTranslation } from 'react-i18next';
 
+import { nameWithCode, serviceNameIn } from '#domain/clients/service-names.js';
 import { punchesOf } from '#domain/visits/punches.js';
 import { visitIdOf, waitingRequests, withReplacements } from '#domain/visits/requested-time.js';
 import { shownVisitFlags } from '#domain/visits/visit-flags.js';
@@ -82,7 +83,10 @@ function Visit({ visit, navigation }) {
       <RowGroup>
         <ValueRow label={t('history:caregiver')} value={visit.authorName} />
         <ValueRow label={t('clock:picker.label.programId')} value={program?.name} />
-        <ValueRow label={t('clock:picker.label.serviceCode')} value={visit.serviceCode} />
+        <ValueRow
+          label={t('clock:picker.label.serviceCode')}
+          value={nameWithCode(serviceNameIn(program, visit.serviceCode), visit.serviceCode)}
+        />
         <ValueRow
           label={t('clock:picker.label.locationId')}
           value={[place?.label, place?.address].filter(Boolean).join(', ')}

@@ -1,6 +1,7 @@
 import sortBy from 'lodash/sortBy.js';
 import { useTranslation } from 'react-i18next';
 
+import { nameWithCode } from '#domain/clients/service-names.js';
 import { startDay } from '#domain/visits/visit-span.js';
 import { useClientName } from '#src/clients/use-client-name.js';
 import { Button } from '#src/components/button.jsx';
@@ -25,6 +26,7 @@ import { useRecord } from '#src/hooks/use-record.js';
 import { useRecords } from '#src/hooks/use-records.js';
 import { routes } from '#src/navigation/routes.js';
 import { useVisitWords } from '#src/visits/use-visit-words.js';
+import { useServiceName } from '#src/waiver/use-service-name.js';
 
 export function WaiverNoteScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
@@ -33,6 +35,7 @@ export function WaiverNoteScreen({ navigation, route: { params } }) {
   const { clientId, id, day } = params;
   const { agency, isSupervisor } = useAccount();
   const clientName = useClientName(clientId);
+  const serviceNameOf = useServiceName();
   const result = useRecord('waiverNotes', params);
   const note = result.record;
   const { record: visit } = useRecord('visits', { id: note?.visitId, day, clientId, withRemoved: isSupervisor });
@@ -79,7 +82,10 @@ export function WaiverNoteScreen({ navigation, route: { params } }) {
         ) : (
           <ValueRow label={t('fields:entity.visits')} value={format.date(day)} />
         )}
-        <ValueRow label={t('fields:name.serviceCode')} value={note.serviceCode} />
+        <ValueRow
+          label={t('fields:name.serviceCode')}
+          value={nameWithCode(serviceNameOf(note, visit), note.serviceCode)}
+        />
         <ValueRow label={t('fields:name.units')} value={format.number(note.units)} />
       </RowGroup>
       {isSupervisor && !unsent ? <NoteCorrections hasVisit={Boolean(visit) && !visit.deleted} note={note} /> : null}

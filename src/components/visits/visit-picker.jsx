@@ -2,6 +2,7 @@ import sortBy from 'lodash/sortBy.js';
 import { useTranslation } from 'react-i18next';
 
 import { fullName } from '#domain/clients/clients.js';
+import { serviceOption } from '#domain/clients/service-names.js';
 import { foldName } from '#domain/typing/fold-text.js';
 import { FieldFrame } from '#src/components/field-frame.jsx';
 import { Select } from '#src/components/select.jsx';
@@ -12,6 +13,7 @@ import { Select } from '#src/components/select.jsx';
  */
 export function VisitPicker({ choice, options, missing, showErrors, onChange }) {
   const { t } = useTranslation();
+  const program = options.programs.find(({ id }) => id === choice.programId);
   const lists = {
     clientId: options.clients.map((client) => ({ value: client.id, label: fullName(client), detail: client.recordNo })),
     ...(choice.clientId && {
@@ -19,7 +21,7 @@ export function VisitPicker({ choice, options, missing, showErrors, onChange }) 
       locationId: options.locations.map(({ id, label, address }) => ({ value: id, label, detail: address })),
     }),
     ...(options.serviceCodes.length > 0 && {
-      serviceCode: options.serviceCodes.map((code) => ({ value: code, label: code })),
+      serviceCode: options.serviceCodes.map((code) => serviceOption(program, code)),
     }),
   };
 

@@ -2,6 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { MINUTE } from '#domain/calendar/days.js';
+import { serviceOption } from '#domain/clients/service-names.js';
 import { isClockedIn, isOpenTooLong, lacksEnd, needsTimes, startDay, visitSpan } from '#domain/visits/visit-span.js';
 import { billableTime, isOutsideWaiver } from '#domain/waiver/waiver-units.js';
 import { Notice } from '#src/components/notice.jsx';
@@ -26,7 +27,7 @@ export function BillingFields({ form, visits, clientId, visitIsFixed, onVisitCha
   const { record: client } = useRecord('clients', { id: clientId });
   const terms = visits.termsOf(useWatch({ control, name: 'visitId' }));
   const now = useNow(every(MINUTE, terms ? visitSpan(terms.visit).start : 0));
-  const codes = serviceCodesOf(terms).map((code) => ({ value: code, label: code }));
+  const codes = serviceCodesOf(terms).map((code) => serviceOption(terms.program, code));
   const code = { control, name: 'serviceCode', label: t('fields:name.serviceCode') };
 
   const options = visits.records.map((visit) => ({

@@ -12,6 +12,7 @@ import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { routes } from '#src/navigation/routes.js';
 import { useStandingLabel } from '#src/standing/use-standing.js';
+import { useServiceName } from '#src/waiver/use-service-name.js';
 
 export const WaiverNoteCard = memo(function WaiverNoteCard({ note, addenda = 0 }) {
   const { t } = useTranslation();
@@ -19,7 +20,8 @@ export const WaiverNoteCard = memo(function WaiverNoteCard({ note, addenda = 0 }
   const navigation = useNavigation();
   const format = useFormat();
   const { id, day, clientId, activities, authorName, flags = [] } = note;
-  const billed = `${note.serviceCode} · ${note.voided ? t('fields:name.voided') : t('waiver:units', { count: note.units })}`;
+  const service = useServiceName()(note) ?? note.serviceCode;
+  const billed = `${service} · ${note.voided ? t('fields:name.voided') : t('waiver:units', { count: note.units })}`;
   const amended = addenda > 0 && t('waiver:addendum.count', { count: addenda });
   const remarks = [...flags.map((flag) => t(`flags:${flag}.title`)), amended];
 
