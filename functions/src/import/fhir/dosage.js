@@ -1,3 +1,5 @@
+import toLower from 'lodash/toLower.js';
+import uniqBy from 'lodash/uniqBy.js';
 import { z } from 'zod';
 
 import { codesOf, concept, element, period, text, wordsOf } from './shapes.js';
@@ -21,10 +23,18 @@ export const dosage = element({
   route: concept,
   site: concept,
   doseAndRate: z.array(
-    element({ doseQuantity: quantity, doseRange: range, rateQuantity: quantity, rateRange: range, rateRatio: ratio }),
+    element({
+      type: concept,
+      doseQuantity: quantity,
+      doseRange: range,
+      rateQuantity: quantity,
+      rateRange: range,
+      rateRatio: ratio,
+    }),
   ),
   maxDosePerPeriod: ratio,
   maxDosePerAdministration: quantity,
+  maxDosePerLifetime: quantity,
   timing: element({
     code: concept,
     event: z.array(text),
@@ -34,6 +44,9 @@ export const dosage = element({
       boundsRange: range,
       count: number,
       countMax: number,
+      duration: number,
+      durationMax: number,
+      durationUnit: text,
       frequency: number,
       frequencyMax: number,
       period: number,
@@ -57,10 +70,11 @@ const between = (low, high) => joinNonEmpty([after('from', low), after(low ? 'to
 const span = (of) => of && between(amount(of.low), amount(of.high));
 const formatCount = (low, high, noun) =>
   low && `${joinNonEmpty([low, high], ' to ')} ${noun}${(high ?? low) === 1 ? '' : 's'}`;
+const formatTime = (low, high, unit) => formatCount(low, high, UNITS.get(unit) ?? 'unstated unit');
 
 function timingOf({ code, event, repeat }) {
   const { frequency, frequencyMax, periodMax, periodUnit, boundsPeriod, ...rest } = repeat ?? {};
-  const interval = formatCount(rest.period, periodMax, UNITS.get(periodUnit) ?? 'unstated unit');
+  const interval = formatTime(rest.period, periodMax, periodUnit);
 
   return [
     conceptText(code),
@@ -68,6 +82,7 @@ function timingOf({ code, event, repeat }) {
       [formatCount(frequency, frequencyMax, 'time'), after('every', interval && interval.replace(/^1 (?!to)/, ''))],
       ' ',
     ),
+    after('each time for', formatTime(rest.duration, rest.durationMax, rest.durationUnit)),
     after('on', joinNonEmpty([...(event ?? []), ...(rest.dayOfWeek ?? [])], ', ')),
     after('at', joinNonEmpty([...(rest.timeOfDay ?? []), ...(rest.when ?? [])], ', ')),
     after('offset', formatCount(rest.offset, null, 'minute')),
@@ -80,21 +95,31 @@ function timingOf({ code, event, repeat }) {
 
 export const isAsNeeded = (step) => (step.asNeededCodeableConcept ? true : step.asNeededBoolean);
 
+// Epic states one dose three times: as calculated, as the amount to hand over, and as ordered. Only the ordered one is
+// kept. Without one, each is given with its type, so that they do not read as doses to add up.
+function amountsText(label, { doseAndRate }, wordsFor) {
+  const stated = (doseAndRate ?? []).filter(wordsFor);
+  const ordered = stated.filter(({ type }) => [...codesOf(type), wordsOf(type)].map(toLower).includes('ordered'));
+  const kept = uniqBy(ordered.length > 0 ? ordered : stated, wordsFor);
+  const withType = (of) => joinNonEmpty([wordsFor(of), kept.length > 1 && conceptText(of.type)], ' ');
+
+  return after(label, kept.map(withType).join(', also stated as '));
+}
+
 function stepText(step) {
   const written = new Set([step.text, step.patientInstruction, ...(step.additionalInstruction ?? []).map(conceptText)]);
   const words = joinNonEmpty([...written], '; ');
   const coded = joinNonEmpty(
     [
-      ...(step.doseAndRate ?? []).flatMap((of) => [
-        after('dose', amount(of.doseQuantity) || span(of.doseRange)),
-        after('rate', amount(of.rateQuantity) || span(of.rateRange) || per(of.rateRatio)),
-      ]),
+      amountsText('dose', step, (of) => amount(of.doseQuantity) || span(of.doseRange)),
+      amountsText('rate', step, (of) => amount(of.rateQuantity) || span(of.rateRange) || per(of.rateRatio)),
       conceptText(step.route),
       conceptText(step.site),
       ...timingOf(step.timing ?? {}),
       isAsNeeded(step) && joinNonEmpty(['as needed', after('for', conceptText(step.asNeededCodeableConcept))], ' '),
       after('at most', per(step.maxDosePerPeriod)),
       after('each dose at most', amount(step.maxDosePerAdministration)),
+      after('in a lifetime at most', amount(step.maxDosePerLifetime)),
     ],
     '; ',
   );

@@ -9,34 +9,50 @@ import { concept, element, identifier, readAs, reference, text, wordsOf } from '
 const RXNORM = 'http://www.nlm.nih.gov/research/umls/rxnorm';
 
 const medicationShape = element({ code: concept });
-const shape = element({
+const headShape = element({
   id: text,
   identifier: z.array(identifier),
   status: text,
   intent: text,
   doNotPerform: z.boolean(),
   subject: reference,
+});
+const detailShape = element({
   authoredOn: text,
   requester: reference,
   reasonCode: z.array(concept),
   reasonReference: z.array(reference),
   medicationCodeableConcept: concept,
   medicationReference: reference,
-  contained: z.array(z.looseObject({})),
+  contained: z.array(z.looseObject({ id: z.string().nullish() })),
   dosageInstruction: z.array(dosage),
   note: z.array(element({ text })),
 });
 
 const brief = (words) => (words ? shortened(words) : null);
 
-function drugOf({ medicationCodeableConcept, medicationReference: link, contained }, resolve) {
-  const medication = contained?.find(({ id }) => `#${id}` === link?.reference) ?? resolve(link?.reference);
-  const code = medicationCodeableConcept ?? (medication && readAs(medicationShape, medication).code);
+const drugIn = (code) => ({
+  drugName: wordsOf(code),
+  rxcui: code?.coding?.find(({ system }) => system === RXNORM)?.code ?? null,
+});
 
-  return {
-    drugName: wordsOf(code) || link?.display,
-    rxcui: code?.coding?.find(({ system }) => system === RXNORM)?.code ?? null,
-  };
+export function readMedication(resource) {
+  const drug = drugIn(readAs(medicationShape, resource).code);
+
+  if (drug.drugName?.length > limits.longText) {
+    throw new ImportProblem('tooLong', { field: 'drugName', limit: limits.longText });
+  }
+
+  return drug;
+}
+
+function drugOf({ medicationCodeableConcept: code, medicationReference: link, contained }, medicationAt) {
+  if (code) return drugIn(code);
+
+  const within = contained?.find(({ id }) => `#${id}` === link?.reference);
+  const drug = within ? readMedication(within) : medicationAt(link?.reference);
+
+  return { drugName: drug?.drugName || link?.display, rxcui: drug?.rxcui ?? null };
 }
 
 function statusOf({ status, intent, doNotPerform }) {
@@ -46,10 +62,24 @@ function statusOf({ status, intent, doNotPerform }) {
   return ['proposal', 'option'].includes(intent) ? 'proposed' : brief(status.toLowerCase());
 }
 
-export function readOrder(resource, { patientOf, resolve }) {
-  const request = readAs(shape, resource);
-  const status = statusOf(request);
-  const drug = drugOf(request, resolve);
+export function readOrder(resource, { patientOf, medicationAt, partial, ifUnread }) {
+  const head = readAs(headShape, resource);
+  const order = {
+    kind: 'order',
+    patient: patientOf(head.subject),
+    key: head.id || head.identifier?.[0]?.value,
+    partial,
+  };
+
+  if (order.key) ifUnread(order);
+
+  const status = statusOf(head);
+
+  // Of an order that is not active, no more is read than identifies it, so that no fault in it can hide the stop.
+  if (status !== 'active' && order.key) return { ...order, source: { status } };
+
+  const request = readAs(detailShape, resource);
+  const drug = drugOf(request, medicationAt);
   const steps = request.dosageInstruction ?? [];
   const asNeeded = [...new Set(steps.map(isAsNeeded))];
   const notes = (request.note ?? []).flatMap((note) => note.text || []);
@@ -61,14 +91,9 @@ export function readOrder(resource, { patientOf, resolve }) {
     ...(request.reasonCode ?? []).map(wordsOf),
     ...(request.reasonReference ?? []).map((to) => to.display),
   ];
-  const order = {
-    kind: 'order',
-    patient: patientOf(request.subject),
-    key: request.id || request.identifier?.[0]?.value || [drug.drugName, request.authoredOn, dosageText].join('|'),
-  };
+  const key = order.key || [drug.drugName, request.authoredOn, dosageText].join('|');
 
-  // An order that is not active skips the checks below, so that no fault in it can hide that it has stopped.
-  if (status !== 'active') return { ...order, source: { status } };
+  if (status !== 'active') return { ...order, key, source: { status } };
   if (!drug.drugName) throw new ImportProblem('unnamedDrug');
   if (dosageText?.length > limits.longText)
     throw new ImportProblem('tooLong', { field: 'dosageText', limit: limits.longText });
@@ -76,6 +101,7 @@ export function readOrder(resource, { patientOf, resolve }) {
 
   return {
     ...order,
+    key,
     source: {
       drugName: shortened(drug.drugName),
       rxcui: drug.rxcui,

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { day } from '../../../../domain/records/fields.js';
 import { ImportProblem } from '../problems.js';
 import { checkBorn, checkLengths, checkPresent, locationOf, quoted } from '../values.js';
-import { element, identifier, isRecordNumber, period, readAs, text } from './shapes.js';
+import { element, identifier, isPatientNumber, isRecordNumber, period, readAs, text } from './shapes.js';
 
 const GEOLOCATION = 'http://hl7.org/fhir/StructureDefinition/geolocation';
 
@@ -61,7 +61,7 @@ export function readPatient(resource, { key, today, warn }) {
   const name = nameOf(patient);
   const home = homeOf(patient, today);
   const fields = pickBy({
-    recordNo: patient.identifier?.find(isRecordNumber)?.value ?? key,
+    recordNo: (patient.identifier?.find(isRecordNumber) ?? patient.identifier?.find(isPatientNumber))?.value ?? key,
     firstName: name?.given?.[0],
     lastName: name?.family,
     dob: patient.birthDate,

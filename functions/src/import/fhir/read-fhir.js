@@ -1,7 +1,13 @@
+import isObject from 'lodash/isObject.js';
+import partition from 'lodash/partition.js';
+import uniq from 'lodash/uniq.js';
+
 import { attempt, ImportProblem, problemAt } from '../problems.js';
-import { readAllergy } from './allergy.js';
-import { readOrder } from './order.js';
+import { readAllergy, withoutDoubtfulNone } from './allergy.js';
+import { readMedication, readOrder } from './order.js';
+import { incompletePages } from './pages.js';
 import { readPatient } from './patient.js';
+import { checkResourceSize } from './resource-size.js';
 import { isRecordNumber } from './shapes.js';
 
 const READERS = new Map([
@@ -11,23 +17,24 @@ const READERS = new Map([
 ]);
 const TYPE_AND_ID = /(?:^|\/)([A-Z][A-Za-z]+)\/([^/]+)(?:\/_history\/[^/]+)?$/;
 
+const asText = (value) => (isObject(value) ? '' : String(value ?? ''));
 const keyOf = ({ resource, fullUrl }) =>
-  String(resource.id ?? fullUrl ?? '')
+  asText(resource.id ?? fullUrl)
     .trim()
     .replace(/^urn:uuid:/, '');
 
-function linksBetween(found) {
+function linksBetween(found, drugs) {
   const index = new Map();
 
   for (const one of found.filter(({ resource }) => ['Patient', 'Medication'].includes(resource?.resourceType))) {
-    index.set(`${one.resource.resourceType}/${one.resource.id}`, one);
+    index.set(`${one.resource.resourceType}/${asText(one.resource.id)}`, one);
     if (one.fullUrl) index.set(one.fullUrl, one);
   }
 
   const lookUp = (link) => index.get(link) ?? index.get(TYPE_AND_ID.exec(link)?.slice(1).join('/'));
 
   return {
-    resolve: (link) => lookUp(link)?.resource,
+    medicationAt: (link) => drugs.get(lookUp(link)?.resource),
 
     patientOf(to) {
       const target = lookUp(to?.reference);
@@ -47,23 +54,35 @@ function linksBetween(found) {
  * order's Medication may be in another file.
  */
 export function readFhir(found, { today }) {
-  const links = linksBetween(found);
+  const drugs = new Map();
+  const links = linksBetween(found, drugs);
+  const incomplete = incompletePages(uniq(found.flatMap(({ page }) => page ?? [])));
+  const incompleteFiles = uniq(found.filter(({ page }) => incomplete.has(page)).map(({ file }) => file));
   const entries = [];
-  const problems = [];
+  const problems = incompleteFiles.map((file) => problemAt({ file }, 'value', { code: 'morePages' }));
+  // Each Medication is read once, before the orders that share it.
+  const inOrder = partition(found, ({ resource }) => resource?.resourceType === 'Medication').flat();
 
-  for (const { resource, fullUrl, ...at } of found) {
+  for (const { resource, fullUrl, page, ...at } of inOrder) {
+    let entry;
     const warn = (code, values) => void problems.push(problemAt(at, 'value', { code, values }));
+    // A reader calls this with the entry that stands for its resource if the rest of it cannot be read.
+    const ifUnread = (standIn) => (entry = standIn);
 
     attempt(problems, at, () => {
       if (resource === undefined) throw new ImportProblem('damagedJson');
       if (typeof resource?.resourceType !== 'string') throw new ImportProblem('notFhir');
 
       const read = READERS.get(resource.resourceType);
-      const entry = read?.(resource, { ...links, key: keyOf({ resource, fullUrl }), today, warn });
+      const isMedication = resource.resourceType === 'Medication';
+      const context = { key: keyOf({ resource, fullUrl }), partial: incomplete.has(page), today, warn, ifUnread };
 
-      entries.push({ kind: 'other', at, ...entry });
+      if (read || isMedication) checkResourceSize(resource);
+      if (isMedication) drugs.set(resource, readMedication(resource));
+      entry = read ? read(resource, { ...links, ...context }) : { kind: 'other' };
     });
+    if (entry) entries.push({ at, ...entry });
   }
 
-  return { entries, problems };
+  return { entries: withoutDoubtfulNone(entries), problems };
 }

@@ -24,6 +24,40 @@ test('no identifier but the medical record number is kept', async () => {
   expect(JSON.stringify(plan)).not.toContain('999-11');
 });
 
+test('a patient number is the record number where there is no medical record number', async () => {
+  const [ssn, mrn] = patient().identifier;
+  const number = { type: coded('PT'), value: '1042' };
+  const clientsFrom = async (identifier, stored) =>
+    (await rehearse(ndjson(patient({ identifier })), stored)).stored.clients;
+  const underHerId = await clientsFrom([{ ...ssn, type: coded('PT') }]);
+
+  expect(await clientsFrom([ssn, number])).toMatchObject([{ recordNo: '1042' }]);
+  expect(await clientsFrom([number, mrn])).toMatchObject([{ recordNo: '007' }]);
+  expect(underHerId).toMatchObject([{ recordNo: 'p1' }]);
+  expect(await clientsFrom([number], { clients: underHerId })).toMatchObject([
+    { id: underHerId[0].id, recordNo: 'p1' },
+  ]);
+});
+
+test('a fault in an order neither hides its stop nor makes it count as missing', async () => {
+  const { stored } = await rehearse(ndjson(patient(), order(), order({ id: 'm2' })));
+  const later = (status) => rehearse(ndjson(order(), order({ id: 'm2', status, dosageInstruction: 'daily' })), stored);
+
+  expect(await later('stopped')).toMatchObject({ alerts: [{ flag: 'importStopped' }], faults: [] });
+  expect(await later('active')).toMatchObject({ alerts: [], writes: [], faults: ['2 badElement'] });
+});
+
+test('a code that means "unknown" is neither a drug nor a route', async () => {
+  const system = 'http://terminology.hl7.org/CodeSystem/data-absent-reason';
+  const unknown = { coding: [{ system, code: 'unknown', display: 'Unknown' }] };
+  const { faults } = await rehearse(ndjson(patient(), order({ medicationCodeableConcept: unknown })));
+
+  expect(faults).toEqual(['2 unnamedDrug']);
+  expect(await sourceOf({ dosageInstruction: [{ text: 'Daily', route: unknown }] })).toMatchObject({
+    dosageText: 'Daily',
+  });
+});
+
 test('a taper keeps each step, and coded dosage is put into words', async () => {
   const step = (sequence, value) => ({
     sequence,

@@ -1,6 +1,7 @@
 import { checkCount, ImportProblem } from '../problems.js';
+import { pageOf } from './pages.js';
 
-const MAX_NESTING = 5;
+const MAX_NESTING = 6;
 
 function parsed(json) {
   try {
@@ -10,16 +11,19 @@ function parsed(json) {
   }
 }
 
-function unbundled(resource, fullUrl, depth = 0) {
+function unbundled(found, depth = 0) {
+  const { resource } = found;
   const entries = resource?.entry ?? [];
 
-  if (resource?.resourceType !== 'Bundle' || !Array.isArray(entries) || depth > MAX_NESTING) {
-    return [{ resource, fullUrl }];
-  }
-
+  if (resource?.resourceType !== 'Bundle' || !Array.isArray(entries)) return [found];
+  if (depth === MAX_NESTING) throw new ImportProblem('tooDeep', { limit: MAX_NESTING });
   checkCount(entries.length);
 
-  return entries.flatMap((entry) => (entry?.resource ? unbundled(entry.resource, entry.fullUrl, depth + 1) : []));
+  const page = pageOf(resource);
+
+  return entries.flatMap((entry) =>
+    entry?.resource ? unbundled({ resource: entry.resource, fullUrl: entry.fullUrl, page }, depth + 1) : [],
+  );
 }
 
 function fromDocument(document) {
@@ -27,7 +31,9 @@ function fromDocument(document) {
 
   checkCount(listed.length);
 
-  return listed.flatMap((one) => unbundled(one)).map((found, index) => ({ ...found, place: 'entry', row: index + 1 }));
+  return listed
+    .flatMap((resource) => unbundled({ resource }))
+    .map((found, index) => ({ ...found, place: 'entry', row: index + 1 }));
 }
 
 function fromLines(text) {
@@ -38,10 +44,13 @@ function fromLines(text) {
   });
   if (!/^\{.*\}\s*$/m.test(text)) throw new ImportProblem('damagedJson');
 
-  return lines.flatMap(({ json, row }) => unbundled(parsed(json)).map((found) => ({ ...found, place: 'line', row })));
+  return lines.flatMap(({ json, row }) =>
+    unbundled({ resource: parsed(json) }).map((found) => ({ ...found, place: 'line', row })),
+  );
 }
 
-// Lists { resource, fullUrl, place, row } for NDJSON, a Bundle, a list or one resource. A line that is not JSON has no resource.
+// Lists { resource, fullUrl, page, place, row } for NDJSON, a Bundle, a list or one resource. A line that is not JSON has
+// no resource, and only a resource in a Bundle has a page.
 export function resourcesIn(text) {
   const document = parsed(text);
   const found = document ? fromDocument(document) : fromLines(text);
