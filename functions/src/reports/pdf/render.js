@@ -3,19 +3,25 @@ import truncate from 'lodash/truncate.js';
 
 import { fullName } from '../../../../domain/clients/clients.js';
 import { clockOf, formatDay, joinNonEmpty } from '../format.js';
+import { loadFonts } from './fonts.js';
 import { INK, MARGIN } from './parts.js';
+import { typesetter } from './typesetter.js';
 
 // Every function shares one bundle, so the library loads only when a PDF is asked for.
 const loadLibrary = once(async () => {
   const { default: pdfmake } = await import('pdfmake');
-  const { default: fonts } = await import('pdfmake/fonts/Roboto.js');
+  const { families, fontFor } = await loadFonts();
+  const files = Object.values(families).flatMap(Object.values);
 
-  pdfmake.addFonts(fonts);
+  pdfmake.addFonts(families);
   pdfmake.setUrlAccessPolicy(() => false);
-  pdfmake.setLocalAccessPolicy((path) => Object.values(fonts.Roboto).includes(path));
+  pdfmake.setLocalAccessPolicy((path) => files.includes(path));
 
-  return pdfmake;
+  return { pdfmake, fontFor };
 });
+
+const ABOUT_MARKS =
+  'A mark such as [?1] stands for text in a script that this file cannot print. Read it in Porchlight.';
 
 const STYLES = {
   title: { fontSize: 18, bold: true, color: INK.brand },
@@ -35,13 +41,24 @@ const edge = (left, right, top) => ({
  * separated.
  */
 export async function renderPdf({ title, subtitle, orientation, content }, { agency, client, user, now }) {
-  const pdfmake = await loadLibrary();
+  const { pdfmake, fontFor } = await loadLibrary();
+  const { typeset, hasMarks } = typesetter(fontFor);
   const who = joinNonEmpty([
     truncate(fullName(client), { length: 80 }),
     `Born ${formatDay(client.dob)}`,
     `Record ${client.recordNo}`,
   ]);
   const made = `Made with Porchlight by ${user.displayName}, ${clockOf(agency.timezone).long(now)}`;
+  const [header, footer, heading, body] = typeset([
+    edge(who, joinNonEmpty([title, subtitle]), 22),
+    joinNonEmpty(['Confidential health record', made]),
+    [
+      { text: title, style: 'title' },
+      { text: joinNonEmpty([subtitle, agency.name]), fontSize: 11, color: INK.muted, margin: [0, 2, 0, 10] },
+    ],
+    content,
+  ]);
+  const notices = hasMarks() ? [{ text: ABOUT_MARKS, color: INK.warning, margin: [0, 0, 0, 8] }] : [];
 
   return pdfmake
     .createPdf({
@@ -52,13 +69,10 @@ export async function renderPdf({ title, subtitle, orientation, content }, { age
       pageMargins: [MARGIN, 44, MARGIN, 44],
       defaultStyle: { fontSize: 8.5, color: INK.text },
       styles: STYLES,
-      header: (page) => (page > 1 ? edge(who, joinNonEmpty([title, subtitle]), 22) : null),
-      footer: (page, pages) => edge(joinNonEmpty(['Confidential health record', made]), `Page ${page} of ${pages}`, 12),
-      content: [
-        { text: title, style: 'title' },
-        { text: joinNonEmpty([subtitle, agency.name]), fontSize: 11, color: INK.muted, margin: [0, 2, 0, 10] },
-        ...content,
-      ],
+      // pdfmake writes its measurements into a node, so each page gets a copy.
+      header: (page) => (page > 1 ? structuredClone(header) : null),
+      footer: (page, pages) => edge(structuredClone(footer), `Page ${page} of ${pages}`, 12),
+      content: [...heading, ...notices, ...body],
     })
     .getBuffer();
 }
