@@ -9,6 +9,7 @@ const URGENT = [
   'allergyWaiting',
   'importDeceased',
   'importStopped',
+  'importMissing',
   'importChanged',
   'givenDespiteAllergy',
   'allergyMatch',
