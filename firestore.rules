@@ -20,8 +20,15 @@ service cloud.firestore {
         return stored('users', request.auth.uid);
       }
 
+      // A sign-in lapses after 33 days, as in domain/records/renewal.js. A token from 1.0.0 counts from the agency's upgrade.
+      function signInHolds() {
+        let now = request.time.toMillis();
+
+        return now < request.auth.token.get('signedInAt', me().get('assumedSignInAt', now)) + 33 * 86400000;
+      }
+
       function member() {
-        return signedIn() && me().active == true;
+        return signedIn() && me().active == true && signInHolds();
       }
 
       function supervises() {
@@ -81,7 +88,7 @@ service cloud.firestore {
 
       allow get: if member();
 
-      // A deactivated worker still reads her own document, which is how her phone learns of it.
+      // A deactivated worker still reads her own document, which is how her phone learns of it. So does a lapsed sign-in.
       match /users/{id} {
         allow get: if signedIn() && id == request.auth.uid;
       }

@@ -22,6 +22,17 @@ export function mayRead(user, entity, record) {
   );
 }
 
+/** Whether this is a care record that the user made herself. */
+export const isAuthorOf = (user, entity, record) => entities[entity].writer === 'author' && record.userId === user.id;
+
+/**
+ * Whether the answer to a push may contain a record. A phone whose sign-in has lapsed can still push, so it gets back only
+ * its user's own work. Otherwise it could read any record by sending an edit of it.
+ */
+export const mayReadInAnswer = (sender, entity, record) =>
+  mayRead(sender, entity, record) &&
+  (!sender.lapsedAt || isAuthorOf(sender, entity, record) || (entity === 'conflicts' && record.userId === sender.id));
+
 /**
  * Whether the author of a change that was set aside may still read its conflict. A conflict contains the record, so a
  * demoted supervisor loses those on other people's records that only supervisors read. A newer app may have sent an entity

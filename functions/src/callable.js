@@ -3,6 +3,7 @@ import { HttpsError, onCall } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 
 import { isSupervisor } from '../../domain/records/access.js';
+import { renewalDueAt, renewalStage } from '../../domain/records/renewal.js';
 import { firestoreDatabase } from './records/database.js';
 import { fromFirestore } from './records/firestore-codec.js';
 
@@ -35,6 +36,7 @@ async function callerOf(db, auth) {
  * @property {object} agency The document of the caller's agency.
  * @property {object} user The caller's document.
  * @property {number} now When the call arrived.
+ * @property {?number} signInDueAt When the sign-in of the caller's phone is due for renewal.
  * @property {object} data The request, as its `schema` parsed it.
  */
 
@@ -44,7 +46,7 @@ async function callerOf(db, auth) {
  *
  * @param {object} access
  * @param {boolean} [access.supervisor] Only supervisors may call it.
- * @param {boolean} [access.allowInactive] A deactivated member may call it too.
+ * @param {boolean} [access.allowInactive] A deactivated member may call it too, and so may a phone whose sign-in has lapsed.
  * @param {import('zod').ZodType} access.schema
  * @param {object} [access.options] Firebase's options for the function.
  * @param {(call: Call) => Promise<object>} handler
@@ -58,6 +60,12 @@ export const memberCallable = ({ supervisor = false, allowInactive = false, sche
 
     if (!admitted || (supervisor && !isSupervisor(user))) throw new HttpsError('permission-denied', 'Not allowed.');
 
+    const signInDueAt = renewalDueAt(request.auth.token, user);
+
+    if (!allowInactive && renewalStage(signInDueAt, now) === 'lapsed') {
+      throw new HttpsError('permission-denied', 'Sign in again first.');
+    }
+
     const input = schema.safeParse(request.data);
 
     if (!input.success) {
@@ -65,7 +73,7 @@ export const memberCallable = ({ supervisor = false, allowInactive = false, sche
     }
 
     try {
-      return await handler({ db, database: firestoreDatabase(db), agency, user, now, data: input.data });
+      return await handler({ db, database: firestoreDatabase(db), agency, user, now, signInDueAt, data: input.data });
     } catch (error) {
       if (error instanceof HttpsError) throw error;
 

@@ -21,10 +21,10 @@ const options = { memory: '1GiB', concurrency: 20 };
 
 export const pushChanges = memberCallable(
   { allowInactive: true, schema, options },
-  ({ database, agency, user, now, data }) => {
+  ({ database, agency, user, now, signInDueAt, data }) => {
     // On a shared phone the token may already be the next person's.
     if (data.userId !== user.id) throw new HttpsError('unauthenticated', 'This work belongs to someone else.');
 
-    return settlePush({ database, agency, user, now, ...data, onFailure: logFailure });
+    return settlePush({ database, agency, user, now, signInDueAt, ...data, onFailure: logFailure });
   },
 );

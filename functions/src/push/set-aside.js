@@ -3,7 +3,7 @@ import maxBy from 'lodash/maxBy.js';
 import pick from 'lodash/pick.js';
 import uniq from 'lodash/uniq.js';
 
-import { mayRead } from '../../../domain/records/access.js';
+import { mayReadInAnswer } from '../../../domain/records/access.js';
 import { NEEDS_APPROVAL } from '../../../domain/records/verdict-kinds.js';
 import { keepingUrgent } from '../records/alerts.js';
 import { annotate, commit } from '../records/commit.js';
@@ -27,7 +27,7 @@ import { urgencyOf } from './urgency.js';
 
 // An author can read her conflicts. If she may no longer read the record, hers carries the copy that she had and not the server's.
 const copyToShow = ({ user, item, current }) =>
-  mayRead({ ...user, active: true }, item.entity, current) ? current : { ...item.record, ...item.before };
+  mayReadInAnswer({ ...user, active: true }, item.entity, current) ? current : { ...item.record, ...item.before };
 
 // Writes a new conflict, or adds the item to the open one that it `continues`.
 async function putConflict(unit, arrival, { continues, verdict, record, changes, before, shown }) {

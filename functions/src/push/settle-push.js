@@ -1,6 +1,7 @@
 import difference from 'lodash/difference.js';
 
-import { mayRead } from '../../../domain/records/access.js';
+import { mayReadInAnswer } from '../../../domain/records/access.js';
+import { asSender } from '../../../domain/records/renewal.js';
 import { buildsOn } from '../../../domain/records/revisions.js';
 import { parseSyncItem } from '../../../domain/records/sync-item.js';
 import { FIRST_FORMAT, FORMAT } from '../../../domain/versions/format.js';
@@ -12,7 +13,7 @@ import { readAhead, settleItem } from './settle-item.js';
 
 async function settleAll(unit, { user, items, clockErrorMs }) {
   const verdicts = [];
-  const readable = (entity, record) => (record && mayRead(user, entity, record) ? record : null);
+  const readable = (entity, record) => (record && mayReadInAnswer(user, entity, record) ? record : null);
 
   await Promise.all(items.map((item) => readAhead(unit, user, item)));
   for (const item of items) verdicts.push(await settleItem(unit, { user, item, clockErrorMs }));
@@ -47,7 +48,7 @@ async function settleSingly(settle, items, onFailure) {
 }
 
 /** Answers each outbox item with its verdict and, where the sender may read them, the server's copy and its conflict. */
-export async function settlePush({ database, agency, user, now, onFailure, ...push }) {
+export async function settlePush({ database, agency, user, now, signInDueAt = null, onFailure, ...push }) {
   const { format = FIRST_FORMAT, phoneTime = push.sentAt } = push;
   const sent = push.items.map((item) => ({ format, ...item }));
   const tooNew = withDependents(sent, (item) => hasStorableShape(item) && isTooNew(item));
@@ -55,8 +56,9 @@ export async function settlePush({ database, agency, user, now, onFailure, ...pu
   const parsed = items.map((item) => (hasStorableShape(item) ? parseSyncItem(encodable(item)) : null));
   const wellFormed = parsed.filter(Boolean);
   const clockErrorMs = phoneTime - now;
+  const sender = asSender(user, signInDueAt, now);
   const settle = (some) =>
-    inUnit(database, { agency, now }, (unit) => settleAll(unit, { user, items: some, clockErrorMs }));
+    inUnit(database, { agency, now }, (unit) => settleAll(unit, { user: sender, items: some, clockErrorMs }));
   const answers = wellFormed.length
     ? await settle(wellFormed).catch(() => settleSingly(settle, wellFormed, onFailure))
     : [];
@@ -65,6 +67,7 @@ export async function settlePush({ database, agency, user, now, onFailure, ...pu
   return {
     serverTime: now,
     format: FORMAT,
+    signInDueAt,
     // These are apart from the answers, because a phone of format 1 takes any answer but a refusal to mean that it is stored.
     tooNew: tooNew.map(({ opId }) => opId),
     active: user.active,

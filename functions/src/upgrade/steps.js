@@ -4,6 +4,7 @@ import { incidentDaysStep } from './incident-days.js';
 import { lostClientsStep } from './lost-clients.js';
 import { pastDecisionsSteps } from './past-decisions.js';
 import { pastSetUpSteps } from './past-set-up.js';
+import { signInTimesStep } from './sign-in-times.js';
 import { unpaidWorkStep } from './unpaid-work.js';
 import { addVisitSummaries } from './visit-summaries.js';
 import { waitingChangesStep } from './waiting-changes.js';
@@ -24,6 +25,7 @@ export const UPGRADE_STEPS = [
   ...pastDecisionsSteps,
   checkDrugs,
   lostClientsStep,
+  signInTimesStep,
   incidentDaysStep,
   waitingChangesStep,
   conflictReadersStep,
