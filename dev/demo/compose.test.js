@@ -45,6 +45,7 @@ test.each([
     expect(inReview.sort()).toEqual([
       'injury',
       'missingClockOut',
+      'noPin',
       'outsideRadius',
       'refusedDose',
       'timeRequest',

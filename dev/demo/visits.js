@@ -4,6 +4,7 @@ import { correction } from '#domain/visits/corrections.js';
 import { punchFields } from '#domain/visits/punches.js';
 
 import { TIMEZONE } from '../seed/people.js';
+import { demoClients } from '../seed/roster.js';
 
 // Workers are listed from Monday to Sunday. The group home is staffed at all hours, so someone is always clocked in.
 const week = (names) => names.split(' ');
@@ -31,6 +32,7 @@ const MISHAPS = {
   'mei 1': { noClockOut: true },
   'walter 2': { outFix: { lat: 40.0251, lng: -83.0213 } },
   'aaliyah 3': { inFix: { accM: 140 } },
+  'mei 4': { location: 1 },
   'walter 9': { lateBy: 35 * MINUTE },
   'eleanor 17': { inFix: { accM: 165 } },
 };
@@ -48,7 +50,9 @@ function timesOf({ random, latest }, shift, day, worker) {
 
 async function workShift(demo, { clientId, programId, serviceCode, worker, inAt, outAt }, mishap = {}) {
   const { agency, members, random } = demo;
-  const [place] = demo.locations[clientId];
+  const { location = 0 } = mishap;
+  const place = demo.locations[clientId][location];
+  const { door = place } = demoClients.find(({ key }) => key === clientId).locations[location];
   const author = members[worker];
   const service = {
     clientId,
@@ -58,7 +62,7 @@ async function workShift(demo, { clientId, programId, serviceCode, worker, inAt,
     serviceCode,
   };
   const near = (degrees) => degrees + random.between(-15, 15) / 100_000;
-  const fix = (odd) => ({ lat: near(place.lat), lng: near(place.lng), accM: random.between(5, 24), ...odd });
+  const fix = (odd) => ({ lat: near(door.lat), lng: near(door.lng), accM: random.between(5, 24), ...odd });
   const visit = await agency.add(
     'visits',
     { ...service, status: 'open', ...punchFields('in', inAt, fix(mishap.inFix)) },

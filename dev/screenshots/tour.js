@@ -68,6 +68,7 @@ export async function tourOf(all, caregiverId) {
       ...[routes.home, routes.agency].map(tab),
       screen(routes.openVisits, {}),
       screen(routes.timeCorrection, visit),
+      screen(routes.pinFromPunch, key(visits.find(({ flags }) => flags?.includes('noPin')))),
       screen(routes.waiverCorrection, key(newest(waiverNotes))),
       screen(routes.doseEditor, key(dose)),
       screen(routes.orders, { clientId }),

@@ -1,3 +1,5 @@
+import { NO_PIN } from '#domain/clients/places.js';
+
 import { DEFAULT_CONTROLS } from '../stand-ins/controls.js';
 
 // Every person and street address here is invented.
@@ -8,7 +10,10 @@ export const demoPrograms = {
 
 const place = (label, street, lat, lng) => ({ label, address: `${street}, Columbus, OH`, lat, lng });
 const start = DEFAULT_CONTROLS.position;
-const groupHome = place('Larkspur group home', '1530 Larkspur Lane', 39.94871, -82.97342);
+const groupHome = { ...place('Larkspur group home', '1530 Larkspur Lane', 39.94871, -82.97342), placeId: 'larkspur' };
+
+// The agency has only this location's address. `door` is where a phone there stands.
+const withoutPin = ({ lat, lng, ...location }) => ({ ...location, ...NO_PIN, door: { lat, lng } });
 
 export const demoClients = [
   {
@@ -73,6 +78,9 @@ export const demoClients = [
     recordNo: 'MS-1126',
     allergies: ['Codeine'],
     programs: ['personalCare'],
-    locations: [place('Home', '3307 Heron Pond Drive', 40.05577, -83.06219)],
+    locations: [
+      place('Home', '3307 Heron Pond Drive', 40.05577, -83.06219),
+      withoutPin(place('Daughter’s home', '52 Juniper Way', 40.08412, -83.04166)),
+    ],
   },
 ];

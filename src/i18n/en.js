@@ -14,6 +14,7 @@ import importing from '../../locales/en/import.json';
 import medications from '../../locales/en/medications.json';
 import notes from '../../locales/en/notes.json';
 import orders from '../../locales/en/orders.json';
+import places from '../../locales/en/places.json';
 import profile from '../../locales/en/profile.json';
 import reports from '../../locales/en/reports.json';
 import review from '../../locales/en/review.json';
@@ -43,6 +44,7 @@ export const en = {
   medications,
   notes,
   orders,
+  places,
   profile,
   reports,
   review,

@@ -14,6 +14,7 @@ import importing from '../../locales/es/import.json';
 import medications from '../../locales/es/medications.json';
 import notes from '../../locales/es/notes.json';
 import orders from '../../locales/es/orders.json';
+import places from '../../locales/es/places.json';
 import profile from '../../locales/es/profile.json';
 import reports from '../../locales/es/reports.json';
 import review from '../../locales/es/review.json';
@@ -43,6 +44,7 @@ export const es = {
   medications,
   notes,
   orders,
+  places,
   profile,
   reports,
   review,

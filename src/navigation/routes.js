@@ -12,6 +12,7 @@ export const routes = {
   timeRequest: 'TimeRequest', // { id?, requestId?, day?, known? }: see TimeRequestScreen
   openVisits: 'OpenVisits', // { userId?, tooLong? }
   timeCorrection: 'TimeCorrection', // { id, day }
+  pinFromPunch: 'PinFromPunch', // { id, day } of a visit
 
   asNeededDay: 'AsNeededDay', // { clientId, orderId, day }
   doseList: 'DoseList', // { status: 'pending' | 'due' | 'overdue' | 'given' | 'refused', userId? }

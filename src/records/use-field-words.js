@@ -24,6 +24,8 @@ export function useFieldWords() {
 
   function describe(field, value) {
     if (value == null || value === '') return '—';
+    // A location without a pin has 0 for both.
+    if (value === 0 && (field === 'lat' || field === 'lng')) return '—';
     if (value.length === 0 && field === 'allergies') return t('roster:client.allergyState.none');
     if (value.length === 0) return field === 'versions' ? t('fields:draft') : t('fields:none');
     if (typeof value === 'boolean') return value ? t('common:yes') : t('common:no');

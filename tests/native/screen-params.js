@@ -23,6 +23,7 @@ export function screenParams({ agency, today, caregivers: [caregiver], cases, re
     [routes.visit]: latest('visits'),
     [routes.timeRequest]: latest('visits'),
     [routes.timeCorrection]: latest('visits'),
+    [routes.pinFromPunch]: latest('visits'),
     [routes.doseList]: { status: 'given' },
     [routes.checklist]: { clientId, day: today, scheduledAt },
     [routes.administration]: slot,

@@ -52,6 +52,7 @@ export const WAYS_IN = {
   [routes.timeRequest]: taps(routes.clock, 'Request a missed visit'),
   [routes.openVisits]: taps(routes.home, /^Open over 16 h/),
   [routes.timeCorrection]: taps(routes.visit, /^Correct/),
+  [routes.pinFromPunch]: taps(routes.clientVisits, /2:00.AM/, 'Correct the map pin'),
 
   [routes.doseList]: taps(routes.home, 'Due, 2'),
   [routes.administration]: taps(routes.doseList, 'Lisinopril'),

@@ -3,7 +3,7 @@ import { Choice, Toggle, useControls } from './fields.jsx';
 
 const PLACES = Object.fromEntries([
   ...demoClients.flatMap(({ firstName, lastName, locations }) =>
-    locations.map(({ label, lat, lng }) => [`${firstName} ${lastName}: ${label}`, { lat, lng }]),
+    locations.map(({ label, lat, lng, door }) => [`${firstName} ${lastName}: ${label}`, door ?? { lat, lng }]),
   ),
   ['Across town', { lat: 39.8954, lng: -82.8853 }],
 ]);

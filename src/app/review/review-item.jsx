@@ -23,6 +23,7 @@ import { OverlappedVisits } from '#src/components/review/overlapped-visits.jsx';
 import { ReviewChoices } from '#src/components/review/review-choices.jsx';
 import { ReviewEvidence } from '#src/components/review/review-evidence.jsx';
 import { Text } from '#src/components/text.jsx';
+import { SetPinButton } from '#src/components/visits/set-pin-button.jsx';
 import { useRound } from '#src/medications/use-round.js';
 import { decisionLabel, useDecide } from '#src/review/use-decide.js';
 import { useItemWords } from '#src/review/use-item-words.js';
@@ -76,6 +77,7 @@ function Step({ items, later, deciding, onChoose }) {
   const needsUpdate = items.some(isFromLaterRelease) || (mustUpdate && item.entity === 'medOrders');
   const choices = needsUpdate ? [] : decisionsFor(item);
   const overlap = items.find((one) => flagsOf(one).includes('overlap'));
+  const offPin = items.find((one) => flagsOf(one).some((flag) => flag === 'noPin' || flag === 'outsideRadius'));
   const reason = item.entity === 'timeRequests' ? item.record.reason : item.changes && item.reason;
 
   function footer() {
@@ -108,6 +110,7 @@ function Step({ items, later, deciding, onChoose }) {
         <Text variant="detail">{line}</Text>
       </Column>
       <FlagList flags={uniq(items.flatMap(flagsOf))} />
+      {offPin ? <SetPinButton visit={offPin.record} /> : null}
       {voidedIn(item).length > 0 ? <Notice icon="cancel" message={remarks} tone="neutral" /> : null}
       {reason ? <Text>{t('review:item.authorsReason', { name: item.authorName, reason })}</Text> : null}
       {choices.length > 1 ? <ReviewChoices deciding={deciding} item={item} /> : null}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import sortBy from 'lodash/sortBy.js';
 import { useTranslation } from 'react-i18next';
 
+import { hasPin } from '#domain/clients/places.js';
 import { Button } from '#src/components/button.jsx';
 import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { Section } from '#src/components/layout/section.jsx';
@@ -9,6 +10,7 @@ import { ListRow } from '#src/components/list-row.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { SyncBadge } from '#src/components/sync-badge.jsx';
 import { useRecords } from '#src/hooks/use-records.js';
+import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { routes } from '#src/navigation/routes.js';
 
 export function ClientLocations({ clientId }) {
@@ -27,7 +29,11 @@ export function ClientLocations({ clientId }) {
           {sortBy(records, 'archived', 'label').map((place) => (
             <ListRow
               key={place.id}
-              detail={place.archived ? t('roster:archive.done') : place.address}
+              detail={
+                place.archived
+                  ? t('roster:archive.done')
+                  : joinWithDots([place.address, !hasPin(place) && t('places:noPinYet')])
+              }
               icon="map-marker-outline"
               right={<SyncBadge record={place} />}
               title={place.label}

@@ -1,6 +1,7 @@
 import { ClientVisitsScreen } from '#src/app/visits/client-visits.jsx';
 import { ClockScreen } from '#src/app/visits/clock.jsx';
 import { OpenVisitsScreen } from '#src/app/visits/open-visits.jsx';
+import { PinFromPunchScreen } from '#src/app/visits/pin-from-punch.jsx';
 import { TimeCorrectionScreen } from '#src/app/visits/time-correction.jsx';
 import { TimeHistoryScreen } from '#src/app/visits/time-history.jsx';
 import { TimeRequestScreen } from '#src/app/visits/time-request.jsx';
@@ -19,6 +20,7 @@ export const visitsScreens = [
   { name: routes.visit, component: VisitScreen },
   { name: routes.timeRequest, component: TimeRequestScreen },
   { name: routes.timeCorrection, component: TimeCorrectionScreen, supervisorOnly: true },
+  { name: routes.pinFromPunch, component: PinFromPunchScreen, supervisorOnly: true },
   {
     name: routes.clientVisits,
     component: ClientVisitsScreen,
