@@ -1,0 +1,18 @@
+import { z } from 'zod';
+
+import { name, phoneNumber } from '../records/fields.js';
+
+/** The fields of the agency's document that supervisors change. docs/architecture.md has the steps for adding one. */
+export const agencySettingsSchema = z.object({
+  name: name.max(120, 'validation:tooLong'),
+  onCallPhone: phoneNumber.nullable(),
+  showFirstSteps: z.boolean(),
+});
+
+// What a setting means in a document that was stored without it.
+const DEFAULTS = { showFirstSteps: false };
+
+export const settingsOf = (agency) =>
+  Object.fromEntries(
+    Object.keys(agencySettingsSchema.shape).map((field) => [field, agency[field] ?? DEFAULTS[field] ?? null]),
+  );
