@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { id, name } from '../records/fields.js';
+import { id, name, phoneNumber } from '../records/fields.js';
 
 export const ROLES = ['caregiver', 'supervisor'];
 
@@ -9,6 +9,8 @@ export const memberSettingsSchema = z.strictObject({
   role: z.enum(ROLES),
   programIds: z.array(id).max(500),
   noGpsAllowed: z.boolean(),
+  phone: phoneNumber.nullable(),
+  employeeNo: name.nullable(),
 });
 
 // What a supervisor can do to a member. `from` is the membership that the member must have, and `sets` the fields to

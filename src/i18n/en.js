@@ -1,8 +1,10 @@
+import agency from '../../locales/en/agency.json';
 import auth from '../../locales/en/auth.json';
 import behavior from '../../locales/en/behavior.json';
 import checklist from '../../locales/en/checklist.json';
 import clock from '../../locales/en/clock.json';
 import common from '../../locales/en/common.json';
+import credentials from '../../locales/en/credentials.json';
 import drafts from '../../locales/en/drafts.json';
 import drugs from '../../locales/en/drugs.json';
 import fields from '../../locales/en/fields.json';
@@ -28,11 +30,13 @@ import versions from '../../locales/en/versions.json';
 import waiver from '../../locales/en/waiver.json';
 
 export const en = {
+  agency,
   auth,
   behavior,
   checklist,
   clock,
   common,
+  credentials,
   drafts,
   drugs,
   fields,

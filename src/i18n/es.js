@@ -1,8 +1,10 @@
+import agency from '../../locales/es/agency.json';
 import auth from '../../locales/es/auth.json';
 import behavior from '../../locales/es/behavior.json';
 import checklist from '../../locales/es/checklist.json';
 import clock from '../../locales/es/clock.json';
 import common from '../../locales/es/common.json';
+import credentials from '../../locales/es/credentials.json';
 import drafts from '../../locales/es/drafts.json';
 import drugs from '../../locales/es/drugs.json';
 import fields from '../../locales/es/fields.json';
@@ -28,11 +30,13 @@ import versions from '../../locales/es/versions.json';
 import waiver from '../../locales/es/waiver.json';
 
 export const es = {
+  agency,
   auth,
   behavior,
   checklist,
   clock,
   common,
+  credentials,
   drafts,
   drugs,
   fields,

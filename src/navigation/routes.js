@@ -59,6 +59,9 @@ export const routes = {
 
   team: 'Team',
   teamMember: 'TeamMember', // { id }
+  memberEditor: 'MemberEditor', // { id }
+  credentialEditor: 'CredentialEditor', // { userId, credentialId?, renewsId? }
+  agencySettings: 'AgencySettings',
 
   importFile: 'ImportFile',
 

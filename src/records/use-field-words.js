@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
 import { versionWords } from '#src/orders/schedule-words.js';
+import { useCredentialWords } from '#src/team/use-credential-words.js';
 
 const DAY_FIELDS = ['dob', 'waiverStart', 'waiverEnd', 'from', 'to'];
 const CHOICE_FIELDS = ['status', 'result', 'kind', 'reason', 'role', 'gender', 'rounding', 'report'];
@@ -19,6 +20,7 @@ const isReadable = (field, value) => (field === 'drugs' ? allergiesIn(value ?? [
 export function useFieldWords() {
   const { t, i18n } = useTranslation();
   const format = useFormat();
+  const credentialWords = useCredentialWords();
   const programs = useRecordsById('programs');
   const { name: labels, value: choices } = i18n.getResourceBundle(i18n.resolvedLanguage, 'fields');
 
@@ -34,6 +36,8 @@ export function useFieldWords() {
     if (field === 'drugs') return allergiesIn(value).join('; ');
     if (field === 'allergyReasons') return value.map(({ allergy, reason }) => `${allergy}: ${reason}`).join('\n');
     if (field === 'about') return value.map((flag) => t(`flags:${flag}.title`)).join(', ');
+    if (field === 'credential') return `${value.name}\n${credentialWords.dates(value)}`;
+    if (field === 'serviceNames') return value.map(({ code, name }) => `${code}: ${name}`).join('\n');
     if (field === 'programIds') return value.map((id) => programs.get(id)?.name).join(', ');
     if (DAY_FIELDS.includes(field)) return format.date(value);
 

@@ -22,6 +22,12 @@ export const keepCopies =
   (dispatch, getState, { records }) =>
     records.merge(copies);
 
+// The same for the agency's own document.
+export const keepAgency =
+  (agency) =>
+  (dispatch, getState, { account }) =>
+    account.update({ agency });
+
 // Runs `work`, which makes the server write thousands of records, with the listeners off, and pulls those records afterwards.
 export const withoutListeners =
   (work) =>

@@ -18,6 +18,7 @@ const reducer = combineSlices({ storage: storageReducer }, syncSlice, draftsSlic
 /**
  * @typedef {object} ThunkExtra The third argument of every thunk that is dispatched to a workspace's store.
  * @property {object} services What the app was started with; see docs/services.md.
+ * @property {import('#src/storage/account-store.js').AccountStore} account
  * @property {import('#src/sync/outbox.js').Outbox} outbox
  * @property {ReturnType<typeof openDraftStore>} drafts
  * @property {import('#src/storage/record-store.js').RecordStore} records
@@ -55,7 +56,7 @@ export async function openWorkspace(services, features, { userId, agencyId, acco
   const engine = createEngine(services, { userId, agencyId, account, outbox, records }, { ...handlers, onStatus });
 
   /** @type {ThunkExtra} */
-  const extraArgument = { services, outbox, drafts, records, engine };
+  const extraArgument = { services, account, outbox, drafts, records, engine };
   const store = configureStore({
     reducer,
     devTools: false,

@@ -1,20 +1,23 @@
-import { isOfflineError } from '#src/errors/coded-error.js';
+import { explainRefusal } from '#src/errors/explain-refusal.js';
 import { callServer, keepCopies } from '#src/store/server-requests.js';
 
-const REASONS = ['changed', 'lastSupervisor', 'unknownProgram'];
+const REASONS = [
+  'changed',
+  'lastSupervisor',
+  'unknownProgram',
+  'employeeNoTaken',
+  'credentialChanged',
+  'tooManyCredentials',
+];
 
-function explained(error) {
-  const reason = isOfflineError(error) ? 'offline' : error.details?.reason;
-  const isExpected = reason === 'offline' || REASONS.includes(reason);
+const explain = explainRefusal(Object.fromEntries(REASONS.map((reason) => [reason, `team:refusal.${reason}`])));
 
-  return isExpected ? Object.assign(error, { messageKey: `team:refusal.${reason}` }) : error;
-}
-
-/**
- * Changes a team member. Only the server writes roles and assignments, so this needs a connection and is never queued.
- */
-export const updateMember = (request) => async (dispatch) => {
-  const member = await dispatch(callServer('updateMember', request)).catch((error) => Promise.reject(explained(error)));
+// Only the server writes a member's document, so a change needs a connection and is never queued.
+const memberChange = (callable) => (request) => async (dispatch) => {
+  const member = await dispatch(callServer(callable, request)).catch(explain);
 
   await dispatch(keepCopies({ users: [member] }));
 };
+
+export const updateMember = memberChange('updateMember');
+export const saveCredential = memberChange('saveCredential');

@@ -73,6 +73,7 @@ test('the lock and the cover hide a form and its open question, and unlocking br
   await phone.tap('Agency');
   await phone.tap('Team');
   await phone.tap('Dana Whitfield');
+  await phone.tap('Edit');
   await phone.advance(10 * MINUTE, STAY_LOCKED);
   await phone.control('Name').press('End');
   await phone.page.keyboard.type('-Reyes');

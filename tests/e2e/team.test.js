@@ -59,6 +59,7 @@ test('the last supervisor cannot step down, and no change is made offline', asyn
   const phone = await openTeam(agency);
 
   await phone.tap('Dana Whitfield');
+  await phone.tap('Edit');
   await phone.tap('Caregiver');
   await phone.tap('Save');
   await phone.tap('Become a caregiver');
@@ -87,12 +88,13 @@ test('a promotion, a demotion and a deactivation reach a phone that is open', as
   const hers = await openPhone();
 
   async function giveRole(role) {
-    await supervisors.tap('Maria Delgado');
+    await supervisors.tap('Edit');
     await supervisors.tap(role, 'radio');
     await supervisors.tap('Save');
   }
 
   await hers.signIn(maria);
+  await supervisors.tap('Maria Delgado');
   await giveRole('Supervisor');
   await hers.tap('Agency', 'tab');
   await hers.tap('Team');
@@ -103,7 +105,7 @@ test('a promotion, a demotion and a deactivation reach a phone that is open', as
   await hers.control('Home').waitFor();
   expect(await hers.control('Agency').count()).toBe(0);
 
-  await supervisors.tap('Maria Delgado');
+  await supervisors.tap('Edit');
   await supervisors.tap('Deactivate');
   await supervisors.sees('Deactivate Maria Delgado?');
   await supervisors.tap('Deactivate');

@@ -53,6 +53,8 @@ export function screenParams({ agency, today, caregivers: [caregiver], cases, re
     [routes.reviewRoutine]: { topic: 'all' },
     [routes.removedRecord]: { entity: 'notes', ...latest('notes') },
     [routes.teamMember]: { id: caregiver.id },
+    [routes.memberEditor]: { id: caregiver.id },
+    [routes.credentialEditor]: { userId: caregiver.id },
     [routes.report]: { report: 'timesheet' },
   };
 }

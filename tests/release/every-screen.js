@@ -100,6 +100,9 @@ export const WAYS_IN = {
 
   [routes.team]: taps(routes.agency, 'Team'),
   [routes.teamMember]: taps(routes.team, 'Maria Delgado'),
+  [routes.memberEditor]: taps(routes.teamMember, 'Edit'),
+  [routes.credentialEditor]: taps(routes.teamMember, 'Add credential'),
+  [routes.agencySettings]: taps(routes.agency, 'Agency settings'),
 
   [routes.importFile]: taps(routes.agency, 'Import'),
 

@@ -41,6 +41,7 @@ export function AgencyScreen({ navigation }) {
         <RowGroup>
           {link('programs', 'shape-outline')}
           {link('importFile', 'file-import-outline')}
+          {link('agencySettings', 'tune-variant')}
         </RowGroup>
       </Section>
       <Section title={t('team:hub.records')}>

@@ -9,7 +9,9 @@ import { Select } from '#src/components/select.jsx';
 import { BiometricsToggle } from '#src/components/settings/biometrics-toggle.jsx';
 import { SignOutButton } from '#src/components/settings/sign-out-button.jsx';
 import { SyncPanel } from '#src/components/sync/sync-panel.jsx';
+import { OwnCredentials } from '#src/components/team/own-credentials.jsx';
 import { Text } from '#src/components/text.jsx';
+import { ValueRow } from '#src/components/value-row.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useAction } from '#src/hooks/use-action.js';
 import { useServices } from '#src/hooks/use-services.js';
@@ -32,7 +34,10 @@ export function SettingsScreen({ navigation }) {
           left={<Avatar name={user.displayName} />}
           title={user.displayName}
         />
+        {user.phone ? <ValueRow label={t('fields:name.phone')} value={user.phone} /> : null}
+        {user.employeeNo ? <ValueRow label={t('fields:name.employeeNo')} value={user.employeeNo} /> : null}
       </RowGroup>
+      <OwnCredentials />
       <SyncPanel />
       <Section title={t('settings:lock.title')}>
         <RowGroup>

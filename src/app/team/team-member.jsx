@@ -1,135 +1,48 @@
-import isEqual from 'lodash/isEqual.js';
-import pick from 'lodash/pick.js';
-import pickBy from 'lodash/pickBy.js';
-import sortBy from 'lodash/sortBy.js';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 
-import { memberSettingsSchema, membershipOf, ROLES } from '#domain/team/team.js';
-import { foldName } from '#domain/typing/fold-text.js';
-import { Button } from '#src/components/button.jsx';
+import { membershipOf } from '#domain/team/team.js';
+import { CallButton } from '#src/components/call-button.jsx';
+import { RowGroup } from '#src/components/layout/row-group.jsx';
+import { Screen } from '#src/components/layout/screen.jsx';
 import { Notice } from '#src/components/notice.jsx';
-import { WithOriginal } from '#src/components/records/with-original.jsx';
-import { useConfirm } from '#src/confirm/use-confirm.js';
-import { ChoiceField } from '#src/forms/choice-field.jsx';
-import { FormScreen } from '#src/forms/form-screen.jsx';
-import { TextField } from '#src/forms/text-field.jsx';
-import { ToggleField } from '#src/forms/toggle-field.jsx';
-import { useAppForm } from '#src/forms/use-app-form.js';
-import { useAccount } from '#src/hooks/use-account.js';
-import { useAction } from '#src/hooks/use-action.js';
-import { useRecords } from '#src/hooks/use-records.js';
-import { useOnline } from '#src/hooks/use-sync-status.js';
-import { updateMember } from '#src/team/team-thunks.js';
-import { useToast } from '#src/toast/use-toast.js';
+import { MissingRecord } from '#src/components/records/missing-record.jsx';
+import { MemberCredentials } from '#src/components/team/member-credentials.jsx';
+import { ValueRow } from '#src/components/value-row.jsx';
+import { useRecord } from '#src/hooks/use-record.js';
+import { routes } from '#src/navigation/routes.js';
+import { useFieldWords } from '#src/records/use-field-words.js';
 
-// For each state of membership, the `updateMember` action of the save button and of the red button.
-const ACTIONS = {
-  waiting: { save: 'approve', remove: 'decline' },
-  declined: { save: 'approve' },
-  active: { save: 'edit', remove: 'deactivate' },
-  deactivated: { save: 'reactivate' },
-};
+const SHOWN_FIELDS = ['phone', 'employeeNo', 'programIds', 'noGpsAllowed'];
 
-export function TeamMemberScreen({ navigation, route }) {
+export function TeamMemberScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
+  const { labels, describe } = useFieldWords();
+  const result = useRecord('users', params);
+  const member = result.record;
+  const edit = () => navigation.navigate(routes.memberEditor, params);
+
+  if (!member) return <MissingRecord result={result} title={t('fields:entity.users')} />;
 
   return (
-    <WithOriginal entity="users" params={route.params} title={t('fields:entity.users')}>
-      {(member) => <MemberForm member={member} onRemoved={navigation.goBack} />}
-    </WithOriginal>
-  );
-}
-
-function useProgramOptions(member) {
-  const { records } = useRecords('programs');
-  const offered = records.filter(({ id, archived }) => !archived || member.programIds.includes(id));
-
-  return sortBy(offered, ({ name }) => foldName(name)).map(({ id, name }) => ({ value: id, label: name }));
-}
-
-function MemberForm({ member, onRemoved }) {
-  const { t } = useTranslation();
-  const dispatch = useDispatch();
-  const confirm = useConfirm();
-  const toast = useToast();
-  const online = useOnline();
-  const isMe = useAccount().user.id === member.id;
-  const programs = useProgramOptions(member);
-  const membership = membershipOf(member);
-  const { save, remove } = ACTIONS[membership];
-  const name = member.displayName;
-
-  async function send(action, details) {
-    await dispatch(updateMember({ id: member.id, action, ...details }));
-    toast(t(`team:done.${action}`, { name }));
-  }
-
-  const ask = (action) =>
-    confirm({
-      title: t(`team:question.${action}`, { name }),
-      message: t(`team:effect.${action}`),
-      confirmLabel: t(`team:action.${action}`),
-      danger: true,
-    });
-
-  const form = useAppForm({
-    schema: memberSettingsSchema,
-    defaultValues: pick(member, Object.keys(memberSettingsSchema.shape)),
-    async onSave(values) {
-      const changes = pickBy(values, (value, field) => !isEqual(value, member[field]));
-
-      if (isMe && changes.role && !(await ask('stepDown'))) return false;
-
-      return send(save, { changes, seenProgramIds: member.programIds });
-    },
-  });
-  const { control } = form;
-
-  const removal = useAction(async () => {
-    if (!(await ask(remove))) return;
-    form.reset();
-    await send(remove);
-    onRemoved();
-  });
-
-  return (
-    <FormScreen form={form} saveLabel={t(`team:action.${save}`)} title={name}>
-      {online ? null : <Notice message={t('team:needsConnection')} tone="warning" />}
-      {membership === 'waiting' || membership === 'deactivated' ? (
-        <Notice message={t(`team:about.${membership}`)} title={t(`team:membership.${membership}`)} />
+    <Screen
+      actions={member.active ? [{ icon: 'pencil-outline', label: t('common:edit'), onPress: edit }] : []}
+      footer={member.phone ? <CallButton number={member.phone} variant="primary" /> : null}
+      subtitle={t(`fields:value.${member.role}`)}
+      title={member.displayName}
+    >
+      {membershipOf(member) === 'deactivated' ? (
+        <Notice
+          action={{ title: t('team:action.reactivate'), onPress: edit }}
+          message={t('team:about.deactivated')}
+          title={t('team:membership.deactivated')}
+        />
       ) : null}
-      <TextField
-        control={control}
-        hint={t('team:hints.name', { account: member.fhirUser })}
-        label={t('fields:name.displayName')}
-        name="displayName"
-      />
-      <ChoiceField
-        segmented
-        control={control}
-        hint={t('team:hints.role')}
-        label={t('fields:name.role')}
-        name="role"
-        options={ROLES.map((value) => ({ value, label: t(`fields:value.${value}`) }))}
-      />
-      <ChoiceField
-        multiple
-        control={control}
-        hint={programs.length > 0 ? t('team:hints.programs') : t('team:hints.noPrograms')}
-        label={t('fields:name.programIds')}
-        name="programIds"
-        options={programs}
-      />
-      <ToggleField
-        control={control}
-        hint={t('team:hints.noGps')}
-        label={t('fields:name.noGpsAllowed')}
-        name="noGpsAllowed"
-      />
-      {remove ? (
-        <Button busy={removal.busy} title={t(`team:action.${remove}`)} variant="dangerOutline" onPress={removal.run} />
-      ) : null}
-    </FormScreen>
+      <RowGroup>
+        {SHOWN_FIELDS.map((field) => (
+          <ValueRow key={field} label={labels[field]} value={describe(field, member[field])} />
+        ))}
+      </RowGroup>
+      <MemberCredentials member={member} />
+    </Screen>
   );
 }

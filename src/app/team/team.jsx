@@ -2,6 +2,7 @@ import sortBy from 'lodash/sortBy.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { credentialsToRenew } from '#domain/team/credentials.js';
 import { membershipOf } from '#domain/team/team.js';
 import { foldName } from '#domain/typing/fold-text.js';
 import { Screen } from '#src/components/layout/screen.jsx';
@@ -12,6 +13,7 @@ import { MemberCard } from '#src/components/team/member-card.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
 import { useRecords } from '#src/hooks/use-records.js';
+import { useToday } from '#src/hooks/use-today.js';
 import { routes } from '#src/navigation/routes.js';
 
 const LISTED = ['waiting', 'active', 'deactivated'];
@@ -24,13 +26,15 @@ export function TeamScreen({ navigation }) {
   const { agency, user } = useAccount();
   const result = useRecords('users');
   const programs = useRecordsById('programs');
+  const today = useToday();
+  const isUpToDate = (member) => credentialsToRenew(member, today).length === 0;
   const [search, setSearch] = useState('');
   const found = result.records.filter((member) => rank(member) >= 0 && nameOf(member).includes(foldName(search)));
 
   return (
     <Screen scroll={false} title={t('team:title')}>
       <RecordList
-        data={sortBy(found, rank, nameOf)}
+        data={sortBy(found, rank, isUpToDate, nameOf)}
         empty={{ icon: 'account-search-outline', title: t('common:noMatches') }}
         footer={
           <Notice
@@ -45,7 +49,10 @@ export function TeamScreen({ navigation }) {
             isMe={item.id === user.id}
             member={item}
             programs={programs}
-            onPress={() => navigation.navigate(routes.teamMember, { id: item.id })}
+            today={today}
+            onPress={() =>
+              navigation.navigate(item.approved ? routes.teamMember : routes.memberEditor, { id: item.id })
+            }
           />
         )}
         result={result}

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { isSupervisor } from '#domain/records/access.js';
+import { credentialsToRenew } from '#domain/team/credentials.js';
 import { membershipOf } from '#domain/team/team.js';
+import { useCredentialWords } from '#src/team/use-credential-words.js';
 
 import { Avatar } from '../avatar.jsx';
 import { Card } from '../card.jsx';
@@ -24,9 +26,10 @@ function chipsFor(member, programs, t) {
   ].filter(Boolean);
 }
 
-export function MemberCard({ member, programs, isMe, onPress }) {
+export function MemberCard({ member, programs, today, isMe, onPress }) {
   const { t } = useTranslation();
-  const chips = chipsFor(member, programs, t);
+  const { namedWarning } = useCredentialWords();
+  const chips = [...credentialsToRenew(member, today).map(namedWarning), ...chipsFor(member, programs, t)];
   const roleName = t(`fields:value.${member.role}`);
   const role = member.approved && (isMe ? t('team:you', { role: roleName }) : roleName);
 

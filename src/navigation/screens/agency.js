@@ -1,5 +1,6 @@
 import { useAgencyAttention } from '#src/agency/use-agency-attention.js';
 import { AgencyScreen } from '#src/app/agency/agency.jsx';
+import { AgencySettingsScreen } from '#src/app/agency/agency-settings.jsx';
 import { routes } from '#src/navigation/routes.js';
 
 export const agencyScreens = [
@@ -9,4 +10,5 @@ export const agencyScreens = [
     supervisorOnly: true,
     tab: { icon: 'office-building-outline', labelKey: 'team:hub.title', useAttention: useAgencyAttention },
   },
+  { name: routes.agencySettings, component: AgencySettingsScreen, supervisorOnly: true },
 ];

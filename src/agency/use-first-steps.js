@@ -1,0 +1,59 @@
+import mapValues from 'lodash/mapValues.js';
+import { useTranslation } from 'react-i18next';
+
+import { firstSteps } from '#domain/agency/first-steps.js';
+import { periods } from '#domain/calendar/periods.js';
+import { fullName } from '#domain/clients/clients.js';
+import { useAccount } from '#src/hooks/use-account.js';
+import { jointState, useRecords } from '#src/hooks/use-records.js';
+import { useToday } from '#src/hooks/use-today.js';
+import { routes } from '#src/navigation/routes.js';
+import { useWaitingMemberCount } from '#src/team/use-waiting-member-count.js';
+
+/**
+ * The steps to a first visit as [{ name, done, title, detail, opens }], where `opens` is the arguments for `navigate`.
+ * Gives null until the phone has the records that they are judged by.
+ */
+export function useFirstSteps() {
+  const { t } = useTranslation();
+  const { agency } = useAccount();
+  const waiting = useWaitingMemberCount();
+  const results = {
+    programs: useRecords('programs'),
+    clients: useRecords('clients'),
+    locations: useRecords('locations'),
+    users: useRecords('users'),
+    visits: useRecords('visits', periods.last30(useToday())),
+  };
+  const { loading, complete } = jointState(Object.values(results));
+
+  if (loading || !complete) return null;
+
+  function guide({ name, client }) {
+    const hasClients = results.clients.records.length > 0;
+
+    return {
+      onCall: { opens: [routes.agencySettings] },
+      program: { opens: [results.programs.records.length > 0 ? routes.programs : routes.programEditor] },
+      client: { opens: [routes.roster], ...(hasClients && { detail: t('agency:steps.needsProgram') }) },
+      location: client
+        ? {
+            opens: [routes.locationEditor, { clientId: client.id }],
+            detail: t('agency:steps.needsLocation', { name: fullName(client) }),
+          }
+        : { opens: [routes.roster] },
+      caregiver: {
+        opens: [routes.team],
+        ...(waiting > 0 && { detail: t('agency:steps.waiting', { count: waiting }) }),
+      },
+      visit: { opens: [routes.clock] },
+    }[name];
+  }
+
+  return firstSteps({ agency, ...mapValues(results, 'records') }).map((step) => ({
+    ...step,
+    title: t(`agency:steps.titles.${step.name}`),
+    detail: t(`agency:steps.details.${step.name}`, { code: agency.code }),
+    ...guide(step),
+  }));
+}

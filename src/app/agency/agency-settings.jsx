@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { agencySettingsSchema, settingsOf } from '#domain/agency/settings.js';
+import { phoneNumber } from '#domain/records/fields.js';
+import { changedFields, valuesOf } from '#domain/records/revisions.js';
+import { updateAgency } from '#src/agency/agency-thunks.js';
+import { FixedSettings } from '#src/components/agency/fixed-settings.jsx';
+import { Notice } from '#src/components/notice.jsx';
+import { ChangeLines } from '#src/components/standing/change-lines.jsx';
+import { FormScreen } from '#src/forms/form-screen.jsx';
+import { PhoneField } from '#src/forms/phone-field.jsx';
+import { optional } from '#src/forms/schema.js';
+import { TextField } from '#src/forms/text-field.jsx';
+import { ToggleField } from '#src/forms/toggle-field.jsx';
+import { useAppForm } from '#src/forms/use-app-form.js';
+import { useAccount } from '#src/hooks/use-account.js';
+import { useOnline } from '#src/hooks/use-sync-status.js';
+import { useToast } from '#src/toast/use-toast.js';
+
+const schema = agencySettingsSchema.extend({ onCallPhone: optional(phoneNumber) });
+
+export function AgencySettingsScreen() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const toast = useToast();
+  const online = useOnline();
+  const { agency } = useAccount();
+  const [original] = useState(() => settingsOf(agency));
+  // What another supervisor has saved meanwhile, in the fields that this form changes.
+  const [crossed, setCrossed] = useState(null);
+
+  const form = useAppForm({
+    schema,
+    defaultValues: original,
+    async onSave(values) {
+      try {
+        await dispatch(updateAgency(valuesOf(values, changedFields(original, values)), { ...original, ...crossed }));
+      } catch (error) {
+        if (error.details?.current) setCrossed({ ...crossed, ...error.details.current });
+        throw error;
+      }
+
+      toast(t('agency:settings.saved'));
+    },
+  });
+  const { control } = form;
+
+  return (
+    <FormScreen form={form} title={t('team:hub.titles.agencySettings')}>
+      {online ? null : <Notice message={t('agency:settings.needsConnection')} tone="warning" />}
+      {crossed ? (
+        <Notice title={t('agency:settings.crossed')} tone="warning">
+          <ChangeLines changes={crossed} />
+        </Notice>
+      ) : null}
+      <TextField
+        autoCapitalize="words"
+        control={control}
+        hint={t('agency:settings.nameHint')}
+        label={t('fields:name.name')}
+        name="name"
+      />
+      <PhoneField
+        optional
+        control={control}
+        hint={t('agency:settings.onCallHint')}
+        label={t('fields:name.onCallPhone')}
+        name="onCallPhone"
+      />
+      <ToggleField control={control} label={t('fields:name.showFirstSteps')} name="showFirstSteps" />
+      <FixedSettings />
+    </FormScreen>
+  );
+}
