@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
+import { importWarning } from '#domain/orders/imported-order.js';
 import { AmountFields } from '#src/components/drugs/amount-fields.jsx';
 import { DrugFields } from '#src/components/drugs/drug-fields.jsx';
 import { DrugWarnings } from '#src/components/drugs/drug-warnings.jsx';
@@ -27,7 +28,6 @@ import { useAppForm } from '#src/forms/use-app-form.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useServices } from '#src/hooks/use-services.js';
 import { orderOptions } from '#src/medications/dose-words.js';
-import { isWithdrawnAtSource } from '#src/orders/imported-order.js';
 import { orderChanges, orderFormSchema, orderValues } from '#src/orders/order-form.js';
 import { saveRecord } from '#src/store/record-thunks.js';
 
@@ -94,7 +94,9 @@ function OrderForm({ clientId, original, title }) {
       {client ? <ClientHeading client={client} /> : null}
       <RecordStanding setUp record={original} />
       {original?.archived ? <Notice message={t('orders:editor.archived')} tone="neutral" /> : null}
-      {original && isWithdrawnAtSource(original) ? <Notice message={t('orders:withdrawn')} tone="danger" /> : null}
+      {original && importWarning(original) ? (
+        <Notice message={t(`orders:importWarning.${importWarning(original)}`)} tone="danger" />
+      ) : null}
       {original?.source?.dosageText ? (
         <Notice message={original.source.dosageText} title={t('orders:editor.imported')} />
       ) : null}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { drugLabel } from '#domain/drugs/drug-label.js';
 import { allergyReasonsOf, drugOf, unexplainedAllergies } from '#domain/drugs/order-drugs.js';
+import { importWarning } from '#domain/orders/imported-order.js';
 import { versionAt } from '#domain/orders/order-versions.js';
 import { Card } from '#src/components/card.jsx';
 import { Chip } from '#src/components/chip.jsx';
@@ -11,7 +12,6 @@ import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { doseLabel } from '#src/medications/dose-words.js';
 import { changeWords } from '#src/orders/change-words.js';
-import { isWithdrawnAtSource } from '#src/orders/imported-order.js';
 import { scheduleWords } from '#src/orders/schedule-words.js';
 import { useStandingLabel } from '#src/standing/use-standing.js';
 
@@ -43,7 +43,7 @@ export function OrderCard({ order, state, now, onPress }) {
     ...allergyReasonsOf(order, named).map(({ allergy }) => t('drugs:allergy.explained', { allergy })),
   ].filter(Boolean);
   const warning = [
-    isWithdrawnAtSource(order) && !version?.stopped && t('orders:withdrawn'),
+    importWarning(order) && !version?.stopped && t(`orders:importWarning.${importWarning(order)}`),
     allergies.length > 0 && t('drugs:allergy.onCard', { allergies: allergies.join('; ') }),
   ]
     .filter(Boolean)

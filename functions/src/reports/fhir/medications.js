@@ -4,6 +4,7 @@ import min from 'lodash/min.js';
 import { drugLabel } from '../../../../domain/drugs/drug-label.js';
 import { versionRecorded } from '../../../../domain/medications/dose-record.js';
 import { holdAt, holdPeriods } from '../../../../domain/orders/holds.js';
+import { importWarning } from '../../../../domain/orders/imported-order.js';
 import { spansOf } from '../../../../domain/orders/order-spans.js';
 import { orderState } from '../../../../domain/orders/order-versions.js';
 import {
@@ -20,6 +21,11 @@ import { notesOf } from './bundle.js';
 const RXNORM = 'http://www.nlm.nih.gov/research/umls/rxnorm';
 const REFUSED = { system: 'http://snomed.info/sct', code: '406149000' };
 const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
+// The FHIR status of a draft, by the status that its latest import gave it.
+const DRAFT_STATUSES = new Map([
+  ...['on-hold', 'cancelled', 'completed', 'entered-in-error', 'stopped', 'unknown'].map((status) => [status, status]),
+  ['do-not-give', 'stopped'],
+]);
 
 const drugOf = (drug) => ({
   coding: drug.rxcui ? [{ system: RXNORM, code: drug.rxcui }] : null,
@@ -51,6 +57,12 @@ const dosageOf = (version, timezone) => ({
     denominator: { value: 24, unit: 'h', system: 'http://unitsofmeasure.org', code: 'h' },
   },
 });
+
+const formatImportWarning = (order) =>
+  ({
+    withdrawn: `The latest import gives this order's status as "${order.source?.status}".`,
+    unlisted: 'The latest import does not list this order. It may have been stopped.',
+  })[importWarning(order)];
 
 export function orderResources({ orders, holds }, { now, timezone }, { resource, link, subject, time }) {
   const periods = holdPeriods(holds).filter(({ startAt, until }) => until > startAt);
@@ -88,7 +100,8 @@ export function orderResources({ orders, holds }, { now, timezone }, { resource,
   return orders.flatMap((order) => {
     if (order.versions.length === 0) {
       return request(order.id, order.source, {
-        status: order.archived ? 'cancelled' : 'draft',
+        status: DRAFT_STATUSES.get(order.source.status) ?? (order.archived ? 'cancelled' : 'draft'),
+        note: notesOf([formatImportWarning(order)]),
         dosageInstruction: [{ text: order.source.dosageText }],
       });
     }
@@ -107,6 +120,7 @@ export function orderResources({ orders, holds }, { now, timezone }, { resource,
           ...(order.allergyReasons ?? [])
             .filter(({ drugName }) => drugName === span.version.drugName)
             .map(formatAllergyReason),
+          span.until > now && formatImportWarning(order),
         ]),
         dosageInstruction: [dosageOf(span.version, timezone)],
         priorPrescription: index > 0 ? link('MedicationRequest', all[index - 1].key) : null,
