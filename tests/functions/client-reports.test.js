@@ -1,4 +1,3 @@
-import { spawnSync } from 'node:child_process';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { indexStructureDefinitionBundle, validateResource } from '@medplum/core';
@@ -8,7 +7,7 @@ import { beforeAll, expect, test } from 'vitest';
 
 import { newAgency } from '#tests/support/agency.js';
 import { fullRecord, NOVEMBER } from '#tests/support/full-record.js';
-import { exportAs } from '#tests/support/reports.js';
+import { exportAs, wordsIn } from '#tests/support/reports.js';
 
 let agency, client;
 
@@ -23,14 +22,6 @@ async function exported(report, clientId = client.id) {
   if (process.env.SCREENSHOT_DIR) await writeFile(path.join(process.env.SCREENSHOT_DIR, file.name), file.bytes);
 
   return file;
-}
-
-function wordsIn(bytes, skip) {
-  const { error, stdout } = spawnSync('pdftotext', ['-raw', '-', '-'], { input: bytes, encoding: 'utf8' });
-
-  skip(error?.code === 'ENOENT', 'Reading a PDF needs pdftotext, from Poppler');
-
-  return stdout.replace(/\s+/g, ' ');
 }
 
 // The validator throws on an error. It checks what a reference leads to only in the form Type/id, which a server gives it.

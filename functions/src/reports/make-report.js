@@ -25,7 +25,8 @@ const MAKERS = {
 };
 
 function fileName({ report, from, to }, client) {
-  const who = client && kebabCase(foldText(fullName(client))).slice(0, 50);
+  // Folding splits Korean syllables into letters, and `normalize` joins them again.
+  const who = client && kebabCase(foldText(fullName(client)).normalize()).slice(0, 50);
 
   return [kebabCase(report), who, ...(reports[report].monthly ? [monthOf(from)] : [from, to])]
     .filter(Boolean)

@@ -1,4 +1,4 @@
-import { convert as htmlToText } from 'html-to-text';
+import { createRequire } from 'node:module';
 import { z } from 'zod';
 
 import { limits } from '../../../../domain/records/limits.js';
@@ -24,6 +24,9 @@ const shape = element({
   code: concept,
   reaction: z.array(element({ substance: concept })),
 });
+
+// Every function shares one bundle, so the library loads only when a narrative is read.
+const htmlToText = (html, options) => createRequire(import.meta.url)('html-to-text').convert(html, options);
 
 // OpenEMR names an allergy that has no code only in the narrative. A narrative that is not "additional" merely repeats
 // the other elements.
