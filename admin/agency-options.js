@@ -3,10 +3,9 @@ import { z } from 'zod';
 
 import { name } from '#domain/records/fields.js';
 import { newAgencySchema } from '#functions/agency/agencies.js';
-import { staffReference } from '#functions/sign-in/identity.js';
 
-import { CommandError } from './command-line.js';
 import { projectOption } from './database.js';
+import { signInOptions } from './sign-in-options.js';
 
 const fields = newAgencySchema.shape;
 
@@ -20,18 +19,12 @@ export const agencyOptions = z.object({
     .pipe(z.int())
     .describe('the first day of the payroll week, such as sunday'),
   'on-call': fields.onCallPhone.unwrap().describe('the phone number that caregivers call for help'),
-  'fhir-url': fields.fhirBaseUrl.describe("the https base address of the agency's FHIR server"),
-  'client-id': fields.clientId.describe("Porchlight's OAuth client id on that server"),
-  supervisor: z.string().trim().describe("the supervisor's fhirUser, such as Practitioner/123"),
+  ...signInOptions.shape,
   'supervisor-name': name.describe("the supervisor's name"),
+  supervisor: z
+    .string()
+    .trim()
+    .optional()
+    .describe('her fhirUser, such as Practitioner/123, or leave it out to get a set-up code'),
   project: projectOption,
 });
-
-export function readSupervisor(options, fhirBaseUrl) {
-  const fhirUser = staffReference(options.supervisor, fhirBaseUrl);
-  const { description } = agencyOptions.shape.supervisor;
-
-  if (!fhirUser) throw new CommandError(`--supervisor cannot be "${options.supervisor}". Give ${description}.`);
-
-  return { fhirUser, displayName: options['supervisor-name'] };
-}

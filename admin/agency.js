@@ -6,6 +6,7 @@ const commands = {
   create: () => import('./create.js'),
   import: () => import('./import.js'),
   'on-call': () => import('./on-call.js'),
+  'sign-in': () => import('./sign-in.js'),
   upgrade: () => import('./upgrade.js'),
 };
 

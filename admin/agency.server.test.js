@@ -1,20 +1,13 @@
-import { execFile } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
-import { promisify } from 'node:util';
 import { expect, test } from 'vitest';
 
 import { findSignInSettings } from '#functions/agency/agencies.js';
 import { newAgency } from '#tests/support/agency.js';
 import { startFaultyServer } from '#tests/support/faulty-server.js';
+import { command } from '#tests/support/operator.js';
 import { addresses, auth, db } from '#tests/support/servers.js';
 
 const newCode = () => randomBytes(5).toString('hex').toUpperCase();
-
-function command(name, options) {
-  const args = Object.entries(options).flatMap(([option, value]) => (value ? [`--${option}`, value] : []));
-
-  return promisify(execFile)(process.execPath, ['admin/agency.js', name, ...args]).catch((failure) => failure);
-}
 
 function create(changes) {
   const options = {

@@ -1,10 +1,13 @@
 import { createAgency, findSignInSettings } from '#functions/agency/agencies.js';
-import { discover } from '#functions/sign-in/discovery.js';
-import { addMember } from '#functions/team/members.js';
+import { firestoreDatabase } from '#functions/records/database.js';
+import { inUnit } from '#functions/records/unit-of-work.js';
+import { newMember } from '#functions/team/members.js';
 
-import { agencyOptions, readSupervisor } from './agency-options.js';
+import { agencyOptions } from './agency-options.js';
 import { CommandError, describeOptions, readOptions } from './command-line.js';
 import { openDatabase } from './database.js';
+import { readSignInSettings } from './sign-in-options.js';
+import { offerSetUpCode, readFhirUser } from './supervisors.js';
 
 export const usage = `npm run agency -- create OPTIONS
 Sets up an agency and its first supervisor.
@@ -13,13 +16,9 @@ ${describeOptions(agencyOptions)}`;
 
 export async function run(args) {
   const options = readOptions(args, agencyOptions);
-  const { code, name, timezone, 'fhir-url': fhirBaseUrl } = options;
-  const supervisor = readSupervisor(options, fhirBaseUrl);
-
-  await discover(fhirBaseUrl).catch((error) => {
-    throw new CommandError(`--fhir-url: ${error.message}`);
-  });
-
+  const { code, name, timezone, 'supervisor-name': displayName } = options;
+  const signIn = await readSignInSettings(options);
+  const fhirUser = readFhirUser(options, signIn);
   const db = await openDatabase(options.project);
 
   if (await findSignInSettings(db, code)) throw new CommandError(`--code ${code} already belongs to an agency.`);
@@ -30,10 +29,16 @@ export async function run(args) {
     timezone,
     weekStart: options['week-start'],
     onCallPhone: options['on-call'],
-    fhirBaseUrl,
-    clientId: options['client-id'],
+    ...signIn,
   });
 
-  await addMember(db, { agencyId: agency.id, ...supervisor, role: 'supervisor' });
-  console.log(`Created ${name} (id ${agency.id}). ${supervisor.displayName} can now sign in with the code ${code}.`);
+  const andSetUpCode = await inUnit(firestoreDatabase(db), { agency, now: Date.now() }, async (unit) => {
+    const supervisor = await newMember(unit, { fhirUser, displayName, role: 'supervisor' });
+
+    return fhirUser ? '' : `, then enter ${offerSetUpCode(unit, supervisor)}`;
+  });
+
+  console.log(
+    `Created ${name} (id ${agency.id}). ${displayName} can now sign in with the code ${code}${andSetUpCode}.`,
+  );
 }

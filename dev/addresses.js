@@ -3,12 +3,14 @@ export const PROJECT_ID = 'demo-porchlight';
 export const DEFAULT_PORT = 4700;
 export const OAUTH_CLIENT_ID = 'porchlight';
 
+const REGION = 'us-central1';
 const SERVERS = 'preview oauth auth firestore functions hub logging websocket eventarc tasks'.split(' ');
 
 // Everything about one local stack follows from its first port, so that several can run side by side.
 export function addressesFrom(firstPort) {
   const ports = Object.fromEntries(SERVERS.map((name, index) => [name, firstPort + index]));
   const origin = (name) => `http://${HOST}:${ports[name]}`;
+  const functionsUrl = `${origin('functions')}/${PROJECT_ID}/${REGION}`;
 
   return {
     ports,
@@ -16,9 +18,11 @@ export function addressesFrom(firstPort) {
     redirectUri: `${origin('preview')}/oauth.html`,
     issuer: origin('oauth'),
     fhirBaseUrl: `${origin('oauth')}/fhir`,
+    functionsUrl,
+    relayUrl: `${functionsUrl}/relaySignIn`,
     firebase: {
       options: { projectId: PROJECT_ID, apiKey: 'emulator' },
-      region: 'us-central1',
+      region: REGION,
       emulators: { host: HOST, auth: ports.auth, firestore: ports.firestore, functions: ports.functions },
     },
   };

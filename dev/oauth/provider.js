@@ -1,28 +1,47 @@
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import Provider, { errors } from 'oidc-provider';
 
-import { OAUTH_CLIENT_ID } from '../addresses.js';
+import { APP_REDIRECT } from '#domain/agency/redirects.js';
+
 import { errorPage } from './pages.js';
+import { pathOf, signInSettingsFor } from './traits.js';
 
-const PHONE_REDIRECT_URI = 'app.porchlight.care:/oauth';
 const HOUR_S = 3600;
+const KEY_TYPES = { RS256: ['rsa', { modulusLength: 2048 }], ES384: ['ec', { namedCurve: 'P-384' }] };
 
-const signingKey = () => generateKeyPairSync('rsa', { modulusLength: 2048 }).privateKey.export({ format: 'jwk' });
+const signingKey = (algorithm) => generateKeyPairSync(...KEY_TYPES[algorithm]).privateKey.export({ format: 'jwk' });
 
-export function createProvider({ issuer, fhirBaseUrl, redirectUri }, logins) {
-  return new Provider(issuer, {
+export function createProvider(addresses, logins, traits) {
+  const { fhirBaseUrl, clientId, clientSecret, redirect = APP_REDIRECT } = signInSettingsFor(addresses, traits);
+  const algorithm = traits.includes('es384') ? 'ES384' : 'RS256';
+
+  function claimsOf(sub, use) {
+    const { fhirUser, ...profile } = logins.get(sub);
+
+    return { sub, fhirUser, ...(!(traits.includes('thin-token') && use === 'id_token') && profile) };
+  }
+
+  return new Provider(addresses.issuer + pathOf(traits), {
     clients: [
       {
-        client_id: OAUTH_CLIENT_ID,
+        client_id: clientId,
+        client_secret: clientSecret,
         application_type: 'native',
-        token_endpoint_auth_method: 'none',
-        redirect_uris: [redirectUri, PHONE_REDIRECT_URI],
+        token_endpoint_auth_method: clientSecret ? 'client_secret_basic' : 'none',
+        id_token_signed_response_alg: algorithm,
+        redirect_uris: [addresses.redirectUri, redirect],
       },
     ],
-    claims: { openid: ['sub'], fhirUser: ['fhirUser'], profile: ['name'] },
+    claims: {
+      openid: ['sub'],
+      profile: traits.includes('no-name') ? ['locale'] : ['name', 'given_name', 'family_name'],
+      email: ['email', 'email_verified', 'xms_edov'],
+      ...(fhirBaseUrl && { fhirUser: ['fhirUser'] }),
+    },
     // SMART puts fhirUser in the ID token, where plain OpenID Connect would keep it for the userinfo endpoint.
     conformIdTokenClaims: false,
     cookies: { keys: [randomUUID()] },
+    enabledJWA: { idTokenSigningAlgValues: [algorithm] },
     // Two phones in one browser share its cookies, and the second login must not cancel the first one's code.
     expiresWithSession: () => false,
     extraParams: {
@@ -32,9 +51,9 @@ export function createProvider({ issuer, fhirBaseUrl, redirectUri }, logins) {
     },
     features: { devInteractions: { enabled: false } },
     findAccount: (context, sub) =>
-      logins.has(sub) ? { accountId: sub, claims: () => ({ sub, ...logins.get(sub) }) } : undefined,
-    interactions: { url: (context, { uid }) => `/login/${uid}` },
-    jwks: { keys: [signingKey()] },
+      logins.has(sub) ? { accountId: sub, claims: (use) => claimsOf(sub, use) } : undefined,
+    interactions: { url: (context, { uid }) => `${pathOf(traits)}/login/${uid}` },
+    jwks: { keys: [signingKey(algorithm)] },
     pkce: { required: () => true },
     renderError(context, { error, error_description: description }) {
       context.body = errorPage(description ?? error);

@@ -1,12 +1,15 @@
 import { once } from 'node:events';
+import { createServer } from 'node:http';
 import { json, text } from 'node:stream/consumers';
+import memoize from 'lodash/memoize.js';
 
 import { HOST } from '../addresses.js';
 import { PASSWORD } from './logins.js';
 import { errorPage, loginPage } from './pages.js';
+import { pathOf, traitsIn } from './traits.js';
 
-const smartConfiguration = (issuer) => ({
-  issuer,
+const smartConfiguration = (issuer, traits) => ({
+  issuer: traits.includes('other-issuer') ? `${issuer}/fhir` : issuer,
   jwks_uri: `${issuer}/jwks`,
   authorization_endpoint: `${issuer}/auth`,
   token_endpoint: `${issuer}/token`,
@@ -47,16 +50,11 @@ async function logIn(context, provider, logins) {
   return '';
 }
 
-// Plays an agency's SMART on FHIR sign-in server. Resolves to a function that stops it.
-export async function startOAuthServer(addresses) {
-  // Loaded late, because the library prints advice on Node versions that would bury a set-up error.
-  const { createProvider } = await import('./provider.js');
-  const logins = new Map();
-  const provider = createProvider(addresses, logins);
-
+// Adds the login page, the SMART document and the list of logins to an OpenID provider.
+function handlerFor(provider, logins, traits) {
   provider.use(async (context, next) => {
-    if (context.path === '/fhir/.well-known/smart-configuration') {
-      context.body = smartConfiguration(addresses.issuer);
+    if (context.path === '/fhir/.well-known/smart-configuration' && !traits.includes('no-fhir-user')) {
+      context.body = smartConfiguration(provider.issuer, traits);
     } else if (context.path.startsWith('/login/')) {
       context.body = await logIn(context, provider, logins);
     } else if (context.path === '/logins' && context.method === 'POST') {
@@ -66,12 +64,34 @@ export async function startOAuthServer(addresses) {
       context.status = 204;
     } else {
       await next();
+      if (context.oidc?.route === 'discovery' && traits.includes('unlisted-pkce'))
+        delete context.body.code_challenge_methods_supported;
     }
   });
 
-  const server = provider.listen(addresses.ports.oauth, HOST);
+  return provider.callback();
+}
 
-  await once(server, 'listening');
+// Plays an agency's SMART on FHIR sign-in server, and the other servers of traits.js. Resolves to a function that stops it.
+export async function startOAuthServer(addresses) {
+  // Loaded late, because the library prints advice on Node versions that would bury a set-up error.
+  const { createProvider } = await import('./provider.js');
+  const logins = new Map();
+  const handlerWith = memoize(
+    (traits) => handlerFor(createProvider(addresses, logins, traits), logins, traits),
+    pathOf,
+  );
+
+  const server = createServer((request, response) => {
+    const traits = traitsIn(request.url);
+
+    // The library tells the path that it is mounted under from the difference between these two.
+    request.originalUrl = request.url;
+    request.url = request.url.slice(pathOf(traits).length);
+    handlerWith(traits)(request, response);
+  });
+
+  await once(server.listen(addresses.ports.oauth, HOST), 'listening');
 
   return () => server.close().closeAllConnections();
 }

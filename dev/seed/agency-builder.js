@@ -1,12 +1,12 @@
 import { createAgency } from '#functions/agency/agencies.js';
 import { commit } from '#functions/records/commit.js';
 import { firestoreDatabase } from '#functions/records/database.js';
-import { storedRecord } from '#functions/records/stored.js';
+import { randomId, storedRecord } from '#functions/records/stored.js';
 import { inUnit } from '#functions/records/unit-of-work.js';
 import { addMember } from '#functions/team/members.js';
 
-import { OAUTH_CLIENT_ID } from '../addresses.js';
 import { addLogin } from '../oauth/logins.js';
+import { pathOf, signInSettingsFor } from '../oauth/traits.js';
 
 // Writes records with the server's own code, so flags, alerts, assignments and the audit trail follow by themselves.
 export function recordWriter(database, agency) {
@@ -32,19 +32,27 @@ export function recordWriter(database, agency) {
   };
 }
 
-export async function buildAgency({ db, addresses, database = firestoreDatabase(db) }, settings) {
-  const agency = await createAgency(db, { fhirBaseUrl: addresses.fhirBaseUrl, clientId: OAUTH_CLIENT_ID, ...settings });
+// `traits` are those of the agency's sign-in server (dev/oauth/traits.js).
+export async function buildAgency({ db, addresses, database = firestoreDatabase(db) }, { traits = [], ...settings }) {
+  const signIn = signInSettingsFor(addresses, traits);
+  const agency = await createAgency(db, { ...signIn, ...settings });
+  const fhirUserOf = (username) => (signIn.fhirBaseUrl ? `Practitioner/${username}` : null);
+
+  const addStaffLogin = async ({ username = randomId(), ...claims } = {}) => ({
+    agencyCode: agency.code,
+    ...(await addLogin(addresses, { username, fhirUser: fhirUserOf(username), ...claims })),
+  });
 
   return {
     ...agency,
     ...recordWriter(database, agency),
+    addLogin: addStaffLogin,
 
-    async addMember({ username, name, ...fields }) {
-      const fhirUser = `Practitioner/${username}`;
-      const member = await addMember(db, { agencyId: agency.id, fhirUser, displayName: name, ...fields });
-      const login = await addLogin(addresses, { username, name, fhirUser });
+    async addMember({ username, name, fhirUser = fhirUserOf(username), email, ...fields }) {
+      const identity = { issuer: addresses.issuer + pathOf(traits), subject: username, fhirUser, email };
+      const member = await addMember(db, { agencyId: agency.id, ...identity, displayName: name, ...fields });
 
-      return { ...member, login: { agencyCode: agency.code, ...login } };
+      return { ...member, login: await addStaffLogin({ username, name, fhirUser, email, email_verified: true }) };
     },
   };
 }

@@ -26,6 +26,10 @@ const MATRIX = {
     }),
     expected: expecting('permission-denied'),
   },
+  finishSignIn: {
+    data: ({ user }) => ({ agencyCode: stage.agency.code, ticket: user.id, displayName: 'Inés Okafor' }),
+    expected: expecting('permission-denied'),
+  },
   pushChanges: {
     data: ({ user }) => ({ userId: user.id, sentAt: Date.now(), items: [] }),
     expected: expecting('unauthenticated', {
@@ -43,6 +47,10 @@ const MATRIX = {
   },
   updateMember: {
     data: () => ({ id: stage.cast.colleague.user.id, action: 'edit', changes: { noGpsAllowed: true } }),
+    expected: forSupervisors('not-found'),
+  },
+  linkMember: {
+    data: () => ({ action: 'link', id: stage.rehired.id, requestId: stage.newcomer.id, reason: 'A new account' }),
     expected: forSupervisors('not-found'),
   },
   sweepMissedDoses: { data: () => ({}), expected: forSupervisors('done') },
@@ -67,6 +75,8 @@ const MATRIX = {
 beforeAll(async () => {
   stage = await assembleCast();
   await stage.agency.add('medAdmins', { status: 'refused' });
+  stage.rehired = await stage.agency.addMember();
+  stage.newcomer = await stage.agency.addMember({ approved: false });
   [stage.alert] = await stage.agency.all('alerts');
 });
 
@@ -83,7 +93,8 @@ test('the matrix has every function that can be reached from outside', async () 
     return callableTrigger || httpsTrigger;
   });
 
-  expect(Object.keys(MATRIX).sort()).toEqual(reachable.sort());
+  // The relay is no callable and knows no caller. It is tested in sign-in-servers.test.js.
+  expect([...Object.keys(MATRIX), 'relaySignIn'].sort()).toEqual(reachable.sort());
 });
 
 test.for(Object.entries(MATRIX))('%s', async ([name, { data, expected }]) => {

@@ -1,63 +1,16 @@
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
-import { calculatePKCECodeChallenge, randomPKCECodeVerifier } from 'openid-client';
-import { request as browserless } from 'playwright-core';
 import { describe, expect, test } from 'vitest';
 
-import { HOST, PROJECT_ID } from '#dev/addresses.js';
-import { addLogin } from '#dev/oauth/logins.js';
 import { MINUTE } from '#domain/calendar/days.js';
 import { CALLS_PER_MINUTE, counterFor } from '#functions/sign-in/guards.js';
 import { newAgency } from '#tests/support/agency.js';
 import { startFaultyServer } from '#tests/support/faulty-server.js';
 import { addresses, auth, db } from '#tests/support/servers.js';
+import { call, exchange, logIn } from '#tests/support/sign-in.js';
 
-const { redirectUri, issuer } = addresses;
+const { issuer } = addresses;
 
-// Gives the result, or the reason of the refusal.
-async function call(name, data, headers) {
-  const response = await fetch(`http://${HOST}:${addresses.ports.functions}/${PROJECT_ID}/us-central1/${name}`, {
-    method: 'POST',
-    headers: { 'content-type': 'application/json', ...headers },
-    body: JSON.stringify({ data }),
-  });
-  const { result, error } = await response.json();
-
-  return result ?? error.details?.reason ?? error.status;
-}
-
-// Does what the phone and its browser do, up to the request for exchangeFhirCode.
-async function logIn({ agencyCode, username, password }, query) {
-  const { authorizationEndpoint, clientId, scopes, nonce, parameters } = await call('beginSignIn', { agencyCode });
-  const codeVerifier = randomPKCECodeVerifier();
-  const browser = await browserless.newContext();
-  const params = {
-    ...parameters,
-    client_id: clientId,
-    response_type: 'code',
-    redirect_uri: redirectUri,
-    scope: scopes.join(' '),
-    nonce,
-    code_challenge: await calculatePKCECodeChallenge(codeVerifier),
-    code_challenge_method: 'S256',
-    ...query,
-  };
-  const page = await browser.get(authorizationEndpoint, { params });
-  const accepted = await browser.post(page.url(), { form: { username, password }, maxRedirects: 0 });
-  const returned = await browser.get(accepted.headers().location, { maxRedirects: 0 });
-  const { code, iss } = Object.fromEntries(new URL(returned.headers().location).searchParams);
-
-  await browser.dispose();
-
-  return { agencyCode, code, codeVerifier, nonce, iss, redirectUri };
-}
-
-const exchange = (grant) => call('exchangeFhirCode', grant);
-
-async function stranger(agency, fhirUser) {
-  const login = await addLogin(addresses, { username: randomUUID(), name: 'Inés Okafor', fhirUser });
-
-  return { ...login, agencyCode: agency.code };
-}
+const stranger = (agency, fhirUser) => agency.addLogin({ name: 'Inés Okafor', fhirUser });
 
 // An agency whose stored address is a front for the real server, with some of the answers changed.
 async function agencyBehind({ discovery, jwks, token, clientId }) {
@@ -95,11 +48,12 @@ describe('a member', () => {
     expect((await auth.getUser(maria.id)).customClaims).toEqual({ agencyId: agency.id, role: 'caregiver' });
   });
 
-  test('is the same person when her fhirUser is an absolute address', async () => {
+  test('is found by her fhirUser at her first sign-in, even as an absolute address', async () => {
     const agency = await newAgency();
-    const login = await stranger(agency, `${addresses.fhirBaseUrl}/${agency.supervisor.fhirUser}`);
+    const maria = await agency.addMember({ issuer: null, subject: null });
+    const login = await stranger(agency, `${addresses.fhirBaseUrl}/${maria.fhirUser}`);
 
-    expect((await exchange(await logIn(login))).user.id).toBe(agency.supervisor.id);
+    expect((await exchange(await logIn(login))).user.id).toBe(maria.id);
   });
 
   test('can still sign in after deactivation, to send her last work', async () => {
@@ -167,8 +121,11 @@ describe('sign-in fails for', () => {
     expect(await exchange(await logInBehind(agency))).toBe('failed');
   });
 
-  test('an ID token from another issuer', async () => {
-    const agency = await agencyBehind({ discovery: { issuer: `${issuer}/other` } });
+  test('an ID token from an issuer that no document of its token endpoint names', async () => {
+    const agency = await agencyBehind({
+      token: (form, redeem) => redeem(form),
+      discovery: { issuer: `${issuer}/other` },
+    });
 
     expect(await exchange({ ...(await logInBehind(agency)), iss: null })).toBe('failed');
   });

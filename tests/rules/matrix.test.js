@@ -185,3 +185,12 @@ test.for(['signInSettings', 'signInCalls', 'spentCodes'])('%s is closed', async 
   await onlyBy(NOBODY, ({ firestore }) => updateDoc(doc(firestore, name, id), { count: 0 }));
   await onlyBy(NOBODY, ({ firestore }) => deleteDoc(doc(firestore, name, id)));
 });
+
+test("an agency's sign-in codes are closed", async () => {
+  const { id } = await stage.agency.put('signInCodes', { id: randomId(), userId: stage.cast.colleague.user.id });
+  const codes = ({ firestore }) => collection(firestore, 'agencies', stage.agency.id, 'signInCodes');
+
+  await onlyBy(NOBODY, (person) => getDoc(doc(codes(person), id)));
+  await onlyBy(NOBODY, (person) => getDocs(codes(person)));
+  await onlyBy(NOBODY, (person) => setDoc(doc(codes(person), randomId()), { userId: person.user.id }));
+});

@@ -1,9 +1,10 @@
+import pickBy from 'lodash/pickBy.js';
 import moment from 'moment-timezone';
 import { z } from 'zod';
 
 import { agencyCodeSchema } from '../../../domain/agency/agency-code.js';
 import { fromFirestore, toFirestore } from '../records/firestore-codec.js';
-import { isSecureAddress } from '../sign-in/discovery.js';
+import { signInSettingsRef, signInSettingsSchema } from '../sign-in/settings.js';
 
 export const newAgencySchema = z.object({
   code: agencyCodeSchema,
@@ -19,28 +20,18 @@ export const newAgencySchema = z.object({
     .regex(/^\+?(?:[\s().-]*\d){7,15}$/)
     .nullable()
     .default(null),
-  fhirBaseUrl: z
-    .string()
-    .trim()
-    .refine(isSecureAddress)
-    .transform((address) => address.replace(/\/+$/, '')),
-  clientId: z.string().trim().min(1),
 });
 
-const settingsRef = (db, code) => db.doc(`signInSettings/${code}`);
-
-/**
- * Creates an agency and its sign-in settings. The settings are stored outside the agency's tree, where no phone can
- * read them.
- */
+/** Creates an agency and its sign-in settings. `input` has the fields of both. */
 export async function createAgency(db, { id = db.collection('agencies').doc().id, ...input }) {
-  const { fhirBaseUrl, clientId, ...fields } = newAgencySchema.parse(input);
+  const fields = newAgencySchema.parse(input);
+  const signIn = pickBy(signInSettingsSchema.parse(input));
   const now = Date.now();
   const agency = { id, ...fields, updatedAt: now, receivedAt: now };
 
   await db
     .batch()
-    .create(settingsRef(db, agency.code), { agencyId: id, fhirBaseUrl, clientId })
+    .create(signInSettingsRef(db, agency.code), { agencyId: id, ...signIn })
     .create(db.doc(`agencies/${id}`), toFirestore(agency))
     .commit();
 
@@ -48,7 +39,7 @@ export async function createAgency(db, { id = db.collection('agencies').doc().id
 }
 
 export async function findSignInSettings(db, code) {
-  return (await settingsRef(db, code).get()).data() ?? null;
+  return (await signInSettingsRef(db, code).get()).data() ?? null;
 }
 
 export const readAgency = async (db, id) => fromFirestore((await db.doc(`agencies/${id}`).get()).data());

@@ -2,21 +2,27 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { onCall } from 'firebase-functions/https';
 import { warn } from 'firebase-functions/logger';
-import { randomNonce } from 'openid-client';
 import { z } from 'zod';
 
 import { agencyCodeSchema } from '../../../domain/agency/agency-code.js';
-import { findSignInSettings, readAgency } from '../agency/agencies.js';
+import { name } from '../../../domain/records/fields.js';
+import { setUpCodeSchema } from '../../../domain/team/identity.js';
+import { readAgency } from '../agency/agencies.js';
+import { firestoreDatabase } from '../records/database.js';
+import { inUnit } from '../records/unit-of-work.js';
 import { signInTokenFor } from '../team/claims.js';
-import { addMember } from '../team/members.js';
-import { discover } from './discovery.js';
-import { agencyUnreachable, awaitingApproval, signInFailed } from './errors.js';
-import { callerAddress, countCall, spendCode } from './guards.js';
+import { memberFor } from './accounts.js';
+import { serverOf, settingsFor } from './agency-server.js';
+import { authorizationRequest } from './authorization-request.js';
+import { awaitingApproval, exchangeFailure, signInFailed } from './errors.js';
+import { spendCode } from './guards.js';
 import { redeemCode } from './identity.js';
+import { answerQuestions, questionsFor } from './newcomers.js';
+import { usesRelay } from './settings.js';
 
 const beginSchema = z.object({ agencyCode: agencyCodeSchema });
 
-const exchangeSchema = beginSchema.extend({
+const exchangeSchema = z.object({
   code: z.string().min(1).max(8192),
   codeVerifier: z.string().min(43).max(128),
   nonce: z.string().min(1).max(256),
@@ -24,57 +30,61 @@ const exchangeSchema = beginSchema.extend({
   redirectUri: z.url().max(2048),
 });
 
-// A callable for one step of signing in. The agency server's address comes from the stored settings alone, so no
-// address that a caller sends is ever contacted.
+const finishSchema = z.object({
+  ticket: z.string().min(1).max(128),
+  displayName: name.nullish(),
+  setUpCode: setUpCodeSchema.nullish(),
+});
+
+// A callable for one step of signing in. Every request has an `agencyCode`.
 function signInCallable(schema, handle) {
   return onCall(async (request) => {
     const db = getFirestore();
-
-    await countCall(db, callerAddress(request.rawRequest), Date.now());
-
+    const settings = await settingsFor(db, request.rawRequest, request.data?.agencyCode);
     const { data } = schema.safeParse(request.data);
-    const settings = data && (await findSignInSettings(db, data.agencyCode));
 
-    if (!settings) throw signInFailed();
+    if (!data) throw signInFailed();
 
-    const server = await discover(settings.fhirBaseUrl).catch((error) => {
-      warn('Discovery failed', { agencyId: settings.agencyId, problem: error.message });
-      throw agencyUnreachable();
-    });
-
-    return handle({ db, settings, server, data });
+    return handle({ db, settings, data });
   });
 }
 
-const isOutage = (error) =>
-  error.code === 'OAUTH_TIMEOUT' || error.message === 'fetch failed' || (error.status ?? error.cause?.status) >= 500;
+// Signs in the member whom `findMember(unit)` gives, or answers that she waits for approval.
+async function admit(db, { agencyId }, findMember) {
+  const agency = await readAgency(db, agencyId);
+  const { user, questions } = await inUnit(firestoreDatabase(db), { agency, now: Date.now() }, async (unit) => {
+    const member = await findMember(unit);
 
-export const beginSignIn = signInCallable(beginSchema, ({ settings, server }) => ({
-  authorizationEndpoint: server.authorization_endpoint,
-  tokenEndpoint: server.token_endpoint,
-  clientId: settings.clientId,
-  scopes: ['openid', 'fhirUser', 'profile'],
-  nonce: randomNonce(),
-  // A shared phone's browser may still have the last worker's cookie, so the page must always ask for credentials.
-  parameters: { aud: settings.fhirBaseUrl, prompt: 'login' },
-}));
+    return { user: member, questions: member.approved ? null : await questionsFor(unit, member) };
+  });
 
-export const exchangeFhirCode = signInCallable(exchangeSchema, async ({ db, settings, server, data }) => {
+  // A deactivated worker is let through: the rules give her nothing to read, and her phone can send her last work.
+  if (!user.approved) throw awaitingApproval(questions);
+
+  return { token: await signInTokenFor(getAuth(), user), user, agency };
+}
+
+export const beginSignIn = signInCallable(beginSchema, async ({ settings, data }) =>
+  authorizationRequest(data.agencyCode, settings, await serverOf(settings)),
+);
+
+// It takes a plain OpenID Connect issuer's codes as well as a FHIR server's.
+export const exchangeFhirCode = signInCallable(exchangeSchema, async ({ db, settings, data }) => {
   const { agencyId } = settings;
+  const server = await serverOf(settings);
+  const redirectUri = usesRelay(settings) ? settings.redirect : data.redirectUri;
 
   await spendCode(db, agencyId, data.code, Date.now());
 
-  const identity = await redeemCode(server, settings, data).catch((error) => {
+  const person = await redeemCode(server, settings, { ...data, redirectUri }).catch((error) => {
     warn('Code exchange failed', { agencyId, problem: error.error ?? error.cause?.message ?? error.message });
-    throw isOutage(error) ? agencyUnreachable() : signInFailed();
+    throw exchangeFailure(error);
   });
 
-  if (!identity.fhirUser) throw signInFailed();
-
-  const user = await addMember(db, { agencyId, ...identity, approved: false });
-
-  // A deactivated worker is let through: the rules give her nothing to read, and her phone can send her last work.
-  if (!user.approved) throw awaitingApproval();
-
-  return { token: await signInTokenFor(getAuth(), user), user, agency: await readAgency(db, agencyId) };
+  return admit(db, settings, (unit) => memberFor(unit, person));
 });
+
+// Takes a newcomer's answers to the questions that came with `awaiting-approval`.
+export const finishSignIn = signInCallable(finishSchema, ({ db, settings, data }) =>
+  admit(db, settings, (unit) => answerQuestions(unit, data)),
+);

@@ -13,6 +13,18 @@ export const teamError = (reason, message) => new HttpsError('failed-preconditio
 
 export const supervises = (user) => user.active && isSupervisor(user);
 
+export const alreadyChanged = () => teamError('changed', 'Someone else has already changed this person.');
+
+/** Reads a member for a supervisor to change. The caller is read again, in case another supervisor is removing her just now. */
+export async function readForChange(unit, callerId, memberId) {
+  const [actor, member] = await Promise.all([unit.get('users', callerId), unit.get('users', memberId)]);
+
+  if (!supervises(actor)) throw new HttpsError('permission-denied', 'Not allowed.');
+  if (!member) throw new HttpsError('not-found', 'There is no such person.');
+
+  return { actor, member };
+}
+
 async function clientIdsFor(unit, programIds) {
   const programs = await Promise.all(programIds.map((id) => unit.get('programs', id)));
 

@@ -1,12 +1,7 @@
-import { createHash } from 'node:crypto';
-
-import { nextUpdatedAt } from '../../../domain/records/revisions.js';
+import { identityOf } from '../../../domain/team/identity.js';
 import { firestoreDatabase } from '../records/database.js';
+import { randomId } from '../records/stored.js';
 import { inUnit } from '../records/unit-of-work.js';
-
-// A member's id comes from her FHIR identity, so that two first sign-ins at once cannot make two members.
-const memberIdFor = (agencyId, fhirUser) =>
-  createHash('sha256').update(`${agencyId}\n${fhirUser}`).digest('hex').slice(0, 28);
 
 /** The ids of the clients in these programs. Archived clients are included, since their records stay readable. */
 export async function clientIdsIn(unit, programIds) {
@@ -17,45 +12,35 @@ export async function clientIdsIn(unit, programIds) {
   return [...new Set(groups.flat().map(({ id }) => id))].sort();
 }
 
-/**
- * Adds a person to an agency. An existing member is left as she is, except that a declined person waits for approval
- * again.
- */
-export function addMember(
-  db,
+/** Writes a new member, with whichever fields of her identity (domain/team/identity.js) are known. */
+export async function newMember(
+  unit,
   {
-    agencyId,
-    fhirUser,
     displayName,
     role = 'caregiver',
     programIds = [],
     noGpsAllowed = false,
     approved = true,
     active = approved,
+    ...identity
   },
 ) {
-  const id = memberIdFor(agencyId, fhirUser);
-
-  return inUnit(firestoreDatabase(db), { agency: { id: agencyId }, now: Date.now() }, async (unit) => {
-    const known = await unit.get('users', id);
-
-    if (known?.deleted)
-      return unit.put('users', { ...known, deleted: false, updatedAt: nextUpdatedAt(known, unit.now) });
-    if (known) return known;
-
-    return unit.put('users', {
-      id,
-      agencyId,
-      fhirUser,
-      displayName,
-      role,
-      active,
-      approved,
-      programIds,
-      clientIds: await clientIdsIn(unit, programIds),
-      noGpsAllowed,
-      deleted: false,
-      updatedAt: unit.now,
-    });
+  return unit.put('users', {
+    id: randomId(),
+    agencyId: unit.agency.id,
+    ...identityOf(identity),
+    displayName,
+    role,
+    active,
+    approved,
+    programIds,
+    clientIds: await clientIdsIn(unit, programIds),
+    noGpsAllowed,
+    deleted: false,
+    updatedAt: unit.now,
   });
 }
+
+/** Writes a new member in a transaction of its own. */
+export const addMember = (db, { agencyId, ...fields }) =>
+  inUnit(firestoreDatabase(db), { agency: { id: agencyId }, now: Date.now() }, (unit) => newMember(unit, fields));

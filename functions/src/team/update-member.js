@@ -1,5 +1,4 @@
 import { getAuth } from 'firebase-admin/auth';
-import { HttpsError } from 'firebase-functions/https';
 import { z } from 'zod';
 
 import { id, longText } from '../../../domain/records/fields.js';
@@ -7,7 +6,7 @@ import { mergeList } from '../../../domain/records/merge-list.js';
 import { MEMBER_ACTIONS, memberSettingsSchema, membershipOf } from '../../../domain/team/team.js';
 import { memberCallable } from '../callable.js';
 import { inUnit } from '../records/unit-of-work.js';
-import { changeMember, supervises, teamError } from './change-member.js';
+import { alreadyChanged, changeMember, readForChange } from './change-member.js';
 import { grantClaims } from './claims.js';
 
 const schema = z.object({
@@ -34,12 +33,9 @@ export const updateMember = memberCallable({ supervisor: true, schema }, async (
   const { from, sets } = MEMBER_ACTIONS[action];
 
   const member = await inUnit(database, call, async (unit) => {
-    // The caller is read again, in case another supervisor is removing her at this very moment.
-    const [actor, before] = await Promise.all([unit.get('users', user.id), unit.get('users', data.id)]);
+    const { actor, member: before } = await readForChange(unit, user.id, data.id);
 
-    if (!supervises(actor)) throw new HttpsError('permission-denied', 'Not allowed.');
-    if (!before) throw new HttpsError('not-found', 'There is no such person.');
-    if (membershipOf(before) !== from) throw teamError('changed', 'Someone else has already changed this person.');
+    if (membershipOf(before) !== from) throw alreadyChanged();
 
     return changeMember(unit, before, { ...withProgramsMerged(data, before), ...sets }, { actor, action, reason });
   });

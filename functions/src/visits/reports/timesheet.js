@@ -5,6 +5,7 @@ import sumBy from 'lodash/sumBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 
 import { dayOf, daysFrom } from '../../../../domain/calendar/days.js';
+import { workerIdOf } from '../../../../domain/team/identity.js';
 import { foldName } from '../../../../domain/typing/fold-text.js';
 import { overtimeDaysFor, workWeeks } from '../../../../domain/visits/overtime.js';
 import { dailyTotals } from '../../../../domain/visits/time-totals.js';
@@ -23,7 +24,7 @@ const hours = (ms) => (ms == null ? null : decimal(hundredths(ms)));
 const COLUMNS = {
   Row: ({ kind }) => kind,
   Worker: ({ worker }) => worker?.displayName,
-  'Worker ID': ({ worker }) => worker?.fhirUser,
+  'Worker ID': ({ worker }) => worker && workerIdOf(worker),
   From: ({ from }) => from,
   To: ({ to }) => to,
   Hours: ({ ms }) => hours(ms),

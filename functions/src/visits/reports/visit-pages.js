@@ -1,3 +1,4 @@
+import { workerIdOf } from '../../../../domain/team/identity.js';
 import { distanceM } from '../../../../domain/visits/geofence.js';
 import { roundingOf } from '../../../../domain/waiver/waiver-units.js';
 import {
@@ -70,7 +71,7 @@ function verificationLines(row, clock) {
   const rounding = choiceTitle(roundingOf(visit, program)).toLowerCase();
 
   return [
-    ['Worker', joinNonEmpty([worker.displayName, worker.fhirUser])],
+    ['Worker', joinNonEmpty([worker.displayName, workerIdOf(worker)])],
     ['Service', joinNonEmpty([program?.name, row.serviceCode])],
     ['Waiver', joinNonEmpty([row.waiver.waiverId, formatWaiver(row.waiver)])],
     ['Location', place && joinNonEmpty([place.label, place.address, `radius ${place.radiusM} m`])],

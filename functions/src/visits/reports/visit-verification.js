@@ -1,5 +1,6 @@
 import { MINUTE } from '../../../../domain/calendar/days.js';
 import { fullName } from '../../../../domain/clients/clients.js';
+import { workerIdOf } from '../../../../domain/team/identity.js';
 import { distanceM } from '../../../../domain/visits/geofence.js';
 import { toCsv } from '../../reports/csv.js';
 import { clockOf, flagTitles, joinNonEmpty } from '../../reports/format.js';
@@ -32,7 +33,7 @@ const columnsFor = (clock) => ({
   'Record number': ({ client }) => client?.recordNo,
   'Waiver ID': ({ waiver }) => waiver.waiverId,
   Worker: ({ worker }) => worker.displayName,
-  'Worker ID': ({ worker }) => worker.fhirUser,
+  'Worker ID': ({ worker }) => workerIdOf(worker),
   Program: ({ program }) => program?.name,
   'Service code': ({ serviceCode }) => serviceCode,
   Location: ({ visit }) => visit.place?.label,

@@ -1,0 +1,43 @@
+import { z } from 'zod';
+
+import { isSupervisor } from '../records/access.js';
+
+/**
+ * The fields of a member that come from the agency's sign-in server. `issuer` and `subject` say who she is. `fhirUser` and
+ * `email`, which is kept only if the server has verified it, are for people to read.
+ */
+export const NO_IDENTITY = { issuer: null, subject: null, fhirUser: null, email: null };
+
+export const identityOf = ({ issuer = null, subject = null, fhirUser = null, email = null }) => ({
+  issuer,
+  subject,
+  fhirUser,
+  email,
+});
+
+/** What screens and the audit trail call a sign-in. Null for a supervisor who has yet to use her set-up code. */
+export const signInLabel = ({ email, fhirUser, subject }) => email ?? fhirUser ?? subject ?? null;
+
+/** Whether a member is listed under her sign-in's label for want of a name. Format 1 used her whole `fhirUser` claim. */
+export const hasNoName = (member) =>
+  member.displayName === signInLabel(member) ||
+  (Boolean(member.fhirUser) && member.displayName.endsWith(member.fhirUser));
+
+/** The id by which reports know a worker. It is stored as `workerId` when her sign-in changes, so that payroll's never does. */
+export const workerIdOf = ({ workerId, fhirUser, id }) => workerId ?? fhirUser ?? id;
+
+/**
+ * Whether a supervisor may change which sign-in opens an account. She may not for another supervisor's, nor for that of a
+ * former one, whom she could have demoted just for this.
+ */
+export const mayLink = (actor, member) =>
+  member.approved && (member.id === actor.id || !(isSupervisor(member) || member.formerSupervisor));
+
+/** The characters of a set-up code: no vowels, and none that look alike. */
+export const SET_UP_CHARACTERS = '23456789BCDFGHJKMNPQRTVWXY';
+export const SET_UP_LENGTH = 12;
+
+export const setUpCodeSchema = z
+  .string()
+  .transform((typed) => typed.replace(/[^a-z0-9]/gi, '').toUpperCase())
+  .pipe(z.string().length(SET_UP_LENGTH));

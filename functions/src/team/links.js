@@ -1,0 +1,71 @@
+import { nextUpdatedAt } from '../../../domain/records/revisions.js';
+import { identityOf, NO_IDENTITY, signInLabel, workerIdOf } from '../../../domain/team/identity.js';
+import { audit } from '../records/audit.js';
+import { tellWorker } from '../records/decisions.js';
+import { teamError } from './change-member.js';
+
+const revise = (unit, member, changes) =>
+  unit.put('users', { ...member, ...changes, updatedAt: nextUpdatedAt(member, unit.now) });
+
+// A request whose sign-in has gone to an account leaves the team's list.
+const closeRequest = (unit, request) => revise(unit, request, { ...NO_IDENTITY, deleted: true });
+
+const audited = (member) => ({ ...identityOf(member), signIn: signInLabel(member) });
+
+// Writes and audits an account's new sign-in. Its owner is told unless she made the change herself.
+function changeSignIn(unit, before, changes, { actor, action, reason }) {
+  const after = revise(unit, before, changes);
+  const { id } = after;
+
+  audit(unit, {
+    actor,
+    action,
+    reason,
+    entity: 'users',
+    recordId: id,
+    subjectId: id,
+    before: audited(before),
+    after: audited(after),
+  });
+  if (actor.id !== id) {
+    const kind = after.link ? 'linked' : 'unlinked';
+
+    tellWorker(unit, { userId: id, kind, entity: 'users', record: after, actor, reason });
+  }
+
+  return after;
+}
+
+/**
+ * Gives an account the sign-in of a newcomer who waits for approval. The account's former sign-in no longer opens it, and is
+ * kept under `link` so that this can be undone.
+ */
+export function linkIdentity(unit, { account, newcomer }, details) {
+  const former = identityOf(account);
+  const link = signInLabel(former) && { at: unit.now, by: details.actor.displayName, requestId: newcomer.id, former };
+  // An account that has had no sign-in is in no report yet, so its Worker ID need not be kept.
+  const workerId = link && workerIdOf(account);
+
+  closeRequest(unit, newcomer);
+
+  return changeSignIn(unit, account, { ...identityOf(newcomer), link, workerId }, details);
+}
+
+// Whoever has signed in with `identity` since an account lost it.
+async function holderOf(unit, { issuer, subject, fhirUser }) {
+  const found = await unit.find('users', [subject ? ['subject', '==', subject] : ['fhirUser', '==', fhirUser]]);
+
+  return found.find((member) => !issuer || member.issuer === issuer);
+}
+
+/** Gives an account its former sign-in back. The linked one waits for approval again, and the account's sessions end. */
+export async function unlinkIdentity(unit, account, details) {
+  const { former, requestId } = account.link;
+  const [holder, request] = await Promise.all([holderOf(unit, former), unit.get('users', requestId)]);
+
+  if (holder?.approved) throw teamError('signInTaken', 'The former sign-in now opens another account.');
+  if (holder) closeRequest(unit, holder);
+  revise(unit, request, { ...identityOf(account), deleted: false });
+
+  return changeSignIn(unit, account, { ...former, link: null, sessionsEndedAt: unit.now }, details);
+}
