@@ -6,7 +6,7 @@ export const clientEntities = {
   programs: {
     ...agencySetUp,
     schema: programSchema,
-    lists: ['serviceCodes'],
+    lists: ['serviceCodes', 'serviceNames'],
     describe: ({ name }) => ({ what: name }),
   },
   clients: { ...setUp, schema: clientSchema, lists: ['allergies', 'programIds'] },

@@ -1,13 +1,18 @@
+import isObject from 'lodash/isObject.js';
 import partition from 'lodash/partition.js';
+import sortBy from 'lodash/sortBy.js';
 import toLower from 'lodash/toLower.js';
 
 import { mergeList } from './merge-list.js';
 import { entities } from './registry.js';
 import { changedFields, sameValue, valuesOf } from './revisions.js';
 
+// Words that differ only in case are one entry. So are objects with the same values, whatever the order of their fields.
+const entryKey = (entry) => (isObject(entry) ? JSON.stringify(sortBy(Object.entries(entry), 0)) : toLower(entry));
+
 // A null list means "not recorded" and an empty one means "none", so a merge must not turn null into an empty list.
 function mergeNullableList(lists) {
-  const merged = mergeList(lists, toLower);
+  const merged = mergeList(lists, entryKey);
 
   return merged.length === 0 && !lists.after ? null : merged;
 }

@@ -17,3 +17,12 @@ test.for([
 
   expect(withListsMerged('clients', ...clients)).toEqual({ allergies: expected });
 });
+
+test('one supervisor renames a service while another names a second one', () => {
+  const [bathing, care] = ['Bathing', 'Personal care'].map((name) => ({ code: 'T1019', name }));
+  const homemaker = { code: 'S5130', name: 'Homemaker' };
+  const stored = [{ name: 'Bathing', code: 'T1019' }, homemaker];
+  const programs = [stored, [care], [bathing]].map((serviceNames) => ({ serviceNames }));
+
+  expect(withListsMerged('programs', ...programs)).toEqual({ serviceNames: [homemaker, care] });
+});
