@@ -7,6 +7,7 @@ import { recordWriter } from '../seed/agency-builder.js';
 import { TIMEZONE } from '../seed/people.js';
 import { demoClients, demoPrograms } from '../seed/roster.js';
 import { addHistory } from './history.js';
+import { addWorkerDetails } from './team.js';
 
 const SET_UP_DAYS_AGO = 45;
 
@@ -37,6 +38,7 @@ export async function composeDemo(settings, members, now) {
   database.store(Object.values(members).map(({ login, ...record }) => ({ collection: 'users', record })));
   database.watch((stored) => writes.push(...stored));
   await addHistory({ agency, members, ...(await addRoster(agency, members.dana, now)) }, now);
+  await addWorkerDetails(agency, members, now);
 
   return Object.values(keyBy(writes, ({ collection, record }) => `${collection}/${record.id}`));
 }

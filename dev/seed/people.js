@@ -18,6 +18,7 @@ export const demoAgency = {
 export const emptyAgency = {
   code: 'NEW',
   name: 'Northgate Care Partners',
+  showFirstSteps: true,
   staff: [{ username: 'ruth', name: 'Ruth Abernathy', role: 'supervisor' }],
 };
 

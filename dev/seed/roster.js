@@ -4,8 +4,19 @@ import { DEFAULT_CONTROLS } from '../stand-ins/controls.js';
 
 // Every person and street address here is invented.
 export const demoPrograms = {
-  personalCare: { name: 'Personal Care', serviceCodes: ['T1019', 'S5130'] },
-  supportedLiving: { name: 'Supported Living', serviceCodes: ['T2017'] },
+  personalCare: {
+    name: 'Personal Care',
+    serviceCodes: ['T1019', 'S5130'],
+    serviceNames: [
+      { code: 'T1019', name: 'Personal care' },
+      { code: 'S5130', name: 'Homemaker' },
+    ],
+  },
+  supportedLiving: {
+    name: 'Supported Living',
+    serviceCodes: ['T2017'],
+    serviceNames: [{ code: 'T2017', name: 'Residential support' }],
+  },
 };
 
 const place = (label, street, lat, lng) => ({ label, address: `${street}, Columbus, OH`, lat, lng });

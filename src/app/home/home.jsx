@@ -2,6 +2,7 @@ import { memo, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { completeChoice } from '#domain/visits/visit-choice.js';
+import { FirstSteps } from '#src/components/agency/first-steps.jsx';
 import { IncidentSummary } from '#src/components/behavior/incident-summary.jsx';
 import { DraftsRow } from '#src/components/drafts/drafts-row.jsx';
 import { TopGoals } from '#src/components/goals/top-goals.jsx';
@@ -15,6 +16,7 @@ import { Screen } from '#src/components/layout/screen.jsx';
 import { AfterDosesLoad } from '#src/components/medications/after-doses-load.jsx';
 import { DoseSummary } from '#src/components/medications/dose-summary.jsx';
 import { UnseenDecisions } from '#src/components/standing/unseen-decisions.jsx';
+import { CredentialsRow } from '#src/components/team/credentials-row.jsx';
 import { UpdateNotice } from '#src/components/versions/update-needed.jsx';
 import { CaregiverFilter } from '#src/components/visits/caregiver-filter.jsx';
 import { ClockOutButton } from '#src/components/visits/clock-out-button.jsx';
@@ -77,11 +79,13 @@ export function HomeScreen({ navigation }) {
           <RunningVisit visit={visit} />
         </HandoverCard>
       ) : null}
+      <FirstSteps />
       {visit || loading ? null : <NextVisit choice={choice} client={client} />}
       <UpdateNotice />
       <UnendedVisits />
       <UnseenDecisions />
       <DraftsRow />
+      <CredentialsRow />
       <Dashboard />
     </Screen>
   );
