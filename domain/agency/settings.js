@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { name, phoneNumber } from '../records/fields.js';
 
-/** The fields of the agency's document that supervisors change. docs/architecture.md has the steps for adding one. */
+/** The fields of the agency's document that supervisors change. docs/agency-settings.md has the steps for adding one. */
 export const agencySettingsSchema = z.object({
   name: name.max(120, 'validation:tooLong'),
   onCallPhone: phoneNumber.nullable(),
