@@ -28,7 +28,7 @@ test('a void that crosses a supervisor’s edit waits, is turned down, and reach
   const hers = await phoneOf(maria);
 
   await hers.tap('Meds', 'tab');
-  await hers.tap('Lisinopril');
+  await hers.tap('Lisinopril, 8:00 AM, Given');
   await hers.set({ airplane: true });
   await hers.tap('Void');
   await hers.fill('Reason', 'Wrong client');
