@@ -3,18 +3,23 @@ import { createInterface } from 'node:readline/promises';
 import { parseArgs } from 'node:util';
 import sumBy from 'lodash/sumBy.js';
 
+import { needsMatching } from '#domain/import/column-fields.js';
 import { prepareImport } from '#functions/import/prepare-import.js';
 import { checkSize, ImportProblem } from '#functions/import/problems.js';
 
 import { CommandError } from './command-line.js';
-import { causeOf, planAsJson, previewAsText } from './import/output.js';
+import { checkChoicesUsed, choicesIn } from './import/choices.js';
+import { causeOf, editedMeanwhileText, planAsJson, previewAsText } from './import/output.js';
 
 export const usage = `Usage: npm run agency -- import FILE… [options]
 
-Imports rosters (CSV or .xlsx) and FHIR R4 files (NDJSON, a Bundle or single resources), after a preview.
+Imports rosters and medication lists (CSV or .xlsx) and FHIR R4 files (NDJSON, a Bundle or single resources),
+after a preview.
 
   --agency CODE      the agency to import into
   --project ID       the Firebase project id (default: GCLOUD_PROJECT)
+  --column H=FIELD   read the column headed H as FIELD, such as "Chart=recordNo", or as none; repeatable
+  --leave-out ROWS   leave out rows, such as 4,7 or roster.csv:4,7; repeatable
   --yes              import without asking
   --dry-run          only preview; without --agency this needs no server
   --json             print { clients, orders, problems }, and the preview on standard error`;
@@ -22,6 +27,8 @@ Imports rosters (CSV or .xlsx) and FHIR R4 files (NDJSON, a Bundle or single res
 const options = {
   agency: { type: 'string' },
   project: { type: 'string' },
+  column: { type: 'string', multiple: true, default: [] },
+  'leave-out': { type: 'string', multiple: true, default: [] },
   yes: { type: 'boolean' },
   'dry-run': { type: 'boolean' },
   json: { type: 'boolean' },
@@ -53,22 +60,27 @@ async function agrees(question) {
 }
 
 async function importFiles(paths, values) {
+  const choices = choicesIn(values, paths);
   const files = await loadFiles(paths);
   // The Admin SDK is slow to load, and a dry run without an agency does not need it.
   const server = values.agency && (await (await import('./import/server.js')).openAgency(values));
-  const plan = await prepareImport(files, { ...server, now: Date.now() });
+  const plan = await prepareImport(files, { ...server, ...choices, now: Date.now() });
   const say = values.json ? console.error : console.log;
   const changes = plan.steps.filter(({ effect }) => effect.status !== 'unchanged').length;
 
+  checkChoicesUsed(choices, plan);
   if (values.json) console.log(JSON.stringify(planAsJson(plan), null, 2));
   say(previewAsText(plan));
+  if (plan.tables.some(needsMatching)) say('To say what a column holds, add --column "HEADING=FIELD".');
   if (plan.problems.some(({ lost }) => lost === 'file')) process.exitCode = 1;
   if (values['dry-run']) return;
   if (changes === 0) return say('There is nothing new to import.');
   if (!values.yes && !(await agrees(`Import into ${server.agency.name}?`))) return say('Nothing was imported.');
 
-  await server.apply(plan, (done) => console.error(`Saved ${done} of ${changes}`));
+  const editedMeanwhile = await server.apply(plan, (done) => console.error(`Saved ${done} of ${changes}`));
+
   say(`Imported into ${server.agency.name}.`);
+  if (editedMeanwhile > 0) say(editedMeanwhileText(editedMeanwhile));
 }
 
 export async function run(args) {

@@ -26,7 +26,18 @@ test('a dry run needs no server and prints clients, draft orders and problems', 
   expect(rest).toEqual({});
 });
 
+test('--column matches headings and --leave-out drops rows, and neither is ignored when mistyped', () => {
+  const roster = saved(csv('Key,Who,Born', '7,"Pine, Ada",3/4/1952', '8,"Client, Test",1/1/1950'));
+  const columns = ['Key=recordNo', 'who=Full name', 'Born=DOB'].flatMap((match) => ['--column', match]);
+
+  expect(run(roster, '--dry-run')).toMatchObject({ status: 1, stdout: expect.stringContaining('--column') });
+  expect(dryRun(roster, ...columns, '--leave-out', '3').clients).toMatchObject([{ recordNo: '7', firstName: 'Ada' }]);
+  expect(run(roster, '--dry-run', ...columns, '--leave-out', '30').stderr).toContain('names 1 row(s) and fits 0');
+  expect(run(roster, '--dry-run', '--column', 'Kee=recordNo').stderr).toContain('No file has a column headed "Kee".');
+});
+
 test.each([
+  [['roster.csv', '--dry-run', '--column', 'Key=ssn'], 'names no field'],
   [['absent.csv', '--dry-run'], 'Cannot read absent.csv: there is no such file.'],
   [['roster.csv'], '--agency is missing.'],
 ])('%j fails and says why', (args, message) => {

@@ -2,6 +2,7 @@ import { createInstance } from 'i18next';
 import groupBy from 'lodash/groupBy.js';
 import pick from 'lodash/pick.js';
 
+import { hasPin } from '#domain/clients/places.js';
 import { DEFAULT_RADIUS_M } from '#domain/clients/schemas.js';
 import { differenceText, leftOutLines, problemCause, problemOutcome, problemPlace } from '#domain/import/wording.js';
 import { valuesOf } from '#domain/records/revisions.js';
@@ -29,6 +30,8 @@ const t = i18n.getFixedT('en');
 
 export const causeOf = (problem) => problemCause(t, problem);
 
+export const editedMeanwhileText = (count) => t('import:editedMeanwhile', { count });
+
 // The files' clients and orders as they will stand after the import.
 export function planAsJson({ steps, programNames, problems }) {
   const recordsOf = (entity) =>
@@ -44,7 +47,8 @@ export function planAsJson({ steps, programNames, problems }) {
       archived: false,
       programs: client.programIds.map((id) => programNames.get(id)),
       locations: (locations[client.id] ?? []).map((location) => ({
-        ...pick(location, 'label', 'address', 'lat', 'lng'),
+        ...pick(location, 'label', 'address'),
+        ...valuesOf(hasPin(location) ? location : {}, ['lat', 'lng']),
         radiusM: location.radiusM ?? DEFAULT_RADIUS_M,
       })),
     })),

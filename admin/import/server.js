@@ -7,12 +7,14 @@ export async function openAgency({ agency: code, project }) {
   const { agency, database, actor } = await findAgency(code, project);
 
   async function apply(plan, onProgress) {
-    let done = 0;
+    let [done, editedMeanwhile] = [0, 0];
 
     for (const steps of batchesOf(plan)) {
-      await applySteps(database, { agency, actor, now: Date.now() }, steps);
+      editedMeanwhile += await applySteps(database, { agency, actor, now: Date.now() }, steps);
       onProgress((done += steps.length));
     }
+
+    return editedMeanwhile;
   }
 
   return { agency, database, apply };

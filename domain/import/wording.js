@@ -1,6 +1,6 @@
 // The sentences of an import's preview, shared by the app and the operator's command.
 
-const labelOf = (t, field) => t(`import:field.${field}`);
+export const labelOf = (t, field) => t(`import:field.${field}`);
 
 export function problemCause(t, { code, values }) {
   const { field, fields = field ? [field] : [], hint, ...rest } = values ?? {};
@@ -26,13 +26,15 @@ function rowRanges(rows) {
   return ranges.map(({ from, to }) => (from === to ? `${from}` : `${from}–${to}`));
 }
 
-export function problemPlace(t, { file, place, rows }, maxRanges = Infinity) {
+export const sheetName = (file, sheet) => (sheet ? `${file} (${sheet})` : file);
+
+export function problemPlace(t, { file, sheet, place, rows }, maxRanges = Infinity) {
   if (rows.length === 0) return file ?? t('import:files');
 
   const ranges = rowRanges(rows);
   const listed = [...ranges.slice(0, maxRanges), ...(ranges.length > maxRanges ? ['…'] : [])].join(', ');
 
-  return t(`import:place.${place}`, { count: rows.length, rows: listed, file });
+  return t(`import:place.${place}`, { count: rows.length, rows: listed, file: sheetName(file, sheet) });
 }
 
 /** The sentence that says what a problem costs: the file, the record or one value. */
@@ -42,7 +44,8 @@ const YES_OR_NO_FIELDS = ['prn', 'listed'];
 
 export function differenceText(t, { field, before, after }) {
   const words = (value) => (value && YES_OR_NO_FIELDS.includes(field) ? t(`import:answer.${value}`) : value);
-  const values = { field: labelOf(t, field), before: words(before), after: words(after) || '—' };
+  const nothing = field === 'allergies' ? t('import:noAllergies') : '—';
+  const values = { field: labelOf(t, field), before: words(before), after: words(after) || nothing };
 
   return t(before ? 'import:difference' : 'import:addition', values);
 }

@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 import { limits } from '#domain/records/limits.js';
 import { packBatch } from '#functions/import/batches.js';
 import { newAgency } from '#tests/support/agency.js';
-import { allergy, file, longRoster, ndjson, order, patient, saved } from '#tests/support/import-files.js';
+import { allergy, csv, file, HEADER, longRoster, ndjson, order, patient, saved } from '#tests/support/import-files.js';
 
 const preview = (agency, files, member = agency.supervisor) =>
   agency.callAs(member, 'previewImport', {
@@ -59,6 +59,38 @@ test('an allergy entered between the preview and the import is kept', async () =
   await agency.edit('clients', client, { allergies: ['Latex'] });
   await apply(agency, batches[0]);
   expect((await agency.get('clients', client.id)).allergies).toEqual(['Latex', 'Egg']);
+});
+
+test("a supervisor's edits stand against the same roster, and against a batch that is sent again", async () => {
+  const agency = await newAgency();
+  const program = await agency.add('programs', { name: 'Respite' });
+  const worker = await agency.addMember({ programIds: [program.id] });
+  const roster = csv(`${HEADER},Program,Allergies`, '007,José,Núñez,3/4/1985,Respite,Egg');
+  const { batches } = await importInto(agency, roster);
+  const [client] = await agency.all('clients');
+  const changes = { lastName: 'Ortiz', dob: '1958-03-04', programIds: [], allergies: [] };
+
+  await agency.edit('clients', client, changes);
+  expect(await preview(agency, [roster])).toMatchObject({ batches: [], problemCount: 4 });
+  expect(await apply(agency, batches[0])).toMatchObject({ editedMeanwhile: 1 });
+  expect(await agency.get('clients', client.id)).toMatchObject(changes);
+  expect((await agency.get('users', worker.id)).clientIds).toEqual([]);
+});
+
+test('an edit between the preview and the import stands, and the rest of the preview is written once', async () => {
+  const agency = await newAgency();
+  const client = await agency.add('clients', {
+    recordNo: '007',
+    firstName: 'José',
+    lastName: 'Núñez',
+    dob: '1985-03-04',
+  });
+  const { batches } = await preview(agency, [csv(`${HEADER},Waiver ID`, '007,José,Vega,3/4/1985,W-9')]);
+  const changes = { firstName: 'Pepe', lastName: 'Ortiz' };
+
+  await agency.edit('clients', client, changes);
+  await apply(agency, batches[0]);
+  expect(await agency.get('clients', client.id)).toMatchObject({ ...changes, waiverId: 'W-9' });
 });
 
 test('a change, a stop and a death each reach Review once, and leave the doses alone', async () => {

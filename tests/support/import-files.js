@@ -62,8 +62,8 @@ export const allergy = (text, changes) => ({
 });
 
 // Plans an import without a server. `stored` in the answer is the agency's records afterwards, to plan the next one on.
-export async function rehearse(files, stored = {}) {
-  const plan = planImport(await readFiles([files].flat(), { today: '2027-01-07' }), { stored });
+export async function rehearse(files, stored = {}, { edits, ...choices } = {}) {
+  const plan = planImport(await readFiles([files].flat(), { today: '2027-01-07', ...choices }), { stored, edits });
   const after = { ...stored };
 
   for (const { step, before, effect } of plan.steps) {

@@ -5,8 +5,7 @@ import { reviewItem } from '../records/review-items.js';
 import { inUnit } from '../records/unit-of-work.js';
 import { ImportProblem } from './problems.js';
 import { effectOf } from './steps.js';
-
-const REASON = 'Import';
+import { IMPORT_REASON, supervisorEdits } from './supervisor-edits.js';
 
 const parentsOf = ({ fields: { clientId, programIds = [] } }) =>
   clientId ? [['clients', clientId]] : programIds.map((id) => ['programs', id]);
@@ -17,26 +16,38 @@ function openAlert(unit, { flag, detail }, { id, entity, record, actor }) {
   unit.put('alerts', reviewItem(unit, { id, entity, record, flags: [flag], detail, resolution: null, ...about }));
 }
 
-async function applyStep(unit, step, actor) {
-  const { entity, id } = step;
-  const before = (await unit.get(entity, id)) ?? null;
-  const parents = await Promise.all(parentsOf(step).map((key) => unit.get(...key)));
-  const { status, changes: values, alert } = effectOf(step, before);
-
-  if (!parents.every(Boolean)) throw new ImportProblem('stale');
-  if (status === 'unchanged') return;
-  if (entity === 'alerts') return openAlert(unit, alert, { id, entity: 'clients', record: parents[0], actor });
+async function write(unit, { entity, id }, { changes: values, alert }, { before, client, actor }) {
+  if (entity === 'alerts') return openAlert(unit, alert, { id, entity: 'clients', record: client, actor });
 
   const origin = { id, author: actor, at: unit.now, timezone: unit.agency.timezone };
   const changes = before ? values : newRecord(entity, values, origin);
-  const record = await commit(unit, { entity, before, changes, actor, reason: REASON });
+  const record = await commit(unit, { entity, before, changes, actor, reason: IMPORT_REASON });
 
   if (alert) openAlert(unit, alert, { id: `${alert.flag}_${record.rev}`, entity, record, actor });
 }
 
+async function editsSincePreview(unit, { entity, id, seen }) {
+  const before = await unit.get(entity, id);
+  const isEdited = entity === 'clients' && before?.pastRevs && before.rev !== seen?.rev;
+
+  return supervisorEdits((where) => unit.find('audit', where), isEdited ? [id] : []);
+}
+
+async function applyStep(unit, step, { actor, edits }) {
+  const { entity, id, seen = {} } = step;
+  const before = (await unit.get(entity, id)) ?? null;
+  const parents = await Promise.all(parentsOf(step).map((key) => unit.get(...key)));
+  const effect = effectOf(step, before, { edits, seen });
+
+  if (!parents.every(Boolean)) throw new ImportProblem('stale');
+  if (effect.status !== 'unchanged') await write(unit, step, effect, { before, client: parents[0], actor });
+
+  return effect;
+}
+
 /**
  * Applies one batch of steps in one transaction. Each step is compared with its record as it is now, not as the preview
- * saw it.
+ * saw it. It gives the number of clients for whom a supervisor's edit since then stood against the file.
  */
 export const applySteps = (database, { agency, actor, now }, steps) =>
   inUnit(database, { agency, now }, async (unit) => {
@@ -44,6 +55,13 @@ export const applySteps = (database, { agency, actor, now }, steps) =>
     await Promise.all(
       steps.flatMap((step) => [[step.entity, step.id], ...parentsOf(step)]).map((key) => unit.get(...key)),
     );
+
+    const edits = await Promise.all(steps.map((step) => editsSincePreview(unit, step)));
+    const effects = [];
+
     // The plan has compared every record number with the whole roster, which spares a query for each client here.
-    for (const step of steps) await applyStep({ ...unit, recordNosChecked: true }, step, actor);
+    for (const [index, step] of steps.entries())
+      effects.push(await applyStep({ ...unit, recordNosChecked: true }, step, { actor, edits: edits[index] }));
+
+    return effects.filter(({ overruled }) => overruled.length > 0).length;
   });

@@ -1,6 +1,7 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { z } from 'zod';
 
+import { previewedStep } from './merge-client.js';
 import { stepSchema } from './steps.js';
 
 // A step writes its record, an audit entry and at times an alert, and a transaction may carry 10 MiB.
@@ -15,7 +16,10 @@ export function batchesOf(plan) {
   const batches = [];
   let bytes = Infinity;
 
-  for (const { step } of plan.steps.filter(({ effect }) => effect.status !== 'unchanged')) {
+  for (const { step: whole, before, effect } of plan.steps) {
+    if (effect.status === 'unchanged') continue;
+
+    const step = whole.entity === 'clients' && before ? previewedStep(whole, before, effect.changes) : whole;
     const size = Buffer.byteLength(JSON.stringify(step));
 
     if (bytes + size > MAX_BYTES || batches.at(-1).length === MAX_STEPS) {

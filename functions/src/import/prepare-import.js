@@ -1,6 +1,7 @@
 import { dayOf } from '../../../domain/calendar/days.js';
 import { planImport } from './plan/plan-import.js';
 import { readFiles } from './read-files.js';
+import { supervisorEdits } from './supervisor-edits.js';
 
 // Only what these entries could touch is read, so a roster never loads the agency's orders.
 async function storedFor(database, agencyId, entries) {
@@ -8,7 +9,7 @@ async function storedFor(database, agencyId, entries) {
     entries.length > 0 && { collection: 'clients' },
     entries.some(({ programs }) => programs?.length) && { collection: 'programs' },
     entries.some(({ location }) => location) && { collection: 'locations' },
-    entries.some(({ kind }) => kind === 'order') && { collection: 'medOrders' },
+    entries.some(({ kind }) => kind === 'order' || kind === 'orderRow') && { collection: 'medOrders' },
     entries.some(({ deceased }) => deceased) && { collection: 'alerts', where: [['entity', '==', 'clients']] },
   ].filter(Boolean);
 
@@ -17,11 +18,28 @@ async function storedFor(database, agencyId, entries) {
   );
 }
 
-// Reads the files and plans their import, writing nothing. Without an agency, the plan is that for an empty one.
-export async function prepareImport(files, { database, agency, now }) {
-  const reading = await readFiles(files, { today: dayOf(now, agency?.timezone ?? 'UTC') });
+// The records on which a plan could undo an edit: the clients that it changes and, since a program that seems new may only
+// have been renamed, the programs.
+function idsAtRisk({ steps }, { programs = [] }) {
+  const idsOf = (entity, status) =>
+    steps.filter(({ step, effect }) => step.entity === entity && effect.status === status).map(({ step }) => step.id);
+
+  return [...idsOf('clients', 'changed'), ...(idsOf('programs', 'new').length > 0 ? programs.map(({ id }) => id) : [])];
+}
+
+/**
+ * Reads the files and plans their import, writing nothing. Without an agency, the plan is that for an empty one.
+ * `readFiles` describes `matches` and `leftOutRows`.
+ */
+export async function prepareImport(files, { database, agency, now, matches, leftOutRows }) {
+  const reading = await readFiles(files, { today: dayOf(now, agency?.timezone ?? 'UTC'), matches, leftOutRows });
 
   if (!agency) return planImport(reading);
 
-  return planImport(reading, { agencyId: agency.id, stored: await storedFor(database, agency.id, reading.entries) });
+  const stored = await storedFor(database, agency.id, reading.entries);
+  const plan = planImport(reading, { agencyId: agency.id, stored });
+  const findAudit = (where) => database.find(agency.id, { collection: 'audit', where });
+  const edits = await supervisorEdits(findAudit, idsAtRisk(plan, stored));
+
+  return edits.length > 0 ? planImport(reading, { agencyId: agency.id, stored, edits }) : plan;
 }

@@ -16,7 +16,7 @@ export function checkCount(records) {
   if (records > limits.importRecords) throw new ImportProblem('tooMany');
 }
 
-// `at` is { file, place, row }. `lost` is what the problem costs: the 'file', the 'record' or only a 'value'.
+// `at` is { file, sheet, place, row }. `lost` is what the problem costs: the 'file', the 'record', a 'value' or 'nothing'.
 export const problemAt = (at, lost, { code, values = {} }) => ({ ...at, lost, code, values });
 
 /**

@@ -1,17 +1,11 @@
-import differenceBy from 'lodash/differenceBy.js';
 import pick from 'lodash/pick.js';
-import union from 'lodash/union.js';
-import uniqBy from 'lodash/uniqBy.js';
 import { z } from 'zod';
 
-import { fullName } from '../../../domain/clients/clients.js';
+import { hasPin } from '../../../domain/clients/places.js';
 import { day, id, latitude, longitude, longText, name, shortText } from '../../../domain/records/fields.js';
 import { changedFields } from '../../../domain/records/revisions.js';
-import { foldName } from '../../../domain/typing/fold-text.js';
+import { mergeClient } from './merge-client.js';
 import { orderEffect } from './order-effect.js';
-import { ImportProblem } from './problems.js';
-
-const MAX_LIST = 100;
 
 const step = (entity, fields, key = id) => z.object({ entity: z.literal(entity), id: key, fields });
 const some = (shape) => z.object(shape).partial();
@@ -36,8 +30,18 @@ export const stepSchema = z.discriminatedUnion('entity', [
       sourceIds: z.array(name),
       allergies: z.array(name),
     }),
+  ).extend({ seen: z.record(z.string(), z.string().nullable()).optional() }),
+  step(
+    'locations',
+    z.object({
+      clientId: id,
+      label: name,
+      address: name.nullable(),
+      lat: latitude,
+      lng: longitude,
+      placeId: id.optional(),
+    }),
   ),
-  step('locations', z.object({ clientId: id, label: name, address: name.nullable(), lat: latitude, lng: longitude })),
   step(
     'medOrders',
     z.object({
@@ -58,40 +62,28 @@ export const stepSchema = z.discriminatedUnion('entity', [
   step('alerts', z.object({ clientId: id, detail: shortText }), z.string().regex(/^importDeceased_[\w-]{1,100}$/)),
 ]);
 
-function mergeClient(before, { programIds, sourceIds, allergies, ...fields }) {
-  const known = before?.allergies ?? [];
-  const lists = {
-    programIds: union(before?.programIds, programIds),
-    ...(sourceIds?.length > 0 && { sourceIds: union(before?.sourceIds, sourceIds) }),
-    ...(allergies && { allergies: [...known, ...differenceBy(uniqBy(allergies, foldName), known, foldName)] }),
-  };
-  const field = Object.keys(lists).find((list) => lists[list].length > MAX_LIST);
-  // The stored values that stay: the record number, and any value from which the file differs only in case, accents or
-  // spaces.
-  const kept = Object.keys(fields).filter(
-    (key) => before?.[key] && (key === 'recordNo' || foldName(before[key]) === foldName(fields[key])),
-  );
-
-  if (field) throw new ImportProblem('listTooLong', { field, name: fullName(before ?? fields), limit: MAX_LIST });
-
-  return { ...fields, ...lists, ...pick(before, kept) };
-}
+// A stored location takes a file's coordinates only if it has never had a pin.
+const firstPin = (before, fields) =>
+  [before, ...(before.pastValues ?? [])].some(hasPin) ? {} : pick(fields, 'lat', 'lng');
 
 const effects = {
   programs: (before, fields) => ({ values: before ? {} : { ...fields, serviceCodes: [] } }),
-  locations: (before, fields) => ({ values: before ? {} : fields }),
-  clients: (before, fields) => ({ values: mergeClient(before, fields) }),
+  locations: (before, fields) => ({ values: before ? firstPin(before, fields) : fields }),
+  clients: mergeClient,
   alerts: (before, { detail }) => ({ values: {}, alert: before ? undefined : { flag: 'importDeceased', detail } }),
   medOrders: orderEffect,
 };
 
-/** What a step does to the stored record `before`. The preview and the write both call this function, so they agree. */
-export function effectOf({ entity, fields }, before) {
-  const { values, alert } = effects[entity](before, fields);
+/**
+ * What a step does to the stored record `before`. The preview and the write both call this function, so they agree.
+ * `mergeClient` describes `context` and `overruled`.
+ */
+export function effectOf({ entity, fields }, before, context) {
+  const { values, alert, overruled = [] } = effects[entity](before, fields, context);
 
-  if (!before) return { status: 'new', changes: values, alert };
+  if (!before) return { status: 'new', changes: values, alert, overruled };
 
   const changed = changedFields(before, values);
 
-  return { status: changed.length > 0 ? 'changed' : 'unchanged', changes: pick(values, changed), alert };
+  return { status: changed.length > 0 ? 'changed' : 'unchanged', changes: pick(values, changed), alert, overruled };
 }

@@ -1,3 +1,4 @@
+import { NO_PIN } from '../../../domain/clients/places.js';
 import { limits } from '../../../domain/records/limits.js';
 import { ImportProblem } from './problems.js';
 
@@ -33,15 +34,23 @@ export function checkBorn(dob, today) {
   if (dob > today) throw new ImportProblem('futureBirth', { value: dob });
 }
 
-/**
- * A row's location, or undefined if it has no usable coordinates. Visits are verified against the pin, and Porchlight
- * does not look addresses up, so an address alone is not enough.
- */
-export function locationOf({ address, lat, lng }, warn) {
-  if (lat == null && lng == null) return address ? warn('noCoordinates') : undefined;
+function pinOf({ lat, lng }, warn) {
+  if (lat == null && lng == null) return undefined;
   if (lat == null || lng == null) return warn('oneCoordinate');
   if (Math.abs(lat) > 90 || Math.abs(lng) > 180 || (lat === 0 && lng === 0))
     return warn('noSuchPlace', { value: `${lat}, ${lng}` });
 
-  return { address: address || null, lat, lng };
+  return { lat, lng };
+}
+
+/**
+ * A client's location, which has no pin unless its coordinates are usable. `street` is the part of `address` before the
+ * town. With neither a street nor a pin there is no place at which to clock in, and so no location.
+ */
+export function locationOf({ address, street, ...coordinates }, warn) {
+  const pin = pinOf(coordinates, warn);
+
+  if (pin || street) return { address: address || null, ...(pin ?? NO_PIN) };
+
+  return address ? warn('noStreet') : undefined;
 }

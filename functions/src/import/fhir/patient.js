@@ -51,6 +51,7 @@ function homeOf(patient, today) {
 
   return {
     address: parts.filter(Boolean).join(', ') || home.text,
+    street: home.line?.[0] || (!parts.some(Boolean) && home.text),
     lat: degrees('latitude'),
     lng: degrees('longitude'),
   };

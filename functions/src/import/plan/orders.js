@@ -24,9 +24,10 @@ export function matchOrders({ orders, today, personOf, whyLeftOut, leaveOut }) {
   const storedIds = new Set(orders.map(({ id }) => id));
   const storedOf = new Map(Object.entries(groupBy(orders, 'clientId')));
   const foundFor = memoize(() => ({ sources: new Map(), ids: new Set(), origins: new Set(), partial: false }));
+  const rowsOfOrder = new Map();
   let repeatsAnExport = false;
 
-  function takeOrder({ patient, key, source, partial = false }) {
+  function takeOrder({ patient, key, source, rows, partial = false }) {
     const active = source?.status === 'active';
     const person = personOf(patient, { optional: !active });
     const id = person && stableId(person.id, 'order', key);
@@ -39,6 +40,7 @@ export function matchOrders({ orders, today, personOf, whyLeftOut, leaveOut }) {
     else if (whyLeftOut(person)) leaveOut('theirOrders');
     if (!person) return;
 
+    rowsOfOrder.set(id, rows);
     found.partial ||= partial;
     if (active) found.origins.add(originOf(source));
     repeatsAnExport ||= active && !partial && storedIds.has(id) && originOf(source) === 'fhir';
@@ -66,5 +68,5 @@ export function matchOrders({ orders, today, personOf, whyLeftOut, leaveOut }) {
       ...missingOrders(person).map(({ id }) => [id, UNLISTED]),
     ].map(([id, source]) => ({ entity: 'medOrders', id, fields: { clientId: person.id, source } }));
 
-  return { takeOrder, orderSteps };
+  return { takeOrder, orderSteps, rowsOfOrder };
 }

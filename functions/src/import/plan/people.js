@@ -1,33 +1,19 @@
 import { fullName } from '../../../../domain/clients/clients.js';
 import { foldName } from '../../../../domain/typing/fold-text.js';
+import { isCoveredBy } from '../merge-client.js';
 import { attempt, ImportProblem } from '../problems.js';
 import { stableId } from '../stable-id.js';
+import { unpadded } from './described-client.js';
+import { indexBy } from './index-by.js';
 
 const numberOf = ({ recordNo }) => foldName(recordNo);
-const unpadded = (client) => numberOf(client).replace(/^0+/, '');
-const traitsOf = ({ firstName, lastName, dob }) => [foldName(firstName), foldName(lastName), dob];
-const identityOf = (client) => traitsOf(client).join('|');
+const TRAITS = ['firstName', 'lastName', 'dob'];
+const identityOf = (client) => TRAITS.map((field) => foldName(client[field])).join('|');
 
 // One difference among first name, last name and birth date may be a correction or a marriage. Two mean a different
 // person.
-function isSamePerson(one, other) {
-  const traits = traitsOf(other);
-
-  return traitsOf(one).filter((trait, index) => trait !== traits[index]).length <= 1;
-}
-
-function indexBy(items, keysOf) {
-  const index = new Map();
-
-  for (const item of items) {
-    for (const key of keysOf(item)) {
-      if (!index.has(key)) index.set(key, []);
-      index.get(key).push(item);
-    }
-  }
-
-  return (key) => index.get(key) ?? [];
-}
+const isSamePerson = (stored, stated) =>
+  TRAITS.filter((field) => !isCoveredBy(stored[field], stated[field], field)).length <= 1;
 
 // Several rows may describe one person, as when a roster has a row for each of her programs.
 function groupByRecordNo(entries, problems) {
@@ -35,7 +21,7 @@ function groupByRecordNo(entries, problems) {
 
   for (const entry of entries) {
     attempt(problems, entry.at, () => {
-      const person = people.get(numberOf(entry.fields)) ?? { at: entry.at, fields: {}, entries: [] };
+      const person = people.get(numberOf(entry.fields)) ?? { at: entry.at, fields: {}, entries: [], rows: [] };
       const field = Object.keys(person.fields).find(
         (name) => entry.fields[name] && foldName(entry.fields[name]) !== foldName(person.fields[name]),
       );
@@ -43,6 +29,8 @@ function groupByRecordNo(entries, problems) {
       if (field) throw new ImportProblem('repeatedNumber', { field, value: entry.fields.recordNo });
       person.fields = { ...entry.fields, ...person.fields };
       person.entries.push(entry);
+      if (entry.at.place === 'row') person.rows.push(entry.at);
+      if (entry.allergies) (person.allergies ??= []).push(...entry.allergies);
       people.set(numberOf(entry.fields), person);
     });
   }
@@ -51,8 +39,9 @@ function groupByRecordNo(entries, problems) {
 }
 
 /*
- * Joins the files' client entries to the agency's clients. A person is { id, at, fields, entries, sourceIds, stored }, and
- * `personOf` finds the one whom an order or an allergy names, in these files or among those imported earlier.
+ * Joins the files' client entries to the agency's clients. A person is
+ * { id, at, fields, entries, rows, allergies, sourceIds, stored }, and `personOf` finds the one whom an order or an allergy names,
+ * in these files or among those imported earlier.
  */
 export function matchPeople(entries, { agencyId, clients, problems }) {
   const listed = groupByRecordNo(entries, problems);
@@ -65,7 +54,8 @@ export function matchPeople(entries, { agencyId, clients, problems }) {
 
   function storedAs({ fields, sourceIds }, id) {
     const numbered = withNumber(numberOf(fields));
-    const same = (client) => isSamePerson(client, fields);
+    // The client whom this very row once made is the same person, however a supervisor has corrected her since.
+    const same = (client) => client.id === id || isSamePerson(client, fields);
     const unclaimed = (client) => !listed.has(numberOf(client)) && !people.has(client.id);
     const namesakes = withIdentity(identityOf(fields)).filter(unclaimed);
 

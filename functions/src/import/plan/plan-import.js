@@ -1,12 +1,17 @@
+import difference from 'lodash/difference.js';
 import groupBy from 'lodash/groupBy.js';
+import pickBy from 'lodash/pickBy.js';
 import sortBy from 'lodash/sortBy.js';
 
-import { attempt } from '../problems.js';
+import { fullName } from '../../../../domain/clients/clients.js';
+import { attempt, problemAt } from '../problems.js';
 import { effectOf } from '../steps.js';
-import { locationSteps } from './locations.js';
+import { indexBy } from './index-by.js';
+import { listedOrders } from './listed-orders.js';
+import { locationPlanner } from './locations.js';
 import { matchOrders } from './orders.js';
 import { matchPeople } from './people.js';
-import { matchPrograms } from './programs.js';
+import { matchPrograms, programWarnings } from './programs.js';
 
 const deathOf = ({ entries }) => entries.find(({ deceased }) => deceased)?.deceased;
 
@@ -14,31 +19,38 @@ function whyLeftOut(person) {
   if (deathOf(person)) return 'deceased';
 
   const inactive = person.stored?.archived || person.stored?.deleted || person.entries.some((entry) => entry.inactive);
+  // A roster with a row for each program may show a client as discharged from only one of them.
+  const discharged = person.entries.length > 0 && person.entries.every((entry) => entry.discharged);
 
-  return inactive ? 'inactiveClients' : null;
+  return inactive || discharged ? 'inactiveClients' : null;
 }
 
 /**
  * Works out what the result of `readFiles` would do to an agency. `stored` has the agency's records by collection, and
- * is empty when there is no agency. Each step comes with the stored record (`before`), its `effect` and its `client`.
+ * is empty when there is no agency. `edits` are the audit entries of supervisors' edits to them. Each step comes with the
+ * stored record (`before`), its `effect`, its `client` and the spreadsheet `rows` that it is from.
  */
-export function planImport(reading, { agencyId = null, stored = {} } = {}) {
+export function planImport(reading, { agencyId = null, stored = {}, edits = [] } = {}) {
   const {
     client: listed = [],
-    order: orders = [],
+    order: resourceOrders = [],
+    orderRow: orderRows = [],
     allergy: allergies = [],
     other = [],
   } = groupBy(reading.entries, 'kind');
   const problems = [...reading.problems];
+  const clients = [...listed.map(({ fields }) => fields), ...(stored.clients ?? []).filter(({ deleted }) => !deleted)];
+  const orders = [...resourceOrders, ...listedOrders(orderRows, { clients, problems })];
   const { people, personOf } = matchPeople(listed, { agencyId, clients: stored.clients ?? [], problems });
-  const { programsIn, programNames } = matchPrograms(listed, { agencyId, programs: stored.programs ?? [] });
-  const locationsOf = new Map(Object.entries(groupBy(stored.locations, 'clientId')));
+  const editsOf = indexBy(edits, ({ recordId }) => [recordId]);
+  const { programsIn, programNames } = matchPrograms(listed, { agencyId, programs: stored.programs ?? [], editsOf });
+  const locationSteps = locationPlanner({ stored: stored.locations, problems });
   const records = new Map(
     Object.entries(stored).flatMap(([entity, list]) => list.map((record) => [`${entity}/${record.id}`, record])),
   );
-  const leftOut = other.length > 0 ? { otherResources: other.length } : {};
+  const leftOut = pickBy({ otherResources: other.length, chosenRows: reading.rowsLeftOut });
   const leaveOut = (reason) => (leftOut[reason] = (leftOut[reason] ?? 0) + 1);
-  const { takeOrder, orderSteps } = matchOrders({
+  const { takeOrder, orderSteps, rowsOfOrder } = matchOrders({
     orders: stored.medOrders ?? [],
     today: reading.today,
     personOf,
@@ -49,8 +61,22 @@ export function planImport(reading, { agencyId = null, stored = {} } = {}) {
 
   function planned(step, person) {
     const before = records.get(`${step.entity}/${step.id}`);
+    const effect = effectOf(step, before, { edits: editsOf(step.id) });
+    const rows = step.entity === 'medOrders' ? rowsOfOrder.get(step.id) : person.rows;
 
-    return { step, before, effect: effectOf(step, before), client: person.stored ?? person.fields };
+    return { step, before, effect, client: person.stored ?? person.fields, rows };
+  }
+
+  function clientWarnings({ before, effect: { changes, overruled } }, at) {
+    const joined = difference(changes.programIds, before?.programIds).flatMap(
+      (id) => records.get(`programs/${id}`) ?? [],
+    );
+    const editsKept = overruled.map(({ field, value }) => ({
+      code: 'editStands',
+      values: { field, name: fullName(before), value: field === 'programIds' ? programNames.get(value) : value },
+    }));
+
+    return [...programWarnings(joined, at), ...editsKept.map((problem) => problemAt(at, 'value', problem))];
   }
 
   function takeAllergy({ patient, names }) {
@@ -70,7 +96,7 @@ export function planImport(reading, { agencyId = null, stored = {} } = {}) {
     return [
       ...programs.map(({ id, name }) => ({ entity: 'programs', id, fields: { name } })),
       { entity: 'clients', id: clientId, fields: { ...fields, programIds, sourceIds, allergies: person.allergies } },
-      ...locationSteps(person, { stored: locationsOf.get(clientId), problems }),
+      ...locationSteps(person),
       ...orderSteps(person),
     ];
   }
@@ -86,6 +112,7 @@ export function planImport(reading, { agencyId = null, stored = {} } = {}) {
     if (reason) leaveOut(reason);
     for (const one of (reason ? notices : stepsFor(person)).map((step) => planned(step, person))) {
       steps.set(`${one.step.entity}/${one.step.id}`, one);
+      if (one.step.entity === 'clients') problems.push(...clientWarnings(one, person.at));
     }
   }
 
@@ -97,7 +124,7 @@ export function planImport(reading, { agencyId = null, stored = {} } = {}) {
     steps: [...steps.values()],
     programNames,
     leftOut,
-    ignoredColumns: reading.ignoredColumns,
+    tables: reading.tables,
     problems: sortBy(problems, 'file', ({ row }) => row ?? 0),
   };
 }

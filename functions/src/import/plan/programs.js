@@ -1,11 +1,17 @@
 import sortBy from 'lodash/sortBy.js';
 
 import { foldName } from '../../../../domain/typing/fold-text.js';
+import { problemAt } from '../problems.js';
 import { stableId } from '../stable-id.js';
 
 // `programsIn` gives the programs, each { id, name }, that a cell's text means, whether they exist yet or not.
-export function matchPrograms(entries, { agencyId, programs }) {
+export function matchPrograms(entries, { agencyId, programs, editsOf }) {
   const known = new Map();
+
+  // A file may still call a program by a name that a supervisor has changed.
+  for (const { id, name } of programs) {
+    for (const { before } of editsOf(id)) if (before?.name) known.set(foldName(before.name), { id, name });
+  }
 
   // Of two programs with the same name, the program that is in use sorts last and wins.
   for (const { id, name } of sortBy(programs, ({ archived, deleted }) => !archived && !deleted)) {
@@ -29,3 +35,13 @@ export function matchPrograms(entries, { agencyId, programs }) {
 
   return { programsIn, programNames: new Map([...known.values(), ...programs].map(({ id, name }) => [id, name])) };
 }
+
+/** The warnings for a client who joins these stored programs, where one is not ready for visits. */
+export const programWarnings = (programs, at) =>
+  programs.flatMap(({ name, archived, deleted, serviceCodes }) => {
+    if (archived || deleted) return problemAt(at, 'nothing', { code: 'archivedProgram', values: { name } });
+
+    return serviceCodes?.length === 0
+      ? problemAt(at, 'nothing', { code: 'programWithoutCodes', values: { name } })
+      : [];
+  });

@@ -1,47 +1,111 @@
-import maxBy from 'lodash/maxBy.js';
+import sortBy from 'lodash/sortBy.js';
 
-import { foldText } from '../../../../domain/typing/fold-text.js';
+import { MEDICATION_COLUMNS } from '../../../../domain/import/column-fields.js';
+import { foldName } from '../../../../domain/typing/fold-text.js';
+import { ImportProblem } from '../problems.js';
+import { REQUIRED_FIELDS, shortened, tidy } from '../values.js';
+import { meaningOf } from './headings.js';
 
 export const HEADER_WITHIN_ROWS = 50;
 
-const HEADINGS = {
-  recordNo: 'record number, record no, record, mrn, medical record number, número de expediente, expediente',
-  firstName: 'first name, first, given name, nombre',
-  lastName: 'last name, last, family name, surname, apellido, apellidos',
-  dob: 'date of birth, dob, birth date, birthday, fecha de nacimiento',
-  gender: 'gender, sex, género, sexo',
-  address: 'address, street address, home address, dirección',
-  city: 'city, ciudad',
-  state: 'state',
-  zip: 'zip, zip code, postal code, código postal',
-  lat: 'latitude, lat, latitud',
-  lng: 'longitude, lng, lon, long, longitud',
-  program: 'program, programs, program name, programa, programas',
-  waiverType: 'waiver type, waiver',
-  waiverId: 'waiver id, waiver number, waiver no',
-  waiverStart: 'waiver start, waiver start date',
-  waiverEnd: 'waiver end, waiver end date',
-};
+/** The fields that several columns may fill together. */
+export const JOINED_FIELDS = ['allergies', 'drugAllergies', 'otherAllergies', 'times', 'directions'];
 
-// "Date_of_Birth", "DATE OF BIRTH*" and "Date of birth (required)" are one heading.
-const headingKey = (heading) =>
-  foldText(heading)
-    .replace('#', 'number')
-    .replace(/\([^()]*\)|[^a-z0-9]/g, '');
+const MAX_COLUMNS = 1000;
+const MATCHED_BY_HAND = -1;
+const DOSAGE_FIELDS = ['strength', 'dose', 'route', 'frequency', 'prn', 'prescriber'];
 
-const FIELDS = new Map(
-  Object.entries(HEADINGS).flatMap(([field, list]) => list.split(', ').map((heading) => [headingKey(heading), field])),
-);
+// A repeated heading is numbered, so that each of its columns can be matched by itself.
+function headingsOf(row) {
+  const counts = new Map();
 
-export const fieldOf = (heading) => FIELDS.get(headingKey(heading));
+  return row.slice(0, MAX_COLUMNS).map((cell) => {
+    const heading = shortened(tidy(cell));
+    const count = (counts.get(foldName(heading)) ?? 0) + 1;
 
-// The header is the row near the top that names the most columns, so titles and notes may stand above it.
-export function findHeader(rows) {
-  const candidates = rows.slice(0, HEADER_WITHIN_ROWS).map((headings, index) => {
-    const fields = headings.map(fieldOf);
+    counts.set(foldName(heading), count);
 
-    return { index, headings, fields, known: fields.filter(Boolean).length };
+    return heading && count > 1 ? `${heading} (${count})` : heading;
   });
+}
 
-  return maxBy(candidates, 'known') ?? { index: 0, headings: [], fields: [], known: 0 };
+// Of several columns for one field, the surest is read. Where two are only likely, neither is.
+function withoutRivals(meanings) {
+  const known = meanings.filter((meaning) => meaning?.field);
+
+  return meanings.map((meaning) => {
+    if (!meaning?.field || JOINED_FIELDS.includes(meaning.field)) return meaning;
+
+    const rivals = known.filter(({ field, tier }) => field === meaning.field && tier <= meaning.tier);
+    const loses = rivals.some(({ tier }) => tier < meaning.tier) || (rivals.length > 1 && meaning.tier > 0);
+
+    return loses ? undefined : meaning;
+  });
+}
+
+// What some headings mean depends on the others: "Status" is an order's beside "Medication", and otherwise a client's.
+function fieldsOf(meanings) {
+  const has = (field) => meanings.some((meaning) => meaning?.field === field);
+  const chosen = (field) => meanings.some((meaning) => meaning?.field === field && meaning.tier === MATCHED_BY_HAND);
+  const isRoster = missingForClients(meanings.map((meaning) => meaning?.field)).length === 0;
+  // A roster may list all of a client's medications in one cell, which is no order.
+  const listsOrders = has('drugName') && (chosen('drugName') || !isRoster || DOSAGE_FIELDS.some(has));
+
+  return meanings.map((meaning) => {
+    const { field = null, tier } = meaning ?? {};
+
+    if (!listsOrders && field === 'status' && !has('clientStatus')) return 'clientStatus';
+    if (tier === MATCHED_BY_HAND) return field;
+    if (!listsOrders && MEDICATION_COLUMNS.includes(field)) return null;
+    if (field === 'fullName') return has('firstName') || has('lastName') ? null : field;
+
+    return ['firstName', 'lastName'].includes(field) && chosen('fullName') ? null : field;
+  });
+}
+
+/** The required fields that a sheet with these columns lacks, to be a roster. */
+export const missingForClients = (fields) =>
+  REQUIRED_FIELDS.filter(
+    (field) => !fields.includes(field) && !(field.endsWith('Name') && fields.includes('fullName')),
+  );
+
+/** Of several headers, the one that names the most fields or, with fewer than two, that has the most words. */
+export const bestHeader = (headers) =>
+  sortBy(
+    headers,
+    ({ known }) => (known > 1 ? -known : 0),
+    ({ known, headings }) => (known > 1 ? 0 : -headings.filter((heading) => /^\p{L}/u.test(heading)).length),
+  )[0];
+
+/**
+ * A sheet's header, as { index, headings, fields, known }. It is a row near the top, so titles and notes may stand above
+ * it. `matches` are the { heading, field } that a person chose, with a null field for a column that is not to be read.
+ */
+export function findHeader(rows, matches = []) {
+  const chosen = new Map(matches.map(({ heading, field }) => [foldName(heading), { field, tier: MATCHED_BY_HAND }]));
+  const candidates = rows.slice(0, HEADER_WITHIN_ROWS).map((row, index) => {
+    const headings = headingsOf(row);
+    const meanings = headings.map((heading) => chosen.get(foldName(heading)) ?? meaningOf(heading));
+
+    return { index, headings, meanings, known: meanings.filter(Boolean).length };
+  });
+  const { meanings, ...header } = bestHeader(candidates) ?? { index: 0, headings: [], meanings: [], known: 0 };
+
+  return { ...header, fields: fieldsOf(withoutRivals(meanings)) };
+}
+
+/** Why a sheet with this header can be read neither as a roster nor as a medication list, or undefined if it can. */
+export function headerProblem({ index, fields }, rows) {
+  const missing = missingForClients(fields);
+  const namesClient = !missing.includes('recordNo') || !missing.some((field) => field.endsWith('Name'));
+  const repeated = fields.find(
+    (field, column) => field && !JOINED_FIELDS.includes(field) && fields.indexOf(field) < column,
+  );
+
+  if (rows.every((row) => row.length === 0)) return new ImportProblem('empty');
+  if (rows[index].slice(MAX_COLUMNS).some(tidy)) return new ImportProblem('tooManyColumns', { limit: MAX_COLUMNS });
+  if (missing.length > 0 && !(fields.includes('drugName') && namesClient))
+    return new ImportProblem('missingColumns', { fields: missing });
+
+  return repeated && new ImportProblem('repeatedColumn', { field: repeated });
 }

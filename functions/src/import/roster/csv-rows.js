@@ -1,17 +1,19 @@
-import maxBy from 'lodash/maxBy.js';
 import Papa from 'papaparse';
 
 import { checkCount, ImportProblem } from '../problems.js';
-import { findHeader, HEADER_WITHIN_ROWS } from './columns.js';
+import { bestHeader, findHeader, HEADER_WITHIN_ROWS } from './columns.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const BLANK = [];
 
-export function csvRows(text) {
+export function csvRows(text, matches) {
   // A title row misleads the parser's own guess, so the delimiter is the one that yields a header.
-  const delimiter = maxBy(
-    DELIMITERS,
-    (one) => findHeader(Papa.parse(text.slice(0, 65_536), { delimiter: one, preview: HEADER_WITHIN_ROWS }).data).known,
+  const { delimiter } = bestHeader(
+    DELIMITERS.map((one) => {
+      const { data } = Papa.parse(text.slice(0, 65_536), { delimiter: one, preview: HEADER_WITHIN_ROWS });
+
+      return { ...findHeader(data, matches), delimiter: one };
+    }),
   );
   const rows = [];
   let filled = 0;

@@ -1,0 +1,81 @@
+import { foldText } from '../../../../domain/typing/fold-text.js';
+
+// Headings by field, in three tiers. Where two columns could be one field, as MRN and Member ID, the earlier tier wins.
+const CERTAIN = {
+  recordNo: 'record number, record no, record, mrn, medical record number, número de expediente, expediente',
+  firstName: 'first name, first, given name, nombre',
+  lastName: 'last name, last, family name, surname, apellido, apellidos',
+  dob: 'date of birth, dob, birth date, birthday, fecha de nacimiento',
+  gender: 'gender, sex, género, sexo',
+  address: 'address, street address, home address, dirección',
+  city: 'city, ciudad',
+  state: 'state',
+  zip: 'zip, zip code, postal code, código postal',
+  lat: 'latitude, lat, latitud',
+  lng: 'longitude, lng, lon, long, longitud',
+  program: 'program, programs, program name, programa, programas',
+  waiverType: 'waiver type, waiver',
+  waiverId: 'waiver id, waiver number, waiver no',
+  waiverStart: 'waiver start, waiver start date',
+  waiverEnd: 'waiver end, waiver end date',
+};
+const LIKELY = {
+  recordNo: `client id, client #, client no, patient id, patient #, patient no, mr #, medical record, medical record no,
+    chart #, chart no`,
+  firstName: 'fname, name first, legal first name, nombres',
+  lastName: 'lname, name last, legal last name',
+  fullName: `name, full name, last first, last first mi, last first middle, last name first name, nombre completo,
+    nombre del cliente, nombre del paciente`,
+  clientStatus: 'client status, patient status, member status, enrollment status',
+  address: 'address 1, address line 1, street, street 1, street address 1, service address, domicilio',
+  address2: 'address 2, address line 2, street 2, street address 2, apt, apartment',
+  city: 'town',
+  allergies: 'allergies, allergy, known allergies, allergy list, alergias',
+  drugAllergies: 'drug allergies, medication allergies, med allergies',
+  otherAllergies: 'other allergies, food allergies, environmental allergies',
+  drugName: 'medication, medications, medication name, med, med name, medicine, drug, drug name, medicamento',
+  strength: 'strength, concentración',
+  form: 'form, dosage form, dose form',
+  dose: 'dose, dosage, dosis',
+  unit: 'unit, units, dose unit, unidad',
+  route: 'route, vía',
+  frequency: 'frequency, freq, how often, schedule, frecuencia',
+  times: 'time, times, admin time, admin times, time of day, horario',
+  prn: 'prn, as needed',
+  directions: 'directions, instructions, special instructions, sig, notes, comments, instrucciones, indicaciones',
+  startDate: 'start, start date, date started, fecha de inicio',
+  endDate: 'end, end date, stop date, dc date, discontinue date, discontinued date, date discontinued, fecha de fin',
+  prescriber: 'prescriber, prescribed by, prescribing physician, ordering physician, prescriptor',
+  purpose: 'purpose, reason, indication, motivo',
+  status: 'status, active, order status, medication status',
+};
+const POSSIBLE = {
+  recordNo: `member id, member #, participant id, participant #, consumer id, consumer #, resident id, resident #,
+    individual id, recipient id, case #`,
+  fullName: 'client, patient, member, participant, consumer, resident, individual, cliente, paciente',
+  prescriber: 'physician, doctor, médico',
+};
+
+const ABOUT_A_CLIENT = /^(client|patient|pt|member|participant|consumer|resident|individual|recipient)('s)?/;
+
+// "Date_of_Birth" and "DATE OF BIRTH*" are one heading.
+const keyOf = (folded) => folded.replace('#', 'number').replace(/[^a-z0-9]/g, '');
+
+const MEANINGS = new Map(
+  [CERTAIN, LIKELY, POSSIBLE].flatMap((headings, tier) =>
+    Object.entries(headings).flatMap(([field, list]) =>
+      list.split(',').map((heading) => [keyOf(foldText(heading)), { field, tier }]),
+    ),
+  ),
+);
+
+// Brackets count in "Name (Last)", and are only a remark in "Date of birth (required)".
+const lookUp = (folded) => MEANINGS.get(keyOf(folded)) ?? MEANINGS.get(keyOf(folded.replace(/\([^()]*\)/g, '')));
+
+/** What a heading means, as { field, tier }, or undefined. "Patient First Name" means the same as "First name". */
+export function meaningOf(heading) {
+  const folded = foldText(heading).trim();
+  const bare = lookUp(folded.replace(ABOUT_A_CLIENT, ''));
+
+  return lookUp(folded) ?? (bare && { ...bare, tier: Math.max(bare.tier, 1) });
+}
