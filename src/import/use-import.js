@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual.js';
 import sumBy from 'lodash/sumBy.js';
 import { useEffect, useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
@@ -8,13 +9,24 @@ import { isOfflineError } from '#src/errors/coded-error.js';
 import { useServices } from '#src/hooks/use-services.js';
 import { callServer, withoutListeners } from '#src/store/server-requests.js';
 
-const START = { phase: 'choosing', files: [], preview: null, sentBatches: 0, failure: null };
+import { NO_CHOICES, withoutRowsOf } from './import-choices.js';
+
+const START = {
+  phase: 'choosing',
+  files: [],
+  choices: NO_CHOICES,
+  preview: null,
+  sentBatches: 0,
+  editedMeanwhile: 0,
+  failure: null,
+};
 const EXPECTED = ['unreachable', 'denied'];
 
 /**
  * The state and actions of the import screen. `phase` goes from choosing to reading, then to previewing, or to unread
- * if the files could not be read. From there it goes to importing, then to finished or stopped. A `failure` is {
- * refusal } when the files are at fault and { code } otherwise.
+ * if the files could not be read. From there it goes to importing, then to finished or stopped. A `failure` is
+ * { refusal } when the files are at fault and { code } otherwise. A preview keeps the `choices` that it was made with,
+ * and is `outdated` once the supervisor has changed them.
  */
 export function useImport() {
   const dispatch = useDispatch();
@@ -39,16 +51,21 @@ export function useImport() {
     update({ phase, failure: { code: EXPECTED.includes(code) ? code : 'failed' } });
   }
 
-  async function read(files) {
+  async function read(files, choices) {
     if (files.length === 0) return setState(START);
 
-    const request = { files: files.map(({ name, base64 }) => ({ name, base64 })) };
+    const request = {
+      files: files.map(({ name, base64 }) => ({ name, base64 })),
+      matches: choices.matches,
+      leftOutRows: choices.leftOut.flatMap(({ rows }) => rows),
+    };
 
-    setState({ ...START, phase: 'reading', files });
+    setState({ ...START, phase: 'reading', files, choices });
     try {
       const preview = await dispatch(callServer('previewImport', request, { timeoutMs: 5 * MINUTE }));
 
-      update({ phase: 'previewing', preview });
+      // A server of an earlier release sends no `tables`.
+      update({ phase: 'previewing', preview: { tables: [], ...preview, choices } });
     } catch (error) {
       fail('unread', error);
     }
@@ -66,16 +83,23 @@ export function useImport() {
       return update({ failure: { refusal: { code: 'tooLarge' }, file: picked.name } });
     }
 
-    await read([...others, { name: picked.name, size: picked.size, base64: await picked.readBase64() }]);
+    const file = { name: picked.name, size: picked.size, base64: await picked.readBase64() };
+
+    await read([...others, file], withoutRowsOf(state.choices, file.name));
   }
 
   async function apply() {
     const { batches } = state.preview;
 
     async function send() {
+      let { editedMeanwhile } = state;
+
       for (let index = state.sentBatches; index < batches.length && isMounted.current; index++) {
-        await dispatch(callServer('applyImport', { packed: batches[index].packed }, { timeoutMs: 2 * MINUTE }));
-        update({ sentBatches: index + 1 });
+        const { packed } = batches[index];
+        const answer = await dispatch(callServer('applyImport', { packed }, { timeoutMs: 2 * MINUTE }));
+
+        editedMeanwhile += answer.editedMeanwhile ?? 0;
+        update({ sentBatches: index + 1, editedMeanwhile });
       }
     }
 
@@ -92,10 +116,16 @@ export function useImport() {
     ...state,
     total: sumBy(state.preview?.batches, 'size'),
     done: sumBy(state.preview?.batches.slice(0, state.sentBatches), 'size'),
+    outdated: Boolean(state.preview) && !isEqual(state.choices, state.preview.choices),
+    choose: (choices) => update({ choices }),
     addFile,
     apply,
-    removeFile: (file) => read(state.files.filter((one) => one !== file)),
-    readAgain: () => read(state.files),
+    removeFile: (file) =>
+      read(
+        state.files.filter((one) => one !== file),
+        withoutRowsOf(state.choices, file.name),
+      ),
+    readAgain: () => read(state.files, state.choices),
     startOver: () => setState(START),
   };
 }

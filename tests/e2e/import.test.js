@@ -30,18 +30,18 @@ test('a supervisor previews two files, imports them across a lost connection, an
   await upload('Choose a file', roster);
   await phone.sees('Row 4 of roster.csv');
   await upload('Add another file', ndjson(patient(), order(), allergy('Latex')));
-  await phone.sees('Import 5 records');
+  await phone.sees('Import 6 records');
   await phone.check('import-preview');
   await phone.text('Columns not read: SSN').scrollIntoViewIfNeeded();
   await phone.check('import-problems');
   expect(await agency.all('clients')).toEqual([]);
 
   await phone.page.route('**/applyImport', (route) => route.abort(), { times: 1 });
-  await phone.tap('Import 5 records');
+  await phone.tap('Import 6 records');
   await phone.sees('The import stopped');
   await phone.check('import-stopped');
   await phone.tap('Continue import');
-  await phone.sees('5 records saved.');
+  await phone.sees('6 records saved.');
   await phone.check('import-finished');
   expect((await agency.all('clients')).map(({ recordNo }) => recordNo).sort()).toEqual(['007', '008']);
 
@@ -63,4 +63,40 @@ test('a supervisor previews two files, imports them across a lost connection, an
   await phone.tap(/Order no longer active/);
   await phone.sees('Sertraline 50 MG: stopped');
   await phone.check('import-review-item');
+});
+
+test('a supervisor matches headings, leaves a row out, and imports a medication list as drafts', async () => {
+  const agency = await newAgency();
+  const phone = await openPhone({ size: 'small' });
+  const upload = (button, { name, bytes }) => phone.upload(button, { name, mimeType: 'text/plain', buffer: bytes });
+  const census = csv(
+    'Key,Client Name,Born,Address,Allergies',
+    '0071,"Pine, Ada",3/4/1952,4 Oak Lane,"Penicillin (rash, hives)"',
+    '0099,"Client, Test",1/1/1950,,NKA',
+  );
+
+  await phone.signIn(agency.supervisor);
+  await phone.tap('Agency', 'tab');
+  await phone.tap('Import');
+  await upload('Choose a file', census);
+  await phone.sees('No column was recognized as: Record number, Date of birth.');
+  await phone.check('import-unmatched');
+  await phone.choose('Key', 'Record number');
+  await phone.choose('Born', 'Date of birth');
+  await phone.check('import-matching');
+  await phone.tap('Update preview');
+
+  await phone.tap('Leave out, Test Client');
+  await phone.check('import-leaving-out');
+  await phone.tap('Update preview');
+  await phone.sees('1 row that you chose');
+  await upload('Add another file', file('Client,Drug,Strength,Sig\nAda Pine,Senna,8.6 mg,Two at bedtime', 'meds.csv'));
+  await phone.text('Dosage: Two at bedtime').scrollIntoViewIfNeeded();
+  await phone.check('import-medication-list');
+  await phone.tap('Import 3 records');
+  await phone.sees('Imported orders are drafts.');
+
+  expect(await agency.all('clients')).toMatchObject([{ lastName: 'Pine', allergies: ['Penicillin (rash, hives)'] }]);
+  expect(await agency.all('locations')).toMatchObject([{ address: '4 Oak Lane' }]);
+  expect(await agency.all('medOrders')).toMatchObject([{ source: { drugName: 'Senna 8.6 mg' }, versions: [] }]);
 });

@@ -1,6 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { needsMatching } from '#domain/import/column-fields.js';
 import { problemCause } from '#domain/import/wording.js';
 import { Button } from '#src/components/button.jsx';
 import { Card } from '#src/components/card.jsx';
@@ -22,7 +23,7 @@ export function ImportFileScreen({ navigation }) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const online = useOnline();
-  const { phase, files, preview, failure, done, total, ...actions } = useImport();
+  const { phase, files, choices, preview, outdated, failure, done, total, editedMeanwhile, ...actions } = useImport();
   const add = useAction(actions.addFile, { failure: t('import:pickFailed') });
   const apply = useAction(actions.apply);
   const underWay = phase === 'importing' || phase === 'stopped';
@@ -39,10 +40,17 @@ export function ImportFileScreen({ navigation }) {
 
   const onServer = (title, onPress) => ({ title, onPress, disabled: !online });
   const startOver = { title: t('import:startOver'), variant: 'outline', onPress: actions.startOver };
+  const needsUpdate = outdated || (total === 0 && preview?.tables.some(needsMatching));
+  const updatePreview = {
+    title: t('import:updatePreview'),
+    disabled: !online || !outdated,
+    onPress: actions.readAgain,
+  };
+  const importRecords = total > 0 ? onServer(t('import:apply', { count: total }), apply.run) : startOver;
   const mainAction = {
     choosing: { ...onServer(t('import:choose'), add.run), icon: 'file-upload-outline' },
     unread: failure?.refusal ? startOver : onServer(t('common:retry'), actions.readAgain),
-    previewing: total > 0 ? onServer(t('import:apply', { count: total }), apply.run) : startOver,
+    previewing: needsUpdate ? updatePreview : importRecords,
     importing: { title: t('import:importing'), disabled: true },
     stopped: failure?.refusal ? startOver : onServer(t('import:resume'), apply.run),
     finished: { ...startOver, title: t('import:again') },
@@ -91,8 +99,10 @@ export function ImportFileScreen({ navigation }) {
         />
       ) : null}
       {phase === 'reading' ? <Loading label={t('import:reading')} /> : null}
-      {phase === 'previewing' ? <ImportPreview preview={preview} /> : null}
-      {phase === 'finished' ? <ImportOutcome preview={preview} total={total} /> : null}
+      {phase === 'previewing' ? <ImportPreview choices={choices} preview={preview} onChoose={actions.choose} /> : null}
+      {phase === 'finished' ? (
+        <ImportOutcome editedMeanwhile={editedMeanwhile} preview={preview} total={total} />
+      ) : null}
     </Screen>
   );
 }

@@ -18,7 +18,8 @@ export function ImportIntro() {
       </Column>
       <RowGroup>
         <ListRow detail={t('import:intro.rosterDetail')} icon="table-account" title={t('import:intro.roster')} />
-        <ListRow detail={t('import:intro.fhirDetail')} icon="pill" title={t('import:intro.fhir')} />
+        <ListRow detail={t('import:intro.medicationsDetail')} icon="pill" title={t('import:intro.medications')} />
+        <ListRow detail={t('import:intro.fhirDetail')} icon="hospital-box-outline" title={t('import:intro.fhir')} />
       </RowGroup>
       <Text variant="detail">{t('import:intro.limits')}</Text>
     </>

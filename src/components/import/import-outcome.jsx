@@ -7,7 +7,7 @@ import { routes } from '#src/navigation/routes.js';
 import { ImportProblems } from './import-problems.jsx';
 
 /** What a finished import saved, and the supervisor's next steps, such as setting up imported orders. */
-export function ImportOutcome({ preview, total }) {
+export function ImportOutcome({ preview, total, editedMeanwhile }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { counts, forReview, newPrograms, withoutProgram } = preview;
@@ -15,6 +15,9 @@ export function ImportOutcome({ preview, total }) {
   return (
     <>
       <Notice announce message={t('import:saved', { count: total })} title={t('import:finished')} tone="success" />
+      {editedMeanwhile > 0 ? (
+        <Notice message={t('import:editedMeanwhile', { count: editedMeanwhile })} tone="warning" />
+      ) : null}
       {forReview.total > 0 ? (
         <Notice
           action={{ title: t('import:next.openReview'), onPress: () => navigation.navigate(routes.review) }}

@@ -1,17 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
-import { differenceText, leftOutLines } from '#domain/import/wording.js';
-import { Card } from '#src/components/card.jsx';
-import { Chip } from '#src/components/chip.jsx';
-import { Column } from '#src/components/layout/column.jsx';
-import { Row } from '#src/components/layout/row.jsx';
+import { needsMatching } from '#domain/import/column-fields.js';
+import { leftOutLines } from '#domain/import/wording.js';
 import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { Section } from '#src/components/layout/section.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { Text } from '#src/components/text.jsx';
 
+import { ColumnMatches } from './column-matches.jsx';
 import { ImportProblems } from './import-problems.jsx';
+import { PlannedRecord } from './planned-record.jsx';
 import { PreviewList } from './preview-list.jsx';
 
 const ICONS = {
@@ -21,32 +20,16 @@ const ICONS = {
   programs: 'folder-outline',
 };
 
-function PlannedRecord({ item }) {
+export function ImportPreview({ preview, choices, onChoose }) {
   const { t } = useTranslation();
-
-  return (
-    <Card>
-      <Column gap="xs">
-        <Text variant="strong">{item.name}</Text>
-        {item.detail ? <Text variant="detail">{item.detail}</Text> : null}
-        {item.flag ? (
-          <Row>
-            <Chip label={t(`flags:${item.flag}.title`)} tone="warning" />
-          </Row>
-        ) : null}
-        {item.differences.map((difference) => (
-          <Text key={difference.field}>{differenceText(t, difference)}</Text>
-        ))}
-      </Column>
-    </Card>
-  );
-}
-
-export function ImportPreview({ preview }) {
-  const { t } = useTranslation();
-  const leftOut = leftOutLines(t, preview);
   const usable = preview.counts.length > 0;
-  const cause = usable ? 'nothingNew' : 'nothingUsable';
+  const unmatched = preview.tables.some(needsMatching);
+  const leftOut = leftOutLines(t, unmatched && !usable ? { ...preview, ignoredColumns: [] } : preview);
+  const cause = (unmatched && 'unmatched') || (usable ? 'nothingNew' : 'nothingUsable');
+  const { leftOut: chosen } = preview.choices;
+  const records = (name, list = preview[name]) => (
+    <PreviewList Item={PlannedRecord} choices={choices} list={list} name={name} onChoose={onChoose} />
+  );
 
   return (
     <>
@@ -55,7 +38,7 @@ export function ImportPreview({ preview }) {
           announce
           message={t(`import:nothingToSave.${cause}.message`)}
           title={t(`import:nothingToSave.${cause}.title`)}
-          tone={usable ? 'success' : 'neutral'}
+          tone={cause === 'nothingNew' ? 'success' : 'neutral'}
         />
       ) : null}
       {usable ? (
@@ -72,7 +55,7 @@ export function ImportPreview({ preview }) {
           </RowGroup>
         </Section>
       ) : null}
-      <PreviewList Item={PlannedRecord} list={preview.forReview} name="forReview" />
+      {records('forReview')}
       <ImportProblems preview={preview} />
       {leftOut.length > 0 ? (
         <Section gap="xs" title={t('import:leftOutTitle')}>
@@ -81,9 +64,13 @@ export function ImportPreview({ preview }) {
           ))}
         </Section>
       ) : null}
-      {['newPrograms', 'changed', 'added'].map((name) => (
-        <PreviewList key={name} Item={PlannedRecord} list={preview[name]} name={name} />
+      {preview.tables.map((table) => (
+        <ColumnMatches key={`${table.file}/${table.sheet}`} choices={choices} table={table} onChoose={onChoose} />
       ))}
+      {records('chosenRows', { items: chosen, total: chosen.length })}
+      {records('newPrograms')}
+      {records('changed')}
+      {records('added')}
     </>
   );
 }

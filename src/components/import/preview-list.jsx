@@ -11,8 +11,9 @@ const STEP = 50;
 
 /**
  * One list of an import's preview, shown a few items at a time. `total` may exceed the `items` that the server sent.
+ * Each `Item` gets its `item` and any other props.
  */
-export function PreviewList({ name, list: { items, total }, count = total, Item }) {
+export function PreviewList({ name, list: { items, total }, count = total, Item, ...itemProps }) {
   const { t } = useTranslation();
   const format = useFormat();
   const [shown, setShown] = useState(AT_FIRST);
@@ -23,7 +24,7 @@ export function PreviewList({ name, list: { items, total }, count = total, Item 
   return (
     <Section detail={format.number(count)} gap="sm" title={title}>
       {items.slice(0, shown).map((item, index) => (
-        <Item key={index} item={item} />
+        <Item key={index} item={item} {...itemProps} />
       ))}
       {shown < items.length ? (
         <Button
