@@ -91,6 +91,7 @@ export async function tourOf(all, caregiverId) {
       screen(routes.memberEditor, { id: caregiverId }),
       screen(routes.credentialEditor, { userId: caregiverId }),
       screen(routes.agencySettings),
+      screen(routes.linkSignIn, { id: caregiverId }),
       screen(routes.importFile),
       screen(routes.reports),
       screen(routes.report, { report: 'timesheet' }),

@@ -58,6 +58,7 @@ export const routes = {
   auditTrail: 'AuditTrail',
 
   team: 'Team',
+  linkSignIn: 'LinkSignIn', // { id }, of the newcomer
   teamMember: 'TeamMember', // { id }
   memberEditor: 'MemberEditor', // { id }
   credentialEditor: 'CredentialEditor', // { userId, credentialId?, renewsId? }

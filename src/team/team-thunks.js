@@ -5,6 +5,8 @@ const REASONS = [
   'changed',
   'lastSupervisor',
   'unknownProgram',
+  'supervisorAccount',
+  'signInTaken',
   'employeeNoTaken',
   'credentialChanged',
   'tooManyCredentials',
@@ -14,10 +16,11 @@ const explain = explainRefusal(Object.fromEntries(REASONS.map((reason) => [reaso
 
 // Only the server writes a member's document, so a change needs a connection and is never queued.
 const memberChange = (callable) => (request) => async (dispatch) => {
-  const member = await dispatch(callServer(callable, request)).catch(explain);
+  const changed = await dispatch(callServer(callable, request)).catch(explain);
 
-  await dispatch(keepCopies({ users: [member] }));
+  await dispatch(keepCopies({ users: [changed].flat() }));
 };
 
 export const updateMember = memberChange('updateMember');
+export const linkMember = memberChange('linkMember');
 export const saveCredential = memberChange('saveCredential');

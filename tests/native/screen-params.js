@@ -52,6 +52,7 @@ export function screenParams({ agency, today, caregivers: [caregiver], cases, re
     [routes.reviewItem]: { ids: [records('alerts').findLast(({ status }) => status === 'open').id] },
     [routes.reviewRoutine]: { topic: 'all' },
     [routes.removedRecord]: { entity: 'notes', ...latest('notes') },
+    [routes.linkSignIn]: { id: caregiver.id },
     [routes.teamMember]: { id: caregiver.id },
     [routes.memberEditor]: { id: caregiver.id },
     [routes.credentialEditor]: { userId: caregiver.id },

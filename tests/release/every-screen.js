@@ -7,6 +7,7 @@ export async function agencyWithEverything() {
   const at = (time) => ({ at: agency.time(time) });
 
   await agency.addMember();
+  await agency.addMember({ name: 'Inés Okafor', approved: false });
   await agency.add('locations');
   await agency.add('goals', { title: 'Makes a sandwich', targetRate: 80 });
   await agency.add('medOrders', { drugName: 'Lisinopril', times: ['12:00'], startDate: agency.day() });
@@ -99,6 +100,7 @@ export const WAYS_IN = {
   [routes.removedRecord]: taps(routes.auditTrail, /^Open: Visit/),
 
   [routes.team]: taps(routes.agency, 'Team'),
+  [routes.linkSignIn]: taps(routes.team, 'Inés Okafor', 'Link to an existing account'),
   [routes.teamMember]: taps(routes.team, 'Maria Delgado'),
   [routes.memberEditor]: taps(routes.teamMember, 'Edit'),
   [routes.credentialEditor]: taps(routes.teamMember, 'Add credential'),

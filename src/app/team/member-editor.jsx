@@ -9,6 +9,7 @@ import { foldName } from '#domain/typing/fold-text.js';
 import { Button } from '#src/components/button.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { WithOriginal } from '#src/components/records/with-original.jsx';
+import { MemberSignIn } from '#src/components/team/member-sign-in.jsx';
 import { useConfirm } from '#src/confirm/use-confirm.js';
 import { ChoiceField } from '#src/forms/choice-field.jsx';
 import { FormScreen } from '#src/forms/form-screen.jsx';
@@ -102,12 +103,8 @@ function MemberForm({ member, onRemoved }) {
       {membership === 'waiting' || membership === 'deactivated' ? (
         <Notice message={t(`team:about.${membership}`)} title={t(`team:membership.${membership}`)} />
       ) : null}
-      <TextField
-        control={control}
-        hint={t('team:hints.name', { account: member.fhirUser })}
-        label={t('fields:name.displayName')}
-        name="displayName"
-      />
+      {membership === 'waiting' ? <MemberSignIn member={member} /> : null}
+      <TextField control={control} label={t('fields:name.displayName')} name="displayName" />
       <ChoiceField
         segmented
         control={control}

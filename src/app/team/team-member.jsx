@@ -7,6 +7,7 @@ import { Screen } from '#src/components/layout/screen.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { MissingRecord } from '#src/components/records/missing-record.jsx';
 import { MemberCredentials } from '#src/components/team/member-credentials.jsx';
+import { MemberSignIn } from '#src/components/team/member-sign-in.jsx';
 import { ValueRow } from '#src/components/value-row.jsx';
 import { useRecord } from '#src/hooks/use-record.js';
 import { routes } from '#src/navigation/routes.js';
@@ -43,6 +44,7 @@ export function TeamMemberScreen({ navigation, route: { params } }) {
         ))}
       </RowGroup>
       <MemberCredentials member={member} />
+      <MemberSignIn member={member} />
     </Screen>
   );
 }
