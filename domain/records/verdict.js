@@ -1,8 +1,8 @@
 import without from 'lodash/without.js';
 
 import { DAY } from '../calendar/days.js';
-import { isCorrection, isLocked, isSupervisor, writeRefusal } from './access.js';
-import { assignmentTo } from './assignment.js';
+import { isAuthorOf, isCorrection, isLocked, isSupervisor, writeRefusal } from './access.js';
+import { assignmentTo, HAND_IN_TIME } from './assignment.js';
 import { mergeByField } from './merge.js';
 import { dayAfterEdit } from './record-day.js';
 import { entities, fixedFields } from './registry.js';
@@ -14,7 +14,7 @@ import { applied, inConflict, needsApproval, refused } from './verdict-kinds.js'
  * @property {object} item The well-formed item.
  * @property {object | null} current The server's copy of its record.
  * @property {object} [waitingCreation] The conflict that contains the record, if the sender's creation of it needed approval.
- * @property {object} user The sender.
+ * @property {object} user The sender, with `lapsedAt` if her phone's sign-in has lapsed.
  * @property {number} now The server's time.
  * @property {number} [clockErrorMs] How far the phone's clock is ahead of it.
  * @property {string} timezone The agency's.
@@ -31,11 +31,17 @@ function changesOf({ entity, record, before }, copy) {
 const senderAssignment = ({ item: { entity, record }, user, now }) =>
   entities[entity].belongsTo === 'client' ? assignmentTo(user, record.clientId, now) : 'current';
 
+// After a sign-in has lapsed, the agency may have closed its account. The sender can then do only what a former assignee can:
+// hand in the care that she gave.
+const isHandedIn = ({ item: { entity, record }, user, now }) =>
+  isAuthorOf(user, entity, record) && !entities[entity].assigneesOnly && now <= user.lapsedAt + HAND_IN_TIME;
+
 /** Why the item needs approval on account of who sends it, or null. */
 export function senderCause(arrival) {
   const accepted = entities[arrival.item.entity].assigneesOnly ? ['current'] : ['current', 'recent'];
 
   if (!arrival.user.active) return 'inactive';
+  if (arrival.user.lapsedAt && !isHandedIn(arrival)) return 'signInLapsed';
 
   return accepted.includes(senderAssignment(arrival)) ? null : 'unassigned';
 }

@@ -3,7 +3,7 @@ const FALLBACKS = [
   [/^flags:.*\.title$/, 'versions:unknown.flag'],
   [/^flags:.*\.detail$/, 'versions:unknown.flagDetail'],
   [/^fields:entity\./, 'versions:unknown.record'],
-  [/^sync:held\./, 'versions:unknown.whyWaiting'],
+  [/^sync:setAside\./, 'versions:unknown.whyWaiting'],
 ];
 
 /** The key of the words to show in place of a key that has none. */
