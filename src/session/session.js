@@ -2,6 +2,7 @@ import { OFFLINE_CODES } from '#src/errors/coded-error.js';
 import { withDeadline } from '#src/errors/deadline.js';
 import { createQueue } from '#src/storage/task-queue.js';
 import { wipeVault } from '#src/storage/vault.js';
+import { signInRenewed } from '#src/store/sync-status.js';
 
 import { createCurrentWorkspace } from './current-workspace.js';
 import { watchIdle } from './idle-watch.js';
@@ -45,9 +46,14 @@ export function createSession(services, features) {
     if (profile?.userId === userId && !profile.leaving) state.apply(events.refused());
   }
 
-  async function switchUser({ token, user, agency }) {
+  async function adoptToken(token) {
     let isWanted = true;
+    const signingIn = backend.auth.signIn(token, () => isWanted);
 
+    await withDeadline(clock, ANSWER_TIMEOUT_MS, signingIn).finally(() => (isWanted = false));
+  }
+
+  async function switchUser({ token, user, agency }) {
     await state.rememberAgency(agency.code);
     // The last person's sync ends before the token changes, so nothing of hers is sent under the new name.
     await workspace.close();
@@ -55,16 +61,40 @@ export function createSession(services, features) {
     if (leavingUserId) await finishLeaving(leavingUserId);
 
     try {
-      const signingIn = backend.auth.signIn(token, () => isWanted);
-
-      await withDeadline(clock, ANSWER_TIMEOUT_MS, signingIn);
+      await adoptToken(token);
       workspace.storeOnNextOpen({ user, agency });
       idle.restart();
       await state.apply(events.signedIn({ user, agency }));
     } finally {
-      isWanted = false;
       // After a failure the profile is still the last person's, so this opens her records again.
       await workspace.open();
+    }
+  }
+
+  // The same person gets only a new token, so her screen, her PIN and her records stay as they are.
+  async function renewOrSwitch(answer) {
+    if (!workspace.get() || answer.user.id !== state.profile().userId || state.profile().refused)
+      return switchUser(answer);
+
+    await adoptToken(answer.token);
+    workspace
+      .get()
+      .store.dispatch(signInRenewed())
+      .catch((error) => crashReports.capture(error, 'session'));
+  }
+
+  // Gives what went wrong, or null after a success or when the person backs out.
+  async function signIn(agencyCode, adopt) {
+    try {
+      const answer = await requestAccount(services, agencyCode);
+
+      if (answer) await inTurn(() => adopt(answer));
+
+      return null;
+    } catch (error) {
+      if (!EXPECTED_FAILURES.includes(error.code)) crashReports.capture(error, 'sign-in');
+
+      return signInProblem(error);
     }
   }
 
@@ -127,6 +157,8 @@ export function createSession(services, features) {
     touch: () => idle?.touch(),
     chooseSignIn: (chosen) => state.apply(events.signInChosen(chosen)),
     retry: open,
+    signIn: (agencyCode) => signIn(agencyCode, switchUser),
+    renewSignIn: () => signIn(state.agencyCode(), renewOrSwitch),
     signOut: () => leave('signed-out'),
     leaveDeactivated,
     selectLosses,
@@ -157,21 +189,6 @@ export function createSession(services, features) {
     // Tries once to send the outbox, and fetches nothing. It ends within the 30 seconds that a background run gets.
     async push() {
       if (workspace.get()) await withDeadline(clock, ANSWER_TIMEOUT_MS, workspace.get().pushNow()).catch(() => {});
-    },
-
-    // Gives what went wrong, or null after a success or when the person backs out.
-    async signIn(agencyCode) {
-      try {
-        const answer = await requestAccount(services, agencyCode);
-
-        if (answer) await inTurn(() => switchUser(answer));
-
-        return null;
-      } catch (error) {
-        if (!EXPECTED_FAILURES.includes(error.code)) crashReports.capture(error, 'sign-in');
-
-        return signInProblem(error);
-      }
     },
 
     // Tries to send everything, and gives whether the server answered.

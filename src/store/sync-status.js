@@ -15,6 +15,8 @@ export const syncSlice = createSlice({
     downloaded: null,
     // By entity: true while the phone has missed so many changes that screens must say "not downloaded".
     behind: {},
+    // When this phone's sign-in is due for renewal, and its stage, as the server last said in this run of the app.
+    renewal: { dueAt: null, stage: 'fresh' },
     push: IDLE,
     pull: IDLE,
     download: IDLE,
@@ -68,6 +70,9 @@ export function selectSyncedAt(state) {
   return listening && online ? Infinity : (lastSyncAt ?? 0);
 }
 
+/** Whether the phone hears nothing of colleagues' work until its user signs in again. */
+export const selectSignInLapsed = (state) => state.sync.renewal.stage === 'lapsed';
+
 export const syncNow =
   () =>
   (dispatch, getState, { engine }) =>
@@ -84,4 +89,13 @@ export const retryRefused =
   async (dispatch, getState, { outbox, engine }) => {
     await outbox.clearMarks();
     await engine.syncNow();
+  };
+
+// What was refused gets another try with the new sign-in, as after any other.
+export const signInRenewed =
+  () =>
+  (dispatch, getState, { engine }) => {
+    engine.signInRenewed();
+
+    return dispatch(retryRefused());
   };

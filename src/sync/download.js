@@ -75,6 +75,7 @@ export async function download(context, { openQueries, onProgress }) {
 
     const jobs = stages.find((stage) => stage.length > 0).slice(0, MOST_AT_ONCE);
 
+    context.renewal.requireReads();
     await context.server.ready();
     await finishAll(
       jobs.map((job) => (isLatestJob(job) ? downloadLatest(context, job, today) : downloadPages(context, job))),

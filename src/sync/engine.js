@@ -1,13 +1,14 @@
 import pickBy from 'lodash/pickBy.js';
 
 import { MINUTE } from '#domain/calendar/days.js';
-import { OFFLINE_CODES } from '#src/errors/coded-error.js';
+import { OFFLINE_CODES, SIGN_IN_LAPSED } from '#src/errors/coded-error.js';
 
 import { download } from './download.js';
 import { createListeners } from './listen.js';
 import { outOfTouch } from './long-absence.js';
 import { pull } from './pull.js';
 import { push } from './push.js';
+import { watchRenewal } from './renewal.js';
 import { backoffAfter, createRetryingTask } from './retry.js';
 import { createServerClient } from './server.js';
 
@@ -16,7 +17,7 @@ const POLL_WITHOUT_LISTENERS = 5 * MINUTE;
 // Nothing tells a phone that the server has been updated, so work that waits for that is offered again this often.
 const RETRY_OUTDATED_SERVER = 30 * MINUTE;
 // Failures that are no fault of the app, and so are not reported as crashes.
-const ORDINARY_FAILURES = [...OFFLINE_CODES, 'stopped', 'signed-out', 'denied', 'wiped'];
+const ORDINARY_FAILURES = [...OFFLINE_CODES, SIGN_IN_LAPSED, 'stopped', 'signed-out', 'denied', 'wiped'];
 
 /**
  * @typedef {object} UserData The signed-in user, and what the phone stores for her.
@@ -35,6 +36,7 @@ const ORDINARY_FAILURES = [...OFFLINE_CODES, 'stopped', 'signed-out', 'denied', 
  * @typedef {object} SyncParts
  * @property {ReturnType<typeof createServerClient>} server
  * @property {ReturnType<typeof createListeners>} listeners
+ * @property {ReturnType<typeof watchRenewal>} renewal
  * @property {{ now: () => number }} clock The phone's clock, which may be wrong.
  * @property {(status: object) => void} onStatus Merges fields into the sync status that screens show.
  * @property {() => void} downloadSoon Starts downloading whatever is missing, if the phone is online.
@@ -49,7 +51,8 @@ const ORDINARY_FAILURES = [...OFFLINE_CODES, 'stopped', 'signed-out', 'denied', 
 export function createEngine(services, userData, { onStatus, onSignInNeeded, onDeactivated }) {
   const { clock, network, lifecycle, crashReports } = services;
   const { outbox, account } = userData;
-  const server = createServerClient(services, userData);
+  const renewal = watchRenewal({ onStatus, onLapsed: () => listeners.stop() });
+  const server = createServerClient(services, userData, renewal.learn);
   const openQueries = new Set();
   let subscriptions = [];
   let online = true;
@@ -87,7 +90,7 @@ export function createEngine(services, userData, { onStatus, onSignInNeeded, onD
     },
   );
   const downloadSoon = () => canReach() && downloading.run();
-  const context = { ...userData, server, listeners, clock, onStatus, downloadSoon };
+  const context = { ...userData, server, listeners, renewal, clock, onStatus, downloadSoon };
   const reportOutOfTouch = () => onStatus({ behind: pickBy(outOfTouch(userData.records.progress(), clock.now())) });
 
   const createTask = (name, work) =>
@@ -165,6 +168,7 @@ export function createEngine(services, userData, { onStatus, onSignInNeeded, onD
   return {
     server,
     syncNow: pushThenPull,
+    signInRenewed: renewal.renewed,
     // For background runs. It ignores `online`, which can be out of date because a suspended app gets no network events.
     pushNow: async () => isRunning() && outbox.sendable().length > 0 && pushing.run(),
     // The timer lets the screen say "saved" before the work of sending starts.

@@ -54,6 +54,7 @@ async function pullChanges(context) {
   if (!serverTime || startedAt - Math.max(serverTime, lastSyncAt) > LONG_ABSENCE) await learnServerTime(context);
   await adoptScope(context, user);
   if (!user.active) return;
+  context.renewal.requireReads();
 
   // Firestore's rules also check the role in the user's token, so the token is renewed if her role has changed.
   await server.ready(user.role);

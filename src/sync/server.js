@@ -8,7 +8,7 @@ const stopped = () => codedError('stopped', 'Sync has stopped');
 
 // The requests that one user's sync makes. Each has a deadline. After setOpen(false) they reject with 'stopped', also those
 // under way, so that a late answer is not stored once the user has left.
-export function createServerClient({ backend, clock }, { userId, agencyId }) {
+export function createServerClient({ backend, clock }, { userId, agencyId }, onPushReply) {
   let open = false;
 
   async function request(send) {
@@ -41,7 +41,13 @@ export function createServerClient({ backend, clock }, { userId, agencyId }) {
   return {
     setOpen: (value) => (open = value),
     ready: (role) => request(() => backend.auth.ready(userId, role)),
-    push: (items) => request(() => push(items)),
+    async push(items) {
+      const reply = await request(() => push(items));
+
+      onPushReply(reply);
+
+      return reply;
+    },
     write: (writes) => request(() => backend.documents.write(agencyId, writes)),
     find: (query) => request(() => backend.documents.find(agencyId, query)),
     get: (path) => request(() => backend.documents.get([agencyId, ...path])),

@@ -1,5 +1,6 @@
 import { createMemoryDatabase } from '#dev/seed/memory-database.js';
 import { matches } from '#domain/records/query.js';
+import { renewalDueAt, renewalStage } from '#domain/records/renewal.js';
 import { settlePush } from '#functions/push/settle-push.js';
 import { AGENCY_DOCUMENT } from '#functions/records/unit-of-work.js';
 import { backendError } from '#src/firebase/errors.js';
@@ -58,8 +59,9 @@ function documentsFor(database, { agency, caller, now }) {
   };
 }
 
-// The functions' own decisions over a database in memory. `failures` collects what the real server would log.
-export function createMemoryServer() {
+// The functions' own decisions over a database in memory. `failures` collects what the real server would log. A sign-in lasts for
+// ever unless `signInsLapse`.
+export function createMemoryServer({ signInsLapse = false } = {}) {
   const agency = { id: 'maple', name: 'Maple Street Home Care', timezone: 'America/New_York', receivedAt: 1 };
   // Like production, and unlike the emulator, it refuses a query that has no index.
   const database = createMemoryDatabase(requireIndex);
@@ -72,12 +74,16 @@ export function createMemoryServer() {
     let claimed = role;
     const caller = () => (claimed === stored().role ? stored() : { ...stored(), role: 'caregiver' });
 
+    let signedInAt;
+    const dueAt = (now) => (signInsLapse ? renewalDueAt({ signedInAt: (signedInAt ??= now) }, stored()) : null);
+    const callerAt = (now) => (renewalStage(dueAt(now), now) === 'lapsed' ? { ...caller(), active: false } : caller());
+
     function requireUser(userId) {
       if (userId !== id) throw backendError({ code: 'unauthenticated' });
     }
 
     return (now) => ({
-      documents: documentsFor(database, { agency, caller, now }),
+      documents: documentsFor(database, { agency, caller: () => callerAt(now), now }),
 
       auth: {
         async ready(userId, wanted) {
@@ -95,6 +101,7 @@ export function createMemoryServer() {
           agency: latest(database, agency),
           user: stored(),
           now,
+          signInDueAt: dueAt(now),
         };
 
         return JSON.parse(JSON.stringify(await settlePush({ ...request, onFailure: (error) => failures.push(error) })));
