@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '#src/components/button.jsx';
 import { EmptyState } from '#src/components/empty-state.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { Notice } from '#src/components/notice.jsx';
@@ -30,10 +31,11 @@ export function UpdateNotice() {
 
 function UpdateScreen({ headerless }) {
   const { t } = useTranslation();
+  const { action, ...words } = useUpdateWords();
 
   return (
-    <Screen headerless={headerless} title={t('medications:title')}>
-      <EmptyState {...useUpdateWords()} />
+    <Screen footer={action ? <Button {...action} /> : null} headerless={headerless} title={t('medications:title')}>
+      <EmptyState {...words} />
     </Screen>
   );
 }
