@@ -1,4 +1,4 @@
-import { addDays, dayOf } from '#domain/calendar/days.js';
+import { addDays, DAY, dayOf } from '#domain/calendar/days.js';
 
 import { TIMEZONE } from '../seed/people.js';
 
@@ -19,6 +19,6 @@ export async function addWorkerDetails(agency, members, now) {
     });
     const details = { phone: `(614) 555-0${160 + index}`, employeeNo: String(1041 + index), credentials };
 
-    await agency.asOf(now, async (unit) => unit.put('users', { ...(await unit.get('users', id)), ...details }));
+    await agency.asOf(now - DAY, async (unit) => unit.put('users', { ...(await unit.get('users', id)), ...details }));
   }
 }

@@ -2,6 +2,7 @@ import { initializeApp } from 'firebase-admin/app';
 
 initializeApp();
 
+export { updateAgency } from './agency/update-agency.js';
 export { countGoalTrials } from './goals/recount-trigger.js';
 export { applyImport, previewImport } from './import/callables.js';
 export { sweepAllMissedDoses, sweepMissedDoses } from './medications/sweep-triggers.js';
@@ -11,4 +12,5 @@ export { clearRoutineAlerts, resolveReview } from './review/resolve-review.js';
 export { beginSignIn, exchangeFhirCode, finishSignIn } from './sign-in/callables.js';
 export { relaySignIn } from './sign-in/relay.js';
 export { linkMember } from './team/link-member.js';
+export { saveCredential } from './team/save-credential.js';
 export { updateMember } from './team/update-member.js';

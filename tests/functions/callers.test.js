@@ -53,6 +53,15 @@ const MATRIX = {
     data: () => ({ action: 'link', id: stage.rehired.id, requestId: stage.newcomer.id, reason: 'A new account' }),
     expected: forSupervisors('not-found'),
   },
+  saveCredential: {
+    data: () => ({
+      userId: stage.cast.colleague.user.id,
+      before: null,
+      after: { id: 'cpr', name: 'CPR', issuedOn: null, expiresOn: '2030-06-30' },
+    }),
+    expected: forSupervisors('not-found'),
+  },
+  updateAgency: { data: () => ({ changes: { onCallPhone: '555-0142' }, seen: {} }), expected: forSupervisors('done') },
   sweepMissedDoses: { data: () => ({}), expected: forSupervisors('done') },
   previewImport: {
     data: () => ({

@@ -3,23 +3,22 @@ import moment from 'moment-timezone';
 import { z } from 'zod';
 
 import { agencyCodeSchema } from '../../../domain/agency/agency-code.js';
+import { agencySettingsSchema } from '../../../domain/agency/settings.js';
 import { fromFirestore, toFirestore } from '../records/firestore-codec.js';
 import { signInSettingsRef, signInSettingsSchema } from '../sign-in/settings.js';
 
+const settings = agencySettingsSchema.shape;
+
 export const newAgencySchema = z.object({
   code: agencyCodeSchema,
-  name: z.string().trim().min(1).max(120),
+  name: settings.name,
   timezone: z
     .string()
     .transform((name) => moment.tz.zone(name.trim())?.name)
     .pipe(z.string()),
   weekStart: z.int().min(1).max(7).default(7),
-  onCallPhone: z
-    .string()
-    .trim()
-    .regex(/^\+?(?:[\s().-]*\d){7,15}$/)
-    .nullable()
-    .default(null),
+  onCallPhone: settings.onCallPhone.default(null),
+  showFirstSteps: settings.showFirstSteps.default(true),
 });
 
 /** Creates an agency and its sign-in settings. `input` has the fields of both. */

@@ -1,10 +1,9 @@
 import { HttpsError } from 'firebase-functions/https';
-import isEqual from 'lodash/isEqual.js';
-import pick from 'lodash/pick.js';
 
+import { isTaken } from '../../../domain/clients/roster.js';
 import { isSupervisor } from '../../../domain/records/access.js';
 import { withClients } from '../../../domain/records/assignment.js';
-import { nextUpdatedAt } from '../../../domain/records/revisions.js';
+import { changedFields, nextUpdatedAt, valuesOf } from '../../../domain/records/revisions.js';
 import { audit } from '../records/audit.js';
 import { keepReaderInStep } from './conflict-readers.js';
 import { clientIdsIn } from './members.js';
@@ -41,13 +40,23 @@ async function requireAnotherSupervisor(unit, leaving) {
   }
 }
 
+// Payroll knows a worker by her employee number, so no two active members share one.
+async function requireOwnEmployeeNo(unit, { id, employeeNo }) {
+  const numbered = (await unit.find('users', [['active', '==', true]])).filter((user) => user.employeeNo);
+
+  if (isTaken(numbered, 'employeeNo', employeeNo, id))
+    throw teamError('employeeNoTaken', 'Another member has this employee number.');
+}
+
 /** Writes and audits a change to a member, with its effects on the clients and conflicts that the member may read. */
 export async function changeMember(unit, before, changes, { actor, action, reason }) {
-  const fields = Object.keys(changes).filter((field) => !isEqual(changes[field], before[field]));
+  const fields = changedFields(before, changes);
   let after = { ...before, ...changes, updatedAt: nextUpdatedAt(before, unit.now) };
 
   if (fields.length === 0) return before;
   if (supervises(before) && !supervises(after)) await requireAnotherSupervisor(unit, before);
+  if (after.active && after.employeeNo && (fields.includes('employeeNo') || fields.includes('active')))
+    await requireOwnEmployeeNo(unit, after);
   if (isSupervisor(before) && !isSupervisor(after)) after = { ...after, formerSupervisor: true, demotedAt: unit.now };
   if (fields.includes('programIds')) after = withClients(after, await clientIdsFor(unit, after.programIds), unit.now);
   if (fields.includes('role'))
@@ -61,8 +70,8 @@ export async function changeMember(unit, before, changes, { actor, action, reaso
     entity: 'users',
     recordId: before.id,
     subjectId: before.id,
-    before: pick(before, fields),
-    after: pick(after, fields),
+    before: valuesOf(before, fields),
+    after: valuesOf(after, fields),
   });
 
   return unit.put('users', after);
