@@ -27,8 +27,13 @@ service cloud.firestore {
         return now < request.auth.token.get('signedInAt', me().get('assumedSignInAt', now)) + 33 * 86400000;
       }
 
+      // Undoing a link ends the account's earlier sign-ins, one of which may be another person's.
+      function signInWasEnded() {
+        return request.auth.token.get('signedInAt', 0) < me().get('sessionsEndedAt', 0);
+      }
+
       function member() {
-        return signedIn() && me().active == true && signInHolds();
+        return signedIn() && me().active == true && signInHolds() && !signInWasEnded();
       }
 
       function supervises() {

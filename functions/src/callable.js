@@ -60,6 +60,10 @@ export const memberCallable = ({ supervisor = false, allowInactive = false, sche
 
     if (!admitted || (supervisor && !isSupervisor(user))) throw new HttpsError('permission-denied', 'Not allowed.');
 
+    // Undoing a link revokes the account's tokens, but one that is already issued would go on working for an hour.
+    if ((request.auth.token.signedInAt ?? 0) < (user.sessionsEndedAt ?? 0))
+      throw new HttpsError('unauthenticated', 'Sign in again.');
+
     const signInDueAt = renewalDueAt(request.auth.token, user);
 
     if (!allowInactive && renewalStage(signInDueAt, now) === 'lapsed') {
