@@ -14,3 +14,4 @@ export { relaySignIn } from './sign-in/relay.js';
 export { linkMember } from './team/link-member.js';
 export { saveCredential } from './team/save-credential.js';
 export { updateMember } from './team/update-member.js';
+export { recheckLocationVisits } from './visits/recheck-trigger.js';

@@ -27,7 +27,7 @@ test('a housemate shares a place, gets its pin, and later moves out alone', asyn
   await phone.tap('Share that place');
   await phone.check('location-shared');
   await phone.tap('Save');
-  await phone.tap('No map pin yet');
+  await phone.tap(/No map pin yet/);
   await phone.tap('Use my position');
   await phone.sees('Position found');
   await phone.tap('Save');

@@ -19,6 +19,7 @@ import { PunchCard } from '#src/components/visits/punch-card.jsx';
 import { PunchMap } from '#src/components/visits/punch-map.jsx';
 import { RemoveOrRestoreButton } from '#src/components/visits/remove-or-restore-button.jsx';
 import { RequestCard } from '#src/components/visits/request-card.jsx';
+import { SetPinButton } from '#src/components/visits/set-pin-button.jsx';
 import { VisitSummary } from '#src/components/visits/visit-summary.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
@@ -77,6 +78,7 @@ function Visit({ visit, navigation }) {
       <VisitSummary visit={visit} />
       <RecordStanding record={visit} />
       {visit.deleted ? null : <FlagList flags={shownVisitFlags(visit, { location: place, now })} />}
+      {isSupervisor ? <SetPinButton visit={visit} /> : null}
       {orderBy(requests, 'createdAt', 'desc').map((request) => (
         <RequestCard key={request.id} day={shownDay} request={request} />
       ))}
@@ -91,6 +93,9 @@ function Visit({ visit, navigation }) {
           label={t('clock:picker.label.locationId')}
           value={[place?.label, place?.address].filter(Boolean).join(', ')}
         />
+        {place?.pinSetAt ? (
+          <ValueRow label={t('places:pinSetAfterwards')} value={format.dateTime(place.pinSetAt)} />
+        ) : null}
       </RowGroup>
       {punches.length > 0 ? (
         <Section title={t('history:visit.punches')}>

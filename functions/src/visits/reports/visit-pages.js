@@ -1,3 +1,4 @@
+import { hasPin } from '../../../../domain/clients/places.js';
 import { workerIdOf } from '../../../../domain/team/identity.js';
 import { distanceM } from '../../../../domain/visits/geofence.js';
 import { roundingOf } from '../../../../domain/waiver/waiver-units.js';
@@ -37,11 +38,19 @@ function formatPunch(punch, place, clock) {
     joinNonEmpty([
       `GPS ${fix.lat.toFixed(5)}, ${fix.lng.toFixed(5)}`,
       fix.accM !== null && `accurate to ${Math.round(fix.accM)} m`,
-      place && `${Math.round(distanceM(fix, place))} m from the location`,
+      hasPin(place) && `${Math.round(distanceM(fix, place))} m from the location`,
     ]);
 
   return `${joinNonEmpty([clock.short(at), receivedAt && `received ${clock.short(receivedAt)}`])}\n${position ?? 'No GPS position'}`;
 }
+
+const formatPlace = (place, clock) =>
+  joinNonEmpty([
+    place.label,
+    place.address,
+    hasPin(place) ? `radius ${place.radiusM} m` : 'no map pin',
+    place.pinSetAt && `map pin set afterwards, on ${clock.long(place.pinSetAt)}`,
+  ]);
 
 export function formatWaiver({ waiverType, waiverStart, waiverEnd }) {
   const dates = joinNonEmpty(
@@ -74,7 +83,7 @@ function verificationLines(row, clock) {
     ['Worker', joinNonEmpty([worker.displayName, workerIdOf(worker)])],
     ['Service', joinNonEmpty([program?.name, row.serviceCode])],
     ['Waiver', joinNonEmpty([row.waiver.waiverId, formatWaiver(row.waiver)])],
-    ['Location', place && joinNonEmpty([place.label, place.address, `radius ${place.radiusM} m`])],
+    ['Location', place && formatPlace(place, clock)],
     ['Time that counts', start ? joinNonEmpty([formatSpan(visit, clock.short), duration(ms)]) : 'None', { bold: true }],
     ['Clock-in', formatPunch(row.punches.in, place, clock)],
     ['Clock-out', formatPunch(row.punches.out, place, clock)],

@@ -1,5 +1,6 @@
 import { MINUTE } from '../../../../domain/calendar/days.js';
 import { fullName } from '../../../../domain/clients/clients.js';
+import { hasPin } from '../../../../domain/clients/places.js';
 import { workerIdOf } from '../../../../domain/team/identity.js';
 import { distanceM } from '../../../../domain/visits/geofence.js';
 import { toCsv } from '../../reports/csv.js';
@@ -22,7 +23,7 @@ function punchColumns(title, side, clock) {
     [`${title} latitude`]: part(({ fix }) => fix && round(fix.lat, 6)),
     [`${title} longitude`]: part(({ fix }) => fix && round(fix.lng, 6)),
     [`${title} accuracy (m)`]: part(({ fix }) => fix?.accM && round(fix.accM)),
-    [`${title} distance (m)`]: part(({ fix }, place) => fix && place && round(distanceM(fix, place))),
+    [`${title} distance (m)`]: part(({ fix }, place) => (fix && hasPin(place) ? round(distanceM(fix, place)) : null)),
     [`${title} received`]: part(({ receivedAt }) => clock.iso(receivedAt)),
   };
 }
@@ -58,6 +59,7 @@ const columnsFor = (clock) => ({
   'Corrected by': ({ correctedBy }) => correctedBy,
   'Corrected on': ({ correctedAt }) => clock.iso(correctedAt),
   'Visit ID': ({ visit }) => visit.id,
+  'Map pin set afterwards': ({ visit }) => clock.iso(visit.place?.pinSetAt),
 });
 
 export async function visitVerification({ source, agency, period }) {
