@@ -7,7 +7,7 @@ import { awaitsSubject } from '#functions/sign-in/accounts.js';
 // that the agency left earlier.
 function usualIssuer(members) {
   const counts = countBy(
-    members.filter(({ active, subject }) => active && subject),
+    members.filter(({ active, sub }) => active && sub),
     'issuer',
   );
 
@@ -28,7 +28,7 @@ export function moveAccounts(members, { accounts, from, to, issuer }) {
   const oldIssuer = usualIssuer(members);
 
   function issuerOf(member) {
-    if (member.subject) return accounts === 'same' && member.issuer === oldIssuer ? issuer : member.issuer;
+    if (member.sub) return accounts === 'same' && member.issuer === oldIssuer ? issuer : member.issuer;
     // A member who is known only by her `fhirUser` is tied to the server that the agency leaves, and freed if it goes back.
     if (awaitsSubject(member)) return accounts === 'new' ? (from.fhirBaseUrl ?? from.issuer) : member.issuer;
 

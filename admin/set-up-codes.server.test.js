@@ -33,7 +33,7 @@ test('the first supervisor gets in with her set-up code, however she types it', 
 
   const { user } = await enter({ login, questions }, ` ${setUpCodeIn(created).toLowerCase().replaceAll('-', ' ')}`);
 
-  expect(user).toMatchObject({ displayName: 'Dana Whitfield', role: 'supervisor', subject: code, link: null });
+  expect(user).toMatchObject({ displayName: 'Dana Whitfield', role: 'supervisor', sub: code, link: null });
   expect((await signIn(login)).user.id).toBe(user.id);
 });
 
@@ -46,7 +46,7 @@ test('a set-up code gives a supervisor her old account, once, with an audit entr
   expect((await enter(dana, setUpCode)).user.id).toBe(agency.supervisor.id);
   expect(await enter(other, setUpCode)).toBe('wrong-set-up-code');
   expect((await newcomerTo(agency, { name: 'Ana Ruiz' })).questions).toBeNull();
-  expect(await agency.all('audit')).toMatchObject([{ action: 'setUp', after: { subject: dana.subject } }]);
+  expect(await agency.all('audit')).toMatchObject([{ action: 'setUp', after: { sub: dana.sub } }]);
 });
 
 test('a set-up code is of no use once replaced, too old, or without a sign-in', async () => {

@@ -62,7 +62,7 @@ test('changes nothing when the settings are unclear or wrong, and says why', asy
 
 test('everyone keeps her account when the server only moves', async () => {
   const agency = await newAgency();
-  const knownByFhirUser = await agency.addMember({ issuer: null, subject: null });
+  const knownByFhirUser = await agency.addMember({ issuer: null, sub: null });
 
   await change(agency, { 'fhir-url': otherServer, accounts: 'same' });
   expect(await getIn(agency.supervisor, knownByFhirUser)).toEqual([true, true]);
@@ -70,7 +70,7 @@ test('everyone keeps her account when the server only moves', async () => {
 
 test("another server's people get no account by having the same ids, and going back restores the old ones", async () => {
   const agency = await newAgency();
-  const knownByFhirUser = await agency.addMember({ issuer: null, subject: null });
+  const knownByFhirUser = await agency.addMember({ issuer: null, sub: null });
 
   await change(agency, { 'fhir-url': otherServer, accounts: 'new' });
   expect(await getIn(agency.supervisor, knownByFhirUser)).toEqual([false, false]);

@@ -49,7 +49,7 @@ export async function buildAgency({ db, addresses, database = firestoreDatabase(
     addLogin: addStaffLogin,
 
     async addMember({ username, name, fhirUser = fhirUserOf(username), email, ...fields }) {
-      const identity = { issuer: addresses.issuer + pathOf(traits), subject: username, fhirUser, email };
+      const identity = { issuer: addresses.issuer + pathOf(traits), sub: username, fhirUser, email };
       const member = await addMember(db, { agencyId: agency.id, ...identity, displayName: name, ...fields });
 
       return { ...member, login: await addStaffLogin({ username, name, fhirUser, email, email_verified: true }) };

@@ -25,9 +25,8 @@ function answerFrom(popup) {
   });
 }
 
+// A page cannot return to the app's scheme, so it uses its own redirect whatever the request names.
 export const createBrowserSignIn = (controls, redirectUri) => ({
-  redirectUri,
-
   async authorize({ authorizationEndpoint, clientId, scopes, nonce, parameters }) {
     const [state, codeVerifier] = [randomText(), randomText()];
     const query = new URLSearchParams({
@@ -56,6 +55,6 @@ export const createBrowserSignIn = (controls, redirectUri) => ({
     if (answer.get('error') === 'access_denied') return null;
     if (answer.has('error')) throw new Error(`The sign-in server answered ${answer.get('error')}.`);
 
-    return { code: answer.get('code'), codeVerifier, iss: answer.get('iss') };
+    return { code: answer.get('code'), codeVerifier, iss: answer.get('iss'), redirectUri };
   },
 });

@@ -3,20 +3,20 @@ import { z } from 'zod';
 import { isSupervisor } from '../records/access.js';
 
 /**
- * The fields of a member that come from the agency's sign-in server. `issuer` and `subject` say who she is. `fhirUser` and
- * `email`, which is kept only if the server has verified it, are for people to read.
+ * The fields of a member that come from the agency's sign-in server. `issuer` and `sub`, her subject there, say who
+ * she is. `fhirUser` and `email`, which is kept only if the server has verified it, are for people to read.
  */
-export const NO_IDENTITY = { issuer: null, subject: null, fhirUser: null, email: null };
+export const NO_IDENTITY = { issuer: null, sub: null, fhirUser: null, email: null };
 
-export const identityOf = ({ issuer = null, subject = null, fhirUser = null, email = null }) => ({
+export const identityOf = ({ issuer = null, sub = null, fhirUser = null, email = null }) => ({
   issuer,
-  subject,
+  sub,
   fhirUser,
   email,
 });
 
 /** What screens and the audit trail call a sign-in. Null for a supervisor who has yet to use her set-up code. */
-export const signInLabel = ({ email, fhirUser, subject }) => email ?? fhirUser ?? subject ?? null;
+export const signInLabel = ({ email, fhirUser, sub }) => email ?? fhirUser ?? sub ?? null;
 
 /** Whether a member is listed under her sign-in's label for want of a name. Format 1 used her whole `fhirUser` claim. */
 export const hasNoName = (member) =>

@@ -1,7 +1,6 @@
 import { authorize } from 'react-native-app-auth';
 
-// Its scheme is registered in android/app/build.gradle and ios/Porchlight/Info.plist.
-const REDIRECT_URI = 'app.porchlight.care:/oauth';
+import { APP_REDIRECT } from '#domain/agency/redirects.js';
 
 // A closed browser has no error code of its own. AppAuth gives general error -3 on iOS and a fixed sentence on Android.
 const isCancel = ({ domain, message }) =>
@@ -9,16 +8,22 @@ const isCancel = ({ domain, message }) =>
   (/org\.openid\.appauth\.general/.test(`${domain} ${message}`) && /-3\b/.test(message));
 
 export const browserSignIn = {
-  redirectUri: REDIRECT_URI,
-
-  async authorize({ authorizationEndpoint, tokenEndpoint, clientId, scopes, nonce, parameters }) {
+  async authorize({
+    authorizationEndpoint,
+    tokenEndpoint,
+    clientId,
+    scopes,
+    nonce,
+    parameters,
+    redirectUri = APP_REDIRECT,
+  }) {
     try {
       // AppAuth makes the state and the PKCE pair, and rejects an answer whose state differs.
       const answer = await authorize({
         serviceConfiguration: { authorizationEndpoint, tokenEndpoint },
         clientId,
         scopes,
-        redirectUrl: REDIRECT_URI,
+        redirectUrl: redirectUri,
         // The library never returns a nonce of its own making, and the server needs it.
         additionalParameters: { ...parameters, nonce },
         skipCodeExchange: true,
@@ -31,6 +36,7 @@ export const browserSignIn = {
         code: answer.authorizationCode,
         codeVerifier: answer.codeVerifier,
         iss: answer.additionalParameters?.iss,
+        redirectUri,
       };
     } catch (error) {
       if (isCancel(error)) return null;

@@ -24,6 +24,7 @@ test('asks for a code with PKCE and our nonce, in a browser that keeps no sessio
     code: 'c-1',
     codeVerifier: 'v-1',
     iss: 'https://id.example',
+    redirectUri: 'app.porchlight.care:/oauth',
   });
 
   const [, redirect, , , , parameters, service, skipsExchange, , ...flags] = native.authorize.mock.lastCall;

@@ -10,7 +10,7 @@ import { createLock } from './lock.js';
 import { createLossesSelector } from './losses.js';
 import { events } from './reducer.js';
 import { ANSWER_TIMEOUT_MS } from './rules.js';
-import { requestAccount, signInProblem } from './sign-in.js';
+import { requestAccount, sendAnswers, signInProblem } from './sign-in.js';
 import { createSessionState } from './state.js';
 
 const EXPECTED_FAILURES = ['denied', ...OFFLINE_CODES];
@@ -83,16 +83,18 @@ export function createSession(services, features) {
       .catch((error) => crashReports.capture(error, 'session'));
   }
 
-  // Gives what went wrong, or null after a success or when the person backs out.
-  async function signIn(agencyCode, adopt) {
+  // Gives what went wrong, or null after a success or when the person backs out. `onQuestions` gets what the server asks of
+  // a newcomer, if anything.
+  async function signIn(request, adopt, onQuestions) {
     try {
-      const answer = await requestAccount(services, agencyCode);
+      const answer = await request;
 
       if (answer) await inTurn(() => adopt(answer));
 
       return null;
     } catch (error) {
       if (!EXPECTED_FAILURES.includes(error.code)) crashReports.capture(error, 'sign-in');
+      if (error.details?.questions) onQuestions?.(error.details.questions);
 
       return signInProblem(error);
     }
@@ -157,8 +159,9 @@ export function createSession(services, features) {
     touch: () => idle?.touch(),
     chooseSignIn: (chosen) => state.apply(events.signInChosen(chosen)),
     retry: open,
-    signIn: (agencyCode) => signIn(agencyCode, switchUser),
-    renewSignIn: () => signIn(state.agencyCode(), renewOrSwitch),
+    signIn: (agencyCode, onQuestions) => signIn(requestAccount(services, agencyCode), switchUser, onQuestions),
+    answerQuestions: (answers) => signIn(sendAnswers(services, answers), switchUser),
+    renewSignIn: () => signIn(requestAccount(services, state.agencyCode()), renewOrSwitch),
     signOut: () => leave('signed-out'),
     leaveDeactivated,
     selectLosses,

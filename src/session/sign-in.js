@@ -3,7 +3,15 @@ import { withDeadline } from '#src/errors/deadline.js';
 
 import { ANSWER_TIMEOUT_MS } from './rules.js';
 
-const SERVER_REASONS = ['agency-unreachable', 'awaiting-approval', 'failed', 'too-many-calls'];
+const SERVER_REASONS = [
+  'agency-unreachable',
+  'awaiting-approval',
+  'failed',
+  'misconfigured',
+  'ticket-expired',
+  'too-many-calls',
+  'wrong-set-up-code',
+];
 
 // Gives `{ token, user, agency }`, or null when the person backs out. Her time on the agency's page is not limited.
 export async function requestAccount({ backend, browserSignIn, clock }, agencyCode) {
@@ -12,10 +20,14 @@ export async function requestAccount({ backend, browserSignIn, clock }, agencyCo
 
   if (!grant) return null;
 
-  const exchange = { ...grant, agencyCode, nonce: request.nonce, redirectUri: browserSignIn.redirectUri };
+  const exchange = { ...grant, agencyCode, nonce: request.nonce };
 
   return withDeadline(clock, ANSWER_TIMEOUT_MS, backend.call('exchangeFhirCode', exchange));
 }
+
+/** Sends a newcomer's name or set-up code, with her `agencyCode` and `ticket`. Only a set-up code gives an account. */
+export const sendAnswers = ({ backend, clock }, answers) =>
+  withDeadline(clock, ANSWER_TIMEOUT_MS, backend.call('finishSignIn', answers));
 
 export function signInProblem({ code, details }) {
   if (SERVER_REASONS.includes(details?.reason)) return details.reason;

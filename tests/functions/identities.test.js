@@ -62,7 +62,7 @@ describe('a person is her issuer and subject:', () => {
       });
 
     await signInSettingsRef(db, agency.code).update({ fhirBaseUrl: addresses.fhirBaseUrl });
-    expect((await signInAs('maria')).user).toMatchObject({ id, displayName, clientIds, subject: `${id}-maria` });
+    expect((await signInAs('maria')).user).toMatchObject({ id, displayName, clientIds, sub: `${id}-maria` });
     expect(await signInAs('other')).toBe('awaiting-approval');
     expect((await signInAs('maria')).user.id).toBe(id);
   });

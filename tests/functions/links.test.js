@@ -38,8 +38,8 @@ describe('a link', () => {
         userId: agency.supervisor.id,
         subjectId: maria.id,
         reason,
-        before: { signIn: maria.fhirUser, subject: maria.subject },
-        after: { signIn: 'Practitioner/new', subject: request.subject },
+        before: { signIn: maria.fhirUser, sub: maria.sub },
+        after: { signIn: 'Practitioner/new', sub: request.sub },
       },
     ]);
     expect(await agency.all('decisions')).toMatchObject([{ userId: maria.id, kind: 'linked', reason }]);
@@ -77,7 +77,7 @@ describe('a link', () => {
 describe('undoing a link', () => {
   test.each([
     ['her subject', {}],
-    ['only her fhirUser', { issuer: null, subject: null }],
+    ['only her fhirUser', { issuer: null, sub: null }],
   ])('gives the account back to a worker known by %s, and the other sign-in waits again', async (_, fields) => {
     const { maria, request, waiting, link, unlink } = await setUp(fields);
 

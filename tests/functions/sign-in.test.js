@@ -50,7 +50,7 @@ describe('a member', () => {
 
   test('is found by her fhirUser at her first sign-in, even as an absolute address', async () => {
     const agency = await newAgency();
-    const maria = await agency.addMember({ issuer: null, subject: null });
+    const maria = await agency.addMember({ issuer: null, sub: null });
     const login = await stranger(agency, `${addresses.fhirBaseUrl}/${maria.fhirUser}`);
 
     expect((await exchange(await logIn(login))).user.id).toBe(maria.id);

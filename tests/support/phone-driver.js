@@ -47,8 +47,14 @@ export function drivePhone(page) {
     now: () => page.evaluate(() => window.phone.services.clock.now()),
     dumpStorage: () => dumpStorage(page),
 
-    async signIn(member, { pin, biometrics = false } = {}) {
+    async signIn(member, { pin, biometrics = false, setUpCode } = {}) {
       await logIn(member.login);
+
+      if (setUpCode) {
+        await screen.fill('Set-up code', setUpCode);
+        await screen.tap('Continue');
+      }
+
       await heading('Choose a PIN').waitFor();
       await enterPin(pin);
       await heading('Enter it again').waitFor();

@@ -62,7 +62,7 @@ export const signIn = async (login) => exchange(await logIn(login));
 export async function newcomerTo(agency, claims) {
   const login = await agency.addLogin(claims);
   const { error } = await post('exchangeFhirCode', await logIn(login));
-  const member = (await agency.all('users')).find(({ subject }) => subject === login.username);
+  const member = (await agency.all('users')).find(({ sub }) => sub === login.username);
 
   return { ...member, login, questions: error.details.questions };
 }

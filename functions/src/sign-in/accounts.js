@@ -9,10 +9,10 @@ import { newMember } from '../team/members.js';
  * signed in since. Once her agency has left that FHIR server she has its address as `issuer`, because the same `fhirUser` is
  * someone else on the next one.
  */
-export const awaitsSubject = ({ fhirUser, issuer, subject }) => Boolean(fhirUser) && !issuer && !subject;
+export const awaitsSubject = ({ fhirUser, issuer, sub }) => Boolean(fhirUser) && !issuer && !sub;
 
-async function findMember(unit, { issuer, subject, fhirUser }) {
-  const known = (await unit.find('users', [['subject', '==', subject]])).find((member) => member.issuer === issuer);
+async function findMember(unit, { issuer, sub, fhirUser }) {
+  const known = (await unit.find('users', [['sub', '==', sub]])).find((member) => member.issuer === issuer);
 
   if (known || !fhirUser) return known;
 

@@ -11,7 +11,7 @@ const EMAIL_LENGTH = 254;
  *
  * @typedef {object} Person
  * @property {string} issuer
- * @property {string} subject
+ * @property {string} sub
  * @property {?string} fhirUser Null unless the agency signs in on a FHIR server.
  * @property {?string} email Null unless the server has verified it.
  * @property {?string} name
@@ -98,7 +98,7 @@ export async function redeemCode(server, settings, { code, codeVerifier, nonce, 
 
   return {
     issuer: claims.iss,
-    subject: claims.sub,
+    sub: claims.sub,
     fhirUser,
     email: verifiedEmailIn(claims) ?? verifiedEmailIn(userInfo),
     name: nameIn(claims) ?? nameIn(userInfo),

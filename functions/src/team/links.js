@@ -52,8 +52,8 @@ export function linkIdentity(unit, { account, newcomer }, details) {
 }
 
 // Whoever has signed in with `identity` since an account lost it.
-async function holderOf(unit, { issuer, subject, fhirUser }) {
-  const found = await unit.find('users', [subject ? ['subject', '==', subject] : ['fhirUser', '==', fhirUser]]);
+async function holderOf(unit, { issuer, sub, fhirUser }) {
+  const found = await unit.find('users', [sub ? ['sub', '==', sub] : ['fhirUser', '==', fhirUser]]);
 
   return found.find((member) => !issuer || member.issuer === issuer);
 }

@@ -7,9 +7,9 @@ import { Button } from '#src/components/button.jsx';
 import { Card } from '#src/components/card.jsx';
 import { FieldFrame } from '#src/components/field-frame.jsx';
 import { Input } from '#src/components/input.jsx';
-import { Notice } from '#src/components/notice.jsx';
 import { GateScreen } from '#src/components/sign-in/gate-screen.jsx';
 import { LanguageSwitch } from '#src/components/sign-in/language-switch.jsx';
+import { SignInNotice } from '#src/components/sign-in/sign-in-notice.jsx';
 import { useAction } from '#src/hooks/use-action.js';
 import { useServiceValue } from '#src/hooks/use-service-value.js';
 import { useServices } from '#src/hooks/use-services.js';
@@ -18,9 +18,8 @@ import { signInReason } from '#src/session/reducer.js';
 import { allowsOfflinePin } from '#src/session/rules.js';
 import { isOutage } from '#src/session/sign-in.js';
 
+import { NewcomerQuestions } from './newcomer-questions.jsx';
 import { OfflinePin } from './offline-pin.jsx';
-
-const TONES = { failed: 'danger', 'awaiting-approval': 'primary', 'signed-out': 'success', chosen: 'primary' };
 
 export function SignIn({ state }) {
   const { t } = useTranslation();
@@ -29,6 +28,7 @@ export function SignIn({ state }) {
   const [code, setCode] = useState(session.agencyCode);
   const [checked, setChecked] = useState(false);
   const [problem, setProblem] = useState(null);
+  const [questions, setQuestions] = useState(null);
   const [usingPin, setUsingPin] = useState(false);
   const { data: agencyCode, error } = agencyCodeSchema.safeParse(code);
   const codeError = checked ? error?.issues[0].message : undefined;
@@ -40,9 +40,15 @@ export function SignIn({ state }) {
     if (error) return;
     Keyboard.dismiss();
     setProblem(null);
-    setProblem(await session.signIn(agencyCode));
+    setProblem(await session.signIn(agencyCode, setQuestions));
   });
 
+  function closeQuestions(outcome) {
+    setQuestions(null);
+    setProblem(outcome);
+  }
+
+  if (questions) return <NewcomerQuestions agencyCode={agencyCode} questions={questions} onDone={closeQuestions} />;
   if (offersPin && usingPin) return <OfflinePin profile={state.profile} onBack={() => setUsingPin(false)} />;
 
   const footer = (
@@ -69,14 +75,7 @@ export function SignIn({ state }) {
 
   return (
     <GateScreen footer={footer} message={t('auth:signIn.tagline')} title={t('auth:signIn.title')}>
-      {notice ? (
-        <Notice
-          announce
-          message={t(`auth:notices.${notice}.message`, { name: state.profile?.displayName })}
-          title={t(`auth:notices.${notice}.title`)}
-          tone={TONES[notice] ?? 'warning'}
-        />
-      ) : null}
+      <SignInNotice name={state.profile?.displayName} notice={notice} />
       <Card>
         <FieldFrame error={codeError} hint={t('auth:code.hint')} label={t('auth:code.label')}>
           <Input

@@ -24,7 +24,10 @@ async function browse(firstUrl, redirectUrl, { username, password }) {
   }
 
   while (!url.href.startsWith(redirectUrl)) {
-    assert.equal(url.origin, testAddresses.issuer, "The browser may open only the agency's sign-in server");
+    assert.ok(
+      url.origin === testAddresses.issuer || url.origin + url.pathname === testAddresses.relayUrl,
+      "The browser may open only the agency's sign-in server and the relay",
+    );
 
     const next = (await load()) ?? (await load({ method: 'POST', body: new URLSearchParams({ username, password }) }));
 
