@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { hasPin } from '#domain/clients/places.js';
 import { punchOf } from '#domain/visits/punches.js';
 import { isOpenTooLong, LONG_VISIT, visitSpan } from '#domain/visits/visit-span.js';
 import { Card } from '#src/components/card.jsx';
@@ -17,7 +18,7 @@ import { useToday } from '#src/hooks/use-today.js';
 import { sentence } from '#src/i18n/sentence.js';
 import { routes } from '#src/navigation/routes.js';
 import { useEndWithoutPunch } from '#src/visits/use-end-without-punch.js';
-import { useServiceLine, useVisitWords } from '#src/visits/use-visit-words.js';
+import { useProgramAndPlace, useServiceLine, useVisitWords } from '#src/visits/use-visit-words.js';
 
 export function RunningVisit({ visit }) {
   const { t } = useTranslation();
@@ -25,12 +26,14 @@ export function RunningVisit({ visit }) {
   const words = useVisitWords();
   const today = useToday();
   const service = useServiceLine(visit);
+  const { place } = useProgramAndPlace(visit);
   const endWithoutPunch = useEndWithoutPunch();
   const { start } = visitSpan(visit);
   const now = useNow(() => start + LONG_VISIT + 1);
   const since = t('clock:since', { time: words.timeOn(start, today) });
   const accuracy = words.accuracy(punchOf(visit, 'in').fix);
-  const position = visit.outsideRadius ? t('clock:gps.outside', { accuracy }) : accuracy;
+  const unlessOutside = place && !hasPin(place) ? t('places:notVerified', { accuracy }) : accuracy;
+  const position = visit.outsideRadius ? t('clock:gps.outside', { accuracy }) : unlessOutside;
 
   return (
     <>

@@ -12,6 +12,7 @@ import { FlagList } from '#src/components/records/flag-list.jsx';
 import { SyncBadge } from '#src/components/sync-badge.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
+import { useRecord } from '#src/hooks/use-record.js';
 import { useServices } from '#src/hooks/use-services.js';
 import { routes } from '#src/navigation/routes.js';
 import { useStandingLabel } from '#src/standing/use-standing.js';
@@ -29,7 +30,8 @@ export const VisitCard = memo(function VisitCard({ visit, day = visit.day, ms = 
   const format = useFormat();
   const words = useVisitWords();
   const [title, ...others] = names.map((field) => visit[field]);
-  const flags = shownVisitFlags(visit, { now: clock.now() });
+  const { record: location } = useRecord('locations', { id: visit.place ? null : visit.locationId });
+  const flags = shownVisitFlags(visit, { location, now: clock.now() });
   const span = words.span(visit, day);
   const counted = isClockedIn(visit) || needsTimes(visit) ? null : format.duration(ms);
   const whole = ms < visitLength(visit) && t('history:partOf', { duration: format.duration(visitLength(visit)) });
