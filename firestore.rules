@@ -106,7 +106,7 @@ service cloud.firestore {
         // readers: 'assignees'
         allow read: if collection in [
             'clients', 'locations', 'medOrders', 'goals', 'holds', 'visitSummaries', 'medAdmins', 'omissions',
-            'notes', 'incidents', 'goalTrials', 'waiverNotes', 'addenda'
+            'notes', 'incidents', 'readings', 'goalTrials', 'waiverNotes', 'addenda'
           ] && serves(resource.data.clientId);
 
         // readers: 'supervisors', and the audit trail, which has no row because no phone keeps it

@@ -4,6 +4,7 @@ import { goalEntities } from './goals/entities.js';
 import { medicationEntities } from './medications/entities.js';
 import { noteEntities } from './notes/entities.js';
 import { orderEntities } from './orders/entities.js';
+import { readingEntities } from './readings/entities.js';
 import { reviewEntities } from './review/entities.js';
 import { standingEntities } from './standing/entities.js';
 import { teamEntities } from './team/entities.js';
@@ -19,6 +20,7 @@ export const allRows = {
   ...medicationEntities,
   ...noteEntities,
   ...behaviorEntities,
+  ...readingEntities,
   ...goalEntities,
   ...waiverEntities,
   ...reviewEntities,

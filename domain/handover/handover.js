@@ -5,6 +5,7 @@ import { nurseHoldOn } from '../medications/dose-checks.js';
 import { hadReaction } from '../medications/dose-flags.js';
 import { isDoubled } from '../medications/double-doses.js';
 import { awaitsEntry, DOSE_WINDOW, wasGiven } from '../medications/slot-status.js';
+import { newestReadingNews, readingKind } from '../readings/reading-news.js';
 import { stillCounts } from '../records/voiding.js';
 import { isUrgent } from '../review/review.js';
 import { visitSpan } from '../visits/visit-span.js';
@@ -21,6 +22,7 @@ import { waitingNews } from './waiting-reports.js';
  * @property {object} record The record or the slot that the news is about.
  * @property {object} [change] The latest entry that someone else made in the record's history.
  * @property {object} [version] The version of the order that it is about.
+ * @property {number} [others] How many earlier readings of its kind and type it stands for.
  * @property {string} [name] The allergy, the goal, or what a waiting report is about.
  */
 
@@ -31,6 +33,7 @@ const SERIOUS_KINDS = [
   'reactionWaiting',
   'injury',
   'injuryWaiting',
+  'outsideLimits',
   'stopWaiting',
   'doubleDose',
   'asNeededTwice',
@@ -44,7 +47,8 @@ export const NEWS_KINDS = [
   ...['orderStopped', 'orderChanged', 'orderAdded', 'orderEnded', 'hold', 'away'],
   ...['holdEnded', 'awayEnded', 'holdVoided', 'awayVoided', 'orderChanging', 'allergyRemoved'],
   ...['missed', 'omitted', 'refused', 'refusedButTaken', 'asNeeded', 'doseVoided', 'doseRemark', 'followUp'],
-  ...['incident', 'note', 'goalAdded', 'goalChanged', 'goalEnded', 'waiverNote', 'addendum'],
+  ...['seizure', 'incident', 'note', 'goalAdded', 'goalChanged', 'goalEnded', 'waiverNote', 'addendum'],
+  ...['reading', 'readingVoided'],
   // Unknown doses come last. Days without a signal make dozens of them, and they must not hide what the phone does
   // know.
   'unknownDose',
@@ -131,7 +135,7 @@ function slotNews(slot, when) {
  * @returns {News[]}
  */
 export function handover(
-  { client, orders, holds, goals, slots, entries, addenda, incidents, notes, waiverNotes },
+  { client, orders, holds, goals, slots, entries, addenda, incidents, readings, notes, waiverNotes },
   when,
 ) {
   const news = [
@@ -144,6 +148,7 @@ export function handover(
     careNews(entries, when, 'givenAt', (entry, change) => doseKind(entry, change, { orders, entries })),
     careNews(addenda, when, 'createdAt', ({ medAdminId }) => (medAdminId ? 'followUp' : 'addendum')),
     careNews(incidents, when, 'startAt', ({ injury }) => (injury ? 'injury' : 'incident')),
+    newestReadingNews(careNews(readings, when, 'at', readingKind)),
     careNews(notes, when, 'createdAt', () => 'note'),
     careNews(waiverNotes, when, 'createdAt', (note) => isNew(note, when) && !note.voided && 'waiverNote'),
   ];

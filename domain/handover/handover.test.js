@@ -8,7 +8,18 @@ const at = (hours) => hours * HOUR;
 
 // She left at hour 10 and is back at hour 50.
 const WHEN = { since: at(10), startAt: at(50), now: at(50), syncedAt: Infinity, userId: 'me', timezone: 'UTC' };
-const KINDS = ['orders', 'holds', 'goals', 'slots', 'entries', 'addenda', 'incidents', 'notes', 'waiverNotes'];
+const KINDS = [
+  'orders',
+  'holds',
+  'goals',
+  'slots',
+  'entries',
+  'addenda',
+  'incidents',
+  'readings',
+  'notes',
+  'waiverNotes',
+];
 const NOTHING = Object.fromEntries(KINDS.map((kind) => [kind, []]));
 
 const newsOf = (records, when) => handover({ ...NOTHING, ...records }, { ...WHEN, ...when });

@@ -3,6 +3,7 @@ import maxBy from 'lodash/maxBy.js';
 import orderBy from 'lodash/orderBy.js';
 
 import { DAY } from '../calendar/days.js';
+import { VALUE_FIELDS } from '../readings/reading-types.js';
 import { entities } from '../records/registry.js';
 import { isUrgent } from '../review/review.js';
 
@@ -108,10 +109,11 @@ export function standingOf(record, work) {
  * Review.
  */
 export function reviewOf(record, flags, { decisionsOn }) {
-  // The flags 'reaction' and 'injury' are named after fields, and the record goes back to Review when that field is
-  // changed.
+  // A record goes back to Review when a field that raised its flag is changed. The flags 'reaction' and 'injury' are named
+  // after theirs.
+  const fieldsOf = (flag) => (flag === 'outsideLimits' ? Object.values(VALUE_FIELDS).flat() : [flag]);
   const changedSince = (flag, { createdAt }) =>
-    record.history?.some(({ at, after }) => at > createdAt && flag in after);
+    record.history?.some(({ at, after }) => at > createdAt && fieldsOf(flag).some((field) => field in after));
   const reviews = flags.map((flag) =>
     decisionsOn(record.id).find((decision) => decision.flags?.includes(flag) && !changedSince(flag, decision)),
   );

@@ -4,6 +4,7 @@ import { goalServerRules } from './goals/server-rules.js';
 import { handoverSharedRules } from './handover/server-rules.js';
 import { medicationServerRules } from './medications/server-rules.js';
 import { orderServerRules } from './orders/server-rules.js';
+import { readingServerRules } from './readings/server-rules.js';
 import { reviewSharedRules } from './review/server-rules.js';
 import { visitServerRules } from './visits/server-rules.js';
 import { waiverServerRules } from './waiver/server-rules.js';
@@ -19,6 +20,7 @@ export const serverRules = {
   ...goalServerRules,
   ...medicationServerRules,
   ...orderServerRules,
+  ...readingServerRules,
   ...visitServerRules,
   ...waiverServerRules,
 };

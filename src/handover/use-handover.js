@@ -37,6 +37,7 @@ function useClientRecords(period) {
   const goals = useRecords('goals', { clientId: period.clientId });
   const addenda = useRecords('addenda', period);
   const incidents = useRecords('incidents', period);
+  const readings = useRecords('readings', period);
   const notes = useRecords('notes', period);
   const waiverNotes = useRecords('waiverNotes', period);
   const { from, to } = period;
@@ -55,11 +56,12 @@ function useClientRecords(period) {
       goals: goals.records,
       addenda: addenda.records,
       incidents: incidents.records,
+      readings: readings.records,
       notes: notes.records,
       waiverNotes: waiverNotes.records,
-      ...jointState([doses, goals, addenda, incidents, notes, waiverNotes]),
+      ...jointState([doses, goals, addenda, incidents, readings, notes, waiverNotes]),
     }),
-    [doses, slots, goals, addenda, incidents, notes, waiverNotes],
+    [doses, slots, goals, addenda, incidents, readings, notes, waiverNotes],
   );
 }
 

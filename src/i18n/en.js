@@ -18,6 +18,7 @@ import notes from '../../locales/en/notes.json';
 import orders from '../../locales/en/orders.json';
 import places from '../../locales/en/places.json';
 import profile from '../../locales/en/profile.json';
+import readings from '../../locales/en/readings.json';
 import reports from '../../locales/en/reports.json';
 import review from '../../locales/en/review.json';
 import roster from '../../locales/en/roster.json';
@@ -50,6 +51,7 @@ export const en = {
   orders,
   places,
   profile,
+  readings,
   reports,
   review,
   roster,

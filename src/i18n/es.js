@@ -18,6 +18,7 @@ import notes from '../../locales/es/notes.json';
 import orders from '../../locales/es/orders.json';
 import places from '../../locales/es/places.json';
 import profile from '../../locales/es/profile.json';
+import readings from '../../locales/es/readings.json';
 import reports from '../../locales/es/reports.json';
 import review from '../../locales/es/review.json';
 import roster from '../../locales/es/roster.json';
@@ -50,6 +51,7 @@ export const es = {
   orders,
   places,
   profile,
+  readings,
   reports,
   review,
   roster,

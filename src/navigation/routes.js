@@ -41,6 +41,12 @@ export const routes = {
   incident: 'Incident', // { clientId, id, day }
   incidentEditor: 'IncidentEditor', // { clientId, id?, day? }
 
+  readings: 'Readings', // { clientId }
+  readingHistory: 'ReadingHistory', // { clientId, readingType }
+  reading: 'Reading', // { clientId, id, day }
+  readingEditor: 'ReadingEditor', // { clientId, readingType }, or { clientId, id, day }
+  readingLimits: 'ReadingLimits', // { id } of a client
+
   goalEditor: 'GoalEditor', // { clientId, id? }
   waiverNote: 'WaiverNote', // { clientId, id, day }
   waiverNoteEditor: 'WaiverNoteEditor', // { clientId, visitId?, day? }, or { clientId, id, day } for an unsent note

@@ -11,6 +11,7 @@ import { importScreens } from './screens/import.js';
 import { medicationsScreens } from './screens/medications.js';
 import { notesScreens } from './screens/notes.js';
 import { ordersScreens } from './screens/orders.js';
+import { readingsScreens } from './screens/readings.js';
 import { recordsScreens } from './screens/records.js';
 import { reportsScreens } from './screens/reports.js';
 import { reviewScreens } from './screens/review.js';
@@ -37,6 +38,7 @@ const screens = sortBy(
     medicationsScreens,
     notesScreens,
     ordersScreens,
+    readingsScreens,
     recordsScreens,
     reportsScreens,
     reviewScreens,

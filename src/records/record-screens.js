@@ -17,7 +17,11 @@ const slotScreen = ({ clientId, orderId, slotId, day }) => [routes.administratio
  */
 export const recordScreens = {
   users: ownScreen(routes.teamMember),
-  clients: ownScreen(routes.clientEditor),
+  // Days without a bowel movement have no record, so Review names them by their client and `gap`.
+  clients: (client) =>
+    client.gap
+      ? [routes.readingHistory, { clientId: client.id, readingType: 'bowel' }]
+      : ownScreen(routes.clientEditor)(client),
   programs: ownScreen(routes.programEditor),
   locations: ownScreen(routes.locationEditor),
 
@@ -39,6 +43,7 @@ export const recordScreens = {
     { id: medAdminId ?? waiverNoteId, day, clientId },
   ],
   incidents: ownScreen(routes.incident),
+  readings: ownScreen(routes.reading),
 
   goals: ownScreen(routes.goalEditor),
   goalTrials: profileTab(routes.clientGoals),

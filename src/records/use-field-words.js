@@ -6,7 +6,18 @@ import { versionWords } from '#src/orders/schedule-words.js';
 import { useCredentialWords } from '#src/team/use-credential-words.js';
 
 const DAY_FIELDS = ['dob', 'waiverStart', 'waiverEnd', 'from', 'to'];
-const CHOICE_FIELDS = ['status', 'result', 'kind', 'reason', 'role', 'gender', 'rounding', 'report'];
+const CHOICE_FIELDS = [
+  'status',
+  'result',
+  'kind',
+  'reason',
+  'role',
+  'gender',
+  'rounding',
+  'report',
+  'readingType',
+  'stoolSize',
+];
 
 const allergiesIn = (drugs) => [...new Set(drugs.flatMap(({ allergies }) => allergies.map(({ allergy }) => allergy)))];
 

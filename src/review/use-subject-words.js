@@ -1,8 +1,11 @@
+import { useTranslation } from 'react-i18next';
+
 import { dayOf } from '#domain/calendar/days.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
 import { useToday } from '#src/hooks/use-today.js';
+import { readingLabel } from '#src/readings/reading-words.js';
 import { useRecordTitle } from '#src/records/use-record-title.js';
 import { useServiceName } from '#src/waiver/use-service-name.js';
 
@@ -11,6 +14,7 @@ import { useServiceName } from '#src/waiver/use-service-name.js';
  * such as the drug or a visit's program, its `start`, and `when` it was, which for a visit includes its end.
  */
 export function useSubjectWords() {
+  const { t } = useTranslation();
   const format = useFormat();
   const titleOf = useRecordTitle();
   const programs = useRecordsById('programs');
@@ -23,14 +27,15 @@ export function useSubjectWords() {
     dayOf(at, timezone).startsWith(thisYear) ? `${format.shortDate(at)}, ${format.time(at)}` : format.dateTime(at);
 
   return (entity, subject) => {
-    const { what, clientId, programId, at, until } = subject;
+    const { what, clientId, programId, at, until, reading, gap } = subject;
+    const measured = reading ? readingLabel(t, reading) : gap && t('common:format.days', { count: gap.days });
     const service = entity === 'waiverNotes' ? serviceNameOf({ clientId, serviceCode: what }) : null;
     const start = at && moment(at);
     const end = until && (dayOf(at, timezone) === dayOf(until, timezone) ? format.time(until) : moment(until));
 
     return {
       title: titleOf(entity, subject),
-      what: service ?? what ?? programs.get(programId)?.name,
+      what: service ?? measured ?? what ?? programs.get(programId)?.name,
       start,
       when: end ? `${start} – ${end}` : start,
     };

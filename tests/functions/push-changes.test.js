@@ -22,11 +22,11 @@ const final = { create, change: { held: ['owner'] } };
 
 const MATRIX = {
   ...{ programs: setUp, clients: setUp, locations: setUp, medOrders: setUp, goals: setUp },
-  ...{ visits: audited, medAdmins: audited, incidents: audited, notes: hers, goalTrials: hers },
+  ...{ visits: audited, medAdmins: audited, incidents: audited, readings: hers, notes: hers, goalTrials: hers },
   ...{ holds: hers, omissions: hers, timeRequests: final, waiverNotes: audited, addenda: final },
 };
 
-const VOIDED = ['holds', 'omissions', 'waiverNotes'];
+const VOIDED = ['holds', 'omissions', 'readings', 'waiverNotes'];
 
 let stage, parents;
 

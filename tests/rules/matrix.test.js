@@ -45,6 +45,7 @@ const MATRIX = {
   medAdmins: ofClient,
   omissions: ofClient,
   incidents: ofClient,
+  readings: ofClient,
   waiverNotes: ofClient,
   addenda: ofClient,
   notes: { ...ofClient, write: SERVING },

@@ -5,6 +5,7 @@ import { archivedPeriodsOf } from '../../../domain/clients/clients.js';
 import { entitiesEndingWithClient, mattersUntil } from '../../../domain/clients/ends-with-client.js';
 import { pastWaiversAfter } from '../../../domain/clients/past-set-up.js';
 import { addedAllergies, allergyChangesAfter } from '../../../domain/handover/handover-plan.js';
+import { bowelCountAfter } from '../../../domain/readings/bowel-gap.js';
 import { withClients } from '../../../domain/records/assignment.js';
 import { nextUpdatedAt, sameValue } from '../../../domain/records/revisions.js';
 import { recheckOrders } from '../drugs/drug-checks.js';
@@ -33,6 +34,7 @@ export const clientRules = {
 
     return {
       ...allergyChangesAfter(before, client, now),
+      ...bowelCountAfter(before, client, now),
       ...(archivedPeriods.length > 0 && { archivedPeriods }),
       ...((pastWaivers.length > 0 || client.pastWaivers) && { pastWaivers }),
     };

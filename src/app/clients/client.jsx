@@ -22,6 +22,11 @@ export function ClientScreen({ navigation, route }) {
     <Screen
       actions={[
         {
+          icon: 'heart-pulse',
+          label: t('readings:title'),
+          onPress: () => navigation.navigate(routes.readings, { clientId }),
+        },
+        {
           icon: 'information-outline',
           label: t('profile:details'),
           onPress: openDetails,

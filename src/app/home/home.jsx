@@ -15,6 +15,7 @@ import { UnendedVisits } from '#src/components/home/unended-visits.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { AfterDosesLoad } from '#src/components/medications/after-doses-load.jsx';
 import { DoseSummary } from '#src/components/medications/dose-summary.jsx';
+import { VisitReadings } from '#src/components/readings/visit-readings.jsx';
 import { UnseenDecisions } from '#src/components/standing/unseen-decisions.jsx';
 import { CredentialsRow } from '#src/components/team/credentials-row.jsx';
 import { UpdateNotice } from '#src/components/versions/update-needed.jsx';
@@ -80,6 +81,11 @@ export function HomeScreen({ navigation }) {
         </HandoverCard>
       ) : null}
       <FirstSteps />
+      {visit ? (
+        <AfterDosesLoad>
+          <VisitReadings clientId={visit.clientId} />
+        </AfterDosesLoad>
+      ) : null}
       {visit || loading ? null : <NextVisit choice={choice} client={client} />}
       <UpdateNotice />
       <UnendedVisits />

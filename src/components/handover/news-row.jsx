@@ -15,6 +15,7 @@ import { entryParams, slotParams } from '#src/medications/use-open-slot.js';
 import { useRound } from '#src/medications/use-round.js';
 import { routes } from '#src/navigation/routes.js';
 import { scheduleWords } from '#src/orders/schedule-words.js';
+import { readingLabel } from '#src/readings/reading-words.js';
 
 const excerpt = (text) => text && truncate(text, { length: 140 });
 const line = (...parts) => joinWithDots(parts);
@@ -83,6 +84,15 @@ const dose = timed('pill', ofRecord(routes.dose), (entry, t, format) => [
   ...['refusalReason', 'prnReason', 'varianceReason', 'notes'].map((field) => entry[field]),
 ]);
 
+const reading = {
+  icon: 'heart-pulse',
+  place: ({ clientId, readingType }) => [routes.readingHistory, { clientId, readingType }],
+  lines: ({ at, record, others }, t, format, today) => [
+    line(dayAndTime(format, at, today), excerpt(record.voidReason ?? record.notes)),
+    others > 0 && t('profile:handover.earlierReadings', { number: others }),
+  ],
+};
+
 const waiting = (icon, tab) => ({
   icon,
   place: ofClient(routes.client, tab),
@@ -100,6 +110,7 @@ const KINDS = {
   ...{ reaction: dose, unsafeDose: dose, asNeeded: dose, doseVoided: dose, doseRemark: dose },
   ...{ goalAdded: goal, goalChanged: goal, goalEnded: goal },
   ...{ incident, injury: incident },
+  ...{ reading, outsideLimits: reading, seizure: reading, readingVoided: reading },
   refused: { ...dose, icon: 'pill-off' },
   refusedButTaken: dose,
   allergyWaiting: waiting('alert-octagon-outline'),
@@ -128,7 +139,7 @@ export function NewsRow({ news }) {
   const { icon, place, lines } = mustUpdate && sort === order ? unreadableOrder : sort;
   const subject = ['hold', 'stopWaiting'].includes(record.kind)
     ? t('orders:hold.everything')
-    : (record.drugName ?? record.type ?? record.authorName);
+    : (record.drugName ?? record.type ?? (sort === reading ? readingLabel(t, record) : record.authorName));
   const changed =
     change && t('profile:handover.changedBy', { name: change.authorName, time: dayAndTime(format, change.at, today) });
 

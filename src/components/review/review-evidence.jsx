@@ -4,7 +4,10 @@ import { subjectOfItem } from '#domain/review/item-subject.js';
 import { Button } from '#src/components/button.jsx';
 import { Section } from '#src/components/layout/section.jsx';
 import { Notice } from '#src/components/notice.jsx';
+import { BowelGapFacts } from '#src/components/readings/bowel-gap-facts.jsx';
 import { RecordFields } from '#src/components/records/record-fields.jsx';
+import { Text } from '#src/components/text.jsx';
+import { breachLines } from '#src/readings/reading-words.js';
 import { useMayOpen, useOpenRecord } from '#src/records/use-open-record.js';
 import { useRecordTitle } from '#src/records/use-record-title.js';
 import { useItemRecord } from '#src/review/use-item-record.js';
@@ -22,6 +25,7 @@ export function ReviewEvidence({ item, correctable }) {
   const titleOf = useRecordTitle();
   const { record, stored } = useItemRecord(item);
   const { entity, changes, detail, omission, others, raisedOn, slot } = item;
+  const breaches = entity === 'readings' ? breachLines(t, record) : [];
   const opens = useMayOpen()(entity, record) && !record.deleted && (Boolean(stored) || !changes?.id);
 
   return (
@@ -36,7 +40,12 @@ export function ReviewEvidence({ item, correctable }) {
         ))
       ) : (
         <Section title={titleOf(slot ? 'medAdmins' : entity, record)}>
-          <RecordFields record={slot ? { ...slot, versions: item.record.versions } : record} />
+          {breaches.length > 0 ? <Text color="danger">{breaches.join('\n')}</Text> : null}
+          {item.gap ? (
+            <BowelGapFacts item={item} />
+          ) : (
+            <RecordFields record={slot ? { ...slot, versions: item.record.versions } : record} />
+          )}
         </Section>
       )}
       {opens && correctable && entity === 'visits' ? <CorrectTimeButton variant="outline" visit={record} /> : null}

@@ -52,6 +52,7 @@ export const samples = {
     behavior: 'Slipped',
     injury: false,
   }),
+  readings: (clientId, { at }) => ({ clientId, readingType: 'pulse', pulse: 72, at }),
   goalTrials: (clientId, { at }) => ({ clientId, goalId: `${clientId}-goal`, result: 'success', at }),
   waiverNotes: (clientId) => ({
     clientId,

@@ -1,0 +1,131 @@
+import { makeStyles, useTheme } from '@rneui/themed';
+import max from 'lodash/max.js';
+import min from 'lodash/min.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { breachesOf, isOutsideLimits, limitsFor } from '#domain/readings/reading-limits.js';
+import { amountText } from '#domain/readings/reading-text.js';
+import { measuresOf } from '#domain/readings/reading-types.js';
+import { Card } from '#src/components/card.jsx';
+import { Row } from '#src/components/layout/row.jsx';
+import { Text } from '#src/components/text.jsx';
+import { useFormat } from '#src/hooks/use-format.js';
+import { sentence } from '#src/i18n/sentence.js';
+import { scaleMarks } from '#src/readings/chart-scale.js';
+
+const HEIGHT = 170;
+const MARK_HEIGHT = 18;
+const SIDE = 6;
+
+/**
+ * A line chart of one type's readings, with the client's present limits as dashed lines. A screen reader reads one summary.
+ *
+ * @param {object} props
+ * @param {object[]} props.readings At least one, newest first, and none voided.
+ * @param {object} [props.client]
+ */
+export function MeasureChart({ readings, client }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [{ readingType }] = readings;
+  const limits = Object.values(limitsFor(client, readingType) ?? {});
+  const outside = readings.filter(isOutsideLimits).length;
+  const title = t('readings:chart.count', { count: readings.length });
+  const outsideWords = outside > 0 && t('readings:chart.outside', { number: outside });
+  const spreads = measuresOf(readingType).map((field) => {
+    const values = readings.map((reading) => reading[field]);
+    const words = { name: t(`readings:field.${field}`), low: min(values), high: amountText(field, max(values)) };
+
+    return t(min(values) < max(values) ? 'readings:chart.spread' : 'readings:chart.level', words);
+  });
+
+  return (
+    <Card accessible aria-label={sentence([title, ...spreads, outsideWords])} role="img">
+      <Text variant="strong">{title}</Text>
+      <Text variant="detail">{spreads.join('\n')}</Text>
+      <Plot limits={limits} readings={readings} />
+      <Row between>
+        {[readings.at(-1), readings[0]].map(({ at }, end) => (
+          <Text key={end} color="muted" variant="caption">
+            {format.shortDate(at)}
+          </Text>
+        ))}
+      </Row>
+      <Row wrap gap="md">
+        {limits.length > 0 ? (
+          <Text color="warning" variant="caption">
+            {t('readings:chart.limits')}
+          </Text>
+        ) : null}
+        {outsideWords ? (
+          <Row gap="xs">
+            <View style={styles.outsideKey} />
+            <Text color="danger" variant="caption">
+              {outsideWords}
+            </Text>
+          </Row>
+        ) : null}
+      </Row>
+    </Card>
+  );
+}
+
+// All the dots of one kind are one path, so that years of readings make no more native views than a week's.
+function Plot({ readings, limits }) {
+  const styles = useStyles();
+  const { colors } = useTheme().theme;
+  const { fontScale } = useWindowDimensions();
+  const [width, setWidth] = useState(0);
+  const [height, markHeight] = [HEIGHT * fontScale, MARK_HEIGHT * fontScale];
+  const fields = measuresOf(readings[0].readingType);
+  const marks = scaleMarks([...limits, ...fields.flatMap((field) => readings.map((reading) => reading[field]))]);
+  const [start, end] = [readings.at(-1).at, readings[0].at];
+
+  const across = (at) => SIDE + (width - 2 * SIDE) * (end > start ? (at - start) / (end - start) : 0.5);
+  const down = (value) => markHeight / 2 + ((height - markHeight) * (marks.at(-1) - value)) / (marks.at(-1) - marks[0]);
+  const point = (reading, field) => `${across(reading.at).toFixed(1)} ${down(reading[field]).toFixed(1)}`;
+  const rules = (values) => values.map((value) => `M0 ${down(value)}H${width}`).join('');
+  const dots = (points) => points.map((place) => `M${place}h0.1`).join('');
+
+  const series = fields.map((field) => readings.map((reading) => point(reading, field)));
+  const outside = readings.flatMap((reading) => breachesOf(reading).map(({ field }) => point(reading, field)));
+  const paths = [
+    { d: rules(marks), stroke: colors.outline },
+    { d: rules(limits), stroke: colors.warning, strokeDasharray: [5, 4], strokeWidth: 1.5 },
+    { d: series.map((points) => `M${points.join('L')}`).join(''), stroke: colors.primary, strokeWidth: 1.5 },
+    { d: dots(series.flat()), stroke: colors.primary, strokeLinecap: 'round', strokeWidth: 5 },
+    { d: dots(outside), stroke: colors.danger, strokeLinecap: 'square', strokeWidth: 8 },
+  ];
+
+  return (
+    <Row align="stretch" gap="xs" style={{ height }}>
+      <View style={styles.scale}>
+        {marks.map((mark) => (
+          <View key={mark} style={[styles.mark, { height: markHeight }]}>
+            <Text tabular color="muted" variant="caption">
+              {mark}
+            </Text>
+          </View>
+        ))}
+      </View>
+      <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+        <Svg height={height} width={width}>
+          {paths.map((path, layer) =>
+            path.d ? <Path key={layer} fill="none" strokeLinejoin="round" {...path} /> : null,
+          )}
+        </Svg>
+      </View>
+    </Row>
+  );
+}
+
+const useStyles = makeStyles(({ colors, spacing }) => ({
+  scale: { alignItems: 'flex-end', flexDirection: 'column-reverse', justifyContent: 'space-between' },
+  mark: { justifyContent: 'center' },
+  plot: { flex: 1, overflow: 'hidden' },
+  outsideKey: { backgroundColor: colors.danger, height: spacing.sm, width: spacing.sm },
+}));
