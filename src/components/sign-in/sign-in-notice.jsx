@@ -4,7 +4,7 @@ import { Notice } from '#src/components/notice.jsx';
 
 const TONES = { failed: 'danger', 'awaiting-approval': 'primary', 'signed-out': 'success', chosen: 'primary' };
 
-/** Why someone must sign in, or how her last try went. `notice` is a key of `auth:notices`, and `name` the last user's. */
+/** Why someone must sign in, or how her last try went. `notice` is one of the notices in auth.json, and `name` the last user's. */
 export function SignInNotice({ notice, name }) {
   const { t } = useTranslation();
 
