@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy.js';
 import { z } from 'zod';
 
-import { daysBetween, LAST_DAY } from '../calendar/days.js';
+import { addDays, daysBetween, LAST_DAY } from '../calendar/days.js';
 import { day, id, name } from '../records/fields.js';
 import { foldName } from '../typing/fold-text.js';
 
@@ -20,24 +20,22 @@ export const credentialSchema = z
 const lastDayOf = ({ expiresOn }) => expiresOn ?? LAST_DAY;
 
 /**
- * A member's credentials, soonest to expire first, each with its `daysLeft` and a `status`: 'expired', 'expiring' (within
- * 30 days), 'valid', or 'renewed' if a later one has its name.
+ * A member's credentials, soonest to expire first. Each has a `status`: 'renewed' if a later one has its name, 'valid',
+ * 'expiring' (within 30 days) or 'expired'. The last two come with `daysLeft`.
  */
 export function credentialsOf({ credentials = [] }, today) {
   const sorted = sortBy(credentials, lastDayOf);
-  const lastDayByName = new Map(sorted.map((credential) => [foldName(credential.name), lastDayOf(credential)]));
+  const names = sorted.map((credential) => foldName(credential.name));
+  const lastDayByName = new Map(sorted.map((credential, index) => [names[index], lastDayOf(credential)]));
+  const lastNoticeDay = addDays(today, NOTICE_DAYS);
 
-  function statusOf(credential, daysLeft) {
-    if (lastDayOf(credential) < lastDayByName.get(foldName(credential.name))) return 'renewed';
-    if (daysLeft < 0) return 'expired';
+  return sorted.map((credential, index) => {
+    const lastDay = lastDayOf(credential);
 
-    return daysLeft <= NOTICE_DAYS ? 'expiring' : 'valid';
-  }
+    if (lastDay < lastDayByName.get(names[index])) return { ...credential, status: 'renewed' };
+    if (lastDay > lastNoticeDay) return { ...credential, status: 'valid' };
 
-  return sorted.map((credential) => {
-    const daysLeft = daysBetween(today, lastDayOf(credential));
-
-    return { ...credential, daysLeft, status: statusOf(credential, daysLeft) };
+    return { ...credential, status: lastDay < today ? 'expired' : 'expiring', daysLeft: daysBetween(today, lastDay) };
   });
 }
 

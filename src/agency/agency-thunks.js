@@ -7,7 +7,7 @@ import { callServer, keepAgency } from '#src/store/server-requests.js';
  */
 export const updateAgency = (changes, seen) => async (dispatch) => {
   const agency = await dispatch(callServer('updateAgency', { changes, seen })).catch(
-    explainRefusal({ changed: 'agency:settings.notSaved' }),
+    explainRefusal({ changed: 'agency:settings.crossed' }),
   );
 
   await dispatch(keepAgency(agency));

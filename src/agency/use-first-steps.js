@@ -30,11 +30,14 @@ export function useFirstSteps() {
   if (loading || !complete) return null;
 
   function guide({ name, client }) {
+    const hasPrograms = results.programs.records.length > 0;
     const hasClients = results.clients.records.length > 0;
 
     return {
       onCall: { opens: [routes.agencySettings] },
-      program: { opens: [results.programs.records.length > 0 ? routes.programs : routes.programEditor] },
+      program: hasPrograms
+        ? { opens: [routes.programs], detail: t('agency:steps.needsCode') }
+        : { opens: [routes.programEditor] },
       client: { opens: [routes.roster], ...(hasClients && { detail: t('agency:steps.needsProgram') }) },
       location: client
         ? {

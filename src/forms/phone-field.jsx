@@ -6,5 +6,5 @@ import { TextField } from './text-field.jsx';
  * @param {import('./use-field.js').FieldProps} props
  */
 export function PhoneField(props) {
-  return <TextField autoCorrect={false} inputMode="tel" {...props} />;
+  return <TextField autoCorrect={false} keyboardType="phone-pad" {...props} />;
 }

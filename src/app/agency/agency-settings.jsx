@@ -8,7 +8,6 @@ import { changedFields, valuesOf } from '#domain/records/revisions.js';
 import { updateAgency } from '#src/agency/agency-thunks.js';
 import { FixedSettings } from '#src/components/agency/fixed-settings.jsx';
 import { Notice } from '#src/components/notice.jsx';
-import { ChangeLines } from '#src/components/standing/change-lines.jsx';
 import { FormScreen } from '#src/forms/form-screen.jsx';
 import { PhoneField } from '#src/forms/phone-field.jsx';
 import { optional } from '#src/forms/schema.js';
@@ -17,6 +16,7 @@ import { ToggleField } from '#src/forms/toggle-field.jsx';
 import { useAppForm } from '#src/forms/use-app-form.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useOnline } from '#src/hooks/use-sync-status.js';
+import { useFieldWords } from '#src/records/use-field-words.js';
 import { useToast } from '#src/toast/use-toast.js';
 
 const schema = agencySettingsSchema.extend({ onCallPhone: optional(phoneNumber) });
@@ -26,22 +26,25 @@ export function AgencySettingsScreen() {
   const dispatch = useDispatch();
   const toast = useToast();
   const online = useOnline();
+  const { labels, describe } = useFieldWords();
   const { agency } = useAccount();
   const [original] = useState(() => settingsOf(agency));
-  // What another supervisor has saved meanwhile, in the fields that this form changes.
-  const [crossed, setCrossed] = useState(null);
+  const [seen, setSeen] = useState(original);
+
+  // The failure quotes what another supervisor has saved meanwhile. Now that it has been seen, the next save replaces it.
+  function quoteCrossed(error) {
+    const current = error.details?.current ?? {};
+    const lines = Object.entries(current).map(([field, value]) => `${labels[field]}: ${describe(field, value)}`);
+
+    setSeen({ ...seen, ...current });
+    throw Object.assign(error, { values: { current: lines.join('\n') } });
+  }
 
   const form = useAppForm({
     schema,
     defaultValues: original,
     async onSave(values) {
-      try {
-        await dispatch(updateAgency(valuesOf(values, changedFields(original, values)), { ...original, ...crossed }));
-      } catch (error) {
-        if (error.details?.current) setCrossed({ ...crossed, ...error.details.current });
-        throw error;
-      }
-
+      await dispatch(updateAgency(valuesOf(values, changedFields(seen, values)), seen)).catch(quoteCrossed);
       toast(t('agency:settings.saved'));
     },
   });
@@ -50,11 +53,6 @@ export function AgencySettingsScreen() {
   return (
     <FormScreen form={form} title={t('team:hub.titles.agencySettings')}>
       {online ? null : <Notice message={t('agency:settings.needsConnection')} tone="warning" />}
-      {crossed ? (
-        <Notice title={t('agency:settings.crossed')} tone="warning">
-          <ChangeLines changes={crossed} />
-        </Notice>
-      ) : null}
       <TextField
         autoCapitalize="words"
         control={control}

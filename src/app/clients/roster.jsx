@@ -65,6 +65,10 @@ export function RosterScreen({ navigation }) {
         icon: 'account-heart-outline',
         title: t('roster:empty.title'),
         message: isSupervisor ? t('roster:empty.supervisor') : t('roster:empty.caregiver'),
+        action: isSupervisor && {
+          title: t('agency:steps.importRoster'),
+          onPress: () => navigation.navigate(routes.importFile),
+        },
       };
 
   return (

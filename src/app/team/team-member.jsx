@@ -24,14 +24,16 @@ export function TeamMemberScreen({ navigation, route: { params } }) {
 
   if (!member) return <MissingRecord result={result} title={t('fields:entity.users')} />;
 
+  const isDeactivated = membershipOf(member) === 'deactivated';
+
   return (
     <Screen
-      actions={member.active ? [{ icon: 'pencil-outline', label: t('common:edit'), onPress: edit }] : []}
+      actions={isDeactivated ? [] : [{ icon: 'pencil-outline', label: t('common:edit'), onPress: edit }]}
       footer={member.phone ? <CallButton number={member.phone} variant="primary" /> : null}
       subtitle={t(`fields:value.${member.role}`)}
       title={member.displayName}
     >
-      {membershipOf(member) === 'deactivated' ? (
+      {isDeactivated ? (
         <Notice
           action={{ title: t('team:action.reactivate'), onPress: edit }}
           message={t('team:about.deactivated')}

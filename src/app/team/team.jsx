@@ -1,5 +1,5 @@
 import sortBy from 'lodash/sortBy.js';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { credentialsToRenew } from '#domain/team/credentials.js';
@@ -27,14 +27,18 @@ export function TeamScreen({ navigation }) {
   const result = useRecords('users');
   const programs = useRecordsById('programs');
   const today = useToday();
-  const isUpToDate = (member) => credentialsToRenew(member, today).length === 0;
+  const sorted = useMemo(() => {
+    const isUpToDate = (member) => credentialsToRenew(member, today).length === 0;
+
+    return sortBy(result.records, rank, isUpToDate, nameOf);
+  }, [result.records, today]);
   const [search, setSearch] = useState('');
-  const found = result.records.filter((member) => rank(member) >= 0 && nameOf(member).includes(foldName(search)));
+  const found = sorted.filter((member) => rank(member) >= 0 && nameOf(member).includes(foldName(search)));
 
   return (
     <Screen scroll={false} title={t('team:title')}>
       <RecordList
-        data={sortBy(found, rank, isUpToDate, nameOf)}
+        data={found}
         empty={{ icon: 'account-search-outline', title: t('common:noMatches') }}
         footer={
           <Notice

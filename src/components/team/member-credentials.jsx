@@ -41,7 +41,7 @@ export function MemberCredentials({ member }) {
   return (
     <Section title={t('credentials:title')}>
       {current.length === 0 ? <Text color="muted">{t('credentials:none')}</Text> : null}
-      <AddBar title={t('credentials:add')} onPress={() => openEditor()} />
+      <AddBar title={t('credentials:add')} variant="outline" onPress={() => openEditor()} />
       <CredentialList credentials={current} onOpen={renewOrEdit} />
       {renewed.length > 0 ? (
         <Fold title={t('credentials:earlier', { count: renewed.length })}>
