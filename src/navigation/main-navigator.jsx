@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { DOSE_WINDOW } from '#domain/medications/slot-status.js';
+import { RenewalGate } from '#src/app/sign-in/renewal-gate.jsx';
 import { OfflineContext } from '#src/components/layout/offline-banner.jsx';
 import { guardScreen } from '#src/errors/error-boundary.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
@@ -14,7 +15,7 @@ import { useNow } from '#src/hooks/use-now.js';
 import { useOnline } from '#src/hooks/use-sync-status.js';
 import { RoundProvider } from '#src/medications/round-provider.jsx';
 import { OwnWorkProvider } from '#src/standing/own-work-provider.jsx';
-import { selectSyncedAt } from '#src/store/sync-status.js';
+import { selectSignInLapsed, selectSyncedAt } from '#src/store/sync-status.js';
 import { colors } from '#src/theme/tokens.js';
 
 import { routes } from './routes.js';
@@ -40,7 +41,7 @@ export function MainNavigator() {
           <RoundProvider>
             <NavigationContainer ref={navigationRef} documentTitle={NO_TITLE} theme={THEME}>
               <Stack.Navigator screenLayout={guardScreen} screenOptions={OPTIONS}>
-                <Stack.Screen component={MainTabs} name={routes.tabs} />
+                <Stack.Screen component={GatedTabs} name={routes.tabs} />
                 {screens
                   .filter(({ tab, profileTab }) => !tab && !profileTab)
                   .map(({ name, component }) => (
@@ -55,6 +56,14 @@ export function MainNavigator() {
   );
 }
 
+function GatedTabs() {
+  return (
+    <RenewalGate>
+      <MainTabs />
+    </RenewalGate>
+  );
+}
+
 // Provides the offline banner's text. It is a component of its own, so that losing the signal does not redraw the
 // navigator.
 function OfflineBannerProvider({ children }) {
@@ -63,6 +72,7 @@ function OfflineBannerProvider({ children }) {
   const now = useNow();
   const online = useOnline();
   const syncedAt = useSelector(selectSyncedAt);
+  const lapsed = useSelector(selectSignInLapsed) && online && t('auth:renewal.lapsed.banner');
   const offline = online ? null : t('common:offline');
   // After DOSE_WINDOW without a sync, a dose that a colleague gave can show as overdue, so the banner says when the
   // phone last synced.
@@ -70,7 +80,7 @@ function OfflineBannerProvider({ children }) {
   const old =
     isOld && t(online ? 'common:lastSynced' : 'common:offlineLastSynced', { ago: format.relative(syncedAt, now) });
 
-  useAnnouncement(offline);
+  useAnnouncement(lapsed || offline);
 
-  return <OfflineContext value={old || offline}>{children}</OfflineContext>;
+  return <OfflineContext value={lapsed || old || offline}>{children}</OfflineContext>;
 }

@@ -26,14 +26,18 @@ export function drivePhone(page) {
     if (await lock.isVisible()) await unlock();
   }
 
-  async function logIn({ agencyCode, username, password }) {
-    await screen.fill(/^(Agency code|Código de la agencia)/, agencyCode);
-
-    const [popup] = await Promise.all([page.waitForEvent('popup'), screen.tap(/^(Sign in|Iniciar sesión)$/)]);
+  // Taps a button that opens the sign-in server's page, and logs in there.
+  async function logInAfter(button, { username, password }) {
+    const [popup] = await Promise.all([page.waitForEvent('popup'), screen.tap(button)]);
 
     await popup.getByLabel('Username').fill(username);
     await popup.getByLabel('Password').fill(password);
     await Promise.all([popup.waitForEvent('close'), popup.locator('form').evaluate((form) => form.requestSubmit())]);
+  }
+
+  async function logIn(login) {
+    await screen.fill(/^(Agency code|Código de la agencia)/, login.agencyCode);
+    await logInAfter(/^(Sign in|Iniciar sesión)$/, login);
   }
 
   return {
@@ -44,6 +48,7 @@ export function drivePhone(page) {
     enterPin,
     unlock,
     logIn,
+    logInAfter,
     now: () => page.evaluate(() => window.phone.services.clock.now()),
     dumpStorage: () => dumpStorage(page),
 

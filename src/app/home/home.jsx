@@ -16,6 +16,7 @@ import { Screen } from '#src/components/layout/screen.jsx';
 import { AfterDosesLoad } from '#src/components/medications/after-doses-load.jsx';
 import { DoseSummary } from '#src/components/medications/dose-summary.jsx';
 import { VisitReadings } from '#src/components/readings/visit-readings.jsx';
+import { RenewalNotice } from '#src/components/sign-in/renewal-notice.jsx';
 import { UnseenDecisions } from '#src/components/standing/unseen-decisions.jsx';
 import { CredentialsRow } from '#src/components/team/credentials-row.jsx';
 import { UpdateNotice } from '#src/components/versions/update-needed.jsx';
@@ -88,6 +89,7 @@ export function HomeScreen({ navigation }) {
       ) : null}
       {visit || loading ? null : <NextVisit choice={choice} client={client} />}
       <UpdateNotice />
+      <RenewalNotice />
       <UnendedVisits />
       <UnseenDecisions />
       <DraftsRow />
