@@ -33,7 +33,10 @@ export function recordWriter(database, agency) {
 }
 
 // `traits` are those of the agency's sign-in server (dev/oauth/traits.js).
-export async function buildAgency({ db, addresses, database = firestoreDatabase(db) }, { traits = [], ...settings }) {
+export async function buildAgency(
+  { db, addresses, database = firestoreDatabase(db, { backdated: true }) },
+  { traits = [], ...settings },
+) {
   const signIn = signInSettingsFor(addresses, traits);
   const agency = await createAgency(db, { ...signIn, showFirstSteps: false, ...settings });
   const fhirUserOf = (username) => (signIn.fhirBaseUrl ? `Practitioner/${username}` : null);

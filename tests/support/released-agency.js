@@ -29,7 +29,7 @@ export async function releasedAgency(format) {
   const id = randomId();
   const documents = readSample(format, id);
   const agency = documents[`agencies/${id}`];
-  const writer = recordWriter(firestoreDatabase(db), agency);
+  const writer = recordWriter(firestoreDatabase(db, { backdated: true }), agency);
   const staff = keyBy(usersIn(documents), ({ fhirUser }) => fhirUser.split('/')[1]);
   const batch = db.batch();
 

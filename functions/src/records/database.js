@@ -1,5 +1,6 @@
 import { FieldPath } from 'firebase-admin/firestore';
 
+import { MINUTE } from '../../../domain/calendar/days.js';
 import { fromFirestore, toFieldValue, toFirestore } from './firestore-codec.js';
 import { encodable } from './storable.js';
 import { AGENCY_DOCUMENT } from './unit-of-work.js';
@@ -21,8 +22,21 @@ import { AGENCY_DOCUMENT } from './unit-of-work.js';
  * @property {(query: object) => Promise<object[]>} find
  */
 
-/** @returns {Database} */
-export function firestoreDatabase(db) {
+// Phones read changes from five minutes before their cursor, and would never see a write with an older `receivedAt`. Of the
+// two minutes to spare, one is the time for which Firestore keeps an idle transaction open.
+export const OLDEST_STAMP = 3 * MINUTE;
+
+// A function can go on running after its timeout, slowly, with the time at which its call arrived.
+function requireFreshStamps(writes) {
+  if (writes.some(({ record }) => record.receivedAt < Date.now() - OLDEST_STAMP))
+    throw Object.assign(new Error('The work took too long, and nothing of it was stored.'), { code: 'stale-stamp' });
+}
+
+/**
+ * @param {boolean} [options.backdated] Allows old stamps, for filling an agency that no phone has synced with.
+ * @returns {Database}
+ */
+export function firestoreDatabase(db, { backdated = false } = {}) {
   const collectionOf = (agencyId, name) => db.collection('agencies').doc(agencyId).collection(name);
   const read = (snapshots) => snapshots.map((snapshot) => fromFirestore(snapshot.data()));
 
@@ -54,6 +68,7 @@ export function firestoreDatabase(db) {
           find: async (query) => read((await transaction.get(toQuery(agencyId, query))).docs),
         });
 
+        if (!backdated) requireFreshStamps(writes);
         for (const { collection, record } of writes)
           transaction.set(refOf({ collection, id: record.id }), toFirestore(encodable(record)));
 

@@ -11,8 +11,8 @@ export const exportReport = memberCallable(
     const { report, from, to, clientId } = data;
     const { bytes, ...file } = await makeReport(data, { db, agency, user, now });
 
-    // No file leaves before its audit entry is stored.
-    await inUnit(database, { agency, now }, (unit) =>
+    // No file leaves before its audit entry is stored. A report can take minutes, so the entry gets a new time.
+    await inUnit(database, { agency, now: Date.now() }, (unit) =>
       audit(unit, {
         actor: user,
         action: 'export',

@@ -14,7 +14,7 @@ export async function createEmulatorServer() {
 
   return {
     agency,
-    database: firestoreDatabase(db),
+    database: firestoreDatabase(db, { backdated: true }),
     failures: [],
     start: Date.now(),
     now: Date.now,
