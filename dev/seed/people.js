@@ -25,6 +25,12 @@ export const emptyAgency = {
 /** People whom the sign-in server knows, and who belong to no agency. */
 export const outsiders = [
   { username: 'tasha', name: 'Tasha Greene', fhirUser: 'Practitioner/tasha', role: 'new hire, not yet approved' },
+  {
+    username: 'linh2',
+    name: 'Linh Tran',
+    fhirUser: 'Practitioner/linh2',
+    role: 'a second login, for a supervisor to link',
+  },
   { username: 'walter', name: 'Walter Brandt', fhirUser: 'Patient/walter', role: 'a patient, who is refused' },
 ];
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { isSupervisor } from '../records/access.js';
+import { membershipOf } from './team.js';
 
 /**
  * The fields of a member that come from the agency's sign-in server. `issuer` and `sub`, her subject there, say who
@@ -15,7 +16,7 @@ export const identityOf = ({ issuer = null, sub = null, fhirUser = null, email =
   email,
 });
 
-/** What screens and the audit trail call a sign-in. Null for a supervisor who has yet to use her set-up code. */
+/** What screens and the audit trail call a sign-in. Null for an account without one, as before a set-up code is used. */
 export const signInLabel = ({ email, fhirUser, sub }) => email ?? fhirUser ?? sub ?? null;
 
 /** Whether a member is listed under her sign-in's label for want of a name. Format 1 used her whole `fhirUser` claim. */
@@ -32,6 +33,11 @@ export const workerIdOf = ({ workerId, fhirUser, id }) => workerId ?? fhirUser ?
  */
 export const mayLink = (actor, member) =>
   member.approved && (member.id === actor.id || !(isSupervisor(member) || member.formerSupervisor));
+
+/** Whether a member's sign-in may be linked to another account: a newcomer's, or that of a deactivated second account. */
+export const mayLinkFrom = (actor, member) =>
+  membershipOf(member) === 'waiting' ||
+  (membershipOf(member) === 'deactivated' && Boolean(member.sub) && mayLink(actor, member));
 
 /** The characters of a set-up code: no vowels, and none that look alike. */
 export const SET_UP_CHARACTERS = '23456789BCDFGHJKMNPQRTVWXY';

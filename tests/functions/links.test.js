@@ -52,6 +52,23 @@ describe('a link', () => {
     await expect(link(await agency.addMember())).rejects.toMatchObject(refusal('changed'));
   });
 
+  test('mends a request that was approved by mistake, once that second account is deactivated', async () => {
+    const { agency, maria, request, link, unlink } = await setUp();
+    const update = (action) => agency.callAs(agency.supervisor, 'updateMember', { id: request.id, action });
+
+    await update('approve');
+    await expect(link()).rejects.toMatchObject(refusal('changed'));
+    await update('deactivate');
+    await expect(link(request)).rejects.toMatchObject(refusal('changed'));
+
+    const [, second] = await link();
+
+    expect([membershipOf(second), workerIdOf(second)]).toEqual(['deactivated', 'Practitioner/new']);
+    expect((await signIn(request.login)).user.id).toBe(maria.id);
+    await unlink();
+    expect((await signIn(request.login)).user).toMatchObject({ id: request.id, active: false });
+  });
+
   test('leaves a deactivated account deactivated', async () => {
     const { request, link } = await setUp({ active: false });
 

@@ -2,8 +2,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { z } from 'zod';
 
 import { id, paragraph } from '../../../domain/records/fields.js';
-import { mayLink } from '../../../domain/team/identity.js';
-import { membershipOf } from '../../../domain/team/team.js';
+import { mayLink, mayLinkFrom } from '../../../domain/team/identity.js';
 import { memberCallable } from '../callable.js';
 import { inUnit } from '../records/unit-of-work.js';
 import { alreadyChanged, readForChange, teamError } from './change-member.js';
@@ -24,7 +23,7 @@ async function changeLink(unit, callerId, { action, id: accountId, requestId, re
   if (!mayLink(actor, account))
     throw teamError('supervisorAccount', "Only the operator changes a supervisor's sign-in.");
 
-  if (action === 'link' && newcomer && membershipOf(newcomer) === 'waiting')
+  if (action === 'link' && newcomer && newcomer.id !== account.id && mayLinkFrom(actor, newcomer))
     return linkIdentity(unit, { account, newcomer }, details);
   if (action === 'unlink' && account.link?.requestId === requestId) return unlinkIdentity(unit, account, details);
 

@@ -3,12 +3,14 @@ import { identityOf, NO_IDENTITY, signInLabel, workerIdOf } from '../../../domai
 import { audit } from '../records/audit.js';
 import { tellWorker } from '../records/decisions.js';
 import { teamError } from './change-member.js';
+import { newMember } from './members.js';
 
 const revise = (unit, member, changes) =>
   unit.put('users', { ...member, ...changes, updatedAt: nextUpdatedAt(member, unit.now) });
 
-// A request whose sign-in has gone to an account leaves the team's list.
-const closeRequest = (unit, request) => revise(unit, request, { ...NO_IDENTITY, deleted: true });
+// A request whose sign-in has gone to an account leaves the team's list. One that was approved stays, for its records.
+const closeRequest = (unit, request) =>
+  revise(unit, request, { ...NO_IDENTITY, link: null, workerId: workerIdOf(request), deleted: !request.approved });
 
 const audited = (member) => ({ ...identityOf(member), signIn: signInLabel(member) });
 
@@ -37,7 +39,7 @@ function changeSignIn(unit, before, changes, { actor, action, reason }) {
 }
 
 /**
- * Gives an account the sign-in of a newcomer who waits for approval. The account's former sign-in no longer opens it, and is
+ * Gives an account the sign-in of a newcomer (see `mayLinkFrom`). The account's former sign-in no longer opens it, and is
  * kept under `link` so that this can be undone.
  */
 export function linkIdentity(unit, { account, newcomer }, details) {
@@ -58,14 +60,17 @@ async function holderOf(unit, { issuer, sub, fhirUser }) {
   return found.find((member) => !issuer || member.issuer === issuer);
 }
 
-/** Gives an account its former sign-in back. The linked one waits for approval again, and the account's sessions end. */
+/** Gives an account its former sign-in back. The linked one returns to where it came from, and the account's sessions end. */
 export async function unlinkIdentity(unit, account, details) {
   const { former, requestId } = account.link;
   const [holder, request] = await Promise.all([holderOf(unit, former), unit.get('users', requestId)]);
 
   if (holder?.approved) throw teamError('signInTaken', 'The former sign-in now opens another account.');
   if (holder) closeRequest(unit, holder);
-  revise(unit, request, { ...identityOf(account), deleted: false });
+
+  // A deactivated account that gave up its sign-in may have been linked to another one since.
+  if (request.sub) await newMember(unit, { ...identityOf(account), displayName: request.displayName, approved: false });
+  else revise(unit, request, { ...identityOf(account), deleted: false });
 
   return changeSignIn(unit, account, { ...former, link: null, sessionsEndedAt: unit.now }, details);
 }

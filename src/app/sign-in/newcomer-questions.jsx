@@ -41,6 +41,8 @@ export function NewcomerQuestions({ agencyCode, questions, onDone }) {
   const [typed, setTyped] = useState({ name: '', code: '' });
   const [errors, setErrors] = useState({});
 
+  const asksBoth = questions.asksName && questions.asksSetUpCode;
+
   const send = useAction(async () => {
     const { answers, errors: invalid } = readAnswers(typed, questions);
 
@@ -82,7 +84,13 @@ export function NewcomerQuestions({ agencyCode, questions, onDone }) {
   );
 
   return (
-    <GateScreen footer={footer} markSize={56} message={t('auth:newcomer.message')} title={t('auth:newcomer.title')}>
+    <GateScreen
+      footer={footer}
+      markSize={56}
+      message={t('auth:newcomer.message')}
+      tight={asksBoth}
+      title={t('auth:newcomer.title')}
+    >
       <SignInNotice notice={errors.problem} />
       {questions.asksName
         ? field('name', {

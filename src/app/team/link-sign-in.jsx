@@ -41,7 +41,7 @@ function LinkForm({ newcomer, onLinked }) {
   const toast = useToast();
   const online = useOnline();
   const { user } = useAccount();
-  const accounts = useRecords('users').records.filter((member) => mayLink(user, member));
+  const accounts = useRecords('users').records.filter((member) => member.id !== newcomer.id && mayLink(user, member));
   const signIn = signInLabel(newcomer);
 
   const options = sortBy(accounts, ({ displayName }) => foldName(displayName)).map((account) => ({

@@ -4,6 +4,7 @@ import { membershipOf } from '#domain/team/team.js';
 import { CallButton } from '#src/components/call-button.jsx';
 import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
+import { Section } from '#src/components/layout/section.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { MissingRecord } from '#src/components/records/missing-record.jsx';
 import { MemberCredentials } from '#src/components/team/member-credentials.jsx';
@@ -46,7 +47,9 @@ export function TeamMemberScreen({ navigation, route: { params } }) {
         ))}
       </RowGroup>
       <MemberCredentials member={member} />
-      <MemberSignIn member={member} />
+      <Section title={t('fields:name.signIn')}>
+        <MemberSignIn member={member} />
+      </Section>
     </Screen>
   );
 }

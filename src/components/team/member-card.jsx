@@ -31,15 +31,16 @@ export function MemberCard({ member, programs, today, isMe, onPress }) {
   const { namedWarning } = useCredentialWords();
   const chips = [...credentialsToRenew(member, today).map(namedWarning), ...chipsFor(member, programs, t)];
   const roleName = t(`fields:value.${member.role}`);
-  const role = member.approved && (isMe ? t('team:you', { role: roleName }) : roleName);
+  const role = isMe ? t('team:you', { role: roleName }) : roleName;
+  const detail = member.approved ? role : member.email;
 
   return (
-    <Card label={[member.displayName, role, ...chips.map(({ label }) => label)]} onPress={onPress}>
+    <Card label={[member.displayName, detail, ...chips.map(({ label }) => label)]} onPress={onPress}>
       <Row gap="md">
         <Avatar name={member.displayName} />
         <Column grow gap="xs">
           <Text variant="strong">{member.displayName}</Text>
-          {role ? <Text variant="detail">{role}</Text> : null}
+          {detail ? <Text variant="detail">{detail}</Text> : null}
           {chips.length > 0 ? (
             <Row wrap gap="xs">
               {chips.map((chip, index) => (

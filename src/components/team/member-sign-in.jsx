@@ -2,17 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { hasNoName, mayLink, signInLabel, workerIdOf } from '#domain/team/identity.js';
+import { isSupervisor } from '#domain/records/access.js';
+import { hasNoName, mayLink, mayLinkFrom, signInLabel, workerIdOf } from '#domain/team/identity.js';
 import { membershipOf } from '#domain/team/team.js';
+import { foldName } from '#domain/typing/fold-text.js';
 import { Button } from '#src/components/button.jsx';
 import { Card } from '#src/components/card.jsx';
 import { Column } from '#src/components/layout/column.jsx';
-import { Notice } from '#src/components/notice.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useConfirm } from '#src/confirm/use-confirm.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useAction } from '#src/hooks/use-action.js';
 import { useFormat } from '#src/hooks/use-format.js';
+import { useRecords } from '#src/hooks/use-records.js';
 import { routes } from '#src/navigation/routes.js';
 import { linkMember } from '#src/team/team-thunks.js';
 import { useToast } from '#src/toast/use-toast.js';
@@ -21,7 +23,7 @@ import { useToast } from '#src/toast/use-toast.js';
 export function MemberSignIn({ member }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isWaiting = membershipOf(member) === 'waiting';
+  const { user } = useAccount();
   const signIn = signInLabel(member);
   const workerId = workerIdOf(member);
 
@@ -29,12 +31,12 @@ export function MemberSignIn({ member }) {
     <Card>
       <Fact
         label={member.email ? t('team:signIn.email') : t('team:signIn.account')}
-        value={signIn ?? t('team:signIn.none')}
+        value={signIn ?? (member.active && isSupervisor(member) ? t('team:signIn.none') : t('fields:none'))}
       />
       {member.approved && workerId !== signIn ? <Fact label={t('team:signIn.workerId')} value={workerId} /> : null}
-      {hasNoName(member) ? <Notice message={t('team:signIn.noName')} tone="warning" /> : null}
-      {isWaiting && member.namedSelf ? <Notice message={t('team:signIn.namedSelf')} tone="warning" /> : null}
-      {isWaiting ? (
+      {hasNoName(member) ? <Text color="warning">{t('team:signIn.noName')}</Text> : null}
+      {membershipOf(member) === 'waiting' ? <NewcomerWarnings newcomer={member} /> : null}
+      {mayLinkFrom(user, member) ? (
         <Button
           compact
           icon="link-variant"
@@ -54,6 +56,22 @@ function Fact({ label, value }) {
       <Text variant="detail">{label}</Text>
       <Text>{value}</Text>
     </Column>
+  );
+}
+
+function NewcomerWarnings({ newcomer: { displayName, email, fhirUser, namedSelf } }) {
+  const { t } = useTranslation();
+  const looksAlike = (member) =>
+    foldName(member.displayName) === foldName(displayName) ||
+    (email && member.email === email) ||
+    (fhirUser && member.fhirUser === fhirUser);
+  const alike = useRecords('users').records.find((member) => member.approved && looksAlike(member));
+
+  return (
+    <>
+      {namedSelf ? <Text color="warning">{t('team:signIn.namedSelf')}</Text> : null}
+      {alike ? <Text color="warning">{t('team:signIn.alike', { name: alike.displayName })}</Text> : null}
+    </>
   );
 }
 
