@@ -62,6 +62,7 @@ export function planAsJson({ steps, programNames, problems }) {
     })),
     problems: problems.map((problem) => ({
       ...valuesOf(problem, ['file', 'row', 'code', 'lost']),
+      ...pick(problem, 'sheet'),
       cause: causeOf(problem),
     })),
   };
@@ -84,6 +85,7 @@ export function previewAsText(plan) {
 
   return [
     ...preview.counts.map(({ entity, ...counts }) => `${t(`import:entity.${entity}`)}: ${t('import:counts', counts)}`),
+    ...(preview.withoutPin > 0 ? [t('import:withoutPin', { count: preview.withoutPin })] : []),
     ...['newPrograms', 'forReview', 'changed'].flatMap((list) =>
       section(t(`import:list.${list}`), preview[list].items.map(recordLine)),
     ),

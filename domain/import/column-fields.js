@@ -13,5 +13,5 @@ export const MEDICATION_COLUMNS = [
 
 export const COLUMN_FIELDS = [...CLIENT_COLUMNS, ...MEDICATION_COLUMNS];
 
-/** Whether one of a preview's `tables` has headings, but cannot be read until they are matched. */
-export const needsMatching = ({ readable, columns }) => !readable && columns.length > 0;
+/** Whether a file cannot be read until the headings of this one of a preview's `tables` are matched. */
+export const needsMatching = ({ readable, optional, columns }) => !readable && !optional && columns.length > 0;

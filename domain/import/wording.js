@@ -41,18 +41,25 @@ export function problemPlace(t, { file, sheet, place, rows }, maxRanges = Infini
 export const problemOutcome = (t, { lost }) => t(`import:lost.${lost}`);
 
 const YES_OR_NO_FIELDS = ['prn', 'listed'];
+const DAY_FIELDS = ['dob', 'waiverStart', 'waiverEnd'];
 
-export function differenceText(t, { field, before, after }) {
-  const words = (value) => (value && YES_OR_NO_FIELDS.includes(field) ? t(`import:answer.${value}`) : value);
+export function differenceText(t, { field, before, after }, formatDay = String) {
+  function words(value) {
+    if (value && DAY_FIELDS.includes(field)) return formatDay(value);
+
+    return value && YES_OR_NO_FIELDS.includes(field) ? t(`import:answer.${value}`) : value;
+  }
+
   const nothing = field === 'allergies' ? t('import:noAllergies') : '—';
   const values = { field: labelOf(t, field), before: words(before), after: words(after) || nothing };
 
   return t(before ? 'import:difference' : 'import:addition', values);
 }
 
-export const leftOutLines = (t, { leftOut, ignoredColumns }) => [
+export const leftOutLines = (t, { leftOut, ignoredColumns, ignoredSheets = [] }) => [
   ...Object.entries(leftOut)
     .sort()
     .map(([reason, count]) => t(`import:leftOut.${reason}`, { count })),
+  ...(ignoredSheets.length > 0 ? [t('import:ignoredSheets', { names: ignoredSheets.join(', ') })] : []),
   ...(ignoredColumns.length > 0 ? [t('import:ignoredColumns', { names: ignoredColumns.join(', ') })] : []),
 ];

@@ -2,6 +2,7 @@ import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { expect, test } from 'vitest';
 
+import { NO_PIN } from '#domain/clients/places.js';
 import { limits } from '#domain/records/limits.js';
 import { packBatch } from '#functions/import/batches.js';
 import { newAgency } from '#tests/support/agency.js';
@@ -91,6 +92,25 @@ test('an edit between the preview and the import stands, and the rest of the pre
   await agency.edit('clients', client, changes);
   await apply(agency, batches[0]);
   expect(await agency.get('clients', client.id)).toMatchObject({ ...changes, waiverId: 'W-9' });
+});
+
+test("housemates' address takes its first pin from a later roster, and a pin that was removed stays removed", async () => {
+  const agency = await newAgency();
+  const roster = (pin) =>
+    csv(`${HEADER},Address,Lat,Lng`, `1,Ada,Pine,3/4/1952,12 Elm St,${pin}`, '2,Al,Ray,1/1/1950,12 Elm St,,');
+
+  expect(await importInto(agency, roster(','))).toMatchObject({ withoutPin: 2, problemCount: 0 });
+  await importInto(agency, roster('39,-83'));
+
+  const locations = await agency.all('locations');
+
+  expect(locations).toMatchObject([{ lat: 39 }, { lat: 39 }]);
+  await agency.edit(
+    'locations',
+    locations.find(({ id, placeId }) => placeId && placeId !== id),
+    NO_PIN,
+  );
+  expect((await preview(agency, [roster('39,-83')])).batches).toEqual([]);
 });
 
 test('a change, a stop and a death each reach Review once, and leave the doses alone', async () => {

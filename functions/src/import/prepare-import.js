@@ -18,13 +18,15 @@ async function storedFor(database, agencyId, entries) {
   );
 }
 
-// The records on which a plan could undo an edit: the clients that it changes and, since a program that seems new may only
-// have been renamed, the programs.
+// The records on which a plan could undo an edit: the edited clients and locations that it changes and, since a program
+// that seems new may only have been renamed, the programs.
 function idsAtRisk({ steps }, { programs = [] }) {
-  const idsOf = (entity, status) =>
-    steps.filter(({ step, effect }) => step.entity === entity && effect.status === status).map(({ step }) => step.id);
+  const changed = steps.filter(({ step, effect }) => step.entity !== 'medOrders' && effect.status === 'changed');
+  const addsProgram = steps.some(({ step, effect }) => step.entity === 'programs' && effect.status === 'new');
 
-  return [...idsOf('clients', 'changed'), ...(idsOf('programs', 'new').length > 0 ? programs.map(({ id }) => id) : [])];
+  return [...changed.map(({ before }) => before), ...(addsProgram ? programs : [])]
+    .filter(({ pastRevs }) => pastRevs)
+    .map(({ id }) => id);
 }
 
 /**

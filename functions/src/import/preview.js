@@ -1,9 +1,11 @@
 import countBy from 'lodash/countBy.js';
 import groupBy from 'lodash/groupBy.js';
+import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 
 import { fullName } from '../../../domain/clients/clients.js';
+import { hasPin } from '../../../domain/clients/places.js';
 import { changedFields } from '../../../domain/records/revisions.js';
 import { quoted, shortened } from './values.js';
 
@@ -73,7 +75,8 @@ export function previewOf({ steps, programNames, problems, leftOut, tables }, { 
   // A new client's location is only counted. One for a client whom the agency has is listed, as nothing else names her.
   const isListedAsNew = ({ step: { entity }, effect, client }) =>
     effect.status === 'new' && (entity === 'locations' ? client.id : ['clients', 'medOrders'].includes(entity));
-  const unread = tables.flatMap(({ columns }) =>
+  const [ignoredSheets, others] = partition(tables, 'optional');
+  const unread = others.flatMap(({ columns }) =>
     columns.flatMap(({ heading, field }) => (field ? [] : quoted(heading))),
   );
 
@@ -89,8 +92,10 @@ export function previewOf({ steps, programNames, problems, leftOut, tables }, { 
     problems: listOf(grouped(problems), (group) => group),
     problemCount: problems.length,
     withoutProgram: (byEntity.clients ?? []).filter(({ effect }) => effect.changes.programIds?.length === 0).length,
+    withoutPin: (byEntity.locations ?? []).filter(({ before, step }) => !before && !hasPin(step.fields)).length,
     leftOut,
     tables,
+    ignoredSheets: ignoredSheets.map(({ sheet }) => quoted(sheet)),
     ignoredColumns: uniq(unread).slice(0, MAX_COLUMNS_NAMED),
   };
 }

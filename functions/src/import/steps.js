@@ -62,13 +62,16 @@ export const stepSchema = z.discriminatedUnion('entity', [
   step('alerts', z.object({ clientId: id, detail: shortText }), z.string().regex(/^importDeceased_[\w-]{1,100}$/)),
 ]);
 
-// A stored location takes a file's coordinates only if it has never had a pin.
-const firstPin = (before, fields) =>
-  [before, ...(before.pastValues ?? [])].some(hasPin) ? {} : pick(fields, 'lat', 'lng');
+// A stored location takes a file's coordinates only if it has never had a pin, which a supervisor may have removed.
+function firstPin(before, fields, { edits = [] } = {}) {
+  const everHeld = [before, ...(before.pastValues ?? []), ...edits.map((edit) => edit.before)];
+
+  return everHeld.some(hasPin) ? {} : pick(fields, 'lat', 'lng');
+}
 
 const effects = {
   programs: (before, fields) => ({ values: before ? {} : { ...fields, serviceCodes: [] } }),
-  locations: (before, fields) => ({ values: before ? firstPin(before, fields) : fields }),
+  locations: (before, fields, context) => ({ values: before ? firstPin(before, fields, context) : fields }),
   clients: mergeClient,
   alerts: (before, { detail }) => ({ values: {}, alert: before ? undefined : { flag: 'importDeceased', detail } }),
   medOrders: orderEffect,

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { COLUMN_FIELDS, MEDICATION_COLUMNS } from '#domain/import/column-fields.js';
+import { COLUMN_FIELDS, MEDICATION_COLUMNS, needsMatching } from '#domain/import/column-fields.js';
 import { labelOf, sheetName } from '#domain/import/wording.js';
 import { FieldFrame } from '#src/components/field-frame.jsx';
 import { Fold } from '#src/components/layout/fold.jsx';
@@ -10,9 +10,10 @@ import { matchFor, withMatch } from '#src/import/import-choices.js';
 
 const NOT_READ = 'notRead';
 
-/** Each heading of a spreadsheet, with the field that it is read as. It starts open if the sheet cannot be read. */
-export function ColumnMatches({ table: { file, sheet, columns, readable }, choices, onChoose }) {
+/** Each heading of a spreadsheet, with the field that it is read as. It starts open if the file cannot be read. */
+export function ColumnMatches({ table, choices, onChoose }) {
   const { t } = useTranslation();
+  const { file, sheet, columns } = table;
   const name = sheetName(file, sheet);
   const options = [
     { value: NOT_READ, label: t('import:columns.notRead') },
@@ -26,7 +27,7 @@ export function ColumnMatches({ table: { file, sheet, columns, readable }, choic
   if (columns.length === 0) return null;
 
   return (
-    <Fold open={!readable} title={t('import:columns.open', { name })}>
+    <Fold open={needsMatching(table)} title={t('import:columns.open', { name })}>
       <Section title={t('import:columns.title', { name })}>
         {columns.map(({ heading, ...read }) => {
           const column = { file, sheet, heading };

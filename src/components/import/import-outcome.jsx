@@ -10,7 +10,7 @@ import { ImportProblems } from './import-problems.jsx';
 export function ImportOutcome({ preview, total, editedMeanwhile }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { counts, forReview, newPrograms, withoutProgram } = preview;
+  const { counts, forReview, newPrograms, withoutProgram, withoutPin } = preview;
 
   return (
     <>
@@ -29,6 +29,9 @@ export function ImportOutcome({ preview, total, editedMeanwhile }) {
         <Notice icon="pill" message={t('import:drafts')} />
       ) : null}
       {withoutProgram > 0 ? <Notice message={t('import:withoutProgram', { count: withoutProgram })} /> : null}
+      {withoutPin > 0 ? (
+        <Notice icon="map-marker-outline" message={t('import:withoutPin', { count: withoutPin })} />
+      ) : null}
       {newPrograms.total > 0 ? (
         <Notice
           action={{ title: t('import:next.openPrograms'), onPress: () => navigation.navigate(routes.programs) }}

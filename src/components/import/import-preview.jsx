@@ -28,7 +28,7 @@ export function ImportPreview({ preview, choices, onChoose }) {
   const cause = (unmatched && 'unmatched') || (usable ? 'nothingNew' : 'nothingUsable');
   const { leftOut: chosen } = preview.choices;
   const records = (name, list = preview[name]) => (
-    <PreviewList Item={PlannedRecord} choices={choices} list={list} name={name} onChoose={onChoose} />
+    <PreviewList searchable Item={PlannedRecord} choices={choices} list={list} name={name} onChoose={onChoose} />
   );
 
   return (

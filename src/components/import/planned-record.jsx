@@ -8,6 +8,7 @@ import { Chip } from '#src/components/chip.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { Text } from '#src/components/text.jsx';
+import { useFormat } from '#src/hooks/use-format.js';
 import { sentence } from '#src/i18n/sentence.js';
 import { isLeftOut, withLeftOutToggled } from '#src/import/import-choices.js';
 
@@ -15,6 +16,7 @@ import { isLeftOut, withLeftOutToggled } from '#src/import/import-choices.js';
 export function PlannedRecord({ item, choices, onChoose }) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const format = useFormat();
   const hasRows = item.rows?.length > 0;
   const leftOut = hasRows && isLeftOut(choices, item);
   const action = leftOut ? t('import:putBack') : t('import:leaveOut');
@@ -31,7 +33,7 @@ export function PlannedRecord({ item, choices, onChoose }) {
         ) : null}
         {item.differences.map((difference) => (
           <Text key={difference.field} color={leftOut ? 'muted' : 'text'}>
-            {differenceText(t, difference)}
+            {differenceText(t, difference, format.date)}
           </Text>
         ))}
         {hasRows ? (

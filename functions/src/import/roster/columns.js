@@ -4,7 +4,7 @@ import { MEDICATION_COLUMNS } from '../../../../domain/import/column-fields.js';
 import { foldName } from '../../../../domain/typing/fold-text.js';
 import { ImportProblem } from '../problems.js';
 import { REQUIRED_FIELDS, shortened, tidy } from '../values.js';
-import { meaningOf } from './headings.js';
+import { LIKELY_TIER, meaningOf } from './headings.js';
 
 export const HEADER_WITHIN_ROWS = 50;
 
@@ -13,7 +13,8 @@ export const JOINED_FIELDS = ['allergies', 'drugAllergies', 'otherAllergies', 't
 
 const MAX_COLUMNS = 1000;
 const MATCHED_BY_HAND = -1;
-const DOSAGE_FIELDS = ['strength', 'dose', 'route', 'frequency', 'prn', 'prescriber'];
+const DOSAGE_FIELDS = ['strength', 'dose', 'route'];
+const SCHEDULE_FIELDS = ['frequency', 'times', 'prn', 'directions'];
 
 // A repeated heading is numbered, so that each of its columns can be matched by itself.
 function headingsOf(row) {
@@ -37,7 +38,7 @@ function withoutRivals(meanings) {
     if (!meaning?.field || JOINED_FIELDS.includes(meaning.field)) return meaning;
 
     const rivals = known.filter(({ field, tier }) => field === meaning.field && tier <= meaning.tier);
-    const loses = rivals.some(({ tier }) => tier < meaning.tier) || (rivals.length > 1 && meaning.tier > 0);
+    const loses = rivals.some(({ tier }) => tier < meaning.tier) || (rivals.length > 1 && meaning.tier >= LIKELY_TIER);
 
     return loses ? undefined : meaning;
   });
@@ -48,8 +49,10 @@ function fieldsOf(meanings) {
   const has = (field) => meanings.some((meaning) => meaning?.field === field);
   const chosen = (field) => meanings.some((meaning) => meaning?.field === field && meaning.tier === MATCHED_BY_HAND);
   const isRoster = missingForClients(meanings.map((meaning) => meaning?.field)).length === 0;
-  // A roster may list all of a client's medications in one cell, which is no order.
-  const listsOrders = has('drugName') && (chosen('drugName') || !isRoster || DOSAGE_FIELDS.some(has));
+  // A roster's "Medications" column has all of a client's drugs in one cell, which is no order.
+  const hasOneDrug = meanings.some((meaning) => meaning?.field === 'drugName' && meaning.tier <= LIKELY_TIER);
+  const hasDosage = DOSAGE_FIELDS.some(has) || (hasOneDrug && SCHEDULE_FIELDS.some(has));
+  const listsOrders = isRoster ? chosen('drugName') || (has('drugName') && hasDosage) : has('drugName') || hasDosage;
 
   return meanings.map((meaning) => {
     const { field = null, tier } = meaning ?? {};
@@ -104,6 +107,8 @@ export function headerProblem({ index, fields }, rows) {
 
   if (rows.every((row) => row.length === 0)) return new ImportProblem('empty');
   if (rows[index].slice(MAX_COLUMNS).some(tidy)) return new ImportProblem('tooManyColumns', { limit: MAX_COLUMNS });
+  if (missing.length > 0 && !fields.includes('drugName') && DOSAGE_FIELDS.some((field) => fields.includes(field)))
+    return new ImportProblem('missingColumns', { fields: ['drugName'] });
   if (missing.length > 0 && !(fields.includes('drugName') && namesClient))
     return new ImportProblem('missingColumns', { fields: missing });
 

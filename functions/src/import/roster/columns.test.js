@@ -14,7 +14,7 @@ describe('headings', () => {
     ['MRN,Client Name,DOB', '0071,"Pine, Ada",3/4/1952'],
     ['Chart #,"Last, First",DOB', '0071,"Pine,Ada",3/4/1952'],
     [`Member ID,Client ID,Name,${HEADER}`, `M9,C9,Addie,${ROW}`],
-    [`${HEADER},Medications,Notes,Status,Status`, `${ROW},"Aspirin, Senna",Likes tea,x,y`],
+    [`${HEADER},Medications,Physician,Notes,Status,Status`, `${ROW},"Aspirin, Senna",Dr. Okafor,Likes tea,x,y`],
   ])('%s needs no matching', async (header, row) => {
     expect(await rehearse(csv(header, row))).toMatchObject({
       stored: { clients: [ADA] },

@@ -33,7 +33,7 @@ const LIKELY = {
   allergies: 'allergies, allergy, known allergies, allergy list, alergias',
   drugAllergies: 'drug allergies, medication allergies, med allergies',
   otherAllergies: 'other allergies, food allergies, environmental allergies',
-  drugName: 'medication, medications, medication name, med, med name, medicine, drug, drug name, medicamento',
+  drugName: 'medication, medication name, med, med name, medicine, drug, drug name, medicamento',
   strength: 'strength, concentración',
   form: 'form, dosage form, dose form',
   dose: 'dose, dosage, dosis',
@@ -53,8 +53,13 @@ const POSSIBLE = {
   recordNo: `member id, member #, participant id, participant #, consumer id, consumer #, resident id, resident #,
     individual id, recipient id, case #`,
   fullName: 'client, patient, member, participant, consumer, resident, individual, cliente, paciente',
+  drugName: 'medications, meds, medicamentos',
   prescriber: 'physician, doctor, médico',
 };
+
+const TIERS = [CERTAIN, LIKELY, POSSIBLE];
+
+export const LIKELY_TIER = TIERS.indexOf(LIKELY);
 
 const ABOUT_A_CLIENT = /^(client|patient|pt|member|participant|consumer|resident|individual|recipient)('s)?/;
 
@@ -62,7 +67,7 @@ const ABOUT_A_CLIENT = /^(client|patient|pt|member|participant|consumer|resident
 const keyOf = (folded) => folded.replace('#', 'number').replace(/[^a-z0-9]/g, '');
 
 const MEANINGS = new Map(
-  [CERTAIN, LIKELY, POSSIBLE].flatMap((headings, tier) =>
+  TIERS.flatMap((headings, tier) =>
     Object.entries(headings).flatMap(([field, list]) =>
       list.split(',').map((heading) => [keyOf(foldText(heading)), { field, tier }]),
     ),
@@ -77,5 +82,5 @@ export function meaningOf(heading) {
   const folded = foldText(heading).trim();
   const bare = lookUp(folded.replace(ABOUT_A_CLIENT, ''));
 
-  return lookUp(folded) ?? (bare && { ...bare, tier: Math.max(bare.tier, 1) });
+  return lookUp(folded) ?? (bare && { ...bare, tier: Math.max(bare.tier, LIKELY_TIER) });
 }

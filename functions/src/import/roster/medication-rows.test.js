@@ -2,6 +2,7 @@ import { writeXlsx } from 'hucre/xlsx';
 import { expect, test } from 'vitest';
 
 import { csv, file, HEADER, rehearse } from '../../../../tests/support/import-files.js';
+import { previewOf } from '../preview.js';
 
 const client = (id, recordNo, firstName, lastName, dob) => ({ id, recordNo, firstName, lastName, dob, programIds: [] });
 const agency = {
@@ -112,4 +113,28 @@ test('a workbook gives its roster and its medication list, with times and percen
 
   expect(sourcesOf(plan)).toMatchObject([{ drugName: 'Hydrocortisone 2.5%', dosageText: 'Times: 20:00' }]);
   expect(plan.problems).toMatchObject([{ sheet: 'Meds', row: 3, code: 'unknownClient' }]);
+});
+
+test('a list whose drug column is not recognised can be matched, alone or beside a roster', async () => {
+  const rows = [
+    ['MRN', 'Item', 'Dose'],
+    ['0071', 'Senna', '2 tablets'],
+  ];
+  const clients = { name: 'Clients', rows: [HEADER.split(','), ['1', 'Bo', 'Li', '1960-01-02']] };
+  const workbook = file(await writeXlsx({ sheets: [clients, { name: 'Rx', rows }] }), 'agency.xlsx');
+  const matches = [{ sheet: 'Rx', heading: 'Item', field: 'drugName' }];
+
+  expect((await rehearse(csv(...rows), agency)).problems).toMatchObject([{ values: { fields: ['drugName'] } }]);
+  expect(previewOf(await rehearse(workbook, agency))).toMatchObject({ ignoredSheets: ['Rx'], problemCount: 0 });
+  expect(sourcesOf(await rehearse(workbook, agency, { matches }))).toMatchObject([{ dosageText: 'Dose: 2 tablets' }]);
+});
+
+test('an order that a later list lacks is raised, but not one whose row is faulty or left out', async () => {
+  const [aspirin, senna] = ['0071,Aspirin,,,,,', '0071,Senna,,,,Active.,'];
+  const { stored } = await rehearse(csv(LIST, aspirin, senna), agency);
+  const alertsFor = async (rows, choices) => (await rehearse(csv(LIST, aspirin, ...rows), stored, choices)).alerts;
+
+  expect(await alertsFor([])).toMatchObject([{ flag: 'importMissing' }]);
+  expect(await alertsFor([senna], { leftOutRows: [{ row: 3 }] })).toEqual([]);
+  expect(await alertsFor(['0071,Senna,,,,Stopped,', '0071,Senna,,,,Actve,'])).toEqual([]);
 });

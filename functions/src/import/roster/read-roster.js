@@ -10,6 +10,8 @@ import { putsFirstNameFirst } from './full-name.js';
 import { orderNamedIn, orderOfRow } from './medication-rows.js';
 import { isFiller } from './row-reader.js';
 
+const MAX_UNREAD_SHEETS = 10;
+
 const listsClients = ({ header }) => missingForClients(header.fields).length === 0;
 const listsOrders = ({ header }) => header.fields.includes('drugName');
 
@@ -138,5 +140,11 @@ export function readRoster(sheets, { file, today, matches, leftOutRows }) {
 
   if (readings.every(({ count }) => count === 0)) throw new ImportProblem('empty');
 
-  return readings;
+  // A sheet that names clients may be a medication list whose headings have yet to be matched.
+  const unread = headed
+    .filter(({ problem, header }) => problem && header.fields.some(Boolean))
+    .slice(0, MAX_UNREAD_SHEETS)
+    .map((sheet) => ({ count: 0, table: { ...tableOf(sheet), optional: true } }));
+
+  return [...readings, ...unread];
 }
