@@ -20,19 +20,21 @@ function statementOf(entry) {
  */
 export function allergiesOfRow(row, warn) {
   const fields = ALLERGY_FIELDS.filter((field) => row[field]);
-  const entriesOf = (field) => parseList((row[field] ?? '').replaceAll('|', ';'));
 
   if (fields.length === 0) return undefined;
   if (fields.some((field) => row[field].length > MAX_LENGTH))
     refuse('tooLong', { field: 'allergies', limit: MAX_LENGTH });
 
-  const says = (field, statement) => entriesOf(field).some((entry) => statementOf(entry) === statement);
+  const entries = fields.flatMap((field) =>
+    parseList(row[field].replaceAll('|', ';')).map((text) => ({ field, text, statement: statementOf(text) })),
+  );
+  const says = (field, statement) => entries.some((entry) => entry.field === field && entry.statement === statement);
   const denies = (field) => says(field, 'none') || says(field, 'noneOfAKind');
   const unnamed = fields.some((field) => says(field, 'unnamed'));
-  const names = fields.flatMap(entriesOf).filter((entry) => !statementOf(entry));
+  const names = entries.filter(({ statement }) => !statement).map(({ text }) => shortened(text));
 
   if (unnamed) warn('unnamedAllergy');
-  if (names.length > 0) return names.map((name) => shortened(name));
+  if (names.length > 0) return names;
   if (unnamed) return undefined;
   if (says('allergies', 'none') || (denies('drugAllergies') && denies('otherAllergies'))) return [];
 
