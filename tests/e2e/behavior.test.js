@@ -40,7 +40,7 @@ test('an injury logged offline offers the on-call number, then reaches Review, w
   await phone.check('incident-editor');
   await phone.fill('Behavior type', 'elopement ');
   await phone.tap('4', 'radio');
-  await phone.fill('Behavior', 'Ran into the yard and fell.');
+  await phone.fill('What did you see and hear? (Behavior)', 'Ran into the yard and fell.');
   await phone.tap('Yes', 'radio');
   await phone.fill('End, date', agency.day(-2));
   await phone.tap('Save');

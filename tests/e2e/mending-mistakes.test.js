@@ -72,7 +72,7 @@ test('an incident that lasts for days is questioned before it is saved', async (
   await phone.fill('Behavior type', 'Shouting');
   await phone.fill('Start, date', agency.day(-9));
   await phone.tap('3');
-  await phone.fill('Behavior', 'Shouted at a neighbour');
+  await phone.fill('What did you see and hear? (Behavior)', 'Shouted at a neighbour');
   await phone.tap('No');
   await phone.tap('Save');
   await phone.sees(/^Did it last \d+ h/);

@@ -82,7 +82,7 @@ test("an offline edit of an incident leaves a supervisor's later changes, and it
   await phone.tap('Fall');
   await phone.set({ airplane: true });
   await phone.tap('Edit');
-  await phone.fill('Behavior', 'Slipped.');
+  await phone.fill('What did you see and hear? (Behavior)', 'Slipped.');
   await phone.fill('Notes', 'Seems fine.');
   await phone.tap('Save');
   await phone.sees(/^Saved on this phone/);

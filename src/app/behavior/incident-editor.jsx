@@ -117,15 +117,15 @@ function IncidentForm({ navigation, clientId, original, title }) {
 
   return (
     <FormScreen form={form} subtitle={useClientName(clientId)} title={title}>
+      <ChoiceField {...field('injury')} segmented label={t('behavior:form.injury')} options={yesNo} />
       <TextField {...field('type')} />
       <Suggestions form={form} inUse={types} name="type" />
       <DateTimeField {...field('startAt')} />
       <DateTimeField {...field('endAt')} />
       <ScaleField {...field('intensity')} hint={t('behavior:form.intensityHint')} max={5} min={1} />
-      <TextField {...field('antecedent')} multiline optional hint={t('behavior:form.antecedentHint')} />
-      <TextField {...field('behavior')} multiline hint={t('behavior:form.behaviorHint')} />
-      <TextField {...field('consequence')} multiline optional hint={t('behavior:form.consequenceHint')} />
-      <ChoiceField {...field('injury')} segmented label={t('behavior:form.injury')} options={yesNo} />
+      <TextField {...field('antecedent')} multiline optional label={t('behavior:form.antecedent')} />
+      <TextField {...field('behavior')} multiline label={t('behavior:form.behavior')} />
+      <TextField {...field('consequence')} multiline optional label={t('behavior:form.consequence')} />
       <TextField {...field('notes')} multiline optional />
       {needsReason ? <TextField {...field('reason')} multiline hint={t('review:reasonHint')} /> : null}
     </FormScreen>
