@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { between, careRecord, id, instant, name, record } from '../records/fields.js';
+import { between, careRecord, id, instant, longText, name, record } from '../records/fields.js';
 
 export const TRIAL_RESULTS = ['success', 'fail', 'prompted'];
 
@@ -8,6 +8,8 @@ export const goalSchema = record({
   clientId: id,
   title: name,
   targetRate: between(0, 100),
+  // One step on each line.
+  teachingSteps: longText.nullish(),
   active: z.boolean().default(true),
 });
 

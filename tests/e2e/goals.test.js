@@ -97,3 +97,20 @@ test('a supervisor adds a goal, whose draft lasts through a restart, and archive
   await phone.check('goal-archived');
   await expectStored(agency, 'goals').toMatchObject([{ ...GOAL, active: false }]);
 });
+
+test("a goal's teaching steps reach the caregiver, numbered", async () => {
+  const { agency, maria } = await homeCare();
+
+  await agency.add('goals', GOAL);
+
+  const [office, phone] = await Promise.all([phoneOf(agency.supervisor), phoneOf(maria)]);
+
+  for (const one of [office, phone]) await openClient(one, 'Goals');
+  await office.tap('Edit goal');
+  await office.fill('Teaching steps', '- Line up the bottom button with its hole.\n- Help only if she asks.');
+  await office.check('goal-form-steps');
+  await office.tap('Save');
+  await phone.sees(/^Help only if she asks\.$/);
+  await phone.sees(/^2\.$/);
+  await phone.check('goal-steps');
+});

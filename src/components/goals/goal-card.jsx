@@ -17,6 +17,7 @@ import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { routes } from '#src/navigation/routes.js';
 
+import { TeachingSteps } from './teaching-steps.jsx';
 import { TrialPad } from './trial-pad.jsx';
 import { WeeklyTrend } from './weekly-trend.jsx';
 
@@ -54,6 +55,7 @@ export const GoalCard = memo(function GoalCard({ goal, period, trials, trialsTod
         ) : null}
       </Row>
       {goal.active ? null : <Chip icon="archive-outline" label={t('fields:name.archived')} />}
+      <TeachingSteps goal={goal} />
       <Rate counts={trials ? countTrials(trials) : null} goal={goal} />
       {goal.active ? <TrialPad goal={goal} trialsToday={trialsToday} /> : null}
       {weeks.length > 1 ? <WeeklyTrend goal={goal} weeks={weeks} /> : null}

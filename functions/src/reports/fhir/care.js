@@ -108,6 +108,7 @@ export function observationResources({ incidents, goals, goalTrials }, { resourc
         description: { text: goal.title },
         subject,
         target: [{ measure: { text: 'Success rate' }, detailQuantity: { value: goal.targetRate, unit: '%' } }],
+        ...(goal.teachingSteps && { note: [{ text: goal.teachingSteps }] }),
       }),
     ),
     ...goalTrials.map((trial) =>
