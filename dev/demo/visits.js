@@ -30,7 +30,7 @@ const SHIFTS = [
 // What went wrong with a punch, by client and days ago.
 const MISHAPS = {
   'mei 1': { noClockOut: true },
-  'walter 2': { outFix: { lat: 40.0251, lng: -83.0213 } },
+  'walter 2': { outFix: { lat: 40.0251, lng: -83.0213 }, answer: { outWhereabouts: 'onErrand' } },
   'aaliyah 3': { inFix: { accM: 140 } },
   'mei 4': { location: 1 },
   'walter 9': { lateBy: 35 * MINUTE },
@@ -73,7 +73,7 @@ async function workShift(demo, { clientId, programId, serviceCode, worker, inAt,
   if (outAt > demo.latest) return visit;
 
   const punch = !mishap.noClockOut && punchFields('out', at, fix(mishap.outFix));
-  const closed = await agency.edit('visits', visit, { status: 'closed', ...punch }, { author, at });
+  const closed = await agency.edit('visits', visit, { status: 'closed', ...punch, ...mishap.answer }, { author, at });
 
   if (mishap.noClockOut) {
     const reason = 'My phone died before I could clock out. Her daughter saw me leave.';

@@ -31,8 +31,9 @@ export function punchOf(visit, side) {
 
 export const punchesOf = (visit) => PUNCH_SIDES.map((side) => punchOf(visit, side)).filter(Boolean);
 
-export const hasPunchOutside = (visit, location) =>
-  hasPin(location) && punchesOf(visit).some(({ fix }) => fix !== null && isOutsideRadius(fix, location));
+export const isAway = ({ fix }, location) => fix !== null && hasPin(location) && isOutsideRadius(fix, location);
+
+export const hasPunchOutside = (visit, location) => punchesOf(visit).some((punch) => isAway(punch, location));
 
 /**
  * Whether a failed clock-in is too old to save. A tap meant for today's visit would otherwise save yesterday's

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { careRecord, id, instant, latitude, longitude, longText, paragraph, shortText } from '../records/fields.js';
 import { spanProblem } from './corrections.js';
 import { visitSpan } from './visit-span.js';
+import { WHEREABOUTS } from './whereabouts.js';
 
 const service = {
   clientName: z.string().min(1).max(401),
@@ -20,11 +21,13 @@ export const visitSchema = careRecord({
   inLng: longitude.nullish(),
   inAccM: z.number().nonnegative().nullish(),
   inMocked: z.boolean().nullish(),
+  inWhereabouts: z.enum(WHEREABOUTS).nullish(),
   outAt: instant.nullish(),
   outLat: latitude.nullish(),
   outLng: longitude.nullish(),
   outAccM: z.number().nonnegative().nullish(),
   outMocked: z.boolean().nullish(),
+  outWhereabouts: z.enum(WHEREABOUTS).nullish(),
   outsideRadius: z.boolean().default(false),
   correctedInAt: instant.nullish(),
   correctedOutAt: instant.nullish(),

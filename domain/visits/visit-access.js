@@ -1,5 +1,6 @@
 import { spanProblem } from './corrections.js';
 import { isClockedIn, visitSpan } from './visit-span.js';
+import { WHEREABOUTS_FIELDS } from './whereabouts.js';
 
 const PUNCH_FIELD = /^(in|out)(At|Lat|Lng|AccM|Mocked)$/;
 const CORRECTION_FIELD = /^correct/;
@@ -28,6 +29,7 @@ export function visitRefusal(request) {
   const mayPunch = (field) => ends && before.userId === user.id && field.startsWith('out') && before[field] == null;
 
   if (!punches.every(mayPunch) || fields.some((field) => SERVICE_FIELDS.includes(field))) return 'notAllowed';
+  if (before.userId !== user.id && fields.some((field) => WHEREABOUTS_FIELDS.includes(field))) return 'notAllowed';
   if (corrects) return correctionRefusal(request);
 
   return ends || after.status === before.status ? null : 'notAllowed';

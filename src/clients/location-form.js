@@ -6,11 +6,22 @@ import { hasPin, NO_PIN, placeIdOf } from '#domain/clients/places.js';
 import { DEFAULT_RADIUS_M, locationSchema } from '#domain/clients/schemas.js';
 import { id, name, shortText } from '#domain/records/fields.js';
 import { parseCoordinates, writeCoordinates } from '#domain/typing/coordinates.js';
+import { parseNumber } from '#domain/typing/typed-numbers.js';
+import { feetIn, metresIn } from '#domain/visits/feet-and-miles.js';
 import { isBlank, optional, requiredWhen } from '#src/forms/schema.js';
 
 export const CHANGE_KINDS = ['correction', 'move'];
 
 const pinText = (location) => (hasPin(location) ? writeCoordinates(location) : '');
+
+/** Reads typed feet, which may have a thousands comma, as the metres that the form holds. */
+export function parseRadius(typed) {
+  const read = parseNumber(typed.replace(/(\d),(\d{3})\b/, '$1$2'));
+
+  return read.value ? { value: metresIn(Math.round(read.value)) } : read;
+}
+
+export const spellRadius = (metres) => String(feetIn(metres));
 
 /** The form's values for the fields that housemates share. */
 export const sharedFormValues = (location) => ({
@@ -52,7 +63,9 @@ export const locationFormSchema = (original) =>
 
         if (cause && !isBlank(text)) context.addIssue(`roster:location.problem.${cause}`);
       }),
-      radiusM: locationSchema.shape.radiusM,
+      radiusM: z
+        .number('validation:invalid')
+        .refine((metres) => locationSchema.shape.radiusM.safeParse(metres).success, 'roster:location.radiusRange'),
       placeId: id.nullable(),
       changeKind: z.enum(CHANGE_KINDS).nullable(),
     })

@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { feetIn } from '#domain/visits/feet-and-miles.js';
+import { WHEREABOUTS_FIELDS } from '#domain/visits/whereabouts.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
 import { versionWords } from '#src/orders/schedule-words.js';
@@ -14,6 +16,7 @@ const CHOICE_FIELDS = [
   'role',
   'gender',
   'rounding',
+  ...WHEREABOUTS_FIELDS,
   'report',
   'readingType',
   'stoolSize',
@@ -43,6 +46,7 @@ export function useFieldWords() {
     if (value.length === 0) return field === 'versions' ? t('fields:draft') : t('fields:none');
     if (typeof value === 'boolean') return value ? t('common:yes') : t('common:no');
     if (field === 'at' || field.endsWith('At')) return format.dateTime(value);
+    if (field === 'radiusM') return `${format.number(feetIn(value))} ft`;
     if (field === 'versions') return versionWords(t, format, value.at(-1));
     if (field === 'drugs') return allergiesIn(value).join('; ');
     if (field === 'allergyReasons') return value.map(({ allergy, reason }) => `${allergy}: ${reason}`).join('\n');

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { fullName } from '#domain/clients/clients.js';
 import { subjectOfItem } from '#domain/review/item-subject.js';
 import { flagsOf, voidedIn } from '#domain/review/review.js';
+import { WHEREABOUTS_FIELDS } from '#domain/visits/whereabouts.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
 import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { useFieldWords } from '#src/records/use-field-words.js';
@@ -32,12 +33,13 @@ export function useItemWords() {
   const { labels, readable } = useFieldWords();
 
   function remarksOn(item) {
-    const { changes, raisedOn } = item;
+    const { changes, raisedOn, record } = item;
     const fields = changes && listed(readable(changes).map((field) => labels[field]));
 
     return [
       changes?.id ? t('review:item.newRecord') : fields && t('review:item.changes', { fields }),
       raisedOn && t('review:item.changedSince'),
+      ...WHEREABOUTS_FIELDS.map((field) => record[field] && `${labels[field]}: ${t(`fields:value.${record[field]}`)}`),
       ...voidedIn(item).map((entry) => t('review:item.voided', { name: entry.authorName, reason: entry.voidReason })),
     ];
   }

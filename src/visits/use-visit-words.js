@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { dayOf } from '#domain/calendar/days.js';
 import { serviceNameIn } from '#domain/clients/service-names.js';
 import { foldName } from '#domain/typing/fold-text.js';
+import { formatDistance } from '#domain/visits/feet-and-miles.js';
 import { isClockedIn, visitSpan } from '#domain/visits/visit-span.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
@@ -11,24 +12,21 @@ import { useRecord } from '#src/hooks/use-record.js';
 import { joinWithDots } from '#src/i18n/join-with-dots.js';
 
 function visitWords(t, format, timezone) {
-  const distance = (metres) =>
-    metres < 1000
-      ? t('clock:metres', { value: Math.round(metres) })
-      : t('clock:kilometres', { value: format.number(Math.round(metres / 100) / 10) });
-
   // The time alone on `day`, and with its date on any other.
   const timeOn = (at, day) =>
     dayOf(at, timezone) === day ? format.time(at) : `${format.shortDate(at)}, ${format.time(at)}`;
 
   return {
-    distance,
+    distance: formatDistance,
     timeOn,
     signed: (ms) => `${ms < 0 ? '−' : '+'}${format.duration(Math.abs(ms))}`,
 
     accuracy(fix) {
       if (!fix) return t('clock:gps.none');
 
-      return fix.accM == null ? t('clock:gps.unknown') : t('clock:gps.accuracy', { distance: distance(fix.accM) });
+      return fix.accM == null
+        ? t('clock:gps.unknown')
+        : t('clock:gps.accuracy', { distance: formatDistance(fix.accM) });
     },
 
     span(visit, day = visit.day) {

@@ -20,13 +20,13 @@ test('a weak fix far away is used after the wait, flagged, and timed at the tap'
   const phone = await phoneOf(maria, { accuracy: 350, position: fixAt(1500, 0, HOME) });
   const tapped = await beginPunch(phone, 'Clock in');
 
-  await phone.sees('GPS accurate to 350 m so far');
+  await phone.sees('GPS accurate to 1,148 ft so far');
   await phone.advance(GPS_WAIT);
   await expectStored(agency, 'visits').toMatchObject([{ inAccM: 350, flags: ['outsideRadius', 'weakFix'] }]);
   expect((await agency.all('visits'))[0].inAt).toBeLessThanOrEqual(tapped);
   await phone.tap(/Away from the location/);
-  await phone.sees('1.5 km from Home, outside its 150 m radius.');
-  await phone.sees('less accurate than 100 m');
+  await phone.sees('0.9 mi from Home, outside its 492 ft radius.');
+  await phone.sees('less accurate than 328 ft');
   await phone.check('visit-flagged');
 });
 
@@ -112,7 +112,7 @@ test('a punch outlives the app being killed or put away during the wait', async 
   await phone.advance(2 * MINUTE);
   await phone.set({ accuracy: 180 });
   await phone.tap('Clock out');
-  await phone.sees('180 m so far');
+  await phone.sees('591 ft so far');
   await phone.set({ background: true });
   await expectStored(agency, 'visits').toMatchObject([{ status: 'closed', inAccM: 12, outAccM: 180 }]);
   expect((await agency.all('visits'))[0].inAt).toBeLessThanOrEqual(tapped);
@@ -123,7 +123,7 @@ test('a cancelled punch makes no visit', async () => {
   const phone = await phoneOf(maria, { accuracy: 400 });
 
   await phone.tap('Clock in');
-  await phone.sees('400 m so far');
+  await phone.sees('1,312 ft so far');
   await phone.tap('Cancel');
   await phone.advance(GPS_WAIT);
   await phone.restart();

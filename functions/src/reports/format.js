@@ -2,6 +2,7 @@ import memoize from 'lodash/memoize.js';
 import moment from 'moment-timezone';
 
 import { HOUR, MINUTE } from '../../../domain/calendar/days.js';
+import { WHEREABOUTS_FIELDS } from '../../../domain/visits/whereabouts.js';
 // Text for reports. Reports are in English, and name things as the English screens do.
 import fields from '../../../locales/en/fields.json' with { type: 'json' };
 import flags from '../../../locales/en/flags.json' with { type: 'json' };
@@ -59,13 +60,15 @@ export function clockOf(timezone) {
   };
 }
 
+const CHOICE_FIELDS = ['status', ...WHEREABOUTS_FIELDS];
+
 /** One entry of a record's history, as a line for each field that changed. */
 export function formatChangedFields({ before, after }, clock) {
   function spell(field, value) {
     if (value == null || value === '') return 'none';
     if (typeof value === 'boolean') return value ? 'yes' : 'no';
 
-    return field.endsWith('At') ? clock.short(value) : field === 'status' ? choiceTitle(value) : value;
+    return field.endsWith('At') ? clock.short(value) : CHOICE_FIELDS.includes(field) ? choiceTitle(value) : value;
   }
 
   return Object.entries(fields.name)

@@ -9,6 +9,7 @@ import { hasPunchOutside, punchesOf } from '../../../domain/visits/punches.js';
 import { changesOnApplying } from '../../../domain/visits/time-outcome.js';
 import { visitFlags } from '../../../domain/visits/visit-flags.js';
 import { isClockedIn, visitDaysFor, visitLength, visitsOverlap, visitSpan } from '../../../domain/visits/visit-span.js';
+import { changesAnswer, isFirstAnswer } from '../../../domain/visits/whereabouts.js';
 import { findByDay } from '../records/unit-of-work.js';
 import { findVisitNotes, recheckWaiverNotes } from '../waiver/waiver-notes.js';
 import { keepSummaryInStep } from './visit-summaries.js';
@@ -73,8 +74,11 @@ export const visitRules = {
   // time passes.
   flags: (visit, gathered) => visitFlags(visit, gathered),
 
-  // A supervisor's correction of her own visit always goes to Review, even if an earlier correction was acknowledged.
-  raisesAgain: (flag, before, after) => flag === 'selfCorrected' && !sameValue(visitSpan(before), visitSpan(after)),
+  // Two edits go to Review even if the flag was acknowledged: a supervisor's new correction of her own visit, and a worker's
+  // change of her answer about a punch away from the location.
+  raisesAgain: (flag, before, after) =>
+    (flag === 'selfCorrected' && !sameValue(visitSpan(before), visitSpan(after))) ||
+    (flag === 'outsideRadius' && changesAnswer(before, after)),
 
   async after(unit, visit, { before, annotate }) {
     await reflagOverlaps(unit, before ? [before, visit] : [visit], annotate);
@@ -83,7 +87,7 @@ export const visitRules = {
 
   onWrite: keepSummaryInStep,
 
-  isRoutine: (before, after) => isClockedIn(before) && after.status === 'closed',
+  isRoutine: (before, after) => (isClockedIn(before) && after.status === 'closed') || isFirstAnswer(before, after),
 
   // A clock-out that is set aside as a conflict still ends the visit, or the worker could not clock in to her next
   // visit. The time of its arrival is stored now, in case a supervisor applies the clock-out later.

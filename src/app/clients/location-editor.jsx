@@ -10,7 +10,9 @@ import {
   locationFormSchema,
   locationFormValues,
   needsChangeKind,
+  parseRadius,
   sharedFormValues,
+  spellRadius,
   typedPlace,
 } from '#src/clients/location-form.js';
 import { useClientName } from '#src/clients/use-client-name.js';
@@ -124,8 +126,10 @@ function LocationForm({ clientId, original, title }) {
             whole
             control={control}
             hint={t('roster:location.radiusHint')}
-            label={t('fields:name.radiusM')}
+            label={t('roster:location.radius')}
             name="radiusM"
+            parse={parseRadius}
+            spell={spellRadius}
           />
         </>
       )}

@@ -41,12 +41,12 @@ export function ReviewRoutineScreen({ navigation, route: { params } }) {
   });
 
   function renderItem({ item: event }) {
-    const { flags, client, line } = wordsOf(event.items);
+    const { flags, client, line, remarks } = wordsOf(event.items);
 
     return (
       <ToggleRow
         checkbox
-        detail={line}
+        detail={remarks ? `${line}\n${remarks}` : line}
         label={joinWithDots([flags, client])}
         value={ticked.includes(event)}
         onChange={() => setTicks(xor(ticks, [tickOf(event)]))}

@@ -13,6 +13,7 @@ import { PunchButton } from '#src/components/visits/punch-button.jsx';
 import { PunchFailure } from '#src/components/visits/punch-failure.jsx';
 import { VisitPicker } from '#src/components/visits/visit-picker.jsx';
 import { VisitUnderWay } from '#src/components/visits/visit-under-way.jsx';
+import { WhereaboutsQuestion } from '#src/components/visits/whereabouts-question.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useRecords } from '#src/hooks/use-records.js';
 import { routes } from '#src/navigation/routes.js';
@@ -83,6 +84,7 @@ function Frame({ visit, footer, navigation, children }) {
   return (
     <Screen footer={footer} scrollRef={scroll} title={t('clock:title')}>
       <PunchFailure visit={visit} />
+      <WhereaboutsQuestion />
       {children}
       <RowGroup>
         <ListRow icon="history" title={t('history:title')} onPress={() => navigation.navigate(routes.timeHistory)} />

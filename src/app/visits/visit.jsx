@@ -1,4 +1,5 @@
 import orderBy from 'lodash/orderBy.js';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { nameWithCode, serviceNameIn } from '#domain/clients/service-names.js';
@@ -17,6 +18,7 @@ import { RecordStanding } from '#src/components/standing/record-standing.jsx';
 import { ValueRow } from '#src/components/value-row.jsx';
 import { PunchCard } from '#src/components/visits/punch-card.jsx';
 import { PunchMap } from '#src/components/visits/punch-map.jsx';
+import { PunchWhereabouts } from '#src/components/visits/punch-whereabouts.jsx';
 import { RemoveOrRestoreButton } from '#src/components/visits/remove-or-restore-button.jsx';
 import { RequestCard } from '#src/components/visits/request-card.jsx';
 import { SetPinButton } from '#src/components/visits/set-pin-button.jsx';
@@ -101,7 +103,10 @@ function Visit({ visit, navigation }) {
         <Section title={t('history:visit.punches')}>
           <PunchMap place={place} visit={visit} />
           {punches.map((punch) => (
-            <PunchCard key={punch.side} place={place} punch={punch} />
+            <Fragment key={punch.side}>
+              <PunchCard place={place} punch={punch} />
+              <PunchWhereabouts place={place} punch={punch} visit={visit} />
+            </Fragment>
           ))}
         </Section>
       ) : null}

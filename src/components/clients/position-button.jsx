@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { formatDistance } from '#domain/visits/feet-and-miles.js';
 import { isWeakFix } from '#domain/visits/gps-fix.js';
 import { Button } from '#src/components/button.jsx';
 import { Notice } from '#src/components/notice.jsx';
@@ -40,7 +41,7 @@ export function PositionButton({ onFix }) {
       {fix ? (
         <Notice
           announce
-          message={t('roster:location.found', { meters: Math.round(fix.accM) })}
+          message={t('roster:location.found', { distance: formatDistance(fix.accM) })}
           tone={isWeakFix(fix) ? 'warning' : 'success'}
         />
       ) : null}

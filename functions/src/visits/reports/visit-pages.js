@@ -1,5 +1,6 @@
 import { hasPin } from '../../../../domain/clients/places.js';
 import { workerIdOf } from '../../../../domain/team/identity.js';
+import { formatDistance } from '../../../../domain/visits/feet-and-miles.js';
 import { distanceM } from '../../../../domain/visits/geofence.js';
 import { roundingOf } from '../../../../domain/waiver/waiver-units.js';
 import {
@@ -37,8 +38,8 @@ function formatPunch(punch, place, clock) {
     fix &&
     joinNonEmpty([
       `GPS ${fix.lat.toFixed(5)}, ${fix.lng.toFixed(5)}`,
-      fix.accM !== null && `accurate to ${Math.round(fix.accM)} m`,
-      hasPin(place) && `${Math.round(distanceM(fix, place))} m from the location`,
+      fix.accM !== null && `accurate to ${formatDistance(fix.accM)}`,
+      hasPin(place) && `${formatDistance(distanceM(fix, place))} from the location`,
     ]);
 
   return `${joinNonEmpty([clock.short(at), receivedAt && `received ${clock.short(receivedAt)}`])}\n${position ?? 'No GPS position'}`;
@@ -48,7 +49,7 @@ const formatPlace = (place, clock) =>
   joinNonEmpty([
     place.label,
     place.address,
-    hasPin(place) ? `radius ${place.radiusM} m` : 'no map pin',
+    hasPin(place) ? `radius ${formatDistance(place.radiusM)}` : 'no map pin',
     place.pinSetAt && `map pin set afterwards, on ${clock.long(place.pinSetAt)}`,
   ]);
 
@@ -86,7 +87,9 @@ function verificationLines(row, clock) {
     ['Location', place && formatPlace(place, clock)],
     ['Time that counts', start ? joinNonEmpty([formatSpan(visit, clock.short), duration(ms)]) : 'None', { bold: true }],
     ['Clock-in', formatPunch(row.punches.in, place, clock)],
+    ['Worker said', choiceTitle(visit.inWhereabouts)],
     ['Clock-out', formatPunch(row.punches.out, place, clock)],
+    ['Worker said', choiceTitle(visit.outWhereabouts)],
     // A visit that was never clocked is created with corrected times, so no history entry says who entered them.
     [
       'Entered',

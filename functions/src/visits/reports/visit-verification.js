@@ -4,7 +4,7 @@ import { hasPin } from '../../../../domain/clients/places.js';
 import { workerIdOf } from '../../../../domain/team/identity.js';
 import { distanceM } from '../../../../domain/visits/geofence.js';
 import { toCsv } from '../../reports/csv.js';
-import { clockOf, flagTitles, joinNonEmpty } from '../../reports/format.js';
+import { choiceTitle, clockOf, flagTitles, joinNonEmpty } from '../../reports/format.js';
 import { formatUnresolved } from './unresolved.js';
 import { verificationQueries, verifiedVisits, visitTotals } from './verified-visits.js';
 
@@ -60,6 +60,8 @@ const columnsFor = (clock) => ({
   'Corrected on': ({ correctedAt }) => clock.iso(correctedAt),
   'Visit ID': ({ visit }) => visit.id,
   'Map pin set afterwards': ({ visit }) => clock.iso(visit.place?.pinSetAt),
+  'Clock-in: worker said': ({ visit }) => choiceTitle(visit.inWhereabouts),
+  'Clock-out: worker said': ({ visit }) => choiceTitle(visit.outWhereabouts),
 });
 
 export async function visitVerification({ source, agency, period }) {
