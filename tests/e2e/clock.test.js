@@ -27,7 +27,7 @@ test('acceptance 3: clocking in at the location makes an open visit with coordin
   expect(await phone.text('Farm').count()).toBe(0);
   await phone.tap(/^Home/, 'radio');
   await phone.tap('Clock in');
-  await phone.sees(/^Clocked in at .* GPS accurate to 12 m/);
+  await phone.sees(/^Clocked in at .* GPS accurate to 39 ft/);
   await phone.advance(5 * MINUTE);
   await phone.sees(/^0:05:\d\d$/);
   await phone.check('clock-running');
@@ -73,6 +73,7 @@ test('acceptance 5: an offline clock-out waits on the phone and then reaches a s
 
   const [phone, second] = await Promise.all([phoneOf(maria), phoneOf(maria)]);
 
+  await second.tap('Hours, behavior and goals');
   await second.tap('This week');
   await second.sees('In progress');
   await phone.sees(/^Clocked in since/);

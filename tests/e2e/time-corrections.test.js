@@ -25,6 +25,7 @@ test('a forgotten clock-out is ended, requested and approved, and only then coun
   await phone.sees('That makes 3 h 30 min.');
   await phone.check('time-request');
   await phone.tap('Send request');
+  await phone.tap('Hours, behavior and goals');
   await phone.tap('This week');
   await phone.tap('30 days');
   await phone.page.getByLabel('Counted in this period, 0 min, +3 h 30 min requested').waitFor();
@@ -97,7 +98,7 @@ test('a correction needs a reason and an end after the start, keeps the punches 
     await one.tap('9:00 AM – 11:00 AM');
   }
 
-  await phone.sees('On site, 53 m from Home.');
+  await phone.sees(/On site, 17\d ft from Home\./);
   expect(await phone.page.getByTestId('map-pin').count()).toBe(2);
   expect(await phone.control(/Correct times|Remove visit/).count()).toBe(0);
   await office.tap('Correct times');

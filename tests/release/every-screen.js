@@ -112,7 +112,7 @@ export const WAYS_IN = {
   [routes.report]: taps(routes.reports, 'Timesheet'),
 
   [routes.settings]: taps(routes.home, 'Settings'),
-  [routes.unsentWork]: taps(routes.home, /waiting to send/),
+  [routes.unsentWork]: taps(routes.settings, /^Unsent work/),
   [routes.decisions]: taps(routes.settings, /decisions/i),
   [routes.drafts]: taps(routes.home, '1 unfinished form'),
 };

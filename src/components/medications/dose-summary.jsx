@@ -65,11 +65,14 @@ function Figures({ userId }) {
   );
 }
 
-/** Today's medications for Home. With `userId` a supervisor sees one worker's entries, and what her clients have due. */
+/**
+ * Today's medications for Home. With `userId` a supervisor sees one worker's entries, and what her clients have due. During a
+ * visit the follow-ups are in the "To do" list instead.
+ */
 export function DoseSummary({ userId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { loading, complete, downloading, mustUpdate } = useRound();
+  const { loading, complete, downloading, mustUpdate, clockedIn } = useRound();
   const followUps = useDueFollowUps().filter((entry) => !userId || entry.userId === userId);
   const openRound = () => navigation.navigate(routes.round);
   const figures = complete ? <Figures userId={userId} /> : <NotDownloaded downloading={downloading} />;
@@ -80,7 +83,7 @@ export function DoseSummary({ userId }) {
     <Section title={t('medications:summary.title')}>
       <RecordedTwice />
       {loading ? <Loading /> : figures}
-      {followUps.length > 0 ? (
+      {followUps.length > 0 && !clockedIn ? (
         <Notice
           action={{ title: t('medications:summary.openFollowUps'), onPress: openRound }}
           icon="clipboard-pulse-outline"

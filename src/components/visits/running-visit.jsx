@@ -38,15 +38,6 @@ export function RunningVisit({ visit }) {
   return (
     <>
       <Card tone="evening">
-        <Row>
-          <Column grow gap="xs">
-            <Text color="onEveningMuted" variant="label">
-              {since}
-            </Text>
-            <Timer since={start} />
-          </Column>
-          <Mark size={48} />
-        </Row>
         <Touchable
           label={sentence([visit.clientName, service, position])}
           onPress={() => navigation.navigate(routes.visit, { id: visit.id, day: visit.day })}
@@ -63,6 +54,13 @@ export function RunningVisit({ visit }) {
             <Icon color="onEveningMuted" name="chevron-right" />
           </Row>
         </Touchable>
+        <Row wrap>
+          <Mark size={28} />
+          <Timer since={start} />
+          <Text color="onEveningMuted" variant="caption">
+            {since}
+          </Text>
+        </Row>
       </Card>
       {isOpenTooLong(visit, now) ? (
         <Notice
@@ -82,7 +80,7 @@ function Timer({ since }) {
   const now = useNow(every(1000, since));
 
   return (
-    <Text color="lamp" maxFontSizeMultiplier={1.3} role="timer" variant="display">
+    <Text color="lamp" maxFontSizeMultiplier={1.3} role="timer" variant="figure">
       {format.timer(now - since)}
     </Text>
   );

@@ -1,0 +1,43 @@
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IncidentSummary } from '#src/components/behavior/incident-summary.jsx';
+import { TopGoals } from '#src/components/goals/top-goals.jsx';
+import { Fold } from '#src/components/layout/fold.jsx';
+import { AfterDosesLoad } from '#src/components/medications/after-doses-load.jsx';
+import { DoseSummary } from '#src/components/medications/dose-summary.jsx';
+import { CaregiverFilter } from '#src/components/visits/caregiver-filter.jsx';
+import { useAccount } from '#src/hooks/use-account.js';
+
+import { HoursSummary } from './hours-summary.jsx';
+import { TeamNow } from './team-now.jsx';
+
+/**
+ * Home's figures. During a visit, which `visitId` names, those that ask nothing of the worker wait behind a button.
+ * Memoized because Home renders again at each stage of a punch, and these sections are costly to draw.
+ */
+export const Dashboard = memo(function Dashboard({ visitId }) {
+  const { t } = useTranslation();
+  const { user, isSupervisor } = useAccount();
+  const [filter, setFilter] = useState();
+  const userId = isSupervisor ? filter : undefined;
+
+  return (
+    <>
+      {isSupervisor ? (
+        <>
+          <CaregiverFilter value={userId} onChange={setFilter} />
+          <TeamNow userId={userId} />
+        </>
+      ) : null}
+      <DoseSummary userId={userId} />
+      <AfterDosesLoad>
+        <Fold key={visitId} open={!visitId} title={t('home:figures')}>
+          <HoursSummary userId={isSupervisor ? userId : user.id} />
+          <IncidentSummary userId={userId} />
+          <TopGoals userId={userId} />
+        </Fold>
+      </AfterDosesLoad>
+    </>
+  );
+});

@@ -1,0 +1,16 @@
+import { useDosesToDo } from '#src/medications/use-doses-to-do.js';
+import { useReadingsToDo } from '#src/readings/use-readings-to-do.js';
+import { useWaiverNoteToDo } from '#src/waiver/use-waiver-note-to-do.js';
+
+/**
+ * What there is to do during an open visit. Each feature gives its rows, and none for a client who does not use it.
+ *
+ * @returns {import('./to-do.js').ToDo[]}
+ */
+export function useToDo(visit) {
+  const doses = useDosesToDo(visit);
+  const readings = useReadingsToDo(visit);
+  const waiverNote = useWaiverNoteToDo(visit);
+
+  return [...doses, ...readings, ...waiverNote];
+}

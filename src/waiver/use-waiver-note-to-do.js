@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+
+import { dayOf } from '#domain/calendar/days.js';
+import { LONGEST_VISIT } from '#domain/visits/visit-span.js';
+import { useAccount } from '#src/hooks/use-account.js';
+import { useNow } from '#src/hooks/use-now.js';
+import { useRecord } from '#src/hooks/use-record.js';
+import { useRecords } from '#src/hooks/use-records.js';
+import { routes } from '#src/navigation/routes.js';
+
+/**
+ * The waiver note that an open visit still needs, if its client is on a waiver.
+ *
+ * @returns {import('#src/home/to-do.js').ToDo[]}
+ */
+export function useWaiverNoteToDo({ id, clientId, day, inAt }) {
+  const { t } = useTranslation();
+  const { timezone } = useAccount().agency;
+  const until = Math.min(useNow(), inAt + LONGEST_VISIT);
+  const { record: client } = useRecord('clients', { id: clientId });
+  const onWaiver = Boolean(client?.waiverType || client?.waiverId);
+  const notes = useRecords(
+    'waiverNotes',
+    onWaiver ? { clientId, from: day, to: dayOf(Math.max(inAt, until), timezone) } : null,
+  );
+
+  if (!onWaiver || notes.loading || notes.records.some(({ visitId, voided }) => visitId === id && !voided)) return [];
+
+  return [
+    {
+      id: 'waiverNote',
+      when: 'beforeLeaving',
+      icon: 'file-sign',
+      title: t('clock:stillToRecord.waiverNote'),
+      route: routes.waiverNoteEditor,
+      params: { clientId, visitId: id, day },
+    },
+  ];
+}
