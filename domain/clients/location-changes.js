@@ -27,9 +27,9 @@ export function locationPastAfter(before, after, at) {
     : { ...valuesOf(after, SHARED_FIELDS), pinSetAt: at };
   const correct = (values) =>
     correctsLocation(before, after) && hasSameAddressAndPin(values, before) ? { ...values, ...corrected } : values;
-  const until = { ...correct(before), pastValues: before.pastValues?.map(correct) };
-  const kept = pick(until, 'pinSetAt');
-  const pastValues = pastValuesAfter('locations', until, { ...after, ...kept }, at);
+  const asCorrected = { ...correct(before), pastValues: before.pastValues?.map(correct) };
+  const kept = pick(asCorrected, 'pinSetAt');
+  const pastValues = pastValuesAfter('locations', asCorrected, { ...after, ...kept }, at);
 
   return { ...kept, ...(pastValues.length > 0 && { pastValues }) };
 }
@@ -43,11 +43,13 @@ export function placeAt(location, start) {
 
 /**
  * The `merge` of a location's row. Merging field by field could put one supervisor's pin at the other's new address, so
- * edits that changed different parts of the address and pin are a conflict.
+ * edits that changed different parts of the address and pin are a conflict. It has its author's address and pin whole, for the
+ * same reason.
  */
 export function mergeLocations({ item, current, changes }) {
-  const seen = valuesOf({ ...item.record, ...item.before }, ['address', 'lat', 'lng']);
+  const wanted = valuesOf(item.record, ['address', 'lat', 'lng']);
+  const seen = { ...wanted, ...pick(item.before, Object.keys(wanted)) };
   const [own, unseen] = [item.record, current].map((copy) => changedFields(copy, seen));
 
-  return own.length > 0 && unseen.length > 0 && !sameValue(own, unseen) ? inConflict(changes) : null;
+  return own.length > 0 && unseen.length > 0 && !sameValue(own, unseen) ? inConflict({ ...changes, ...wanted }) : null;
 }

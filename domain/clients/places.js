@@ -22,6 +22,10 @@ export const hasSamePin = (one, other) => one.lat === other.lat && one.lng === o
 /** An address as it is compared, without case, accents or punctuation. It is '' for none. */
 export const addressKey = ({ address }) => foldName((address ?? '').replace(/[.,#]/g, ' '));
 
+/** A location's name and address in one line. An import names a location after its street, which is then not repeated. */
+export const nameAndAddress = ({ label, address }) =>
+  address?.startsWith(label) ? address : [label, address].filter(Boolean).join(', ');
+
 /** The id that the locations of one place have in common. It begins as the id of the first of them. */
 export const placeIdOf = ({ id, placeId }) => placeId ?? id;
 

@@ -142,7 +142,9 @@ describe('a location with only an address', () => {
     priya.set({ airplane: false });
     await settle();
     expect(await location()).toMatchObject({ ...LARKSPUR, ...first });
-    expect(await world.all('conflicts')).toMatchObject([{ status: 'open', changes: second }]);
+    expect(await world.all('conflicts')).toMatchObject([
+      { status: 'open', changes: { address: LARKSPUR.address, ...NO_PIN, ...second } },
+    ]);
   });
 });
 

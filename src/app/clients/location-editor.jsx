@@ -32,7 +32,7 @@ import { NumberField } from '#src/forms/number-field.jsx';
 import { TextField } from '#src/forms/text-field.jsx';
 import { useAppForm } from '#src/forms/use-app-form.js';
 import { useServices } from '#src/hooks/use-services.js';
-import { saveRecord } from '#src/store/record-thunks.js';
+import { createRecord, editRecord } from '#src/store/record-thunks.js';
 
 export function LocationEditorScreen({ route: { params } }) {
   const { t } = useTranslation();
@@ -60,19 +60,23 @@ function LocationForm({ clientId, original, title }) {
     defaultValues: locationFormValues(original, t('roster:location.home')),
 
     async onSave(values) {
-      const names = stays(values) && placeOf(values)?.names;
-      const changesTheirs = names && changedFields(original, typedPlace(values, original)).length > 0;
+      const fields = locationFields(values, original, clock.now());
+
+      if (!original) return dispatch(createRecord('locations', { clientId, ...fields }));
+
+      const names = placeOf(values)?.names;
+      const changesTheirs = names && stays(values) && changedFields(original, typedPlace(values, original)).length > 0;
       const question = {
         title: t('places:shared.question'),
         message: t('places:shared.consequence', { names, client: clientName }),
         confirmLabel: t('places:shared.confirm'),
       };
+      // A place's id would tell a reader of the audit trail nothing.
+      const reason = stays(values) ? null : `${t('places:shared.label')}: ${names ?? t('places:shared.nobody')}`;
 
       if (changesTheirs && !(await confirm(question))) return false;
 
-      return dispatch(
-        saveRecord('locations', original, { clientId, ...locationFields(values, original, clock.now()) }),
-      );
+      return dispatch(editRecord('locations', original, fields, { reason }));
     },
   });
   const { control } = form;

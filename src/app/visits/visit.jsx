@@ -2,6 +2,7 @@ import orderBy from 'lodash/orderBy.js';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { nameAndAddress } from '#domain/clients/places.js';
 import { nameWithCode, serviceNameIn } from '#domain/clients/service-names.js';
 import { punchesOf } from '#domain/visits/punches.js';
 import { visitIdOf, waitingRequests, withReplacements } from '#domain/visits/requested-time.js';
@@ -91,10 +92,7 @@ function Visit({ visit, navigation }) {
           label={t('clock:picker.label.serviceCode')}
           value={nameWithCode(serviceNameIn(program, visit.serviceCode), visit.serviceCode)}
         />
-        <ValueRow
-          label={t('clock:picker.label.locationId')}
-          value={[place?.label, place?.address].filter(Boolean).join(', ')}
-        />
+        <ValueRow label={t('clock:picker.label.locationId')} value={place ? nameAndAddress(place) : null} />
         {place?.pinSetAt ? (
           <ValueRow label={t('places:pinSetAfterwards')} value={format.dateTime(place.pinSetAt)} />
         ) : null}

@@ -2,10 +2,10 @@ import sortBy from 'lodash/sortBy.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { nameAndAddress } from '#domain/clients/places.js';
 import { foldName } from '#domain/typing/fold-text.js';
 import { FieldFrame } from '#src/components/field-frame.jsx';
 import { Select } from '#src/components/select.jsx';
-import { joinWithDots } from '#src/i18n/join-with-dots.js';
 
 const NOBODY = '';
 
@@ -15,10 +15,10 @@ export function SharedPlaceField({ places, place, onChange }) {
   const options = useMemo(
     () => [
       { value: NOBODY, label: t('places:shared.nobody') },
-      ...sortBy(places, ({ names }) => foldName(names)).map(({ id, names, locations: [{ label, address }] }) => ({
+      ...sortBy(places, ({ names }) => foldName(names)).map(({ id, names, locations }) => ({
         value: id,
         label: names,
-        detail: address?.startsWith(label) ? address : joinWithDots([label, address]),
+        detail: nameAndAddress(locations[0]),
       })),
     ],
     [places, t],
