@@ -18,7 +18,7 @@ function markUnlisted({ source }) {
 
   return {
     values: { source: { ...source, listed: false } },
-    alert: { flag: 'importMissing', detail: describe(source) },
+    alert: { flag: 'importMissing', detail: null },
   };
 }
 

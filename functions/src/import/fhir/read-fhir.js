@@ -59,7 +59,7 @@ export function readFhir(found, { today }) {
   const incomplete = incompletePages(uniq(found.flatMap(({ page }) => page ?? [])));
   const incompleteFiles = uniq(found.filter(({ page }) => incomplete.has(page)).map(({ file }) => file));
   const entries = [];
-  const problems = incompleteFiles.map((file) => problemAt({ file }, 'value', { code: 'morePages' }));
+  const problems = incompleteFiles.map((file) => problemAt({ file }, 'nothing', { code: 'morePages' }));
   // Each Medication is read once, before the orders that share it.
   const inOrder = partition(found, ({ resource }) => resource?.resourceType === 'Medication').flat();
 

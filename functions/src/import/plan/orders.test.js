@@ -4,7 +4,7 @@ import { csv, HEADER, ndjson, order, patient, rehearse } from '../../../../tests
 import { effectOf } from '../steps.js';
 
 const warfarin = (changes) => order({ id: 'm2', medicationCodeableConcept: { text: 'Warfarin 5 MG' }, ...changes });
-const MISSING = { flag: 'importMissing', detail: 'Warfarin 5 MG\nOne tablet each morning' };
+const MISSING = { flag: 'importMissing', detail: null };
 const ada = patient({ id: 'p2', identifier: [], name: [{ given: ['Ada'], family: 'Pine' }] });
 const adasWarfarin = warfarin({ subject: { reference: 'Patient/p2' } });
 
@@ -15,6 +15,7 @@ test('an order that her active orders no longer include is raised once, and agai
   const back = await rehearse(ndjson(order(), warfarin()), without.stored);
 
   expect(without).toMatchObject({ alerts: [MISSING], writes: ['medOrders'] });
+  expect(without.steps.find(({ effect }) => effect.alert).before.source.drugName).toBe('Warfarin 5 MG');
   expect(await rehearse(ndjson(order()), without.stored)).toMatchObject({ alerts: [], writes: [] });
   expect([back.alerts, back.stored.medOrders[1].source.listed]).toEqual([[], true]);
   expect((await rehearse(ndjson(order()), back.stored)).alerts).toEqual([MISSING]);
