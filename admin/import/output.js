@@ -59,6 +59,7 @@ export function planAsJson({ steps, programNames, problems }) {
       ...UNSET,
       ...pick(versions.at(-1), Object.keys(UNSET)),
       draft: versions.length === 0,
+      possiblyStopped: source.listed === false,
     })),
     problems: problems.map((problem) => ({
       ...valuesOf(problem, ['file', 'row', 'code', 'lost']),

@@ -40,10 +40,12 @@ export function problemPlace(t, { file, sheet, place, rows }, maxRanges = Infini
 /** The sentence that says what a problem costs: the file, the record or one value. */
 export const problemOutcome = (t, { lost }) => t(`import:lost.${lost}`);
 
-const YES_OR_NO_FIELDS = ['prn', 'listed'];
+const YES_OR_NO_FIELDS = ['prn'];
 const DAY_FIELDS = ['dob', 'waiverStart', 'waiverEnd'];
 
 export function differenceText(t, { field, before, after }, formatDay = String) {
+  if (field === 'listed') return t(`import:listed.${after}`);
+
   function words(value) {
     if (value && DAY_FIELDS.includes(field)) return formatDay(value);
 

@@ -21,7 +21,7 @@ test('an order that the next export lacks is shown in the preview and reaches Re
   expect(await agency.all('clients')).toMatchObject([{ allergies: ['Penicillin'] }]);
 
   await upload(ndjson(patient(), order()));
-  await phone.text('In the imported files: now No').scrollIntoViewIfNeeded();
+  await phone.text('These files do not list it.').scrollIntoViewIfNeeded();
   await phone.check('import-missing-order');
   await phone.tap('Import 1 record');
   await phone.tap('Open Review');
