@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { HOUR } from '#domain/calendar/days.js';
 import { RENEWAL_GRACE } from '#domain/records/renewal.js';
@@ -14,10 +14,15 @@ import { useNow } from '#src/hooks/use-now.js';
 import { useServices } from '#src/hooks/use-services.js';
 import { useBetweenVisits, useRenewal, useSignInAgain } from '#src/sign-in/use-renewal.js';
 
+// On a shorter screen, or with larger text, the icon would push the notice out of sight.
+const ROOMY_HEIGHT = 640;
+
 function AskToRenew({ stage, dueAt, onPutOff }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { button, failure } = useSignInAgain();
+  const { height, fontScale } = useWindowDimensions();
+  const tight = height / fontScale <= ROOMY_HEIGHT;
   const isLapsed = stage === 'lapsed';
   const consequence = isLapsed
     ? t('auth:renewal.lapsed.message')
@@ -34,10 +39,10 @@ function AskToRenew({ stage, dueAt, onPutOff }) {
   return (
     <OfflineContext value={null}>
       <GateScreen
-        tight
         footer={footer}
-        icon="account-clock-outline"
+        icon={tight ? undefined : 'account-clock-outline'}
         message={t('auth:renewal.why')}
+        tight={tight}
         title={isLapsed ? t('auth:renewal.lapsed.title') : t('auth:renewal.due.title')}
       >
         {failure ? <Notice {...failure} /> : <Notice message={consequence} tone="warning" />}
