@@ -105,6 +105,20 @@ test.for([
     { incidents: [by('kim', 3, { injury: true, ...changedBy('dana', 20) })] },
     'injury',
   ],
+  ['a reading', { readings: [by('kim', 15, { readingType: 'pulse', pulse: 50 })] }, 'reading'],
+  ['a seizure', { readings: [by('kim', 15, { readingType: 'seizure' })] }, 'seizure'],
+  [
+    'two low pulses',
+    {
+      readings: [15, 16].map((hour) => by('kim', hour, { readingType: 'pulse', pulse: 50, limits: { pulseLow: 55 } })),
+    },
+    'outsideLimits',
+  ],
+  [
+    'a reading voided since',
+    { readings: [by('kim', 3, { readingType: 'bowel', voided: true, ...changedBy('dana', 20) })] },
+    'readingVoided',
+  ],
   ['an incident written late', { incidents: [by('kim', 15, { startAt: at(3) })] }, 'incident'],
   ['a note that synced late', { notes: [by('kim', 4, { firstReceivedAt: undefined, receivedAt: at(30) })] }, 'note'],
   ['an edited note', { notes: [by('kim', 4, { firstReceivedAt: undefined, ...changedBy('kim', 30) })] }, 'note'],

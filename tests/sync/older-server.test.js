@@ -70,7 +70,7 @@ test.for([
 });
 
 test.for([
-  ['an unknown entity', (item) => ({ ...item, entity: 'readings' })],
+  ['an unknown entity', (item) => ({ ...item, entity: 'horoscopes' })],
   ['a wider limit', (item) => ({ ...item, format: FORMAT + 1, record: { ...item.record, intensity: 9 } })],
   ['more than its record', (item) => ({ ...item, format: FORMAT + 1, witnessId: 'james' })],
 ])("an item with %s waits, while the later format's plain dose goes through", async ([, fromTheFuture]) => {

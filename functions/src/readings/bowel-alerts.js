@@ -2,7 +2,7 @@ import chunk from 'lodash/chunk.js';
 import min from 'lodash/min.js';
 import pick from 'lodash/pick.js';
 
-import { DAY, dayOf } from '../../../domain/calendar/days.js';
+import { DAY, dayOf, HOUR } from '../../../domain/calendar/days.js';
 import { bowelGap, bowelTimes, firstCountedDay, isAway } from '../../../domain/readings/bowel-gap.js';
 import { changedFields } from '../../../domain/records/revisions.js';
 import { findClientRecordsSince } from '../clients/client-records.js';
@@ -36,7 +36,7 @@ function endGap(unit, alert, endedAt) {
   reviseReviewItem(unit, 'alerts', alert, changes);
 }
 
-// An alert that a supervisor has acknowledged opens again with each further day.
+// An alert that a supervisor has acknowledged opens again with each further day, or if the entry that ended its gap is voided.
 async function raise(unit, id, client, gap) {
   const alert = await unit.get('alerts', id);
   const item = reviewItem(unit, {
@@ -49,7 +49,8 @@ async function raise(unit, id, client, gap) {
     resolution: null,
   });
 
-  if (!alert?.resolution || gap.days > alert.gap.days) reviseReviewItem(unit, 'alerts', alert ?? item, item);
+  if (!alert?.resolution || gap.days > alert.gap.days || alert.gap.endedAt)
+    reviseReviewItem(unit, 'alerts', alert ?? item, item);
 }
 
 /** Brings Review in step with a client's days without a bowel movement, and notes when the sweep must next look at her. */
@@ -65,13 +66,15 @@ export async function checkBowelGap(unit, clientId) {
   ]);
   const gap = bowelGap(client, readings, { now, timezone: unit.agency.timezone });
   const endedAt = alert && min(bowelTimes(readings).filter((at) => at > alert.gap.since && at <= gap.since));
+  const isReached = now >= gap.dueAt;
+  const waitsForReturn = isReached && isAway(await findClientRecordsSince(unit, 'holds', clientId, now), now);
   const kept = {
     bowelAlertId: alert && !endedAt ? alert.id : null,
-    bowelCheckAt: Math.max(gap.dueAt, gap.since + (gap.days + 1) * DAY),
+    bowelCheckAt: waitsForReturn ? now + HOUR : Math.max(gap.dueAt, gap.since + (gap.days + 1) * DAY),
   };
 
   if (endedAt) endGap(unit, alert, endedAt);
-  if (now >= gap.dueAt && !isAway(await findClientRecordsSince(unit, 'holds', clientId, now), now)) {
+  if (isReached && !waitsForReturn) {
     kept.bowelAlertId ??= `noBowelMovement_${clientId}_${gap.since}`;
     await raise(unit, kept.bowelAlertId, client, gap);
   }

@@ -35,7 +35,7 @@ export function ReadingScreen({ navigation, route: { params } }) {
   const edit = (
     <Button
       icon="pencil-outline"
-      title={t('readings:correct')}
+      title={t('common:edit')}
       variant="outline"
       onPress={() => navigation.navigate(routes.readingEditor, params)}
     />

@@ -8,7 +8,6 @@ import { Row } from '#src/components/layout/row.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useToday } from '#src/hooks/use-today.js';
-import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { routes } from '#src/navigation/routes.js';
 import { READING_ICONS, typeLabel, valueLabel } from '#src/readings/reading-words.js';
 
@@ -21,7 +20,8 @@ export function LatestReadingRow({ clientId, readingType, latest }) {
   const name = typeLabel(t, readingType);
   const outside = Boolean(latest) && isOutsideLimits(latest);
   const lines = latest && [
-    joinWithDots([valueLabel(t, latest), outside && t('readings:outside.chip')]),
+    valueLabel(t, latest),
+    outside && t('readings:outside.chip'),
     `${format.nearDay(latest.at, today)}, ${format.time(latest.at)}`,
   ];
 
@@ -32,6 +32,7 @@ export function LatestReadingRow({ clientId, readingType, latest }) {
           danger={outside}
           detail={lines?.filter(Boolean).join('\n')}
           icon={READING_ICONS[readingType]}
+          label={[name, ...(lines ?? [])]}
           title={name}
           onPress={() => navigation.navigate(routes.readingHistory, { clientId, readingType })}
         />
