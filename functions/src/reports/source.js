@@ -13,6 +13,7 @@ const WITHOUT_CLIENT = ['users', 'programs'];
  */
 export function openSource(db, agency, { report, from, to, clientId }) {
   const { maxDays, maxRecords } = reports[report];
+  const limitOf = (query) => query.maxRecords ?? maxRecords;
   const collection = (entity) => db.collection('agencies').doc(agency.id).collection(entity);
 
   if (daysBetween(from, to) >= maxDays) throw reportError('periodTooLong', { days: maxDays });
@@ -32,21 +33,22 @@ export function openSource(db, agency, { report, from, to, clientId }) {
     const counts = await Promise.all(
       queries.map((query) =>
         toQuery(query)
-          .limit(maxRecords + 1)
+          .limit(limitOf(query) + 1)
           .count()
           .get(),
       ),
     );
 
-    if (counts.some((answer) => answer.data().count > maxRecords))
-      throw reportError('tooManyRecords', { records: maxRecords });
+    const tooFull = queries.find((query, index) => counts[index].data().count > limitOf(query));
+
+    if (tooFull) throw reportError('tooManyRecords', { records: limitOf(tooFull) });
   }
 
   return {
     get: async (entity, id) => (await collection(entity).doc(id).get()).data(),
 
     /*
-     * Answers named queries, each { entity, days?, match?, fields? }. All see the same moment, or a request approved
+     * Answers named queries, each { entity, days?, match?, fields?, maxRecords? }. All see the same moment, or a request approved
      * in mid-report could be neither counted nor listed. A read-only transaction locks nothing.
      */
     async read(named) {

@@ -6,6 +6,7 @@ import { bundleOf, fhirWriter } from './bundle.js';
 import { noteResources, observationResources, visitResources } from './care.js';
 import { doseResources, orderResources } from './medications.js';
 import { authorResources, clientResources } from './people.js';
+import { readingResources } from './readings.js';
 
 const each = (entities, query) => Object.fromEntries(entities.map((entity) => [entity, { entity, ...query }]));
 
@@ -14,7 +15,7 @@ export async function fhirRecord({ source, agency, client, period, now }) {
   const queries = {
     ...doseQueries(period),
     ...each(['programs', 'locations', 'goals']),
-    ...each(['visits', 'notes', 'waiverNotes', 'incidents', 'goalTrials'], { days: period }),
+    ...each(['visits', 'notes', 'waiverNotes', 'incidents', 'readings', 'goalTrials'], { days: period }),
   };
   const found = mapValues(await source.read(queries), (records, name) =>
     queries[name].days ? recordsInPeriod(records, period) : records,
@@ -25,7 +26,9 @@ export async function fhirRecord({ source, agency, client, period, now }) {
     ...clientResources({ agency, client }, writer),
     ...authorResources(care, writer),
     ...orderResources(found, { now, timezone: agency.timezone }, writer),
-    ...[doseResources, visitResources, noteResources, observationResources].flatMap((write) => write(found, writer)),
+    ...[doseResources, visitResources, noteResources, observationResources, readingResources].flatMap((write) =>
+      write(found, writer),
+    ),
   ];
 
   return {

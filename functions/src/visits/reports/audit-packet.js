@@ -7,9 +7,11 @@ import uniqWith from 'lodash/uniqWith.js';
 import { fullName } from '../../../../domain/clients/clients.js';
 import { waiverOn } from '../../../../domain/clients/past-set-up.js';
 import { visitDisplayStatus } from '../../../../domain/visits/visit-span.js';
+import { readingList, readingsQuery } from '../../readings/reports/reading-list.js';
 import { clockOf, duration, flagTitles, formatDay, formatPeriod, joinNonEmpty } from '../../reports/format.js';
 import { facts, list, PAGE_WIDTH } from '../../reports/pdf/parts.js';
 import { renderPdf } from '../../reports/pdf/render.js';
+import { recordsInPeriod } from '../../reports/source.js';
 import { verificationQueries, verifiedVisits, visitTotals } from './verified-visits.js';
 import { formatWaiver, visitPages } from './visit-pages.js';
 
@@ -71,7 +73,11 @@ function cover({ agency, client, period }, rows, summary) {
 export async function auditPacket(context) {
   const { source, agency, period } = context;
   const queries = verificationQueries(period);
-  const found = await source.read({ ...queries, addenda: { ...queries.waiverNotes, entity: 'addenda' } });
+  const found = await source.read({
+    ...queries,
+    addenda: { ...queries.waiverNotes, entity: 'addenda' },
+    readings: readingsQuery(period),
+  });
   const rows = verifiedVisits(found, period, agency.timezone);
   const addenda = groupBy(
     sortBy(
@@ -85,6 +91,7 @@ export async function auditPacket(context) {
   const content = [
     ...cover(context, rows, summary),
     ...rows.map((row, index) => visitPages(row, index + 1, { addenda, clock })),
+    ...readingList(recordsInPeriod(found.readings, period), clock),
   ];
 
   return {
