@@ -45,7 +45,9 @@ test.each([
     expect(inReview.sort()).toEqual([
       'injury',
       'missingClockOut',
+      'noBowelMovement',
       'noPin',
+      'outsideLimits',
       'outsideRadius',
       'refusedDose',
       'timeRequest',

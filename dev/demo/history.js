@@ -9,6 +9,7 @@ import { addGoals } from './goals.js';
 import { addIncidents } from './incidents.js';
 import { addNotes } from './notes.js';
 import { addOrders } from './orders.js';
+import { addReadings } from './readings.js';
 import { addVisits } from './visits.js';
 import { addWaiverNotes } from './waiver-notes.js';
 
@@ -41,6 +42,7 @@ export async function addHistory(roster, now) {
   };
   const shifts = await addVisits(demo);
 
-  for (const add of [addOrders, addDoses, addNotes, addIncidents, addGoals, addWaiverNotes]) await add(demo, shifts);
+  for (const add of [addOrders, addDoses, addNotes, addIncidents, addReadings, addGoals, addWaiverNotes])
+    await add(demo, shifts);
   await acknowledgeOldAlerts(demo);
 }

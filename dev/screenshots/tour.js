@@ -31,6 +31,8 @@ export async function tourOf(all, caregiverId) {
   };
   const scheduledAt = instantOf(tomorrow, timeOf(dose.scheduledAt, TIMEZONE), TIMEZONE);
   const asNeeded = newest(doses.filter(({ slotId }) => !slotId));
+  const reading = newest((await all('readings')).filter(({ flags }) => flags?.includes('outsideLimits')));
+  const ofItsType = { clientId: reading.clientId, readingType: reading.readingType };
   const screen = (name, params) => ({ name, params });
   const tab = (name) => ({ name, within: routes.tabs });
   const profileTab = (name) => ({ name, params: { clientId }, within: routes.client });
@@ -56,6 +58,10 @@ export async function tourOf(all, caregiverId) {
       screen(routes.recentIncidents),
       screen(routes.incident, key(newest(incidents))),
       screen(routes.incidentEditor, { clientId }),
+      screen(routes.readings, { clientId: reading.clientId }),
+      screen(routes.readingHistory, ofItsType),
+      screen(routes.reading, key(reading)),
+      screen(routes.readingEditor, ofItsType),
       screen(routes.waiverNote, key(newest(waiverNotes))),
       screen(routes.waiverNoteEditor, { clientId: visit.clientId }),
       screen(routes.waiverAddendum, key(newest(waiverNotes))),
@@ -75,6 +81,7 @@ export async function tourOf(all, caregiverId) {
       screen(routes.orderEditor, key(hers(orders)[0])),
       screen(routes.holdEditor, { clientId }),
       screen(routes.goalEditor, key(hers(goals)[0])),
+      screen(routes.readingLimits, { id: reading.clientId }),
       screen(routes.clientEditor, { id: clientId }),
       screen(routes.locationEditor, key(hers(locations)[0])),
       screen(routes.programs),

@@ -16,6 +16,7 @@ export async function agencyWithEverything() {
   await agency.add('medAdmins', { prnReason: 'Fever' }, at('01:00'));
   await agency.add('medAdmins', { prnReason: 'Headache' }, at('09:30'));
   await agency.add('notes', { text: 'Slept well.' }, at('09:30'));
+  await agency.add('readings', { readingType: 'pulse', pulse: 72, ...at('09:30') }, at('09:30'));
   // Two visits away from the location are routine items for Review.
   await agency.add('visits', { inLat: 40.1 }, at('03:00'));
   await agency.add('visits', { inLat: 40.1 }, at('06:00'));
@@ -81,6 +82,12 @@ export const WAYS_IN = {
   [routes.noteEditor]: taps(routes.clientNotes, /^Edit note/),
   [routes.incident]: taps(routes.recentIncidents, 'Slipped'),
   [routes.incidentEditor]: taps(routes.incident, /^Edit/),
+
+  [routes.readings]: taps(routes.client, 'Readings'),
+  [routes.readingHistory]: taps(routes.readings, /^Pulse/),
+  [routes.reading]: taps(routes.readingHistory, /^72\/min/),
+  [routes.readingEditor]: taps(routes.readings, 'Add blood pressure'),
+  [routes.readingLimits]: taps(routes.readings, 'Set limits'),
 
   [routes.goalEditor]: taps(routes.clientGoals, 'Add goal'),
   [routes.waiverNote]: taps(routes.clientWaiverNotes, /T1019/),
