@@ -33,6 +33,15 @@ test('a newcomer gives her name, and a new supervisor his set-up code', async ()
   await phone.sees('ines@riverside.example');
   await phone.sees('They typed this name themselves');
   await phone.check('team-newcomer');
+
+  await newcomerTo(agency, { email: 'sam@riverside.example', email_verified: true });
+  await phone.tap('Back');
+  await phone.tap('No name given yet');
+  await phone.tap('Approve');
+  await phone.sees('required');
+  await phone.fill('Name', 'Sam Lee');
+  await phone.tap('Approve');
+  await phone.sees('Sam Lee can now sign in');
 });
 
 test("a supervisor links a worker's new sign-in to her account, and undoes it", async () => {

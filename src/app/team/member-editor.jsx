@@ -4,6 +4,7 @@ import { useDispatch } from 'react-redux';
 
 import { phoneNumber, shortText } from '#domain/records/fields.js';
 import { changedFields, valuesOf } from '#domain/records/revisions.js';
+import { hasNoName } from '#domain/team/identity.js';
 import { memberSettingsSchema, membershipOf, ROLES } from '#domain/team/team.js';
 import { foldName } from '#domain/typing/fold-text.js';
 import { Button } from '#src/components/button.jsx';
@@ -79,7 +80,11 @@ function MemberForm({ member, onRemoved }) {
 
   const form = useAppForm({
     schema,
-    defaultValues: valuesOf(member, Object.keys(schema.shape)),
+    // Her name goes on every record that she makes, so nobody is approved under a sign-in's label.
+    defaultValues: {
+      ...valuesOf(member, Object.keys(schema.shape)),
+      ...(membership === 'waiting' && hasNoName(member) && { displayName: '' }),
+    },
     async onSave(values) {
       const changes = valuesOf(values, changedFields(member, values));
 

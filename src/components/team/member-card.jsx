@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { isSupervisor } from '#domain/records/access.js';
 import { credentialsToRenew } from '#domain/team/credentials.js';
+import { hasNoName } from '#domain/team/identity.js';
 import { membershipOf } from '#domain/team/team.js';
 import { useCredentialWords } from '#src/team/use-credential-words.js';
 
@@ -32,7 +33,8 @@ export function MemberCard({ member, programs, today, isMe, onPress }) {
   const chips = [...credentialsToRenew(member, today).map(namedWarning), ...chipsFor(member, programs, t)];
   const roleName = t(`fields:value.${member.role}`);
   const role = isMe ? t('team:you', { role: roleName }) : roleName;
-  const detail = member.approved ? role : member.email;
+  const aboutNewcomer = hasNoName(member) ? t('team:noName') : member.email;
+  const detail = member.approved ? role : aboutNewcomer;
 
   return (
     <Card label={[member.displayName, detail, ...chips.map(({ label }) => label)]} onPress={onPress}>
