@@ -10,6 +10,7 @@ import { useFormat } from '#src/hooks/use-format.js';
 import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { routes } from '#src/navigation/routes.js';
 
+import { whenLabel } from './dose-words.js';
 import { slotParams } from './use-open-slot.js';
 import { useDueFollowUps, useRound } from './use-round.js';
 
@@ -17,18 +18,28 @@ const MOST_NAMES = 3;
 
 /**
  * The round's rows for Home: one each for overdue doses, due doses and due follow-ups, or else one for the next dose. While
- * today's entries are not downloaded there are none, since a dose that looks due may have been given.
+ * today's entries are not downloaded it says only that, since a dose that looks due may have been given.
  *
  * @returns {import('#src/home/to-do.js').ToDo[]}
  */
 export function useDosesToDo(visit) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { slots, inScope, clientsById, complete, mustUpdate, now } = useRound();
+  const { slots, inScope, clientsById, loading, complete, mustUpdate, now, today } = useRound();
   const followUps = useDueFollowUps();
   const byStatus = useMemo(() => groupBy(slots.filter(inScope), (slot) => statusOf(slot, now)), [slots, inScope, now]);
 
-  if (!complete || mustUpdate) return [];
+  if (loading || mustUpdate) return [];
+  if (!complete)
+    return [
+      {
+        id: 'doses/unknown',
+        when: 'now',
+        icon: 'cloud-download-outline',
+        title: t('home:toDo.unknown'),
+        route: routes.round,
+      },
+    ];
 
   // A row names drugs only if all are for the visit's client. Otherwise it says whose they are.
   function row(when, doses, title) {
@@ -36,6 +47,10 @@ export function useDosesToDo(visit) {
     const names = uniq(
       doses.map(({ clientId, version }) => (areHers ? version.drugName : fullName(clientsById.get(clientId)))),
     );
+    const listed = joinWithDots([
+      ...names.slice(0, MOST_NAMES),
+      names.length > MOST_NAMES && `+${names.length - MOST_NAMES}`,
+    ]);
     const opensForm = doses.length === 1 && when !== 'later';
 
     return {
@@ -44,10 +59,7 @@ export function useDosesToDo(visit) {
       danger: when === 'overdue',
       icon: when === 'later' ? 'clock-outline' : 'pill',
       title,
-      detail: joinWithDots([
-        ...names.slice(0, MOST_NAMES),
-        names.length > MOST_NAMES && `+${names.length - MOST_NAMES}`,
-      ]),
+      detail: opensForm ? `${listed}, ${whenLabel(format, doses[0].scheduledAt, today)}` : listed,
       ...(opensForm ? { route: routes.administration, params: slotParams(doses[0]) } : { route: routes.round }),
     };
   }

@@ -20,7 +20,7 @@ test('during a visit Home leads with what is due, and sync takes room only while
   await phone.sees('Incidents in 7 days');
   await phone.check('home-before-visit');
   await phone.tap('Clock in');
-  await phone.control('1 dose is overdue, Metformin').waitFor();
+  await phone.control('1 dose is overdue, Metformin, 8:00 AM').waitFor();
   await phone.control('Waiver note for this visit').waitFor();
   await phone.seesNo('Incidents in 7 days');
   await phone.seesNo(/^Clocked in at/);
@@ -60,7 +60,7 @@ test('a punch away from the home is saved, then asks where she is, and her answe
   await clockOutAnyway(phone);
   await phone.sees('clock-out is saved.');
   await phone.restart();
-  await phone.tap('On an errand for the client');
+  await phone.tap('Errand for the client');
   await phone.set({ airplane: false });
   await expectStored(agency, 'visits').toMatchObject([{ inWhereabouts: 'withClient', outWhereabouts: 'onErrand' }]);
 
@@ -72,11 +72,11 @@ test('a punch away from the home is saved, then asks where she is, and her answe
   await office.sees('Said at clock-in: Out with the client');
   await office.check('review-where');
   await office.tap(/Said at clock-in/);
-  await office.sees(/^On an errand for the client$/);
+  await office.sees(/^Errand for the client$/);
 
   const { bytes } = await exportAs(agency, { report: 'visitVerification', from: agency.day(-1), to: agency.day() });
 
   expect(csvRows(bytes)).toMatchObject([
-    { 'Clock-in: worker said': 'Out with the client', 'Clock-out: worker said': 'On an errand for the client' },
+    { 'Clock-in: worker said': 'Out with the client', 'Clock-out: worker said': 'Errand for the client' },
   ]);
 });
