@@ -22,7 +22,7 @@ function AskToRenew({ stage, dueAt, onPutOff }) {
   const format = useFormat();
   const { button, failure } = useSignInAgain();
   const { height, fontScale } = useWindowDimensions();
-  const tight = height / fontScale <= ROOMY_HEIGHT;
+  const tight = height / fontScale < ROOMY_HEIGHT;
   const isLapsed = stage === 'lapsed';
   const consequence = isLapsed
     ? t('auth:renewal.lapsed.message')
