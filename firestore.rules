@@ -106,16 +106,16 @@ service cloud.firestore {
         // readers: 'assignees'
         allow read: if collection in [
             'clients', 'locations', 'medOrders', 'goals', 'holds', 'visitSummaries', 'medAdmins', 'omissions',
-            'notes', 'incidents', 'readings', 'goalTrials', 'waiverNotes', 'addenda'
+            'notes', 'incidents', 'readings', 'seriousEvents', 'goalTrials', 'waiverNotes', 'addenda'
           ] && serves(resource.data.clientId);
 
         // readers: 'supervisors', and the audit trail, which has no row because no phone keeps it
         allow read: if collection in [
-            'users', 'visits', 'timeRequests', 'goalCounts', 'conflicts', 'alerts', 'decisions', 'audit'
+            'users', 'visits', 'timeRequests', 'abuseReports', 'goalCounts', 'conflicts', 'alerts', 'decisions', 'audit'
           ] && member() && supervises();
 
         // ownField: 'userId'
-        allow read: if collection in ['visits', 'timeRequests', 'decisions']
+        allow read: if collection in ['visits', 'timeRequests', 'abuseReports', 'decisions']
           && member() && resource.data.userId == request.auth.uid;
 
         // ownField: 'userIds'

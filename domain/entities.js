@@ -1,5 +1,6 @@
 import { behaviorEntities } from './behavior/entities.js';
 import { clientEntities } from './clients/entities.js';
+import { eventEntities } from './events/entities.js';
 import { goalEntities } from './goals/entities.js';
 import { medicationEntities } from './medications/entities.js';
 import { noteEntities } from './notes/entities.js';
@@ -21,6 +22,7 @@ export const allRows = {
   ...noteEntities,
   ...behaviorEntities,
   ...readingEntities,
+  ...eventEntities,
   ...goalEntities,
   ...waiverEntities,
   ...reviewEntities,

@@ -5,6 +5,10 @@ const TREND_WEEKS = 5;
 
 const PARTS_OF_DAY = ['night', 'morning', 'afternoon', 'evening'];
 
+/** The flags that put an incident in Review. Both are urgent. */
+export const incidentFlags = ({ injury, intensity }) =>
+  [injury && 'injury', intensity === 5 && 'severeBehavior'].filter(Boolean);
+
 /** The incidents that began in a period. They are chosen by `startAt`, because an edit can move the start off `day`. */
 export const incidentsBetween = (incidents, { from, to }, timezone) =>
   incidents.filter(({ startAt }) => {

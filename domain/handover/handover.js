@@ -27,6 +27,8 @@ import { waitingNews } from './waiting-reports.js';
  */
 
 const SERIOUS_KINDS = [
+  'seriousEvent',
+  'eventWaiting',
   'allergyAdded',
   'allergyWaiting',
   'reaction',
@@ -47,7 +49,7 @@ export const NEWS_KINDS = [
   ...['orderStopped', 'orderChanged', 'orderAdded', 'orderEnded', 'hold', 'away'],
   ...['holdEnded', 'awayEnded', 'holdVoided', 'awayVoided', 'orderChanging', 'allergyRemoved'],
   ...['missed', 'omitted', 'refused', 'refusedButTaken', 'asNeeded', 'doseVoided', 'doseRemark', 'followUp'],
-  ...['seizure', 'incident', 'note', 'goalAdded', 'goalChanged', 'goalEnded', 'waiverNote', 'addendum'],
+  ...['eventVoided', 'seizure', 'incident', 'note', 'goalAdded', 'goalChanged', 'goalEnded', 'waiverNote', 'addendum'],
   ...['reading', 'readingVoided'],
   // Unknown doses come last. Days without a signal make dozens of them, and they must not hide what the phone does
   // know.
@@ -135,7 +137,7 @@ function slotNews(slot, when) {
  * @returns {News[]}
  */
 export function handover(
-  { client, orders, holds, goals, slots, entries, addenda, incidents, readings, notes, waiverNotes },
+  { client, orders, holds, goals, slots, entries, addenda, incidents, readings, seriousEvents, notes, waiverNotes },
   when,
 ) {
   const news = [
@@ -148,6 +150,7 @@ export function handover(
     careNews(entries, when, 'givenAt', (entry, change) => doseKind(entry, change, { orders, entries })),
     careNews(addenda, when, 'createdAt', ({ medAdminId }) => (medAdminId ? 'followUp' : 'addendum')),
     careNews(incidents, when, 'startAt', ({ injury }) => (injury ? 'injury' : 'incident')),
+    careNews(seriousEvents, when, 'at', ({ voided }) => (voided ? 'eventVoided' : 'seriousEvent')),
     newestReadingNews(careNews(readings, when, 'at', readingKind)),
     careNews(notes, when, 'createdAt', () => 'note'),
     careNews(waiverNotes, when, 'createdAt', (note) => isNew(note, when) && !note.voided && 'waiverNote'),

@@ -17,6 +17,7 @@ const KINDS = [
   'addenda',
   'incidents',
   'readings',
+  'seriousEvents',
   'notes',
   'waiverNotes',
 ];
@@ -105,6 +106,8 @@ test.for([
     { incidents: [by('kim', 3, { injury: true, ...changedBy('dana', 20) })] },
     'injury',
   ],
+  ['a fall', { seriousEvents: [by('kim', 15, { eventType: 'fall' })] }, 'seriousEvent'],
+  ['a fall voided since', { seriousEvents: [by('kim', 3, { voided: true, ...changedBy('dana', 20) })] }, 'eventVoided'],
   ['a reading', { readings: [by('kim', 15, { readingType: 'pulse', pulse: 50 })] }, 'reading'],
   ['a seizure', { readings: [by('kim', 15, { readingType: 'seizure' })] }, 'seizure'],
   [

@@ -3,6 +3,8 @@ import { needsTimes } from '../visits/visit-span.js';
 // The flags that bring a record before a supervisor, most urgent first. An URGENT flag means that a client may be
 // harmed.
 const URGENT = [
+  'suspectedAbuse',
+  'seriousEvent',
   'doubleDose',
   'givenAgainstNurse',
   'stopWaiting',
@@ -15,6 +17,7 @@ const URGENT = [
   'allergyMatch',
   'reaction',
   'injury',
+  'severeBehavior',
   'outsideLimits',
   'noBowelMovement',
   'overMaximum',

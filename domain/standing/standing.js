@@ -42,6 +42,9 @@ const SHOWN_BEFORE_FIRST_SYNC = 35 * DAY;
 const ACCEPTING = ['applied', 'approved'];
 const REJECTING = ['turnedDown', 'declined', 'replaced'];
 
+// The fields that raise a flag. Other flags, such as 'reaction' and 'injury', are named after theirs.
+const FIELDS_BY_FLAG = { outsideLimits: Object.values(VALUE_FIELDS).flat(), severeBehavior: ['intensity'] };
+
 export const overrulesWorker = ({ kind }) => ![...ACCEPTING, 'acknowledged', 'restored'].includes(kind);
 
 /**
@@ -109,9 +112,8 @@ export function standingOf(record, work) {
  * Review.
  */
 export function reviewOf(record, flags, { decisionsOn }) {
-  // A record goes back to Review when a field that raised its flag is changed. The flags 'reaction' and 'injury' are named
-  // after theirs.
-  const fieldsOf = (flag) => (flag === 'outsideLimits' ? Object.values(VALUE_FIELDS).flat() : [flag]);
+  // A record goes back to Review when a field that raised its flag is changed.
+  const fieldsOf = (flag) => FIELDS_BY_FLAG[flag] ?? [flag];
   const changedSince = (flag, { createdAt }) =>
     record.history?.some(({ at, after }) => at > createdAt && fieldsOf(flag).some((field) => field in after));
   const reviews = flags.map((flag) =>

@@ -1,5 +1,6 @@
 import { behaviorServerRules } from './behavior/server-rules.js';
 import { clientServerRules } from './clients/server-rules.js';
+import { eventServerRules } from './events/server-rules.js';
 import { goalServerRules } from './goals/server-rules.js';
 import { handoverSharedRules } from './handover/server-rules.js';
 import { medicationServerRules } from './medications/server-rules.js';
@@ -17,6 +18,7 @@ import { waiverServerRules } from './waiver/server-rules.js';
 export const serverRules = {
   ...behaviorServerRules,
   ...clientServerRules,
+  ...eventServerRules,
   ...goalServerRules,
   ...medicationServerRules,
   ...orderServerRules,

@@ -38,6 +38,7 @@ function useClientRecords(period) {
   const addenda = useRecords('addenda', period);
   const incidents = useRecords('incidents', period);
   const readings = useRecords('readings', period);
+  const seriousEvents = useRecords('seriousEvents', period);
   const notes = useRecords('notes', period);
   const waiverNotes = useRecords('waiverNotes', period);
   const { from, to } = period;
@@ -57,11 +58,12 @@ function useClientRecords(period) {
       addenda: addenda.records,
       incidents: incidents.records,
       readings: readings.records,
+      seriousEvents: seriousEvents.records,
       notes: notes.records,
       waiverNotes: waiverNotes.records,
-      ...jointState([doses, goals, addenda, incidents, readings, notes, waiverNotes]),
+      ...jointState([doses, goals, addenda, incidents, readings, seriousEvents, notes, waiverNotes]),
     }),
-    [doses, slots, goals, addenda, incidents, readings, notes, waiverNotes],
+    [doses, slots, goals, addenda, incidents, readings, seriousEvents, notes, waiverNotes],
   );
 }
 

@@ -9,5 +9,8 @@ export function useShortcuts(clientId) {
   const navigation = useNavigation();
   const open = (route) => () => navigation.navigate(route, { clientId });
 
-  return [{ icon: 'account-outline', title: t('home:shortcuts.profile'), onPress: open(routes.client) }];
+  return [
+    { icon: 'account-outline', title: t('home:shortcuts.profile'), onPress: open(routes.client) },
+    { icon: 'alarm-light-outline', title: t('events:emergency'), danger: true, onPress: open(routes.emergency) },
+  ];
 }

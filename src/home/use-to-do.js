@@ -1,3 +1,4 @@
+import { useEventsToDo } from '#src/events/use-events-to-do.js';
 import { useDosesToDo } from '#src/medications/use-doses-to-do.js';
 import { useReadingsToDo } from '#src/readings/use-readings-to-do.js';
 import { useWaiverNoteToDo } from '#src/waiver/use-waiver-note-to-do.js';
@@ -9,8 +10,9 @@ import { useWaiverNoteToDo } from '#src/waiver/use-waiver-note-to-do.js';
  */
 export function useToDo(visit) {
   const doses = useDosesToDo(visit);
+  const reports = useEventsToDo(visit);
   const readings = useReadingsToDo(visit);
   const waiverNote = useWaiverNoteToDo(visit);
 
-  return [...doses, ...readings, ...waiverNote];
+  return [...doses, ...reports, ...readings, ...waiverNote];
 }

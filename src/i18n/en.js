@@ -7,6 +7,7 @@ import common from '../../locales/en/common.json';
 import credentials from '../../locales/en/credentials.json';
 import drafts from '../../locales/en/drafts.json';
 import drugs from '../../locales/en/drugs.json';
+import events from '../../locales/en/events.json';
 import fields from '../../locales/en/fields.json';
 import flags from '../../locales/en/flags.json';
 import goals from '../../locales/en/goals.json';
@@ -40,6 +41,7 @@ export const en = {
   credentials,
   drafts,
   drugs,
+  events,
   fields,
   flags,
   goals,

@@ -7,6 +7,7 @@ import common from '../../locales/es/common.json';
 import credentials from '../../locales/es/credentials.json';
 import drafts from '../../locales/es/drafts.json';
 import drugs from '../../locales/es/drugs.json';
+import events from '../../locales/es/events.json';
 import fields from '../../locales/es/fields.json';
 import flags from '../../locales/es/flags.json';
 import goals from '../../locales/es/goals.json';
@@ -40,6 +41,7 @@ export const es = {
   credentials,
   drafts,
   drugs,
+  events,
   fields,
   flags,
   goals,

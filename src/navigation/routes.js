@@ -47,6 +47,12 @@ export const routes = {
   readingEditor: 'ReadingEditor', // { clientId, readingType }, or { clientId, id, day }
   readingLimits: 'ReadingLimits', // { id } of a client
 
+  emergency: 'Emergency', // { clientId }
+  events: 'Events', // { clientId? }
+  event: 'Event', // { entity, clientId, id, day }, from eventParams
+  eventEditor: 'EventEditor', // the same, or { clientId, start? }: some of a new report's fields
+  eventTold: 'EventTold', // { entity, clientId, id, day }
+
   goalEditor: 'GoalEditor', // { clientId, id? }
   waiverNote: 'WaiverNote', // { clientId, id, day }
   waiverNoteEditor: 'WaiverNoteEditor', // { clientId, visitId?, day? }, or { clientId, id, day } for an unsent note

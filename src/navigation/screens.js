@@ -5,6 +5,7 @@ import { agencyScreens } from './screens/agency.js';
 import { behaviorScreens } from './screens/behavior.js';
 import { clientsScreens } from './screens/clients.js';
 import { draftsScreens } from './screens/drafts.js';
+import { eventsScreens } from './screens/events.js';
 import { goalsScreens } from './screens/goals.js';
 import { homeScreens } from './screens/home.js';
 import { importScreens } from './screens/import.js';
@@ -32,6 +33,7 @@ const screens = sortBy(
     behaviorScreens,
     clientsScreens,
     draftsScreens,
+    eventsScreens,
     goalsScreens,
     homeScreens,
     importScreens,

@@ -8,6 +8,10 @@ const profileTab =
   (screen) =>
   ({ day, clientId }) => [routes.client, { clientId, screen, params: { day } }];
 
+const eventScreen =
+  (entity) =>
+  ({ id, day, clientId }) => [routes.event, { entity, id, day, clientId }];
+
 const slotScreen = ({ clientId, orderId, slotId, day }) => [routes.administration, { clientId, orderId, slotId, day }];
 
 /**
@@ -44,6 +48,8 @@ export const recordScreens = {
   ],
   incidents: ownScreen(routes.incident),
   readings: ownScreen(routes.reading),
+  seriousEvents: eventScreen('seriousEvents'),
+  abuseReports: eventScreen('abuseReports'),
 
   goals: ownScreen(routes.goalEditor),
   goalTrials: profileTab(routes.clientGoals),

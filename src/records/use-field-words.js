@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { toldText } from '#domain/events/events.js';
 import { feetIn } from '#domain/visits/feet-and-miles.js';
 import { WHEREABOUTS_FIELDS } from '#domain/visits/whereabouts.js';
+import { partyLabel } from '#src/events/event-words.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
 import { versionWords } from '#src/orders/schedule-words.js';
@@ -19,6 +21,7 @@ const CHOICE_FIELDS = [
   ...WHEREABOUTS_FIELDS,
   'report',
   'readingType',
+  'eventType',
   'stoolSize',
 ];
 
@@ -50,6 +53,7 @@ export function useFieldWords() {
     if (field === 'versions') return versionWords(t, format, value.at(-1));
     if (field === 'drugs') return allergiesIn(value).join('; ');
     if (field === 'allergyReasons') return value.map(({ allergy, reason }) => `${allergy}: ${reason}`).join('\n');
+    if (field === 'told') return toldText(value, (party) => partyLabel(t, party), format.dateTime);
     if (field === 'about') return value.map((flag) => t(`flags:${flag}.title`)).join(', ');
     if (field === 'credential') return `${value.name}\n${credentialWords.dates(value)}`;
     if (field === 'serviceNames') return value.map(({ code, name }) => `${code}: ${name}`).join('\n');

@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
+import { EVENT_FLAGS } from '#domain/events/events.js';
 import { isUrgentItem } from '#domain/review/review.js';
 import { useConfirm } from '#src/confirm/use-confirm.js';
 import { useAction } from '#src/hooks/use-action.js';
@@ -11,7 +12,10 @@ import { useToast } from '#src/toast/use-toast.js';
 import { clearRoutine, decide } from './review-thunks.js';
 import { useItemWords } from './use-item-words.js';
 
+const closesEvent = ({ entity }, name) => name === 'acknowledge' && entity in EVENT_FLAGS;
+
 export function decisionLabel(t, item, name) {
+  if (closesEvent(item, name)) return t('events:close.action');
   if (name === 'acknowledge' && isUrgentItem(item)) return t('review:acknowledgeWithNote');
 
   // A new record that waits has no server copy to keep, so its choices read differently.
@@ -32,13 +36,17 @@ export function useDecide(onDecided) {
   const lastNote = useRef('');
 
   async function askReason(item, name) {
-    const isNote = name === 'acknowledge';
+    const closing = closesEvent(item, name) && { label: t('events:close.note'), hint: t('events:close.hint') };
+    const isNote = name === 'acknowledge' && !closing;
     const { client, line } = wordsOf([item]);
     const reason = await confirm({
       title: decisionLabel(t, item, name),
       message: joinWithDots([client, line]),
       confirmLabel: t('review:confirm'),
-      reason: { hint: t('review:reasonHint'), ...(isNote && { label: t('review:note'), initial: lastNote.current }) },
+      reason: closing || {
+        hint: t('review:reasonHint'),
+        ...(isNote && { label: t('review:note'), initial: lastNote.current }),
+      },
     });
 
     if (isNote && reason) lastNote.current = reason;
@@ -55,7 +63,7 @@ export function useDecide(onDecided) {
     else if ((await dispatch(clearRoutine(items))) < items.length)
       return toast(t('review:refusal.changed'), { tone: 'danger' });
 
-    toast(t(`review:action.${name}`));
-    onDecided();
+    toast(closesEvent(items[0], name) ? t('events:close.done') : t(`review:action.${name}`));
+    onDecided?.();
   });
 }

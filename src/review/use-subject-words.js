@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { dayOf } from '#domain/calendar/days.js';
+import { eventLabel } from '#src/events/event-words.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
@@ -30,12 +31,13 @@ export function useSubjectWords() {
     const { what, clientId, programId, at, until, reading, gap } = subject;
     const measured = reading ? readingLabel(t, reading) : gap && t('common:format.days', { count: gap.days });
     const service = entity === 'waiverNotes' ? serviceNameOf({ clientId, serviceCode: what }) : null;
+    const event = subject.eventType && eventLabel(t, subject);
     const start = at && moment(at);
     const end = until && (dayOf(at, timezone) === dayOf(until, timezone) ? format.time(until) : moment(until));
 
     return {
       title: titleOf(entity, subject),
-      what: service ?? measured ?? what ?? programs.get(programId)?.name,
+      what: service ?? measured ?? event ?? what ?? programs.get(programId)?.name,
       start,
       when: end ? `${start} – ${end}` : start,
     };

@@ -24,9 +24,10 @@ const MATRIX = {
   ...{ programs: setUp, clients: setUp, locations: setUp, medOrders: setUp, goals: setUp },
   ...{ visits: audited, medAdmins: audited, incidents: audited, readings: hers, notes: hers, goalTrials: hers },
   ...{ holds: hers, omissions: hers, timeRequests: final, waiverNotes: audited, addenda: final },
+  ...{ seriousEvents: hers, abuseReports: hers },
 };
 
-const VOIDED = ['holds', 'omissions', 'readings', 'waiverNotes'];
+const VOIDED = ['holds', 'omissions', 'readings', 'seriousEvents', 'abuseReports', 'waiverNotes'];
 
 let stage, parents;
 

@@ -18,6 +18,7 @@ export function screenParams({ agency, today, caregivers: [caregiver], cases, re
     scheduledAt,
   } = orders.flatMap((order) => orderSlotsOn(order, today, agency.timezone)).at(-1);
   const slot = { clientId, orderId, slotId, day: today };
+  const event = { entity: 'seriousEvents', ...latest('seriousEvents') };
 
   return {
     [routes.visit]: latest('visits'),
@@ -46,6 +47,11 @@ export function screenParams({ agency, today, caregivers: [caregiver], cases, re
     [routes.reading]: latest('readings'),
     [routes.readingEditor]: latest('readings'),
     [routes.readingLimits]: { id: clientId },
+    [routes.emergency]: { clientId },
+    [routes.events]: { clientId },
+    [routes.event]: event,
+    [routes.eventEditor]: event,
+    [routes.eventTold]: event,
     [routes.goalEditor]: { clientId, id: goals[0].id },
     [routes.waiverNote]: latest('waiverNotes'),
     [routes.waiverNoteEditor]: { clientId },

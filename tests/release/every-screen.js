@@ -17,6 +17,7 @@ export async function agencyWithEverything() {
   await agency.add('medAdmins', { prnReason: 'Headache' }, at('09:30'));
   await agency.add('notes', { text: 'Slept well.' }, at('09:30'));
   await agency.add('readings', { readingType: 'pulse', pulse: 72, ...at('09:30') }, at('09:30'));
+  await agency.add('seriousEvents', { eventType: 'restraint', ...at('09:30'), whatHappened: 'Held.' }, at('09:30'));
   // Two visits away from the location are routine items for Review.
   await agency.add('visits', { inLat: 40.1 }, at('03:00'));
   await agency.add('visits', { inLat: 40.1 }, at('06:00'));
@@ -88,6 +89,12 @@ export const WAYS_IN = {
   [routes.reading]: taps(routes.readingHistory, /^72\/min/),
   [routes.readingEditor]: taps(routes.readings, 'Add blood pressure'),
   [routes.readingLimits]: taps(routes.readings, 'Set limits'),
+
+  [routes.events]: taps(routes.clientBehavior, 'Serious events'),
+  [routes.emergency]: taps(routes.events, 'Report a serious event'),
+  [routes.event]: taps(routes.events, /^Restraint/),
+  [routes.eventEditor]: taps(routes.event, /^Edit/),
+  [routes.eventTold]: taps(routes.event, 'Add or change who was told'),
 
   [routes.goalEditor]: taps(routes.clientGoals, 'Add goal'),
   [routes.waiverNote]: taps(routes.clientWaiverNotes, /T1019/),

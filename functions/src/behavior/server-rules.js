@@ -1,4 +1,4 @@
-const incidentFlags = ({ injury }) => (injury ? ['injury'] : []);
+import { incidentFlags } from '../../../domain/behavior/behavior.js';
 
 export const behaviorServerRules = {
   incidents: { flags: incidentFlags, flagsWithoutParents: incidentFlags },

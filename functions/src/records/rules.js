@@ -38,6 +38,8 @@ export { sharedRules } from '../server-rules.js';
  *   was set aside.
  * @property {(unit, record, { decision, actor, reason }, { commit, annotate }) => Promise<*>} [decide] Carries out a decision on
  *   the record's alert, other than acknowledging it.
+ * @property {(unit, item, { annotate }) => Promise<?object>} [afterDecision] Notes the closed item's `resolution` on its record.
+ *   Gives the record if it changed it, so that the supervisor's phone has it at once.
  * @property {(item) => object[]} [recordsInItem] The records whose authors are told, where an item is about more than one.
  */
 

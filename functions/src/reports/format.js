@@ -2,6 +2,7 @@ import memoize from 'lodash/memoize.js';
 import moment from 'moment-timezone';
 
 import { HOUR, MINUTE } from '../../../domain/calendar/days.js';
+import { toldText } from '../../../domain/events/events.js';
 import { WHEREABOUTS_FIELDS } from '../../../domain/visits/whereabouts.js';
 // Text for reports. Reports are in English, and name things as the English screens do.
 import fields from '../../../locales/en/fields.json' with { type: 'json' };
@@ -60,18 +61,32 @@ export function clockOf(timezone) {
   };
 }
 
-const CHOICE_FIELDS = ['status', ...WHEREABOUTS_FIELDS];
+const CHOICE_FIELDS = ['status', 'eventType', ...WHEREABOUTS_FIELDS];
 
 /** One entry of a record's history, as a line for each field that changed. */
 export function formatChangedFields({ before, after }, clock) {
   function spell(field, value) {
     if (value == null || value === '') return 'none';
     if (typeof value === 'boolean') return value ? 'yes' : 'no';
+    if (field === 'at' || field.endsWith('At')) return clock.short(value);
+    if (field === 'told') return toldText(value, choiceTitle, clock.short).replaceAll('\n', '; ') || 'nobody';
 
-    return field.endsWith('At') ? clock.short(value) : CHOICE_FIELDS.includes(field) ? choiceTitle(value) : value;
+    return CHOICE_FIELDS.includes(field) ? choiceTitle(value) : value;
   }
 
   return Object.entries(fields.name)
     .filter(([field]) => field in after)
     .map(([field, label]) => `${label}: ${spell(field, after[field])} (was ${spell(field, before[field])})`);
+}
+
+/** One entry of a record's history, with who made it and why. */
+export function formatChange(change, clock) {
+  const who = `${change.authorName}, ${clock.long(change.at)}`;
+
+  return change.after.voided
+    ? `Voided by ${who}: ${change.after.voidReason}`
+    : joinNonEmpty(
+        [`Changed by ${who}`, ...formatChangedFields(change, clock), labelled('Reason', change.reason)],
+        '. ',
+      );
 }

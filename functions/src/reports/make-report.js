@@ -4,6 +4,7 @@ import { monthOf } from '../../../domain/calendar/days.js';
 import { fullName } from '../../../domain/clients/clients.js';
 import { MAX_REPORT_MB, reports } from '../../../domain/reports/reports.js';
 import { foldText } from '../../../domain/typing/fold-text.js';
+import { eventReport } from '../events/reports/event-report.js';
 import { medicationRecord } from '../medications/reports/medication-record.js';
 import { auditPacket } from '../visits/reports/audit-packet.js';
 import { timesheet } from '../visits/reports/timesheet.js';
@@ -20,6 +21,7 @@ const MAKERS = {
   visitVerification: { make: visitVerification, ...CSV },
   medicationRecord: { make: medicationRecord, ...PDF },
   auditPacket: { make: auditPacket, ...PDF },
+  eventReport: { make: eventReport, ...PDF },
   // The bundle is labelled as plain JSON, because share sheets offer few apps for FHIR's own media type.
   fhirRecord: { make: fhirRecord, extension: 'json', mimeType: 'application/json' },
 };
@@ -27,10 +29,10 @@ const MAKERS = {
 function fileName({ report, from, to }, client) {
   // Folding splits Korean syllables into letters, and `normalize` joins them again.
   const who = client && kebabCase(foldText(fullName(client)).normalize()).slice(0, 50);
+  const { monthly, ofEvent } = reports[report];
+  const when = monthly ? [monthOf(from)] : [from, !ofEvent && to];
 
-  return [kebabCase(report), who, ...(reports[report].monthly ? [monthOf(from)] : [from, to])]
-    .filter(Boolean)
-    .join('_');
+  return [kebabCase(report), who, ...when].filter(Boolean).join('_');
 }
 
 /**
@@ -38,14 +40,14 @@ function fileName({ report, from, to }, client) {
  * sharing.
  */
 export async function makeReport(request, { db, agency, user, now }) {
-  const { report, from, to, clientId } = request;
+  const { report, from, to, clientId, eventId } = request;
   const { make, extension, mimeType } = MAKERS[report];
   const source = openSource(db, agency, request);
   const client = clientId && (await source.get('clients', clientId));
 
   if (clientId && !client) throw reportError('unknownClient');
 
-  const { bytes, summary } = await make({ source, agency, user, now, client, period: { from, to } });
+  const { bytes, summary } = await make({ source, agency, user, now, client, eventId, period: { from, to } });
 
   if (bytes.length > MAX_REPORT_MB * 1024 ** 2) throw reportError('tooLarge', { megabytes: MAX_REPORT_MB });
 

@@ -65,5 +65,8 @@ export async function decideReview(unit, actor, { collection, id, decision, reas
 
   await carryOut({ ...unit, decidingFor: item.userId }, item, decision, { actor, reason, seenRev });
 
-  return { [collection]: [await closeItem(unit, { collection, item, decision, actor, reason })] };
+  const closed = await closeItem(unit, { collection, item, decision, actor, reason });
+  const record = await rulesOf(item.entity).afterDecision?.(unit, closed, { annotate });
+
+  return { [collection]: [closed], ...(record && { [item.entity]: [record] }) };
 }

@@ -46,6 +46,7 @@ export function AgencyScreen({ navigation }) {
       </Section>
       <Section title={t('team:hub.records')}>
         <RowGroup>
+          {link('events', 'alarm-light-outline')}
           {link('reports', 'file-chart-outline')}
           {link('auditTrail', 'history')}
         </RowGroup>

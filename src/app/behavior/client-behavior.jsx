@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { AddBar } from '#src/components/add-bar.jsx';
 import { BehaviorCharts } from '#src/components/behavior/behavior-charts.jsx';
 import { IncidentCard } from '#src/components/behavior/incident-card.jsx';
+import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
+import { ListRow } from '#src/components/list-row.jsx';
 import { RecordList } from '#src/components/record-list.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
@@ -33,6 +35,13 @@ export function ClientBehaviorScreen({ navigation, route }) {
               title={t('behavior:add')}
               onPress={() => navigation.navigate(routes.incidentEditor, { clientId })}
             />
+            <RowGroup>
+              <ListRow
+                icon="alarm-light-outline"
+                title={t('events:title')}
+                onPress={() => navigation.navigate(routes.events, { clientId })}
+              />
+            </RowGroup>
             <BehaviorCharts clientId={clientId} />
             {result.records.length > 0 ? (
               <Text level={2} variant="heading">

@@ -4,11 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { z } from 'zod';
 
+import { incidentFlags } from '#domain/behavior/behavior.js';
 import { unlikelyDates } from '#domain/behavior/incident-dates.js';
 import { dayOf, MINUTE } from '#domain/calendar/days.js';
 import { instant, longText, name, paragraph, wholeBetween } from '#domain/records/fields.js';
 import { namesInUse, usualSpelling } from '#domain/typing/names-in-use.js';
 import { useClientName } from '#src/clients/use-client-name.js';
+import { RowGroup } from '#src/components/layout/row-group.jsx';
+import { ListRow } from '#src/components/list-row.jsx';
 import { Suggestions } from '#src/components/records/suggestions.jsx';
 import { WithOriginal } from '#src/components/records/with-original.jsx';
 import { useConfirm } from '#src/confirm/use-confirm.js';
@@ -98,8 +101,8 @@ function IncidentForm({ navigation, clientId, original, title }) {
       createRecord('incidents', { ...fields, clientId, day: dayOf(fields.startAt, agency.timezone) }),
     );
 
-    // After an injury the worker goes on to the incident's screen, which offers the on-call number.
-    if (fields.injury) navigation.replace(routes.incident, { id, day, clientId });
+    // After an urgent incident the worker goes on to its screen, which offers the on-call number.
+    if (incidentFlags(fields).length > 0) navigation.replace(routes.incident, { id, day, clientId });
   }
 
   const form = useAppForm({
@@ -117,6 +120,17 @@ function IncidentForm({ navigation, clientId, original, title }) {
 
   return (
     <FormScreen form={form} subtitle={useClientName(clientId)} title={title}>
+      {original ? null : (
+        <RowGroup>
+          <ListRow
+            danger
+            detail={t('events:add')}
+            icon="alarm-light-outline"
+            title={t('events:notBehavior')}
+            onPress={() => navigation.replace(routes.emergency, { clientId })}
+          />
+        </RowGroup>
+      )}
       <ChoiceField {...field('injury')} segmented label={t('behavior:form.injury')} options={yesNo} />
       <TextField {...field('type')} />
       <Suggestions form={form} inUse={types} name="type" />

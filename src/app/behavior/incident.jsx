@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
+import { incidentFlags } from '#domain/behavior/behavior.js';
 import { useClientName } from '#src/clients/use-client-name.js';
 import { Button } from '#src/components/button.jsx';
 import { Byline } from '#src/components/byline.jsx';
@@ -46,6 +47,7 @@ export function IncidentScreen({ navigation, route: { params } }) {
 
   if (!incident) return <MissingRecord result={result} title={title} />;
 
+  const flags = incidentFlags(incident);
   const edit = (
     <Button
       icon="pencil-outline"
@@ -57,7 +59,7 @@ export function IncidentScreen({ navigation, route: { params } }) {
 
   return (
     <Screen footer={isSupervisor || incident.userId === user.id ? edit : null} subtitle={clientName} title={title}>
-      {incident.injury ? <OnCallNotice flags={['injury']} record={incident} /> : null}
+      {flags.length > 0 ? <OnCallNotice flags={flags} record={incident} /> : null}
       <RecordStanding record={incident} />
       <Byline record={incident} />
       <RecordFields record={incident} />

@@ -29,9 +29,11 @@ export function ReadingScreen({ navigation, route: { params } }) {
 
   if (!reading) return <MissingRecord result={result} title={t('fields:entity.readings')} />;
 
-  const { flags, notes, voided, voidReason } = reading;
+  const { clientId, at, seizureSeconds, flags, notes, voided, voidReason } = reading;
   const title = typeLabel(t, reading.readingType);
   const mayChange = !voided && (isSupervisor || reading.userId === user.id);
+  const start = { eventType: 'seizure', at, seizureSeconds, whatHappened: notes };
+  const report = () => navigation.navigate(routes.eventEditor, { clientId, start });
   const edit = (
     <Button
       icon="pencil-outline"
@@ -55,6 +57,9 @@ export function ReadingScreen({ navigation, route: { params } }) {
       ) : null}
       <OutsideLimitsNotice reading={reading} />
       {isOutsideLimits(reading) ? <OnCallNotice flags={['outsideLimits']} record={reading} /> : null}
+      {mayChange && reading.readingType === 'seizure' ? (
+        <Button icon="alarm-light-outline" title={t('events:add')} variant="outline" onPress={report} />
+      ) : null}
       <RecordStanding record={reading} />
       <FlagList flags={flags?.filter((flag) => flag !== 'outsideLimits')} />
       <ChangeHistory record={reading} />

@@ -7,6 +7,8 @@ import { isSerious } from '#domain/handover/handover.js';
 import { wasGiven } from '#domain/medications/slot-status.js';
 import { isUrgent } from '#domain/review/review.js';
 import { ListRow } from '#src/components/list-row.jsx';
+import { eventParams } from '#src/events/event-params.js';
+import { eventLabel } from '#src/events/event-words.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { joinWithDots } from '#src/i18n/join-with-dots.js';
@@ -22,7 +24,7 @@ const line = (...parts) => joinWithDots(parts);
 const dayAndTime = (format, at, today) => `${format.nearDay(at, today)}, ${format.time(at)}`;
 
 // Each kind of news in KINDS has an `icon`, the `place` that a tap opens, as [route, params], and its `lines` of
-// detail. `timed` makes a kind whose detail starts with when it happened.
+// detail. Some have a `nameOf` for their title. `timed` makes a kind whose detail starts with when it happened.
 const timed = (icon, place, words = () => []) => ({
   icon,
   place,
@@ -86,11 +88,21 @@ const dose = timed('pill', ofRecord(routes.dose), (entry, t, format) => [
 
 const reading = {
   icon: 'heart-pulse',
+  nameOf: readingLabel,
   place: ({ clientId, readingType }) => [routes.readingHistory, { clientId, readingType }],
   lines: ({ at, record, others }, t, format, today) => [
     line(dayAndTime(format, at, today), excerpt(record.voidReason ?? record.notes)),
     others > 0 && t('profile:handover.earlierReadings', { number: others }),
   ],
+};
+
+const event = {
+  ...timed(
+    'alarm-light-outline',
+    (record) => [routes.event, eventParams(record)],
+    ({ voidReason, whatHappened }) => [voidReason ?? whatHappened],
+  ),
+  nameOf: eventLabel,
 };
 
 const waiting = (icon, tab) => ({
@@ -111,6 +123,8 @@ const KINDS = {
   ...{ goalAdded: goal, goalChanged: goal, goalEnded: goal },
   ...{ incident, injury: incident },
   ...{ reading, outsideLimits: reading, seizure: reading, readingVoided: reading },
+  ...{ seriousEvent: event, eventVoided: event },
+  eventWaiting: { ...waiting('alarm-light-outline'), nameOf: (t, { what }) => eventLabel(t, { eventType: what }) },
   refused: { ...dose, icon: 'pill-off' },
   refusedButTaken: dose,
   allergyWaiting: waiting('alert-octagon-outline'),
@@ -136,10 +150,11 @@ export function NewsRow({ news }) {
   const { mustUpdate } = useRound();
   // The server names the kinds of waiting reports, and a later release may add one.
   const sort = KINDS[kind] ?? waiting('help-circle-outline');
-  const { icon, place, lines } = mustUpdate && sort === order ? unreadableOrder : sort;
+  const { icon, place, lines, nameOf } = mustUpdate && sort === order ? unreadableOrder : sort;
   const subject = ['hold', 'stopWaiting'].includes(record.kind)
     ? t('orders:hold.everything')
-    : (record.drugName ?? record.type ?? (sort === reading ? readingLabel(t, record) : record.authorName));
+    : (record.drugName ?? record.type ?? record.authorName);
+  const name = nameOf?.(t, record) ?? news.name ?? (version ? drugLabel(version) : subject);
   const changed =
     change && t('profile:handover.changedBy', { name: change.authorName, time: dayAndTime(format, change.at, today) });
 
@@ -148,7 +163,7 @@ export function NewsRow({ news }) {
       danger={isSerious(news)}
       detail={[...lines(news, t, format, today), changed].filter(Boolean).join('\n')}
       icon={icon}
-      title={t(`profile:handover.kind.${kind}`, { name: news.name ?? (version ? drugLabel(version) : subject) })}
+      title={t(`profile:handover.kind.${kind}`, { name })}
       onPress={() => navigation.navigate(...place(record))}
     />
   );

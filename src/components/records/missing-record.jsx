@@ -21,7 +21,8 @@ export function MissingRecord({ title, result: { id, entity, removed, loading, c
   const { t } = useTranslation();
   const { user, isSupervisor } = useAccount();
 
-  if (removed && (isSupervisor || removed.userId === user.id))
+  // A removed record without an author was emptied by the server, so there is nothing to show or to restore.
+  if (removed?.userId && (isSupervisor || removed.userId === user.id))
     return <RemovedRecord entity={entity} record={removed} />;
 
   function body() {

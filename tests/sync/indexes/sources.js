@@ -66,7 +66,7 @@ async function reportQueries() {
   };
   const clientIds = { never: [null], optional: [null, client.id], required: [client.id] };
 
-  for (const [report, about] of Object.entries(reports))
+  for (const [report, about] of Object.entries(reports).filter(([, { ofEvent }]) => !ofEvent))
     for (const clientId of clientIds[about.client])
       await makeReport({ report, clientId, ...monthRange('2026-06') }, call);
 

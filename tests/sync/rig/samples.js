@@ -53,6 +53,8 @@ export const samples = {
     injury: false,
   }),
   readings: (clientId, { at }) => ({ clientId, readingType: 'pulse', pulse: 72, at }),
+  seriousEvents: (clientId, { at }) => ({ clientId, eventType: 'fall', at }),
+  abuseReports: (clientId, { at }) => ({ clientId, eventType: 'abuse', at }),
   goalTrials: (clientId, { at }) => ({ clientId, goalId: `${clientId}-goal`, result: 'success', at }),
   waiverNotes: (clientId) => ({
     clientId,

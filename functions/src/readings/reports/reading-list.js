@@ -2,22 +2,11 @@ import sortBy from 'lodash/sortBy.js';
 
 import { breachesOf } from '../../../../domain/readings/reading-limits.js';
 import { amountText, valueText } from '../../../../domain/readings/reading-text.js';
-import { choiceTitle, flagTitles, formatChangedFields, joinNonEmpty, labelled } from '../../reports/format.js';
+import { choiceTitle, flagTitles, formatChange, joinNonEmpty } from '../../reports/format.js';
 import { list, PAGE_WIDTH } from '../../reports/pdf/parts.js';
 
 /** A year of readings is many more records than a year of visits, so they have a limit of their own. */
 export const readingsQuery = (period) => ({ entity: 'readings', days: period, maxRecords: 10_000 });
-
-function changeLine(change, clock) {
-  const who = `${change.authorName}, ${clock.long(change.at)}`;
-
-  return change.after.voided
-    ? `Voided by ${who}: ${change.after.voidReason}`
-    : joinNonEmpty(
-        [`Changed by ${who}`, ...formatChangedFields(change, clock), labelled('Reason', change.reason)],
-        '. ',
-      );
-}
 
 const remarksOn = (reading, clock) =>
   joinNonEmpty(
@@ -27,7 +16,7 @@ const remarksOn = (reading, clock) =>
       ),
       flagTitles(reading.flags?.filter((flag) => flag !== 'outsideLimits')),
       reading.notes,
-      ...(reading.history ?? []).map((change) => changeLine(change, clock)),
+      ...(reading.history ?? []).map((change) => formatChange(change, clock)),
     ],
     '\n',
   );

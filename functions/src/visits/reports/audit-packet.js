@@ -7,6 +7,7 @@ import uniqWith from 'lodash/uniqWith.js';
 import { fullName } from '../../../../domain/clients/clients.js';
 import { waiverOn } from '../../../../domain/clients/past-set-up.js';
 import { visitDisplayStatus } from '../../../../domain/visits/visit-span.js';
+import { eventTables } from '../../events/reports/event-pages.js';
 import { readingList, readingsQuery } from '../../readings/reports/reading-list.js';
 import { clockOf, duration, flagTitles, formatDay, formatPeriod, joinNonEmpty } from '../../reports/format.js';
 import { facts, list, PAGE_WIDTH } from '../../reports/pdf/parts.js';
@@ -76,6 +77,7 @@ export async function auditPacket(context) {
   const found = await source.read({
     ...queries,
     addenda: { ...queries.waiverNotes, entity: 'addenda' },
+    events: { entity: 'seriousEvents', days: period },
     readings: readingsQuery(period),
   });
   const rows = verifiedVisits(found, period, agency.timezone);
@@ -91,6 +93,7 @@ export async function auditPacket(context) {
   const content = [
     ...cover(context, rows, summary),
     ...rows.map((row, index) => visitPages(row, index + 1, { addenda, clock })),
+    ...eventTables(recordsInPeriod(found.events, period), clock),
     ...readingList(recordsInPeriod(found.readings, period), clock),
   ];
 
