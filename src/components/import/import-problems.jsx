@@ -15,7 +15,7 @@ function Problem({ item }) {
     <Notice
       message={problemCause(t, item)}
       title={problemPlace(t, item, MAX_RANGES)}
-      tone={item.lost === 'value' ? 'warning' : 'danger'}
+      tone={item.lost === 'file' || item.lost === 'record' ? 'danger' : 'warning'}
     >
       <Text variant="label">{problemOutcome(t, item)}</Text>
     </Notice>
