@@ -67,7 +67,7 @@ function MemberForm({ member, onRemoved }) {
 
   async function send(action, details) {
     await dispatch(updateMember({ id: member.id, action, ...details }));
-    toast(t(`team:done.${action}`, { name }));
+    toast(t(`team:done.${action}`, { name: details?.changes?.displayName ?? name }));
   }
 
   const ask = (action) =>
