@@ -34,6 +34,7 @@ export function useSyncSummary() {
     silent: isSilent && (lastSyncAt ? t('sync:silent', { time: format.dateTime(lastSyncAt) }) : t('sync:panel.failed')),
   };
   const lines = Object.entries(texts).flatMap(([kind, text]) => (text ? { kind, text } : []));
+  const trouble = texts.refused || texts.unsent || (isSilent && t('home:sync.silent'));
 
-  return { lines, downloaded, brief: lines.length === 0 ? t('home:sync.sent') : texts.refused || texts.unsent };
+  return { lines, downloaded, brief: lines.length === 0 ? t('home:sync.sent') : trouble };
 }
