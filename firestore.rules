@@ -106,7 +106,8 @@ service cloud.firestore {
         // readers: 'assignees'
         allow read: if collection in [
             'clients', 'locations', 'medOrders', 'goals', 'holds', 'visitSummaries', 'medAdmins', 'omissions',
-            'notes', 'incidents', 'readings', 'seriousEvents', 'goalTrials', 'waiverNotes', 'addenda'
+            'notes', 'incidents', 'readings', 'seriousEvents', 'goalTrials', 'waiverNotes', 'addenda',
+            'careTasks', 'taskResults'
           ] && serves(resource.data.clientId);
 
         // readers: 'supervisors', and the audit trail, which has no row because no phone keeps it

@@ -8,6 +8,7 @@ import { orderEntities } from './orders/entities.js';
 import { readingEntities } from './readings/entities.js';
 import { reviewEntities } from './review/entities.js';
 import { standingEntities } from './standing/entities.js';
+import { taskEntities } from './tasks/entities.js';
 import { teamEntities } from './team/entities.js';
 import { visitEntities } from './visits/entities.js';
 import { waiverEntities } from './waiver/entities.js';
@@ -24,6 +25,7 @@ export const allRows = {
   ...readingEntities,
   ...eventEntities,
   ...goalEntities,
+  ...taskEntities,
   ...waiverEntities,
   ...reviewEntities,
   ...standingEntities,

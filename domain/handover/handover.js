@@ -49,7 +49,8 @@ export const NEWS_KINDS = [
   ...['orderStopped', 'orderChanged', 'orderAdded', 'orderEnded', 'hold', 'away'],
   ...['holdEnded', 'awayEnded', 'holdVoided', 'awayVoided', 'orderChanging', 'allergyRemoved'],
   ...['missed', 'omitted', 'refused', 'refusedButTaken', 'asNeeded', 'doseVoided', 'doseRemark', 'followUp'],
-  ...['eventVoided', 'seizure', 'incident', 'note', 'goalAdded', 'goalChanged', 'goalEnded', 'waiverNote', 'addendum'],
+  ...['eventVoided', 'seizure', 'incident', 'taskRefused', 'note'],
+  ...['goalAdded', 'goalChanged', 'goalEnded', 'waiverNote', 'addendum'],
   ...['reading', 'readingVoided'],
   // Unknown doses come last. Days without a signal make dozens of them, and they must not hide what the phone does
   // know.
@@ -137,7 +138,21 @@ function slotNews(slot, when) {
  * @returns {News[]}
  */
 export function handover(
-  { client, orders, holds, goals, slots, entries, addenda, incidents, readings, seriousEvents, notes, waiverNotes },
+  {
+    client,
+    orders,
+    holds,
+    goals,
+    slots,
+    entries,
+    addenda,
+    incidents,
+    readings,
+    taskResults,
+    seriousEvents,
+    notes,
+    waiverNotes,
+  },
   when,
 ) {
   const news = [
@@ -152,6 +167,7 @@ export function handover(
     careNews(incidents, when, 'startAt', ({ injury }) => (injury ? 'injury' : 'incident')),
     careNews(seriousEvents, when, 'at', ({ voided }) => (voided ? 'eventVoided' : 'seriousEvent')),
     newestReadingNews(careNews(readings, when, 'at', readingKind)),
+    careNews(taskResults, when, 'createdAt', ({ result }) => result === 'refused' && 'taskRefused'),
     careNews(notes, when, 'createdAt', () => 'note'),
     careNews(waiverNotes, when, 'createdAt', (note) => isNew(note, when) && !note.voided && 'waiverNote'),
   ];

@@ -17,6 +17,7 @@ const KINDS = [
   'addenda',
   'incidents',
   'readings',
+  'taskResults',
   'seriousEvents',
   'notes',
   'waiverNotes',
@@ -109,6 +110,11 @@ test.for([
   ['a fall', { seriousEvents: [by('kim', 15, { eventType: 'fall' })] }, 'seriousEvent'],
   ['a fall voided since', { seriousEvents: [by('kim', 3, { voided: true, ...changedBy('dana', 20) })] }, 'eventVoided'],
   ['a reading', { readings: [by('kim', 15, { readingType: 'pulse', pulse: 50 })] }, 'reading'],
+  [
+    'a refused task among others',
+    { taskResults: ['done', 'refused', 'notNeeded', null].map((result) => by('kim', 15, { result })) },
+    'taskRefused',
+  ],
   ['a seizure', { readings: [by('kim', 15, { readingType: 'seizure' })] }, 'seizure'],
   [
     'two low pulses',

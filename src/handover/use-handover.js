@@ -39,6 +39,7 @@ function useClientRecords(period) {
   const incidents = useRecords('incidents', period);
   const readings = useRecords('readings', period);
   const seriousEvents = useRecords('seriousEvents', period);
+  const taskResults = useRecords('taskResults', period);
   const notes = useRecords('notes', period);
   const waiverNotes = useRecords('waiverNotes', period);
   const { from, to } = period;
@@ -59,11 +60,12 @@ function useClientRecords(period) {
       incidents: incidents.records,
       readings: readings.records,
       seriousEvents: seriousEvents.records,
+      taskResults: taskResults.records,
       notes: notes.records,
       waiverNotes: waiverNotes.records,
-      ...jointState([doses, goals, addenda, incidents, readings, seriousEvents, notes, waiverNotes]),
+      ...jointState([doses, goals, addenda, incidents, readings, seriousEvents, taskResults, notes, waiverNotes]),
     }),
-    [doses, slots, goals, addenda, incidents, readings, seriousEvents, notes, waiverNotes],
+    [doses, slots, goals, addenda, incidents, readings, seriousEvents, taskResults, notes, waiverNotes],
   );
 }
 

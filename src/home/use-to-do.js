@@ -1,6 +1,7 @@
 import { useEventsToDo } from '#src/events/use-events-to-do.js';
 import { useDosesToDo } from '#src/medications/use-doses-to-do.js';
 import { useReadingsToDo } from '#src/readings/use-readings-to-do.js';
+import { useTasksToDo } from '#src/tasks/use-tasks-to-do.jsx';
 import { useWaiverNoteToDo } from '#src/waiver/use-waiver-note-to-do.js';
 
 /**
@@ -11,8 +12,9 @@ import { useWaiverNoteToDo } from '#src/waiver/use-waiver-note-to-do.js';
 export function useToDo(visit) {
   const doses = useDosesToDo(visit);
   const reports = useEventsToDo(visit);
+  const tasks = useTasksToDo(visit);
   const readings = useReadingsToDo(visit);
   const waiverNote = useWaiverNoteToDo(visit);
 
-  return [...doses, ...reports, ...readings, ...waiverNote];
+  return [...doses, ...reports, ...tasks, ...readings, ...waiverNote];
 }

@@ -26,6 +26,7 @@ import roster from '../../locales/en/roster.json';
 import settings from '../../locales/en/settings.json';
 import standing from '../../locales/en/standing.json';
 import sync from '../../locales/en/sync.json';
+import tasks from '../../locales/en/tasks.json';
 import team from '../../locales/en/team.json';
 import validation from '../../locales/en/validation.json';
 import versions from '../../locales/en/versions.json';
@@ -60,6 +61,7 @@ export const en = {
   settings,
   standing,
   sync,
+  tasks,
   team,
   validation,
   versions,

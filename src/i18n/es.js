@@ -26,6 +26,7 @@ import roster from '../../locales/es/roster.json';
 import settings from '../../locales/es/settings.json';
 import standing from '../../locales/es/standing.json';
 import sync from '../../locales/es/sync.json';
+import tasks from '../../locales/es/tasks.json';
 import team from '../../locales/es/team.json';
 import validation from '../../locales/es/validation.json';
 import versions from '../../locales/es/versions.json';
@@ -60,6 +61,7 @@ export const es = {
   settings,
   standing,
   sync,
+  tasks,
   team,
   validation,
   versions,

@@ -53,6 +53,11 @@ export const routes = {
   eventEditor: 'EventEditor', // the same, or { clientId, start? }: some of a new report's fields
   eventTold: 'EventTold', // { entity, clientId, id, day }
 
+  tasks: 'Tasks', // { clientId }
+  taskEditor: 'TaskEditor', // { clientId, id? }
+  visitTasks: 'VisitTasks', // { id, day } of the user's own visit
+  taskResult: 'TaskResult', // { clientId, id, day }
+
   goalEditor: 'GoalEditor', // { clientId, id? }
   waiverNote: 'WaiverNote', // { clientId, id, day }
   waiverNoteEditor: 'WaiverNoteEditor', // { clientId, visitId?, day? }, or { clientId, id, day } for an unsent note

@@ -19,6 +19,7 @@ import { reviewScreens } from './screens/review.js';
 import { settingsScreens } from './screens/settings.js';
 import { standingScreens } from './screens/standing.js';
 import { syncScreens } from './screens/sync.js';
+import { tasksScreens } from './screens/tasks.js';
 import { teamScreens } from './screens/team.js';
 import { visitsScreens } from './screens/visits.js';
 import { waiverScreens } from './screens/waiver.js';
@@ -47,6 +48,7 @@ const screens = sortBy(
     settingsScreens,
     standingScreens,
     syncScreens,
+    tasksScreens,
     teamScreens,
     visitsScreens,
     waiverScreens,

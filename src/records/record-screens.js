@@ -51,6 +51,9 @@ export const recordScreens = {
   seriousEvents: eventScreen('seriousEvents'),
   abuseReports: eventScreen('abuseReports'),
 
+  careTasks: ownScreen(routes.taskEditor),
+  taskResults: ownScreen(routes.taskResult),
+
   goals: ownScreen(routes.goalEditor),
   goalTrials: profileTab(routes.clientGoals),
 };

@@ -7,6 +7,7 @@ import { partyLabel } from '#src/events/event-words.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
 import { versionWords } from '#src/orders/schedule-words.js';
+import { daysLabel } from '#src/tasks/task-words.js';
 import { useCredentialWords } from '#src/team/use-credential-words.js';
 
 const DAY_FIELDS = ['dob', 'waiverStart', 'waiverEnd', 'from', 'to'];
@@ -23,6 +24,7 @@ const CHOICE_FIELDS = [
   'readingType',
   'eventType',
   'stoolSize',
+  'taskType',
 ];
 
 const allergiesIn = (drugs) => [...new Set(drugs.flatMap(({ allergies }) => allergies.map(({ allergy }) => allergy)))];
@@ -57,6 +59,7 @@ export function useFieldWords() {
     if (field === 'about') return value.map((flag) => t(`flags:${flag}.title`)).join(', ');
     if (field === 'credential') return `${value.name}\n${credentialWords.dates(value)}`;
     if (field === 'serviceNames') return value.map(({ code, name }) => `${code}: ${name}`).join('\n');
+    if (field === 'weekdays') return daysLabel(format, value);
     if (field === 'programIds') return value.map((id) => programs.get(id)?.name).join(', ');
     if (DAY_FIELDS.includes(field)) return format.date(value);
 

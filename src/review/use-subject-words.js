@@ -8,6 +8,7 @@ import { useRecordsById } from '#src/hooks/use-record.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { readingLabel } from '#src/readings/reading-words.js';
 import { useRecordTitle } from '#src/records/use-record-title.js';
+import { taskLabel } from '#src/tasks/task-words.js';
 import { useServiceName } from '#src/waiver/use-service-name.js';
 
 /**
@@ -37,7 +38,13 @@ export function useSubjectWords() {
 
     return {
       title: titleOf(entity, subject),
-      what: service ?? measured ?? event ?? what ?? programs.get(programId)?.name,
+      what:
+        service ??
+        measured ??
+        event ??
+        (subject.task && taskLabel(subject.task)) ??
+        what ??
+        programs.get(programId)?.name,
       start,
       when: end ? `${start} – ${end}` : start,
     };

@@ -12,8 +12,8 @@ import { useToday } from '#src/hooks/use-today.js';
 
 /**
  * The visits that a waiver note may be written on, with the user's open visit first. A caregiver gets only her own.
- * `termsOf(visitId)` gives the visit, its program and its units. `day` extends the period to a visit older than the
- * days that the phone keeps.
+ * `termsOf(visitId)` gives the visit, its program, its units, its other notes and the client's task results. `day` extends
+ * the period to a visit older than the days that the phone keeps.
  */
 export function useBillableVisits({ clientId, day, id: noteId }) {
   const { clock } = useServices();
@@ -26,12 +26,13 @@ export function useBillableVisits({ clientId, day, id: noteId }) {
   };
   const visits = useRecords('visits', isSupervisor ? period : { ...period, userId: user.id });
   const notes = useRecords('waiverNotes', period);
+  const taskResults = useRecords('taskResults', period);
   const programs = useRecords('programs');
   const isCurrent = (visit) => isClockedIn(visit) && visit.userId === user.id;
 
   return {
     ...visits,
-    loading: visits.loading || notes.loading || programs.loading,
+    loading: visits.loading || notes.loading || taskResults.loading || programs.loading,
     records: orderBy(visits.records, [isCurrent, (visit) => visitSpan(visit).start], ['desc', 'desc']),
 
     termsOf(visitId) {
@@ -42,6 +43,8 @@ export function useBillableVisits({ clientId, day, id: noteId }) {
         visit && {
           visit,
           program,
+          taskResults: taskResults.records,
+          otherNotes: notes.records.filter((note) => note.visitId === visitId && note.id !== noteId && !note.voided),
           ...unitAllowance({ visit, program, notes: notes.records, noteId, now: clock.now() }),
         }
       );

@@ -23,6 +23,7 @@ const final = { create, change: { held: ['owner'] } };
 const MATRIX = {
   ...{ programs: setUp, clients: setUp, locations: setUp, medOrders: setUp, goals: setUp },
   ...{ visits: audited, medAdmins: audited, incidents: audited, readings: hers, notes: hers, goalTrials: hers },
+  ...{ careTasks: setUp, taskResults: audited },
   ...{ holds: hers, omissions: hers, timeRequests: final, waiverNotes: audited, addenda: final },
   ...{ seriousEvents: hers, abuseReports: hers },
 };
@@ -47,7 +48,8 @@ function fresh(entity, author, given) {
   const { timezone } = stage.agency;
   const [id, at] = [randomId(), Date.now()];
   const sample = samples[entity]?.(stage.client.id, { at, day: stage.agency.day(), timezone });
-  const parent = { waiverNotes: { visitId: parents?.visitId }, addenda: { medAdminId: parents?.doseId } }[entity];
+  const ofVisit = { visitId: parents?.visitId };
+  const parent = { waiverNotes: ofVisit, taskResults: ofVisit, addenda: { medAdminId: parents?.doseId } }[entity];
   const fields = { name: 'Respite', serviceCodes: [], programIds: [], ...sample, ...parent, id };
 
   return creation(
@@ -62,7 +64,7 @@ const storedForOwner = (entity) =>
 
 beforeAll(async () => {
   stage = await assembleCast();
-  for (const entity of ['locations', 'medOrders', 'goals'])
+  for (const entity of ['locations', 'medOrders', 'goals', 'careTasks'])
     await stage.agency.add(entity, samples[entity](stage.client.id));
   parents = { visitId: (await stage.agency.add('visits')).id, doseId: (await stage.agency.add('medAdmins')).id };
 });

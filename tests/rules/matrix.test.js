@@ -45,6 +45,8 @@ const MATRIX = {
   medAdmins: ofClient,
   omissions: ofClient,
   incidents: ofClient,
+  careTasks: ofClient,
+  taskResults: ofClient,
   readings: ofClient,
   seriousEvents: ofClient,
   waiverNotes: ofClient,

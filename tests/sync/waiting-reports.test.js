@@ -23,7 +23,17 @@ async function withColleague() {
     holds: await read('holds'),
     entries: await read('medAdmins'),
     incidents: await read('incidents'),
-    ...{ goals: [], slots: [], addenda: [], readings: [], seriousEvents: [], notes: [], waiverNotes: [], timezone },
+    ...{
+      goals: [],
+      slots: [],
+      addenda: [],
+      readings: [],
+      taskResults: [],
+      seriousEvents: [],
+      notes: [],
+      waiverNotes: [],
+      timezone,
+    },
   });
 
   return {

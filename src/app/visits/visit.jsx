@@ -16,6 +16,7 @@ import { ChangeHistory } from '#src/components/records/change-history.jsx';
 import { FlagList } from '#src/components/records/flag-list.jsx';
 import { MissingRecord } from '#src/components/records/missing-record.jsx';
 import { RecordStanding } from '#src/components/standing/record-standing.jsx';
+import { VisitTaskList } from '#src/components/tasks/visit-task-list.jsx';
 import { ValueRow } from '#src/components/value-row.jsx';
 import { PunchCard } from '#src/components/visits/punch-card.jsx';
 import { PunchMap } from '#src/components/visits/punch-map.jsx';
@@ -97,6 +98,7 @@ function Visit({ visit, navigation }) {
           <ValueRow label={t('places:pinSetAfterwards')} value={format.dateTime(place.pinSetAt)} />
         ) : null}
       </RowGroup>
+      <VisitTaskList visit={visit} />
       {punches.length > 0 ? (
         <Section title={t('history:visit.punches')}>
           <PunchMap place={place} visit={visit} />

@@ -15,6 +15,7 @@ import { MissingRecord } from '#src/components/records/missing-record.jsx';
 import { WithOriginal } from '#src/components/records/with-original.jsx';
 import { BillingFields } from '#src/components/waiver/billing-fields.jsx';
 import { InsertWorkButton } from '#src/components/waiver/insert-work-button.jsx';
+import { NoteTranslation } from '#src/components/waiver/note-translation.jsx';
 import { FormScreen } from '#src/forms/form-screen.jsx';
 import { TextField } from '#src/forms/text-field.jsx';
 import { ToggleField } from '#src/forms/toggle-field.jsx';
@@ -24,8 +25,10 @@ import { useRecord } from '#src/hooks/use-record.js';
 import { createRecord, saveRecord } from '#src/store/record-thunks.js';
 import { billingDefaults } from '#src/waiver/billing-defaults.js';
 import { withoutSentences } from '#src/waiver/inserted-work.js';
+import { sentencesBehind, taskSentences, withSentencesUpdated } from '#src/waiver/task-sentences.js';
 import { units, withinUnitsLeft } from '#src/waiver/units-schema.js';
 import { useBillableVisits } from '#src/waiver/use-billable-visits.js';
+import { useTaskSentences } from '#src/waiver/use-task-sentences.js';
 
 const schemaFor = (t, termsOf) =>
   z
@@ -67,8 +70,10 @@ function NoteForm({ original, params, title, visits }) {
   const { clientId } = params;
   const { record: live } = useRecord('waiverNotes', params);
   const sentMeanwhile = Boolean(live) && !live.sync;
-  const billing = billingDefaults(visits.termsOf(params.visitId ?? visits.records[0]?.id));
-  const blank = { ...billing, activities: '', response: '' };
+  const firstTerms = visits.termsOf(original?.visitId ?? params.visitId ?? visits.records[0]?.id);
+  const billing = billingDefaults(firstTerms);
+  const sentences = firstTerms ? (original ? sentencesBehind(original, firstTerms) : taskSentences(firstTerms)) : [];
+  const blank = { ...billing, activities: withSentencesUpdated('', [], sentences), response: '' };
   // A client's new notes share one draft, which may have been begun for another visit. Such a draft shows a warning and
   // must be attested again, so that today's work is not billed to that visit unnoticed.
   const isOtherVisit = (visitId) => !original && visitId !== billing.visitId;
@@ -88,15 +93,32 @@ function NoteForm({ original, params, title, visits }) {
   const form = useAppForm({
     draftKey: `waiver/${original?.id ?? clientId}`,
     schema: schemaFor(t, visits.termsOf),
-    // A changed note is attested again. `inserted` holds the lines that the Insert button wrote, and is not saved.
-    defaultValues: { ...blank, ...pick(original, Object.keys(blank)), attested: false, inserted: [] },
-    alwaysKept: original ? [] : Object.keys(billing),
-    restore: (draft) => (isOtherVisit(draft.visitId) ? { ...draft, attested: false } : draft),
+    defaultValues: {
+      ...blank,
+      ...pick(original, Object.keys(blank)),
+      // A changed note is attested again.
+      attested: false,
+      // What the app wrote in the activities, which is not saved: the tasks' sentences, the Insert button's latest lines,
+      // and those lines in every language.
+      taskSentences: sentences,
+      inserted: [],
+      workSentences: [],
+    },
+    alwaysKept: original ? [] : [...Object.keys(billing), 'activities', 'taskSentences'],
+    restore: (draft) => ({
+      // A draft from storage format 1 has no task's sentence in its activities.
+      ...(!original && 'activities' in draft && { taskSentences: [] }),
+      ...draft,
+      ...(isOtherVisit(draft.visitId) && { attested: false }),
+    }),
     onSave,
   });
   const { control } = form;
-  const visit = visits.termsOf(useWatch({ control, name: 'visitId' }))?.visit;
+  const terms = visits.termsOf(useWatch({ control, name: 'visitId' }));
+  const visit = terms?.visit;
   const field = (key) => ({ control, name: key, label: t(`fields:name.${key}`) });
+
+  useTaskSentences(form, !visits.loading && terms);
 
   // Choosing another visit takes out the inserted lines and the attestation, which were about the previous visit.
   function clearPreviousVisit() {
@@ -128,6 +150,7 @@ function NoteForm({ original, params, title, visits }) {
       <TextField {...field('activities')} multiline hint={t('waiver:form.activitiesHint')} />
       {visit ? <InsertWorkButton form={form} visit={visit} /> : null}
       <TextField {...field('response')} multiline hint={t('waiver:form.responseHint')} />
+      <NoteTranslation control={control} />
       <ToggleField
         checkbox
         control={control}

@@ -21,7 +21,19 @@ import { dropDraft } from '#src/store/drafts.js';
 // form can show.
 const FREE_TEXT_FIELDS = [
   ...['firstName', 'lastName', 'name', 'label', 'address', 'title', 'drugName', 'instructions', 'allergyText'],
-  ...['type', 'antecedent', 'behavior', 'consequence', 'text', 'activities', 'response', 'whatHappened', 'actionTaken'],
+  ...[
+    'type',
+    'antecedent',
+    'behavior',
+    'consequence',
+    'text',
+    'activities',
+    'response',
+    'taskName',
+    'taskDetails',
+    'whatHappened',
+    'actionTaken',
+  ],
   ...['reaction', 'refusalReason', 'prnReason', 'varianceReason', 'reason', 'notes'],
 ];
 const EXCERPT_LENGTH = 160;

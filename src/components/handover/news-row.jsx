@@ -18,6 +18,7 @@ import { useRound } from '#src/medications/use-round.js';
 import { routes } from '#src/navigation/routes.js';
 import { scheduleWords } from '#src/orders/schedule-words.js';
 import { readingLabel } from '#src/readings/reading-words.js';
+import { taskLabel, TASKS_ICON } from '#src/tasks/task-words.js';
 
 const excerpt = (text) => text && truncate(text, { length: 140 });
 const line = (...parts) => joinWithDots(parts);
@@ -135,6 +136,7 @@ const KINDS = {
   givenAgainstNurse: { ...slot, icon: 'pill' },
   doubleDose: timed('pill-multiple', ofSlot, ({ entries }) => entries.filter(wasGiven).map((one) => one.authorName)),
   followUp: timed('clipboard-pulse-outline', ofRecord(routes.dose, 'medAdminId'), ({ text }) => [text]),
+  taskRefused: timed(TASKS_ICON, ofRecord(routes.taskResult), ({ notes }) => [notes]),
   note: timed('note-text-outline', ofClient(routes.client, routes.clientNotes), ({ text }) => [text]),
   waiverNote: timed('file-sign', ofRecord(routes.waiverNote), ({ response }) => [response]),
   addendum: timed('file-sign', ofRecord(routes.waiverNote, 'waiverNoteId'), ({ text }) => [text]),
@@ -153,7 +155,7 @@ export function NewsRow({ news }) {
   const { icon, place, lines, nameOf } = mustUpdate && sort === order ? unreadableOrder : sort;
   const subject = ['hold', 'stopWaiting'].includes(record.kind)
     ? t('orders:hold.everything')
-    : (record.drugName ?? record.type ?? record.authorName);
+    : (record.drugName ?? (record.taskType && taskLabel(record)) ?? record.type ?? record.authorName);
   const name = nameOf?.(t, record) ?? news.name ?? (version ? drugLabel(version) : subject);
   const changed =
     change && t('profile:handover.changedBy', { name: change.authorName, time: dayAndTime(format, change.at, today) });

@@ -6,21 +6,21 @@ import { visitSpan } from '#domain/visits/visit-span.js';
 import { workDuring } from '#domain/waiver/visit-work.js';
 import { Button } from '#src/components/button.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
-import { useFormat } from '#src/hooks/use-format.js';
 import { jointState, useRecords } from '#src/hooks/use-records.js';
 import { useToday } from '#src/hooks/use-today.js';
+import { formatFor } from '#src/i18n/format.js';
 import { amountLabel } from '#src/medications/dose-words.js';
 import { useToast } from '#src/toast/use-toast.js';
 import { withLines } from '#src/waiver/inserted-work.js';
+import { inEveryLanguage } from '#src/waiver/note-languages.js';
 
 /**
- * Adds the visit's trials and doses to a waiver note's activities, a line each. A second press replaces the earlier
- * lines, and the note must then be attested again.
+ * Adds the visit's trials and doses to a waiver note's activities, a line each, in English. A second press replaces the
+ * earlier lines, and the note must then be attested again.
  */
 export function InsertWorkButton({ form, visit }) {
   const { t } = useTranslation();
   const toast = useToast();
-  const format = useFormat();
   const today = useToday();
   const { timezone } = useAccount().agency;
   const { clientId } = visit;
@@ -32,28 +32,37 @@ export function InsertWorkButton({ form, visit }) {
   const doses = useRecords('medAdmins', { clientId, from: addDays(days.from, -1), to: addDays(days.to, 1) });
   const { loading, complete } = jointState([goals, trials, doses]);
 
-  function goalLine({ goal, counts }) {
+  function goalLine({ goal, counts }, lng) {
     const results = TRIAL_RESULTS.filter((result) => counts[result] > 0);
 
     return t('waiver:insert.goal', {
+      lng,
       title: goal.title,
-      results: results.map((result) => t(`waiver:insert.result.${result}`, { count: counts[result] })).join(', '),
+      results: results.map((result) => t(`waiver:insert.result.${result}`, { lng, count: counts[result] })).join(', '),
     });
   }
 
-  const doseLine = ({ status, drugName, doseGiven, unit, givenAt }) =>
-    t(`waiver:insert.dose.${status}`, {
+  function doseLine({ status, drugName, doseGiven, unit, givenAt }, lng) {
+    const format = formatFor(lng, timezone);
+
+    return t(`waiver:insert.dose.${status}`, {
+      lng,
       drugName,
       amount: amountLabel(format, doseGiven, unit),
       time: format.time(givenAt),
     });
+  }
 
   function insert() {
     const work = workDuring(visit, { goals: goals.records, trials: trials.records, doses: doses.records });
     const { activities, inserted: earlier } = form.getValues();
-    const lines = [...work.goals.map(goalLine), ...work.doses.map(doseLine)];
+    const sentences = [
+      ...work.goals.map((goal) => inEveryLanguage((lng) => goalLine(goal, lng))),
+      ...work.doses.map((dose) => inEveryLanguage((lng) => doseLine(dose, lng))),
+    ];
+    const lines = sentences.map(({ en }) => en);
     const openings = work.goals.map(
-      ({ goal }) => t('waiver:insert.goal', { title: goal.title, results: '\n' }).split('\n')[0],
+      ({ goal }) => t('waiver:insert.goal', { lng: 'en', title: goal.title, results: '\n' }).split('\n')[0],
     );
     const text = withLines(activities, lines, { earlier, openings });
 
@@ -63,6 +72,7 @@ export function InsertWorkButton({ form, visit }) {
     }
 
     form.setValue('inserted', lines);
+    form.setValue('workSentences', sentences);
     if (!complete) toast(t('waiver:insert.incomplete'));
     else if (lines.length === 0) toast(t('waiver:insert.nothing'));
   }

@@ -55,6 +55,14 @@ export const samples = {
   readings: (clientId, { at }) => ({ clientId, readingType: 'pulse', pulse: 72, at }),
   seriousEvents: (clientId, { at }) => ({ clientId, eventType: 'fall', at }),
   abuseReports: (clientId, { at }) => ({ clientId, eventType: 'abuse', at }),
+  careTasks: (clientId) => ({ id: `${clientId}-task`, clientId, taskType: 'bathing', weekdays: [1, 2, 3, 4, 5, 6, 7] }),
+  taskResults: (clientId, { at }) => ({
+    clientId,
+    taskId: `${clientId}-task`,
+    taskType: 'bathing',
+    dueFrom: at,
+    result: 'done',
+  }),
   goalTrials: (clientId, { at }) => ({ clientId, goalId: `${clientId}-goal`, result: 'success', at }),
   waiverNotes: (clientId) => ({
     clientId,

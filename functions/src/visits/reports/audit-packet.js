@@ -13,6 +13,7 @@ import { clockOf, duration, flagTitles, formatDay, formatPeriod, joinNonEmpty } 
 import { facts, list, PAGE_WIDTH } from '../../reports/pdf/parts.js';
 import { renderPdf } from '../../reports/pdf/render.js';
 import { recordsInPeriod } from '../../reports/source.js';
+import { resultsByVisit, taskResultsQuery } from '../../tasks/reports/task-lines.js';
 import { verificationQueries, verifiedVisits, visitTotals } from './verified-visits.js';
 import { formatWaiver, visitPages } from './visit-pages.js';
 
@@ -79,6 +80,7 @@ export async function auditPacket(context) {
     addenda: { ...queries.waiverNotes, entity: 'addenda' },
     events: { entity: 'seriousEvents', days: period },
     readings: readingsQuery(period),
+    taskResults: taskResultsQuery(period),
   });
   const rows = verifiedVisits(found, period, agency.timezone);
   const addenda = groupBy(
@@ -88,11 +90,12 @@ export async function auditPacket(context) {
     ),
     'waiverNoteId',
   );
+  const taskResults = resultsByVisit(found.taskResults);
   const clock = clockOf(agency.timezone);
   const summary = visitTotals(rows);
   const content = [
     ...cover(context, rows, summary),
-    ...rows.map((row, index) => visitPages(row, index + 1, { addenda, clock })),
+    ...rows.map((row, index) => visitPages(row, index + 1, { addenda, taskResults, clock })),
     ...eventTables(recordsInPeriod(found.events, period), clock),
     ...readingList(recordsInPeriod(found.readings, period), clock),
   ];

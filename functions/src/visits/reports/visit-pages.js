@@ -13,6 +13,7 @@ import {
   labelled,
 } from '../../reports/format.js';
 import { INK, isShort, PAGE_WIDTH, spanning, table } from '../../reports/pdf/parts.js';
+import { taskLines } from '../../tasks/reports/task-lines.js';
 import { formatSpan, formatUnresolved } from './unresolved.js';
 
 // Labelled lines under a title that repeats if they run on to another page. A line is [label, text, style].
@@ -123,11 +124,11 @@ const noteLines = (note, addenda, clock) => [
   ]),
 ];
 
-// One visit of the audit packet: its verification, then each waiver note with its addenda.
-export const visitPages = (row, number, { addenda, clock }) => [
+// One visit of the audit packet: its verification and tasks, then each waiver note with its addenda.
+export const visitPages = (row, number, { addenda, taskResults, clock }) => [
   block(
     joinNonEmpty([`Visit ${number}`, formatDay(row.day, 'dddd, MMM D, YYYY'), row.status]),
-    verificationLines(row, clock),
+    [...verificationLines(row, clock), ...taskLines(row, taskResults[row.visit.id] ?? [], clock)],
     {
       fontSize: 10,
       color: INK.brand,
