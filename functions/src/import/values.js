@@ -18,8 +18,8 @@ export const shortened = (text, length = limits.shortText) =>
 /** A value cut short enough to quote in a problem's message. */
 export const quoted = (text) => shortened(text, 60);
 
-export function checkLengths(fields) {
-  const field = Object.keys(fields).find((name) => fields[name]?.length > limits.shortText);
+export function checkLengths(fields, names = Object.keys(fields)) {
+  const field = names.find((name) => fields[name]?.length > limits.shortText);
 
   if (field) throw new ImportProblem('tooLong', { field, limit: limits.shortText });
 }

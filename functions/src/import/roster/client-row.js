@@ -6,7 +6,7 @@ import { allergiesOfRow, ALLERGY_FIELDS } from './allergy-cells.js';
 import { parseDegrees } from './degrees.js';
 import { keyword, refuse, rowReader } from './row-reader.js';
 
-const SHORT_FIELDS = new Set(CLIENT_COLUMNS.filter((field) => !ALLERGY_FIELDS.includes(field)));
+const SHORT_FIELDS = CLIENT_COLUMNS.filter((field) => !ALLERGY_FIELDS.includes(field));
 const NOT_SERVED = /^(inactive|not active|discharged|terminated|closed|archived|no|n|false|inactiv[ao])$/;
 const DECEASED = /^(deceased|died|fallecid[ao])$/;
 const GENDERS = new Map(
@@ -40,7 +40,7 @@ export function clientOfRow(row, { warn, ...sheet }) {
   const reader = rowReader(row, sheet);
   const { cells, date, identifier, names } = reader;
 
-  checkLengths(pickBy(cells, (text, field) => SHORT_FIELDS.has(field)));
+  checkLengths(cells, SHORT_FIELDS);
 
   const person = { recordNo: identifier('recordNo', refuse), ...names(refuse) };
 
