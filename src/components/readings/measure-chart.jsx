@@ -1,12 +1,12 @@
 import { makeStyles, useTheme } from '@rneui/themed';
 import max from 'lodash/max.js';
 import min from 'lodash/min.js';
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { breachesOf, isOutsideLimits, limitsFor } from '#domain/readings/reading-limits.js';
+import { breachesOf, isOutsideLimits, rangeOf } from '#domain/readings/reading-limits.js';
 import { amountText } from '#domain/readings/reading-text.js';
 import { measuresOf } from '#domain/readings/reading-types.js';
 import { Card } from '#src/components/card.jsx';
@@ -16,12 +16,13 @@ import { useFormat } from '#src/hooks/use-format.js';
 import { sentence } from '#src/i18n/sentence.js';
 import { scaleMarks } from '#src/readings/chart-scale.js';
 
-const HEIGHT = 170;
+const HEIGHT = 130;
 const MARK_HEIGHT = 18;
 const SIDE = 6;
 
 /**
- * A line chart of one type's readings, with the client's present limits as dashed lines. A screen reader reads one summary.
+ * A line chart of one type's readings, with the client's present limits as dashed lines. A blood pressure's two numbers each
+ * have a plot, or a limit of one would be read as the other's. A screen reader reads one summary.
  *
  * @param {object} props
  * @param {object[]} props.readings At least one, newest first, and none voided.
@@ -32,11 +33,12 @@ export function MeasureChart({ readings, client }) {
   const { t } = useTranslation();
   const format = useFormat();
   const [{ readingType }] = readings;
-  const limits = Object.values(limitsFor(client, readingType) ?? {});
+  const fields = measuresOf(readingType);
+  const limits = fields.map((field) => Object.values(rangeOf(client, field)).filter(Boolean));
   const outside = readings.filter(isOutsideLimits).length;
   const title = t('readings:chart.count', { count: readings.length });
   const outsideWords = outside > 0 && t('readings:chart.outside', { number: outside });
-  const spreads = measuresOf(readingType).map((field) => {
+  const spreads = fields.map((field) => {
     const values = readings.map((reading) => reading[field]);
     const words = { name: t(`readings:field.${field}`), low: min(values), high: amountText(field, max(values)) };
 
@@ -46,8 +48,12 @@ export function MeasureChart({ readings, client }) {
   return (
     <Card accessible aria-label={sentence([title, ...spreads, outsideWords])} role="img">
       <Text variant="strong">{title}</Text>
-      <Text variant="detail">{spreads.join('\n')}</Text>
-      <Plot limits={limits} readings={readings} />
+      {fields.map((field, index) => (
+        <Fragment key={field}>
+          <Text variant="detail">{spreads[index]}</Text>
+          <Plot field={field} limits={limits[index]} readings={readings} />
+        </Fragment>
+      ))}
       <Row between>
         {[readings.at(-1), readings[0]].map(({ at }, end) => (
           <Text key={end} color="muted" variant="caption">
@@ -56,7 +62,7 @@ export function MeasureChart({ readings, client }) {
         ))}
       </Row>
       <Row wrap gap="md">
-        {limits.length > 0 ? (
+        {limits.flat().length > 0 ? (
           <Text color="warning" variant="caption">
             {t('readings:chart.limits')}
           </Text>
@@ -75,29 +81,28 @@ export function MeasureChart({ readings, client }) {
 }
 
 // All the dots of one kind are one path, so that years of readings make no more native views than a week's.
-function Plot({ readings, limits }) {
+function Plot({ readings, field, limits }) {
   const styles = useStyles();
   const { colors } = useTheme().theme;
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(0);
   const [height, markHeight] = [HEIGHT * fontScale, MARK_HEIGHT * fontScale];
-  const fields = measuresOf(readings[0].readingType);
-  const marks = scaleMarks([...limits, ...fields.flatMap((field) => readings.map((reading) => reading[field]))]);
+  const marks = scaleMarks([...limits, ...readings.map((reading) => reading[field])]);
   const [start, end] = [readings.at(-1).at, readings[0].at];
 
   const across = (at) => SIDE + (width - 2 * SIDE) * (end > start ? (at - start) / (end - start) : 0.5);
   const down = (value) => markHeight / 2 + ((height - markHeight) * (marks.at(-1) - value)) / (marks.at(-1) - marks[0]);
-  const point = (reading, field) => `${across(reading.at).toFixed(1)} ${down(reading[field]).toFixed(1)}`;
+  const point = (reading) => `${across(reading.at).toFixed(1)} ${down(reading[field]).toFixed(1)}`;
   const rules = (values) => values.map((value) => `M0 ${down(value)}H${width}`).join('');
   const dots = (points) => points.map((place) => `M${place}h0.1`).join('');
 
-  const series = fields.map((field) => readings.map((reading) => point(reading, field)));
-  const outside = readings.flatMap((reading) => breachesOf(reading).map(({ field }) => point(reading, field)));
+  const series = readings.map(point);
+  const outside = readings.filter((reading) => breachesOf(reading).some((breach) => breach.field === field)).map(point);
   const paths = [
     { d: rules(marks), stroke: colors.outline },
     { d: rules(limits), stroke: colors.warning, strokeDasharray: [5, 4], strokeWidth: 1.5 },
-    { d: series.map((points) => `M${points.join('L')}`).join(''), stroke: colors.primary, strokeWidth: 1.5 },
-    { d: dots(series.flat()), stroke: colors.primary, strokeLinecap: 'round', strokeWidth: 5 },
+    { d: `M${series.join('L')}`, stroke: colors.primary, strokeWidth: 1.5 },
+    { d: dots(series), stroke: colors.primary, strokeLinecap: 'round', strokeWidth: 5 },
     { d: dots(outside), stroke: colors.danger, strokeLinecap: 'square', strokeWidth: 8 },
   ];
 
