@@ -6,6 +6,7 @@ import { addDays, DAY, dayOf } from '#domain/calendar/days.js';
 import { recordWriter } from '../seed/agency-builder.js';
 import { TIMEZONE } from '../seed/people.js';
 import { demoClients, demoPrograms } from '../seed/roster.js';
+import { demoAbout } from './about.js';
 import { addHistory } from './history.js';
 import { addWorkerDetails } from './team.js';
 
@@ -21,7 +22,7 @@ async function addRoster(agency, author, now) {
     const waiverEnd = waiverDaysLeft && addDays(dayOf(now, TIMEZONE), waiverDaysLeft);
     const waiverYear = waiverEnd && { waiverStart: addDays(waiverEnd, -364), waiverEnd };
 
-    clients[id] = await agency.add('clients', { id, programIds, ...waiverYear, ...fields }, made);
+    clients[id] = await agency.add('clients', { id, programIds, ...waiverYear, ...fields, ...demoAbout[id] }, made);
     locations[id] = await Promise.all(places.map((place) => agency.add('locations', { clientId: id, ...place }, made)));
   }
 

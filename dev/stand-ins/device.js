@@ -4,4 +4,5 @@ export const createDevice = (controls) => ({
   version: manifest.version,
   languages: () => [controls.get().language],
   dial: async (number) => controls.set({ notice: `Dialed ${number}` }),
+  openMaps: async (destination) => controls.set({ notice: `Opened maps at ${destination}` }),
 });

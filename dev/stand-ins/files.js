@@ -23,4 +23,12 @@ export const files = {
 
   share: async ({ name, mimeType, base64 }) =>
     element('a', { download: name, href: `data:${mimeType};base64,${base64}` }).click(),
+
+  // The frame stays until the next print, because some browsers go on reading it after `print` has returned.
+  async print({ name, html }) {
+    const onload = ({ target }) => target.contentWindow.print();
+
+    document.getElementById('printed')?.remove();
+    document.body.append(element('iframe', { id: 'printed', title: name, hidden: true, srcdoc: html, onload }));
+  },
 };

@@ -1,3 +1,4 @@
+import { ABOUT_LISTS } from '../about/schemas.js';
 import { agencySetUp, setUp } from '../records/rows.js';
 import { mergeLocations } from './location-changes.js';
 import { clientSchema, locationSchema, programSchema } from './schemas.js';
@@ -9,6 +10,6 @@ export const clientEntities = {
     lists: ['serviceCodes', 'serviceNames'],
     describe: ({ name }) => ({ what: name }),
   },
-  clients: { ...setUp, schema: clientSchema, lists: ['allergies', 'programIds'] },
+  clients: { ...setUp, schema: clientSchema, lists: ['allergies', 'programIds', ...ABOUT_LISTS] },
   locations: { ...setUp, schema: locationSchema, merge: mergeLocations, describe: ({ label }) => ({ what: label }) },
 };

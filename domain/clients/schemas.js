@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { aboutFields } from '../about/schemas.js';
 import { readingLimitFields } from '../readings/schemas.js';
 import { between, day, id, instant, latitude, longitude, name, record, shortText } from '../records/fields.js';
 import { hasPin } from './places.js';
@@ -35,6 +36,7 @@ export const clientSchema = record({
   allergies: z.array(name).max(100).nullable().default(null),
   // The client's Patient ids in imported FHIR files, by which the orders and allergies of a later import find her.
   sourceIds: z.array(name).max(100).nullish(),
+  ...aboutFields,
   ...readingLimitFields,
   archived: z.boolean().default(false),
 }).refine((client) => client.clientId === client.id, { path: ['clientId'], error: 'validation:invalid' });

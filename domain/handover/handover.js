@@ -1,6 +1,7 @@
 import maxBy from 'lodash/maxBy.js';
 import sortBy from 'lodash/sortBy.js';
 
+import { ABOUT_NEWS_KINDS, aboutNews } from '../about/about-news.js';
 import { nurseHoldOn } from '../medications/dose-checks.js';
 import { hadReaction } from '../medications/dose-flags.js';
 import { isDoubled } from '../medications/double-doses.js';
@@ -31,6 +32,7 @@ const SERIOUS_KINDS = [
   'eventWaiting',
   'allergyAdded',
   'allergyWaiting',
+  ...ABOUT_NEWS_KINDS,
   'reaction',
   'reactionWaiting',
   'injury',
@@ -157,6 +159,7 @@ export function handover(
 ) {
   const news = [
     allergyNews(client, when),
+    aboutNews(client, when),
     waitingNews(client, when),
     orders.flatMap((order) => orderNews(order, when)),
     holdNews({ holds, orders }, when, (record) => isNew(record, when) || changeOf(record, when)),

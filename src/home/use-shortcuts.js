@@ -1,16 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useAccount } from '#src/hooks/use-account.js';
+import { useCall } from '#src/hooks/use-call.js';
 import { routes } from '#src/navigation/routes.js';
 
 /** Home's buttons for the client of the open or the likely next visit, as `{ icon, title, label, danger, onPress }`. */
 export function useShortcuts(clientId) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { onCallPhone } = useAccount().agency;
+  const call = useCall(onCallPhone);
   const open = (route) => () => navigation.navigate(route, { clientId });
 
   return [
-    { icon: 'account-outline', title: t('home:shortcuts.profile'), onPress: open(routes.client) },
+    { icon: 'information-outline', title: t('about:title'), onPress: open(routes.about) },
+    call && { ...call, title: t('about:onCall.short'), label: t('about:onCall.call', { number: onCallPhone }) },
     { icon: 'alarm-light-outline', title: t('events:emergency'), danger: true, onPress: open(routes.emergency) },
-  ];
+  ].filter(Boolean);
 }

@@ -1,3 +1,4 @@
+import about from '../../locales/en/about.json';
 import agency from '../../locales/en/agency.json';
 import auth from '../../locales/en/auth.json';
 import behavior from '../../locales/en/behavior.json';
@@ -33,6 +34,7 @@ import versions from '../../locales/en/versions.json';
 import waiver from '../../locales/en/waiver.json';
 
 export const en = {
+  about,
   agency,
   auth,
   behavior,

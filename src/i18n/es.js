@@ -1,3 +1,4 @@
+import about from '../../locales/es/about.json';
 import agency from '../../locales/es/agency.json';
 import auth from '../../locales/es/auth.json';
 import behavior from '../../locales/es/behavior.json';
@@ -33,6 +34,7 @@ import versions from '../../locales/es/versions.json';
 import waiver from '../../locales/es/waiver.json';
 
 export const es = {
+  about,
   agency,
   auth,
   behavior,

@@ -1,4 +1,4 @@
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { getLocales } from 'react-native-localize';
 
 import app from '../../app.json';
@@ -13,5 +13,12 @@ export const device = {
     const keys = number.replace(/ext\w*|x|#/i, ',').replace(/[^\d+,]/g, '');
 
     await Linking.openURL(`tel:${keys}`);
+  },
+
+  async openMaps(destination) {
+    // Only an installed app answers these schemes. A web address could send the client's home to a website instead.
+    await Linking.openURL(
+      `${Platform.OS === 'ios' ? 'maps://?daddr=' : 'geo:0,0?q='}${encodeURIComponent(destination)}`,
+    );
   },
 };

@@ -1,6 +1,7 @@
 import { errorCodes, pick } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 import { Dirs, FileSystem } from 'react-native-file-access';
+import Print from 'react-native-print';
 import Share from 'react-native-share';
 
 import { clock } from './clock.js';
@@ -45,6 +46,10 @@ export function startFiles() {
         if (Platform.OS === 'android') clock.after(ANDROID_READ_TIME_MS, () => discard(folder));
         else await discard(folder);
       }
+    },
+
+    async print({ name, html }) {
+      await Print.print({ html, jobName: name });
     },
   };
 }

@@ -35,7 +35,9 @@ export const routes = {
   clientWaiverNotes: 'ClientWaiverNotes',
   clientVisits: 'ClientVisits',
 
-  clientDetails: 'ClientDetails', // { clientId }
+  about: 'About', // { clientId }
+  aboutEditor: 'AboutEditor', // { id }, the client's
+  hospitalSheet: 'HospitalSheet', // { clientId }
   recentIncidents: 'RecentIncidents', // { userId? }
   noteEditor: 'NoteEditor', // { clientId, id?, day? }
   incident: 'Incident', // { clientId, id, day }

@@ -1,6 +1,7 @@
 import sortBy from 'lodash/sortBy.js';
 
 import { routes } from './routes.js';
+import { aboutScreens } from './screens/about.js';
 import { agencyScreens } from './screens/agency.js';
 import { behaviorScreens } from './screens/behavior.js';
 import { clientsScreens } from './screens/clients.js';
@@ -30,6 +31,7 @@ const ORDER = Object.values(routes);
 // the order of routes.js.
 const screens = sortBy(
   [
+    aboutScreens,
     agencyScreens,
     behaviorScreens,
     clientsScreens,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { toldText } from '#domain/events/events.js';
 import { feetIn } from '#domain/visits/feet-and-miles.js';
 import { WHEREABOUTS_FIELDS } from '#domain/visits/whereabouts.js';
+import { contactLine, riskLabels } from '#src/about/about-words.js';
 import { partyLabel } from '#src/events/event-words.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
@@ -18,6 +19,9 @@ const CHOICE_FIELDS = [
   'reason',
   'role',
   'gender',
+  'codeStatus',
+  'foodTexture',
+  'drinkThickness',
   'rounding',
   ...WHEREABOUTS_FIELDS,
   'report',
@@ -57,6 +61,9 @@ export function useFieldWords() {
     if (field === 'allergyReasons') return value.map(({ allergy, reason }) => `${allergy}: ${reason}`).join('\n');
     if (field === 'told') return toldText(value, (party) => partyLabel(t, party), format.dateTime);
     if (field === 'about') return value.map((flag) => t(`flags:${flag}.title`)).join(', ');
+    if (field === 'contacts') return value.map((contact) => contactLine(t, contact)).join('\n');
+    if (field === 'risks') return riskLabels(t, { risks: value }).join(', ');
+    if (field === 'diagnoses' || field === 'otherRisks') return value.join('\n');
     if (field === 'credential') return `${value.name}\n${credentialWords.dates(value)}`;
     if (field === 'serviceNames') return value.map(({ code, name }) => `${code}: ${name}`).join('\n');
     if (field === 'weekdays') return daysLabel(format, value);

@@ -29,9 +29,9 @@ test('an injury logged offline offers the on-call number, then reaches Review, w
   await phone.sees('Waiver ends in 12 days');
   await phone.sees('2 incidents in 30 days');
   await phone.check('client-behavior');
-  await phone.tap('Client details');
+  await phone.tap('About');
   await phone.sees('218 Alder Court');
-  await phone.check('client-details');
+  await phone.check('about-empty');
   await phone.tap('Back');
 
   await phone.set({ airplane: true });

@@ -78,7 +78,9 @@ export const WAYS_IN = {
   [routes.clientWaiverNotes]: tab('Waiver', routes.client),
   [routes.clientVisits]: tab('Visits', routes.client),
 
-  [routes.clientDetails]: taps(routes.client, /details/i),
+  [routes.about]: taps(routes.client, 'About'),
+  [routes.aboutEditor]: taps(routes.about, 'Edit About'),
+  [routes.hospitalSheet]: taps(routes.about, 'Hospital sheet'),
   [routes.recentIncidents]: taps(routes.home, /^Incidents in 7 days/),
   [routes.noteEditor]: taps(routes.clientNotes, /^Edit note/),
   [routes.incident]: taps(routes.recentIncidents, 'Slipped'),

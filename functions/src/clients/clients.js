@@ -1,5 +1,6 @@
 import xor from 'lodash/xor.js';
 
+import { aboutChangesAfter } from '../../../domain/about/about-news.js';
 import { dayOf } from '../../../domain/calendar/days.js';
 import { archivedPeriodsOf } from '../../../domain/clients/clients.js';
 import { entitiesEndingWithClient, mattersUntil } from '../../../domain/clients/ends-with-client.js';
@@ -34,6 +35,7 @@ export const clientRules = {
 
     return {
       ...allergyChangesAfter(before, client, now),
+      ...aboutChangesAfter(before, client, now),
       ...bowelCountAfter(before, client, now),
       ...(archivedPeriods.length > 0 && { archivedPeriods }),
       ...((pastWaivers.length > 0 || client.pastWaivers) && { pastWaivers }),

@@ -14,7 +14,7 @@ export function ClientScreen({ navigation, route }) {
   const { isSupervisor } = useAccount();
   const { clientId } = route.params;
   const result = useRecord('clients', { id: clientId });
-  const openDetails = () => navigation.navigate(routes.clientDetails, { clientId });
+  const openAbout = () => navigation.navigate(routes.about, { clientId });
 
   if (!result.record) return <MissingRecord result={result} title={t('fields:entity.clients')} />;
 
@@ -28,8 +28,8 @@ export function ClientScreen({ navigation, route }) {
         },
         {
           icon: 'information-outline',
-          label: t('profile:details'),
-          onPress: openDetails,
+          label: t('about:title'),
+          onPress: openAbout,
         },
         isSupervisor && {
           icon: 'pencil-outline',
@@ -37,7 +37,7 @@ export function ClientScreen({ navigation, route }) {
           onPress: () => navigation.navigate(routes.clientEditor, { id: clientId }),
         },
       ]}
-      headerContent={<ClientFacts client={result.record} onSeeAll={openDetails} />}
+      headerContent={<ClientFacts client={result.record} onSeeAll={openAbout} />}
       scroll={false}
       title={fullName(result.record)}
     >

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { waiverDaysLeft } from '#domain/clients/clients.js';
+import { SafetyChips } from '#src/components/about/safety-chips.jsx';
 import { Chip } from '#src/components/chip.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
@@ -16,7 +17,7 @@ const line = (parts, between = ' · ') => parts.filter(Boolean).join(between);
 
 /**
  * The facts in the header of a client's profile. That header never scrolls away, so each line is cut short, and the
- * details screen has the full text.
+ * About screen has the full text.
  */
 export function ClientFacts({ client, onSeeAll }) {
   const { t } = useTranslation();
@@ -46,6 +47,7 @@ export function ClientFacts({ client, onSeeAll }) {
       </View>
       <Row wrap gap="xs">
         <Allergies client={client} onSeeAll={onSeeAll} />
+        <SafetyChips client={client} />
         {daysLeft === null ? null : (
           <Chip
             icon="calendar-alert"

@@ -6,6 +6,7 @@ import { drugLabel } from '#domain/drugs/drug-label.js';
 import { isSerious } from '#domain/handover/handover.js';
 import { wasGiven } from '#domain/medications/slot-status.js';
 import { isUrgent } from '#domain/review/review.js';
+import { codeStatusLines, dietLines, riskLabels } from '#src/about/about-words.js';
 import { ListRow } from '#src/components/list-row.jsx';
 import { eventParams } from '#src/events/event-params.js';
 import { eventLabel } from '#src/events/event-words.js';
@@ -106,6 +107,16 @@ const event = {
   nameOf: eventLabel,
 };
 
+const about = (icon, linesOf) => ({
+  icon,
+  place: ofClient(routes.about),
+  lines({ at, record }, t, format, today) {
+    const text = line(...linesOf(t, record).map(excerpt));
+
+    return [text ? t('about:news.now', { text }) : t('about:news.nothing'), dayAndTime(format, at, today)];
+  },
+});
+
 const waiting = (icon, tab) => ({
   icon,
   place: ofClient(routes.client, tab),
@@ -126,6 +137,9 @@ const KINDS = {
   ...{ reading, outsideLimits: reading, seizure: reading, readingVoided: reading },
   ...{ seriousEvent: event, eventVoided: event },
   eventWaiting: { ...waiting('alarm-light-outline'), nameOf: (t, { what }) => eventLabel(t, { eventType: what }) },
+  codeStatusChanged: about('heart-pulse', codeStatusLines),
+  risksChanged: about('alert-outline', riskLabels),
+  dietChanged: about('silverware-fork-knife', dietLines),
   refused: { ...dose, icon: 'pill-off' },
   refusedButTaken: dose,
   allergyWaiting: waiting('alert-octagon-outline'),

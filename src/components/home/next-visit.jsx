@@ -10,6 +10,8 @@ import { Row } from '#src/components/layout/row.jsx';
 import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
 import { Text } from '#src/components/text.jsx';
+import { useAccount } from '#src/hooks/use-account.js';
+import { useCall } from '#src/hooks/use-call.js';
 import { routes } from '#src/navigation/routes.js';
 import { useServiceLine } from '#src/visits/use-visit-words.js';
 
@@ -18,12 +20,22 @@ export function NextVisit({ choice, client }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const service = useServiceLine(choice ?? {});
+  const { onCallPhone } = useAccount().agency;
+  const call = useCall(onCallPhone);
   const openClock = () => navigation.navigate(routes.clock);
 
   if (!choice) {
     return (
       <RowGroup>
         <ListRow icon="clock-outline" title={t('home:clockedOut')} onPress={openClock} />
+        {call ? (
+          <ListRow
+            {...call}
+            detail={onCallPhone}
+            label={t('about:onCall.call', { number: onCallPhone })}
+            title={t('about:onCall.short')}
+          />
+        ) : null}
       </RowGroup>
     );
   }

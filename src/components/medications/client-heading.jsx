@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { fullName } from '#domain/clients/clients.js';
 import { waitingAllergies } from '#domain/handover/waiting-reports.js';
+import { SafetyChips } from '#src/components/about/safety-chips.jsx';
 import { Avatar } from '#src/components/avatar.jsx';
 import { Chip } from '#src/components/chip.jsx';
 import { Allergies } from '#src/components/clients/allergies.jsx';
@@ -12,7 +13,7 @@ import { Row } from '#src/components/layout/row.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 
-/** Heads a client's doses with her name, date of birth and allergies. */
+/** Heads a client's doses with her name, date of birth, allergies, choking risk and code status. */
 export const ClientHeading = memo(function ClientHeading({ client }) {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -31,8 +32,11 @@ export const ClientHeading = memo(function ClientHeading({ client }) {
             {t('medications:born', { date: format.date(client.dob) })}
           </Text>
         </Row>
-        <Allergies client={client} />
-        {list ? <Chip icon="alert" label={t('medications:allergyWaiting', { list })} tone="danger" /> : null}
+        <Row wrap gap="xs">
+          <Allergies client={client} />
+          {list ? <Chip icon="alert" label={t('medications:allergyWaiting', { list })} tone="danger" /> : null}
+          <SafetyChips withTextures client={client} />
+        </Row>
       </Column>
     </Row>
   );

@@ -1,5 +1,4 @@
 import { ClientScreen } from '#src/app/clients/client.jsx';
-import { ClientDetailsScreen } from '#src/app/clients/client-details.jsx';
 import { ClientEditorScreen } from '#src/app/clients/client-editor.jsx';
 import { LocationEditorScreen } from '#src/app/clients/location-editor.jsx';
 import { ProgramEditorScreen } from '#src/app/clients/program-editor.jsx';
@@ -14,5 +13,4 @@ export const clientsScreens = [
   { name: routes.programs, component: ProgramsScreen, supervisorOnly: true },
   { name: routes.programEditor, component: ProgramEditorScreen, supervisorOnly: true },
   { name: routes.client, component: ClientScreen },
-  { name: routes.clientDetails, component: ClientDetailsScreen },
 ];

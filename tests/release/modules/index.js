@@ -15,6 +15,7 @@ import { netinfo } from './netinfo.js';
 import { networking } from './networking.js';
 import { notifyKit } from './notify-kit.js';
 import { porchlight } from './porchlight.js';
+import { print } from './print.js';
 import { quickCrypto } from './quick-crypto.js';
 import { reactNative } from './react-native.js';
 import { sentry } from './sentry.js';
@@ -46,6 +47,7 @@ export const installers = [
   networking,
   notifyKit,
   porchlight,
+  print,
   quickCrypto,
   reactNative,
   sentry,

@@ -1,5 +1,6 @@
 import uniqBy from 'lodash/uniqBy.js';
 
+import { hasChokingRisk, modifiedTextures } from '../../../../domain/about/about.js';
 import { monthOf } from '../../../../domain/calendar/days.js';
 import { fullName } from '../../../../domain/clients/clients.js';
 import { gridSections } from '../../../../domain/medications/grid-sections.js';
@@ -18,6 +19,16 @@ function allergyRow({ allergies }) {
   const look = allergies?.length === 0 ? {} : { color: INK.danger, fillColor: INK.dangerTint };
 
   return ['Allergies', words].map((text) => ({ text, bold: true, fontSize: 10, ...look }));
+}
+
+function safetyRows(client) {
+  const words = [
+    hasChokingRisk(client) && 'Choking risk',
+    ...modifiedTextures(client).map(choiceTitle),
+    client.codeStatus && `Code status: ${choiceTitle(client.codeStatus)}`,
+  ].filter(Boolean);
+
+  return words.length > 0 ? [['Safety', words.join('; ')].map((text) => ({ text, bold: true, fontSize: 10 }))] : [];
 }
 
 const keyRow = (label, pairs) => [
@@ -43,6 +54,7 @@ const heading = (client, legend) => [
     [46],
     [
       allergyRow(client),
+      ...safetyRows(client),
       keyRow('Marks', [
         ['Initials', 'given, unless a mark is under them'],
         ...Object.values(MARKS).map(({ mark, meaning }) => [mark, meaning]),

@@ -2,6 +2,7 @@ import uniq from 'lodash/uniq.js';
 import uniqBy from 'lodash/uniqBy.js';
 
 import { earlierWaivers } from '../../../../domain/clients/past-set-up.js';
+import { aboutResources, patientAbout } from './about.js';
 import { hl7Concept } from './bundle.js';
 
 const GENDERS = ['female', 'male', 'unknown'];
@@ -10,7 +11,8 @@ const NO_KNOWN_ALLERGY = {
   text: 'No known allergy',
 };
 
-export function clientResources({ agency, client }, { resource, subject, organization }) {
+export function clientResources({ agency, client }, writer) {
+  const { resource, subject, organization } = writer;
   const { allergies } = client;
   const waivers = [
     client,
@@ -24,10 +26,14 @@ export function clientResources({ agency, client }, { resource, subject, organiz
     resource('Patient', client.id, {
       identifier: [{ type: hl7Concept('v2-0203', 'MR'), value: client.recordNo, assigner: organization }],
       active: !client.archived,
-      name: [{ family: client.lastName, given: [client.firstName] }],
+      name: [
+        { family: client.lastName, given: [client.firstName] },
+        client.preferredName && { use: 'nickname', text: client.preferredName },
+      ],
       gender: gender && (GENDERS.includes(gender) ? gender : 'other'),
       birthDate: client.dob,
       managingOrganization: organization,
+      ...patientAbout(client, writer),
     }),
     resource('Organization', agency.id, { name: agency.name }),
     ...substances.map((code) =>
@@ -37,6 +43,7 @@ export function clientResources({ agency, client }, { resource, subject, organiz
         patient: subject,
       }),
     ),
+    ...aboutResources(client, writer),
     ...waivers.map(
       ({ id, waiverType, waiverId, waiverStart, waiverEnd }) =>
         (waiverType || waiverId) &&

@@ -1,0 +1,89 @@
+import { expect, test } from 'vitest';
+
+import { DAY, HOUR } from '#domain/calendar/days.js';
+import { withStop, withVersion } from '#domain/orders/order-versions.js';
+import { samplePage, sampleSheet, SHEET_TIME } from '#tests/support/hospital-sheet.js';
+import { sampleOrder } from '#tests/support/order-samples.js';
+
+const order = (drugName, fields) => sampleOrder({ drugName, ...fields }, drugName);
+const changed = (one, change, ...rest) => ({ ...one, versions: change(one, ...rest) });
+const factOf = (label, records) => sampleSheet(records).facts.find((fact) => fact.label === label);
+
+test('lists what is ordered now, and no order that has stopped, ended or been dismissed', () => {
+  const draft = (drugName, archived) => ({ id: drugName, versions: [], source: { drugName }, archived });
+  const orders = [
+    draft('Aspirin'),
+    draft('Digoxin', true),
+    order('Acetaminophen', { prn: true, times: [] }),
+    order('Amoxicillin', { endDate: '2026-06-09' }),
+    order('Prednisone', { startDate: '2026-06-12' }),
+    changed(order('Warfarin'), withStop, SHEET_TIME - HOUR),
+    changed(order('Metformin'), withVersion, { dose: 20 }, SHEET_TIME + DAY, 'America/New_York'),
+  ];
+
+  expect(sampleSheet({ orders }).medications).toMatchObject([
+    { drug: 'Metformin', directions: ['10 mg · oral. Every day at 8:00 AM.'] },
+    { drug: 'Acetaminophen', directions: ['10 mg · oral. Only as needed.'] },
+    { drug: 'Prednisone', directions: ['10 mg · oral. Every day at 8:00 AM. From Jun 12, 2026.'] },
+    { drug: 'Aspirin', warnings: ['Imported, not yet confirmed by the agency'] },
+  ]);
+});
+
+test('the last dose is the last one given, and never a refused or voided one', () => {
+  const entry = (hoursAgo, fields) => ({
+    ...{ orderId: 'Warfarin', status: 'given', doseGiven: 5, unit: 'mg', givenAt: SHEET_TIME - hoursAgo * HOUR },
+    ...fields,
+  });
+  const entries = [entry(28), entry(52), entry(4, { voided: true }), entry(3, { status: 'refused' })];
+
+  expect(sampleSheet({ orders: [order('Warfarin')], entries }).medications[0].lastDose).toBe(
+    'Jun 9, 2026, 8:00 AM (5 mg)',
+  );
+});
+
+test('a hold is shown, but being away at the hospital holds no drug', () => {
+  const since = { clientId: 'c', startAt: SHEET_TIME - HOUR };
+  const holds = [
+    { ...since, id: 'away', kind: 'away', reason: 'Hospital' },
+    { ...since, id: 'hold', kind: 'hold', orderId: 'Warfarin', reason: 'INR 4.8' },
+  ];
+  const { medications } = sampleSheet({ orders: [order('Metformin'), order('Warfarin')], holds });
+
+  expect(medications.map(({ warnings }) => warnings)).toEqual([[], ['Held: INR 4.8']]);
+});
+
+test('says what the phone does not know', () => {
+  const orders = [order('Warfarin')];
+  const client = { allergies: null, codeStatus: null, codeStatusNote: null };
+
+  expect(factOf('Allergies', { client })).toMatchObject({ lines: ['Not recorded'], danger: true });
+  expect(factOf('Code status', { client }).lines).toEqual(['Not recorded']);
+  expect(sampleSheet({ syncedAt: SHEET_TIME - 3 * DAY }).asOf).toContain('last synced Jun 7, 2026, 12:00 PM');
+  expect(sampleSheet({ orders, complete: false })).toMatchObject({
+    medications: [{ lastDose: 'Not downloaded' }],
+    medicationsNote: expect.stringContaining('may be incomplete'),
+  });
+  expect(sampleSheet({ orders, mustUpdate: true })).toMatchObject({
+    medications: [],
+    medicationsNote: expect.stringContaining('cannot be listed'),
+  });
+});
+
+test('an allergy that waits for a supervisor is on the sheet', () => {
+  const client = { allergies: [], waitingReports: [{ kind: 'allergyWaiting', what: 'Latex' }] };
+
+  expect(factOf('Allergies', { client })).toMatchObject({
+    lines: ['Allergy reported, not yet confirmed: Latex'],
+    danger: true,
+  });
+});
+
+test('the page keeps typed text as text, and has no door code', () => {
+  const page = samplePage({
+    client: { lastName: '<img src=x>', diet: '{{now}} $t(about:title) & <b>', howToGetIn: 'Code 4417' },
+  });
+
+  expect(page).toContain('Eleanor &lt;img src=x&gt;');
+  expect(page).toContain('{{now}} $t(about:title) &amp; &lt;b&gt;');
+  expect(page).not.toContain('4417');
+});
