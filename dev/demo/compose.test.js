@@ -50,6 +50,8 @@ test.each([
       'outsideLimits',
       'outsideRadius',
       'refusedDose',
+      'seriousEvent',
+      'suspectedAbuse',
       'timeRequest',
       'weakFix',
     ]);

@@ -5,6 +5,7 @@ import { decideReview } from '#functions/review/decide-review.js';
 
 import { TIMEZONE } from '../seed/people.js';
 import { addDoses } from './doses.js';
+import { addEvents } from './events.js';
 import { addGoals } from './goals.js';
 import { addIncidents } from './incidents.js';
 import { addNotes } from './notes.js';
@@ -42,7 +43,7 @@ export async function addHistory(roster, now) {
   };
   const shifts = await addVisits(demo);
 
-  for (const add of [addOrders, addDoses, addNotes, addIncidents, addReadings, addGoals, addWaiverNotes])
+  for (const add of [addOrders, addDoses, addNotes, addIncidents, addReadings, addEvents, addGoals, addWaiverNotes])
     await add(demo, shifts);
   await acknowledgeOldAlerts(demo);
 }

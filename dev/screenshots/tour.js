@@ -33,6 +33,7 @@ export async function tourOf(all, caregiverId) {
   const asNeeded = newest(doses.filter(({ slotId }) => !slotId));
   const reading = newest((await all('readings')).filter(({ flags }) => flags?.includes('outsideLimits')));
   const ofItsType = { clientId: reading.clientId, readingType: reading.readingType };
+  const event = { entity: 'seriousEvents', ...key(newest(await all('seriousEvents'))) };
   const screen = (name, params) => ({ name, params });
   const tab = (name) => ({ name, within: routes.tabs });
   const profileTab = (name) => ({ name, params: { clientId }, within: routes.client });
@@ -63,6 +64,8 @@ export async function tourOf(all, caregiverId) {
       screen(routes.readingHistory, ofItsType),
       screen(routes.reading, key(reading)),
       screen(routes.readingEditor, ofItsType),
+      screen(routes.emergency, { clientId }),
+      screen(routes.eventEditor, { clientId, start: { eventType: 'fall' } }),
       screen(routes.waiverNote, key(newest(waiverNotes))),
       screen(routes.waiverNoteEditor, { clientId: visit.clientId }),
       screen(routes.waiverAddendum, key(newest(waiverNotes))),
@@ -94,6 +97,9 @@ export async function tourOf(all, caregiverId) {
       }),
       screen(routes.reviewRoutine, { topic: 'all' }),
       screen(routes.removedRecord, { entity: 'incidents', ...key(newest(incidents)) }),
+      screen(routes.events, {}),
+      screen(routes.event, event),
+      screen(routes.eventTold, event),
       screen(routes.auditTrail),
       screen(routes.team),
       screen(routes.teamMember, { id: caregiverId }),

@@ -1,6 +1,7 @@
 import orderBy from 'lodash/orderBy.js';
 import sortBy from 'lodash/sortBy.js';
 
+import { MINUTE } from '../calendar/days.js';
 import { sameValue } from '../records/revisions.js';
 
 export const ABUSE = 'abuse';
@@ -29,11 +30,24 @@ export const entityOfEvent = ({ eventType }) => (eventType === ABUSE ? 'abuseRep
 /** The fields that say what happened. */
 export const FACT_FIELDS = ['eventType', 'at', 'injury', 'seizureSeconds', 'whatHappened', 'actionTaken'];
 
+const REVIEWED_FIELDS = [...FACT_FIELDS, 'voided'];
+
 /** Whether an edit sends a closed event back to Review. Adding who was told does not. */
-export const reopens = (before, after) =>
-  [...FACT_FIELDS, 'voided'].some((field) => !sameValue(before[field], after[field]));
+export const reopens = (before, after) => REVIEWED_FIELDS.some((field) => !sameValue(before[field], after[field]));
+
+/** An event without the edits that only say who was told, which are no news for the hand-over card. */
+export const withoutCallEdits = (event) => ({
+  ...event,
+  history: event.history?.filter(({ after }) => REVIEWED_FIELDS.some((field) => field in after)),
+});
 
 export const isUnfinished = ({ whatHappened, voided, closedAt }) => !whatHappened && !voided && !closedAt;
+
+/** Whether one of `readings` is of this seizure. The two times are entered apart, so they may differ a little. */
+export const isCharted = (seizure, readings) =>
+  readings.some(
+    ({ readingType, voided, at }) => readingType === 'seizure' && !voided && Math.abs(at - seizure.at) <= 15 * MINUTE,
+  );
 
 /** Who was told and when, one to a line and earliest first. `nameParty` and `formatTime` give the reader's words. */
 export const toldText = (told, nameParty, formatTime) =>

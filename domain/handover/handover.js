@@ -2,6 +2,7 @@ import maxBy from 'lodash/maxBy.js';
 import sortBy from 'lodash/sortBy.js';
 
 import { ABOUT_NEWS_KINDS, aboutNews } from '../about/about-news.js';
+import { withoutCallEdits } from '../events/events.js';
 import { nurseHoldOn } from '../medications/dose-checks.js';
 import { hadReaction } from '../medications/dose-flags.js';
 import { isDoubled } from '../medications/double-doses.js';
@@ -168,7 +169,9 @@ export function handover(
     careNews(entries, when, 'givenAt', (entry, change) => doseKind(entry, change, { orders, entries })),
     careNews(addenda, when, 'createdAt', ({ medAdminId }) => (medAdminId ? 'followUp' : 'addendum')),
     careNews(incidents, when, 'startAt', ({ injury }) => (injury ? 'injury' : 'incident')),
-    careNews(seriousEvents, when, 'at', ({ voided }) => (voided ? 'eventVoided' : 'seriousEvent')),
+    careNews(seriousEvents.map(withoutCallEdits), when, 'at', ({ voided }) =>
+      voided ? 'eventVoided' : 'seriousEvent',
+    ),
     newestReadingNews(careNews(readings, when, 'at', readingKind)),
     careNews(taskResults, when, 'createdAt', ({ result }) => result === 'refused' && 'taskRefused'),
     careNews(notes, when, 'createdAt', () => 'note'),

@@ -108,7 +108,15 @@ test.for([
     'injury',
   ],
   ['a fall', { seriousEvents: [by('kim', 15, { eventType: 'fall' })] }, 'seriousEvent'],
-  ['a fall voided since', { seriousEvents: [by('kim', 3, { voided: true, ...changedBy('dana', 20) })] }, 'eventVoided'],
+  [
+    'a fall voided since, but not one that only gained a call',
+    {
+      seriousEvents: [{ voided: true }, { told: [] }].map((after) =>
+        by('kim', 3, { ...after, history: [{ userId: 'dana', at: at(20), after }] }),
+      ),
+    },
+    'eventVoided',
+  ],
   ['a reading', { readings: [by('kim', 15, { readingType: 'pulse', pulse: 50 })] }, 'reading'],
   [
     'a refused task among others',

@@ -8,6 +8,7 @@ import { ConfidentialNotice } from '#src/components/events/confidential-notice.j
 import { EmergencyCalls } from '#src/components/events/emergency-calls.jsx';
 import { EventFacts } from '#src/components/events/event-facts.jsx';
 import { EventStatus } from '#src/components/events/event-status.jsx';
+import { SeizureChartNotice } from '#src/components/events/seizure-chart-notice.jsx';
 import { CloseEventButton, PrintEventButton } from '#src/components/events/supervisor-actions.jsx';
 import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
@@ -64,6 +65,7 @@ export function EventScreen({ navigation, route: { params } }) {
       <RecordStanding record={event} />
       <Section title={eventLabel(t, event)}>
         <EventFacts event={event} />
+        {mayChange && event.eventType === 'seizure' ? <SeizureChartNotice event={event} /> : null}
       </Section>
       <Section action={mayChange ? addTold : null} title={t('fields:name.told')}>
         {event.told.length > 0 ? (

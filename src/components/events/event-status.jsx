@@ -22,6 +22,9 @@ export function EventStatus({ event: { sync, firstReceivedAt, closedAt, closings
           tone="danger"
         />
       ) : null}
+      {sync && !unsent ? (
+        <Notice icon="phone-alert-outline" message={t('events:status.changeUnsent')} tone="danger" />
+      ) : null}
       {unsent || closedAt ? null : (
         <Notice
           icon="clipboard-alert-outline"

@@ -19,7 +19,7 @@ export function CloseEventButton({ event }) {
     <Button
       busy={deciding.busy}
       title={t('events:close.action')}
-      onPress={() => deciding.run({ items: [alert], choice: decisionsFor(alert)[0] })}
+      onPress={() => deciding.run({ items: [{ ...alert, collection: 'alerts' }], choice: decisionsFor(alert)[0] })}
     />
   ) : null;
 }

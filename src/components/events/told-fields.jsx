@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { MOST_TOLD, PARTIES } from '#domain/events/events.js';
-import { Button } from '#src/components/button.jsx';
 import { Card } from '#src/components/card.jsx';
 import { IconButton } from '#src/components/icon-button.jsx';
 import { Row } from '#src/components/layout/row.jsx';
+import { Select } from '#src/components/select.jsx';
 import { Text } from '#src/components/text.jsx';
 import { thisMinute } from '#src/events/event-form.js';
 import { partyLabel } from '#src/events/event-words.js';
@@ -42,21 +42,15 @@ export function ToldFields({ control, list: { fields, append, remove } }) {
           />
         </Card>
       ))}
-      <Row wrap>
-        {PARTIES.map((party) => (
-          <Button
-            key={party}
-            compact
-            disabled={fields.length >= MOST_TOLD}
-            icon="plus"
-            label={t('events:told.add', { party: partyLabel(t, party) })}
-            style={styles.shrink}
-            title={partyLabel(t, party)}
-            variant="outline"
-            onPress={() => add(party)}
-          />
-        ))}
-      </Row>
+      <Select
+        disabled={fields.length >= MOST_TOLD}
+        label={t('fields:name.told')}
+        options={PARTIES.map((value) => ({ value, label: partyLabel(t, value) }))}
+        placeholder={t('events:told.add')}
+        searchable={false}
+        value={null}
+        onChange={add}
+      />
     </>
   );
 }

@@ -22,9 +22,11 @@ export function DecisionCard({ decision, unseen }) {
   const markSeen = useAction(() => dispatch(markDecisionsSeen([id])));
   // A new record that was turned down (its `changes` have an id) has no screen to open.
   const opens = useMayOpen()(entity, subject) && !changes?.id;
+  // Others in the house can see Home, and a report of abuse shows its closing note once it is opened.
+  const discreet = entity === 'abuseReports' && decision.kind === 'acknowledged';
 
   return (
-    <DecisionNotice about={about} decision={decision}>
+    <DecisionNotice about={about} decision={decision} discreet={discreet}>
       <Row wrap>
         {unseen ? (
           <Button

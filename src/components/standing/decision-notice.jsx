@@ -19,19 +19,26 @@ const CHANGED_BY_SUPERVISOR = { tone: 'warning', icon: 'pencil-outline' };
 
 /**
  * One Decision (domain/standing/standing.js): who decided what, why and when. `about` names the record, for screens
- * other than the record's own.
+ * other than the record's own. `discreet` leaves out the flags and the reason.
  */
-export function DecisionNotice({ decision: { kind, by, reason, flags, changes, createdAt }, about, children }) {
+export function DecisionNotice({
+  decision: { kind, by, reason, flags, changes, createdAt },
+  about,
+  discreet,
+  children,
+}) {
   const { t } = useTranslation();
   const format = useFormat();
-  const title = t([`standing:decision.${kind}`, 'versions:unknown.decision'], {
+  const title = t([discreet ? 'standing:onCall.reviewed' : `standing:decision.${kind}`, 'versions:unknown.decision'], {
     name: by.authorName,
     flags: flags?.map((flag) => t(`flags:${flag}.title`)).join(', '),
   });
 
   return (
     <Notice {...(LOOKS[kind] ?? CHANGED_BY_SUPERVISOR)} message={about} title={title}>
-      {reason ? <Text>{kind === 'acknowledged' ? `“${reason}”` : t('review:history.reason', { reason })}</Text> : null}
+      {reason && !discreet ? (
+        <Text>{kind === 'acknowledged' ? `“${reason}”` : t('review:history.reason', { reason })}</Text>
+      ) : null}
       {changes ? (
         <ChangeLines
           changes={changes}
