@@ -31,6 +31,12 @@ const EVENTS = [
   },
 ];
 
+async function close(unit, supervisor, id, reason) {
+  const { updatedAt: seenAt } = await unit.get('alerts', id);
+
+  await decideReview(unit, supervisor, { collection: 'alerts', id, decision: 'acknowledge', reason, seenAt });
+}
+
 export async function addEvents({ agency, members, time }, shifts) {
   for (const { daysAgo, around, calls, closingNote, ...fields } of EVENTS) {
     const { clientId, seizureSeconds } = fields;
@@ -40,10 +46,9 @@ export async function addEvents({ agency, members, time }, shifts) {
     const saved = { author, at: at + 30 * MINUTE };
     const told = calls.map(([party, minutes, name = null]) => ({ party, name, at: at + minutes * MINUTE }));
     const { id } = await agency.add(entity, { ...fields, at, told }, saved);
-    const closing = { collection: 'alerts', id: `${entity}_${id}`, decision: 'acknowledge', reason: closingNote };
 
     if (seizureSeconds) await agency.add('readings', { clientId, readingType: 'seizure', at, seizureSeconds }, saved);
     if (closingNote)
-      await agency.asOf(at + 20 * HOUR, (unit) => decideReview(unit, members.dana, { ...closing, seenAt: saved.at }));
+      await agency.asOf(at + 20 * HOUR, (unit) => close(unit, members.dana, `${entity}_${id}`, closingNote));
   }
 }
