@@ -11,6 +11,7 @@ import { addIncidents } from './incidents.js';
 import { addNotes } from './notes.js';
 import { addOrders } from './orders.js';
 import { addReadings } from './readings.js';
+import { addTasks } from './tasks.js';
 import { addVisits } from './visits.js';
 import { addWaiverNotes } from './waiver-notes.js';
 
@@ -43,7 +44,17 @@ export async function addHistory(roster, now) {
   };
   const shifts = await addVisits(demo);
 
-  for (const add of [addOrders, addDoses, addNotes, addIncidents, addReadings, addEvents, addGoals, addWaiverNotes])
+  for (const add of [
+    addOrders,
+    addDoses,
+    addNotes,
+    addIncidents,
+    addReadings,
+    addEvents,
+    addGoals,
+    addWaiverNotes,
+    addTasks,
+  ])
     await add(demo, shifts);
   await acknowledgeOldAlerts(demo);
 }

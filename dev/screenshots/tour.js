@@ -34,6 +34,7 @@ export async function tourOf(all, caregiverId) {
   const reading = newest((await all('readings')).filter(({ flags }) => flags?.includes('outsideLimits')));
   const ofItsType = { clientId: reading.clientId, readingType: reading.readingType };
   const event = { entity: 'seriousEvents', ...key(newest(await all('seriousEvents'))) };
+  const taskResult = newest((await all('taskResults')).filter(({ userId }) => userId === caregiverId));
   const screen = (name, params) => ({ name, params });
   const tab = (name) => ({ name, within: routes.tabs });
   const profileTab = (name) => ({ name, params: { clientId }, within: routes.client });
@@ -66,6 +67,8 @@ export async function tourOf(all, caregiverId) {
       screen(routes.readingEditor, ofItsType),
       screen(routes.emergency, { clientId }),
       screen(routes.eventEditor, { clientId, start: { eventType: 'fall' } }),
+      screen(routes.visitTasks, { id: taskResult.visitId, day: taskResult.day }),
+      screen(routes.taskResult, key(taskResult)),
       screen(routes.waiverNote, key(newest(waiverNotes))),
       screen(routes.waiverNoteEditor, { clientId: visit.clientId }),
       screen(routes.waiverAddendum, key(newest(waiverNotes))),
@@ -86,6 +89,8 @@ export async function tourOf(all, caregiverId) {
       screen(routes.holdEditor, { clientId }),
       screen(routes.goalEditor, key(hers(goals)[0])),
       screen(routes.aboutEditor, { id: clientId }),
+      screen(routes.tasks, { clientId: taskResult.clientId }),
+      screen(routes.taskEditor, { clientId: taskResult.clientId, id: taskResult.taskId }),
       screen(routes.readingLimits, { id: reading.clientId }),
       screen(routes.clientEditor, { id: clientId }),
       screen(routes.locationEditor, key(hers(locations)[0])),

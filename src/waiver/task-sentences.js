@@ -21,9 +21,11 @@ const sentenceOf = (record, visit) => ({
   ),
 });
 
+// A sentence that another note of the visit has is left out, so that no service is claimed twice.
+const unclaimedBy = (notes) => (sentence) => !notes.some(({ activities }) => activities.includes(sentence.en));
+
 /**
- * The sentences for a visit's results, except those that one of its `otherNotes` already has, so that no service is claimed
- * twice.
+ * The sentences for a visit's results.
  *
  * @returns {TaskSentence[]}
  */
@@ -31,18 +33,20 @@ export const taskSentences = ({ visit, taskResults, otherNotes }) =>
   resultsOfVisit(visit, taskResults)
     .filter(({ result }) => TASK_RESULTS.includes(result))
     .map((record) => sentenceOf(record, visit))
-    .filter(({ en }) => !otherNotes.some(({ activities }) => activities.includes(en)));
+    .filter(unclaimedBy(otherNotes));
 
 /** The sentences with which a saved note was written. For a result that has changed since, it is the one found in its text. */
-export const sentencesBehind = (note, { visit, taskResults }) =>
-  resultsOfVisit(visit, taskResults).flatMap((record) => {
-    if (record.updatedAt <= note.updatedAt) return record.result ? sentenceOf(record, visit) : [];
-    if (record.createdAt > note.updatedAt) return [];
+export const sentencesBehind = (note, { visit, taskResults, otherNotes }) =>
+  resultsOfVisit(visit, taskResults)
+    .flatMap((record) => {
+      if (record.updatedAt <= note.updatedAt) return record.result ? sentenceOf(record, visit) : [];
+      if (record.createdAt > note.updatedAt) return [];
 
-    const earlier = TASK_RESULTS.map((result) => sentenceOf({ ...record, result }, visit));
+      const earlier = TASK_RESULTS.map((result) => sentenceOf({ ...record, result }, visit));
 
-    return earlier.find(({ en }) => note.activities.includes(en)) ?? [];
-  });
+      return earlier.find(({ en }) => note.activities.includes(en)) ?? [];
+    })
+    .filter(unclaimedBy(otherNotes));
 
 /**
  * Brings a note's text from the sentences `before` to those `after`. A changed one is rewritten where it stands, and a new

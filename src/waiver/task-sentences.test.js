@@ -84,6 +84,10 @@ test('an unsent note that is edited takes in what has changed since it was signe
   ];
 
   expect(
-    withSentencesUpdated(note.activities, sentencesBehind(note, { visit, taskResults }), sentences(taskResults)),
+    withSentencesUpdated(
+      note.activities,
+      sentencesBehind(note, { visit, taskResults, otherNotes: [] }),
+      sentences(taskResults),
+    ),
   ).toBe('The client refused help with bathing.\nHelped with laundry.');
 });

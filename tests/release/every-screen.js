@@ -1,5 +1,6 @@
 import { routes } from '#src/navigation/routes.js';
 import { eveningAgency } from '#tests/support/medications.js';
+import { addResult, addTask } from '#tests/support/tasks.js';
 
 /** An agency in which, at noon, the supervisor has a record of her own behind every screen. */
 export async function agencyWithEverything() {
@@ -22,10 +23,12 @@ export async function agencyWithEverything() {
   await agency.add('visits', { inLat: 40.1 }, at('03:00'));
   await agency.add('visits', { inLat: 40.1 }, at('06:00'));
 
-  const { id: visitId, day, inAt } = await agency.add('visits', { serviceCode: 'T1019' }, at('10:00'));
+  const visit = await agency.add('visits', { serviceCode: 'T1019' }, at('10:00'));
+  const { id: visitId, day, inAt } = visit;
   const service = { serviceCode: 'T1019', units: 4, attested: true, activities: 'Cooked lunch.', response: 'Glad.' };
   const fall = { type: 'Fall', startAt: inAt, endAt: inAt, intensity: 2, behavior: 'Slipped', injury: true };
 
+  await addResult(agency, { visit, task: await addTask(agency, { taskType: 'bathing' }), result: 'done' });
   await agency.add('waiverNotes', { ...service, visitId, day }, at('10:00'));
   await agency.add('incidents', fall, at('10:00'));
   await agency.edit(
@@ -97,6 +100,11 @@ export const WAYS_IN = {
   [routes.event]: taps(routes.events, /^Restraint/),
   [routes.eventEditor]: taps(routes.event, /^Edit/),
   [routes.eventTold]: taps(routes.event, 'Add or change who was told'),
+
+  [routes.tasks]: taps(routes.about, /^Tasks/),
+  [routes.taskEditor]: taps(routes.tasks, 'Add task'),
+  [routes.visitTasks]: taps(routes.visit, 'Edit tasks'),
+  [routes.taskResult]: taps(routes.visit, /^Bathing/),
 
   [routes.goalEditor]: taps(routes.clientGoals, 'Add goal'),
   [routes.waiverNote]: taps(routes.clientWaiverNotes, /T1019/),

@@ -17,6 +17,7 @@ import { Notice } from '#src/components/notice.jsx';
 import { MissingRecord } from '#src/components/records/missing-record.jsx';
 import { RecordFields } from '#src/components/records/record-fields.jsx';
 import { RecordStanding } from '#src/components/standing/record-standing.jsx';
+import { ClientTasksRow } from '#src/components/tasks/client-tasks-row.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useRecord } from '#src/hooks/use-record.js';
 import { routes } from '#src/navigation/routes.js';
@@ -96,6 +97,7 @@ export function AboutScreen({ navigation, route }) {
           />
         </Section>
       ) : null}
+      <ClientTasksRow clientId={clientId} />
       <Section title={t('about:record')}>
         <RecordFields record={pick(client, RECORD_FIELDS)} />
       </Section>
