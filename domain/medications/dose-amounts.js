@@ -79,7 +79,7 @@ export function milligramsOnLabel(version, ingredient, unit = version.unit) {
 function milligramsIn(version, ingredient, unit = version.unit) {
   const entered = sameUnit(unit, version.unit) && version.mgPerDose?.[ingredientKey(ingredient)];
 
-  return milligramsOnLabel(version, ingredient, unit) ?? (entered ? entered / version.dose : null);
+  return milligramsOnLabel(version, ingredient, unit) ?? (entered ? entered / (version.dose ?? 1) : null);
 }
 
 // Two orders for "Tylenol" with no strength may be for different tablets. Two versions of one order are not.

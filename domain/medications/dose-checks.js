@@ -7,6 +7,7 @@ import { ordersOfDrug } from '../drugs/same-drug.js';
 import { waitingStop } from '../handover/waiting-reports.js';
 import { holdAt, holdPeriods } from '../orders/holds.js';
 import { orderState, versionAt } from '../orders/order-versions.js';
+import { versionForSlot } from '../orders/ordered-amounts.js';
 import { stillCounts } from '../records/voiding.js';
 import { foldName } from '../typing/fold-text.js';
 import { amountIn, sameUnit, sharedIngredients, versionWithDrug } from './dose-amounts.js';
@@ -65,7 +66,10 @@ function sameDoseGiven({ slotId, scheduledAt, givenAt }, version, { order, order
       (siblingVersion.stopped
         ? apart <= 2 * DOSE_WINDOW
         : apart <= DOSE_WINDOW &&
-          ordersSameDose(versionWithDrug(sibling, siblingVersion), versionWithDrug(order, version)))
+          ordersSameDose(
+            versionWithDrug(sibling, versionForSlot(sibling, siblingVersion, other.slotId)),
+            versionWithDrug(order, version),
+          ))
     );
   }
 

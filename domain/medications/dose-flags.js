@@ -1,5 +1,6 @@
 import { drugLabel } from '../drugs/drug-label.js';
 import { asStated, versionAt } from '../orders/order-versions.js';
+import { versionForSlot } from '../orders/ordered-amounts.js';
 import { stillCounts } from '../records/voiding.js';
 import { foldName } from '../typing/fold-text.js';
 import { differsFrom, doseConcerns, nurseHoldOn } from './dose-checks.js';
@@ -54,7 +55,8 @@ export function doseFlags(entry, context) {
     orderStopped: concerns.has('orderStopped'),
     givenOnHold: concerns.has('givenOnHold'),
     doseDiffers:
-      (concerns.has('doseDiffers') && differsFrom(versionAt(order, entry.givenAt), entry)) ||
+      (concerns.has('doseDiffers') &&
+        differsFrom(versionForSlot(order, versionAt(order, entry.givenAt), entry.slotId), entry)) ||
       wasAnotherProduct(entry, order),
     refusedDose: entry.status === 'refused' && !taken,
     refusedButTaken: entry.status === 'refused' && taken,

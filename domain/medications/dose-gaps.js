@@ -4,11 +4,16 @@ import sortBy from 'lodash/sortBy.js';
 import { DAY } from '../calendar/days.js';
 import { ordersOfDrug } from '../drugs/same-drug.js';
 import { orderState, versionAt } from '../orders/order-versions.js';
+import { intervalOf } from '../orders/schedule-days.js';
 import { DOSE_WINDOW, wasGiven } from './slot-status.js';
 
+const SHORTEST_MONTH_DAYS = 28;
+
 /** The shortest time from one dose of a version's schedule to the next. */
-export function shortestGap({ times, weekdays, everyDays }) {
-  const cycle = (weekdays?.length ? 7 : (everyDays ?? 1)) * DAY;
+export function shortestGap(version) {
+  const { times, weekdays, monthDay, everyMonths } = version;
+  const daysApart = monthDay ? SHORTEST_MONTH_DAYS * (everyMonths ?? 1) : intervalOf(version);
+  const cycle = (weekdays?.length ? 7 : daysApart) * DAY;
   const days = weekdays?.length ? weekdays : [0];
   const doses = sortBy(days.flatMap((day) => times.map((time) => day * DAY + Date.parse(`1970-01-01T${time}:00Z`))));
 

@@ -1,12 +1,17 @@
 import { dayOf } from '../calendar/days.js';
 import { versionAt } from '../orders/order-versions.js';
+import { versionForSlot } from '../orders/ordered-amounts.js';
 import { valuesOf } from '../records/revisions.js';
 
 // What a dose or a "not given" record keeps of its order, under `ordered`.
 const ORDERED_FIELDS = ['drugName', 'rxcui', 'strength', 'dose', 'unit', 'route'];
 
-/** The version of the order that a dose must follow. A dose that is given late follows the version in force by then. */
-export const versionToGive = (order, { scheduledAt, givenAt }) => versionAt(order, Math.max(scheduledAt ?? 0, givenAt));
+/**
+ * The version of the order that a dose must follow, with its slot's amount as `dose`. A dose that is given late follows the
+ * version in force by then.
+ */
+export const versionToGive = (order, { slotId, scheduledAt, givenAt }) =>
+  versionForSlot(order, versionAt(order, Math.max(scheduledAt ?? 0, givenAt)), slotId);
 
 /** The fields in which a record keeps the version of the order that its author saw. */
 export const orderedFields = (version) => ({ drugName: version.drugName, ordered: valuesOf(version, ORDERED_FIELDS) });
@@ -24,7 +29,7 @@ const slotFields = ({ id, orderId, clientId, day, scheduledAt }) => ({
  * `status` and `givenAt` at least; a given dose has the ordered amount unless they say otherwise.
  */
 export function doseRecord({ order, slot, timezone }, fields) {
-  const version = versionToGive(order, { scheduledAt: slot?.scheduledAt, givenAt: fields.givenAt });
+  const version = versionToGive(order, { slotId: slot?.id, scheduledAt: slot?.scheduledAt, givenAt: fields.givenAt });
   const { dose, unit, route } = version;
 
   return {
@@ -54,9 +59,10 @@ const orderedBy = ({ ordered, drugName, doseGiven }) => ordered ?? { drugName, .
  */
 export function versionRecorded(record, order) {
   const at = record.givenAt ?? Math.min(record.createdAt, record.scheduledAt);
+  const forSlot = (version) => versionForSlot(order, version, record.slotId);
   // A shortcut for speed: most orders never change, and a supervisor's phone calls this function for thousands of
   // doses.
-  const inForce = order.versions.length === 1 ? order.versions[0] : versionAt(order, at);
+  const inForce = forSlot(order.versions.length === 1 ? order.versions[0] : versionAt(order, at));
   const kept = orderedBy(record);
   const agrees = (version) =>
     ORDERED_FIELDS.every((field) => kept[field] === undefined || kept[field] === (version[field] ?? null));
@@ -66,5 +72,5 @@ export function versionRecorded(record, order) {
   const earlier = order.versions.filter(({ effectiveFrom }) => effectiveFrom <= at).reverse();
   const candidates = [versionAt(order, record.scheduledAt ?? at), ...earlier, versionAt(order, record.createdAt ?? at)];
 
-  return candidates.find(agrees) ?? (record.ordered ? { ...inForce, ...record.ordered } : inForce);
+  return candidates.map(forSlot).find(agrees) ?? (record.ordered ? { ...inForce, ...record.ordered } : inForce);
 }

@@ -1,8 +1,10 @@
 import memoize from 'lodash/memoize.js';
 import uniqBy from 'lodash/uniqBy.js';
 
-import { addDays, dayOf, daysBetween, daysFrom, HOUR, instantOf, weekdayOf } from '../calendar/days.js';
+import { addDays, dayOf, daysFrom, HOUR, instantOf } from '../calendar/days.js';
 import { spansOf } from '../orders/order-spans.js';
+import { amountOn, amountVaries, withAmount } from '../orders/ordered-amounts.js';
+import { runsOn } from '../orders/schedule-days.js';
 import { dosesOf } from '../orders/time-keys.js';
 import { slotIdOf } from './slot-ids.js';
 
@@ -17,7 +19,7 @@ import { slotIdOf } from './slot-ids.js';
  * @property {string} key Names its time of day, and stays the same when that time is moved.
  * @property {string} time As `HH:mm`.
  * @property {number} scheduledAt
- * @property {object} version The order's version at its time.
+ * @property {object} version The order's version at its time, with this slot's amount as its `dose`.
  * @property {'family' | 'client'} [givenBy] Who gives it, where that is not a worker.
  * @property {number} [cancelledAt] When a stop or a change took the dose away, if within an hour of its time.
  */
@@ -33,14 +35,6 @@ const instantsIn = memoize((timezone) => memoize((day) => memoize((time) => inst
 
 export const byTime = (one, other) => one.scheduledAt - other.scheduledAt;
 
-const runsOn = ({ prn, stopped, startDate, endDate, weekdays, everyDays }, day) =>
-  !prn &&
-  !stopped &&
-  day >= startDate &&
-  (!endDate || day <= endDate) &&
-  (!weekdays?.length || weekdays.includes(weekdayOf(day))) &&
-  (!everyDays || daysBetween(startDate, day) % everyDays === 0);
-
 // A dose whose time was moved across midnight keeps its original day in its id, so that phones with the old and the new
 // version of the order agree on the id. `dayShift` is the number of midnights crossed.
 const slotOf = (order, version, { time, key, dayShift }, day, timezone) => ({
@@ -52,12 +46,19 @@ const slotOf = (order, version, { time, key, dayShift }, day, timezone) => ({
   dayShift,
   time,
   scheduledAt: instantsIn(timezone)(day)(time),
-  version,
+  version: amountVaries(version) ? withAmount(version, amountOn(version, day, time)) : version,
   givenBy: version.givenBy?.[time],
 });
 
+// A step of a taper may leave out some of the order's times.
+const hasDoseAt = (version, day, { time }) => !version.steps || amountOn(version, day, time) !== null;
+
 const versionSlots = (order, version, day, timezone) =>
-  runsOn(version, day) ? dosesOf(version).map((dose) => slotOf(order, version, dose, day, timezone)) : [];
+  runsOn(version, day)
+    ? dosesOf(version)
+        .filter((dose) => hasDoseAt(version, day, dose))
+        .map((dose) => slotOf(order, version, dose, day, timezone))
+    : [];
 
 /** A day's slots under a single version. `order` has the version's fields beside the order's `id` and `clientId`. */
 export const slotsOn = (order, day, timezone) => uniqBy(versionSlots(order, order, day, timezone), 'id').sort(byTime);
@@ -76,7 +77,8 @@ function followDose(order, spans, { day, key, dayShift }, timezone) {
 
     const dose = dosesOf(version).find((one) => one.key === key);
     const doseDay = dose && addDays(day, dose.dayShift - dayShift);
-    const slot = dose && runsOn(version, doseDay) ? slotOf(order, version, dose, doseDay, timezone) : null;
+    const isOrdered = dose && runsOn(version, doseDay) && hasDoseAt(version, doseDay, dose);
+    const slot = isOrdered ? slotOf(order, version, dose, doseDay, timezone) : null;
 
     if (waiting && waiting.scheduledAt < from) {
       waiting = slot
@@ -84,7 +86,10 @@ function followDose(order, spans, { day, key, dayShift }, timezone) {
         : { ...waiting, cancelledAt: waiting.cancelledAt ?? from };
     } else {
       if (waiting && !slot && from > waiting.scheduledAt - DOSE_WINDOW) cancelled = { ...waiting, cancelledAt: from };
-      waiting = slot && slot.scheduledAt < from ? waiting && { ...waiting, version, givenBy: slot.givenBy } : slot;
+      waiting =
+        slot && slot.scheduledAt < from
+          ? waiting && { ...waiting, version: slot.version, givenBy: slot.givenBy }
+          : slot;
     }
   }
 

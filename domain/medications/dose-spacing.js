@@ -1,6 +1,7 @@
 import minBy from 'lodash/minBy.js';
 
 import { DAY, HOUR } from '../calendar/days.js';
+import { intervalOf } from '../orders/schedule-days.js';
 import { slotsBetween } from './dose-slots.js';
 
 // Moving a daily dose's time once leaves 8 to 40 hours until the next dose. Daylight saving adds or takes an hour.
@@ -13,8 +14,8 @@ const LONGEST_GAP = 41 * HOUR;
  * add up to a whole day and double or drop a dose.
  */
 export function spacedShifts(versions, next, timezone) {
-  const { effectiveFrom: at, timeKeys, dayShifts, weekdays, everyDays } = next;
-  const daily = !(everyDays > 1) && [0, 7].includes(weekdays?.length ?? 0);
+  const { effectiveFrom: at, timeKeys, dayShifts, weekdays, monthDay } = next;
+  const daily = intervalOf(next) === 1 && !monthDay && [0, 7].includes(weekdays?.length ?? 0);
 
   return dayShifts.map((usual, index) => {
     const choices = [usual, usual + 1, usual - 1].flatMap((dayShift) => {

@@ -3,6 +3,7 @@ import sortBy from 'lodash/sortBy.js';
 
 import { dayOf } from '../calendar/days.js';
 import { spansOf } from '../orders/order-spans.js';
+import { amountsOf, withAmount } from '../orders/ordered-amounts.js';
 import { foldName } from '../typing/fold-text.js';
 import { doseKeyOf } from './month-grid.js';
 
@@ -27,16 +28,28 @@ export function gridSections({ days, rows }, { orders, timezone }) {
   const spans = orders.flatMap((order) =>
     spansOf(order).map((span, index, all) => ({ ...span, orderId: order.id, next: all[index + 1]?.version })),
   );
+  const rowsOf = groupBy(rows, doseKeyOf);
+
+  // A version whose amount varies has a section for each amount that the month has a dose of.
+  function byAmount(span) {
+    const charted = amountsOf(span.version)
+      .map((amount) => ({ ...span, version: withAmount(span.version, amount) }))
+      .filter((one) => rowsOf[doseKeyOf(one)]);
+
+    return charted.length > 0 ? charted : span;
+  }
+
   const inForce = groupBy(
-    spans.filter(
-      ({ version, from, until, next }) =>
-        !version.stopped &&
-        [dayAt(from), version.startDate].every((day) => day <= lastDay) &&
-        [next && dayAt(until - 1), version.endDate].every((day) => !day || day >= firstDay),
-    ),
+    spans
+      .filter(
+        ({ version, from, until, next }) =>
+          !version.stopped &&
+          [dayAt(from), version.startDate].every((day) => day <= lastDay) &&
+          [next && dayAt(until - 1), version.endDate].every((day) => !day || day >= firstDay),
+      )
+      .flatMap(byAmount),
     doseKeyOf,
   );
-  const rowsOf = groupBy(rows, doseKeyOf);
   const blankRow = (time) => ({ id: String(time), time, cells: days.map(() => null) });
 
   const sections = Object.keys({ ...inForce, ...rowsOf }).map((id) => {

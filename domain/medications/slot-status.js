@@ -6,6 +6,7 @@ import { daysFrom, timeOf } from '../calendar/days.js';
 import { archivedPeriodsOf } from '../clients/clients.js';
 import { holdAt, holdPeriods } from '../orders/holds.js';
 import { versionAt } from '../orders/order-versions.js';
+import { versionForSlot } from '../orders/ordered-amounts.js';
 import { stillCounts } from '../records/voiding.js';
 import { versionRecorded } from './dose-record.js';
 import { byTime, DOSE_WINDOW, slotsAndCancelledOn } from './dose-slots.js';
@@ -160,7 +161,7 @@ export function statusOf(slot, now) {
 export const versionShown = (slot, now) =>
   slot.entry || slot.omission || statusOf(slot, now) === 'cancelled'
     ? slot.version
-    : versionAt(slot.order, withinHourOf(slot, now));
+    : versionForSlot(slot.order, versionAt(slot.order, withinHourOf(slot, now)), slot.id);
 
 /** When a slot calls for a worker: at its time, or when a hold that covers its time ends. Undefined if it never does. */
 export const dueAt = (slot) =>

@@ -14,6 +14,7 @@ export const FORMAT_BY_FIELD = new Map([
   ...since(1, ['prn', 'minIntervalHours', 'maxPerDay', 'mgPerDose']),
   // Format 1 would show a dose that the family gives as due from the worker.
   ...since(2, ['givenBy']),
+  ...since(2, ['monthDay', 'everyMonths', 'doseByTime', 'doseByWeekday', 'steps']),
 ]);
 
 const A_LATER_FORMAT = FORMAT + 1;

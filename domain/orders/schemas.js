@@ -16,8 +16,11 @@ import {
   wholeBetween,
 } from '../records/fields.js';
 import { voidFields, voidHasReason } from '../records/voiding.js';
+import { NO_REPEAT } from './schedule-days.js';
 
 export const OTHER_GIVERS = ['family', 'client'];
+
+export const MOST_STEPS = 30;
 
 // A new field also needs its format, in order-format.js.
 export const versionSchema = z.object({
@@ -26,6 +29,17 @@ export const versionSchema = z.object({
   statedFrom: instant.nullish(),
   stopped: z.boolean().default(false),
   ...whatToGive,
+  // Null where the amount varies, so that a format 1 app, which knows only this field, fills in no wrong amount.
+  dose: amount.nullable(),
+  doseByTime: z.record(clockTime, amount).nullish(),
+  // Monday is 1.
+  doseByWeekday: z.record(z.string().regex(/^[1-7]$/), amount).nullish(),
+  // A taper, from `startDate` on. An amount of 0 leaves that time out, and a last step without `days` goes on.
+  steps: z
+    .array(z.object({ days: wholeBetween(1, 366).nullable(), doseByTime: z.record(clockTime, z.number().min(0)) }))
+    .min(1)
+    .max(MOST_STEPS)
+    .nullish(),
   times: z.array(clockTime).max(48),
   // A key for each of `times`. A dose keeps its key when its time is moved. Without this list, each time is its own
   // key.
@@ -35,7 +49,12 @@ export const versionSchema = z.object({
   // Who gives the dose at a time, for the times at which that is not a worker.
   givenBy: z.record(clockTime, z.enum(OTHER_GIVERS)).nullish(),
   weekdays: z.array(wholeBetween(1, 7)).nullish(),
-  everyDays: wholeBetween(1, 366).nullish(),
+  everyDays: wholeBetween(1, NO_REPEAT)
+    .refine((days) => days <= 366 || days === NO_REPEAT, 'validation:invalid')
+    .nullish(),
+  monthDay: wholeBetween(1, 31).nullish(),
+  // Counted from the month of `startDate`.
+  everyMonths: wholeBetween(1, 12).nullish(),
   startDate: day,
   endDate: day.nullish(),
   prn: z.boolean(),
@@ -43,6 +62,7 @@ export const versionSchema = z.object({
   // The most to give in any 24 hours, in the order's unit.
   maxPerDay: amount.nullish(),
   // By ingredient, the milligrams in one dose, where a maximum needs them and the unit and strength do not give them.
+  // Where `dose` is null, they are the milligrams in one unit.
   mgPerDose: z.record(name, amount).nullish(),
   instructions: longText.nullish(),
   purpose: shortText.nullish(),
@@ -52,10 +72,27 @@ export const versionSchema = z.object({
 const hasKeyForEachTime = ({ times, timeKeys }) =>
   (timeKeys ?? times).length === times.length && new Set(timeKeys ?? times).size === times.length;
 
+const hasOneAmount = ({ dose, doseByTime, doseByWeekday, steps }) =>
+  [dose, doseByTime, doseByWeekday, steps].filter(Boolean).length === 1;
+
+function hasAmountForEachDose({ prn, times, weekdays, doseByTime, doseByWeekday, steps }) {
+  const covers = (amounts, keys) => !prn && keys.every((key) => key in amounts);
+
+  if (steps) return steps.every((step) => covers(step.doseByTime, times) && (step.days || step === steps.at(-1)));
+  if (doseByWeekday) return covers(doseByWeekday, weekdays?.length ? weekdays : [1, 2, 3, 4, 5, 6, 7]);
+
+  return !doseByTime || covers(doseByTime, times);
+}
+
+const checkedVersion = versionSchema
+  .refine(hasKeyForEachTime, { path: ['times'], error: 'validation:invalid' })
+  .refine(hasOneAmount, { path: ['dose'], error: 'validation:invalid' })
+  .refine(hasAmountForEachDose, { path: ['dose'], error: 'validation:required' });
+
 export const orderSchema = record({
   clientId: id,
   // An imported draft has a source and no versions yet, so it makes no slots.
-  versions: z.array(versionSchema.refine(hasKeyForEachTime, { path: ['times'], error: 'validation:invalid' })),
+  versions: z.array(checkedVersion),
   source: z.looseObject({ drugName: name, rxcui: shortText.nullish(), dosageText: longText.nullish() }).nullish(),
   linkedOrderIds: z.array(id).max(100).nullish(),
   // Why a supervisor ordered a drug that matches an allergy.

@@ -3,6 +3,7 @@ import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 
 import { sameValue } from '../records/revisions.js';
+import { intervalOf, isOnceOnly } from './schedule-days.js';
 
 const DAY_MINUTES = 24 * 60;
 
@@ -28,10 +29,15 @@ export const timesByGiver = ({ times, givenBy }) =>
 // A weekly dose that keeps its weekday stays on that day, however far its time moves.
 function keepsItsDays(next, previous) {
   const apart =
-    next.everyDays > 1 ||
+    intervalOf(next) > 1 ||
+    next.monthDay ||
+    isOnceOnly(next) ||
     (next.weekdays?.length && !next.weekdays.some((day) => next.weekdays.includes((day % 7) + 1)));
 
-  return apart && ['weekdays', 'everyDays', 'startDate'].every((field) => sameValue(next[field], previous?.[field]));
+  return (
+    apart &&
+    ['weekdays', 'everyDays', 'monthDay', 'startDate'].every((field) => sameValue(next[field], previous?.[field]))
+  );
 }
 
 function moveOf(dose, time, mayCross) {

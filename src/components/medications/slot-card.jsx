@@ -64,7 +64,7 @@ export const SlotCard = memo(function SlotCard({ slot, status, now, today, day, 
       return t('medications:concern.stopWaiting.title');
     if (status !== 'overdue') return null;
 
-    const dose = doseLabel(format, versionToGive(slot.order, { scheduledAt, givenAt: now }));
+    const dose = doseLabel(format, versionToGive(slot.order, { slotId: slot.id, scheduledAt, givenAt: now }));
 
     return dose !== doseLabel(format, version) && t('medications:slot.changedSince', { dose });
   }

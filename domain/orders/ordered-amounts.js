@@ -1,0 +1,116 @@
+import mapValues from 'lodash/mapValues.js';
+import memoize from 'lodash/memoize.js';
+import sumBy from 'lodash/sumBy.js';
+import uniq from 'lodash/uniq.js';
+
+import { addDays, daysBetween, weekdayOf } from '../calendar/days.js';
+import { parseSlotId } from '../medications/slot-ids.js';
+import { dosesOf } from './time-keys.js';
+
+/** Whether a version's amount depends on the time of day, the weekday or the step of a taper. */
+export const amountVaries = ({ doseByTime, doseByWeekday, steps }) => Boolean(doseByTime || doseByWeekday || steps);
+
+/** A taper's steps with their first and last days, `from` and `to`. A last step that goes on has a null `to`. */
+export const datedSteps = ({ startDate, steps }) =>
+  steps.map((step, index) => {
+    const from = addDays(startDate, sumBy(steps.slice(0, index), 'days'));
+
+    return { ...step, from, to: step.days ? addDays(from, step.days - 1) : null };
+  });
+
+function stepOn({ startDate, steps }, day) {
+  let daysIn = daysBetween(startDate, day);
+
+  if (daysIn < 0) return null;
+
+  for (const step of steps) {
+    if (!step.days || daysIn < step.days) return step;
+    daysIn -= step.days;
+  }
+
+  return null;
+}
+
+/** The amount that a version orders at one of its times on a day, or null if it orders none then. */
+export function amountOn(version, day, time) {
+  const { dose, doseByTime, doseByWeekday, steps } = version;
+
+  if (steps) return stepOn(version, day)?.doseByTime[time] || null;
+  if (doseByWeekday) return doseByWeekday[weekdayOf(day)] ?? null;
+
+  return (doseByTime ? doseByTime[time] : dose) ?? null;
+}
+
+const keysByAmount = (amounts) =>
+  uniq(
+    Object.keys(amounts)
+      .sort()
+      .map((key) => amounts[key]),
+  )
+    .filter(Boolean)
+    .map((dose) => [
+      dose,
+      Object.keys(amounts)
+        .filter((key) => amounts[key] === dose)
+        .sort(),
+    ]);
+
+/**
+ * Each amount of a version whose amount varies, with when it applies: [{ dose, times, weekdays?, step?, from?, to? }].
+ * `step` counts from 1. The list is empty for any other version.
+ */
+export function amountLines(version) {
+  const { times, doseByTime, doseByWeekday, steps } = version;
+  const byTime = (amounts) => keysByAmount(amounts).map(([dose, own]) => ({ dose, times: own }));
+
+  if (steps)
+    return datedSteps(version).flatMap(({ doseByTime: amounts, from, to }, index) =>
+      byTime(amounts).map((line) => ({ ...line, step: index + 1, from, to })),
+    );
+
+  return doseByWeekday
+    ? keysByAmount(doseByWeekday).map(([dose, own]) => ({ dose, times, weekdays: own.map(Number) }))
+    : byTime(doseByTime ?? {});
+}
+
+/** The different amounts of a version whose amount varies. */
+export const amountsOf = (version) => uniq(amountLines(version).map(({ dose }) => dose));
+
+// Callers compare versions by identity, so each amount of a version has one copy.
+const copiesByVersion = new WeakMap();
+
+/** A version whose amount varies, as it reads for the doses of one amount. */
+export function withAmount(version, amount) {
+  if (!copiesByVersion.has(version)) {
+    const milligramsIn = (dose) => version.mgPerDose && mapValues(version.mgPerDose, (mg) => mg * dose);
+
+    copiesByVersion.set(
+      version,
+      memoize((dose) => ({ ...version, dose, mgPerDose: milligramsIn(dose) })),
+    );
+  }
+
+  return copiesByVersion.get(version)(amount);
+}
+
+function amountOfSlot(version, slotId) {
+  const { day, key } = parseSlotId(slotId);
+  const dose = dosesOf(version).find((one) => one.key === key);
+
+  return dose ? amountOn(version, addDays(day, dose.dayShift), dose.time) : null;
+}
+
+/**
+ * A version of an order with the `dose` that it orders for one slot. A dose that is given late therefore keeps its own
+ * day's amount. If the version has no amount for the slot, because it took the slot away, the last one that had is used.
+ */
+export function versionForSlot(order, version, slotId) {
+  if (!version || !amountVaries(version)) return version;
+
+  const hasAmount = (one) => !amountVaries(one) || amountOfSlot(one, slotId);
+  const earlier = order.versions.filter(({ effectiveFrom }) => effectiveFrom <= version.effectiveFrom);
+  const source = [...order.versions, ...earlier, version].findLast(hasAmount) ?? version;
+  const amount = amountVaries(source) && amountOfSlot(source, slotId);
+
+  return amount ? withAmount(source, amount) : source;
+}
