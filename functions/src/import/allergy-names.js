@@ -4,16 +4,18 @@ import { shortened } from './values.js';
 const anyOf = (...patterns) => new RegExp(`^(?:${patterns.join('|')})$`);
 
 const NONE_KNOWN = anyOf(
-  'nka|no|none|none known|(?:nka )?no (?:known )?(?:active )?allerg(?:y|ies)(?: known| nka| situation)?',
+  'nka|nka nkda|nkda nka|no|none(?: known| noted| reported)?|denie[sd](?: allergies)?',
+  '(?:nka )?no (?:known )?(?:active )?allerg(?:y|ies)(?: known| noted| reported| nka| situation)?',
   'ninguna|ninguna conocida|sin alergias(?: conocidas)?',
 );
 // "No known drug allergies" leaves food and latex open, so it is neither an allergy nor "none known".
 const NONE_OF_A_KIND = anyOf(
-  'nk[dfm]a',
-  '(?:nkda )?no (?:known )?(?:drug|medication|food|environmental|latex) allerg(?:y|ies)(?: nkda| situation)?',
+  'nk[defm]a(?: nk[defm]a)*',
+  '(?:nkda )?no (?:known )?(?:(?:drug|med|medication|food|environmental|latex|or|and) )+allerg(?:y|ies)(?: nkda| situation)?',
 );
 const NOT_STATED = anyOf(
   '|n a|na|tbd|unk|unknown|(?:patient )?not (?:asked|assessed|on file|recorded)|unable to assess',
+  'none (?:listed|on file|recorded)',
   'desconocid[ao]s?|no se sabe',
 );
 

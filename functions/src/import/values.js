@@ -4,6 +4,9 @@ import { ImportProblem } from './problems.js';
 
 export const REQUIRED_FIELDS = ['recordNo', 'firstName', 'lastName', 'dob'];
 
+// Clients with one of these would be taken for housemates, and so be given one map pin.
+const NO_STREET = /^(p\.? ?o\.? ?box #?\w+|unk|unknown|homeless|same|same as above|ditto|"|see .*)\.?$/i;
+
 /** A text without invisible characters or extra spaces. */
 export const tidy = (text) =>
   (text ?? '')
@@ -50,7 +53,7 @@ function pinOf({ lat, lng }, warn) {
 export function locationOf({ address, street, ...coordinates }, warn) {
   const pin = pinOf(coordinates, warn);
 
-  if (pin || street) return { address: address || null, ...(pin ?? NO_PIN) };
+  if (pin || (street && !NO_STREET.test(street.split(',')[0]))) return { address: address || null, ...(pin ?? NO_PIN) };
 
   return address ? warn('noStreet') : undefined;
 }

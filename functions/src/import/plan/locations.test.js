@@ -32,9 +32,15 @@ test("a FHIR Patient's address is kept too", async () => {
   expect(stored.locations).toMatchObject([{ address: '12 Elm St, Troy', ...NO_PIN }]);
 });
 
-test('a town alone makes no location', async () => {
-  expect(await rehearse(roster(`${ADA},,Troy,,`))).toMatchObject({ writes: ['clients'], faults: ['2 noStreet'] });
-});
+test.each(['', 'P.O. Box 12', '"PO Box 12, Troy"', 'Unknown', 'Same as above'])(
+  'the street %j makes no location',
+  async (street) => {
+    expect(await rehearse(roster(`${ADA},${street},Troy,,`))).toMatchObject({
+      writes: ['clients'],
+      faults: ['2 noStreet'],
+    });
+  },
+);
 
 test.each([
   ['has pinned, however it is spelt', { address: '12 Elm Street', ...PIN }],

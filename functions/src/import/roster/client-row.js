@@ -7,8 +7,10 @@ import { parseDegrees } from './degrees.js';
 import { keyword, refuse, rowReader } from './row-reader.js';
 
 const SHORT_FIELDS = CLIENT_COLUMNS.filter((field) => !ALLERGY_FIELDS.includes(field));
-const NOT_SERVED = /^(inactive|not active|discharged|terminated|closed|archived|no|n|false|inactiv[ao])$/;
-const DECEASED = /^(deceased|died|fallecid[ao])$/;
+// A date or a reason may follow the word, as in "Discharged 3/1/26".
+const NOT_SERVED =
+  /^(no|n|i|false|0)$|^(inactiv[aeo]|not active|discharged|d\/?c('?d)?|disenrolled|terminated|closed|archived|former)\b/;
+const DECEASED = /^(deceased|died|fallecid[ao])\b/;
 const GENDERS = new Map(
   Object.entries({
     female: 'f female woman femenino mujer',

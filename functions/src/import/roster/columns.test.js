@@ -101,6 +101,18 @@ test('a discharged client is left out, unless another row has her in a program s
   expect(leftOut).toEqual({ inactiveClients: 1 });
 });
 
+test.each([
+  ['Discharged 3/1/26', { inactiveClients: 1 }],
+  ['D/C', { inactiveClients: 1 }],
+  ['Inactive - moved', { inactiveClients: 1 }],
+  ['Deceased (2026)', { deceased: 1 }],
+  ['Discharge planned', {}],
+  ['In hospital', {}],
+  ['New', {}],
+])("a client's status of %s leaves out %j", async (status, leftOut) => {
+  expect((await rehearse(csv(`${HEADER},Status`, `${ROW},${status}`))).leftOut).toEqual(leftOut);
+});
+
 test('the rows of a record in the preview can be left out, with the program that only they name', async () => {
   const roster = csv(`${HEADER},Program`, '9,Test,Client,1/1/1950,Demo', `${ROW},`, '9,Test,Client,1/1/1950,Trial');
   const [{ rows }] = previewOf(await rehearse(roster)).added.items;
