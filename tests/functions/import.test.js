@@ -94,6 +94,25 @@ test('an edit between the preview and the import stands, and the rest of the pre
   expect(await agency.get('clients', client.id)).toMatchObject({ ...changes, waiverId: 'W-9' });
 });
 
+test('a client who is added by hand between the preview and the import is not added twice', async () => {
+  const agency = await newAgency();
+  const files = [ndjson(patient(), order())];
+  const { batches } = await preview(agency, files);
+  const { id } = await agency.add('clients', {
+    recordNo: '007',
+    firstName: 'Jose',
+    lastName: 'Nunez',
+    dob: '1985-03-04',
+  });
+
+  await expect(apply(agency, batches[0])).rejects.toMatchObject({
+    details: { code: 'addedMeanwhile', values: { name: 'Jose Nunez', value: '007' } },
+  });
+  await importInto(agency, ...files);
+  expect(await agency.all('clients')).toMatchObject([{ id }]);
+  expect(await agency.all('medOrders')).toMatchObject([{ clientId: id }]);
+});
+
 test("housemates' address takes its first pin from a later roster, and a pin that was removed stays removed", async () => {
   const agency = await newAgency();
   const roster = (pin) =>

@@ -1,5 +1,7 @@
 import { dayOf } from '../../../domain/calendar/days.js';
+import { fullName } from '../../../domain/clients/clients.js';
 import { newRecord } from '../../../domain/records/new-record.js';
+import { sharingRecordNo } from '../clients/record-numbers.js';
 import { commit } from '../records/commit.js';
 import { reviewItem } from '../records/review-items.js';
 import { inUnit } from '../records/unit-of-work.js';
@@ -33,6 +35,15 @@ async function editsSincePreview(unit, { entity, id, seen }) {
   return supervisorEdits((where) => unit.find('audit', where), isEdited ? [id] : []);
 }
 
+// A client who was added by hand, or by another import, since the preview would otherwise get a second record.
+async function checkRecordNoIsFree(unit, { entity, id, fields: { recordNo } }) {
+  if (entity !== 'clients' || !recordNo || (await unit.get(entity, id))) return;
+
+  const [other] = await sharingRecordNo(unit, { id, recordNo });
+
+  if (other) throw new ImportProblem('addedMeanwhile', { value: other.recordNo, name: fullName(other) });
+}
+
 async function applyStep(unit, step, { actor, edits }) {
   const { entity, id, seen = {} } = step;
   const before = (await unit.get(entity, id)) ?? null;
@@ -55,11 +66,12 @@ export const applySteps = (database, { agency, actor, now }, steps) =>
     await Promise.all(
       steps.flatMap((step) => [[step.entity, step.id], ...parentsOf(step)]).map((key) => unit.get(...key)),
     );
+    await Promise.all(steps.map((step) => checkRecordNoIsFree(unit, step)));
 
     const edits = await Promise.all(steps.map((step) => editsSincePreview(unit, step)));
     const effects = [];
 
-    // The plan has compared every record number with the whole roster, which spares a query for each client here.
+    // The record numbers were checked together above, which spares a query for each client here.
     for (const [index, step] of steps.entries())
       effects.push(await applyStep({ ...unit, recordNosChecked: true }, step, { actor, edits: edits[index] }));
 

@@ -52,7 +52,9 @@ export function ImportFileScreen({ navigation }) {
     unread: failure?.refusal ? startOver : onServer(t('common:retry'), actions.readAgain),
     previewing: needsUpdate ? updatePreview : importRecords,
     importing: { title: t('import:importing'), disabled: true },
-    stopped: failure?.refusal ? startOver : onServer(t('import:resume'), apply.run),
+    stopped: failure?.refusal
+      ? onServer(t('import:updatePreview'), actions.readAgain)
+      : onServer(t('import:resume'), apply.run),
     finished: { ...startOver, title: t('import:again') },
   }[phase];
   const footer = (
