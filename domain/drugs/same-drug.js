@@ -2,6 +2,7 @@ import intersection from 'lodash/intersection.js';
 
 import { dayOf, LAST_DAY } from '../calendar/days.js';
 import { foldName } from '../typing/fold-text.js';
+import { drugLabel } from './drug-label.js';
 import { drugOf, ingredientNames, versionsAhead } from './order-drugs.js';
 
 // A cream or eye drops do not add to the tablets that have the same ingredient.
@@ -22,6 +23,8 @@ const keysOf = (order) => [
   ...[order.id, ...(order.linkedOrderIds ?? [])].map((orderId) => `order ${orderId}`),
   ...order.versions.flatMap((version) => [
     `name ${foldName(version.drugName)}`,
+    // An imported order has its strength in its name.
+    `label ${foldName(drugLabel(version)).replaceAll(' ', '')}`,
     ...(version.rxcui ? [`rxcui ${version.rxcui}`] : []),
     ...(drugOf(order, version)?.known ? [`made of ${ingredientsIn(order, version)}`] : []),
   ]),
@@ -68,4 +71,23 @@ export function overlappingOrders(order, version, { orders, now, timezone }) {
     .slice(1)
     .map((other) => ({ order: other, version: versionsAhead(other, now, today).find(overlaps) }))
     .filter((other) => other.version);
+}
+
+/**
+ * The ingredients of what an order or a draft can still give, and its name without the strength. Two that have one of these
+ * in common may be one prescription. This is looser than `ordersOfDrug`, since a draft has no route or separate strength.
+ */
+export const likenessKeys = (order, now, today) =>
+  versionsAhead(order, now, today).flatMap((named) => [
+    foldName(named.drugName).replace(/ \d.*/, ''),
+    ...ingredientNames(drugOf(order, named)),
+  ]);
+
+/** One of a client's `orders` that is set up, can still be given and may be the same prescription as her imported `draft`. */
+export function orderLikeDraft(draft, orders, now, today) {
+  const keys = likenessKeys(draft, now, today);
+
+  return orders.find(
+    (other) => other.versions.length > 0 && intersection(keys, likenessKeys(other, now, today)).length > 0,
+  );
 }

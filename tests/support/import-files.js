@@ -63,7 +63,8 @@ export const allergy = (text, changes) => ({
 
 // Plans an import without a server. `stored` in the answer is the agency's records afterwards, to plan the next one on.
 export async function rehearse(files, stored = {}, { edits, ...choices } = {}) {
-  const plan = planImport(await readFiles([files].flat(), { today: '2027-01-07', ...choices }), { stored, edits });
+  const reading = await readFiles([files].flat(), { today: '2027-01-07', ...choices });
+  const plan = planImport(reading, { now: Date.parse('2027-01-07T17:00Z'), stored, edits });
   const after = { ...stored };
 
   for (const { step, before, effect } of plan.steps) {

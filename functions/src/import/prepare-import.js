@@ -36,12 +36,12 @@ function idsAtRisk({ steps }, { programs = [] }) {
 export async function prepareImport(files, { database, agency, now, matches, leftOutRows }) {
   const reading = await readFiles(files, { today: dayOf(now, agency?.timezone ?? 'UTC'), matches, leftOutRows });
 
-  if (!agency) return planImport(reading);
+  if (!agency) return planImport(reading, { now });
 
   const stored = await storedFor(database, agency.id, reading.entries);
-  const plan = planImport(reading, { agencyId: agency.id, stored });
+  const plan = planImport(reading, { now, agencyId: agency.id, stored });
   const findAudit = (where) => database.find(agency.id, { collection: 'audit', where });
   const edits = await supervisorEdits(findAudit, idsAtRisk(plan, stored));
 
-  return edits.length > 0 ? planImport(reading, { agencyId: agency.id, stored, edits }) : plan;
+  return edits.length > 0 ? planImport(reading, { now, agencyId: agency.id, stored, edits }) : plan;
 }

@@ -1,6 +1,8 @@
 import sortBy from 'lodash/sortBy.js';
 import { useTranslation } from 'react-i18next';
 
+import { dayOf } from '#domain/calendar/days.js';
+import { orderLikeDraft } from '#domain/drugs/same-drug.js';
 import { orderState } from '#domain/orders/order-versions.js';
 import { foldName } from '#domain/typing/fold-text.js';
 import { useClientName } from '#src/clients/use-client-name.js';
@@ -29,6 +31,7 @@ export function OrdersScreen({ navigation, route }) {
     orders.map((order) => ({
       id: order.id,
       order,
+      alike: order.versions.length === 0 ? orderLikeDraft(order, orders, now, dayOf(now, timezone)) : null,
       state: order.archived ? 'archived' : orderState(order, now, timezone),
     })),
     ({ state }) => STATES.indexOf(state),
@@ -41,8 +44,14 @@ export function OrdersScreen({ navigation, route }) {
         data={rows}
         empty={{ icon: 'pill', title: t('orders:list.empty'), message: t('orders:list.emptyHint') }}
         header={isSupervisor ? <AddBar title={t('medications:client.addOrder')} onPress={edit()} /> : null}
-        renderItem={({ item: { id, order, state } }) => (
-          <OrderCard now={now} order={order} state={state} onPress={isSupervisor ? edit(id) : undefined} />
+        renderItem={({ item: { id, order, alike, state } }) => (
+          <OrderCard
+            alike={alike}
+            now={now}
+            order={order}
+            state={state}
+            onPress={isSupervisor ? edit(id) : undefined}
+          />
         )}
         result={result}
       />

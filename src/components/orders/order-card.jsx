@@ -17,7 +17,8 @@ import { useStandingLabel } from '#src/standing/use-standing.js';
 
 const TONES = { draft: 'warning', active: 'success', upcoming: 'primary' };
 
-export function OrderCard({ order, state, now, onPress }) {
+/** `alike` is, for an imported draft, a running order that may be the same prescription. */
+export function OrderCard({ order, alike, state, now, onPress }) {
   const { t } = useTranslation();
   const standing = useStandingLabel(order);
   const format = useFormat();
@@ -44,6 +45,7 @@ export function OrderCard({ order, state, now, onPress }) {
   ].filter(Boolean);
   const warning = [
     importWarning(order) && !version?.stopped && t(`orders:importWarning.${importWarning(order)}`),
+    alike && t('orders:importWarning.alike', { drug: drugLabel(alike.versions.at(-1)) }),
     allergies.length > 0 && t('drugs:allergy.onCard', { allergies: allergies.join('; ') }),
   ]
     .filter(Boolean)

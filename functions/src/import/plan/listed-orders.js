@@ -41,8 +41,8 @@ export function listedOrders(rows, { clients, problems }) {
     groupBy(placed, ({ recordNo, key }) => JSON.stringify([foldName(recordNo), key])),
   )) {
     const read = group.filter(({ source }) => source);
-    const [{ at, recordNo, key }] = [...read, ...group];
-    const order = { kind: 'order', at, patient: { recordNo }, key };
+    const [{ at, recordNo, key, drugName }] = [...read, ...group];
+    const order = { kind: 'order', at, patient: { recordNo }, key, drugName };
     // The row that was not read may be the active one.
     const isUnknown = read.length < group.length && !read.some(({ source }) => source.status === 'active');
 

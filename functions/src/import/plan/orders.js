@@ -4,6 +4,7 @@ import memoize from 'lodash/memoize.js';
 
 import { ImportProblem } from '../problems.js';
 import { stableId } from '../stable-id.js';
+import { orderWarner } from './order-warnings.js';
 
 const UNLISTED = { status: 'active', listed: false };
 
@@ -20,14 +21,23 @@ function isRunning({ source, versions, archived, deleted }, today) {
  * person's steps. An entry without a `source` stands for an order that is in the files but is not being imported, and
  * one with `partial` comes from a list that is known to be incomplete.
  */
-export function matchOrders({ orders, today, personOf, whyLeftOut, leaveOut }) {
+export function matchOrders({ orders, now, today, personOf, whyLeftOut, leaveOut }) {
   const storedIds = new Set(orders.map(({ id }) => id));
+  const archivedIds = new Set(orders.filter(({ archived }) => archived).map(({ id }) => id));
   const storedOf = new Map(Object.entries(groupBy(orders, 'clientId')));
-  const foundFor = memoize(() => ({ sources: new Map(), ids: new Set(), origins: new Set(), partial: false }));
+  const foundFor = memoize(() => ({
+    sources: new Map(),
+    unmatched: new Map(),
+    ids: new Set(),
+    origins: new Set(),
+    partial: false,
+  }));
   const rowsOfOrder = new Map();
+  const warningsFor = orderWarner({ orders, now, today });
   let repeatsAnExport = false;
 
-  function takeOrder({ patient, key, source, rows, partial = false }) {
+  function takeOrder(entry) {
+    const { patient, key, source, rows, partial = false } = entry;
     const active = source?.status === 'active';
     const person = personOf(patient, { optional: !active });
     const id = person && stableId(person.id, 'order', key);
@@ -46,7 +56,11 @@ export function matchOrders({ orders, today, personOf, whyLeftOut, leaveOut }) {
     repeatsAnExport ||= active && !partial && storedIds.has(id) && originOf(source) === 'fhir';
     // When the files have an order twice, they do not say which copy is newer. A copy that is not active wins, so that
     // no stop is missed.
-    if (!earlier || !active) found.sources.set(id, source);
+    if (!earlier || !active) {
+      found.sources.set(id, source);
+      if (!storedIds.has(id) || (!active && archivedIds.has(id))) found.unmatched.set(id, entry);
+    }
+
     if (earlier && !isEqual(earlier, source)) throw new ImportProblem('repeatedOrder');
   }
 
@@ -68,5 +82,12 @@ export function matchOrders({ orders, today, personOf, whyLeftOut, leaveOut }) {
       ...missingOrders(person).map(({ id }) => [id, UNLISTED]),
     ].map(([id, source]) => ({ entity: 'medOrders', id, fields: { clientId: person.id, source } }));
 
-  return { takeOrder, orderSteps, rowsOfOrder };
+  function orderWarnings(person) {
+    const { sources, unmatched } = foundFor(person.id);
+    const activeSources = [...sources.values()].filter(({ status }) => status === 'active');
+
+    return warningsFor(person, { entries: [...unmatched.values()], activeSources });
+  }
+
+  return { takeOrder, orderSteps, orderWarnings, rowsOfOrder };
 }

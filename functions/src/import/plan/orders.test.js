@@ -59,6 +59,7 @@ test.each([
   const stored = await imported(patient(), warfarin());
 
   Object.assign(stored.medOrders[0], changes);
+  for (const version of stored.medOrders[0].versions) version.drugName = 'Warfarin';
   expect((await rehearse(ndjson(order()), stored)).alerts).toEqual(alerts);
 });
 

@@ -30,7 +30,7 @@ function whyLeftOut(person) {
  * is empty when there is no agency. `edits` are the audit entries of supervisors' edits to them. Each step comes with the
  * stored record (`before`), its `effect`, its `client` and the spreadsheet `rows` that it is from.
  */
-export function planImport(reading, { agencyId = null, stored = {}, edits = [] } = {}) {
+export function planImport(reading, { now, agencyId = null, stored = {}, edits = [] }) {
   const {
     client: listed = [],
     order: resourceOrders = [],
@@ -50,8 +50,9 @@ export function planImport(reading, { agencyId = null, stored = {}, edits = [] }
   );
   const leftOut = pickBy({ otherResources: other.length, chosenRows: reading.rowsLeftOut });
   const leaveOut = (reason) => (leftOut[reason] = (leftOut[reason] ?? 0) + 1);
-  const { takeOrder, orderSteps, rowsOfOrder } = matchOrders({
+  const { takeOrder, orderSteps, orderWarnings, rowsOfOrder } = matchOrders({
     orders: stored.medOrders ?? [],
+    now,
     today: reading.today,
     personOf,
     whyLeftOut,
@@ -114,6 +115,8 @@ export function planImport(reading, { agencyId = null, stored = {}, edits = [] }
       steps.set(`${one.step.entity}/${one.step.id}`, one);
       if (one.step.entity === 'clients') problems.push(...clientWarnings(one, person.at));
     }
+
+    if (!reason) problems.push(...orderWarnings(person));
   }
 
   for (const entry of allergies) attempt(problems, entry.at, () => takeAllergy(entry));

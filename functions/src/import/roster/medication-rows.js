@@ -62,7 +62,7 @@ export function orderNamedIn(row, sheet) {
 
 /** The order in one row of a medication list. Its cells stay text, from which a supervisor sets the order up. */
 export function orderOfRow(row, { warn, ...sheet }) {
-  const { drugName, ...named } = orderNamedIn(row, sheet);
+  const named = orderNamedIn(row, sheet);
   const { cells, date } = rowReader(row, sheet);
   const [stated] =
     STATUSES.find(([, words]) => words.test(keyword(cells.status))) ??
@@ -76,7 +76,7 @@ export function orderOfRow(row, { warn, ...sheet }) {
     ...named,
     source: {
       origin: 'list',
-      drugName,
+      drugName: named.drugName,
       dosageText: [...labelled, cells.directions].filter(Boolean).join('; '),
       prn: isAsNeeded(cells),
       prescriber: cells.prescriber,
