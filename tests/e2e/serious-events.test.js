@@ -115,6 +115,6 @@ test('a colleague sees a fall in her hand-over, and cannot read a report of abus
 
   await office.tap('Agency', 'tab');
   await office.tap('Review');
-  await office.sees('2 items, most urgent first');
+  await office.sees('3 items, most urgent first');
   expect(await office.control('Suspected abuse or neglect').count()).toBe(2);
 });
