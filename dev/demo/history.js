@@ -10,6 +10,7 @@ import { addGoals } from './goals.js';
 import { addIncidents } from './incidents.js';
 import { addNotes } from './notes.js';
 import { addOrders } from './orders.js';
+import { addProtocols } from './protocols.js';
 import { addReadings } from './readings.js';
 import { addTasks } from './tasks.js';
 import { addVisits } from './visits.js';
@@ -51,6 +52,7 @@ export async function addHistory(roster, now) {
     addIncidents,
     addReadings,
     addEvents,
+    addProtocols,
     addGoals,
     addWaiverNotes,
     addTasks,

@@ -35,6 +35,7 @@ export async function tourOf(all, caregiverId) {
   const ofItsType = { clientId: reading.clientId, readingType: reading.readingType };
   const event = { entity: 'seriousEvents', ...key(newest(await all('seriousEvents'))) };
   const taskResult = newest((await all('taskResults')).filter(({ userId }) => userId === caregiverId));
+  const { id: withSeizures } = (await all('clients')).find(({ seizureSteps }) => seizureSteps);
   const screen = (name, params) => ({ name, params });
   const tab = (name) => ({ name, within: routes.tabs });
   const profileTab = (name) => ({ name, params: { clientId }, within: routes.client });
@@ -65,6 +66,8 @@ export async function tourOf(all, caregiverId) {
       screen(routes.readingHistory, ofItsType),
       screen(routes.reading, key(reading)),
       screen(routes.readingEditor, ofItsType),
+      screen(routes.protocols, { clientId: withSeizures }),
+      screen(routes.seizureTimer, { clientId: withSeizures }),
       screen(routes.emergency, { clientId }),
       screen(routes.eventEditor, { clientId, start: { eventType: 'fall' } }),
       screen(routes.visitTasks, { id: taskResult.visitId, day: taskResult.day }),
@@ -91,6 +94,7 @@ export async function tourOf(all, caregiverId) {
       screen(routes.aboutEditor, { id: clientId }),
       screen(routes.tasks, { clientId: taskResult.clientId }),
       screen(routes.taskEditor, { clientId: taskResult.clientId, id: taskResult.taskId }),
+      screen(routes.protocolEditor, { id: withSeizures, protocol: 'seizure' }),
       screen(routes.readingLimits, { id: reading.clientId }),
       screen(routes.clientEditor, { id: clientId }),
       screen(routes.locationEditor, key(hers(locations)[0])),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { aboutFields } from '../about/schemas.js';
+import { protocolFields } from '../protocols/schemas.js';
 import { readingLimitFields } from '../readings/schemas.js';
 import { between, day, id, instant, latitude, longitude, name, record, shortText } from '../records/fields.js';
 import { hasPin } from './places.js';
@@ -38,6 +39,7 @@ export const clientSchema = record({
   sourceIds: z.array(name).max(100).nullish(),
   ...aboutFields,
   ...readingLimitFields,
+  ...protocolFields,
   archived: z.boolean().default(false),
 }).refine((client) => client.clientId === client.id, { path: ['clientId'], error: 'validation:invalid' });
 

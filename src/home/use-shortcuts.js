@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useCall } from '#src/hooks/use-call.js';
 import { routes } from '#src/navigation/routes.js';
+import { useStartTimer } from '#src/protocols/use-start-timer.js';
 
 /** Home's buttons for the client of the open or the likely next visit, as `{ icon, title, label, danger, onPress }`. */
 export function useShortcuts(clientId) {
@@ -11,11 +12,13 @@ export function useShortcuts(clientId) {
   const navigation = useNavigation();
   const { onCallPhone } = useAccount().agency;
   const call = useCall(onCallPhone);
+  const timer = useStartTimer(clientId);
   const open = (route) => () => navigation.navigate(route, { clientId });
 
   return [
     { icon: 'information-outline', title: t('about:title'), onPress: open(routes.about) },
     call && { ...call, title: t('about:onCall.short'), label: t('about:onCall.call', { number: onCallPhone }) },
+    { ...timer, title: t('protocols:name.seizure'), label: timer.title, danger: true },
     { icon: 'alarm-light-outline', title: t('events:emergency'), danger: true, onPress: open(routes.emergency) },
   ].filter(Boolean);
 }

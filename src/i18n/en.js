@@ -20,6 +20,7 @@ import notes from '../../locales/en/notes.json';
 import orders from '../../locales/en/orders.json';
 import places from '../../locales/en/places.json';
 import profile from '../../locales/en/profile.json';
+import protocols from '../../locales/en/protocols.json';
 import readings from '../../locales/en/readings.json';
 import reports from '../../locales/en/reports.json';
 import review from '../../locales/en/review.json';
@@ -56,6 +57,7 @@ export const en = {
   orders,
   places,
   profile,
+  protocols,
   readings,
   reports,
   review,

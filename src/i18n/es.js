@@ -20,6 +20,7 @@ import notes from '../../locales/es/notes.json';
 import orders from '../../locales/es/orders.json';
 import places from '../../locales/es/places.json';
 import profile from '../../locales/es/profile.json';
+import protocols from '../../locales/es/protocols.json';
 import readings from '../../locales/es/readings.json';
 import reports from '../../locales/es/reports.json';
 import review from '../../locales/es/review.json';
@@ -56,6 +57,7 @@ export const es = {
   orders,
   places,
   profile,
+  protocols,
   readings,
   reports,
   review,

@@ -1,5 +1,6 @@
 import { reminderChanges } from '#domain/medications/reminders.js';
 import { UNSENT_REMINDER_ID } from '#src/background/reminder-id.js';
+import { isStepReminder } from '#src/protocols/step-reminders.js';
 import { createQueue } from '#src/storage/task-queue.js';
 
 // Plans are applied one at a time, or an older plan could schedule a reminder that a newer plan has just cancelled.
@@ -11,7 +12,7 @@ const inTurn = createQueue();
  */
 export const applyReminders = ({ clock, crashReports, reminders }, plan, { wordsFor, renew } = {}) =>
   inTurn(async () => {
-    const listed = (await reminders.list()).filter((id) => id !== UNSENT_REMINDER_ID);
+    const listed = (await reminders.list()).filter((id) => id !== UNSENT_REMINDER_ID && !isStepReminder(id));
     const { cancel } = reminderChanges(plan, listed, clock.now());
     const { schedule } = reminderChanges(plan, renew ? [] : listed, clock.now());
 

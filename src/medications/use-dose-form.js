@@ -22,7 +22,7 @@ import { useDosageForTime } from './use-dosage-for-time.js';
 import { entryParams } from './use-open-slot.js';
 
 /** The form that records a dose on `slot`, or as needed without one, or that edits `original`. */
-export function useDoseForm({ context, slot, original }) {
+export function useDoseForm({ context, slot, original, prnReason }) {
   const { t } = useTranslation();
   const { cipher, clock } = useServices();
   const { user } = useAccount();
@@ -87,7 +87,7 @@ export function useDoseForm({ context, slot, original }) {
     draftKey: `dose/${original?.id ?? slot?.id ?? order.id}`,
     schema: doseFormSchema({ clock, timezone, asNeeded, original, needsReason, needsChangeReason }),
     defaultValues: {
-      ...valuesFrom({ ...original, ...ordered }),
+      ...valuesFrom({ prnReason, ...original, ...ordered }),
       timing: original ? 'earlier' : usualTiming,
       changeReason: '',
       ...occasion,

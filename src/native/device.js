@@ -1,4 +1,4 @@
-import { Linking, Platform } from 'react-native';
+import { Linking, Platform, Vibration } from 'react-native';
 import { getLocales } from 'react-native-localize';
 
 import app from '../../app.json';
@@ -7,6 +7,9 @@ export const device = {
   version: app.version,
 
   languages: () => getLocales().map(({ languageTag }) => languageTag),
+
+  // Android reads a pattern as pauses and buzzes in turn. iOS reads it as the times between buzzes of a fixed length.
+  vibrate: () => Vibration.vibrate([0, 700, 500, 700, 500, 700]),
 
   async dial(number) {
     // A comma makes the dialler pause before an extension.

@@ -17,7 +17,7 @@ export const routes = {
   asNeededDay: 'AsNeededDay', // { clientId, orderId, day }
   doseList: 'DoseList', // { status: 'pending' | 'due' | 'overdue' | 'given' | 'refused', userId? }
   checklist: 'Checklist', // { clientId, day, scheduledAt }
-  administration: 'Administration', // { clientId, orderId, slotId?, day? }
+  administration: 'Administration', // { clientId, orderId, slotId?, day?, prnReason? }
   dose: 'Dose', // { id, day, clientId }
   doseEditor: 'DoseEditor', // { id, day, clientId }
   followUp: 'FollowUp', // { id, day, clientId }: the as-needed dose
@@ -60,6 +60,9 @@ export const routes = {
   visitTasks: 'VisitTasks', // { id, day } of the user's own visit
   taskResult: 'TaskResult', // { clientId, id, day }
 
+  protocols: 'Protocols', // { clientId, protocol? }
+  protocolEditor: 'ProtocolEditor', // { id, clientId, protocol }: both ids are the client's
+  seizureTimer: 'SeizureTimer', // { clientId, timerId? }
   goalEditor: 'GoalEditor', // { clientId, id? }
   waiverNote: 'WaiverNote', // { clientId, id, day }
   waiverNoteEditor: 'WaiverNoteEditor', // { clientId, visitId?, day? }, or { clientId, id, day } for an unsent note

@@ -13,6 +13,7 @@ import { importScreens } from './screens/import.js';
 import { medicationsScreens } from './screens/medications.js';
 import { notesScreens } from './screens/notes.js';
 import { ordersScreens } from './screens/orders.js';
+import { protocolsScreens } from './screens/protocols.js';
 import { readingsScreens } from './screens/readings.js';
 import { recordsScreens } from './screens/records.js';
 import { reportsScreens } from './screens/reports.js';
@@ -43,6 +44,7 @@ const screens = sortBy(
     medicationsScreens,
     notesScreens,
     ordersScreens,
+    protocolsScreens,
     readingsScreens,
     recordsScreens,
     reportsScreens,

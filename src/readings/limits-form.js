@@ -14,7 +14,7 @@ import { notBefore, optional, rule } from '#src/forms/schema.js';
 const typedAsStored = omit(readingLimitFields, 'seizureSecondsHigh');
 
 // A limit such as 38 °F would flag every reading, or none.
-const likely = (field, name) =>
+export const likely = (field, name) =>
   rule(name, (values) => typeof values[name] !== 'number' || isLikely(field, values[name]), 'readings:limits.unlikely');
 
 export const limitsFormSchema = z

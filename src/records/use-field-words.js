@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { toldText } from '#domain/events/events.js';
+import { STEP_FIELDS } from '#domain/protocols/protocols.js';
 import { feetIn } from '#domain/visits/feet-and-miles.js';
 import { WHEREABOUTS_FIELDS } from '#domain/visits/whereabouts.js';
 import { contactLine, riskLabels } from '#src/about/about-words.js';
@@ -8,6 +9,7 @@ import { partyLabel } from '#src/events/event-words.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
 import { versionWords } from '#src/orders/schedule-words.js';
+import { stepsText } from '#src/protocols/protocol-words.js';
 import { daysLabel } from '#src/tasks/task-words.js';
 import { useCredentialWords } from '#src/team/use-credential-words.js';
 
@@ -68,6 +70,7 @@ export function useFieldWords() {
     if (field === 'serviceNames') return value.map(({ code, name }) => `${code}: ${name}`).join('\n');
     if (field === 'weekdays') return daysLabel(format, value);
     if (field === 'programIds') return value.map((id) => programs.get(id)?.name).join(', ');
+    if (STEP_FIELDS.includes(field)) return stepsText(t, value);
     if (DAY_FIELDS.includes(field)) return format.date(value);
 
     return CHOICE_FIELDS.includes(field) && Object.hasOwn(choices, value) ? choices[value] : [value].flat().join(', ');

@@ -4,6 +4,7 @@ import { useNow } from '#src/hooks/use-now.js';
 import { slotParams } from '#src/medications/use-open-slot.js';
 import { useUnrecordedDoses } from '#src/medications/use-unrecorded-doses.js';
 import { routes } from '#src/navigation/routes.js';
+import { useUnsavedSeizures } from '#src/protocols/use-unsaved-seizures.js';
 import { useTasksLeft } from '#src/tasks/use-tasks-left.js';
 import { useWaiverNoteToDo } from '#src/waiver/use-waiver-note-to-do.js';
 
@@ -12,6 +13,7 @@ export function useStillToRecord(visit) {
   const format = useFormat();
   const { clientId, inAt } = visit;
   const slots = useUnrecordedDoses(clientId, inAt, Math.min(useNow(), inAt + LONGEST_VISIT));
+  const seizures = useUnsavedSeizures();
   const tasks = useTasksLeft(visit);
   const waiverNote = useWaiverNoteToDo(visit);
   const doses = slots.map((slot) => ({
@@ -22,5 +24,5 @@ export function useStillToRecord(visit) {
     params: slotParams(slot),
   }));
 
-  return [...doses, ...tasks, ...waiverNote];
+  return [...seizures, ...doses, ...tasks, ...waiverNote];
 }

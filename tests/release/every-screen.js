@@ -93,6 +93,9 @@ export const WAYS_IN = {
   [routes.readingHistory]: taps(routes.readings, /^Pulse/),
   [routes.reading]: taps(routes.readingHistory, /^72\/min/),
   [routes.readingEditor]: taps(routes.readings, 'Add blood pressure'),
+  [routes.protocols]: taps(routes.readings, /^Protocols/),
+  [routes.protocolEditor]: taps(routes.protocols, 'Write steps: Seizure'),
+  [routes.seizureTimer]: taps(routes.protocols, 'Start the seizure timer', 'It has stopped'),
   [routes.readingLimits]: taps(routes.readings, 'Set limits'),
 
   [routes.events]: taps(routes.clientBehavior, 'Serious events'),

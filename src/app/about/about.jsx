@@ -14,6 +14,7 @@ import { Row } from '#src/components/layout/row.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { Section } from '#src/components/layout/section.jsx';
 import { Notice } from '#src/components/notice.jsx';
+import { ProtocolsRow } from '#src/components/protocols/protocols-row.jsx';
 import { MissingRecord } from '#src/components/records/missing-record.jsx';
 import { RecordFields } from '#src/components/records/record-fields.jsx';
 import { RecordStanding } from '#src/components/standing/record-standing.jsx';
@@ -97,6 +98,7 @@ export function AboutScreen({ navigation, route }) {
           />
         </Section>
       ) : null}
+      <ProtocolsRow clientId={clientId} />
       <ClientTasksRow clientId={clientId} />
       <Section title={t('about:record')}>
         <RecordFields record={pick(client, RECORD_FIELDS)} />

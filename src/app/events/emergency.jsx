@@ -14,12 +14,14 @@ import { ListRow } from '#src/components/list-row.jsx';
 import { EVENT_ICONS, eventLabel } from '#src/events/event-words.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
 import { routes } from '#src/navigation/routes.js';
+import { useStartTimer } from '#src/protocols/use-start-timer.js';
 
 export function EmergencyScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { clientId } = route.params;
   const client = useRecordsById('clients').get(clientId);
   const [told, setTold] = useState([]);
+  const startTimer = useStartTimer(clientId);
   // The event came before the first call about it.
   const report = (eventType) =>
     navigation.replace(routes.eventEditor, { clientId, start: { eventType, told, at: told[0]?.at } });
@@ -39,6 +41,7 @@ export function EmergencyScreen({ navigation, route }) {
           onPress={open(routes.hospitalSheet)}
         />
       </Row>
+      <Button {...startTimer} variant="dangerOutline" />
       <Section title={t('events:add')}>
         <RowGroup>
           {EVENT_TYPES.map((eventType) => (

@@ -13,6 +13,7 @@ import { SyncLine } from '#src/components/home/sync-line.jsx';
 import { UnendedVisits } from '#src/components/home/unended-visits.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
+import { TimerCards } from '#src/components/protocols/timer-cards.jsx';
 import { RenewalNotice } from '#src/components/sign-in/renewal-notice.jsx';
 import { UnseenDecisions } from '#src/components/standing/unseen-decisions.jsx';
 import { CredentialsRow } from '#src/components/team/credentials-row.jsx';
@@ -66,6 +67,7 @@ export function HomeScreen({ navigation }) {
       subtitle={<HomeSubtitle />}
       title={t('home:hello', { name: user.displayName.split(' ')[0] })}
     >
+      <TimerCards />
       <PunchFailure visit={visit} />
       <WhereaboutsQuestion />
       <UpdateNotice />

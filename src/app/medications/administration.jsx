@@ -26,14 +26,14 @@ import { useJustOpened } from '#src/medications/use-just-opened.js';
 import { slotParams } from '#src/medications/use-open-slot.js';
 import { routes } from '#src/navigation/routes.js';
 
-function AdministrationForm({ context, slot }) {
+function AdministrationForm({ context, slot, prnReason }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
   const navigation = useNavigation();
   const justOpened = useJustOpened();
-  const dose = useDoseForm({ context, slot });
+  const dose = useDoseForm({ context, slot, prnReason });
   const { form, entry, version, concerns, now } = dose;
   const refusing = entry.status === 'refused';
   const when = slot ? whenLabel(format, slot.scheduledAt, today) : t('medications:asNeeded.title');
@@ -108,7 +108,7 @@ export function AdministrationScreen({ route: { params } }) {
 
   return (
     <WithDose key={params.slotId ?? params.orderId} title={t('medications:form.title')} {...params}>
-      {(shown) => <AdministrationForm {...shown} />}
+      {(shown) => <AdministrationForm {...shown} prnReason={params.prnReason} />}
     </WithDose>
   );
 }

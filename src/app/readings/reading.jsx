@@ -8,6 +8,7 @@ import { Card } from '#src/components/card.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { VoidButton } from '#src/components/medications/void-button.jsx';
 import { Notice } from '#src/components/notice.jsx';
+import { LowSugarSteps } from '#src/components/protocols/low-sugar-steps.jsx';
 import { OutsideLimitsNotice } from '#src/components/readings/outside-limits-notice.jsx';
 import { ChangeHistory } from '#src/components/records/change-history.jsx';
 import { FlagList } from '#src/components/records/flag-list.jsx';
@@ -56,6 +57,7 @@ export function ReadingScreen({ navigation, route: { params } }) {
         <Notice icon="cancel" message={t('medications:void.done', { reason: voidReason })} tone="neutral" />
       ) : null}
       <OutsideLimitsNotice reading={reading} />
+      <LowSugarSteps reading={reading} />
       {isOutsideLimits(reading) ? <OnCallNotice flags={['outsideLimits']} record={reading} /> : null}
       {mayChange && reading.readingType === 'seizure' ? (
         <Button icon="alarm-light-outline" title={t('events:add')} variant="outline" onPress={report} />

@@ -7,6 +7,7 @@ import { Button } from '#src/components/button.jsx';
 import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { NotDownloaded } from '#src/components/not-downloaded.jsx';
+import { ProtocolsRow } from '#src/components/protocols/protocols-row.jsx';
 import { BowelGapNotice } from '#src/components/readings/bowel-gap-notice.jsx';
 import { LatestReadingRow } from '#src/components/readings/latest-reading-row.jsx';
 import { Text } from '#src/components/text.jsx';
@@ -45,6 +46,7 @@ export function ReadingsScreen({ navigation, route }) {
         ))}
       </RowGroup>
       <Text variant="detail">{t('readings:latestSince', { date: format.date(from) })}</Text>
+      <ProtocolsRow clientId={clientId} />
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Mark } from '#src/components/mark.jsx';
+import { WithLockedTimer } from '#src/components/protocols/locked-timer.jsx';
 import { useServices } from '#src/hooks/use-services.js';
 import { useSession, useSessionState } from '#src/hooks/use-session.js';
 import { screenOf } from '#src/session/reducer.js';
@@ -47,7 +48,11 @@ export function SessionGate() {
       onStartShouldSetResponderCapture={session.touch}
     >
       {state.vault === 'open' ? <SignedInApp covered={covered} locked={screen !== 'app'} /> : null}
-      {Gate ? <Gate key={screen} inBackground={presence === 'background'} screen={screen} state={state} /> : null}
+      {Gate ? (
+        <WithLockedTimer store={state.vault === 'open' ? session.store() : null}>
+          <Gate key={screen} inBackground={presence === 'background'} screen={screen} state={state} />
+        </WithLockedTimer>
+      ) : null}
       {covered ? (
         <View style={[StyleSheet.absoluteFill, styles.cover]} testID="cover">
           <Mark size={128} />

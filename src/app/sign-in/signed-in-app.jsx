@@ -2,6 +2,7 @@ import { memo, useEffect, useState } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { Provider } from 'react-redux';
 
+import { StepCallouts } from '#src/components/protocols/step-callouts.jsx';
 import { ConfirmProvider } from '#src/confirm/confirm-provider.jsx';
 import { ConcealedContext } from '#src/hooks/use-concealed.js';
 import { useSession } from '#src/hooks/use-session.js';
@@ -41,6 +42,7 @@ export function SignedInApp({ covered, locked }) {
       <Provider store={store}>
         <ConcealedContext value={locked || covered}>
           <ToastProvider>
+            <StepCallouts />
             <ConfirmProvider>{entered ? <Screens /> : null}</ConfirmProvider>
           </ToastProvider>
         </ConcealedContext>

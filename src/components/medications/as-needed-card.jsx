@@ -15,7 +15,8 @@ import { routes } from '#src/navigation/routes.js';
 
 import { DoseCard } from './dose-card.jsx';
 
-export function AsNeededCard({ order, holds, now }) {
+/** An as-needed order, which opens its dose form. `prnReason` fills in the form's reason. */
+export function AsNeededCard({ order, holds, now, prnReason }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -33,7 +34,9 @@ export function AsNeededCard({ order, holds, now }) {
       status={hold ? 'held' : null}
       warning={allergies ? t('drugs:allergy.onCard', { allergies }) : stop}
       when={joinWithDots([t('medications:asNeeded.title'), version.purpose])}
-      onPress={() => navigation.navigate(routes.administration, { clientId: order.clientId, orderId: order.id })}
+      onPress={() =>
+        navigation.navigate(routes.administration, { clientId: order.clientId, orderId: order.id, prnReason })
+      }
     />
   );
 }

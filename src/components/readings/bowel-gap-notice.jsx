@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '#src/components/notice.jsx';
+import { BowelStepsButton } from '#src/components/protocols/bowel-steps-button.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useCall } from '#src/hooks/use-call.js';
@@ -26,6 +27,7 @@ export function BowelGapNotice({ clientId }) {
       tone={staleSince ? 'warning' : 'danger'}
     >
       {staleSince ? <Text>{t('readings:gap.stale', { time: format.dateTime(staleSince) })}</Text> : null}
+      <BowelStepsButton clientId={clientId} />
     </Notice>
   );
 }

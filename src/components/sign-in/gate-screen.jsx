@@ -1,4 +1,5 @@
 import { makeStyles } from '@rneui/themed';
+import { createContext, useContext } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '#src/components/icon.jsx';
@@ -8,17 +9,23 @@ import { Mark } from '#src/components/mark.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useAnnouncement } from '#src/hooks/use-announcement.js';
 
+/** Something that must stay in view while the app is locked, or null. It takes the logo's place. */
+export const GateBannerContext = createContext(null);
+
 /**
  * The frame of the sign-in and lock screens. They are outside the navigator, so each announces its own title to a
  * screen reader. With `tight`, for a short screen, the logo is left out and the text is smaller.
  */
-export function GateScreen({ icon, markSize = 112, tight, title, message, footer, children }) {
+export function GateScreen({ icon, markSize = 112, tight: isShort, title, message, footer, children }) {
   const styles = useStyles();
+  const banner = useContext(GateBannerContext);
+  const tight = isShort || Boolean(banner);
 
   useAnnouncement(title);
 
   return (
     <Screen evening contentStyle={[styles.content, tight && styles.tight]} footer={footer}>
+      {banner}
       <Column align="center" gap={tight ? 'xs' : 'sm'}>
         {icon ? (
           <View style={styles.disc}>

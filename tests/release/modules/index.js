@@ -19,6 +19,7 @@ import { print } from './print.js';
 import { quickCrypto } from './quick-crypto.js';
 import { reactNative } from './react-native.js';
 import { sentry } from './sentry.js';
+import { vibration } from './vibration.js';
 import { views } from './views.js';
 
 /**
@@ -51,5 +52,6 @@ export const installers = [
   quickCrypto,
   reactNative,
   sentry,
+  vibration,
   views,
 ];

@@ -8,6 +8,7 @@
     <uses-permission android:name="android.permission.USE_BIOMETRIC" />
 
     <!-- The background-fetch library limits this to Android 13, which would grey out "Alarms & reminders" from 14 on. -->
+    <uses-permission android:name="android.permission.VIBRATE" />
     <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" tools:remove="android:maxSdkVersion" />
 
     <!-- The reminders library asks for this, but Porchlight runs no foreground service. -->

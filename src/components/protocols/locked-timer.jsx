@@ -1,0 +1,85 @@
+import { useState, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Provider, useDispatch } from 'react-redux';
+
+import { isRunning } from '#domain/protocols/seizure-timer.js';
+import { Button } from '#src/components/button.jsx';
+import { Column } from '#src/components/layout/column.jsx';
+import { Row } from '#src/components/layout/row.jsx';
+import { GateBannerContext } from '#src/components/sign-in/gate-screen.jsx';
+import { Text } from '#src/components/text.jsx';
+import { thisMinute } from '#src/events/event-form.js';
+import { useAction } from '#src/hooks/use-action.js';
+import { useAnnouncement } from '#src/hooks/use-announcement.js';
+import { useServices } from '#src/hooks/use-services.js';
+import { changeTimer, selectTimers, stopTimer } from '#src/protocols/timer-thunks.js';
+import { useTimerSteps } from '#src/protocols/use-timer-steps.js';
+
+import { Stopwatch } from './stopwatch.jsx';
+
+const subscribeToNothing = () => () => {};
+
+/** Puts the newest running timer at the top of the lock screens among its children. `store` is null while nobody's is open. */
+export function WithLockedTimer({ store, children }) {
+  const timer = useSyncExternalStore(
+    store?.subscribe ?? subscribeToNothing,
+    () => store && selectTimers(store.getState()).findLast(isRunning),
+  );
+  const banner = timer ? (
+    <Provider store={store}>
+      <LockedTimer key={timer.id} timer={timer} />
+    </Provider>
+  ) : null;
+
+  return <GateBannerContext value={banner}>{children}</GateBannerContext>;
+}
+
+// Anyone who holds the phone sees this, so it has neither the client's name nor the words of a step.
+function LockedTimer({ timer }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { clock, device } = useServices();
+  const [failure, setFailure] = useState(null);
+  const minute = useTimerSteps(timer).current[0]?.minute;
+  const due = minute === undefined ? t('protocols:locked.running') : t('protocols:locked.due', { minute });
+
+  const call = useAction(
+    async () => {
+      await device.dial('911');
+      await dispatch(changeTimer(timer.id, { dialedAt: thisMinute(clock) }));
+    },
+    { failure: t('common:call.failed', { number: '911' }), onFailure: setFailure },
+  );
+
+  useAnnouncement(failure ?? due);
+
+  return (
+    <Column gap="sm">
+      <Row gap="md">
+        <Stopwatch since={timer.startedAt} />
+        <Text color="onEvening" maxFontSizeMultiplier={1.1} style={styles.grow} variant="label">
+          {failure ?? due}
+        </Text>
+      </Row>
+      <Row align="stretch">
+        <Button
+          compact
+          style={styles.grow}
+          title={t('events:call.button.emergencyServices')}
+          variant="danger"
+          onPress={call.run}
+        />
+        <Button
+          compact
+          style={styles.grow}
+          title={t('protocols:timer.stop')}
+          variant="light"
+          onPress={() => dispatch(stopTimer(timer.id))}
+        />
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ grow: { flex: 1 } });
