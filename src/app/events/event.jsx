@@ -62,7 +62,7 @@ export function EventScreen({ navigation, route: { params } }) {
       {mayChange && !event.closedAt ? (
         <EmergencyCalls onTold={(entry) => saveTold(event, [...event.told, entry])} />
       ) : null}
-      <RecordStanding record={event} />
+      <RecordStanding withoutAcknowledged record={event} />
       <Section title={eventLabel(t, event)}>
         <EventFacts event={event} />
         {mayChange && event.eventType === 'seizure' ? <SeizureChartNotice event={event} /> : null}

@@ -12,16 +12,19 @@ import { DecisionNotice } from './decision-notice.jsx';
 /**
  * For a record's own screen: says that the user's change was not accepted or waits for a supervisor, and lists the
  * decisions on the record. A set-up record is in use long after a decision on it, so with `setUp` only unseen decisions
- * are listed.
+ * are listed. `withoutAcknowledged` is for a screen that shows the supervisor's note itself.
  */
-export function RecordStanding({ record, setUp }) {
+export function RecordStanding({ record, setUp, withoutAcknowledged }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const work = useOwnWork();
 
   if (!record) return null;
 
-  const decisions = work.decisionsOn(record.id).filter((decision) => !setUp || work.unseen.includes(decision));
+  const decisions = work
+    .decisionsOn(record.id)
+    .filter((decision) => !setUp || work.unseen.includes(decision))
+    .filter(({ kind }) => !withoutAcknowledged || kind !== 'acknowledged');
 
   return (
     <>
