@@ -10,7 +10,9 @@ export const indexRoster = (clients) =>
   sortBy(
     clients.map((client) => ({
       client,
-      text: [client.lastName, client.firstName, client.recordNo ?? ''].map(withoutSeparators).join(' '),
+      text: [client.lastName, client.firstName, client.recordNo ?? '', client.preferredName ?? '']
+        .map(withoutSeparators)
+        .join(' '),
     })),
     'text',
   );

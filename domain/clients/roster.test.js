@@ -39,3 +39,9 @@ test.for([
 
   expect(searchRoster(index, typed)).toHaveLength(found ? 1 : 0);
 });
+
+test('a client is found by her preferred name', () => {
+  const jose = { firstName: 'José', lastName: 'Núñez', preferredName: 'Pepe' };
+
+  expect(searchRoster(indexRoster([jose, { firstName: 'Mei', lastName: 'Chen' }]), 'pepe')).toEqual([jose]);
+});

@@ -55,6 +55,7 @@ function medicationsNote({ mustUpdate, complete }, medications, t) {
 /**
  * @param {object} records The `client` with her `locations`, `orders`, `holds` and dose `entries`, and the `agency`.
  * @param {boolean} records.complete Whether the phone has all of her orders and latest doses.
+ * @param {number} records.syncedAt When the phone last heard from the server: Infinity while it listens, and 0 for never.
  * @param {boolean} records.mustUpdate Whether this app is too old to read the agency's orders.
  * @returns {HospitalSheet}
  */
@@ -81,6 +82,9 @@ export function hospitalSheet(records, t, format) {
       ...contactsInOrder(client).map((one) => ({ name: one.name, role: contactRoleLabel(t, one), phone: one.phone })),
       { name: agency.name, role: t('about:sheet.agency'), phone: agency.onCallPhone },
     ],
-    asOf: t('about:sheet.asOf', { now: format.dateTime(now), synced: format.dateTime(syncedAt || null) }),
+    asOf: t('about:sheet.asOf', {
+      now: format.dateTime(now),
+      synced: format.dateTime(Math.min(syncedAt, now) || null),
+    }),
   };
 }

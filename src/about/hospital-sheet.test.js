@@ -58,6 +58,7 @@ test('says what the phone does not know', () => {
 
   expect(factOf('Allergies', { client })).toMatchObject({ lines: ['Not recorded'], danger: true });
   expect(factOf('Code status', { client }).lines).toEqual(['Not recorded']);
+  expect(sampleSheet({ syncedAt: Infinity }).asOf).toContain('last synced Jun 10, 2026, 12:00 PM');
   expect(sampleSheet({ syncedAt: SHEET_TIME - 3 * DAY }).asOf).toContain('last synced Jun 7, 2026, 12:00 PM');
   expect(sampleSheet({ orders, complete: false })).toMatchObject({
     medications: [{ lastDose: 'Not downloaded' }],

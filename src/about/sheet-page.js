@@ -10,7 +10,7 @@ const TYPE_SIZES = [11, 10, 9, 8, 7.5, 7];
 const LINE_HEIGHT = 1.2;
 const PADDING = { across: 4, down: 1.5 };
 // A little more than an average letter's width, as a share of the type size.
-const LETTER_WIDTH = 0.53;
+const LETTER_WIDTH = 0.51;
 // The name, the line below it and the closing note take about this many lines of body text.
 const FRAME_LINES = 8;
 
@@ -18,7 +18,7 @@ const FRAME_LINES = 8;
 const cell = (share, text, look = '') => ({ share, text: text ?? '', look });
 
 // One cell's lines run on, to save room. A line break that someone typed stays one.
-const runOn = (lines) => lines.join(' · ');
+const runOn = (lines) => lines.join(' · ').replace(/\. · /g, '. ');
 
 function tablesOf({ facts, medications, medicationsNote, contacts }, t) {
   const medicationRow = ([drug, directions, lastDose], looks) => [

@@ -1,6 +1,6 @@
 import { Linking } from 'react-native';
 
-import { fakeNativeModule } from '#tests/native/native-modules.js';
+import { fakeNativeModule, IS_IOS } from '#tests/native/native-modules.js';
 
 fakeNativeModule('RNLocalize', { getLocales: () => [{ languageTag: 'es-MX' }, { languageTag: 'en-US' }] });
 const { device } = require('./device.js');
@@ -16,4 +16,9 @@ test.each([
 ])('dials %s', async (number, url) => {
   await device.dial(number);
   expect(Linking.openURL).toHaveBeenCalledWith(url);
+});
+
+test("opens the phone's own maps app, with the whole address", async () => {
+  await device.openMaps('5th & Elm #3');
+  expect(Linking.openURL).toHaveBeenCalledWith(`${IS_IOS ? 'maps://?daddr=' : 'geo:0,0?q='}5th%20%26%20Elm%20%233`);
 });

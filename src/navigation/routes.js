@@ -36,7 +36,7 @@ export const routes = {
   clientVisits: 'ClientVisits',
 
   about: 'About', // { clientId }
-  aboutEditor: 'AboutEditor', // { id }, the client's
+  aboutEditor: 'AboutEditor', // { id, clientId }, both the client's
   hospitalSheet: 'HospitalSheet', // { clientId }
   recentIncidents: 'RecentIncidents', // { userId? }
   noteEditor: 'NoteEditor', // { clientId, id?, day? }

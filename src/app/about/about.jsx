@@ -46,7 +46,7 @@ export function AboutScreen({ navigation, route }) {
     ...contactsInOrder(client).map((contact) => ({ ...contact, role: contactRoleLabel(t, contact) })),
     agency.onCallPhone && { name: agency.name, role: t('fields:name.onCallPhone'), phone: agency.onCallPhone },
   ].filter(Boolean);
-  const edit = () => navigation.navigate(routes.aboutEditor, { id: clientId });
+  const edit = () => navigation.navigate(routes.aboutEditor, { id: clientId, clientId });
 
   function openProfile() {
     if (navigation.getState().routes.at(-2)?.name === routes.client) navigation.goBack();
