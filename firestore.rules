@@ -27,13 +27,13 @@ service cloud.firestore {
         return now < request.auth.token.get('signedInAt', me().get('assumedSignInAt', now)) + 33 * 86400000;
       }
 
-      // Undoing a link ends the account's earlier sign-ins, one of which may be another person's.
-      function signInWasEnded() {
-        return request.auth.token.get('signedInAt', 0) < me().get('sessionsEndedAt', 0);
+      // When an account changes hands, its earlier sign-ins end, because one of them may be another person's.
+      function signInWasEnded(user) {
+        return request.auth.token.get('signedInAt', 0) < user.get('sessionsEndedAt', 0);
       }
 
       function member() {
-        return signedIn() && me().active == true && signInHolds() && !signInWasEnded();
+        return signedIn() && me().active == true && signInHolds() && !signInWasEnded(me());
       }
 
       function supervises() {
@@ -95,7 +95,7 @@ service cloud.firestore {
 
       // A deactivated worker still reads her own document, which is how her phone learns of it. So does a lapsed sign-in.
       match /users/{id} {
-        allow get: if signedIn() && id == request.auth.uid;
+        allow get: if signedIn() && id == request.auth.uid && !signInWasEnded(resource.data);
       }
 
       // Each list repeats a setting of the rows in domain/*/entities.js. tests/rules/rows.test.js compares them.

@@ -6,6 +6,7 @@ const commands = {
   create: () => import('./create.js'),
   import: () => import('./import.js'),
   'on-call': () => import('./on-call.js'),
+  'set-up-code': () => import('./set-up-code.js'),
   'sign-in': () => import('./sign-in.js'),
   upgrade: () => import('./upgrade.js'),
 };

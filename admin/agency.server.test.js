@@ -74,10 +74,27 @@ test('names what is wrong with the discovery document, and creates nothing', asy
 
 test('appoints a supervisor, with an audit entry', async () => {
   const agency = await newAgency();
-  const { id, fhirUser } = await agency.addMember({ approved: false });
+  const { id, fhirUser } = await agency.addMember({ approved: false, displayName: 'Practitioner/e4e6' });
 
   await command('appoint', { code: agency.code, supervisor: fhirUser, 'supervisor-name': 'Maria Delgado' });
-  expect(await agency.get('users', id)).toMatchObject({ role: 'supervisor', active: true, approved: true });
+  expect(await agency.get('users', id)).toMatchObject({
+    displayName: 'Maria Delgado',
+    role: 'supervisor',
+    active: true,
+    approved: true,
+  });
   expect((await auth.getUser(id)).customClaims.role).toBe('supervisor');
   expect(await agency.all('audit')).toContainEqual(expect.objectContaining({ userId: 'operator', subjectId: id }));
+});
+
+test('appoints neither of two people who have one fhirUser', async () => {
+  const agency = await newAgency();
+  const { id, fhirUser } = await agency.addMember();
+
+  await agency.addMember({ name: 'Sam Lee', fhirUser, approved: false });
+
+  const { stderr } = await command('appoint', { code: agency.code, supervisor: fhirUser, 'supervisor-name': 'Maria' });
+
+  expect(stderr).toContain(`${id}: Maria Delgado, active, ${fhirUser}`);
+  expect((await agency.all('users')).filter(({ role }) => role === 'supervisor')).toHaveLength(1);
 });

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-import { workerIdOf } from '#domain/team/identity.js';
-import { foldName } from '#domain/typing/fold-text.js';
+import { signInLabel } from '#domain/team/identity.js';
 import { findSignInSettings } from '#functions/agency/agencies.js';
 import { inUnit } from '#functions/records/unit-of-work.js';
 import { awaitsSubject } from '#functions/sign-in/accounts.js';
@@ -12,14 +11,14 @@ import { newMember } from '#functions/team/members.js';
 import { agencyOptions } from './agency-options.js';
 import { CommandError, describeOptions, readOptions } from './command-line.js';
 import { findAgency, openAuth } from './database.js';
+import { memberOption, offerSetUpCode, onlyMember, readFhirUser, teamMember } from './members.js';
 import { tokenIssuerOf } from './sign-in-options.js';
-import { offerSetUpCode, readFhirUser } from './supervisors.js';
 
 const { code, supervisor, 'supervisor-name': name, project } = agencyOptions.shape;
 
 const optionsSchema = z.object({
   code,
-  member: z.string().trim().optional().describe('the name, e-mail address or Worker ID of someone on the team'),
+  member: memberOption.optional().describe(memberOption.description),
   'supervisor-name': name.optional().describe('the name of someone new, in place of --member'),
   supervisor,
   project,
@@ -28,30 +27,15 @@ const optionsSchema = z.object({
 const APPOINTED = { role: 'supervisor', approved: true, active: true, deleted: false };
 
 export const usage = `npm run agency -- appoint OPTIONS
-Makes someone a supervisor, or lets a supervisor whose sign-in has changed back into her account.
+Makes someone a supervisor.
 
 ${describeOptions(optionsSchema)}`;
 
-// Someone who waits for approval may have typed any name, so only approved members are searched.
-async function teamMember(unit, typed) {
-  const isNamed = (member) =>
-    [member.displayName, member.email, workerIdOf(member)].some((text) => text && foldName(text) === foldName(typed));
-  const found = (await unit.find('users', [['approved', '==', true]])).filter(isNamed);
-
-  if (found.length === 0) throw new CommandError(`Nobody on the team is "${typed}".`);
-  if (found.length > 1)
-    throw new CommandError(`Several people are "${typed}". Give one Worker ID: ${found.map(workerIdOf).join(', ')}.`);
-
-  return found[0];
-}
-
 async function namedPerson(unit, { fhirUser, issuer, displayName }) {
   const known = fhirUser ? await unit.find('users', [['fhirUser', '==', fhirUser]]) : [];
+  const onThisServer = known.filter((member) => awaitsSubject(member) || member.issuer === issuer);
 
-  return (
-    known.find((member) => awaitsSubject(member) || member.issuer === issuer) ??
-    newMember(unit, { fhirUser, displayName, approved: false })
-  );
+  return onlyMember(onThisServer, fhirUser) ?? newMember(unit, { fhirUser, displayName, approved: false });
 }
 
 export async function run(args) {
@@ -69,10 +53,11 @@ export async function run(args) {
 
   const { member, setUpCode } = await inUnit(database, { agency, now: Date.now() }, async (unit) => {
     const before = await (typed ? teamMember(unit, typed) : namedPerson(unit, { fhirUser, issuer, displayName }));
+    const changes = before.approved ? APPOINTED : { ...APPOINTED, displayName };
 
     return {
-      member: await changeMember(unit, before, APPOINTED, { actor, action: 'approve' }),
-      setUpCode: fhirUser ? null : offerSetUpCode(unit, before),
+      member: await changeMember(unit, before, changes, { actor, action: 'approve' }),
+      setUpCode: signInLabel(before) ? null : offerSetUpCode(unit, before),
     };
   });
 

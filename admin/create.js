@@ -6,8 +6,8 @@ import { newMember } from '#functions/team/members.js';
 import { agencyOptions } from './agency-options.js';
 import { CommandError, describeOptions, readOptions } from './command-line.js';
 import { openDatabase } from './database.js';
+import { offerSetUpCode, readFhirUser } from './members.js';
 import { readSignInSettings } from './sign-in-options.js';
-import { offerSetUpCode, readFhirUser } from './supervisors.js';
 
 export const usage = `npm run agency -- create OPTIONS
 Sets up an agency and its first supervisor.

@@ -60,7 +60,7 @@ export const memberCallable = ({ supervisor = false, allowInactive = false, sche
 
     if (!admitted || (supervisor && !isSupervisor(user))) throw new HttpsError('permission-denied', 'Not allowed.');
 
-    // Undoing a link revokes the account's tokens, but one that is already issued would go on working for an hour.
+    // When an account changes hands, its earlier sign-ins end, because one of them may be another person's.
     if ((request.auth.token.signedInAt ?? 0) < (user.sessionsEndedAt ?? 0))
       throw new HttpsError('unauthenticated', 'Sign in again.');
 

@@ -69,6 +69,29 @@ describe('a link', () => {
     expect((await signIn(request.login)).user).toMatchObject({ id: request.id, active: false });
   });
 
+  test('keeps her phone signed in, and a second link stops the phone that a wrong first one let in', async () => {
+    const { agency, maria, waiting, link } = await setUp();
+    const read = (backend) => backend.documents.find(agency.id, { collection: 'programs' });
+    const hers = await connectAs(maria);
+
+    onTestFinished(hers.close);
+    await link();
+    expect(await read(hers)).toHaveLength(1);
+
+    const wrong = await connectAs(maria);
+
+    onTestFinished(wrong.close);
+    await signIn(maria.login);
+    await agency.callAs(agency.supervisor, 'linkMember', {
+      action: 'link',
+      id: maria.id,
+      requestId: (await waiting())[0].id,
+      reason,
+    });
+    await expect(read(wrong)).rejects.toMatchObject({ code: 'denied' });
+    expect((await signIn(maria.login)).user.id).toBe(maria.id);
+  });
+
   test('leaves a deactivated account deactivated', async () => {
     const { request, link } = await setUp({ active: false });
 
@@ -120,6 +143,7 @@ describe('undoing a link', () => {
     await unlink();
     await expect(push(wrong)).rejects.toMatchObject({ code: 'signed-out' });
     await expect(read(wrong)).rejects.toMatchObject({ code: 'denied' });
+    await expect(wrong.documents.get([agency.id, 'users', maria.id])).rejects.toMatchObject({ code: 'denied' });
 
     const hers = await connectAs(maria);
 

@@ -1,8 +1,7 @@
 import { nextUpdatedAt } from '../../../domain/records/revisions.js';
 import { hasNoName } from '../../../domain/team/identity.js';
 import { membershipOf } from '../../../domain/team/team.js';
-import { supervises } from '../team/change-member.js';
-import { linkIdentity } from '../team/links.js';
+import { moveBySetUpCode } from '../team/links.js';
 import { ticketExpired, wrongSetUpCode } from './errors.js';
 import { hasValidCode, issueCode, SET_UP_CODE, takeCode, TICKET } from './one-time-codes.js';
 
@@ -17,9 +16,9 @@ export async function questionsFor(unit, newcomer) {
 async function claimAccount(unit, newcomer, setUpCode) {
   const account = await takeCode(unit, SET_UP_CODE, setUpCode);
 
-  if (!account || !supervises(account)) throw wrongSetUpCode();
+  if (!account?.active) throw wrongSetUpCode();
 
-  return linkIdentity(unit, { account, newcomer }, { actor: account, action: 'setUp' });
+  return moveBySetUpCode(unit, { account, newcomer });
 }
 
 /** Gives the member whom a newcomer is after her answers. A wrong set-up code changes nothing, so she can try again. */

@@ -10,7 +10,7 @@ export const SET_UP_DAYS = 7;
 /** Shows that its holder has just signed in as a member who waits for approval. */
 export const TICKET = { kind: 'ticket', lifeMs: HOUR, make: () => randomBytes(32).toString('base64url') };
 
-/** Gives a supervisor's account to the signed-in newcomer who types it. Only the operator makes one. */
+/** Gives an account to the signed-in newcomer who types it. Only the operator makes one. */
 export const SET_UP_CODE = {
   kind: 'setUp',
   lifeMs: SET_UP_DAYS * DAY,

@@ -10,7 +10,7 @@ import { clientIdsIn } from './members.js';
 
 export const teamError = (reason, message) => new HttpsError('failed-precondition', message, { reason });
 
-export const supervises = (user) => user.active && isSupervisor(user);
+const supervises = (user) => user.active && isSupervisor(user);
 
 export const alreadyChanged = () => teamError('changed', 'Someone else has already changed this person.');
 

@@ -1,4 +1,3 @@
-import { getAuth } from 'firebase-admin/auth';
 import { z } from 'zod';
 
 import { id, paragraph } from '../../../domain/records/fields.js';
@@ -6,7 +5,6 @@ import { mayLink, mayLinkFrom } from '../../../domain/team/identity.js';
 import { memberCallable } from '../callable.js';
 import { inUnit } from '../records/unit-of-work.js';
 import { alreadyChanged, readForChange, teamError } from './change-member.js';
-import { grantClaims } from './claims.js';
 import { linkIdentity, unlinkIdentity } from './links.js';
 
 // `id` is the account, and `requestId` the newcomer whose sign-in is linked to it, or was.
@@ -31,17 +29,9 @@ async function changeLink(unit, callerId, { action, id: accountId, requestId, re
 }
 
 /** Links a newcomer's sign-in to an existing account, or undoes that. Gives the account and the newcomer as they now are. */
-export const linkMember = memberCallable({ supervisor: true, schema }, async ({ database, user, data, ...call }) => {
-  const [account, request] = await inUnit(database, call, async (unit) => [
+export const linkMember = memberCallable({ supervisor: true, schema }, ({ database, user, data, ...call }) =>
+  inUnit(database, call, async (unit) => [
     await changeLink(unit, user.id, data),
     await unit.get('users', data.requestId),
-  ]);
-
-  if (data.action === 'unlink') {
-    // Revoking needs a Firebase account, which someone who has never signed in lacks.
-    await grantClaims(getAuth(), account);
-    await getAuth().revokeRefreshTokens(account.id);
-  }
-
-  return [account, request];
-});
+  ]),
+);

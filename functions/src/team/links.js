@@ -38,20 +38,38 @@ function changeSignIn(unit, before, changes, { actor, action, reason }) {
   return after;
 }
 
+function takeSignIn(unit, { account, newcomer }, changes, details) {
+  // An account that has had no sign-in is in no report yet, so its Worker ID need not be kept.
+  const workerId = signInLabel(account) ? workerIdOf(account) : (account.workerId ?? null);
+
+  closeRequest(unit, newcomer);
+
+  return changeSignIn(unit, account, { ...identityOf(newcomer), workerId, ...changes }, details);
+}
+
 /**
  * Gives an account the sign-in of a newcomer (see `mayLinkFrom`). The account's former sign-in no longer opens it, and is
- * kept under `link` so that this can be undone.
+ * kept under `link` so that this can be undone. Her phone stays signed in, unless this replaces another link, which may have
+ * let the wrong person in.
  */
 export function linkIdentity(unit, { account, newcomer }, details) {
   const former = identityOf(account);
   const link = signInLabel(former) && { at: unit.now, by: details.actor.displayName, requestId: newcomer.id, former };
-  // An account that has had no sign-in is in no report yet, so its Worker ID need not be kept.
-  const workerId = link && workerIdOf(account);
 
-  closeRequest(unit, newcomer);
-
-  return changeSignIn(unit, account, { ...identityOf(newcomer), link, workerId }, details);
+  return takeSignIn(unit, { account, newcomer }, { link, ...(account.link && { sessionsEndedAt: unit.now }) }, details);
 }
+
+/**
+ * Gives an account to the newcomer who has its set-up code. An earlier code may have reached the wrong person, so the
+ * account's sessions end, and the former sign-in is not kept for an undo.
+ */
+export const moveBySetUpCode = (unit, { account, newcomer }) =>
+  takeSignIn(
+    unit,
+    { account, newcomer },
+    { link: null, sessionsEndedAt: unit.now },
+    { actor: account, action: 'setUp' },
+  );
 
 // Whoever has signed in with `identity` since an account lost it.
 async function holderOf(unit, { issuer, sub, fhirUser }) {
