@@ -2,6 +2,7 @@ import groupBy from 'lodash/groupBy.js';
 
 import { allergyReasonsOf } from '../drugs/order-drugs.js';
 import { ordersOfDrug } from '../drugs/same-drug.js';
+import { needsReading } from '../orders/reading-rules.js';
 import { sameValue } from '../records/revisions.js';
 import { doseConcerns } from './dose-checks.js';
 import { doseRecord, versionToGive } from './dose-record.js';
@@ -24,7 +25,8 @@ import { awaitsEntry, statusOf } from './slot-status.js';
  * @property {object} version The version of the order to give.
  * @property {object[]} concerns What `doseConcerns` says of that record.
  * @property {boolean} sharesIngredient Another dose on the list that is still to give has one of its ingredients.
- * @property {boolean} canTick The dose is due and has no warning. Any other line opens the full dose form.
+ * @property {boolean} canTick The dose is due, has no warning and needs no reading or site. Any other line opens the
+ *   full dose form.
  * @property {Tick} [tick] Absent once the worker has recorded the dose. A tick on a line that cannot be ticked means
  *   that the order or its records changed after the tick was made.
  */
@@ -52,7 +54,8 @@ export function checklistLine(slot, { context, listed, ticks, userId, now }) {
   const givenAt = tick?.givenAt ?? now;
   const record = doseRecord({ order, slot, timezone: context.timezone }, { id: tick?.id, status: 'given', givenAt });
   const version = versionToGive(order, record);
-  const concerns = doseConcerns(record, { ...context, order });
+  // The dose form will ask for the reading, so its lack is nothing to warn of yet.
+  const concerns = doseConcerns(record, { ...context, order }).filter(({ name }) => name !== 'noReading');
   // The checks see only saved doses, so two ticks that are saved together could double a drug or pass a maximum unseen.
   const sharesIngredient = ordersOfDrug(order, context.orders)
     .slice(1)
@@ -62,6 +65,8 @@ export function checklistLine(slot, { context, listed, ticks, userId, now }) {
     statusOf(slot, givenAt) === 'due' &&
     concerns.length === 0 &&
     !sharesIngredient &&
+    !needsReading(version) &&
+    !version.siteKind &&
     allergyReasonsOf(order, version).length === 0 &&
     (!tick || sameValue(tick.ordered, record.ordered));
 

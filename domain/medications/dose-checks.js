@@ -8,19 +8,29 @@ import { waitingStop } from '../handover/waiting-reports.js';
 import { holdAt, holdPeriods } from '../orders/holds.js';
 import { orderState, versionAt } from '../orders/order-versions.js';
 import { versionForSlot } from '../orders/ordered-amounts.js';
+import { rulingOn } from '../orders/reading-rules.js';
 import { stillCounts } from '../records/voiding.js';
 import { foldName } from '../typing/fold-text.js';
 import { amountIn, sameUnit, sharedIngredients, versionWithDrug } from './dose-amounts.js';
 import { crowdingDose } from './dose-gaps.js';
 import { intervalConcern, passedMaximum } from './dose-limits.js';
+import { readingConcern } from './dose-readings.js';
 import { versionToGive } from './dose-record.js';
 import { nextSlots, slotsAndCancelledOn } from './dose-slots.js';
 import { DOSE_WINDOW, holdOnDose, wasGiven } from './slot-status.js';
 import { othersMayHaveGiven } from './unrecorded-by-others.js';
 
+function isOrderedAmount(version, doseGiven, readingsTaken) {
+  const { dose, doseUpTo, slidingScale } = version;
+
+  if (slidingScale) return doseGiven === rulingOn({ slidingScale }, readingsTaken).dose;
+
+  return doseUpTo ? doseGiven >= dose && doseGiven <= doseUpTo : doseGiven === dose;
+}
+
 /** Whether an entry's amount, unit or route is not what the version of the order says. */
-export const differsFrom = (version, { doseGiven, unit, route }) =>
-  doseGiven !== version.dose ||
+export const differsFrom = (version, { doseGiven, unit, route, readingsTaken }) =>
+  !isOrderedAmount(version, doseGiven, readingsTaken) ||
   !sameUnit(unit || version.unit, version.unit) ||
   foldName(route || version.route) !== foldName(version.route);
 
@@ -137,6 +147,9 @@ export function doseConcerns(entry, context, version = versionToGive(context.ord
   const crowding = entry.slotId && crowdingDose(entry, version, drugContext);
   const tooSoon = !entry.slotId && intervalConcern(entry, version, drugContext);
   const maximum = passedMaximum(entry, version, drugContext);
+  const reading = readingConcern(entry, version);
+  // A sliding scale that gives no amount has none for the dose to differ from.
+  const hasAmount = !(reading && version.slidingScale);
 
   return [
     sameDose && { name: 'alreadyGiven', other: sameDose },
@@ -145,11 +158,12 @@ export function doseConcerns(entry, context, version = versionToGive(context.ord
     hold && { name: 'givenOnHold', hold },
     omission && { name: 'nurseHeld', omission },
     report && { name: 'stopWaiting', report },
+    reading,
     crowding && crowding !== sameDose && { name: 'closeToAnother', other: crowding },
     tooSoon,
     maximum,
     !tooSoon && !maximum && othersMayHaveGiven(entry, version, { ...drugContext, omissions, holds }),
     entry.slotId && timingConcern(entry, order, timezone),
-    differsFrom(version, entry) && { name: 'doseDiffers' },
+    hasAmount && differsFrom(version, entry) && { name: 'doseDiffers' },
   ].filter(Boolean);
 }

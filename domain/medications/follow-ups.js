@@ -1,4 +1,5 @@
 import { DAY, HOUR } from '../calendar/days.js';
+import { isAboutPatch } from './patches.js';
 import { wasGiven } from './slot-status.js';
 
 export const followUpAt = (entry) => entry.givenAt + HOUR;
@@ -8,7 +9,7 @@ export const takesFollowUp = (entry) => !entry.slotId && wasGiven(entry);
 
 /** The last day's as-needed doses whose effect nobody has recorded, oldest first. */
 export function openFollowUps(entries, addenda, now) {
-  const answered = new Set(addenda.map(({ medAdminId }) => medAdminId));
+  const answered = new Set(addenda.filter((one) => !isAboutPatch(one)).map(({ medAdminId }) => medAdminId));
 
   return entries
     .filter((entry) => takesFollowUp(entry) && entry.givenAt > now - DAY && !answered.has(entry.id))

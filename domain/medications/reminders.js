@@ -8,11 +8,15 @@ import { dueAt } from './slot-status.js';
 const MOST_SCHEDULED = 50;
 
 /** One reminder for each time at which something is due, however many doses share it: [{ id, kind, at }]. */
-export function plannedReminders(slots, followUps) {
+export function plannedReminders(slots, followUps, patches = []) {
   const of = (kind, instants) => uniq(instants).map((at) => ({ id: `${kind}-${at}`, kind, at }));
   const doseTimes = slots.flatMap((slot) => dueAt(slot) ?? []);
+  const removalTimes = patches.map(({ removeAt }) => removeAt);
 
-  return sortBy([...of('dose', doseTimes), ...of('followUp', followUps.map(followUpAt))], 'at');
+  return sortBy(
+    [...of('dose', doseTimes), ...of('patch', removalTimes), ...of('followUp', followUps.map(followUpAt))],
+    'at',
+  );
 }
 
 /**

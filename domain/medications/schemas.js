@@ -1,10 +1,17 @@
+import mapValues from 'lodash/mapValues.js';
 import { z } from 'zod';
 
-import { amount, careRecord, id, instant, longText, name, shortText, wholeBetween } from '../records/fields.js';
+import { MEASURES, READING_TYPES } from '../readings/reading-types.js';
+import { valueSchemas } from '../readings/schemas.js';
+import { amount, careRecord, day, id, instant, longText, name, shortText, wholeBetween } from '../records/fields.js';
 import { voidFields, voidHasReason } from '../records/voiding.js';
+import { SITES } from './sites.js';
 import { parseSlotId } from './slot-ids.js';
 
 export const OMISSION_REASONS = ['noStock', 'dropped', 'nurseHeld', 'other'];
+
+// The reasons that an order's own rules give after a reading. A worker does not choose these.
+export const RULE_REASONS = ['heldByRule', 'notNeeded', 'callNurse'];
 
 const needs = (status, field) => [
   (entry) => entry.status !== status || Boolean(entry[field]),
@@ -27,8 +34,22 @@ export const whatToGive = {
   route: name,
 };
 
-// The order as the record's author saw it. Format 1 records lack it, and `versionRecorded` then works it out.
-const ordered = z.object(whatToGive).nullish();
+// The order as the record's author saw it. Format 1 records lack it, and `versionRecorded` then works it out. A sliding
+// scale has no `dose`.
+const ordered = z.object({ ...whatToGive, dose: amount.nullable() }).nullish();
+
+// The readings that the order asked for, with the values that the worker acted on. Each is also a record of its own.
+const readingsTaken = z
+  .array(
+    z.object({
+      id,
+      day,
+      readingType: z.enum(READING_TYPES),
+      ...mapValues(MEASURES, (_, field) => valueSchemas[field].nullish()),
+    }),
+  )
+  .max(READING_TYPES.length)
+  .nullish();
 
 // "Pending" is never stored: it is what a slot without entries shows.
 export const administrationSchema = careRecord({
@@ -44,6 +65,8 @@ export const administrationSchema = careRecord({
   doseGiven: amount.nullish(),
   unit: shortText.nullish(),
   route: shortText.nullish(),
+  site: z.enum(SITES).nullish(),
+  readingsTaken,
   painScale: wholeBetween(0, 10).nullish(),
   reaction: longText.nullish(),
   refusalReason: longText.nullish(),
@@ -72,11 +95,16 @@ export const omissionSchema = careRecord({
   scheduledAt: instant,
   drugName: name,
   ordered,
-  reason: z.enum(OMISSION_REASONS),
+  reason: z.enum([...OMISSION_REASONS, ...RULE_REASONS]),
+  readingsTaken,
   notes: longText.nullish(),
   // Why the omission was recorded over an hour before the dose's time.
   varianceReason: longText.nullish(),
   ...voidFields,
 })
   .refine(...slotIsOfItsOrder)
+  .refine((omission) => !RULE_REASONS.includes(omission.reason) || omission.readingsTaken?.length > 0, {
+    path: ['readingsTaken'],
+    error: 'validation:required',
+  })
   .refine(...voidHasReason);

@@ -1,4 +1,6 @@
-import { careRecord, id, paragraph, wholeBetween } from '../records/fields.js';
+import { z } from 'zod';
+
+import { careRecord, id, instant, paragraph, wholeBetween } from '../records/fields.js';
 
 // An addendum adds to a waiver note, or follows up an as-needed dose. It has that record's day, so the two load
 // together.
@@ -7,6 +9,9 @@ export const addendumSchema = careRecord({
   medAdminId: id.nullish(),
   text: paragraph,
   painScale: wholeBetween(0, 10).nullish(),
+  // On a dose that was a patch. False takes back an earlier addendum's word that it was removed.
+  patchRemoved: z.boolean().nullish(),
+  patchRemovedAt: instant.nullish(),
 }).refine((addendum) => Boolean(addendum.waiverNoteId) !== Boolean(addendum.medAdminId), {
   path: ['waiverNoteId'],
   error: 'validation:required',

@@ -1,3 +1,5 @@
+import { SITE_KINDS } from '../medications/sites.js';
+import { MEASURES } from '../readings/reading-types.js';
 import { FIRST_FORMAT, FORMAT, isTooOldFor } from '../versions/format.js';
 import { OTHER_GIVERS } from './schemas.js';
 
@@ -15,6 +17,7 @@ export const FORMAT_BY_FIELD = new Map([
   // Format 1 would show a dose that the family gives as due from the worker.
   ...since(2, ['givenBy']),
   ...since(2, ['monthDay', 'everyMonths', 'doseByTime', 'doseByWeekday', 'steps']),
+  ...since(2, ['slidingScale', 'doseUpTo', 'holdIf', 'siteKind', 'removeAfterHours']),
 ]);
 
 const A_LATER_FORMAT = FORMAT + 1;
@@ -22,6 +25,8 @@ const A_LATER_FORMAT = FORMAT + 1;
 function formatOfField([field, value]) {
   if (value == null) return FIRST_FORMAT;
   if (field === 'givenBy' && Object.values(value).some((giver) => !OTHER_GIVERS.includes(giver))) return A_LATER_FORMAT;
+  if (field === 'holdIf' && value.some(({ measure }) => !MEASURES[measure])) return A_LATER_FORMAT;
+  if (field === 'siteKind' && !SITE_KINDS.includes(value)) return A_LATER_FORMAT;
 
   return FORMAT_BY_FIELD.get(field) ?? A_LATER_FORMAT;
 }

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
 import { whatToGive } from '../medications/schemas.js';
+import { SITE_KINDS } from '../medications/sites.js';
+import { MEASURES } from '../readings/reading-types.js';
 import {
   amount,
   careRecord,
@@ -16,11 +18,17 @@ import {
   wholeBetween,
 } from '../records/fields.js';
 import { voidFields, voidHasReason } from '../records/voiding.js';
+import { scaleFaults } from './reading-rules.js';
 import { NO_REPEAT } from './schedule-days.js';
 
 export const OTHER_GIVERS = ['family', 'client'];
 
 export const MOST_STEPS = 30;
+export const MOST_LIMITS = 6;
+export const MOST_SCALE_ROWS = 15;
+export const MOST_PATCH_HOURS = 168;
+
+export const scaleEnd = wholeBetween(0, 9999);
 
 // A new field also needs its format, in order-format.js.
 export const versionSchema = z.object({
@@ -40,6 +48,24 @@ export const versionSchema = z.object({
     .min(1)
     .max(MOST_STEPS)
     .nullish(),
+  // Amounts by blood sugar. Both ends of a row are in it. An amount of 0 means "not needed", and null "call the nurse".
+  slidingScale: z
+    .array(z.object({ from: scaleEnd.nullable(), to: scaleEnd.nullable(), dose: z.number().min(0).nullable() }))
+    .min(1)
+    .max(MOST_SCALE_ROWS)
+    .refine((rows) => scaleFaults(rows).length === 0, 'validation:invalid')
+    .nullish(),
+  // An as-needed dose may be any amount from `dose` up to this.
+  doseUpTo: amount.nullish(),
+  // The dose is held if a reading is under a 'low' limit or over a 'high' one.
+  holdIf: z
+    .array(z.object({ measure: z.enum(Object.keys(MEASURES)), side: z.enum(['low', 'high']), limit: amount }))
+    .min(1)
+    .max(MOST_LIMITS)
+    .nullish(),
+  // Makes the dose form ask where on the body the dose was given.
+  siteKind: z.enum(SITE_KINDS).nullish(),
+  removeAfterHours: amount.max(MOST_PATCH_HOURS).nullish(),
   times: z.array(clockTime).max(48),
   // A key for each of `times`. A dose keeps its key when its time is moved. Without this list, each time is its own
   // key.
@@ -72,8 +98,8 @@ export const versionSchema = z.object({
 const hasKeyForEachTime = ({ times, timeKeys }) =>
   (timeKeys ?? times).length === times.length && new Set(timeKeys ?? times).size === times.length;
 
-const hasOneAmount = ({ dose, doseByTime, doseByWeekday, steps }) =>
-  [dose, doseByTime, doseByWeekday, steps].filter(Boolean).length === 1;
+const hasOneAmount = ({ dose, doseByTime, doseByWeekday, steps, slidingScale }) =>
+  [dose, doseByTime, doseByWeekday, steps, slidingScale].filter(Boolean).length === 1;
 
 function hasAmountForEachDose({ prn, times, weekdays, doseByTime, doseByWeekday, steps }) {
   const covers = (amounts, keys) => !prn && keys.every((key) => key in amounts);
@@ -84,7 +110,10 @@ function hasAmountForEachDose({ prn, times, weekdays, doseByTime, doseByWeekday,
   return !doseByTime || covers(doseByTime, times);
 }
 
+const hasSoundRange = ({ prn, dose, doseUpTo }) => !doseUpTo || Boolean(prn && dose && doseUpTo > dose);
+
 const checkedVersion = versionSchema
+  .refine(hasSoundRange, { path: ['doseUpTo'], error: 'validation:invalid' })
   .refine(hasKeyForEachTime, { path: ['times'], error: 'validation:invalid' })
   .refine(hasOneAmount, { path: ['dose'], error: 'validation:invalid' })
   .refine(hasAmountForEachDose, { path: ['dose'], error: 'validation:required' });
