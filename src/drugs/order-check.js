@@ -4,6 +4,7 @@ import { allergyReasonsOf, drugOf, unexplainedAllergies } from '#domain/drugs/or
 import { orderWarnings } from '#domain/drugs/order-warnings.js';
 import { ingredientKey } from '#domain/medications/dose-amounts.js';
 import { amount, day } from '#domain/records/fields.js';
+import { typedDates } from '#src/orders/schedule-form.js';
 
 const trimmed = (text) => text?.trim() ?? '';
 
@@ -16,14 +17,15 @@ const trimmed = (text) => text?.trim() ?? '';
 
 /** Checks the order editor's values, which may be unfinished. `others` are the client's other orders, already checked. */
 export function checkValues(values, { dictionary, client, original, others, now, timezone }) {
+  const { startDate, endDate } = typedDates(values);
   const version = {
     ...Object.fromEntries(
       ['drugName', 'strength', 'rxcui', 'unit', 'route'].map((name) => [name, trimmed(values[name])]),
     ),
     ...pick(values, 'dose', 'maxPerDay'),
     prn: values.frequency === 'prn',
-    startDate: day.safeParse(values.startDate).data ?? '',
-    endDate: day.safeParse(values.endDate).data,
+    startDate: day.safeParse(startDate).data ?? '',
+    endDate: day.safeParse(endDate).data,
   };
   const typed = {
     ...pick(original, 'id', 'allergyReasons'),

@@ -1,13 +1,24 @@
 import { drugLabel } from '#domain/drugs/drug-label.js';
 import { unitFor } from '#domain/medications/unit-words.js';
+import { amountsOf, amountVaries } from '#domain/orders/ordered-amounts.js';
 import { joinWithDots } from '#src/i18n/join-with-dots.js';
 
 export const amountLabel = (format, amount, unit) =>
   [format.number(amount), unitFor(amount, unit)].filter(Boolean).join(' ');
 
+// A version whose amount varies lists its amounts, unless it is a slot's version and so has one.
+function amountsLabel(format, source) {
+  const amount = source.dose ?? source.doseGiven;
+
+  if (amount || !amountVaries(source)) return amountLabel(format, amount, source.unit);
+
+  const amounts = amountsOf(source);
+
+  return `${amounts.map(format.number).join(' / ')} ${unitFor(Math.max(...amounts), source.unit)}`;
+}
+
 /** What a version orders, or what an entry says was given: "10 mg · oral". */
-export const doseLabel = (format, { dose, doseGiven, unit, route }) =>
-  joinWithDots([amountLabel(format, dose ?? doseGiven, unit), route]);
+export const doseLabel = (format, source) => joinWithDots([amountsLabel(format, source), source.route]);
 
 /** A time, with its day unless that is `day`. */
 export const whenLabel = (format, at, today, day = today) =>
@@ -30,7 +41,7 @@ export const limitsLabel = (t, format, { minIntervalHours, maxPerDay, unit }) =>
 export const orderLabel = (t, format, version) =>
   [
     drugLabel(version),
-    amountLabel(format, version.dose, version.unit),
+    amountsLabel(format, version),
     version.prn ? t('medications:asNeeded.title') : version.times.map(format.time).join(', '),
   ].join(' · ');
 

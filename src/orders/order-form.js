@@ -1,4 +1,5 @@
 import isEmpty from 'lodash/isEmpty.js';
+import pick from 'lodash/pick.js';
 import { z } from 'zod';
 
 import { dayOf, instantOf } from '#domain/calendar/days.js';
@@ -6,20 +7,14 @@ import { versionAt, withVersion } from '#domain/orders/order-versions.js';
 import { OTHER_GIVERS } from '#domain/orders/schemas.js';
 import { amount, clockTime, day, instant, longText, name, shortText, wholeBetween } from '#domain/records/fields.js';
 import { changedFields } from '#domain/records/revisions.js';
-import { notBefore, optional, rule } from '#src/forms/schema.js';
+import { isBlank, optional, requiredWhen, rule } from '#src/forms/schema.js';
 
-export const FREQUENCIES = ['daily', 'weekdays', 'interval', 'prn'];
+import { amountFields, amountKindOf, amountValues, checkAmounts } from './amount-form.js';
+import { dayFields, dayValues, FREQUENCIES, frequencyOf, timesUsed } from './schedule-form.js';
 
 const TEXTS = ['drugName', 'strength', 'unit', 'route', 'instructions', 'purpose', 'prescriber', 'rxcui'];
 
 const fits = (schema, value) => schema.safeParse(value).success;
-
-function frequencyOf({ prn, weekdays, everyDays }) {
-  if (prn) return 'prn';
-  if (weekdays?.length) return 'weekdays';
-
-  return everyDays > 1 ? 'interval' : 'daily';
-}
 
 function otherGivers(times) {
   const others = times.filter(({ giver }) => OTHER_GIVERS.includes(giver));
@@ -49,14 +44,17 @@ export function orderValues(order, now, timezone) {
 
   return {
     ...Object.fromEntries(TEXTS.map((field) => [field, known[field] ?? ''])),
-    ...Object.fromEntries(
-      ['dose', 'everyDays', 'minIntervalHours', 'maxPerDay', 'endDate'].map((field) => [field, known[field] ?? null]),
-    ),
+    ...Object.fromEntries(['dose', 'minIntervalHours', 'maxPerDay'].map((field) => [field, known[field] ?? null])),
     frequency: order && !last && !known.prn ? null : frequencyOf(known),
-    weekdays: [...(known.weekdays ?? [])],
-    times: (known.times?.length ? known.times : [null]).map((at) => ({ at, giver: known.givenBy?.[at] ?? 'worker' })),
+    ...dayValues(known, now, timezone),
+    ...amountValues(known),
+    times: (known.times?.length ? known.times : [null]).map((at, row) => ({
+      row,
+      at,
+      giver: known.givenBy?.[at] ?? 'worker',
+      dose: known.doseByTime?.[at] ?? null,
+    })),
     othersGive: !isEmpty(known.givenBy),
-    startDate: known.startDate ?? dayOf(now, timezone),
     linkedOrderIds: [...(order?.linkedOrderIds ?? [])],
     mgPerDose: { ...known.mgPerDose },
     allergyReason: '',
@@ -68,22 +66,20 @@ export function orderValues(order, now, timezone) {
 }
 
 /** The changes that the values make to an order. Saving a running order unchanged adds no version. */
-export function orderChanges(
-  order,
-  { frequency, begins, effectiveFrom, linkedOrderIds, versionsSeen, allergyReason, othersGive, ...values },
-  now,
-  timezone,
-) {
+export function orderChanges(order, values, now, timezone) {
+  const { frequency, begins, effectiveFrom, linkedOrderIds, othersGive } = values;
+  const times = timesUsed(values);
+  const amounts = amountFields(values);
   const prn = frequency === 'prn';
   const last = order?.versions.at(-1);
   const from = { today: instantOf(dayOf(now, timezone), '00:00', timezone), now, later: effectiveFrom }[begins];
   const fields = {
-    ...values,
+    ...pick(values, TEXTS),
+    ...amounts,
+    ...dayFields(values, amounts.steps, dayOf(now, timezone)),
     prn,
-    times: prn ? [] : values.times.map(({ at }) => at).sort(),
-    givenBy: !prn && othersGive ? otherGivers(values.times) : null,
-    weekdays: frequency === 'weekdays' ? [...values.weekdays].sort() : null,
-    everyDays: frequency === 'interval' ? values.everyDays : null,
+    times: times.map(({ at }) => at).sort(),
+    givenBy: othersGive ? otherGivers(times) : null,
     minIntervalHours: prn ? values.minIntervalHours : null,
     maxPerDay: prn ? values.maxPerDay : null,
     mgPerDose: isEmpty(values.mgPerDose) ? null : values.mgPerDose,
@@ -98,8 +94,8 @@ export function orderChanges(
   };
 }
 
-function checkTimes({ frequency, times }, context) {
-  if (frequency === 'prn') return;
+function checkTimes(values, context) {
+  const times = timesUsed(values);
 
   times.forEach(({ at }, index) => {
     const repeated = times.findIndex((time) => time.at === at) < index && 'orders:editor.errors.repeatedTime';
@@ -109,16 +105,29 @@ function checkTimes({ frequency, times }, context) {
   });
 }
 
+function checkDates(values, context) {
+  const first = { once: 'onceOn', taper: 'taperStart' }[values.frequency] ?? 'startDate';
+  const { [first]: start, endDate } = values;
+  const complain = (field, message) => context.addIssue({ code: 'custom', path: [field], message });
+
+  if (!fits(day, start)) complain(first, isBlank(start) ? 'validation:required' : 'validation:invalid');
+  if (first !== 'startDate' || isBlank(endDate)) return;
+  if (!fits(day, endDate)) complain('endDate', 'validation:invalid');
+  else if (fits(day, start) && endDate < start) complain('endDate', 'validation:endBeforeStart');
+}
+
 // Checks a field only under its own frequency. Under any other the field is hidden, so its value does not matter.
 const onlyFor = (frequency, field, schema, message) =>
   rule(field, (values) => values.frequency !== frequency || fits(schema, values[field]), message);
 
 /** The schema of an order's schedule, which is all that the preview needs. `shape` adds the editor's other fields. */
 export const scheduleSchema = (clock, shape = {}) =>
-  z.looseObject({ ...shape, frequency: z.enum(FREQUENCIES), startDate: day, endDate: optional(day) }).check(
-    notBefore('endDate', 'startDate'),
+  z.looseObject({ ...shape, frequency: z.enum(FREQUENCIES) }).check(
+    z.superRefine(checkDates, { when: () => true }),
     onlyFor('weekdays', 'weekdays', z.array(z.int()).min(1), 'orders:editor.errors.weekdays'),
     onlyFor('interval', 'everyDays', wholeBetween(2, 366), 'orders:editor.errors.everyDays'),
+    onlyFor('monthly', 'monthDay', wholeBetween(1, 31), 'orders:editor.errors.monthDay'),
+    onlyFor('monthly', 'everyMonths', wholeBetween(1, 12), 'orders:editor.errors.everyMonths'),
     onlyFor('prn', 'minIntervalHours', optional(amount), 'validation:positive'),
     onlyFor('prn', 'maxPerDay', optional(amount), 'validation:positive'),
     rule(
@@ -132,14 +141,16 @@ export const scheduleSchema = (clock, shape = {}) =>
       'orders:editor.errors.past',
     ),
     z.superRefine(checkTimes, { when: () => true }),
+    z.superRefine(checkAmounts, { when: () => true }),
   );
+
+const hasFixedDose = (values) => amountKindOf(values) === 'fixed';
 
 /** `drugIssues(values)` gives the errors that take the drug dictionary to find, as zod issues. */
 export const orderFormSchema = (clock, drugIssues) =>
   scheduleSchema(clock, {
     drugName: name,
     strength: optional(shortText),
-    dose: amount,
     unit: name,
     route: name,
     instructions: optional(longText),
@@ -148,6 +159,8 @@ export const orderFormSchema = (clock, drugIssues) =>
     rxcui: optional(shortText.regex(/^\d+$/, 'orders:editor.errors.rxcui')),
     allergyReason: optional(longText),
   }).check(
+    requiredWhen('dose', hasFixedDose),
+    rule('dose', (values) => !hasFixedDose(values) || fits(optional(amount), values.dose), 'validation:positive'),
     z.superRefine((values, context) => drugIssues?.(values).forEach((issue) => context.addIssue(issue)), {
       when: () => true,
     }),

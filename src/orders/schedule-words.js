@@ -1,35 +1,70 @@
 import { addDays } from '#domain/calendar/days.js';
 import { drugLabel } from '#domain/drugs/drug-label.js';
+import { amountLines, datedSteps } from '#domain/orders/ordered-amounts.js';
 import { timesByGiver } from '#domain/orders/time-keys.js';
-import { doseLabel, limitsLabel } from '#src/medications/dose-words.js';
+import { clockTime } from '#domain/records/fields.js';
+import { amountLabel, doseLabel, limitsLabel } from '#src/medications/dose-words.js';
+
+import { frequencyOf } from './schedule-form.js';
 
 const A_SUNDAY = '2023-12-31';
 
 export const weekdayLabel = (format, weekday) => format.weekday(addDays(A_SUNDAY, weekday));
 
+/** Names a row of the order editor's times: by its time once that is typed, and until then by its number. */
+export const timeRowLabel = (t, format, { at }, index) =>
+  clockTime.safeParse(at).success ? format.time(at) : t('orders:editor.time', { number: index + 1 });
+
+function amountSentences(t, format, version) {
+  const lines = amountLines(version);
+  const wordsOf = ({ dose, times, weekdays }) =>
+    t(weekdays ? 'orders:words.amountOn' : 'orders:words.amountAt', {
+      amount: amountLabel(format, dose, version.unit),
+      times: times.map(format.time).join(', '),
+      days: weekdays?.map((weekday) => weekdayLabel(format, weekday)).join(', '),
+    });
+
+  if (!version.steps) return lines.map((line) => `${wordsOf(line)}.`);
+
+  return datedSteps(version).map(({ from, to }, index) => {
+    const amounts = lines.filter(({ step }) => step === index + 1).map(wordsOf);
+    const span = [!to && 'open', from === to && 'day', 'days'].find(Boolean);
+
+    return t(`orders:words.step.${span}`, {
+      from: format.shortDate(from),
+      to: format.shortDate(to),
+      amounts: amounts.join('; ') || t('orders:words.noDose'),
+    });
+  });
+}
+
 /** A version's schedule in sentences. Given `today`, it leaves out a start date that has passed, unless there is an end. */
-export function scheduleWords(t, format, version, today) {
-  const { prn, times, weekdays, everyDays, startDate, endDate } = version;
+export function scheduleSentences(t, format, version, today) {
+  const { prn, times, weekdays, everyDays, monthDay, everyMonths, startDate, endDate } = version;
   const parts = {
     times: times.map(format.time).join(', '),
     days: weekdays?.map((weekday) => weekdayLabel(format, weekday)).join(', '),
-    every: everyDays,
+    every: monthDay ? everyMonths : everyDays,
+    monthDay,
     start: format.date(startDate),
     end: format.date(endDate),
   };
-  const kind = [prn && 'prn', weekdays?.length && 'weekdays', everyDays > 1 && 'interval', 'daily'].find(Boolean);
+  const kind = everyMonths > 1 ? 'months' : frequencyOf(version);
+  const dates = endDate ? t('orders:words.between', parts) : !(today >= startDate) && t('orders:words.from', parts);
 
   return [
     t(`orders:words.schedule.${kind}`, parts),
+    monthDay > 28 && t('orders:words.shortMonths'),
+    ...amountSentences(t, format, version),
     prn && limitsLabel(t, format, version),
     ...timesByGiver(version).map(([giver, own]) =>
       t(`orders:words.givenBy.${giver}`, { times: own.map(format.time).join(', ') }),
     ),
-    endDate ? t('orders:words.between', parts) : !(today >= startDate) && t('orders:words.from', parts),
-  ]
-    .filter(Boolean)
-    .join(' ');
+    kind !== 'once' && dates,
+  ].filter(Boolean);
 }
+
+export const scheduleWords = (t, format, version, today) => scheduleSentences(t, format, version, today).join(' ');
 
 /**
  * A version of an order in full: drug, dose, schedule and instructions. Versions that differ in these never read alike.

@@ -29,6 +29,7 @@ import { useAccount } from '#src/hooks/use-account.js';
 import { useServices } from '#src/hooks/use-services.js';
 import { orderOptions } from '#src/medications/dose-words.js';
 import { orderChanges, orderFormSchema, orderValues } from '#src/orders/order-form.js';
+import { useAmountKind } from '#src/orders/use-amount-kind.js';
 import { saveRecord } from '#src/store/record-thunks.js';
 
 function OrderForm({ clientId, original, title }) {
@@ -74,6 +75,7 @@ function OrderForm({ clientId, original, title }) {
   });
   const { control } = form;
   const [begins, versionsSeen] = useWatch({ control, name: ['begins', 'versionsSeen'] });
+  const amountKind = useAmountKind(control);
   const last = original?.versions.at(-1);
   const field = (name) => ({ control, name, label: t(`orders:field.${name}`) });
   const usual = (name) => ({
@@ -106,7 +108,7 @@ function OrderForm({ clientId, original, title }) {
       )}
       <DrugFields dictionary={checker.dictionary} form={form} />
       <DrugWarnings checker={checker} form={form} />
-      <DoseField {...field('dose')} />
+      {amountKind === 'fixed' ? <DoseField {...field('dose')} /> : null}
       <SuggestedField {...usual('unit')} autoCorrect={false} />
       <SuggestedField {...usual('route')} />
       <Section gap="lg" title={t('orders:editor.schedule')}>

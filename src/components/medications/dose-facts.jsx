@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { drugLabel } from '#domain/drugs/drug-label.js';
 import { dosesOfDrug, totalInDayTo } from '#domain/medications/dose-limits.js';
+import { amountVaries } from '#domain/orders/ordered-amounts.js';
 import { Card } from '#src/components/card.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Text } from '#src/components/text.jsx';
@@ -20,6 +21,7 @@ export function DoseFacts({ context, version, entryId, now }) {
   const { total, uncounted } = totalInDayTo(doses, now);
   const amount = amountLabel(format, total, version.unit);
   const details = [
+    amountVaries(version) && t(version.steps ? 'orders:taper.thisDose' : 'orders:varies.thisDose'),
     version.purpose && t('medications:facts.purpose', { purpose: version.purpose }),
     version.prn && limitsLabel(t, format, version),
     version.prn &&

@@ -14,20 +14,26 @@ import { NumberField } from '#src/forms/number-field.jsx';
 import { TimeField } from '#src/forms/time-field.jsx';
 import { ToggleField } from '#src/forms/toggle-field.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
-import { FREQUENCIES } from '#src/orders/order-form.js';
+import { WEEKDAYS } from '#src/orders/amount-form.js';
+import { FREQUENCIES, timesUsed } from '#src/orders/schedule-form.js';
 import { weekdayLabel } from '#src/orders/schedule-words.js';
+
+import { TaperFields } from './taper-fields.jsx';
+import { VariedAmountFields } from './varied-amount-fields.jsx';
 
 const MOST_TIMES = 24;
 
-function Times({ control }) {
+function Times({ control, frequency }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { fields, append, remove } = useFieldArray({ control, name: 'times' });
   const othersGive = useWatch({ control, name: 'othersGive' });
+  const shown = timesUsed({ frequency, times: fields });
+  const nextRow = Math.max(...fields.map(({ row }, index) => row ?? index)) + 1;
 
   return (
     <>
-      {fields.map(({ id }, index) => (
+      {shown.map(({ id }, index) => (
         <Column key={id} gap="sm">
           <Row align="flex-end">
             <TimeField
@@ -36,7 +42,7 @@ function Times({ control }) {
               name={`times.${index}.at`}
               style={styles.time}
             />
-            {fields.length > 1 ? (
+            {shown.length > 1 ? (
               <IconButton
                 icon="close"
                 label={t('orders:editor.removeTime', { number: index + 1 })}
@@ -55,13 +61,13 @@ function Times({ control }) {
           ) : null}
         </Column>
       ))}
-      {fields.length < MOST_TIMES ? (
+      {frequency !== 'once' && fields.length < MOST_TIMES ? (
         <Button
           compact
           icon="plus"
           title={t('orders:editor.addTime')}
           variant="outline"
-          onPress={() => append({ at: null, giver: 'worker' }, { shouldFocus: false })}
+          onPress={() => append({ row: nextRow, at: null, giver: 'worker', dose: null }, { shouldFocus: false })}
         />
       ) : null}
       <ToggleField
@@ -90,22 +96,35 @@ export function ScheduleFields({ control }) {
         <ChoiceField
           multiple
           {...field('weekdays')}
-          options={[1, 2, 3, 4, 5, 6, 7].map((value) => ({ value, label: weekdayLabel(format, value) }))}
+          options={WEEKDAYS.map((value) => ({ value, label: weekdayLabel(format, value) }))}
         />
       ) : null}
       {frequency === 'interval' ? (
         <NumberField whole {...field('everyDays')} hint={t('orders:editor.everyDaysHint')} />
       ) : null}
+      {frequency === 'monthly' ? (
+        <>
+          <NumberField whole {...field('monthDay')} hint={t('orders:editor.monthDayHint')} />
+          <NumberField whole {...field('everyMonths')} hint={t('orders:editor.everyMonthsHint')} />
+        </>
+      ) : null}
+      {frequency === 'once' ? <DateField {...field('onceOn')} /> : null}
       {frequency === 'prn' ? (
         <>
           <NumberField optional {...field('minIntervalHours')} />
           <DoseField optional {...field('maxPerDay')} hint={t('orders:editor.maximumHint')} unit={unit} />
         </>
       ) : (
-        <Times control={control} />
+        <Times control={control} frequency={frequency} />
       )}
-      <DateField {...field('startDate')} />
-      <DateField optional {...field('endDate')} />
+      <VariedAmountFields control={control} />
+      {frequency === 'taper' ? <TaperFields control={control} /> : null}
+      {['once', 'taper'].includes(frequency) ? null : (
+        <>
+          <DateField {...field('startDate')} />
+          <DateField optional {...field('endDate')} />
+        </>
+      )}
     </>
   );
 }

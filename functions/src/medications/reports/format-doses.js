@@ -4,31 +4,59 @@ import moment from 'moment-timezone';
 import { dayOf } from '../../../../domain/calendar/days.js';
 import { drugLabel } from '../../../../domain/drugs/drug-label.js';
 import { unitFor } from '../../../../domain/medications/unit-words.js';
+import { amountLines, amountsOf, amountVaries } from '../../../../domain/orders/ordered-amounts.js';
+import { intervalOf, isOnceOnly } from '../../../../domain/orders/schedule-days.js';
 import { timesByGiver } from '../../../../domain/orders/time-keys.js';
 import { choiceTitle, flagTitles, formatDay, joinNonEmpty, labelled } from '../../reports/format.js';
 
 export const formatTime = (time) => moment.utc(time, 'HH:mm').format('h:mm A');
 
-/** The amount and route that a version orders, or that an entry says was given. */
-export const formatDose = ({ dose, doseGiven = dose, unit, route }) =>
-  joinNonEmpty([doseGiven && joinNonEmpty([doseGiven, unitFor(doseGiven, unit)], ' '), route], ', ');
+const formatAmounts = (amounts, unit) => joinNonEmpty([amounts.join(' / '), unitFor(Math.max(...amounts), unit)], ' ');
+
+/** The amount and route that a version orders, or that an entry says was given. Amounts that vary are all listed. */
+export function formatDose(source) {
+  const { dose, doseGiven = dose, unit, route } = source;
+  const amounts = doseGiven ? [doseGiven] : amountsOf(source);
+
+  return joinNonEmpty([amounts.length > 0 && formatAmounts(amounts, unit), route], ', ');
+}
 
 // The drug of a dose or a "not given" record, with its strength where the record kept that.
 export const formatDrug = (record) => drugLabel(record.ordered ?? record);
 
-export function formatSchedule(version) {
-  const { prn, times, weekdays, everyDays, minIntervalHours, maxPerDay, unit } = version;
-  const days = joinNonEmpty(
-    [
-      weekdays?.map((weekday) => moment.weekdaysShort(weekday % 7)).join(', '),
-      everyDays > 1 && `every ${everyDays} days`,
-    ],
-    ', ',
+const formatTimes = (times) => times.toSorted().map(formatTime).join(', ');
+
+const formatWeekdays = (weekdays) => weekdays?.map((weekday) => moment.weekdaysShort(weekday % 7)).join(', ');
+
+function formatDays(version) {
+  const { weekdays, monthDay, everyMonths } = version;
+  const interval = intervalOf(version);
+  const months = everyMonths > 1 ? `every ${everyMonths} months` : 'monthly';
+
+  if (monthDay) return `${months} on day ${monthDay}${monthDay > 28 ? ' (or the last day)' : ''}`;
+  if (isOnceOnly(version)) return 'once only';
+
+  return joinNonEmpty([formatWeekdays(weekdays), interval > 1 && `every ${interval} days`], ', ') || 'daily';
+}
+
+/** One of a version's `amountLines`. */
+export function formatAmountLine({ dose, times, weekdays, from, to }, unit) {
+  const when = weekdays ? `on ${formatWeekdays(weekdays)}` : `at ${formatTimes(times)}`;
+
+  return joinNonEmpty(
+    [formatAmounts([dose], unit), when, from && `from ${formatDay(from)}`, to && `to ${formatDay(to)}`],
+    ' ',
   );
+}
+
+export function formatSchedule(version) {
+  const { prn, times, steps, minIntervalHours, maxPerDay, unit } = version;
+  const amounts = amountLines(version).map((line) => formatAmountLine(line, unit));
 
   return joinNonEmpty(
     [
-      prn ? 'as needed' : `${days || 'daily'} at ${times.toSorted().map(formatTime).join(', ')}`,
+      prn ? 'as needed' : `${formatDays(version)} at ${formatTimes(times)}`,
+      amounts.length > 0 && `${steps ? 'as a taper' : 'in amounts that vary'} (${amounts.join('; ')})`,
       ...timesByGiver(version).map(([giver, own]) => `given by the ${giver} at ${own.map(formatTime).join(', ')}`),
       minIntervalHours && `at least ${minIntervalHours} h apart`,
       maxPerDay && `at most ${maxPerDay} ${unitFor(maxPerDay, unit)} in 24 hours`,
@@ -45,7 +73,10 @@ export const firstDayOf = ({ startDate, effectiveFrom }, timezone) => max([start
 
 export const formatOrder = (version, timezone) =>
   joinNonEmpty([
-    `${formatDose(version)}, ${formatSchedule(version)}`,
+    // A grid for one of several amounts must not read as if that amount were given every time.
+    [formatDose(version), formatSchedule(version)].join(
+      amountVaries(version) && version.dose ? '. The whole order: ' : ', ',
+    ),
     joinNonEmpty([`From ${formatDay(firstDayOf(version, timezone))}`, formatDay(version.endDate)], ' to '),
     `Purpose: ${version.purpose || 'not recorded'}`,
     `Prescriber: ${version.prescriber || 'not recorded'}`,

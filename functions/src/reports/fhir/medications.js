@@ -1,14 +1,20 @@
 import groupBy from 'lodash/groupBy.js';
+import max from 'lodash/max.js';
 import min from 'lodash/min.js';
+import pick from 'lodash/pick.js';
 
+import { addDays } from '../../../../domain/calendar/days.js';
 import { drugLabel } from '../../../../domain/drugs/drug-label.js';
 import { versionRecorded } from '../../../../domain/medications/dose-record.js';
 import { holdAt, holdPeriods } from '../../../../domain/orders/holds.js';
 import { importWarning } from '../../../../domain/orders/imported-order.js';
 import { spansOf } from '../../../../domain/orders/order-spans.js';
 import { orderState } from '../../../../domain/orders/order-versions.js';
+import { amountLines, amountsOf, amountVaries, withAmount } from '../../../../domain/orders/ordered-amounts.js';
+import { intervalOf, isOnceOnly, runsOn } from '../../../../domain/orders/schedule-days.js';
 import {
   firstDayOf,
+  formatAmountLine,
   formatDose,
   formatFollowUp,
   formatOmission,
@@ -36,16 +42,34 @@ const drugOf = (drug) => ({
 const prescriptionsOf = (order) =>
   spansOf(order).flatMap((span) => (span.version.stopped ? [] : { ...span, key: `${order.id}/${span.from}` }));
 
+function repeatOf(version) {
+  const frequency = version.times.length;
+
+  if (version.monthDay) return { frequency, period: version.everyMonths ?? 1, periodUnit: 'mo' };
+  if (isOnceOnly(version)) return { count: 1 };
+
+  return intervalOf(version) > 1 && { frequency, period: version.everyDays, periodUnit: 'd' };
+}
+
+// R4 has no element for a day of the month, so a monthly dosage begins on the day of its first dose.
+function startOf(version, timezone) {
+  let day = firstDayOf(version, timezone);
+
+  while (version.monthDay && !runsOn(pick(version, 'startDate', 'monthDay', 'everyMonths'), day)) day = addDays(day, 1);
+
+  return day;
+}
+
 const dosageOf = (version, timezone) => ({
   text: `${formatDose(version)}, ${formatSchedule(version)}`,
   patientInstruction: version.instructions,
   timing: {
     repeat: {
-      boundsPeriod: { start: min([firstDayOf(version, timezone), version.endDate]), end: version.endDate },
+      boundsPeriod: { start: min([startOf(version, timezone), version.endDate]), end: version.endDate },
       ...(!version.prn && {
         timeOfDay: version.times.map((time) => `${time}:00`),
         dayOfWeek: version.weekdays?.map((weekday) => WEEKDAYS[weekday - 1]),
-        ...(version.everyDays > 1 && { frequency: version.times.length, period: version.everyDays, periodUnit: 'd' }),
+        ...repeatOf(version),
       }),
     },
   },
@@ -57,6 +81,22 @@ const dosageOf = (version, timezone) => ({
     denominator: { value: 24, unit: 'h', system: 'http://unitsofmeasure.org', code: 'h' },
   },
 });
+
+// A version whose amount varies has a dosage for each amount. Dosages with the same `sequence` run together.
+function dosagesOf(version, timezone) {
+  if (!amountVaries(version)) return [dosageOf(version, timezone)];
+
+  return amountLines(version).map((line) => {
+    const { dose, times, weekdays = version.weekdays, step = 1, from, to } = line;
+    const dates = { startDate: max([from, version.startDate]), endDate: min([to, version.endDate]) };
+
+    return {
+      ...dosageOf({ ...version, ...dates, dose, times, weekdays }, timezone),
+      sequence: step,
+      text: `${formatAmountLine(line, version.unit)}, ${version.route}`,
+    };
+  });
+}
 
 const formatImportWarning = (order) =>
   ({
@@ -122,7 +162,7 @@ export function orderResources({ orders, holds }, { now, timezone }, { resource,
             .map(formatAllergyReason),
           span.until > now && formatImportWarning(order),
         ]),
-        dosageInstruction: [dosageOf(span.version, timezone)],
+        dosageInstruction: dosagesOf(span.version, timezone),
         priorPrescription: index > 0 ? link('MedicationRequest', all[index - 1].key) : null,
       }),
     );
@@ -132,11 +172,16 @@ export function orderResources({ orders, holds }, { now, timezone }, { resource,
 // The prescription for the version `recorded` that a dose was made under. A version that was withdrawn before it began
 // has none.
 function prescriptionFor(recorded, at, spans) {
-  const alike = spans.filter(
-    ({ version }) => drugLabel(version) === drugLabel(recorded) && formatDose(version) === formatDose(recorded),
-  );
+  const asGiven = (version) => [version, ...amountsOf(version).map((amount) => withAmount(version, amount))];
+  const isAlike = (version) =>
+    drugLabel(version) === drugLabel(recorded) && formatDose(version) === formatDose(recorded);
+  const alike = spans.filter(({ version }) => asGiven(version).some(isAlike));
 
-  return alike.find(({ version }) => version === recorded) ?? alike.findLast(({ from }) => from <= at) ?? alike[0];
+  return (
+    alike.find(({ version }) => asGiven(version).includes(recorded)) ??
+    alike.findLast(({ from }) => from <= at) ??
+    alike[0]
+  );
 }
 
 export function doseResources({ orders, entries, omissions, addenda }, { resource, link, subject, authorOf, time }) {

@@ -1,0 +1,70 @@
+import { dayOf } from '#domain/calendar/days.js';
+import { datedSteps } from '#domain/orders/ordered-amounts.js';
+import { intervalOf, isOnceOnly, nextMonthDay, NO_REPEAT } from '#domain/orders/schedule-days.js';
+
+export const FREQUENCIES = ['daily', 'weekdays', 'interval', 'monthly', 'once', 'taper', 'prn'];
+
+export function frequencyOf(version) {
+  if (version.prn) return 'prn';
+  if (version.steps) return 'taper';
+  if (version.monthDay) return 'monthly';
+  if (version.weekdays?.length) return 'weekdays';
+  if (intervalOf(version) > 1) return 'interval';
+
+  return isOnceOnly(version) ? 'once' : 'daily';
+}
+
+/**
+ * The order editor's values for the days of a version. A taper and a single dose have date fields of their own, since the
+ * start date of the order that they change may be long past.
+ */
+export function dayValues(version, now, timezone) {
+  const today = dayOf(now, timezone);
+  const frequency = frequencyOf(version);
+
+  return {
+    weekdays: [...(version.weekdays ?? [])],
+    everyDays: frequency === 'interval' ? version.everyDays : null,
+    monthDay: version.monthDay ?? null,
+    everyMonths: version.everyMonths ?? 1,
+    startDate: version.startDate ?? today,
+    endDate: version.endDate ?? null,
+    onceOn: frequency === 'once' ? version.startDate : today,
+    taperStart: frequency === 'taper' ? version.startDate : today,
+  };
+}
+
+/** The rows of the editor's times that its frequency uses. */
+export const timesUsed = ({ frequency, times }) => ({ prn: [], once: times.slice(0, 1) })[frequency] ?? times;
+
+/** The first and last day as they are typed. A taper's last day follows from its steps. */
+export const typedDates = ({ frequency, startDate, endDate, onceOn, taperStart }) =>
+  ({
+    once: { startDate: onceOn, endDate: onceOn },
+    taper: { startDate: taperStart, endDate: null },
+  })[frequency] ?? { startDate, endDate: endDate || null };
+
+/** A version's fields for the days that the editor's values give. `steps` are those of a taper, as they are stored. */
+export function dayFields(values, steps, today) {
+  const { frequency, monthDay, everyMonths } = values;
+  const { startDate, endDate } = typedDates(values);
+  const plain = { startDate, endDate, weekdays: null, everyDays: null, monthDay: null, everyMonths: null };
+
+  if (frequency === 'weekdays') return { ...plain, weekdays: [...values.weekdays].sort() };
+  if (frequency === 'interval') return { ...plain, everyDays: values.everyDays };
+
+  if (frequency === 'monthly') {
+    // Months count from the start date, so a start just after the day of the month would skip a whole interval.
+    const firstDay = startDate < today ? startDate : nextMonthDay(monthDay, startDate);
+
+    return { ...plain, monthDay, everyMonths, startDate: firstDay, everyDays: NO_REPEAT };
+  }
+
+  if (frequency === 'taper') {
+    const skipsDoses = steps.some(({ doseByTime }) => Object.values(doseByTime).includes(0));
+
+    return { ...plain, endDate: datedSteps({ startDate, steps }).at(-1).to, everyDays: skipsDoses ? NO_REPEAT : null };
+  }
+
+  return plain;
+}
