@@ -62,11 +62,13 @@ function LockedTimer({ timer }) {
           {failure ?? due}
         </Text>
       </Row>
-      <Row align="stretch">
+      <Row>
         <Button
           compact
-          style={styles.grow}
-          title={t('events:call.button.emergencyServices')}
+          icon="phone"
+          label={t('events:call.button.emergencyServices')}
+          style={styles.call}
+          title="911"
           variant="danger"
           onPress={call.run}
         />
@@ -82,4 +84,4 @@ function LockedTimer({ timer }) {
   );
 }
 
-const styles = StyleSheet.create({ grow: { flex: 1 } });
+const styles = StyleSheet.create({ grow: { flex: 1 }, call: { flexBasis: '35%' } });

@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
+import orderBy from 'lodash/orderBy.js';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { dosePeriod } from '#domain/protocols/seizure-timer.js';
 import { useClientName } from '#src/clients/use-client-name.js';
+import { SafetyChips } from '#src/components/about/safety-chips.jsx';
 import { Button } from '#src/components/button.jsx';
+import { Allergies } from '#src/components/clients/allergies.jsx';
 import { EmergencyCalls } from '#src/components/events/emergency-calls.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { RowGroup } from '#src/components/layout/row-group.jsx';
@@ -14,6 +17,7 @@ import { Section } from '#src/components/layout/section.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { Text } from '#src/components/text.jsx';
+import { useRecordsById } from '#src/hooks/use-record.js';
 import { routes } from '#src/navigation/routes.js';
 import { noteCall, stopTimer } from '#src/protocols/timer-thunks.js';
 import { useProtocolDoses } from '#src/protocols/use-protocol-doses.js';
@@ -31,6 +35,7 @@ export function RunningTimer({ timer }) {
   const navigation = useNavigation();
   const scroll = useRef(null);
   const { id, clientId, steps } = timer;
+  const client = useRecordsById('clients').get(clientId);
   const records = useProtocolDoses(clientId, 'seizure', dosePeriod(timer));
   const { allowed, onTime } = useReminderPermission();
   const { earlier, current, coming } = useTimerSteps(timer);
@@ -70,8 +75,14 @@ export function RunningTimer({ timer }) {
       {coming.length > 0 && (allowed === false || onTime === false) ? (
         <Notice icon="bell-off-outline" message={t('protocols:timer.mayNotRing')} tone="warning" />
       ) : null}
-      {section(t('protocols:timer.earlier'), earlier)}
+      {section(t('protocols:timer.earlier'), orderBy(earlier, 'minute', 'desc'))}
       {section(t('protocols:timer.coming'), coming)}
+      {client ? (
+        <Row wrap gap="xs">
+          <Allergies client={client} />
+          <SafetyChips client={client} />
+        </Row>
+      ) : null}
       <RowGroup>
         <ListRow
           icon="pill"

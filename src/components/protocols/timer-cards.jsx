@@ -10,11 +10,11 @@ import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
+import { every, useNow } from '#src/hooks/use-now.js';
 import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { routes } from '#src/navigation/routes.js';
+import { stopwatchText } from '#src/protocols/protocol-words.js';
 import { selectTimers } from '#src/protocols/timer-thunks.js';
-
-import { Stopwatch } from './stopwatch.jsx';
 
 /** Home's way back to each seizure that is being timed or is not yet saved. */
 export function TimerCards() {
@@ -27,12 +27,14 @@ function TimerCard({ timer }) {
   const navigation = useNavigation();
   const { id: timerId, clientId, startedAt } = timer;
   const running = isRunning(timer);
+  const now = useNow(running ? every(1000, startedAt) : undefined);
+  const elapsed = running ? stopwatchText(format, now - startedAt) : null;
   const title = running ? t('protocols:timer.running') : t('protocols:timer.unsaved');
   const detail = joinWithDots([useClientName(clientId), !running && format.dateTime(startedAt)]);
 
   return (
     <Card
-      label={[title, detail]}
+      label={[title, detail, elapsed]}
       tone="danger"
       onPress={() => navigation.navigate(routes.seizureTimer, { clientId, timerId })}
     >
@@ -43,7 +45,11 @@ function TimerCard({ timer }) {
           </Text>
           <Text>{detail}</Text>
         </Column>
-        {running ? <Stopwatch color="danger" since={startedAt} /> : null}
+        {running ? (
+          <Text color="danger" variant="figure">
+            {elapsed}
+          </Text>
+        ) : null}
         <Icon color="danger" name="chevron-right" />
       </Row>
     </Card>
