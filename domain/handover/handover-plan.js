@@ -1,8 +1,10 @@
 import omit from 'lodash/omit.js';
 
+import { instantOf } from '../calendar/days.js';
 import { holdPeriods } from '../orders/holds.js';
 import { spansOf } from '../orders/order-spans.js';
 import { orderState, versionAt } from '../orders/order-versions.js';
+import { datedSteps } from '../orders/ordered-amounts.js';
 import { sameValue } from '../records/revisions.js';
 
 // The hand-over's news of how a client is to be cared for: allergies, orders, holds and goals. See handover.js.
@@ -59,6 +61,12 @@ function orderKind(order, version, { since, now, timezone }) {
   return changed && 'orderChanged';
 }
 
+// When a running taper last moved on to another step, if it has since the worker's last visit.
+const steppedAt = (version, { since, now, timezone }) =>
+  (version.steps && !version.stopped ? datedSteps(version).slice(1) : [])
+    .map(({ from }) => instantOf(from, '00:00', timezone))
+    .findLast((at) => at > Math.max(since, version.effectiveFrom) && at <= now);
+
 /** The news of an order, if there is any: one item with the `version` in force now and the `upcoming` versions. */
 export function orderNews(order, when) {
   const version = versionAt(order, when.now);
@@ -71,11 +79,14 @@ export function orderNews(order, when) {
       ? [next]
       : [],
   );
-  const kind = orderKind(order, version, when) || (upcoming.length > 0 && 'orderChanging');
-  const starts = [version, ...upcoming].map(({ effectiveFrom }) => effectiveFrom);
+  const stepAt = steppedAt(version, when);
+  const kind =
+    orderKind(order, version, when) || (stepAt && 'orderChanged') || (upcoming.length > 0 && 'orderChanging');
+  const at = stepAt ?? version.effectiveFrom;
+  const starts = [at, ...upcoming.map(({ effectiveFrom }) => effectiveFrom)];
   const key = [order.id, order.versions.length, orderState(order, when.now, when.timezone), ...starts].join('@');
 
-  return kind ? [{ kind, key, at: version.effectiveFrom, record: order, version, upcoming }] : [];
+  return kind ? [{ kind, key, at, record: order, version, upcoming }] : [];
 }
 
 const HOLD_KINDS = {

@@ -4,7 +4,7 @@ import sortBy from 'lodash/sortBy.js';
 import { DAY } from '../calendar/days.js';
 import { ordersOfDrug } from '../drugs/same-drug.js';
 import { orderState, versionAt } from '../orders/order-versions.js';
-import { intervalOf } from '../orders/schedule-days.js';
+import { intervalOf, isOnceOnly } from '../orders/schedule-days.js';
 import { DOSE_WINDOW, wasGiven } from './slot-status.js';
 
 const SHORTEST_MONTH_DAYS = 28;
@@ -26,6 +26,17 @@ export function shortestGap(version) {
 export const leastSafeGap = (version) => (version.prn || version.times.length === 0 ? 0 : shortestGap(version) / 2);
 
 /**
+ * The least safe time between a dose of `version` and another of its own order. A once-only dose that was moved to another
+ * day may have been given on the first, by a worker without signal.
+ */
+export function safeGapWithin({ versions }, version) {
+  const wasMoved =
+    isOnceOnly(version) && versions.some((one) => isOnceOnly(one) && one.startDate !== version.startDate);
+
+  return wasMoved ? 7 * DAY : leastSafeGap(version);
+}
+
+/**
  * A Map from order id to the least safe gap between a dose of `version` at `at` and that order's doses. The Map covers
  * `order` and the orders that it may have replaced, which are the stopped or ended ones for the same drug.
  */
@@ -36,7 +47,7 @@ export function safeGapsByOrder(version, at, { order, orders, timezone }) {
     .filter((other) => ['stopped', 'ended'].includes(orderState(other, at, timezone)))
     .map((other) => [other.id, Math.min(least, leastSafeGap(versionAt(other, at)))]);
 
-  return new Map([[order.id, least], ...replaced].filter(([, gap]) => gap > 0));
+  return new Map([[order.id, safeGapWithin(order, version)], ...replaced].filter(([, gap]) => gap > 0));
 }
 
 const isOnTime = ({ scheduledAt, givenAt }) => Math.abs(givenAt - scheduledAt) <= DOSE_WINDOW;

@@ -2,12 +2,16 @@ import fc from 'fast-check';
 import groupBy from 'lodash/groupBy.js';
 import { expect, test } from 'vitest';
 
-import { DAY, daysFrom, HOUR, MINUTE } from '../calendar/days.js';
+import { anyAmounts, anyDays, changedVersion, expectedAmount } from '#tests/support/order-arbitraries.js';
+
+import { addDays, DAY, dayOf, daysFrom, HOUR, MINUTE } from '../calendar/days.js';
 import { versionsOnArrival } from '../orders/order-arrival.js';
 import { versionAt, withStop, withVersion } from '../orders/order-versions.js';
+import { dosesOf } from '../orders/time-keys.js';
+import { versionToGive } from './dose-record.js';
 import { slotsBetween } from './dose-slots.js';
 
-const RUNS = { seed: 4127, numRuns: 100 };
+const RUNS = { seed: 4127, numRuns: 200 };
 const HALF_HOUR = 30 * MINUTE;
 
 // Each starts two days before the clocks change there: by an hour either way, at midnight, and by half an hour.
@@ -29,9 +33,9 @@ const anyChange = fc.record({
     fc.record(
       {
         times: times(1, 4),
-        dose: fc.integer({ min: 1, max: 9 }),
+        amounts: anyAmounts,
+        days: anyDays,
         weekdays: fc.option(fc.subarray([1, 2, 3, 4, 5, 6, 7], { minLength: 1 })),
-        everyDays: fc.constantFrom(null, 2, 3),
         prn: fc.boolean(),
       },
       { requiredKeys: ['times'] },
@@ -45,7 +49,7 @@ const orderOf = (first) => ({
 });
 const facts = (slots) => slots.map(({ id, scheduledAt, version }) => [id, scheduledAt, version.dose]).sort();
 
-test('no change alters the past, repeats a slot or leaves one due while stopped', () => {
+test('no change alters the past, repeats a slot, gives one a wrong amount or leaves one due while stopped', () => {
   fc.assert(
     fc.property(place, times(1, 4), fc.array(anyChange, { maxLength: 6 }), ([timezone, start], first, changes) => {
       let order = orderOf(first);
@@ -55,7 +59,9 @@ test('no change alters the past, repeats a slot or leaves one due while stopped'
         now += waited;
 
         const past = facts(slotsBetween(order, start - DAY, now, timezone));
-        const versions = fields ? withVersion(order, fields, now + lead, timezone) : withStop(order, now + lead);
+        const versions = fields
+          ? withVersion(order, changedVersion(order, fields, dayOf(now, timezone)), now + lead, timezone)
+          : withStop(order, now + lead);
 
         order = { id: 'o', versions: versionsOnArrival({ id: 'o', versions }, order, { now, timezone }) };
         expect(facts(slotsBetween(order, start - DAY, now, timezone))).toEqual(past);
@@ -64,7 +70,17 @@ test('no change alters the past, repeats a slot or leaves one due while stopped'
       const slots = slotsBetween(order, start - DAY, now + 4 * DAY, timezone);
 
       expect(new Set(slots.map(({ id }) => id)).size).toBe(slots.length);
-      for (const slot of slots) expect(versionAt(order, slot.scheduledAt)).toBe(slot.version);
+
+      for (const slot of slots) {
+        const stored = versionAt(order, slot.scheduledAt);
+        const { time, dayShift } = dosesOf(stored).find(({ key }) => key === slot.key);
+        const dose = expectedAmount(stored, addDays(slot.day, dayShift - slot.dayShift), time);
+
+        expect(dose).toBeGreaterThan(0);
+        expect(slot.version).toEqual({ ...stored, dose });
+        expect(versionToGive(order, { ...slot, slotId: slot.id, givenAt: slot.scheduledAt })).toBe(slot.version);
+      }
+
       expect(slots.filter(({ version }) => version.stopped || version.prn)).toEqual([]);
     }),
     RUNS,

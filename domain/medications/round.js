@@ -4,6 +4,7 @@ import { orderState, versionAt } from '../orders/order-versions.js';
 import { dosesOf } from '../orders/time-keys.js';
 import { stillCounts } from '../records/voiding.js';
 import { followUpAt, takesFollowUp } from './follow-ups.js';
+import { isCarriedRareDose } from './rare-doses.js';
 import { awaitsEntry, DOSE_WINDOW, statusOf } from './slot-status.js';
 
 // An unrecorded dose leaves the round as the next day's comes due, so that the two are never offered together.
@@ -20,11 +21,13 @@ const justMovedPastMidnight = (slot) =>
 /**
  * The slots that the round shows: today's, yesterday's that are unrecorded or were recorded today, and tomorrow's that
  * are already due. An unrecorded dose that was just moved past midnight into yesterday is left out, because it may have
- * been recorded the day before, and the round reads no records that old.
+ * been recorded the day before, and the round reads no records that old. A missed monthly or once-only dose stays
+ * for a week.
  */
-export const roundSlots = (slots, { now, today, midnight }) =>
+export const roundSlots = (slots, { now, today, midnight, orders = [], timezone }) =>
   slots.filter((slot) => {
     if (slot.day > today) return now >= slot.scheduledAt - DOSE_WINDOW;
+    if (awaitsEntry(slot) && isCarriedRareDose(slot, { orders, today, timezone })) return true;
     if (awaitsEntry(slot))
       return now < slot.scheduledAt + CARRIED_FOR && (slot.day === today || !justMovedPastMidnight(slot));
 

@@ -15,6 +15,7 @@ import { useToday } from '#src/hooks/use-today.js';
 
 import { chartClients } from './chart-clients.js';
 import { useDoseRecords } from './use-dose-records.js';
+import { useRareSlots } from './use-rare-slots.js';
 import { useReminders } from './use-reminders.js';
 import { RoundContext } from './use-round.js';
 import { useRoundScope } from './use-round-scope.js';
@@ -44,6 +45,7 @@ export function RoundProvider({ children }) {
     () => (loading ? [] : chartClients(clients, { orders, holds, entries, omissions }, { from, to, timezone })),
     [loading, clients, orders, holds, entries, omissions, from, to, timezone],
   );
+  const rare = useRareSlots(orders, today);
   const turns = useMemo(
     () => roundChangeTimes({ slots: charted, entries, orders, holds }),
     [charted, entries, orders, holds],
@@ -75,9 +77,23 @@ export function RoundProvider({ children }) {
       followUps,
       hasReminders,
       mustUpdate,
-      slots: roundSlots(charted, { now, today, midnight }),
+      slots: roundSlots([...rare, ...charted], { ...records, now, today, midnight }),
     }),
-    [records, scope, loading, now, today, from, midnight, clientsById, followUps, hasReminders, mustUpdate, charted],
+    [
+      records,
+      scope,
+      loading,
+      now,
+      today,
+      from,
+      midnight,
+      clientsById,
+      followUps,
+      hasReminders,
+      mustUpdate,
+      rare,
+      charted,
+    ],
   );
 
   return <RoundContext value={round}>{children}</RoundContext>;

@@ -3,7 +3,7 @@ import unionBy from 'lodash/unionBy.js';
 
 import { DAY } from '../../../domain/calendar/days.js';
 import { doseFlags, hadReaction } from '../../../domain/medications/dose-flags.js';
-import { leastSafeGap } from '../../../domain/medications/dose-gaps.js';
+import { safeGapWithin } from '../../../domain/medications/dose-gaps.js';
 import { LONGEST_REACH_DAYS } from '../../../domain/medications/dose-limits.js';
 import { versionToGive } from '../../../domain/medications/dose-record.js';
 import { sameValue } from '../../../domain/records/revisions.js';
@@ -13,7 +13,7 @@ import { keepDoubleDoseInStep, keepNurseHoldInStep } from './double-doses.js';
 import { findOpenMissedAlert, keepMissedInStep } from './missed-doses.js';
 import { findRecordsOnSlotDays, slotRefusal } from './slot-records.js';
 
-const widestSafeGap = ({ versions }) => Math.max(0, ...versions.map(leastSafeGap));
+const widestSafeGap = (order) => Math.max(0, ...order.versions.map((version) => safeGapWithin(order, version)));
 
 // The doses on other days that a scheduled dose may come too close to. They are read only if the order's doses are over
 // a day apart, the order has just changed, or one order for the drug has just replaced another. The usual daily dose
@@ -22,7 +22,7 @@ async function neighboursOf(unit, entry) {
   const order = await unit.get('medOrders', entry.orderId);
   const reach = 2 * widestSafeGap(order);
   const isWithin = (span, at) => Math.abs(entry.givenAt - at) < span;
-  const isSparse = reach > DAY && 2 * leastSafeGap(versionToGive(order, entry)) > DAY;
+  const isSparse = reach > DAY && 2 * safeGapWithin(order, versionToGive(order, entry)) > DAY;
   const changed = order.versions.slice(1).some(({ effectiveFrom }) => isWithin(reach, effectiveFrom));
   const ofDrug = [order, ...(order.sameDrug ?? [])];
   // The `mattersUntil` of an order that runs to its end date is up to two days past that date, hence the extra days.

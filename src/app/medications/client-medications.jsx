@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { addDays } from '#domain/calendar/days.js';
 import { checklistsAmong } from '#domain/medications/checklist.js';
+import { recentRareDays } from '#domain/medications/rare-doses.js';
 import { asNeededOrders } from '#domain/medications/round.js';
-import { chartSlots } from '#domain/medications/slot-status.js';
+import { awaitsEntry, chartSlots } from '#domain/medications/slot-status.js';
 import { holdAt, holdPeriods } from '#domain/orders/holds.js';
 import { DayStrip } from '#src/components/day-strip.jsx';
 import { EmptyState } from '#src/components/empty-state.jsx';
@@ -32,12 +33,16 @@ export function ClientMedicationsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { clientId } = route.params;
   const { isSupervisor } = useAccount();
-  const { now, today } = useRound();
+  const round = useRound();
+  const { now, today } = round;
   const [chosen, setChosen] = useState(route.params.day ?? null);
   const day = chosen ?? today;
   const records = useDoseRecords({ clientId, from: day, to: day });
   const { orders, holds, loading, complete } = records;
   const slots = useMemo(() => (records.loading ? [] : chartSlots({ ...records, from: day, to: day })), [records, day]);
+  const isCarried = (slot) =>
+    slot.clientId === clientId && awaitsEntry(slot) && recentRareDays(slot.order, today).includes(slot.day);
+  const carried = day === today ? round.slots.filter(isCarried) : [];
   const offered = day === today && !records.client?.archived ? asNeededOrders(orders, now, records.timezone) : [];
   const taken = sortBy(
     records.entries.filter((entry) => !entry.slotId && entry.day === day),
@@ -64,6 +69,20 @@ export function ClientMedicationsScreen({ navigation, route }) {
       ) : null}
       {loading ? <Loading /> : null}
       {loading || complete ? null : <NotDownloaded downloading={records.downloading} />}
+      {carried.length > 0 ? (
+        <Section title={t('orders:list.stillToGive')}>
+          {carried.map((slot) => (
+            <SlotCard
+              key={slot.id}
+              day={day}
+              now={now}
+              slot={slot}
+              status={shownSlotStatus(slot, round)}
+              today={today}
+            />
+          ))}
+        </Section>
+      ) : null}
       {slots.length > 0 ? (
         <Section title={t('medications:round.scheduled')}>
           {checklistsAmong(slots.filter((slot) => shownSlotStatus(slot, { now, complete }) === 'due')).map(
@@ -93,7 +112,7 @@ export function ClientMedicationsScreen({ navigation, route }) {
           ))}
         </Section>
       ) : null}
-      {!loading && complete && slots.length === 0 && !hasAsNeeded ? (
+      {!loading && complete && slots.length + carried.length === 0 && !hasAsNeeded ? (
         <EmptyState
           action={
             isSupervisor

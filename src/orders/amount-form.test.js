@@ -1,0 +1,115 @@
+import { expect, test } from 'vitest';
+
+import { nextSlots } from '#domain/medications/dose-slots.js';
+import { formatOfOrder } from '#domain/orders/order-format.js';
+import { NO_REPEAT } from '#domain/orders/schedule-days.js';
+import { orderSchema } from '#domain/orders/schemas.js';
+import { formatFor } from '#src/i18n/format.js';
+import { i18n } from '#src/i18n/i18n.js';
+
+import { orderChanges, orderFormSchema, orderValues } from './order-form.js';
+import { versionWords } from './schedule-words.js';
+
+// A Monday.
+const NOW = Date.UTC(2026, 5, 1, 6);
+const FILLED = { drugName: 'Prednisone', dose: 5, unit: 'mg', route: 'oral', times: [{ at: '08:00' }] };
+const schema = orderFormSchema({ now: () => NOW });
+const entered = (order, typed) => ({ ...orderValues(order, NOW, 'UTC'), ...typed });
+const saved = (order, typed) => orderChanges(order, schema.parse(entered(order, typed)), NOW, 'UTC');
+const step = (days, time0, time1) => ({ days, doses: { time0, time1 } });
+const taper = (...taperSteps) => ({ frequency: 'taper', taperSteps });
+const TWICE = [
+  { at: '20:00', dose: 2 },
+  { at: '08:00', dose: 1 },
+];
+const dosesOf = (order) =>
+  nextSlots(order, NOW, 4, 'UTC')
+    .map(({ day, version }) => `${day.slice(5)} ${version.dose}`)
+    .join(', ');
+
+test.for([
+  {
+    typed: taper(step(2, 40), step(1, 20)),
+    doses: '06-01 40, 06-02 40, 06-03 20',
+    words: '40 / 20 mg · oral. A taper. Jun 1 to Jun 2: 40 mg at 8:00 AM. Jun 3: 20 mg at 8:00 AM.',
+    inFormat1: { dose: null, endDate: '2026-06-03' },
+  },
+  {
+    typed: { ...taper(step(1, 10, 20), step(null, 0, 5)), times: TWICE, lastStepGoesOn: true },
+    doses: '06-01 20, 06-01 10, 06-02 5, 06-03 5',
+    words: 'Jun 1: 20 mg at 8:00 AM; 10 mg at 8:00 PM. From Jun 2 on: 5 mg at 8:00 AM.',
+    inFormat1: { dose: null, everyDays: NO_REPEAT },
+  },
+  {
+    typed: { varies: true, times: TWICE },
+    doses: '06-01 1, 06-01 2, 06-02 1, 06-02 2',
+    words: '1 mg at 8:00 AM. 2 mg at 8:00 PM.',
+    inFormat1: { dose: null },
+  },
+  {
+    typed: {
+      frequency: 'weekdays',
+      weekdays: [1, 3, 7],
+      varies: true,
+      variesBy: 'weekday',
+      weekdayDoses: { day1: 5, day2: 'x', day3: 2.5, day7: 5 },
+    },
+    doses: '06-01 5, 06-03 2.5, 06-07 5, 06-08 5',
+    words: '5 mg on Mon, Sun. 2.5 mg on Wed.',
+    inFormat1: { dose: null, weekdays: [1, 3, 7] },
+  },
+  {
+    typed: { frequency: 'monthly', monthDay: 15, everyMonths: 3, startDate: '2026-06-20' },
+    doses: '07-15 5, 10-15 5, 01-15 5, 04-15 5',
+    words: 'Every 3 months, on day 15 at 8:00 AM. From Jul 15, 2026.',
+    inFormat1: { dose: 5, startDate: '2026-07-15', everyDays: NO_REPEAT },
+  },
+])('an order that reads "$words" is charted so, and opens unchanged', ({ typed, doses, words, inFormat1 }) => {
+  const order = { versions: orderSchema.shape.versions.parse(saved(null, { ...FILLED, ...typed }).versions) };
+
+  expect(dosesOf(order)).toBe(doses);
+  expect(versionWords(i18n.t, formatFor('en', 'UTC'), order.versions[0])).toContain(words);
+  expect(saved(order, {}).versions).toMatchObject([inFormat1]);
+  expect(formatOfOrder(order)).toBe(2);
+});
+
+test('a single dose has one time, whatever was typed before', () => {
+  const order = saved(null, { ...FILLED, frequency: 'once', onceOn: '2026-06-09', times: TWICE, varies: true });
+
+  expect(dosesOf(order)).toBe('06-09 5');
+  expect(orderValues(order, NOW, 'UTC')).toMatchObject({ frequency: 'once', onceOn: '2026-06-09' });
+});
+
+test('an old order that becomes a taper starts its first step today', () => {
+  const old = saved(null, { ...FILLED, startDate: '2025-01-01' });
+
+  expect(dosesOf(saved(old, taper(step(1, 4), step(1, 2))))).toBe('06-01 4, 06-02 2');
+});
+
+test.each([
+  ['dose', { dose: null }],
+  ['dose', { dose: 0 }],
+  ['monthDay', { frequency: 'monthly', monthDay: 32 }],
+  ['everyMonths', { frequency: 'monthly', monthDay: 1, everyMonths: 13 }],
+  ['onceOn', { frequency: 'once', onceOn: null, startDate: 'x' }],
+  ['times.0.dose', { varies: true }],
+  ['weekdayDoses.day3', { frequency: 'weekdays', weekdays: [3], varies: true, variesBy: 'weekday' }],
+  ['taperSteps.0.doses.time0', taper(step(1, 0), step(1, 0))],
+  ['taperSteps.1.doses.time0', taper(step(1, 4), step(1, null))],
+  ['taperSteps.1.days', taper(step(1, 4), step(null, 2))],
+])('a wrong %s is explained at its field', (field, typed) => {
+  const { error } = schema.safeParse(entered(null, { ...FILLED, ...typed }));
+
+  expect(error.issues.map(({ path }) => path.join('.'))).toEqual([field]);
+});
+
+test.for([
+  { dose: null },
+  { doseByTime: { '08:00': 1 } },
+  { dose: null, doseByTime: { '09:00': 1 } },
+  { dose: null, doseByWeekday: { 1: 5 } },
+])('an order with %j, which lacks an amount or has two, cannot be stored', (fields) => {
+  const [version] = saved(null, FILLED).versions;
+
+  expect(orderSchema.shape.versions.safeParse([{ ...version, ...fields }]).success).toBe(false);
+});
