@@ -114,7 +114,8 @@ function slotNews(slot, when) {
 
   if (given.length > 1 && given.some((entry) => arrivedAt(entry) > when.since)) return item('doubleDose', given.length);
   if (nurseHold && [nurseHold, ...given].some(isNews)) return item('givenAgainstNurse', nurseHold.id);
-  if (omission && !slot.entry) return isNews(omission) ? item('omitted', omission.id) : [];
+  if (omission && !slot.entry)
+    return isNews(omission) && omission.reason !== 'notNeeded' ? item('omitted', omission.id) : [];
   // A dose that was overdue before `since` is news only if its records changed, as when voiding an entry leaves it
   // missed.
   if (

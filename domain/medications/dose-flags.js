@@ -4,11 +4,21 @@ import { versionForSlot } from '../orders/ordered-amounts.js';
 import { stillCounts } from '../records/voiding.js';
 import { foldName } from '../typing/fold-text.js';
 import { differsFrom, doseConcerns, nurseHoldOn } from './dose-checks.js';
+import { hasChangedReading } from './dose-readings.js';
 import { versionToGive } from './dose-record.js';
 import { isDoubled } from './double-doses.js';
 import { DOSE_WINDOW, wasGiven } from './slot-status.js';
 
-const ON_CALL_FLAGS = ['doubleDose', 'givenAgainstNurse', 'givenDespiteAllergy', 'reaction', 'tooSoon', 'overMaximum'];
+const ON_CALL_FLAGS = [
+  'doubleDose',
+  'givenAgainstNurse',
+  'givenAgainstReading',
+  'noReading',
+  'givenDespiteAllergy',
+  'reaction',
+  'tooSoon',
+  'overMaximum',
+];
 
 // People answer an empty "Reaction" box in these ways when there was none.
 const NO_REACTION = /^(|-+|no|none|n\/?a|nil|no reactions?|none (noted|observed|seen)|ninguna|nada|sin reaccion)\.?$/;
@@ -24,7 +34,7 @@ const wasAnotherProduct = (entry, order) =>
     (version) => version && foldName(drugLabel(version)) !== foldName(drugLabel(entry.ordered)),
   );
 
-/** The flags that bring a dose entry before a supervisor. `context` is that of `doseConcerns`. */
+/** The flags that bring a dose entry before a supervisor. `context` is that of `doseConcerns`, with any `readings`. */
 export function doseFlags(entry, context) {
   if (!stillCounts(entry)) return [];
 
@@ -44,6 +54,9 @@ export function doseFlags(entry, context) {
   const raised = {
     reaction: hadReaction(entry),
     givenDespiteAllergy: concerns.has('givenDespiteAllergy'),
+    givenAgainstReading: concerns.has('givenAgainstReading'),
+    noReading: concerns.has('noReading'),
+    readingChanged: wasGiven(entry) && hasChangedReading(entry, context.readings),
     overMaximum: concerns.has('overMaximum'),
     outdatedApp: entry.outdatedApp,
     totalUnknown: concerns.has('totalUnknown'),

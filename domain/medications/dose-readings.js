@@ -1,6 +1,7 @@
 import pick from 'lodash/pick.js';
 
 import { MINUTE } from '../calendar/days.js';
+import { withAmount } from '../orders/ordered-amounts.js';
 import { needsReading, rulingOn } from '../orders/reading-rules.js';
 import { latestReading } from '../readings/reading-history.js';
 import { measuresOf } from '../readings/reading-types.js';
@@ -27,6 +28,13 @@ export const changedSince = (kept, reading) => Boolean(reading) && !(stillCounts
 /** Whether any of a record's readings has changed. `readings` are their present copies. */
 export const hasChangedReading = ({ readingsTaken }, readings = []) =>
   readings.some((reading) => readingsTaken?.some((kept) => kept.id === reading.id && changedSince(kept, reading)));
+
+/** A version with its sliding scale's amount as `dose`, if the readings give one. Any other version is returned as it is. */
+export function withScaleAmount(version, readings) {
+  const amount = version.slidingScale && rulingOn(version, readings).dose;
+
+  return amount ? withAmount(version, amount) : version;
+}
 
 /** The concern about a dose that is given without its reading, or although the order says not to after that reading. */
 export function readingConcern({ readingsTaken }, version) {

@@ -27,7 +27,9 @@ import { chartSlots, leadingEntry, statusOf, versionShown, wasGiven } from './sl
  * @property {?import('./slot-status.js').ChartedSlot} slot
  *
  * @typedef {object} GridMark
- * @property {'given' | 'differs' | 'refused' | 'omitted'} kind A dose 'differs' if it was given, but not as its row says.
+ * @property {'given' | 'differs' | 'refused' | 'omitted' | 'heldByRule' | 'notNeeded'} kind A dose 'differs' if it was given,
+ *   but not as its row says.
+ * @property {number} [amount] What was given, where the row has a sliding scale or a range.
  * @property {string} initials
  * @property {object} record
  */
@@ -48,7 +50,7 @@ function legendOf(records) {
 
 /** Rows with the same key are for one dose of one order, and go under one heading. */
 export const doseKeyOf = ({ orderId, version }) =>
-  JSON.stringify([orderId, drugLabel(version), version.dose, version.unit, version.route]);
+  JSON.stringify([orderId, drugLabel(version), version.dose, version.doseUpTo, version.unit, version.route]);
 
 const rowIdOf = (item) => `${doseKeyOf(item)} ${item.slot?.key} ${item.time}`;
 
@@ -80,10 +82,13 @@ const asNeededItems = ({ entries, orders, timezone }) =>
   });
 
 function kindOf({ record, version }) {
-  if (!record.status) return 'omitted';
+  if (!record.status) return ['heldByRule', 'notNeeded'].includes(record.reason) ? record.reason : 'omitted';
 
   return wasGiven(record) && differsFrom(version, record) ? 'differs' : record.status;
 }
+
+const amountToShow = ({ record, version }) =>
+  ((version.slidingScale || version.doseUpTo) && record.doseGiven) || undefined;
 
 function clashOf(entries, slot, records) {
   const order = entries.length > 0 && records.orders.find(({ id }) => id === entries[0].orderId);
@@ -108,7 +113,12 @@ export function monthGrid({ month, now, ...records }) {
   );
   const legend = legendOf(items.flatMap(({ record }) => record ?? []));
   const initialsOf = new Map(legend.map(({ userId, initials }) => [userId, initials]));
-  const markOf = (item) => ({ kind: kindOf(item), initials: initialsOf.get(item.record.userId), record: item.record });
+  const markOf = (item) => ({
+    kind: kindOf(item),
+    amount: amountToShow(item),
+    initials: initialsOf.get(item.record.userId),
+    record: item.record,
+  });
 
   function cellOf(own) {
     const [{ slot }] = own;

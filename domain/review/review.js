@@ -13,6 +13,8 @@ const URGENT = [
   'importStopped',
   'importMissing',
   'importChanged',
+  'givenAgainstReading',
+  'callNurse',
   'givenDespiteAllergy',
   'allergyMatch',
   'reaction',
@@ -24,6 +26,8 @@ const URGENT = [
   'tooSoon',
   'orderStopped',
   'givenOnHold',
+  'noReading',
+  'readingChanged',
   'missedDose',
 ];
 
@@ -37,6 +41,7 @@ const NOT_URGENT = [
   'doseDiffers',
   'refusedDose',
   'refusedButTaken',
+  'heldByRule',
   'omittedDose',
   'omittedButGiven',
   'awayDatedBack',

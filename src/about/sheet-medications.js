@@ -6,6 +6,7 @@ import { drugLabel } from '#domain/drugs/drug-label.js';
 import { waitingStop } from '#domain/handover/waiting-reports.js';
 import { wasGiven } from '#domain/medications/slot-status.js';
 import { holdAt, holdPeriods } from '#domain/orders/holds.js';
+import { instructionsOf } from '#domain/orders/instructions.js';
 import { orderState, versionAt } from '#domain/orders/order-versions.js';
 import { amountLabel, doseLabel, holdLabel } from '#src/medications/dose-words.js';
 import { scheduleWords } from '#src/orders/schedule-words.js';
@@ -45,7 +46,7 @@ export function sheetMedications({ client, orders, holds, entries, complete, now
       drug: drugLabel(version),
       directions: [
         `${doseLabel(format, version)}. ${scheduleWords(t, format, version, dayOf(now, timezone))}`,
-        version.instructions,
+        instructionsOf(version),
         version.purpose && t('medications:facts.purpose', { purpose: version.purpose }),
       ].filter(Boolean),
       warnings: [hold && holdLabel(t, hold), waitingStop(client, order, now) && t('about:sheet.stopWaiting')].filter(

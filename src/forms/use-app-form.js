@@ -35,7 +35,7 @@ import { useFieldFrames } from './use-field-frames.js';
  *   `reset` clears the form for the next entry.
  * @param {(values: object, form: object) => *} options.onSave Gets the schema's output. It returns false to stay with
  *   nothing saved, as after a declined question, and throws to show a failure.
- * @returns {object} What useForm gives, with `submit`, `saving` and `leave`.
+ * @returns {object} What useForm gives, with `submit`, `saving`, `leave` and `leaveBy`.
  */
 export function useAppForm({ draftKey, schema, defaultValues, alwaysKept, restore, merge, after = 'back', onSave }) {
   const navigation = useNavigation();
@@ -151,13 +151,15 @@ export function useAppForm({ draftKey, schema, defaultValues, alwaysKept, restor
   }
 
   // Closes the form without a question, as when its record has just been removed.
-  async function leave() {
+  async function leaveBy(navigate) {
     mayLeave.current = true;
     await dropDraft();
-    navigation.goBack();
+    navigate();
   }
+
+  const leave = () => leaveBy(() => navigation.goBack());
 
   const crossing = { fields: crossed, shown: choice ?? 'record', choose };
 
-  return { ...form, leave, submit, saving, failure, frames, restored: Boolean(draft), crossing, startOver };
+  return { ...form, leave, leaveBy, submit, saving, failure, frames, restored: Boolean(draft), crossing, startOver };
 }

@@ -6,6 +6,7 @@ import checklist from '../../locales/en/checklist.json';
 import clock from '../../locales/en/clock.json';
 import common from '../../locales/en/common.json';
 import credentials from '../../locales/en/credentials.json';
+import dosing from '../../locales/en/dosing.json';
 import drafts from '../../locales/en/drafts.json';
 import drugs from '../../locales/en/drugs.json';
 import events from '../../locales/en/events.json';
@@ -43,6 +44,7 @@ export const en = {
   clock,
   common,
   credentials,
+  dosing,
   drafts,
   drugs,
   events,

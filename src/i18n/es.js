@@ -6,6 +6,7 @@ import checklist from '../../locales/es/checklist.json';
 import clock from '../../locales/es/clock.json';
 import common from '../../locales/es/common.json';
 import credentials from '../../locales/es/credentials.json';
+import dosing from '../../locales/es/dosing.json';
 import drafts from '../../locales/es/drafts.json';
 import drugs from '../../locales/es/drugs.json';
 import events from '../../locales/es/events.json';
@@ -43,6 +44,7 @@ export const es = {
   clock,
   common,
   credentials,
+  dosing,
   drafts,
   drugs,
   events,

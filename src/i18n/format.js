@@ -39,6 +39,8 @@ function createFormat(language, timezone) {
   const duration = (ms) => formatMinutes(Math.floor(Math.max(ms, 0) / MINUTE));
 
   return {
+    // For a label that is mostly figures, and needs a word in the same language.
+    t,
     time,
     day,
     date,

@@ -2,15 +2,18 @@ import omit from 'lodash/omit.js';
 import { z } from 'zod';
 
 import { dayOf } from '#domain/calendar/days.js';
+import { SITES } from '#domain/medications/sites.js';
 import { DOSE_WINDOW } from '#domain/medications/slot-status.js';
 import { amount, instant, longText, shortText, wholeBetween } from '#domain/records/fields.js';
 import { optional, requiredWhen, rule } from '#src/forms/schema.js';
 
+import { READING_DEFAULTS, readingIssues } from './reading-first.js';
+
 const TEXTS = ['unit', 'route', 'reaction', 'refusalReason', 'prnReason', 'varianceReason', 'notes'];
 const DOSAGE = ['doseGiven', 'unit', 'route', 'varianceReason'];
+const READING_FIELDS = Object.keys(READING_DEFAULTS);
 
 const isRefusal = ({ status }) => status === 'refused';
-const isGiving = (values) => !isRefusal(values);
 const namesTime = ({ timing }) => timing === 'earlier';
 
 /** The form's values for an entry, or for the part of one that the order supplies. */
@@ -20,6 +23,8 @@ export const valuesFrom = (entry) => ({
   givenAt: entry.givenAt ?? null,
   doseGiven: entry.doseGiven ?? null,
   painScale: entry.painScale ?? null,
+  site: entry.site ?? null,
+  ...READING_DEFAULTS,
 });
 
 /**
@@ -27,10 +32,10 @@ export const valuesFrom = (entry) => ({
  * `now` is the moment of saving.
  */
 export function fieldsFrom({ timing, changeReason, ...values }, now) {
-  const unused = isRefusal(values) ? ['doseGiven', 'unit', 'route', 'prnReason'] : ['refusalReason'];
+  const unused = isRefusal(values) ? ['doseGiven', 'unit', 'route', 'site', 'prnReason'] : ['refusalReason'];
 
   return {
-    ...values,
+    ...omit(values, READING_FIELDS),
     ...Object.fromEntries(unused.map((name) => [name, null])),
     status: values.status ?? 'given',
     givenAt: timing === 'earlier' ? values.givenAt : now,
@@ -41,25 +46,39 @@ export function fieldsFrom({ timing, changeReason, ...values }, now) {
  * The values to restore from a new entry's draft. `occasion` is { openedAt, orderedFrom }: when the form opened and
  * which version of the order it showed. The draft has the same two from its own form. An amount typed for another
  * version is dropped, and an old draft's time is asked for again. An old as-needed draft may be about another dose, so
- * it also loses its dosage, status and pain score.
+ * it also loses its dosage, status, site and pain score. An old reading must not decide a dose that is given now, so it goes
+ * whenever the time is asked for again, and so does the amount that it gave.
  */
 export function restoredDose(draft, occasion, asNeeded) {
   const old = Math.abs(occasion.openedAt - draft.openedAt) > DOSE_WINDOW;
   const otherDose = old && asNeeded;
+  const asksTime = otherDose || (old && !namesTime(draft));
+  const losesReading = asksTime && READING_FIELDS.some((field) => field in draft);
   const kept = omit(draft, [
     ...Object.keys(occasion),
-    ...(otherDose || draft.orderedFrom !== occasion.orderedFrom ? DOSAGE : []),
-    ...(otherDose ? ['status', 'givenAt', 'painScale'] : []),
+    ...(otherDose || losesReading || draft.orderedFrom !== occasion.orderedFrom ? DOSAGE : []),
+    ...(otherDose ? ['status', 'givenAt', 'site', 'painScale'] : []),
+    ...(losesReading ? READING_FIELDS : []),
   ]);
 
-  return otherDose || (old && !namesTime(draft)) ? { ...kept, timing: null } : kept;
+  return asksTime ? { ...kept, timing: null } : kept;
 }
 
 /**
  * The dose form's schema. `needsReason(values)` says whether the dose checks call for a `varianceReason`. `original` is
- * the entry being edited, if any.
+ * the entry being edited, if any. `stepOf(values)` gives the form's ReadingStep.
  */
-export function doseFormSchema({ clock, timezone, asNeeded, original, needsReason, needsChangeReason }) {
+export function doseFormSchema({
+  clock,
+  timezone,
+  asNeeded,
+  original,
+  needsReason,
+  needsChangeReason,
+  stepOf,
+  needsSite,
+}) {
+  const isGiving = (values) => !isRefusal(values) && !stepOf(values).withholds;
   const typedTime = (test) => (values) =>
     !namesTime(values) ||
     typeof values.givenAt !== 'number' ||
@@ -74,6 +93,8 @@ export function doseFormSchema({ clock, timezone, asNeeded, original, needsReaso
       // shown.
       givenAt: z.unknown(),
       doseGiven: z.unknown(),
+      ...Object.fromEntries(READING_FIELDS.map((field) => [field, z.unknown()])),
+      site: z.enum(SITES).nullable(),
       unit: optional(shortText),
       route: optional(shortText),
       painScale: optional(wholeBetween(0, 10)),
@@ -103,9 +124,14 @@ export function doseFormSchema({ clock, timezone, asNeeded, original, needsReaso
       requiredWhen('doseGiven', isGiving),
       rule(
         'doseGiven',
-        (values) => isRefusal(values) || amount.safeParse(values.doseGiven).success,
+        (values) => !isGiving(values) || amount.safeParse(values.doseGiven).success,
         'validation:positive',
       ),
+      z.superRefine(
+        (values, context) => readingIssues(stepOf(values), values).forEach((issue) => context.addIssue(issue)),
+        { when: () => true },
+      ),
+      requiredWhen('site', (values) => isGiving(values) && needsSite(values)),
       requiredWhen('unit', isGiving),
       requiredWhen('route', isGiving),
       requiredWhen('refusalReason', isRefusal, 'medications:form.errors.refusalReason'),

@@ -2,6 +2,7 @@ import { drugLabel } from '#domain/drugs/drug-label.js';
 import { unitFor } from '#domain/medications/unit-words.js';
 import { amountsOf, amountVaries } from '#domain/orders/ordered-amounts.js';
 import { joinWithDots } from '#src/i18n/join-with-dots.js';
+import { readingLabel } from '#src/readings/reading-words.js';
 
 export const amountLabel = (format, amount, unit) =>
   [format.number(amount), unitFor(amount, unit)].filter(Boolean).join(' ');
@@ -10,6 +11,12 @@ export const amountLabel = (format, amount, unit) =>
 function amountsLabel(format, source) {
   const amount = source.dose ?? source.doseGiven;
 
+  if (source.doseUpTo)
+    return format.t('dosing:range', {
+      least: format.number(amount),
+      most: amountLabel(format, source.doseUpTo, source.unit),
+    });
+  if (source.slidingScale && !amount) return format.t('dosing:scale.name');
   if (amount || !amountVaries(source)) return amountLabel(format, amount, source.unit);
 
   const amounts = amountsOf(source);
@@ -26,8 +33,17 @@ export const whenLabel = (format, at, today, day = today) =>
 
 export const holdLabel = (t, { kind, reason }) => [t(`medications:hold.${kind}`), reason].filter(Boolean).join(': ');
 
-export const omissionLabel = (t, { reason, notes }) =>
-  [reason !== 'other' && t(`fields:value.${reason}`), notes].filter(Boolean).join(': ');
+export const siteLabel = (t, { site }) => site && t(`fields:value.${site}`);
+
+/** Such as "Blood sugar: 212 mg/dL · Left thigh". */
+export const readingsAndSite = (t, { readingsTaken, site }) =>
+  joinWithDots([...(readingsTaken ?? []).map((reading) => readingLabel(t, reading)), siteLabel(t, { site })]);
+
+export const omissionLabel = (t, { reason, notes, readingsTaken }) =>
+  joinWithDots([
+    [reason !== 'other' && t(`fields:value.${reason}`), notes].filter(Boolean).join(': '),
+    readingsAndSite(t, { readingsTaken }),
+  ]);
 
 export const limitsLabel = (t, format, { minIntervalHours, maxPerDay, unit }) =>
   [

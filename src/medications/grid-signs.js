@@ -3,6 +3,8 @@ export const SIGNS = {
   differs: '*',
   refused: '✕',
   omitted: '∅',
+  heldByRule: '▽',
+  notNeeded: '0',
   overdue: '!',
   doubleDose: '!!',
   givenAgainstNurse: '!∅',
@@ -14,6 +16,8 @@ export const SIGNS = {
 };
 
 const TITLE_KEYS = {
+  heldByRule: 'fields:value.heldByRule',
+  notNeeded: 'fields:value.notNeeded',
   differs: 'flags:doseDiffers.title',
   doubleDose: 'flags:doubleDose.title',
   givenAgainstNurse: 'flags:givenAgainstNurse.title',
@@ -23,11 +27,14 @@ const TITLE_KEYS = {
 export const signTitle = (t, name) => t(TITLE_KEYS[name] ?? `medications:status.${name}`);
 
 /**
- * What a cell of the month grid shows, line by line, as [{ name, initials }]. A dose is not called overdue while its entry
+ * What a cell of the month grid shows, line by line, as [{ name, initials, amount }]. A dose is not called overdue while its entry
  * could be among the records that are not on the phone.
  */
 export function cellLines({ status, clash, marks }, complete) {
   if (marks.length === 0) return [{ name: status === 'overdue' && !complete ? 'unknown' : status }];
 
-  return [...(clash ? [{ name: clash }] : []), ...marks.map(({ kind, initials }) => ({ name: kind, initials }))];
+  return [
+    ...(clash ? [{ name: clash }] : []),
+    ...marks.map(({ kind, initials, amount }) => ({ name: kind, initials, amount })),
+  ];
 }

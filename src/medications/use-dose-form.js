@@ -6,11 +6,21 @@ import { useDispatch } from 'react-redux';
 
 import { doseConcerns } from '#domain/medications/dose-checks.js';
 import { needsOnCall } from '#domain/medications/dose-flags.js';
-import { doseRecord, orderedFields, versionRecorded, versionToGive } from '#domain/medications/dose-record.js';
+import { keptReading, withScaleAmount } from '#domain/medications/dose-readings.js';
+import {
+  doseRecord,
+  omissionRecord,
+  orderedFields,
+  versionRecorded,
+  versionToGive,
+} from '#domain/medications/dose-record.js';
 import { doseRights } from '#domain/medications/dose-rights.js';
-import { DOSE_WINDOW } from '#domain/medications/slot-status.js';
+import { DOSE_WINDOW, wasGiven } from '#domain/medications/slot-status.js';
+import { SCALE_MEASURE } from '#domain/orders/reading-rules.js';
+import { isOutsideLimits } from '#domain/readings/reading-limits.js';
 import { useAppForm } from '#src/forms/use-app-form.js';
 import { useAccount } from '#src/hooks/use-account.js';
+import { useAction } from '#src/hooks/use-action.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { useServices } from '#src/hooks/use-services.js';
 import { routes } from '#src/navigation/routes.js';
@@ -18,8 +28,11 @@ import { createRecord, editRecord } from '#src/store/record-thunks.js';
 import { useToast } from '#src/toast/use-toast.js';
 
 import { doseFormSchema, fieldsFrom, restoredDose, valuesFrom } from './dose-form.js';
+import { readingStep } from './reading-first.js';
 import { useDosageForTime } from './use-dosage-for-time.js';
-import { entryParams } from './use-open-slot.js';
+import { useDoseReadings } from './use-dose-readings.js';
+import { entryParams, slotParams } from './use-open-slot.js';
+import { useScaleAmount } from './use-scale-amount.js';
 
 /** The form that records a dose on `slot`, or as needed without one, or that edits `original`. */
 export function useDoseForm({ context, slot, original, prnReason }) {
@@ -31,6 +44,7 @@ export function useDoseForm({ context, slot, original, prnReason }) {
   const toast = useToast();
   const now = useNow();
   const { order, timezone } = context;
+  const readings = useDoseReadings(context, { day: slot?.day, now });
   // The id is chosen now, so that the checks never mistake this entry for a colleague's once it is saved.
   const [id] = useState(() => cipher.randomId());
   const base = original ?? {
@@ -49,27 +63,77 @@ export function useDoseForm({ context, slot, original, prnReason }) {
   const versionOf = (entry) => (keepsItsOrder(entry) ? versionRecorded(original, order) : versionToGive(order, entry));
   const concernsOf = (entry) => doseConcerns(entry, context, versionOf(entry));
 
-  // The entry for the dose checks. A half-typed time or amount is replaced by the ordered one, so that it raises no
-  // concern of its own.
-  function entryOf(values, at) {
-    const entry = { ...base, ...fieldsFrom(values, at) };
-    const givenAt = typeof entry.givenAt === 'number' ? entry.givenAt : Math.min(base.scheduledAt ?? at, at);
-    const { dose } = versionOf({ ...base, givenAt });
+  // A half-typed time is replaced by the ordered one, so that it raises no concern of its own.
+  function timeOf(values, at) {
+    const { givenAt } = fieldsFrom(values, at);
 
-    return { ...entry, givenAt, doseGiven: typeof entry.doseGiven === 'number' ? entry.doseGiven : dose };
+    return typeof givenAt === 'number' ? givenAt : Math.min(base.scheduledAt ?? at, at);
   }
+
+  const versionFor = (values, at = clock.now()) => versionOf({ ...base, givenAt: timeOf(values, at) });
+  // An edit asks for no reading. A reading is corrected on its own screen.
+  const stepOf = (values, at) => readingStep(original ? {} : versionFor(values, at), values);
+  // A dose that was given with no site on record can still be corrected in other ways.
+  const needsSite = (values) => Boolean(versionFor(values).siteKind) && original?.status !== 'given';
+
+  // The entry for the dose checks. A half-typed amount is likewise replaced by the ordered one.
+  function entryOf(values, at) {
+    const { typed, withholds } = stepOf(values, at);
+    const entry = { readingsTaken: typed, ...base, ...fieldsFrom(values, at), givenAt: timeOf(values, at) };
+    const { dose } = withScaleAmount(versionOf(entry), entry.readingsTaken);
+
+    if (withholds) return { ...entry, status: 'omitted' };
+
+    return { ...entry, doseGiven: typeof entry.doseGiven === 'number' ? entry.doseGiven : dose };
+  }
+
+  // A reading that is still to be typed is an empty field, and nothing to warn of.
+  const concernsFor = (values, at) =>
+    concernsOf(entryOf(values, at)).filter(({ name }) => name !== 'noReading' || !stepOf(values, at).isWaiting);
 
   function needsReason(values) {
     const known = original && !original.varianceReason ? concernsOf(original).map(({ name }) => name) : [];
 
-    return concernsOf(entryOf(values, clock.now())).some(({ name }) => !known.includes(name));
+    return concernsFor(values, clock.now()).some(({ name }) => !known.includes(name));
   }
 
   async function create(fields) {
     const entry = await dispatch(createRecord('medAdmins', doseRecord({ order, slot, timezone }, { id, ...fields })));
 
     toast(t(`medications:form.saved.${entry.status}`));
-    if (needsOnCall(entry, context)) navigation.replace(routes.dose, entryParams(entry));
+
+    return entry;
+  }
+
+  // An as-needed dose has no slot to explain, and a slot that is given or already explained needs only the new reading.
+  const explainsSlot = ({ outcome }) =>
+    Boolean(slot) && !slot.entries.some(wasGiven) && slot.omission?.reason !== outcome;
+
+  async function withhold(ruling, { givenAt, readingsTaken, notes, varianceReason }) {
+    const fields = { reason: ruling.outcome, readingsTaken, notes, varianceReason };
+
+    if (explainsSlot(ruling))
+      await dispatch(createRecord('omissions', omissionRecord(slot, versionOf({ ...base, givenAt }), fields)));
+    toast(explainsSlot(ruling) ? t(`dosing:ruling.saved.${ruling.outcome}`) : t('dosing:ruling.savedReading'));
+  }
+
+  // The readings are saved first, so that they are kept whatever becomes of the dose.
+  async function record(values, at) {
+    const { typed, ruling, withholds } = stepOf(values, at);
+    const entered = fieldsFrom(values, at);
+    const notes = withholds && !explainsSlot(ruling) ? entered.notes : null;
+    const saved = await readings.save(typed, entered.givenAt, notes);
+
+    if (!saved) return false;
+
+    const fields = { ...entered, readingsTaken: saved.length > 0 ? saved.map(keptReading) : null };
+    const entry = await (withholds ? withhold(ruling, fields) : create(fields));
+    const worrying = saved.find((reading) => reading.createdAt >= at && isOutsideLimits(reading));
+
+    if (entry && needsOnCall(entry, context)) navigation.replace(routes.dose, entryParams(entry));
+    else if (worrying) navigation.replace(routes.reading, entryParams(worrying));
+
+    return true;
   }
 
   function edit(fields, reason) {
@@ -79,13 +143,17 @@ export function useDoseForm({ context, slot, original, prnReason }) {
     return dispatch(editRecord('medAdmins', original, { ...fields, ...ordered }, { reason }));
   }
 
-  const { dose, unit, route, effectiveFrom } = versionOf({ givenAt: now, ...base });
+  const { dose, doseUpTo, unit, route, effectiveFrom } = withScaleAmount(
+    versionOf({ givenAt: now, ...base }),
+    original?.readingsTaken,
+  );
   const occasion = original ? {} : { openedAt: now, orderedFrom: effectiveFrom };
-  const ordered = original?.status === 'given' ? {} : { doseGiven: dose, unit, route };
+  // With a range, only the worker knows how much she gave.
+  const ordered = original?.status === 'given' ? {} : { doseGiven: doseUpTo ? null : dose, unit, route };
   const usualTiming = overdue ? null : 'now';
   const form = useAppForm({
     draftKey: `dose/${original?.id ?? slot?.id ?? order.id}`,
-    schema: doseFormSchema({ clock, timezone, asNeeded, original, needsReason, needsChangeReason }),
+    schema: doseFormSchema({ clock, timezone, asNeeded, original, needsReason, needsChangeReason, stepOf, needsSite }),
     defaultValues: {
       ...valuesFrom({ prnReason, ...original, ...ordered }),
       timing: original ? 'earlier' : usualTiming,
@@ -94,16 +162,31 @@ export function useDoseForm({ context, slot, original, prnReason }) {
     },
     alwaysKept: Object.keys(occasion),
     restore: (draft) => (original ? draft : restoredDose(draft, occasion, asNeeded)),
-    onSave: (values) =>
-      original ? edit(fieldsFrom(values), values.changeReason) : create(fieldsFrom(values, clock.now())),
+    onSave: (values) => (original ? edit(fieldsFrom(values), values.changeReason) : record(values, clock.now())),
   });
   const values = useWatch({ control: form.control });
   const entry = entryOf(values, now);
-  const version = versionOf(entry);
+  const version = withScaleAmount(versionOf(entry), entry.readingsTaken);
+  const step = stepOf(values, now);
 
   useDosageForTime(form, { version, chosenTime: original ? null : `${values.timing} ${values.givenAt}` });
+  useScaleAmount(form, version, values[SCALE_MEASURE]);
+
+  // Opens the "not given" form. A reading that was typed is saved on the way, so that it is not lost.
+  const explain = useAction(async () => {
+    const open = () => navigation.replace(routes.omission, slotParams(slot));
+
+    if (step.typed.length === 0) open();
+    else if (await readings.save(step.typed, Math.min(timeOf(values, clock.now()), clock.now()), values.notes || null))
+      await form.leaveBy(open);
+  });
 
   return {
+    context,
+    step,
+    explainsSlot: explainsSlot(step.ruling),
+    explain: explain.run,
+    freshReading: (type) => readings.fresh(type, timeOf(values, clock.now())),
     form,
     values,
     entry,
@@ -112,6 +195,6 @@ export function useDoseForm({ context, slot, original, prnReason }) {
     asNeeded,
     overdue,
     needsChangeReason,
-    concerns: concernsOf(entry),
+    concerns: concernsFor(values, now),
   };
 }

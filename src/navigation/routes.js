@@ -21,6 +21,7 @@ export const routes = {
   dose: 'Dose', // { id, day, clientId }
   doseEditor: 'DoseEditor', // { id, day, clientId }
   followUp: 'FollowUp', // { id, day, clientId }: the as-needed dose
+  patchRemoval: 'PatchRemoval', // { id, day, clientId }: the dose that put it on
   omission: 'Omission', // { clientId, orderId, slotId, day }
   orderEditor: 'OrderEditor', // { clientId, id? }
   orders: 'Orders', // { clientId }

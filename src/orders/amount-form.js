@@ -13,11 +13,12 @@ const VARIES_BY = { daily: ['time', 'weekday'], weekdays: ['time', 'weekday'], i
 /** What the amount can depend on under a frequency. */
 export const waysToVary = (frequency) => VARIES_BY[frequency] ?? [];
 
-/** How the order editor's values give the amount: 'fixed', by 'time', by 'weekday' or by the steps of a 'taper'. */
-export function amountKindOf({ frequency, varies, variesBy }) {
+/** How the order editor's values give the amount: 'fixed', by 'time', by 'weekday', by a sliding 'scale' or by the steps of a 'taper'. */
+export function amountKindOf({ frequency, varies, variesBy, usesScale }) {
   const ways = varies ? waysToVary(frequency) : [];
 
   if (frequency === 'taper') return 'taper';
+  if (usesScale) return 'scale';
 
   return ways.includes(variesBy) ? variesBy : (ways[0] ?? 'fixed');
 }
@@ -81,6 +82,7 @@ function stepChecks(values, index) {
 // For each kind of amount, the fields that it shows, as [name, schema, message].
 const CHECKS = {
   fixed: () => [],
+  scale: () => [],
   time: (values) => timesUsed(values).map((_, index) => [`times.${index}.dose`, amount]),
   weekday: (values) => weekdaysUsed(values).map((weekday) => [weekdayDoseName(weekday), amount]),
   taper: (values) => values.taperSteps.flatMap((_, index) => stepChecks(values, index)),

@@ -1,9 +1,12 @@
 import { drugLabel } from '#domain/drugs/drug-label.js';
+import { instructionsOf } from '#domain/orders/instructions.js';
 import { doseLabel } from '#src/medications/dose-words.js';
 
 import { scheduleWords } from './schedule-words.js';
 
 const TEXT_FIELDS = ['instructions', 'purpose', 'prescriber', 'rxcui'];
+
+const textOf = (version, field) => (field === 'instructions' ? instructionsOf(version) : version[field]);
 
 /** What is new in the version `next`, in sentences. */
 export function changeWords(t, format, version, next) {
@@ -13,7 +16,7 @@ export function changeWords(t, format, version, next) {
     `${drugLabel(one)}.`,
     `${doseLabel(format, one)}.`,
     scheduleWords(t, format, one),
-    ...TEXT_FIELDS.map((field) => `${t(`orders:field.${field}`)}: ${one[field] || t('orders:list.removed')}`),
+    ...TEXT_FIELDS.map((field) => `${t(`orders:field.${field}`)}: ${textOf(one, field) || t('orders:list.removed')}`),
   ];
   const known = version.stopped ? sentencesOf(version).slice(-TEXT_FIELDS.length) : sentencesOf(version);
 

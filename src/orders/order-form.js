@@ -3,6 +3,7 @@ import pick from 'lodash/pick.js';
 import { z } from 'zod';
 
 import { dayOf, instantOf } from '#domain/calendar/days.js';
+import { instructionsOf, storedInstructions } from '#domain/orders/instructions.js';
 import { versionAt, withVersion } from '#domain/orders/order-versions.js';
 import { OTHER_GIVERS } from '#domain/orders/schemas.js';
 import { amount, clockTime, day, instant, longText, name, shortText, wholeBetween } from '#domain/records/fields.js';
@@ -10,6 +11,7 @@ import { changedFields } from '#domain/records/revisions.js';
 import { isBlank, optional, requiredWhen, rule } from '#src/forms/schema.js';
 
 import { amountFields, amountKindOf, amountValues, checkAmounts } from './amount-form.js';
+import { checkRules, largestDose, ruleFields, ruleValues } from './rule-form.js';
 import { dayFields, dayValues, FREQUENCIES, frequencyOf, timesUsed } from './schedule-form.js';
 
 const TEXTS = ['drugName', 'strength', 'unit', 'route', 'instructions', 'purpose', 'prescriber', 'rxcui'];
@@ -48,6 +50,8 @@ export function orderValues(order, now, timezone) {
     frequency: order && !last && !known.prn ? null : frequencyOf(known),
     ...dayValues(known, now, timezone),
     ...amountValues(known),
+    ...ruleValues(known),
+    instructions: instructionsOf(known) ?? '',
     times: (known.times?.length ? known.times : [null]).map((at, row) => ({
       row,
       at,
@@ -70,12 +74,15 @@ export function orderChanges(order, values, now, timezone) {
   const { frequency, begins, effectiveFrom, linkedOrderIds, othersGive } = values;
   const times = timesUsed(values);
   const amounts = amountFields(values);
+  const rules = ruleFields(values);
   const prn = frequency === 'prn';
   const last = order?.versions.at(-1);
   const from = { today: instantOf(dayOf(now, timezone), '00:00', timezone), now, later: effectiveFrom }[begins];
   const fields = {
     ...pick(values, TEXTS),
     ...amounts,
+    ...rules,
+    instructions: storedInstructions({ ...rules, instructions: values.instructions }),
     ...dayFields(values, amounts.steps, dayOf(now, timezone)),
     prn,
     times: times.map(({ at }) => at).sort(),
@@ -132,7 +139,7 @@ export const scheduleSchema = (clock, shape = {}) =>
     onlyFor('prn', 'maxPerDay', optional(amount), 'validation:positive'),
     rule(
       'maxPerDay',
-      ({ frequency, maxPerDay, dose }) => frequency !== 'prn' || !(maxPerDay && maxPerDay < dose),
+      (values) => values.frequency !== 'prn' || !(values.maxPerDay && values.maxPerDay < largestDose(values)),
       'orders:editor.errors.maximum',
     ),
     rule(
@@ -142,6 +149,7 @@ export const scheduleSchema = (clock, shape = {}) =>
     ),
     z.superRefine(checkTimes, { when: () => true }),
     z.superRefine(checkAmounts, { when: () => true }),
+    z.superRefine(checkRules, { when: () => true }),
   );
 
 const hasFixedDose = (values) => amountKindOf(values) === 'fixed';

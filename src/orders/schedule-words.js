@@ -1,10 +1,12 @@
 import { addDays } from '#domain/calendar/days.js';
 import { drugLabel } from '#domain/drugs/drug-label.js';
+import { instructionsOf } from '#domain/orders/instructions.js';
 import { amountLines, datedSteps } from '#domain/orders/ordered-amounts.js';
 import { timesByGiver } from '#domain/orders/time-keys.js';
 import { clockTime } from '#domain/records/fields.js';
 import { amountLabel, doseLabel, limitsLabel } from '#src/medications/dose-words.js';
 
+import { ruleWords } from './rule-words.js';
 import { frequencyOf } from './schedule-form.js';
 
 const A_SUNDAY = '2023-12-31';
@@ -56,6 +58,7 @@ export function scheduleSentences(t, format, version, today) {
     t(`orders:words.schedule.${kind}`, parts),
     monthDay > 28 && t('orders:words.shortMonths'),
     ...amountSentences(t, format, version),
+    ruleWords(t, format, version),
     prn && limitsLabel(t, format, version),
     ...timesByGiver(version).map(([giver, own]) =>
       t(`orders:words.givenBy.${giver}`, { times: own.map(format.time).join(', ') }),
@@ -73,7 +76,7 @@ export const versionWords = (t, format, version) =>
   [
     `${drugLabel(version)}: ${doseLabel(format, version)}.`,
     version.stopped ? `${t('orders:state.stopped')}.` : scheduleWords(t, format, version),
-    !version.stopped && version.instructions,
+    !version.stopped && instructionsOf(version),
   ]
     .filter(Boolean)
     .join(' ');

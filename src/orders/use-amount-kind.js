@@ -4,7 +4,10 @@ import { amountKindOf } from './amount-form.js';
 
 /** `amountKindOf` the order editor's present values. */
 export function useAmountKind(control) {
-  const [frequency, varies, variesBy] = useWatch({ control, name: ['frequency', 'varies', 'variesBy'] });
+  const [frequency, varies, variesBy, usesScale] = useWatch({
+    control,
+    name: ['frequency', 'varies', 'variesBy', 'usesScale'],
+  });
 
-  return amountKindOf({ frequency, varies, variesBy });
+  return amountKindOf({ frequency, varies, variesBy, usesScale });
 }

@@ -10,6 +10,7 @@ import { useFormat } from '#src/hooks/use-format.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
 import { versionWords } from '#src/orders/schedule-words.js';
 import { stepsText } from '#src/protocols/protocol-words.js';
+import { readingLabel } from '#src/readings/reading-words.js';
 import { daysLabel } from '#src/tasks/task-words.js';
 import { useCredentialWords } from '#src/team/use-credential-words.js';
 
@@ -29,6 +30,7 @@ const CHOICE_FIELDS = [
   'report',
   'readingType',
   'eventType',
+  'site',
   'stoolSize',
   'taskType',
 ];
@@ -59,6 +61,7 @@ export function useFieldWords() {
     if (field === 'at' || field.endsWith('At')) return format.dateTime(value);
     if (field === 'radiusM') return `${format.number(feetIn(value))} ft`;
     if (field === 'versions') return versionWords(t, format, value.at(-1));
+    if (field === 'readingsTaken') return value.map((reading) => readingLabel(t, reading)).join('\n');
     if (field === 'drugs') return allergiesIn(value).join('; ');
     if (field === 'allergyReasons') return value.map(({ allergy, reason }) => `${allergy}: ${reason}`).join('\n');
     if (field === 'told') return toldText(value, (party) => partyLabel(t, party), format.dateTime);

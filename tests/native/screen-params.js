@@ -30,6 +30,7 @@ export function screenParams({ agency, today, caregivers: [caregiver], cases, re
     [routes.administration]: slot,
     [routes.dose]: latest('medAdmins'),
     [routes.doseEditor]: latest('medAdmins'),
+    [routes.patchRemoval]: latest('medAdmins'),
     [routes.followUp]: latest('medAdmins'),
     [routes.asNeededDay]: slot,
     [routes.omission]: slot,

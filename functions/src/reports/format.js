@@ -61,7 +61,7 @@ export function clockOf(timezone) {
   };
 }
 
-const CHOICE_FIELDS = ['status', 'result', 'eventType', ...WHEREABOUTS_FIELDS];
+const CHOICE_FIELDS = ['status', 'result', 'site', 'eventType', ...WHEREABOUTS_FIELDS];
 
 /** One entry of a record's history, as a line for each field that changed. */
 export function formatChangedFields({ before, after }, clock) {

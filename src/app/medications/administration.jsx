@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 
@@ -13,6 +12,8 @@ import { DoseFacts } from '#src/components/medications/dose-facts.jsx';
 import { DoseFields } from '#src/components/medications/dose-fields.jsx';
 import { EntryCard } from '#src/components/medications/entry-card.jsx';
 import { OmissionNotices } from '#src/components/medications/omission-notices.jsx';
+import { PatchesStillOn } from '#src/components/medications/patches-still-on.jsx';
+import { ReadingFirst } from '#src/components/medications/reading-first.jsx';
 import { StaleSyncNotice } from '#src/components/medications/stale-sync-notice.jsx';
 import { WithDose } from '#src/components/medications/with-dose.jsx';
 import { Notice } from '#src/components/notice.jsx';
@@ -23,27 +24,42 @@ import { useToday } from '#src/hooks/use-today.js';
 import { whenLabel } from '#src/medications/dose-words.js';
 import { useDoseForm } from '#src/medications/use-dose-form.js';
 import { useJustOpened } from '#src/medications/use-just-opened.js';
-import { slotParams } from '#src/medications/use-open-slot.js';
-import { routes } from '#src/navigation/routes.js';
 
 function AdministrationForm({ context, slot, prnReason }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const navigation = useNavigation();
   const justOpened = useJustOpened();
   const dose = useDoseForm({ context, slot, prnReason });
-  const { form, entry, version, concerns, now } = dose;
+  const { form, entry, version, concerns, now, step, explainsSlot, explain } = dose;
   const refusing = entry.status === 'refused';
   const when = slot ? whenLabel(format, slot.scheduledAt, today) : t('medications:asNeeded.title');
   const earlier = slot?.entries.filter(({ id }) => id !== entry.id) ?? [];
-  const explain = () => navigation.replace(routes.omission, slotParams(slot));
+  const overrules = concerns.some(({ name }) => name === 'givenAgainstReading');
 
-  function setStatus(status) {
-    form.setValue('status', status, { shouldDirty: true });
+  function choose(field, value) {
+    form.setValue(field, value, { shouldDirty: true });
     form.clearErrors();
   }
+
+  const setStatus = (status) => choose('status', status);
+
+  function saveLabel() {
+    if (refusing) return t('medications:form.saveRefusal');
+    if (!step.withholds) return t('medications:status.given');
+
+    return explainsSlot ? t(`dosing:ruling.save.${step.ruling.outcome}`) : t('dosing:ruling.saveReading');
+  }
+
+  const overruleButton = (
+    <Button
+      compact
+      title={overrules ? t('dosing:ruling.followOrder') : t('dosing:ruling.giveAnyway')}
+      variant="clear"
+      onPress={() => choose('givesAnyway', !overrules)}
+    />
+  );
 
   const otherOutcomes = refusing ? (
     <Button compact title={t('medications:form.notRefused')} variant="clear" onPress={() => setStatus(null)} />
@@ -70,10 +86,10 @@ function AdministrationForm({ context, slot, prnReason }) {
 
   return (
     <FormScreen
-      footer={otherOutcomes}
+      footer={step.withholds || overrules ? overruleButton : otherOutcomes}
       form={form}
       saveDisabled={justOpened}
-      saveLabel={refusing ? t('medications:form.saveRefusal') : t('medications:status.given')}
+      saveLabel={saveLabel()}
       subtitle={`${fullName(context.client)} · ${when}`}
       title={refusing ? t('medications:form.refusalTitle') : t('medications:form.title')}
     >
@@ -91,6 +107,8 @@ function AdministrationForm({ context, slot, prnReason }) {
       <StaleSyncNotice now={now} />
       <DrugNotes order={context.order} version={version} />
       <DoseFacts context={context} entryId={entry.id} now={now} version={version} />
+      <PatchesStillOn context={context} entryId={entry.id} />
+      <ReadingFirst client={context.client} dose={dose} />
       <DoseFields day={slot?.day} dose={dose} />
       {earlier.length > 0 ? (
         <Section title={t('medications:dose.others')}>

@@ -14,6 +14,8 @@ import { ClientHeading } from '#src/components/medications/client-heading.jsx';
 import { EntryCard } from '#src/components/medications/entry-card.jsx';
 import { FollowUpSection } from '#src/components/medications/follow-up-section.jsx';
 import { OmissionNotices } from '#src/components/medications/omission-notices.jsx';
+import { PatchNotice } from '#src/components/medications/patch-notice.jsx';
+import { ReadingsTaken } from '#src/components/medications/readings-taken.jsx';
 import { VoidButton } from '#src/components/medications/void-button.jsx';
 import { WithDose } from '#src/components/medications/with-dose.jsx';
 import { Notice } from '#src/components/notice.jsx';
@@ -80,6 +82,8 @@ function Dose({ entry, context }) {
       <FlagList compact={urgent} flags={flags.filter((flag) => flag !== 'refusedDose')} />
       {urgent ? <OnCallNotice flags={flags} record={unsent ?? entry} /> : null}
       <RecordStanding record={entry} />
+      <ReadingsTaken record={entry} />
+      <PatchNotice entry={entry} order={context.order} today={today} />
       <RecordFields record={pick(entry, DETAILS)} />
       <OmissionNotices omissions={context.omissions.filter((omission) => omission.slotId === slotId)} />
       {mayStillGive ? (

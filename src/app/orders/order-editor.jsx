@@ -13,6 +13,7 @@ import { DoseField } from '#src/components/medications/dose-field.jsx';
 import { SuggestedField } from '#src/components/medications/suggested-field.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { OrderEndings } from '#src/components/orders/order-endings.jsx';
+import { RuleFields } from '#src/components/orders/rule-fields.jsx';
 import { ScheduleFields } from '#src/components/orders/schedule-fields.jsx';
 import { SchedulePreview } from '#src/components/orders/schedule-preview.jsx';
 import { WithOriginal } from '#src/components/records/with-original.jsx';
@@ -111,6 +112,7 @@ function OrderForm({ clientId, original, title }) {
       {amountKind === 'fixed' ? <DoseField {...field('dose')} /> : null}
       <SuggestedField {...usual('unit')} autoCorrect={false} />
       <SuggestedField {...usual('route')} />
+      <RuleFields control={control} />
       <Section gap="lg" title={t('orders:editor.schedule')}>
         <ScheduleFields control={control} />
         <AmountFields checker={checker} form={form} />

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { drugLabel } from '#domain/drugs/drug-label.js';
 import { isSerious } from '#domain/handover/handover.js';
 import { wasGiven } from '#domain/medications/slot-status.js';
+import { instructionsOf } from '#domain/orders/instructions.js';
 import { isUrgent } from '#domain/review/review.js';
 import { codeStatusLines, dietLines, riskLabels } from '#src/about/about-words.js';
 import { ListRow } from '#src/components/list-row.jsx';
@@ -13,7 +14,7 @@ import { eventLabel } from '#src/events/event-words.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { joinWithDots } from '#src/i18n/join-with-dots.js';
-import { doseLabel, omissionLabel } from '#src/medications/dose-words.js';
+import { doseLabel, omissionLabel, readingsAndSite } from '#src/medications/dose-words.js';
 import { entryParams, slotParams } from '#src/medications/use-open-slot.js';
 import { useRound } from '#src/medications/use-round.js';
 import { routes } from '#src/navigation/routes.js';
@@ -47,7 +48,7 @@ function orderLines({ kind, at, version, upcoming }, t, format, today) {
   const words = (one) =>
     one.stopped
       ? t('orders:state.stopped')
-      : [`${doseLabel(format, one)}.`, scheduleWords(t, format, one, today), excerpt(one.instructions)]
+      : [`${doseLabel(format, one)}.`, scheduleWords(t, format, one, today), excerpt(instructionsOf(one))]
           .filter(Boolean)
           .join(' ');
   const present = {
@@ -85,6 +86,7 @@ const dose = timed('pill', ofRecord(routes.dose), (entry, t, format) => [
     .filter((flag) => isUrgent(flag) && flag !== 'reaction')
     .map((flag) => t(`flags:${flag}.title`)),
   wasGiven(entry) && doseLabel(format, entry),
+  readingsAndSite(t, entry),
   ...['refusalReason', 'prnReason', 'varianceReason', 'notes'].map((field) => entry[field]),
 ]);
 

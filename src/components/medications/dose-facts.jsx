@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { drugLabel } from '#domain/drugs/drug-label.js';
 import { dosesOfDrug, totalInDayTo } from '#domain/medications/dose-limits.js';
+import { instructionsOf } from '#domain/orders/instructions.js';
 import { amountVaries } from '#domain/orders/ordered-amounts.js';
 import { Card } from '#src/components/card.jsx';
 import { Column } from '#src/components/layout/column.jsx';
@@ -23,6 +24,7 @@ export function DoseFacts({ context, version, entryId, now }) {
   const details = [
     amountVaries(version) && t(version.steps ? 'orders:taper.thisDose' : 'orders:varies.thisDose'),
     version.purpose && t('medications:facts.purpose', { purpose: version.purpose }),
+    version.removeAfterHours && t('dosing:patch.words', { hours: format.number(version.removeAfterHours) }),
     version.prn && limitsLabel(t, format, version),
     version.prn &&
       last &&
@@ -38,7 +40,7 @@ export function DoseFacts({ context, version, entryId, now }) {
         <Text color="primary" variant="figure">
           {doseLabel(format, version)}
         </Text>
-        {version.instructions ? <Text>{version.instructions}</Text> : null}
+        {instructionsOf(version) ? <Text>{instructionsOf(version)}</Text> : null}
         {details.filter(Boolean).map((detail) => (
           <Text key={detail} variant="detail">
             {detail}

@@ -11,6 +11,7 @@ import { TextField } from '#src/forms/text-field.jsx';
 
 import { ConcernList } from './concern-list.jsx';
 import { DoseField } from './dose-field.jsx';
+import { SiteField } from './site-field.jsx';
 import { SuggestedField } from './suggested-field.jsx';
 
 /**
@@ -19,15 +20,18 @@ import { SuggestedField } from './suggested-field.jsx';
  */
 export function DoseFields({ dose, day, editing }) {
   const { t } = useTranslation();
-  const { form, values, version, concerns, asNeeded, overdue } = dose;
+  const { form, values, version, concerns, asNeeded, overdue, step } = dose;
   const { control } = form;
   const field = (name) => ({ control, name, label: t(`fields:name.${name}`) });
   const usual = (list) => Object.values(t(`medications:suggest.${list}`, { returnObjects: true }));
   const refusing = values.status === 'refused';
-  const question = overdue && !refusing ? 'overdue' : 'usual';
+  const giving = !refusing && !step.withholds;
+  const question = overdue && giving ? 'overdue' : 'usual';
   const explains = concerns.length > 0 || values.varianceReason || form.formState.errors.varianceReason;
   const pain = <ScaleField optional {...field('painScale')} hint={t('medications:form.painHint')} max={10} min={0} />;
-  const folded = ['reaction', !asNeeded && 'painScale', 'notes', !refusing && 'route'].filter(Boolean);
+  const folded = step.withholds
+    ? ['notes']
+    : ['reaction', !asNeeded && 'painScale', 'notes', giving && 'route'].filter(Boolean);
   // The folded fields open if one has a value, as from a draft, or if the route differs from the order, so that nothing
   // is saved unseen.
   const isFoldInUse = folded.some((name) =>
@@ -52,7 +56,7 @@ export function DoseFields({ dose, day, editing }) {
       {values.timing === 'earlier' ? (
         <DateTimeField {...field('givenAt')} defaultDay={day} label={t('medications:form.actualTime')} />
       ) : null}
-      {refusing ? null : (
+      {giving ? (
         <>
           {asNeeded ? (
             <SuggestedField
@@ -61,22 +65,27 @@ export function DoseFields({ dose, day, editing }) {
               suggestions={uniq([version.purpose, ...usual('need')].filter(Boolean))}
             />
           ) : null}
-          <Pair>
-            <DoseField {...field('doseGiven')} />
-            <TextField {...field('unit')} autoCapitalize="none" autoCorrect={false} />
-          </Pair>
+          {version.slidingScale && step.isWaiting ? null : (
+            <Pair>
+              <DoseField {...field('doseGiven')} />
+              <TextField {...field('unit')} autoCapitalize="none" autoCorrect={false} />
+            </Pair>
+          )}
           <ConcernList concerns={concerns.filter(({ name }) => name === 'doseDiffers')} version={version} />
+          <SiteField dose={dose} />
         </>
-      )}
+      ) : null}
       {explains ? <TextField multiline {...field('varianceReason')} hint={t('medications:form.reasonHint')} /> : null}
-      {asNeeded ? pain : null}
+      {asNeeded && !step.withholds ? pain : null}
       <Fold
         open={editing || isFoldInUse}
         title={t('medications:form.more', { fields: folded.map((name) => field(name).label.toLowerCase()).join(', ') })}
       >
-        {refusing ? null : <TextField {...field('route')} autoCapitalize="none" />}
-        {asNeeded ? null : pain}
-        <TextField optional {...field('reaction')} hint={t('medications:form.reactionHint')} />
+        {giving ? <TextField {...field('route')} autoCapitalize="none" /> : null}
+        {folded.includes('painScale') ? pain : null}
+        {step.withholds ? null : (
+          <TextField optional {...field('reaction')} hint={t('medications:form.reactionHint')} />
+        )}
         <TextField multiline optional {...field('notes')} />
       </Fold>
     </>

@@ -10,6 +10,7 @@ import { ChecklistButton } from './checklist-button.jsx';
 import { ClientHeading } from './client-heading.jsx';
 import { EntryCard } from './entry-card.jsx';
 import { FollowUpCard } from './follow-up-card.jsx';
+import { PatchCard } from './patch-card.jsx';
 import { SlotCard } from './slot-card.jsx';
 
 /** Lists rows of the round, as `clientRows` and `sectionRows` make them. */
@@ -26,6 +27,7 @@ export function DoseRows({ rows, ...list }) {
     slot: (slot) => <SlotCard now={now} slot={slot} status={shownSlotStatus(slot, round)} today={today} />,
     entry: (entry) => <EntryCard entry={entry} today={today} />,
     followUp: (entry) => <FollowUpCard entry={entry} today={today} />,
+    patch: (patch) => <PatchCard now={now} patch={patch} today={today} />,
     order: (order) => <AsNeededCard holds={holds} now={now} order={order} />,
   };
 

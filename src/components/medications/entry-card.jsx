@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 
 import { drugLabel } from '#domain/drugs/drug-label.js';
 import { useFormat } from '#src/hooks/use-format.js';
-import { doseLabel, whenLabel } from '#src/medications/dose-words.js';
+import { joinWithDots } from '#src/i18n/join-with-dots.js';
+import { doseLabel, siteLabel, whenLabel } from '#src/medications/dose-words.js';
 import { entryParams } from '#src/medications/use-open-slot.js';
 import { routes } from '#src/navigation/routes.js';
 
@@ -13,12 +15,13 @@ import { DoseCard } from './dose-card.jsx';
  * reason.
  */
 export function EntryCard({ entry, today, day, asHeading }) {
+  const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
 
   return (
     <DoseCard
-      dose={entry.status === 'given' && doseLabel(format, entry)}
+      dose={entry.status === 'given' && joinWithDots([doseLabel(format, entry), siteLabel(t, entry)])}
       drug={drugLabel(entry.ordered ?? entry)}
       note={!asHeading && (entry.voidReason ?? entry.refusalReason ?? entry.prnReason)}
       record={entry}

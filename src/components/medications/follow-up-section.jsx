@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { followUpAt, takesFollowUp } from '#domain/medications/follow-ups.js';
+import { isAboutPatch } from '#domain/medications/patches.js';
 import { Byline } from '#src/components/byline.jsx';
 import { Card } from '#src/components/card.jsx';
 import { Section } from '#src/components/layout/section.jsx';
@@ -18,7 +19,7 @@ export function FollowUpSection({ entry, today }) {
   const format = useFormat();
   const navigation = useNavigation();
   const { records, loading } = useRecords('addenda', { clientId: entry.clientId, from: entry.day, to: entry.day });
-  const followUps = records.filter(({ medAdminId }) => medAdminId === entry.id);
+  const followUps = records.filter((one) => one.medAdminId === entry.id && !isAboutPatch(one));
 
   if (loading || (followUps.length === 0 && !takesFollowUp(entry))) return null;
 

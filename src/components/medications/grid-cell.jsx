@@ -16,6 +16,7 @@ const TONES = Object.entries({
   differs: 'warning',
   refused: 'warning',
   omitted: 'warning',
+  heldByRule: 'warning',
   held: 'primary',
 });
 
@@ -30,7 +31,7 @@ export function GridCell({ cell, place, width, complete, onPress }) {
   if (!cell) return <View style={[styles.cell, styles.unscheduled, { width }]} />;
 
   const lines = cellLines(cell, complete);
-  const textOf = ({ name, initials }) => `${SIGNS[name] ?? ''}${initials ?? ''}`;
+  const textOf = ({ name, initials, amount }) => `${SIGNS[name] ?? ''}${initials ?? ''}${amount ? ` ${amount}` : ''}`;
 
   return (
     <Touchable

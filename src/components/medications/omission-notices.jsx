@@ -8,6 +8,7 @@ import { useAccount } from '#src/hooks/use-account.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { omissionLabel } from '#src/medications/dose-words.js';
 
+import { ReadingsTaken } from './readings-taken.jsx';
 import { VoidButton } from './void-button.jsx';
 
 /** A slot's "not given" records. They stay in view when the dose is given after all, and when they are voided. */
@@ -17,9 +18,9 @@ export function OmissionNotices({ omissions = [] }) {
   const now = useNow();
 
   return omissions.map((omission) => {
-    const { id, authorName, varianceReason, voided, voidReason } = omission;
+    const { id, authorName, reason, notes, varianceReason, voided, voidReason } = omission;
     const lines = [
-      omissionLabel(t, omission),
+      omissionLabel(t, { reason, notes }),
       varianceReason,
       voided && t('medications:void.done', { reason: voidReason }),
     ];
@@ -32,6 +33,7 @@ export function OmissionNotices({ omissions = [] }) {
         title={t('medications:form.omittedBy', { name: authorName })}
         tone={voided ? 'neutral' : 'warning'}
       >
+        <ReadingsTaken record={omission} />
         <Byline record={omission} />
         <RecordStanding record={omission} />
         {!voided && doseRights(user, omission, now).mayChange ? (

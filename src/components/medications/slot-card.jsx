@@ -7,11 +7,13 @@ import { waitingStop } from '#domain/handover/waiting-reports.js';
 import { nurseHoldOn } from '#domain/medications/dose-checks.js';
 import { versionToGive } from '#domain/medications/dose-record.js';
 import { awaitsEntry, holdOnDose, versionShown, wasGiven } from '#domain/medications/slot-status.js';
+import { instructionsOf } from '#domain/orders/instructions.js';
+import { needsReading } from '#domain/orders/reading-rules.js';
 import { stillCounts } from '#domain/records/voiding.js';
 import { useCheckedOrder } from '#src/drugs/use-checked-orders.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
-import { doseLabel, holdLabel, omissionLabel, whenLabel } from '#src/medications/dose-words.js';
+import { doseLabel, holdLabel, omissionLabel, readingsAndSite, whenLabel } from '#src/medications/dose-words.js';
 import { useOpenSlot } from '#src/medications/use-open-slot.js';
 
 import { DoseCard } from './dose-card.jsx';
@@ -35,6 +37,7 @@ export const SlotCard = memo(function SlotCard({ slot, status, now, today, day, 
     const refusal = entries.find((one) => one.status === 'refused' && stillCounts(one));
 
     return [
+      readingsAndSite(t, entry),
       refusal &&
         t('medications:slot.alsoRefused', { time: format.time(refusal.givenAt), reason: refusal.refusalReason }),
       omission && t('medications:slot.alsoOmitted', { name: omission.authorName, reason: omissionLabel(t, omission) }),
@@ -53,12 +56,17 @@ export const SlotCard = memo(function SlotCard({ slot, status, now, today, day, 
         awaitsEntry(slot) && t('medications:slot.dueAfterHold', { time: format.time(hold.until) }),
       ];
 
-    return [entries.length + omissions.length > 0 ? t('medications:slot.reopened') : version.instructions];
+    return [
+      entries.length + omissions.length > 0 ? t('medications:slot.reopened') : instructionsOf(version),
+      needsReading(version) && t('dosing:reading.needed'),
+    ];
   }
 
   function warning() {
     if (given.length > 1) return t('medications:slot.givenTimes', { times: given.length });
-    if (given.length > 0) return nurseHoldOn(entry, omissions) && t('flags:givenAgainstNurse.title');
+    if (given.length > 0 && nurseHoldOn(entry, omissions)) return t('flags:givenAgainstNurse.title');
+    if ((entry ?? omission)?.flags?.includes('readingChanged')) return t('flags:readingChanged.title');
+    if (given.length > 0) return null;
     if (allergies.length > 0) return t('drugs:allergy.onCard', { allergies: allergies.join('; ') });
     if (awaitsEntry(slot) && waitingStop(client, slot.order, Math.max(now, scheduledAt)))
       return t('medications:concern.stopWaiting.title');

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { drugLabel } from '#domain/drugs/drug-label.js';
 import { allergyReasonsOf, drugOf, unexplainedAllergies } from '#domain/drugs/order-drugs.js';
 import { importWarning } from '#domain/orders/imported-order.js';
+import { instructionsOf } from '#domain/orders/instructions.js';
 import { versionAt } from '#domain/orders/order-versions.js';
 import { Card } from '#src/components/card.jsx';
 import { Chip } from '#src/components/chip.jsx';
@@ -31,7 +32,7 @@ export function OrderCard({ order, alike, state, now, onPress }) {
   const dose = version ? doseLabel(format, version) : order.source.dosageText;
   const details = [
     version && scheduleWords(t, format, version),
-    version?.instructions,
+    version && instructionsOf(version),
     version?.purpose && t('medications:facts.purpose', { purpose: version.purpose }),
     version?.prescriber && t('orders:list.prescriber', { name: version.prescriber }),
     last !== version &&

@@ -83,7 +83,7 @@ function Times({ control, frequency }) {
 export function ScheduleFields({ control }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const [frequency, unit] = useWatch({ control, name: ['frequency', 'unit'] });
+  const [frequency, unit, usesScale] = useWatch({ control, name: ['frequency', 'unit', 'usesScale'] });
   const field = (name) => ({ control, name, label: t(`orders:field.${name}`) });
 
   return (
@@ -111,13 +111,23 @@ export function ScheduleFields({ control }) {
       {frequency === 'once' ? <DateField {...field('onceOn')} /> : null}
       {frequency === 'prn' ? (
         <>
+          {usesScale ? null : (
+            <DoseField
+              optional
+              control={control}
+              hint={t('dosing:editor.upToHint')}
+              label={t('dosing:editor.upTo')}
+              name="doseUpTo"
+              unit={unit}
+            />
+          )}
           <NumberField optional {...field('minIntervalHours')} />
           <DoseField optional {...field('maxPerDay')} hint={t('orders:editor.maximumHint')} unit={unit} />
         </>
       ) : (
         <Times control={control} frequency={frequency} />
       )}
-      <VariedAmountFields control={control} />
+      {usesScale ? null : <VariedAmountFields control={control} />}
       {frequency === 'taper' ? <TaperFields control={control} /> : null}
       {['once', 'taper'].includes(frequency) ? null : (
         <>

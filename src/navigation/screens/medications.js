@@ -8,6 +8,7 @@ import { DoseListScreen } from '#src/app/medications/dose-list.jsx';
 import { FollowUpScreen } from '#src/app/medications/follow-up.jsx';
 import { MonthGridScreen } from '#src/app/medications/month-grid.jsx';
 import { OmissionScreen } from '#src/app/medications/omission.jsx';
+import { PatchRemovalScreen } from '#src/app/medications/patch-removal.jsx';
 import { RoundScreen } from '#src/app/medications/round.jsx';
 import { unlessTooOld } from '#src/components/versions/update-needed.jsx';
 import { useRoundAttention } from '#src/medications/use-round.js';
@@ -32,5 +33,6 @@ export const medicationsScreens = [
   { name: routes.dose, component: DoseScreen },
   { name: routes.doseEditor, component: unlessTooOld(DoseEditorScreen) },
   { name: routes.followUp, component: FollowUpScreen },
+  { name: routes.patchRemoval, component: PatchRemovalScreen },
   { name: routes.monthGrid, component: unlessTooOld(MonthGridScreen) },
 ];

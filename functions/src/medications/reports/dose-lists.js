@@ -7,6 +7,7 @@ import { nurseHoldOn } from '../../../../domain/medications/dose-checks.js';
 import { isDoubled } from '../../../../domain/medications/double-doses.js';
 import { wasGiven } from '../../../../domain/medications/slot-status.js';
 import { holdPeriods, voidedHolds } from '../../../../domain/orders/holds.js';
+import { instructionsOf } from '../../../../domain/orders/instructions.js';
 import { orderMattersUntil, spansOf } from '../../../../domain/orders/order-spans.js';
 import { versionAt } from '../../../../domain/orders/order-versions.js';
 import { stillCounts } from '../../../../domain/records/voiding.js';
@@ -114,7 +115,7 @@ function orderLists({ found: { orders, holds }, period, timezone, clock }) {
     }),
   );
   const whole = (version) =>
-    joinNonEmpty([formatOrder(version, timezone), labelled('Instructions', version.instructions)]);
+    joinNonEmpty([formatOrder(version, timezone), labelled('Instructions', instructionsOf(version))]);
 
   function drugOnHold({ orderId, startAt }) {
     const order = orders.find(({ id }) => id === orderId);

@@ -8,6 +8,7 @@ import { amountLines, amountsOf, amountVaries } from '../../../../domain/orders/
 import { intervalOf, isOnceOnly } from '../../../../domain/orders/schedule-days.js';
 import { timesByGiver } from '../../../../domain/orders/time-keys.js';
 import { choiceTitle, flagTitles, formatDay, joinNonEmpty, labelled } from '../../reports/format.js';
+import { formatReadingsTaken, formatRules } from './format-rules.js';
 
 export const formatTime = (time) => moment.utc(time, 'HH:mm').format('h:mm A');
 
@@ -15,8 +16,11 @@ const formatAmounts = (amounts, unit) => joinNonEmpty([amounts.join(' / '), unit
 
 /** The amount and route that a version orders, or that an entry says was given. Amounts that vary are all listed. */
 export function formatDose(source) {
-  const { dose, doseGiven = dose, unit, route } = source;
+  const { dose, doseGiven = dose, doseUpTo, slidingScale, unit, route } = source;
   const amounts = doseGiven ? [doseGiven] : amountsOf(source);
+
+  if (slidingScale) return `Sliding scale, ${route}`;
+  if (doseUpTo) return `${dose} to ${formatAmounts([doseUpTo], unit)}, ${route}`;
 
   return joinNonEmpty([amounts.length > 0 && formatAmounts(amounts, unit), route], ', ');
 }
@@ -57,6 +61,7 @@ export function formatSchedule(version) {
     [
       prn ? 'as needed' : `${formatDays(version)} at ${formatTimes(times)}`,
       amounts.length > 0 && `${steps ? 'as a taper' : 'in amounts that vary'} (${amounts.join('; ')})`,
+      ...formatRules(version),
       ...timesByGiver(version).map(([giver, own]) => `given by the ${giver} at ${own.map(formatTime).join(', ')}`),
       minIntervalHours && `at least ${minIntervalHours} h apart`,
       maxPerDay && `at most ${maxPerDay} ${unitFor(maxPerDay, unit)} in 24 hours`,
@@ -82,8 +87,13 @@ export const formatOrder = (version, timezone) =>
     `Prescriber: ${version.prescriber || 'not recorded'}`,
   ]);
 
-export const formatOmission = ({ reason, notes, varianceReason }) =>
-  joinNonEmpty([joinNonEmpty([choiceTitle(reason), notes], ': '), labelled('Recorded ahead of time', varianceReason)]);
+export const formatOmission = ({ reason, notes, varianceReason, readingsTaken, flags }) =>
+  joinNonEmpty([
+    joinNonEmpty([choiceTitle(reason), notes], ': '),
+    ...formatReadingsTaken({ readingsTaken }),
+    flagTitles(flags?.filter((flag) => flag === 'readingChanged')),
+    labelled('Recorded ahead of time', varianceReason),
+  ]);
 
 const formatPain = ({ painScale }) => painScale != null && `Pain ${painScale} of 10`;
 
@@ -92,6 +102,8 @@ export const formatFollowUp = (addendum) => joinNonEmpty([addendum.text, formatP
 // All that an entry says beyond who gave how much and when, and why it was needed or refused.
 export const remarksOf = (entry) =>
   [
+    ...formatReadingsTaken(entry),
+    entry.site && labelled('Site', choiceTitle(entry.site)),
     formatPain(entry),
     labelled('Reaction', entry.reaction),
     labelled('Reason for the difference', entry.varianceReason),

@@ -1,4 +1,5 @@
 import { drugLabel } from '../../../../domain/drugs/drug-label.js';
+import { instructionsOf } from '../../../../domain/orders/instructions.js';
 import { joinNonEmpty } from '../../reports/format.js';
 import { cellLayout, INK, isShort, PAGE_WIDTH, RULE, spanning } from '../../reports/pdf/parts.js';
 import { formatOrder, formatTime } from './format-doses.js';
@@ -15,6 +16,8 @@ export const MARKS = {
   differs: { mark: 'diff', meaning: 'given, but not as ordered' },
   refused: { mark: 'ref', meaning: 'refused', look: WARNING },
   omitted: { mark: 'omit', meaning: 'not given', look: WARNING },
+  heldByRule: { mark: 'limit', meaning: 'held by the order’s limit', look: WARNING },
+  notNeeded: { mark: 'none', meaning: 'not needed', look: { color: INK.muted } },
   held: { mark: 'hold', meaning: 'on hold or away', look: { color: INK.muted } },
   cancelled: { mark: 'off', meaning: 'no longer ordered', look: { color: INK.muted } },
   byFamily: { mark: 'fam', meaning: 'the family gives it', look: { color: INK.muted } },
@@ -28,13 +31,16 @@ export const MARKS = {
 function linesOf({ status, clash, marks }) {
   if (marks.length === 0) return [MARKS[status]?.mark ?? ' '];
 
-  return [MARKS[clash]?.mark, ...marks.flatMap(({ kind, initials }) => [initials, MARKS[kind]?.mark])].filter(Boolean);
+  return [
+    MARKS[clash]?.mark,
+    ...marks.flatMap(({ kind, initials, amount }) => [initials, amount, MARKS[kind]?.mark]),
+  ].filter(Boolean);
 }
 
 function gridCell(cell, time) {
   if (!cell) return { text: ' ', fillColor: time ? INK.shade : null };
 
-  const { look } = MARKS[cell.clash ?? cell.status] ?? {};
+  const { look } = MARKS[cell.clash ?? (cell.status === 'omitted' ? cell.marks[0].kind : cell.status)] ?? {};
 
   return { text: linesOf(cell).join('\n'), fontSize: 7.5, alignment: 'center', ...look };
 }
@@ -43,7 +49,7 @@ const heightOf = ({ cells }) => Math.max(...cells.map((cell) => (cell ? linesOf(
 
 function orderGrid({ version, rows, ending }, { days, timezone, clock }) {
   const width = (PAGE_WIDTH.landscape - TIME_WIDTH - (days.length + 2) * RULE) / days.length;
-  const instructions = version.instructions ? `Instructions: ${version.instructions}` : '';
+  const instructions = instructionsOf(version) ? `Instructions: ${instructionsOf(version)}` : '';
   const small = { style: 'small', alignment: 'center', fillColor: INK.panel };
   const band = {
     fillColor: INK.tint,

@@ -8,6 +8,7 @@ import { drugLabel } from '../../../../domain/drugs/drug-label.js';
 import { versionRecorded } from '../../../../domain/medications/dose-record.js';
 import { holdAt, holdPeriods } from '../../../../domain/orders/holds.js';
 import { importWarning } from '../../../../domain/orders/imported-order.js';
+import { instructionsOf } from '../../../../domain/orders/instructions.js';
 import { spansOf } from '../../../../domain/orders/order-spans.js';
 import { orderState } from '../../../../domain/orders/order-versions.js';
 import { amountLines, amountsOf, amountVaries, withAmount } from '../../../../domain/orders/ordered-amounts.js';
@@ -60,9 +61,18 @@ function startOf(version, timezone) {
   return day;
 }
 
+// R4 has no element for a sliding scale, so its table is in the dosage's text and it has no amount.
+function doseAndRateOf({ dose, doseUpTo, slidingScale, unit }) {
+  const low = { value: dose, unit };
+
+  if (slidingScale) return null;
+
+  return [doseUpTo ? { doseRange: { low, high: { value: doseUpTo, unit } } } : { doseQuantity: low }];
+}
+
 const dosageOf = (version, timezone) => ({
   text: `${formatDose(version)}, ${formatSchedule(version)}`,
-  patientInstruction: version.instructions,
+  patientInstruction: instructionsOf(version),
   timing: {
     repeat: {
       boundsPeriod: { start: min([startOf(version, timezone), version.endDate]), end: version.endDate },
@@ -75,7 +85,7 @@ const dosageOf = (version, timezone) => ({
   },
   asNeededBoolean: version.prn,
   route: { text: version.route },
-  doseAndRate: [{ doseQuantity: { value: version.dose, unit: version.unit } }],
+  doseAndRate: doseAndRateOf(version),
   maxDosePerPeriod: version.maxPerDay && {
     numerator: { value: version.maxPerDay, unit: version.unit },
     denominator: { value: 24, unit: 'h', system: 'http://unitsofmeasure.org', code: 'h' },
@@ -205,10 +215,17 @@ export function doseResources({ orders, entries, omissions, addenda }, { resourc
   }
 
   // R4 has no status for a refusal: it is "not-done", with the refusal as its reason.
-  const outcomeOf = ({ status, refusalReason, doseGiven, unit, route }) =>
+  const outcomeOf = ({ status, refusalReason, doseGiven, unit, route, site }) =>
     status === 'refused'
       ? { status: 'not-done', statusReason: [{ coding: [REFUSED], text: `Refused: ${refusalReason}` }] }
-      : { status: 'completed', dosage: { route: { text: route }, dose: { value: doseGiven, unit } } };
+      : {
+          status: 'completed',
+          dosage: {
+            site: site && { text: choiceTitle(site) },
+            route: { text: route },
+            dose: { value: doseGiven, unit },
+          },
+        };
 
   return [
     ...entries.map((entry) =>

@@ -1,0 +1,46 @@
+import mapValues from 'lodash/mapValues.js';
+import { z } from 'zod';
+
+import { RULE_REASONS } from '#domain/medications/schemas.js';
+import { readingTypesOf, rulingOn } from '#domain/orders/reading-rules.js';
+import { MEASURES, measuresOf } from '#domain/readings/reading-types.js';
+import { defaultMessage, isBlank } from '#src/forms/schema.js';
+import { readingFromForm, readingShape } from '#src/readings/reading-form.js';
+
+// The part of the dose form that asks for an order's readings.
+
+export const READING_DEFAULTS = { ...mapValues(MEASURES, () => null), cannotMeasure: false, givesAnyway: false };
+
+const parse = (type, values) => z.object(readingShape(type)).safeParse(values, { error: defaultMessage });
+
+/**
+ * @typedef {object} ReadingStep
+ * @property {string[]} types The types of reading that the form asks for.
+ * @property {object[]} typed The readings that are filled in whole.
+ * @property {import('#domain/orders/reading-rules.js').Ruling} ruling
+ * @property {boolean} isWaiting A reading is still to be entered.
+ * @property {boolean} withholds Saving records that the dose was not given, as the order says.
+ */
+
+/** @returns {ReadingStep} */
+export function readingStep(version, values) {
+  const types = readingTypesOf(version);
+  const typed = types.filter((type) => parse(type, values).success).map((type) => readingFromForm(type, values));
+  const ruling = rulingOn(version, typed);
+  const isRefusal = values.status === 'refused';
+
+  return {
+    types,
+    typed,
+    ruling,
+    isWaiting: !isRefusal && ruling.outcome === 'noReading' && !values.cannotMeasure,
+    withholds: !isRefusal && RULE_REASONS.includes(ruling.outcome) && !values.givesAnyway,
+  };
+}
+
+/** The errors of the reading fields, as zod issues. A reading that was begun must be finished, even if it is not required. */
+export const readingIssues = ({ types, isWaiting }, values) =>
+  types
+    .filter((type) => isWaiting || measuresOf(type).some((field) => !isBlank(values[field])))
+    .flatMap((type) => parse(type, values).error?.issues ?? [])
+    .map(({ path, message }) => ({ code: 'custom', path, message }));
