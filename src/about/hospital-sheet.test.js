@@ -29,6 +29,14 @@ test('lists what is ordered now, and no order that has stopped, ended or been di
   ]);
 });
 
+test('an amount that varies is spelled out', () => {
+  const orders = [
+    order('Metformin', { dose: null, times: ['08:00', '20:00'], doseByTime: { '08:00': 500, '20:00': 850 } }),
+  ];
+
+  expect(sampleSheet({ orders }).medications[0].directions[0]).toMatch(/500 mg at 8:00 AM.*850 mg at 8:00 PM/);
+});
+
 test('the last dose is the last one given, and never a refused or voided one', () => {
   const entry = (hoursAgo, fields) => ({
     ...{ orderId: 'Warfarin', status: 'given', doseGiven: 5, unit: 'mg', givenAt: SHEET_TIME - hoursAgo * HOUR },

@@ -44,7 +44,7 @@ test('with no signal, a worker finds the way in, calls, and prints a sheet with 
   await phone.sees('Choking risk');
   await phone.check('about-dose-form');
   await phone.tap('Given', 'button');
-  await phone.sees('1 record waiting to send');
+  await phone.sees('2 records waiting to send');
 
   await phone.set({ language: 'es', textScale: 1.4 });
   await phone.restart();

@@ -82,8 +82,11 @@ export function AboutScreen({ navigation, route }) {
           tone="neutral"
         />
       )}
+      {client.howToGetIn ? (
+        <Notice icon="key-outline" message={client.howToGetIn} title={t('fields:name.howToGetIn')} />
+      ) : null}
       <FactList facts={[fact('preferredName'), fact('spokenLanguage'), fact('communication')]} />
-      <GettingThere client={client} />
+      <GettingThere clientId={clientId} />
       <ContactList contacts={contacts} />
       {hasAbout(client) ? (
         <Section title={t('about:health')}>

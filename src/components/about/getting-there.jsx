@@ -6,46 +6,42 @@ import { Button } from '#src/components/button.jsx';
 import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { Section } from '#src/components/layout/section.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
-import { Notice } from '#src/components/notice.jsx';
 import { useAction } from '#src/hooks/use-action.js';
 import { useServices } from '#src/hooks/use-services.js';
 
-/** A client's addresses, each with Directions, and how to get in. */
-export function GettingThere({ client: { id, howToGetIn } }) {
+/** A client's addresses, each with Directions. */
+export function GettingThere({ clientId }) {
   const { t } = useTranslation();
   const { device } = useServices();
-  const locations = useActiveLocations(id);
+  const locations = useActiveLocations(clientId);
   const directions = useAction(
     (location) => device.openMaps(hasPin(location) ? `${location.lat},${location.lng}` : location.address),
     { failure: t('about:noMaps') },
   );
 
-  if (locations.length === 0 && !howToGetIn) return null;
+  if (locations.length === 0) return null;
 
   return (
     <Section title={t('about:gettingThere')}>
-      {locations.length > 0 ? (
-        <RowGroup>
-          {locations.map((location) => (
-            <ListRow
-              key={location.id}
-              detail={location.address}
-              right={
-                <Button
-                  compact
-                  icon="directions"
-                  label={`${t('about:directions')}, ${location.label}`}
-                  title={t('about:directions')}
-                  variant="outline"
-                  onPress={() => directions.run(location)}
-                />
-              }
-              title={location.label}
-            />
-          ))}
-        </RowGroup>
-      ) : null}
-      {howToGetIn ? <Notice icon="key-outline" message={howToGetIn} title={t('fields:name.howToGetIn')} /> : null}
+      <RowGroup>
+        {locations.map((location) => (
+          <ListRow
+            key={location.id}
+            detail={location.address}
+            right={
+              <Button
+                compact
+                icon="directions"
+                label={`${t('about:directions')}, ${location.label}`}
+                title={t('about:directions')}
+                variant="outline"
+                onPress={() => directions.run(location)}
+              />
+            }
+            title={location.label}
+          />
+        ))}
+      </RowGroup>
     </Section>
   );
 }

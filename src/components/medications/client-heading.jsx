@@ -13,8 +13,11 @@ import { Row } from '#src/components/layout/row.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 
-/** Heads a client's doses with her name, date of birth, allergies, choking risk and code status. */
-export const ClientHeading = memo(function ClientHeading({ client }) {
+/**
+ * Heads a client's doses with her name, date of birth, allergies, choking risk and code status. `withAvatar` is for a list of
+ * several clients. On a form the chips need the whole width, or they would push the dose below the Given button.
+ */
+export const ClientHeading = memo(function ClientHeading({ client, withAvatar }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
@@ -22,7 +25,7 @@ export const ClientHeading = memo(function ClientHeading({ client }) {
 
   return (
     <Row gap="md">
-      <Avatar name={fullName(client)} />
+      {withAvatar ? <Avatar name={fullName(client)} /> : null}
       <Column grow gap="xs">
         <Row wrap align="baseline" style={styles.name}>
           <Text style={styles.words} variant="strong">

@@ -22,7 +22,7 @@ export function DoseRows({ rows, ...list }) {
     section: ({ section, count }) => (
       <Section detail={String(count)} title={t(`medications:round.section.${section}`)} />
     ),
-    client: (client) => <ClientHeading client={client} />,
+    client: (client) => <ClientHeading withAvatar client={client} />,
     checklist: (checklist) => <ChecklistButton checklist={checklist} />,
     slot: (slot) => <SlotCard now={now} slot={slot} status={shownSlotStatus(slot, round)} today={today} />,
     entry: (entry) => <EntryCard entry={entry} today={today} />,
