@@ -35,11 +35,12 @@ export const roundSlots = (slots, { now, today, midnight, orders = [], timezone 
   });
 
 /** Every instant at which the round changes by time alone. */
-export function roundChangeTimes({ slots, entries, orders, holds }) {
+export function roundChangeTimes({ slots, entries, orders, holds, patches = [] }) {
   const times = [...new Set(slots.map(({ scheduledAt }) => scheduledAt))];
 
   return [
     ...times.flatMap((at) => [at - DOSE_WINDOW, at + DOSE_WINDOW, at + CARRIED_FOR]),
+    ...patches.flatMap(({ removeAt }) => [removeAt - DOSE_WINDOW, removeAt + DOSE_WINDOW]),
     ...entries.filter(takesFollowUp).map(followUpAt),
     ...orders.map(({ versions }) => versions.at(-1)?.effectiveFrom ?? 0),
     ...holds.flatMap(({ startAt, endAt }) => [startAt, endAt ?? 0]),

@@ -15,6 +15,7 @@ import { useToday } from '#src/hooks/use-today.js';
 
 import { chartClients } from './chart-clients.js';
 import { useDoseRecords } from './use-dose-records.js';
+import { useRoundPatches } from './use-patches.js';
 import { useRareSlots } from './use-rare-slots.js';
 import { useReminders } from './use-reminders.js';
 import { RoundContext } from './use-round.js';
@@ -32,6 +33,7 @@ export function RoundProvider({ children }) {
   const addenda = useRecords('addenda', days);
   const scope = useRoundScope();
   const { clients, orders, holds, entries, omissions, timezone } = records;
+  const patches = useRoundPatches(orders);
   // Tomorrow's slots are worked out only for a clocked-in worker's reminders, or once a dose at midnight can be due.
   const lastHour = instantOf(days.to, '00:00', timezone) - DOSE_WINDOW;
   const to = useNow(() => lastHour) >= lastHour || scope.clockedIn ? days.to : today;
@@ -47,8 +49,8 @@ export function RoundProvider({ children }) {
   );
   const rare = useRareSlots(orders, today);
   const turns = useMemo(
-    () => roundChangeTimes({ slots: charted, entries, orders, holds }),
-    [charted, entries, orders, holds],
+    () => roundChangeTimes({ slots: charted, entries, orders, holds, patches }),
+    [charted, entries, orders, holds, patches],
   );
   const clientsById = byId(clients);
   const now = useNow((at) => min([midnight, ...turns].filter((turn) => turn > at)));
@@ -58,8 +60,11 @@ export function RoundProvider({ children }) {
   );
 
   const plan = useMemo(
-    () => (scope.clockedIn ? plannedReminders(charted.filter(scope.inScope), followUps.filter(scope.inScope)) : []),
-    [scope, charted, followUps],
+    () =>
+      scope.clockedIn
+        ? plannedReminders(...[charted, followUps, patches].map((list) => list.filter(scope.inScope)))
+        : [],
+    [scope, charted, followUps, patches],
   );
   const hasReminders = plan.length > 0;
 
@@ -75,6 +80,7 @@ export function RoundProvider({ children }) {
       yesterday: from,
       clientsById,
       followUps,
+      patches,
       hasReminders,
       mustUpdate,
       slots: roundSlots([...rare, ...charted], { ...records, now, today, midnight }),
@@ -89,6 +95,7 @@ export function RoundProvider({ children }) {
       midnight,
       clientsById,
       followUps,
+      patches,
       hasReminders,
       mustUpdate,
       rare,

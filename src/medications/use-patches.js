@@ -1,9 +1,12 @@
+import unionBy from 'lodash/unionBy.js';
 import { useMemo } from 'react';
 
 import { addDays } from '#domain/calendar/days.js';
 import { hasRemovalTime, patchesOn, patchReachDays, removalOf } from '#domain/medications/patches.js';
+import { useAccount } from '#src/hooks/use-account.js';
 import { jointState, useRecords } from '#src/hooks/use-records.js';
 import { useToday } from '#src/hooks/use-today.js';
+import { useOpenVisit } from '#src/visits/use-open-visit.js';
 
 const NONE = [];
 
@@ -22,12 +25,27 @@ export function usePatchesOn(allOrders, clientId) {
   const entries = useRecords('medAdmins', query);
   const addenda = useRecords('addenda', query);
   const { loading, complete } = jointState([entries, addenda]);
-  const patches = useMemo(
+
+  return useMemo(
     () => (loading || !complete ? NONE : patchesOn({ orders, entries: entries.records, addenda: addenda.records })),
     [loading, complete, orders, entries.records, addenda.records],
   );
+}
 
-  return { patches, loading };
+/**
+ * The patches on the round, whose `liveOrders` leave out stopped ones. A patch must come off after a stop too, so all the orders of
+ * the open visit's client are added. A supervisor's phone lacks most clients' older doses, so her round has only that client's.
+ */
+export function useRoundPatches(liveOrders) {
+  const { isSupervisor } = useAccount();
+  const clientId = useOpenVisit().visit?.clientId;
+  const visited = useRecords('medOrders', clientId ? { clientId } : null).records;
+  const orders = useMemo(
+    () => (isSupervisor ? visited : unionBy(visited, liveOrders, 'id')),
+    [isSupervisor, visited, liveOrders],
+  );
+
+  return usePatchesOn(orders, isSupervisor ? clientId : undefined);
 }
 
 /** The addendum that says when a dose's patch came off, as `removal`. */

@@ -2,6 +2,7 @@ import { LONGEST_VISIT } from '#domain/visits/visit-span.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { slotParams } from '#src/medications/use-open-slot.js';
+import { usePatchesToDo } from '#src/medications/use-patches-to-do.js';
 import { useUnrecordedDoses } from '#src/medications/use-unrecorded-doses.js';
 import { routes } from '#src/navigation/routes.js';
 import { useUnsavedSeizures } from '#src/protocols/use-unsaved-seizures.js';
@@ -14,6 +15,7 @@ export function useStillToRecord(visit) {
   const { clientId, inAt } = visit;
   const slots = useUnrecordedDoses(clientId, inAt, Math.min(useNow(), inAt + LONGEST_VISIT));
   const seizures = useUnsavedSeizures();
+  const patches = usePatchesToDo(visit).filter(({ params }) => params.clientId === clientId);
   const tasks = useTasksLeft(visit);
   const waiverNote = useWaiverNoteToDo(visit);
   const doses = slots.map((slot) => ({
@@ -24,5 +26,5 @@ export function useStillToRecord(visit) {
     params: slotParams(slot),
   }));
 
-  return [...seizures, ...doses, ...tasks, ...waiverNote];
+  return [...seizures, ...patches, ...doses, ...tasks, ...waiverNote];
 }

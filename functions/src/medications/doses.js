@@ -9,6 +9,7 @@ import { versionToGive } from '../../../domain/medications/dose-record.js';
 import { sameValue } from '../../../domain/records/revisions.js';
 import { findClientRecordsByDay, findClientRecordsSince } from '../clients/client-records.js';
 import { readDrugContext } from '../drugs/same-drug.js';
+import { readReadingsTaken } from './dose-readings.js';
 import { keepDoubleDoseInStep, keepNurseHoldInStep } from './double-doses.js';
 import { findOpenMissedAlert, keepMissedInStep } from './missed-doses.js';
 import { findRecordsOnSlotDays, slotRefusal } from './slot-records.js';
@@ -38,11 +39,12 @@ async function neighboursOf(unit, entry) {
 
 async function gather(unit, entry) {
   const { clientId, slotId, givenAt, scheduledAt } = entry;
-  const [drug, holds, neighbours, omissions] = await Promise.all([
+  const [drug, holds, neighbours, omissions, readings] = await Promise.all([
     readDrugContext(unit, entry),
     findClientRecordsSince(unit, 'holds', clientId, Math.min(givenAt, scheduledAt ?? givenAt)),
     slotId ? neighboursOf(unit, entry) : [],
     slotId ? findRecordsOnSlotDays(unit, 'omissions', entry) : [],
+    readReadingsTaken(unit, entry),
     slotId && findOpenMissedAlert(unit, entry),
   ]);
 
@@ -51,6 +53,7 @@ async function gather(unit, entry) {
     entries: unionBy(drug.entries, neighbours, 'id'),
     holds,
     omissions,
+    readings,
     timezone: unit.agency.timezone,
   };
 }

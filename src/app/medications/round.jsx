@@ -1,9 +1,12 @@
 import groupBy from 'lodash/groupBy.js';
+import partition from 'lodash/partition.js';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DAY } from '#domain/calendar/days.js';
 import { fullName } from '#domain/clients/clients.js';
 import { followUpAt } from '#domain/medications/follow-ups.js';
+import { removalStatus } from '#domain/medications/patches.js';
 import { asNeededOrders } from '#domain/medications/round.js';
 import { foldName } from '#domain/typing/fold-text.js';
 import { FilterChips } from '#src/components/filter-chips.jsx';
@@ -44,11 +47,19 @@ function rowsOf(round, view, search) {
   });
   const section = (name) => sectionRows(name, 'slot', slots[name], clientsById);
   const followUps = round.followUps.filter((entry) => shown(entry) && followUpAt(entry) <= now);
+  const [laterPatches, duePatches] = partition(
+    round.patches.filter((patch) => shown(patch) && patch.removeAt < now + DAY),
+    (patch) => removalStatus(patch, now) === 'pending',
+  );
 
   return [
+    // An old patch comes off before a new one goes on.
+    ...sectionRows('patches', 'patch', duePatches, clientsById),
     ...['overdue', 'unknown', 'due'].flatMap(section),
     ...sectionRows('followUps', 'followUp', followUps, clientsById),
-    ...['pending', 'held', 'others', 'cancelled', 'done'].flatMap(section),
+    ...section('pending'),
+    ...sectionRows('laterPatches', 'patch', laterPatches, clientsById),
+    ...['held', 'others', 'cancelled', 'done'].flatMap(section),
   ];
 }
 

@@ -16,7 +16,7 @@ export function PatchesStillOn({ context: { order, orders }, entryId }) {
   const format = useFormat();
   const today = useToday();
   const navigation = useNavigation();
-  const { patches } = usePatchesOn(orders, order.clientId);
+  const patches = usePatchesOn(orders, order.clientId);
 
   return patches
     .filter(({ id, orderId }) => id !== entryId && ordersOfDrug(order, orders).some((one) => one.id === orderId))
