@@ -41,7 +41,9 @@ const slice = createSlice({
       state.signInChosen = chosen;
     },
     signedIn(state, { payload: { user, agency } }) {
-      const before = state.profile?.userId === user.id ? state.profile : null;
+      // If the token was refused because the account changed hands, the PIN on this phone may be another person's.
+      const changedHands = state.profile?.refused && user.sessionsEndedAt;
+      const before = state.profile?.userId === user.id && !changedHands ? state.profile : null;
 
       return {
         ...initialState,

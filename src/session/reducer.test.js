@@ -104,6 +104,14 @@ describe('a later sign-in', () => {
     expect(after(forced, signIn('ana')).profile).toMatchObject({ pin, biometrics: true });
   });
 
+  it('drops the PIN of whoever had the account before it changed hands', () => {
+    const owner = events.signedIn({ user: { id: 'ana', active: true, sessionsEndedAt: 1 }, agency: { id: 'agency' } });
+    const state = after(setUp, events.refused(), owner, events.vaultChanged('open'));
+
+    expect(screenOf(state)).toBe('choose-pin');
+    expect(state.profile).toMatchObject({ pin: null, biometrics: false });
+  });
+
   it('gives the next person nothing of the last one', () => {
     expect(after(locked, miss(2), signIn('ben')).profile).toMatchObject({ pin: null, biometrics: false, failures: 0 });
   });
