@@ -124,6 +124,20 @@ test('both files list every visit whose time is not settled', async () => {
   expect(await rowsOf('timesheet', { from: '2024-03-03', to: '2024-03-09' })).toHaveLength(1);
 });
 
+test('both files give her employee number beside a Worker ID that it does not change', async () => {
+  const { agency, maria, work, rowsOf } = await staffed({ fhirUser: null });
+  const named = { 'Worker ID': maria.id, 'Employee number': '00412' };
+
+  await work('2024-03-11', '08:00', HOUR);
+  await agency.callAs(agency.supervisor, 'updateMember', {
+    id: maria.id,
+    action: 'edit',
+    changes: { employeeNo: '00412' },
+  });
+  expect((await rowsOf('timesheet', WEEK))[1]).toMatchObject({ Row: 'Worker total', ...named });
+  expect(await rowsOf('visitVerification', WEEK)).toMatchObject([named]);
+});
+
 test('visit verification keeps the punches beside a correction, and text never becomes a formula', async () => {
   const { agency, maria, work } = await staffed({ name: '=Inés+1' });
   const visit = await work('2024-03-10', '01:30', HOUR, { serviceCode: '@T1019' });

@@ -34,6 +34,7 @@ const COLUMNS = {
   'Unresolved visits': ({ unresolved }) => unresolved,
   Client: ({ clientName }) => clientName,
   Note: ({ notes = [] }) => joinNonEmpty(notes, '. '),
+  'Employee number': ({ worker }) => worker?.employeeNo,
 };
 
 // Every figure is rounded from exact time, so rounded parts can miss their total by a few hundredths.

@@ -9,7 +9,7 @@ import { flagTitles, joinNonEmpty, labelled } from '../../reports/format.js';
  * of a visit.
  */
 export const timeQueries = (period, fields) => ({
-  users: { entity: 'users', fields: ['id', 'displayName', 'fhirUser', 'workerId'] },
+  users: { entity: 'users', fields: ['id', 'displayName', 'fhirUser', 'workerId', 'employeeNo'] },
   visits: { entity: 'visits', days: visitDaysFor(period), fields },
   openVisits: { entity: 'visits', match: { status: 'open' }, fields },
   requests: { entity: 'timeRequests', days: visitDaysFor(period) },

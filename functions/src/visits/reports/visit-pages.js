@@ -82,7 +82,14 @@ function verificationLines(row, clock) {
   const rounding = choiceTitle(roundingOf(visit, program)).toLowerCase();
 
   return [
-    ['Worker', joinNonEmpty([worker.displayName, workerIdOf(worker)])],
+    [
+      'Worker',
+      joinNonEmpty([
+        worker.displayName,
+        worker.employeeNo && `Employee number ${worker.employeeNo}`,
+        workerIdOf(worker),
+      ]),
+    ],
     ['Service', joinNonEmpty([program?.name, row.serviceCode])],
     ['Waiver', joinNonEmpty([row.waiver.waiverId, formatWaiver(row.waiver)])],
     ['Location', place && formatPlace(place, clock)],

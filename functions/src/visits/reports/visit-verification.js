@@ -62,6 +62,7 @@ const columnsFor = (clock) => ({
   'Map pin set afterwards': ({ visit }) => clock.iso(visit.place?.pinSetAt),
   'Clock-in: worker said': ({ visit }) => choiceTitle(visit.inWhereabouts),
   'Clock-out: worker said': ({ visit }) => choiceTitle(visit.outWhereabouts),
+  'Employee number': ({ worker }) => worker.employeeNo,
 });
 
 export async function visitVerification({ source, agency, period }) {
