@@ -39,6 +39,12 @@ test('a newcomer is told to wait, and gets in once a supervisor approves her', a
   await supervisors.tap('Supported Living');
   await supervisors.tap('May punch without GPS');
   await supervisors.check('team-approve');
+  await supervisors.tap('Supervisor');
+  await supervisors.tap('Approve');
+  await supervisors.sees('Make Inés Okafor a supervisor?');
+  await supervisors.check('team-promote');
+  await supervisors.tap('Cancel');
+  await supervisors.tap('Caregiver');
   await supervisors.tap('Approve');
   await supervisors.sees('Inés Okafor can now sign in');
   await supervisors.fill('Search by name', '');
@@ -70,6 +76,7 @@ test('the last supervisor cannot step down, and no change is made offline', asyn
   await phone.set({ airplane: true });
   await phone.tap('Save');
   await phone.sees('The server could not be reached');
+  await phone.sees('Offline. Saving this needs a connection');
   await phone.check('team-offline');
 
   await phone.set({ airplane: false });

@@ -7,15 +7,13 @@ import { phoneNumber } from '#domain/records/fields.js';
 import { changedFields, valuesOf } from '#domain/records/revisions.js';
 import { updateAgency } from '#src/agency/agency-thunks.js';
 import { FixedSettings } from '#src/components/agency/fixed-settings.jsx';
-import { Notice } from '#src/components/notice.jsx';
-import { FormScreen } from '#src/forms/form-screen.jsx';
 import { PhoneField } from '#src/forms/phone-field.jsx';
 import { optional } from '#src/forms/schema.js';
+import { ServerFormScreen } from '#src/forms/server-form-screen.jsx';
 import { TextField } from '#src/forms/text-field.jsx';
 import { ToggleField } from '#src/forms/toggle-field.jsx';
 import { useAppForm } from '#src/forms/use-app-form.js';
 import { useAccount } from '#src/hooks/use-account.js';
-import { useOnline } from '#src/hooks/use-sync-status.js';
 import { useFieldWords } from '#src/records/use-field-words.js';
 import { useToast } from '#src/toast/use-toast.js';
 
@@ -25,7 +23,6 @@ export function AgencySettingsScreen() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const toast = useToast();
-  const online = useOnline();
   const { labels, describe } = useFieldWords();
   const { agency } = useAccount();
   const [original] = useState(() => settingsOf(agency));
@@ -51,8 +48,7 @@ export function AgencySettingsScreen() {
   const { control } = form;
 
   return (
-    <FormScreen form={form} title={t('team:hub.titles.agencySettings')}>
-      {online ? null : <Notice message={t('agency:settings.needsConnection')} tone="warning" />}
+    <ServerFormScreen form={form} title={t('team:hub.titles.agencySettings')}>
       <TextField
         autoCapitalize="words"
         control={control}
@@ -69,6 +65,6 @@ export function AgencySettingsScreen() {
       />
       <ToggleField control={control} label={t('fields:name.showFirstSteps')} name="showFirstSteps" />
       <FixedSettings />
-    </FormScreen>
+    </ServerFormScreen>
   );
 }

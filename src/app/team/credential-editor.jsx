@@ -6,19 +6,17 @@ import { z } from 'zod';
 import { day, name } from '#domain/records/fields.js';
 import { namesInUse } from '#domain/typing/names-in-use.js';
 import { Button } from '#src/components/button.jsx';
-import { Notice } from '#src/components/notice.jsx';
 import { Suggestions } from '#src/components/records/suggestions.jsx';
 import { WithOriginal } from '#src/components/records/with-original.jsx';
 import { DateField } from '#src/forms/date-field.jsx';
-import { FormScreen } from '#src/forms/form-screen.jsx';
 import { notBefore, optional, requiredWhen } from '#src/forms/schema.js';
+import { ServerFormScreen } from '#src/forms/server-form-screen.jsx';
 import { TextField } from '#src/forms/text-field.jsx';
 import { ToggleField } from '#src/forms/toggle-field.jsx';
 import { useAppForm } from '#src/forms/use-app-form.js';
 import { useClosingAction } from '#src/forms/use-closing-action.js';
 import { useRecords } from '#src/hooks/use-records.js';
 import { useServices } from '#src/hooks/use-services.js';
-import { useOnline } from '#src/hooks/use-sync-status.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { saveCredential } from '#src/team/team-thunks.js';
 import { useToast } from '#src/toast/use-toast.js';
@@ -66,7 +64,6 @@ function CredentialForm({ member, original, renewed }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const toast = useToast();
-  const online = useOnline();
   const { cipher } = useServices();
   const names = useCredentialNames();
   // One id for the form's life, so that saving again after a lost answer adds nothing twice.
@@ -90,12 +87,11 @@ function CredentialForm({ member, original, renewed }) {
   const { control } = form;
 
   return (
-    <FormScreen
+    <ServerFormScreen
       form={form}
       subtitle={member.displayName}
       title={renewed ? t('credentials:renewal') : t('fields:name.credential')}
     >
-      {online ? null : <Notice message={t('team:needsConnection')} tone="warning" />}
       <TextField control={control} label={t('fields:name.name')} name="name" />
       <Suggestions form={form} inUse={names} name="name" />
       <DateField optional control={control} label={t('credentials:issuedOn')} name="issuedOn" />
@@ -114,7 +110,7 @@ function CredentialForm({ member, original, renewed }) {
         onChange={() => form.setValue('expiresOn', null)}
       />
       {original ? <RemoveButton credential={original} onRemove={() => send(null)} /> : null}
-    </FormScreen>
+    </ServerFormScreen>
   );
 }
 

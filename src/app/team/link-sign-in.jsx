@@ -9,13 +9,12 @@ import { foldName } from '#domain/typing/fold-text.js';
 import { Notice } from '#src/components/notice.jsx';
 import { WithOriginal } from '#src/components/records/with-original.jsx';
 import { useConfirm } from '#src/confirm/use-confirm.js';
-import { FormScreen } from '#src/forms/form-screen.jsx';
 import { SelectField } from '#src/forms/select-field.jsx';
+import { ServerFormScreen } from '#src/forms/server-form-screen.jsx';
 import { TextField } from '#src/forms/text-field.jsx';
 import { useAppForm } from '#src/forms/use-app-form.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useRecords } from '#src/hooks/use-records.js';
-import { useOnline } from '#src/hooks/use-sync-status.js';
 import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { routes } from '#src/navigation/routes.js';
 import { linkMember } from '#src/team/team-thunks.js';
@@ -39,7 +38,6 @@ function LinkForm({ newcomer, onLinked }) {
   const dispatch = useDispatch();
   const confirm = useConfirm();
   const toast = useToast();
-  const online = useOnline();
   const { user } = useAccount();
   const accounts = useRecords('users').records.filter((member) => member.id !== newcomer.id && mayLink(user, member));
   const signIn = signInLabel(newcomer);
@@ -55,9 +53,12 @@ function LinkForm({ newcomer, onLinked }) {
     defaultValues: { id: null, reason: '' },
     async onSave(values) {
       const { displayName: name, active } = accounts.find((account) => account.id === values.id);
+      const effect = active
+        ? t('team:link.effect', { signIn, name })
+        : t('team:link.effectDeactivated', { signIn, name });
       const agreed = await confirm({
         title: t('team:link.question', { name }),
-        message: active ? t('team:link.effect', { signIn, name }) : t('team:link.effectDeactivated', { signIn, name }),
+        message: values.id === user.id ? t('team:link.effectOwn', { signIn }) : effect,
         confirmLabel: t('team:link.confirm'),
       });
 
@@ -70,8 +71,7 @@ function LinkForm({ newcomer, onLinked }) {
   const { control } = form;
 
   return (
-    <FormScreen form={form} saveLabel={t('team:link.action')} title={t('team:link.title')}>
-      {online ? null : <Notice message={t('team:needsConnection')} tone="warning" />}
+    <ServerFormScreen form={form} saveLabel={t('team:link.action')} title={t('team:link.title')}>
       <Notice icon="link-variant" message={t('team:link.about', { signIn })} title={newcomer.displayName} />
       <SelectField
         control={control}
@@ -87,6 +87,6 @@ function LinkForm({ newcomer, onLinked }) {
         label={t('common:reason')}
         name="reason"
       />
-    </FormScreen>
+    </ServerFormScreen>
   );
 }

@@ -13,16 +13,15 @@ import { WithOriginal } from '#src/components/records/with-original.jsx';
 import { MemberSignIn } from '#src/components/team/member-sign-in.jsx';
 import { useConfirm } from '#src/confirm/use-confirm.js';
 import { ChoiceField } from '#src/forms/choice-field.jsx';
-import { FormScreen } from '#src/forms/form-screen.jsx';
 import { PhoneField } from '#src/forms/phone-field.jsx';
 import { optional } from '#src/forms/schema.js';
+import { ServerFormScreen } from '#src/forms/server-form-screen.jsx';
 import { TextField } from '#src/forms/text-field.jsx';
 import { ToggleField } from '#src/forms/toggle-field.jsx';
 import { useAppForm } from '#src/forms/use-app-form.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useAction } from '#src/hooks/use-action.js';
 import { useRecords } from '#src/hooks/use-records.js';
-import { useOnline } from '#src/hooks/use-sync-status.js';
 import { updateMember } from '#src/team/team-thunks.js';
 import { useToast } from '#src/toast/use-toast.js';
 
@@ -58,7 +57,6 @@ function MemberForm({ member, onRemoved }) {
   const dispatch = useDispatch();
   const confirm = useConfirm();
   const toast = useToast();
-  const online = useOnline();
   const isMe = useAccount().user.id === member.id;
   const programs = useProgramOptions(member);
   const membership = membershipOf(member);
@@ -70,9 +68,9 @@ function MemberForm({ member, onRemoved }) {
     toast(t(`team:done.${action}`, { name: details?.changes?.displayName ?? name }));
   }
 
-  const ask = (action) =>
+  const ask = (action, about = name) =>
     confirm({
-      title: t(`team:question.${action}`, { name }),
+      title: t(`team:question.${action}`, { name: about }),
       message: t(`team:effect.${action}`),
       confirmLabel: t(`team:action.${action}`),
       danger: true,
@@ -89,6 +87,7 @@ function MemberForm({ member, onRemoved }) {
       const changes = valuesOf(values, changedFields(member, values));
 
       if (isMe && changes.role && !(await ask('stepDown'))) return false;
+      if (changes.role === 'supervisor' && !(await ask('promote', values.displayName))) return false;
 
       return send(save, { changes, seenProgramIds: member.programIds });
     },
@@ -103,8 +102,7 @@ function MemberForm({ member, onRemoved }) {
   });
 
   return (
-    <FormScreen form={form} saveLabel={t(`team:action.${save}`)} title={name}>
-      {online ? null : <Notice message={t('team:needsConnection')} tone="warning" />}
+    <ServerFormScreen form={form} saveLabel={t(`team:action.${save}`)} title={name}>
       {membership === 'waiting' || membership === 'deactivated' ? (
         <Notice message={t(`team:about.${membership}`)} title={t(`team:membership.${membership}`)} />
       ) : null}
@@ -145,6 +143,6 @@ function MemberForm({ member, onRemoved }) {
       {remove ? (
         <Button busy={removal.busy} title={t(`team:action.${remove}`)} variant="dangerOutline" onPress={removal.run} />
       ) : null}
-    </FormScreen>
+    </ServerFormScreen>
   );
 }
