@@ -103,6 +103,7 @@ test('a promotion, a demotion and a deactivation reach a phone that is open', as
   await hers.signIn(maria);
   await supervisors.tap('Maria Delgado');
   await giveRole('Supervisor');
+  await supervisors.tap('Make supervisor');
   await hers.tap('Agency', 'tab');
   await hers.tap('Team');
   await hers.sees('Dana Whitfield');
