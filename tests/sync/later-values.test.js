@@ -9,6 +9,7 @@ import { isFromLaterRelease } from '#domain/review/later-items.js';
 import { inOrderOfUrgency, isRoutine } from '#domain/review/review.js';
 import { FORMAT } from '#domain/versions/format.js';
 import { unitAllowance } from '#domain/waiver/waiver-units.js';
+import { features } from '#src/features.js';
 import { i18n } from '#src/i18n/i18n.js';
 import { FORMAT_KEY, upgradeFormat } from '#src/storage/formats.js';
 
@@ -17,7 +18,7 @@ import { createDisk } from './rig/disk.js';
 test("a phone's storage has the format that its pushes name", async () => {
   const marker = createDisk().storage.open('journal');
 
-  await upgradeFormat({}, marker);
+  await upgradeFormat({}, marker, features.migrations);
 
   expect(await marker.getMany([FORMAT_KEY])).toEqual({ [FORMAT_KEY]: String(FORMAT) });
 });
