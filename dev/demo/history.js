@@ -11,6 +11,7 @@ import { addIncidents } from './incidents.js';
 import { addNotes } from './notes.js';
 import { addOrders } from './orders.js';
 import { addProtocols } from './protocols.js';
+import { addReadingOrders } from './reading-orders.js';
 import { addReadings } from './readings.js';
 import { addTasks } from './tasks.js';
 import { addVisits } from './visits.js';
@@ -51,6 +52,7 @@ export async function addHistory(roster, now) {
     addNotes,
     addIncidents,
     addReadings,
+    addReadingOrders,
     addEvents,
     addProtocols,
     addGoals,

@@ -31,6 +31,7 @@ export async function tourOf(all, caregiverId) {
   };
   const scheduledAt = instantOf(tomorrow, timeOf(dose.scheduledAt, TIMEZONE), TIMEZONE);
   const asNeeded = newest(doses.filter(({ slotId }) => !slotId));
+  const patch = newest((await all('medAdmins')).filter(({ unit }) => unit === 'patch'));
   const reading = newest((await all('readings')).filter(({ flags }) => flags?.includes('outsideLimits')));
   const ofItsType = { clientId: reading.clientId, readingType: reading.readingType };
   const event = { entity: 'seriousEvents', ...key(newest(await all('seriousEvents'))) };
@@ -55,6 +56,7 @@ export async function tourOf(all, caregiverId) {
       screen(routes.administration, slot),
       screen(routes.omission, slot),
       screen(routes.dose, key(dose)),
+      screen(routes.patchRemoval, key(patch)),
       screen(routes.followUp, key(asNeeded)),
       screen(routes.asNeededDay, { ...key(asNeeded), orderId: asNeeded.orderId }),
       screen(routes.monthGrid, { clientId }),

@@ -36,6 +36,8 @@ export function withScaleAmount(version, readings) {
   return amount ? withAmount(version, amount) : version;
 }
 
+export const READING_CONCERNS = ['noReading', 'givenAgainstReading'];
+
 /** The concern about a dose that is given without its reading, or although the order says not to after that reading. */
 export function readingConcern({ readingsTaken }, version) {
   const outcome = needsReading(version) ? rulingOn(version, readingsTaken).outcome : 'give';

@@ -1,4 +1,3 @@
-import { SCALE_MEASURE } from '#domain/orders/reading-rules.js';
 import { amountText } from '#domain/readings/reading-text.js';
 import { amountLabel } from '#src/medications/dose-words.js';
 
@@ -23,7 +22,7 @@ function scaleWords(t, format, { slidingScale: rows, unit }) {
 
   return [
     t('dosing:scale.words', { rows: rows.map((row) => rowWords(t, format, row, unit)).join('; ') }),
-    !isOpenEnded && t('dosing:scale.otherwise', { measure: t(`dosing:measure.${SCALE_MEASURE}`) }),
+    !isOpenEnded && t('dosing:scale.otherwise'),
   ];
 }
 

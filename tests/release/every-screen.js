@@ -37,6 +37,8 @@ export async function agencyWithEverything() {
     { deleted: true },
     { reason: 'A duplicate' },
   );
+  await agency.add('medOrders', { drugName: 'Lidocaine', prn: true, siteKind: 'patch', removeAfterHours: 12 });
+  await agency.add('medAdmins', { prnReason: 'Back pain', site: 'leftLowerBack' }, at('09:00'));
 
   return agency;
 }
@@ -66,6 +68,7 @@ export const WAYS_IN = {
   [routes.dose]: taps(routes.clientMedications, 'Headache'),
   [routes.asNeededDay]: taps(routes.monthGrid, /Acetaminophen/),
   [routes.doseEditor]: taps(routes.dose, 'Edit'),
+  [routes.patchRemoval]: taps(routes.clientMedications, 'Back pain', 'Record removal'),
   [routes.followUp]: taps(routes.dose, /follow-up/i),
   [routes.omission]: taps(routes.administration, /^Not given/),
   [routes.orderEditor]: taps(routes.orders, /^Add/),

@@ -1,5 +1,7 @@
 import { hasChangedReading } from '../../../domain/medications/dose-readings.js';
+import { versionToGive } from '../../../domain/medications/dose-record.js';
 import { wasGiven } from '../../../domain/medications/slot-status.js';
+import { rulingOn } from '../../../domain/orders/reading-rules.js';
 import { changesMoreThanVoiding } from '../../../domain/records/voiding.js';
 import { readReadingsTaken } from './dose-readings.js';
 import { keepNurseHoldInStep } from './double-doses.js';
@@ -7,17 +9,21 @@ import { findOpenMissedAlert, keepMissedInStep } from './missed-doses.js';
 import { findRecordsOnSlotDays, slotRefusal } from './slot-records.js';
 
 // A sliding scale's "not needed" is the order being followed, several times a day, so no supervisor need see it.
-const FLAGS_BY_REASON = { heldByRule: ['heldByRule'], callNurse: ['callNurse'], notNeeded: [] };
+const FLAGGED_REASONS = ['heldByRule', 'callNurse'];
 
-function omissionFlags(omission, { entries, readings }) {
+// A phone without signal may have gone by a limit or a scale that had been changed.
+const followsOrder = ({ reason, readingsTaken, slotId, scheduledAt, createdAt }, order) =>
+  rulingOn(versionToGive(order, { slotId, scheduledAt, givenAt: createdAt }) ?? {}, readingsTaken).outcome === reason;
+
+function omissionFlags(omission, { order, entries, readings }) {
   const { voided, reason, outdatedApp } = omission;
   const wasTaken = entries.some(wasGiven);
 
   if (voided) return [];
 
   return [
-    ...(FLAGS_BY_REASON[reason] ?? [!wasTaken && 'omittedDose']),
-    wasTaken && 'omittedButGiven',
+    FLAGGED_REASONS.includes(reason) && reason,
+    wasTaken ? 'omittedButGiven' : !followsOrder(omission, order) && 'omittedDose',
     hasChangedReading(omission, readings) && 'readingChanged',
     outdatedApp && 'outdatedApp',
   ].filter(Boolean);
@@ -25,13 +31,14 @@ function omissionFlags(omission, { entries, readings }) {
 
 export const omissionRules = {
   async gather(unit, omission) {
-    const [entries, readings] = await Promise.all([
+    const [order, entries, readings] = await Promise.all([
+      unit.get('medOrders', omission.orderId),
       findRecordsOnSlotDays(unit, 'medAdmins', omission),
       readReadingsTaken(unit, omission),
       findOpenMissedAlert(unit, omission),
     ]);
 
-    return { entries: entries.filter(({ slotId }) => slotId === omission.slotId), readings };
+    return { order, entries: entries.filter(({ slotId }) => slotId === omission.slotId), readings };
   },
 
   refusal: (unit, change) =>

@@ -2,6 +2,7 @@ import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 
 import { fullName } from '#domain/clients/clients.js';
+import { READING_CONCERNS } from '#domain/medications/dose-readings.js';
 import { Button } from '#src/components/button.jsx';
 import { DrugNotes } from '#src/components/drugs/drug-notes.jsx';
 import { Row } from '#src/components/layout/row.jsx';
@@ -36,6 +37,8 @@ function AdministrationForm({ context, slot, prnReason }) {
   const refusing = entry.status === 'refused';
   const when = slot ? whenLabel(format, slot.scheduledAt, today) : t('medications:asNeeded.title');
   const earlier = slot?.entries.filter(({ id }) => id !== entry.id) ?? [];
+  // The other concerns are shown beside their fields.
+  const warnings = concerns.filter(({ name }) => !['doseDiffers', ...READING_CONCERNS].includes(name));
   const overrules = concerns.some(({ name }) => name === 'givenAgainstReading');
 
   function choose(field, value) {
@@ -47,6 +50,8 @@ function AdministrationForm({ context, slot, prnReason }) {
 
   function saveLabel() {
     if (refusing) return t('medications:form.saveRefusal');
+    // The reading may be below the fold, and a button that said "Given" would invite giving the dose first.
+    if (step.isWaiting) return t('dosing:reading.enter');
     if (!step.withholds) return t('medications:status.given');
 
     return explainsSlot ? t(`dosing:ruling.save.${step.ruling.outcome}`) : t('dosing:ruling.saveReading');
@@ -94,7 +99,7 @@ function AdministrationForm({ context, slot, prnReason }) {
       title={refusing ? t('medications:form.refusalTitle') : t('medications:form.title')}
     >
       <ClientHeading client={context.client} />
-      <ConcernList concerns={concerns.filter(({ name }) => name !== 'doseDiffers')} version={version} />
+      <ConcernList concerns={warnings} version={version} />
       {slot?.givenBy ? (
         <Notice
           message={t('medications:form.othersGive')}
@@ -108,7 +113,7 @@ function AdministrationForm({ context, slot, prnReason }) {
       <DrugNotes order={context.order} version={version} />
       <DoseFacts context={context} entryId={entry.id} now={now} version={version} />
       <PatchesStillOn context={context} entryId={entry.id} />
-      <ReadingFirst client={context.client} dose={dose} />
+      <ReadingFirst client={context.client} dose={dose} warnings={warnings} />
       <DoseFields day={slot?.day} dose={dose} />
       {earlier.length > 0 ? (
         <Section title={t('medications:dose.others')}>

@@ -6,6 +6,7 @@ import { unexplainedAllergies } from '#domain/drugs/order-drugs.js';
 import { waitingStop } from '#domain/handover/waiting-reports.js';
 import { holdAt, holdPeriods } from '#domain/orders/holds.js';
 import { versionAt } from '#domain/orders/order-versions.js';
+import { needsReading } from '#domain/orders/reading-rules.js';
 import { useCheckedOrder } from '#src/drugs/use-checked-orders.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
@@ -30,7 +31,13 @@ export function AsNeededCard({ order, holds, now, prnReason }) {
     <DoseCard
       dose={doseLabel(format, version)}
       drug={drugLabel(version)}
-      note={hold ? holdLabel(t, hold) : limitsLabel(t, format, version)}
+      note={
+        hold
+          ? holdLabel(t, hold)
+          : [limitsLabel(t, format, version), needsReading(version) && t('dosing:reading.needed')]
+              .filter(Boolean)
+              .join(' ')
+      }
       status={hold ? 'held' : null}
       warning={allergies ? t('drugs:allergy.onCard', { allergies }) : stop}
       when={joinWithDots([t('medications:asNeeded.title'), version.purpose])}

@@ -1,28 +1,29 @@
 import { useTranslation } from 'react-i18next';
 
+import { READING_CONCERNS } from '#domain/medications/dose-readings.js';
 import { measuresOf } from '#domain/readings/reading-types.js';
 import { Button } from '#src/components/button.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Section } from '#src/components/layout/section.jsx';
-import { Notice } from '#src/components/notice.jsx';
 import { ReadingFields } from '#src/components/readings/reading-fields.jsx';
 import { Text } from '#src/components/text.jsx';
 import { isBlank } from '#src/forms/schema.js';
 import { ToggleField } from '#src/forms/toggle-field.jsx';
-import { useAccount } from '#src/hooks/use-account.js';
-import { useCall } from '#src/hooks/use-call.js';
 import { useFormat } from '#src/hooks/use-format.js';
-import { holdWords, rulingTitle, rulingWords } from '#src/orders/rule-words.js';
+import { holdWords } from '#src/orders/rule-words.js';
 import { valueLabel } from '#src/readings/reading-words.js';
 
-const TONES = { give: 'success', notNeeded: 'primary', heldByRule: 'danger', callNurse: 'danger' };
+import { ConcernList } from './concern-list.jsx';
+import { RulingNotice } from './ruling-notice.jsx';
 
-/** Asks for the readings that an order needs, and says what the order makes of them. `dose` is from `useDoseForm`. */
-export function ReadingFirst({ dose: { form, values, version, step, freshReading }, client }) {
+/**
+ * Asks for the readings that an order needs, and says what the order makes of them. `dose` is from `useDoseForm`, and `warnings`
+ * are the concerns at the top of the form.
+ */
+export function ReadingFirst({ dose: { form, values, version, step, concerns, freshReading }, warnings, client }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const call = useCall(useAccount().agency.onCallPhone);
-  const { types, ruling } = step;
+  const { types, typed, ruling } = step;
   const { outcome } = ruling;
 
   function offerFresh(type) {
@@ -60,14 +61,9 @@ export function ReadingFirst({ dose: { form, values, version, step, freshReading
           )}
         </>
       ) : (
-        <Notice
-          announce
-          action={outcome === 'callNurse' ? call : undefined}
-          message={rulingWords(t, format, ruling, version)}
-          title={rulingTitle(t, format, ruling, version)}
-          tone={TONES[outcome]}
-        />
+        <RulingNotice key={JSON.stringify(typed)} hasWarnings={warnings.length > 0} ruling={ruling} version={version} />
       )}
+      <ConcernList concerns={concerns.filter(({ name }) => READING_CONCERNS.includes(name))} version={version} />
     </Section>
   );
 }
