@@ -53,6 +53,7 @@ test('a first visit in Spanish goes from About to a note that is attested in Spa
   await phone.tap('Atrás');
   await phone.tap('Nota de servicio de esta visita');
   await phone.sees(/Ayudé con el baño\.\s+El cliente rechazó la ayuda con las comidas\./);
+  await phone.sees('Las tareas cambiaron.');
   expect(await phone.page.getByRole('checkbox', { name: /^Certifico/ }).isChecked()).toBe(false);
   await phone.tap(/^Certifico/, 'checkbox');
   await phone.check('tasks-note');

@@ -103,6 +103,7 @@ function NoteForm({ original, params, title, visits }) {
       taskSentences: sentences,
       inserted: [],
       workSentences: [],
+      tasksChanged: false,
     },
     alwaysKept: original ? [] : [...Object.keys(billing), 'activities', 'taskSentences'],
     restore: (draft) => ({
@@ -117,8 +118,7 @@ function NoteForm({ original, params, title, visits }) {
   const terms = visits.termsOf(useWatch({ control, name: 'visitId' }));
   const visit = terms?.visit;
   const field = (key) => ({ control, name: key, label: t(`fields:name.${key}`) });
-
-  useTaskSentences(form, !visits.loading && terms);
+  const tasksChanged = useTaskSentences(form, !visits.loading && terms);
 
   // Choosing another visit takes out the inserted lines and the attestation, which were about the previous visit.
   function clearPreviousVisit() {
@@ -150,6 +150,7 @@ function NoteForm({ original, params, title, visits }) {
       <TextField {...field('activities')} multiline hint={t('waiver:form.activitiesHint')} />
       {visit ? <InsertWorkButton form={form} visit={visit} /> : null}
       <TextField {...field('response')} multiline hint={t('waiver:form.responseHint')} />
+      {tasksChanged ? <Notice announce message={t('waiver:form.tasksChanged')} tone="warning" /> : null}
       <NoteTranslation control={control} />
       <ToggleField
         checkbox
