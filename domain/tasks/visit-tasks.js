@@ -1,3 +1,5 @@
+import groupBy from 'lodash/groupBy.js';
+import keyBy from 'lodash/keyBy.js';
 import maxBy from 'lodash/maxBy.js';
 import pick from 'lodash/pick.js';
 import sortBy from 'lodash/sortBy.js';
@@ -56,6 +58,11 @@ export function resultsOfVisit(visit, results) {
 export function tasksOfVisit(visit, { tasks, results, now, timezone }) {
   const { from, to } = daysOfVisit(visit, { now, timezone });
   const recorded = resultsOfVisit(visit, results);
+  const ownByKey = keyBy(recorded, keyOf);
+  const othersByKey = groupBy(
+    results.filter(({ visitId, result }) => visitId !== visit.id && result),
+    keyOf,
+  );
   const planned = tasks.filter(
     ({ archived, createdAt }) => !archived && (isClockedIn(visit) || createdAt <= endSoFar(visit, now)),
   );
@@ -66,8 +73,8 @@ export function tasksOfVisit(visit, { tasks, results, now, timezone }) {
   const rows = uniqBy([...due, ...recorded], keyOf).map(({ day, taskId }) => {
     const key = keyOf({ day, taskId });
     const task = tasks.find(({ id }) => id === taskId);
-    const own = recorded.find((one) => keyOf(one) === key);
-    const others = results.filter((one) => keyOf(one) === key && one.visitId !== visit.id && one.result);
+    const own = ownByKey[key];
+    const others = othersByKey[key] ?? [];
     const doneForTheDay = task?.eachVisit ? undefined : others.find(({ result }) => result === 'done');
     const other = doneForTheDay ?? maxBy(others, 'createdAt');
 
