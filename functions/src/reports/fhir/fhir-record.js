@@ -7,6 +7,7 @@ import { noteResources, observationResources, visitResources } from './care.js';
 import { doseResources, orderResources } from './medications.js';
 import { authorResources, clientResources } from './people.js';
 import { readingResources } from './readings.js';
+import { taskResources } from './tasks.js';
 
 const each = (entities, query) => Object.fromEntries(entities.map((entity) => [entity, { entity, ...query }]));
 
@@ -15,7 +16,7 @@ export async function fhirRecord({ source, agency, client, period, now }) {
   const queries = {
     ...doseQueries(period),
     ...each(['programs', 'locations', 'goals']),
-    ...each(['visits', 'notes', 'waiverNotes', 'incidents', 'readings', 'goalTrials'], { days: period }),
+    ...each(['visits', 'notes', 'waiverNotes', 'incidents', 'readings', 'goalTrials', 'taskResults'], { days: period }),
   };
   const found = mapValues(await source.read(queries), (records, name) =>
     queries[name].days ? recordsInPeriod(records, period) : records,
@@ -26,8 +27,8 @@ export async function fhirRecord({ source, agency, client, period, now }) {
     ...clientResources({ agency, client }, writer),
     ...authorResources(care, writer),
     ...orderResources(found, { now, timezone: agency.timezone }, writer),
-    ...[doseResources, visitResources, noteResources, observationResources, readingResources].flatMap((write) =>
-      write(found, writer),
+    ...[doseResources, visitResources, noteResources, observationResources, readingResources, taskResources].flatMap(
+      (write) => write(found, writer),
     ),
   ];
 

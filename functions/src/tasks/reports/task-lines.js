@@ -16,6 +16,8 @@ export const taskResultsQuery = ({ from, to }) => ({
   maxRecords: MOST_RESULTS,
 });
 
+export const taskTitle = ({ taskType, taskName }) => (taskType === 'ownWords' ? taskName : choiceTitle(taskType));
+
 export const resultsByVisit = (results) =>
   groupBy(
     results.filter(({ deleted }) => !deleted),
@@ -26,14 +28,7 @@ export const resultsByVisit = (results) =>
 export function taskLines({ visit, day }, results, clock) {
   const recorded = resultsOfVisit(visit, results);
   const { end } = visitSpan(visit);
-  const nameOf = (one) =>
-    joinNonEmpty(
-      [
-        one.taskType === 'ownWords' ? one.taskName : choiceTitle(one.taskType),
-        one.day !== day && `(${formatDay(one.day)})`,
-      ],
-      ' ',
-    );
+  const nameOf = (one) => joinNonEmpty([taskTitle(one), one.day !== day && `(${formatDay(one.day)})`], ' ');
   const remarksOn = ({ notes, createdAt, history = [] }) => [
     notes,
     end && createdAt > end && `Recorded after the visit, on ${clock.long(createdAt)}`,
