@@ -58,7 +58,7 @@ test('with no signal, a worker finds the way in, calls, and prints a sheet with 
   await phone.tap('Hoja para el hospital');
   await phone.sees(/Last dose recorded: .* PM \(10 mg\)/);
   await phone.check('hospital-sheet');
-  await phone.tap('Imprimir o guardar en PDF');
+  await phone.tap('Imprimir o guardar');
 
   const page = await phone.page.locator('#printed').getAttribute('srcdoc');
 
