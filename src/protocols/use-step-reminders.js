@@ -13,7 +13,9 @@ import { applyStepReminders } from './step-reminders.js';
 export function useStepReminders(timers) {
   const { t } = useTranslation();
   const services = useServices();
-  const { allowed, onTime } = useReminderPermission();
+  // A worker who has never clocked in on this phone has not been asked yet.
+  const ask = timers.some(({ steps }) => steps.some(({ minute }) => minute > 0));
+  const { allowed, onTime } = useReminderPermission({ ask });
 
   useEffect(() => {
     if (allowed === undefined) return;
