@@ -8,6 +8,7 @@ import { orderEntities } from './orders/entities.js';
 import { readingEntities } from './readings/entities.js';
 import { reviewEntities } from './review/entities.js';
 import { standingEntities } from './standing/entities.js';
+import { supplyEntities } from './supplies/entities.js';
 import { taskEntities } from './tasks/entities.js';
 import { teamEntities } from './team/entities.js';
 import { visitEntities } from './visits/entities.js';
@@ -20,6 +21,7 @@ export const allRows = {
   ...orderEntities,
   ...visitEntities,
   ...medicationEntities,
+  ...supplyEntities,
   ...noteEntities,
   ...behaviorEntities,
   ...readingEntities,

@@ -43,8 +43,10 @@ test.each([
     expect(clockedIn).not.toHaveLength(0);
     expect(clockedIn).not.toContain('maria');
     expect(inReview.sort()).toEqual([
+      'countDiffers',
       'heldByRule',
       'injury',
+      'lowSupply',
       'missingClockOut',
       'noBowelMovement',
       'noPin',

@@ -13,6 +13,7 @@ import { addOrders } from './orders.js';
 import { addProtocols } from './protocols.js';
 import { addReadingOrders } from './reading-orders.js';
 import { addReadings } from './readings.js';
+import { addSupplies } from './supplies.js';
 import { addTasks } from './tasks.js';
 import { addVisits } from './visits.js';
 import { addWaiverNotes } from './waiver-notes.js';
@@ -58,6 +59,7 @@ export async function addHistory(roster, now) {
     addGoals,
     addWaiverNotes,
     addTasks,
+    addSupplies,
   ])
     await add(demo, shifts);
   await acknowledgeOldAlerts(demo);

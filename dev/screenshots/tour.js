@@ -37,6 +37,8 @@ export async function tourOf(all, caregiverId) {
   const event = { entity: 'seriousEvents', ...key(newest(await all('seriousEvents'))) };
   const taskResult = newest((await all('taskResults')).filter(({ userId }) => userId === caregiverId));
   const { id: withSeizures } = (await all('clients')).find(({ seizureSteps }) => seizureSteps);
+  const shortCount = (await all('supplyEntries')).find(({ difference }) => difference);
+  const supply = { clientId: shortCount.clientId, orderId: shortCount.orderId };
   const screen = (name, params) => ({ name, params });
   const tab = (name) => ({ name, within: routes.tabs });
   const profileTab = (name) => ({ name, params: { clientId }, within: routes.client });
@@ -92,6 +94,11 @@ export async function tourOf(all, caregiverId) {
       screen(routes.orders, { clientId }),
       screen(routes.orderEditor, key(hers(orders)[0])),
       screen(routes.holdEditor, { clientId }),
+      screen(routes.supplies, supply),
+      screen(routes.supply, supply),
+      screen(routes.supplyEditor, { ...supply, entryType: 'count' }),
+      screen(routes.supplyEntry, key(shortCount)),
+      screen(routes.countingEditor, { clientId: supply.clientId, id: supply.orderId }),
       screen(routes.goalEditor, key(hers(goals)[0])),
       screen(routes.aboutEditor, { id: clientId }),
       screen(routes.tasks, { clientId: taskResult.clientId }),

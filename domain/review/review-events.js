@@ -108,6 +108,7 @@ const TOPICS = {
   medOrders: 'medication',
   omissions: 'medication',
   holds: 'medication',
+  supplyEntries: 'medication',
 };
 
 export const REVIEW_TOPICS = ['all', 'medication', 'time', 'other'];

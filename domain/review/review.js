@@ -29,6 +29,7 @@ const URGENT = [
   'noReading',
   'readingChanged',
   'missedDose',
+  'countDiffers',
 ];
 
 const NOT_URGENT = [
@@ -37,6 +38,8 @@ const NOT_URGENT = [
   'outdatedApp',
   'unlikelyReading',
   'totalUnknown',
+  'countUnchecked',
+  'lowSupply',
   'othersMayHaveGiven',
   'doseDiffers',
   'refusedDose',
@@ -47,6 +50,7 @@ const NOT_URGENT = [
   'awayDatedBack',
   'earlyDose',
   'lateDose',
+  'countUnconfirmed',
   'tooLongToCount',
   'openTooLong',
   'timeRequest',

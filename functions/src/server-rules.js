@@ -7,6 +7,7 @@ import { medicationServerRules } from './medications/server-rules.js';
 import { orderServerRules } from './orders/server-rules.js';
 import { readingServerRules } from './readings/server-rules.js';
 import { reviewSharedRules } from './review/server-rules.js';
+import { supplyServerRules } from './supplies/server-rules.js';
 import { taskServerRules } from './tasks/server-rules.js';
 import { visitServerRules } from './visits/server-rules.js';
 import { waiverServerRules } from './waiver/server-rules.js';
@@ -24,6 +25,7 @@ export const serverRules = {
   ...medicationServerRules,
   ...orderServerRules,
   ...readingServerRules,
+  ...supplyServerRules,
   ...taskServerRules,
   ...visitServerRules,
   ...waiverServerRules,

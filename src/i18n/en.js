@@ -28,6 +28,7 @@ import review from '../../locales/en/review.json';
 import roster from '../../locales/en/roster.json';
 import settings from '../../locales/en/settings.json';
 import standing from '../../locales/en/standing.json';
+import supplies from '../../locales/en/supplies.json';
 import sync from '../../locales/en/sync.json';
 import tasks from '../../locales/en/tasks.json';
 import team from '../../locales/en/team.json';
@@ -66,6 +67,7 @@ export const en = {
   roster,
   settings,
   standing,
+  supplies,
   sync,
   tasks,
   team,

@@ -28,6 +28,7 @@ import review from '../../locales/es/review.json';
 import roster from '../../locales/es/roster.json';
 import settings from '../../locales/es/settings.json';
 import standing from '../../locales/es/standing.json';
+import supplies from '../../locales/es/supplies.json';
 import sync from '../../locales/es/sync.json';
 import tasks from '../../locales/es/tasks.json';
 import team from '../../locales/es/team.json';
@@ -66,6 +67,7 @@ export const es = {
   roster,
   settings,
   standing,
+  supplies,
   sync,
   tasks,
   team,

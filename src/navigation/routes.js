@@ -44,6 +44,11 @@ export const routes = {
   incident: 'Incident', // { clientId, id, day }
   incidentEditor: 'IncidentEditor', // { clientId, id?, day? }
 
+  supplies: 'Supplies', // { clientId }
+  supply: 'Supply', // { clientId, orderId }
+  supplyEditor: 'SupplyEditor', // { clientId, orderId, entryType }
+  supplyEntry: 'SupplyEntry', // { clientId, id, day }
+  countingEditor: 'CountingEditor', // { clientId, id } of an order
   readings: 'Readings', // { clientId }
   readingHistory: 'ReadingHistory', // { clientId, readingType }
   reading: 'Reading', // { clientId, id, day }

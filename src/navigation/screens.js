@@ -20,6 +20,7 @@ import { reportsScreens } from './screens/reports.js';
 import { reviewScreens } from './screens/review.js';
 import { settingsScreens } from './screens/settings.js';
 import { standingScreens } from './screens/standing.js';
+import { suppliesScreens } from './screens/supplies.js';
 import { syncScreens } from './screens/sync.js';
 import { tasksScreens } from './screens/tasks.js';
 import { teamScreens } from './screens/team.js';
@@ -51,6 +52,7 @@ const screens = sortBy(
     reviewScreens,
     settingsScreens,
     standingScreens,
+    suppliesScreens,
     syncScreens,
     tasksScreens,
     teamScreens,

@@ -34,6 +34,7 @@ export const recordScreens = {
     order.slotId ? slotScreen({ ...order, orderId: order.id }) : ownScreen(routes.orderEditor)(order),
   holds: ({ clientId }) => [routes.holdEditor, { clientId }],
   medAdmins: ownScreen(routes.dose),
+  supplyEntries: ownScreen(routes.supplyEntry),
   omissions: (omission) => (omission.slotId ? slotScreen : profileTab(routes.clientMedications))(omission),
 
   visits: ownScreen(routes.visit),

@@ -30,6 +30,7 @@ const CHOICE_FIELDS = [
   'report',
   'readingType',
   'eventType',
+  'entryType',
   'site',
   'stoolSize',
   'taskType',

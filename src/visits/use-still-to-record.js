@@ -6,6 +6,7 @@ import { usePatchesToDo } from '#src/medications/use-patches-to-do.js';
 import { useUnrecordedDoses } from '#src/medications/use-unrecorded-doses.js';
 import { routes } from '#src/navigation/routes.js';
 import { useUnsavedSeizures } from '#src/protocols/use-unsaved-seizures.js';
+import { useSuppliesToDo } from '#src/supplies/use-supplies-to-do.js';
 import { useTasksLeft } from '#src/tasks/use-tasks-left.js';
 import { useWaiverNoteToDo } from '#src/waiver/use-waiver-note-to-do.js';
 
@@ -16,6 +17,7 @@ export function useStillToRecord(visit) {
   const slots = useUnrecordedDoses(clientId, inAt, Math.min(useNow(), inAt + LONGEST_VISIT));
   const seizures = useUnsavedSeizures();
   const patches = usePatchesToDo(visit).filter(({ params }) => params.clientId === clientId);
+  const { counts } = useSuppliesToDo(visit);
   const tasks = useTasksLeft(visit);
   const waiverNote = useWaiverNoteToDo(visit);
   const doses = slots.map((slot) => ({
@@ -26,5 +28,5 @@ export function useStillToRecord(visit) {
     params: slotParams(slot),
   }));
 
-  return [...seizures, ...patches, ...doses, ...tasks, ...waiverNote];
+  return [...seizures, ...patches, ...doses, ...counts, ...tasks, ...waiverNote];
 }

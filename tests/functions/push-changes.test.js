@@ -25,10 +25,10 @@ const MATRIX = {
   ...{ visits: audited, medAdmins: audited, incidents: audited, readings: hers, notes: hers, goalTrials: hers },
   ...{ careTasks: setUp, taskResults: audited },
   ...{ holds: hers, omissions: hers, timeRequests: final, waiverNotes: audited, addenda: final },
-  ...{ seriousEvents: hers, abuseReports: hers },
+  ...{ seriousEvents: hers, abuseReports: hers, supplyEntries: hers },
 };
 
-const VOIDED = ['holds', 'omissions', 'readings', 'seriousEvents', 'abuseReports', 'waiverNotes'];
+const VOIDED = ['holds', 'omissions', 'supplyEntries', 'readings', 'seriousEvents', 'abuseReports', 'waiverNotes'];
 
 let stage, parents;
 

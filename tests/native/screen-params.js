@@ -18,6 +18,7 @@ export function screenParams({ agency, today, caregivers: [caregiver], cases, re
     scheduledAt,
   } = orders.flatMap((order) => orderSlotsOn(order, today, agency.timezone)).at(-1);
   const slot = { clientId, orderId, slotId, day: today };
+  const supply = { clientId, orderId: orders.find(({ countedIn }) => countedIn).id };
   const event = { entity: 'seriousEvents', ...latest('seriousEvents') };
 
   return {
@@ -37,6 +38,11 @@ export function screenParams({ agency, today, caregivers: [caregiver], cases, re
     [routes.orderEditor]: { clientId, id: orderId },
     [routes.orders]: { clientId },
     [routes.holdEditor]: { clientId },
+    [routes.supplies]: { clientId },
+    [routes.supply]: supply,
+    [routes.supplyEditor]: { ...supply, entryType: 'wasted' },
+    [routes.supplyEntry]: latest('supplyEntries'),
+    [routes.countingEditor]: { clientId, id: supply.orderId },
     [routes.monthGrid]: { clientId },
     [routes.client]: { clientId },
     [routes.about]: { clientId },

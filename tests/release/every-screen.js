@@ -1,5 +1,6 @@
 import { routes } from '#src/navigation/routes.js';
 import { eveningAgency } from '#tests/support/medications.js';
+import { addCountedOrder, addSupplyEntry } from '#tests/support/supplies.js';
 import { addResult, addTask } from '#tests/support/tasks.js';
 
 /** An agency in which, at noon, the supervisor has a record of her own behind every screen. */
@@ -12,7 +13,14 @@ export async function agencyWithEverything() {
   await agency.add('locations');
   await agency.add('goals', { title: 'Makes a sandwich', targetRate: 80 });
   await agency.add('medOrders', { drugName: 'Lisinopril', times: ['12:00'], startDate: agency.day() });
-  await agency.add('medOrders', { drugName: 'Sertraline', times: ['12:00'], startDate: agency.day() });
+
+  const counted = await addCountedOrder(
+    agency,
+    { drugName: 'Sertraline', times: ['12:00'], startDate: agency.day() },
+    'mg',
+  );
+
+  await addSupplyEntry(agency, counted, { entryType: 'received', quantity: 300, ...at('09:30') });
   await agency.add('medOrders', { drugName: 'Acetaminophen', prn: true });
   await agency.add('medAdmins', { prnReason: 'Fever' }, at('01:00'));
   await agency.add('medAdmins', { prnReason: 'Headache' }, at('09:30'));
@@ -74,6 +82,11 @@ export const WAYS_IN = {
   [routes.orderEditor]: taps(routes.orders, /^Add/),
   [routes.orders]: taps(routes.clientMedications, /^Orders/),
   [routes.holdEditor]: taps(routes.clientMedications, /hold/i),
+  [routes.supplies]: taps(routes.clientMedications, /^Counted drugs/),
+  [routes.supply]: taps(routes.supplies, /^Sertraline/),
+  [routes.supplyEditor]: taps(routes.supply, 'Count now'),
+  [routes.supplyEntry]: taps(routes.supply, /^Received/),
+  [routes.countingEditor]: taps(routes.supply, 'Count settings'),
   [routes.monthGrid]: taps(routes.clientMedications, /^Month/),
 
   [routes.client]: taps(routes.roster, 'Eleanor Vance'),

@@ -48,6 +48,7 @@ const MATRIX = {
   careTasks: ofClient,
   taskResults: ofClient,
   readings: ofClient,
+  supplyEntries: ofClient,
   seriousEvents: ofClient,
   waiverNotes: ofClient,
   addenda: ofClient,

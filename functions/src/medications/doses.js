@@ -9,6 +9,7 @@ import { versionToGive } from '../../../domain/medications/dose-record.js';
 import { sameValue } from '../../../domain/records/revisions.js';
 import { findClientRecordsByDay, findClientRecordsSince } from '../clients/client-records.js';
 import { readDrugContext } from '../drugs/same-drug.js';
+import { judgeCountsAgain } from '../supplies/counts.js';
 import { readReadingsTaken } from './dose-readings.js';
 import { keepDoubleDoseInStep, keepNurseHoldInStep } from './double-doses.js';
 import { findOpenMissedAlert, keepMissedInStep } from './missed-doses.js';
@@ -85,10 +86,11 @@ export const doseRules = {
   // A double dose is about each of its entries, and a dose given against a nurse's word also about the record of that word.
   recordsInItem: ({ record, others = [], omission }) => compact([omission, ...others, record]),
 
-  async after(unit, entry, { gathered: { order, omissions, ...gathered }, annotate }) {
+  async after(unit, entry, { before, gathered: { order, omissions, ...gathered }, annotate }) {
     const entries = unionBy([entry], gathered.entries, 'id');
 
     await keepDoubleDoseInStep(unit, entry, { order, entries });
+    if (order.countedIn) await judgeCountsAgain(unit, order.id, [entry.givenAt, (before ?? entry).givenAt], annotate);
 
     if (entry.slotId) {
       await keepNurseHoldInStep(unit, entry.slotId, { entries, omissions });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { Section } from '#src/components/layout/section.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
+import { SuppliesRow } from '#src/components/supplies/supplies-row.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { routes } from '#src/navigation/routes.js';
@@ -15,6 +16,7 @@ export function ClientMedicationLinks({ clientId, orders }) {
   const navigation = useNavigation();
   const open = (route, params) => () => navigation.navigate(route, { clientId, ...params });
   const drafts = orders.filter(({ versions, archived }) => versions.length === 0 && !archived);
+  const offersCounts = orders.some(({ countedIn, versions }) => countedIn || (isSupervisor && versions.length > 0));
 
   return (
     <>
@@ -40,6 +42,7 @@ export function ClientMedicationLinks({ clientId, orders }) {
           title={t('medications:client.monthGrid')}
           onPress={open(routes.monthGrid)}
         />
+        {offersCounts ? <SuppliesRow clientId={clientId} /> : null}
         <ListRow
           icon="pause-circle-outline"
           title={isSupervisor ? t('medications:client.hold') : t('medications:client.away')}

@@ -7,10 +7,12 @@ import { Notice } from '#src/components/notice.jsx';
 import { BowelGapFacts } from '#src/components/readings/bowel-gap-facts.jsx';
 import { RecordFields } from '#src/components/records/record-fields.jsx';
 import { Text } from '#src/components/text.jsx';
+import { useFormat } from '#src/hooks/use-format.js';
 import { breachLines } from '#src/readings/reading-words.js';
 import { useMayOpen, useOpenRecord } from '#src/records/use-open-record.js';
 import { useRecordTitle } from '#src/records/use-record-title.js';
 import { useItemRecord } from '#src/review/use-item-record.js';
+import { differenceLabel } from '#src/supplies/supply-words.js';
 
 import { ChangedSince } from './changed-since.jsx';
 import { CorrectTimeButton } from './correct-time-button.jsx';
@@ -21,6 +23,7 @@ import { CorrectTimeButton } from './correct-time-button.jsx';
  */
 export function ReviewEvidence({ item, correctable }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const open = useOpenRecord();
   const titleOf = useRecordTitle();
   const { record, stored } = useItemRecord(item);
@@ -41,6 +44,11 @@ export function ReviewEvidence({ item, correctable }) {
       ) : (
         <Section title={titleOf(slot ? 'medAdmins' : entity, record)}>
           {breaches.length > 0 ? <Text color="danger">{breaches.join('\n')}</Text> : null}
+          {record.entryType === 'count' ? (
+            <Text color={record.difference ? 'danger' : 'text'} variant="strong">
+              {differenceLabel(t, format, record, record.unit)}
+            </Text>
+          ) : null}
           {item.gap ? (
             <BowelGapFacts item={item} />
           ) : (

@@ -114,6 +114,10 @@ export const SOURCES = {
     clauses: 'clientId ==, readingType ==, day >=, bowelCheckAt <=',
     queries: [shape('readings', 'clientId ==', 'readingType ==', 'day >='), shape('clients', 'bowelCheckAt <=')],
   },
+  'functions/src/supplies/counts.js': {
+    clauses: 'orderId ==, at >=, at <=, orderId ==, givenAt >=, givenAt <=',
+    queries: [shape('supplyEntries', 'orderId ==', 'at >='), shape('medAdmins', 'orderId ==', 'givenAt >=')],
+  },
   'functions/src/visits/visits.js': {
     clauses: 'userId ==, day >=, day <=, status ==',
     queries: [shape('visits', 'userId ==', 'day >=')],

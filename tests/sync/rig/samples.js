@@ -53,6 +53,12 @@ export const samples = {
     injury: false,
   }),
   readings: (clientId, { at }) => ({ clientId, readingType: 'pulse', pulse: 72, at }),
+  supplyEntries: (clientId, { at }) => ({
+    clientId,
+    orderId: `${clientId}-order`,
+    drugName: 'Lisinopril',
+    ...{ entryType: 'count', at, quantity: 30, unit: 'tablets' },
+  }),
   seriousEvents: (clientId, { at }) => ({ clientId, eventType: 'fall', at }),
   abuseReports: (clientId, { at }) => ({ clientId, eventType: 'abuse', at }),
   careTasks: (clientId) => ({ id: `${clientId}-task`, clientId, taskType: 'bathing', weekdays: [1, 2, 3, 4, 5, 6, 7] }),

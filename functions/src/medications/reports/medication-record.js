@@ -8,6 +8,7 @@ import { monthGrid } from '../../../../domain/medications/month-grid.js';
 import { choiceTitle, clockOf, formatDay } from '../../reports/format.js';
 import { facts, INK, list, PAGE_WIDTH, table } from '../../reports/pdf/parts.js';
 import { renderPdf } from '../../reports/pdf/render.js';
+import { supplyLists } from '../../supplies/reports/supply-list.js';
 import { doseLists } from './dose-lists.js';
 import { doseQueries } from './dose-queries.js';
 import { MARKS, orderGrids } from './order-grids.js';
@@ -81,7 +82,10 @@ export async function medicationRecord(context) {
     period,
     now,
   } = context;
-  const found = await source.read(doseQueries(period));
+  const { supplyEntries, ...found } = await source.read({
+    ...doseQueries(period),
+    supplyEntries: { entity: 'supplyEntries', days: period },
+  });
   const clock = clockOf(timezone);
   const grid = monthGrid({ ...found, client, month: monthOf(period.from), now, timezone });
   const sections = gridSections(grid, { orders: found.orders, timezone });
@@ -94,6 +98,7 @@ export async function medicationRecord(context) {
       ? orderGrids(sections, { days: grid.days, timezone, clock })
       : { text: 'No order was in force in this month.', margin: [0, 12, 0, 0] },
     ...doseLists({ found, period, timezone, clock }).map((one) => list(WIDTH, one)),
+    ...supplyLists(supplyEntries, clock).map((one) => list(WIDTH, one)),
   ];
   const page = { title: 'Medication administration record', subtitle: formatDay(period.from, 'MMMM YYYY') };
 

@@ -1,0 +1,49 @@
+import uniq from 'lodash/uniq.js';
+
+import { daysLeftIfLow } from './days-left.js';
+import { CONFIRM_WITHIN, confirmationsOf, isCount } from './ledger.js';
+
+/** How one of a ledger's `counts` came out. The server keeps these fields on the count. */
+export const resultOf = (count, counts) => ({
+  opensLedger: count.opens,
+  expectedQuantity: count.expected,
+  difference: count.difference,
+  confirmedBy: uniq(confirmationsOf(count, counts).map(({ record }) => record.authorName)),
+});
+
+/** The days of supply at a count, if it is the first to find the supply low. Review so hears of it once, not every shift. */
+export function daysLeftIfNewlyLow(count, { lines, ...supply }) {
+  const daysAt = (line) => daysLeftIfLow({ ...supply, lines: lines.slice(0, lines.indexOf(line) + 1), at: line.at });
+  const previous = lines.slice(0, lines.indexOf(count)).filter(isCount).at(-1);
+
+  return previous && daysAt(previous) != null ? null : daysAt(count);
+}
+
+export function supplyFlags({ entryType, voided, opensLedger, difference, confirmedBy, daysLeft }) {
+  if (entryType !== 'count' || voided) return [];
+
+  return [
+    Boolean(difference) && 'countDiffers',
+    difference == null && !opensLedger && 'countUnchecked',
+    daysLeft != null && 'lowSupply',
+    confirmedBy.length === 0 && 'countUnconfirmed',
+  ].filter(Boolean);
+}
+
+/** The latest count, if it is another person's and this user's own count would be in time to confirm it. */
+export function countToConfirm(counts, userId, now) {
+  const last = counts.at(-1);
+  const isOpen = last && last.record.userId !== userId && now - last.at < CONFIRM_WITHIN;
+
+  return isOpen && confirmationsOf(last, counts).length === 0 ? last : null;
+}
+
+/** Why a worker on a visit should count now: 'confirm', 'arrival' or 'leaving'. Null if she has just counted. */
+export function countDue(counts, { userId, inAt }, now) {
+  const hers = counts.filter(({ record }) => record.userId === userId).at(-1);
+
+  if (hers && now - hers.at < CONFIRM_WITHIN) return null;
+  if (countToConfirm(counts, userId, now)) return 'confirm';
+
+  return hers && hers.at > inAt - CONFIRM_WITHIN ? 'leaving' : 'arrival';
+}

@@ -1,0 +1,39 @@
+import sortBy from 'lodash/sortBy.js';
+
+import { unitFor } from '../../../../domain/medications/unit-words.js';
+import { choiceTitle, joinNonEmpty } from '../../reports/format.js';
+
+const amountText = (amount, unit) => (amount == null ? '' : `${amount} ${unitFor(amount, unit)}`);
+
+const countRemarks = ({ opensLedger, difference, unit, confirmedBy }) => [
+  opensLedger ? 'First count' : difference == null && 'Could not be checked',
+  difference ? `${amountText(Math.abs(difference), unit)} ${difference < 0 ? 'short' : 'over'}` : null,
+  confirmedBy.length > 0 ? `Confirmed by ${confirmedBy.join(', ')}` : 'Not confirmed',
+];
+
+const remarksOn = ({ voided, voidReason, notes, settlement, ...entry }) =>
+  joinNonEmpty(
+    [
+      voided && `Voided: ${voidReason}`,
+      ...(entry.entryType === 'count' && !voided ? countRemarks(entry) : []),
+      notes,
+      settlement && `Settled by ${settlement.authorName}: ${settlement.note}`,
+    ],
+    '\n',
+  );
+
+/** The medication record's table of counts, receipts and waste, in a list that is empty if there are none. */
+export function supplyLists(entries, clock) {
+  const rows = sortBy(entries, 'drugName', 'orderId', 'at').map((entry) => [
+    entry.drugName,
+    clock.long(entry.at),
+    choiceTitle(entry.entryType),
+    amountText(entry.quantity, entry.unit),
+    amountText(entry.expectedQuantity, entry.unit),
+    entry.authorName,
+    remarksOn(entry),
+  ]);
+  const columns = { Medication: 110, Time: 112, Entry: 56, Amount: 60, Expected: 60, Worker: 90, Remarks: null };
+
+  return rows.length > 0 ? [{ title: 'Counted drugs', columns, rows }] : [];
+}

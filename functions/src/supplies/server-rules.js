@@ -1,0 +1,23 @@
+import { changesMoreThanVoiding } from '../../../domain/records/voiding.js';
+import { supplyFlags } from '../../../domain/supplies/count-results.js';
+import { judgeCountsAgain, judgeEntry } from './counts.js';
+
+export const supplyServerRules = {
+  supplyEntries: {
+    // A worker sees the balance once she has counted, so her figure cannot be changed to fit it.
+    refusal: (unit, change) => change.before && changesMoreThanVoiding(change) && 'notAllowed',
+    gather: judgeEntry,
+    stamp: (entry, result) => result,
+    flags: supplyFlags,
+    isRetracted: ({ voided }) => voided,
+    after: (unit, { orderId, at }, { annotate }) => judgeCountsAgain(unit, orderId, [at], annotate),
+
+    async afterDecision(unit, { recordId, flags, resolution }, { annotate }) {
+      const { decision, reason: note, authorName, at } = resolution;
+      const settles = decision !== 'keep' && flags?.includes('countDiffers');
+      const count = settles && (await unit.get('supplyEntries', recordId));
+
+      return count ? annotate(unit, 'supplyEntries', count, { settlement: { at, authorName, note } }) : null;
+    },
+  },
+};

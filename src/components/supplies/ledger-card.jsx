@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+
+import { resultOf } from '#domain/supplies/count-results.js';
+import { Byline } from '#src/components/byline.jsx';
+import { Card } from '#src/components/card.jsx';
+import { Chip } from '#src/components/chip.jsx';
+import { Row } from '#src/components/layout/row.jsx';
+import { Text } from '#src/components/text.jsx';
+import { useFormat } from '#src/hooks/use-format.js';
+import { joinWithDots } from '#src/i18n/join-with-dots.js';
+import { amountLabel } from '#src/medications/dose-words.js';
+import { useOpenRecord } from '#src/records/use-open-record.js';
+import { useStandingLabel } from '#src/standing/use-standing.js';
+import { confirmedLabel, differenceLabel } from '#src/supplies/supply-words.js';
+
+/** One line of a supply's ledger. Without `showsBalance`, a count shows neither its figure nor how it came out. */
+export function LedgerCard({ line, supply: { order, counts }, showsBalance }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const open = useOpenRecord();
+  const { type, record, at, quantity, balance } = line;
+  const standing = useStandingLabel(record);
+  const counted = (amount) => amountLabel(format, amount, order.countedIn);
+  const result = counts.includes(line) ? resultOf(line, counts) : null;
+  const amount =
+    quantity == null ? amountLabel(format, record.quantity ?? record.doseGiven, record.unit) : counted(quantity);
+  const title = joinWithDots([
+    type === 'dose' ? t('fields:entity.medAdmins') : t(`fields:value.${type}`),
+    (showsBalance || type !== 'count') && amount,
+  ]);
+  const status = record.voided
+    ? t('fields:name.voided')
+    : showsBalance && result && differenceLabel(t, format, result, order.countedIn);
+  const detail = result
+    ? confirmedLabel(t, result)
+    : showsBalance && balance != null && t('supplies:balance.after', { amount: counted(balance) });
+
+  return (
+    <Card
+      label={[title, status, detail, record.authorName, format.dateTime(at), standing]}
+      onPress={() => open(type === 'dose' ? 'medAdmins' : 'supplyEntries', record)}
+    >
+      <Row between wrap>
+        <Text tabular variant="strong">
+          {title}
+        </Text>
+        {status ? <Chip label={status} tone={result?.difference ? 'danger' : 'neutral'} /> : null}
+      </Row>
+      {detail ? <Text>{detail}</Text> : null}
+      <Byline at={at} record={record} />
+    </Card>
+  );
+}

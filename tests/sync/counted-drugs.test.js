@@ -1,0 +1,195 @@
+import fc from 'fast-check';
+import range from 'lodash/range.js';
+import sortBy from 'lodash/sortBy.js';
+import { expect, test } from 'vitest';
+
+import { recordWriter } from '#dev/seed/agency-builder.js';
+import { createMemoryDatabase } from '#dev/seed/memory-database.js';
+import { DAY, HOUR, MINUTE } from '#domain/calendar/days.js';
+import { settlePush } from '#functions/push/settle-push.js';
+import { decideReview } from '#functions/review/decide-review.js';
+import { edit } from '#src/sync/changes.js';
+import { FIRST_VERSION } from '#tests/support/defaults.js';
+import { addSupplyEntry } from '#tests/support/supplies.js';
+
+import { samples } from './rig/samples.js';
+
+const START = Date.UTC(2024, 0, 1, 8);
+const AGENCY = { id: 'maple', timezone: 'UTC' };
+const [dana, ana, bea] = ['dana', 'ana', 'bea'].map((id) => ({
+  ...{ id, agencyId: AGENCY.id, displayName: id, role: id === 'dana' ? 'supervisor' : 'caregiver' },
+  ...{ programIds: ['north'], clientIds: ['mei'], active: true, updatedAt: 0 },
+}));
+
+// The server's rules on a database in memory. 500 tablets of 0.5 mg have been received, and a dose of 1 mg is two of them.
+async function countedDrug() {
+  const database = createMemoryDatabase();
+  const meter = { reads: 0 };
+  const transact = (agencyId, work) =>
+    database.transact(agencyId, (source) =>
+      work({
+        ...source,
+        async find(query) {
+          const found = await source.find(query);
+
+          meter.reads += Math.max(1, found.length);
+
+          return found;
+        },
+      }),
+    );
+  const agency = recordWriter({ ...database, transact }, AGENCY);
+  const byDana = { author: dana, at: START };
+  const version = { ...FIRST_VERSION, drugName: 'Lorazepam', strength: '0.5 mg', dose: 1, prn: true, times: [] };
+
+  database.store([dana, ana, bea].map((record) => ({ collection: 'users', record })));
+  await agency.add('programs', { id: 'north', name: 'North', serviceCodes: [] }, byDana);
+  await agency.add('clients', { ...samples.clients('mei'), programIds: ['north'] }, byDana);
+
+  const order = await agency.add('medOrders', { clientId: 'mei', versions: [version], countedIn: 'tablets' }, byDana);
+  const add = (entryType, quantity, at, author = ana) =>
+    addSupplyEntry(agency, order, { entryType, quantity, at, notes: 'Seen by Bea' }, author);
+  const given = { clientId: 'mei', orderId: order.id, drugName: 'Lorazepam', status: 'given', unit: 'mg' };
+  const alertOn = ({ id }) => database.get('alerts', `supplyEntries_${id}`);
+
+  await add('received', 500, START);
+
+  return {
+    ...{ database, meter, add, alertOn },
+    stored: ({ id }) => database.get('supplyEntries', id),
+    give: (at, doseGiven = 1) => agency.add('medAdmins', { ...given, givenAt: at, doseGiven }, { author: bea, at }),
+    change: (entity, record, changes) => agency.edit(entity, record, changes, { author: dana, reason: 'A mistake' }),
+
+    settle(count) {
+      const { id, updatedAt: seenAt } = alertOn(count);
+      const request = { collection: 'alerts', id, seenAt, decision: 'acknowledge', reason: 'Found on the floor' };
+
+      return agency.asOf(Date.now(), (unit) => decideReview(unit, dana, request));
+    },
+  };
+}
+
+const VOID = { voided: true, voidReason: 'A mistake' };
+
+const happening = fc.record({
+  type: fc.constantFrom('dose', 'dose', 'count', 'count', 'count', 'received', 'wasted', 'theft'),
+  tablets: fc.integer({ min: 1, max: 4 }),
+  gap: fc.constantFrom(2 * MINUTE, 25 * MINUTE, HOUR, 8 * HOUR, 3 * DAY, 20 * DAY),
+  author: fc.constantFrom(ana, bea),
+  mistake: fc.constantFrom(null, null, null, 'voided', 'corrected'),
+  sentAs: fc.nat(50),
+  mendedAfter: fc.nat(50),
+});
+
+test('every count finds just what went missing, whatever order phones report and correct in', async () => {
+  await fc.assert(
+    fc.asyncProperty(fc.array(happening, { minLength: 6, maxLength: 16 }), async (happenings) => {
+      const drug = await countedDrug();
+      const box = { at: START, tablets: 500, missing: 0 };
+      const [sends, counts] = [[], []];
+
+      for (const { type, tablets, gap, author, mistake, sentAs, mendedAfter } of happenings) {
+        const at = (box.at += gap);
+        const isVoid = mistake === 'voided';
+        const isCorrected = mistake === 'corrected' && type === 'dose';
+        const quantity = type === 'count' && !isVoid ? box.tablets : tablets;
+        const sent = {};
+        const give = () => (isCorrected ? drug.give(at - 9 * HOUR, 9) : drug.give(at, tablets / 2));
+        const send = async () =>
+          (sent.record = await (type === 'dose' ? give() : drug.add(type, quantity, at, author)));
+        const mended = isVoid ? VOID : { givenAt: at, doseGiven: tablets / 2 };
+        const mend = () => drug.change(type === 'dose' ? 'medAdmins' : 'supplyEntries', sent.record, mended);
+
+        if (type !== 'theft') sends.push({ turn: sentAs, run: send });
+        if (type !== 'theft' && (isVoid || isCorrected)) sends.push({ turn: sentAs + mendedAfter, run: mend });
+        if (isVoid) continue;
+
+        if (type === 'count') counts.push({ sent, at, author, missing: box.missing });
+        else box.tablets += type === 'received' ? tablets : -tablets;
+        if (type === 'theft') box.missing += tablets;
+      }
+
+      for (const { run } of sortBy(sends, 'turn')) await run();
+
+      for (const [index, { sent, at, author, missing }] of counts.entries()) {
+        const { difference, confirmedBy, flags = [] } = drug.stored(sent.record);
+        const confirms = (other) =>
+          other.author !== author && Math.abs(other.at - at) <= HOUR && other.missing === missing;
+
+        expect(difference).toBe((counts[index - 1]?.missing ?? 0) - missing);
+        expect(flags.includes('countDiffers')).toBe(difference !== 0);
+        expect(confirmedBy.length > 0).toBe(counts.some(confirms));
+        expect(difference === 0 || drug.alertOn(sent.record).status === 'open').toBe(true);
+      }
+    }),
+    { seed: 8123, numRuns: 60 },
+  );
+}, 60_000);
+
+test('a late dose explains a short count, which stays in Review until a supervisor has seen that', async () => {
+  const drug = await countedDrug();
+  const count = await drug.add('count', 498, START + 8 * HOUR);
+
+  await drug.give(START + HOUR);
+
+  expect(drug.stored(count)).toMatchObject({ difference: 0, flags: ['countUnconfirmed'] });
+  expect(drug.alertOn(count)).toMatchObject({
+    status: 'open',
+    raisedOn: { difference: -2 },
+    record: { difference: 0 },
+  });
+});
+
+test('a settled count returns to Review when it differs by another amount', async () => {
+  const drug = await countedDrug();
+  const dose = await drug.give(START + HOUR);
+  const count = await drug.add('count', 497, START + 8 * HOUR);
+
+  await drug.settle(count);
+  await drug.add('count', 497, count.at + MINUTE, bea);
+  expect(drug.alertOn(count).status).not.toBe('open');
+  expect(drug.stored(count).settlement.note).toBe('Found on the floor');
+
+  await drug.change('medAdmins', dose, VOID);
+  expect(drug.alertOn(count)).toMatchObject({ status: 'open', record: { difference: -3, settlement: null } });
+});
+
+test('a second count that agrees leaves nothing in Review', async () => {
+  const drug = await countedDrug();
+  const first = await drug.add('count', 500, START + HOUR);
+
+  expect(drug.alertOn(first)).toMatchObject({ status: 'open', flags: ['countUnconfirmed'] });
+  expect(drug.alertOn(await drug.add('count', 500, first.at + MINUTE, bea))).toBeNull();
+  expect(drug.alertOn(first).status).toBe('closed');
+});
+
+test('a counter can void her count, and cannot change its figure', async () => {
+  const { database, add } = await countedDrug();
+  const count = await add('count', 498, START + HOUR);
+
+  async function push(opId, changes) {
+    const now = Date.now();
+    const items = [edit('supplyEntries', count, changes, { opId, now })];
+
+    return (await settlePush({ database, agency: AGENCY, user: ana, now, sentAt: now, items })).answers[0].status;
+  }
+
+  expect([await push('one', { quantity: 500 }), await push('two', VOID)]).toEqual(['refused', 'applied']);
+});
+
+test('a day of doses and counts reads no more as history grows', async () => {
+  const drug = await countedDrug();
+  const reads = [];
+
+  for (const day of range(1, 61)) {
+    const at = START + day * DAY;
+
+    drug.meter.reads = 0;
+    await drug.give(at);
+    await drug.add('count', 500 - 2 * day, at + 7 * HOUR);
+    await drug.add('count', 500 - 2 * day, at + 7 * HOUR + MINUTE, bea);
+    reads[day] = drug.meter.reads;
+  }
+
+  expect(reads[60]).toBe(reads[20]);
+}, 60_000);
