@@ -2,6 +2,7 @@ import range from 'lodash/range.js';
 
 import { addDays, DAY, dayOf, HOUR, MINUTE, timeOf } from '#domain/calendar/days.js';
 import { withVersion } from '#domain/orders/order-versions.js';
+import { NO_REPEAT } from '#domain/orders/schedule-days.js';
 
 import { TIMEZONE } from '../seed/people.js';
 
@@ -37,8 +38,18 @@ const STANDING = [
     instructions: 'Give first, with a full glass of water. Keep her upright for 30 minutes.',
   }),
   tablet('eleanor', 'Acetaminophen', 650, 'Knee pain', asNeeded(6, 2600)),
+  tablet('eleanor', 'Ergocalciferol', 1.25, 'Low vitamin D', {
+    times: ['09:00'],
+    monthDay: 15,
+    everyMonths: 1,
+    everyDays: NO_REPEAT,
+  }),
   tablet('walter', 'Furosemide', 20, 'Heart failure', { times: ['12:00'], instructions: 'Weigh him first.' }),
   tablet('walter', 'Aspirin', 81, 'Heart protection', { times: ['12:00'], instructions: 'Give with lunch.' }),
+  tablet('mei', 'Warfarin', null, 'Atrial fibrillation', {
+    times: ['15:30'],
+    doseByWeekday: { 1: 5, 2: 2.5, 3: 5, 4: 2.5, 5: 5, 6: 2.5, 7: 2.5 },
+  }),
   tablet('mei', 'Donepezil', 5, 'Memory', { times: ['15:30'] }),
   tablet('jose', 'Levetiracetam', 500, 'Seizures', { times: ['08:00', '20:00'], instructions: 'Swallow whole.' }),
   tablet('aaliyah', 'Sertraline', 50, 'Anxiety', { times: ['08:00'] }),
@@ -58,6 +69,13 @@ function shortCourses({ now, today }) {
   });
 
   return [
+    tablet('walter', 'Prednisone', null, 'Gout', {
+      times: ['12:00'],
+      steps: [40, 20, 10].map((amount) => ({ days: 3, doseByTime: { '12:00': amount } })),
+      since: now - 3 * DAY,
+      startDate: addDays(today, -3),
+      endDate: addDays(today, 5),
+    }),
     tablet('aaliyah', 'Cephalexin', 500, 'Skin infection', every(8, next - 2 * HOUR)),
     tablet('aaliyah', 'Mupirocin', 1, 'Skin infection', {
       ...every(8, next),

@@ -68,7 +68,7 @@ test.for([
   const order = { versions: orderSchema.shape.versions.parse(saved(null, { ...FILLED, ...typed }).versions) };
 
   expect(dosesOf(order)).toBe(doses);
-  expect(versionWords(i18n.t, formatFor('en', 'UTC'), order.versions[0])).toContain(words);
+  expect(versionWords(i18n.t, formatFor('en', 'UTC'), order.versions[0]).replaceAll('\n', ' ')).toContain(words);
   expect(saved(order, {}).versions).toMatchObject([inFormat1]);
   expect(formatOfOrder(order)).toBe(2);
 });

@@ -1,7 +1,7 @@
 import { addDays } from '#domain/calendar/days.js';
 import { drugLabel } from '#domain/drugs/drug-label.js';
 import { instructionsOf } from '#domain/orders/instructions.js';
-import { amountLines, datedSteps } from '#domain/orders/ordered-amounts.js';
+import { amountLines, amountVaries, datedSteps } from '#domain/orders/ordered-amounts.js';
 import { timesByGiver } from '#domain/orders/time-keys.js';
 import { clockTime } from '#domain/records/fields.js';
 import { amountLabel, doseLabel, limitsLabel } from '#src/medications/dose-words.js';
@@ -41,7 +41,7 @@ function amountSentences(t, format, version) {
 }
 
 /** A version's schedule in sentences. Given `today`, it leaves out a start date that has passed, unless there is an end. */
-export function scheduleSentences(t, format, version, today) {
+function scheduleSentences(t, format, version, today) {
   const { prn, times, weekdays, everyDays, monthDay, everyMonths, startDate, endDate } = version;
   const parts = {
     times: times.map(format.time).join(', '),
@@ -67,7 +67,9 @@ export function scheduleSentences(t, format, version, today) {
   ].filter(Boolean);
 }
 
-export const scheduleWords = (t, format, version, today) => scheduleSentences(t, format, version, today).join(' ');
+/** The same as one text. Where the amount varies, each sentence has a line of its own. */
+export const scheduleWords = (t, format, version, today) =>
+  scheduleSentences(t, format, version, today).join(amountVaries(version) ? '\n' : ' ');
 
 /**
  * A version of an order in full: drug, dose, schedule and instructions. Versions that differ in these never read alike.

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { statusOf, versionShown } from '#domain/medications/slot-status.js';
 import { crowdedDoses, upcomingSlots } from '#domain/orders/order-preview.js';
-import { amountVaries } from '#domain/orders/ordered-amounts.js';
 import { Card } from '#src/components/card.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { Text } from '#src/components/text.jsx';
@@ -15,7 +14,7 @@ import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { amountLabel } from '#src/medications/dose-words.js';
 import { useClientDoses } from '#src/medications/use-dose-context.js';
 import { orderChanges, scheduleSchema } from '#src/orders/order-form.js';
-import { scheduleSentences } from '#src/orders/schedule-words.js';
+import { scheduleWords } from '#src/orders/schedule-words.js';
 
 const DOSES_SHOWN = 4;
 
@@ -40,7 +39,6 @@ export function SchedulePreview({ form, clientId, original, dictionary }) {
   const slots = upcomingSlots(order, from, records).slice(0, DOSES_SHOWN);
   const before = original?.versions.length > 0 ? original : null;
   const crowded = versions !== original?.versions && crowdedDoses({ before, after: order }, records);
-  const last = versions.at(-1);
   const when = (at) => `${format.nearDay(at, now)} ${format.time(at)}`;
 
   function lineOf(slot) {
@@ -57,7 +55,7 @@ export function SchedulePreview({ form, clientId, original, dictionary }) {
   return (
     <>
       <Card tone="primary">
-        <Text variant="strong">{scheduleSentences(t, format, last).join(amountVaries(last) ? '\n' : ' ')}</Text>
+        <Text variant="strong">{scheduleWords(t, format, versions.at(-1))}</Text>
         {values.frequency === 'prn' && slots.length === 0 ? null : (
           <Text variant="detail">{slots.length > 0 ? t('orders:preview.next') : t('orders:preview.none')}</Text>
         )}
