@@ -4,7 +4,7 @@ export const SIGNS = {
   refused: '✕',
   omitted: '∅',
   heldByRule: '▽',
-  notNeeded: '0',
+  notNeeded: '~',
   overdue: '!',
   doubleDose: '!!',
   givenAgainstNurse: '!∅',

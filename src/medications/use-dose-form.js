@@ -1,50 +1,33 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { doseConcerns } from '#domain/medications/dose-checks.js';
-import { needsOnCall } from '#domain/medications/dose-flags.js';
-import { keptReading, withScaleAmount } from '#domain/medications/dose-readings.js';
-import {
-  doseRecord,
-  omissionRecord,
-  orderedFields,
-  versionRecorded,
-  versionToGive,
-} from '#domain/medications/dose-record.js';
+import { withScaleAmount } from '#domain/medications/dose-readings.js';
+import { orderedFields, versionRecorded, versionToGive } from '#domain/medications/dose-record.js';
 import { doseRights } from '#domain/medications/dose-rights.js';
-import { DOSE_WINDOW, wasGiven } from '#domain/medications/slot-status.js';
+import { DOSE_WINDOW } from '#domain/medications/slot-status.js';
 import { SCALE_MEASURE } from '#domain/orders/reading-rules.js';
-import { isOutsideLimits } from '#domain/readings/reading-limits.js';
 import { useAppForm } from '#src/forms/use-app-form.js';
 import { useAccount } from '#src/hooks/use-account.js';
-import { useAction } from '#src/hooks/use-action.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { useServices } from '#src/hooks/use-services.js';
-import { routes } from '#src/navigation/routes.js';
-import { createRecord, editRecord } from '#src/store/record-thunks.js';
-import { useToast } from '#src/toast/use-toast.js';
+import { editRecord } from '#src/store/record-thunks.js';
 
 import { doseFormSchema, fieldsFrom, restoredDose, valuesFrom } from './dose-form.js';
 import { readingStep } from './reading-first.js';
 import { useDosageForTime } from './use-dosage-for-time.js';
-import { useDoseReadings } from './use-dose-readings.js';
-import { entryParams, slotParams } from './use-open-slot.js';
+import { useSaveDose } from './use-save-dose.js';
 import { useScaleAmount } from './use-scale-amount.js';
 
 /** The form that records a dose on `slot`, or as needed without one, or that edits `original`. */
 export function useDoseForm({ context, slot, original, prnReason }) {
-  const { t } = useTranslation();
   const { cipher, clock } = useServices();
   const { user } = useAccount();
   const dispatch = useDispatch();
-  const navigation = useNavigation();
-  const toast = useToast();
   const now = useNow();
   const { order, timezone } = context;
-  const readings = useDoseReadings(context, { day: slot?.day, now });
+  const saving = useSaveDose({ context, slot, now });
   // The id is chosen now, so that the checks never mistake this entry for a colleague's once it is saved.
   const [id] = useState(() => cipher.randomId());
   const base = original ?? {
@@ -97,43 +80,10 @@ export function useDoseForm({ context, slot, original, prnReason }) {
     return concernsFor(values, clock.now()).some(({ name }) => !known.includes(name));
   }
 
-  async function create(fields) {
-    const entry = await dispatch(createRecord('medAdmins', doseRecord({ order, slot, timezone }, { id, ...fields })));
+  function record(values, at) {
+    const fields = { id, ...fieldsFrom(values, at) };
 
-    toast(t(`medications:form.saved.${entry.status}`));
-
-    return entry;
-  }
-
-  // An as-needed dose has no slot to explain, and a slot that is given or already explained needs only the new reading.
-  const explainsSlot = ({ outcome }) =>
-    Boolean(slot) && !slot.entries.some(wasGiven) && slot.omission?.reason !== outcome;
-
-  async function withhold(ruling, { givenAt, readingsTaken, notes, varianceReason }) {
-    const fields = { reason: ruling.outcome, readingsTaken, notes, varianceReason };
-
-    if (explainsSlot(ruling))
-      await dispatch(createRecord('omissions', omissionRecord(slot, versionOf({ ...base, givenAt }), fields)));
-    toast(explainsSlot(ruling) ? t(`dosing:ruling.saved.${ruling.outcome}`) : t('dosing:ruling.savedReading'));
-  }
-
-  // The readings are saved first, so that they are kept whatever becomes of the dose.
-  async function record(values, at) {
-    const { typed, ruling, withholds } = stepOf(values, at);
-    const entered = fieldsFrom(values, at);
-    const notes = withholds && !explainsSlot(ruling) ? entered.notes : null;
-    const saved = await readings.save(typed, entered.givenAt, notes);
-
-    if (!saved) return false;
-
-    const fields = { ...entered, readingsTaken: saved.length > 0 ? saved.map(keptReading) : null };
-    const entry = await (withholds ? withhold(ruling, fields) : create(fields));
-    const worrying = saved.find((reading) => reading.createdAt >= at && isOutsideLimits(reading));
-
-    if (entry && needsOnCall(entry, context)) navigation.replace(routes.dose, entryParams(entry));
-    else if (worrying) navigation.replace(routes.reading, entryParams(worrying));
-
-    return true;
+    return saving.record(fields, stepOf(values, at), versionFor(values, at));
   }
 
   function edit(fields, reason) {
@@ -172,21 +122,13 @@ export function useDoseForm({ context, slot, original, prnReason }) {
   useDosageForTime(form, { version, chosenTime: original ? null : `${values.timing} ${values.givenAt}` });
   useScaleAmount(form, version, values[SCALE_MEASURE]);
 
-  // Opens the "not given" form. A reading that was typed is saved on the way, so that it is not lost.
-  const explain = useAction(async () => {
-    const open = () => navigation.replace(routes.omission, slotParams(slot));
-
-    if (step.typed.length === 0) open();
-    else if (await readings.save(step.typed, Math.min(timeOf(values, clock.now()), clock.now()), values.notes || null))
-      await form.leaveBy(open);
-  });
-
   return {
     context,
     step,
-    explainsSlot: explainsSlot(step.ruling),
-    explain: explain.run,
-    freshReading: (type) => readings.fresh(type, timeOf(values, clock.now())),
+    explainsSlot: saving.explainsSlot(step.ruling),
+    explain: () =>
+      saving.explain(form, step.typed, Math.min(timeOf(values, clock.now()), clock.now()), values.notes || null),
+    freshReading: (type) => saving.freshReading(type, timeOf(values, clock.now())),
     form,
     values,
     entry,

@@ -22,8 +22,11 @@ export function useDoseReadings({ order, timezone }, { day, now }) {
 
   async function save(typed, at, notes) {
     // The reading may be on record already: from the Readings screen, another drug's form, or a save that failed halfway.
+    // New notes need a record of their own.
     const known = typed.map((reading) =>
-      [fresh(reading.readingType, at)].find((one) => one && sameValues(reading, one)),
+      [fresh(reading.readingType, at)].find(
+        (one) => one && sameValues(reading, one) && (!notes || notes === one.notes),
+      ),
     );
     const saved = [];
 

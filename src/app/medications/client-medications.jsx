@@ -17,6 +17,7 @@ import { AsNeededCard } from '#src/components/medications/as-needed-card.jsx';
 import { ChecklistButton } from '#src/components/medications/checklist-button.jsx';
 import { ClientMedicationLinks } from '#src/components/medications/client-medication-links.jsx';
 import { EntryCard } from '#src/components/medications/entry-card.jsx';
+import { PatchCard } from '#src/components/medications/patch-card.jsx';
 import { SlotCard } from '#src/components/medications/slot-card.jsx';
 import { NotDownloaded } from '#src/components/not-downloaded.jsx';
 import { Notice } from '#src/components/notice.jsx';
@@ -24,6 +25,7 @@ import { useAccount } from '#src/hooks/use-account.js';
 import { holdLabel } from '#src/medications/dose-words.js';
 import { shownSlotStatus } from '#src/medications/shown-slot-status.js';
 import { useDoseRecords } from '#src/medications/use-dose-records.js';
+import { usePatchesOn } from '#src/medications/use-patches.js';
 import { useRound } from '#src/medications/use-round.js';
 import { routes } from '#src/navigation/routes.js';
 
@@ -43,6 +45,7 @@ export function ClientMedicationsScreen({ navigation, route }) {
   const isCarried = (slot) =>
     slot.clientId === clientId && awaitsEntry(slot) && recentRareDays(slot.order, today).includes(slot.day);
   const carried = day === today ? round.slots.filter(isCarried) : [];
+  const patches = usePatchesOn(orders, clientId);
   const offered = day === today && !records.client?.archived ? asNeededOrders(orders, now, records.timezone) : [];
   const taken = sortBy(
     records.entries.filter((entry) => !entry.slotId && entry.day === day),
@@ -69,6 +72,13 @@ export function ClientMedicationsScreen({ navigation, route }) {
       ) : null}
       {loading ? <Loading /> : null}
       {loading || complete ? null : <NotDownloaded downloading={records.downloading} />}
+      {day === today && patches.length > 0 ? (
+        <Section title={t('medications:round.section.patches')}>
+          {patches.map((patch) => (
+            <PatchCard key={patch.id} now={now} patch={patch} today={today} />
+          ))}
+        </Section>
+      ) : null}
       {carried.length > 0 ? (
         <Section title={t('orders:list.stillToGive')}>
           {carried.map((slot) => (

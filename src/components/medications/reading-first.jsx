@@ -43,6 +43,9 @@ export function ReadingFirst({ dose: { form, values, version, step, concerns, fr
     ) : null;
   }
 
+  // On a small screen the ruling is below the fold, so the last field that is filled in is scrolled to the top.
+  const scrollToRuling = () => form.frames.reveal(measuresOf(typed.at(-1).readingType).slice(-1));
+
   if (types.length === 0) return null;
 
   return (
@@ -61,7 +64,13 @@ export function ReadingFirst({ dose: { form, values, version, step, concerns, fr
           )}
         </>
       ) : (
-        <RulingNotice key={JSON.stringify(typed)} hasWarnings={warnings.length > 0} ruling={ruling} version={version} />
+        <RulingNotice
+          key={JSON.stringify(typed)}
+          hasWarnings={warnings.length > 0}
+          ruling={ruling}
+          version={version}
+          onAppear={scrollToRuling}
+        />
       )}
       <ConcernList concerns={concerns.filter(({ name }) => READING_CONCERNS.includes(name))} version={version} />
     </Section>

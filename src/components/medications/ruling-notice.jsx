@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '#src/components/notice.jsx';
@@ -15,15 +15,19 @@ const PAUSE_MS = 600;
  * What an order makes of a reading. It appears after a pause, so that the "1" of a blood sugar of 180 raises no alarm; give it a
  * new `key` for each value. With `hasWarnings`, as for a dose that is already given, it never says to give.
  */
-export function RulingNotice({ ruling, version, hasWarnings }) {
+export function RulingNotice({ ruling, version, hasWarnings, onAppear }) {
   const { t } = useTranslation();
   const { clock } = useServices();
   const format = useFormat();
   const call = useCall(useAccount().agency.onCallPhone);
   const [hasPaused, setHasPaused] = useState(false);
+  const appeared = useEffectEvent(onAppear);
   const message = rulingWords(t, format, ruling, version);
 
   useEffect(() => clock.after(PAUSE_MS, () => setHasPaused(true)), [clock]);
+  useEffect(() => {
+    if (hasPaused) appeared();
+  }, [hasPaused]);
 
   if (!hasPaused) return null;
   if (ruling.outcome === 'give' && hasWarnings)

@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { needsOnCall } from '#domain/medications/dose-flags.js';
+import { keptReading } from '#domain/medications/dose-readings.js';
+import { doseRecord, omissionRecord } from '#domain/medications/dose-record.js';
+import { wasGiven } from '#domain/medications/slot-status.js';
+import { isOutsideLimits } from '#domain/readings/reading-limits.js';
+import { useAction } from '#src/hooks/use-action.js';
+import { routes } from '#src/navigation/routes.js';
+import { createRecord } from '#src/store/record-thunks.js';
+import { useToast } from '#src/toast/use-toast.js';
+
+import { useDoseReadings } from './use-dose-readings.js';
+import { entryParams, slotParams } from './use-open-slot.js';
+
+/** Saves what a new dose's form holds: its readings, and then the dose, the refusal or the reason that none was given. */
+export function useSaveDose({ context, slot, now }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const toast = useToast();
+  const readings = useDoseReadings(context, { day: slot?.day, now });
+  const { order, timezone } = context;
+
+  async function create(fields) {
+    const entry = await dispatch(createRecord('medAdmins', doseRecord({ order, slot, timezone }, fields)));
+
+    toast(t(`medications:form.saved.${entry.status}`));
+
+    return entry;
+  }
+
+  // An as-needed dose has no slot to explain, and a slot that is given or already explained needs only the new reading.
+  const explainsSlot = ({ outcome }) =>
+    Boolean(slot) && !slot.entries.some(wasGiven) && slot.omission?.reason !== outcome;
+
+  async function withhold(ruling, version, { readingsTaken, notes, varianceReason }) {
+    const fields = { reason: ruling.outcome, readingsTaken, notes, varianceReason };
+
+    if (explainsSlot(ruling)) await dispatch(createRecord('omissions', omissionRecord(slot, version, fields)));
+    toast(explainsSlot(ruling) ? t(`dosing:ruling.saved.${ruling.outcome}`) : t('dosing:ruling.savedReading'));
+  }
+
+  // The readings are saved first, so that they are kept whatever becomes of the dose.
+  async function record(entered, { typed, ruling, withholds }, version) {
+    const notes = withholds && !explainsSlot(ruling) ? entered.notes : null;
+    const saved = await readings.save(typed, entered.givenAt, notes);
+
+    if (!saved) return false;
+
+    const fields = { ...entered, readingsTaken: saved.length > 0 ? saved.map(keptReading) : null };
+    const entry = await (withholds ? withhold(ruling, version, fields) : create(fields));
+    const isNew = ({ id, readingType }) => id !== readings.fresh(readingType, entered.givenAt)?.id;
+    const outsideLimits = saved.find((reading) => isNew(reading) && isOutsideLimits(reading));
+
+    if (entry && needsOnCall(entry, context)) navigation.replace(routes.dose, entryParams(entry));
+    else if (outsideLimits) navigation.replace(routes.reading, entryParams(outsideLimits));
+
+    return true;
+  }
+
+  // Opens the "not given" form. A reading that was typed is saved on the way, so that it is not lost.
+  const explain = useAction(async (form, typed, at, notes) => {
+    const open = () => navigation.replace(routes.omission, slotParams(slot));
+
+    if (typed.length === 0) open();
+    else if (await readings.save(typed, at, notes)) await form.leaveBy(open);
+  });
+
+  return { record, explainsSlot, explain: explain.run, freshReading: readings.fresh };
+}
