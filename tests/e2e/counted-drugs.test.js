@@ -52,7 +52,7 @@ test('a count comes out short across two phones, and a supervisor settles it', a
   await first.sees('Not confirmed');
   await first.check('counts-short');
 
-  await second.tap('Contar Lorazepam');
+  await second.tap('Contar Lorazepam 0.5 mg');
   await second.fill('Cantidad que contó', '11');
   await second.seesNo('12 tablets');
   await second.check('counts-form-es');
