@@ -11,6 +11,15 @@ export const resultOf = (count, counts) => ({
   confirmedBy: uniq(confirmationsOf(count, counts).map(({ record }) => record.authorName)),
 });
 
+/**
+ * The count just before this one whose difference this one found too. The balance has gone on from that count, so this one
+ * differs by nothing, but it must not read as a match.
+ */
+export const differenceRepeatedBy = (count, counts) =>
+  count.difference === 0
+    ? counts.filter(({ at, difference }) => difference && at < count.at && count.at - at <= CONFIRM_WITHIN).at(-1)
+    : undefined;
+
 /** The days of supply at a count, if it is the first to find the supply low. Review so hears of it once, not every shift. */
 export function daysLeftIfNewlyLow(count, { lines, ...supply }) {
   const daysAt = (line) => daysLeftIfLow({ ...supply, lines: lines.slice(0, lines.indexOf(line) + 1), at: line.at });

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
 import { DAY, HOUR, MINUTE } from '../calendar/days.js';
-import { countDue, resultOf } from './count-results.js';
+import { countDue, differenceRepeatedBy, resultOf } from './count-results.js';
 import { canCountIn, likelyCountedUnit } from './counted-units.js';
 import { daysLeftIfLow } from './days-left.js';
 import { isCount, ledgerOf } from './ledger.js';
@@ -91,6 +91,17 @@ test.for([
   const counts = ledger([entry('count', 30, NOON), entry('count', ...second)], doses).filter(isCount);
 
   expect(resultOf(counts[0], counts).confirmedBy).toEqual(names);
+});
+
+test('counting a shortage again at once repeats it, and the next shift starts afresh', () => {
+  const times = [HOUR, HOUR + MINUTE, 9 * HOUR];
+  const counts = ledger([
+    entry('received', 30, NOON),
+    ...times.map((after) => entry('count', 29, NOON + after)),
+  ]).filter(isCount);
+
+  expect(counts.map(({ difference }) => difference)).toEqual([-1, 0, 0]);
+  expect(counts.map((count) => differenceRepeatedBy(count, counts))).toEqual([undefined, counts[0], undefined]);
 });
 
 test('a worker is asked to count on arrival, to confirm a colleague and before leaving', () => {

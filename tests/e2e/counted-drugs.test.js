@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
 
+import { eveningAgency, onRound } from '#tests/support/medications.js';
+import { addCountedOrder } from '#tests/support/supplies.js';
 import { homeCare, phoneOf } from '#tests/support/visits.js';
 
 test('a count comes out short across two phones, and a supervisor settles it', async () => {
@@ -63,6 +65,8 @@ test('a count comes out short across two phones, and a supervisor settles it', a
   await second.sees('Maria Delgado encontró la misma diferencia');
   await first.sees('Confirmed by Kim Osei');
 
+  await office.tap('Show the balance');
+  await office.sees('Balance: 12 tablets');
   await office.sees('Confirmed by Kim Osei');
   await office.check('counts-ledger');
   await office.tap('Back');
@@ -77,4 +81,29 @@ test('a count comes out short across two phones, and a supervisor settles it', a
   await office.fill('What was done', 'Found under the tray and destroyed');
   await office.tap('Confirm');
   await first.sees('Settled by Dana Whitfield');
+});
+
+test('a dropped dose of a counted drug leads to its waste', async () => {
+  const agency = await eveningAgency();
+  const maria = await agency.addMember();
+
+  await addCountedOrder(agency, {
+    drugName: 'Lorazepam',
+    strength: '1 mg',
+    dose: 1,
+    times: ['18:00'],
+    startDate: agency.day(),
+  });
+
+  const phone = await onRound(maria);
+
+  await phone.tap(/Lorazepam/);
+  await phone.tap('Not given');
+  await phone.tap(/^Dropped/, 'radio');
+  await phone.tap('Save');
+  await phone.fill('What happened, and who saw it?', 'Fell in the sink. Kim saw it.');
+  await phone.fill('Amount', '1/2');
+  await phone.check('counts-waste');
+  await phone.tap('Save');
+  await expect.poll(() => agency.all('supplyEntries')).toMatchObject([{ entryType: 'wasted', quantity: 0.5 }]);
 });

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
@@ -22,6 +23,7 @@ import { useFormat } from '#src/hooks/use-format.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { doseLabel, whenLabel } from '#src/medications/dose-words.js';
+import { routes } from '#src/navigation/routes.js';
 import { createRecord } from '#src/store/record-thunks.js';
 import { useToast } from '#src/toast/use-toast.js';
 
@@ -34,11 +36,12 @@ const schemaFor = (isEarly) =>
 function OmissionForm({ context, slot }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const navigation = useNavigation();
   const format = useFormat();
   const toast = useToast();
   const today = useToday();
   const now = useNow();
-  const { id: slotId, scheduledAt } = slot;
+  const { id: slotId, scheduledAt, order, orderId, clientId } = slot;
   const version = versionShown(slot, now);
   const isEarly = isNotDueYet(slot, now);
   const form = useAppForm({
@@ -48,6 +51,9 @@ function OmissionForm({ context, slot }) {
     async onSave(values) {
       await dispatch(createRecord('omissions', omissionRecord(slot, version, values)));
       toast(t('medications:omission.saved'));
+      // Only the worker knows how much of a dropped dose was lost.
+      if (values.reason === 'dropped' && order.countedIn && !order.countingStopped)
+        navigation.replace(routes.supplyEditor, { clientId, orderId, entryType: 'wasted' });
     },
   });
   const { control } = form;

@@ -2,7 +2,6 @@ import sortBy from 'lodash/sortBy.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { countToConfirm } from '#domain/supplies/count-results.js';
 import { REMOVALS } from '#domain/supplies/schemas.js';
 import { useClientName } from '#src/clients/use-client-name.js';
 import { Button } from '#src/components/button.jsx';
@@ -14,7 +13,6 @@ import { MissingRecord } from '#src/components/records/missing-record.jsx';
 import { LedgerCard } from '#src/components/supplies/ledger-card.jsx';
 import { SupplySummary } from '#src/components/supplies/supply-summary.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
-import { useNow } from '#src/hooks/use-now.js';
 import { routes } from '#src/navigation/routes.js';
 import { SUPPLY_ICONS } from '#src/supplies/supply-words.js';
 import { KEPT_DAYS, useSupply } from '#src/supplies/use-supplies.js';
@@ -23,24 +21,22 @@ const asLine = (record) => ({ id: record.id, type: record.entryType, at: record.
 
 export function SupplyScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const now = useNow();
-  const { user, isSupervisor } = useAccount();
+  const { isSupervisor } = useAccount();
   const { clientId, orderId } = route.params;
   const clientName = useClientName(clientId);
   const [days, setDays] = useState(KEPT_DAYS);
-  const [revealed, setRevealed] = useState(false);
+  // A supervisor may be about to count, so she has to ask for the balance.
+  const [showsBalance, setShowsBalance] = useState(false);
   const { supply, ...result } = useSupply({ clientId, orderId }, days);
 
   if (!supply) return <MissingRecord result={result} title={t('supplies:title')} />;
 
   const add = (entryType) => () => navigation.navigate(routes.supplyEditor, { clientId, orderId, entryType });
-  // A supervisor may be the second counter, so she too has to ask for the balance while a count waits for one.
-  const showsBalance = isSupervisor && (revealed || !countToConfirm(supply.counts, user.id, now));
   const header = (
     <>
       <SupplySummary showsBalance={showsBalance} supply={supply} />
       {isSupervisor && !showsBalance ? (
-        <Button title={t('supplies:balance.show')} variant="outline" onPress={() => setRevealed(true)} />
+        <Button title={t('supplies:balance.show')} variant="outline" onPress={() => setShowsBalance(true)} />
       ) : null}
       <RowGroup>
         {['received', ...REMOVALS].map((type) => (

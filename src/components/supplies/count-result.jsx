@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { resultOf } from '#domain/supplies/count-results.js';
-import { CONFIRM_WITHIN, confirmationsOf } from '#domain/supplies/ledger.js';
+import { differenceRepeatedBy, resultOf } from '#domain/supplies/count-results.js';
+import { CONFIRM_WITHIN } from '#domain/supplies/ledger.js';
 import { StaleSyncNotice } from '#src/components/medications/stale-sync-notice.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { OnCallNotice } from '#src/components/records/on-call-notice.jsx';
@@ -21,8 +21,7 @@ function useCountResult(entry) {
   return {
     ...resultOf(line, supply.counts),
     unit: supply.order.countedIn,
-    // A second count that finds the same shortage differs by nothing from the first, but must not read as a match.
-    confirms: confirmationsOf(line, supply.counts).find(({ difference }) => difference),
+    repeats: differenceRepeatedBy(line, supply.counts),
   };
 }
 
@@ -32,15 +31,15 @@ export function CountResult({ entry }) {
   const format = useFormat();
   const now = useNow();
   const result = useCountResult(entry);
-  const { loading, opensLedger, expectedQuantity, difference, confirmedBy, confirms, unit } = result;
+  const { loading, opensLedger, expectedQuantity, difference, confirmedBy, repeats, unit } = result;
   const { settlement } = entry;
-  const title = differenceLabel(t, format, confirms ?? result, unit);
+  const title = differenceLabel(t, format, repeats ?? result, unit);
   const isConfirmed = confirmedBy?.length > 0;
 
   function outcome() {
     if (opensLedger) return { message: t('supplies:result.firstHint') };
     if (difference == null) return { tone: 'warning', message: t('supplies:result.uncheckedHint') };
-    if (confirms) return { tone: 'danger', message: t('supplies:result.same', { name: confirms.record.authorName }) };
+    if (repeats) return { tone: 'danger', message: t('supplies:result.same', { name: repeats.record.authorName }) };
     if (difference === 0) return { tone: 'success' };
 
     return {
@@ -53,6 +52,12 @@ export function CountResult({ entry }) {
     <>
       <Notice announce title={title} {...outcome()} />
       {difference ? <StaleSyncNotice now={now} /> : null}
+      <Notice
+        icon={isConfirmed ? 'account-check-outline' : 'account-question-outline'}
+        message={isConfirmed || now - entry.at > CONFIRM_WITHIN ? null : t('supplies:result.unconfirmedHint')}
+        title={confirmedLabel(t, result)}
+        tone="neutral"
+      />
       {difference && !settlement ? <OnCallNotice flags={['countDiffers']} record={entry} /> : null}
       {settlement ? (
         <Notice
@@ -61,12 +66,6 @@ export function CountResult({ entry }) {
           tone="neutral"
         />
       ) : null}
-      <Notice
-        icon={isConfirmed ? 'account-check-outline' : 'account-question-outline'}
-        message={isConfirmed || now - entry.at > CONFIRM_WITHIN ? null : t('supplies:result.unconfirmedHint')}
-        title={confirmedLabel(t, result)}
-        tone="neutral"
-      />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { resultOf } from '#domain/supplies/count-results.js';
+import { differenceRepeatedBy, resultOf } from '#domain/supplies/count-results.js';
 import { Byline } from '#src/components/byline.jsx';
 import { Card } from '#src/components/card.jsx';
 import { Chip } from '#src/components/chip.jsx';
@@ -28,9 +28,12 @@ export function LedgerCard({ line, supply: { order, counts }, showsBalance }) {
     type === 'dose' ? t('fields:entity.medAdmins') : t(`fields:value.${type}`),
     (showsBalance || type !== 'count') && amount,
   ]);
-  const status = record.voided
-    ? t('fields:name.voided')
-    : showsBalance && result && differenceLabel(t, format, result, order.countedIn);
+  const outcome =
+    result &&
+    (differenceRepeatedBy(line, counts)
+      ? t('supplies:result.repeated')
+      : differenceLabel(t, format, result, order.countedIn));
+  const status = record.voided ? t('fields:name.voided') : showsBalance && outcome;
   const detail = result
     ? confirmedLabel(t, result)
     : showsBalance && balance != null && t('supplies:balance.after', { amount: counted(balance) });

@@ -7,6 +7,7 @@ import { noteResources, observationResources, visitResources } from './care.js';
 import { doseResources, orderResources } from './medications.js';
 import { authorResources, clientResources } from './people.js';
 import { readingResources } from './readings.js';
+import { supplyResources } from './supplies.js';
 import { taskResources } from './tasks.js';
 
 const each = (entities, query) => Object.fromEntries(entities.map((entity) => [entity, { entity, ...query }]));
@@ -15,6 +16,7 @@ const each = (entities, query) => Object.fromEntries(entities.map((entity) => [e
 export async function fhirRecord({ source, agency, client, period, now }) {
   const queries = {
     ...doseQueries(period),
+    ...each(['supplyEntries'], { days: period }),
     ...each(['programs', 'locations', 'goals']),
     ...each(['visits', 'notes', 'waiverNotes', 'incidents', 'readings', 'goalTrials', 'taskResults'], { days: period }),
   };
@@ -27,9 +29,15 @@ export async function fhirRecord({ source, agency, client, period, now }) {
     ...clientResources({ agency, client }, writer),
     ...authorResources(care, writer),
     ...orderResources(found, { now, timezone: agency.timezone }, writer),
-    ...[doseResources, visitResources, noteResources, observationResources, readingResources, taskResources].flatMap(
-      (write) => write(found, writer),
-    ),
+    ...[
+      doseResources,
+      supplyResources,
+      visitResources,
+      noteResources,
+      observationResources,
+      readingResources,
+      taskResources,
+    ].flatMap((write) => write(found, writer)),
   ];
 
   return {

@@ -11,16 +11,13 @@ const countRemarks = ({ opensLedger, difference, unit, confirmedBy }) => [
   confirmedBy.length > 0 ? `Confirmed by ${confirmedBy.join(', ')}` : 'Not confirmed',
 ];
 
-const remarksOn = ({ voided, voidReason, notes, settlement, ...entry }) =>
-  joinNonEmpty(
-    [
-      voided && `Voided: ${voidReason}`,
-      ...(entry.entryType === 'count' && !voided ? countRemarks(entry) : []),
-      notes,
-      settlement && `Settled by ${settlement.authorName}: ${settlement.note}`,
-    ],
-    '\n',
-  );
+/** What a report says of an entry besides its amount. Some of the list's items are empty. */
+export const entryRemarks = ({ voided, voidReason, notes, settlement, ...entry }) => [
+  voided && `Voided: ${voidReason}`,
+  ...(entry.entryType === 'count' && !voided ? countRemarks(entry) : []),
+  notes,
+  settlement && `Settled by ${settlement.authorName}: ${settlement.note}`,
+];
 
 /** The medication record's table of counts, receipts and waste, in a list that is empty if there are none. */
 export function supplyLists(entries, clock) {
@@ -31,7 +28,7 @@ export function supplyLists(entries, clock) {
     amountText(entry.quantity, entry.unit),
     amountText(entry.expectedQuantity, entry.unit),
     entry.authorName,
-    remarksOn(entry),
+    joinNonEmpty(entryRemarks(entry), '\n'),
   ]);
   const columns = { Medication: 110, Time: 112, Entry: 56, Amount: 60, Expected: 60, Worker: 90, Remarks: null };
 
