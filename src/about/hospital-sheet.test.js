@@ -22,7 +22,13 @@ test('lists what is ordered now, and no order that has stopped, ended or been di
   ];
 
   expect(sampleSheet({ orders }).medications).toMatchObject([
-    { drug: 'Metformin', directions: ['10 mg · oral. Every day at 8:00 AM.'] },
+    {
+      drug: 'Metformin',
+      directions: [
+        '10 mg · oral. Every day at 8:00 AM.',
+        'From Jun 11, 2026, 12:00 PM the order is Metformin: 20 mg · oral. Every day at 8:00 AM.',
+      ],
+    },
     { drug: 'Acetaminophen', directions: ['10 mg · oral. Only as needed.'] },
     { drug: 'Prednisone', directions: ['10 mg · oral. Every day at 8:00 AM. From Jun 12, 2026.'] },
     { drug: 'Aspirin', warnings: ['Imported, not yet confirmed by the agency'] },
@@ -34,7 +40,51 @@ test('an amount that varies is spelled out', () => {
     order('Metformin', { dose: null, times: ['08:00', '20:00'], doseByTime: { '08:00': 500, '20:00': 850 } }),
   ];
 
-  expect(sampleSheet({ orders }).medications[0].directions[0]).toMatch(/500 mg at 8:00 AM.*850 mg at 8:00 PM/);
+  expect(sampleSheet({ orders }).medications[0].directions).toEqual([
+    'The dose varies · oral. Every day at 8:00 AM, 8:00 PM.\n500 mg at 8:00 AM.\n850 mg at 8:00 PM.',
+  ]);
+});
+
+test("a taper and a dose by weekday lead with today's amount, unless they are held", () => {
+  const steps = [40, 30, 20].map((dose) => ({ days: 3, doseByTime: { '08:00': dose } }));
+  const orders = [
+    order('Prednisone', { dose: null, startDate: '2026-06-05', endDate: '2026-06-13', steps }),
+    order('Warfarin', { dose: null, weekdays: [1, 2], doseByWeekday: { 1: 5, 2: 2.5 } }),
+  ];
+  const holds = [{ id: 'hold', kind: 'hold', clientId: 'c', orderId: 'Prednisone', startAt: SHEET_TIME - HOUR }];
+  const [taper, byWeekday] = sampleSheet({ orders }).medications;
+
+  expect(taper.directions).toEqual([
+    'Ordered for today, Jun 10: 30 mg at 8:00 AM.',
+    expect.stringContaining('Jun 8 to Jun 10: 30 mg at 8:00 AM.\nJun 11 to Jun 13: 20 mg at 8:00 AM.'),
+  ]);
+  expect(byWeekday.directions[0]).toBe('Ordered for today, Jun 10: no dose.');
+  expect(sampleSheet({ orders, holds }).medications[0].directions).toEqual([taper.directions[1]]);
+});
+
+test('a sliding scale gives every row, and its last dose says where it went', () => {
+  const slidingScale = [
+    { to: 150, dose: 0 },
+    { from: 151, to: 300, dose: 2 },
+    { from: 301, dose: null },
+  ];
+  const orders = [order('Lispro', { dose: null, unit: 'units', slidingScale })];
+  const entries = [
+    { orderId: 'Lispro', status: 'given', doseGiven: 2, unit: 'units', givenAt: SHEET_TIME, site: 'leftThigh' },
+  ];
+
+  expect(sampleSheet({ orders, entries }).medications[0]).toMatchObject({
+    directions: [
+      expect.stringContaining('150 or under: not needed; 151 to 300: 2 units; 301 or over: call the nurse.'),
+    ],
+    lastDose: 'Jun 10, 2026, 12:00 PM (2 units · Left thigh)',
+  });
+});
+
+test('a stop that is still to come is said', () => {
+  const orders = [changed(order('Warfarin'), withStop, SHEET_TIME + DAY)];
+
+  expect(sampleSheet({ orders }).medications[0].directions.at(-1)).toBe('The order stops Jun 11, 2026, 12:00 PM.');
 });
 
 test('the last dose is the last one given, and never a refused or voided one', () => {

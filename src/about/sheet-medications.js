@@ -4,11 +4,15 @@ import sortBy from 'lodash/sortBy.js';
 import { dayOf } from '#domain/calendar/days.js';
 import { drugLabel } from '#domain/drugs/drug-label.js';
 import { waitingStop } from '#domain/handover/waiting-reports.js';
+import { slotsOn } from '#domain/medications/dose-slots.js';
 import { wasGiven } from '#domain/medications/slot-status.js';
 import { holdAt, holdPeriods } from '#domain/orders/holds.js';
 import { instructionsOf } from '#domain/orders/instructions.js';
+import { spansOf } from '#domain/orders/order-spans.js';
 import { orderState, versionAt } from '#domain/orders/order-versions.js';
-import { amountLabel, doseLabel, holdLabel } from '#src/medications/dose-words.js';
+import { amountVaries } from '#domain/orders/ordered-amounts.js';
+import { joinWithDots } from '#src/i18n/join-with-dots.js';
+import { amountLabel, doseLabel, holdLabel, readingsAndSite } from '#src/medications/dose-words.js';
 import { scheduleWords } from '#src/orders/schedule-words.js';
 
 // An imported draft is listed too, because the client may be taking it although nobody has set it up.
@@ -19,6 +23,45 @@ export function sheetMedications({ client, orders, holds, entries, complete, now
   // Being away, as in a hospital, pauses the agency's doses. It is no instruction to withhold a drug.
   const periods = holdPeriods(holds).filter(({ kind }) => kind !== 'away');
   const stateOf = (order) => orderState(order, now, timezone);
+  const today = dayOf(now, timezone);
+
+  // A list of amounts, "500 / 850 mg", would read in a hospital as the strength of a drug with two ingredients.
+  function dosageOf(version) {
+    const dose = amountVaries(version)
+      ? joinWithDots([t('about:sheet.varies'), version.route])
+      : doseLabel(format, version);
+
+    return `${dose}. ${scheduleWords(t, format, version, today)}`;
+  }
+
+  function todaysAmounts(order, version) {
+    if (!version.steps && !version.doseByWeekday) return null;
+
+    const amounts = slotsOn({ ...version, id: order.id }, today, timezone).map((slot) =>
+      t('orders:words.amountAt', {
+        amount: amountLabel(format, slot.version.dose, version.unit),
+        times: format.time(slot.time),
+      }),
+    );
+
+    return t('about:sheet.today', {
+      day: format.shortDate(today),
+      amounts: amounts.join('; ') || t('orders:words.noDose'),
+    });
+  }
+
+  const comingChanges = (order, current) =>
+    spansOf(order)
+      .filter(({ version, from }) => from > now && version !== current)
+      .map(({ version, from }) =>
+        version.stopped
+          ? t('about:sheet.stops', { time: format.dateTime(from) })
+          : t('about:sheet.changes', {
+              time: format.dateTime(from),
+              drug: drugLabel(version),
+              dosage: [dosageOf(version), instructionsOf(version)].filter(Boolean).join(' '),
+            }),
+      );
 
   function lastDoseOf({ id }) {
     const last = maxBy(
@@ -28,7 +71,9 @@ export function sheetMedications({ client, orders, holds, entries, complete, now
 
     if (!last) return complete ? t('about:sheet.noDose') : t('common:download.missingTitle');
 
-    return `${format.dateTime(last.givenAt)} (${amountLabel(format, last.doseGiven, last.unit)})`;
+    const given = joinWithDots([amountLabel(format, last.doseGiven, last.unit), readingsAndSite(t, last)]);
+
+    return `${format.dateTime(last.givenAt)} (${given})`;
   }
 
   function describe(order) {
@@ -45,9 +90,11 @@ export function sheetMedications({ client, orders, holds, entries, complete, now
     return {
       drug: drugLabel(version),
       directions: [
-        `${doseLabel(format, version)}. ${scheduleWords(t, format, version, dayOf(now, timezone))}`,
+        !hold && todaysAmounts(order, version),
+        dosageOf(version),
         instructionsOf(version),
         version.purpose && t('medications:facts.purpose', { purpose: version.purpose }),
+        ...comingChanges(order, version),
       ].filter(Boolean),
       warnings: [hold && holdLabel(t, hold), waitingStop(client, order, now) && t('about:sheet.stopWaiting')].filter(
         Boolean,
