@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { waiverDaysLeft } from '#domain/clients/clients.js';
 import { SafetyChips } from '#src/components/about/safety-chips.jsx';
@@ -13,11 +13,14 @@ import { useFieldWords } from '#src/records/use-field-words.js';
 
 import { Allergies } from './allergies.jsx';
 
+// The screen's height divided by the text's scale, below which the whole header would leave the tabs too little room.
+const ROOMY_HEIGHT = 520;
+
 const line = (parts, between = ' · ') => parts.filter(Boolean).join(between);
 
 /**
  * The facts in the header of a client's profile. That header never scrolls away, so each line is cut short, and the
- * About screen has the full text.
+ * About screen has the full text. A small phone with large text keeps only the warnings.
  */
 export function ClientFacts({ client, onSeeAll }) {
   const { t } = useTranslation();
@@ -25,6 +28,7 @@ export function ClientFacts({ client, onSeeAll }) {
   const today = useToday();
   const { describe } = useFieldWords();
   const { dob, gender, recordNo, programIds, waiverType, waiverId, waiverEnd } = client;
+  const { height, fontScale } = useWindowDimensions();
   const daysLeft = waiverDaysLeft(client, today);
   const lines = [
     line([
@@ -38,13 +42,15 @@ export function ClientFacts({ client, onSeeAll }) {
 
   return (
     <Column gap="sm">
-      <View>
-        {lines.filter(Boolean).map((words) => (
-          <Text key={words} color="onEveningMuted" maxFontSizeMultiplier={1.2} numberOfLines={1} variant="detail">
-            {words}
-          </Text>
-        ))}
-      </View>
+      {height / fontScale < ROOMY_HEIGHT ? null : (
+        <View>
+          {lines.filter(Boolean).map((words) => (
+            <Text key={words} color="onEveningMuted" maxFontSizeMultiplier={1.2} numberOfLines={1} variant="detail">
+              {words}
+            </Text>
+          ))}
+        </View>
+      )}
       <Row wrap gap="xs">
         <Allergies client={client} onSeeAll={onSeeAll} />
         <SafetyChips client={client} />
