@@ -26,12 +26,11 @@ export const callsForLowSugarSteps = (reading, now) =>
   now - reading.at < LOW_SUGAR_SHOWN_FOR &&
   breachesOf(reading).some(({ field, side }) => field === 'glucose' && side === 'low');
 
-/** The as-needed doses that were given from one instant to another, earliest first. */
-export const asNeededGiven = (entries, from, to = Infinity) =>
+/** The as-needed doses that were given from an instant on, earliest first. */
+export const asNeededGiven = (entries, from) =>
   sortBy(
     entries.filter(
-      ({ slotId, status, voided, givenAt }) =>
-        !slotId && status === 'given' && !voided && givenAt >= from && givenAt <= to,
+      ({ slotId, status, voided, givenAt }) => !slotId && status === 'given' && !voided && givenAt >= from,
     ),
     'givenAt',
   );

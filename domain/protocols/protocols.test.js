@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 
 import { HOUR, MINUTE } from '../calendar/days.js';
 import { asNeededGiven, callsForLowSugarSteps, dosesForStep, protocolsOf, stepText } from './protocols.js';
-import { callouts, dosePeriod, nextCallout, stepsAt, timedSeconds } from './seizure-timer.js';
+import { callouts, dosesFrom, lacksDose, nextCallout, reportedDoses, stepsAt, timedSeconds } from './seizure-timer.js';
 
 const START = Date.UTC(2027, 0, 8, 14, 0, 40);
 const steps = [0, 5, 5, 10].map((minute, index) => ({ minute, text: 'abcd'[index] }));
@@ -40,7 +40,7 @@ describe('the seizure timer', () => {
   });
 
   test('counts the as-needed doses given from its first minute until shortly after it stopped', () => {
-    const { from, to } = dosePeriod({ ...timer, stoppedAt: START + 7 * MINUTE });
+    const stopped = { ...timer, stoppedAt: START + 7 * MINUTE };
     const entries = Object.entries({
       later: { givenAt: START + HOUR },
       recordedAfterwards: { givenAt: START + 9 * MINUTE },
@@ -50,8 +50,27 @@ describe('the seizure timer', () => {
       refused: { status: 'refused' },
       scheduled: { slotId: 'slot' },
     }).map(([id, fields]) => ({ id, status: 'given', givenAt: START, ...fields }));
+    const doses = asNeededGiven(entries, dosesFrom(stopped));
 
-    expect(asNeededGiven(entries, from, to).map(({ id }) => id)).toEqual(['typedMinute', 'recordedAfterwards']);
+    expect(reportedDoses(stopped, doses, []).map(({ id }) => id)).toEqual(['typedMinute', 'recordedAfterwards']);
+  });
+
+  const withRescue = { ...timer, stoppedAt: START + 7 * MINUTE, steps: [{ minute: 5, orderId: 'spray' }] };
+
+  test('takes a dose that is recorded hours afterwards as the answer to its step', () => {
+    const entry = { orderId: 'spray', status: 'given', givenAt: START + 2 * HOUR };
+    const doses = asNeededGiven([entry], dosesFrom(withRescue));
+
+    expect(lacksDose(withRescue, doses, { done: [true], seizureSeconds: 420 })).toBe(false);
+    expect(reportedDoses(withRescue, doses, [true])).toEqual([entry]);
+  });
+
+  test.each([
+    [299, false, false],
+    [299, true, true],
+    [300, false, true],
+  ])('after %i seconds, with the rescue step ticked: %s, lacks a dose: %s', (seizureSeconds, ticked, lacks) => {
+    expect(lacksDose(withRescue, [], { done: [ticked], seizureSeconds })).toBe(lacks);
   });
 });
 

@@ -1,6 +1,7 @@
 import uniq from 'lodash/uniq.js';
 
 import { MINUTE } from '../calendar/days.js';
+import { dosesForStep } from './protocols.js';
 
 /**
  * A seizure that is being timed, or has stopped and is not yet saved. It exists only on the worker's phone.
@@ -13,8 +14,8 @@ import { MINUTE } from '../calendar/days.js';
  * @property {number} tappedAt When the worker started it.
  * @property {number} startedAt When the seizure began, which she can correct.
  * @property {number | null} stoppedAt
- * @property {{ party: string, at: number }[]} told The calls that were answered.
- * @property {number} [dialedAt] When she dialed 911 from the lock screen, where she is not asked whether it answered.
+ * @property {{ party: string, at: number, reached?: true }[]} calls The calls that she dialed. A question would cover the steps,
+ *   so she is asked whether they were answered only when she saves.
  */
 
 // A worker's hands are full during a seizure, so she may record its dose afterwards, with the time of recording.
@@ -41,8 +42,21 @@ export function stepsAt(timer, now) {
   return { earlier: due.slice(0, due.length - current.length), current, coming: timer.steps.slice(due.length) };
 }
 
-/** The first and last instant of a dose that belongs to this seizure. A typed time has no seconds, so it is a whole minute. */
-export const dosePeriod = ({ startedAt, stoppedAt }) => ({
-  from: Math.floor(startedAt / MINUTE) * MINUTE,
-  to: stoppedAt === null ? Infinity : stoppedAt + DOSE_AFTERWARDS,
-});
+/** The instant from which a dose answers a step. A typed time has no seconds, so it is a whole minute. */
+export const dosesFrom = ({ startedAt }) => Math.floor(startedAt / MINUTE) * MINUTE;
+
+/** Which of the `doses` since its start a stopped timer's report quotes. `done` says for each step whether it was ticked. */
+export function reportedDoses({ steps, stoppedAt }, doses, done) {
+  const ofTicked = steps.flatMap((step, index) => (done[index] ? dosesForStep(step, steps, doses).slice(0, 1) : []));
+
+  return doses.filter((dose) => dose.givenAt <= stoppedAt + DOSE_AFTERWARDS || ofTicked.includes(dose));
+}
+
+/** Whether a step that was ticked, or whose minute came, offers a medication of which no dose is recorded. */
+export const lacksDose = ({ steps }, doses, { done, seizureSeconds }) =>
+  steps.some(
+    (step, index) =>
+      step.orderId &&
+      (done[index] || step.minute * 60 <= seizureSeconds) &&
+      dosesForStep(step, steps, doses).length === 0,
+  );

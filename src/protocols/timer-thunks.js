@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import sortBy from 'lodash/sortBy.js';
+import uniqBy from 'lodash/uniqBy.js';
 
 import { stepsOf } from '#domain/protocols/protocols.js';
 import { isRunning } from '#domain/protocols/seizure-timer.js';
@@ -45,7 +46,7 @@ export const startTimer =
     if (running) return running;
 
     const ids = { id: cipher.randomId(), reportId: cipher.randomId() };
-    const timer = { ...ids, clientId, steps, tappedAt, startedAt: tappedAt, stoppedAt: null, told: [] };
+    const timer = { ...ids, clientId, steps, tappedAt, startedAt: tappedAt, stoppedAt: null, calls: [] };
 
     await dispatch(keepTimers((timers) => [...timers, timer]));
 
@@ -59,7 +60,8 @@ export const stopTimer =
   (dispatch, getState, { services }) =>
     dispatch(update(id, ({ stoppedAt }) => ({ stoppedAt: stoppedAt ?? services.clock.now() })));
 
-export const noteCall = (id, entry) => update(id, ({ told }) => ({ told: [...told, entry] }));
+export const noteCall = (id, call) =>
+  update(id, ({ calls }) => ({ calls: uniqBy([...calls, call], ({ party, at }) => `${party}@${at}`) }));
 
 /** Keeps the time and takes another client's steps, for a timer that was started on the wrong person. */
 export const moveTimer = (id, clientId) => async (dispatch) =>
@@ -90,8 +92,9 @@ export const finishTimer =
   ({ id, reportId, clientId }, { at, seizureSeconds, notes, report }) =>
   async (dispatch) => {
     const seizure = { clientId, at, seizureSeconds };
+    // A report may later be made confidential, so its words are not copied to the reading.
     const reading = await dispatch(
-      saveOnce('readings', recordReading, { ...seizure, id, readingType: 'seizure', notes }),
+      saveOnce('readings', recordReading, { ...seizure, id, readingType: 'seizure', notes: report ? null : notes }),
     );
     const reported = { ...seizure, ...report, id: reportId, eventType: 'seizure', whatHappened: notes };
     const event = report ? await dispatch(saveOnce('seriousEvents', reportEvent, reported)) : null;

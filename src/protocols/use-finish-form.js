@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { z } from 'zod';
 
-import { dosesForStep, stepText } from '#domain/protocols/protocols.js';
-import { dosePeriod, timedSeconds } from '#domain/protocols/seizure-timer.js';
+import { stepText } from '#domain/protocols/protocols.js';
+import { dosesFrom, lacksDose, reportedDoses, timedSeconds } from '#domain/protocols/seizure-timer.js';
 import { instant, longText } from '#domain/records/fields.js';
 import { useConfirm } from '#src/confirm/use-confirm.js';
 import { eventParams } from '#src/events/event-params.js';
+import { useAskIfReached } from '#src/events/use-ask-if-reached.js';
 import { optional } from '#src/forms/schema.js';
 import { useAppForm } from '#src/forms/use-app-form.js';
 import { useFormat } from '#src/hooks/use-format.js';
@@ -28,7 +29,6 @@ const schemaFor = (clock) =>
     at: instant.refine((at) => at <= clock.now(), 'behavior:form.future'),
     ...readingShape('seizure'),
     done: z.array(z.boolean()),
-    reached911: z.boolean(),
     notes: optional(longText),
     reports: z.boolean(),
   });
@@ -41,25 +41,27 @@ export function useFinishForm(timer) {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const confirmReading = useConfirmReading();
+  const askIfReached = useAskIfReached();
   const { clock } = useServices();
-  const records = useProtocolDoses(timer.clientId, 'seizure', dosePeriod(timer));
+  const records = useProtocolDoses(timer.clientId, 'seizure', { from: dosesFrom(timer) });
   const stepLine = (step) => t('protocols:finish.step', { text: stepText(step, i18n.resolvedLanguage) });
 
   // A step that came due is not a step that was done, so only those that she ticked are recorded.
   const doneLines = ({ done }) => timer.steps.filter((step, index) => done[index]).map(stepLine);
-  const reportOf = (values) => ({
-    actionTaken: joinLines([...doneLines(values), ...records.doses.map((entry) => doseLine(t, format, entry))]),
-    told: [
-      ...timer.told,
-      ...(values.reached911 ? [{ party: 'emergencyServices', name: null, at: timer.dialedAt }] : []),
-    ],
-  });
 
-  const lacksDose = (step) => step.orderId && dosesForStep(step, timer.steps, records.doses).length === 0;
+  async function reportOf(values) {
+    const doseLines = reportedDoses(timer, records.doses, values.done).map((entry) => doseLine(t, format, entry));
+    const told = [];
 
-  // A tick is not on the medication record, where the next worker would look before giving another dose.
-  const agreesToNoDose = ({ done }) =>
-    !timer.steps.some((step, index) => done[index] && lacksDose(step)) ||
+    for (const { reached, ...call } of timer.calls)
+      if (reached || (await askIfReached(call))) told.push({ ...call, name: null });
+
+    return { actionTaken: joinLines([...doneLines(values), ...doseLines]), told };
+  }
+
+  // The next worker looks at the medication record before she gives another dose.
+  const agreesToNoDose = (outcome) =>
+    !lacksDose(timer, records.doses, outcome) ||
     confirm({
       title: t('protocols:finish.noDose.title'),
       message: t('protocols:finish.noDose.message'),
@@ -68,12 +70,12 @@ export function useFinishForm(timer) {
     });
 
   async function onSave(values) {
-    const { at, reports } = values;
+    const { at, done, reports } = values;
     const fields = readingFromForm('seizure', values);
 
-    if (!(await confirmReading(fields)) || !(await agreesToNoDose(values))) return false;
+    if (!(await confirmReading(fields)) || !(await agreesToNoDose({ ...fields, done }))) return false;
 
-    const report = reports ? reportOf(values) : undefined;
+    const report = reports ? await reportOf(values) : undefined;
     const notes = reports ? values.notes : joinLines([values.notes, ...doneLines(values)]);
     const { reading, event } = await dispatch(finishTimer(timer, { ...fields, at, notes, report }));
 
@@ -88,7 +90,6 @@ export function useFinishForm(timer) {
       at: timer.startedAt,
       ...readingDefaults('seizure', { seizureSeconds: timedSeconds(timer) }),
       done: timer.steps.map(() => false),
-      reached911: false,
       notes: '',
       reports: true,
       stoppedAt: timer.stoppedAt,

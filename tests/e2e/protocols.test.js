@@ -48,12 +48,14 @@ test("a seizure goes from the timer, without a signal, to the supervisor's closi
   await phone.tap('Given');
   await phone.sees('Now · minute 7');
   await phone.tap('Call 911');
-  await phone.tap('Yes');
+  await expect.poll(async () => (await phone.controls()).notice).toBe('Dialed 911');
+  await phone.seesNo('Did you reach 911?');
 
   await phone.restart({ unlock: false });
   await phone.sees('Unlock to see the step for minute 7');
   await phone.unlock();
   await phone.sees('Seizure timer is running');
+  await phone.sees('Call an ambulance.');
   await phone.check('timer-on-home');
   await ringing(phone).toContain('Timer: minute 16');
   await phone.tap('Seizure timer is running');
@@ -64,6 +66,8 @@ test("a seizure goes from the timer, without a signal, to the supervisor's closi
   await phone.fill('What happened?', 'She stiffened at the table, then jerked.');
   await phone.check('timer-stopped-end');
   await phone.tap('Save');
+  await phone.sees('Did you reach 911?');
+  await phone.tap('Yes');
   await phone.sees('Not sent yet. Phone a supervisor now');
   await phone.check('timer-report');
   expect(await agency.all('seriousEvents')).toEqual([]);
@@ -110,12 +114,20 @@ test('the lock screen keeps the time, 911 and the stop, and shows nothing about 
   await phone.tap('Ya terminó');
   await phone.advance(30 * MINUTE);
   await phone.check('timer-stopped-spanish');
-  await phone.tap(/^Hablé con el 911/);
-  await phone.tap('Dele su aerosol de rescate.');
   await phone.tap('Guardar');
   await phone.tap('Guardar sin dosis');
+  await phone.tap('Sí');
   await expectStored(agency, 'seriousEvents').toMatchObject([{ told: [{ party: 'emergencyServices' }] }]);
   expect((await agency.all('readings'))[0].seizureSeconds).toBeLessThan(30 * 60);
+});
+
+test('a call that is made before the timer starts is in the report', async () => {
+  const { agency, maria } = await homeCare();
+  const phone = await phoneOf(maria);
+
+  for (const name of ['Emergency', 'Call 911', 'Yes', 'Start the seizure timer', 'It has stopped', 'Save'])
+    await phone.tap(name);
+  await expectStored(agency, 'seriousEvents').toMatchObject([{ told: [{ party: 'emergencyServices' }] }]);
 });
 
 test('a client without steps can be timed, and a second seizure does not lose the first', async () => {

@@ -80,6 +80,15 @@ test('a seizure that is saved again, as after a crash, is recorded and reported 
   expect([await timers(), maria.unsent()]).toEqual([[], []]);
 });
 
+test("a report's words are not copied to the reading, which stays shared if the report is made confidential", async () => {
+  const timer = await maria.dispatch(startTimer('eleanor'));
+  const outcome = { at: timer.startedAt, seizureSeconds: 420, notes: 'James hid her pills', report: { told: [] } };
+  const { reading, event } = await maria.dispatch(finishTimer(timer, outcome));
+
+  expect(event.whatHappened).toBe(outcome.notes);
+  expect(JSON.stringify(reading)).not.toContain(outcome.notes);
+});
+
 test('two edits of one protocol that cross do not mix their steps, and leave her other protocols', async () => {
   const office = await world.phoneOf('dana');
   const seen = await eleanor();

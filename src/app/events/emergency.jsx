@@ -21,7 +21,7 @@ export function EmergencyScreen({ navigation, route }) {
   const { clientId } = route.params;
   const client = useRecordsById('clients').get(clientId);
   const [told, setTold] = useState([]);
-  const startTimer = useStartTimer(clientId);
+  const startTimer = useStartTimer(clientId, told);
   // The event came before the first call about it.
   const report = (eventType) =>
     navigation.replace(routes.eventEditor, { clientId, start: { eventType, told, at: told[0]?.at } });

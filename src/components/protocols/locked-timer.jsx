@@ -13,7 +13,7 @@ import { thisMinute } from '#src/events/event-form.js';
 import { useAction } from '#src/hooks/use-action.js';
 import { useAnnouncement } from '#src/hooks/use-announcement.js';
 import { useServices } from '#src/hooks/use-services.js';
-import { changeTimer, selectTimers, stopTimer } from '#src/protocols/timer-thunks.js';
+import { noteCall, selectTimers, stopTimer } from '#src/protocols/timer-thunks.js';
 import { useTimerSteps } from '#src/protocols/use-timer-steps.js';
 
 import { Stopwatch } from './stopwatch.jsx';
@@ -46,8 +46,8 @@ function LockedTimer({ timer }) {
 
   const call = useAction(
     async () => {
+      dispatch(noteCall(timer.id, { party: 'emergencyServices', at: thisMinute(clock) }));
       await device.dial('911');
-      await dispatch(changeTimer(timer.id, { dialedAt: thisMinute(clock) }));
     },
     { failure: t('common:call.failed', { number: '911' }), onFailure: setFailure },
   );

@@ -4,7 +4,7 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { dosePeriod } from '#domain/protocols/seizure-timer.js';
+import { dosesFrom } from '#domain/protocols/seizure-timer.js';
 import { useClientName } from '#src/clients/use-client-name.js';
 import { SafetyChips } from '#src/components/about/safety-chips.jsx';
 import { Button } from '#src/components/button.jsx';
@@ -36,7 +36,7 @@ export function RunningTimer({ timer }) {
   const scroll = useRef(null);
   const { id, clientId, steps } = timer;
   const client = useRecordsById('clients').get(clientId);
-  const records = useProtocolDoses(clientId, 'seizure', dosePeriod(timer));
+  const records = useProtocolDoses(clientId, 'seizure', { from: dosesFrom(timer) });
   const { allowed, onTime } = useReminderPermission();
   const { earlier, current, coming } = useTimerSteps(timer);
   const minute = current[0]?.minute;
@@ -69,7 +69,7 @@ export function RunningTimer({ timer }) {
       subtitle={useClientName(clientId)}
       title={t('protocols:name.seizure')}
     >
-      <EmergencyCalls onTold={(entry) => dispatch(noteCall(id, entry))} />
+      <EmergencyCalls onDial={(call) => dispatch(noteCall(id, call))} />
       <StepList urgent records={records} shown={current} steps={steps} />
       {steps.length === 0 ? <Notice message={t('protocols:timer.noSteps')} tone="neutral" /> : null}
       {coming.length > 0 && (allowed === false || onTime === false) ? (

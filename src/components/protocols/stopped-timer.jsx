@@ -13,7 +13,6 @@ import { DateTimeField } from '#src/forms/date-time-field.jsx';
 import { FormScreen } from '#src/forms/form-screen.jsx';
 import { TextField } from '#src/forms/text-field.jsx';
 import { ToggleField } from '#src/forms/toggle-field.jsx';
-import { useFormat } from '#src/hooks/use-format.js';
 import { useJustOpened } from '#src/medications/use-just-opened.js';
 import { changeTimer, noteCall } from '#src/protocols/timer-thunks.js';
 import { useFinishForm } from '#src/protocols/use-finish-form.js';
@@ -25,10 +24,9 @@ import { StepMedication } from './step-medication.jsx';
 /** The seizure timer's screen once it has stopped: the form that saves the seizure and its report. */
 export function StoppedTimer({ timer }) {
   const { t, i18n } = useTranslation();
-  const format = useFormat();
   const dispatch = useDispatch();
   const justOpened = useJustOpened();
-  const { id, clientId, steps, dialedAt } = timer;
+  const { id, clientId, steps } = timer;
   const another = useStartTimer(clientId);
   const { form, records } = useFinishForm(timer);
   const { control } = form;
@@ -45,10 +43,10 @@ export function StoppedTimer({ timer }) {
         <Button compact title={t('protocols:finish.resume')} variant="outline" onPress={resume} />
         <Button compact title={t('protocols:finish.another')} variant="outline" onPress={another.onPress} />
       </Pair>
-      <EmergencyCalls onTold={(entry) => dispatch(noteCall(id, entry))} />
+      <EmergencyCalls onDial={(call) => dispatch(noteCall(id, call))} />
       <DateTimeField control={control} label={t('protocols:began')} name="at" />
       <ReadingFields control={control} readingType="seizure" />
-      {steps.length > 0 || dialedAt ? (
+      {steps.length > 0 ? (
         <Section gap="sm" title={t('protocols:finish.done')}>
           {steps.map((step, index) => (
             <Column key={index} gap="sm">
@@ -61,14 +59,6 @@ export function StoppedTimer({ timer }) {
               <StepMedication records={records} step={step} steps={steps} />
             </Column>
           ))}
-          {dialedAt ? (
-            <ToggleField
-              checkbox
-              control={control}
-              label={t('protocols:finish.reached911', { time: format.time(dialedAt) })}
-              name="reached911"
-            />
-          ) : null}
         </Section>
       ) : null}
       <TextField

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { isRunning } from '#domain/protocols/seizure-timer.js';
+import { stepText } from '#domain/protocols/protocols.js';
+import { isRunning, stepsAt } from '#domain/protocols/seizure-timer.js';
 import { useClientName } from '#src/clients/use-client-name.js';
 import { Card } from '#src/components/card.jsx';
 import { Icon } from '#src/components/icon.jsx';
@@ -22,7 +23,7 @@ export function TimerCards() {
 }
 
 function TimerCard({ timer }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const { id: timerId, clientId, startedAt } = timer;
@@ -31,10 +32,12 @@ function TimerCard({ timer }) {
   const elapsed = running ? stopwatchText(format, now - startedAt) : null;
   const title = running ? t('protocols:timer.running') : t('protocols:timer.unsaved');
   const detail = joinWithDots([useClientName(clientId), !running && format.dateTime(startedAt)]);
+  const steps = running ? stepsAt(timer, now).current : [];
+  const toDo = steps.map((step) => stepText(step, i18n.resolvedLanguage)).join('\n');
 
   return (
     <Card
-      label={[title, detail, elapsed]}
+      label={[title, detail, elapsed, toDo]}
       tone="danger"
       onPress={() => navigation.navigate(routes.seizureTimer, { clientId, timerId })}
     >
@@ -52,6 +55,7 @@ function TimerCard({ timer }) {
         ) : null}
         <Icon color="danger" name="chevron-right" />
       </Row>
+      {toDo ? <Text variant="strong">{toDo}</Text> : null}
     </Card>
   );
 }
