@@ -39,6 +39,7 @@ const SERIOUS_KINDS = [
   'injury',
   'injuryWaiting',
   'outsideLimits',
+  'readingWaiting',
   'stopWaiting',
   'doubleDose',
   'asNeededTwice',

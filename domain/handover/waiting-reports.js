@@ -1,13 +1,14 @@
 /**
- * A serious event, reaction, injury, allergy or stop in a change that waits for a supervisor. Colleagues may not read that change,
- * so until it is decided the server keeps this much of it on the client, in `waitingReports`.
+ * A serious event, reaction, injury, allergy, stop or reading outside limits in a change that waits for a supervisor. Colleagues
+ * may not read that change, so until it is decided the server keeps this much of it on the client, in `waitingReports`.
  *
  * @typedef {object} WaitingReport
- * @property {'eventWaiting'|'reactionWaiting'|'injuryWaiting'|'allergyWaiting'|'stopWaiting'} kind
+ * @property {'eventWaiting'|'reactionWaiting'|'injuryWaiting'|'allergyWaiting'|'stopWaiting'|'readingWaiting'} kind
  * @property {string} conflictId
  * @property {string} userId Who made the change. The report also has that person's `authorName`.
  * @property {number} at When the change reached the server.
  * @property {?string} what The drug or the type of incident or event. Null for a hold of every medication.
+ * @property {object} [reading] A reading's type and values.
  * @property {?string} text The author's own words.
  * @property {number} from When the reaction or injury happened, or when the stop or hold would begin.
  * @property {?number} [until] When the hold would end.

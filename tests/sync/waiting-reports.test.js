@@ -23,11 +23,11 @@ async function withColleague() {
     holds: await read('holds'),
     entries: await read('medAdmins'),
     incidents: await read('incidents'),
+    readings: await read('readings'),
     ...{
       goals: [],
       slots: [],
       addenda: [],
-      readings: [],
       taskResults: [],
       seriousEvents: [],
       notes: [],
@@ -81,6 +81,24 @@ test("a deactivated worker's reaction and injury each reach a colleague once, an
   });
 
   expect(await seriousNews()).toMatchObject([{ kind: 'reaction' }, { kind: 'injuryWaiting', name: 'fall' }]);
+});
+
+test.for([
+  ['apply', [{ kind: 'outsideLimits' }]],
+  ['keep', []],
+])('a reading outside limits that waits reaches a colleague, and follows "%s"', async ([decision, after]) => {
+  const { world, maria, dana, record, settle, offline, inReview, decide, seriousNews } = await withColleague();
+
+  await dana.edit('clients', await world.get('clients', 'eleanor'), { pulseHigh: 110 });
+  await settle();
+  await offline(maria, async () => {
+    for (const pulse of [72, 140]) await record(maria, 'readings', { pulse });
+    await world.changeMember(world.staff.maria, { active: false });
+  });
+  expect(await seriousNews()).toMatchObject([{ kind: 'readingWaiting', record: { reading: { pulse: 140 } } }]);
+
+  await decide((await inReview())[0], decision);
+  expect(await seriousNews()).toMatchObject(after);
 });
 
 test('an allergy in an edit that waits is urgent, and reaches a colleague', async () => {

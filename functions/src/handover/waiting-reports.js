@@ -26,6 +26,14 @@ async function reportOf(unit, flag, { entity, record: stored, changes }) {
     return { kind: flag, what: addedAllergies(stored, changes).join('; '), text: null, from: unit.now };
   if (flag === 'seriousEvent' && !record.voided)
     return { kind: 'eventWaiting', what: record.eventType, text: null, from: record.at };
+  if (flag === 'outsideLimits')
+    return {
+      kind: 'readingWaiting',
+      what: null,
+      reading: subjectOf(entity, record).reading,
+      text: null,
+      from: record.at,
+    };
   if (flag === 'reaction')
     return { kind: 'reactionWaiting', what: record.drugName, text: record.reaction, from: record.givenAt };
   if (flag === 'injury')

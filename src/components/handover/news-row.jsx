@@ -139,6 +139,7 @@ const KINDS = {
   ...{ reading, outsideLimits: reading, seizure: reading, readingVoided: reading },
   ...{ seriousEvent: event, eventVoided: event },
   eventWaiting: { ...waiting('alarm-light-outline'), nameOf: (t, { what }) => eventLabel(t, { eventType: what }) },
+  readingWaiting: { ...waiting('heart-pulse'), nameOf: (t, report) => readingLabel(t, report.reading) },
   codeStatusChanged: about('heart-pulse', codeStatusLines),
   risksChanged: about('alert-outline', riskLabels),
   dietChanged: about('silverware-fork-knife', dietLines),
