@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { HOUR } from '#domain/calendar/days.js';
+import { HOUR, MINUTE } from '#domain/calendar/days.js';
 import { openClient } from '#tests/support/profile.js';
 import { homeCare, phoneOf } from '#tests/support/visits.js';
 
@@ -119,4 +119,34 @@ test('a colleague sees a fall in her hand-over, and cannot read a report of abus
   await expect
     .poll(() => office.page.getByRole('button', { name: /^Suspected abuse or neglect/ }).count(), { timeout: 45_000 })
     .toBe(2);
+});
+
+test("a report of abuse shows no words on its author's Home or among her unfinished forms", async () => {
+  const { agency, maria } = await homeCare();
+  const at = Date.now() - HOUR;
+  const report = await agency.add('abuseReports', { eventType: 'abuse', at }, { author: maria, at });
+  const voidReason = 'The night worker was away';
+
+  await agency.edit('abuseReports', report, { voided: true, voidReason }, { reason: voidReason });
+
+  const phone = await phoneOf(maria, { size: 'small' });
+
+  await phone.sees('voided your record');
+  await phone.seesNo(voidReason);
+  await phone.tap(/^Open: Confidential report/);
+  await phone.sees(voidReason);
+  await phone.tap('Back');
+  await phone.check('abuse-decision');
+
+  await phone.tap('Emergency');
+  await phone.tap('Suspected abuse or neglect');
+  await phone.fill('What happened?', WORDS);
+  await phone.advance(MINUTE);
+  await phone.restart();
+  await phone.tap('1 unfinished form');
+  await phone.sees('Last typed');
+  await phone.seesNo(WORDS);
+  await phone.check('abuse-draft');
+  await phone.tap('Read all');
+  await phone.sees(WORDS);
 });

@@ -5,6 +5,7 @@ import { useClientName } from '#src/clients/use-client-name.js';
 import { Button } from '#src/components/button.jsx';
 import { Byline } from '#src/components/byline.jsx';
 import { Card } from '#src/components/card.jsx';
+import { SeizureReportButton } from '#src/components/events/seizure-report-button.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { VoidButton } from '#src/components/medications/void-button.jsx';
 import { Notice } from '#src/components/notice.jsx';
@@ -30,11 +31,9 @@ export function ReadingScreen({ navigation, route: { params } }) {
 
   if (!reading) return <MissingRecord result={result} title={t('fields:entity.readings')} />;
 
-  const { clientId, at, seizureSeconds, flags, notes, voided, voidReason } = reading;
+  const { flags, notes, voided, voidReason } = reading;
   const title = typeLabel(t, reading.readingType);
   const mayChange = !voided && (isSupervisor || reading.userId === user.id);
-  const start = { eventType: 'seizure', at, seizureSeconds, whatHappened: notes };
-  const report = () => navigation.navigate(routes.eventEditor, { clientId, start });
   const edit = (
     <Button
       icon="pencil-outline"
@@ -59,9 +58,7 @@ export function ReadingScreen({ navigation, route: { params } }) {
       <OutsideLimitsNotice reading={reading} />
       <LowSugarSteps reading={reading} />
       {isOutsideLimits(reading) ? <OnCallNotice flags={['outsideLimits']} record={reading} /> : null}
-      {mayChange && reading.readingType === 'seizure' ? (
-        <Button icon="alarm-light-outline" title={t('events:add')} variant="outline" onPress={report} />
-      ) : null}
+      {reading.readingType === 'seizure' ? <SeizureReportButton mayReport={mayChange} reading={reading} /> : null}
       <RecordStanding record={reading} />
       <FlagList flags={flags?.filter((flag) => flag !== 'outsideLimits')} />
       <ChangeHistory record={reading} />

@@ -113,6 +113,9 @@ function Step({ items, later, deciding, onChoose }) {
       {offPin ? <SetPinButton visit={offPin.record} /> : null}
       {voidedIn(item).length > 0 ? <Notice icon="cancel" message={remarks} tone="neutral" /> : null}
       {reason ? <Text>{t('review:item.authorsReason', { name: item.authorName, reason })}</Text> : null}
+      {item.changes?.replacesEventId ? (
+        <Notice icon="shield-lock-outline" message={t('events:move.waiting')} tone="warning" />
+      ) : null}
       {choices.length > 1 ? <ReviewChoices deciding={deciding} item={item} /> : null}
       {needsUpdate ? (
         <Notice icon="cellphone-arrow-down" message={t('versions:toDecide')} title={t('versions:update')} />

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
+import { ABUSE } from '#domain/events/events.js';
 import { useClientName } from '#src/clients/use-client-name.js';
 import { Button } from '#src/components/button.jsx';
 import { Card } from '#src/components/card.jsx';
@@ -53,7 +54,9 @@ export function DraftCard({ draft }) {
   // An omission's `reason` is the code of a choice and not free text, so it is not quoted.
   const fields = FREE_TEXT_FIELDS.filter((field) => draft.typed[field] && !(kind === 'omission' && field === 'reason'));
   const words = fields.map((field) => draft.typed[field]).join('\n');
-  const isCut = !whole && words.length > EXCERPT_LENGTH;
+  // Others may see the screen, so a report of abuse shows its words only on request.
+  const isHidden = !whole && (draft.typed.eventType ?? draft.madeOn?.eventType) === ABUSE;
+  const isCut = !whole && words.length > (isHidden ? 0 : EXCERPT_LENGTH);
 
   const discard = useAction(async () => {
     const question = { title: t('drafts:discard'), message: title, confirmLabel: t('common:form.discard') };
@@ -67,7 +70,7 @@ export function DraftCard({ draft }) {
       {draft.keptAt ? (
         <Text variant="detail">{t('drafts:typedAt', { time: format.dateTime(draft.keptAt) })}</Text>
       ) : null}
-      {words ? (
+      {words && !isHidden ? (
         <Text selectable numberOfLines={isCut ? 3 : undefined}>
           {words}
         </Text>

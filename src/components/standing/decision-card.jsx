@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
@@ -22,8 +23,8 @@ export function DecisionCard({ decision, unseen }) {
   const markSeen = useAction(() => dispatch(markDecisionsSeen([id])));
   // A new record that was turned down (its `changes` have an id) has no screen to open.
   const opens = useMayOpen()(entity, subject) && !changes?.id;
-  // Others in the house can see Home, and a report of abuse shows its closing note once it is opened.
-  const discreet = entity === 'abuseReports' && decision.kind === 'acknowledged';
+  // Others in the house can see Home, so a decision on a report of abuse shows its words only once it is opened.
+  const [discreet, setDiscreet] = useState(entity === 'abuseReports');
 
   return (
     <DecisionNotice about={about} decision={decision} discreet={discreet}>
@@ -37,13 +38,13 @@ export function DecisionCard({ decision, unseen }) {
             onPress={markSeen.run}
           />
         ) : null}
-        {opens ? (
+        {opens || discreet ? (
           <Button
             compact
             label={`${t('sync:open')}: ${about}`}
             title={t('sync:open')}
             variant="outline"
-            onPress={() => open(entity, subject)}
+            onPress={() => (opens ? open(entity, subject) : setDiscreet(false))}
           />
         ) : null}
       </Row>

@@ -19,7 +19,7 @@ const CHANGED_BY_SUPERVISOR = { tone: 'warning', icon: 'pencil-outline' };
 
 /**
  * One Decision (domain/standing/standing.js): who decided what, why and when. `about` names the record, for screens
- * other than the record's own. `discreet` leaves out the flags and the reason.
+ * other than the record's own. `discreet` leaves out the flags, the reason and the changes.
  */
 export function DecisionNotice({
   decision: { kind, by, reason, flags, changes, createdAt },
@@ -29,7 +29,8 @@ export function DecisionNotice({
 }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const title = t([discreet ? 'standing:onCall.reviewed' : `standing:decision.${kind}`, 'versions:unknown.decision'], {
+  const titleKey = discreet && kind === 'acknowledged' ? 'standing:onCall.reviewed' : `standing:decision.${kind}`;
+  const title = t([titleKey, 'versions:unknown.decision'], {
     name: by.authorName,
     flags: flags?.map((flag) => t(`flags:${flag}.title`)).join(', '),
   });
@@ -39,7 +40,7 @@ export function DecisionNotice({
       {reason && !discreet ? (
         <Text>{kind === 'acknowledged' ? `“${reason}”` : t('review:history.reason', { reason })}</Text>
       ) : null}
-      {changes ? (
+      {changes && !discreet ? (
         <ChangeLines
           changes={changes}
           label={kind === 'replaced' ? t('standing:youSaved') : t('standing:notApplied')}
