@@ -53,6 +53,7 @@ export const NEWS_KINDS = [
   ...['orderStopped', 'orderChanged', 'orderAdded', 'orderEnded', 'hold', 'away'],
   ...['holdEnded', 'awayEnded', 'holdVoided', 'awayVoided', 'orderChanging', 'allergyRemoved'],
   ...['missed', 'omitted', 'refused', 'refusedButTaken', 'asNeeded', 'doseVoided', 'doseRemark', 'followUp'],
+  ...['countDiffers', 'supplyChanged'],
   ...['eventVoided', 'seizure', 'incident', 'taskRefused', 'note'],
   ...['goalAdded', 'goalChanged', 'goalEnded', 'waiverNote', 'addendum'],
   ...['reading', 'readingVoided'],
@@ -105,6 +106,12 @@ function doseKind(entry, change, { orders, entries }) {
   return (change || entry.notes || entry.varianceReason) && 'doseRemark';
 }
 
+function supplyKind({ entryType, difference, voided }) {
+  if (voided) return null;
+
+  return entryType === 'count' ? difference && 'countDiffers' : 'supplyChanged';
+}
+
 function slotNews(slot, when) {
   const { id, version, scheduledAt, omission } = slot;
   const item = (kind, detail) => ({ kind, key: [id, kind, detail].join('@'), at: scheduledAt, record: slot, version });
@@ -153,6 +160,7 @@ export function handover(
     addenda,
     incidents,
     readings,
+    supplyEntries,
     taskResults,
     seriousEvents,
     notes,
@@ -169,6 +177,7 @@ export function handover(
     goalNews(goals, when),
     slots.flatMap((slot) => slotNews(slot, when)),
     careNews(entries, when, 'givenAt', (entry, change) => doseKind(entry, change, { orders, entries })),
+    careNews(supplyEntries, when, 'at', supplyKind),
     careNews(addenda, when, 'createdAt', ({ medAdminId }) => (medAdminId ? 'followUp' : 'addendum')),
     careNews(incidents, when, 'startAt', ({ injury }) => (injury ? 'injury' : 'incident')),
     careNews(seriousEvents.map(withoutCallEdits), when, 'at', ({ voided }) =>

@@ -17,6 +17,7 @@ const KINDS = [
   'addenda',
   'incidents',
   'readings',
+  'supplyEntries',
   'taskResults',
   'seriousEvents',
   'notes',
@@ -117,6 +118,12 @@ test.for([
     },
     'eventVoided',
   ],
+  [
+    'a short count among others',
+    { supplyEntries: [0, -1, null].map((difference) => by('kim', 15, { entryType: 'count', difference })) },
+    'countDiffers',
+  ],
+  ['a delivery', { supplyEntries: [by('kim', 15, { entryType: 'received' })] }, 'supplyChanged'],
   ['a reading', { readings: [by('kim', 15, { readingType: 'pulse', pulse: 50 })] }, 'reading'],
   [
     'a refused task among others',

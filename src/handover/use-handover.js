@@ -38,6 +38,7 @@ function useClientRecords(period) {
   const addenda = useRecords('addenda', period);
   const incidents = useRecords('incidents', period);
   const readings = useRecords('readings', period);
+  const supplies = useRecords('supplyEntries', period);
   const seriousEvents = useRecords('seriousEvents', period);
   const taskResults = useRecords('taskResults', period);
   const notes = useRecords('notes', period);
@@ -59,13 +60,25 @@ function useClientRecords(period) {
       addenda: addenda.records,
       incidents: incidents.records,
       readings: readings.records,
+      supplyEntries: supplies.records,
       seriousEvents: seriousEvents.records,
       taskResults: taskResults.records,
       notes: notes.records,
       waiverNotes: waiverNotes.records,
-      ...jointState([doses, goals, addenda, incidents, readings, seriousEvents, taskResults, notes, waiverNotes]),
+      ...jointState([
+        doses,
+        goals,
+        addenda,
+        incidents,
+        readings,
+        supplies,
+        seriousEvents,
+        taskResults,
+        notes,
+        waiverNotes,
+      ]),
     }),
-    [doses, slots, goals, addenda, incidents, readings, seriousEvents, taskResults, notes, waiverNotes],
+    [doses, slots, goals, addenda, incidents, readings, supplies, seriousEvents, taskResults, notes, waiverNotes],
   );
 }
 

@@ -29,6 +29,7 @@ async function withColleague() {
       slots: [],
       addenda: [],
       taskResults: [],
+      supplyEntries: [],
       seriousEvents: [],
       notes: [],
       waiverNotes: [],

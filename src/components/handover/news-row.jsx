@@ -14,12 +14,13 @@ import { eventLabel } from '#src/events/event-words.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { joinWithDots } from '#src/i18n/join-with-dots.js';
-import { doseLabel, omissionLabel, readingsAndSite } from '#src/medications/dose-words.js';
+import { amountLabel, doseLabel, omissionLabel, readingsAndSite } from '#src/medications/dose-words.js';
 import { entryParams, slotParams } from '#src/medications/use-open-slot.js';
 import { useRound } from '#src/medications/use-round.js';
 import { routes } from '#src/navigation/routes.js';
 import { scheduleWords } from '#src/orders/schedule-words.js';
 import { readingLabel } from '#src/readings/reading-words.js';
+import { SUPPLY_ICONS } from '#src/supplies/supply-words.js';
 import { taskLabel, TASKS_ICON } from '#src/tasks/task-words.js';
 
 const excerpt = (text) => text && truncate(text, { length: 140 });
@@ -153,6 +154,13 @@ const KINDS = {
   givenAgainstNurse: { ...slot, icon: 'pill' },
   doubleDose: timed('pill-multiple', ofSlot, ({ entries }) => entries.filter(wasGiven).map((one) => one.authorName)),
   followUp: timed('clipboard-pulse-outline', ofRecord(routes.dose, 'medAdminId'), ({ text }) => [text]),
+  // It gives no figure, because its reader is about to count.
+  countDiffers: timed(SUPPLY_ICONS.count, ofRecord(routes.supplyEntry), ({ authorName }) => [authorName]),
+  supplyChanged: timed('package-variant', ofRecord(routes.supplyEntry), (entry, t, format) => [
+    t(`fields:value.${entry.entryType}`),
+    amountLabel(format, entry.quantity, entry.unit),
+    entry.notes,
+  ]),
   taskRefused: timed(TASKS_ICON, ofRecord(routes.taskResult), ({ notes }) => [notes]),
   note: timed('note-text-outline', ofClient(routes.client, routes.clientNotes), ({ text }) => [text]),
   waiverNote: timed('file-sign', ofRecord(routes.waiverNote), ({ response }) => [response]),
