@@ -8,7 +8,7 @@ export const supplyServerRules = {
     refusal: (unit, change) => change.before && changesMoreThanVoiding(change) && 'notAllowed',
     gather: judgeEntry,
     stamp: (entry, result) => result,
-    flags: supplyFlags,
+    flags: (entry, result) => supplyFlags({ ...entry, ...result }),
     isRetracted: ({ voided }) => voided,
     after: (unit, { orderId, at }, { annotate }) => judgeCountsAgain(unit, orderId, [at], annotate),
 
