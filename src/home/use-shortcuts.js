@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '#src/hooks/use-account.js';
 import { useCall } from '#src/hooks/use-call.js';
+import { useRecord } from '#src/hooks/use-record.js';
 import { routes } from '#src/navigation/routes.js';
 import { useStartTimer } from '#src/protocols/use-start-timer.js';
 
@@ -13,12 +14,13 @@ export function useShortcuts(clientId) {
   const { onCallPhone } = useAccount().agency;
   const call = useCall(onCallPhone);
   const timer = useStartTimer(clientId);
+  const hasSeizures = useRecord('clients', { id: clientId }).record?.risks?.includes('seizures');
   const open = (route) => () => navigation.navigate(route, { clientId });
 
   return [
     { icon: 'information-outline', title: t('about:title'), onPress: open(routes.about) },
     call && { ...call, title: t('about:onCall.short'), label: t('about:onCall.call', { number: onCallPhone }) },
-    { ...timer, title: t('protocols:name.seizure'), label: timer.title, danger: true },
+    { ...timer, title: t('protocols:name.seizure'), label: timer.title, danger: hasSeizures },
     { icon: 'alarm-light-outline', title: t('events:emergency'), danger: true, onPress: open(routes.emergency) },
   ].filter(Boolean);
 }

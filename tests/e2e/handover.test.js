@@ -137,6 +137,9 @@ test('a phone that was off for six months calls no dose overdue until it has tod
   await phone.seesNo('Overdue');
   await phone.check('home-after-months');
   await phone.tap('Clock in');
+  await phone.control('Today\u2019s doses are not on this phone yet').waitFor();
+  await phone.seesNo(/doses? (is|are) overdue/);
+  await phone.check('home-doses-unknown');
   await phone.sees('In the last week');
   await clockOutAnyway(phone);
   await phone.sees('Not clocked in');

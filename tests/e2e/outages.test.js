@@ -70,6 +70,7 @@ test('on a silent network Home says that it cannot sync, and sign-out asks first
   await phone.set({ silentNetwork: true });
   await passesUntilSeen('Connected, but unable to sync since', 2 * MINUTE);
   await phone.seesNo('Nothing waiting to send');
+  await phone.sees('Cannot sync');
   await phone.check('home-silent');
 
   await phone.tap('Settings');

@@ -74,9 +74,9 @@ test("eight allergies leave most of a small phone to the client's records, and a
 
   const { y, height } = await phone.control(/^8 alergias/).boundingBox();
 
-  expect(y + height).toBeLessThan(640 * 0.4);
+  expect(y + height).toBeLessThan(640 / 3);
   await phone.tap(/^8 alergias/);
-  await phone.sees('Datos del cliente');
+  await phone.sees('Expediente de la agencia');
   await phone.check('details-eight-allergies');
 
   const all = await phone.text(new RegExp(`^Alergias: ${ALLERGIES.join(', ')}$`)).boundingBox();

@@ -83,7 +83,7 @@ export function HomeScreen({ navigation }) {
       <SyncLine />
       <RenewalNotice />
       <UnendedVisits />
-      <UnseenDecisions />
+      <UnseenDecisions duringVisit={Boolean(visit)} />
       <DraftsRow />
       <CredentialsRow />
       <Dashboard visitId={visit?.id} />

@@ -44,7 +44,8 @@ const useStyles = makeStyles(({ colors, radius, sizes, spacing }) => ({
     minHeight: sizes.target,
     paddingVertical: spacing.sm,
   },
-  narrow: { flexBasis: '22%' },
+  // As wide as its word needs, since "Emergencia" fills a quarter of a small phone.
+  narrow: { minWidth: '17%', paddingHorizontal: spacing.xs },
   wide: { flexBasis: '45%', flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.sm },
   danger: { backgroundColor: colors.dangerTint },
   title: { flexShrink: 1, textAlign: 'center' },

@@ -11,21 +11,25 @@ import { DecisionCard } from './decision-card.jsx';
 
 const MOST_ON_HOME = 2;
 
-/** Home's list of the decisions that the user has not marked as seen. Those that overruled her work come first. */
-export function UnseenDecisions() {
+/**
+ * Home's list of the decisions that the user has not marked as seen. Those that overruled her work come first, and
+ * `duringVisit` the others wait.
+ */
+export function UnseenDecisions({ duringVisit }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { unseen } = useOwnWork();
+  const shown = duringVisit ? unseen.filter(overrulesWorker) : unseen;
   const seeAll = {
     title: t('standing:seeAll', { total: unseen.length }),
     onPress: () => navigation.navigate(routes.decisions),
   };
 
-  if (unseen.length === 0) return null;
+  if (shown.length === 0) return null;
 
   return (
     <Section action={unseen.length > MOST_ON_HOME ? seeAll : undefined} title={t('standing:title')}>
-      {sortBy(unseen, (decision) => !overrulesWorker(decision))
+      {sortBy(shown, (decision) => !overrulesWorker(decision))
         .slice(0, MOST_ON_HOME)
         .map((decision) => (
           <DecisionCard key={decision.id} unseen decision={decision} />
