@@ -109,9 +109,11 @@ test('the lock screen keeps the time, 911 and the stop, and shows nothing about 
   await phone.seesNo('Eleanor');
   await phone.seesNo('hospital sheet');
   await phone.check('timer-locked');
+  await phone.tap('Ya terminó');
+  await phone.sees('Cronómetro detenido');
+  await phone.check('timer-locked-stopped');
   await phone.tap(/911/);
   await expect.poll(async () => (await phone.controls()).notice).toBe('Dialed 911');
-  await phone.tap('Ya terminó');
   await phone.advance(30 * MINUTE);
   await phone.check('timer-stopped-spanish');
   await phone.tap('Guardar');
@@ -119,6 +121,21 @@ test('the lock screen keeps the time, 911 and the stop, and shows nothing about 
   await phone.tap('Sí');
   await expectStored(agency, 'seriousEvents').toMatchObject([{ told: [{ party: 'emergencyServices' }] }]);
   expect((await agency.all('readings'))[0].seizureSeconds).toBeLessThan(30 * 60);
+});
+
+test('serious news does not push the seizure timer off a small screen', async () => {
+  const { agency, maria } = await homeCare();
+  const at = Date.now() - 10 * MINUTE;
+
+  for (const eventType of ['seizure', 'fall', 'injury']) await agency.add('seriousEvents', { eventType, at }, { at });
+
+  const phone = await phoneOf(maria, { size: 'small' });
+  const topOf = async (name) => (await phone.page.getByRole('button', { name }).boundingBox()).y;
+
+  await phone.tap('Clock in');
+  await phone.sees('Serious event: Seizure');
+  await phone.check('timer-above-news');
+  expect(await topOf('Start the seizure timer')).toBeLessThan(await topOf('Serious event: Seizure'));
 });
 
 test('a call that is made before the timer starts is in the report', async () => {

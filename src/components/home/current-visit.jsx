@@ -1,5 +1,4 @@
 import { HandoverCard } from '#src/components/handover/handover-card.jsx';
-import { Column } from '#src/components/layout/column.jsx';
 import { AfterDosesLoad } from '#src/components/medications/after-doses-load.jsx';
 import { BowelGapNotice } from '#src/components/readings/bowel-gap-notice.jsx';
 import { RunningVisit } from '#src/components/visits/running-visit.jsx';
@@ -7,18 +6,21 @@ import { RunningVisit } from '#src/components/visits/running-visit.jsx';
 import { Shortcuts } from './shortcuts.jsx';
 import { ToDoList } from './to-do-list.jsx';
 
-/** The top of Home during a visit: serious news, the timer, the shortcuts, what to do next, and then the other news. */
+/**
+ * The top of Home during a visit: the shortcuts, serious news, the timer, what to do next, and then the other news. The
+ * shortcuts come first so that no amount of news pushes Seizure and Emergency off the screen.
+ */
 export function CurrentVisit({ visit }) {
   return (
-    <HandoverCard visit={visit}>
-      <Column gap="sm">
+    <>
+      <Shortcuts clientId={visit.clientId} />
+      <HandoverCard visit={visit}>
         <RunningVisit visit={visit} />
-        <Shortcuts clientId={visit.clientId} />
-      </Column>
-      <AfterDosesLoad>
-        <BowelGapNotice clientId={visit.clientId} />
-        <ToDoList visit={visit} />
-      </AfterDosesLoad>
-    </HandoverCard>
+        <AfterDosesLoad>
+          <BowelGapNotice clientId={visit.clientId} />
+          <ToDoList visit={visit} />
+        </AfterDosesLoad>
+      </HandoverCard>
+    </>
   );
 }

@@ -20,11 +20,13 @@ import { Stopwatch } from './stopwatch.jsx';
 
 const subscribeToNothing = () => () => {};
 
-/** Puts the newest running timer at the top of the lock screens among its children. `store` is null while nobody's is open. */
+const selectShownTimer = (state) => selectTimers(state).findLast(isRunning) ?? selectTimers(state).at(-1);
+
+/** Puts an unsaved timer at the top of the lock screens among its children. `store` is null while nobody's is open. */
 export function WithLockedTimer({ store, children }) {
   const timer = useSyncExternalStore(
     store?.subscribe ?? subscribeToNothing,
-    () => store && selectTimers(store.getState()).findLast(isRunning),
+    () => store && selectShownTimer(store.getState()),
   );
   const banner = timer ? (
     <Provider store={store}>
@@ -43,6 +45,8 @@ function LockedTimer({ timer }) {
   const [failure, setFailure] = useState(null);
   const minute = useTimerSteps(timer).current[0]?.minute;
   const due = minute === undefined ? t('protocols:locked.running') : t('protocols:locked.due', { minute });
+  const running = isRunning(timer);
+  const words = failure ?? (running ? due : t('protocols:locked.stopped'));
 
   const call = useAction(
     async () => {
@@ -52,14 +56,14 @@ function LockedTimer({ timer }) {
     { failure: t('common:call.failed', { number: '911' }), onFailure: setFailure },
   );
 
-  useAnnouncement(failure ?? due);
+  useAnnouncement(words);
 
   return (
     <Column gap="sm">
       <Row gap="md">
-        <Stopwatch since={timer.startedAt} />
+        {running ? <Stopwatch since={timer.startedAt} /> : null}
         <Text color="onEvening" maxFontSizeMultiplier={1.1} style={styles.grow} variant="label">
-          {failure ?? due}
+          {words}
         </Text>
       </Row>
       <Row>
@@ -74,6 +78,7 @@ function LockedTimer({ timer }) {
         />
         <Button
           compact
+          disabled={!running}
           style={styles.grow}
           title={t('protocols:timer.stop')}
           variant="light"
