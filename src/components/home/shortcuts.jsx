@@ -7,7 +7,7 @@ import { Text } from '#src/components/text.jsx';
 import { Touchable } from '#src/components/touchable.jsx';
 import { useShortcuts } from '#src/home/use-shortcuts.js';
 
-/** One line of small buttons below Home's visit, for what must always be one tap away. */
+/** One line of small buttons on Home, for what must always be one tap away. */
 export function Shortcuts({ clientId }) {
   const styles = useStyles();
   const shortcuts = useShortcuts(clientId);
