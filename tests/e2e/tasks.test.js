@@ -41,7 +41,7 @@ test('a first visit in Spanish goes from About to a note that is attested in Spa
   await tick(phone, 'Comidas', 'Hecha');
   await phone.sees('Falta 1 de 3');
 
-  await phone.tap('Nota de servicio de esta visita');
+  await phone.tap('Nota de exención de esta visita');
   await expect.poll(activities).toBe('Helped with bathing.\nHelped with meals.');
   await phone.fill('Respuesta del cliente', 'Contenta.');
   await phone.tap(/^Certifico/, 'checkbox');
@@ -51,7 +51,7 @@ test('a first visit in Spanish goes from About to a note that is attested in Spa
   await tick(phone, 'Comidas', 'Rechazada');
   await phone.check('tasks-visit');
   await phone.tap('Atrás');
-  await phone.tap('Nota de servicio de esta visita');
+  await phone.tap('Nota de exención de esta visita');
   await phone.sees(/Ayudé con el baño\.\s+El cliente rechazó la ayuda con las comidas\./);
   await phone.sees('Las tareas cambiaron.');
   expect(await phone.page.getByRole('checkbox', { name: /^Certifico/ }).isChecked()).toBe(false);
