@@ -22,7 +22,7 @@ import { useFieldFrames } from './use-field-frames.js';
  * discarding and keeps an encrypted draft.
  *
  * @param {object} options
- * @param {string} [options.draftKey] `kind/id`, made of ids and never of names. Without one, no draft is kept.
+ * @param {string} [options.draftKey] `kind/id`. Without one, no draft is kept.
  * @param {object} options.schema A zod schema.
  * @param {object} options.defaultValues Read once, so mount the form after its record has loaded.
  * @param {string[]} [options.alwaysKept] Fields that a draft keeps even if unchanged, because their default will be

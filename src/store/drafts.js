@@ -21,7 +21,6 @@ export const selectFormDrafts = createSelector([(state) => state.drafts], (draft
     .sort((one, other) => (other.keptAt ?? 0) - (one.keptAt ?? 0)),
 );
 
-// The key is stored without encryption, so it must be made of ids and have no names in it.
 export const keepDraft =
   (key, typed) =>
   (dispatch, getState, { drafts, services }) => {

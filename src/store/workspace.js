@@ -51,7 +51,7 @@ export async function openWorkspace(services, features, { userId, agencyId, acco
   ]);
   const account = await openAccountStore(vault.journal, contents, fresh, (next) => publish({ account: next }));
   const outbox = openOutbox(vault.journal, contents, (next) => publish({ outbox: next }));
-  const drafts = openDraftStore(vault.journal, contents);
+  const drafts = openDraftStore(vault.journal, contents, services.cipher.randomId);
   const onStatus = (status) => store.dispatch(syncSlice.actions.syncChanged(status));
   const engine = createEngine(services, { userId, agencyId, account, outbox, records }, { ...handlers, onStatus });
 
