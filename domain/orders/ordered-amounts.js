@@ -105,7 +105,7 @@ function amountOfSlot(version, slotId) {
  * day's amount. If the version has no amount for the slot, because it took the slot away, the last one that had is used.
  */
 export function versionForSlot(order, version, slotId) {
-  if (!version || !amountVaries(version)) return version;
+  if (!version || !slotId || !amountVaries(version)) return version;
 
   const hasAmount = (one) => !amountVaries(one) || amountOfSlot(one, slotId);
   const earlier = order.versions.filter(({ effectiveFrom }) => effectiveFrom <= version.effectiveFrom);

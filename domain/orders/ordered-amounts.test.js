@@ -43,6 +43,36 @@ test('a late dose from before a taper began does not take the taper’s amount',
   expect(given({ ...daily, versions }, 2, { givenAt: at(3, '03:00') }).doseGiven).toBe(10);
 });
 
+test('an as-needed dose is flagged once its order has become a taper', () => {
+  const asNeeded = sampleOrder({ prn: true });
+  const order = { ...asNeeded, versions: withVersion(asNeeded, { ...TAPER, prn: false }, at(1, '06:00'), timezone) };
+  const entry = doseRecord({ order: asNeeded, timezone }, { status: 'given', givenAt: at(1, '09:00') });
+
+  expect(doseFlags(entry, { ...records, order, orders: [order] })).toContain('orderStopped');
+});
+
+test.for([
+  ['by time', (doseByTime) => ({ doseByTime })],
+  ['in a taper', (doseByTime) => ({ steps: [{ days: null, doseByTime }] })],
+])('a large dose %s does not come twice on the day that all times move later', ([, fieldsOf]) => {
+  const varied = (amounts) => ({ dose: null, times: Object.keys(amounts), ...fieldsOf(amounts) });
+  const before = sampleOrder(varied({ '08:00': 80, '14:00': 20 }));
+  const versions = withVersion(before, varied({ '12:00': 80, '18:00': 20 }), at(2, '10:00'), timezone);
+  const dosesOn = (day) =>
+    orderSlotsOn({ ...before, versions }, day, timezone).map(({ time, version }) => `${time} ${version.dose}`);
+
+  expect(dosesOn('2026-06-02')).toEqual(['08:00 80', '18:00 20']);
+  expect(dosesOn('2026-06-03')).toEqual(['12:00 80', '18:00 20']);
+});
+
+test('a morning dose that rises to the evening’s amount is still the morning dose', () => {
+  const varied = (doseByTime) => ({ dose: null, times: Object.keys(doseByTime), doseByTime });
+  const before = sampleOrder(varied({ '08:00': 10, '20:00': 20 }));
+  const versions = withVersion(before, varied({ '09:00': 20, '21:00': 30 }), at(2, '08:30'), timezone);
+
+  expect(versions[1].timeKeys).toEqual(['08:00', '20:00']);
+});
+
 test('milligrams entered for one tablet count at each step', () => {
   const tablets = sampleOrder({ ...TAPER, unit: 'tablet', steps: [step(2, 3), step(2, 1)], mgPerDose: { drug: 325 } });
   const inMilligrams = versionWithDrug(taper, sampleOrder().versions[0]);

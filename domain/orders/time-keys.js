@@ -49,25 +49,38 @@ function moveOf(dose, time, mayCross) {
     : { ...dose, time, distance: Math.abs(change) };
 }
 
+// Tells the doses of one day apart where their amounts differ, as text that can be compared between versions.
+const amountsAt = ({ doseByTime, steps }, time) =>
+  String(doseByTime?.[time] ?? steps?.map((step) => step.doseByTime[time]));
+
 /**
  * The `times`, `timeKeys` and `dayShifts` of the new version `next`. Each time takes the key of the nearest dose in the
  * `earlier` versions, so that a dose which moves is still the same dose. Removed doses are matched last, which makes
- * removing a time and then adding another the same as moving it.
+ * removing a time and then adding another the same as moving it. Where the times move and their differing amounts stay, each
+ * dose follows its amount, so that a large dose which was given does not come due again in place of a small one.
  */
 export function keyTimes(next, earlier, serial) {
   const times = next.prn ? [] : uniq(next.times).sort();
   const previous = earlier.at(-1);
   const known = new Map(
     earlier.flatMap((version) =>
-      dosesOf(version).map((dose) => [dose.key, { ...dose, removed: version !== previous }]),
+      dosesOf(version).map((dose) => [
+        dose.key,
+        { ...dose, amounts: amountsAt(version, dose.time), removed: version !== previous },
+      ]),
     ),
   );
   const mayCross = !keepsItsDays(next, previous);
   const moves = [...known.values()].flatMap((dose) => times.map((time) => moveOf(dose, time, mayCross)));
+  const keepsAmounts = sameValue(
+    times.map((time) => amountsAt(next, time)),
+    previous?.times.map((time) => amountsAt(previous, time)),
+  );
+  const changesAmount = ({ amounts, time }) => keepsAmounts && amounts !== amountsAt(next, time);
   const placed = new Map();
   const taken = new Set();
 
-  for (const move of sortBy(moves, 'removed', 'distance')) {
+  for (const move of sortBy(moves, 'removed', changesAmount, 'distance')) {
     if (placed.has(move.time) || taken.has(move.key)) continue;
 
     placed.set(move.time, move);
