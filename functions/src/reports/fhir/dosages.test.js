@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { withVersion } from '../../../../domain/orders/order-versions.js';
 import { NO_REPEAT } from '../../../../domain/orders/schedule-days.js';
 import { sampleOrder } from '../../../../tests/support/order-samples.js';
 import { fhirWriter } from './bundle.js';
@@ -44,4 +45,14 @@ test.for([
   const [request] = orderResources({ orders: [sampleOrder(fields)], holds: [] }, { now: 0, timezone: 'UTC' }, writer);
 
   expect(request.dosageInstruction).toMatchObject(expected);
+});
+
+test('a taper that is changed midway does not order its finished steps again', () => {
+  const writer = fhirWriter({ id: 'a', timezone: 'UTC' }, { id: 'c' });
+  const taper = sampleOrder({ dose: null, steps: [step(2, 40), step(null, 20)] });
+  const now = Date.parse('2026-06-04');
+  const versions = withVersion(taper, { steps: [step(2, 40), step(null, 15)] }, now, 'UTC');
+  const [, changed] = orderResources({ orders: [{ ...taper, versions }], holds: [] }, { now, timezone: 'UTC' }, writer);
+
+  expect(changed.dosageInstruction).toMatchObject([dosage(15, { boundsPeriod: { start: '2026-06-04' } })]);
 });

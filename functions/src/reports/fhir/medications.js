@@ -92,11 +92,15 @@ const dosageOf = (version, timezone) => ({
   },
 });
 
-// A version whose amount varies has a dosage for each amount. Dosages with the same `sequence` run together.
+// A version whose amount varies has a dosage for each amount. Dosages with the same `sequence` run together. A taper
+// that was changed midway leaves out the steps that were over by then, unless all were.
 function dosagesOf(version, timezone) {
   if (!amountVaries(version)) return [dosageOf(version, timezone)];
 
-  return amountLines(version).map((line) => {
+  const lines = amountLines(version);
+  const left = lines.filter(({ to }) => !to || to >= firstDayOf(version, timezone));
+
+  return (left.length > 0 ? left : lines).map((line) => {
     const { dose, times, weekdays = version.weekdays, step = 1, from, to } = line;
     const dates = { startDate: max([from, version.startDate]), endDate: min([to, version.endDate]) };
 
