@@ -10,6 +10,9 @@ const CARRIED_DAYS = 6;
 
 const isRare = (version) => Boolean(version) && (Boolean(version.monthDay) || isOnceOnly(version));
 
+/** How many days after its own day a dose of these orders may still be given from the round. Its record keeps its own day. */
+export const carriedDays = (orders) => (orders.some(({ versions }) => versions.some(isRare)) ? CARRIED_DAYS : 0);
+
 /** The days of the past week, oldest first, on which a monthly or once-only order still calls for a dose. */
 export function recentRareDays({ versions, archived }, today) {
   const version = versions.at(-1);

@@ -3,6 +3,7 @@ import sortBy from 'lodash/sortBy.js';
 import { DAY } from '../../../domain/calendar/days.js';
 import { ordersOfDrug } from '../../../domain/drugs/same-drug.js';
 import { limitReachDays, LONGEST_REACH_DAYS } from '../../../domain/medications/dose-limits.js';
+import { carriedDays } from '../../../domain/medications/rare-doses.js';
 import { orderMattersUntil } from '../../../domain/orders/order-spans.js';
 import { findClientRecordsByDay } from '../clients/client-records.js';
 
@@ -37,7 +38,9 @@ export async function readDrugContext(unit, { clientId, orderId, day, givenAt })
   const withThose = (wanted) =>
     Promise.all([order, ...others.filter(wanted).map(({ id }) => unit.get('medOrders', id))]);
   const isRecent = ({ mattersUntil }) => mattersUntil >= givenAt - LONGEST_REACH_DAYS * DAY;
-  const margin = Math.max(limitReachDays(await withThose(isRecent)), Number(crossedMidnight(order)));
+  const recent = await withThose(isRecent);
+  const reach = limitReachDays(recent);
+  const margin = reach > 0 ? reach + carriedDays(recent) : Number(crossedMidnight(order));
   const nearby = await findClientRecordsByDay(unit, 'medAdmins', { clientId, from: day, margin });
   const entries = nearby.filter((entry) => [order, ...others].some(({ id }) => id === entry.orderId));
   const orders = await withThose((other) => isRecent(other) || entries.some((entry) => entry.orderId === other.id));
