@@ -3,9 +3,10 @@ import uniq from 'lodash/uniq.js';
 
 import { dayOf } from '../calendar/days.js';
 import { leastSafeGap, safeGapsByOrder } from '../medications/dose-gaps.js';
-import { DOSE_WINDOW, lastSlots, nextSlots } from '../medications/dose-slots.js';
+import { DOSE_WINDOW, lastSlots, nextSlots, orderSlotsOn, slotsOn } from '../medications/dose-slots.js';
 import { awaitsEntry, chartSlots, wasGiven } from '../medications/slot-status.js';
 import { orderMattersUntil } from './order-spans.js';
+import { isOnceOnly } from './schedule-days.js';
 
 // Enough to get past the doses that were recorded ahead of their time, refused or held.
 const SLOTS_SEARCHED = 8;
@@ -28,6 +29,22 @@ export function upcomingSlots(order, at, records) {
   return chartDays(order, [dayOf(from, timezone), dayOf(at, timezone), ...days], records).filter(
     ({ scheduledAt }) => scheduledAt > from,
   );
+}
+
+/**
+ * The time of a once-only dose, or of the first dose of a taper that starts on the day it takes effect, if the order's last
+ * version takes effect too late for that dose ever to be due. Otherwise null.
+ */
+export function lostFirstDose(order, timezone) {
+  const version = order.versions.at(-1);
+  const { steps, startDate, effectiveFrom } = version;
+  const applies = steps ? startDate === dayOf(effectiveFrom, timezone) : isOnceOnly(version);
+  const [first] = applies ? slotsOn({ ...version, id: order.id }, startDate, timezone) : [];
+  const isFirst = (slot) => slot.id === first.id && (!steps || slot.version.dose === first.version.dose);
+
+  return first?.scheduledAt < effectiveFrom && !orderSlotsOn(order, startDate, timezone).some(isFirst)
+    ? first.scheduledAt
+    : null;
 }
 
 // Whether a slot is unrecorded, and neither held nor cancelled. Such a slot in the past may have been given and

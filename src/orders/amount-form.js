@@ -1,7 +1,9 @@
 import get from 'lodash/get.js';
+import sumBy from 'lodash/sumBy.js';
 import { z } from 'zod';
 
-import { amount, wholeBetween } from '#domain/records/fields.js';
+import { daysBetween } from '#domain/calendar/days.js';
+import { amount, day, wholeBetween } from '#domain/records/fields.js';
 import { isBlank } from '#src/forms/schema.js';
 
 import { timesUsed } from './schedule-form.js';
@@ -50,6 +52,14 @@ export function amountValues({ times, doseByTime, doseByWeekday, steps }) {
 }
 
 const goesOn = ({ taperSteps, lastStepGoesOn }, index) => lastStepGoesOn && index === taperSteps.length - 1;
+
+/** Whether a step's last day has passed. Removing such a step would move the later steps into the past. */
+export function isStepOver(values, index, today) {
+  const { taperStart, taperSteps } = values;
+  const days = sumBy(taperSteps.slice(0, index + 1), (step) => Number(step.days) || Infinity);
+
+  return !goesOn(values, index) && day.safeParse(taperStart).success && days <= daysBetween(taperStart, today);
+}
 
 /** A version's fields for the amounts in the editor's values. */
 export function amountFields(values) {

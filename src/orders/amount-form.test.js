@@ -2,12 +2,14 @@ import { expect, test } from 'vitest';
 
 import { nextSlots } from '#domain/medications/dose-slots.js';
 import { formatOfOrder } from '#domain/orders/order-format.js';
+import { lostFirstDose } from '#domain/orders/order-preview.js';
 import { NO_REPEAT } from '#domain/orders/schedule-days.js';
 import { orderSchema } from '#domain/orders/schemas.js';
 import { formatFor } from '#src/i18n/format.js';
 import { i18n } from '#src/i18n/i18n.js';
 
-import { orderChanges, orderFormSchema, orderValues } from './order-form.js';
+import { isStepOver } from './amount-form.js';
+import { lostDoseIssues, orderChanges, orderFormSchema, orderValues } from './order-form.js';
 import { versionWords } from './schedule-words.js';
 
 // A Monday.
@@ -84,6 +86,54 @@ test('an old order that becomes a taper starts its first step today', () => {
   const old = saved(null, { ...FILLED, startDate: '2025-01-01' });
 
   expect(dosesOf(saved(old, taper(step(1, 4), step(1, 2))))).toBe('06-01 4, 06-02 2');
+});
+
+test.for([taper(step(1, 4), step(1, 2)), { frequency: 'once' }])(
+  'a $frequency order that becomes daily does not keep its end',
+  (typed) => {
+    const daily = saved(saved(null, { ...FILLED, ...typed }), { frequency: 'daily', dose: 5 });
+
+    expect(dosesOf(daily)).toBe('06-01 5, 06-02 5, 06-03 5, 06-04 5');
+  },
+);
+
+test.for([
+  ['2026-06-01', '06-10 5, 07-10 5, 08-10 5, 09-10 5'],
+  ['2026-08-01', '08-10 5, 09-10 5, 10-10 5, 11-10 5'],
+])('a monthly order from %s keeps its first month when its day is corrected', ([startDate, doses]) => {
+  const monthly = saved(null, { ...FILLED, frequency: 'monthly', monthDay: 15, startDate });
+
+  expect(dosesOf(saved(monthly, { monthDay: 10 }))).toBe(doses);
+});
+
+test('a single dose cannot be moved to a time that has passed, but one that was due can be edited', () => {
+  const early = { ...FILLED, frequency: 'once', times: [{ at: '05:00' }] };
+  const issues = (order, typed) => lostDoseIssues(order, entered(order, typed), { now: () => NOW }, 'UTC');
+
+  expect(issues(saved(null, { ...early, onceOn: '2026-06-02' }), { onceOn: '2026-06-01' })).toHaveLength(1);
+  expect(issues(null, { ...early, onceOn: '2026-05-31' })).toHaveLength(1);
+  expect(issues(null, { ...early, begins: 'now' })).toHaveLength(1);
+  expect(issues(null, early)).toEqual([]);
+  expect(issues(saved(null, early), { dose: 10 })).toEqual([]);
+});
+
+test('a taper that replaces an order after the day’s dose loses its first dose, unless it starts a day later', () => {
+  const daily = saved(null, { ...FILLED, times: [{ at: '05:00' }] });
+  const lostFrom = (taperStart) =>
+    lostFirstDose(saved(daily, { ...taper(step(2, 40), step(2, 20)), taperStart }), 'UTC');
+
+  expect(['2026-06-01', '2026-06-02'].map(lostFrom)).toEqual([Date.UTC(2026, 5, 1, 5), null]);
+});
+
+test.for([
+  ['2026-05-29', [true, false, false]],
+  ['2026-05-30', [false, false, false]],
+  ['2026-01-01', [true, true, false]],
+  ['5/', [false, false, false]],
+])('the steps of a taper from %s that are over are %j', ([taperStart, over]) => {
+  const values = { ...taper(step(3, 40), step(3, 20), step(null, 5)), taperStart };
+
+  expect([0, 1, 2].map((index) => isStepOver(values, index, '2026-06-01'))).toEqual(over);
 });
 
 test.each([

@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { dayOf, instantOf } from '#domain/calendar/days.js';
 import { instructionsOf, storedInstructions } from '#domain/orders/instructions.js';
+import { lostFirstDose } from '#domain/orders/order-preview.js';
 import { versionAt, withVersion } from '#domain/orders/order-versions.js';
 import { OTHER_GIVERS } from '#domain/orders/schemas.js';
 import { amount, clockTime, day, instant, longText, name, shortText, wholeBetween } from '#domain/records/fields.js';
@@ -152,10 +153,19 @@ export const scheduleSchema = (clock, shape = {}) =>
     z.superRefine(checkRules, { when: () => true }),
   );
 
+/** A zod issue if the values are for a once-only dose that would never be due, and so never be missed either. */
+export function lostDoseIssues(order, typed, clock, timezone) {
+  const values = typed.frequency === 'once' && scheduleSchema(clock).safeParse(typed).data;
+
+  return values && lostFirstDose(orderChanges(order, values, clock.now(), timezone), timezone)
+    ? [{ code: 'custom', path: ['onceOn'], message: 'orders:editor.errors.lostDose' }]
+    : [];
+}
+
 const hasFixedDose = (values) => amountKindOf(values) === 'fixed';
 
-/** `drugIssues(values)` gives the errors that take the drug dictionary to find, as zod issues. */
-export const orderFormSchema = (clock, drugIssues) =>
+/** `moreIssues(values)` gives the errors that take the drug dictionary or the saved order to find, as zod issues. */
+export const orderFormSchema = (clock, moreIssues) =>
   scheduleSchema(clock, {
     drugName: name,
     strength: optional(shortText),
@@ -169,7 +179,7 @@ export const orderFormSchema = (clock, drugIssues) =>
   }).check(
     requiredWhen('dose', hasFixedDose),
     rule('dose', (values) => !hasFixedDose(values) || fits(optional(amount), values.dose), 'validation:positive'),
-    z.superRefine((values, context) => drugIssues?.(values).forEach((issue) => context.addIssue(issue)), {
+    z.superRefine((values, context) => moreIssues?.(values).forEach((issue) => context.addIssue(issue)), {
       when: () => true,
     }),
   );

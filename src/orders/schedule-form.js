@@ -1,4 +1,6 @@
-import { dayOf } from '#domain/calendar/days.js';
+import max from 'lodash/max.js';
+
+import { dayOf, monthOf } from '#domain/calendar/days.js';
 import { datedSteps } from '#domain/orders/ordered-amounts.js';
 import { intervalOf, isOnceOnly, nextMonthDay, NO_REPEAT } from '#domain/orders/schedule-days.js';
 
@@ -16,21 +18,25 @@ export function frequencyOf(version) {
 
 /**
  * The order editor's values for the days of a version. A taper and a single dose have date fields of their own, since the
- * start date of the order that they change may be long past.
+ * start date of the order that they change may be long past. Nobody typed their end date, so it does not pass to another
+ * frequency.
  */
 export function dayValues(version, now, timezone) {
   const today = dayOf(now, timezone);
   const frequency = frequencyOf(version);
+  const startDate = version.startDate ?? today;
+  // A monthly order is stored as starting on its first dose. Choosing an earlier day of the month must not skip that month.
+  const awaitsFirstMonth = frequency === 'monthly' && startDate > today;
 
   return {
     weekdays: [...(version.weekdays ?? [])],
     everyDays: frequency === 'interval' ? version.everyDays : null,
     monthDay: version.monthDay ?? null,
     everyMonths: version.everyMonths ?? 1,
-    startDate: version.startDate ?? today,
-    endDate: version.endDate ?? null,
-    onceOn: frequency === 'once' ? version.startDate : today,
-    taperStart: frequency === 'taper' ? version.startDate : today,
+    startDate: awaitsFirstMonth ? max([today, `${monthOf(startDate)}-01`]) : startDate,
+    endDate: ['once', 'taper'].includes(frequency) ? null : (version.endDate ?? null),
+    onceOn: frequency === 'once' ? startDate : today,
+    taperStart: frequency === 'taper' ? startDate : today,
   };
 }
 

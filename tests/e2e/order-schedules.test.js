@@ -45,6 +45,7 @@ test('a supervisor writes a taper in one order, and an offline caregiver gives e
     await dana.fill(`Step ${index + 1}: how many days`, days);
   }
 
+  expect(await dana.control('Remove step 1').count()).toBe(0);
   await dana.tap('Remove step 2');
   await dana.sees('Today 6:30 PM · 20 mg');
   await dana.text('Tomorrow 6:30 PM · 10 mg').scrollIntoViewIfNeeded();
@@ -125,6 +126,10 @@ test('a monthly dose that was missed three days ago is still on the round, and c
 
   await maria.sees('Cyanocobalamin');
   await maria.check('missed-monthly');
+  await maria.tap('Clients', 'tab');
+  await maria.tap('Eleanor Vance');
+  await maria.sees('Missed earlier');
+  await maria.check('missed-earlier');
   await maria.tap('Cyanocobalamin');
   await maria.tap('Giving it now');
   await maria.tap('Given');

@@ -29,7 +29,7 @@ import { useAppForm } from '#src/forms/use-app-form.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useServices } from '#src/hooks/use-services.js';
 import { orderOptions } from '#src/medications/dose-words.js';
-import { orderChanges, orderFormSchema, orderValues } from '#src/orders/order-form.js';
+import { lostDoseIssues, orderChanges, orderFormSchema, orderValues } from '#src/orders/order-form.js';
 import { useAmountKind } from '#src/orders/use-amount-kind.js';
 import { saveRecord } from '#src/store/record-thunks.js';
 
@@ -69,7 +69,10 @@ function OrderForm({ clientId, original, title }) {
 
   const form = useAppForm({
     draftKey: `order/${original?.id ?? clientId}`,
-    schema: orderFormSchema(clock, (values) => checkIssues(values, checker.check(values))),
+    schema: orderFormSchema(clock, (values) => [
+      ...checkIssues(values, checker.check(values)),
+      ...lostDoseIssues(original, values, clock, timezone),
+    ]),
     defaultValues,
     alwaysKept: ['versionsSeen'],
     onSave: save,

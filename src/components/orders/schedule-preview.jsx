@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { statusOf, versionShown } from '#domain/medications/slot-status.js';
-import { crowdedDoses, upcomingSlots } from '#domain/orders/order-preview.js';
+import { crowdedDoses, lostFirstDose, upcomingSlots } from '#domain/orders/order-preview.js';
 import { Card } from '#src/components/card.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { Text } from '#src/components/text.jsx';
@@ -39,6 +39,7 @@ export function SchedulePreview({ form, clientId, original, dictionary }) {
   const slots = upcomingSlots(order, from, records).slice(0, DOSES_SHOWN);
   const before = original?.versions.length > 0 ? original : null;
   const crowded = versions !== original?.versions && crowdedDoses({ before, after: order }, records);
+  const lostAt = values.frequency === 'taper' && lostFirstDose(order, records.timezone);
   const when = (at) => `${format.nearDay(at, now)} ${format.time(at)}`;
 
   function lineOf(slot) {
@@ -65,6 +66,7 @@ export function SchedulePreview({ form, clientId, original, dictionary }) {
           </Text>
         ))}
       </Card>
+      {lostAt ? <Notice message={t('orders:preview.lostDose', { when: when(lostAt) })} tone="warning" /> : null}
       {crowded ? (
         <Notice
           message={t('orders:preview.crowded', { last: when(crowded.last), next: when(crowded.next) })}

@@ -10,15 +10,22 @@ import { DateField } from '#src/forms/date-field.jsx';
 import { NumberField } from '#src/forms/number-field.jsx';
 import { ToggleField } from '#src/forms/toggle-field.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
-import { blankStep, stepDoseKey } from '#src/orders/amount-form.js';
+import { useToday } from '#src/hooks/use-today.js';
+import { blankStep, isStepOver, stepDoseKey } from '#src/orders/amount-form.js';
 import { timeRowLabel } from '#src/orders/schedule-words.js';
 
 /** A taper's first day and its steps. Each step has an amount for each of the order's times, and a length in days. */
 export function TaperFields({ control }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const today = useToday();
   const { fields, append, remove } = useFieldArray({ control, name: 'taperSteps' });
-  const [times, unit, lastGoesOn] = useWatch({ control, name: ['times', 'unit', 'lastStepGoesOn'] });
+  const [times, unit, lastStepGoesOn, taperStart, taperSteps] = useWatch({
+    control,
+    name: ['times', 'unit', 'lastStepGoesOn', 'taperStart', 'taperSteps'],
+  });
+  const canRemove = (index) =>
+    fields.length > 2 && !isStepOver({ lastStepGoesOn, taperStart, taperSteps }, index, today);
   const doseLabel = (number, time, row) =>
     times.length > 1
       ? t('orders:taper.doseAt', { number, when: timeRowLabel(t, format, time, row) })
@@ -39,7 +46,7 @@ export function TaperFields({ control }) {
               unit={unit}
             />
           ))}
-          {lastGoesOn && index === fields.length - 1 ? null : (
+          {lastStepGoesOn && index === fields.length - 1 ? null : (
             <NumberField
               whole
               control={control}
@@ -47,7 +54,7 @@ export function TaperFields({ control }) {
               name={`taperSteps.${index}.days`}
             />
           )}
-          {fields.length > 2 ? (
+          {canRemove(index) ? (
             <Button
               compact
               icon="close"
