@@ -8,7 +8,7 @@ import { measuresOf } from '../readings/reading-types.js';
 import { stillCounts } from '../records/voiding.js';
 
 // One reading serves all the drugs of a round, if they are given within this time of it.
-const FRESH_FOR = 30 * MINUTE;
+export const FRESH_FOR = 30 * MINUTE;
 
 /** What a dose or a "not given" record keeps of a reading, under `readingsTaken`. */
 export const keptReading = (reading) => pick(reading, 'id', 'day', 'readingType', measuresOf(reading.readingType));

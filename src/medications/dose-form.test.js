@@ -29,6 +29,7 @@ describe("a dose's draft", () => {
     const measured = { ...words, glucose: 240, doseGiven: 4 };
 
     expect(restoredDose({ ...then, ...measured }, after(20 * MINUTE), false)).toEqual(measured);
+    expect(restoredDose({ ...then, ...measured }, after(45 * MINUTE), false)).toEqual(words);
     expect(restoredDose({ ...then, ...measured }, after(90 * MINUTE), false)).toEqual({ ...words, timing: null });
   });
 

@@ -7,7 +7,6 @@ import { withScaleAmount } from '#domain/medications/dose-readings.js';
 import { orderedFields, versionRecorded, versionToGive } from '#domain/medications/dose-record.js';
 import { doseRights } from '#domain/medications/dose-rights.js';
 import { DOSE_WINDOW } from '#domain/medications/slot-status.js';
-import { SCALE_MEASURE } from '#domain/orders/reading-rules.js';
 import { useAppForm } from '#src/forms/use-app-form.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useNow } from '#src/hooks/use-now.js';
@@ -17,8 +16,8 @@ import { editRecord } from '#src/store/record-thunks.js';
 import { doseFormSchema, fieldsFrom, restoredDose, valuesFrom } from './dose-form.js';
 import { readingStep } from './reading-first.js';
 import { useDosageForTime } from './use-dosage-for-time.js';
+import { useFollowRuling } from './use-follow-ruling.js';
 import { useSaveDose } from './use-save-dose.js';
-import { useScaleAmount } from './use-scale-amount.js';
 
 /** The form that records a dose on `slot`, or as needed without one, or that edits `original`. */
 export function useDoseForm({ context, slot, original, prnReason }) {
@@ -120,7 +119,7 @@ export function useDoseForm({ context, slot, original, prnReason }) {
   const step = stepOf(values, now);
 
   useDosageForTime(form, { version, chosenTime: original ? null : `${values.timing} ${values.givenAt}` });
-  useScaleAmount(form, version, values[SCALE_MEASURE]);
+  useFollowRuling(form, version, step);
 
   return {
     context,

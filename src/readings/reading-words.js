@@ -1,5 +1,6 @@
 import { breachesOf, rangeOf } from '#domain/readings/reading-limits.js';
 import { amountText, valueText } from '#domain/readings/reading-text.js';
+import { doubtAbout } from '#domain/readings/unlikely-values.js';
 
 export const READING_ICONS = {
   bloodPressure: 'gauge',
@@ -20,6 +21,18 @@ export const valueLabel = (t, reading) => valueText(reading, (size) => t(`fields
 /** Such as "Blood pressure: 128/82 mmHg". */
 export const readingLabel = (t, reading) =>
   [typeLabel(t, reading.readingType), valueLabel(t, reading)].filter(Boolean).join(': ');
+
+/** The `title` and `message` that question an unlikely reading, or null for a likely one. */
+export function doubtWords(t, reading) {
+  const doubt = doubtAbout(reading);
+
+  return (
+    doubt && {
+      title: t('readings:doubt.title', { value: valueLabel(t, reading) }),
+      message: t(`readings:doubt.cause.${doubt.cause}`, { ...doubt, celsius: reading.temperature }),
+    }
+  );
+}
 
 /** A sentence for each limit that a reading is outside. */
 export const breachLines = (t, reading) =>

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { withVersion } from '#domain/orders/order-versions.js';
 import { eveningAgency, onRound, onSlot } from '#tests/support/medications.js';
 import { LISPRO, NITROGLYCERIN_PATCH } from '#tests/support/reading-orders.js';
 import { phoneOf } from '#tests/support/visits.js';
@@ -41,8 +42,12 @@ test('a blood-pressure drug is held under its limit without a signal, and giving
   await phone.tap('Enter the reading first');
   await phone.sees('This is required.');
   await phone.check('limit-empty');
-  await phone.fill('Top number', '92');
+  await phone.fill('Top number', '922');
   await phone.fill('Bottom number', '58');
+  await phone.sees('Is 922/58 mmHg right?');
+  await phone.seesNo('Within the order’s limits');
+  await phone.check('limit-unlikely');
+  await phone.fill('Top number', '92');
   await phone.text('Hold this dose').scrollIntoViewIfNeeded();
   await phone.check('limit-hold');
   await phone.tap('Record as held');
@@ -126,6 +131,34 @@ test('a sliding scale has no gap, and its rows give nothing, an amount and a cal
   await phone.fill('Azúcar en sangre', '50');
   await phone.text('La escala no indica una cantidad').scrollIntoViewIfNeeded();
   await phone.check('scale-spanish');
+});
+
+test('a scale waits for every reading, and a change under the open form does not turn a dose into "not needed"', async () => {
+  const agency = await eveningAgency();
+  const maria = await agency.addMember();
+  const holdIf = [{ measure: 'pulse', side: 'low', limit: 50 }];
+  const order = await agency.add('medOrders', { ...LISPRO, holdIf, times: ['08:00'], startDate: agency.day() });
+  const phone = await onRound(maria, { now: agency.time('08:00') });
+  const slidingScale = [{ from: 70, to: 300, dose: 0 }];
+  const at = agency.time('07:00');
+
+  await phone.tap('Insulin lispro, 8:00 AM');
+  await phone.fill('Blood sugar', '180');
+  await phone.fill('Pulse', '70');
+  await phone.sees('Give 2 units');
+  expect(await phone.page.getByLabel('Dose given').inputValue()).toBe('2');
+
+  await agency.edit(
+    'medOrders',
+    order,
+    { versions: withVersion(order, { slidingScale }, at, agency.timezone) },
+    { at },
+  );
+  await phone.sees('No dose is needed');
+  await phone.sees('Do not give it');
+  await phone.seesNo('Record as not needed');
+  await phone.check('scale-changed');
+  expect(await phone.page.getByLabel('Dose given').inputValue()).toBe('2');
 });
 
 test('a reading is kept when the dose is refused or not given, and a range is not filled in', async () => {

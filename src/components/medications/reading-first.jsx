@@ -67,6 +67,7 @@ export function ReadingFirst({ dose: { form, values, version, step, concerns, fr
         <RulingNotice
           key={JSON.stringify(typed)}
           hasWarnings={warnings.length > 0}
+          readings={typed}
           ruling={ruling}
           version={version}
           onAppear={scrollToRuling}
