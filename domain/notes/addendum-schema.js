@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { careRecord, id, instant, paragraph, wholeBetween } from '../records/fields.js';
+import { careRecord, id, instant, paragraph, shortText, wholeBetween } from '../records/fields.js';
 
 // An addendum adds to a waiver note, or follows up an as-needed dose. It has that record's day, so the two load
 // together.
@@ -12,6 +12,7 @@ export const addendumSchema = careRecord({
   // On a dose that was a patch. False takes back an earlier addendum's word that it was removed.
   patchRemoved: z.boolean().nullish(),
   patchRemovedAt: instant.nullish(),
+  patchNotes: shortText.nullish(),
 }).refine((addendum) => Boolean(addendum.waiverNoteId) !== Boolean(addendum.medAdminId), {
   path: ['waiverNoteId'],
   error: 'validation:required',

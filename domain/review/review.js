@@ -29,6 +29,7 @@ const URGENT = [
   'noReading',
   'readingChanged',
   'missedDose',
+  'patchLeftOn',
   'countDiffers',
 ];
 

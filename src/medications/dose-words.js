@@ -45,6 +45,15 @@ export const omissionLabel = (t, { reason, notes, readingsTaken }) =>
     readingsAndSite(t, { readingsTaken }),
   ]);
 
+/** What an addendum says of a patch, in the language of `format`. */
+export const removalLabel = ({ t, dateTime }, { patchRemoved, patchRemovedAt, patchNotes }) =>
+  [
+    patchRemoved ? t('dosing:patch.removed', { when: dateTime(patchRemovedAt) }) : t('dosing:patch.notRemoved'),
+    patchNotes,
+  ]
+    .filter(Boolean)
+    .join('. ');
+
 export const limitsLabel = (t, format, { minIntervalHours, maxPerDay, unit }) =>
   [
     minIntervalHours && t('medications:limits.interval', { hours: format.number(minIntervalHours) }),

@@ -6,6 +6,7 @@ import { fullName } from '#domain/clients/clients.js';
 import { subjectOfItem } from '#domain/review/item-subject.js';
 import { flagsOf, voidedIn } from '#domain/review/review.js';
 import { WHEREABOUTS_FIELDS } from '#domain/visits/whereabouts.js';
+import { useFormat } from '#src/hooks/use-format.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
 import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { useFieldWords } from '#src/records/use-field-words.js';
@@ -15,11 +16,11 @@ import { useSubjectWords } from './use-subject-words.js';
 const listed = (words) => uniq(compact(words)).join(', ');
 
 // The people to name on a card. An item about a set-up record (it has no `day`), such as a missed dose, names nobody,
-// since whoever entered the order or client did not cause it.
-function authorsOf({ record, others = [], changes, authorName }) {
+// since whoever entered the order or client did not cause it. Nor does a patch that was left on.
+function authorsOf({ record, others = [], changes, authorName, removeAt }) {
   if (changes) return [authorName];
 
-  return record.day ? [...others, record].map((one) => one.authorName) : [];
+  return record.day && !removeAt ? [...others, record].map((one) => one.authorName) : [];
 }
 
 /**
@@ -28,17 +29,19 @@ function authorsOf({ record, others = [], changes, authorName }) {
  */
 export function useItemWords() {
   const { t } = useTranslation();
+  const format = useFormat();
   const clients = useRecordsById('clients');
   const subjectWords = useSubjectWords();
   const { labels, readable } = useFieldWords();
 
   function remarksOn(item) {
-    const { changes, raisedOn, record } = item;
+    const { changes, raisedOn, record, removeAt } = item;
     const fields = changes && listed(readable(changes).map((field) => labels[field]));
 
     return [
       changes?.id ? t('review:item.newRecord') : fields && t('review:item.changes', { fields }),
       raisedOn && t('review:item.changedSince'),
+      removeAt && t('dosing:patch.wasDueAt', { when: format.dateTime(removeAt) }),
       ...WHEREABOUTS_FIELDS.map((field) => record[field] && `${labels[field]}: ${t(`fields:value.${record[field]}`)}`),
       ...voidedIn(item).map((entry) => t('review:item.voided', { name: entry.authorName, reason: entry.voidReason })),
     ];

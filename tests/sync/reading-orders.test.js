@@ -1,12 +1,13 @@
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
-import { addDays, instantOf, MINUTE } from '#domain/calendar/days.js';
+import { addDays, HOUR, instantOf, MINUTE } from '#domain/calendar/days.js';
 import { keptReading } from '#domain/medications/dose-readings.js';
 import { doseRecord, omissionRecord } from '#domain/medications/dose-record.js';
 import { orderSlotsOn } from '#domain/medications/dose-slots.js';
+import { sweepPatches } from '#functions/medications/patch-alerts.js';
 import { sweepAgency } from '#functions/medications/sweep.js';
 import { FIRST_VERSION } from '#tests/support/defaults.js';
-import { LISPRO } from '#tests/support/reading-orders.js';
+import { LISPRO, NITROGLYCERIN_PATCH } from '#tests/support/reading-orders.js';
 
 import { createWorld } from './rig/world.js';
 
@@ -14,8 +15,8 @@ import { createWorld } from './rig/world.js';
 let world, maria, order, slot;
 
 const settle = () => world.time.pass(MINUTE);
-const measure = (glucose) =>
-  maria.create('readings', { clientId: 'eleanor', readingType: 'glucose', glucose, at: slot.scheduledAt });
+const measure = (glucose, at = slot.scheduledAt) =>
+  maria.create('readings', { clientId: 'eleanor', readingType: 'glucose', glucose, at });
 
 async function withhold(reason, reading) {
   await maria.create(
@@ -63,6 +64,18 @@ test.for([
   expect(await inReview()).toEqual(flags);
 });
 
+test.for([
+  [-240, ['omittedDose']],
+  [-75, []],
+  [55, []],
+  [240, ['omittedDose']],
+])('"not needed" by a reading %i minutes from the dose leaves %j in Review', async ([minutes, flags]) => {
+  await world.time.pass(5 * HOUR);
+  await sweepAgency({ ...world.server, now: world.time.now() });
+  await withhold('notNeeded', await measure(120, slot.scheduledAt + minutes * MINUTE));
+  expect(await inReview()).toEqual(flags);
+});
+
 test('a dose goes to Review when its reading is corrected, and not for a note on the reading', async () => {
   const reading = await measure(261);
   const given = { status: 'given', givenAt: reading.at, doseGiven: 4, readingsTaken: [keptReading(reading)] };
@@ -81,4 +94,54 @@ test('a dose that was not needed goes to Review when its reading is voided', asy
   await withhold('notNeeded', reading);
   await correct(reading, { voided: true, voidReason: 'Wrong client' });
   expect(await inReview()).toEqual(['readingChanged']);
+});
+
+describe('a 12-hour patch', () => {
+  let dose;
+
+  async function after(hours) {
+    await world.time.pass(hours * HOUR);
+    await sweepPatches({ ...world.server, now: world.time.now(), stampTime: world.time.now });
+
+    return inReview();
+  }
+
+  async function recordRemoval(patchRemoved) {
+    const { id: medAdminId, clientId, day } = dose;
+    const patchRemovedAt = patchRemoved ? world.time.now() : null;
+
+    await maria.create('addenda', { clientId, day, medAdminId, text: 'Patch', patchRemoved, patchRemovedAt });
+    await settle();
+  }
+
+  beforeEach(async () => {
+    const versions = [{ ...FIRST_VERSION, ...NITROGLYCERIN_PATCH, times: ['12:00'], startDate: slot.day }];
+
+    [order] = await world.add([['medOrders', { clientId: 'eleanor', versions }]]);
+    [slot] = orderSlotsOn(order, slot.day, world.server.agency.timezone);
+    dose = await maria.create('medAdmins', doseRecord({ order, slot }, { status: 'given', givenAt: slot.scheduledAt }));
+    await settle();
+  });
+
+  test('is in Review from an hour after its time, for as long as its removal is not on record', async () => {
+    expect(await after(12.5)).toEqual([]);
+    expect(await after(1)).toEqual(['patchLeftOn']);
+    await recordRemoval(true);
+    expect(await inReview()).toEqual([]);
+    await recordRemoval(false);
+    expect(await inReview()).toEqual(['patchLeftOn']);
+  });
+
+  test('stays out of Review if it came off in time', async () => {
+    await after(12);
+    await recordRemoval(true);
+    expect(await after(2)).toEqual([]);
+  });
+
+  test('leaves Review when its dose is voided', async () => {
+    expect(await after(14)).toEqual(['patchLeftOn']);
+    await maria.edit('medAdmins', await world.get('medAdmins', dose.id), { voided: true, voidReason: 'Wrong client' });
+    await settle();
+    expect(await inReview()).toEqual([]);
+  });
 });

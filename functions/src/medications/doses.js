@@ -13,6 +13,7 @@ import { judgeCountsAgain } from '../supplies/counts.js';
 import { readReadingsTaken } from './dose-readings.js';
 import { keepDoubleDoseInStep, keepNurseHoldInStep } from './double-doses.js';
 import { findOpenMissedAlert, keepMissedInStep } from './missed-doses.js';
+import { keepPatchInStep } from './patch-alerts.js';
 import { findRecordsOnSlotDays, slotRefusal } from './slot-records.js';
 
 const widestSafeGap = (order) => Math.max(0, ...order.versions.map((version) => safeGapWithin(order, version)));
@@ -84,12 +85,15 @@ export const doseRules = {
   raisesAgain: (flag, before, after) => flag === 'reaction' && !sameValue(before.reaction, after.reaction),
 
   // A double dose is about each of its entries, and a dose given against a nurse's word also about the record of that word.
-  recordsInItem: ({ record, others = [], omission }) => compact([omission, ...others, record]),
+  // A patch that was left on is about nobody's work.
+  recordsInItem: ({ record, others = [], omission, removeAt }) =>
+    removeAt ? [] : compact([omission, ...others, record]),
 
   async after(unit, entry, { before, gathered: { order, omissions, ...gathered }, annotate }) {
     const entries = unionBy([entry], gathered.entries, 'id');
 
     await keepDoubleDoseInStep(unit, entry, { order, entries });
+    await keepPatchInStep(unit, entry.id);
     if (order.countedIn) await judgeCountsAgain(unit, order.id, [entry.givenAt, (before ?? entry).givenAt], annotate);
 
     if (entry.slotId) {

@@ -23,7 +23,7 @@ export async function findOpenMissedAlert(unit, { orderId, slotId, day }) {
   return open.find(({ slot }) => slot?.id === slotId);
 }
 
-function closeAlert(unit, alert) {
+export function closeAlert(unit, alert) {
   if (alert?.status === 'open') reviseReviewItem(unit, 'alerts', alert, { status: 'closed', flags: [] });
 }
 

@@ -1,6 +1,6 @@
-import { hasChangedReading } from '../../../domain/medications/dose-readings.js';
+import { FRESH_FOR, hasChangedReading } from '../../../domain/medications/dose-readings.js';
 import { versionToGive } from '../../../domain/medications/dose-record.js';
-import { wasGiven } from '../../../domain/medications/slot-status.js';
+import { DOSE_WINDOW, wasGiven } from '../../../domain/medications/slot-status.js';
 import { rulingOn } from '../../../domain/orders/reading-rules.js';
 import { changesMoreThanVoiding } from '../../../domain/records/voiding.js';
 import { readReadingsTaken } from './dose-readings.js';
@@ -15,15 +15,20 @@ const FLAGGED_REASONS = ['heldByRule', 'callNurse'];
 const followsOrder = ({ reason, readingsTaken, slotId, scheduledAt, createdAt }, order) =>
   rulingOn(versionToGive(order, { slotId, scheduledAt, givenAt: createdAt }) ?? {}, readingsTaken).outcome === reason;
 
+// A reading from another time of day does not show that this dose was not needed.
+const isAtDoseTime = ({ at }, { scheduledAt }) =>
+  at >= scheduledAt - DOSE_WINDOW - FRESH_FOR && at <= scheduledAt + DOSE_WINDOW;
+
 function omissionFlags(omission, { order, entries, readings }) {
   const { voided, reason, outdatedApp } = omission;
   const wasTaken = entries.some(wasGiven);
+  const isAsOrdered = followsOrder(omission, order) && readings.every((reading) => isAtDoseTime(reading, omission));
 
   if (voided) return [];
 
   return [
     FLAGGED_REASONS.includes(reason) && reason,
-    wasTaken ? 'omittedButGiven' : !followsOrder(omission, order) && 'omittedDose',
+    wasTaken ? 'omittedButGiven' : !isAsOrdered && 'omittedDose',
     hasChangedReading(omission, readings) && 'readingChanged',
     outdatedApp && 'outdatedApp',
   ].filter(Boolean);

@@ -5,13 +5,14 @@ import { z } from 'zod';
 import { logFailure, memberCallable } from '../callable.js';
 import { sweepBowelGaps } from '../readings/bowel-alerts.js';
 import { firestoreDatabase } from '../records/database.js';
+import { sweepPatches } from './patch-alerts.js';
 import { sweepAgency } from './sweep.js';
 
 // A sweep may load all of a large agency's orders and days of its doses, which do not fit in the default 256 MiB.
 const options = { memory: '1GiB', concurrency: 4, timeoutSeconds: 540 };
 
 // Each sweep looks for something that nobody recorded. The two functions run them all, and keep the names that are deployed.
-const SWEEPS = [sweepAgency, sweepBowelGaps];
+const SWEEPS = [sweepAgency, sweepPatches, sweepBowelGaps];
 
 export const sweepMissedDoses = memberCallable({ supervisor: true, schema: z.unknown(), options }, async (call) => {
   for (const sweep of SWEEPS) await sweep(call);

@@ -15,10 +15,13 @@ import { optional, rule } from '#src/forms/schema.js';
 import { TextField } from '#src/forms/text-field.jsx';
 import { ToggleField } from '#src/forms/toggle-field.jsx';
 import { useAppForm } from '#src/forms/use-app-form.js';
+import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecord } from '#src/hooks/use-record.js';
 import { useServices } from '#src/hooks/use-services.js';
 import { useToday } from '#src/hooks/use-today.js';
+import { formatFor } from '#src/i18n/format.js';
+import { removalLabel } from '#src/medications/dose-words.js';
 import { useRemoval } from '#src/medications/use-patches.js';
 import { createRecord } from '#src/store/record-thunks.js';
 import { useToast } from '#src/toast/use-toast.js';
@@ -31,6 +34,7 @@ const schemaFor = ({ givenAt }, clock) =>
 
 function RemovalForm({ entry, removal }) {
   const { t } = useTranslation();
+  const { agency } = useAccount();
   const { clock } = useServices();
   const dispatch = useDispatch();
   const format = useFormat();
@@ -40,15 +44,14 @@ function RemovalForm({ entry, removal }) {
   const client = useRecord('clients', { id: clientId }).record;
   const form = useAppForm({
     schema: schemaFor(entry, clock),
-    defaultValues: { stillOn: false, at: removal?.patchRemovedAt ?? clock.now(), notes: '' },
+    defaultValues: { stillOn: false, at: removal?.patchRemovedAt ?? clock.now(), notes: removal?.patchNotes ?? '' },
     async onSave({ stillOn, at, notes }) {
-      const outcome = stillOn ? t('dosing:patch.notRemoved') : t('dosing:patch.removed', { when: format.dateTime(at) });
-      const patch = { patchRemoved: !stillOn, patchRemovedAt: stillOn ? null : at };
-      // The hand-over card, the reports and release 1.0.0 show an addendum by its text.
-      const text = [outcome, notes].filter(Boolean).join('. ');
+      const patch = { patchRemoved: !stillOn, patchRemovedAt: stillOn ? null : at, patchNotes: notes };
+      // The reports, which are in English, and release 1.0.0 show an addendum by its text.
+      const text = removalLabel(formatFor('en', agency.timezone), patch);
 
       await dispatch(createRecord('addenda', { ...patch, text, medAdminId: id, clientId, day }));
-      toast(outcome);
+      toast(removalLabel(format, { ...patch, patchNotes: null }));
     },
   });
   const { control } = form;

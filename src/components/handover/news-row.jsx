@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { drugLabel } from '#domain/drugs/drug-label.js';
 import { isSerious } from '#domain/handover/handover.js';
+import { isAboutPatch } from '#domain/medications/patches.js';
 import { wasGiven } from '#domain/medications/slot-status.js';
 import { instructionsOf } from '#domain/orders/instructions.js';
 import { isUrgent } from '#domain/review/review.js';
@@ -14,7 +15,7 @@ import { eventLabel } from '#src/events/event-words.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { joinWithDots } from '#src/i18n/join-with-dots.js';
-import { amountLabel, doseLabel, omissionLabel, readingsAndSite } from '#src/medications/dose-words.js';
+import { amountLabel, doseLabel, omissionLabel, readingsAndSite, removalLabel } from '#src/medications/dose-words.js';
 import { entryParams, slotParams } from '#src/medications/use-open-slot.js';
 import { useRound } from '#src/medications/use-round.js';
 import { routes } from '#src/navigation/routes.js';
@@ -153,7 +154,9 @@ const KINDS = {
   asNeededTwice: { ...dose, icon: 'pill-multiple' },
   givenAgainstNurse: { ...slot, icon: 'pill' },
   doubleDose: timed('pill-multiple', ofSlot, ({ entries }) => entries.filter(wasGiven).map((one) => one.authorName)),
-  followUp: timed('clipboard-pulse-outline', ofRecord(routes.dose, 'medAdminId'), ({ text }) => [text]),
+  followUp: timed('clipboard-pulse-outline', ofRecord(routes.dose, 'medAdminId'), (addendum, t, format) => [
+    isAboutPatch(addendum) ? removalLabel(format, addendum) : addendum.text,
+  ]),
   // It gives no figure, because its reader is about to count.
   countDiffers: timed(SUPPLY_ICONS.count, ofRecord(routes.supplyEntry), ({ authorName }) => [authorName]),
   supplyChanged: timed('package-variant', ofRecord(routes.supplyEntry), (entry, t, format) => [

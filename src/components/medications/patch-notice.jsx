@@ -23,6 +23,7 @@ export function PatchNotice({ entry, order, today }) {
     return (
       <Notice
         action={{ title: t('dosing:patch.correct'), onPress }}
+        message={removal.patchNotes}
         title={t('dosing:patch.removed', { when: whenLabel(format, removal.patchRemovedAt, today) })}
         tone="success"
       >

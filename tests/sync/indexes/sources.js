@@ -110,6 +110,10 @@ export const SOURCES = {
     clauses: 'status ==, day >=, recordId ==, clientId ==, entity ==, status ==',
     queries: [shape('alerts', 'recordId ==', 'status ==', 'day >=')],
   },
+  'functions/src/medications/patch-alerts.js': {
+    clauses: 'medAdminId ==, checkAt <=',
+    queries: [shape('sweeps', 'checkAt <=')],
+  },
   'functions/src/readings/bowel-alerts.js': {
     clauses: 'clientId ==, readingType ==, day >=, bowelCheckAt <=',
     queries: [shape('readings', 'clientId ==', 'readingType ==', 'day >='), shape('clients', 'bowelCheckAt <=')],
