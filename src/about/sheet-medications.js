@@ -10,7 +10,6 @@ import { holdAt, holdPeriods } from '#domain/orders/holds.js';
 import { instructionsOf } from '#domain/orders/instructions.js';
 import { spansOf } from '#domain/orders/order-spans.js';
 import { orderState, versionAt } from '#domain/orders/order-versions.js';
-import { amountVaries } from '#domain/orders/ordered-amounts.js';
 import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { amountLabel, doseLabel, holdLabel, readingsAndSite } from '#src/medications/dose-words.js';
 import { scheduleWords } from '#src/orders/schedule-words.js';
@@ -25,14 +24,7 @@ export function sheetMedications({ client, orders, holds, entries, complete, now
   const stateOf = (order) => orderState(order, now, timezone);
   const today = dayOf(now, timezone);
 
-  // A list of amounts, "500 / 850 mg", would read in a hospital as the strength of a drug with two ingredients.
-  function dosageOf(version) {
-    const dose = amountVaries(version)
-      ? joinWithDots([t('about:sheet.varies'), version.route])
-      : doseLabel(format, version);
-
-    return `${dose}. ${scheduleWords(t, format, version, today)}`;
-  }
+  const dosageOf = (version) => `${doseLabel(format, version)}. ${scheduleWords(t, format, version, today)}`;
 
   function todaysAmounts(order, version) {
     if (!version.steps && !version.doseByWeekday) return null;

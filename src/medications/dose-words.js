@@ -1,13 +1,13 @@
 import { drugLabel } from '#domain/drugs/drug-label.js';
 import { unitFor } from '#domain/medications/unit-words.js';
-import { amountsOf, amountVaries } from '#domain/orders/ordered-amounts.js';
+import { amountVaries } from '#domain/orders/ordered-amounts.js';
 import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { readingLabel } from '#src/readings/reading-words.js';
 
 export const amountLabel = (format, amount, unit) =>
   [format.number(amount), unitFor(amount, unit)].filter(Boolean).join(' ');
 
-// A version whose amount varies lists its amounts, unless it is a slot's version and so has one.
+// Amounts that vary are not listed, since "500 / 850 mg" would read as a drug with two ingredients.
 function amountsLabel(format, source) {
   const amount = source.dose ?? source.doseGiven;
 
@@ -17,11 +17,9 @@ function amountsLabel(format, source) {
       most: amountLabel(format, source.doseUpTo, source.unit),
     });
   if (source.slidingScale && !amount) return format.t('dosing:scale.name');
-  if (amount || !amountVaries(source)) return amountLabel(format, amount, source.unit);
+  if (amountVaries(source) && !amount) return format.t(source.steps ? 'orders:frequency.taper' : 'orders:varies.name');
 
-  const amounts = amountsOf(source);
-
-  return `${amounts.map(format.number).join(' / ')} ${unitFor(Math.max(...amounts), source.unit)}`;
+  return amountLabel(format, amount, source.unit);
 }
 
 /** What a version orders, or what an entry says was given: "10 mg · oral". */

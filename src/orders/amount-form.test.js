@@ -33,7 +33,7 @@ test.for([
   {
     typed: taper(step(2, 40), step(1, 20)),
     doses: '06-01 40, 06-02 40, 06-03 20',
-    words: '40 / 20 mg · oral. A taper. Jun 1 to Jun 2: 40 mg at 8:00 AM. Jun 3: 20 mg at 8:00 AM.',
+    words: 'Taper · oral. Jun 1 to Jun 2: 40 mg at 8:00 AM. Jun 3: 20 mg at 8:00 AM.',
     inFormat1: { dose: null, endDate: '2026-06-03' },
   },
   {

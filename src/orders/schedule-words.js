@@ -17,7 +17,8 @@ export const weekdayLabel = (format, weekday) => format.weekday(addDays(A_SUNDAY
 export const timeRowLabel = (t, format, { at }, index) =>
   clockTime.safeParse(at).success ? format.time(at) : t('orders:editor.time', { number: index + 1 });
 
-function amountSentences(t, format, version) {
+// Given `stepOn`, a day, a taper has only the step of that day, or its first if it has not begun.
+function amountSentences(t, format, version, stepOn) {
   const lines = amountLines(version);
   const wordsOf = ({ dose, times, weekdays }) =>
     t(weekdays ? 'orders:words.amountOn' : 'orders:words.amountAt', {
@@ -28,7 +29,8 @@ function amountSentences(t, format, version) {
 
   if (!version.steps) return lines.map((line) => `${wordsOf(line)}.`);
 
-  return datedSteps(version).map(({ from, to }, index) => {
+  const steps = datedSteps(version);
+  const sentences = steps.map(({ from, to }, index) => {
     const amounts = lines.filter(({ step }) => step === index + 1).map(wordsOf);
     const span = [!to && 'open', from === to && 'day', 'days'].find(Boolean);
 
@@ -38,10 +40,12 @@ function amountSentences(t, format, version) {
       amounts: amounts.join('; ') || t('orders:words.noDose'),
     });
   });
+
+  return stepOn ? [sentences.at(steps.findIndex(({ to }) => !to || to >= stepOn))] : sentences;
 }
 
 /** A version's schedule in sentences. Given `today`, it leaves out a start date that has passed, unless there is an end. */
-function scheduleSentences(t, format, version, today) {
+function scheduleSentences(t, format, version, { today, stepOn }) {
   const { prn, times, weekdays, everyDays, monthDay, everyMonths, startDate, endDate } = version;
   const parts = {
     times: times.map(format.time).join(', '),
@@ -55,21 +59,25 @@ function scheduleSentences(t, format, version, today) {
   const dates = endDate ? t('orders:words.between', parts) : !(today >= startDate) && t('orders:words.from', parts);
 
   return [
-    t(`orders:words.schedule.${kind}`, parts),
+    kind !== 'taper' && t(`orders:words.schedule.${kind}`, parts),
     monthDay > 28 && t('orders:words.shortMonths'),
-    ...amountSentences(t, format, version),
+    ...amountSentences(t, format, version, stepOn),
     ruleWords(t, format, version),
     prn && limitsLabel(t, format, version),
     ...timesByGiver(version).map(([giver, own]) =>
       t(`orders:words.givenBy.${giver}`, { times: own.map(format.time).join(', ') }),
     ),
-    kind !== 'once' && dates,
+    kind !== 'once' && !stepOn && dates,
   ].filter(Boolean);
 }
 
 /** The same as one text. Where the amount varies, each sentence has a line of its own. */
 export const scheduleWords = (t, format, version, today) =>
-  scheduleSentences(t, format, version, today).join(amountVaries(version) ? '\n' : ' ');
+  scheduleSentences(t, format, version, { today }).join(amountVaries(version) ? '\n' : ' ');
+
+/** The schedule as a worker needs it today, as one paragraph. A taper has only its present step. */
+export const presentScheduleWords = (t, format, version, today) =>
+  scheduleSentences(t, format, version, { today, stepOn: version.steps && today }).join(' ');
 
 /**
  * A version of an order in full: drug, dose, schedule and instructions. Versions that differ in these never read alike.

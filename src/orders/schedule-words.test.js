@@ -4,7 +4,7 @@ import { formatFor } from '#src/i18n/format.js';
 import { i18n } from '#src/i18n/i18n.js';
 
 import { changeWords } from './change-words.js';
-import { versionWords } from './schedule-words.js';
+import { presentScheduleWords, versionWords } from './schedule-words.js';
 
 const METHOTREXATE = {
   ...{ drugName: 'Methotrexate', strength: '2.5 mg', dose: 4, unit: 'tablets', route: 'oral' },
@@ -27,4 +27,15 @@ test.for([
   [{ weekdays: [1], prescriber: 'Dr. Ito' }, 'Only on Mon at 8:00 AM. From Jun 1, 2026. Prescriber: Dr. Ito'],
 ])('a waiting change says what changes: %j', ([fields, words]) => {
   expect(changeWords(i18n.t, formatFor('en', 'UTC'), METHOTREXATE, { ...METHOTREXATE, ...fields })).toBe(words);
+});
+
+test.for([
+  ['2026-05-30', 'Jun 1 to Jun 2: 4 tablets at 8:00 AM.'],
+  ['2026-06-04', 'Jun 3 to Jun 4: 3 tablets at 8:00 AM.'],
+  ['2026-06-05', 'Jun 5 to Jun 6: 2 tablets at 8:00 AM.'],
+])('on %s a worker reads only one step of a taper', ([today, words]) => {
+  const steps = [4, 3, 2].map((amount) => ({ days: 2, doseByTime: { '08:00': amount } }));
+  const taper = { ...METHOTREXATE, dose: null, steps, endDate: '2026-06-06' };
+
+  expect(presentScheduleWords(i18n.t, formatFor('en', 'UTC'), taper, today)).toBe(words);
 });

@@ -63,7 +63,7 @@ test('a supervisor writes a taper in one order, and an offline caregiver gives e
   await maria.tap('Clients', 'tab');
   await maria.tap('Eleanor Vance');
   await maria.tap('Orders');
-  await maria.sees('40 / 20 / 10 mg · oral');
+  await maria.sees('Taper · oral');
   await maria.check('taper-order');
   await maria.tap('Back');
   await maria.tap('Month grid');

@@ -19,7 +19,7 @@ import { amountLabel, doseLabel, omissionLabel, readingsAndSite, removalLabel } 
 import { entryParams, slotParams } from '#src/medications/use-open-slot.js';
 import { useRound } from '#src/medications/use-round.js';
 import { routes } from '#src/navigation/routes.js';
-import { scheduleWords } from '#src/orders/schedule-words.js';
+import { presentScheduleWords, scheduleWords } from '#src/orders/schedule-words.js';
 import { readingLabel } from '#src/readings/reading-words.js';
 import { SUPPLY_ICONS } from '#src/supplies/supply-words.js';
 import { taskLabel, TASKS_ICON } from '#src/tasks/task-words.js';
@@ -47,10 +47,10 @@ const ofSlot = (slot) =>
   slot.entry ? [routes.dose, entryParams(slot.entry)] : [routes.administration, slotParams(slot)];
 
 function orderLines({ kind, at, version, upcoming }, t, format, today) {
-  const words = (one) =>
+  const words = (one, wordsOfSchedule) =>
     one.stopped
       ? t('orders:state.stopped')
-      : [`${doseLabel(format, one)}.`, scheduleWords(t, format, one, today), excerpt(instructionsOf(one))]
+      : [`${doseLabel(format, one)}.`, wordsOfSchedule(t, format, one, today), excerpt(instructionsOf(one))]
           .filter(Boolean)
           .join(' ');
   const present = {
@@ -59,9 +59,12 @@ function orderLines({ kind, at, version, upcoming }, t, format, today) {
   };
 
   return [
-    present[kind] ?? t('profile:handover.orderNow', { order: words(version) }),
+    present[kind] ?? t('profile:handover.orderNow', { order: words(version, presentScheduleWords) }),
     ...upcoming.map((next) =>
-      t('profile:handover.orderLater', { time: format.dateTime(next.effectiveFrom), order: words(next) }),
+      t('profile:handover.orderLater', {
+        time: format.dateTime(next.effectiveFrom),
+        order: words(next, scheduleWords),
+      }),
     ),
   ];
 }

@@ -4,7 +4,7 @@ import moment from 'moment-timezone';
 import { dayOf } from '../../../../domain/calendar/days.js';
 import { drugLabel } from '../../../../domain/drugs/drug-label.js';
 import { unitFor } from '../../../../domain/medications/unit-words.js';
-import { amountLines, amountsOf, amountVaries } from '../../../../domain/orders/ordered-amounts.js';
+import { amountLines, amountVaries } from '../../../../domain/orders/ordered-amounts.js';
 import { intervalOf, isOnceOnly } from '../../../../domain/orders/schedule-days.js';
 import { timesByGiver } from '../../../../domain/orders/time-keys.js';
 import { choiceTitle, flagTitles, formatDay, joinNonEmpty, labelled } from '../../reports/format.js';
@@ -12,17 +12,17 @@ import { formatReadingsTaken, formatRules } from './format-rules.js';
 
 export const formatTime = (time) => moment.utc(time, 'HH:mm').format('h:mm A');
 
-const formatAmounts = (amounts, unit) => joinNonEmpty([amounts.join(' / '), unitFor(Math.max(...amounts), unit)], ' ');
+const formatAmount = (amount, unit) => joinNonEmpty([String(amount), unitFor(amount, unit)], ' ');
 
-/** The amount and route that a version orders, or that an entry says was given. Amounts that vary are all listed. */
+/** The amount and route that a version orders, or that an entry says was given. */
 export function formatDose(source) {
   const { dose, doseGiven = dose, doseUpTo, slidingScale, unit, route } = source;
-  const amounts = doseGiven ? [doseGiven] : amountsOf(source);
 
   if (slidingScale) return `Sliding scale, ${route}`;
-  if (doseUpTo) return `${dose} to ${formatAmounts([doseUpTo], unit)}, ${route}`;
+  if (doseUpTo) return `${dose} to ${formatAmount(doseUpTo, unit)}, ${route}`;
+  if (amountVaries(source) && !doseGiven) return `The dose varies, ${route}`;
 
-  return joinNonEmpty([amounts.length > 0 && formatAmounts(amounts, unit), route], ', ');
+  return joinNonEmpty([doseGiven && formatAmount(doseGiven, unit), route], ', ');
 }
 
 // The drug of a dose or a "not given" record, with its strength where the record kept that.
@@ -48,7 +48,7 @@ export function formatAmountLine({ dose, times, weekdays, from, to }, unit) {
   const when = weekdays ? `on ${formatWeekdays(weekdays)}` : `at ${formatTimes(times)}`;
 
   return joinNonEmpty(
-    [formatAmounts([dose], unit), when, from && `from ${formatDay(from)}`, to && `to ${formatDay(to)}`],
+    [formatAmount(dose, unit), when, from && `from ${formatDay(from)}`, to && `to ${formatDay(to)}`],
     ' ',
   );
 }
