@@ -15,7 +15,9 @@ export const carriedDays = (orders) => (orders.some(({ versions }) => versions.s
 
 /** The days of the past week, oldest first, on which a monthly or once-only order still calls for a dose. */
 export function recentRareDays({ versions, archived }, today) {
-  const version = versions.at(-1);
+  // A change that is over a week away brings no dose to take the missed one's place.
+  const weekAhead = Date.parse(today) + 7 * DAY;
+  const version = versions.findLast(({ effectiveFrom }) => effectiveFrom < weekAhead);
 
   return isRare(version) && !archived
     ? daysFrom(addDays(today, -CARRIED_DAYS), addDays(today, -1)).filter((day) => runsOn(version, day))

@@ -15,7 +15,10 @@ const noon = (day) => Date.parse(`${day}T12:00Z`);
 const onceOn = (day) => ({ startDate: day, endDate: day });
 const monthly = sampleOrder({ monthDay: 15 });
 const once = sampleOrder(onceOn('2026-06-15'));
-const changed = (order, fields) => ({ ...order, versions: withVersion(order, fields, noon('2026-06-16'), timezone) });
+const changed = (order, fields, day = '2026-06-16') => ({
+  ...order,
+  versions: withVersion(order, fields, noon(day), timezone),
+});
 
 function given(order, day) {
   const [slot] = orderSlotsOn(order, day, timezone);
@@ -37,6 +40,7 @@ test.for([
   ['stays when it is monthly', [monthly], '2026-06-21', true],
   ['stays when it is once only', [once], '2026-06-18', true],
   ['stays beside an old order by another route', [monthly, sampleOrder({ route: 'topical' }, 'p')], '2026-06-18', true],
+  ['stays while a change waits for next month', [changed(monthly, { monthDay: 20 }, '2026-07-01')], '2026-06-18', true],
   ['leaves after a week', [monthly], '2026-06-22', false],
   ['leaves when it is daily', [sampleOrder()], '2026-06-18', false],
   ['leaves once stopped', [{ ...monthly, versions: withStop(monthly, noon('2026-06-16')) }], '2026-06-18', false],
