@@ -1,5 +1,6 @@
 import sortBy from 'lodash/sortBy.js';
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { addDays, dayOf } from '#domain/calendar/days.js';
 import { drugLabel } from '#domain/drugs/drug-label.js';
@@ -8,9 +9,11 @@ import { entities } from '#domain/records/registry.js';
 import { daysLeftIfLow } from '#domain/supplies/days-left.js';
 import { isCount, ledgerOf } from '#domain/supplies/ledger.js';
 import { useAccount } from '#src/hooks/use-account.js';
+import { useFormat } from '#src/hooks/use-format.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { jointState, useRecords } from '#src/hooks/use-records.js';
 import { useToday } from '#src/hooks/use-today.js';
+import { joinWithDots } from '#src/i18n/join-with-dots.js';
 
 import { BACKDATING_DAYS } from './supply-form.js';
 
@@ -21,7 +24,7 @@ export const KEPT_DAYS = entities.supplyEntries.keepDays;
  *
  * @typedef {object} Supply
  * @property {object} order
- * @property {string} name The drug, with its strength.
+ * @property {string} name The drug and its strength, with its times if another counted order is for the same.
  * @property {boolean} running Whether the order still has doses to come.
  * @property {import('#domain/supplies/ledger.js').Line[]} lines Their balances are null unless the period is downloaded.
  * @property {import('#domain/supplies/ledger.js').Line[]} counts
@@ -34,6 +37,8 @@ const withoutBalance = (line) => ({ ...line, opens: false, balance: null, expect
 
 /** A client's `orders`, and the `supplies` of those that are or were counted, over the last `days`. */
 export function useSupplies(clientId, days = KEPT_DAYS) {
+  const { t } = useTranslation();
+  const format = useFormat();
   const now = useNow();
   const today = useToday();
   const { timezone } = useAccount().agency;
@@ -43,7 +48,7 @@ export function useSupplies(clientId, days = KEPT_DAYS) {
   const entries = useRecords('supplyEntries', period);
   const doses = useRecords('medAdmins', period);
   const state = jointState([orders, entries, doses]);
-  const isWhole = state.complete && !state.loading;
+  const isWhole = entries.complete && doses.complete && !state.loading;
   const ledgers = useMemo(
     () =>
       orders.records
@@ -56,9 +61,18 @@ export function useSupplies(clientId, days = KEPT_DAYS) {
         }),
     [orders.records, entries.records, doses.records, from, isWhole, timezone],
   );
+
+  function nameOf(order) {
+    const version = versionAt(order, now);
+    const namesakes = ledgers.filter((other) => drugLabel(versionAt(other.order, now)) === drugLabel(version));
+    const times = version.prn ? t('medications:asNeeded.title') : version.times.map(format.time).join(', ');
+
+    return joinWithDots([drugLabel(version), namesakes.length > 1 && times]);
+  }
+
   const supplies = ledgers.map(({ order, lines }) => ({
     order,
-    name: drugLabel(versionAt(order, now)),
+    name: nameOf(order),
     running: ['active', 'upcoming'].includes(orderState(order, now, timezone)),
     lines,
     counts: lines.filter(isCount),

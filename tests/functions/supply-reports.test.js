@@ -31,6 +31,7 @@ test('the medication record lists a short count, who confirmed it, and a voided 
 
   for (const text of ['Counted drugs', '1 tablet short', 'Confirmed by Maria Delgado', 'Voided: Wrong client'])
     expect(words).toContain(text);
+  expect(words.split('Counted drugs')[1]).toContain('Lorazepam 0.5 mg, as needed');
 });
 
 test('each entry is a valid Observation, also a count of nothing', async () => {

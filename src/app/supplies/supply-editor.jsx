@@ -1,3 +1,4 @@
+import isEmpty from 'lodash/isEmpty.js';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
@@ -8,6 +9,7 @@ import { versionAt } from '#domain/orders/order-versions.js';
 import { REMOVALS } from '#domain/supplies/schemas.js';
 import { useClientName } from '#src/clients/use-client-name.js';
 import { DoseField } from '#src/components/medications/dose-field.jsx';
+import { Notice } from '#src/components/notice.jsx';
 import { WithOriginal } from '#src/components/records/with-original.jsx';
 import { Text } from '#src/components/text.jsx';
 import { DateTimeField } from '#src/forms/date-time-field.jsx';
@@ -19,6 +21,7 @@ import { useServices } from '#src/hooks/use-services.js';
 import { routes } from '#src/navigation/routes.js';
 import { createRecord } from '#src/store/record-thunks.js';
 import { supplyFormSchema } from '#src/supplies/supply-form.js';
+import { useSupply } from '#src/supplies/use-supplies.js';
 
 export function SupplyEditorScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -37,7 +40,8 @@ function SupplyForm({ navigation, order, entryType }) {
   const { clock } = useServices();
   const { timezone } = useAccount().agency;
   const { id: orderId, clientId, countedIn: unit } = order;
-  const drugName = drugLabel(versionAt(order, clock.now()));
+  const version = versionAt(order, clock.now());
+  const { supply } = useSupply({ clientId, orderId });
   const isCount = entryType === 'count';
 
   async function onSave({ at = clock.now(), ...values }) {
@@ -60,8 +64,9 @@ function SupplyForm({ navigation, order, entryType }) {
 
   return (
     <FormScreen form={form} subtitle={useClientName(clientId)} title={t(`fields:value.${entryType}`)}>
-      <Text variant="strong">{drugName}</Text>
+      <Text variant="strong">{supply?.name ?? drugLabel(version)}</Text>
       <Text>{t(`supplies:form.hint.${entryType}`)}</Text>
+      {isCount && !isEmpty(version.givenBy) ? <Notice message={t('supplies:form.othersGive')} tone="warning" /> : null}
       <DoseField
         autoFocus
         control={control}

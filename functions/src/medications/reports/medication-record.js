@@ -98,7 +98,7 @@ export async function medicationRecord(context) {
       ? orderGrids(sections, { days: grid.days, timezone, clock })
       : { text: 'No order was in force in this month.', margin: [0, 12, 0, 0] },
     ...doseLists({ found, period, timezone, clock }).map((one) => list(WIDTH, one)),
-    ...supplyLists(supplyEntries, clock).map((one) => list(WIDTH, one)),
+    ...supplyLists(supplyEntries, found.orders, clock).map((one) => list(WIDTH, one)),
   ];
   const page = { title: 'Medication administration record', subtitle: formatDay(period.from, 'MMMM YYYY') };
 

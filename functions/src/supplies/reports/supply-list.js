@@ -1,6 +1,8 @@
 import sortBy from 'lodash/sortBy.js';
 
+import { drugLabel } from '../../../../domain/drugs/drug-label.js';
 import { unitFor } from '../../../../domain/medications/unit-words.js';
+import { versionAt } from '../../../../domain/orders/order-versions.js';
 import { choiceTitle, joinNonEmpty } from '../../reports/format.js';
 
 const amountText = (amount, unit) => (amount == null ? '' : `${amount} ${unitFor(amount, unit)}`);
@@ -19,10 +21,18 @@ export const entryRemarks = ({ voided, voidReason, notes, settlement, ...entry }
   settlement && `Settled by ${settlement.authorName}: ${settlement.note}`,
 ];
 
+// A drug often has both a scheduled and an as-needed order, each with its own balance.
+function medicationText({ orderId, drugName, at }, orders) {
+  const order = orders.find(({ id }) => id === orderId);
+  const version = order ? versionAt(order, at) : { drugName };
+
+  return joinNonEmpty([drugLabel(version), version.prn && 'as needed'], ', ');
+}
+
 /** The medication record's table of counts, receipts and waste, in a list that is empty if there are none. */
-export function supplyLists(entries, clock) {
+export function supplyLists(entries, orders, clock) {
   const rows = sortBy(entries, 'drugName', 'orderId', 'at').map((entry) => [
-    entry.drugName,
+    medicationText(entry, orders),
     clock.long(entry.at),
     choiceTitle(entry.entryType),
     amountText(entry.quantity, entry.unit),
