@@ -128,9 +128,11 @@ export const orderSchema = record({
   allergyReasons: z
     .array(z.object({ allergy: name, drugName: name, reason: paragraph, authorName: name, at: instant }))
     .nullish(),
-  // For a counted drug, the unit in which its stock is counted and when counting was first set up.
+  // For a counted drug, the unit in which its stock is counted, when counting was first set up, and each time that it
+  // began again after a stop.
   countedIn: name.nullish(),
   countedFrom: instant.nullish(),
+  countingRestarts: z.array(instant).nullish(),
   countingStopped: z.boolean().nullish(),
   archived: z.boolean().default(false),
 }).refine((order) => order.versions.length > 0 || order.source, { path: ['versions'], error: 'validation:required' });

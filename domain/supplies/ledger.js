@@ -23,7 +23,7 @@ const tidy = (amount) => (amount == null ? null : round(amount, 2) + 0);
  * @property {object} record The dose or the supply entry.
  * @property {?number} quantity
  * @property {?number} balance What is left after this line.
- * @property {boolean} [opens] For a count: nothing was received or counted before it.
+ * @property {boolean} [opens] For a count: nothing was received or counted before it, since counting last began.
  * @property {?number} [expected] For a count: the balance before it.
  * @property {?number} [difference] For a count: below 0 if it is short.
  */
@@ -62,8 +62,15 @@ export function ledgerOf({ order, entries, doses, fromStart, unit = order.counte
   let unopened = fromStart;
   let balance = null;
 
-  return sortBy(lines, 'at', isCount, 'id').map((line) => {
+  return sortBy(lines, 'at', isCount, 'id').map((line, index, sorted) => {
     const { type, quantity } = line;
+
+    // Nobody records deliveries while counting is stopped, so the balance from before a restart says nothing.
+    if (order.countingRestarts?.some((at) => at > sorted[index - 1]?.at && at <= line.at)) {
+      unopened = true;
+      balance = null;
+    }
+
     const opens = unopened && (type === 'count' || type === 'received');
     const before = opens && type === 'received' ? 0 : balance;
     const known = before != null && quantity != null;

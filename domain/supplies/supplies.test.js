@@ -49,6 +49,18 @@ describe('the balance', () => {
     expect(balances(ledger([received], [dose(NOON + HOUR), dose(NOON + 2 * DAY)], order))).toEqual([30, 28, 27]);
   });
 
+  test.for([
+    ['half tablets', { dose: 0.25 }, 'tablets', [30, 29.5, 29, 28.5]],
+    ['a liquid', { strength: '3 mg/mL' }, 'mL', [30, 29.67, 29.33, 29]],
+    ['teaspoons of a liquid', { strength: '2 mg/5 mL', unit: 'tsp' }, 'mL', [30, 25, 20, 15]],
+  ])('takes off %s', ([, fields, unit, left]) => {
+    const order = { ...orderOf(fields), countedIn: unit };
+    const [version] = order.versions;
+    const doses = [1, 2, 3].map((days) => dose(NOON + days * DAY, { doseGiven: version.dose, unit: version.unit }));
+
+    expect(balances(ledger([{ ...received, unit }], doses, order))).toEqual(left);
+  });
+
   test('is unknown from a dose that cannot be converted until the next count', () => {
     const lines = ledger([received, entry('count', 28, NOON + DAY)], [dose(NOON + HOUR)], orderOf({ strength: null }));
 

@@ -40,7 +40,12 @@ function CountingForm({ navigation, order }) {
   const converts = (values) => values.countingStopped || canCountIn(order, version, values.countedIn);
 
   async function onSave(values) {
-    await dispatch(editRecord('medOrders', order, { ...values, countedFrom: countedFrom ?? clock.now() }));
+    const changes = { ...values, countedFrom: countedFrom ?? clock.now() };
+
+    if (countingStopped && !values.countingStopped)
+      changes.countingRestarts = [...(order.countingRestarts ?? []), clock.now()];
+
+    await dispatch(editRecord('medOrders', order, changes));
     if (!countedIn) navigation.replace(routes.supply, { clientId, orderId });
   }
 

@@ -18,6 +18,9 @@ export function SupplySummary({ supply: { order, counts, balance, daysLeft }, sh
   const now = useNow();
   const waiting = countToConfirm(counts, useAccount().user.id, now);
 
+  // Nobody records deliveries while counting is stopped, so there is no balance to show.
+  if (order.countingStopped) return <Notice message={t('supplies:stopped')} tone="neutral" />;
+
   return (
     <>
       {showsBalance ? (
@@ -42,7 +45,6 @@ export function SupplySummary({ supply: { order, counts, balance, daysLeft }, sh
         <Notice message={t('supplies:low.hint')} title={lowLabel(t, daysLeft, showsBalance)} tone="warning" />
       )}
       {waiting ? <Notice message={t('supplies:waiting', { name: waiting.record.authorName })} /> : null}
-      {order.countingStopped ? <Notice message={t('supplies:stopped')} tone="neutral" /> : null}
     </>
   );
 }
