@@ -40,6 +40,8 @@ const NOT_URGENT = [
   'unlikelyReading',
   'totalUnknown',
   'countUnchecked',
+  'supplyVoided',
+  'supplyRemoved',
   'lowSupply',
   'othersMayHaveGiven',
   'doseDiffers',

@@ -2,6 +2,7 @@ import uniq from 'lodash/uniq.js';
 
 import { daysLeftIfLow } from './days-left.js';
 import { CONFIRM_WITHIN, confirmationsOf, isCount } from './ledger.js';
+import { REMOVALS } from './schemas.js';
 
 /** How one of a ledger's `counts` came out. The server keeps these fields on the count. */
 export const resultOf = (count, counts) => ({
@@ -29,7 +30,9 @@ export function daysLeftIfNewlyLow(count, { lines, ...supply }) {
 }
 
 export function supplyFlags({ entryType, voided, opensLedger, difference, confirmedBy, daysLeft }) {
-  if (entryType !== 'count' || voided) return [];
+  // On one person's word, a removal or a void can make a short count match, so a supervisor sees those too.
+  if (voided) return entryType === 'received' || opensLedger ? ['supplyVoided'] : [];
+  if (entryType !== 'count') return REMOVALS.includes(entryType) ? ['supplyRemoved'] : [];
 
   return [
     Boolean(difference) && 'countDiffers',

@@ -6,9 +6,10 @@ import { expect, test } from 'vitest';
 import { recordWriter } from '#dev/seed/agency-builder.js';
 import { createMemoryDatabase } from '#dev/seed/memory-database.js';
 import { DAY, HOUR, MINUTE } from '#domain/calendar/days.js';
+import { supplyEntrySchema } from '#domain/supplies/schemas.js';
 import { settlePush } from '#functions/push/settle-push.js';
 import { decideReview } from '#functions/review/decide-review.js';
-import { edit } from '#src/sync/changes.js';
+import { creation, edit, withChange } from '#src/sync/changes.js';
 import { FIRST_VERSION } from '#tests/support/defaults.js';
 import { addSupplyEntry } from '#tests/support/supplies.js';
 
@@ -51,11 +52,10 @@ async function countedDrug() {
     addSupplyEntry(agency, order, { entryType, quantity, at, notes: 'Seen by Bea' }, author);
   const given = { clientId: 'mei', orderId: order.id, drugName: 'Lorazepam', status: 'given', unit: 'mg' };
   const alertOn = ({ id }) => database.get('alerts', `supplyEntries_${id}`);
-
-  await add('received', 500, START);
+  const delivery = await add('received', 500, START);
 
   return {
-    ...{ database, meter, add, alertOn },
+    ...{ database, order, delivery, meter, add, alertOn },
     stored: ({ id }) => database.get('supplyEntries', id),
     give: (at, doseGiven = 1) => agency.add('medAdmins', { ...given, givenAt: at, doseGiven }, { author: bea, at }),
     change: (entity, record, changes) => agency.edit(entity, record, changes, { author: dana, reason: 'A mistake' }),
@@ -161,6 +161,58 @@ test('a second count that agrees leaves nothing in Review', async () => {
   expect(drug.alertOn(first)).toMatchObject({ status: 'open', flags: ['countUnconfirmed'] });
   expect(drug.alertOn(await drug.add('count', 500, first.at + MINUTE, bea))).toBeNull();
   expect(drug.alertOn(first).status).toBe('closed');
+});
+
+test('the first count after counting was stopped and begun again starts a new balance', async () => {
+  const drug = await countedDrug();
+
+  await drug.add('count', 500, START + HOUR);
+  await drug.give(START + 20 * DAY);
+  await drug.change('medOrders', drug.order, { countingRestarts: [START + 40 * DAY] });
+
+  const first = await drug.add('count', 60, START + 41 * DAY);
+  const next = await drug.add('count', 59, START + 42 * DAY);
+
+  expect(drug.stored(first)).toMatchObject({ opensLedger: true, flags: ['countUnconfirmed'] });
+  expect(drug.stored(next)).toMatchObject({ opensLedger: false, difference: -1 });
+});
+
+test('waste that makes a count match is in Review until it is voided', async () => {
+  const drug = await countedDrug();
+  const waste = await drug.add('wasted', 10, START + HOUR);
+
+  expect(drug.alertOn(drug.delivery)).toBeNull();
+  expect(drug.alertOn(waste)).toMatchObject({ status: 'open', flags: ['supplyRemoved'] });
+
+  await drug.change('supplyEntries', waste, VOID);
+  expect(drug.alertOn(waste).status).toBe('closed');
+});
+
+test('voiding the delivery or the count that a balance starts from reaches Review', async () => {
+  const drug = await countedDrug();
+
+  await drug.change('supplyEntries', drug.delivery, VOID);
+
+  const first = await drug.add('count', 490, START + HOUR);
+
+  await drug.change('supplyEntries', first, VOID);
+
+  for (const entry of [drug.delivery, first])
+    expect(drug.alertOn(entry)).toMatchObject({ status: 'open', flags: ['supplyVoided'] });
+});
+
+test('a short count that was voided before it was sent still reaches Review', async () => {
+  const { database, order, alertOn } = await countedDrug();
+  const now = START + HOUR;
+  const fields = { clientId: 'mei', orderId: order.id, drugName: 'Lorazepam', unit: 'tablets', day: '2024-01-01' };
+  const origin = { id: 'peek', agencyId: AGENCY.id, userId: ana.id, authorName: 'ana', createdAt: now, updatedAt: now };
+  const count = { ...fields, ...origin, entryType: 'count', quantity: 0, at: now, deleted: false };
+  const made = creation('supplyEntries', supplyEntrySchema.parse(count), { opId: 'one' });
+  const items = [made, edit('supplyEntries', withChange(null, made), VOID, { opId: 'two', now: now + 1 })];
+
+  await settlePush({ database, agency: AGENCY, user: ana, now: now + HOUR, sentAt: now + HOUR, items });
+
+  expect(alertOn(made.record)).toMatchObject({ status: 'open', flags: ['countDiffers'], record: { voided: true } });
 });
 
 test('a counter can void her count, and cannot change its figure', async () => {
