@@ -1,7 +1,9 @@
 import mapValues from 'lodash/mapValues.js';
 import { z } from 'zod';
 
+import { sameValues } from '#domain/medications/dose-readings.js';
 import { RULE_REASONS } from '#domain/medications/schemas.js';
+import { wasGiven } from '#domain/medications/slot-status.js';
 import { readingTypesOf, rulingOn } from '#domain/orders/reading-rules.js';
 import { MEASURES, measuresOf } from '#domain/readings/reading-types.js';
 import { defaultMessage, isBlank } from '#src/forms/schema.js';
@@ -36,6 +38,18 @@ export function readingStep(version, values) {
     isWaiting: !isRefusal && ruling.outcome === 'noReading' && !values.cannotMeasure,
     withholds: !isRefusal && RULE_REASONS.includes(ruling.outcome) && !values.givesAnyway,
   };
+}
+
+/**
+ * Whether withholding a dose makes a "not given" record, besides saving the readings. An as-needed dose has no slot to explain,
+ * and a slot needs no such record if it was given, or is already explained by the same readings.
+ */
+export function explainsSlot(slot, { ruling, typed }) {
+  const { reason, readingsTaken } = slot?.omission ?? {};
+  const isExplained =
+    reason === ruling.outcome && typed.every((reading) => readingsTaken.some((kept) => sameValues(reading, kept)));
+
+  return Boolean(slot) && !slot.entries.some(wasGiven) && !isExplained;
 }
 
 /** The errors of the reading fields, as zod issues. A reading that was begun must be finished, even if it is not required. */

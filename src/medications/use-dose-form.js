@@ -14,7 +14,7 @@ import { useServices } from '#src/hooks/use-services.js';
 import { editRecord } from '#src/store/record-thunks.js';
 
 import { doseFormSchema, fieldsFrom, restoredDose, valuesFrom } from './dose-form.js';
-import { readingStep } from './reading-first.js';
+import { explainsSlot, readingStep } from './reading-first.js';
 import { useDosageForTime } from './use-dosage-for-time.js';
 import { useFollowRuling } from './use-follow-ruling.js';
 import { useSaveDose } from './use-save-dose.js';
@@ -124,7 +124,7 @@ export function useDoseForm({ context, slot, original, prnReason }) {
   return {
     context,
     step,
-    explainsSlot: saving.explainsSlot(step.ruling),
+    explainsSlot: explainsSlot(slot, step),
     explain: () =>
       saving.explain(form, step.typed, Math.min(timeOf(values, clock.now()), clock.now()), values.notes || null),
     freshReading: (type) => saving.freshReading(type, timeOf(values, clock.now())),

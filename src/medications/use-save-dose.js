@@ -5,13 +5,13 @@ import { useDispatch } from 'react-redux';
 import { needsOnCall } from '#domain/medications/dose-flags.js';
 import { keptReading } from '#domain/medications/dose-readings.js';
 import { doseRecord, omissionRecord } from '#domain/medications/dose-record.js';
-import { wasGiven } from '#domain/medications/slot-status.js';
 import { isOutsideLimits } from '#domain/readings/reading-limits.js';
 import { useAction } from '#src/hooks/use-action.js';
 import { routes } from '#src/navigation/routes.js';
 import { createRecord } from '#src/store/record-thunks.js';
 import { useToast } from '#src/toast/use-toast.js';
 
+import { explainsSlot } from './reading-first.js';
 import { useDoseReadings } from './use-dose-readings.js';
 import { entryParams, slotParams } from './use-open-slot.js';
 
@@ -32,26 +32,23 @@ export function useSaveDose({ context, slot, now }) {
     return entry;
   }
 
-  // An as-needed dose has no slot to explain, and a slot that is given or already explained needs only the new reading.
-  const explainsSlot = ({ outcome }) =>
-    Boolean(slot) && !slot.entries.some(wasGiven) && slot.omission?.reason !== outcome;
+  async function withhold(step, version, { readingsTaken, notes, varianceReason }) {
+    const fields = { reason: step.ruling.outcome, readingsTaken, notes, varianceReason };
 
-  async function withhold(ruling, version, { readingsTaken, notes, varianceReason }) {
-    const fields = { reason: ruling.outcome, readingsTaken, notes, varianceReason };
-
-    if (explainsSlot(ruling)) await dispatch(createRecord('omissions', omissionRecord(slot, version, fields)));
-    toast(explainsSlot(ruling) ? t(`dosing:ruling.saved.${ruling.outcome}`) : t('dosing:ruling.savedReading'));
+    if (explainsSlot(slot, step)) await dispatch(createRecord('omissions', omissionRecord(slot, version, fields)));
+    toast(explainsSlot(slot, step) ? t(`dosing:ruling.saved.${step.ruling.outcome}`) : t('dosing:ruling.savedReading'));
   }
 
   // The readings are saved first, so that they are kept whatever becomes of the dose.
-  async function record(entered, { typed, ruling, withholds }, version) {
-    const notes = withholds && !explainsSlot(ruling) ? entered.notes : null;
+  async function record(entered, step, version) {
+    const { typed, withholds } = step;
+    const notes = withholds && !explainsSlot(slot, step) ? entered.notes : null;
     const saved = await readings.save(typed, entered.givenAt, notes);
 
     if (!saved) return false;
 
     const fields = { ...entered, readingsTaken: saved.length > 0 ? saved.map(keptReading) : null };
-    const entry = await (withholds ? withhold(ruling, version, fields) : create(fields));
+    const entry = await (withholds ? withhold(step, version, fields) : create(fields));
     const isNew = ({ id, readingType }) => id !== readings.fresh(readingType, entered.givenAt)?.id;
     const outsideLimits = saved.find((reading) => isNew(reading) && isOutsideLimits(reading));
 
@@ -69,5 +66,5 @@ export function useSaveDose({ context, slot, now }) {
     else if (await readings.save(typed, at, notes)) await form.leaveBy(open);
   });
 
-  return { record, explainsSlot, explain: explain.run, freshReading: readings.fresh };
+  return { record, explain: explain.run, freshReading: readings.fresh };
 }
