@@ -6,6 +6,8 @@ import { doseRecord, omissionRecord } from '#domain/medications/dose-record.js';
 import { orderSlotsOn } from '#domain/medications/dose-slots.js';
 import { sweepPatches } from '#functions/medications/patch-alerts.js';
 import { sweepAgency } from '#functions/medications/sweep.js';
+import { inUnit } from '#functions/records/unit-of-work.js';
+import { decideReview } from '#functions/review/decide-review.js';
 import { FIRST_VERSION } from '#tests/support/defaults.js';
 import { LISPRO, NITROGLYCERIN_PATCH } from '#tests/support/reading-orders.js';
 
@@ -136,6 +138,21 @@ describe('a 12-hour patch', () => {
     await after(12);
     await recordRemoval(true);
     expect(await after(2)).toEqual([]);
+  });
+
+  test('once acknowledged, stays closed and is not held against the worker who put it on', async () => {
+    await after(14);
+
+    const { id, updatedAt: seenAt } = await world.get('alerts', `patchLeftOn_${dose.id}`);
+    const decision = { collection: 'alerts', id, seenAt, decision: 'acknowledge', reason: 'Her son took it off' };
+    const { database, agency } = world.server;
+
+    await inUnit(database, { agency, now: world.time.now() }, (unit) =>
+      decideReview(unit, { id: 'dana', displayName: 'Dana' }, decision),
+    );
+    await maria.edit('medAdmins', await world.get('medAdmins', dose.id), { notes: 'Skin was clear' });
+    expect(await after(1)).toEqual([]);
+    expect(await world.all('decisions')).toEqual([]);
   });
 
   test('leaves Review when its dose is voided', async () => {
