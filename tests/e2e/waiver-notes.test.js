@@ -60,6 +60,7 @@ test('a note and its addendum, each written offline, reach a second phone', asyn
 
   const phone = await phoneOf(maria);
 
+  await phone.tap('Hours, behavior and goals');
   await phone.sees('Walks to the mailbox');
   await openClient(phone, 'Waiver');
   await phone.sees('No waiver notes since');
