@@ -3,7 +3,8 @@ import uniq from 'lodash/uniq.js';
 import { CLOCK_TOLERANCE } from '../calendar/days.js';
 import { slotsBetween } from '../medications/dose-slots.js';
 import { stopAt } from './order-spans.js';
-import { onlyAppends, withStop, withVersion } from './order-versions.js';
+import { asStated, onlyAppends, withStop, withVersion } from './order-versions.js';
+import { isOnceOnly } from './schedule-days.js';
 
 const beginningAt = (version, now) => ({ ...version, effectiveFrom: now, statedFrom: version.effectiveFrom });
 
@@ -38,6 +39,20 @@ export function versionsOnArrival(order, before, arrival) {
   return (order.archived || order.deleted) && !versions.at(-1)?.stopped
     ? withStop({ versions }, arrival.now)
     : versions;
+}
+
+/**
+ * Whether the order's last change reached the server after a monthly or once-only dose that it was meant to add. No phone
+ * will ever show that dose, as due or as missed.
+ */
+export function changeCameAfterDose(order, timezone) {
+  const last = order.versions.at(-1);
+
+  if (!last?.statedFrom || !(last.monthDay || isOnceOnly(last))) return false;
+
+  const dosesMeanwhile = (copy) => slotsBetween(copy, last.statedFrom, last.effectiveFrom, timezone).length;
+
+  return dosesMeanwhile(asStated(order)) > dosesMeanwhile(order);
 }
 
 const ownVersions = (order, setAside) =>

@@ -13,6 +13,7 @@ const URGENT = [
   'importStopped',
   'importMissing',
   'importChanged',
+  'changeAfterDose',
   'givenAgainstReading',
   'callNurse',
   'givenDespiteAllergy',

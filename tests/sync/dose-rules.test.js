@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import { addDays, HOUR, instantOf, MINUTE, weekdayOf } from '#domain/calendar/days.js';
+import { addDays, HOUR, instantOf, MINUTE, timeOf, weekdayOf } from '#domain/calendar/days.js';
 import { doseRecord, omissionRecord } from '#domain/medications/dose-record.js';
 import { orderSlotsOn } from '#domain/medications/dose-slots.js';
 import { orderState, versionAt, withStop, withVersion } from '#domain/orders/order-versions.js';
@@ -301,4 +301,20 @@ describe('an order that is changed on a phone whose clock is five hours fast', (
     await settle();
     expect(versionAt(await stored(), world.time.now()).dose).toBe(doseNow);
   });
+});
+
+test.for([
+  ['after the new time goes to Review', 3 * HOUR, ['changeAfterDose']],
+  ['in time raises nothing', HOUR, []],
+])('a once-only dose that is moved without a signal and sent %s', async ([, wait, flags]) => {
+  const onDay = (offset) => ({ startDate: addDays(world.today(), offset), endDate: addDays(world.today(), offset) });
+  const single = await addOrder({ drugName: 'Fluconazole', ...onDay(3) });
+  const dana = await world.phoneOf('dana');
+  const moved = { ...onDay(0), times: [timeOf(dana.now() + 2 * HOUR, timezone)] };
+
+  await offline(dana, async () => {
+    await dana.edit('medOrders', single, { versions: withVersion(single, moved, dana.now(), timezone) });
+    await world.time.pass(wait);
+  });
+  expect(await inReview()).toEqual(flags);
 });

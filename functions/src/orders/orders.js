@@ -1,5 +1,5 @@
 import { mattersUntil } from '../../../domain/clients/ends-with-client.js';
-import { doseTimesOf, versionsOnArrival } from '../../../domain/orders/order-arrival.js';
+import { changeCameAfterDose, doseTimesOf, versionsOnArrival } from '../../../domain/orders/order-arrival.js';
 import { asStated, onlyAppends } from '../../../domain/orders/order-versions.js';
 import { drugFields, orderFlags } from '../drugs/drug-checks.js';
 import { storeSameDrug } from '../drugs/same-drug.js';
@@ -25,7 +25,10 @@ export const orderRules = {
     };
   },
 
-  flags: orderFlags,
+  flags: (order, client, unit) => [
+    ...orderFlags(order, client, unit),
+    ...(changeCameAfterDose(order, unit.agency.timezone) ? ['changeAfterDose'] : []),
+  ],
 
   async after(unit, order, { before, annotate }) {
     const added = before ? asStated(order).versions.slice(before.versions.length) : [];
