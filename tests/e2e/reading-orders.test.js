@@ -225,3 +225,32 @@ test('a three-day patch is reminded of and taken off, and a removal recorded in 
   await phone.sees('The patch comes off');
   await expect.poll(reminders).toHaveLength(1);
 });
+
+test('a patch that was left on is in Review, and its removal in Spanish is stored in English', async () => {
+  const agency = await eveningAgency();
+  const maria = await agency.addMember();
+  const order = await agency.add('medOrders', { ...NITROGLYCERIN_PATCH, times: ['01:00'], startDate: agency.day() });
+
+  await agency.add('medAdmins', { ...onSlot(agency, order, '01:00'), site: 'leftChest' }, { author: maria });
+
+  const office = await phoneOf(agency.supervisor);
+
+  await office.tap('To review');
+  await office.sees('It was due to come off');
+  await office.check('patch-review');
+  for (const step of ['Patch removal not recorded', 'Open the record']) await office.tap(step);
+  await office.sees('Record removal');
+
+  const phone = await onRound(maria);
+
+  await phone.set({ language: 'es-US' });
+  await phone.restart();
+  await phone.tap('Dosis', 'tab');
+  await phone.tap('Retirar parche: Nitroglycerin');
+  await phone.fill('Notas', 'Piel irritada');
+  await phone.tap('Guardar');
+  await office.sees('Piel irritada');
+  await office.check('patch-removed');
+  await expect.poll(() => flagsInReview(agency)).toEqual([]);
+  expect((await agency.all('addenda'))[0].text).toMatch(/^Patch removed: .*M\. Piel irritada$/);
+});
