@@ -13,7 +13,9 @@ test('every kind of draft has a title in the list of unfinished forms', () => {
   const root = new URL('../', import.meta.url);
   const kinds = readdirSync(root, { recursive: true })
     .filter((path) => /(?<!\.test)\.jsx?$/.test(path))
-    .flatMap((path) => readFileSync(new URL(path, root), 'utf8').match(/(?<=draftKey: .*`)\w+(?=\/)/g) ?? []);
+    .flatMap(
+      (path) => readFileSync(new URL(path, root), 'utf8').match(/(?<=(?:draftKey:|DraftKey =) .*`)\w+(?=\/)/g) ?? [],
+    );
 
   expect(new Set(kinds)).toEqual(new Set(Object.keys(en.drafts.kind)));
 });
