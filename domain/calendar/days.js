@@ -42,6 +42,8 @@ export const daysFrom = (from, to) => Array.from({ length: daysBetween(from, to)
 // Monday is 1 and Sunday is 7. FIRST_DAY is a Monday.
 export const weekdayOf = (day) => (daysBetween(FIRST_DAY, day) % 7) + 1;
 
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
 export const startOfWeek = (day, weekStart) => addDays(day, -((weekdayOf(day) - weekStart + 7) % 7));
 
 export const monthOf = (day) => day.slice(0, 7);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { WEEKDAYS } from '../calendar/days.js';
 import { whatToGive } from '../medications/schemas.js';
 import { SITE_KINDS } from '../medications/sites.js';
 import { MEASURES } from '../readings/reading-types.js';
@@ -105,7 +106,7 @@ function hasAmountForEachDose({ prn, times, weekdays, doseByTime, doseByWeekday,
   const covers = (amounts, keys) => !prn && keys.every((key) => key in amounts);
 
   if (steps) return steps.every((step) => covers(step.doseByTime, times) && (step.days || step === steps.at(-1)));
-  if (doseByWeekday) return covers(doseByWeekday, weekdays?.length ? weekdays : [1, 2, 3, 4, 5, 6, 7]);
+  if (doseByWeekday) return covers(doseByWeekday, weekdays?.length ? weekdays : WEEKDAYS);
 
   return !doseByTime || covers(doseByTime, times);
 }

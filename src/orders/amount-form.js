@@ -2,13 +2,11 @@ import get from 'lodash/get.js';
 import sumBy from 'lodash/sumBy.js';
 import { z } from 'zod';
 
-import { daysBetween } from '#domain/calendar/days.js';
+import { daysBetween, WEEKDAYS } from '#domain/calendar/days.js';
 import { amount, day, wholeBetween } from '#domain/records/fields.js';
 import { isBlank } from '#src/forms/schema.js';
 
 import { timesUsed } from './schedule-form.js';
-
-export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 const VARIES_BY = { daily: ['time', 'weekday'], weekdays: ['time', 'weekday'], interval: ['time'], monthly: ['time'] };
 

@@ -1,11 +1,10 @@
 import sortBy from 'lodash/sortBy.js';
 import { z } from 'zod';
 
+import { WEEKDAYS } from '#domain/calendar/days.js';
 import { longText, shortText } from '#domain/records/fields.js';
 import { TASK_TYPES } from '#domain/tasks/schemas.js';
 import { optional, requiredWhen } from '#src/forms/schema.js';
-
-export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 export const taskFormSchema = z
   .object({

@@ -2,6 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
+import { WEEKDAYS } from '#domain/calendar/days.js';
 import { TASK_TYPES } from '#domain/tasks/schemas.js';
 import { useClientName } from '#src/clients/use-client-name.js';
 import { ArchiveButton } from '#src/components/records/archive-button.jsx';
@@ -15,7 +16,7 @@ import { useAppForm } from '#src/forms/use-app-form.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { weekdayLabel } from '#src/orders/schedule-words.js';
 import { saveRecord } from '#src/store/record-thunks.js';
-import { taskDefaults, taskFormSchema, taskFromForm, WEEKDAYS } from '#src/tasks/task-form.js';
+import { taskDefaults, taskFormSchema, taskFromForm } from '#src/tasks/task-form.js';
 
 export function TaskEditorScreen({ route: { params } }) {
   const { t } = useTranslation();

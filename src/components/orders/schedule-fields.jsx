@@ -2,6 +2,7 @@ import { makeStyles } from '@rneui/themed';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { WEEKDAYS } from '#domain/calendar/days.js';
 import { OTHER_GIVERS } from '#domain/orders/schemas.js';
 import { Button } from '#src/components/button.jsx';
 import { IconButton } from '#src/components/icon-button.jsx';
@@ -14,7 +15,6 @@ import { NumberField } from '#src/forms/number-field.jsx';
 import { TimeField } from '#src/forms/time-field.jsx';
 import { ToggleField } from '#src/forms/toggle-field.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
-import { WEEKDAYS } from '#src/orders/amount-form.js';
 import { FREQUENCIES, timesUsed } from '#src/orders/schedule-form.js';
 import { weekdayLabel } from '#src/orders/schedule-words.js';
 
