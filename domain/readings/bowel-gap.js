@@ -40,7 +40,7 @@ export function bowelGap(client, readings, { now, timezone }) {
 }
 
 /** Whether the client of these holds is marked away. Nobody is told of a gap meanwhile, since nobody can record for her. */
-export const isAway = (holds, at) =>
+export const isClientAway = (holds, at) =>
   holdPeriods(holds).some(({ kind, startAt, until }) => kind === 'away' && startAt <= at && at < until);
 
 /**

@@ -92,7 +92,7 @@ export const isRoutineEvent = ({ items }) => items.every(isRoutine);
  * is a step of its own. Items that only a correction closes come last, since approving a request may be that
  * correction.
  */
-export function stepsOf({ items }) {
+export function decisionStepsOf({ items }) {
   const [routine, single] = partition(items, isRoutine);
   const [decidable, toCorrect] = partition(single, (item) => decisionsFor(item).length > 0);
 

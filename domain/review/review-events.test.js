@@ -2,7 +2,7 @@ import map from 'lodash/map.js';
 import { expect, test } from 'vitest';
 
 import { HOUR } from '../calendar/days.js';
-import { eventsOf, eventsOnTopic, isRoutineEvent, stepsOf } from './review-events.js';
+import { decisionStepsOf, eventsOf, eventsOnTopic, isRoutineEvent } from './review-events.js';
 
 const item = (id, entity, flags, record, more) => ({
   id,
@@ -32,7 +32,7 @@ test('a visit without a clock-out and the request for its time are one card, on 
 
   expect(rest).toEqual([]);
   expect(event.flags).toEqual(['timeRequest', 'missingClockOut']);
-  expect(stepsOf(event).map((step) => map(step, 'id'))).toEqual([['request'], ['unended']]);
+  expect(decisionStepsOf(event).map((step) => map(step, 'id'))).toEqual([['request'], ['unended']]);
   expect(isRoutineEvent(event)).toBe(false);
 });
 
@@ -62,7 +62,7 @@ test('a client’s doses that were missed together are one card, and are still c
   ];
 
   expect(cardsOf(items)).toEqual([['a', 'b'], ['evening'], ['walter']]);
-  expect(stepsOf(eventsOf(items)[0])).toHaveLength(2);
+  expect(decisionStepsOf(eventsOf(items)[0])).toHaveLength(2);
 });
 
 test('a double dose takes its entries’ routine alerts onto its card, which is then not cleared with the routine ones', () => {
@@ -73,7 +73,7 @@ test('a double dose takes its entries’ routine alerts onto its card, which is 
     item('double', 'medAdmins', undefined, { id: 'second' }, { kind: 'doubleDose', others: [{ id: 'first' }] }),
   ]);
 
-  expect(stepsOf(events[0]).map((step) => map(step, 'id'))).toEqual([['double'], ['early', 'late']]);
+  expect(decisionStepsOf(events[0]).map((step) => map(step, 'id'))).toEqual([['double'], ['early', 'late']]);
   expect(events.map(isRoutineEvent)).toEqual([false, true]);
   expect(map(eventsOnTopic(events, 'time'), 'id')).toEqual(['gps']);
 });

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 
 import { addDays, dayOf, MINUTE } from '#domain/calendar/days.js';
-import { bowelGap, firstCountedDay, isAway } from '#domain/readings/bowel-gap.js';
+import { bowelGap, firstCountedDay, isClientAway } from '#domain/readings/bowel-gap.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
@@ -26,7 +26,7 @@ export function useBowelGap(clientId) {
   const { loading, complete } = jointState([readings, holds]);
   const gap = !loading && complete && bowelGap(client, readings.records, { now, timezone });
 
-  if (!gap || now < gap.dueAt || isAway(holds.records, now)) return null;
+  if (!gap || now < gap.dueAt || isClientAway(holds.records, now)) return null;
 
   return { ...gap, limit, staleSince: syncedAt > 0 && now - syncedAt > STALE_AFTER ? syncedAt : null };
 }

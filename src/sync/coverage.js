@@ -24,8 +24,8 @@ import { isAgencyWide, isByClient } from './streams.js';
 
 export const AGENCY = '*';
 export const workerParty = (userId) => `@${userId}`;
-export const workerIdOf = (party) => (party.startsWith('@') ? party.slice(1) : null);
-export const isClientParty = (party) => party !== AGENCY && !workerIdOf(party);
+export const userIdOfParty = (party) => (party.startsWith('@') ? party.slice(1) : null);
+export const isClientParty = (party) => party !== AGENCY && !userIdOfParty(party);
 
 const coverageKey = (entity, current) => (current ? `${entity}.current` : entity);
 

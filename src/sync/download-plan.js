@@ -8,7 +8,7 @@ import { liveFrom } from '#domain/records/matters-until.js';
 import { MOST_IN_VALUES } from '#domain/records/query.js';
 import { entities } from '#domain/records/registry.js';
 
-import { AGENCY, gapsOf, isClientParty, workerIdOf } from './coverage.js';
+import { AGENCY, gapsOf, isClientParty, userIdOfParty } from './coverage.js';
 import { isAgencyWide, isUnknownToServer, ownFilter } from './streams.js';
 
 /**
@@ -68,7 +68,7 @@ export function downloadStages(progress, { userId, today, openQueries }) {
   function hasStream({ entity, party }) {
     if (isUnknownToServer(entity, scope)) return false;
 
-    return isClientParty(party) ? followed.has(party) : workerIdOf(party) === userId || isAgencyWide(entity, scope);
+    return isClientParty(party) ? followed.has(party) : userIdOfParty(party) === userId || isAgencyWide(entity, scope);
   }
 
   function jobsFor(queries) {
@@ -114,7 +114,7 @@ function pageOrder({ entity, current, parties }) {
 export function jobQuery(job, serverTime) {
   const { entity, current, parties, from, to } = job;
   const isLive = entities[entity].current === 'live';
-  const workerId = workerIdOf(parties[0]);
+  const workerId = userIdOfParty(parties[0]);
   const where = [
     isClientParty(parties[0]) && ['clientId', 'in', parties],
     workerId && ownFilter(entity, workerId),

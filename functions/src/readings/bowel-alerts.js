@@ -3,7 +3,7 @@ import min from 'lodash/min.js';
 import pick from 'lodash/pick.js';
 
 import { DAY, dayOf, HOUR } from '../../../domain/calendar/days.js';
-import { bowelGap, bowelTimes, firstCountedDay, isAway } from '../../../domain/readings/bowel-gap.js';
+import { bowelGap, bowelTimes, firstCountedDay, isClientAway } from '../../../domain/readings/bowel-gap.js';
 import { changedFields } from '../../../domain/records/revisions.js';
 import { findClientRecordsSince } from '../clients/client-records.js';
 import { reviewItem, reviseReviewItem } from '../records/review-items.js';
@@ -67,7 +67,7 @@ export async function checkBowelGap(unit, clientId) {
   const gap = bowelGap(client, readings, { now, timezone: unit.agency.timezone });
   const endedAt = alert && min(bowelTimes(readings).filter((at) => at > alert.gap.since && at <= gap.since));
   const isReached = now >= gap.dueAt;
-  const waitsForReturn = isReached && isAway(await findClientRecordsSince(unit, 'holds', clientId, now), now);
+  const waitsForReturn = isReached && isClientAway(await findClientRecordsSince(unit, 'holds', clientId, now), now);
   const kept = {
     bowelAlertId: alert && !endedAt ? alert.id : null,
     bowelCheckAt: waitsForReturn ? now + HOUR : Math.max(gap.dueAt, gap.since + (gap.days + 1) * DAY),

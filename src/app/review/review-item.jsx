@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { entities } from '#domain/records/registry.js';
 import { isFromLaterRelease } from '#domain/review/later-items.js';
 import { decisionsFor, flagsOf, voidedIn } from '#domain/review/review.js';
-import { stepsOf } from '#domain/review/review-events.js';
+import { decisionStepsOf } from '#domain/review/review-events.js';
 import { Button } from '#src/components/button.jsx';
 import { EmptyState } from '#src/components/empty-state.jsx';
 import { Column } from '#src/components/layout/column.jsx';
@@ -39,7 +39,7 @@ export function ReviewItemScreen({ navigation, route: { params } }) {
   const focused = useIsFocused();
   // Closing one item can regroup the others into two cards, so every card with one of the original items counts.
   const remaining = events.filter(({ items }) => items.some(({ id }) => params.ids.includes(id)));
-  const steps = stepsOf({ items: remaining.flatMap(({ items }) => items) });
+  const steps = decisionStepsOf({ items: remaining.flatMap(({ items }) => items) });
   const step = steps.find(([{ id }]) => id === chosenId) ?? steps[0];
   const leaves = hasDecided && !step && focused;
 
