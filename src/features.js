@@ -1,8 +1,8 @@
 import { shownNewsEntry } from './handover/shown-news.js';
-import { cancelReminders } from './medications/reminders.js';
 import { toFormat2 } from './migrations/to-format-2.js';
 import { cancelStepReminders } from './protocols/step-reminders.js';
 import { selectTimerLosses } from './protocols/timer-thunks.js';
+import { cancelReminders } from './reminders/apply-reminders.js';
 import { seenDecisionsEntry } from './standing/own-work.js';
 import { resumePunchOffScreen } from './visits/punch-thunks.js';
 import { selectPunchLosses, selectUnsentPunch } from './visits/unsent-punches.js';

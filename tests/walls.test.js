@@ -16,7 +16,7 @@ async function complaintsAbout(filePath, code) {
 const ENGINE = 'The engine imports no feature';
 
 test.for([
-  ['src/session/new.js', '#src/medications/reminders.js', ENGINE],
+  ['src/session/new.js', '#src/medications/use-round.js', ENGINE],
   ['src/store/new.js', '../visits/punch-thunks.js', ENGINE],
   ['src/sync/new.js', '#src/features.js', ENGINE],
   ['src/storage/new.js', '#domain/visits/punches.js', ENGINE],

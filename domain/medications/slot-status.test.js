@@ -4,8 +4,9 @@ import { sampleOrder } from '#tests/support/order-samples.js';
 
 import { HOUR } from '../calendar/days.js';
 import { withStop, withVersion } from '../orders/order-versions.js';
+import { MEDICATION_REMINDERS, reminderChanges } from '../reminders/reminder-changes.js';
 import { monthGrid } from './month-grid.js';
-import { plannedReminders, reminderChanges } from './reminders.js';
+import { plannedReminders } from './reminders.js';
 import { clientIdsAt, doseFigures, roundSlots } from './round.js';
 import { chartSlots, statusOf } from './slot-status.js';
 
@@ -121,7 +122,7 @@ test('people share an address by its words or by its pin', () => {
 test('reminders are one to a time, never ring twice and go when recorded', () => {
   const orders = [sampleOrder({ times: ['06:00', '07:00', '08:00', '20:00'] }), sampleOrder({ times: ['20:00'] }, 'p')];
   const plan = plannedReminders(chart({ orders, entries: [onSlot({ status: 'given' })] }), [{ givenAt: at(7) }]);
-  const { cancel, schedule } = reminderChanges(plan, [`dose-${at(7)}`, `dose-${at(8)}`], at(7.5));
+  const { cancel, schedule } = reminderChanges(MEDICATION_REMINDERS, plan, [`dose-${at(7)}`, `dose-${at(8)}`], at(7.5));
 
   expect(cancel).toEqual([`dose-${at(8)}`]);
   expect(schedule).toMatchObject([

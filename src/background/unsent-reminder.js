@@ -1,8 +1,7 @@
 import { MINUTE } from '#domain/calendar/days.js';
 import { i18n } from '#src/i18n/i18n.js';
 
-import { UNSENT_REMINDER_ID } from './reminder-id.js';
-
+const UNSENT_REMINDER_ID = 'unsent-work';
 const REMIND_AFTER_MS = 30 * MINUTE;
 
 /** Sets the one reminder that work is unsent. The phone's lock screen can show it, so it says nothing about the work. */

@@ -5,7 +5,7 @@ const PREFIX = 'step-';
 // One at a time, or an older call could schedule a reminder for a timer that has just stopped.
 const inTurn = createQueue();
 
-export const isStepReminder = (id) => id.startsWith(PREFIX);
+const isStepReminder = (id) => id.startsWith(PREFIX);
 
 /** Sets a reminder for each coming step of the running `timers`, with `wordsFor(minute)`, and no others. It never rejects. */
 export const applyStepReminders = ({ clock, crashReports, reminders }, timers, wordsFor) =>

@@ -3,10 +3,11 @@ import { afterEach, beforeEach, expect, test } from 'vitest';
 import { createControls } from '#dev/stand-ins/controls.js';
 import { createReminders } from '#dev/stand-ins/reminders.js';
 import { DAY, MINUTE } from '#domain/calendar/days.js';
+import { MEDICATION_REMINDERS } from '#domain/reminders/reminder-changes.js';
 import { features } from '#src/features.js';
-import { applyReminders } from '#src/medications/reminders.js';
 import { applyStepReminders } from '#src/protocols/step-reminders.js';
 import { finishTimer, moveTimer, selectTimers, startTimer, stopTimer } from '#src/protocols/timer-thunks.js';
+import { applyReminders } from '#src/reminders/apply-reminders.js';
 
 import { createWorld } from './rig/world.js';
 
@@ -116,7 +117,7 @@ test("a step's reminder stays when the doses' reminders change, and goes at sign
   const services = { clock: world.time, reminders: createReminders(controls) };
 
   await applyStepReminders(services, [timer], (minute) => ({ minute }));
-  await applyReminders(services, []);
+  await applyReminders(services, MEDICATION_REMINDERS, []);
   expect(controls.get().reminders).toMatchObject([{ minute: 5, at: timer.startedAt + 5 * MINUTE }]);
 
   for (const clear of features.onLeave) await clear(services);
