@@ -2,6 +2,7 @@ import { behaviorEntities } from './behavior/entities.js';
 import { clientEntities } from './clients/entities.js';
 import { eventEntities } from './events/entities.js';
 import { goalEntities } from './goals/entities.js';
+import { groupEntities } from './groups/entities.js';
 import { medicationEntities } from './medications/entities.js';
 import { noteEntities } from './notes/entities.js';
 import { orderEntities } from './orders/entities.js';
@@ -20,6 +21,7 @@ export const allRows = {
   ...clientEntities,
   ...orderEntities,
   ...visitEntities,
+  ...groupEntities,
   ...medicationEntities,
   ...supplyEntities,
   ...noteEntities,

@@ -39,6 +39,8 @@
  * @property {boolean} [direct] The phone writes a new one straight to Firestore, which takes a `create` rule for it.
  * @property {Record<string, string>} [parents] The fields that name another record, each with that record's entity. The
  *   parent must exist, and no edit changes these fields.
+ * @property {string[]} [sharedParents] The entities among its `parents` whose record may be another client's. A record that
+ *   names this one may then name that parent too.
  * @property {string[]} [datedBy] The first of these fields that is set gives the record's `day`: the day of that instant, or
  *   the day of that parent.
  * @property {string} [happenedAt] The field with the instant at which it happened. One in the future is flagged.

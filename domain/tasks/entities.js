@@ -19,7 +19,7 @@ export const taskEntities = {
     schema: taskResultSchema,
     sinceFormat: 2,
     datedBy: ['dueFrom'],
-    parents: { visitId: 'visits', taskId: 'careTasks' },
+    parents: { visitId: 'visits', attendanceId: 'attendances', taskId: 'careTasks' },
     edits: 'latest',
     history: true,
     period: 'week',

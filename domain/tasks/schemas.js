@@ -33,6 +33,8 @@ export const taskSchema = record({
 
 export const taskResultSchema = careRecord({
   visitId: id,
+  // In a group visit, the client's attendance.
+  attendanceId: id.nullish(),
   taskId: id,
   ...taskWords,
   // The visit's start, or midnight on a later day of the visit. It gives the `day`, however late the result is entered.

@@ -5,7 +5,7 @@ import { spanProblem } from './corrections.js';
 import { visitSpan } from './visit-span.js';
 import { WHEREABOUTS } from './whereabouts.js';
 
-const service = {
+export const serviceFields = {
   clientName: z.string().min(1).max(401),
   programId: id,
   locationId: id,
@@ -14,7 +14,7 @@ const service = {
 
 // A punch without GPS has a time and no position. A correction has fields of its own, and never overwrites a punch.
 export const visitSchema = careRecord({
-  ...service,
+  ...serviceFields,
   status: z.enum(['open', 'closed', 'corrected']),
   inAt: instant.nullish(),
   inLat: latitude.nullish(),
@@ -37,7 +37,7 @@ export const visitSchema = careRecord({
 
 // A request has the day of the visit that it would change or make.
 export const timeRequestSchema = careRecord({
-  ...service,
+  ...serviceFields,
   // Absent for a visit that was never clocked.
   visitId: id.nullish(),
   // The first request for a visit that was never clocked. Set on later requests that change or withdraw that request.

@@ -8,7 +8,7 @@ export const waiverEntities = {
     datedBy: ['visitId'],
     correctable: ['units', 'serviceCode', 'voided', 'voidReason'],
     history: true,
-    parents: { visitId: 'visits' },
+    parents: { visitId: 'visits', attendanceId: 'attendances' },
     period: 'week',
     describe: ({ visitId, serviceCode }) => ({ visitId, what: serviceCode }),
   },

@@ -4,6 +4,8 @@ import { careRecord, id, longText, name, paragraph, wholeBetween } from '../reco
 
 export const waiverNoteSchema = careRecord({
   visitId: id,
+  // In a group visit, the client's attendance.
+  attendanceId: id.nullish(),
   serviceCode: name,
   units: wholeBetween(1, 10_000),
   activities: paragraph,

@@ -4,7 +4,9 @@ import union from 'lodash/union.js';
 
 import { MINUTE } from '../calendar/days.js';
 import { setUpAsOf, waiverOn } from '../clients/past-set-up.js';
-import { isClockedIn, isOpenTooLong, startDay, visitLength, visitSpan } from '../visits/visit-span.js';
+import { lengthOf, segmentsOf } from '../groups/care.js';
+import { isOfVisit } from '../groups/client-visits.js';
+import { isClockedIn, startDay, visitSpan } from '../visits/visit-span.js';
 
 const UNIT_MINUTES = 15;
 
@@ -17,12 +19,8 @@ const ROUNDINGS = {
 /** Null for a rounding that a later release added. So are the `most` and `left` that are worked out from it. */
 export const maxUnits = (minutes, rounding) => ROUNDINGS[rounding ?? 'started']?.(Math.max(0, minutes)) ?? null;
 
-// The time that a visit's notes may bill. An open visit offers its length so far, unless it looks forgotten.
-export function billableTime(visit, now) {
-  if (visit.deleted || isOpenTooLong(visit, now)) return 0;
-
-  return isClockedIn(visit) ? Math.max(0, now - visitSpan(visit).start) : visitLength(visit);
-}
+/** The time that a ClientVisit's notes may bill. An open visit offers its length so far, unless it looks forgotten. */
+export const billableTime = (visit, now) => lengthOf(segmentsOf(visit, now));
 
 /** The rounding rule for units that the program had when the visit began. */
 export const roundingOf = (visit, program) => setUpAsOf(program, visitSpan(visit).start)?.rounding ?? 'started';
@@ -48,9 +46,7 @@ export function visitUnits(visit, program, now) {
 /** A visit's units as { most, used, left }, where `used` counts the visit's notes other than `noteId`. */
 export function unitAllowance({ visit, program, notes, noteId, now }) {
   const most = visitUnits(visit, program, now);
-  const others = notes.filter(
-    (note) => note.visitId === visit.id && note.id !== noteId && !note.deleted && !note.voided,
-  );
+  const others = notes.filter((note) => isOfVisit(note, visit) && note.id !== noteId && !note.deleted && !note.voided);
   const used = sumBy(others, 'units');
 
   return { most, used, left: most === null ? null : Math.max(0, most - used) };
@@ -67,7 +63,9 @@ export function noteOutcome({ record, changes }, decision, { visit, program, not
   const current = notes.find(({ id }) => id === record.id);
   const note = decision === 'apply' ? { ...current, ...changes } : current;
   const units = note && !visit?.deleted ? unitsIn([note]) : 0;
-  const others = notes.filter((one) => one !== current && one.visitId === record.visitId);
+  const others = notes.filter(
+    (one) => one !== current && one.visitId === record.visitId && one.clientId === record.clientId,
+  );
 
   return { note, units, total: units + unitsIn(others), most: visit ? visitUnits(visit, program, now) : 0 };
 }

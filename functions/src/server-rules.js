@@ -2,6 +2,7 @@ import { behaviorServerRules } from './behavior/server-rules.js';
 import { clientServerRules } from './clients/server-rules.js';
 import { eventServerRules } from './events/server-rules.js';
 import { goalServerRules } from './goals/server-rules.js';
+import { groupServerRules } from './groups/server-rules.js';
 import { handoverSharedRules } from './handover/server-rules.js';
 import { medicationServerRules } from './medications/server-rules.js';
 import { orderServerRules } from './orders/server-rules.js';
@@ -22,6 +23,7 @@ export const serverRules = {
   ...clientServerRules,
   ...eventServerRules,
   ...goalServerRules,
+  ...groupServerRules,
   ...medicationServerRules,
   ...orderServerRules,
   ...readingServerRules,

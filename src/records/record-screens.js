@@ -40,6 +40,7 @@ export const recordScreens = {
   visits: ownScreen(routes.visit),
   timeRequests: ({ visitId, userId, day }) =>
     visitId ? [routes.visit, { id: visitId, day }] : [routes.timeHistory, { userId, from: day, to: day }],
+  attendances: ({ visitId, day }) => [routes.visit, { id: visitId, day }],
   waiverNotes: ownScreen(routes.waiverNote),
 
   notes: profileTab(routes.clientNotes),

@@ -23,6 +23,7 @@ const final = { create, change: { held: ['owner'] } };
 const MATRIX = {
   ...{ programs: setUp, clients: setUp, locations: setUp, medOrders: setUp, goals: setUp },
   ...{ visits: audited, medAdmins: audited, incidents: audited, readings: hers, notes: hers, goalTrials: hers },
+  attendances: { ...audited, create: { ...create, applied: ['owner', 'supervisor'] } },
   ...{ careTasks: setUp, taskResults: audited },
   ...{ holds: hers, omissions: hers, timeRequests: final, waiverNotes: audited, addenda: final },
   ...{ seriousEvents: hers, abuseReports: hers, supplyEntries: hers },
@@ -49,7 +50,12 @@ function fresh(entity, author, given) {
   const [id, at] = [randomId(), Date.now()];
   const sample = samples[entity]?.(stage.client.id, { at, day: stage.agency.day(), timezone });
   const ofVisit = { visitId: parents?.visitId };
-  const parent = { waiverNotes: ofVisit, taskResults: ofVisit, addenda: { medAdminId: parents?.doseId } }[entity];
+  const parent = {
+    waiverNotes: ofVisit,
+    taskResults: ofVisit,
+    attendances: ofVisit,
+    addenda: { medAdminId: parents?.doseId },
+  }[entity];
   const fields = { name: 'Respite', serviceCodes: [], programIds: [], ...sample, ...parent, id };
 
   return creation(
@@ -66,7 +72,10 @@ beforeAll(async () => {
   stage = await assembleCast();
   for (const entity of ['locations', 'medOrders', 'goals', 'careTasks'])
     await stage.agency.add(entity, samples[entity](stage.client.id));
-  parents = { visitId: (await stage.agency.add('visits')).id, doseId: (await stage.agency.add('medAdmins')).id };
+  parents = {
+    visitId: (await stage.agency.add('visits', {}, { author: stage.cast.owner.user })).id,
+    doseId: (await stage.agency.add('medAdmins')).id,
+  };
 });
 
 afterAll(() => stage.close());

@@ -55,6 +55,7 @@ const MATRIX = {
   notes: { ...ofClient, write: SERVING },
   goalTrials: { ...ofClient, write: SERVING },
   visitSummaries: ofClient,
+  attendances: ofClient,
   visits: { ...supervisors, ...own, get: ['owner', 'supervisor'] },
   timeRequests: { ...supervisors, ...own, get: ['owner', 'supervisor'] },
   abuseReports: { ...supervisors, ...own, get: ['owner', 'supervisor'] },

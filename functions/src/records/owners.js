@@ -11,13 +11,14 @@ export function workerOf(entity, record) {
 
 /**
  * Whether `child` may name `parent`, each given as { entity, record }. No record names another client's or another worker's.
- * Any record may name one of the agency's.
+ * Any record may name one of the agency's, or one of its row's `sharedParents`.
  */
 export function mayName(child, parent) {
   const { belongsTo } = entities[parent.entity];
   const { clientId } = child.record;
   const workerId = workerOf(child.entity, child.record);
 
+  if (entities[child.entity].sharedParents?.includes(parent.entity)) return true;
   if (belongsTo === 'client' && clientId) return parent.record.clientId === clientId;
   if (belongsTo === 'worker' && workerId) return workerOf(parent.entity, parent.record) === workerId;
 

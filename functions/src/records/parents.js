@@ -9,13 +9,23 @@ export const parentsOf = (entity, record) =>
     .map(([field, parent]) => ({ entity: parent, id: record[field] }))
     .filter(({ id }) => id);
 
-/** Whether every record that this one names is stored, and none is another client's or another worker's. */
+// Whether `child` names `parent` as one of its row's `sharedParents`.
+const shares = (child, parent) =>
+  entities[child.entity].sharedParents?.includes(parent.entity) &&
+  parentsOf(child.entity, child.record).some(({ entity, id }) => entity === parent.entity && id === parent.id);
+
+/**
+ * Whether every record that this one names is stored, and none is another client's or another worker's unless one of the
+ * others shares it.
+ */
 export async function parentsAgree(unit, entity, record) {
   const parents = await Promise.all(
     parentsOf(entity, record).map(async (parent) => ({ ...parent, record: await unit.get(parent.entity, parent.id) })),
   );
 
-  return parents.every((parent) => parent.record && mayName({ entity, record }, parent));
+  const mayBeNamed = (parent) => mayName({ entity, record }, parent) || parents.some((other) => shares(other, parent));
+
+  return parents.every((parent) => parent.record) && parents.every(mayBeNamed);
 }
 
 /** A record's day, by the instant or the parent that dates it. With neither, it is the day that the phone sent. */

@@ -4,10 +4,11 @@ import { sameValue } from '../../../domain/records/revisions.js';
 import { isClockedIn, visitSpan } from '../../../domain/visits/visit-span.js';
 import { billableCodes, isOutsideWaiver, waiverNoteFlags } from '../../../domain/waiver/waiver-units.js';
 import { findClientRecordsByDay } from '../clients/client-records.js';
+import { readClientVisit } from '../groups/client-visits.js';
 
 export const findVisitNotes = (unit, visitId) => unit.find('waiverNotes', [['visitId', '==', visitId]]);
 
-async function reflagNotes(unit, visitId, annotate) {
+export async function reflagNotes(unit, visitId, annotate) {
   for (const note of await findVisitNotes(unit, visitId)) await annotate(unit, 'waiverNotes', note);
 }
 
@@ -17,7 +18,7 @@ export const waiverNoteRules = {
   async gather(unit, { clientId, visitId, userId }) {
     const [client, visit, notes] = await Promise.all([
       unit.get('clients', clientId),
-      unit.get('visits', visitId),
+      readClientVisit(unit, { visitId, clientId }),
       findVisitNotes(unit, visitId),
     ]);
     const [program, author] = await Promise.all([

@@ -29,6 +29,11 @@ export const samples = {
     reason: 'Forgot to clock in',
   }),
 
+  attendances: (clientId) => ({
+    ...{ clientId, clientName: `${clientId} Vance`, programId: 'north', locationId: `${clientId}-home` },
+    stays: [{ from: null, to: null }],
+  }),
+
   medAdmins: (clientId, { at, day, timezone }) => ({
     clientId,
     day,

@@ -1,0 +1,19 @@
+import { care } from '../records/rows.js';
+import { isUnlistedService } from '../visits/visit-arrival.js';
+import { attendanceSchema } from './schemas.js';
+
+export const groupEntities = {
+  attendances: {
+    ...care,
+    schema: attendanceSchema,
+    sinceFormat: 2,
+    datedBy: ['visitId'],
+    parents: { visitId: 'visits', locationId: 'locations' },
+    sharedParents: ['visits'],
+    arrivalFlags: { unlistedService: isUnlistedService },
+    edits: 'kept',
+    history: true,
+    agencyDays: 35,
+    describe: ({ clientName, visitId }) => ({ clientName, visitId }),
+  },
+};
