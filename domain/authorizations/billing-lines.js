@@ -1,0 +1,149 @@
+import clamp from 'lodash/clamp.js';
+import groupBy from 'lodash/groupBy.js';
+import maxBy from 'lodash/maxBy.js';
+import orderBy from 'lodash/orderBy.js';
+import sortBy from 'lodash/sortBy.js';
+import sumBy from 'lodash/sumBy.js';
+import union from 'lodash/union.js';
+
+import { MINUTE } from '../calendar/days.js';
+import { authorizationFor, unitsLeftBefore } from './authorizations.js';
+import { billedMinutes, unitRuleOf, unitsOfVisit } from './units.js';
+
+/**
+ * What is billed for one client, day, code and group modifier.
+ *
+ * @typedef {object} BillingLine
+ * @property {string} id Made of those four, so it stays the same when the line's units or authorization change.
+ * @property {string} clientId
+ * @property {string} day
+ * @property {?string} serviceCode
+ * @property {?string} groupModifier
+ * @property {string[]} modifiers The authorization's, and then the group's.
+ * @property {'quarterHour' | 'hour' | 'day'} unitLength
+ * @property {number} minutes
+ * @property {number} units
+ * @property {?object} authorization
+ * @property {LinePart[]} parts
+ */
+
+/**
+ * One visit's share of a line.
+ *
+ * @typedef {object} LinePart
+ * @property {string} visitId
+ * @property {?string} attendanceId
+ * @property {string} userId
+ * @property {string} programId
+ * @property {number} minutes
+ * @property {number} units
+ * @property {number} minutesBefore The client's earlier minutes of that service and day.
+ */
+
+const timeIn = (segments) => sumBy(segments, ({ from, to }) => to - from);
+
+const modifierFor = (groupSize, { groupModifiers }) =>
+  maxBy(
+    groupModifiers.filter(({ size }) => size <= groupSize),
+    'size',
+  )?.modifier ?? null;
+
+// A visit is rounded as a whole and its units are then shared out, so a resident's coming and going neither adds a unit nor
+// loses one. Units that are left over go to the largest remainders.
+function shareByModifier(segments, units, rule) {
+  const shares = Object.values(groupBy(segments, ({ groupSize }) => modifierFor(groupSize, rule))).map((own) => {
+    const exact = (units * timeIn(own)) / timeIn(segments);
+
+    return {
+      groupModifier: modifierFor(own[0].groupSize, rule),
+      minutes: timeIn(own) / MINUTE,
+      units: Math.floor(exact),
+      remainder: exact % 1,
+    };
+  });
+  const spare = units - sumBy(shares, 'units');
+
+  return orderBy(shares, 'remainder', 'desc').map(({ groupModifier, minutes, units: whole }, rank) => ({
+    groupModifier,
+    minutes,
+    units: whole + (rank < spare ? 1 : 0),
+  }));
+}
+
+// The lines of one client, day and code.
+function linesOfService(care, { programs, authorizations }) {
+  const { clientId, day, serviceCode = null } = care[0];
+  let minutesSoFar = 0;
+
+  const shares = sortBy(care, ({ segments }) => segments[0].from, 'visitId').flatMap((one) => {
+    const { visitId, attendanceId = null, userId, programId, segments } = one;
+    const rule = unitRuleOf(programs[programId], serviceCode, segments[0].from);
+    const [minutes, minutesBefore] = [billedMinutes(timeIn(segments)), minutesSoFar];
+
+    minutesSoFar += minutes;
+
+    return shareByModifier(segments, unitsOfVisit(minutes, rule, minutesBefore) ?? 0, rule).map(
+      ({ groupModifier, ...share }) => ({
+        rule,
+        groupModifier,
+        part: { visitId, attendanceId, userId, programId, minutesBefore, ...share },
+      }),
+    );
+  });
+
+  return Object.values(groupBy(shares, 'groupModifier')).map((own) => {
+    const { rule, groupModifier } = own[0];
+    const parts = own.map(({ part }) => part);
+    const authorization = authorizationFor({ serviceCode, day, groupModifier }, authorizations, rule) ?? null;
+
+    return {
+      id: [clientId, day, serviceCode, groupModifier].join('|'),
+      ...{ clientId, day, serviceCode, groupModifier, authorization, parts },
+      modifiers: union(authorization?.modifiers, groupModifier ? [groupModifier] : []),
+      unitLength: rule.unitLength,
+      minutes: sumBy(parts, 'minutes'),
+      units: sumBy(parts, 'units'),
+    };
+  });
+}
+
+/**
+ * Turns care into what is billed for it. Pass all of a client's care on a day, since a day's visits may be rounded together.
+ *
+ * @param {object[]} care Each client's part in each visit, with its `segments`.
+ * @param {{ programs: Record<string, object>, authorizations: object[] }} setUp The programs are by id.
+ * @returns {BillingLine[]} In order of client, day, code and modifier.
+ */
+export function billingLines(care, { programs, authorizations }) {
+  const byClient = groupBy(authorizations, 'clientId');
+  const services = groupBy(
+    care.filter(({ segments }) => timeIn(segments) > 0),
+    ({ clientId, day, serviceCode }) => [clientId, day, serviceCode].join('|'),
+  );
+  const lines = Object.values(services).flatMap((own) =>
+    linesOfService(own, { programs, authorizations: byClient[own[0].clientId] ?? [] }),
+  );
+
+  return sortBy(lines, 'id');
+}
+
+/**
+ * Gives each line `unitsOver`: how many of its units pass its authorization's limit, in all or for the week. Earlier days
+ * count as the server has totalled them, so the lines need not go back to the authorization's start.
+ */
+export function withUnitsOver(lines, weekStart) {
+  const usedThatDay = new Map();
+
+  return lines.map((line) => {
+    const { authorization, day, units } = line;
+
+    if (!authorization) return { ...line, unitsOver: 0 };
+
+    const key = `${authorization.id}|${day}`;
+    const used = (usedThatDay.get(key) ?? 0) + units;
+
+    usedThatDay.set(key, used);
+
+    return { ...line, unitsOver: clamp(used - unitsLeftBefore(authorization, day, weekStart), 0, units) };
+  });
+}
