@@ -1,3 +1,4 @@
+import { authorizationEntities } from './authorizations/entities.js';
 import { behaviorEntities } from './behavior/entities.js';
 import { clientEntities } from './clients/entities.js';
 import { eventEntities } from './events/entities.js';
@@ -31,6 +32,7 @@ export const allRows = {
   ...goalEntities,
   ...taskEntities,
   ...waiverEntities,
+  ...authorizationEntities,
   ...reviewEntities,
   ...standingEntities,
 };

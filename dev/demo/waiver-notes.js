@@ -1,6 +1,6 @@
+import { maxUnits } from '#domain/authorizations/units.js';
 import { HOUR, MINUTE } from '#domain/calendar/days.js';
 import { visitLength } from '#domain/visits/visit-span.js';
-import { maxUnits } from '#domain/waiver/waiver-units.js';
 
 // For each client, the texts of her waiver notes as [activities, response].
 const ACCOUNTS = {

@@ -7,7 +7,7 @@ export const clientEntities = {
   programs: {
     ...agencySetUp,
     schema: programSchema,
-    lists: ['serviceCodes', 'serviceNames'],
+    lists: ['serviceCodes', 'serviceNames', 'serviceRules'],
     describe: ({ name }) => ({ what: name }),
   },
   clients: { ...setUp, schema: clientSchema, lists: ['allergies', 'programIds', ...ABOUT_LISTS] },

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { aboutFields } from '../about/schemas.js';
+import { serviceRuleSchema } from '../authorizations/schemas.js';
 import { protocolFields } from '../protocols/schemas.js';
 import { readingLimitFields } from '../readings/schemas.js';
 import { between, day, id, instant, latitude, longitude, name, record, shortText } from '../records/fields.js';
@@ -16,6 +17,7 @@ export const programSchema = record({
     .array(z.object({ code: name, name }))
     .max(1000)
     .nullish(),
+  serviceRules: z.array(serviceRuleSchema).max(1000).nullish(),
   rounding: z.enum(UNIT_ROUNDINGS).default('started'),
   archived: z.boolean().default(false),
 });

@@ -2,22 +2,11 @@ import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import union from 'lodash/union.js';
 
-import { MINUTE } from '../calendar/days.js';
+import { billedMinutes, maxUnits } from '../authorizations/units.js';
 import { setUpAsOf, waiverOn } from '../clients/past-set-up.js';
 import { lengthOf, segmentsOf } from '../groups/care.js';
 import { isOfVisit } from '../groups/client-visits.js';
 import { isClockedIn, startDay, visitSpan } from '../visits/visit-span.js';
-
-const UNIT_MINUTES = 15;
-
-const ROUNDINGS = {
-  started: (minutes) => Math.ceil(minutes / UNIT_MINUTES),
-  'eight-minute': (minutes) => Math.floor((minutes + UNIT_MINUTES - 8) / UNIT_MINUTES),
-  completed: (minutes) => Math.floor(minutes / UNIT_MINUTES),
-};
-
-/** Null for a rounding that a later release added. So are the `most` and `left` that are worked out from it. */
-export const maxUnits = (minutes, rounding) => ROUNDINGS[rounding ?? 'started']?.(Math.max(0, minutes)) ?? null;
 
 /** The time that a ClientVisit's notes may bill. An open visit offers its length so far, unless it looks forgotten. */
 export const billableTime = (visit, now) => lengthOf(segmentsOf(visit, now));
@@ -33,15 +22,9 @@ export const isBilled = (note) => !note.deleted && !note.voided && !note.flags?.
 
 export const unitsIn = (notes) => sumBy(notes.filter(isBilled), 'units');
 
-/**
- * The most units that a visit may bill. Seconds past a whole minute start no unit, so a visit shown as 45 minutes never
- * bills four.
- */
-export function visitUnits(visit, program, now) {
-  const minutes = billableTime(visit, now) / MINUTE;
-
-  return maxUnits(Math.floor(minutes) || minutes, roundingOf(visit, program));
-}
+/** The most units that a visit may bill. Null for a rule that a later release added. */
+export const visitUnits = (visit, program, now) =>
+  maxUnits(billedMinutes(billableTime(visit, now)), roundingOf(visit, program));
 
 /** A visit's units as { most, used, left }, where `used` counts the visit's notes other than `noteId`. */
 export function unitAllowance({ visit, program, notes, noteId, now }) {

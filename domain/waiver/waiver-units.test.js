@@ -1,7 +1,8 @@
 import { describe, expect, test } from 'vitest';
 
+import { maxUnits } from '../authorizations/units.js';
 import { MINUTE } from '../calendar/days.js';
-import { isOutsideWaiver, maxUnits, unitAllowance, visitUnits, waiverNoteFlags } from './waiver-units.js';
+import { isOutsideWaiver, unitAllowance, visitUnits, waiverNoteFlags } from './waiver-units.js';
 
 const visitOf = (minutes, more) => ({
   id: 'v',

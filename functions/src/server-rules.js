@@ -1,3 +1,4 @@
+import { authorizationServerRules } from './authorizations/server-rules.js';
 import { behaviorServerRules } from './behavior/server-rules.js';
 import { clientServerRules } from './clients/server-rules.js';
 import { eventServerRules } from './events/server-rules.js';
@@ -19,6 +20,7 @@ import { waiverServerRules } from './waiver/server-rules.js';
  * @type {Record<string, import('./records/rules.js').ServerRules>}
  */
 export const serverRules = {
+  ...authorizationServerRules,
   ...behaviorServerRules,
   ...clientServerRules,
   ...eventServerRules,

@@ -1,6 +1,7 @@
 import about from '../../locales/en/about.json';
 import agency from '../../locales/en/agency.json';
 import auth from '../../locales/en/auth.json';
+import authorizations from '../../locales/en/authorizations.json';
 import behavior from '../../locales/en/behavior.json';
 import checklist from '../../locales/en/checklist.json';
 import clock from '../../locales/en/clock.json';
@@ -40,6 +41,7 @@ export const en = {
   about,
   agency,
   auth,
+  authorizations,
   behavior,
   checklist,
   clock,

@@ -1,6 +1,7 @@
 import about from '../../locales/es/about.json';
 import agency from '../../locales/es/agency.json';
 import auth from '../../locales/es/auth.json';
+import authorizations from '../../locales/es/authorizations.json';
 import behavior from '../../locales/es/behavior.json';
 import checklist from '../../locales/es/checklist.json';
 import clock from '../../locales/es/clock.json';
@@ -40,6 +41,7 @@ export const es = {
   about,
   agency,
   auth,
+  authorizations,
   behavior,
   checklist,
   clock,

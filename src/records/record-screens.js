@@ -42,6 +42,7 @@ export const recordScreens = {
     visitId ? [routes.visit, { id: visitId, day }] : [routes.timeHistory, { userId, from: day, to: day }],
   attendances: ({ visitId, day }) => [routes.visit, { id: visitId, day }],
   waiverNotes: ownScreen(routes.waiverNote),
+  authorizations: ({ clientId }) => [routes.client, { clientId }],
 
   notes: profileTab(routes.clientNotes),
   addenda: ({ medAdminId, waiverNoteId, day, clientId }) => [

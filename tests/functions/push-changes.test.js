@@ -24,7 +24,7 @@ const MATRIX = {
   ...{ programs: setUp, clients: setUp, locations: setUp, medOrders: setUp, goals: setUp },
   ...{ visits: audited, medAdmins: audited, incidents: audited, readings: hers, notes: hers, goalTrials: hers },
   attendances: { ...audited, create: { ...create, applied: ['owner', 'supervisor'] } },
-  ...{ careTasks: setUp, taskResults: audited },
+  ...{ authorizations: setUp, careTasks: setUp, taskResults: audited },
   ...{ holds: hers, omissions: hers, timeRequests: final, waiverNotes: audited, addenda: final },
   ...{ seriousEvents: hers, abuseReports: hers, supplyEntries: hers },
 };

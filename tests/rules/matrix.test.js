@@ -45,6 +45,7 @@ const MATRIX = {
   medAdmins: ofClient,
   omissions: ofClient,
   incidents: ofClient,
+  authorizations: ofClient,
   careTasks: ofClient,
   taskResults: ofClient,
   readings: ofClient,

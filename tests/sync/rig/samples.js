@@ -66,6 +66,11 @@ export const samples = {
   }),
   seriousEvents: (clientId, { at }) => ({ clientId, eventType: 'fall', at }),
   abuseReports: (clientId, { at }) => ({ clientId, eventType: 'abuse', at }),
+  authorizations: (clientId) => ({
+    clientId,
+    ...{ payer: 'Medicaid', authorizationNo: 'PA-1', serviceCode: 'T1019', modifiers: [] },
+    ...{ firstDay: '2020-01-01', lastDay: '2099-12-31', totalUnits: 100 },
+  }),
   careTasks: (clientId) => ({ id: `${clientId}-task`, clientId, taskType: 'bathing', weekdays: [1, 2, 3, 4, 5, 6, 7] }),
   taskResults: (clientId, { at }) => ({
     clientId,
