@@ -16,8 +16,9 @@ import { createServerClient } from './server.js';
 const POLL_WITHOUT_LISTENERS = 5 * MINUTE;
 // Nothing tells a phone that the server has been updated, so work that waits for that is offered again this often.
 const RETRY_OUTDATED_SERVER = 30 * MINUTE;
+
 // Failures that are no fault of the app, and so are not reported as crashes.
-const ORDINARY_FAILURES = [...OFFLINE_CODES, SIGN_IN_LAPSED, 'stopped', 'signed-out', 'denied', 'wiped'];
+export const ORDINARY_FAILURES = [...OFFLINE_CODES, SIGN_IN_LAPSED, 'stopped', 'signed-out', 'denied', 'wiped'];
 
 /**
  * @typedef {object} UserData The signed-in user, and what the phone stores for her.

@@ -5,6 +5,7 @@ import { entities } from '#domain/records/registry.js';
 import { reports } from '#domain/reports/reports.js';
 import { makeReport } from '#functions/reports/make-report.js';
 import { auditQuery } from '#src/review/review-thunks.js';
+import { openItemsQueries } from '#src/review/urgent-news.js';
 import { downloadStages, isLatestJob, jobQuery } from '#src/sync/download-plan.js';
 import { latestQuery } from '#src/sync/latest-records.js';
 import { changesQuery, streamsOf } from '#src/sync/streams.js';
@@ -98,6 +99,7 @@ export const SOURCES = {
     clauses: 'userIds array-contains, clientId ==, at >=, at <=, by at',
     queries: combinations({ userId: [null, 'me'], clientId: [null, 'client'] }).map((filter) => auditQuery(filter)),
   },
+  'src/review/urgent-news.js': { clauses: 'status ==, receivedAt >=', queries: openItemsQueries(0) },
   'functions/src/clients/client-records.js': {
     clauses: 'mattersUntil >=, clientId ==, clientId ==',
     queries: ['holds', 'medOrders'].map((collection) => shape(collection, 'clientId ==', 'mattersUntil >=')),
