@@ -107,7 +107,7 @@ service cloud.firestore {
         allow read: if collection in [
             'clients', 'locations', 'medOrders', 'goals', 'holds', 'visitSummaries', 'medAdmins', 'omissions',
             'notes', 'incidents', 'readings', 'seriousEvents', 'goalTrials', 'waiverNotes', 'addenda',
-            'authorizations', 'careTasks', 'taskResults', 'supplyEntries', 'attendances'
+            'authorizations', 'careTasks', 'shiftPlans', 'taskResults', 'supplyEntries', 'attendances'
           ] && serves(resource.data.clientId);
 
         // readers: 'supervisors', and the audit trail, which has no row because no phone keeps it

@@ -9,6 +9,7 @@ import { noteEntities } from './notes/entities.js';
 import { orderEntities } from './orders/entities.js';
 import { readingEntities } from './readings/entities.js';
 import { reviewEntities } from './review/entities.js';
+import { shiftEntities } from './shifts/entities.js';
 import { standingEntities } from './standing/entities.js';
 import { supplyEntities } from './supplies/entities.js';
 import { taskEntities } from './tasks/entities.js';
@@ -21,6 +22,7 @@ export const allRows = {
   ...teamEntities,
   ...clientEntities,
   ...orderEntities,
+  ...shiftEntities,
   ...visitEntities,
   ...groupEntities,
   ...medicationEntities,

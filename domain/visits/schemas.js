@@ -15,6 +15,8 @@ export const serviceFields = {
 // A punch without GPS has a time and no position. A correction has fields of its own, and never overwrites a punch.
 export const visitSchema = careRecord({
   ...serviceFields,
+  // The shift that she clocked in for, if any; see domain/shifts/shift-visits.js.
+  shiftId: id.nullish(),
   status: z.enum(['open', 'closed', 'corrected']),
   inAt: instant.nullish(),
   inLat: latitude.nullish(),

@@ -9,6 +9,7 @@ import { medicationServerRules } from './medications/server-rules.js';
 import { orderServerRules } from './orders/server-rules.js';
 import { readingServerRules } from './readings/server-rules.js';
 import { reviewSharedRules } from './review/server-rules.js';
+import { shiftServerRules } from './shifts/server-rules.js';
 import { supplyServerRules } from './supplies/server-rules.js';
 import { taskServerRules } from './tasks/server-rules.js';
 import { visitServerRules } from './visits/server-rules.js';
@@ -29,6 +30,7 @@ export const serverRules = {
   ...medicationServerRules,
   ...orderServerRules,
   ...readingServerRules,
+  ...shiftServerRules,
   ...supplyServerRules,
   ...taskServerRules,
   ...visitServerRules,

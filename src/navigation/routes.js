@@ -14,6 +14,11 @@ export const routes = {
   timeCorrection: 'TimeCorrection', // { id, day }
   pinFromPunch: 'PinFromPunch', // { id, day } of a visit
 
+  schedule: 'Schedule', // { day?, clientId?, workerId? }
+  shift: 'Shift', // { shiftId }
+  shiftEditor: 'ShiftEditor', // { shiftId, andLater? }, or for a new one { day?, clientId?, workerId? }
+  shiftCover: 'ShiftCover', // { shiftId }
+
   asNeededDay: 'AsNeededDay', // { clientId, orderId, day }
   doseList: 'DoseList', // { status: 'pending' | 'due' | 'overdue' | 'given' | 'refused', userId? }
   checklist: 'Checklist', // { clientId, day, scheduledAt }

@@ -1,3 +1,4 @@
+import { shiftIdOf } from '#domain/shifts/shift-ids.js';
 import { routes } from '#src/navigation/routes.js';
 
 const ownScreen =
@@ -36,6 +37,8 @@ export const recordScreens = {
   medAdmins: ownScreen(routes.dose),
   supplyEntries: ownScreen(routes.supplyEntry),
   omissions: (omission) => (omission.slotId ? slotScreen : profileTab(routes.clientMedications))(omission),
+
+  shiftPlans: ({ patternId, shiftDay }) => [routes.shift, { shiftId: shiftIdOf(patternId, shiftDay) }],
 
   visits: ownScreen(routes.visit),
   timeRequests: ({ visitId, userId, day }) =>

@@ -24,12 +24,21 @@ const MATRIX = {
   ...{ programs: setUp, clients: setUp, locations: setUp, medOrders: setUp, goals: setUp },
   ...{ visits: audited, medAdmins: audited, incidents: audited, readings: hers, notes: hers, goalTrials: hers },
   attendances: { ...audited, create: { ...create, applied: ['owner', 'supervisor'] } },
-  ...{ authorizations: setUp, careTasks: setUp, taskResults: audited },
+  ...{ authorizations: setUp, shiftPlans: setUp, careTasks: setUp, taskResults: audited },
   ...{ holds: hers, omissions: hers, timeRequests: final, waiverNotes: audited, addenda: final },
   ...{ seriousEvents: hers, abuseReports: hers, supplyEntries: hers },
 };
 
-const VOIDED = ['holds', 'omissions', 'supplyEntries', 'readings', 'seriousEvents', 'abuseReports', 'waiverNotes'];
+const VOIDED = [
+  'shiftPlans',
+  'holds',
+  'omissions',
+  'supplyEntries',
+  'readings',
+  'seriousEvents',
+  'abuseReports',
+  'waiverNotes',
+];
 
 let stage, parents;
 
@@ -56,7 +65,8 @@ function fresh(entity, author, given) {
     attendances: ofVisit,
     addenda: { medAdminId: parents?.doseId },
   }[entity];
-  const fields = { name: 'Respite', serviceCodes: [], programIds: [], ...sample, ...parent, id };
+  const ofProgram = entity === 'shiftPlans' && { programId: stage.client.programIds[0] };
+  const fields = { name: 'Respite', serviceCodes: [], programIds: [], ...sample, ...parent, ...ofProgram, id };
 
   return creation(
     entity,

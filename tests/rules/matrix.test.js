@@ -46,6 +46,7 @@ const MATRIX = {
   omissions: ofClient,
   incidents: ofClient,
   authorizations: ofClient,
+  shiftPlans: ofClient,
   careTasks: ofClient,
   taskResults: ofClient,
   readings: ofClient,

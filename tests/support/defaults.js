@@ -2,7 +2,7 @@ import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
 
 import { DEFAULT_CONTROLS } from '#dev/stand-ins/controls.js';
-import { dayOf, HOUR } from '#domain/calendar/days.js';
+import { dayOf, HOUR, WEEKDAYS } from '#domain/calendar/days.js';
 
 /** The default position of both a test's phone and a client's location. */
 export const HOME = DEFAULT_CONTROLS.position;
@@ -57,6 +57,20 @@ export const defaults = {
       ...outcome,
       ...fields,
       clientId: order.clientId,
+    };
+  },
+
+  // An open pattern from 9:00 to 13:00 every day from the day of `at`. A change, which has a `patternId`, is taken as given.
+  async shiftPlans(fields, { parent, at, timezone }) {
+    if (fields.patternId) return fields;
+
+    const client = await parent('clients', { id: fields.clientId });
+    const place = await parent('locations', fields.locationId ? { id: fields.locationId } : { clientId: client.id });
+
+    return {
+      ...{ programId: client.programIds[0], locationId: place.id },
+      ...{ startDate: dayOf(at, timezone), weekdays: WEEKDAYS, start: '09:00', end: '13:00' },
+      ...fields,
     };
   },
 

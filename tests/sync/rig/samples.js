@@ -13,6 +13,13 @@ export const samples = {
     versions: [FIRST_VERSION],
   }),
 
+  shiftPlans: (clientId, { day }) => ({
+    clientId,
+    programId: 'north',
+    locationId: `${clientId}-home`,
+    ...{ startDate: day, weekdays: [1, 2, 3, 4, 5, 6, 7], start: '09:00', end: '13:00' },
+  }),
+
   visits: (clientId, { at }) => ({
     clientId,
     clientName: `${clientId} Vance`,

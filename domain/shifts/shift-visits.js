@@ -1,0 +1,68 @@
+import groupBy from 'lodash/groupBy.js';
+import sortBy from 'lodash/sortBy.js';
+
+import { HOUR, MINUTE } from '../calendar/days.js';
+import { placeIdOf } from '../clients/places.js';
+import { visitSpan } from '../visits/visit-span.js';
+
+// A clock-in up to this long before a shift can be for it.
+const EARLIEST_START = 2 * HOUR;
+
+// A visit that runs on into the next shift for no longer than this has only ended late.
+const OVERRUN = 15 * MINUTE;
+
+function fitsInTime(shift, visit) {
+  const { start, end } = visitSpan(visit);
+
+  return start < shift.endAt && (end === null ? start >= shift.startAt - EARLIEST_START : end > shift.startAt);
+}
+
+// The shift that a visit names, or else the one that fits best: her own before anybody else's, and then the nearest in time.
+function firstShiftOf(visit, shifts) {
+  const fitting = shifts.filter((shift) => fitsInTime(shift, visit));
+
+  return (
+    shifts.find(({ id }) => id === visit.shiftId) ??
+    sortBy(
+      fitting,
+      ({ workerId }) => workerId !== visit.userId,
+      ({ startAt }) => Math.abs(startAt - visitSpan(visit).start),
+    )[0]
+  );
+}
+
+// A worker who stays on for her next shift with the same client does not clock in again.
+function withFollowing(shift, visit, shifts) {
+  const stayed = (visitSpan(visit).end ?? Infinity) > shift.endAt + OVERRUN;
+  const next = stayed && shifts.find(({ workerId, startAt }) => workerId === visit.userId && startAt === shift.endAt);
+
+  return next ? [shift, ...withFollowing(next, visit, shifts)] : [shift];
+}
+
+/**
+ * Which visits serve which shifts, as a Map from a shift's id to its visits. A shift that nobody has come to is not in it, and a
+ * cancelled one never is. Pass all of the clients' shifts and not one worker's, or a visit could be matched to the wrong one.
+ *
+ * @param {import('./shifts.js').Shift[]} shifts
+ * @param {object[]} visits
+ * @param {Map<string, object>} locationsById By which a visit to any resident serves her house's shift.
+ * @returns {Map<string, object[]>}
+ */
+export function visitsByShift(shifts, visits, locationsById) {
+  const byServed = groupBy(
+    shifts.filter(({ cancelled }) => !cancelled),
+    ({ placeId, clientId }) => (placeId ? `place ${placeId}` : `client ${clientId}`),
+  );
+  const served = new Map();
+
+  for (const visit of visits.filter(({ deleted }) => !deleted)) {
+    const placeId = placeIdOf(locationsById.get(visit.locationId) ?? { id: visit.locationId });
+    const possible = [...(byServed[`client ${visit.clientId}`] ?? []), ...(byServed[`place ${placeId}`] ?? [])];
+    const first = firstShiftOf(visit, possible);
+
+    for (const { id } of first ? withFollowing(first, visit, possible) : [])
+      served.set(id, [...(served.get(id) ?? []), visit]);
+  }
+
+  return served;
+}

@@ -1,0 +1,24 @@
+import max from 'lodash/max.js';
+
+import { newRecord } from '../../../domain/records/new-record.js';
+import { changeTo, workerTerms } from '../../../domain/shifts/shift-changes.js';
+import { randomId } from '../records/stored.js';
+import { findPlansFor } from './read-shifts.js';
+
+/**
+ * Gives one shift to `worker`, or with null opens it, by a change in the name of `actor`. It has no effect on a shift that has
+ * ended. `commit` is the one that server rules are handed. Gives the stored change.
+ */
+export async function reassignShift(unit, shift, { worker, actor, reason, commit }) {
+  const plans = await findPlansFor(unit, shift);
+  // Plans that arrive together count in the order of `createdAt`, so this one must be the newest.
+  const at = max([unit.now, ...plans.map((plan) => (plan.firstReceivedAt === unit.now ? plan.createdAt + 1 : 0))]);
+  const changes = newRecord('shiftPlans', changeTo(shift, workerTerms(worker), { plans }), {
+    id: randomId(),
+    author: actor,
+    at,
+    timezone: unit.agency.timezone,
+  });
+
+  return commit(unit, { entity: 'shiftPlans', before: null, changes, actor, reason });
+}

@@ -1,0 +1,3 @@
+import { shiftPlanRules } from './shift-plans.js';
+
+export const shiftServerRules = { shiftPlans: shiftPlanRules };
