@@ -11,7 +11,8 @@ const LASTING_FAILURES = ['format-newer', 'key-missing'];
  * Opens and closes the workspace (storage, sync and store) of the person whom the session's profile names. At most one is
  * open, and whatever a closed one still reports is ignored, because someone else may have the phone by then.
  */
-export function createCurrentWorkspace(services, features, state, { onSignInNeeded, onDeactivated, onUnsentChange }) {
+export function createCurrentWorkspace(services, features, state, handlers) {
+  const { onSignInNeeded, onDeactivated, onUnsentChange, onSupervisorChange } = handlers;
   const { crashReports, lifecycle } = services;
   let workspace = null;
   // The `{ user, agency }` of the last sign-in, until a workspace has opened and stored it.
@@ -58,6 +59,8 @@ export function createCurrentWorkspace(services, features, state, { onSignInNeed
         workspace = opened;
         unstoredAccount = undefined;
         workspace.start({ inBackground: lifecycle.current() === 'background' });
+        // The role comes first, since it decides whether an empty outbox ends the background runs.
+        workspace.watchSupervisor(whileOpen(onSupervisorChange));
         workspace.watchUnsent(whileOpen(onUnsentChange));
         workspace.watchActive(whileOpen(onActiveChange));
         state.apply(events.vaultChanged('open'));

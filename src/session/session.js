@@ -3,6 +3,7 @@ import { withDeadline } from '#src/errors/deadline.js';
 import { createQueue } from '#src/storage/task-queue.js';
 import { wipeVault } from '#src/storage/vault.js';
 import { signInRenewed } from '#src/store/sync-status.js';
+import { ORDINARY_FAILURES } from '#src/sync/engine.js';
 
 import { createCurrentWorkspace } from './current-workspace.js';
 import { watchIdle } from './idle-watch.js';
@@ -29,15 +30,18 @@ export function createSession(services, features) {
   // Sign-ins and wipes run one at a time, so that one person's wipe can never erase the next person's records.
   const inTurn = createQueue();
   const unsentListeners = new Set();
+  const supervisorListeners = new Set();
   let idle;
   // The person whose wipe has begun and not ended.
   let leavingUserId = null;
 
   const reportUnsent = (counts) => unsentListeners.forEach((listener) => listener(counts));
+  const reportSupervisor = (isSupervisor) => supervisorListeners.forEach((listener) => listener(isSupervisor));
   const workspace = createCurrentWorkspace(services, features, state, {
     onSignInNeeded: requireSignIn,
     onDeactivated: leaveDeactivated,
     onUnsentChange: reportUnsent,
+    onSupervisorChange: reportSupervisor,
   });
 
   function requireSignIn(userId) {
@@ -107,6 +111,7 @@ export function createSession(services, features) {
     leavingUserId = userId;
     await workspace.close();
     await (wiping ? wiping.wipe() : wipeVault(services, userId));
+    reportSupervisor(false);
     reportUnsent({ waiting: 0, refused: 0 });
     for (const clear of features.onLeave) await clear(services);
     await backend.auth.signOut();
@@ -183,6 +188,9 @@ export function createSession(services, features) {
     /** @param {(counts: import('#src/store/workspace.js').UnsentCounts) => void} listener */
     onUnsentChange: (listener) => void unsentListeners.add(listener),
 
+    /** @param {(isSupervisor: boolean) => void} listener Told whenever someone's records open, and when her role changes. */
+    onSupervisorChange: (listener) => void supervisorListeners.add(listener),
+
     needsSignIn() {
       const { startUp, profile } = state.getState();
 
@@ -192,6 +200,15 @@ export function createSession(services, features) {
     // Tries once to send the outbox, and fetches nothing. It ends within the 30 seconds that a background run gets.
     async push() {
       if (workspace.get()) await withDeadline(clock, ANSWER_TIMEOUT_MS, workspace.get().pushNow()).catch(() => {});
+    },
+
+    // Dispatches a thunk that asks the server something, within the same 30 seconds. The next run repeats one that fails.
+    async runBriefly(thunk) {
+      if (!workspace.get()) return;
+
+      await withDeadline(clock, ANSWER_TIMEOUT_MS, workspace.get().store.dispatch(thunk)).catch((error) => {
+        if (!ORDINARY_FAILURES.includes(error.code)) crashReports.capture(error, 'background');
+      });
     },
 
     // Tries to send everything, and gives whether the server answered.

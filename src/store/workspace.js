@@ -1,6 +1,7 @@
 import { combineSlices, configureStore, createSelector } from '@reduxjs/toolkit';
 import sumBy from 'lodash/sumBy.js';
 
+import { isSupervisor } from '#domain/records/access.js';
 import { openAccountStore } from '#src/storage/account-store.js';
 import { openDraftStore } from '#src/storage/draft-store.js';
 import { openRecordStore } from '#src/storage/record-store.js';
@@ -111,6 +112,9 @@ export async function openWorkspace(services, features, { userId, agencyId, acco
 
     // Whether the agency has the user as active, going by the last that the server said.
     watchActive: (listener) => watch(({ storage }) => storage.account.user.active, listener),
+
+    watchSupervisor: (listener) =>
+      watch(({ storage }) => storage.account.user.active && isSupervisor(storage.account.user), listener),
 
     async wipe() {
       await engine.stop();

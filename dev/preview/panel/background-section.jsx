@@ -7,7 +7,7 @@ export function BackgroundSection() {
     <section>
       <h2>Background</h2>
       <Toggle label="App in background" name="background" />
-      <p>{wakeRequested ? 'The app has work to send.' : 'The app has nothing to send.'}</p>
+      <p>{wakeRequested ? 'The app has asked for background runs.' : 'The app needs no background run.'}</p>
       <button onClick={() => set({ backgroundRuns: backgroundRuns + 1 })}>Run the background task</button>
     </section>
   );

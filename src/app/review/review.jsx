@@ -1,5 +1,5 @@
 import map from 'lodash/map.js';
-import { useDeferredValue, useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
@@ -8,12 +8,14 @@ import { Button } from '#src/components/button.jsx';
 import { FilterChips } from '#src/components/filter-chips.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { RecordList } from '#src/components/record-list.jsx';
+import { ReminderNotice } from '#src/components/reminders/reminder-notice.jsx';
 import { ReviewCard } from '#src/components/review/review-card.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useSyncStatus } from '#src/hooks/use-sync-status.js';
 import { routes } from '#src/navigation/routes.js';
 import { lookForMissedDoses } from '#src/review/review-thunks.js';
 import { useItemWords } from '#src/review/use-item-words.js';
+import { useNoteSeen } from '#src/review/use-note-seen.js';
 import { useReviewEvents } from '#src/review/use-review-events.js';
 
 export function ReviewScreen({ navigation }) {
@@ -25,7 +27,7 @@ export function ReviewScreen({ navigation }) {
   const { online, error, lastSyncAt } = useSyncStatus();
   const [topic, setTopic] = useState('all');
   const count = events.records.length;
-  const shown = eventsOnTopic(events.records, topic);
+  const shown = useMemo(() => eventsOnTopic(events.records, topic), [events.records, topic]);
   const routineCount = shown.filter(isRoutineEvent).length;
   // A screen that opens with a footer draws its whole body in the first frame, so the button comes a frame later.
   const offersClearing = useDeferredValue(routineCount > 1, false);
@@ -53,6 +55,7 @@ export function ReviewScreen({ navigation }) {
     />
   );
 
+  useNoteSeen(shown);
   useEffect(() => {
     dispatch(lookForMissedDoses());
   }, [dispatch]);
@@ -67,6 +70,7 @@ export function ReviewScreen({ navigation }) {
       <RecordList
         data={shown}
         empty={count > 0 ? noneOnTopic : none}
+        footer={<ReminderNotice blocked={t('review:notification.blocked')} />}
         header={
           count > 0 ? (
             <FilterChips label={t('review:topics')} options={options} value={topic} onChange={setTopic} />

@@ -1,5 +1,6 @@
 import { createBackground } from '#dev/stand-ins/background.js';
 import { createControls } from '#dev/stand-ins/controls.js';
+import { createDevice } from '#dev/stand-ins/device.js';
 import { createLifecycle } from '#dev/stand-ins/lifecycle.js';
 import { createReminders } from '#dev/stand-ins/reminders.js';
 import { MINUTE } from '#domain/calendar/days.js';
@@ -59,6 +60,7 @@ export function createSessionPhone(world) {
       browserSignIn: { authorize: async () => ({}) },
       cipher: { ...cipher, stretch: async (secret, salt) => salt + secret },
       clock: { ...clock, uptime: time.now },
+      device: createDevice(controls),
       lifecycle: { ...createLifecycle(controls), ...lifecycle },
       reminders: createReminders(controls),
     };
