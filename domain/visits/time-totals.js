@@ -1,12 +1,9 @@
 import { addDays, dayOf, instantOf } from '../calendar/days.js';
 import { visitLength, visitSpan } from './visit-span.js';
 
-// A visit's time as [day, milliseconds] pairs, cut at the agency's midnights.
-export function dayShares(visit, timezone) {
-  const { start, end } = visitSpan(visit);
+// The time between two instants as [day, milliseconds] pairs, cut at the agency's midnights.
+export function spanShares({ start, end }, timezone) {
   const shares = [];
-
-  if (visitLength(visit) === 0) return shares;
 
   for (let from = start, day = dayOf(start, timezone); from < end; day = addDays(day, 1)) {
     const until = dayOf(end, timezone) === day ? end : Math.min(end, instantOf(addDays(day, 1), '00:00', timezone));
@@ -17,6 +14,8 @@ export function dayShares(visit, timezone) {
 
   return shares;
 }
+
+export const dayShares = (visit, timezone) => (visitLength(visit) === 0 ? [] : spanShares(visitSpan(visit), timezone));
 
 // Exact milliseconds by day. Rounding is for display only.
 export function dailyTotals(visits, timezone) {

@@ -20,7 +20,6 @@ export function mayName(child, parent) {
 
   if (entities[child.entity].sharedParents?.includes(parent.entity)) return true;
   if (belongsTo === 'client' && clientId) return parent.record.clientId === clientId;
-  if (belongsTo === 'worker' && workerId) return workerOf(parent.entity, parent.record) === workerId;
 
-  return true;
+  return !workerId || (workerOf(parent.entity, parent.record) ?? workerId) === workerId;
 }

@@ -5,21 +5,33 @@ import sumBy from 'lodash/sumBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 
 import { dayOf, daysFrom } from '../../../../domain/calendar/days.js';
+import { overtimeDaysFor, workWeeks } from '../../../../domain/pay/overtime.js';
+import { paidDays, sumPaid } from '../../../../domain/pay/paid-time.js';
 import { workerIdOf } from '../../../../domain/team/identity.js';
 import { foldName } from '../../../../domain/typing/fold-text.js';
-import { overtimeDaysFor, workWeeks } from '../../../../domain/visits/overtime.js';
-import { dailyTotals } from '../../../../domain/visits/time-totals.js';
 import { visitLength, visitSpan } from '../../../../domain/visits/visit-span.js';
+import { payQueries } from '../../pay/pay-queries.js';
 import { toCsv } from '../../reports/csv.js';
-import { clockOf, decimal, duration, hundredths, joinNonEmpty } from '../../reports/format.js';
-import { causeTitle, formatProposal, formatSpan, timeQueries, unresolvedIn } from './unresolved.js';
-
-const VISIT_FIELDS = [
-  ...['id', 'userId', 'authorName', 'clientName', 'status', 'deleted'],
-  ...['inAt', 'outAt', 'correctedInAt', 'correctedOutAt'],
-];
+import { clockOf, decimal, duration, hundredths, joinNonEmpty, labelled } from '../../reports/format.js';
+import { causeTitle, formatProposal, formatSpan, unresolvedIn } from './unresolved.js';
 
 const hours = (ms) => (ms == null ? null : decimal(hundredths(ms)));
+
+// What a row has besides visits, for which the file has no columns.
+function payNotes(row) {
+  const list = (parts, spell) =>
+    joinNonEmpty(
+      Object.entries(parts).map(([figure, name]) => row[figure] > 0 && `${spell(row[figure])} ${name}`),
+      ', ',
+    );
+  const included = { travel: 'hours of travel', training: 'hours of training', meeting: 'hours of meetings' };
+
+  return [
+    labelled('Includes', list({ ...included, double: 'hours at double time' }, hours)),
+    labelled('Leaves out', list({ sleep: 'hours of agreed sleep', overlap: 'hours in two visits at once' }, hours)),
+    labelled('Miles', list({ travelMiles: 'between clients', clientMiles: 'with clients' }, String)),
+  ];
+}
 
 const COLUMNS = {
   Row: ({ kind }) => kind,
@@ -33,7 +45,7 @@ const COLUMNS = {
   'Hours and minutes': ({ ms }) => (ms == null ? null : duration(ms)),
   'Unresolved visits': ({ unresolved }) => unresolved,
   Client: ({ clientName }) => clientName,
-  Note: ({ notes = [] }) => joinNonEmpty(notes, '. '),
+  Note: (row) => joinNonEmpty([...payNotes(row), ...(row.notes ?? [])], '. '),
   'Employee number': ({ worker }) => worker?.employeeNo,
 };
 
@@ -48,16 +60,16 @@ function roundingNotes(total, parts, partsName) {
 }
 
 function totalRow(kind, parts, partsName, fields) {
-  const total = { ms: sumBy(parts, 'ms'), overtime: sumBy(parts, 'overtime') };
+  const total = { ...sumPaid(parts), overtime: sumBy(parts, 'overtime'), double: sumBy(parts, 'double') };
 
   return { kind, ...total, ...fields, notes: [...roundingNotes(total, parts, partsName), ...(fields.notes ?? [])] };
 }
 
-function weekRows(part, totals) {
+function weekRows(part, paid) {
   const { week, from, to, earlier } = part;
   const days = daysFrom(from, to)
-    .filter((day) => totals[day])
-    .map((day) => ({ kind: 'Day', from: day, to: day, ms: totals[day] }));
+    .filter((day) => paid[day])
+    .map((day) => ({ kind: 'Day', from: day, to: day, ...paid[day] }));
   const notes = [
     (from !== week.from || to !== week.to) && `Part of the work week ${week.from} to ${week.to}`,
     earlier > 0 && `${hours(earlier)} hours before this period count toward its 40`,
@@ -86,32 +98,41 @@ function unresolvedRow(items, timezone) {
 }
 
 // The first row is the worker's total.
-function workerRows({ visits = [], unresolved = [] }, period, { timezone, weekStart }) {
-  const totals = dailyTotals(visits, timezone);
-  const weeks = workWeeks(totals, period, weekStart).filter(({ ms }) => ms > 0);
+function workerRows({ visits = [], entries = [], unresolved = [] }, period, agency) {
+  const { timezone } = agency;
+  const paid = paidDays({ visits, entries }, timezone);
+  // The file has one column for all hours that are not regular, so double time is part of it.
+  const weeks = workWeeks(paid, period, agency)
+    .filter(({ from, to }) => daysFrom(from, to).some((day) => paid[day]))
+    .map((week) => ({ ...week, overtime: week.overtime + week.double }));
   const listed = Object.values(groupBy(unresolved, 'visitId')).map((items) => unresolvedRow(items, timezone));
 
   return [
     totalRow('Worker total', weeks, 'weeks', { ...period, unresolved: listed.length }),
-    ...weeks.flatMap((week) => weekRows(week, totals)),
+    ...weeks.flatMap((week) => weekRows(week, paid)),
     ...listed,
   ];
 }
 
 export async function timesheet({ source, agency, now, period }) {
   const deciding = overtimeDaysFor(period, agency.weekStart);
-  const found = await source.read(timeQueries(deciding, VISIT_FIELDS));
+  const found = await source.read(payQueries(deciding));
   const unresolved = unresolvedIn(found, deciding, agency.timezone);
   const subjectOf = ({ visit, proposed }) => visit ?? proposed;
   const users = keyBy(found.users, 'id');
   const visitsOf = groupBy(found.visits, 'userId');
+  const entriesOf = groupBy(found.entries, 'userId');
   const unresolvedOf = groupBy(unresolved, (item) => subjectOf(item).userId);
-  const workers = uniqBy([...found.visits, ...unresolved.map(subjectOf)], 'userId').map(
+  const workers = uniqBy([...found.visits, ...found.entries, ...unresolved.map(subjectOf)], 'userId').map(
     ({ userId, authorName }) => users[userId] ?? { id: userId, displayName: authorName },
   );
   const sheets = sortBy(workers, ({ displayName }) => foldName(displayName), 'id')
     .map((worker) =>
-      workerRows({ visits: visitsOf[worker.id], unresolved: unresolvedOf[worker.id] }, period, agency).map((row) => ({
+      workerRows(
+        { visits: visitsOf[worker.id], entries: entriesOf[worker.id], unresolved: unresolvedOf[worker.id] },
+        period,
+        agency,
+      ).map((row) => ({
         ...row,
         worker,
       })),
