@@ -7,6 +7,7 @@ import { groupEntities } from './groups/entities.js';
 import { medicationEntities } from './medications/entities.js';
 import { noteEntities } from './notes/entities.js';
 import { orderEntities } from './orders/entities.js';
+import { payEntities } from './pay/entities.js';
 import { readingEntities } from './readings/entities.js';
 import { reviewEntities } from './review/entities.js';
 import { shiftEntities } from './shifts/entities.js';
@@ -24,6 +25,7 @@ export const allRows = {
   ...orderEntities,
   ...shiftEntities,
   ...visitEntities,
+  ...payEntities,
   ...groupEntities,
   ...medicationEntities,
   ...supplyEntities,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { overtimeRulesSchema } from '../pay/schemas.js';
 import { name, phoneNumber } from '../records/fields.js';
 
 /** The fields of the agency's document that supervisors change. docs/agency-settings.md has the steps for adding one. */
@@ -7,6 +8,7 @@ export const agencySettingsSchema = z.object({
   name: name.max(120, 'validation:tooLong'),
   onCallPhone: phoneNumber.nullable(),
   showFirstSteps: z.boolean(),
+  overtimeRules: overtimeRulesSchema.nullable(),
 });
 
 // What a setting means in a document that was stored without it.

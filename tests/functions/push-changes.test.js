@@ -6,7 +6,7 @@ import { newRecord } from '#domain/records/new-record.js';
 import { entities } from '#domain/records/registry.js';
 import { randomId } from '#functions/records/stored.js';
 import { creation, edit } from '#src/sync/changes.js';
-import { assembleCast, expecting } from '#tests/support/cast.js';
+import { ACTIVE, assembleCast, expecting } from '#tests/support/cast.js';
 import { samples } from '#tests/sync/rig/samples.js';
 
 const SERVING = ['owner', 'colleague', 'supervisor'];
@@ -26,10 +26,12 @@ const MATRIX = {
   attendances: { ...audited, create: { ...create, applied: ['owner', 'supervisor'] } },
   ...{ authorizations: setUp, shiftPlans: setUp, careTasks: setUp, taskResults: audited },
   ...{ holds: hers, omissions: hers, timeRequests: final, waiverNotes: audited, addenda: final },
+  timeEntries: { ...hers, create: { ...create, applied: ACTIVE } },
   ...{ seriousEvents: hers, abuseReports: hers, supplyEntries: hers },
 };
 
 const VOIDED = [
+  'timeEntries',
   'shiftPlans',
   'holds',
   'omissions',

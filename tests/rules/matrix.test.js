@@ -59,6 +59,7 @@ const MATRIX = {
   visitSummaries: ofClient,
   attendances: ofClient,
   visits: { ...supervisors, ...own, get: ['owner', 'supervisor'] },
+  timeEntries: { ...supervisors, ...own, get: ['owner', 'supervisor'] },
   timeRequests: { ...supervisors, ...own, get: ['owner', 'supervisor'] },
   abuseReports: { ...supervisors, ...own, get: ['owner', 'supervisor'] },
   conflicts: { ...supervisors, ...own, get: ['owner', 'supervisor'] },

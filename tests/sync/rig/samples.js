@@ -41,6 +41,8 @@ export const samples = {
     stays: [{ from: null, to: null }],
   }),
 
+  timeEntries: (_, { at }) => ({ timeType: 'training', startAt: at - HOUR, endAt: at }),
+
   medAdmins: (clientId, { at, day, timezone }) => ({
     clientId,
     day,
