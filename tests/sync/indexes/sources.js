@@ -120,6 +120,10 @@ export const SOURCES = {
     clauses: 'clientId ==, readingType ==, day >=, bowelCheckAt <=',
     queries: [shape('readings', 'clientId ==', 'readingType ==', 'day >='), shape('clients', 'bowelCheckAt <=')],
   },
+  'functions/src/shifts/read-shifts.js': {
+    clauses: 'patternId ==, onlyThisDay ==, patternId ==, startDate ==, ? ==, mattersUntil >=',
+    queries: ['workerId ==', 'patternId =='].map((filter) => shape('shiftPlans', filter, 'mattersUntil >=')),
+  },
   'functions/src/supplies/counts.js': {
     clauses: 'orderId ==, at >=, at <=, orderId ==, givenAt >=, givenAt <=',
     queries: [shape('supplyEntries', 'orderId ==', 'at >='), shape('medAdmins', 'orderId ==', 'givenAt >=')],
