@@ -2,12 +2,15 @@ import { z } from 'zod';
 
 import { overtimeRulesSchema } from '../pay/schemas.js';
 import { name, phoneNumber } from '../records/fields.js';
+import { reasonCodeList } from './reason-codes.js';
 
 /** The fields of the agency's document that supervisors change. docs/agency-settings.md has the steps for adding one. */
 export const agencySettingsSchema = z.object({
   name: name.max(120, 'validation:tooLong'),
   onCallPhone: phoneNumber.nullable(),
   showFirstSteps: z.boolean(),
+  correctionCodes: reasonCodeList.nullable(),
+  missedVisitCodes: reasonCodeList.nullable(),
   overtimeRules: overtimeRulesSchema.nullable(),
 });
 

@@ -5,10 +5,11 @@ import { LONGEST_VISIT, MOST_DAYS_MOVED } from './visit-span.js';
 export const wholeMinute = (at) => (at == null ? null : Math.floor(at / MINUTE) * MINUTE);
 
 /** The changes that correct only a visit's start. An open visit stays open, and an ended visit keeps its end. */
-export const startCorrection = (start, { userId, reason }) => ({
+export const startCorrection = (start, { userId, reason, reasonCode = null }) => ({
   correctedInAt: wholeMinute(start),
   correctedBy: userId,
   correctionReason: reason,
+  correctionCode: reasonCode,
 });
 
 /** The changes that correct both of a visit's times. The original punches are kept in their own fields. */
@@ -18,7 +19,13 @@ export const correction = ({ start, end }, author) => ({
   status: 'corrected',
 });
 
-export const NO_CORRECTION = { correctedInAt: null, correctedOutAt: null, correctedBy: null, correctionReason: null };
+export const NO_CORRECTION = {
+  correctedInAt: null,
+  correctedOutAt: null,
+  correctedBy: null,
+  correctionReason: null,
+  correctionCode: null,
+};
 
 /**
  * Why typed times are not valid for a visit, or null if they are. `day` is that of the visit being changed, if there is

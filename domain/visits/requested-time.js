@@ -48,10 +48,14 @@ export const waitingRequests = (requests) =>
   withReplacements(requests).filter((request) => requestState(request) === 'waiting');
 
 /** The changes that a request asks for in its visit. A request without an end moves only the start. */
-export const requestedChanges = (request, approver = {}) => ({
-  ...(request.outAt == null ? startCorrection(request.inAt, approver) : correction(visitSpan(request), approver)),
-  deleted: false,
-});
+export function requestedChanges(request, approver = {}) {
+  const author = { ...approver, reasonCode: request.reasonCode };
+
+  return {
+    ...(request.outAt == null ? startCorrection(request.inAt, author) : correction(visitSpan(request), author)),
+    deleted: false,
+  };
+}
 
 /**
  * The visit as it would be if `request` were approved. A visit that was never clocked is not in `visits`, and is made

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { reasonCode } from '../agency/reason-codes.js';
 import { careRecord, id, instant, latitude, longitude, longText, paragraph, shortText } from '../records/fields.js';
 import { spanProblem } from './corrections.js';
 import { visitSpan } from './visit-span.js';
@@ -35,6 +36,7 @@ export const visitSchema = careRecord({
   correctedOutAt: instant.nullish(),
   correctedBy: id.nullish(),
   correctionReason: longText.nullish(),
+  correctionCode: reasonCode.nullish(),
 });
 
 // A request has the day of the visit that it would change or make.
@@ -49,6 +51,7 @@ export const timeRequestSchema = careRecord({
   // Absent when only the start of a running visit is asked for.
   outAt: instant.nullish(),
   reason: paragraph,
+  reasonCode: reasonCode.nullish(),
 }).refine((request) => !spanProblem(visitSpan(request), { endOptional: Boolean(request.visitId) }), {
   path: ['outAt'],
   error: 'validation:invalid',

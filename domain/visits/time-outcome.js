@@ -30,6 +30,8 @@ function appliedChanges(visit, changes, decider) {
     const author = {
       userId: changes.correctedBy ?? decider.userId,
       reason: changes.correctionReason ?? decider.reason,
+      // An edit has only the fields that it changed, so one without a code kept the visit's.
+      reasonCode: 'correctionCode' in changes ? changes.correctionCode : visit.correctionCode,
     };
 
     return { ...others, ...correction(visitSpan({ ...visit, ...changes }), author), deleted: false };

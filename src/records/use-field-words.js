@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { REASON_CODE_FIELDS, reasonCodesText } from '#domain/agency/reason-codes.js';
 import { toldText } from '#domain/events/events.js';
 import { STEP_FIELDS } from '#domain/protocols/protocols.js';
 import { feetIn } from '#domain/visits/feet-and-miles.js';
@@ -74,6 +75,7 @@ export function useFieldWords() {
     if (field === 'serviceNames') return value.map(({ code, name }) => `${code}: ${name}`).join('\n');
     if (field === 'weekdays') return daysLabel(format, value);
     if (field === 'programIds') return value.map((id) => programs.get(id)?.name).join(', ');
+    if (REASON_CODE_FIELDS.includes(field)) return reasonCodesText([value].flat());
     if (STEP_FIELDS.includes(field)) return stepsText(t, value);
     if (DAY_FIELDS.includes(field)) return format.date(value);
 

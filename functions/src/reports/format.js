@@ -1,6 +1,7 @@
 import memoize from 'lodash/memoize.js';
 import moment from 'moment-timezone';
 
+import { REASON_CODE_FIELDS, reasonCodeText } from '../../../domain/agency/reason-codes.js';
 import { HOUR, MINUTE } from '../../../domain/calendar/days.js';
 import { toldText } from '../../../domain/events/events.js';
 import { WHEREABOUTS_FIELDS } from '../../../domain/visits/whereabouts.js';
@@ -69,6 +70,7 @@ export function formatChangedFields({ before, after }, clock) {
     if (value == null || value === '') return 'none';
     if (typeof value === 'boolean') return value ? 'yes' : 'no';
     if (field === 'at' || field.endsWith('At')) return clock.short(value);
+    if (REASON_CODE_FIELDS.includes(field)) return reasonCodeText(value);
     if (field === 'told') return toldText(value, choiceTitle, clock.short).replaceAll('\n', '; ') || 'nobody';
 
     return CHOICE_FIELDS.includes(field) ? choiceTitle(value) : value;

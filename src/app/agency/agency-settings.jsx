@@ -2,11 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
+import { reasonCodesText } from '#domain/agency/reason-codes.js';
 import { agencySettingsSchema, settingsOf } from '#domain/agency/settings.js';
 import { phoneNumber } from '#domain/records/fields.js';
 import { changedFields, valuesOf } from '#domain/records/revisions.js';
 import { updateAgency } from '#src/agency/agency-thunks.js';
+import { typedReasonCodes } from '#src/agency/reason-code-forms.js';
 import { FixedSettings } from '#src/components/agency/fixed-settings.jsx';
+import { ReasonCodeLists } from '#src/components/agency/reason-code-lists.jsx';
 import { PhoneField } from '#src/forms/phone-field.jsx';
 import { optional } from '#src/forms/schema.js';
 import { ServerFormScreen } from '#src/forms/server-form-screen.jsx';
@@ -38,8 +41,12 @@ export function AgencySettingsScreen() {
   }
 
   const form = useAppForm({
-    schema,
-    defaultValues: original,
+    schema: schema.extend({ correctionCodes: typedReasonCodes(t), missedVisitCodes: typedReasonCodes(t) }),
+    defaultValues: {
+      ...original,
+      correctionCodes: reasonCodesText(original.correctionCodes),
+      missedVisitCodes: reasonCodesText(original.missedVisitCodes),
+    },
     async onSave(values) {
       await dispatch(updateAgency(valuesOf(values, changedFields(seen, values)), seen)).catch(quoteCrossed);
       toast(t('agency:settings.saved'));
@@ -64,6 +71,7 @@ export function AgencySettingsScreen() {
         name="onCallPhone"
       />
       <ToggleField control={control} label={t('fields:name.showFirstSteps')} name="showFirstSteps" />
+      <ReasonCodeLists control={control} />
       <FixedSettings />
     </ServerFormScreen>
   );

@@ -39,9 +39,9 @@ function CorrectionForm({ visit }) {
   const form = useTimesForm({
     visit,
     draftKey: `timeCorrection/${visit.id}`,
-    async onSave({ reason, ...times }) {
+    async onSave({ reason, reasonCode, ...times }) {
       await dispatch(
-        editRecord('visits', visit, correction(visitSpan(times), { userId: user.id, reason }), { reason }),
+        editRecord('visits', visit, correction(visitSpan(times), { userId: user.id, reason, reasonCode }), { reason }),
       );
       toast(t('history:correction.done'));
     },

@@ -75,6 +75,7 @@ function RequestForm({ visit, earlier, known }) {
     defaultValues: {
       choice: pick(earlier, CHOICE_FIELDS),
       ...pickBy(pick(earlier, 'inAt', 'outAt', 'reason')),
+      reasonCode: earlier?.reasonCode?.code ?? null,
       ...Object.fromEntries(missed.map(({ side, at }) => [`${side}At`, at])),
       ...known,
     },

@@ -43,6 +43,7 @@ export function RequestCard({ request, day = request.day, ms, names = [] }) {
     !startOnly && words.span(request, day),
     ms < visitLength(asked) && t('history:request.partOf', { duration: format.duration(visitLength(asked)) }),
     `“${request.reason}”`,
+    request.reasonCode && t('agency:reasonCodes.line', request.reasonCode),
   ].filter(Boolean);
   const changeable = state === 'waiting' && request.userId === user.id && request.sync !== 'refused';
   const late = request.flags?.includes('withdrawnLate');

@@ -1,9 +1,11 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { settingsOf } from '#domain/agency/settings.js';
 import { dayOf } from '#domain/calendar/days.js';
 import { requestedChanges } from '#domain/visits/requested-time.js';
 import { visitLength } from '#domain/visits/visit-span.js';
+import { ReasonCodeField } from '#src/components/agency/reason-code-field.jsx';
 import { DateTimeField } from '#src/forms/date-time-field.jsx';
 import { TextField } from '#src/forms/text-field.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
@@ -20,12 +22,12 @@ import { OverlapNotices } from './overlap-notices.jsx';
  */
 export function TimesFields({ control, userId, visitId, startOnly = false, reasonHint }) {
   const { t } = useTranslation();
-  const { timezone } = useAccount().agency;
+  const { agency } = useAccount();
   const format = useFormat();
   const now = useNow();
   const [inAt, typedEnd] = useWatch({ control, name: ['inAt', 'outAt'] });
   const outAt = startOnly ? now : typedEnd;
-  const day = isTime(inAt) ? dayOf(inAt, timezone) : undefined;
+  const day = isTime(inAt) ? dayOf(inAt, agency.timezone) : undefined;
   const around = useTimeAround({ userId, day });
   const typed = day && isTime(outAt) && { id: visitId, userId, day, ...requestedChanges({ inAt, outAt }) };
   const length = typed ? visitLength(typed) : 0;
@@ -43,6 +45,7 @@ export function TimesFields({ control, userId, visitId, startOnly = false, reaso
         />
       )}
       {length > 0 ? <OverlapNotices around={around} visit={typed} /> : null}
+      <ReasonCodeField codes={settingsOf(agency).correctionCodes} control={control} />
       <TextField multiline control={control} hint={reasonHint} label={t('common:reason')} name="reason" />
     </>
   );

@@ -16,7 +16,7 @@ export function VisitSummary({ visit }) {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useVisitWords();
-  const { inAt, outAt, status, correctionReason } = visit;
+  const { inAt, outAt, status, correctionReason, correctionCode } = visit;
   const day = startDay(visit, useAccount().agency.timezone);
   const corrected = isCorrected(visit);
 
@@ -46,6 +46,7 @@ export function VisitSummary({ visit }) {
               : t('history:visit.clocked', { span: words.span({ inAt, outAt, status }, day) })}
           </Text>
           <Text variant="detail">{t('review:history.reason', { reason: correctionReason })}</Text>
+          {correctionCode ? <Text variant="detail">{t('agency:reasonCodes.line', correctionCode)}</Text> : null}
         </Column>
       ) : null}
       <SyncBadge record={visit} />
