@@ -12,6 +12,9 @@ export const SHARED_FIELDS = ['address', 'lat', 'lng', 'radiusM'];
 // Two pins for one address that are farther apart than this are taken for two homes, such as in different towns.
 const SAME_HOME_M = 150;
 
+// About 30 metres: two pins dropped on one house.
+const SAME_PLACE_DEGREES = 0.0003;
+
 /** The coordinates of a location that has only an address. They are numbers because a 1.0.0 app crashes without them. */
 export const NO_PIN = { lat: 0, lng: 0 };
 
@@ -34,6 +37,11 @@ export const isSamePlace = (one, other) =>
   Boolean(addressKey(one)) &&
   addressKey(one) === addressKey(other) &&
   (!hasPin(one) || !hasPin(other) || distanceM(one, other) <= SAME_HOME_M);
+
+/** Whether a worker at `location` is also at `other`, going by their pins or their addresses. */
+export const isAtPlaceOf = (other, location) =>
+  (hasPin(other) && Math.hypot(other.lat - location.lat, other.lng - location.lng) <= SAME_PLACE_DEGREES) ||
+  (Boolean(addressKey(location)) && addressKey(other) === addressKey(location));
 
 /** The SHARED_FIELDS of a location once it shares the place of `other`. A pin is not lost if only the newcomer has one. */
 export const valuesOnSharing = (location, other) => ({

@@ -4,7 +4,7 @@ import uniq from 'lodash/uniq.js';
 
 import { dayOf } from '../calendar/days.js';
 import { isClockedIn, isOpenTooLong, visitLength, visitSpan } from '../visits/visit-span.js';
-import { clientVisits } from './client-visits.js';
+import { clientVisits, wasPresent } from './client-visits.js';
 import { staysWithin, WHOLE_VISIT } from './stays.js';
 
 /**
@@ -59,7 +59,7 @@ export function segmentsOf(visit, now) {
   const { start } = visitSpan(visit);
   const span = { start, end: start + countedLength(visit, now) };
   const own = staysWithin(visit.stays ?? WHOLE_VISIT, span);
-  const all = [...own, ...(visit.othersStays ?? []).flatMap((stays) => staysWithin(stays, span))];
+  const all = [...own, ...staysWithin(visit.othersStays ?? [], span)];
   const edges = sortBy(uniq(all.flatMap(({ from, to }) => [from, to])));
   const countAt = (stays, at) => stays.filter(({ from, to }) => from <= at && at < to).length;
 
@@ -100,5 +100,5 @@ export function careOf(visit, { timezone, now }) {
  */
 export const careGiven = ({ visits, attendances }, moment) =>
   clientVisits(visits, attendances)
-    .filter(({ deleted, stays }) => !deleted && stays?.length !== 0)
+    .filter((visit) => !visit.deleted && wasPresent(visit))
     .map((visit) => careOf(visit, moment));

@@ -5,7 +5,8 @@ import union from 'lodash/union.js';
 import uniqBy from 'lodash/uniqBy.js';
 import without from 'lodash/without.js';
 
-import { WHOLE_VISIT } from './stays.js';
+import { visitSpan } from '../visits/visit-span.js';
+import { staysWithin, WHOLE_VISIT } from './stays.js';
 
 /**
  * A visit as one of its clients had it. It has the visit's id, worker, punches and corrections, with this client's own
@@ -15,7 +16,7 @@ import { WHOLE_VISIT } from './stays.js';
  * @typedef {object} ClientVisit
  * @property {string} [attendanceId] Absent for the client whom the punch names, until she has an attendance.
  * @property {import('./stays.js').Stay[]} [stays] When she was present.
- * @property {import('./stays.js').Stay[][]} [othersStays] When each of the others was.
+ * @property {import('./stays.js').Stay[]} [othersStays] The stays of all the others, in one list.
  */
 
 const SERVICE_FIELDS = ['clientId', 'clientName', 'programId', 'locationId'];
@@ -49,7 +50,7 @@ function membersOf(visit, attendances) {
   const first = attended.find(({ clientId }) => clientId === visit.clientId) ?? { ...visit, stays: WHOLE_VISIT };
   const members = [first, ...without(attended, first)];
 
-  return members.map((member) => ({ ...member, othersStays: without(members, member).map(({ stays }) => stays) }));
+  return members.map((member) => ({ ...member, othersStays: without(members, member).flatMap(({ stays }) => stays) }));
 }
 
 /**
@@ -76,3 +77,16 @@ export const isOfVisit = (record, { id, clientId }) => record.visitId === id && 
 
 /** The fields by which a new record names its ClientVisit. The server takes a housemate's record only with all three. */
 export const visitLink = ({ id, clientId, attendanceId }) => ({ clientId, visitId: id, attendanceId });
+
+/** False for a ClientVisit whose client was ticked by mistake. */
+export const wasPresent = ({ stays }) => stays?.length !== 0;
+
+/** A ClientVisit's span from when she first came to when she last left. `end` is null until there is one. */
+export function presentSpan(visit) {
+  const { start, end } = visitSpan(visit);
+  const stays = staysWithin(visit.stays ?? [], { start, end: end ?? Infinity });
+
+  if (stays.length === 0) return { start, end };
+
+  return { start: stays[0].from, end: Number.isFinite(stays.at(-1).to) ? stays.at(-1).to : null };
+}

@@ -1,3 +1,4 @@
+import { isAtPlaceOf } from '../clients/places.js';
 import { care } from '../records/rows.js';
 import { isUnlistedService } from '../visits/visit-arrival.js';
 import { attendanceSchema } from './schemas.js';
@@ -10,7 +11,10 @@ export const groupEntities = {
     datedBy: ['visitId'],
     parents: { visitId: 'visits', locationId: 'locations' },
     sharedParents: ['visits'],
-    arrivalFlags: { unlistedService: isUnlistedService },
+    arrivalFlags: {
+      unlistedService: isUnlistedService,
+      notHousemate: (attendance, { location, visitLocation }) => !isAtPlaceOf(location, visitLocation),
+    },
     edits: 'kept',
     history: true,
     agencyDays: 35,

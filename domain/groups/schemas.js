@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { careRecord, id, instant } from '../records/fields.js';
+import { careRecord, id, instant, longText } from '../records/fields.js';
 import { serviceFields } from '../visits/schemas.js';
 import { areInOrder, MOST_STAYS } from './stays.js';
 
@@ -13,4 +13,6 @@ export const attendanceSchema = careRecord({
     .array(z.object({ from: instant.nullable(), to: instant.nullable() }))
     .max(MOST_STAYS)
     .refine(areInOrder, 'validation:invalid'),
+  // Why a supervisor added her to a worker's visit.
+  reason: longText.nullish(),
 });

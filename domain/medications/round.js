@@ -1,5 +1,5 @@
 import { DAY } from '../calendar/days.js';
-import { addressKey, hasPin } from '../clients/places.js';
+import { isAtPlaceOf } from '../clients/places.js';
 import { orderState, versionAt } from '../orders/order-versions.js';
 import { dosesOf } from '../orders/time-keys.js';
 import { stillCounts } from '../records/voiding.js';
@@ -9,9 +9,6 @@ import { awaitsEntry, DOSE_WINDOW, statusOf } from './slot-status.js';
 
 // An unrecorded dose leaves the round as the next day's comes due, so that the two are never offered together.
 const CARRIED_FOR = DAY - DOSE_WINDOW;
-
-// About 30 metres: two pins dropped on one house.
-const SAME_PLACE_DEGREES = 0.0003;
 
 const justMovedPastMidnight = (slot) =>
   dosesOf(versionAt(slot.order, slot.scheduledAt - DAY)).some(
@@ -82,9 +79,7 @@ export const asNeededOrders = (orders, now, timezone) =>
  * resident, so the records are matched by pin or address.
  */
 export function clientIdsAt(location, locations) {
-  const address = addressKey(location);
-  const near = (one) => hasPin(one) && Math.hypot(one.lat - location.lat, one.lng - location.lng) <= SAME_PLACE_DEGREES;
-  const shared = locations.filter((one) => !one.archived && (near(one) || (address && addressKey(one) === address)));
+  const shared = locations.filter((one) => !one.archived && isAtPlaceOf(one, location));
 
   return [...new Set([location, ...shared].map(({ clientId }) => clientId))];
 }

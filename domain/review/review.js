@@ -62,6 +62,8 @@ const NOT_URGENT = [
   'withdrawnLate',
   'overlap',
   'visitRemoved',
+  'lateAttendance',
+  'notHousemate',
   'overUnits',
   'colleaguesVisit',
   'outsideWaiver',

@@ -6,6 +6,7 @@ import sortBy from 'lodash/sortBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 
 import { dayOf, daysFrom, instantOf, weekdayOf } from '../calendar/days.js';
+import { presentSpan, visitLink } from '../groups/client-visits.js';
 import { isClockedIn, LONGEST_VISIT, visitSpan } from '../visits/visit-span.js';
 import { TASK_TYPES, TASK_WORDS } from './schemas.js';
 
@@ -28,14 +29,17 @@ const keyOf = ({ day, taskId }) => `${day}/${taskId}`;
 export const inTaskOrder = (tasks) => sortBy(tasks, [typeRank, 'createdAt']);
 
 function endSoFar(visit, now) {
-  const { start, end } = visitSpan(visit);
+  const { start, end } = presentSpan(visit);
 
-  return Math.min(Math.max(start, isClockedIn(visit) ? now : (end ?? start)), start + LONGEST_VISIT);
+  return Math.min(
+    Math.max(start, isClockedIn(visit) ? Math.min(now, end ?? now) : (end ?? start)),
+    start + LONGEST_VISIT,
+  );
 }
 
 /** The days that a visit has reached, as { from, to }. */
 export const daysOfVisit = (visit, { now, timezone }) => ({
-  from: dayOf(visitSpan(visit).start, timezone),
+  from: dayOf(presentSpan(visit).start, timezone),
   to: dayOf(endSoFar(visit, now), timezone),
 });
 
@@ -86,8 +90,7 @@ export function tasksOfVisit(visit, { tasks, results, now, timezone }) {
 
 /** The fields of the first result that a visit records for one of its VisitTasks. */
 export const newResult = (visit, { day, task }, result, timezone) => ({
-  clientId: visit.clientId,
-  visitId: visit.id,
+  ...visitLink(visit),
   taskId: task.id,
   ...pick(task, TASK_WORDS),
   day,

@@ -5,7 +5,7 @@ import union from 'lodash/union.js';
 import { billedMinutes, maxUnits } from '../authorizations/units.js';
 import { setUpAsOf, waiverOn } from '../clients/past-set-up.js';
 import { lengthOf, segmentsOf } from '../groups/care.js';
-import { isOfVisit } from '../groups/client-visits.js';
+import { isOfVisit, wasPresent } from '../groups/client-visits.js';
 import { isClockedIn, startDay, visitSpan } from '../visits/visit-span.js';
 
 /** The time that a ClientVisit's notes may bill. An open visit offers its length so far, unless it looks forgotten. */
@@ -73,7 +73,7 @@ export function waiverNoteFlags(note, { client, timezone, ...billing }) {
   const { visit } = billing;
 
   if (note.voided) return [];
-  if (visit.deleted) return ['visitRemoved'];
+  if (visit.deleted || !wasPresent(visit)) return ['visitRemoved'];
 
   const raised = {
     overUnits: isOverUnits(note, billing),

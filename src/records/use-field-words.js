@@ -7,6 +7,7 @@ import { feetIn } from '#domain/visits/feet-and-miles.js';
 import { WHEREABOUTS_FIELDS } from '#domain/visits/whereabouts.js';
 import { contactLine, riskLabels } from '#src/about/about-words.js';
 import { partyLabel } from '#src/events/event-words.js';
+import { staysLabel } from '#src/groups/group-words.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
 import { versionWords } from '#src/orders/schedule-words.js';
@@ -57,6 +58,7 @@ export function useFieldWords() {
     if (value == null || value === '') return '—';
     // A location without a pin has 0 for both.
     if (value === 0 && (field === 'lat' || field === 'lng')) return '—';
+    if (field === 'stays') return staysLabel(t, value, format.dateTime);
     if (value.length === 0 && field === 'allergies') return t('roster:client.allergyState.none');
     if (value.length === 0) return field === 'versions' ? t('fields:draft') : t('fields:none');
     if (typeof value === 'boolean') return value ? t('common:yes') : t('common:no');

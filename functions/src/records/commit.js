@@ -29,7 +29,7 @@ async function putFlagged(unit, entity, record, flags, earlierFlags) {
   const earlier = onWrite && (await unit.get(entity, record.id));
   const saved = unit.put(entity, flags.length > 0 || record.flags ? { ...record, flags } : record);
 
-  onWrite?.(unit, saved, earlier);
+  await onWrite?.(unit, saved, earlier);
   await keepAlertInStep(unit, entity, saved, earlierFlags);
 
   return saved;

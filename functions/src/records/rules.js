@@ -22,7 +22,7 @@ export { sharedRules } from '../server-rules.js';
  *   who has acknowledged that flag must see it again.
  * @property {(record) => boolean} [isRetracted] Whether its author took it back, which clears its arrival flags.
  * @property {(before, after) => boolean} [isRoutine] Whether an author's own edit needs no history or audit entry.
- * @property {(unit, record, earlier) => void} [onWrite] Updates a document that mirrors the record. It runs on every write,
+ * @property {(unit, record, earlier) => ?Promise} [onWrite] Updates a document that mirrors the record. It runs on every write,
  *   also one that makes no new revision.
  * @property {(unit, record, { before, gathered, actor, reason, annotate, commit }) => Promise<void>} [after] A new revision's
  *   effects on other records.

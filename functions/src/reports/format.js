@@ -4,6 +4,7 @@ import moment from 'moment-timezone';
 import { REASON_CODE_FIELDS, reasonCodeText } from '../../../domain/agency/reason-codes.js';
 import { HOUR, MINUTE } from '../../../domain/calendar/days.js';
 import { toldText } from '../../../domain/events/events.js';
+import { staysText } from '../../../domain/groups/stays.js';
 import { WHEREABOUTS_FIELDS } from '../../../domain/visits/whereabouts.js';
 // Text for reports. Reports are in English, and name things as the English screens do.
 import fields from '../../../locales/en/fields.json' with { type: 'json' };
@@ -71,6 +72,7 @@ export function formatChangedFields({ before, after }, clock) {
     if (typeof value === 'boolean') return value ? 'yes' : 'no';
     if (field === 'at' || field.endsWith('At')) return clock.short(value);
     if (REASON_CODE_FIELDS.includes(field)) return reasonCodeText(value);
+    if (field === 'stays') return staysText(value, { ...fields.stays, time: clock.short }) || fields.stays.none;
     if (field === 'told') return toldText(value, choiceTitle, clock.short).replaceAll('\n', '; ') || 'nobody';
 
     return CHOICE_FIELDS.includes(field) ? choiceTitle(value) : value;

@@ -1,4 +1,4 @@
-import mapValues from 'lodash/mapValues.js';
+import unionBy from 'lodash/unionBy.js';
 import zipObject from 'lodash/zipObject.js';
 
 import { daysBetween } from '../../../domain/calendar/days.js';
@@ -18,14 +18,22 @@ export function openSource(db, agency, { report, from, to, clientId }) {
 
   if (daysBetween(from, to) >= maxDays) throw reportError('periodTooLong', { days: maxDays });
 
-  function toQuery({ entity, days, match, fields }) {
+  function toQuery({ entity, days, match, fields }, among) {
     let query = collection(entity);
 
-    if (clientId && !WITHOUT_CLIENT.includes(entity)) query = query.where('clientId', '==', clientId);
-    if (days) query = query.where('day', '>=', days.from).where('day', '<=', days.to);
+    if (among) query = query.where(among[0], 'in', among[1]);
+    else if (clientId && !WITHOUT_CLIENT.includes(entity)) query = query.where('clientId', '==', clientId);
+    if (days && !among) query = query.where('day', '>=', days.from).where('day', '<=', days.to);
     for (const [field, value] of Object.entries(match ?? {})) query = query.where(field, '==', value);
 
     return fields ? query.select(...fields) : query;
+  }
+
+  async function answer(transaction, query) {
+    const parts = [toQuery(query), ...(query.also ?? []).map((among) => toQuery(query, among))];
+    const lists = await Promise.all(parts.map(async (part) => (await transaction.get(part)).docs));
+
+    return unionBy(...lists, 'id').map((doc) => doc.data());
   }
 
   // Counting reads only an index, so a period that is too full is refused before any record is fetched.
@@ -48,8 +56,9 @@ export function openSource(db, agency, { report, from, to, clientId }) {
     get: async (entity, id) => (await collection(entity).doc(id).get()).data(),
 
     /*
-     * Answers named queries, each { entity, days?, match?, fields?, maxRecords? }. All see the same moment, or a request approved
-     * in mid-report could be neither counted nor listed. A read-only transaction locks nothing.
+     * Answers named queries, each { entity, days?, match?, fields?, maxRecords?, also? }. Each [field, values] of `also` adds the
+     * records that have one of those values, whatever their client and day. All see the same moment, or a request approved in
+     * mid-report could be neither counted nor listed. A read-only transaction locks nothing.
      */
     async read(named) {
       const queries = Object.values(named);
@@ -57,11 +66,11 @@ export function openSource(db, agency, { report, from, to, clientId }) {
       await checkCount(queries.filter(({ days }) => days));
 
       const answers = await db.runTransaction(
-        (transaction) => Promise.all(queries.map((query) => transaction.get(toQuery(query)))),
+        (transaction) => Promise.all(queries.map((query) => answer(transaction, query))),
         { readOnly: true },
       );
 
-      return mapValues(zipObject(Object.keys(named), answers), ({ docs }) => docs.map((doc) => doc.data()));
+      return zipObject(Object.keys(named), answers);
     },
   };
 }

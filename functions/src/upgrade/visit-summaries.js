@@ -6,6 +6,6 @@ export const addVisitSummaries = {
   collection: 'visits',
 
   async upgrade(unit, visit) {
-    if (!(await unit.get('visitSummaries', visit.id))) keepSummaryInStep(unit, visit);
+    if (!(await unit.get('visitSummaries', visit.id))) await keepSummaryInStep(unit, visit);
   },
 };

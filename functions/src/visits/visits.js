@@ -10,6 +10,7 @@ import { changesOnApplying } from '../../../domain/visits/time-outcome.js';
 import { visitFlags } from '../../../domain/visits/visit-flags.js';
 import { isClockedIn, visitDaysFor, visitLength, visitsOverlap, visitSpan } from '../../../domain/visits/visit-span.js';
 import { changesAnswer, isFirstAnswer } from '../../../domain/visits/whereabouts.js';
+import { findAttendances } from '../groups/client-visits.js';
 import { findByDay } from '../records/unit-of-work.js';
 import { findVisitNotes, recheckWaiverNotes } from '../waiver/waiver-notes.js';
 import { keepSummaryInStep } from './visit-summaries.js';
@@ -55,6 +56,8 @@ export const visitRules = {
       // `after` checks an ended visit's waiver notes. Reading them ahead here lets all the visits of a push share one
       // query.
       !isClockedIn(visit) && findVisitNotes(unit, visit.id),
+      // The same goes for the attendances, which its summaries need.
+      !isClockedIn(visit) && findAttendances(unit, visit.id),
     ]);
 
     return { location, others };

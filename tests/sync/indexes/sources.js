@@ -132,7 +132,10 @@ export const SOURCES = {
     clauses: 'userId ==, day >=, day <=, status ==',
     queries: [shape('visits', 'userId ==', 'day >=')],
   },
-  'functions/src/reports/source.js': { clauses: 'clientId ==, day <=, day >=, ? ==', queries: await reportQueries() },
+  'functions/src/reports/source.js': {
+    clauses: '? in, clientId ==, day <=, day >=, ? ==',
+    queries: await reportQueries(),
+  },
   'functions/src/upgrade/upgrade-agency.js': { clauses: 'by id', queries: [{ collection: 'visits', orderBy: 'id' }] },
   'functions/src/medications/sweep.js': {
     clauses: 'scheduledAt >=, scheduledAt <=, archived ==, doseTimes array-contains-any, mattersUntil >=',

@@ -1,5 +1,6 @@
 import { hasPin } from '../../../../domain/clients/places.js';
-import { isClockedIn, visitSpan } from '../../../../domain/visits/visit-span.js';
+import { presentSpan } from '../../../../domain/groups/client-visits.js';
+import { isClockedIn } from '../../../../domain/visits/visit-span.js';
 import { choiceTitle, labelled } from '../format.js';
 import { hl7Coding, notesOf } from './bundle.js';
 
@@ -16,7 +17,7 @@ export const visitResources = (
     }),
   ),
   ...visits.map((visit) => {
-    const { start, end } = visitSpan(visit);
+    const { start, end } = presentSpan(visit);
 
     return resource('Encounter', visit.id, {
       status: isClockedIn(visit) ? 'in-progress' : 'finished',

@@ -6,8 +6,10 @@ import uniqWith from 'lodash/uniqWith.js';
 
 import { fullName } from '../../../../domain/clients/clients.js';
 import { waiverOn } from '../../../../domain/clients/past-set-up.js';
+import { wasPresent } from '../../../../domain/groups/client-visits.js';
 import { visitDisplayStatus } from '../../../../domain/visits/visit-span.js';
 import { eventTables } from '../../events/reports/event-pages.js';
+import { withGroups } from '../../groups/reports/group-queries.js';
 import { readingList, readingsQuery } from '../../readings/reports/reading-list.js';
 import { clockOf, duration, flagTitles, formatDay, formatPeriod, joinNonEmpty } from '../../reports/format.js';
 import { facts, list, PAGE_WIDTH } from '../../reports/pdf/parts.js';
@@ -29,7 +31,8 @@ const indexRow = ({ visit, day, worker, serviceCode, ms, units, status, notes, f
   joinNonEmpty(
     [
       unresolved.length > 0 && 'Unresolved',
-      (visitDisplayStatus(visit) !== 'closed' || visit.deleted || visit.awaited) && status,
+      (visitDisplayStatus(visit) !== 'closed' || visit.deleted || visit.awaited || !wasPresent(visit)) && status,
+      visit.stays && 'Group visit',
       flagTitles(flags),
       notes.every(({ voided }) => voided) && 'No waiver note',
     ],
@@ -73,8 +76,8 @@ function cover({ agency, client, period }, rows, summary) {
 }
 
 export async function auditPacket(context) {
-  const { source, agency, period } = context;
-  const queries = verificationQueries(period);
+  const { source, agency, client, period } = context;
+  const queries = await withGroups(context, verificationQueries(period));
   const found = await source.read({
     ...queries,
     addenda: { ...queries.waiverNotes, entity: 'addenda' },
@@ -82,7 +85,7 @@ export async function auditPacket(context) {
     readings: readingsQuery(period),
     taskResults: taskResultsQuery(period),
   });
-  const rows = verifiedVisits(found, period, agency.timezone);
+  const rows = verifiedVisits(found, period, agency.timezone, client.id);
   const addenda = groupBy(
     sortBy(
       found.addenda.filter(({ deleted }) => !deleted),

@@ -3,6 +3,7 @@ import { workerIdOf } from '../../../../domain/team/identity.js';
 import { formatDistance } from '../../../../domain/visits/feet-and-miles.js';
 import { distanceM } from '../../../../domain/visits/geofence.js';
 import { roundingOf } from '../../../../domain/waiver/waiver-units.js';
+import { groupLines } from '../../groups/reports/group-lines.js';
 import {
   choiceTitle,
   duration,
@@ -77,7 +78,7 @@ const changeLines = ({ history = [] }, clock) =>
   ]);
 
 function verificationLines(row, clock) {
-  const { visit, worker, program, start, ms, notes } = row;
+  const { visit, worker, program, start, end, ms, notes } = row;
   const { place } = visit;
   const rounding = choiceTitle(roundingOf(visit, program)).toLowerCase();
 
@@ -93,7 +94,12 @@ function verificationLines(row, clock) {
     ['Service', joinNonEmpty([program?.name, row.serviceCode])],
     ['Waiver', joinNonEmpty([row.waiver.waiverId, formatWaiver(row.waiver)])],
     ['Location', place && formatPlace(place, clock)],
-    ['Time that counts', start ? joinNonEmpty([formatSpan(visit, clock.short), duration(ms)]) : 'None', { bold: true }],
+    [
+      'Time that counts',
+      start ? joinNonEmpty([formatSpan({ inAt: start, outAt: end }, clock.short), duration(ms)]) : 'None',
+      { bold: true },
+    ],
+    ...groupLines(row, clock),
     ['Clock-in', formatPunch(row.punches.in, place, clock)],
     ['Worker said', choiceTitle(visit.inWhereabouts)],
     ['Clock-out', formatPunch(row.punches.out, place, clock)],

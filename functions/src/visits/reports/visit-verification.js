@@ -3,12 +3,14 @@ import { fullName } from '../../../../domain/clients/clients.js';
 import { hasPin } from '../../../../domain/clients/places.js';
 import { workerIdOf } from '../../../../domain/team/identity.js';
 import { distanceM } from '../../../../domain/visits/geofence.js';
+import { groupColumns } from '../../groups/reports/group-lines.js';
+import { withGroups } from '../../groups/reports/group-queries.js';
 import { toCsv } from '../../reports/csv.js';
 import { choiceTitle, clockOf, flagTitles, joinNonEmpty } from '../../reports/format.js';
 import { formatUnresolved } from './unresolved.js';
 import { verificationQueries, verifiedVisits, visitTotals } from './verified-visits.js';
 
-const NOTE_FIELDS = ['visitId', 'serviceCode', 'units', 'createdAt', 'deleted', 'voided', 'flags'];
+const NOTE_FIELDS = ['visitId', 'clientId', 'serviceCode', 'units', 'createdAt', 'deleted', 'voided', 'flags'];
 
 const round = (number, places = 0) => Math.round(number * 10 ** places) / 10 ** places;
 
@@ -63,12 +65,14 @@ const columnsFor = (clock) => ({
   'Clock-in: worker said': ({ visit }) => choiceTitle(visit.inWhereabouts),
   'Clock-out: worker said': ({ visit }) => choiceTitle(visit.outWhereabouts),
   'Employee number': ({ worker }) => worker.employeeNo,
+  ...groupColumns(clock),
 });
 
-export async function visitVerification({ source, agency, period }) {
-  const queries = verificationQueries(period);
+export async function visitVerification(context) {
+  const { source, agency, client, period } = context;
+  const queries = await withGroups(context, verificationQueries(period));
   const found = await source.read({ ...queries, waiverNotes: { ...queries.waiverNotes, fields: NOTE_FIELDS } });
-  const rows = verifiedVisits(found, period, agency.timezone);
+  const rows = verifiedVisits(found, period, agency.timezone, client?.id);
 
   return { bytes: toCsv(columnsFor(clockOf(agency.timezone)), rows), summary: visitTotals(rows) };
 }

@@ -1,0 +1,19 @@
+import { useMemo } from 'react';
+
+import { clientVisits, wasPresent } from '#domain/groups/client-visits.js';
+import { useRecords } from '#src/hooks/use-records.js';
+
+/**
+ * A visit once for each of its clients, with the state of useRecords. `records` has the ClientVisits of those who were present,
+ * and `all` also those who were ticked by mistake. Without a visit, the lists are empty.
+ */
+export function useClientVisits(visit) {
+  const found = useRecords('attendances', visit ? { from: visit.day, to: visit.day } : null);
+
+  return useMemo(() => {
+    const attendances = found.records.filter(({ visitId }) => visitId === visit?.id);
+    const all = visit ? clientVisits([visit], attendances) : [];
+
+    return { ...found, records: all.filter(wasPresent), all, attendances };
+  }, [found, visit]);
+}
