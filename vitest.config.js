@@ -4,6 +4,7 @@ const SERVER_TESTS = ['tests/{functions,rules}/**/*.test.js', '**/*.server.test.
 const E2E_TESTS = ['tests/e2e/**/*.test.js'];
 const RELEASE_TESTS = ['tests/release/**/*.test.js'];
 const NOT_OURS = [...defaultExclude, '{.cache,android,ios,vendor}/**', 'src/native/**'];
+const SHARED_PROCESS = { isolate: false, setupFiles: 'tests/support/fresh-modules.js' };
 
 // The limits only end a test that hangs, so they leave room for a busy machine.
 const project = (name, timeoutMs, options) => ({
@@ -20,6 +21,7 @@ const project = (name, timeoutMs, options) => ({
 export default defineConfig({
   cacheDir: '.cache/vitest',
   test: {
+    maxWorkers: '100%',
     teardownTimeout: 30_000,
     projects: [
       project('unit', 60_000, {
@@ -29,6 +31,7 @@ export default defineConfig({
       project('server', 120_000, { include: SERVER_TESTS, globalSetup: 'tests/support/servers-setup.js' }),
       project('e2e', 300_000, {
         include: E2E_TESTS,
+        ...SHARED_PROCESS,
         globalSetup: ['tests/support/servers-setup.js', 'tests/support/preview-setup.js'],
       }),
       project('release', 600_000, {

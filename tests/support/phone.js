@@ -7,9 +7,10 @@ import { controlKey } from '#dev/preview/saved-controls.js';
 import { ROOT, testAddresses } from '#dev/stack/settings.js';
 
 import { accessibilityViolations } from './accessibility.js';
-import { launchChromium } from './chromium.js';
+import { launchChromium, SHORT_LIVED_PAGES } from './chromium.js';
 import { drivePhone } from './phone-driver.js';
 import { watchForProblems } from './problems.js';
+import { stopReactProfiling } from './react-profiling.js';
 
 const SIZES = { regular: { width: 390, height: 844 }, small: { width: 360, height: 640 } };
 const STEP_TIMEOUT_MS = Number(process.env.STEP_TIMEOUT_MS ?? 45_000);
@@ -24,7 +25,7 @@ async function newContext({ size, timezone, controls }) {
     .filter(([, value]) => value !== undefined)
     .map(([name, value]) => ({ name: controlKey(1, name), value: JSON.stringify(value) }));
 
-  browser ??= launchChromium();
+  browser ??= launchChromium([SHORT_LIVED_PAGES]);
 
   return (await browser).newContext({
     viewport: SIZES[size] ?? size,
@@ -49,6 +50,7 @@ export async function openPhone({ size = 'regular', timezone = 'Asia/Tokyo', now
   const expected = [];
 
   context.setDefaultTimeout(STEP_TIMEOUT_MS);
+  await context.addInitScript(stopReactProfiling);
 
   const page = await context.newPage();
   const phone = drivePhone(page);

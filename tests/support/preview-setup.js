@@ -9,6 +9,17 @@ import { ROOT, testAddresses } from '#dev/stack/settings.js';
 
 import { findChromium } from './chromium.js';
 
+// Vite would otherwise compress the whole bundle again for every phone.
+const uncompressed = {
+  name: 'uncompressed',
+  configurePreviewServer({ middlewares }) {
+    middlewares.use((request, response, next) => {
+      delete request.headers['accept-encoding'];
+      next();
+    });
+  },
+};
+
 export async function setup() {
   const port = testAddresses.ports.preview;
 
@@ -23,6 +34,7 @@ export async function setup() {
 
   const server = await preview({
     configFile: path.join(ROOT, 'vite.config.js'),
+    plugins: [uncompressed],
     preview: { host: HOST, port, strictPort: true },
   });
 

@@ -3,8 +3,10 @@ import escapeRegExp from 'lodash/escapeRegExp.js';
 export const TAPPABLE_ROLES = ['button', 'tab', 'link', 'radio', 'checkbox', 'switch', 'combobox', 'option'];
 
 // Screens under the top one stay mounted, hidden only from screen readers.
-const ON_TOP = ':not([aria-hidden=true] *, [inert] *)';
-const WITHIN_REACH = `body:not(:has([aria-modal])) ${ON_TOP}, [aria-modal][role] ${ON_TOP}`;
+// XPath tests only the elements already found, where Playwright would match CSS against the whole page.
+const ON_TOP = 'xpath=self::*[not(ancestor::*[@aria-hidden="true" or @inert])]';
+const WITHIN_REACH = `${ON_TOP}[ancestor::*[@aria-modal and @role] or not(//*[@aria-modal])]`;
+const NOT_A_TAB = 'xpath=self::*[not(@role="tab")]';
 
 /** Matches a label that has `name` as a whole phrase, since a card's label is several phrases in a row. */
 export const phrase = (name) =>
@@ -12,8 +14,8 @@ export const phrase = (name) =>
 
 // Finds and uses things by the words that a person, or a screen reader, would go by.
 export function screenOf(page) {
-  const reachable = (locator) => locator.and(page.locator(WITHIN_REACH)).filter({ visible: true });
-  const text = (words) => page.getByText(words).and(page.locator(ON_TOP)).filter({ visible: true });
+  const reachable = (locator) => locator.locator(WITHIN_REACH).filter({ visible: true });
+  const text = (words) => page.getByText(words).locator(ON_TOP).filter({ visible: true });
   const byRole = (roles, name) =>
     reachable(roles.map((role) => page.getByRole(role, { name, exact: true })).reduce((all, one) => all.or(one)));
 
@@ -27,12 +29,11 @@ export function screenOf(page) {
         throw new Error(`Nothing on the screen is named ${name}.`, { cause });
       });
 
+    if ((await exact.locator(NOT_A_TAB).count()) > 0) return exact;
     if ((await exact.count()) === 0) return loose;
 
     // A tab's label grows when its dot appears, which can be between finding it and tapping it.
-    const isTab = (await exact.and(page.locator(':not([role=tab])')).count()) === 0;
-
-    return isTab && roles.includes('tab') ? byRole(['tab'], phrase(name)) : exact;
+    return roles.includes('tab') ? byRole(['tab'], phrase(name)) : exact;
   }
 
   const tap = async (name, role) => (await bestMatch(role ? [role] : TAPPABLE_ROLES, name)).click();
