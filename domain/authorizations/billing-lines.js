@@ -7,6 +7,8 @@ import sumBy from 'lodash/sumBy.js';
 import union from 'lodash/union.js';
 
 import { MINUTE } from '../calendar/days.js';
+import { careOf, lengthOf } from '../groups/care.js';
+import { visitSpan } from '../visits/visit-span.js';
 import { authorizationFor, unitsLeftBefore } from './authorizations.js';
 import { billedMinutes, unitRuleOf, unitsOfVisit } from './units.js';
 
@@ -37,10 +39,23 @@ import { billedMinutes, unitRuleOf, unitsOfVisit } from './units.js';
  * @property {string} programId
  * @property {number} minutes
  * @property {number} units
- * @property {number} minutesBefore The client's earlier minutes of that service and day.
  */
 
-const timeIn = (segments) => sumBy(segments, ({ from, to }) => to - from);
+const serviceKey = ({ clientId, day, serviceCode }) => [clientId, day, serviceCode].join('|');
+
+// An open visit has no segments yet, and `startAt` then stands for its beginning.
+const inTimeOrder = (care) => sortBy(care, ({ segments, startAt }) => segments[0]?.from ?? startAt, 'visitId');
+
+const minutesOf = ({ segments }) => billedMinutes(lengthOf(segments));
+
+/** The minutes of the client's earlier care for a ClientVisit's service and day, which matter where a day is rounded as one. */
+export function minutesBeforeVisit(visit, care, timezone) {
+  const own = { ...careOf(visit, { timezone }), startAt: visitSpan(visit).start };
+  const others = care.filter((one) => one.visitId !== own.visitId && serviceKey(one) === serviceKey(own));
+  const inOrder = inTimeOrder([own, ...others]);
+
+  return sumBy(inOrder.slice(0, inOrder.indexOf(own)), minutesOf);
+}
 
 const modifierFor = (groupSize, { groupModifiers }) =>
   maxBy(
@@ -52,11 +67,11 @@ const modifierFor = (groupSize, { groupModifiers }) =>
 // loses one. Units that are left over go to the largest remainders.
 function shareByModifier(segments, units, rule) {
   const shares = Object.values(groupBy(segments, ({ groupSize }) => modifierFor(groupSize, rule))).map((own) => {
-    const exact = (units * timeIn(own)) / timeIn(segments);
+    const exact = (units * lengthOf(own)) / lengthOf(segments);
 
     return {
       groupModifier: modifierFor(own[0].groupSize, rule),
-      minutes: timeIn(own) / MINUTE,
+      minutes: lengthOf(own) / MINUTE,
       units: Math.floor(exact),
       remainder: exact % 1,
     };
@@ -75,10 +90,10 @@ function linesOfService(care, { programs, authorizations }) {
   const { clientId, day, serviceCode = null } = care[0];
   let minutesSoFar = 0;
 
-  const shares = sortBy(care, ({ segments }) => segments[0].from, 'visitId').flatMap((one) => {
+  const shares = inTimeOrder(care).flatMap((one) => {
     const { visitId, attendanceId = null, userId, programId, segments } = one;
     const rule = unitRuleOf(programs[programId], serviceCode, segments[0].from);
-    const [minutes, minutesBefore] = [billedMinutes(timeIn(segments)), minutesSoFar];
+    const [minutes, minutesBefore] = [minutesOf(one), minutesSoFar];
 
     minutesSoFar += minutes;
 
@@ -86,7 +101,7 @@ function linesOfService(care, { programs, authorizations }) {
       ({ groupModifier, ...share }) => ({
         rule,
         groupModifier,
-        part: { visitId, attendanceId, userId, programId, minutesBefore, ...share },
+        part: { visitId, attendanceId, userId, programId, ...share },
       }),
     );
   });
@@ -110,15 +125,15 @@ function linesOfService(care, { programs, authorizations }) {
 /**
  * Turns care into what is billed for it. Pass all of a client's care on a day, since a day's visits may be rounded together.
  *
- * @param {object[]} care Each client's part in each visit, with its `segments`.
+ * @param {import('../groups/care.js').Care[]} care
  * @param {{ programs: Record<string, object>, authorizations: object[] }} setUp The programs are by id.
  * @returns {BillingLine[]} In order of client, day, code and modifier.
  */
 export function billingLines(care, { programs, authorizations }) {
   const byClient = groupBy(authorizations, 'clientId');
   const services = groupBy(
-    care.filter(({ segments }) => timeIn(segments) > 0),
-    ({ clientId, day, serviceCode }) => [clientId, day, serviceCode].join('|'),
+    care.filter(({ segments }) => lengthOf(segments) > 0),
+    serviceKey,
   );
   const lines = Object.values(services).flatMap((own) =>
     linesOfService(own, { programs, authorizations: byClient[own[0].clientId] ?? [] }),

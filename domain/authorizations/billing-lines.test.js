@@ -82,7 +82,7 @@ test("rounded by day, each visit has what it adds to the day's earlier visits", 
       minutes: 46,
       parts: [
         { visitId: 'early', units: 2 },
-        { visitId: 'late', units: 1, minutesBefore: 23 },
+        { visitId: 'late', units: 1 },
       ],
     },
   ]);

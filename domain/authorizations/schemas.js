@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { day, id, name, record, wholeBetween } from '../records/fields.js';
+import { day, id, instant, name, record, wholeBetween } from '../records/fields.js';
 
 export const UNIT_LENGTHS = ['quarterHour', 'hour', 'day'];
 export const ROUNDED_PER = ['visit', 'day'];
@@ -16,12 +16,14 @@ export const modifier = z.string().regex(/^[A-Z0-9]{2}$/, 'authorizations:error.
  *
  * @typedef {object} ServiceRule
  * @property {string} code
+ * @property {?number} appliesAt The start of the first day that it holds for, until the code's next rule. Null for every day.
  * @property {'quarterHour' | 'hour' | 'day'} unitLength
  * @property {'visit' | 'day'} roundedPer Whether each visit is rounded, or the sum of a client's visits of one day.
  * @property {{ size: number, modifier: string }[]} groupModifiers Each holds from its group size up to the next one listed.
  */
 export const serviceRuleSchema = z.object({
   code: name,
+  appliesAt: instant.nullish(),
   unitLength: z.enum(UNIT_LENGTHS),
   roundedPer: z.enum(ROUNDED_PER),
   groupModifiers: z.array(z.object({ size: wholeBetween(2, 100), modifier })).max(20),

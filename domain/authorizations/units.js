@@ -1,10 +1,12 @@
+import sortBy from 'lodash/sortBy.js';
 import sum from 'lodash/sum.js';
 
 import { MINUTE } from '../calendar/days.js';
 import { setUpAsOf } from '../clients/past-set-up.js';
+import { segmentsOf } from '../groups/care.js';
+import { visitSpan } from '../visits/visit-span.js';
 
-const UNIT_MINUTES = { quarterHour: 15, hour: 60 };
-const DAY_MINUTES = 24 * 60;
+export const UNIT_MINUTES = { quarterHour: 15, hour: 60, day: 24 * 60 };
 
 // The eight-minute rule counts a unit once more than half of it has passed, which for an hour is at 31 minutes.
 const ROUNDINGS = {
@@ -15,9 +17,18 @@ const ROUNDINGS = {
 
 export const DEFAULT_SERVICE_RULE = { unitLength: 'quarterHour', roundedPer: 'visit', groupModifiers: [] };
 
-/** A program's rule for a service code. Where two crossing edits have each set one, the later counts. */
-export const serviceRuleIn = (program, code) =>
-  program?.serviceRules?.filter((rule) => rule.code === code).at(-1) ?? { ...DEFAULT_SERVICE_RULE, code };
+/** A program's rules for a service code, earliest first. Where two crossing edits have each set one, the later is last. */
+export const serviceRulesIn = (program, code) =>
+  sortBy(
+    program?.serviceRules?.filter((rule) => rule.code === code),
+    ({ appliesAt }) => appliesAt ?? 0,
+  );
+
+/** The rules with `rule` among them. It replaces its code's rules from its own start on, and leaves earlier visits theirs. */
+export const withServiceRule = (rules, rule) => [
+  ...(rules ?? []).filter(({ code, appliesAt }) => code !== rule.code || (appliesAt ?? 0) < (rule.appliesAt ?? 0)),
+  rule,
+];
 
 /**
  * @typedef {object} UnitRule
@@ -29,11 +40,11 @@ export const serviceRuleIn = (program, code) =>
 
 /** @returns {UnitRule} How a program counted a service at the instant `at`. */
 export function unitRuleOf(program, code, at) {
-  const then = setUpAsOf(program, at);
-  const { unitLength, roundedPer, groupModifiers } = serviceRuleIn(then, code);
+  const begun = serviceRulesIn(program, code).filter(({ appliesAt }) => (appliesAt ?? 0) <= at);
+  const { unitLength, roundedPer, groupModifiers } = begun.at(-1) ?? DEFAULT_SERVICE_RULE;
 
   return {
-    rounding: then?.rounding ?? 'started',
+    rounding: setUpAsOf(program, at)?.rounding ?? 'started',
     per: unitLength === 'day' ? 'day' : roundedPer,
     unitLength,
     groupModifiers,
@@ -59,7 +70,7 @@ export function unitsOfVisit(minutes, { rounding, per, unitLength }, minutesBefo
   const before = per === 'day' ? minutesBefore : 0;
   const upTo = (total) => maxUnits(total, rounding, unitLength);
   // A live-in visit covers a day for each whole 24 hours.
-  const laterDays = unitLength === 'day' ? Math.max(0, Math.floor(minutes / DAY_MINUTES) - 1) : 0;
+  const laterDays = unitLength === 'day' ? Math.max(0, Math.floor(minutes / UNIT_MINUTES.day) - 1) : 0;
 
   return upTo(before) === null ? null : upTo(before + minutes) - upTo(before) + laterDays;
 }
@@ -67,3 +78,9 @@ export function unitsOfVisit(minutes, { rounding, per, unitLength }, minutesBefo
 /** The units of one client, code and day. */
 export const billedUnits = (minutesOfEachVisit, rule) =>
   sum(minutesOfEachVisit.map((minutes, index) => unitsOfVisit(minutes, rule, sum(minutesOfEachVisit.slice(0, index)))));
+
+/** The rule for a ClientVisit's own service, or for another `code` that a note on it names. */
+export const visitUnitRule = (visit, program, code = visit.serviceCode) =>
+  unitRuleOf(program, code, segmentsOf(visit)[0]?.from ?? visitSpan(visit).start);
+
+export const isRoundedByDay = (visit, program) => visitUnitRule(visit, program).per === 'day';

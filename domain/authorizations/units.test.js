@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { billedUnits, maxUnits, unitRuleOf } from './units.js';
+import { billedUnits, maxUnits, unitRuleOf, withServiceRule } from './units.js';
 
 test.each([
   [[23, 23], 'eight-minute', 4, 3],
@@ -38,8 +38,8 @@ test.each([
 test('a visit keeps the rule that its service had when it began', () => {
   const program = {
     rounding: 'started',
-    serviceRules: [{ code: 'S5130', unitLength: 'hour', roundedPer: 'day', groupModifiers: [] }],
-    pastValues: [{ rounding: 'completed', serviceRules: null, until: 100 }],
+    serviceRules: [{ code: 'S5130', appliesAt: 100, unitLength: 'hour', roundedPer: 'day', groupModifiers: [] }],
+    pastValues: [{ rounding: 'completed', until: 100 }],
   };
 
   expect(unitRuleOf(program, 'S5130', 99)).toMatchObject({
@@ -48,4 +48,12 @@ test('a visit keeps the rule that its service had when it began', () => {
     per: 'visit',
   });
   expect(unitRuleOf(program, 'S5130', 100)).toMatchObject({ rounding: 'started', unitLength: 'hour', per: 'day' });
+});
+
+test("a rule replaces its code's rules from its own start on", () => {
+  const rules = [{ code: 'A' }, { code: 'A', appliesAt: 200 }, { code: 'B', appliesAt: 200 }];
+  const [later, always] = [100, null].map((appliesAt) => ({ code: 'A', appliesAt }));
+
+  expect(withServiceRule(rules, later)).toEqual([rules[0], rules[2], later]);
+  expect(withServiceRule(rules, always)).toEqual([rules[2], always]);
 });

@@ -1,0 +1,89 @@
+import groupBy from 'lodash/groupBy.js';
+import keyBy from 'lodash/keyBy.js';
+import mapValues from 'lodash/mapValues.js';
+import pickBy from 'lodash/pickBy.js';
+import sumBy from 'lodash/sumBy.js';
+import uniq from 'lodash/uniq.js';
+import uniqBy from 'lodash/uniqBy.js';
+
+import { coversDay } from '../../../domain/authorizations/authorizations.js';
+import { billingLines, minutesBeforeVisit } from '../../../domain/authorizations/billing-lines.js';
+import { isRoundedByDay } from '../../../domain/authorizations/units.js';
+import { daysBetween, monthOf } from '../../../domain/calendar/days.js';
+import { careGiven, careOf } from '../../../domain/groups/care.js';
+import { clientVisits } from '../../../domain/groups/client-visits.js';
+import { MOST_IN_VALUES } from '../../../domain/records/query.js';
+import { visitDaysFor } from '../../../domain/visits/visit-span.js';
+import { findClientRecordsByDay } from '../clients/client-records.js';
+import { findAttendances } from '../groups/client-visits.js';
+import { reflagNotes } from '../waiver/waiver-notes.js';
+
+/** A client's authorizations that cover any day of a period. It asks from the month's start, so that a push's visits share a query. */
+export async function findAuthorizations(unit, { clientId, from, to }) {
+  const found = await unit.find('authorizations', [
+    ['lastDay', '>=', `${monthOf(from)}-01`],
+    ['clientId', '==', clientId],
+  ]);
+
+  return found.filter(({ firstDay, lastDay }) => firstDay <= to && lastDay >= from);
+}
+
+// The visits in which a client can have had care in a period, with the attendances of everyone who was at them.
+async function readVisits(unit, { clientId, ...period }) {
+  const { from, to } = visitDaysFor(period);
+  const find = (entity) =>
+    daysBetween(from, to) < MOST_IN_VALUES
+      ? findClientRecordsByDay(unit, entity, { clientId, from, to })
+      : unit.find(entity, [
+          ['clientId', '==', clientId],
+          ['day', '>=', from],
+          ['day', '<=', to],
+        ]);
+  const [named, attended] = await Promise.all([find('visits'), find('attendances')]);
+  const shared = await Promise.all(attended.map(({ visitId }) => unit.get('visits', visitId)));
+  const visits = uniqBy([...named, ...shared], 'id');
+
+  return { visits, attendances: (await Promise.all(visits.map(({ id }) => findAttendances(unit, id)))).flat() };
+}
+
+// Where a day is rounded as one, a visit's units depend on colleagues' visits, which its worker cannot read. So the record that
+// names the client, a visit or an attendance, keeps their minutes.
+async function keepMinutesBefore(unit, { id, clientId, attendanceId }, minutesBefore, annotate) {
+  const visit = await unit.get('visits', id);
+  const [entity, record] =
+    visit.clientId === clientId ? ['visits', visit] : ['attendances', await unit.get('attendances', attendanceId)];
+
+  await annotate(unit, entity, record, { minutesBefore });
+  await reflagNotes(unit, id, annotate);
+}
+
+/**
+ * Counts a client's units of the days `from` to `to` afresh, and stores them in her authorizations' `usedByDay`. Nothing is
+ * added to a running total, so it may be repeated.
+ */
+export async function recountUnits(unit, wanted, annotate) {
+  const { clientId, from, to } = wanted;
+  const { timezone } = unit.agency;
+  const isInPeriod = (day) => day >= from && day <= to;
+  const isWanted = (care) => care.clientId === clientId && isInPeriod(care.day);
+  const [authorizations, records] = await Promise.all([findAuthorizations(unit, wanted), readVisits(unit, wanted)]);
+  const care = careGiven(records, { timezone }).filter(isWanted);
+  const programIds = uniq(care.map(({ programId }) => programId));
+  const programs = keyBy(await Promise.all(programIds.map((id) => unit.get('programs', id))), 'id');
+  const lines = groupBy(billingLines(care, { programs, authorizations }), 'authorization.id');
+
+  for (const authorization of authorizations) {
+    const counted = mapValues(groupBy(lines[authorization.id], 'day'), (ofDay) => sumBy(ofDay, 'units'));
+    const kept = pickBy(authorization.usedByDay, (units, day) => !isInPeriod(day) && coversDay(authorization, day));
+
+    await annotate(unit, 'authorizations', authorization, { usedByDay: { ...kept, ...counted } });
+  }
+
+  for (const visit of clientVisits(records.visits, records.attendances)) {
+    if (!isRoundedByDay(visit, programs[visit.programId]) || !isWanted(careOf(visit, { timezone }))) continue;
+
+    const minutesBefore = minutesBeforeVisit(visit, care, timezone);
+
+    if (minutesBefore !== visit.minutesBefore) await keepMinutesBefore(unit, visit, minutesBefore, annotate);
+  }
+}
