@@ -36,6 +36,7 @@ function asAttended(visit, attendance) {
     ...(!isNamedByPunch && {
       ...pick(attendance, SERVICE_FIELDS),
       serviceCode: attendance.serviceCode ?? null,
+      minutesBefore: attendance.minutesBefore,
       // A location's label can be a name, such as "Eleanor's room".
       place: visit.place && { ...visit.place, label: attendance.placeLabel ?? null },
     }),

@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import union from 'lodash/union.js';
 
-import { billedMinutes, maxUnits } from '../authorizations/units.js';
+import { billedMinutes, UNIT_MINUTES, unitsOfVisit, visitUnitRule } from '../authorizations/units.js';
 import { setUpAsOf, waiverOn } from '../clients/past-set-up.js';
 import { lengthOf, segmentsOf } from '../groups/care.js';
 import { isOfVisit, wasPresent } from '../groups/client-visits.js';
@@ -22,15 +22,27 @@ export const isBilled = (note) => !note.deleted && !note.voided && !note.flags?.
 
 export const unitsIn = (notes) => sumBy(notes.filter(isBilled), 'units');
 
-/** The most units that a visit may bill. Null for a rule that a later release added. */
-export const visitUnits = (visit, program, now) =>
-  maxUnits(billedMinutes(billableTime(visit, now)), roundingOf(visit, program));
+/**
+ * The most units that a visit may bill, under its own service or another `code`. Null for a rule that a later release added.
+ * Where a day is rounded as one, the server keeps the `minutesBefore` of the day's earlier visits on the visit.
+ */
+export const visitUnits = (visit, program, now, code = visit.serviceCode) =>
+  unitsOfVisit(
+    billedMinutes(billableTime(visit, now)),
+    visitUnitRule(visit, program, code),
+    code === visit.serviceCode ? visit.minutesBefore : 0,
+  );
 
-/** A visit's units as { most, used, left }, where `used` counts the visit's notes other than `noteId`. */
-export function unitAllowance({ visit, program, notes, noteId, now }) {
-  const most = visitUnits(visit, program, now);
+/**
+ * A visit's units for a note under `serviceCode`, as { most, used, left }. `used` counts the visit's notes other than
+ * `noteId`, converted to that service's unit.
+ */
+export function unitAllowance({ visit, program, notes, noteId, serviceCode, now }) {
+  const code = serviceCode || visit.serviceCode;
+  const most = visitUnits(visit, program, now, code);
+  const unitMinutes = (of) => UNIT_MINUTES[visitUnitRule(visit, program, of).unitLength];
   const others = notes.filter((note) => isOfVisit(note, visit) && note.id !== noteId && !note.deleted && !note.voided);
-  const used = sumBy(others, 'units');
+  const used = Math.ceil(sumBy(others, (note) => note.units * unitMinutes(note.serviceCode)) / unitMinutes(code));
 
   return { most, used, left: most === null ? null : Math.max(0, most - used) };
 }
@@ -50,7 +62,12 @@ export function noteOutcome({ record, changes }, decision, { visit, program, not
     (one) => one !== current && one.visitId === record.visitId && one.clientId === record.clientId,
   );
 
-  return { note, units, total: units + unitsIn(others), most: visit ? visitUnits(visit, program, now) : 0 };
+  return {
+    note,
+    units,
+    total: units + unitsIn(others),
+    most: visit ? visitUnits(visit, program, now, note?.serviceCode) : 0,
+  };
 }
 
 export function isOutsideWaiver(client, day) {
@@ -65,8 +82,9 @@ function isOverUnits(note, { visit, program, notes }) {
   if (isClockedIn(visit)) return false;
 
   const inOrder = sortBy([note, ...notes.filter(({ id }) => id !== note.id)], 'createdAt', 'id');
+  const earlier = inOrder.slice(0, inOrder.indexOf(note));
 
-  return note.units > unitAllowance({ visit, program, notes: inOrder.slice(0, inOrder.indexOf(note)) }).left;
+  return note.units > unitAllowance({ visit, program, notes: earlier, serviceCode: note.serviceCode }).left;
 }
 
 export function waiverNoteFlags(note, { client, timezone, ...billing }) {

@@ -3,6 +3,7 @@ import { initializeApp } from 'firebase-admin/app';
 initializeApp();
 
 export { updateAgency } from './agency/update-agency.js';
+export { recountProgramUnits } from './authorizations/recount-trigger.js';
 export { countGoalTrials } from './goals/recount-trigger.js';
 export { applyImport, previewImport } from './import/callables.js';
 export { sweepAllMissedDoses, sweepMissedDoses } from './medications/sweep-triggers.js';

@@ -10,6 +10,7 @@ import { changesOnApplying } from '../../../domain/visits/time-outcome.js';
 import { visitFlags } from '../../../domain/visits/visit-flags.js';
 import { isClockedIn, visitDaysFor, visitLength, visitsOverlap, visitSpan } from '../../../domain/visits/visit-span.js';
 import { changesAnswer, isFirstAnswer } from '../../../domain/visits/whereabouts.js';
+import { recountAfterVisit } from '../authorizations/recount-visit.js';
 import { findAttendances } from '../groups/client-visits.js';
 import { findByDay } from '../records/unit-of-work.js';
 import { findVisitNotes, recheckWaiverNotes } from '../waiver/waiver-notes.js';
@@ -85,6 +86,7 @@ export const visitRules = {
 
   async after(unit, visit, { before, annotate }) {
     await reflagOverlaps(unit, before ? [before, visit] : [visit], annotate);
+    await recountAfterVisit(unit, visit, { before, annotate });
     await recheckWaiverNotes(unit, visit, { before, annotate });
   },
 

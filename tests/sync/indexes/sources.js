@@ -100,6 +100,17 @@ export const SOURCES = {
     queries: combinations({ userId: [null, 'me'], clientId: [null, 'client'] }).map((filter) => auditQuery(filter)),
   },
   'src/review/urgent-news.js': { clauses: 'status ==, receivedAt >=', queries: openItemsQueries(0) },
+  'functions/src/authorizations/recount-units.js': {
+    clauses: 'lastDay >=, clientId ==, clientId ==, day >=, day <=',
+    queries: [
+      shape('authorizations', 'clientId ==', 'lastDay >='),
+      ...['visits', 'attendances'].map((collection) => shape(collection, 'clientId ==', 'day >=')),
+    ],
+  },
+  'functions/src/authorizations/recount-program.js': {
+    clauses: 'programIds array-contains, lastDay >=',
+    queries: [shape('authorizations', 'lastDay >=')],
+  },
   'functions/src/clients/client-records.js': {
     clauses: 'mattersUntil >=, clientId ==, clientId ==',
     queries: ['holds', 'medOrders'].map((collection) => shape(collection, 'clientId ==', 'mattersUntil >=')),

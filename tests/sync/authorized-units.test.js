@@ -1,0 +1,132 @@
+import { beforeEach, describe, expect, test } from 'vitest';
+
+import { unitsUsed } from '#domain/authorizations/authorizations.js';
+import { addDays } from '#domain/calendar/days.js';
+import { recountProgram } from '#functions/authorizations/recount-program.js';
+
+import { clockOut } from './rig/samples.js';
+import { workingDay } from './rig/working-day.js';
+
+let day;
+
+beforeEach(async () => {
+  day = await workingDay();
+});
+
+const authorize = (fields) => day.create('authorizations', fields, day.dana);
+const usedOf = async ({ id }) => (await day.world.get('authorizations', id)).usedByDay;
+const setRule = (rule, more) =>
+  day.supervise(
+    'programs',
+    { id: 'north' },
+    {
+      serviceRules: [{ code: 'T1019', unitLength: 'quarterHour', roundedPer: 'visit', groupModifiers: [], ...rule }],
+      ...more,
+    },
+  );
+
+// Stores a visit as if it had arrived from Dana, which is a colleague's visit for Maria.
+async function colleagueWorks(from, to, days = 0) {
+  const [inAt, outAt] = [day.at(from, days), day.at(to, days)];
+
+  return day.create('visits', { inAt, createdAt: inAt, day: addDays(day.day, days), ...clockOut(outAt) }, day.dana);
+}
+
+describe("an authorization's used units", () => {
+  test("reach a caregiver with her colleagues' visits and those older than her phone keeps", async () => {
+    await colleagueWorks('09:00', '11:00', -60);
+    await authorize({ usedElsewhere: 10 });
+    await colleagueWorks('06:00', '07:00');
+    await day.work('09:00', '09:40');
+
+    const [onPhone] = await day.maria.read('authorizations', { clientId: 'eleanor' });
+
+    expect(onPhone.usedByDay).toEqual({ [addDays(day.day, -60)]: 8, [day.day]: 7 });
+    expect(unitsUsed(onPhone)).toBe(25);
+  });
+
+  test('follow a visit that is corrected to another day, removed and restored', async () => {
+    const authorization = await authorize();
+    const visit = await day.work('09:00', '10:00');
+    const corrected = { [addDays(day.day, -1)]: 8 };
+
+    await day.correct(visit, day.at('23:00', -1), '01:00');
+    expect(await usedOf(authorization)).toEqual(corrected);
+    await day.supervise('visits', visit, { deleted: true });
+    expect(await usedOf(authorization)).toEqual({});
+    await day.supervise('visits', visit, { deleted: false });
+    expect(await usedOf(authorization)).toEqual(corrected);
+  });
+
+  test('pass to a renewal, and back when it is removed or its dates are corrected', async () => {
+    const first = await authorize();
+
+    await day.work('09:00', '10:00');
+
+    const renewal = await authorize({ authorizationNo: 'PA-2', firstDay: day.day });
+    const both = () => Promise.all([first, renewal].map(usedOf));
+    const used = { [day.day]: 4 };
+
+    expect(await both()).toEqual([{}, used]);
+    await day.supervise('authorizations', renewal, { deleted: true });
+    expect(await both()).toEqual([used, {}]);
+    await day.supervise('authorizations', renewal, { deleted: false });
+    expect(await both()).toEqual([{}, used]);
+    await day.supervise('authorizations', renewal, { firstDay: addDays(day.day, 1) });
+    expect(await both()).toEqual([used, {}]);
+  });
+
+  test('cannot be written by a phone, nor are they lost to an edit of an older copy', async () => {
+    const authorization = await authorize({ usedByDay: { '2020-01-01': 50 } });
+
+    await day.work('09:00', '10:00');
+    await day.dana.edit('authorizations', authorization, { totalUnits: 200, usedByDay: {} });
+    await day.settle();
+    expect(await day.world.get('authorizations', authorization.id)).toMatchObject({ totalUnits: 200 });
+    expect(await usedOf(authorization)).toEqual({ [day.day]: 4 });
+  });
+
+  test("are counted again when the service's rule is corrected for past days", async () => {
+    const authorization = await authorize();
+    const before = await day.world.get('programs', 'north');
+    const { database, agency } = day.world.server;
+
+    await colleagueWorks('09:00', '11:00', -50);
+    await day.work('09:00', '11:00');
+
+    const after = await setRule({ unitLength: 'hour', appliesAt: day.at('00:00', -3) });
+
+    await recountProgram(database, { agency, before, after, clock: day.world.time.now });
+    expect(await usedOf(authorization)).toEqual({ [addDays(day.day, -50)]: 8, [day.day]: 2 });
+  });
+});
+
+describe("a waiver note's limit", () => {
+  const write = (visit, units, more) => day.create('waiverNotes', { visitId: visit.id, units, ...more });
+
+  test("is the visit's share of its day, also when a colleague's earlier visit arrives late", async () => {
+    await setRule({ roundedPer: 'day' });
+
+    const visit = await day.work('12:00', '12:20');
+
+    await write(visit, 2);
+    expect(await day.openFlags()).toEqual([]);
+
+    const earlier = await colleagueWorks('08:00', '08:20');
+
+    expect(await day.openFlags()).toEqual(['overUnits']);
+    await day.supervise('visits', earlier, { deleted: true });
+    expect(await day.openFlags()).toEqual([]);
+  });
+
+  test("is in the service's own unit", async () => {
+    await setRule({ unitLength: 'hour' });
+
+    const visit = await day.work('09:00', '11:00');
+
+    await write(visit, 2);
+    expect(await day.openFlags()).toEqual([]);
+    await write(visit, 1);
+    expect(await day.openFlags()).toEqual(['overUnits']);
+  });
+});
