@@ -7,6 +7,8 @@ import { recountProgram } from '#functions/authorizations/recount-program.js';
 import { clockOut } from './rig/samples.js';
 import { workingDay } from './rig/working-day.js';
 
+const SERVICE = { serviceCode: 'T1019' };
+
 let day;
 
 beforeEach(async () => {
@@ -25,11 +27,18 @@ const setRule = (rule, more) =>
     },
   );
 
-// Stores a visit as if it had arrived from Dana, which is a colleague's visit for Maria.
+const work = async (from, to) =>
+  day.end(await day.create('visits', { ...SERVICE, inAt: day.at(from), createdAt: day.at(from) }), to);
+
+// Dana's visit, which Maria cannot read.
 async function colleagueWorks(from, to, days = 0) {
   const [inAt, outAt] = [day.at(from, days), day.at(to, days)];
 
-  return day.create('visits', { inAt, createdAt: inAt, day: addDays(day.day, days), ...clockOut(outAt) }, day.dana);
+  return day.create(
+    'visits',
+    { ...SERVICE, inAt, createdAt: inAt, day: addDays(day.day, days), ...clockOut(outAt) },
+    day.dana,
+  );
 }
 
 describe("an authorization's used units", () => {
@@ -37,7 +46,7 @@ describe("an authorization's used units", () => {
     await colleagueWorks('09:00', '11:00', -60);
     await authorize({ usedElsewhere: 10 });
     await colleagueWorks('06:00', '07:00');
-    await day.work('09:00', '09:40');
+    await work('09:00', '09:40');
 
     const [onPhone] = await day.maria.read('authorizations', { clientId: 'eleanor' });
 
@@ -47,7 +56,7 @@ describe("an authorization's used units", () => {
 
   test('follow a visit that is corrected to another day, removed and restored', async () => {
     const authorization = await authorize();
-    const visit = await day.work('09:00', '10:00');
+    const visit = await work('09:00', '10:00');
     const corrected = { [addDays(day.day, -1)]: 8 };
 
     await day.correct(visit, day.at('23:00', -1), '01:00');
@@ -61,7 +70,7 @@ describe("an authorization's used units", () => {
   test('pass to a renewal, and back when it is removed or its dates are corrected', async () => {
     const first = await authorize();
 
-    await day.work('09:00', '10:00');
+    await work('09:00', '10:00');
 
     const renewal = await authorize({ authorizationNo: 'PA-2', firstDay: day.day });
     const both = () => Promise.all([first, renewal].map(usedOf));
@@ -76,10 +85,32 @@ describe("an authorization's used units", () => {
     expect(await both()).toEqual([used, {}]);
   });
 
+  test("follow a housemate's stay, which changes the group's size for both", async () => {
+    await setRule({ groupModifiers: [{ size: 2, modifier: 'UN' }] });
+
+    const all = [await authorize(), await authorize({ modifiers: ['UN'] }), await authorize({ clientId: 'walter' })];
+    const used = async () => (await Promise.all(all.map(usedOf))).map((usedByDay) => unitsUsed({ usedByDay }));
+    const visit = await work('09:00', '12:00');
+    const stays = [{ from: day.at('10:00'), to: null }];
+    const attendance = await day.create('attendances', {
+      ...day.world.sample('attendances', 'walter'),
+      ...SERVICE,
+      day: day.day,
+      visitId: visit.id,
+      stays,
+    });
+
+    expect(await used()).toEqual([4, 8, 8]);
+    await day.correct(visit, '09:00', '13:00');
+    expect(await used()).toEqual([4, 12, 12]);
+    await day.supervise('attendances', attendance, { stays: [] });
+    expect(await used()).toEqual([16, 0, 0]);
+  });
+
   test('cannot be written by a phone, nor are they lost to an edit of an older copy', async () => {
     const authorization = await authorize({ usedByDay: { '2020-01-01': 50 } });
 
-    await day.work('09:00', '10:00');
+    await work('09:00', '10:00');
     await day.dana.edit('authorizations', authorization, { totalUnits: 200, usedByDay: {} });
     await day.settle();
     expect(await day.world.get('authorizations', authorization.id)).toMatchObject({ totalUnits: 200 });
@@ -92,7 +123,7 @@ describe("an authorization's used units", () => {
     const { database, agency } = day.world.server;
 
     await colleagueWorks('09:00', '11:00', -50);
-    await day.work('09:00', '11:00');
+    await work('09:00', '11:00');
 
     const after = await setRule({ unitLength: 'hour', appliesAt: day.at('00:00', -3) });
 
@@ -107,7 +138,7 @@ describe("a waiver note's limit", () => {
   test("is the visit's share of its day, also when a colleague's earlier visit arrives late", async () => {
     await setRule({ roundedPer: 'day' });
 
-    const visit = await day.work('12:00', '12:20');
+    const visit = await work('12:00', '12:20');
 
     await write(visit, 2);
     expect(await day.openFlags()).toEqual([]);
@@ -122,7 +153,7 @@ describe("a waiver note's limit", () => {
   test("is in the service's own unit", async () => {
     await setRule({ unitLength: 'hour' });
 
-    const visit = await day.work('09:00', '11:00');
+    const visit = await work('09:00', '11:00');
 
     await write(visit, 2);
     expect(await day.openFlags()).toEqual([]);

@@ -7,6 +7,7 @@ import { isSupervisor } from '../../../domain/records/access.js';
 import { subjectOf } from '../../../domain/records/record-subject.js';
 import { sameValue } from '../../../domain/records/revisions.js';
 import { visitSpan } from '../../../domain/visits/visit-span.js';
+import { recountAfterAttendance } from '../authorizations/recount-visit.js';
 import { audit } from '../records/audit.js';
 import { keepGroupSummariesInStep } from '../visits/visit-summaries.js';
 import { findVisitNotes, reflagNotes } from '../waiver/waiver-notes.js';
@@ -84,6 +85,7 @@ export const attendanceRules = {
     if (!before && actor.id === attendance.userId && actor.id !== visit.userId)
       auditAddition(unit, attendance, { visit, actor });
     await keepGroupSummariesInStep(unit, visit, await findAttendances(unit, visit.id));
+    await recountAfterAttendance(unit, attendance, { before, annotate });
     await reflagNotes(unit, visit.id, annotate);
   },
 };
