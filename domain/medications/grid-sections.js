@@ -12,6 +12,7 @@ import { doseKeyOf } from './month-grid.js';
  * @property {string} id
  * @property {string} orderId
  * @property {object} version
+ * @property {object[]} earlier The order's versions before that one, oldest first.
  * @property {import('./month-grid.js').GridRow[]} rows
  * @property {?{ kind: 'stopped' | 'changed', at: number }} ending Set if this dose was stopped or changed by the month's end.
  */
@@ -26,7 +27,12 @@ export function gridSections({ days, rows }, { orders, timezone }) {
   const [firstDay, lastDay] = [days[0], days.at(-1)];
   const dayAt = (at) => dayOf(at, timezone);
   const spans = orders.flatMap((order) =>
-    spansOf(order).map((span, index, all) => ({ ...span, orderId: order.id, next: all[index + 1]?.version })),
+    spansOf(order).map((span, index, all) => ({
+      ...span,
+      orderId: order.id,
+      earlier: all.slice(0, index).map(({ version }) => version),
+      next: all[index + 1]?.version,
+    })),
   );
   const rowsOf = groupBy(rows, doseKeyOf);
 
@@ -53,10 +59,17 @@ export function gridSections({ days, rows }, { orders, timezone }) {
   const blankRow = (time) => ({ id: String(time), time, cells: days.map(() => null) });
 
   const sections = Object.keys({ ...inForce, ...rowsOf }).map((id) => {
-    const { orderId, version, next, until } = (inForce[id] ?? rowsOf[id]).at(-1);
+    const { orderId, version, earlier = [], next, until } = (inForce[id] ?? rowsOf[id]).at(-1);
     const ending = next && dayAt(until) <= lastDay ? { kind: next.stopped ? 'stopped' : 'changed', at: until } : null;
 
-    return { id, orderId, version, ending, rows: rowsOf[id] ?? (version.prn ? [null] : version.times).map(blankRow) };
+    return {
+      id,
+      orderId,
+      version,
+      earlier,
+      ending,
+      rows: rowsOf[id] ?? (version.prn ? [null] : version.times).map(blankRow),
+    };
   });
 
   return sortBy(

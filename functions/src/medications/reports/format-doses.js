@@ -76,13 +76,23 @@ export function formatSchedule(version) {
  */
 export const firstDayOf = ({ startDate, effectiveFrom }, timezone) => max([startDate, dayOf(effectiveFrom, timezone)]);
 
-export const formatOrder = (version, timezone) =>
+/**
+ * A version in full. `since` is the earliest version with the same dose and schedule. A taper runs from its first step, however
+ * it was edited since.
+ */
+export const formatOrder = (version, timezone, since = version) =>
   joinNonEmpty([
     // A grid for one of several amounts must not read as if that amount were given every time.
     [formatDose(version), formatSchedule(version)].join(
       amountVaries(version) && version.dose ? '. The whole order: ' : ', ',
     ),
-    joinNonEmpty([`From ${formatDay(firstDayOf(version, timezone))}`, formatDay(version.endDate)], ' to '),
+    joinNonEmpty(
+      [
+        `From ${formatDay(version.steps ? version.startDate : firstDayOf(since, timezone))}`,
+        formatDay(version.endDate),
+      ],
+      ' to ',
+    ),
     `Purpose: ${version.purpose || 'not recorded'}`,
     `Prescriber: ${version.prescriber || 'not recorded'}`,
   ]);

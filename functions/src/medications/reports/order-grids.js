@@ -1,8 +1,11 @@
+import takeRightWhile from 'lodash/takeRightWhile.js';
+
 import { drugLabel } from '../../../../domain/drugs/drug-label.js';
 import { instructionsOf } from '../../../../domain/orders/instructions.js';
+import { amountVaries } from '../../../../domain/orders/ordered-amounts.js';
 import { joinNonEmpty } from '../../reports/format.js';
 import { cellLayout, INK, isShort, PAGE_WIDTH, RULE, spanning } from '../../reports/pdf/parts.js';
-import { formatOrder, formatTime } from './format-doses.js';
+import { formatOrder, formatSchedule, formatTime } from './format-doses.js';
 
 const TIME_WIDTH = 46;
 const LINES_KEPT_TOGETHER = 12;
@@ -47,7 +50,24 @@ function gridCell(cell, time) {
 
 const heightOf = ({ cells }) => Math.max(...cells.map((cell) => (cell ? linesOf(cell).length : 1)));
 
-function orderGrid({ version, rows, ending }, { days, timezone, clock }) {
+const dosageOf = (version) => {
+  const { stopped, startDate, dose, doseUpTo, unit, route } = version;
+
+  return [
+    stopped,
+    startDate,
+    drugLabel(version),
+    !amountVaries(version) && dose,
+    doseUpTo,
+    unit,
+    route,
+    formatSchedule(version),
+  ].join();
+};
+
+function orderGrid({ version, earlier, rows, ending }, { days, timezone, clock }) {
+  // An edit of the purpose or the prescriber does not begin the order anew.
+  const [since] = takeRightWhile(earlier, (one) => dosageOf(one) === dosageOf(version));
   const width = (PAGE_WIDTH.landscape - TIME_WIDTH - (days.length + 2) * RULE) / days.length;
   const instructions = instructionsOf(version) ? `Instructions: ${instructionsOf(version)}` : '';
   const small = { style: 'small', alignment: 'center', fillColor: INK.panel };
@@ -62,7 +82,7 @@ function orderGrid({ version, rows, ending }, { days, timezone, clock }) {
         ],
         bold: true,
       },
-      joinNonEmpty([formatOrder(version, timezone), isShort(instructions) && instructions], '\n'),
+      joinNonEmpty([formatOrder(version, timezone, since), isShort(instructions) && instructions], '\n'),
     ],
   };
   const body = [
