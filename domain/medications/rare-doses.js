@@ -3,12 +3,23 @@ import { ordersOfDrug } from '../drugs/same-drug.js';
 import { orderMattersUntil } from '../orders/order-spans.js';
 import { isOnceOnly, runsOn } from '../orders/schedule-days.js';
 import { foldName } from '../typing/fold-text.js';
+import { shortestGap } from './dose-gaps.js';
 import { nextSlots } from './dose-slots.js';
+import { awaitsEntry } from './slot-status.js';
 
 // With the dose's own day that makes a week, which is how long a phone keeps an ended order or hold at hand.
 const CARRIED_DAYS = 6;
 
 const isRare = (version) => Boolean(version) && (Boolean(version.monthDay) || isOnceOnly(version));
+
+/**
+ * Whether a hold or an absence kept back a dose that comes once only, or a week or more from the next. No next dose soon takes
+ * its place, so somebody must decide whether to make it up.
+ */
+export const isHeldRareDose = (slot) =>
+  Boolean(slot.hold) &&
+  awaitsEntry({ ...slot, hold: null }) &&
+  (isRare(slot.version) || shortestGap(slot.version) >= 7 * DAY);
 
 /** How many days after its own day a dose of these orders may still be given from the round. Its record keeps its own day. */
 export const carriedDays = (orders) => (orders.some(({ versions }) => versions.some(isRare)) ? CARRIED_DAYS : 0);

@@ -1,4 +1,5 @@
 import { addDays, DAY, dayOf, monthOf } from '../../../domain/calendar/days.js';
+import { isHeldRareDose } from '../../../domain/medications/rare-doses.js';
 import { awaitsEntry, chartSlots, DOSE_WINDOW } from '../../../domain/medications/slot-status.js';
 import { stillCounts } from '../../../domain/records/voiding.js';
 import { findClientRecordsByDay, findClientRecordsSince } from '../clients/client-records.js';
@@ -27,13 +28,16 @@ export function closeAlert(unit, alert) {
   if (alert?.status === 'open') reviseReviewItem(unit, 'alerts', alert, { status: 'closed', flags: [] });
 }
 
+// The flag that an unrecorded slot of the past calls for, if any.
+const flagOf = (slot) => (awaitsEntry(slot) && 'missedDose') || (isHeldRareDose(slot) && 'rareDoseHeld');
+
 function raise(unit, { slot, order, alert }) {
   const { id, day, scheduledAt, version } = slot;
   const item = reviewItem(unit, {
     id: slotItemId('missedDose', id),
     entity: 'medOrders',
     record: { ...order, versions: [version] },
-    flags: ['missedDose'],
+    flags: [flagOf(slot)],
     slot: { id, day, scheduledAt, drugName: version.drugName },
     day,
     // The alert names no worker. It would otherwise name the order's author, who did not miss the dose.
@@ -43,11 +47,14 @@ function raise(unit, { slot, order, alert }) {
   });
 
   // An alert that still has its flag is left alone: either it is open, or a supervisor has acknowledged it. An alert
-  // that the server closed has no flags, and is reopened, as when the dose's entry is voided.
-  if (!alert?.flags.length) reviseReviewItem(unit, 'alerts', alert ?? item, item);
+  // that the server closed has no flags, and is reopened, as when the dose's entry is voided. A held dose whose
+  // hold is lifted has been missed, which is news.
+  const isNewlyMissed = awaitsEntry(slot) && !alert?.flags.includes('missedDose');
+
+  if (!alert?.flags.length || isNewlyMissed) reviseReviewItem(unit, 'alerts', alert ?? item, item);
 }
 
-/** Raises a missed-dose alert for each of a client's slots, from `from` up to `until`, that still needs a record. */
+/** Raises a missed-dose alert for each of a client's slots, from `from` up to `until`, that still needs a record or is a held rare dose. */
 export async function raiseMissedDoses(unit, { clientId, from, until, slotId }) {
   const { timezone } = unit.agency;
   const days = { from: dayOf(from, timezone), to: dayOf(until, timezone) };
@@ -60,8 +67,7 @@ export async function raiseMissedDoses(unit, { clientId, from, until, slotId }) 
   ]);
   const live = client.deleted ? [] : orders.filter(({ deleted }) => !deleted);
   const missed = chartSlots({ client, orders: live, holds, entries, omissions, ...days, timezone }).filter(
-    (slot) =>
-      awaitsEntry(slot) && slot.scheduledAt >= from && slot.scheduledAt < until && (!slotId || slot.id === slotId),
+    (slot) => flagOf(slot) && slot.scheduledAt >= from && slot.scheduledAt < until && (!slotId || slot.id === slotId),
   );
   const alerts = await Promise.all(missed.map(({ id }) => unit.get('alerts', slotItemId('missedDose', id))));
 
@@ -94,7 +100,7 @@ export async function keepMissedInStep(unit, record) {
 
 /**
  * Closes a client's missed-dose alerts for doses that are no longer due, after a hold, a stop or a change that began at
- * `since`.
+ * `since`. The alert of a rare dose that is now held stays open and says so.
  */
 export async function closeExplainedAlerts(unit, clientId, since) {
   const open = await unit.find('alerts', [
@@ -111,8 +117,10 @@ export async function closeExplainedAlerts(unit, clientId, since) {
     ]);
     const days = { from: day, to: day, timezone: unit.agency.timezone };
     const slots = chartSlots({ orders: [order], holds, entries: [], omissions: [], ...days });
+    const flag = slots.filter((slot) => slot.id === id).map(flagOf)[0];
 
-    if (!slots.some((slot) => slot.id === id && awaitsEntry(slot))) closeAlert(unit, alert);
+    if (!flag) closeAlert(unit, alert);
+    else if (!alert.flags.includes(flag)) reviseReviewItem(unit, 'alerts', alert, { flags: [flag] });
   }
 }
 
