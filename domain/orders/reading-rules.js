@@ -1,6 +1,6 @@
 import uniq from 'lodash/uniq.js';
 
-import { READING_TYPES, VALUE_FIELDS } from '../readings/reading-types.js';
+import { levelOf, READING_TYPES, VALUE_FIELDS } from '../readings/reading-types.js';
 
 // An order's rules that depend on a reading: the limits in `holdIf`, and the rows of a `slidingScale`.
 
@@ -48,9 +48,12 @@ export const scaleFaults = (rows) =>
  */
 export function rulingOn(version, readings) {
   const { holdIf, slidingScale } = version;
-  const valueOf = (measure) => readings?.find((reading) => reading[measure] != null)?.[measure];
+  const valueOf = (measure) => levelOf(readings?.find((reading) => reading[measure] != null)?.[measure]);
   const level = slidingScale ? valueOf(SCALE_MEASURE) : undefined;
-  const row = level && slidingScale.find(({ from, to }) => level >= (from ?? 0) && level <= (to ?? Infinity));
+  // A meter's LO or HI is in no row, not even an open-ended one.
+  const row = Number.isFinite(level)
+    ? slidingScale.find(({ from, to }) => level >= (from ?? 0) && level <= (to ?? Infinity))
+    : undefined;
   const passed = (holdIf ?? []).filter(({ measure, side, limit }) =>
     side === 'low' ? valueOf(measure) < limit : valueOf(measure) > limit,
   );

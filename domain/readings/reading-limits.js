@@ -4,16 +4,16 @@ import pickBy from 'lodash/pickBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 
 import { stillCounts } from '../records/voiding.js';
-import { VALUE_FIELDS } from './reading-types.js';
+import { levelOf, METER_WORDS, VALUE_FIELDS } from './reading-types.js';
 import { doubtAbout } from './unlikely-values.js';
 
 /**
- * A value that is outside a limit. One that equals its limit is inside.
+ * A value that is outside a limit. One that equals its limit is inside. A meter's LO or HI is outside, with or without a limit.
  *
  * @typedef {object} Breach
  * @property {string} field Such as 'systolic'.
  * @property {'low' | 'high'} side
- * @property {number} limit
+ * @property {number} [limit] Absent for LO and HI.
  */
 
 const fieldsOf = (readingType) => VALUE_FIELDS[readingType] ?? [];
@@ -33,6 +33,7 @@ const breachesAgainst = (reading, limits) =>
   fieldsOf(reading.readingType).flatMap((field) => {
     const { low, high } = rangeOf(limits, field);
 
+    if (METER_WORDS.includes(reading[field])) return { field, side: levelOf(reading[field]) < 0 ? 'low' : 'high' };
     if (low && reading[field] < low) return { field, side: 'low', limit: low };
 
     return high && reading[field] > high ? { field, side: 'high', limit: high } : [];
@@ -56,6 +57,7 @@ export const isOutsideLimits = (reading) => breachesOf(reading).length > 0;
 
 export const readingFlags = (reading) =>
   [
+    stillCounts(reading) && reading.callNurseFor && 'callNurse',
     isOutsideLimits(reading) && 'outsideLimits',
     stillCounts(reading) && doubtAbout(reading) && 'unlikelyReading',
   ].filter(Boolean);

@@ -1,4 +1,4 @@
-import { MEASURES } from './reading-types.js';
+import { MEASURES, METER_WORDS } from './reading-types.js';
 
 // Values with their units, which are written the same way in both languages and in reports.
 
@@ -10,6 +10,7 @@ function lengthText(total) {
 
 /** One field's value or limit, such as "98.6 °F", "95%" or "2 min 30 s". */
 export function amountText(field, value) {
+  if (METER_WORDS.includes(value)) return value;
   if (field === 'seizureSeconds') return lengthText(value);
 
   const { unit } = MEASURES[field];

@@ -28,5 +28,11 @@ export const MEASURES = {
   weight: { unit: 'lb', likely: [20, 700] },
 };
 
+/** What a blood sugar meter shows in place of a number that is beyond its range. Meters differ in where that range ends. */
+export const METER_WORDS = ['LO', 'HI'];
+
+/** A measured value for comparing: LO is under every number, and HI over. */
+export const levelOf = (value) => ({ LO: -Infinity, HI: Infinity })[value] ?? value;
+
 /** The measures of a type. A bowel movement and a seizure have none, and nor has a type that a later release added. */
 export const measuresOf = (readingType) => (VALUE_FIELDS[readingType] ?? []).filter((field) => MEASURES[field]);

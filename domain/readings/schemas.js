@@ -1,9 +1,9 @@
 import mapValues from 'lodash/mapValues.js';
 import { z } from 'zod';
 
-import { amount, careRecord, instant, longText, wholeBetween } from '../records/fields.js';
+import { amount, careRecord, instant, longText, name, wholeBetween } from '../records/fields.js';
 import { voidFields, voidHasReason } from '../records/voiding.js';
-import { MEASURES, measuresOf, READING_TYPES, STOOL_SIZES, VALUE_FIELDS } from './reading-types.js';
+import { MEASURES, measuresOf, METER_WORDS, READING_TYPES, STOOL_SIZES, VALUE_FIELDS } from './reading-types.js';
 
 export const MOST_BOWEL_DAYS = 14;
 
@@ -13,9 +13,13 @@ function measured({ whole, most = 9999 }) {
   return whole ? number.int('validation:wholeNumber') : number;
 }
 
+/** The schema of each measure as a number, which is what a limit must be. */
+export const numberSchemas = mapValues(MEASURES, measured);
+
 /** The schema of each field that holds a reading's value. */
 export const valueSchemas = {
-  ...mapValues(MEASURES, measured),
+  ...numberSchemas,
+  glucose: z.union([numberSchemas.glucose, z.enum(METER_WORDS)]),
   stoolSize: z.enum(STOOL_SIZES),
   // On the Bristol stool scale.
   stoolType: wholeBetween(1, 7),
@@ -25,7 +29,7 @@ export const valueSchemas = {
 const valueLimits = {
   ...Object.fromEntries(
     Object.keys(MEASURES).flatMap((field) =>
-      ['Low', 'High'].map((end) => [field + end, valueSchemas[field].nullish()]),
+      ['Low', 'High'].map((end) => [field + end, numberSchemas[field].nullish()]),
     ),
   ),
   seizureSecondsHigh: valueSchemas.seizureSeconds.nullish(),
@@ -48,6 +52,8 @@ export const readingSchema = careRecord({
   ...mapValues(valueSchemas, (schema) => schema.nullish()),
   // The client's limits for this type, as the author's phone had them.
   limits: z.object(valueLimits).nullish(),
+  // The drug whose sliding scale said to call the nurse at this reading, where no "not given" record says so.
+  callNurseFor: name.nullish(),
   notes: longText.nullish(),
   ...voidFields,
 })

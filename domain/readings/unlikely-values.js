@@ -1,6 +1,6 @@
 import round from 'lodash/round.js';
 
-import { MEASURES, measuresOf } from './reading-types.js';
+import { MEASURES, measuresOf, METER_WORDS } from './reading-types.js';
 
 export function isLikely(field, value) {
   const [least, most] = MEASURES[field].likely;
@@ -17,6 +17,7 @@ export function doubtAbout(reading) {
   const { readingType, systolic, diastolic, temperature } = reading;
   const fahrenheit = round(temperature * 1.8 + 32, 1);
 
+  if (METER_WORDS.includes(reading.glucose)) return null;
   if (readingType === 'temperature' && isLikely('temperature', fahrenheit)) return { cause: 'celsius', fahrenheit };
   if (readingType === 'bloodPressure' && systolic <= diastolic) return { cause: 'swapped' };
 

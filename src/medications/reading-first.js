@@ -52,6 +52,16 @@ export function explainsSlot(slot, { ruling, typed }) {
   return Boolean(slot) && !slot.entries.some(wasGiven) && !isExplained;
 }
 
+/**
+ * Whether the blood sugar itself must tell Review that the scale said to call the nurse. A "not given" record does so where
+ * there is one, and a dose that is given anyway is urgent by itself.
+ */
+export function readingCallsNurse(slot, { ruling, withholds }, status) {
+  const leavesSlotOut = withholds && Boolean(slot) && !slot.entries.some(wasGiven);
+
+  return ruling.outcome === 'callNurse' && (withholds || status === 'refused') && !leavesSlotOut;
+}
+
 /** The errors of the reading fields, as zod issues. A reading that was begun must be finished, even if it is not required. */
 export const readingIssues = ({ types, isWaiting }, values) =>
   types

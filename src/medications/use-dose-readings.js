@@ -22,11 +22,13 @@ export function useDoseReadings({ order, timezone }, { day, now }) {
 
   async function save(typed, at, notes) {
     // The reading may be on record already: from the Readings screen, another drug's form, or a save that failed halfway.
-    // New notes need a record of their own.
+    // New notes, or a new call for the nurse, need a record of their own.
+    const addsNothing = (reading, one) =>
+      sameValues(reading, one) &&
+      (!notes || notes === one.notes) &&
+      (!reading.callNurseFor || Boolean(one.callNurseFor));
     const known = typed.map((reading) =>
-      [fresh(reading.readingType, at)].find(
-        (one) => one && sameValues(reading, one) && (!notes || notes === one.notes),
-      ),
+      [fresh(reading.readingType, at)].find((one) => one && addsNothing(reading, one)),
     );
     const saved = [];
 

@@ -5,13 +5,14 @@ import { useDispatch } from 'react-redux';
 import { needsOnCall } from '#domain/medications/dose-flags.js';
 import { keptReading } from '#domain/medications/dose-readings.js';
 import { doseRecord, omissionRecord } from '#domain/medications/dose-record.js';
+import { SCALE_MEASURE } from '#domain/orders/reading-rules.js';
 import { isOutsideLimits } from '#domain/readings/reading-limits.js';
 import { useAction } from '#src/hooks/use-action.js';
 import { routes } from '#src/navigation/routes.js';
 import { createRecord } from '#src/store/record-thunks.js';
 import { useToast } from '#src/toast/use-toast.js';
 
-import { explainsSlot } from './reading-first.js';
+import { explainsSlot, readingCallsNurse } from './reading-first.js';
 import { useDoseReadings } from './use-dose-readings.js';
 import { entryParams, slotParams } from './use-open-slot.js';
 
@@ -41,7 +42,11 @@ export function useSaveDose({ context, slot, now }) {
 
   // The readings are saved first, so that they are kept whatever becomes of the dose.
   async function record(entered, step, version) {
-    const { typed, withholds } = step;
+    const { withholds } = step;
+    const callsNurse = readingCallsNurse(slot, step, entered.status);
+    const typed = step.typed.map((reading) =>
+      callsNurse && reading[SCALE_MEASURE] ? { ...reading, callNurseFor: version.drugName } : reading,
+    );
     const notes = withholds && !explainsSlot(slot, step) ? entered.notes : null;
     const saved = await readings.save(typed, entered.givenAt, notes);
 
@@ -50,10 +55,12 @@ export function useSaveDose({ context, slot, now }) {
     const fields = { ...entered, readingsTaken: saved.length > 0 ? saved.map(keptReading) : null };
     const entry = await (withholds ? withhold(step, version, fields) : create(fields));
     const isNew = ({ id, readingType }) => id !== readings.fresh(readingType, entered.givenAt)?.id;
-    const outsideLimits = saved.find((reading) => isNew(reading) && isOutsideLimits(reading));
+    const urgent = saved.find(
+      (reading) => (callsNurse && reading.callNurseFor) || (isNew(reading) && isOutsideLimits(reading)),
+    );
 
     if (entry && needsOnCall(entry, context)) navigation.replace(routes.dose, entryParams(entry));
-    else if (outsideLimits) navigation.replace(routes.reading, entryParams(outsideLimits));
+    else if (urgent) navigation.replace(routes.reading, entryParams(urgent));
 
     return true;
   }

@@ -37,7 +37,9 @@ export function doubtWords(t, reading) {
 /** A sentence for each limit that a reading is outside. */
 export const breachLines = (t, reading) =>
   breachesOf(reading).map(({ field, side, limit }) =>
-    t(`readings:outside.${side}`, { name: t(`readings:field.${field}`), limit: amountText(field, limit) }),
+    limit
+      ? t(`readings:outside.${side}`, { name: t(`readings:field.${field}`), limit: amountText(field, limit) })
+      : t(`readings:meter.beyond.${side}`),
   );
 
 /** A client's limits for one field, such as "Limits: 70 to 250 mg/dL", if she has any. */

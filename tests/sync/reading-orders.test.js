@@ -162,3 +162,24 @@ describe('a 12-hour patch', () => {
     expect(await inReview()).toEqual([]);
   });
 });
+
+test.for([
+  [{ glucose: 380, callNurseFor: 'Insulin lispro' }, ['callNurse']],
+  [{ glucose: 'HI' }, ['outsideLimits']],
+  [{ glucose: 'LO' }, ['outsideLimits']],
+])('a reading with %j is in Review as %j, with no limits set', async ([fields, flags]) => {
+  const reading = await maria.create('readings', {
+    clientId: 'eleanor',
+    readingType: 'glucose',
+    at: world.time.now(),
+    ...fields,
+  });
+
+  await settle();
+  expect(await world.get('alerts', `readings_${reading.id}`)).toMatchObject({ status: 'open', flags, record: fields });
+});
+
+test('a dose that is left out because the meter shows HI follows the order', async () => {
+  await withhold('callNurse', await measure('HI'));
+  expect(await inReview()).toEqual(['callNurse']);
+});

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { isOutsideLimits } from '#domain/readings/reading-limits.js';
+import { readingFlags } from '#domain/readings/reading-limits.js';
+import { isUrgent } from '#domain/review/review.js';
 import { useClientName } from '#src/clients/use-client-name.js';
 import { Button } from '#src/components/button.jsx';
 import { Byline } from '#src/components/byline.jsx';
@@ -31,7 +32,9 @@ export function ReadingScreen({ navigation, route: { params } }) {
 
   if (!reading) return <MissingRecord result={result} title={t('fields:entity.readings')} />;
 
-  const { flags, notes, voided, voidReason } = reading;
+  const { notes, voided, voidReason } = reading;
+  // An unsent reading has no flags from the server yet.
+  const flags = reading.sync ? readingFlags(reading) : (reading.flags ?? []);
   const title = typeLabel(t, reading.readingType);
   const mayChange = !voided && (isSupervisor || reading.userId === user.id);
   const edit = (
@@ -57,10 +60,10 @@ export function ReadingScreen({ navigation, route: { params } }) {
       ) : null}
       <OutsideLimitsNotice reading={reading} />
       <LowSugarSteps reading={reading} />
-      {isOutsideLimits(reading) ? <OnCallNotice flags={['outsideLimits']} record={reading} /> : null}
+      <FlagList flags={flags.filter((flag) => flag !== 'outsideLimits')} />
+      {flags.some(isUrgent) ? <OnCallNotice flags={flags} record={reading} /> : null}
       {reading.readingType === 'seizure' ? <SeizureReportButton mayReport={mayChange} reading={reading} /> : null}
       <RecordStanding record={reading} />
-      <FlagList flags={flags?.filter((flag) => flag !== 'outsideLimits')} />
       <ChangeHistory record={reading} />
       {mayChange ? <VoidButton entity="readings" message={t('readings:void')} record={reading} /> : null}
     </Screen>

@@ -1,6 +1,7 @@
 import { makeStyles, useTheme } from '@rneui/themed';
-import max from 'lodash/max.js';
-import min from 'lodash/min.js';
+import clamp from 'lodash/clamp.js';
+import maxBy from 'lodash/maxBy.js';
+import minBy from 'lodash/minBy.js';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -8,7 +9,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { breachesOf, isOutsideLimits, rangeOf } from '#domain/readings/reading-limits.js';
 import { amountText } from '#domain/readings/reading-text.js';
-import { measuresOf } from '#domain/readings/reading-types.js';
+import { levelOf, MEASURES, measuresOf } from '#domain/readings/reading-types.js';
 import { Card } from '#src/components/card.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { Text } from '#src/components/text.jsx';
@@ -40,9 +41,10 @@ export function MeasureChart({ readings, client }) {
   const outsideWords = outside > 0 && t('readings:chart.outside', { number: outside });
   const spreads = fields.map((field) => {
     const values = readings.map((reading) => reading[field]);
-    const words = { name: t(`readings:field.${field}`), low: min(values), high: amountText(field, max(values)) };
+    const [low, high] = [minBy(values, levelOf), maxBy(values, levelOf)];
+    const words = { name: t(`readings:field.${field}`), low, high: amountText(field, high) };
 
-    return t(min(values) < max(values) ? 'readings:chart.spread' : 'readings:chart.level', words);
+    return t(low !== high ? 'readings:chart.spread' : 'readings:chart.level', words);
   });
 
   return (
@@ -87,12 +89,15 @@ function Plot({ readings, field, limits }) {
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(0);
   const [height, markHeight] = [HEIGHT * fontScale, MARK_HEIGHT * fontScale];
-  const marks = scaleMarks([...limits, ...readings.map((reading) => reading[field])]);
+  // A meter's LO or HI is drawn at the end of what meters usually read.
+  const plotted = ({ [field]: value }) =>
+    typeof value === 'number' ? value : clamp(levelOf(value), ...MEASURES[field].likely);
+  const marks = scaleMarks([...limits, ...readings.map(plotted)]);
   const [start, end] = [readings.at(-1).at, readings[0].at];
 
   const across = (at) => SIDE + (width - 2 * SIDE) * (end > start ? (at - start) / (end - start) : 0.5);
   const down = (value) => markHeight / 2 + ((height - markHeight) * (marks.at(-1) - value)) / (marks.at(-1) - marks[0]);
-  const point = (reading) => `${across(reading.at).toFixed(1)} ${down(reading[field]).toFixed(1)}`;
+  const point = (reading) => `${across(reading.at).toFixed(1)} ${down(plotted(reading)).toFixed(1)}`;
   const rules = (values) => values.map((value) => `M0 ${down(value)}H${width}`).join('');
   const dots = (points) => points.map((place) => `M${place}h0.1`).join('');
 

@@ -7,6 +7,8 @@ import { ChoiceField } from '#src/forms/choice-field.jsx';
 import { NumberField } from '#src/forms/number-field.jsx';
 import { rangeLabel } from '#src/readings/reading-words.js';
 
+import { BloodSugarField } from './blood-sugar-field.jsx';
+
 /**
  * The fields for the values of one type of reading, in any form. reading-form.js has their schema and starting values.
  *
@@ -41,8 +43,10 @@ export function ReadingFields({ control, readingType, client, autoFocus }) {
     );
   }
 
+  const Field = readingType === 'glucose' ? BloodSugarField : NumberField;
+
   return measuresOf(readingType).map((name, index) => (
-    <NumberField
+    <Field
       key={name}
       {...field(name)}
       autoFocus={Boolean(autoFocus) && index === 0}

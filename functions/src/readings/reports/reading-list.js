@@ -12,7 +12,8 @@ const remarksOn = (reading, clock) =>
   joinNonEmpty(
     [
       ...breachesOf(reading).map(
-        ({ field, side, limit }) => `${side === 'low' ? 'Under' : 'Over'} the limit of ${amountText(field, limit)}`,
+        ({ field, side, limit }) =>
+          `${side === 'low' ? 'Under' : 'Over'} ${limit ? `the limit of ${amountText(field, limit)}` : 'the meter’s range'}`,
       ),
       flagTitles(reading.flags?.filter((flag) => flag !== 'outsideLimits')),
       reading.notes,

@@ -1,5 +1,5 @@
 import { breachesOf, rangeOf } from '../../../../domain/readings/reading-limits.js';
-import { MEASURES } from '../../../../domain/readings/reading-types.js';
+import { MEASURES, METER_WORDS } from '../../../../domain/readings/reading-types.js';
 import { choiceTitle, labelled } from '../format.js';
 import { hl7Concept, notesOf } from './bundle.js';
 
@@ -32,12 +32,15 @@ function measured(reading, field) {
   const breach = breachesOf(reading).find((one) => one.field === field);
   const { low, high } = {
     ...rangeOf(reading.limitsOnArrival ?? reading.limits, field),
-    ...(breach && { [breach.side]: breach.limit }),
+    ...(breach?.limit && { [breach.side]: breach.limit }),
   };
 
+  const isOffScale = METER_WORDS.includes(reading[field]);
+  const codes = isOffScale ? { low: '<', high: '>' } : { low: 'L', high: 'H' };
+
   return {
-    valueQuantity: quantity(field, reading[field]),
-    interpretation: [breach && hl7Concept('v3-ObservationInterpretation', breach.side === 'low' ? 'L' : 'H')],
+    ...(isOffScale ? { valueString: reading[field] } : { valueQuantity: quantity(field, reading[field]) }),
+    interpretation: [breach && hl7Concept('v3-ObservationInterpretation', codes[breach.side])],
     referenceRange: [{ low: quantity(field, low), high: quantity(field, high) }],
   };
 }
