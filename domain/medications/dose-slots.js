@@ -3,7 +3,7 @@ import uniqBy from 'lodash/uniqBy.js';
 
 import { addDays, dayOf, daysFrom, HOUR, instantOf } from '../calendar/days.js';
 import { spansOf } from '../orders/order-spans.js';
-import { amountOn, amountVaries, withAmount } from '../orders/ordered-amounts.js';
+import { amountOn, amountVaries, stepDayOf, withAmount } from '../orders/ordered-amounts.js';
 import { runsOn } from '../orders/schedule-days.js';
 import { dosesOf } from '../orders/time-keys.js';
 import { slotIdOf } from './slot-ids.js';
@@ -51,10 +51,11 @@ const slotOf = (order, version, { time, key, dayShift }, day, timezone) => ({
 });
 
 // A step of a taper may leave out some of the order's times.
-const hasDoseAt = (version, day, { time }) => !version.steps || amountOn(version, day, time) !== null;
+const hasDoseAt = (version, day, { time }) =>
+  runsOn(version, stepDayOf(version, day, time)) && (!version.steps || amountOn(version, day, time) !== null);
 
 const versionSlots = (order, version, day, timezone) =>
-  runsOn(version, day)
+  version.stepShifts || runsOn(version, day)
     ? dosesOf(version)
         .filter((dose) => hasDoseAt(version, day, dose))
         .map((dose) => slotOf(order, version, dose, day, timezone))
@@ -77,7 +78,7 @@ function followDose(order, spans, { day, key, dayShift }, timezone) {
 
     const dose = dosesOf(version).find((one) => one.key === key);
     const doseDay = dose && addDays(day, dose.dayShift - dayShift);
-    const isOrdered = dose && runsOn(version, doseDay) && hasDoseAt(version, doseDay, dose);
+    const isOrdered = dose && hasDoseAt(version, doseDay, dose);
     const slot = isOrdered ? slotOf(order, version, dose, doseDay, timezone) : null;
 
     if (waiting && waiting.scheduledAt < from) {

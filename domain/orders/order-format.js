@@ -16,7 +16,7 @@ export const FORMAT_BY_FIELD = new Map([
   ...since(1, ['prn', 'minIntervalHours', 'maxPerDay', 'mgPerDose']),
   // Format 1 would show a dose that the family gives as due from the worker.
   ...since(2, ['givenBy']),
-  ...since(2, ['monthDay', 'everyMonths', 'doseByTime', 'doseByWeekday', 'steps']),
+  ...since(2, ['monthDay', 'everyMonths', 'doseByTime', 'doseByWeekday', 'steps', 'stepShifts']),
   ...since(2, ['slidingScale', 'doseUpTo', 'holdIf', 'siteKind', 'removeAfterHours']),
 ]);
 

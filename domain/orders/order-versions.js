@@ -4,6 +4,7 @@ import omitBy from 'lodash/omitBy.js';
 
 import { dayOf } from '../calendar/days.js';
 import { spacedShifts } from '../medications/dose-spacing.js';
+import { withStepsKept } from './midnight-moves.js';
 import { spansOf, stopAt } from './order-spans.js';
 import { keyTimes } from './time-keys.js';
 
@@ -33,8 +34,9 @@ export function withVersion(order, fields, effectiveFrom, timezone) {
   const earlier = spansOf({ versions }).flatMap(({ version, from }) => (from <= effectiveFrom ? [version] : []));
   const next = { ...(earlier.at(-1) ?? versions.at(-1)), ...fields, effectiveFrom, statedFrom: null, stopped: false };
   const keyed = { ...next, ...keyTimes(next, earlier, versions.length) };
+  const spaced = earlier.length > 0 ? { ...keyed, dayShifts: spacedShifts(versions, keyed, timezone) } : keyed;
 
-  return [...versions, earlier.length > 0 ? { ...keyed, dayShifts: spacedShifts(versions, keyed, timezone) } : keyed];
+  return [...versions, withStepsKept(spaced, earlier, timezone)];
 }
 
 /** The order's versions with a stop added, or unchanged if the order is already stopped from then on. */

@@ -1,3 +1,4 @@
+import groupBy from 'lodash/groupBy.js';
 import mapValues from 'lodash/mapValues.js';
 import memoize from 'lodash/memoize.js';
 import sumBy from 'lodash/sumBy.js';
@@ -18,6 +19,9 @@ export const datedSteps = ({ startDate, steps }) =>
     return { ...step, from, to: step.days ? addDays(from, step.days - 1) : null };
   });
 
+/** The day of a taper's steps that a dose belongs to. It is not the dose's own day if its time was moved across midnight. */
+export const stepDayOf = ({ stepShifts }, day, time) => (stepShifts?.[time] ? addDays(day, -stepShifts[time]) : day);
+
 function stepOn({ startDate, steps }, day) {
   let daysIn = daysBetween(startDate, day);
 
@@ -35,7 +39,7 @@ function stepOn({ startDate, steps }, day) {
 export function amountOn(version, day, time) {
   const { dose, doseByTime, doseByWeekday, steps } = version;
 
-  if (steps) return stepOn(version, day)?.doseByTime[time] || null;
+  if (steps) return stepOn(version, stepDayOf(version, day, time))?.doseByTime[time] || null;
   if (doseByWeekday) return doseByWeekday[weekdayOf(day)] ?? null;
 
   return (doseByTime ? doseByTime[time] : dose) ?? null;
@@ -60,12 +64,20 @@ const keysByAmount = (amounts) =>
  * `step` counts from 1. The list is empty for any other version.
  */
 export function amountLines(version) {
-  const { times, doseByTime, doseByWeekday, steps } = version;
+  const { times, doseByTime, doseByWeekday, steps, stepShifts } = version;
   const byTime = (amounts) => keysByAmount(amounts).map(([dose, own]) => ({ dose, times: own }));
 
   if (steps)
     return datedSteps(version).flatMap(({ doseByTime: amounts, from, to }, index) =>
-      byTime(amounts).map((line) => ({ ...line, step: index + 1, from, to })),
+      byTime(amounts).flatMap(({ dose, times: own }) =>
+        Object.entries(groupBy(own, (time) => stepShifts?.[time] ?? 0)).map(([shift, alike]) => ({
+          dose,
+          times: alike,
+          step: index + 1,
+          from: addDays(from, Number(shift)),
+          to: to && addDays(to, Number(shift)),
+        })),
+      ),
     );
 
   return doseByWeekday

@@ -6,8 +6,14 @@ import { addDays, daysBetween, weekdayOf } from '../calendar/days.js';
  */
 export const NO_REPEAT = 9999;
 
+/**
+ * The `everyDays` of a version in which a format 1 app could list a dose that is not ordered. That app finds a dose on the start date with
+ * any number, so this is a word, with which it finds none.
+ */
+export const NO_DAYS = 'never';
+
 /** The N of a version that is given every N days, and otherwise 1. */
-export const intervalOf = ({ everyDays }) => (everyDays && everyDays !== NO_REPEAT ? everyDays : 1);
+export const intervalOf = ({ everyDays }) => (everyDays && ![NO_REPEAT, NO_DAYS].includes(everyDays) ? everyDays : 1);
 
 export const isOnceOnly = ({ prn, times, startDate, endDate }) =>
   !prn && times?.length === 1 && Boolean(endDate) && startDate === endDate;

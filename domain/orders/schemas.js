@@ -20,7 +20,7 @@ import {
 } from '../records/fields.js';
 import { voidFields, voidHasReason } from '../records/voiding.js';
 import { scaleFaults } from './reading-rules.js';
-import { NO_REPEAT } from './schedule-days.js';
+import { NO_DAYS, NO_REPEAT } from './schedule-days.js';
 
 export const OTHER_GIVERS = ['family', 'client'];
 
@@ -28,6 +28,7 @@ export const MOST_STEPS = 30;
 export const MOST_LIMITS = 6;
 export const MOST_SCALE_ROWS = 15;
 export const MOST_PATCH_HOURS = 168;
+export const MOST_TOLERANCE = 25;
 
 export const scaleEnd = wholeBetween(0, 9999);
 
@@ -49,6 +50,8 @@ export const versionSchema = z.object({
     .min(1)
     .max(MOST_STEPS)
     .nullish(),
+  // For each time that was moved across midnight while the taper ran, how many days after its step's dates its doses fall.
+  stepShifts: z.record(clockTime, wholeBetween(-366, 366)).nullish(),
   // Amounts by blood sugar. Both ends of a row are in it. An amount of 0 means "not needed", and null "call the nurse".
   slidingScale: z
     .array(z.object({ from: scaleEnd.nullable(), to: scaleEnd.nullable(), dose: z.number().min(0).nullable() }))
@@ -76,8 +79,8 @@ export const versionSchema = z.object({
   // Who gives the dose at a time, for the times at which that is not a worker.
   givenBy: z.record(clockTime, z.enum(OTHER_GIVERS)).nullish(),
   weekdays: z.array(wholeBetween(1, 7)).nullish(),
-  everyDays: wholeBetween(1, NO_REPEAT)
-    .refine((days) => days <= 366 || days === NO_REPEAT, 'validation:invalid')
+  everyDays: wholeBetween(1, 366)
+    .or(z.literal([NO_REPEAT, NO_DAYS]))
     .nullish(),
   monthDay: wholeBetween(1, 31).nullish(),
   // Counted from the month of `startDate`.
@@ -113,7 +116,11 @@ function hasAmountForEachDose({ prn, times, weekdays, doseByTime, doseByWeekday,
 
 const hasSoundRange = ({ prn, dose, doseUpTo }) => !doseUpTo || Boolean(prn && dose && doseUpTo > dose);
 
+// A format 1 editor keeps a `monthDay` that it cannot see, and its app would then show a monthly dose every day.
+const hidesMonthlyDays = ({ monthDay, everyDays }) => !monthDay || [NO_REPEAT, NO_DAYS].includes(everyDays);
+
 const checkedVersion = versionSchema
+  .refine(hidesMonthlyDays, { path: ['everyDays'], error: 'validation:invalid' })
   .refine(hasSoundRange, { path: ['doseUpTo'], error: 'validation:invalid' })
   .refine(hasKeyForEachTime, { path: ['times'], error: 'validation:invalid' })
   .refine(hasOneAmount, { path: ['dose'], error: 'validation:invalid' })
@@ -134,6 +141,8 @@ export const orderSchema = record({
   countedIn: name.nullish(),
   countedFrom: instant.nullish(),
   countingRestarts: z.array(instant).nullish(),
+  // How far a count of a liquid may be from the balance and still match.
+  countTolerance: z.number().min(0).max(MOST_TOLERANCE).nullish(),
   countingStopped: z.boolean().nullish(),
   archived: z.boolean().default(false),
 }).refine((order) => order.versions.length > 0 || order.source, { path: ['versions'], error: 'validation:required' });

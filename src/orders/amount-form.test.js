@@ -1,9 +1,11 @@
 import { expect, test } from 'vitest';
 
+import { HOUR } from '#domain/calendar/days.js';
 import { nextSlots } from '#domain/medications/dose-slots.js';
+import { courseChange } from '#domain/orders/midnight-moves.js';
 import { formatOfOrder } from '#domain/orders/order-format.js';
 import { lostFirstDose } from '#domain/orders/order-preview.js';
-import { NO_REPEAT } from '#domain/orders/schedule-days.js';
+import { NO_DAYS, NO_REPEAT } from '#domain/orders/schedule-days.js';
 import { orderSchema } from '#domain/orders/schemas.js';
 import { formatFor } from '#src/i18n/format.js';
 import { i18n } from '#src/i18n/i18n.js';
@@ -40,7 +42,7 @@ test.for([
     typed: { ...taper(step(1, 10, 20), step(null, 0, 5)), times: TWICE, lastStepGoesOn: true },
     doses: '06-01 20, 06-01 10, 06-02 5, 06-03 5',
     words: 'Jun 1: 20 mg at 8:00 AM; 10 mg at 8:00 PM. From Jun 2 on: 5 mg at 8:00 AM.',
-    inFormat1: { dose: null, everyDays: NO_REPEAT },
+    inFormat1: { dose: null, everyDays: NO_DAYS },
   },
   {
     typed: { varies: true, times: TWICE },
@@ -162,4 +164,49 @@ test.for([
   const [version] = saved(null, FILLED).versions;
 
   expect(orderSchema.shape.versions.safeParse([{ ...version, ...fields }]).success).toBe(false);
+});
+
+function moved(order, at, now) {
+  const values = { ...orderValues(order, now, 'UTC'), times: [{ row: 0, at, giver: 'worker' }] };
+
+  return { id: 'o', ...orderChanges(order, schema.parse(values), now, 'UTC') };
+}
+
+test.for([
+  ['23:00', '01:00'],
+  ['01:00', '23:00'],
+  ['23:00', '01:00', '23:00'],
+  ['01:00', '23:00', '02:00'],
+  ['23:00', '01:00', '03:00'],
+  ['08:00', '21:00'],
+])('a taper keeps each dose and its amount, at whatever hour its time moves from %s to %s', ([first, ...later]) => {
+  const order = saved(null, { ...FILLED, ...taper(step(2, 40), step(2, 20), step(1, 10)), times: [{ at: first }] });
+
+  for (let hours = -5.5; hours < 110; hours += 1) {
+    const now = NOW + hours * HOUR;
+    const changed = later.reduce((one, at, index) => moved(one, at, now + index * 3 * HOUR), order);
+    const amounts = nextSlots(changed, NOW - 48 * HOUR, 9, 'UTC').map(({ version }) => version.dose);
+
+    expect(amounts, `${hours} hours in`).toEqual([40, 40, 20, 20, 10]);
+  }
+});
+
+test('a taper that was moved past midnight says so, ends a night later and opens unchanged', () => {
+  const order = saved(null, { ...FILLED, ...taper(step(1, 40), step(1, 20)), times: [{ at: '23:00' }] });
+  const changed = moved(order, '01:00', NOW);
+  const version = orderSchema.shape.versions.parse(changed.versions).at(-1);
+
+  expect(version.endDate).toBe('2026-06-03');
+  expect(versionWords(i18n.t, formatFor('en', 'UTC'), version)).toContain('1:00 AM dose falls on the day after');
+  expect(saved(changed, {}).versions).toBe(changed.versions);
+});
+
+test.for([
+  ['23:00', '01:00', 'shorter'],
+  ['01:00', '23:00', 'longer'],
+  ['08:00', '21:00', null],
+])('a course with a typed last day that moves from %s to %s gets %s', ([from, to, change]) => {
+  const order = saved(null, { ...FILLED, endDate: '2026-06-07', times: [{ at: from }] });
+
+  expect(courseChange(...moved(order, to, NOW).versions, 'UTC')).toBe(change);
 });

@@ -1,4 +1,5 @@
 import isEmpty from 'lodash/isEmpty.js';
+import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
 import { z } from 'zod';
 
@@ -79,11 +80,10 @@ export function orderChanges(order, values, now, timezone) {
   const prn = frequency === 'prn';
   const last = order?.versions.at(-1);
   const from = { today: instantOf(dayOf(now, timezone), '00:00', timezone), now, later: effectiveFrom }[begins];
-  const fields = {
+  const typed = {
     ...pick(values, TEXTS),
     ...amounts,
     ...rules,
-    instructions: storedInstructions({ ...rules, instructions: values.instructions }),
     ...dayFields(values, amounts.steps, dayOf(now, timezone)),
     prn,
     times: times.map(({ at }) => at).sort(),
@@ -92,9 +92,12 @@ export function orderChanges(order, values, now, timezone) {
     maxPerDay: prn ? values.maxPerDay : null,
     mgPerDose: isEmpty(values.mgPerDose) ? null : values.mgPerDose,
   };
+  const fields = { ...typed, instructions: storedInstructions(typed) };
+  // These fields are not typed, and may differ from the stored ones although nothing has changed.
+  const compared = omit(fields, { taper: ['endDate', 'everyDays'], monthly: ['everyDays'] }[frequency] ?? []);
   const base = hasWaitingChange(order, now) && from > last.effectiveFrom ? withoutWaitingChange(order, now) : order;
   const sameMoment = last && Math.max(last.effectiveFrom, now) === from;
-  const unchanged = sameMoment && !last.stopped && changedFields(last, fields).length === 0;
+  const unchanged = sameMoment && !last.stopped && changedFields(last, compared).length === 0;
 
   return {
     versions: unchanged ? order.versions : withVersion(base, fields, from, timezone),

@@ -1,8 +1,8 @@
 import max from 'lodash/max.js';
 
-import { dayOf, monthOf } from '#domain/calendar/days.js';
+import { addDays, dayOf, monthOf } from '#domain/calendar/days.js';
 import { datedSteps } from '#domain/orders/ordered-amounts.js';
-import { intervalOf, isOnceOnly, nextMonthDay, NO_REPEAT } from '#domain/orders/schedule-days.js';
+import { intervalOf, isOnceOnly, nextMonthDay, NO_DAYS, NO_REPEAT } from '#domain/orders/schedule-days.js';
 
 export const FREQUENCIES = ['daily', 'weekdays', 'interval', 'monthly', 'once', 'taper', 'prn'];
 
@@ -62,14 +62,16 @@ export function dayFields(values, steps, today) {
   if (frequency === 'monthly') {
     // Months count from the start date, so a start just after the day of the month would skip a whole interval.
     const firstDay = startDate < today ? startDate : nextMonthDay(monthDay, startDate);
+    // A format 1 app takes the start date for a dose's day, and yesterday's dose could still be moved across midnight.
+    const misleads = firstDay === addDays(today, -1) && nextMonthDay(monthDay, firstDay) !== firstDay;
 
-    return { ...plain, monthDay, everyMonths, startDate: firstDay, everyDays: NO_REPEAT };
+    return { ...plain, monthDay, everyMonths, startDate: firstDay, everyDays: misleads ? NO_DAYS : NO_REPEAT };
   }
 
   if (frequency === 'taper') {
     const skipsDoses = steps.some(({ doseByTime }) => Object.values(doseByTime).includes(0));
 
-    return { ...plain, endDate: datedSteps({ startDate, steps }).at(-1).to, everyDays: skipsDoses ? NO_REPEAT : null };
+    return { ...plain, endDate: datedSteps({ startDate, steps }).at(-1).to, everyDays: skipsDoses ? NO_DAYS : null };
   }
 
   return plain;

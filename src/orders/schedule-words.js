@@ -41,7 +41,11 @@ function amountSentences(t, format, version, stepOn) {
     });
   });
 
-  return stepOn ? [sentences.at(steps.findIndex(({ to }) => !to || to >= stepOn))] : sentences;
+  const moves = Object.entries(version.stepShifts ?? {}).map(([time, shift]) =>
+    t(`orders:words.stepShift.${shift > 0 ? 'later' : 'earlier'}`, { time: format.time(time), count: Math.abs(shift) }),
+  );
+
+  return [...(stepOn ? [sentences.at(steps.findIndex(({ to }) => !to || to >= stepOn))] : sentences), ...moves];
 }
 
 /** A version's schedule in sentences. Given `today`, it leaves out a start date that has passed, unless there is an end. */

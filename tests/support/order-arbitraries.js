@@ -53,13 +53,13 @@ export function changedVersion({ versions }, { amounts, days, ...fields }, today
 }
 
 /** What a stored version orders on a day at a time, worked out apart from the app's own rule. */
-export function expectedAmount({ dose, doseByTime, doseByWeekday, steps, startDate }, day, time) {
+export function expectedAmount({ dose, doseByTime, doseByWeekday, steps, stepShifts, startDate }, day, time) {
   const calendar = steps?.flatMap((step) => Array(step.days ?? 366).fill(step.doseByTime[time]));
 
   return (
     dose ??
     doseByTime?.[time] ??
     doseByWeekday?.[new Date(day).getUTCDay() || 7] ??
-    calendar[(Date.parse(day) - Date.parse(startDate)) / DAY]
+    calendar[(Date.parse(day) - Date.parse(startDate)) / DAY - (stepShifts?.[time] ?? 0)]
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { drugLabel } from '#domain/drugs/drug-label.js';
 import { drugOf } from '#domain/drugs/order-drugs.js';
+import { instructionsOf } from '#domain/orders/instructions.js';
 import { CheckBox } from '#src/components/check-box.jsx';
 import { IconButton } from '#src/components/icon-button.jsx';
 import { Column } from '#src/components/layout/column.jsx';
@@ -22,7 +23,7 @@ export function ChecklistRow({ line: { slot, version, tick }, disabled, onChange
   const format = useFormat();
   const drug = drugLabel(version);
   const dose = doseLabel(format, version);
-  const details = [version.instructions, !drugOf(slot.order, version)?.known && t('drugs:notChecked.short')].filter(
+  const details = [instructionsOf(version), !drugOf(slot.order, version)?.known && t('drugs:notChecked.short')].filter(
     Boolean,
   );
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { statusOf, versionShown } from '#domain/medications/slot-status.js';
+import { courseChange } from '#domain/orders/midnight-moves.js';
 import { crowdedDoses, lostFirstDose, upcomingSlots } from '#domain/orders/order-preview.js';
 import { Card } from '#src/components/card.jsx';
 import { Notice } from '#src/components/notice.jsx';
@@ -40,6 +41,7 @@ export function SchedulePreview({ form, clientId, original, dictionary }) {
   const before = original?.versions.length > 0 ? original : null;
   const crowded = versions !== original?.versions && crowdedDoses({ before, after: order }, records);
   const lostAt = values.frequency === 'taper' && lostFirstDose(order, records.timezone);
+  const course = before && courseChange(before.versions.at(-1), versions.at(-1), records.timezone);
   const when = (at) => `${format.nearDay(at, now)} ${format.time(at)}`;
 
   function lineOf(slot) {
@@ -67,6 +69,7 @@ export function SchedulePreview({ form, clientId, original, dictionary }) {
         ))}
       </Card>
       {lostAt ? <Notice message={t('orders:preview.lostDose', { when: when(lostAt) })} tone="warning" /> : null}
+      {course ? <Notice message={t(`orders:preview.course.${course}`)} tone="warning" /> : null}
       {crowded ? (
         <Notice
           message={t('orders:preview.crowded', { last: when(crowded.last), next: when(crowded.next) })}
