@@ -27,7 +27,7 @@ export async function addSupplies({ agency, members: { dana }, time }, shifts) {
   );
   let left = visits.length + 4;
 
-  await add(dana, start, { entryType: 'received', quantity: left, notes: 'From Alder Pharmacy.' });
+  await add(dana, start, { entryType: 'received', quantity: left + 1, notes: 'From Alder Pharmacy.' });
 
   for (const visit of visits) {
     const { author, inAt } = visit;
@@ -37,6 +37,12 @@ export async function addSupplies({ agency, members: { dana }, time }, shifts) {
     const followUp = { clientId, day: dose.day, medAdminId: dose.id, text: 'It helped.', painScale: 2 };
 
     await agency.add('addenda', followUp, { author, at: at + HOUR });
+
+    if (visit === visits[0]) {
+      await add(author, at + MINUTE, { entryType: 'wasted', quantity: 1, notes: 'Fell in the sink. Dana saw it.' });
+      await add(dana, at + 2 * MINUTE, { entryType: 'witnessed', quantity: 1 });
+    }
+
     left -= visit === visits.at(-1) ? 2 : 1;
     await add(author, at + HOUR, { entryType: 'count', quantity: left });
     await add(dana, at + HOUR + 2 * MINUTE, { entryType: 'count', quantity: left });

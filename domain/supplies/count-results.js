@@ -9,6 +9,7 @@ export const resultOf = (count, counts) => ({
   opensLedger: count.opens,
   expectedQuantity: count.expected,
   difference: count.difference,
+  tolerance: count.tolerance,
   confirmedBy: uniq(confirmationsOf(count, counts).map(({ record }) => record.authorName)),
 });
 
@@ -32,6 +33,8 @@ export function daysLeftIfNewlyLow(count, { lines, ...supply }) {
 export function supplyFlags({ entryType, voided, opensLedger, difference, confirmedBy, daysLeft }) {
   // On one person's word, a removal or a void can make a short count match, so a supervisor sees those too.
   if (voided) return entryType === 'received' || opensLedger ? ['supplyVoided'] : [];
+  if (entryType === 'witnessed') return confirmedBy.length > 0 ? [] : ['wasteNotRecorded'];
+  if (entryType === 'wasted' && confirmedBy.length === 0) return ['supplyRemoved', 'wasteUnwitnessed'];
   if (entryType !== 'count') return REMOVALS.includes(entryType) ? ['supplyRemoved'] : [];
 
   return [

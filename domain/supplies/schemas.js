@@ -14,7 +14,8 @@ export const quantity = z
 export const supplyEntrySchema = careRecord({
   orderId: id,
   drugName: name,
-  entryType: z.enum(['count', 'received', ...REMOVALS]),
+  // A 'witnessed' entry is a second worker's own record of waste that she saw. It takes nothing from the supply.
+  entryType: z.enum(['count', 'received', ...REMOVALS, 'witnessed']),
   at: instant,
   quantity,
   unit: name,

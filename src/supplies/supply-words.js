@@ -1,3 +1,4 @@
+import { wasteConfirmedBy } from '#domain/supplies/witnesses.js';
 import { amountLabel } from '#src/medications/dose-words.js';
 
 export const SUPPLY_ICONS = {
@@ -5,6 +6,7 @@ export const SUPPLY_ICONS = {
   received: 'package-variant-plus',
   wasted: 'delete-outline',
   sentAway: 'export',
+  witnessed: 'eye-check-outline',
   dose: 'pill',
 };
 
@@ -30,3 +32,12 @@ export const confirmedLabel = (t, { confirmedBy }) =>
   confirmedBy?.length > 0
     ? t('supplies:result.confirmed', { names: confirmedBy.join(', ') })
     : t('supplies:result.unconfirmed');
+
+/** Who bears out waste or a witness's record of it, going by the order's `entries`. */
+export function witnessLabel(t, entry, entries) {
+  const names = (
+    entries.some(({ id }) => id === entry.id) ? wasteConfirmedBy(entry, entries) : entry.confirmedBy
+  )?.join(', ');
+
+  return t(`supplies:witness.${entry.entryType}.${names ? 'confirmed' : 'unconfirmed'}`, { names });
+}

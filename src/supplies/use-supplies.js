@@ -28,7 +28,7 @@ export const KEPT_DAYS = entities.supplyEntries.keepDays;
  * @property {boolean} running Whether the order still has doses to come.
  * @property {import('#domain/supplies/ledger.js').Line[]} lines Their balances are null unless the period is downloaded.
  * @property {import('#domain/supplies/ledger.js').Line[]} counts
- * @property {object[]} voided The entries that were voided, which have no line.
+ * @property {object[]} entries Its supply entries. Voided ones and witnesses' records have no line.
  * @property {?number} balance
  * @property {?number} daysLeft Null unless the supply is low.
  */
@@ -76,7 +76,7 @@ export function useSupplies(clientId, days = KEPT_DAYS) {
     running: ['active', 'upcoming'].includes(orderState(order, now, timezone)),
     lines,
     counts: lines.filter(isCount),
-    voided: entries.records.filter(({ orderId, voided }) => voided && orderId === order.id),
+    entries: entries.records.filter(({ orderId }) => orderId === order.id),
     balance: lines.at(-1)?.balance ?? null,
     daysLeft: order.countingStopped ? null : daysLeftIfLow({ order, lines, at: now, timezone }),
   }));

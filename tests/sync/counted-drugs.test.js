@@ -23,7 +23,7 @@ const [dana, ana, bea] = ['dana', 'ana', 'bea'].map((id) => ({
 }));
 
 // The server's rules on a database in memory. 500 tablets of 0.5 mg have been received, and a dose of 1 mg is two of them.
-async function countedDrug() {
+async function countedDrug(counting) {
   const database = createMemoryDatabase();
   const meter = { reads: 0 };
   const transact = (agencyId, work) =>
@@ -47,7 +47,11 @@ async function countedDrug() {
   await agency.add('programs', { id: 'north', name: 'North', serviceCodes: [] }, byDana);
   await agency.add('clients', { ...samples.clients('mei'), programIds: ['north'] }, byDana);
 
-  const order = await agency.add('medOrders', { clientId: 'mei', versions: [version], countedIn: 'tablets' }, byDana);
+  const order = await agency.add(
+    'medOrders',
+    { clientId: 'mei', versions: [version], countedIn: 'tablets', ...counting },
+    byDana,
+  );
   const add = (entryType, quantity, at, author = ana) =>
     addSupplyEntry(agency, order, { entryType, quantity, at, notes: 'Seen by Bea' }, author);
   const given = { clientId: 'mei', orderId: order.id, drugName: 'Lorazepam', status: 'given', unit: 'mg' };
@@ -182,7 +186,7 @@ test('waste that makes a count match is in Review until it is voided', async () 
   const waste = await drug.add('wasted', 10, START + HOUR);
 
   expect(drug.alertOn(drug.delivery)).toBeNull();
-  expect(drug.alertOn(waste)).toMatchObject({ status: 'open', flags: ['supplyRemoved'] });
+  expect(drug.alertOn(waste)).toMatchObject({ status: 'open', flags: ['supplyRemoved', 'wasteUnwitnessed'] });
 
   await drug.change('supplyEntries', waste, VOID);
   expect(drug.alertOn(waste).status).toBe('closed');
@@ -245,3 +249,68 @@ test('a day of doses and counts reads no more as history grows', async () => {
 
   expect(reads[60]).toBe(reads[20]);
 }, 60_000);
+
+test('a first count that finds more than was delivered starts the balance, and a later one is over', async () => {
+  const drug = await countedDrug();
+  const first = await drug.add('count', 512, START + HOUR);
+  const next = await drug.add('count', 513, START + DAY);
+
+  expect(drug.stored(first)).toMatchObject({ opensLedger: true, difference: null, flags: ['countUnconfirmed'] });
+  expect(drug.stored(next)).toMatchObject({ opensLedger: false, difference: 1 });
+});
+
+test('counts within the tolerance match, until small losses add up or a late record explains them', async () => {
+  const drug = await countedDrug({ countTolerance: 1 });
+  const counts = [];
+  const differences = () => counts.map((count) => drug.stored(count).difference);
+
+  for (const [index, found] of [500.5, 499.5, 499, 498.5].entries())
+    counts.push(await drug.add('count', found, START + (index + 1) * DAY));
+  expect(differences()).toEqual([0, 0, 0, -1.5]);
+
+  await drug.change('medOrders', drug.order, { countTolerance: 0 });
+  await drug.give(START + HOUR, 0.25);
+  expect(differences()).toEqual([0, 0, 0, 0]);
+});
+
+test.for([
+  ['wasted', 'witnessed'],
+  ['witnessed', 'wasted'],
+])('waste and its witness find each other when the %s entry arrives first', async (types) => {
+  const drug = await countedDrug();
+  const made = {};
+
+  for (const type of types) made[type] = await drug.add(type, 2, START + HOUR, type === 'wasted' ? ana : bea);
+
+  expect(drug.stored(made.wasted)).toMatchObject({ confirmedBy: ['bea'], flags: ['supplyRemoved'] });
+  expect(drug.stored(made.witnessed).flags ?? []).toEqual([]);
+  expect(drug.stored(await drug.add('count', 498, START + DAY)).difference).toBe(0);
+
+  await drug.change('supplyEntries', made.witnessed, VOID);
+  expect(drug.stored(made.wasted).flags).toEqual(['supplyRemoved', 'wasteUnwitnessed']);
+});
+
+test.for([
+  ['her own', 2, 0, ana],
+  ['for another amount', 1, 0, bea],
+  ['over an hour later', 2, HOUR + MINUTE, bea],
+])('a record that is %s does not witness a worker’s waste', async ([, quantity, after, author]) => {
+  const drug = await countedDrug();
+  const waste = await drug.add('wasted', 2, START + HOUR);
+  const witness = await drug.add('witnessed', quantity, waste.at + after, author);
+
+  expect(drug.stored(waste).confirmedBy).toEqual([]);
+  expect(drug.alertOn(witness).flags).toEqual(['wasteNotRecorded']);
+});
+
+test('one witness’s record stands for one waste, and only she can void it', async () => {
+  const drug = await countedDrug();
+  const wastes = [await drug.add('wasted', 2, START + HOUR), await drug.add('wasted', 2, START + HOUR + 9 * MINUTE)];
+  const witness = await drug.add('witnessed', 2, START + HOUR, bea);
+  const now = Date.now();
+  const items = [edit('supplyEntries', witness, VOID, { opId: 'one', now })];
+  const { answers } = await settlePush({ database: drug.database, agency: AGENCY, user: ana, now, sentAt: now, items });
+
+  expect(answers[0].status).toBe('refused');
+  expect(wastes.map((waste) => drug.stored(waste).confirmedBy)).toEqual([['bea'], []]);
+});

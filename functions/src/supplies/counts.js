@@ -7,13 +7,13 @@ import { DAY, MINUTE } from '../../../domain/calendar/days.js';
 import { stillCounts } from '../../../domain/records/voiding.js';
 import { daysLeftIfNewlyLow, resultOf } from '../../../domain/supplies/count-results.js';
 import { goesByUse, RECENT_USE } from '../../../domain/supplies/days-left.js';
-import { CONFIRM_WITHIN, isCount, ledgerOf } from '../../../domain/supplies/ledger.js';
+import { balanceAfter, CONFIRM_WITHIN, isCount, ledgerOf } from '../../../domain/supplies/ledger.js';
 
 const LOOK_BACKS = [DAY, 8 * DAY, 64 * DAY, Infinity];
 
 const isLiveCount = (entry) => entry.entryType === 'count' && stillCounts(entry);
 
-const findEntries = (unit, orderId, from, until) =>
+export const findEntries = (unit, orderId, from, until) =>
   unit.find('supplyEntries', [
     ['orderId', '==', orderId],
     ['at', '>=', Math.max(0, from)],
@@ -39,8 +39,8 @@ async function findSincePrevious(unit, count, until) {
   }
 }
 
-/** The fields that the server keeps on a count. Any other entry has none, and a voided count keeps those that it had. */
-export async function judgeEntry(unit, entry) {
+/** The fields that the server keeps on a count. A voided count keeps those that it had. */
+export async function judgeCount(unit, entry) {
   if (!isLiveCount(entry)) return {};
 
   const until = entry.at + CONFIRM_WITHIN;
@@ -56,7 +56,10 @@ export async function judgeEntry(unit, entry) {
   return { ...resultOf(count, lines.filter(isCount)), daysLeft: daysLeftIfNewlyLow(count, { ...supply, lines }) };
 }
 
-/** Judges again the counts that a change at any of these `times` bears on: the next one, and those that may confirm it. */
+/**
+ * Judges again the counts that a change at any of these `times` bears on: the next one, those that may confirm it, and those
+ * that a changed balance is carried on to by counts within their tolerance.
+ */
 export async function judgeCountsAgain(unit, orderId, times, annotate) {
   const later = await findEntries(unit, orderId, Math.min(...times) - CONFIRM_WITHIN);
   const counts = sortBy(later.filter(isLiveCount), 'at');
@@ -65,12 +68,17 @@ export async function judgeCountsAgain(unit, orderId, times, annotate) {
     until: (counts.find(({ at }) => at > time + MINUTE)?.at ?? Infinity) + CONFIRM_WITHIN,
   }));
 
-  for (const count of counts.filter(({ at }) => spans.some(({ from, until }) => at >= from && at <= until))) {
-    const result = await judgeEntry(unit, count);
+  let balanceMoved = false;
+
+  for (const count of counts) {
+    if (!balanceMoved && !spans.some(({ from, until }) => count.at >= from && count.at <= until)) continue;
+
+    const result = await judgeCount(unit, count);
     // Raising the flag afresh brings a settled count back to Review when it now differs by another amount.
     const isNews = Boolean(result.difference) && result.difference !== count.difference;
     const flags = (count.flags ?? []).filter((flag) => !isNews || flag !== 'countDiffers');
 
     await annotate(unit, 'supplyEntries', { ...count, flags }, { ...result, ...(isNews && { settlement: null }) });
+    balanceMoved = balanceAfter({ ...count, ...result }) !== balanceAfter(count);
   }
 }

@@ -1,16 +1,22 @@
 import { changesMoreThanVoiding } from '../../../domain/records/voiding.js';
 import { supplyFlags } from '../../../domain/supplies/count-results.js';
-import { judgeCountsAgain, judgeEntry } from './counts.js';
+import { isAboutWaste } from '../../../domain/supplies/witnesses.js';
+import { judgeCount, judgeCountsAgain } from './counts.js';
+import { judgeWaste, judgeWasteAgain } from './waste.js';
 
 export const supplyServerRules = {
   supplyEntries: {
     // A worker sees the balance once she has counted, so her figure cannot be changed to fit it.
     refusal: (unit, change) => change.before && changesMoreThanVoiding(change) && 'notAllowed',
-    gather: judgeEntry,
+    gather: (unit, entry) => (isAboutWaste(entry) ? judgeWaste : judgeCount)(unit, entry),
     stamp: (entry, result) => result,
     flags: (entry, result) => supplyFlags({ ...entry, ...result }),
     isRetracted: ({ voided }) => voided,
-    after: (unit, { orderId, at }, { annotate }) => judgeCountsAgain(unit, orderId, [at], annotate),
+
+    async after(unit, entry, { annotate }) {
+      await judgeCountsAgain(unit, entry.orderId, [entry.at], annotate);
+      if (isAboutWaste(entry)) await judgeWasteAgain(unit, entry, annotate);
+    },
 
     async afterDecision(unit, { recordId, flags, resolution }, { annotate }) {
       const { decision, reason: note, authorName, at } = resolution;

@@ -1,11 +1,15 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { z } from 'zod';
 
+import { sameUnit } from '#domain/medications/dose-amounts.js';
 import { versionAt } from '#domain/orders/order-versions.js';
+import { MOST_TOLERANCE } from '#domain/orders/schemas.js';
 import { name } from '#domain/records/fields.js';
 import { canCountIn, likelyCountedUnit } from '#domain/supplies/counted-units.js';
 import { useClientName } from '#src/clients/use-client-name.js';
+import { DoseField } from '#src/components/medications/dose-field.jsx';
 import { WithOriginal } from '#src/components/records/with-original.jsx';
 import { RecordStanding } from '#src/components/standing/record-standing.jsx';
 import { Text } from '#src/components/text.jsx';
@@ -19,6 +23,14 @@ import { useServices } from '#src/hooks/use-services.js';
 import { orderLabel } from '#src/medications/dose-words.js';
 import { routes } from '#src/navigation/routes.js';
 import { editRecord } from '#src/store/record-thunks.js';
+
+// In mL. Nobody reads a bottle's scale more closely.
+const USUAL_TOLERANCE = 0.5;
+
+const isLiquid = (unit) => sameUnit(unit ?? '', 'mL');
+
+const hasSoundTolerance = ({ countedIn, countTolerance }) =>
+  !isLiquid(countedIn) || z.number().min(0).max(MOST_TOLERANCE).safeParse(countTolerance).success;
 
 export function CountingEditorScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
@@ -40,7 +52,11 @@ function CountingForm({ navigation, order }) {
   const converts = (values) => values.countingStopped || canCountIn(order, version, values.countedIn);
 
   async function onSave(values) {
-    const changes = { ...values, countedFrom: countedFrom ?? clock.now() };
+    const changes = {
+      ...values,
+      countTolerance: isLiquid(values.countedIn) ? values.countTolerance : null,
+      countedFrom: countedFrom ?? clock.now(),
+    };
 
     if (countingStopped && !values.countingStopped)
       changes.countingRestarts = [...(order.countingRestarts ?? []), clock.now()];
@@ -51,14 +67,19 @@ function CountingForm({ navigation, order }) {
 
   const form = useAppForm({
     schema: z
-      .object({ countedIn: name, countingStopped: z.boolean() })
-      .check(rule('countedIn', converts, t('supplies:setUp.cannotConvert', { unit: version.unit }))),
+      .object({ countedIn: name, countTolerance: z.unknown(), countingStopped: z.boolean() })
+      .check(
+        rule('countedIn', converts, t('supplies:setUp.cannotConvert', { unit: version.unit })),
+        rule('countTolerance', hasSoundTolerance, t('supplies:setUp.toleranceError', { most: MOST_TOLERANCE })),
+      ),
     defaultValues: {
       countedIn: countedIn ?? likelyCountedUnit(version),
+      countTolerance: order.countTolerance ?? USUAL_TOLERANCE,
       countingStopped: Boolean(countingStopped),
     },
     onSave,
   });
+  const typedUnit = useWatch({ control: form.control, name: 'countedIn' });
   const field = (key) => ({ control: form.control, name: key, label: t(`fields:name.${key}`) });
 
   return (
@@ -71,6 +92,9 @@ function CountingForm({ navigation, order }) {
       <RecordStanding setUp record={order} />
       <Text variant="strong">{orderLabel(t, format, version)}</Text>
       <TextField {...field('countedIn')} autoCapitalize="none" hint={t('supplies:setUp.unitHint')} />
+      {isLiquid(typedUnit) ? (
+        <DoseField {...field('countTolerance')} hint={t('supplies:setUp.toleranceHint')} unit="mL" />
+      ) : null}
       {countedIn ? <ToggleField {...field('countingStopped')} hint={t('supplies:setUp.stopHint')} /> : null}
     </FormScreen>
   );

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { isAboutWaste } from '#domain/supplies/witnesses.js';
 import { useClientName } from '#src/clients/use-client-name.js';
 import { Byline } from '#src/components/byline.jsx';
 import { Card } from '#src/components/card.jsx';
@@ -10,6 +11,7 @@ import { ChangeHistory } from '#src/components/records/change-history.jsx';
 import { MissingRecord } from '#src/components/records/missing-record.jsx';
 import { RecordStanding } from '#src/components/standing/record-standing.jsx';
 import { CountResult } from '#src/components/supplies/count-result.jsx';
+import { WitnessNotice } from '#src/components/supplies/witness-notice.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
@@ -53,6 +55,7 @@ export function SupplyEntryScreen({ route: { params } }) {
         />
       ) : null}
       {isCount && !isHidden && !voided ? <CountResult entry={entry} /> : null}
+      {isAboutWaste(entry) && !voided ? <WitnessNotice entry={entry} /> : null}
       <RecordStanding record={entry} />
       {isHidden ? null : <ChangeHistory record={entry} />}
       {mayVoid && !voided ? <VoidButton entity="supplyEntries" message={t('supplies:void')} record={entry} /> : null}

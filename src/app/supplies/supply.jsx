@@ -1,8 +1,8 @@
 import sortBy from 'lodash/sortBy.js';
+import unionBy from 'lodash/unionBy.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { REMOVALS } from '#domain/supplies/schemas.js';
 import { useClientName } from '#src/clients/use-client-name.js';
 import { Button } from '#src/components/button.jsx';
 import { RowGroup } from '#src/components/layout/row-group.jsx';
@@ -39,7 +39,7 @@ export function SupplyScreen({ navigation, route }) {
         <Button title={t('supplies:balance.show')} variant="outline" onPress={() => setShowsBalance(true)} />
       ) : null}
       <RowGroup>
-        {['received', ...REMOVALS].map((type) => (
+        {['received', 'wasted', 'witnessed', 'sentAway'].map((type) => (
           <ListRow key={type} icon={SUPPLY_ICONS[type]} title={t(`supplies:add.${type}`)} onPress={add(type)} />
         ))}
         {isSupervisor ? (
@@ -61,7 +61,7 @@ export function SupplyScreen({ navigation, route }) {
       title={supply.name}
     >
       <RecordList
-        data={sortBy([...supply.lines, ...supply.voided.map(asLine)], 'at').reverse()}
+        data={sortBy(unionBy(supply.lines, supply.entries.map(asLine), 'id'), 'at').reverse()}
         empty={{ icon: SUPPLY_ICONS.count, title: t('supplies:noLines.title'), message: t('supplies:noLines.message') }}
         header={header}
         renderItem={({ item }) => <LedgerCard line={item} showsBalance={showsBalance} supply={supply} />}

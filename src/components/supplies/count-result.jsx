@@ -31,7 +31,7 @@ export function CountResult({ entry }) {
   const format = useFormat();
   const now = useNow();
   const result = useCountResult(entry);
-  const { loading, opensLedger, expectedQuantity, difference, confirmedBy, repeats, unit } = result;
+  const { loading, opensLedger, expectedQuantity, difference, tolerance, confirmedBy, repeats, unit } = result;
   const { settlement } = entry;
   const title = differenceLabel(t, format, repeats ?? result, unit);
   const isConfirmed = confirmedBy?.length > 0;
@@ -40,7 +40,11 @@ export function CountResult({ entry }) {
     if (opensLedger) return { message: t('supplies:result.firstHint') };
     if (difference == null) return { tone: 'warning', message: t('supplies:result.uncheckedHint') };
     if (repeats) return { tone: 'danger', message: t('supplies:result.same', { name: repeats.record.authorName }) };
-    if (difference === 0) return { tone: 'success' };
+    if (difference === 0)
+      return {
+        tone: 'success',
+        message: tolerance ? t('supplies:result.within', { amount: amountLabel(format, tolerance, unit) }) : null,
+      };
 
     return {
       tone: 'danger',

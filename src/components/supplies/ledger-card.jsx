@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { differenceRepeatedBy, resultOf } from '#domain/supplies/count-results.js';
+import { isAboutWaste } from '#domain/supplies/witnesses.js';
 import { Byline } from '#src/components/byline.jsx';
 import { Card } from '#src/components/card.jsx';
 import { Chip } from '#src/components/chip.jsx';
@@ -11,10 +12,10 @@ import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { amountLabel } from '#src/medications/dose-words.js';
 import { useOpenRecord } from '#src/records/use-open-record.js';
 import { useStandingLabel } from '#src/standing/use-standing.js';
-import { confirmedLabel, differenceLabel } from '#src/supplies/supply-words.js';
+import { confirmedLabel, differenceLabel, witnessLabel } from '#src/supplies/supply-words.js';
 
 /** One line of a supply's ledger. Without `showsBalance`, a count shows neither its figure nor how it came out. */
-export function LedgerCard({ line, supply: { order, counts }, showsBalance }) {
+export function LedgerCard({ line, supply: { order, counts, entries }, showsBalance }) {
   const { t } = useTranslation();
   const format = useFormat();
   const open = useOpenRecord();
@@ -37,10 +38,11 @@ export function LedgerCard({ line, supply: { order, counts }, showsBalance }) {
   const detail = result
     ? confirmedLabel(t, result)
     : showsBalance && balance != null && t('supplies:balance.after', { amount: counted(balance) });
+  const witness = isAboutWaste(record) && !record.voided && witnessLabel(t, record, entries);
 
   return (
     <Card
-      label={[title, status, detail, record.authorName, format.dateTime(at), standing]}
+      label={[title, status, detail, witness, record.authorName, format.dateTime(at), standing]}
       onPress={() => open(type === 'dose' ? 'medAdmins' : 'supplyEntries', record)}
     >
       <Row between wrap>
@@ -50,6 +52,7 @@ export function LedgerCard({ line, supply: { order, counts }, showsBalance }) {
         {status ? <Chip label={status} tone={result?.difference ? 'danger' : 'neutral'} /> : null}
       </Row>
       {detail ? <Text>{detail}</Text> : null}
+      {witness ? <Text>{witness}</Text> : null}
       <Byline at={at} record={record} />
     </Card>
   );

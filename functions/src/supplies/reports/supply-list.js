@@ -7,16 +7,29 @@ import { choiceTitle, joinNonEmpty } from '../../reports/format.js';
 
 const amountText = (amount, unit) => (amount == null ? '' : `${amount} ${unitFor(amount, unit)}`);
 
-const countRemarks = ({ opensLedger, difference, unit, confirmedBy }) => [
+const countRemarks = ({ opensLedger, difference, quantity, expectedQuantity, tolerance, unit, confirmedBy }) => [
+  difference === 0 &&
+    tolerance > 0 &&
+    quantity !== expectedQuantity &&
+    `Within the tolerance of ${amountText(tolerance, unit)}`,
   opensLedger ? 'First count' : difference == null && 'Could not be checked',
   difference ? `${amountText(Math.abs(difference), unit)} ${difference < 0 ? 'short' : 'over'}` : null,
   confirmedBy.length > 0 ? `Confirmed by ${confirmedBy.join(', ')}` : 'Not confirmed',
 ];
 
+function wasteRemark({ entryType, confirmedBy }) {
+  const names = confirmedBy?.join(', ');
+
+  if (entryType === 'wasted') return names ? `Witnessed by ${names}` : 'Not witnessed';
+
+  return entryType === 'witnessed' && (names ? `Wasted by ${names}` : 'No such waste recorded');
+}
+
 /** What a report says of an entry besides its amount. Some of the list's items are empty. */
 export const entryRemarks = ({ voided, voidReason, notes, settlement, ...entry }) => [
   voided && `Voided: ${voidReason}`,
   ...(entry.entryType === 'count' && !voided ? countRemarks(entry) : []),
+  !voided && wasteRemark(entry),
   notes,
   settlement && `Settled by ${settlement.authorName}: ${settlement.note}`,
 ];
