@@ -107,7 +107,7 @@ function doseKind(entry, change, { orders, entries }) {
 }
 
 function supplyKind({ entryType, difference, voided }) {
-  if (voided) return null;
+  if (voided || entryType === 'witnessed') return null;
 
   return entryType === 'count' ? difference && 'countDiffers' : 'supplyChanged';
 }

@@ -30,6 +30,7 @@ const URGENT = [
   'noReading',
   'readingChanged',
   'missedDose',
+  'rareDoseHeld',
   'patchLeftOn',
   'countDiffers',
 ];
@@ -42,7 +43,9 @@ const NOT_URGENT = [
   'totalUnknown',
   'countUnchecked',
   'supplyVoided',
+  'wasteNotRecorded',
   'supplyRemoved',
+  'wasteUnwitnessed',
   'lowSupply',
   'othersMayHaveGiven',
   'doseDiffers',
