@@ -112,11 +112,12 @@ service cloud.firestore {
 
         // readers: 'supervisors', and the audit trail, which has no row because no phone keeps it
         allow read: if collection in [
-            'users', 'visits', 'timeRequests', 'timeEntries', 'abuseReports', 'goalCounts', 'conflicts', 'alerts', 'decisions', 'audit'
+            'users', 'visits', 'timeRequests', 'shiftReplies', 'timeEntries', 'abuseReports',
+            'goalCounts', 'conflicts', 'alerts', 'decisions', 'audit'
           ] && member() && supervises();
 
         // ownField: 'userId'
-        allow read: if collection in ['visits', 'timeRequests', 'timeEntries', 'abuseReports', 'decisions']
+        allow read: if collection in ['visits', 'timeRequests', 'shiftReplies', 'timeEntries', 'abuseReports', 'decisions']
           && member() && resource.data.userId == request.auth.uid;
 
         // ownField: 'userIds'

@@ -11,6 +11,7 @@ import { payEntities } from './pay/entities.js';
 import { readingEntities } from './readings/entities.js';
 import { reviewEntities } from './review/entities.js';
 import { shiftEntities } from './shifts/entities.js';
+import { shiftReplyEntities } from './shifts/reply-entities.js';
 import { standingEntities } from './standing/entities.js';
 import { supplyEntities } from './supplies/entities.js';
 import { taskEntities } from './tasks/entities.js';
@@ -24,6 +25,7 @@ export const allRows = {
   ...clientEntities,
   ...orderEntities,
   ...shiftEntities,
+  ...shiftReplyEntities,
   ...visitEntities,
   ...payEntities,
   ...groupEntities,

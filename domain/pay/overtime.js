@@ -6,7 +6,7 @@ import sumBy from 'lodash/sumBy.js';
 import { addDays, daysFrom, HOUR, startOfWeek } from '../calendar/days.js';
 import { paidBetween } from './paid-time.js';
 
-const FULL_WEEK_HOURS = 40;
+export const FULL_WEEK_HOURS = 40;
 
 /**
  * Splits one work week's time into { regular, overtime, double }. An hour that is overtime by the day does not also

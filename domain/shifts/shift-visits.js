@@ -6,7 +6,7 @@ import { placeIdOf } from '../clients/places.js';
 import { visitSpan } from '../visits/visit-span.js';
 
 // A clock-in up to this long before a shift can be for it.
-const EARLIEST_START = 2 * HOUR;
+export const EARLIEST_START = 2 * HOUR;
 
 // A visit that runs on into the next shift for no longer than this has only ended late.
 const OVERRUN = 15 * MINUTE;

@@ -18,6 +18,8 @@ export const routes = {
   shift: 'Shift', // { shiftId }
   shiftEditor: 'ShiftEditor', // { shiftId, andLater? }, or for a new one { day?, clientId?, workerId? }
   shiftCover: 'ShiftCover', // { shiftId }
+  myWeek: 'MyWeek',
+  myShift: 'MyShift', // { shiftId, userId? }
 
   asNeededDay: 'AsNeededDay', // { clientId, orderId, day }
   doseList: 'DoseList', // { status: 'pending' | 'due' | 'overdue' | 'given' | 'refused', userId? }

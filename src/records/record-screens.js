@@ -38,6 +38,7 @@ export const recordScreens = {
   supplyEntries: ownScreen(routes.supplyEntry),
   omissions: (omission) => (omission.slotId ? slotScreen : profileTab(routes.clientMedications))(omission),
 
+  shiftReplies: ({ patternId, day, userId }) => [routes.myShift, { shiftId: shiftIdOf(patternId, day), userId }],
   shiftPlans: ({ patternId, shiftDay }) => [routes.shift, { shiftId: shiftIdOf(patternId, shiftDay) }],
 
   visits: ownScreen(routes.visit),

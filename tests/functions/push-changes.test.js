@@ -26,6 +26,7 @@ const MATRIX = {
   attendances: { ...audited, create: { ...create, applied: ['owner', 'supervisor'] } },
   ...{ authorizations: setUp, shiftPlans: setUp, careTasks: setUp, taskResults: audited },
   ...{ holds: hers, omissions: hers, timeRequests: final, waiverNotes: audited, addenda: final },
+  shiftReplies: { create: { ...create, applied: ACTIVE }, change: {} },
   timeEntries: { ...hers, create: { ...create, applied: ACTIVE } },
   ...{ seriousEvents: hers, abuseReports: hers, supplyEntries: hers },
 };

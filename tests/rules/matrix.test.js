@@ -60,6 +60,7 @@ const MATRIX = {
   attendances: ofClient,
   visits: { ...supervisors, ...own, get: ['owner', 'supervisor'] },
   timeEntries: { ...supervisors, ...own, get: ['owner', 'supervisor'] },
+  shiftReplies: { ...supervisors, ...own, get: ['owner', 'supervisor'] },
   timeRequests: { ...supervisors, ...own, get: ['owner', 'supervisor'] },
   abuseReports: { ...supervisors, ...own, get: ['owner', 'supervisor'] },
   conflicts: { ...supervisors, ...own, get: ['owner', 'supervisor'] },

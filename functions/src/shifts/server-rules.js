@@ -1,3 +1,4 @@
+import { shiftReplyRules } from './replies.js';
 import { shiftPlanRules } from './shift-plans.js';
 
-export const shiftServerRules = { shiftPlans: shiftPlanRules };
+export const shiftServerRules = { shiftPlans: shiftPlanRules, shiftReplies: shiftReplyRules };

@@ -3,6 +3,7 @@ import without from 'lodash/without.js';
 import { changedFields } from '../../../domain/records/revisions.js';
 import { planMattersUntil } from '../../../domain/shifts/plan-ends.js';
 import { patternIdOf } from '../../../domain/shifts/shift-ids.js';
+import { keepCallOutsInStep } from './call-outs.js';
 import { findSeriesChanges } from './read-shifts.js';
 
 /** Works out again until when a pattern and its changes for more than one day stay live. */
@@ -48,7 +49,8 @@ export const shiftPlanRules = {
     ...(plan.onlyThisDay && { mattersUntil: planMattersUntil(plan, {}, agency.timezone) }),
   }),
 
-  async after(unit, plan, { annotate }) {
+  async after(unit, plan, { actor, annotate }) {
     if (!plan.onlyThisDay) await updatePlanEnds(unit, patternIdOf(plan), annotate);
+    await keepCallOutsInStep(unit, plan, { actor, annotate });
   },
 };

@@ -131,6 +131,10 @@ export const SOURCES = {
     clauses: 'clientId ==, readingType ==, day >=, bowelCheckAt <=',
     queries: [shape('readings', 'clientId ==', 'readingType ==', 'day >='), shape('clients', 'bowelCheckAt <=')],
   },
+  'functions/src/shifts/call-outs.js': {
+    clauses: 'patternId ==, day >=',
+    queries: [shape('shiftReplies', 'patternId ==', 'day >=')],
+  },
   'functions/src/shifts/read-shifts.js': {
     clauses: 'patternId ==, onlyThisDay ==, patternId ==, startDate ==, ? ==, mattersUntil >=',
     queries: ['workerId ==', 'patternId =='].map((filter) => shape('shiftPlans', filter, 'mattersUntil >=')),

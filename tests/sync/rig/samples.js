@@ -20,6 +20,13 @@ export const samples = {
     ...{ startDate: day, weekdays: [1, 2, 3, 4, 5, 6, 7], start: '09:00', end: '13:00' },
   }),
 
+  shiftReplies: (clientId, { at, day }) => ({
+    clientId,
+    replyType: 'offer',
+    patternId: 'mornings',
+    ...{ day, startAt: at, endAt: at + HOUR },
+  }),
+
   visits: (clientId, { at }) => ({
     clientId,
     clientName: `${clientId} Vance`,
