@@ -15,6 +15,7 @@ import { addReadingOrders } from './reading-orders.js';
 import { addReadings } from './readings.js';
 import { addSupplies } from './supplies.js';
 import { addTasks } from './tasks.js';
+import { addTimeEntries } from './time-entries.js';
 import { addVisits } from './visits.js';
 import { addWaiverNotes } from './waiver-notes.js';
 
@@ -60,6 +61,7 @@ export async function addHistory(roster, now) {
     addWaiverNotes,
     addTasks,
     addSupplies,
+    addTimeEntries,
   ])
     await add(demo, shifts);
   await acknowledgeOldAlerts(demo);

@@ -39,6 +39,7 @@ export async function tourOf(all, caregiverId) {
   const { id: withSeizures } = (await all('clients')).find(({ seizureSteps }) => seizureSteps);
   const shortCount = (await all('supplyEntries')).find(({ difference }) => difference);
   const supply = { clientId: shortCount.clientId, orderId: shortCount.orderId };
+  const timeEntry = newest((await all('timeEntries')).filter(({ userId }) => userId === caregiverId));
   const screen = (name, params) => ({ name, params });
   const tab = (name) => ({ name, within: routes.tabs });
   const profileTab = (name) => ({ name, params: { clientId }, within: routes.client });
@@ -53,6 +54,8 @@ export async function tourOf(all, caregiverId) {
       screen(routes.timeHistory),
       screen(routes.visit, visit),
       screen(routes.timeRequest, visit),
+      screen(routes.timeEntry, key(timeEntry)),
+      screen(routes.timeEntryEditor),
       screen(routes.doseList, { status: 'given' }),
       screen(routes.checklist, { ...slot, scheduledAt }),
       screen(routes.administration, slot),

@@ -39,6 +39,9 @@ export const sumPaid = (parts) => mapValues(NOTHING, (_, figure) => round(sumBy(
 export const paidBetween = (days, { from, to }) =>
   sumPaid(Object.entries(days).flatMap(([day, paid]) => (day >= from && day <= to ? [paid] : [])));
 
+/** Whether a PaidTime has more to it than the total of its visits. */
+export const differsFromVisits = ({ ms, visits, sleep, overlap }) => ms > visits || sleep + overlap > 0;
+
 /**
  * The days of visits and entries to ask for in order to get all that is paid in a period. Travel before midnight can
  * lead to a visit of the next day.

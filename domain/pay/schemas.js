@@ -31,8 +31,9 @@ export const timeEntrySchema = record({
   timeType: z.enum(TIME_TYPES),
   // The visit that the travel led to, or in which she drove or slept. The entry has that visit's day.
   visitId: id.nullish(),
-  // For travel, the location of the visit before.
+  // For travel, the locations of the two visits.
   fromLocationId: id.nullish(),
+  toLocationId: id.nullish(),
   startAt: instant,
   endAt: instant.nullish(),
   miles: miles.nullish(),

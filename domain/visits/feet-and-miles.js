@@ -6,6 +6,8 @@ const FEET_PER_MILE = 5280;
 
 export const feetIn = (metres) => Math.round(metres / METRES_PER_FOOT);
 
+export const milesIn = (metres) => metres / METRES_PER_FOOT / FEET_PER_MILE;
+
 /** The metres to store for whole feet: a whole number where that reads back as the same feet, so that 492 feet stay 150. */
 export function metresIn(feet) {
   const metres = feet * METRES_PER_FOOT;

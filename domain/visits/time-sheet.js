@@ -1,5 +1,7 @@
+import keyBy from 'lodash/keyBy.js';
 import orderBy from 'lodash/orderBy.js';
 
+import { countedEntries, entrySpan } from '../pay/paid-time.js';
 import { requestedChanges, requestState, withReplacements } from './requested-time.js';
 import { dayShares } from './time-totals.js';
 import { startDay, visitSpan } from './visit-span.js';
@@ -7,10 +9,11 @@ import { startDay, visitSpan } from './visit-span.js';
 const LISTED_STATES = ['waiting', 'declined', 'withdrawn'];
 
 /**
- * A period's days, newest first, as { day, entries }. An entry is { id, visit, ms } or { id, request, ms }. An entry
- * that crosses midnight is on each of its days with that day's share. An approved request shows only as its visit.
+ * A period's days, newest first, as { day, entries }. An entry is { id, visit, ms }, { id, request, ms } or
+ * { id, timeEntry, ofVisit, counts }. One that crosses midnight is on each of its days, with that day's share as `ms`. An
+ * approved request shows only as its visit.
  */
-export function timeSheet({ visits, requests }, { from, to }, timezone) {
+export function timeSheet({ visits, requests, timeEntries = [] }, { from, to }, timezone) {
   const days = new Map();
 
   function add(day, entry) {
@@ -32,7 +35,19 @@ export function timeSheet({ visits, requests }, { from, to }, timezone) {
     for (const [day, ms] of sharesOf(requestedChanges(request)))
       add(day, { id: `${day}/request/${request.id}`, request, ms });
 
-  const startOf = ({ visit, request }) => visitSpan(visit ?? request).start;
+  const visitsById = keyBy(visits, 'id');
+  const counted = new Set(countedEntries(timeEntries));
+
+  for (const timeEntry of timeEntries) {
+    const ofVisit = visitsById[timeEntry.visitId];
+    const { start, end } = entrySpan(timeEntry, ofVisit);
+
+    for (const [day] of sharesOf({ inAt: start, outAt: end }))
+      add(day, { id: `${day}/entry/${timeEntry.id}`, timeEntry, ofVisit, counts: counted.has(timeEntry) });
+  }
+
+  const startOf = ({ visit, request, timeEntry, ofVisit }) =>
+    (timeEntry ? entrySpan(timeEntry, ofVisit) : visitSpan(visit ?? request)).start;
 
   return orderBy([...days], 0, 'desc').map(([day, entries]) => ({ day, entries: orderBy(entries, startOf, 'desc') }));
 }

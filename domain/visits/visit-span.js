@@ -14,7 +14,7 @@ export const visitSpan = (visit) => ({
   end: visit.correctedOutAt ?? visit.outAt ?? null,
 });
 
-// The time that is paid. Until it is corrected, a visit counts for nothing if it has no end, ends before it began or runs
+// The time that counts. Until it is corrected, a visit counts for nothing if it has no end, ends before it began or runs
 // past the longest visit.
 export function visitLength(visit) {
   const { start, end } = visitSpan(visit);
@@ -72,7 +72,7 @@ export function visitsOverlap(one, other) {
   return a.start + slack < b.end && b.start + slack < a.end;
 }
 
-/** The milliseconds that lie in both visits, and so are paid twice. */
+/** The milliseconds that lie in both visits. */
 export function sharedTime(one, other) {
   const starts = [one, other].map((visit) => visitSpan(visit).start);
   const firstEnd = Math.min(starts[0] + visitLength(one), starts[1] + visitLength(other));

@@ -7,6 +7,7 @@ import { groupServerRules } from './groups/server-rules.js';
 import { handoverSharedRules } from './handover/server-rules.js';
 import { medicationServerRules } from './medications/server-rules.js';
 import { orderServerRules } from './orders/server-rules.js';
+import { payServerRules } from './pay/server-rules.js';
 import { readingServerRules } from './readings/server-rules.js';
 import { reviewSharedRules } from './review/server-rules.js';
 import { shiftServerRules } from './shifts/server-rules.js';
@@ -29,6 +30,7 @@ export const serverRules = {
   ...groupServerRules,
   ...medicationServerRules,
   ...orderServerRules,
+  ...payServerRules,
   ...readingServerRules,
   ...shiftServerRules,
   ...supplyServerRules,

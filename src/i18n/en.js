@@ -20,6 +20,7 @@ import importing from '../../locales/en/import.json';
 import medications from '../../locales/en/medications.json';
 import notes from '../../locales/en/notes.json';
 import orders from '../../locales/en/orders.json';
+import pay from '../../locales/en/pay.json';
 import places from '../../locales/en/places.json';
 import profile from '../../locales/en/profile.json';
 import protocols from '../../locales/en/protocols.json';
@@ -60,6 +61,7 @@ export const en = {
   medications,
   notes,
   orders,
+  pay,
   places,
   profile,
   protocols,

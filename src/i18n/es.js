@@ -20,6 +20,7 @@ import importing from '../../locales/es/import.json';
 import medications from '../../locales/es/medications.json';
 import notes from '../../locales/es/notes.json';
 import orders from '../../locales/es/orders.json';
+import pay from '../../locales/es/pay.json';
 import places from '../../locales/es/places.json';
 import profile from '../../locales/es/profile.json';
 import protocols from '../../locales/es/protocols.json';
@@ -60,6 +61,7 @@ export const es = {
   medications,
   notes,
   orders,
+  pay,
   places,
   profile,
   protocols,

@@ -21,6 +21,9 @@ export const routes = {
   myWeek: 'MyWeek',
   myShift: 'MyShift', // { shiftId, userId? }
 
+  timeEntry: 'TimeEntry', // { id, day }
+  timeEntryEditor: 'TimeEntryEditor', // { id, day }, or { start? }: some of a new entry's fields
+
   asNeededDay: 'AsNeededDay', // { clientId, orderId, day }
   doseList: 'DoseList', // { status: 'pending' | 'due' | 'overdue' | 'given' | 'refused', userId? }
   checklist: 'Checklist', // { clientId, day, scheduledAt }

@@ -13,6 +13,7 @@ import { importScreens } from './screens/import.js';
 import { medicationsScreens } from './screens/medications.js';
 import { notesScreens } from './screens/notes.js';
 import { ordersScreens } from './screens/orders.js';
+import { payScreens } from './screens/pay.js';
 import { protocolsScreens } from './screens/protocols.js';
 import { readingsScreens } from './screens/readings.js';
 import { recordsScreens } from './screens/records.js';
@@ -53,6 +54,7 @@ const screens = sortBy(
     settingsScreens,
     standingScreens,
     suppliesScreens,
+    payScreens,
     syncScreens,
     tasksScreens,
     teamScreens,

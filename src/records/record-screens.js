@@ -45,7 +45,7 @@ export const recordScreens = {
   timeRequests: ({ visitId, userId, day }) =>
     visitId ? [routes.visit, { id: visitId, day }] : [routes.timeHistory, { userId, from: day, to: day }],
   attendances: ({ visitId, day }) => [routes.visit, { id: visitId, day }],
-  timeEntries: ({ userId, day }) => [routes.timeHistory, { userId, from: day, to: day }],
+  timeEntries: ownScreen(routes.timeEntry),
   waiverNotes: ownScreen(routes.waiverNote),
   authorizations: ({ clientId }) => [routes.client, { clientId }],
 

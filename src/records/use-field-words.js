@@ -11,6 +11,7 @@ import { staysLabel } from '#src/groups/group-words.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
 import { versionWords } from '#src/orders/schedule-words.js';
+import { overtimeRulesText } from '#src/pay/pay-words.js';
 import { stepsText } from '#src/protocols/protocol-words.js';
 import { readingLabel } from '#src/readings/reading-words.js';
 import { daysLabel } from '#src/tasks/task-words.js';
@@ -36,6 +37,7 @@ const CHOICE_FIELDS = [
   'site',
   'stoolSize',
   'taskType',
+  'timeType',
 ];
 
 const allergiesIn = (drugs) => [...new Set(drugs.flatMap(({ allergies }) => allergies.map(({ allergy }) => allergy)))];
@@ -75,6 +77,9 @@ export function useFieldWords() {
     if (field === 'diagnoses' || field === 'otherRisks') return value.join('\n');
     if (field === 'credential') return `${value.name}\n${credentialWords.dates(value)}`;
     if (field === 'serviceNames') return value.map(({ code, name }) => `${code}: ${name}`).join('\n');
+    if (field === 'overtimeRules') return overtimeRulesText(t, format, value);
+    if (field === 'interruptions')
+      return value.map(({ startAt, endAt }) => `${format.time(startAt)} – ${format.time(endAt)}`).join('\n');
     if (field === 'weekdays') return daysLabel(format, value);
     if (field === 'programIds') return value.map((id) => programs.get(id)?.name).join(', ');
     if (REASON_CODE_FIELDS.includes(field)) return reasonCodesText([value].flat());

@@ -6,6 +6,7 @@ import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
 import { useToday } from '#src/hooks/use-today.js';
+import { timeTypeLabel } from '#src/pay/pay-words.js';
 import { readingLabel } from '#src/readings/reading-words.js';
 import { useRecordTitle } from '#src/records/use-record-title.js';
 import { taskLabel } from '#src/tasks/task-words.js';
@@ -42,6 +43,7 @@ export function useSubjectWords() {
         service ??
         measured ??
         event ??
+        (subject.timeType && timeTypeLabel(t, subject.timeType)) ??
         (subject.task && taskLabel(subject.task)) ??
         what ??
         programs.get(programId)?.name,

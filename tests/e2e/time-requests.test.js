@@ -74,7 +74,7 @@ test('overlapping requests are pointed out, and one is changed and the other wit
   await phone.fill('Start, time', '10 am');
   await phone.fill('End, time', '2:05 pm');
   await phone.fill('Reason', 'I forgot to clock in');
-  await phone.sees('If both count, 2 h 20 min is paid twice.');
+  await phone.sees('If both count, 2 h 20 min is in both and is paid once.');
   await phone.check('time-request-overlap');
   await phone.tap('Send request');
 
@@ -83,7 +83,7 @@ test('overlapping requests are pointed out, and one is changed and the other wit
     .control(/Time request/)
     .first()
     .click();
-  await office.sees('If both count, 2 h 20 min is paid twice.');
+  await office.sees('If both count, 2 h 20 min is in both and is paid once.');
   await office.check('review-request-overlap');
   await office.tap('Back');
 

@@ -24,6 +24,8 @@ export function screenParams({ agency, today, caregivers: [caregiver], cases, re
   return {
     [routes.visit]: latest('visits'),
     [routes.timeRequest]: latest('visits'),
+    [routes.timeEntry]: latest('timeEntries'),
+    [routes.timeEntryEditor]: latest('timeEntries'),
     [routes.timeCorrection]: latest('visits'),
     [routes.pinFromPunch]: latest('visits'),
     [routes.doseList]: { status: 'given' },

@@ -38,6 +38,7 @@ export async function agencyWithEverything() {
 
   await addResult(agency, { visit, task: await addTask(agency, { taskType: 'bathing' }), result: 'done' });
   await agency.add('waiverNotes', { ...service, visitId, day }, at('10:00'));
+  await agency.add('timeEntries', { timeType: 'clientMiles', miles: 4, visitId, day, startAt: inAt }, at('10:00'));
   await agency.add('incidents', fall, at('10:00'));
   await agency.edit(
     'visits',
@@ -66,6 +67,8 @@ export const WAYS_IN = {
   [routes.timeHistory]: taps(routes.clock, 'Time history'),
   [routes.visit]: taps(routes.clientVisits, /9:00.AM/),
   [routes.timeRequest]: taps(routes.clock, 'Request a missed visit'),
+  [routes.timeEntry]: taps(routes.visit, /^Miles with a client/),
+  [routes.timeEntryEditor]: taps(routes.clock, 'Add training, a meeting or travel'),
   [routes.openVisits]: taps(routes.home, /^Open over 16 h/),
   [routes.timeCorrection]: taps(routes.visit, /^Correct/),
   [routes.pinFromPunch]: taps(routes.clientVisits, /2:00.AM/, 'Correct the map pin'),

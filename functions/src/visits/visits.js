@@ -12,6 +12,7 @@ import { isClockedIn, visitDaysFor, visitLength, visitsOverlap, visitSpan } from
 import { changesAnswer, isFirstAnswer } from '../../../domain/visits/whereabouts.js';
 import { recountAfterVisit } from '../authorizations/recount-visit.js';
 import { findAttendances } from '../groups/client-visits.js';
+import { recheckTimeEntries } from '../pay/recheck-entries.js';
 import { findByDay } from '../records/unit-of-work.js';
 import { findVisitNotes, recheckWaiverNotes } from '../waiver/waiver-notes.js';
 import { keepSummaryInStep } from './visit-summaries.js';
@@ -87,6 +88,7 @@ export const visitRules = {
   async after(unit, visit, { before, annotate }) {
     await reflagOverlaps(unit, before ? [before, visit] : [visit], annotate);
     await recountAfterVisit(unit, visit, { before, annotate });
+    await recheckTimeEntries(unit, visit, { before, annotate });
     await recheckWaiverNotes(unit, visit, { before, annotate });
   },
 

@@ -13,6 +13,7 @@ import { SyncLine } from '#src/components/home/sync-line.jsx';
 import { UnendedVisits } from '#src/components/home/unended-visits.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
+import { TravelQuestion } from '#src/components/pay/travel-question.jsx';
 import { TimerCards } from '#src/components/protocols/timer-cards.jsx';
 import { RenewalNotice } from '#src/components/sign-in/renewal-notice.jsx';
 import { UnseenDecisions } from '#src/components/standing/unseen-decisions.jsx';
@@ -80,6 +81,7 @@ export function HomeScreen({ navigation }) {
         </Column>
       )}
       {/* Below the visit, so that the "To do" rows stay under her thumb when a save makes this line appear. */}
+      <TravelQuestion />
       <SyncLine />
       <RenewalNotice />
       <UnendedVisits />

@@ -8,6 +8,7 @@ import { Screen } from '#src/components/layout/screen.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
 import { Loading } from '#src/components/loading.jsx';
 import { NotDownloaded } from '#src/components/not-downloaded.jsx';
+import { TravelQuestion } from '#src/components/pay/travel-question.jsx';
 import { ClockOutButton } from '#src/components/visits/clock-out-button.jsx';
 import { PunchButton } from '#src/components/visits/punch-button.jsx';
 import { PunchFailure } from '#src/components/visits/punch-failure.jsx';
@@ -86,12 +87,18 @@ function Frame({ visit, footer, navigation, children }) {
       <PunchFailure visit={visit} />
       <WhereaboutsQuestion />
       {children}
+      <TravelQuestion />
       <RowGroup>
         <ListRow icon="history" title={t('history:title')} onPress={() => navigation.navigate(routes.timeHistory)} />
         <ListRow
           icon="calendar-plus"
           title={t('history:request.missed')}
           onPress={() => navigation.navigate(routes.timeRequest)}
+        />
+        <ListRow
+          icon="school-outline"
+          title={t('pay:add.ownTime')}
+          onPress={() => navigation.navigate(routes.timeEntryEditor)}
         />
       </RowGroup>
     </Screen>

@@ -8,6 +8,7 @@ import { foldName } from '#domain/typing/fold-text.js';
 import { Button } from '#src/components/button.jsx';
 import { DateRange } from '#src/components/date-range.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
+import { TravelQuestion } from '#src/components/pay/travel-question.jsx';
 import { Select } from '#src/components/select.jsx';
 import { CaregiverFilter } from '#src/components/visits/caregiver-filter.jsx';
 import { TimeSheet } from '#src/components/visits/time-sheet.jsx';
@@ -41,6 +42,7 @@ export function TimeHistoryScreen({ navigation, route: { params = {} } }) {
             <DateRange presets={PRESETS} value={range} onChange={setRange} />
             {isSupervisor ? <CaregiverFilter value={userId} onChange={setChosen} /> : null}
             <ClientFilter period={period} userId={userId} value={clientId} onChange={setClientId} />
+            {userId === user.id && !clientId ? <TravelQuestion period={period} /> : null}
           </>
         }
         footer={

@@ -12,6 +12,8 @@ import { Button } from '#src/components/button.jsx';
 import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { Section } from '#src/components/layout/section.jsx';
+import { TravelQuestion } from '#src/components/pay/travel-question.jsx';
+import { VisitEntries } from '#src/components/pay/visit-entries.jsx';
 import { ChangeHistory } from '#src/components/records/change-history.jsx';
 import { FlagList } from '#src/components/records/flag-list.jsx';
 import { MissingRecord } from '#src/components/records/missing-record.jsx';
@@ -98,6 +100,8 @@ function Visit({ visit, navigation }) {
           <ValueRow label={t('places:pinSetAfterwards')} value={format.dateTime(place.pinSetAt)} />
         ) : null}
       </RowGroup>
+      {own ? <TravelQuestion period={{ from: day, to: day }} visitId={id} /> : null}
+      {own || isSupervisor ? <VisitEntries visit={visit} /> : null}
       <VisitTaskList visit={visit} />
       {punches.length > 0 ? (
         <Section title={t('history:visit.punches')}>

@@ -9,6 +9,7 @@ import { HoursStat } from '#src/components/visits/hours-stat.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { routes } from '#src/navigation/routes.js';
+import { usePaidTime } from '#src/pay/use-paid-time.js';
 import { useTimeWorked } from '#src/visits/use-time-worked.js';
 import { EVERYONE } from '#src/visits/visit-filters.js';
 
@@ -20,6 +21,7 @@ export function HoursSummary({ userId }) {
   const today = useToday();
   const periodOf = (preset) => periods[preset](today, weekStart);
   const worked = useTimeWorked({ userId, ...periodOf('thisWeek') });
+  const { pay } = usePaidTime({ userId, ...periodOf('thisWeek') });
 
   return (
     <Section
@@ -31,6 +33,7 @@ export function HoursSummary({ userId }) {
           <HoursStat
             key={preset}
             label={t(`common:range.presets.${preset}`)}
+            pay={pay}
             period={periodOf(preset)}
             worked={worked}
             onPress={() => navigation.navigate(routes.timeHistory, { userId: userId ?? EVERYONE, ...periodOf(preset) })}

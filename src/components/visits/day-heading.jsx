@@ -9,13 +9,14 @@ import { Touchable } from '#src/components/touchable.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecords } from '#src/hooks/use-records.js';
 import { sentence } from '#src/i18n/sentence.js';
+import { paidInAll } from '#src/pay/pay-words.js';
 import { useVisitWords } from '#src/visits/use-visit-words.js';
 
 /**
- * Heads a day of the time sheet with its hours. The counts of doses and notes open on a tap, so that scrolling through
+ * Heads a day of the time sheet with the hours of its visits, and what it is `paid`. The counts of doses and notes open on a tap, so that scrolling through
  * a year does not read those records.
  */
-export const DayHeading = memo(function DayHeading({ day, today, counted, requested, startsOpen, ...summary }) {
+export const DayHeading = memo(function DayHeading({ day, today, counted, paid, requested, startsOpen, ...summary }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
@@ -24,18 +25,24 @@ export const DayHeading = memo(function DayHeading({ day, today, counted, reques
   const open = chosen ?? startsOpen;
   const title = format.nearDay(day, today);
   const total = counted === null ? null : format.duration(counted);
+  const inAll = paid && paidInAll(t, format, paid);
   const asked = requested ? t('history:requestedTime', { time: words.signed(requested) }) : null;
 
   return (
     <Column gap="xs" style={styles.panel}>
       <Touchable
         aria-expanded={open}
-        label={sentence([title, asked, total])}
+        label={sentence([title, asked, total, inAll])}
         style={styles.line}
         onPress={() => setChosen(!open)}
       >
         <Column grow gap="xs">
           <Text variant="heading">{title}</Text>
+          {inAll ? (
+            <Text color="success" variant="label">
+              {inAll}
+            </Text>
+          ) : null}
           {asked ? (
             <Text color="warning" variant="label">
               {asked}

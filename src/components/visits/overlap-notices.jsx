@@ -22,7 +22,7 @@ export function OverlapNotices({ visit, around, opens = false }) {
     const kind = isRequest ? 'request' : 'visit';
     const lines = [
       `${other.clientName}, ${words.span(other, visit.day)}`,
-      ms > 0 && t(`history:overlap.paidTwice.${kind}`, { duration: format.duration(ms) }),
+      ms > 0 && t(`history:overlap.shared.${kind}`, { duration: format.duration(ms) }),
     ];
 
     return (

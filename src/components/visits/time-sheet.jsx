@@ -3,9 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { timeSheet } from '#domain/visits/time-sheet.js';
 import { Row } from '#src/components/layout/row.jsx';
+import { EntryCard } from '#src/components/pay/entry-card.jsx';
+import { PaidStat } from '#src/components/pay/paid-stat.jsx';
+import { PaySummary } from '#src/components/pay/pay-summary.jsx';
 import { RecordList } from '#src/components/record-list.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useToday } from '#src/hooks/use-today.js';
+import { usePaidTime } from '#src/pay/use-paid-time.js';
 import { useTimeWorked } from '#src/visits/use-time-worked.js';
 
 import { DayHeading } from './day-heading.jsx';
@@ -15,23 +19,27 @@ import { VisitCard } from './visit-card.jsx';
 
 const clientCountOf = (entries) => new Set(entries.flatMap(({ visit }) => visit?.clientId ?? [])).size;
 
-/** A period's visits and requests by day, under `filters` and the period's total. */
+/** A period's visits, requests and time entries by day, under `filters` and the period's totals. */
 export function TimeSheet({ userId, clientId, period, names, filters, footer }) {
   const { t } = useTranslation();
   const { timezone } = useAccount().agency;
   const today = useToday();
   const worked = useTimeWorked({ userId, clientId, ...period });
   const { result, visits, requests, counted, requested } = worked;
+  // Pay belongs to a worker, so one client's list has none.
+  const paid = usePaidTime(clientId ? null : { userId, ...period });
+  const timeEntries = paid.entries;
   const rows = useMemo(
     () =>
-      timeSheet({ visits, requests }, period, timezone).flatMap(({ day, entries }) => [
+      timeSheet({ visits, requests, timeEntries }, period, timezone).flatMap(({ day, entries }) => [
         { id: day, day, clientCount: clientCountOf(entries) },
         ...entries.map((entry) => ({ ...entry, day })),
       ]),
-    [visits, requests, period, timezone],
+    [visits, requests, timeEntries, period, timezone],
   );
 
-  function renderRow({ item: { day, visit, ms, request, clientCount }, index }) {
+  function renderRow({ item: { day, visit, ms, request, timeEntry, ofVisit, counts, clientCount }, index }) {
+    if (timeEntry) return <EntryCard counts={counts} day={day} entry={timeEntry} named={!userId} visit={ofVisit} />;
     if (visit) return <VisitCard day={day} ms={ms} names={names} visit={visit} />;
     if (request) return <RequestCard day={day} ms={ms} names={names} request={request} />;
 
@@ -41,6 +49,7 @@ export function TimeSheet({ userId, clientId, period, names, filters, footer }) 
         clientId={clientId}
         counted={result.complete ? (counted[day] ?? 0) : null}
         day={day}
+        paid={paid.pay?.days[day]}
         requested={requested[day]}
         startsOpen={index === 0 && Boolean(userId ?? clientId)}
         today={today}
@@ -58,10 +67,12 @@ export function TimeSheet({ userId, clientId, period, names, filters, footer }) 
         <>
           {filters}
           {rows.length > 0 ? (
-            <Row>
+            <Row wrap gap="md">
               <HoursStat label={t('history:counted')} period={period} tone="primary" worked={worked} />
+              {clientId ? null : <PaidStat paid={paid} period={period} />}
             </Row>
           ) : null}
+          {paid.pay ? <PaySummary pay={paid.pay} period={period} /> : null}
         </>
       }
       renderItem={renderRow}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { HandoverCard } from '#src/components/handover/handover-card.jsx';
 import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
+import { VisitEntries } from '#src/components/pay/visit-entries.jsx';
 import { useConfirm } from '#src/confirm/use-confirm.js';
 import { routes } from '#src/navigation/routes.js';
 import { useClockOut } from '#src/visits/use-clock-out.js';
@@ -37,6 +38,7 @@ export function VisitUnderWay({ visit }) {
         <RunningVisit visit={visit} />
       </HandoverCard>
       <StillToRecord visit={visit} />
+      <VisitEntries visit={visit} />
       <RowGroup>
         <ListRow
           icon="account-outline"

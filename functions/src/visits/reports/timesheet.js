@@ -1,5 +1,6 @@
 import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
+import map from 'lodash/map.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import uniqBy from 'lodash/uniqBy.js';
@@ -7,12 +8,22 @@ import uniqBy from 'lodash/uniqBy.js';
 import { dayOf, daysFrom } from '../../../../domain/calendar/days.js';
 import { overtimeDaysFor, workWeeks } from '../../../../domain/pay/overtime.js';
 import { paidDays, sumPaid } from '../../../../domain/pay/paid-time.js';
+import { unresolvedEntries } from '../../../../domain/pay/unresolved-entries.js';
 import { workerIdOf } from '../../../../domain/team/identity.js';
 import { foldName } from '../../../../domain/typing/fold-text.js';
 import { visitLength, visitSpan } from '../../../../domain/visits/visit-span.js';
 import { payQueries } from '../../pay/pay-queries.js';
 import { toCsv } from '../../reports/csv.js';
-import { clockOf, decimal, duration, hundredths, joinNonEmpty, labelled } from '../../reports/format.js';
+import {
+  choiceTitle,
+  clockOf,
+  decimal,
+  duration,
+  flagTitles,
+  hundredths,
+  joinNonEmpty,
+  labelled,
+} from '../../reports/format.js';
 import { causeTitle, formatProposal, formatSpan, unresolvedIn } from './unresolved.js';
 
 const hours = (ms) => (ms == null ? null : decimal(hundredths(ms)));
@@ -97,6 +108,23 @@ function unresolvedRow(items, timezone) {
   return { kind: 'Unresolved', from: day, to: day, clientName: (visit ?? proposed).clientName, notes };
 }
 
+// `items` are all about one time entry.
+function unresolvedEntryRow(items, timezone) {
+  const [{ entry, counted }] = items;
+  const day = dayOf(entry.startAt, timezone);
+  const what = [
+    choiceTitle(entry.timeType),
+    entry.endAt != null && formatSpan({ inAt: entry.startAt, outAt: entry.endAt }, clockOf(timezone).short),
+    entry.miles > 0 && `${entry.miles} miles`,
+  ];
+  const notes = [
+    flagTitles(map(items, 'cause')),
+    `${counted ? 'Counted' : 'Not counted'}: ${joinNonEmpty(what, ', ')}`,
+  ];
+
+  return { kind: 'Unresolved', from: day, to: day, notes };
+}
+
 // The first row is the worker's total.
 function workerRows({ visits = [], entries = [], unresolved = [] }, period, agency) {
   const { timezone } = agency;
@@ -105,7 +133,9 @@ function workerRows({ visits = [], entries = [], unresolved = [] }, period, agen
   const weeks = workWeeks(paid, period, agency)
     .filter(({ from, to }) => daysFrom(from, to).some((day) => paid[day]))
     .map((week) => ({ ...week, overtime: week.overtime + week.double }));
-  const listed = Object.values(groupBy(unresolved, 'visitId')).map((items) => unresolvedRow(items, timezone));
+  const listed = Object.values(groupBy(unresolved, ({ visitId, entry }) => visitId ?? entry.id)).map((items) =>
+    (items[0].entry ? unresolvedEntryRow : unresolvedRow)(items, timezone),
+  );
 
   return [
     totalRow('Worker total', weeks, 'weeks', { ...period, unresolved: listed.length }),
@@ -117,8 +147,8 @@ function workerRows({ visits = [], entries = [], unresolved = [] }, period, agen
 export async function timesheet({ source, agency, now, period }) {
   const deciding = overtimeDaysFor(period, agency.weekStart);
   const found = await source.read(payQueries(deciding));
-  const unresolved = unresolvedIn(found, deciding, agency.timezone);
-  const subjectOf = ({ visit, proposed }) => visit ?? proposed;
+  const unresolved = [unresolvedIn, unresolvedEntries].flatMap((find) => find(found, deciding, agency.timezone));
+  const subjectOf = ({ visit, proposed, entry }) => visit ?? proposed ?? entry;
   const users = keyBy(found.users, 'id');
   const visitsOf = groupBy(found.visits, 'userId');
   const entriesOf = groupBy(found.entries, 'userId');

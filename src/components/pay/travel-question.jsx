@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { addDays } from '#domain/calendar/days.js';
+import { Button } from '#src/components/button.jsx';
+import { Card } from '#src/components/card.jsx';
+import { Column } from '#src/components/layout/column.jsx';
+import { Row } from '#src/components/layout/row.jsx';
+import { Text } from '#src/components/text.jsx';
+import { useAction } from '#src/hooks/use-action.js';
+import { useFormat } from '#src/hooks/use-format.js';
+import { useToday } from '#src/hooks/use-today.js';
+import { joinWithDots } from '#src/i18n/join-with-dots.js';
+import { routes } from '#src/navigation/routes.js';
+import { amountLabel } from '#src/pay/pay-words.js';
+import { useSuggestedTravel, useUnconfirmedTrips } from '#src/pay/use-trips.js';
+import { createRecord } from '#src/store/record-thunks.js';
+import { useToast } from '#src/toast/use-toast.js';
+
+/**
+ * Asks the worker to confirm her newest unconfirmed trip between two clients: of today or yesterday, of a `period`, or
+ * to the visit `visitId` in that period.
+ */
+export function TravelQuestion({ period, visitId }) {
+  const today = useToday();
+  const trips = useUnconfirmedTrips(period ?? { from: addDays(today, -1), to: today }).filter(
+    ({ to }) => !visitId || to.id === visitId,
+  );
+
+  return trips.length > 0 ? (
+    <Question key={trips[0].to.id} others={trips.length - 1} today={today} trip={trips[0]} />
+  ) : null;
+}
+
+function Question({ trip, others, today }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const format = useFormat();
+  const toast = useToast();
+  const travel = useSuggestedTravel(trip);
+  const { busy, run } = useAction(async () => {
+    await dispatch(createRecord('timeEntries', travel));
+    toast(t('pay:saved'));
+  });
+
+  if (!travel) return null;
+
+  const way = t('pay:travel.way', { from: trip.from.clientName, to: trip.to.clientName });
+
+  return (
+    <Card tone="primary">
+      <Column gap="xs">
+        <Text tabular level={2} variant="strong">
+          {t('pay:travel.title', { amount: amountLabel(t, format, travel) })}
+        </Text>
+        <Text variant="detail">
+          {joinWithDots([
+            trip.to.day !== today && format.nearDay(trip.to.day, today),
+            way,
+            others > 0 && t('pay:travel.others', { count: others }),
+          ])}
+        </Text>
+      </Column>
+      <Row wrap>
+        <Button compact busy={busy} icon="check" title={t('pay:travel.confirm')} onPress={run} />
+        <Button
+          compact
+          title={t('pay:travel.change')}
+          variant="clear"
+          onPress={() => navigation.navigate(routes.timeEntryEditor, { start: travel })}
+        />
+      </Row>
+    </Card>
+  );
+}
