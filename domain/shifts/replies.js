@@ -12,7 +12,7 @@ import { shiftIdOf } from './shift-ids.js';
  *   and `offerOutcome`.
  * @property {string} [planId] The change that the reply made to the shift.
  * @property {boolean} [overtime] The shift that an offer won takes her week over 40 hours.
- * @property {?('supervisor'|'colleague'|'takenBack')} [cover] Who settled the shift that a call-out opened.
+ * @property {?('supervisor'|'colleague'|'takenBack'|'laterCallOut')} [cover] What settled the shift that a call-out opened.
  * @property {?string} [coverName] The worker who then had the shift.
  */
 

@@ -32,22 +32,27 @@ async function settleAlert(unit, callOut) {
     reviseReviewItem(unit, 'alerts', alert, { flags, raisedOn: null, status: flags.length > 0 ? 'open' : 'closed' });
 }
 
+// The `cover` and `coverName` that a shift's latest call-out should now have.
+async function coverOf(unit, callOut, { plan, actor }) {
+  const shift = await readShift(unit, shiftIdOfReply(callOut));
+  const isLive = Boolean(shift) && !shift.cancelled;
+  const coverName = isLive && shift.workerId ? (await unit.get('users', shift.workerId)).displayName : null;
+
+  if (isLive && !shift.workerId && (plan.voided || !callOut.cover)) return { cover: null, coverName };
+  if (callOut.cover && callOut.coverName === coverName) return { cover: callOut.cover, coverName };
+
+  return { cover: coverBy(actor, callOut, shift), coverName };
+}
+
 /** After a plan is stored or voided: settles the call-outs whose shifts it covers or cancels, and reopens those that it undoes. */
 export async function keepCallOutsInStep(unit, plan, { actor, annotate }) {
-  const callOuts = Object.values(latestReplies(await findCallOuts(unit, patternIdOf(plan))));
+  const callOuts = (await findCallOuts(unit, patternIdOf(plan))).filter(({ day }) => coversDay(plan, day));
+  const latest = Object.values(latestReplies(callOuts));
 
-  for (const callOut of callOuts.filter(({ day }) => coversDay(plan, day))) {
-    const shift = await readShift(unit, shiftIdOfReply(callOut));
-    const isOpen = Boolean(shift) && !shift.cancelled && !shift.workerId;
-    const worker = shift?.workerId && !shift.cancelled ? await unit.get('users', shift.workerId) : null;
-    const coverName = worker?.displayName ?? null;
+  for (const callOut of callOuts) {
+    const fields = latest.includes(callOut) ? await coverOf(unit, callOut, { plan, actor }) : { cover: 'laterCallOut' };
+    const noted = await annotate(unit, 'shiftReplies', callOut, fields);
 
-    if (isOpen && callOut.cover && plan.voided) {
-      await annotate(unit, 'shiftReplies', callOut, { cover: null, coverName });
-    } else if (!isOpen && (!callOut.cover || callOut.coverName !== coverName)) {
-      const cover = coverBy(actor, callOut, shift);
-
-      await settleAlert(unit, await annotate(unit, 'shiftReplies', callOut, { cover, coverName }));
-    }
+    if (noted.cover && noted !== callOut) await settleAlert(unit, noted);
   }
 }
