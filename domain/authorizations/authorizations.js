@@ -10,7 +10,10 @@ export const isSameCode = (one, other) => codeKey(one) === codeKey(other);
 export const coversDay = ({ firstDay, lastDay }, day) => firstDay <= day && day <= lastDay;
 
 /** A service code as claims write it, such as "T1019 U1 UN". */
-export const codeWithModifiers = ({ serviceCode, modifiers }) => [serviceCode, ...modifiers].join(' ');
+export const codeWithModifiers = ({ serviceCode, modifiers }) => [serviceCode, ...(modifiers ?? [])].join(' ');
+
+export const authorizationName = (authorization) =>
+  `${codeWithModifiers(authorization)} · ${authorization.authorizationNo}`;
 
 /**
  * Which of a client's authorizations pays for care, or undefined. One that names a group modifier of the service pays only

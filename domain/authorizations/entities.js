@@ -1,5 +1,6 @@
 import { DAY } from '../calendar/days.js';
 import { carePlan } from '../records/rows.js';
+import { authorizationName } from './authorizations.js';
 import { authorizationSchema } from './schemas.js';
 
 // An ended authorization stays live for as long as phones keep the visits that it covers.
@@ -11,6 +12,6 @@ export const authorizationEntities = {
     schema: authorizationSchema,
     sinceFormat: 2,
     endsAt: ({ lastDay }) => Date.parse(lastDay) + LIVE_AFTER_END,
-    describe: ({ serviceCode, authorizationNo }) => ({ what: `${serviceCode} · ${authorizationNo}` }),
+    describe: (authorization) => ({ what: authorizationName(authorization) }),
   },
 };

@@ -11,7 +11,14 @@ export const MEDICATION_COLUMNS = [
   ...['startDate', 'endDate', 'prescriber', 'purpose', 'status'],
 ];
 
-export const COLUMN_FIELDS = [...CLIENT_COLUMNS, ...MEDICATION_COLUMNS];
+export const UNIT_COLUMNS = ['totalUnits', 'weeklyUnits', 'units'];
+
+export const AUTHORIZATION_COLUMNS = [
+  ...['payer', 'authorizationNo', 'serviceCode', 'modifiers', 'firstDay', 'lastDay'],
+  ...[...UNIT_COLUMNS, 'unitsPer', 'authorizationStatus'],
+];
+
+export const COLUMN_FIELDS = [...CLIENT_COLUMNS, ...MEDICATION_COLUMNS, ...AUTHORIZATION_COLUMNS];
 
 /** Whether a file cannot be read until the headings of this one of a preview's `tables` are matched. */
 export const needsMatching = ({ readable, optional, columns }) => !readable && !optional && columns.length > 0;

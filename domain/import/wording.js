@@ -41,7 +41,7 @@ export function problemPlace(t, { file, sheet, place, rows }, maxRanges = Infini
 export const problemOutcome = (t, { lost }) => t(`import:lost.${lost}`);
 
 const YES_OR_NO_FIELDS = ['prn'];
-const DAY_FIELDS = ['dob', 'waiverStart', 'waiverEnd'];
+const DAY_FIELDS = ['dob', 'waiverStart', 'waiverEnd', 'firstDay', 'lastDay'];
 
 export function differenceText(t, { field, before, after }, formatDay = String) {
   if (field === 'listed') return t(`import:listed.${after}`);

@@ -10,3 +10,14 @@ export function parseNumber(typed) {
     ? { value: Number(text.replace(',', '.')) }
     : { cause: 'notANumber' };
 }
+
+/** Reads a count, such as an authorization's units. It has no decimals, so a comma or a space can only part thousands. */
+export function parseCount(typed) {
+  const text = typed.trim().replace(/[.,]0{1,2}$/, '');
+
+  if (!text) return { value: null };
+
+  return /^(\d+|\d{1,3}([,\s']\d{3})+)$/.test(text)
+    ? { value: Number(text.replace(/\D/g, '')) }
+    : { cause: 'notACount' };
+}

@@ -7,6 +7,11 @@ import { stepSchema } from './steps.js';
 // A step writes its record, an audit entry and at times an alert, and a transaction may carry 10 MiB.
 const MAX_STEPS = 500;
 const MAX_BYTES = 1_000_000;
+// Storing an authorization reads all the visits that it covers, which can be a year's.
+const MAX_AUTHORIZATIONS = 20;
+
+const isFull = (batch) =>
+  batch.length === MAX_STEPS || batch.filter(({ entity }) => entity === 'authorizations').length === MAX_AUTHORIZATIONS;
 
 /**
  * Splits the steps that change something into batches. The order is kept, so that a record's parents are never in a
@@ -22,7 +27,7 @@ export function batchesOf(plan) {
     const step = whole.entity === 'clients' && before ? previewedStep(whole, before, effect.changes) : whole;
     const size = Buffer.byteLength(JSON.stringify(step));
 
-    if (bytes + size > MAX_BYTES || batches.at(-1).length === MAX_STEPS) {
+    if (bytes + size > MAX_BYTES || isFull(batches.at(-1))) {
       batches.push([]);
       bytes = 0;
     }

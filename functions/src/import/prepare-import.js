@@ -10,6 +10,7 @@ async function storedFor(database, agencyId, entries) {
     entries.some(({ programs }) => programs?.length) && { collection: 'programs' },
     entries.some(({ location }) => location) && { collection: 'locations' },
     entries.some(({ kind }) => kind === 'order' || kind === 'orderRow') && { collection: 'medOrders' },
+    entries.some(({ kind }) => kind === 'authorization') && { collection: 'authorizations' },
     entries.some(({ deceased }) => deceased) && { collection: 'alerts', where: [['entity', '==', 'clients']] },
   ].filter(Boolean);
 
@@ -21,7 +22,9 @@ async function storedFor(database, agencyId, entries) {
 // The records on which a plan could undo an edit: the edited clients and locations that it changes and, since a program
 // that seems new may only have been renamed, the programs.
 function idsAtRisk({ steps }, { programs = [] }) {
-  const changed = steps.filter(({ step, effect }) => step.entity !== 'medOrders' && effect.status === 'changed');
+  const changed = steps.filter(
+    ({ step, effect }) => ['clients', 'locations'].includes(step.entity) && effect.status === 'changed',
+  );
   const addsProgram = steps.some(({ step, effect }) => step.entity === 'programs' && effect.status === 'new');
 
   return [...changed.map(({ before }) => before), ...(addsProgram ? programs : [])]

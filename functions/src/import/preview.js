@@ -4,12 +4,13 @@ import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 
+import { authorizationName } from '../../../domain/authorizations/authorizations.js';
 import { fullName } from '../../../domain/clients/clients.js';
 import { hasPin } from '../../../domain/clients/places.js';
 import { changedFields } from '../../../domain/records/revisions.js';
 import { quoted, shortened } from './values.js';
 
-const COUNTED_ENTITIES = ['clients', 'medOrders', 'locations', 'programs'];
+const COUNTED_ENTITIES = ['clients', 'medOrders', 'authorizations', 'locations', 'programs'];
 const WORST_FIRST = ['file', 'record', 'value', 'nothing'];
 const MAX_COLUMNS_NAMED = 50;
 // What the preview shows of a new record, so that a column that was read as the wrong field stands out.
@@ -17,6 +18,7 @@ const SHOWN_WHEN_NEW = {
   clients: ['dob', 'programIds', 'allergies'],
   locations: ['address'],
   medOrders: ['dosageText'],
+  authorizations: ['payer', 'firstDay', 'lastDay', 'totalUnits', 'weeklyUnits'],
 };
 
 const shown = (value) => shortened([value ?? []].flat().join(', '), 1000);
@@ -39,13 +41,15 @@ function differences({ step, before = {}, effect }, programNames) {
 function describe(planned, programNames) {
   const { step, effect, client, rows = [] } = planned;
   const { source, label, recordNo } = effect.changes;
+  const authorized = step.entity === 'authorizations' ? authorizationName(step.fields) : null;
 
   return {
     entity: step.entity,
     status: effect.status,
     flag: effect.alert?.flag ?? null,
     name: step.entity === 'programs' ? step.fields.name : fullName(client),
-    detail: source?.drugName ?? label ?? recordNo ?? (step.entity === 'programs' ? null : client.recordNo),
+    detail:
+      authorized ?? source?.drugName ?? label ?? recordNo ?? (step.entity === 'programs' ? null : client.recordNo),
     differences: differences(planned, programNames),
     rows: step.entity === 'programs' ? [] : rows.map(({ file, sheet = null, row }) => ({ file, sheet, row })),
   };
@@ -74,7 +78,8 @@ export function previewOf({ steps, programNames, problems, leftOut, tables }, { 
   const stepsWhere = (matches) => listOf(steps.filter(matches), (one) => describe(one, programNames));
   // A new client's location is only counted. One for a client whom the agency has is listed, as nothing else names her.
   const isListedAsNew = ({ step: { entity }, effect, client }) =>
-    effect.status === 'new' && (entity === 'locations' ? client.id : ['clients', 'medOrders'].includes(entity));
+    effect.status === 'new' &&
+    (entity === 'locations' ? client.id : ['clients', 'medOrders', 'authorizations'].includes(entity));
   const [ignoredSheets, others] = partition(tables, 'optional');
   const unread = others.flatMap(({ columns }) =>
     columns.flatMap(({ heading, field }) => (field ? [] : quoted(heading))),

@@ -48,6 +48,7 @@ async function readFile({ name: file, bytes }, { today, matches = [], leftOutRow
  * client    fields, and any of sourceId, programs, location, allergies, deceased, inactive, discharged
  * order     patient, key, source
  * orderRow  a row of a medication list: described (its client), key, and source unless the row is left out
+ * authorization  described (its client) and fields
  * allergy   patient, names (empty for "none known", null when it is not current)
  * other     a resource that Porchlight does not import
  *

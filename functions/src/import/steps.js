@@ -1,6 +1,8 @@
+import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
 import { z } from 'zod';
 
+import { authorizationFields, withAuthorizationRules } from '../../../domain/authorizations/schemas.js';
 import { hasPin } from '../../../domain/clients/places.js';
 import { day, id, latitude, longitude, longText, name, shortText } from '../../../domain/records/fields.js';
 import { changedFields } from '../../../domain/records/revisions.js';
@@ -59,6 +61,7 @@ export const stepSchema = z.discriminatedUnion('entity', [
       }).extend({ status: name }),
     }),
   ),
+  step('authorizations', withAuthorizationRules(z.object({ clientId: id, ...authorizationFields }))),
   step('alerts', z.object({ clientId: id, detail: shortText }), z.string().regex(/^importDeceased_[\w-]{1,100}$/)),
 ]);
 
@@ -75,6 +78,9 @@ const effects = {
   clients: mergeClient,
   alerts: (before, { detail }) => ({ values: {}, alert: before ? undefined : { flag: 'importDeceased', detail } }),
   medOrders: orderEffect,
+  authorizations: (before, fields) => ({
+    values: before ? omit(fields, 'authorizationNo', 'serviceCode', 'modifiers') : fields,
+  }),
 };
 
 /**

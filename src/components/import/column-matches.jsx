@@ -1,6 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { COLUMN_FIELDS, MEDICATION_COLUMNS, needsMatching } from '#domain/import/column-fields.js';
+import {
+  AUTHORIZATION_COLUMNS,
+  COLUMN_FIELDS,
+  MEDICATION_COLUMNS,
+  needsMatching,
+} from '#domain/import/column-fields.js';
 import { labelOf, sheetName } from '#domain/import/wording.js';
 import { FieldFrame } from '#src/components/field-frame.jsx';
 import { Fold } from '#src/components/layout/fold.jsx';
@@ -15,12 +20,15 @@ export function ColumnMatches({ table, choices, onChoose }) {
   const { t } = useTranslation();
   const { file, sheet, columns } = table;
   const name = sheetName(file, sheet);
+  const listOf = (field) =>
+    (MEDICATION_COLUMNS.includes(field) && t('import:columns.ofAnOrder')) ||
+    (AUTHORIZATION_COLUMNS.includes(field) ? t('import:columns.ofAnAuthorization') : undefined);
   const options = [
     { value: NOT_READ, label: t('import:columns.notRead') },
     ...COLUMN_FIELDS.map((field) => ({
       value: field,
       label: labelOf(t, field),
-      detail: MEDICATION_COLUMNS.includes(field) ? t('import:columns.ofAnOrder') : undefined,
+      detail: listOf(field),
     })),
   ];
 

@@ -19,6 +19,11 @@ export function ImportIntro() {
       <RowGroup>
         <ListRow detail={t('import:intro.rosterDetail')} icon="table-account" title={t('import:intro.roster')} />
         <ListRow detail={t('import:intro.medicationsDetail')} icon="pill" title={t('import:intro.medications')} />
+        <ListRow
+          detail={t('import:intro.authorizationsDetail')}
+          icon="file-certificate-outline"
+          title={t('import:intro.authorizations')}
+        />
         <ListRow detail={t('import:intro.fhirDetail')} icon="hospital-box-outline" title={t('import:intro.fhir')} />
       </RowGroup>
       <Text variant="detail">{t('import:intro.limits')}</Text>

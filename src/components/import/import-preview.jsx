@@ -16,6 +16,7 @@ import { PreviewList } from './preview-list.jsx';
 const ICONS = {
   clients: 'account-multiple-outline',
   medOrders: 'pill',
+  authorizations: 'file-certificate-outline',
   locations: 'map-marker-outline',
   programs: 'folder-outline',
 };

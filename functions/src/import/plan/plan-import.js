@@ -6,6 +6,7 @@ import sortBy from 'lodash/sortBy.js';
 import { fullName } from '../../../../domain/clients/clients.js';
 import { attempt, problemAt } from '../problems.js';
 import { effectOf } from '../steps.js';
+import { matchAuthorizations } from './authorizations.js';
 import { indexBy } from './index-by.js';
 import { listedOrders } from './listed-orders.js';
 import { locationPlanner } from './locations.js';
@@ -36,6 +37,7 @@ export function planImport(reading, { now, agencyId = null, stored = {}, edits =
     order: resourceOrders = [],
     orderRow: orderRows = [],
     allergy: allergies = [],
+    authorization: authorizations = [],
     other = [],
   } = groupBy(reading.entries, 'kind');
   const problems = [...reading.problems];
@@ -58,12 +60,20 @@ export function planImport(reading, { now, agencyId = null, stored = {}, edits =
     whyLeftOut,
     leaveOut,
   });
+  const { takeAuthorization, rowsOfAuthorization } = matchAuthorizations({
+    stored: stored.authorizations ?? [],
+    clients,
+    personOf,
+    whyLeftOut,
+    leaveOut,
+  });
   const steps = new Map();
 
   function planned(step, person) {
     const before = records.get(`${step.entity}/${step.id}`);
     const effect = effectOf(step, before, { edits: editsOf(step.id) });
-    const rows = step.entity === 'medOrders' ? rowsOfOrder.get(step.id) : person.rows;
+    const rows =
+      step.entity === 'medOrders' ? rowsOfOrder.get(step.id) : (rowsOfAuthorization.get(step.id) ?? person.rows);
 
     return { step, before, effect, client: person.stored ?? person.fields, rows };
   }
@@ -99,6 +109,7 @@ export function planImport(reading, { now, agencyId = null, stored = {}, edits =
       { entity: 'clients', id: clientId, fields: { ...fields, programIds, sourceIds, allergies: person.allergies } },
       ...locationSteps(person),
       ...orderSteps(person),
+      ...(person.authorizationSteps ?? []),
     ];
   }
 
@@ -121,6 +132,7 @@ export function planImport(reading, { now, agencyId = null, stored = {}, edits =
 
   for (const entry of allergies) attempt(problems, entry.at, () => takeAllergy(entry));
   for (const entry of orders) attempt(problems, entry.at, () => takeOrder(entry));
+  for (const entry of authorizations) attempt(problems, entry.at, () => takeAuthorization(entry));
   for (const person of people.values()) attempt(problems, person.at, () => takePerson(person));
 
   return {

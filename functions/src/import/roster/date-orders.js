@@ -1,6 +1,6 @@
 import { dateOrderOf } from '../../../../domain/typing/typed-dates.js';
 
-const DATE_FIELDS = ['dob', 'waiverStart', 'waiverEnd', 'startDate', 'endDate'];
+const DATE_FIELDS = ['dob', 'waiverStart', 'waiverEnd', 'startDate', 'endDate', 'firstDay', 'lastDay'];
 const YEAR_LAST = /^\d\d?\D/;
 const DOTTED = /^\d\d?\.\d/;
 

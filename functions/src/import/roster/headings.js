@@ -18,6 +18,17 @@ const CERTAIN = {
   waiverId: 'waiver id, waiver number, waiver no',
   waiverStart: 'waiver start, waiver start date',
   waiverEnd: 'waiver end, waiver end date',
+  payer: 'payer, payor, payer name, pagador',
+  authorizationNo: `authorization number, authorization no, authorization id, auth #, auth no, auth id, pa #, pa no,
+    prior authorization number, prior auth #, número de autorización`,
+  serviceCode: 'service code, procedure code, billing code, hcpcs, hcpcs code, código de servicio',
+  modifiers: `modifier, modifiers, modifier 1, modifier 2, modifier 3, modifier 4, mod, mod 1, mod 2, mod 3, mod 4, modificador,
+    modificadores`,
+  firstDay: 'first day, authorization start, authorization start date, auth start, auth start date, primer día',
+  lastDay: 'last day, authorization end, authorization end date, auth end, auth end date, último día',
+  totalUnits: 'units in all, total units, total authorized units, total units authorized, unidades en total',
+  weeklyUnits: 'units a week, units per week, units/week, weekly units, weekly limit, unidades por semana',
+  authorizationStatus: 'authorization status, auth status',
 };
 const LIKELY = {
   recordNo: `client id, client #, client no, patient id, patient #, patient no, mr #, medical record, medical record no,
@@ -48,6 +59,13 @@ const LIKELY = {
   prescriber: 'prescriber, prescribed by, prescribing physician, ordering physician, prescriptor',
   purpose: 'purpose, reason, indication, motivo',
   status: 'status, active, order status, medication status',
+  payer: 'insurance, insurer, health plan, mco, funding source',
+  authorizationNo: 'authorization, auth, prior authorization, prior auth, autorización',
+  serviceCode: 'code, procedure, código',
+  firstDay: 'from, from date, begin date, effective date, desde',
+  lastDay: 'to, to date, through, thru, through date, expiration date, hasta',
+  units: 'authorized units, units authorized, approved units, units approved, max units, unidades',
+  unitsPer: 'period, units per, limit type, periodo',
 };
 const POSSIBLE = {
   recordNo: `member id, member #, participant id, participant #, consumer id, consumer #, resident id, resident #,
@@ -55,6 +73,7 @@ const POSSIBLE = {
   fullName: 'client, patient, member, participant, consumer, resident, individual, cliente, paciente',
   drugName: 'medications, meds, medicamentos',
   prescriber: 'physician, doctor, médico',
+  serviceCode: 'service, servicio',
 };
 
 const TIERS = [CERTAIN, LIKELY, POSSIBLE];

@@ -31,8 +31,8 @@ function isAsNeeded({ prn, frequency = '' }) {
   return NO.test(keyword(prn)) ? false : null;
 }
 
-// Whatever the row says of its client. The plan finds the one client whom all of it fits.
-function clientDescribed({ cells, date, identifier }) {
+/** Whatever the row says of its client. The plan finds the one client whom all of it fits. */
+export function clientDescribed({ cells, date, identifier }) {
   const { firstName, lastName, fullName } = cells;
   const recordNo = identifier('recordNo', refuse);
 

@@ -3,6 +3,7 @@ import groupBy from 'lodash/groupBy.js';
 import { attempt, checkCount, ImportProblem, problemAt } from '../problems.js';
 import { tidy } from '../values.js';
 import { ALLERGY_FIELDS } from './allergy-cells.js';
+import { authorizationOfRow } from './authorization-rows.js';
 import { clientOfRow } from './client-row.js';
 import { bestHeader, findHeader, headerProblem, JOINED_FIELDS, missingForClients } from './columns.js';
 import { dateOrdersOf } from './date-orders.js';
@@ -14,10 +15,11 @@ const MAX_UNREAD_SHEETS = 10;
 
 const listsClients = ({ header }) => missingForClients(header.fields).length === 0;
 const listsOrders = ({ header }) => header.fields.includes('drugName');
+const listsAuthorizations = ({ header }) => header.fields.includes('authorizationNo');
 
 // Each line of such a cell is an entry. A mark under "Morning" or "Bedtime" means nothing without its heading.
 function joinedText(row, field, columns, headings) {
-  const labelled = columns.length > 1 && !ALLERGY_FIELDS.includes(field);
+  const labelled = columns.length > 1 && ![...ALLERGY_FIELDS, 'modifiers'].includes(field);
 
   return columns
     .flatMap((column) => {
@@ -41,7 +43,7 @@ function recordsOf({ header: { index: headerIndex, headings, fields }, rows }) {
       ]),
     );
   const header = cellsOf(rows[headerIndex]);
-  const telling = header.drugName ? 'drugName' : 'dob';
+  const telling = ['drugName', 'authorizationNo'].find((field) => header[field]) ?? 'dob';
   const records = [];
 
   for (let index = headerIndex + 1; index < rows.length; index++) {
@@ -80,6 +82,8 @@ function readSheet(sheet, { file, today, leftOutRows }) {
     const warn = (code, values) => void problems.push(problemAt(at, 'value', { code, values }));
     // A sheet of both clients and orders also has rows for the clients who take nothing.
     const hasOrder = hasOrders && !(hasClients && (!cells.drugName || isFiller(cells.drugName)));
+    const hasAuthorization =
+      listsAuthorizations(sheet) && !(hasClients && (!cells.authorizationNo || isFiller(cells.authorizationNo)));
     let order;
 
     attempt(problems, at, () => {
@@ -88,6 +92,7 @@ function readSheet(sheet, { file, today, leftOutRows }) {
       if (overflows && !sheet.name) throw new ImportProblem('extraCells');
       if (hasClients) entries.push({ kind: 'client', at, ...clientOfRow(cells, { ...habits, warn }) });
       if (hasOrder) order = orderOfRow(cells, { ...habits, warn });
+      if (hasAuthorization) entries.push({ kind: 'authorization', at, ...authorizationOfRow(cells, habits) });
     });
     // A row that is left out still shows that its order is on the list, so it is not taken for one that has stopped.
     if (hasOrder && !order) attempt([], at, () => (order = orderNamedIn(cells, habits)));
@@ -103,8 +108,8 @@ function readSheet(sheet, { file, today, leftOutRows }) {
 }
 
 /**
- * Reads the first roster and the first medication list among `sheets`, each { name, rows }, a row being a list of texts.
- * A CSV file is one sheet without a name. It gives a reading for each, whose `table` says what each column was read as.
+ * Reads the first roster, medication list and list of authorizations among `sheets`, each { name, rows }, a row being a list
+ * of texts. A CSV file is one sheet without a name. It gives a reading for each, whose `table` says what each column was read as.
  */
 export function readRoster(sheets, { file, today, matches, leftOutRows }) {
   const onSheet = (choices, name) => choices.filter(({ sheet }) => !sheet || sheet === name);
@@ -130,7 +135,9 @@ export function readRoster(sheets, { file, today, matches, leftOutRows }) {
     return [{ count: 0, problems: [problemAt({ file }, 'file', nearest.problem)], table: tableOf(nearest) }];
   }
 
-  const wanted = [readable.find((sheet) => !listsOrders(sheet)), readable.find(listsOrders)];
+  const wanted = [(sheet) => !listsOrders(sheet) && !listsAuthorizations(sheet), listsOrders, listsAuthorizations].map(
+    (isOfKind) => readable.find(isOfKind),
+  );
   // A second sheet of a kind is reported, since it may well list discharged clients or past medications.
   const readings = readable.map((sheet) =>
     wanted.includes(sheet)

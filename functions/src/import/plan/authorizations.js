@@ -1,0 +1,50 @@
+import omit from 'lodash/omit.js';
+
+import { changedFields } from '../../../../domain/records/revisions.js';
+import { foldName } from '../../../../domain/typing/fold-text.js';
+import { ImportProblem } from '../problems.js';
+import { stableId } from '../stable-id.js';
+import { describedClientFinder } from './described-client.js';
+import { indexBy } from './index-by.js';
+
+// One number can cover several services, and can be used again for a later period. Excel drops its leading zeros.
+const keyOf = ({ clientId, authorizationNo, serviceCode, modifiers }) =>
+  JSON.stringify([clientId, foldName(authorizationNo).replace(/^0+/, ''), foldName(serviceCode), modifiers.toSorted()]);
+
+const overlap = (one, other) => one.firstDay <= other.lastDay && other.firstDay <= one.lastDay;
+
+/**
+ * Matches listed authorizations to the stored ones. A row with a stored one's number, code and modifiers amends it if their
+ * dates overlap, and is otherwise new. `takeAuthorization` adds the row's step to its person's `authorizationSteps`.
+ */
+export function matchAuthorizations({ stored, clients, personOf, whyLeftOut, leaveOut }) {
+  const storedWithKey = indexBy(stored, (authorization) => [keyOf(authorization)]);
+  const rowsOfAuthorization = new Map();
+  let recordNoOf;
+
+  function takeAuthorization({ at, described, fields: listed }) {
+    recordNoOf ??= describedClientFinder(clients);
+
+    const person = personOf({ recordNo: recordNoOf(described) });
+    const fields = { ...listed, clientId: person.id };
+    const key = keyOf(fields);
+    const matches = storedWithKey(key).filter((one) => overlap(one, fields));
+    const before = matches.find(({ deleted }) => !deleted);
+    const id = before?.id ?? stableId('authorization', key, fields.firstDay, fields.lastDay);
+    const steps = (person.authorizationSteps ??= []);
+    const earlier = steps.find(
+      (step) => step.id === id || (keyOf(step.fields) === key && overlap(step.fields, fields)),
+    );
+    const [differing] = earlier ? changedFields(earlier.fields, omit(fields, 'modifiers')) : [];
+
+    if (whyLeftOut(person)) return leaveOut('theirAuthorizations');
+    if (!before && matches.length > 0)
+      throw new ImportProblem('authorizationRemoved', { value: fields.authorizationNo });
+    if (differing)
+      throw new ImportProblem('repeatedAuthorization', { value: fields.authorizationNo, field: differing });
+    if (!earlier) steps.push({ entity: 'authorizations', id, fields });
+    rowsOfAuthorization.set(id, [...(rowsOfAuthorization.get(id) ?? []), at]);
+  }
+
+  return { takeAuthorization, rowsOfAuthorization };
+}
