@@ -54,6 +54,7 @@ test.each([
       'outsideRadius',
       'refusedDose',
       'seriousEvent',
+      'supplyRemoved',
       'suspectedAbuse',
       'timeRequest',
       'weakFix',
