@@ -39,6 +39,8 @@ const URGENT = [
 const NOT_URGENT = [
   'held',
   'conflict',
+  'shiftCrossed',
+  'shiftPassed',
   'outdatedApp',
   'unlikelyReading',
   'totalUnknown',

@@ -29,13 +29,15 @@ export const REPEAT_TERMS = ['weekdays', 'everyWeeks', 'endDate'];
 const NEEDED_TERMS = ['start', 'end', 'programId', 'locationId', 'weekdays'];
 
 function isWhole(plan) {
-  const { patternId, changed, onlyThisDay, startDate, endDate } = plan;
+  const { patternId, placeId, changed, onlyThisDay, startDate, endDate } = plan;
   const set = patternId ? (changed ?? []) : TERMS;
 
   return (
     set.length > 0 &&
     NEEDED_TERMS.every((term) => !set.includes(term) || plan[term] != null) &&
     !(onlyThisDay && REPEAT_TERMS.some((term) => set.includes(term))) &&
+    // The server chooses a house's location, by its residents in its program.
+    !(patternId && placeId && (set.includes('locationId') || set.includes('programId'))) &&
     !(endDate && endDate < startDate)
   );
 }

@@ -21,3 +21,7 @@ export const changeTo = (shift, terms, { plans, andLater = false }) => ({
 
 /** The terms that give a shift to a user, or with null open it. */
 export const workerTerms = (worker) => ({ workerId: worker?.id ?? null, workerName: worker?.displayName ?? null });
+
+/** Whether these plans are of a pattern of one day. */
+export const isSingle = (plans) =>
+  plans.some(({ patternId, startDate, endDate }) => !patternId && startDate === endDate);

@@ -51,9 +51,11 @@ export function shiftOn(pattern, day, timezone) {
 /** Whether a plan is for this day, among others or alone. */
 export const coversDay = ({ startDate, onlyThisDay }, day) => (onlyThisDay ? day === startDate : day >= startDate);
 
-// A pattern with its changes laid over it in order. What was set for this day alone, such as a stand-in, outlasts a later change
-// that began on an earlier day.
-function termsOn(day, [pattern, ...changes]) {
+/**
+ * A pattern with its changes laid over it in order. What was set for this day alone, such as a stand-in, outlasts a later change
+ * that began on an earlier day.
+ */
+export function termsOn(day, [pattern, ...changes]) {
   const terms = { ...pattern };
   const setForThisDay = new Set();
 

@@ -13,3 +13,9 @@ export function foldText(text) {
 
 // A name as it is compared, so that "Elopement" and "elopement " are one.
 export const foldName = (name) => foldText(name).trim().replace(/\s+/g, ' ');
+
+/** Whether every word that was typed in a search occurs somewhere in `text`. */
+export const hasWords = (text, typed) =>
+  foldName(typed)
+    .split(' ')
+    .every((word) => foldName(text).includes(word));

@@ -5,7 +5,7 @@ import { AccessibilityInfo, Keyboard, Platform, useWindowDimensions, View } from
 import { Dropdown } from 'react-native-element-dropdown';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { foldName } from '#domain/typing/fold-text.js';
+import { hasWords } from '#domain/typing/fold-text.js';
 import { useConfirm } from '#src/confirm/use-confirm.js';
 import { useConcealed } from '#src/hooks/use-concealed.js';
 import { sentence } from '#src/i18n/sentence.js';
@@ -172,11 +172,9 @@ function Option({ label, detail, chosen }) {
 
 // These are copies, because the library writes to its items.
 function matching(options, query) {
-  const words = foldName(query).split(' ');
-
   return options
     .map((option) => ({ ...option, spoken: sentence([option.label, option.detail]) ?? '' }))
-    .filter(({ spoken }) => words.every((word) => foldName(spoken).includes(word)));
+    .filter(({ spoken }) => hasWords(spoken, query));
 }
 
 const useStyles = makeStyles(({ colors, radius, sizes, spacing }) => ({

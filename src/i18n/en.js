@@ -29,6 +29,7 @@ import reports from '../../locales/en/reports.json';
 import review from '../../locales/en/review.json';
 import roster from '../../locales/en/roster.json';
 import settings from '../../locales/en/settings.json';
+import shifts from '../../locales/en/shifts.json';
 import standing from '../../locales/en/standing.json';
 import supplies from '../../locales/en/supplies.json';
 import sync from '../../locales/en/sync.json';
@@ -70,6 +71,7 @@ export const en = {
   review,
   roster,
   settings,
+  shifts,
   standing,
   supplies,
   sync,

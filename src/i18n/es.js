@@ -29,6 +29,7 @@ import reports from '../../locales/es/reports.json';
 import review from '../../locales/es/review.json';
 import roster from '../../locales/es/roster.json';
 import settings from '../../locales/es/settings.json';
+import shifts from '../../locales/es/shifts.json';
 import standing from '../../locales/es/standing.json';
 import supplies from '../../locales/es/supplies.json';
 import sync from '../../locales/es/sync.json';
@@ -70,6 +71,7 @@ export const es = {
   review,
   roster,
   settings,
+  shifts,
   standing,
   supplies,
   sync,

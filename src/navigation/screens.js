@@ -20,6 +20,7 @@ import { recordsScreens } from './screens/records.js';
 import { reportsScreens } from './screens/reports.js';
 import { reviewScreens } from './screens/review.js';
 import { settingsScreens } from './screens/settings.js';
+import { shiftsScreens } from './screens/shifts.js';
 import { standingScreens } from './screens/standing.js';
 import { suppliesScreens } from './screens/supplies.js';
 import { syncScreens } from './screens/sync.js';
@@ -52,6 +53,7 @@ const screens = sortBy(
     reportsScreens,
     reviewScreens,
     settingsScreens,
+    shiftsScreens,
     standingScreens,
     suppliesScreens,
     payScreens,

@@ -17,7 +17,7 @@ import { readingLabel } from '#src/readings/reading-words.js';
 import { daysLabel } from '#src/tasks/task-words.js';
 import { useCredentialWords } from '#src/team/use-credential-words.js';
 
-const DAY_FIELDS = ['dob', 'waiverStart', 'waiverEnd', 'from', 'to'];
+const DAY_FIELDS = ['startDate', 'endDate', 'dob', 'waiverStart', 'waiverEnd', 'from', 'to'];
 const CHOICE_FIELDS = [
   'status',
   'result',
@@ -65,6 +65,7 @@ export function useFieldWords() {
     if (value.length === 0) return field === 'versions' ? t('fields:draft') : t('fields:none');
     if (typeof value === 'boolean') return value ? t('common:yes') : t('common:no');
     if (field === 'at' || field.endsWith('At')) return format.dateTime(value);
+    if (field === 'start' || field === 'end') return format.time(value);
     if (field === 'radiusM') return `${format.number(feetIn(value))} ft`;
     if (field === 'versions') return versionWords(t, format, value.at(-1));
     if (field === 'readingsTaken') return value.map((reading) => readingLabel(t, reading)).join('\n');

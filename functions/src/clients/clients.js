@@ -10,6 +10,7 @@ import { bowelCountAfter } from '../../../domain/readings/bowel-gap.js';
 import { withClients } from '../../../domain/records/assignment.js';
 import { nextUpdatedAt, sameValue } from '../../../domain/records/revisions.js';
 import { recheckOrders } from '../drugs/drug-checks.js';
+import { updateShiftsOfClient } from '../shifts/served.js';
 import { recheckWaiverDates } from '../waiver/waiver-notes.js';
 import { recheckRecordNos, recordNoFlags, sharingRecordNo } from './record-numbers.js';
 
@@ -45,6 +46,7 @@ export const clientRules = {
   async after(unit, client, { before, annotate }) {
     await recheckRecordNos(unit, client, { before, annotate });
     await recheckWaiverDates(unit, client, { before, annotate });
+    await updateShiftsOfClient(unit, client, { before, annotate });
     if (before && before.archived !== client.archived) await updateMattersUntil(unit, client, annotate);
     if (before && !sameValue(before.allergies, client.allergies))
       await recheckOrders(unit, client, { changedAt: client.updatedAt, annotate });

@@ -2,19 +2,12 @@ import { correctsLocation, hasSameAddressAndPin, locationPastAfter } from '../..
 import { placeIdOf, SHARED_FIELDS, valuesOnSharing } from '../../../domain/clients/places.js';
 import { changedFields, valuesOf } from '../../../domain/records/revisions.js';
 import { randomId } from '../records/stored.js';
+import { updateShiftsOfLocation } from '../shifts/served.js';
+import { findPlaceLocations } from './place-locations.js';
 
 // The other locations of a location's place.
-async function sharingPlace(unit, location) {
-  const placeId = placeIdOf(location);
-  const [first, later] = await Promise.all([
-    unit.get('locations', placeId),
-    unit.find('locations', [['placeId', '==', placeId]]),
-  ]);
-
-  return [...(first && !first.placeId ? [first] : []), ...later].filter(
-    ({ id, deleted }) => id !== location.id && !deleted,
-  );
-}
+const sharingPlace = async (unit, location) =>
+  (await findPlaceLocations(unit, placeIdOf(location))).filter(({ id }) => id !== location.id);
 
 const joinsPlace = (before, location) => !before || placeIdOf(before) !== placeIdOf(location);
 
@@ -35,6 +28,8 @@ export const locationRules = {
     const shared = valuesOf(location, SHARED_FIELDS);
     const changes = { ...shared, ...(corrects && { correctedAt: location.updatedAt }) };
     const { updatedAt } = location;
+
+    await updateShiftsOfLocation(unit, location, { before, annotate });
 
     for (const other of others.filter((one) => changedFields(one, shared).length > 0)) {
       // Someone who no longer lives there stays behind at a move, so that her workers do not learn the new address.

@@ -4,6 +4,9 @@ import { instantOf } from '../../../domain/calendar/days.js';
 import { parseShiftId, patternIdOf } from '../../../domain/shifts/shift-ids.js';
 import { shiftsBetween, shiftWithPlans } from '../../../domain/shifts/shifts.js';
 
+/** The plans that pass `filter` and still matter at the instant `at`. */
+export const findLivePlans = (unit, filter, at) => unit.find('shiftPlans', [filter, ['mattersUntil', '>=', at]]);
+
 /** A pattern's changes for more than one day, which are few however old the pattern is. */
 export const findSeriesChanges = (unit, patternId) =>
   unit.find('shiftPlans', [
@@ -35,11 +38,7 @@ export async function readShift(unit, shiftId) {
 /** A worker's shifts that start on the days `from` to `to`, with the cancelled ones. */
 export async function readWorkerShifts(unit, { workerId, from, to }) {
   const { timezone } = unit.agency;
-  const findLive = (field, value) =>
-    unit.find('shiftPlans', [
-      [field, '==', value],
-      ['mattersUntil', '>=', instantOf(from, '00:00', timezone)],
-    ]);
+  const findLive = (field, value) => findLivePlans(unit, [field, '==', value], instantOf(from, '00:00', timezone));
   const patternIds = uniq((await findLive('workerId', workerId)).map(patternIdOf));
   const plans = await Promise.all(patternIds.flatMap((id) => [unit.get('shiftPlans', id), findLive('patternId', id)]));
 

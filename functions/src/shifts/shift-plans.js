@@ -1,21 +1,13 @@
 import without from 'lodash/without.js';
 
+import { instantOf } from '../../../domain/calendar/days.js';
 import { changedFields } from '../../../domain/records/revisions.js';
+import { crossedChange, daysMissed, firstDayAtRisk } from '../../../domain/shifts/plan-arrival.js';
 import { planMattersUntil } from '../../../domain/shifts/plan-ends.js';
 import { patternIdOf } from '../../../domain/shifts/shift-ids.js';
 import { keepCallOutsInStep } from './call-outs.js';
-import { findSeriesChanges } from './read-shifts.js';
-
-/** Works out again until when a pattern and its changes for more than one day stay live. */
-export async function updatePlanEnds(unit, patternId, annotate) {
-  const [pattern, changes] = await Promise.all([unit.get('shiftPlans', patternId), findSeriesChanges(unit, patternId)]);
-
-  for (const plan of [pattern, ...changes]) {
-    const mattersUntil = planMattersUntil(plan, { pattern, changes }, unit.agency.timezone);
-
-    await annotate(unit, 'shiftPlans', plan, { mattersUntil });
-  }
-}
+import { findLivePlans } from './read-shifts.js';
+import { updatePattern } from './served.js';
 
 async function newPlanRefusal(unit, plan) {
   const named = (entity, id) => id && unit.get(entity, id);
@@ -40,17 +32,41 @@ async function newPlanRefusal(unit, plan) {
 const editRefusal = (before, after) =>
   without(changedFields(before, after), 'updatedAt', after.voided && 'voided').length > 0 ? 'notAllowed' : null;
 
+// Notes on a plan that has just arrived or been voided what its author could not know, which brings it to Review.
+async function noteArrival(unit, plan, annotate) {
+  const moment = { now: unit.now, timezone: unit.agency.timezone };
+  const since = instantOf(firstDayAtRisk(plan, moment), '00:00', moment.timezone);
+  const [pattern, changes] = await Promise.all([
+    unit.get('shiftPlans', patternIdOf(plan)),
+    findLivePlans(unit, ['patternId', '==', patternIdOf(plan)], since),
+  ]);
+  const others = [pattern, ...changes].filter(({ id }) => id !== plan.id);
+  const missed = daysMissed(plan, others, moment);
+  const crossed = plan.patternId && !plan.voided && crossedChange(plan, others);
+
+  await annotate(unit, 'shiftPlans', plan, {
+    tooLateFor: missed.length > 0 ? missed : null,
+    crossedName: crossed ? crossed.authorName : null,
+  });
+}
+
 export const shiftPlanRules = {
   refusal: (unit, { before, after }) => (before ? editRefusal(before, after) : newPlanRefusal(unit, after)),
 
-  stamp: (plan, gathered, { agency, now }) => ({
-    ...(plan.patternId && { onlyThisDay: Boolean(plan.onlyThisDay) }),
+  gather: (unit, { patternId }) => patternId && unit.get('shiftPlans', patternId),
+
+  // A house may have passed to another resident since the phone made its change.
+  stamp: (plan, pattern, { agency, now }) => ({
+    ...(pattern && { clientId: pattern.clientId, onlyThisDay: Boolean(plan.onlyThisDay) }),
     ...(plan.voided && { voidedAt: plan.voidedAt ?? now }),
     ...(plan.onlyThisDay && { mattersUntil: planMattersUntil(plan, {}, agency.timezone) }),
   }),
 
+  flags: ({ tooLateFor, crossedName }) => [tooLateFor && 'shiftPassed', crossedName && 'shiftCrossed'].filter(Boolean),
+
   async after(unit, plan, { actor, annotate }) {
-    if (!plan.onlyThisDay) await updatePlanEnds(unit, patternIdOf(plan), annotate);
+    await noteArrival(unit, plan, annotate);
+    if (!plan.onlyThisDay) await updatePattern(unit, patternIdOf(plan), annotate);
     await keepCallOutsInStep(unit, plan, { actor, annotate });
   },
 };

@@ -17,6 +17,7 @@ import { Notice } from '#src/components/notice.jsx';
 import { ProtocolsRow } from '#src/components/protocols/protocols-row.jsx';
 import { MissingRecord } from '#src/components/records/missing-record.jsx';
 import { RecordFields } from '#src/components/records/record-fields.jsx';
+import { ScheduleRow } from '#src/components/shifts/schedule-row.jsx';
 import { RecordStanding } from '#src/components/standing/record-standing.jsx';
 import { ClientTasksRow } from '#src/components/tasks/client-tasks-row.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
@@ -102,6 +103,7 @@ export function AboutScreen({ navigation, route }) {
         </Section>
       ) : null}
       <ProtocolsRow clientId={clientId} />
+      <ScheduleRow clientId={clientId} />
       <ClientTasksRow clientId={clientId} />
       <Section title={t('about:record')}>
         <RecordFields record={pick(client, RECORD_FIELDS)} />

@@ -8,6 +8,7 @@ import { ListRow } from '#src/components/list-row.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { routes } from '#src/navigation/routes.js';
 import { useReviewEvents } from '#src/review/use-review-events.js';
+import { SHIFTS_ICON } from '#src/shifts/use-shift-words.js';
 import { useWaitingMemberCount } from '#src/team/use-waiting-member-count.js';
 
 export function AgencyScreen({ navigation }) {
@@ -35,6 +36,7 @@ export function AgencyScreen({ navigation }) {
     <Screen subtitle={agency.name} title={t('team:hub.title')}>
       <RowGroup>
         {link('review', 'clipboard-alert-outline', open > 0 && t('team:hub.open', { count: open }))}
+        {link('schedule', SHIFTS_ICON)}
         {link('team', 'account-group-outline', waiting > 0 && t('team:hub.waiting', { count: waiting }))}
       </RowGroup>
       <Section title={t('team:hub.setUp')}>

@@ -7,6 +7,7 @@ import { Screen } from '#src/components/layout/screen.jsx';
 import { Section } from '#src/components/layout/section.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { MissingRecord } from '#src/components/records/missing-record.jsx';
+import { ScheduleRow } from '#src/components/shifts/schedule-row.jsx';
 import { MemberCredentials } from '#src/components/team/member-credentials.jsx';
 import { MemberSignIn } from '#src/components/team/member-sign-in.jsx';
 import { ValueRow } from '#src/components/value-row.jsx';
@@ -46,6 +47,7 @@ export function TeamMemberScreen({ navigation, route: { params } }) {
           <ValueRow key={field} label={labels[field]} value={describe(field, member[field])} />
         ))}
       </RowGroup>
+      <ScheduleRow workerId={member.id} />
       <MemberCredentials member={member} />
       <Section title={t('fields:name.signIn')}>
         <MemberSignIn member={member} />

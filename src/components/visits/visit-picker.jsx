@@ -1,3 +1,4 @@
+import omit from 'lodash/omit.js';
 import sortBy from 'lodash/sortBy.js';
 import { useTranslation } from 'react-i18next';
 
@@ -10,8 +11,9 @@ import { Select } from '#src/components/select.jsx';
 /**
  * Chooses a visit's client, program, location and service code. `choice`, `options` and `missing` are from
  * `completeChoice`. `onChange` gets the whole choice, and `showErrors` shows an error on the missing field.
+ * `hidden` lists the fields that cannot change.
  */
-export function VisitPicker({ choice, options, missing, showErrors, onChange }) {
+export function VisitPicker({ choice, options, missing, showErrors, hidden = [], onChange }) {
   const { t } = useTranslation();
   const program = options.programs.find(({ id }) => id === choice.programId);
   const lists = {
@@ -36,7 +38,7 @@ export function VisitPicker({ choice, options, missing, showErrors, onChange }) 
   const choose = (field, value) =>
     onChange({ ...((field !== 'clientId' || value === choice.clientId) && choice), [field]: value });
 
-  return Object.entries(lists).map(([field, list]) => (
+  return Object.entries(omit(lists, hidden)).map(([field, list]) => (
     <FieldFrame key={field} error={errorOf(field)} label={t(`clock:picker.label.${field}`)}>
       <Select
         disabled={list.length === 0}

@@ -136,7 +136,7 @@ export const SOURCES = {
     queries: [shape('shiftReplies', 'patternId ==', 'day >=')],
   },
   'functions/src/shifts/read-shifts.js': {
-    clauses: 'patternId ==, onlyThisDay ==, patternId ==, startDate ==, ? ==, mattersUntil >=',
+    clauses: 'mattersUntil >=, patternId ==, onlyThisDay ==, patternId ==, startDate ==, ? ==',
     queries: ['workerId ==', 'patternId =='].map((filter) => shape('shiftPlans', filter, 'mattersUntil >=')),
   },
   'functions/src/supplies/counts.js': {

@@ -1,0 +1,127 @@
+import groupBy from 'lodash/groupBy.js';
+import memoize from 'lodash/memoize.js';
+import uniq from 'lodash/uniq.js';
+
+import { addDays, dayOf, HOUR, instantOf, startOfWeek } from '../calendar/days.js';
+import { placeIdOf } from '../clients/places.js';
+import { holdPeriods } from '../orders/holds.js';
+import { FULL_WEEK_HOURS } from '../pay/overtime.js';
+import { lengthOf, spanOf, within } from '../pay/spans.js';
+import { isSupervisor } from '../records/access.js';
+import { credentialsOf } from '../team/credentials.js';
+import { visitLength, visitSpan } from '../visits/visit-span.js';
+import { clientIdsOf } from './houses.js';
+import { shiftsOverlap } from './shifts.js';
+
+/**
+ * @typedef {object} Warning Something that a supervisor should know about a shift. None keeps her from saving it.
+ * @property {'inactive' | 'outsidePrograms' | 'workerBooked' | 'expired' | 'overForty' | 'clientAway' | 'clientBooked' |
+ *   'serviceEnded'} kind
+ * @property {import('./shifts.js').Shift} shift
+ * @property {import('./shifts.js').Shift} [other] The shift that it overlaps.
+ * @property {object} [credential]
+ * @property {string} [week] The first day of the work week that goes over forty hours.
+ * @property {number} [ms] The worker's time in that week.
+ * @property {number} [count] In a summary, how many shifts or weeks have this warning.
+ */
+
+/**
+ * Arranges what shifts are checked against. `shifts` and `visits` must cover the whole work weeks of the shifts to check, and
+ * the day before. `users`, `clients` and `locations` are Maps by id.
+ *
+ * @typedef {ReturnType<typeof indexSchedule>} Schedule
+ */
+export function indexSchedule({ shifts, visits, holds, users, clients, locations }, agency) {
+  const planned = shifts.filter(({ cancelled }) => !cancelled);
+  const absences = holdPeriods(holds).filter(({ kind, orderId }) => kind === 'away' && !orderId);
+  const locationsByPlace = memoize(() => groupBy([...locations.values()], placeIdOf));
+
+  return {
+    ...{ agency, users, clients, locations },
+    shiftsByWorker: groupBy(planned, 'workerId'),
+    shiftsByClient: groupBy(planned, 'clientId'),
+    visitsByWorker: groupBy(visits.filter(visitLength), 'userId'),
+    absencesByClient: groupBy(absences, 'clientId'),
+    clientIdsOf: (shift) =>
+      clientIdsOf(shift, {
+        clientsById: clients,
+        locations: (shift.placeId && locationsByPlace()[shift.placeId]) || [],
+      }),
+  };
+}
+
+const othersOf = (shift, shifts = []) => shifts.filter(({ id }) => id !== shift.id);
+
+/**
+ * The time that a shift's worker has in a work week, with that shift: all that she has worked or is to work, each minute once.
+ * `week` is the week's first day.
+ */
+export function weekTime(shift, week, { shiftsByWorker, visitsByWorker, agency: { timezone } }) {
+  const spans = [
+    ...[shift, ...othersOf(shift, shiftsByWorker[shift.workerId])].map(spanOf),
+    ...(visitsByWorker[shift.workerId] ?? []).map(visitSpan),
+  ];
+  const [start, end] = [week, addDays(week, 7)].map((day) => instantOf(day, '00:00', timezone));
+
+  return lengthOf(within(spans, [{ start, end }]));
+}
+
+/** What speaks against a shift's worker. */
+export function workerWarnings(shift, schedule) {
+  const { weekStart, timezone } = schedule.agency;
+  const worker = schedule.users.get(shift.workerId);
+
+  if (!worker) return [];
+  if (!worker.active) return [{ kind: 'inactive', shift }];
+
+  const other = othersOf(shift, schedule.shiftsByWorker[worker.id]).find((one) => shiftsOverlap(one, shift));
+  // A night shift can lie in two work weeks.
+  const weeks = uniq([shift.day, dayOf(shift.endAt - 1, timezone)].map((day) => startOfWeek(day, weekStart)));
+
+  return [
+    !isSupervisor(worker) && !worker.clientIds.includes(shift.clientId) && { kind: 'outsidePrograms', shift },
+    other && { kind: 'workerBooked', shift, other },
+    ...credentialsOf(worker, shift.day)
+      .filter(({ status }) => status === 'expired')
+      .map((credential) => ({ kind: 'expired', shift, credential })),
+    ...weeks
+      .map((week) => ({ kind: 'overForty', shift, week, ms: weekTime(shift, week, schedule) }))
+      .filter(({ ms }) => ms > FULL_WEEK_HOURS * HOUR),
+  ].filter(Boolean);
+}
+
+// A house is staffed until its last resident is away, and often by two workers at once.
+function clientWarnings(shift, { clientIdsOf: servedBy, absencesByClient, shiftsByClient, clients, locations }) {
+  const isAway = (clientId) =>
+    absencesByClient[clientId]?.some(({ startAt, until }) => shiftsOverlap(shift, { startAt, endAt: until }));
+  const served = servedBy(shift);
+  const other = othersOf(shift, shiftsByClient[shift.clientId]).find(
+    (one) => !one.placeId && !shift.placeId && shiftsOverlap(one, shift),
+  );
+  const hasLeft =
+    locations.get(shift.locationId)?.archived ||
+    clients.get(shift.clientId)?.programIds.includes(shift.programId) === false;
+
+  return [
+    served.length > 0 && served.every(isAway) && { kind: 'clientAway', shift },
+    other && { kind: 'clientBooked', shift, other },
+    hasLeft && { kind: 'serviceEnded', shift },
+  ].filter(Boolean);
+}
+
+/** @returns {Warning[]} */
+export const warningsOf = (shift, schedule) =>
+  shift.cancelled ? [] : [...workerWarnings(shift, schedule), ...clientWarnings(shift, schedule)];
+
+/** The warnings of several shifts, each given once: for the first shift that has it, with its `count`. */
+export function summarizeWarnings(shifts, schedule) {
+  const alike = groupBy(
+    shifts.flatMap((shift) => warningsOf(shift, schedule)),
+    ({ kind, shift, credential }) => [kind, kind.startsWith('client') || shift.workerId, credential?.id],
+  );
+
+  return Object.values(alike).map((warnings) => ({
+    ...warnings[0],
+    count: uniq(warnings.map(({ week, shift }) => week ?? shift.id)).length,
+  }));
+}

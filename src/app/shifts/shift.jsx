@@ -1,0 +1,98 @@
+import { useTranslation } from 'react-i18next';
+
+import { isSingle } from '#domain/shifts/shift-changes.js';
+import { shiftLength } from '#domain/shifts/shifts.js';
+import { visitSpan } from '#domain/visits/visit-span.js';
+import { Button } from '#src/components/button.jsx';
+import { RowGroup } from '#src/components/layout/row-group.jsx';
+import { Screen } from '#src/components/layout/screen.jsx';
+import { Section } from '#src/components/layout/section.jsx';
+import { ListRow } from '#src/components/list-row.jsx';
+import { Notice } from '#src/components/notice.jsx';
+import { NoShift } from '#src/components/shifts/no-shift.jsx';
+import { PlanCard } from '#src/components/shifts/plan-card.jsx';
+import { ShiftWarnings } from '#src/components/shifts/shift-warnings.jsx';
+import { useFormat } from '#src/hooks/use-format.js';
+import { joinWithDots } from '#src/i18n/join-with-dots.js';
+import { routes } from '#src/navigation/routes.js';
+import { useShiftActions } from '#src/shifts/use-shift-actions.js';
+import { useShiftDetails } from '#src/shifts/use-shift-details.js';
+import { useShiftWords } from '#src/shifts/use-shift-words.js';
+
+export function ShiftScreen({ navigation, route: { params } }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const words = useShiftWords();
+  const details = useShiftDetails(params.shiftId);
+  const { shift, isAhead, visits, history } = details;
+  const { change, cancel, undo } = useShiftActions(details);
+  const canChange = isAhead && !shift.cancelled;
+  const cover = (
+    <Button
+      title={shift?.workerId ? t('shifts:cover.change') : t('shifts:cover.title')}
+      onPress={() => navigation.navigate(routes.shiftCover, params)}
+    />
+  );
+
+  return (
+    <Screen
+      actions={canChange ? [{ icon: 'pencil-outline', label: t('common:edit'), onPress: change.run }] : []}
+      footer={canChange ? cover : null}
+      subtitle={shift ? words.served(shift) : null}
+      title={t('fields:entity.shiftPlans')}
+    >
+      {shift ? <ShiftFacts {...details} /> : <NoShift result={details} />}
+      {visits.length > 0 ? (
+        <Section title={t('shifts:worked')}>
+          <RowGroup>
+            {visits.map((visit) => (
+              <ListRow
+                key={visit.id}
+                detail={`${format.time(visitSpan(visit).start)} – ${format.time(visitSpan(visit).end)}`}
+                icon="check-circle-outline"
+                title={visit.authorName}
+                onPress={() => navigation.navigate(routes.visit, { id: visit.id, day: visit.day })}
+              />
+            ))}
+          </RowGroup>
+        </Section>
+      ) : null}
+      {canChange ? (
+        <Button compact busy={cancel.busy} title={t('shifts:cancel')} variant="dangerOutline" onPress={cancel.run} />
+      ) : null}
+      {history.length > 0 ? (
+        <Section title={t('shifts:history')}>
+          {history.map(({ plan, canUndo }) => (
+            <PlanCard key={plan.id} plan={plan} onUndo={canUndo ? () => undo.run(plan) : undefined} />
+          ))}
+        </Section>
+      ) : null}
+    </Screen>
+  );
+}
+
+function ShiftFacts({ shift, terms, allPlans, isAhead, warnings, clientIds }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const words = useShiftWords();
+  const residents = clientIds.map((clientId) => words.served({ clientId })).join(', ');
+
+  return (
+    <>
+      {shift.cancelled ? <Notice icon="cancel" title={t('shifts:cancelled')} tone="neutral" /> : null}
+      {isAhead ? null : <Notice icon="lock-outline" message={t('shifts:hasEnded')} tone="neutral" />}
+      <ShiftWarnings warnings={warnings} />
+      <RowGroup>
+        <ListRow
+          detail={joinWithDots([words.times(shift), format.duration(shiftLength(shift))])}
+          icon="calendar-blank-outline"
+          title={format.longDay(shift.day)}
+        />
+        <ListRow icon={shift.workerId ? 'account-outline' : 'account-question-outline'} title={words.worker(shift)} />
+        <ListRow detail={words.service(shift)} icon="map-marker-outline" title={words.place(shift)} />
+        {shift.placeId ? <ListRow detail={residents} icon="home-group" title={t('shifts:form.wholeHouse')} /> : null}
+        <ListRow icon="repeat" title={words.repeats({ ...terms, once: isSingle(allPlans) })} />
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import { useMemo } from 'react';
+
+import { addDays } from '#domain/calendar/days.js';
+import { candidatesFor } from '#domain/shifts/candidates.js';
+import { daysAround } from '#domain/shifts/plan-preview.js';
+import { indexSchedule } from '#domain/shifts/shift-warnings.js';
+import { HABIT_DAYS } from '#domain/visits/visit-choice.js';
+import { useAccount } from '#src/hooks/use-account.js';
+import { useRecordsById } from '#src/hooks/use-record.js';
+import { jointState, useRecords } from '#src/hooks/use-records.js';
+import { useToday } from '#src/hooks/use-today.js';
+import { useRoster } from '#src/visits/use-visit-choice.js';
+
+import { useShifts } from './use-shifts.js';
+
+/** The Schedule (domain/shifts/shift-warnings.js) of these shifts and of the visits in `days`, with the state of its records. */
+export function useScheduleOf(shifts, days) {
+  const { agency } = useAccount();
+  const today = useToday();
+  const { clients, locations } = useRoster();
+  const users = useRecordsById('users');
+  const holds = useRecords('holds', { current: true });
+  const visits = useRecords(
+    'visits',
+    days?.from <= today ? { from: days.from, to: days.to < today ? days.to : today } : null,
+  );
+  const schedule = useMemo(
+    () => indexSchedule({ shifts, visits: visits.records, holds: holds.records, users, clients, locations }, agency),
+    [shifts, visits.records, holds.records, users, clients, locations, agency],
+  );
+
+  return { schedule, visits: visits.records, ...jointState([holds, visits]) };
+}
+
+/** The agency's `shifts`, `visits` and `schedule` for the work weeks of the days `from` to `to`. A null period reads nothing. */
+export function useSchedule(period) {
+  const { weekStart } = useAccount().agency;
+  const days = period && daysAround(period, weekStart);
+  const planned = useShifts(days);
+  const indexed = useScheduleOf(planned.shifts, days);
+
+  return { ...indexed, shifts: planned.shifts, ...jointState([planned, indexed]) };
+}
+
+/** The `candidates` for a shift, which need not be saved yet, the best first. */
+export function useCandidates(shift) {
+  const today = useToday();
+  const known = useSchedule(shift && { from: shift.day, to: shift.day });
+  const recent = { from: addDays(today, -HABIT_DAYS), to: today };
+  const visits = useRecords('visits', shift ? { ...recent, clientId: shift.placeId ? null : shift.clientId } : null);
+  const candidates = useMemo(
+    () => (shift ? candidatesFor(shift, known.schedule, visits.records) : []),
+    [shift, known.schedule, visits.records],
+  );
+
+  return { candidates, ...jointState([known, visits]) };
+}

@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { changeTo, isSingle, workerTerms } from '#domain/shifts/shift-changes.js';
+import { useConfirm } from '#src/confirm/use-confirm.js';
+import { useAction } from '#src/hooks/use-action.js';
+import { routes } from '#src/navigation/routes.js';
+import { createRecord, editRecord } from '#src/store/record-thunks.js';
+import { useToast } from '#src/toast/use-toast.js';
+
+import { useWarningWords } from './use-warning-words.js';
+
+/** What a supervisor can do to a shift, each as `useAction` gives it. It takes what `useShift` gave. */
+export function useShiftActions({ shift, allPlans: plans }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const { sentence } = useWarningWords();
+  const voidPlan = (plan) => dispatch(editRecord('shiftPlans', plan, { voided: true }));
+  const undoAtOnce = useAction(voidPlan);
+
+  async function save(terms, { andLater, message }) {
+    const change = await dispatch(createRecord('shiftPlans', changeTo(shift, terms, { plans, andLater })));
+
+    toast(message, { onUndo: () => undoAtOnce.run(change) });
+  }
+
+  const askWhich = (title) =>
+    confirm({
+      title,
+      cancelLabel: t('common:back'),
+      choices: ['one', 'later'].map((value) => ({ value, label: t(`shifts:which.${value}`) })),
+    });
+
+  const change = useAction(async () => {
+    const which = isSingle(plans) ? 'one' : await askWhich(t('shifts:which.change'));
+
+    if (which) navigation.navigate(routes.shiftEditor, { shiftId: shift.id, andLater: which === 'later' });
+  });
+
+  const cancel = useAction(async () => {
+    const which = isSingle(plans) ? 'one' : await askWhich(t('shifts:which.cancel'));
+
+    if (which) await save({ cancelled: true }, { andLater: which === 'later', message: t('shifts:wasCancelled') });
+  });
+
+  const assign = useAction(async ({ worker, warnings }) => {
+    const name = worker.displayName;
+    const question = {
+      title: t('shifts:cover.question', { name }),
+      message: warnings.map(sentence).join('\n\n'),
+      confirmLabel: t('shifts:cover.give'),
+    };
+
+    if (!(await confirm(question))) return;
+    await save(workerTerms(worker), { message: t('shifts:cover.given', { name }) });
+    navigation.goBack();
+  });
+
+  const undo = useAction(async (plan) => {
+    const kind = plan.patternId ? 'change' : 'pattern';
+    const question = {
+      title: t(`shifts:undo.${kind}`),
+      message: t('shifts:undo.past'),
+      confirmLabel: t('common:undo'),
+    };
+
+    if (await confirm({ ...question, danger: true })) await voidPlan(plan);
+  });
+
+  return { change, cancel, assign, undo };
+}

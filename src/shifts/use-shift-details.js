@@ -1,0 +1,43 @@
+import sortBy from 'lodash/sortBy.js';
+import { useMemo } from 'react';
+
+import { isSingle } from '#domain/shifts/shift-changes.js';
+import { parseShiftId } from '#domain/shifts/shift-ids.js';
+import { visitsByShift } from '#domain/shifts/shift-visits.js';
+import { warningsOf } from '#domain/shifts/shift-warnings.js';
+import { useNow } from '#src/hooks/use-now.js';
+
+import { useSchedule } from './use-schedule.js';
+import { useShift } from './use-shifts.js';
+import { useWarningWords } from './use-warning-words.js';
+
+/**
+ * What `useShift` gives, and for a supervisor's screen: whether it `isAhead` and so can change, its `warnings` in words, the
+ * `visits` that serve it, its `clientIds`, and its `history` as [{ plan, canUndo }], newest first.
+ */
+export function useShiftDetails(shiftId) {
+  const found = useShift(shiftId);
+  const { shift, allPlans } = found;
+  const { sentence } = useWarningWords();
+  const isAhead = useNow() < shift?.endAt;
+  const { shifts, visits, schedule } = useSchedule(shift && { from: shift.day, to: shift.day });
+  const served = useMemo(() => visitsByShift(shifts, visits, schedule.locations), [shifts, visits, schedule]);
+  const bearing = allPlans.filter(
+    ({ onlyThisDay, startDate }) => !onlyThisDay || startDate === parseShiftId(shiftId).day,
+  );
+  const isUndone = allPlans.some(({ patternId, voided }) => !patternId && voided);
+
+  return {
+    ...found,
+    isAhead,
+    warnings: isAhead ? warningsOf(shift, schedule).map(sentence) : [],
+    visits: served.get(shiftId) ?? [],
+    clientIds: shift ? schedule.clientIdsOf(shift) : [],
+    history: sortBy(bearing, [({ firstReceivedAt }) => firstReceivedAt ?? Infinity, 'createdAt'])
+      .reverse()
+      .map((plan) => ({
+        plan,
+        canUndo: !isUndone && !plan.voided && (isAhead || !(plan.onlyThisDay || isSingle(allPlans))),
+      })),
+  };
+}

@@ -1,0 +1,45 @@
+import { useMemo } from 'react';
+
+import { addDays } from '#domain/calendar/days.js';
+import { patternIdOf } from '#domain/shifts/shift-ids.js';
+import { warningsOf } from '#domain/shifts/shift-warnings.js';
+import { coversDay } from '#domain/shifts/shifts.js';
+import { groupShifts } from '#domain/shifts/week.js';
+import { hasWords } from '#domain/typing/fold-text.js';
+import { useNow } from '#src/hooks/use-now.js';
+import { useRecords } from '#src/hooks/use-records.js';
+
+import { useSchedule } from './use-schedule.js';
+import { useShiftWords } from './use-shift-words.js';
+
+/**
+ * The week from the day `from`, as the `groups` of `groupShifts`. `search` keeps the groups with those words in their name, and
+ * `clientId` or `workerId` one person's shifts. `statusOf(shift)` gives its `warnings`, and whether a change to it is `unsent`.
+ */
+export function useWeek({ from, by, search, clientId, workerId }) {
+  const to = addDays(from, 6);
+  const now = useNow();
+  const nameOf = useShiftWords()[by === 'worker' ? 'worker' : 'served'];
+  const { shifts, schedule, ...state } = useSchedule({ from, to });
+  const plans = useRecords('shiftPlans', { current: true }).records;
+  const unsent = useMemo(() => plans.filter(({ sync }) => sync === 'pending'), [plans]);
+  const all = useMemo(() => {
+    const isWanted = (shift) =>
+      shift.day >= from &&
+      shift.day <= to &&
+      (!workerId || shift.workerId === workerId) &&
+      (!clientId || schedule.clientIdsOf(shift).includes(clientId));
+
+    return groupShifts(shifts.filter(isWanted), by, nameOf);
+  }, [shifts, schedule, from, to, by, nameOf, clientId, workerId]);
+
+  return {
+    ...state,
+    hasShifts: all.length > 0,
+    groups: search ? all.filter(({ name }) => hasWords(name, search)) : all,
+    statusOf: (shift) => ({
+      warnings: shift.endAt > now ? warningsOf(shift, schedule) : [],
+      unsent: unsent.find((plan) => patternIdOf(plan) === shift.patternId && coversDay(plan, shift.day)),
+    }),
+  };
+}
