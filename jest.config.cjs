@@ -13,4 +13,4 @@ const project = (platform) => ({
   ],
 });
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };
+module.exports = { projects: [project('ios'), project('android')], maxWorkers: '100%', testTimeout: 60_000 };

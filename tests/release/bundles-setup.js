@@ -7,8 +7,7 @@ import { buildBundle, PLATFORMS } from '../../scripts/bundle/build.js';
 // Every run builds anew, so that no test sees a stale bundle. Metro's own cache spares it the unchanged files.
 export async function setup({ provide }) {
   const folder = path.join(ROOT, `.cache/release-${testAddresses.ports.preview}`);
-  const bundles = {};
+  const build = async (platform) => [platform, (await buildBundle(platform, folder)).bundle];
 
-  for (const platform of PLATFORMS) bundles[platform] = (await buildBundle(platform, folder)).bundle;
-  provide('bundles', bundles);
+  provide('bundles', Object.fromEntries(await Promise.all(PLATFORMS.map(build))));
 }
