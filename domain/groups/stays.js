@@ -30,6 +30,9 @@ export const staysWithin = (stays, { start, end }) =>
     .map((stay) => ({ from: Math.max(start, startOf(stay)), to: Math.min(end, endOf(stay)) }))
     .filter(({ from, to }) => from < to);
 
+/** Whether she was there for any part of a span. A client with no attendance has no `stays`, and was there throughout. */
+export const wasPresentFor = (stays, span) => staysWithin(stays ?? WHOLE_VISIT, span).length > 0;
+
 /** Whether she has come and has not been marked as leaving since. */
 export const isStillPresent = (stays) => stays.length > 0 && stays.at(-1).to == null;
 

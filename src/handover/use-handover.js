@@ -6,6 +6,7 @@ import { addDays, DAY, dayOf } from '#domain/calendar/days.js';
 import { handover, lastLeftAt } from '#domain/handover/handover.js';
 import { chartSlots } from '#domain/medications/slot-status.js';
 import { visitSpan } from '#domain/visits/visit-span.js';
+import { useVisitsOfClient } from '#src/groups/use-visits-of-client.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useConcealed } from '#src/hooks/use-concealed.js';
 import { jointState, useRecords } from '#src/hooks/use-records.js';
@@ -23,7 +24,7 @@ export const HANDOVER_DAYS = 30;
 
 function useLastLeftAt(visit, from) {
   const { clientId, userId, day } = visit;
-  const recent = useRecords('visits', { clientId, userId, from, to: day });
+  const recent = useVisitsOfClient({ clientId, from, to: day }, { onlyOwn: true });
   const lately = lastLeftAt(visit, recent.records);
   const older = useRecords('visits', recent.loading || lately ? null : { clientId, userId });
 
@@ -86,7 +87,7 @@ function useClientRecords(period) {
  * The hand-over news for a visit, which counts as shown while its screen is in front. `leftAt` is when the worker last
  * left this client, or null on a first visit.
  */
-export function useHandover(visit) {
+export function useHandover(visit, { countsAsShown = true } = {}) {
   const dispatch = useDispatch();
   const { timezone } = useAccount().agency;
   const { now, today } = useRound();
@@ -99,7 +100,7 @@ export function useHandover(visit) {
   const shownBefore = useSelector((state) => selectShownBefore(state, visit));
   const syncedAt = useSelector(selectSyncedAt);
   const concealed = useConcealed();
-  const isShown = useIsFocused() && !concealed && !loading;
+  const isShown = useIsFocused() && countsAsShown && !concealed && !loading;
   const since = Math.min(leftAt ?? startAt - 7 * DAY, shownBefore?.knownAt ?? Infinity);
   // While records are still to download, the card may lack some news, so the next visit's card starts from the same
   // time.

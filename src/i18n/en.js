@@ -14,6 +14,7 @@ import events from '../../locales/en/events.json';
 import fields from '../../locales/en/fields.json';
 import flags from '../../locales/en/flags.json';
 import goals from '../../locales/en/goals.json';
+import groups from '../../locales/en/groups.json';
 import history from '../../locales/en/history.json';
 import home from '../../locales/en/home.json';
 import importing from '../../locales/en/import.json';
@@ -56,6 +57,7 @@ export const en = {
   fields,
   flags,
   goals,
+  groups,
   history,
   home,
   import: importing,

@@ -14,6 +14,7 @@ import events from '../../locales/es/events.json';
 import fields from '../../locales/es/fields.json';
 import flags from '../../locales/es/flags.json';
 import goals from '../../locales/es/goals.json';
+import groups from '../../locales/es/groups.json';
 import history from '../../locales/es/history.json';
 import home from '../../locales/es/home.json';
 import importing from '../../locales/es/import.json';
@@ -56,6 +57,7 @@ export const es = {
   fields,
   flags,
   goals,
+  groups,
   history,
   home,
   import: importing,

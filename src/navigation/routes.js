@@ -71,9 +71,12 @@ export const routes = {
   eventEditor: 'EventEditor', // the same, or { clientId, start? }: some of a new report's fields
   eventTold: 'EventTold', // { entity, clientId, id, day }
 
+  group: 'Group', // { id, day } of a visit
+  attendanceEditor: 'AttendanceEditor', // { visitId, day, clientId, absent? }
+
   tasks: 'Tasks', // { clientId }
   taskEditor: 'TaskEditor', // { clientId, id? }
-  visitTasks: 'VisitTasks', // { id, day } of the user's own visit
+  visitTasks: 'VisitTasks', // { id, day } of the user's own visit, and a clientId in a group visit
   taskResult: 'TaskResult', // { clientId, id, day }
 
   protocols: 'Protocols', // { clientId, protocol? }

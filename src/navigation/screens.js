@@ -8,6 +8,7 @@ import { clientsScreens } from './screens/clients.js';
 import { draftsScreens } from './screens/drafts.js';
 import { eventsScreens } from './screens/events.js';
 import { goalsScreens } from './screens/goals.js';
+import { groupsScreens } from './screens/groups.js';
 import { homeScreens } from './screens/home.js';
 import { importScreens } from './screens/import.js';
 import { medicationsScreens } from './screens/medications.js';
@@ -42,6 +43,7 @@ const screens = sortBy(
     draftsScreens,
     eventsScreens,
     goalsScreens,
+    groupsScreens,
     homeScreens,
     importScreens,
     medicationsScreens,

@@ -44,7 +44,7 @@ export const recordScreens = {
   visits: ownScreen(routes.visit),
   timeRequests: ({ visitId, userId, day }) =>
     visitId ? [routes.visit, { id: visitId, day }] : [routes.timeHistory, { userId, from: day, to: day }],
-  attendances: ({ visitId, day }) => [routes.visit, { id: visitId, day }],
+  attendances: ({ visitId, day }) => [routes.group, { id: visitId, day }],
   timeEntries: ownScreen(routes.timeEntry),
   waiverNotes: ownScreen(routes.waiverNote),
   authorizations: ({ clientId }) => [routes.client, { clientId }],

@@ -7,11 +7,11 @@ import { taskLabel, TASKS_ICON } from './task-words.js';
 import { useVisitTasks } from './use-visit-tasks.js';
 
 /** A row that opens a visit's tasks, without its title. */
-export const tasksRow = ({ id, day }) => ({
+export const tasksRow = ({ id, day, clientId }) => ({
   id: 'tasks',
   icon: TASKS_ICON,
   route: routes.visitTasks,
-  params: { id, day },
+  params: { id, day, clientId },
 });
 
 /** For clocking out: one row that names the tasks still without a result, or no row. */

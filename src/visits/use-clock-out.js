@@ -8,20 +8,18 @@ import { useServices } from '#src/hooks/use-services.js';
 import { clockOut } from './punch-thunks.js';
 import { useEndWithoutPunch } from './use-end-without-punch.js';
 import { usePunch } from './use-punch.js';
-import { useStillToRecord } from './use-still-to-record.js';
 
 /**
  * `press` clocks out of the open visit. It asks first if the visit is very short or long, or has something still to
- * record.
+ * record, which WithStillToRecord lists.
  */
-export function useClockOut(visit) {
+export function useClockOut(visit, stillToRecord) {
   const { t } = useTranslation();
   const { clock } = useServices();
   const format = useFormat();
   const confirm = useConfirm();
   const punch = usePunch();
   const endWithoutPunch = useEndWithoutPunch();
-  const stillToRecord = useStillToRecord(visit);
 
   function ask(elapsed) {
     const short = elapsed >= 0 && elapsed < SHORT_VISIT;

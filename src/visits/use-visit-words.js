@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { dayOf } from '#domain/calendar/days.js';
 import { serviceNameIn } from '#domain/clients/service-names.js';
+import { presentSpan } from '#domain/groups/client-visits.js';
 import { foldName } from '#domain/typing/fold-text.js';
 import { formatDistance } from '#domain/visits/feet-and-miles.js';
-import { isClockedIn, visitSpan } from '#domain/visits/visit-span.js';
+import { isClockedIn } from '#domain/visits/visit-span.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecord } from '#src/hooks/use-record.js';
@@ -30,7 +31,7 @@ function visitWords(t, format, timezone) {
     },
 
     span(visit, day = visit.day) {
-      const { start, end } = visitSpan(visit);
+      const { start, end } = presentSpan(visit);
 
       if (end !== null) return `${timeOn(start, day)} – ${timeOn(end, day)}`;
 

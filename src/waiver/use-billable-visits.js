@@ -5,6 +5,7 @@ import { addDays } from '#domain/calendar/days.js';
 import { entities } from '#domain/records/registry.js';
 import { isClockedIn, visitSpan } from '#domain/visits/visit-span.js';
 import { unitAllowance } from '#domain/waiver/waiver-units.js';
+import { useVisitsOfClient } from '#src/groups/use-visits-of-client.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useRecords } from '#src/hooks/use-records.js';
 import { useServices } from '#src/hooks/use-services.js';
@@ -24,7 +25,7 @@ export function useBillableVisits({ clientId, day, id: noteId }) {
     from: min([day, addDays(today, 1 - entities.waiverNotes.keepDays)]),
     to: addDays(today, 1),
   };
-  const visits = useRecords('visits', isSupervisor ? period : { ...period, userId: user.id });
+  const visits = useVisitsOfClient(period, { onlyOwn: !isSupervisor });
   const notes = useRecords('waiverNotes', period);
   const taskResults = useRecords('taskResults', period);
   const programs = useRecords('programs');

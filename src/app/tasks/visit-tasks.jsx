@@ -8,6 +8,7 @@ import { NotDownloaded } from '#src/components/not-downloaded.jsx';
 import { MissingRecord } from '#src/components/records/missing-record.jsx';
 import { SignedNoteNotice } from '#src/components/tasks/signed-note-notice.jsx';
 import { TaskCard } from '#src/components/tasks/task-card.jsx';
+import { useClientVisits } from '#src/groups/use-client-visits.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecord } from '#src/hooks/use-record.js';
 import { useToday } from '#src/hooks/use-today.js';
@@ -17,11 +18,13 @@ import { useVisitTasks } from '#src/tasks/use-visit-tasks.js';
 export function VisitTasksScreen({ route: { params } }) {
   const { t } = useTranslation();
   const result = useRecord('visits', { id: params.id, day: params.day });
+  const members = useClientVisits(result.record);
+  const visit = members.all.find(({ clientId }) => clientId === (params.clientId ?? result.record.clientId));
 
-  return result.record ? (
-    <VisitTasks visit={result.record} />
+  return visit && !members.loading ? (
+    <VisitTasks visit={visit} />
   ) : (
-    <MissingRecord result={result} title={t('tasks:title')} />
+    <MissingRecord result={result.record ? members : result} title={t('tasks:title')} />
   );
 }
 

@@ -9,6 +9,7 @@ import { visitIdOf, waitingRequests, withReplacements } from '#domain/visits/req
 import { shownVisitFlags } from '#domain/visits/visit-flags.js';
 import { isClockedIn, needsTimes, startDay } from '#domain/visits/visit-span.js';
 import { Button } from '#src/components/button.jsx';
+import { VisitGroup } from '#src/components/groups/visit-group.jsx';
 import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { Section } from '#src/components/layout/section.jsx';
@@ -27,6 +28,8 @@ import { RemoveOrRestoreButton } from '#src/components/visits/remove-or-restore-
 import { RequestCard } from '#src/components/visits/request-card.jsx';
 import { SetPinButton } from '#src/components/visits/set-pin-button.jsx';
 import { VisitSummary } from '#src/components/visits/visit-summary.jsx';
+import { namesIn } from '#src/groups/group-words.js';
+import { useClientVisits } from '#src/groups/use-client-visits.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useNow } from '#src/hooks/use-now.js';
@@ -57,6 +60,7 @@ function Visit({ visit, navigation }) {
   const { user, agency, isSupervisor } = useAccount();
   const { program, place } = useProgramAndPlace(visit);
   const endWithoutPunch = useEndWithoutPunch();
+  const members = useClientVisits(visit).records;
   const { id, day, userId } = visit;
   const shownDay = startDay(visit, agency.timezone);
   const own = userId === user.id;
@@ -80,7 +84,11 @@ function Visit({ visit, navigation }) {
   }
 
   return (
-    <Screen footer={mainAction()} subtitle={format.longDay(shownDay)} title={visit.clientName}>
+    <Screen
+      footer={mainAction()}
+      subtitle={format.longDay(shownDay)}
+      title={members.length > 1 ? t('groups:groupVisit') : namesIn(members, visit)}
+    >
       <VisitSummary visit={visit} />
       <RecordStanding record={visit} />
       {visit.deleted ? null : <FlagList flags={shownVisitFlags(visit, { location: place, now })} />}
@@ -102,7 +110,10 @@ function Visit({ visit, navigation }) {
       </RowGroup>
       {own ? <TravelQuestion period={{ from: day, to: day }} visitId={id} /> : null}
       {own || isSupervisor ? <VisitEntries visit={visit} /> : null}
-      <VisitTaskList visit={visit} />
+      <VisitGroup visit={visit} />
+      {members.map((member) => (
+        <VisitTaskList key={member.clientId} visit={member} />
+      ))}
       {punches.length > 0 ? (
         <Section title={t('history:visit.punches')}>
           <PunchMap place={place} visit={visit} />

@@ -79,9 +79,12 @@ function NoteForm({ original, params, title, visits }) {
   const isOtherVisit = (visitId) => !original && visitId !== billing.visitId;
 
   function onSave(values) {
-    const { day } = original ?? visits.termsOf(values.visitId).visit;
+    const { day, attendanceId } = original ?? visits.termsOf(values.visitId).visit;
 
-    if (!sentMeanwhile) return dispatch(saveRecord('waiverNotes', original, { ...values, clientId, day }));
+    if (!sentMeanwhile)
+      return dispatch(
+        saveRecord('waiverNotes', original, { ...values, clientId, day, ...(attendanceId && { attendanceId }) }),
+      );
 
     const text = changedFields(original, values)
       .map((key) => `${t(`fields:name.${key}`)}: ${values[key]}`)

@@ -20,6 +20,7 @@ import { RecordStanding } from '#src/components/standing/record-standing.jsx';
 import { Text } from '#src/components/text.jsx';
 import { ValueRow } from '#src/components/value-row.jsx';
 import { NoteCorrections } from '#src/components/waiver/note-corrections.jsx';
+import { useClientVisits } from '#src/groups/use-client-visits.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecord } from '#src/hooks/use-record.js';
@@ -38,7 +39,13 @@ export function WaiverNoteScreen({ navigation, route: { params } }) {
   const serviceNameOf = useServiceName();
   const result = useRecord('waiverNotes', params);
   const note = result.record;
-  const { record: visit } = useRecord('visits', { id: note?.visitId, day, clientId, withRemoved: isSupervisor });
+  const { record: shared } = useRecord('visits', {
+    id: note?.visitId,
+    day,
+    withRemoved: isSupervisor,
+    ...(!note?.attendanceId && { clientId }),
+  });
+  const visit = useClientVisits(shared).records.find((one) => one.clientId === clientId);
   const { records } = useRecords('addenda', { clientId, from: day, to: day });
   const addenda = sortBy(records, 'createdAt').filter(({ waiverNoteId }) => waiverNoteId === id);
   const title = t('fields:entity.waiverNotes');

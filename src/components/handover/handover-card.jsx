@@ -14,6 +14,7 @@ import { Text } from '#src/components/text.jsx';
 import { HANDOVER_DAYS, useHandover } from '#src/handover/use-handover.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useNow } from '#src/hooks/use-now.js';
+import { joinWithDots } from '#src/i18n/join-with-dots.js';
 
 import { NewsRow } from './news-row.jsx';
 
@@ -22,39 +23,56 @@ const STALE_AFTER = 15 * MINUTE;
 
 /**
  * The hand-over card: what has happened to a visit's client that the worker has not yet been shown. `children` is the
- * running visit's card, which fills a small screen, so serious news goes above that card and the rest below.
+ * running visit's card, which fills a small screen, so serious news goes above that card and the rest below. In a group
+ * visit, the serious news of the `housemates`, which are ClientVisits, goes above it too.
  */
-export function HandoverCard({ visit, children }) {
+export function HandoverCard({ visit, housemates = [], children }) {
   return (
     <AfterDosesLoad fallback={children}>
+      {housemates.map((one) => (
+        <HousemateNews key={one.clientId} visit={one} />
+      ))}
       <News visit={visit}>{children}</News>
     </AfterDosesLoad>
   );
 }
 
+// Only some of her news is drawn, so none of it counts as shown.
+function HousemateNews({ visit }) {
+  const { news } = useHandover(visit, { countsAsShown: false });
+
+  return <SeriousNews news={news.filter(isSerious)} visit={visit} />;
+}
+
 function News({ visit, children }) {
-  const { t } = useTranslation();
   const { news, loading, ...handover } = useHandover(visit);
   const [serious, others] = partition(news, isSerious);
+  const whose = visit.stays && visit.clientName;
 
   return (
     <>
-      {serious.length > 0 ? (
-        <Section title={t('profile:handover.serious', { name: visit.clientName })}>
-          <RowGroup>
-            {serious.map((one) => (
-              <NewsRow key={one.key} news={one} />
-            ))}
-          </RowGroup>
-        </Section>
-      ) : null}
+      <SeriousNews news={serious} visit={visit} />
       {children}
-      {loading ? null : <OtherNews {...handover} hasSerious={serious.length > 0} news={others} />}
+      {loading ? null : <OtherNews {...handover} hasSerious={serious.length > 0} news={others} whose={whose} />}
     </>
   );
 }
 
-function OtherNews({ news, hasSerious, leftAt, syncedAt, cutShort, complete, downloading }) {
+function SeriousNews({ visit, news }) {
+  const { t } = useTranslation();
+
+  return news.length > 0 ? (
+    <Section title={t('profile:handover.serious', { name: visit.clientName })}>
+      <RowGroup>
+        {news.map((one) => (
+          <NewsRow key={one.key} news={one} />
+        ))}
+      </RowGroup>
+    </Section>
+  ) : null;
+}
+
+function OtherNews({ news, whose, hasSerious, leftAt, syncedAt, cutShort, complete, downloading }) {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
@@ -67,7 +85,7 @@ function OtherNews({ news, hasSerious, leftAt, syncedAt, cutShort, complete, dow
   if (isQuiet && !leftAt) return null;
 
   return (
-    <Section title={leftAt ? t('profile:handover.title') : t('profile:handover.firstVisit')}>
+    <Section title={joinWithDots([whose, leftAt ? t('profile:handover.title') : t('profile:handover.firstVisit')])}>
       {isStale ? (
         <Notice
           icon="cloud-clock-outline"

@@ -1,24 +1,33 @@
+import { ResidentSwitch } from '#src/components/groups/resident-switch.jsx';
+import { WhoIsHereRow } from '#src/components/groups/who-is-here-row.jsx';
 import { HandoverCard } from '#src/components/handover/handover-card.jsx';
 import { AfterDosesLoad } from '#src/components/medications/after-doses-load.jsx';
 import { BowelGapNotice } from '#src/components/readings/bowel-gap-notice.jsx';
 import { RunningVisit } from '#src/components/visits/running-visit.jsx';
+import { useResidentInView } from '#src/groups/use-resident-in-view.js';
 
 import { Shortcuts } from './shortcuts.jsx';
 import { ToDoList } from './to-do-list.jsx';
 
 /**
  * The top of Home during a visit: the shortcuts, serious news, the timer, what to do next, and then the other news. The
- * shortcuts come first so that no amount of news pushes Seizure and Emergency off the screen.
+ * shortcuts come first so that no amount of news pushes Seizure and Emergency off the screen. In a group visit these are for the
+ * resident in view, but serious news of her housemates shows too.
  */
 export function CurrentVisit({ visit }) {
+  const inView = useResidentInView(visit);
+  const { shown, others } = inView;
+
   return (
     <>
-      <Shortcuts clientId={visit.clientId} />
-      <HandoverCard visit={visit}>
+      <ResidentSwitch {...inView} />
+      <Shortcuts clientId={shown.clientId} />
+      <HandoverCard key={shown.clientId} housemates={others} visit={shown}>
         <RunningVisit visit={visit} />
+        <WhoIsHereRow visit={visit} />
         <AfterDosesLoad>
-          <BowelGapNotice clientId={visit.clientId} />
-          <ToDoList visit={visit} />
+          <BowelGapNotice clientId={shown.clientId} />
+          <ToDoList visit={shown} />
         </AfterDosesLoad>
       </HandoverCard>
     </>

@@ -18,7 +18,7 @@ export function ToDoList({ visit }) {
   if (next.length === 0) return null;
 
   return (
-    <Section gap="sm" title={t('home:toDo.title')}>
+    <Section gap="sm" title={visit.stays ? t('groups:toDoFor', { name: visit.clientName }) : t('home:toDo.title')}>
       <RowGroup>
         {(whole ? [...next, ...rest] : next).map(({ id, danger, icon, title, detail, route, params, element }) => (
           <Fragment key={id}>

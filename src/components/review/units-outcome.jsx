@@ -5,6 +5,7 @@ import { Column } from '#src/components/layout/column.jsx';
 import { Loading } from '#src/components/loading.jsx';
 import { NotDownloaded } from '#src/components/not-downloaded.jsx';
 import { Text } from '#src/components/text.jsx';
+import { useClientVisits } from '#src/groups/use-client-visits.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { useRecord } from '#src/hooks/use-record.js';
 import { jointState, useRecords } from '#src/hooks/use-records.js';
@@ -16,9 +17,10 @@ export function UnitsOutcome({ item, decision }) {
   const { clientId, day, visitId } = item.record;
   const found = useRecord('visits', { id: visitId, day, withRemoved: true });
   const notes = useRecords('waiverNotes', { clientId, from: day, to: day });
-  const visit = found.record;
+  const members = useClientVisits(found.record);
+  const visit = members.records.find((one) => one.clientId === clientId);
   const { record: program } = useRecord('programs', { id: visit?.programId });
-  const { loading, complete, downloading } = jointState([found, notes]);
+  const { loading, complete, downloading } = jointState([found, members, notes]);
 
   if (loading) return <Loading />;
   if (!complete) return <NotDownloaded downloading={downloading} />;

@@ -28,12 +28,14 @@ export function VisitTaskList({ visit }) {
   const wasDue = ({ task }) => isClockedIn(visit) || task.updatedAt <= visitSpan(visit).start;
   const shown = tasks.filter((item) => item.own || (complete && item.isLeft && wasDue(item)));
   const severalDays = tasks.some(({ day }) => day !== tasks[0].day);
-  const change = { title: t('common:edit'), label: t('tasks:edit'), onPress: open(routes.visitTasks, visit) };
+  const title = visit.stays ? t('groups:tasksOf', { name: visit.clientName }) : t('tasks:title');
+  const label = joinWithDots([t('tasks:edit'), visit.stays && visit.clientName]);
+  const change = { title: t('common:edit'), label, onPress: open(routes.visitTasks, visit) };
 
   if (tasks.length === 0) return null;
 
   return (
-    <Section action={visit.userId === user.id && !visit.deleted ? change : null} title={t('tasks:title')}>
+    <Section action={visit.userId === user.id && !visit.deleted ? change : null} title={title}>
       {complete ? null : <NotDownloaded downloading={downloading} />}
       {shown.length > 0 ? (
         <RowGroup>

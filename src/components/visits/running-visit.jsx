@@ -12,6 +12,8 @@ import { Mark } from '#src/components/mark.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { Text } from '#src/components/text.jsx';
 import { Touchable } from '#src/components/touchable.jsx';
+import { namesIn } from '#src/groups/group-words.js';
+import { useClientVisits } from '#src/groups/use-client-visits.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { every, useNow } from '#src/hooks/use-now.js';
 import { useToday } from '#src/hooks/use-today.js';
@@ -25,6 +27,8 @@ export function RunningVisit({ visit }) {
   const navigation = useNavigation();
   const words = useVisitWords();
   const today = useToday();
+  const members = useClientVisits(visit).records;
+  const names = namesIn(members, visit);
   const service = useServiceLine(visit);
   const { place } = useProgramAndPlace(visit);
   const endWithoutPunch = useEndWithoutPunch();
@@ -39,13 +43,13 @@ export function RunningVisit({ visit }) {
     <>
       <Card tone="evening">
         <Touchable
-          label={sentence([visit.clientName, service, position])}
+          label={sentence([names, service, position])}
           onPress={() => navigation.navigate(routes.visit, { id: visit.id, day: visit.day })}
         >
           <Row>
             <Column grow gap="xs">
               <Text color="onEvening" variant="heading">
-                {visit.clientName}
+                {names}
               </Text>
               <Text color="onEveningMuted" variant="detail">
                 {`${service}\n${position}`}

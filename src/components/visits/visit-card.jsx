@@ -11,6 +11,8 @@ import { Row } from '#src/components/layout/row.jsx';
 import { FlagList } from '#src/components/records/flag-list.jsx';
 import { SyncBadge } from '#src/components/sync-badge.jsx';
 import { Text } from '#src/components/text.jsx';
+import { namesIn } from '#src/groups/group-words.js';
+import { useClientVisits } from '#src/groups/use-client-visits.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecord } from '#src/hooks/use-record.js';
 import { useServices } from '#src/hooks/use-services.js';
@@ -29,7 +31,8 @@ export const VisitCard = memo(function VisitCard({ visit, day = visit.day, ms = 
   const { clock } = useServices();
   const format = useFormat();
   const words = useVisitWords();
-  const [title, ...others] = names.map((field) => visit[field]);
+  const members = useClientVisits(names.includes('clientName') ? visit : null).records;
+  const [title, ...others] = names.map((field) => (field === 'clientName' ? namesIn(members, visit) : visit[field]));
   const { record: location } = useRecord('locations', { id: visit.place ? null : visit.locationId });
   const flags = shownVisitFlags(visit, { location, now: clock.now() });
   const span = words.span(visit, day);

@@ -1,25 +1,37 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { ResidentSwitch } from '#src/components/groups/resident-switch.jsx';
+import { WhoIsHereRow } from '#src/components/groups/who-is-here-row.jsx';
 import { HandoverCard } from '#src/components/handover/handover-card.jsx';
 import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
 import { VisitEntries } from '#src/components/pay/visit-entries.jsx';
 import { useConfirm } from '#src/confirm/use-confirm.js';
+import { useResidentInView } from '#src/groups/use-resident-in-view.js';
 import { routes } from '#src/navigation/routes.js';
 import { useClockOut } from '#src/visits/use-clock-out.js';
 import { useEndWithoutPunch } from '#src/visits/use-end-without-punch.js';
 
 import { RunningVisit } from './running-visit.jsx';
 import { StillToRecord } from './still-to-record.jsx';
+import { WithStillToRecord } from './with-still-to-record.jsx';
 
 /** The Clock tab during a visit: the hand-over, the timer, what is still to record, and ways to correct the visit. */
 export function VisitUnderWay({ visit }) {
+  return (
+    <WithStillToRecord visit={visit}>{(items) => <UnderWay stillToRecord={items} visit={visit} />}</WithStillToRecord>
+  );
+}
+
+function UnderWay({ visit, stillToRecord }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const endWithoutPunch = useEndWithoutPunch();
-  const clockOut = useClockOut(visit);
+  const clockOut = useClockOut(visit, stillToRecord);
+  const inView = useResidentInView(visit);
+  const { shown, others } = inView;
 
   async function startAnother() {
     const clocksOut = await confirm({
@@ -34,16 +46,18 @@ export function VisitUnderWay({ visit }) {
 
   return (
     <>
-      <HandoverCard visit={visit}>
+      <ResidentSwitch {...inView} />
+      <HandoverCard key={shown.clientId} housemates={others} visit={shown}>
         <RunningVisit visit={visit} />
+        <WhoIsHereRow visit={visit} />
       </HandoverCard>
-      <StillToRecord visit={visit} />
+      <StillToRecord items={stillToRecord} />
       <VisitEntries visit={visit} />
       <RowGroup>
         <ListRow
           icon="account-outline"
           title={t('clock:openProfile')}
-          onPress={() => navigation.navigate(routes.client, { clientId: visit.clientId })}
+          onPress={() => navigation.navigate(routes.client, { clientId: shown.clientId })}
         />
         <ListRow
           detail={t('clock:clockOutFirst')}
