@@ -7,6 +7,7 @@ import { TIMEZONE } from '../seed/people.js';
 import { addDoses } from './doses.js';
 import { addEvents } from './events.js';
 import { addGoals } from './goals.js';
+import { addGroups } from './groups.js';
 import { addIncidents } from './incidents.js';
 import { addNotes } from './notes.js';
 import { addOrders } from './orders.js';
@@ -59,6 +60,7 @@ export async function addHistory(roster, now) {
     addProtocols,
     addGoals,
     addWaiverNotes,
+    addGroups,
     addTasks,
     addSupplies,
     addTimeEntries,

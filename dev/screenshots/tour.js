@@ -40,6 +40,7 @@ export async function tourOf(all, caregiverId) {
   const shortCount = (await all('supplyEntries')).find(({ difference }) => difference);
   const supply = { clientId: shortCount.clientId, orderId: shortCount.orderId };
   const timeEntry = newest((await all('timeEntries')).filter(({ userId }) => userId === caregiverId));
+  const attendance = (await all('attendances')).find(({ stays }) => stays[0].to);
   const screen = (name, params) => ({ name, params });
   const tab = (name) => ({ name, within: routes.tabs });
   const profileTab = (name) => ({ name, params: { clientId }, within: routes.client });
@@ -104,6 +105,12 @@ export async function tourOf(all, caregiverId) {
       screen(routes.countingEditor, { clientId: supply.clientId, id: supply.orderId }),
       screen(routes.goalEditor, key(hers(goals)[0])),
       screen(routes.aboutEditor, { id: clientId }),
+      screen(routes.group, { id: attendance.visitId, day: attendance.day }),
+      screen(routes.attendanceEditor, {
+        visitId: attendance.visitId,
+        day: attendance.day,
+        clientId: attendance.clientId,
+      }),
       screen(routes.tasks, { clientId: taskResult.clientId }),
       screen(routes.taskEditor, { clientId: taskResult.clientId, id: taskResult.taskId }),
       screen(routes.protocolEditor, { id: withSeizures, protocol: 'seizure' }),

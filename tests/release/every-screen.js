@@ -29,7 +29,10 @@ export async function agencyWithEverything() {
   await agency.add('seriousEvents', { eventType: 'restraint', ...at('09:30'), whatHappened: 'Held.' }, at('09:30'));
   // Two visits away from the location are routine items for Review.
   await agency.add('visits', { inLat: 40.1 }, at('03:00'));
-  await agency.add('visits', { inLat: 40.1 }, at('06:00'));
+
+  const early = await agency.add('visits', { inLat: 40.1 }, at('06:00'));
+
+  await agency.add('attendances', { visitId: early.id }, at('06:00'));
 
   const visit = await agency.add('visits', { serviceCode: 'T1019' }, at('10:00'));
   const { id: visitId, day, inAt } = visit;
@@ -122,6 +125,9 @@ export const WAYS_IN = {
   [routes.event]: taps(routes.events, /^Restraint/),
   [routes.eventEditor]: taps(routes.event, /^Edit/),
   [routes.eventTold]: taps(routes.event, 'Add or change who was told'),
+
+  [routes.group]: taps(routes.clientVisits, /Group visit/, 'Change who was here'),
+  [routes.attendanceEditor]: taps(routes.group, /^Edit: /),
 
   [routes.tasks]: taps(routes.about, /^Tasks/),
   [routes.taskEditor]: taps(routes.tasks, 'Add task'),

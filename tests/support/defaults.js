@@ -43,6 +43,20 @@ export const defaults = {
     ...pick(fields, ORDER_FIELDS),
   }),
 
+  // Present for the whole of the newest visit, under the client's first program.
+  async attendances(fields, { parent }) {
+    const visit = await parent('visits', fields.visitId ? { id: fields.visitId } : {});
+    const client = await parent('clients', { id: fields.clientId });
+    const place = await parent('locations', { clientId: client.id });
+
+    return {
+      ...{ visitId: visit.id, day: visit.day, clientName: `${client.firstName} ${client.lastName}` },
+      ...{ programId: client.programIds[0], locationId: place.id, serviceCode: visit.serviceCode },
+      stays: [{ from: null, to: null }],
+      ...fields,
+    };
+  },
+
   // Given as ordered, outside any slot unless a slotId and scheduledAt are passed.
   async medAdmins(fields, { parent, at }) {
     const order = await parent('medOrders', fields.orderId ? { id: fields.orderId } : { clientId: fields.clientId });
