@@ -7,6 +7,7 @@ import { useSelector } from 'react-redux';
 import { DOSE_WINDOW } from '#domain/medications/slot-status.js';
 import { RenewalGate } from '#src/app/sign-in/renewal-gate.jsx';
 import { OfflineContext } from '#src/components/layout/offline-banner.jsx';
+import { ShiftReminders } from '#src/components/shifts/shift-reminders.jsx';
 import { guardScreen } from '#src/errors/error-boundary.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useAnnouncement } from '#src/hooks/use-announcement.js';
@@ -37,6 +38,7 @@ export function MainNavigator() {
   return (
     <ScreensContext value={screens}>
       <OfflineBannerProvider>
+        <ShiftReminders />
         <OwnWorkProvider>
           <RoundProvider>
             <NavigationContainer ref={navigationRef} documentTitle={NO_TITLE} theme={THEME}>

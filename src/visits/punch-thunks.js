@@ -1,5 +1,6 @@
 import { dayOf } from '#domain/calendar/days.js';
 import { fullName } from '#domain/clients/clients.js';
+import { shiftLink } from '#domain/shifts/my-week.js';
 import { LATEST_FIX } from '#domain/visits/gps-fix.js';
 import { earlierTry, withFailure, withSuccess } from '#domain/visits/missed-punches.js';
 import { hasPunchOutside, punchFields } from '#domain/visits/punches.js';
@@ -153,10 +154,11 @@ const completePunch = (punch) => async (dispatch, getState, extra) => {
   return null;
 };
 
-export const clockIn = (choice, client) =>
+/** `shift` is her next one, if any. The visit names it only if the clock-in is at its place and near its time. */
+export const clockIn = (choice, client, shift) =>
   onePunchAtATime(async (dispatch, getState, extra) => {
     const { cipher, clock } = extra.services;
-    const service = { ...choice, clientName: fullName(client) };
+    const service = { ...choice, ...shiftLink(shift, choice, clock.now()), clientName: fullName(client) };
     const punch = { side: 'in', at: clock.now(), visitId: cipher.randomId(), service };
 
     if (Math.abs(punch.at - clockOutTaps.get(extra)) < DOUBLE_TAP_MS) return null;

@@ -15,6 +15,8 @@ import { Column } from '#src/components/layout/column.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { TravelQuestion } from '#src/components/pay/travel-question.jsx';
 import { TimerCards } from '#src/components/protocols/timer-cards.jsx';
+import { MyWeekNotices } from '#src/components/shifts/my-week-notices.jsx';
+import { MyWeekRow } from '#src/components/shifts/my-week-row.jsx';
 import { RenewalNotice } from '#src/components/sign-in/renewal-notice.jsx';
 import { UnseenDecisions } from '#src/components/standing/unseen-decisions.jsx';
 import { CredentialsRow } from '#src/components/team/credentials-row.jsx';
@@ -34,8 +36,9 @@ import { useLikelyVisit, useRoster } from '#src/visits/use-visit-choice.js';
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation();
   const { user, isSupervisor } = useAccount();
-  const { visit, loading } = useOpenVisit();
-  const { choice, client } = useSuggestedVisit();
+  const { visit, loading: visitLoading } = useOpenVisit();
+  const { choice, client, shift, loading: shiftLoading } = useSuggestedVisit();
+  const loading = visitLoading || shiftLoading;
   const punch = usePunch();
   const scroll = usePunchScroll(visit?.id);
   const resume = useEffectEvent(() => punch.run(resumePunch()));
@@ -46,14 +49,14 @@ export function HomeScreen({ navigation }) {
 
   function mainAction() {
     if (visit) return <ClockOutButton visit={visit} />;
-    if (loading || (isSupervisor && !choice)) return null;
+    if (loading || (isSupervisor && !choice && !shift)) return null;
 
     return (
       <PunchButton
         busy={punch.busy}
         icon="login"
         title={t(choice ? 'clock:clockIn' : 'home:next.choose')}
-        onPress={() => (choice ? punch.run(clockIn(choice, client)) : navigation.navigate(routes.clock))}
+        onPress={() => (choice ? punch.run(clockIn(choice, client, shift)) : navigation.navigate(routes.clock))}
       />
     );
   }
@@ -73,11 +76,13 @@ export function HomeScreen({ navigation }) {
       <WhereaboutsQuestion />
       <UpdateNotice />
       {visit ? <CurrentVisit key={visit.id} visit={visit} /> : null}
+      <MyWeekNotices />
       <FirstSteps />
       {visit || loading ? null : (
         <Column>
-          <NextVisit choice={choice} client={client} />
+          <NextVisit choice={choice} client={client} shift={shift} />
           {client ? <Shortcuts clientId={client.id} /> : null}
+          <MyWeekRow />
         </Column>
       )}
       {/* Below the visit, so that the "To do" rows stay under her thumb when a save makes this line appear. */}
@@ -93,13 +98,13 @@ export function HomeScreen({ navigation }) {
   );
 }
 
-// The visit that Home's "Clock in" starts: the one that the worker's habits suggest, or the only visit that a new
-// caregiver could make. A supervisor gets a suggestion only from her habits.
+// The visit that Home's "Clock in" starts: the worker's next shift, the one that her habits suggest, or the only visit that
+// a new caregiver could make. A supervisor gets a suggestion only from a shift or her habits.
 function useSuggestedVisit() {
   const { isSupervisor } = useAccount();
   const roster = useRoster();
-  const likely = useLikelyVisit(roster);
+  const { likely, ...next } = useLikelyVisit(roster);
   const { choice, missing } = completeChoice(likely ?? {}, roster);
 
-  return missing || (isSupervisor && !likely) ? {} : { choice, client: roster.clients.get(choice.clientId) };
+  return missing || (isSupervisor && !likely) ? next : { ...next, choice, client: roster.clients.get(choice.clientId) };
 }

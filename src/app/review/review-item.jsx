@@ -22,6 +22,7 @@ import { CorrectTimeButton } from '#src/components/review/correct-time-button.js
 import { OverlappedVisits } from '#src/components/review/overlapped-visits.jsx';
 import { ReviewChoices } from '#src/components/review/review-choices.jsx';
 import { ReviewEvidence } from '#src/components/review/review-evidence.jsx';
+import { CallOutButtons } from '#src/components/shifts/call-out-buttons.jsx';
 import { Text } from '#src/components/text.jsx';
 import { SetPinButton } from '#src/components/visits/set-pin-button.jsx';
 import { useRound } from '#src/medications/use-round.js';
@@ -89,6 +90,8 @@ function Step({ items, later, deciding, onChoose }) {
       title: decisionLabel(t, item, choices[0].name),
       onPress: () => deciding.run({ items, choice: choices[0] }),
     };
+
+    if (flagsOf(item).includes('callOut')) return <CallOutButtons acknowledge={acknowledge} callOut={item.record} />;
 
     return flagsOf(item).includes('allergyMatch') ? (
       <AllergyButtons acknowledge={acknowledge} item={item} />

@@ -9,6 +9,7 @@ import { ListRow } from '#src/components/list-row.jsx';
 import { Loading } from '#src/components/loading.jsx';
 import { NotDownloaded } from '#src/components/not-downloaded.jsx';
 import { TravelQuestion } from '#src/components/pay/travel-question.jsx';
+import { MyWeekRow } from '#src/components/shifts/my-week-row.jsx';
 import { ClockOutButton } from '#src/components/visits/clock-out-button.jsx';
 import { PunchButton } from '#src/components/visits/punch-button.jsx';
 import { PunchFailure } from '#src/components/visits/punch-failure.jsx';
@@ -27,7 +28,7 @@ import { useLikelyVisit, useRoster } from '#src/visits/use-visit-choice.js';
 export function ClockScreen({ navigation }) {
   const { visit, loading } = useOpenVisit();
 
-  if (!visit) return <ClockedOut loading={loading} navigation={navigation} />;
+  if (!visit) return <ClockedOut navigation={navigation} visitLoading={loading} />;
 
   return (
     <Frame footer={<ClockOutButton visit={visit} />} navigation={navigation} visit={visit}>
@@ -36,17 +37,19 @@ export function ClockScreen({ navigation }) {
   );
 }
 
-function ClockedOut({ loading, navigation }) {
+function ClockedOut({ visitLoading, navigation }) {
   const { t } = useTranslation();
   const punch = usePunch();
   const roster = useRoster();
-  const likely = useLikelyVisit(roster);
+  const { likely, shift, loading: shiftLoading } = useLikelyVisit(roster);
   const [picked, setPicked] = useState(null);
   const [tried, setTried] = useState(false);
   const settled = completeChoice(picked ?? likely ?? {}, roster);
   const { choice, missing, options } = settled;
+  const loading = visitLoading || shiftLoading;
 
-  const start = () => (missing ? setTried(true) : punch.run(clockIn(choice, roster.clients.get(choice.clientId))));
+  const start = () =>
+    missing ? setTried(true) : punch.run(clockIn(choice, roster.clients.get(choice.clientId), shift));
 
   if (loading || options.clients.length === 0)
     return <Frame navigation={navigation}>{loading ? <Loading /> : <NoClients />}</Frame>;
@@ -88,6 +91,7 @@ function Frame({ visit, footer, navigation, children }) {
       <WhereaboutsQuestion />
       {children}
       <TravelQuestion />
+      <MyWeekRow />
       <RowGroup>
         <ListRow icon="history" title={t('history:title')} onPress={() => navigation.navigate(routes.timeHistory)} />
         <ListRow

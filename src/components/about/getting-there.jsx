@@ -9,11 +9,11 @@ import { ListRow } from '#src/components/list-row.jsx';
 import { useAction } from '#src/hooks/use-action.js';
 import { useServices } from '#src/hooks/use-services.js';
 
-/** A client's addresses, each with Directions. */
-export function GettingThere({ clientId }) {
+/** A client's addresses, each with Directions. `locationId` keeps one of them. */
+export function GettingThere({ clientId, locationId }) {
   const { t } = useTranslation();
   const { device } = useServices();
-  const locations = useActiveLocations(clientId);
+  const locations = useActiveLocations(clientId).filter(({ id }) => !locationId || id === locationId);
   const directions = useAction(
     (location) => device.openMaps(hasPin(location) ? `${location.lat},${location.lng}` : location.address),
     { failure: t('about:noMaps') },

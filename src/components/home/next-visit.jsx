@@ -13,18 +13,20 @@ import { Text } from '#src/components/text.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useCall } from '#src/hooks/use-call.js';
 import { routes } from '#src/navigation/routes.js';
+import { useMyShiftWords } from '#src/shifts/use-my-shift-words.js';
 import { useServiceLine } from '#src/visits/use-visit-words.js';
 
-/** Tells a worker on Home that she is clocked out. With a `choice`, it shows the visit that "Clock in" would start. */
-export function NextVisit({ choice, client }) {
+/** Tells a worker on Home that she is clocked out. With a `shift` or a `choice`, it shows the visit that "Clock in" would start. */
+export function NextVisit({ choice, client, shift }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const service = useServiceLine(choice ?? {});
+  const words = useMyShiftWords();
   const { onCallPhone } = useAccount().agency;
   const call = useCall(onCallPhone);
   const openClock = () => navigation.navigate(routes.clock);
 
-  if (!choice) {
+  if (!choice && !shift) {
     return (
       <RowGroup>
         <ListRow icon="clock-outline" title={t('home:clockedOut')} onPress={openClock} />
@@ -40,16 +42,19 @@ export function NextVisit({ choice, client }) {
     );
   }
 
+  const name = shift ? words.served(shift) : fullName(client);
+
   return (
     <Card>
       <Text color="muted" variant="label">
-        {`${t('home:clockedOut')} · ${t('home:next.title')}`}
+        {`${t('home:clockedOut')} · ${shift ? t('myWeek:nextShift') : t('home:next.title')}`}
       </Text>
       <Row gap="md">
-        <Avatar name={fullName(client)} />
+        <Avatar name={name} />
         <Column grow gap="xs">
-          <Text variant="heading">{fullName(client)}</Text>
-          <Text variant="detail">{service}</Text>
+          <Text variant="heading">{name}</Text>
+          {shift ? <Text variant="strong">{words.when(shift)}</Text> : null}
+          <Text variant="detail">{shift ? words.street(shift) : service}</Text>
         </Column>
       </Row>
       <Button compact title={t('home:next.other')} variant="outline" onPress={openClock} />

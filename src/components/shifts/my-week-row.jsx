@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { nextShift } from '#domain/shifts/my-week.js';
+import { RowGroup } from '#src/components/layout/row-group.jsx';
+import { ListRow } from '#src/components/list-row.jsx';
+import { useFormat } from '#src/hooks/use-format.js';
+import { useNow } from '#src/hooks/use-now.js';
+import { useToday } from '#src/hooks/use-today.js';
+import { joinWithDots } from '#src/i18n/join-with-dots.js';
+import { routes } from '#src/navigation/routes.js';
+import { useMyWeek } from '#src/shifts/use-my-shifts.js';
+
+/** Opens My week. It takes no room for a worker who has no shifts and none to take. */
+export function MyWeekRow() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const today = useToday();
+  const now = useNow();
+  const { shifts } = useMyWeek({ withOpen: true });
+  const next = nextShift(shifts, now);
+  const open = shifts.filter(({ state, endAt }) => state === 'open' && endAt > now).length;
+
+  if (shifts.length === 0) return null;
+
+  return (
+    <RowGroup>
+      <ListRow
+        detail={joinWithDots([
+          next && t('myWeek:next', { day: format.nearDay(next.day, today), time: format.time(next.startAt) }),
+          open > 0 && t('myWeek:openCount', { count: open }),
+        ])}
+        icon="calendar-week-outline"
+        title={t('myWeek:title')}
+        onPress={() => navigation.navigate(routes.myWeek)}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import { SHIFT_REMINDERS } from '#domain/reminders/reminder-changes.js';
+import { shiftReminders } from '#domain/shifts/my-week.js';
+import { useFormat } from '#src/hooks/use-format.js';
+import { useNow } from '#src/hooks/use-now.js';
+import { usePlannedReminders } from '#src/reminders/use-planned-reminders.js';
+import { useMyWeek } from '#src/shifts/use-my-shifts.js';
+
+/**
+ * Keeps a reminder set before each of the user's shifts, and draws nothing. The phone's lock screen can show a reminder, so it
+ * gives only the time.
+ */
+export function ShiftReminders() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { shifts, loading } = useMyWeek();
+  const plan = shiftReminders(shifts, useNow());
+
+  usePlannedReminders(SHIFT_REMINDERS, loading ? null : plan, {
+    ask: plan.length > 0,
+    wordsFor: ({ startAt }) => ({
+      title: t('myWeek:reminder.title', { time: format.time(startAt) }),
+      body: t('myWeek:reminder.body'),
+      channel: { id: 'shifts', name: t('myWeek:reminder.channel') },
+    }),
+  });
+
+  return null;
+}
