@@ -4,7 +4,7 @@ import sum from 'lodash/sum.js';
 import sumBy from 'lodash/sumBy.js';
 
 import { addDays, daysFrom, HOUR, startOfWeek } from '../calendar/days.js';
-import { paidBetween } from './paid-time.js';
+import { sumPaid } from './paid-time.js';
 
 export const FULL_WEEK_HOURS = 40;
 
@@ -68,7 +68,7 @@ export function workWeeks(days, period, agency) {
 
     weeks.push({
       ...{ week, from, to, earlier: sum(earlier) },
-      ...paidBetween(days, { from, to }),
+      ...sumPaid(daysFrom(from, to).flatMap((day) => days[day] ?? [])),
       ...mapValues(split(timeUntil(to)), (ms, rate) => ms - before[rate]),
     });
   }

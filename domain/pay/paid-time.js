@@ -1,9 +1,6 @@
 import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
-import mapValues from 'lodash/mapValues.js';
 import orderBy from 'lodash/orderBy.js';
-import round from 'lodash/round.js';
-import sumBy from 'lodash/sumBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 
 import { addDays, dayOf } from '../calendar/days.js';
@@ -27,13 +24,23 @@ import { PAID_KINDS } from './time-types.js';
  * @property {number} clientMiles Driven with or for a client.
  */
 
+const FIGURES = ['ms', ...PAID_KINDS, 'sleep', 'overlap', 'travelMiles', 'clientMiles'];
+
 /** @type {PaidTime} */
-const NOTHING = Object.fromEntries(
-  ['ms', ...PAID_KINDS, 'sleep', 'overlap', 'travelMiles', 'clientMiles'].map((figure) => [figure, 0]),
-);
+const NOTHING = Object.fromEntries(FIGURES.map((figure) => [figure, 0]));
+
+// Rounding keeps 7.1 and 11.2 miles from making 18.299999999999997.
+const plus = (one, other) => Math.round((one + other) * 100) / 100;
 
 /** @returns {PaidTime} The sum of several. */
-export const sumPaid = (parts) => mapValues(NOTHING, (_, figure) => round(sumBy(parts, figure), 2));
+export function sumPaid(parts) {
+  const total = { ...NOTHING };
+
+  for (const part of parts)
+    for (const figure of FIGURES) if (part[figure]) total[figure] = plus(total[figure], part[figure]);
+
+  return total;
+}
 
 /** @returns {PaidTime} The sum of a period's days. */
 export const paidBetween = (days, { from, to }) =>
@@ -74,11 +81,11 @@ export function paidDays({ visits, entries }, timezone) {
   const sleepIn = groupBy(byType.sleep, 'visitId');
   const timed = visits.filter((visit) => !visit.deleted && visitLength(visit) > 0);
   const spanFor = (entry) => entrySpan(entry, visitsById[entry.visitId]);
-  const claimed = (kind) => (byType[kind] ?? []).map(spanFor);
+  const claimed = (kind) => byType[kind].map(spanFor);
 
   function add(day, figure, amount) {
     days[day] ??= { ...NOTHING };
-    days[day][figure] = round(days[day][figure] + amount, 2);
+    days[day][figure] = plus(days[day][figure], amount);
   }
 
   function addSpans(spans, figures) {
@@ -91,14 +98,14 @@ export function paidDays({ visits, entries }, timezone) {
   );
   let paid = [];
 
-  for (const kind of PAID_KINDS) {
+  for (const kind of PAID_KINDS.filter((one) => one === 'visits' || byType[one])) {
     const spans = without(kind === 'visits' ? atWork : claimed(kind), paid);
 
     addSpans(spans, [kind, 'ms']);
     paid = [...paid, ...spans];
   }
 
-  addSpans(without(timed.map(visitSpan), atWork), ['sleep']);
+  if (byType.sleep) addSpans(without(timed.map(visitSpan), atWork), ['sleep']);
 
   for (const [day, ms] of Object.entries(dailyTotals(timed, timezone)))
     add(day, 'overlap', ms - days[day].visits - days[day].sleep);

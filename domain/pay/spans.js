@@ -1,4 +1,3 @@
-import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 
 /** @typedef {{ start: number, end: number }} Span The time from one instant up to another. */
@@ -11,7 +10,7 @@ export const lengthOf = (spans) => sumBy(spans, ({ start, end }) => end - start)
 export function merged(spans) {
   const result = [];
 
-  for (const { start, end } of sortBy(spans, 'start')) {
+  for (const { start, end } of [...spans].sort((one, other) => one.start - other.start)) {
     const last = result.at(-1);
 
     if (last && start <= last.end) last.end = Math.max(last.end, end);

@@ -20,15 +20,11 @@ export function usePayRecords(scope) {
 
 /** `usePayRecords` with `pay`, which is from `teamPay`. It is null until all of the period is on the phone. */
 export function usePaidTime(scope) {
-  const { agency } = useAccount();
-  const { from, to } = scope ?? {};
-  const records = usePayRecords(scope && { ...scope, ...overtimeDaysFor(scope, agency.weekStart) });
+  const { timezone, weekStart } = useAccount().agency;
+  const records = usePayRecords(scope && { ...scope, ...overtimeDaysFor(scope, weekStart) });
 
   return useMemo(
-    () => ({
-      ...records,
-      pay: from && records.complete && !records.loading ? teamPay(records, { from, to }, agency) : null,
-    }),
-    [records, from, to, agency],
+    () => ({ ...records, pay: records.complete && !records.loading ? teamPay(records, timezone) : null }),
+    [records, timezone],
   );
 }

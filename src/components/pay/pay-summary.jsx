@@ -1,16 +1,21 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { paidBetween } from '#domain/pay/paid-time.js';
+import { teamOvertime } from '#domain/pay/team-pay.js';
 import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { ValueRow } from '#src/components/value-row.jsx';
+import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { payFigures } from '#src/pay/pay-words.js';
 
 /** What a period pays besides its visits, and its overtime. `pay` is from `usePaidTime`. */
-export function PaySummary({ pay: { days, overtime, double }, period }) {
+export function PaySummary({ pay, period }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const figures = payFigures(t, format, { ...paidBetween(days, period), overtime, double });
+  const { agency } = useAccount();
+  const overtime = useMemo(() => teamOvertime(pay, period, agency), [pay, period, agency]);
+  const figures = payFigures(t, format, { ...paidBetween(pay.days, period), ...overtime });
 
   return figures.length > 0 ? (
     <RowGroup>
