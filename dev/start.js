@@ -1,6 +1,10 @@
 import path from 'node:path';
 import { createServer } from 'vite';
 
+import { MINUTE } from '#domain/calendar/days.js';
+import { sweepEveryAgency } from '#functions/records/sweep-every-agency.js';
+import { sweepNoClockIns } from '#functions/shifts/no-clock-in-sweep.js';
+
 import { HOST } from './addresses.js';
 import { PASSWORD } from './oauth/logins.js';
 import { testLogins } from './seed/people.js';
@@ -16,7 +20,15 @@ const row = ({ code, username, who }) => `  ${code.padEnd(13)}${username.padEnd(
 await runUntilInterrupted(async (onStop) => {
   await requireFreePort(addresses.ports.preview);
   await startServers(addresses, { onStop, watch: true });
-  await seed({ addresses, ...connectAdmin(addresses) });
+
+  const admin = connectAdmin(addresses);
+
+  await seed({ addresses, ...admin });
+
+  // The emulators run no scheduled function, so this does the work of `sweepAllNoClockIns`.
+  const sweeping = setInterval(() => sweepEveryAgency(admin.db, [sweepNoClockIns]), MINUTE);
+
+  onStop(() => clearInterval(sweeping));
 
   const vite = await createServer({
     configFile: path.join(ROOT, 'vite.config.js'),

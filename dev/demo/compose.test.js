@@ -49,6 +49,7 @@ test.each([
       'lowSupply',
       'missingClockOut',
       'noBowelMovement',
+      'noClockIn',
       'noPin',
       'outsideLimits',
       'outsideRadius',

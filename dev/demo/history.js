@@ -9,6 +9,7 @@ import { addEvents } from './events.js';
 import { addGoals } from './goals.js';
 import { addGroups } from './groups.js';
 import { addIncidents } from './incidents.js';
+import { addNoClockIns } from './no-clock-ins.js';
 import { addNotes } from './notes.js';
 import { addOrders } from './orders.js';
 import { addProtocols } from './protocols.js';
@@ -66,5 +67,6 @@ export async function addHistory(roster, now) {
     addTimeEntries,
   ])
     await add(demo, shifts);
+  await addNoClockIns(demo);
   await acknowledgeOldAlerts(demo);
 }

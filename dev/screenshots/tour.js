@@ -128,6 +128,8 @@ export async function tourOf(all, caregiverId) {
       screen(routes.events, {}),
       screen(routes.event, event),
       screen(routes.eventTold, event),
+      screen(routes.missedVisit, { alertId: alerts.find(({ awaiting, missed }) => awaiting && !missed).id }),
+      screen(routes.missedVisits),
       screen(routes.auditTrail),
       screen(routes.team),
       screen(routes.teamMember, { id: caregiverId }),

@@ -5,6 +5,7 @@ import { AGENCY_DOCUMENT } from '#functions/records/unit-of-work.js';
 
 import { HOST } from '../addresses.js';
 import { composeDemo } from '../demo/compose.js';
+import { demoReasonCodes } from '../demo/reason-codes.js';
 import { addLogin } from '../oauth/logins.js';
 import { buildAgency } from './agency-builder.js';
 import { demoAgency, emptyAgency, outsiders, TIMEZONE } from './people.js';
@@ -37,6 +38,8 @@ export async function seed(stack, now = Date.now()) {
 
   const { agency, members } = await seedAgency(stack, demoAgency);
   const documents = await composeDemo(agency, members, now);
+
+  await db.doc(`agencies/${agency.id}`).update(demoReasonCodes);
 
   // Triggers are off for these writes. The demo already has its goal counts, and a trigger for each trial would take
   // minutes.

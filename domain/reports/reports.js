@@ -12,6 +12,7 @@ import { day, id } from '../records/fields.js';
 export const reports = {
   timesheet: { client: 'never', maxDays: 366, maxRecords: 100_000 },
   visitVerification: { client: 'optional', maxDays: 366, maxRecords: 50_000 },
+  missedVisits: { client: 'optional', maxDays: 366, maxRecords: 50_000 },
   medicationRecord: { client: 'required', maxDays: 31, maxRecords: 10_000, monthly: true },
   auditPacket: { client: 'required', maxDays: 366, maxRecords: 1500 },
   fhirRecord: { client: 'required', maxDays: 3660, maxRecords: 20_000 },

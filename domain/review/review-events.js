@@ -104,6 +104,7 @@ export function decisionStepsOf({ items }) {
 const TOPICS = {
   visits: 'time',
   timeRequests: 'time',
+  shiftPlans: 'time',
   timeEntries: 'time',
   shiftReplies: 'time',
   medAdmins: 'medication',

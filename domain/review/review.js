@@ -1,3 +1,4 @@
+import { isNoClockIn } from '../shifts/no-clock-in.js';
 import { needsTimes } from '../visits/visit-span.js';
 
 // The flags that bring a record before a supervisor, most urgent first. An URGENT flag means that a client may be
@@ -30,6 +31,7 @@ const URGENT = [
   'noReading',
   'readingChanged',
   'callOut',
+  'noClockIn',
   'missedDose',
   'rareDoseHeld',
   'patchLeftOn',
@@ -70,6 +72,7 @@ const NOT_URGENT = [
   'timeRequest',
   'missingClockOut',
   'withdrawnLate',
+  'clientAway',
   'overlap',
   'changedAgain',
   'longEntry',
@@ -135,6 +138,7 @@ export function decisionsFor(item) {
   const flags = flagsOf(item);
 
   if (item.changes) return [choice('apply', true), choice('keep', true)];
+  if (isNoClockIn(item)) return [choice('missed', true)];
   if (flags.includes('timeRequest')) return [choice('approve'), choice('decline', true)];
   if (item.stillOpen || flags.some((flag) => NEED_CORRECTING.includes(flag))) return [];
   // A clock that was set back can also leave a visit unpaid.

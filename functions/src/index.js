@@ -10,6 +10,7 @@ export { sweepAllMissedDoses, sweepMissedDoses } from './medications/sweep-trigg
 export { pushChanges } from './push/push-changes.js';
 export { exportReport } from './reports/export-report.js';
 export { clearRoutineAlerts, resolveReview } from './review/resolve-review.js';
+export { reopenMissedVisit, sweepAllNoClockIns } from './shifts/no-clock-in-triggers.js';
 export { beginSignIn, exchangeFhirCode, finishSignIn } from './sign-in/callables.js';
 export { relaySignIn } from './sign-in/relay.js';
 export { linkMember } from './team/link-member.js';

@@ -19,6 +19,7 @@ import history from '../../locales/en/history.json';
 import home from '../../locales/en/home.json';
 import importing from '../../locales/en/import.json';
 import medications from '../../locales/en/medications.json';
+import missed from '../../locales/en/missed.json';
 import myWeek from '../../locales/en/myWeek.json';
 import notes from '../../locales/en/notes.json';
 import orders from '../../locales/en/orders.json';
@@ -63,6 +64,7 @@ export const en = {
   home,
   import: importing,
   medications,
+  missed,
   myWeek,
   notes,
   orders,

@@ -19,6 +19,7 @@ import history from '../../locales/es/history.json';
 import home from '../../locales/es/home.json';
 import importing from '../../locales/es/import.json';
 import medications from '../../locales/es/medications.json';
+import missed from '../../locales/es/missed.json';
 import myWeek from '../../locales/es/myWeek.json';
 import notes from '../../locales/es/notes.json';
 import orders from '../../locales/es/orders.json';
@@ -63,6 +64,7 @@ export const es = {
   home,
   import: importing,
   medications,
+  missed,
   myWeek,
   notes,
   orders,

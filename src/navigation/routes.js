@@ -96,6 +96,8 @@ export const routes = {
   review: 'Review',
   reviewItem: 'ReviewItem', // { ids } of one card's items
   reviewRoutine: 'ReviewRoutine', // { topic }
+  missedVisit: 'MissedVisit', // { alertId }
+  missedVisits: 'MissedVisits',
   auditTrail: 'AuditTrail',
 
   team: 'Team',

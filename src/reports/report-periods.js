@@ -4,6 +4,7 @@ import { reports } from '#domain/reports/reports.js';
 export const REPORT_PERIODS = {
   timesheet: ['lastWeek', 'thisWeek'],
   visitVerification: ['lastWeek', 'thisWeek'],
+  missedVisits: ['lastWeek', 'thisWeek'],
   medicationRecord: ['thisMonth'],
   auditPacket: ['lastMonth', 'last90'],
   fhirRecord: ['last90', 'last30'],

@@ -12,7 +12,8 @@ function explained(error) {
   return cause ? Object.assign(error, { messageKey: `review:refusal.${cause}` }) : error;
 }
 
-const callAndKeep = (name, data) => async (dispatch) => {
+/** Calls a function that decides something in Review, and stores the copies that it answers with. */
+export const callAndKeep = (name, data) => async (dispatch) => {
   const copies = await dispatch(callServer(name, data)).catch((error) => Promise.reject(explained(error)));
 
   await dispatch(keepCopies(copies));
@@ -24,8 +25,16 @@ const callAndKeep = (name, data) => async (dispatch) => {
  * Sends a supervisor's decision on a Review item. `seenRev` is the revision of the record from which the screen
  * previewed the result.
  */
-export const decide = ({ collection, id, updatedAt }, { decision, reason, seenRev = null }) =>
-  callAndKeep('resolveReview', { collection, id, decision, reason, seenAt: updatedAt, seenRev });
+export const decide = ({ collection, id, updatedAt }, { decision, reason, reasonCode, seenRev = null }) =>
+  callAndKeep('resolveReview', {
+    collection,
+    id,
+    decision,
+    reason,
+    ...(reasonCode && { reasonCode }),
+    seenAt: updatedAt,
+    seenRev,
+  });
 
 // Acknowledges routine alerts, and gives how many of them are now closed. One that has changed meanwhile stays open.
 export const clearRoutine = (items) => async (dispatch) => {
@@ -41,7 +50,7 @@ export const clearRoutine = (items) => async (dispatch) => {
   return closed;
 };
 
-/** Asks the server to raise alerts for missed doses now. It also sweeps on a schedule, so a failure here is ignored. */
+/** Asks the server to raise alerts for missed doses and shifts now. It also does so on a schedule, so a failure is ignored. */
 export const lookForMissedDoses = () => (dispatch) => dispatch(callServer('sweepMissedDoses', {})).catch(() => {});
 
 export const AUDIT_PAGE_SIZE = 40;

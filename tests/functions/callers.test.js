@@ -37,6 +37,10 @@ const MATRIX = {
       'permission-denied': ['unapproved'],
     }),
   },
+  reopenMissedVisit: {
+    data: () => ({ id: stage.alert.id, seenAt: stage.alert.updatedAt }),
+    expected: forSupervisors('not-found'),
+  },
   resolveReview: {
     data: () => ({ collection: 'alerts', id: stage.alert.id, decision: 'acknowledge', seenAt: stage.alert.updatedAt }),
     expected: forSupervisors('invalid-argument'),

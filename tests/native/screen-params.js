@@ -81,6 +81,7 @@ export function screenParams({ agency, today, caregivers: [caregiver], cases, re
     [routes.locationEditor]: { clientId, id: location.id },
     [routes.programEditor]: { id: client.programIds[0] },
     [routes.reviewItem]: { ids: [records('alerts').findLast(({ status }) => status === 'open').id] },
+    [routes.missedVisit]: { alertId: 'noClockIn_settled' },
     [routes.reviewRoutine]: { topic: 'all' },
     [routes.removedRecord]: { entity: 'notes', ...latest('notes') },
     [routes.linkSignIn]: { id: caregiver.id },

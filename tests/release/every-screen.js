@@ -1,5 +1,6 @@
 import { routes } from '#src/navigation/routes.js';
 import { eveningAgency } from '#tests/support/medications.js';
+import { addNoClockIn } from '#tests/support/no-clock-ins.js';
 import { addCountedOrder, addSupplyEntry } from '#tests/support/supplies.js';
 import { addResult, addTask } from '#tests/support/tasks.js';
 
@@ -51,6 +52,7 @@ export async function agencyWithEverything() {
   );
   await agency.add('medOrders', { drugName: 'Lidocaine', prn: true, siteKind: 'patch', removeAfterHours: 12 });
   await agency.add('medAdmins', { prnReason: 'Back pain', site: 'leftLowerBack' }, at('09:00'));
+  await addNoClockIn(agency, { day: agency.day(-2) });
 
   return agency;
 }
@@ -148,6 +150,8 @@ export const WAYS_IN = {
   [routes.review]: taps(routes.agency, 'Review'),
   [routes.reviewItem]: taps(routes.review, /injur/i),
   [routes.reviewRoutine]: taps(routes.review, /routine/i),
+  [routes.missedVisit]: taps(routes.review, /^No clock-in received/, 'Close as missed'),
+  [routes.missedVisits]: taps(routes.agency, /^Missed visits/),
   [routes.auditTrail]: taps(routes.agency, 'Audit trail'),
   [routes.removedRecord]: taps(routes.auditTrail, /^Open: Visit/),
 

@@ -2,9 +2,10 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { z } from 'zod';
 
-import { logFailure, memberCallable } from '../callable.js';
+import { memberCallable } from '../callable.js';
 import { sweepBowelGaps } from '../readings/bowel-alerts.js';
-import { firestoreDatabase } from '../records/database.js';
+import { sweepEveryAgency } from '../records/sweep-every-agency.js';
+import { sweepNoClockIns } from '../shifts/no-clock-in-sweep.js';
 import { sweepPatches } from './patch-alerts.js';
 import { sweepAgency } from './sweep.js';
 
@@ -12,17 +13,13 @@ import { sweepAgency } from './sweep.js';
 const options = { memory: '1GiB', concurrency: 4, timeoutSeconds: 540 };
 
 // Each sweep looks for something that nobody recorded. The two functions run them all, and keep the names that are deployed.
+// The sweep for shifts without a clock-in has a schedule of its own.
 const SWEEPS = [sweepAgency, sweepPatches, sweepBowelGaps];
 
 export const sweepMissedDoses = memberCallable({ supervisor: true, schema: z.unknown(), options }, async (call) => {
-  for (const sweep of SWEEPS) await sweep(call);
+  for (const sweep of [sweepNoClockIns, ...SWEEPS]) await sweep(call);
 });
 
-export const sweepAllMissedDoses = onSchedule({ ...options, schedule: 'every 15 minutes' }, async () => {
-  const db = getFirestore();
-
-  for (const snapshot of (await db.collection('agencies').get()).docs) {
-    for (const sweep of SWEEPS)
-      await sweep({ database: firestoreDatabase(db), agency: snapshot.data(), now: Date.now() }).catch(logFailure);
-  }
-});
+export const sweepAllMissedDoses = onSchedule({ ...options, schedule: 'every 15 minutes' }, () =>
+  sweepEveryAgency(getFirestore(), SWEEPS),
+);

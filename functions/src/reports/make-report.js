@@ -6,6 +6,7 @@ import { MAX_REPORT_MB, reports } from '../../../domain/reports/reports.js';
 import { foldText } from '../../../domain/typing/fold-text.js';
 import { eventReport } from '../events/reports/event-report.js';
 import { medicationRecord } from '../medications/reports/medication-record.js';
+import { missedVisits } from '../shifts/reports/missed-visit-list.js';
 import { auditPacket } from '../visits/reports/audit-packet.js';
 import { timesheet } from '../visits/reports/timesheet.js';
 import { visitVerification } from '../visits/reports/visit-verification.js';
@@ -19,6 +20,7 @@ const PDF = { extension: 'pdf', mimeType: 'application/pdf' };
 const MAKERS = {
   timesheet: { make: timesheet, ...CSV },
   visitVerification: { make: visitVerification, ...CSV },
+  missedVisits: { make: missedVisits, ...CSV },
   medicationRecord: { make: medicationRecord, ...PDF },
   auditPacket: { make: auditPacket, ...PDF },
   eventReport: { make: eventReport, ...PDF },

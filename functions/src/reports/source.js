@@ -18,11 +18,12 @@ export function openSource(db, agency, { report, from, to, clientId }) {
 
   if (daysBetween(from, to) >= maxDays) throw reportError('periodTooLong', { days: maxDays });
 
-  function toQuery({ entity, days, match, fields }, among) {
+  function toQuery({ entity, days, match, fields, ofAllClients }, among) {
     let query = collection(entity);
 
     if (among) query = query.where(among[0], 'in', among[1]);
-    else if (clientId && !WITHOUT_CLIENT.includes(entity)) query = query.where('clientId', '==', clientId);
+    else if (clientId && !ofAllClients && !WITHOUT_CLIENT.includes(entity))
+      query = query.where('clientId', '==', clientId);
     if (days && !among) query = query.where('day', '>=', days.from).where('day', '<=', days.to);
     for (const [field, value] of Object.entries(match ?? {})) query = query.where(field, '==', value);
 
@@ -56,7 +57,7 @@ export function openSource(db, agency, { report, from, to, clientId }) {
     get: async (entity, id) => (await collection(entity).doc(id).get()).data(),
 
     /*
-     * Answers named queries, each { entity, days?, match?, fields?, maxRecords?, also? }. Each [field, values] of `also` adds the
+     * Answers named queries, each { entity, days?, match?, fields?, maxRecords?, ofAllClients?, also? }. Each [field, values] of `also` adds the
      * records that have one of those values, whatever their client and day. All see the same moment, or a request approved in
      * mid-report could be neither counted nor listed. A read-only transaction locks nothing.
      */

@@ -61,11 +61,13 @@ export async function tellResolution(unit, item) {
  * Records a decision that has been carried out: on the item, in the audit trail and for the worker's phone. `item` is the item as
  * the supervisor saw it. Gives the closed item.
  */
-export async function closeItem(unit, { collection, item, decision, actor, reason }) {
+export async function closeItem(unit, { collection, item, decision, actor, reason, reasonCode }) {
   const { entity, recordId, clientId, userId: subjectId, day: recordDay } = item;
   const rejected = decision === 'keep' && item.changes;
+  const coded = decision === 'missed' && reasonCode && { reasonCode };
   const resolution = {
     decision,
+    ...coded,
     reason: reason || null,
     userId: actor.id,
     authorName: actor.displayName,
@@ -83,7 +85,7 @@ export async function closeItem(unit, { collection, item, decision, actor, reaso
     reason,
     rejected,
     subject: subjectOfItem(item),
-    after: { about: flagsOf(item) },
+    after: { about: flagsOf(item), ...coded },
   });
 
   await tellResolution(unit, { ...item, resolution });

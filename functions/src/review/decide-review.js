@@ -7,6 +7,7 @@ import { changesOnDecision } from '../../../domain/review/review-outcome.js';
 import { annotate, commit } from '../records/commit.js';
 import { parentsAgree, withDerivedDay } from '../records/parents.js';
 import { rulesOf } from '../records/rules.js';
+import { markMissed } from '../shifts/missed-visits.js';
 import { closeItem } from './close-item.js';
 
 const refusal = (cause) => new HttpsError('failed-precondition', 'This cannot be decided that way now.', { cause });
@@ -52,7 +53,7 @@ async function carryOut(unit, item, decision, { seenRev, ...request }) {
  * Carries out a supervisor's decision on one Review item, and closes it. It refuses if the item or its record has changed since
  * she saw it: `seenAt` is the item's `updatedAt` on her screen, and `seenRev` the revision of the record in her preview.
  */
-export async function decideReview(unit, actor, { collection, id, decision, reason, seenAt, seenRev }) {
+export async function decideReview(unit, actor, { collection, id, decision, reason, reasonCode, seenAt, seenRev }) {
   const item = await unit.get(collection, id);
   const choice = item && decisionsFor(item).find(({ name }) => name === decision);
 
@@ -63,9 +64,10 @@ export async function decideReview(unit, actor, { collection, id, decision, reas
   if (!choice || (choice.needsReason && !reason))
     throw new HttpsError('invalid-argument', 'That decision does not fit.');
 
-  await carryOut({ ...unit, decidingFor: item.userId }, item, decision, { actor, reason, seenRev });
+  if (decision === 'missed') markMissed(unit, item, reasonCode);
+  else await carryOut({ ...unit, decidingFor: item.userId }, item, decision, { actor, reason, seenRev });
 
-  const closed = await closeItem(unit, { collection, item, decision, actor, reason });
+  const closed = await closeItem(unit, { collection, item, decision, actor, reason, reasonCode });
   const record = await rulesOf(item.entity).afterDecision?.(unit, closed, { annotate });
 
   return { [collection]: [closed], ...(record && { [item.entity]: [record] }) };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { reasonCode } from '../../../domain/agency/reason-codes.js';
 import { longText } from '../../../domain/records/fields.js';
 import { limits } from '../../../domain/records/limits.js';
 import { memberCallable } from '../callable.js';
@@ -7,12 +8,13 @@ import { inUnit } from '../records/unit-of-work.js';
 import { clearRoutine } from './clear-routine.js';
 import { decideReview } from './decide-review.js';
 
-const seenItem = z.object({ id: z.string().regex(/^[^/]{1,500}$/), seenAt: z.number() });
+export const seenItem = z.object({ id: z.string().regex(/^[^/]{1,500}$/), seenAt: z.number() });
 
 const schema = seenItem.extend({
   collection: z.enum(['alerts', 'conflicts']),
   decision: z.string(),
   reason: longText.nullish(),
+  reasonCode: reasonCode.nullish(),
   seenRev: z.string().nullish(),
 });
 

@@ -6,6 +6,7 @@ import { crossedChange, daysMissed, firstDayAtRisk } from '../../../domain/shift
 import { planMattersUntil } from '../../../domain/shifts/plan-ends.js';
 import { patternIdOf } from '../../../domain/shifts/shift-ids.js';
 import { keepCallOutsInStep } from './call-outs.js';
+import { checkPlannedShifts } from './no-clock-ins.js';
 import { findLivePlans } from './read-shifts.js';
 import { updatePattern } from './served.js';
 
@@ -68,5 +69,6 @@ export const shiftPlanRules = {
     await noteArrival(unit, plan, annotate);
     if (!plan.onlyThisDay) await updatePattern(unit, patternIdOf(plan), annotate);
     await keepCallOutsInStep(unit, plan, { actor, annotate });
+    await checkPlannedShifts(unit, plan, actor);
   },
 };

@@ -14,6 +14,7 @@ import { recountAfterVisit } from '../authorizations/recount-visit.js';
 import { findAttendances } from '../groups/client-visits.js';
 import { recheckTimeEntries } from '../pay/recheck-entries.js';
 import { findByDay } from '../records/unit-of-work.js';
+import { checkVisitedShifts } from '../shifts/no-clock-ins.js';
 import { findVisitNotes, recheckWaiverNotes } from '../waiver/waiver-notes.js';
 import { keepSummaryInStep } from './visit-summaries.js';
 
@@ -85,11 +86,12 @@ export const visitRules = {
     (flag === 'selfCorrected' && !sameValue(visitSpan(before), visitSpan(after))) ||
     (flag === 'outsideRadius' && changesAnswer(before, after)),
 
-  async after(unit, visit, { before, annotate }) {
+  async after(unit, visit, { actor, before, annotate }) {
     await reflagOverlaps(unit, before ? [before, visit] : [visit], annotate);
     await recountAfterVisit(unit, visit, { before, annotate });
     await recheckTimeEntries(unit, visit, { before, annotate });
     await recheckWaiverNotes(unit, visit, { before, annotate });
+    await checkVisitedShifts(unit, visit, { before, actor });
   },
 
   onWrite: keepSummaryInStep,

@@ -8,6 +8,7 @@ import { ListRow } from '#src/components/list-row.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { routes } from '#src/navigation/routes.js';
 import { useReviewEvents } from '#src/review/use-review-events.js';
+import { useHasSchedule } from '#src/shifts/use-has-schedule.js';
 import { SHIFTS_ICON } from '#src/shifts/use-shift-words.js';
 import { useWaitingMemberCount } from '#src/team/use-waiting-member-count.js';
 
@@ -16,6 +17,7 @@ export function AgencyScreen({ navigation }) {
   const { agency } = useAccount();
   const open = useReviewEvents().records.length;
   const waiting = useWaitingMemberCount();
+  const hasSchedule = useHasSchedule();
 
   function link(name, icon, badge) {
     const [title, detail] = [t(`team:hub.titles.${name}`), t(`team:hub.details.${name}`)];
@@ -49,6 +51,7 @@ export function AgencyScreen({ navigation }) {
       <Section title={t('team:hub.records')}>
         <RowGroup>
           {link('events', 'alarm-light-outline')}
+          {hasSchedule ? link('missedVisits', 'calendar-remove-outline') : null}
           {link('reports', 'file-chart-outline')}
           {link('auditTrail', 'history')}
         </RowGroup>

@@ -17,6 +17,7 @@ import { TravelQuestion } from '#src/components/pay/travel-question.jsx';
 import { TimerCards } from '#src/components/protocols/timer-cards.jsx';
 import { MyWeekNotices } from '#src/components/shifts/my-week-notices.jsx';
 import { MyWeekRow } from '#src/components/shifts/my-week-row.jsx';
+import { NoClockIns } from '#src/components/shifts/no-clock-ins.jsx';
 import { RenewalNotice } from '#src/components/sign-in/renewal-notice.jsx';
 import { UnseenDecisions } from '#src/components/standing/unseen-decisions.jsx';
 import { CredentialsRow } from '#src/components/team/credentials-row.jsx';
@@ -77,6 +78,7 @@ export function HomeScreen({ navigation }) {
       <UpdateNotice />
       {visit ? <CurrentVisit key={visit.id} visit={visit} /> : null}
       <MyWeekNotices />
+      <NoClockIns />
       <FirstSteps />
       {visit || loading ? null : (
         <Column>

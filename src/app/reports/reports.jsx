@@ -8,16 +8,22 @@ import { Section } from '#src/components/layout/section.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
 import { useRecordsById } from '#src/hooks/use-record.js';
 import { routes } from '#src/navigation/routes.js';
+import { useHasSchedule } from '#src/shifts/use-has-schedule.js';
 
 // Each group's reports, with their icons.
 const GROUPS = {
-  payroll: { timesheet: 'clock-outline', visitVerification: 'map-marker-check-outline' },
+  payroll: {
+    timesheet: 'clock-outline',
+    visitVerification: 'map-marker-check-outline',
+    missedVisits: 'calendar-remove-outline',
+  },
   records: { medicationRecord: 'pill', auditPacket: 'clipboard-check-outline', fhirRecord: 'folder-swap-outline' },
 };
 
 export function ReportsScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
   const client = useRecordsById('clients').get(params?.clientId);
+  const hasSchedule = useHasSchedule();
 
   return (
     <Screen subtitle={client ? fullName(client) : undefined} title={t('reports:title')}>
@@ -26,6 +32,7 @@ export function ReportsScreen({ navigation, route: { params } }) {
           <RowGroup>
             {Object.entries(icons)
               .filter(([report]) => !client || reports[report].client !== 'never')
+              .filter(([report]) => hasSchedule || report !== 'missedVisits')
               .map(([report, icon]) => (
                 <ListRow
                   key={report}

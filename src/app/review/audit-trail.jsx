@@ -13,8 +13,9 @@ import { AuditCard } from '#src/components/review/audit-card.jsx';
 import { Select } from '#src/components/select.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
+import { useServerPages } from '#src/hooks/use-server-pages.js';
 import { useToday } from '#src/hooks/use-today.js';
-import { useAuditTrail } from '#src/review/use-audit-trail.js';
+import { AUDIT_PAGE_SIZE, readAuditPage } from '#src/review/review-thunks.js';
 
 const ANY = 'any';
 
@@ -43,7 +44,7 @@ export function AuditTrailScreen() {
     }),
     [userId, clientId, range, timezone],
   );
-  const trail = useAuditTrail(filter);
+  const trail = useServerPages(readAuditPage, filter, AUDIT_PAGE_SIZE);
 
   return (
     <Screen scroll={false} title={t('review:audit.title')}>

@@ -7,6 +7,7 @@ import { entities } from '#domain/records/registry.js';
 import { isFromLaterRelease } from '#domain/review/later-items.js';
 import { decisionsFor, flagsOf, voidedIn } from '#domain/review/review.js';
 import { decisionStepsOf } from '#domain/review/review-events.js';
+import { isNoClockIn } from '#domain/shifts/no-clock-in.js';
 import { Button } from '#src/components/button.jsx';
 import { EmptyState } from '#src/components/empty-state.jsx';
 import { Column } from '#src/components/layout/column.jsx';
@@ -23,6 +24,8 @@ import { OverlappedVisits } from '#src/components/review/overlapped-visits.jsx';
 import { ReviewChoices } from '#src/components/review/review-choices.jsx';
 import { ReviewEvidence } from '#src/components/review/review-evidence.jsx';
 import { CallOutButtons } from '#src/components/shifts/call-out-buttons.jsx';
+import { CloseAsMissedButton } from '#src/components/shifts/close-as-missed-button.jsx';
+import { NoClockInChoices } from '#src/components/shifts/no-clock-in-choices.jsx';
 import { Text } from '#src/components/text.jsx';
 import { SetPinButton } from '#src/components/visits/set-pin-button.jsx';
 import { useRound } from '#src/medications/use-round.js';
@@ -83,6 +86,7 @@ function Step({ items, later, deciding, onChoose }) {
 
   function footer() {
     if (choices.length > 1) return null;
+    if (choices[0]?.name === 'missed') return <CloseAsMissedButton item={item} />;
     if (choices.length === 0) return item.entity === 'visits' ? <CorrectTimeButton visit={item.record} /> : null;
 
     const acknowledge = {
@@ -113,6 +117,7 @@ function Step({ items, later, deciding, onChoose }) {
         <Text variant="detail">{line}</Text>
       </Column>
       <FlagList flags={uniq(items.flatMap(flagsOf))} />
+      {isNoClockIn(item) ? <NoClockInChoices item={item} /> : null}
       {offPin ? <SetPinButton visit={offPin.record} /> : null}
       {voidedIn(item).length > 0 ? <Notice icon="cancel" message={remarks} tone="neutral" /> : null}
       {reason ? <Text>{t('review:item.authorsReason', { name: item.authorName, reason })}</Text> : null}
@@ -126,7 +131,7 @@ function Step({ items, later, deciding, onChoose }) {
       {choices.length === 0 && !needsUpdate ? <Text color="muted">{t('review:item.untilCorrected')}</Text> : null}
       {overlap ? <OverlappedVisits visit={overlap.record} /> : null}
       {items
-        .filter(({ entity }) => entities[entity])
+        .filter((one) => entities[one.entity] && !isNoClockIn(one))
         .map((one) => (
           <ReviewEvidence key={one.id} correctable={choices.length > 0} item={one} />
         ))}

@@ -6,6 +6,7 @@ import { reports } from '#domain/reports/reports.js';
 import { makeReport } from '#functions/reports/make-report.js';
 import { auditQuery } from '#src/review/review-thunks.js';
 import { openItemsQueries } from '#src/review/urgent-news.js';
+import { missedVisitsQuery } from '#src/shifts/missed-visit-thunks.js';
 import { downloadStages, isLatestJob, jobQuery } from '#src/sync/download-plan.js';
 import { latestQuery } from '#src/sync/latest-records.js';
 import { changesQuery, streamsOf } from '#src/sync/streams.js';
@@ -111,9 +112,23 @@ export const SOURCES = {
     clauses: 'programIds array-contains, lastDay >=',
     queries: [shape('authorizations', 'lastDay >=')],
   },
+  'src/shifts/missed-visit-thunks.js': {
+    clauses: 'missed ==, day >=, day <=, by day',
+    queries: [missedVisitsQuery({})],
+  },
+  'functions/src/shifts/no-clock-ins.js': {
+    clauses: 'day >=, awaiting ==',
+    queries: [shape('alerts', 'awaiting ==', 'day >=')],
+  },
+  'functions/src/shifts/no-clock-in-sweep.js': {
+    clauses: 'start in, mattersUntil >=',
+    queries: [shape('shiftPlans', 'start in', 'mattersUntil >=')],
+  },
   'functions/src/clients/client-records.js': {
     clauses: 'mattersUntil >=, clientId ==, clientId ==',
-    queries: ['holds', 'medOrders'].map((collection) => shape(collection, 'clientId ==', 'mattersUntil >=')),
+    queries: ['holds', 'medOrders', 'shiftPlans'].map((collection) =>
+      shape(collection, 'clientId ==', 'mattersUntil >='),
+    ),
   },
   'functions/src/medications/reflag-doses.js': {
     clauses: 'clientId ==, day >=',

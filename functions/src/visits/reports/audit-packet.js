@@ -15,6 +15,7 @@ import { clockOf, duration, flagTitles, formatDay, formatPeriod, joinNonEmpty } 
 import { facts, list, PAGE_WIDTH } from '../../reports/pdf/parts.js';
 import { renderPdf } from '../../reports/pdf/render.js';
 import { recordsInPeriod } from '../../reports/source.js';
+import { missedVisitsQuery, missedVisitTables } from '../../shifts/reports/missed-visit-list.js';
 import { resultsByVisit, taskResultsQuery } from '../../tasks/reports/task-lines.js';
 import { verificationQueries, verifiedVisits, visitTotals } from './verified-visits.js';
 import { formatWaiver, visitPages } from './visit-pages.js';
@@ -82,6 +83,7 @@ export async function auditPacket(context) {
     ...queries,
     addenda: { ...queries.waiverNotes, entity: 'addenda' },
     events: { entity: 'seriousEvents', days: period },
+    missed: missedVisitsQuery(period),
     readings: readingsQuery(period),
     taskResults: taskResultsQuery(period),
   });
@@ -99,6 +101,7 @@ export async function auditPacket(context) {
   const content = [
     ...cover(context, rows, summary),
     ...rows.map((row, index) => visitPages(row, index + 1, { addenda, taskResults, clock })),
+    ...missedVisitTables(found.missed, client, clock),
     ...eventTables(recordsInPeriod(found.events, period), clock),
     ...readingList(recordsInPeriod(found.readings, period), clock),
   ];

@@ -1,3 +1,4 @@
+import { reasonCodeText } from '../../../../domain/agency/reason-codes.js';
 import { hasPin } from '../../../../domain/clients/places.js';
 import { workerIdOf } from '../../../../domain/team/identity.js';
 import { formatDistance } from '../../../../domain/visits/feet-and-miles.js';
@@ -111,6 +112,7 @@ function verificationLines(row, clock) {
         visit.correctedBy &&
         `${joinNonEmpty([row.correctedBy, clock.long(row.correctedAt)])}\nReason: ${visit.correctionReason}`,
     ],
+    ['Reason code', reasonCodeText(visit.correctionCode)],
     ...changeLines(visit, clock),
     ['Flags', flagTitles(visit.flags), WARNING],
     ...row.unresolved.map((item) => ['Unresolved', formatUnresolved(item, clock), WARNING]),

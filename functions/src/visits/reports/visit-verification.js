@@ -66,6 +66,8 @@ const columnsFor = (clock) => ({
   'Clock-out: worker said': ({ visit }) => choiceTitle(visit.outWhereabouts),
   'Employee number': ({ worker }) => worker.employeeNo,
   ...groupColumns(clock),
+  'Reason code': ({ visit }) => visit.correctionCode?.code,
+  'Code meaning': ({ visit }) => visit.correctionCode?.name,
 });
 
 export async function visitVerification(context) {

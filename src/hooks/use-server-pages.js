@@ -1,14 +1,13 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
-import { useOnline } from '#src/hooks/use-sync-status.js';
-
-import { AUDIT_PAGE_SIZE, readAuditPage } from './review-thunks.js';
+import { useOnline } from './use-sync-status.js';
 
 /**
- * The audit entries that match `filter`. Phones do not keep them, so they are read from the server a page at a time.
+ * A list that phones do not keep, read from the server a page at a time. `readPage(filter, last)` makes the thunk that gives the
+ * page after the record `last`. A new `filter` starts again.
  */
-export function useAuditTrail(filter) {
+export function useServerPages(readPage, filter, pageSize) {
   const dispatch = useDispatch();
   const online = useOnline();
   const latest = useRef(null);
@@ -16,7 +15,7 @@ export function useAuditTrail(filter) {
 
   const loadAfter = useCallback(
     async (earlier) => {
-      const request = (latest.current = dispatch(readAuditPage(filter, earlier.at(-1))));
+      const request = (latest.current = dispatch(readPage(filter, earlier.at(-1))));
 
       setState({ records: earlier, loading: true, more: false, failed: false });
 
@@ -27,16 +26,16 @@ export function useAuditTrail(filter) {
       setState({
         records: [...earlier, ...(page ?? [])],
         loading: false,
-        more: page?.length === AUDIT_PAGE_SIZE,
+        more: page?.length === pageSize,
         failed: !page,
       });
     },
-    [dispatch, filter],
+    [dispatch, readPage, filter, pageSize],
   );
 
   useEffect(() => {
     loadAfter([]);
   }, [loadAfter, online]);
 
-  return { ...state, loadMore: () => loadAfter(state.records) };
+  return { ...state, loadMore: () => loadAfter(state.records), reload: () => loadAfter([]) };
 }

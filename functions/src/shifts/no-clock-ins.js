@@ -1,0 +1,130 @@
+import union from 'lodash/union.js';
+
+import { addDays, dayOf, monthOf } from '../../../domain/calendar/days.js';
+import { fullName } from '../../../domain/clients/clients.js';
+import { placeIdOf } from '../../../domain/clients/places.js';
+import { isClientAway } from '../../../domain/readings/bowel-gap.js';
+import { changedFields, sameValue } from '../../../domain/records/revisions.js';
+import { clientIdsOf } from '../../../domain/shifts/houses.js';
+import { CLOCK_IN_GRACE } from '../../../domain/shifts/no-clock-in.js';
+import { patternIdOf, shiftIdOf } from '../../../domain/shifts/shift-ids.js';
+import { coversDay } from '../../../domain/shifts/shifts.js';
+import { isCorrected, visitSpan } from '../../../domain/visits/visit-span.js';
+import { findClientRecordsSince } from '../clients/client-records.js';
+import { reviewItem, reviseReviewItem } from '../records/review-items.js';
+import { auditMissedVisit } from './missed-visits.js';
+import { readShift } from './read-shifts.js';
+import { isServed, readPlace, shiftIdsServedBy } from './visited-shifts.js';
+
+export const NO_CLOCK_IN_SWEEP = { id: 'noClockIns', grace: CLOCK_IN_GRACE };
+
+// An alert's `awaiting`, by which a punch finds it. It is null once the alert has cleared.
+const awaitingKey = ({ placeId, clientId }) => (placeId ? `place ${placeId}` : `client ${clientId}`);
+
+/** @returns {Promise<import('../../../domain/shifts/no-clock-in.js').AwaitedShift>} */
+async function withNames(unit, shift) {
+  const { clientId, placeId, workerId } = shift;
+  const [worker, client, locations] = await Promise.all([
+    workerId && unit.get('users', workerId),
+    unit.get('clients', clientId),
+    placeId ? readPlace(unit, shift.locationId) : [],
+  ]);
+  const residents = await Promise.all(locations.map((location) => unit.get('clients', location.clientId)));
+
+  return {
+    ...shift,
+    clientId: placeId ? null : clientId,
+    clientName: locations[0]?.label ?? fullName(client),
+    clientIds: clientIdsOf(shift, { locations, clientsById: new Map(residents.map((one) => [one.id, one])) }),
+    userId: workerId,
+    authorName: worker?.displayName ?? null,
+    startDate: shift.day,
+  };
+}
+
+// Nobody waits for care while the client is away, but her payer still wants a reason for the missed visit.
+async function flagOf(unit, { clientId, placeId, startAt }) {
+  const holds = placeId ? [] : await findClientRecordsSince(unit, 'holds', clientId, startAt);
+
+  return isClientAway(holds, startAt) ? 'clientAway' : 'noClockIn';
+}
+
+// An open alert follows its shift, as when someone else is given it. One that was closed as missed stays as it is.
+async function raise(unit, id, shift, alert) {
+  if (alert?.missed) return;
+
+  const [record, flag] = await Promise.all([withNames(unit, shift), flagOf(unit, shift)]);
+  const details = { flags: [flag], awaiting: awaitingKey(shift), resolution: null };
+  const item = reviewItem(unit, { id, entity: 'shiftPlans', record, ...details });
+
+  if (alert?.status !== 'open') reviseReviewItem(unit, 'alerts', alert ?? item, item);
+  else if (changedFields(alert.record, record).length > 0)
+    reviseReviewItem(unit, 'alerts', alert, { ...item, createdAt: alert.createdAt });
+}
+
+function clear(unit, alert, actor) {
+  if (alert.missed && actor) auditMissedVisit(unit, alert, { action: 'notMissed', actor });
+
+  const cleared = { status: 'closed', flags: [], awaiting: null, missed: false, resolution: null };
+
+  reviseReviewItem(unit, 'alerts', alert, cleared);
+}
+
+/**
+ * Brings a shift's alert in step with the shift and its visits. A shift has one once the sweep has passed its start, for as long
+ * as no visit serves it. `actor` is the person whose change led to this check.
+ */
+export async function checkShift(unit, shiftId, actor) {
+  const swept = await unit.get('sweeps', NO_CLOCK_IN_SWEEP.id);
+
+  if (!swept) return;
+
+  const id = `noClockIn_${shiftId}`;
+  const [shift, alert] = await Promise.all([readShift(unit, shiftId), unit.get('alerts', id)]);
+  const isOverdue = shift && !shift.cancelled && shift.startAt >= swept.since && shift.startAt < swept.claimed;
+
+  if (isOverdue && !(await isServed(unit, shift))) await raise(unit, id, shift, alert);
+  else if (alert?.awaiting) clear(unit, alert, actor);
+}
+
+/** Checks the shifts under way that a new or voided plan can have changed. It cannot change those that have ended. */
+export async function checkPlannedShifts(unit, plan, actor) {
+  const today = dayOf(unit.now, unit.agency.timezone);
+
+  for (const day of [addDays(today, -1), today].filter((one) => coversDay(plan, one)))
+    await checkShift(unit, shiftIdOf(patternIdOf(plan), day), actor);
+}
+
+// The day is rounded down to a month, so that the visits of a long push share their queries.
+const findAwaiting = (unit, day, served) =>
+  unit.find('alerts', [
+    ['day', '>=', `${monthOf(addDays(day, -7))}-01`],
+    ['awaiting', '==', awaitingKey(served)],
+  ]);
+
+/**
+ * Clears the alerts of the shifts that a visit serves, however late it arrives. A shift gets its alert back if its visit is removed,
+ * or corrected to other times.
+ */
+export async function checkVisitedShifts(unit, visit, { before, actor }) {
+  const { clientId, day } = visit;
+  const location = await unit.get('locations', visit.locationId);
+  const { start, end } = visitSpan(visit);
+  const wasAmended =
+    before &&
+    (Boolean(before.deleted) !== Boolean(visit.deleted) ||
+      ((isCorrected(before) || isCorrected(visit)) && !sameValue(visitSpan(before), { start, end })));
+  const awaiting = await Promise.all(
+    [{ clientId }, { clientId, placeId: location && placeIdOf(location) }].map((one) => findAwaiting(unit, day, one)),
+  );
+  const near = awaiting
+    .flat()
+    .map(({ record }) => record)
+    .filter((shift) => shift.id === visit.shiftId || (shift.endAt > start && shift.startAt < (end ?? Infinity)));
+  const shiftIds = union(
+    near.map(({ id }) => id),
+    wasAmended ? await shiftIdsServedBy(unit, before) : [],
+  );
+
+  for (const shiftId of shiftIds) await checkShift(unit, shiftId, actor);
+}
