@@ -9,6 +9,8 @@ import { createRecord } from '#src/store/record-thunks.js';
 
 import { useMyShiftWords } from './use-my-shift-words.js';
 
+const VARIANTS = { cannotCome: 'dangerOutline', takeBack: 'outline', offer: 'primary', withdraw: 'outline' };
+
 /**
  * The reply that the user can now make to a shift, as a Button's props, or null. It asks first, and saves on the phone.
  *
@@ -38,7 +40,7 @@ export function useShiftReply(shift, now) {
     name && {
       busy,
       title: t(`myWeek:action.${name}`),
-      variant: isBackingOut ? 'dangerOutline' : 'primary',
+      variant: VARIANTS[name],
       onPress: run,
     }
   );
