@@ -15,6 +15,7 @@ import { addOrders } from './orders.js';
 import { addProtocols } from './protocols.js';
 import { addReadingOrders } from './reading-orders.js';
 import { addReadings } from './readings.js';
+import { addShifts } from './shifts.js';
 import { addSupplies } from './supplies.js';
 import { addTasks } from './tasks.js';
 import { addTimeEntries } from './time-entries.js';
@@ -64,6 +65,7 @@ export async function addHistory(roster, now) {
     addGroups,
     addTasks,
     addSupplies,
+    addShifts,
     addTimeEntries,
   ])
     await add(demo, shifts);

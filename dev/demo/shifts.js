@@ -6,11 +6,13 @@ import { SHIFTS } from './visits.js';
 
 const DAYS_IN_USE = 14;
 
-const endOf = ({ start, hours }) => `${String((Number(start.slice(0, 2)) + hours) % 24).padStart(2, '0')}${start.slice(2)}`;
+const endOf = ({ start, hours }) =>
+  `${String((Number(start.slice(0, 2)) + hours) % 24).padStart(2, '0')}${start.slice(2)}`;
 
 // The shifts that the demo's visits serve, with an open one and a stand-in in the coming days.
 export async function addShifts({ agency, members, locations, today, time }) {
-  const plan = (fields, daysAgo) => agency.add('shiftPlans', fields, { author: members.dana, at: time(daysAgo, '10:15') });
+  const plan = (fields, daysAgo) =>
+    agency.add('shiftPlans', fields, { author: members.dana, at: time(daysAgo, '10:15') });
   const patterns = [];
 
   for (const shift of SHIFTS) {
@@ -29,7 +31,10 @@ export async function addShifts({ agency, members, locations, today, time }) {
     }
   }
 
-  for (const [clientId, daysAhead, worker] of [['mei', 2, null], ['walter', 3, members.dana]]) {
+  for (const [clientId, daysAhead, worker] of [
+    ['mei', 2, null],
+    ['walter', 3, members.dana],
+  ]) {
     const day = addDays(today, daysAhead);
     const pattern = patterns.find((one) => one.clientId === clientId && one.weekdays.includes(weekdayOf(day)));
 

@@ -12,7 +12,7 @@ const ROUND = week('maria maria maria maria maria nadia nadia');
 const personal = { programId: 'personalCare', serviceCode: 'T1019', workers: ROUND };
 const groupHome = { programId: 'supportedLiving', serviceCode: 'T2017', hours: 8, residents: ['jose', 'aaliyah'] };
 
-const SHIFTS = [
+export const SHIFTS = [
   { ...groupHome, clientId: 'jose', start: '07:00', workers: week('james james james james james linh linh') },
   { ...personal, clientId: 'eleanor', start: '07:45', hours: 3 },
   { ...personal, clientId: 'walter', start: '11:30', hours: 2, serviceCode: 'S5130' },

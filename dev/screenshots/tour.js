@@ -1,6 +1,7 @@
 import maxBy from 'lodash/maxBy.js';
 
 import { addDays, dayOf, instantOf, timeOf } from '#domain/calendar/days.js';
+import { shiftIdOf } from '#domain/shifts/shift-ids.js';
 import { routes } from '#src/navigation/routes.js';
 
 import { TIMEZONE } from '../seed/people.js';
@@ -41,6 +42,8 @@ export async function tourOf(all, caregiverId) {
   const supply = { clientId: shortCount.clientId, orderId: shortCount.orderId };
   const timeEntry = newest((await all('timeEntries')).filter(({ userId }) => userId === caregiverId));
   const attendance = (await all('attendances')).find(({ stays }) => stays[0].to);
+  const opened = (await all('shiftPlans')).find(({ onlyThisDay, workerId }) => onlyThisDay && !workerId);
+  const openShift = { shiftId: shiftIdOf(opened.patternId, opened.startDate) };
   const screen = (name, params) => ({ name, params });
   const tab = (name) => ({ name, within: routes.tabs });
   const profileTab = (name) => ({ name, params: { clientId }, within: routes.client });
@@ -90,6 +93,10 @@ export async function tourOf(all, caregiverId) {
     ],
     supervisor: [
       ...[routes.home, routes.agency].map(tab),
+      screen(routes.schedule),
+      screen(routes.shift, openShift),
+      screen(routes.shiftEditor, { ...openShift, andLater: true }),
+      screen(routes.shiftCover, openShift),
       screen(routes.openVisits, {}),
       screen(routes.timeCorrection, visit),
       screen(routes.pinFromPunch, key(visits.find(({ flags }) => flags?.includes('noPin')))),

@@ -3,8 +3,21 @@ import { expect, test } from 'vitest';
 import { HOUR } from '../calendar/days.js';
 import { visitsByShift } from './shift-visits.js';
 
-const shift = (id, from, to, more) => ({ id, clientId: 'eleanor', workerId: 'maria', startAt: from * HOUR, endAt: to * HOUR, ...more });
-const visit = (from, to, more) => ({ clientId: 'eleanor', userId: 'maria', inAt: from * HOUR, outAt: to && to * HOUR, ...more });
+const shift = (id, from, to, more) => ({
+  id,
+  clientId: 'eleanor',
+  workerId: 'maria',
+  startAt: from * HOUR,
+  endAt: to * HOUR,
+  ...more,
+});
+const visit = (from, to, more) => ({
+  clientId: 'eleanor',
+  userId: 'maria',
+  inAt: from * HOUR,
+  outAt: to && to * HOUR,
+  ...more,
+});
 const MORNING = shift('morning', 9, 13);
 const LOCATIONS = new Map([['room', { id: 'room', placeId: 'larkspur' }]]);
 
@@ -12,17 +25,37 @@ test.each([
   ['a visit that names no shift serves the one that it falls in', [MORNING], visit(9.5, 12), ['morning']],
   ['an early clock-in serves the coming shift', [MORNING], visit(8, null), ['morning']],
   ['a visit that ended before the shift serves none', [MORNING], visit(7.5, 8.5), []],
-  ['a visit that was left open does not serve the evening', [MORNING, shift('evening', 18, 20)], visit(9, null), ['morning']],
+  [
+    'a visit that was left open does not serve the evening',
+    [MORNING, shift('evening', 18, 20)],
+    visit(9, null),
+    ['morning'],
+  ],
   ['a stand-in serves the shift', [MORNING], visit(9, 13, { userId: 'ana' }), ['morning']],
-  ['of two shifts at once, she serves her own', [shift('ana', 9, 13, { workerId: 'ana' }), MORNING], visit(9, 13), ['morning']],
-  ['a visit serves the shift that it names, however late', [MORNING], visit(14, 16, { shiftId: 'morning' }), ['morning']],
+  [
+    'of two shifts at once, she serves her own',
+    [shift('ana', 9, 13, { workerId: 'ana' }), MORNING],
+    visit(9, 13),
+    ['morning'],
+  ],
+  [
+    'a visit serves the shift that it names, however late',
+    [MORNING],
+    visit(14, 16, { shiftId: 'morning' }),
+    ['morning'],
+  ],
   ['staying on serves her next shift too', [MORNING, shift('next', 13, 17)], visit(9, 17), ['morning', 'next']],
   ['ending late does not', [MORNING, shift('next', 13, 17)], visit(9, 13.2), ['morning']],
   ['corrected times count', [MORNING], visit(15, 16, { correctedInAt: 9 * HOUR }), ['morning']],
   ["another client's visit serves none", [MORNING], visit(9, 13, { clientId: 'walter', shiftId: 'morning' }), []],
   ['a removed visit serves none', [MORNING], visit(9, 13, { deleted: true }), []],
   ['a cancelled shift is not served', [{ ...MORNING, cancelled: true }], visit(9, 13, { shiftId: 'morning' }), []],
-  ['a visit to any resident serves the house', [{ ...MORNING, placeId: 'larkspur' }], visit(9, 13, { clientId: 'walter', locationId: 'room' }), ['morning']],
+  [
+    'a visit to any resident serves the house',
+    [{ ...MORNING, placeId: 'larkspur' }],
+    visit(9, 13, { clientId: 'walter', locationId: 'room' }),
+    ['morning'],
+  ],
 ])('%s', (name, shifts, one, served) => {
   expect([...visitsByShift(shifts, [one], LOCATIONS).keys()]).toEqual(served);
 });

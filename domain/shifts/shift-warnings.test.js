@@ -10,9 +10,23 @@ const agency = { timezone: 'America/Chicago', weekStart: 1 };
 const MONDAY = '2027-01-11';
 const at = (day, time) => instantOf(day, time, agency.timezone);
 const mapOf = (records) => new Map(records.map((record) => [record.id, record]));
-const member = (id, more) => ({ id, displayName: id, role: 'caregiver', active: true, clientIds: ['eleanor', 'walter'], ...more });
+const member = (id, more) => ({
+  id,
+  displayName: id,
+  role: 'caregiver',
+  active: true,
+  clientIds: ['eleanor', 'walter'],
+  ...more,
+});
 const pattern = (more) => ({
-  ...{ id: 'stored', createdAt: 0, clientId: 'eleanor', programId: 'north', locationId: 'eleanor-room', workerId: 'maria' },
+  ...{
+    id: 'stored',
+    createdAt: 0,
+    clientId: 'eleanor',
+    programId: 'north',
+    locationId: 'eleanor-room',
+    workerId: 'maria',
+  },
   ...{ startDate: MONDAY, weekdays: [1], start: '09:00', end: '13:00' },
   ...more,
 });
@@ -27,7 +41,11 @@ const scheduleOf = ({ users = [member('maria')], ...records }) =>
   );
 
 function warningsOn(fields, { plans = [], ...records } = {}) {
-  const { planned, around } = previewPlans([pattern(fields)], plans, { from: MONDAY, now: at(MONDAY, '06:00'), agency });
+  const { planned, around } = previewPlans([pattern(fields)], plans, {
+    from: MONDAY,
+    now: at(MONDAY, '06:00'),
+    agency,
+  });
 
   return summarizeWarnings(planned, scheduleOf({ shifts: around, ...records }));
 }
@@ -39,7 +57,12 @@ describe('before a shift is saved', () => {
     expect(warningsOn({}, walters({ startDate: '2027-02-01', everyWeeks: 4 }))).toMatchObject([
       { kind: 'workerBooked', shift: { day: '2027-02-01' }, other: { clientId: 'walter' }, count: 3 },
     ]);
-    expect(warningsOn({ endDate: MONDAY }, walters({ startDate: '2027-01-10', weekdays: [7], start: '22:00', end: '09:30' }))).toMatchObject([{ kind: 'workerBooked' }]);
+    expect(
+      warningsOn(
+        { endDate: MONDAY },
+        walters({ startDate: '2027-01-10', weekdays: [7], start: '22:00', end: '09:30' }),
+      ),
+    ).toMatchObject([{ kind: 'workerBooked' }]);
     expect(warningsOn({}, walters({ start: '13:00', end: '15:00' }))).toEqual([]);
     expect(warningsOn({}, walters({ cancelled: true }))).toEqual([]);
   });
@@ -54,15 +77,17 @@ describe('before a shift is saved', () => {
     const visit = (from, to) => ({ visits: [{ userId: 'maria', inAt: at(MONDAY, from), outAt: at(MONDAY, to) }] });
 
     expect(warningsOn(full, visit('09:00', '17:00'))).toEqual([]);
-    expect(warningsOn(full, visit('03:00', '05:00'))).toMatchObject([{ kind: 'overForty', week: MONDAY, ms: 42 * HOUR, count: 1 }]);
+    expect(warningsOn(full, visit('03:00', '05:00'))).toMatchObject([
+      { kind: 'overForty', week: MONDAY, ms: 42 * HOUR, count: 1 },
+    ]);
   });
 
   test("a night shift's hours after midnight count in the next work week", () => {
     const night = { startDate: '2027-01-17', endDate: '2027-01-17', weekdays: [7], start: '22:00', end: '06:00' };
 
-    expect(warningsOn(night, walters({ startDate: '2027-01-18', weekdays: [1, 2, 3, 4, 5], end: '17:00' }))).toMatchObject([
-      { kind: 'overForty', week: '2027-01-18', ms: 46 * HOUR },
-    ]);
+    expect(
+      warningsOn(night, walters({ startDate: '2027-01-18', weekdays: [1, 2, 3, 4, 5], end: '17:00' })),
+    ).toMatchObject([{ kind: 'overForty', week: '2027-01-18', ms: 46 * HOUR }]);
   });
 
   test('a credential counts through its last day, and a renewal replaces it', () => {
@@ -81,7 +106,14 @@ describe('before a shift is saved', () => {
   });
 
   test('a client who is away is pointed out, and a house once all are', () => {
-    const away = (...ids) => ({ holds: ids.map((clientId) => ({ clientId, kind: 'away', startAt: at(MONDAY, '12:00'), endAt: at('2027-01-19', '00:00') })) });
+    const away = (...ids) => ({
+      holds: ids.map((clientId) => ({
+        clientId,
+        kind: 'away',
+        startAt: at(MONDAY, '12:00'),
+        endAt: at('2027-01-19', '00:00'),
+      })),
+    });
 
     expect(warningsOn({}, away('eleanor'))).toMatchObject([{ kind: 'clientAway', count: 2 }]);
     expect(warningsOn({ placeId: 'house' }, away('eleanor'))).toEqual([]);
@@ -93,10 +125,21 @@ test('those who are free come first, then those who know the client, then those 
   const shiftOf = (fields) => shiftOn(pattern(fields), MONDAY, agency.timezone);
   const open = shiftOf({ workerId: null });
   const schedule = scheduleOf({
-    users: [...['busy', 'long', 'new', 'known'].map((id) => member(id)), member('outside', { clientIds: [] }), member('gone', { active: false })],
-    shifts: [open, shiftOf({ id: 'a', workerId: 'busy' }), shiftOf({ id: 'b', workerId: 'long', start: '14:00', end: '20:00' })],
+    users: [
+      ...['busy', 'long', 'new', 'known'].map((id) => member(id)),
+      member('outside', { clientIds: [] }),
+      member('gone', { active: false }),
+    ],
+    shifts: [
+      open,
+      shiftOf({ id: 'a', workerId: 'busy' }),
+      shiftOf({ id: 'b', workerId: 'long', start: '14:00', end: '20:00' }),
+    ],
   });
-  const visits = [{ userId: 'known', clientId: 'eleanor' }, { userId: 'new', clientId: 'walter' }];
+  const visits = [
+    { userId: 'known', clientId: 'eleanor' },
+    { userId: 'new', clientId: 'walter' },
+  ];
 
   expect(candidatesFor(open, schedule, visits)).toMatchObject([
     { id: 'known', isFree: true, visitCount: 1, weekMs: 4 * HOUR },

@@ -8,14 +8,62 @@ import { parseShiftId } from './shift-ids.js';
 import { CANCELLED_DAYS_SHOWN, shiftOn, shiftsBetween } from './shifts.js';
 
 test.each([
-  ["a Monday shift", {"start": "09:00", "end": "13:00", "weekdays": [1], "startDate": "2027-01-04"}, "2027-01-11", "America/Chicago", [1799679600000, 1799694000000]],
-  ["not on Tuesday", {"start": "09:00", "end": "13:00", "weekdays": [1], "startDate": "2027-01-04"}, "2027-01-12", "America/Chicago", null],
-  ["every other week, off", {"start": "09:00", "end": "13:00", "weekdays": [1], "startDate": "2027-01-04", "everyWeeks": 2}, "2027-01-11", "America/Chicago", null],
-  ["every other week, on", {"start": "09:00", "end": "13:00", "weekdays": [1], "startDate": "2027-01-04", "everyWeeks": 2}, "2027-01-18", "America/Chicago", [1800284400000, 1800298800000]],
-  ["every other weekend keeps its Sunday", {"start": "09:00", "end": "13:00", "weekdays": [6, 7], "startDate": "2027-01-09", "everyWeeks": 2}, "2027-01-10", "America/Chicago", [1799593200000, 1799607600000]],
-  ["the last night ends after the end date", {"start": "22:00", "end": "06:00", "weekdays": [1, 2, 3, 4, 5, 6, 7], "startDate": "2027-01-04", "endDate": "2027-01-11"}, "2027-01-11", "America/Chicago", [1799726400000, 1799755200000]],
-  ["the autumn night is nine hours", {"start": "22:00", "end": "06:00", "weekdays": [1, 2, 3, 4, 5, 6, 7], "startDate": "2027-01-04"}, "2027-11-06", "America/New_York", [1825552800000, 1825585200000]],
-  ["round the clock", {"start": "08:00", "end": "08:00", "weekdays": [1, 2, 3, 4, 5, 6, 7], "startDate": "2027-01-04"}, "2027-01-11", "America/Chicago", [1799676000000, 1799762400000]],
+  [
+    'a Monday shift',
+    { start: '09:00', end: '13:00', weekdays: [1], startDate: '2027-01-04' },
+    '2027-01-11',
+    'America/Chicago',
+    [1799679600000, 1799694000000],
+  ],
+  [
+    'not on Tuesday',
+    { start: '09:00', end: '13:00', weekdays: [1], startDate: '2027-01-04' },
+    '2027-01-12',
+    'America/Chicago',
+    null,
+  ],
+  [
+    'every other week, off',
+    { start: '09:00', end: '13:00', weekdays: [1], startDate: '2027-01-04', everyWeeks: 2 },
+    '2027-01-11',
+    'America/Chicago',
+    null,
+  ],
+  [
+    'every other week, on',
+    { start: '09:00', end: '13:00', weekdays: [1], startDate: '2027-01-04', everyWeeks: 2 },
+    '2027-01-18',
+    'America/Chicago',
+    [1800284400000, 1800298800000],
+  ],
+  [
+    'every other weekend keeps its Sunday',
+    { start: '09:00', end: '13:00', weekdays: [6, 7], startDate: '2027-01-09', everyWeeks: 2 },
+    '2027-01-10',
+    'America/Chicago',
+    [1799593200000, 1799607600000],
+  ],
+  [
+    'the last night ends after the end date',
+    { start: '22:00', end: '06:00', weekdays: [1, 2, 3, 4, 5, 6, 7], startDate: '2027-01-04', endDate: '2027-01-11' },
+    '2027-01-11',
+    'America/Chicago',
+    [1799726400000, 1799755200000],
+  ],
+  [
+    'the autumn night is nine hours',
+    { start: '22:00', end: '06:00', weekdays: [1, 2, 3, 4, 5, 6, 7], startDate: '2027-01-04' },
+    '2027-11-06',
+    'America/New_York',
+    [1825552800000, 1825585200000],
+  ],
+  [
+    'round the clock',
+    { start: '08:00', end: '08:00', weekdays: [1, 2, 3, 4, 5, 6, 7], startDate: '2027-01-04' },
+    '2027-01-11',
+    'America/Chicago',
+    [1799676000000, 1799762400000],
+  ],
 ])('%s', (name, pattern, day, timezone, expected) => {
   const shift = shiftOn({ id: 'pattern-1', ...pattern }, day, timezone);
 
@@ -46,7 +94,8 @@ describe('a change', () => {
 
   test('for later shifts keeps a stand-in, except on the day that it was made for', () => {
     const standIn = change(2, { workerId: 'ana' });
-    const later = (number) => change(number, { workerId: 'bo', start: '10:00' }, { andLater: true, arrives: at(0, '01:00') });
+    const later = (number) =>
+      change(number, { workerId: 'bo', start: '10:00' }, { andLater: true, arrives: at(0, '01:00') });
 
     expect(workers(standIn, later(1))).toEqual(['maria', 'bo', 'ana', 'bo']);
     expect(timeOf(shiftsOf([standIn, later(1)])[2].startAt, ZONE)).toBe('10:00');
@@ -57,7 +106,12 @@ describe('a change', () => {
     const arrives = at(1, '09:20');
 
     expect(workers(change(1, { workerId: 'ana' }, { arrives }))[1]).toBe('ana');
-    expect(workers(change(0, { workerId: 'ana' }, { arrives, andLater: true }))).toEqual(['maria', 'maria', 'ana', 'ana']);
+    expect(workers(change(0, { workerId: 'ana' }, { arrives, andLater: true }))).toEqual([
+      'maria',
+      'maria',
+      'ana',
+      'ana',
+    ]);
   });
 
   test('that is voided still holds for the shifts before then', () => {
@@ -69,7 +123,11 @@ describe('a change', () => {
   test('to every other week counts from its own day', () => {
     const changed = change(7, { weekdays: [1], everyWeeks: 2 }, { andLater: true });
 
-    expect(shiftsOf([changed], 36).slice(7).map((shift) => shift.day)).toEqual([day(7), day(21), day(35)]);
+    expect(
+      shiftsOf([changed], 36)
+        .slice(7)
+        .map((shift) => shift.day),
+    ).toEqual([day(7), day(21), day(35)]);
   });
 });
 
@@ -102,7 +160,15 @@ describe('whatever is changed and voided', () => {
     fc.record({ endDate: fc.option(fc.integer({ min: 9, max: 20 }).map(day)) }),
   );
   const changes = fc
-    .array(fc.tuple(fc.nat(9), fc.oneof(fc.tuple(terms, fc.boolean()), fc.tuple(repeatTerms, fc.constant(true))), hour, fc.option(fc.nat(99))), { maxLength: 8 })
+    .array(
+      fc.tuple(
+        fc.nat(9),
+        fc.oneof(fc.tuple(terms, fc.boolean()), fc.tuple(repeatTerms, fc.constant(true))),
+        hour,
+        fc.option(fc.nat(99)),
+      ),
+      { maxLength: 8 },
+    )
     .map((all) =>
       all.map(([number, [set, andLater], arrives, voidedAfter], index) =>
         change(number, set, {

@@ -47,7 +47,11 @@ test('a shift that moves to another day is planned there and cancelled here', ()
 test('a new shift must be still to come or under way', () => {
   const values = { ...newShiftValues({ day: MONDAY }), choice: CHOICE, start: '09:00', end: '13:00' };
   const firstAt = (time, typed) =>
-    firstShiftOf(patternFromForm({ ...values, ...typed }, KNOWN), { now: instantOf(MONDAY, time, timezone), today: MONDAY, timezone })?.day;
+    firstShiftOf(patternFromForm({ ...values, ...typed }, KNOWN), {
+      now: instantOf(MONDAY, time, timezone),
+      today: MONDAY,
+      timezone,
+    })?.day;
 
   expect([firstAt('12:59'), firstAt('13:00')]).toEqual([MONDAY, undefined]);
   expect(firstAt('13:00', { everyWeeks: 4, weekdays: [1] })).toBe('2027-02-08');

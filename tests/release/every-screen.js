@@ -53,6 +53,7 @@ export async function agencyWithEverything() {
   await agency.add('medOrders', { drugName: 'Lidocaine', prn: true, siteKind: 'patch', removeAfterHours: 12 });
   await agency.add('medAdmins', { prnReason: 'Back pain', site: 'leftLowerBack' }, at('09:00'));
   await addNoClockIn(agency, { day: agency.day(-2) });
+  await agency.add('shiftPlans', { start: '23:15', end: '23:45' }, at('00:00'));
 
   return agency;
 }
@@ -77,6 +78,11 @@ export const WAYS_IN = {
   [routes.openVisits]: taps(routes.home, /^Open over 16 h/),
   [routes.timeCorrection]: taps(routes.visit, /^Correct/),
   [routes.pinFromPunch]: taps(routes.clientVisits, /2:00.AM/, 'Correct the map pin'),
+
+  [routes.schedule]: taps(routes.agency, /^Schedule/),
+  [routes.shift]: taps(routes.schedule, /11:15.PM/),
+  [routes.shiftEditor]: taps(routes.schedule, 'Add shift'),
+  [routes.shiftCover]: taps(routes.shift, 'Choose a worker'),
 
   [routes.doseList]: taps(routes.home, 'Due, 2'),
   [routes.administration]: taps(routes.doseList, 'Lisinopril'),

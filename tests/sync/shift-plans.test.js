@@ -20,14 +20,21 @@ async function planned(fields, prepare) {
   const shiftsOn = async (phone) =>
     shiftsBetween(await plansOn(phone), { from: first, to: addDays(first, 2) }, world.server.agency.timezone);
 
-  await dana.create('shiftPlans', { ...world.sample('shiftPlans', 'eleanor'), ...workerTerms(world.staff.maria), ...fields });
+  await dana.create('shiftPlans', {
+    ...world.sample('shiftPlans', 'eleanor'),
+    ...workerTerms(world.staff.maria),
+    ...fields,
+  });
   await settle();
 
   return {
     ...{ world, dana, maria, settle, plansOn, shiftsOn },
     workersOn: async (phone) =>
-      (await shiftsOn(phone)).map(({ workerId, cancelled }) => (cancelled ? 'cancelled' : (workerId?.split('-').at(-1) ?? null))),
-    inReview: async () => (await world.all('alerts')).filter(({ status }) => status === 'open').flatMap(({ flags }) => flags),
+      (await shiftsOn(phone)).map(({ workerId, cancelled }) =>
+        cancelled ? 'cancelled' : (workerId?.split('-').at(-1) ?? null),
+      ),
+    inReview: async () =>
+      (await world.all('alerts')).filter(({ status }) => status === 'open').flatMap(({ flags }) => flags),
 
     async change(phone, number, terms, andLater) {
       const shift = (await shiftsOn(phone))[number];
@@ -36,7 +43,11 @@ async function planned(fields, prepare) {
     },
 
     async edit(entity, id, changes) {
-      await dana.edit(entity, (await dana.read(entity)).find((record) => record.id === id), changes);
+      await dana.edit(
+        entity,
+        (await dana.read(entity)).find((record) => record.id === id),
+        changes,
+      );
       await settle();
     },
   };
@@ -54,7 +65,10 @@ test('a change that was made offline leaves the shifts that have passed, and Rev
 
   for (const phone of [dana, maria]) expect(await workersOn(phone)).toEqual(['maria', 'maria', 'james']);
   expect(await inReview()).toEqual(['shiftPassed']);
-  expect((await plansOn(dana)).find(({ patternId }) => patternId).tooLateFor).toEqual([addDays(world.today(), -1), world.today()]);
+  expect((await plansOn(dana)).find(({ patternId }) => patternId).tooLateFor).toEqual([
+    addDays(world.today(), -1),
+    world.today(),
+  ]);
 });
 
 describe('two supervisors who cross', () => {
@@ -159,7 +173,9 @@ describe("a house's shifts", () => {
     await world.time.pass(10 * MINUTE);
 
     for (const phone of [maria, dana, await world.phoneOf('james')]) {
-      expect(await shiftsOn(phone)).toMatchObject(ids.map((shiftId) => ({ id: shiftId, clientId: 'walter', locationId: 'room' })));
+      expect(await shiftsOn(phone)).toMatchObject(
+        ids.map((shiftId) => ({ id: shiftId, clientId: 'walter', locationId: 'room' })),
+      );
       expect(await workersOn(phone)).toEqual(['maria', 'james', 'cancelled']);
     }
   });
@@ -181,7 +197,13 @@ test('plans that have ended are neither downloaded by a supervisor nor kept at h
   const ago = 60 * DAY;
   const old = world.sample('shiftPlans', 'eleanor', world.time.now() - ago);
 
-  await world.add([['shiftPlans', { ...old, endDate: old.startDate }], ['shiftPlans', { ...old, id: 'running' }]], ago);
+  await world.add(
+    [
+      ['shiftPlans', { ...old, endDate: old.startDate }],
+      ['shiftPlans', { ...old, id: 'running' }],
+    ],
+    ago,
+  );
 
   const [dana, maria] = [await world.phoneOf('dana'), await world.phoneOf('maria')];
   const stored = (await dana.stored()).filter(([entity]) => entity === 'shiftPlans');

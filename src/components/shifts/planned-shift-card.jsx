@@ -10,6 +10,7 @@ import { Row } from '#src/components/layout/row.jsx';
 import { SyncBadge } from '#src/components/sync-badge.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
+import { useStanding } from '#src/standing/use-standing.js';
 
 /**
  * One shift of the supervisor's week.
@@ -27,6 +28,8 @@ export function PlannedShiftCard({ shift, times, name, warnings, unsent, isToday
   const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
+  const standing = useStanding(unsent);
+  const [weekday, date] = [format.weekday(shift.day), Number(shift.day.slice(8))];
   const chips = shift.cancelled
     ? [{ label: t('shifts:cancelled'), icon: 'cancel' }]
     : [
@@ -37,15 +40,15 @@ export function PlannedShiftCard({ shift, times, name, warnings, unsent, isToday
   return (
     <Card
       contentStyle={styles.card}
-      label={[format.longDay(shift.day), times, name, ...chips.map(({ label }) => label)]}
+      label={[`${weekday} ${date}`, times, name, ...[...chips, standing].map((one) => one?.label)]}
       onPress={onPress}
     >
       <View style={[styles.date, isToday && styles.today]}>
         <Text color={isToday ? 'onEvening' : 'primary'} variant="caption">
-          {format.weekday(shift.day)}
+          {weekday}
         </Text>
         <Text tabular color={isToday ? 'onEvening' : 'primary'} variant="heading">
-          {Number(shift.day.slice(8))}
+          {date}
         </Text>
       </View>
       <Column grow gap="xs">
