@@ -9,6 +9,8 @@ export const isSameCode = (one, other) => codeKey(one) === codeKey(other);
 
 export const coversDay = ({ firstDay, lastDay }, day) => firstDay <= day && day <= lastDay;
 
+export const haveDayInCommon = (one, other) => one.firstDay <= other.lastDay && other.firstDay <= one.lastDay;
+
 /** A service code as claims write it, such as "T1019 U1 UN". */
 export const codeWithModifiers = ({ serviceCode, modifiers }) => [serviceCode, ...(modifiers ?? [])].join(' ');
 
@@ -39,7 +41,7 @@ export function authorizationFor({ serviceCode, day, groupModifier }, authorizat
 export const unitsUsed = ({ usedByDay, usedElsewhere }, day) =>
   (usedElsewhere ?? 0) + sum(Object.entries(usedByDay ?? {}).map(([used, units]) => (day && used >= day ? 0 : units)));
 
-export const unitsUsedIn = ({ usedByDay }, { from, to }) => sum(daysFrom(from, to).map((day) => usedByDay?.[day] ?? 0));
+export const unitsBetween = (byDay, { from, to }) => sum(daysFrom(from, to).map((day) => byDay?.[day] ?? 0));
 
 /** The units that the tighter of an authorization's limits has left as `day` begins. It is negative once they are passed. */
 export function unitsLeftBefore(authorization, day, weekStart) {
@@ -48,6 +50,6 @@ export function unitsLeftBefore(authorization, day, weekStart) {
 
   return Math.min(
     totalUnits ? totalUnits - unitsUsed(authorization, day) : Infinity,
-    weeklyUnits ? weeklyUnits - unitsUsedIn(authorization, weekSoFar) : Infinity,
+    weeklyUnits ? weeklyUnits - unitsBetween(authorization.usedByDay, weekSoFar) : Infinity,
   );
 }

@@ -1,5 +1,6 @@
 import clamp from 'lodash/clamp.js';
 import groupBy from 'lodash/groupBy.js';
+import mapValues from 'lodash/mapValues.js';
 import maxBy from 'lodash/maxBy.js';
 import orderBy from 'lodash/orderBy.js';
 import sortBy from 'lodash/sortBy.js';
@@ -162,3 +163,13 @@ export function withUnitsOver(lines, weekStart) {
     return { ...line, unitsOver: clamp(used - unitsLeftBefore(authorization, day, weekStart), 0, units) };
   });
 }
+
+/** The units that these lines bill to one authorization on each day. */
+export const unitsByDay = (lines, { id }) =>
+  mapValues(
+    groupBy(
+      lines.filter(({ authorization }) => authorization?.id === id),
+      'day',
+    ),
+    (ofDay) => sumBy(ofDay, 'units'),
+  );

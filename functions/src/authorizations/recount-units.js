@@ -1,13 +1,10 @@
-import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
-import mapValues from 'lodash/mapValues.js';
 import pickBy from 'lodash/pickBy.js';
-import sumBy from 'lodash/sumBy.js';
 import uniq from 'lodash/uniq.js';
 import uniqBy from 'lodash/uniqBy.js';
 
-import { coversDay } from '../../../domain/authorizations/authorizations.js';
-import { billingLines, minutesBeforeVisit } from '../../../domain/authorizations/billing-lines.js';
+import { coversDay, haveDayInCommon } from '../../../domain/authorizations/authorizations.js';
+import { billingLines, minutesBeforeVisit, unitsByDay } from '../../../domain/authorizations/billing-lines.js';
 import { isRoundedByDay } from '../../../domain/authorizations/units.js';
 import { daysBetween, monthOf } from '../../../domain/calendar/days.js';
 import { careGiven, careOf } from '../../../domain/groups/care.js';
@@ -25,7 +22,7 @@ export async function findAuthorizations(unit, { clientId, from, to }) {
     ['clientId', '==', clientId],
   ]);
 
-  return found.filter(({ firstDay, lastDay }) => firstDay <= to && lastDay >= from);
+  return found.filter((one) => haveDayInCommon(one, { firstDay: from, lastDay: to }));
 }
 
 // The visits in which a client can have had care in a period, with the attendances of everyone who was at them.
@@ -70,13 +67,14 @@ export async function recountUnits(unit, wanted, annotate) {
   const care = careGiven(records, { timezone }).filter(isWanted);
   const programIds = uniq(care.map(({ programId }) => programId));
   const programs = keyBy(await Promise.all(programIds.map((id) => unit.get('programs', id))), 'id');
-  const lines = groupBy(billingLines(care, { programs, authorizations }), 'authorization.id');
+  const lines = billingLines(care, { programs, authorizations });
 
   for (const authorization of authorizations) {
-    const counted = mapValues(groupBy(lines[authorization.id], 'day'), (ofDay) => sumBy(ofDay, 'units'));
     const kept = pickBy(authorization.usedByDay, (units, day) => !isInPeriod(day) && coversDay(authorization, day));
 
-    await annotate(unit, 'authorizations', authorization, { usedByDay: { ...kept, ...counted } });
+    await annotate(unit, 'authorizations', authorization, {
+      usedByDay: { ...kept, ...unitsByDay(lines, authorization) },
+    });
   }
 
   for (const visit of clientVisits(records.visits, records.attendances)) {

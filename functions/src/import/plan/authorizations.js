@@ -1,5 +1,6 @@
 import omit from 'lodash/omit.js';
 
+import { haveDayInCommon } from '../../../../domain/authorizations/authorizations.js';
 import { changedFields } from '../../../../domain/records/revisions.js';
 import { foldName } from '../../../../domain/typing/fold-text.js';
 import { ImportProblem } from '../problems.js';
@@ -10,8 +11,6 @@ import { indexBy } from './index-by.js';
 // One number can cover several services, and can be used again for a later period. Excel drops its leading zeros.
 const keyOf = ({ clientId, authorizationNo, serviceCode, modifiers }) =>
   JSON.stringify([clientId, foldName(authorizationNo).replace(/^0+/, ''), foldName(serviceCode), modifiers.toSorted()]);
-
-const overlap = (one, other) => one.firstDay <= other.lastDay && other.firstDay <= one.lastDay;
 
 /**
  * Matches listed authorizations to the stored ones. A row with a stored one's number, code and modifiers amends it if their
@@ -28,12 +27,12 @@ export function matchAuthorizations({ stored, clients, personOf, whyLeftOut, lea
     const person = personOf({ recordNo: recordNoOf(described) });
     const fields = { ...listed, clientId: person.id };
     const key = keyOf(fields);
-    const matches = storedWithKey(key).filter((one) => overlap(one, fields));
+    const matches = storedWithKey(key).filter((one) => haveDayInCommon(one, fields));
     const before = matches.find(({ deleted }) => !deleted);
     const id = before?.id ?? stableId('authorization', key, fields.firstDay, fields.lastDay);
     const steps = (person.authorizationSteps ??= []);
     const earlier = steps.find(
-      (step) => step.id === id || (keyOf(step.fields) === key && overlap(step.fields, fields)),
+      (step) => step.id === id || (keyOf(step.fields) === key && haveDayInCommon(step.fields, fields)),
     );
     const [differing] = earlier ? changedFields(earlier.fields, omit(fields, 'modifiers')) : [];
 

@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+import { modifier, ROUNDED_PER, UNIT_LENGTHS } from '#domain/authorizations/schemas.js';
+import { instantOf } from '#domain/calendar/days.js';
+import { day } from '#domain/records/fields.js';
+import { optional, requiredWhen } from '#src/forms/schema.js';
+
+export const GROUP_SIZES = [2, 3, 4, 5, 6];
+export const REACHES = ['fromDay', 'allVisits'];
+
+export const modifierField = (size) => `modifierOf${size}`;
+
+const typedModifier = optional(z.string().trim().toUpperCase().pipe(modifier));
+
+export const serviceRuleFormSchema = z
+  .object({
+    unitLength: z.enum(UNIT_LENGTHS),
+    roundedPer: z.enum(ROUNDED_PER),
+    ...Object.fromEntries(GROUP_SIZES.map((size) => [modifierField(size), typedModifier])),
+    reach: z.enum(REACHES, 'validation:required'),
+    firstDay: optional(day),
+  })
+  .check(requiredWhen('firstDay', ({ reach }) => reach === 'fromDay'));
+
+/** `reach` has no default, since either choice can be wrong for what was already billed. */
+export const serviceRuleDefaults = ({ unitLength, roundedPer, groupModifiers }, today) => ({
+  unitLength,
+  roundedPer,
+  ...Object.fromEntries(
+    GROUP_SIZES.map((size) => [
+      modifierField(size),
+      groupModifiers.find((group) => group.size === size)?.modifier ?? '',
+    ]),
+  ),
+  reach: null,
+  firstDay: today,
+});
+
+/** @returns {import('#domain/authorizations/schemas.js').ServiceRule} */
+export const serviceRuleFromForm = (values, code, timezone) => ({
+  code,
+  appliesAt: values.reach === 'fromDay' ? instantOf(values.firstDay, '00:00', timezone) : null,
+  unitLength: values.unitLength,
+  roundedPer: values.roundedPer,
+  groupModifiers: GROUP_SIZES.map((size) => ({ size, modifier: values[modifierField(size)] })).filter(
+    (group) => group.modifier,
+  ),
+});

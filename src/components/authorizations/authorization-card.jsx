@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { codeWithModifiers, coversDay } from '#domain/authorizations/authorizations.js';
+import { nameWithCode } from '#domain/clients/service-names.js';
+import { balanceLines } from '#src/authorizations/authorization-words.js';
+import { useClientServices } from '#src/authorizations/use-client-services.js';
+import { Card } from '#src/components/card.jsx';
+import { Chip } from '#src/components/chip.jsx';
+import { Column } from '#src/components/layout/column.jsx';
+import { Row } from '#src/components/layout/row.jsx';
+import { SyncBadge } from '#src/components/sync-badge.jsx';
+import { Text } from '#src/components/text.jsx';
+import { useAccount } from '#src/hooks/use-account.js';
+import { useFormat } from '#src/hooks/use-format.js';
+import { useToday } from '#src/hooks/use-today.js';
+import { joinWithDots } from '#src/i18n/join-with-dots.js';
+import { routes } from '#src/navigation/routes.js';
+
+import { UnitBalance } from './unit-balance.jsx';
+
+function statusOf(t, format, { authorization: { firstDay, lastDay }, runsOut }, today) {
+  if (lastDay < today) return { label: t('authorizations:status.ended') };
+  if (runsOut) {
+    const label = t(`authorizations:status.${runsOut.cause}`, { date: format.date(runsOut.day) });
+
+    return { label, icon: 'calendar-alert', tone: runsOut.cause === 'used' ? 'danger' : 'warning' };
+  }
+
+  return firstDay > today ? { label: t('authorizations:status.notBegun'), tone: 'primary' } : null;
+}
+
+/** @param {{ outlook: import('#domain/authorizations/outlook.js').Outlook }} props */
+export function AuthorizationCard({ outlook }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const today = useToday();
+  const { isSupervisor } = useAccount();
+  const { authorization, total, week } = outlook;
+  const { id, clientId, payer, authorizationNo, firstDay, lastDay, sync, receivedAt } = authorization;
+  const { name, unitLength, isOffered } = useClientServices(clientId).serviceOf(authorization.serviceCode);
+  const title = nameWithCode(name, codeWithModifiers(authorization));
+  const details = [
+    joinWithDots([payer, authorizationNo, t(`authorizations:unitIs.${unitLength}`)]),
+    joinWithDots([
+      `${format.date(firstDay)} – ${format.date(lastDay)}`,
+      week && !coversDay(authorization, today) && t('authorizations:aWeek', { count: week.limit }),
+    ]),
+  ];
+  const status = statusOf(t, format, outlook, today);
+  // Only the server knows all the visits that a new authorization covers.
+  const isCounted = receivedAt != null;
+  const balances = Object.entries({ total, week: coversDay(authorization, today) && week }).filter(
+    ([, balance]) => balance && isCounted,
+  );
+  const remark =
+    (!isCounted && t('authorizations:notCounted')) ||
+    (isSupervisor && !isOffered && lastDay >= today && t('authorizations:notOffered'));
+
+  return (
+    <Card
+      label={[
+        title,
+        ...details,
+        ...balances.flatMap(([period, balance]) => balanceLines(t, balance, period)),
+        status?.label,
+        remark,
+      ]}
+      onPress={isSupervisor ? () => navigation.navigate(routes.authorizationEditor, { clientId, id }) : undefined}
+    >
+      <Column gap="xs">
+        <Text variant="heading">{title}</Text>
+        {details.map((line) => (
+          <Text key={line} variant="detail">
+            {line}
+          </Text>
+        ))}
+      </Column>
+      {balances.map(([period, balance]) => (
+        <UnitBalance key={period} balance={balance} period={period} />
+      ))}
+      {remark ? <Text color="warning">{remark}</Text> : null}
+      {status || sync ? (
+        <Row wrap>
+          {status && isCounted ? <Chip {...status} /> : null}
+          {sync ? <SyncBadge record={authorization} /> : null}
+        </Row>
+      ) : null}
+    </Card>
+  );
+}

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { unitWarningText } from '#src/authorizations/authorization-words.js';
+import { useVisitWarning } from '#src/authorizations/use-visit-warning.js';
+import { Notice } from '#src/components/notice.jsx';
+import { useAccount } from '#src/hooks/use-account.js';
+import { useFormat } from '#src/hooks/use-format.js';
+
+/**
+ * Warns before and during a visit that its units may not be paid for.
+ *
+ * @param {object} props
+ * @param {{ clientId, programId, serviceCode, day? }} props.service A visit, or what is chosen for one.
+ * @param {string} [props.name] The client's name, where the screen is about several.
+ */
+export function UnitsNotice({ service, name }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { isSupervisor } = useAccount();
+  const warning = useVisitWarning(service);
+
+  if (!warning) return null;
+
+  const text = unitWarningText(t, format, warning);
+
+  return (
+    <Notice
+      message={t(isSupervisor ? 'authorizations:advice.supervisor' : 'authorizations:advice.caregiver')}
+      title={name ? `${name}: ${text}` : text}
+      tone="warning"
+    />
+  );
+}
