@@ -11,6 +11,8 @@ export const authorizationEntities = {
     ...carePlan,
     schema: authorizationSchema,
     sinceFormat: 2,
+    // A supervisor's phone downloads a client's ended authorizations when she opens that client.
+    agencyDays: 0,
     endsAt: ({ lastDay }) => Date.parse(lastDay) + LIVE_AFTER_END,
     describe: (authorization) => ({ what: authorizationName(authorization) }),
   },

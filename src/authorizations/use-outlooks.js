@@ -1,7 +1,8 @@
 import max from 'lodash/max.js';
 import min from 'lodash/min.js';
 import orderBy from 'lodash/orderBy.js';
-import { useMemo } from 'react';
+import uniqBy from 'lodash/uniqBy.js';
+import { useCallback, useMemo } from 'react';
 
 import { billingLines } from '#domain/authorizations/billing-lines.js';
 import { outlookOf } from '#domain/authorizations/outlook.js';
@@ -9,87 +10,108 @@ import { scheduledCare } from '#domain/authorizations/scheduled-care.js';
 import { addDays, dayOf, MINUTE } from '#domain/calendar/days.js';
 import { careGiven } from '#domain/groups/care.js';
 import { entities } from '#domain/records/registry.js';
+import { WEEKS_CHECKED } from '#domain/shifts/plan-preview.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { every, useNow } from '#src/hooks/use-now.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
 import { jointState, useRecords } from '#src/hooks/use-records.js';
 import { useShiftPlans } from '#src/shifts/use-shifts.js';
 
-// The schedule is counted at least this far ahead, to notice shifts after an authorization's end, and no further than that.
-const LEAST_DAYS_AHEAD = 28;
+// An authorization without a real end, such as one until 2099, has its schedule counted this far ahead.
 const MOST_DAYS_AHEAD = 731;
-
-const NO_PLANS = [];
 
 // The server counts a visit once it has its end.
 const isUncounted = ({ sync, outReceivedAt, correctedOutAt }) =>
   sync === 'pending' && outReceivedAt == null && correctedOutAt == null;
 
-/**
- * Each of a client's authorizations as an Outlook, latest first, with the billing lines of her `scheduled` shifts and the state
- * that `useRecords` gives. `draftPlans` count as if they were saved. For a client without one, it reads nothing more.
- */
-export function useOutlooks(clientId, draftPlans = NO_PLANS) {
+// What this phone knows beyond the server's totals: its own unsent `care`, and the client's `visits` since yesterday.
+function useLatestVisits(clientId, today) {
   const { user, agency } = useAccount();
-  const { timezone, weekStart } = agency;
+  const to = addDays(today, 1);
+  const own = useRecords(
+    'visits',
+    clientId && { userId: user.id, from: addDays(today, 1 - entities.visits.keepDays), to },
+  ).records;
+  const summaries = useRecords('visitSummaries', clientId && { clientId, from: addDays(today, -1), to }).records;
+  const unsent = useMemo(() => own.filter(isUncounted), [own]);
+  const days = unsent.map(({ day }) => day);
+  const attendances = useRecords('attendances', days.length > 0 ? { from: min(days), to: max(days) } : null).records;
+
+  return useMemo(
+    () => ({
+      care: careGiven({ visits: unsent, attendances }, agency),
+      // A visit whose clock-out is unsent is still open in its summary.
+      visits: uniqBy([...unsent, ...summaries], 'id'),
+    }),
+    [unsent, summaries, attendances, agency],
+  );
+}
+
+/**
+ * Gives `lookAhead(clientId, draftPlans)`, which has each of that client's authorizations as an Outlook, latest first, and the
+ * billing lines of her `scheduled` shifts. Draft plans count as if they were saved. `withHousemates` lets it answer for other
+ * clients than `clientId`. Where there is no authorization, nothing more is read.
+ */
+export function useLookAhead(clientId, { withHousemates = false } = {}) {
+  const { timezone, weekStart } = useAccount().agency;
   const now = useNow(every(15 * MINUTE));
   const today = dayOf(now, timezone);
-  const stored = useRecords('authorizations', clientId ? { clientId } : null);
-  const authorizations = stored.records;
-  const hasAny = authorizations.length > 0;
-  const ifAny = (query) => (hasAny ? query : null);
-  const kept = { from: addDays(today, 1 - entities.visits.keepDays), to: addDays(today, 1) };
-  const plans = useShiftPlans(ifAny(today));
-  const summaries = useRecords('visitSummaries', ifAny({ clientId, from: addDays(today, -1), to: today }));
-  const { records: ownVisits } = useRecords('visits', ifAny({ userId: user.id, ...kept }));
-  const unsentDays = ownVisits.filter(isUncounted).map(({ day }) => day);
-  const { records: attendances } = useRecords(
-    'attendances',
-    unsentDays.length > 0 ? { from: min(unsentDays), to: max(unsentDays) } : null,
-  );
-  const { records: locations } = useRecords('locations', ifAny({}));
+  const query = withHousemates ? { current: true } : { clientId };
+  const stored = useRecords('authorizations', clientId ? query : null);
+  const hasAny = stored.records.length > 0;
+  const plans = useShiftPlans(hasAny ? today : null);
+  const { care, visits } = useLatestVisits(hasAny ? clientId : null, today);
+  const locations = useRecords('locations', hasAny ? {} : null).records;
   const clientsById = useRecordsById('clients');
   const programsById = useRecordsById('programs');
 
-  const counted = useMemo(() => {
-    if (authorizations.length === 0) return { outlooks: [], scheduled: [] };
+  const lookAhead = useCallback(
+    (id, draftPlans = []) => {
+      const authorizations = orderBy(
+        stored.records.filter((one) => one.clientId === id),
+        ['lastDay', 'serviceCode'],
+        ['desc', 'asc'],
+      );
 
-    const lastDays = [addDays(today, LEAST_DAYS_AHEAD), ...authorizations.map(({ lastDay }) => lastDay)];
-    const to = min([max(lastDays), addDays(today, MOST_DAYS_AHEAD)]);
-    const linesOf = (care) => billingLines(care, { programs: Object.fromEntries(programsById), authorizations });
-    const unsentVisits = ownVisits.filter(isUncounted);
-    // A visit whose clock-out is unsent is still open in its summary.
-    const visits = [
-      ...summaries.records.filter(({ id }) => !unsentVisits.some((visit) => visit.id === id)),
-      ...unsentVisits,
-    ];
-    const planned = { plans: [...plans.records, ...draftPlans], locations, clientsById, visits };
-    const lines = {
-      unsent: linesOf(careGiven({ visits: unsentVisits, attendances }, { timezone })),
-      scheduled: linesOf(scheduledCare({ clientId, to }, planned, { now, timezone })),
-    };
-    const latestFirst = orderBy(authorizations, ['lastDay', 'serviceCode'], ['desc', 'asc']);
+      if (authorizations.length === 0) return { outlooks: [], scheduled: [] };
 
-    return {
-      scheduled: lines.scheduled,
-      outlooks: latestFirst.map((one) => outlookOf(one, lines, { today, weekStart })),
-    };
-  }, [
-    attendances,
-    authorizations,
-    clientId,
-    clientsById,
-    draftPlans,
-    locations,
-    now,
-    ownVisits,
-    plans.records,
-    programsById,
-    summaries.records,
-    timezone,
-    today,
-    weekStart,
-  ]);
+      const to = min([
+        max([addDays(today, WEEKS_CHECKED * 7), authorizations[0].lastDay]),
+        addDays(today, MOST_DAYS_AHEAD),
+      ]);
+      const linesOf = (some) => billingLines(some, { programs: Object.fromEntries(programsById), authorizations });
+      const known = { plans: [...plans.records, ...draftPlans], locations, clientsById, visits };
+      const lines = {
+        unsent: linesOf(care),
+        scheduled: linesOf(scheduledCare({ clientId: id, to }, known, { now, timezone })),
+      };
 
-  return { ...counted, ...jointState([stored, plans]) };
+      return {
+        scheduled: lines.scheduled,
+        outlooks: authorizations.map((one) => outlookOf(one, lines, { today, weekStart })),
+      };
+    },
+    [
+      stored.records,
+      plans.records,
+      care,
+      visits,
+      locations,
+      clientsById,
+      programsById,
+      now,
+      today,
+      timezone,
+      weekStart,
+    ],
+  );
+
+  return { lookAhead, scheduleComplete: plans.complete, ...jointState([stored, plans]) };
+}
+
+/** A client's `outlooks`, with the state that `useRecords` gives. Without `scheduleComplete`, their figures may be too low. */
+export function useOutlooks(clientId) {
+  const { lookAhead, ...state } = useLookAhead(clientId);
+
+  return { outlooks: useMemo(() => lookAhead(clientId).outlooks, [lookAhead, clientId]), ...state };
 }

@@ -36,7 +36,7 @@ export function AuthorizationsScreen({ navigation, route }) {
     <Screen subtitle={useClientName(clientId)} title={t('authorizations:title')}>
       {isSupervisor ? <AddBar title={t('authorizations:add')} onPress={() => edit()} /> : null}
       <AuthorizationList outlooks={outlooks} result={result} />
-      {isEmpty && !result.complete ? <NotDownloaded downloading={result.downloading} /> : null}
+      {!result.complete && result.scheduleComplete ? <NotDownloaded downloading={result.downloading} /> : null}
       {isEmpty && result.complete ? (
         <EmptyState
           action={isSupervisor ? importAction : undefined}

@@ -7,12 +7,12 @@ import { useOnline } from '#src/hooks/use-sync-status.js';
 import { AuthorizationCard } from './authorization-card.jsx';
 
 /** Cards for these outlooks. `result` is what `useOutlooks` gave. */
-export function AuthorizationList({ outlooks, result: { loading, complete, downloading } }) {
+export function AuthorizationList({ outlooks, result: { loading, scheduleComplete, downloading } }) {
   const { t } = useTranslation();
   const online = useOnline();
 
   if (loading || outlooks.length === 0) return null;
-  if (!complete) return <NotDownloaded downloading={downloading} />;
+  if (!scheduleComplete) return <NotDownloaded downloading={downloading} />;
 
   return (
     <>

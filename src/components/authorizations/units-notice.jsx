@@ -11,9 +11,8 @@ import { useFormat } from '#src/hooks/use-format.js';
  *
  * @param {object} props
  * @param {{ clientId, programId, serviceCode, day? }} props.service A visit, or what is chosen for one.
- * @param {string} [props.name] The client's name, where the screen is about several.
  */
-export function UnitsNotice({ service, name }) {
+export function UnitsNotice({ service }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { isSupervisor } = useAccount();
@@ -21,12 +20,10 @@ export function UnitsNotice({ service, name }) {
 
   if (!warning) return null;
 
-  const text = unitWarningText(t, format, warning);
-
   return (
     <Notice
       message={t(isSupervisor ? 'authorizations:advice.supervisor' : 'authorizations:advice.caregiver')}
-      title={name ? `${name}: ${text}` : text}
+      title={unitWarningText(t, format, warning)}
       tone="warning"
     />
   );
