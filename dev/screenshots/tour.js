@@ -126,6 +126,9 @@ export async function tourOf(all, caregiverId) {
       screen(routes.locationEditor, key(hers(locations)[0])),
       screen(routes.programs),
       screen(routes.programEditor, key(programs[0])),
+      screen(routes.serviceRuleEditor, { id: programs[0].id, code: programs[0].serviceCodes[0] }),
+      screen(routes.authorizations, { clientId: 'walter' }),
+      screen(routes.authorizationEditor, { clientId: 'walter' }),
       screen(routes.review),
       screen(routes.reviewItem, {
         ids: [alerts.find(({ entity, status }) => entity === 'timeRequests' && status === 'open').id],

@@ -15,7 +15,7 @@ export const daysAround = ({ from, to }, weekStart) => ({
 
 /**
  * What saving some plans now would lead to: the `planned` shifts that they make or change, and the shifts `around` them, which
- * are those of the same client and workers.
+ * are those of the same client and workers. `added` has the plans as if they were saved.
  *
  * @param {object[]} proposed The fields of the new plans, all for one client or house.
  * @param {object[]} plans The stored ones.
@@ -38,5 +38,5 @@ export function previewPlans(proposed, plans, { from, now, agency: { timezone, w
     ({ clientId, workerId }) => clientId === added[0]?.clientId || workerIds.includes(workerId),
   );
 
-  return { planned, around: shiftsBetween(ofPatterns(bearing), daysAround(period, weekStart), timezone) };
+  return { added, planned, around: shiftsBetween(ofPatterns(bearing), daysAround(period, weekStart), timezone) };
 }

@@ -3,16 +3,13 @@ import sumBy from 'lodash/sumBy.js';
 import union from 'lodash/union.js';
 
 import { billedMinutes, UNIT_MINUTES, unitsOfVisit, visitUnitRule } from '../authorizations/units.js';
-import { setUpAsOf, waiverOn } from '../clients/past-set-up.js';
+import { waiverOn } from '../clients/past-set-up.js';
 import { lengthOf, segmentsOf } from '../groups/care.js';
 import { isOfVisit, wasPresent } from '../groups/client-visits.js';
-import { isClockedIn, startDay, visitSpan } from '../visits/visit-span.js';
+import { isClockedIn, startDay } from '../visits/visit-span.js';
 
 /** The time that a ClientVisit's notes may bill. An open visit offers its length so far, unless it looks forgotten. */
 export const billableTime = (visit, now) => lengthOf(segmentsOf(visit, now));
-
-/** The rounding rule for units that the program had when the visit began. */
-export const roundingOf = (visit, program) => setUpAsOf(program, visitSpan(visit).start)?.rounding ?? 'started';
 
 // The service codes that a visit's notes may bill. Where there are none, any code may be typed.
 export const billableCodes = (visit, program) => union([visit?.serviceCode], program?.serviceCodes).filter(Boolean);

@@ -87,6 +87,9 @@ export const routes = {
   waiverNoteEditor: 'WaiverNoteEditor', // { clientId, visitId?, day? }, or { clientId, id, day } for an unsent note
   waiverAddendum: 'WaiverAddendum', // { clientId, id, day }: the note
   waiverCorrection: 'WaiverCorrection', // { clientId, id, day }: the note
+  authorizations: 'Authorizations', // { clientId }
+  authorizationEditor: 'AuthorizationEditor', // { clientId, id }, or { clientId, serviceCode?, day? } for a new one
+  serviceRuleEditor: 'ServiceRuleEditor', // { id, code }: the program and one of its service codes
 
   clientEditor: 'ClientEditor', // { id? }
   locationEditor: 'LocationEditor', // { clientId, id? }

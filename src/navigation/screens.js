@@ -3,6 +3,7 @@ import sortBy from 'lodash/sortBy.js';
 import { routes } from './routes.js';
 import { aboutScreens } from './screens/about.js';
 import { agencyScreens } from './screens/agency.js';
+import { authorizationsScreens } from './screens/authorizations.js';
 import { behaviorScreens } from './screens/behavior.js';
 import { clientsScreens } from './screens/clients.js';
 import { draftsScreens } from './screens/drafts.js';
@@ -38,6 +39,7 @@ const screens = sortBy(
   [
     aboutScreens,
     agencyScreens,
+    authorizationsScreens,
     behaviorScreens,
     clientsScreens,
     draftsScreens,

@@ -47,7 +47,7 @@ export const recordScreens = {
   attendances: ({ visitId, day }) => [routes.group, { id: visitId, day }],
   timeEntries: ownScreen(routes.timeEntry),
   waiverNotes: ownScreen(routes.waiverNote),
-  authorizations: ({ clientId }) => [routes.client, { clientId }],
+  authorizations: ownScreen(routes.authorizationEditor),
 
   notes: profileTab(routes.clientNotes),
   addenda: ({ medAdminId, waiverNoteId, day, clientId }) => [

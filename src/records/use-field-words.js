@@ -6,6 +6,7 @@ import { STEP_FIELDS } from '#domain/protocols/protocols.js';
 import { feetIn } from '#domain/visits/feet-and-miles.js';
 import { WHEREABOUTS_FIELDS } from '#domain/visits/whereabouts.js';
 import { contactLine, riskLabels } from '#src/about/about-words.js';
+import { serviceRuleText } from '#src/authorizations/authorization-words.js';
 import { partyLabel } from '#src/events/event-words.js';
 import { staysLabel } from '#src/groups/group-words.js';
 import { useFormat } from '#src/hooks/use-format.js';
@@ -17,7 +18,7 @@ import { readingLabel } from '#src/readings/reading-words.js';
 import { daysLabel } from '#src/tasks/task-words.js';
 import { useCredentialWords } from '#src/team/use-credential-words.js';
 
-const DAY_FIELDS = ['startDate', 'endDate', 'dob', 'waiverStart', 'waiverEnd', 'from', 'to'];
+const DAY_FIELDS = ['startDate', 'endDate', 'dob', 'waiverStart', 'waiverEnd', 'firstDay', 'lastDay', 'from', 'to'];
 const CHOICE_FIELDS = [
   'status',
   'result',
@@ -77,6 +78,8 @@ export function useFieldWords() {
     if (field === 'risks') return riskLabels(t, { risks: value }).join(', ');
     if (field === 'diagnoses' || field === 'otherRisks') return value.join('\n');
     if (field === 'credential') return `${value.name}\n${credentialWords.dates(value)}`;
+    if (field === 'serviceRules')
+      return value.map((rule) => `${rule.code}: ${serviceRuleText(t, format, rule)}`).join('\n');
     if (field === 'serviceNames') return value.map(({ code, name }) => `${code}: ${name}`).join('\n');
     if (field === 'overtimeRules') return overtimeRulesText(t, format, value);
     if (field === 'interruptions')

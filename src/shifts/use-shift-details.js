@@ -5,6 +5,7 @@ import { isSingle } from '#domain/shifts/shift-changes.js';
 import { parseShiftId } from '#domain/shifts/shift-ids.js';
 import { visitsByShift } from '#domain/shifts/shift-visits.js';
 import { warningsOf } from '#domain/shifts/shift-warnings.js';
+import { useScheduleUnitWarnings } from '#src/authorizations/use-schedule-warnings.js';
 import { useNow } from '#src/hooks/use-now.js';
 
 import { useSchedule } from './use-schedule.js';
@@ -22,6 +23,10 @@ export function useShiftDetails(shiftId) {
   const isAhead = useNow() < shift?.endAt;
   const { shifts, visits, schedule } = useSchedule(shift && { from: shift.day, to: shift.day });
   const served = useMemo(() => visitsByShift(shifts, visits, schedule.locations), [shifts, visits, schedule]);
+  const ofUnits = useScheduleUnitWarnings(
+    useMemo(() => (isAhead ? [shift] : []), [isAhead, shift]),
+    schedule,
+  );
   const bearing = allPlans.filter(
     ({ onlyThisDay, startDate }) => !onlyThisDay || startDate === parseShiftId(shiftId).day,
   );
@@ -30,7 +35,7 @@ export function useShiftDetails(shiftId) {
   return {
     ...found,
     isAhead,
-    warnings: isAhead ? warningsOf(shift, schedule).map(sentence) : [],
+    warnings: isAhead ? [...warningsOf(shift, schedule).map(sentence), ...ofUnits] : [],
     visits: served.get(shiftId) ?? [],
     clientIds: shift ? schedule.clientIdsOf(shift) : [],
     history: sortBy(bearing, [({ firstReceivedAt }) => firstReceivedAt ?? Infinity, 'createdAt'])

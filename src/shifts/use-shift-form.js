@@ -10,6 +10,7 @@ import { clientIdsOf } from '#domain/shifts/houses.js';
 import { daysAround, previewPlans } from '#domain/shifts/plan-preview.js';
 import { summarizeWarnings } from '#domain/shifts/shift-warnings.js';
 import { completeChoice } from '#domain/visits/visit-choice.js';
+import { useScheduleUnitWarnings } from '#src/authorizations/use-schedule-warnings.js';
 import { useConfirm } from '#src/confirm/use-confirm.js';
 import { useAppForm } from '#src/forms/use-app-form.js';
 import { useAccount } from '#src/hooks/use-account.js';
@@ -66,14 +67,15 @@ function usePreview({ proposed, first }) {
   const { sentence } = useWarningWords();
   const from = max([proposed?.[0]?.startDate, addDays(today, -1)]);
   const plans = useShiftPlans(from);
-  const { planned, around } = useMemo(
+  const { added, planned, around } = useMemo(
     () => (proposed ? previewPlans(proposed, plans.records, { from, now, agency }) : NOTHING_PLANNED),
     [proposed, plans.records, from, now, agency],
   );
   const known = useScheduleOf(around, first && daysAround({ from, to: first.day }, agency.weekStart));
   const warnings = useMemo(() => summarizeWarnings(planned, known.schedule), [planned, known.schedule]);
+  const ofUnits = useScheduleUnitWarnings(planned, known.schedule, added);
 
-  return { planned, warnings: warnings.map(sentence), ...jointState([plans, known]) };
+  return { planned, warnings: [...warnings.map(sentence), ...ofUnits], ...jointState([plans, known]) };
 }
 
 /**

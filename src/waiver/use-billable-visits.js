@@ -1,7 +1,10 @@
 import min from 'lodash/min.js';
 import orderBy from 'lodash/orderBy.js';
 
+import { minutesBeforeVisit } from '#domain/authorizations/billing-lines.js';
+import { visitUnitRule } from '#domain/authorizations/units.js';
 import { addDays } from '#domain/calendar/days.js';
+import { careOf } from '#domain/groups/care.js';
 import { entities } from '#domain/records/registry.js';
 import { isClockedIn, visitSpan } from '#domain/visits/visit-span.js';
 import { unitAllowance } from '#domain/waiver/waiver-units.js';
@@ -13,12 +16,12 @@ import { useToday } from '#src/hooks/use-today.js';
 
 /**
  * The visits that a waiver note may be written on, with the user's open visit first. A caregiver gets only her own.
- * `termsOf(visitId)` gives the visit, its program, its units, its other notes and the client's task results. `day` extends
- * the period to a visit older than the days that the phone keeps.
+ * `termsOf(visitId, serviceCode)` gives the visit, its program, its units, its other notes and the client's task results.
+ * `day` extends the period to a visit older than the days that the phone keeps.
  */
 export function useBillableVisits({ clientId, day, id: noteId }) {
   const { clock } = useServices();
-  const { user, isSupervisor } = useAccount();
+  const { user, isSupervisor, agency } = useAccount();
   const today = useToday();
   const period = {
     clientId,
@@ -31,12 +34,19 @@ export function useBillableVisits({ clientId, day, id: noteId }) {
   const programs = useRecords('programs');
   const isCurrent = (visit) => isClockedIn(visit) && visit.userId === user.id;
 
+  // Until the server has counted the day's earlier visits, those on this phone stand in for them.
+  function withMinutesBefore(visit) {
+    const sameDay = visits.records.filter((other) => other.day === visit.day).map((other) => careOf(other, agency));
+
+    return { ...visit, minutesBefore: visit.minutesBefore ?? minutesBeforeVisit(visit, sameDay, agency.timezone) };
+  }
+
   return {
     ...visits,
     loading: visits.loading || notes.loading || taskResults.loading || programs.loading,
     records: orderBy(visits.records, [isCurrent, (visit) => visitSpan(visit).start], ['desc', 'desc']),
 
-    termsOf(visitId) {
+    termsOf(visitId, serviceCode) {
       const visit = visits.records.find(({ id }) => id === visitId);
       const program = programs.records.find(({ id }) => id === visit?.programId);
 
@@ -44,9 +54,17 @@ export function useBillableVisits({ clientId, day, id: noteId }) {
         visit && {
           visit,
           program,
+          rule: visitUnitRule(visit, program, serviceCode || undefined),
           taskResults: taskResults.records,
           otherNotes: notes.records.filter((note) => note.visitId === visitId && note.id !== noteId && !note.voided),
-          ...unitAllowance({ visit, program, notes: notes.records, noteId, now: clock.now() }),
+          ...unitAllowance({
+            visit: withMinutesBefore(visit),
+            program,
+            notes: notes.records,
+            noteId,
+            serviceCode,
+            now: clock.now(),
+          }),
         }
       );
     },

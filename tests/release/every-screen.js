@@ -43,6 +43,10 @@ export async function agencyWithEverything() {
   await addResult(agency, { visit, task: await addTask(agency, { taskType: 'bathing' }), result: 'done' });
   await agency.add('waiverNotes', { ...service, visitId, day }, at('10:00'));
   await agency.add('timeEntries', { timeType: 'clientMiles', miles: 4, visitId, day, startAt: inAt }, at('10:00'));
+  await agency.add('authorizations', {
+    ...{ payer: 'Medicaid', authorizationNo: 'PA-1', serviceCode: 'S5130', modifiers: ['U1'] },
+    ...{ firstDay: agency.day(-30), lastDay: agency.day(30), totalUnits: 400, weeklyUnits: 60 },
+  });
   await agency.add('incidents', fall, at('10:00'));
   await agency.edit(
     'visits',
@@ -143,6 +147,9 @@ export const WAYS_IN = {
   [routes.taskResult]: taps(routes.visit, /^Bathing/),
 
   [routes.goalEditor]: taps(routes.clientGoals, 'Add goal'),
+  [routes.authorizations]: taps(routes.clientWaiverNotes, 'Authorizations'),
+  [routes.authorizationEditor]: taps(routes.authorizations, 'Add authorization'),
+  [routes.serviceRuleEditor]: taps(routes.programEditor, /^T1019/),
   [routes.waiverNote]: taps(routes.clientWaiverNotes, /T1019/),
   [routes.waiverNoteEditor]: taps(routes.clientWaiverNotes, /^(Add|Write)/),
   [routes.waiverAddendum]: taps(routes.waiverNote, /addendum/i),

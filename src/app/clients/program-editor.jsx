@@ -7,6 +7,7 @@ import { programSchema, UNIT_ROUNDINGS } from '#domain/clients/schemas.js';
 import { serviceNamesToStore } from '#domain/clients/service-names.js';
 import { name } from '#domain/records/fields.js';
 import { parseList } from '#domain/typing/typed-lists.js';
+import { ServiceRuleRows } from '#src/components/authorizations/service-rule-rows.jsx';
 import { ServiceNameFields } from '#src/components/clients/service-name-fields.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { ArchiveButton } from '#src/components/records/archive-button.jsx';
@@ -83,6 +84,7 @@ function ProgramForm({ original, title }) {
       {original && form.watch('rounding') !== original.rounding ? (
         <Notice message={t('roster:program.roundingFromNow')} />
       ) : null}
+      {original ? <ServiceRuleRows programId={original.id} /> : null}
       {original ? <ArchiveButton entity="programs" record={original} warning={t('roster:program.archiving')} /> : null}
     </FormScreen>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { completeChoice } from '#domain/visits/visit-choice.js';
 import { FirstSteps } from '#src/components/agency/first-steps.jsx';
+import { UnitsNotice } from '#src/components/authorizations/units-notice.jsx';
 import { DraftsRow } from '#src/components/drafts/drafts-row.jsx';
 import { CurrentVisit } from '#src/components/home/current-visit.jsx';
 import { Dashboard } from '#src/components/home/dashboard.jsx';
@@ -83,6 +84,7 @@ export function HomeScreen({ navigation }) {
       {visit || loading ? null : (
         <Column>
           <NextVisit choice={choice} client={client} shift={shift} />
+          {choice ? <UnitsNotice service={choice} /> : null}
           {client ? <Shortcuts clientId={client.id} /> : null}
           <MyWeekRow />
         </Column>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { completeChoice } from '#domain/visits/visit-choice.js';
+import { UnitsNotice } from '#src/components/authorizations/units-notice.jsx';
 import { EmptyState } from '#src/components/empty-state.jsx';
 import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
@@ -60,6 +61,7 @@ function ClockedOut({ visitLoading, navigation }) {
       navigation={navigation}
     >
       <VisitPicker {...settled} showErrors={tried} onChange={setPicked} />
+      {missing ? null : <UnitsNotice service={choice} />}
     </Frame>
   );
 }

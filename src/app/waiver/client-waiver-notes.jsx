@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { unitsIn } from '#domain/waiver/waiver-units.js';
 import { AddBar } from '#src/components/add-bar.jsx';
+import { ClientAuthorizations } from '#src/components/authorizations/client-authorizations.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { RecordList } from '#src/components/record-list.jsx';
 import { Text } from '#src/components/text.jsx';
@@ -37,6 +38,7 @@ export function ClientWaiverNotesScreen({ navigation, route }) {
               title={t('waiver:add')}
               onPress={() => navigation.navigate(routes.waiverNoteEditor, { clientId })}
             />
+            <ClientAuthorizations clientId={clientId} />
             {result.complete && result.records.length > 0 ? (
               <Text variant="detail">{t('waiver:total', { units, date })}</Text>
             ) : null}

@@ -42,7 +42,7 @@ function CorrectionForm({ note, title, visits }) {
   const form = useAppForm({
     draftKey: `waiverCorrection/${note.id}`,
     schema: z.object({ serviceCode: name, units, reason: paragraph }).check(
-      withinUnitsLeft(t, () => visits.termsOf(note.visitId)),
+      withinUnitsLeft(t, ({ serviceCode }) => visits.termsOf(note.visitId, serviceCode)),
       rule('units', differs, 'waiver:correction.unchanged'),
     ),
     defaultValues: { ...pick(note, 'visitId', 'serviceCode', 'units'), reason: '' },

@@ -40,7 +40,7 @@ const schemaFor = (t, termsOf) =>
       response: paragraph,
       attested: z.literal(true, 'waiver:form.mustAttest'),
     })
-    .check(withinUnitsLeft(t, ({ visitId }) => termsOf(visitId)));
+    .check(withinUnitsLeft(t, ({ visitId, serviceCode }) => termsOf(visitId, serviceCode)));
 
 export function WaiverNoteEditorScreen({ route: { params } }) {
   const { t } = useTranslation();

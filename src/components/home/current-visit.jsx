@@ -1,3 +1,4 @@
+import { UnitsNotice } from '#src/components/authorizations/units-notice.jsx';
 import { ResidentSwitch } from '#src/components/groups/resident-switch.jsx';
 import { WhoIsHereRow } from '#src/components/groups/who-is-here-row.jsx';
 import { HandoverCard } from '#src/components/handover/handover-card.jsx';
@@ -30,6 +31,7 @@ export function CurrentVisit({ visit }) {
           <ToDoList visit={shown} />
         </AfterDosesLoad>
       </HandoverCard>
+      <UnitsNotice service={shown} />
     </>
   );
 }

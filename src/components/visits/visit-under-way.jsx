@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { UnitsNotice } from '#src/components/authorizations/units-notice.jsx';
 import { ResidentSwitch } from '#src/components/groups/resident-switch.jsx';
 import { WhoIsHereRow } from '#src/components/groups/who-is-here-row.jsx';
 import { HandoverCard } from '#src/components/handover/handover-card.jsx';
@@ -52,6 +53,7 @@ function UnderWay({ visit, stillToRecord }) {
         <WhoIsHereRow visit={visit} />
       </HandoverCard>
       <StillToRecord items={stillToRecord} />
+      <UnitsNotice service={visit} />
       <VisitEntries visit={visit} />
       <RowGroup>
         <ListRow

@@ -25,7 +25,7 @@ export function BillingFields({ form, visits, clientId, visitIsFixed, onVisitCha
   const dayFor = (visit) => startDay(visit, timezone);
   const { control } = form;
   const { record: client } = useRecord('clients', { id: clientId });
-  const terms = visits.termsOf(useWatch({ control, name: 'visitId' }));
+  const terms = visits.termsOf(...useWatch({ control, name: ['visitId', 'serviceCode'] }));
   const now = useNow(every(MINUTE, terms ? visitSpan(terms.visit).start : 0));
   const codes = serviceCodesOf(terms).map((code) => serviceOption(terms.program, code));
   const code = { control, name: 'serviceCode', label: t('fields:name.serviceCode') };
@@ -43,7 +43,7 @@ export function BillingFields({ form, visits, clientId, visitIsFixed, onVisitCha
     form.clearErrors(['serviceCode', 'units']);
   }
 
-  function unitsHint({ visit, most, used }) {
+  function unitsHint({ visit, most, used, rule }) {
     if (needsTimes(visit)) return t(lacksEnd(visit) ? 'waiver:form.noEnd' : 'waiver:form.notCounted');
     if (isOpenTooLong(visit, now)) return t('waiver:form.leftOpen');
     if (most === null) return t('versions:unknown.units');
@@ -54,7 +54,14 @@ export function BillingFields({ form, visits, clientId, visitIsFixed, onVisitCha
       units: t('waiver:units', { count: most }),
     });
 
-    return used > 0 ? `${allows} ${t('waiver:form.used', { used })}` : allows;
+    return [
+      allows,
+      rule.unitLength !== 'quarterHour' && t(`authorizations:note.${rule.unitLength}`),
+      rule.per === 'day' && t('authorizations:note.byDay'),
+      used > 0 && t('waiver:form.used', { used }),
+    ]
+      .filter(Boolean)
+      .join(' ');
   }
 
   return (

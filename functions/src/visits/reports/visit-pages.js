@@ -1,9 +1,9 @@
 import { reasonCodeText } from '../../../../domain/agency/reason-codes.js';
+import { visitUnitRule } from '../../../../domain/authorizations/units.js';
 import { hasPin } from '../../../../domain/clients/places.js';
 import { workerIdOf } from '../../../../domain/team/identity.js';
 import { formatDistance } from '../../../../domain/visits/feet-and-miles.js';
 import { distanceM } from '../../../../domain/visits/geofence.js';
-import { roundingOf } from '../../../../domain/waiver/waiver-units.js';
 import { groupLines } from '../../groups/reports/group-lines.js';
 import {
   choiceTitle,
@@ -78,10 +78,23 @@ const changeLines = ({ history = [] }, clock) =>
     ),
   ]);
 
+const HOUR_ROUNDINGS = {
+  started: 'each started hour',
+  'eight-minute': 'each hour from its 31st minute',
+  completed: 'each completed hour',
+};
+
+function unitRuleWords({ rounding, per, unitLength }) {
+  if (unitLength === 'day') return 'one unit a day';
+
+  const counted = unitLength === 'hour' ? HOUR_ROUNDINGS[rounding] : choiceTitle(rounding).toLowerCase();
+
+  return per === 'day' ? `${counted}, rounded by day` : counted;
+}
+
 function verificationLines(row, clock) {
   const { visit, worker, program, start, end, ms, notes } = row;
   const { place } = visit;
-  const rounding = choiceTitle(roundingOf(visit, program)).toLowerCase();
 
   return [
     [
@@ -116,7 +129,10 @@ function verificationLines(row, clock) {
     ...changeLines(visit, clock),
     ['Flags', flagTitles(visit.flags), WARNING],
     ...row.unresolved.map((item) => ['Unresolved', formatUnresolved(item, clock), WARNING]),
-    ['Units', `${row.units} in notes, of ${row.unitsAllowed} allowed (${rounding})`],
+    [
+      'Units',
+      `${row.units} in notes, of ${row.unitsAllowed} allowed (${unitRuleWords(visitUnitRule(visit, program))})`,
+    ],
     ['Waiver note', notes.every(({ voided }) => voided) && (notes.length > 0 ? 'None that counts' : 'None'), WARNING],
   ];
 }
