@@ -4,6 +4,7 @@ import { decisionsFor } from '#domain/review/review.js';
 import { decideReview } from '#functions/review/decide-review.js';
 
 import { TIMEZONE } from '../seed/people.js';
+import { addAuthorizations } from './authorizations.js';
 import { addDoses } from './doses.js';
 import { addEvents } from './events.js';
 import { addGoals } from './goals.js';
@@ -65,6 +66,7 @@ export async function addHistory(roster, now) {
     addGroups,
     addTasks,
     addSupplies,
+    addAuthorizations,
     addShifts,
     addTimeEntries,
   ])
