@@ -17,6 +17,7 @@ import { useAccount } from '#src/hooks/use-account.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
 import { jointState } from '#src/hooks/use-records.js';
+import { useServices } from '#src/hooks/use-services.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { createRecord } from '#src/store/record-thunks.js';
 import { useToast } from '#src/toast/use-toast.js';
@@ -89,6 +90,7 @@ export function useShiftForm({ defaultValues, editing }) {
   const dispatch = useDispatch();
   const confirm = useConfirm();
   const toast = useToast();
+  const { clock } = useServices();
   const form = useAppForm({
     draftKey: editing ? `shift/${editing.shift.id}${editing.andLater ? '-later' : ''}` : 'shift/new',
     schema: shiftFormSchema,
@@ -110,6 +112,7 @@ export function useShiftForm({ defaultValues, editing }) {
       cancelLabel: t('common:form.keepEditing'),
     };
 
+    if (editing && !editing.andLater && editing.shift.endAt <= clock.now()) throw refusal('shifts:hasEnded');
     if (picked.missing) throw refusal(`clock:picker.missing.${picked.missing}`);
     if (!proposed) throw refusal('shifts:form.nothingAhead');
     if (preview.warnings.length > 0 && !(await confirm(question))) return false;

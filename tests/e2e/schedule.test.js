@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { test } from 'vitest';
 
 import { HOUR, weekdayOf } from '#domain/calendar/days.js';
 import { shiftIdOf } from '#domain/shifts/shift-ids.js';

@@ -10,7 +10,7 @@ import { Row } from '#src/components/layout/row.jsx';
 import { SyncBadge } from '#src/components/sync-badge.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
-import { useStanding } from '#src/standing/use-standing.js';
+import { useStandingLabel } from '#src/standing/use-standing.js';
 
 /**
  * One shift of the supervisor's week.
@@ -28,7 +28,7 @@ export function PlannedShiftCard({ shift, times, name, warnings, unsent, isToday
   const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
-  const standing = useStanding(unsent);
+  const standing = useStandingLabel(unsent);
   const [weekday, date] = [format.weekday(shift.day), Number(shift.day.slice(8))];
   const chips = shift.cancelled
     ? [{ label: t('shifts:cancelled'), icon: 'cancel' }]
@@ -40,7 +40,7 @@ export function PlannedShiftCard({ shift, times, name, warnings, unsent, isToday
   return (
     <Card
       contentStyle={styles.card}
-      label={[`${weekday} ${date}`, times, name, ...[...chips, standing].map((one) => one?.label)]}
+      label={[`${weekday} ${date}`, times, name, ...chips.map(({ label }) => label), standing]}
       onPress={onPress}
     >
       <View style={[styles.date, isToday && styles.today]}>
