@@ -46,6 +46,7 @@ test.each([
       'countDiffers',
       'heldByRule',
       'injury',
+      'longEntry',
       'lowSupply',
       'missingClockOut',
       'noBowelMovement',

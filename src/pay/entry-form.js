@@ -50,9 +50,11 @@ function tripForm(entry) {
     layout: 'trip',
     schema: z.object({ minutes: wholeBetween(0, LONGEST_TRIP_MINUTES), miles: optional(miles) }),
     defaultValues: { minutes: minutesOf(entry), miles: entry.miles ?? null },
-    // Minutes that she left alone keep their seconds.
+    // Minutes that she left alone keep their seconds. Changing them to 0 says that there was no trip, so it has no miles.
     toFields: ({ minutes, ...fields }) =>
-      minutes === minutesOf(entry) ? fields : { ...fields, startAt: entry.endAt - minutes * MINUTE },
+      minutes === minutesOf(entry)
+        ? fields
+        : { ...fields, startAt: entry.endAt - minutes * MINUTE, ...(minutes === 0 && { miles: null }) },
   };
 }
 

@@ -76,6 +76,7 @@ export function HomeScreen({ navigation }) {
       <TimerCards />
       <PunchFailure visit={visit} />
       <WhereaboutsQuestion />
+      {visit ? <TravelQuestion visitId={visit.id} /> : null}
       <UpdateNotice />
       {visit ? <CurrentVisit key={visit.id} visit={visit} /> : null}
       <MyWeekNotices />
@@ -90,7 +91,7 @@ export function HomeScreen({ navigation }) {
         </Column>
       )}
       {/* Below the visit, so that the "To do" rows stay under her thumb when a save makes this line appear. */}
-      <TravelQuestion />
+      {visit || loading ? null : <TravelQuestion />}
       <SyncLine />
       <RenewalNotice />
       <UnendedVisits />

@@ -91,8 +91,9 @@ function Frame({ visit, footer, navigation, children }) {
     <Screen footer={footer} scrollRef={scroll} title={t('clock:title')}>
       <PunchFailure visit={visit} />
       <WhereaboutsQuestion />
+      {visit ? <TravelQuestion visitId={visit.id} /> : null}
       {children}
-      <TravelQuestion />
+      {visit ? null : <TravelQuestion />}
       <MyWeekRow />
       <RowGroup>
         <ListRow icon="history" title={t('history:title')} onPress={() => navigation.navigate(routes.timeHistory)} />
