@@ -55,7 +55,7 @@ test.for([
 
   await phone.tap('This week');
   await phone.tap('30 days');
-  await phone.page.getByLabel(`Counted in this period, ${shown}`, { exact: true }).waitFor();
+  await phone.page.getByLabel(`Time in visits, ${shown}`, { exact: true }).waitFor();
 
   const period = { from: agency.day(-1), to: agency.day(-1) };
   const { summary } = await agency.callAs(agency.supervisor, 'exportReport', { report: 'timesheet', ...period });

@@ -28,14 +28,14 @@ test('a forgotten clock-out is ended, requested and approved, and only then coun
   await phone.tap('Hours, behavior and goals');
   await phone.tap('This week');
   await phone.tap('30 days');
-  await phone.page.getByLabel('Counted in this period, 0 min, +3 h 30 min requested').waitFor();
+  await phone.page.getByLabel('Time in visits, 0 min, +3 h 30 min requested').waitFor();
   await phone.sees('Waiting for approval');
   await phone.check('history-requested');
 
   await office.tap('To review');
   await office.tap(/Time request/);
   await office.tap('Approve');
-  await phone.page.getByLabel('Counted in this period, 3 h 30 min', { exact: true }).waitFor();
+  await phone.page.getByLabel('Time in visits, 3 h 30 min', { exact: true }).waitFor();
   await phone.seesNo('Missing clock-out');
   expect(await agency.get('visits', forgotten.id)).toMatchObject({
     status: 'corrected',

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { instantOf } from '#domain/calendar/days.js';
 import { homeCare, phoneOf } from '#tests/support/visits.js';
 
-const counted = (phone, total) => phone.page.getByLabel(`Counted in this period, ${total}`, { exact: true }).waitFor();
+const counted = (phone, total) => phone.page.getByLabel(`Time in visits, ${total}`, { exact: true }).waitFor();
 
 test('the night when the clocks go back pays 13 hours, split at midnight', async () => {
   const { agency, maria } = await homeCare();

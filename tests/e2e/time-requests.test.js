@@ -4,8 +4,7 @@ import { HOUR } from '#domain/calendar/days.js';
 import { correction } from '#domain/visits/corrections.js';
 import { expectStored, homeCare, phoneOf } from '#tests/support/visits.js';
 
-const seesCounted = (phone, words) =>
-  phone.page.getByLabel(`Counted in this period, ${words}`, { exact: true }).waitFor();
+const seesCounted = (phone, words) => phone.page.getByLabel(`Time in visits, ${words}`, { exact: true }).waitFor();
 
 async function openHistory(phone) {
   await phone.tap('This week');

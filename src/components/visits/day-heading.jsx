@@ -32,7 +32,7 @@ export const DayHeading = memo(function DayHeading({ day, today, counted, paid, 
     <Column gap="xs" style={styles.panel}>
       <Touchable
         aria-expanded={open}
-        label={sentence([title, asked, total, inAll])}
+        label={sentence([title, inAll, asked, total])}
         style={styles.line}
         onPress={() => setChosen(!open)}
       >
