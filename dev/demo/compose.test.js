@@ -43,6 +43,7 @@ test.each([
     expect(clockedIn).not.toHaveLength(0);
     expect(clockedIn).not.toContain('maria');
     expect(inReview.sort()).toEqual([
+      'callOut',
       'countDiffers',
       'heldByRule',
       'injury',

@@ -1,7 +1,10 @@
 import { addDays, weekdayOf, WEEKDAYS } from '#domain/calendar/days.js';
 import { placeIdOf } from '#domain/clients/places.js';
+import { replyTo } from '#domain/shifts/replies.js';
 import { changeTo, workerTerms } from '#domain/shifts/shift-changes.js';
+import { shiftOn } from '#domain/shifts/shifts.js';
 
+import { TIMEZONE } from '../seed/people.js';
 import { SHIFTS } from './visits.js';
 
 const DAYS_IN_USE = 14;
@@ -9,7 +12,7 @@ const DAYS_IN_USE = 14;
 const endOf = ({ start, hours }) =>
   `${String((Number(start.slice(0, 2)) + hours) % 24).padStart(2, '0')}${start.slice(2)}`;
 
-// The shifts that the demo's visits serve, with an open one and a stand-in in the coming days.
+// The shifts that the demo's visits serve, with an open one, a stand-in and a call-out in the coming days.
 export async function addShifts({ agency, members, locations, today, time }) {
   const plan = (fields, daysAgo) =>
     agency.add('shiftPlans', fields, { author: members.dana, at: time(daysAgo, '10:15') });
@@ -40,4 +43,13 @@ export async function addShifts({ agency, members, locations, today, time }) {
 
     await plan(changeTo({ clientId, patternId: pattern.id, day }, workerTerms(worker), { plans: [pattern] }), 2);
   }
+
+  const day = addDays(today, 4);
+  const morning = patterns.find(
+    ({ start, weekdays }) => start === SHIFTS[0].start && weekdays.includes(weekdayOf(day)),
+  );
+  const callOut = replyTo(shiftOn(morning, day, TIMEZONE), 'cannotCome', 'I have jury duty that day.');
+  const author = Object.values(members).find(({ id }) => id === morning.workerId);
+
+  await agency.add('shiftReplies', callOut, { author, at: time(1, '16:20') });
 }

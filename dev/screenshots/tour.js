@@ -42,7 +42,9 @@ export async function tourOf(all, caregiverId) {
   const supply = { clientId: shortCount.clientId, orderId: shortCount.orderId };
   const timeEntry = newest((await all('timeEntries')).filter(({ userId }) => userId === caregiverId));
   const attendance = (await all('attendances')).find(({ stays }) => stays[0].to);
-  const opened = (await all('shiftPlans')).find(({ onlyThisDay, workerId }) => onlyThisDay && !workerId);
+  const opened = (await all('shiftPlans')).find(
+    ({ onlyThisDay, placeId, workerId }) => onlyThisDay && !placeId && !workerId,
+  );
   const openShift = { shiftId: shiftIdOf(opened.patternId, opened.startDate) };
   const screen = (name, params) => ({ name, params });
   const tab = (name) => ({ name, within: routes.tabs });
@@ -55,6 +57,8 @@ export async function tourOf(all, caregiverId) {
       ...[routes.clientGoals, routes.clientWaiverNotes, routes.clientVisits].map(profileTab),
       screen(routes.about, { clientId }),
       screen(routes.hospitalSheet, { clientId }),
+      screen(routes.myWeek),
+      screen(routes.myShift, openShift),
       screen(routes.timeHistory),
       screen(routes.visit, visit),
       screen(routes.timeRequest, visit),

@@ -41,7 +41,7 @@ export function candidatesFor(shift, schedule, recentVisits) {
 
       return {
         ...{ id: worker.id, worker, warnings },
-        isFree: !has('workerBooked')({ warnings }),
+        isFree: !has('workerBooked')({ warnings }) && !has('calledOut')({ warnings }),
         visitCount: visitCounts[worker.id] ?? 0,
         weekMs: weekTime(hers, week, schedule),
       };
@@ -49,7 +49,7 @@ export function candidatesFor(shift, schedule, recentVisits) {
 
   return sortBy(candidates, [
     has('outsidePrograms'),
-    has('workerBooked'),
+    ({ isFree }) => !isFree,
     ({ warnings }) => warnings.length > 0,
     ({ visitCount }) => visitCount === 0,
     ({ worker }) => isSupervisor(worker),

@@ -1,3 +1,4 @@
+import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import pick from 'lodash/pick.js';
 import sortBy from 'lodash/sortBy.js';
@@ -30,6 +31,12 @@ export const latestReplies = (replies) =>
     sortBy(replies, ({ firstReceivedAt }) => firstReceivedAt ?? Infinity, 'createdAt'),
     shiftIdOfReply,
   );
+
+/** The call-outs among these replies that opened a shift, and that their workers have not taken back. */
+export const standingCallOuts = (replies) =>
+  Object.values(groupBy(replies, 'userId'))
+    .flatMap((hers) => Object.values(latestReplies(hers)))
+    .filter(({ outcome }) => outcome === 'opened');
 
 /** What "I can't come" does to `shift`, which is null if there is none that day. */
 export function callOutOutcome(reply, shift, now) {

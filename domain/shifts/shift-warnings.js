@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy.js';
+import keyBy from 'lodash/keyBy.js';
 import memoize from 'lodash/memoize.js';
 import uniq from 'lodash/uniq.js';
 
@@ -11,12 +12,13 @@ import { isSupervisor } from '../records/access.js';
 import { credentialsOf } from '../team/credentials.js';
 import { visitLength, visitSpan } from '../visits/visit-span.js';
 import { clientIdsOf } from './houses.js';
+import { shiftIdOfReply, standingCallOuts } from './replies.js';
 import { shiftsOverlap } from './shifts.js';
 
 /**
  * @typedef {object} Warning Something that a supervisor should know about a shift. None keeps her from saving it.
- * @property {'inactive' | 'outsidePrograms' | 'workerBooked' | 'expired' | 'overForty' | 'clientAway' | 'clientBooked' |
- *   'serviceEnded'} kind
+ * @property {'inactive' | 'outsidePrograms' | 'workerBooked' | 'calledOut' | 'expired' | 'overForty' | 'clientAway' |
+ *   'clientBooked' | 'serviceEnded'} kind
  * @property {import('./shifts.js').Shift} shift
  * @property {import('./shifts.js').Shift} [other] The shift that it overlaps.
  * @property {object} [credential]
@@ -31,9 +33,14 @@ import { shiftsOverlap } from './shifts.js';
  *
  * @typedef {ReturnType<typeof indexSchedule>} Schedule
  */
-export function indexSchedule({ shifts, visits, holds, users, clients, locations }, agency) {
+export function indexSchedule({ shifts, visits = [], holds = [], replies = [], users, clients, locations }, agency) {
   const planned = shifts.filter(({ cancelled }) => !cancelled);
   const absences = holdPeriods(holds).filter(({ kind, orderId }) => kind === 'away' && !orderId);
+  // A call-out no longer counts once a supervisor has given her that shift again.
+  const shiftsById = memoize(() => keyBy(planned, 'id'));
+  const callOuts = standingCallOuts(replies).filter(
+    (one) => shiftsById()[shiftIdOfReply(one)]?.workerId !== one.userId,
+  );
   const locationsByPlace = memoize(() => groupBy([...locations.values()], placeIdOf));
 
   return {
@@ -41,6 +48,7 @@ export function indexSchedule({ shifts, visits, holds, users, clients, locations
     shiftsByWorker: groupBy(planned, 'workerId'),
     shiftsByClient: groupBy(planned, 'clientId'),
     visitsByWorker: groupBy(visits.filter(visitLength), 'userId'),
+    callOutsByWorker: groupBy(callOuts, 'userId'),
     absencesByClient: groupBy(absences, 'clientId'),
     clientIdsOf: (shift) =>
       clientIdsOf(shift, {
@@ -81,6 +89,10 @@ export function workerWarnings(shift, schedule) {
   return [
     !isSupervisor(worker) && !worker.clientIds.includes(shift.clientId) && { kind: 'outsidePrograms', shift },
     other && { kind: 'workerBooked', shift, other },
+    schedule.callOutsByWorker[worker.id]?.some((callOut) => shiftsOverlap(callOut, shift)) && {
+      kind: 'calledOut',
+      shift,
+    },
     ...credentialsOf(worker, shift.day)
       .filter(({ status }) => status === 'expired')
       .map((credential) => ({ kind: 'expired', shift, credential })),

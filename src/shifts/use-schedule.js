@@ -24,12 +24,17 @@ export function useScheduleOf(shifts, days) {
     'visits',
     days?.from <= today ? { from: days.from, to: days.to < today ? days.to : today } : null,
   );
+  const replies = useRecords('shiftReplies', days ? { from: days.from, to: days.to } : null);
   const schedule = useMemo(
-    () => indexSchedule({ shifts, visits: visits.records, holds: holds.records, users, clients, locations }, agency),
-    [shifts, visits.records, holds.records, users, clients, locations, agency],
+    () =>
+      indexSchedule(
+        { shifts, visits: visits.records, holds: holds.records, replies: replies.records, users, clients, locations },
+        agency,
+      ),
+    [shifts, visits.records, holds.records, replies.records, users, clients, locations, agency],
   );
 
-  return { schedule, visits: visits.records, ...jointState([holds, visits]) };
+  return { schedule, visits: visits.records, ...jointState([holds, visits, replies]) };
 }
 
 /** The agency's `shifts`, `visits` and `schedule` for the work weeks of the days `from` to `to`. A null period reads nothing. */

@@ -30,6 +30,7 @@ export function screenParams({ agency, today, caregivers: [caregiver], cases, re
     [routes.pinFromPunch]: latest('visits'),
     [routes.shift]: { shiftId: `unplanned_${today}` },
     [routes.shiftEditor]: { clientId },
+    [routes.myShift]: { shiftId: `unplanned_${today}` },
     [routes.shiftCover]: { shiftId: `unplanned_${today}` },
     [routes.doseList]: { status: 'given' },
     [routes.checklist]: { clientId, day: today, scheduledAt },

@@ -58,6 +58,10 @@ export async function agencyWithEverything() {
   await agency.add('medAdmins', { prnReason: 'Back pain', site: 'leftLowerBack' }, at('09:00'));
   await addNoClockIn(agency, { day: agency.day(-2) });
   await agency.add('shiftPlans', { start: '23:15', end: '23:45' }, at('00:00'));
+  await agency.add('shiftPlans', {
+    ...{ workerId: agency.supervisor.id, start: '21:10', end: '21:40' },
+    ...{ startDate: agency.day(3), endDate: agency.day(3) },
+  });
 
   return agency;
 }
@@ -86,6 +90,8 @@ export const WAYS_IN = {
   [routes.schedule]: taps(routes.agency, /^Schedule/),
   [routes.shift]: taps(routes.schedule, /11:15.PM/),
   [routes.shiftEditor]: taps(routes.schedule, 'Add shift'),
+  [routes.myWeek]: taps(routes.clock, /^My week/),
+  [routes.myShift]: taps(routes.myWeek, /9:10.PM/),
   [routes.shiftCover]: taps(routes.shift, 'Choose a worker'),
 
   [routes.doseList]: taps(routes.home, 'Due, 2'),

@@ -2,9 +2,11 @@ import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 
 import { addDays, DAY, MINUTE } from '#domain/calendar/days.js';
 import { decisionsFor, isUrgentItem } from '#domain/review/review.js';
+import { candidatesFor } from '#domain/shifts/candidates.js';
 import { myShifts } from '#domain/shifts/my-week.js';
 import { replyTo } from '#domain/shifts/replies.js';
 import { changeTo, workerTerms } from '#domain/shifts/shift-changes.js';
+import { indexSchedule } from '#domain/shifts/shift-warnings.js';
 import { readShift } from '#functions/shifts/read-shifts.js';
 
 import { createWorld } from './rig/world.js';
@@ -137,6 +139,24 @@ describe("I can't come", () => {
     await settle();
     expect(await seenBy(maria, shift)).toMatchObject({ state, workerId: state === 'planned' ? maria.userId : null });
     expect(await flagsInReview()).toEqual(flags);
+  });
+
+  test('warns a supervisor against her for that time, until she takes it back', async () => {
+    async function asCandidate() {
+      const users = new Map([[maria.userId, await world.get('users', maria.userId)]]);
+      const replies = await dana.read('shiftReplies', { from: day, to: day });
+
+      return candidatesFor(
+        shift,
+        indexSchedule({ shifts: [], replies, users, clients: new Map(), locations: new Map() }, world.server.agency),
+        [],
+      )[0];
+    }
+
+    await reply(maria, shift, 'cannotCome', 'Sick');
+    expect(await asCandidate()).toMatchObject({ isFree: false, warnings: [{ kind: 'calledOut' }] });
+    await reply(maria, shift, 'offer');
+    expect(await asCandidate()).toMatchObject({ isFree: true, warnings: [] });
   });
 
   test("leaves alone a shift that is a colleague's", async () => {

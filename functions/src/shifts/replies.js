@@ -1,35 +1,30 @@
-import sumBy from 'lodash/sumBy.js';
-
-import { addDays, HOUR, startOfWeek } from '../../../domain/calendar/days.js';
-import { FULL_WEEK_HOURS } from '../../../domain/pay/overtime.js';
 import { mayRead } from '../../../domain/records/access.js';
+import { daysAround } from '../../../domain/shifts/plan-preview.js';
 import { callOutOutcome, offerOutcome, replyFlags, shiftIdOfReply } from '../../../domain/shifts/replies.js';
-import { shiftLength, shiftsOverlap } from '../../../domain/shifts/shifts.js';
-import { credentialsOf } from '../../../domain/team/credentials.js';
+import { indexSchedule, workerWarnings } from '../../../domain/shifts/shift-warnings.js';
 import { findCallOuts } from './call-outs.js';
 import { readShift, readWorkerShifts } from './read-shifts.js';
 import { reassignShift } from './reassign-shift.js';
 
 // What stands against giving an open shift to the worker who offers to take it.
 async function factsOfOffer(unit, worker, shift) {
-  const from = startOfWeek(shift.day, unit.agency.weekStart);
-  const to = addDays(from, 6);
-  const [around, callOuts] = await Promise.all([
-    // A night shift of the week before or after can overlap it.
-    readWorkerShifts(unit, { workerId: worker.id, from: addDays(from, -1), to: addDays(to, 1) }),
+  const { agency } = unit;
+  const [shifts, callOuts] = await Promise.all([
+    readWorkerShifts(unit, {
+      workerId: worker.id,
+      ...daysAround({ from: shift.day, to: shift.day }, agency.weekStart),
+    }),
     findCallOuts(unit, shift.patternId),
   ]);
-  const others = around.filter(({ id, cancelled }) => !cancelled && id !== shift.id);
-  const isBusy = others.some((other) => shiftsOverlap(other, shift));
-
+  const schedule = indexSchedule({ shifts, users: new Map([[worker.id, worker]]) }, agency);
+  const kinds = workerWarnings({ ...shift, workerId: worker.id }, schedule).map(({ kind }) => kind);
   // A supervisor has already weighed her hours and credentials for a shift that she only takes back.
-  if (callOuts.some(({ userId, day }) => userId === worker.id && day === shift.day)) return { isBusy };
+  const isNewToHer = !callOuts.some(({ userId, day }) => userId === worker.id && day === shift.day);
 
   return {
-    isBusy,
-    hasExpiredCredential: credentialsOf(worker, shift.day).some(({ status }) => status === 'expired'),
-    overtime:
-      sumBy([shift, ...others.filter(({ day }) => day >= from && day <= to)], shiftLength) > FULL_WEEK_HOURS * HOUR,
+    isBusy: kinds.includes('workerBooked'),
+    hasExpiredCredential: isNewToHer && kinds.includes('expired'),
+    overtime: isNewToHer && kinds.includes('overForty'),
   };
 }
 
