@@ -75,7 +75,6 @@ export const attendanceRules = {
 
   flags: ({ changedLate }) => (changedLate ? ['lateAttendance'] : []),
   raisesAgain: (flag) => flag === 'lateAttendance',
-  isRetracted: ({ stays }) => stays.length === 0,
 
   isRoutine: (before, after) =>
     ['programId', 'serviceCode'].every((field) => sameValue(before[field], after[field])) &&
