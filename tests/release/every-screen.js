@@ -144,7 +144,7 @@ export const WAYS_IN = {
   [routes.eventEditor]: taps(routes.event, /^Edit/),
   [routes.eventTold]: taps(routes.event, 'Add or change who was told'),
 
-  [routes.group]: taps(routes.clientVisits, /Group visit/, 'Change who was here'),
+  [routes.group]: taps(routes.clientVisits, /Group visit/, 'Edit who was here'),
   [routes.attendanceEditor]: taps(routes.group, /^Edit: /),
 
   [routes.tasks]: taps(routes.about, /^Tasks/),

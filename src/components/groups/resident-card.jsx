@@ -1,3 +1,4 @@
+import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 
 import { wasPresent } from '#domain/groups/client-visits.js';
@@ -16,6 +17,7 @@ import { useServiceLine, useVisitWords } from '#src/visits/use-visit-words.js';
 
 /** One Resident: a box to tick and, once it is ticked, her times and the ways to change them. */
 export function ResidentCard({ resident }) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const words = useVisitWords();
   const { visit, attendance } = resident;
@@ -24,43 +26,48 @@ export function ResidentCard({ resident }) {
   const { isRunning, tick, leaveOrReturn, edit } = useMarkResident(resident);
   const isHere = isStillPresent(visit.stays);
   const move = t(isHere ? 'groups:left' : 'groups:returned');
+  const isIn = wasPresent(visit);
 
   return (
-    <Card>
-      <ToggleRow checkbox label={name} value={wasPresent(visit)} onChange={tick} />
-      {wasPresent(visit) ? (
-        <>
-          <Column gap="xs">
+    <Card contentStyle={styles.content}>
+      <Row>
+        <Column grow>
+          <ToggleRow checkbox label={name} value={isIn} onChange={tick} />
+        </Column>
+        {isIn ? (
+          <Button
+            compact
+            label={`${t('common:edit')}: ${name}`}
+            title={t('common:edit')}
+            variant="clear"
+            onPress={edit}
+          />
+        ) : null}
+      </Row>
+      {isIn ? (
+        <Row between wrap style={styles.details}>
+          <Column gap="xs" style={styles.times}>
             <Text tabular>{presenceLabel(t, words, visit)}</Text>
             <Text variant="detail">{service}</Text>
+            {attendance ? <SyncBadge record={attendance} /> : null}
           </Column>
-          <Row wrap>
-            {isRunning ? (
-              <Button
-                compact
-                icon={isHere ? 'exit-run' : 'home-import-outline'}
-                label={`${move}: ${name}`}
-                title={move}
-                variant="outline"
-                onPress={leaveOrReturn}
-              />
-            ) : null}
-            <Button
-              compact
-              label={`${t('common:edit')}: ${name}`}
-              title={t('common:edit')}
-              variant="clear"
-              onPress={edit}
-            />
-          </Row>
-        </>
+          {isRunning ? (
+            <Button compact label={`${move}: ${name}`} title={move} variant="outline" onPress={leaveOrReturn} />
+          ) : null}
+        </Row>
       ) : null}
-      {attendance ? (
-        <>
-          <FlagList compact flags={attendance.flags ?? []} />
-          <SyncBadge record={attendance} />
-        </>
+      {attendance?.flags?.length > 0 ? (
+        <Column style={styles.details}>
+          <FlagList compact flags={attendance.flags} />
+        </Column>
       ) : null}
     </Card>
   );
 }
+
+// The row with the box is a full touch target, so the card adds little room above and below it.
+const useStyles = makeStyles(({ spacing }) => ({
+  content: { gap: 0, paddingVertical: spacing.xs },
+  details: { paddingBottom: spacing.sm },
+  times: { flexShrink: 1 },
+}));

@@ -48,7 +48,7 @@ export function RunningVisit({ visit }) {
         >
           <Row>
             <Column grow gap="xs">
-              <Text color="onEvening" variant="heading">
+              <Text color="onEvening" variant={members.length > 1 ? 'strong' : 'heading'}>
                 {names}
               </Text>
               <Text color="onEveningMuted" variant="detail">
