@@ -67,6 +67,7 @@ export function useFieldWords() {
     if (typeof value === 'boolean') return value ? t('common:yes') : t('common:no');
     if (field === 'at' || field.endsWith('At')) return format.dateTime(value);
     if (field === 'start' || field === 'end') return format.time(value);
+    if (field === 'changed') return value.map((term) => t(`shifts:term.${term}`)).join(', ');
     if (field === 'radiusM') return `${format.number(feetIn(value))} ft`;
     if (field === 'versions') return versionWords(t, format, value.at(-1));
     if (field === 'readingsTaken') return value.map((reading) => readingLabel(t, reading)).join('\n');

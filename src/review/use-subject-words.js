@@ -6,6 +6,7 @@ import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
 import { useToday } from '#src/hooks/use-today.js';
+import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { timeTypeLabel } from '#src/pay/pay-words.js';
 import { readingLabel } from '#src/readings/reading-words.js';
 import { useRecordTitle } from '#src/records/use-record-title.js';
@@ -34,6 +35,8 @@ export function useSubjectWords() {
     const measured = reading ? readingLabel(t, reading) : gap && t('common:format.days', { count: gap.days });
     const service = entity === 'waiverNotes' ? serviceNameOf({ clientId, serviceCode: what }) : null;
     const event = subject.eventType && eventLabel(t, subject);
+    const shift =
+      subject.shiftDay && joinWithDots([format.day(subject.shiftDay), subject.forHouse && t('shifts:form.wholeHouse')]);
     const start = at && moment(at);
     const end = until && (dayOf(at, timezone) === dayOf(until, timezone) ? format.time(until) : moment(until));
 
@@ -45,6 +48,7 @@ export function useSubjectWords() {
         event ??
         (subject.timeType && timeTypeLabel(t, subject.timeType)) ??
         (subject.task && taskLabel(subject.task)) ??
+        shift ??
         what ??
         programs.get(programId)?.name,
       start,

@@ -19,8 +19,13 @@ export function CandidateCard({ candidate, onChoose }) {
   return (
     <Card>
       <Column gap="sm">
-        <Text variant="strong">{name}</Text>
-        <Text variant="detail">{words.candidate(candidate)}</Text>
+        <Row align="flex-start">
+          <Column grow gap="xs">
+            <Text variant="strong">{name}</Text>
+            <Text variant="detail">{words.candidate(candidate)}</Text>
+          </Column>
+          <CallButton iconOnly name={name} number={phone} />
+        </Row>
         {candidate.warnings.length > 0 ? (
           <Row wrap gap="xs">
             {uniq(candidate.warnings.map(words.label)).map((label) => (
@@ -28,16 +33,13 @@ export function CandidateCard({ candidate, onChoose }) {
             ))}
           </Row>
         ) : null}
-        <Row wrap>
-          <Button
-            compact
-            label={t('shifts:cover.giveTo', { name })}
-            title={t('shifts:cover.give')}
-            variant="outline"
-            onPress={onChoose}
-          />
-          {phone ? <CallButton compact name={name} number={phone} variant="clear" /> : null}
-        </Row>
+        <Button
+          compact
+          label={t('shifts:cover.giveTo', { name })}
+          title={t('shifts:cover.give')}
+          variant="outline"
+          onPress={onChoose}
+        />
       </Column>
     </Card>
   );
