@@ -1,4 +1,4 @@
-import { createWriteStream } from 'node:fs';
+import { copyFileSync, createWriteStream, existsSync, unwatchFile, watchFile } from 'node:fs';
 import { mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -24,15 +24,28 @@ async function writeJson(file, value) {
   await writeFile(file, JSON.stringify(value));
 }
 
+// The CLI can lose track of a rules file that git replaces, so it gets a copy that is only ever rewritten in place.
+function mirrorRules(source, folder, onStop) {
+  const copy = path.join(folder, 'firestore.rules');
+  const update = () => existsSync(source) && copyFileSync(source, copy);
+
+  copyFileSync(source, copy);
+  watchFile(source, { interval: 500 }, update);
+  onStop(() => unwatchFile(source, update));
+
+  return copy;
+}
+
 // The CLI takes ports only from firebase.json, so each stack gets a copy that names its own.
-async function writeConfig(folder, ports) {
+async function writeConfig(folder, ports, onStop) {
   const { firestore, functions } = JSON.parse(await readFile(path.join(ROOT, 'firebase.json'), 'utf8'));
   const names = ['auth', 'firestore', 'functions', 'hub', 'logging', 'eventarc', 'tasks'];
   const emulators = Object.fromEntries(names.map((name) => [name, { host: HOST, port: ports[name] }]));
 
   emulators.firestore.websocketPort = ports.websocket;
+  await mkdir(folder, { recursive: true });
   await writeJson(path.join(folder, 'firebase.json'), {
-    firestore: { rules: path.join(ROOT, firestore.rules) },
+    firestore: { rules: mirrorRules(path.join(ROOT, firestore.rules), folder, onStop) },
     functions: { source: path.relative(folder, path.join(ROOT, functions.source)), ignore: functions.ignore },
     emulators: { ...emulators, ui: { enabled: false }, singleProjectMode: false },
   });
@@ -56,7 +69,7 @@ export async function startEmulators({ ports }, onStop) {
   const home = await createPrivateHome();
 
   onStop(() => rm(home, { recursive: true, force: true }));
-  await writeConfig(folder, ports);
+  await writeConfig(folder, ports, onStop);
 
   const log = createWriteStream(logFile);
   const { child, exited, stop } = startChild(
