@@ -29,10 +29,10 @@ export function missedVisitTables(alerts, client, clock) {
   const rows = rowsOf(alerts, client).map(({ shift, resolution: { reasonCode, reason, authorName, at } }) => [
     `${clock.short(shift.startAt)} to ${clock.short(shift.endAt)}`,
     shift.authorName ?? 'Open shift',
-    joinNonEmpty([reasonCodeText(reasonCode), reason], '\n'),
     joinNonEmpty([authorName, clock.long(at)], '\n'),
+    joinNonEmpty([reasonCodeText(reasonCode), reason], '\n'),
   ]);
-  const columns = { Planned: 110, Worker: 90, Reason: null, 'Closed by': 110 };
+  const columns = { Planned: 110, Worker: 90, 'Closed by': 110, Reason: null };
 
   return rows.length > 0 ? [list(PAGE_WIDTH.portrait, { title: 'Missed visits', columns, rows })] : [];
 }
