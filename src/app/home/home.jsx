@@ -85,8 +85,8 @@ export function HomeScreen({ navigation }) {
       {visit || loading ? null : (
         <Column>
           <NextVisit choice={choice} client={client} shift={shift} />
-          {choice ? <UnitsNotice service={choice} /> : null}
           {client ? <Shortcuts clientId={client.id} /> : null}
+          {choice ? <UnitsNotice service={choice} /> : null}
           <MyWeekRow />
         </Column>
       )}
