@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 
 import { addDays } from '#domain/calendar/days.js';
 import { hasRemovalTime, patchesOn, patchReachDays, removalOf } from '#domain/medications/patches.js';
+import { useClientVisits } from '#src/groups/use-client-visits.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { jointState, useRecords } from '#src/hooks/use-records.js';
 import { useToday } from '#src/hooks/use-today.js';
@@ -34,16 +35,21 @@ export function usePatchesOn(allOrders, clientId) {
 
 /**
  * The patches on the round, whose `liveOrders` leave out stopped ones. A patch must come off after a stop too, so all the orders of
- * the open visit's client are added. A supervisor's phone lacks most clients' older doses, so her round has only that client's.
+ * the open visit's clients are added. A supervisor's phone lacks most clients' older doses, so her round has only those of the
+ * client on her punch.
  */
 export function useRoundPatches(liveOrders) {
   const { isSupervisor } = useAccount();
-  const clientId = useOpenVisit().visit?.clientId;
-  const visited = useRecords('medOrders', clientId ? { clientId } : null).records;
-  const orders = useMemo(
-    () => (isSupervisor ? visited : unionBy(visited, liveOrders, 'id')),
-    [isSupervisor, visited, liveOrders],
-  );
+  const { visit } = useOpenVisit();
+  const clientId = visit?.clientId;
+  const members = useClientVisits(isSupervisor ? null : visit).records;
+  const hasHousemates = members.some((member) => member.clientId !== clientId);
+  const stored = useRecords('medOrders', visit && (hasHousemates ? {} : { clientId })).records;
+  const orders = useMemo(() => {
+    const isVisited = (order) => members.some((member) => member.clientId === order.clientId);
+
+    return isSupervisor ? stored : unionBy(stored.filter(isVisited), liveOrders, 'id');
+  }, [isSupervisor, stored, members, liveOrders]);
 
   return usePatchesOn(orders, isSupervisor ? clientId : undefined);
 }

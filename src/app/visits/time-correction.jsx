@@ -3,6 +3,7 @@ import { useDispatch } from 'react-redux';
 
 import { correction } from '#domain/visits/corrections.js';
 import { isClockedIn, visitSpan } from '#domain/visits/visit-span.js';
+import { SharedReasonNotice } from '#src/components/groups/shared-reason-notice.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { MissingRecord } from '#src/components/records/missing-record.jsx';
 import { TimesFields } from '#src/components/visits/times-fields.jsx';
@@ -57,6 +58,7 @@ function CorrectionForm({ visit }) {
       <VisitSummary visit={visit} />
       {isClockedIn(visit) ? <Notice message={t('history:correction.endsVisit')} /> : null}
       {visit.userId === user.id ? <Notice message={t('history:correction.ownTime')} tone="warning" /> : null}
+      <SharedReasonNotice visit={visit} />
       <TimesFields
         control={form.control}
         reasonHint={t('history:correction.reasonHint')}

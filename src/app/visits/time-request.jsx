@@ -9,6 +9,7 @@ import { fullName } from '#domain/clients/clients.js';
 import { visitIdOf, waitingRequests } from '#domain/visits/requested-time.js';
 import { CHOICE_FIELDS, completeChoice } from '#domain/visits/visit-choice.js';
 import { isClockedIn } from '#domain/visits/visit-span.js';
+import { SharedReasonNotice } from '#src/components/groups/shared-reason-notice.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { MissingRecord } from '#src/components/records/missing-record.jsx';
@@ -97,6 +98,7 @@ function RequestForm({ visit, earlier, known }) {
     >
       <Notice message={t(startOnly ? 'history:request.explainStart' : 'history:request.explain')} />
       {visit ? null : <ChoiceFields control={form.control} roster={roster} />}
+      <SharedReasonNotice visit={visit} />
       <TimesFields
         control={form.control}
         reasonHint={t('history:request.reasonHint')}
