@@ -50,8 +50,9 @@ export function myShifts({ plans, replies, visits, locationsById }, { userId, fr
   const latest = latestReplies(replies);
   const repliedTo = new Set(replies.map(({ patternId }) => patternId));
   const isWanted = (plan) => plan.workerId === userId || repliedTo.has(plan.id) || (withOpen && opensShifts(plan));
+  const isPast = ({ onlyThisDay, startDate }) => onlyThisDay && startDate < from;
   // A phone has the patterns of all her colleagues too, and working those out would be most of the cost.
-  const patternIds = new Set(plans.filter(isWanted).map(patternIdOf));
+  const patternIds = new Set(plans.filter((plan) => isWanted(plan) && !isPast(plan)).map(patternIdOf));
   const wanted = plans.filter((plan) => patternIds.has(patternIdOf(plan)));
   const shifts = shiftsBetween(wanted, { from, to }, timezone);
   const facts = {

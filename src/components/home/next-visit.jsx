@@ -5,6 +5,7 @@ import { fullName } from '#domain/clients/clients.js';
 import { Avatar } from '#src/components/avatar.jsx';
 import { Button } from '#src/components/button.jsx';
 import { Card } from '#src/components/card.jsx';
+import { Icon } from '#src/components/icon.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { RowGroup } from '#src/components/layout/row-group.jsx';
@@ -50,7 +51,7 @@ export function NextVisit({ choice, client, shift }) {
         {`${t('home:clockedOut')} · ${shift ? t('myWeek:nextShift') : t('home:next.title')}`}
       </Text>
       <Row gap="md">
-        <Avatar name={name} />
+        {shift?.placeId ? <Icon color="primary" name="home-group" size={40} /> : <Avatar name={name} />}
         <Column grow gap="xs">
           <Text variant="heading">{name}</Text>
           {shift ? <Text variant="strong">{words.when(shift)}</Text> : null}
