@@ -1,18 +1,33 @@
+import memoize from 'lodash/memoize.js';
 import orderBy from 'lodash/orderBy.js';
 import sum from 'lodash/sum.js';
+import union from 'lodash/union.js';
 
 import { addDays, daysFrom, startOfWeek } from '../calendar/days.js';
+import { parseCode } from './typed-codes.js';
 
-const codeKey = (code) => code?.toUpperCase();
+/** A program can list one code as several services, such as "T1019 U1" and "T1019 U2". This parts code and modifiers. */
+export const partsOfCode = memoize((code) => parseCode(code ?? ''));
 
-export const isSameCode = (one, other) => codeKey(one) === codeKey(other);
+export const allModifiersOf = ({ serviceCode, modifiers }) => union(partsOfCode(serviceCode).modifiers, modifiers);
+
+/** Whether an authorization has a service's code, in either case, and any modifiers that are written into that code. */
+export function isForService(authorization, code) {
+  const [own, service] = [authorization.serviceCode, code].map(partsOfCode);
+
+  return (
+    own.serviceCode.toUpperCase() === service.serviceCode.toUpperCase() &&
+    service.modifiers.every((modifier) => allModifiersOf(authorization).includes(modifier))
+  );
+}
 
 export const coversDay = ({ firstDay, lastDay }, day) => firstDay <= day && day <= lastDay;
 
 export const haveDayInCommon = (one, other) => one.firstDay <= other.lastDay && other.firstDay <= one.lastDay;
 
 /** A service code as claims write it, such as "T1019 U1 UN". */
-export const codeWithModifiers = ({ serviceCode, modifiers }) => [serviceCode, ...(modifiers ?? [])].join(' ');
+export const codeWithModifiers = (coded) =>
+  [partsOfCode(coded.serviceCode).serviceCode, ...allModifiersOf(coded)].join(' ');
 
 export const authorizationName = (authorization) =>
   `${codeWithModifiers(authorization)} · ${authorization.authorizationNo}`;
@@ -24,12 +39,20 @@ export const authorizationName = (authorization) =>
  * @param {{ serviceCode: ?string, day: string, groupModifier: ?string }} care
  * @param {import('./units.js').UnitRule} rule
  */
-export function authorizationFor({ serviceCode, day, groupModifier }, authorizations, { groupModifiers }) {
+export function authorizationFor(
+  { serviceCode, day, groupModifier },
+  authorizations,
+  { groupModifiers, programCodes },
+) {
+  const modifierCount = (code) => partsOfCode(code).modifiers.length;
+  // Where a program has both "T1019" and "T1019 U1", an authorization with U1 is for the second alone.
+  const narrower = programCodes.filter((code) => modifierCount(code) > modifierCount(serviceCode));
   const namesGroup = ({ modifiers }) => groupModifiers.some(({ modifier }) => modifiers.includes(modifier));
   const fitting = authorizations.filter(
     (one) =>
       !one.deleted &&
-      isSameCode(one.serviceCode, serviceCode) &&
+      isForService(one, serviceCode) &&
+      !narrower.some((code) => isForService(one, code)) &&
       coversDay(one, day) &&
       (!namesGroup(one) || one.modifiers.includes(groupModifier)),
   );

@@ -10,7 +10,7 @@ import union from 'lodash/union.js';
 import { MINUTE } from '../calendar/days.js';
 import { careOf, lengthOf } from '../groups/care.js';
 import { visitSpan } from '../visits/visit-span.js';
-import { authorizationFor, unitsLeftBefore } from './authorizations.js';
+import { allModifiersOf, authorizationFor, partsOfCode, unitsLeftBefore } from './authorizations.js';
 import { billedMinutes, unitRuleOf, unitsOfVisit } from './units.js';
 
 /**
@@ -20,7 +20,7 @@ import { billedMinutes, unitRuleOf, unitsOfVisit } from './units.js';
  * @property {string} id Made of those four, so it stays the same when the line's units or authorization change.
  * @property {string} clientId
  * @property {string} day
- * @property {?string} serviceCode
+ * @property {?string} serviceCode Without any modifiers that its program writes into it.
  * @property {?string} groupModifier
  * @property {string[]} modifiers The authorization's, and then the group's.
  * @property {'quarterHour' | 'hour' | 'day'} unitLength
@@ -114,8 +114,9 @@ function linesOfService(care, { programs, authorizations }) {
 
     return {
       id: [clientId, day, serviceCode, groupModifier].join('|'),
-      ...{ clientId, day, serviceCode, groupModifier, authorization, parts },
-      modifiers: union(authorization?.modifiers, groupModifier ? [groupModifier] : []),
+      ...{ clientId, day, groupModifier, authorization, parts },
+      serviceCode: serviceCode && partsOfCode(serviceCode).serviceCode,
+      modifiers: union(allModifiersOf(authorization ?? { serviceCode }), groupModifier ? [groupModifier] : []),
       unitLength: rule.unitLength,
       minutes: sumBy(parts, 'minutes'),
       units: sumBy(parts, 'units'),

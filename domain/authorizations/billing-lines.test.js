@@ -21,7 +21,10 @@ const authorizationOf = (id, more) => ({
 function linesOf(care, { authorizations = [], rounding = 'started', roundedPer = 'visit' } = {}) {
   const serviceRules = [{ code: 'T1019', unitLength: 'quarterHour', roundedPer, groupModifiers: GROUPS }];
 
-  return billingLines(care, { programs: { care: { rounding, serviceRules } }, authorizations });
+  return billingLines(care, {
+    programs: { care: { rounding, serviceRules, serviceCodes: ['T1019', 'T1019 U5', 'T1019:U6'] } },
+    authorizations,
+  });
 }
 
 const summary = (lines) => lines.map(({ clientId, modifiers, units }) => [clientId, ...modifiers, units].join(' '));
@@ -128,4 +131,20 @@ test.each([
   );
 
   expect(withUnitsOver(lines, 1).map(({ unitsOver }) => unitsOver)).toEqual(expected);
+});
+
+test('services that a program tells apart by a modifier each take their own authorization', () => {
+  const authorizations = [
+    authorizationOf('plain'),
+    authorizationOf('imported', { modifiers: ['U5'], firstDay: DAY }),
+    authorizationOf('chosen', { serviceCode: 'T1019:U6' }),
+  ];
+  const care = ['T1019', 'T1019 U5', 'T1019:U6'].map((serviceCode) =>
+    careOf('x', serviceCode, [[0, 15]], { serviceCode }),
+  );
+  const billed = linesOf(care, { authorizations }).map((line) =>
+    [line.authorization.id, line.serviceCode, ...line.modifiers].join(' '),
+  );
+
+  expect(billed.toSorted()).toEqual(['chosen T1019 U6', 'imported T1019 U5', 'plain T1019']);
 });

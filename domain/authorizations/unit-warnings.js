@@ -2,7 +2,7 @@ import max from 'lodash/max.js';
 import uniqBy from 'lodash/uniqBy.js';
 
 import { addDays, startOfWeek } from '../calendar/days.js';
-import { authorizationFor, isSameCode, unitsLeftBefore } from './authorizations.js';
+import { authorizationFor, isForService, unitsLeftBefore } from './authorizations.js';
 import { weekBalance } from './outlook.js';
 
 // Without a shift, a visit is expected to need what the client's fullest recent day did.
@@ -20,7 +20,7 @@ const RECENT_DAYS = 14;
  */
 
 const needsAuthorization = (serviceCode, outlooks) =>
-  outlooks.some(({ authorization }) => isSameCode(authorization.serviceCode, serviceCode));
+  outlooks.some(({ authorization }) => isForService(authorization, serviceCode));
 
 const outlookFor = (authorization, outlooks) =>
   outlooks.find((outlook) => outlook.authorization.id === authorization?.id);

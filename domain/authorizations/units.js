@@ -36,6 +36,7 @@ export const withServiceRule = (rules, rule) => [
  * @property {'visit' | 'day'} per Always 'day' for a service that counts in days.
  * @property {'quarterHour' | 'hour' | 'day'} unitLength
  * @property {{ size: number, modifier: string }[]} groupModifiers
+ * @property {string[]} programCodes All the services of its program.
  */
 
 /** @returns {UnitRule} How a program counted a service at the instant `at`. */
@@ -48,6 +49,7 @@ export function unitRuleOf(program, code, at) {
     per: unitLength === 'day' ? 'day' : roundedPer,
     unitLength,
     groupModifiers,
+    programCodes: program?.serviceCodes ?? [],
   };
 }
 

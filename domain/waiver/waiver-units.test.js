@@ -77,3 +77,12 @@ describe('flags', () => {
     expect(flagsOn(visitOf(60), client)).toEqual([['outsideWaiver'], ['outsideWaiver']]);
   });
 });
+
+test("a visit's notes under services with different units share its time", () => {
+  const program = { serviceRules: [{ code: 'S5130', unitLength: 'hour', roundedPer: 'visit' }] };
+  const visit = visitOf(180, { serviceCode: 'T1019' });
+  const notes = [noteOf('a', 1, { serviceCode: 'S5130' }), noteOf('b', 2, { serviceCode: 'T1019' })];
+
+  expect(unitAllowance({ visit, program, notes })).toEqual({ most: 12, used: 6, left: 6 });
+  expect(unitAllowance({ visit, program, notes, serviceCode: 'S5130' })).toEqual({ most: 3, used: 2, left: 1 });
+});

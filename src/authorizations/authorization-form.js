@@ -1,7 +1,7 @@
 import maxBy from 'lodash/maxBy.js';
 import { z } from 'zod';
 
-import { haveDayInCommon, isSameCode } from '#domain/authorizations/authorizations.js';
+import { haveDayInCommon, isForService } from '#domain/authorizations/authorizations.js';
 import { authorizationFields, modifier, MOST_MODIFIERS } from '#domain/authorizations/schemas.js';
 import { parseModifiers } from '#domain/authorizations/typed-codes.js';
 import { notBefore, optional, rule } from '#src/forms/schema.js';
@@ -52,4 +52,4 @@ export function authorizationDefaults(original, { others, codes, serviceCode, da
 
 /** Another of the client's authorizations for the service and some of the days that a form has. */
 export const overlapping = ({ serviceCode, firstDay, lastDay }, others) =>
-  others.find((other) => isSameCode(other.serviceCode, serviceCode) && haveDayInCommon(other, { firstDay, lastDay }));
+  others.find((other) => isForService(other, serviceCode) && haveDayInCommon(other, { firstDay, lastDay }));

@@ -1,12 +1,13 @@
+import maxBy from 'lodash/maxBy.js';
 import uniq from 'lodash/uniq.js';
 
-import { isSameCode } from '#domain/authorizations/authorizations.js';
+import { isForService } from '#domain/authorizations/authorizations.js';
 import { unitRuleOf } from '#domain/authorizations/units.js';
 import { serviceNameAmong } from '#domain/clients/service-names.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
 import { useServices } from '#src/hooks/use-services.js';
 
-/** The service `codes` of a client's programs, and `serviceOf(code)`, which gives one's { name, unitLength, isOffered }. */
+/** The `codes` of a client's programs, and `serviceOf({ serviceCode, modifiers })`, which gives { name, unitLength, isOffered }. */
 export function useClientServices(clientId) {
   const { clock } = useServices();
   const programsById = useRecordsById('programs');
@@ -15,8 +16,11 @@ export function useClientServices(clientId) {
   );
   const codes = uniq(programs.flatMap(({ serviceCodes }) => serviceCodes));
 
-  function serviceOf(typed) {
-    const code = codes.find((listed) => isSameCode(listed, typed));
+  function serviceOf(coded) {
+    const code = maxBy(
+      codes.filter((listed) => isForService(coded, listed)),
+      'length',
+    );
     const program = programs.find(({ serviceCodes }) => serviceCodes.includes(code));
 
     return {

@@ -9,6 +9,7 @@ import { outlookOf } from '#domain/authorizations/outlook.js';
 import { scheduledCare } from '#domain/authorizations/scheduled-care.js';
 import { addDays, dayOf, MINUTE } from '#domain/calendar/days.js';
 import { careGiven } from '#domain/groups/care.js';
+import { clientVisits } from '#domain/groups/client-visits.js';
 import { entities } from '#domain/records/registry.js';
 import { WEEKS_CHECKED } from '#domain/shifts/plan-preview.js';
 import { useAccount } from '#src/hooks/use-account.js';
@@ -41,7 +42,10 @@ function useLatestVisits(clientId, today) {
     () => ({
       care: careGiven({ visits: unsent, attendances }, agency),
       // A visit whose clock-out is unsent is still open in its summary.
-      visits: uniqBy([...unsent, ...summaries], 'id'),
+      visits: uniqBy(
+        [...clientVisits(unsent, attendances), ...summaries],
+        (one) => `${one.visitId ?? one.id} ${one.clientId}`,
+      ),
     }),
     [unsent, summaries, attendances, agency],
   );

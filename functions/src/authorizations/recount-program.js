@@ -6,7 +6,7 @@ import min from 'lodash/min.js';
 import union from 'lodash/union.js';
 import xorWith from 'lodash/xorWith.js';
 
-import { isSameCode } from '../../../domain/authorizations/authorizations.js';
+import { isForService } from '../../../domain/authorizations/authorizations.js';
 import { addDays, dayOf } from '../../../domain/calendar/days.js';
 import { entities } from '../../../domain/records/registry.js';
 import { annotate } from '../records/commit.js';
@@ -32,7 +32,7 @@ export async function recountProgram(database, { agency, before, after, clock = 
     database.find(agency.id, { collection: 'authorizations', where: [['lastDay', '>=', changedFrom]] }),
   ]);
   const affected = groupBy(
-    authorizations.filter(({ serviceCode }) => changed.some(({ code }) => isSameCode(code, serviceCode))),
+    authorizations.filter((one) => changed.some(({ code }) => isForService(one, code))),
     'clientId',
   );
 

@@ -55,7 +55,7 @@ function AuthorizationForm({ original, params, title }) {
   const overlapped = overlapping({ serviceCode, firstDay, lastDay }, others);
   const options = union(codes, serviceCode ? [serviceCode] : []).map((code) => ({
     value: code,
-    label: nameWithCode(serviceOf(code).name, code),
+    label: nameWithCode(serviceOf({ serviceCode: code }).name, code),
   }));
 
   return (
@@ -76,7 +76,7 @@ function AuthorizationForm({ original, params, title }) {
       ) : null}
       <NumberField
         {...count('totalUnits')}
-        hint={t(`authorizations:form.unitsHint.${serviceOf(serviceCode).unitLength}`)}
+        hint={t(`authorizations:form.unitsHint.${serviceOf({ serviceCode }).unitLength}`)}
       />
       <NumberField {...count('weeklyUnits')} optional />
       <NumberField {...count('usedElsewhere')} optional hint={t('authorizations:form.elsewhereHint')} />

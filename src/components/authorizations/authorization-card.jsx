@@ -16,6 +16,7 @@ import { useFormat } from '#src/hooks/use-format.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { routes } from '#src/navigation/routes.js';
+import { useStanding } from '#src/standing/use-standing.js';
 
 import { UnitBalance } from './unit-balance.jsx';
 
@@ -38,8 +39,8 @@ export function AuthorizationCard({ outlook }) {
   const today = useToday();
   const { isSupervisor } = useAccount();
   const { authorization, total, week } = outlook;
-  const { id, clientId, payer, authorizationNo, firstDay, lastDay, sync, receivedAt } = authorization;
-  const { name, unitLength, isOffered } = useClientServices(clientId).serviceOf(authorization.serviceCode);
+  const { id, clientId, payer, authorizationNo, firstDay, lastDay, receivedAt } = authorization;
+  const { name, unitLength, isOffered } = useClientServices(clientId).serviceOf(authorization);
   const title = nameWithCode(name, codeWithModifiers(authorization));
   const details = [
     joinWithDots([payer, authorizationNo, t(`authorizations:unitIs.${unitLength}`)]),
@@ -48,9 +49,10 @@ export function AuthorizationCard({ outlook }) {
       week && !coversDay(authorization, today) && t('authorizations:aWeek', { count: week.limit }),
     ]),
   ];
-  const status = statusOf(t, format, outlook, today);
+  const standing = useStanding(authorization);
   // Only the server knows all the visits that a new authorization covers.
   const isCounted = receivedAt != null;
+  const status = isCounted ? statusOf(t, format, outlook, today) : null;
   const balances = Object.entries({ total, week: coversDay(authorization, today) && week }).filter(
     ([, balance]) => balance && isCounted,
   );
@@ -64,8 +66,9 @@ export function AuthorizationCard({ outlook }) {
         title,
         ...details,
         ...balances.flatMap(([period, balance]) => balanceLines(t, balance, period)),
-        status?.label,
         remark,
+        status?.label,
+        standing?.label,
       ]}
       onPress={isSupervisor ? () => navigation.navigate(routes.authorizationEditor, { clientId, id }) : undefined}
     >
@@ -81,10 +84,10 @@ export function AuthorizationCard({ outlook }) {
         <UnitBalance key={period} balance={balance} period={period} />
       ))}
       {remark ? <Text color="warning">{remark}</Text> : null}
-      {status || sync ? (
+      {status || standing ? (
         <Row wrap>
-          {status && isCounted ? <Chip {...status} /> : null}
-          {sync ? <SyncBadge record={authorization} /> : null}
+          {status ? <Chip {...status} /> : null}
+          <SyncBadge record={authorization} />
         </Row>
       ) : null}
     </Card>

@@ -1,6 +1,6 @@
 import omit from 'lodash/omit.js';
 
-import { haveDayInCommon } from '../../../../domain/authorizations/authorizations.js';
+import { allModifiersOf, haveDayInCommon, partsOfCode } from '../../../../domain/authorizations/authorizations.js';
 import { changedFields } from '../../../../domain/records/revisions.js';
 import { foldName } from '../../../../domain/typing/fold-text.js';
 import { ImportProblem } from '../problems.js';
@@ -9,8 +9,13 @@ import { describedClientFinder } from './described-client.js';
 import { indexBy } from './index-by.js';
 
 // One number can cover several services, and can be used again for a later period. Excel drops its leading zeros.
-const keyOf = ({ clientId, authorizationNo, serviceCode, modifiers }) =>
-  JSON.stringify([clientId, foldName(authorizationNo).replace(/^0+/, ''), foldName(serviceCode), modifiers.toSorted()]);
+const keyOf = (one) =>
+  JSON.stringify([
+    one.clientId,
+    foldName(one.authorizationNo).replace(/^0+/, ''),
+    foldName(partsOfCode(one.serviceCode).serviceCode),
+    allModifiersOf(one).toSorted(),
+  ]);
 
 /**
  * Matches listed authorizations to the stored ones. A row with a stored one's number, code and modifiers amends it if their
