@@ -113,12 +113,15 @@ service cloud.firestore {
         // readers: 'supervisors', and the audit trail, which has no row because no phone keeps it
         allow read: if collection in [
             'users', 'visits', 'timeRequests', 'shiftReplies', 'timeEntries', 'abuseReports',
-            'goalCounts', 'conflicts', 'alerts', 'decisions', 'audit'
+            'signatures', 'goalCounts', 'conflicts', 'alerts', 'decisions', 'audit'
           ] && member() && supervises();
 
         // ownField: 'userId'
         allow read: if collection in ['visits', 'timeRequests', 'shiftReplies', 'timeEntries', 'abuseReports', 'decisions']
           && member() && resource.data.userId == request.auth.uid;
+
+        // ownField: 'workerId'
+        allow read: if collection in ['signatures'] && member() && resource.data.workerId == request.auth.uid;
 
         // ownField: 'userIds'
         allow read: if collection in ['conflicts'] && member() && request.auth.uid in resource.data.userIds;

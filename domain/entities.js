@@ -12,6 +12,7 @@ import { readingEntities } from './readings/entities.js';
 import { reviewEntities } from './review/entities.js';
 import { shiftEntities } from './shifts/entities.js';
 import { shiftReplyEntities } from './shifts/reply-entities.js';
+import { signatureEntities } from './signatures/entities.js';
 import { standingEntities } from './standing/entities.js';
 import { supplyEntities } from './supplies/entities.js';
 import { taskEntities } from './tasks/entities.js';
@@ -37,6 +38,7 @@ export const allRows = {
   ...eventEntities,
   ...goalEntities,
   ...taskEntities,
+  ...signatureEntities,
   ...waiverEntities,
   ...authorizationEntities,
   ...reviewEntities,

@@ -19,6 +19,8 @@ export const programSchema = record({
     .nullish(),
   serviceRules: z.array(serviceRuleSchema).max(1000).nullish(),
   rounding: z.enum(UNIT_ROUNDINGS).default('started'),
+  // Visits that begin from this instant on need the client's signature.
+  signaturesFrom: instant.nullish(),
   archived: z.boolean().default(false),
 });
 

@@ -11,6 +11,7 @@ import { payServerRules } from './pay/server-rules.js';
 import { readingServerRules } from './readings/server-rules.js';
 import { reviewSharedRules } from './review/server-rules.js';
 import { shiftServerRules } from './shifts/server-rules.js';
+import { signatureServerRules } from './signatures/server-rules.js';
 import { supplyServerRules } from './supplies/server-rules.js';
 import { taskServerRules } from './tasks/server-rules.js';
 import { visitServerRules } from './visits/server-rules.js';
@@ -33,6 +34,7 @@ export const serverRules = {
   ...payServerRules,
   ...readingServerRules,
   ...shiftServerRules,
+  ...signatureServerRules,
   ...supplyServerRules,
   ...taskServerRules,
   ...visitServerRules,

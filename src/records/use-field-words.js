@@ -35,6 +35,8 @@ const CHOICE_FIELDS = [
   'readingType',
   'eventType',
   'entryType',
+  'signedBy',
+  'cannotSignReason',
   'site',
   'stoolSize',
   'taskType',
@@ -65,7 +67,7 @@ export function useFieldWords() {
     if (value.length === 0 && field === 'allergies') return t('roster:client.allergyState.none');
     if (value.length === 0) return field === 'versions' ? t('fields:draft') : t('fields:none');
     if (typeof value === 'boolean') return value ? t('common:yes') : t('common:no');
-    if (field === 'at' || field.endsWith('At')) return format.dateTime(value);
+    if (field === 'at' || field === 'signaturesFrom' || field.endsWith('At')) return format.dateTime(value);
     if (field === 'start' || field === 'end') return format.time(value);
     if (field === 'changed') return value.map((term) => t(`shifts:term.${term}`)).join(', ');
     if (field === 'radiusM') return `${format.number(feetIn(value))} ft`;

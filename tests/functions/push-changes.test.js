@@ -24,6 +24,7 @@ const MATRIX = {
   ...{ programs: setUp, clients: setUp, locations: setUp, medOrders: setUp, goals: setUp },
   ...{ visits: audited, medAdmins: audited, incidents: audited, readings: hers, notes: hers, goalTrials: hers },
   attendances: { ...audited, create: { ...create, applied: ['owner', 'supervisor'] } },
+  signatures: { ...hers, create: { ...create, applied: ['owner', 'supervisor'] } },
   ...{ authorizations: setUp, shiftPlans: setUp, careTasks: setUp, taskResults: audited },
   ...{ holds: hers, omissions: hers, timeRequests: final, waiverNotes: audited, addenda: final },
   shiftReplies: { create: { ...create, applied: ACTIVE }, change: {} },
@@ -32,6 +33,7 @@ const MATRIX = {
 };
 
 const VOIDED = [
+  'signatures',
   'timeEntries',
   'shiftPlans',
   'holds',
@@ -66,6 +68,7 @@ function fresh(entity, author, given) {
     waiverNotes: ofVisit,
     taskResults: ofVisit,
     attendances: ofVisit,
+    signatures: { ...ofVisit, workerId: stage.cast.owner.user.id },
     addenda: { medAdminId: parents?.doseId },
   }[entity];
   const ofProgram = entity === 'shiftPlans' && { programId: stage.client.programIds[0] };

@@ -59,6 +59,7 @@ const MATRIX = {
   visitSummaries: ofClient,
   attendances: ofClient,
   visits: { ...supervisors, ...own, get: ['owner', 'supervisor'] },
+  signatures: { ...supervisors, get: ['owner', 'supervisor'], getOwn: ACTIVE },
   timeEntries: { ...supervisors, ...own, get: ['owner', 'supervisor'] },
   shiftReplies: { ...supervisors, ...own, get: ['owner', 'supervisor'] },
   timeRequests: { ...supervisors, ...own, get: ['owner', 'supervisor'] },
@@ -121,7 +122,7 @@ describe.for(Object.entries(MATRIX))('%s', ([name, may]) => {
   beforeAll(() =>
     stage.agency.asOf(Date.now(), (unit) =>
       [stage.agency.supervisor, ...EVERYONE.map((one) => stage.cast[one].user)].map((user) =>
-        unit.put(name, { ...recordBy(user, name), id: `of-${user.id}`, userIds: [user.id] }),
+        unit.put(name, { ...recordBy(user, name), id: `of-${user.id}`, userIds: [user.id], workerId: user.id }),
       ),
     ),
   );

@@ -95,6 +95,12 @@ export const samples = {
     dueFrom: at,
     result: 'done',
   }),
+  signatures: (clientId, { at }) => ({
+    clientId,
+    signedBy: 'client',
+    strokes: 'M20 90l40-30 25 60',
+    signedTimes: [{ from: at, to: at }],
+  }),
   goalTrials: (clientId, { at }) => ({ clientId, goalId: `${clientId}-goal`, result: 'success', at }),
   waiverNotes: (clientId) => ({
     clientId,
