@@ -56,7 +56,7 @@ export async function agencyWithEverything() {
   );
   await agency.add('medOrders', { drugName: 'Lidocaine', prn: true, siteKind: 'patch', removeAfterHours: 12 });
   await agency.add('medAdmins', { prnReason: 'Back pain', site: 'leftLowerBack' }, at('09:00'));
-  await addNoClockIn(agency, { day: agency.day(-2) });
+  await addNoClockIn(agency, { day: agency.day(-9) });
   await agency.add('shiftPlans', { start: '23:15', end: '23:45' }, at('00:00'));
   await agency.add('shiftPlans', {
     ...{ workerId: agency.supervisor.id, start: '21:10', end: '21:40' },

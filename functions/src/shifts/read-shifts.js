@@ -10,8 +10,8 @@ export const findLivePlans = (unit, filter, at) => unit.find('shiftPlans', [filt
 /** A pattern's changes for more than one day, which are few however old the pattern is. */
 export const findSeriesChanges = (unit, patternId) =>
   unit.find('shiftPlans', [
-    ['patternId', '==', patternId],
     ['onlyThisDay', '==', false],
+    ['patternId', '==', patternId],
   ]);
 
 /** A pattern and the changes that can bear on one of its days. It is empty if there is no such pattern. */
@@ -20,8 +20,8 @@ export async function findPlansFor(unit, { patternId, day }) {
     unit.get('shiftPlans', patternId),
     findSeriesChanges(unit, patternId),
     unit.find('shiftPlans', [
-      ['patternId', '==', patternId],
       ['startDate', '==', day],
+      ['patternId', '==', patternId],
     ]),
   ]);
 

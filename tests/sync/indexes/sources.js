@@ -151,7 +151,7 @@ export const SOURCES = {
     queries: [shape('shiftReplies', 'patternId ==', 'day >=')],
   },
   'functions/src/shifts/read-shifts.js': {
-    clauses: 'mattersUntil >=, patternId ==, onlyThisDay ==, patternId ==, startDate ==, ? ==',
+    clauses: 'mattersUntil >=, onlyThisDay ==, patternId ==, startDate ==, patternId ==, ? ==',
     queries: ['workerId ==', 'patternId =='].map((filter) => shape('shiftPlans', filter, 'mattersUntil >=')),
   },
   'functions/src/supplies/counts.js': {
