@@ -7,7 +7,10 @@ import { useRecord } from '#src/hooks/use-record.js';
 import { routes } from '#src/navigation/routes.js';
 import { useStartTimer } from '#src/protocols/use-start-timer.js';
 
-/** Home's buttons for the client of the open or the likely next visit, as `{ icon, title, label, danger, onPress }`. */
+/**
+ * Home's buttons for the client of the open or the likely next visit, as `{ icon, title, label, danger, onPress }`. Without a
+ * client there is only the on-call number.
+ */
 export function useShortcuts(clientId) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -18,9 +21,14 @@ export function useShortcuts(clientId) {
   const open = (route) => () => navigation.navigate(route, { clientId });
 
   return [
-    { icon: 'information-outline', title: t('about:title'), onPress: open(routes.about) },
+    clientId && { icon: 'information-outline', title: t('about:title'), onPress: open(routes.about) },
     call && { ...call, title: t('about:onCall.short'), label: t('about:onCall.call', { number: onCallPhone }) },
-    { ...timer, title: t('protocols:name.seizure'), label: timer.title, danger: hasSeizures },
-    { icon: 'alarm-light-outline', title: t('events:emergency'), danger: true, onPress: open(routes.emergency) },
+    clientId && { ...timer, title: t('protocols:name.seizure'), label: timer.title, danger: hasSeizures },
+    clientId && {
+      icon: 'alarm-light-outline',
+      title: t('events:emergency'),
+      danger: true,
+      onPress: open(routes.emergency),
+    },
   ].filter(Boolean);
 }

@@ -85,7 +85,8 @@ export function HomeScreen({ navigation }) {
       {visit || loading ? null : (
         <Column>
           <NextVisit choice={choice} client={client} shift={shift} />
-          {client ? <Shortcuts clientId={client.id} /> : null}
+          {/* A house's card names no resident, so a seizure timer here could start for the wrong one. */}
+          {client ? <Shortcuts clientId={shift?.placeId ? null : client.id} /> : null}
           {choice ? <UnitsNotice service={choice} /> : null}
           <MyWeekRow />
         </Column>

@@ -15,6 +15,8 @@ export function Shortcuts({ clientId }) {
   // Up to four fit on a line with each icon above its word. Large text takes two to a line.
   const shape = isLarge || shortcuts.length < 3 ? styles.wide : styles.narrow;
 
+  if (shortcuts.length === 0) return null;
+
   return (
     <Row wrap align="stretch">
       {shortcuts.map(({ icon, title, label = title, danger, onPress }) => (
