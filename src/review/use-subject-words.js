@@ -36,7 +36,9 @@ export function useSubjectWords() {
     const service = entity === 'waiverNotes' ? serviceNameOf({ clientId, serviceCode: what }) : null;
     const event = subject.eventType && eventLabel(t, subject);
     const shift =
-      subject.shiftDay && joinWithDots([format.day(subject.shiftDay), subject.forHouse && t('shifts:form.wholeHouse')]);
+      subject.shiftDay && !at
+        ? joinWithDots([format.day(subject.shiftDay), subject.forHouse && t('shifts:form.wholeHouse')])
+        : null;
     const start = at && moment(at);
     const end = until && (dayOf(at, timezone) === dayOf(until, timezone) ? format.time(until) : moment(until));
 

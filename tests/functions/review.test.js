@@ -88,7 +88,8 @@ test('a deactivated supervisor’s correction of her own held visit is held with
   const { create, edit } = pushAs(agency, member);
   const made = await create('visits', { ...fields, status: 'open' });
   const [{ changes: visit }] = await agency.all('conflicts');
-  const changes = correction({ start: fields.inAt, end: outAt }, { userId: member.id, reason: 'Left at noon' });
+  const why = { userId: member.id, reason: 'Left at noon', reasonCode: { code: '100', name: 'Forgot to clock out' } };
+  const changes = correction({ start: fields.inAt, end: outAt }, why);
 
   expect(await edit('visits', { ...visit, rev: made.opId }, changes, 'Left at noon')).toMatchObject({ status: 'held' });
   for (const item of await agency.all('conflicts')) await deciding(agency, item)('apply');
