@@ -110,15 +110,16 @@ service cloud.firestore {
             'authorizations', 'careTasks', 'shiftPlans', 'taskResults', 'supplyEntries', 'attendances'
           ] && serves(resource.data.clientId);
 
-        // readers: 'supervisors', and the audit trail, which has no row because no phone keeps it
+        // readers: 'supervisors', and the audit trail and pay periods, which have no row because no phone keeps them
         allow read: if collection in [
             'users', 'visits', 'timeRequests', 'shiftReplies', 'timeEntries', 'abuseReports',
-            'signatures', 'goalCounts', 'conflicts', 'alerts', 'decisions', 'audit'
+            'signatures', 'goalCounts', 'conflicts', 'alerts', 'decisions', 'payStatements', 'payPeriods', 'audit'
           ] && member() && supervises();
 
         // ownField: 'userId'
-        allow read: if collection in ['visits', 'timeRequests', 'shiftReplies', 'timeEntries', 'abuseReports', 'decisions']
-          && member() && resource.data.userId == request.auth.uid;
+        allow read: if collection in [
+            'visits', 'timeRequests', 'shiftReplies', 'timeEntries', 'abuseReports', 'decisions', 'payStatements'
+          ] && member() && resource.data.userId == request.auth.uid;
 
         // ownField: 'workerId'
         allow read: if collection in ['signatures'] && member() && resource.data.workerId == request.auth.uid;

@@ -8,6 +8,7 @@ import { medicationEntities } from './medications/entities.js';
 import { noteEntities } from './notes/entities.js';
 import { orderEntities } from './orders/entities.js';
 import { payEntities } from './pay/entities.js';
+import { payrollEntities } from './payroll/entities.js';
 import { readingEntities } from './readings/entities.js';
 import { reviewEntities } from './review/entities.js';
 import { shiftEntities } from './shifts/entities.js';
@@ -29,6 +30,7 @@ export const allRows = {
   ...shiftReplyEntities,
   ...visitEntities,
   ...payEntities,
+  ...payrollEntities,
   ...groupEntities,
   ...medicationEntities,
   ...supplyEntities,

@@ -8,6 +8,7 @@ import { TIMEZONE } from '../seed/people.js';
 import { demoClients, demoPrograms } from '../seed/roster.js';
 import { demoAbout } from './about.js';
 import { addHistory } from './history.js';
+import { addPayroll } from './payroll.js';
 import { addWorkerDetails } from './team.js';
 
 const SET_UP_DAYS_AGO = 45;
@@ -40,6 +41,7 @@ export async function composeDemo(settings, members, now) {
   database.watch((stored) => writes.push(...stored));
   await addHistory({ agency, members, ...(await addRoster(agency, members.dana, now)) }, now);
   await addWorkerDetails(agency, members, now);
+  await addPayroll({ database, agency, settings, members }, now);
 
   return Object.values(keyBy(writes, ({ collection, record }) => `${collection}/${record.id}`));
 }

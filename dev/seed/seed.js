@@ -1,4 +1,5 @@
 import chunk from 'lodash/chunk.js';
+import pick from 'lodash/pick.js';
 
 import { toFirestore } from '#functions/records/firestore-codec.js';
 import { AGENCY_DOCUMENT } from '#functions/records/unit-of-work.js';
@@ -49,7 +50,7 @@ export async function seed(stack, now = Date.now()) {
 
     for (const { collection, record } of part) {
       if (collection === AGENCY_DOCUMENT)
-        batch.update(db.doc(`agencies/${agency.id}`), { oldestFormat: record.oldestFormat });
+        batch.update(db.doc(`agencies/${agency.id}`), pick(record, 'oldestFormat', 'payroll', 'lastPayClose'));
       else batch.set(db.doc(`agencies/${agency.id}/${collection}/${record.id}`), toFirestore(record));
     }
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { overtimeRulesSchema } from '../pay/schemas.js';
+import { payrollSettingsSchema } from '../payroll/schemas.js';
 import { name, phoneNumber } from '../records/fields.js';
 import { reasonCodeList } from './reason-codes.js';
 
@@ -12,6 +13,7 @@ export const agencySettingsSchema = z.object({
   correctionCodes: reasonCodeList.nullable(),
   missedVisitCodes: reasonCodeList.nullable(),
   overtimeRules: overtimeRulesSchema.nullable(),
+  payroll: payrollSettingsSchema,
 });
 
 // What a setting means in a document that was stored without it.

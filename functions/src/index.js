@@ -7,6 +7,7 @@ export { recountProgramUnits } from './authorizations/recount-trigger.js';
 export { countGoalTrials } from './goals/recount-trigger.js';
 export { applyImport, previewImport } from './import/callables.js';
 export { sweepAllMissedDoses, sweepMissedDoses } from './medications/sweep-triggers.js';
+export { closePayPeriod, exportPayroll, reopenPayPeriod, viewPayPeriod } from './payroll/callables.js';
 export { pushChanges } from './push/push-changes.js';
 export { exportReport } from './reports/export-report.js';
 export { clearRoutineAlerts, resolveReview } from './review/resolve-review.js';

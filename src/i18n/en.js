@@ -24,6 +24,7 @@ import myWeek from '../../locales/en/myWeek.json';
 import notes from '../../locales/en/notes.json';
 import orders from '../../locales/en/orders.json';
 import pay from '../../locales/en/pay.json';
+import payroll from '../../locales/en/payroll.json';
 import places from '../../locales/en/places.json';
 import profile from '../../locales/en/profile.json';
 import protocols from '../../locales/en/protocols.json';
@@ -69,6 +70,7 @@ export const en = {
   notes,
   orders,
   pay,
+  payroll,
   places,
   profile,
   protocols,

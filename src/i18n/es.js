@@ -24,6 +24,7 @@ import myWeek from '../../locales/es/myWeek.json';
 import notes from '../../locales/es/notes.json';
 import orders from '../../locales/es/orders.json';
 import pay from '../../locales/es/pay.json';
+import payroll from '../../locales/es/payroll.json';
 import places from '../../locales/es/places.json';
 import profile from '../../locales/es/profile.json';
 import protocols from '../../locales/es/protocols.json';
@@ -69,6 +70,7 @@ export const es = {
   notes,
   orders,
   pay,
+  payroll,
   places,
   profile,
   protocols,

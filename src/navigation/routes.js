@@ -24,6 +24,11 @@ export const routes = {
   timeEntry: 'TimeEntry', // { id, day }
   timeEntryEditor: 'TimeEntryEditor', // { id, day }, or { start? }: some of a new entry's fields
 
+  myPay: 'MyPay',
+  payroll: 'Payroll',
+  payPeriod: 'PayPeriod', // { from }: its first day
+  payrollSettings: 'PayrollSettings', // { forAdp? }
+
   asNeededDay: 'AsNeededDay', // { clientId, orderId, day }
   doseList: 'DoseList', // { status: 'pending' | 'due' | 'overdue' | 'given' | 'refused', userId? }
   checklist: 'Checklist', // { clientId, day, scheduledAt }

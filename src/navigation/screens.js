@@ -16,6 +16,7 @@ import { medicationsScreens } from './screens/medications.js';
 import { notesScreens } from './screens/notes.js';
 import { ordersScreens } from './screens/orders.js';
 import { payScreens } from './screens/pay.js';
+import { payrollScreens } from './screens/payroll.js';
 import { protocolsScreens } from './screens/protocols.js';
 import { readingsScreens } from './screens/readings.js';
 import { recordsScreens } from './screens/records.js';
@@ -61,6 +62,7 @@ const screens = sortBy(
     standingScreens,
     suppliesScreens,
     payScreens,
+    payrollScreens,
     syncScreens,
     tasksScreens,
     teamScreens,

@@ -13,6 +13,7 @@ import { useFormat } from '#src/hooks/use-format.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
 import { versionWords } from '#src/orders/schedule-words.js';
 import { overtimeRulesText } from '#src/pay/pay-words.js';
+import { payrollSettingsText } from '#src/payroll/payroll-words.js';
 import { stepsText } from '#src/protocols/protocol-words.js';
 import { readingLabel } from '#src/readings/reading-words.js';
 import { daysLabel } from '#src/tasks/task-words.js';
@@ -85,6 +86,8 @@ export function useFieldWords() {
       return value.map((rule) => `${rule.code}: ${serviceRuleText(t, format, rule)}`).join('\n');
     if (field === 'serviceNames') return value.map(({ code, name }) => `${code}: ${name}`).join('\n');
     if (field === 'overtimeRules') return overtimeRulesText(t, format, value);
+    if (field === 'payroll') return payrollSettingsText(t, format, value);
+    if (field === 'payrollFile') return t(`payroll:file.layout.${value}`);
     if (field === 'interruptions')
       return value.map(({ startAt, endAt }) => `${format.time(startAt)} – ${format.time(endAt)}`).join('\n');
     if (field === 'weekdays') return daysLabel(format, value);

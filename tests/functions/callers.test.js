@@ -13,6 +13,9 @@ const forSupervisors = (elsewhere) => ({
   'other agency': elsewhere,
 });
 
+// Only a supervisor gets far enough to hear that her agency has no pay periods.
+const refusedBeforeSetUp = { ...forSupervisors('failed-precondition'), supervisor: 'failed-precondition' };
+
 // Each row has a well-formed request, and what comes of it for each caller.
 const MATRIX = {
   beginSignIn: { data: () => ({ agencyCode: stage.agency.code }), expected: expecting('done') },
@@ -82,6 +85,13 @@ const MATRIX = {
     data: () => ({ report: 'fhirRecord', clientId: stage.client.id, from: '2026-06-01', to: '2026-06-30' }),
     expected: forSupervisors('failed-precondition'),
   },
+  viewPayPeriod: { data: () => ({ from: '2026-06-07' }), expected: refusedBeforeSetUp },
+  closePayPeriod: { data: () => ({ from: '2026-06-07', fingerprint: 'seen' }), expected: refusedBeforeSetUp },
+  reopenPayPeriod: {
+    data: () => ({ id: 'june', reason: 'Too soon', seenExportAt: null }),
+    expected: refusedBeforeSetUp,
+  },
+  exportPayroll: { data: () => ({ id: 'june', layout: 'plain' }), expected: refusedBeforeSetUp },
   applyImport: { data: () => ({ packed: packBatch([]).packed }), expected: forSupervisors('done') },
 };
 

@@ -95,6 +95,7 @@ export function screenParams({ agency, today, caregivers: [caregiver], cases, re
     [routes.teamMember]: { id: caregiver.id },
     [routes.memberEditor]: { id: caregiver.id },
     [routes.credentialEditor]: { userId: caregiver.id },
+    [routes.payPeriod]: { from: today },
     [routes.report]: { report: 'timesheet' },
   };
 }

@@ -1,6 +1,7 @@
 import { routes } from '#src/navigation/routes.js';
 import { eveningAgency } from '#tests/support/medications.js';
 import { addNoClockIn } from '#tests/support/no-clock-ins.js';
+import { setUpPayroll } from '#tests/support/payroll.js';
 import { addCountedOrder, addSupplyEntry } from '#tests/support/supplies.js';
 import { addResult, addTask } from '#tests/support/tasks.js';
 
@@ -56,6 +57,7 @@ export async function agencyWithEverything() {
   );
   await agency.add('medOrders', { drugName: 'Lidocaine', prn: true, siteKind: 'patch', removeAfterHours: 12 });
   await agency.add('medAdmins', { prnReason: 'Back pain', site: 'leftLowerBack' }, at('09:00'));
+  await setUpPayroll(agency, { from: agency.day(-3) });
   await addNoClockIn(agency, { day: agency.day(-9) });
   await agency.add('shiftPlans', { start: '23:15', end: '23:45' }, at('00:00'));
   await agency.add('shiftPlans', {
@@ -182,6 +184,11 @@ export const WAYS_IN = {
   [routes.agencySettings]: taps(routes.agency, 'Agency settings'),
 
   [routes.importFile]: taps(routes.agency, 'Import'),
+
+  [routes.myPay]: taps(routes.timeHistory, 'My pay'),
+  [routes.payroll]: taps(routes.agency, /^Payroll/),
+  [routes.payPeriod]: taps(routes.payroll, /Open$/),
+  [routes.payrollSettings]: taps(routes.payroll, 'Payroll settings'),
 
   [routes.reports]: taps(routes.agency, 'Reports'),
   [routes.report]: taps(routes.reports, 'Timesheet'),

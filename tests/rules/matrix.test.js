@@ -66,6 +66,8 @@ const MATRIX = {
   abuseReports: { ...supervisors, ...own, get: ['owner', 'supervisor'] },
   conflicts: { ...supervisors, ...own, get: ['owner', 'supervisor'] },
   decisions: { ...supervisors, ...own, get: ['owner', 'supervisor'] },
+  payStatements: { ...supervisors, ...own, get: ['owner', 'supervisor'] },
+  payPeriods: supervisors,
   users: supervisors,
   goalCounts: supervisors,
   alerts: supervisors,

@@ -9,7 +9,8 @@ import { AGENCY_DOCUMENT } from './unit-of-work.js';
  * The part of Firestore that the server's rules use. Records are plain data, and so are queries (domain/records/query.js).
  *
  * @typedef {object} Database
- * @property {(agencyId: string, query: object) => Promise<object[]>} find A query outside any transaction.
+ * @property {(agencyId: string, query: object) => Promise<object[]>} find A query outside any transaction. Its `fields`, if
+ *   any, name all that is needed of each record.
  * @property {(agencyId: string, work: (source: Source) => Promise<{ result, writes }>) => Promise<*>} transact Runs `work` in a
  *   transaction, perhaps more than once. Stores its `writes`, each { collection, record }, and gives its `result`.
  */
@@ -40,11 +41,12 @@ export function firestoreDatabase(db, { backdated = false } = {}) {
   const collectionOf = (agencyId, name) => db.collection('agencies').doc(agencyId).collection(name);
   const read = (snapshots) => snapshots.map((snapshot) => fromFirestore(snapshot.data()));
 
-  function toQuery(agencyId, { collection, where = [], orderBy, descending, after, limit }) {
+  function toQuery(agencyId, { collection, where = [], orderBy, descending, after, limit, fields }) {
     const direction = descending ? 'desc' : 'asc';
     let query = collectionOf(agencyId, collection);
 
     for (const [field, operator, value] of where) query = query.where(field, operator, toFieldValue(field, value));
+    if (fields) query = query.select('receivedAt', ...fields);
     if (orderBy) query = query.orderBy(orderBy, direction);
     if (after)
       query = query

@@ -8,9 +8,10 @@ const FORMULA = /^(\s*[=+\-@＝＋－＠]|[\t\r])/;
 const BYTE_ORDER_MARK = '\uFEFF';
 
 // `columns` maps each heading to the function that gives its cell. Only text is escaped, so a number may be negative.
-export function toCsv(columns, rows) {
+// A file that another program imports is not `forExcel`, since the mark could become part of its first heading.
+export function toCsv(columns, rows, { forExcel = true } = {}) {
   const cells = Object.values(columns);
   const table = [Object.keys(columns), ...rows.map((row) => cells.map((cell) => cell(row)))];
 
-  return Buffer.from(`${BYTE_ORDER_MARK}${Papa.unparse(table, { escapeFormulae: FORMULA })}\r\n`);
+  return Buffer.from(`${forExcel ? BYTE_ORDER_MARK : ''}${Papa.unparse(table, { escapeFormulae: FORMULA })}\r\n`);
 }

@@ -1,13 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 
 import { reasonCodesText } from '#domain/agency/reason-codes.js';
-import { agencySettingsSchema, settingsOf } from '#domain/agency/settings.js';
+import { agencySettingsSchema } from '#domain/agency/settings.js';
 import { phoneNumber } from '#domain/records/fields.js';
-import { changedFields, valuesOf } from '#domain/records/revisions.js';
-import { updateAgency } from '#src/agency/agency-thunks.js';
 import { typedReasonCodes } from '#src/agency/reason-code-forms.js';
+import { useUpdateAgency } from '#src/agency/use-update-agency.js';
 import { FixedSettings } from '#src/components/agency/fixed-settings.jsx';
 import { ReasonCodeLists } from '#src/components/agency/reason-code-lists.jsx';
 import { OvertimeFields } from '#src/components/pay/overtime-fields.jsx';
@@ -20,44 +18,27 @@ import { useAppForm } from '#src/forms/use-app-form.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { overtimeDefaults, overtimeRulesFrom, overtimeSchema } from '#src/pay/overtime-form.js';
-import { useFieldWords } from '#src/records/use-field-words.js';
-import { useToast } from '#src/toast/use-toast.js';
 
-const schema = agencySettingsSchema.extend({ onCallPhone: optional(phoneNumber), overtime: overtimeSchema });
+const schema = agencySettingsSchema
+  .omit({ payroll: true })
+  .extend({ onCallPhone: optional(phoneNumber), overtime: overtimeSchema });
 
 export function AgencySettingsScreen() {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
-  const toast = useToast();
-  const { labels, describe } = useFieldWords();
   const { agency } = useAccount();
-  const [original] = useState(() => settingsOf(agency));
+  const { seen, save } = useUpdateAgency();
   const [shownOvertime] = useState(overtimeDefaults(agency, useToday()));
-  const [seen, setSeen] = useState(original);
-
-  // The failure quotes what another supervisor has saved meanwhile. Now that it has been seen, the next save replaces it.
-  function quoteCrossed(error) {
-    const current = error.details?.current ?? {};
-    const lines = Object.entries(current).map(([field, value]) => `${labels[field]}: ${describe(field, value)}`);
-
-    setSeen({ ...seen, ...current });
-    throw Object.assign(error, { values: { current: lines.join('\n') } });
-  }
 
   const form = useAppForm({
     schema: schema.extend({ correctionCodes: typedReasonCodes(t), missedVisitCodes: typedReasonCodes(t) }),
     defaultValues: {
-      ...original,
+      ...seen,
       overtime: shownOvertime,
-      correctionCodes: reasonCodesText(original.correctionCodes),
-      missedVisitCodes: reasonCodesText(original.missedVisitCodes),
+      correctionCodes: reasonCodesText(seen.correctionCodes),
+      missedVisitCodes: reasonCodesText(seen.missedVisitCodes),
     },
-    async onSave({ overtime, ...typed }) {
-      const values = { ...typed, overtimeRules: overtimeRulesFrom(overtime, shownOvertime, { ...agency, ...seen }) };
-
-      await dispatch(updateAgency(valuesOf(values, changedFields(seen, values)), seen)).catch(quoteCrossed);
-      toast(t('agency:settings.saved'));
-    },
+    onSave: ({ overtime, ...typed }) =>
+      save({ ...typed, overtimeRules: overtimeRulesFrom(overtime, shownOvertime, { ...agency, ...seen }) }),
   });
   const { control } = form;
 

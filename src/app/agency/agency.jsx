@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
+import { hasEnded, openPeriod } from '#domain/payroll/pay-periods.js';
 import { Chip } from '#src/components/chip.jsx';
 import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { Section } from '#src/components/layout/section.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
+import { useToday } from '#src/hooks/use-today.js';
 import { routes } from '#src/navigation/routes.js';
 import { useReviewEvents } from '#src/review/use-review-events.js';
 import { useHasSchedule } from '#src/shifts/use-has-schedule.js';
@@ -18,6 +20,8 @@ export function AgencyScreen({ navigation }) {
   const open = useReviewEvents().records.length;
   const waiting = useWaitingMemberCount();
   const hasSchedule = useHasSchedule();
+  const today = useToday();
+  const payIsDue = Boolean(agency.payroll) && hasEnded(openPeriod(agency), today);
 
   function link(name, icon, badge) {
     const [title, detail] = [t(`team:hub.titles.${name}`), t(`team:hub.details.${name}`)];
@@ -52,6 +56,7 @@ export function AgencyScreen({ navigation }) {
         <RowGroup>
           {link('events', 'alarm-light-outline')}
           {hasSchedule ? link('missedVisits', 'calendar-remove-outline') : null}
+          {link('payroll', 'cash-clock', payIsDue && t('payroll:state.ready'))}
           {link('reports', 'file-chart-outline')}
           {link('auditTrail', 'history')}
         </RowGroup>

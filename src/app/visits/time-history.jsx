@@ -39,6 +39,15 @@ export function TimeHistoryScreen({ navigation, route: { params = {} } }) {
         clientId={clientId}
         filters={
           <>
+            {agency.payroll && userId === user.id ? (
+              <Button
+                compact
+                icon="cash-clock"
+                title={t('payroll:mine.title')}
+                variant="outline"
+                onPress={() => navigation.navigate(routes.myPay)}
+              />
+            ) : null}
             <DateRange presets={PRESETS} value={range} onChange={setRange} />
             {isSupervisor ? <CaregiverFilter value={userId} onChange={setChosen} /> : null}
             <ClientFilter period={period} userId={userId} value={clientId} onChange={setClientId} />

@@ -4,6 +4,7 @@ import { monthRange } from '#domain/calendar/days.js';
 import { entities } from '#domain/records/registry.js';
 import { reports } from '#domain/reports/reports.js';
 import { makeReport } from '#functions/reports/make-report.js';
+import { closedPeriodsQuery } from '#src/payroll/payroll-thunks.js';
 import { auditQuery } from '#src/review/review-thunks.js';
 import { openItemsQueries } from '#src/review/urgent-news.js';
 import { missedVisitsQuery } from '#src/shifts/missed-visit-thunks.js';
@@ -99,6 +100,15 @@ export const SOURCES = {
   'src/review/review-thunks.js': {
     clauses: 'userIds array-contains, clientId ==, at >=, at <=, by at',
     queries: combinations({ userId: [null, 'me'], clientId: [null, 'client'] }).map((filter) => auditQuery(filter)),
+  },
+  'src/payroll/payroll-thunks.js': { clauses: 'deleted ==, by from, userId ==', queries: [closedPeriodsQuery()] },
+  'domain/payroll/late-changes.js': {
+    clauses: 'receivedAt >=',
+    queries: ['visits', 'timeEntries'].map((collection) => shape(collection, 'userId ==', 'receivedAt >=')),
+  },
+  'functions/src/payroll/read-pay.js': {
+    clauses: '? ==, day >=, day <=, periodId ==',
+    queries: ['visits', 'timeEntries'].map((collection) => shape(collection, 'userId ==', 'day >=')),
   },
   'src/review/urgent-news.js': { clauses: 'status ==, receivedAt >=', queries: openItemsQueries(0) },
   'functions/src/authorizations/recount-units.js': {
