@@ -17,6 +17,7 @@ import { addProtocols } from './protocols.js';
 import { addReadingOrders } from './reading-orders.js';
 import { addReadings } from './readings.js';
 import { addShifts } from './shifts.js';
+import { addSignatures } from './signatures.js';
 import { addSupplies } from './supplies.js';
 import { addTasks } from './tasks.js';
 import { addTimeEntries } from './time-entries.js';
@@ -69,6 +70,7 @@ export async function addHistory(roster, now) {
     addAuthorizations,
     addShifts,
     addTimeEntries,
+    addSignatures,
   ])
     await add(demo, shifts);
   await addNoClockIns(demo);

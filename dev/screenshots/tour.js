@@ -41,6 +41,7 @@ export async function tourOf(all, caregiverId) {
   const shortCount = (await all('supplyEntries')).find(({ difference }) => difference);
   const supply = { clientId: shortCount.clientId, orderId: shortCount.orderId };
   const timeEntry = newest((await all('timeEntries')).filter(({ userId }) => userId === caregiverId));
+  const signature = newest((await all('signatures')).filter(({ userId }) => userId === caregiverId));
   const attendance = (await all('attendances')).find(({ stays }) => stays[0].to);
   const opened = (await all('shiftPlans')).find(
     ({ onlyThisDay, placeId, workerId }) => onlyThisDay && !placeId && !workerId,
@@ -88,6 +89,7 @@ export async function tourOf(all, caregiverId) {
       screen(routes.eventEditor, { clientId, start: { eventType: 'fall' } }),
       screen(routes.visitTasks, { id: taskResult.visitId, day: taskResult.day }),
       screen(routes.taskResult, key(taskResult)),
+      screen(routes.signature, { visitId: signature.visitId, day: signature.day, clientId: signature.clientId }),
       screen(routes.waiverNote, key(newest(waiverNotes))),
       screen(routes.waiverNoteEditor, { clientId: visit.clientId }),
       screen(routes.waiverAddendum, key(newest(waiverNotes))),

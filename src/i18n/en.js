@@ -34,6 +34,7 @@ import review from '../../locales/en/review.json';
 import roster from '../../locales/en/roster.json';
 import settings from '../../locales/en/settings.json';
 import shifts from '../../locales/en/shifts.json';
+import signatures from '../../locales/en/signatures.json';
 import standing from '../../locales/en/standing.json';
 import supplies from '../../locales/en/supplies.json';
 import sync from '../../locales/en/sync.json';
@@ -80,6 +81,7 @@ export const en = {
   roster,
   settings,
   shifts,
+  signatures,
   standing,
   supplies,
   sync,

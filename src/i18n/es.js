@@ -34,6 +34,7 @@ import review from '../../locales/es/review.json';
 import roster from '../../locales/es/roster.json';
 import settings from '../../locales/es/settings.json';
 import shifts from '../../locales/es/shifts.json';
+import signatures from '../../locales/es/signatures.json';
 import standing from '../../locales/es/standing.json';
 import supplies from '../../locales/es/supplies.json';
 import sync from '../../locales/es/sync.json';
@@ -80,6 +81,7 @@ export const es = {
   roster,
   settings,
   shifts,
+  signatures,
   standing,
   supplies,
   sync,

@@ -77,6 +77,7 @@ export const routes = {
   eventTold: 'EventTold', // { entity, clientId, id, day }
 
   group: 'Group', // { id, day } of a visit
+  signature: 'Signature', // { visitId, day, clientId }
   attendanceEditor: 'AttendanceEditor', // { visitId, day, clientId, absent? }
 
   tasks: 'Tasks', // { clientId }

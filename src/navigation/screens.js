@@ -24,6 +24,7 @@ import { reportsScreens } from './screens/reports.js';
 import { reviewScreens } from './screens/review.js';
 import { settingsScreens } from './screens/settings.js';
 import { shiftsScreens } from './screens/shifts.js';
+import { signaturesScreens } from './screens/signatures.js';
 import { standingScreens } from './screens/standing.js';
 import { suppliesScreens } from './screens/supplies.js';
 import { syncScreens } from './screens/sync.js';
@@ -59,6 +60,7 @@ const screens = sortBy(
     reviewScreens,
     settingsScreens,
     shiftsScreens,
+    signaturesScreens,
     standingScreens,
     suppliesScreens,
     payScreens,

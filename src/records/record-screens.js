@@ -46,7 +46,7 @@ export const recordScreens = {
     visitId ? [routes.visit, { id: visitId, day }] : [routes.timeHistory, { userId, from: day, to: day }],
   attendances: ({ visitId, day }) => [routes.group, { id: visitId, day }],
   timeEntries: ownScreen(routes.timeEntry),
-  signatures: ({ visitId, day }) => [routes.visit, { id: visitId, day }],
+  signatures: ({ visitId, day, clientId }) => [routes.signature, { visitId, day, clientId }],
   waiverNotes: ownScreen(routes.waiverNote),
   authorizations: ownScreen(routes.authorizationEditor),
 

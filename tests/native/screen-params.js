@@ -74,6 +74,7 @@ export function screenParams({ agency, today, caregivers: [caregiver], cases, re
     [routes.taskEditor]: { clientId },
     [routes.group]: latest('visits'),
     [routes.attendanceEditor]: { ...pick(latest('visits'), 'day', 'clientId'), visitId: latest('visits').id },
+    [routes.signature]: { ...pick(latest('visits'), 'day', 'clientId'), visitId: latest('visits').id },
     [routes.visitTasks]: latest('visits'),
     [routes.taskResult]: latest('taskResults'),
     [routes.goalEditor]: { clientId, id: goals[0].id },

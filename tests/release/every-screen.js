@@ -1,3 +1,4 @@
+import { newSignature } from '#domain/signatures/visit-signatures.js';
 import { routes } from '#src/navigation/routes.js';
 import { eveningAgency } from '#tests/support/medications.js';
 import { addNoClockIn } from '#tests/support/no-clock-ins.js';
@@ -42,6 +43,11 @@ export async function agencyWithEverything() {
   const fall = { type: 'Fall', startAt: inAt, endAt: inAt, intensity: 2, behavior: 'Slipped', injury: true };
 
   await addResult(agency, { visit, task: await addTask(agency, { taskType: 'bathing' }), result: 'done' });
+  await agency.add(
+    'signatures',
+    newSignature(visit, { signedBy: 'client', strokes: 'M20 90l40-30 25 60' }),
+    at('10:00'),
+  );
   await agency.add('waiverNotes', { ...service, visitId, day }, at('10:00'));
   await agency.add('timeEntries', { timeType: 'clientMiles', miles: 4, visitId, day, startAt: inAt }, at('10:00'));
   await agency.add('authorizations', {
@@ -147,6 +153,7 @@ export const WAYS_IN = {
   [routes.eventTold]: taps(routes.event, 'Add or change who was told'),
 
   [routes.group]: taps(routes.clientVisits, /Group visit/, 'Edit who was here'),
+  [routes.signature]: taps(routes.visit, /^Signed by the client/),
   [routes.attendanceEditor]: taps(routes.group, /^Edit: /),
 
   [routes.tasks]: taps(routes.about, /^Tasks/),

@@ -16,8 +16,10 @@ import { RecordStanding } from '#src/components/standing/record-standing.jsx';
 import { ChoiceField } from '#src/forms/choice-field.jsx';
 import { FormScreen } from '#src/forms/form-screen.jsx';
 import { TextField } from '#src/forms/text-field.jsx';
+import { ToggleField } from '#src/forms/toggle-field.jsx';
 import { useAppForm } from '#src/forms/use-app-form.js';
 import { useRecords } from '#src/hooks/use-records.js';
+import { useServices } from '#src/hooks/use-services.js';
 import { saveRecord } from '#src/store/record-thunks.js';
 
 const schemaFor = (original, programs) =>
@@ -31,6 +33,7 @@ const schemaFor = (original, programs) =>
       .refine((codes) => programSchema.shape.serviceCodes.safeParse(codes).success, 'validation:tooLong'),
     serviceNames: z.array(z.object({ code: z.string(), name: z.string() })),
     rounding: z.enum(UNIT_ROUNDINGS),
+    asksForSignature: z.boolean(),
   });
 
 export function ProgramEditorScreen({ route: { params } }) {
@@ -47,6 +50,7 @@ export function ProgramEditorScreen({ route: { params } }) {
 function ProgramForm({ original, title }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const { clock } = useServices();
   const form = useAppForm({
     draftKey: `program/${original?.id ?? 'new'}`,
     schema: schemaFor(original, useRecords('programs').records),
@@ -55,9 +59,16 @@ function ProgramForm({ original, title }) {
       serviceCodes: original?.serviceCodes.join(', ') ?? '',
       serviceNames: original?.serviceNames ?? [],
       rounding: original?.rounding ?? 'started',
+      asksForSignature: original?.signaturesFrom != null,
     },
-    onSave: (values) =>
-      dispatch(saveRecord('programs', original, { ...values, serviceNames: serviceNamesToStore(values, original) })),
+    onSave: ({ asksForSignature, ...values }) =>
+      dispatch(
+        saveRecord('programs', original, {
+          ...values,
+          serviceNames: serviceNamesToStore(values, original),
+          signaturesFrom: asksForSignature ? (original?.signaturesFrom ?? clock.now()) : null,
+        }),
+      ),
   });
   const { control } = form;
 
@@ -84,6 +95,12 @@ function ProgramForm({ original, title }) {
       {original && form.watch('rounding') !== original.rounding ? (
         <Notice message={t('roster:program.roundingFromNow')} />
       ) : null}
+      <ToggleField
+        control={control}
+        hint={t('signatures:setting.hint')}
+        label={t('signatures:setting.label')}
+        name="asksForSignature"
+      />
       {original ? <ServiceRuleRows programId={original.id} /> : null}
       {original ? <ArchiveButton entity="programs" record={original} warning={t('roster:program.archiving')} /> : null}
     </FormScreen>

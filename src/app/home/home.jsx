@@ -20,6 +20,7 @@ import { MyWeekNotices } from '#src/components/shifts/my-week-notices.jsx';
 import { MyWeekRow } from '#src/components/shifts/my-week-row.jsx';
 import { NoClockIns } from '#src/components/shifts/no-clock-ins.jsx';
 import { RenewalNotice } from '#src/components/sign-in/renewal-notice.jsx';
+import { SignatureQuestion } from '#src/components/signatures/signature-question.jsx';
 import { UnseenDecisions } from '#src/components/standing/unseen-decisions.jsx';
 import { CredentialsRow } from '#src/components/team/credentials-row.jsx';
 import { UpdateNotice } from '#src/components/versions/update-needed.jsx';
@@ -75,6 +76,7 @@ export function HomeScreen({ navigation }) {
     >
       <TimerCards />
       <PunchFailure visit={visit} />
+      {visit ? null : <SignatureQuestion />}
       <WhereaboutsQuestion />
       {visit ? <TravelQuestion visitId={visit.id} /> : null}
       <UpdateNotice />

@@ -11,6 +11,7 @@ import { Loading } from '#src/components/loading.jsx';
 import { NotDownloaded } from '#src/components/not-downloaded.jsx';
 import { TravelQuestion } from '#src/components/pay/travel-question.jsx';
 import { MyWeekRow } from '#src/components/shifts/my-week-row.jsx';
+import { SignatureQuestion } from '#src/components/signatures/signature-question.jsx';
 import { ClockOutButton } from '#src/components/visits/clock-out-button.jsx';
 import { PunchButton } from '#src/components/visits/punch-button.jsx';
 import { PunchFailure } from '#src/components/visits/punch-failure.jsx';
@@ -90,6 +91,7 @@ function Frame({ visit, footer, navigation, children }) {
   return (
     <Screen footer={footer} scrollRef={scroll} title={t('clock:title')}>
       <PunchFailure visit={visit} />
+      {visit ? null : <SignatureQuestion />}
       <WhereaboutsQuestion />
       {visit ? <TravelQuestion visitId={visit.id} /> : null}
       {children}

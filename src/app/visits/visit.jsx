@@ -18,6 +18,7 @@ import { VisitEntries } from '#src/components/pay/visit-entries.jsx';
 import { ChangeHistory } from '#src/components/records/change-history.jsx';
 import { FlagList } from '#src/components/records/flag-list.jsx';
 import { MissingRecord } from '#src/components/records/missing-record.jsx';
+import { VisitSignatures } from '#src/components/signatures/visit-signatures.jsx';
 import { RecordStanding } from '#src/components/standing/record-standing.jsx';
 import { VisitTaskList } from '#src/components/tasks/visit-task-list.jsx';
 import { ValueRow } from '#src/components/value-row.jsx';
@@ -110,6 +111,7 @@ function Visit({ visit, navigation }) {
       </RowGroup>
       {own ? <TravelQuestion period={{ from: day, to: day }} visitId={id} /> : null}
       {own || isSupervisor ? <VisitEntries visit={visit} /> : null}
+      {own || isSupervisor ? <VisitSignatures visit={visit} /> : null}
       <VisitGroup visit={visit} />
       {members.map((member) => (
         <VisitTaskList key={member.clientId} visit={member} />

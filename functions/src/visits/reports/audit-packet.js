@@ -16,6 +16,7 @@ import { facts, list, PAGE_WIDTH } from '../../reports/pdf/parts.js';
 import { renderPdf } from '../../reports/pdf/render.js';
 import { recordsInPeriod } from '../../reports/source.js';
 import { missedVisitsQuery, missedVisitTables } from '../../shifts/reports/missed-visit-list.js';
+import { signaturesQuery } from '../../signatures/reports/signature-lines.js';
 import { resultsByVisit, taskResultsQuery } from '../../tasks/reports/task-lines.js';
 import { verificationQueries, verifiedVisits, visitTotals } from './verified-visits.js';
 import { formatWaiver, visitPages } from './visit-pages.js';
@@ -85,6 +86,7 @@ export async function auditPacket(context) {
     events: { entity: 'seriousEvents', days: period },
     missed: missedVisitsQuery(period),
     readings: readingsQuery(period),
+    signatures: signaturesQuery(period),
     taskResults: taskResultsQuery(period),
   });
   const rows = verifiedVisits(found, period, agency.timezone, client.id);
@@ -96,11 +98,12 @@ export async function auditPacket(context) {
     'waiverNoteId',
   );
   const taskResults = resultsByVisit(found.taskResults);
+  const signatures = groupBy(found.signatures, 'visitId');
   const clock = clockOf(agency.timezone);
   const summary = visitTotals(rows);
   const content = [
     ...cover(context, rows, summary),
-    ...rows.map((row, index) => visitPages(row, index + 1, { addenda, taskResults, clock })),
+    ...rows.map((row, index) => visitPages(row, index + 1, { addenda, taskResults, signatures, clock })),
     ...missedVisitTables(found.missed, client, clock),
     ...eventTables(recordsInPeriod(found.events, period), clock),
     ...readingList(recordsInPeriod(found.readings, period), clock),

@@ -1,3 +1,5 @@
+import isPlainObject from 'lodash/isPlainObject.js';
+
 import { reasonCodeText } from '../../../../domain/agency/reason-codes.js';
 import { visitUnitRule } from '../../../../domain/authorizations/units.js';
 import { hasPin } from '../../../../domain/clients/places.js';
@@ -15,15 +17,17 @@ import {
   labelled,
 } from '../../reports/format.js';
 import { INK, isShort, PAGE_WIDTH, spanning, table } from '../../reports/pdf/parts.js';
+import { signatureLines } from '../../signatures/reports/signature-lines.js';
 import { taskLines } from '../../tasks/reports/task-lines.js';
 import { formatSpan, formatUnresolved } from './unresolved.js';
 
-// Labelled lines under a title that repeats if they run on to another page. A line is [label, text, style].
+// Labelled lines under a title that repeats if they run on to another page. A line is [label, text, style], or
+// [label, drawing].
 function block(title, lines, { margin, ...titleStyle }) {
   const filled = lines.filter(([, text]) => text);
   const body = filled.map(([label, text, style]) => [
     { text: label, color: INK.muted },
-    { text, ...style },
+    isPlainObject(text) ? text : { text, ...style },
   ]);
   const head = spanning({ text: title, bold: true, ...titleStyle }, 2);
   const fitsPage = isShort(filled.map(([, text]) => text).join('\n'), { characters: 1500, lines: 24 });
@@ -155,11 +159,19 @@ const noteLines = (note, addenda, clock) => [
   ]),
 ];
 
-// One visit of the audit packet: its verification and tasks, then each waiver note with its addenda.
-export const visitPages = (row, number, { addenda, taskResults, clock }) => [
+// One visit of the audit packet: its verification, tasks and signature, then each waiver note with its addenda.
+export const visitPages = (row, number, { addenda, taskResults, signatures, clock }) => [
   block(
     joinNonEmpty([`Visit ${number}`, formatDay(row.day, 'dddd, MMM D, YYYY'), row.status]),
-    [...verificationLines(row, clock), ...taskLines(row, taskResults[row.visit.id] ?? [], clock)],
+    [
+      ...verificationLines(row, clock),
+      ...taskLines(row, taskResults[row.visit.id] ?? [], clock),
+      ...signatureLines(
+        row,
+        { signatures: signatures[row.visit.id] ?? [], taskResults: taskResults[row.visit.id] ?? [] },
+        clock,
+      ),
+    ],
     {
       fontSize: 10,
       color: INK.brand,

@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MissingRecord } from '#src/components/records/missing-record.jsx';
+import { RecordedSignature } from '#src/components/signatures/recorded-signature.jsx';
+import { SignerForm } from '#src/components/signatures/signer-form.jsx';
+import { Signing } from '#src/components/signatures/signing.jsx';
+import { useRecord } from '#src/hooks/use-record.js';
+import { useVisitSignatures } from '#src/signatures/use-visit-signatures.js';
+
+/** One client's signature for a visit: the worker says who signs, the client signs, and the worker sees what was saved. */
+export function SignatureScreen({ route: { params } }) {
+  const { t } = useTranslation();
+  const result = useRecord('visits', { id: params.visitId, day: params.day });
+  const { signers, ...state } = useVisitSignatures(result.record);
+  // Null until the worker begins to take a signature. Then { answers?, isHandedOver? }.
+  const [taking, setTaking] = useState(null);
+  const signer = signers.find(({ visit }) => visit.clientId === params.clientId);
+
+  if (!signer) return <MissingRecord result={result.record ? state : result} title={t('fields:entity.signatures')} />;
+
+  if (taking?.isHandedOver) {
+    const { answers } = taking;
+
+    return <Signing answers={answers} visit={signer.visit} onEnd={(saved) => setTaking(saved ? null : { answers })} />;
+  }
+
+  if (signer.signature && !taking) return <RecordedSignature signer={signer} onRetake={() => setTaking({})} />;
+
+  return (
+    <SignerForm
+      earlier={taking?.answers}
+      signer={signer}
+      onHandOver={(answers) => setTaking({ answers, isHandedOver: true })}
+    />
+  );
+}

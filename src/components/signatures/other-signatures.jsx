@@ -1,0 +1,31 @@
+import orderBy from 'lodash/orderBy.js';
+import { useTranslation } from 'react-i18next';
+
+import { Byline } from '#src/components/byline.jsx';
+import { Card } from '#src/components/card.jsx';
+import { Section } from '#src/components/layout/section.jsx';
+import { RecordStanding } from '#src/components/standing/record-standing.jsx';
+import { Text } from '#src/components/text.jsx';
+import { signatureLabel } from '#src/signatures/signature-words.js';
+
+/** A visit's voided and replaced signatures. */
+export function OtherSignatures({ signatures }) {
+  const { t } = useTranslation();
+
+  if (signatures.length === 0) return null;
+
+  return (
+    <Section title={t('signatures:others')}>
+      {orderBy(signatures, 'createdAt', 'desc').map((signature) => (
+        <Card key={signature.id}>
+          <Text>{signatureLabel(t, signature)}</Text>
+          <Text color="muted">
+            {signature.voided ? t('medications:void.done', { reason: signature.voidReason }) : t('signatures:replaced')}
+          </Text>
+          <Byline record={signature} />
+          <RecordStanding record={signature} />
+        </Card>
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,25 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useLayoutEffect } from 'react';
+
+import { useSession } from '#src/hooks/use-session.js';
+
+/**
+ * For a component that is shown while a client holds the phone. Back calls `onBack` and does not leave the screen. The app locks
+ * when the component goes for any reason, before what takes its place is drawn.
+ */
+export function useHandedOver(onBack) {
+  const navigation = useNavigation();
+  const { lock } = useSession();
+
+  usePreventRemove(true, onBack);
+
+  useLayoutEffect(() => {
+    // On iOS, half a swipe from the edge would show the screen underneath.
+    navigation.setOptions({ gestureEnabled: false });
+
+    return () => {
+      lock();
+      navigation.setOptions({ gestureEnabled: undefined });
+    };
+  }, [lock, navigation]);
+}
