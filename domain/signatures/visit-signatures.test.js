@@ -1,0 +1,98 @@
+import { describe, expect, test } from 'vitest';
+
+import { DAY, HOUR, MINUTE } from '../calendar/days.js';
+import { pastValuesAfter } from '../clients/past-set-up.js';
+import { clientVisits } from '../groups/client-visits.js';
+import {
+  asksForSignature,
+  isReadyToSign,
+  lacksSignature,
+  newSignature,
+  signatureOf,
+  timesChangedSince,
+  timesToSign,
+} from './visit-signatures.js';
+
+const NINE = Date.UTC(2026, 5, 9, 9);
+const NOON = NINE + 3 * HOUR;
+const program = { signaturesFrom: NINE - DAY };
+const visit = {
+  id: 'v',
+  clientId: 'mei',
+  userId: 'maria',
+  status: 'closed',
+  inAt: NINE + 20_000,
+  outAt: NOON + 40_000,
+};
+const signed = { ...newSignature(visit, { signedBy: 'client' }), createdAt: 1 };
+const asleep = { ...newSignature(visit, { signedBy: 'nobody', cannotSignReason: 'asleep' }), createdAt: 2 };
+const housemate = (stays, house = visit) =>
+  clientVisits([house], [{ id: 'a', visitId: 'v', clientId: 'jose', stays }])[1];
+
+test('a visit goes by whether its program was asking when it began', () => {
+  const switched = (before, at, signaturesFrom) => ({
+    signaturesFrom,
+    pastValues: pastValuesAfter('programs', before, { signaturesFrom }, at),
+  });
+  const onOffOn = switched(switched(switched({}, 10, 10), 20, null), 30, 30);
+
+  expect([5, 10, 19, 20, 29, 30].filter((inAt) => asksForSignature({ inAt }, onOffOn))).toEqual([10, 19, 30]);
+  // The server has not yet dated a change that is still on the supervisor's phone.
+  expect(asksForSignature({ inAt: 5 }, { signaturesFrom: 10 })).toBe(false);
+  expect(asksForSignature(visit, undefined)).toBe(false);
+});
+
+describe('a visit', () => {
+  test.for([
+    ['with nothing', visit, []],
+    ['whose signature was voided', visit, [{ ...signed, voided: true }]],
+    ['with only another visit’s signature', visit, [{ ...signed, visitId: 'other' }]],
+    ['with only a housemate’s signature', housemate([{ from: null, to: null }]), [signed]],
+    ['that ended without a clock-out', { ...visit, outAt: null }, []],
+  ])('%s lacks a signature', ([, one, signatures]) => {
+    expect(lacksSignature(one, { program, signatures })).toBe(true);
+  });
+
+  test.for([
+    ['that was signed', visit, [signed]],
+    ['that was corrected after signing', { ...visit, correctedInAt: NINE + HOUR }, [signed]],
+    ['with a reason why nobody could sign', visit, [asleep]],
+    ['that is open', { ...visit, status: 'open', outAt: null }, []],
+    ['that was removed', { ...visit, deleted: true }, []],
+    ['of a resident who was ticked by mistake', housemate([]), []],
+  ])('%s lacks none', ([, one, signatures]) => {
+    expect(lacksSignature(one, { program, signatures })).toBe(false);
+  });
+});
+
+test('the newest signature counts, and a later reason does not replace it', () => {
+  const again = { ...signed, createdAt: 3 };
+
+  expect(signatureOf(visit, [signed, asleep])).toBe(signed);
+  expect(signatureOf(visit, [again, signed, asleep])).toBe(again);
+  expect(signatureOf(visit, [{ ...signed, voided: true }, asleep])).toBe(asleep);
+});
+
+test('only a correction that changes the minutes shown counts as one', () => {
+  const corrected = (correctedOutAt) => ({ ...visit, correctedInAt: NINE, correctedOutAt });
+
+  expect(timesChangedSince(signed, corrected(NOON))).toBe(false);
+  expect(timesChangedSince(signed, corrected(NOON + MINUTE))).toBe(true);
+  expect(timesChangedSince(asleep, corrected(NOON + MINUTE))).toBe(false);
+});
+
+test('a resident signs for her own stays, and can do so as she leaves', () => {
+  const open = { ...visit, status: 'open', outAt: null };
+  const left = [{ from: null, to: NINE + HOUR }];
+  const returned = [...left, { from: NINE + 2 * HOUR, to: null }];
+  const signature = newSignature(housemate(left, open), { signedBy: 'client' });
+
+  expect([open, housemate(left, open), housemate(returned, open)].map(isReadyToSign)).toEqual([false, true, false]);
+  expect(signature).toMatchObject({ clientId: 'jose', attendanceId: 'a', workerId: 'maria' });
+  expect(timesChangedSince(signature, housemate(left))).toBe(false);
+  expect(timesChangedSince(signature, housemate(returned))).toBe(true);
+  expect(timesToSign(housemate(returned))).toEqual([
+    { from: NINE, to: NINE + HOUR },
+    { from: NINE + 2 * HOUR, to: NOON },
+  ]);
+});
