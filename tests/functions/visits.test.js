@@ -1,3 +1,4 @@
+import omit from 'lodash/omit.js';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { DAY, MINUTE } from '#domain/calendar/days.js';
@@ -131,7 +132,7 @@ describe('applying a clock-out that lost', () => {
     expect((await applyLost(open, '10:20')).visit).toMatchObject({
       outAt: server.time('10:00'),
       outAccM: 10,
-      ...corrected('08:00', '10:20'),
+      ...omit(corrected('08:00', '10:20'), 'correctionCode'),
     });
   });
 

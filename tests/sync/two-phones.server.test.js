@@ -58,7 +58,7 @@ test("a clock-out that loses to a supervisor's edit is kept as a conflict and le
   maria.set({ airplane: true });
   await maria.edit('visits', visit, { status: 'closed', outAt: visit.inAt + 1000 });
 
-  const request = { userId: agency.supervisor.id, reason: 'Came early' };
+  const request = { userId: agency.supervisor.id, reason: 'Came early', reasonCode: { code: '190', name: 'Other' } };
   const corrected = correction({ start: visit.inAt - HOUR, end: visit.inAt }, request);
 
   await dana.edit('visits', (await dana.read('visits'))[0], corrected, request);
