@@ -42,7 +42,9 @@ export const readClosedPeriods = (filter, last) => findOnServer(closedPeriodsQue
 /** A worker's visits and time entries, of any age, that were written since the agency's last close. */
 export const findOwnChanges = (userId, agency) => async (dispatch) => {
   const where = [['userId', '==', userId], changedSinceClose(agency)];
-  const found = ['visits', 'timeEntries'].map((collection) => dispatch(findOnServer({ collection, where })));
+  const found = ['visits', 'timeEntries'].map((collection) =>
+    dispatch(findOnServer({ collection, where, orderBy: 'receivedAt' })),
+  );
 
   return (await Promise.all(found)).flat();
 };

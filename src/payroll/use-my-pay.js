@@ -11,11 +11,12 @@ import { usePayRecords } from '#src/pay/use-paid-time.js';
 
 import { findOwnChanges } from './payroll-thunks.js';
 
-// The phone keeps only recent visits, so the server says which older ones have changed. It is null until it has answered.
+// The phone keeps only recent visits, so the server says which older ones have changed. This is undefined until
+// it has answered, and null if it could not be asked.
 function useOwnChanges(userId, agency) {
   const dispatch = useDispatch();
   const online = useOnline();
-  const [changes, setChanges] = useState(null);
+  const [changes, setChanges] = useState();
 
   useEffect(() => {
     let wanted = true;
@@ -30,7 +31,9 @@ function useOwnChanges(userId, agency) {
     return () => void (wanted = false);
   }, [dispatch, online, userId, agency]);
 
-  return agency.lastPayClose ? changes : [];
+  if (!agency.lastPayClose) return [];
+
+  return online ? changes : (changes ?? null);
 }
 
 /**
@@ -51,5 +54,11 @@ export function useMyPay() {
     [complete, loading, records, stored, agency, from, today],
   );
 
-  return { open, closed: orderBy(stored.records, 'from', 'desc'), olderUnchecked: !changes, loading, downloading };
+  return {
+    open,
+    closed: orderBy(stored.records, 'from', 'desc'),
+    olderUnchecked: changes === null,
+    loading,
+    downloading,
+  };
 }

@@ -12,13 +12,14 @@ async function agencyWithWork() {
   await agency.add('locations');
   await setUpPayroll(agency, { from, adpCompanyCode: 'xyz' });
 
-  const maria = await agency.addMember({ employeeNo: '1041' });
+  const maria = await agency.addMember();
   const work = (offset, hours) => {
     const inAt = agency.time('08:00', offset);
 
     return agency.add('visits', { day: agency.day(offset), inAt, outAt: inAt + hours * HOUR }, { author: maria });
   };
 
+  await agency.put('users', { ...(await agency.get('users', maria.id)), employeeNo: '1041' });
   await work(-27, 4);
 
   return { agency, from, work, call: (...args) => agency.callAs(agency.supervisor, ...args) };

@@ -147,7 +147,10 @@ test('a period is not reopened by someone who has not seen that its file was mad
 test('what was left unresolved stays listed in later periods', async () => {
   await work(1, 8, 12, { outAt: null });
   await work(2, 8, 9);
-  await work(2, 10, 11, { clientId: 'walter', place: { lat: 41, lng: -83 } });
+
+  const second = await world.get('visits', (await work(2, 10, 11, { clientId: 'walter' })).id);
+
+  await world.transact((unit) => unit.put('visits', { ...second, place: { ...second.place, lat: 41 } }));
   expect(await causes()).toEqual(expect.arrayContaining(['missingClockOut', 'travel']));
 
   for (let count = 0; count < 3; count += 1) await close();

@@ -101,7 +101,10 @@ export const SOURCES = {
     clauses: 'userIds array-contains, clientId ==, at >=, at <=, by at',
     queries: combinations({ userId: [null, 'me'], clientId: [null, 'client'] }).map((filter) => auditQuery(filter)),
   },
-  'src/payroll/payroll-thunks.js': { clauses: 'deleted ==, by from, userId ==', queries: [closedPeriodsQuery()] },
+  'src/payroll/payroll-thunks.js': {
+    clauses: 'deleted ==, by from, userId ==, by receivedAt',
+    queries: [closedPeriodsQuery()],
+  },
   'domain/payroll/late-changes.js': {
     clauses: 'receivedAt >=',
     queries: ['visits', 'timeEntries'].map((collection) => shape(collection, 'userId ==', 'receivedAt >=')),
