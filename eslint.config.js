@@ -11,7 +11,7 @@ const TESTS = ['**/*.test.{js,jsx}'];
 
 const walls = {
   tooling: { regex: '(^#|/)(dev|tests|bench)/', message: 'Nothing that ships imports tooling.' },
-  native: { regex: '(^#src|\\.)/native/', message: 'Only index.js imports the adapters. Use the services.' },
+  native: { regex: '(^#src|\\.)/(browser|native)/', message: 'Only an entry imports the adapters. Use the services.' },
   firebase: { regex: '^@?firebase', message: 'Reach Firebase through services.backend.' },
   lodash: { regex: '^lodash$', message: 'Import one function, as in lodash/pick.js: Metro keeps all it is given.' },
   storage: { regex: '(^#src|\\.)/(storage|sync|firebase)/', message: 'Screens go through the store.' },
@@ -115,11 +115,11 @@ export default defineConfig([
     files: ['{admin,bench,dev,functions,scripts,tests}/**', '*.config.{js,cjs}', ...TESTS],
     languageOptions: { globals: globals.node },
   },
-  { files: ['{bench,dev,tests}/**'], languageOptions: { globals: globals.browser } },
+  { files: ['{bench,desk,dev,tests}/**', 'src/browser/**'], languageOptions: { globals: globals.browser } },
   { files: ['src/native/*.test.{js,jsx}'], languageOptions: { globals: globals.jest } },
   { files: ['{domain,functions,src}/**'], rules: { 'no-console': 'error' } },
-  forbid(['index.js', 'admin/**', 'functions/**', 'src/{firebase,native}/**']),
-  forbid(['src/!(firebase|native)/**', 'src/*'], walls.native, walls.firebase, walls.dictionary),
+  forbid(['index.js', '{admin,desk,functions}/**', 'src/{browser,firebase,native}/**']),
+  forbid(['src/!(browser|firebase|native)/**', 'src/*'], walls.native, walls.firebase, walls.dictionary),
   forbid(['src/{app,components,navigation}/**'], walls.native, walls.firebase, walls.storage, walls.dictionary),
   forbid(['domain/**'], walls.impure, walls.dictionary),
   {

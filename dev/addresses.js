@@ -4,7 +4,7 @@ export const DEFAULT_PORT = 4700;
 export const OAUTH_CLIENT_ID = 'porchlight';
 
 const REGION = 'us-central1';
-const SERVERS = 'preview oauth auth firestore functions hub logging websocket eventarc tasks'.split(' ');
+const SERVERS = 'preview oauth auth firestore functions hub logging websocket eventarc tasks desk'.split(' ');
 
 // Everything about one local stack follows from its first port, so that several can run side by side.
 export function addressesFrom(firstPort) {
@@ -16,6 +16,7 @@ export function addressesFrom(firstPort) {
     ports,
     previewUrl: origin('preview'),
     redirectUri: `${origin('preview')}/oauth.html`,
+    deskUrl: `${origin('desk')}/desk/`,
     issuer: origin('oauth'),
     fhirBaseUrl: `${origin('oauth')}/fhir`,
     functionsUrl,

@@ -10,6 +10,7 @@ import { PASSWORD } from './oauth/logins.js';
 import { testLogins } from './seed/people.js';
 import { seed } from './seed/seed.js';
 import { connectAdmin } from './stack/admin.js';
+import { startDesk } from './stack/desk.js';
 import { runUntilInterrupted } from './stack/lifetime.js';
 import { requireFreePort } from './stack/prerequisites.js';
 import { startServers } from './stack/servers.js';
@@ -39,9 +40,11 @@ await runUntilInterrupted(async (onStop) => {
 
   onStop(() => vite.close());
   await vite.listen();
+  onStop(await startDesk(addresses));
 
   console.log(`
 Porchlight is running at ${addresses.previewUrl}
+The supervisors' desk is at ${addresses.deskUrl} (it is built at your first visit)
 
 ${[{ code: 'Agency code', username: 'Username', who: 'Who' }, ...testLogins].map(row).join('\n')}
 

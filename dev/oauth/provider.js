@@ -1,7 +1,7 @@
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import Provider, { errors } from 'oidc-provider';
 
-import { APP_REDIRECT } from '#domain/agency/redirects.js';
+import { APP_REDIRECT, DESK_RETURN_PAGE } from '#domain/agency/redirects.js';
 
 import { errorPage } from './pages.js';
 import { pathOf, signInSettingsFor } from './traits.js';
@@ -29,7 +29,7 @@ export function createProvider(addresses, logins, traits) {
         application_type: 'native',
         token_endpoint_auth_method: clientSecret ? 'client_secret_basic' : 'none',
         id_token_signed_response_alg: algorithm,
-        redirect_uris: [addresses.redirectUri, redirect],
+        redirect_uris: [addresses.redirectUri, addresses.deskUrl + DESK_RETURN_PAGE, redirect],
       },
     ],
     claims: {

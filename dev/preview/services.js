@@ -1,27 +1,27 @@
+import { cipher } from '#src/browser/cipher.js';
+import { DatePicker } from '#src/browser/date-picker.jsx';
+import { files } from '#src/browser/files.js';
+import { PinMap } from '#src/browser/pin-map.jsx';
+import { createStoredSecrets } from '#src/browser/stored-secrets.js';
 import { connectFirebase } from '#src/firebase/connect.js';
 
 import { withRadio } from '../stand-ins/backend.js';
 import { createBackground } from '../stand-ins/background.js';
 import { createBiometrics } from '../stand-ins/biometrics.js';
 import { createBrowserSignIn } from '../stand-ins/browser-sign-in.js';
-import { cipher } from '../stand-ins/cipher.js';
 import { createClock } from '../stand-ins/clock.js';
 import { crashReports } from '../stand-ins/crash-reports.js';
-import { DatePicker } from '../stand-ins/date-picker.jsx';
 import { createDevice } from '../stand-ins/device.js';
-import { files } from '../stand-ins/files.js';
 import { createLifecycle } from '../stand-ins/lifecycle.js';
 import { createLocation } from '../stand-ins/location.js';
 import { createNetwork } from '../stand-ins/network.js';
-import { PinMap } from '../stand-ins/pin-map.jsx';
 import { createReminders } from '../stand-ins/reminders.js';
 import { SafeArea } from '../stand-ins/safe-area.jsx';
-import { createSecrets } from '../stand-ins/secrets.js';
 import { createStorage } from '../stand-ins/storage.js';
 
 export function createServices({ addresses, controls, phoneId }) {
   const clock = createClock(controls);
-  const secrets = createSecrets(phoneId);
+  const secrets = createStoredSecrets(`phone-${phoneId}-keychain`);
 
   return {
     backend: withRadio(connectFirebase({ ...addresses.firebase, secrets }), controls),

@@ -13,7 +13,7 @@ const buildFunctions = (...flags) =>
 
 // Each part hands `onStop` its clean-up as soon as it exists, so a start that fails halfway leaves nothing running.
 export async function startServers(addresses, { onStop, watch = false }) {
-  const { preview, ...ports } = addresses.ports;
+  const { desk, preview, ...ports } = addresses.ports;
 
   findProgram(['java'], 'The Firestore emulator needs Java 17 or later on the PATH.');
   findProgram(['firebase'], 'Install the Firebase CLI: npm install --global firebase-tools@14');

@@ -1,4 +1,4 @@
-import { toBase64 } from './base64.js';
+import { toBase64 } from '#src/browser/base64.js';
 
 const CLOSED_CHECK_MS = 300;
 

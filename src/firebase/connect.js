@@ -6,13 +6,9 @@ import uniqueId from 'lodash/uniqueId.js';
 import { connectAuth } from './auth.js';
 import { connectDocuments } from './documents.js';
 import { backendError } from './errors.js';
+import { functionsAddress } from './functions-address.js';
 
 const CALL_TIMEOUT_MS = 30_000;
-
-const functionsAddress = ({ options: { projectId }, region, emulators }) =>
-  emulators
-    ? `http://${emulators.host}:${emulators.functions}/${projectId}/${region}`
-    : `https://${region}-${projectId}.cloudfunctions.net`;
 
 export function connectFirebase({ options, region, emulators, secrets }) {
   const app = initializeApp(options, uniqueId('porchlight-'));

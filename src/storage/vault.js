@@ -7,11 +7,14 @@ import { FORMAT_KEY, upgradeFormat } from './formats.js';
 // What a read gives for a value that is there but does not decrypt.
 export const DAMAGED = Symbol('damaged');
 
-const keyName = (userId) => `records-key-${userId}`;
+export const keyName = (userId) => `records-key-${userId}`;
 const failure = (code) => codedError(code, `The vault did not open: ${code}`);
 
 // The journal has a database of its own, so that listing it costs the same however many records there are.
 const openStores = (storage, userId) => ['journal', 'records'].map((name) => storage.open(`${name}-${userId}`));
+
+/** The id of the user whose journal has this name in storage. It is undefined for any other database. */
+export const journalOwner = (name) => /^journal-(.+)/.exec(name)?.[1];
 
 async function keyFor({ secrets, cipher }, userId, journal) {
   const stored = await secrets.get(keyName(userId)).catch(() => Promise.reject(failure('key-unreadable')));

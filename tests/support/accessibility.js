@@ -16,12 +16,16 @@ async function wcagViolations(page) {
       options,
     );
   const violations = await run({ runOnly: WCAG_22_AA, rules: { [LABEL_IN_NAME]: { enabled: false } } });
+
   // Avatars are hidden for the label-in-name rule, which would take their initials for part of a button's visible
   // label.
-  const noPictures = await page.addStyleTag({ content: 'button [aria-hidden=true] { visibility: hidden }' });
-
+  // The desk's content security policy refuses a style tag.
+  await page.evaluate(() => {
+    document.adoptedStyleSheets = [new CSSStyleSheet()];
+    document.adoptedStyleSheets[0].replaceSync('button [aria-hidden=true] { visibility: hidden }');
+  });
   violations.push(...(await run({ runOnly: [LABEL_IN_NAME] })));
-  await noPictures.evaluate((style) => style.remove());
+  await page.evaluate(() => void (document.adoptedStyleSheets = []));
 
   return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
 }
@@ -49,6 +53,10 @@ const underSystemBars = (page) =>
     .filter({ visible: true })
     .evaluateAll((targets) => {
       const [top, bottom] = [...document.querySelectorAll('.system-bar')].map((bar) => bar.getBoundingClientRect());
+
+      // The desk has no system bars.
+      if (!top) return [];
+
       const scrollerOf = (view) =>
         view && (/auto|scroll/.test(getComputedStyle(view).overflowY) ? view : scrollerOf(view.parentElement));
 

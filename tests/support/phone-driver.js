@@ -4,7 +4,7 @@ import { dumpStorage } from './storage-dump.js';
 export const PIN = '739154';
 
 // What a person does with a phone. It needs no test runner, so benchmarks can use it too.
-export function drivePhone(page) {
+export function drivePhone(page, { hasControls = true } = {}) {
   const screen = screenOf(page);
   const heading = (name) => page.getByRole('heading', { name });
   const lock = heading(/^(Enter your PIN|.* (su|tu) PIN)$/);
@@ -47,6 +47,7 @@ export function drivePhone(page) {
     set,
     enterPin,
     unlock,
+    unlockIfLocked,
     logIn,
     logInAfter,
     now: () => page.evaluate(() => window.phone.services.clock.now()),
@@ -64,8 +65,8 @@ export function drivePhone(page) {
       await enterPin(pin);
       await heading('Enter it again').waitFor();
       await enterPin(pin);
-      if ((await controls()).biometrics) await screen.tap(biometrics ? 'Turn on' : 'Not now');
-      await page.getByRole('tablist').first().waitFor();
+      if (hasControls && (await controls()).biometrics) await screen.tap(biometrics ? 'Turn on' : 'Not now');
+      await page.getByRole('tablist').or(page.getByRole('navigation')).first().waitFor();
     },
 
     async advance(ms, { unlock: unlocks = true } = {}) {

@@ -4,6 +4,7 @@ import { promisify } from 'node:util';
 import { preview } from 'vite';
 
 import { HOST } from '#dev/addresses.js';
+import { startDesk } from '#dev/stack/desk.js';
 import { requireFreePort } from '#dev/stack/prerequisites.js';
 import { ROOT, testAddresses } from '#dev/stack/settings.js';
 
@@ -38,5 +39,7 @@ export async function setup() {
     preview: { host: HOST, port, strictPort: true },
   });
 
-  return () => server.close();
+  const stopDesk = await startDesk(testAddresses);
+
+  return () => Promise.all([server.close(), stopDesk()]);
 }

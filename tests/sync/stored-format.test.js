@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { expect, onTestFinished, test } from 'vitest';
 
-import { cipher } from '#dev/stand-ins/cipher.js';
 import { DAY } from '#domain/calendar/days.js';
+import { cipher } from '#src/browser/cipher.js';
 import { findDraftScreen } from '#src/drafts/draft-screens.js';
 import { features } from '#src/features.js';
 import { selectShownBefore } from '#src/handover/shown-news.js';

@@ -1,11 +1,11 @@
 import { onTestFinished } from 'vitest';
 
 import { withRadio } from '#dev/stand-ins/backend.js';
-import { cipher } from '#dev/stand-ins/cipher.js';
 import { createClock } from '#dev/stand-ins/clock.js';
 import { createControls } from '#dev/stand-ins/controls.js';
 import { createLifecycle } from '#dev/stand-ins/lifecycle.js';
 import { createNetwork } from '#dev/stand-ins/network.js';
+import { cipher } from '#src/browser/cipher.js';
 import { features } from '#src/features.js';
 import { readRecords } from '#src/store/queries.js';
 import { createRecord, editRecord } from '#src/store/record-thunks.js';

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 const METRES_PER_DEGREE = 111_320;
 const SMALLEST_REACH_M = 50;
 const GRID = [-280, -210, -140, -70, 0, 70, 140, 210, 280];
-const STREETS = GRID.map((at) => `M${at + 25} -400V400M-400 ${at + 35}H400`).join('');
+const LINES = GRID.map((at) => `M${at} -400V400M-400 ${at}H400`).join('');
 const PIN = 'M0 0C-3-8-9-12-9-19a9 9 0 0 1 18 0C9-12 3-8 0 0Z';
 
-// Pins and circle are to scale. The streets are decoration, since no tiles are fetched.
+// Pins and circle are to scale on a plain grid, with north up. No map is fetched, so no other site learns of a client's home.
 export function PinMap({ pins, circle, style }) {
   const centre = circle ?? pins[0];
   const points = pins.map((pin) => ({
@@ -20,7 +20,7 @@ export function PinMap({ pins, circle, style }) {
   return (
     <View style={[styles.ground, style]}>
       <svg aria-hidden style={styles.drawing} viewBox="-100 -100 200 200">
-        <path d={STREETS} stroke="#FFFFFF" strokeWidth={7} />
+        <path d={LINES} stroke="#FFFFFF" />
         {circle ? (
           <circle fill={circle.color} fillOpacity={0.15} r={circle.radiusM * scale} stroke={circle.color} />
         ) : null}

@@ -11,8 +11,7 @@ function openDatabase(name) {
 }
 
 // As in a keychain, each secret lies encrypted under a key that the browser will use and never give out.
-export function createSecrets(phoneId) {
-  const databaseName = `phone-${phoneId}-keychain`;
+export function createStoredSecrets(databaseName) {
   const database = openDatabase(databaseName);
   // Encrypting takes a moment, and a removal must not overtake the write before it.
   const inTurn = (work) => navigator.locks.request(databaseName, work);

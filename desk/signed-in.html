@@ -1,0 +1,12 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <link rel="icon" href="data:," />
+    <title>Porchlight</title>
+  </head>
+  <body>
+    <script type="module" src="./signed-in.js"></script>
+  </body>
+</html>

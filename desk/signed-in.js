@@ -1,0 +1,3 @@
+import { passAnswerOn } from '#src/browser/browser-sign-in.js';
+
+passAnswerOn();
