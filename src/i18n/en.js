@@ -3,6 +3,7 @@ import agency from '../../locales/en/agency.json';
 import auth from '../../locales/en/auth.json';
 import authorizations from '../../locales/en/authorizations.json';
 import behavior from '../../locales/en/behavior.json';
+import browser from '../../locales/en/browser.json';
 import checklist from '../../locales/en/checklist.json';
 import clock from '../../locales/en/clock.json';
 import common from '../../locales/en/common.json';
@@ -50,6 +51,7 @@ export const en = {
   auth,
   authorizations,
   behavior,
+  browser,
   checklist,
   clock,
   common,

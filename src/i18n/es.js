@@ -3,6 +3,7 @@ import agency from '../../locales/es/agency.json';
 import auth from '../../locales/es/auth.json';
 import authorizations from '../../locales/es/authorizations.json';
 import behavior from '../../locales/es/behavior.json';
+import browser from '../../locales/es/browser.json';
 import checklist from '../../locales/es/checklist.json';
 import clock from '../../locales/es/clock.json';
 import common from '../../locales/es/common.json';
@@ -50,6 +51,7 @@ export const es = {
   auth,
   authorizations,
   behavior,
+  browser,
   checklist,
   clock,
   common,
