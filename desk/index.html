@@ -3,6 +3,7 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <base href="%BASE_URL%" />
     <link rel="icon" href="data:," />
     <title>Porchlight</title>
   </head>

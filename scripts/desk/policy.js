@@ -26,7 +26,7 @@ export const policyFor = (settings) =>
     "font-src 'self'",
     "img-src 'self' data:",
     `connect-src ${serversOf(settings).join(' ')}`,
-    "base-uri 'none'",
+    "base-uri 'self'",
     "form-action 'none'",
     "frame-ancestors 'none'",
   ].join('; ');
