@@ -56,7 +56,7 @@ test('a visit that was never clocked is requested, and a refusal says why', asyn
   await phone.sees('No visits in this period');
   await phone.check('history-empty');
   await phone.tap('30 days');
-  await phone.tap('Request a missed visit');
+  await phone.tap('Request an unclocked visit');
   await phone.tap('Send request');
   await phone.sees('Choose a client.');
   await phone.check('time-request-errors');

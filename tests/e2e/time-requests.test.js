@@ -68,7 +68,7 @@ test('overlapping requests are pointed out, and one is changed and the other wit
   const [phone, office] = await Promise.all([phoneOf(maria), phoneOf(agency.supervisor, { size: 'regular' })]);
 
   await openHistory(phone);
-  await phone.tap('Request a missed visit');
+  await phone.tap('Request an unclocked visit');
   await phone.fill('Start, date', agency.day(-3));
   await phone.fill('Start, time', '10 am');
   await phone.fill('End, time', '2:05 pm');

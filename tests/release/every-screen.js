@@ -88,7 +88,7 @@ export const WAYS_IN = {
 
   [routes.timeHistory]: taps(routes.clock, 'Time history'),
   [routes.visit]: taps(routes.clientVisits, /9:00.AM/),
-  [routes.timeRequest]: taps(routes.clock, 'Request a missed visit'),
+  [routes.timeRequest]: taps(routes.clock, 'Request an unclocked visit'),
   [routes.timeEntry]: taps(routes.visit, /^Miles with a client/),
   [routes.timeEntryEditor]: taps(routes.clock, 'Add training, a meeting or travel'),
   [routes.openVisits]: taps(routes.home, /^Open over 16 h/),

@@ -160,7 +160,7 @@ describe('requests', () => {
     expect(await day.openFlags()).toEqual(['conflict']);
   });
 
-  test('a changed request for a missed visit replaces the first', async () => {
+  test('a changed request for an unclocked visit replaces the first', async () => {
     const first = await day.request('08:00', '23:00');
 
     await day.request('08:00', '11:00', { firstRequestId: first.id });
@@ -190,8 +190,8 @@ describe('requests', () => {
   });
 
   test.for([
-    ['a missed visit', false],
-    ['a missed visit', true],
+    ['an unclocked visit', false],
+    ['an unclocked visit', true],
     ['a clocked visit', false],
     ['a clocked visit', true],
   ])(

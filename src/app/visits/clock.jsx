@@ -101,7 +101,7 @@ function Frame({ visit, footer, navigation, children }) {
         <ListRow icon="history" title={t('history:title')} onPress={() => navigation.navigate(routes.timeHistory)} />
         <ListRow
           icon="calendar-plus"
-          title={t('history:request.missed')}
+          title={t('history:request.unclocked')}
           onPress={() => navigation.navigate(routes.timeRequest)}
         />
         <ListRow

@@ -59,7 +59,7 @@ export function TimeHistoryScreen({ navigation, route: { params = {} } }) {
             <Button
               compact
               icon="calendar-plus"
-              title={t('history:request.missed')}
+              title={t('history:request.unclocked')}
               variant="clear"
               onPress={() => navigation.navigate(routes.timeRequest)}
             />
