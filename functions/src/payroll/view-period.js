@@ -22,7 +22,7 @@ export const payrollError = (reason) => new HttpsError('failed-precondition', 'P
 function named(statements, users) {
   const byId = keyBy(users, 'id');
   const workers = statements.map(({ userId, weeks, adjustments }) => {
-    const user = byId[userId];
+    const user = byId[userId] ?? { id: userId, displayName: userId, active: false };
     const { displayName: name, employeeNo = null, active } = user;
     const nameParts = splitName(name, { firstNameFirst: true }) ?? null;
 

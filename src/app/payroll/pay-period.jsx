@@ -29,9 +29,7 @@ export function PayPeriodScreen({ route: { params } }) {
   const retry = online ? { title: t('common:retry'), onPress: reload } : undefined;
   const why = t(online ? 'payroll:failed' : 'payroll:offline');
 
-  const actionButton = (action, props) => (
-    <Button busy={action.busy || loading} disabled={isStale} onPress={action.run} {...props} />
-  );
+  const buttonFor = ({ busy, run }) => ({ busy: busy || loading, disabled: isStale, onPress: run });
 
   function footer() {
     if (!period || !(period.closedAt || hasEnded(period, today))) return null;
@@ -39,9 +37,11 @@ export function PayPeriodScreen({ route: { params } }) {
     return (
       <>
         {failure ? <Notice announce message={failure} tone="danger" /> : null}
-        {period.closedAt
-          ? actionButton(share, { icon: 'share-variant-outline', title: t('payroll:file.share') })
-          : actionButton(close, { icon: 'lock-outline', title: t('payroll:close.title') })}
+        {period.closedAt ? (
+          <Button {...buttonFor(share)} icon="share-variant-outline" title={t('payroll:file.share')} />
+        ) : (
+          <Button {...buttonFor(close)} icon="lock-outline" title={t('payroll:close.title')} />
+        )}
       </>
     );
   }
@@ -51,12 +51,12 @@ export function PayPeriodScreen({ route: { params } }) {
 
     return (
       <PeriodList
-        footer={
-          period.closedAt && period.id === lastPayClose?.id
-            ? actionButton(reopen, { compact: true, title: t('payroll:reopen.title'), variant: 'dangerOutline' })
-            : null
-        }
         notice={isStale ? <Notice action={retry} message={t('payroll:stale')} title={why} tone="warning" /> : null}
+        reopen={
+          period.closedAt && period.id === lastPayClose?.id
+            ? { ...buttonFor(reopen), title: t('payroll:reopen.title') }
+            : undefined
+        }
         view={view}
       />
     );

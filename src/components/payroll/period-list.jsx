@@ -19,8 +19,8 @@ import { StatementCard } from './statement-card.jsx';
 
 const SEARCH_FROM = 10;
 
-/** A PeriodView's totals, above either what is unresolved or its workers. `notice` goes first, and `footer` last. */
-export function PeriodList({ view, notice, footer }) {
+/** A PeriodView's totals, above either what is unresolved or its workers. `notice` goes first. */
+export function PeriodList({ view, notice, reopen }) {
   const { t } = useTranslation();
   const format = useFormat();
   const users = useRecordsById('users');
@@ -64,11 +64,10 @@ export function PeriodList({ view, notice, footer }) {
           ? { icon: 'magnify', title: t('payroll:noMatch') }
           : { icon: 'clock-outline', title: t('payroll:empty'), message: t('payroll:emptyDetail') }
       }
-      footer={footer}
       header={
         <>
           {notice}
-          <PeriodStatus view={view} />
+          <PeriodStatus reopen={reopen} view={view} />
           {workers.length > 0 ? <PeriodTotals workers={workers} /> : null}
           {unresolved.length > 0 ? (
             <Segmented

@@ -6,8 +6,8 @@ import { Notice } from '#src/components/notice.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useToday } from '#src/hooks/use-today.js';
 
-/** Says whether a PeriodView is under way, ready to close or closed. */
-export function PeriodStatus({ view: { period, unresolved } }) {
+/** Says whether a PeriodView is under way, ready to close or closed. `reopen` is a Button's props, if it can be reopened. */
+export function PeriodStatus({ view: { period, unresolved }, reopen }) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
@@ -22,6 +22,7 @@ export function PeriodStatus({ view: { period, unresolved } }) {
 
     return (
       <Notice
+        action={reopen}
         icon="lock-outline"
         message={lines.filter(Boolean).join('\n')}
         title={t('payroll:state.closed')}

@@ -33,7 +33,7 @@ export function StatementCard({ statement, userId, title, chips = [], unfolded =
   const [shown, setShown] = useState(unfolded);
   const total = totalOf(statement);
   const hours = hoursLabel(format, paidHours(total));
-  const rates = figuresLine(t, format, total, { only: RATES });
+  const rates = figuresLine(t, format, total, { only: RATES }) || t('payroll:noHours');
   const count = statement.adjustments.length;
   const marks = [...chips, count > 0 && { label: t('payroll:adjustments', { count }), tone: 'warning' }].filter(
     Boolean,
@@ -54,7 +54,7 @@ export function StatementCard({ statement, userId, title, chips = [], unfolded =
                 {hours}
               </Text>
             </Row>
-            <Text variant="detail">{rates || t('payroll:noHours')}</Text>
+            <Text variant="detail">{rates}</Text>
             {marks.length > 0 ? (
               <Row wrap gap="xs">
                 {marks.map((chip) => (
