@@ -7,7 +7,9 @@ import { addDays, dayOf, HOUR, instantOf, startOfWeek } from '../calendar/days.j
 import { placeIdOf } from '../clients/places.js';
 import { holdPeriods } from '../orders/holds.js';
 import { FULL_WEEK_HOURS } from '../pay/overtime.js';
+import { countedEntries, entrySpan } from '../pay/paid-time.js';
 import { lengthOf, spanOf, within } from '../pay/spans.js';
+import { PAID_KINDS } from '../pay/time-types.js';
 import { isSupervisor } from '../records/access.js';
 import { credentialsOf } from '../team/credentials.js';
 import { visitLength, visitSpan } from '../visits/visit-span.js';
@@ -28,12 +30,13 @@ import { shiftsOverlap } from './shifts.js';
  */
 
 /**
- * Arranges what shifts are checked against. `shifts` and `visits` must cover the whole work weeks of the shifts to check, and
+ * Arranges what shifts are checked against. `shifts`, `visits` and time `entries` must cover the whole work weeks of the shifts to check, and
  * the day before. `users`, `clients` and `locations` are Maps by id.
  *
  * @typedef {ReturnType<typeof indexSchedule>} Schedule
  */
-export function indexSchedule({ shifts, visits = [], holds = [], replies = [], users, clients, locations }, agency) {
+export function indexSchedule(records, agency) {
+  const { shifts, visits = [], entries = [], holds = [], replies = [], users, clients, locations } = records;
   const planned = shifts.filter(({ cancelled }) => !cancelled);
   const absences = holdPeriods(holds).filter(({ kind, orderId }) => kind === 'away' && !orderId);
   // A call-out no longer counts once a supervisor has given her that shift again.
@@ -48,6 +51,10 @@ export function indexSchedule({ shifts, visits = [], holds = [], replies = [], u
     shiftsByWorker: groupBy(planned, 'workerId'),
     shiftsByClient: groupBy(planned, 'clientId'),
     visitsByWorker: groupBy(visits.filter(visitLength), 'userId'),
+    entriesByWorker: groupBy(
+      countedEntries(entries).filter(({ timeType }) => PAID_KINDS.includes(timeType)),
+      'userId',
+    ),
     callOutsByWorker: groupBy(callOuts, 'userId'),
     absencesByClient: groupBy(absences, 'clientId'),
     clientIdsOf: (shift) =>
@@ -62,12 +69,15 @@ const othersOf = (shift, shifts = []) => shifts.filter(({ id }) => id !== shift.
 
 /**
  * The time that a shift's worker has in a work week, with that shift: all that she has worked or is to work, each minute once.
- * `week` is the week's first day.
+ * That includes the travel, training and meetings that she has entered. `week` is the week's first day.
  */
-export function weekTime(shift, week, { shiftsByWorker, visitsByWorker, agency: { timezone } }) {
+export function weekTime(shift, week, { shiftsByWorker, visitsByWorker, entriesByWorker, agency: { timezone } }) {
+  const visits = visitsByWorker[shift.workerId] ?? [];
+  const visitOf = (entry) => visits.find(({ id }) => id === entry.visitId);
   const spans = [
     ...[shift, ...othersOf(shift, shiftsByWorker[shift.workerId])].map(spanOf),
-    ...(visitsByWorker[shift.workerId] ?? []).map(visitSpan),
+    ...visits.map(visitSpan),
+    ...(entriesByWorker[shift.workerId] ?? []).map((entry) => entrySpan(entry, visitOf(entry))),
   ];
   const [start, end] = [week, addDays(week, 7)].map((day) => instantOf(day, '00:00', timezone));
 

@@ -82,6 +82,20 @@ describe('before a shift is saved', () => {
     ]);
   });
 
+  test.each([
+    ['training counts', { timeType: 'training' }, [42]],
+    ['travel counts', { timeType: 'travel' }, [42]],
+    ['only its part outside a shift counts', { timeType: 'meeting', startAt: at(MONDAY, '16:00') }, [43]],
+    ['a voided entry does not count', { timeType: 'training', voided: true }, []],
+    ['sleep does not count', { timeType: 'sleep' }, []],
+    ["a colleague's does not count", { timeType: 'training', userId: 'ana' }, []],
+  ])('towards forty hours, %s', (_, fields, hours) => {
+    const entry = { id: 'entry', userId: 'maria', startAt: at(MONDAY, '18:00'), endAt: at(MONDAY, '20:00'), ...fields };
+    const warnings = warningsOn({ weekdays: [1, 2, 3, 4, 5], end: '17:00' }, { entries: [entry] });
+
+    expect(warnings.map(({ ms }) => ms / HOUR)).toEqual(hours);
+  });
+
   test("a night shift's hours after midnight count in the next work week", () => {
     const night = { startDate: '2027-01-17', endDate: '2027-01-17', weekdays: [7], start: '22:00', end: '06:00' };
 

@@ -13,28 +13,36 @@ import { useRoster } from '#src/visits/use-visit-choice.js';
 
 import { useShifts } from './use-shifts.js';
 
-/** The Schedule (domain/shifts/shift-warnings.js) of these shifts and of the visits in `days`, with the state of its records. */
+/** The Schedule (domain/shifts/shift-warnings.js) of these shifts and of the visits and time entries in `days`, with the state of its records. */
 export function useScheduleOf(shifts, days) {
   const { agency } = useAccount();
   const today = useToday();
   const { clients, locations } = useRoster();
   const users = useRecordsById('users');
   const holds = useRecords('holds', { current: true });
-  const visits = useRecords(
-    'visits',
-    days?.from <= today ? { from: days.from, to: days.to < today ? days.to : today } : null,
-  );
+  const untilToday = days?.from <= today ? { from: days.from, to: days.to < today ? days.to : today } : null;
+  const visits = useRecords('visits', untilToday);
+  const entries = useRecords('timeEntries', untilToday);
   const replies = useRecords('shiftReplies', days ? { from: days.from, to: days.to } : null);
   const schedule = useMemo(
     () =>
       indexSchedule(
-        { shifts, visits: visits.records, holds: holds.records, replies: replies.records, users, clients, locations },
+        {
+          shifts,
+          visits: visits.records,
+          entries: entries.records,
+          holds: holds.records,
+          replies: replies.records,
+          users,
+          clients,
+          locations,
+        },
         agency,
       ),
-    [shifts, visits.records, holds.records, replies.records, users, clients, locations, agency],
+    [shifts, visits.records, entries.records, holds.records, replies.records, users, clients, locations, agency],
   );
 
-  return { schedule, visits: visits.records, ...jointState([holds, visits, replies]) };
+  return { schedule, visits: visits.records, ...jointState([holds, visits, entries, replies]) };
 }
 
 /** The agency's `shifts`, `visits` and `schedule` for the work weeks of the days `from` to `to`. A null period reads nothing. */
