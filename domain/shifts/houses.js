@@ -1,4 +1,7 @@
-import { placeIdOf } from '../clients/places.js';
+import { nameAndAddress, placeIdOf } from '../clients/places.js';
+
+/** Residents' locations are often all called "Home", so a house is also named by its street. */
+export const houseName = ({ label, address }) => nameAndAddress({ label, address: address?.split(',')[0] });
 
 /** Whether a location's client lives at a house and takes part in the program of its shifts. */
 export const isResident = ({ placeId, programId }, location, client) =>

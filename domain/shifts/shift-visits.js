@@ -17,12 +17,13 @@ function fitsInTime(shift, visit) {
   return start < shift.endAt && (end === null ? start >= shift.startAt - EARLIEST_START : end > shift.startAt);
 }
 
-// The shift that a visit names, or else the one that fits best: her own before anybody else's, and then the nearest in time.
+// The shift that a visit names, or else the one that fits best: her own before anybody else's, and then the nearest in time. A visit
+// that was over before the named shift began, such as a clock-in by mistake, must not hide that nobody came.
 function firstShiftOf(visit, shifts) {
   const fitting = shifts.filter((shift) => fitsInTime(shift, visit));
 
   return (
-    shifts.find(({ id }) => id === visit.shiftId) ??
+    shifts.find(({ id, startAt }) => id === visit.shiftId && (visitSpan(visit).end ?? Infinity) > startAt) ??
     sortBy(
       fitting,
       ({ workerId }) => workerId !== visit.userId,

@@ -44,6 +44,7 @@ test.each([
     visit(14, 16, { shiftId: 'morning' }),
     ['morning'],
   ],
+  ['but not if it ended before that began', [MORNING], visit(8, 8.1, { shiftId: 'morning' }), []],
   ['staying on serves her next shift too', [MORNING, shift('next', 13, 17)], visit(9, 17), ['morning', 'next']],
   ['ending late does not', [MORNING, shift('next', 13, 17)], visit(9, 13.2), ['morning']],
   ['corrected times count', [MORNING], visit(15, 16, { correctedInAt: 9 * HOUR }), ['morning']],

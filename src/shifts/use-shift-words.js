@@ -5,6 +5,7 @@ import { dayOf } from '#domain/calendar/days.js';
 import { fullName } from '#domain/clients/clients.js';
 import { nameAndAddress } from '#domain/clients/places.js';
 import { nameWithCode, serviceNameIn } from '#domain/clients/service-names.js';
+import { houseName } from '#domain/shifts/houses.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { byId } from '#src/hooks/use-record.js';
@@ -31,8 +32,7 @@ export function useShiftWords() {
 
       if (!placeId) return client ? fullName(client) : '—';
 
-      // Residents' locations are often all called "Home", so a house is also named by its street.
-      return location ? nameAndAddress({ ...location, address: location.address?.split(',')[0] }) : '—';
+      return location ? houseName(location) : '—';
     }
 
     function times({ day, startAt, endAt }) {

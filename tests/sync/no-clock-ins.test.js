@@ -3,6 +3,7 @@ import { beforeEach, expect, test } from 'vitest';
 
 import { addDays, HOUR, instantOf, MINUTE } from '#domain/calendar/days.js';
 import { isUrgentItem } from '#domain/review/review.js';
+import { houseName } from '#domain/shifts/houses.js';
 import { correction } from '#domain/visits/corrections.js';
 import { commit } from '#functions/records/commit.js';
 import { inUnit } from '#functions/records/unit-of-work.js';
@@ -149,6 +150,34 @@ test('a punch that was made offline clears the alert when it arrives, days later
   expect((await open()).map(({ day }) => day).sort()).toEqual([addDays(today, 1), addDays(today, 2)]);
 });
 
+test.each([
+  ['before its shift began', { from: '08:00', to: '08:30' }, ['09:00', '13:00']],
+  ['before the shift that it names began', { from: '08:00', to: '08:30', named: true }, ['09:00', '13:00']],
+  ['without staying on for her next shift', { from: '09:00', to: '13:00' }, ['13:00']],
+  ['after both of her shifts', { from: '09:00', to: '15:00' }, []],
+])('a late clock-out shows that a visit ended %s', async (_, { from, to, named }, awaited) => {
+  const maria = await world.phoneOf('maria');
+
+  await plan({ workerId: world.staff.maria.id, start: '13:00', end: '15:00' });
+  await sweepAt(from);
+
+  const clocked = await maria.create('visits', {
+    ...visitFields(from),
+    shiftId: named ? `${pattern.id}_${today}` : null,
+  });
+
+  await world.time.pass(MINUTE);
+  maria.set({ airplane: true });
+  await sweepAt(to);
+  await maria.edit('visits', clocked, { status: 'closed', outAt: at(to) });
+  await sweepAt('16:00');
+  expect(await open()).toEqual([]);
+
+  maria.set({ airplane: false });
+  await world.time.pass(MINUTE);
+  expect((await open()).map(({ record }) => record.startAt).sort()).toEqual(awaited.map((time) => at(time)));
+});
+
 test('a night shift is cleared by a punch after midnight', async () => {
   await plan({ start: '23:30', end: '07:00' }, 'walter');
   await sweepAt('00:20', 1);
@@ -206,7 +235,7 @@ test("a house's shift names the house, and a punch for any resident clears it", 
   await plan({ placeId: home.id, workerId: null });
   await sweepAt('09:15');
   expect(await open()).toMatchObject([
-    { clientId: null, userId: null, record: { clientName: home.label, clientIds: ['eleanor', 'walter'] } },
+    { clientId: null, userId: null, record: { clientName: houseName(home), clientIds: ['eleanor', 'walter'] } },
   ]);
 
   await world.add([['visits', { ...visitFields('09:10', null, 'walter'), locationId }]]);

@@ -5,7 +5,7 @@ import { fullName } from '../../../domain/clients/clients.js';
 import { placeIdOf } from '../../../domain/clients/places.js';
 import { isClientAway } from '../../../domain/readings/bowel-gap.js';
 import { changedFields, sameValue } from '../../../domain/records/revisions.js';
-import { clientIdsOf } from '../../../domain/shifts/houses.js';
+import { clientIdsOf, houseName } from '../../../domain/shifts/houses.js';
 import { CLOCK_IN_GRACE } from '../../../domain/shifts/no-clock-in.js';
 import { patternIdOf, shiftIdOf } from '../../../domain/shifts/shift-ids.js';
 import { coversDay } from '../../../domain/shifts/shifts.js';
@@ -34,7 +34,7 @@ async function withNames(unit, shift) {
   return {
     ...shift,
     clientId: placeId ? null : clientId,
-    clientName: locations[0]?.label ?? fullName(client),
+    clientName: locations[0] ? houseName(locations[0]) : fullName(client),
     clientIds: clientIdsOf(shift, { locations, clientsById: new Map(residents.map((one) => [one.id, one])) }),
     userId: workerId,
     authorName: worker?.displayName ?? null,
@@ -102,18 +102,26 @@ const findAwaiting = (unit, day, served) =>
     ['awaiting', '==', awaitingKey(served)],
   ]);
 
+// Whether a change to a visit can have left a shift that it served without one. A sweep takes a visit for still going on until its
+// clock-out arrives, so one that arrives late can show that the worker had already left.
+async function mayServeFewer(unit, before, visit) {
+  const [was, is] = [visitSpan(before), visitSpan(visit)];
+
+  if (Boolean(before.deleted) !== Boolean(visit.deleted)) return true;
+  if (sameValue(was, is)) return false;
+  if (isCorrected(before) || isCorrected(visit)) return true;
+
+  return is.end < (await unit.get('sweeps', NO_CLOCK_IN_SWEEP.id))?.claimed + CLOCK_IN_GRACE;
+}
+
 /**
  * Clears the alerts of the shifts that a visit serves, however late it arrives. A shift gets its alert back if its visit is removed,
- * or corrected to other times.
+ * is corrected to other times, or turns out to have ended before it.
  */
 export async function checkVisitedShifts(unit, visit, { before, actor }) {
   const { clientId, day } = visit;
   const location = await unit.get('locations', visit.locationId);
   const { start, end } = visitSpan(visit);
-  const wasAmended =
-    before &&
-    (Boolean(before.deleted) !== Boolean(visit.deleted) ||
-      ((isCorrected(before) || isCorrected(visit)) && !sameValue(visitSpan(before), { start, end })));
   const awaiting = await Promise.all(
     [{ clientId }, { clientId, placeId: location && placeIdOf(location) }].map((one) => findAwaiting(unit, day, one)),
   );
@@ -123,7 +131,7 @@ export async function checkVisitedShifts(unit, visit, { before, actor }) {
     .filter((shift) => shift.id === visit.shiftId || (shift.endAt > start && shift.startAt < (end ?? Infinity)));
   const shiftIds = union(
     near.map(({ id }) => id),
-    wasAmended ? await shiftIdsServedBy(unit, before) : [],
+    before && (await mayServeFewer(unit, before, visit)) ? await shiftIdsServedBy(unit, before) : [],
   );
 
   for (const shiftId of shiftIds) await checkShift(unit, shiftId, actor);
