@@ -16,7 +16,7 @@ export const shiftEntities = {
     describe: (plan) => ({
       patternId: patternIdOf(plan),
       shiftDay: firstDayOf(plan),
-      forHouse: plan.placeId ? true : null,
+      houseId: plan.placeId,
     }),
   },
 };

@@ -18,7 +18,7 @@ import { shiftIdOf } from './shift-ids.js';
  */
 
 export const replyTo = (shift, replyType, reason = null) => ({
-  ...pick(shift, 'patternId', 'day', 'clientId', 'startAt', 'endAt'),
+  ...pick(shift, 'patternId', 'day', 'clientId', 'placeId', 'startAt', 'endAt'),
   replyType,
   reason,
 });

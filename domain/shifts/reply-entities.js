@@ -14,6 +14,8 @@ const shiftReplySchema = record({
   patternId: id,
   day,
   clientId: id,
+  // Set if the shift is for a whole house.
+  placeId: id.nullish(),
   startAt: instant,
   endAt: instant,
   reason: longText.nullish(),
@@ -31,6 +33,6 @@ export const shiftReplyEntities = {
     datedBy: ['startAt'],
     // The server acts on a reply when it arrives, so an edit could no longer change anything.
     refusal: ({ before }) => (before ? 'notAllowed' : null),
-    describe: ({ patternId, startAt, endAt }) => ({ patternId, at: startAt, until: endAt }),
+    describe: ({ patternId, placeId, startAt, endAt }) => ({ patternId, houseId: placeId, at: startAt, until: endAt }),
   },
 };

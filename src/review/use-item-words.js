@@ -7,9 +7,9 @@ import { subjectOfItem } from '#domain/review/item-subject.js';
 import { flagsOf, voidedIn } from '#domain/review/review.js';
 import { WHEREABOUTS_FIELDS } from '#domain/visits/whereabouts.js';
 import { useFormat } from '#src/hooks/use-format.js';
-import { useRecordsById } from '#src/hooks/use-record.js';
 import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { useFieldWords } from '#src/records/use-field-words.js';
+import { useServedName } from '#src/records/use-record-title.js';
 
 import { useSubjectWords } from './use-subject-words.js';
 
@@ -30,7 +30,7 @@ function authorsOf({ record, others = [], changes, authorName, removeAt }) {
 export function useItemWords() {
   const { t } = useTranslation();
   const format = useFormat();
-  const clients = useRecordsById('clients');
+  const servedName = useServedName();
   const subjectWords = useSubjectWords();
   const { labels, readable } = useFieldWords();
 
@@ -50,12 +50,12 @@ export function useItemWords() {
   return (items) => {
     const [{ entity, clientId, record }] = items;
     const subjects = items.map((item) => subjectWords(item.entity, { at: item.createdAt, ...subjectOfItem(item) }));
-    const client = clients.get(clientId) ?? (entity === 'clients' && record);
+    const served = servedName({ clientName: record.clientName, ...subjectOfItem(items[0]), clientId });
     const kind = t(`fields:entity.${entity}`);
 
     return {
       flags: listed(items.flatMap(flagsOf).map((flag) => t(`flags:${flag}.title`))),
-      client: client ? fullName(client) : (record.clientName ?? kind),
+      client: served ?? (entity === 'clients' ? fullName(record) : kind),
       line: joinWithDots([
         listed(items.flatMap(authorsOf)),
         listed(subjects.map(({ what }) => what)) || kind,

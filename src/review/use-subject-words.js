@@ -6,7 +6,6 @@ import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
 import { useToday } from '#src/hooks/use-today.js';
-import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { timeTypeLabel } from '#src/pay/pay-words.js';
 import { readingLabel } from '#src/readings/reading-words.js';
 import { useRecordTitle } from '#src/records/use-record-title.js';
@@ -35,10 +34,7 @@ export function useSubjectWords() {
     const measured = reading ? readingLabel(t, reading) : gap && t('common:format.days', { count: gap.days });
     const service = entity === 'waiverNotes' ? serviceNameOf({ clientId, serviceCode: what }) : null;
     const event = subject.eventType && eventLabel(t, subject);
-    const shift =
-      subject.shiftDay && !at
-        ? joinWithDots([format.day(subject.shiftDay), subject.forHouse && t('shifts:form.wholeHouse')])
-        : null;
+    const shift = subject.shiftDay && !at ? format.day(subject.shiftDay) : null;
     const start = at && moment(at);
     const end = until && (dayOf(at, timezone) === dayOf(until, timezone) ? format.time(until) : moment(until));
 

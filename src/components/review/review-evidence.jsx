@@ -28,6 +28,7 @@ export function ReviewEvidence({ item, correctable }) {
   const titleOf = useRecordTitle();
   const { record, stored } = useItemRecord(item);
   const { entity, changes, detail, omission, others, raisedOn, slot } = item;
+  const subject = subjectOfItem({ ...item, record });
   const breaches = entity === 'readings' ? breachLines(t, record) : [];
   const opens = useMayOpen()(entity, record) && !record.deleted && (Boolean(stored) || !changes?.id);
 
@@ -42,7 +43,7 @@ export function ReviewEvidence({ item, correctable }) {
           </Section>
         ))
       ) : (
-        <Section title={titleOf(slot ? 'medAdmins' : entity, record)}>
+        <Section title={titleOf(slot ? 'medAdmins' : entity, { ...record, ...subject })}>
           {breaches.length > 0 ? <Text color="danger">{breaches.join('\n')}</Text> : null}
           {record.entryType === 'count' ? (
             <Text color={record.difference ? 'danger' : 'text'} variant="strong">
@@ -57,13 +58,7 @@ export function ReviewEvidence({ item, correctable }) {
         </Section>
       )}
       {opens && correctable && entity === 'visits' ? <CorrectTimeButton variant="outline" visit={record} /> : null}
-      {opens ? (
-        <Button
-          title={t('review:item.open')}
-          variant="outline"
-          onPress={() => open(entity, subjectOfItem({ ...item, record }))}
-        />
-      ) : null}
+      {opens ? <Button title={t('review:item.open')} variant="outline" onPress={() => open(entity, subject)} /> : null}
     </>
   );
 }
