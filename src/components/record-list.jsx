@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { usePageColumn } from '#src/hooks/use-page-column.js';
 import { scrollProps } from '#src/theme/scroll-props.js';
 
 import { Button } from './button.jsx';
@@ -27,6 +28,7 @@ import { NotDownloaded } from './not-downloaded.jsx';
 export function RecordList({ result, data = result.records, header, footer, empty, moreLabel, onMore, ...rest }) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const column = usePageColumn();
   const insets = useSafeAreaInsets();
   const { loading = false, complete = true, downloading = false } = result ?? {};
 
@@ -52,7 +54,7 @@ export function RecordList({ result, data = result.records, header, footer, empt
         </View>
       }
       ListHeaderComponent={header ? <View style={styles.above}>{header}</View> : null}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, column]}
       data={data}
       initialNumToRender={7}
       maxToRenderPerBatch={5}

@@ -27,6 +27,7 @@ export function FormScreen({ form, saveLabel, saveVariant, saveDisabled, footer,
 
   return (
     <Screen
+      narrow
       {...screen}
       footer={
         <>

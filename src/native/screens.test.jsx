@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { App } from '#src/app.jsx';
 import { Loading } from '#src/components/loading.jsx';
@@ -20,6 +21,7 @@ fakeNativeModule('RNMapsAirModule', {});
 const { PinMap } = require('./pin-map.jsx');
 
 const PATIENCE = { timeout: 30_000 };
+const WINDOWS = { phone: { width: 390, height: 844 }, tablet: { width: 1180, height: 820 } };
 // This seed's three days include an incident and an item for Review.
 const generated = generateAgency({ seed: 1, clients: 4, workers: 1, days: 3 });
 const params = screenParams(generated);
@@ -43,8 +45,8 @@ async function signIn(user) {
   await waitFor(() => expect(navigationRef.isReady()).toBe(true), PATIENCE);
 }
 
-function routeTo({ name, tab, profileTab }) {
-  if (tab) return { name: routes.tabs, params: { screen: name } };
+function routeTo({ name, tab, profileTab }, device) {
+  if (tab && device === 'phone') return { name: routes.tabs, params: { screen: name } };
   if (profileTab) return { name: routes.client, params: { ...params[routes.client], screen: name } };
 
   return { name, params: params[name] };
@@ -57,15 +59,17 @@ const looseText = ({ type, children }) =>
     : (children ?? []).flatMap((child) => (typeof child === 'string' ? [child] : looseText(child)));
 
 test.each([
-  ['caregiver', generated.caregivers[0]],
-  ['supervisor', generated.supervisor],
+  ['caregiver', 'phone', generated.caregivers[0]],
+  ['supervisor', 'phone', generated.supervisor],
+  ['supervisor', 'tablet', generated.supervisor],
 ])(
-  "every screen of a %s mounts with React Native's components",
-  async (role, user) => {
+  "every screen of a %s's %s mounts with React Native's components",
+  async (role, device, user) => {
+    Dimensions.set({ window: { ...WINDOWS[device], scale: 2, fontScale: 1 } });
     await signIn(user);
 
     for (const listed of screensFor(role === 'supervisor')) {
-      await act(async () => navigationRef.resetRoot({ routes: [routeTo(listed)] }));
+      await act(async () => navigationRef.resetRoot({ routes: [routeTo(listed, device)] }));
       await waitFor(() => expect(screen.UNSAFE_queryAllByType(Loading).length).toBe(0), PATIENCE);
 
       expect({

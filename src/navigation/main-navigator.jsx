@@ -1,6 +1,11 @@
-import { createNavigationContainerRef, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  createNavigationContainerRef,
+  DefaultTheme,
+  NavigationContainer,
+  useIsFocused,
+} from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useMemo } from 'react';
+import { useContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -13,7 +18,9 @@ import { useAccount } from '#src/hooks/use-account.js';
 import { useAnnouncement } from '#src/hooks/use-announcement.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useNow } from '#src/hooks/use-now.js';
+import { useServices } from '#src/hooks/use-services.js';
 import { useOnline } from '#src/hooks/use-sync-status.js';
+import { useWide } from '#src/hooks/use-wide.js';
 import { RoundProvider } from '#src/medications/round-provider.jsx';
 import { OwnWorkProvider } from '#src/standing/own-work-provider.jsx';
 import { selectSignInLapsed, selectSyncedAt } from '#src/store/sync-status.js';
@@ -23,6 +30,7 @@ import { routes } from './routes.js';
 import { screensFor } from './screens.js';
 import { ScreensContext } from './screens-context.js';
 import { MainTabs } from './tabs.jsx';
+import { WideScreens } from './wide/wide-screens.jsx';
 
 const Stack = createStackNavigator();
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page, primary: colors.primary } };
@@ -33,7 +41,9 @@ export const navigationRef = createNavigationContainerRef();
 
 export function MainNavigator() {
   const { isSupervisor } = useAccount();
-  const screens = useMemo(() => screensFor(isSupervisor), [isSupervisor]);
+  const { deskLayout } = useServices();
+  const screens = useMemo(() => screensFor(isSupervisor, deskLayout?.screens), [isSupervisor, deskLayout]);
+  const Screens = useWide() ? WideScreens : PhoneScreens;
 
   return (
     <ScreensContext value={screens}>
@@ -41,16 +51,7 @@ export function MainNavigator() {
         <ShiftReminders />
         <OwnWorkProvider>
           <RoundProvider>
-            <NavigationContainer ref={navigationRef} documentTitle={NO_TITLE} theme={THEME}>
-              <Stack.Navigator screenLayout={guardScreen} screenOptions={OPTIONS}>
-                <Stack.Screen component={GatedTabs} name={routes.tabs} />
-                {screens
-                  .filter(({ tab, profileTab }) => !tab && !profileTab)
-                  .map(({ name, component }) => (
-                    <Stack.Screen key={name} component={component} name={name} />
-                  ))}
-              </Stack.Navigator>
-            </NavigationContainer>
+            <Screens ref={navigationRef} documentTitle={NO_TITLE} theme={THEME} />
           </RoundProvider>
         </OwnWorkProvider>
       </OfflineBannerProvider>
@@ -58,9 +59,26 @@ export function MainNavigator() {
   );
 }
 
+function PhoneScreens(container) {
+  const screens = useContext(ScreensContext);
+
+  return (
+    <NavigationContainer {...container}>
+      <Stack.Navigator screenLayout={guardScreen} screenOptions={OPTIONS}>
+        <Stack.Screen component={GatedTabs} name={routes.tabs} />
+        {screens
+          .filter(({ tab, profileTab }) => !tab && !profileTab)
+          .map(({ name, component }) => (
+            <Stack.Screen key={name} component={component} name={name} />
+          ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
 function GatedTabs() {
   return (
-    <RenewalGate>
+    <RenewalGate mayAsk={useIsFocused()}>
       <MainTabs />
     </RenewalGate>
   );

@@ -35,8 +35,8 @@ import { waiverScreens } from './screens/waiver.js';
 
 const ORDER = Object.values(routes);
 
-// Each folder of src/app lists its screens as { name, component, supervisorOnly?, tab?, profileTab? }. Tabs appear in
-// the order of routes.js.
+// Each folder of src/app lists its screens as { name, component, supervisorOnly?, tab?, profileTab?, fullWidth? }. Tabs
+// appear in the order of routes.js.
 const screens = sortBy(
   [
     aboutScreens,
@@ -74,4 +74,11 @@ const screens = sortBy(
   ({ name }) => ORDER.indexOf(name),
 );
 
-export const screensFor = (isSupervisor) => screens.filter(({ supervisorOnly }) => isSupervisor || !supervisorOnly);
+/** The screens that a role may open. Each of `deskScreens` is added, or laid over the screen of its name. */
+export function screensFor(isSupervisor, deskScreens = []) {
+  const all = new Map(screens.map((screen) => [screen.name, screen]));
+
+  for (const screen of deskScreens) all.set(screen.name, { ...all.get(screen.name), ...screen });
+
+  return [...all.values()].filter(({ supervisorOnly }) => isSupervisor || !supervisorOnly);
+}

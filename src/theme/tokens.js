@@ -1,4 +1,5 @@
 export const colors = {
+  night: '#0A2C31',
   evening: '#0F3D44',
   eveningRaised: '#24545C',
   onEvening: '#FFFFFF',
@@ -35,7 +36,20 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
 export const radius = { control: 8, card: 12, round: 999 };
 
-export const sizes = { target: 44, control: 48, button: 52, tabBar: 60 };
+export const sizes = { target: 44, control: 48, button: 52, tabBar: 60, wideHeader: 72 };
+
+// The wide layout. `twoPanes` and `fullMenu` are the least widths of a window that has them.
+export const widths = {
+  twoPanes: 900,
+  fullMenu: 1180,
+  menu: 224,
+  rail: 84,
+  list: { maxWidth: 460, minWidth: 340, width: '35%' },
+  page: 920,
+  form: 680,
+  footer: 400,
+  dialog: 480,
+};
 
 export const MAX_TEXT_SCALE = 2;
 

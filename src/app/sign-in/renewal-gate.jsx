@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -52,17 +51,16 @@ function AskToRenew({ stage, dueAt, onPutOff }) {
 }
 
 /**
- * Asks for a sign-in that is due, in place of the main tabs. It covers no other screen, so it interrupts no form. It can
- * always be put off for an hour, because a forgotten password must not keep care from being recorded.
+ * Asks for a sign-in that is due, in place of its children. `mayAsk` is true only on a main page, so it interrupts no
+ * form. It can always be put off for an hour, because a forgotten password must not keep care from being recorded.
  */
-export function RenewalGate({ children }) {
+export function RenewalGate({ mayAsk, children }) {
   const { clock } = useServices();
   const renewal = useRenewal();
   const betweenVisits = useBetweenVisits();
-  const focused = useIsFocused();
   const [putOffUntil, setPutOffUntil] = useState(0);
   const now = useNow(() => putOffUntil);
-  const asking = ['due', 'lapsed'].includes(renewal?.stage) && betweenVisits && focused && now >= putOffUntil;
+  const asking = ['due', 'lapsed'].includes(renewal?.stage) && betweenVisits && mayAsk && now >= putOffUntil;
 
   return (
     <>

@@ -8,13 +8,13 @@ import { Text } from '../text.jsx';
 // The header never scrolls away, so its already large title grows less than the text below it.
 const TITLE_SCALE = 1.2;
 
-/** The top of a Screen, which describes these props. The children go below the title. */
-export function Header({ title, subtitle, actions = [], onBack, children }) {
+/** The top of a Screen, which describes these props. `column` is the wide layout's, and the children go below the title. */
+export function Header({ title, subtitle, actions = [], column, onBack, children }) {
   const styles = useStyles();
   const { t } = useTranslation();
 
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, column && styles.wide, column]}>
       <ThemedHeader
         centerComponent={
           <>
@@ -45,7 +45,8 @@ export function Header({ title, subtitle, actions = [], onBack, children }) {
   );
 }
 
-const useStyles = makeStyles(({ spacing }) => ({
+const useStyles = makeStyles(({ sizes, spacing }) => ({
   header: { gap: spacing.sm, paddingBottom: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  wide: { justifyContent: 'center', minHeight: sizes.wideHeader, paddingBottom: spacing.sm },
   withBack: { marginLeft: -spacing.md },
 }));

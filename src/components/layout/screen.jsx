@@ -5,7 +5,10 @@ import { useContext, useDeferredValue, useState } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { PageColumnContext } from '#src/hooks/use-page-column.js';
+import { PaneContext } from '#src/navigation/wide/pane-context.js';
 import { scrollProps } from '#src/theme/scroll-props.js';
+import { widths } from '#src/theme/tokens.js';
 import { useToastClearance } from '#src/toast/use-toast-clearance.js';
 
 import { FieldScroll } from './field-scroll.jsx';
@@ -25,6 +28,8 @@ import { OfflineBanner } from './offline-banner.jsx';
  *   status bar or the keyboard.
  * @param {boolean} [props.evening] Gives the whole screen the dark background.
  * @param {boolean} [props.scroll] False around a list or a navigator, which scrolls by itself.
+ * @param {boolean} [props.fullWidth] In the wide layout, uses the whole pane and not a column of readable width.
+ * @param {boolean} [props.narrow] In the wide layout, uses a form's narrower column.
  * @param {React.Ref} [props.scrollRef]
  * @param {object} [props.contentStyle]
  * @param {React.ReactNode} [props.footer] The main Button, which stays in view.
@@ -38,6 +43,8 @@ export function Screen({
   headerless,
   evening,
   scroll = true,
+  fullWidth,
+  narrow,
   scrollRef,
   contentStyle,
   footer,
@@ -52,7 +59,13 @@ export function Screen({
   const inTabs = tabBarHeight !== undefined;
   const bottom = inTabs ? 0 : insets.bottom;
   const sides = headerless ? null : { paddingLeft: insets.left, paddingRight: insets.right };
-  const goBack = navigation && !inTabs ? () => navigation.goBack() : undefined;
+  const pane = useContext(PaneContext);
+  const column = pane && [
+    styles.column,
+    !pane.isList && styles.roomy,
+    !fullWidth && (narrow ? styles.form : styles.page),
+  ];
+  const goBack = navigation && !inTabs && !pane?.isFirst ? () => navigation.goBack() : undefined;
   // The body is drawn one render after the header, so that a tap opens the screen quickly. With a footer it is drawn at
   // once, because nobody should see a button such as Given before the dose that it is for.
   const atOnce = !navigation || Boolean(footer);
@@ -72,7 +85,7 @@ export function Screen({
       {headerless ? null : (
         <View style={[styles.evening, sides, { paddingTop: insets.top }]}>
           {title ? (
-            <Header actions={actions} subtitle={subtitle} title={title} onBack={onBack ?? goBack}>
+            <Header actions={actions} column={column} subtitle={subtitle} title={title} onBack={onBack ?? goBack}>
               {headerContent}
             </Header>
           ) : null}
@@ -86,17 +99,21 @@ export function Screen({
             contentContainerStyle={[styles.scroll, !footer && { paddingBottom: bottom }]}
             {...scrollProps}
           >
-            <View style={[styles.content, contentStyle]}>{body}</View>
+            <View style={[styles.content, column, contentStyle]}>{body}</View>
           </FieldScroll>
         ) : (
-          <View style={styles.body}>{body}</View>
+          <View style={styles.body}>
+            <PageColumnContext value={column}>{body}</PageColumnContext>
+          </View>
         )}
         {footer ? (
           <View
-            style={[styles.footer, !evening && styles.rule, { marginBottom: bottom }]}
+            style={[!evening && styles.rule, { marginBottom: bottom }]}
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
           >
-            {footer}
+            <View style={[styles.footer, evening ? styles.gate : column]}>
+              {pane ? <View style={styles.buttons}>{footer}</View> : footer}
+            </View>
           </View>
         ) : null}
       </View>
@@ -111,5 +128,11 @@ const useStyles = makeStyles(({ colors, spacing }) => ({
   scroll: { flexGrow: 1 },
   content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  gate: { alignSelf: 'center', maxWidth: widths.dialog, width: '100%' },
+  buttons: { gap: spacing.sm, maxWidth: widths.footer },
+  column: { alignSelf: 'center', width: '100%' },
+  roomy: { paddingHorizontal: spacing.xl },
+  page: { maxWidth: widths.page },
+  form: { maxWidth: widths.form },
   rule: { borderTopColor: colors.outline, borderTopWidth: 1 },
 }));
