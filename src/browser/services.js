@@ -9,6 +9,7 @@ import { clock } from './clock.js';
 import { DatePicker } from './date-picker.jsx';
 import { device } from './device.js';
 import { files } from './files.js';
+import { deskLayout } from './layout/desk-layout.js';
 import { lifecycle } from './lifecycle.js';
 import { location } from './location.js';
 import { network } from './network.js';
@@ -26,6 +27,7 @@ export const createServices = ({ address, firebase }, { crashReports, secrets, s
   clock,
   crashReports,
   DatePicker,
+  deskLayout,
   device,
   files,
   isDesk: true,

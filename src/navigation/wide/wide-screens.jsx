@@ -15,16 +15,16 @@ export function WideScreens(container) {
   const { deskLayout } = useServices();
   const screens = useContext(ScreensContext);
   const menu = useMemo(() => menuOf(screens, { onDesk: Boolean(deskLayout) }), [screens, deskLayout]);
+  const pages = useMemo(() => screens.filter(({ profileTab }) => !profileTab), [screens]);
+  const Container = deskLayout?.Container ?? NavigationContainer;
 
   return (
-    <NavigationContainer {...container}>
+    <Container {...container} menu={menu} pages={pages}>
       <Wide.Navigator initialRouteName={menu[0].name} menu={menu} screenLayout={guardScreen}>
-        {screens
-          .filter(({ profileTab }) => !profileTab)
-          .map(({ name, component, fullWidth }) => (
-            <Wide.Screen key={name} component={component} name={name} options={{ fullWidth }} />
-          ))}
+        {pages.map(({ name, component, fullWidth }) => (
+          <Wide.Screen key={name} component={component} name={name} options={{ fullWidth }} />
+        ))}
       </Wide.Navigator>
-    </NavigationContainer>
+    </Container>
   );
 }
