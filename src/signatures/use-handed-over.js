@@ -5,13 +5,15 @@ import { useSession } from '#src/hooks/use-session.js';
 
 /**
  * For a component that is shown while a client holds the phone. Back calls `onBack` and does not leave the screen. The app locks
- * when the component goes for any reason, before what takes its place is drawn.
+ * when the component goes for any reason or another screen opens over it.
  */
 export function useHandedOver(onBack) {
   const navigation = useNavigation();
   const { lock } = useSession();
 
   usePreventRemove(true, onBack);
+
+  useLayoutEffect(() => navigation.addListener('blur', lock), [lock, navigation]);
 
   useLayoutEffect(() => {
     // On iOS, half a swipe from the edge would show the screen underneath.

@@ -42,7 +42,7 @@ async function packetWords(agency, client, skip) {
   const { bytes } = await exportAs(agency, { report: 'auditPacket', clientId: client.id, ...period });
 
   if (process.env.SCREENSHOT_DIR)
-    await writeFile(path.join(process.env.SCREENSHOT_DIR, `signatures-${client.firstName}.pdf`), bytes);
+    await writeFile(path.join(process.env.SCREENSHOT_DIR, `signatures-${client.id}.pdf`), bytes);
 
   return wordsIn(bytes, skip)
     .split(/Visit \d+ · /)

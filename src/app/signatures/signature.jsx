@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OfflineContext } from '#src/components/layout/offline-banner.jsx';
 import { MissingRecord } from '#src/components/records/missing-record.jsx';
 import { RecordedSignature } from '#src/components/signatures/recorded-signature.jsx';
 import { SignerForm } from '#src/components/signatures/signer-form.jsx';
@@ -22,7 +23,12 @@ export function SignatureScreen({ route: { params } }) {
   if (taking?.isHandedOver) {
     const { answers } = taking;
 
-    return <Signing answers={answers} visit={signer.visit} onEnd={(saved) => setTaking(saved ? null : { answers })} />;
+    // The offline banner means nothing to a client, and would take room from her tasks.
+    return (
+      <OfflineContext value={null}>
+        <Signing answers={answers} visit={signer.visit} onEnd={(saved) => setTaking(saved ? null : { answers })} />
+      </OfflineContext>
+    );
   }
 
   if (signer.signature && !taking) return <RecordedSignature signer={signer} onRetake={() => setTaking({})} />;

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { CANNOT_SIGN_REASONS, SIGNERS } from '#domain/signatures/schemas.js';
-import { Notice } from '#src/components/notice.jsx';
 import { ChoiceField } from '#src/forms/choice-field.jsx';
 import { FormScreen } from '#src/forms/form-screen.jsx';
 import { TextField } from '#src/forms/text-field.jsx';
@@ -28,6 +27,7 @@ export function SignerForm({ signer: { visit, signature, others }, earlier, onHa
     >
       <ChoiceField
         {...field('signedBy')}
+        hint={signedBy === 'nobody' ? undefined : t('signatures:locks')}
         label={t('signatures:whoSigns')}
         options={signers.map((value) => ({ value, label: t(`signatures:signer.${value}`) }))}
       />
@@ -46,10 +46,7 @@ export function SignerForm({ signer: { visit, signature, others }, earlier, onHa
           <TextField {...field('notes')} optional={reason !== 'other'} />
         </>
       ) : (
-        <>
-          <VisitToSign visit={visit} />
-          <Notice icon="lock-outline" message={t('signatures:locks')} tone="neutral" />
-        </>
+        <VisitToSign visit={visit} />
       )}
       <OtherSignatures signatures={others} />
     </FormScreen>

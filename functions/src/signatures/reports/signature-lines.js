@@ -9,7 +9,14 @@ import { INK } from '../../reports/pdf/parts.js';
 
 const WARNING = { color: INK.warning, bold: true };
 
-export const signaturesQuery = (period) => ({ entity: 'signatures', days: visitDaysFor(period) });
+// Three for each of the most visits that a packet takes, since voided and replaced ones count too.
+const MOST_SIGNATURES = 4500;
+
+export const signaturesQuery = (period) => ({
+  entity: 'signatures',
+  days: visitDaysFor(period),
+  maxRecords: MOST_SIGNATURES,
+});
 
 // The schema allows only a path's letters and numbers in `strokes`, so it cannot add to this markup.
 const drawing = ({ strokes }) => ({
