@@ -4,7 +4,7 @@ import { instantOf } from '../calendar/days.js';
 import { holdPeriods } from '../orders/holds.js';
 import { spansOf } from '../orders/order-spans.js';
 import { orderState, versionAt } from '../orders/order-versions.js';
-import { datedSteps } from '../orders/ordered-amounts.js';
+import { stepSpans } from '../orders/ordered-amounts.js';
 import { sameValue } from '../records/revisions.js';
 
 // The hand-over's news of how a client is to be cared for: allergies, orders, holds and goals. See handover.js.
@@ -63,7 +63,8 @@ function orderKind(order, version, { since, now, timezone }) {
 
 // When a running taper last moved on to another step, if it has since the worker's last visit.
 const steppedAt = (version, { since, now, timezone }) =>
-  (version.steps && !version.stopped ? datedSteps(version).slice(1) : [])
+  (version.steps && !version.stopped ? stepSpans(version) : [])
+    .filter(({ step }) => step > 1)
     .map(({ from }) => instantOf(from, '00:00', timezone))
     .findLast((at) => at > Math.max(since, version.effectiveFrom) && at <= now);
 

@@ -1,6 +1,8 @@
 import groupBy from 'lodash/groupBy.js';
 import mapValues from 'lodash/mapValues.js';
 import memoize from 'lodash/memoize.js';
+import pick from 'lodash/pick.js';
+import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import uniq from 'lodash/uniq.js';
 
@@ -59,26 +61,36 @@ const keysByAmount = (amounts) =>
         .sort(),
     ]);
 
+const byTime = (amounts) => keysByAmount(amounts).map(([dose, times]) => ({ dose, times }));
+
+/**
+ * The days on which a taper's steps are given: [{ step, from, to, amounts: [{ dose, times }] }]. `step` counts from 1. A time that
+ * was moved across midnight has days of its own, so one step can have several spans. A step with no dose has one, with no amounts.
+ */
+export function stepSpans(version) {
+  const timesByShift = Object.entries(groupBy(version.times, (time) => version.stepShifts?.[time] ?? 0));
+
+  return datedSteps(version).flatMap(({ doseByTime, from, to }, index) => {
+    const spans = timesByShift.map(([shift, times]) => ({
+      step: index + 1,
+      from: addDays(from, Number(shift)),
+      to: to && addDays(to, Number(shift)),
+      amounts: byTime(pick(doseByTime, times)),
+    }));
+    const withDoses = spans.filter(({ amounts }) => amounts.length > 0);
+
+    return withDoses.length > 0 ? sortBy(withDoses, 'from') : spans.slice(0, 1);
+  });
+}
+
 /**
  * Each amount of a version whose amount varies, with when it applies: [{ dose, times, weekdays?, step?, from?, to? }].
- * `step` counts from 1. The list is empty for any other version.
+ * The list is empty for any other version.
  */
 export function amountLines(version) {
-  const { times, doseByTime, doseByWeekday, steps, stepShifts } = version;
-  const byTime = (amounts) => keysByAmount(amounts).map(([dose, own]) => ({ dose, times: own }));
+  const { times, doseByTime, doseByWeekday, steps } = version;
 
-  if (steps)
-    return datedSteps(version).flatMap(({ doseByTime: amounts, from, to }, index) =>
-      byTime(amounts).flatMap(({ dose, times: own }) =>
-        Object.entries(groupBy(own, (time) => stepShifts?.[time] ?? 0)).map(([shift, alike]) => ({
-          dose,
-          times: alike,
-          step: index + 1,
-          from: addDays(from, Number(shift)),
-          to: to && addDays(to, Number(shift)),
-        })),
-      ),
-    );
+  if (steps) return stepSpans(version).flatMap(({ amounts, ...span }) => amounts.map((one) => ({ ...one, ...span })));
 
   return doseByWeekday
     ? keysByAmount(doseByWeekday).map(([dose, own]) => ({ dose, times, weekdays: own.map(Number) }))

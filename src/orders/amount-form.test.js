@@ -12,7 +12,7 @@ import { i18n } from '#src/i18n/i18n.js';
 
 import { isStepOver } from './amount-form.js';
 import { lostDoseIssues, orderChanges, orderFormSchema, orderValues } from './order-form.js';
-import { versionWords } from './schedule-words.js';
+import { presentScheduleWords, versionWords } from './schedule-words.js';
 
 // A Monday.
 const NOW = Date.UTC(2026, 5, 1, 6);
@@ -191,14 +191,27 @@ test.for([
   }
 });
 
-test('a taper that was moved past midnight says so, ends a night later and opens unchanged', () => {
+test('a taper that was moved past midnight names its doses’ own days, ends a night later and opens unchanged', () => {
   const order = saved(null, { ...FILLED, ...taper(step(1, 40), step(1, 20)), times: [{ at: '23:00' }] });
   const changed = moved(order, '01:00', NOW);
   const version = orderSchema.shape.versions.parse(changed.versions).at(-1);
 
   expect(version.endDate).toBe('2026-06-03');
-  expect(versionWords(i18n.t, formatFor('en', 'UTC'), version)).toContain('1:00 AM dose falls on the day after');
+  expect(versionWords(i18n.t, formatFor('en', 'UTC'), version)).toContain(
+    'Jun 2: 40 mg at 1:00 AM.\nJun 3: 20 mg at 1:00 AM.',
+  );
   expect(saved(changed, {}).versions).toBe(changed.versions);
+});
+
+test('a day of a taper has the amount of each time, although only one time was moved past midnight', () => {
+  const times = [{ at: '08:00' }, { at: '23:00' }];
+  const order = saved(null, { ...FILLED, ...taper(step(1, 40, 30), step(1, 20, 10)), times });
+  const rows = ['08:00', '01:00'].map((at, row) => ({ row, at, giver: 'worker' }));
+  const version = saved(order, { times: rows }).versions.at(-1);
+
+  expect(presentScheduleWords(i18n.t, formatFor('en', 'UTC'), version, '2026-06-02')).toBe(
+    'Jun 2: 30 mg at 1:00 AM. Jun 2: 20 mg at 8:00 AM.',
+  );
 });
 
 test.for([

@@ -1,7 +1,7 @@
 import { addDays } from '#domain/calendar/days.js';
 import { drugLabel } from '#domain/drugs/drug-label.js';
 import { instructionsOf } from '#domain/orders/instructions.js';
-import { amountLines, amountVaries, datedSteps } from '#domain/orders/ordered-amounts.js';
+import { amountLines, amountVaries, stepSpans } from '#domain/orders/ordered-amounts.js';
 import { timesByGiver } from '#domain/orders/time-keys.js';
 import { clockTime } from '#domain/records/fields.js';
 import { amountLabel, doseLabel, limitsLabel } from '#src/medications/dose-words.js';
@@ -17,9 +17,16 @@ export const weekdayLabel = (format, weekday) => format.weekday(addDays(A_SUNDAY
 export const timeRowLabel = (t, format, { at }, index) =>
   clockTime.safeParse(at).success ? format.time(at) : t('orders:editor.time', { number: index + 1 });
 
-// Given `stepOn`, a day, a taper has only the step of that day, or its first if it has not begun.
+// The spans of a taper that cover a day. If none does, its next one, or else its last.
+function spansOn(spans, day) {
+  const left = spans.filter(({ to }) => !to || to >= day);
+  const running = left.filter(({ from }) => from <= day);
+
+  return running.length > 0 ? running : [left[0] ?? spans.at(-1)];
+}
+
+// Given `stepOn`, a day, a taper has only the amounts of that day.
 function amountSentences(t, format, version, stepOn) {
-  const lines = amountLines(version);
   const wordsOf = ({ dose, times, weekdays }) =>
     t(weekdays ? 'orders:words.amountOn' : 'orders:words.amountAt', {
       amount: amountLabel(format, dose, version.unit),
@@ -27,25 +34,19 @@ function amountSentences(t, format, version, stepOn) {
       days: weekdays?.map((weekday) => weekdayLabel(format, weekday)).join(', '),
     });
 
-  if (!version.steps) return lines.map((line) => `${wordsOf(line)}.`);
+  if (!version.steps) return amountLines(version).map((line) => `${wordsOf(line)}.`);
 
-  const steps = datedSteps(version);
-  const sentences = steps.map(({ from, to }, index) => {
-    const amounts = lines.filter(({ step }) => step === index + 1).map(wordsOf);
-    const span = [!to && 'open', from === to && 'day', 'days'].find(Boolean);
+  const spans = stepSpans(version);
 
-    return t(`orders:words.step.${span}`, {
+  return (stepOn ? spansOn(spans, stepOn) : spans).map(({ from, to, amounts }) => {
+    const length = [!to && 'open', from === to && 'day', 'days'].find(Boolean);
+
+    return t(`orders:words.step.${length}`, {
       from: format.shortDate(from),
       to: format.shortDate(to),
-      amounts: amounts.join('; ') || t('orders:words.noDose'),
+      amounts: amounts.map(wordsOf).join('; ') || t('orders:words.noDose'),
     });
   });
-
-  const moves = Object.entries(version.stepShifts ?? {}).map(([time, shift]) =>
-    t(`orders:words.stepShift.${shift > 0 ? 'later' : 'earlier'}`, { time: format.time(time), count: Math.abs(shift) }),
-  );
-
-  return [...(stepOn ? [sentences.at(steps.findIndex(({ to }) => !to || to >= stepOn))] : sentences), ...moves];
 }
 
 /** A version's schedule in sentences. Given `today`, it leaves out a start date that has passed, unless there is an end. */
