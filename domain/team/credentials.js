@@ -1,7 +1,9 @@
+import groupBy from 'lodash/groupBy.js';
+import min from 'lodash/min.js';
 import sortBy from 'lodash/sortBy.js';
 import { z } from 'zod';
 
-import { addDays, daysBetween, LAST_DAY } from '../calendar/days.js';
+import { addDays, daysBetween, FIRST_DAY, LAST_DAY } from '../calendar/days.js';
 import { day, id, name } from '../records/fields.js';
 import { foldName } from '../typing/fold-text.js';
 
@@ -44,3 +46,20 @@ export const needsRenewal = ({ status }) => status === 'expired' || status === '
 /** The credentials that a member must renew. One who is not active has none. */
 export const credentialsToRenew = (member, today) =>
   member.active ? credentialsOf(member, today).filter(needsRenewal) : [];
+
+/**
+ * The stretches in which a member lacked a credential that she once held, as [{ name, from, to }]. A renewal counts from its
+ * `issuedOn`, and without one from the day on which the earlier credential expired.
+ */
+export const credentialLapses = ({ credentials }) =>
+  Object.values(groupBy(credentials, (credential) => foldName(credential.name))).flatMap((alike) =>
+    alike.flatMap((credential) => {
+      const later = alike.filter((other) => lastDayOf(other) > lastDayOf(credential));
+      const renewedOn = min(later.map(({ issuedOn }) => issuedOn ?? FIRST_DAY));
+      const from = credential.expiresOn && addDays(credential.expiresOn, 1);
+
+      if (!from || renewedOn <= from) return [];
+
+      return { name: credential.name, from, to: renewedOn ? addDays(renewedOn, -1) : LAST_DAY };
+    }),
+  );

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { credentialsOf, credentialsToRenew } from './credentials.js';
+import { LAST_DAY } from '../calendar/days.js';
+import { credentialLapses, credentialsOf, credentialsToRenew } from './credentials.js';
 
 const TODAY = '2026-03-01';
 
@@ -32,4 +33,18 @@ test('a credential whose renewal has expired too is named once', () => {
 test('a deactivated member, and one stored without credentials, have nothing to renew', () => {
   expect(credentialsToRenew({ ...holding(['CPR', '2026-02-01']), active: false }, TODAY)).toEqual([]);
   expect(credentialsToRenew({ active: true }, TODAY)).toEqual([]);
+});
+
+test.each([
+  ['never renewed', [], [{ from: '2026-02-01', to: LAST_DAY }]],
+  ['renewed late', [{ issuedOn: '2026-02-10' }], [{ from: '2026-02-01', to: '2026-02-09' }]],
+  ['renewed on the next day', [{ issuedOn: '2026-02-01' }], []],
+  ['renewed without a date', [{ issuedOn: null }], []],
+])('the lapses of a credential that was %s', (_, renewals, lapses) => {
+  const credentials = [
+    { name: 'CPR', issuedOn: null, expiresOn: '2026-01-31' },
+    ...renewals.map((renewal) => ({ name: 'cpr', expiresOn: null, ...renewal })),
+  ];
+
+  expect(credentialLapses({ credentials })).toMatchObject(lapses);
 });

@@ -4,6 +4,8 @@ import { useDispatch } from 'react-redux';
 import { z } from 'zod';
 
 import { day, name } from '#domain/records/fields.js';
+import { credentialsOf } from '#domain/team/credentials.js';
+import { foldName } from '#domain/typing/fold-text.js';
 import { namesInUse } from '#domain/typing/names-in-use.js';
 import { Button } from '#src/components/button.jsx';
 import { Suggestions } from '#src/components/records/suggestions.jsx';
@@ -21,7 +23,8 @@ import { useToday } from '#src/hooks/use-today.js';
 import { saveCredential } from '#src/team/team-thunks.js';
 import { useToast } from '#src/toast/use-toast.js';
 
-const schemaFor = (today) =>
+// `expired` are the folded names of the credentials that a new one would renew too late.
+const schemaFor = (today, expired) =>
   z
     .object({
       name,
@@ -31,6 +34,8 @@ const schemaFor = (today) =>
     })
     .check(
       requiredWhen('expiresOn', ({ neverExpires }) => !neverExpires),
+      // The daily audit needs to know which visits fell between the two.
+      requiredWhen('issuedOn', (values) => expired.includes(foldName(values.name ?? ''))),
       notBefore('expiresOn', 'issuedOn', 'credentials:expiresEarlier'),
     );
 
@@ -66,6 +71,10 @@ function CredentialForm({ member, original, renewed }) {
   const toast = useToast();
   const { cipher } = useServices();
   const names = useCredentialNames();
+  const today = useToday();
+  const expired = credentialsOf(original ? {} : member, today)
+    .filter(({ status }) => status === 'expired')
+    .map((credential) => foldName(credential.name));
   // One id for the form's life, so that saving again after a lost answer adds nothing twice.
   const [id] = useState(() => original?.id ?? cipher.randomId());
 
@@ -75,7 +84,7 @@ function CredentialForm({ member, original, renewed }) {
   }
 
   const form = useAppForm({
-    schema: schemaFor(useToday()),
+    schema: schemaFor(today, expired),
     defaultValues: {
       name: (original ?? renewed)?.name ?? '',
       issuedOn: original?.issuedOn ?? null,
@@ -94,7 +103,12 @@ function CredentialForm({ member, original, renewed }) {
     >
       <TextField control={control} label={t('fields:name.name')} name="name" />
       <Suggestions form={form} inUse={names} name="name" />
-      <DateField optional control={control} label={t('credentials:issuedOn')} name="issuedOn" />
+      <DateField
+        control={control}
+        label={t('credentials:issuedOn')}
+        name="issuedOn"
+        optional={!expired.includes(foldName(form.watch('name')))}
+      />
       {form.watch('neverExpires') ? null : (
         <DateField
           control={control}

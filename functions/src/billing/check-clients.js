@@ -1,0 +1,121 @@
+import chunk from 'lodash/chunk.js';
+import difference from 'lodash/difference.js';
+import groupBy from 'lodash/groupBy.js';
+import map from 'lodash/map.js';
+import min from 'lodash/min.js';
+import sumBy from 'lodash/sumBy.js';
+
+import { dailyAudit } from '../../../domain/billing/daily-audit.js';
+import { isClean, isRebilling } from '../../../domain/billing/exported-lines.js';
+import { REVIEWED } from '../../../domain/billing/findings.js';
+import { MOST_IN_VALUES } from '../../../domain/records/query.js';
+import { visitDaysFor } from '../../../domain/visits/visit-span.js';
+import { inUnit } from '../records/unit-of-work.js';
+import { find, findAmong, linesOfFileDays, pack, unpack } from './stored.js';
+
+const BATCHES_AT_ONCE = 4;
+const NOTE_FIELDS = ['id', 'visitId', 'clientId', 'day', 'serviceCode', 'units', 'flags', 'voided', 'deleted'];
+const SIGNATURE_FIELDS = ['id', 'visitId', 'clientId', 'signedBy', 'voided', 'deleted', 'createdAt'];
+
+const firstVisitDay = (from) => visitDaysFor({ from, to: from }).from;
+
+async function readShared(context, from) {
+  const open = ['status', '==', 'open'];
+  const [programs, fileDays, ...items] = await Promise.all([
+    find(context, 'programs', []),
+    find(context, 'billingFileDays', [['day', '>=', firstVisitDay(from)]], ['day', 'fileNo', 'clientIds', 'packed']),
+    ...['alerts', 'conflicts'].flatMap((collection) =>
+      REVIEWED.map((entity) => find(context, collection, [open, ['entity', '==', entity]])),
+    ),
+  ]);
+
+  return { programs, fileDays, reviewItems: items.flat() };
+}
+
+async function readRecords(context, clientIds, from) {
+  const theirs = (collection, where, fields) =>
+    findAmong(context, collection, ['clientId', clientIds], { where, fields });
+  const days = [['day', '>=', firstVisitDay(from)]];
+  const [clients, named, attended, notes, signatures, authorizations] = await Promise.all([
+    theirs('clients'),
+    theirs('visits', days),
+    theirs('attendances', days, ['visitId']),
+    theirs('waiverNotes', days, NOTE_FIELDS),
+    theirs('signatures', days, SIGNATURE_FIELDS),
+    theirs('authorizations', [['lastDay', '>=', from]]),
+  ]);
+  const shared = await findAmong(context, 'visits', ['id', difference(map(attended, 'visitId'), map(named, 'id'))]);
+  const visits = [...named, ...shared];
+  const [attendances, users] = await Promise.all([
+    findAmong(context, 'attendances', ['visitId', map(visits, 'id')]),
+    findAmong(context, 'users', ['id', map(visits, 'userId')], { fields: ['id', 'displayName', 'credentials'] }),
+  ]);
+
+  return { clients, visits, attendances, notes, signatures, authorizations, users };
+}
+
+// `summary` has all that the screens show, so that they need not read every line that is ready.
+function clientDocument(id, { findings, lines }, readAt) {
+  const ready = lines.filter((line) => isClean(line) && !isRebilling(line));
+  const summary = {
+    findings,
+    rebilling: lines.filter(isRebilling),
+    heldCount: lines.filter((line) => !isClean(line)).length,
+    ready: Object.entries(groupBy(ready, 'day')).map(([day, own]) => ({
+      day,
+      lineCount: own.length,
+      units: sumBy(own, 'units'),
+    })),
+  };
+  const firstDay = min(map([...findings, ...lines], 'day')) ?? null;
+
+  return { id, readAt, firstDay, pending: Boolean(firstDay), summary: pack(summary), lines: pack(lines) };
+}
+
+async function storeResult(unit, clientId, { findings, lines }, { from, readAt }) {
+  const stored = await unit.get('billingClients', clientId);
+  const merge = (earlier, checked) => [
+    ...earlier.filter(({ day }) => day < from && day >= unit.agency.billing.from),
+    ...checked.filter((one) => one.clientId === clientId),
+  ];
+
+  // A check that began later has seen every change that this one has.
+  if (stored?.readAt > readAt) return;
+
+  const merged = {
+    findings: merge(stored ? unpack(stored.summary).findings : [], findings),
+    lines: merge(stored ? unpack(stored.lines) : [], lines),
+  };
+
+  unit.put('billingClients', clientDocument(clientId, merged, readAt));
+}
+
+/**
+ * Runs the daily audit for some clients, and stores each one's result in `billingClients`.
+ *
+ * @param {Map<string, string>} firstDays The day from which to check each client, by her id.
+ */
+export async function checkClients(context, firstDays, { readAt, authorizedCodes }) {
+  if (firstDays.size === 0) return;
+
+  const { database, agency, clock } = context;
+  const { fileDays, ...shared } = await readShared(context, min([...firstDays.values()]));
+  const isNeeded = ({ day, clientIds }) =>
+    clientIds.some((id) => firstDays.has(id) && day >= firstVisitDay(firstDays.get(id)));
+  const exportedOf = groupBy(linesOfFileDays(fileDays.filter(isNeeded)), 'clientId');
+  const batches = Object.entries(groupBy([...firstDays.keys()], (id) => firstDays.get(id))).flatMap(([from, ids]) =>
+    chunk(ids, MOST_IN_VALUES).map((clientIds) => ({ from, clientIds })),
+  );
+
+  async function check({ from, clientIds }) {
+    const exported = clientIds.flatMap((id) => exportedOf[id] ?? []);
+    const records = { ...shared, ...(await readRecords(context, clientIds, from)), exported };
+    const result = dailyAudit(records, from, { ...agency, authorizedCodes });
+
+    await inUnit(database, { agency, now: clock() }, (unit) =>
+      Promise.all(clientIds.map((id) => storeResult(unit, id, result, { from, readAt }))),
+    );
+  }
+
+  for (const some of chunk(batches, BATCHES_AT_ONCE)) await Promise.all(some.map(check));
+}

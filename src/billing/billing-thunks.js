@@ -1,0 +1,51 @@
+import { MINUTE } from '#domain/calendar/days.js';
+import { explainRefusal } from '#src/errors/explain-refusal.js';
+import { callServer, findOnServer } from '#src/store/server-requests.js';
+
+export const PAGE_SIZE = 20;
+
+const explain = explainRefusal({
+  crossed: 'billing:refusal.crossed',
+  notOver: 'billing:refusal.notOver',
+  nothing: 'billing:refusal.nothing',
+  tooMany: 'billing:refusal.tooMany',
+  settled: 'billing:refusal.settled',
+});
+
+const call = (name, data) => (dispatch) => dispatch(callServer(name, data, { timeoutMs: 5 * MINUTE })).catch(explain);
+
+/** Gives a BillingView (functions/src/billing/view-billing.js), or with `onlyTotals` its `totals` of the last few minutes. */
+export const viewDailyAudit = (onlyTotals) => call('viewDailyAudit', { onlyTotals });
+
+export const settleFinding = ({ visitId, clientId, problems, settledAt }, outcome, reason) =>
+  call('settleFinding', { visitId, clientId, problems, settledAt, outcome, reason });
+
+export const undoSettlement = ({ visitId, clientId, at }, reason) =>
+  settleFinding({ visitId, clientId, problems: [], settledAt: at }, null, reason);
+
+export const makeBillingFile = (kind, to, { lastFileNo }) => call('makeBillingFile', { kind, to, lastFileNo });
+
+export const remakeBillingFile = ({ fileNo }) => call('remakeBillingFile', { fileNo });
+
+export const listHeldLines = () => call('listHeldLines', {});
+
+export const billingFilesQuery = (last) => ({
+  collection: 'billingFiles',
+  orderBy: 'fileNo',
+  descending: true,
+  after: last && [last.fileNo, last.id],
+  limit: PAGE_SIZE,
+});
+
+export const readBillingFiles = (filter, last) => findOnServer(billingFilesQuery(last));
+
+export const settledVisitsQuery = (last) => ({
+  collection: 'visits',
+  where: [['settledAt', '>=', 0]],
+  orderBy: 'settledAt',
+  descending: true,
+  after: last && [last.settledAt, last.id],
+  limit: PAGE_SIZE,
+});
+
+export const readSettledVisits = (filter, last) => findOnServer(settledVisitsQuery(last));

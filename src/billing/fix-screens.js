@@ -1,0 +1,22 @@
+import { routes } from '#src/navigation/routes.js';
+
+const visitScreen = ({ visitId, visitDay }) => [routes.visit, { id: visitId, day: visitDay }];
+
+const newNote = ({ clientId, visitId, visitDay }) => [routes.waiverNoteEditor, { clientId, visitId, day: visitDay }];
+
+/**
+ * For each problem, the route and params of the screen where it is fixed.
+ *
+ * @type {Record<string, (finding: import('#domain/billing/findings.js').Finding) => [string, object]>}
+ */
+export const fixScreens = {
+  noClockOut: ({ visitId, visitDay }) => [routes.timeCorrection, { id: visitId, day: visitDay }],
+  openFlag: ({ reviewIds }) => [routes.reviewItem, { ids: reviewIds.slice(0, 1) }],
+  noCode: newNote,
+  noNote: newNote,
+  fewerInNotes: ({ clientId, note }) => [routes.waiverNote, { clientId, ...note }],
+  noSignature: visitScreen,
+  noAuthorization: ({ clientId, serviceCode, day }) => [routes.authorizationEditor, { clientId, serviceCode, day }],
+  overAuthorization: ({ clientId, authorizationId }) => [routes.authorizationEditor, { clientId, id: authorizationId }],
+  expiredCredential: ({ userId }) => [routes.teamMember, { id: userId }],
+};

@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { mayBeBilled, outcomesFor } from '#domain/billing/settlements.js';
+import { useConfirm } from '#src/confirm/use-confirm.js';
+import { useAction } from '#src/hooks/use-action.js';
+import { useFormat } from '#src/hooks/use-format.js';
+import { joinWithDots } from '#src/i18n/join-with-dots.js';
+import { useToast } from '#src/toast/use-toast.js';
+
+import { settleFinding, undoSettlement } from './billing-thunks.js';
+import { problemsLabel } from './billing-words.js';
+import { fixScreens } from './fix-screens.js';
+
+/**
+ * What a supervisor does in the daily audit: `fix(finding, problem)` opens the screen for it, and `settle(finding)` and
+ * `undo(settlement)` ask their questions. `reload` is called after each request, since one that failed may have been carried out.
+ */
+export function useFindingActions(reload) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const format = useFormat();
+  const toast = useToast();
+
+  async function settle(finding) {
+    const { clientName, day, problems, supportedUnits } = finding;
+    const labelOf = (outcome) => t(`billing:settle.outcome.${outcome}`, { count: supportedUnits });
+    const outcome = await confirm({
+      title: joinWithDots([clientName, format.day(day)]),
+      message: mayBeBilled(problems) ? problemsLabel(t, problems) : t('billing:settle.fixFirst'),
+      choices: outcomesFor(finding).map((value) => ({ value, label: labelOf(value), variant: 'outline' })),
+    });
+    const reason =
+      outcome &&
+      (await confirm({
+        title: labelOf(outcome),
+        message: t('billing:settle.effect'),
+        confirmLabel: t('billing:settle.confirm'),
+        reason: true,
+      }));
+
+    if (!reason) return;
+    await dispatch(settleFinding(finding, outcome, reason)).finally(reload);
+    toast(t('billing:settle.done'));
+  }
+
+  async function undo(settlement) {
+    const reason = await confirm({
+      title: t('billing:undo.question'),
+      message: t('billing:undo.effect'),
+      confirmLabel: t('billing:undo.confirm'),
+      reason: true,
+    });
+
+    if (!reason) return;
+    await dispatch(undoSettlement(settlement, reason)).finally(reload);
+    toast(t('billing:undo.done'));
+  }
+
+  return {
+    fix: (finding, problem) => navigation.navigate(...fixScreens[problem](finding)),
+    settle: useAction(settle).run,
+    undo: useAction(undo).run,
+  };
+}

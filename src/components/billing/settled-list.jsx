@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+
+import { PAGE_SIZE, readSettledVisits } from '#src/billing/billing-thunks.js';
+import { problemsLabel } from '#src/billing/billing-words.js';
+import { useFindingActions } from '#src/billing/use-finding-actions.js';
+import { Button } from '#src/components/button.jsx';
+import { RowGroup } from '#src/components/layout/row-group.jsx';
+import { ListRow } from '#src/components/list-row.jsx';
+import { RecordList } from '#src/components/record-list.jsx';
+import { useFormat } from '#src/hooks/use-format.js';
+import { useServerPages } from '#src/hooks/use-server-pages.js';
+import { joinWithDots } from '#src/i18n/join-with-dots.js';
+
+import { PageFailure } from './page-failure.jsx';
+
+/** The visits that were settled with a reason, newest first. `reload` reads the daily audit again. */
+export function SettledList({ reload, header }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const visits = useServerPages(readSettledVisits, null, PAGE_SIZE);
+  const { undo } = useFindingActions(() => [reload(), visits.reload()]);
+  const settlements = visits.records.flatMap(({ id: visitId, day, settlements: own }) =>
+    own.map((settlement) => ({ ...settlement, id: `${visitId}_${settlement.clientId}`, visitId, day })),
+  );
+
+  function renderSettlement({ item }) {
+    const title = joinWithDots([item.clientName, format.day(item.day)]);
+    const lines = [
+      joinWithDots([t(`billing:settled.${item.outcome}`), problemsLabel(t, item.problems)]),
+      item.reason,
+      joinWithDots([item.authorName, format.dateTime(item.at)]),
+    ];
+
+    return (
+      <RowGroup>
+        <ListRow detail={lines.join('\n')} title={title} />
+        <Button
+          compact
+          label={`${t('common:undo')}, ${title}`}
+          title={t('common:undo')}
+          variant="clear"
+          onPress={() => undo(item)}
+        />
+      </RowGroup>
+    );
+  }
+
+  return (
+    <RecordList
+      data={settlements}
+      empty={
+        visits.failed ? null : { title: t('billing:noneSettled.title'), message: t('billing:noneSettled.message') }
+      }
+      footer={<PageFailure pages={visits} />}
+      header={header}
+      renderItem={renderSettlement}
+      result={visits}
+      onMore={visits.more ? visits.loadMore : undefined}
+    />
+  );
+}
