@@ -110,10 +110,11 @@ service cloud.firestore {
             'authorizations', 'careTasks', 'shiftPlans', 'taskResults', 'supplyEntries', 'attendances'
           ] && serves(resource.data.clientId);
 
-        // readers: 'supervisors', and the audit trail and pay periods, which have no row because no phone keeps them
+        // readers: 'supervisors', and the audit trail, pay periods and billing files, which have no row because no phone keeps them
         allow read: if collection in [
             'users', 'visits', 'timeRequests', 'shiftReplies', 'timeEntries', 'abuseReports',
-            'signatures', 'goalCounts', 'conflicts', 'alerts', 'decisions', 'payStatements', 'payPeriods', 'audit'
+            'signatures', 'goalCounts', 'conflicts', 'alerts', 'decisions', 'payStatements', 'payPeriods', 'audit',
+            'billingFiles'
           ] && member() && supervises();
 
         // ownField: 'userId'

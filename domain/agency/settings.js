@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { billingSettingsSchema } from '../billing/schemas.js';
 import { overtimeRulesSchema } from '../pay/schemas.js';
 import { payrollSettingsSchema } from '../payroll/schemas.js';
 import { name, phoneNumber } from '../records/fields.js';
@@ -14,6 +15,7 @@ export const agencySettingsSchema = z.object({
   missedVisitCodes: reasonCodeList.nullable(),
   overtimeRules: overtimeRulesSchema.nullable(),
   payroll: payrollSettingsSchema,
+  billing: billingSettingsSchema,
 });
 
 // What a setting means in a document that was stored without it.

@@ -3,6 +3,7 @@ import agency from '../../locales/en/agency.json';
 import auth from '../../locales/en/auth.json';
 import authorizations from '../../locales/en/authorizations.json';
 import behavior from '../../locales/en/behavior.json';
+import billing from '../../locales/en/billing.json';
 import browser from '../../locales/en/browser.json';
 import checklist from '../../locales/en/checklist.json';
 import clock from '../../locales/en/clock.json';
@@ -51,6 +52,7 @@ export const en = {
   auth,
   authorizations,
   behavior,
+  billing,
   browser,
   checklist,
   clock,

@@ -3,6 +3,7 @@ import agency from '../../locales/es/agency.json';
 import auth from '../../locales/es/auth.json';
 import authorizations from '../../locales/es/authorizations.json';
 import behavior from '../../locales/es/behavior.json';
+import billing from '../../locales/es/billing.json';
 import browser from '../../locales/es/browser.json';
 import checklist from '../../locales/es/checklist.json';
 import clock from '../../locales/es/clock.json';
@@ -51,6 +52,7 @@ export const es = {
   auth,
   authorizations,
   behavior,
+  billing,
   browser,
   checklist,
   clock,

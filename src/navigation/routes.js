@@ -29,6 +29,10 @@ export const routes = {
   payPeriod: 'PayPeriod', // { from }: its first day
   payrollSettings: 'PayrollSettings', // { forAdp? }
 
+  dailyAudit: 'DailyAudit',
+  billing: 'Billing',
+  billingSettings: 'BillingSettings',
+
   asNeededDay: 'AsNeededDay', // { clientId, orderId, day }
   doseList: 'DoseList', // { status: 'pending' | 'due' | 'overdue' | 'given' | 'refused', userId? }
   checklist: 'Checklist', // { clientId, day, scheduledAt }

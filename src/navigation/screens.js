@@ -5,6 +5,7 @@ import { aboutScreens } from './screens/about.js';
 import { agencyScreens } from './screens/agency.js';
 import { authorizationsScreens } from './screens/authorizations.js';
 import { behaviorScreens } from './screens/behavior.js';
+import { billingScreens } from './screens/billing.js';
 import { clientsScreens } from './screens/clients.js';
 import { draftsScreens } from './screens/drafts.js';
 import { eventsScreens } from './screens/events.js';
@@ -43,6 +44,7 @@ const screens = sortBy(
     agencyScreens,
     authorizationsScreens,
     behaviorScreens,
+    billingScreens,
     clientsScreens,
     draftsScreens,
     eventsScreens,

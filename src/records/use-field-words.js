@@ -7,6 +7,7 @@ import { feetIn } from '#domain/visits/feet-and-miles.js';
 import { WHEREABOUTS_FIELDS } from '#domain/visits/whereabouts.js';
 import { contactLine, riskLabels } from '#src/about/about-words.js';
 import { serviceRuleText } from '#src/authorizations/authorization-words.js';
+import { billingSettingsText, problemsLabel } from '#src/billing/billing-words.js';
 import { partyLabel } from '#src/events/event-words.js';
 import { staysLabel } from '#src/groups/group-words.js';
 import { useFormat } from '#src/hooks/use-format.js';
@@ -88,6 +89,9 @@ export function useFieldWords() {
     if (field === 'overtimeRules') return overtimeRulesText(t, format, value);
     if (field === 'payroll') return payrollSettingsText(t, format, value);
     if (field === 'payrollFile') return t(`payroll:file.layout.${value}`);
+    if (field === 'billing') return billingSettingsText(t, format, value);
+    if (field === 'billedAs') return t(`billing:settled.${value}`);
+    if (field === 'billingProblems') return problemsLabel(t, value);
     if (field === 'interruptions')
       return value.map(({ startAt, endAt }) => `${format.time(startAt)} – ${format.time(endAt)}`).join('\n');
     if (field === 'weekdays') return daysLabel(format, value);

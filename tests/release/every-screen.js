@@ -1,5 +1,6 @@
 import { newSignature } from '#domain/signatures/visit-signatures.js';
 import { routes } from '#src/navigation/routes.js';
+import { setUpBilling } from '#tests/support/billing.js';
 import { eveningAgency } from '#tests/support/medications.js';
 import { addNoClockIn } from '#tests/support/no-clock-ins.js';
 import { setUpPayroll } from '#tests/support/payroll.js';
@@ -64,6 +65,7 @@ export async function agencyWithEverything() {
   await agency.add('medOrders', { drugName: 'Lidocaine', prn: true, siteKind: 'patch', removeAfterHours: 12 });
   await agency.add('medAdmins', { prnReason: 'Back pain', site: 'leftLowerBack' }, at('09:00'));
   await setUpPayroll(agency, { from: agency.day(-3) });
+  await setUpBilling(agency, { from: agency.day(-3) });
   await addNoClockIn(agency, { day: agency.day(-9) });
   await agency.add('shiftPlans', { start: '23:15', end: '23:45' }, at('00:00'));
   await agency.add('shiftPlans', {
@@ -196,6 +198,10 @@ export const WAYS_IN = {
   [routes.payroll]: taps(routes.agency, /^Payroll/),
   [routes.payPeriod]: taps(routes.payroll, /Open$/),
   [routes.payrollSettings]: taps(routes.payroll, 'Payroll settings'),
+
+  [routes.dailyAudit]: taps(routes.agency, /^Daily audit/),
+  [routes.billing]: taps(routes.agency, /^Billing/),
+  [routes.billingSettings]: taps(routes.billing, 'Billing settings'),
 
   [routes.reports]: taps(routes.agency, 'Reports'),
   [routes.report]: taps(routes.reports, 'Timesheet'),

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { hasEnded, openPeriod } from '#domain/payroll/pay-periods.js';
+import { DAILY_AUDIT_ICON } from '#src/billing/billing-words.js';
 import { Chip } from '#src/components/chip.jsx';
 import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
@@ -57,6 +58,8 @@ export function AgencyScreen({ navigation }) {
           {link('events', 'alarm-light-outline')}
           {hasSchedule ? link('missedVisits', 'calendar-remove-outline') : null}
           {link('payroll', 'cash-clock', payIsDue && t('payroll:state.ready'))}
+          {link('dailyAudit', DAILY_AUDIT_ICON)}
+          {link('billing', 'receipt-text-outline')}
           {link('reports', 'file-chart-outline')}
           {link('auditTrail', 'history')}
         </RowGroup>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { completeChoice } from '#domain/visits/visit-choice.js';
 import { FirstSteps } from '#src/components/agency/first-steps.jsx';
 import { UnitsNotice } from '#src/components/authorizations/units-notice.jsx';
+import { BillingRows } from '#src/components/billing/billing-rows.jsx';
 import { DraftsRow } from '#src/components/drafts/drafts-row.jsx';
 import { CurrentVisit } from '#src/components/home/current-visit.jsx';
 import { Dashboard } from '#src/components/home/dashboard.jsx';
@@ -98,6 +99,7 @@ export function HomeScreen({ navigation }) {
       <SyncLine />
       <RenewalNotice />
       <UnendedVisits />
+      <BillingRows />
       <UnseenDecisions duringVisit={Boolean(visit)} />
       <DraftsRow />
       <CredentialsRow />

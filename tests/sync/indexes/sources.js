@@ -4,6 +4,7 @@ import { monthRange } from '#domain/calendar/days.js';
 import { entities } from '#domain/records/registry.js';
 import { reports } from '#domain/reports/reports.js';
 import { makeReport } from '#functions/reports/make-report.js';
+import { billingFilesQuery, settledVisitsQuery } from '#src/billing/billing-thunks.js';
 import { closedPeriodsQuery } from '#src/payroll/payroll-thunks.js';
 import { auditQuery } from '#src/review/review-thunks.js';
 import { openItemsQueries } from '#src/review/urgent-news.js';
@@ -112,6 +113,26 @@ export const SOURCES = {
   'functions/src/payroll/read-pay.js': {
     clauses: '? ==, day >=, day <=, periodId ==',
     queries: ['visits', 'timeEntries'].map((collection) => shape(collection, 'userId ==', 'day >=')),
+  },
+  'src/billing/billing-thunks.js': {
+    clauses: 'by fileNo, settledAt >=, by settledAt',
+    queries: [billingFilesQuery(), settledVisitsQuery()],
+  },
+  'functions/src/billing/changed-clients.js': {
+    clauses: 'receivedAt >=, userId ==, day >=, fileNo >=',
+    queries: [shape('visits', 'userId ==', 'day >='), shape('billingFileDays', 'fileNo >=')],
+  },
+  'functions/src/billing/check-clients.js': {
+    clauses: 'status ==, day >=, entity ==, day >=, lastDay >=',
+    queries: [
+      ...['visits', 'attendances', 'waiverNotes', 'signatures'].map((name) => shape(name, 'clientId in', 'day >=')),
+      shape('authorizations', 'clientId in', 'lastDay >='),
+      shape('billingFileDays', 'day >='),
+    ],
+  },
+  'functions/src/billing/set-up-changes.js': {
+    clauses: 'receivedAt >=',
+    queries: ['authorizations', 'users', 'clients', 'programs'].map((name) => shape(name, 'receivedAt >=')),
   },
   'src/review/urgent-news.js': { clauses: 'status ==, receivedAt >=', queries: openItemsQueries(0) },
   'functions/src/authorizations/recount-units.js': {
