@@ -1,14 +1,16 @@
 import { makeStyles } from '@rneui/themed';
-import { isValidElement } from 'react';
+import { isValidElement, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePageColumn } from '#src/hooks/use-page-column.js';
+import { PaneContext } from '#src/navigation/wide/pane-context.js';
 import { scrollProps } from '#src/theme/scroll-props.js';
 
 import { Button } from './button.jsx';
 import { EmptyState } from './empty-state.jsx';
+import { PaneRow } from './layout/pane-row.jsx';
 import { Loading } from './loading.jsx';
 import { NotDownloaded } from './not-downloaded.jsx';
 
@@ -24,11 +26,25 @@ import { NotDownloaded } from './not-downloaded.jsx';
  * @param {object} [props.empty] EmptyState's props, or an element.
  * @param {() => void} [props.onMore] Adds a button below the list.
  * @param {string} [props.moreLabel] That button's title, by default "Show earlier".
+ * @param {(item: object, params: object) => boolean} [props.isOpen] Whether the detail beside the list, whose route has
+ *   `params`, is that of this item.
  */
-export function RecordList({ result, data = result.records, header, footer, empty, moreLabel, onMore, ...rest }) {
+export function RecordList({
+  result,
+  data = result.records,
+  header,
+  footer,
+  empty,
+  moreLabel,
+  onMore,
+  isOpen,
+  renderItem,
+  ...rest
+}) {
   const styles = useStyles();
   const { t } = useTranslation();
   const column = usePageColumn();
+  const pane = useContext(PaneContext);
   const insets = useSafeAreaInsets();
   const { loading = false, complete = true, downloading = false } = result ?? {};
 
@@ -38,6 +54,10 @@ export function RecordList({ result, data = result.records, header, footer, empt
 
     return isValidElement(empty) ? empty : <EmptyState {...empty} />;
   }
+
+  const renderInPane = (row) => (
+    <PaneRow isOpen={pane.detailParams ? isOpen?.(row.item, pane.detailParams) : false}>{renderItem(row)}</PaneRow>
+  );
 
   return (
     <FlatList
@@ -58,6 +78,7 @@ export function RecordList({ result, data = result.records, header, footer, empt
       data={data}
       initialNumToRender={7}
       maxToRenderPerBatch={5}
+      renderItem={pane ? renderInPane : renderItem}
       windowSize={7}
       {...rest}
     />

@@ -11,6 +11,7 @@ import { FieldScroll } from '#src/components/layout/field-scroll.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useConcealed } from '#src/hooks/use-concealed.js';
 import { scrollProps } from '#src/theme/scroll-props.js';
+import { widths } from '#src/theme/tokens.js';
 
 const MAX_REASON = 500;
 
@@ -18,6 +19,7 @@ const MAX_REASON = 500;
 export function ConfirmDialog({ title, message, confirmLabel, cancelLabel, danger, reason, choices, onAnswer }) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const isRoomy = useWindowDimensions().width >= widths.twoPanes;
   const place = useDialogPlace();
   const concealed = useConcealed();
   const [text, setText] = useState(reason?.initial ?? '');
@@ -34,7 +36,7 @@ export function ConfirmDialog({ title, message, confirmLabel, cancelLabel, dange
 
   // The buttons stay in sight below a long message. With a field they scroll too, because the keyboard needs the room.
   const buttons = (
-    <View style={[styles.buttons, !reason && styles.pinned]}>
+    <View style={[styles.buttons, !reason && styles.pinned, isRoomy && !choices && styles.inLine]}>
       {choices?.map(({ value, label, icon, variant = 'outline' }, index) => (
         <Button key={index} icon={icon} title={label} variant={variant} onPress={() => onAnswer(value)} />
       )) ?? <Button title={confirmLabel ?? t('common:ok')} variant={danger ? 'danger' : 'primary'} onPress={accept} />}
@@ -46,7 +48,12 @@ export function ConfirmDialog({ title, message, confirmLabel, cancelLabel, dange
 
   // It does not animate, because iOS drops a modal that opens while the one before it is still fading out.
   return (
-    <Dialog aria-label={title} isVisible={!concealed} overlayStyle={place} onRequestClose={cancel}>
+    <Dialog
+      aria-label={title}
+      isVisible={!concealed}
+      overlayStyle={[place, isRoomy && styles.roomy]}
+      onRequestClose={cancel}
+    >
       <FieldScroll alwaysBounceVertical={false} contentContainerStyle={styles.content} {...scrollProps}>
         <Text level={2} variant="heading">
           {title}
@@ -86,5 +93,7 @@ function reasonProblem(text) {
 const useStyles = makeStyles(({ spacing }) => ({
   content: { gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.md },
   buttons: { gap: spacing.sm, marginTop: spacing.sm },
+  inLine: { alignItems: 'center', flexDirection: 'row-reverse', flexWrap: 'wrap' },
+  roomy: { maxWidth: widths.dialog },
   pinned: { paddingBottom: spacing.lg, paddingHorizontal: spacing.xl },
 }));

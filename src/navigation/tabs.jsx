@@ -4,13 +4,16 @@ import { useContext } from 'react';
 
 import { Column } from '#src/components/layout/column.jsx';
 import { guardScreen } from '#src/errors/error-boundary.jsx';
+import { useWide } from '#src/hooks/use-wide.js';
 
 import { ScreensContext } from './screens-context.js';
 import { TabBar } from './tab-bar.jsx';
+import { TopTabBar } from './top-tab-bar.jsx';
 
 const Tab = createBottomTabNavigator();
 // No navigator uses freezeOnBlur: after quick changes of screen, react-native-screens can leave the wrong one showing.
 const OPTIONS = { headerShown: false };
+const WIDE_OPTIONS = { ...OPTIONS, tabBarPosition: 'top' };
 
 const sceneLayout = (screen) => <Scene>{guardScreen(screen)}</Scene>;
 
@@ -25,6 +28,8 @@ export function ProfileTabs({ clientId }) {
 
 function Tabs({ kind, params, backBehavior }) {
   const screens = useContext(ScreensContext).filter((screen) => screen[kind]);
+  const isWide = useWide();
+  const Bar = isWide ? TopTabBar : TabBar;
   const tabs = Object.fromEntries(screens.map((screen) => [screen.name, screen[kind]]));
 
   if (!screens.length) return null;
@@ -33,8 +38,8 @@ function Tabs({ kind, params, backBehavior }) {
     <Tab.Navigator
       backBehavior={backBehavior}
       screenLayout={sceneLayout}
-      screenOptions={OPTIONS}
-      tabBar={(bar) => <TabBar {...bar} tabs={tabs} />}
+      screenOptions={isWide ? WIDE_OPTIONS : OPTIONS}
+      tabBar={(bar) => <Bar {...bar} tabs={tabs} />}
     >
       {screens.map(({ name, component }) => (
         <Tab.Screen key={name} component={component} initialParams={params} name={name} />

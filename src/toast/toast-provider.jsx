@@ -10,6 +10,7 @@ import { Text } from '#src/components/text.jsx';
 import { useAction } from '#src/hooks/use-action.js';
 import { useConcealed } from '#src/hooks/use-concealed.js';
 import { useServices } from '#src/hooks/use-services.js';
+import { widths } from '#src/theme/tokens.js';
 
 import { ToastContext } from './use-toast.js';
 import { ToastClearanceContext } from './use-toast-clearance.js';
@@ -84,12 +85,15 @@ const useStyles = makeStyles(({ colors, radius, spacing }) => ({
   slot: { paddingBottom: spacing.sm, paddingHorizontal: spacing.lg, pointerEvents: 'box-none' },
   toast: {
     alignItems: 'center',
+    alignSelf: 'center',
     backgroundColor: colors.text,
     borderRadius: radius.card,
     flexDirection: 'row',
     gap: spacing.sm,
+    maxWidth: widths.dialog,
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,
+    width: '100%',
   },
   failed: { backgroundColor: colors.danger },
   passive: { pointerEvents: 'none' },

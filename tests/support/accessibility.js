@@ -38,6 +38,8 @@ const smallTargets = (page) =>
       (targets, least) =>
         targets
           .filter((target) => !target.closest('[aria-hidden=true], [inert]'))
+          // A dense target is for a mouse, and axe holds it to WCAG's 24 px.
+          .filter((target) => !target.closest('[data-dense]'))
           .filter((target) => Math.min(target.offsetWidth, target.offsetHeight) < least)
           .map(
             (target) =>

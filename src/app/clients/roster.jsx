@@ -93,6 +93,7 @@ export function RosterScreen({ navigation }) {
           </>
         }
         initialNumToRender={7}
+        isOpen={(client, { clientId, id }) => client.id === (clientId ?? id)}
         renderItem={({ item }) => <ClientCard client={item} programs={programs} today={today} />}
         result={clients}
       />

@@ -18,6 +18,7 @@ import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useDoseRecords } from '#src/medications/use-dose-records.js';
 import { useRound } from '#src/medications/use-round.js';
+import { widths } from '#src/theme/tokens.js';
 
 export function MonthGridScreen({ route }) {
   const styles = useStyles();
@@ -39,9 +40,9 @@ export function MonthGridScreen({ route }) {
     );
 
   return (
-    <Screen scroll={false} subtitle={useClientName(clientId)} title={t('medications:client.monthGrid')}>
+    <Screen fullWidth scroll={false} subtitle={useClientName(clientId)} title={t('medications:client.monthGrid')}>
       <Column style={styles.above}>
-        <Row>
+        <Row style={styles.months}>
           <IconButton
             icon="chevron-left"
             label={t('orders:grid.earlier')}
@@ -74,5 +75,6 @@ export function MonthGridScreen({ route }) {
 }
 
 const useStyles = makeStyles(({ spacing }) => ({
+  months: { alignSelf: 'center', maxWidth: widths.footer, width: '100%' },
   above: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 }));

@@ -76,6 +76,7 @@ export function ReviewScreen({ navigation }) {
             <FilterChips label={t('review:topics')} options={options} value={topic} onChange={setTopic} />
           ) : null
         }
+        isOpen={({ items }, { ids }) => items.some(({ id }) => ids?.includes(id))}
         renderItem={({ item: event }) => (
           <ReviewCard
             event={event}

@@ -48,6 +48,7 @@ export function TeamScreen({ navigation }) {
           />
         }
         header={<SearchBox label={t('team:search')} value={search} onChange={setSearch} />}
+        isOpen={(member, { id }) => member.id === id}
         renderItem={({ item }) => (
           <MemberCard
             isMe={item.id === user.id}

@@ -49,7 +49,8 @@ export function routeAt(address, names) {
 }
 
 /**
- * The stack for an address that was typed or followed from a link: its page, over its list or the menu's first page.
+ * The stack for an address that was typed or followed from a link: its page, over its list, its client or the menu's
+ * first page.
  *
  * @param {string} address
  * @param {string[]} names The routes that the user may open.
@@ -62,5 +63,10 @@ export function stackAt(address, names, menu) {
   if (!route) return [menuPage(menu[0].name)];
   if (menu.some(({ name }) => name === route.name)) return [route];
 
-  return [menuPage(Object.keys(LISTS).find((list) => LISTS[list].details.includes(route.name)) ?? menu[0].name), route];
+  const list = Object.keys(LISTS).find((name) => LISTS[name].details.includes(route.name));
+  const { clientId } = route.params;
+
+  if (!list && clientId) return [menuPage(routes.roster), { name: routes.client, params: { clientId } }, route];
+
+  return [menuPage(list ?? menu[0].name), route];
 }

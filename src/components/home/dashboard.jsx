@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IncidentSummary } from '#src/components/behavior/incident-summary.jsx';
 import { TopGoals } from '#src/components/goals/top-goals.jsx';
 import { Fold } from '#src/components/layout/fold.jsx';
+import { Halves } from '#src/components/layout/halves.jsx';
 import { AfterDosesLoad } from '#src/components/medications/after-doses-load.jsx';
 import { DoseSummary } from '#src/components/medications/dose-summary.jsx';
 import { CaregiverFilter } from '#src/components/visits/caregiver-filter.jsx';
@@ -24,20 +25,24 @@ export const Dashboard = memo(function Dashboard({ visitId }) {
 
   return (
     <>
-      {isSupervisor ? (
-        <>
-          <CaregiverFilter value={userId} onChange={setFilter} />
-          <TeamNow userId={userId} />
-        </>
-      ) : null}
-      <DoseSummary userId={userId} />
-      <AfterDosesLoad>
-        <Fold key={visitId} open={!visitId} title={t('home:figures')}>
-          <HoursSummary userId={isSupervisor ? userId : user.id} />
-          <IncidentSummary userId={userId} />
-          <TopGoals userId={userId} />
-        </Fold>
-      </AfterDosesLoad>
+      {isSupervisor ? <CaregiverFilter value={userId} onChange={setFilter} /> : null}
+      <Halves
+        first={
+          <>
+            {isSupervisor ? <TeamNow userId={userId} /> : null}
+            <DoseSummary userId={userId} />
+          </>
+        }
+        second={
+          <AfterDosesLoad>
+            <Fold key={visitId} open={!visitId} title={t('home:figures')}>
+              <HoursSummary userId={isSupervisor ? userId : user.id} />
+              <IncidentSummary userId={userId} />
+              <TopGoals userId={userId} />
+            </Fold>
+          </AfterDosesLoad>
+        }
+      />
     </>
   );
 });

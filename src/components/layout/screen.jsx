@@ -111,9 +111,7 @@ export function Screen({
             style={[!evening && styles.rule, { marginBottom: bottom }]}
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
           >
-            <View style={[styles.footer, evening ? styles.gate : column]}>
-              {pane ? <View style={styles.buttons}>{footer}</View> : footer}
-            </View>
+            <View style={[styles.footer, column]}>{pane ? <View style={styles.buttons}>{footer}</View> : footer}</View>
           </View>
         ) : null}
       </View>
@@ -128,7 +126,6 @@ const useStyles = makeStyles(({ colors, spacing }) => ({
   scroll: { flexGrow: 1 },
   content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  gate: { alignSelf: 'center', maxWidth: widths.dialog, width: '100%' },
   buttons: { gap: spacing.sm, maxWidth: widths.footer },
   column: { alignSelf: 'center', width: '100%' },
   roomy: { paddingHorizontal: spacing.xl },

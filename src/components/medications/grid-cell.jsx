@@ -20,27 +20,40 @@ const TONES = Object.entries({
   held: 'primary',
 });
 
+// Marks a target that is made for a mouse, and so is smaller than a thumb's.
+const DENSE = { dense: true };
+
 const toneOf = (lines) => TONES.find(([name]) => lines.some((line) => line.name === name))?.[1];
 
-/** One day of a row of the month grid. `place` names its drug, time and day for a screen reader. */
-export function GridCell({ cell, place, width, complete, onPress }) {
+/** One day of a row of the month grid. `place` names its drug, time and day for a screen reader. `dense` is for MonthSheet. */
+export function GridCell({ cell, place, width, complete, dense, onPress }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { tones } = useTheme().theme;
 
-  if (!cell) return <View style={[styles.cell, styles.unscheduled, { width }]} />;
+  if (!cell) return <View style={[styles.cell, dense && styles.dense, styles.unscheduled, { width }]} />;
 
   const lines = cellLines(cell, complete);
-  const textOf = ({ name, initials, amount }) => `${SIGNS[name] ?? ''}${initials ?? ''}${amount ? ` ${amount}` : ''}`;
+  // A narrow cell breaks after the sign, and not between the initials.
+  const gap = dense ? ' ' : '';
+  const textOf = ({ name, initials, amount }) =>
+    `${[SIGNS[name], initials].filter(Boolean).join(gap)}${amount ? ` ${amount}` : ''}`;
 
   return (
     <Touchable
+      dataSet={dense ? DENSE : undefined}
       label={sentence([lines.map(textOf).join(' '), ...lines.map(({ name }) => signTitle(t, name)), ...place])}
-      style={[styles.cell, { backgroundColor: tones[toneOf(lines)]?.tint, width }]}
+      style={[styles.cell, dense && styles.dense, { backgroundColor: tones[toneOf(lines)]?.tint, width }]}
       onPress={() => onPress(cell)}
     >
       {lines.map((line, index) => (
-        <Text key={index} center color={tones[toneOf([line]) ?? 'neutral'].color} variant="label">
+        <Text
+          key={index}
+          center
+          color={tones[toneOf([line]) ?? 'neutral'].color}
+          style={dense ? styles.small : null}
+          variant="label"
+        >
           {textOf(line)}
         </Text>
       ))}
@@ -56,5 +69,7 @@ const useStyles = makeStyles(({ colors, sizes }) => ({
     justifyContent: 'center',
     minHeight: sizes.target,
   },
+  dense: { minHeight: 26 },
+  small: { fontSize: 11, lineHeight: 13 },
   unscheduled: { backgroundColor: colors.neutralTint },
 }));

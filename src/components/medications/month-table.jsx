@@ -7,12 +7,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { drugLabel } from '#domain/drugs/drug-label.js';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
-import { doseLabel } from '#src/medications/dose-words.js';
 import { useOpenCell } from '#src/medications/use-open-slot.js';
 import { MAX_TEXT_SCALE } from '#src/theme/tokens.js';
 
 import { GridCell } from './grid-cell.jsx';
 import { GridLegend } from './grid-legend.jsx';
+import { GridOrder } from './grid-order.jsx';
+import { MonthSheet, SHEET_WIDTH } from './month-sheet.jsx';
 
 const TIME_WIDTH = 76;
 const LEAST_DAY_WIDTH = 44;
@@ -49,31 +50,21 @@ function Days({ days, today, layout }) {
   );
 }
 
-function OrderSection({ section: { version, ending, rows }, days, complete, layout }) {
+function OrderSection({ section, days, complete, layout }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
   const open = useOpenCell();
-  const drug = drugLabel(version);
+  const drug = drugLabel(section.version);
 
   return (
     <View>
       <View style={styles.band}>
         <Animated.View style={[styles.heading, layout.pinned, { width: layout.width }]}>
-          <Text level={2} style={styles.words} variant="strong">
-            {drug}
-          </Text>
-          <Text style={styles.words} variant="detail">
-            {doseLabel(format, version)}
-          </Text>
-          {ending ? (
-            <Text color="danger" style={styles.words} variant="label">
-              {t(`orders:grid.ending.${ending.kind}`, { when: format.dateTime(ending.at) })}
-            </Text>
-          ) : null}
+          <GridOrder section={section} />
         </Animated.View>
       </View>
-      {rows.map(({ id, time, cells }) => {
+      {section.rows.map(({ id, time, cells }) => {
         const when = time ? format.time(time) : t('medications:asNeeded.title');
 
         return (
@@ -159,11 +150,14 @@ function ScrollingTable({ grid, sections, notice, today, complete, width }) {
 
 /**
  * A `monthGrid` and its `gridSections` as a medication record. The drugs, the times and the days stay in view while the cells
- * scroll. `notice` scrolls away with the legend, since a small screen has no room for both it and the table.
+ * scroll. `notice` scrolls away with the legend, since a small screen has no room for both it and the table. Where the
+ * whole month fits, it is a MonthSheet.
  */
 export function MonthTable(props) {
   const styles = useStyles();
-  const [width, setWidth] = useState(useWindowDimensions().width);
+  const window = useWindowDimensions();
+  const [width, setWidth] = useState(window.width);
+  const Table = width >= SHEET_WIDTH * window.fontScale ? MonthSheet : ScrollingTable;
 
   // A screen that is covered by another reports a width of 0. That is ignored, so that the table comes back as it was
   // left.
@@ -171,7 +165,7 @@ export function MonthTable(props) {
 
   return (
     <View style={styles.fill} onLayout={measure}>
-      <ScrollingTable {...props} width={width} />
+      <Table {...props} width={width} />
     </View>
   );
 }
@@ -194,7 +188,6 @@ const useStyles = makeStyles(({ colors, spacing }) => {
       paddingHorizontal: spacing.md,
       paddingVertical: spacing.sm,
     },
-    words: { maxWidth: '100%' },
     time: { ...ruled, backgroundColor: colors.page, borderRightWidth: 1, justifyContent: 'center', zIndex: 1 },
   };
 });

@@ -8,6 +8,7 @@ import { Screen } from '#src/components/layout/screen.jsx';
 import { Mark } from '#src/components/mark.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useAnnouncement } from '#src/hooks/use-announcement.js';
+import { useWide } from '#src/hooks/use-wide.js';
 
 /** Something that must stay in view while the app is locked, or null. It takes the logo's place. */
 export const GateBannerContext = createContext(null);
@@ -19,12 +20,14 @@ export const GateBannerContext = createContext(null);
 export function GateScreen({ icon, markSize = 112, tight: isShort, title, message, footer, children }) {
   const styles = useStyles();
   const banner = useContext(GateBannerContext);
+  // On a wide screen, buttons at the bottom edge would be far from what they act on.
+  const isWide = useWide();
   const tight = isShort || Boolean(banner);
 
   useAnnouncement(title);
 
   return (
-    <Screen evening contentStyle={[styles.content, tight && styles.tight]} footer={footer}>
+    <Screen evening contentStyle={[styles.content, tight && styles.tight]} footer={isWide ? null : footer}>
       {banner}
       <Column align="center" gap={tight ? 'xs' : 'sm'}>
         {icon ? (
@@ -41,6 +44,7 @@ export function GateScreen({ icon, markSize = 112, tight: isShort, title, messag
         </Text>
       </Column>
       {children}
+      {isWide && footer ? <Column>{footer}</Column> : null}
     </Screen>
   );
 }

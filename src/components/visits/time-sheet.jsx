@@ -75,6 +75,7 @@ export function TimeSheet({ userId, clientId, period, names, filters, footer }) 
           {paid.pay ? <PaySummary pay={paid.pay} period={period} /> : null}
         </>
       }
+      isOpen={({ visit, timeEntry }, { id }) => Boolean(id) && (timeEntry ?? visit)?.id === id}
       renderItem={renderRow}
       result={result}
     />

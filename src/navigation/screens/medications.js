@@ -34,5 +34,5 @@ export const medicationsScreens = [
   { name: routes.doseEditor, component: unlessTooOld(DoseEditorScreen) },
   { name: routes.followUp, component: FollowUpScreen },
   { name: routes.patchRemoval, component: PatchRemovalScreen },
-  { name: routes.monthGrid, component: unlessTooOld(MonthGridScreen) },
+  { name: routes.monthGrid, component: unlessTooOld(MonthGridScreen), fullWidth: true },
 ];
