@@ -4,6 +4,7 @@ initializeApp();
 
 export { updateAgency } from './agency/update-agency.js';
 export { recountProgramUnits } from './authorizations/recount-trigger.js';
+export { desk } from './desk/desk.js';
 export { countGoalTrials } from './goals/recount-trigger.js';
 export { applyImport, previewImport } from './import/callables.js';
 export { sweepAllMissedDoses, sweepMissedDoses } from './medications/sweep-triggers.js';

@@ -116,8 +116,8 @@ test('the matrix has every function that can be reached from outside', async () 
     return callableTrigger || httpsTrigger;
   });
 
-  // The relay is no callable and knows no caller. It is tested in sign-in-servers.test.js.
-  expect([...Object.keys(MATRIX), 'relaySignIn'].sort()).toEqual(reachable.sort());
+  // The desk and the relay are no callables and know no caller. See serve-folder.test.js and sign-in-servers.test.js.
+  expect([...Object.keys(MATRIX), 'desk', 'relaySignIn'].sort()).toEqual(reachable.sort());
 });
 
 test.for(Object.entries(MATRIX))('%s', async ([name, { data, expected }]) => {
