@@ -4,6 +4,13 @@ initializeApp();
 
 export { updateAgency } from './agency/update-agency.js';
 export { recountProgramUnits } from './authorizations/recount-trigger.js';
+export {
+  listHeldLines,
+  makeBillingFile,
+  remakeBillingFile,
+  settleFinding,
+  viewDailyAudit,
+} from './billing/callables.js';
 export { desk } from './desk/desk.js';
 export { countGoalTrials } from './goals/recount-trigger.js';
 export { applyImport, previewImport } from './import/callables.js';

@@ -13,7 +13,7 @@ const forSupervisors = (elsewhere) => ({
   'other agency': elsewhere,
 });
 
-// Only a supervisor gets far enough to hear that her agency has no pay periods.
+// Only a supervisor gets far enough to hear that her agency has no pay periods or billing.
 const refusedBeforeSetUp = { ...forSupervisors('failed-precondition'), supervisor: 'failed-precondition' };
 
 // Each row has a well-formed request, and what comes of it for each caller.
@@ -92,6 +92,21 @@ const MATRIX = {
     expected: refusedBeforeSetUp,
   },
   exportPayroll: { data: () => ({ id: 'june', layout: 'plain' }), expected: refusedBeforeSetUp },
+  viewDailyAudit: { data: () => ({ onlyTotals: false }), expected: refusedBeforeSetUp },
+  settleFinding: {
+    data: () => ({
+      visitId: 'none',
+      clientId: 'none',
+      outcome: 'writeOff',
+      problems: [],
+      reason: 'Lost',
+      settledAt: null,
+    }),
+    expected: refusedBeforeSetUp,
+  },
+  makeBillingFile: { data: () => ({ kind: 'billing', to: '2026-06-07', lastFileNo: 0 }), expected: refusedBeforeSetUp },
+  remakeBillingFile: { data: () => ({ fileNo: 1 }), expected: refusedBeforeSetUp },
+  listHeldLines: { data: () => ({}), expected: refusedBeforeSetUp },
   applyImport: { data: () => ({ packed: packBatch([]).packed }), expected: forSupervisors('done') },
 };
 
