@@ -4,7 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <base href="%BASE_URL%" />
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="/icon.svg" />
     <title>Porchlight</title>
   </head>
   <body>

@@ -7,8 +7,10 @@
     <title>Returning to Porchlight</title>
   </head>
   <body>
-    <script>
-      window.opener?.postMessage(location.search, location.origin);
+    <script type="module">
+      import { passAnswerOn } from '#src/browser/browser-sign-in.js';
+
+      passAnswerOn();
     </script>
   </body>
 </html>

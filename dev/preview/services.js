@@ -1,3 +1,4 @@
+import { createBrowserSignIn } from '#src/browser/browser-sign-in.js';
 import { cipher } from '#src/browser/cipher.js';
 import { DatePicker } from '#src/browser/date-picker.jsx';
 import { files } from '#src/browser/files.js';
@@ -8,7 +9,6 @@ import { connectFirebase } from '#src/firebase/connect.js';
 import { withRadio } from '../stand-ins/backend.js';
 import { createBackground } from '../stand-ins/background.js';
 import { createBiometrics } from '../stand-ins/biometrics.js';
-import { createBrowserSignIn } from '../stand-ins/browser-sign-in.js';
 import { createClock } from '../stand-ins/clock.js';
 import { crashReports } from '../stand-ins/crash-reports.js';
 import { createDevice } from '../stand-ins/device.js';
@@ -27,7 +27,7 @@ export function createServices({ addresses, controls, phoneId }) {
     backend: withRadio(connectFirebase({ ...addresses.firebase, secrets }), controls),
     background: createBackground(controls),
     biometrics: createBiometrics(controls),
-    browserSignIn: createBrowserSignIn(controls, addresses.redirectUri),
+    browserSignIn: createBrowserSignIn(addresses.redirectUri),
     cipher,
     clock,
     crashReports,

@@ -3,17 +3,20 @@ import { lookForUrgentItems } from '#src/review/urgent-news.js';
 
 const ID = 'urgent-items';
 
-// The phone's lock screen can show it, so it says nothing about the items.
-async function ring(services) {
-  // A background run may have drawn no screen, and so not have read her language.
-  await startI18n(services);
-  await services.reminders.schedule({
+/** A lock screen can show this notification, so it says nothing about the items. */
+export const showUrgentNotification = ({ clock, reminders }) =>
+  reminders.schedule({
     id: ID,
-    at: services.clock.now(),
+    at: clock.now(),
     title: i18n.t('review:notification.title'),
     body: i18n.t('review:notification.body'),
     channel: { id: ID, name: i18n.t('review:notification.channel') },
   });
+
+async function ring(services) {
+  // A background run may have drawn no screen, and so not have read her language.
+  await startI18n(services);
+  await showUrgentNotification(services);
 }
 
 /** A thunk for a supervisor's background run, which rings one notification if Review has new urgent items. */

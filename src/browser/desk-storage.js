@@ -8,7 +8,7 @@ import { isItemKey } from '#src/sync/outbox.js';
 import { openSecrets } from './secrets.js';
 import { createStoredSecrets } from './stored-secrets.js';
 
-const databases = { open: memoize((name) => createAsyncStorage(name)) };
+export const databases = { open: memoize((name) => createAsyncStorage(name)) };
 
 const hasOutboxItems = async (userId) => (await journalKeysOf({ storage: databases }, userId)).some(isItemKey);
 

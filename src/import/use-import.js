@@ -1,4 +1,6 @@
+import differenceBy from 'lodash/differenceBy.js';
 import isEqual from 'lodash/isEqual.js';
+import maxBy from 'lodash/maxBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { useEffect, useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
@@ -71,21 +73,28 @@ export function useImport() {
     }
   }
 
+  async function addFiles(picked) {
+    // A file with the name of one already chosen replaces it, as its corrected copy.
+    const others = differenceBy(state.files, picked, 'name');
+
+    if (sumBy([...others, ...picked], 'size') > limits.importBytes) {
+      return update({ failure: { refusal: { code: 'tooLarge' }, file: maxBy(picked, 'size').name } });
+    }
+
+    const added = await Promise.all(
+      picked.map(async (file) => ({ name: file.name, size: file.size, base64: await file.readBase64() })),
+    );
+
+    await read(
+      [...others, ...added],
+      added.reduce((choices, { name }) => withoutRowsOf(choices, name), state.choices),
+    );
+  }
+
   async function addFile() {
     const picked = await services.files.pick();
 
-    if (!picked) return;
-
-    // A file with the name of one already chosen replaces it, as its corrected copy.
-    const others = state.files.filter(({ name }) => name !== picked.name);
-
-    if (sumBy([...others, picked], 'size') > limits.importBytes) {
-      return update({ failure: { refusal: { code: 'tooLarge' }, file: picked.name } });
-    }
-
-    const file = { name: picked.name, size: picked.size, base64: await picked.readBase64() };
-
-    await read([...others, file], withoutRowsOf(state.choices, file.name));
+    if (picked) await addFiles([picked]);
   }
 
   async function apply() {
@@ -119,6 +128,7 @@ export function useImport() {
     outdated: Boolean(state.preview) && !isEqual(state.choices, state.preview.choices),
     choose: (choices) => update({ choices }),
     addFile,
+    addFiles,
     apply,
     removeFile: (file) =>
       read(

@@ -1,6 +1,6 @@
 import { captureException, init } from '@sentry/react-native';
 
-import { safeEvent } from './crash-event.js';
+import { safeEvent } from '#src/errors/crash-event.js';
 
 // Named one by one, so that a newer SDK adds no collector of its own. None watches the console, requests or touches.
 const INTEGRATIONS = [

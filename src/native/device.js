@@ -1,6 +1,8 @@
 import { Linking, Platform, Vibration } from 'react-native';
 import { getLocales } from 'react-native-localize';
 
+import { dialAddress } from '#domain/typing/dial-address.js';
+
 import app from '../../app.json';
 
 export const device = {
@@ -12,10 +14,7 @@ export const device = {
   vibrate: () => Vibration.vibrate([0, 700, 500, 700, 500, 700]),
 
   async dial(number) {
-    // A comma makes the dialler pause before an extension.
-    const keys = number.replace(/ext\w*|x|#/i, ',').replace(/[^\d+,]/g, '');
-
-    await Linking.openURL(`tel:${keys}`);
+    await Linking.openURL(dialAddress(number));
   },
 
   async openMaps(destination) {

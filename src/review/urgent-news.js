@@ -23,13 +23,12 @@ const selectNews = (state) => selectPreference(state, PREFERENCE) ?? { known: []
 // An alert that opens again gets a new `createdAt`, and is then news again.
 const keyOf = ({ id, createdAt }) => `${id}@${createdAt}`;
 
+export const urgentKeys = (items) => items.filter(isUrgentItem).map(keyOf);
+
 const unknownKeys = (items, { known }) => {
   const keys = new Set(known);
 
-  return items
-    .filter(isUrgentItem)
-    .map(keyOf)
-    .filter((key) => !keys.has(key));
+  return urgentKeys(items).filter((key) => !keys.has(key));
 };
 
 /** Notes that the supervisor knows of these Review items, so that none of them rings. */

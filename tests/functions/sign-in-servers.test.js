@@ -81,3 +81,14 @@ describe('the relay', () => {
     }
   });
 });
+
+test.each(['Google', 'Microsoft', 'OpenEMR'])(
+  'on a server like %s, the desk lets in only supervisors',
+  async (name) => {
+    const agency = await newAgency({ traits: LIKE_REAL_SERVERS[name] });
+    const caregiver = await agency.addMember();
+
+    expect(await signIn({ ...agency.supervisor.login, desk: true })).toMatchObject({ user: { role: 'supervisor' } });
+    expect(await signIn({ ...caregiver.login, desk: true })).toBe('supervisors-only');
+  },
+);

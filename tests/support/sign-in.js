@@ -1,7 +1,7 @@
 import { calculatePKCECodeChallenge, randomPKCECodeVerifier } from 'openid-client';
 import { request as browserless } from 'playwright-core';
 
-import { APP_REDIRECT } from '#domain/agency/redirects.js';
+import { APP_REDIRECT, DESK_RETURN_PAGE } from '#domain/agency/redirects.js';
 
 import { addresses } from './servers.js';
 
@@ -23,10 +23,10 @@ export async function call(name, data, headers) {
   return result ?? error.details?.reason ?? error.status;
 }
 
-/** Does what the phone and its browser do, and gives the request for exchangeFhirCode. */
-export async function logIn({ agencyCode, username, password }, query) {
-  const request = await call('beginSignIn', { agencyCode });
-  const { nonce, redirectUri = APP_REDIRECT } = request;
+/** Does what the phone and its browser do, or with `desk` the desk, and gives the request for exchangeFhirCode. */
+export async function logIn({ agencyCode, username, password, desk }, query) {
+  const request = await call('beginSignIn', { agencyCode, desk });
+  const { nonce, redirectUri = desk ? addresses.deskUrl + DESK_RETURN_PAGE : APP_REDIRECT } = request;
   const codeVerifier = randomPKCECodeVerifier();
   const browser = await browserless.newContext();
   const params = {
@@ -50,7 +50,7 @@ export async function logIn({ agencyCode, username, password }, query) {
 
   await browser.dispose();
 
-  return { agencyCode, code, codeVerifier, nonce, iss, redirectUri };
+  return { agencyCode, code, codeVerifier, nonce, iss, redirectUri, desk };
 }
 
 export const exchange = (grant) => call('exchangeFhirCode', grant);

@@ -2,9 +2,11 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { onCall } from 'firebase-functions/https';
 import { warn } from 'firebase-functions/logger';
+import omit from 'lodash/omit.js';
 import { z } from 'zod';
 
 import { agencyCodeSchema } from '../../../domain/agency/agency-code.js';
+import { isSupervisor } from '../../../domain/records/access.js';
 import { name } from '../../../domain/records/fields.js';
 import { setUpCodeSchema } from '../../../domain/team/identity.js';
 import { readAgency } from '../agency/agencies.js';
@@ -14,13 +16,13 @@ import { signInTokenFor } from '../team/claims.js';
 import { memberFor } from './accounts.js';
 import { serverOf, settingsFor } from './agency-server.js';
 import { authorizationRequest } from './authorization-request.js';
-import { awaitingApproval, exchangeFailure, signInFailed } from './errors.js';
+import { awaitingApproval, exchangeFailure, signInFailed, supervisorsOnly } from './errors.js';
 import { spendCode } from './guards.js';
 import { redeemCode } from './identity.js';
 import { answerQuestions, questionsFor } from './newcomers.js';
 import { usesRelay } from './settings.js';
 
-const beginSchema = z.object({ agencyCode: agencyCodeSchema });
+const beginSchema = z.object({ agencyCode: agencyCodeSchema, desk: z.boolean().nullish() });
 
 const exchangeSchema = z.object({
   code: z.string().min(1).max(8192),
@@ -28,6 +30,7 @@ const exchangeSchema = z.object({
   nonce: z.string().min(1).max(256),
   iss: z.string().max(2048).nullish(),
   redirectUri: z.url().max(2048),
+  desk: z.boolean().nullish(),
 });
 
 const finishSchema = z.object({
@@ -45,12 +48,13 @@ function signInCallable(schema, handle) {
 
     if (!data) throw signInFailed();
 
-    return handle({ db, settings, data });
+    // The agency's `redirect` is for phones. The desk has a web address of its own, and needs no relay.
+    return handle({ db, settings: data.desk ? omit(settings, 'redirect') : settings, data });
   });
 }
 
 // Signs in the member whom `findMember(unit)` gives, or answers that she waits for approval.
-async function admit(db, { agencyId }, findMember) {
+async function admit(db, { agencyId }, findMember, { desk } = {}) {
   const agency = await readAgency(db, agencyId);
   const { user, questions } = await inUnit(firestoreDatabase(db), { agency, now: Date.now() }, async (unit) => {
     const member = await findMember(unit);
@@ -60,6 +64,7 @@ async function admit(db, { agencyId }, findMember) {
 
   // A deactivated worker is let through: the rules give her nothing to read, and her phone can send her last work.
   if (!user.approved) throw awaitingApproval(questions);
+  if (desk && !isSupervisor(user)) throw supervisorsOnly();
 
   return { token: await signInTokenFor(getAuth(), user), user, agency };
 }
@@ -81,7 +86,7 @@ export const exchangeFhirCode = signInCallable(exchangeSchema, async ({ db, sett
     throw exchangeFailure(error);
   });
 
-  return admit(db, settings, (unit) => memberFor(unit, person));
+  return admit(db, settings, (unit) => memberFor(unit, person), { desk: data.desk });
 });
 
 // Takes a newcomer's answers to the questions that came with `awaiting-approval`.

@@ -9,6 +9,9 @@ export const awaitingApproval = (questions) =>
     questions,
   });
 
+export const supervisorsOnly = () =>
+  new HttpsError('permission-denied', 'The desk is for supervisors.', { reason: 'supervisors-only' });
+
 export const ticketExpired = () => new HttpsError('permission-denied', 'Sign in again.', { reason: 'ticket-expired' });
 
 export const wrongSetUpCode = () =>

@@ -17,6 +17,7 @@ import { Text } from '#src/components/text.jsx';
 import { useConfirm } from '#src/confirm/use-confirm.js';
 import { useAction } from '#src/hooks/use-action.js';
 import { useOnline } from '#src/hooks/use-sync-status.js';
+import { useDroppedFiles } from '#src/import/use-dropped-files.js';
 import { useImport } from '#src/import/use-import.js';
 
 export function ImportFileScreen({ navigation }) {
@@ -25,8 +26,13 @@ export function ImportFileScreen({ navigation }) {
   const online = useOnline();
   const { phase, files, choices, preview, outdated, failure, done, total, editedMeanwhile, ...actions } = useImport();
   const add = useAction(actions.addFile, { failure: t('import:pickFailed') });
+  const drop = useAction(actions.addFiles, { failure: t('import:pickFailed') });
   const apply = useAction(actions.apply);
   const underWay = phase === 'importing' || phase === 'stopped';
+
+  const locked = underWay || phase === 'reading' || !online;
+
+  useDroppedFiles(locked ? null : drop.run);
 
   usePreventRemove(phase === 'importing', async ({ data }) => {
     const question = {
@@ -93,12 +99,7 @@ export function ImportFileScreen({ navigation }) {
         </Card>
       ) : null}
       {files.length > 0 ? (
-        <ChosenFiles
-          files={files}
-          locked={underWay || phase === 'reading' || !online}
-          onAdd={add.run}
-          onRemove={actions.removeFile}
-        />
+        <ChosenFiles files={files} locked={locked} onAdd={add.run} onRemove={actions.removeFile} />
       ) : null}
       {phase === 'reading' ? <Loading label={t('import:reading')} /> : null}
       {phase === 'previewing' ? <ImportPreview choices={choices} preview={preview} onChoose={actions.choose} /> : null}

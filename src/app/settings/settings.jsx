@@ -20,7 +20,7 @@ import { useLanguage } from '#src/i18n/use-language.js';
 
 export function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
-  const { device } = useServices();
+  const { device, isDesk } = useServices();
   const { agency, user } = useAccount();
   const session = useSession();
   const { choice, options, choose } = useLanguage();
@@ -41,7 +41,7 @@ export function SettingsScreen({ navigation }) {
       <SyncPanel />
       <Section title={t('settings:lock.title')}>
         <RowGroup>
-          <BiometricsToggle />
+          {isDesk ? null : <BiometricsToggle />}
           <ListRow detail={t('settings:lock.nowDetail')} title={t('settings:lock.now')} onPress={session.lock} />
         </RowGroup>
       </Section>

@@ -1,10 +1,11 @@
-import { memo, useEffect, useState } from 'react';
+import { Fragment, memo, useEffect, useState } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { Provider } from 'react-redux';
 
 import { StepCallouts } from '#src/components/protocols/step-callouts.jsx';
 import { ConfirmProvider } from '#src/confirm/confirm-provider.jsx';
 import { ConcealedContext } from '#src/hooks/use-concealed.js';
+import { useServices } from '#src/hooks/use-services.js';
 import { useSession } from '#src/hooks/use-session.js';
 import { MainNavigator } from '#src/navigation/main-navigator.jsx';
 import { ToastProvider } from '#src/toast/toast-provider.jsx';
@@ -16,6 +17,7 @@ const Screens = memo(MainNavigator);
  * was typed.
  */
 export function SignedInApp({ covered, locked }) {
+  const { Guard = Fragment } = useServices();
   const [store] = useState(useSession().store);
   const [entered, setEntered] = useState(false);
 
@@ -43,7 +45,9 @@ export function SignedInApp({ covered, locked }) {
         <ConcealedContext value={locked || covered}>
           <ToastProvider>
             <StepCallouts />
-            <ConfirmProvider>{entered ? <Screens /> : null}</ConfirmProvider>
+            <ConfirmProvider>
+              <Guard>{entered ? <Screens /> : null}</Guard>
+            </ConfirmProvider>
           </ToastProvider>
         </ConcealedContext>
       </Provider>

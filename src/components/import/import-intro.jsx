@@ -3,10 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Column } from '#src/components/layout/column.jsx';
 import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
+import { Notice } from '#src/components/notice.jsx';
 import { Text } from '#src/components/text.jsx';
+import { useServices } from '#src/hooks/use-services.js';
 
 export function ImportIntro() {
   const { t } = useTranslation();
+  const { files } = useServices();
 
   return (
     <>
@@ -16,6 +19,7 @@ export function ImportIntro() {
         </Text>
         <Text color="muted">{t('import:intro.message')}</Text>
       </Column>
+      {files.onDrop ? <Notice icon="tray-arrow-down" message={t('browser:drop')} /> : null}
       <RowGroup>
         <ListRow detail={t('import:intro.rosterDetail')} icon="table-account" title={t('import:intro.roster')} />
         <ListRow detail={t('import:intro.medicationsDetail')} icon="pill" title={t('import:intro.medications')} />

@@ -11,6 +11,7 @@ import { Row } from '#src/components/layout/row.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useAction } from '#src/hooks/use-action.js';
 import { useAnnouncement } from '#src/hooks/use-announcement.js';
+import { useKeys } from '#src/hooks/use-keys.js';
 import { PIN_LENGTH } from '#src/session/rules.js';
 
 import { GateScreen } from './gate-screen.jsx';
@@ -43,6 +44,14 @@ export function PinScreen({ title, message, error, disabled, extraKey, link, onE
     if (typed.length === PIN_LENGTH) enter.run(typed);
   }
 
+  const erase = () => setDigits(digits.slice(0, -1));
+
+  useKeys((key) => {
+    if (disabled || digits.length === PIN_LENGTH) return;
+    if (/^\d$/.test(key)) type(key);
+    if (key === 'Backspace') erase();
+  });
+
   return (
     <GateScreen
       footer={
@@ -69,12 +78,7 @@ export function PinScreen({ title, message, error, disabled, extraKey, link, onE
               {problem}
             </Text>
           </Column>
-          <Keypad
-            disabled={disabled || enter.busy}
-            extraKey={extraKey}
-            onDigit={type}
-            onErase={() => setDigits(digits.slice(0, -1))}
-          />
+          <Keypad disabled={disabled || enter.busy} extraKey={extraKey} onDigit={type} onErase={erase} />
           <View style={styles.link}>{link ? <Button compact variant="clearLight" {...link} /> : null}</View>
         </>
       }

@@ -29,7 +29,7 @@
 
         <meta-data android:name="com.google.android.geo.API_KEY" android:value="${mapsApiKey}" />
 
-        <!-- These reports would bypass the allow-list in src/native/crash-event.js. -->
+        <!-- These reports would bypass the allow-list in src/errors/crash-event.js. -->
         <meta-data android:name="io.sentry.anr.enable" android:value="false" />
 
         <activity

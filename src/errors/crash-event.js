@@ -27,7 +27,8 @@ const ERROR_CODES = new Set([
 ]);
 
 const AREA = /^[a-z][a-z-]{1,23}$/;
-const BUNDLE = /^app:\/\/\/(index\.android\.bundle|main\.jsbundle)$/;
+// The phone's two bundles, and the desk's scripts.
+const BUNDLE = /^(app:\/\/\/(index\.android\.bundle|main\.jsbundle)|https:\/\/[\w.-]+\/desk\/assets\/[\w-]+\.js)$/;
 
 // A line of a message can be parsed as a frame, and a function can be named after data. So only positions in the
 // bundle are kept, and the source map gives the names back.

@@ -1,0 +1,26 @@
+import { expect, test } from 'vitest';
+
+import { en } from '#src/i18n/en.js';
+import { i18n } from '#src/i18n/i18n.js';
+
+import { rewordForDesk } from './desk-words.js';
+
+const pathsIn = (tree) =>
+  Object.entries(tree).flatMap(([name, value]) =>
+    typeof value === 'string' ? [name] : pathsIn(value).map((path) => `${name}.${path}`),
+  );
+
+test('each of the desk’s own texts replaces one that the phone has', () => {
+  const ofPhone = pathsIn(en);
+
+  expect(pathsIn(en.browser.instead).filter((path) => !ofPhone.includes(path))).toEqual([]);
+});
+
+test('the desk never calls itself a phone', () => {
+  rewordForDesk();
+
+  expect(JSON.stringify(i18n.store.data)).not.toMatch(/this phone(?! number)|este teléfono/i);
+  expect(i18n.t('auth:notices.signed-out.message')).toBe('Your records were removed from this computer.');
+  expect(i18n.t('common:phoneLanguage', { lng: 'es' })).toBe('Igual que el navegador');
+  expect(i18n.t('auth:notices.refused.message', { name: 'this phone' })).toContain('of this phone has');
+});
