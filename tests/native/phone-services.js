@@ -2,16 +2,28 @@ import { Buffer } from 'node:buffer';
 import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { sumFigures } from '#domain/payroll/statements.js';
 import { createCipher } from '#src/storage/create-cipher.js';
 import { createDisk } from '#tests/sync/rig/disk.js';
 
 const nothing = async () => {};
 const silent = () => () => {};
 
-function backendFor({ agency, find, now }, user) {
+function backendFor({ agency, find, now, today }, user) {
+  const period = { from: today, to: today };
+  const weeks = [{ ...period, ...sumFigures([{ regular: 8 }]) }];
+  const answers = {
+    pushChanges: { serverTime: now, active: true, answers: [] },
+    viewPayPeriod: {
+      period,
+      workers: [{ id: user.id, name: user.displayName, weeks, adjustments: [] }],
+      unresolved: [],
+    },
+  };
+
   return {
     auth: { ready: nothing, signIn: nothing, signOut: nothing, onSignedOut: silent },
-    call: async (name) => (name === 'pushChanges' ? { serverTime: now, active: true, answers: [] } : { agency, user }),
+    call: async (name) => answers[name] ?? { agency, user },
     documents: {
       get: async (path) => (path.length > 1 ? user : agency),
       find: async (agencyId, query) => find(query),
