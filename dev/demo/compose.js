@@ -7,6 +7,7 @@ import { recordWriter } from '../seed/agency-builder.js';
 import { TIMEZONE } from '../seed/people.js';
 import { demoClients, demoPrograms } from '../seed/roster.js';
 import { demoAbout } from './about.js';
+import { addBilling } from './billing.js';
 import { addHistory } from './history.js';
 import { addPayroll } from './payroll.js';
 import { addWorkerDetails } from './team.js';
@@ -42,6 +43,7 @@ export async function composeDemo(settings, members, now) {
   await addHistory({ agency, members, ...(await addRoster(agency, members.dana, now)) }, now);
   await addWorkerDetails(agency, members, now);
   await addPayroll({ database, agency, settings, members }, now);
+  await addBilling({ database, agency, settings, members }, now);
 
   return Object.values(keyBy(writes, ({ collection, record }) => `${collection}/${record.id}`));
 }

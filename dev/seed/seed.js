@@ -50,7 +50,10 @@ export async function seed(stack, now = Date.now()) {
 
     for (const { collection, record } of part) {
       if (collection === AGENCY_DOCUMENT)
-        batch.update(db.doc(`agencies/${agency.id}`), pick(record, 'oldestFormat', 'payroll', 'lastPayClose'));
+        batch.update(
+          db.doc(`agencies/${agency.id}`),
+          pick(record, 'oldestFormat', 'payroll', 'lastPayClose', 'billing'),
+        );
       else batch.set(db.doc(`agencies/${agency.id}/${collection}/${record.id}`), toFirestore(record));
     }
 

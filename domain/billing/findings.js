@@ -82,7 +82,9 @@ export function checkVisit(visit, about, agency) {
   const isBillable = shares.some(({ line }) => line.units > 0);
   const items = reviewItems.filter((item) => flagsBearingOn(visit, item).length > 0);
   const unitsInNotes = unitsIn(notes.filter((note) => plainCode(note.serviceCode) === plainCode(serviceCode)));
-  const fewerInNotes = notes.length > 0 && unitsInNotes < Math.min(units, visitUnits(visit, program) ?? units);
+  const unitsNotInNotes = Math.min(units, visitUnits(visit, program) ?? units) - unitsInNotes;
+  // A note is written before the clock-out, and so often lacks the visit's last unit.
+  const fewerInNotes = notes.length > 0 && unitsNotInNotes > (unitsInNotes > 0 ? 1 : 0);
   const lapses = credentialLapses(worker ?? {}).filter(({ from, to }) => from <= day && day <= to);
   const paperwork = paperworkProblems(visit, about, agency);
   const raised = {

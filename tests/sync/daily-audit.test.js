@@ -199,15 +199,15 @@ describe('a settlement', () => {
 
   test('can bill only the units that are authorized and in notes', async () => {
     await authorize({ totalUnits: 7 });
-    await addNote(await work('09:00', '10:00'), 3);
-    await work('14:00', '15:00');
+    await addNote(await work('09:00', '10:00'), 2);
+    await addNote(await work('14:00', '15:00'), 3);
 
     const { findings } = await view();
 
     expect(map(findings, 'problems').flat().sort()).toEqual(['fewerInNotes', 'overAuthorization']);
     expect(outcomesFor(findings[0])).toEqual(['billAll', 'billPart', 'writeOff']);
     for (const finding of findings) await settle(finding, 'billPart');
-    expect(await billed()).toEqual([`${day.day} 6`]);
+    expect(await billed()).toEqual([`${day.day} 5`]);
   });
 
   test('frees the rest of the day when it writes a visit off, refuses a crossing one and can be undone', async () => {
@@ -243,7 +243,9 @@ describe('an export', () => {
       return found;
     }
 
-    await expect(exportBilling(context({ database: { ...database, find } }), seen)).rejects.toMatchObject(refusal('crossed'));
+    await expect(exportBilling(context({ database: { ...database, find } }), seen)).rejects.toMatchObject(
+      refusal('crossed'),
+    );
     await expect(exportBilling(context(), seen)).rejects.toMatchObject(refusal('crossed'));
     await expect(exportFile()).rejects.toMatchObject(refusal('nothing'));
 
