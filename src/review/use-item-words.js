@@ -23,6 +23,13 @@ function authorsOf({ record, others = [], changes, authorName, removeAt }) {
   return record.day && !removeAt ? [...others, record].map((one) => one.authorName) : [];
 }
 
+// An item about an undated record is dated by when it was raised. A shift plan's is not, or that would pass for the shift's time.
+function datedSubject(item) {
+  const subject = subjectOfItem(item);
+
+  return subject.shiftDay ? subject : { at: item.createdAt, ...subject };
+}
+
 /**
  * Puts Review items about one event into words: their `flags`, the `client`, a `line` that says who, what and when, and
  * `remarks` on what is asked for or has happened since.
@@ -49,7 +56,7 @@ export function useItemWords() {
 
   return (items) => {
     const [{ entity, clientId, record }] = items;
-    const subjects = items.map((item) => subjectWords(item.entity, { at: item.createdAt, ...subjectOfItem(item) }));
+    const subjects = items.map((item) => subjectWords(item.entity, datedSubject(item)));
     const served = servedName({ clientName: record.clientName, ...subjectOfItem(items[0]), clientId });
     const kind = t(`fields:entity.${entity}`);
 
