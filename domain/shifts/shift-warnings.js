@@ -31,12 +31,12 @@ import { shiftsOverlap } from './shifts.js';
 
 /**
  * Arranges what shifts are checked against. `shifts`, `visits` and time `entries` must cover the whole work weeks of the shifts to check, and
- * the day before. `users`, `clients` and `locations` are Maps by id.
+ * the day before. `users`, `clients`, `programs` and `locations` are Maps by id.
  *
  * @typedef {ReturnType<typeof indexSchedule>} Schedule
  */
 export function indexSchedule(records, agency) {
-  const { shifts, visits = [], entries = [], holds = [], replies = [], users, clients, locations } = records;
+  const { shifts, visits = [], entries = [], holds = [], replies = [], users, clients, programs, locations } = records;
   const planned = shifts.filter(({ cancelled }) => !cancelled);
   const absences = holdPeriods(holds).filter(({ kind, orderId }) => kind === 'away' && !orderId);
   // A call-out no longer counts once a supervisor has given her that shift again.
@@ -47,7 +47,7 @@ export function indexSchedule(records, agency) {
   const locationsByPlace = memoize(() => groupBy([...locations.values()], placeIdOf));
 
   return {
-    ...{ agency, users, clients, locations },
+    ...{ agency, users, clients, programs, locations },
     shiftsByWorker: groupBy(planned, 'workerId'),
     shiftsByClient: groupBy(planned, 'clientId'),
     visitsByWorker: groupBy(visits.filter(visitLength), 'userId'),
@@ -112,22 +112,32 @@ export function workerWarnings(shift, schedule) {
   ].filter(Boolean);
 }
 
+// Whether a worker could no longer clock in as the shift was planned.
+function hasServiceEnded({ clientId, programId, serviceCode, locationId }, { clients, programs, locations }) {
+  const [client, program, location] = [clients.get(clientId), programs.get(programId), locations.get(locationId)];
+
+  return (
+    location?.archived ||
+    program?.archived ||
+    client?.programIds.includes(programId) === false ||
+    (serviceCode && program?.serviceCodes.includes(serviceCode) === false)
+  );
+}
+
 // A house is staffed until its last resident is away, and often by two workers at once.
-function clientWarnings(shift, { clientIdsOf: servedBy, absencesByClient, shiftsByClient, clients, locations }) {
+function clientWarnings(shift, schedule) {
+  const { clientIdsOf: servedBy, absencesByClient, shiftsByClient } = schedule;
   const isAway = (clientId) =>
     absencesByClient[clientId]?.some(({ startAt, until }) => shiftsOverlap(shift, { startAt, endAt: until }));
   const served = servedBy(shift);
   const other = othersOf(shift, shiftsByClient[shift.clientId]).find(
     (one) => !one.placeId && !shift.placeId && shiftsOverlap(one, shift),
   );
-  const hasLeft =
-    locations.get(shift.locationId)?.archived ||
-    clients.get(shift.clientId)?.programIds.includes(shift.programId) === false;
 
   return [
     served.length > 0 && served.every(isAway) && { kind: 'clientAway', shift },
     other && { kind: 'clientBooked', shift, other },
-    hasLeft && { kind: 'serviceEnded', shift },
+    hasServiceEnded(shift, schedule) && { kind: 'serviceEnded', shift },
   ].filter(Boolean);
 }
 

@@ -30,10 +30,10 @@ const pattern = (more) => ({
   ...{ startDate: MONDAY, weekdays: [1], start: '09:00', end: '13:00' },
   ...more,
 });
-const scheduleOf = ({ users = [member('maria')], ...records }) =>
+const scheduleOf = ({ users = [member('maria')], programs = [], ...records }) =>
   indexSchedule(
     {
-      ...{ visits: [], holds: [], users: mapOf(users), ...records },
+      ...{ visits: [], holds: [], users: mapOf(users), programs: mapOf(programs), ...records },
       clients: mapOf(['eleanor', 'walter'].map((id) => ({ id, programIds: ['north'] }))),
       locations: mapOf(['eleanor', 'walter'].map((id) => ({ id: `${id}-room`, clientId: id, placeId: 'house' }))),
     },
@@ -117,6 +117,16 @@ describe('before a shift is saved', () => {
     ['inactive', { active: false }],
   ])('a worker can be %s', (kind, fields) => {
     expect(warningsOn({}, { users: [member('maria', fields)] })).toMatchObject([{ kind }]);
+  });
+
+  test.each([
+    ['a running program is not pointed out', {}, []],
+    ['an archived program is', { archived: true }, [{ kind: 'serviceEnded' }]],
+    ['so is a service that the program has dropped', { serviceCodes: ['S5130'] }, [{ kind: 'serviceEnded' }]],
+  ])('%s', (_, fields, warnings) => {
+    const programs = [{ id: 'north', serviceCodes: ['T1019'], ...fields }];
+
+    expect(warningsOn({ serviceCode: 'T1019' }, { programs })).toMatchObject(warnings);
   });
 
   test('a client who is away is pointed out, and a house once all are', () => {

@@ -17,7 +17,7 @@ import { useShifts } from './use-shifts.js';
 export function useScheduleOf(shifts, days) {
   const { agency } = useAccount();
   const today = useToday();
-  const { clients, locations } = useRoster();
+  const roster = useRoster();
   const users = useRecordsById('users');
   const holds = useRecords('holds', { current: true });
   const untilToday = days?.from <= today ? { from: days.from, to: days.to < today ? days.to : today } : null;
@@ -34,12 +34,11 @@ export function useScheduleOf(shifts, days) {
           holds: holds.records,
           replies: replies.records,
           users,
-          clients,
-          locations,
+          ...roster,
         },
         agency,
       ),
-    [shifts, visits.records, entries.records, holds.records, replies.records, users, clients, locations, agency],
+    [shifts, visits.records, entries.records, holds.records, replies.records, users, roster, agency],
   );
 
   return { schedule, visits: visits.records, ...jointState([holds, visits, entries, replies]) };

@@ -1,7 +1,9 @@
 import { useMemo } from 'react';
 
 import { addDays } from '#domain/calendar/days.js';
+import { CLOCK_IN_GRACE } from '#domain/shifts/no-clock-in.js';
 import { patternIdOf } from '#domain/shifts/shift-ids.js';
+import { visitsByShift } from '#domain/shifts/shift-visits.js';
 import { warningsOf } from '#domain/shifts/shift-warnings.js';
 import { coversDay } from '#domain/shifts/shifts.js';
 import { groupShifts } from '#domain/shifts/week.js';
@@ -14,13 +16,15 @@ import { useShiftWords } from './use-shift-words.js';
 
 /**
  * The week from the day `from`, as the `groups` of `groupShifts`. `search` keeps the groups with those words in their name, and
- * `clientId` or `workerId` one person's shifts. `statusOf(shift)` gives its `warnings`, and whether a change to it is `unsent`.
+ * `clientId` or `workerId` one person's shifts. `statusOf(shift)` gives its `warnings`, whether it `lacksClockIn`, and
+ * whether a change to it is `unsent`.
  */
 export function useWeek({ from, by, search, clientId, workerId }) {
   const to = addDays(from, 6);
   const now = useNow();
   const nameOf = useShiftWords()[by === 'worker' ? 'worker' : 'served'];
-  const { shifts, schedule, ...state } = useSchedule({ from, to });
+  const { shifts, visits, schedule, ...state } = useSchedule({ from, to });
+  const served = useMemo(() => visitsByShift(shifts, visits, schedule.locations), [shifts, visits, schedule]);
   const plans = useRecords('shiftPlans', { current: true }).records;
   const unsent = useMemo(() => plans.filter(({ sync }) => sync === 'pending'), [plans]);
   const all = useMemo(() => {
@@ -39,6 +43,7 @@ export function useWeek({ from, by, search, clientId, workerId }) {
     groups: search ? all.filter(({ name }) => hasWords(name, search)) : all,
     statusOf: (shift) => ({
       warnings: shift.endAt > now ? warningsOf(shift, schedule) : [],
+      lacksClockIn: state.complete && !state.loading && now >= shift.startAt + CLOCK_IN_GRACE && !served.has(shift.id),
       unsent: unsent.find((plan) => patternIdOf(plan) === shift.patternId && coversDay(plan, shift.day)),
     }),
   };

@@ -32,6 +32,7 @@ import { NumberField } from '#src/forms/number-field.jsx';
 import { TextField } from '#src/forms/text-field.jsx';
 import { useAppForm } from '#src/forms/use-app-form.js';
 import { useServices } from '#src/hooks/use-services.js';
+import { useShiftsLeft } from '#src/shifts/use-shifts-left.js';
 import { createRecord, editRecord } from '#src/store/record-thunks.js';
 
 export function LocationEditorScreen({ route: { params } }) {
@@ -52,6 +53,7 @@ function LocationForm({ clientId, original, title }) {
   const { cipher, clock } = useServices();
   const clientName = useClientName(clientId);
   const places = useOtherPlaces(original?.id);
+  const withShiftsLeft = useShiftsLeft('locationId', original?.id);
   const placeOf = ({ placeId }) => places.find(({ id }) => id === placeId);
   const stays = ({ placeId }) => Boolean(original) && placeId === placeIdOf(original);
   const form = useAppForm({
@@ -152,7 +154,7 @@ function LocationForm({ clientId, original, title }) {
         </>
       ) : null}
       {original ? (
-        <ArchiveButton entity="locations" record={original} warning={t('roster:location.archiving')} />
+        <ArchiveButton entity="locations" record={original} warning={withShiftsLeft(t('roster:location.archiving'))} />
       ) : null}
     </FormScreen>
   );

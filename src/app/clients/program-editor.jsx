@@ -20,6 +20,7 @@ import { ToggleField } from '#src/forms/toggle-field.jsx';
 import { useAppForm } from '#src/forms/use-app-form.js';
 import { useRecords } from '#src/hooks/use-records.js';
 import { useServices } from '#src/hooks/use-services.js';
+import { useShiftsLeft } from '#src/shifts/use-shifts-left.js';
 import { saveRecord } from '#src/store/record-thunks.js';
 
 const schemaFor = (original, programs) =>
@@ -51,6 +52,7 @@ function ProgramForm({ original, title }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { clock } = useServices();
+  const withShiftsLeft = useShiftsLeft('programId', original?.id);
   const form = useAppForm({
     draftKey: `program/${original?.id ?? 'new'}`,
     schema: schemaFor(original, useRecords('programs').records),
@@ -102,7 +104,9 @@ function ProgramForm({ original, title }) {
         name="asksForSignature"
       />
       {original ? <ServiceRuleRows programId={original.id} /> : null}
-      {original ? <ArchiveButton entity="programs" record={original} warning={t('roster:program.archiving')} /> : null}
+      {original ? (
+        <ArchiveButton entity="programs" record={original} warning={withShiftsLeft(t('roster:program.archiving'))} />
+      ) : null}
     </FormScreen>
   );
 }

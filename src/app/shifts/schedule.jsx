@@ -66,7 +66,7 @@ export function ScheduleScreen({ navigation, route }) {
         />
       );
 
-    const { warnings, unsent } = week.statusOf(item);
+    const { warnings, lacksClockIn, unsent } = week.statusOf(item);
 
     return (
       <PlannedShiftCard
@@ -75,7 +75,7 @@ export function ScheduleScreen({ navigation, route }) {
         shift={item}
         times={words.times(item)}
         unsent={unsent}
-        warnings={warnings.map(label)}
+        warnings={[...(lacksClockIn ? [t('shifts:noClockIn')] : []), ...warnings.map(label)]}
         onPress={() => navigation.navigate(routes.shift, { shiftId: item.id })}
       />
     );

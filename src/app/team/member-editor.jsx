@@ -22,6 +22,7 @@ import { useAppForm } from '#src/forms/use-app-form.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useAction } from '#src/hooks/use-action.js';
 import { useRecords } from '#src/hooks/use-records.js';
+import { useShiftsLeft } from '#src/shifts/use-shifts-left.js';
 import { updateMember } from '#src/team/team-thunks.js';
 import { useToast } from '#src/toast/use-toast.js';
 
@@ -62,6 +63,7 @@ function MemberForm({ member, onRemoved }) {
   const membership = membershipOf(member);
   const { save, remove } = ACTIONS[membership];
   const name = member.displayName;
+  const withShiftsLeft = useShiftsLeft('workerId', member.id);
 
   async function send(action, details) {
     await dispatch(updateMember({ id: member.id, action, ...details }));
@@ -71,7 +73,7 @@ function MemberForm({ member, onRemoved }) {
   const ask = (action, about = name) =>
     confirm({
       title: t(`team:question.${action}`, { name: about }),
-      message: t(`team:effect.${action}`),
+      message: action === 'deactivate' ? withShiftsLeft(t('team:effect.deactivate')) : t(`team:effect.${action}`),
       confirmLabel: t(`team:action.${action}`),
       danger: true,
     });

@@ -14,6 +14,7 @@ import { ValueRow } from '#src/components/value-row.jsx';
 import { useRecord } from '#src/hooks/use-record.js';
 import { routes } from '#src/navigation/routes.js';
 import { useFieldWords } from '#src/records/use-field-words.js';
+import { useShiftsLeft } from '#src/shifts/use-shifts-left.js';
 
 const SHOWN_FIELDS = ['phone', 'employeeNo', 'programIds', 'noGpsAllowed'];
 
@@ -22,6 +23,7 @@ export function TeamMemberScreen({ navigation, route: { params } }) {
   const { labels, describe } = useFieldWords();
   const result = useRecord('users', params);
   const member = result.record;
+  const withShiftsLeft = useShiftsLeft('workerId', member?.id);
   const edit = () => navigation.navigate(routes.memberEditor, params);
 
   if (!member) return <MissingRecord result={result} title={t('fields:entity.users')} />;
@@ -38,7 +40,7 @@ export function TeamMemberScreen({ navigation, route: { params } }) {
       {isDeactivated ? (
         <Notice
           action={{ title: t('team:action.reactivate'), onPress: edit }}
-          message={t('team:about.deactivated')}
+          message={withShiftsLeft(t('team:about.deactivated'))}
           title={t('team:membership.deactivated')}
         />
       ) : null}
