@@ -9,8 +9,9 @@ import union from 'lodash/union.js';
 
 import { MINUTE } from '../calendar/days.js';
 import { careOf, lengthOf } from '../groups/care.js';
-import { visitSpan } from '../visits/visit-span.js';
+import { presentSpan } from '../groups/client-visits.js';
 import { allModifiersOf, authorizationFor, partsOfCode, unitsLeftBefore } from './authorizations.js';
+import { billedOnce, inTimeOrder } from './billed-once.js';
 import { billedMinutes, unitRuleOf, unitsOfVisit } from './units.js';
 
 /**
@@ -44,15 +45,12 @@ import { billedMinutes, unitRuleOf, unitsOfVisit } from './units.js';
 
 const serviceKey = ({ clientId, day, serviceCode }) => [clientId, day, serviceCode].join('|');
 
-// An open visit has no segments yet, and `startAt` then stands for its beginning.
-const inTimeOrder = (care) => sortBy(care, ({ segments, startAt }) => segments[0]?.from ?? startAt, 'visitId');
-
 const minutesOf = ({ segments }) => billedMinutes(lengthOf(segments));
 
 /** The minutes of the client's earlier care for a ClientVisit's service and day, which matter where a day is rounded as one. */
 export function minutesBeforeVisit(visit, care, timezone) {
-  const own = { ...careOf(visit, { timezone }), startAt: visitSpan(visit).start };
-  const others = care.filter((one) => one.visitId !== own.visitId && serviceKey(one) === serviceKey(own));
+  const own = { ...careOf(visit, { timezone }), startAt: presentSpan(visit).start };
+  const others = billedOnce(care).filter((one) => one.visitId !== own.visitId && serviceKey(one) === serviceKey(own));
   const inOrder = inTimeOrder([own, ...others]);
 
   return sumBy(inOrder.slice(0, inOrder.indexOf(own)), minutesOf);
@@ -92,8 +90,8 @@ function linesOfService(care, { programs, authorizations }) {
   let minutesSoFar = 0;
 
   const shares = inTimeOrder(care).flatMap((one) => {
-    const { visitId, attendanceId = null, userId, programId, segments } = one;
-    const rule = unitRuleOf(programs[programId], serviceCode, segments[0].from);
+    const { visitId, attendanceId = null, userId, programId, segments, startAt } = one;
+    const rule = unitRuleOf(programs[programId], serviceCode, startAt);
     const [minutes, minutesBefore] = [minutesOf(one), minutesSoFar];
 
     minutesSoFar += minutes;
@@ -125,7 +123,8 @@ function linesOfService(care, { programs, authorizations }) {
 }
 
 /**
- * Turns care into what is billed for it. Pass all of a client's care on a day, since a day's visits may be rounded together.
+ * Turns care into what is billed for it. Pass all of a client's care on a day, since a day's visits may be rounded together,
+ * and that of the days before, since a visit that ran overnight keeps the minutes that it shares with the next one.
  *
  * @param {import('../groups/care.js').Care[]} care
  * @param {{ programs: Record<string, object>, authorizations: object[] }} setUp The programs are by id.
@@ -133,10 +132,7 @@ function linesOfService(care, { programs, authorizations }) {
  */
 export function billingLines(care, { programs, authorizations }) {
   const byClient = groupBy(authorizations, 'clientId');
-  const services = groupBy(
-    care.filter(({ segments }) => lengthOf(segments) > 0),
-    serviceKey,
-  );
+  const services = groupBy(billedOnce(care), serviceKey);
   const lines = Object.values(services).flatMap((own) =>
     linesOfService(own, { programs, authorizations: byClient[own[0].clientId] ?? [] }),
   );

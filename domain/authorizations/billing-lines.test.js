@@ -44,6 +44,44 @@ test('housemates from 9:00 to 12:00 and from 10:00 to 13:00 each have 4 units al
   expect(summary(linesOf(care))).toEqual(['x 4', 'x UN 8', 'y 4', 'y UN 8']);
 });
 
+test('a minute that two workers share is billed with the care that began first, whatever their order', () => {
+  const care = [
+    careOf('x', 'early', [[0, 60]]),
+    careOf('x', 'late', [[30, 120, 2]]),
+    careOf('x', 'inside', [[15, 100]]),
+    careOf('x', 'covered', [[45, 75]]),
+  ];
+  const parts = (some) => linesOf(some).flatMap((line) => line.parts.map(({ visitId, minutes }) => [visitId, minutes]));
+
+  expect(parts(care)).toEqual([
+    ['early', 60],
+    ['inside', 40],
+    ['late', 20],
+  ]);
+  expect(parts(care.toReversed())).toEqual(parts(care));
+});
+
+test.each([
+  [
+    'she was away from the first worker',
+    [
+      [0, 30],
+      [60, 90],
+    ],
+    {},
+    6,
+  ],
+  ['it is for another service', [[0, 90]], { serviceCode: 'T1019 U5' }, 10],
+  ['it is for another client', [[0, 90]], { clientId: 'y' }, 10],
+  ['the punches are only seconds apart', [[0, 15.5]], {}, 5],
+])('a second worker’s time is billed where %s', (name, spans, more, units) => {
+  const lines = linesOf([careOf('x', 'first', spans, more), careOf('x', 'second', [[15, 75]])], {
+    rounding: 'completed',
+  });
+
+  expect(lines.reduce((total, line) => total + line.units, 0)).toBe(units);
+});
+
 test('a modifier holds from its group size up to the next', () => {
   expect(
     summary(

@@ -37,6 +37,7 @@ function asAttended(visit, attendance) {
       ...pick(attendance, SERVICE_FIELDS),
       serviceCode: attendance.serviceCode ?? null,
       minutesBefore: attendance.minutesBefore,
+      billedElsewhere: attendance.billedElsewhere,
       // A location's label can be a name, such as "Eleanor's room".
       place: visit.place && { ...visit.place, label: attendance.placeLabel ?? null },
     }),

@@ -2,14 +2,22 @@ import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import union from 'lodash/union.js';
 
+import { withoutStretches } from '../authorizations/billed-once.js';
 import { billedMinutes, UNIT_MINUTES, unitsOfVisit, visitUnitRule } from '../authorizations/units.js';
 import { waiverOn } from '../clients/past-set-up.js';
 import { lengthOf, segmentsOf } from '../groups/care.js';
 import { isOfVisit, wasPresent } from '../groups/client-visits.js';
 import { isClockedIn, startDay } from '../visits/visit-span.js';
 
-/** The time that a ClientVisit's notes may bill. An open visit offers its length so far, unless it looks forgotten. */
-export const billableTime = (visit, now) => lengthOf(segmentsOf(visit, now));
+/**
+ * The time that a ClientVisit's notes may bill. An open visit offers its length so far, unless it looks forgotten. Under its own
+ * service, that leaves out what another visit bills.
+ */
+export const billableTime = (visit, now, code = visit.serviceCode) =>
+  lengthOf(withoutStretches(segmentsOf(visit, now), code === visit.serviceCode ? visit.billedElsewhere : null));
+
+/** The time that `billableTime` leaves out because another visit bills it. */
+export const timeLeftOut = (visit, now, code) => lengthOf(segmentsOf(visit, now)) - billableTime(visit, now, code);
 
 // The service codes that a visit's notes may bill. Where there are none, any code may be typed.
 export const billableCodes = (visit, program) => union([visit?.serviceCode], program?.serviceCodes).filter(Boolean);
@@ -25,7 +33,7 @@ export const unitsIn = (notes) => sumBy(notes.filter(isBilled), 'units');
  */
 export const visitUnits = (visit, program, now, code = visit.serviceCode) =>
   unitsOfVisit(
-    billedMinutes(billableTime(visit, now)),
+    billedMinutes(billableTime(visit, now, code)),
     visitUnitRule(visit, program, code),
     code === visit.serviceCode ? visit.minutesBefore : 0,
   );

@@ -135,6 +135,46 @@ describe("an authorization's used units", () => {
 describe("a waiver note's limit", () => {
   const write = (visit, units, more) => day.create('waiverNotes', { visitId: visit.id, units, ...more });
 
+  test('leaves out what a night shift that arrives late has billed, until that is corrected', async () => {
+    const visit = await work('08:00', '09:00');
+
+    await write(visit, 4, SERVICE);
+
+    const inAt = day.at('22:00', -1);
+    const fields = { ...SERVICE, inAt, createdAt: inAt, day: addDays(day.day, -1), ...clockOut(day.at('08:30')) };
+    const night = await day.create('visits', fields, day.dana);
+
+    expect(await day.openFlags()).toEqual(['overUnits']);
+
+    const authorization = await authorize();
+
+    expect(await usedOf(authorization)).toEqual({ [night.day]: 42, [day.day]: 2 });
+    await day.correct(night, inAt, '08:00');
+    expect(await usedOf(authorization)).toEqual({ [night.day]: 40, [day.day]: 4 });
+    expect(await day.openFlags()).not.toContain('overUnits');
+  });
+
+  test('is known during the visit for a resident whom two workers tick, and follows an untick', async () => {
+    const tick = ({ id }, phone) =>
+      day.create(
+        'attendances',
+        { ...day.world.sample('attendances', 'walter'), ...SERVICE, day: day.day, visitId: id },
+        phone,
+      );
+    const outgoing = await tick(await colleagueWorks('06:00', '08:30'), day.dana);
+    const visit = await day.create('visits', { ...SERVICE, inAt: day.at('08:00'), createdAt: day.at('08:00') });
+    const incoming = await tick(visit);
+    const billedElsewhere = async () => (await day.world.get('attendances', incoming.id)).billedElsewhere;
+
+    expect(await billedElsewhere()).toEqual([{ from: day.at('08:00'), to: day.at('08:30') }]);
+    await day.end(visit, '09:00');
+    await write(visit, 4, { ...SERVICE, clientId: 'walter', attendanceId: incoming.id });
+    expect(await day.openFlags()).toEqual(['overUnits']);
+    await day.supervise('attendances', outgoing, { stays: [] });
+    expect(await billedElsewhere()).toBeNull();
+    expect(await day.openFlags()).toEqual([]);
+  });
+
   test("is the visit's share of its day, also when a colleague's earlier visit arrives late", async () => {
     await setRule({ roundedPer: 'day' });
 

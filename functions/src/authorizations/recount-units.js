@@ -4,12 +4,14 @@ import uniq from 'lodash/uniq.js';
 import uniqBy from 'lodash/uniqBy.js';
 
 import { coversDay, haveDayInCommon } from '../../../domain/authorizations/authorizations.js';
+import { timeBilledElsewhere } from '../../../domain/authorizations/billed-once.js';
 import { billingLines, minutesBeforeVisit, unitsByDay } from '../../../domain/authorizations/billing-lines.js';
 import { isRoundedByDay } from '../../../domain/authorizations/units.js';
 import { daysBetween, monthOf } from '../../../domain/calendar/days.js';
 import { careGiven, careOf } from '../../../domain/groups/care.js';
 import { clientVisits } from '../../../domain/groups/client-visits.js';
 import { MOST_IN_VALUES } from '../../../domain/records/query.js';
+import { changedFields } from '../../../domain/records/revisions.js';
 import { visitDaysFor } from '../../../domain/visits/visit-span.js';
 import { findClientRecordsByDay } from '../clients/client-records.js';
 import { findAttendances } from '../groups/client-visits.js';
@@ -43,14 +45,14 @@ async function readVisits(unit, { clientId, ...period }) {
   return { visits, attendances: (await Promise.all(visits.map(({ id }) => findAttendances(unit, id)))).flat() };
 }
 
-// Where a day is rounded as one, a visit's units depend on colleagues' visits, which its worker cannot read. So the record that
-// names the client, a visit or an attendance, keeps their minutes.
-async function keepMinutesBefore(unit, { id, clientId, attendanceId }, minutesBefore, annotate) {
+// A visit's units depend on colleagues' visits, which its worker cannot read. So the record that names the client, a visit or an
+// attendance, keeps these `fields` about them.
+async function keepOnRecord(unit, { id, clientId, attendanceId }, fields, annotate) {
   const visit = await unit.get('visits', id);
   const [entity, record] =
     visit.clientId === clientId ? ['visits', visit] : ['attendances', await unit.get('attendances', attendanceId)];
 
-  await annotate(unit, entity, record, { minutesBefore });
+  await annotate(unit, entity, record, fields);
   await reflagNotes(unit, id, annotate);
 }
 
@@ -64,10 +66,10 @@ export async function recountUnits(unit, wanted, annotate) {
   const isInPeriod = (day) => day >= from && day <= to;
   const isWanted = (care) => care.clientId === clientId && isInPeriod(care.day);
   const [authorizations, records] = await Promise.all([findAuthorizations(unit, wanted), readVisits(unit, wanted)]);
-  const care = careGiven(records, { timezone }).filter(isWanted);
+  const care = careGiven(records, { timezone }).filter((one) => one.clientId === clientId);
   const programIds = uniq(care.map(({ programId }) => programId));
   const programs = keyBy(await Promise.all(programIds.map((id) => unit.get('programs', id))), 'id');
-  const lines = billingLines(care, { programs, authorizations });
+  const lines = billingLines(care, { programs, authorizations }).filter(isWanted);
 
   for (const authorization of authorizations) {
     const kept = pickBy(authorization.usedByDay, (units, day) => !isInPeriod(day) && coversDay(authorization, day));
@@ -78,10 +80,16 @@ export async function recountUnits(unit, wanted, annotate) {
   }
 
   for (const visit of clientVisits(records.visits, records.attendances)) {
-    if (!isRoundedByDay(visit, programs[visit.programId]) || !isWanted(careOf(visit, { timezone }))) continue;
+    if (!isWanted(careOf(visit, { timezone }))) continue;
 
-    const minutesBefore = minutesBeforeVisit(visit, care, timezone);
+    const elsewhere = timeBilledElsewhere(visit, care);
+    const fields = {
+      billedElsewhere: elsewhere.length > 0 ? elsewhere : null,
+      ...(isRoundedByDay(visit, programs[visit.programId]) && {
+        minutesBefore: minutesBeforeVisit(visit, care, timezone),
+      }),
+    };
 
-    if (minutesBefore !== visit.minutesBefore) await keepMinutesBefore(unit, visit, minutesBefore, annotate);
+    if (changedFields(visit, fields).length > 0) await keepOnRecord(unit, visit, fields, annotate);
   }
 }

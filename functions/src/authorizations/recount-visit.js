@@ -3,23 +3,52 @@ import max from 'lodash/max.js';
 import min from 'lodash/min.js';
 
 import { isRoundedByDay } from '../../../domain/authorizations/units.js';
+import { dayOf } from '../../../domain/calendar/days.js';
 import { careOf } from '../../../domain/groups/care.js';
 import { clientVisits } from '../../../domain/groups/client-visits.js';
+import { isClockedIn, visitDaysFor, visitLength, visitSpan } from '../../../domain/visits/visit-span.js';
+import { findClientRecordsByDay } from '../clients/client-records.js';
 import { findAttendances } from '../groups/client-visits.js';
 import { findAuthorizations, recountUnits } from './recount-units.js';
 
-// `versions` are the ClientVisits of one visit before and after a change. A client with no authorization, whose visits are
-// rounded one by one, has nothing to count.
+const endOf = (visit) => visitSpan(visit).start + visitLength(visit);
+
+function shareTime(...visits) {
+  const ends = visits.map((visit) => (isClockedIn(visit) ? Infinity : endOf(visit)));
+
+  return max(visits.map((visit) => visitSpan(visit).start)) < min(ends);
+}
+
+// Whether the client had another visit during one of these ClientVisits. To save reads, a lone clock-in waits for its clock-out.
+async function meetsAnotherVisit(unit, versions, { clientId, ...period }) {
+  const billed = versions.filter((visit) => visit.serviceCode && (visit.stays || !isClockedIn(visit)));
+
+  if (billed.length === 0) return false;
+
+  const summaries = await findClientRecordsByDay(unit, 'visitSummaries', { clientId, ...visitDaysFor(period) });
+
+  return summaries.some((other) =>
+    billed.some((visit) => visit.id !== (other.visitId ?? other.id) && shareTime(visit, other)),
+  );
+}
+
+// `versions` are the ClientVisits of one visit before and after a change. The count goes on to the day of their end, since a visit
+// that begins before it loses the time that they share. A client with no authorization, whose visits are rounded one by one and
+// do not overlap, has nothing to count.
 async function recountClients(unit, versions, annotate) {
   for (const [clientId, own] of Object.entries(groupBy(versions, 'clientId'))) {
-    const days = own.map((visit) => careOf(visit, unit.agency).day);
+    const days = own.flatMap((visit) => [careOf(visit, unit.agency).day, dayOf(endOf(visit), unit.agency.timezone)]);
     const wanted = { clientId, from: min(days), to: max(days) };
     const [authorizations, ...programs] = await Promise.all([
       findAuthorizations(unit, wanted),
       ...own.map(({ programId }) => unit.get('programs', programId)),
     ]);
 
-    if (authorizations.length > 0 || own.some((visit, index) => isRoundedByDay(visit, programs[index])))
+    if (
+      authorizations.length > 0 ||
+      own.some((visit, index) => isRoundedByDay(visit, programs[index])) ||
+      (await meetsAnotherVisit(unit, own, wanted))
+    )
       await recountUnits(unit, wanted, annotate);
   }
 }
