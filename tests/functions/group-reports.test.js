@@ -82,3 +82,28 @@ test('each resident’s record transfer has an Encounter of her own', async () =
   expect(find(rosas, 'DocumentReference').resource.context.encounter).toEqual([{ reference: encounter.fullUrl }]);
   expect(rosas.bytes.toString()).not.toMatch(/Eleanor|Vance|Samuel/);
 });
+
+test('a resident whom a second worker ticks has the shared time once, and her reports say so', async ({ skip }) => {
+  const { rosa, walter } = residents;
+  const [inAt, outAt] = ['12:30', '14:00'].map((time) => agency.time(time, -3));
+  const made = { author: await agency.addMember({ displayName: 'James Okoro' }), at: outAt };
+  const visit = await agency.add('visits', { clientId: walter.id, inAt, outAt, serviceCode: 'T1019' }, made);
+
+  await agency.add('attendances', { clientId: rosa.id, visitId: visit.id }, made);
+
+  const billed = async (resident) =>
+    csvRows((await report('visitVerification', resident)).bytes).map((row) => [
+      row.Minutes,
+      row['Minutes billed with another visit'],
+      row['Units allowed'],
+    ]);
+
+  expect(await billed(rosa)).toEqual([
+    ['180', '', '12'],
+    ['90', '30', '4'],
+  ]);
+  expect(await billed(walter)).toEqual([['90', '', '6']]);
+  expect(wordsIn((await report('auditPacket', rosa)).bytes, skip)).toMatch(
+    /30 min of this time is billed with another/,
+  );
+});

@@ -9,6 +9,7 @@ import { fullName } from '#domain/clients/clients.js';
 import { visitIdOf, waitingRequests } from '#domain/visits/requested-time.js';
 import { CHOICE_FIELDS, completeChoice } from '#domain/visits/visit-choice.js';
 import { isClockedIn } from '#domain/visits/visit-span.js';
+import { HousematesLaterNotice } from '#src/components/groups/housemates-later-notice.jsx';
 import { SharedReasonNotice } from '#src/components/groups/shared-reason-notice.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Notice } from '#src/components/notice.jsx';
@@ -112,10 +113,12 @@ function RequestForm({ visit, earlier, known }) {
 
 function ChoiceFields({ control, roster }) {
   const { value, change, frame } = useField({ control, name: 'choice' });
+  const completed = completeChoice(value, roster);
 
   return (
     <Column ref={frame.ref} collapsable={false} gap="lg">
-      <VisitPicker {...completeChoice(value, roster)} showErrors={Boolean(frame.error)} onChange={change} />
+      <VisitPicker {...completed} showErrors={Boolean(frame.error)} onChange={change} />
+      <HousematesLaterNotice choice={completed.choice} roster={roster} />
     </Column>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { lengthOf, segmentsOf } from '#domain/groups/care.js';
 import { wasPresent } from '#domain/groups/client-visits.js';
 import { isClockedIn } from '#domain/visits/visit-span.js';
+import { timeLeftOut } from '#domain/waiver/waiver-units.js';
 import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { Section } from '#src/components/layout/section.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
@@ -29,6 +30,17 @@ export function VisitGroup({ visit }) {
     onPress: () => navigation.navigate(routes.group, { id: visit.id, day: visit.day }),
   };
 
+  function detailOf(one) {
+    const leftOut = timeLeftOut(one);
+
+    return [
+      presenceLabel(t, words, one),
+      leftOut > 0 && t('groups:billedElsewhere', { length: format.duration(leftOut) }),
+    ]
+      .filter(Boolean)
+      .join('\n');
+  }
+
   if (loading || (!isGroup && records.length < 2)) return null;
 
   return (
@@ -41,7 +53,7 @@ export function VisitGroup({ visit }) {
         {members.map((one) => (
           <ListRow
             key={one.clientId}
-            detail={presenceLabel(t, words, one)}
+            detail={detailOf(one)}
             title={one.clientName}
             value={hasLength ? format.duration(lengthOf(segmentsOf(one))) : null}
           />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MINUTE } from '#domain/calendar/days.js';
 import { serviceOption } from '#domain/clients/service-names.js';
 import { isClockedIn, isOpenTooLong, lacksEnd, needsTimes, startDay, visitSpan } from '#domain/visits/visit-span.js';
-import { billableTime, isOutsideWaiver } from '#domain/waiver/waiver-units.js';
+import { billableTime, isOutsideWaiver, timeLeftOut } from '#domain/waiver/waiver-units.js';
 import { Notice } from '#src/components/notice.jsx';
 import { NumberField } from '#src/forms/number-field.jsx';
 import { SelectField } from '#src/forms/select-field.jsx';
@@ -25,7 +25,8 @@ export function BillingFields({ form, visits, clientId, visitIsFixed, onVisitCha
   const dayFor = (visit) => startDay(visit, timezone);
   const { control } = form;
   const { record: client } = useRecord('clients', { id: clientId });
-  const terms = visits.termsOf(...useWatch({ control, name: ['visitId', 'serviceCode'] }));
+  const [chosenId, chosenCode] = useWatch({ control, name: ['visitId', 'serviceCode'] });
+  const terms = visits.termsOf(chosenId, chosenCode);
   const now = useNow(every(MINUTE, terms ? visitSpan(terms.visit).start : 0));
   const codes = serviceCodesOf(terms).map((code) => serviceOption(terms.program, code));
   const code = { control, name: 'serviceCode', label: t('fields:name.serviceCode') };
@@ -48,7 +49,8 @@ export function BillingFields({ form, visits, clientId, visitIsFixed, onVisitCha
     if (isOpenTooLong(visit, now)) return t('waiver:form.leftOpen');
     if (most === null) return t('versions:unknown.units');
 
-    const length = format.duration(billableTime(visit, now));
+    const length = format.duration(billableTime(visit, now, chosenCode || undefined));
+    const leftOut = timeLeftOut(visit, now, chosenCode || undefined);
     const allows = t(isClockedIn(visit) ? 'waiver:form.allowsSoFar' : 'waiver:form.allows', {
       length,
       units: t('waiver:units', { count: most }),
@@ -56,6 +58,7 @@ export function BillingFields({ form, visits, clientId, visitIsFixed, onVisitCha
 
     return [
       allows,
+      leftOut > 0 && t('groups:billedElsewhere', { length: format.duration(leftOut) }),
       rule.unitLength !== 'quarterHour' && t(`authorizations:note.${rule.unitLength}`),
       rule.per === 'day' && t('authorizations:note.byDay'),
       used > 0 && t('waiver:form.used', { used }),
