@@ -1,8 +1,10 @@
 import { expect, test } from 'vitest';
 
 import { HOUR } from '#domain/calendar/days.js';
+import { withStop } from '#domain/orders/order-versions.js';
 import { groupHome } from '#tests/support/groups.js';
-import { eveningZone } from '#tests/support/medications.js';
+import { eveningZone, onSlot } from '#tests/support/medications.js';
+import { NITROGLYCERIN_PATCH } from '#tests/support/reading-orders.js';
 import { csvRows, exportAs, wordsIn } from '#tests/support/reports.js';
 import { addTask, tick } from '#tests/support/tasks.js';
 import { expectStored, phoneOf } from '#tests/support/visits.js';
@@ -85,4 +87,67 @@ test('a night with four residents, of whom one leaves early, is paid once and bi
 
   expect(packet).toMatch(/6 h 0 min · group of 4.*Tasks done Grooming.*Slept well\./);
   expect(packet).not.toMatch(/Eleanor|Samuel|Walter/);
+});
+
+test('after a change of shift, a housemate is remembered, cared for and billed once', async () => {
+  const { agency, maria, residents } = await groupHome({ timezone: eveningZone() });
+  const { eleanor, rosa, walter } = residents;
+  const james = await agency.addMember({ displayName: 'James Okoro' });
+  const at = (time) => agency.time(time);
+  const byJames = { author: james, at: at('09:30') };
+  const night = await agency.add(
+    'visits',
+    { clientId: walter.id, serviceCode: 'T1019', inAt: at('01:00'), outAt: at('09:30') },
+    byJames,
+  );
+  const schedule = { times: ['10:00'], startDate: agency.day(-1), removeAfterHours: 24 };
+  const patch = await agency.add('medOrders', { ...NITROGLYCERIN_PATCH, clientId: rosa.id, ...schedule });
+  const applied = { ...onSlot(agency, patch, '10:00', -1), site: 'leftChest' };
+
+  await agency.add('medAdmins', applied, { author: james, at: applied.givenAt });
+  await agency.edit('medOrders', patch, { versions: withStop(patch, agency.time('12:00', -1)) }, { reason: 'Stopped' });
+  for (const { id } of [eleanor, rosa]) await agency.add('attendances', { clientId: id, visitId: night.id }, byJames);
+  await agency.add(
+    'visits',
+    { clientId: eleanor.id, serviceCode: 'T1019', status: 'open' },
+    { author: maria, at: at('09:00') },
+  );
+
+  const phone = await phoneOf(maria, { now: at('11:00') });
+
+  await phone.tap('Clock', 'tab');
+  await phone.sees('Who else was here');
+  await phone.tap('Clock out');
+  await phone.sees('• Who else was here');
+  await phone.tap('Stay clocked in');
+  await phone.tap('Who else was here');
+  await phone.tap('Rosa Ibarra', 'checkbox');
+  await phone.tap(/^Since I clocked in/);
+  await phone.tap('Done');
+  await phone.seesNo('Who else was here');
+  await phone.sees('Rosa Ibarra: Remove patch: Nitroglycerin');
+
+  await phone.tap('Rosa Ibarra: Waiver note for this visit');
+  await phone.sees(/so far allows [67] units\. 30 min is billed with another visit/);
+  await phone.check('group-note-shared');
+  await phone.tap('Back');
+  await phone.tap('I arrived earlier');
+  await phone.sees("The reason prints in each resident's records");
+  await phone.tap('Back');
+
+  await phone.tap('Home', 'tab');
+  await phone.tap('Emergency');
+  await phone.tap('Rosa', 'radio');
+  await phone.check('group-emergency');
+  await phone.tap('Fall');
+  await phone.tap('Save');
+  await expectStored(agency, 'seriousEvents').toMatchObject([{ clientId: rosa.id }]);
+  await phone.tap('Back');
+
+  await phone.tap('Clock', 'tab');
+  await phone.tap('Time history');
+  await phone.choose('Client', 'Rosa Ibarra');
+  await phone.sees('Eleanor Vance, Rosa Ibarra');
+  await phone.choose('Client', 'Walter Brandt');
+  await phone.sees('No visits in this period');
 });

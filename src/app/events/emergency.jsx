@@ -6,6 +6,7 @@ import { useClientName } from '#src/clients/use-client-name.js';
 import { SafetyChips } from '#src/components/about/safety-chips.jsx';
 import { Button } from '#src/components/button.jsx';
 import { EmergencyCalls } from '#src/components/events/emergency-calls.jsx';
+import { HousemateSwitch } from '#src/components/groups/housemate-switch.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
@@ -31,6 +32,7 @@ export function EmergencyScreen({ navigation, route }) {
   return (
     <Screen actions={[earlier]} subtitle={useClientName(clientId)} title={t('events:emergency')}>
       <EmergencyCalls onTold={(entry) => setTold((entries) => [...entries, entry])} />
+      <HousemateSwitch clientId={clientId} onChange={(id) => navigation.setParams({ clientId: id })} />
       <Row wrap>
         {client ? <SafetyChips client={client} /> : null}
         <Button
