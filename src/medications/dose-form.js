@@ -2,7 +2,6 @@ import omit from 'lodash/omit.js';
 import { z } from 'zod';
 
 import { dayOf } from '#domain/calendar/days.js';
-import { FRESH_FOR } from '#domain/medications/dose-readings.js';
 import { SITES } from '#domain/medications/sites.js';
 import { DOSE_WINDOW } from '#domain/medications/slot-status.js';
 import { amount, instant, longText, shortText, wholeBetween } from '#domain/records/fields.js';
@@ -47,21 +46,16 @@ export function fieldsFrom({ timing, changeReason, ...values }, now) {
  * The values to restore from a new entry's draft. `occasion` is { openedAt, orderedFrom }: when the form opened and
  * which version of the order it showed. The draft has the same two from its own form. An amount typed for another
  * version is dropped, and an old draft's time is asked for again. An old as-needed draft may be about another dose, so
- * it also loses its dosage, status, site and pain score. A reading that is no longer fresh must not decide a dose that is
- * given now, so it goes, and so does the amount that it gave.
+ * it also loses its dosage, status, site, pain score and readings.
  */
 export function restoredDose(draft, occasion, asNeeded) {
-  const age = Math.abs(occasion.openedAt - draft.openedAt);
-  const old = age > DOSE_WINDOW;
+  const old = Math.abs(occasion.openedAt - draft.openedAt) > DOSE_WINDOW;
   const otherDose = old && asNeeded;
   const asksTime = otherDose || (old && !namesTime(draft));
-  const isStale = otherDose || (age > FRESH_FOR && !namesTime(draft));
-  const losesReading = isStale && READING_FIELDS.some((field) => field in draft);
   const kept = omit(draft, [
     ...Object.keys(occasion),
-    ...(otherDose || losesReading || draft.orderedFrom !== occasion.orderedFrom ? DOSAGE : []),
-    ...(otherDose ? ['status', 'givenAt', 'site', 'painScale'] : []),
-    ...(losesReading ? READING_FIELDS : []),
+    ...(otherDose || draft.orderedFrom !== occasion.orderedFrom ? DOSAGE : []),
+    ...(otherDose ? ['status', 'givenAt', 'site', 'painScale', ...READING_FIELDS] : []),
   ]);
 
   return asksTime ? { ...kept, timing: null } : kept;

@@ -1,7 +1,7 @@
 import mapValues from 'lodash/mapValues.js';
 import { z } from 'zod';
 
-import { sameValues } from '#domain/medications/dose-readings.js';
+import { FRESH_FOR, sameValues } from '#domain/medications/dose-readings.js';
 import { RULE_REASONS } from '#domain/medications/schemas.js';
 import { wasGiven } from '#domain/medications/slot-status.js';
 import { readingTypesOf, rulingOn } from '#domain/orders/reading-rules.js';
@@ -11,7 +11,18 @@ import { readingFromForm, readingShape } from '#src/readings/reading-form.js';
 
 // The part of the dose form that asks for an order's readings.
 
-export const READING_DEFAULTS = { ...mapValues(MEASURES, () => null), cannotMeasure: false, givesAnyway: false };
+// `typedAt` and `expired` are set by useReadingExpiry.
+export const READING_DEFAULTS = {
+  ...mapValues(MEASURES, () => null),
+  cannotMeasure: false,
+  givesAnyway: false,
+  typedAt: null,
+  expired: null,
+};
+
+/** Whether the form's readings are too old to decide its dose. They never are for a dose that was given earlier. */
+export const hasExpired = ({ typedAt, timing }, now) =>
+  typedAt != null && timing !== 'earlier' && Math.abs(now - typedAt) > FRESH_FOR;
 
 const parse = (type, values) => z.object(readingShape(type)).safeParse(values, { error: defaultMessage });
 

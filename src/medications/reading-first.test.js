@@ -1,8 +1,9 @@
 import { expect, test } from 'vitest';
 
+import { MINUTE } from '#domain/calendar/days.js';
 import { LISPRO } from '#tests/support/reading-orders.js';
 
-import { explainsSlot, readingCallsNurse, readingIssues, readingStep } from './reading-first.js';
+import { explainsSlot, hasExpired, readingCallsNurse, readingIssues, readingStep } from './reading-first.js';
 
 const tooHigh = {
   entries: [],
@@ -56,4 +57,14 @@ test.for([
   [12_345, 'validation:outOfRange'],
 ])('a blood sugar of %s gets the message %s', ([glucose, message]) => {
   expect(readingIssues(readingStep(LISPRO, { glucose }), { glucose })).toMatchObject([{ message }]);
+});
+
+test.for([
+  [30, 'now', false],
+  [31, 'now', true],
+  [31, null, true],
+  [-31, 'now', true],
+  [600, 'earlier', false],
+])('a reading typed %i minutes ago, for a dose whose timing is %s, has expired: %s', ([minutes, timing, expected]) => {
+  expect(hasExpired({ typedAt: 0, timing }, minutes * MINUTE)).toBe(expected);
 });

@@ -17,6 +17,7 @@ import { doseFormSchema, fieldsFrom, restoredDose, valuesFrom } from './dose-for
 import { explainsSlot, readingStep } from './reading-first.js';
 import { useDosageForTime } from './use-dosage-for-time.js';
 import { useFollowRuling } from './use-follow-ruling.js';
+import { useReadingExpiry } from './use-reading-expiry.js';
 import { useSaveDose } from './use-save-dose.js';
 
 /** The form that records a dose on `slot`, or as needed without one, or that edits `original`. */
@@ -117,6 +118,7 @@ export function useDoseForm({ context, slot, original, prnReason }) {
   const entry = entryOf(values, now);
   const version = withScaleAmount(versionOf(entry), entry.readingsTaken);
   const step = stepOf(values, now);
+  const expired = useReadingExpiry(form, values, step, now);
 
   useDosageForTime(form, { version, chosenTime: original ? null : `${values.timing} ${values.givenAt}` });
   useFollowRuling(form, version, step);
@@ -124,6 +126,7 @@ export function useDoseForm({ context, slot, original, prnReason }) {
   return {
     context,
     step,
+    expired,
     explainsSlot: explainsSlot(slot, step),
     explain: () =>
       saving.explain(form, step.typed, Math.min(timeOf(values, clock.now()), clock.now()), values.notes || null),

@@ -80,7 +80,7 @@ test('a sliding scale has no gap, and its rows give nothing, an amount and a cal
   await office.sees('This leaves a gap');
   await office.check('scale-editor');
 
-  const phone = await onRound(maria, { now: agency.time('08:00') });
+  const phone = await onRound(maria, { now: agency.time('07:20') });
 
   async function measure(time, label, glucose) {
     await phone.setClock(agency.time(time));
@@ -88,7 +88,14 @@ test('a sliding scale has no gap, and its rows give nothing, an amount and a cal
     await phone.fill('Blood sugar', glucose);
   }
 
-  await measure('08:00', '8:00 AM', '150');
+  await measure('07:20', '8:00 AM', '250');
+  await phone.sees('Give 4 units');
+  await phone.setClock(agency.time('08:00'));
+  await phone.sees('Your reading from 7:20 AM is too old');
+  await phone.seesNo('Give 4 units');
+  expect(await phone.page.getByLabel('Blood sugar', { exact: true }).inputValue()).toBe('');
+  await phone.check('scale-expired');
+  await phone.fill('Blood sugar', '150');
   await phone.sees('No dose is needed');
   await phone.tap('Record as not needed');
   await phone.sees('Not needed · Blood sugar: 150 mg/dL');

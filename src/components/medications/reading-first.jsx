@@ -5,13 +5,14 @@ import { measuresOf } from '#domain/readings/reading-types.js';
 import { Button } from '#src/components/button.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Section } from '#src/components/layout/section.jsx';
+import { Notice } from '#src/components/notice.jsx';
 import { ReadingFields } from '#src/components/readings/reading-fields.jsx';
 import { Text } from '#src/components/text.jsx';
 import { isBlank } from '#src/forms/schema.js';
 import { ToggleField } from '#src/forms/toggle-field.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { holdWords } from '#src/orders/rule-words.js';
-import { valueLabel } from '#src/readings/reading-words.js';
+import { readingLabel, valueLabel } from '#src/readings/reading-words.js';
 
 import { ConcernList } from './concern-list.jsx';
 import { RulingNotice } from './ruling-notice.jsx';
@@ -20,7 +21,11 @@ import { RulingNotice } from './ruling-notice.jsx';
  * Asks for the readings that an order needs, and says what the order makes of them. `dose` is from `useDoseForm`, and `warnings`
  * are the concerns at the top of the form.
  */
-export function ReadingFirst({ dose: { form, values, version, step, concerns, freshReading }, warnings, client }) {
+export function ReadingFirst({
+  dose: { form, values, version, step, expired, concerns, freshReading },
+  warnings,
+  client,
+}) {
   const { t } = useTranslation();
   const format = useFormat();
   const { types, typed, ruling } = step;
@@ -50,6 +55,17 @@ export function ReadingFirst({ dose: { form, values, version, step, concerns, fr
 
   return (
     <Section gap="md" title={t('dosing:reading.title')}>
+      {expired ? (
+        <Notice
+          announce
+          message={t('dosing:reading.expired.message', {
+            readings: expired.readings.map((reading) => readingLabel(t, reading)).join(', '),
+            time: format.time(expired.at),
+          })}
+          title={t('dosing:reading.expired.title')}
+          tone="warning"
+        />
+      ) : null}
       {types.map((type) => (
         <Column key={type} gap="md">
           <ReadingFields client={client} control={form.control} readingType={type} />

@@ -1,3 +1,4 @@
+import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 
 import { differenceRepeatedBy, resultOf } from '#domain/supplies/count-results.js';
@@ -16,6 +17,7 @@ import { confirmedLabel, differenceLabel, witnessLabel } from '#src/supplies/sup
 
 /** One line of a supply's ledger. Without `showsBalance`, a count shows neither its figure nor how it came out. */
 export function LedgerCard({ line, supply: { order, counts, entries }, showsBalance }) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
   const open = useOpenRecord();
@@ -46,7 +48,7 @@ export function LedgerCard({ line, supply: { order, counts, entries }, showsBala
       onPress={() => open(type === 'dose' ? 'medAdmins' : 'supplyEntries', record)}
     >
       <Row between wrap>
-        <Text tabular variant="strong">
+        <Text tabular style={styles.title} variant="strong">
           {title}
         </Text>
         {status ? <Chip label={status} tone={result?.difference ? 'danger' : 'neutral'} /> : null}
@@ -57,3 +59,5 @@ export function LedgerCard({ line, supply: { order, counts, entries }, showsBala
     </Card>
   );
 }
+
+const useStyles = makeStyles(() => ({ title: { flexShrink: 1 } }));
