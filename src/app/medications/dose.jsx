@@ -17,6 +17,7 @@ import { OmissionNotices } from '#src/components/medications/omission-notices.js
 import { PatchNotice } from '#src/components/medications/patch-notice.jsx';
 import { ReadingsTaken } from '#src/components/medications/readings-taken.jsx';
 import { VoidButton } from '#src/components/medications/void-button.jsx';
+import { WhatWasOrdered } from '#src/components/medications/what-was-ordered.jsx';
 import { WithDose } from '#src/components/medications/with-dose.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { ChangeHistory } from '#src/components/records/change-history.jsx';
@@ -81,6 +82,7 @@ function Dose({ entry, context }) {
       <EntryCard asHeading entry={entry} today={today} />
       <FlagList compact={urgent} flags={flags.filter((flag) => flag !== 'refusedDose')} />
       {urgent ? <OnCallNotice flags={flags} record={unsent ?? entry} /> : null}
+      {flags.includes('doseDiffers') ? <WhatWasOrdered entry={entry} order={context.order} /> : null}
       <RecordStanding record={entry} />
       <ReadingsTaken record={entry} />
       <PatchNotice entry={entry} order={context.order} today={today} />
