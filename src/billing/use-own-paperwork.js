@@ -12,6 +12,7 @@ import { useAccount } from '#src/hooks/use-account.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
 import { jointState, useRecords } from '#src/hooks/use-records.js';
 import { useToday } from '#src/hooks/use-today.js';
+import { useJustEndedVisit } from '#src/signatures/use-just-ended-visit.js';
 
 /**
  * The notes and signatures that a caregiver's visits lack, oldest first, as [{ id, problem, finding }]. It works offline, over
@@ -25,6 +26,8 @@ export function useOwnPaperwork() {
   const attendances = useRecords('attendances', period);
   const notes = useRecords('waiverNotes', period);
   const signatures = useRecords('signatures', { userId: user.id, ...period });
+  // Home has a card of its own for signing this one.
+  const justEndedId = useJustEndedVisit()?.id;
   const [clients, programs] = [useRecordsById('clients'), useRecordsById('programs')];
 
   return useMemo(() => {
@@ -43,13 +46,15 @@ export function useOwnPaperwork() {
 
       if (day < agency.billing.from || !user.clientIds.includes(clientId)) return [];
 
-      return unsettledProblems(visit, paperworkProblems(visit, about, agency)).map((problem) => ({
-        id: [visitId, clientId, problem].join(),
-        problem,
-        finding: { visitId, visitDay, clientId, clientName, day },
-      }));
+      return unsettledProblems(visit, paperworkProblems(visit, about, agency))
+        .filter((problem) => problem !== 'noSignature' || visitId !== justEndedId)
+        .map((problem) => ({
+          id: [visitId, clientId, problem].join(),
+          problem,
+          finding: { visitId, visitDay, clientId, clientName, day },
+        }));
     });
 
     return sortBy(rows, 'finding.day', 'id');
-  }, [visits, attendances, notes, signatures, clients, programs, agency, user]);
+  }, [visits, attendances, notes, signatures, clients, programs, agency, user, justEndedId]);
 }

@@ -50,9 +50,10 @@ export async function catchUp(context, { afresh = false } = {}) {
   const state = await readState(context);
   const since = Math.max(0, state.readAt - OVERLAP);
   const setUp = await findSetUpChanges(context, since);
+  // A check that ended since the state was read may have taken in a new authorization.
   const authorizedCodes = setUp.some(({ entity }) => entity === 'authorizations')
     ? await readAuthorizedCodes(context)
-    : state.authorizedCodes;
+    : (await readState(context)).authorizedCodes;
   const tomorrow = addDays(dayOf(readAt, agency.timezone), 1);
   const rechecks = await Promise.all(
     sameValue(state.settings, billing)
