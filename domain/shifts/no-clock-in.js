@@ -3,6 +3,10 @@ import { MINUTE } from '../calendar/days.js';
 /** How long after a shift's start Review hears that nobody has clocked in. */
 export const CLOCK_IN_GRACE = 15 * MINUTE;
 
+/** Whether a shift's time for clocking in has run out without a visit. `served` is from `visitsByShift`. */
+export const lacksClockIn = ({ id, startAt, cancelled }, served, now) =>
+  !cancelled && now >= startAt + CLOCK_IN_GRACE && !served.has(id);
+
 /**
  * The `record` of the alert for a shift without a clock-in. It is the Shift, with the names that Review and the reports show.
  *

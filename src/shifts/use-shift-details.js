@@ -1,6 +1,7 @@
 import sortBy from 'lodash/sortBy.js';
 import { useMemo } from 'react';
 
+import { lacksClockIn } from '#domain/shifts/no-clock-in.js';
 import { isSingle } from '#domain/shifts/shift-changes.js';
 import { parseShiftId } from '#domain/shifts/shift-ids.js';
 import { visitsByShift } from '#domain/shifts/shift-visits.js';
@@ -14,14 +15,15 @@ import { useWarningWords } from './use-warning-words.js';
 
 /**
  * What `useShift` gives, and for a supervisor's screen: whether it `isAhead` and so can change, its `warnings` in words, the
- * `visits` that serve it, its `clientIds`, and its `history` as [{ plan, canUndo }], newest first.
+ * `visits` that serve it or that it `lacksClockIn`, its `clientIds`, and its `history` as [{ plan, canUndo }], newest first.
  */
 export function useShiftDetails(shiftId) {
   const found = useShift(shiftId);
   const { shift, allPlans } = found;
   const { sentence } = useWarningWords();
-  const isAhead = useNow() < shift?.endAt;
-  const { shifts, visits, schedule } = useSchedule(shift && { from: shift.day, to: shift.day });
+  const now = useNow();
+  const isAhead = now < shift?.endAt;
+  const { shifts, visits, schedule, complete, loading } = useSchedule(shift && { from: shift.day, to: shift.day });
   const served = useMemo(() => visitsByShift(shifts, visits, schedule.locations), [shifts, visits, schedule]);
   const ofUnits = useScheduleUnitWarnings(
     useMemo(() => (isAhead ? [shift] : []), [isAhead, shift]),
@@ -36,6 +38,7 @@ export function useShiftDetails(shiftId) {
     ...found,
     isAhead,
     warnings: isAhead ? [...warningsOf(shift, schedule).map(sentence), ...ofUnits] : [],
+    lacksClockIn: Boolean(shift) && complete && !loading && lacksClockIn(shift, served, now),
     visits: served.get(shiftId) ?? [],
     clientIds: shift ? schedule.clientIdsOf(shift) : [],
     history: sortBy(bearing, [({ firstReceivedAt }) => firstReceivedAt ?? Infinity, 'createdAt'])

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { addDays } from '#domain/calendar/days.js';
-import { CLOCK_IN_GRACE } from '#domain/shifts/no-clock-in.js';
+import { lacksClockIn } from '#domain/shifts/no-clock-in.js';
 import { patternIdOf } from '#domain/shifts/shift-ids.js';
 import { visitsByShift } from '#domain/shifts/shift-visits.js';
 import { warningsOf } from '#domain/shifts/shift-warnings.js';
@@ -43,7 +43,7 @@ export function useWeek({ from, by, search, clientId, workerId }) {
     groups: search ? all.filter(({ name }) => hasWords(name, search)) : all,
     statusOf: (shift) => ({
       warnings: shift.endAt > now ? warningsOf(shift, schedule) : [],
-      lacksClockIn: state.complete && !state.loading && now >= shift.startAt + CLOCK_IN_GRACE && !served.has(shift.id),
+      lacksClockIn: state.complete && !state.loading && lacksClockIn(shift, served, now),
       unsent: unsent.find((plan) => patternIdOf(plan) === shift.patternId && coversDay(plan, shift.day)),
     }),
   };

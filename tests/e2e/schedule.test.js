@@ -66,5 +66,13 @@ test('a week is planned, changed and worked', async () => {
   await office.tap(shiftOn(first));
   await office.sees('This shift has ended');
   await office.control(/^Maria Delgado, 8:55.AM/).waitFor();
+  await office.seesNo('No clock-in');
   await office.check('shift-worked');
+
+  await office.tap('Back');
+  await office.tap('Back');
+  await office.tap('Audit trail');
+  await office.sees('Cancelled: Shift · Eleanor Vance');
+  await office.sees('Changed: Shift · Eleanor Vance');
+  await office.sees('Added: Shift · Eleanor Vance');
 });

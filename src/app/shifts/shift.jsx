@@ -71,7 +71,7 @@ export function ShiftScreen({ navigation, route: { params } }) {
   );
 }
 
-function ShiftFacts({ shift, terms, allPlans, isAhead, warnings, clientIds }) {
+function ShiftFacts({ shift, terms, allPlans, isAhead, warnings, lacksClockIn, clientIds }) {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useShiftWords();
@@ -80,6 +80,7 @@ function ShiftFacts({ shift, terms, allPlans, isAhead, warnings, clientIds }) {
   return (
     <>
       {shift.cancelled ? <Notice icon="cancel" title={t('shifts:cancelled')} tone="neutral" /> : null}
+      {lacksClockIn ? <Notice title={t('shifts:noClockIn')} tone="warning" /> : null}
       {isAhead ? null : <Notice icon="lock-outline" message={t('shifts:hasEnded')} tone="neutral" />}
       <ShiftWarnings warnings={warnings} />
       <RowGroup>

@@ -6,6 +6,7 @@ import { Section } from '#src/components/layout/section.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { BowelGapFacts } from '#src/components/readings/bowel-gap-facts.jsx';
 import { RecordFields } from '#src/components/records/record-fields.jsx';
+import { PlanCard } from '#src/components/shifts/plan-card.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { breachLines } from '#src/readings/reading-words.js';
@@ -52,6 +53,8 @@ export function ReviewEvidence({ item, correctable }) {
           ) : null}
           {item.gap ? (
             <BowelGapFacts item={item} />
+          ) : entity === 'shiftPlans' && !changes ? (
+            <PlanCard plan={record} />
           ) : (
             <RecordFields record={slot ? { ...slot, versions: item.record.versions } : record} />
           )}
