@@ -20,7 +20,7 @@ import { useToday } from '#src/hooks/use-today.js';
 import { overtimeDefaults, overtimeRulesFrom, overtimeSchema } from '#src/pay/overtime-form.js';
 
 const schema = agencySettingsSchema
-  .omit({ payroll: true })
+  .pick({ name: true, showFirstSteps: true })
   .extend({ onCallPhone: optional(phoneNumber), overtime: overtimeSchema });
 
 export function AgencySettingsScreen() {
