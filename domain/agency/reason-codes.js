@@ -29,10 +29,13 @@ export const reasonCodesText = (list) => (list ?? []).map(reasonCodeText).join('
 // get the code "Forgot".
 const SEPARATED = /^"?([^\s",:;=|]+)"?(?: *[\t,:;=|]| +[-–—] )\s*(.+)$/;
 const SPACED = /^(\S*\d\S*?|[A-Z]{2,})[.)]?\s+(.+)$/;
-const HEADING = /^"?((reason )?code|c[oó]digo)\b/i;
+// A dash without spaces on both sides ends a code only before a word, since "110-A" is a code.
+const DASHED = /^([A-Za-z]*\d+) ?[-–—](?: |(?=[A-Za-z][a-zà-ÿ]|[A-Z]{4}))(.+)$/;
+// A first line with a digit, such as "Code 100: Late", is not dropped unread as a heading.
+const HEADING = /^"?((reason )?code|c[oó]digo)\b\D*$/i;
 
 function readLine(line) {
-  const [, code, words] = SEPARATED.exec(line) ?? SPACED.exec(line) ?? [];
+  const [, code, words] = DASHED.exec(line) ?? SEPARATED.exec(line) ?? SPACED.exec(line) ?? [];
 
   return reasonCode.safeParse({ code, name: words?.replace(/^"(.*)"$/, '$1').replace(/\s+/g, ' ') }).data;
 }

@@ -9,6 +9,9 @@ test.each([
   '200 Forgot to clock in, or out',
   '200 - Forgot to clock in, or out',
   '200 – Forgot to clock in, or out',
+  '200-Forgot to clock in, or out',
+  '200- Forgot to clock in, or out',
+  '200—Forgot to clock in, or out',
   '200. Forgot to clock in, or out',
   '200\tForgot to  clock in, or out\t\r\n',
   '"200","Forgot to clock in, or out"',
@@ -25,6 +28,7 @@ test('a list reads back as it is shown, and no lines are no list', () => {
 
 test.each([
   ['200 Late\nForgot to clock in', { cause: 'unreadable', line: 'Forgot to clock in' }],
+  ['Code 200: Late', { cause: 'unreadable', line: 'Code 200: Late' }],
   ['200', { cause: 'unreadable', line: '200' }],
   ['ns: No show\nNS Not served', { cause: 'twice', line: 'NS Not served' }],
   [Array.from({ length: 101 }, (_, code) => `${code} Reason`).join('\n'), { cause: 'tooMany' }],
