@@ -28,7 +28,7 @@ export function usePlanWords() {
     const changes = (term) => plan.changed?.includes(term);
     const lines = [
       sets('start') && `${format.time(plan.start)} – ${format.time(plan.end)}`,
-      sets('workerId') && words.worker(plan),
+      sets('workerId') && (plan.workerId ? words.worker(plan) : t('missed:openShift')),
       !plan.patternId && !once && words.repeats(plan),
       changes('weekdays') && daysLabel(format, plan.weekdays),
       changes('everyWeeks') && t('shifts:repeat.weeks', { count: plan.everyWeeks }),
