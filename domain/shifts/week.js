@@ -12,6 +12,9 @@ const KEYS = {
   client: ({ placeId, clientId }) => (placeId ? `house ${placeId}` : clientId),
 };
 
+export const inOrderOfNames = (groups) =>
+  sortBy(groups, [({ id }) => id !== OPEN_SHIFTS, ({ name }) => foldName(name)]);
+
 /**
  * Shifts grouped by 'worker' or by 'client', as [{ id, name, shifts, ms }] in the order of their names. By worker the open shifts
  * come first, and by client a house is one group. `ms` leaves out the cancelled shifts.
@@ -24,5 +27,5 @@ export function groupShifts(shifts, by, nameOf) {
     ms: sumBy(members, (shift) => (shift.cancelled ? 0 : shiftLength(shift))),
   }));
 
-  return sortBy(groups, [({ id }) => id !== OPEN_SHIFTS, ({ name }) => foldName(name)]);
+  return inOrderOfNames(groups);
 }

@@ -27,3 +27,15 @@ export const balanceLines = (t, { limit, used, scheduled, left }, period) => [
     left < 0 ? t('authorizations:balance.over', { count: -left }) : t('authorizations:balance.left', { count: left }),
   ]),
 ];
+
+/** A Chip's props for an Outlook that has ended, not begun or will run out, and otherwise null. */
+export function outlookStatus(t, format, { authorization: { firstDay, lastDay }, runsOut }, today) {
+  if (lastDay < today) return { label: t('authorizations:status.ended') };
+  if (runsOut) {
+    const label = t(`authorizations:status.${runsOut.cause}`, { date: format.date(runsOut.day) });
+
+    return { label, icon: 'calendar-alert', tone: runsOut.cause === 'used' ? 'danger' : 'warning' };
+  }
+
+  return firstDay > today ? { label: t('authorizations:status.notBegun'), tone: 'primary' } : null;
+}

@@ -21,6 +21,9 @@ import { useShiftPlans } from '#src/shifts/use-shifts.js';
 // An authorization without a real end, such as one until 2099, has its schedule counted this far ahead.
 const MOST_DAYS_AHEAD = 731;
 
+/** In place of a client's id, for a supervisor's look at them all. */
+export const EVERY_CLIENT = Symbol('every client');
+
 // The server counts a visit once it has its end.
 const isUncounted = ({ sync, outReceivedAt, correctedOutAt }) =>
   sync === 'pending' && outReceivedAt == null && correctedOutAt == null;
@@ -33,7 +36,12 @@ function useLatestVisits(clientId, today) {
     'visits',
     clientId && { userId: user.id, from: addDays(today, 1 - entities.visits.keepDays), to },
   ).records;
-  const summaries = useRecords('visitSummaries', clientId && { clientId, from: addDays(today, -1), to }).records;
+  const lately = { from: addDays(today, -1), to };
+  // Summaries come client by client, but a supervisor has everybody's visits at hand.
+  const isForAll = clientId === EVERY_CLIENT;
+  const summaries = useRecords('visitSummaries', clientId && !isForAll ? { clientId, ...lately } : null).records;
+  const allVisits = useRecords('visits', isForAll ? lately : null).records;
+  const allAttendances = useRecords('attendances', isForAll ? lately : null).records;
   const unsent = useMemo(() => own.filter(isUncounted), [own]);
   const days = unsent.map(({ day }) => day);
   const attendances = useRecords('attendances', days.length > 0 ? { from: min(days), to: max(days) } : null).records;
@@ -43,11 +51,11 @@ function useLatestVisits(clientId, today) {
       care: careGiven({ visits: unsent, attendances }, agency),
       // A visit whose clock-out is unsent is still open in its summary.
       visits: uniqBy(
-        [...clientVisits(unsent, attendances), ...summaries],
+        [...clientVisits(unsent, attendances), ...summaries, ...clientVisits(allVisits, allAttendances)],
         (one) => `${one.visitId ?? one.id} ${one.clientId}`,
       ),
     }),
-    [unsent, summaries, attendances, agency],
+    [unsent, summaries, allVisits, allAttendances, attendances, agency],
   );
 }
 
@@ -60,7 +68,7 @@ export function useLookAhead(clientId, { withHousemates = false } = {}) {
   const { timezone, weekStart } = useAccount().agency;
   const now = useNow(every(15 * MINUTE));
   const today = dayOf(now, timezone);
-  const query = withHousemates ? { current: true } : { clientId };
+  const query = withHousemates || clientId === EVERY_CLIENT ? { current: true } : { clientId };
   const stored = useRecords('authorizations', clientId ? query : null);
   const hasAny = stored.records.length > 0;
   const plans = useShiftPlans(hasAny ? today : null);
@@ -110,7 +118,12 @@ export function useLookAhead(clientId, { withHousemates = false } = {}) {
     ],
   );
 
-  return { lookAhead, scheduleComplete: plans.complete, ...jointState([stored, plans]) };
+  return {
+    lookAhead,
+    authorizations: stored.records,
+    scheduleComplete: plans.complete,
+    ...jointState([stored, plans]),
+  };
 }
 
 /** A client's `outlooks`, with the state that `useRecords` gives. Without `scheduleComplete`, their figures may be too low. */

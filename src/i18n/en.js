@@ -9,6 +9,7 @@ import checklist from '../../locales/en/checklist.json';
 import clock from '../../locales/en/clock.json';
 import common from '../../locales/en/common.json';
 import credentials from '../../locales/en/credentials.json';
+import desk from '../../locales/en/desk.json';
 import dosing from '../../locales/en/dosing.json';
 import drafts from '../../locales/en/drafts.json';
 import drugs from '../../locales/en/drugs.json';
@@ -58,6 +59,7 @@ export const en = {
   clock,
   common,
   credentials,
+  desk,
   dosing,
   drafts,
   drugs,

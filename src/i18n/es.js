@@ -9,6 +9,7 @@ import checklist from '../../locales/es/checklist.json';
 import clock from '../../locales/es/clock.json';
 import common from '../../locales/es/common.json';
 import credentials from '../../locales/es/credentials.json';
+import desk from '../../locales/es/desk.json';
 import dosing from '../../locales/es/dosing.json';
 import drafts from '../../locales/es/drafts.json';
 import drugs from '../../locales/es/drugs.json';
@@ -58,6 +59,7 @@ export const es = {
   clock,
   common,
   credentials,
+  desk,
   dosing,
   drafts,
   drugs,

@@ -56,7 +56,7 @@ export const lookForMissedDoses = () => (dispatch) => dispatch(callServer('sweep
 export const AUDIT_PAGE_SIZE = 40;
 
 /** The query for one page of the audit trail, newest first, that follows the entry `last`. */
-export const auditQuery = ({ userId, clientId, start, end }, last) => ({
+export const auditQuery = ({ userId, clientId, start, end, pageSize = AUDIT_PAGE_SIZE }, last) => ({
   collection: 'audit',
   where: [
     userId && ['userIds', 'array-contains', userId],
@@ -67,7 +67,7 @@ export const auditQuery = ({ userId, clientId, start, end }, last) => ({
   orderBy: 'at',
   descending: true,
   after: last && [last.at, last.id],
-  limit: AUDIT_PAGE_SIZE,
+  limit: pageSize,
 });
 
 export const readAuditPage = (filter, last) => async (dispatch) => {

@@ -6,16 +6,18 @@ import { usePlanWords } from './use-plan-words.js';
  * Puts the audit entry of a shift plan into a `verb` and the `lines` that replace its fields, and gives null for any other entry.
  * A change to a shift is stored as a new plan, and would otherwise read as an added shift.
  */
-export function usePlanAuditWords({ entity, action, after }) {
+export function usePlanAuditWords() {
   const { t } = useTranslation();
   const planWords = usePlanWords();
 
-  if (entity !== 'shiftPlans') return null;
-  if (action === 'edit') return { verb: t('shifts:undo.done'), lines: [] };
-  if (action !== 'create') return null;
+  return ({ entity, action, after }) => {
+    if (entity !== 'shiftPlans') return null;
+    if (action === 'edit') return { verb: t('shifts:undo.done'), lines: [] };
+    if (action !== 'create') return null;
 
-  const { title, lines } = planWords(after);
-  const verb = after.cancelled ? t('shifts:cancelled') : t(`review:action.${after.patternId ? 'edit' : 'create'}`);
+    const { title, lines } = planWords(after);
+    const verb = after.cancelled ? t('shifts:cancelled') : t(`review:action.${after.patternId ? 'edit' : 'create'}`);
 
-  return { verb, lines: [title, ...lines] };
+    return { verb, lines: [title, ...lines] };
+  };
 }

@@ -80,6 +80,40 @@ function usePreview({ proposed, first }) {
 }
 
 /**
+ * The `proposal` that a form's values make, and its `preview`. `save({ cancelLabel })` asks about any warnings, and gives the plans
+ * that it saved, or null if the supervisor backed out.
+ */
+export function useShiftSave(values, editing) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const confirm = useConfirm();
+  const { clock } = useServices();
+  const proposal = useProposal(values, editing);
+  const preview = usePreview(proposal);
+
+  async function save({ cancelLabel }) {
+    const { picked, proposed } = proposal;
+    const saved = [];
+    const question = {
+      title: t('shifts:form.check'),
+      message: preview.warnings.join('\n\n'),
+      confirmLabel: t('shifts:form.saveAnyway'),
+      cancelLabel,
+    };
+
+    if (editing && !editing.andLater && editing.shift.endAt <= clock.now()) throw refusal('shifts:hasEnded');
+    if (picked.missing) throw refusal(`clock:picker.missing.${picked.missing}`);
+    if (!proposed) throw refusal('shifts:form.nothingAhead');
+    if (preview.warnings.length > 0 && !(await confirm(question))) return null;
+    for (const fields of proposed) saved.push(await dispatch(createRecord('shiftPlans', fields)));
+
+    return saved;
+  }
+
+  return { proposal, preview, save };
+}
+
+/**
  * The form for a new shift, or for a change to one. Besides the `form` it gives what is `picked` (see `completeChoice`), the
  * `residentIds` of that location, the `first` shift with its `candidates`, and the `preview` with its `warnings`.
  *
@@ -87,10 +121,7 @@ function usePreview({ proposed, first }) {
  */
 export function useShiftForm({ defaultValues, editing }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
-  const confirm = useConfirm();
   const toast = useToast();
-  const { clock } = useServices();
   const form = useAppForm({
     draftKey: editing ? `shift/${editing.shift.id}${editing.andLater ? '-later' : ''}` : 'shift/new',
     schema: shiftFormSchema,
@@ -99,27 +130,15 @@ export function useShiftForm({ defaultValues, editing }) {
     onSave: save,
   });
   const values = useWatch({ control: form.control });
-  const proposal = useProposal(values, editing);
-  const preview = usePreview(proposal);
+  const { proposal, preview, save: savePlans } = useShiftSave(values, editing);
   const { candidates } = useCandidates(proposal.first);
 
   async function save() {
-    const { picked, proposed } = proposal;
-    const question = {
-      title: t('shifts:form.check'),
-      message: preview.warnings.join('\n\n'),
-      confirmLabel: t('shifts:form.saveAnyway'),
-      cancelLabel: t('common:form.keepEditing'),
-    };
+    const saved = await savePlans({ cancelLabel: t('common:form.keepEditing') });
 
-    if (editing && !editing.andLater && editing.shift.endAt <= clock.now()) throw refusal('shifts:hasEnded');
-    if (picked.missing) throw refusal(`clock:picker.missing.${picked.missing}`);
-    if (!proposed) throw refusal('shifts:form.nothingAhead');
-    if (preview.warnings.length > 0 && !(await confirm(question))) return false;
-    for (const fields of proposed) await dispatch(createRecord('shiftPlans', fields));
-    if (proposed.length > 0) toast(t('shifts:saved'));
+    if (saved?.length > 0) toast(t('shifts:saved'));
 
-    return true;
+    return Boolean(saved);
   }
 
   return { form, values, ...proposal, preview, candidates };

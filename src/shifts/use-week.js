@@ -15,9 +15,9 @@ import { useSchedule } from './use-schedule.js';
 import { useShiftWords } from './use-shift-words.js';
 
 /**
- * The week from the day `from`, as the `groups` of `groupShifts`. `search` keeps the groups with those words in their name, and
- * `clientId` or `workerId` one person's shifts. `statusOf(shift)` gives its `warnings`, whether it `lacksClockIn`, and
- * whether a change to it is `unsent`.
+ * The week from the day `from`, as its `schedule` and the `groups` of `groupShifts`. `search` keeps the groups with those
+ * words in their name, and `clientId` or `workerId` one person's shifts. `statusOf(shift)` gives its `warnings`,
+ * whether it `lacksClockIn`, and whether a change to it is `unsent`.
  */
 export function useWeek({ from, by, search, clientId, workerId }) {
   const to = addDays(from, 6);
@@ -39,6 +39,7 @@ export function useWeek({ from, by, search, clientId, workerId }) {
 
   return {
     ...state,
+    schedule,
     hasShifts: all.length > 0,
     groups: search ? all.filter(({ name }) => hasWords(name, search)) : all,
     statusOf: (shift) => ({

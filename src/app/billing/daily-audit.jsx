@@ -4,26 +4,29 @@ import { useTranslation } from 'react-i18next';
 import { FindingList } from '#src/components/billing/finding-list.jsx';
 import { SettledList } from '#src/components/billing/settled-list.jsx';
 import { WithDailyAudit } from '#src/components/billing/with-daily-audit.jsx';
+import { Column } from '#src/components/layout/column.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { Segmented } from '#src/components/segmented.jsx';
 
-const LISTS = { open: FindingList, settled: SettledList };
-
-export function DailyAuditScreen() {
+/** The desk passes `Findings` of its own, which takes FindingList's props. */
+export function DailyAuditScreen({ Findings = FindingList, fullWidth }) {
   const { t } = useTranslation();
   const [part, setPart] = useState('open');
-  const List = LISTS[part];
-  const options = Object.keys(LISTS).map((value) => ({ value, label: t(`billing:part.${value}`) }));
+  const lists = { open: Findings, settled: SettledList };
+  const List = lists[part];
+  const options = Object.keys(lists).map((value) => ({ value, label: t(`billing:part.${value}`) }));
 
   return (
     <WithDailyAudit title={t('billing:dailyAudit')}>
       {({ view, reload, frame, notice }) => (
-        <Screen {...frame} scroll={false}>
+        <Screen {...frame} fullWidth={fullWidth} scroll={false}>
           <List
             header={
               <>
                 {notice}
-                <Segmented label={t('billing:show')} options={options} value={part} onChange={setPart} />
+                <Column align={fullWidth ? 'flex-start' : 'stretch'}>
+                  <Segmented label={t('billing:show')} options={options} value={part} onChange={setPart} />
+                </Column>
               </>
             }
             reload={reload}

@@ -15,7 +15,8 @@ import { periodDates } from '#src/payroll/payroll-words.js';
 import { usePayPeriod } from '#src/payroll/use-pay-period.js';
 import { usePeriodActions } from '#src/payroll/use-period-actions.js';
 
-export function PayPeriodScreen({ route: { params } }) {
+/** The desk passes a `List` of its own, which takes PeriodList's props. */
+export function PayPeriodScreen({ route: { params }, List = PeriodList, fullWidth }) {
   const { t } = useTranslation();
   const format = useFormat();
   const online = useOnline();
@@ -50,7 +51,7 @@ export function PayPeriodScreen({ route: { params } }) {
     if (!view) return isStale ? <EmptyState action={retry} icon="cloud-off-outline" title={why} /> : <Loading />;
 
     return (
-      <PeriodList
+      <List
         notice={isStale ? <Notice action={retry} message={t('payroll:stale')} title={why} tone="warning" /> : null}
         reopen={
           period.closedAt && period.id === lastPayClose?.id
@@ -65,6 +66,7 @@ export function PayPeriodScreen({ route: { params } }) {
   return (
     <Screen
       footer={footer()}
+      fullWidth={fullWidth}
       scroll={!view}
       subtitle={period ? periodDates(format, period) : undefined}
       title={t('payroll:period')}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { codeWithModifiers, coversDay } from '#domain/authorizations/authorizations.js';
 import { nameWithCode } from '#domain/clients/service-names.js';
-import { balanceLines } from '#src/authorizations/authorization-words.js';
+import { balanceLines, outlookStatus } from '#src/authorizations/authorization-words.js';
 import { useClientServices } from '#src/authorizations/use-client-services.js';
 import { Card } from '#src/components/card.jsx';
 import { Chip } from '#src/components/chip.jsx';
@@ -19,17 +19,6 @@ import { routes } from '#src/navigation/routes.js';
 import { useStanding } from '#src/standing/use-standing.js';
 
 import { UnitBalance } from './unit-balance.jsx';
-
-function statusOf(t, format, { authorization: { firstDay, lastDay }, runsOut }, today) {
-  if (lastDay < today) return { label: t('authorizations:status.ended') };
-  if (runsOut) {
-    const label = t(`authorizations:status.${runsOut.cause}`, { date: format.date(runsOut.day) });
-
-    return { label, icon: 'calendar-alert', tone: runsOut.cause === 'used' ? 'danger' : 'warning' };
-  }
-
-  return firstDay > today ? { label: t('authorizations:status.notBegun'), tone: 'primary' } : null;
-}
 
 /** @param {{ outlook: import('#domain/authorizations/outlook.js').Outlook }} props */
 export function AuthorizationCard({ outlook }) {
@@ -52,7 +41,7 @@ export function AuthorizationCard({ outlook }) {
   const standing = useStanding(authorization);
   // Only the server knows all the visits that a new authorization covers.
   const isCounted = receivedAt != null;
-  const status = isCounted ? statusOf(t, format, outlook, today) : null;
+  const status = isCounted ? outlookStatus(t, format, outlook, today) : null;
   const balances = Object.entries({ total, week: coversDay(authorization, today) && week }).filter(
     ([, balance]) => balance && isCounted,
   );

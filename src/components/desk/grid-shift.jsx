@@ -1,0 +1,86 @@
+import { makeStyles, useTheme } from '@rneui/themed';
+import uniq from 'lodash/uniq.js';
+import { useTranslation } from 'react-i18next';
+
+import { Icon } from '#src/components/icon.jsx';
+import { Row } from '#src/components/layout/row.jsx';
+import { Text } from '#src/components/text.jsx';
+import { Touchable } from '#src/components/touchable.jsx';
+import { useFormat } from '#src/hooks/use-format.js';
+import { sentence } from '#src/i18n/sentence.js';
+
+export const SHIFT_HEIGHT = 44;
+
+// "9:00 AM" as "9 AM", so that both ends fit a day's column.
+const short = (time) => time.replace(/:00(?=\s)/, '');
+
+/**
+ * A shift in the week's grid. It also takes Touchable's props.
+ *
+ * @param {object} props
+ * @param {string} props.name Its client or its worker, whichever the rows are not.
+ * @param {string} props.where Its row and day, for screen readers.
+ * @param {string[]} props.warnings Short labels. The first takes a line of its own.
+ * @param {boolean} props.unsent
+ * @param {boolean} props.isFixed It has ended or is cancelled, and cannot be moved.
+ * @param {boolean} props.isCarried
+ */
+export function GridShift({ shift, name, where, warnings, unsent, isFixed, isCarried, ...touchable }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { colors, tones } = useTheme().theme;
+  const needsLook = !shift.cancelled && (warnings.length > 0 || !shift.workerId);
+  const { color, tint } = tones[(needsLook && 'warning') || (isFixed ? 'neutral' : 'primary')];
+  const times = `${short(format.time(shift.startAt))}–${short(format.time(shift.endAt))}`;
+  const marks = shift.cancelled ? [t('shifts:cancelled')] : uniq(warnings);
+  const struck = shift.cancelled && styles.struck;
+
+  return (
+    <Touchable
+      label={sentence([times, name, ...marks, unsent && t('standing:state.onPhone'), where])}
+      style={[
+        styles.shift,
+        { backgroundColor: tint, borderLeftColor: colors[isFixed ? 'control' : color] },
+        shift.cancelled && styles.cancelled,
+        !isFixed && styles.movable,
+        isCarried && styles.carried,
+      ]}
+      {...touchable}
+    >
+      <Row gap="xs">
+        <Text color={color} numberOfLines={1} style={[styles.line, struck]} variant="caption">
+          {times}
+        </Text>
+        {unsent ? <Icon color={color} name="cloud-upload-outline" size={14} /> : null}
+      </Row>
+      <Text color={isFixed ? 'muted' : 'text'} numberOfLines={1} style={[styles.name, struck]} variant="caption">
+        {name}
+      </Text>
+      {marks.length > 0 ? (
+        <Text color={color} numberOfLines={1} style={styles.mark} variant="caption">
+          {marks[0]}
+        </Text>
+      ) : null}
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colors, spacing }) => ({
+  shift: {
+    borderLeftWidth: 3,
+    borderRadius: 6,
+    height: SHIFT_HEIGHT,
+    justifyContent: 'center',
+    paddingLeft: 6,
+    paddingRight: spacing.xs,
+    scrollMarginTop: 64,
+  },
+  movable: { cursor: 'grab' },
+  cancelled: { backgroundColor: colors.panel, borderLeftColor: colors.outline },
+  carried: { backgroundColor: colors.page, borderColor: colors.primary, borderStyle: 'dashed', borderWidth: 1 },
+  line: { flexShrink: 1, lineHeight: 14, textAlign: 'left' },
+  name: { fontSize: 13, fontWeight: '400', lineHeight: 15, textAlign: 'left' },
+  mark: { fontSize: 11, lineHeight: 13, textAlign: 'left' },
+  struck: { textDecorationLine: 'line-through' },
+}));

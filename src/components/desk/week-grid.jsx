@@ -1,0 +1,132 @@
+import { makeStyles } from '@rneui/themed';
+import { useCallback, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Text } from '#src/components/text.jsx';
+import { useGridMoves } from '#src/desk/use-grid-moves.js';
+import { useFormat } from '#src/hooks/use-format.js';
+import { useNow } from '#src/hooks/use-now.js';
+import { useToday } from '#src/hooks/use-today.js';
+import { joinWithDots } from '#src/i18n/join-with-dots.js';
+import { useShiftWords } from '#src/shifts/use-shift-words.js';
+import { useWarningWords } from '#src/shifts/use-warning-words.js';
+
+import { Sheet } from './sheet.jsx';
+import { ShiftMove } from './shift-move.jsx';
+import { DAYS_HEIGHT, GRID_WIDTH, heightOf, WeekHead, WeekRow } from './week-row.jsx';
+
+// A shift that is dragged this near to the top or the bottom scrolls the rows.
+const EDGE = 32;
+
+function layoutOf(rows) {
+  let offset = DAYS_HEIGHT;
+
+  return rows.map((row, index) => {
+    const length = heightOf(row);
+
+    offset += length;
+
+    return { index, length, offset: offset - length };
+  });
+}
+
+/**
+ * Workers or clients by days. A shift is dragged to another cell, or picked up with Space and moved with the arrows.
+ *
+ * @param {object} props
+ * @param {object} props.week What `useWeekRows` gave, with at least one row.
+ * @param {'worker'|'client'} props.by
+ * @param {(shift: object) => void} props.onOpen
+ * @param {(row: object, day: string) => void} props.onAdd
+ */
+export function WeekGrid({ week: { rows, days, statusOf }, by, onOpen, onAdd }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const format = useFormat();
+  const words = useShiftWords();
+  const [now, today] = [useNow(), useToday()];
+  const { label } = useWarningWords();
+  const list = useRef(null);
+  const [moves, setMoves] = useState([]);
+  const finishMove = useCallback(() => setMoves((waiting) => waiting.slice(1)), []);
+  const canMove = useCallback((shift) => !shift.cancelled && shift.endAt > now, [now]);
+
+  function onMove(shift, { row, day }) {
+    const changes = { startDate: days[day], ...(by === 'worker' && { workerId: row.workerId }) };
+
+    setMoves((waiting) => [...waiting, { shiftId: shift.id, changes }]);
+  }
+
+  const { cursor, takesFocus, carried, frame, cells } = useGridMoves({ rows, canMove, onMove });
+  const layout = useMemo(() => layoutOf(rows), [rows]);
+  const week = useMemo(() => {
+    function describe(shift) {
+      const { warnings, lacksClockIn, unsent } = statusOf(shift);
+      const name = by === 'worker' ? words.served(shift) : words.worker(shift);
+
+      return {
+        name,
+        warnings: [...(lacksClockIn ? [t('desk:week.noClockIn')] : []), ...warnings.map(label)],
+        unsent: Boolean(unsent),
+        isFixed: !canMove(shift),
+      };
+    }
+
+    return { days, today, cells, describe, onOpen, onAdd };
+  }, [t, days, today, cells, statusOf, by, words, label, canMove, onOpen, onAdd]);
+
+  function followPointer(event) {
+    frame.onPointerMove(event);
+    if (!carried?.byMouse) return;
+
+    const { top, bottom } = event.currentTarget.getBoundingClientRect();
+    const beyond = Math.max(event.clientY - bottom + EDGE, 0) + Math.min(event.clientY - top - DAYS_HEIGHT, 0);
+
+    list.current.getScrollableNode().scrollBy(0, beyond);
+  }
+
+  const moving = carried && {
+    shift: words.served(carried.shift),
+    to: joinWithDots([rows[cursor.row].name, format.day(days[cursor.day])]),
+  };
+
+  return (
+    <>
+      <Sheet
+        ref={list}
+        data={rows}
+        frame={{
+          ...frame,
+          ...{ role: 'grid', 'aria-label': t('shifts:title'), 'aria-rowcount': rows.length + 1 },
+          onPointerMove: followPointer,
+        }}
+        getItemLayout={(data, index) => layout[index]}
+        head={<WeekHead days={days} title={t(`desk:week.rows.${by}`)} today={today} />}
+        initialNumToRender={12}
+        minWidth={GRID_WIDTH}
+        renderItem={({ item, index }) => (
+          <WeekRow
+            {...(index === cursor.row
+              ? { cursorDay: cursor.day, cursorIndex: cursor.index, takesFocus, isTarget: Boolean(carried) }
+              : { cursorDay: -1 })}
+            at={index}
+            carriedId={item.id === carried?.from.rowId ? carried.shift.id : null}
+            row={item}
+            week={week}
+          />
+        )}
+      />
+      <Text
+        aria-live="polite"
+        color={moving ? 'text' : 'muted'}
+        style={styles.hint}
+        variant={moving ? 'label' : 'detail'}
+      >
+        {moving ? t(`desk:week.${carried.byMouse ? 'dragging' : 'carrying'}`, moving) : t(`desk:week.hint.${by}`)}
+      </Text>
+      {moves[0] ? <ShiftMove key={JSON.stringify(moves[0])} move={moves[0]} onDone={finishMove} /> : null}
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({ hint: { marginBottom: -spacing.sm, marginTop: -spacing.xs } }));

@@ -1,0 +1,50 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { addDays, daysFrom } from '#domain/calendar/days.js';
+import { fullName } from '#domain/clients/clients.js';
+import { OPEN_SHIFTS } from '#domain/shifts/week.js';
+import { hasWords } from '#domain/typing/fold-text.js';
+import { useWeek } from '#src/shifts/use-week.js';
+
+import { weekRows } from './week-rows.js';
+
+/** What `useWeek` gives, with the week's `days` and its WeekRows. Those who have no shift get a `row` too, to be given one. */
+export function useWeekRows({ from, by, search, clientId, workerId }) {
+  const { t } = useTranslation();
+  const week = useWeek({ from, by, clientId, workerId });
+  const { groups, schedule } = week;
+  const days = useMemo(() => daysFrom(from, addDays(from, 6)), [from]);
+
+  const all = useMemo(() => {
+    const open = { id: OPEN_SHIFTS, name: t('shifts:openShifts') };
+    const named = groups.map((group) => (group.id === OPEN_SHIFTS ? { ...group, ...open } : group));
+
+    function workers() {
+      const active = [...schedule.users.values()].filter((user) => user.active);
+
+      return [open, ...active.map(({ id, displayName }) => ({ id, name: displayName }))];
+    }
+
+    // A resident of a house that has shifts is in the house's row.
+    function clients() {
+      const served = new Set(groups.flatMap(({ shifts }) => shifts.flatMap(schedule.clientIdsOf)));
+      const waiting = [...schedule.clients.values()].filter(({ id, archived }) => !archived && !served.has(id));
+
+      return waiting.map((client) => ({ id: client.id, name: fullName(client) }));
+    }
+
+    const only = workerId ?? clientId;
+    const others = (by === 'worker' ? workers() : clients()).filter(({ id }) => !only || id === only);
+
+    return weekRows(named, others, { by, days });
+  }, [t, groups, schedule, by, days, clientId, workerId]);
+
+  // The open shifts stay in view during a search, so that they can be given to the worker who was found.
+  const rows = useMemo(
+    () => (search ? all.filter(({ id, name }) => id === OPEN_SHIFTS || hasWords(name, search)) : all),
+    [all, search],
+  );
+
+  return { ...week, days, rows };
+}
