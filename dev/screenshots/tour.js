@@ -4,6 +4,7 @@ import { addDays, dayOf, instantOf, timeOf } from '#domain/calendar/days.js';
 import { shiftIdOf } from '#domain/shifts/shift-ids.js';
 import { routes } from '#src/navigation/routes.js';
 
+import { demoClientId } from '../seed/opaque-ids.js';
 import { TIMEZONE } from '../seed/people.js';
 
 const key = ({ id, day, clientId }) => ({ id, day, clientId });
@@ -134,8 +135,8 @@ export async function tourOf(all, caregiverId) {
       screen(routes.programs),
       screen(routes.programEditor, key(programs[0])),
       screen(routes.serviceRuleEditor, { id: programs[0].id, code: programs[0].serviceCodes[0] }),
-      screen(routes.authorizations, { clientId: 'walter' }),
-      screen(routes.authorizationEditor, { clientId: 'walter' }),
+      screen(routes.authorizations, { clientId: demoClientId('walter') }),
+      screen(routes.authorizationEditor, { clientId: demoClientId('walter') }),
       screen(routes.review),
       screen(routes.reviewItem, {
         ids: [alerts.find(({ entity, status }) => entity === 'timeRequests' && status === 'open').id],

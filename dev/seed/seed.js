@@ -9,6 +9,7 @@ import { composeDemo } from '../demo/compose.js';
 import { demoReasonCodes } from '../demo/reason-codes.js';
 import { addLogin } from '../oauth/logins.js';
 import { buildAgency } from './agency-builder.js';
+import { withOpaqueIds } from './opaque-ids.js';
 import { demoAgency, emptyAgency, outsiders, TIMEZONE } from './people.js';
 
 const BATCH_SIZE = 500;
@@ -38,7 +39,7 @@ export async function seed(stack, now = Date.now()) {
   for (const person of outsiders) await addLogin(addresses, person);
 
   const { agency, members } = await seedAgency(stack, demoAgency);
-  const documents = await composeDemo(agency, members, now);
+  const documents = withOpaqueIds(await composeDemo(agency, members, now));
 
   await db.doc(`agencies/${agency.id}`).update(demoReasonCodes);
 
