@@ -1,4 +1,4 @@
-// Starts a stack of its own, seeds the demo agency and writes one PNG of every screen.
+// Starts a stack of its own, seeds the demo agency and writes one PNG of every screen of the phone and the desk.
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
@@ -16,10 +16,13 @@ import { PASSWORD } from '../oauth/logins.js';
 import { demoAgency } from '../seed/people.js';
 import { seed } from '../seed/seed.js';
 import { connectAdmin } from '../stack/admin.js';
+import { startDesk } from '../stack/desk.js';
 import { runToCompletion } from '../stack/lifetime.js';
 import { SetupError } from '../stack/prerequisites.js';
 import { startServers } from '../stack/servers.js';
 import { testAddresses as addresses } from '../stack/settings.js';
+import { photographDesk } from './desk.js';
+import { settled } from './settled.js';
 import { tourOf } from './tour.js';
 
 const { values: options } = parseArgs({
@@ -33,10 +36,12 @@ const { values: options } = parseArgs({
 });
 const [width, height] = options.size.split('x').map(Number);
 
+const loginOf = (username) => ({ agencyCode: demoAgency.code, username, password: PASSWORD });
+
 async function signIn(phone, username, shoot) {
   await phone.sees('Agency code');
   await shoot('sign-in');
-  await phone.logIn({ agencyCode: demoAgency.code, username, password: PASSWORD });
+  await phone.logIn(loginOf(username));
   await phone.sees('Choose a PIN');
   await shoot('choose-pin');
   await phone.enterPin();
@@ -77,12 +82,7 @@ async function photograph(browser, role, username, stops) {
 
   for (const stop of stops) {
     await phone.page.evaluate(open, stop);
-    await phone.settle();
-    await phone.page
-      .getByRole('progressbar', { name: /^(Loading|Cargando)/ })
-      .first()
-      .waitFor({ state: 'hidden' });
-    await phone.seesNo(/^(Downloading records|Descargando registros)/);
+    await settled(phone);
     await shoot(`${role}-${kebabCase(stop.name)}`);
   }
 
@@ -92,6 +92,7 @@ async function photograph(browser, role, username, stops) {
 async function photographAll(onStop) {
   await startServers(addresses, { onStop });
   onStop(await startPreview());
+  onStop(await startDesk(addresses));
 
   const admin = connectAdmin(addresses);
   const browser = await launchChromium();
@@ -108,6 +109,12 @@ async function photographAll(onStop) {
   const problems = await Promise.all([
     photograph(browser, 'caregiver', 'maria', tour.caregiver),
     photograph(browser, 'supervisor', 'dana', tour.supervisor),
+    photographDesk(browser, {
+      ...options,
+      deskUrl: addresses.deskUrl,
+      login: loginOf('dana'),
+      stops: [...tour.supervisor, ...tour.caregiver],
+    }),
   ]);
 
   return [...missed.map((name) => `${name} is missing from dev/screenshots/tour.js`), ...problems.flat()];
