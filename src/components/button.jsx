@@ -1,10 +1,15 @@
 import { Button as ThemedButton } from '@rneui/themed';
+import { useContext } from 'react';
 import { ActivityIndicator } from 'react-native';
 
+import { PaneContext } from '#src/navigation/wide/pane-context.js';
 import { buttonVariants } from '#src/theme/components.js';
-import { colors } from '#src/theme/tokens.js';
+import { colors, widths } from '#src/theme/tokens.js';
 
 import { Icon } from './icon.jsx';
+
+// On a wide page, a button does not stretch across the whole column.
+const ON_WIDE_PAGE = { maxWidth: widths.footer };
 
 /**
  * @param {object} props
@@ -20,6 +25,7 @@ import { Icon } from './icon.jsx';
  * @param {() => void} props.onPress
  */
 export function Button({ title, label = title, variant = 'primary', icon, busy = false, style, onPress, ...rest }) {
+  const pane = useContext(PaneContext);
   const { ink } = buttonVariants[variant];
   const picture = icon ? <Icon color={ink} name={icon} size={20} /> : null;
 
@@ -27,7 +33,7 @@ export function Button({ title, label = title, variant = 'primary', icon, busy =
     <ThemedButton
       aria-busy={busy}
       aria-label={label}
-      containerStyle={[style]}
+      containerStyle={[pane?.isList === false && ON_WIDE_PAGE, style]}
       icon={busy ? <ActivityIndicator aria-hidden color={colors[ink]} /> : picture}
       title={title}
       variant={variant}

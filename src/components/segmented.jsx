@@ -1,6 +1,8 @@
 import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
 
+import { widths } from '#src/theme/tokens.js';
+
 import { ChoiceChip } from './choice-chip.jsx';
 
 /**
@@ -38,6 +40,7 @@ const useStyles = makeStyles(({ colors, radius, spacing }) => ({
     borderRadius: radius.card,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    maxWidth: widths.form,
     padding: spacing.xs,
   },
   segment: { flexGrow: 1, maxWidth: '100%', minWidth: '25%' },

@@ -61,7 +61,14 @@ export function ConfirmDialog({ title, message, confirmLabel, cancelLabel, dange
         {message ? <Text color="muted">{message}</Text> : null}
         {reason ? (
           <FieldFrame error={error} hint={reason.hint} label={reasonLabel}>
-            <Input multiline invalid={error} label={reasonLabel} value={text} onChangeText={setText} />
+            <Input
+              multiline
+              autoFocus={isRoomy}
+              invalid={error}
+              label={reasonLabel}
+              value={text}
+              onChangeText={setText}
+            />
           </FieldFrame>
         ) : null}
         {reason ? buttons : null}

@@ -43,7 +43,7 @@ export const widths = {
   twoPanes: 900,
   fullMenu: 1180,
   menu: 224,
-  rail: 84,
+  rail: 92,
   list: { maxWidth: 460, minWidth: 340, width: '35%' },
   page: 920,
   form: 680,

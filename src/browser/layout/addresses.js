@@ -1,4 +1,5 @@
 import kebabCase from 'lodash/kebabCase.js';
+import mapValues from 'lodash/mapValues.js';
 
 import { routes } from '#src/navigation/routes.js';
 import { LISTS } from '#src/navigation/wide/lists.js';
@@ -25,6 +26,22 @@ const READERS = {
 // A service's rules are named by its code, which the agency typed. Their address is that of their program.
 const ADDRESSED_AS = { [routes.serviceRuleEditor]: routes.programEditor };
 
+// By page of the menu, the pages that lie over it when they are opened from their own address.
+const OPENED_OVER = {
+  ...mapValues(LISTS, 'details'),
+  [routes.schedule]: [routes.shift, routes.shiftEditor, routes.shiftCover],
+  [routes.payroll]: [routes.payPeriod, routes.payrollSettings],
+  [routes.reports]: [routes.report],
+  [routes.agency]: [
+    routes.programs,
+    routes.programEditor,
+    routes.importFile,
+    routes.agencySettings,
+    routes.missedVisits,
+  ],
+  [routes.settings]: [routes.unsentWork, routes.decisions],
+};
+
 function readParams(pairs) {
   const read = pairs
     .filter(([name, value]) => Object.hasOwn(READERS, name) && value != null)
@@ -49,8 +66,8 @@ export function routeAt(address, names) {
 }
 
 /**
- * The stack for an address that was typed or followed from a link: its page, over its list, its client or the menu's
- * first page.
+ * The stack for an address that was typed or followed from a link: its page, over its page of the menu or its
+ * client.
  *
  * @param {string} address
  * @param {string[]} names The routes that the user may open.
@@ -63,10 +80,10 @@ export function stackAt(address, names, menu) {
   if (!route) return [menuPage(menu[0].name)];
   if (menu.some(({ name }) => name === route.name)) return [route];
 
-  const list = Object.keys(LISTS).find((name) => LISTS[name].details.includes(route.name));
+  const under = menu.find(({ name }) => OPENED_OVER[name]?.includes(route.name));
   const { clientId } = route.params;
 
-  if (!list && clientId) return [menuPage(routes.roster), { name: routes.client, params: { clientId } }, route];
+  if (!under && clientId) return [menuPage(routes.roster), { name: routes.client, params: { clientId } }, route];
 
-  return [menuPage(list ?? menu[0].name), route];
+  return [menuPage((under ?? menu[0]).name), route];
 }

@@ -1,6 +1,6 @@
 // Keeps the browser's history and the stack of screens in step. React Navigation's own linking has one entry for each
 // screen in the stack, so its Back could not return to a page that the side menu has replaced.
-import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import { getFocusedRouteNameFromRoute, StackActions } from '@react-navigation/native';
 
 import { addressOf, routeAt, stackAt } from './addresses.js';
 
@@ -52,8 +52,11 @@ export function followHistory(navigation, names, menu) {
     if (!isSteppingBack) {
       const open = navigation.getRootState().routes;
       const routes = currentStack(names, menu).map((route) => open.find(({ key }) => key === route.key) ?? route);
+      const closesTop = routes.length === open.length - 1 && keysOf(routes) === keysOf(open.slice(0, -1));
 
-      navigation.resetRoot({ routes });
+      // A form repeats the action once its question is answered. A reset would by then carry old copies of the screens.
+      if (closesTop) navigation.dispatch(StackActions.pop());
+      else navigation.resetRoot({ routes });
     }
 
     isSteppingBack = false;

@@ -2,6 +2,8 @@
 // by the `dataSet` that Pane, SideMenu and RecordList give them.
 
 const CONTROL = ':is(button, [role=button]):not([disabled])';
+// React Native for Web presses these with Enter alone, where a browser's own would take the space bar.
+const CHOICE = 'div:is([role=checkbox], [role=radio], [role=switch], [role=tab])';
 const TYPING = 'input, textarea, select';
 const STEPS = { ArrowDown: 1, ArrowUp: -1 };
 
@@ -19,8 +21,14 @@ function focusHeading(pane) {
   heading.focus();
 }
 
-// The arrows move along the menu, or along a list's rows. From a heading they enter the list in view.
+// The arrows move along a dialog's options, the menu or a list's rows. From a heading they enter the list in view.
 function neighbourOf(element, step) {
+  if (hasDialog()) {
+    const options = shownIn(document, '[aria-modal] [role=radio]');
+
+    return options[options.indexOf(element) + step];
+  }
+
   const menu = element.closest('[data-menu]');
   const list = element.matches('h1') ? shownIn(document, '[data-pane]')[0] : element.closest('[data-pane]');
   const controls = menu ? shownIn(menu, CONTROL) : rowsOf(list ?? document);
@@ -65,9 +73,14 @@ export function followKeyboard(navigation) {
     const { key, target, altKey, ctrlKey, metaKey, shiftKey, defaultPrevented } = event;
 
     if (defaultPrevented || altKey || ctrlKey || metaKey || shiftKey) return;
-    if (!isShown(topPane()) || hasDialog() || target.matches(TYPING)) return;
+    if (key === ' ' && target.matches(CHOICE)) {
+      event.preventDefault();
+      target.click();
+    }
 
-    if (key === 'Escape' && navigation.getRootState().index > 0) {
+    if (!isShown(topPane()) || (target.matches(TYPING) && !target.matches('[aria-modal] [role=searchbox]'))) return;
+
+    if (key === 'Escape' && !hasDialog() && navigation.getRootState().index > 0) {
       // A dialog closes when Escape comes up, so going back waits until then. The question that it may raise stays open.
       addEventListener('keyup', () => navigation.goBack(), { once: true });
     }

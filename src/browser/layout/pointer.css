@@ -29,6 +29,16 @@ div[tabindex='0']:not([role]):focus-visible {
   outline-offset: -2px;
 }
 
+/* A dialog would cut off a ring around one of its options. Its body takes the focus first, and needs none. */
+[aria-modal] div:is([role='radio'], [aria-label]:not([role])):focus-visible {
+  box-shadow: none;
+  outline-offset: -3px;
+}
+
+[aria-modal] div[tabindex='0']:not([role], [aria-label]):focus-visible {
+  outline: none;
+}
+
 /* A page's title takes the focus only so that screen readers and Tab start there. */
 h1:focus {
   outline: none;

@@ -111,7 +111,9 @@ export function Screen({
             style={[!evening && styles.rule, { marginBottom: bottom }]}
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
           >
-            <View style={[styles.footer, column]}>{pane ? <View style={styles.buttons}>{footer}</View> : footer}</View>
+            <View style={[styles.footer, column]}>
+              {pane?.isList === false ? <View style={styles.buttons}>{footer}</View> : footer}
+            </View>
           </View>
         ) : null}
       </View>

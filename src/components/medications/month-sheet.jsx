@@ -17,6 +17,8 @@ const LEAST_ORDER_WIDTH = 170;
 // WCAG's smallest target.
 const LEAST_DAY_WIDTH = 24;
 const MOST_DAYS = 31;
+// The days take this much of any spare room, and the drugs' names the rest.
+const DAYS_SHARE = 0.8;
 const MARGINS = 48;
 const STICKY_DAYS = [0];
 
@@ -30,8 +32,7 @@ export function MonthSheet({ grid, sections, notice, today, complete, width }) {
   const format = useFormat();
   const open = useOpenCell();
   const { days } = grid;
-  // A third of any spare room goes to the drugs' names.
-  const dayWidth = LEAST_DAY_WIDTH + Math.floor((((width - SHEET_WIDTH) * 2) / 3 + MOST_DAYS / 2) / MOST_DAYS);
+  const dayWidth = LEAST_DAY_WIDTH + Math.round(((width - SHEET_WIDTH) * DAYS_SHARE) / MOST_DAYS);
 
   function renderRow({ id, time, cells }, drug) {
     const when = time ? format.time(time) : t('medications:asNeeded.title');

@@ -44,7 +44,7 @@ export function VisitTaskList({ visit }) {
               key={key}
               detail={joinWithDots([severalDays && format.day(day), own?.notes])}
               icon={taskIcon(words)}
-              label={[taskLabel(words), resultLabel(own?.result), severalDays && format.day(day), own?.notes]}
+              label={[taskLabel(words), severalDays && format.day(day), own?.notes, resultLabel(own?.result)]}
               right={<ResultChip result={own?.result} />}
               title={taskLabel(words)}
               onPress={own ? open(routes.taskResult, own) : undefined}

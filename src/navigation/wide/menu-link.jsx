@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Icon } from '#src/components/icon.jsx';
 import { Text } from '#src/components/text.jsx';
 import { Touchable } from '#src/components/touchable.jsx';
+import { useServices } from '#src/hooks/use-services.js';
 
 const useNothing = () => 0;
 
@@ -13,6 +14,7 @@ export function MenuLink({ item, isCurrent, isRail, onPress }) {
   const { icon, labelKey, countKey, useCount = useNothing, useAttention = useNothing } = item;
   const styles = useStyles();
   const { t } = useTranslation();
+  const { isDesk } = useServices();
   const count = useCount();
   const attention = useAttention();
   const label = t(labelKey);
@@ -21,8 +23,14 @@ export function MenuLink({ item, isCurrent, isRail, onPress }) {
   return (
     <Touchable
       aria-current={isCurrent ? 'page' : undefined}
+      dataSet={{ dense: isDesk }}
       label={count > 0 ? `${label}, ${t(countKey, { count })}` : withAttention}
-      style={[styles.link, isRail ? styles.stacked : styles.inLine, isCurrent && styles.current]}
+      style={[
+        styles.link,
+        isRail ? styles.stacked : styles.inLine,
+        isDesk && styles.dense,
+        isCurrent && styles.current,
+      ]}
       onPress={onPress}
     >
       <Icon color={isCurrent ? 'lamp' : 'onEveningMuted'} name={icon} size={22} />
@@ -52,7 +60,9 @@ export function MenuLink({ item, isCurrent, isRail, onPress }) {
 const useStyles = makeStyles(({ colors, radius, sizes, spacing }) => ({
   link: { alignItems: 'center', borderRadius: radius.control, minHeight: sizes.target },
   inLine: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.md },
-  stacked: { justifyContent: 'center', paddingVertical: spacing.xs },
+  stacked: { justifyContent: 'center', paddingVertical: 2 },
+  // For a mouse, the links shrink so that a short window shows them all.
+  dense: { flexGrow: 1, maxHeight: sizes.button, minHeight: 34 },
   current: { backgroundColor: colors.eveningRaised },
   label: { flex: 1, fontSize: 15 },
   small: { fontSize: 11, lineHeight: 14 },

@@ -64,6 +64,6 @@ const useStyles = makeStyles(({ colors, sizes, spacing }) => ({
   brand: { minHeight: sizes.wideHeader, paddingHorizontal: spacing.md },
   centred: { justifyContent: 'center' },
   names: { gap: 0 },
-  links: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+  links: { flexGrow: 1, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
   railLinks: { paddingHorizontal: spacing.xs },
 }));
