@@ -41,6 +41,19 @@ test('a dose given before its order changed is shown and saved with the old amou
   await phone.tap('Given', 'button');
   await phone.control('Lisinopril, 8:00 AM, Given, 10 mg · oral').waitFor();
   await expect.poll(() => agency.all('medAdmins')).toMatchObject([{ doseGiven: 10, ordered: { dose: 10 } }]);
+
+  // Without a signal, the phone misses the next change.
+  const later = await agency.add('medOrders', { drugName: 'Sertraline', times: ['11:00'], startDate: agency.day() });
+
+  await phone.sees('Sertraline');
+  await phone.set({ airplane: true });
+  await agency.edit('medOrders', later, { versions: withVersion(later, { dose: 50 }, at, agency.timezone) }, { at });
+  await phone.tap('Sertraline');
+  await phone.tap('Given', 'button');
+  await phone.set({ airplane: false });
+  await phone.tap('Sertraline, 11:00 AM, Given');
+  await phone.sees('Ordered: Sertraline, 50 mg · oral');
+  await phone.sees('another version of the order: Sertraline, 10 mg');
 });
 
 test('a weekly dose that was given early and then moved to the next day is warned of in the editor and the form', async () => {
