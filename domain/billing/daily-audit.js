@@ -88,22 +88,33 @@ export function dailyAudit(records, from, agency) {
       const visit = withCodeOfNotes(clocked, notes);
 
       return { visit, notes, care: careOf(visit, agency) };
-    })
-    .filter(({ care }) => care.day >= from);
-  const worked = billingLines(map(given, 'care'), { programs, authorizations: records.authorizations });
+    });
+  // The care of earlier days is passed too, since a night's visit keeps the minutes that it shares with the next one.
+  const worked = billingLines(map(given, 'care'), { programs, authorizations: records.authorizations }).filter(
+    ({ day }) => day >= from,
+  );
   const sharesByVisit = groupBy(
     withUnitsOver(worked, agency.weekStart).flatMap((line) => sharesOf({ ...line, exported: standing[line.id] })),
     visitKey,
   );
 
-  const checked = given.map(({ visit, notes, care }) => {
-    const shares = sharesByVisit[visitKey(care)] ?? [];
-    const about = { client: clients[visit.clientId], program: programs[visit.programId], worker: users[visit.userId] };
-    const onVisit = { signatures: signaturesOf[visit.id] ?? [], reviewItems: itemsOf[visit.id] ?? [] };
-    const finding = checkVisit(visit, { ...about, ...onVisit, care, notes, shares }, agency);
+  const checked = given
+    .filter(({ care }) => care.day >= from)
+    .map(({ visit, notes, care }) => {
+      const shares = sharesByVisit[visitKey(care)] ?? [];
+      const about = {
+        client: clients[visit.clientId],
+        program: programs[visit.programId],
+        worker: users[visit.userId],
+      };
+      const onVisit = { signatures: signaturesOf[visit.id] ?? [], reviewItems: itemsOf[visit.id] ?? [] };
+      const finding = checkVisit(visit, { ...about, ...onVisit, care, notes, shares }, agency);
 
-    return { finding, billed: settlementOf(visit)?.outcome === 'billPart' ? supportedShares(shares, finding) : shares };
-  });
+      return {
+        finding,
+        billed: settlementOf(visit)?.outcome === 'billPart' ? supportedShares(shares, finding) : shares,
+      };
+    });
   const findings = map(checked, 'finding').filter(({ problems }) => problems.length > 0);
   const holding = groupBy(findings, serviceKey);
   const billed = checked.flatMap((one) => one.billed);

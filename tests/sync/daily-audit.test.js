@@ -171,6 +171,16 @@ describe('the list and the file', () => {
     expect(rowsOf(await exportFile(), 'Authorization', 'Units')).toEqual(['PA-1 4', 'PA-1 4']);
   });
 
+  test('leave out the minutes that a night before the first day has billed', async () => {
+    const [inAt, outAt] = [day.at('22:00', -1), day.at('09:30')];
+    const night = { serviceCode: 'T1019', inAt, createdAt: inAt, day: addDays(day.day, -1), ...clockOut(outAt) };
+
+    billing = { ...billing, from: day.day };
+    await day.create('visits', night, day.dana);
+    await work('09:00', '10:00');
+    expect(await billed()).toEqual([`${day.day} 2`]);
+  });
+
   test('bill a visit without a service under the code of its note', async () => {
     const visit = await work('09:00', '10:00', 0, { serviceCode: null });
 
