@@ -92,7 +92,7 @@ test('a night with four residents, of whom one leaves early, is paid once and bi
 test('after a change of shift, a housemate is remembered, cared for and billed once', async () => {
   const { agency, maria, residents } = await groupHome({ timezone: eveningZone() });
   const { eleanor, rosa, walter } = residents;
-  const james = await agency.addMember({ displayName: 'James Okoro' });
+  const james = await agency.addMember({ name: 'James Okoro' });
   const at = (time) => agency.time(time);
   const byJames = { author: james, at: at('09:30') };
   const night = await agency.add(
@@ -146,6 +146,7 @@ test('after a change of shift, a housemate is remembered, cared for and billed o
 
   await phone.tap('Clock', 'tab');
   await phone.tap('Time history');
+  await phone.sees(/^2 clients ·/);
   await phone.choose('Client', 'Rosa Ibarra');
   await phone.sees('Eleanor Vance, Rosa Ibarra');
   await phone.choose('Client', 'Walter Brandt');

@@ -86,7 +86,7 @@ test('each resident’s record transfer has an Encounter of her own', async () =
 test('a resident whom a second worker ticks has the shared time once, and her reports say so', async ({ skip }) => {
   const { rosa, walter } = residents;
   const [inAt, outAt] = ['12:30', '14:00'].map((time) => agency.time(time, -3));
-  const made = { author: await agency.addMember({ displayName: 'James Okoro' }), at: outAt };
+  const made = { author: await agency.addMember({ name: 'James Okoro' }), at: outAt };
   const visit = await agency.add('visits', { clientId: walter.id, inAt, outAt, serviceCode: 'T1019' }, made);
 
   await agency.add('attendances', { clientId: rosa.id, visitId: visit.id }, made);

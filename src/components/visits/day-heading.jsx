@@ -1,7 +1,12 @@
 import { makeStyles } from '@rneui/themed';
+import map from 'lodash/map.js';
+import max from 'lodash/max.js';
+import min from 'lodash/min.js';
+import uniqBy from 'lodash/uniqBy.js';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { clientVisits, wasPresent } from '#domain/groups/client-visits.js';
 import { Icon } from '#src/components/icon.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Text } from '#src/components/text.jsx';
@@ -59,12 +64,17 @@ export const DayHeading = memo(function DayHeading({ day, today, counted, paid, 
   );
 });
 
-function DaySummary({ day, userId, clientId, clientCount }) {
+function DaySummary({ day, userId, clientId, visits }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const query = { userId, clientId, from: day, to: day };
   const doses = useRecords('medAdmins', query);
   const notes = useRecords('notes', query);
+  const days = map(visits, 'day');
+  const attendances = useRecords('attendances', days.length > 0 ? { from: min(days), to: max(days) } : null).records;
+  const cared = clientVisits(visits, attendances).filter(
+    (one) => wasPresent(one) && (!clientId || one.clientId === clientId),
+  );
 
   function care() {
     if (doses.loading || notes.loading || doses.downloading || notes.downloading) return [t('common:loading')];
@@ -78,7 +88,7 @@ function DaySummary({ day, userId, clientId, clientCount }) {
 
   return (
     <Text style={styles.summary} variant="detail">
-      {[t('history:summary.clients', { count: clientCount }), ...care()].join(' · ')}
+      {[t('history:summary.clients', { count: uniqBy(cared, 'clientId').length }), ...care()].join(' · ')}
     </Text>
   );
 }

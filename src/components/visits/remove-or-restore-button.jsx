@@ -4,6 +4,7 @@ import { useDispatch } from 'react-redux';
 
 import { Button } from '#src/components/button.jsx';
 import { useConfirm } from '#src/confirm/use-confirm.js';
+import { useClientVisits } from '#src/groups/use-client-visits.js';
 import { useAction } from '#src/hooks/use-action.js';
 import { editRecord } from '#src/store/record-thunks.js';
 import { useToast } from '#src/toast/use-toast.js';
@@ -17,10 +18,11 @@ export function RemoveOrRestoreButton({ visit }) {
   const toast = useToast();
   const removes = !visit.deleted;
   const action = removes ? 'remove' : 'restore';
+  const isGroup = useClientVisits(visit).all.length > 1;
   const { run } = useAction(async () => {
     const reason = await confirm({
       title: t(`history:${action}.title`),
-      message: t(`history:${action}.message`),
+      message: [t(`history:${action}.message`), isGroup && t('groups:sharedRemoval')].filter(Boolean).join(' '),
       confirmLabel: removes ? t('common:remove') : t('review:confirm'),
       danger: removes,
       reason: true,

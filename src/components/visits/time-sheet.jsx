@@ -17,8 +17,6 @@ import { HoursStat } from './hours-stat.jsx';
 import { RequestCard } from './request-card.jsx';
 import { VisitCard } from './visit-card.jsx';
 
-const clientCountOf = (entries) => new Set(entries.flatMap(({ visit }) => visit?.clientId ?? [])).size;
-
 /** A period's visits, requests and time entries by day, under `filters` and the period's totals. */
 export function TimeSheet({ userId, clientId, period, names, filters, footer }) {
   const { t } = useTranslation();
@@ -32,20 +30,19 @@ export function TimeSheet({ userId, clientId, period, names, filters, footer }) 
   const rows = useMemo(
     () =>
       timeSheet({ visits, requests, timeEntries }, period, timezone).flatMap(({ day, entries }) => [
-        { id: day, day, clientCount: clientCountOf(entries) },
+        { id: day, day, visitsOfDay: entries.flatMap(({ visit }) => visit ?? []) },
         ...entries.map((entry) => ({ ...entry, day })),
       ]),
     [visits, requests, timeEntries, period, timezone],
   );
 
-  function renderRow({ item: { day, visit, ms, request, timeEntry, ofVisit, counts, clientCount }, index }) {
+  function renderRow({ item: { day, visit, ms, request, timeEntry, ofVisit, counts, visitsOfDay }, index }) {
     if (timeEntry) return <EntryCard counts={counts} day={day} entry={timeEntry} named={!userId} visit={ofVisit} />;
     if (visit) return <VisitCard day={day} ms={ms} names={names} visit={visit} />;
     if (request) return <RequestCard day={day} ms={ms} names={names} request={request} />;
 
     return (
       <DayHeading
-        clientCount={clientCount}
         clientId={clientId}
         counted={result.complete ? (counted[day] ?? 0) : null}
         day={day}
@@ -54,6 +51,7 @@ export function TimeSheet({ userId, clientId, period, names, filters, footer }) 
         startsOpen={index === 0 && Boolean(userId ?? clientId)}
         today={today}
         userId={userId}
+        visits={visitsOfDay}
       />
     );
   }

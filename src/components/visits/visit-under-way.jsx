@@ -53,7 +53,7 @@ function UnderWay({ visit, stillToRecord }) {
         <WhoIsHereRow visit={visit} />
       </HandoverCard>
       <StillToRecord items={stillToRecord} />
-      <UnitsNotice service={visit} />
+      <UnitsNotice service={shown} />
       <VisitEntries visit={visit} />
       <RowGroup>
         <ListRow
