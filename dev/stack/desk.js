@@ -33,8 +33,6 @@ export async function startDesk({ deskUrl, firebase, ports }) {
 
     try {
       await build();
-      // Google takes the function's name off the path too.
-      request.url = request.url.slice(base.length - 1);
       await serve(request, response);
     } catch (error) {
       console.error(error.message);

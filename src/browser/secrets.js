@@ -1,19 +1,26 @@
+import { withDeadline } from '#src/errors/deadline.js';
+
+import { clock } from './clock.js';
 import { onWindow } from './events.js';
 
-// Gives the function that swaps secrets with desk/public/secrets-worker.js.
+const ANSWER_MS = 10_000;
+
+// Gives the function that swaps secrets with desk/public/secrets-worker.js. A browser in which that fails, as it does where
+// service workers are refused, only has to sign in after each reload.
 async function connectWorker(address) {
-  await navigator.serviceWorker.register(new URL('secrets-worker.js', address));
+  const registration = await navigator.serviceWorker?.register(`${address}secrets-worker.js`).catch(() => null);
 
-  const registration = await navigator.serviceWorker.getRegistration(address);
-  const worker = registration.active ?? registration.installing ?? registration.waiting;
+  if (!registration) return async () => null;
 
-  return (secrets) =>
+  const ask = (secrets) =>
     new Promise((resolve) => {
       const { port1, port2 } = new MessageChannel();
 
       port1.onmessage = ({ data }) => resolve(data);
-      (registration.active ?? worker).postMessage(secrets, [port2]);
+      (registration.active ?? registration.waiting ?? registration.installing).postMessage(secrets, [port2]);
     });
+
+  return (secrets) => withDeadline(clock, ANSWER_MS, ask(secrets)).catch(() => null);
 }
 
 /**
@@ -23,8 +30,7 @@ async function connectWorker(address) {
  * @param {Record<string, string>} kept Secrets to start with, besides those that the last page passed on.
  */
 export async function openSecrets(address, kept) {
-  // A browser that refuses service workers only has to sign in after each reload.
-  const swap = await connectWorker(address).catch(() => async () => null);
+  const swap = await connectWorker(address);
   const values = new Map([...Object.entries(kept), ...((await swap(null)) ?? [])]);
   const stopPassingOn = onWindow(['pagehide'], () => swap(values));
 

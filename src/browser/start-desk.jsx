@@ -16,6 +16,9 @@ import { createServices } from './services.js';
 
 /** @param {import('../../scripts/desk/build.js').DeskSettings} settings */
 export async function startDesk(settings) {
+  // The function also answers without the last slash, and at a second host name. Sign-in and storage work at only one.
+  if (!location.href.startsWith(settings.address)) return location.replace(settings.address);
+
   const crashReports = startCrashReports(settings.sentryDsn);
   // React would print a caught error's message, which can hold client data. The error boundary reports it.
   const root = createRoot(document.getElementById('root'), { onCaughtError() {} });

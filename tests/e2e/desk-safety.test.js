@@ -48,7 +48,7 @@ test('unsent work outlives a second tab and a closed browser, and nothing else d
   first.allow(/net::ERR_|cleardot\.gif/);
   await first.check('desk-sign-in');
   await first.signIn(agency.supervisor);
-  await first.tap('Clients', 'link');
+  await first.tap('Clients');
   await first.tap('Eleanor Vance');
   await first.tap('Notes', 'tab');
   await first.sees('No notes yet');
@@ -63,7 +63,7 @@ test('unsent work outlives a second tab and a closed browser, and nothing else d
   await second.unlock();
   await first.sees('Porchlight is open in another tab');
   await first.page.close();
-  await second.tap('Clients', 'link');
+  await second.tap('Clients');
   await second.tap('Eleanor Vance');
   await second.tap('Notes', 'tab');
   await second.sees('From the first tab.');

@@ -34,7 +34,8 @@ export function serveFolder(folder) {
 
   return async (request, response) => {
     const { files, policy } = await readManifest();
-    const asked = request.url.split('?')[0].slice(1);
+    // Whether the path still starts with the function's name depends on the address that it came by.
+    const asked = request.url.split('?')[0].replace(/^\/(desk\/)?/, '');
     const file = TYPES[path.extname(asked)] ? asked : PAGE;
     const headers = { ...SAFETY_HEADERS, 'content-security-policy': policy };
 
