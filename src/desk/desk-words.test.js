@@ -21,6 +21,7 @@ test('the desk never calls itself a phone', () => {
 
   expect(JSON.stringify(i18n.store.data)).not.toMatch(/this phone(?! number)|este teléfono/i);
   expect(i18n.t('auth:notices.signed-out.message')).toBe('Your records were removed from this computer.');
+  expect(i18n.t('billing:again.question', { number: 3 })).toBe('Download file 3 again?');
   expect(i18n.t('common:phoneLanguage', { lng: 'es' })).toBe('Igual que el navegador');
   expect(i18n.t('auth:notices.refused.message', { name: 'this phone' })).toContain('of this phone has');
 });

@@ -53,6 +53,7 @@ export function phoneServices(generated, user) {
     },
     crashReports: { capture: (error) => console.error(error) },
     device: { version: '1.0.0', languages: () => ['en-US'] },
+    files: { pick: async () => null, print: nothing, share: nothing },
     lifecycle: { current: () => 'active', subscribe: silent },
     network: {
       subscribe(listener) {
