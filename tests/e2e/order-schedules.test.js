@@ -135,3 +135,17 @@ test('a monthly dose that was missed three days ago is still on the round, and c
   await maria.tap('Given');
   await expect.poll(() => agency.all('medAdmins')).toMatchObject([{ day, flags: ['lateDose'] }]);
 });
+
+test('a monthly dose that is due two days after the last one says so on the round', async () => {
+  const agency = await eveningAgency();
+  const member = await agency.addMember();
+  const day = agency.day(-1);
+
+  await agency.add('medOrders', { startDate: day, monthDay: Number(day.slice(8)), everyDays: NO_REPEAT });
+  await agency.add('medAdmins', {}, { author: member, at: agency.time('08:00', -3) });
+
+  const maria = await onRound(member);
+
+  await maria.sees(/Last given .*8:00.*Ask the nurse/);
+  await maria.check('monthly-given-recently');
+});

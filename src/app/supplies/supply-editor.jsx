@@ -22,6 +22,7 @@ import { routes } from '#src/navigation/routes.js';
 import { createRecord } from '#src/store/record-thunks.js';
 import { supplyFormSchema } from '#src/supplies/supply-form.js';
 import { useSupply } from '#src/supplies/use-supplies.js';
+import { useToast } from '#src/toast/use-toast.js';
 
 export function SupplyEditorScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -37,6 +38,7 @@ export function SupplyEditorScreen({ navigation, route }) {
 function SupplyForm({ navigation, order, entryType }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const toast = useToast();
   const { clock } = useServices();
   const { timezone } = useAccount().agency;
   const { id: orderId, clientId, countedIn: unit } = order;
@@ -50,6 +52,7 @@ function SupplyForm({ navigation, order, entryType }) {
     const { id } = await dispatch(createRecord('supplyEntries', fields));
 
     if (isCount) navigation.replace(routes.supplyEntry, { clientId, id, day });
+    else toast(t('standing:state.onPhone'));
   }
 
   const form = useAppForm({

@@ -14,6 +14,7 @@ import { useCheckedOrder } from '#src/drugs/use-checked-orders.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
 import { doseLabel, holdLabel, omissionLabel, readingsAndSite, whenLabel } from '#src/medications/dose-words.js';
+import { useCrowdingDose } from '#src/medications/use-crowding-dose.js';
 import { useOpenSlot } from '#src/medications/use-open-slot.js';
 
 import { DoseCard } from './dose-card.jsx';
@@ -32,6 +33,7 @@ export const SlotCard = memo(function SlotCard({ slot, status, now, today, day, 
   const given = entries.filter(wasGiven);
   const checked = useCheckedOrder(slot.order, client);
   const allergies = awaitsEntry(slot) ? unexplainedAllergies(checked, version) : [];
+  const crowding = useCrowdingDose(slot, version);
 
   function givenNotes() {
     const refusal = entries.find((one) => one.status === 'refused' && stillCounts(one));
@@ -70,6 +72,7 @@ export const SlotCard = memo(function SlotCard({ slot, status, now, today, day, 
     if (allergies.length > 0) return t('drugs:allergy.onCard', { allergies: allergies.join('; ') });
     if (awaitsEntry(slot) && waitingStop(client, slot.order, Math.max(now, scheduledAt)))
       return t('medications:concern.stopWaiting.title');
+    if (crowding) return t('medications:slot.givenRecently', { when: format.dateTime(crowding.givenAt) });
     if (status !== 'overdue') return null;
 
     const dose = doseLabel(format, versionToGive(slot.order, { slotId: slot.id, scheduledAt, givenAt: now }));
