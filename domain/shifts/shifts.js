@@ -32,12 +32,15 @@ export function shiftOn(pattern, day, timezone) {
   if (day < startDate || (endDate && day > endDate) || !weekdays.includes(weekdayOf(day))) return null;
   if (Math.floor(daysBetween(startDate, day) / 7) % (everyWeeks ?? 1) !== 0) return null;
 
+  const startAt = instantOf(day, start, timezone);
+
   return {
     id: shiftIdOf(id, day),
     patternId: id,
     day,
-    startAt: instantOf(day, start, timezone),
-    endAt: instantOf(end > start ? day : addDays(day, 1), end, timezone),
+    startAt,
+    // A start that daylight saving skips falls an hour later, which can be after a short shift's end.
+    endAt: Math.max(startAt, instantOf(end > start ? day : addDays(day, 1), end, timezone)),
     workerId: pattern.workerId ?? null,
     clientId: pattern.clientId,
     placeId: pattern.placeId ?? null,

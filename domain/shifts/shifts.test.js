@@ -204,3 +204,10 @@ describe('whatever is changed and voided', () => {
     );
   });
 });
+
+test('a shift in the hour that daylight saving skips has no negative length', () => {
+  const pattern = { start: '02:30', end: '03:00', weekdays: WEEKDAYS, startDate: '2027-03-14' };
+  const { startAt, endAt } = shiftOn(pattern, '2027-03-14', 'America/New_York');
+
+  expect(endAt).toBe(startAt);
+});
