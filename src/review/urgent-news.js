@@ -55,6 +55,7 @@ export const openItemsQueries = (since) =>
       ['status', '==', 'open'],
       ['receivedAt', '>=', since],
     ],
+    orderBy: 'receivedAt',
   }));
 
 /**

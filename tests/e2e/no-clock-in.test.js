@@ -26,6 +26,13 @@ test('a no-show clears when the offline punch arrives, and a missed visit is clo
   await office.tap('Call Maria');
   expect((await office.controls()).notice).toBe('Dialed (614) 555-0161');
   await office.check('home-no-clock-in');
+
+  await office.set({ background: true });
+  await office.set({ backgroundRuns: 1 });
+  await expect
+    .poll(async () => (await office.controls()).reminders, { timeout: 45_000 })
+    .toMatchObject([{ title: 'Something urgent is waiting in Review' }]);
+  await office.set({ background: false });
   await office.tap('To review, 1');
   await office.tap(/^No clock-in received/);
   await office.sees('This clears by itself');

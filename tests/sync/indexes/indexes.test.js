@@ -22,6 +22,15 @@ test('every listed query has its index, and every index a query', () => {
   expect(indexes.filter((index) => !used.includes(index))).toEqual([]);
 });
 
+// A phone's query always ends its order with the document's id, and Firestore refuses a range on a field that would come after it.
+test("a phone's query is ordered by the field of its range", () => {
+  const ofPhones = Object.entries(SOURCES).flatMap(([file, source]) => (file.startsWith('src/') ? source.queries : []));
+  const isUnordered = ({ where = [], orderBy }) =>
+    where.some(([field, operator]) => isRange(operator) && field !== orderBy);
+
+  expect(ofPhones.filter(isUnordered)).toEqual([]);
+});
+
 test('nothing filters on a field that is exempt from indexing', () => {
   const exempt = unindexedFields.map(({ fieldPath }) => fieldPath);
 

@@ -134,7 +134,7 @@ export const SOURCES = {
     clauses: 'receivedAt >=',
     queries: ['authorizations', 'users', 'clients', 'programs'].map((name) => shape(name, 'receivedAt >=')),
   },
-  'src/review/urgent-news.js': { clauses: 'status ==, receivedAt >=', queries: openItemsQueries(0) },
+  'src/review/urgent-news.js': { clauses: 'status ==, receivedAt >=, by receivedAt', queries: openItemsQueries(0) },
   'functions/src/authorizations/recount-units.js': {
     clauses: 'lastDay >=, clientId ==, clientId ==, day >=, day <=',
     queries: [
