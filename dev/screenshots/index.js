@@ -16,7 +16,6 @@ import { PASSWORD } from '../oauth/logins.js';
 import { demoAgency } from '../seed/people.js';
 import { seed } from '../seed/seed.js';
 import { connectAdmin } from '../stack/admin.js';
-import { startDesk } from '../stack/desk.js';
 import { runToCompletion } from '../stack/lifetime.js';
 import { SetupError } from '../stack/prerequisites.js';
 import { startServers } from '../stack/servers.js';
@@ -92,7 +91,6 @@ async function photograph(browser, role, username, stops) {
 async function photographAll(onStop) {
   await startServers(addresses, { onStop });
   onStop(await startPreview());
-  onStop(await startDesk(addresses));
 
   const admin = connectAdmin(addresses);
   const browser = await launchChromium();
