@@ -8,7 +8,7 @@ import { fullName } from '../clients/clients.js';
 import { flagsOf } from '../review/review.js';
 import { credentialLapses } from '../team/credentials.js';
 import { visitIdOf } from '../visits/requested-time.js';
-import { isClockedIn, LONG_VISIT, needsTimes, visitSpan } from '../visits/visit-span.js';
+import { isClockedIn, latestUsualEnd, needsTimes } from '../visits/visit-span.js';
 import { unitsIn, visitUnits } from '../waiver/waiver-units.js';
 import { isOnWaiver, paperworkProblems } from './paperwork.js';
 import { PROBLEMS } from './schemas.js';
@@ -117,7 +117,7 @@ export function checkVisit(visit, about, agency) {
     credentials: map(lapses, 'name'),
     authorizationId: shares.find((share) => share.unitsOver > 0)?.line.authorization.id ?? null,
     note: notes[0] ? { id: notes[0].id, day: notes[0].day } : null,
-    listedAt: isClockedIn(visit) ? visitSpan(visit).start + LONG_VISIT : 0,
+    listedAt: isClockedIn(visit) ? latestUsualEnd(visit) : 0,
     settledAt: settlementOf(visit)?.at ?? null,
     exported: shares.some(({ line }) => line.exported),
   };

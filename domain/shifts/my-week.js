@@ -116,4 +116,6 @@ export const byWeek = (shifts, today) =>
 
 /** The fields by which a clock-in with this `choice` of visit names `shift`. There are none if it is for something else. */
 export const shiftLink = (shift, choice, now) =>
-  shift?.locationId === choice.locationId && isTimeToClockIn(shift, now) ? { shiftId: shift.id } : {};
+  shift?.locationId === choice.locationId && isTimeToClockIn(shift, now)
+    ? { shiftId: shift.id, shiftEndAt: shift.endAt }
+    : {};

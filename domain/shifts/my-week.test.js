@@ -76,7 +76,10 @@ describe('the next shift', () => {
   });
 
   test('is named by a clock-in at its place from two hours before it, and by no other', () => {
-    expect(shiftLink(TOMORROW, { locationId: 'home' }, at(7, 1))).toEqual({ shiftId: TOMORROW.id });
+    expect(shiftLink(TOMORROW, { locationId: 'home' }, at(7, 1))).toEqual({
+      shiftId: TOMORROW.id,
+      shiftEndAt: TOMORROW.endAt,
+    });
     expect(shiftLink(TOMORROW, { locationId: 'home' }, at(6, 1))).toEqual({});
     expect(shiftLink(TOMORROW, { locationId: 'clinic' }, at(9, 1))).toEqual({});
     expect(shiftLink(undefined, { locationId: 'home' }, at(9, 1))).toEqual({});

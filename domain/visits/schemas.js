@@ -18,6 +18,8 @@ export const visitSchema = careRecord({
   ...serviceFields,
   // The shift that she clocked in for, if any; see domain/shifts/shift-visits.js.
   shiftId: id.nullish(),
+  // When that shift was to end. The server checks it if it is late enough to matter; see `latestUsualEnd`.
+  shiftEndAt: instant.nullish(),
   status: z.enum(['open', 'closed', 'corrected']),
   inAt: instant.nullish(),
   inLat: latitude.nullish(),

@@ -3,14 +3,14 @@ import sortBy from 'lodash/sortBy.js';
 import { dayOf } from '../calendar/days.js';
 import { visitIdOf, waitingRequests } from './requested-time.js';
 import { changesOnApplying } from './time-outcome.js';
-import { isClockedIn, lacksEnd, LONG_VISIT, needsTimes, visitSpan } from './visit-span.js';
+import { isClockedIn, lacksEnd, latestUsualEnd, needsTimes, visitSpan } from './visit-span.js';
 
 // The flags that put a visit's length in doubt until a supervisor has seen them.
 const TIME_DOUBTS = ['overlap', 'openTooLong', 'wrongClock', 'futureTime', 'selfCorrected', 'latePunch'];
 
 function couldTouch(visit, { from, to }, timezone) {
   const { start, end } = visitSpan(visit);
-  const latest = Math.max(start, end ?? start + LONG_VISIT);
+  const latest = Math.max(start, end ?? latestUsualEnd(visit));
 
   return dayOf(start, timezone) <= to && (isClockedIn(visit) || dayOf(latest, timezone) >= from);
 }

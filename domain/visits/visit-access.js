@@ -29,6 +29,7 @@ export function visitRefusal(request) {
   const mayPunch = (field) => ends && before.userId === user.id && field.startsWith('out') && before[field] == null;
 
   if (!punches.every(mayPunch) || fields.some((field) => SERVICE_FIELDS.includes(field))) return 'notAllowed';
+  if (fields.includes('shiftEndAt')) return 'notAllowed';
   if (before.userId !== user.id && fields.some((field) => WHEREABOUTS_FIELDS.includes(field))) return 'notAllowed';
   if (corrects) return correctionRefusal(request);
 

@@ -6,6 +6,7 @@ import {
   isCorrected,
   isOpenTooLong,
   lacksEnd,
+  latestUsualEnd,
   LONG_VISIT,
   LONGEST_VISIT,
   visitLength,
@@ -39,7 +40,7 @@ export function visitFlags(visit, { location, others = [], now = -Infinity }) {
   const raised = {
     missingClockOut: lacksEnd(visit),
     tooLongToCount: end - start > LONGEST_VISIT,
-    openTooLong: isOpenTooLong(visit, now) || (!corrected && visitLength(visit) > LONG_VISIT),
+    openTooLong: isOpenTooLong(visit, now) || (!corrected && start + visitLength(visit) > latestUsualEnd(visit)),
     overlap: others.some((other) => visitsOverlap(visit, other)),
     mockedPosition: fixes.some(({ mocked }) => mocked),
     selfCorrected: isCorrected(visit) && visit.correctedBy === visit.userId,

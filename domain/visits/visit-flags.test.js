@@ -35,6 +35,16 @@ test.each([
   expect(flagsOf(fields)).toEqual(flags);
 });
 
+test('a shift that is planned for 24 hours is flagged only two hours after its end', () => {
+  const long = { ...morning, shiftEndAt: inAt + 24 * HOUR };
+  const open = { ...long, status: 'open', outAt: null, outLat: null, outLng: null };
+
+  expect(visitFlags(open, { now: inAt + 26 * HOUR })).toEqual([]);
+  expect(visitFlags(open, { now: inAt + 26 * HOUR + 1 })).toEqual(['openTooLong']);
+  expect(flagsOf({ ...long, outAt: inAt + 25 * HOUR })).toEqual([]);
+  expect(flagsOf({ ...long, outAt: inAt + 27 * HOUR })).toEqual(['openTooLong']);
+});
+
 test('an open visit is flagged only after 16 hours', () => {
   const open = sampleVisit('2026-06-09 08:00');
 

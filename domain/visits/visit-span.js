@@ -2,6 +2,8 @@ import { addDays, DAY, dayOf, HOUR, MINUTE } from '../calendar/days.js';
 
 export const SHORT_VISIT = MINUTE;
 export const LONG_VISIT = 16 * HOUR;
+// How long a visit may run past the end of a long shift before its clock-out looks forgotten.
+const LONG_OVERRUN = 2 * HOUR;
 
 // Queries find a visit by its `day`, which never changes. These two limits bound how far from that day its times can
 // lie.
@@ -46,7 +48,11 @@ export const visitDisplayStatus = (visit) => (!isClockedIn(visit) && isCorrected
  */
 export const startDay = (visit, timezone) => dayOf(visitSpan(visit).start, timezone);
 
-export const isOpenTooLong = (visit, now) => isClockedIn(visit) && now - visitSpan(visit).start > LONG_VISIT;
+/** The instant after which a clock-out looks forgotten: 16 hours into the visit, or later in a shift that is planned to be long. */
+export const latestUsualEnd = (visit) =>
+  Math.max(visitSpan(visit).start + LONG_VISIT, (visit.shiftEndAt ?? -Infinity) + LONG_OVERRUN);
+
+export const isOpenTooLong = (visit, now) => isClockedIn(visit) && now > latestUsualEnd(visit);
 
 // The days to ask for in order to get every visit that has time in a period. The extra day is for the night on which
 // the clocks go forward, when the longest visit reaches an hour further.

@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 
-import { isOpenTooLong, LONG_VISIT, visitSpan } from '#domain/visits/visit-span.js';
+import { isOpenTooLong, latestUsualEnd } from '#domain/visits/visit-span.js';
 import { useNow } from '#src/hooks/use-now.js';
 
 import { selectPunch } from './punch-thunks.js';
@@ -10,7 +10,7 @@ import { useOpenVisit } from './use-open-visit.js';
 export function useClockAttention() {
   const { visit } = useOpenVisit();
   const punch = useSelector(selectPunch);
-  const now = useNow(() => visit && visitSpan(visit).start + LONG_VISIT + 1);
+  const now = useNow(() => visit && latestUsualEnd(visit) + 1);
 
   return visit ? isOpenTooLong(visit, now) : punch?.side === 'in' && Boolean(punch.failure);
 }

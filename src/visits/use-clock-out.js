@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { LONG_VISIT, LONGEST_VISIT, SHORT_VISIT, visitSpan } from '#domain/visits/visit-span.js';
+import { latestUsualEnd, LONGEST_VISIT, SHORT_VISIT, visitSpan } from '#domain/visits/visit-span.js';
 import { useConfirm } from '#src/confirm/use-confirm.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useServices } from '#src/hooks/use-services.js';
@@ -21,13 +21,15 @@ export function useClockOut(visit, stillToRecord) {
   const punch = usePunch();
   const endWithoutPunch = useEndWithoutPunch();
 
-  function ask(elapsed) {
+  function ask(now) {
+    const elapsed = now - visitSpan(visit).start;
+    const long = now > latestUsualEnd(visit);
     const short = elapsed >= 0 && elapsed < SHORT_VISIT;
-    const doubtful = elapsed < 0 || elapsed > LONG_VISIT;
+    const doubtful = elapsed < 0 || long;
     const doubts = [
       short && t('clock:out.short'),
       elapsed < 0 && t('clock:out.clockBehind'),
-      elapsed > LONG_VISIT && t('clock:out.long', { duration: format.duration(elapsed) }),
+      long && t('clock:out.long', { duration: format.duration(elapsed) }),
       stillToRecord.length > 0 &&
         [t('clock:out.unrecorded'), ...stillToRecord.map(({ title }) => `• ${title}`)].join('\n'),
     ].filter(Boolean);
@@ -51,7 +53,7 @@ export function useClockOut(visit, stillToRecord) {
   }
 
   async function press() {
-    const answer = await ask(clock.now() - visitSpan(visit).start);
+    const answer = await ask(clock.now());
 
     if (answer === 'punch') await punch.run(clockOut(visit));
     if (answer === 'request') await endWithoutPunch(visit, { asked: true });

@@ -3,7 +3,7 @@ import { timeQueries } from '../visits/reports/unresolved.js';
 
 const VISIT_FIELDS = [
   ...['id', 'userId', 'authorName', 'clientName', 'status', 'deleted'],
-  ...['inAt', 'outAt', 'correctedInAt', 'correctedOutAt'],
+  ...['inAt', 'outAt', 'correctedInAt', 'correctedOutAt', 'shiftEndAt'],
 ];
 
 /** A report's queries for all that is paid in a period, and for everything that could still change it. */

@@ -14,6 +14,7 @@ import { recountAfterVisit } from '../authorizations/recount-visit.js';
 import { findAttendances } from '../groups/client-visits.js';
 import { recheckTimeEntries } from '../pay/recheck-entries.js';
 import { findByDay } from '../records/unit-of-work.js';
+import { checkShiftEnd } from '../shifts/long-shifts.js';
 import { checkVisitedShifts } from '../shifts/no-clock-ins.js';
 import { findVisitNotes, recheckWaiverNotes } from '../waiver/waiver-notes.js';
 import { keepSummaryInStep } from './visit-summaries.js';
@@ -53,9 +54,10 @@ export const impossibleTimes = () =>
 
 export const visitRules = {
   async gather(unit, visit) {
-    const [location, others] = await Promise.all([
+    const [location, others, shiftEnd] = await Promise.all([
       unit.get('locations', visit.locationId),
       neighboursOf(unit, visit),
+      checkShiftEnd(unit, visit),
       // `after` checks an ended visit's waiver notes. Reading them ahead here lets all the visits of a push share one
       // query.
       !isClockedIn(visit) && findVisitNotes(unit, visit.id),
@@ -63,17 +65,17 @@ export const visitRules = {
       !isClockedIn(visit) && findAttendances(unit, visit.id),
     ]);
 
-    return { location, others };
+    return { location, others, shiftEnd };
   },
 
   // The visit keeps the place as it then was, so that moving a location later does not rewrite its history.
-  stamp(visit, { location }, arrival) {
+  stamp(visit, { location, shiftEnd }, arrival) {
     const place = visit.place ?? (location && placeAt(location, visitSpan(visit).start));
     const receipts = punchesOf(visit)
       .filter(({ receivedAt }) => receivedAt === null)
       .map(({ side }) => receiptOf(side, arrival));
 
-    return Object.assign({ place, outsideRadius: hasPunchOutside(visit, place) }, ...receipts);
+    return Object.assign({ place, outsideRadius: hasPunchOutside(visit, place) }, shiftEnd, ...receipts);
   },
 
   // No `now` is passed, so a visit that is still open is not flagged as too long. Phones add that item to Review as

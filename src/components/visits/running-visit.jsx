@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { hasPin } from '#domain/clients/places.js';
 import { punchOf } from '#domain/visits/punches.js';
-import { isOpenTooLong, LONG_VISIT, visitSpan } from '#domain/visits/visit-span.js';
+import { isOpenTooLong, latestUsualEnd, visitSpan } from '#domain/visits/visit-span.js';
 import { Card } from '#src/components/card.jsx';
 import { Icon } from '#src/components/icon.jsx';
 import { Column } from '#src/components/layout/column.jsx';
@@ -33,7 +33,7 @@ export function RunningVisit({ visit }) {
   const { place } = useProgramAndPlace(visit);
   const endWithoutPunch = useEndWithoutPunch();
   const { start } = visitSpan(visit);
-  const now = useNow(() => start + LONG_VISIT + 1);
+  const now = useNow(() => latestUsualEnd(visit) + 1);
   const since = t('clock:since', { time: words.timeOn(start, today) });
   const accuracy = words.accuracy(punchOf(visit, 'in').fix);
   const unlessOutside = place && !hasPin(place) ? t('places:notVerified', { accuracy }) : accuracy;
