@@ -4,14 +4,18 @@ import { entities } from '#domain/records/registry.js';
 import { creation, edit, withChange } from '#src/sync/changes.js';
 
 import { selectAccount } from './storage-slice.js';
+import { syncSlice } from './sync-status.js';
 
 // Each save resolves, with the record as screens now see it, once it is safe on the phone. It rejects if it is not.
-async function save({ outbox, engine }, original, item) {
-  await outbox.append(item);
-  engine.sendSoon();
+const save =
+  (original, item) =>
+  async (dispatch, getState, { outbox, engine }) => {
+    await outbox.append(item);
+    dispatch(syncSlice.actions.madeChange());
+    engine.sendSoon();
 
-  return withChange(original, item);
-}
+    return withChange(original, item);
+  };
 
 export const createRecord = (entity, fields) => async (dispatch, getState, extra) => {
   const { cipher, clock } = extra.services;
@@ -23,7 +27,7 @@ export const createRecord = (entity, fields) => async (dispatch, getState, extra
     timezone: agency.timezone,
   });
 
-  return save(extra, null, creation(entity, record, { opId: cipher.randomId() }));
+  return dispatch(save(null, creation(entity, record, { opId: cipher.randomId() })));
 };
 
 // `original` must be the copy that the person saw, so that an edit which crosses another is noticed. A supervisor's change
@@ -40,7 +44,7 @@ export const editRecord =
       reason,
     });
 
-    return item ? save(extra, original, item) : original;
+    return item ? dispatch(save(original, item)) : original;
   };
 
 // For an editor that serves both a new record and an existing one.

@@ -1,3 +1,5 @@
+import { syncSlice } from './sync-status.js';
+
 // Thunks for the few things that only the server can do. A request rejects with a `code` such as 'unreachable' or 'denied'.
 
 export const callServer =
@@ -19,8 +21,11 @@ export const findOnServer =
 // Stores copies that a function answered with, by entity, so that the screen need not wait for a listener.
 export const keepCopies =
   (copies) =>
-  (dispatch, getState, { records }) =>
-    records.merge(copies);
+  (dispatch, getState, { records }) => {
+    dispatch(syncSlice.actions.madeChange());
+
+    return records.merge(copies);
+  };
 
 // The same for the agency's own document.
 export const keepAgency =

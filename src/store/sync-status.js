@@ -17,11 +17,16 @@ export const syncSlice = createSlice({
     behind: {},
     // When this phone's sign-in is due for renewal, and its stage, as the server last said in this run of the app.
     renewal: { dueAt: null, stage: 'fresh' },
+    // How many changes this phone has made in this run of the app, through its outbox or a function.
+    ownChanges: 0,
     push: IDLE,
     pull: IDLE,
     download: IDLE,
   },
-  reducers: { syncChanged: (state, { payload }) => void merge(state, payload) },
+  reducers: {
+    syncChanged: (state, { payload }) => void merge(state, payload),
+    madeChange: (state) => void (state.ownChanges += 1),
+  },
 });
 
 // One entry for each record in the outbox, however many edits it has there.
