@@ -16,7 +16,7 @@ const USUAL_DELAY = 7 * DAY;
 export function entryFlags(entry, visit) {
   if (entry.voided) return [];
 
-  const { timeType, userId, miles, firstReceivedAt } = entry;
+  const { timeType, userId, miles, firstReceivedAt, enteredBy } = entry;
   const { start, end } = spanOf(entry);
   const history = entry.history ?? [];
   const ownEdits = history.filter((edit) => edit.userId === userId);
@@ -27,8 +27,8 @@ export function entryFlags(entry, visit) {
     manyMiles: miles > USUAL_MILES || (isTravel && miles > Math.max(FEW_MILES, ((end - start) / HOUR) * FASTEST_MPH)),
     noVisit: !hasVisit && (timeType === 'clientMiles' || (isTravel && (end > start || miles > 0))),
     shortSleep: timeType === 'sleep' && entry.sleepAgreed && timeSlept(entry) < LEAST_SLEEP,
-    lateEntry: (ownEdits.at(-1)?.at ?? firstReceivedAt) > end + USUAL_DELAY,
-    changedAgain: history.at(-1)?.userId === userId && ownEdits.length < history.length,
+    lateEntry: (ownEdits.at(-1)?.at ?? (enteredBy ? end : firstReceivedAt)) > end + USUAL_DELAY,
+    changedAgain: history.at(-1)?.userId === userId && (Boolean(enteredBy) || ownEdits.length < history.length),
   };
 
   return Object.keys(raised).filter((flag) => raised[flag]);

@@ -119,3 +119,10 @@ export function paidDays({ visits, entries }, timezone) {
 
   return days;
 }
+
+/** @returns {PaidTime} What one visit pays by itself, less its unpaid sleep among `entries`. */
+export function paidInVisit(visit, entries, timezone) {
+  const sleep = entries.filter(({ timeType }) => timeType === 'sleep');
+
+  return sumPaid(Object.values(paidDays({ visits: [{ ...visit, deleted: false }], entries: sleep }, timezone)));
+}

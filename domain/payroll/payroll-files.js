@@ -1,13 +1,24 @@
 import countBy from 'lodash/countBy.js';
+import mapValues from 'lodash/mapValues.js';
+import pick from 'lodash/pick.js';
 
 import { foldName } from '../typing/fold-text.js';
-import { RATES, totalOf } from './statements.js';
+import { paidHours, RATES, totalOf } from './statements.js';
 
 export const LAYOUTS = ['plain', 'gusto', 'adp'];
 
 /** Whether a file in ADP's layout needs a code that the agency's `payroll` setting lacks. */
 export const lacksAdpCode = ({ adpCompanyCode, adpDoubleCode }, workers) =>
   !adpCompanyCode || (!adpDoubleCode && workers.some((worker) => totalOf(worker).double > 0));
+
+/**
+ * The hours that a layout writes as 0 because they are below zero, as [{ name, regular, overtime, double }]. With these,
+ * the file's hours add up to the period's.
+ */
+export const hoursBelowZero = (layout, workers) =>
+  (layout === 'plain' ? [] : workers)
+    .map((worker) => ({ name: worker.name, ...mapValues(pick(totalOf(worker), RATES), (hours) => Math.min(0, hours)) }))
+    .filter((hours) => paidHours(hours) < 0);
 
 /**
  * The workers whom a supervisor must check by hand after importing a file, as [{ cause, names }].
@@ -24,7 +35,6 @@ export function fileCautions(layout, workers) {
 
   const sharesNumber = shares(({ employeeNo }) => employeeNo);
   const tests = {
-    belowZero: layout !== 'plain' && ((worker) => RATES.some((rate) => totalOf(worker)[rate] < 0)),
     noNumber: layout === 'adp' && (({ employeeNo }) => !employeeNo),
     // A new worker may have been given the number of one who has left.
     sameNumber: layout !== 'gusto' && ((worker) => worker.employeeNo && sharesNumber(worker)),

@@ -15,6 +15,7 @@ export { desk } from './desk/desk.js';
 export { countGoalTrials } from './goals/recount-trigger.js';
 export { applyImport, previewImport } from './import/callables.js';
 export { sweepAllMissedDoses, sweepMissedDoses } from './medications/sweep-triggers.js';
+export { addTimeEntry } from './pay/callables.js';
 export { closePayPeriod, exportPayroll, reopenPayPeriod, viewPayPeriod } from './payroll/callables.js';
 export { pushChanges } from './push/push-changes.js';
 export { exportReport } from './reports/export-report.js';

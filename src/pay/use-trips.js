@@ -11,12 +11,12 @@ import { usePayRecords } from './use-paid-time.js';
 const HABIT_DAYS = 28;
 
 /**
- * The user's trips to visits of a period that she has not confirmed, newest first. There are none while her entries are
+ * A worker's trips to visits of a period that she has not confirmed, newest first. There are none while her entries are
  * not downloaded, since she may have answered on another phone.
  */
-export function useUnconfirmedTrips({ from, to }) {
-  const { user, agency } = useAccount();
-  const records = usePayRecords({ userId: user.id, from, to });
+export function useUnconfirmedTrips({ userId, from, to }) {
+  const { agency } = useAccount();
+  const records = usePayRecords({ userId, from, to });
 
   return useMemo(
     () =>

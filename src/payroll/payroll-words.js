@@ -1,4 +1,4 @@
-import { MILES, OTHER_WORK, RATES } from '#domain/payroll/statements.js';
+import { MILES, OTHER_WORK, paidHours, RATES, sumFigures } from '#domain/payroll/statements.js';
 import { joinWithDots } from '#src/i18n/join-with-dots.js';
 
 const MOST_NAMES = 10;
@@ -33,6 +33,14 @@ export function namesLabel(t, names) {
   const listed = names.slice(0, MOST_NAMES).join('; ');
 
   return names.length > MOST_NAMES ? t('payroll:andMore', { names: listed, more: names.length - MOST_NAMES }) : listed;
+}
+
+/** What to tell a supervisor of a file's `hoursBelowZero`, or null if it has none. */
+export function belowZeroCaution(t, format, workers) {
+  const names = workers.map((hours) => `${hours.name} (${figuresLine(t, format, hours, { only: RATES })})`);
+  const hours = hoursLabel(format, -paidHours(sumFigures(workers)));
+
+  return workers.length > 0 ? t('payroll:caution.belowZero', { hours, names: namesLabel(t, names) }) : null;
 }
 
 const OWN_CAUSES = ['open', 'beforeFirstPeriod'];

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { fileCautions, lacksAdpCode, LAYOUTS } from '#domain/payroll/payroll-files.js';
+import { fileCautions, hoursBelowZero, lacksAdpCode, LAYOUTS } from '#domain/payroll/payroll-files.js';
 import { linesOf, paidHours, sumFigures } from '#domain/payroll/statements.js';
 import { useConfirm } from '#src/confirm/use-confirm.js';
 import { useAccount } from '#src/hooks/use-account.js';
@@ -14,7 +14,7 @@ import { routes } from '#src/navigation/routes.js';
 import { useToast } from '#src/toast/use-toast.js';
 
 import { closePayPeriod, exportPayroll, reopenPayPeriod } from './payroll-thunks.js';
-import { hoursLabel, namesLabel, periodDates } from './payroll-words.js';
+import { belowZeroCaution, hoursLabel, namesLabel, periodDates } from './payroll-words.js';
 
 const paragraphs = (texts) => texts.filter(Boolean).join('\n\n');
 
@@ -53,6 +53,7 @@ export function usePeriodActions({ view, reload }) {
       message: paragraphs([
         t('payroll:close.message', { hours, count: workers.length }),
         unresolved.length > 0 && t('payroll:close.unresolved', { count: unresolved.length }),
+        unresolved.some(({ trips }) => trips) && t('payroll:close.trips'),
       ]),
       confirmLabel: t('payroll:close.confirm'),
     });
@@ -87,9 +88,12 @@ export function usePeriodActions({ view, reload }) {
   }
 
   function acceptsCautions(layout) {
-    const cautions = fileCautions(layout, workers).map(({ cause, names }) =>
-      t(`payroll:caution.${cause}`, { names: namesLabel(t, names) }),
-    );
+    const cautions = [
+      belowZeroCaution(t, format, hoursBelowZero(layout, workers)),
+      ...fileCautions(layout, workers).map(({ cause, names }) =>
+        t(`payroll:caution.${cause}`, { names: namesLabel(t, names) }),
+      ),
+    ].filter(Boolean);
 
     return (
       cautions.length === 0 ||

@@ -85,6 +85,13 @@ const MATRIX = {
     data: () => ({ report: 'fhirRecord', clientId: stage.client.id, from: '2026-06-01', to: '2026-06-30' }),
     expected: forSupervisors('failed-precondition'),
   },
+  addTimeEntry: {
+    data: ({ user }) => ({
+      ...{ id: `meeting-${user.id}`, userId: stage.cast.colleague.user.id },
+      fields: { timeType: 'meeting', startAt: Date.now() - 60_000, endAt: Date.now() },
+    }),
+    expected: forSupervisors('not-found'),
+  },
   viewPayPeriod: { data: () => ({ from: '2026-06-07' }), expected: refusedBeforeSetUp },
   closePayPeriod: { data: () => ({ from: '2026-06-07', fingerprint: 'seen' }), expected: refusedBeforeSetUp },
   reopenPayPeriod: {

@@ -2,10 +2,11 @@ import { afterEach, beforeEach, expect, test } from 'vitest';
 
 import { addDays, HOUR, instantOf, MINUTE } from '#domain/calendar/days.js';
 import { entryEffect } from '#domain/pay/entry-effect.js';
-import { paidBetween, payDaysFor } from '#domain/pay/paid-time.js';
+import { paidBetween, paidInVisit, payDaysFor } from '#domain/pay/paid-time.js';
 import { teamPay } from '#domain/pay/team-pay.js';
 import { suggestedTravel, unconfirmedTrips } from '#domain/pay/trips.js';
 import { correction } from '#domain/visits/corrections.js';
+import { addEntry } from '#functions/pay/add-entry.js';
 import { decideReview } from '#functions/review/decide-review.js';
 import { timesheet } from '#functions/visits/reports/timesheet.js';
 import { createRecord, editRecord } from '#src/store/record-thunks.js';
@@ -49,6 +50,9 @@ async function change(phone, entity, { id }, changes) {
   await phone.dispatch(editRecord(entity, await world.get(entity, id), changes, { reason: 'Checked' }));
   await settle();
 }
+
+const addForMaria = (id, fields) =>
+  world.transact((unit) => addEntry(unit, world.staff.dana, { id, userId: maria.userId, fields }));
 
 async function acknowledge() {
   const [{ id, updatedAt: seenAt }] = await openAlerts();
@@ -139,6 +143,10 @@ test('a night’s sleep is filed with its visit, and is paid after all if the vi
 
   await settle();
   expect((await sheet())[0]).toMatchObject({ Hours: '16.75' });
+  expect(paidInVisit(visit, [sleep], world.server.agency.timezone)).toMatchObject({
+    ms: 16.75 * HOUR,
+    sleep: 7.25 * HOUR,
+  });
   await change(maria, 'timeEntries', sleep, times(24, 32));
   expect(await world.get('timeEntries', sleep.id)).toMatchObject({ day: visit.day, startAt: at(24) });
   expect(await effect()).toMatchObject({ ms: -7.25 * HOUR });
@@ -167,6 +175,62 @@ test('daily thresholds reach the timesheet, whose overtime column includes doubl
     ...{ Hours: '14.00', 'Regular hours': '8.00', 'Hours over 40': '6.00' },
     Note: 'Includes: 2.00 hours of training, 2.00 hours at double time',
   });
+});
+
+test('a supervisor’s entry for a worker is paid once, is not late, and goes to Review if the worker changes it', async () => {
+  period = { from: addDays(period.from, -10), to: addDays(period.from, -10) };
+
+  const training = { timeType: 'training', ...times(9, 11), notes: 'CPR' };
+
+  await addForMaria('cpr', training);
+  await addForMaria('cpr', training);
+  await settle();
+  expect((await recordsOn(maria)).entries).toMatchObject([
+    { day: period.from, authorName: 'maria', enteredBy: 'dana' },
+  ]);
+  expect((await paidOn(maria)).ms).toBe(2 * HOUR);
+  expect(await openFlags()).toEqual([]);
+  expect((await world.all('audit')).filter(({ recordId }) => recordId === 'cpr')).toMatchObject([
+    { action: 'create', userId: dana.userId, subjectId: maria.userId },
+  ]);
+
+  await change(maria, 'timeEntries', { id: 'cpr' }, times(9, 12));
+  expect(await openFlags()).toEqual(['lateEntry', 'changedAgain']);
+});
+
+test('a supervisor does not replace an answer for a trip, nor enter time that is to come or makes no sense', async () => {
+  const { visitId } = await confirmedTrip();
+  const refusal = (reason) => ({ details: { reason } });
+
+  await settle();
+  await expect(addForMaria('a', { timeType: 'travel', visitId, ...times(10, 10.5) })).rejects.toMatchObject(
+    refusal('answered'),
+  );
+  await expect(addForMaria('b', { timeType: 'meeting', ...times(240, 241) })).rejects.toMatchObject(refusal('future'));
+  await expect(addForMaria('c', { timeType: 'meeting', ...times(9, 8) })).rejects.toMatchObject({
+    code: 'invalid-argument',
+  });
+  expect(await world.all('timeEntries')).toHaveLength(1);
+});
+
+test.for([
+  ['her own 24-hour shift', 'maria', '08:00', []],
+  ['a shorter shift', 'maria', '16:00', ['openTooLong']],
+  ['a colleague’s shift', 'james', '08:00', ['openTooLong']],
+])('a 24-hour visit that claims %s', async ([, worker, end, flags]) => {
+  const day = addDays(world.today(), 1);
+  const terms = { workerId: world.staff[worker].id, startDate: day, endDate: null, weekdays: [1, 2, 3, 4, 5, 6, 7] };
+  const [plan] = await world.add([
+    ['shiftPlans', { ...world.sample('shiftPlans', 'eleanor'), ...terms, start: '08:00', end }],
+  ]);
+
+  period = { from: day, to: day };
+  await world.time.pass(at(33) - world.time.now());
+
+  const { id } = await work('eleanor', 8, 32, { shiftId: `${plan.id}_${day}`, shiftEndAt: at(32), createdAt: at(8) });
+
+  await settle();
+  expect((await world.get('visits', id)).flags ?? []).toEqual(flags);
 });
 
 test('a colleague neither gets her entries nor hangs one on her visit', async () => {

@@ -6,6 +6,8 @@ const PAID_FIELDS = ['startAt', 'endAt', 'miles', 'sleepAgreed', 'interruptions'
 export const payServerRules = {
   timeEntries: {
     gather: (unit, { visitId }) => visitId && unit.get('visits', visitId),
+    stamp: (entry, visit, { actor, before }) =>
+      !before && actor.id !== entry.userId ? { enteredBy: actor.displayName } : {},
     flags: entryFlags,
     // A supervisor has seen only the figures that she acknowledged.
     raisesAgain: (flag, before, after) =>

@@ -34,7 +34,7 @@ const plainColumns = ({ period }) => ({
   Note: ({ active, adjustments }) => joinNonEmpty([!active && 'Deactivated', ...adjustments.map(adjustmentNote)], '. '),
 });
 
-// A payroll service may refuse hours below zero, or take pay back unasked. `fileCautions` names these workers instead.
+// A payroll service may refuse hours below zero, or take pay back unasked. `hoursBelowZero` lists them instead.
 const [regular, overtime, double] = RATES.map((rate) => (row) => Math.max(0, row.total[rate]));
 
 // `fileCautions` names the workers whose last name is guessed to be all but the first word.

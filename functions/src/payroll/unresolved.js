@@ -25,7 +25,8 @@ import { unresolvedIn } from '../visits/reports/unresolved.js';
  * @property {?string} [clientName]
  * @property {string[]} recordIds The records whose Review items settle it.
  * @property {{ entity: string, subject: object }} [opens] The record to open if Review has no item for it.
- * @property {number} [trips] How many trips she has not confirmed.
+ * @property {number} [trips] How many trips she has not confirmed, from `day` to `lastDay`.
+ * @property {string} [lastDay]
  */
 
 const opening = (entity, { id, day, deleted }) => ({ entity, subject: { id, day, removed: Boolean(deleted) } });
@@ -64,7 +65,7 @@ const entryItems = (found, days, timezone) =>
     };
   });
 
-// Only the worker can confirm her travel, so her trips are one item, which opens the page with her phone number.
+// A worker's trips are one item, since her Time history asks about them one after the other.
 function tripItems({ visits, entries }, { from, to }, timezone) {
   const entriesOf = groupBy(entries, 'userId');
 
@@ -74,7 +75,7 @@ function tripItems({ visits, entries }, { from, to }, timezone) {
       .filter((day) => day >= from && day <= to);
     const item = { id: `travel_${userId}`, userId, causes: ['travel'], recordIds: [], trips: days.length };
 
-    return days.length > 0 ? { ...item, day: days.at(-1), opens: opening('users', { id: userId }) } : [];
+    return days.length > 0 ? { ...item, day: days.at(-1), lastDay: days[0] } : [];
   });
 }
 

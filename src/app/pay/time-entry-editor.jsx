@@ -9,11 +9,12 @@ import { FormScreen } from '#src/forms/form-screen.jsx';
 import { TextField } from '#src/forms/text-field.jsx';
 import { useAppForm } from '#src/forms/use-app-form.js';
 import { useAccount } from '#src/hooks/use-account.js';
-import { useRecord } from '#src/hooks/use-record.js';
+import { useRecord, useRecordsById } from '#src/hooks/use-record.js';
 import { useServices } from '#src/hooks/use-services.js';
 import { entryForm } from '#src/pay/entry-form.js';
 import { timeTypeLabel } from '#src/pay/pay-words.js';
-import { createRecord, editRecord } from '#src/store/record-thunks.js';
+import { useAddEntry } from '#src/pay/use-add-entry.js';
+import { editRecord } from '#src/store/record-thunks.js';
 import { useToast } from '#src/toast/use-toast.js';
 
 const LAYOUTS = { trip: TripFields, clientMiles: ClientMilesFields, sleep: SleepFields, ownTime: OwnTimeFields };
@@ -46,22 +47,24 @@ function EntryForm({ entry, visit }) {
   const { clock } = useServices();
   const { user, agency } = useAccount();
   const isNew = !entry.id;
-  const needsReason = !isNew && entry.userId !== user.id;
+  const userId = entry.userId ?? visit?.userId ?? user.id;
+  const isOwn = userId === user.id;
+  const users = useRecordsById('users');
+  const addEntry = useAddEntry(userId);
+  const needsReason = !isNew && !isOwn;
   const context = { visit, needsReason, now: () => clock.now(), timezone: agency.timezone };
   const { layout, schema, defaultValues, toFields } = entryForm(entry, context);
   const Fields = LAYOUTS[layout];
   const form = useAppForm({
-    draftKey: `timeEntry/${entry.id ?? `${layout}_${visit?.id ?? 'new'}`}`,
+    draftKey: `timeEntry/${entry.id ?? `${layout}_${visit?.id ?? userId}`}`,
     schema,
     defaultValues,
     async onSave({ reason, ...values }) {
       const fields = toFields(values);
 
-      await dispatch(
-        isNew
-          ? createRecord('timeEntries', { ...entry, ...fields })
-          : editRecord('timeEntries', entry, fields, { reason }),
-      );
+      await (isNew
+        ? addEntry({ ...entry, ...fields })
+        : dispatch(editRecord('timeEntries', entry, fields, { reason })));
       toast(t('pay:saved'));
     },
   });
@@ -70,7 +73,7 @@ function EntryForm({ entry, visit }) {
   return (
     <FormScreen
       form={form}
-      subtitle={needsReason ? entry.authorName : visit?.clientName}
+      subtitle={isOwn ? visit?.clientName : users.get(userId)?.displayName}
       title={entry.timeType ? timeTypeLabel(t, entry.timeType) : t('pay:form.title')}
     >
       <Fields control={form.control} isNew={isNew} visit={visit} />

@@ -54,7 +54,8 @@ function TimeEntry({ entry, navigation }) {
         </Text>
         {times ? <Text tabular>{times}</Text> : null}
         {notes ? <Text>{notes}</Text> : null}
-        <Byline at={entry.createdAt} record={entry} />
+        {entry.enteredBy ? <Text variant="detail">{t('pay:enteredFor', { name: entry.authorName })}</Text> : null}
+        <Byline record={{ ...entry, authorName: entry.enteredBy ?? entry.authorName }} />
       </Card>
       {voided ? (
         <Notice icon="cancel" message={t('medications:void.done', { reason: voidReason })} tone="neutral" />

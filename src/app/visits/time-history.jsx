@@ -51,7 +51,16 @@ export function TimeHistoryScreen({ navigation, route: { params = {} } }) {
             <DateRange presets={PRESETS} value={range} onChange={setRange} />
             {isSupervisor ? <CaregiverFilter value={userId} onChange={setChosen} /> : null}
             <ClientFilter period={period} userId={userId} value={clientId} onChange={setClientId} />
-            {userId === user.id && !clientId ? <TravelQuestion period={period} /> : null}
+            {userId && !clientId ? <TravelQuestion period={period} userId={userId} /> : null}
+            {userId && userId !== user.id ? (
+              <Button
+                compact
+                icon="plus"
+                title={t('pay:add.ownTime')}
+                variant="clear"
+                onPress={() => navigation.navigate(routes.timeEntryEditor, { start: { userId } })}
+              />
+            ) : null}
           </>
         }
         footer={

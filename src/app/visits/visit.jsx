@@ -109,7 +109,7 @@ function Visit({ visit, navigation }) {
           <ValueRow label={t('places:pinSetAfterwards')} value={format.dateTime(place.pinSetAt)} />
         ) : null}
       </RowGroup>
-      {own ? <TravelQuestion period={{ from: day, to: day }} visitId={id} /> : null}
+      {own || isSupervisor ? <TravelQuestion period={{ from: day, to: day }} userId={userId} visitId={id} /> : null}
       {own || isSupervisor ? <VisitEntries visit={visit} /> : null}
       {own || isSupervisor ? <VisitSignatures visit={visit} /> : null}
       <VisitGroup visit={visit} />

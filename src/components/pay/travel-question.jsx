@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 
 import { addDays } from '#domain/calendar/days.js';
 import { Button } from '#src/components/button.jsx';
@@ -8,23 +7,26 @@ import { Card } from '#src/components/card.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { Text } from '#src/components/text.jsx';
+import { useAccount } from '#src/hooks/use-account.js';
 import { useAction } from '#src/hooks/use-action.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { routes } from '#src/navigation/routes.js';
 import { amountLabel } from '#src/pay/pay-words.js';
+import { useAddEntry } from '#src/pay/use-add-entry.js';
 import { useSuggestedTravel, useUnconfirmedTrips } from '#src/pay/use-trips.js';
-import { createRecord } from '#src/store/record-thunks.js';
 import { useToast } from '#src/toast/use-toast.js';
 
 /**
  * Asks the worker to confirm her newest unconfirmed trip between two clients: of today or yesterday, of a `period`, or
- * to the visit `visitId` in that period.
+ * to the visit `visitId` in that period. With a worker's `userId`, it asks a supervisor to confirm that worker's.
  */
-export function TravelQuestion({ period, visitId }) {
+export function TravelQuestion({ period, visitId, userId }) {
   const today = useToday();
-  const trips = useUnconfirmedTrips(period ?? { from: addDays(today, -1), to: today }).filter(
+  const { user } = useAccount();
+  const days = period ?? { from: addDays(today, -1), to: today };
+  const trips = useUnconfirmedTrips({ ...days, userId: userId ?? user.id }).filter(
     ({ to }) => !visitId || to.id === visitId,
   );
 
@@ -36,12 +38,13 @@ export function TravelQuestion({ period, visitId }) {
 function Question({ trip, others, today }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const dispatch = useDispatch();
+  const isOwn = useAccount().user.id === trip.to.userId;
+  const addEntry = useAddEntry(trip.to.userId);
   const format = useFormat();
   const toast = useToast();
   const travel = useSuggestedTravel(trip);
   const { busy, run } = useAction(async () => {
-    await dispatch(createRecord('timeEntries', travel));
+    await addEntry(travel);
     toast(t('pay:saved'));
   });
 
@@ -53,7 +56,7 @@ function Question({ trip, others, today }) {
     <Card tone="primary">
       <Column gap="xs">
         <Text tabular level={2} variant="strong">
-          {t('pay:travel.title', { amount: amountLabel(t, format, travel) })}
+          {t(isOwn ? 'pay:travel.title' : 'pay:travel.unconfirmed', { amount: amountLabel(t, format, travel) })}
         </Text>
         <Text variant="detail">
           {joinWithDots([

@@ -7,7 +7,6 @@ import { countedEntries } from '#domain/pay/paid-time.js';
 import { isClockedIn, visitSpan } from '#domain/visits/visit-span.js';
 import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
-import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { useRecords } from '#src/hooks/use-records.js';
@@ -17,19 +16,18 @@ import { amountLabel, TIME_TYPE_ICONS, timeTypeLabel } from '#src/pay/pay-words.
 // Sleep changes pay only in a visit of 24 hours, so shorter visits do not offer it until they could have held a night.
 const OFFERS_SLEEP_AFTER = 10 * HOUR;
 
-/** A visit's travel, miles and sleep, with ways for its worker to add them. */
+/** A visit's travel, miles and sleep, with ways for its worker or a supervisor to add them. */
 export function VisitEntries({ visit }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
   const now = useNow();
   const { id: visitId, userId, day } = visit;
-  const mayAdd = useAccount().user.id === userId && !visit.deleted;
   const { records } = useRecords('timeEntries', { userId, from: day, to: day });
   const entries = sortBy(countedEntries(records.filter((entry) => entry.visitId === visitId)), 'startAt');
   const { start, end } = visitSpan(visit);
   const isLong = (isClockedIn(visit) ? now : end) - start >= OFFERS_SLEEP_AFTER;
-  const offered = mayAdd ? ['clientMiles', ...(isLong ? ['sleep'] : [])] : [];
+  const offered = visit.deleted ? [] : ['clientMiles', ...(isLong ? ['sleep'] : [])];
 
   if (entries.length + offered.length === 0) return null;
 

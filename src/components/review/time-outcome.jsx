@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { addDays } from '#domain/calendar/days.js';
+import { paidDays, paidInVisit } from '#domain/pay/paid-time.js';
 import { visitIdOf } from '#domain/visits/requested-time.js';
 import { timeOutcome } from '#domain/visits/time-outcome.js';
-import { dailyTotals } from '#domain/visits/time-totals.js';
-import { isClockedIn, needsTimes, startDay, visitLength } from '#domain/visits/visit-span.js';
+import { isClockedIn, needsTimes, startDay } from '#domain/visits/visit-span.js';
 import { Column } from '#src/components/layout/column.jsx';
 import { Loading } from '#src/components/loading.jsx';
 import { NotDownloaded } from '#src/components/not-downloaded.jsx';
@@ -12,6 +13,8 @@ import { Text } from '#src/components/text.jsx';
 import { OverlapNotices } from '#src/components/visits/overlap-notices.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
+import { jointState } from '#src/hooks/use-records.js';
+import { usePayRecords } from '#src/pay/use-paid-time.js';
 import { useTimeAround } from '#src/visits/use-time-around.js';
 import { useVisitWords } from '#src/visits/use-visit-words.js';
 
@@ -23,9 +26,11 @@ export function TimeOutcome({ item, decision }) {
   const { timezone } = useAccount().agency;
   const { record } = item;
   const around = useTimeAround(record);
+  const pay = usePayRecords({ userId: record.userId, from: record.day, to: addDays(record.day, 1) });
+  const { loading, complete, downloading } = jointState([around, pay]);
 
-  if (around.loading) return <Loading />;
-  if (!around.complete) return <NotDownloaded downloading={around.downloading} />;
+  if (loading) return <Loading />;
+  if (!complete) return <NotDownloaded downloading={downloading} />;
 
   const current = around.visits.find(({ id }) => id === visitIdOf(record));
   const { visit, impossible } = timeOutcome(item, decision, current, timezone);
@@ -34,8 +39,10 @@ export function TimeOutcome({ item, decision }) {
 
   const day = visit ? startDay(visit, timezone) : record.day;
   const counted = [...around.visits.filter((one) => one !== current), ...(visit ? [visit] : [])];
-  const dayTotal = format.duration(dailyTotals(counted, timezone)[day] ?? 0);
+  const dayTotal = format.duration(paidDays({ visits: counted, entries: pay.entries }, timezone)[day]?.ms ?? 0);
+  const { ms, sleep } = visit ? paidInVisit(visit, pay.entries, timezone) : {};
   const remarks = [
+    sleep > 0 && t('pay:effect.withoutSleep', { time: format.duration(sleep) }),
     current?.deleted && t(visit ? 'history:outcome.restored' : 'history:outcome.staysRemoved'),
     item.entity === 'timeRequests' && decision === 'apply' && !record.withdrawn && t('history:outcome.stillToApprove'),
     !(visit && isClockedIn(visit)) &&
@@ -48,7 +55,7 @@ export function TimeOutcome({ item, decision }) {
 
     return needsTimes(visit)
       ? t('history:outcome.needsTimes')
-      : t('history:outcome.paid', { duration: format.duration(visitLength(visit)) });
+      : t('history:outcome.paid', { duration: format.duration(ms) });
   }
 
   return (
