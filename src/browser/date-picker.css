@@ -5,7 +5,11 @@
   place-items: center;
   background: #0008;
   font:
-    600 18px system-ui,
+    600 18px -apple-system,
+    'Segoe UI',
+    Roboto,
+    Helvetica,
+    Arial,
     sans-serif;
   form {
     width: 260px;
