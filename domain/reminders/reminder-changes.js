@@ -13,10 +13,16 @@
  * @property {number} most How many of its coming reminders are scheduled at a time.
  */
 
-// iOS keeps no more than 64 scheduled notifications. These take 50, and leave the rest for a seizure's steps and the
-// reminder of unsent work.
-export const MEDICATION_REMINDERS = { kinds: ['dose', 'followUp', 'patch'], most: 36 };
+// iOS keeps no more than 64 scheduled notifications. Doses and shifts share 50, and leave the rest for a seizure's steps and
+// the reminder of unsent work.
+export const MEDICATION_REMINDERS = { kinds: ['dose', 'followUp', 'patch'], most: 50 };
 export const SHIFT_REMINDERS = { kinds: ['shift'], most: 14 };
+
+/** MEDICATION_REMINDERS without the room that this many coming shift reminders take. */
+export const medicationRemindersBeside = (shiftCount) => ({
+  ...MEDICATION_REMINDERS,
+  most: MEDICATION_REMINDERS.most - Math.min(shiftCount, SHIFT_REMINDERS.most),
+});
 
 /** @returns {Reminder} */
 export const reminderAt = (kind, at) => ({ id: `${kind}-${at}`, kind, at });

@@ -1,7 +1,13 @@
 import range from 'lodash/range.js';
 import { expect, test } from 'vitest';
 
-import { MEDICATION_REMINDERS, reminderAt, reminderChanges, SHIFT_REMINDERS } from './reminder-changes.js';
+import {
+  MEDICATION_REMINDERS,
+  medicationRemindersBeside,
+  reminderAt,
+  reminderChanges,
+  SHIFT_REMINDERS,
+} from './reminder-changes.js';
 
 const hundredOf = (kind) => range(1, 101).map((at) => reminderAt(kind, at));
 
@@ -12,10 +18,14 @@ test("a group cancels its own reminders and no one else's", () => {
   expect(reminderChanges(SHIFT_REMINDERS, [], present, 0).cancel).toEqual(['shift-7']);
 });
 
-test('doses and shifts each schedule their soonest, and together leave 14 of the 64 that iOS keeps', () => {
-  const doses = reminderChanges(MEDICATION_REMINDERS, hundredOf('dose'), [], 10).schedule;
-  const shifts = reminderChanges(SHIFT_REMINDERS, hundredOf('shift'), [], 10).schedule;
+test.for([
+  [0, 50, 0],
+  [3, 47, 3],
+  [40, 36, 14],
+])('with %i shifts to come, the soonest %i dose times and %i shifts ring', ([count, ...expected]) => {
+  const doses = reminderChanges(medicationRemindersBeside(count), hundredOf('dose'), [], 10).schedule;
+  const shifts = reminderChanges(SHIFT_REMINDERS, hundredOf('shift').slice(0, 10 + count), [], 10).schedule;
 
-  expect([doses[0].at, shifts[0].at]).toEqual([11, 11]);
-  expect(doses.length + shifts.length).toBe(50);
+  expect(doses[0].at).toBe(11);
+  expect([doses.length, shifts.length]).toEqual(expected);
 });

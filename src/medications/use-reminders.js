@@ -1,7 +1,9 @@
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { MEDICATION_REMINDERS } from '#domain/reminders/reminder-changes.js';
+import { medicationRemindersBeside } from '#domain/reminders/reminder-changes.js';
+import { ShiftReminderCount } from '#src/reminders/shift-reminder-count.js';
 import { usePlannedReminders } from '#src/reminders/use-planned-reminders.js';
 import { selectSyncStatus } from '#src/store/sync-status.js';
 
@@ -21,7 +23,7 @@ export function useReminders(plan, { clockedIn }) {
   const { t } = useTranslation();
   const workIsStuck = useSelector(selectWorkIsStuck);
 
-  usePlannedReminders(MEDICATION_REMINDERS, plan, {
+  usePlannedReminders(medicationRemindersBeside(useContext(ShiftReminderCount)), plan, {
     ask: clockedIn || workIsStuck,
     wordsFor: ({ kind }) => ({
       title: t(`medications:reminder.title.${kind}`),

@@ -48,12 +48,13 @@ export function MainNavigator() {
   return (
     <ScreensContext value={screens}>
       <OfflineBannerProvider>
-        <ShiftReminders />
-        <OwnWorkProvider>
-          <RoundProvider>
-            <Screens ref={navigationRef} documentTitle={NO_TITLE} theme={THEME} />
-          </RoundProvider>
-        </OwnWorkProvider>
+        <ShiftReminders>
+          <OwnWorkProvider>
+            <RoundProvider>
+              <Screens ref={navigationRef} documentTitle={NO_TITLE} theme={THEME} />
+            </RoundProvider>
+          </OwnWorkProvider>
+        </ShiftReminders>
       </OfflineBannerProvider>
     </ScreensContext>
   );

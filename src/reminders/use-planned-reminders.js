@@ -34,5 +34,5 @@ export function usePlannedReminders(group, plan, { ask, wordsFor }) {
     // So does a change of language, or of the permission for exact alarms.
     apply(allowed ? planned : [], scheduledWith.current !== settings);
     scheduledWith.current = settings;
-  }, [text, allowed, settings]);
+  }, [text, group.most, allowed, settings]);
 }
