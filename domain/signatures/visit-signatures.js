@@ -52,6 +52,10 @@ export function timesToSign(visit) {
 export const timesChangedSince = (signature, visit) =>
   signature.signedBy !== 'nobody' && !isEqual(signature.signedTimes, timesToSign(visit));
 
+/** Whether a resident signed as she left a group visit, and then came back for more of it. */
+export const signedBeforeReturning = (signature, visit) =>
+  Boolean(visit.stays) && timesChangedSince(signature, visit) && timesToSign(visit).at(-1).to > signature.createdAt;
+
 /** The fields of a ClientVisit's new signature. `answers` say who signed and how, or why nobody could. */
 export const newSignature = (visit, answers) => ({
   ...visitLink(visit),

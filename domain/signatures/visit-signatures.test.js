@@ -9,6 +9,7 @@ import {
   lacksSignature,
   newSignature,
   signatureOf,
+  signedBeforeReturning,
   timesChangedSince,
   timesToSign,
 } from './visit-signatures.js';
@@ -95,4 +96,15 @@ test('a resident signs for her own stays, and can do so as she leaves', () => {
     { from: NINE, to: NINE + HOUR },
     { from: NINE + 2 * HOUR, to: NOON },
   ]);
+});
+
+test('a resident who signed as she left is asked again only if she came back', () => {
+  const left = { from: null, to: NINE + HOUR };
+  const signature = { ...newSignature(housemate([left]), { signedBy: 'client' }), createdAt: left.to + MINUTE };
+  const askedAgain = (...stays) => signedBeforeReturning(signature, housemate(stays));
+
+  expect(askedAgain(left)).toBe(false);
+  expect(askedAgain({ ...left, to: left.to - 5 * MINUTE })).toBe(false);
+  expect(askedAgain(left, { from: NINE + 2 * HOUR, to: null })).toBe(true);
+  expect(askedAgain({ from: null, to: null })).toBe(true);
 });

@@ -1,5 +1,10 @@
 import { isOfVisit } from '#domain/groups/client-visits.js';
-import { asksForSignature, lacksSignature, signatureOf } from '#domain/signatures/visit-signatures.js';
+import {
+  asksForSignature,
+  isReadyToSign,
+  signatureOf,
+  signedBeforeReturning,
+} from '#domain/signatures/visit-signatures.js';
 import { useClientVisits } from '#src/groups/use-client-visits.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
 import { jointState, useRecords } from '#src/hooks/use-records.js';
@@ -12,7 +17,7 @@ import { jointState, useRecords } from '#src/hooks/use-records.js';
  * @property {object} [signature] The record that counts.
  * @property {object[]} others Her voided and replaced ones.
  * @property {boolean} isAsked Whether her program asks for a signature.
- * @property {boolean} isLacking
+ * @property {boolean} isDue Whether to ask her to sign now.
  */
 
 /** A visit's `signers`, a Signer for each of its clients, with the state of useRecords. */
@@ -26,13 +31,14 @@ export function useVisitSignatures(visit) {
   function signerOf(member) {
     const program = programs.get(member.programId);
     const signature = signatureOf(member, signatures);
+    const isAsked = asksForSignature(member, program);
 
     return {
       visit: member,
       signature,
       others: signatures.filter((one) => one !== signature && isOfVisit(one, member)),
-      isAsked: asksForSignature(member, program),
-      isLacking: lacksSignature(member, { program, signatures }),
+      isAsked,
+      isDue: isAsked && isReadyToSign(member) && (!signature || signedBeforeReturning(signature, member)),
     };
   }
 

@@ -47,4 +47,5 @@ export function leftLabel(items) {
 export const daysLabel = (format, weekdays) =>
   weekdays.length === 7 ? i18n.t('tasks:everyDay') : weekdays.map((day) => weekdayLabel(format, day)).join(', ');
 
-export const resultLabel = (result) => (result ? i18n.t(`fields:value.${result}`) : i18n.t('tasks:notRecorded'));
+export const resultLabel = (result, lng = i18n.language) =>
+  i18n.t(result ? `fields:value.${result}` : 'tasks:notRecorded', { lng });

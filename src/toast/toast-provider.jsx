@@ -1,5 +1,5 @@
 import { makeStyles, useTheme } from '@rneui/themed';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +12,7 @@ import { useConcealed } from '#src/hooks/use-concealed.js';
 import { useServices } from '#src/hooks/use-services.js';
 import { widths } from '#src/theme/tokens.js';
 
+import { MuteToastsContext } from './use-no-toasts.js';
 import { ToastContext } from './use-toast.js';
 import { ToastClearanceContext } from './use-toast-clearance.js';
 
@@ -27,8 +28,15 @@ export function ToastProvider({ children }) {
   const concealed = useConcealed();
   const [toast, setToast] = useState(null);
   const [clearance, setClearance] = useState(0);
+  const isMuted = useRef(false);
+
+  const setMuted = useCallback((muted) => {
+    isMuted.current = muted;
+    setToast(null);
+  }, []);
 
   const show = useCallback((message, options) => {
+    if (isMuted.current) return;
     AccessibilityInfo.announceForAccessibility(message);
     setToast({ ...options, message });
   }, []);
@@ -41,7 +49,9 @@ export function ToastProvider({ children }) {
 
   return (
     <ToastContext value={show}>
-      <ToastClearanceContext value={setClearance}>{children}</ToastClearanceContext>
+      <ToastClearanceContext value={setClearance}>
+        <MuteToastsContext value={setMuted}>{children}</MuteToastsContext>
+      </ToastClearanceContext>
       <KeyboardAvoidingView behavior="padding" style={styles.host}>
         <View role="status" style={[styles.slot, { marginBottom: Math.max(clearance, sizes.tabBar + insets.bottom) }]}>
           {toast && !concealed ? <Toast {...toast} onClose={() => setToast(null)} /> : null}

@@ -5,6 +5,7 @@ import { OfflineContext } from '#src/components/layout/offline-banner.jsx';
 import { MissingRecord } from '#src/components/records/missing-record.jsx';
 import { RecordedSignature } from '#src/components/signatures/recorded-signature.jsx';
 import { SignerForm } from '#src/components/signatures/signer-form.jsx';
+import { SignerLanguage } from '#src/components/signatures/signer-language.jsx';
 import { Signing } from '#src/components/signatures/signing.jsx';
 import { useRecord } from '#src/hooks/use-record.js';
 import { useVisitSignatures } from '#src/signatures/use-visit-signatures.js';
@@ -26,7 +27,16 @@ export function SignatureScreen({ route: { params } }) {
     // The offline banner means nothing to a client, and would take room from her tasks.
     return (
       <OfflineContext value={null}>
-        <Signing answers={answers} visit={signer.visit} onEnd={(saved) => setTaking(saved ? null : { answers })} />
+        <SignerLanguage clientId={params.clientId}>
+          {(switchLanguage) => (
+            <Signing
+              answers={answers}
+              switchLanguage={switchLanguage}
+              visit={signer.visit}
+              onEnd={(saved) => setTaking(saved ? null : { answers })}
+            />
+          )}
+        </SignerLanguage>
       </OfflineContext>
     );
   }

@@ -8,6 +8,7 @@ import { Card } from '#src/components/card.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { FlagList } from '#src/components/records/flag-list.jsx';
+import { AskLeaverToSign } from '#src/components/signatures/ask-to-sign-button.jsx';
 import { SyncBadge } from '#src/components/sync-badge.jsx';
 import { Text } from '#src/components/text.jsx';
 import { ToggleRow } from '#src/components/toggle-row.jsx';
@@ -56,6 +57,7 @@ export function ResidentCard({ resident }) {
           ) : null}
         </Row>
       ) : null}
+      {isIn && isRunning && !isHere ? <AskLeaverToSign style={styles.details} visit={visit} /> : null}
       {attendance?.flags?.length > 0 ? (
         <Column style={styles.details}>
           <FlagList compact flags={attendance.flags} />

@@ -2,6 +2,7 @@ import { Header as ThemedHeader, makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Button } from '../button.jsx';
 import { IconButton } from '../icon-button.jsx';
 import { Text } from '../text.jsx';
 
@@ -34,9 +35,21 @@ export function Header({ title, subtitle, actions = [], column, onBack, children
         }
         rightComponent={
           <>
-            {actions.filter(Boolean).map((action) => (
-              <IconButton key={action.label} color="onEvening" {...action} />
-            ))}
+            {actions
+              .filter(Boolean)
+              .map((action) =>
+                action.icon ? (
+                  <IconButton key={action.label} color="onEvening" {...action} />
+                ) : (
+                  <Button
+                    key={action.label}
+                    compact
+                    title={action.label}
+                    variant="clearLight"
+                    onPress={action.onPress}
+                  />
+                ),
+              )}
           </>
         }
       />

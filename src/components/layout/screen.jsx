@@ -22,7 +22,8 @@ import { OfflineBanner } from './offline-banner.jsx';
  * @param {object} props
  * @param {string} [props.title]
  * @param {React.ReactNode} [props.subtitle] Text, or a component that gives text.
- * @param {{ icon: string, label: string, onPress: Function }[]} [props.actions] The header's buttons.
+ * @param {{ icon?: string, label: string, onPress: Function }[]} [props.actions] The header's buttons. One without an icon
+ *   shows its label.
  * @param {React.ReactNode} [props.headerContent] Goes below the title, on the `evening` background.
  * @param {boolean} [props.headerless] For a screen inside another, such as a profile tab, which needs no room for the
  *   status bar or the keyboard.

@@ -1,35 +1,28 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '#src/components/button.jsx';
 import { Notice } from '#src/components/notice.jsx';
-import { routes } from '#src/navigation/routes.js';
 import { useJustEndedVisit } from '#src/signatures/use-just-ended-visit.js';
-import { signatureParams, useVisitSignatures } from '#src/signatures/use-visit-signatures.js';
+import { useVisitSignatures } from '#src/signatures/use-visit-signatures.js';
+
+import { AskToSignButton } from './ask-to-sign-button.jsx';
 
 /** After a clock-out, asks for each signature that the visit lacks. It goes by the records, so it outlives a restart. */
 export function SignatureQuestion() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const lacking = useVisitSignatures(useJustEndedVisit()).signers.filter(({ isLacking }) => isLacking);
+  const due = useVisitSignatures(useJustEndedVisit()).signers.filter(({ isDue }) => isDue);
 
-  if (lacking.length === 0) return null;
+  if (due.length === 0) return null;
 
   return (
     <Notice
       announce
       icon="draw"
       message={t('signatures:question.message')}
-      title={t('signatures:question.title', { count: lacking.length })}
+      title={t('signatures:question.title', { count: due.length })}
       tone="warning"
     >
-      {lacking.map(({ visit }) => (
-        <Button
-          key={visit.clientId}
-          compact
-          title={t('signatures:question.ask', { name: visit.clientName })}
-          onPress={() => navigation.navigate(routes.signature, signatureParams(visit))}
-        />
+      {due.map(({ visit }) => (
+        <AskToSignButton key={visit.clientId} visit={visit} />
       ))}
     </Notice>
   );

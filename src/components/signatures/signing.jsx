@@ -12,6 +12,7 @@ import { Screen } from '#src/components/layout/screen.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useAction } from '#src/hooks/use-action.js';
 import { useAnnouncement } from '#src/hooks/use-announcement.js';
+import { i18n } from '#src/i18n/i18n.js';
 import { useHandedOver } from '#src/signatures/use-handed-over.js';
 import { createRecord } from '#src/store/record-thunks.js';
 
@@ -25,7 +26,7 @@ const FOOTER_SCALE = 1.15;
  * All that a client sees while she holds the phone. `answers` say who signs. `onEnd(saved)` must remove this component, which
  * locks the app.
  */
-export function Signing({ visit, answers, onEnd }) {
+export function Signing({ visit, answers, switchLanguage, onEnd }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const [strokes, setStrokes] = useState([]);
@@ -47,20 +48,32 @@ export function Signing({ visit, answers, onEnd }) {
     setStrokes(change);
   }
 
+  function changeLanguage() {
+    setProblem(null);
+    switchLanguage.onPress();
+  }
+
   useHandedOver(() => onEnd(saved));
   useAnnouncement(saved ? t('signatures:handBack') : problem);
 
+  // The last button is the worker's, so it is in her language.
   if (saved) {
     return (
       <Screen subtitle={subtitle} title={t('fields:entity.signatures')}>
         <EmptyState icon="check-circle-outline" message={t('signatures:handBack')} title={t('signatures:thanks')} />
-        <Button icon="lock-outline" title={t('signatures:takeBack')} variant="outline" onPress={() => onEnd(true)} />
+        <Button
+          icon="lock-outline"
+          title={i18n.t('signatures:takeBack')}
+          variant="outline"
+          onPress={() => onEnd(true)}
+        />
       </Screen>
     );
   }
 
   return (
     <Screen
+      actions={[{ ...switchLanguage, onPress: changeLanguage }]}
       footer={
         <>
           <Text color={problem ? 'danger' : 'text'} maxFontSizeMultiplier={FOOTER_SCALE} role="alert" variant="label">

@@ -18,7 +18,7 @@ import { useVisitWords } from '#src/visits/use-visit-words.js';
 
 /** What a client signs for: her own times and tasks. It has no notes, no housemate and nothing to tap. */
 export function VisitToSign({ visit }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const format = useFormat();
   const words = useVisitWords();
   const shownDay = startDay(visit, useAccount().agency.timezone);
@@ -42,7 +42,7 @@ export function VisitToSign({ visit }) {
               detail={day === shownDay ? undefined : format.day(day)}
               icon={taskIcon(task)}
               right={<ResultChip result={own?.result} />}
-              title={taskLabel(task)}
+              title={taskLabel(task, i18n.language)}
             />
           ))}
         </RowGroup>
