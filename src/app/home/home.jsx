@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { completeChoice } from '#domain/visits/visit-choice.js';
 import { FirstSteps } from '#src/components/agency/first-steps.jsx';
 import { UnitsNotice } from '#src/components/authorizations/units-notice.jsx';
 import { BillingRows } from '#src/components/billing/billing-rows.jsx';
@@ -29,13 +28,13 @@ import { ClockOutButton } from '#src/components/visits/clock-out-button.jsx';
 import { PunchButton } from '#src/components/visits/punch-button.jsx';
 import { PunchFailure } from '#src/components/visits/punch-failure.jsx';
 import { WhereaboutsQuestion } from '#src/components/visits/whereabouts-question.jsx';
+import { useSuggestedVisit } from '#src/home/use-suggested-visit.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { routes } from '#src/navigation/routes.js';
 import { clockIn, resumePunch } from '#src/visits/punch-thunks.js';
 import { useOpenVisit } from '#src/visits/use-open-visit.js';
 import { usePunch } from '#src/visits/use-punch.js';
 import { usePunchScroll } from '#src/visits/use-punch-scroll.js';
-import { useLikelyVisit, useRoster } from '#src/visits/use-visit-choice.js';
 
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation();
@@ -79,10 +78,9 @@ export function HomeScreen({ navigation }) {
       <PunchFailure visit={visit} />
       {visit ? null : <SignatureQuestion />}
       <WhereaboutsQuestion />
-      {visit ? <TravelQuestion visitId={visit.id} /> : null}
       <UpdateNotice />
       {visit ? <CurrentVisit key={visit.id} visit={visit} /> : null}
-      <MyWeekNotices />
+      <MyWeekNotices pressing />
       <NoClockIns />
       <FirstSteps />
       {visit || loading ? null : (
@@ -91,11 +89,12 @@ export function HomeScreen({ navigation }) {
           {/* A house's card names no resident, so a seizure timer here could start for the wrong one. */}
           {client ? <Shortcuts clientId={shift?.placeId ? null : client.id} /> : null}
           {choice ? <UnitsNotice service={choice} /> : null}
-          <MyWeekRow />
+          <MyWeekRow shown={shift} />
         </Column>
       )}
+      {loading ? null : <MyWeekNotices />}
+      {loading ? null : <TravelQuestion visitId={visit?.id} />}
       {/* Below the visit, so that the "To do" rows stay under her thumb when a save makes this line appear. */}
-      {visit || loading ? null : <TravelQuestion />}
       <SyncLine />
       <RenewalNotice />
       <UnendedVisits />
@@ -106,15 +105,4 @@ export function HomeScreen({ navigation }) {
       <Dashboard visitId={visit?.id} />
     </Screen>
   );
-}
-
-// The visit that Home's "Clock in" starts: the worker's next shift, the one that her habits suggest, or the only visit that
-// a new caregiver could make. A supervisor gets a suggestion only from a shift or her habits.
-function useSuggestedVisit() {
-  const { isSupervisor } = useAccount();
-  const roster = useRoster();
-  const { likely, ...next } = useLikelyVisit(roster);
-  const { choice, missing } = completeChoice(likely ?? {}, roster);
-
-  return missing || (isSupervisor && !likely) ? next : { ...next, choice, client: roster.clients.get(choice.clientId) };
 }

@@ -18,6 +18,8 @@ import { ToDoList } from './to-do-list.jsx';
 export function CurrentVisit({ visit }) {
   const inView = useResidentInView(visit);
   const { shown, others } = inView;
+  // Ticking who is here is the first thing to do in a house. Once that is done, the row gives way to the care.
+  const whoIsHere = <WhoIsHereRow visit={visit} />;
 
   return (
     <>
@@ -25,11 +27,12 @@ export function CurrentVisit({ visit }) {
       <Shortcuts clientId={shown.clientId} />
       <HandoverCard key={shown.clientId} housemates={others} visit={shown}>
         <RunningVisit visit={visit} />
-        <WhoIsHereRow visit={visit} />
+        {shown.stays ? null : whoIsHere}
         <AfterDosesLoad>
           <BowelGapNotice clientId={shown.clientId} />
           <ToDoList visit={shown} />
         </AfterDosesLoad>
+        {shown.stays ? whoIsHere : null}
       </HandoverCard>
       <UnitsNotice service={shown} />
     </>

@@ -11,15 +11,18 @@ import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { routes } from '#src/navigation/routes.js';
 import { useMyWeek } from '#src/shifts/use-my-shifts.js';
 
-/** Opens My week. It takes no room for a worker who has no shifts and none to take. */
-export function MyWeekRow() {
+/** Opens My week. It takes no room for a worker who has no shifts and none to take. `shown` is a shift that is already on screen. */
+export function MyWeekRow({ shown }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
   const today = useToday();
   const now = useNow();
   const { shifts } = useMyWeek({ withOpen: true });
-  const next = nextShift(shifts, now);
+  const next = nextShift(
+    shifts.filter(({ id }) => id !== shown?.id),
+    now,
+  );
   const open = shifts.filter(({ state, endAt }) => state === 'open' && endAt > now).length;
 
   if (shifts.length === 0) return null;
@@ -28,7 +31,11 @@ export function MyWeekRow() {
     <RowGroup>
       <ListRow
         detail={joinWithDots([
-          next && t('myWeek:next', { day: format.nearDay(next.day, today), time: format.time(next.startAt) }),
+          next &&
+            t(shown ? 'myWeek:then' : 'myWeek:next', {
+              day: format.nearDay(next.day, today),
+              time: format.time(next.startAt),
+            }),
           open > 0 && t('myWeek:openCount', { count: open }),
         ])}
         icon="calendar-week-outline"

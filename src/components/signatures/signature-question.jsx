@@ -22,7 +22,7 @@ export function SignatureQuestion() {
       tone="warning"
     >
       {due.map(({ visit }) => (
-        <AskToSignButton key={visit.clientId} visit={visit} />
+        <AskToSignButton key={visit.clientId} variant={due.length > 1 ? 'outline' : 'primary'} visit={visit} />
       ))}
     </Notice>
   );
