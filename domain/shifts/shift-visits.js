@@ -11,15 +11,21 @@ export const EARLIEST_START = 2 * HOUR;
 // A visit that runs on into the next shift for no longer than this has only ended late.
 const OVERRUN = 15 * MINUTE;
 
-function fitsInTime(shift, visit) {
+/** Whether a visit falls in a shift's hours, or is still open and began in time for it. */
+export function fitsInTime(shift, visit) {
   const { start, end } = visitSpan(visit);
 
   return start < shift.endAt && (end === null ? start >= shift.startAt - EARLIEST_START : end > shift.startAt);
 }
 
+/** The changes to a visit by which a supervisor says that it was this shift, whatever its hours, or with null takes that back. */
+export const shiftLinkBySupervisor = (shift) => ({ shiftId: shift?.id ?? null, shiftLinked: shift ? true : null });
+
 // The shift that a visit names, or else the one that fits best: her own before anybody else's, and then the nearest in time. A visit
 // that was over before the named shift began, such as a clock-in by mistake, must not hide that nobody came.
 function firstShiftOf(visit, shifts) {
+  if (visit.shiftLinked) return shifts.find(({ id }) => id === visit.shiftId);
+
   const fitting = shifts.filter((shift) => fitsInTime(shift, visit));
 
   return (
@@ -34,7 +40,8 @@ function firstShiftOf(visit, shifts) {
 
 // A worker who stays on for her next shift with the same client does not clock in again.
 function withFollowing(shift, visit, shifts) {
-  const stayed = (visitSpan(visit).end ?? Infinity) > shift.endAt + OVERRUN;
+  const { start, end } = visitSpan(visit);
+  const stayed = start < shift.endAt && (end ?? Infinity) > shift.endAt + OVERRUN;
   const next = stayed && shifts.find(({ workerId, startAt }) => workerId === visit.userId && startAt === shift.endAt);
 
   return next ? [shift, ...withFollowing(next, visit, shifts)] : [shift];

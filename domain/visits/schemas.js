@@ -18,6 +18,8 @@ export const visitSchema = careRecord({
   ...serviceFields,
   // The shift that she clocked in for, if any; see domain/shifts/shift-visits.js.
   shiftId: id.nullish(),
+  // Set if a supervisor has said that the visit was that shift, whatever its hours.
+  shiftLinked: z.boolean().nullish(),
   // When that shift was to end. The server checks it if it is late enough to matter; see `latestUsualEnd`.
   shiftEndAt: instant.nullish(),
   status: z.enum(['open', 'closed', 'corrected']),

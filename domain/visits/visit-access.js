@@ -6,6 +6,8 @@ const PUNCH_FIELD = /^(in|out)(At|Lat|Lng|AccM|Mocked)$/;
 const CORRECTION_FIELD = /^correct/;
 // What is billed is chosen at the clock-in. A visit under the wrong service is removed and requested again.
 const SERVICE_FIELDS = ['programId', 'serviceCode', 'clientName'];
+// A worker names her shift at the clock-in. Changing it afterwards could hide that nobody came.
+const SHIFT_FIELDS = ['shiftId', 'shiftLinked'];
 
 function correctionRefusal({ user, after, reason, timezone }) {
   if (user.role !== 'supervisor' || after.correctedBy !== user.id || after.status !== 'corrected') return 'notAllowed';
@@ -22,7 +24,9 @@ export function visitRefusal(request) {
   const { user, before, after, fields } = request;
   const punches = fields.filter((field) => PUNCH_FIELD.test(field));
   const corrects = fields.some((field) => CORRECTION_FIELD.test(field) && (after[field] ?? before?.[field]) != null);
+  const setsShift = before ? fields.some((field) => SHIFT_FIELDS.includes(field)) : after.shiftLinked;
 
+  if (setsShift && user.role !== 'supervisor') return 'notAllowed';
   if (!before) return corrects || after.inAt == null || after.status === 'corrected' ? 'notAllowed' : null;
 
   const ends = isClockedIn(before) && after.status === 'closed';

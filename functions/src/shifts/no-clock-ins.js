@@ -4,7 +4,7 @@ import { addDays, dayOf, monthOf } from '../../../domain/calendar/days.js';
 import { fullName } from '../../../domain/clients/clients.js';
 import { placeIdOf } from '../../../domain/clients/places.js';
 import { isClientAway } from '../../../domain/readings/bowel-gap.js';
-import { changedFields, sameValue } from '../../../domain/records/revisions.js';
+import { changedFields, sameValue, valuesOf } from '../../../domain/records/revisions.js';
 import { clientIdsOf, houseName } from '../../../domain/shifts/houses.js';
 import { CLOCK_IN_GRACE } from '../../../domain/shifts/no-clock-in.js';
 import { patternIdOf, shiftIdOf } from '../../../domain/shifts/shift-ids.js';
@@ -108,6 +108,7 @@ async function mayServeFewer(unit, before, visit) {
   const [was, is] = [visitSpan(before), visitSpan(visit)];
 
   if (Boolean(before.deleted) !== Boolean(visit.deleted)) return true;
+  if (changedFields(before, valuesOf(visit, ['shiftId', 'shiftLinked'])).length > 0) return true;
   if (sameValue(was, is)) return false;
   if (isCorrected(before) || isCorrected(visit)) return true;
 
@@ -116,7 +117,7 @@ async function mayServeFewer(unit, before, visit) {
 
 /**
  * Clears the alerts of the shifts that a visit serves, however late it arrives. A shift gets its alert back if its visit is removed,
- * is corrected to other times, or turns out to have ended before it.
+ * is corrected to other times, is no longer linked to it, or turns out to have ended before it.
  */
 export async function checkVisitedShifts(unit, visit, { before, actor }) {
   const { clientId, day } = visit;
