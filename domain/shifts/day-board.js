@@ -54,6 +54,9 @@ export function dayBoard({ shifts, visits, alerts, locations }, { now, midnight 
     };
   }
 
+  // A client who is waiting now comes before one whose shift is over.
+  const isPastHelp = ({ state, shift }) => state === 'late' && shift.endAt <= now;
+
   const rows = [
     ...shifts
       .filter(({ cancelled }) => !cancelled)
@@ -64,5 +67,5 @@ export function dayBoard({ shifts, visits, alerts, locations }, { now, midnight 
       .map((visit) => ({ id: visit.id, startAt: visitSpan(visit).start, visit, state: stateOfVisit(visit) })),
   ];
 
-  return sortBy(rows, ({ state }) => SHIFT_STATES.indexOf(state), 'startAt');
+  return sortBy(rows, ({ state }) => SHIFT_STATES.indexOf(state), isPastHelp, 'startAt');
 }

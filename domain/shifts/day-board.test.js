@@ -58,3 +58,7 @@ test('a visit that nobody planned is listed too, below what needs a supervisor',
     'shift later',
   ]);
 });
+
+test('a client who is still waiting comes before a late shift that is over', () => {
+  expect(board({ shifts: [shift(6, 8, { id: 'over' }), shift(9, 13)] })).toEqual(['shift late', 'over late']);
+});

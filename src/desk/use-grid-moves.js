@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 
 import { placeAfter, placeWithin, takesShiftOf } from './week-rows.js';
 
@@ -12,14 +12,16 @@ const DRAG_FROM = 6;
  * @param {object} grid
  * @param {import('./week-rows.js').WeekRow[]} grid.rows At least one.
  * @param {(shift: object) => boolean} grid.canMove
- * @param {(shift: object, to: { row: object, day: number }) => void} grid.onMove
+ * @param {(shift: object, to: { row: object, day: number, byMouse?: boolean }) => void} grid.onMove
  * @returns {object} Also `frame`, the handlers of the whole grid, and `cells`, the functions that its cells call.
+ *   `refocus()` gives the focus back to the cursor.
  */
 export function useGridMoves({ rows, canMove, onMove }) {
   // The row is kept by its id, because a colleague's change can add a row above it.
   const [spot, setSpot] = useState({ rowId: null, day: 0, index: 0, takesFocus: false });
   const [carried, setCarried] = useState(null);
   const pressed = useRef(null);
+  const tookKey = useRef(false);
   const row = Math.max(
     0,
     rows.findIndex(({ id }) => id === spot.rowId),
@@ -28,10 +30,11 @@ export function useGridMoves({ rows, canMove, onMove }) {
   const goTo = ({ row: at, day, index }, takesFocus) => setSpot({ rowId: rows[at].id, day, index, takesFocus });
 
   function putDown() {
-    const { shift, from } = carried;
+    const { shift, from, byMouse } = carried;
 
     setCarried(null);
-    if (rows[row].id !== from.rowId || cursor.day !== from.day) onMove(shift, { row: rows[row], day: cursor.day });
+    if (rows[row].id !== from.rowId || cursor.day !== from.day)
+      onMove(shift, { row: rows[row], day: cursor.day, byMouse });
   }
 
   function putBack() {
@@ -39,11 +42,8 @@ export function useGridMoves({ rows, canMove, onMove }) {
     setCarried(null);
   }
 
-  function pickUp() {
-    const shift = rows[row].cells[cursor.day][cursor.index];
-
-    if (shift && canMove(shift)) setCarried({ shift, from: { ...cursor, rowId: rows[row].id } });
-  }
+  const atCursor = rows[row].cells[cursor.day][cursor.index];
+  const pickUp = () => setCarried({ shift: atCursor, from: { ...cursor, rowId: rows[row].id } });
 
   function step(key) {
     const next = placeAfter(key, cursor, rows, { wholeCells: Boolean(carried) });
@@ -54,8 +54,11 @@ export function useGridMoves({ rows, canMove, onMove }) {
   function onKeyDownCapture(event) {
     const { key, altKey, ctrlKey, metaKey, repeat } = event;
     const whileCarrying = { ' ': putDown, Enter: putDown, Escape: putBack, Tab: putBack };
-    const action = key.startsWith('Arrow') ? step : (carried ? whileCarrying : { ' ': pickUp })[key];
+    const action = key.startsWith('Arrow')
+      ? step
+      : (carried ? whileCarrying : { ' ': atCursor && canMove(atCursor) && pickUp })[key];
 
+    tookKey.current = Boolean(action);
     if (!action || altKey || ctrlKey || metaKey) return;
     event.preventDefault();
     event.stopPropagation();
@@ -75,18 +78,22 @@ export function useGridMoves({ rows, canMove, onMove }) {
   const frame = {
     onKeyDownCapture,
     // Firefox would press the button when Space comes up.
-    onKeyUpCapture: (event) => event.key === ' ' && event.preventDefault(),
+    onKeyUpCapture: (event) => tookKey.current && event.preventDefault(),
     onPointerMove,
     onPointerUp: () => carried?.byMouse && putDown(),
     onPointerLeave: () => carried?.byMouse && putBack(),
     onPointerDownCapture: () => carried && putBack(),
-    onBlur: ({ currentTarget, relatedTarget }) =>
-      carried && relatedTarget && !currentTarget.contains(relatedTarget) && setCarried(null),
+    // Once the focus is elsewhere, such as in the search box, a change to the rows must not take it back.
+    onBlur({ currentTarget, relatedTarget }) {
+      if (!relatedTarget || currentTarget.contains(relatedTarget)) return;
+      setCarried(null);
+      setSpot({ ...spot, takesFocus: false });
+    },
   };
 
   const latest = useRef(null);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     latest.current = { rows, carried, goTo };
   });
 
@@ -108,5 +115,7 @@ export function useGridMoves({ rows, canMove, onMove }) {
     [],
   );
 
-  return { cursor, takesFocus: spot.takesFocus, carried, frame, cells };
+  const refocus = useCallback(() => setSpot((old) => ({ ...old, takesFocus: true })), []);
+
+  return { refocus, cursor, takesFocus: spot.takesFocus, carried, frame, cells };
 }

@@ -7,6 +7,8 @@ import { nextSort, rowSearch, sortRows } from './table-rows.js';
  * @property {string} value
  * @property {string} label
  * @property {(row: object) => boolean} keeps
+ * @property {boolean} [always] Is offered also while it keeps no row.
+ * @property {string} [tone] Of its tile.
  */
 
 /** What a Table shows of its rows. `counted` has the filters, each with the `count` of its rows. */

@@ -8,6 +8,8 @@ import { Column } from '#src/components/layout/column.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { Segmented } from '#src/components/segmented.jsx';
 
+const SHORT = { maxWidth: 280 };
+
 /** The desk passes `Findings` of its own, which takes FindingList's props. */
 export function DailyAuditScreen({ Findings = FindingList, fullWidth }) {
   const { t } = useTranslation();
@@ -24,7 +26,7 @@ export function DailyAuditScreen({ Findings = FindingList, fullWidth }) {
             header={
               <>
                 {notice}
-                <Column align={fullWidth ? 'flex-start' : 'stretch'}>
+                <Column style={fullWidth ? SHORT : null}>
                   <Segmented label={t('billing:show')} options={options} value={part} onChange={setPart} />
                 </Column>
               </>

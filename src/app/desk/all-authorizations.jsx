@@ -24,10 +24,10 @@ function columnsOf({ t, format, today, clients }) {
   const weekOf = (row) => (coversDay(row.authorization, today) ? countedOf(row)?.week : null);
   const balanceOf = (row) => countedOf(row)?.total ?? weekOf(row);
   const statusOf = (row) => countedOf(row) && outlookStatus(t, format, row.outlook, today);
-  const number = (amount) => (amount == null ? null : format.number(amount));
+  const number = (amount) => (amount == null ? null : format.number(amount).replace('-', '−'));
 
   const figure = (id) => ({
-    ...{ id, title: t(`desk:units.${id}`), width: id === 'scheduled' ? 104 : 76, numeric: true },
+    ...{ id, title: t(`desk:units.${id}`), width: id === 'scheduled' ? 96 : 80, numeric: true },
     text: (row) => number(balanceOf(row)?.[id]),
     // With both limits, the week's figure goes below the total.
     detail: (row) =>
@@ -57,7 +57,9 @@ function columnsOf({ t, format, today, clients }) {
       ...{ id: 'status', title: t('fields:name.status'), width: 170 },
       text: (row) => (row.authorization.receivedAt == null ? t('authorizations:notCounted') : statusOf(row)?.label),
       color: (row) => statusOf(row)?.tone ?? 'muted',
-      sortBy: ({ authorization, outlook }) => (authorization.lastDay < today ? null : outlook?.runsOut?.day),
+      // Those that run out, then the others as they end, and last the ended ones.
+      sortBy: ({ authorization: { lastDay }, outlook }) =>
+        lastDay < today ? null : `${outlook?.runsOut ? 1 : 2} ${outlook?.runsOut?.day ?? lastDay}`,
     },
   ];
 }

@@ -18,7 +18,7 @@ import { useAuditWords } from '#src/review/use-audit-words.js';
 const PAGE_SIZE = 500;
 
 const columnsOf = (t, format) => [
-  { id: 'what', title: t('desk:trail.what'), width: 230, text: ({ words }) => words.title },
+  { id: 'what', title: t('desk:trail.what'), width: 260, text: ({ words }) => words.title },
   {
     id: 'about',
     title: t('desk:trail.about'),
@@ -27,7 +27,7 @@ const columnsOf = (t, format) => [
     text: ({ words }) => words.about.replaceAll('\n', ' · '),
   },
   { id: 'by', title: t('review:audit.person'), width: 140, text: ({ entry }) => entry.authorName },
-  { id: 'reason', title: t('common:reason'), width: 150, extra: true, text: ({ entry }) => entry.reason },
+  { id: 'reason', title: t('common:reason'), width: 130, extra: true, text: ({ entry }) => entry.reason },
   {
     ...{ id: 'at', title: t('desk:trail.when'), width: 170 },
     text: ({ entry }) => format.dateTime(entry.at),
@@ -68,7 +68,6 @@ export function AuditTableScreen() {
     <Screen fullWidth scroll={false} title={t('review:audit.title')}>
       <DeskPage>
         {trail.failed ? <Notice action={retry} message={t('review:audit.offline')} tone="warning" /> : null}
-        <DateRange {...days} />
         <Table
           columns={columns}
           empty={
@@ -82,15 +81,22 @@ export function AuditTableScreen() {
           panel={{ title: t('desk:trail.entry'), render: ({ entry }) => <AuditCard entry={entry} /> }}
           result={trail}
           rows={rows}
-          tools={[person, client].map((select) => (
-            <View key={select.label} style={styles.select}>
-              <Select {...select} />
-            </View>
-          ))}
+          tools={
+            <>
+              <View style={styles.days}>
+                <DateRange {...days} />
+              </View>
+              {[person, client].map((select) => (
+                <View key={select.label} style={styles.select}>
+                  <Select {...select} />
+                </View>
+              ))}
+            </>
+          }
         />
       </DeskPage>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ select: { width: 220 } });
+const styles = StyleSheet.create({ days: { marginRight: 16, minWidth: 330, paddingTop: 2 }, select: { width: 185 } });

@@ -72,7 +72,9 @@ export function WeekScreen({ navigation, route }) {
           <View style={styles.search}>
             <SearchBox value={search} onChange={setSearch} />
           </View>
-          <AddBar title={t('shifts:add')} onPress={() => add({}, max([from, today]))} />
+          <View>
+            <AddBar title={t('shifts:add')} onPress={() => add({}, max([from, today]))} />
+          </View>
         </Row>
         {week.loading || week.complete ? null : <NotDownloaded downloading={week.downloading} />}
         {week.complete && !week.loading && !week.hasShifts && week.rows.length > 0 ? (
@@ -84,4 +86,8 @@ export function WeekScreen({ navigation, route }) {
   );
 }
 
-const styles = StyleSheet.create({ week: { width: 330 }, ways: { marginLeft: 'auto' }, search: { width: 200 } });
+const styles = StyleSheet.create({
+  week: { width: 330 },
+  ways: { marginLeft: 'auto', minWidth: 220 },
+  search: { width: 200 },
+});

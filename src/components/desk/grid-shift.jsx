@@ -2,6 +2,7 @@ import { makeStyles, useTheme } from '@rneui/themed';
 import uniq from 'lodash/uniq.js';
 import { useTranslation } from 'react-i18next';
 
+import { HOUR } from '#domain/calendar/days.js';
 import { Icon } from '#src/components/icon.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { Text } from '#src/components/text.jsx';
@@ -9,10 +10,15 @@ import { Touchable } from '#src/components/touchable.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { sentence } from '#src/i18n/sentence.js';
 
-export const SHIFT_HEIGHT = 44;
+export const SHIFT_HEIGHT = 48;
 
-// "9:00 AM" as "9 AM", so that both ends fit a day's column.
-const short = (time) => time.replace(/:00(?=\s)/, '');
+// "9 AM–1 PM" or "1:30–5 PM", which fit a day's column.
+function shortRange(format, { startAt, endAt }) {
+  const [start, end] = [startAt, endAt].map((at) => format.time(at).replace(/:00(?=\s)/, ''));
+  const half = end.replace(/^\S+/, '');
+
+  return `${half && start.endsWith(half) && endAt - startAt < 12 * HOUR ? start.slice(0, -half.length) : start}–${end}`;
+}
 
 /**
  * A shift in the week's grid. It also takes Touchable's props.
@@ -29,10 +35,10 @@ export function GridShift({ shift, name, where, warnings, unsent, isFixed, isCar
   const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
-  const { colors, tones } = useTheme().theme;
+  const { tones } = useTheme().theme;
   const needsLook = !shift.cancelled && (warnings.length > 0 || !shift.workerId);
   const { color, tint } = tones[(needsLook && 'warning') || (isFixed ? 'neutral' : 'primary')];
-  const times = `${short(format.time(shift.startAt))}–${short(format.time(shift.endAt))}`;
+  const times = shortRange(format, shift);
   const marks = shift.cancelled ? [t('shifts:cancelled')] : uniq(warnings);
   const struck = shift.cancelled && styles.struck;
 
@@ -41,7 +47,7 @@ export function GridShift({ shift, name, where, warnings, unsent, isFixed, isCar
       label={sentence([times, name, ...marks, unsent && t('standing:state.onPhone'), where])}
       style={[
         styles.shift,
-        { backgroundColor: tint, borderLeftColor: colors[isFixed ? 'control' : color] },
+        { backgroundColor: tint },
         shift.cancelled && styles.cancelled,
         !isFixed && styles.movable,
         isCarried && styles.carried,
@@ -66,19 +72,20 @@ export function GridShift({ shift, name, where, warnings, unsent, isFixed, isCar
   );
 }
 
-const useStyles = makeStyles(({ colors, spacing }) => ({
+const useStyles = makeStyles(({ colors, radius }) => ({
   shift: {
-    borderLeftWidth: 3,
-    borderRadius: 6,
+    borderColor: 'transparent',
+    borderRadius: radius.control,
+    borderWidth: 1,
     height: SHIFT_HEIGHT,
     justifyContent: 'center',
     paddingLeft: 6,
-    paddingRight: spacing.xs,
+    paddingRight: 2,
     scrollMarginTop: 64,
   },
   movable: { cursor: 'grab' },
-  cancelled: { backgroundColor: colors.panel, borderLeftColor: colors.outline },
-  carried: { backgroundColor: colors.page, borderColor: colors.primary, borderStyle: 'dashed', borderWidth: 1 },
+  cancelled: { backgroundColor: colors.page, borderColor: colors.outline },
+  carried: { backgroundColor: colors.page, borderColor: colors.primary, borderStyle: 'dashed' },
   line: { flexShrink: 1, lineHeight: 14, textAlign: 'left' },
   name: { fontSize: 13, fontWeight: '400', lineHeight: 15, textAlign: 'left' },
   mark: { fontSize: 11, lineHeight: 13, textAlign: 'left' },

@@ -16,13 +16,16 @@ import { useOpenUnresolved } from '#src/payroll/use-open-unresolved.js';
 import { DeskPage } from './desk-page.jsx';
 import { Table } from './table.jsx';
 
+// Any other column shows only if it has a figure.
+const ALWAYS_SHOWN = ['name', 'paid', 'regular', 'overtime'];
+
 /** The desk's PeriodList. */
 export function PeriodTable({ view, notice, reopen }) {
   const { t } = useTranslation();
   const [chosen, setChosen] = useState('unresolved');
   const hasUnresolved = view.unresolved.length > 0;
   const parts = hasUnresolved ? (
-    <View>
+    <View style={styles.parts}>
       <Segmented
         label={t('payroll:show')}
         options={['unresolved', 'workers'].map((value) => ({
@@ -79,7 +82,7 @@ function Unresolved({ items, tools }) {
 
 function workerColumns(t, format) {
   const figure = (id, title, amountOf, more) => ({
-    ...{ id, title, width: 96, numeric: true, sortBy: amountOf },
+    ...{ id, title, width: 100, numeric: true, sortBy: amountOf },
     text: (row) => (amountOf(row) === 0 ? null : hoursLabel(format, amountOf(row))),
     ...more,
   });
@@ -101,8 +104,8 @@ function workerColumns(t, format) {
       extra: true,
       text: (row) => (milesOf(row) === 0 ? null : format.number(milesOf(row))),
     }),
-    figure('adjusted', t('payroll:ofWhichAdjusted'), ({ adjusted }) => adjusted, {
-      width: 120,
+    figure('adjusted', t('desk:pay.adjustments'), ({ adjusted }) => adjusted, {
+      width: 110,
       text: ({ adjustments, adjusted }) => (adjustments.length > 0 ? hoursLabel(format, adjusted, true) : null),
       color: () => 'warning',
     }),
@@ -117,11 +120,14 @@ const workerFilters = (t) => [
 function Workers({ workers, tools }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const columns = useMemo(() => workerColumns(t, format), [t, format]);
   const filters = useMemo(() => workerFilters(t), [t]);
   const rows = useMemo(
     () => workers.map((one) => ({ ...one, total: totalOf(one), adjusted: paidHours(sumFigures(one.adjustments)) })),
     [workers],
+  );
+  const columns = useMemo(
+    () => workerColumns(t, format).filter(({ id, text }) => ALWAYS_SHOWN.includes(id) || rows.some(text)),
+    [t, format, rows],
   );
   const total = useMemo(() => sumFigures(workers.flatMap(linesOf)), [workers]);
   const totals = joinWithDots([
@@ -153,4 +159,4 @@ function Workers({ workers, tools }) {
   );
 }
 
-const styles = StyleSheet.create({ totals: { marginLeft: 'auto' } });
+const styles = StyleSheet.create({ parts: { minWidth: 300 }, totals: { marginLeft: 'auto' } });

@@ -7,6 +7,8 @@ import { visitSpan } from '#domain/visits/visit-span.js';
 import { useDayBoard } from '#src/desk/use-day-board.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useNow } from '#src/hooks/use-now.js';
+import { useToday } from '#src/hooks/use-today.js';
+import { whenLabel } from '#src/medications/dose-words.js';
 import { routes } from '#src/navigation/routes.js';
 import { SHIFTS_ICON, useShiftWords } from '#src/shifts/use-shift-words.js';
 
@@ -22,18 +24,28 @@ const CHIPS = {
   clientAway: { icon: 'bag-suitcase-outline' },
 };
 
+const RARE_STATES = ['missed', 'clientAway'];
+
 function useColumns() {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useShiftWords();
-  const now = useNow();
+  const [now, today] = [useNow(), useToday()];
 
   return useMemo(() => {
+    function planned({ shift }) {
+      if (!shift) return t('desk:today.unplanned');
+
+      return shift.day === today
+        ? words.times(shift)
+        : `${format.weekday(shift.day)} ${format.time(shift.startAt)} – ${format.time(shift.endAt)}`;
+    }
+
     function progress({ state, shift, visit }) {
       const { start, end } = visit ? visitSpan(visit) : {};
 
       if (visit && end) return t('desk:today.worked', { from: format.time(start), to: format.time(end) });
-      if (visit) return t('desk:today.inSince', { time: format.time(start) });
+      if (visit) return t('desk:today.inSince', { time: whenLabel(format, start, today) });
       if (state !== 'late') return null;
 
       return now < shift.endAt
@@ -49,7 +61,9 @@ function useColumns() {
       },
       {
         ...{ id: 'worker', title: t('fields:name.workerName'), width: 140 },
-        text: ({ shift, visit }) => visit?.authorName ?? (shift.workerId && words.worker(shift)),
+        text: ({ shift, visit }) =>
+          visit?.authorName ?? (shift.workerId ? words.worker(shift) : t('desk:today.noWorker')),
+        color: ({ shift, visit }) => (visit || shift.workerId ? null : 'warning'),
         detail: ({ shift, visit }) =>
           visit && shift?.workerId && shift.workerId !== visit.userId
             ? t('desk:today.inPlaceOf', { name: words.worker(shift) })
@@ -57,7 +71,7 @@ function useColumns() {
       },
       {
         ...{ id: 'time', title: t('fields:entity.shiftPlans'), width: 190 },
-        text: ({ shift }) => (shift ? words.times(shift) : t('desk:today.unplanned')),
+        text: planned,
         detail: progress,
         sortBy: ({ startAt }) => startAt,
       },
@@ -68,7 +82,7 @@ function useColumns() {
         sortBy: ({ state }) => SHIFT_STATES.indexOf(state),
       },
     ];
-  }, [t, format, words, now]);
+  }, [t, format, words, now, today]);
 }
 
 /** Today's shifts and how each stands. A row opens where the supervisor can act on it. */
@@ -82,6 +96,8 @@ export function ShiftBoard() {
         value,
         label: t(`desk:today.state.${value}`),
         keeps: ({ state }) => state === value,
+        always: !RARE_STATES.includes(value),
+        tone: CHIPS[value].tone,
       })),
     [t],
   );
@@ -94,6 +110,7 @@ export function ShiftBoard() {
 
   return (
     <Table
+      asFigures
       columns={useColumns()}
       empty={{
         icon: SHIFTS_ICON,

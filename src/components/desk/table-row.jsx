@@ -10,11 +10,13 @@ import { sentence } from '#src/i18n/sentence.js';
 
 export const HEAD_HEIGHT = 45;
 export const ROW_HEIGHT = 52;
+export const FIGURE_GAP = 8;
 
 // The desk's arrow keys move along elements with this `dataSet`.
 const ARROW_STOP = { row: true };
 
-const sizeOf = ({ width }) => ({ flexBasis: width, flexGrow: width });
+// A figure ends short of its cell's edge, so that it keeps clear of the text in the next.
+const sizeOf = ({ width, numeric }) => ({ flexBasis: width, flexGrow: width, marginRight: numeric ? FIGURE_GAP : 0 });
 
 /** The titles of a Table's columns, each of which sorts by it. */
 export function TableHead({ columns, sort, onSort }) {

@@ -1,10 +1,9 @@
 import { makeStyles } from '@rneui/themed';
 import sumBy from 'lodash/sumBy.js';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ChoiceChip } from '#src/components/choice-chip.jsx';
 import { EmptyState } from '#src/components/empty-state.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { Loading } from '#src/components/loading.jsx';
@@ -15,7 +14,8 @@ import { useTable } from '#src/desk/use-table.js';
 
 import { RowPanel } from './row-panel.jsx';
 import { Sheet } from './sheet.jsx';
-import { HEAD_HEIGHT, ROW_HEIGHT, TableHead, TableRow } from './table-row.jsx';
+import { TableFilters } from './table-filters.jsx';
+import { FIGURE_GAP, HEAD_HEIGHT, ROW_HEIGHT, TableHead, TableRow } from './table-row.jsx';
 
 // The rows' padding, and a scroll bar.
 const SIDES = 28;
@@ -30,7 +30,8 @@ const placeOf = (rows, index) => ({ index, length: ROW_HEIGHT, offset: HEAD_HEIG
  * @param {{ id: string }[]} props.rows
  * @param {import('#src/desk/table-rows.js').TableColumn[]} props.columns
  * @param {import('#src/desk/table-rows.js').Sort} [props.firstSort] Without one, the rows start in their own order.
- * @param {import('#src/desk/use-table.js').TableFilter[]} [props.filters] One that keeps no row is not offered.
+ * @param {import('#src/desk/use-table.js').TableFilter[]} [props.filters]
+ * @param {boolean} [props.asFigures] Shows the filters as tiles, each with its count in large type.
  * @param {React.ReactNode} [props.tools] Controls that go before the filters.
  * @param {React.ReactNode} [props.footer] Goes beside the count of rows.
  * @param {object} [props.result] The `loading`, `complete` and `downloading` of the rows' records.
@@ -38,7 +39,20 @@ const placeOf = (rows, index) => ({ index, length: ROW_HEIGHT, offset: HEAD_HEIG
  * @param {(row: object) => void} [props.onOpen]
  * @param {{ title: string, render: (row: object) => React.ReactNode }} [props.panel] Opens a row beside the table instead.
  */
-export function Table({ label, rows, columns, firstSort, filters, tools, footer, result = {}, empty, onOpen, panel }) {
+export function Table({
+  label,
+  rows,
+  columns,
+  firstSort,
+  filters,
+  asFigures,
+  tools,
+  footer,
+  result = {},
+  empty,
+  onOpen,
+  panel,
+}) {
   const styles = useStyles();
   const { t } = useTranslation();
   const table = useTable({ rows, columns, filters, firstSort });
@@ -53,7 +67,7 @@ export function Table({ label, rows, columns, firstSort, filters, tools, footer,
   // One function for good, so that rows are not drawn again with each render of the page.
   const open = useCallback((row) => opener.current(row), []);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     opener.current = onOpen ?? (({ id }) => setOpenId(id));
   });
   useEffect(() => {
@@ -70,11 +84,11 @@ export function Table({ label, rows, columns, firstSort, filters, tools, footer,
   return (
     <>
       {tools || rows.length > 0 ? (
-        <Row wrap align="flex-start">
+        <Row wrap align={asFigures ? 'center' : 'flex-start'}>
           {tools}
-          <Filters {...table} total={rows.length} />
+          <TableFilters asFigures={asFigures} table={table} total={rows.length} />
           {rows.length > 0 ? (
-            <View style={styles.search}>
+            <View style={[styles.search, asFigures && styles.short]}>
               <SearchBox value={table.typed} onChange={table.setTyped} />
             </View>
           ) : null}
@@ -91,7 +105,7 @@ export function Table({ label, rows, columns, firstSort, filters, tools, footer,
           initialNumToRender={18}
           instead={shown.length === 0 ? whenEmpty() : null}
           maxToRenderPerBatch={18}
-          minWidth={sumBy(fitting, 'width') + SIDES}
+          minWidth={sumBy(fitting, ({ width, numeric }) => width + (numeric ? FIGURE_GAP : 0)) + SIDES}
           renderItem={({ item, index }) => (
             <TableRow columns={fitting} index={index} isOpen={item === opened} row={item} onOpen={open} />
           )}
@@ -117,30 +131,9 @@ export function Table({ label, rows, columns, firstSort, filters, tools, footer,
   );
 }
 
-function Filters({ counted, chosen, total, choose }) {
-  const styles = useStyles();
-  const { t } = useTranslation();
-  const offered = counted.filter(({ value, count }) => count > 0 || value === chosen);
-
-  if (offered.length === 0) return null;
-
-  return (
-    <Row wrap aria-label={t('desk:table.show')} role="radiogroup" style={styles.filters}>
-      {[{ value: null, label: t('common:all'), count: total }, ...offered].map(({ value, label, count }) => (
-        <ChoiceChip
-          key={value}
-          chosen={value === chosen}
-          label={t('desk:table.filter', { label, number: count })}
-          onPress={() => choose(value)}
-        />
-      ))}
-    </Row>
-  );
-}
-
-const useStyles = makeStyles(({ sizes, spacing }) => ({
-  filters: { flexBasis: 320, flexGrow: 1, flexShrink: 1, minHeight: sizes.control },
+const useStyles = makeStyles(({ spacing }) => ({
   search: { marginLeft: 'auto', width: 220 },
+  short: { width: 160 },
   body: { flex: 1 },
   foot: { marginBottom: -spacing.sm, marginTop: -spacing.xs },
 }));

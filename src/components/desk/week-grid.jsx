@@ -1,6 +1,7 @@
 import { makeStyles } from '@rneui/themed';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Text } from '#src/components/text.jsx';
 import { useGridMoves } from '#src/desk/use-grid-moves.js';
@@ -47,17 +48,22 @@ export function WeekGrid({ week: { rows, days, statusOf }, by, onOpen, onAdd }) 
   const [now, today] = [useNow(), useToday()];
   const { label } = useWarningWords();
   const list = useRef(null);
+  const tag = useRef(null);
   const [moves, setMoves] = useState([]);
-  const finishMove = useCallback(() => setMoves((waiting) => waiting.slice(1)), []);
   const canMove = useCallback((shift) => !shift.cancelled && shift.endAt > now, [now]);
 
-  function onMove(shift, { row, day }) {
+  function onMove(shift, { row, day, byMouse }) {
     const changes = { startDate: days[day], ...(by === 'worker' && { workerId: row.workerId }) };
 
-    setMoves((waiting) => [...waiting, { shiftId: shift.id, changes }]);
+    setMoves((waiting) => [...waiting, { shiftId: shift.id, changes, byMouse }]);
   }
 
-  const { cursor, takesFocus, carried, frame, cells } = useGridMoves({ rows, canMove, onMove });
+  const { cursor, takesFocus, carried, frame, cells, refocus } = useGridMoves({ rows, canMove, onMove });
+  const [move] = moves;
+  const finishMove = useCallback(() => {
+    setMoves((waiting) => waiting.slice(1));
+    if (!move.byMouse) refocus();
+  }, [move, refocus]);
   const layout = useMemo(() => layoutOf(rows), [rows]);
   const week = useMemo(() => {
     function describe(shift) {
@@ -82,6 +88,8 @@ export function WeekGrid({ week: { rows, days, statusOf }, by, onOpen, onAdd }) 
     const { top, bottom } = event.currentTarget.getBoundingClientRect();
     const beyond = Math.max(event.clientY - bottom + EDGE, 0) + Math.min(event.clientY - top - DAYS_HEIGHT, 0);
 
+    // The tag follows the pointer without a render.
+    tag.current.style.transform = `translate(min(${event.clientX + 14}px, 100vw - 100%), ${event.clientY + 14}px)`;
     list.current.getScrollableNode().scrollBy(0, beyond);
   }
 
@@ -124,9 +132,29 @@ export function WeekGrid({ week: { rows, days, statusOf }, by, onOpen, onAdd }) 
       >
         {moving ? t(`desk:week.${carried.byMouse ? 'dragging' : 'carrying'}`, moving) : t(`desk:week.hint.${by}`)}
       </Text>
-      {moves[0] ? <ShiftMove key={JSON.stringify(moves[0])} move={moves[0]} onDone={finishMove} /> : null}
+      {carried?.byMouse ? (
+        <View ref={tag} aria-hidden style={styles.tag}>
+          <Text color="onEvening" variant="label">
+            {joinWithDots([moving.shift, words.times(carried.shift)])}
+          </Text>
+        </View>
+      ) : null}
+      {move ? <ShiftMove key={JSON.stringify(move)} move={move} onDone={finishMove} /> : null}
     </>
   );
 }
 
-const useStyles = makeStyles(({ spacing }) => ({ hint: { marginBottom: -spacing.sm, marginTop: -spacing.xs } }));
+const useStyles = makeStyles(({ colors, radius, spacing }) => ({
+  hint: { marginBottom: -spacing.sm, marginTop: -spacing.xs },
+  tag: {
+    backgroundColor: colors.evening,
+    borderRadius: radius.control,
+    left: 0,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    pointerEvents: 'none',
+    position: 'fixed',
+    top: 0,
+    transform: 'translateX(-100%)',
+  },
+}));
