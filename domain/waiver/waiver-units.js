@@ -38,6 +38,11 @@ export const visitUnits = (visit, program, now, code = visit.serviceCode) =>
     code === visit.serviceCode ? visit.minutesBefore : 0,
   );
 
+/** Whether a visit has no units only because other visits bill them, as a daily service's second does. Its note then claims 0. */
+export const isBilledWithOthers = (visit, program, now, code) =>
+  visitUnits(visit, program, now, code) === 0 &&
+  visitUnits({ ...visit, minutesBefore: 0, billedElsewhere: null }, program, now, code) > 0;
+
 /**
  * A visit's units for a note under `serviceCode`, as { most, used, left }. `used` counts the visit's notes other than
  * `noteId`, converted to that service's unit.

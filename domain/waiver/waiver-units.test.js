@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 
 import { maxUnits } from '../authorizations/units.js';
 import { MINUTE } from '../calendar/days.js';
-import { isOutsideWaiver, unitAllowance, visitUnits, waiverNoteFlags } from './waiver-units.js';
+import { isBilledWithOthers, isOutsideWaiver, unitAllowance, visitUnits, waiverNoteFlags } from './waiver-units.js';
 
 const visitOf = (minutes, more) => ({
   id: 'v',
@@ -85,4 +85,15 @@ test("a visit's notes under services with different units share its time", () =>
 
   expect(unitAllowance({ visit, program, notes })).toEqual({ most: 12, used: 6, left: 6 });
   expect(unitAllowance({ visit, program, notes, serviceCode: 'S5130' })).toEqual({ most: 3, used: 2, left: 1 });
+});
+
+test.each([
+  ["a daily service's second visit", 'day', visitOf(60, { minutesBefore: 30 }), true],
+  ["a visit within a colleague's", 'hour', visitOf(60, { billedElsewhere: [{ from: 0, to: 90 * MINUTE }] }), true],
+  ["a daily service's first visit", 'day', visitOf(60), false],
+  ['a visit without an end', 'day', visitOf(0, { outAt: null, minutesBefore: 30 }), false],
+])('whether a note may claim no units: %s', (name, unitLength, visit, expected) => {
+  const program = { serviceRules: [{ code: 'T1020', unitLength, roundedPer: 'visit' }] };
+
+  expect(isBilledWithOthers({ ...visit, serviceCode: 'T1020' }, program)).toBe(expected);
 });

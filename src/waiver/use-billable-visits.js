@@ -7,7 +7,7 @@ import { addDays } from '#domain/calendar/days.js';
 import { careOf } from '#domain/groups/care.js';
 import { entities } from '#domain/records/registry.js';
 import { isClockedIn, visitSpan } from '#domain/visits/visit-span.js';
-import { unitAllowance } from '#domain/waiver/waiver-units.js';
+import { isBilledWithOthers, unitAllowance } from '#domain/waiver/waiver-units.js';
 import { useVisitsOfClient } from '#src/groups/use-visits-of-client.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useRecords } from '#src/hooks/use-records.js';
@@ -50,23 +50,19 @@ export function useBillableVisits({ clientId, day, id: noteId }) {
       const visit = visits.records.find(({ id }) => id === visitId);
       const program = programs.records.find(({ id }) => id === visit?.programId);
 
-      return (
-        visit && {
-          visit,
-          program,
-          rule: visitUnitRule(visit, program, serviceCode || undefined),
-          taskResults: taskResults.records,
-          otherNotes: notes.records.filter((note) => note.visitId === visitId && note.id !== noteId && !note.voided),
-          ...unitAllowance({
-            visit: withMinutesBefore(visit),
-            program,
-            notes: notes.records,
-            noteId,
-            serviceCode,
-            now: clock.now(),
-          }),
-        }
-      );
+      if (!visit) return undefined;
+
+      const [counted, now] = [withMinutesBefore(visit), clock.now()];
+
+      return {
+        visit,
+        program,
+        rule: visitUnitRule(visit, program, serviceCode || undefined),
+        taskResults: taskResults.records,
+        otherNotes: notes.records.filter((note) => note.visitId === visitId && note.id !== noteId && !note.voided),
+        billedWithOthers: isBilledWithOthers(counted, program, now, serviceCode || undefined),
+        ...unitAllowance({ visit: counted, program, notes: notes.records, noteId, serviceCode, now }),
+      };
     },
   };
 }

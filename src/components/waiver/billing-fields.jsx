@@ -44,10 +44,11 @@ export function BillingFields({ form, visits, clientId, visitIsFixed, onVisitCha
     form.clearErrors(['serviceCode', 'units']);
   }
 
-  function unitsHint({ visit, most, used, rule }) {
+  function unitsHint({ visit, most, used, rule, billedWithOthers }) {
     if (needsTimes(visit)) return t(lacksEnd(visit) ? 'waiver:form.noEnd' : 'waiver:form.notCounted');
     if (isOpenTooLong(visit, now)) return t('waiver:form.leftOpen');
     if (most === null) return t('versions:unknown.units');
+    if (billedWithOthers) return t('authorizations:note.billedWithOthers');
 
     const length = format.duration(billableTime(visit, now, chosenCode || undefined));
     const leftOut = timeLeftOut(visit, now, chosenCode || undefined);
