@@ -3,6 +3,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { unitsUsed } from '#domain/authorizations/authorizations.js';
 import { addDays } from '#domain/calendar/days.js';
 import { recountProgram } from '#functions/authorizations/recount-program.js';
+import { inUnit } from '#functions/records/unit-of-work.js';
 
 import { clockOut } from './rig/samples.js';
 import { workingDay } from './rig/working-day.js';
@@ -187,6 +188,36 @@ describe("a waiver note's limit", () => {
 
     expect(await day.openFlags()).toEqual(['overUnits']);
     await day.supervise('visits', earlier, { deleted: true });
+    expect(await day.openFlags()).toEqual([]);
+  });
+
+  test("is 0 on a daily service's second visit, whose note is kept with its units corrected", async () => {
+    await setRule({ unitLength: 'day' });
+    await colleagueWorks('06:00', '07:00');
+
+    const visit = await work('09:00', '11:00');
+    const note = await write(visit, 1, SERVICE);
+
+    expect(await day.openFlags()).toEqual(['overUnits']);
+    await day.supervise('waiverNotes', note, { units: 0 });
+    await write(visit, 0, SERVICE);
+    expect(await day.openFlags()).toEqual([]);
+  });
+
+  test('stays as it was on two overlapping visits from 1.0.0 when an authorization is entered for their day', async () => {
+    const visit = await work('09:00', '10:00');
+    const { world } = day;
+
+    await write(visit, 4, SERVICE);
+
+    // Stored as 1.0.0 left it, with no look at the other visit.
+    const stored = await world.get('visits', visit.id);
+    const earlier = { ...stored, id: 'earlier', inAt: day.at('08:00') };
+
+    await inUnit(world.server.database, { agency: world.server.agency, now: world.time.now() }, async (unit) =>
+      unit.put('visits', earlier),
+    );
+    expect(await usedOf(await authorize())).toEqual({ [day.day]: 8 });
     expect(await day.openFlags()).toEqual([]);
   });
 

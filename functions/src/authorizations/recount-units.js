@@ -58,9 +58,9 @@ async function keepOnRecord(unit, { id, clientId, attendanceId }, fields, annota
 
 /**
  * Counts a client's units of the days `from` to `to` afresh, and stores them in her authorizations' `usedByDay`. Nothing is
- * added to a running total, so it may be repeated.
+ * added to a running total, so it may be repeated. It gives the period's `visits`, and the `care` and `programs` that it read.
  */
-export async function recountUnits(unit, wanted, annotate) {
+export async function recountAuthorizations(unit, wanted, annotate) {
   const { clientId, from, to } = wanted;
   const { timezone } = unit.agency;
   const isInPeriod = (day) => day >= from && day <= to;
@@ -79,9 +79,19 @@ export async function recountUnits(unit, wanted, annotate) {
     });
   }
 
-  for (const visit of clientVisits(records.visits, records.attendances)) {
-    if (!isWanted(careOf(visit, { timezone }))) continue;
+  const visits = clientVisits(records.visits, records.attendances).filter((visit) =>
+    isWanted(careOf(visit, { timezone })),
+  );
 
+  return { visits, care, programs };
+}
+
+/** The same after a change of the care or its rule, which also changes what each visit's notes may claim. */
+export async function recountUnits(unit, wanted, annotate) {
+  const { timezone } = unit.agency;
+  const { visits, care, programs } = await recountAuthorizations(unit, wanted, annotate);
+
+  for (const visit of visits) {
     const elsewhere = timeBilledElsewhere(visit, care);
     const fields = {
       billedElsewhere: elsewhere.length > 0 ? elsewhere : null,

@@ -4,7 +4,7 @@ import pick from 'lodash/pick.js';
 
 import { mattersUntil } from '../../../domain/clients/ends-with-client.js';
 import { changedFields } from '../../../domain/records/revisions.js';
-import { recountUnits } from './recount-units.js';
+import { recountAuthorizations } from './recount-units.js';
 
 // The fields that say which care an authorization pays for.
 const COVERAGE = ['serviceCode', 'modifiers', 'firstDay', 'lastDay', 'deleted'];
@@ -22,7 +22,7 @@ export const authorizationServerRules = {
       const from = min(versions.map(({ firstDay }) => firstDay));
       const to = max(versions.map(({ lastDay }) => lastDay));
 
-      await recountUnits(unit, { clientId: authorization.clientId, from, to }, annotate);
+      await recountAuthorizations(unit, { clientId: authorization.clientId, from, to }, annotate);
     },
   },
 };
