@@ -1,4 +1,6 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
+import map from 'lodash/map.js';
+import pick from 'lodash/pick.js';
 import { z } from 'zod';
 
 import { previewedStep } from './merge-client.js';
@@ -13,6 +15,13 @@ const MAX_AUTHORIZATIONS = 20;
 const isFull = (batch) =>
   batch.length === MAX_STEPS || batch.filter(({ entity }) => entity === 'authorizations').length === MAX_AUTHORIZATIONS;
 
+// The step for a stored record, without the values against which a supervisor's edit stands.
+function asPreviewed(step, before, { changes, overruled }) {
+  if (step.entity === 'clients') return previewedStep(step, before, changes);
+
+  return { ...step, fields: { ...step.fields, ...pick(before, map(overruled, 'field')) } };
+}
+
 /**
  * Splits the steps that change something into batches. The order is kept, so that a record's parents are never in a
  * later batch.
@@ -24,7 +33,7 @@ export function batchesOf(plan) {
   for (const { step: whole, before, effect } of plan.steps) {
     if (effect.status === 'unchanged') continue;
 
-    const step = whole.entity === 'clients' && before ? previewedStep(whole, before, effect.changes) : whole;
+    const step = before ? asPreviewed(whole, before, effect) : whole;
     const size = Buffer.byteLength(JSON.stringify(step));
 
     if (bytes + size > MAX_BYTES || isFull(batches.at(-1))) {

@@ -19,11 +19,12 @@ async function storedFor(database, agencyId, entries) {
   );
 }
 
-// The records on which a plan could undo an edit: the edited clients and locations that it changes and, since a program
-// that seems new may only have been renamed, the programs.
+// The records on which a plan could undo an edit: the edited clients, locations and authorizations that it changes and,
+// since a program that seems new may only have been renamed, the programs.
 function idsAtRisk({ steps }, { programs = [] }) {
   const changed = steps.filter(
-    ({ step, effect }) => ['clients', 'locations'].includes(step.entity) && effect.status === 'changed',
+    ({ step, effect }) =>
+      ['clients', 'locations', 'authorizations'].includes(step.entity) && effect.status === 'changed',
   );
   const addsProgram = steps.some(({ step, effect }) => step.entity === 'programs' && effect.status === 'new');
 

@@ -72,15 +72,27 @@ function firstPin(before, fields, { edits = [] } = {}) {
   return everHeld.some(hasPin) ? {} : pick(fields, 'lat', 'lng');
 }
 
+// A value that a supervisor has replaced, as by ending an authorization early, does not come back with an old file.
+function amendAuthorization(before, fields, { edits = [] } = {}) {
+  const stated = omit(fields, 'authorizationNo', 'serviceCode', 'modifiers');
+  const replaced = changedFields(before, stated).filter((field) =>
+    edits.some((edit) => edit.before?.[field] === stated[field]),
+  );
+
+  return {
+    values: omit(stated, replaced),
+    overruled: replaced.map((field) => ({ field, value: String(stated[field]) })),
+  };
+}
+
 const effects = {
   programs: (before, fields) => ({ values: before ? {} : { ...fields, serviceCodes: [] } }),
   locations: (before, fields, context) => ({ values: before ? firstPin(before, fields, context) : fields }),
   clients: mergeClient,
   alerts: (before, { detail }) => ({ values: {}, alert: before ? undefined : { flag: 'importDeceased', detail } }),
   medOrders: orderEffect,
-  authorizations: (before, fields) => ({
-    values: before ? omit(fields, 'authorizationNo', 'serviceCode', 'modifiers') : fields,
-  }),
+  authorizations: (before, fields, context) =>
+    before ? amendAuthorization(before, fields, context) : { values: fields },
 };
 
 /**

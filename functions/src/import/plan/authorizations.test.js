@@ -1,6 +1,7 @@
+import { writeXlsx } from 'hucre/xlsx';
 import { expect, test } from 'vitest';
 
-import { csv } from '../../../../tests/support/import-files.js';
+import { csv, file, rehearse } from '../../../../tests/support/import-files.js';
 import { batchesOf, packBatch, packedBatchSchema } from '../batches.js';
 import { previewOf } from '../preview.js';
 import { readFiles } from '../read-files.js';
@@ -114,4 +115,33 @@ test('a roster brings authorizations only if it has all their columns', async ()
 
   expect(written(whole)).toEqual(['clients', 'authorizations']);
   expect(written(partial)).toEqual(['clients']);
+});
+
+test('a workbook with dates and numbers in its cells is imported once, however often it is chosen', async () => {
+  const row = [7, 'Medicaid', 'PA-1', 'T1019', 'U1', new Date('2026-01-01'), new Date('2026-06-30'), 1088];
+  const workbook = file(await writeXlsx({ sheets: [{ name: 'Auths', rows: [HEADER.split(','), row] }] }), 'auths.xlsx');
+  const first = await rehearse(workbook, { clients: [ADA] });
+
+  expect(first).toMatchObject({ faults: [], stored: { authorizations: [FIELDS] } });
+  expect(await rehearse(workbook, first.stored)).toMatchObject({ faults: [], writes: [] });
+});
+
+test('a renewal that keeps its number and begins before the old period ends leaves that period alone', async () => {
+  const renewal = ROW.replace('2026-01-01,2026-06-30', '2026-06-15,2026-12-31');
+  const stored = { clients: [ADA], authorizations: [{ id: 'stored', ...FIELDS }] };
+  const after = await rehearse(csv(HEADER, renewal), stored);
+  const extended = await rehearse(csv(HEADER, ROW.replace('2026-06-30', '2027-12-31')), stored);
+
+  expect(after.stored.authorizations).toMatchObject([FIELDS, { firstDay: '2026-06-15' }]);
+  expect(await rehearse(csv(HEADER, ROW, renewal), after.stored)).toMatchObject({ faults: [], writes: [] });
+  expect(extended.stored.authorizations).toMatchObject([{ id: 'stored', lastDay: '2027-12-31' }]);
+});
+
+test('a file that is imported again does not undo an early end, and still brings a new total', async () => {
+  const stored = { clients: [ADA], authorizations: [{ id: 'stored', ...FIELDS, lastDay: '2026-02-28' }] };
+  const edits = [{ recordId: 'stored', before: { lastDay: '2026-06-30' } }];
+  const raised = await rehearse(csv(HEADER, ROW.replace('1088', '1200')), stored, { edits });
+
+  expect(await rehearse(csv(HEADER, ROW), stored, { edits })).toMatchObject({ faults: ['2 editStands'], writes: [] });
+  expect(batchesOf(raised)).toMatchObject([[{ fields: { lastDay: '2026-02-28', totalUnits: 1200 } }]]);
 });

@@ -78,13 +78,13 @@ export function planImport(reading, { now, agencyId = null, stored = {}, edits =
     return { step, before, effect, client: person.stored ?? person.fields, rows };
   }
 
-  function clientWarnings({ before, effect: { changes, overruled } }, at) {
+  function warningsOf({ before, client, effect: { changes, overruled } }, at) {
     const joined = difference(changes.programIds, before?.programIds).flatMap(
       (id) => records.get(`programs/${id}`) ?? [],
     );
     const editsKept = overruled.map(({ field, value }) => ({
       code: 'editStands',
-      values: { field, name: fullName(before), value: field === 'programIds' ? programNames.get(value) : value },
+      values: { field, name: fullName(client), value: field === 'programIds' ? programNames.get(value) : value },
     }));
 
     return [...programWarnings(joined, at), ...editsKept.map((problem) => problemAt(at, 'value', problem))];
@@ -124,7 +124,8 @@ export function planImport(reading, { now, agencyId = null, stored = {}, edits =
     if (reason) leaveOut(reason);
     for (const one of (reason ? notices : stepsFor(person)).map((step) => planned(step, person))) {
       steps.set(`${one.step.entity}/${one.step.id}`, one);
-      if (one.step.entity === 'clients') problems.push(...clientWarnings(one, person.at));
+      if (one.step.entity === 'clients') problems.push(...warningsOf(one, person.at));
+      if (one.step.entity === 'authorizations') problems.push(...warningsOf(one, one.rows[0]));
     }
 
     if (!reason) problems.push(...orderWarnings(person));
