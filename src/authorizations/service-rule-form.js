@@ -1,7 +1,8 @@
+import max from 'lodash/max.js';
 import { z } from 'zod';
 
 import { modifier, ROUNDED_PER, UNIT_LENGTHS } from '#domain/authorizations/schemas.js';
-import { instantOf } from '#domain/calendar/days.js';
+import { addDays, dayOf, instantOf } from '#domain/calendar/days.js';
 import { day } from '#domain/records/fields.js';
 import { optional, requiredWhen } from '#src/forms/schema.js';
 
@@ -22,8 +23,11 @@ export const serviceRuleFormSchema = z
   })
   .check(requiredWhen('firstDay', ({ reach }) => reach === 'fromDay'));
 
-/** `reach` has no default, since either choice can be wrong for what was already billed. */
-export const serviceRuleDefaults = ({ unitLength, roundedPer, groupModifiers }, today) => ({
+/**
+ * `reach` has no default, since a new agency wants all visits and one that has billed does not. `firstDay` is one that leaves
+ * today's visits alone, and keeps the start of a rule that has not begun.
+ */
+export const serviceRuleDefaults = ({ unitLength, roundedPer, groupModifiers, appliesAt }, { today, timezone }) => ({
   unitLength,
   roundedPer,
   ...Object.fromEntries(
@@ -33,7 +37,7 @@ export const serviceRuleDefaults = ({ unitLength, roundedPer, groupModifiers }, 
     ]),
   ),
   reach: null,
-  firstDay: today,
+  firstDay: max([addDays(today, 1), dayOf(appliesAt ?? 0, timezone)]),
 });
 
 /** @returns {import('#domain/authorizations/schemas.js').ServiceRule} */

@@ -42,10 +42,11 @@ function ServiceRuleForm({ program, code, title }) {
   const dispatch = useDispatch();
   const { timezone } = useAccount().agency;
   const today = useToday();
+  const latest = serviceRulesIn(program, code).at(-1) ?? DEFAULT_SERVICE_RULE;
   const form = useAppForm({
     draftKey: `serviceRule/${program.id}-${code}`,
     schema: serviceRuleFormSchema,
-    defaultValues: serviceRuleDefaults(serviceRulesIn(program, code).at(-1) ?? DEFAULT_SERVICE_RULE, today),
+    defaultValues: serviceRuleDefaults(latest, { today, timezone }),
     onSave(values) {
       const serviceRules = withServiceRule(program.serviceRules, serviceRuleFromForm(values, code, timezone));
 
@@ -82,8 +83,15 @@ function ServiceRuleForm({ program, code, title }) {
         name="reach"
         options={REACHES.map((value) => ({ value, label: t(`authorizations:rule.reaches.${value}`) }))}
       />
-      {reach === 'fromDay' ? <DateField control={control} label={t('fields:name.firstDay')} name="firstDay" /> : null}
-      {reach === 'allVisits' || (reach && firstDay < today) ? (
+      {reach === 'fromDay' ? (
+        <DateField
+          control={control}
+          hint={unitLength === latest.unitLength ? undefined : t('authorizations:rule.notConverted')}
+          label={t('fields:name.firstDay')}
+          name="firstDay"
+        />
+      ) : null}
+      {reach === 'allVisits' || (reach && firstDay <= today) ? (
         <Notice message={t('authorizations:rule.recounts')} tone="warning" />
       ) : null}
       <Section title={t('authorizations:rule.groups')}>
