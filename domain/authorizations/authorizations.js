@@ -1,3 +1,5 @@
+import max from 'lodash/max.js';
+import maxBy from 'lodash/maxBy.js';
 import memoize from 'lodash/memoize.js';
 import orderBy from 'lodash/orderBy.js';
 import sum from 'lodash/sum.js';
@@ -58,6 +60,34 @@ export function authorizationFor(
   );
 
   return orderBy(fitting, [namesGroup, 'firstDay', 'createdAt', 'id'], ['desc', 'desc', 'desc', 'desc'])[0];
+}
+
+/** The service among these programs' that an authorization is for, as { program, code }. Both are undefined if there is none. */
+export function serviceFor(authorization, programs) {
+  const code = maxBy(
+    programs.flatMap(({ serviceCodes }) => serviceCodes).filter((listed) => isForService(authorization, listed)),
+    'length',
+  );
+
+  return { code, program: programs.find(({ serviceCodes }) => serviceCodes.includes(code)) };
+}
+
+/**
+ * Where another of the client's `authorizations` pays in this one's place on some of its days from `today` on, the first such
+ * { day, by }. Otherwise null. `code` and `rule` are those of its service.
+ */
+export function takeOverOf(authorization, authorizations, { code, rule, today }) {
+  const groupModifier = rule.groupModifiers.find(({ modifier }) =>
+    authorization.modifiers.includes(modifier),
+  )?.modifier;
+  const from = max([today, authorization.firstDay]);
+  const days = authorizations.map(({ firstDay }) => max([from, firstDay])).sort();
+  const by = days
+    .filter((day) => coversDay(authorization, day))
+    .map((day) => authorizationFor({ serviceCode: code, day, groupModifier }, authorizations, rule))
+    .find((paying) => paying && paying.id !== authorization.id);
+
+  return by ? { day: max([authorization.firstDay, by.firstDay]), by } : null;
 }
 
 /** The units of the days before `day`, with those used elsewhere. Without `day`, all that are used. */

@@ -26,6 +26,7 @@ const LEAST_PACE_DAYS = 7;
  * @property {?Balance} total
  * @property {?Balance} week In today's week.
  * @property {?{ day: string, cause: 'used' | 'schedule' | 'pace' }} runsOut Null if the units last as long as the authorization.
+ * @property {?{ day: string, by: object }} takeOver Another authorization that pays in its place from that day.
  */
 
 const addUp = (one, other) => mergeWith({ ...one }, other, (a = 0, b = 0) => a + b);
@@ -60,8 +61,10 @@ function dailyPace({ usedByDay }, today) {
 }
 
 // A schedule that stops well before the authorization does is taken to be unfinished, and the recent pace continues it.
-function runOutOf({ authorization, scheduledByDay, total }, today) {
-  const { totalUnits, usedByDay, usedElsewhere, firstDay, lastDay } = authorization;
+function runOutOf({ authorization, scheduledByDay, total, takeOver }, today) {
+  const { totalUnits, usedByDay, usedElsewhere, firstDay } = authorization;
+  const isReplaced = takeOver?.by.lastDay >= authorization.lastDay;
+  const lastDay = isReplaced ? addDays(takeOver.day, -1) : authorization.lastDay;
   const plannedUntil = max([today, ...Object.keys(scheduledByDay)]);
   const pace = dailyPace(authorization, today);
   const daysUnplanned = daysBetween(plannedUntil, lastDay);
@@ -84,7 +87,7 @@ function runOutOf({ authorization, scheduledByDay, total }, today) {
  * @param {import('./billing-lines.js').BillingLine[]} lines.scheduled
  * @returns {Outlook}
  */
-export function outlookOf(stored, { unsent, scheduled }, { today, weekStart }) {
+export function outlookOf(stored, { unsent, scheduled }, { today, weekStart, takeOver = null }) {
   // A day of a daily service that is counted already is not counted again.
   const added = (lines, counted) =>
     pickBy(
@@ -96,7 +99,7 @@ export function outlookOf(stored, { unsent, scheduled }, { today, weekStart }) {
   const authorization = { ...stored, usedByDay: addUp(stored.usedByDay, added(unsent, stored.usedByDay)) };
   const scheduledByDay = added(scheduled, authorization.usedByDay);
   const total = balanceOf(authorization.totalUnits, unitsUsed(authorization), sum(Object.values(scheduledByDay)));
-  const outlook = { authorization, scheduledByDay, total };
+  const outlook = { authorization, scheduledByDay, total, takeOver };
 
   return { ...outlook, week: weekBalance(outlook, today, weekStart), runsOut: total && runOutOf(outlook, today) };
 }

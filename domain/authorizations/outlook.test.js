@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
 import { addDays, daysFrom, instantOf, WEEKDAYS } from '../calendar/days.js';
+import { takeOverOf } from './authorizations.js';
 import { billingLines } from './billing-lines.js';
 import { outlookOf } from './outlook.js';
 import { scheduledCare } from './scheduled-care.js';
@@ -149,5 +150,42 @@ test('the schedule warns once of each limit that it passes, and of its first day
     { kind: 'overTotal', day: '2026-03-23', count: 20 },
     { kind: 'overWeek', day: '2026-03-16', count: 6 },
     { kind: 'uncovered', day: '2026-03-26' },
+  ]);
+});
+
+describe('an authorization that another overlaps', () => {
+  const rule = unitRuleOf({ serviceCodes: ['T1019'] }, 'T1019', 0);
+  const first = { ...AUTHORIZATION, totalUnits: 300, usedByDay: eachDay(28, 8) };
+  const renewal = { ...AUTHORIZATION, id: 'b', firstDay: '2026-03-15', lastDay: '2026-12-31' };
+  const takeOver = (one, other, more) =>
+    takeOverOf(one, [one, other], { code: 'T1019', rule: { ...rule, ...more }, today });
+
+  test('is taken over from the day on which the later one begins', () => {
+    expect(takeOver(first, renewal)).toEqual({ day: '2026-03-15', by: renewal });
+    expect(takeOver(renewal, first)).toBeNull();
+    expect(takeOver(first, { ...renewal, firstDay: '2026-04-01' })).toBeNull();
+    expect(takeOver(first, { ...renewal, firstDay: '2026-02-01', lastDay: '2026-02-28' })).toBeNull();
+  });
+
+  test('is not taken over by one for a group', () => {
+    const groupModifiers = [{ size: 2, modifier: 'UN' }];
+
+    expect(takeOver(first, { ...renewal, modifiers: ['UN'] }, { groupModifiers })).toBeNull();
+  });
+
+  test('does not run out on a day for which its renewal pays', () => {
+    const runsOut = (more) => outlookOf(first, { unsent: [], scheduled: [] }, { today, weekStart, ...more }).runsOut;
+
+    expect(runsOut()).toEqual({ day: '2026-03-21', cause: 'pace' });
+    expect(runsOut({ takeOver: takeOver(first, renewal) })).toBeNull();
+  });
+});
+
+test('a warning in the schedule names a service with the modifier that its program writes into it', () => {
+  const plans = [{ ...PATTERN, serviceCode: 'T1019 U2' }];
+
+  expect(look({ modifiers: ['U1'] }, { plans }).inSchedule).toEqual([]);
+  expect(look({ modifiers: ['U2'], lastDay: today }, { plans }).inSchedule).toEqual([
+    { kind: 'uncovered', serviceCode: 'T1019 U2', day: '2026-03-12' },
   ]);
 });

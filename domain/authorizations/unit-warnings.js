@@ -1,8 +1,9 @@
 import max from 'lodash/max.js';
 import uniqBy from 'lodash/uniqBy.js';
+import without from 'lodash/without.js';
 
 import { addDays, startOfWeek } from '../calendar/days.js';
-import { authorizationFor, isForService, unitsLeftBefore } from './authorizations.js';
+import { authorizationFor, codeWithModifiers, isForService, unitsLeftBefore } from './authorizations.js';
 import { weekBalance } from './outlook.js';
 
 // Without a shift, a visit is expected to need what the client's fullest recent day did.
@@ -50,7 +51,9 @@ export function visitWarning({ serviceCode, day }, { outlooks, rule, weekStart }
 
 /** @returns {UnitWarning[]} For the billing `lines` of shifts that are being planned, which `outlooks` already count. */
 export function scheduleWarnings(lines, { outlooks, weekStart }) {
-  const warnings = lines.flatMap(({ authorization, serviceCode, day }) => {
+  const warnings = lines.flatMap((line) => {
+    const { authorization, day, modifiers, groupModifier } = line;
+    const serviceCode = codeWithModifiers({ ...line, modifiers: without(modifiers, groupModifier) });
     const outlook = outlookFor(authorization, outlooks);
 
     if (!outlook) return needsAuthorization(serviceCode, outlooks) ? { kind: 'uncovered', serviceCode, day } : [];

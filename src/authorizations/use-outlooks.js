@@ -4,9 +4,11 @@ import orderBy from 'lodash/orderBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { useCallback, useMemo } from 'react';
 
+import { serviceFor, takeOverOf } from '#domain/authorizations/authorizations.js';
 import { billingLines } from '#domain/authorizations/billing-lines.js';
 import { outlookOf } from '#domain/authorizations/outlook.js';
 import { scheduledCare } from '#domain/authorizations/scheduled-care.js';
+import { unitRuleOf } from '#domain/authorizations/units.js';
 import { addDays, dayOf, MINUTE } from '#domain/calendar/days.js';
 import { careGiven } from '#domain/groups/care.js';
 import { clientVisits } from '#domain/groups/client-visits.js';
@@ -97,11 +99,17 @@ export function useLookAhead(clientId, { withHousemates = false } = {}) {
         unsent: linesOf(care),
         scheduled: linesOf(scheduledCare({ clientId: id, to }, known, { now, timezone })),
       };
+      const programs = (clientsById.get(id)?.programIds ?? []).flatMap(
+        (programId) => programsById.get(programId) ?? [],
+      );
+      const outlooks = authorizations.map((one) => {
+        const { program, code } = serviceFor(one, programs);
+        const takeOver = takeOverOf(one, authorizations, { code, rule: unitRuleOf(program, code, now), today });
 
-      return {
-        scheduled: lines.scheduled,
-        outlooks: authorizations.map((one) => outlookOf(one, lines, { today, weekStart })),
-      };
+        return outlookOf(one, lines, { today, weekStart, takeOver });
+      });
+
+      return { scheduled: lines.scheduled, outlooks };
     },
     [
       stored.records,

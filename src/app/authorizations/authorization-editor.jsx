@@ -76,7 +76,7 @@ function AuthorizationForm({ original, params, title }) {
       ) : null}
       <NumberField
         {...count('totalUnits')}
-        hint={t(`authorizations:form.unitsHint.${serviceOf({ serviceCode }).unitLength}`)}
+        hint={t(`authorizations:form.unitsHint.${serviceOf({ serviceCode, firstDay, lastDay }).unitLength}`)}
       />
       <NumberField {...count('weeklyUnits')} optional />
       <NumberField {...count('usedElsewhere')} optional hint={t('authorizations:form.elsewhereHint')} />

@@ -27,7 +27,7 @@ export function AuthorizationCard({ outlook }) {
   const format = useFormat();
   const today = useToday();
   const { isSupervisor } = useAccount();
-  const { authorization, total, week } = outlook;
+  const { authorization, total, week, takeOver } = outlook;
   const { id, clientId, payer, authorizationNo, firstDay, lastDay, receivedAt } = authorization;
   const { name, unitLength, isOffered } = useClientServices(clientId).serviceOf(authorization);
   const title = nameWithCode(name, codeWithModifiers(authorization));
@@ -47,7 +47,9 @@ export function AuthorizationCard({ outlook }) {
   );
   const remark =
     (!isCounted && t('authorizations:notCounted')) ||
-    (isSupervisor && !isOffered && lastDay >= today && t('authorizations:notOffered'));
+    (isSupervisor && !isOffered && lastDay >= today && t('authorizations:notOffered')) ||
+    (takeOver &&
+      t('authorizations:takenOver', { date: format.date(takeOver.day), number: takeOver.by.authorizationNo }));
 
   return (
     <Card

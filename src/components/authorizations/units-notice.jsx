@@ -11,8 +11,9 @@ import { useFormat } from '#src/hooks/use-format.js';
  *
  * @param {object} props
  * @param {{ clientId, programId, serviceCode, day? }} props.service A visit, or what is chosen for one.
+ * @param {string} [props.whose] The client's name, where several are on the screen.
  */
-export function UnitsNotice({ service }) {
+export function UnitsNotice({ service, whose }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { isSupervisor } = useAccount();
@@ -23,7 +24,7 @@ export function UnitsNotice({ service }) {
   return (
     <Notice
       message={t(isSupervisor ? 'authorizations:advice.supervisor' : 'authorizations:advice.caregiver')}
-      title={unitWarningText(t, format, warning)}
+      title={[whose, unitWarningText(t, format, warning)].filter(Boolean).join(': ')}
       tone="warning"
     />
   );

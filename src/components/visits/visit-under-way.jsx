@@ -32,7 +32,7 @@ function UnderWay({ visit, stillToRecord }) {
   const endWithoutPunch = useEndWithoutPunch();
   const clockOut = useClockOut(visit, stillToRecord);
   const inView = useResidentInView(visit);
-  const { shown, others } = inView;
+  const { shown, others, members } = inView;
 
   async function startAnother() {
     const clocksOut = await confirm({
@@ -53,7 +53,9 @@ function UnderWay({ visit, stillToRecord }) {
         <WhoIsHereRow visit={visit} />
       </HandoverCard>
       <StillToRecord items={stillToRecord} />
-      <UnitsNotice service={shown} />
+      {[shown, ...others].map((one) => (
+        <UnitsNotice key={one.clientId} service={one} whose={members.length > 1 ? one.clientName : undefined} />
+      ))}
       <VisitEntries visit={visit} />
       <RowGroup>
         <ListRow
