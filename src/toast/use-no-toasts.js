@@ -1,14 +1,17 @@
-import { createContext, useContext, useLayoutEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { createContext, useCallback, useContext } from 'react';
 
 export const MuteToastsContext = createContext(null);
 
-/** No toast is shown or spoken while the calling component is mounted. */
+/** No toast is shown or spoken while the calling component's screen is in front. */
 export function useNoToasts() {
   const setMuted = useContext(MuteToastsContext);
 
-  useLayoutEffect(() => {
-    setMuted(true);
+  useFocusEffect(
+    useCallback(() => {
+      setMuted(true);
 
-    return () => setMuted(false);
-  }, [setMuted]);
+      return () => setMuted(false);
+    }, [setMuted]),
+  );
 }

@@ -27,10 +27,11 @@ export function MyWeekScreen({ navigation }) {
   const week = useMyWeek({ withOpen: true });
   const { news, markSeen } = useWeekNews(week);
   const newsById = keyBy(news, 'id');
-  const [chosen, choose] = useState('mine');
+  const [picked, pick] = useState();
   const [anyOpen, own] = partition(week.shifts, ({ state }) => state === 'open');
   const open = anyOpen.filter(({ endAt }) => endAt > now);
   const mine = own.filter(({ day, endAt }) => day >= today || endAt > now);
+  const chosen = picked ?? (mine.length > 0 ? 'mine' : 'open');
   const showsOpen = chosen === 'open' && open.length > 0;
   const items = byWeek(showsOpen ? open : mine, today).flatMap((group) => [group, ...group.shifts]);
 
@@ -45,7 +46,7 @@ export function MyWeekScreen({ navigation }) {
             { value: 'open', label: t('myWeek:open', { number: open.length }) },
           ]}
           value={chosen}
-          onChange={choose}
+          onChange={pick}
         />
       ) : null}
     </>

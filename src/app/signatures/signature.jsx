@@ -10,13 +10,16 @@ import { Signing } from '#src/components/signatures/signing.jsx';
 import { useRecord } from '#src/hooks/use-record.js';
 import { useVisitSignatures } from '#src/signatures/use-visit-signatures.js';
 
-/** One client's signature for a visit: the worker says who signs, the client signs, and the worker sees what was saved. */
+/**
+ * One client's signature for a visit: the worker says who signs, the client signs, and the worker sees what was saved. With the
+ * param `ask`, it begins a new one even if she has signed before.
+ */
 export function SignatureScreen({ route: { params } }) {
   const { t } = useTranslation();
   const result = useRecord('visits', { id: params.visitId, day: params.day });
   const { signers, ...state } = useVisitSignatures(result.record);
   // Null until the worker begins to take a signature. Then { answers?, isHandedOver? }.
-  const [taking, setTaking] = useState(null);
+  const [taking, setTaking] = useState(params.ask ? {} : null);
   const signer = signers.find(({ visit }) => visit.clientId === params.clientId);
 
   if (!signer) return <MissingRecord result={result.record ? state : result} title={t('fields:entity.signatures')} />;

@@ -16,7 +16,8 @@ const SHORT_NOTICE = 24 * HOUR;
 
 /**
  * Home draws this twice, and usually it takes no room. The `pressing` one goes above the next visit: a call-out that the office has
- * not had, and the changes to the user's week if one is at short notice. The other has the changes when all of them can wait.
+ * not had, and the changes to the user's week if one is at short notice or answers her offer. The other has the changes when all
+ * of them can wait.
  */
 export function MyWeekNotices({ pressing = false }) {
   const { t } = useTranslation();
@@ -25,7 +26,7 @@ export function MyWeekNotices({ pressing = false }) {
   const week = useMyWeek();
   const { news, markSeen } = useWeekNews(week);
   const unheard = pressing && week.shifts.find((shift) => isUnheardCallOut(shift, now));
-  const isShortNotice = news.some(({ shift }) => shift.startAt < now + SHORT_NOTICE);
+  const cannotWait = news.some(({ kind, shift }) => kind === 'answered' || shift.startAt < now + SHORT_NOTICE);
   // She can dismiss only what she has been shown.
   const action =
     news.length > MOST_ON_HOME
@@ -35,7 +36,7 @@ export function MyWeekNotices({ pressing = false }) {
   return (
     <>
       {unheard ? <UnheardCallOut shift={unheard} /> : null}
-      {isShortNotice === pressing ? <WeekNews action={action} most={MOST_ON_HOME} news={news} /> : null}
+      {cannotWait === pressing ? <WeekNews action={action} most={MOST_ON_HOME} news={news} /> : null}
     </>
   );
 }

@@ -15,7 +15,7 @@ export function AskToSignButton({ visit, ...rest }) {
     <Button
       compact
       title={t('signatures:question.ask', { name: visit.clientName })}
-      onPress={() => navigation.navigate(routes.signature, signatureParams(visit))}
+      onPress={() => navigation.navigate(routes.signature, { ...signatureParams(visit), ask: true })}
       {...rest}
     />
   );
