@@ -9,6 +9,7 @@ test.for([
   ['she has no shifts', [], 10, false],
   ['her shifts are for someone else', [shift('planned', { clientId: 'mei' })], 14, false],
   ['she clocked out in the middle of the shift', [shift('worked')], 10, false],
+  ['she only offered to take shifts there', [shift('offered'), shift('notHers')], 14, false],
   ['the shift is over', [shift('worked')], 14, true],
   ['the house’s shift is over', [shift('worked', { clientId: 'walter', placeId: 'house' })], 14, true],
   ['it was cancelled', [shift('cancelled')], 10, true],
