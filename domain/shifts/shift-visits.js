@@ -1,9 +1,9 @@
 import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 
-import { HOUR, MINUTE } from '../calendar/days.js';
+import { DAY, HOUR, MINUTE } from '../calendar/days.js';
 import { placeIdOf } from '../clients/places.js';
-import { visitSpan } from '../visits/visit-span.js';
+import { isClockedIn, visitSpan } from '../visits/visit-span.js';
 
 // A clock-in up to this long before a shift can be for it.
 export const EARLIEST_START = 2 * HOUR;
@@ -47,6 +47,8 @@ function withFollowing(shift, visit, shifts) {
   return next ? [shift, ...withFollowing(next, visit, shifts)] : [shift];
 }
 
+const placeOf = ({ locationId }, locationsById) => placeIdOf(locationsById.get(locationId) ?? { id: locationId });
+
 /**
  * Which visits serve which shifts, as a Map from a shift's id to its visits. A shift that nobody has come to is not in it, and a
  * cancelled one never is. Pass all of the clients' shifts and not one worker's, or a visit could be matched to the wrong one.
@@ -64,7 +66,7 @@ export function visitsByShift(shifts, visits, locationsById) {
   const served = new Map();
 
   for (const visit of visits.filter(({ deleted }) => !deleted)) {
-    const placeId = placeIdOf(locationsById.get(visit.locationId) ?? { id: visit.locationId });
+    const placeId = placeOf(visit, locationsById);
     const possible = [...(byServed[`client ${visit.clientId}`] ?? []), ...(byServed[`place ${placeId}`] ?? [])];
     const first = firstShiftOf(visit, possible);
 
@@ -73,4 +75,22 @@ export function visitsByShift(shifts, visits, locationsById) {
   }
 
   return served;
+}
+
+/**
+ * The visits that a supervisor could link to a shift, in time order: the ended ones of its client or house that began within a day
+ * of it and serve no shift. `served` is from `visitsByShift`.
+ */
+export function linkableVisits(shift, visits, served, locationsById) {
+  const serving = new Set([...served.values()].flat());
+  const isThere = (visit) =>
+    shift.placeId ? placeOf(visit, locationsById) === shift.placeId : visit.clientId === shift.clientId;
+  const isNear = (visit) => Math.abs(visitSpan(visit).start - shift.startAt) < DAY;
+
+  return sortBy(
+    visits.filter(
+      (visit) => isNear(visit) && isThere(visit) && !visit.deleted && !isClockedIn(visit) && !serving.has(visit),
+    ),
+    (visit) => visitSpan(visit).start,
+  );
 }

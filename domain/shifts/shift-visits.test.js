@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { HOUR } from '../calendar/days.js';
-import { visitsByShift } from './shift-visits.js';
+import { linkableVisits, visitsByShift } from './shift-visits.js';
 
 const shift = (id, from, to, more) => ({
   id,
@@ -45,6 +45,13 @@ test.each([
     ['morning'],
   ],
   ['but not if it ended before that began', [MORNING], visit(8, 8.1, { shiftId: 'morning' }), []],
+  ['unless a supervisor linked it', [MORNING], visit(6, 8, { shiftId: 'morning', shiftLinked: true }), ['morning']],
+  [
+    'a visit long after its shift does not serve her next one too',
+    [MORNING, shift('next', 13, 17)],
+    visit(18, 20, { shiftId: 'morning', shiftLinked: true }),
+    ['morning'],
+  ],
   ['staying on serves her next shift too', [MORNING, shift('next', 13, 17)], visit(9, 17), ['morning', 'next']],
   ['ending late does not', [MORNING, shift('next', 13, 17)], visit(9, 13.2), ['morning']],
   ['corrected times count', [MORNING], visit(15, 16, { correctedInAt: 9 * HOUR }), ['morning']],
@@ -59,4 +66,19 @@ test.each([
   ],
 ])('%s', (name, shifts, one, served) => {
   expect([...visitsByShift(shifts, [one], LOCATIONS).keys()]).toEqual(served);
+});
+
+test("a supervisor is offered the client's ended visits within a day that serve no shift", () => {
+  const [early, late] = [visit(6, 8), visit(14, 16, { userId: 'ana' })];
+  const others = [
+    visit(18, 20),
+    visit(34, 35),
+    visit(21, null, { status: 'open' }),
+    visit(14, 16, { deleted: true }),
+    visit(14, 16, { clientId: 'walter' }),
+  ];
+  const visits = [late, ...others, early];
+  const served = visitsByShift([MORNING, shift('evening', 18, 20)], visits, LOCATIONS);
+
+  expect(linkableVisits(MORNING, visits, served, LOCATIONS)).toEqual([early, late]);
 });

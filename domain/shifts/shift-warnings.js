@@ -12,9 +12,10 @@ import { lengthOf, spanOf, within } from '../pay/spans.js';
 import { PAID_KINDS } from '../pay/time-types.js';
 import { isSupervisor } from '../records/access.js';
 import { credentialsOf } from '../team/credentials.js';
-import { visitLength, visitSpan } from '../visits/visit-span.js';
+import { isClockedIn, visitLength, visitSpan } from '../visits/visit-span.js';
 import { clientIdsOf } from './houses.js';
 import { shiftIdOfReply, standingCallOuts } from './replies.js';
+import { fitsInTime } from './shift-visits.js';
 import { shiftsOverlap } from './shifts.js';
 
 /**
@@ -31,11 +32,11 @@ import { shiftsOverlap } from './shifts.js';
 
 /**
  * Arranges what shifts are checked against. `shifts`, `visits` and time `entries` must cover the whole work weeks of the shifts to check, and
- * the day before. `users`, `clients`, `programs` and `locations` are Maps by id.
+ * the day before. `users`, `clients`, `programs` and `locations` are Maps by id. `now` says which shifts have ended.
  *
  * @typedef {ReturnType<typeof indexSchedule>} Schedule
  */
-export function indexSchedule(records, agency) {
+export function indexSchedule(records, agency, now) {
   const { shifts, visits = [], entries = [], holds = [], replies = [], users, clients, programs, locations } = records;
   const planned = shifts.filter(({ cancelled }) => !cancelled);
   const absences = holdPeriods(holds).filter(({ kind, orderId }) => kind === 'away' && !orderId);
@@ -47,10 +48,11 @@ export function indexSchedule(records, agency) {
   const locationsByPlace = memoize(() => groupBy([...locations.values()], placeIdOf));
 
   return {
-    ...{ agency, users, clients, programs, locations },
+    ...{ agency, now, users, clients, programs, locations },
     shiftsByWorker: groupBy(planned, 'workerId'),
     shiftsByClient: groupBy(planned, 'clientId'),
     visitsByWorker: groupBy(visits.filter(visitLength), 'userId'),
+    openVisitsByWorker: groupBy(visits.filter(isClockedIn), 'userId'),
     entriesByWorker: groupBy(
       countedEntries(entries).filter(({ timeType }) => PAID_KINDS.includes(timeType)),
       'userId',
@@ -69,17 +71,21 @@ const othersOf = (shift, shifts = []) => shifts.filter(({ id }) => id !== shift.
 
 /**
  * The time that a shift's worker has in a work week, with that shift: all that she has worked or is to work, each minute once.
- * That includes the travel, training and meetings that she has entered. `week` is the week's first day.
+ * That includes the travel, training and meetings that she has entered. A shift that has ended counts only as her visits do, or as
+ * planned while she has yet to clock out of it. `week` is the week's first day.
  */
-export function weekTime(shift, week, { shiftsByWorker, visitsByWorker, entriesByWorker, agency: { timezone } }) {
+export function weekTime(shift, week, schedule) {
+  const { shiftsByWorker, visitsByWorker, openVisitsByWorker, entriesByWorker, now, agency } = schedule;
+  const counts = (one) =>
+    one.endAt > now || openVisitsByWorker[shift.workerId]?.some((visit) => fitsInTime(one, visit));
   const visits = visitsByWorker[shift.workerId] ?? [];
   const visitOf = (entry) => visits.find(({ id }) => id === entry.visitId);
   const spans = [
-    ...[shift, ...othersOf(shift, shiftsByWorker[shift.workerId])].map(spanOf),
+    ...[shift, ...othersOf(shift, shiftsByWorker[shift.workerId]).filter(counts)].map(spanOf),
     ...visits.map(visitSpan),
     ...(entriesByWorker[shift.workerId] ?? []).map((entry) => entrySpan(entry, visitOf(entry))),
   ];
-  const [start, end] = [week, addDays(week, 7)].map((day) => instantOf(day, '00:00', timezone));
+  const [start, end] = [week, addDays(week, 7)].map((day) => instantOf(day, '00:00', agency.timezone));
 
   return lengthOf(within(spans, [{ start, end }]));
 }

@@ -30,7 +30,7 @@ const pattern = (more) => ({
   ...{ startDate: MONDAY, weekdays: [1], start: '09:00', end: '13:00' },
   ...more,
 });
-const scheduleOf = ({ users = [member('maria')], programs = [], ...records }) =>
+const scheduleOf = ({ users = [member('maria')], programs = [], now = at(MONDAY, '06:00'), ...records }) =>
   indexSchedule(
     {
       ...{ visits: [], holds: [], users: mapOf(users), programs: mapOf(programs), ...records },
@@ -38,6 +38,7 @@ const scheduleOf = ({ users = [member('maria')], programs = [], ...records }) =>
       locations: mapOf(['eleanor', 'walter'].map((id) => ({ id: `${id}-room`, clientId: id, placeId: 'house' }))),
     },
     agency,
+    now,
   );
 
 function warningsOn(fields, { plans = [], ...records } = {}) {
@@ -80,6 +81,18 @@ describe('before a shift is saved', () => {
     expect(warningsOn(full, visit('03:00', '05:00'))).toMatchObject([
       { kind: 'overForty', week: MONDAY, ms: 42 * HOUR, count: 1 },
     ]);
+  });
+
+  test.each([
+    ['one that nobody worked counts for nothing', [], []],
+    ['one that she left early counts as worked', [{ outAt: at(MONDAY, '15:00') }], [42]],
+    ['one that she has yet to clock out of counts as planned', [{ status: 'open' }], [45]],
+  ])('of shifts that have ended, %s', (_, punches, hours) => {
+    const plans = [pattern({ weekdays: [1, 2, 3, 4], end: '18:00' })];
+    const visits = punches.map((punch) => ({ userId: 'maria', inAt: at(MONDAY, '09:00'), ...punch }));
+    const friday = { startDate: '2027-01-15', endDate: '2027-01-15', weekdays: [5], end: '18:00' };
+
+    expect(warningsOn(friday, { plans, visits, now: at(MONDAY, '18:00') }).map(({ ms }) => ms / HOUR)).toEqual(hours);
   });
 
   test.each([

@@ -1,3 +1,4 @@
+import min from 'lodash/min.js';
 import { useMemo } from 'react';
 
 import { addDays } from '#domain/calendar/days.js';
@@ -6,6 +7,7 @@ import { daysAround } from '#domain/shifts/plan-preview.js';
 import { indexSchedule } from '#domain/shifts/shift-warnings.js';
 import { HABIT_DAYS } from '#domain/visits/visit-choice.js';
 import { useAccount } from '#src/hooks/use-account.js';
+import { useNow } from '#src/hooks/use-now.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
 import { jointState, useRecords } from '#src/hooks/use-records.js';
 import { useToday } from '#src/hooks/use-today.js';
@@ -17,6 +19,8 @@ import { useShifts } from './use-shifts.js';
 export function useScheduleOf(shifts, days) {
   const { agency } = useAccount();
   const today = useToday();
+  // The time matters only when a shift ends, so the schedule is not arranged again each minute.
+  const now = useNow((at) => min(shifts.map(({ endAt }) => endAt).filter((endAt) => endAt > at)));
   const roster = useRoster();
   const users = useRecordsById('users');
   const holds = useRecords('holds', { current: true });
@@ -37,8 +41,9 @@ export function useScheduleOf(shifts, days) {
           ...roster,
         },
         agency,
+        now,
       ),
-    [shifts, visits.records, entries.records, holds.records, replies.records, users, roster, agency],
+    [shifts, visits.records, entries.records, holds.records, replies.records, users, roster, agency, now],
   );
 
   return { schedule, visits: visits.records, ...jointState([holds, visits, entries, replies]) };

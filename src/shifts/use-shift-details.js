@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { lacksClockIn } from '#domain/shifts/no-clock-in.js';
 import { isSingle } from '#domain/shifts/shift-changes.js';
 import { parseShiftId } from '#domain/shifts/shift-ids.js';
-import { visitsByShift } from '#domain/shifts/shift-visits.js';
+import { linkableVisits, visitsByShift } from '#domain/shifts/shift-visits.js';
 import { warningsOf } from '#domain/shifts/shift-warnings.js';
 import { useScheduleUnitWarnings } from '#src/authorizations/use-schedule-warnings.js';
 import { useNow } from '#src/hooks/use-now.js';
@@ -15,7 +15,7 @@ import { useWarningWords } from './use-warning-words.js';
 
 /**
  * What `useShift` gives, and for a supervisor's screen: whether it `isAhead` and so can change, its `warnings` in words, the
- * `visits` that serve it or that it `lacksClockIn`, its `clientIds`, and its `history` as [{ plan, canUndo }], newest first.
+ * `visits` that serve it or that it `lacksClockIn` and which visits are then `linkable`, its `clientIds`, and its `history` as [{ plan, canUndo }], newest first.
  */
 export function useShiftDetails(shiftId) {
   const found = useShift(shiftId);
@@ -33,12 +33,14 @@ export function useShiftDetails(shiftId) {
     ({ onlyThisDay, startDate }) => !onlyThisDay || startDate === parseShiftId(shiftId).day,
   );
   const isUndone = allPlans.some(({ patternId, voided }) => !patternId && voided);
+  const isUnserved = Boolean(shift) && complete && !loading && lacksClockIn(shift, served, now);
 
   return {
     ...found,
     isAhead,
     warnings: isAhead ? [...warningsOf(shift, schedule).map(sentence), ...ofUnits] : [],
-    lacksClockIn: Boolean(shift) && complete && !loading && lacksClockIn(shift, served, now),
+    lacksClockIn: isUnserved,
+    linkable: isUnserved ? linkableVisits(shift, visits, served, schedule.locations) : [],
     visits: served.get(shiftId) ?? [],
     clientIds: shift ? schedule.clientIdsOf(shift) : [],
     history: sortBy(bearing, [({ firstReceivedAt }) => firstReceivedAt ?? Infinity, 'createdAt'])

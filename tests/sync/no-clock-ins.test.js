@@ -4,6 +4,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { addDays, HOUR, instantOf, MINUTE } from '#domain/calendar/days.js';
 import { isUrgentItem } from '#domain/review/review.js';
 import { houseName } from '#domain/shifts/houses.js';
+import { shiftLinkBySupervisor } from '#domain/shifts/shift-visits.js';
 import { correction } from '#domain/visits/corrections.js';
 import { commit } from '#functions/records/commit.js';
 import { inUnit } from '#functions/records/unit-of-work.js';
@@ -200,6 +201,37 @@ test('the alert returns if the visit is removed or corrected to another time', a
   await edit(clocked, { deleted: false });
   expect(await open()).toEqual([]);
   await edit(clocked, correction({ start: at('14:00'), end: at('15:00') }, { userId: 'dana', reason: 'Wrong' }));
+  expect(await open()).toHaveLength(1);
+});
+
+test.each([
+  ['before', '07:00', '08:30'],
+  ['after', '14:00', '18:00'],
+])('a visit wholly %s its shift clears the alert for as long as a supervisor links it', async (_, from, to) => {
+  await sweepAt('19:00');
+
+  const worked = await visit(from, to);
+  const [alert] = await open();
+
+  await closeAsMissed(alert);
+  await edit(worked, shiftLinkBySupervisor(alert.record));
+  expect(await alerts()).toMatchObject([{ status: 'closed', missed: false }]);
+
+  await edit(worked, shiftLinkBySupervisor(null));
+  expect(await open()).toMatchObject([{ id: alert.id }]);
+});
+
+test('a worker cannot link her own visit to a shift', async () => {
+  await sweepAt('19:00');
+
+  const maria = await world.phoneOf('maria');
+  const link = shiftLinkBySupervisor((await open())[0].record);
+
+  await maria.create('visits', { ...visitFields('07:00', '08:00'), ...link });
+  await maria.edit('visits', await maria.create('visits', visitFields('14:00', '18:00')), { shiftId: link.shiftId });
+  await world.time.pass(MINUTE);
+
+  expect(maria.unsent()).toMatchObject([{ lastError: 'notAllowed' }, { lastError: 'notAllowed' }]);
   expect(await open()).toHaveLength(1);
 });
 

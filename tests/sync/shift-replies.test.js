@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 
-import { addDays, DAY, MINUTE } from '#domain/calendar/days.js';
+import { addDays, DAY, HOUR, MINUTE } from '#domain/calendar/days.js';
 import { decisionsFor, isUrgentItem } from '#domain/review/review.js';
 import { candidatesFor } from '#domain/shifts/candidates.js';
 import { myShifts } from '#domain/shifts/my-week.js';
@@ -9,6 +9,7 @@ import { changeTo, workerTerms } from '#domain/shifts/shift-changes.js';
 import { indexSchedule } from '#domain/shifts/shift-warnings.js';
 import { readShift } from '#functions/shifts/read-shifts.js';
 
+import { clockOut } from './rig/samples.js';
 import { createWorld } from './rig/world.js';
 
 let world, maria, james, dana, day, shift;
@@ -242,5 +243,24 @@ describe('an offer', () => {
 
     expect(await reply(james, open, 'offer')).toMatchObject({ outcome: 'assigned' });
     expect(await flagsInReview()).toEqual(['offerOvertime']);
+  });
+
+  // The world starts on a Tuesday. Four days later she has had 44 hours of shifts.
+  test.each([
+    ['shifts that she did not work', [], undefined],
+    ['the visits that she did work', [1, 2, 3, 4], true],
+  ])('counts towards 40 hours by what has happened: %s', async (_, daysAgo, overtime) => {
+    const hers = { ...workerTerms(world.staff.james), start: '08:00', end: '19:00' };
+
+    await plan('walter', { ...hers, startDate: world.today(), endDate: addDays(world.today(), 3) });
+    await world.time.pass(4 * DAY);
+    day = world.today();
+
+    for (const inAt of daysAgo.map((days) => world.time.now() - days * DAY))
+      await james.create('visits', { ...world.sample('visits', 'walter', inAt), ...clockOut(inAt + 11 * HOUR) });
+
+    expect(await reply(james, await plan('walter', evening), 'offer')).toSatisfy(
+      (offer) => offer.outcome === 'assigned' && offer.overtime === overtime,
+    );
   });
 });

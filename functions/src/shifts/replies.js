@@ -1,22 +1,32 @@
+import min from 'lodash/min.js';
+
+import { dayOf } from '../../../domain/calendar/days.js';
 import { mayRead } from '../../../domain/records/access.js';
 import { daysAround } from '../../../domain/shifts/plan-preview.js';
 import { callOutOutcome, offerOutcome, replyFlags, shiftIdOfReply } from '../../../domain/shifts/replies.js';
 import { indexSchedule, workerWarnings } from '../../../domain/shifts/shift-warnings.js';
+import { findByDay } from '../records/unit-of-work.js';
 import { findCallOuts } from './call-outs.js';
 import { readShift, readWorkerShifts } from './read-shifts.js';
 import { reassignShift } from './reassign-shift.js';
 
 // What stands against giving an open shift to the worker who offers to take it.
 async function factsOfOffer(unit, worker, shift) {
-  const { agency } = unit;
-  const [shifts, callOuts] = await Promise.all([
-    readWorkerShifts(unit, {
-      workerId: worker.id,
-      ...daysAround({ from: shift.day, to: shift.day }, agency.weekStart),
-    }),
+  const { agency, now } = unit;
+  const days = daysAround({ from: shift.day, to: shift.day }, agency.weekStart);
+  const untilToday = { from: days.from, to: min([days.to, dayOf(now, agency.timezone)]) };
+  const findHers = (entity) => findByDay(unit, entity, ['userId', '==', worker.id], untilToday);
+  const [shifts, visits, entries, callOuts] = await Promise.all([
+    readWorkerShifts(unit, { workerId: worker.id, ...days }),
+    findHers('visits'),
+    findHers('timeEntries'),
     findCallOuts(unit, shift.patternId),
   ]);
-  const schedule = indexSchedule({ shifts, users: new Map([[worker.id, worker]]) }, agency);
+  const schedule = indexSchedule(
+    { shifts, visits: visits.filter(({ deleted }) => !deleted), entries, users: new Map([[worker.id, worker]]) },
+    agency,
+    now,
+  );
   const kinds = workerWarnings({ ...shift, workerId: worker.id }, schedule).map(({ kind }) => kind);
   // A supervisor has already weighed her hours and credentials for a shift that she only takes back.
   const isNewToHer = !callOuts.some(({ userId, day }) => userId === worker.id && day === shift.day);

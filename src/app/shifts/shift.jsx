@@ -12,6 +12,7 @@ import { Notice } from '#src/components/notice.jsx';
 import { NoShift } from '#src/components/shifts/no-shift.jsx';
 import { PlanCard } from '#src/components/shifts/plan-card.jsx';
 import { ShiftWarnings } from '#src/components/shifts/shift-warnings.jsx';
+import { VisitLinks } from '#src/components/shifts/visit-links.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { routes } from '#src/navigation/routes.js';
@@ -57,6 +58,7 @@ export function ShiftScreen({ navigation, route: { params } }) {
           </RowGroup>
         </Section>
       ) : null}
+      <VisitLinks {...details} />
       {canChange ? (
         <Button compact busy={cancel.busy} title={t('shifts:cancel')} variant="dangerOutline" onPress={cancel.run} />
       ) : null}
