@@ -3,7 +3,6 @@ import { ResidentSwitch } from '#src/components/groups/resident-switch.jsx';
 import { WhoIsHereRow } from '#src/components/groups/who-is-here-row.jsx';
 import { HandoverCard } from '#src/components/handover/handover-card.jsx';
 import { AfterDosesLoad } from '#src/components/medications/after-doses-load.jsx';
-import { TravelQuestion } from '#src/components/pay/travel-question.jsx';
 import { BowelGapNotice } from '#src/components/readings/bowel-gap-notice.jsx';
 import { RunningVisit } from '#src/components/visits/running-visit.jsx';
 import { useResidentInView } from '#src/groups/use-resident-in-view.js';
