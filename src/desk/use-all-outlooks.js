@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 import { useEffect, useMemo, useRef, useState } from 'react';
@@ -16,7 +17,7 @@ const SHOW_EVERY = 1000;
 export function useAllOutlooks() {
   const { clock } = useServices();
   const { lookAhead, authorizations, ...state } = useLookAhead(EVERY_CLIENT);
-  const isReady = !state.loading && state.scheduleComplete;
+  const isReady = useIsFocused() && !state.loading && state.scheduleComplete;
   const countedAt = useRef(new Map());
   const [counted, setCounted] = useState({ outlooks: new Map() });
 

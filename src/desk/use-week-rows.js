@@ -5,13 +5,22 @@ import { addDays, daysFrom } from '#domain/calendar/days.js';
 import { fullName } from '#domain/clients/clients.js';
 import { OPEN_SHIFTS } from '#domain/shifts/week.js';
 import { hasWords } from '#domain/typing/fold-text.js';
+import { useNow } from '#src/hooks/use-now.js';
+import { useShiftWords } from '#src/shifts/use-shift-words.js';
+import { useWarningWords } from '#src/shifts/use-warning-words.js';
 import { useWeek } from '#src/shifts/use-week.js';
 
 import { weekRows } from './week-rows.js';
 
-/** What `useWeek` gives, with the week's `days` and its WeekRows. Those who have no shift get a `row` too, to be given one. */
+/**
+ * What `useWeek` gives, with the week's `days` and its `rows`. Those who have no shift get a WeekRow too, to be given one.
+ * `canMove(shift)` says whether one may be moved, and `describe(shift)` gives its GridShift's props.
+ */
 export function useWeekRows({ from, by, search, clientId, workerId }) {
   const { t } = useTranslation();
+  const now = useNow();
+  const words = useShiftWords();
+  const { label } = useWarningWords();
   const week = useWeek({ from, by, clientId, workerId });
   const { groups, schedule } = week;
   const days = useMemo(() => daysFrom(from, addDays(from, 6)), [from]);
@@ -46,5 +55,18 @@ export function useWeekRows({ from, by, search, clientId, workerId }) {
     [all, search],
   );
 
-  return { ...week, days, rows };
+  const canMove = (shift) => !shift.cancelled && shift.endAt > now;
+
+  function describe(shift) {
+    const { warnings, lacksClockIn, unsent } = week.statusOf(shift);
+
+    return {
+      name: by === 'worker' ? words.served(shift) : words.worker(shift),
+      warnings: [...(lacksClockIn ? [t('desk:week.noClockIn')] : []), ...warnings.map(label)],
+      unsent: Boolean(unsent),
+      isFixed: !canMove(shift),
+    };
+  }
+
+  return { ...week, days, rows, canMove, describe };
 }

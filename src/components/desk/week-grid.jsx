@@ -6,11 +6,9 @@ import { View } from 'react-native';
 import { Text } from '#src/components/text.jsx';
 import { useGridMoves } from '#src/desk/use-grid-moves.js';
 import { useFormat } from '#src/hooks/use-format.js';
-import { useNow } from '#src/hooks/use-now.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { useShiftWords } from '#src/shifts/use-shift-words.js';
-import { useWarningWords } from '#src/shifts/use-warning-words.js';
 
 import { Sheet } from './sheet.jsx';
 import { ShiftMove } from './shift-move.jsx';
@@ -40,17 +38,15 @@ function layoutOf(rows) {
  * @param {(shift: object) => void} props.onOpen
  * @param {(row: object, day: string) => void} props.onAdd
  */
-export function WeekGrid({ week: { rows, days, statusOf }, by, onOpen, onAdd }) {
+export function WeekGrid({ week: { rows, days, describe, canMove }, by, onOpen, onAdd }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
   const words = useShiftWords();
-  const [now, today] = [useNow(), useToday()];
-  const { label } = useWarningWords();
+  const today = useToday();
   const list = useRef(null);
   const tag = useRef(null);
   const [moves, setMoves] = useState([]);
-  const canMove = useCallback((shift) => !shift.cancelled && shift.endAt > now, [now]);
 
   function onMove(shift, { row, day, byMouse }) {
     const changes = { startDate: days[day], ...(by === 'worker' && { workerId: row.workerId }) };
@@ -65,21 +61,10 @@ export function WeekGrid({ week: { rows, days, statusOf }, by, onOpen, onAdd }) 
     if (!move.byMouse) refocus();
   }, [move, refocus]);
   const layout = useMemo(() => layoutOf(rows), [rows]);
-  const week = useMemo(() => {
-    function describe(shift) {
-      const { warnings, lacksClockIn, unsent } = statusOf(shift);
-      const name = by === 'worker' ? words.served(shift) : words.worker(shift);
-
-      return {
-        name,
-        warnings: [...(lacksClockIn ? [t('desk:week.noClockIn')] : []), ...warnings.map(label)],
-        unsent: Boolean(unsent),
-        isFixed: !canMove(shift),
-      };
-    }
-
-    return { days, today, cells, describe, onOpen, onAdd };
-  }, [t, days, today, cells, statusOf, by, words, label, canMove, onOpen, onAdd]);
+  const week = useMemo(
+    () => ({ days, today, cells, describe, onOpen, onAdd }),
+    [days, today, cells, describe, onOpen, onAdd],
+  );
 
   function followPointer(event) {
     frame.onPointerMove(event);
