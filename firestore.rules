@@ -110,11 +110,11 @@ service cloud.firestore {
             'authorizations', 'careTasks', 'shiftPlans', 'taskResults', 'supplyEntries', 'attendances'
           ] && serves(resource.data.clientId);
 
-        // readers: 'supervisors', and the audit trail, pay periods and billing files, which have no row because no phone keeps them
+        // readers: 'supervisors', and the audit trail, pay periods, billing files and settlements, which no phone keeps
         allow read: if collection in [
             'users', 'visits', 'timeRequests', 'shiftReplies', 'timeEntries', 'abuseReports',
             'signatures', 'goalCounts', 'conflicts', 'alerts', 'decisions', 'payStatements', 'payPeriods', 'audit',
-            'billingFiles'
+            'billingFiles', 'billingSettlements'
           ] && member() && supervises();
 
         // ownField: 'userId'

@@ -8,12 +8,12 @@ import uniq from 'lodash/uniq.js';
 import { billingLines, withUnitsOver } from '../authorizations/billing-lines.js';
 import { fullName } from '../clients/clients.js';
 import { waiverOn } from '../clients/past-set-up.js';
-import { careOf } from '../groups/care.js';
-import { clientVisits, wasPresent } from '../groups/client-visits.js';
+import { careOf, usesUnits } from '../groups/care.js';
+import { clientVisits } from '../groups/client-visits.js';
 import { linesToSend, standingLines } from './exported-lines.js';
 import { checkVisit, plainCode, visitIdOfItem } from './findings.js';
 import { billedNotesOf } from './paperwork.js';
-import { isWrittenOff, settlementOf } from './settlements.js';
+import { settlementOf } from './settlements.js';
 
 const visitKey = ({ visitId, clientId }) => `${visitId}_${clientId}`;
 
@@ -82,7 +82,7 @@ export function dailyAudit(records, from, agency) {
   const standing = standingLines(records.exported.filter(({ clientId }) => clients[clientId]));
 
   const given = clientVisits(records.visits, records.attendances)
-    .filter((visit) => clients[visit.clientId] && !visit.deleted && wasPresent(visit) && !isWrittenOff(visit))
+    .filter((visit) => clients[visit.clientId] && usesUnits(visit))
     .map((clocked) => {
       const notes = billedNotesOf(clocked, notesOf[clocked.id] ?? []);
       const visit = withCodeOfNotes(clocked, notes);

@@ -2,15 +2,12 @@ import { OUTCOMES } from './schemas.js';
 
 /**
  * A supervisor's decision on one client's part of a visit. The server keeps these in the visit's `settlements`, so its
- * worker's phone stops asking her for what was settled.
+ * worker's phone stops asking her for what was settled. Who decided and why is in `billingSettlements`, which she cannot read.
  *
  * @typedef {object} Settlement
  * @property {string} clientId
- * @property {string} clientName
  * @property {'billAll' | 'billPart' | 'writeOff'} outcome
  * @property {string[]} problems Those that she accepted. Another one holds the visit again, unless it is written off.
- * @property {string} reason
- * @property {string} authorName
  * @property {number} at
  */
 

@@ -2,6 +2,7 @@ import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import uniq from 'lodash/uniq.js';
 
+import { isWrittenOff } from '../billing/settlements.js';
 import { dayOf } from '../calendar/days.js';
 import { isClockedIn, isOpenTooLong, visitLength, visitSpan } from '../visits/visit-span.js';
 import { clientVisits, wasPresent } from './client-visits.js';
@@ -91,14 +92,16 @@ export function careOf(visit, { timezone, now }) {
   };
 }
 
+/** False for a ClientVisit that was removed or written off, or whose client was ticked by mistake. */
+export const usesUnits = (visit) => !visit.deleted && wasPresent(visit) && !isWrittenOff(visit);
+
 /**
- * Each client's care in these visits, for everything that bills or reports. Removed visits are left out, and so is a client
- * who was ticked by mistake.
+ * Each client's care in these visits that `usesUnits`.
  *
  * @param {{ visits: object[], attendances: object[] }} records With every attendance of these visits.
  * @returns {Care[]}
  */
 export const careGiven = ({ visits, attendances }, moment) =>
   clientVisits(visits, attendances)
-    .filter((visit) => !visit.deleted && wasPresent(visit))
+    .filter(usesUnits)
     .map((visit) => careOf(visit, moment));

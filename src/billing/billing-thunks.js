@@ -39,13 +39,13 @@ export const billingFilesQuery = (last) => ({
 
 export const readBillingFiles = (filter, last) => findOnServer(billingFilesQuery(last));
 
-export const settledVisitsQuery = (last) => ({
-  collection: 'visits',
-  where: [['settledAt', '>=', 0]],
-  orderBy: 'settledAt',
+export const settlementsQuery = (last) => ({
+  collection: 'billingSettlements',
+  where: [['at', '>=', 0]],
+  orderBy: 'at',
   descending: true,
-  after: last && [last.settledAt, last.id],
+  after: last && [last.at, last.id],
   limit: PAGE_SIZE,
 });
 
-export const readSettledVisits = (filter, last) => findOnServer(settledVisitsQuery(last));
+export const readSettlements = (filter, last) => findOnServer(settlementsQuery(last));

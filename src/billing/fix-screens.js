@@ -1,6 +1,6 @@
 import { routes } from '#src/navigation/routes.js';
 
-const visitScreen = ({ visitId, visitDay }) => [routes.visit, { id: visitId, day: visitDay }];
+export const visitScreen = ({ visitId, visitDay }) => [routes.visit, { id: visitId, day: visitDay }];
 
 const newNote = ({ clientId, visitId, visitDay }) => [routes.waiverNoteEditor, { clientId, visitId, day: visitDay }];
 
@@ -15,7 +15,7 @@ export const fixScreens = {
   noCode: newNote,
   noNote: newNote,
   fewerInNotes: ({ clientId, note }) => [routes.waiverNote, { clientId, ...note }],
-  noSignature: visitScreen,
+  noSignature: ({ clientId, visitId, visitDay }) => [routes.signature, { clientId, visitId, day: visitDay }],
   noAuthorization: ({ clientId, serviceCode, day }) => [routes.authorizationEditor, { clientId, serviceCode, day }],
   overAuthorization: ({ clientId, authorizationId }) => [routes.authorizationEditor, { clientId, id: authorizationId }],
   expiredCredential: ({ userId }) => [routes.teamMember, { id: userId }],

@@ -26,18 +26,25 @@ export function useFindingActions(reload) {
   const toast = useToast();
 
   async function settle(finding) {
-    const { clientName, day, problems, supportedUnits } = finding;
-    const labelOf = (outcome) => t(`billing:settle.outcome.${outcome}`, { count: supportedUnits });
+    const { clientName, day, problems, units, supportedUnits } = finding;
+    const outcomes = outcomesFor(finding);
+    // Beside a part, "anyway" would hide that it also bills the units that an earlier settlement left out.
+    const labelOf = (outcome) =>
+      outcome === 'billAll' && outcomes.includes('billPart')
+        ? t('billing:settle.outcome.billEveryUnit', { units })
+        : t(`billing:settle.outcome.${outcome}`, { count: supportedUnits });
     const outcome = await confirm({
       title: joinWithDots([clientName, format.day(day)]),
       message: mayBeBilled(problems) ? problemsLabel(t, problems) : t('billing:settle.fixFirst'),
-      choices: outcomesFor(finding).map((value) => ({ value, label: labelOf(value), variant: 'outline' })),
+      choices: outcomes.map((value) => ({ value, label: labelOf(value), variant: 'outline' })),
     });
     const reason =
       outcome &&
       (await confirm({
         title: labelOf(outcome),
-        message: t('billing:settle.effect'),
+        message: [outcome === 'writeOff' && t('billing:settle.staysOut'), t('billing:settle.effect')]
+          .filter(Boolean)
+          .join(' '),
         confirmLabel: t('billing:settle.confirm'),
         reason: true,
       }));

@@ -69,6 +69,7 @@ const MATRIX = {
   payStatements: { ...supervisors, ...own, get: ['owner', 'supervisor'] },
   payPeriods: supervisors,
   billingFiles: supervisors,
+  billingSettlements: supervisors,
   billingState: closed,
   billingClients: closed,
   billingInputs: closed,

@@ -50,8 +50,12 @@ const request = ({ lastFileNo }, kind = 'billing') => ({ kind, to: day.day, last
 const exportFile = async (kind) => exportBilling(context(), request(await view(), kind));
 const billed = async () => rowsOf(await exportFile(), 'Date of service', 'Units');
 const rebilled = async (...columns) => rowsOf(await exportFile('rebilling'), 'Action', ...columns, 'Units');
-const settle = (finding, outcome) =>
-  world.transact((unit) => settleVisit(unit, world.staff.dana, { ...finding, outcome, reason: 'She has left us' }));
+const settle = (finding, outcome) => settleVisit(context(), { ...finding, outcome, reason: 'She has left us' });
+const undoFirst = async () => {
+  const [settlement] = await world.all('billingSettlements');
+
+  await settle({ ...settlement, problems: [], settledAt: settlement.at }, null);
+};
 const settleFirst = async (outcome) => settle((await view()).findings[0], outcome);
 
 // A visit that reaches the server as it ends, so that an old one has no flag for arriving late.
@@ -231,9 +235,80 @@ describe('a settlement', () => {
     await expect(settle(finding, 'billAll')).rejects.toMatchObject(refusal('settled'));
     expect(await view()).toMatchObject({ findings: [], ready: [{ units: 2 }] });
 
-    await settle({ ...finding, settledAt: (await world.get('visits', finding.visitId)).settledAt }, null);
+    await undoFirst();
     expect(await view()).toMatchObject({ findings: [{ problems: ['noNote'] }], ready: [] });
     expect(map(await world.all('audit'), 'action')).toEqual(expect.arrayContaining(['settle', 'unsettle']));
+  });
+
+  test('is refused when the note has arrived since the supervisor looked', async () => {
+    await setClient({ waiverId: 'W-1' });
+
+    const visit = await work('09:00', '10:00');
+    const [finding] = (await view()).findings;
+
+    await addNote(visit, 4);
+    await expect(settle(finding, 'writeOff')).rejects.toMatchObject(refusal('settled'));
+    expect(await billed()).toEqual([`${day.day} 4`]);
+  });
+
+  test('keeps its reason and its author off the visit, which the worker reads', async () => {
+    await setClient({ waiverId: 'W-1' });
+
+    const { id } = await work('09:00', '10:00');
+
+    await settleFirst('writeOff');
+    expect((await world.get('visits', id)).settlements).toEqual([
+      { clientId: 'eleanor', outcome: 'writeOff', problems: ['noNote'], at: expect.any(Number) },
+    ]);
+    expect(await world.all('billingSettlements')).toMatchObject([
+      { visitId: id, day: day.day, reason: 'She has left us', authorName: world.staff.dana.displayName },
+    ]);
+  });
+
+  test('does not cross a clock-out that the worker made from her earlier copy', async () => {
+    const visit = await day.clockIn('00:30');
+
+    await view();
+    await settleFirst('writeOff');
+
+    expect(await day.end(visit, '02:30')).toMatchObject({ status: 'closed', settlements: [{ outcome: 'writeOff' }] });
+    expect(await world.all('conflicts')).toEqual([]);
+  });
+
+  test('gives the units of a written-off visit back to the authorization, until it is undone', async () => {
+    await setClient({ waiverId: 'W-1' });
+
+    const { id } = await authorize({ firstDay: addDays(day.day, -5), totalUnits: 4 });
+
+    await work('09:00', '10:00', -2);
+    await addNote(await work('09:00', '10:00'), 4);
+    expect(await problems()).toEqual([['noNote'], ['overAuthorization']]);
+
+    await settleFirst('writeOff');
+    expect((await world.get('authorizations', id)).usedByDay).toEqual({ [day.day]: 4 });
+    expect(await view()).toMatchObject({ findings: [], ready: [{ units: 4 }] });
+
+    await undoFirst();
+    expect(await problems()).toEqual([['noNote'], ['overAuthorization']]);
+  });
+
+  test('wants the note of a second visit that takes over a written-off one’s minutes', async () => {
+    const [inAt, outAt] = [day.at('09:10'), day.at('09:55')];
+
+    await setClient({ waiverId: 'W-1' });
+    await work('09:00', '10:00');
+
+    const second = await day.create(
+      'visits',
+      { serviceCode: 'T1019', inAt, createdAt: inAt, ...clockOut(outAt) },
+      day.dana,
+    );
+
+    await settleFirst('writeOff');
+    expect(await view()).toMatchObject({
+      findings: [{ visitId: second.id, problems: ['noNote'], units: 3 }],
+      ready: [],
+    });
   });
 });
 

@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { FILE_KINDS, OUTCOMES, PROBLEMS } from '../../../domain/billing/schemas.js';
 import { day, id, instant, paragraph } from '../../../domain/records/fields.js';
 import { forSupervisors, LARGE, sendingFile } from '../office-callable.js';
-import { inUnit } from '../records/unit-of-work.js';
 import { copyBillingFile, exportBilling, exportHeldLines } from './export-billing.js';
 import { settleVisit } from './settle-visit.js';
 import { billingTotals, viewBilling } from './view-billing.js';
@@ -22,7 +21,8 @@ export const settleFinding = forSupervisors(
     outcome: z.enum(OUTCOMES).nullable(),
     problems: z.array(z.enum(PROBLEMS)).max(PROBLEMS.length),
   },
-  (call, data) => inUnit(call.database, call, (unit) => settleVisit(unit, call.user, data)),
+  settleVisit,
+  LARGE,
 );
 
 export const makeBillingFile = forSupervisors(

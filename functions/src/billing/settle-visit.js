@@ -1,48 +1,76 @@
-import map from 'lodash/map.js';
-import max from 'lodash/max.js';
+import pick from 'lodash/pick.js';
 import union from 'lodash/union.js';
 
 import { mayBeBilled, settlementOf } from '../../../domain/billing/settlements.js';
 import { subjectOf } from '../../../domain/records/record-subject.js';
+import { sameValue } from '../../../domain/records/revisions.js';
+import { recountAfterVisit } from '../authorizations/recount-visit.js';
 import { readClientVisit } from '../groups/client-visits.js';
 import { audit } from '../records/audit.js';
-import { billingError } from './stored.js';
+import { annotate } from '../records/commit.js';
+import { inUnit } from '../records/unit-of-work.js';
+import { catchUp } from './catch-up.js';
+import { billingError, unpack } from './stored.js';
 
-/**
- * Settles one client's part of a visit, or with a null `outcome` takes that back. `settledAt` is the time of the settlement
- * that the supervisor saw, if any, so that she never replaces a colleague's unseen.
- */
-export async function settleVisit(unit, actor, { visitId, clientId, outcome, problems, reason, settledAt }) {
+const decided = (settlement) => ({
+  billedAs: settlement?.outcome ?? null,
+  billingProblems: settlement?.problems ?? null,
+});
+
+async function readFinding(unit, { visitId, clientId }) {
+  const stored = await unit.get('billingClients', clientId);
+
+  return stored && unpack(stored.summary).findings.find((finding) => finding.visitId === visitId);
+}
+
+async function settle(unit, actor, { visitId, clientId, outcome, problems, reason, settledAt }) {
   const visit = await unit.get('visits', visitId);
-  const own = visit && (await readClientVisit(unit, { visitId, clientId }));
 
-  if (!own || (outcome && own.deleted)) throw billingError('settled');
+  if (!visit) throw billingError('settled');
 
+  const [own, finding] = await Promise.all(
+    [readClientVisit, readFinding].map((read) => read(unit, { visitId, clientId })),
+  );
   const before = settlementOf(own);
+  const isAsSeen = outcome ? sameValue(finding?.problems, problems) : Boolean(before);
 
-  if ((before?.at ?? null) !== settledAt || !(before || outcome)) throw billingError('settled');
-  if (outcome !== 'writeOff' && !mayBeBilled(problems)) throw billingError('mustBeFixed');
+  if (!isAsSeen || (before?.at ?? null) !== settledAt) throw billingError('settled');
+  if (outcome && outcome !== 'writeOff' && !mayBeBilled(problems)) throw billingError('mustBeFixed');
 
-  const after = outcome && {
-    ...{ clientId, clientName: own.clientName, outcome, reason, authorName: actor.displayName, at: unit.now },
-    problems: union(before?.outcome === 'writeOff' ? [] : before?.problems, problems),
-  };
+  const after = outcome && { clientId, outcome, problems: union(before?.problems, problems), at: unit.now };
   const settlements = [
     ...(visit.settlements ?? []).filter((one) => one.clientId !== clientId),
     ...(after ? [after] : []),
   ];
-  const decided = (settlement) => ({
-    billedAs: settlement?.outcome ?? null,
-    billingProblems: settlement?.problems ?? null,
-  });
-
   // The visit keeps its revision, so this crosses nobody's edit of it.
-  unit.put('visits', { ...visit, settlements, settledAt: max(map(settlements, 'at')) ?? null });
+  const settled = unit.put('visits', { ...visit, settlements });
+
+  await recountAfterVisit(unit, settled, { annotate });
+  unit.put('billingSettlements', {
+    ...{ id: `${visitId}_${clientId}`, visitId, clientId },
+    ...(after && {
+      ...after,
+      ...pick(finding, 'day', 'visitDay', 'clientName', 'workerName'),
+      ...{ reason, authorName: actor.displayName },
+    }),
+  });
   audit(unit, {
     ...{ actor, clientId, reason, action: outcome ? 'settle' : 'unsettle' },
     ...{ entity: 'visits', recordId: visitId, recordDay: visit.day, subjectId: visit.userId },
     ...{ subject: subjectOf('visits', own), before: decided(before), after: decided(after) },
   });
+}
+
+/**
+ * Settles one client's part of a visit, or with a null `outcome` takes that back. `problems` and `settledAt` are those that the
+ * supervisor saw. If either has changed this is refused, so that she neither writes off a visit whose note has just arrived nor
+ * replaces a colleague's settlement.
+ */
+export async function settleVisit(context, request) {
+  const { database, agency, user, clock } = context;
+
+  if (request.outcome) await catchUp(context);
+  await inUnit(database, { agency, now: clock() }, (unit) => settle(unit, user, request));
 
   return {};
 }

@@ -6,13 +6,14 @@ import uniq from 'lodash/uniq.js';
 import { MOST_IN_VALUES } from '../../../domain/records/query.js';
 
 /*
- * What the server stores for billing. Phones read only `billingFiles`.
+ * What the server stores for billing. Supervisors read `billingFiles` and `billingSettlements`, and nobody reads the rest.
  *
  *   billingState/state     how far changes have been checked, the number of the last file, and the totals for Home
  *   billingClients/{id}    a client's findings and unsent lines, as last worked out
  *   billingInputs/{id}     what the last check took from a set-up record
  *   billingFiles/{no}      who made a file, and when
  *   billingFileDays/{id}   one file's lines for one date of service. These never change, and say what was exported
+ *   billingSettlements/{id}   a Settlement, by its Finding's id, with who made it and why. One that was undone has no `at`
  */
 
 export const billingError = (reason) => new HttpsError('failed-precondition', 'Billing refused this.', { reason });

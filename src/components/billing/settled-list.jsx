@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { PAGE_SIZE, readSettledVisits } from '#src/billing/billing-thunks.js';
+import { PAGE_SIZE, readSettlements } from '#src/billing/billing-thunks.js';
 import { problemsLabel } from '#src/billing/billing-words.js';
+import { visitScreen } from '#src/billing/fix-screens.js';
 import { useFindingActions } from '#src/billing/use-finding-actions.js';
 import { Button } from '#src/components/button.jsx';
 import { RowGroup } from '#src/components/layout/row-group.jsx';
@@ -16,12 +18,10 @@ import { PageFailure } from './page-failure.jsx';
 /** The visits that were settled with a reason, newest first. `reload` reads the daily audit again. */
 export function SettledList({ reload, header }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const format = useFormat();
-  const visits = useServerPages(readSettledVisits, null, PAGE_SIZE);
-  const { undo } = useFindingActions(() => [reload(), visits.reload()]);
-  const settlements = visits.records.flatMap(({ id: visitId, day, settlements: own }) =>
-    own.map((settlement) => ({ ...settlement, id: `${visitId}_${settlement.clientId}`, visitId, day })),
-  );
+  const settlements = useServerPages(readSettlements, null, PAGE_SIZE);
+  const { undo } = useFindingActions(() => [reload(), settlements.reload()]);
 
   function renderSettlement({ item }) {
     const title = joinWithDots([item.clientName, format.day(item.day)]);
@@ -33,7 +33,7 @@ export function SettledList({ reload, header }) {
 
     return (
       <RowGroup>
-        <ListRow detail={lines.join('\n')} title={title} />
+        <ListRow detail={lines.join('\n')} title={title} onPress={() => navigation.navigate(...visitScreen(item))} />
         <Button
           compact
           label={`${t('common:undo')}, ${title}`}
@@ -47,15 +47,14 @@ export function SettledList({ reload, header }) {
 
   return (
     <RecordList
-      data={settlements}
       empty={
-        visits.failed ? null : { title: t('billing:noneSettled.title'), message: t('billing:noneSettled.message') }
+        settlements.failed ? null : { title: t('billing:noneSettled.title'), message: t('billing:noneSettled.message') }
       }
-      footer={<PageFailure pages={visits} />}
+      footer={<PageFailure pages={settlements} />}
       header={header}
       renderItem={renderSettlement}
-      result={visits}
-      onMore={visits.more ? visits.loadMore : undefined}
+      result={settlements}
+      onMore={settlements.more ? settlements.loadMore : undefined}
     />
   );
 }

@@ -4,7 +4,7 @@ import { monthRange } from '#domain/calendar/days.js';
 import { entities } from '#domain/records/registry.js';
 import { reports } from '#domain/reports/reports.js';
 import { makeReport } from '#functions/reports/make-report.js';
-import { billingFilesQuery, settledVisitsQuery } from '#src/billing/billing-thunks.js';
+import { billingFilesQuery, settlementsQuery } from '#src/billing/billing-thunks.js';
 import { closedPeriodsQuery } from '#src/payroll/payroll-thunks.js';
 import { auditQuery } from '#src/review/review-thunks.js';
 import { openItemsQueries } from '#src/review/urgent-news.js';
@@ -115,8 +115,8 @@ export const SOURCES = {
     queries: ['visits', 'timeEntries'].map((collection) => shape(collection, 'userId ==', 'day >=')),
   },
   'src/billing/billing-thunks.js': {
-    clauses: 'by fileNo, settledAt >=, by settledAt',
-    queries: [billingFilesQuery(), settledVisitsQuery()],
+    clauses: 'by fileNo, at >=, by at',
+    queries: [billingFilesQuery(), settlementsQuery()],
   },
   'functions/src/billing/changed-clients.js': {
     clauses: 'receivedAt >=, userId ==, day >=, fileNo >=',
