@@ -14,7 +14,7 @@ export const billedNotesOf = (visit, notes) => notes.filter((note) => isOfVisit(
 
 /**
  * The problems of a ClientVisit that its worker can fix, for her Home and the server's daily audit alike. A visit that has
- * no units has none, since a note must claim at least one.
+ * no units has none, since nothing is billed for it.
  */
 export function paperworkProblems(visit, { client, program, notes, signatures }, { billing, timezone }) {
   if (!visitUnits(visit, program)) return [];

@@ -34,7 +34,7 @@ export function CurrentVisit({ visit }) {
         </AfterDosesLoad>
         {shown.stays ? whoIsHere : null}
       </HandoverCard>
-      <UnitsNotice service={shown} />
+      <UnitsNotice service={shown} whose={inView.members.length > 1 ? shown.clientName : undefined} />
     </>
   );
 }
