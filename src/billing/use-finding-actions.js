@@ -6,6 +6,7 @@ import { mayBeBilled, outcomesFor } from '#domain/billing/settlements.js';
 import { useConfirm } from '#src/confirm/use-confirm.js';
 import { useAction } from '#src/hooks/use-action.js';
 import { useFormat } from '#src/hooks/use-format.js';
+import { useOnline } from '#src/hooks/use-sync-status.js';
 import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { useToast } from '#src/toast/use-toast.js';
 
@@ -24,6 +25,9 @@ export function useFindingActions(reload) {
   const confirm = useConfirm();
   const format = useFormat();
   const toast = useToast();
+  const online = useOnline();
+  // Offline she is told before she types a reason.
+  const ifOnline = (action) => (online ? action : () => toast(t('billing:offline'), { tone: 'danger' }));
 
   async function settle(finding) {
     const { clientName, day, problems, units, supportedUnits } = finding;
@@ -69,7 +73,7 @@ export function useFindingActions(reload) {
 
   return {
     fix: (finding, problem) => navigation.navigate(...fixScreens[problem](finding)),
-    settle: useAction(settle).run,
-    undo: useAction(undo).run,
+    settle: useAction(ifOnline(settle)).run,
+    undo: useAction(ifOnline(undo)).run,
   };
 }

@@ -94,6 +94,7 @@ function CredentialForm({ member, original, renewed }) {
     onSave: ({ neverExpires, ...fields }) => send({ id, ...fields }),
   });
   const { control } = form;
+  const renewsExpired = expired.includes(foldName(form.watch('name')));
 
   return (
     <ServerFormScreen
@@ -105,9 +106,10 @@ function CredentialForm({ member, original, renewed }) {
       <Suggestions form={form} inUse={names} name="name" />
       <DateField
         control={control}
+        hint={renewsExpired ? t('credentials:issuedHint') : undefined}
         label={t('credentials:issuedOn')}
         name="issuedOn"
-        optional={!expired.includes(foldName(form.watch('name')))}
+        optional={!renewsExpired}
       />
       {form.watch('neverExpires') ? null : (
         <DateField

@@ -8,6 +8,7 @@ import { punchesOf } from '#domain/visits/punches.js';
 import { visitIdOf, waitingRequests, withReplacements } from '#domain/visits/requested-time.js';
 import { shownVisitFlags } from '#domain/visits/visit-flags.js';
 import { isClockedIn, needsTimes, startDay } from '#domain/visits/visit-span.js';
+import { SettledNotices } from '#src/components/billing/settled-notices.jsx';
 import { Button } from '#src/components/button.jsx';
 import { VisitGroup } from '#src/components/groups/visit-group.jsx';
 import { RowGroup } from '#src/components/layout/row-group.jsx';
@@ -93,6 +94,7 @@ function Visit({ visit, navigation }) {
       <VisitSummary visit={visit} />
       <RecordStanding record={visit} />
       {visit.deleted ? null : <FlagList flags={shownVisitFlags(visit, { location: place, now })} />}
+      {isSupervisor ? <SettledNotices members={members} /> : null}
       {isSupervisor ? <SetPinButton visit={visit} /> : null}
       {orderBy(requests, 'createdAt', 'desc').map((request) => (
         <RequestCard key={request.id} day={shownDay} request={request} />

@@ -51,7 +51,10 @@ function OnceRead({ frame, children }) {
   const why = t(online ? 'billing:failed' : 'billing:offline');
   const notice = isStale ? <Notice action={retry} message={t('billing:stale')} title={why} tone="warning" /> : null;
 
-  if (result.view) return children({ ...result, frame, notice });
+  // A visit that was just fixed stays listed until the answer comes, which can take some seconds.
+  const subtitle = result.loading ? t('billing:checking') : frame.subtitle;
+
+  if (result.view) return children({ ...result, frame: { ...frame, subtitle }, notice });
 
   return (
     <Screen {...frame}>
