@@ -20,6 +20,11 @@ const PAGE_SIZE = 500;
 const columnsOf = (t, format) => [
   { id: 'what', title: t('desk:trail.what'), width: 260, text: ({ words }) => words.title },
   {
+    ...{ id: 'at', title: t('desk:trail.when'), width: 170 },
+    text: ({ entry }) => format.dateTime(entry.at),
+    sortBy: ({ entry }) => entry.at,
+  },
+  {
     id: 'about',
     title: t('desk:trail.about'),
     width: 240,
@@ -28,11 +33,6 @@ const columnsOf = (t, format) => [
   },
   { id: 'by', title: t('review:audit.person'), width: 140, text: ({ entry }) => entry.authorName },
   { id: 'reason', title: t('common:reason'), width: 130, extra: true, text: ({ entry }) => entry.reason },
-  {
-    ...{ id: 'at', title: t('desk:trail.when'), width: 170 },
-    text: ({ entry }) => format.dateTime(entry.at),
-    sortBy: ({ entry }) => entry.at,
-  },
 ];
 
 // Words are costly, so a row makes its own only when it is shown, searched or sorted by them.
@@ -99,4 +99,4 @@ export function AuditTableScreen() {
   );
 }
 
-const styles = StyleSheet.create({ days: { marginRight: 16, minWidth: 330, paddingTop: 2 }, select: { width: 185 } });
+const styles = StyleSheet.create({ days: { marginRight: 8, minWidth: 330, paddingTop: 2 }, select: { width: 200 } });

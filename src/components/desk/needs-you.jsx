@@ -153,7 +153,7 @@ function NeedRow({ lines, onPress }) {
         <Text numberOfLines={1} variant="label">
           {who}
         </Text>
-        <Text numberOfLines={1} variant="detail">
+        <Text numberOfLines={2} variant="detail">
           {detail}
         </Text>
       </Column>
@@ -175,7 +175,7 @@ const useStyles = makeStyles(({ colors, radius, spacing }) => ({
   },
   lists: { gap: spacing.lg, padding: spacing.lg },
   rows: { backgroundColor: colors.page, borderRadius: radius.card },
-  row: { alignItems: 'center', flexDirection: 'row', paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  row: { alignItems: 'center', flexDirection: 'row', paddingVertical: spacing.sm },
   words: { gap: 0 },
   none: { paddingBottom: spacing.sm },
 }));

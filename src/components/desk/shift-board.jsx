@@ -60,6 +60,12 @@ function useColumns() {
         detail: ({ shift, visit }) => words.place(shift ?? visit),
       },
       {
+        ...{ id: 'state', title: t('fields:name.status'), width: 135 },
+        text: ({ state }) => t(`desk:today.state.${state}`),
+        chip: ({ state }) => CHIPS[state],
+        sortBy: ({ state }) => SHIFT_STATES.indexOf(state),
+      },
+      {
         ...{ id: 'worker', title: t('fields:name.workerName'), width: 140 },
         text: ({ shift, visit }) =>
           visit?.authorName ?? (shift.workerId ? words.worker(shift) : t('desk:today.noWorker')),
@@ -74,12 +80,6 @@ function useColumns() {
         text: planned,
         detail: progress,
         sortBy: ({ startAt }) => startAt,
-      },
-      {
-        ...{ id: 'state', title: t('fields:name.status'), width: 135 },
-        text: ({ state }) => t(`desk:today.state.${state}`),
-        chip: ({ state }) => CHIPS[state],
-        sortBy: ({ state }) => SHIFT_STATES.indexOf(state),
       },
     ];
   }, [t, format, words, now, today]);

@@ -62,6 +62,7 @@ const useStyles = makeStyles(({ colors, radius, sizes, spacing }) => ({
     borderWidth: 1,
     flexBasis: 0,
     flexGrow: 1,
+    maxWidth: 180,
     minWidth: 'max-content',
     paddingBottom: spacing.xs,
     paddingHorizontal: spacing.md,
