@@ -5,6 +5,7 @@ import { useDispatch } from 'react-redux';
 
 import { authorizationName } from '#domain/authorizations/authorizations.js';
 import { nameWithCode } from '#domain/clients/service-names.js';
+import { day } from '#domain/records/fields.js';
 import { parseCount } from '#domain/typing/typed-numbers.js';
 import { authorizationDefaults, authorizationFormSchema, overlapping } from '#src/authorizations/authorization-form.js';
 import { useClientServices } from '#src/authorizations/use-client-services.js';
@@ -51,7 +52,9 @@ function AuthorizationForm({ original, params, title }) {
   const { control } = form;
   const field = (name) => ({ control, name, label: t(`fields:name.${name}`) });
   const count = (name) => ({ ...field(name), whole: true, parse: parseCount });
-  const [serviceCode, firstDay, lastDay] = useWatch({ control, name: ['serviceCode', 'firstDay', 'lastDay'] });
+  const [serviceCode, ...typedDays] = useWatch({ control, name: ['serviceCode', 'firstDay', 'lastDay'] });
+  // A half-typed date is no day yet.
+  const [firstDay, lastDay] = typedDays.map((typed) => day.safeParse(typed).data);
   const overlapped = overlapping({ serviceCode, firstDay, lastDay }, others);
   const options = union(codes, serviceCode ? [serviceCode] : []).map((code) => ({
     value: code,

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import min from 'lodash/min.js';
 import { useTranslation } from 'react-i18next';
 
 import { codeWithModifiers, coversDay } from '#domain/authorizations/authorizations.js';
@@ -49,7 +50,11 @@ export function AuthorizationCard({ outlook }) {
     (!isCounted && t('authorizations:notCounted')) ||
     (isSupervisor && !isOffered && lastDay >= today && t('authorizations:notOffered')) ||
     (takeOver &&
-      t('authorizations:takenOver', { date: format.date(takeOver.day), number: takeOver.by.authorizationNo }));
+      t('authorizations:takenOver', {
+        from: format.date(takeOver.day),
+        to: format.date(min([lastDay, takeOver.by.lastDay])),
+        number: takeOver.by.authorizationNo,
+      }));
 
   return (
     <Card
