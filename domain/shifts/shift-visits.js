@@ -1,9 +1,10 @@
+import compact from 'lodash/compact.js';
 import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 
 import { DAY, HOUR, MINUTE } from '../calendar/days.js';
 import { placeIdOf } from '../clients/places.js';
-import { isClockedIn, visitSpan } from '../visits/visit-span.js';
+import { isClockedIn, LONG_VISIT, visitSpan } from '../visits/visit-span.js';
 
 // A clock-in up to this long before a shift can be for it.
 export const EARLIEST_START = 2 * HOUR;
@@ -14,8 +15,10 @@ const OVERRUN = 15 * MINUTE;
 /** Whether a visit falls in a shift's hours, or is still open and began in time for it. */
 export function fitsInTime(shift, visit) {
   const { start, end } = visitSpan(visit);
+  // A visit whose clock-out was forgotten must not pass for a later day's shift.
+  const earliest = shift.startAt - (end === null ? EARLIEST_START : LONG_VISIT);
 
-  return start < shift.endAt && (end === null ? start >= shift.startAt - EARLIEST_START : end > shift.startAt);
+  return start >= earliest && start < shift.endAt && (end ?? Infinity) > shift.startAt;
 }
 
 /** The changes to a visit by which a supervisor says that it was this shift, whatever its hours, or with null takes that back. */
@@ -36,6 +39,17 @@ function firstShiftOf(visit, shifts) {
       ({ startAt }) => Math.abs(startAt - visitSpan(visit).start),
     )[0]
   );
+}
+
+// A long visit can fit a later shift better once it has ended. It then still serves the one that its clock-in did.
+function firstShiftsOf(visit, shifts) {
+  const best = firstShiftOf(visit, shifts);
+
+  if (!best || best.id === visit.shiftId) return compact([best]);
+
+  const begun = shifts.filter(({ startAt }) => visitSpan(visit).start >= startAt - EARLIEST_START);
+
+  return compact([firstShiftOf(visit, begun), best]);
 }
 
 // A worker who stays on for her next shift with the same client does not clock in again.
@@ -68,10 +82,9 @@ export function visitsByShift(shifts, visits, locationsById) {
   for (const visit of visits.filter(({ deleted }) => !deleted)) {
     const placeId = placeOf(visit, locationsById);
     const possible = [...(byServed[`client ${visit.clientId}`] ?? []), ...(byServed[`place ${placeId}`] ?? [])];
-    const first = firstShiftOf(visit, possible);
+    const matched = firstShiftsOf(visit, possible).flatMap((first) => withFollowing(first, visit, possible));
 
-    for (const { id } of first ? withFollowing(first, visit, possible) : [])
-      served.set(id, [...(served.get(id) ?? []), visit]);
+    for (const { id } of new Set(matched)) served.set(id, [...(served.get(id) ?? []), visit]);
   }
 
   return served;

@@ -53,6 +53,13 @@ test.each([
     ['morning'],
   ],
   ['staying on serves her next shift too', [MORNING, shift('next', 13, 17)], visit(9, 17), ['morning', 'next']],
+  [
+    "a stand-in who stays on for her own shift has still served her colleague's",
+    [shift('ana', 9, 13, { workerId: 'ana' }), shift('own', 14, 17)],
+    visit(9, 17),
+    ['ana', 'own'],
+  ],
+  ["a forgotten clock-out does not serve the next day's shift", [shift('tomorrow', 33, 37)], visit(9, 40), []],
   ['ending late does not', [MORNING, shift('next', 13, 17)], visit(9, 13.2), ['morning']],
   ['corrected times count', [MORNING], visit(15, 16, { correctedInAt: 9 * HOUR }), ['morning']],
   ["another client's visit serves none", [MORNING], visit(9, 13, { clientId: 'walter', shiftId: 'morning' }), []],

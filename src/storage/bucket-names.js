@@ -40,12 +40,16 @@ function nameOf(entity, { clientId, day }, isOwn) {
 export const bucketOf = (entity, record, userId) =>
   nameOf(entity, record, entities[entity].splitBy === 'own' && isOwnRecord(entity, record, userId));
 
-// The buckets that a record has left by moving to another day.
-export const formerBucketsOf = (entity, record, userId) =>
-  without(
-    record.pastDays.map((day) => bucketOf(entity, { ...record, day }, userId)),
+// The buckets that a record has left by moving to another day or passing to another client.
+export function formerBucketsOf(entity, record, userId) {
+  const { pastDays = [], pastClientIds = [] } = record;
+  const former = [...pastDays.map((day) => ({ day })), ...pastClientIds.map((clientId) => ({ clientId }))];
+
+  return without(
+    former.map((fields) => bucketOf(entity, { ...record, ...fields }, userId)),
     bucketOf(entity, record, userId),
   );
+}
 
 // Current records must be found without knowing their day, so they have a second copy in this bucket.
 export const currentBucketOf = (entity, clientId) =>

@@ -140,9 +140,9 @@ export async function openRecordStore(database, { userId, progressEntries, mayKe
     const kept = copies.filter((copy) => mayKeep(entity, copy));
     const groups = groupBy(kept, (copy) => bucketOf(entity, copy, userId));
 
-    // A record that has moved to another day leaves a copy marked `movedAway` in its former buckets. If it were only removed
-    // from them, an old copy that arrived late would be stored there again.
-    for (const copy of kept.filter(({ pastDays }) => pastDays))
+    // A record that has moved to another day or client leaves a copy marked `movedAway` in its former buckets. If it were only
+    // removed from them, an old copy that arrived late would be stored there again.
+    for (const copy of kept.filter(({ pastDays, pastClientIds }) => pastDays || pastClientIds))
       for (const name of formerBucketsOf(entity, copy, userId))
         (groups[name] ??= []).push({ ...copy, movedAway: true });
 

@@ -235,6 +235,31 @@ test('a worker cannot link her own visit to a shift', async () => {
   expect(await open()).toHaveLength(1);
 });
 
+test('when one of two shifts at once is cancelled, its visit serves the other, until that is undone', async () => {
+  const other = await plan({ start: '08:30' });
+
+  await visit('09:00');
+  await sweepAt('09:30');
+  expect(await open()).toMatchObject([{ record: { patternId: other.id } }]);
+
+  const [before] = await changeToday({ cancelled: true });
+
+  expect(await open()).toEqual([]);
+
+  await world.transact((unit) =>
+    commit(unit, { entity: 'shiftPlans', before, changes: { voided: true }, actor: world.staff.dana }),
+  );
+  expect(await open()).toMatchObject([{ record: { patternId: other.id } }]);
+});
+
+test('a clock-out two days late hides no later no-show', async () => {
+  await edit(await visit('09:00'), { status: 'closed', outAt: at('10:00', 2) });
+  await sweepAt('09:30');
+  await sweepAt('11:00', 2);
+
+  expect((await open()).map(({ day }) => day).sort()).toEqual([addDays(today, 1), addDays(today, 2)]);
+});
+
 test('the alert follows a shift that is covered, and clears if it is cancelled', async () => {
   await sweepAt('09:15');
 

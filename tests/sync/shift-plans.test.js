@@ -177,6 +177,7 @@ describe("a house's shifts", () => {
         ids.map((shiftId) => ({ id: shiftId, clientId: 'walter', locationId: 'room' })),
       );
       expect(await workersOn(phone)).toEqual(['maria', 'james', 'cancelled']);
+      expect(await phone.read('shiftPlans')).toMatchObject(Array(3).fill({ clientId: 'walter' }));
     }
   });
 

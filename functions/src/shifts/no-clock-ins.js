@@ -14,7 +14,7 @@ import { findClientRecordsSince } from '../clients/client-records.js';
 import { reviewItem, reviseReviewItem } from '../records/review-items.js';
 import { auditMissedVisit } from './missed-visits.js';
 import { readShift } from './read-shifts.js';
-import { isServed, readPlace, shiftIdsServedBy } from './visited-shifts.js';
+import { isServed, readPlace, shiftIdsBegun, shiftIdsServedBy } from './visited-shifts.js';
 
 export const NO_CLOCK_IN_SWEEP = { id: 'noClockIns', grace: CLOCK_IN_GRACE };
 
@@ -87,12 +87,21 @@ export async function checkShift(unit, shiftId, actor) {
   else if (alert?.awaiting) clear(unit, alert, actor);
 }
 
-/** Checks the shifts under way that a new or voided plan can have changed. It cannot change those that have ended. */
+/**
+ * Checks the shifts under way that a new or voided plan can have changed, and the others of that client and house, to or from which
+ * a visit may have passed.
+ */
 export async function checkPlannedShifts(unit, plan, actor) {
   const today = dayOf(unit.now, unit.agency.timezone);
+  const days = [addDays(today, -1), today].filter((one) => coversDay(plan, one));
 
-  for (const day of [addDays(today, -1), today].filter((one) => coversDay(plan, one)))
-    await checkShift(unit, shiftIdOf(patternIdOf(plan), day), actor);
+  if (days.length === 0) return;
+
+  const pattern = await unit.get('shiftPlans', patternIdOf(plan));
+  const own = days.map((day) => shiftIdOf(pattern.id, day));
+
+  for (const shiftId of union(own, await shiftIdsBegun(unit, { ...pattern, day: today })))
+    await checkShift(unit, shiftId, actor);
 }
 
 // The day is rounded down to a month, so that the visits of a long push share their queries.

@@ -1,5 +1,7 @@
+import union from 'lodash/union.js';
 import uniq from 'lodash/uniq.js';
 import uniqBy from 'lodash/uniqBy.js';
+import without from 'lodash/without.js';
 
 import { archivedPeriodsOf } from '../../../domain/clients/clients.js';
 import { placeIdOf } from '../../../domain/clients/places.js';
@@ -18,6 +20,12 @@ async function residentOf(unit, pattern) {
   return present.find(({ id }) => id === pattern.locationId) ?? present[0];
 }
 
+// Phones store plans by client, and `pastClientIds` tells them where one was.
+const passTo = (plan, clientId) => ({
+  clientId,
+  pastClientIds: without(union(plan.pastClientIds, [plan.clientId]), clientId),
+});
+
 // Workers read a plan by its `clientId`, so a house's plans all pass to a resident who is still there.
 async function passToResident(unit, pattern, { id: locationId, clientId }, annotate) {
   const changes = await Promise.all([
@@ -25,9 +33,10 @@ async function passToResident(unit, pattern, { id: locationId, clientId }, annot
     findLivePlans(unit, ['patternId', '==', pattern.id], unit.now),
   ]);
 
-  for (const change of uniqBy(changes.flat(), 'id')) await annotate(unit, 'shiftPlans', change, { clientId });
+  for (const change of uniqBy(changes.flat(), 'id'))
+    await annotate(unit, 'shiftPlans', change, passTo(change, clientId));
 
-  return annotate(unit, 'shiftPlans', pattern, { clientId, locationId });
+  return annotate(unit, 'shiftPlans', pattern, { ...passTo(pattern, clientId), locationId });
 }
 
 // A pattern has no shifts while its client is archived or its house is empty.

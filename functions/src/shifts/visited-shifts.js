@@ -19,10 +19,10 @@ export async function readPlace(unit, locationId) {
   return location ? unionBy([location], await findPlaceLocations(unit, placeIdOf(location)), 'id') : [];
 }
 
-// The shifts of a client and her housemates that start on a day or next to it, and whose they are.
+// The shifts of a client and her housemates that a visit near this day could be for, and whose they are.
 async function readNearby(unit, { clientId, locationId, day }) {
   const { timezone } = unit.agency;
-  const days = { from: addDays(day, -1), to: addDays(day, 1) };
+  const days = visitDaysFor({ from: day, to: addDays(day, 1) });
   const place = await readPlace(unit, locationId);
   const clientIds = union(
     [clientId],
@@ -53,6 +53,13 @@ export async function isServed(unit, shift) {
   );
 
   return (await match(unit, unionBy([shift], shifts, 'id'), visits.flat())).has(shift.id);
+}
+
+/** The ids of the shifts of a client and her housemates that have begun since the day before `day`. */
+export async function shiftIdsBegun(unit, { clientId, locationId, day }) {
+  const { shifts } = await readNearby(unit, { clientId, locationId, day });
+
+  return shifts.filter((shift) => shift.day >= addDays(day, -1) && shift.startAt < unit.now).map(({ id }) => id);
 }
 
 /** The ids of the shifts that this copy of a visit serves. */
