@@ -19,7 +19,8 @@ import { createWorld } from './rig/world.js';
 
 const SILENT = { subscribe: () => () => {} };
 
-// A sample is a made-up caregiver's whole storage and its key, as that format's app left them. It is never written again.
+// A sample is a made-up caregiver's whole storage and its key, as that format's app left them. It is never written again
+// once that format is released.
 const sampleDisk = (format) =>
   createDisk(JSON.parse(readFileSync(new URL(`formats/${format}.json`, import.meta.url), 'utf8')));
 
@@ -143,7 +144,11 @@ test('format 2 opens with its records, outbox, drafts, decisions and what the ha
   const { store, start, syncNow } = await openSample(2, world);
   const read = (...args) => store.dispatch(readRecords(...args));
 
-  expect(await read('visitSummaries')).toMatchObject([{ authorName: 'owner' }, { authorName: 'maria' }]);
+  expect(await read('visitSummaries')).toMatchObject([
+    { authorName: 'owner' },
+    { authorName: 'maria', clientId: 'eleanor' },
+    { authorName: 'maria', clientId: 'walter' },
+  ]);
   expect(await read('visits', { current: true })).toMatchObject([{ authorName: 'maria', place: { label: 'Home' } }]);
   expect(await read('medAdmins', { clientId: 'eleanor', current: true })).toMatchObject([{ doseGiven: 10 }]);
   expect(selectDraft(store.getState(), 'note/eleanor')).toMatchObject({
@@ -164,6 +169,33 @@ test('format 2 opens with its records, outbox, drafts, decisions and what the ha
   await syncNow();
 
   expect(await world.all('notes')).toMatchObject([{ text: 'Comió bien', category: 'Meals' }]);
+  expect(await world.all('timeEntries')).toMatchObject([{ timeType: 'meeting' }]);
+});
+
+test('format 2 opens with the kinds of record that it added, and has its draft under a name that says nothing', async () => {
+  const { dispatch } = (await openSample(2, await createWorld())).store;
+  const stored = {
+    shiftPlans: [{ start: '09:00' }, { workerName: 'maria', onlyThisDay: true }],
+    shiftReplies: [{ replyType: 'offer', outcome: 'assigned' }],
+    attendances: [{ clientId: 'walter', stays: [{ from: null, to: null }] }],
+    signatures: [{ strokes: 'M20 90l40-30 25 60' }],
+    authorizations: [{ authorizationNo: 'PA-1', usedByDay: { '2026-06-08': 4 } }],
+    timeEntries: [{ day: '2026-06-04' }, { notes: 'First aid, part 2' }, { timeType: 'meeting', sync: 'pending' }],
+    readings: [{ pulse: 72 }],
+    supplyEntries: [{ quantity: 30 }],
+    seriousEvents: [{ eventType: 'fall' }],
+    abuseReports: [{ eventType: 'abuse' }],
+    careTasks: [{ taskType: 'bathing' }],
+    taskResults: [{ result: 'done' }],
+    payStatements: [{ userId: 'maple-maria' }],
+  };
+
+  for (const [entity, records] of Object.entries(stored))
+    expect(await dispatch(readRecords(entity)), entity).toMatchObject(records);
+
+  expect(Object.keys(sampleDisk(2).contents.databases['journal-maple-maria'])).toContainEqual(
+    expect.stringMatching(/^draft\/[0-9a-f]+$/),
+  );
 });
 
 const SLOT = {
