@@ -17,7 +17,7 @@ export const name = shortText.min(1, REQUIRED);
 export const paragraph = longText.min(1, REQUIRED);
 export const amount = z.number(REQUIRED).positive('validation:positive');
 export const between = (low, high) => z.number(INVALID).min(low, OUT_OF_RANGE).max(high, OUT_OF_RANGE);
-export const wholeBetween = (low, high) => between(low, high).int(INVALID);
+export const wholeBetween = (low, high) => between(low, high).int('validation:wholeNumber');
 export const latitude = between(-90, 90);
 export const longitude = between(-180, 180);
 

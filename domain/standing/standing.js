@@ -12,7 +12,7 @@ import { isUrgent } from '../review/review.js';
  *
  * @typedef {object} Decision
  * @property {string} id
- * @property {'applied'|'turnedDown'|'approved'|'declined'|'acknowledged'|'corrected'|'voided'|'removed'|'restored'|'replaced'} kind
+ * @property {'applied'|'turnedDown'|'approved'|'declined'|'acknowledged'|'added'|'corrected'|'voided'|'removed'|'restored'|'replaced'} kind
  * @property {string} userId Whose work it was.
  * @property {string} entity
  * @property {import('../records/record-subject.js').Subject} subject The record, as the decision left it.

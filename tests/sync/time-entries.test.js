@@ -189,6 +189,7 @@ test('a supervisor’s entry for a worker is paid once, is not late, and goes to
     { day: period.from, authorName: 'maria', enteredBy: 'dana' },
   ]);
   expect((await paidOn(maria)).ms).toBe(2 * HOUR);
+  expect(await world.all('decisions')).toMatchObject([{ kind: 'added', userId: maria.userId }]);
   expect(await openFlags()).toEqual([]);
   expect((await world.all('audit')).filter(({ recordId }) => recordId === 'cpr')).toMatchObject([
     { action: 'create', userId: dana.userId, subjectId: maria.userId },

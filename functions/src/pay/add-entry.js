@@ -3,6 +3,7 @@ import { HttpsError } from 'firebase-functions/https';
 import { CLOCK_TOLERANCE } from '../../../domain/calendar/days.js';
 import { newRecord } from '../../../domain/records/new-record.js';
 import { commit } from '../records/commit.js';
+import { tellWorker } from '../records/decisions.js';
 import { parentsAgree, withDerivedDay } from '../records/parents.js';
 
 const refusal = (reason) => new HttpsError('failed-precondition', 'This time entry was refused.', { reason });
@@ -41,7 +42,9 @@ export async function addEntry(unit, actor, request) {
   if (entry.endAt > unit.now + CLOCK_TOLERANCE) throw refusal('future');
   if (await isTripAnswered(unit, entry)) throw refusal('answered');
 
-  return {
-    timeEntries: [await commit(unit, { entity: 'timeEntries', before: null, changes: entry, actor, reason: null })],
-  };
+  const record = await commit(unit, { entity: 'timeEntries', before: null, changes: entry, actor, reason: null });
+
+  tellWorker(unit, { userId: worker.id, kind: 'added', entity: 'timeEntries', record, actor });
+
+  return { timeEntries: [record] };
 }
