@@ -132,8 +132,8 @@ export function Table({
 }
 
 const useStyles = makeStyles(({ spacing }) => ({
-  search: { marginLeft: 'auto', width: 220 },
-  short: { width: 160 },
+  search: { flexBasis: 160, flexGrow: 1, marginLeft: 'auto', maxWidth: 220 },
+  short: { maxWidth: 160 },
   body: { flex: 1 },
   foot: { marginBottom: -spacing.sm, marginTop: -spacing.xs },
 }));
