@@ -36,9 +36,11 @@ test('200 seeded runs keep every promise, and meet every fault and every fate', 
     'sealed',
   ];
   const fates = ['applied', 'conflict', 'held', 'refused', 'discarded'].map((fate) => `fate: ${fate}`);
-  const checks = ['reaction', 'injury', 'double dose', 'missed dose', 'sent', 'decision', 'hours'].map(
-    (what) => `checked: ${what}`,
-  );
+  const checks = [
+    ...['reaction', 'injury', 'double dose', 'missed dose', 'sent', 'decision', 'hours', 'attendance', 'used units'],
+    ...['ended shift', 'schedule', 'reply assigned', 'reply taken', 'reply opened', 'told won', 'told lost'],
+    ...['shift with a clock-in', 'shift without a clock-in'],
+  ].map((what) => `checked: ${what}`);
 
   expect(stdout).toMatch(/^0 of 200 runs broke a promise/m);
   expect(code).toBe(0);
@@ -46,10 +48,10 @@ test('200 seeded runs keep every promise, and meet every fault and every fate', 
 });
 
 test('a seed gives the same run every time, and another seed another run', async () => {
-  const run = await simulate({ seed: 7 });
+  const run = await simulate({ seed: 8 });
 
-  expect(await simulate({ seed: 7 })).toEqual(run);
-  expect((await simulate({ seed: 8 })).trace).not.toEqual(run.trace);
+  expect(await simulate({ seed: 8 })).toEqual(run);
+  expect((await simulate({ seed: 10 })).trace).not.toEqual(run.trace);
 });
 
 test('without the cursor overlap, a phone misses a change', SLOW, async () => {

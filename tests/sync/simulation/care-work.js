@@ -13,6 +13,8 @@ const TEXT_FIELDS = [
   ['medAdmins', 'reaction'],
 ];
 
+export const SERVICE = { serviceCode: 'T1019' };
+
 const editable = ({ user }) => ({
   where: (record) => (isSupervisor(user) || record.userId === user.id) && !record.voided && !record.endsHoldId,
 });
@@ -48,10 +50,10 @@ export const careWork = {
       );
   },
 
-  async punch(turn) {
+  async punch(turn, choice) {
     const query = { current: true, userId: turn.user.id };
 
-    if ((await turn.device.read('visits', query)).length === 0) await create(turn, 'visits');
+    if ((await turn.device.read('visits', query)).length === 0) await create(turn, 'visits', { ...SERVICE, ...choice });
     else await edit(turn, 'visits', { query }, () => clockOut(turn.device.now()));
   },
 

@@ -11,6 +11,10 @@ import { closedIn } from './server-log.js';
 
 const DERIVED = ['day', 'outsideRadius'];
 
+/** The server passes a house's plans to another resident when the one that they name leaves. */
+export const setByServer = (entity, { placeId }) =>
+  entity === 'shiftPlans' && placeId ? ['clientId', 'locationId'] : [];
+
 // What a decision in Review may write besides the change that waited.
 const DECIDED = {
   incidents: ['deleted'],
@@ -58,7 +62,7 @@ function unmeantFields(write, writes, ledger) {
     save.outcome === 'unknown' || newRevisions.includes(save.opId) || conflicts.some((one) => containsSave(one, save));
   const saves = ledger.filter((save) => save.id === after.id && save.outcome !== 'failed' && tookEffect(save));
   const decided = closedIn(writes).length > 0 ? (DECIDED[entity] ?? []) : [];
-  const fields = difference(Object.keys(entities[entity].schema.shape), DERIVED, decided);
+  const fields = difference(Object.keys(entities[entity].schema.shape), DERIVED, decided, setByServer(entity, after));
 
   return changedFields(pick(before, fields), valuesOf(after, fields)).filter((field) => !wasMeant(field, write, saves));
 }

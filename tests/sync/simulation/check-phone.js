@@ -5,15 +5,37 @@ import { entities } from '#domain/records/registry.js';
 
 // Which records a phone may have, and which it must, is written out here. Reading it from the entity rows would let a
 // wrong row pass.
-const SET_UP = ['programs', 'clients', 'locations', 'medOrders', 'goals', 'holds', 'users', 'goalCounts'];
-const SUPERVISORS_ONLY = ['users', 'timeRequests', 'goalCounts', 'conflicts', 'alerts', 'decisions', 'visits'];
+const SET_UP = [
+  'shiftPlans',
+  'authorizations',
+  'programs',
+  'clients',
+  'locations',
+  'medOrders',
+  'goals',
+  'holds',
+  'users',
+  'goalCounts',
+];
+const PRIVATE = ['visits', 'timeRequests', 'decisions', 'shiftReplies', 'timeEntries', 'signatures'];
+const SUPERVISORS_ONLY = ['users', 'goalCounts', 'conflicts', 'alerts', ...PRIVATE];
 const KEPT_WHILE_OPEN = ['visits', 'conflicts', 'alerts'];
-const AGENCY_DAYS = { visits: 35, incidents: 35, timeRequests: 35, medAdmins: 2, omissions: 2 };
+const AGENCY_DAYS = {
+  visits: 35,
+  incidents: 35,
+  timeRequests: 35,
+  attendances: 35,
+  shiftReplies: 35,
+  timeEntries: 35,
+  signatures: 35,
+  medAdmins: 2,
+  omissions: 2,
+};
 
 const isOwn = (user, entity, record) =>
   entity === 'conflicts'
     ? record.userIds.includes(user.id)
-    : ['visits', 'timeRequests', 'decisions'].includes(entity) && record.userId === user.id;
+    : PRIVATE.includes(entity) && record[entity === 'signatures' ? 'workerId' : 'userId'] === user.id;
 
 const isFor = (clientIds, entity, record) => !SUPERVISORS_ONLY.includes(entity) && clientIds.includes(record.clientId);
 
@@ -67,7 +89,7 @@ export async function checkPhone(world, device) {
       else if (open.some(({ id }) => id === record.id) !== isOpen) report('WRONGLY OPEN OR CLOSED', entity, record);
       else if (
         (liveCopy || record.mattersUntil > world.time.now() - 2 * DAY) &&
-        liveCopy?.receivedAt !== record.receivedAt
+        liveCopy?.receivedAt !== (record.deleted ? undefined : record.receivedAt)
       )
         report('MISSING OR STALE AMONG THE LIVE', entity, record);
     }

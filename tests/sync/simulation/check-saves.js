@@ -1,9 +1,10 @@
 import difference from 'lodash/difference.js';
 
+import { isMarkedAt } from '#domain/groups/stays.js';
 import { entities } from '#domain/records/registry.js';
 import { sameValue } from '#domain/records/revisions.js';
 
-import { ENTRIES_OF, gained } from './check-fields.js';
+import { ENTRIES_OF, gained, setByServer } from './check-fields.js';
 import { containsSave, fieldsOf, revisionsOf } from './ledger.js';
 
 // Many edits write the same values to these fields, so a final value cannot be traced to one save. check-fields.js
@@ -40,7 +41,7 @@ function lostFields(save, copy, context) {
   const edited = context.rivals.flatMap(fieldsOf);
   // A creation's fields are compared unless another save edited them.
   const created = Object.keys(save.record).filter(
-    (field) => !['rev', 'sync', 'updatedAt', 'day', ...edited].includes(field),
+    (field) => !['rev', 'sync', 'updatedAt', 'day', ...edited, ...setByServer(save.entity, copy)].includes(field),
   );
 
   return (save.original ? fieldsOf(save) : created).filter(
@@ -51,8 +52,20 @@ function lostFields(save, copy, context) {
   );
 }
 
-const changedSilently = (save, copy) =>
+// Marking a resident as leaving or returning goes on from her stays, as a clock-out does from a clock-in, and needs no history.
+const wasMarkedOn = (save, rivals) =>
+  save.entity === 'attendances' &&
+  rivals.some(
+    ({ original, record }) =>
+      original &&
+      record &&
+      sameValue(original.stays, save.record.stays) &&
+      isMarkedAt(original.stays, record.stays, record.updatedAt),
+  );
+
+const changedSilently = (save, copy, { rivals }) =>
   entities[save.entity].history &&
+  !wasMarkedOn(save, rivals) &&
   fieldsOf(save).some(
     (field) =>
       ![copy, ...(copy.history ?? []).flatMap(({ before, superseded }) => [before, superseded ?? {}])].some((values) =>
@@ -112,7 +125,7 @@ function fateOf(save, facts) {
   if (revisions.length > 0) {
     if (lostFields(save, copy, context).length > 0) return 'OVERWRITTEN';
 
-    return changedSilently(save, copy) ? 'MISSING FROM HISTORY' : 'applied';
+    return changedSilently(save, copy, context) ? 'MISSING FROM HISTORY' : 'applied';
   }
 
   if (refused.has(opId)) return deservesRefusal(save, facts) ? 'refused' : 'WRONGLY REFUSED';
@@ -132,7 +145,9 @@ function fateOf(save, facts) {
 
 function cameFromNowhere({ ledger, server }, ownerId) {
   const isKnown = ({ id, userId }) =>
-    userId === ownerId || ledger.some((save) => id.includes(save.id) && save.outcome !== 'failed');
+    userId === ownerId ||
+    server.shiftReplies.some(({ planId }) => planId === id) ||
+    ledger.some((save) => id.includes(save.id) && save.outcome !== 'failed');
 
   return Object.keys(entities)
     .filter((entity) => entities[entity].schema)

@@ -9,6 +9,9 @@ import { readOwnWork } from '#src/standing/own-work.js';
 
 import { containsSave, fieldsOf, revisionsOf } from './ledger.js';
 
+/** A phone that knows its worker to be deactivated shows her no records. */
+export const showsRecords = (device) => device.state().storage.account.user.active;
+
 // Whether the user has since saved the same fields again. The badge then describes the later save.
 const isRedone = (save, later) => save.original && difference(fieldsOf(save), later.flatMap(fieldsOf)).length === 0;
 
@@ -53,6 +56,8 @@ export async function checkSent(world, device, { ledger, discarded }) {
 function reasonsFor(userId, { log, ledger }) {
   return log.flat().flatMap(({ entity, before, after }) => {
     if (!before || after.userId !== userId) return [];
+    // A missed visit is a decision on the schedule, and on no record of hers.
+    if (after.missed) return [];
     if (before.status === 'open' && after.resolution) return [after.resolution.reason];
     if (entities[entity]?.writer !== 'author') return [];
 

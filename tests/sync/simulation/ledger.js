@@ -47,13 +47,14 @@ export async function pickRecord({ device, world }, entity, { query, where = () 
   return world.random.pick(sortBy(records, 'createdAt', 'id').slice(world.random.chance(0.8) ? -3 : 0));
 }
 
-export async function create(turn, entity, given = {}, expectations = {}) {
+export async function create(turn, entity, given = {}, { withoutSample, ...expectations } = {}) {
   const { device, world } = turn;
   const clientId = given.clientId ?? (await pickRecord(turn, 'clients'))?.id;
 
   if (!clientId) return;
 
-  const fields = { ...world.sample(entity, clientId, device.now()), ...given, id: world.random.id() };
+  const sample = withoutSample ? {} : world.sample(entity, clientId, device.now());
+  const fields = { ...sample, ...given, id: world.random.id() };
 
   // Users record from a client's profile, and opening it makes a supervisor's phone follow that client.
   device.show('notes', { clientId });

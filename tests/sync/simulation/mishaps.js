@@ -4,6 +4,7 @@ import { addDays, DAY, dayOf, HOUR, MINUTE } from '#domain/calendar/days.js';
 import { decisionsFor } from '#domain/review/review.js';
 import { sweepAgency } from '#functions/medications/sweep.js';
 import { decideReview } from '#functions/review/decide-review.js';
+import { sweepNoClockIns } from '#functions/shifts/no-clock-in-sweep.js';
 
 import { NO_FAULTS } from '../rig/device.js';
 import { PROGRAMS } from '../rig/world.js';
@@ -27,6 +28,12 @@ async function changeSomeone(world, changesTo) {
   await world.changeMember(user, changesTo(user));
 
   return user;
+}
+
+function sweepCall({ server, time }) {
+  const stampTime = server.now ?? time.now;
+
+  return { database: server.database, agency: server.agency, now: stampTime(), stampTime };
 }
 
 // What happens to phones and accounts while people work.
@@ -65,11 +72,8 @@ export const mishaps = {
     await world.time.pass(world.random.between(2 * DAY, 6 * DAY));
   },
 
-  sweep({ world: { server, time } }) {
-    const stampTime = server.now ?? time.now;
-
-    return sweepAgency({ database: server.database, agency: server.agency, now: stampTime(), stampTime });
-  },
+  sweep: ({ world }) => sweepAgency(sweepCall(world)),
+  sweepShifts: ({ world }) => sweepNoClockIns(sweepCall(world)),
 
   // The person has been told what is unsent, and confirms.
   async signOut({ device, world, discarded }) {

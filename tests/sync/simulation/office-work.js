@@ -99,8 +99,8 @@ const tasks = {
     }),
 };
 
-// What supervisors do. A caregiver who draws one of these edits a record of her own instead.
-export const officeWork = mapValues(
-  tasks,
-  (task) => (turn) => (isSupervisor(turn.user) ? task : careWork.editText)(turn),
-);
+/** These actions for supervisors alone. A caregiver who draws one does `instead`. */
+export const bySupervisors = (actions, instead) =>
+  mapValues(actions, (action) => (turn) => (isSupervisor(turn.user) ? action : instead)(turn));
+
+export const officeWork = bySupervisors(tasks, careWork.editText);

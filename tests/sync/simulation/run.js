@@ -1,44 +1,22 @@
 import without from 'lodash/without.js';
 
-import { DAY, MINUTE } from '#domain/calendar/days.js';
+import { addDays, DAY, dayOf, MINUTE } from '#domain/calendar/days.js';
 
 import { createDevice } from '../rig/device.js';
 import { CLIENTS, createWorld } from '../rig/world.js';
-import { careWork } from './care-work.js';
+import { actions, CARE_DECK, SCHEDULE_DECK } from './actions.js';
+import { checkBilling } from './check-billing.js';
 import { checkFields } from './check-fields.js';
 import { checkHours } from './check-hours.js';
 import { checkPhone } from './check-phone.js';
 import { checkReview } from './check-review.js';
 import { checkSaves } from './check-saves.js';
-import { checkDecisions, checkSent } from './check-standing.js';
+import { checkShifts } from './check-shifts.js';
+import { checkDecisions, checkSent, showsRecords } from './check-standing.js';
+import { checkWeek } from './check-week.js';
 import { mend, mishaps, PEOPLE } from './mishaps.js';
-import { officeWork } from './office-work.js';
+import { addSchedule } from './schedule-work.js';
 import { logTransactions } from './server-log.js';
-
-// A phone that knows its worker to be deactivated shows her no records.
-const showsRecords = (device) => device.state().storage.account.user.active;
-
-async function readBadges({ world, device, problems, ...facts }) {
-  if (showsRecords(device)) problems.push(...(await checkSent(world, device, facts)));
-}
-
-const actions = { ...careWork, ...officeWork, ...mishaps, readBadges };
-const OFTEN = { record: 12, editText: 12, punch: 10, mend: 10, review: 8, airplane: 6, readBadges: 5, loseAnswers: 5 };
-const SOMETIMES = {
-  editClient: 4,
-  workOnDraft: 4,
-  correctVisit: 4,
-  slowCommits: 4,
-  killAtWrite: 3,
-  changeOrder: 3,
-  recordRare: 3,
-  voidEntry: 3,
-  recordUrgent: 2,
-  toggleInjury: 2,
-  recordChild: 2,
-  reassign: 2,
-};
-const DECK = Object.keys(actions).flatMap((name) => Array({ ...OFTEN, ...SOMETIMES }[name] ?? 1).fill(name));
 
 // A little more than the longest wait between two tries at sync.
 const TIME_TO_SETTLE = 15 * MINUTE;
@@ -109,7 +87,7 @@ async function settle(world, devices) {
 }
 
 async function checkSettled(world, device, facts) {
-  const checks = showsRecords(device) ? [checkPhone, checkSent, checkDecisions, checkHours] : [checkPhone];
+  const checks = showsRecords(device) ? [checkPhone, checkSent, checkDecisions, checkHours, checkWeek] : [checkPhone];
   const problems = [];
 
   for (const check of checks) problems.push(...(await check(world, device, facts)));
@@ -129,19 +107,23 @@ async function problemsOn(world, device, facts, pullsLeft = world.server.now ? 3
   return problemsOn(world, device, facts, pullsLeft - 1);
 }
 
-// One seeded run on three phones. Gives { problems, counts, trace }.
+// One seeded run on three phones. With an even seed, the agency has a schedule and a group home.
+// Gives { problems, counts, trace }.
 export async function simulate({ seed, server, steps = 70 }) {
   const world = await createWorld({ seed, server });
   const { random, time } = world;
   const onDuty = without(PEOPLE, random.pick(PEOPLE));
   const devices = onDuty.map(() => createDevice(world));
+  const hasSchedule = seed % 2 === 0;
   const problems = [];
   const trace = [];
   let device = devices[0];
 
   await addHistory(world);
+  if (hasSchedule) await addSchedule(world);
 
-  const log = logTransactions(world.server, await world.everything());
+  const first = await world.everything();
+  const log = logTransactions(world.server, first);
   const facts = { ledger: [], log, problems, discarded: new Set(), demoted: new Set() };
 
   for (const [index, name] of onDuty.entries()) await devices[index].signIn(world.staff[name]);
@@ -149,7 +131,7 @@ export async function simulate({ seed, server, steps = 70 }) {
   if (random.chance(0.8)) await time.pass(MINUTE);
 
   for (let step = 0; step < steps; step += 1) {
-    const name = random.pick(DECK);
+    const name = random.pick(hasSchedule ? SCHEDULE_DECK : CARE_DECK);
     const known = facts.ledger.length;
 
     if (random.chance(0.6)) device = random.pick(devices);
@@ -171,16 +153,22 @@ export async function simulate({ seed, server, steps = 70 }) {
   for (const one of devices) problems.push(...(await problemsOn(world, one, facts)));
   for (const one of devices) refused.push(...(await bringAuthorsBack(world, one, facts)));
   await mishaps.sweep({ world });
+  if (hasSchedule) await mishaps.sweepShifts({ world });
 
+  const { timezone } = world.server.agency;
   const ending = {
     ...facts,
     refused: new Set(refused),
     server: await world.everything(),
     swept: await world.get('sweeps', 'missedDoses'),
-    timezone: world.server.agency.timezone,
+    sweptShifts: await world.get('sweeps', 'noClockIns'),
+    first,
+    days: { from: addDays(dayOf(world.server.start, timezone), -3), to: addDays(world.today(), 3) },
+    timezone,
   };
 
   problems.push(...checkSaves(world, ending), ...checkFields(ending), ...checkReview(world, ending));
+  if (hasSchedule) problems.push(...checkShifts(world, ending), ...checkBilling(world, ending));
 
   for (const error of [...world.server.failures, ...devices.flatMap(({ crashes }) => crashes)])
     if (error.message !== EXPECTED_CRASH) problems.push(`ERROR: ${error.stack}`);
