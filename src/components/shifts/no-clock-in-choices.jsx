@@ -23,7 +23,6 @@ export function NoClockInChoices({ item: { record: shift, userId, flags } }) {
 
   return (
     <Column>
-      <VisitLinks {...details} />
       <CallWorkerButton userId={userId} variant="primary" />
       {worker && !worker.phone ? <Text color="muted">{t('missed:noPhone', { name: worker.displayName })}</Text> : null}
       {worker ? null : <Text color="muted">{t('missed:nobody')}</Text>}
@@ -36,6 +35,7 @@ export function NoClockInChoices({ item: { record: shift, userId, flags } }) {
         />
       ) : null}
       <Button title={t('missed:seeShift')} variant="outline" onPress={go(routes.shift)} />
+      <VisitLinks {...details} />
       <Text variant="detail">{t('missed:ifWorked')}</Text>
     </Column>
   );
