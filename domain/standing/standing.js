@@ -45,7 +45,7 @@ const REJECTING = ['turnedDown', 'declined', 'replaced'];
 // The fields that raise a flag. Other flags, such as 'reaction' and 'injury', are named after theirs.
 const FIELDS_BY_FLAG = { outsideLimits: Object.values(VALUE_FIELDS).flat(), severeBehavior: ['intensity'] };
 
-export const overrulesWorker = ({ kind }) => ![...ACCEPTING, 'acknowledged', 'restored'].includes(kind);
+export const overrulesWorker = ({ kind }) => ![...ACCEPTING, 'acknowledged', 'added', 'restored'].includes(kind);
 
 /**
  * Whether a supervisor merely saw a routine flag, such as weak GPS. Any visit can bring such a decision, so Home leaves
