@@ -61,7 +61,7 @@ export function BillingOverview({ view, loading, reload, frame, notice }) {
           tone="success"
         />
       ) : (
-        <Notice message={t('billing:nothingReady')} tone="neutral" />
+        <Notice message={t(isOver ? 'billing:nothingReady' : 'billing:chooseDay')} tone="neutral" />
       )}
       <FieldFrame error={isOver ? undefined : t('billing:refusal.notOver')} label={t('billing:through')}>
         <DateInput label={t('billing:through')} value={to} onChange={setTo} />
