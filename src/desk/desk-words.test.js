@@ -17,8 +17,16 @@ test('each of the desk’s own texts replaces one that the phone has', () => {
 });
 
 test('the desk never calls itself a phone', () => {
+  const paths = pathsIn(en).map((path) => path.replace('.', ':'));
+  const aboutThisPhone = paths.filter((path) => /this phone(?! number)/i.test(i18n.t(path, { lng: 'en' })));
+
   rewordForDesk();
 
+  expect(aboutThisPhone.length).toBeGreaterThan(20);
+  expect(aboutThisPhone.filter((path) => /teléfono/.test(i18n.t(path, { lng: 'es' })))).toEqual([]);
+  expect(JSON.stringify(i18n.store.data.en)).not.toMatch(/(?<!with one )\btap\b|can take hours/i);
+  expect(i18n.t('tasks:notSaved', { lng: 'es' })).toBe('La tarea no se guardó. Púlsela de nuevo.');
+  expect(i18n.t('versions:update')).toBe('Reload Porchlight');
   expect(JSON.stringify(i18n.store.data)).not.toMatch(/this phone(?! number)|este teléfono/i);
   expect(i18n.t('auth:notices.signed-out.message')).toBe('Your records were removed from this computer.');
   expect(i18n.t('billing:again.question', { number: 3 })).toBe('Download file 3 again?');

@@ -1,6 +1,8 @@
 import { makeStyles } from '@rneui/themed';
 import { createContext, useContext } from 'react';
 
+import { PaneContext } from '#src/navigation/wide/pane-context.js';
+
 import { Icon } from '../icon.jsx';
 import { Text } from '../text.jsx';
 import { Row } from './row.jsx';
@@ -12,8 +14,10 @@ export const OfflineContext = createContext(null);
 export function OfflineBanner() {
   const styles = useStyles();
   const words = useContext(OfflineContext);
+  // A list leaves the banner to the detail that is open beside it.
+  const hasDetail = Boolean(useContext(PaneContext)?.detailParams);
 
-  if (!words) return null;
+  if (!words || hasDetail) return null;
 
   return (
     <Row style={styles.banner}>
