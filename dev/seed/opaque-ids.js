@@ -5,18 +5,28 @@ import { stableId } from '#functions/import/stable-id.js';
 
 import { demoClients } from './roster.js';
 
-const CLIENT_KEY = new RegExp(`(?<![a-zA-Z])(${demoClients.map(({ key }) => key).join('|')})(?![a-zA-Z])`, 'g');
-
 /** The id that the demo's client with this `key` has on the server. */
 export const demoClientId = (key) => stableId('demo', key);
 
 /**
- * The demo's code names each client by her first name. This swaps those for ids like a real agency's, in values and keys
- * alike, since the desk's addresses show ids.
+ * The demo's code names each client by her first name, and each order by its drug. This swaps those for ids like a real
+ * agency's, in values and keys alike, since the desk's addresses show ids.
+ *
+ * @param {{ collection: string, record: object }[]} documents
  */
-export const withOpaqueIds = (value) =>
-  cloneDeepWith(value, (part) => {
-    if (typeof part === 'string') return part.replace(CLIENT_KEY, (key) => demoClientId(key));
+export function withOpaqueIds(documents) {
+  const orderIds = documents.filter(({ collection }) => collection === 'medOrders').map(({ record }) => record.id);
+  const names = [...demoClients.map(({ key }) => key), ...orderIds];
+  const name = new RegExp(`(?<![a-zA-Z])(${names.join('|')})(?![a-zA-Z])`, 'g');
 
-    return isPlainObject(part) ? Object.fromEntries(withOpaqueIds(Object.entries(part))) : undefined;
-  });
+  const swap = (value) =>
+    cloneDeepWith(value, (part) => {
+      // A text with a space is a sentence, in which a drug keeps its name.
+      if (typeof part === 'string')
+        return part.includes(' ') ? part : part.replace(name, (key) => stableId('demo', key));
+
+      return isPlainObject(part) ? Object.fromEntries(swap(Object.entries(part))) : undefined;
+    });
+
+  return swap(documents);
+}
