@@ -21,14 +21,15 @@ const ARCHIVED = '~';
 
 const filtersOf = (client) => (client.archived ? [ARCHIVED] : [ALL, ...client.programIds]);
 
-export function RosterScreen({ navigation }) {
+export function RosterScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
   const { isSupervisor } = useAccount();
   const today = useToday();
   const clients = useRecords('clients');
   const programs = useRecordsById('programs');
   const [search, setSearch] = useState('');
-  const [chosen, setChosen] = useState(ALL);
+  const chosen = params?.programId;
+  const setChosen = (programId) => navigation.setParams({ programId });
   const index = useMemo(() => indexRoster(clients.records), [clients.records]);
   const filters = useMemo(() => {
     const inUse = new Set([ALL, ...clients.records.flatMap(filtersOf)]);

@@ -1,5 +1,5 @@
 import map from 'lodash/map.js';
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
@@ -18,14 +18,15 @@ import { useItemWords } from '#src/review/use-item-words.js';
 import { useNoteSeen } from '#src/review/use-note-seen.js';
 import { useReviewEvents } from '#src/review/use-review-events.js';
 
-export function ReviewScreen({ navigation }) {
+export function ReviewScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const events = useReviewEvents();
   const wordsOf = useItemWords();
   const format = useFormat();
   const { online, error, lastSyncAt } = useSyncStatus();
-  const [topic, setTopic] = useState('all');
+  const topic = REVIEW_TOPICS.includes(params?.topic) ? params.topic : 'all';
+  const setTopic = (chosen) => navigation.setParams({ topic: chosen });
   const count = events.records.length;
   const shown = useMemo(() => eventsOnTopic(events.records, topic), [events.records, topic]);
   const routineCount = shown.filter(isRoutineEvent).length;

@@ -1,5 +1,5 @@
 import sortBy from 'lodash/sortBy.js';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { periods } from '#domain/calendar/periods.js';
@@ -26,10 +26,12 @@ export function TimeHistoryScreen({ navigation, route: { params = {} } }) {
   const { t } = useTranslation();
   const { user, agency, isSupervisor } = useAccount();
   const today = useToday();
-  const { from, to } = params;
-  const [range, setRange] = useState(from && to ? { from, to } : periods.thisWeek(today, agency.weekStart));
-  const [clientId, setClientId] = useState(params.clientId);
-  const [chosen, setChosen] = useState(params.userId === EVERYONE ? undefined : (params.userId ?? user.id));
+  const { from, to, clientId } = params;
+  const range = useMemo(
+    () => (from && to ? { from, to } : periods.thisWeek(today, agency.weekStart)),
+    [from, to, today, agency.weekStart],
+  );
+  const chosen = params.userId === EVERYONE ? undefined : (params.userId ?? user.id);
   const period = useDeferredValue(range);
   const userId = isSupervisor ? chosen : user.id;
 
@@ -48,9 +50,16 @@ export function TimeHistoryScreen({ navigation, route: { params = {} } }) {
                 onPress={() => navigation.navigate(routes.myPay)}
               />
             ) : null}
-            <DateRange presets={PRESETS} value={range} onChange={setRange} />
-            {isSupervisor ? <CaregiverFilter value={userId} onChange={setChosen} /> : null}
-            <ClientFilter period={period} userId={userId} value={clientId} onChange={setClientId} />
+            <DateRange presets={PRESETS} value={range} onChange={(days) => navigation.setParams(days)} />
+            {isSupervisor ? (
+              <CaregiverFilter value={userId} onChange={(id) => navigation.setParams({ userId: id ?? EVERYONE })} />
+            ) : null}
+            <ClientFilter
+              period={period}
+              userId={userId}
+              value={clientId}
+              onChange={(id) => navigation.setParams({ clientId: id })}
+            />
             {userId && !clientId ? <TravelQuestion period={period} userId={userId} /> : null}
             {userId && userId !== user.id ? (
               <Button

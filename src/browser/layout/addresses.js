@@ -14,7 +14,7 @@ const each = (names, read) => Object.fromEntries(names.split(' ').map((name) => 
 // The params that an address may hold, each with its reader. A browser keeps addresses in the clear, so these are only
 // ids, days and the app's own words. Anything that a person typed stays out.
 const READERS = {
-  ...each('id alertId clientId credentialId orderId renewsId requestId shiftId slotId', asId),
+  ...each('id alertId clientId credentialId goalId orderId programId renewsId requestId shiftId slotId', asId),
   ...each('timerId userId visitId workerId', asId),
   ...each('day from to', asDay),
   ...each('by entity entryType protocol readingType report screen status topic', asWord),

@@ -20,6 +20,8 @@ describe('an address', () => {
     [routes.reviewItem, { ids: ['visits_a1', 'noClockIn_p1_2026-03-02'] }],
     [routes.administration, { clientId: 'c1', orderId: 'o1', slotId: 'o1_2026-03-02_08:00' }],
     [routes.shiftEditor, { shiftId: 'p1_2026-03-02', andLater: true }],
+    [routes.roster, { programId: 'p1' }],
+    [routes.timeHistory, { userId: 'u1', clientId: 'c1', from: '2026-03-02', to: '2026-03-08' }],
     [routes.client, { clientId: 'c1', screen: routes.clientNotes }],
   ])('gives %s its params back', (name, params) => {
     expect(routeAt(addressOf({ name, params }), NAMES)).toEqual({ name, params });
