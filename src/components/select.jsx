@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hasWords } from '#domain/typing/fold-text.js';
 import { useConfirm } from '#src/confirm/use-confirm.js';
 import { useConcealed } from '#src/hooks/use-concealed.js';
+import { useServices } from '#src/hooks/use-services.js';
 import { sentence } from '#src/i18n/sentence.js';
 import { fieldBox } from '#src/theme/components.js';
 
@@ -49,6 +50,7 @@ export function Select({
   const styles = useStyles();
   const { colors } = useTheme().theme;
   const { t } = useTranslation();
+  const { isDesk } = useServices();
   const place = useListPlace(searchable);
   const confirm = useConfirm();
   const concealed = useConcealed();
@@ -91,7 +93,7 @@ export function Select({
           onPress={() => dropdown.current.close()}
         />
       </Row>
-      {searchable ? <SearchBox value={query} onChange={setQuery} /> : null}
+      {searchable ? <SearchBox autoFocus={isDesk} value={query} onChange={setQuery} /> : null}
     </View>
   );
 
@@ -156,11 +158,12 @@ function useListPlace(searchable) {
   ];
 }
 
+// The library's wrapper around an option is its Tab stop.
 function Option({ label, detail, chosen }) {
   const styles = useStyles();
 
   return (
-    <Row aria-checked={chosen} role="radio" style={[styles.option, chosen && styles.chosen]}>
+    <Row aria-checked={chosen} role="radio" style={[styles.option, chosen && styles.chosen]} tabIndex={-1}>
       <View style={styles.words}>
         <Text variant={chosen ? 'strong' : 'body'}>{label}</Text>
         {detail ? <Text variant="detail">{detail}</Text> : null}

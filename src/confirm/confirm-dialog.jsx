@@ -39,7 +39,14 @@ export function ConfirmDialog({ title, message, confirmLabel, cancelLabel, dange
     <View style={[styles.buttons, !reason && styles.pinned, isRoomy && !choices && styles.inLine]}>
       {choices?.map(({ value, label, icon, variant = 'outline' }, index) => (
         <Button key={index} icon={icon} title={label} variant={variant} onPress={() => onAnswer(value)} />
-      )) ?? <Button title={confirmLabel ?? t('common:ok')} variant={danger ? 'danger' : 'primary'} onPress={accept} />}
+      )) ?? (
+        <Button
+          dataSet={{ submit: danger ? 'danger' : true }}
+          title={confirmLabel ?? t('common:ok')}
+          variant={danger ? 'danger' : 'primary'}
+          onPress={accept}
+        />
+      )}
       {cancelLabel === null ? null : (
         <Button compact title={cancelLabel ?? t('common:cancel')} variant="clear" onPress={cancel} />
       )}

@@ -34,6 +34,7 @@ export function FormScreen({ form, saveLabel, saveVariant, saveDisabled, footer,
           {failure ? <Notice announce message={failure} tone="danger" /> : null}
           <Button
             busy={form.saving}
+            dataSet={{ submit: true }}
             disabled={saveDisabled}
             title={saveLabel ?? t('common:save')}
             variant={saveVariant}

@@ -34,7 +34,11 @@ test('reload, Back and Forward keep the page and what was typed, and a month of 
   await desk.signIn(agency.supervisor);
   await desk.tap('Team');
   await desk.tap('Clients');
-  await desk.tap('Mei Chen');
+  await desk.fill(/^Search/, 'mei');
+  await desk.seesNo('Ruth Adler');
+  await page.keyboard.press('ArrowDown');
+  await page.keyboard.press('Enter');
+  await desk.tap('Clear search');
   await desk.tap('Notes', 'tab');
   await isAt(desk, notes);
   await desk.check('desk-client');
@@ -69,6 +73,7 @@ test('reload, Back and Forward keep the page and what was typed, and a month of 
   await page.goBack();
   await desk.unlock();
   await desk.sees('Choose a team member');
+  await expect.poll(() => focusOf(desk)).toBe('Team');
   await page.goForward();
   await isAt(desk, 'roster');
 
@@ -85,6 +90,11 @@ test('reload, Back and Forward keep the page and what was typed, and a month of 
   expect(cells.filter(({ right, bottom }) => right > 1280 || bottom > 720)).toEqual([]);
   await desk.tap('Back');
   await desk.sees('No known allergies');
+
+  await desk.tap('Edit client');
+  await desk.fill('First name', 'May');
+  await page.keyboard.press('Enter');
+  await expect.poll(async () => (await agency.all('clients')).map(({ firstName }) => firstName)).toContain('May');
 
   await page.setViewportSize({ width: 900, height: 720 });
   await desk.sees('Ruth Adler');
@@ -112,8 +122,7 @@ test('Review is worked with the keyboard alone', async () => {
     await keyboard.press('Enter');
     await focusIs(/^Reason/);
     await keyboard.type('Confirmed by phone');
-    await tabTo(desk, /^Confirm$/);
-    await keyboard.press('Enter');
+    await keyboard.press('Control+Enter');
     await isAt(desk, 'review');
   }
 

@@ -24,7 +24,8 @@ import { OfflinePin } from './offline-pin.jsx';
 export function SignIn({ state }) {
   const { t } = useTranslation();
   const session = useSession();
-  const online = useServiceValue(useServices().network, true);
+  const { isDesk, network } = useServices();
+  const online = useServiceValue(network, true);
   const [code, setCode] = useState(session.agencyCode);
   const [checked, setChecked] = useState(false);
   const [problem, setProblem] = useState(null);
@@ -81,6 +82,7 @@ export function SignIn({ state }) {
           <Input
             autoCapitalize="characters"
             autoCorrect={false}
+            autoFocus={isDesk}
             invalid={codeError}
             label={t('auth:code.label')}
             readOnly={signIn.busy}

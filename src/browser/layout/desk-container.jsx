@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 
+import { followFocus } from './focus.js';
 import { currentStack, followHistory } from './history.js';
 import { followKeyboard } from './keyboard.js';
 
@@ -12,6 +13,7 @@ export function DeskContainer({ pages, menu, ref: navigation, ...container }) {
 
   useEffect(() => (isReady ? followHistory(navigation, names, menu) : undefined), [isReady, navigation, names, menu]);
   useEffect(() => followKeyboard(navigation), [navigation]);
+  useEffect(followFocus, []);
 
   return (
     <NavigationContainer ref={navigation} {...container} initialState={initialState} onReady={() => setIsReady(true)} />

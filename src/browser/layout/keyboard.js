@@ -1,74 +1,66 @@
-// The desk's keys, and where the focus goes when the page changes under it. Panes, the menu and a list's rows are found
-// by the `dataSet` that Pane, SideMenu and RecordList give them.
+import { onWindow } from '../events.js';
+import { CONTROL, isShown, openDialog, rowsOf, shownIn, topPane } from './page-parts.js';
 
-const CONTROL = ':is(button, [role=button]):not([disabled])';
 // React Native for Web presses these with Enter alone, where a browser's own would take the space bar.
 const CHOICE = 'div:is([role=checkbox], [role=radio], [role=switch], [role=tab])';
 const TYPING = 'input, textarea, select';
+const SEARCH = '[role=searchbox]';
 const STEPS = { ArrowDown: 1, ArrowUp: -1 };
 
-const isShown = (element) => Boolean(element?.isConnected) && element.checkVisibility();
-const topPane = () => document.querySelector('[data-pane=top]');
-const hasDialog = () => Boolean(document.querySelector('[aria-modal]'));
-const shownIn = (parent, selector) => [...parent.querySelectorAll(selector)].filter(isShown);
-// Each row's first control.
-const rowsOf = (pane) => shownIn(pane, '[data-row]').flatMap((row) => row.querySelector(CONTROL) ?? []);
+const optionsOf = (dialog) => shownIn(dialog, '[role=radio]');
 
-function focusHeading(pane) {
-  const heading = pane.querySelector('h1') ?? pane;
-
-  heading.tabIndex = -1;
-  heading.focus();
-}
-
-// The arrows move along a dialog's options, the menu or a list's rows. From a heading they enter the list in view.
+// The arrows move along a dialog's options, the menu or a list's rows. From a title or a search box they enter its list.
 function neighbourOf(element, step) {
-  if (hasDialog()) {
-    const options = shownIn(document, '[aria-modal] [role=radio]');
+  const dialog = openDialog();
 
-    return options[options.indexOf(element) + step];
+  if (dialog) {
+    const options = optionsOf(dialog);
+    const isAt = (option) => option === element || option.parentElement.closest('[tabindex]') === element;
+
+    return options[options.findIndex(isAt) + step] ?? (step < 0 ? dialog.querySelector(SEARCH) : undefined);
   }
 
   const menu = element.closest('[data-menu]');
-  const list = element.matches('h1') ? shownIn(document, '[data-pane]')[0] : element.closest('[data-pane]');
-  const controls = menu ? shownIn(menu, CONTROL) : rowsOf(list ?? document);
+  const controls = menu ? shownIn(menu, CONTROL) : rowsOf(element.closest('[data-pane]') ?? document);
   const index = controls.indexOf(element);
 
   if (index >= 0) return controls[index + step];
 
-  return element.matches('h1') && list.contains(element) ? controls[0] : undefined;
+  return element.matches(`h1, ${SEARCH}`) ? controls[0] : undefined;
 }
 
-/** Starts the desk's keyboard, until the function it gives is called. */
+// What Enter presses where the focus is on no button. Ctrl+Enter also works in a box of several lines, and on a red button.
+function pressedByEnter({ target, ctrlKey, metaKey }) {
+  const dialog = openDialog();
+  const submit = (dialog ?? target.closest('[data-pane]'))?.querySelector('[data-submit]');
+
+  if (target.matches(SEARCH)) return dialog && target.value.trim() ? optionsOf(dialog)[0] : undefined;
+  if (ctrlKey || metaKey) return submit;
+  if (!dialog) return target.matches('input') ? submit : undefined;
+
+  return target.matches(`${CONTROL}, ${TYPING}`) || submit?.dataset.submit === 'danger' ? undefined : submit;
+}
+
+// This runs before React, which would drop the focus from a field on Enter.
+function onEnter(event) {
+  const { key, target, altKey, shiftKey, isComposing, repeat } = event;
+
+  if (key !== 'Enter' || altKey || shiftKey || isComposing || !isShown(topPane())) return;
+
+  const pressed = pressedByEnter(event);
+  // The date dialog is a form of the browser's own, which takes its Enter.
+  const isField = target.matches('input') && !target.form;
+
+  if (!pressed && !isField) return;
+  event.preventDefault();
+  event.stopPropagation();
+  if (repeat) return;
+  if (pressed) pressed.click();
+  else if (target.matches(SEARCH)) neighbourOf(target, 1)?.focus();
+}
+
+/** Starts the desk's keys, until the function it gives is called. */
 export function followKeyboard(navigation) {
-  // For each pane, the control that last had the focus, and its place among the rows.
-  const lastFocus = new WeakMap();
-  let shownPane = topPane();
-
-  function remember({ target }) {
-    const pane = target.closest?.('[data-pane]');
-
-    if (pane) lastFocus.set(pane, { control: target, row: rowsOf(pane).indexOf(target) });
-  }
-
-  // A row that has gone, as a decided item does, hands the focus to the one that took its place.
-  function keepFocus() {
-    const pane = topPane();
-    const isLost = document.activeElement === document.body || !isShown(document.activeElement);
-
-    if ((pane === shownPane && !isLost) || !isShown(pane) || hasDialog()) return;
-
-    const { control, row = -1 } = lastFocus.get(pane) ?? {};
-    const rows = row < 0 ? [] : rowsOf(pane);
-    const next = isShown(control) ? control : (rows[row] ?? rows.at(-1));
-
-    // A click on plain text also leaves the focus nowhere, and the page must not then scroll back to the last control.
-    if (pane === shownPane && next && next === control && !control.disabled) return;
-    shownPane = pane;
-    if (next && !next.disabled) next.focus();
-    else focusHeading(pane);
-  }
-
   function onKey(event) {
     const { key, target, altKey, ctrlKey, metaKey, shiftKey, defaultPrevented } = event;
 
@@ -78,9 +70,9 @@ export function followKeyboard(navigation) {
       target.click();
     }
 
-    if (!isShown(topPane()) || (target.matches(TYPING) && !target.matches('[aria-modal] [role=searchbox]'))) return;
+    if (!isShown(topPane()) || (target.matches(TYPING) && !(target.matches(SEARCH) && key === 'ArrowDown'))) return;
 
-    if (key === 'Escape' && !hasDialog() && navigation.getRootState().index > 0) {
+    if (key === 'Escape' && !openDialog() && navigation.getRootState().index > 0) {
       // A dialog closes when Escape comes up, so going back waits until then. The question that it may raise stays open.
       addEventListener('keyup', () => navigation.goBack(), { once: true });
     }
@@ -92,15 +84,7 @@ export function followKeyboard(navigation) {
     next.focus();
   }
 
-  const changes = new MutationObserver(keepFocus);
+  const stops = [onWindow(['keydown'], onEnter, { capture: true }), onWindow(['keydown'], onKey)];
 
-  changes.observe(document.body, { attributeFilter: ['data-pane'], childList: true, subtree: true });
-  addEventListener('focusin', remember);
-  addEventListener('keydown', onKey);
-
-  return () => {
-    changes.disconnect();
-    removeEventListener('focusin', remember);
-    removeEventListener('keydown', onKey);
-  };
+  return () => stops.forEach((stop) => stop());
 }
