@@ -4,7 +4,7 @@ import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 
 import { MINUTE } from '../calendar/days.js';
-import { lengthOf } from '../groups/care.js';
+import { segmentsLength } from '../groups/care.js';
 import { presentSpan } from '../groups/client-visits.js';
 import { staysWithin, WHOLE_VISIT } from '../groups/stays.js';
 import { visitSpan } from '../visits/visit-span.js';
@@ -20,7 +20,7 @@ const timeAlsoIn = (segments, earlier) =>
   earlier.flatMap((other) => {
     const shared = segments.flatMap(({ from, to }) => staysWithin(other.segments, { start: from, end: to }));
 
-    return lengthOf(shared) < MINUTE ? [] : shared;
+    return segmentsLength(shared) < MINUTE ? [] : shared;
   });
 
 const withoutStretch = (segments, { from, to }) =>
@@ -54,7 +54,7 @@ function billedInTurn(ofOneService) {
  * @param {import('../groups/care.js').Care[]} care
  */
 export function billedOnce(care) {
-  const hasTime = ({ segments }) => lengthOf(segments) > 0;
+  const hasTime = ({ segments }) => segmentsLength(segments) > 0;
 
   return Object.values(groupBy(care.filter(hasTime), sameServiceKey))
     .flatMap(billedInTurn)

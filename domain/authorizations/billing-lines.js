@@ -8,7 +8,7 @@ import sumBy from 'lodash/sumBy.js';
 import union from 'lodash/union.js';
 
 import { MINUTE } from '../calendar/days.js';
-import { careOf, lengthOf } from '../groups/care.js';
+import { careOf, segmentsLength } from '../groups/care.js';
 import { presentSpan } from '../groups/client-visits.js';
 import { allModifiersOf, authorizationFor, partsOfCode, unitsLeftBefore } from './authorizations.js';
 import { billedOnce, inTimeOrder } from './billed-once.js';
@@ -45,7 +45,7 @@ import { billedMinutes, unitRuleOf, unitsOfVisit } from './units.js';
 
 const serviceKey = ({ clientId, day, serviceCode }) => [clientId, day, serviceCode].join('|');
 
-const minutesOf = ({ segments }) => billedMinutes(lengthOf(segments));
+const minutesOf = ({ segments }) => billedMinutes(segmentsLength(segments));
 
 /** The minutes of the client's earlier care for a ClientVisit's service and day, which matter where a day is rounded as one. */
 export function minutesBeforeVisit(visit, care, timezone) {
@@ -66,11 +66,11 @@ const modifierFor = (groupSize, { groupModifiers }) =>
 // loses one. Units that are left over go to the largest remainders.
 function shareByModifier(segments, units, rule) {
   const shares = Object.values(groupBy(segments, ({ groupSize }) => modifierFor(groupSize, rule))).map((own) => {
-    const exact = (units * lengthOf(own)) / lengthOf(segments);
+    const exact = (units * segmentsLength(own)) / segmentsLength(segments);
 
     return {
       groupModifier: modifierFor(own[0].groupSize, rule),
-      minutes: lengthOf(own) / MINUTE,
+      minutes: segmentsLength(own) / MINUTE,
       units: Math.floor(exact),
       remainder: exact % 1,
     };

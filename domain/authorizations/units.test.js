@@ -1,6 +1,11 @@
+import sum from 'lodash/sum.js';
 import { expect, test } from 'vitest';
 
-import { billedUnits, maxUnits, unitRuleOf, withServiceRule } from './units.js';
+import { maxUnits, unitRuleOf, unitsOfVisit, withServiceRule } from './units.js';
+
+// The units of one client, code and day.
+const billedUnits = (minutesOfEachVisit, rule) =>
+  sum(minutesOfEachVisit.map((minutes, index) => unitsOfVisit(minutes, rule, sum(minutesOfEachVisit.slice(0, index)))));
 
 test.each([
   [[23, 23], 'eight-minute', 4, 3],

@@ -11,10 +11,11 @@ import { changedFields, valuesOf } from '../records/revisions.js';
  * A new waiver ID on its own corrects a typing mistake, but it may be the first half of a renewal. So the last of `pastWaivers`
  * can have a `renamedOn` day in place of `until`. It covers no day unless new dates follow within RENEWAL_DAYS.
  */
-export const DATED_FIELDS = {
+const DATED_FIELDS = {
   programs: ['rounding', 'signaturesFrom'],
   locations: ['label', 'address', 'lat', 'lng', 'radiusM', 'pinSetAt'],
 };
+
 export const WAIVER_FIELDS = ['waiverType', 'waiverId', 'waiverStart', 'waiverEnd'];
 
 const RENEWAL_DAYS = 14;

@@ -72,7 +72,7 @@ export function segmentsOf(visit, now) {
 }
 
 /** The milliseconds in these segments. */
-export const lengthOf = (segments) => sumBy(segments, ({ from, to }) => to - from);
+export const segmentsLength = (segments) => sumBy(segments, ({ from, to }) => to - from);
 
 /** @returns {Care} */
 export function careOf(visit, { timezone, now }) {

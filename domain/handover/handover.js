@@ -48,7 +48,7 @@ const SERIOUS_KINDS = [
 ];
 
 /** Every kind of news, in the order in which the hand-over card shows them. */
-export const NEWS_KINDS = [
+const NEWS_KINDS = [
   ...SERIOUS_KINDS,
   ...['orderStopped', 'orderChanged', 'orderAdded', 'orderEnded', 'hold', 'away'],
   ...['holdEnded', 'awayEnded', 'holdVoided', 'awayVoided', 'orderChanging', 'allergyRemoved'],

@@ -3,13 +3,13 @@ import mapValues from 'lodash/mapValues.js';
 import pick from 'lodash/pick.js';
 
 import { foldName } from '../typing/fold-text.js';
-import { paidHours, RATES, totalOf } from './statements.js';
+import { paidHours, RATES, statementTotal } from './statements.js';
 
 export const LAYOUTS = ['plain', 'gusto', 'adp'];
 
 /** Whether a file in ADP's layout needs a code that the agency's `payroll` setting lacks. */
 export const lacksAdpCode = ({ adpCompanyCode, adpDoubleCode }, workers) =>
-  !adpCompanyCode || (!adpDoubleCode && workers.some((worker) => totalOf(worker).double > 0));
+  !adpCompanyCode || (!adpDoubleCode && workers.some((worker) => statementTotal(worker).double > 0));
 
 /**
  * The hours that a layout writes as 0 because they are below zero, as [{ name, regular, overtime, double }]. With these,
@@ -17,7 +17,10 @@ export const lacksAdpCode = ({ adpCompanyCode, adpDoubleCode }, workers) =>
  */
 export const hoursBelowZero = (layout, workers) =>
   (layout === 'plain' ? [] : workers)
-    .map((worker) => ({ name: worker.name, ...mapValues(pick(totalOf(worker), RATES), (hours) => Math.min(0, hours)) }))
+    .map((worker) => ({
+      name: worker.name,
+      ...mapValues(pick(statementTotal(worker), RATES), (hours) => Math.min(0, hours)),
+    }))
     .filter((hours) => paidHours(hours) < 0);
 
 /**

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { day } from '../records/fields.js';
 
-export const FREQUENCIES = ['week', 'twoWeeks', 'halfMonth', 'month'];
+export const PAY_FREQUENCIES = ['week', 'twoWeeks', 'halfMonth', 'month'];
 
 export const adpCode = z
   .string()
@@ -12,7 +12,7 @@ export const adpCode = z
 
 /** The agency's `payroll` setting. `from` is the first day of a pay period, and until one is closed, of the first. */
 export const payrollSettingsSchema = z.object({
-  every: z.enum(FREQUENCIES),
+  every: z.enum(PAY_FREQUENCIES),
   from: day,
   adpCompanyCode: adpCode.nullable(),
   adpDoubleCode: adpCode.nullable(),

@@ -45,7 +45,7 @@ export const sumFigures = (lines) => figuresBy((figure) => sumBy(lines, figure) 
 export const linesOf = ({ weeks, adjustments }) => [...weeks, ...adjustments];
 
 /** @returns {Figures} All that a Statement pays. */
-export const totalOf = (statement) => sumFigures(linesOf(statement));
+export const statementTotal = (statement) => sumFigures(linesOf(statement));
 
 export const paidHours = (figures) => toHundredth(sumBy(RATES, (rate) => figures[rate]));
 

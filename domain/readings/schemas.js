@@ -14,7 +14,7 @@ function measured({ whole, most = 9999 }) {
 }
 
 /** The schema of each measure as a number, which is what a limit must be. */
-export const numberSchemas = mapValues(MEASURES, measured);
+const numberSchemas = mapValues(MEASURES, measured);
 
 /** The schema of each field that holds a reading's value. */
 export const valueSchemas = {

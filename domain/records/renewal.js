@@ -7,7 +7,7 @@ import { DAY } from '../calendar/days.js';
 export const SIGN_IN_LASTS = 30 * DAY;
 
 /** How long before that the app gives notice. */
-export const RENEWAL_NOTICE = 7 * DAY;
+const RENEWAL_NOTICE = 7 * DAY;
 
 /** How long after it the sign-in lapses, and reads stop. It covers a long weekend's visit. firestore.rules has the sum. */
 export const RENEWAL_GRACE = 3 * DAY;

@@ -38,7 +38,7 @@ function endSoFar(visit, now) {
 }
 
 /** The days that a visit has reached, as { from, to }. */
-export const daysOfVisit = (visit, { now, timezone }) => ({
+const daysOfVisit = (visit, { now, timezone }) => ({
   from: dayOf(presentSpan(visit).start, timezone),
   to: dayOf(endSoFar(visit, now), timezone),
 });

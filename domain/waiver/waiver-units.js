@@ -5,7 +5,7 @@ import union from 'lodash/union.js';
 import { withoutStretches } from '../authorizations/billed-once.js';
 import { billedMinutes, UNIT_MINUTES, unitsOfVisit, visitUnitRule } from '../authorizations/units.js';
 import { waiverOn } from '../clients/past-set-up.js';
-import { lengthOf, segmentsOf } from '../groups/care.js';
+import { segmentsLength, segmentsOf } from '../groups/care.js';
 import { isOfVisit, wasPresent } from '../groups/client-visits.js';
 import { isClockedIn, startDay } from '../visits/visit-span.js';
 
@@ -14,10 +14,11 @@ import { isClockedIn, startDay } from '../visits/visit-span.js';
  * service, that leaves out what another visit bills.
  */
 export const billableTime = (visit, now, code = visit.serviceCode) =>
-  lengthOf(withoutStretches(segmentsOf(visit, now), code === visit.serviceCode ? visit.billedElsewhere : null));
+  segmentsLength(withoutStretches(segmentsOf(visit, now), code === visit.serviceCode ? visit.billedElsewhere : null));
 
 /** The time that `billableTime` leaves out because another visit bills it. */
-export const timeLeftOut = (visit, now, code) => lengthOf(segmentsOf(visit, now)) - billableTime(visit, now, code);
+export const timeLeftOut = (visit, now, code) =>
+  segmentsLength(segmentsOf(visit, now)) - billableTime(visit, now, code);
 
 // The service codes that a visit's notes may bill. Where there are none, any code may be typed.
 export const billableCodes = (visit, program) => union([visit?.serviceCode], program?.serviceCodes).filter(Boolean);

@@ -2,7 +2,7 @@ import { MINUTE } from '#domain/calendar/days.js';
 import { explainRefusal } from '#src/errors/explain-refusal.js';
 import { callServer, findOnServer } from '#src/store/server-requests.js';
 
-export const PAGE_SIZE = 20;
+export const BILLING_PAGE_SIZE = 20;
 
 const explain = explainRefusal({
   crossed: 'billing:refusal.crossed',
@@ -34,7 +34,7 @@ export const billingFilesQuery = (last) => ({
   orderBy: 'fileNo',
   descending: true,
   after: last && [last.fileNo, last.id],
-  limit: PAGE_SIZE,
+  limit: BILLING_PAGE_SIZE,
 });
 
 export const readBillingFiles = (filter, last) => findOnServer(billingFilesQuery(last));
@@ -45,7 +45,7 @@ export const settlementsQuery = (last) => ({
   orderBy: 'at',
   descending: true,
   after: last && [last.at, last.id],
-  limit: PAGE_SIZE,
+  limit: BILLING_PAGE_SIZE,
 });
 
 export const readSettlements = (filter, last) => findOnServer(settlementsQuery(last));

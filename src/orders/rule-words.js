@@ -1,7 +1,7 @@
 import { amountText } from '#domain/readings/reading-text.js';
 import { amountLabel } from '#src/medications/dose-words.js';
 
-export const limitWords = (t, { measure, side, limit }) =>
+const limitWords = (t, { measure, side, limit }) =>
   t(`dosing:limit.${side}`, { measure: t(`dosing:measure.${measure}`), limit: amountText(measure, limit) });
 
 function rangeWords(t, { from, to }) {
@@ -11,7 +11,7 @@ function rangeWords(t, { from, to }) {
 }
 
 /** Such as "151 to 200: 2 units". */
-export function rowWords(t, format, row, unit) {
+function rowWords(t, format, row, unit) {
   const noAmount = row.dose === 0 ? t('dosing:scale.none') : t('dosing:scale.call');
 
   return `${rangeWords(t, row)}: ${row.dose ? amountLabel(format, row.dose, unit) : noAmount}`;

@@ -15,7 +15,7 @@ export const timeTypeLabel = (t, timeType) => t(`fields:value.${timeType}`);
 const milesLabel = (t, format, miles) => t('pay:miles', { miles: format.number(miles) });
 
 /** An entry's length and miles, as in "20 min · 7.1 mi". */
-export const amountLabel = (t, format, entry) =>
+export const lengthAndMiles = (t, format, entry) =>
   joinWithDots([
     entry.endAt != null && format.duration(lengthOf([spanOf(entry)])),
     entry.miles > 0 && milesLabel(t, format, entry.miles),

@@ -17,7 +17,7 @@ const amountLabel = (format, figure, amount, signed) =>
     : hoursLabel(format, amount, signed);
 
 /** The Figures that are not zero, as [{ label, value }]. */
-export const figureRows = (t, format, figures, { signed, only = [...RATES, ...OTHER_WORK, ...MILES] } = {}) =>
+const figureRows = (t, format, figures, { signed, only = [...RATES, ...OTHER_WORK, ...MILES] } = {}) =>
   only
     .filter((figure) => figures[figure] !== 0)
     .map((figure) => ({

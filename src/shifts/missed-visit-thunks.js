@@ -4,7 +4,7 @@ import { findOnServer } from '#src/store/server-requests.js';
 export const MISSED_PAGE_SIZE = 40;
 
 /** The query for one page of a period's missed visits, newest first, that follows the alert `last`. */
-export const missedVisitsQuery = ({ from, to }, last) => ({
+export const missedVisitsPageQuery = ({ from, to }, last) => ({
   collection: 'alerts',
   where: [
     ['missed', '==', true],
@@ -17,7 +17,7 @@ export const missedVisitsQuery = ({ from, to }, last) => ({
   limit: MISSED_PAGE_SIZE,
 });
 
-export const readMissedPage = (period, last) => findOnServer(missedVisitsQuery(period, last));
+export const readMissedPage = (period, last) => findOnServer(missedVisitsPageQuery(period, last));
 
 /** Returns a missed visit to Review. */
 export const reopenMissedVisit = ({ id, updatedAt }) => callAndKeep('reopenMissedVisit', { id, seenAt: updatedAt });

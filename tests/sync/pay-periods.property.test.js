@@ -10,7 +10,7 @@ import { thresholdsOn, withOvertimeRule } from '#domain/pay/overtime.js';
 import { changedSinceClose } from '#domain/payroll/late-changes.js';
 import { firstDayToCheck, openStatements } from '#domain/payroll/own-statements.js';
 import { firstPayDay, hasEnded, openPeriod } from '#domain/payroll/pay-periods.js';
-import { FREQUENCIES } from '#domain/payroll/schemas.js';
+import { PAY_FREQUENCIES } from '#domain/payroll/schemas.js';
 import { linesOf, RATES, sumFigures } from '#domain/payroll/statements.js';
 import { closePeriod, reopenPeriod } from '#functions/payroll/close-period.js';
 import { viewPeriod } from '#functions/payroll/view-period.js';
@@ -44,7 +44,7 @@ const steps = fc.array(
     does('wait', { days: fc.integer({ min: 1, max: 12 }) }, 3),
     does('close', {}, 4),
     does('reopen', {}),
-    does('setPeriods', { every: fc.constantFrom(...FREQUENCIES), shift: fc.nat(30) }),
+    does('setPeriods', { every: fc.constantFrom(...PAY_FREQUENCIES), shift: fc.nat(30) }),
     does('setOvertime', {
       daysAgo: fc.nat(60),
       dailyAfter: fc.constantFrom(null, 8),
@@ -203,7 +203,7 @@ test('closed periods and their adjustments always add up to each week’s true h
   await fc.assert(
     fc.asyncProperty(
       fc.integer({ min: 1, max: 7 }),
-      fc.constantFrom(...FREQUENCIES),
+      fc.constantFrom(...PAY_FREQUENCIES),
       steps,
       async (weekStart, every, list) => {
         const payroll = createPayroll(weekStart, every);

@@ -2,7 +2,7 @@ import { afterEach, beforeEach, expect, test } from 'vitest';
 
 import { addDays, DAY, HOUR, instantOf, MINUTE } from '#domain/calendar/days.js';
 import { openPeriod } from '#domain/payroll/pay-periods.js';
-import { totalOf } from '#domain/payroll/statements.js';
+import { statementTotal } from '#domain/payroll/statements.js';
 import { correction } from '#domain/visits/corrections.js';
 import { closePeriod, reopenPeriod } from '#functions/payroll/close-period.js';
 import { exportPeriod } from '#functions/payroll/export-period.js';
@@ -77,7 +77,7 @@ test('a late visit is overtime in its own week, and her phone has the closed fig
   expect(second.weeks).toMatchObject([{ from: '2026-05-24', regular: 4, overtime: 0 }]);
   expect(second.adjustments).toMatchObject([{ from: FIRST, to: '2026-05-23', regular: 2, overtime: 3 }]);
   expect(onPhone.find(({ from }) => from === FIRST).weeks).toMatchObject([{ regular: 38, overtime: 0 }]);
-  expect(totalOf(onPhone.find(({ from }) => from !== FIRST))).toEqual(totalOf(second));
+  expect(statementTotal(onPhone.find(({ from }) => from !== FIRST))).toEqual(statementTotal(second));
   expect(await (await world.phoneOf('james')).read('payStatements', {})).toEqual([]);
 });
 

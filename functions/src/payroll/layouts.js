@@ -1,4 +1,4 @@
-import { paidHours, RATES, sumFigures, totalOf } from '../../../domain/payroll/statements.js';
+import { paidHours, RATES, statementTotal, sumFigures } from '../../../domain/payroll/statements.js';
 import { toCsv } from '../reports/csv.js';
 import { joinNonEmpty } from '../reports/format.js';
 
@@ -79,7 +79,7 @@ export function payrollFile(layout, { workers, ...about }) {
   const { columns, name, forExcel = false } = LAYOUTS[layout];
   const rows = workers.map((worker) => ({
     ...worker,
-    total: totalOf(worker),
+    total: statementTotal(worker),
     adjusted: sumFigures(worker.adjustments),
   }));
 

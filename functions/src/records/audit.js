@@ -6,7 +6,7 @@ import { randomId } from './stored.js';
  * record or account it is. `before` and `after` have only the changed fields, and `rejected` the values of a change that was
  * turned down. `clientId` and `recordDay` are null for a record that has none.
  */
-export function auditEntry({ agency, now }, { actor, action, entity, recordId, subject, rejected, ...details }) {
+function auditEntry({ agency, now }, { actor, action, entity, recordId, subject, rejected, ...details }) {
   const { recordDay = null, clientId = null, subjectId = null, reason = null, before = null, after = null } = details;
 
   return {

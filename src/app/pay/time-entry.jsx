@@ -18,7 +18,7 @@ import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecord } from '#src/hooks/use-record.js';
 import { routes } from '#src/navigation/routes.js';
-import { amountLabel, timeTypeLabel } from '#src/pay/pay-words.js';
+import { lengthAndMiles, timeTypeLabel } from '#src/pay/pay-words.js';
 import { useEntryTimes } from '#src/pay/use-entry-times.js';
 
 export function TimeEntryScreen({ navigation, route: { params } }) {
@@ -50,7 +50,7 @@ function TimeEntry({ entry, navigation }) {
     <Screen footer={voided ? null : edit} subtitle={format.longDay(day)} title={timeTypeLabel(t, entry.timeType)}>
       <Card>
         <Text tabular color={voided ? 'muted' : 'text'} variant="figure">
-          {amountLabel(t, format, entry)}
+          {lengthAndMiles(t, format, entry)}
         </Text>
         {times ? <Text tabular>{times}</Text> : null}
         {notes ? <Text>{notes}</Text> : null}

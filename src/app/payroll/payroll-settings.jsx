@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { startOfWeek } from '#domain/calendar/days.js';
-import { adpCode, FREQUENCIES, payrollSettingsSchema } from '#domain/payroll/schemas.js';
+import { adpCode, PAY_FREQUENCIES, payrollSettingsSchema } from '#domain/payroll/schemas.js';
 import { useUpdateAgency } from '#src/agency/use-update-agency.js';
 import { Fold } from '#src/components/layout/fold.jsx';
 import { NextPeriods } from '#src/components/payroll/next-periods.jsx';
@@ -36,7 +36,7 @@ export function PayrollSettingsScreen({ route: { params } }) {
         control={control}
         label={t('payroll:settings.every')}
         name="every"
-        options={FREQUENCIES.map((value) => ({ value, label: t(`payroll:every.${value}`) }))}
+        options={PAY_FREQUENCIES.map((value) => ({ value, label: t(`payroll:every.${value}`) }))}
       />
       <DateField
         control={control}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { PAGE_SIZE, readBillingFiles } from '#src/billing/billing-thunks.js';
+import { BILLING_PAGE_SIZE, readBillingFiles } from '#src/billing/billing-thunks.js';
 import { DAILY_AUDIT_ICON, linesLabel, unitsLabel } from '#src/billing/billing-words.js';
 import { useBillingFiles } from '#src/billing/use-billing-files.js';
 import { Button } from '#src/components/button.jsx';
@@ -28,7 +28,7 @@ export function BillingOverview({ view, loading, reload, frame, notice }) {
   const navigation = useNavigation();
   const format = useFormat();
   const { to, setTo, isOver, ready, failure, ...actions } = useBillingFiles({ view, reload });
-  const files = useServerPages(readBillingFiles, view.lastFileNo, PAGE_SIZE);
+  const files = useServerPages(readBillingFiles, view.lastFileNo, BILLING_PAGE_SIZE);
   const { totals } = view;
   const amount = ({ lineCount, units }) =>
     joinWithDots([linesLabel(t, format, lineCount), unitsLabel(t, format, units)]);

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { PAGE_SIZE, readSettlements } from '#src/billing/billing-thunks.js';
+import { BILLING_PAGE_SIZE, readSettlements } from '#src/billing/billing-thunks.js';
 import { problemsLabel } from '#src/billing/billing-words.js';
 import { visitScreen } from '#src/billing/fix-screens.js';
 import { useFindingActions } from '#src/billing/use-finding-actions.js';
@@ -20,7 +20,7 @@ export function SettledList({ reload, header }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const settlements = useServerPages(readSettlements, null, PAGE_SIZE);
+  const settlements = useServerPages(readSettlements, null, BILLING_PAGE_SIZE);
   const { undo } = useFindingActions(() => [reload(), settlements.reload()]);
 
   function renderSettlement({ item }) {

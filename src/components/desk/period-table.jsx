@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { linesOf, MILES, paidHours, RATES, sumFigures, totalOf } from '#domain/payroll/statements.js';
+import { linesOf, MILES, paidHours, RATES, statementTotal, sumFigures } from '#domain/payroll/statements.js';
 import { PeriodStatus } from '#src/components/payroll/period-status.jsx';
 import { StatementCard } from '#src/components/payroll/statement-card.jsx';
 import { Segmented } from '#src/components/segmented.jsx';
@@ -122,7 +122,8 @@ function Workers({ workers, tools }) {
   const format = useFormat();
   const filters = useMemo(() => workerFilters(t), [t]);
   const rows = useMemo(
-    () => workers.map((one) => ({ ...one, total: totalOf(one), adjusted: paidHours(sumFigures(one.adjustments)) })),
+    () =>
+      workers.map((one) => ({ ...one, total: statementTotal(one), adjusted: paidHours(sumFigures(one.adjustments)) })),
     [workers],
   );
   const columns = useMemo(

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { lengthOf, segmentsOf } from '#domain/groups/care.js';
+import { segmentsLength, segmentsOf } from '#domain/groups/care.js';
 import { Card } from '#src/components/card.jsx';
 import { Chip } from '#src/components/chip.jsx';
 import { Column } from '#src/components/layout/column.jsx';
@@ -20,7 +20,7 @@ export function GroupVisitCard({ visit, day }) {
   const format = useFormat();
   const words = useVisitWords();
   const { user, isSupervisor } = useAccount();
-  const ms = lengthOf(segmentsOf(visit));
+  const ms = segmentsLength(segmentsOf(visit));
   const length = ms > 0 ? format.duration(ms) : null;
   const times = presenceLabel(t, words, visit, day);
   const open = () => navigation.navigate(routes.visit, { id: visit.id, day: visit.day });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { lengthOf, segmentsOf } from '#domain/groups/care.js';
+import { segmentsLength, segmentsOf } from '#domain/groups/care.js';
 import { wasPresent } from '#domain/groups/client-visits.js';
 import { isClockedIn } from '#domain/visits/visit-span.js';
 import { timeLeftOut } from '#domain/waiver/waiver-units.js';
@@ -55,7 +55,7 @@ export function VisitGroup({ visit }) {
             key={one.clientId}
             detail={detailOf(one)}
             title={one.clientName}
-            value={hasLength ? format.duration(lengthOf(segmentsOf(one))) : null}
+            value={hasLength ? format.duration(segmentsLength(segmentsOf(one))) : null}
           />
         ))}
         {members.length === 0 ? <ListRow title={t('groups:nobody')} /> : null}

@@ -13,7 +13,7 @@ import { useFormat } from '#src/hooks/use-format.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { routes } from '#src/navigation/routes.js';
-import { amountLabel } from '#src/pay/pay-words.js';
+import { lengthAndMiles } from '#src/pay/pay-words.js';
 import { useAddEntry } from '#src/pay/use-add-entry.js';
 import { useSuggestedTravel, useUnconfirmedTrips } from '#src/pay/use-trips.js';
 import { useToast } from '#src/toast/use-toast.js';
@@ -56,7 +56,7 @@ function Question({ trip, others, today }) {
     <Card tone="primary">
       <Column gap="xs">
         <Text tabular level={2} variant="strong">
-          {t(isOwn ? 'pay:travel.title' : 'pay:travel.unconfirmed', { amount: amountLabel(t, format, travel) })}
+          {t(isOwn ? 'pay:travel.title' : 'pay:travel.unconfirmed', { amount: lengthAndMiles(t, format, travel) })}
         </Text>
         <Text variant="detail">
           {joinWithDots([

@@ -11,7 +11,7 @@ import { useFormat } from '#src/hooks/use-format.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { useRecords } from '#src/hooks/use-records.js';
 import { routes } from '#src/navigation/routes.js';
-import { amountLabel, TIME_TYPE_ICONS, timeTypeLabel } from '#src/pay/pay-words.js';
+import { lengthAndMiles, TIME_TYPE_ICONS, timeTypeLabel } from '#src/pay/pay-words.js';
 
 // Sleep changes pay only in a visit of 24 hours, so shorter visits do not offer it until they could have held a night.
 const OFFERS_SLEEP_AFTER = 10 * HOUR;
@@ -36,7 +36,7 @@ export function VisitEntries({ visit }) {
       {entries.map((entry) => (
         <ListRow
           key={entry.id}
-          detail={amountLabel(t, format, entry)}
+          detail={lengthAndMiles(t, format, entry)}
           icon={TIME_TYPE_ICONS[entry.timeType]}
           title={timeTypeLabel(t, entry.timeType)}
           onPress={() => navigation.navigate(routes.timeEntry, { id: entry.id, day })}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { paidHours, RATES, totalOf } from '#domain/payroll/statements.js';
+import { paidHours, RATES, statementTotal } from '#domain/payroll/statements.js';
 import { Card } from '#src/components/card.jsx';
 import { Chip } from '#src/components/chip.jsx';
 import { Icon } from '#src/components/icon.jsx';
@@ -31,7 +31,7 @@ export function StatementCard({ statement, userId, title, chips = [], unfolded =
   const { t } = useTranslation();
   const format = useFormat();
   const [shown, setShown] = useState(unfolded);
-  const total = totalOf(statement);
+  const total = statementTotal(statement);
   const hours = hoursLabel(format, paidHours(total));
   const rates = figuresLine(t, format, total, { only: RATES }) || t('payroll:noHours');
   const count = statement.adjustments.length;

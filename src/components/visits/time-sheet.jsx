@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { timeSheet } from '#domain/visits/time-sheet.js';
 import { Row } from '#src/components/layout/row.jsx';
-import { EntryCard } from '#src/components/pay/entry-card.jsx';
 import { PaidStat } from '#src/components/pay/paid-stat.jsx';
 import { PaySummary } from '#src/components/pay/pay-summary.jsx';
+import { TimeEntryCard } from '#src/components/pay/time-entry-card.jsx';
 import { RecordList } from '#src/components/record-list.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useToday } from '#src/hooks/use-today.js';
@@ -37,7 +37,7 @@ export function TimeSheet({ userId, clientId, period, names, filters, footer }) 
   );
 
   function renderRow({ item: { day, visit, ms, request, timeEntry, ofVisit, counts, visitsOfDay }, index }) {
-    if (timeEntry) return <EntryCard counts={counts} day={day} entry={timeEntry} named={!userId} visit={ofVisit} />;
+    if (timeEntry) return <TimeEntryCard counts={counts} day={day} entry={timeEntry} named={!userId} visit={ofVisit} />;
     if (visit) return <VisitCard day={day} ms={ms} names={names} visit={visit} />;
     if (request) return <RequestCard day={day} ms={ms} names={names} request={request} />;
 

@@ -8,7 +8,7 @@ import { billingFilesQuery, settlementsQuery } from '#src/billing/billing-thunks
 import { closedPeriodsQuery } from '#src/payroll/payroll-thunks.js';
 import { auditQuery } from '#src/review/review-thunks.js';
 import { openItemsQueries } from '#src/review/urgent-news.js';
-import { missedVisitsQuery } from '#src/shifts/missed-visit-thunks.js';
+import { missedVisitsPageQuery } from '#src/shifts/missed-visit-thunks.js';
 import { downloadStages, isLatestJob, jobQuery } from '#src/sync/download-plan.js';
 import { latestQuery } from '#src/sync/latest-records.js';
 import { changesQuery, streamsOf } from '#src/sync/streams.js';
@@ -148,7 +148,7 @@ export const SOURCES = {
   },
   'src/shifts/missed-visit-thunks.js': {
     clauses: 'missed ==, day >=, day <=, by day',
-    queries: [missedVisitsQuery({})],
+    queries: [missedVisitsPageQuery({})],
   },
   'functions/src/shifts/no-clock-ins.js': {
     clauses: 'day >=, awaiting ==',

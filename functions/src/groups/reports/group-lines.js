@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy.js';
 
 import { MINUTE } from '../../../../domain/calendar/days.js';
-import { lengthOf } from '../../../../domain/groups/care.js';
+import { segmentsLength } from '../../../../domain/groups/care.js';
 import { timeLeftOut } from '../../../../domain/waiver/waiver-units.js';
 import { duration, formatChange, joinNonEmpty, labelled } from '../../reports/format.js';
 
@@ -15,7 +15,7 @@ export const groupColumns = (clock) => ({
   'Minutes by group size': ({ visit, segments }) =>
     visit.stays &&
     Object.entries(groupBy(segments, 'groupSize'))
-      .map(([size, alike]) => `${sizeTitle(size)}: ${inMinutes(lengthOf(alike))}`)
+      .map(([size, alike]) => `${sizeTitle(size)}: ${inMinutes(segmentsLength(alike))}`)
       .join('; '),
   'Group size over time': ({ visit, segments }) =>
     visit.stays &&

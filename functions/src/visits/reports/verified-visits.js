@@ -8,7 +8,7 @@ import without from 'lodash/without.js';
 
 import { dayOf } from '../../../../domain/calendar/days.js';
 import { WAIVER_FIELDS, waiverOn } from '../../../../domain/clients/past-set-up.js';
-import { lengthOf, segmentsOf } from '../../../../domain/groups/care.js';
+import { segmentsLength, segmentsOf } from '../../../../domain/groups/care.js';
 import { clientVisits, isOfVisit, presentSpan, wasPresent } from '../../../../domain/groups/client-visits.js';
 import { punchOf } from '../../../../domain/visits/punches.js';
 import { visitDaysFor, visitDisplayStatus, visitLength, visitSpan } from '../../../../domain/visits/visit-span.js';
@@ -68,7 +68,7 @@ export function verifiedVisits(found, period, timezone, clientId) {
   function verify({ visit, day }) {
     const counts = !visit.awaited && !visit.deleted && wasPresent(visit);
     const segments = counts ? segmentsOf(visit) : [];
-    const ms = lengthOf(segments);
+    const ms = segmentsLength(segments);
     const notes = (notesOf[visit.id] ?? []).filter((note) => isOfVisit(note, visit));
     const program = programs[visit.programId];
 

@@ -12,19 +12,19 @@ import { SyncBadge } from '#src/components/sync-badge.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { routes } from '#src/navigation/routes.js';
-import { amountLabel, TIME_TYPE_ICONS, timeTypeLabel } from '#src/pay/pay-words.js';
+import { lengthAndMiles, TIME_TYPE_ICONS, timeTypeLabel } from '#src/pay/pay-words.js';
 import { useEntryTimes } from '#src/pay/use-entry-times.js';
 import { useStandingLabel } from '#src/standing/use-standing.js';
 
 /** A time entry in a list of one `day`. `visit` is the one that it names, and `named` adds the worker's name. */
-export const EntryCard = memo(function EntryCard({ entry, visit, day, counts, named }) {
+export const TimeEntryCard = memo(function TimeEntryCard({ entry, visit, day, counts, named }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
   const standing = useStandingLabel(entry);
   const times = useEntryTimes(entry, visit, day);
   const title = timeTypeLabel(t, entry.timeType);
-  const amount = amountLabel(t, format, entry);
+  const amount = lengthAndMiles(t, format, entry);
   const lines = [named && entry.authorName, visit?.clientName, times].filter(Boolean);
   const flags = entry.flags ?? [];
   const status = !counts && t('pay:notCounted');
