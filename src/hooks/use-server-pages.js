@@ -5,9 +5,10 @@ import { useOnline } from './use-sync-status.js';
 
 /**
  * A list that phones do not keep, read from the server a page at a time. `readPage(filter, last)` makes the thunk that gives the
- * page after the record `last`. A new `filter` starts again.
+ * page after the record `last`. A new `filter` starts again. With `pages`, each load goes on for up to that many, and shows each
+ * as it arrives.
  */
-export function useServerPages(readPage, filter, pageSize) {
+export function useServerPages(readPage, filter, pageSize, { pages = 1 } = {}) {
   const dispatch = useDispatch();
   const online = useOnline();
   const latest = useRef(null);
@@ -15,26 +16,30 @@ export function useServerPages(readPage, filter, pageSize) {
 
   const loadAfter = useCallback(
     async (earlier) => {
-      const request = (latest.current = dispatch(readPage(filter, earlier.at(-1))));
+      let [records, more, failed] = [earlier, true, false];
 
-      setState({ records: earlier, loading: true, more: false, failed: false });
+      for (let left = pages; more && left > 0; left--) {
+        const request = (latest.current = dispatch(readPage(filter, records.at(-1))));
 
-      const page = await request.catch(() => null);
+        setState({ records, loading: true, more: false, failed: false });
 
-      if (latest.current !== request) return;
+        const page = await request.catch(() => null);
 
-      setState({
-        records: [...earlier, ...(page ?? [])],
-        loading: false,
-        more: page?.length === pageSize,
-        failed: !page,
-      });
+        if (latest.current !== request) return;
+        [records, more, failed] = [[...records, ...(page ?? [])], page?.length === pageSize, !page];
+      }
+
+      setState({ records, loading: false, more, failed });
     },
-    [dispatch, readPage, filter, pageSize],
+    [dispatch, readPage, filter, pageSize, pages],
   );
 
   useEffect(() => {
     loadAfter([]);
+
+    return () => {
+      latest.current = null;
+    };
   }, [loadAfter, online]);
 
   return { ...state, loadMore: () => loadAfter(state.records), reload: () => loadAfter([]) };

@@ -25,7 +25,7 @@ function useChoice(entity, { label, anyLabel, labelOf }) {
 }
 
 /** The `trail` as `useServerPages` gives it, with the props of its filters: a DateRange for `days`, and two Selects. */
-export function useAuditTrail(pageSize = AUDIT_PAGE_SIZE) {
+export function useAuditTrail({ pageSize = AUDIT_PAGE_SIZE, pages } = {}) {
   const { t } = useTranslation();
   const { timezone } = useAccount().agency;
   const [range, setRange] = useState(periods.last7(useToday()));
@@ -51,7 +51,7 @@ export function useAuditTrail(pageSize = AUDIT_PAGE_SIZE) {
   );
 
   return {
-    trail: useServerPages(readAuditPage, filter, pageSize),
+    trail: useServerPages(readAuditPage, filter, pageSize, { pages }),
     days: { presets: ['today', 'last7', 'last30'], value: range, onChange: setRange },
     person: person.select,
     client: client.select,

@@ -15,7 +15,8 @@ import { useFormat } from '#src/hooks/use-format.js';
 import { useAuditTrail } from '#src/review/use-audit-trail.js';
 import { useAuditWords } from '#src/review/use-audit-words.js';
 
-const PAGE_SIZE = 500;
+// The first page shows at once, and the others follow, so that sorting and searching cover 5,000 entries.
+const PAGING = { pageSize: 500, pages: 10 };
 
 const columnsOf = (t, format) => [
   { id: 'what', title: t('desk:trail.what'), width: 260, text: ({ words }) => words.title },
@@ -53,13 +54,13 @@ export function AuditTableScreen() {
   const { t } = useTranslation();
   const format = useFormat();
   const wordsOf = useAuditWords();
-  const { trail, days, person, client } = useAuditTrail(PAGE_SIZE);
+  const { trail, days, person, client } = useAuditTrail(PAGING);
   const columns = useMemo(() => columnsOf(t, format), [t, format]);
   const rows = trail.records.map((entry) => rowOf(entry, wordsOf));
   const retry = { title: t('common:retry'), onPress: trail.loadMore };
   const earlier = (
     <>
-      <Text variant="detail">{t('desk:trail.partial')}</Text>
+      <Text variant="detail">{trail.loading ? t('desk:trail.reading') : t('desk:trail.partial')}</Text>
       <Button compact busy={trail.loading} title={t('common:showEarlier')} variant="clear" onPress={trail.loadMore} />
     </>
   );
