@@ -24,15 +24,25 @@ export function daysMissed(plan, others, { now, timezone }) {
   );
 }
 
+// A move plans a shift on the new day, which a second move or a cancellation of the old day's shift does not take away.
+const contradict = (change, other) =>
+  Boolean(change.movedTo || other.movedTo) ||
+  Boolean(other.cancelled) !== Boolean(change.cancelled) ||
+  change.changed.some((term) => other.changed.includes(term) && !sameValue(other[term], change[term]));
+
+// One person has seen her own changes, unless she has moved one shift twice, as from her desk and from her phone.
+const isUnseen = (change, other) =>
+  other.userId === change.userId
+    ? Boolean(change.movedTo && other.movedTo)
+    : other.firstReceivedAt > (change.seenUntil ?? 0);
+
 /** The change that a new one contradicts although its author had not seen it, if there is one. */
 export const crossedChange = (change, others) =>
   others.find(
     (other) =>
       other.patternId &&
       !other.voided &&
-      other.userId !== change.userId &&
-      other.firstReceivedAt > (change.seenUntil ?? 0) &&
+      isUnseen(change, other) &&
       (coversDay(other, change.startDate) || coversDay(change, other.startDate)) &&
-      (Boolean(other.cancelled) !== Boolean(change.cancelled) ||
-        change.changed.some((term) => other.changed.includes(term) && !sameValue(other[term], change[term]))),
+      contradict(change, other),
   );

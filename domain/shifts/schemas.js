@@ -64,6 +64,8 @@ export const shiftPlanSchema = record({
   changed: z.array(z.enum(TERMS)).max(TERMS.length).nullish(),
   onlyThisDay: z.boolean().nullish(),
   seenUntil: instant.nullish(),
+  // Set on the cancellation that a move to another day leaves: the id of the shift there.
+  movedTo: id.nullish(),
 
   voided: z.boolean().nullish(),
 }).refine(isWhole, { path: ['startDate'], error: 'validation:invalid' });

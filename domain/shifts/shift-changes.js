@@ -19,6 +19,9 @@ export const changeTo = (shift, terms, { plans, andLater = false }) => ({
   seenUntil: max(plans.map(({ firstReceivedAt }) => firstReceivedAt)) ?? null,
 });
 
+/** Whether a shift is neither cancelled nor over, and so can be changed. */
+export const isChangeable = ({ cancelled, endAt }, now) => !cancelled && endAt > now;
+
 /** The terms that give a shift to a user, or with null open it. */
 export const workerTerms = (worker) => ({ workerId: worker?.id ?? null, workerName: worker?.displayName ?? null });
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { addDays, daysFrom } from '#domain/calendar/days.js';
 import { fullName } from '#domain/clients/clients.js';
+import { isChangeable } from '#domain/shifts/shift-changes.js';
 import { OPEN_SHIFTS } from '#domain/shifts/week.js';
 import { hasWords } from '#domain/typing/fold-text.js';
 import { useNow } from '#src/hooks/use-now.js';
@@ -55,7 +56,7 @@ export function useWeekRows({ from, by, search, clientId, workerId }) {
     [all, search],
   );
 
-  const canMove = (shift) => !shift.cancelled && shift.endAt > now;
+  const canMove = (shift) => isChangeable(shift, now);
 
   function describe(shift) {
     const { warnings, lacksClockIn, unsent } = week.statusOf(shift);

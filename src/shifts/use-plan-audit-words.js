@@ -16,7 +16,8 @@ export function usePlanAuditWords() {
     if (action !== 'create') return null;
 
     const { title, lines } = planWords(after);
-    const verb = after.cancelled ? t('shifts:cancelled') : t(`review:action.${after.patternId ? 'edit' : 'create'}`);
+    const isCancelled = after.cancelled && !after.movedTo;
+    const verb = isCancelled ? t('shifts:cancelled') : t(`review:action.${after.patternId ? 'edit' : 'create'}`);
 
     return { verb, lines: [title, ...lines] };
   };

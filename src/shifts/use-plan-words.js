@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { TERMS } from '#domain/shifts/schemas.js';
 import { isSingle } from '#domain/shifts/shift-changes.js';
+import { parseShiftId } from '#domain/shifts/shift-ids.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { daysLabel } from '#src/tasks/task-words.js';
 
@@ -13,10 +14,11 @@ export function usePlanWords() {
   const format = useFormat();
   const words = useShiftWords();
 
-  function titleOf({ patternId, cancelled, onlyThisDay, startDate }, once) {
+  function titleOf({ patternId, cancelled, onlyThisDay, startDate, movedTo }, once) {
     const day = format.day(startDate);
 
     if (!patternId) return once ? t('shifts:plan.single', { day }) : t('shifts:plan.pattern', { day });
+    if (movedTo) return t('shifts:plan.moved', { day, to: format.day(parseShiftId(movedTo).day) });
     if (cancelled) return onlyThisDay ? t('shifts:plan.cancelOne', { day }) : t('shifts:plan.cancelLater', { day });
 
     return onlyThisDay ? t('shifts:plan.changeOne', { day }) : t('shifts:plan.changeLater', { day });

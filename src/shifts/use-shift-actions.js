@@ -6,9 +6,10 @@ import { changeTo, isSingle, workerTerms } from '#domain/shifts/shift-changes.js
 import { useConfirm } from '#src/confirm/use-confirm.js';
 import { useAction } from '#src/hooks/use-action.js';
 import { routes } from '#src/navigation/routes.js';
-import { createRecord, editRecord } from '#src/store/record-thunks.js';
+import { createRecord } from '#src/store/record-thunks.js';
 import { useToast } from '#src/toast/use-toast.js';
 
+import { undoPlan } from './plan-thunks.js';
 import { useWarningWords } from './use-warning-words.js';
 
 /** What a supervisor can do to a shift, each as `useAction` gives it. It takes what `useShift` gave. */
@@ -19,7 +20,7 @@ export function useShiftActions({ shift, allPlans: plans }) {
   const confirm = useConfirm();
   const toast = useToast();
   const { sentence } = useWarningWords();
-  const voidPlan = (plan) => dispatch(editRecord('shiftPlans', plan, { voided: true }));
+  const voidPlan = (plan) => dispatch(undoPlan(plan));
   const undoAtOnce = useAction(voidPlan);
 
   async function save(terms, { andLater, message }) {
@@ -61,7 +62,7 @@ export function useShiftActions({ shift, allPlans: plans }) {
   });
 
   const undo = useAction(async (plan) => {
-    const kind = plan.patternId ? 'change' : 'pattern';
+    const kind = (plan.movedTo && 'move') || (plan.patternId ? 'change' : 'pattern');
     const question = {
       title: t(`shifts:undo.${kind}`),
       message: t('shifts:undo.past'),

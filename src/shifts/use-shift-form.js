@@ -19,18 +19,16 @@ import { useRecordsById } from '#src/hooks/use-record.js';
 import { jointState } from '#src/hooks/use-records.js';
 import { useServices } from '#src/hooks/use-services.js';
 import { useToday } from '#src/hooks/use-today.js';
-import { createRecord } from '#src/store/record-thunks.js';
 import { useToast } from '#src/toast/use-toast.js';
 import { useRoster } from '#src/visits/use-visit-choice.js';
 
+import { savePlans, shiftRefusal } from './plan-thunks.js';
 import { firstShiftOf, patternFromForm, plansToSave, shiftFormSchema } from './shift-form.js';
 import { useCandidates, useScheduleOf } from './use-schedule.js';
 import { useShiftPlans } from './use-shifts.js';
 import { useWarningWords } from './use-warning-words.js';
 
 const NOTHING_PLANNED = { planned: [], around: [] };
-
-const refusal = (messageKey) => Object.assign(new Error('The shift cannot be saved'), { messageKey });
 
 // What the form's values would save, as far as they are filled in.
 function useProposal(values, editing) {
@@ -80,8 +78,8 @@ function usePreview({ proposed, first }) {
 }
 
 /**
- * The `proposal` that a form's values make, and its `preview`. `save({ cancelLabel })` asks about any warnings, and gives the plans
- * that it saved, or null if the supervisor backed out.
+ * The `proposal` that a form's values make, and its `preview`. `save({ cancelLabel })` asks about any warnings, and gives `{ plan }`,
+ * or null if the supervisor backed out. The plan is the one to undo, and is null if nothing had changed.
  */
 export function useShiftSave(values, editing) {
   const { t } = useTranslation();
@@ -93,7 +91,6 @@ export function useShiftSave(values, editing) {
 
   async function save({ cancelLabel }) {
     const { picked, proposed } = proposal;
-    const saved = [];
     const question = {
       title: t('shifts:form.check'),
       message: preview.warnings.join('\n\n'),
@@ -101,13 +98,12 @@ export function useShiftSave(values, editing) {
       cancelLabel,
     };
 
-    if (editing && !editing.andLater && editing.shift.endAt <= clock.now()) throw refusal('shifts:hasEnded');
-    if (picked.missing) throw refusal(`clock:picker.missing.${picked.missing}`);
-    if (!proposed) throw refusal('shifts:form.nothingAhead');
+    if (editing && !editing.andLater && editing.shift.endAt <= clock.now()) throw shiftRefusal('shifts:hasEnded');
+    if (picked.missing) throw shiftRefusal(`clock:picker.missing.${picked.missing}`);
+    if (!proposed) throw shiftRefusal('shifts:form.nothingAhead');
     if (preview.warnings.length > 0 && !(await confirm(question))) return null;
-    for (const fields of proposed) saved.push(await dispatch(createRecord('shiftPlans', fields)));
 
-    return saved;
+    return { plan: proposed.length > 0 ? await dispatch(savePlans(proposed)) : null };
   }
 
   return { proposal, preview, save };
@@ -130,13 +126,13 @@ export function useShiftForm({ defaultValues, editing }) {
     onSave: save,
   });
   const values = useWatch({ control: form.control });
-  const { proposal, preview, save: savePlans } = useShiftSave(values, editing);
+  const { proposal, preview, save: saveProposal } = useShiftSave(values, editing);
   const { candidates } = useCandidates(proposal.first);
 
   async function save() {
-    const saved = await savePlans({ cancelLabel: t('common:form.keepEditing') });
+    const saved = await saveProposal({ cancelLabel: t('common:form.keepEditing') });
 
-    if (saved?.length > 0) toast(t('shifts:saved'));
+    if (saved?.plan) toast(t('shifts:saved'));
 
     return Boolean(saved);
   }

@@ -1,8 +1,10 @@
 import { describe, expect, test } from 'vitest';
 
-import { addDays, DAY, HOUR, MINUTE } from '#domain/calendar/days.js';
+import { addDays, DAY, daysBetween, HOUR, MINUTE } from '#domain/calendar/days.js';
 import { changeTo, workerTerms } from '#domain/shifts/shift-changes.js';
 import { shiftsBetween } from '#domain/shifts/shifts.js';
+import { savePlans, undoPlan } from '#src/shifts/plan-thunks.js';
+import { plansToSave } from '#src/shifts/shift-form.js';
 
 import { samples } from './rig/samples.js';
 import { createWorld } from './rig/world.js';
@@ -104,6 +106,84 @@ describe('two supervisors who cross', () => {
     expect([await workersOn(maria), await inReview()]).toEqual([['maria', 'james', null], ['shiftCrossed']]);
     await edit('shiftPlans', second.id, { voided: true });
     expect([await workersOn(maria), await inReview()]).toEqual([['maria', 'james', 'james'], []]);
+  });
+});
+
+describe('a move to another day', () => {
+  // Maria has one shift, tomorrow.
+  async function movable() {
+    const stage = await planned();
+    const { world, plansOn, settle } = stage;
+    const dayAt = (number) => addDays(world.today(), number);
+    const standingOn = async (phone) =>
+      shiftsBetween(await plansOn(phone), { from: dayAt(1), to: dayAt(4) }, world.server.agency.timezone).filter(
+        ({ cancelled }) => !cancelled,
+      );
+
+    await stage.change(stage.dana, 1, { endDate: dayAt(1) }, true);
+    await settle();
+
+    async function move(phone, number, seen) {
+      const shift = seen ?? (await standingOn(phone))[0];
+      const pattern = { ...world.sample('shiftPlans', 'eleanor'), startDate: dayAt(number), endDate: dayAt(number) };
+
+      return phone.dispatch(savePlans(plansToSave(pattern, { shift, plans: await plansOn(phone) })));
+    }
+
+    return {
+      ...{ ...stage, standingOn, move, priya: await world.phoneOf('priya') },
+      days: async () => (await standingOn(stage.maria)).map(({ day }) => daysBetween(world.today(), day)),
+    };
+  }
+
+  test.each([
+    ['two supervisors', ({ world }) => world.phoneOf('priya')],
+    ['one supervisor on two devices', ({ world }) => world.phoneOf('dana')],
+  ])('by %s at once comes to Review, and undoing one leaves one shift', async (name, secondPhone) => {
+    const stage = await movable();
+    const { dana, move, settle, days, inReview } = stage;
+    const other = await secondPhone(stage);
+
+    await settle();
+    other.set({ airplane: true });
+    await move(dana, 2);
+
+    const second = await move(other, 3);
+
+    await settle();
+    other.set({ airplane: false });
+    await settle();
+    expect([await days(), await inReview()]).toEqual([[2, 3], ['shiftCrossed']]);
+    await other.dispatch(undoPlan(second));
+    await settle();
+    expect([await days(), await inReview()]).toEqual([[2], []]);
+  });
+
+  test('is refused once the phone knows that a colleague has moved the shift', async () => {
+    const { dana, priya, move, settle, days, standingOn } = await movable();
+    const [seen] = await standingOn(dana);
+
+    await settle();
+    await move(priya, 2);
+    await settle();
+    await expect(move(dana, 3, seen)).rejects.toMatchObject({ messageKey: 'shifts:gone' });
+    expect(await days()).toEqual([2]);
+  });
+
+  test('is undone only after a later move of the same shift', async () => {
+    const { dana, priya, move, settle, days, inReview } = await movable();
+    const first = await move(dana, 2);
+
+    await settle();
+
+    const second = await move(priya, 3);
+
+    await settle();
+    await expect(dana.dispatch(undoPlan(first))).rejects.toMatchObject({ messageKey: 'shifts:undo.changedSince' });
+    await dana.dispatch(undoPlan(second));
+    await dana.dispatch(undoPlan(first));
+    await settle();
+    expect([await days(), await inReview()]).toEqual([[1], []]);
   });
 });
 

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isChangeable } from '#domain/shifts/shift-changes.js';
 import { hasWords } from '#domain/typing/fold-text.js';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { NotDownloaded } from '#src/components/not-downloaded.jsx';
@@ -23,7 +24,8 @@ export function ShiftCoverScreen({ route: { params } }) {
   const format = useFormat();
   const words = useShiftWords();
   const found = useShift(params.shiftId);
-  const shift = useNow() < found.shift?.endAt && !found.shift.cancelled ? found.shift : null;
+  const now = useNow();
+  const shift = found.shift && isChangeable(found.shift, now) ? found.shift : null;
   const { candidates, ...state } = useCandidates(shift);
   const { assign } = useShiftActions(found);
   const [search, setSearch] = useState('');

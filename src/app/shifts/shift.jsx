@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { isSingle } from '#domain/shifts/shift-changes.js';
+import { isChangeable, isSingle } from '#domain/shifts/shift-changes.js';
 import { shiftLength } from '#domain/shifts/shifts.js';
 import { visitSpan } from '#domain/visits/visit-span.js';
 import { Button } from '#src/components/button.jsx';
@@ -14,6 +14,7 @@ import { PlanCard } from '#src/components/shifts/plan-card.jsx';
 import { ShiftWarnings } from '#src/components/shifts/shift-warnings.jsx';
 import { VisitLinks } from '#src/components/shifts/visit-links.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
+import { useNow } from '#src/hooks/use-now.js';
 import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { routes } from '#src/navigation/routes.js';
 import { useShiftActions } from '#src/shifts/use-shift-actions.js';
@@ -25,9 +26,10 @@ export function ShiftScreen({ navigation, route: { params } }) {
   const format = useFormat();
   const words = useShiftWords();
   const details = useShiftDetails(params.shiftId);
-  const { shift, isAhead, visits, history } = details;
+  const { shift, visits, history } = details;
   const { change, cancel, undo } = useShiftActions(details);
-  const canChange = isAhead && !shift.cancelled;
+  const now = useNow();
+  const canChange = Boolean(shift) && isChangeable(shift, now);
   const cover = (
     <Button
       title={shift?.workerId ? t('shifts:cover.change') : t('shifts:cover.title')}

@@ -7,11 +7,11 @@ import { useAction } from '#src/hooks/use-action.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { jointState } from '#src/hooks/use-records.js';
 import { joinWithDots } from '#src/i18n/join-with-dots.js';
+import { undoPlan } from '#src/shifts/plan-thunks.js';
 import { shiftValues } from '#src/shifts/shift-form.js';
 import { useShiftSave } from '#src/shifts/use-shift-form.js';
 import { useShiftWords } from '#src/shifts/use-shift-words.js';
 import { useShift } from '#src/shifts/use-shifts.js';
-import { editRecord } from '#src/store/record-thunks.js';
 import { useToast } from '#src/toast/use-toast.js';
 
 /**
@@ -32,7 +32,7 @@ export function ShiftMove({ move, onDone }) {
 
   useEffect(() => {
     if (!isGone) return;
-    toast(t('desk:week.gone'), { tone: 'danger' });
+    toast(t('shifts:gone'), { tone: 'danger' });
     onDone();
   }, [isGone, toast, t, onDone]);
 
@@ -51,9 +51,8 @@ function Saving({ editing, changes, onDone }) {
   const { loading, downloading } = jointState([preview, units]);
   const hasBegun = useRef(false);
 
-  // The cancellation is undone first, so that a failure between the two leaves the client with a shift.
-  const undo = useAction(async (plans) => {
-    for (const plan of [...plans].reverse()) await dispatch(editRecord('shiftPlans', plan, { voided: true }));
+  const undo = useAction(async (plan) => {
+    await dispatch(undoPlan(plan));
     toast(t('shifts:undo.done'));
   });
 
@@ -61,7 +60,7 @@ function Saving({ editing, changes, onDone }) {
     const saved = await save({ cancelLabel: t('common:cancel') });
     const to = joinWithDots([format.day(values.startDate), words.worker(values)]);
 
-    if (saved?.length > 0) toast(t('desk:week.moved', { to }), { onUndo: () => undo.run(saved) });
+    if (saved?.plan) toast(t('desk:week.moved', { to }), { onUndo: () => undo.run(saved.plan) });
   });
 
   useEffect(() => {
