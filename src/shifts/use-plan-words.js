@@ -40,6 +40,7 @@ export function usePlanWords() {
       changes('locationId') && words.place(plan),
       plan.tooLateFor && t('shifts:plan.tooLate', { days: plan.tooLateFor.map(format.day).join('; ') }),
       plan.crossedName && t('shifts:plan.crossed', { name: plan.crossedName }),
+      plan.crossedName && plan.movedTo && !plan.voided && t('shifts:plan.crossedMove'),
     ];
 
     return { title: titleOf(plan, once), lines: lines.filter(Boolean) };
