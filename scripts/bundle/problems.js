@@ -1,6 +1,7 @@
 import { missingOnPhone } from './hermes.js';
 
-const NEVER_SHIPS = /^(bench|dev|tests|node_modules\/(react-dom|react-native-web))\//;
+const FOR_DEVELOPMENT = /^(bench|dev|tests)\//;
+const FOR_THE_DESK = /^(desk|src\/(browser|((app|components)\/)?desk)|node_modules\/(react-dom|react-native-web))\//;
 
 // Uses by libraries that the app never reaches. Read the library's code before adding to this list.
 const UNREACHED = {
@@ -35,7 +36,8 @@ const packageOf = (file) => file.match(/.*node_modules\/((@[^/]+\/)?[^/]+)/)?.[1
 
 /** Why a module of a release bundle should not go to a phone, as sentences. */
 export function problemsIn({ file, code }) {
-  if (NEVER_SHIPS.test(file)) return [`${file} is for development and must not be in a release`];
+  if (FOR_DEVELOPMENT.test(file)) return [`${file} is for development and must not be in a release`];
+  if (FOR_THE_DESK.test(file)) return [`${file} is for the desk and must not be in a release for phones`];
 
   return missingOnPhone(code)
     .filter((name) => !UNREACHED[packageOf(file)]?.test(name))

@@ -2,12 +2,18 @@ import { expect, test } from 'vitest';
 
 import { problemsIn } from './problems.js';
 
-test.each(['dev/oauth/logins.js', 'tests/support/chromium.js', 'node_modules/react-native-web/dist/index.js'])(
-  '%s may not ship',
-  (file) => {
-    expect(problemsIn({ file, code: '' })).toEqual([expect.stringContaining('must not be in a release')]);
-  },
-);
+test.each([
+  'dev/oauth/logins.js',
+  'tests/support/chromium.js',
+  'node_modules/react-native-web/dist/index.js',
+  'desk/index.js',
+  'src/browser/cipher.js',
+  'src/desk/screens.js',
+  'src/app/desk/today.jsx',
+  'src/components/desk/table.jsx',
+])('%s may not ship', (file) => {
+  expect(problemsIn({ file, code: '' })).toEqual([expect.stringContaining('must not be in a release')]);
+});
 
 test.each([
   ['new TextDecoder().decode(new Uint8Array())', 'TextDecoder'],
