@@ -67,7 +67,11 @@ export async function agencyWithEverything() {
   await setUpPayroll(agency, { from: agency.day(-3) });
   await setUpBilling(agency, { from: agency.day(-3) });
   await addNoClockIn(agency, { day: agency.day(-9) });
-  await agency.add('shiftPlans', { start: '23:15', end: '23:45' }, at('00:00'));
+  await agency.add(
+    'shiftPlans',
+    { start: '23:15', end: '23:45', startDate: agency.day(), endDate: agency.day() },
+    at('00:00'),
+  );
   await agency.add('shiftPlans', {
     ...{ workerId: agency.supervisor.id, start: '21:10', end: '21:40' },
     ...{ startDate: agency.day(3), endDate: agency.day(3) },

@@ -1,8 +1,11 @@
 import { describe, expect, test } from 'vitest';
 
 import { MINUTE } from '#domain/calendar/days.js';
+import { setUpBilling } from '#tests/support/billing.js';
 import { csv, HEADER } from '#tests/support/import-files.js';
 import { eveningAgency } from '#tests/support/medications.js';
+import { setUpPayroll } from '#tests/support/payroll.js';
+import { csvRows } from '#tests/support/reports.js';
 
 import { openPhone, PLATFORMS } from './phone.js';
 
@@ -62,5 +65,45 @@ describe.each(PLATFORMS)('%s', (platform) => {
     expect(report.bytes.toString('latin1')).toMatch(/^%PDF-.*%%EOF\s*$/s);
     await phone.advance(6 * MINUTE);
     expect(phone.cachedFiles()).toEqual([]);
+  });
+
+  test('a closed pay period and its visits are shared as a payroll file and a billing file', async () => {
+    const agency = await eveningAgency();
+    const [from, inAt, outAt] = [agency.day(-21), agency.time('08:00', -20), agency.time('10:00', -20)];
+    const author = await agency.addMember();
+
+    await agency.add('clients', { firstName: 'José', lastName: 'Núñez', waiverId: 'W-77' });
+    await agency.add('locations');
+    await agency.add('authorizations', {
+      ...{ payer: 'Medicaid', authorizationNo: 'PA-1', serviceCode: 'T1019', modifiers: [] },
+      ...{ firstDay: from, lastDay: agency.day(30), totalUnits: 400 },
+    });
+    await agency.add('visits', { serviceCode: 'T1019', inAt, outAt }, { author, at: outAt });
+    await setUpPayroll(agency, { from });
+    await setUpBilling(agency, { from, needsNotes: false });
+
+    const phone = await openAgencyTab(platform, agency);
+    const sharedRows = async (index) =>
+      csvRows((await phone.until(() => phone.sharedFiles()[index], 'the shared file')).bytes);
+
+    async function tapOnceLoaded(name) {
+      await phone.until(() => !phone.screen().isBusy(), 'the screen to load');
+      await phone.tap(name);
+    }
+
+    await phone.tap(/^Payroll/);
+    await phone.tap('Ready to close');
+    await tapOnceLoaded('Close period');
+    await phone.tap('Yes, close it');
+    await tapOnceLoaded('Share payroll file');
+    await phone.tap('Spreadsheet');
+    expect(await sharedRows(0)).toMatchObject([{ Hours: '2' }]);
+
+    await phone.tap('Back');
+    await phone.tap('Back');
+    await phone.tap(/^Billing/);
+    await tapOnceLoaded('Export billing file');
+    await phone.tap('Yes, export');
+    expect(await sharedRows(1)).toMatchObject([{ Client: 'José Núñez', Units: '8', Authorization: 'PA-1' }]);
   });
 });

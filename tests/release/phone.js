@@ -12,14 +12,17 @@ export { PLATFORMS } from '../../scripts/bundle/build.js';
 const STEP_TIMEOUT_MS = Number(process.env.STEP_TIMEOUT_MS ?? 45_000);
 const POLL_MS = 100;
 const AFTER_TOUCH_MS = 600;
+// Where a touched view lies in the window, so that a position in the view differs from one on the page.
+const VIEW_CORNER = { x: 16, y: 300 };
 const NO_WINDOW = { props: {}, children: [] };
 
 /**
  * Installs a platform's release bundle on a new pretend phone and opens it. The test fails if the app throws, writes to
  * the log, reports a crash or calls an address that is not production's.
  */
-export async function openPhone(platform, { now = Date.now() } = {}) {
-  const { system, controls } = createSystem({ platform, bundleFile: inject('bundles')[platform], now, installers });
+export async function openPhone(platform, { now = Date.now(), isTablet = false } = {}) {
+  const bundleFile = inject('bundles')[platform];
+  const { system, controls } = createSystem({ platform, bundleFile, now, installers, isTablet });
   const { clock, internet } = system;
   const allowed = [/^Logged: Running "Porchlight"/];
 
@@ -48,26 +51,30 @@ export async function openPhone(platform, { now = Date.now() } = {}) {
   }
 
   async function findOne(name, role) {
-    const matches = () => (role === 'tab' ? screen().tabsNamed(name) : screen().controlsNamed(name, role));
+    const finder = { menu: 'menuLinksNamed', tab: 'tabsNamed' }[role] ?? 'controlsNamed';
+    const matches = () => screen()[finder](name, role);
 
     await until(() => system.presence === 'active' && matches().length === 1, `one control named ${name}`);
 
     return matches()[0];
   }
 
-  async function touch(view) {
-    const point = {
+  async function touch(view, points = [[1, 1]]) {
+    const { send } = system.app.fabric;
+    const [first, ...rest] = points.map(([x, y]) => ({
       identifier: 0,
-      locationX: 1,
-      locationY: 1,
-      pageX: 1,
-      pageY: 1,
+      locationX: x,
+      locationY: y,
+      pageX: VIEW_CORNER.x + x,
+      pageY: VIEW_CORNER.y + y,
       target: view.tag,
       timestamp: clock.elapsed(),
-    };
+    }));
+    const last = rest.at(-1) ?? first;
 
-    system.app.fabric.send(view, 'topTouchStart', { ...point, changedTouches: [point], touches: [point] });
-    system.app.fabric.send(view, 'topTouchEnd', { ...point, changedTouches: [point], touches: [] });
+    send(view, 'topTouchStart', { ...first, changedTouches: [first], touches: [first] });
+    for (const point of rest) send(view, 'topTouchMove', { ...point, changedTouches: [point], touches: [point] });
+    send(view, 'topTouchEnd', { ...last, changedTouches: [last], touches: [] });
     await clock.advance(AFTER_TOUCH_MS);
   }
 
@@ -112,6 +119,13 @@ export async function openPhone(platform, { now = Date.now() } = {}) {
       await clock.advance(AFTER_TOUCH_MS);
     },
 
+    /** Moves a finger from the picture with this label through `points`, which are measured from the picture's corner. */
+    async draw(label, points) {
+      const view = await until(() => screen().onTop.find(({ props }) => props.accessibilityLabel === label), label);
+
+      await touch(view, points);
+    },
+
     async pickDate(button, day) {
       await phone.tap(button);
       phone.setPickerDate(day);
@@ -138,7 +152,7 @@ export async function openPhone(platform, { now = Date.now() } = {}) {
       await phone.enterPin();
       if (fingerprint) phone.setFingerprint('match');
       await phone.tap(fingerprint ? 'Turn on' : 'Not now');
-      await findOne('Home', 'tab');
+      await findOne('Home', isTablet ? 'menu' : 'tab');
     },
 
     async restart() {

@@ -18,6 +18,7 @@ const isField = ({ type }) => /TextInput/.test(type);
 const roleOf = (view) => (isField(view) ? 'textbox' : (view.props.role ?? view.props.accessibilityRole));
 const isControl = (view) =>
   isField(view) || (view.props.accessible && view.props.focusable) || roleOf(view) === 'switch';
+const isInMenu = (view) => Boolean(view) && (roleOf(view) === 'navigation' || isInMenu(view.parent));
 const isEnabled = ({ props }) => !props.accessibilityState?.disabled && props.editable !== false;
 
 const textOf = (view) =>
@@ -64,6 +65,9 @@ export function readScreen(root) {
     /** The tabs with this name. On iOS their role is `button`. */
     tabsNamed: (name) =>
       controls.filter((view) => roleOf(view.parent) === 'tablist' && phrase(name).test(nameOf(view))),
+
+    /** The links of a tablet's side menu with this name. */
+    menuLinksNamed: (name) => controls.filter((view) => isInMenu(view) && phrase(name).test(nameOf(view))),
 
     /** The names of the routes whose screens are on top. */
     routes() {

@@ -1,9 +1,7 @@
 import { EMITTER, ignored, withoutCopying } from '../system/bridge.js';
-import { WINDOW } from '../system/fabric.js';
 
 const constants = (values) => ({ getConstants: () => values });
 const answers = (value) => (done) => done(value);
-const SCREEN = { width: WINDOW.width, height: WINDOW.height, scale: 1, fontScale: 1 };
 const VERSION = { isTesting: false, reactNativeVersion: { major: 0, minor: 86, patch: 3 } };
 
 const IOS = {
@@ -12,7 +10,6 @@ const IOS = {
     getCurrentReduceMotionState: answers(false),
     getCurrentVoiceOverState: answers(false),
   },
-  DeviceInfo: constants({ Dimensions: { screen: SCREEN, window: SCREEN } }),
   KeyboardObserver: EMITTER,
   ModalManager: EMITTER,
   PlatformConstants: constants({ ...VERSION, interfaceIdiom: 'phone', osVersion: '26.0', systemName: 'iOS' }),
@@ -29,7 +26,6 @@ const ANDROID = {
     isReduceMotionEnabled: answers(false),
     isTouchExplorationEnabled: answers(false),
   },
-  DeviceInfo: constants({ Dimensions: { screenPhysicalPixels: SCREEN, windowPhysicalPixels: SCREEN } }),
   DialogManagerAndroid: {},
   PlatformConstants: constants({ ...VERSION, Model: 'Pixel 9', Release: '16', uiMode: 'normal', Version: 36 }),
   SoundManager: ignored('playTouchSound'),
@@ -39,12 +35,19 @@ const ANDROID = {
 // Modules that React Native looks for but does not need, the other platform's among them.
 const ABSENT = ['FrameRateLogger', 'NativePerformanceCxx', ...Object.keys({ ...IOS, ...ANDROID })];
 
+function dimensions({ width, height }, isIos) {
+  const size = { width, height, scale: 1, fontScale: 1 };
+
+  return isIos ? { screen: size, window: size } : { screenPhysicalPixels: size, windowPhysicalPixels: size };
+}
+
 /** React Native's own modules that keep no state. */
-export const reactNative = ({ isIos, problems }) => ({
+export const reactNative = ({ frame, isIos, problems }) => ({
   modules: (app) => ({
     ...Object.fromEntries(ABSENT.map((name) => [name, null])),
     ...(isIos ? IOS : ANDROID),
     Appearance: { ...EMITTER, getColorScheme: () => 'light' },
+    DeviceInfo: constants({ Dimensions: dimensions(frame, isIos) }),
     ExceptionsManager: { reportException: ({ isFatal, message }) => isFatal && problems.push(`Fatal: ${message}`) },
     I18nManager: constants({ doLeftAndRightSwapInRTL: true, isRTL: false }),
     ImageLoader: {},

@@ -46,12 +46,12 @@ function createThread(clock, onError) {
 
 /** @returns {AppProcess} */
 export function launchApp(system, libraries) {
-  const { clock, events, problems } = system;
+  const { clock, events, frame, problems } = system;
   const { global, runBundle } = createEngine(system);
   const { post, state, setState } = createThread(clock, (error) => problems.push(`Uncaught: ${error?.stack ?? error}`));
   const toApp = createBridge({ global, post });
   const timers = createTimers(clock, post);
-  const fabric = createFabric({ post, toApp });
+  const fabric = createFabric({ frame, post, toApp });
   const callable = {};
 
   const app = {

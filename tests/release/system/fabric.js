@@ -1,6 +1,5 @@
 import { ignored, withoutCopying } from './bridge.js';
 
-export const WINDOW = { x: 0, y: 0, width: 390, height: 844 };
 export const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 
 const [DEFAULT, DISCRETE, CONTINUOUS, IDLE] = [0, 1, 2, 3];
@@ -20,7 +19,7 @@ export const viewsIn = (view, isKept = () => true) =>
   isKept(view) ? [view, ...view.children.flatMap((child) => viewsIn(child, isKept))] : [];
 
 /** The native half of React Native's renderer. It keeps the tree of views and lays nothing out: each fills the window. */
-export function createFabric({ post, toApp }) {
+export function createFabric({ frame, post, toApp }) {
   const root = { type: 'Root', props: {}, children: [] };
   let mounted = new Map();
   let priority = DEFAULT;
@@ -38,8 +37,8 @@ export function createFabric({ post, toApp }) {
     });
 
   function announce(view) {
-    if (view.props.onLayout) send(view, 'topLayout', { layout: WINDOW }, DEFAULT);
-    if (view.type === 'RNCSafeAreaProvider') send(view, 'topInsetsChange', { frame: WINDOW, insets: INSETS }, DEFAULT);
+    if (view.props.onLayout) send(view, 'topLayout', { layout: frame }, DEFAULT);
+    if (view.type === 'RNCSafeAreaProvider') send(view, 'topInsetsChange', { frame, insets: INSETS }, DEFAULT);
   }
 
   function completeRoot(rootTag, children) {
@@ -55,7 +54,7 @@ export function createFabric({ post, toApp }) {
   }
 
   const clone = (view, children, props) => ({ ...view, children: [...children], props: { ...view.props, ...props } });
-  const { width, height } = WINDOW;
+  const { width, height } = frame;
   const measuring = {
     getBoundingClientRect: () => [0, 0, width, height],
     measure: (view, done) => done(0, 0, width, height, 0, 0),

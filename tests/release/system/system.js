@@ -10,11 +10,14 @@ const COMPONENT = 'Porchlight';
 const IOS_GRACE_MS = 30_000;
 // How long a person takes over a dialog of the system's.
 const DIALOG_MS = 1000;
+const PHONE = { x: 0, y: 0, width: 390, height: 844 };
+const TABLET = { x: 0, y: 0, width: 1180, height: 820 };
 
 /**
  * @typedef {object} System A pretend iOS or Android, which outlives the app's process.
  * @property {'ios' | 'android'} platform
  * @property {boolean} isIos
+ * @property {{ x: number, y: number, width: number, height: number }} frame The window's place and size.
  * @property {ReturnType<typeof createClock>} clock
  * @property {ReturnType<typeof createInternet>} internet
  * @property {EventEmitter} events Sends `presence`, `connection`, `outage`, `suspend` and `kill`.
@@ -26,11 +29,12 @@ const DIALOG_MS = 1000;
  */
 
 /** Gives the system, and the controls that its native libraries offer a test. */
-export function createSystem({ platform, bundleFile, now, installers }) {
+export function createSystem({ platform, bundleFile, now, installers, isTablet }) {
   const clock = createClock(now);
   const events = new EventEmitter().setMaxListeners(0);
   const isIos = platform === 'ios';
-  const system = { bundleFile, clock, events, isIos, platform, log: [], problems: [] };
+  const frame = isTablet ? TABLET : PHONE;
+  const system = { bundleFile, clock, events, frame, isIos, platform, log: [], problems: [] };
   const tasks = new Set();
   let lastTaskId = 0;
   let rootTag = 1;
