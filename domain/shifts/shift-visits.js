@@ -37,6 +37,7 @@ function firstShiftOf(visit, shifts) {
       fitting,
       ({ workerId }) => workerId !== visit.userId,
       ({ startAt }) => Math.abs(startAt - visitSpan(visit).start),
+      'id',
     )[0]
   );
 }

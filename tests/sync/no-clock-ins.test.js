@@ -221,6 +221,19 @@ test.each([
   expect(await open()).toMatchObject([{ id: alert.id }]);
 });
 
+test('the alert returns when a visit of days before is unlinked', async () => {
+  const worked = await visit('09:00', '13:00');
+
+  await sweepAt('10:00', 4);
+
+  const [alert] = await open();
+
+  await edit(worked, shiftLinkBySupervisor(alert.record));
+  expect(await open()).toEqual([]);
+  await edit(worked, shiftLinkBySupervisor(null));
+  expect(await open()).toHaveLength(1);
+});
+
 test('a worker cannot link her own visit to a shift', async () => {
   await sweepAt('19:00');
 
@@ -250,6 +263,14 @@ test('when one of two shifts at once is cancelled, its visit serves the other, u
     commit(unit, { entity: 'shiftPlans', before, changes: { voided: true }, actor: world.staff.dana }),
   );
   expect(await open()).toMatchObject([{ record: { patternId: other.id } }]);
+});
+
+test("a stand-in's punch serves only one of two shifts with the same hours", async () => {
+  await plan({ workerId: world.staff.james.id });
+  await visit('09:00');
+  await sweepAt('09:30');
+
+  expect(await open()).toHaveLength(1);
 });
 
 test('a clock-out two days late hides no later no-show', async () => {

@@ -196,6 +196,18 @@ describe('an offer', () => {
     expect(await inReview()).toEqual([]);
   });
 
+  test('that is slow to be stored wins a shift that opened meanwhile', async () => {
+    james.faults.commitLagMs = 20_000;
+
+    const { id } = await james.create('shiftReplies', replyTo(shift, 'offer'));
+
+    await world.time.pass(5000);
+    await reply(maria, shift, 'cannotCome', 'Flu');
+
+    expect(await world.get('shiftReplies', id)).toMatchObject({ outcome: 'assigned' });
+    expect(await workerOf(shift)).toBe(james.userId);
+  });
+
   test('does not book a worker twice', async () => {
     const open = await plan('walter', { start: '12:00', end: '15:00' });
 

@@ -11,8 +11,11 @@ import { findPlansFor } from './read-shifts.js';
  */
 export async function reassignShift(unit, shift, { worker, actor, reason, commit }) {
   const plans = await findPlansFor(unit, shift);
-  // Plans that arrive together count in the order of `createdAt`, so this one must be the newest.
-  const at = max([unit.now, ...plans.map((plan) => (plan.firstReceivedAt === unit.now ? plan.createdAt + 1 : 0))]);
+  // This change must count after every plan that it has read. A slow request began before some of them arrived, and plans that
+  // arrive together count in the order in which they were made.
+  const arrivalsOf = (plan) => [plan.firstReceivedAt, plan.voidedAt].filter((time) => time && time < shift.endAt);
+  const now = max([unit.now, ...plans.flatMap(arrivalsOf)]);
+  const at = max([now, ...plans.map((plan) => (arrivalsOf(plan).includes(now) ? plan.updatedAt + 1 : 0))]);
   const changes = newRecord('shiftPlans', changeTo(shift, workerTerms(worker), { plans }), {
     id: randomId(),
     author: actor,
@@ -20,5 +23,5 @@ export async function reassignShift(unit, shift, { worker, actor, reason, commit
     timezone: unit.agency.timezone,
   });
 
-  return commit(unit, { entity: 'shiftPlans', before: null, changes, actor, reason });
+  return commit({ ...unit, now }, { entity: 'shiftPlans', before: null, changes, actor, reason });
 }

@@ -66,5 +66,6 @@ export async function shiftIdsBegun(unit, { clientId, locationId, day }) {
 export async function shiftIdsServedBy(unit, visit) {
   const { shifts } = await readNearby(unit, visit);
 
-  return [...(await match(unit, shifts, [visit])).keys()];
+  // A linked shift may be on any day.
+  return union([...(await match(unit, shifts, [visit])).keys()], visit.shiftLinked ? [visit.shiftId] : []);
 }

@@ -7,7 +7,13 @@ import { auth, db } from '#tests/support/servers.js';
 
 // The emulators in place of the server in memory: real rules, functions and SDKs, which keep real time.
 export async function createEmulatorServer() {
-  const agency = { id: randomId(), name: 'Maple Street Home Care', timezone: 'America/New_York', receivedAt: 1 };
+  const agency = {
+    id: randomId(),
+    name: 'Maple Street Home Care',
+    timezone: 'America/New_York',
+    weekStart: 7,
+    receivedAt: 1,
+  };
   const backends = [];
 
   await db.doc(`agencies/${agency.id}`).set(toFirestore(agency));

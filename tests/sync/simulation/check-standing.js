@@ -56,8 +56,8 @@ export async function checkSent(world, device, { ledger, discarded }) {
 function reasonsFor(userId, { log, ledger }) {
   return log.flat().flatMap(({ entity, before, after }) => {
     if (!before || after.userId !== userId) return [];
-    // A missed visit is a decision on the schedule, and on no record of hers.
-    if (after.missed) return [];
+    // An alert about the schedule, such as a missed visit, is about nobody's own record.
+    if (entity === 'alerts' && after.entity === 'shiftPlans') return [];
     if (before.status === 'open' && after.resolution) return [after.resolution.reason];
     if (entities[entity]?.writer !== 'author') return [];
 
