@@ -7,8 +7,7 @@ export const waiverNoteSchema = careRecord({
   // In a group visit, the client's attendance.
   attendanceId: id.nullish(),
   serviceCode: name,
-  // 0 documents a visit whose units another visit bills.
-  units: wholeBetween(0, 10_000),
+  units: wholeBetween(1, 10_000),
   activities: paragraph,
   response: paragraph,
   attested: z.literal(true, 'validation:required'),

@@ -39,7 +39,7 @@ export const visitUnits = (visit, program, now, code = visit.serviceCode) =>
     code === visit.serviceCode ? visit.minutesBefore : 0,
   );
 
-/** Whether a visit has no units only because other visits bill them, as a daily service's second does. Its note then claims 0. */
+/** Whether a visit has no units only because other visits bill them, as a daily service's second does. It takes no waiver note. */
 export const isBilledWithOthers = (visit, program, now, code) =>
   visitUnits(visit, program, now, code) === 0 &&
   visitUnits({ ...visit, minutesBefore: 0, billedElsewhere: null }, program, now, code) > 0;

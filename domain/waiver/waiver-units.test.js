@@ -92,7 +92,7 @@ test.each([
   ["a visit within a colleague's", 'hour', visitOf(60, { billedElsewhere: [{ from: 0, to: 90 * MINUTE }] }), true],
   ["a daily service's first visit", 'day', visitOf(60), false],
   ['a visit without an end', 'day', visitOf(0, { outAt: null, minutesBefore: 30 }), false],
-])('whether a note may claim no units: %s', (name, unitLength, visit, expected) => {
+])('whether other visits bill all of its units: %s', (name, unitLength, visit, expected) => {
   const program = { serviceRules: [{ code: 'T1020', unitLength, roundedPer: 'visit' }] };
 
   expect(isBilledWithOthers({ ...visit, serviceCode: 'T1020' }, program)).toBe(expected);

@@ -10,6 +10,6 @@ export function billingDefaults(terms) {
   return {
     visitId: terms?.visit.id ?? null,
     serviceCode: terms?.visit.serviceCode ?? (codes.length === 1 ? codes[0] : ''),
-    units: terms?.billedWithOthers ? 0 : terms?.left || null,
+    units: terms?.left || null,
   };
 }

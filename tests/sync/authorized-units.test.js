@@ -191,7 +191,7 @@ describe("a waiver note's limit", () => {
     expect(await day.openFlags()).toEqual([]);
   });
 
-  test("is 0 on a daily service's second visit, whose note is kept with its units corrected", async () => {
+  test("is 0 on a daily service's second visit, whose note is flagged until it is voided", async () => {
     await setRule({ unitLength: 'day' });
     await colleagueWorks('06:00', '07:00');
 
@@ -199,8 +199,7 @@ describe("a waiver note's limit", () => {
     const note = await write(visit, 1, SERVICE);
 
     expect(await day.openFlags()).toEqual(['overUnits']);
-    await day.supervise('waiverNotes', note, { units: 0 });
-    await write(visit, 0, SERVICE);
+    await day.supervise('waiverNotes', note, { voided: true, voidReason: 'Billed with the first visit' });
     expect(await day.openFlags()).toEqual([]);
   });
 

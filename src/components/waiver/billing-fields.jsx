@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -14,11 +15,13 @@ import { useFormat } from '#src/hooks/use-format.js';
 import { every, useNow } from '#src/hooks/use-now.js';
 import { useRecord } from '#src/hooks/use-record.js';
 import { joinWithDots } from '#src/i18n/join-with-dots.js';
+import { routes } from '#src/navigation/routes.js';
 import { useVisitWords } from '#src/visits/use-visit-words.js';
 import { billingDefaults, serviceCodesOf } from '#src/waiver/billing-defaults.js';
 
 export function BillingFields({ form, visits, clientId, visitIsFixed, onVisitChange }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const format = useFormat();
   const words = useVisitWords();
   const { timezone } = useAccount().agency;
@@ -44,11 +47,10 @@ export function BillingFields({ form, visits, clientId, visitIsFixed, onVisitCha
     form.clearErrors(['serviceCode', 'units']);
   }
 
-  function unitsHint({ visit, most, used, rule, billedWithOthers }) {
+  function unitsHint({ visit, most, used, rule }) {
     if (needsTimes(visit)) return t(lacksEnd(visit) ? 'waiver:form.noEnd' : 'waiver:form.notCounted');
     if (isOpenTooLong(visit, now)) return t('waiver:form.leftOpen');
     if (most === null) return t('versions:unknown.units');
-    if (billedWithOthers) return t('authorizations:note.billedWithOthers');
 
     const length = format.duration(billableTime(visit, now, chosenCode || undefined));
     const leftOut = timeLeftOut(visit, now, chosenCode || undefined);
@@ -80,6 +82,15 @@ export function BillingFields({ form, visits, clientId, visitIsFixed, onVisitCha
       />
       {terms && client && isOutsideWaiver(client, dayFor(terms.visit)) ? (
         <Notice message={t('waiver:form.outsideWaiver')} tone="warning" />
+      ) : null}
+      {terms?.billedWithOthers ? (
+        <Notice
+          action={{
+            title: t('authorizations:note.writeOrdinary'),
+            onPress: () => navigation.replace(routes.noteEditor, { clientId }),
+          }}
+          message={t('authorizations:note.billedWithOthers')}
+        />
       ) : null}
       {codes.length > 0 ? (
         <SelectField {...code} options={codes} />
