@@ -31,7 +31,7 @@ export function WeekScreen({ navigation, route }) {
   const today = useToday();
   const words = useShiftWords();
   const from = startOfWeek(day ?? today, useAccount().agency.weekStart);
-  const by = WAYS.includes(asked) ? asked : 'worker';
+  const by = WAYS.find((way) => way === asked) ?? (clientId ? 'client' : 'worker');
   const [search, setSearch] = useState('');
   const week = useWeekRows({ from, by, search: useDeferredValue(search), clientId, workerId });
   const person = (clientId && words.served({ clientId })) || (workerId && words.worker({ workerId }));

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,6 +12,7 @@ import { useRecordsById } from '#src/hooks/use-record.js';
 import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { figuresLine, hoursLabel, unresolvedTitle } from '#src/payroll/payroll-words.js';
 import { useOpenUnresolved } from '#src/payroll/use-open-unresolved.js';
+import { usePeriodPart } from '#src/payroll/use-period-part.js';
 
 import { DeskPage } from './desk-page.jsx';
 import { Table } from './table.jsx';
@@ -21,20 +22,10 @@ const ALWAYS_SHOWN = ['name', 'paid', 'regular', 'overtime'];
 
 /** The desk's PeriodList. */
 export function PeriodTable({ view, notice, reopen }) {
-  const { t } = useTranslation();
-  const [chosen, setChosen] = useState('unresolved');
-  const hasUnresolved = view.unresolved.length > 0;
-  const parts = hasUnresolved ? (
+  const { part, choice } = usePeriodPart(view);
+  const parts = choice ? (
     <View style={styles.parts}>
-      <Segmented
-        label={t('payroll:show')}
-        options={['unresolved', 'workers'].map((value) => ({
-          value,
-          label: t(`payroll:part.${value}`, { number: view[value].length }),
-        }))}
-        value={chosen}
-        onChange={setChosen}
-      />
+      <Segmented {...choice} />
     </View>
   ) : null;
 
@@ -42,7 +33,7 @@ export function PeriodTable({ view, notice, reopen }) {
     <DeskPage>
       {notice}
       <PeriodStatus reopen={reopen} view={view} />
-      {hasUnresolved && chosen === 'unresolved' ? (
+      {part === 'unresolved' ? (
         <Unresolved items={view.unresolved} tools={parts} />
       ) : (
         <Workers tools={parts} workers={view.workers} />

@@ -12,6 +12,7 @@ import { useRecordsById } from '#src/hooks/use-record.js';
 import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { unresolvedTitle } from '#src/payroll/payroll-words.js';
 import { useOpenUnresolved } from '#src/payroll/use-open-unresolved.js';
+import { usePeriodPart } from '#src/payroll/use-period-part.js';
 
 import { PeriodStatus } from './period-status.jsx';
 import { PeriodTotals } from './period-totals.jsx';
@@ -25,10 +26,9 @@ export function PeriodList({ view, notice, reopen }) {
   const format = useFormat();
   const users = useRecordsById('users');
   const open = useOpenUnresolved();
-  const [chosen, setChosen] = useState('unresolved');
+  const { part, choice } = usePeriodPart(view);
   const [typed, setTyped] = useState('');
-  const { workers, unresolved } = view;
-  const part = unresolved.length > 0 ? chosen : 'workers';
+  const { workers } = view;
   const searches = view[part].length >= SEARCH_FROM;
   const nameOf = ({ name, userId }) => name ?? users.get(userId)?.displayName ?? '';
   const data =
@@ -69,17 +69,7 @@ export function PeriodList({ view, notice, reopen }) {
           {notice}
           <PeriodStatus reopen={reopen} view={view} />
           {workers.length > 0 ? <PeriodTotals workers={workers} /> : null}
-          {unresolved.length > 0 ? (
-            <Segmented
-              label={t('payroll:show')}
-              options={['unresolved', 'workers'].map((value) => ({
-                value,
-                label: t(`payroll:part.${value}`, { number: view[value].length }),
-              }))}
-              value={part}
-              onChange={setChosen}
-            />
-          ) : null}
+          {choice ? <Segmented {...choice} /> : null}
           {searches ? <SearchBox label={t('payroll:search')} value={typed} onChange={setTyped} /> : null}
         </>
       }
