@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { testAddresses } from '#dev/stack/settings.js';
 import { MINUTE } from '#domain/calendar/days.js';
 import { newAgency } from '#tests/support/agency.js';
 import { openDesk } from '#tests/support/desk.js';
@@ -126,7 +127,21 @@ test('Review is worked with the keyboard alone', async () => {
     await isAt(desk, 'review');
   }
 
+  // A link that is opened while signed out must not call its item settled before Review has downloaded.
+  let letThrough;
+  const held = new Promise((resolve) => (letThrough = resolve));
+
+  await desk.page.route(
+    ({ port }) => Number(port) === testAddresses.ports.firestore,
+    (route) => held.then(() => route.continue()),
+  );
+  await desk.page.goto(`${testAddresses.deskUrl}review-item?ids=decided`);
   await desk.signIn(agency.supervisor);
+  await desk.sees('Downloading records');
+  expect(await desk.text('This is settled').count()).toBe(0);
+  letThrough();
+  await desk.sees('This is settled');
+  await desk.tap('Today');
   await desk.control('Review, 3 open').first().waitFor();
   await tabTo(desk, /^Review, 3 open/);
   await keyboard.press('Enter');

@@ -8,6 +8,7 @@ import { RecordList } from '#src/components/record-list.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecords } from '#src/hooks/use-records.js';
 import { useToday } from '#src/hooks/use-today.js';
+import { joinWithDots } from '#src/i18n/join-with-dots.js';
 
 /** Lists one day's entries for one as-needed order. A cell of the month grid with several entries opens it. */
 export function AsNeededDayScreen({ route }) {
@@ -20,7 +21,11 @@ export function AsNeededDayScreen({ route }) {
   const entries = result.records.filter((entry) => entry.orderId === orderId && !entry.slotId);
 
   return (
-    <Screen scroll={false} subtitle={`${clientName} · ${format.day(day)}`} title={t('medications:asNeeded.title')}>
+    <Screen
+      scroll={false}
+      subtitle={joinWithDots([clientName, format.day(day)])}
+      title={t('medications:asNeeded.title')}
+    >
       <RecordList
         data={sortBy(entries, 'givenAt')}
         empty={{ icon: 'pill', title: t('medications:client.empty') }}

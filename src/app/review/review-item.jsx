@@ -15,7 +15,6 @@ import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { Section } from '#src/components/layout/section.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
-import { Loading } from '#src/components/loading.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { FlagList } from '#src/components/records/flag-list.jsx';
 import { AllergyButtons } from '#src/components/review/allergy-buttons.jsx';
@@ -28,6 +27,7 @@ import { CloseAsMissedButton } from '#src/components/shifts/close-as-missed-butt
 import { NoClockInChoices } from '#src/components/shifts/no-clock-in-choices.jsx';
 import { Text } from '#src/components/text.jsx';
 import { SetPinButton } from '#src/components/visits/set-pin-button.jsx';
+import { WhenDownloaded } from '#src/components/when-downloaded.jsx';
 import { useRound } from '#src/medications/use-round.js';
 import { decisionLabel, useDecide } from '#src/review/use-decide.js';
 import { useItemWords } from '#src/review/use-item-words.js';
@@ -36,13 +36,13 @@ import { useReviewEvents } from '#src/review/use-review-events.js';
 /** Shows the items of one Review card in turn, and returns to the list once the supervisor has decided the last. */
 export function ReviewItemScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
-  const { records: events, loading } = useReviewEvents();
+  const result = useReviewEvents();
   const [chosenId, choose] = useState();
   const [hasDecided, setHasDecided] = useState(false);
   const deciding = useDecide(() => setHasDecided(true));
   const focused = useIsFocused();
   // Closing one item can regroup the others into two cards, so every card with one of the original items counts.
-  const remaining = events.filter(({ items }) => items.some(({ id }) => params.ids.includes(id)));
+  const remaining = result.records.filter(({ items }) => items.some(({ id }) => params.ids.includes(id)));
   const steps = decisionStepsOf({ items: remaining.flatMap(({ items }) => items) });
   const step = steps.find(([{ id }]) => id === chosenId) ?? steps[0];
   const leaves = hasDecided && !step && focused;
@@ -59,15 +59,13 @@ export function ReviewItemScreen({ navigation, route: { params } }) {
 
   return (
     <Screen title={t('review:title')}>
-      {loading ? (
-        <Loading />
-      ) : (
+      <WhenDownloaded result={result}>
         <EmptyState
           action={{ title: t('review:item.back'), onPress: navigation.goBack }}
           icon="check-all"
           title={t('review:item.settled')}
         />
-      )}
+      </WhenDownloaded>
     </Screen>
   );
 }

@@ -5,9 +5,9 @@ import { ReasonCodeField } from '#src/components/agency/reason-code-field.jsx';
 import { EmptyState } from '#src/components/empty-state.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
-import { Loading } from '#src/components/loading.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { Text } from '#src/components/text.jsx';
+import { WhenDownloaded } from '#src/components/when-downloaded.jsx';
 import { ServerFormScreen } from '#src/forms/server-form-screen.jsx';
 import { TextField } from '#src/forms/text-field.jsx';
 import { joinWithDots } from '#src/i18n/join-with-dots.js';
@@ -28,7 +28,9 @@ export function MissedVisitScreen({ navigation, route: { params } }) {
   if (!first) {
     return (
       <Screen title={t('missed:title')}>
-        {result.loading ? <Loading /> : <EmptyState icon="check-all" title={t('review:item.settled')} />}
+        <WhenDownloaded result={result}>
+          <EmptyState icon="check-all" title={t('review:item.settled')} />
+        </WhenDownloaded>
       </Screen>
     );
   }

@@ -7,7 +7,7 @@ import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { Section } from '#src/components/layout/section.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
-import { Loading } from '#src/components/loading.jsx';
+import { WhenDownloaded } from '#src/components/when-downloaded.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useNow } from '#src/hooks/use-now.js';
@@ -23,7 +23,7 @@ export function SuppliesScreen({ navigation, route }) {
   const now = useNow();
   const { agency, isSupervisor } = useAccount();
   const { clientId } = route.params;
-  const { orders, supplies, loading } = useSupplies(clientId);
+  const { orders, supplies, ...result } = useSupplies(clientId);
   const uncounted = orders.filter(
     (order) => !order.countedIn && ['active', 'upcoming'].includes(orderState(order, now, agency.timezone)),
   );
@@ -36,10 +36,15 @@ export function SuppliesScreen({ navigation, route }) {
     ]);
 
   function list() {
-    if (loading) return <Loading />;
     if (supplies.length === 0)
       return (
-        <EmptyState icon={SUPPLY_ICONS.count} message={t('supplies:empty.message')} title={t('supplies:empty.title')} />
+        <WhenDownloaded result={result}>
+          <EmptyState
+            icon={SUPPLY_ICONS.count}
+            message={t('supplies:empty.message')}
+            title={t('supplies:empty.title')}
+          />
+        </WhenDownloaded>
       );
 
     return (

@@ -38,6 +38,8 @@ const OPENED_OVER = {
     routes.importFile,
     routes.agencySettings,
     routes.missedVisits,
+    routes.billing,
+    routes.billingSettings,
   ],
   [routes.settings]: [routes.unsentWork, routes.decisions],
 };
