@@ -15,9 +15,11 @@ export function asksForSignature(visit, program) {
   return (setUpAsOf(program, start)?.signaturesFrom ?? Infinity) <= start;
 }
 
+const countingFor = (visit, signatures) => signatures.filter((one) => isOfVisit(one, visit) && stillCounts(one));
+
 /** The record that counts for a ClientVisit, if any: its newest signature, or else the newest reason why nobody could sign. */
 export function signatureOf(visit, signatures) {
-  const counting = signatures.filter((one) => isOfVisit(one, visit) && stillCounts(one));
+  const counting = countingFor(visit, signatures);
   const signed = counting.filter(({ signedBy }) => signedBy !== 'nobody');
 
   return maxBy(signed.length > 0 ? signed : counting, 'createdAt');
@@ -29,7 +31,7 @@ export const lacksSignature = (visit, { program, signatures }) =>
   !isClockedIn(visit) &&
   wasPresent(visit) &&
   asksForSignature(visit, program) &&
-  !signatureOf(visit, signatures);
+  isUnanswered(visit, signatures);
 
 /** Whether a ClientVisit can be signed yet. A resident who leaves a group early can sign as she goes. */
 export const isReadyToSign = (visit) =>
@@ -48,13 +50,31 @@ export function timesToSign(visit) {
   }));
 }
 
-/** Whether a ClientVisit's times are no longer those that were signed for. */
-export const timesChangedSince = (signature, visit) =>
-  signature.signedBy !== 'nobody' && !isEqual(signature.signedTimes, timesToSign(visit));
+/** Whether a resident signed, or could not, as she left a group visit, and then came back for more of it. */
+export function signedBeforeReturning({ signedTimes, createdAt }, visit) {
+  const beforeTheEnd = isClockedIn(visit) || createdAt < (visit.outAt ?? visitSpan(visit).end);
+  const goesOnAfter = ({ from, to }) => from > createdAt || (to == null && beforeTheEnd);
 
-/** Whether a resident signed as she left a group visit, and then came back for more of it. */
-export const signedBeforeReturning = (signature, visit) =>
-  Boolean(visit.stays) && timesChangedSince(signature, visit) && timesToSign(visit).at(-1).to > signature.createdAt;
+  return Boolean(visit.stays?.some(goesOnAfter)) && !isEqual(signedTimes, timesToSign(visit));
+}
+
+/** Whether the times that were signed for have been corrected. Time that a resident's return has added is no correction. */
+export function correctedSince(signature, visit) {
+  const { signedBy, signedTimes } = signature;
+  const times = timesToSign(visit);
+
+  if (signedBy === 'nobody') return false;
+  if (!signedBeforeReturning(signature, visit)) return !isEqual(signedTimes, times);
+
+  // A return within a minute carries the signed stay on, so the end of her last stay is not compared.
+  return signedTimes.some(
+    ({ from, to }, index) => from !== times[index]?.from || (index < times.length - 1 && to !== times[index].to),
+  );
+}
+
+/** Whether a ClientVisit has neither a signature nor a reason, or has only those from before its resident came back. */
+export const isUnanswered = (visit, signatures) =>
+  countingFor(visit, signatures).every((one) => signedBeforeReturning(one, visit));
 
 /** The fields of a ClientVisit's new signature. `answers` say who signed and how, or why nobody could. */
 export const newSignature = (visit, answers) => ({

@@ -5,12 +5,12 @@ import { pastValuesAfter } from '../clients/past-set-up.js';
 import { clientVisits } from '../groups/client-visits.js';
 import {
   asksForSignature,
+  correctedSince,
   isReadyToSign,
   lacksSignature,
   newSignature,
   signatureOf,
   signedBeforeReturning,
-  timesChangedSince,
   timesToSign,
 } from './visit-signatures.js';
 
@@ -77,21 +77,21 @@ test('the newest signature counts, and a later reason does not replace it', () =
 test('only a correction that changes the minutes shown counts as one', () => {
   const corrected = (correctedOutAt) => ({ ...visit, correctedInAt: NINE, correctedOutAt });
 
-  expect(timesChangedSince(signed, corrected(NOON))).toBe(false);
-  expect(timesChangedSince(signed, corrected(NOON + MINUTE))).toBe(true);
-  expect(timesChangedSince(asleep, corrected(NOON + MINUTE))).toBe(false);
+  expect(correctedSince(signed, corrected(NOON))).toBe(false);
+  expect(correctedSince(signed, corrected(NOON + MINUTE))).toBe(true);
+  expect(correctedSince(asleep, corrected(NOON + MINUTE))).toBe(false);
 });
 
 test('a resident signs for her own stays, and can do so as she leaves', () => {
   const open = { ...visit, status: 'open', outAt: null };
   const left = [{ from: null, to: NINE + HOUR }];
   const returned = [...left, { from: NINE + 2 * HOUR, to: null }];
-  const signature = newSignature(housemate(left, open), { signedBy: 'client' });
+  const signature = { ...newSignature(housemate(left, open), { signedBy: 'client' }), createdAt: NINE + HOUR };
 
   expect([open, housemate(left, open), housemate(returned, open)].map(isReadyToSign)).toEqual([false, true, false]);
   expect(signature).toMatchObject({ clientId: 'jose', attendanceId: 'a', workerId: 'maria' });
-  expect(timesChangedSince(signature, housemate(left))).toBe(false);
-  expect(timesChangedSince(signature, housemate(returned))).toBe(true);
+  expect(correctedSince(signature, housemate(left))).toBe(false);
+  expect(correctedSince(signature, housemate(returned))).toBe(false);
   expect(timesToSign(housemate(returned))).toEqual([
     { from: NINE, to: NINE + HOUR },
     { from: NINE + 2 * HOUR, to: NOON },
@@ -107,4 +107,30 @@ test('a resident who signed as she left is asked again only if she came back', (
   expect(askedAgain({ ...left, to: left.to - 5 * MINUTE })).toBe(false);
   expect(askedAgain(left, { from: NINE + 2 * HOUR, to: null })).toBe(true);
   expect(askedAgain({ from: null, to: null })).toBe(true);
+});
+
+test('a return is no correction, and leaves the visit unsigned until she answers again', () => {
+  const left = { from: null, to: NINE + HOUR };
+  const back = { from: NINE + 2 * HOUR, to: null };
+  const returned = housemate([left, back]);
+  const answer = (of, signedBy, createdAt) => ({ ...newSignature(of, { signedBy }), createdAt });
+  const first = answer(housemate([left]), 'client', left.to + MINUTE);
+  const lacks = (...signatures) => lacksSignature(returned, { program, signatures });
+
+  expect(correctedSince(first, housemate([left, back], { ...visit, status: 'open', outAt: null }))).toBe(false);
+  expect(correctedSince(first, housemate([{ from: null, to: null }]))).toBe(false);
+  expect(correctedSince(first, housemate([{ ...left, to: left.to - 5 * MINUTE }, back]))).toBe(true);
+  expect(lacks(first)).toBe(true);
+  expect(lacks({ ...first, signedBy: 'nobody' })).toBe(true);
+  expect(lacks(first, answer(returned, 'client', NOON + MINUTE))).toBe(false);
+  expect(lacks(first, answer(returned, 'nobody', NOON + MINUTE))).toBe(false);
+});
+
+test('an end that is corrected to after the signature is no return', () => {
+  const stays = [{ from: null, to: null }];
+  const signatures = [{ ...newSignature(housemate(stays), { signedBy: 'client' }), createdAt: NOON + MINUTE }];
+  const longer = housemate(stays, { ...visit, correctedOutAt: NOON + HOUR });
+
+  expect(correctedSince(signatures[0], longer)).toBe(true);
+  expect(lacksSignature(longer, { program, signatures })).toBe(false);
 });

@@ -1,3 +1,4 @@
+import { correctedSince, signedBeforeReturning } from '#domain/signatures/visit-signatures.js';
 import { joinWithDots } from '#src/i18n/join-with-dots.js';
 
 /** Who signed, or why nobody could. */
@@ -7,6 +8,13 @@ export function signatureLabel(t, { signedBy, signerName, relationship, cannotSi
 
   return joinWithDots([t('signatures:couldNot'), t(`fields:value.${cannotSignReason}`), notes]);
 }
+
+/** What has happened to a ClientVisit's times since its signature. It is empty if nothing has. */
+export const sinceSigningLabel = (t, signature, visit) =>
+  joinWithDots([
+    signedBeforeReturning(signature, visit) && t('signatures:returned'),
+    correctedSince(signature, visit) && t('signatures:corrected'),
+  ]);
 
 /** A signature's times, a line for each stay. `words` is what useVisitWords gives. */
 export const timesLabel = (words, times, day) =>

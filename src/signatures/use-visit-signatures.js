@@ -1,10 +1,5 @@
 import { isOfVisit } from '#domain/groups/client-visits.js';
-import {
-  asksForSignature,
-  isReadyToSign,
-  signatureOf,
-  signedBeforeReturning,
-} from '#domain/signatures/visit-signatures.js';
+import { asksForSignature, isReadyToSign, isUnanswered, signatureOf } from '#domain/signatures/visit-signatures.js';
 import { useClientVisits } from '#src/groups/use-client-visits.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
 import { jointState, useRecords } from '#src/hooks/use-records.js';
@@ -38,7 +33,7 @@ export function useVisitSignatures(visit) {
       signature,
       others: signatures.filter((one) => one !== signature && isOfVisit(one, member)),
       isAsked,
-      isDue: isAsked && isReadyToSign(member) && (!signature || signedBeforeReturning(signature, member)),
+      isDue: isAsked && isReadyToSign(member) && isUnanswered(member, signatures),
     };
   }
 

@@ -8,8 +8,8 @@ import { RecordStanding } from '#src/components/standing/record-standing.jsx';
 import { Text } from '#src/components/text.jsx';
 import { signatureLabel } from '#src/signatures/signature-words.js';
 
-/** A visit's voided and replaced signatures. */
-export function OtherSignatures({ signatures }) {
+/** A visit's entries other than the `counting` one: those that were voided or replaced, and a later reason why nobody could sign. */
+export function OtherSignatures({ signatures, counting }) {
   const { t } = useTranslation();
 
   if (signatures.length === 0) return null;
@@ -20,7 +20,9 @@ export function OtherSignatures({ signatures }) {
         <Card key={signature.id}>
           <Text>{signatureLabel(t, signature)}</Text>
           <Text color="muted">
-            {signature.voided ? t('medications:void.done', { reason: signature.voidReason }) : t('signatures:replaced')}
+            {signature.voided
+              ? t('medications:void.done', { reason: signature.voidReason })
+              : t(signature.createdAt > counting?.createdAt ? 'signatures:later' : 'signatures:replaced')}
           </Text>
           <Byline record={signature} />
           <RecordStanding record={signature} />

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { timesChangedSince, timesToSign } from '#domain/signatures/visit-signatures.js';
+import { timesToSign } from '#domain/signatures/visit-signatures.js';
 import { Button } from '#src/components/button.jsx';
 import { Byline } from '#src/components/byline.jsx';
 import { Column } from '#src/components/layout/column.jsx';
@@ -13,7 +13,7 @@ import { RecordStanding } from '#src/components/standing/record-standing.jsx';
 import { Text } from '#src/components/text.jsx';
 import { ValueRow } from '#src/components/value-row.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
-import { signatureLabel, timesLabel } from '#src/signatures/signature-words.js';
+import { signatureLabel, sinceSigningLabel, timesLabel } from '#src/signatures/signature-words.js';
 import { useVisitWords } from '#src/visits/use-visit-words.js';
 
 import { OtherSignatures } from './other-signatures.jsx';
@@ -26,6 +26,7 @@ export function RecordedSignature({ signer: { visit, signature, others }, onReta
   const words = useVisitWords();
   const { user, isSupervisor } = useAccount();
   const { strokes, signedTimes } = signature;
+  const since = sinceSigningLabel(t, signature, visit);
 
   return (
     <Screen
@@ -46,12 +47,8 @@ export function RecordedSignature({ signer: { visit, signature, others }, onReta
           </RowGroup>
         </>
       ) : null}
-      {timesChangedSince(signature, visit) ? (
-        <Notice
-          message={timesLabel(words, timesToSign(visit), visit.day)}
-          title={t('signatures:corrected')}
-          tone="warning"
-        />
+      {since ? (
+        <Notice message={timesLabel(words, timesToSign(visit), visit.day)} title={since} tone="warning" />
       ) : null}
       <Column>
         <Button title={t(strokes ? 'signatures:signAgain' : 'signatures:take')} variant="outline" onPress={onRetake} />
@@ -59,7 +56,7 @@ export function RecordedSignature({ signer: { visit, signature, others }, onReta
           <VoidButton entity="signatures" message={t('signatures:voiding')} record={signature} />
         ) : null}
       </Column>
-      <OtherSignatures signatures={others} />
+      <OtherSignatures counting={signature} signatures={others} />
     </Screen>
   );
 }

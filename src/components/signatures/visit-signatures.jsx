@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { isReadyToSign, timesChangedSince } from '#domain/signatures/visit-signatures.js';
+import { isReadyToSign } from '#domain/signatures/visit-signatures.js';
 import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { Section } from '#src/components/layout/section.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
 import { NotDownloaded } from '#src/components/not-downloaded.jsx';
 import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { routes } from '#src/navigation/routes.js';
-import { signatureLabel } from '#src/signatures/signature-words.js';
+import { signatureLabel, sinceSigningLabel } from '#src/signatures/signature-words.js';
 import { signatureParams, useVisitSignatures } from '#src/signatures/use-visit-signatures.js';
 
 /** The signatures on a visit's own screen. It takes no room where no program asks for one. */
@@ -31,18 +31,15 @@ export function VisitSignatures({ visit }) {
   );
 }
 
-function SignerRow({ signer: { visit, signature }, complete }) {
+function SignerRow({ signer: { visit, signature, isDue }, complete }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const withoutOne = complete ? t('signatures:notSigned') : t('signatures:take');
 
   return (
     <ListRow
-      danger={complete ? !signature : false}
-      detail={joinWithDots([
-        visit.stays && visit.clientName,
-        signature && timesChangedSince(signature, visit) && t('signatures:corrected'),
-      ])}
+      danger={complete ? !signature || isDue : false}
+      detail={joinWithDots([visit.stays && visit.clientName, signature && sinceSigningLabel(t, signature, visit)])}
       icon="draw"
       title={signature ? signatureLabel(t, signature) : withoutOne}
       onPress={() => navigation.navigate(routes.signature, signatureParams(visit))}

@@ -2,7 +2,12 @@ import sortBy from 'lodash/sortBy.js';
 
 import { isOfVisit } from '../../../../domain/groups/client-visits.js';
 import { PAD } from '../../../../domain/signatures/strokes.js';
-import { lacksSignature, signatureOf, timesChangedSince } from '../../../../domain/signatures/visit-signatures.js';
+import {
+  correctedSince,
+  lacksSignature,
+  signatureOf,
+  signedBeforeReturning,
+} from '../../../../domain/signatures/visit-signatures.js';
 import { visitDaysFor } from '../../../../domain/visits/visit-span.js';
 import { choiceTitle, joinNonEmpty, labelled } from '../../reports/format.js';
 import { INK } from '../../reports/pdf/parts.js';
@@ -49,7 +54,9 @@ function signedLines(signature, { visit, taskResults }, clock) {
     ({ from, to }) => `${clock.short(from)} to ${to ? clock.short(to) : 'no end'}`,
   );
   const changed = [
-    timesChangedSince(signature, visit) && 'The times were corrected after this signature.',
+    signedBeforeReturning(signature, visit) &&
+      'The client came back after this signature, which does not cover that time.',
+    correctedSince(signature, visit) && 'The times were corrected after this signature.',
     taskResults.some((one) => isOfVisit(one, visit) && one.updatedAt > signature.createdAt) &&
       'Tasks were recorded or changed after this signature.',
   ];
@@ -65,13 +72,15 @@ function signedLines(signature, { visit, taskResults }, clock) {
 export function signatureLines({ visit, program }, { signatures, taskResults }, clock) {
   const signature = signatureOf(visit, signatures);
   const others = signatures.filter((one) => one !== signature && !one.deleted && isOfVisit(one, visit));
+  const lacking = signature ? 'None since the client came back' : 'None';
+  const titleOf = ({ createdAt }) => (createdAt > signature.createdAt ? 'Later entry' : 'Replaced signature');
 
   return [
-    ['Signature', !visit.awaited && lacksSignature(visit, { program, signatures }) && 'None', WARNING],
+    ['Signature', !visit.awaited && lacksSignature(visit, { program, signatures }) && lacking, WARNING],
     ['Signature', signature && summaryOf(signature, clock)],
     ...(signature?.strokes ? signedLines(signature, { visit, taskResults }, clock) : []),
     ...sortBy(others, 'createdAt').map((one) => [
-      one.voided ? 'Voided signature' : 'Replaced signature',
+      one.voided ? 'Voided signature' : titleOf(one),
       joinNonEmpty([summaryOf(one, clock), labelled('Reason for voiding', one.voidReason)], '\n'),
     ]),
   ];
