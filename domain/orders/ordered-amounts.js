@@ -1,6 +1,8 @@
 import groupBy from 'lodash/groupBy.js';
 import mapValues from 'lodash/mapValues.js';
+import max from 'lodash/max.js';
 import memoize from 'lodash/memoize.js';
+import min from 'lodash/min.js';
 import pick from 'lodash/pick.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
@@ -81,6 +83,15 @@ export function stepSpans(version) {
 
     return withDoses.length > 0 ? sortBy(withDoses, 'from') : spans.slice(0, 1);
   });
+}
+
+/** A version's `startDate` and `endDate` as people read them. A taper's follow its times that were moved across midnight. */
+export function shownDates(version) {
+  if (!version.steps || !version.stepShifts) return pick(version, 'startDate', 'endDate');
+
+  const spans = stepSpans(version);
+
+  return { startDate: min(spans.map(({ from }) => from)), endDate: version.endDate && max(spans.map(({ to }) => to)) };
 }
 
 /**

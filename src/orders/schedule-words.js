@@ -1,7 +1,7 @@
 import { addDays } from '#domain/calendar/days.js';
 import { drugLabel } from '#domain/drugs/drug-label.js';
 import { instructionsOf } from '#domain/orders/instructions.js';
-import { amountLines, amountVaries, stepSpans } from '#domain/orders/ordered-amounts.js';
+import { amountLines, amountVaries, shownDates, stepSpans } from '#domain/orders/ordered-amounts.js';
 import { timesByGiver } from '#domain/orders/time-keys.js';
 import { clockTime } from '#domain/records/fields.js';
 import { amountLabel, doseLabel, limitsLabel } from '#src/medications/dose-words.js';
@@ -51,7 +51,8 @@ function amountSentences(t, format, version, stepOn) {
 
 /** A version's schedule in sentences. Given `today`, it leaves out a start date that has passed, unless there is an end. */
 function scheduleSentences(t, format, version, { today, stepOn }) {
-  const { prn, times, weekdays, everyDays, monthDay, everyMonths, startDate, endDate } = version;
+  const { prn, times, weekdays, everyDays, monthDay, everyMonths } = version;
+  const { startDate, endDate } = shownDates(version);
   const parts = {
     times: times.map(format.time).join(', '),
     days: weekdays?.map((weekday) => weekdayLabel(format, weekday)).join(', '),

@@ -39,3 +39,13 @@ test.for([
 
   expect(presentScheduleWords(i18n.t, formatFor('en', 'UTC'), taper, today)).toBe(words);
 });
+
+test.for([
+  ['01:00', 1, '2026-06-05', /Jun 2 to Jun 3: .*From Jun 2, 2026 through Jun 5, 2026\.$/s],
+  ['23:00', -1, '2026-06-04', /May 31 to Jun 1: .*From May 31, 2026 through Jun 3, 2026\.$/s],
+])('a taper that was moved across midnight to %s has the dates of its steps', ([time, shift, endDate, words]) => {
+  const steps = [4, 2].map((amount) => ({ days: 2, doseByTime: { [time]: amount } }));
+  const taper = { ...METHOTREXATE, dose: null, times: [time], steps, stepShifts: { [time]: shift }, endDate };
+
+  expect(versionWords(i18n.t, formatFor('en', 'UTC'), taper)).toMatch(words);
+});

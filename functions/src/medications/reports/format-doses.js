@@ -4,7 +4,7 @@ import moment from 'moment-timezone';
 import { dayOf } from '../../../../domain/calendar/days.js';
 import { drugLabel } from '../../../../domain/drugs/drug-label.js';
 import { unitFor } from '../../../../domain/medications/unit-words.js';
-import { amountLines, amountVaries } from '../../../../domain/orders/ordered-amounts.js';
+import { amountLines, amountVaries, shownDates } from '../../../../domain/orders/ordered-amounts.js';
 import { intervalOf, isOnceOnly } from '../../../../domain/orders/schedule-days.js';
 import { timesByGiver } from '../../../../domain/orders/time-keys.js';
 import { choiceTitle, flagTitles, formatDay, joinNonEmpty, labelled } from '../../reports/format.js';
@@ -88,8 +88,8 @@ export const formatOrder = (version, timezone, since = version) =>
     ),
     joinNonEmpty(
       [
-        `From ${formatDay(version.steps ? version.startDate : firstDayOf(since, timezone))}`,
-        formatDay(version.endDate),
+        `From ${formatDay(version.steps ? shownDates(version).startDate : firstDayOf(since, timezone))}`,
+        formatDay(shownDates(version).endDate),
       ],
       ' to ',
     ),
