@@ -11,6 +11,7 @@ import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { useFieldWords } from '#src/records/use-field-words.js';
 import { useServedName } from '#src/records/use-record-title.js';
 
+import { useRequestedGroup } from './use-requested-group.js';
 import { useSubjectWords } from './use-subject-words.js';
 
 const listed = (words) => uniq(compact(words)).join(', ');
@@ -38,6 +39,7 @@ export function useItemWords() {
   const { t } = useTranslation();
   const format = useFormat();
   const servedName = useServedName();
+  const groupOf = useRequestedGroup();
   const subjectWords = useSubjectWords();
   const { labels, readable } = useFieldWords();
 
@@ -57,7 +59,8 @@ export function useItemWords() {
   return (items) => {
     const [{ entity, clientId, record }] = items;
     const subjects = items.map((item) => subjectWords(item.entity, datedSubject(item)));
-    const served = servedName({ clientName: record.clientName, ...subjectOfItem(items[0]), clientId });
+    const served =
+      groupOf(items[0]) ?? servedName({ clientName: record.clientName, ...subjectOfItem(items[0]), clientId });
     const kind = t(`fields:entity.${entity}`);
 
     return {
