@@ -50,7 +50,7 @@ export function Select({
   const styles = useStyles();
   const { colors } = useTheme().theme;
   const { t } = useTranslation();
-  const { isDesk } = useServices();
+  const isDesk = useServices()?.isDesk;
   const place = useListPlace(searchable);
   const confirm = useConfirm();
   const concealed = useConcealed();
