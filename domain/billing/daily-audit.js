@@ -13,9 +13,7 @@ import { clientVisits } from '../groups/client-visits.js';
 import { linesToSend, standingLines } from './exported-lines.js';
 import { checkVisit, plainCode, visitIdOfItem } from './findings.js';
 import { billedNotesOf } from './paperwork.js';
-import { settlementOf } from './settlements.js';
-
-const visitKey = ({ visitId, clientId }) => `${visitId}_${clientId}`;
+import { findingIdOf, settlementOf } from './settlements.js';
 
 // A day's visits can be rounded together and share units between modifiers, so a service's lines of one day wait together.
 const serviceKey = ({ clientId, day, serviceCode }) => [clientId, day, plainCode(serviceCode)].join('|');
@@ -95,13 +93,13 @@ export function dailyAudit(records, from, agency) {
   );
   const sharesByVisit = groupBy(
     withUnitsOver(worked, agency.weekStart).flatMap((line) => sharesOf({ ...line, exported: standing[line.id] })),
-    visitKey,
+    findingIdOf,
   );
 
   const checked = given
     .filter(({ care }) => care.day >= from)
     .map(({ visit, notes, care }) => {
-      const shares = sharesByVisit[visitKey(care)] ?? [];
+      const shares = sharesByVisit[findingIdOf(care)] ?? [];
       const about = {
         client: clients[visit.clientId],
         program: programs[visit.programId],

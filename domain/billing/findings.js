@@ -12,7 +12,7 @@ import { isClockedIn, latestUsualEnd, needsTimes } from '../visits/visit-span.js
 import { unitsIn, visitUnits } from '../waiver/waiver-units.js';
 import { isOnWaiver, paperworkProblems } from './paperwork.js';
 import { PROBLEMS } from './schemas.js';
-import { settlementOf, unsettledProblems } from './settlements.js';
+import { findingIdOf, settlementOf, unsettledProblems } from './settlements.js';
 
 /**
  * One client's part of a visit that could not be billed or defended, which is one entry of the daily audit.
@@ -44,7 +44,7 @@ import { settlementOf, unsettledProblems } from './settlements.js';
 /** The entities whose Review items can hold a visit. */
 export const REVIEWED = ['visits', 'attendances', 'timeRequests', 'waiverNotes'];
 
-// These are reported as 'noClockOut'.
+// Flags that the problem 'noClockOut' reports, so they raise no 'openFlag' as well.
 const TIME_FLAGS = ['missingClockOut', 'tooLongToCount'];
 
 export const visitIdOfItem = ({ record }) => visitIdOf(record);
@@ -101,7 +101,7 @@ export function checkVisit(visit, about, agency) {
   };
 
   return {
-    id: `${visit.id}_${visit.clientId}`,
+    id: findingIdOf({ visitId: visit.id, clientId: visit.clientId }),
     ...{ visitId: visit.id, visitDay: visit.day, day, clientId: visit.clientId, userId: visit.userId },
     clientName: client ? fullName(client) : visit.clientName,
     workerName: worker?.displayName ?? visit.authorName,

@@ -14,7 +14,10 @@ import { OUTCOMES } from './schemas.js';
 // A supervisor can always fix these herself, and the visit's units are in doubt until she has.
 const MUST_BE_FIXED = ['noClockOut', 'openFlag'];
 
-/** @returns {Settlement | undefined} That of a ClientVisit. */
+/** Names one client's part of a visit. It is the id of her Finding, and of its document in `billingSettlements`. */
+export const findingIdOf = ({ visitId, clientId }) => `${visitId}_${clientId}`;
+
+/** @returns {Settlement | undefined} A ClientVisit's settlement. */
 export const settlementOf = ({ settlements, clientId }) => settlements?.find((one) => one.clientId === clientId);
 
 export const isWrittenOff = (visit) => settlementOf(visit)?.outcome === 'writeOff';

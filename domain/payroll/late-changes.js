@@ -1,19 +1,17 @@
 import max from 'lodash/max.js';
 import min from 'lodash/min.js';
 
-import { addDays, daysBetween, MINUTE, startOfWeek } from '../calendar/days.js';
+import { addDays, daysBetween, startOfWeek } from '../calendar/days.js';
 import { thresholdsOn } from '../pay/overtime.js';
 import { payDaysFor } from '../pay/paid-time.js';
+import { STORING_DELAY } from '../records/query.js';
 import { sameValue } from '../records/revisions.js';
 import { weeksOf } from './statements.js';
 
 // Only the weeks that may have changed since the last close are worked out again, so a close reads no more as history grows.
 
-// A write can be stored some minutes after the time in its `receivedAt`. Checking a week needlessly changes nothing.
-const OVERLAP = 5 * MINUTE;
-
 /** The filter for the visits or time entries that the last close may not have seen as they now are. */
-export const changedSinceClose = ({ lastPayClose }) => ['receivedAt', '>=', lastPayClose.readAt - OVERLAP];
+export const changedSinceClose = ({ lastPayClose }) => ['receivedAt', '>=', lastPayClose.readAt - STORING_DELAY];
 
 /** The work weeks with closed days between two days, by their first days. */
 export const closedWeeks = ({ lastPayClose, weekStart }, from, to = lastPayClose.to) =>

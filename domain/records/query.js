@@ -1,3 +1,5 @@
+import { MINUTE } from '../calendar/days.js';
+
 /*
  * A query is plain data, so that one description serves Firestore and records in memory:
  * { collection, where: [[field, operator, value]], orderBy, descending, after: [value, id], limit }
@@ -14,6 +16,9 @@ const operators = {
 
 // Firestore's limit for one "in" or "array-contains-any" filter.
 export const MOST_IN_VALUES = 30;
+
+/** A write can be stored this long after the time in its `receivedAt`, so a query for changes starts that much earlier. */
+export const STORING_DELAY = 5 * MINUTE;
 
 export const matches = (record, where = []) =>
   where.every(([field, operator, value]) => operators[operator](record[field], value));

@@ -1,18 +1,15 @@
-import { MINUTE } from '#domain/calendar/days.js';
-import { explainRefusal } from '#src/errors/explain-refusal.js';
-import { callServer, findOnServer } from '#src/store/server-requests.js';
+import { officeCaller } from '#src/reports/office-caller.js';
+import { findOnServer } from '#src/store/server-requests.js';
 
 export const BILLING_PAGE_SIZE = 20;
 
-const explain = explainRefusal({
+const call = officeCaller({
   crossed: 'billing:refusal.crossed',
   notOver: 'billing:refusal.notOver',
   nothing: 'billing:refusal.nothing',
   tooMany: 'billing:refusal.tooMany',
   settled: 'billing:refusal.settled',
 });
-
-const call = (name, data) => (dispatch) => dispatch(callServer(name, data, { timeoutMs: 5 * MINUTE })).catch(explain);
 
 /** Gives a BillingView (functions/src/billing/view-billing.js), or with `onlyTotals` its `totals` of the last few minutes. */
 export const viewDailyAudit = (onlyTotals) => call('viewDailyAudit', { onlyTotals });

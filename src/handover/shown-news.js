@@ -1,4 +1,4 @@
-import { OVERLAP } from '#src/sync/streams.js';
+import { STORING_DELAY } from '#domain/records/query.js';
 
 /**
  * What the hand-over card showed for one client. It is kept on the phone, so that the next visit's card goes by what this
@@ -23,7 +23,7 @@ export function selectShownBefore(state, { id, clientId }) {
  * The time up to which the phone surely has every record. It is earlier than the cursors, since a write can become
  * visible minutes after its stamp.
  */
-export const selectKnownAt = (state) => Math.min(...Object.values(state.storage.progress.cursors)) - OVERLAP;
+export const selectKnownAt = (state) => Math.min(...Object.values(state.storage.progress.cursors)) - STORING_DELAY;
 
 /** Stores the ShownNews of a visit's hand-over card on the phone. */
 export const keepShown =

@@ -1,18 +1,15 @@
-import { MINUTE } from '#domain/calendar/days.js';
 import { changedSinceClose } from '#domain/payroll/late-changes.js';
-import { explainRefusal } from '#src/errors/explain-refusal.js';
-import { callServer, findOnServer, keepAgency } from '#src/store/server-requests.js';
+import { officeCaller } from '#src/reports/office-caller.js';
+import { findOnServer, keepAgency } from '#src/store/server-requests.js';
 
 export const PERIODS_PAGE_SIZE = 30;
 
-const explain = explainRefusal({
+const call = officeCaller({
   crossed: 'payroll:refusal.crossed',
   figuresChanged: 'payroll:refusal.figuresChanged',
   notEnded: 'payroll:refusal.notEnded',
   noAdpCode: 'payroll:refusal.noAdpCode',
 });
-
-const call = (name, data) => (dispatch) => dispatch(callServer(name, data, { timeoutMs: 5 * MINUTE })).catch(explain);
 
 const changePeriods = (name, data) => async (dispatch) => dispatch(keepAgency(await dispatch(call(name, data))));
 

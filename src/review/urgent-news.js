@@ -1,10 +1,10 @@
 import max from 'lodash/max.js';
 import union from 'lodash/union.js';
 
+import { STORING_DELAY } from '#domain/records/query.js';
 import { isUrgentItem } from '#domain/review/review.js';
 import { keepPreference, selectPreference } from '#src/store/preferences.js';
 import { findOnServer } from '#src/store/server-requests.js';
-import { OVERLAP } from '#src/sync/streams.js';
 
 /**
  * What a supervisor's phone remembers between its looks for urgent Review items.
@@ -63,7 +63,7 @@ export const openItemsQueries = (since) =>
  * her. They are noted only afterwards, so that a run that the system cuts off rings twice and not never.
  */
 export const lookForUrgentItems = (ring) => async (dispatch, getState) => {
-  const queries = openItemsQueries(selectNews(getState()).readUntil - OVERLAP);
+  const queries = openItemsQueries(selectNews(getState()).readUntil - STORING_DELAY);
   const items = (await Promise.all(queries.map((query) => dispatch(findOnServer(query))))).flat();
 
   if (unknownKeys(items, selectNews(getState())).length > 0) await ring();

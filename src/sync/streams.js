@@ -1,11 +1,7 @@
 import chunk from 'lodash/chunk.js';
 
-import { MINUTE } from '#domain/calendar/days.js';
-import { MOST_IN_VALUES } from '#domain/records/query.js';
+import { MOST_IN_VALUES, STORING_DELAY } from '#domain/records/query.js';
 import { entities } from '#domain/records/registry.js';
-
-// A write can become visible after one that was stamped later, so a read starts this far before its cursor.
-export const OVERLAP = 5 * MINUTE;
 
 // Whether this phone follows the changes to all of the agency's records of an entity.
 export function isAgencyWide(entity, scope) {
@@ -51,7 +47,7 @@ export function streamsOf(scope, userId) {
 
 export const changesQuery = ({ entity, key, where }, cursors) => ({
   collection: entity,
-  where: [...where, ['receivedAt', '>=', cursors[key] - OVERLAP]],
+  where: [...where, ['receivedAt', '>=', cursors[key] - STORING_DELAY]],
   orderBy: 'receivedAt',
 });
 

@@ -3,7 +3,8 @@ import max from 'lodash/max.js';
 import uniq from 'lodash/uniq.js';
 
 import { plainCode } from '../../../domain/billing/findings.js';
-import { addDays, dayOf, MINUTE } from '../../../domain/calendar/days.js';
+import { addDays, dayOf } from '../../../domain/calendar/days.js';
+import { STORING_DELAY } from '../../../domain/records/query.js';
 import { sameValue } from '../../../domain/records/revisions.js';
 import { inUnit } from '../records/unit-of-work.js';
 import { rechecksForAll, rechecksForCare, rechecksForFiles, rechecksForSetUp } from './changed-clients.js';
@@ -11,8 +12,6 @@ import { checkClients } from './check-clients.js';
 import { findSetUpChanges } from './set-up-changes.js';
 import { billingError, find, findPending, readState, stateIn } from './stored.js';
 
-// A write can be stored some minutes after the time in its `receivedAt`. Checking a client needlessly changes nothing.
-const OVERLAP = 5 * MINUTE;
 const INPUTS_AT_ONCE = 500;
 
 async function readAuthorizedCodes(context) {
@@ -48,7 +47,7 @@ export async function catchUp(context, { afresh = false } = {}) {
 
   const readAt = clock();
   const state = await readState(context);
-  const since = Math.max(0, state.readAt - OVERLAP);
+  const since = Math.max(0, state.readAt - STORING_DELAY);
   const setUp = await findSetUpChanges(context, since);
   // A check that ended since the state was read may have taken in a new authorization.
   const authorizedCodes = setUp.some(({ entity }) => entity === 'authorizations')

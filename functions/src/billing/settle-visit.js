@@ -1,7 +1,7 @@
 import pick from 'lodash/pick.js';
 import union from 'lodash/union.js';
 
-import { mayBeBilled, settlementOf } from '../../../domain/billing/settlements.js';
+import { findingIdOf, mayBeBilled, settlementOf } from '../../../domain/billing/settlements.js';
 import { subjectOf } from '../../../domain/records/record-subject.js';
 import { sameValue } from '../../../domain/records/revisions.js';
 import { recountAfterVisit } from '../authorizations/recount-visit.js';
@@ -47,7 +47,7 @@ async function settle(unit, actor, { visitId, clientId, outcome, problems, reaso
 
   await recountAfterVisit(unit, settled, { annotate });
   unit.put('billingSettlements', {
-    ...{ id: `${visitId}_${clientId}`, visitId, clientId },
+    ...{ id: findingIdOf({ visitId, clientId }), visitId, clientId },
     ...(after && {
       ...after,
       ...pick(finding, 'day', 'visitDay', 'clientName', 'workerName'),

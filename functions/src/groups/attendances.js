@@ -4,32 +4,16 @@ import { DAY } from '../../../domain/calendar/days.js';
 import { setUpAsOf } from '../../../domain/clients/past-set-up.js';
 import { isMarkedAt } from '../../../domain/groups/stays.js';
 import { isSupervisor } from '../../../domain/records/access.js';
-import { subjectOf } from '../../../domain/records/record-subject.js';
 import { sameValue } from '../../../domain/records/revisions.js';
 import { visitSpan } from '../../../domain/visits/visit-span.js';
 import { recountAfterAttendance } from '../authorizations/recount-visit.js';
-import { audit } from '../records/audit.js';
+import { auditAddition } from '../visits/audit-addition.js';
 import { keepGroupSummariesInStep } from '../visits/visit-summaries.js';
 import { findVisitNotes, reflagNotes } from '../waiver/waiver-notes.js';
 import { findAttendances } from './client-visits.js';
 
 // For this long after a visit's end, its worker may say who was there without a supervisor's look.
 const TIME_TO_SETTLE = DAY;
-
-// A worker's own new record needs no audit entry, but a supervisor's addition to that worker's visit does.
-const auditAddition = (unit, attendance, { visit, actor }) =>
-  audit(unit, {
-    actor,
-    action: 'create',
-    entity: 'attendances',
-    recordId: attendance.id,
-    recordDay: attendance.day,
-    clientId: attendance.clientId,
-    subjectId: visit.userId,
-    subject: subjectOf('attendances', attendance),
-    reason: attendance.reason ?? null,
-    after: pick(attendance, 'stays', 'serviceCode'),
-  });
 
 /** @type {import('../records/rules.js').ServerRules} */
 export const attendanceRules = {
@@ -82,7 +66,12 @@ export const attendanceRules = {
 
   async after(unit, attendance, { before, gathered: { visit }, actor, annotate }) {
     if (!before && actor.id === attendance.userId && actor.id !== visit.userId)
-      auditAddition(unit, attendance, { visit, actor });
+      auditAddition(unit, 'attendances', attendance, {
+        actor,
+        subjectId: visit.userId,
+        reason: attendance.reason ?? null,
+        after: pick(attendance, 'stays', 'serviceCode'),
+      });
     await keepGroupSummariesInStep(unit, visit, await findAttendances(unit, visit.id));
     await recountAfterAttendance(unit, attendance, { before, annotate });
     await reflagNotes(unit, visit.id, annotate);

@@ -1,8 +1,7 @@
 import pick from 'lodash/pick.js';
 
 import { isSupervisor } from '../../../domain/records/access.js';
-import { subjectOf } from '../../../domain/records/record-subject.js';
-import { audit } from '../records/audit.js';
+import { auditAddition } from '../visits/audit-addition.js';
 
 /** @type {Record<string, import('../records/rules.js').ServerRules>} */
 export const signatureServerRules = {
@@ -16,19 +15,12 @@ export const signatureServerRules = {
       return after.workerId === visit.userId ? null : 'malformed';
     },
 
-    // A worker's own new record needs no audit entry, but a supervisor's addition to that worker's visit does.
     async after(unit, signature, { before, actor }) {
       if (before || signature.userId === signature.workerId) return;
 
-      audit(unit, {
+      auditAddition(unit, 'signatures', signature, {
         actor,
-        action: 'create',
-        entity: 'signatures',
-        recordId: signature.id,
-        recordDay: signature.day,
-        clientId: signature.clientId,
         subjectId: signature.workerId,
-        subject: subjectOf('signatures', signature),
         after: pick(signature, 'signedBy', 'signerName', 'cannotSignReason', 'notes'),
       });
     },

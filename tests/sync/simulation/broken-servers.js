@@ -1,4 +1,4 @@
-import { OVERLAP } from '#src/sync/streams.js';
+import { STORING_DELAY } from '#domain/records/query.js';
 
 import { createMemoryServer } from '../rig/memory-server.js';
 
@@ -17,7 +17,7 @@ export function withoutOverlap() {
     where: query.where?.map(([field, operator, value]) => [
       field,
       operator,
-      field === 'receivedAt' ? value + OVERLAP : value,
+      field === 'receivedAt' ? value + STORING_DELAY : value,
     ]),
   });
 
