@@ -4,7 +4,7 @@ import max from 'lodash/max.js';
 import { addDays, dayOf, daysFrom } from '../calendar/days.js';
 import { sameValue } from '../records/revisions.js';
 import { LIVE_SHIFT_DAYS } from './plan-ends.js';
-import { coversDay, shiftWithPlans } from './shifts.js';
+import { isPlanFor, shiftWithPlans } from './shifts.js';
 
 /** The first day on which a plan, or its voiding, can have come too late. */
 export const firstDayAtRisk = ({ startDate, updatedAt }, { now, timezone }) =>
@@ -43,6 +43,6 @@ export const crossedChange = (change, others) =>
       other.patternId &&
       !other.voided &&
       isUnseen(change, other) &&
-      (coversDay(other, change.startDate) || coversDay(change, other.startDate)) &&
+      (isPlanFor(other, change.startDate) || isPlanFor(change, other.startDate)) &&
       contradict(change, other),
   );

@@ -2,7 +2,7 @@ import uniq from 'lodash/uniq.js';
 
 import { addDays, startOfWeek } from '../calendar/days.js';
 import { patternIdOf } from './shift-ids.js';
-import { coversDay, shiftsBetween } from './shifts.js';
+import { isPlanFor, shiftsBetween } from './shifts.js';
 
 /** A repeating shift is checked this far ahead, by when patterns of every three and every four weeks have met. */
 export const WEEKS_CHECKED = 12;
@@ -30,7 +30,7 @@ export function previewPlans(proposed, plans, { from, now, agency: { timezone, w
     return all.filter((plan) => ids.has(patternIdOf(plan)));
   };
   const isPlanned = ({ patternId, day, endAt, cancelled }) =>
-    endAt > now && !cancelled && added.some((plan) => patternIdOf(plan) === patternId && coversDay(plan, day));
+    endAt > now && !cancelled && added.some((plan) => patternIdOf(plan) === patternId && isPlanFor(plan, day));
   const period = { from, to: addDays(from, WEEKS_CHECKED * 7 - 1) };
   const planned = shiftsBetween(ofPatterns(added), period, timezone).filter(isPlanned);
   const workerIds = uniq(planned.flatMap(({ workerId }) => workerId ?? []));

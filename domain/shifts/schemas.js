@@ -24,7 +24,7 @@ const terms = {
 export const TERMS = Object.keys(terms);
 
 /** The terms that say on which days a pattern has a shift. A change to one day's shift sets none of them. */
-export const REPEAT_TERMS = ['weekdays', 'everyWeeks', 'endDate'];
+const REPEAT_TERMS = ['weekdays', 'everyWeeks', 'endDate'];
 
 const NEEDED_TERMS = ['start', 'end', 'programId', 'locationId', 'weekdays'];
 

@@ -52,7 +52,7 @@ export function shiftOn(pattern, day, timezone) {
 }
 
 /** Whether a plan is for this day, among others or alone. */
-export const coversDay = ({ startDate, onlyThisDay }, day) => (onlyThisDay ? day === startDate : day >= startDate);
+export const isPlanFor = ({ startDate, onlyThisDay }, day) => (onlyThisDay ? day === startDate : day >= startDate);
 
 /**
  * A pattern with its changes laid over it in order. What was set for this day alone, such as a stand-in, outlasts a later change
@@ -100,7 +100,7 @@ function replay(steps, day, timezone) {
   let state = { shift: null, terms: null, plans: [] };
 
   for (const { plan, voids, madeAt, at = madeAt } of steps) {
-    if (!coversDay(plan, day)) continue;
+    if (!isPlanFor(plan, day)) continue;
 
     const plans = voids ? state.plans.filter((one) => one !== plan) : [...state.plans, plan];
     const terms = plans[0] && !plans[0].patternId ? termsOn(day, plans) : null;

@@ -5,7 +5,7 @@ import { lacksClockIn } from '#domain/shifts/no-clock-in.js';
 import { patternIdOf } from '#domain/shifts/shift-ids.js';
 import { visitsByShift } from '#domain/shifts/shift-visits.js';
 import { warningsOf } from '#domain/shifts/shift-warnings.js';
-import { coversDay } from '#domain/shifts/shifts.js';
+import { isPlanFor } from '#domain/shifts/shifts.js';
 import { groupShifts } from '#domain/shifts/week.js';
 import { hasWords } from '#domain/typing/fold-text.js';
 import { useNow } from '#src/hooks/use-now.js';
@@ -45,7 +45,7 @@ export function useWeek({ from, by, search, clientId, workerId }) {
     statusOf: (shift) => ({
       warnings: shift.endAt > now ? warningsOf(shift, schedule) : [],
       lacksClockIn: state.complete && !state.loading && lacksClockIn(shift, served, now),
-      unsent: unsent.find((plan) => patternIdOf(plan) === shift.patternId && coversDay(plan, shift.day)),
+      unsent: unsent.find((plan) => patternIdOf(plan) === shift.patternId && isPlanFor(plan, shift.day)),
     }),
   };
 }

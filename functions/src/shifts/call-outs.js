@@ -2,7 +2,7 @@ import { addDays, dayOf } from '../../../domain/calendar/days.js';
 import { isSupervisor } from '../../../domain/records/access.js';
 import { latestReplies, replyFlags, shiftIdOfReply } from '../../../domain/shifts/replies.js';
 import { patternIdOf } from '../../../domain/shifts/shift-ids.js';
-import { coversDay } from '../../../domain/shifts/shifts.js';
+import { isPlanFor } from '../../../domain/shifts/shifts.js';
 import { reviseReviewItem } from '../records/review-items.js';
 import { readShift } from './read-shifts.js';
 
@@ -46,7 +46,7 @@ async function coverOf(unit, callOut, { plan, actor }) {
 
 /** After a plan is stored or voided: settles the call-outs whose shifts it covers or cancels, and reopens those that it undoes. */
 export async function keepCallOutsInStep(unit, plan, { actor, annotate }) {
-  const callOuts = (await findCallOuts(unit, patternIdOf(plan))).filter(({ day }) => coversDay(plan, day));
+  const callOuts = (await findCallOuts(unit, patternIdOf(plan))).filter(({ day }) => isPlanFor(plan, day));
   const latest = Object.values(latestReplies(callOuts));
 
   for (const callOut of callOuts) {

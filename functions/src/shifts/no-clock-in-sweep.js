@@ -5,7 +5,7 @@ import { DAY, dayOf, daysFrom, instantOf } from '../../../domain/calendar/days.j
 import { MOST_IN_VALUES } from '../../../domain/records/query.js';
 import { LIVE_SHIFT_DAYS } from '../../../domain/shifts/plan-ends.js';
 import { patternIdOf, shiftIdOf } from '../../../domain/shifts/shift-ids.js';
-import { coversDay } from '../../../domain/shifts/shifts.js';
+import { isPlanFor } from '../../../domain/shifts/shifts.js';
 import { sweepPeriod, timesOfDayIn } from '../records/sweep-period.js';
 import { checkShift, NO_CLOCK_IN_SWEEP } from './no-clock-ins.js';
 
@@ -25,7 +25,7 @@ async function candidateShiftIds({ database, agency }, { from, until }) {
   const startsInPeriod = (plan, day) => {
     const startAt = instantOf(day, plan.start, timezone);
 
-    return coversDay(plan, day) && startAt >= from && startAt < until;
+    return isPlanFor(plan, day) && startAt >= from && startAt < until;
   };
 
   return uniq(

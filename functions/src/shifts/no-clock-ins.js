@@ -8,7 +8,7 @@ import { changedFields, sameValue, valuesOf } from '../../../domain/records/revi
 import { clientIdsOf, houseName } from '../../../domain/shifts/houses.js';
 import { CLOCK_IN_GRACE } from '../../../domain/shifts/no-clock-in.js';
 import { patternIdOf, shiftIdOf } from '../../../domain/shifts/shift-ids.js';
-import { coversDay } from '../../../domain/shifts/shifts.js';
+import { isPlanFor } from '../../../domain/shifts/shifts.js';
 import { isCorrected, visitSpan } from '../../../domain/visits/visit-span.js';
 import { findClientRecordsSince } from '../clients/client-records.js';
 import { reviewItem, reviseReviewItem } from '../records/review-items.js';
@@ -93,7 +93,7 @@ export async function checkShift(unit, shiftId, actor) {
  */
 export async function checkPlannedShifts(unit, plan, actor) {
   const today = dayOf(unit.now, unit.agency.timezone);
-  const days = [addDays(today, -1), today].filter((one) => coversDay(plan, one));
+  const days = [addDays(today, -1), today].filter((one) => isPlanFor(plan, one));
 
   if (days.length === 0) return;
 
