@@ -58,8 +58,15 @@ export function gridSections({ days, rows }, { orders, timezone }) {
   );
   const blankRow = (time) => ({ id: String(time), time, cells: days.map(() => null) });
 
+  // A taper's step that was over before its times were changed is headed by the version that it was given under.
+  function headingSpan(id) {
+    const isLate = ({ version }) => version.steps && !rowsOf[id]?.some(({ time }) => version.times.includes(time));
+
+    return inForce[id]?.findLast((span) => !isLate(span)) ?? (inForce[id] ?? rowsOf[id]).at(-1);
+  }
+
   const sections = Object.keys({ ...inForce, ...rowsOf }).map((id) => {
-    const { orderId, version, earlier = [], next, until } = (inForce[id] ?? rowsOf[id]).at(-1);
+    const { orderId, version, earlier = [], next, until } = headingSpan(id);
     const ending = next && dayAt(until) <= lastDay ? { kind: next.stopped ? 'stopped' : 'changed', at: until } : null;
 
     return {

@@ -30,3 +30,19 @@ test('every order in force in the month has a section, which says when it was ch
     ['Epinephrine', 0.3, null, null],
   ]);
 });
+
+test('a step that ended before its taper was moved is headed by the times that it was given at', () => {
+  const taperAt = (time) => ({
+    times: [time],
+    steps: [40, 20].map((dose) => ({ days: 2, doseByTime: { [time]: dose } })),
+  });
+  const fields = { dose: null, startDate: '2026-06-10', endDate: '2026-06-13', ...taperAt('23:00') };
+  const orders = [orderOf('Prednisone', fields, (order) => withVersion(order, taperAt('01:00'), IN_JUNE, 'UTC'))];
+  const records = { orders, entries: [], omissions: [], holds: [], timezone: 'UTC' };
+  const sections = gridSections(monthGrid({ ...records, month: '2026-06', now: IN_JUNE }), records);
+
+  expect(sections.map(({ version, rows }) => [version.dose, version.times, rows[0].time])).toEqual([
+    [40, ['23:00'], '23:00'],
+    [20, ['01:00'], '01:00'],
+  ]);
+});
