@@ -45,3 +45,16 @@ export function openStatements(records, statements, { agency, from, today }) {
     }))
     .reverse();
 }
+
+// A close reaches a phone in two parts, the agency's `lastPayClose` and her statement, and either can come first.
+
+/** Those of her statements whose periods the agency has as closed. */
+export const standingStatements = (statements, { lastPayClose }) =>
+  lastPayClose ? statements.filter(({ to }) => to <= lastPayClose.to) : [];
+
+/**
+ * Whether her statement of the last close may still be on its way. Without it, that period's hours would all pass for
+ * adjustments. `syncedAt` is when the phone last had every change.
+ */
+export const awaitsStatement = (statements, { lastPayClose }, syncedAt) =>
+  syncedAt < lastPayClose?.readAt && !statements.some(({ periodId }) => periodId === lastPayClose.id);

@@ -1,13 +1,19 @@
 import orderBy from 'lodash/orderBy.js';
 import { useEffect, useMemo, useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
-import { firstDayToCheck, openStatements } from '#domain/payroll/own-statements.js';
+import {
+  awaitsStatement,
+  firstDayToCheck,
+  openStatements,
+  standingStatements,
+} from '#domain/payroll/own-statements.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { jointState, useRecords } from '#src/hooks/use-records.js';
 import { useOnline } from '#src/hooks/use-sync-status.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { usePayRecords } from '#src/pay/use-paid-time.js';
+import { selectSyncedAt } from '#src/store/sync-status.js';
 
 import { findOwnChanges } from './payroll-thunks.js';
 
@@ -49,16 +55,20 @@ export function useMyPay() {
   const from = firstDayToCheck(agency, today, changes);
   const records = usePayRecords({ userId: user.id, from, to: today });
   const { loading, complete, downloading } = jointState([stored, records]);
+  const closed = useMemo(() => standingStatements(stored.records, agency), [stored, agency]);
+  const awaited = useSelector((state) => awaitsStatement(closed, agency, selectSyncedAt(state)));
+  const online = useOnline();
+  const isReady = complete && !loading && !awaited;
   const open = useMemo(
-    () => (complete && !loading ? openStatements(records, stored.records, { agency, from, today }) : null),
-    [complete, loading, records, stored, agency, from, today],
+    () => (isReady ? openStatements(records, closed, { agency, from, today }) : null),
+    [isReady, records, closed, agency, from, today],
   );
 
   return {
     open,
-    closed: orderBy(stored.records, 'from', 'desc'),
+    closed: orderBy(closed, 'from', 'desc'),
     olderUnchecked: changes === null,
     loading,
-    downloading,
+    downloading: downloading || (awaited && online),
   };
 }
