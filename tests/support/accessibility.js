@@ -7,6 +7,27 @@ const LABEL_IN_NAME = 'label-content-name-mismatch';
 const TARGET_PX = 44;
 const TARGETS = ['button', 'a[href]', 'input', 'textarea', ...TAPPABLE_ROLES.map((role) => `[role=${role}]`)].join();
 
+// axe leaves out text that an `overflow: hidden` box clips. A card that the screen's edge cuts can so lose a word from the middle
+// of its visible label, such as the date under a weekday. This asks again about those `nodes`, with all of their text.
+const labelViolationsUncut = (page, nodes) =>
+  page.evaluate(
+    async ([targets, rule]) => {
+      const controls = targets.map((target) => document.querySelector(target));
+      const clipping = [...document.querySelectorAll('*')]
+        .filter((box) => controls.some((one) => box.contains(one)) && getComputedStyle(box).overflow === 'hidden')
+        .map((box) => [box, box.style.overflowY]);
+
+      for (const [box] of clipping) box.style.overflowY = 'auto';
+
+      const { violations } = await window.axe.run(controls, { runOnly: [rule] });
+
+      for (const [box, before] of clipping) box.style.overflowY = before;
+
+      return violations;
+    },
+    [nodes.map(({ target }) => target[0]), LABEL_IN_NAME],
+  );
+
 async function wcagViolations(page) {
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
 
@@ -24,7 +45,8 @@ async function wcagViolations(page) {
     document.adoptedStyleSheets = [new CSSStyleSheet()];
     document.adoptedStyleSheets[0].replaceSync('button [aria-hidden=true] { visibility: hidden }');
   });
-  violations.push(...(await run({ runOnly: [LABEL_IN_NAME] })));
+  for (const { nodes } of await run({ runOnly: [LABEL_IN_NAME] }))
+    violations.push(...(await labelViolationsUncut(page, nodes)));
   await page.evaluate(() => void (document.adoptedStyleSheets = []));
 
   return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
