@@ -1,4 +1,5 @@
 import sortBy from 'lodash/sortBy.js';
+import sum from 'lodash/sum.js';
 
 import { MINUTE } from '../calendar/days.js';
 import { setUpAsOf } from '../clients/past-set-up.js';
@@ -75,6 +76,10 @@ export function unitsOfVisit(minutes, { rounding, per, unitLength }, minutesBefo
 
   return upTo(before) === null ? null : upTo(before + minutes) - upTo(before) + laterDays;
 }
+
+/** The units of one client, code and day. */
+export const billedUnits = (minutesOfEachVisit, rule) =>
+  sum(minutesOfEachVisit.map((minutes, index) => unitsOfVisit(minutes, rule, sum(minutesOfEachVisit.slice(0, index)))));
 
 /** The rule for a ClientVisit's own service, or for another `code` that a note on it names. */
 export const visitUnitRule = (visit, program, code = visit.serviceCode) =>

@@ -1,11 +1,6 @@
-import sum from 'lodash/sum.js';
 import { expect, test } from 'vitest';
 
-import { maxUnits, unitRuleOf, unitsOfVisit, withServiceRule } from './units.js';
-
-// The units of one client, code and day.
-const billedUnits = (minutesOfEachVisit, rule) =>
-  sum(minutesOfEachVisit.map((minutes, index) => unitsOfVisit(minutes, rule, sum(minutesOfEachVisit.slice(0, index)))));
+import { billedUnits, maxUnits, unitRuleOf, withServiceRule } from './units.js';
 
 test.each([
   [[23, 23], 'eight-minute', 4, 3],
