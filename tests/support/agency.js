@@ -10,7 +10,7 @@ import { connectFirebase } from '#src/firebase/connect.js';
 import { defaults } from './defaults.js';
 import { addresses, auth, db } from './servers.js';
 
-const WITHOUT_CLIENT = ['programs', 'clients'];
+const WITHOUT_CLIENT = ['timeEntries', 'programs', 'clients'];
 
 // However old a record is, it arrives now, so that a phone that has already synced still pulls it.
 function receivingNow(database) {
