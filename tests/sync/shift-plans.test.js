@@ -159,6 +159,29 @@ describe('a move to another day', () => {
     expect([await days(), await inReview()]).toEqual([[2], []]);
   });
 
+  test('leaves Review when the earlier moves that it crossed are undone', async () => {
+    const { world, dana, priya, move, settle, days, inReview } = await movable();
+    const phones = [dana, priya, await world.phoneOf('dana')];
+    const moves = [];
+
+    await settle();
+    for (const phone of phones) phone.set({ airplane: true });
+
+    for (const [index, phone] of phones.entries()) {
+      moves.push(await move(phone, index + 2));
+      phone.set({ airplane: false });
+      await settle();
+    }
+
+    expect(await inReview()).toEqual(['shiftCrossed', 'shiftCrossed']);
+    await dana.dispatch(undoPlan(moves[0]));
+    await settle();
+    expect([await days(), await inReview()]).toEqual([[3, 4], ['shiftCrossed']]);
+    await priya.dispatch(undoPlan(moves[1]));
+    await settle();
+    expect([await days(), await inReview()]).toEqual([[4], []]);
+  });
+
   test('is refused once the phone knows that a colleague has moved the shift', async () => {
     const { dana, priya, move, settle, days, standingOn } = await movable();
     const [seen] = await standingOn(dana);

@@ -33,22 +33,42 @@ async function newPlanRefusal(unit, plan) {
 const editRefusal = (before, after) =>
   without(changedFields(before, after), 'updatedAt', after.voided && 'voided').length > 0 ? 'notAllowed' : null;
 
-// Notes on a plan that has just arrived or been voided what its author could not know, which brings it to Review.
-async function noteArrival(unit, plan, annotate) {
-  const moment = { now: unit.now, timezone: unit.agency.timezone };
+const momentOf = (unit) => ({ now: unit.now, timezone: unit.agency.timezone });
+
+// The plans of the same pattern that can still bear on this one's shifts.
+async function findOtherPlans(unit, plan) {
+  const moment = momentOf(unit);
   const since = instantOf(firstDayAtRisk(plan, moment), '00:00', moment.timezone);
   const [pattern, changes] = await Promise.all([
     unit.get('shiftPlans', patternIdOf(plan)),
     findLivePlans(unit, ['patternId', '==', patternIdOf(plan)], since),
   ]);
-  const others = [pattern, ...changes].filter(({ id }) => id !== plan.id);
-  const missed = daysMissed(plan, others, moment);
+
+  return [pattern, ...changes].filter(({ id }) => id !== plan.id);
+}
+
+// A change that crossed one that is now voided leaves Review, unless it crossed another as well.
+async function uncross(unit, voided, others, annotate) {
+  const crossedIt = (change) => change.crossedName && crossedChange(change, [{ ...voided, voided: false }]);
+
+  for (const change of others.filter(crossedIt)) {
+    const earlier = (await findOtherPlans(unit, change)).filter((one) => one.firstReceivedAt <= change.firstReceivedAt);
+
+    await annotate(unit, 'shiftPlans', change, { crossedName: crossedChange(change, earlier)?.authorName ?? null });
+  }
+}
+
+// Notes on a plan that has just arrived or been voided what its author could not know, which brings it to Review.
+async function noteArrival(unit, plan, annotate) {
+  const others = await findOtherPlans(unit, plan);
+  const missed = daysMissed(plan, others, momentOf(unit));
   const crossed = plan.patternId && !plan.voided && crossedChange(plan, others);
 
   await annotate(unit, 'shiftPlans', plan, {
     tooLateFor: missed.length > 0 ? missed : null,
     crossedName: crossed ? crossed.authorName : null,
   });
+  if (plan.voided && missed.length === 0) await uncross(unit, plan, others, annotate);
 }
 
 export const shiftPlanRules = {
