@@ -36,20 +36,21 @@ export const withServiceRule = (rules, rule) => [
  * @property {'visit' | 'day'} per Always 'day' for a service that counts in days.
  * @property {'quarterHour' | 'hour' | 'day'} unitLength
  * @property {{ size: number, modifier: string }[]} groupModifiers
- * @property {string[]} programCodes All the services of its program.
+ * @property {string[]} programCodes All the services that its program then had.
  */
 
 /** @returns {UnitRule} How a program counted a service at the instant `at`. */
 export function unitRuleOf(program, code, at) {
   const begun = serviceRulesIn(program, code).filter(({ appliesAt }) => (appliesAt ?? 0) <= at);
   const { unitLength, roundedPer, groupModifiers } = begun.at(-1) ?? DEFAULT_SERVICE_RULE;
+  const then = setUpAsOf(program, at);
 
   return {
-    rounding: setUpAsOf(program, at)?.rounding ?? 'started',
+    rounding: then?.rounding ?? 'started',
     per: unitLength === 'day' ? 'day' : roundedPer,
     unitLength,
     groupModifiers,
-    programCodes: program?.serviceCodes ?? [],
+    programCodes: then?.serviceCodes ?? [],
   };
 }
 

@@ -12,7 +12,7 @@ import { changedFields, valuesOf } from '../records/revisions.js';
  * can have a `renamedOn` day in place of `until`. It covers no day unless new dates follow within RENEWAL_DAYS.
  */
 const DATED_FIELDS = {
-  programs: ['rounding', 'signaturesFrom'],
+  programs: ['rounding', 'signaturesFrom', 'serviceCodes'],
   locations: ['label', 'address', 'lat', 'lng', 'radiusM', 'pinSetAt'],
 };
 

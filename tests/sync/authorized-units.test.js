@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { unitsUsed } from '#domain/authorizations/authorizations.js';
-import { addDays } from '#domain/calendar/days.js';
+import { addDays, DAY } from '#domain/calendar/days.js';
 import { recountProgram } from '#functions/authorizations/recount-program.js';
 import { inUnit } from '#functions/records/unit-of-work.js';
 
@@ -53,6 +53,23 @@ describe("an authorization's used units", () => {
 
     expect(onPhone.usedByDay).toEqual({ [addDays(day.day, -60)]: 8, [day.day]: 7 });
     expect(unitsUsed(onPhone)).toBe(25);
+  });
+
+  test('stay with past visits when the program later lists the code with its modifier, or drops that again', async () => {
+    const setCodes = (...serviceCodes) => day.supervise('programs', { id: 'north' }, { serviceCodes });
+
+    await setCodes('T1019');
+
+    const authorization = await authorize({ modifiers: ['U1'] });
+
+    await work('09:00', '10:00');
+    await setCodes('T1019', 'T1019 U1');
+    await day.world.time.pass(DAY);
+    await colleagueWorks('09:00', '10:00', 1);
+    await setCodes('T1019');
+    await day.supervise('authorizations', authorization, { lastDay: addDays(day.day, 400) });
+
+    expect(await usedOf(authorization)).toEqual({ [day.day]: 4 });
   });
 
   test('follow a visit that is corrected to another day, removed and restored', async () => {

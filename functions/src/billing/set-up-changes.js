@@ -4,7 +4,6 @@ import min from 'lodash/min.js';
 import pick from 'lodash/pick.js';
 import xorBy from 'lodash/xorBy.js';
 
-import { partsOfCode } from '../../../domain/authorizations/authorizations.js';
 import { authorizationFields } from '../../../domain/authorizations/schemas.js';
 import { dayOf, FIRST_DAY } from '../../../domain/calendar/days.js';
 import { earlierWaivers } from '../../../domain/clients/past-set-up.js';
@@ -31,7 +30,7 @@ const FACTS = {
   programs: ({ serviceRules, pastValues, serviceCodes }, dayAt) => [
     ...(serviceRules ?? []).map((rule) => fact(dayAt(rule.appliesAt), rule)),
     ...(pastValues ?? []).map(({ until }) => fact(dayAt(until), until)),
-    fact(null, [serviceCodes.length > 0, serviceCodes.filter((code) => partsOfCode(code).modifiers.length > 0)]),
+    fact(null, serviceCodes.length > 0),
   ],
 };
 
