@@ -12,7 +12,7 @@ import { careOf, segmentsLength } from '../groups/care.js';
 import { presentSpan } from '../groups/client-visits.js';
 import { allModifiersOf, authorizationFor, partsOfCode, unitsLeftBefore } from './authorizations.js';
 import { billedOnce, inTimeOrder } from './billed-once.js';
-import { billedMinutes, unitRuleOf, unitsOfVisit } from './units.js';
+import { billedMinutes, UNIT_MINUTES, unitRuleOf, unitsOfVisit } from './units.js';
 
 /**
  * What is billed for one client, day, code and group modifier.
@@ -41,6 +41,7 @@ import { billedMinutes, unitRuleOf, unitsOfVisit } from './units.js';
  * @property {string} programId
  * @property {number} minutes
  * @property {number} units
+ * @property {number} [unitsDropped] Those of its time that are not billed, and so are not among `units`.
  */
 
 const serviceKey = ({ clientId, day, serviceCode }) => [clientId, day, serviceCode].join('|');
@@ -84,25 +85,39 @@ function shareByModifier(segments, units, rule) {
   }));
 }
 
+/** Takes `units` from the last of these parts first, and gives how many each one loses. */
+export const takenFromLast = (parts, units) =>
+  parts.map((part, index) => clamp(units - sumBy(parts.slice(index + 1), 'units'), 0, part.units));
+
+/** A part with `dropped` fewer units, and no more minutes than the rest stand for. */
+export function withUnitsDropped(part, dropped, unitLength) {
+  if (dropped === 0) return part;
+
+  const units = part.units - dropped;
+
+  return { ...part, units, minutes: Math.min(part.minutes, units * UNIT_MINUTES[unitLength]), unitsDropped: dropped };
+}
+
 // The lines of one client, day and code.
 function linesOfService(care, { programs, authorizations }) {
   const { clientId, day, serviceCode = null } = care[0];
   let minutesSoFar = 0;
 
   const shares = inTimeOrder(care).flatMap((one) => {
-    const { visitId, attendanceId = null, userId, programId, segments, startAt } = one;
+    const { visitId, attendanceId = null, userId, programId, segments, startAt, mostUnits = Infinity } = one;
     const rule = unitRuleOf(programs[programId], serviceCode, startAt);
     const [minutes, minutesBefore] = [minutesOf(one), minutesSoFar];
+    const units = unitsOfVisit(minutes, rule, minutesBefore) ?? 0;
+    const whole = shareByModifier(segments, units, rule);
+    const dropped = takenFromLast(whole, units - mostUnits);
 
     minutesSoFar += minutes;
 
-    return shareByModifier(segments, unitsOfVisit(minutes, rule, minutesBefore) ?? 0, rule).map(
-      ({ groupModifier, ...share }) => ({
-        rule,
-        groupModifier,
-        part: { visitId, attendanceId, userId, programId, ...share },
-      }),
-    );
+    return whole.map(({ groupModifier, ...share }, index) => ({
+      rule,
+      groupModifier,
+      part: { visitId, attendanceId, userId, programId, ...withUnitsDropped(share, dropped[index], rule.unitLength) },
+    }));
   });
 
   return Object.values(groupBy(shares, 'groupModifier')).map((own) => {

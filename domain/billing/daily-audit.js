@@ -1,11 +1,10 @@
-import clamp from 'lodash/clamp.js';
 import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import map from 'lodash/map.js';
 import sumBy from 'lodash/sumBy.js';
 import uniq from 'lodash/uniq.js';
 
-import { billingLines, withUnitsOver } from '../authorizations/billing-lines.js';
+import { billingLines, takenFromLast, withUnitsDropped, withUnitsOver } from '../authorizations/billing-lines.js';
 import { fullName } from '../clients/clients.js';
 import { waiverOn } from '../clients/past-set-up.js';
 import { careOf, usesUnits } from '../groups/care.js';
@@ -17,11 +16,6 @@ import { findingIdOf, settlementOf } from './settlements.js';
 
 // A day's visits can be rounded together and share units between modifiers, so a service's lines of one day wait together.
 const serviceKey = ({ clientId, day, serviceCode }) => [clientId, day, plainCode(serviceCode)].join('|');
-
-// Takes `units` from the last of these parts first, and gives how many each one loses.
-function takenFromLast(parts, units) {
-  return parts.map((part, index) => clamp(units - sumBy(parts.slice(index + 1), 'units'), 0, part.units));
-}
 
 // A visit that was clocked without a service is billed under its notes' code, if they agree on one.
 function withCodeOfNotes(visit, notes) {
@@ -41,7 +35,7 @@ function supportedShares(shares, { supportedUnits }) {
   const within = shares.map((share) => ({ ...share, units: share.units - share.unitsOver }));
   const dropped = takenFromLast(within, sumBy(within, 'units') - supportedUnits);
 
-  return within.map((share, index) => ({ ...share, units: share.units - dropped[index] }));
+  return shares.map((share, index) => withUnitsDropped(share, share.unitsOver + dropped[index], share.line.unitLength));
 }
 
 function fileLine(shares, { clients, users }) {

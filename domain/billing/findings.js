@@ -78,7 +78,8 @@ export function checkVisit(visit, about, agency) {
   const { care, client, program, worker, notes, reviewItems, shares } = about;
   const { day, serviceCode } = care;
   const lacksTime = isClockedIn(visit) || needsTimes(visit);
-  const [units, unitsOver] = ['units', 'unitsOver'].map((field) => sumBy(shares, field));
+  const [unitsBilled, unitsOver] = ['units', 'unitsOver'].map((field) => sumBy(shares, field));
+  const units = unitsBilled + sumBy(shares, ({ unitsDropped = 0 }) => unitsDropped);
   const isBillable = shares.some(({ line }) => line.units > 0);
   const items = reviewItems.filter((item) => flagsBearingOn(visit, item).length > 0);
   const unitsInNotes = unitsIn(notes.filter((note) => plainCode(note.serviceCode) === plainCode(serviceCode)));
@@ -111,7 +112,7 @@ export function checkVisit(visit, about, agency) {
     ),
     ...{ serviceCode, unitsOver, unitsInNotes },
     units: lacksTime ? null : units,
-    supportedUnits: Math.min(units - unitsOver, fewerInNotes ? unitsInNotes : units),
+    supportedUnits: Math.min(unitsBilled - unitsOver, fewerInNotes ? unitsInNotes : units),
     flags: uniq(items.flatMap((item) => flagsBearingOn(visit, item))),
     reviewIds: map(items, 'id'),
     credentials: map(lapses, 'name'),

@@ -8,6 +8,7 @@ import { OUTCOMES } from './schemas.js';
  * @property {string} clientId
  * @property {'billAll' | 'billPart' | 'writeOff'} outcome
  * @property {string[]} problems Those that she accepted. Another one holds the visit again, unless it is written off.
+ * @property {number} [units] For 'billPart', the most that the visit bills.
  * @property {number} at
  */
 

@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import uniq from 'lodash/uniq.js';
 
-import { isWrittenOff } from '../billing/settlements.js';
+import { isWrittenOff, settlementOf } from '../billing/settlements.js';
 import { dayOf } from '../calendar/days.js';
 import { isClockedIn, isOpenTooLong, visitLength, visitSpan } from '../visits/visit-span.js';
 import { clientVisits, wasPresent } from './client-visits.js';
@@ -29,6 +29,7 @@ import { staysWithin, WHOLE_VISIT } from './stays.js';
  * @property {string} programId
  * @property {?string} serviceCode
  * @property {Segment[]} segments In time order. They can run past midnight, and are none if no time counts.
+ * @property {number} [mostUnits] Set if it is settled to be billed in part.
  */
 
 // An open visit counts up to `now`, unless it looks forgotten.
@@ -79,6 +80,7 @@ export function careOf(visit, { timezone, now }) {
   const { id, clientId, attendanceId, userId, programId, serviceCode = null } = visit;
   const segments = segmentsOf(visit, now);
   const day = dayOf(segments[0]?.from ?? visitSpan(visit).start, timezone);
+  const mostUnits = settlementOf(visit)?.units;
 
   return {
     clientId,
@@ -89,6 +91,7 @@ export function careOf(visit, { timezone, now }) {
     programId,
     serviceCode,
     segments,
+    ...(mostUnits !== undefined && { mostUnits }),
   };
 }
 

@@ -37,7 +37,8 @@ async function settle(unit, actor, { visitId, clientId, outcome, problems, reaso
   if (!isAsSeen || (before?.at ?? null) !== settledAt) throw billingError('settled');
   if (outcome && outcome !== 'writeOff' && !mayBeBilled(problems)) throw billingError('mustBeFixed');
 
-  const after = outcome && { clientId, outcome, problems: union(before?.problems, problems), at: unit.now };
+  const part = outcome === 'billPart' && { units: finding.supportedUnits };
+  const after = outcome && { clientId, outcome, ...part, problems: union(before?.problems, problems), at: unit.now };
   const settlements = [
     ...(visit.settlements ?? []).filter((one) => one.clientId !== clientId),
     ...(after ? [after] : []),
