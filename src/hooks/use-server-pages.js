@@ -6,7 +6,7 @@ import { useOnline } from './use-sync-status.js';
 /**
  * A list that phones do not keep, read from the server a page at a time. `readPage(filter, last)` makes the thunk that gives the
  * page after the record `last`. A new `filter` starts again. With `pages`, each load goes on for up to that many, and shows each
- * as it arrives.
+ * as it arrives. What was read stays when the connection drops, and a read that failed goes on once it is back.
  */
 export function useServerPages(readPage, filter, pageSize, { pages = 1 } = {}) {
   const dispatch = useDispatch();
@@ -40,7 +40,14 @@ export function useServerPages(readPage, filter, pageSize, { pages = 1 } = {}) {
     return () => {
       latest.current = null;
     };
-  }, [loadAfter, online]);
+  }, [loadAfter]);
+
+  const wasOnline = useRef(online);
+
+  useEffect(() => {
+    if (online && !wasOnline.current && (state.failed || state.loading)) loadAfter(state.records);
+    wasOnline.current = online;
+  }, [online, state, loadAfter]);
 
   return { ...state, loadMore: () => loadAfter(state.records), reload: () => loadAfter([]) };
 }
