@@ -5,9 +5,9 @@ import uniq from 'lodash/uniq.js';
 import { dayOf, daysBetween, HOUR } from '../calendar/days.js';
 import { reminderAt } from '../reminders/reminder-changes.js';
 import { latestReplies } from './replies.js';
-import { patternIdOf } from './shift-ids.js';
+import { parseShiftId, patternIdOf } from './shift-ids.js';
 import { EARLIEST_START, visitsByShift } from './shift-visits.js';
-import { shiftLength, shiftsBetween } from './shifts.js';
+import { shiftLength, shiftsBetween, shiftWithPlans } from './shifts.js';
 
 /** How many days My week shows, today included. */
 export const MY_WEEK_DAYS = 14;
@@ -17,7 +17,8 @@ const REMIND_BEFORE = HOUR;
 /**
  * A shift as one worker sees it.
  *
- * @typedef {import('./shifts.js').Shift & { state: MyState, reply?: object }} MyShift `reply` is her latest to it.
+ * @typedef {import('./shifts.js').Shift & { state: MyState, reply?: object, movedFromHer?: boolean }} MyShift `reply` is her
+ *   latest to it. `movedTo` is where its last move took it, and `movedFromHer` says that it is not hers there.
  * @typedef {'planned'|'worked'|'cancelled'|'calledOut'|'open'|'offered'|'notHers'} MyState 'offered' lasts until the server
  *   answers. 'notHers' is a shift that she replied to, and that is now cancelled or a colleague's.
  */
@@ -36,6 +37,18 @@ function stateOf(shift, reply, { userId, planIds, served }) {
   if (!shift.workerId && !shift.cancelled) return 'open';
 
   return reply ? 'notHers' : null;
+}
+
+// Follows a moved shift to where it now stands. One that was then cancelled is simply cancelled.
+function afterMoves(movedTo, plans, { userId, timezone }) {
+  const { patternId, day } = parseShiftId(movedTo) ?? {};
+  const ofPattern = plans.filter((plan) => patternIdOf(plan) === patternId);
+  const there = day && shiftWithPlans(ofPattern, day, timezone)?.shift;
+  const others = () => plans.filter((plan) => !ofPattern.includes(plan));
+
+  if (there?.movedTo) return afterMoves(there.movedTo, others(), { userId, timezone });
+
+  return !there || there.cancelled ? { movedTo: null } : { movedTo, movedFromHer: there.workerId !== userId };
 }
 
 const opensShifts = (plan) => !plan.workerId && (!plan.patternId || plan.changed.includes('workerId'));
@@ -63,7 +76,8 @@ export function myShifts({ plans, replies, visits, locationsById }, { userId, fr
 
   return shifts
     .map((shift) => ({ ...shift, reply: latest[shift.id], state: stateOf(shift, latest[shift.id], facts) }))
-    .filter(({ state, reply }) => state && (withOpen || reply || state !== 'open'));
+    .filter(({ state, reply }) => state && (withOpen || reply || state !== 'open'))
+    .map((shift) => (shift.movedTo ? { ...shift, ...afterMoves(shift.movedTo, plans, { userId, timezone }) } : shift));
 }
 
 /** Whether she is to work this shift, or has. */

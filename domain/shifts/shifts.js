@@ -20,6 +20,7 @@ import { patternIdOf, shiftIdOf } from './shift-ids.js';
  * @property {?string} serviceCode
  * @property {string} locationId One of the locations of `clientId`.
  * @property {boolean} cancelled
+ * @property {string} [movedTo] If it was cancelled by a move, the id of the shift on the new day.
  */
 
 /** When a shift and all later ones are cancelled, those of this many days are still listed, so that people notice. */
@@ -48,6 +49,7 @@ export function shiftOn(pattern, day, timezone) {
     serviceCode: pattern.serviceCode ?? null,
     locationId: pattern.locationId,
     cancelled: Boolean(pattern.cancelled),
+    ...(pattern.cancelled && pattern.movedTo && { movedTo: pattern.movedTo }),
   };
 }
 
@@ -70,6 +72,7 @@ export function termsOn(day, [pattern, ...changes]) {
       if (change.onlyThisDay) setForThisDay.add(term);
     }
 
+    if (change.movedTo) terms.movedTo = change.movedTo;
     if (change.changed.includes('everyWeeks')) terms.startDate = change.startDate;
   }
 

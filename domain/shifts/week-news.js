@@ -21,9 +21,10 @@ import { latestReplies } from './replies.js';
  *
  * @typedef {object} WeekNews
  * @property {string} id The shift's.
- * @property {'added'|'changed'|'cancelled'|'removed'|'answered'} kind 'answered' is the server's answer to her offer.
+ * @property {'added'|'changed'|'cancelled'|'moved'|'removed'|'answered'} kind 'answered' is the server's answer to her offer.
  * @property {object} shift Its day, times and client, as they are or last were.
  * @property {object} [was] For 'changed', the shift as she saw it.
+ * @property {string} [movedTo] For 'moved', the id of her shift on the new day.
  * @property {string} [outcome] For 'answered'.
  */
 
@@ -63,8 +64,14 @@ export function keptUp(seen, week, now) {
   return { ...seen, to: week.to, shifts };
 }
 
+function lossOf({ cancelled, movedTo, movedFromHer } = {}) {
+  if (!cancelled || movedFromHer) return { kind: 'removed' };
+
+  return movedTo ? { kind: 'moved', movedTo } : { kind: 'cancelled' };
+}
+
 function changeOf(was, shift) {
-  if (!shift || !isHers(shift)) return was && { kind: shift?.cancelled ? 'cancelled' : 'removed', shift: was };
+  if (!shift || !isHers(shift)) return was && { ...lossOf(shift), shift: was };
   if (!was) return { kind: 'added', shift };
 
   return isEqual(termsOf(was), termsOf(shift)) ? null : { kind: 'changed', shift, was };

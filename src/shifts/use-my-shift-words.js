@@ -6,6 +6,7 @@ import { useRecordsById } from '#src/hooks/use-record.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { joinWithDots } from '#src/i18n/join-with-dots.js';
 
+import { useCancellationWords } from './use-cancellation-words.js';
 import { useShiftWords } from './use-shift-words.js';
 
 const CHIPS = {
@@ -24,6 +25,7 @@ export function useMyShiftWords() {
   const format = useFormat();
   const today = useToday();
   const words = useShiftWords();
+  const cancellation = useCancellationWords();
   const locations = useRecordsById('locations');
   const when = (shift) => `${format.nearDay(shift.day, today)}, ${words.times(shift)}`;
 
@@ -42,10 +44,20 @@ export function useMyShiftWords() {
     chip(shift, now) {
       const name = isUnheardCallOut(shift, now) ? 'unheard' : shift.state;
 
+      if (name === 'cancelled' && shift.movedTo) {
+        const label = shift.movedFromHer ? t('myWeek:movedFromYou') : cancellation(shift);
+
+        return { icon: 'calendar-arrow-right', tone: 'neutral', label };
+      }
+
       return CHIPS[name] ? { ...CHIPS[name], label: t(`myWeek:state.${name}`) } : null;
     },
 
     /** The heading of one WeekNews. */
-    news: ({ kind, outcome }) => (outcome ? t(`myWeek:outcome.${outcome}`) : t(`myWeek:news.${kind}`)),
+    news({ kind, outcome, movedTo }) {
+      if (movedTo) return cancellation({ movedTo });
+
+      return outcome ? t(`myWeek:outcome.${outcome}`) : t(`myWeek:news.${kind}`);
+    },
   };
 }

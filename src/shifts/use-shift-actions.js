@@ -3,13 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { changeTo, isSingle, workerTerms } from '#domain/shifts/shift-changes.js';
+import { asUndone } from '#domain/shifts/visits-left-behind.js';
 import { useConfirm } from '#src/confirm/use-confirm.js';
 import { useAction } from '#src/hooks/use-action.js';
+import { useServices } from '#src/hooks/use-services.js';
 import { routes } from '#src/navigation/routes.js';
 import { createRecord } from '#src/store/record-thunks.js';
 import { useToast } from '#src/toast/use-toast.js';
 
 import { undoPlan } from './plan-thunks.js';
+import { useClockInWarnings } from './use-clock-in-warnings.js';
 import { useWarningWords } from './use-warning-words.js';
 
 /** What a supervisor can do to a shift, each as `useAction` gives it. It takes what `useShift` gave. */
@@ -20,6 +23,10 @@ export function useShiftActions({ shift, allPlans: plans }) {
   const confirm = useConfirm();
   const toast = useToast();
   const { sentence } = useWarningWords();
+  const { clock } = useServices();
+  const clockIns = useClockInWarnings();
+  const clockInWarnings = (terms, andLater) =>
+    clockIns.warningsFor([{ ...changeTo(shift, terms, { plans, andLater }), id: 'proposed', createdAt: clock.now() }]);
   const voidPlan = (plan) => dispatch(undoPlan(plan));
   const undoAtOnce = useAction(voidPlan);
 
@@ -45,14 +52,25 @@ export function useShiftActions({ shift, allPlans: plans }) {
   const cancel = useAction(async () => {
     const which = isSingle(plans) ? 'one' : await askWhich(t('shifts:which.cancel'));
 
-    if (which) await save({ cancelled: true }, { andLater: which === 'later', message: t('shifts:wasCancelled') });
+    if (!which) return;
+
+    const andLater = which === 'later';
+    const question = {
+      title: t('shifts:cancelQuestion'),
+      message: clockInWarnings({ cancelled: true }, andLater).join('\n\n'),
+      confirmLabel: t('shifts:cancel'),
+      cancelLabel: t('common:back'),
+    };
+
+    if (question.message && !(await confirm({ ...question, danger: true }))) return;
+    await save({ cancelled: true }, { andLater, message: t('shifts:wasCancelled') });
   });
 
   const assign = useAction(async ({ worker, warnings }) => {
     const name = worker.displayName;
     const question = {
       title: t('shifts:cover.question', { name }),
-      message: warnings.map(sentence).join('\n\n'),
+      message: [...clockInWarnings(workerTerms(worker)), ...warnings.map(sentence)].join('\n\n'),
       confirmLabel: t('shifts:cover.give'),
     };
 
@@ -65,7 +83,9 @@ export function useShiftActions({ shift, allPlans: plans }) {
     const kind = (plan.movedTo && 'move') || (plan.patternId ? 'change' : 'pattern');
     const question = {
       title: t(`shifts:undo.${kind}`),
-      message: t('shifts:undo.past'),
+      message: [...clockIns.warningsFor(asUndone(plan, clockIns.plans, clock.now())), t('shifts:undo.past')].join(
+        '\n\n',
+      ),
       confirmLabel: t('common:undo'),
     };
 

@@ -24,11 +24,12 @@ import { useRoster } from '#src/visits/use-visit-choice.js';
 
 import { savePlans, shiftRefusal } from './plan-thunks.js';
 import { firstShiftOf, patternFromForm, plansToSave, shiftFormSchema } from './shift-form.js';
+import { useClockInWarnings } from './use-clock-in-warnings.js';
 import { useCandidates, useScheduleOf } from './use-schedule.js';
 import { useShiftPlans } from './use-shifts.js';
 import { useWarningWords } from './use-warning-words.js';
 
-const NOTHING_PLANNED = { planned: [], around: [] };
+const NOTHING_PLANNED = { added: [], planned: [], around: [] };
 
 // What the form's values would save, as far as they are filled in.
 function useProposal(values, editing) {
@@ -73,8 +74,14 @@ function usePreview({ proposed, first }) {
   const known = useScheduleOf(around, first && daysAround({ from, to: first.day }, agency.weekStart));
   const warnings = useMemo(() => summarizeWarnings(planned, known.schedule), [planned, known.schedule]);
   const ofUnits = useScheduleUnitWarnings(planned, known.schedule, added);
+  const { warningsFor, ...clockIns } = useClockInWarnings();
+  const ofClockIns = useMemo(() => warningsFor(added), [warningsFor, added]);
 
-  return { planned, warnings: [...warnings.map(sentence), ...ofUnits], ...jointState([plans, known]) };
+  return {
+    planned,
+    warnings: [...ofClockIns, ...warnings.map(sentence), ...ofUnits],
+    ...jointState([plans, known, clockIns]),
+  };
 }
 
 /**

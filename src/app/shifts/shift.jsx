@@ -17,6 +17,7 @@ import { useFormat } from '#src/hooks/use-format.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { routes } from '#src/navigation/routes.js';
+import { useCancellationWords } from '#src/shifts/use-cancellation-words.js';
 import { useShiftActions } from '#src/shifts/use-shift-actions.js';
 import { useShiftDetails } from '#src/shifts/use-shift-details.js';
 import { useShiftWords } from '#src/shifts/use-shift-words.js';
@@ -79,11 +80,14 @@ function ShiftFacts({ shift, terms, allPlans, isAhead, warnings, lacksClockIn, c
   const { t } = useTranslation();
   const format = useFormat();
   const words = useShiftWords();
+  const cancellation = useCancellationWords();
   const residents = clientIds.map((clientId) => words.served({ clientId })).join(', ');
 
   return (
     <>
-      {shift.cancelled ? <Notice icon="cancel" title={t('shifts:cancelled')} tone="neutral" /> : null}
+      {shift.cancelled ? (
+        <Notice icon={shift.movedTo ? 'calendar-arrow-right' : 'cancel'} title={cancellation(shift)} tone="neutral" />
+      ) : null}
       {lacksClockIn ? <Notice title={t('shifts:noClockIn')} tone="warning" /> : null}
       {isAhead ? null : <Notice icon="lock-outline" message={t('shifts:hasEnded')} tone="neutral" />}
       <ShiftWarnings warnings={warnings} />

@@ -9,6 +9,7 @@ import { Text } from '#src/components/text.jsx';
 import { Touchable } from '#src/components/touchable.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { sentence } from '#src/i18n/sentence.js';
+import { useCancellationWords } from '#src/shifts/use-cancellation-words.js';
 
 export const SHIFT_HEIGHT = 48;
 
@@ -35,11 +36,12 @@ export function GridShift({ shift, name, where, warnings, unsent, isFixed, isCar
   const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
+  const cancellation = useCancellationWords();
   const { tones } = useTheme().theme;
   const needsLook = !shift.cancelled && (warnings.length > 0 || !shift.workerId);
   const { color, tint } = tones[(needsLook && 'warning') || (isFixed ? 'neutral' : 'primary')];
   const times = shortRange(format, shift);
-  const marks = shift.cancelled ? [t('shifts:cancelled')] : uniq(warnings);
+  const marks = shift.cancelled ? [cancellation(shift)] : uniq(warnings);
   const struck = shift.cancelled && styles.struck;
 
   return (

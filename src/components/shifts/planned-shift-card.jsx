@@ -10,6 +10,7 @@ import { Row } from '#src/components/layout/row.jsx';
 import { SyncBadge } from '#src/components/sync-badge.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
+import { useCancellationWords } from '#src/shifts/use-cancellation-words.js';
 import { useStandingLabel } from '#src/standing/use-standing.js';
 
 /**
@@ -28,10 +29,11 @@ export function PlannedShiftCard({ shift, times, name, warnings, unsent, isToday
   const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
+  const cancellation = useCancellationWords();
   const standing = useStandingLabel(unsent);
   const [weekday, date] = [format.weekday(shift.day), Number(shift.day.slice(8))];
   const chips = shift.cancelled
-    ? [{ label: t('shifts:cancelled'), icon: 'cancel' }]
+    ? [{ label: cancellation(shift), icon: shift.movedTo ? 'calendar-arrow-right' : 'cancel' }]
     : [
         ...(shift.workerId ? [] : [{ label: t('shifts:open'), icon: 'account-question-outline', tone: 'warning' }]),
         ...uniq(warnings).map((label) => ({ label, icon: 'alert-outline', tone: 'warning' })),

@@ -5,6 +5,7 @@ import { Notice } from '#src/components/notice.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useCall } from '#src/hooks/use-call.js';
+import { useCancellationWords } from '#src/shifts/use-cancellation-words.js';
 import { useMyShiftWords } from '#src/shifts/use-my-shift-words.js';
 
 /** Tells the user to phone, because the office has not had her "I can't come". */
@@ -30,7 +31,8 @@ export function UnheardCallOut({ shift }) {
 export function ReplyNotice({ shift, now }) {
   const { t } = useTranslation();
   const call = useCall(useAccount().agency.onCallPhone);
-  const { state, reply, workerId, cancelled } = shift;
+  const cancellation = useCancellationWords();
+  const { state, reply, workerId, cancelled, movedTo } = shift;
 
   if (isUnheardCallOut(shift, now)) return <UnheardCallOut />;
   if (state === 'offered')
@@ -39,7 +41,8 @@ export function ReplyNotice({ shift, now }) {
     );
 
   if (state === 'calledOut' && reply.outcome) {
-    if (cancelled) return <Notice message={t('myWeek:calledOut.cancelled')} tone="neutral" />;
+    if (cancelled)
+      return <Notice message={movedTo ? cancellation(shift) : t('myWeek:calledOut.cancelled')} tone="neutral" />;
     if (workerId && workerId !== reply.userId) return <Notice message={t('myWeek:calledOut.covered')} tone="success" />;
 
     return <Notice action={call} message={t('myWeek:calledOut.waiting')} title={t('myWeek:calledOut.title')} />;
