@@ -32,16 +32,27 @@ export async function openDeskStorage(address) {
   const inMemory = await openSecrets(address, Object.fromEntries(kept));
   // One step at a time, or a key could be dropped between being kept and the write that needs it.
   const inTurn = createQueue();
+  // The names of the keys on disk, so that the disk is touched only when that has to change, and not at every keystroke.
+  const onDisk = new Set(kept.map(([name]) => name));
+  const usersWithWork = new Set();
 
   async function keepKey(userId) {
-    const key = await inMemory.get(keyName(userId));
+    const name = keyName(userId);
+    const key = await inMemory.get(name);
 
-    if (key) await keptKeys.set(keyName(userId), key);
+    if (!key || onDisk.has(name)) return;
+    await keptKeys.set(name, key);
+    onDisk.add(name);
+  }
+
+  async function dropKey(name) {
+    await keptKeys.remove(name);
+    onDisk.delete(name);
   }
 
   const secrets = {
     ...inMemory,
-    remove: (name) => inTurn(() => Promise.all([inMemory.remove(name), keptKeys.remove(name)])),
+    remove: (name) => inTurn(() => Promise.all([inMemory.remove(name), dropKey(name)])),
   };
 
   function open(name) {
@@ -54,9 +65,9 @@ export async function openDeskStorage(address) {
       removeMany: (keys) => database.removeMany(keys),
       clear: () => database.clear(),
 
-      // The key reaches the disk before the work does, so a crash cannot leave saved work without it.
+      // The key reaches the disk before the work does, so a crash cannot leave saved work or a draft without it.
       setMany: (entries) =>
-        userId && Object.keys(entries).some(isItemKey)
+        userId && (usersWithWork.has(userId) || Object.keys(entries).some(isItemKey))
           ? inTurn(() => keepKey(userId).then(() => database.setMany(entries)))
           : database.setMany(entries),
     };
@@ -68,10 +79,14 @@ export async function openDeskStorage(address) {
     secrets,
     storage: { open },
 
-    setUnsent: (userId, hasWork) =>
-      inTurn(async () => {
+    setUnsent(userId, hasWork) {
+      if (hasWork) usersWithWork.add(userId);
+      else usersWithWork.delete(userId);
+
+      return inTurn(async () => {
         if (hasWork) await keepKey(userId);
-        else if (!(await hasOutboxItems(userId))) await keptKeys.remove(keyName(userId));
-      }),
+        else if (onDisk.has(keyName(userId)) && !(await hasOutboxItems(userId))) await dropKey(keyName(userId));
+      });
+    },
   };
 }

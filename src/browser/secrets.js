@@ -27,11 +27,12 @@ async function connectWorker(address) {
  * The desk's secrets: its tokens, the PIN's hash and the records' key. They are in memory, so they are gone once the browser
  * closes. A page that ends passes them to the next one, if that opens within half a minute.
  *
- * @param {Record<string, string>} kept Secrets to start with, besides those that the last page passed on.
+ * @param {Record<string, string>} kept Secrets to start with. They win over those that were passed on, which may be an
+ *   earlier page's: its key would not open the work that has been saved since.
  */
 export async function openSecrets(address, kept) {
   const swap = await connectWorker(address);
-  const values = new Map([...Object.entries(kept), ...((await swap(null)) ?? [])]);
+  const values = new Map([...((await swap(null)) ?? []), ...Object.entries(kept)]);
   const stopPassingOn = onWindow(['pagehide'], () => swap(values));
 
   return {
