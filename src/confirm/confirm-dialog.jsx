@@ -1,5 +1,5 @@
 import { Dialog, makeStyles, useTheme } from '@rneui/themed';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import { Input } from '#src/components/input.jsx';
 import { FieldScroll } from '#src/components/layout/field-scroll.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useConcealed } from '#src/hooks/use-concealed.js';
+import { useServices } from '#src/hooks/use-services.js';
 import { scrollProps } from '#src/theme/scroll-props.js';
 import { widths } from '#src/theme/tokens.js';
 
@@ -24,13 +25,20 @@ export function ConfirmDialog({ title, message, confirmLabel, cancelLabel, dange
   const concealed = useConcealed();
   const [text, setText] = useState(reason?.initial ?? '');
   const [tried, setTried] = useState(false);
+  const field = useRef(null);
+  const { deskLayout } = useServices();
   const reasonLabel = reason?.label ?? t('common:reason');
   const error = tried ? reasonProblem(text.trim()) : undefined;
   const cancel = () => onAnswer(false);
 
+  function refuse() {
+    setTried(true);
+    deskLayout?.focusField(field.current);
+  }
+
   function accept() {
     if (!reason) onAnswer(true);
-    else if (reasonProblem(text.trim())) setTried(true);
+    else if (reasonProblem(text.trim())) refuse();
     else onAnswer(text.trim());
   }
 
@@ -67,7 +75,7 @@ export function ConfirmDialog({ title, message, confirmLabel, cancelLabel, dange
         </Text>
         {message ? <Text color="muted">{message}</Text> : null}
         {reason ? (
-          <FieldFrame error={error} hint={reason.hint} label={reasonLabel}>
+          <FieldFrame ref={field} error={error} hint={reason.hint} label={reasonLabel}>
             <Input
               multiline
               autoFocus={isRoomy}

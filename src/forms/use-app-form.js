@@ -10,6 +10,7 @@ import { useStore } from 'react-redux';
 import { sameValue } from '#domain/records/revisions.js';
 import { useConfirm } from '#src/confirm/use-confirm.js';
 import { useAction } from '#src/hooks/use-action.js';
+import { useServices } from '#src/hooks/use-services.js';
 import { selectDraft } from '#src/store/drafts.js';
 
 import { rebaseDraft } from './draft.js';
@@ -44,6 +45,7 @@ export function useAppForm({ draftKey, schema, defaultValues, alwaysKept, restor
   const store = useStore();
   const confirm = useConfirm();
   const { t } = useTranslation();
+  const { deskLayout } = useServices();
   const frames = useFieldFrames();
   const [blank, setBlank] = useState(defaultValues);
   const [draft, setDraft] = useState(() => {
@@ -113,7 +115,7 @@ export function useAppForm({ draftKey, schema, defaultValues, alwaysKept, restor
   function showErrors(errors) {
     const names = frames.withErrors(errors);
 
-    if (names.length) frames.reveal(names);
+    if (names.length) frames.reveal(names).then(deskLayout?.focusField);
     else setFailure(Object.values(errors)[0]?.message ?? 'validation:invalid');
   }
 

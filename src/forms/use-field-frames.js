@@ -16,10 +16,14 @@ function createFrames() {
     content,
     withErrors: (errors) => [...views.keys()].filter((name) => get(errors, name)),
 
+    // Scrolls to the highest of these fields, and gives its view.
     async reveal(names) {
       const tops = await Promise.all(names.map(topOf));
+      const y = Math.min(...tops);
 
-      scroll.current?.scrollTo({ y: Math.min(...tops) });
+      scroll.current?.scrollTo({ y });
+
+      return views.get(names[tops.indexOf(y)]);
     },
   };
 }

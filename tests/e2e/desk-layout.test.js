@@ -166,3 +166,33 @@ test('Review is worked with the keyboard alone', async () => {
   await desk.sees('Nothing to review');
   expect((await agency.all('clients')).map(({ allergies }) => allergies)).toEqual([['Latex'], ['Latex'], ['Latex']]);
 });
+
+test('pages have their names in the menu, a bad address is harmless, and a refused save takes the focus', async () => {
+  const agency = await newAgency();
+  const client = await agency.add('clients');
+  const desk = await openDesk();
+  const title = () => desk.page.locator('[data-pane=top] h1').first().innerText();
+  const follow = (address) =>
+    desk.page.evaluate((to) => {
+      history.pushState(null, '', to);
+      dispatchEvent(new PopStateEvent('popstate'));
+    }, address);
+
+  await desk.signIn(agency.supervisor);
+  await desk.tap('Time history');
+  await expect.poll(title).toBe('Time history');
+
+  await follow('report?report=nothing');
+  await isAt(desk, 'today');
+
+  for (const address of ['note-editor?clientId=nobody', `hold-editor?clientId=${client.id}&orderId=none`]) {
+    await follow(address);
+    await desk.sees('This record is not on this computer');
+    await desk.tap('Today');
+  }
+
+  await follow(`client-editor?id=${client.id}`);
+  await desk.fill('Last name', '');
+  await desk.tap('Save');
+  await expect.poll(() => focusOf(desk)).toMatch(/^Last name/);
+});

@@ -1,10 +1,15 @@
-import { isShown, openDialog, rowsOf, topPane } from './page-parts.js';
+import { CONTROL, isShown, openDialog, rowsOf, shownIn, topPane } from './page-parts.js';
 
 function focusHeading(pane) {
   const heading = pane.querySelector('h1') ?? pane;
 
   heading.tabIndex = -1;
   heading.focus();
+}
+
+/** Puts the focus on a field's first control. The form has scrolled to its label, so this does not scroll again. */
+export function focusField(frame) {
+  if (frame) shownIn(frame, `input, textarea, [tabindex="0"], ${CONTROL}`)[0]?.focus({ preventScroll: true });
 }
 
 /** Gives the focus a place whenever the page changes under it, until the function it gives is called. */

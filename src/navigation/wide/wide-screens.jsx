@@ -20,7 +20,11 @@ export function WideScreens(container) {
 
   return (
     <Container {...container} menu={menu} pages={pages}>
-      <Wide.Navigator initialRouteName={menu[0].name} menu={menu} screenLayout={guardScreen}>
+      <Wide.Navigator
+        initialRouteName={menu[0].name}
+        menu={menu}
+        screenLayout={deskLayout?.screenLayout ?? guardScreen}
+      >
         {pages.map(({ name, component, fullWidth }) => (
           <Wide.Screen key={name} component={component} name={name} options={{ fullWidth }} />
         ))}
