@@ -33,3 +33,12 @@ test('the desk never calls itself a phone', () => {
   expect(i18n.t('common:phoneLanguage', { lng: 'es' })).toBe('Igual que el navegador');
   expect(i18n.t('auth:notices.refused.message', { name: 'this phone' })).toContain('of this phone has');
 });
+
+test.each(['en', 'es'])('a signer at the desk is handed no phone (%s)', (lng) => {
+  rewordForDesk();
+
+  // The agency's setting is about caregivers' phones.
+  const { setting, ...signing } = i18n.getResourceBundle(lng, 'signatures');
+
+  expect(JSON.stringify(signing)).not.toMatch(/phone|teléfono/i);
+});

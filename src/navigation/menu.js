@@ -30,7 +30,7 @@ const ITEMS = [
     useCount: useOpenItemCount,
   },
   { name: routes.schedule, icon: SHIFTS_ICON, labelKey: 'team:hub.titles.schedule' },
-  { name: routes.round },
+  { name: routes.round, labelKey: 'medications:title' },
   { name: routes.roster, icon: 'account-heart-outline' },
   {
     name: routes.team,
@@ -39,7 +39,7 @@ const ITEMS = [
     countKey: 'team:hub.waiting',
     useCount: useWaitingMemberCount,
   },
-  { name: routes.timeHistory, icon: 'calendar-clock-outline', labelKey: 'history:tab', params: { userId: EVERYONE } },
+  { name: routes.timeHistory, icon: 'calendar-clock-outline', labelKey: 'history:title', params: { userId: EVERYONE } },
   { name: routes.payroll, icon: 'cash-clock', labelKey: 'team:hub.titles.payroll' },
   { name: routes.reports, icon: 'file-chart-outline', labelKey: 'team:hub.titles.reports' },
   { name: routes.auditTrail, icon: 'history', labelKey: 'team:hub.titles.auditTrail' },
