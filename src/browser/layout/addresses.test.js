@@ -63,6 +63,7 @@ describe('an address', () => {
     'removed-record?entity=constructor&id=a',
     'event?entity=notes&id=a&day=2026-03-02',
     'dose-list?status=lost',
+    'my-shift?shiftId=nothing',
     'reading-editor?clientId=c1&readingType=mood',
     'administration?clientId=c1&orderId=o1&slotId=s1',
     'checklist?clientId=c1&day=2026-03-02&scheduledAt=1e99',

@@ -1,3 +1,4 @@
+import { parseShiftId } from '#domain/shifts/shift-ids.js';
 import { routes } from '#src/navigation/routes.js';
 
 const EVENT_ENTITIES = ['seriousEvents', 'abuseReports'];
@@ -43,6 +44,7 @@ const CHECKS = {
   [routes.event]: isAboutEvent,
   [routes.eventEditor]: isAboutEvent,
   [routes.eventTold]: isAboutEvent,
+  [routes.myShift]: ({ shiftId }) => parseShiftId(shiftId) !== null,
 };
 
 /** Whether a route that was read from an address has the params that its page needs. */
