@@ -37,14 +37,19 @@ test("a request's code follows it to the visit, the audit trail and the reports,
   expect((await agency.all('audit')).map(({ after }) => after?.correctionCode)).toContainEqual(FORGOT);
 
   const packet = await reportOf(agency, 'auditPacket', clientId);
-  const again = correction({ start: inAt, end: agency.time('10:30', -2) }, { userId: agency.supervisor.id, reason: 'Typo' });
+  const again = correction(
+    { start: inAt, end: agency.time('10:30', -2) },
+    { userId: agency.supervisor.id, reason: 'Typo' },
+  );
 
   await agency.edit('visits', visit, again, { reason: 'Typo' });
   expect(csvRows(await reportOf(agency, 'visitVerification'))).toMatchObject([{ 'Reason code': '' }]);
   expect(wordsIn(packet, skip)).toContain('Reason code 100: Forgot to clock out');
 });
 
-test("a house's missed visit is in each resident's reports, naming no housemate, until it is undone", async ({ skip }) => {
+test("a house's missed visit is in each resident's reports, naming no housemate, until it is undone", async ({
+  skip,
+}) => {
   const agency = await newAgency();
   const home = await agency.add('locations', { label: 'Birch House' });
   const walter = await agency.add('clients', { firstName: 'Walter', lastName: 'Brandt' });

@@ -18,7 +18,9 @@ export function auditMissedVisit(unit, alert, { action, actor }) {
 /** Marks the alert as a missed visit, before Review closes it. An agency that has a list of codes needs one of them. */
 export function markMissed(unit, alert, reasonCode) {
   const codes = settingsOf(unit.agency).missedVisitCodes;
-  const fits = codes ? codes.some(({ code, name }) => code === reasonCode?.code && name === reasonCode.name) : !reasonCode;
+  const fits = codes
+    ? codes.some(({ code, name }) => code === reasonCode?.code && name === reasonCode.name)
+    : !reasonCode;
 
   if (!fits) throw new HttpsError('failed-precondition', 'That is not one of the codes.', { cause: 'codesChanged' });
 
