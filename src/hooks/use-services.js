@@ -23,6 +23,7 @@ import { createContext, useContext } from 'react';
  * @property {Function} DatePicker The system's date and time picker, as a component.
  * @property {Function} SafeArea The component that provides the screen's insets.
  * @property {boolean} [isDesk] True at the desk, which alone has the services below.
+ * @property {object} [deskLayout] Page addresses, focus and the pages that only the desk has.
  * @property {object} [keyboard] Keys that are typed outside any field.
  * @property {object} [tab] The browser tab's title, and its hold on unsent work.
  * @property {Function} [Guard] A component around the screens, which stays mounted under the lock.

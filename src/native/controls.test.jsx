@@ -15,6 +15,7 @@ import { Select } from '#src/components/select.jsx';
 import { Text } from '#src/components/text.jsx';
 import { ToggleRow } from '#src/components/toggle-row.jsx';
 import { ConfirmProvider } from '#src/confirm/confirm-provider.jsx';
+import { ServicesContext } from '#src/hooks/use-services.js';
 import { theme } from '#src/theme/theme.js';
 import { IS_IOS } from '#tests/native/native-modules.js';
 
@@ -116,11 +117,13 @@ if (IS_IOS) {
 
     AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(true);
     render(
-      <ThemeProvider theme={theme}>
-        <ConfirmProvider>
-          <Select label="Client" options={options} value="ruth" onChange={onChange} />
-        </ConfirmProvider>
-      </ThemeProvider>,
+      <ServicesContext value={{}}>
+        <ThemeProvider theme={theme}>
+          <ConfirmProvider>
+            <Select label="Client" options={options} value="ruth" onChange={onChange} />
+          </ConfirmProvider>
+        </ThemeProvider>
+      </ServicesContext>,
     );
     fireEvent.press(screen.getByRole('button', { name: 'Client, Ruth Vance' }));
     fireEvent.press(await screen.findByRole('button', { name: 'All clients' }, { timeout: 30_000 }));
