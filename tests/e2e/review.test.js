@@ -60,6 +60,9 @@ test('a waiting order and waiting allergies show what each decision leaves, and 
   await phone.page.getByRole('heading', { name: 'Edit order' }).waitFor();
   await phone.tap('Back');
   await phone.set({ airplane: true });
+  await phone.sees('Offline.');
+  await phone.sees('Not applied: Medication order · Eleanor Vance');
+  await phone.tap('30 days');
   await phone.sees('reading it needs a connection');
   await phone.check('audit-trail-offline');
 });
