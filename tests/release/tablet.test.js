@@ -9,7 +9,7 @@ const MENU = {
   [routes.clock]: 'Clock',
   [routes.review]: 'Review',
   [routes.schedule]: 'Schedule',
-  [routes.round]: 'Meds',
+  [routes.round]: 'Medications',
   [routes.team]: 'Team',
   [routes.payroll]: 'Payroll',
   [routes.reports]: 'Reports',
