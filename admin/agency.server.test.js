@@ -75,8 +75,9 @@ test('names what is wrong with the discovery document, and creates nothing', asy
 test('appoints a supervisor, with an audit entry', async () => {
   const agency = await newAgency();
   const { id, fhirUser } = await agency.addMember({ approved: false, displayName: 'Practitioner/e4e6' });
+  const ran = await command('appoint', { code: agency.code, supervisor: fhirUser, 'supervisor-name': 'Maria Delgado' });
 
-  await command('appoint', { code: agency.code, supervisor: fhirUser, 'supervisor-name': 'Maria Delgado' });
+  expect(ran.code, ran.stderr).toBeUndefined();
   expect(await agency.get('users', id)).toMatchObject({
     displayName: 'Maria Delgado',
     role: 'supervisor',

@@ -5,6 +5,9 @@ import { fromFirestore, toFieldValue, toFirestore } from './firestore-codec.js';
 import { encodable } from './storable.js';
 import { AGENCY_DOCUMENT } from './unit-of-work.js';
 
+// The library's five attempts end within 20 seconds, which another's long transaction can outlast. Eight take about 50.
+const TRANSACTION_ATTEMPTS = 8;
+
 /**
  * The part of Firestore that the server's rules use. Records are plain data, and so are queries (domain/records/query.js).
  *
@@ -60,21 +63,24 @@ export function firestoreDatabase(db, { backdated = false } = {}) {
     find: async (agencyId, query) => read((await toQuery(agencyId, query).get()).docs),
 
     transact: (agencyId, work) =>
-      db.runTransaction(async (transaction) => {
-        const refOf = ({ collection, id }) =>
-          collection === AGENCY_DOCUMENT
-            ? db.collection('agencies').doc(agencyId)
-            : collectionOf(agencyId, collection).doc(id);
-        const { result, writes } = await work({
-          getAll: async (keys) => read(await transaction.getAll(...keys.map(refOf))),
-          find: async (query) => read((await transaction.get(toQuery(agencyId, query))).docs),
-        });
+      db.runTransaction(
+        async (transaction) => {
+          const refOf = ({ collection, id }) =>
+            collection === AGENCY_DOCUMENT
+              ? db.collection('agencies').doc(agencyId)
+              : collectionOf(agencyId, collection).doc(id);
+          const { result, writes } = await work({
+            getAll: async (keys) => read(await transaction.getAll(...keys.map(refOf))),
+            find: async (query) => read((await transaction.get(toQuery(agencyId, query))).docs),
+          });
 
-        if (!backdated) requireFreshStamps(writes);
-        for (const { collection, record } of writes)
-          transaction.set(refOf({ collection, id: record.id }), toFirestore(encodable(record)));
+          if (!backdated) requireFreshStamps(writes);
+          for (const { collection, record } of writes)
+            transaction.set(refOf({ collection, id: record.id }), toFirestore(encodable(record)));
 
-        return result;
-      }),
+          return result;
+        },
+        { maxAttempts: TRANSACTION_ATTEMPTS },
+      ),
   };
 }
