@@ -1,15 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DAILY_AUDIT_ICON, linesLabel, unitsLabel } from '#src/billing/billing-words.js';
 import { fixScreens } from '#src/billing/fix-screens.js';
 import { useDailyAudit } from '#src/billing/use-daily-audit.js';
 import { useOwnPaperwork } from '#src/billing/use-own-paperwork.js';
+import { ToDoRows } from '#src/components/home/to-do-rows.jsx';
 import { RowGroup } from '#src/components/layout/row-group.jsx';
-import { Section } from '#src/components/layout/section.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
-import { splitToDo } from '#src/home/to-do.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { joinWithDots } from '#src/i18n/join-with-dots.js';
@@ -56,34 +54,20 @@ function OfficeRows() {
 
 function PaperworkRows() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const format = useFormat();
-  const [whole, setWhole] = useState(false);
-  const rows = useOwnPaperwork();
-  const { next, rest } = splitToDo(rows);
+  const rows = useOwnPaperwork().map(({ id, problem, finding }) => {
+    const [route, params] = fixScreens[problem](finding);
 
-  if (rows.length === 0) return null;
+    return {
+      id,
+      when: 'later',
+      icon: problem === 'noNote' ? 'file-sign' : 'draw',
+      title: t(`billing:own.problem.${problem}`),
+      detail: joinWithDots([finding.clientName, format.day(finding.day)]),
+      route,
+      params,
+    };
+  });
 
-  return (
-    <Section gap="sm" title={t('billing:own.title')}>
-      <RowGroup>
-        {(whole ? rows : next).map(({ id, problem, finding }) => (
-          <ListRow
-            key={id}
-            detail={joinWithDots([finding.clientName, format.day(finding.day)])}
-            icon={problem === 'noNote' ? 'file-sign' : 'draw'}
-            title={t(`billing:own.problem.${problem}`)}
-            onPress={() => navigation.navigate(...fixScreens[problem](finding))}
-          />
-        ))}
-        {whole || rest.length === 0 ? null : (
-          <ListRow
-            icon="dots-horizontal"
-            title={t('home:toDo.more', { number: rest.length })}
-            onPress={() => setWhole(true)}
-          />
-        )}
-      </RowGroup>
-    </Section>
-  );
+  return <ToDoRows heading={t('billing:own.title')} rows={rows} />;
 }

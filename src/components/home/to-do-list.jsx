@@ -1,46 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
-import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RowGroup } from '#src/components/layout/row-group.jsx';
-import { Section } from '#src/components/layout/section.jsx';
-import { ListRow } from '#src/components/list-row.jsx';
-import { splitToDo } from '#src/home/to-do.js';
 import { useToDo } from '#src/home/use-to-do.js';
 
-/** The next few things to do during an open visit. It takes no room while there are none. */
+import { ToDoRows } from './to-do-rows.jsx';
+
+/** The next few things to do during an open visit. */
 export function ToDoList({ visit }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const [whole, setWhole] = useState(false);
-  const { next, rest } = splitToDo(useToDo(visit));
+  const rows = useToDo(visit);
+  const heading = visit.stays ? t('groups:toDoFor', { name: visit.clientName }) : t('home:toDo.title');
 
-  if (next.length === 0) return null;
-
-  return (
-    <Section gap="sm" title={visit.stays ? t('groups:toDoFor', { name: visit.clientName }) : t('home:toDo.title')}>
-      <RowGroup>
-        {(whole ? [...next, ...rest] : next).map(({ id, danger, icon, title, detail, route, params, element }) => (
-          <Fragment key={id}>
-            {element ?? (
-              <ListRow
-                danger={danger}
-                detail={detail}
-                icon={icon}
-                title={title}
-                onPress={() => navigation.navigate(route, params)}
-              />
-            )}
-          </Fragment>
-        ))}
-        {whole || rest.length === 0 ? null : (
-          <ListRow
-            icon="dots-horizontal"
-            title={t('home:toDo.more', { number: rest.length })}
-            onPress={() => setWhole(true)}
-          />
-        )}
-      </RowGroup>
-    </Section>
-  );
+  return <ToDoRows heading={heading} rows={rows} />;
 }
