@@ -60,17 +60,12 @@ function documentsFor(database, { agency, caller, now }) {
 }
 
 // The functions' own decisions over a database in memory. `failures` collects what the real server would log. A sign-in lasts for
-// ever unless `signInsLapse`.
-export function createMemoryServer({ signInsLapse = false } = {}) {
-  const agency = {
-    id: 'maple',
-    name: 'Maple Street Home Care',
-    timezone: 'America/New_York',
-    weekStart: 7,
-    receivedAt: 1,
-  };
-  // Like production, and unlike the emulator, it refuses a query that has no index.
-  const database = createMemoryDatabase(requireIndex);
+// ever unless `signInsLapse`. Like production, and unlike the emulator, the default database refuses a query that has no index.
+export function createMemoryServer({
+  signInsLapse = false,
+  agency = { id: 'maple', name: 'Maple Street Home Care', timezone: 'America/New_York', weekStart: 7, receivedAt: 1 },
+  database = createMemoryDatabase(requireIndex),
+} = {}) {
   const failures = [];
 
   // Resolves to a function of `now` that gives this user's backend. The server stamps the backend's requests with
