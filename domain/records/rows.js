@@ -65,6 +65,8 @@
  * @property {boolean} [ofClient] A supervisor's phone also downloads it client by client, although workers' phones cannot.
  * @property {'open' | 'latest' | 'live'} [current] Which records are kept at hand whatever their age: those whose `status`
  *   is 'open', those that `latest` picks, or those whose `mattersUntil` has not passed.
+ * @property {string} [workerField] The field, never edited, that names the worker whom a record is for. A query with `current`
+ *   and `mine` then gives the user's stored ones without reading everyone's. It leaves no unsent record out.
  * @property {Latest} [latest] Needed when `current` is 'latest'.
  * @property {(record) => number} [endsAt] For a live record that also ends when its client is archived: the instant at which it
  *   would otherwise stop mattering.

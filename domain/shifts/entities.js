@@ -13,6 +13,7 @@ export const shiftEntities = {
     sinceFormat: 2,
     // A supervisor's phone downloads the plans that have ended only when she opens a week that needs them.
     agencyDays: 0,
+    workerField: 'workerId',
     describe: (plan) => ({
       patternId: patternIdOf(plan),
       shiftDay: firstDayOf(plan),

@@ -3,7 +3,7 @@ import { completeChoice } from '#domain/visits/visit-choice.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { useMyWeek } from '#src/shifts/use-my-shifts.js';
-import { useLikelyVisit, useRoster } from '#src/visits/use-visit-choice.js';
+import { useLikelyVisit, useRecentVisits, useRoster } from '#src/visits/use-visit-choice.js';
 
 /**
  * The visit that Home's "Clock in" starts, as { choice, client, shift, loading }: the worker's next shift, the one that her habits
@@ -11,9 +11,11 @@ import { useLikelyVisit, useRoster } from '#src/visits/use-visit-choice.js';
  */
 export function useSuggestedVisit() {
   const { isSupervisor } = useAccount();
-  const roster = useRoster();
   const now = useNow();
   const { shifts } = useMyWeek();
+  const visits = useRecentVisits();
+  // Most supervisors have neither, and the roster of a large agency is slow to read.
+  const roster = useRoster({ skip: isSupervisor && shifts.length === 0 && visits.length === 0 });
   const { likely, ...next } = useLikelyVisit(roster);
   const { choice, missing } = completeChoice(likely ?? {}, roster);
 

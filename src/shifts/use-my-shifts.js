@@ -9,6 +9,17 @@ import { useToday } from '#src/hooks/use-today.js';
 
 import { useShiftPlans } from './use-shifts.js';
 
+// Most supervisors work no shifts, so the agency's plans are read only for one whom a plan names or who has replied to one.
+function usePlansIfAny(from, replies) {
+  const { user, isSupervisor } = useAccount();
+  const mine = useRecords('shiftPlans', isSupervisor ? { current: true, mine: true } : null);
+  const mayHaveShifts =
+    !isSupervisor || replies.records.length > 0 || mine.records.some(({ workerId }) => workerId === user.id);
+  const plans = useShiftPlans(mayHaveShifts ? from : undefined);
+
+  return mayHaveShifts ? plans : mine;
+}
+
 /**
  * The user's shifts on the days `from` to `to`, as { shifts, replies, to, loading, complete, downloading }; see `myShifts`.
  * A supervisor fills open shifts from the schedule, so `withOpen` gives her none.
@@ -18,11 +29,11 @@ export function useMyShifts({ from, to, withOpen: wantsOpen }) {
   const { id: userId } = user;
   const { timezone } = agency;
   const withOpen = Boolean(wantsOpen) && !isSupervisor;
-  const plans = useShiftPlans(from);
   const replies = useRecords('shiftReplies', { userId, from, to, withRefused: true });
+  const plans = usePlansIfAny(from, replies);
   // A clock-in can fall on the day before or after its shift's.
   const visits = useRecords('visits', { userId, from: addDays(from, -1), to: addDays(to, 1) });
-  const locations = useRecords('locations');
+  const locations = useRecords('locations', plans.records.length > 0 ? {} : null);
 
   return useMemo(() => {
     const records = {

@@ -13,6 +13,7 @@ import { entities } from '#domain/records/registry.js';
  * {entity}/{split}/{first day}   a day's or a week's records. The split is a client's id, "own" or "all"
  * {entity}.current               a second copy of the current records
  * {entity}.current/{clientId}    the same, where those are a client's latest
+ * {entity}.current/mine          a third copy of those whose `workerField` names the user
  */
 
 // A query of up to this many days names its buckets by counting days. A longer or open-ended one looks in the catalog.
@@ -55,6 +56,16 @@ export function formerBucketsOf(entity, record, userId) {
 export const currentBucketOf = (entity, clientId) =>
   entities[entity].current === 'latest' ? `${entity}.current/${clientId}` : `${entity}.current`;
 
+const myBucketOf = (entity) => `${entity}.current/mine`;
+
+// The buckets that have a copy of a current record, on the phone of the user with this id.
+export function currentBucketsOf(entity, record, userId) {
+  const { workerField } = entities[entity];
+  const isMine = workerField && record[workerField] === userId;
+
+  return [currentBucketOf(entity, record.clientId), ...(isMine ? [myBucketOf(entity)] : [])];
+}
+
 export const entityOfBucket = (name) => name.split(/[./]/)[0];
 
 // A key with "#" is one part of a long bucket.
@@ -83,7 +94,7 @@ export function bucketsFor(entity, query, userId, catalog) {
   const spansClients = splitBy === 'client' && !clientId;
   const spansManyDays = period && !(from && to && daysBetween(from, to) <= MOST_NAMED_DAYS);
 
-  if (query.current) return [currentBucketOf(entity, clientId)];
+  if (query.current) return [query.mine ? myBucketOf(entity) : currentBucketOf(entity, clientId)];
   if (spansClients || spansManyDays)
     return catalog && findInCatalog(catalog, entity, query, splitBy === 'own' && query.userId === userId);
   if (!period) return [nameOf(entity, query)];

@@ -12,7 +12,7 @@ import { isNewerCopy } from '#domain/records/revisions.js';
 
 import { emptyBucket, readBuckets, refill, upsert } from './bucket.js';
 import { createBucketCache } from './bucket-cache.js';
-import { bucketOf, currentBucketOf, entityOfBucket, formerBucketsOf, isBucketName } from './bucket-names.js';
+import { bucketOf, currentBucketsOf, entityOfBucket, formerBucketsOf, isBucketName } from './bucket-names.js';
 import { currentOf, keepsCurrent } from './current-records.js';
 import { createProgressStorage } from './progress.js';
 import { createQueue } from './task-queue.js';
@@ -121,7 +121,10 @@ export async function openRecordStore(database, { userId, progressEntries, mayKe
   // Brings the entity's buckets of current records up to date with copies that have just been stored.
   async function mergeCurrent(entity, copies) {
     const wanted = copies.filter((record) => !record.movedAway && keepsCurrent(progress.scope, entity, record));
-    const groups = groupBy(wanted, (record) => currentBucketOf(entity, record.clientId));
+    const groups = {};
+
+    for (const record of wanted)
+      for (const name of currentBucketsOf(entity, record, userId)) (groups[name] ??= []).push(record);
 
     return (await load(Object.keys(groups))).map((bucket) => {
       const before = new Set(bucket.records);

@@ -18,31 +18,41 @@ import { useMyShiftWords } from '#src/shifts/use-my-shift-words.js';
 import { useServiceLine } from '#src/visits/use-visit-words.js';
 
 /** Tells a worker on Home that she is clocked out. With a `shift` or a `choice`, it shows the visit that "Clock in" would start. */
-export function NextVisit({ choice, client, shift }) {
-  const { t } = useTranslation();
+export function NextVisit(suggested) {
   const navigation = useNavigation();
-  const service = useServiceLine(choice ?? {});
-  const words = useMyShiftWords();
-  const { onCallPhone } = useAccount().agency;
-  const call = useCall(onCallPhone);
   const openClock = () => navigation.navigate(routes.clock);
 
-  if (!choice && !shift) {
-    return (
-      <RowGroup>
-        <ListRow icon="clock-outline" title={t('home:clockedOut')} onPress={openClock} />
-        {call ? (
-          <ListRow
-            {...call}
-            detail={onCallPhone}
-            label={t('about:onCall.call', { number: onCallPhone })}
-            title={t('about:onCall.short')}
-          />
-        ) : null}
-      </RowGroup>
-    );
-  }
+  return suggested.choice || suggested.shift ? (
+    <SuggestedVisit {...suggested} openClock={openClock} />
+  ) : (
+    <ClockedOut openClock={openClock} />
+  );
+}
 
+function ClockedOut({ openClock }) {
+  const { t } = useTranslation();
+  const { onCallPhone } = useAccount().agency;
+  const call = useCall(onCallPhone);
+
+  return (
+    <RowGroup>
+      <ListRow icon="clock-outline" title={t('home:clockedOut')} onPress={openClock} />
+      {call ? (
+        <ListRow
+          {...call}
+          detail={onCallPhone}
+          label={t('about:onCall.call', { number: onCallPhone })}
+          title={t('about:onCall.short')}
+        />
+      ) : null}
+    </RowGroup>
+  );
+}
+
+function SuggestedVisit({ choice, client, shift, openClock }) {
+  const { t } = useTranslation();
+  const service = useServiceLine(choice ?? {});
+  const words = useMyShiftWords();
   const name = shift ? words.served(shift) : fullName(client);
 
   return (

@@ -9,11 +9,13 @@ import { useMyShiftWords } from '#src/shifts/use-my-shift-words.js';
  * Lists the first `most` changes to the user's week, above the Button whose props are `action`. It takes no room while there
  * are none.
  */
-export function WeekNews({ news, most = news.length, action }) {
+export function WeekNews(props) {
+  return props.news.length > 0 ? <NewsNotice {...props} /> : null;
+}
+
+function NewsNotice({ news, most = news.length, action }) {
   const { t } = useTranslation();
   const words = useMyShiftWords();
-
-  if (news.length === 0) return null;
 
   return (
     <Notice action={action} icon="calendar-alert-outline" title={t('myWeek:newsTitle')} tone="warning">
