@@ -8,6 +8,9 @@ import { isSupervisor } from './access.js';
 /** How long after losing a client a worker's unsent work for that client is accepted without a supervisor's approval. */
 export const HAND_IN_TIME = 45 * DAY;
 
+/** Whether a member and a client are in a program together, which is what assigns the client to her. */
+export const sharesProgram = (member, client) => member.programIds.some((id) => client.programIds.includes(id));
+
 /** The user, assigned to exactly these clients. Notes which ones she loses and when, since she may have unsent work for them. */
 export function withClients(user, clientIds, now) {
   const lostNow = difference(user.clientIds, clientIds).map((id) => [id, now]);

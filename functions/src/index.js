@@ -23,6 +23,7 @@ export { clearRoutineAlerts, resolveReview } from './review/resolve-review.js';
 export { reopenMissedVisit, sweepAllNoClockIns } from './shifts/no-clock-in-triggers.js';
 export { beginSignIn, exchangeFhirCode, finishSignIn } from './sign-in/callables.js';
 export { relaySignIn } from './sign-in/relay.js';
+export { assignQueuedClients } from './team/assign-trigger.js';
 export { linkMember } from './team/link-member.js';
 export { saveCredential } from './team/save-credential.js';
 export { updateMember } from './team/update-member.js';

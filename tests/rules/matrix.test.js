@@ -79,6 +79,7 @@ const MATRIX = {
   alerts: supervisors,
   audit: supervisors,
   sweeps: closed,
+  assignmentQueues: closed,
   anythingElse: closed,
 };
 

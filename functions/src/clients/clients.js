@@ -1,5 +1,3 @@
-import xor from 'lodash/xor.js';
-
 import { aboutChangesAfter } from '../../../domain/about/about-news.js';
 import { dayOf } from '../../../domain/calendar/days.js';
 import { archivedPeriodsOf } from '../../../domain/clients/clients.js';
@@ -7,10 +5,10 @@ import { entitiesEndingWithClient, mattersUntil } from '../../../domain/clients/
 import { pastWaiversAfter } from '../../../domain/clients/past-set-up.js';
 import { addedAllergies, allergyChangesAfter } from '../../../domain/handover/handover-plan.js';
 import { bowelCountAfter } from '../../../domain/readings/bowel-gap.js';
-import { withClients } from '../../../domain/records/assignment.js';
-import { nextUpdatedAt, sameValue } from '../../../domain/records/revisions.js';
+import { sameValue } from '../../../domain/records/revisions.js';
 import { recheckOrders } from '../drugs/drug-checks.js';
 import { updateShiftsOfClient } from '../shifts/served.js';
+import { assignClient } from '../team/assign-clients.js';
 import { recheckWaiverDates } from '../waiver/waiver-notes.js';
 import { recheckRecordNos, recordNoFlags, sharingRecordNo } from './record-numbers.js';
 
@@ -50,27 +48,6 @@ export const clientRules = {
     if (before && before.archived !== client.archived) await updateMattersUntil(unit, client, annotate);
     if (before && !sameValue(before.allergies, client.allergies))
       await recheckOrders(unit, client, { changedAt: client.updatedAt, annotate });
-
-    // Firestore's rules read a worker's `clientIds`, so that list changes in the same transaction as the client's
-    // programs.
-    for (const programId of xor(before?.programIds, client.programIds)) {
-      for (const user of await unit.find('users', [['programIds', 'array-contains', programId]])) {
-        const assigned = user.programIds.some((id) => client.programIds.includes(id));
-
-        if (assigned === user.clientIds.includes(client.id)) continue;
-
-        // Adding a client skips `withClients`, which records lost clients and would be slow for the thousands that an
-        // import adds.
-        const changed = assigned
-          ? { ...user, clientIds: [...user.clientIds, client.id] }
-          : withClients(
-              user,
-              user.clientIds.filter((id) => id !== client.id),
-              unit.now,
-            );
-
-        unit.put('users', { ...changed, updatedAt: nextUpdatedAt(user, unit.now) });
-      }
-    }
+    await assignClient(unit, client, before);
   },
 };

@@ -13,7 +13,7 @@ const oncePerArguments = (make) => memoize(make, (...args) => JSON.stringify(arg
  */
 export function batchReads(source) {
   const documents = new DataLoader((keys) => source.getAll(keys), { cacheKeyFn: JSON.stringify });
-  const findAlone = oncePerArguments((collection, where) => source.find({ collection, where }));
+  const findAlone = oncePerArguments((collection, where, limit) => source.find({ collection, where, limit }));
 
   // Queries that differ only in the value of their last filter, such as one for each of nine days, become one "in" query.
   const loaderOf = oncePerArguments((collection, sharedFilters, field) => {
@@ -29,12 +29,12 @@ export function batchReads(source) {
   return {
     get: (collection, id) => documents.load({ collection, id }),
 
-    find(collection, where) {
+    find(collection, where, limit) {
       const [field, operator, value] = where.at(-1);
 
-      return operator === '==' && typeof value === 'string'
+      return operator === '==' && typeof value === 'string' && !limit
         ? loaderOf(collection, where.slice(0, -1), field).load(value)
-        : findAlone(collection, where);
+        : findAlone(collection, where, limit);
     },
   };
 }

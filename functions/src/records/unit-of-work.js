@@ -14,8 +14,9 @@ export const AGENCY_DOCUMENT = 'agency';
  * @property {number} now The server's time, which stands still for the whole unit.
  * @property {(collection: string, id: string) => Promise<?object>} get A document, or nothing if there is none.
  * @property {(collection: string, id: string) => ?object} written The document, if this unit has written it. It reads nothing.
- * @property {(collection: string, where: Array[]) => Promise<object[]>} find The documents that pass every filter
- *   `[field, operator, value]`, in no particular order.
+ * @property {(collection: string) => object[]} allWritten The documents that this unit has written to a collection.
+ * @property {(collection: string, where: Array[], limit?: number) => Promise<object[]>} find The documents that pass every
+ *   filter `[field, operator, value]`, in no particular order. It reads no more than `limit`.
  * @property {(collection: string, record: object) => object} put Writes a whole document, and gives it with its new `receivedAt`.
  *   Leave the old `receivedAt` on a changed one, so that the new one is sure to be later.
  * @property {string} [decidingFor] While Review carries out a decision, the id of the person whose item it is.
@@ -30,10 +31,11 @@ function createUnit({ agency, now }, reads, written) {
     now,
 
     written: ownWrite,
+    allWritten: (collection) => [...(written.get(collection)?.values() ?? [])],
     get: async (collection, id) => ownWrite(collection, id) ?? reads.get(collection, id),
 
-    async find(collection, where) {
-      const stored = await reads.find(collection, where);
+    async find(collection, where, limit) {
+      const stored = await reads.find(collection, where, limit);
       const own = written.get(collection) ?? new Map();
 
       return [
