@@ -35,6 +35,8 @@ const MAX_HEIGHT_SHARE = 0.8;
  * @param {boolean} [props.searchable] By default, true from seven options.
  * @param {boolean} [props.invalid]
  * @param {boolean} [props.disabled]
+ * @param {() => Promise<object[]>} [props.loadOptions] For a list that is slow to read: gives all the options when it opens.
+ *   `options` then needs only the chosen one.
  * @param {(value: *) => void} props.onChange
  */
 export function Select({
@@ -42,22 +44,26 @@ export function Select({
   options,
   value,
   placeholder,
-  searchable = options.length >= SEARCH_FROM,
+  searchable: wantsSearch,
   invalid,
   disabled,
+  loadOptions,
   onChange,
 }) {
   const styles = useStyles();
   const { colors } = useTheme().theme;
   const { t } = useTranslation();
   const isDesk = useServices()?.isDesk;
+  const [loaded, setLoaded] = useState(null);
+  const listed = loaded ?? options;
+  const searchable = wantsSearch ?? listed.length >= SEARCH_FROM;
   const place = useListPlace(searchable);
   const confirm = useConfirm();
   const concealed = useConcealed();
   const dropdown = useRef(null);
   const [query, setQuery] = useState('');
-  const items = useMemo(() => matching(options, query), [options, query]);
-  const chosen = options.find((option) => option.value === value);
+  const items = useMemo(() => matching(listed, query), [listed, query]);
+  const chosen = [...options, ...(loaded ?? [])].find((option) => option.value === value);
   const shown = chosen?.label ?? placeholder ?? t('common:choose');
 
   useEffect(() => {
@@ -67,9 +73,13 @@ export function Select({
   async function open() {
     Keyboard.dismiss();
 
+    const all = loadOptions ? await loadOptions() : null;
+
+    setLoaded(all);
+
     // To VoiceOver the library's backdrop is a single element, with no way in to the options.
     if (Platform.OS === 'ios' && (await AccessibilityInfo.isScreenReaderEnabled())) {
-      const choices = matching(options, '').map((option) => ({ label: option.spoken, value: option }));
+      const choices = matching(all ?? options, '').map((option) => ({ label: option.spoken, value: option }));
       const answer = await confirm({ title: label, choices });
 
       if (answer) onChange(answer.value);

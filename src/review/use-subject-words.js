@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { dayOf } from '#domain/calendar/days.js';
 import { eventLabel } from '#src/events/event-words.js';
-import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
-import { useToday } from '#src/hooks/use-today.js';
 import { timeTypeLabel } from '#src/pay/pay-words.js';
 import { readingLabel } from '#src/readings/reading-words.js';
 import { useRecordTitle } from '#src/records/use-record-title.js';
 import { taskLabel } from '#src/tasks/task-words.js';
 import { useServiceName } from '#src/waiver/use-service-name.js';
+
+import { useSubjectTimes } from './use-subject-times.js';
 
 /**
  * Puts a Subject (domain/records/record-subject.js) into words: a `title` such as "Dose · Eleanor Vance", `what` it was about,
@@ -22,21 +21,14 @@ export function useSubjectWords() {
   const titleOf = useRecordTitle();
   const programs = useRecordsById('programs');
   const serviceNameOf = useServiceName();
-  const { timezone } = useAccount().agency;
-  const thisYear = useToday().slice(0, 4);
-
-  // A date in the present year is shown without the year, so that a card's details fit on one line.
-  const moment = (at) =>
-    dayOf(at, timezone).startsWith(thisYear) ? `${format.shortDate(at)}, ${format.time(at)}` : format.dateTime(at);
+  const timesOf = useSubjectTimes();
 
   return (entity, subject) => {
-    const { what, clientId, programId, at, until, reading, gap } = subject;
+    const { what, clientId, programId, at, reading, gap } = subject;
     const measured = reading ? readingLabel(t, reading) : gap && t('common:format.days', { count: gap.days });
     const service = entity === 'waiverNotes' ? serviceNameOf({ clientId, serviceCode: what }) : null;
     const event = subject.eventType && eventLabel(t, subject);
     const shift = subject.shiftDay && !at ? format.day(subject.shiftDay) : null;
-    const start = at && moment(at);
-    const end = until && (dayOf(at, timezone) === dayOf(until, timezone) ? format.time(until) : moment(until));
 
     return {
       title: titleOf(entity, subject),
@@ -49,8 +41,7 @@ export function useSubjectWords() {
         shift ??
         what ??
         programs.get(programId)?.name,
-      start,
-      when: end ? `${start} – ${end}` : start,
+      ...timesOf(subject),
     };
   };
 }

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import { subjectOfItem } from '#domain/review/item-subject.js';
-import { useSubjectWords } from '#src/review/use-subject-words.js';
+import { useSubjectTimes } from '#src/review/use-subject-times.js';
 
 /** Puts the alert of a shift without a clock-in into words: its `client` or house, its `worker`, and `when` it was planned. */
 export function useAwaitedWords() {
   const { t } = useTranslation();
-  const subjectWords = useSubjectWords();
+  const timesOf = useSubjectTimes();
 
   return (item) => ({
     client: item.record.clientName,
     worker: item.authorName ?? t('missed:openShift'),
-    when: subjectWords(item.entity, subjectOfItem(item)).when,
+    when: timesOf(subjectOfItem(item)).when,
   });
 }

@@ -1,22 +1,25 @@
 import sortBy from 'lodash/sortBy.js';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
 
 import { foldName } from '#domain/typing/fold-text.js';
 import { Select } from '#src/components/select.jsx';
-import { useRecords } from '#src/hooks/use-records.js';
+import { useRecord } from '#src/hooks/use-record.js';
+import { readRecords } from '#src/store/queries.js';
 import { EVERYONE } from '#src/visits/visit-filters.js';
 
 /**
  * Lets a supervisor choose one worker. `value` is a user's id, or undefined for everyone. Deactivated workers are
- * listed last, since their hours still count.
+ * listed last, since their hours still count. The team is read only when the list opens.
  */
 export function CaregiverFilter({ value, onChange }) {
   const { t } = useTranslation();
-  const { records } = useRecords('users');
-  const options = useMemo(() => {
+  const dispatch = useDispatch();
+  const chosen = useRecord('users', { id: value }).record;
+
+  function optionsOf(members) {
     const staff = sortBy(
-      records.filter(({ approved }) => approved),
+      members.filter(({ approved }) => approved),
       [({ active }) => !active, ({ displayName }) => foldName(displayName)],
     );
 
@@ -28,12 +31,13 @@ export function CaregiverFilter({ value, onChange }) {
         detail: active ? undefined : t('history:deactivated'),
       })),
     ];
-  }, [records, t]);
+  }
 
   return (
     <Select
       label={t('history:caregiver')}
-      options={options}
+      loadOptions={async () => optionsOf(await dispatch(readRecords('users')))}
+      options={optionsOf(chosen ? [chosen] : [])}
       value={value ?? EVERYONE}
       onChange={(id) => onChange(id === EVERYONE ? undefined : id)}
     />

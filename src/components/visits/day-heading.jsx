@@ -71,7 +71,10 @@ function DaySummary({ day, userId, clientId, visits }) {
   const doses = useRecords('medAdmins', query);
   const notes = useRecords('notes', query);
   const days = map(visits, 'day');
-  const attendances = useRecords('attendances', days.length > 0 ? { from: min(days), to: max(days) } : null).records;
+  const attendances = useRecords(
+    'attendances',
+    days.length > 0 ? { clientId, from: min(days), to: max(days) } : null,
+  ).records;
   const cared = clientVisits(visits, attendances).filter(
     (one) => wasPresent(one) && (!clientId || one.clientId === clientId),
   );
