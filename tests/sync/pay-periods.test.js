@@ -81,6 +81,27 @@ test('a late visit is overtime in its own week, and her phone has the closed fig
   expect(await (await world.phoneOf('james')).read('payStatements', {})).toEqual([]);
 });
 
+test('opening a period reads each of its visits once', async () => {
+  const { database } = world.server;
+  const read = [];
+
+  async function find(agencyId, query) {
+    const found = await database.find(agencyId, query);
+
+    if (query.collection === 'visits') read.push(...found.map(({ id }) => id));
+
+    return found;
+  }
+
+  await close();
+
+  const { id } = await work(7, 8, 12);
+  const { workers } = await viewPeriod({ ...context(), database: { ...database, find } }, openPeriod(agency()));
+
+  expect(workers).toMatchObject([{ weeks: [{ regular: 4 }] }]);
+  expect(read).toEqual([id]);
+});
+
 test('a worker who has left gets a row for a correction two periods later', async () => {
   const visit = await work(1, 8, 12);
 

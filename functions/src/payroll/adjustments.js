@@ -12,13 +12,19 @@ import { findAll, payrollQueries } from './read-pay.js';
 const CHANGE_FIELDS = ['id', 'userId', 'clientName', 'day', 'pastDays', 'firstReceivedAt', 'outReceivedAt', 'history'];
 const WEEKS_AT_ONCE = 20;
 
-/** The { visits, entries } that have been written since the last close. */
+/**
+ * The { visits, entries } that have been written since the last close. Visits of later days are left out: they are read with
+ * the open period, and unlike an entry, a visit cannot have moved there from a closed day.
+ */
 export function findChanged(context) {
-  const query = { where: [changedSinceClose(context.agency)], fields: CHANGE_FIELDS };
+  const { agency } = context;
+  const changed = changedSinceClose(agency);
+  // Without this order Firestore would go by day, and so through the index of every visit that the agency has had.
+  const query = { orderBy: 'receivedAt', fields: CHANGE_FIELDS };
 
   return findAll(context, {
-    visits: { collection: 'visits', ...query },
-    entries: { collection: 'timeEntries', ...query },
+    visits: { collection: 'visits', where: [changed, ['day', '<=', agency.lastPayClose.to]], ...query },
+    entries: { collection: 'timeEntries', where: [changed], ...query },
   });
 }
 

@@ -110,6 +110,10 @@ export const SOURCES = {
     clauses: 'receivedAt >=',
     queries: ['visits', 'timeEntries'].map((collection) => shape(collection, 'userId ==', 'receivedAt >=')),
   },
+  'functions/src/payroll/adjustments.js': {
+    clauses: 'by receivedAt, day <=, weekStarts array-contains, userId ==',
+    queries: [{ ...shape('visits', 'receivedAt >=', 'day <='), orderBy: 'receivedAt' }],
+  },
   'functions/src/payroll/read-pay.js': {
     clauses: '? ==, day >=, day <=, periodId ==',
     queries: ['visits', 'timeEntries'].map((collection) => shape(collection, 'userId ==', 'day >=')),
