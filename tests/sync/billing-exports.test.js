@@ -1,8 +1,9 @@
-import { afterEach, beforeEach, describe, expect, test } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 
-import { addDays, DAY } from '#domain/calendar/days.js';
+import { addDays, DAY, MINUTE } from '#domain/calendar/days.js';
 import { recountProgram } from '#functions/authorizations/recount-program.js';
 import { copyBillingFile, exportBilling } from '#functions/billing/export-billing.js';
+import { viewBilling } from '#functions/billing/view-billing.js';
 
 import { billingDay } from './rig/billing-day.js';
 
@@ -44,6 +45,94 @@ describe('an export', () => {
     const asked = { ...office.request(await office.view()), to: world.today() };
 
     await expect(exportBilling(office.context(), asked)).rejects.toMatchObject(office.refusal('notOver'));
+  });
+});
+
+describe('the list after an export', () => {
+  // A context that runs `meanwhile` once, between the first read that `isWanted` and its answer.
+  function interrupted(isWanted, meanwhile) {
+    const { database } = world.server;
+    const waiting = [meanwhile];
+
+    async function find(agencyId, query) {
+      const found = await database.find(agencyId, query);
+
+      if (isWanted(query)) await waiting.pop()?.();
+
+      return found;
+    }
+
+    return office.context({ database: { ...database, find } });
+  }
+
+  const readsForCheck = ({ collection, where }) => collection === 'visits' && where[0][0] === 'clientId';
+
+  test('keeps the later days and the findings, without checking the client again', async () => {
+    await office.setClient({ waiverId: 'W-1' });
+    await office.work('09:00', '10:00', -2);
+    for (const days of [-1, 0]) await office.addNote(await office.work('09:00', '10:00', days), 4);
+
+    const before = await office.view();
+    const onCheck = vi.fn();
+
+    await exportBilling(office.context(), { ...office.request(before), to: addDays(day.day, -1) });
+
+    const after = await viewBilling(interrupted(readsForCheck, onCheck));
+
+    expect(after.ready).toEqual([{ day: day.day, lineCount: 1, units: 4 }]);
+    expect(after.findings).toEqual(before.findings);
+    expect(after.totals).toMatchObject({ findings: 1, held: 1 });
+    expect(onCheck).not.toHaveBeenCalled();
+  });
+
+  test('rebills a line whose correction a colleague saw while the file was being made', async () => {
+    const visit = await office.work('09:00', '10:00');
+    const seen = office.request(await office.view());
+    const correctAndLook = () => day.correct(visit, '09:00', '11:00').then(office.view);
+
+    await exportBilling(
+      interrupted(({ fields }) => fields?.includes('lines'), correctAndLook),
+      seen,
+    );
+    expect(await office.view()).toMatchObject({
+      ready: [],
+      rebilling: [{ action: 'replace', units: 8, before: { units: 4 } }],
+    });
+  });
+
+  test('does not get the lines back from a slow look that began while the file was being made', async () => {
+    const visit = await office.work('09:00', '10:00');
+    const seen = office.request(await office.view());
+    let slowLook, goOn;
+
+    async function startSlowLook() {
+      await day.correct(visit, '09:00', '09:55');
+      await world.time.pass(MINUTE);
+      await new Promise((paused) => {
+        slowLook = viewBilling(interrupted(readsForCheck, () => new Promise((resolve) => paused((goOn = resolve)))));
+      });
+    }
+
+    await exportBilling(
+      interrupted(({ fields }) => fields?.includes('lines'), startSlowLook),
+      seen,
+    );
+    goOn();
+    expect(await slowLook).toMatchObject({ ready: [], rebilling: [], lastFileNo: 1 });
+  });
+
+  test('is right when the export was cut short after its file was stored', async () => {
+    const { database } = world.server;
+    const transact = (...request) =>
+      database.get('billingFiles', '1') ? Promise.reject(new Error('Unavailable')) : database.transact(...request);
+
+    await office.work('09:00', '10:00');
+
+    const seen = office.request(await office.view());
+    const file = await exportBilling(office.context({ database: { ...database, transact } }), seen);
+
+    expect(office.rowsOf(file, 'Units')).toEqual(['4']);
+    expect(await office.view()).toMatchObject({ ready: [], rebilling: [] });
   });
 });
 

@@ -47,6 +47,7 @@ export async function catchUp(context, { afresh = false } = {}) {
 
   const readAt = clock();
   const state = await readState(context);
+  const { lastFileNo } = state;
   const since = Math.max(0, state.readAt - STORING_DELAY);
   const setUp = await findSetUpChanges(context, since);
   // A check that ended since the state was read may have taken in a new authorization.
@@ -66,17 +67,24 @@ export async function catchUp(context, { afresh = false } = {}) {
   );
   const store = (work) => inUnit(database, { agency, now: clock() }, work);
 
-  await checkClients(context, firstDaysOf(rechecks.flat(), billing), { readAt, authorizedCodes });
+  await checkClients(context, firstDaysOf(rechecks.flat(), billing), { readAt, authorizedCodes, lastFileNo });
 
   // The state goes first, since a change whose input is stored is not found again, and its codes would then be lost.
-  await store(async (unit) => {
+  const isOvertaken = await store(async (unit) => {
     const current = await stateIn(unit);
-    const checked = { readAt, authorizedCodes, settings: billing, checkedFileNo: state.lastFileNo };
+    const checked = { readAt, authorizedCodes, settings: billing, checkedFileNo: lastFileNo };
 
+    if (current.lastFileNo !== lastFileNo) return true;
     if (current.readAt <= readAt) unit.put('billingState', { ...current, ...checked });
+
+    return false;
   });
+
+  // A file was made meanwhile, so some results may not have been stored.
+  if (isOvertaken) return catchUp(context, { afresh });
+
   for (const some of chunk(setUp, INPUTS_AT_ONCE))
     await store((unit) => some.forEach(({ input }) => unit.put('billingInputs', input)));
 
-  return state.lastFileNo;
+  return lastFileNo;
 }

@@ -3,15 +3,14 @@ import difference from 'lodash/difference.js';
 import groupBy from 'lodash/groupBy.js';
 import map from 'lodash/map.js';
 import min from 'lodash/min.js';
-import sumBy from 'lodash/sumBy.js';
 
 import { dailyAudit } from '../../../domain/billing/daily-audit.js';
-import { isClean, isRebilling } from '../../../domain/billing/exported-lines.js';
 import { REVIEWED } from '../../../domain/billing/findings.js';
 import { MOST_IN_VALUES } from '../../../domain/records/query.js';
 import { visitDaysFor } from '../../../domain/visits/visit-span.js';
 import { inUnit } from '../records/unit-of-work.js';
-import { find, findAmong, linesOfFileDays, pack, unpack } from './stored.js';
+import { storeResult } from './client-results.js';
+import { find, findAmong, linesOfFileDays, stateIn } from './stored.js';
 
 const BATCHES_AT_ONCE = 4;
 const NOTE_FIELDS = ['id', 'visitId', 'clientId', 'day', 'serviceCode', 'units', 'flags', 'voided', 'deleted'];
@@ -54,48 +53,13 @@ async function readRecords(context, clientIds, from) {
   return { clients, visits, attendances, notes, signatures, authorizations, users };
 }
 
-// `summary` has all that the screens show, so that they need not read every line that is ready.
-function clientDocument(id, { findings, lines }, readAt) {
-  const ready = lines.filter((line) => isClean(line) && !isRebilling(line));
-  const summary = {
-    findings,
-    rebilling: lines.filter(isRebilling),
-    heldCount: lines.filter((line) => !isClean(line)).length,
-    ready: Object.entries(groupBy(ready, 'day')).map(([day, own]) => ({
-      day,
-      lineCount: own.length,
-      units: sumBy(own, 'units'),
-    })),
-  };
-  const firstDay = min(map([...findings, ...lines], 'day')) ?? null;
-
-  return { id, readAt, firstDay, pending: Boolean(firstDay), summary: pack(summary), lines: pack(lines) };
-}
-
-async function storeResult(unit, clientId, { findings, lines }, { from, readAt }) {
-  const stored = await unit.get('billingClients', clientId);
-  const merge = (earlier, checked) => [
-    ...earlier.filter(({ day }) => day < from && day >= unit.agency.billing.from),
-    ...checked.filter((one) => one.clientId === clientId),
-  ];
-
-  // A check that began later has seen every change that this one has.
-  if (stored?.readAt > readAt) return;
-
-  const merged = {
-    findings: merge(stored ? unpack(stored.summary).findings : [], findings),
-    lines: merge(stored ? unpack(stored.lines) : [], lines),
-  };
-
-  unit.put('billingClients', clientDocument(clientId, merged, readAt));
-}
-
 /**
- * Runs the daily audit for some clients, and stores each one's result in `billingClients`.
+ * Runs the daily audit for some clients, and stores each one's result in `billingClients`. It stores no more once a file
+ * later than `lastFileNo` is made, since the results would list that file's lines as unsent.
  *
  * @param {Map<string, string>} firstDays The day from which to check each client, by her id.
  */
-export async function checkClients(context, firstDays, { readAt, authorizedCodes }) {
+export async function checkClients(context, firstDays, { readAt, authorizedCodes, lastFileNo }) {
   if (firstDays.size === 0) return;
 
   const { database, agency, clock } = context;
@@ -112,9 +76,10 @@ export async function checkClients(context, firstDays, { readAt, authorizedCodes
     const records = { ...shared, ...(await readRecords(context, clientIds, from)), exported };
     const result = dailyAudit(records, from, { ...agency, authorizedCodes });
 
-    await inUnit(database, { agency, now: clock() }, (unit) =>
-      Promise.all(clientIds.map((id) => storeResult(unit, id, result, { from, readAt }))),
-    );
+    await inUnit(database, { agency, now: clock() }, async (unit) => {
+      if ((await stateIn(unit)).lastFileNo === lastFileNo)
+        await Promise.all(clientIds.map((id) => storeResult(unit, id, result, { from, readAt })));
+    });
   }
 
   for (const some of chunk(batches, BATCHES_AT_ONCE)) await Promise.all(some.map(check));

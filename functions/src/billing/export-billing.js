@@ -2,14 +2,17 @@ import groupBy from 'lodash/groupBy.js';
 import map from 'lodash/map.js';
 import max from 'lodash/max.js';
 import min from 'lodash/min.js';
+import partition from 'lodash/partition.js';
 import sumBy from 'lodash/sumBy.js';
 import uniq from 'lodash/uniq.js';
 
 import { isClean, isRebilling } from '../../../domain/billing/exported-lines.js';
 import { dayOf } from '../../../domain/calendar/days.js';
+import { logFailure } from '../callable.js';
 import { audit } from '../records/audit.js';
 import { inUnit } from '../records/unit-of-work.js';
 import { catchUp } from './catch-up.js';
+import { removeExported } from './client-results.js';
 import { linesFile } from './layouts.js';
 import { billingError, find, findPending, linesOfFileDays, pack, stateIn, unpack } from './stored.js';
 
@@ -20,7 +23,16 @@ const nameOf = ({ kind, fileNo, from, to }) => `${kind}-${fileNo}_${from}_${to}`
 const auditFile = (unit, actor, { id, name, lineCount, units }, action = 'export') =>
   audit(unit, { actor, action, entity: 'billingFiles', recordId: id, after: { fileName: name, lineCount, units } });
 
-const readLines = async (context) => (await findPending(context, ['lines'])).flatMap(({ lines }) => unpack(lines));
+// The clients who have a line that is due, each with those lines as `sent` and her others as `unsent`.
+async function readClients(context, isDue) {
+  const clients = (await findPending(context, ['id', 'lines'])).map(({ id, lines }) => {
+    const [sent, unsent] = partition(unpack(lines), isDue);
+
+    return { id, lines, sent, unsent };
+  });
+
+  return clients.filter(({ sent }) => sent.length > 0);
+}
 
 /**
  * Makes a file of clean lines and records them as exported, in one transaction. A 'billing' file has the new lines up to the
@@ -34,7 +46,8 @@ export async function exportBilling(context, { kind, to, lastFileNo }) {
   if ((await catchUp(context, { afresh: true })) !== lastFileNo) throw billingError('crossed');
 
   const belongs = (line) => (kind === 'rebilling' ? isRebilling(line) : !isRebilling(line) && line.day <= to);
-  const lines = (await readLines(context)).filter((line) => isClean(line) && belongs(line));
+  const clients = await readClients(context, (line) => isClean(line) && belongs(line));
+  const lines = clients.flatMap(({ sent }) => sent);
   const fileNo = lastFileNo + 1;
   const days = map(lines, 'day');
   const file = { id: String(fileNo), fileNo, kind, from: min(days), to: max(days) };
@@ -60,6 +73,8 @@ export async function exportBilling(context, { kind, to, lastFileNo }) {
     unit.put('billingState', { ...state, lastFileNo: fileNo, totalledAt: 0 });
     auditFile(unit, user, made);
   });
+  // The file is made by now, so a failure here must not keep it from the supervisor.
+  if (kind === 'billing') await removeExported(context, fileNo, clients).catch(logFailure);
 
   return linesFile(kind, name, lines);
 }
