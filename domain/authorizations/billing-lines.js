@@ -127,7 +127,11 @@ function linesOfService(care, { programs, authorizations }) {
 
     return {
       id: [clientId, day, serviceCode, groupModifier].join('|'),
-      ...{ clientId, day, groupModifier, authorization, parts },
+      clientId,
+      day,
+      groupModifier,
+      authorization,
+      parts,
       serviceCode: serviceCode && partsOfCode(serviceCode).serviceCode,
       modifiers: union(allModifiersOf(authorization ?? { serviceCode }), groupModifier ? [groupModifier] : []),
       unitLength: rule.unitLength,

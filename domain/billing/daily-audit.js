@@ -43,13 +43,20 @@ function fileLine(shares, { clients, users }) {
   const client = clients[clientId];
 
   return {
-    ...{ id, clientId, day, serviceCode, modifiers, unitLength },
+    id,
+    clientId,
+    day,
+    serviceCode,
+    modifiers,
+    unitLength,
     units: sumBy(shares, 'units'),
     minutes: Math.round(sumBy(shares, 'minutes')),
     payer: authorization?.payer ?? null,
     authorizationNo: authorization?.authorizationNo ?? null,
     waiverId: waiverOn(client, day).waiverId || null,
-    ...{ clientName: fullName(client), recordNo: client.recordNo, dob: client.dob },
+    clientName: fullName(client),
+    recordNo: client.recordNo,
+    dob: client.dob,
     workerNames: uniq(shares.map(({ userId }) => users[userId]?.displayName)),
     visitIds: map(shares, 'visitId'),
   };
@@ -98,9 +105,13 @@ export function dailyAudit(records, from, agency) {
         client: clients[visit.clientId],
         program: programs[visit.programId],
         worker: users[visit.userId],
+        signatures: signaturesOf[visit.id] ?? [],
+        reviewItems: itemsOf[visit.id] ?? [],
+        care,
+        notes,
+        shares,
       };
-      const onVisit = { signatures: signaturesOf[visit.id] ?? [], reviewItems: itemsOf[visit.id] ?? [] };
-      const finding = checkVisit(visit, { ...about, ...onVisit, care, notes, shares }, agency);
+      const finding = checkVisit(visit, about, agency);
 
       return {
         finding,

@@ -89,7 +89,6 @@ export function checkVisit(visit, about, agency) {
   const lapses = credentialLapses(worker ?? {}).filter(({ from, to }) => from <= day && day <= to);
   const paperwork = paperworkProblems(visit, about, agency);
   const raised = {
-    ...Object.fromEntries(paperwork.map((problem) => [problem, true])),
     noClockOut: lacksTime,
     openFlag: items.length > 0,
     noCode: isBillable && !serviceCode && program?.serviceCodes.length > 0,
@@ -103,14 +102,20 @@ export function checkVisit(visit, about, agency) {
 
   return {
     id: findingIdOf({ visitId: visit.id, clientId: visit.clientId }),
-    ...{ visitId: visit.id, visitDay: visit.day, day, clientId: visit.clientId, userId: visit.userId },
+    visitId: visit.id,
+    visitDay: visit.day,
+    day,
+    clientId: visit.clientId,
+    userId: visit.userId,
     clientName: client ? fullName(client) : visit.clientName,
     workerName: worker?.displayName ?? visit.authorName,
     problems: unsettledProblems(
       visit,
-      PROBLEMS.filter((problem) => raised[problem]),
+      PROBLEMS.filter((problem) => raised[problem] || paperwork.includes(problem)),
     ),
-    ...{ serviceCode, unitsOver, unitsInNotes },
+    serviceCode,
+    unitsOver,
+    unitsInNotes,
     units: lacksTime ? null : units,
     supportedUnits: Math.min(unitsBilled - unitsOver, fewerInNotes ? unitsInNotes : units),
     flags: uniq(items.flatMap((item) => flagsBearingOn(visit, item))),
