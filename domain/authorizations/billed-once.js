@@ -7,6 +7,7 @@ import { MINUTE } from '../calendar/days.js';
 import { segmentsLength } from '../groups/care.js';
 import { presentSpan } from '../groups/client-visits.js';
 import { staysWithin, WHOLE_VISIT } from '../groups/stays.js';
+import { without } from '../pay/spans.js';
 import { visitSpan } from '../visits/visit-span.js';
 
 /** Care by when it began. `startAt` goes before `segments`, which may have lost their beginning or, in an open visit, be none. */
@@ -23,16 +24,16 @@ const timeAlsoIn = (segments, earlier) =>
     return segmentsLength(shared) < MINUTE ? [] : shared;
   });
 
-const withoutStretch = (segments, { from, to }) =>
-  segments
-    .flatMap((one) => [
-      { ...one, to: Math.min(one.to, from) },
-      { ...one, from: Math.max(one.from, to) },
-    ])
-    .filter((one) => one.from < one.to);
+const asSpan = ({ from, to }) => ({ start: from, end: to });
 
 /** What is left of these segments outside some stretches, each `{ from, to }`. */
-export const withoutStretches = (segments, stretches) => (stretches ?? []).reduce(withoutStretch, segments);
+export function withoutStretches(segments, stretches) {
+  if (!stretches?.length) return segments;
+
+  return segments.flatMap((segment) =>
+    without([asSpan(segment)], stretches.map(asSpan)).map(({ start, end }) => ({ ...segment, from: start, to: end })),
+  );
+}
 
 function billedInTurn(ofOneService) {
   let running = [];
