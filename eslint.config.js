@@ -47,6 +47,7 @@ const zones = [
   engineWall(under('src', PHONE_ENGINE), 'src', [...PHONE_ENGINE, 'errors/coded-error.js', 'errors/deadline.js']),
   engineWall(under('functions/src', SERVER_ENGINE), 'functions/src', [
     ...SERVER_ENGINE,
+    'after-work.js',
     'callable.js',
     'server-rules.js',
   ]),

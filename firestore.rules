@@ -114,7 +114,7 @@ service cloud.firestore {
         allow read: if collection in [
             'users', 'visits', 'timeRequests', 'shiftReplies', 'timeEntries', 'abuseReports',
             'signatures', 'goalCounts', 'conflicts', 'alerts', 'decisions', 'payStatements', 'payPeriods', 'audit',
-            'billingFiles', 'billingSettlements'
+            'billingFiles', 'billingSettlements', 'totals'
           ] && member() && supervises();
 
         // ownField: 'userId'

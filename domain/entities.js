@@ -18,6 +18,7 @@ import { standingEntities } from './standing/entities.js';
 import { supplyEntities } from './supplies/entities.js';
 import { taskEntities } from './tasks/entities.js';
 import { teamEntities } from './team/entities.js';
+import { totalsEntities } from './totals/entities.js';
 import { visitEntities } from './visits/entities.js';
 import { waiverEntities } from './waiver/entities.js';
 
@@ -45,4 +46,5 @@ export const allRows = {
   ...authorizationEntities,
   ...reviewEntities,
   ...standingEntities,
+  ...totalsEntities,
 };

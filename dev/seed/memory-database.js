@@ -26,8 +26,9 @@ export function createMemoryDatabase(checkQuery) {
   }
 
   function store(writes) {
-    const stored = JSON.parse(JSON.stringify(writes));
+    const stored = JSON.parse(JSON.stringify(writes.filter(({ remove }) => !remove)));
 
+    for (const { collection, record, remove } of writes) if (remove) collections[collection]?.delete(record.id);
     for (const { collection, record } of stored) (collections[collection] ??= new Map()).set(record.id, record);
     if (stored.length > 0) for (const watcher of [...watchers]) watcher(stored);
   }

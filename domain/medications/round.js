@@ -31,18 +31,34 @@ export const roundSlots = (slots, { now, today, midnight, orders = [], timezone 
     return slot.day === today || (slot.entry ?? slot.omission)?.createdAt >= midnight;
   });
 
+const turnsOf = (scheduledAt) => [scheduledAt - DOSE_WINDOW, scheduledAt + DOSE_WINDOW, scheduledAt + CARRIED_FOR];
+
+/** Every instant at which a slot can change its status, or join or leave the round, by time alone. */
+export const slotChangeTimes = ({ scheduledAt, cancelledAt = 0, holds }) => [
+  ...turnsOf(scheduledAt),
+  cancelledAt,
+  ...holds.flatMap(({ startAt, until }) => [startAt, until]),
+];
+
 /** Every instant at which the round changes by time alone. */
 export function roundChangeTimes({ slots, entries, orders, holds, patches = [] }) {
   const times = [...new Set(slots.map(({ scheduledAt }) => scheduledAt))];
 
   return [
-    ...times.flatMap((at) => [at - DOSE_WINDOW, at + DOSE_WINDOW, at + CARRIED_FOR]),
+    ...times.flatMap(turnsOf),
     ...patches.flatMap(({ removeAt }) => [removeAt - DOSE_WINDOW, removeAt + DOSE_WINDOW]),
     ...entries.filter(takesFollowUp).map(followUpAt),
     ...orders.map(({ versions }) => versions.at(-1)?.effectiveFrom ?? 0),
     ...holds.flatMap(({ startAt, endAt }) => [startAt, endAt ?? 0]),
   ];
 }
+
+/** The ids of the workers whose entries give a recorded slot its status. There are several if it was recorded twice. */
+export const recordersOf = ({ entry, entries }) =>
+  entries.filter((one) => stillCounts(one) && one.status === entry.status).map(({ userId }) => userId);
+
+/** Whether an entry is an as-needed dose that counts on this day. */
+export const isAsNeededOn = (day, entry) => !entry.slotId && entry.day === day && stillCounts(entry);
 
 /**
  * The doses behind the day's figures, by status: { due, overdue, given, refused, pending }. The lists have slots and

@@ -27,4 +27,5 @@ export { assignQueuedClients } from './team/assign-trigger.js';
 export { linkMember } from './team/link-member.js';
 export { saveCredential } from './team/save-credential.js';
 export { updateMember } from './team/update-member.js';
+export { countTotals, recountTotals, sweepAllTotals } from './totals/triggers.js';
 export { recheckLocationVisits } from './visits/recheck-trigger.js';

@@ -13,6 +13,7 @@ import { DOSE_WINDOW } from '#domain/medications/slot-status.js';
 import { RenewalGate } from '#src/app/sign-in/renewal-gate.jsx';
 import { OfflineContext } from '#src/components/layout/offline-banner.jsx';
 import { ShiftReminders } from '#src/components/shifts/shift-reminders.jsx';
+import { AskForTotals } from '#src/components/totals/ask-for-totals.jsx';
 import { guardScreen } from '#src/errors/error-boundary.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useAnnouncement } from '#src/hooks/use-announcement.js';
@@ -47,6 +48,7 @@ export function MainNavigator() {
 
   return (
     <ScreensContext value={screens}>
+      {isSupervisor ? <AskForTotals /> : null}
       <OfflineBannerProvider>
         <ShiftReminders>
           <OwnWorkProvider>

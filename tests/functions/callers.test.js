@@ -70,6 +70,7 @@ const MATRIX = {
   },
   updateAgency: { data: () => ({ changes: { onCallPhone: '555-0142' }, seen: {} }), expected: forSupervisors('done') },
   sweepMissedDoses: { data: () => ({}), expected: forSupervisors('done') },
+  countTotals: { data: () => ({ day: '2020-01-01' }), expected: forSupervisors('failed-precondition') },
   previewImport: {
     data: () => ({
       files: [

@@ -76,6 +76,8 @@ const MATRIX = {
   billingFileDays: closed,
   users: supervisors,
   goalCounts: supervisors,
+  totals: supervisors,
+  recounts: closed,
   alerts: supervisors,
   audit: supervisors,
   sweeps: closed,

@@ -15,7 +15,7 @@ const TRANSACTION_ATTEMPTS = 8;
  * @property {(agencyId: string, query: object) => Promise<object[]>} find A query outside any transaction. Its `fields`, if
  *   any, name all that is needed of each record.
  * @property {(agencyId: string, work: (source: Source) => Promise<{ result, writes }>) => Promise<*>} transact Runs `work` in a
- *   transaction, perhaps more than once. Stores its `writes`, each { collection, record }, and gives its `result`.
+ *   transaction, perhaps more than once. Stores its `writes`, each { collection, record, remove? }, and gives its `result`.
  */
 
 /**
@@ -75,8 +75,12 @@ export function firestoreDatabase(db, { backdated = false } = {}) {
           });
 
           if (!backdated) requireFreshStamps(writes);
-          for (const { collection, record } of writes)
-            transaction.set(refOf({ collection, id: record.id }), toFirestore(encodable(record)));
+          for (const { collection, record, remove } of writes) {
+            const ref = refOf({ collection, id: record.id });
+
+            if (remove) transaction.delete(ref);
+            else transaction.set(ref, toFirestore(encodable(record)));
+          }
 
           return result;
         },

@@ -1,5 +1,6 @@
 import { daysFrom } from '../../../domain/calendar/days.js';
 import { matches } from '../../../domain/records/query.js';
+import { afterWork } from '../after-work.js';
 import { batchReads } from './batched-reads.js';
 
 /** In place of a collection, with the agency's id, this names the agency's own document. */
@@ -19,11 +20,13 @@ export const AGENCY_DOCUMENT = 'agency';
  *   filter `[field, operator, value]`, in no particular order. It reads no more than `limit`.
  * @property {(collection: string, record: object) => object} put Writes a whole document, and gives it with its new `receivedAt`.
  *   Leave the old `receivedAt` on a changed one, so that the new one is sure to be later.
+ * @property {(collection: string, id: string) => void} remove Deletes a document, although this unit's reads still give it. Phones
+ *   never hear of that, so it is only for collections that they do not keep.
  * @property {string} [decidingFor] While Review carries out a decision, the id of the person whose item it is.
  */
 
 /** @returns {Unit} */
-function createUnit({ agency, now }, reads, written) {
+function createUnit({ agency, now }, reads, { written, removals }) {
   const ownWrite = (collection, id) => written.get(collection)?.get(id);
 
   return {
@@ -51,6 +54,8 @@ function createUnit({ agency, now }, reads, written) {
 
       return stamped;
     },
+
+    remove: (collection, id) => void removals.push({ collection, record: { id }, remove: true }),
   };
 }
 
@@ -64,12 +69,17 @@ function createUnit({ agency, now }, reads, written) {
 export const inUnit = (database, { agency, now }, work) =>
   database.transact(agency.id, async (source) => {
     const written = new Map();
-    const result = await work(createUnit({ agency, now }, batchReads(source), written));
+    const removals = [];
+    const unit = createUnit({ agency, now }, batchReads(source), { written, removals });
+    const result = await work(unit);
+
+    await afterWork(unit);
+
     const writes = [...written].flatMap(([collection, byId]) =>
       [...byId.values()].map((record) => ({ collection, record })),
     );
 
-    return { result, writes };
+    return { result, writes: [...writes, ...removals] };
   });
 
 /** The records of a period that pass `filter`. Each day is asked for by itself, so that overlapping periods read it only once. */

@@ -16,9 +16,10 @@ const SET_UP = [
   'holds',
   'users',
   'goalCounts',
+  'totals',
 ];
 const PRIVATE = ['visits', 'timeRequests', 'decisions', 'shiftReplies', 'timeEntries', 'signatures'];
-const SUPERVISORS_ONLY = ['users', 'goalCounts', 'conflicts', 'alerts', ...PRIVATE];
+const SUPERVISORS_ONLY = ['users', 'goalCounts', 'totals', 'conflicts', 'alerts', ...PRIVATE];
 const KEPT_WHILE_OPEN = ['visits', 'conflicts', 'alerts'];
 const AGENCY_DAYS = {
   visits: 35,

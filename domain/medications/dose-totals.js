@@ -1,0 +1,182 @@
+import groupBy from 'lodash/groupBy.js';
+import sortBy from 'lodash/sortBy.js';
+import uniq from 'lodash/uniq.js';
+
+import { addDays, DAY, instantOf, MINUTE } from '../calendar/days.js';
+import { shortHash } from '../totals/short-hash.js';
+import { followUpAt, openFollowUps } from './follow-ups.js';
+import { isAsNeededOn, recordersOf, roundSlots, slotChangeTimes } from './round.js';
+import { chartSlots, statusOf } from './slot-status.js';
+
+/**
+ * A client's part of the dose totals is her round for the day, as a list of groups. A group has the doses that share a time and
+ * a fate. Supervisors' phones read thousands of these, so a group is a bare list and its times are minutes from midnight.
+ *
+ * @typedef {[minute: number, timeline: number[], orders: number[], workerIds?: string[], entry?: EntryKey]} DoseGroup
+ *   `timeline` is pairs of a minute and the status from then on, as its place in STATUSES. `orders` has an `orderCode` for each
+ *   dose. `workerIds` are those who recorded them. An as-needed dose or a follow-up is a group of its own, and names its `entry`.
+ *
+ * @typedef {[id: string, day: string]} EntryKey
+ */
+
+// Stored parts refer to these by their places, so a new status goes at the end. Null is for a dose that is off the round.
+const STATUSES = [
+  ...[null, 'pending', 'due', 'overdue', 'given', 'refused', 'omitted'],
+  ...['held', 'cancelled', 'byFamily', 'byClient', 'unknown', 'followUp'],
+];
+
+/** Tells an order from its client's other orders, in a quarter of the length of its id. */
+export const orderCode = (orderId) => shortHash(orderId) % 10_000_000;
+
+const live = () => ({ current: true });
+const daysAround = ({ day }) => ({ from: addDays(day, -1), to: addDays(day, 1) });
+
+// The statuses that `statusAt` gives through the day, looking at midnight and at each of `instants`.
+function timelineOf(statusAt, instants, { midnight, end }) {
+  const timeline = [];
+
+  for (const at of [midnight, ...sortBy(instants.filter((one) => one > midnight && one < end))]) {
+    const status = STATUSES.indexOf(statusAt(at));
+
+    if (status !== (timeline.at(-1) ?? 0)) timeline.push((at - midnight) / MINUTE, status);
+  }
+
+  return timeline;
+}
+
+function count({ clients: [client], orders, holds, entries, omissions, addenda }, { day, timezone }) {
+  if (!client) return null;
+
+  const { from, to } = daysAround({ day });
+  const [midnight, end] = [day, to].map((one) => instantOf(one, '00:00', timezone));
+  const dose = (at, { orderId }, statusAt, instants, ...recorded) => ({
+    order: orderCode(orderId),
+    fate: [(at - midnight) / MINUTE, timelineOf(statusAt, instants, { midnight, end }), ...recorded],
+  });
+  const entryDose = (entry, ...when) => dose(entry.givenAt, entry, ...when, [entry.userId], [entry.id, entry.day]);
+
+  function slotDose(slot) {
+    const isShown = (now) => roundSlots([slot], { now, today: day, midnight, orders, timezone }).length > 0;
+    const recorded = slot.entry ? [uniq(recordersOf(slot)).sort()] : [];
+
+    return dose(
+      slot.scheduledAt,
+      slot,
+      (now) => (isShown(now) ? statusOf(slot, now) : null),
+      slotChangeTimes(slot),
+      ...recorded,
+    );
+  }
+
+  function followUpDose(entry) {
+    const [opens, closes] = [followUpAt(entry), entry.givenAt + DAY];
+
+    return entryDose(entry, (now) => (now >= opens && now < closes ? 'followUp' : null), [opens, closes]);
+  }
+
+  const doses = [
+    ...chartSlots({ client, orders, holds, entries, omissions, from, to, timezone }).map(slotDose),
+    ...entries.filter((entry) => isAsNeededOn(day, entry)).map((entry) => entryDose(entry, () => entry.status, [])),
+    ...openFollowUps(entries, addenda, midnight).map(followUpDose),
+  ].filter(({ fate: [, timeline] }) => timeline.length > 0);
+  const groups = sortBy(Object.entries(groupBy(doses, ({ fate }) => JSON.stringify(fate))), '1.0.fate.0', 0).map(
+    ([, alike]) => {
+      const [minute, timeline, ...recorded] = alike[0].fate;
+
+      return [minute, timeline, sortBy(alike.map(({ order }) => order)), ...recorded];
+    },
+  );
+
+  return groups.length > 0 ? groups : null;
+}
+
+/** @type {import('../totals/kinds.js').Kind} */
+export const doseTotals = {
+  by: 'clientId',
+  reads: {
+    clients: ['clients'],
+    orders: ['medOrders', live],
+    holds: ['holds', live],
+    entries: ['medAdmins', daysAround],
+    omissions: ['omissions', daysAround],
+    addenda: ['addenda', daysAround],
+  },
+  count,
+};
+
+/**
+ * @typedef {object} CountedDose A dose as the totals know it.
+ * @property {string} id
+ * @property {string} clientId
+ * @property {number} orderCode
+ * @property {number} at When it is scheduled, or when an as-needed dose was given.
+ * @property {string} status A slot's status, or 'followUp' for an as-needed dose whose effect is due to be recorded.
+ * @property {string[]} [workerIds] Who recorded it.
+ * @property {{ id: string, day: string }} [entry] The entry of an as-needed dose or a follow-up.
+ */
+
+// Calls `visit(status, group, clientId)` for each group that is on the round at `now`. With a `worker`, only her own entries
+// and her clients' unrecorded doses are.
+function visitGroups(parts, { now, midnight, worker }, visit) {
+  const minute = (now - midnight) / MINUTE;
+  const served = new Set(worker?.clientIds);
+
+  parts.forEach((groups, clientId) => {
+    for (const group of groups) {
+      const [, timeline, , workerIds] = group;
+      let status = null;
+
+      for (let index = 0; timeline[index] <= minute; index += 2) status = STATUSES[timeline[index + 1]];
+      if (status && (!worker || (workerIds?.includes(worker.id) ?? served.has(clientId))))
+        visit(status, group, clientId);
+    }
+  });
+}
+
+/**
+ * How many doses have each status at `now`.
+ *
+ * @param {Map<string, DoseGroup[]>} parts
+ * @param {{ now: number, midnight: number, worker?: object }} view
+ */
+export function countDoses(parts, view) {
+  const counts = Object.fromEntries(STATUSES.slice(1).map((status) => [status, 0]));
+
+  visitGroups(parts, view, (status, [, , orders]) => (counts[status] += orders.length));
+
+  return counts;
+}
+
+/** The doses behind `countDoses` that have one of `statuses`. @returns {CountedDose[]} */
+export function listDoses(parts, view, statuses) {
+  const doses = [];
+
+  visitGroups(parts, view, (status, [minute, , orders, workerIds, entryKey], clientId) => {
+    if (!statuses.includes(status)) return;
+
+    const at = view.midnight + Math.round(minute * MINUTE);
+    const entry = entryKey && { id: entryKey[0], day: entryKey[1] };
+
+    orders.forEach((code, index) => {
+      const id = entry?.id ?? `${clientId}/${code}/${minute}/${index}`;
+
+      doses.push({ id, clientId, orderCode: code, at, status, workerIds, entry });
+    });
+  });
+
+  return doses;
+}
+
+/** The first instant after `now` at which a dose changes its status, or Infinity. */
+export function nextDoseChange(parts, { now, midnight }) {
+  const minute = (now - midnight) / MINUTE;
+  let next = Infinity;
+
+  parts.forEach((groups) => {
+    for (const [, timeline] of groups)
+      for (let index = 0; index < timeline.length; index += 2)
+        if (timeline[index] > minute && timeline[index] < next) next = timeline[index];
+  });
+
+  return midnight + Math.round(next * MINUTE);
+}

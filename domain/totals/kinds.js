@@ -1,0 +1,31 @@
+import { doseTotals } from '../medications/dose-totals.js';
+
+/**
+ * A kind of totals, such as doses. It is made of parts, one for each client or for each worker, and a part holds all that the
+ * dashboard shows of her on one day. The server and the phone count a part with the same code.
+ *
+ * @typedef {object} Kind
+ * @property {'clientId' | 'userId'} by The field of a record that says whose part it belongs to. Its value is the part's key.
+ * @property {Record<string, Read>} reads The records that a part is counted from, under the names by which
+ *   `count` gets them. A change to a record of one of these entities has its part counted again.
+ * @property {(records: Record<string, object[]>, when: TotalsDay) => *} count Makes one part as small plain JSON, or null if there
+ *   is nothing to show. It is not told the time, so a part carries the instants from which a phone works out what is due or late.
+ *   The same records in any order must give the same part.
+ */
+
+/** @typedef {{ day: string, timezone: string, weekStart: number }} TotalsDay */
+
+/** @typedef {[entity: string, queryOn?: (when: TotalsDay) => { from?: string, to?: string, current?: boolean }]} Read */
+
+/** @type {Record<string, Kind>} */
+export const totalsKinds = { doses: doseTotals };
+
+/** @returns {TotalsDay} */
+export const totalsDay = ({ timezone, weekStart }, day) => ({ day, timezone, weekStart });
+
+/** The keys of the parts of a kind that a change to this record can alter. A visit can have passed to another client. */
+export function keysChangedBy({ by, reads }, entity, record) {
+  const isRead = Object.values(reads).some(([read]) => read === entity);
+
+  return isRead && record[by] ? [record[by], ...((by === 'clientId' && record.pastClientIds) || [])] : [];
+}

@@ -1,0 +1,82 @@
+import { createSelector } from '@reduxjs/toolkit';
+import isEqual from 'lodash/isEqual.js';
+import union from 'lodash/union.js';
+import { useEffect, useMemo, useState } from 'react';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+
+import { entities } from '#domain/records/registry.js';
+import { keysChangedBy, totalsKinds } from '#domain/totals/kinds.js';
+import { querySelectors, retainBuckets } from '#src/store/queries.js';
+
+const NONE = [];
+
+// The selectors of the queries that a part is counted from, and `part`. That is null while their records are being read, and
+// otherwise { part }, where the part is undefined if the phone lacks some of them.
+function partSelectors({ by, reads, count }, when, key) {
+  const names = Object.keys(reads);
+  const queries = Object.values(reads).map(([entity, queryOn]) =>
+    // The live records are stored together for the whole agency, so one client's are quicker to read with her ended ones.
+    querySelectors(entity, { ...(entities[entity].current === 'live' ? {} : queryOn?.(when)), [by]: key }),
+  );
+  const isComplete = (state) => queries.every(({ complete }) => complete(state));
+
+  function recount(complete, ...lists) {
+    if (!complete) return { part: undefined };
+
+    return lists.every(Boolean)
+      ? { part: count(Object.fromEntries(names.map((name, i) => [name, lists[i]])), when) }
+      : null;
+  }
+
+  return { queries, result: createSelector([isComplete, ...queries.map(({ records }) => records)], recount) };
+}
+
+/**
+ * The parts that this phone counts itself, as [key, part] pairs, because its own work is not in the `stored` ones yet. That lasts
+ * from a save until the server's part is the same as the phone's, so a figure neither jumps back nor counts a record twice. Where
+ * the phone lacks a part's other records, the server's part stands.
+ */
+export function useOwnParts(kindName, when, stored) {
+  const dispatch = useDispatch();
+  const kind = totalsKinds[kindName];
+  const items = useSelector((state) => (when ? state.storage.outbox.items : NONE));
+  const unsent = useMemo(
+    () => items.flatMap(({ entity, record }) => keysChangedBy(kind, entity, record)),
+    [kind, items],
+  );
+  const [selectors, setSelectors] = useState({ when, byKey: new Map() });
+  const { byKey } = selectors;
+  const results = useSelector((state) => [...byKey.values()].map(({ result }) => result(state)), shallowEqual);
+  const queries = useMemo(() => [...byKey.values()].flatMap((one) => one.queries), [byKey]);
+  const bucketNames = useSelector((state) => queries.map(({ names }) => names(state)), shallowEqual);
+  const own = useMemo(() => [...byKey.keys()].map((key, index) => [key, results[index]?.part]), [byKey, results]);
+
+  const differs = ([key, part], index) =>
+    !results[index] || (part !== undefined && !isEqual(part, stored.get(key) ?? null));
+  const wanted = when
+    ? union(
+        own.filter(differs).map(([key]) => key),
+        unsent,
+      )
+    : NONE;
+
+  if (selectors.when !== when || wanted.length !== byKey.size || !wanted.every((key) => byKey.has(key))) {
+    const selectorsOf = (key) => (selectors.when === when && byKey.get(key)) || partSelectors(kind, when, key);
+
+    setSelectors({ when, byKey: new Map(wanted.map((key) => [key, selectorsOf(key)])) });
+  }
+
+  const [failure, setFailure] = useState(null);
+
+  useEffect(() => {
+    const retained = queries.map(({ only }, index) => dispatch(retainBuckets(bucketNames[index], only)));
+
+    for (const { loaded } of retained) loaded.catch((error) => error.code !== 'wiped' && setFailure(error));
+
+    return () => retained.forEach(({ release }) => release());
+  }, [dispatch, queries, bucketNames]);
+
+  if (failure) throw failure;
+
+  return useMemo(() => own.filter(([, part]) => part !== undefined), [own]);
+}

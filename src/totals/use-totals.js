@@ -1,0 +1,61 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
+
+import { totalsDay } from '#domain/totals/kinds.js';
+import { findKeptDay, isShardOf, KEPT_DAYS_ID } from '#domain/totals/stored-totals.js';
+import { useAccount } from '#src/hooks/use-account.js';
+import { byId } from '#src/hooks/use-record.js';
+import { useRecords } from '#src/hooks/use-records.js';
+import { useToday } from '#src/hooks/use-today.js';
+import { selectCanDownload } from '#src/store/queries.js';
+
+import { useOwnParts } from './use-own-parts.js';
+
+const partsIn = weakMapMemoize((shard) => Object.entries(JSON.parse(shard.parts)));
+
+const storedParts = weakMapMemoize((records, kept, kind) => {
+  const shards = kept ? records.filter((shard) => shard.kind === kind && isShardOf(kept, shard)) : [];
+
+  return new Map(shards.flatMap((shard) => partsIn(shard)));
+});
+
+/** The `totals` result, with today as `when` and its entry as `kept` if the server has counted these kinds for it. */
+export function useStoredTotals(kinds, skip) {
+  const { agency, isSupervisor } = useAccount();
+  const { timezone, weekStart } = agency;
+  const today = useToday();
+  const isWanted = isSupervisor && !skip;
+  const result = useRecords('totals', isWanted ? {} : null);
+  const when = useMemo(
+    () => (isWanted ? totalsDay({ timezone, weekStart }, today) : null),
+    [isWanted, timezone, weekStart, today],
+  );
+  const kept = when && findKeptDay(byId(result.records).get(KEPT_DAYS_ID)?.days, when, kinds);
+
+  return { ...result, when, kept: kept?.counted ? kept : null };
+}
+
+/**
+ * Today's totals of one kind, with this phone's own work laid over them, and the state of a `useRecords` result. `parts` is a Map
+ * from each client's or worker's id to her part. A caregiver's phone has no totals, and `skip` reads none.
+ */
+export function useTotals(kind, { skip = false } = {}) {
+  const { records, loading, complete: isDownloaded, when, kept } = useStoredTotals([kind], skip);
+  const stored = storedParts(records, kept, kind);
+  const own = useOwnParts(kind, when, stored);
+  const complete = !when || (isDownloaded && Boolean(kept));
+  const downloading = useSelector((state) => !complete && selectCanDownload(state, 'totals'));
+  const parts = useMemo(() => {
+    const laidOver = own.length > 0 ? new Map(stored) : stored;
+
+    for (const [key, part] of own) {
+      if (part === null) laidOver.delete(key);
+      else laidOver.set(key, part);
+    }
+
+    return laidOver;
+  }, [stored, own]);
+
+  return useMemo(() => ({ parts, loading, complete, downloading }), [parts, loading, complete, downloading]);
+}

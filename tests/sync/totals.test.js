@@ -1,0 +1,216 @@
+import { act, createElement } from 'react';
+import { Provider } from 'react-redux';
+import { create } from 'react-test-renderer';
+import { beforeEach, expect, test, vi } from 'vitest';
+
+import { addDays, DAY, HOUR, instantOf, MINUTE } from '#domain/calendar/days.js';
+import { countDoses } from '#domain/medications/dose-totals.js';
+import { countDay, sweepTotals } from '#functions/totals/count-day.js';
+import { recountWaiting } from '#functions/totals/recount.js';
+import { ServicesContext } from '#src/hooks/use-services.js';
+import { useTotals } from '#src/totals/use-totals.js';
+
+import { createWorld } from './rig/world.js';
+
+vi.stubGlobal('IS_REACT_ACT_ENVIRONMENT', true);
+
+// It is 07:00. Each of the three clients has one dose a day, at 08:00, and yesterday's have just left the round.
+let world, call;
+
+beforeEach(async () => {
+  world = await createWorld();
+  call = { database: world.server.database, agency: world.server.agency, clock: world.time.now };
+});
+
+const dose = (clientId, fields) => ({ ...world.sample('medAdmins', clientId), ...fields });
+const give = (clientId) => world.add([['medAdmins', dose(clientId)]]);
+const waiting = async () => (await world.all('recounts')).length;
+const pass = (ms) => act(() => world.time.pass(ms));
+
+function figuresOf(parts, now = world.time.now()) {
+  const { due, given } = countDoses(parts, { now, midnight: instantOf(world.today(), '00:00', call.agency.timezone) });
+
+  return `${due} due, ${given} given`;
+}
+
+async function onServer() {
+  const shards = (await world.all('totals')).filter(({ kind, day }) => kind === 'doses' && day === world.today());
+
+  return figuresOf(
+    new Map(shards.flatMap(({ parts }) => Object.entries(JSON.parse(parts)).filter(([, part]) => part))),
+  );
+}
+
+// A server on which `meanwhile` happens once, just after doses have been read.
+function interrupted(meanwhile) {
+  let next = meanwhile;
+
+  async function find(agencyId, query) {
+    const found = await call.database.find(agencyId, query);
+    const now = query.collection === 'medAdmins' && next;
+
+    if (now) {
+      next = null;
+      await now();
+    }
+
+    return found;
+  }
+
+  return { ...call, database: { ...call.database, find } };
+}
+
+// Shows the dose totals on a phone, and gives the list of all that it has shown in turn.
+async function openDashboard(phone) {
+  const shown = [];
+  const services = { clock: { now: phone.now, after: () => () => {} }, lifecycle: { subscribe: () => () => {} } };
+
+  function Figures() {
+    const { parts, loading, complete } = useTotals('doses');
+    const text = complete ? figuresOf(parts) : 'not downloaded';
+
+    if (!loading && text !== shown.at(-1)) shown.push(text);
+
+    return null;
+  }
+
+  const store = phone.store();
+  const screen = createElement(ServicesContext, { value: services }, createElement(Figures));
+
+  await act(async () => create(createElement(Provider, { store }, screen)));
+  await pass(1000);
+
+  return shown;
+}
+
+test('nothing waits for a recount until a day has been counted, and that count has all that came before', async () => {
+  await give('eleanor');
+  expect(await waiting()).toBe(0);
+
+  await countDay(call, world.today());
+  expect(await onServer()).toBe('2 due, 1 given');
+});
+
+test('a push of many doses leaves one recount, and a note leaves none', async () => {
+  const maria = await world.phoneOf('maria');
+
+  await countDay(call, world.today());
+  await world.add([['notes', world.sample('notes', 'eleanor')]]);
+  maria.set({ airplane: true });
+  for (const clientId of ['eleanor', 'walter']) await maria.create('medAdmins', dose(clientId));
+  maria.set({ airplane: false });
+  await maria.syncNow();
+  expect(await waiting()).toBe(1);
+
+  await recountWaiting(call);
+  expect([await waiting(), await onServer()]).toEqual([0, '1 due, 2 given']);
+});
+
+test('a voided dose, a hold and a new client each change the totals', async () => {
+  const [dana, [given]] = [await world.phoneOf('dana'), await give('eleanor')];
+
+  await countDay(call, world.today());
+  await dana.edit('medAdmins', given, { voided: true, voidReason: 'Wrong client' }, { reason: 'Wrong client' });
+  await dana.syncNow();
+  await recountWaiting(call);
+  expect(await onServer()).toBe('3 due, 0 given');
+
+  await world.add([['holds', { ...world.sample('holds', 'ruth'), endAt: null }]]);
+  await recountWaiting(call);
+  expect(await onServer()).toBe('2 due, 0 given');
+
+  await world.addClient('mei', ['north'], 0);
+  await recountWaiting(call);
+  expect(await onServer()).toBe('3 due, 0 given');
+});
+
+test("a day's first count does not undo a recount that overtook it", async () => {
+  const overtake = () => give('eleanor').then(() => recountWaiting(call));
+
+  await countDay(interrupted(overtake), world.today());
+  expect(await onServer()).toBe('2 due, 1 given');
+});
+
+test('a slow recount does not undo a later one, even if that one found nothing to change', async () => {
+  await countDay(call, world.today());
+
+  const [given] = await give('eleanor');
+  const voidIt = () => world.transact((unit) => unit.put('medAdmins', { ...given, voided: true }));
+
+  await recountWaiting(interrupted(() => voidIt().then(() => recountWaiting(call))));
+  expect([await waiting(), await onServer()]).toEqual([0, '3 due, 0 given']);
+});
+
+test('the sweep has tomorrow ready before midnight, and a week leaves no more documents than two days', async () => {
+  const sweep = () => sweepTotals({ ...call, now: world.time.now() });
+  const kept = async () => (await world.get('totals', 'days')).days.map(({ when }) => when.day);
+  const first = world.today();
+
+  await world.time.pass(16 * HOUR + 45 * MINUTE);
+  await sweep();
+  expect(await kept()).toEqual([first, addDays(first, 1)]);
+
+  const documents = (await world.all('totals')).length;
+
+  await world.time.pass(7 * DAY + 8 * HOUR);
+  await sweep();
+  expect(await kept()).toEqual([world.today()]);
+  expect(await world.all('totals')).toHaveLength(documents);
+  expect(await onServer()).toBe('3 due, 0 given');
+});
+
+test("a supervisor's figures read as not downloaded until today is counted, and then follow a colleague", async () => {
+  await countDay(call, addDays(world.today(), 1));
+
+  const shown = await openDashboard(await world.phoneOf('dana'));
+
+  await countDay(call, world.today());
+  await pass(2000);
+  await give('walter');
+  await recountWaiting(call);
+  await pass(2000);
+  expect(shown).toEqual(['not downloaded', '3 due, 0 given', '2 due, 1 given']);
+});
+
+test('her own dose counts at once and only once: offline, after the answer, and after the recount', async () => {
+  await countDay(call, world.today());
+
+  const priya = await world.phoneOf('priya');
+  const shown = await openDashboard(priya);
+
+  await act(async () => priya.set({ airplane: true }));
+  await act(() => priya.create('medAdmins', dose('ruth')));
+  await pass(2000);
+  expect(shown).toEqual(['3 due, 0 given', '2 due, 1 given']);
+
+  await act(async () => priya.set({ airplane: false }));
+  await pass(MINUTE);
+  expect(priya.status().pendingCount).toBe(0);
+  await recountWaiting(call);
+  await pass(2000);
+  await give('eleanor');
+  await recountWaiting(call);
+  await pass(2000);
+  expect(shown).toEqual(['3 due, 0 given', '2 due, 1 given', '1 due, 2 given']);
+});
+
+test("where her phone lacks a client's doses, her unsent work does not make a given dose due", async () => {
+  await give('eleanor');
+  await countDay(call, world.today());
+
+  const dana = await world.phoneOf('dana');
+  const shown = await openDashboard(dana);
+
+  await act(async () => dana.set({ airplane: true }));
+  await act(async () => dana.edit('clients', await world.get('clients', 'eleanor'), { firstName: 'Ellie' }));
+  await pass(2000);
+  expect(shown).toEqual(['2 due, 1 given']);
+});
+
+test("a caregiver's phone gets no totals", async () => {
+  await countDay(call, world.today());
+
+  const stored = await (await world.phoneOf('maria')).stored();
+
+  expect(stored.filter(([entity]) => entity === 'totals')).toEqual([]);
+});
