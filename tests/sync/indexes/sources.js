@@ -3,7 +3,10 @@ import partition from 'lodash/partition.js';
 import { monthRange } from '#domain/calendar/days.js';
 import { entities } from '#domain/records/registry.js';
 import { reports } from '#domain/reports/reports.js';
+import { totalsKinds } from '#domain/totals/kinds.js';
 import { makeReport } from '#functions/reports/make-report.js';
+import { readQuery } from '#functions/totals/count-parts.js';
+import { WAITING_QUERY } from '#functions/totals/recount.js';
 import { billingFilesQuery, settlementsQuery } from '#src/billing/billing-thunks.js';
 import { closedPeriodsQuery } from '#src/payroll/payroll-thunks.js';
 import { auditQuery } from '#src/review/review-thunks.js';
@@ -204,6 +207,15 @@ export const SOURCES = {
     clauses: '? in, clientId ==, day <=, day >=, ? ==',
     queries: await reportQueries(),
   },
+  'functions/src/totals/count-parts.js': {
+    clauses: '? in, mattersUntil >=, status ==, day >=, day <=',
+    queries: Object.values(totalsKinds).flatMap(({ by, reads }) =>
+      combinations({ read: Object.values(reads), keys: [undefined, ['key']] }).map(({ read, keys }) =>
+        readQuery(read, { by, keys, when: { day: '2026-06-09', timezone: 'UTC', weekStart: 7 }, now: 0 }),
+      ),
+    ),
+  },
+  'functions/src/totals/recount.js': { clauses: 'by receivedAt', queries: [WAITING_QUERY] },
   'functions/src/upgrade/upgrade-agency.js': { clauses: 'by id', queries: [{ collection: 'visits', orderBy: 'id' }] },
   'functions/src/medications/sweep.js': {
     clauses: 'scheduledAt >=, scheduledAt <=, archived ==, doseTimes array-contains-any, mattersUntil >=',

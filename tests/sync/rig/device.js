@@ -72,6 +72,7 @@ export function createDevice(world, disk = createDisk()) {
     disk,
     controls,
     state,
+    store: () => workspace.store,
     dispatch,
     faults: { ...NO_FAULTS },
     crashes: [],
