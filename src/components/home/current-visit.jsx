@@ -1,7 +1,9 @@
 import { UnitsNotice } from '#src/components/authorizations/units-notice.jsx';
+import { ProfileRow } from '#src/components/clients/profile-row.jsx';
 import { ResidentSwitch } from '#src/components/groups/resident-switch.jsx';
 import { WhoIsHereRow } from '#src/components/groups/who-is-here-row.jsx';
 import { HandoverCard } from '#src/components/handover/handover-card.jsx';
+import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { AfterDosesLoad } from '#src/components/medications/after-doses-load.jsx';
 import { BowelGapNotice } from '#src/components/readings/bowel-gap-notice.jsx';
 import { RunningVisit } from '#src/components/visits/running-visit.jsx';
@@ -26,12 +28,15 @@ export function CurrentVisit({ visit }) {
       <ResidentSwitch {...inView} />
       <Shortcuts clientId={shown.clientId} />
       <HandoverCard key={shown.clientId} housemates={others} visit={shown}>
-        <RunningVisit visit={visit} />
+        <RunningVisit brief visit={visit} />
         {shown.stays ? null : whoIsHere}
         <AfterDosesLoad>
           <BowelGapNotice clientId={shown.clientId} />
           <ToDoList visit={shown} />
         </AfterDosesLoad>
+        <RowGroup>
+          <ProfileRow clientId={shown.clientId} />
+        </RowGroup>
         {shown.stays ? whoIsHere : null}
       </HandoverCard>
       <UnitsNotice service={shown} whose={inView.members.length > 1 ? shown.clientName : undefined} />

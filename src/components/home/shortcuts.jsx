@@ -44,7 +44,7 @@ const useStyles = makeStyles(({ colors, radius, sizes, spacing }) => ({
     flexGrow: 1,
     justifyContent: 'center',
     minHeight: sizes.target,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.xs,
   },
   // As wide as its word needs, since "Emergencia" fills a quarter of a small phone.
   narrow: { minWidth: '17%', paddingHorizontal: spacing.xs },

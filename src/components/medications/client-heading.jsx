@@ -15,7 +15,7 @@ import { useFormat } from '#src/hooks/use-format.js';
 
 /**
  * Heads a client's doses with her name, date of birth, allergies, choking risk and code status. `withAvatar` is for a list of
- * several clients. On a form the chips need the whole width, or they would push the dose below the Given button.
+ * several clients. The chips take the whole width, or they would push the dose off a small screen.
  */
 export const ClientHeading = memo(function ClientHeading({ client, withAvatar }) {
   const styles = useStyles();
@@ -24,9 +24,9 @@ export const ClientHeading = memo(function ClientHeading({ client, withAvatar })
   const list = waitingAllergies(client).join('; ');
 
   return (
-    <Row gap="md">
-      {withAvatar ? <Avatar name={fullName(client)} /> : null}
-      <Column grow gap="xs">
+    <Column gap="xs">
+      <Row>
+        {withAvatar ? <Avatar name={fullName(client)} size={32} /> : null}
         <Row wrap align="baseline" style={styles.name}>
           <Text style={styles.words} variant="strong">
             {fullName(client)}
@@ -35,14 +35,14 @@ export const ClientHeading = memo(function ClientHeading({ client, withAvatar })
             {t('medications:born', { date: format.date(client.dob) })}
           </Text>
         </Row>
-        <Row wrap gap="xs">
-          <Allergies client={client} />
-          {list ? <Chip icon="alert" label={t('medications:allergyWaiting', { list })} tone="danger" /> : null}
-          <SafetyChips withTextures client={client} />
-        </Row>
-      </Column>
-    </Row>
+      </Row>
+      <Row wrap gap="xs">
+        <Allergies client={client} />
+        {list ? <Chip icon="alert" label={t('medications:allergyWaiting', { list })} tone="danger" /> : null}
+        <SafetyChips withTextures client={client} />
+      </Row>
+    </Column>
   );
 });
 
-const useStyles = makeStyles(() => ({ name: { rowGap: 0 }, words: { maxWidth: '100%' } }));
+const useStyles = makeStyles(() => ({ name: { flex: 1, rowGap: 0 }, words: { maxWidth: '100%' } }));

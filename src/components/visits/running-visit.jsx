@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { hasPin } from '#domain/clients/places.js';
 import { punchOf } from '#domain/visits/punches.js';
@@ -22,7 +24,12 @@ import { routes } from '#src/navigation/routes.js';
 import { useEndWithoutPunch } from '#src/visits/use-end-without-punch.js';
 import { useProgramAndPlace, useServiceLine, useVisitWords } from '#src/visits/use-visit-words.js';
 
-export function RunningVisit({ visit }) {
+/**
+ * The open visit's card, with its timer. `brief` is Home's, which leaves room for the "To do" list: it has no service, and gives
+ * the position only if the punch could not be matched to the location.
+ */
+export function RunningVisit({ visit, brief }) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const words = useVisitWords();
@@ -36,36 +43,59 @@ export function RunningVisit({ visit }) {
   const now = useNow(() => latestUsualEnd(visit) + 1);
   const since = t('clock:since', { time: words.timeOn(start, today) });
   const accuracy = words.accuracy(punchOf(visit, 'in').fix);
-  const unlessOutside = place && !hasPin(place) ? t('places:notVerified', { accuracy }) : accuracy;
-  const position = visit.outsideRadius ? t('clock:gps.outside', { accuracy }) : unlessOutside;
+  const noPin = place && !hasPin(place) ? t('places:notVerified', { accuracy }) : null;
+  const doubt = visit.outsideRadius ? t('clock:gps.outside', { accuracy }) : noPin;
+  const position = doubt ?? accuracy;
+  const open = () => navigation.navigate(routes.visit, { id: visit.id, day: visit.day });
 
   return (
     <>
-      <Card tone="evening">
-        <Touchable
-          label={sentence([names, service, position])}
-          onPress={() => navigation.navigate(routes.visit, { id: visit.id, day: visit.day })}
-        >
+      {brief ? (
+        <Card contentStyle={styles.brief} label={[names, since, doubt]} tone="evening" onPress={open}>
           <Row>
-            <Column grow gap="xs">
-              <Text color="onEvening" variant={members.length > 1 ? 'strong' : 'heading'}>
-                {names}
-              </Text>
-              <Text color="onEveningMuted" variant="detail">
-                {`${service}\n${position}`}
-              </Text>
-            </Column>
-            <Icon color="onEveningMuted" name="chevron-right" />
+            <Row between wrap style={styles.lines}>
+              <View style={styles.names}>
+                <Text color="onEvening" variant="strong">
+                  {names}
+                </Text>
+                <Text color="onEveningMuted" variant="caption">
+                  {since}
+                </Text>
+              </View>
+              <Timer since={start} />
+            </Row>
+            <Icon color="onEveningMuted" name="chevron-right" style={styles.chevron} />
           </Row>
-        </Touchable>
-        <Row wrap>
-          <Mark size={28} />
-          <Timer since={start} />
-          <Text color="onEveningMuted" variant="caption">
-            {since}
-          </Text>
-        </Row>
-      </Card>
+          {doubt ? (
+            <Text color="onEveningMuted" variant="detail">
+              {doubt}
+            </Text>
+          ) : null}
+        </Card>
+      ) : (
+        <Card tone="evening">
+          <Touchable label={sentence([names, service, position])} onPress={open}>
+            <Row>
+              <Column grow gap="xs">
+                <Text color="onEvening" variant={members.length > 1 ? 'strong' : 'heading'}>
+                  {names}
+                </Text>
+                <Text color="onEveningMuted" variant="detail">
+                  {`${service}\n${position}`}
+                </Text>
+              </Column>
+              <Icon color="onEveningMuted" name="chevron-right" />
+            </Row>
+          </Touchable>
+          <Row wrap>
+            <Mark size={28} />
+            <Timer since={start} />
+            <Text color="onEveningMuted" variant="caption">
+              {since}
+            </Text>
+          </Row>
+        </Card>
+      )}
       {isOpenTooLong(visit, now) ? (
         <Notice
           action={{ title: t('clock:forgot.action'), onPress: () => endWithoutPunch(visit) }}
@@ -89,3 +119,10 @@ function Timer({ since }) {
     </Text>
   );
 }
+
+const useStyles = makeStyles(({ spacing }) => ({
+  brief: { gap: spacing.xs, paddingVertical: spacing.sm },
+  lines: { flex: 1, rowGap: 0 },
+  names: { maxWidth: '100%' },
+  chevron: { marginHorizontal: -spacing.xs },
+}));

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { UnitsNotice } from '#src/components/authorizations/units-notice.jsx';
+import { ProfileRow } from '#src/components/clients/profile-row.jsx';
 import { ResidentSwitch } from '#src/components/groups/resident-switch.jsx';
 import { WhoIsHereRow } from '#src/components/groups/who-is-here-row.jsx';
 import { HandoverCard } from '#src/components/handover/handover-card.jsx';
@@ -58,11 +59,7 @@ function UnderWay({ visit, stillToRecord }) {
       ))}
       <VisitEntries visit={visit} />
       <RowGroup>
-        <ListRow
-          icon="account-outline"
-          title={t('clock:openProfile')}
-          onPress={() => navigation.navigate(routes.client, { clientId: shown.clientId })}
-        />
+        <ProfileRow clientId={shown.clientId} />
         <ListRow
           detail={t('clock:clockOutFirst')}
           icon="swap-horizontal"
