@@ -14,9 +14,10 @@ import { chartSlots, statusOf } from './slot-status.js';
  *
  * @typedef {[minute: number, timeline: number[], orders: number[], workerIds?: string[], entry?: EntryKey]} DoseGroup
  *   `timeline` is pairs of a minute and the status from then on, as its place in STATUSES. `orders` has an `orderCode` for each
- *   dose. `workerIds` are those who recorded them. An as-needed dose or a follow-up is a group of its own, and names its `entry`.
+ *   dose. `workerIds` are those who recorded them. An as-needed dose, a follow-up or a refusal is a group of its own, and names
+ *   its `entry`.
  *
- * @typedef {[id: string, day: string]} EntryKey
+ * @typedef {[id: string, day: string, asNeeded?: 1]} EntryKey
  */
 
 // Stored parts refer to these by their places, so a new status goes at the end. Null is for a dose that is off the round.
@@ -53,11 +54,14 @@ function count({ clients: [client], orders, holds, entries, omissions, addenda }
     order: orderCode(orderId),
     fate: [(at - midnight) / MINUTE, timelineOf(statusAt, instants, { midnight, end }), ...recorded],
   });
-  const entryDose = (entry, ...when) => dose(entry.givenAt, entry, ...when, [entry.userId], [entry.id, entry.day]);
+  const entryDose = (entry, ...when) => dose(entry.givenAt, entry, ...when, [entry.userId], [entry.id, entry.day, 1]);
 
   function slotDose(slot) {
     const isShown = (now) => roundSlots([slot], { now, today: day, midnight, orders, timezone }).length > 0;
-    const recorded = slot.entry ? [uniq(recordersOf(slot)).sort()] : [];
+    const { entry } = slot;
+    const recorded = entry ? [uniq(recordersOf(slot)).sort()] : [];
+
+    if (entry?.status === 'refused') recorded.push([entry.id, entry.day]);
 
     return dose(
       slot.scheduledAt,
@@ -109,10 +113,11 @@ export const doseTotals = {
  * @property {string} id
  * @property {string} clientId
  * @property {number} orderCode
- * @property {number} at When it is scheduled, or when an as-needed dose was given.
+ * @property {number} [scheduledAt]
+ * @property {number} [givenAt] In place of `scheduledAt`, for an as-needed dose.
  * @property {string} status A slot's status, or 'followUp' for an as-needed dose whose effect is due to be recorded.
  * @property {string[]} [workerIds] Who recorded it.
- * @property {{ id: string, day: string }} [entry] The entry of an as-needed dose or a follow-up.
+ * @property {{ id: string, day: string }} [entry] The entry of an as-needed dose, a follow-up or a refusal.
  */
 
 // Calls `visit(status, group, clientId)` for each group that is on the round at `now`. With a `worker`, only her own entries
@@ -156,11 +161,12 @@ export function listDoses(parts, view, statuses) {
 
     const at = view.midnight + Math.round(minute * MINUTE);
     const entry = entryKey && { id: entryKey[0], day: entryKey[1] };
+    const time = entryKey?.[2] ? { givenAt: at } : { scheduledAt: at };
 
     orders.forEach((code, index) => {
       const id = entry?.id ?? `${clientId}/${code}/${minute}/${index}`;
 
-      doses.push({ id, clientId, orderCode: code, at, status, workerIds, entry });
+      doses.push({ id, clientId, orderCode: code, status, workerIds, entry, ...time });
     });
   });
 

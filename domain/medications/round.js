@@ -66,21 +66,16 @@ export const isAsNeededOn = (day, entry) => !entry.slotId && entry.day === day &
  */
 export function doseFigures({ slots, entries, now, today, worker }) {
   const figures = { due: [], overdue: [], given: [], refused: [], pending: [] };
-  const isOwn = (entry) => !worker || entry.userId === worker.id;
 
   for (const slot of slots) {
-    const status = statusOf(slot, now);
     const counts =
-      !worker ||
-      (slot.entry
-        ? slot.entries.some((one) => stillCounts(one) && one.status === status && isOwn(one))
-        : worker.clientIds.includes(slot.clientId));
+      !worker || (slot.entry ? recordersOf(slot).includes(worker.id) : worker.clientIds.includes(slot.clientId));
 
-    if (counts) figures[status]?.push(slot);
+    if (counts) figures[statusOf(slot, now)]?.push(slot);
   }
 
   for (const entry of entries) {
-    if (!entry.slotId && entry.day === today && stillCounts(entry) && isOwn(entry)) figures[entry.status].push(entry);
+    if (isAsNeededOn(today, entry) && (!worker || entry.userId === worker.id)) figures[entry.status].push(entry);
   }
 
   return figures;

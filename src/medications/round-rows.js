@@ -3,6 +3,9 @@ import sortBy from 'lodash/sortBy.js';
 
 import { checklistsAmong } from '#domain/medications/checklist.js';
 
+// A client's items are either all from the round, or all from the totals.
+const isCounted = (item) => 'orderCode' in item;
+
 const checklistRows = (dueSlots) =>
   checklistsAmong(dueSlots).map((item) => ({
     id: `checklist/${item.clientId}/${item.scheduledAt}`,
@@ -19,8 +22,8 @@ export function clientRows(kind, items, clientsById, section = kind) {
   return sortBy(groups, ({ own }) => own[0].scheduledAt, 'client.lastName', 'client.firstName').flatMap(
     ({ client, own }) => [
       { id: `${section}/${client.id}`, kind: 'client', item: client },
-      ...(section === 'due' ? checklistRows(own) : []),
-      ...own.map((item) => ({ id: `${section}/${item.id}`, kind, item })),
+      ...(section === 'due' && !isCounted(own[0]) ? checklistRows(own) : []),
+      ...own.map((item) => ({ id: `${section}/${item.id}`, kind: isCounted(item) ? 'counted' : kind, item })),
     ],
   );
 }

@@ -1,16 +1,63 @@
+import mapValues from 'lodash/mapValues.js';
 import { useMemo } from 'react';
 
 import { doseFigures } from '#domain/medications/round.js';
+import { statusOf } from '#domain/medications/slot-status.js';
 import { useAccount } from '#src/hooks/use-account.js';
-import { useRecord } from '#src/hooks/use-record.js';
+import { byId } from '#src/hooks/use-record.js';
+import { jointState, useRecords } from '#src/hooks/use-records.js';
 
-import { useRound } from './use-round.js';
+import { useAgencyDoseCounts, useCountedDoses } from './use-agency-doses.js';
+import { useDueFollowUps, useDuePatches, useRound } from './use-round.js';
 
-/** The doses that Home counts, by status. A supervisor can narrow them to one worker with `userId`. */
-export function useDoseFigures(userId) {
+/**
+ * Home's `counts` of doses by status, and of due follow-ups as `followUp`, with the state of a `useRecords` result. A caregiver's
+ * come from her round. A supervisor's come from the agency's totals, and `userId` narrows them to one worker.
+ */
+export function useDoseCounts(userId) {
   const { isSupervisor } = useAccount();
-  const { slots, entries, now, today } = useRound();
-  const worker = useRecord('users', { id: isSupervisor ? userId : null }).record;
+  const agency = useAgencyDoseCounts({ userId });
+  const round = useRound();
+  const { slots, entries, now, today } = round;
+  const followUp = useDueFollowUps().length;
+  const own = useMemo(
+    () => mapValues(doseFigures({ slots, entries, now, today }), 'length'),
+    [slots, entries, now, today],
+  );
 
-  return useMemo(() => doseFigures({ slots, entries, now, today, worker }), [slots, entries, now, today, worker]);
+  return isSupervisor ? agency : { counts: { ...own, followUp }, ...jointState([round]) };
+}
+
+/**
+ * The `doses` behind one of Home's figures, with `clientsById` to name them. They are the round's slots and as-needed entries
+ * and, for a supervisor, the other clients' doses from the totals.
+ */
+export function useDoseList(status, userId) {
+  const { isSupervisor } = useAccount();
+  const round = useRound();
+  const { slots, entries, now, today } = round;
+  const counted = useCountedDoses({ statuses: useMemo(() => [status], [status]), userId, besideRound: true });
+  const clients = useRecords('clients');
+  const { worker } = counted;
+  // Until a supervisor's round is whole, the totals stand in for it.
+  const usesRound = round.complete || !isSupervisor;
+  const doses = useMemo(
+    () => [...(usesRound ? doseFigures({ slots, entries, now, today, worker })[status] : []), ...counted.doses],
+    [usesRound, slots, entries, now, today, worker, status, counted.doses],
+  );
+
+  return { doses, clientsById: byId(clients.records), ...jointState([clients, isSupervisor ? counted : round]) };
+}
+
+/** Whether the Meds tab shows its dot: a dose, a patch's removal or a follow-up is due or overdue. */
+export function useRoundAttention() {
+  const { slots, inScope, everyone, complete, now, mustUpdate } = useRound();
+  const agency = useAgencyDoseCounts({ skip: !everyone });
+  const { due, overdue, followUp } = agency.counts;
+  const waits = (slot) => ['due', 'overdue'].includes(statusOf(slot, now)) && inScope(slot);
+  const others = useDueFollowUps().length + useDuePatches().length;
+
+  return (
+    others > 0 || mustUpdate || (complete && slots.some(waits)) || (agency.complete && due + overdue + followUp > 0)
+  );
 }

@@ -2,7 +2,6 @@ import { createContext, useContext } from 'react';
 
 import { followUpAt } from '#domain/medications/follow-ups.js';
 import { removalStatus } from '#domain/medications/patches.js';
-import { statusOf } from '#domain/medications/slot-status.js';
 
 export const RoundContext = createContext(null);
 
@@ -22,14 +21,4 @@ export function useDuePatches() {
   return patches.filter(
     (patch) => inScope(patch) && clientsById.has(patch.clientId) && removalStatus(patch, now) !== 'pending',
   );
-}
-
-/** Whether the Meds tab shows its dot: a dose, a patch's removal or a follow-up is due or overdue. */
-export function useRoundAttention() {
-  const { slots, inScope, complete, now, mustUpdate } = useRound();
-  const waits = (slot) => ['due', 'overdue'].includes(statusOf(slot, now)) && inScope(slot);
-  const followUps = useDueFollowUps();
-  const patches = useDuePatches();
-
-  return followUps.length + patches.length > 0 || mustUpdate || (complete && slots.some(waits));
 }

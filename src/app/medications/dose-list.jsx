@@ -4,16 +4,17 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '#src/components/layout/screen.jsx';
 import { DoseRows } from '#src/components/medications/dose-rows.jsx';
+import { TotalsAge } from '#src/components/totals/totals-age.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { clientRows, sectionRows } from '#src/medications/round-rows.js';
-import { useDoseFigures } from '#src/medications/use-dose-figures.js';
+import { useDoseList } from '#src/medications/use-dose-figures.js';
 import { useRound } from '#src/medications/use-round.js';
 
 export function DoseListScreen({ route: { params } }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { clientsById, today } = useRound();
-  const doses = useDoseFigures(params.userId)[params.status];
+  const { today } = useRound();
+  const { doses, clientsById, ...result } = useDoseList(params.status, params.userId);
   const rows = useMemo(() => {
     const [slots, asNeeded] = partition(doses, 'scheduledAt');
 
@@ -28,6 +29,8 @@ export function DoseListScreen({ route: { params } }) {
           title: t(`medications:list.${params.status}.empty`),
           message: t('medications:listHint'),
         }}
+        header={<TotalsAge />}
+        result={result}
         rows={rows}
       />
     </Screen>

@@ -7,7 +7,6 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { fullName } from '#domain/clients/clients.js';
 import { drugLabel } from '#domain/drugs/drug-label.js';
-import { versionShown } from '#domain/medications/slot-status.js';
 import { isUrgentItem } from '#domain/review/review.js';
 import { Icon } from '#src/components/icon.jsx';
 import { Column } from '#src/components/layout/column.jsx';
@@ -19,10 +18,11 @@ import { NotDownloaded } from '#src/components/not-downloaded.jsx';
 import { Text } from '#src/components/text.jsx';
 import { Touchable } from '#src/components/touchable.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
+import { useRecordsById } from '#src/hooks/use-record.js';
 import { sentence } from '#src/i18n/sentence.js';
 import { whenLabel } from '#src/medications/dose-words.js';
-import { useDoseFigures } from '#src/medications/use-dose-figures.js';
-import { useOpenSlot } from '#src/medications/use-open-slot.js';
+import { useCountedDoses } from '#src/medications/use-agency-doses.js';
+import { useCountedDose } from '#src/medications/use-counted-dose.js';
 import { useRound } from '#src/medications/use-round.js';
 import { routes } from '#src/navigation/routes.js';
 import { useItemWords } from '#src/review/use-item-words.js';
@@ -30,6 +30,7 @@ import { useReviewEvents } from '#src/review/use-review-events.js';
 
 // Each list gets a row for about this much of the window's height, so that both are in view.
 const HEIGHT_PER_ROW = 210;
+const OVERDUE = ['overdue'];
 
 /** The side of Today: urgent Review items and overdue doses. */
 export function NeedsYou() {
@@ -60,8 +61,8 @@ function UrgentItems() {
     <FirstFew
       items={events.records.filter(({ items }) => items.some(isUrgentItem))}
       none={t('desk:today.noneUrgent')}
+      renderItem={(event) => <NeedRow key={event.id} {...rowOf(event)} />}
       result={events}
-      rowOf={rowOf}
       title={t('desk:today.urgent')}
       onSeeAll={() => navigation.navigate(routes.review)}
     />
@@ -71,36 +72,40 @@ function UrgentItems() {
 function OverdueDoses() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const format = useFormat();
-  const openSlot = useOpenSlot();
-  const round = useRound();
-  const { clientsById, now, today } = round;
-  const { overdue } = useDoseFigures();
+  const { mustUpdate } = useRound();
+  const { doses, ...result } = useCountedDoses({ statuses: OVERDUE });
 
-  const rowOf = (slot) => ({
-    lines: [
-      t('desk:today.wasDue', { when: whenLabel(format, slot.scheduledAt, today, today) }),
-      fullName(clientsById.get(slot.clientId)),
-      drugLabel(versionShown(slot, now)),
-    ],
-    onPress: () => openSlot(slot),
-  });
-
-  if (round.mustUpdate) return null;
+  if (mustUpdate) return null;
 
   return (
     <FirstFew
-      items={sortBy(overdue, ({ scheduledAt }) => -scheduledAt)}
+      items={sortBy(doses, ({ scheduledAt }) => -scheduledAt)}
       none={t('desk:today.noneOverdue')}
-      result={round}
-      rowOf={rowOf}
+      renderItem={(dose) => <OverdueRow key={dose.id} dose={dose} />}
+      result={result}
       title={t('desk:today.overdue')}
       onSeeAll={() => navigation.navigate(routes.doseList, { status: 'overdue' })}
     />
   );
 }
 
-function FirstFew({ title, items, rowOf, none, result: { loading, complete, downloading }, onSeeAll }) {
+function OverdueRow({ dose }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { now, today } = useRound();
+  const client = useRecordsById('clients').get(dose.clientId);
+  const { version, open } = useCountedDose(dose, now);
+  const when = whenLabel(format, dose.scheduledAt, today);
+
+  return (
+    <NeedRow
+      lines={[t('desk:today.wasDue', { when }), client && fullName(client), version && drugLabel(version)]}
+      onPress={open}
+    />
+  );
+}
+
+function FirstFew({ title, items, renderItem, none, result: { loading, complete, downloading }, onSeeAll }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const most = Math.max(2, Math.floor(useWindowDimensions().height / HEIGHT_PER_ROW));
@@ -119,11 +124,7 @@ function FirstFew({ title, items, rowOf, none, result: { loading, complete, down
 
     return (
       <View style={styles.rows}>
-        <RowGroup>
-          {items.slice(0, most).map((item) => (
-            <NeedRow key={item.id} {...rowOf(item)} />
-          ))}
-        </RowGroup>
+        <RowGroup>{items.slice(0, most).map(renderItem)}</RowGroup>
       </View>
     );
   }

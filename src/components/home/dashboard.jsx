@@ -1,12 +1,12 @@
-import { memo, useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IncidentSummary } from '#src/components/behavior/incident-summary.jsx';
 import { TopGoals } from '#src/components/goals/top-goals.jsx';
 import { Fold } from '#src/components/layout/fold.jsx';
 import { Halves } from '#src/components/layout/halves.jsx';
-import { AfterDosesLoad } from '#src/components/medications/after-doses-load.jsx';
 import { DoseSummary } from '#src/components/medications/dose-summary.jsx';
+import { TotalsAge } from '#src/components/totals/totals-age.jsx';
 import { CaregiverFilter } from '#src/components/visits/caregiver-filter.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 
@@ -21,11 +21,14 @@ export const Dashboard = memo(function Dashboard({ visitId }) {
   const { t } = useTranslation();
   const { user, isSupervisor } = useAccount();
   const [filter, setFilter] = useState();
+  // The second half is drawn a moment later, so that it does not delay the first sight of Home.
+  const isLaterFrame = useDeferredValue(true, false);
   const userId = isSupervisor ? filter : undefined;
 
   return (
     <>
       {isSupervisor ? <CaregiverFilter value={userId} onChange={setFilter} /> : null}
+      <TotalsAge />
       <Halves
         first={
           <>
@@ -34,13 +37,13 @@ export const Dashboard = memo(function Dashboard({ visitId }) {
           </>
         }
         second={
-          <AfterDosesLoad>
+          isLaterFrame ? (
             <Fold key={visitId} open={!visitId} title={t('home:figures')}>
               <HoursSummary userId={isSupervisor ? userId : user.id} />
               <IncidentSummary userId={userId} />
               <TopGoals userId={userId} />
             </Fold>
-          </AfterDosesLoad>
+          ) : null
         }
       />
     </>

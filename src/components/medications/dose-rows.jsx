@@ -8,6 +8,7 @@ import { useRound } from '#src/medications/use-round.js';
 import { AsNeededCard } from './as-needed-card.jsx';
 import { ChecklistButton } from './checklist-button.jsx';
 import { ClientHeading } from './client-heading.jsx';
+import { CountedDoseCard } from './counted-dose-card.jsx';
 import { EntryCard } from './entry-card.jsx';
 import { FollowUpCard } from './follow-up-card.jsx';
 import { PatchCard } from './patch-card.jsx';
@@ -25,6 +26,7 @@ export function DoseRows({ rows, ...list }) {
     client: (client) => <ClientHeading withAvatar client={client} />,
     checklist: (checklist) => <ChecklistButton checklist={checklist} />,
     slot: (slot) => <SlotCard now={now} slot={slot} status={shownSlotStatus(slot, round)} today={today} />,
+    counted: (dose) => <CountedDoseCard dose={dose} now={now} today={today} />,
     entry: (entry) => <EntryCard entry={entry} today={today} />,
     followUp: (entry) => <FollowUpCard entry={entry} today={today} />,
     patch: (patch) => <PatchCard now={now} patch={patch} today={today} />,

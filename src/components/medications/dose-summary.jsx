@@ -12,21 +12,20 @@ import { ProgressRing } from '#src/components/progress-ring.jsx';
 import { Text } from '#src/components/text.jsx';
 import { Touchable } from '#src/components/touchable.jsx';
 import { sentence } from '#src/i18n/sentence.js';
-import { useDoseFigures } from '#src/medications/use-dose-figures.js';
-import { useDueFollowUps, useRound } from '#src/medications/use-round.js';
+import { useDoseCounts } from '#src/medications/use-dose-figures.js';
+import { useRound } from '#src/medications/use-round.js';
 import { routes } from '#src/navigation/routes.js';
 
 import { RecordedTwice } from './recorded-twice.jsx';
 
 const COLORS = { due: 'text', overdue: 'danger', given: 'success', refused: 'warning' };
 
-function Figures({ userId }) {
+function Figures({ counts, userId }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const figures = useDoseFigures(userId);
-  const done = figures.given.length + figures.refused.length;
-  const total = done + figures.due.length + figures.overdue.length + figures.pending.length;
+  const done = counts.given + counts.refused;
+  const total = done + counts.due + counts.overdue + counts.pending;
 
   return (
     <Card contentStyle={styles.card}>
@@ -40,23 +39,23 @@ function Figures({ userId }) {
         {Object.entries(COLORS).map(([status, color]) => (
           <Touchable
             key={status}
-            label={sentence([t(`medications:summary.figure.${status}`), figures[status].length])}
+            label={sentence([t(`medications:summary.figure.${status}`), counts[status]])}
             style={styles.figure}
             onPress={() => navigation.navigate(routes.doseList, { status, userId })}
           >
             <Text variant="detail">{t(`medications:summary.figure.${status}`)}</Text>
-            <Text tabular color={figures[status].length > 0 ? color : 'muted'} variant="figure">
-              {figures[status].length}
+            <Text tabular color={counts[status] > 0 ? color : 'muted'} variant="figure">
+              {counts[status]}
             </Text>
           </Touchable>
         ))}
-        {figures.pending.length > 0 ? (
+        {counts.pending > 0 ? (
           <Touchable
             style={styles.later}
             onPress={() => navigation.navigate(routes.doseList, { status: 'pending', userId })}
           >
             <Text color="primary" variant="label">
-              {t('medications:summary.later', { count: figures.pending.length })}
+              {t('medications:summary.later', { count: counts.pending })}
             </Text>
           </Touchable>
         ) : null}
@@ -72,10 +71,10 @@ function Figures({ userId }) {
 export function DoseSummary({ userId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { loading, complete, downloading, mustUpdate, clockedIn } = useRound();
-  const followUps = useDueFollowUps().filter((entry) => !userId || entry.userId === userId);
+  const { mustUpdate, clockedIn } = useRound();
+  const { counts, loading, complete, downloading } = useDoseCounts(userId);
   const openRound = () => navigation.navigate(routes.round);
-  const figures = complete ? <Figures userId={userId} /> : <NotDownloaded downloading={downloading} />;
+  const figures = complete ? <Figures counts={counts} userId={userId} /> : <NotDownloaded downloading={downloading} />;
 
   if (mustUpdate) return null;
 
@@ -83,11 +82,11 @@ export function DoseSummary({ userId }) {
     <Section title={t('medications:summary.title')}>
       <RecordedTwice />
       {loading ? <Loading /> : figures}
-      {followUps.length > 0 && !clockedIn ? (
+      {counts.followUp > 0 && !clockedIn ? (
         <Notice
           action={{ title: t('medications:summary.openFollowUps'), onPress: openRound }}
           icon="clipboard-pulse-outline"
-          title={t('medications:summary.followUps', { count: followUps.length })}
+          title={t('medications:summary.followUps', { count: counts.followUp })}
           tone="warning"
         />
       ) : null}

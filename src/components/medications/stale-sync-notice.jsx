@@ -1,16 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { MINUTE } from '#domain/calendar/days.js';
 import { Notice } from '#src/components/notice.jsx';
 import { SignInAgainNotice } from '#src/components/sign-in/renewal-notice.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
-import { useOnline } from '#src/hooks/use-sync-status.js';
+import { useStaleSince } from '#src/hooks/use-stale-since.js';
 import { useRenewal } from '#src/sign-in/use-renewal.js';
-import { selectSignInLapsed, selectSyncedAt } from '#src/store/sync-status.js';
-
-// A phone with signal pulls at least every five minutes, so only a longer gap means that its records are stale.
-const STALE_AFTER = 6 * MINUTE;
+import { selectSignInLapsed } from '#src/store/sync-status.js';
 
 /**
  * Warns before a dose that a colleague's entry may be missing, because the phone is offline, has not synced lately or
@@ -19,12 +15,11 @@ const STALE_AFTER = 6 * MINUTE;
 export function StaleSyncNotice({ now }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const online = useOnline();
-  const syncedAt = useSelector(selectSyncedAt);
+  const syncedAt = useStaleSince(now);
   const lapsed = useSelector(selectSignInLapsed);
   const canRenew = Boolean(useRenewal());
 
-  if (!syncedAt || (online && !lapsed && now - syncedAt < STALE_AFTER)) return null;
+  if (!syncedAt) return null;
 
   const message = t('medications:form.staleSync', { ago: format.relative(syncedAt, now) });
 

@@ -11,7 +11,7 @@ import { OmissionScreen } from '#src/app/medications/omission.jsx';
 import { PatchRemovalScreen } from '#src/app/medications/patch-removal.jsx';
 import { RoundScreen } from '#src/app/medications/round.jsx';
 import { unlessTooOld } from '#src/components/versions/update-needed.jsx';
-import { useRoundAttention } from '#src/medications/use-round.js';
+import { useRoundAttention } from '#src/medications/use-dose-figures.js';
 import { routes } from '#src/navigation/routes.js';
 
 export const medicationsScreens = [

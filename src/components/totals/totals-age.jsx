@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '#src/components/notice.jsx';
+import { useAccount } from '#src/hooks/use-account.js';
+import { useFormat } from '#src/hooks/use-format.js';
+import { useNow } from '#src/hooks/use-now.js';
+import { useStaleSince } from '#src/hooks/use-stale-since.js';
+import { useToday } from '#src/hooks/use-today.js';
+import { whenLabel } from '#src/medications/dose-words.js';
+
+/** Tells a supervisor how old the agency's totals are, while her phone does not hear from the server. */
+export function TotalsAge() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { isSupervisor } = useAccount();
+  const today = useToday();
+  const since = useStaleSince(useNow());
+
+  if (!isSupervisor || !since) return null;
+
+  return (
+    <Notice
+      icon="cloud-clock-outline"
+      message={t('common:totalsAge', { when: whenLabel(format, since, today) })}
+      tone="warning"
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import { useMemo } from 'react';
+
+import { instantOf } from '#domain/calendar/days.js';
+import { countDoses, listDoses, nextDoseChange } from '#domain/medications/dose-totals.js';
+import { useAccount } from '#src/hooks/use-account.js';
+import { useNow } from '#src/hooks/use-now.js';
+import { useRecord } from '#src/hooks/use-record.js';
+import { jointState } from '#src/hooks/use-records.js';
+import { useToday } from '#src/hooks/use-today.js';
+import { useTotals } from '#src/totals/use-totals.js';
+
+import { useRound } from './use-round.js';
+
+// The parts of the dose totals, the `view` in which to read them at this moment, and their `state`.
+function useDoseTotals({ userId, skip }) {
+  const { timezone } = useAccount().agency;
+  const totals = useTotals('doses', { skip });
+  const member = useRecord('users', { id: userId });
+  const midnight = instantOf(useToday(), '00:00', timezone);
+  const { parts } = totals;
+  const now = Math.max(
+    midnight,
+    useNow((at) => nextDoseChange(parts, { now: at, midnight })),
+  );
+  const view = useMemo(
+    () => ({ now, midnight, worker: userId ? (member.record ?? { id: userId, clientIds: [] }) : undefined }),
+    [now, midnight, userId, member.record],
+  );
+
+  return { parts, view, state: jointState([totals, member]) };
+}
+
+/**
+ * For a supervisor, how many of the agency's doses have each status, as `counts`. With `userId` they are one worker's entries and
+ * her clients' unrecorded doses. It has the state of a `useRecords` result.
+ */
+export function useAgencyDoseCounts({ userId, skip } = {}) {
+  const { parts, view, state } = useDoseTotals({ userId, skip });
+
+  return { counts: useMemo(() => countDoses(parts, view), [parts, view]), ...state };
+}
+
+/**
+ * For a supervisor, the totals' `doses` that have one of `statuses`, which must stay the same list. `besideRound` leaves out the
+ * clients whose doses her own round has in full. `worker` is the user that `userId` names.
+ */
+export function useCountedDoses({ statuses, userId, besideRound, skip }) {
+  const { parts, view, state } = useDoseTotals({ userId, skip });
+  const { slots, entries, complete } = useRound();
+  const onRound = useMemo(
+    () => new Set(besideRound && complete ? [...slots, ...entries].map(({ clientId }) => clientId) : []),
+    [besideRound, complete, slots, entries],
+  );
+  const doses = useMemo(
+    () => listDoses(new Map([...parts].filter(([clientId]) => !onRound.has(clientId))), view, statuses),
+    [parts, onRound, view, statuses],
+  );
+
+  return { doses, worker: view.worker, ...state };
+}
