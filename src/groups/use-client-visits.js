@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import { clientVisits, wasPresent } from '#domain/groups/client-visits.js';
+import { useAccount } from '#src/hooks/use-account.js';
 import { useRecords } from '#src/hooks/use-records.js';
 
 /**
@@ -8,7 +9,9 @@ import { useRecords } from '#src/hooks/use-records.js';
  * and `all` also those who were ticked by mistake. Without a visit, the lists are empty.
  */
 export function useClientVisits(visit) {
-  const found = useRecords('attendances', visit ? { from: visit.day, to: visit.day } : null);
+  // The phone follows the clients of its user's own visits, so a supervisor's needs the agency's day only for a colleague's.
+  const followed = visit?.userId === useAccount().user.id;
+  const found = useRecords('attendances', visit ? { from: visit.day, to: visit.day, followed } : null);
 
   return useMemo(() => {
     const attendances = found.records.filter(({ visitId }) => visitId === visit?.id);

@@ -10,13 +10,14 @@ import { jointState, useRecords } from '#src/hooks/use-records.js';
 
 // The user's own ClientVisits of a client, unsent changes included, and also those in which she was ticked by mistake.
 function useOwn({ clientId, from, to }) {
-  const { user, isSupervisor } = useAccount();
+  const { user } = useAccount();
   const visits = useRecords('visits', { userId: user.id, from, to });
   const hers = useRecords('attendances', { clientId, from, to });
   const days = map(visits.records, 'day');
-  // A supervisor's phone has the whole agency's attendances, which are read only for a client who is in groups.
-  const needsOthers = days.length > 0 && (!isSupervisor || hers.records.length > 0);
-  const attendances = useRecords('attendances', needsOthers ? { from: min(days), to: max(days) } : null);
+  const attendances = useRecords(
+    'attendances',
+    days.length > 0 ? { from: min(days), to: max(days), followed: true } : null,
+  );
 
   return useMemo(
     () => ({

@@ -8,12 +8,13 @@ import { useRecords } from './use-records.js';
 export const byId = weakMapMemoize((records) => new Map(records.map((record) => [record.id, record])));
 
 /**
- * One record. A dated record also needs its `day`, and its `clientId` where buckets are split by client. A record
+ * One record. A dated record also needs its `day`, and its `clientId` where buckets are split by client. A `userId`
+ * keeps a supervisor's phone from downloading the whole agency's day for one worker's record. A record
  * that the server refused is found too, so that its author can correct it, and so is a record that has moved to another
  * day. Unless `withRemoved` is set, a removed record is given as `removed` and not as `record`.
  */
-export function useRecord(entity, { id, day, clientId, withRemoved } = {}) {
-  const place = entities[entity].period ? { clientId, from: day, to: day } : { clientId };
+export function useRecord(entity, { id, day, clientId, userId, withRemoved } = {}) {
+  const place = entities[entity].period ? { clientId, userId, from: day, to: day } : { clientId };
   const { records, ...state } = useRecords(
     entity,
     id ? { ...place, withRemoved: true, withRefused: true, withMoved: true } : null,

@@ -5,6 +5,10 @@ const ownScreen =
   (route) =>
   ({ id, day, clientId }) => [route, { id, day, clientId }];
 
+const workersScreen =
+  (route) =>
+  ({ id, day, userId }) => [route, { id, day, userId }];
+
 const profileTab =
   (screen) =>
   ({ day, clientId }) => [routes.client, { clientId, screen, params: { day } }];
@@ -41,11 +45,11 @@ export const recordScreens = {
   shiftReplies: ({ patternId, day, userId }) => [routes.myShift, { shiftId: shiftIdOf(patternId, day), userId }],
   shiftPlans: ({ patternId, shiftDay }) => [routes.shift, { shiftId: shiftIdOf(patternId, shiftDay) }],
 
-  visits: ownScreen(routes.visit),
+  visits: workersScreen(routes.visit),
   timeRequests: ({ visitId, userId, day }) =>
-    visitId ? [routes.visit, { id: visitId, day }] : [routes.timeHistory, { userId, from: day, to: day }],
+    visitId ? [routes.visit, { id: visitId, day, userId }] : [routes.timeHistory, { userId, from: day, to: day }],
   attendances: ({ visitId, day }) => [routes.group, { id: visitId, day }],
-  timeEntries: ownScreen(routes.timeEntry),
+  timeEntries: workersScreen(routes.timeEntry),
   signatures: ({ visitId, day, clientId }) => [routes.signature, { visitId, day, clientId }],
   waiverNotes: ownScreen(routes.waiverNote),
   authorizations: ownScreen(routes.authorizationEditor),

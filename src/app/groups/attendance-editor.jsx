@@ -14,13 +14,13 @@ import { TextField } from '#src/forms/text-field.jsx';
 import { useAttendanceForm } from '#src/groups/use-attendance-form.js';
 import { useResidents } from '#src/groups/use-residents.js';
 import { useAccount } from '#src/hooks/use-account.js';
-import { useRecord } from '#src/hooks/use-record.js';
+import { useVisit } from '#src/visits/use-visit.js';
 import { useVisitWords } from '#src/visits/use-visit-words.js';
 
 /** One resident's times and service in a visit. */
 export function AttendanceEditorScreen({ route: { params } }) {
   const { t } = useTranslation();
-  const result = useRecord('visits', { id: params.visitId, day: params.day });
+  const result = useVisit({ id: params.visitId, day: params.day });
   const residents = useResidents(result.record);
   const live = residents.loading
     ? undefined

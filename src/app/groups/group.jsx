@@ -10,15 +10,15 @@ import { Text } from '#src/components/text.jsx';
 import { useResidents } from '#src/groups/use-residents.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
-import { useRecord } from '#src/hooks/use-record.js';
 import { joinWithDots } from '#src/i18n/join-with-dots.js';
+import { useVisit } from '#src/visits/use-visit.js';
 
 /** Who is present in a visit, for its worker and for supervisors. */
 export function GroupScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { timezone } = useAccount().agency;
-  const result = useRecord('visits', params);
+  const result = useVisit(params);
   const visit = result.record;
   const residents = useResidents(visit);
   const isOpen = Boolean(visit) && isClockedIn(visit);

@@ -9,13 +9,14 @@ import { FormScreen } from '#src/forms/form-screen.jsx';
 import { TextField } from '#src/forms/text-field.jsx';
 import { useAppForm } from '#src/forms/use-app-form.js';
 import { useAccount } from '#src/hooks/use-account.js';
-import { useRecord, useRecordsById } from '#src/hooks/use-record.js';
+import { useRecordsById } from '#src/hooks/use-record.js';
 import { useServices } from '#src/hooks/use-services.js';
 import { entryForm } from '#src/pay/entry-form.js';
 import { timeTypeLabel } from '#src/pay/pay-words.js';
 import { useAddEntry } from '#src/pay/use-add-entry.js';
 import { editRecord } from '#src/store/record-thunks.js';
 import { useToast } from '#src/toast/use-toast.js';
+import { useVisit } from '#src/visits/use-visit.js';
 
 const LAYOUTS = { trip: TripFields, clientMiles: ClientMilesFields, sleep: SleepFields, ownTime: OwnTimeFields };
 
@@ -31,7 +32,7 @@ export function TimeEntryEditorScreen({ route: { params = {} } }) {
 
 function WithVisit({ entry }) {
   const { t } = useTranslation();
-  const result = useRecord('visits', { id: entry.visitId, day: entry.day, withRemoved: true });
+  const result = useVisit({ id: entry.visitId, day: entry.day, userId: entry.userId, withRemoved: true });
 
   if (entry.visitId && !result.record)
     return <MissingRecord result={result} title={timeTypeLabel(t, entry.timeType)} />;

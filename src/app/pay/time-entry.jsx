@@ -20,10 +20,11 @@ import { useRecord } from '#src/hooks/use-record.js';
 import { routes } from '#src/navigation/routes.js';
 import { lengthAndMiles, timeTypeLabel } from '#src/pay/pay-words.js';
 import { useEntryTimes } from '#src/pay/use-entry-times.js';
+import { useVisit } from '#src/visits/use-visit.js';
 
 export function TimeEntryScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
-  const result = useRecord('timeEntries', { id: params.id, day: params.day });
+  const result = useRecord('timeEntries', { id: params.id, day: params.day, userId: params.userId });
 
   if (!result.record) return <MissingRecord result={result} title={t('fields:entity.timeEntries')} />;
 
@@ -35,14 +36,14 @@ function TimeEntry({ entry, navigation }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { id, day, visitId, notes, voided, voidReason, sleepAgreed, interruptions } = entry;
-  const { record: visit } = useRecord('visits', { id: visitId, day });
+  const { record: visit } = useVisit({ id: visitId, day, userId: entry.userId });
   const times = useEntryTimes(entry, visit, day);
   const edit = (
     <Button
       icon="pencil-outline"
       title={t('common:edit')}
       variant="outline"
-      onPress={() => navigation.navigate(routes.timeEntryEditor, { id, day })}
+      onPress={() => navigation.navigate(routes.timeEntryEditor, { id, day, userId: entry.userId })}
     />
   );
 

@@ -7,8 +7,8 @@ import { RecordedSignature } from '#src/components/signatures/recorded-signature
 import { SignerForm } from '#src/components/signatures/signer-form.jsx';
 import { SignerLanguage } from '#src/components/signatures/signer-language.jsx';
 import { Signing } from '#src/components/signatures/signing.jsx';
-import { useRecord } from '#src/hooks/use-record.js';
 import { useVisitSignatures } from '#src/signatures/use-visit-signatures.js';
+import { useVisit } from '#src/visits/use-visit.js';
 
 /**
  * One client's signature for a visit: the worker says who signs, the client signs, and the worker sees what was saved. With the
@@ -16,7 +16,7 @@ import { useVisitSignatures } from '#src/signatures/use-visit-signatures.js';
  */
 export function SignatureScreen({ route: { params } }) {
   const { t } = useTranslation();
-  const result = useRecord('visits', { id: params.visitId, day: params.day });
+  const result = useVisit({ id: params.visitId, day: params.day });
   const { signers, ...state } = useVisitSignatures(result.record);
   // Null until the worker begins to take a signature. Then { answers?, isHandedOver? }.
   const [taking, setTaking] = useState(params.ask ? {} : null);

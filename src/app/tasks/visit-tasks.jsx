@@ -10,14 +10,14 @@ import { SignedNoteNotice } from '#src/components/tasks/signed-note-notice.jsx';
 import { TaskCard } from '#src/components/tasks/task-card.jsx';
 import { useClientVisits } from '#src/groups/use-client-visits.js';
 import { useFormat } from '#src/hooks/use-format.js';
-import { useRecord } from '#src/hooks/use-record.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { leftLabel, TASKS_ICON } from '#src/tasks/task-words.js';
 import { useVisitTasks } from '#src/tasks/use-visit-tasks.js';
+import { useVisit } from '#src/visits/use-visit.js';
 
 export function VisitTasksScreen({ route: { params } }) {
   const { t } = useTranslation();
-  const result = useRecord('visits', { id: params.id, day: params.day });
+  const result = useVisit({ id: params.id, day: params.day });
   const members = useClientVisits(result.record);
   const visit = members.all.find(({ clientId }) => clientId === (params.clientId ?? result.record.clientId));
 

@@ -25,13 +25,14 @@ import { useServices } from '#src/hooks/use-services.js';
 import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { editRecord } from '#src/store/record-thunks.js';
 import { useToast } from '#src/toast/use-toast.js';
+import { useVisit } from '#src/visits/use-visit.js';
 import { useVisitWords } from '#src/visits/use-visit-words.js';
 
 /** Makes the position of a visit's clock-in or clock-out the pin of its location. */
 export function PinFromPunchScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
   const title = t('places:pin.title');
-  const visit = useRecord('visits', params);
+  const visit = useVisit(params);
   const location = useRecord('locations', { id: visit.record?.locationId });
   const missing = [visit, location].find(({ record }) => !record);
 

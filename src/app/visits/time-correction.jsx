@@ -10,10 +10,11 @@ import { TimesFields } from '#src/components/visits/times-fields.jsx';
 import { VisitSummary } from '#src/components/visits/visit-summary.jsx';
 import { FormScreen } from '#src/forms/form-screen.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
-import { useRecord } from '#src/hooks/use-record.js';
+import { useRecords } from '#src/hooks/use-records.js';
 import { editRecord } from '#src/store/record-thunks.js';
 import { useToast } from '#src/toast/use-toast.js';
 import { useTimesForm } from '#src/visits/use-times-form.js';
+import { useVisit } from '#src/visits/use-visit.js';
 
 /**
  * A supervisor corrects a visit's times. Unlike other editors, this one saves against the live visit: a clock-out that
@@ -21,11 +22,11 @@ import { useTimesForm } from '#src/visits/use-times-form.js';
  */
 export function TimeCorrectionScreen({
   route: {
-    params: { id, day },
+    params: { id, day, userId },
   },
 }) {
   const { t } = useTranslation();
-  const result = useRecord('visits', { id, day });
+  const result = useVisit({ id, day, userId });
 
   if (!result.record) return <MissingRecord result={result} title={t('history:correction.title')} />;
 
@@ -37,6 +38,10 @@ function CorrectionForm({ visit }) {
   const dispatch = useDispatch();
   const toast = useToast();
   const { user } = useAccount();
+
+  // With the worker's open visits on this phone, ending one takes it off Home and Review before the server has counted again.
+  useRecords('visits', isClockedIn(visit) ? { current: true, userId: visit.userId } : null);
+
   const form = useTimesForm({
     visit,
     draftKey: `timeCorrection/${visit.id}`,

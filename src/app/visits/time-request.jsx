@@ -44,7 +44,7 @@ export function TimeRequestScreen({ route: { params: { id, requestId, day, known
   if (requests.loading || (requestId && !earlier)) return <MissingRecord result={requests} title={title} />;
 
   return (
-    <WithOriginal entity="visits" params={{ id, day, withRemoved: true }} title={title}>
+    <WithOriginal entity="visits" params={{ id, day, userId: user.id, withRemoved: true }} title={title}>
       {(visit) => <RequestForm earlier={earlier} known={known} visit={visit} />}
     </WithOriginal>
   );

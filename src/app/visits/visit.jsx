@@ -35,20 +35,20 @@ import { useClientVisits } from '#src/groups/use-client-visits.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useNow } from '#src/hooks/use-now.js';
-import { useRecord } from '#src/hooks/use-record.js';
 import { useRecords } from '#src/hooks/use-records.js';
 import { routes } from '#src/navigation/routes.js';
 import { useEndWithoutPunch } from '#src/visits/use-end-without-punch.js';
+import { useVisit } from '#src/visits/use-visit.js';
 import { useProgramAndPlace } from '#src/visits/use-visit-words.js';
 
 export function VisitScreen({
   navigation,
   route: {
-    params: { id, day },
+    params: { id, day, userId },
   },
 }) {
   const { t } = useTranslation();
-  const result = useRecord('visits', { id, day, withRemoved: useAccount().isSupervisor });
+  const result = useVisit({ id, day, userId, withRemoved: useAccount().isSupervisor });
 
   if (!result.record) return <MissingRecord result={result} title={t('fields:entity.visits')} />;
 

@@ -26,6 +26,7 @@ import { useFormat } from '#src/hooks/use-format.js';
 import { useRecord } from '#src/hooks/use-record.js';
 import { useRecords } from '#src/hooks/use-records.js';
 import { routes } from '#src/navigation/routes.js';
+import { useVisit } from '#src/visits/use-visit.js';
 import { useVisitWords } from '#src/visits/use-visit-words.js';
 import { useServiceName } from '#src/waiver/use-service-name.js';
 
@@ -39,11 +40,10 @@ export function WaiverNoteScreen({ navigation, route: { params } }) {
   const serviceNameOf = useServiceName();
   const result = useRecord('waiverNotes', params);
   const note = result.record;
-  const { record: shared } = useRecord('visits', {
+  const { record: shared } = useVisit({
     id: note?.visitId,
     day,
     withRemoved: isSupervisor,
-    ...(!note?.attendanceId && { clientId }),
   });
   const visit = useClientVisits(shared).records.find((one) => one.clientId === clientId);
   const { records } = useRecords('addenda', { clientId, from: day, to: day });

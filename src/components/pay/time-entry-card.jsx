@@ -32,7 +32,7 @@ export const TimeEntryCard = memo(function TimeEntryCard({ entry, visit, day, co
   return (
     <Card
       label={[title, amount, ...lines, ...flags.map((flag) => t(`flags:${flag}.title`)), standing, status]}
-      onPress={() => navigation.navigate(routes.timeEntry, { id: entry.id, day: entry.day })}
+      onPress={() => navigation.navigate(routes.timeEntry, { id: entry.id, day: entry.day, userId: entry.userId })}
     >
       <Row align="flex-start" gap="md">
         <Icon color={counts ? 'primary' : 'muted'} name={TIME_TYPE_ICONS[entry.timeType]} />

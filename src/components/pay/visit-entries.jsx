@@ -39,7 +39,7 @@ export function VisitEntries({ visit }) {
           detail={lengthAndMiles(t, format, entry)}
           icon={TIME_TYPE_ICONS[entry.timeType]}
           title={timeTypeLabel(t, entry.timeType)}
-          onPress={() => navigation.navigate(routes.timeEntry, { id: entry.id, day })}
+          onPress={() => navigation.navigate(routes.timeEntry, { id: entry.id, day, userId })}
         />
       ))}
       {offered.map((timeType) => (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '#src/components/button.jsx';
 import { routes } from '#src/navigation/routes.js';
 
-export function CorrectTimeButton({ visit: { id, day }, variant }) {
+export function CorrectTimeButton({ visit: { id, day, userId }, variant }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -13,7 +13,7 @@ export function CorrectTimeButton({ visit: { id, day }, variant }) {
       icon="clock-edit-outline"
       title={t('review:item.correct')}
       variant={variant}
-      onPress={() => navigation.navigate(routes.timeCorrection, { id, day })}
+      onPress={() => navigation.navigate(routes.timeCorrection, { id, day, userId })}
     />
   );
 }

@@ -9,13 +9,14 @@ import { useClientVisits } from '#src/groups/use-client-visits.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { useRecord } from '#src/hooks/use-record.js';
 import { jointState, useRecords } from '#src/hooks/use-records.js';
+import { useVisit } from '#src/visits/use-visit.js';
 
 /** The units that will be billed after one decision on a waiver note. */
 export function UnitsOutcome({ item, decision }) {
   const { t } = useTranslation();
   const now = useNow();
   const { clientId, day, visitId } = item.record;
-  const found = useRecord('visits', { id: visitId, day, withRemoved: true });
+  const found = useVisit({ id: visitId, day, withRemoved: true });
   const notes = useRecords('waiverNotes', { clientId, from: day, to: day });
   const members = useClientVisits(found.record);
   const visit = members.records.find((one) => one.clientId === clientId);

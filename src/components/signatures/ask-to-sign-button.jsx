@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '#src/components/button.jsx';
-import { useRecord } from '#src/hooks/use-record.js';
 import { routes } from '#src/navigation/routes.js';
 import { signatureParams, useVisitSignatures } from '#src/signatures/use-visit-signatures.js';
+import { useVisit } from '#src/visits/use-visit.js';
 
 /** Begins taking a ClientVisit's signature. The other props are a Button's. */
 export function AskToSignButton({ visit, ...rest }) {
@@ -23,7 +23,7 @@ export function AskToSignButton({ visit, ...rest }) {
 
 /** For a resident who has left a group visit that goes on. It draws nothing unless her signature is due. */
 export function AskLeaverToSign({ visit, style }) {
-  const { signers } = useVisitSignatures(useRecord('visits', { id: visit.id, day: visit.day }).record);
+  const { signers } = useVisitSignatures(useVisit({ id: visit.id, day: visit.day }).record);
   const isDue = signers.some((signer) => signer.isDue && signer.visit.clientId === visit.clientId);
 
   return isDue ? <AskToSignButton style={style} visit={visit} /> : null;

@@ -8,12 +8,12 @@ import { visitSpan } from '#domain/visits/visit-span.js';
 import { Button } from '#src/components/button.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { Notice } from '#src/components/notice.jsx';
-import { useRecord } from '#src/hooks/use-record.js';
 import { useServices } from '#src/hooks/use-services.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { routes } from '#src/navigation/routes.js';
 import { forgetMissedPunch, selectMissedPunches } from '#src/visits/punch-thunks.js';
 import { requestIfOvertaken } from '#src/visits/time-request-thunks.js';
+import { useVisit } from '#src/visits/use-visit.js';
 import { useVisitWords } from '#src/visits/use-visit-words.js';
 
 /** Offers a time request for each earlier punch that failed. `except` is a punch that PunchFailure already shows. */
@@ -35,7 +35,7 @@ function MissedPunch({ missed }) {
   const today = useToday();
   const { crashReports } = useServices();
   const { side, at, service, requested } = missed;
-  const { record: visit } = useRecord('visits', { ...missed.visit, withRemoved: true });
+  const { record: visit } = useVisit({ ...missed.visit, withRemoved: true });
   const covered = Boolean(visit) && isCovered(missed, visit);
 
   useEffect(() => {
