@@ -60,6 +60,10 @@ function joinAlike(segments) {
 export function segmentsOf(visit, now) {
   const { start } = visitSpan(visit);
   const span = { start, end: start + countedLength(visit, now) };
+
+  // Most visits have one client, who is there throughout.
+  if (!visit.stays && !visit.othersStays) return span.end > start ? [{ from: start, to: span.end, groupSize: 1 }] : [];
+
   const own = staysWithin(visit.stays ?? WHOLE_VISIT, span);
   const all = [...own, ...staysWithin(visit.othersStays ?? [], span)];
   const edges = sortBy(uniq(all.flatMap(({ from, to }) => [from, to])));
