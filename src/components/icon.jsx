@@ -1,4 +1,5 @@
 import { Icon as ThemedIcon } from '@rneui/themed';
+import { memo } from 'react';
 
 import { useServices } from '#src/hooks/use-services.js';
 import { colors } from '#src/theme/tokens.js';
@@ -18,8 +19,8 @@ const ON_DESK = {
  * @param {number} [props.size]
  * @param {string} [props.color] A colour token.
  */
-export function Icon({ name, size = 24, color = 'muted', style }) {
+export const Icon = memo(function Icon({ name, size = 24, color = 'muted', style }) {
   const shown = (useServices()?.isDesk && ON_DESK[name]) || name;
 
   return <ThemedIcon color={colors[color]} containerStyle={[style]} name={shown} size={size} />;
-}
+});

@@ -1,6 +1,7 @@
-import { useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
 
 import { formatFor } from '#src/i18n/format.js';
+import { currentLanguage, onLanguageChange } from '#src/i18n/i18n.js';
 
 import { useAccount } from './use-account.js';
 
@@ -13,4 +14,9 @@ import { useAccount } from './use-account.js';
  * - Of a length in milliseconds: `duration` (2 h 5 min) and `timer` (2:05:09).
  * - Others: `age(born, today)`, `number` and `percent` (0 to 100, or a dash for null).
  */
-export const useFormat = () => formatFor(useTranslation().i18n.language, useAccount().agency.timezone);
+export function useFormat() {
+  // useTranslation would give the language too, but it copies the i18next instance for every component that mounts.
+  const language = useSyncExternalStore(onLanguageChange, currentLanguage);
+
+  return formatFor(language, useAccount().agency.timezone);
+}

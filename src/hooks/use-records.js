@@ -1,10 +1,17 @@
-import { useEffect, useMemo, useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 
 import { openQuery, querySelectors, retainBuckets, selectCanDownload } from '#src/store/queries.js';
 
 const NONE = Object.freeze([]);
 const SKIPPED = { names: () => NONE, records: () => NONE, complete: () => true };
+
+function answerOf(state, entity, select) {
+  const complete = select.complete(state);
+  const downloading = !complete && selectCanDownload(state, entity);
+
+  return { names: select.names(state), records: select.records(state), complete, downloading };
+}
 
 /** Combines `loading`, `complete` and `downloading` of several `useRecords` results. */
 export const jointState = (results) => ({
@@ -24,10 +31,8 @@ export function useRecords(entity, query = {}) {
   const text = JSON.stringify(query);
   const stableQuery = useMemo(() => JSON.parse(text), [text]);
   const select = useMemo(() => (stableQuery ? querySelectors(entity, stableQuery) : SKIPPED), [entity, stableQuery]);
-  const names = useSelector(select.names);
-  const records = useSelector(select.records);
-  const complete = useSelector(select.complete);
-  const downloading = useSelector((state) => !complete && selectCanDownload(state, entity));
+  const selectAnswer = useCallback((state) => answerOf(state, entity, select), [entity, select]);
+  const { names, records, complete, downloading } = useSelector(selectAnswer, shallowEqual);
   const [failure, setFailure] = useState(null);
 
   useEffect(() => {

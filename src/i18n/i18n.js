@@ -35,6 +35,14 @@ i18n.init({
   parseMissingKeyHandler: (key, defaultValue, { lng }) => i18n.t(fallbackKey(key), { lng }),
 });
 
+export const currentLanguage = () => i18n.language;
+
+export function onLanguageChange(listener) {
+  i18n.on('languageChanged', listener);
+
+  return () => i18n.off('languageChanged', listener);
+}
+
 let choice = PHONE_LANGUAGE;
 
 const isOffered = (code) => LANGUAGES.some(({ value }) => value === code);

@@ -1,10 +1,10 @@
-import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FirstSteps } from '#src/components/agency/first-steps.jsx';
 import { UnitsNotice } from '#src/components/authorizations/units-notice.jsx';
 import { BillingRows } from '#src/components/billing/billing-rows.jsx';
 import { DraftsRow } from '#src/components/drafts/drafts-row.jsx';
+import { ClockInButton } from '#src/components/home/clock-in-button.jsx';
 import { CurrentVisit } from '#src/components/home/current-visit.jsx';
 import { Dashboard } from '#src/components/home/dashboard.jsx';
 import { HomeSubtitle } from '#src/components/home/home-subtitle.jsx';
@@ -25,15 +25,13 @@ import { UnseenDecisions } from '#src/components/standing/unseen-decisions.jsx';
 import { CredentialsRow } from '#src/components/team/credentials-row.jsx';
 import { UpdateNotice } from '#src/components/versions/update-needed.jsx';
 import { ClockOutButton } from '#src/components/visits/clock-out-button.jsx';
-import { PunchButton } from '#src/components/visits/punch-button.jsx';
 import { PunchFailure } from '#src/components/visits/punch-failure.jsx';
+import { ResumePunch } from '#src/components/visits/resume-punch.jsx';
 import { WhereaboutsQuestion } from '#src/components/visits/whereabouts-question.jsx';
 import { useSuggestedVisit } from '#src/home/use-suggested-visit.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { routes } from '#src/navigation/routes.js';
-import { clockIn, resumePunch } from '#src/visits/punch-thunks.js';
 import { useOpenVisit } from '#src/visits/use-open-visit.js';
-import { usePunch } from '#src/visits/use-punch.js';
 import { usePunchScroll } from '#src/visits/use-punch-scroll.js';
 
 export function HomeScreen({ navigation }) {
@@ -42,26 +40,13 @@ export function HomeScreen({ navigation }) {
   const { visit, loading: visitLoading } = useOpenVisit();
   const { choice, client, shift, loading: shiftLoading } = useSuggestedVisit();
   const loading = visitLoading || shiftLoading;
-  const punch = usePunch();
   const scroll = usePunchScroll(visit?.id);
-  const resume = useEffectEvent(() => punch.run(resumePunch()));
-
-  useEffect(() => {
-    resume();
-  }, []);
 
   function mainAction() {
     if (visit) return <ClockOutButton visit={visit} />;
     if (loading || (isSupervisor && !choice && !shift)) return null;
 
-    return (
-      <PunchButton
-        busy={punch.busy}
-        icon="login"
-        title={t(choice ? 'clock:clockIn' : 'home:next.choose')}
-        onPress={() => (choice ? punch.run(clockIn(choice, client, shift)) : navigation.navigate(routes.clock))}
-      />
-    );
+    return <ClockInButton choice={choice} client={client} shift={shift} />;
   }
 
   return (
@@ -74,6 +59,7 @@ export function HomeScreen({ navigation }) {
       subtitle={<HomeSubtitle />}
       title={t('home:hello', { name: user.displayName.split(' ')[0] })}
     >
+      <ResumePunch />
       <TimerCards />
       <PunchFailure visit={visit} />
       {visit ? null : <SignatureQuestion />}

@@ -1,4 +1,5 @@
 import { Header as ThemedHeader, makeStyles } from '@rneui/themed';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,7 +11,7 @@ import { Text } from '../text.jsx';
 const TITLE_SCALE = 1.2;
 
 /** The top of a Screen, which describes these props. `column` is the wide layout's, and the children go below the title. */
-export function Header({ title, subtitle, actions = [], column, onBack, children }) {
+export const Header = memo(function Header({ title, subtitle, actions = [], column, onBack, children }) {
   const styles = useStyles();
   const { t } = useTranslation();
 
@@ -56,7 +57,7 @@ export function Header({ title, subtitle, actions = [], column, onBack, children
       {children}
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ sizes, spacing }) => ({
   header: { gap: spacing.sm, paddingBottom: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },

@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext } from '@react-navigation/native';
 import { makeStyles } from '@rneui/themed';
-import { useContext, useDeferredValue, useState } from 'react';
+import { useCallback, useContext, useDeferredValue } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,9 +9,9 @@ import { PageColumnContext } from '#src/hooks/use-page-column.js';
 import { PaneContext } from '#src/navigation/wide/pane-context.js';
 import { scrollProps } from '#src/theme/scroll-props.js';
 import { widths } from '#src/theme/tokens.js';
-import { useToastClearance } from '#src/toast/use-toast-clearance.js';
 
 import { FieldScroll } from './field-scroll.jsx';
+import { Footer } from './footer.jsx';
 import { Header } from './header.jsx';
 import { OfflineBanner } from './offline-banner.jsx';
 
@@ -56,7 +56,6 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const navigation = useContext(NavigationContext);
   const tabBarHeight = useContext(BottomTabBarHeightContext);
-  const [footerHeight, setFooterHeight] = useState(0);
   const inTabs = tabBarHeight !== undefined;
   const bottom = inTabs ? 0 : insets.bottom;
   const sides = headerless ? null : { paddingLeft: insets.left, paddingRight: insets.right };
@@ -66,14 +65,12 @@ export function Screen({
     !pane.isList && styles.roomy,
     !fullWidth && (narrow ? styles.form : styles.page),
   ];
-  const goBack = navigation && !inTabs && !pane?.isFirst ? () => navigation.goBack() : undefined;
-  // The body is drawn one render after the header, so that a tap opens the screen quickly. With a footer it is drawn at
-  // once, because nobody should see a button such as Given before the dose that it is for.
-  const atOnce = !navigation || Boolean(footer);
-  const ready = useDeferredValue(true, atOnce) || atOnce;
+  const goBack = useCallback(() => navigation.goBack(), [navigation]);
+  const back = onBack ?? (navigation && !inTabs && !pane?.isFirst ? goBack : undefined);
+  // The body is drawn one render after the header, so that a tap opens the screen quickly. The footer waits with it,
+  // because nobody should see a button such as Given before the dose that it is for.
+  const ready = useDeferredValue(true, !navigation);
   const body = ready ? children : null;
-
-  useToastClearance(footer ? footerHeight + (tabBarHeight ?? bottom) : 0);
 
   // Edge-to-edge Android no longer resizes the window for the keyboard, so both systems need the padding.
   return (
@@ -86,7 +83,7 @@ export function Screen({
       {headerless ? null : (
         <View style={[styles.evening, sides, { paddingTop: insets.top }]}>
           {title ? (
-            <Header actions={actions} column={column} subtitle={subtitle} title={title} onBack={onBack ?? goBack}>
+            <Header actions={actions} column={column} subtitle={subtitle} title={title} onBack={back}>
               {headerContent}
             </Header>
           ) : null}
@@ -107,16 +104,9 @@ export function Screen({
             <PageColumnContext value={column}>{body}</PageColumnContext>
           </View>
         )}
-        {footer ? (
-          <View
-            style={[!evening && styles.rule, { marginBottom: bottom }]}
-            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-          >
-            <View style={[styles.footer, column]}>
-              {pane?.isList === false ? <View style={styles.buttons}>{footer}</View> : footer}
-            </View>
-          </View>
-        ) : null}
+        <Footer bottom={bottom} column={column} ruled={!evening}>
+          {ready ? footer : null}
+        </Footer>
       </View>
     </KeyboardAvoidingView>
   );
@@ -128,11 +118,8 @@ const useStyles = makeStyles(({ colors, spacing }) => ({
   body: { flex: 1 },
   scroll: { flexGrow: 1 },
   content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  buttons: { gap: spacing.sm, maxWidth: widths.footer },
   column: { alignSelf: 'center', width: '100%' },
   roomy: { paddingHorizontal: spacing.xl },
   page: { maxWidth: widths.page },
   form: { maxWidth: widths.form },
-  rule: { borderTopColor: colors.outline, borderTopWidth: 1 },
 }));
