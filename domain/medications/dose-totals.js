@@ -120,22 +120,26 @@ export const doseTotals = {
  * @property {{ id: string, day: string }} [entry] The entry of an as-needed dose, a follow-up or a refusal.
  */
 
+// The places in a DoseGroup. The loops below run for every group in the agency, where destructuring is slow.
+const [AT, TIMELINE, ORDERS, WORKERS, ENTRY] = [0, 1, 2, 3, 4];
+
 // Calls `visit(status, group, clientId)` for each group that is on the round at `now`. With a `worker`, only her own entries
 // and her clients' unrecorded doses are.
 function visitGroups(parts, { now, midnight, worker }, visit) {
   const minute = (now - midnight) / MINUTE;
   const served = new Set(worker?.clientIds);
 
-  parts.forEach((groups, clientId) => {
-    for (const group of groups) {
-      const [, timeline, , workerIds] = group;
+  parts.forEach((groups, clientId) =>
+    groups.forEach((group) => {
+      const timeline = group[TIMELINE];
       let status = null;
 
-      for (let index = 0; timeline[index] <= minute; index += 2) status = STATUSES[timeline[index + 1]];
-      if (status && (!worker || (workerIds?.includes(worker.id) ?? served.has(clientId))))
+      for (let index = 0; index < timeline.length && timeline[index] <= minute; index += 2)
+        status = STATUSES[timeline[index + 1]];
+      if (status && (!worker || (group[WORKERS]?.includes(worker.id) ?? served.has(clientId))))
         visit(status, group, clientId);
-    }
-  });
+    }),
+  );
 }
 
 /**
@@ -147,42 +151,51 @@ function visitGroups(parts, { now, midnight, worker }, visit) {
 export function countDoses(parts, view) {
   const counts = Object.fromEntries(STATUSES.slice(1).map((status) => [status, 0]));
 
-  visitGroups(parts, view, (status, [, , orders]) => (counts[status] += orders.length));
+  visitGroups(parts, view, (status, group) => (counts[status] += group[ORDERS].length));
 
   return counts;
 }
 
-/** The doses behind `countDoses` that have one of `statuses`. @returns {CountedDose[]} */
-export function listDoses(parts, view, statuses) {
+/**
+ * The doses behind `countDoses` for which `isWanted(status, clientId)` is true.
+ *
+ * @returns {CountedDose[]}
+ */
+export function listDoses(parts, view, isWanted) {
   const doses = [];
 
-  visitGroups(parts, view, (status, [minute, , orders, workerIds, entryKey], clientId) => {
-    if (!statuses.includes(status)) return;
+  visitGroups(parts, view, (status, group, clientId) => {
+    if (!isWanted(status, clientId)) return;
 
-    const at = view.midnight + Math.round(minute * MINUTE);
-    const entry = entryKey && { id: entryKey[0], day: entryKey[1] };
-    const time = entryKey?.[2] ? { givenAt: at } : { scheduledAt: at };
+    const at = view.midnight + Math.round(group[AT] * MINUTE);
+    const [id, day, asNeeded] = group[ENTRY] ?? [];
 
-    orders.forEach((code, index) => {
-      const id = entry?.id ?? `${clientId}/${code}/${minute}/${index}`;
-
-      doses.push({ id, clientId, orderCode: code, status, workerIds, entry, ...time });
-    });
+    group[ORDERS].forEach((code, index) =>
+      doses.push({
+        id: id ?? `${clientId}/${code}/${at}/${index}`,
+        clientId,
+        orderCode: code,
+        status,
+        scheduledAt: asNeeded ? undefined : at,
+        givenAt: asNeeded ? at : undefined,
+        workerIds: group[WORKERS],
+        entry: id && { id, day },
+      }),
+    );
   });
 
   return doses;
 }
 
-/** The first instant after `now` at which a dose changes its status, or Infinity. */
-export function nextDoseChange(parts, { now, midnight }) {
-  const minute = (now - midnight) / MINUTE;
-  let next = Infinity;
+/** Every instant at which a dose changes its status by time alone. */
+export function doseChangeTimes(parts, midnight) {
+  const minutes = new Set();
 
-  parts.forEach((groups) => {
-    for (const [, timeline] of groups)
-      for (let index = 0; index < timeline.length; index += 2)
-        if (timeline[index] > minute && timeline[index] < next) next = timeline[index];
-  });
+  parts.forEach((groups) =>
+    groups.forEach((group) => {
+      for (let index = 0; index < group[TIMELINE].length; index += 2) minutes.add(group[TIMELINE][index]);
+    }),
+  );
 
-  return midnight + Math.round(next * MINUTE);
+  return [...minutes].map((minute) => midnight + Math.round(minute * MINUTE));
 }

@@ -6,7 +6,7 @@ import { sampleOrder } from '#tests/support/order-samples.js';
 
 import { addDays, dayOf, HOUR, instantOf, MINUTE } from '../calendar/days.js';
 import { withStop } from '../orders/order-versions.js';
-import { countDoses, doseTotals, listDoses, nextDoseChange, orderCode } from './dose-totals.js';
+import { countDoses, doseChangeTimes, doseTotals, listDoses, orderCode } from './dose-totals.js';
 import { followUpAt, openFollowUps } from './follow-ups.js';
 import { doseFigures, roundSlots } from './round.js';
 import { chartSlots } from './slot-status.js';
@@ -134,7 +134,7 @@ test('the order of the records does not change a part', () => {
   );
 });
 
-test('a listed dose names its client, order, time and worker, and the next change is when one comes due', () => {
+test('a listed dose names its client, order, time and worker, and the times at which it comes due and overdue', () => {
   const day = '2026-06-02';
   const at = (hour) => instantOf(day, hour, timezone);
   const view = { now: at('09:30'), midnight: at('00:00') };
@@ -155,7 +155,7 @@ test('a listed dose names its client, order, time and worker, and the next chang
     day,
   );
 
-  expect(listDoses(parts, view, ['refused', 'pending'])).toMatchObject([
+  expect(listDoses(parts, view, () => true)).toMatchObject([
     {
       clientId: 'c',
       orderCode: orderCode('o'),
@@ -165,7 +165,7 @@ test('a listed dose names its client, order, time and worker, and the next chang
     },
     { status: 'pending', scheduledAt: at('12:00') },
   ]);
-  expect(nextDoseChange(parts, view)).toBe(at('12:00') - HOUR);
+  expect(doseChangeTimes(parts, view.midnight)).toEqual([view.midnight, at('12:00') - HOUR, at('12:00') + HOUR]);
 });
 
 test('a client who is removed, or has no doses, has no part', () => {

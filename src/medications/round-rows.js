@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 
@@ -13,19 +14,27 @@ const checklistRows = (dueSlots) =>
     item,
   }));
 
+const inNameOrder = weakMapMemoize((clientsById) => sortBy([...clientsById.values()], 'lastName', 'firstName'));
+
 /** Rows for a DoseRows list: each client once, by her first dose and then her name, with her items beneath. */
 export function clientRows(kind, items, clientsById, section = kind) {
-  const groups = Object.values(groupBy(items, 'clientId'))
-    .map((own) => ({ own, client: clientsById.get(own[0].clientId) }))
-    .filter(({ client }) => client);
+  const byClient = groupBy(items, ({ clientId }) => clientId);
+  const firstAt = ({ id }) => byClient[id][0].scheduledAt;
+  const rows = [];
 
-  return sortBy(groups, ({ own }) => own[0].scheduledAt, 'client.lastName', 'client.firstName').flatMap(
-    ({ client, own }) => [
-      { id: `${section}/${client.id}`, kind: 'client', item: client },
-      ...(section === 'due' && !isCounted(own[0]) ? checklistRows(own) : []),
-      ...own.map((item) => ({ id: `${section}/${item.id}`, kind: isCounted(item) ? 'counted' : kind, item })),
-    ],
-  );
+  for (const client of sortBy(
+    inNameOrder(clientsById).filter(({ id }) => id in byClient),
+    firstAt,
+  )) {
+    const own = byClient[client.id];
+    const ownKind = isCounted(own[0]) ? 'counted' : kind;
+
+    rows.push({ id: `${section}/${client.id}`, kind: 'client', item: client });
+    if (section === 'due' && ownKind === 'slot') rows.push(...checklistRows(own));
+    for (const item of own) rows.push({ id: `${section}/${item.id}`, kind: ownKind, item });
+  }
+
+  return rows;
 }
 
 export const sectionRows = (section, kind, items = [], clientsById = new Map()) =>

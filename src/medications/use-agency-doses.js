@@ -1,7 +1,8 @@
+import min from 'lodash/min.js';
 import { useMemo } from 'react';
 
 import { instantOf } from '#domain/calendar/days.js';
-import { countDoses, listDoses, nextDoseChange } from '#domain/medications/dose-totals.js';
+import { countDoses, doseChangeTimes, listDoses } from '#domain/medications/dose-totals.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { useRecord } from '#src/hooks/use-record.js';
@@ -18,9 +19,10 @@ function useDoseTotals({ userId, skip }) {
   const member = useRecord('users', { id: userId });
   const midnight = instantOf(useToday(), '00:00', timezone);
   const { parts } = totals;
+  const turns = useMemo(() => doseChangeTimes(parts, midnight), [parts, midnight]);
   const now = Math.max(
     midnight,
-    useNow((at) => nextDoseChange(parts, { now: at, midnight })),
+    useNow((at) => min(turns.filter((turn) => turn > at))),
   );
   const view = useMemo(
     () => ({ now, midnight, worker: userId ? (member.record ?? { id: userId, clientIds: [] }) : undefined }),
@@ -52,7 +54,7 @@ export function useCountedDoses({ statuses, userId, besideRound, skip }) {
     [besideRound, complete, slots, entries],
   );
   const doses = useMemo(
-    () => listDoses(new Map([...parts].filter(([clientId]) => !onRound.has(clientId))), view, statuses),
+    () => listDoses(parts, view, (status, clientId) => statuses.includes(status) && !onRound.has(clientId)),
     [parts, onRound, view, statuses],
   );
 
