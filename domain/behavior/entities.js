@@ -14,7 +14,7 @@ export const behaviorEntities = {
     merge: ({ current, changes }) => (current.deleted && changes.injury ? inConflict(changes) : null),
     history: true,
     period: 'week',
-    agencyDays: 35,
+    agencyOnDemand: true,
     describe: ({ type, startAt }) => ({ what: type, at: startAt }),
   },
 };

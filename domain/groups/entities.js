@@ -17,7 +17,7 @@ export const groupEntities = {
     },
     edits: 'kept',
     history: true,
-    agencyDays: 35,
+    agencyOnDemand: true,
     describe: ({ clientName, visitId }) => ({ clientName, visitId }),
   },
 };

@@ -1,5 +1,5 @@
 import { DAY } from '../calendar/days.js';
-import { care } from '../records/rows.js';
+import { care, DOSE_DAYS } from '../records/rows.js';
 import { administrationSchema, omissionSchema } from './schemas.js';
 
 const describe = ({ orderId, slotId, drugName, givenAt, scheduledAt }) => ({
@@ -24,7 +24,8 @@ export const medicationEntities = {
     history: true,
     parents: { orderId: 'medOrders' },
     needsOldestFormat: true,
-    agencyDays: 2,
+    assignedDays: DOSE_DAYS,
+    agencyOnDemand: true,
     current: 'latest',
     latest: {
       per: 'orderId',
@@ -48,7 +49,8 @@ export const medicationEntities = {
     parents: { orderId: 'medOrders' },
     needsOldestFormat: true,
     period: 'week',
-    agencyDays: 2,
+    assignedDays: DOSE_DAYS,
+    agencyOnDemand: true,
     describe,
   },
 };

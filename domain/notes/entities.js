@@ -1,4 +1,4 @@
-import { care } from '../records/rows.js';
+import { care, DOSE_DAYS } from '../records/rows.js';
 import { addendumSchema } from './addendum-schema.js';
 import { noteSchema } from './schemas.js';
 
@@ -21,6 +21,8 @@ export const noteEntities = {
     datedBy: ['waiverNoteId', 'medAdminId'],
     parents: { waiverNoteId: 'waiverNotes', medAdminId: 'medAdmins' },
     period: 'week',
+    // An addendum says that a patch came off, or how an as-needed dose worked.
+    assignedDays: DOSE_DAYS,
     describe: ({ waiverNoteId, medAdminId }) => ({ waiverNoteId, medAdminId }),
   },
 };

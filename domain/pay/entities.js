@@ -5,6 +5,7 @@ export const payEntities = {
   timeEntries: {
     ...care,
     ...hiddenFromColleagues,
+    agencyOnDemand: true,
     belongsTo: 'worker',
     schema: timeEntrySchema,
     sinceFormat: 2,

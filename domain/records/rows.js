@@ -59,8 +59,12 @@
  * @property {'client' | 'own'} [splitBy] Buckets are also split by client, or into the user's own records and the rest. With
  *   'own', her phone downloads her own of every age.
  * @property {number} keepDays How many days back a phone downloads, for the clients that it follows and for its own user.
+ * @property {number} [assignedDays] How many days back a caregiver's phone downloads for every assigned client, followed or
+ *   not. It is for what safe care needs at an unplanned door, and costs a listener for each 30 clients.
  * @property {number | null} agencyDays How many days back a phone that may read the whole agency's downloads them. With 0 it
  *   only hears of changes. With null even a supervisor's phone goes client by client.
+ * @property {boolean} [agencyOnDemand] Although `agencyDays` is null, a supervisor's screen may ask for the whole agency's or
+ *   for a worker's. Her phone then follows that party. It is for dated entities.
  * @property {number} [sinceFormat] The format that added this entity. A phone does not ask an older server for it.
  * @property {boolean} [ofClient] A supervisor's phone also downloads it client by client, although workers' phones cannot.
  * @property {'open' | 'latest' | 'live'} [current] Which records are kept at hand whatever their age: those whose `status`
@@ -98,6 +102,7 @@ export const setUp = {
   edits: 'latest',
   readers: 'assignees',
   keepDays: Infinity,
+  assignedDays: Infinity,
   agencyDays: Infinity,
 };
 
@@ -118,5 +123,8 @@ export const care = {
   agencyDays: null,
 };
 
+/** The `assignedDays` of what a dose's checks read: the dose's own day and the two before. */
+export const DOSE_DAYS = 3;
+
 /** Spread after one of the above: only the worker named in `userId` and supervisors read it. */
-export const hiddenFromColleagues = { readers: 'supervisors', ownField: 'userId', agencyDays: 35 };
+export const hiddenFromColleagues = { readers: 'supervisors', ownField: 'userId' };

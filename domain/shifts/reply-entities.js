@@ -25,6 +25,7 @@ export const shiftReplyEntities = {
   shiftReplies: {
     ...care,
     ...hiddenFromColleagues,
+    agencyOnDemand: true,
     // A call-out must reach the office also if she has just lost the client.
     belongsTo: 'worker',
     schema: shiftReplySchema,

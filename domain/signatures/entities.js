@@ -6,6 +6,7 @@ export const signatureEntities = {
   signatures: {
     ...care,
     ...hiddenFromColleagues,
+    agencyOnDemand: true,
     ownField: 'workerId',
     schema: signatureSchema,
     sinceFormat: 2,

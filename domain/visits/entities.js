@@ -12,7 +12,14 @@ function describe(record) {
 }
 
 // A worker's hours and positions are private. Her colleagues read `visitSummaries` instead.
-const timeWorked = { ...care, ...hiddenFromColleagues, arrivalFlags: { unlistedService: isUnlistedService }, describe };
+const timeWorked = {
+  ...care,
+  ...hiddenFromColleagues,
+  agencyOnDemand: true,
+  ofClient: true,
+  arrivalFlags: { unlistedService: isUnlistedService },
+  describe,
+};
 
 export const visitEntities = {
   visits: {
@@ -25,7 +32,6 @@ export const visitEntities = {
     merge: mergeVisits,
     history: true,
     parents: { locationId: 'locations' },
-    ofClient: true,
     splitBy: 'own',
     current: 'open',
   },

@@ -2,6 +2,7 @@ import groupBy from 'lodash/groupBy.js';
 import orderBy from 'lodash/orderBy.js';
 
 import { liveFrom, OPEN_ENDED } from '#domain/records/matters-until.js';
+import { clientsKept } from '#domain/records/phone-scope.js';
 import { matches } from '#domain/records/query.js';
 import { entities } from '#domain/records/registry.js';
 
@@ -35,5 +36,5 @@ export function currentOf(entity, all, serverTime) {
 export function keepsCurrent(scope, entity, { clientId }) {
   const { current } = entities[entity];
 
-  return Boolean(current === 'latest' ? scope?.clientIds.includes(clientId) : current);
+  return Boolean(current === 'latest' ? scope && clientsKept(entity, scope).includes(clientId) : current);
 }

@@ -7,7 +7,7 @@ import { DAMAGED } from './vault.js';
  * fields of their own (`progressEntries` in src/features.js).
  *
  * @typedef {object} Progress
- * @property {import('#src/sync/scope.js').Scope | null} scope Null until the first pull.
+ * @property {import('#domain/records/phone-scope.js').Scope | null} scope Null until the first pull.
  * @property {Record<string, number>} cursors By stream key, the `receivedAt` up to which the stream's changes are stored.
  * @property {import('#src/sync/coverage.js').Coverage} coverage
  * @property {Record<string, unknown[]>} resume For each unfinished download, the position of the last record stored.
@@ -15,7 +15,10 @@ import { DAMAGED } from './vault.js';
  * @property {number | null} serverFormat The format that the server named in that answer.
  * @property {number | null} firstSyncAt The server's clock when the first pull ended.
  * @property {number | null} lastSyncAt The phone's clock when the last successful pull began.
- * @property {string | null} thinnedOn The day on which old days were last pruned (src/sync/prune-old-days.js).
+ * @property {Record<string, number>} neededAt When each followed party was last needed (src/sync/following.js).
+ * @property {string[]} regularIds The clients that it follows for a feature's reason, and not only because they were opened.
+ * @property {string | null} lapsesCheckedOn The day on which the phone last stopped following those not needed.
+ * @property {Record<string, [string, string]>} toPrune By entity, a period with records that are still to be pruned.
  */
 
 // The fields under each storage key, with their first values. Every sync moves the cursors, so they are stored apart from
@@ -25,7 +28,8 @@ const SYNC_ENTRIES = [
     key: 'progress/cursors',
     initial: { cursors: {}, serverTime: null, serverFormat: null, firstSyncAt: null, lastSyncAt: null },
   },
-  { key: 'progress/coverage', initial: { scope: null, coverage: {}, resume: {}, thinnedOn: null } },
+  { key: 'progress/coverage', initial: { scope: null, coverage: {}, resume: {}, toPrune: {} } },
+  { key: 'progress/following', initial: { neededAt: {}, regularIds: [], lapsesCheckedOn: null } },
 ];
 
 export function createProgressStorage(database, featureEntries) {

@@ -4,15 +4,17 @@ import { includesOperation } from '#domain/records/revisions.js';
 import { currentOf } from '#src/storage/current-records.js';
 import { withChange } from '#src/sync/changes.js';
 
-// Gives the test of whether a record fits a query's client, worker and days.
-export function matcherFor(entity, { clientId, userId, from, to, withMoved }) {
+// Gives the test of whether a record fits a query's clients, worker and days.
+export function matcherFor(entity, { clientId, clientIds, userId, from, to, withMoved }) {
   const { belongsTo, ownField, period, movesDay } = entities[entity];
   // A supervisor may write a record that belongs to a worker. It is then among the worker's records, and not among her own.
   const authorCounts = !(belongsTo === 'worker' && ownField);
   const dated = Boolean(period) && !(movesDay && withMoved);
+  const named = clientIds && new Set(clientIds);
 
   return (record) =>
     (!clientId || record.clientId === clientId) &&
+    (!named || named.has(record.clientId)) &&
     (!userId || (authorCounts && record.userId === userId) || isOwnRecord(entity, record, userId)) &&
     (!dated || ((!from || record.day >= from) && (!to || record.day <= to)));
 }

@@ -2,10 +2,10 @@ import { createSelector } from '@reduxjs/toolkit';
 import map from 'lodash/map.js';
 import { shallowEqual } from 'react-redux';
 
-import { entities } from '#domain/records/registry.js';
 import { extractName } from '#src/storage/bucket-cache.js';
 import { bucketsFor } from '#src/storage/bucket-names.js';
 import { gapsOf } from '#src/sync/coverage.js';
+import { isNewNeed } from '#src/sync/following.js';
 import { isUnknownToServer } from '#src/sync/streams.js';
 
 import { itemsFor, matcherFor, visibleRecords } from './overlay.js';
@@ -43,7 +43,7 @@ export function querySelectors(entity, query) {
 
   return {
     names,
-    only: query.clientId || query.userId ? { key, matches: matcherFor(entity, query) } : null,
+    only: query.clientId || query.clientIds || query.userId ? { key, matches: matcherFor(entity, query) } : null,
     records: createSelector(
       [buckets, items, marks],
       (loaded, ...unsent) => loaded && visibleRecords(entity, query, loaded, ...unsent),
@@ -72,11 +72,10 @@ export const retainBuckets =
 export const openQuery =
   (entity, query, complete) =>
   (dispatch, getState, { engine }) => {
-    const { scope } = getState().storage.progress;
-    const opensClient = entities[entity].period && query.clientId && !scope?.clientIds.includes(query.clientId);
+    const state = getState();
     const close = engine.openQuery(entity, query);
 
-    if (!complete || opensClient) engine.downloadSoon();
+    if (!complete || isNewNeed(state.storage.progress, selectUserId(state), [entity, query])) engine.downloadSoon();
 
     return close;
   };

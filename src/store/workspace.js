@@ -54,7 +54,19 @@ export async function openWorkspace(services, features, { userId, agencyId, acco
   const outbox = openOutbox(vault.journal, contents, (next) => publish({ outbox: next }));
   const drafts = openDraftStore(vault.journal, contents, services.cipher.randomId);
   const onStatus = (status) => store.dispatch(syncSlice.actions.syncChanged(status));
-  const engine = createEngine(services, { userId, agencyId, account, outbox, records }, { ...handlers, onStatus });
+  const engine = createEngine(
+    services,
+    { userId, agencyId, account, outbox, records },
+    {
+      ...handlers,
+      onStatus,
+      findNeeds: (today) => Promise.all(reasons().map(({ find }) => store.dispatch(find(today)))),
+      // A supervisor may hear of the whole agency's changes, so her reasons are asked only with each pull and download.
+      changesNeeds: (entity) =>
+        !records.progress().scope.supervisor && reasons().some(({ reads }) => reads.includes(entity)),
+    },
+  );
+  const reasons = () => features.reasonsToFollow.filter(({ appliesTo }) => appliesTo(records.progress().scope));
 
   /** @type {ThunkExtra} */
   const extraArgument = { services, account, outbox, drafts, records, engine };

@@ -1,14 +1,19 @@
+import isEmpty from 'lodash/isEmpty.js';
 import mapValues from 'lodash/mapValues.js';
+import max from 'lodash/max.js';
+import min from 'lodash/min.js';
+import omitBy from 'lodash/omitBy.js';
 
 import { addDays, FIRST_DAY, LAST_DAY } from '#domain/calendar/days.js';
+import { isAlwaysAgencyWide } from '#domain/records/phone-scope.js';
 import { entities } from '#domain/records/registry.js';
 
-import { isAgencyWide, isByClient } from './streams.js';
+import { AGENCY, namedClientsOf, partiesOf } from './parties.js';
 
 /**
- * Which days the phone has downloaded whole: { [entity]: { [party]: [[from, to], …] } }. A party says whose records they
- * are: a client's id, a worker's id after "@", or AGENCY, whose days count for everyone. An entity's current records are
- * listed apart, under "{entity}.current". They and undated records are covered from FIRST_DAY to LAST_DAY, or not at all.
+ * Which days the phone has downloaded whole: { [entity]: { [party]: [[from, to], …] } }. The agency's days count for
+ * every party. An entity's current records are listed apart, under "{entity}.current". They and undated records are covered
+ * from FIRST_DAY to LAST_DAY, or not at all.
  *
  * @typedef {Record<string, Record<string, [string, string][]>>} Coverage
  */
@@ -21,11 +26,6 @@ import { isAgencyWide, isByClient } from './streams.js';
  * @property {string} from
  * @property {string} to
  */
-
-export const AGENCY = '*';
-export const workerParty = (userId) => `@${userId}`;
-export const userIdOfParty = (party) => (party.startsWith('@') ? party.slice(1) : null);
-export const isClientParty = (party) => party !== AGENCY && !userIdOfParty(party);
 
 const coverageKey = (entity, current) => (current ? `${entity}.current` : entity);
 
@@ -41,25 +41,19 @@ const subtract = (ranges, removed = []) =>
     ranges,
   );
 
-// The parties whose records together answer a query. A query with `followed` is for the clients that the phone follows.
-function partiesOf(entity, query, scope, userId) {
-  const { ownField, current } = entities[entity];
-  const byClient = isByClient(entity, scope);
-  const forLatest = query.current && current === 'latest';
-  const forWorker = ownField && query.userId && (scope.supervisor || query.userId === userId);
+const ALL_DAYS = [[FIRST_DAY, LAST_DAY]];
 
-  if (forWorker && !forLatest) return [workerParty(query.userId)];
-  if (byClient && query.clientId) return [query.clientId];
-  if (query.followed || forLatest) return byClient ? scope.clientIds : [];
-  if (isAgencyWide(entity, scope)) return [AGENCY];
+// All days, less those that are missing, are the ranges joined up and in order.
+const joined = (ranges) => subtract(ALL_DAYS, subtract(ALL_DAYS, ranges));
 
-  return [...(byClient ? scope.clientIds : []), ...(ownField ? [workerParty(userId)] : [])];
-}
+/** The shortest period that includes both. The first may be undefined. */
+export const spanning = (one, other) => (one ? [min([one[0], other[0]]), max([one[1], other[1]])] : other);
 
 /** @returns {Gap[]} What must be downloaded before the query's answer is whole. */
 export function gapsOf({ scope, coverage }, userId, entity, query) {
   // Live records are fetched apart from the ended ones only for a whole agency. A few clients' records all come together.
-  const comesWhole = entities[entity].current === 'live' && (query.clientId || !isAgencyWide(entity, scope));
+  const comesWhole =
+    entities[entity].current === 'live' && (namedClientsOf(query) || !isAlwaysAgencyWide(entity, scope));
   const current = Boolean(query.current) && !comesWhole;
   const dated = entities[entity].period && !current;
   const covered = coverage[coverageKey(entity, current)] ?? {};
@@ -77,9 +71,7 @@ export function gapsOf({ scope, coverage }, userId, entity, query) {
 /** The coverage once a job has been downloaded. */
 export function withCovered(coverage, { entity, current, parties, from, to }) {
   const key = coverageKey(entity, current);
-  const allDays = [[FIRST_DAY, LAST_DAY]];
-  // All days, less those that are still missing, are the covered ranges joined up and in order.
-  const extended = (ranges = []) => subtract(allDays, subtract(allDays, [...ranges, [from, to]]));
+  const extended = (ranges = []) => joined([...ranges, [from, to]]);
 
   return {
     ...coverage,
@@ -90,15 +82,38 @@ export function withCovered(coverage, { entity, current, parties, from, to }) {
   };
 }
 
-/** The coverage once a period's records are removed for everyone but `parties`, who also keep the days that the agency had. */
-export function narrowedTo(coverage, { entity, parties, from, to }) {
-  const agencyRanges = coverage[entity]?.[AGENCY] ?? [];
-  const left = mapValues(coverage[entity], (ranges, party) =>
-    parties.includes(party) ? ranges : subtract(ranges, [[from, to]]),
-  );
+/**
+ * The coverage without each party's days before `firstDayOf(entity, current)(party)`, which gives null for a party that keeps
+ * none. The parties of `heirsOf(entity)` keep the days that they had as part of the agency. `lost` has, by entity, a period
+ * that spans all the days given up.
+ */
+export function trimCoverage(coverage, { firstDayOf, heirsOf }) {
+  const lost = {};
+  const trimmed = mapValues(coverage, (covered, key) => {
+    const [entity, current] = key.split('.');
 
-  return subtract(agencyRanges, left[AGENCY]).reduce(
-    (next, range) => withCovered(next, { entity, parties, from: range[0], to: range[1] }),
-    { ...coverage, [entity]: left },
-  );
+    if (!entities[entity]?.period) return covered;
+
+    const keptFrom = firstDayOf(entity, Boolean(current));
+    const loses = (ranges, party) => ranges?.length > 0 && !(keptFrom(party) && keptFrom(party) <= ranges[0][0]);
+    const heirs = loses(covered[AGENCY], AGENCY) ? heirsOf(entity) : [];
+    const inherited = heirs.map((party) => [party, joined([...(covered[party] ?? []), ...covered[AGENCY]])]);
+    const left = mapValues({ ...covered, ...Object.fromEntries(inherited) }, (ranges, party) => {
+      if (!loses(ranges, party)) return ranges;
+
+      const period = keptFrom(party) ? [ranges[0][0], addDays(keptFrom(party), -1)] : [FIRST_DAY, LAST_DAY];
+
+      lost[entity] = spanning(lost[entity], period);
+
+      return subtract(ranges, [period]);
+    });
+
+    return omitBy(left, isEmpty);
+  });
+
+  return { coverage: trimmed, lost };
 }
+
+/** Whether one of these parties' records of that day are downloaded. */
+export const isCovered = (coverage, entity, parties, day) =>
+  parties.some((party) => coverage[entity]?.[party]?.some(([from, to]) => from <= day && day <= to));

@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { addDays, daysFrom } from '#domain/calendar/days.js';
+import { addDays, daysFrom, FIRST_DAY } from '#domain/calendar/days.js';
 
-import { AGENCY, gapsOf, narrowedTo, withCovered } from './coverage.js';
+import { gapsOf, trimCoverage, withCovered } from './coverage.js';
+import { AGENCY } from './parties.js';
 
 const CAREGIVER = { supervisor: false, clientIds: ['ann', 'bob'] };
 const SUPERVISOR = { supervisor: true, clientIds: ['ann'] };
@@ -45,24 +46,25 @@ test('a period that ends before it begins lacks nothing', () => {
 });
 
 test('days that the agency gives up stay whole for a followed client only if they were', () => {
-  const coverage = narrowedTo(covering([AGENCY], [JUNE]), {
-    entity: 'medAdmins',
-    parties: ['ann'],
-    from: '2026-05-30',
-    to: '2026-06-02',
+  const { coverage, lost } = trimCoverage(covering([AGENCY], [JUNE]), {
+    firstDayOf: () => (party) => (party === 'ann' ? FIRST_DAY : '2026-06-03'),
+    heirsOf: () => ['ann'],
   });
   const asked = { from: '2026-05-30', to: JUNE.to };
 
+  expect(lost).toEqual({ medAdmins: ['2026-06-01', '2026-06-02'] });
   expect(gaps(SUPERVISOR, coverage, asked)).toMatchObject([{ from: '2026-05-30', to: '2026-06-02' }]);
   expect(gaps(SUPERVISOR, coverage, { ...asked, clientId: 'ann' })).toMatchObject([
     { from: '2026-05-30', to: '2026-05-31' },
   ]);
 });
 
-test("a worker's days that were downloaded apart go with the agency's", () => {
-  const coverage = withCovered({}, { entity: 'visits', parties: [AGENCY, '@maria'], ...JUNE });
-  const left = narrowedTo(coverage, { entity: 'visits', parties: ['@me'], ...JUNE });
-  const gapsFor = (userId) => gapsOf({ scope: SUPERVISOR, coverage: left }, 'me', 'visits', { userId, ...JUNE });
+test("a caregiver's query for no client needs every client's doses, and the notes of those whom she follows", () => {
+  const scope = { supervisor: false, clientIds: ['ann'], assignedIds: ['ann', 'bob'] };
+  const partiesFor = (entity, query) => gapsOf({ scope, coverage: {} }, 'me', entity, query).map(({ party }) => party);
 
-  expect([gapsFor('me'), gapsFor('maria')]).toMatchObject([[], [JUNE]]);
+  expect(partiesFor('medAdmins', JUNE)).toEqual(['ann', 'bob']);
+  expect(partiesFor('medAdmins', { ...JUNE, followed: true })).toEqual(['ann']);
+  expect(partiesFor('notes', JUNE)).toEqual(['ann']);
+  expect(partiesFor('notes', { ...JUNE, clientIds: ['bob'] })).toEqual(['bob']);
 });

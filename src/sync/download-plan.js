@@ -5,11 +5,14 @@ import uniq from 'lodash/uniq.js';
 
 import { addDays, FIRST_DAY, LAST_DAY } from '#domain/calendar/days.js';
 import { liveFrom } from '#domain/records/matters-until.js';
+import { isAlwaysAgencyWide, isForAllAssigned } from '#domain/records/phone-scope.js';
 import { MOST_IN_VALUES } from '#domain/records/query.js';
 import { entities } from '#domain/records/registry.js';
 
-import { AGENCY, gapsOf, isClientParty, userIdOfParty } from './coverage.js';
-import { isAgencyWide, isUnknownToServer, ownFilter } from './streams.js';
+import { gapsOf } from './coverage.js';
+import { AGENCY, isClientParty, isForLatest, streamedParties, userIdOfParty } from './parties.js';
+import { MOST_AT_ONCE } from './requests.js';
+import { isUnknownToServer, ownFilter } from './streams.js';
 
 /**
  * One download: a gap in the coverage, for one party or for several clients who have the same gap.
@@ -20,7 +23,7 @@ import { isAgencyWide, isUnknownToServer, ownFilter } from './streams.js';
 // Today and yesterday are downloaded first, since the app can be used once it has them.
 const FIRST_DAYS = 2;
 
-export const isLatestJob = ({ entity, current }) => current && entities[entity].current === 'latest';
+export const isLatestJob = ({ entity, current }) => isForLatest(entity, current);
 
 // The key of a job's position in `progress.resume`. It is stored, so its fields keep these names and this order.
 export const resumeKey = ({ entity, current, parties, from, to }) =>
@@ -42,37 +45,38 @@ function defaultQueries({ scope, userId, today }, mostDays) {
 
   return [
     fromRows(({ agencyDays, keepDays, current }, entity) => {
-      if (!isAgencyWide(entity, scope)) return [];
+      if (!isAlwaysAgencyWide(entity, scope)) return [];
 
       return [current === 'live' ? { current: true } : agencyDays !== 0 && since(agencyDays ?? keepDays)];
     }),
-    fromRows(({ keepDays, ownField, splitBy, current }) => [
+    fromRows(({ assignedDays, keepDays, ownField, splitBy, current }, entity) => [
+      isForAllAssigned(entity, scope) && since(assignedDays),
       { followed: true, ...since(keepDays) },
       ownField && { userId, ...since(splitBy === 'own' ? Infinity : keepDays) },
-      current === 'open' && { current: true },
+      current === 'open' && { current: true, ...(!isAlwaysAgencyWide(entity, scope) && { userId }) },
     ]),
   ];
 }
 
 /**
  * The jobs that are still to do, in stages, the most urgent first. `openQueries` has an [entity, query] pair for each query
- * that a screen is showing.
+ * that a screen is showing or a feature needs.
  *
  * @returns {Job[][]}
  */
 export function downloadStages(progress, { userId, today, openQueries }) {
   const { scope } = progress;
-  const followed = new Set(scope.clientIds);
 
   // Downloaded days count as whole from then on, so only those are fetched whose later changes a stream will bring.
-  function hasStream({ entity, party }) {
-    if (isUnknownToServer(entity, scope)) return false;
+  function streamedGapsOf([entity, query]) {
+    const gaps = isUnknownToServer(entity, scope) ? [] : gapsOf(progress, userId, entity, query);
+    const isStreamed = gaps.length > 0 && streamedParties(entity, query.current, scope, userId);
 
-    return isClientParty(party) ? followed.has(party) : userIdOfParty(party) === userId || isAgencyWide(entity, scope);
+    return gaps.filter(({ party }) => isStreamed(party));
   }
 
   function jobsFor(queries) {
-    const gaps = queries.flatMap(([entity, query]) => gapsOf(progress, userId, entity, query)).filter(hasStream);
+    const gaps = queries.flatMap(streamedGapsOf);
     // Clients with the same gap share a job. A worker and the agency each take one of their own.
     const alike = groupBy(gaps, (gap) => [
       gap.entity,
@@ -84,9 +88,14 @@ export function downloadStages(progress, { userId, today, openQueries }) {
 
     return Object.values(alike).flatMap((group) => {
       const { entity, current, from, to } = group[0];
-      const size = isLatestJob(group[0]) ? 1 : MOST_IN_VALUES;
+      const parties = uniq(map(group, 'party'));
+      // A job for the latest records asks for one client after another, so those are spread over as many jobs as run at once.
+      const size = Math.min(
+        MOST_IN_VALUES,
+        isLatestJob(group[0]) ? Math.ceil(parties.length / MOST_AT_ONCE) : Infinity,
+      );
 
-      return chunk(uniq(map(group, 'party')), size).map((parties) => ({ entity, current, parties, from, to }));
+      return chunk(parties, size).map((some) => ({ entity, current, parties: some, from, to }));
     });
   }
 

@@ -4,7 +4,7 @@ import { downloadStages, resumeKey } from './download-plan.js';
 
 const jobsOf = (supervisor, openQueries) =>
   downloadStages(
-    { scope: { supervisor, clientIds: ['ann'] }, coverage: {} },
+    { scope: { supervisor, clientIds: ['ann'], workerIds: ['maria'] }, coverage: {} },
     { userId: 'me', today: '2026-06-09', openQueries },
   ).flat();
 

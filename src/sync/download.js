@@ -1,20 +1,23 @@
 import { dayOf } from '#domain/calendar/days.js';
-import { entities } from '#domain/records/registry.js';
 
 import { withCovered } from './coverage.js';
 import { downloadStages, isLatestJob, jobQuery, resumeKey } from './download-plan.js';
+import { followNeeded } from './following.js';
 import { findLatest, groupEntityOf } from './latest-records.js';
 import { findPages } from './pages.js';
-import { pruneOldDays } from './prune-old-days.js';
+import { prune } from './prune.js';
 import { finishAll, MOST_AT_ONCE } from './requests.js';
-import { followClients, hasAllCursors } from './scope.js';
+import { hasAllCursors } from './scope.js';
 
 // The scope's epoch rises when records are purged, which may have removed what a download under way had stored or read.
 const isSameEpoch = (progress, before) => progress.scope.epoch === before.scope.epoch;
 
 async function downloadLatest(context, job, today) {
   const before = context.records.progress();
-  const found = await findLatest(context, job.entity, job.parties[0], today);
+  const found = [];
+
+  for (const clientId of job.parties) found.push(...(await findLatest(context, job.entity, clientId, today)));
+
   // findLatest also reads the stored records of these entities, each of which loses its coverage if a bucket is damaged.
   const sources = [job.entity, groupEntityOf(job.entity)].filter(Boolean);
 
@@ -47,31 +50,24 @@ async function downloadPages({ server, records }, job) {
 const mayDownload = (progress, userId) => progress.scope?.active && hasAllCursors(progress, userId);
 
 /**
- * Downloads records by their day until the phone has all that it keeps by default, and all that `openQueries()` needs. A
+ * Downloads records by their day until the phone has all that it keeps by default, and all that screens and features need. A
  * download moves no cursor: later changes to these records come by a pull. `onProgress` gets 0 to 1, and null at the end.
  *
  * @param {import('./engine.js').SyncContext} context
  */
-export async function download(context, { openQueries, onProgress }) {
+export async function download(context, onProgress) {
   const { records, account, clock, userId } = context;
   let total = 0;
 
   while (mayDownload(records.progress(), userId)) {
-    const aboutClients = openQueries().filter(([entity, query]) => entities[entity].period && query.clientId);
-
-    await followClients(
-      context,
-      aboutClients.map(([, query]) => query.clientId),
-    );
-    await pruneOldDays(context);
-
+    const openQueries = await followNeeded(context);
     const today = dayOf(clock.now(), account.current().agency.timezone);
-    const stages = downloadStages(records.progress(), { userId, today, openQueries: openQueries() });
+    const stages = downloadStages(records.progress(), { userId, today, openQueries });
     const left = stages.flat().length;
 
     total = Math.max(total, left);
     onProgress(left > 0 ? (total - left) / total : null);
-    if (left === 0) return;
+    if (left === 0) return prune(context);
 
     const jobs = stages.find((stage) => stage.length > 0).slice(0, MOST_AT_ONCE);
 

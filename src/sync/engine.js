@@ -6,6 +6,7 @@ import { OFFLINE_CODES, SIGN_IN_LAPSED } from '#src/errors/coded-error.js';
 import { download } from './download.js';
 import { createListeners } from './listen.js';
 import { outOfTouch } from './long-absence.js';
+import { namedClientsOf } from './parties.js';
 import { pull } from './pull.js';
 import { push } from './push.js';
 import { watchRenewal } from './renewal.js';
@@ -40,7 +41,9 @@ export const ORDINARY_FAILURES = [...OFFLINE_CODES, SIGN_IN_LAPSED, 'stopped', '
  * @property {ReturnType<typeof watchRenewal>} renewal
  * @property {{ now: () => number }} clock The phone's clock, which may be wrong.
  * @property {(status: object) => void} onStatus Merges fields into the sync status that screens show.
- * @property {() => void} downloadSoon Starts downloading whatever is missing, if the phone is online.
+ * @property {(today: string) => Promise<import('./following.js').Needs[]>} findNeeds Asks the features' reasons.
+ * @property {() => { open: [string, object][], closed: [string, object][] }} screenQueries The [entity, query] pairs that
+ *   screens show, and those about a client that they have closed since the last call.
  */
 
 /**
@@ -48,13 +51,16 @@ export const ORDINARY_FAILURES = [...OFFLINE_CODES, SIGN_IN_LAPSED, 'stopped', '
  * download never delays sending a record.
  *
  * @param {UserData} userData
+ * @param {object} handlers `changesNeeds(entity)` says whether a change to that entity can change what `findNeeds` gives.
  */
-export function createEngine(services, userData, { onStatus, onSignInNeeded, onDeactivated }) {
+export function createEngine(services, userData, handlers) {
+  const { onStatus, onSignInNeeded, onDeactivated, findNeeds, changesNeeds } = handlers;
   const { clock, network, lifecycle, crashReports } = services;
   const { outbox, account } = userData;
   const renewal = watchRenewal({ onStatus, onLapsed: () => listeners.stop() });
   const server = createServerClient(services, userData, renewal.learn);
   const openQueries = new Set();
+  const closedQueries = new Map();
   let subscriptions = [];
   let online = true;
   let inFront = true;
@@ -81,6 +87,7 @@ export function createEngine(services, userData, { onStatus, onSignInNeeded, onD
 
         return agency && account.update({ agency });
       },
+      onChanges: (entity) => changesNeeds(entity) && downloadSoon(),
       onListening(listening) {
         if (listening) listenerFailures = 0;
         pullAfter(listening ? null : POLL_WITHOUT_LISTENERS);
@@ -91,7 +98,16 @@ export function createEngine(services, userData, { onStatus, onSignInNeeded, onD
     },
   );
   const downloadSoon = () => canReach() && downloading.run();
-  const context = { ...userData, server, listeners, renewal, clock, onStatus, downloadSoon };
+
+  function screenQueries() {
+    const closed = [...closedQueries.values()];
+
+    closedQueries.clear();
+
+    return { open: [...openQueries], closed };
+  }
+
+  const context = { ...userData, server, listeners, renewal, clock, onStatus, findNeeds, screenQueries };
   const reportOutOfTouch = () => onStatus({ behind: pickBy(outOfTouch(userData.records.progress(), clock.now())) });
 
   const createTask = (name, work) =>
@@ -119,9 +135,7 @@ export function createEngine(services, userData, { onStatus, onSignInNeeded, onD
     if (hasSentLastWork()) pulling.run();
   });
 
-  const downloading = createTask('download', () =>
-    download(context, { openQueries: () => [...openQueries], onProgress: (downloaded) => onStatus({ downloaded }) }),
-  );
+  const downloading = createTask('download', () => download(context, (downloaded) => onStatus({ downloaded })));
 
   const pulling = createTask('pull', async () => {
     await pull(context);
@@ -182,7 +196,11 @@ export function createEngine(services, userData, { onStatus, onSignInNeeded, onD
 
       openQueries.add(pair);
 
-      return () => openQueries.delete(pair);
+      // A client who was opened without a signal is followed once there is one.
+      return () => {
+        openQueries.delete(pair);
+        if (namedClientsOf(query)) closedQueries.set(JSON.stringify(pair), pair);
+      };
     },
 
     // For work that writes thousands of records, which one pull afterwards brings far faster than listeners do.

@@ -1,10 +1,13 @@
+import isEqual from 'lodash/isEqual.js';
+
 import { changesQuery, movedCursors, streamsOf } from './streams.js';
 
 /**
  * Firestore listeners on the user, the agency and every stream, which bring changes between pulls. `onListening` is told
- * whether all of them are connected to the server, and `onBroken` that one has failed and all have stopped.
+ * whether all of them are connected to the server, and `onBroken` that one has failed and all have stopped. `onChanges` gets
+ * the entity of each snapshot that has been stored.
  */
-export function createListeners({ server, records, userId }, { onAccount, onListening, onBroken }) {
+export function createListeners({ server, records, userId }, { onAccount, onChanges, onListening, onBroken }) {
   const running = new Map();
   let storing = Promise.resolve();
   let listening = false;
@@ -59,13 +62,17 @@ export function createListeners({ server, records, userId }, { onAccount, onList
     const { scope, cursors } = records.progress();
     const watch = (stream) => ({
       target: changesQuery(stream, cursors),
-      store(changed, connected) {
+      async store(changed, connected) {
         const latest = changed.reduce((most, { receivedAt }) => Math.max(most, receivedAt), 0);
 
-        // A snapshot from the SDK's cache may lack earlier records, so it moves no cursor.
-        return records.merge({ [stream.entity]: changed }, (progress) =>
-          connected ? movedCursors(progress, [stream.key], latest) : {},
+        // A snapshot from the SDK's cache may lack earlier records, so it moves no cursor. Nor does one from a stream that a
+        // change of scope has just ended, since its key may now stand for other parties.
+        await records.merge({ [stream.entity]: changed }, (progress) =>
+          connected && streamsOf(progress.scope, userId).some((one) => isEqual(one, stream))
+            ? movedCursors(progress, [stream.key], latest)
+            : {},
         );
+        onChanges(stream.entity);
       },
     });
 

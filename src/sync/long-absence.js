@@ -4,6 +4,7 @@ import uniq from 'lodash/uniq.js';
 
 import { addDays, DAY, dayOf } from '#domain/calendar/days.js';
 import { isOwnRecord } from '#domain/records/access.js';
+import { clientsKept, isCaregiverOfMany } from '#domain/records/phone-scope.js';
 import { entities } from '#domain/records/registry.js';
 import { care } from '#domain/records/rows.js';
 import { currentBucketOf, entityOfBucket } from '#src/storage/bucket-names.js';
@@ -13,9 +14,9 @@ import { movedCursors, streamsOf } from './streams.js';
 /** After this long without a sync, a phone downloads recent days again, today first, instead of reading every change since. */
 export const LONG_ABSENCE = 7 * DAY;
 
-/** The entities that have a stream whose cursor is older than `age`. `counts(stream)` can leave streams out. */
-export function entitiesBehind({ scope, cursors, serverTime }, userId, age, counts = () => true) {
-  const old = streamsOf(scope, userId).filter((stream) => counts(stream) && serverTime - cursors[stream.key] > age);
+/** The entities that have a stream whose cursor is older than `age`. */
+export function entitiesBehind({ scope, cursors, serverTime }, userId, age) {
+  const old = streamsOf(scope, userId).filter((stream) => serverTime - cursors[stream.key] > age);
 
   return uniq(old.map(({ entity }) => entity));
 }
@@ -29,19 +30,16 @@ export const outOfTouch = ({ lastSyncAt }, now) =>
     Boolean((period || current) && lastSyncAt && now - lastSyncAt > OUT_OF_TOUCH),
   );
 
-// Whether a new phone downloads only recent days of a stream. For the other streams, and for the user's own few records,
-// reading the missed changes costs less than downloading again.
-const keepsRecentDaysOnly = ({ entity, key }) => entities[entity].keepDays < Infinity && !key.endsWith(':own');
-
 /**
- * Skips the changes that a long-absent phone has missed, for the entities of which a new phone downloads only recent days.
- * All their days then count as not downloaded. The records stay on the phone, and each download brings its days up to date.
+ * Skips the changes that a long-absent phone has missed, for the dated entities. All their days then count as not
+ * downloaded. The records stay on the phone, and each download brings its days up to date. The other entities' changes are
+ * read as usual, since they are no more than a new phone downloads.
  *
  * @param {import('./engine.js').SyncContext} context
  */
 export async function skipLongAbsence({ records, listeners, account, userId }) {
   const { scope, serverTime } = records.progress();
-  const skipped = entitiesBehind(records.progress(), userId, LONG_ABSENCE, keepsRecentDaysOnly);
+  const skipped = entitiesBehind(records.progress(), userId, LONG_ABSENCE).filter((entity) => entities[entity].period);
 
   if (skipped.length === 0) return;
 
@@ -50,14 +48,15 @@ export async function skipLongAbsence({ records, listeners, account, userId }) {
     .filter((entity) => entities[entity].current)
     .flatMap((entity) =>
       entities[entity].current === 'latest'
-        ? scope.clientIds.map((clientId) => currentBucketOf(entity, clientId))
+        ? clientsKept(entity, scope).map((clientId) => currentBucketOf(entity, clientId))
         : currentBucketOf(entity),
     );
+  const daysForAll = (entity) => entities[entity][isCaregiverOfMany(scope) ? 'assignedDays' : 'keepDays'];
   // A current record may have stopped being current in a skipped change. It stays only if its day will be downloaded again,
   // which would bring that change. The others are purged, and come back if they are still current.
   const isDownloadedAgain = (entity, record) =>
     entities[entity].current === 'latest'
-      ? record.day > addDays(today, -entities[entity].keepDays)
+      ? record.day > addDays(today, -daysForAll(entity))
       : entities[entity].splitBy === 'own' && isOwnRecord(entity, record, userId);
   // A new epoch makes the downloads under way start again, since their pages may be older than the new cursors.
   const withoutCoverage = (progress) => ({

@@ -3,6 +3,7 @@ import chunk from 'lodash/chunk.js';
 import { DAY } from '#domain/calendar/days.js';
 import { codedError } from '#src/errors/coded-error.js';
 
+import { stopFollowingUnneeded } from './following.js';
 import { entitiesBehind, LONG_ABSENCE, outOfTouch, skipLongAbsence } from './long-absence.js';
 import { findPages } from './pages.js';
 import { finishAll, MOST_AT_ONCE } from './requests.js';
@@ -62,11 +63,9 @@ async function pullChanges(context) {
   // With a day of changes missing, screens would show work that was done as not done. They say "not downloaded" meanwhile.
   const behind = entitiesBehind(records.progress(), userId, DAY);
 
-  if (behind.length > 0) {
-    onStatus({ behind: Object.fromEntries(behind.map((entity) => [entity, true])) });
-    await skipLongAbsence(context);
-    context.downloadSoon();
-  }
+  if (behind.length > 0) onStatus({ behind: Object.fromEntries(behind.map((entity) => [entity, true])) });
+  await stopFollowingUnneeded(context);
+  await skipLongAbsence(context);
 
   const { scope } = records.progress();
   const streams = streamsOf(scope, userId);

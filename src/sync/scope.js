@@ -5,33 +5,27 @@ import pickBy from 'lodash/pickBy.js';
 import union from 'lodash/union.js';
 
 import { isSupervisor, mayFollowChange, mayRead } from '#domain/records/access.js';
+import { assignedIdsOf, FEW_CLIENTS } from '#domain/records/phone-scope.js';
 import { sameValue } from '#domain/records/revisions.js';
 
+import { withoutUnstreamed } from './prune.js';
 import { isUnknownToServer, streamsOf } from './streams.js';
-
-/**
- * @typedef {object} Scope Which records a phone follows. It is part of the stored progress, and each pull renews it.
- * @property {boolean} supervisor
- * @property {boolean} active False for a deactivated user, whose phone keeps no records.
- * @property {string[]} clientIds The user's assigned clients and, for a supervisor, those that she has opened.
- * @property {number} epoch Rises whenever stored records are to be purged, so that downloads under way start again.
- * @property {boolean} unswept True until the records that are outside this scope have been purged.
- * @property {number} [serverFormat] The server's format when the streams were chosen.
- */
 
 // Whether the phone may keep a record. This goes by the stored scope, and by the user's document only before there is one,
 // because cursors and coverage change in the same write as the scope and must agree with what is kept.
 export function isInScope(scope, user, entity, record) {
-  const { active, clientIds, supervisor } = scope ?? {};
-  const reader = scope ? { id: user.id, active, clientIds, role: supervisor && 'supervisor' } : user;
+  const reader = scope
+    ? { id: user.id, active: scope.active, clientIds: assignedIdsOf(scope), role: scope.supervisor && 'supervisor' }
+    : user;
 
   return mayRead(reader, entity, record) && (entity !== 'conflicts' || mayFollowChange(reader, record));
 }
 
-// A scope with cursors for its streams. A change of clients can move a client to another stream, so every stream of an entity
+// The fields of the progress for a new scope. A change of parties can move one to another stream, so every stream of an entity
 // starts from the oldest cursor that the entity had. A new entity starts now, and its earlier records are downloaded.
-function withScope(followed, { cursors, serverTime, serverFormat }, userId) {
-  const scope = { ...followed, serverFormat };
+export function withScope(next, progress, userId) {
+  const { cursors, serverTime, serverFormat } = progress;
+  const scope = { ...next, serverFormat };
   const oldest = (entity) => {
     const known = Object.entries(cursors).filter(([key]) => key.startsWith(`${entity}:`));
 
@@ -41,7 +35,7 @@ function withScope(followed, { cursors, serverTime, serverFormat }, userId) {
   // If the server is rolled back, its next update must bring the changes since these, as their days still count as downloaded.
   const paused = pickBy(cursors, (_, key) => isUnknownToServer(key.split(':')[0], scope));
 
-  return { scope, cursors: { ...paused, ...ofStreams } };
+  return { scope, cursors: { ...paused, ...ofStreams }, ...withoutUnstreamed({ ...progress, scope }, userId) };
 }
 
 // False after an update of the app has added an entity, until the next pull gives its streams their cursors.
@@ -50,27 +44,34 @@ export const hasAllCursors = ({ scope, cursors }, userId) =>
 
 // The fields of the progress that must change for it to match the user's document, or undefined if none must.
 function scopeChange(progress, user) {
-  const { scope, coverage } = progress;
+  const { scope, coverage, neededAt } = progress;
   const role = { supervisor: isSupervisor(user), active: user.active };
+  const alwaysFollowed = user.clientIds.length <= FEW_CLIENTS ? user.clientIds : [];
 
   if (scope?.supervisor !== role.supervisor || scope.active !== role.active) {
-    const fresh = { ...role, clientIds: user.clientIds, epoch: (scope?.epoch ?? 0) + 1, unswept: true };
+    const clients = { clientIds: alwaysFollowed, assignedIds: user.clientIds };
+    const fresh = { ...role, ...clients, epoch: (scope?.epoch ?? 0) + 1, unswept: true };
 
-    return { ...withScope(fresh, progress, user.id), coverage: {}, resume: {} };
+    return { ...withScope(fresh, progress, user.id), coverage: {}, resume: {}, neededAt: {} };
   }
 
-  const removed = role.supervisor ? [] : difference(scope.clientIds, user.clientIds);
-  const clientIds = union(difference(scope.clientIds, removed), user.clientIds);
+  const before = assignedIdsOf(scope);
+  const unassigned = difference(before, user.clientIds);
+  const removed = role.supervisor ? [] : unassigned;
+  const assignedIds = union(difference(before, unassigned), user.clientIds);
+  const next = { ...scope, assignedIds, clientIds: union(difference(scope.clientIds, removed), alwaysFollowed) };
   const hasCursors = hasAllCursors(progress, user.id);
 
-  if (hasCursors && scope.serverFormat === progress.serverFormat && sameValue(clientIds, scope.clientIds))
+  if (hasCursors && scope.serverFormat === progress.serverFormat && sameValue(assignedIds, scope.assignedIds))
     return undefined;
-  if (removed.length === 0) return withScope({ ...scope, clientIds }, progress, user.id);
+  if (removed.length === 0) return withScope(next, progress, user.id);
+
+  const left = { ...progress, coverage: mapValues(coverage, (parties) => omit(parties, removed)) };
 
   return {
-    ...withScope({ ...scope, clientIds, epoch: scope.epoch + 1, unswept: true }, progress, user.id),
-    coverage: mapValues(coverage, (parties) => omit(parties, removed)),
+    ...withScope({ ...next, epoch: scope.epoch + 1, unswept: true }, left, user.id),
     resume: {},
+    neededAt: omit(neededAt, removed),
   };
 }
 
@@ -85,18 +86,4 @@ export async function adoptScope({ records, listeners }, user) {
     await records.purge();
     await records.updateProgress(({ scope }) => ({ scope: { ...scope, unswept: false } }));
   }
-}
-
-// A supervisor's phone follows each client that she opens, as a caregiver's would.
-export async function followClients({ records, listeners, userId }, clientIds) {
-  const { scope } = records.progress();
-
-  if (!scope.supervisor || difference(clientIds, scope.clientIds).length === 0) return;
-
-  await records.updateProgress((progress) =>
-    progress.scope.supervisor
-      ? withScope({ ...progress.scope, clientIds: union(progress.scope.clientIds, clientIds) }, progress, userId)
-      : undefined,
-  );
-  listeners.renew();
 }

@@ -1,21 +1,8 @@
 import chunk from 'lodash/chunk.js';
 
+import { clientsKept, isAgencyWide, workersKept } from '#domain/records/phone-scope.js';
 import { MOST_IN_VALUES, STORING_DELAY } from '#domain/records/query.js';
 import { entities } from '#domain/records/registry.js';
-
-// Whether this phone follows the changes to all of the agency's records of an entity.
-export function isAgencyWide(entity, scope) {
-  const { readers, agencyDays } = entities[entity];
-
-  return readers === 'members' || (scope.supervisor && agencyDays !== null);
-}
-
-// Whether this phone may ask for one client's records of an entity.
-export function isByClient(entity, scope) {
-  const { readers, ofClient } = entities[entity];
-
-  return readers === 'assignees' || Boolean(scope.supervisor && ofClient);
-}
 
 // An older server's rules deny a collection that they do not know, which would fail the whole pull.
 export const isUnknownToServer = (entity, scope) => entities[entity]?.sinceFormat > scope.serverFormat;
@@ -30,16 +17,17 @@ export function ownFilter(entity, userId) {
 // A stream is one query for an entity's changes, { entity, key, where }, whose cursor is stored under `key`. Together these
 // streams bring every change within the phone's scope.
 export function streamsOf(scope, userId) {
-  return Object.entries(entities).flatMap(([entity, { readers, ownField }]) => {
+  return Object.entries(entities).flatMap(([entity, { ownField }]) => {
     const stream = (name, ...where) => ({ entity, key: `${entity}:${name}`, where });
 
     if (isUnknownToServer(entity, scope)) return [];
     if (isAgencyWide(entity, scope)) return [stream('all')];
 
-    const groups = readers === 'assignees' ? chunk(scope.clientIds, MOST_IN_VALUES) : [];
+    const [clients, workers] = [clientsKept, workersKept].map((kept) => chunk(kept(entity, scope), MOST_IN_VALUES));
 
     return [
-      ...groups.map((ids, index) => stream(index, ['clientId', 'in', ids])),
+      ...clients.map((ids, index) => stream(index, ['clientId', 'in', ids])),
+      ...workers.map((ids, index) => stream(`workers${index}`, [ownField, 'in', ids])),
       ...(ownField ? [stream('own', ownFilter(entity, userId))] : []),
     ];
   });

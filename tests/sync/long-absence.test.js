@@ -34,7 +34,7 @@ async function requestsUntilToday(phone) {
   phone.onRequest = (kind, agencyId, query) => kind === 'find' && queries.push(query);
   await phone.restart();
   await world.time.passUntil(() => queries.length > 0, MINUTE);
-  await world.time.passUntil(() => phone.isComplete('medAdmins', today()), 5 * MINUTE);
+  await world.time.passUntil(() => phone.isComplete('medAdmins', { ...today(), followed: true }), 5 * MINUTE);
 
   return [...queries];
 }
@@ -46,11 +46,15 @@ beforeEach(async () => {
 test.for(['maria', 'dana'])(
   "after six months %s's phone gets today first, and only what a new one gets",
   async (name) => {
+    await world.changeMember(world.staff[name], { programIds: ['north'] });
+
     const phone = await world.phoneOf(name);
 
     await leaveOff(phone, 180);
 
-    const asked = (await requestsUntilToday(phone)).filter(({ collection }) => collection === 'medAdmins');
+    const asked = (await requestsUntilToday(phone)).filter(({ collection }) =>
+      ['medAdmins', 'notes'].includes(collection),
+    );
     const isRecent = ([field, , value]) =>
       (field === 'day' && value >= today().from) || (field === 'receivedAt' && value > world.time.now() - HOUR);
 

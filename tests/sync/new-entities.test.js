@@ -16,7 +16,7 @@ const dated = { schema: record({ text: name, day, at: instant }), datedBy: ['at'
 
 // The app has none of these entities, so the engine can know them only by their rows.
 const ROWS = {
-  trips: { ...care, ...workers, ...dated, locksAfter: 7 * DAY },
+  trips: { ...care, ...workers, ...dated, agencyDays: 35, locksAfter: 7 * DAY },
   pledges: {
     ...setUp,
     ...workers,
@@ -25,7 +25,13 @@ const ROWS = {
   },
   meetings: { ...agencySetUp, ...dated, keepDays: 35, agencyDays: 35 },
   policies: { ...agencySetUp, schema: record({ text: name }) },
-  concerns: { ...care, ...hiddenFromColleagues, schema: careRecord({ text: name }), datedBy: ['createdAt'] },
+  concerns: {
+    ...care,
+    ...hiddenFromColleagues,
+    schema: careRecord({ text: name }),
+    datedBy: ['createdAt'],
+    agencyDays: 35,
+  },
 };
 
 for (const collectionGroup of ['trips', 'pledges', 'concerns'])

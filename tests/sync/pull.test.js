@@ -67,10 +67,10 @@ test('a caregiver with more clients than one query takes hears of all of them', 
 
   for (const id of clientIds) await world.addClient(id, ['north']);
   await world.time.pass(MINUTE);
-  for (const id of clientIds) await world.addOld('notes', id, 0);
+  for (const id of clientIds) await world.addOld('medAdmins', id, 0);
   await world.time.pass(MINUTE);
 
-  expect(await maria.read('notes')).toHaveLength(clientIds.length);
+  expect(await maria.read('medAdmins')).toHaveLength(clientIds.length);
   expect(await checkPhone(world, maria)).toEqual([]);
 });
 

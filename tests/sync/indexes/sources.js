@@ -16,7 +16,11 @@ import { downloadStages, isLatestJob, jobQuery } from '#src/sync/download-plan.j
 import { latestQuery } from '#src/sync/latest-records.js';
 import { changesQuery, streamsOf } from '#src/sync/streams.js';
 
-const SCOPES = [false, true].map((supervisor) => ({ supervisor, active: true, clientIds: ['client'] }));
+const SCOPES = [
+  { supervisor: false },
+  { supervisor: true, workerIds: ['other'] },
+  { supervisor: true, agencyEntities: Object.keys(entities).filter((entity) => entities[entity].agencyOnDemand) },
+].map((scope) => ({ ...scope, active: true, clientIds: ['client'] }));
 
 const combinations = (choices) =>
   Object.entries(choices).reduce(
@@ -90,7 +94,7 @@ export const SOURCES = {
   'functions/src/records/database.js': { clauses: '? ?, by ?, by ?', queries: [] },
 
   'src/sync/streams.js': {
-    clauses: 'clientId in, receivedAt >=, by receivedAt',
+    clauses: 'clientId in, ? in, receivedAt >=, by receivedAt',
     queries: SCOPES.flatMap((scope) => streamsOf(scope, 'me')).map((stream) => changesQuery(stream, {})),
   },
   'src/sync/download-plan.js': {

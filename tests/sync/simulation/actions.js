@@ -16,7 +16,7 @@ export const actions = { ...careWork, ...officeWork, ...scheduleWork, ...billing
 const deckOf = (named, weights) => Object.keys(named).flatMap((name) => Array(weights[name] ?? 1).fill(name));
 
 const EVERY_RUN = {
-  ...{ punch: 10, mend: 10, review: 8, airplane: 6, readBadges: 5, loseAnswers: 5 },
+  ...{ punch: 10, mend: 10, review: 8, airplane: 6, readBadges: 5, loseAnswers: 5, browse: 5 },
   ...{ correctVisit: 4, slowCommits: 4, killAtWrite: 3, reassign: 2 },
 };
 

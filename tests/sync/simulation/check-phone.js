@@ -20,18 +20,9 @@ const SET_UP = [
 ];
 const PRIVATE = ['visits', 'timeRequests', 'decisions', 'shiftReplies', 'timeEntries', 'signatures'];
 const SUPERVISORS_ONLY = ['users', 'goalCounts', 'totals', 'conflicts', 'alerts', ...PRIVATE];
-const KEPT_WHILE_OPEN = ['visits', 'conflicts', 'alerts'];
-const AGENCY_DAYS = {
-  visits: 35,
-  incidents: 35,
-  timeRequests: 35,
-  attendances: 35,
-  shiftReplies: 35,
-  timeEntries: 35,
-  signatures: 35,
-  medAdmins: 2,
-  omissions: 2,
-};
+const REVIEW = ['conflicts', 'alerts'];
+const FOR_EVERY_CLIENT = ['medAdmins', 'omissions', 'addenda'];
+const BY_CLIENT_FOR_SUPERVISORS = ['visits', 'timeRequests'];
 
 const isOwn = (user, entity, record) =>
   entity === 'conflicts'
@@ -51,11 +42,36 @@ function mustHave({ user, followed, today }, entity, record) {
   const within = (days) => record.day > addDays(today, -days);
 
   if (!mayHave(user, entity, record)) return false;
-  if (SET_UP.includes(entity) || (KEPT_WHILE_OPEN.includes(entity) && record.status === 'open')) return true;
+  if (SET_UP.includes(entity) || (REVIEW.includes(entity) && record.status === 'open')) return true;
   if (isOwn(user, entity, record)) return ['visits', 'decisions'].includes(entity) || within(35);
   if (isFor(followed, entity, record)) return entity === 'notes' || within(35);
+  if (user.role !== 'supervisor') return FOR_EVERY_CLIENT.includes(entity) && within(3);
 
-  return entity in AGENCY_DAYS && within(AGENCY_DAYS[entity]);
+  return BY_CLIENT_FOR_SUPERVISORS.includes(entity) && followed.includes(record.clientId) && within(35);
+}
+
+// Whether a screen that asks for the record's day, for its client or its worker, is told that the phone has it whole.
+function claimsToHave(device, user, entity, record) {
+  const { clientId, userId, day } = record;
+  const byClient = clientId && (user.role === 'supervisor' || isFor(user.clientIds, entity, record));
+  const byWorker = user.role === 'supervisor' && isOwn({ id: userId }, entity, record);
+
+  return [byClient && { clientId }, byWorker && { userId }].some(
+    (party) => party && day && device.isComplete(entity, { ...party, from: day, to: day }),
+  );
+}
+
+// The clients whose history the phone must have: a few assigned ones, those whom she has visited, and any that it says it follows.
+function followedBy(device, user, { visits }, today) {
+  const visited = visits.filter(
+    ({ userId, day, deleted }) => userId === user.id && !deleted && day > addDays(today, -35),
+  );
+
+  return [
+    ...(user.clientIds.length <= 20 ? user.clientIds : []),
+    ...visited.filter(({ day }) => day <= today).map(({ clientId }) => clientId),
+    ...device.state().storage.progress.scope.clientIds,
+  ];
 }
 
 // Compares a phone that has had time to settle with the server. Gives the problems.
@@ -63,8 +79,8 @@ export async function checkPhone(world, device) {
   const server = await world.everything();
   const { timezone } = world.server.agency;
   const user = server.users.find(({ id }) => id === device.userId);
-  const opened = user.role === 'supervisor' ? device.state().storage.progress.scope.clientIds : [];
-  const scope = { user, followed: [...user.clientIds, ...opened], today: dayOf(device.now(), timezone) };
+  const today = dayOf(device.now(), timezone);
+  const scope = { user, followed: followedBy(device, user, server, today), today };
   const { pendingCount, refusedCount, error } = device.status();
   const problems = [];
   const report = (what, entity, { id }) => problems.push(`${what}: ${entity}/${id} on ${user.displayName}'s phone`);
@@ -81,7 +97,14 @@ export async function checkPhone(world, device) {
     for (const record of shown)
       if (!server[entity].some(({ id }) => id === record.id)) report('NOT ON THE SERVER', entity, record);
 
-    for (const record of server[entity].filter((one) => mustHave(scope, entity, one))) {
+    const isDue = (one) => mustHave(scope, entity, one) || (user.active && claimsToHave(device, user, entity, one));
+    const hasAllOpen = current === 'open' && device.isComplete(entity, { current: true });
+
+    for (const record of hasAllOpen ? open.filter(({ sync }) => !sync) : [])
+      if (server[entity].find(({ id }) => id === record.id)?.status !== 'open')
+        report('NO LONGER OPEN', entity, record);
+
+    for (const record of server[entity].filter(isDue)) {
       const copies = shown.filter(({ id }) => id === record.id).map(({ sync, ...copy }) => copy);
       const liveCopy = live?.find(({ id }) => id === record.id);
       const isOpen = current === 'open' && record.status === 'open' && !record.deleted;

@@ -56,8 +56,8 @@ export async function create(turn, entity, given = {}, { withoutSample, ...expec
   const sample = withoutSample ? {} : world.sample(entity, clientId, device.now());
   const fields = { ...sample, ...given, id: world.random.id() };
 
-  // Users record from a client's profile, and opening it makes a supervisor's phone follow that client.
-  device.show('notes', { clientId });
+  // Users record from a client's profile, and opening it makes the phone follow that client.
+  device.show('notes', { clientId })();
   await attempt(turn, { entity, id: fields.id, ...expectations }, () => device.create(entity, fields));
 }
 

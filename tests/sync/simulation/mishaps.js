@@ -7,7 +7,7 @@ import { decideReview } from '#functions/review/decide-review.js';
 import { sweepNoClockIns } from '#functions/shifts/no-clock-in-sweep.js';
 
 import { NO_FAULTS } from '../rig/device.js';
-import { PROGRAMS } from '../rig/world.js';
+import { CLIENTS, PROGRAMS } from '../rig/world.js';
 
 export const PEOPLE = ['maria', 'james', 'dana', 'priya'];
 
@@ -59,17 +59,30 @@ export const mishaps = {
     close();
   },
 
+  // A screen asks for the agency's, a worker's or a client's records, and may be closed before they have come.
+  async browse({ device, world }) {
+    const { random } = world;
+    const party = random.pick([{}, {}, { userId: someone(world).id }, { clientId: random.pick(Object.keys(CLIENTS)) }]);
+    const days = { from: addDays(world.today(), -random.between(0, 60)) };
+    const entities = ['visits', 'medAdmins', 'incidents', 'timeRequests', 'attendances', 'timeEntries', 'notes'];
+    const shown = [...entities.map((entity) => [entity, days]), ['visits', { current: true }]];
+    const closers = shown.map(([entity, query]) => device.show(entity, { ...query, ...party }));
+
+    await world.time.pass(random.between(0, 5000));
+    closers.forEach((close) => close());
+  },
+
   // Long enough for doses to lock.
   async overnight({ devices, world }) {
     for (const device of devices) device.kill();
     await world.time.pass(25 * HOUR);
   },
 
-  // This phone keeps its unsent work for days, and has no signal when it is next opened.
+  // This phone keeps its unsent work for days, or for so long that its following lapses, and has no signal when it is next opened.
   async daysOffline({ device, devices, world }) {
     device.set({ airplane: true });
     for (const one of devices) one.kill();
-    await world.time.pass(world.random.between(2 * DAY, 6 * DAY));
+    await world.time.pass(world.random.chance(0.2) ? 15 * DAY : world.random.between(2 * DAY, 6 * DAY));
   },
 
   sweep: ({ world }) => sweepAgency(sweepCall(world)),

@@ -1,9 +1,10 @@
 import without from 'lodash/without.js';
 
 import { addDays, DAY, dayOf, MINUTE } from '#domain/calendar/days.js';
+import { FEW_CLIENTS } from '#domain/records/phone-scope.js';
 
 import { createDevice } from '../rig/device.js';
-import { CLIENTS, createWorld } from '../rig/world.js';
+import { CLIENTS, createWorld, PROGRAMS } from '../rig/world.js';
 import { actions, CARE_DECK, SCHEDULE_DECK } from './actions.js';
 import { checkBilling } from './check-billing.js';
 import { checkFields } from './check-fields.js';
@@ -31,6 +32,11 @@ async function addHistory(world) {
 
     await world.add(Object.keys(CLIENTS).flatMap(rows), ago);
   }
+}
+
+// With this many clients in a program, its workers' phones follow only those that they have a reason to.
+async function enlargePrograms(world) {
+  for (let index = 0; index < FEW_CLIENTS; index += 1) await world.addClient(`other${index}`, PROGRAMS, 500 * DAY);
 }
 
 async function takeTurn(turn, name) {
@@ -107,8 +113,8 @@ async function problemsOn(world, device, facts, pullsLeft = world.server.now ? 3
   return problemsOn(world, device, facts, pullsLeft - 1);
 }
 
-// One seeded run on three phones. With an even seed, the agency has a schedule and a group home.
-// Gives { problems, counts, trace }.
+// One seeded run on three phones. With an even seed, the agency has a schedule and a group home. With every third, its
+// programs are large. Gives { problems, counts, trace }.
 export async function simulate({ seed, server, steps = 70 }) {
   const world = await createWorld({ seed, server });
   const { random, time } = world;
@@ -121,6 +127,7 @@ export async function simulate({ seed, server, steps = 70 }) {
 
   await addHistory(world);
   if (hasSchedule) await addSchedule(world);
+  if (seed % 3 === 0) await enlargePrograms(world);
 
   const first = await world.everything();
   const log = logTransactions(world.server, first);
