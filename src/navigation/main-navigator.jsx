@@ -23,6 +23,7 @@ import { useServices } from '#src/hooks/use-services.js';
 import { useOnline } from '#src/hooks/use-sync-status.js';
 import { useWide } from '#src/hooks/use-wide.js';
 import { RoundProvider } from '#src/medications/round-provider.jsx';
+import { MyWeekProvider } from '#src/shifts/my-week-provider.jsx';
 import { OwnWorkProvider } from '#src/standing/own-work-provider.jsx';
 import { selectSignInLapsed, selectSyncedAt } from '#src/store/sync-status.js';
 import { colors } from '#src/theme/tokens.js';
@@ -50,13 +51,15 @@ export function MainNavigator() {
     <ScreensContext value={screens}>
       {isSupervisor ? <AskForTotals /> : null}
       <OfflineBannerProvider>
-        <ShiftReminders>
-          <OwnWorkProvider>
-            <RoundProvider>
-              <Screens ref={navigationRef} documentTitle={NO_TITLE} theme={THEME} />
-            </RoundProvider>
-          </OwnWorkProvider>
-        </ShiftReminders>
+        <MyWeekProvider>
+          <ShiftReminders>
+            <OwnWorkProvider>
+              <RoundProvider>
+                <Screens ref={navigationRef} documentTitle={NO_TITLE} theme={THEME} />
+              </RoundProvider>
+            </OwnWorkProvider>
+          </ShiftReminders>
+        </MyWeekProvider>
       </OfflineBannerProvider>
     </ScreensContext>
   );

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { createContext, useContext, useMemo } from 'react';
 
 import { addDays } from '#domain/calendar/days.js';
 import { MY_WEEK_DAYS, myShifts } from '#domain/shifts/my-week.js';
@@ -53,8 +53,13 @@ export function useMyShifts({ from, to, withOpen: wantsOpen }) {
 }
 
 /** `useMyShifts` for the days of My week, and for yesterday, whose night shift may still be running. */
-export function useMyWeek({ withOpen } = {}) {
+export function useWeekOfShifts({ withOpen } = {}) {
   const today = useToday();
 
   return useMyShifts({ from: addDays(today, -1), to: addDays(today, MY_WEEK_DAYS - 1), withOpen });
 }
+
+export const MyWeekContext = createContext(null);
+
+/** The user's own week, without the open shifts, as `MyWeekProvider` has worked it out. */
+export const useMyWeek = () => useContext(MyWeekContext);

@@ -16,7 +16,7 @@ import { useFormat } from '#src/hooks/use-format.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { routes } from '#src/navigation/routes.js';
-import { useMyWeek } from '#src/shifts/use-my-shifts.js';
+import { useWeekOfShifts } from '#src/shifts/use-my-shifts.js';
 import { useWeekNews } from '#src/shifts/use-week-news.js';
 
 /** The user's shifts of the next two weeks, and the open shifts that she could take. */
@@ -24,7 +24,7 @@ export function MyWeekScreen({ navigation }) {
   const { t } = useTranslation();
   const today = useToday();
   const now = useNow();
-  const week = useMyWeek({ withOpen: true });
+  const week = useWeekOfShifts({ withOpen: true });
   const { news, markSeen } = useWeekNews(week);
   const newsById = keyBy(news, 'id');
   const [picked, pick] = useState();

@@ -9,7 +9,7 @@ import { useNow } from '#src/hooks/use-now.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { routes } from '#src/navigation/routes.js';
-import { useMyWeek } from '#src/shifts/use-my-shifts.js';
+import { useWeekOfShifts } from '#src/shifts/use-my-shifts.js';
 
 /** Opens My week. It takes no room for a worker who has no shifts and none to take. `shown` is a shift that is already on screen. */
 export function MyWeekRow({ shown }) {
@@ -18,7 +18,7 @@ export function MyWeekRow({ shown }) {
   const format = useFormat();
   const today = useToday();
   const now = useNow();
-  const { shifts } = useMyWeek({ withOpen: true });
+  const { shifts } = useWeekOfShifts({ withOpen: true });
   const next = nextShift(
     shifts.filter(({ id }) => id !== shown?.id),
     now,
