@@ -1,6 +1,9 @@
 import { DAY } from '../calendar/days.js';
-import { care, DOSE_DAYS } from '../records/rows.js';
+import { care } from '../records/rows.js';
 import { administrationSchema, omissionSchema } from './schemas.js';
+
+/** The days that a caregiver keeps for every client: today, and the two before it that a dose's checks read. */
+export const DOSE_DAYS = 3;
 
 const describe = ({ orderId, slotId, drugName, givenAt, scheduledAt }) => ({
   orderId,

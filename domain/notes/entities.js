@@ -1,4 +1,5 @@
-import { care, DOSE_DAYS } from '../records/rows.js';
+import { DOSE_DAYS } from '../medications/entities.js';
+import { care } from '../records/rows.js';
 import { addendumSchema } from './addendum-schema.js';
 import { noteSchema } from './schemas.js';
 

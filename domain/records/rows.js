@@ -123,8 +123,5 @@ export const care = {
   agencyDays: null,
 };
 
-/** The `assignedDays` of what a dose's checks read: the dose's own day and the two before. */
-export const DOSE_DAYS = 3;
-
 /** Spread after one of the above: only the worker named in `userId` and supervisors read it. */
 export const hiddenFromColleagues = { readers: 'supervisors', ownField: 'userId' };
