@@ -4,7 +4,7 @@ import uniqBy from 'lodash/uniqBy.js';
 
 import { addressOf } from '#src/browser/layout/addresses.js';
 import { routes } from '#src/navigation/routes.js';
-import { DESK_SIZES, driveDesk } from '#tests/support/desk-driver.js';
+import { DESK_SIZES, driveDesk, shiftClock } from '#tests/support/desk-driver.js';
 import { watchForProblems } from '#tests/support/problems.js';
 
 import { settled } from './settled.js';
@@ -15,29 +15,32 @@ function follow(address) {
   dispatchEvent(new PopStateEvent('popstate'));
 }
 
+const pictureOf = (name, size) => `desk-${size.width}-${name}`;
+
 const routeOf = ({ name, params, within }) =>
   within === routes.client ? { name: within, params: { ...params, screen: name } } : { name, params };
 
-/** Writes a PNG of each page of the desk's menu and each of the tour's `stops`, in each of DESK_SIZES. Gives the problems. */
-export async function photographDesk(browser, { deskUrl, login, stops, out, language }) {
+/** Takes a picture of each page of the desk's menu and each of the tour's `stops`, in each of DESK_SIZES. Gives the problems. */
+export async function photographDesk(browser, { deskUrl, login, stops, language, clockOffsetMs, camera }) {
   const context = await browser.newContext({ viewport: DESK_SIZES.regular, locale: language, reducedMotion: 'reduce' });
   const problems = watchForProblems(context, deskUrl);
   const desk = driveDesk(await context.newPage());
   const { page } = desk;
   const shown = new Set();
+  const sizesOf = (name) => Object.values(DESK_SIZES).filter((size) => camera.wants(pictureOf(name, size)));
 
   async function shoot(name) {
     shown.add(name);
-    await settled(desk);
 
-    for (const size of Object.values(DESK_SIZES)) {
+    for (const size of sizesOf(name)) {
       await page.setViewportSize(size);
-      await desk.settle();
-      await page.screenshot({ path: path.join(out, `desk-${size.width}-${name}.png`) });
+      await settled(desk);
+      await camera.shoot(page, pictureOf(name, size));
     }
   }
 
   context.setDefaultTimeout(120_000);
+  await context.addInitScript(shiftClock, clockOffsetMs);
   await page.goto(deskUrl);
   await page.getByRole('textbox').waitFor();
   await shoot('sign-in');
@@ -57,6 +60,8 @@ export async function photographDesk(browser, { deskUrl, login, stops, out, lang
   }
 
   for (const stop of uniqBy(stops, 'name').filter(({ name }) => !shown.has(kebabCase(name)))) {
+    if (sizesOf(kebabCase(stop.name)).length === 0) continue;
+
     await page.evaluate(follow, addressOf(routeOf(stop)));
     await shoot(kebabCase(stop.name));
   }

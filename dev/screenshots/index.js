@@ -1,16 +1,14 @@
 // Starts a stack of its own, seeds the demo agency and writes one PNG of every screen of the phone and the desk.
-import { mkdirSync } from 'node:fs';
-import path from 'node:path';
+// With --docs it remakes the pictures that the docs show, and no others.
 import { parseArgs } from 'node:util';
-import kebabCase from 'lodash/kebabCase.js';
 
 import { findSignInSettings } from '#functions/agency/agencies.js';
 import { firestoreDatabase } from '#functions/records/database.js';
+import { sweepTotals } from '#functions/totals/count-day.js';
 import { routes } from '#src/navigation/routes.js';
 import { launchChromium } from '#tests/support/chromium.js';
-import { drivePhone } from '#tests/support/phone-driver.js';
+import { patternsOf } from '#tests/support/locale-words.js';
 import { setup as startPreview } from '#tests/support/preview-setup.js';
-import { watchForProblems } from '#tests/support/problems.js';
 
 import { PASSWORD } from '../oauth/logins.js';
 import { demoAgency } from '../seed/people.js';
@@ -20,8 +18,10 @@ import { runToCompletion } from '../stack/lifetime.js';
 import { SetupError } from '../stack/prerequisites.js';
 import { startServers } from '../stack/servers.js';
 import { testAddresses as addresses } from '../stack/settings.js';
+import { docsCamera, everyScreenCamera } from './camera.js';
 import { photographDesk } from './desk.js';
-import { settled } from './settled.js';
+import { latestMorning, morningStops } from './morning.js';
+import { openPhone } from './phone.js';
 import { tourOf } from './tour.js';
 
 const { values: options } = parseArgs({
@@ -31,98 +31,85 @@ const { values: options } = parseArgs({
     text: { type: 'string', default: '1' },
     language: { type: 'string', default: 'en-US' },
     offline: { type: 'boolean', default: false },
+    docs: { type: 'boolean', default: false },
   },
 });
 const [width, height] = options.size.split('x').map(Number);
+const [language] = options.language.split('-');
+const camera = options.docs ? docsCamera(language) : everyScreenCamera(options.out);
 
 const loginOf = (username) => ({ agencyCode: demoAgency.code, username, password: PASSWORD });
-
-async function signIn(phone, username, shoot) {
-  await phone.sees('Agency code');
-  await shoot('sign-in');
-  await phone.logIn(loginOf(username));
-  await phone.sees('Choose a PIN');
-  await shoot('choose-pin');
-  await phone.enterPin();
-  await phone.sees('Enter it again');
-  await phone.enterPin();
-  await phone.sees('Not now');
-  await shoot('biometrics-offer');
-  await phone.tap('Not now');
-  await phone.sees('Downloading records');
-  await phone.seesNo('Downloading records');
-  await phone.set({ textScale: Number(options.text), language: options.language, airplane: options.offline });
-  await phone.restart({ unlock: false });
-  await phone.sees('PIN');
-  await shoot('unlock');
-  await phone.unlock();
-}
-
-function open({ name, params, within }) {
-  const { navigation } = window.phone;
-
-  navigation.reset({ routes: [navigation.getRootState().routes[0]] });
-  navigation.navigate(within ?? name, within ? { ...params, screen: name } : params);
-}
-
-async function photograph(browser, role, username, stops) {
-  const context = await browser.newContext({ viewport: { width, height }, reducedMotion: 'reduce' });
-  const problems = watchForProblems(context, addresses.previewUrl);
-  const phone = drivePhone(await context.newPage());
-
-  async function shoot(name) {
-    await phone.settle();
-    await phone.page.screenshot({ path: path.join(options.out, `${name}.png`) });
-  }
-
-  context.setDefaultTimeout(120_000);
-  await phone.page.goto(`${addresses.previewUrl}/phone.html`);
-  await signIn(phone, username, shoot);
-
-  for (const stop of stops) {
-    await phone.page.evaluate(open, stop);
-    await settled(phone);
-    await shoot(`${role}-${kebabCase(stop.name)}`);
-  }
-
-  return problems;
-}
 
 async function photographAll(onStop) {
   await startServers(addresses, { onStop });
   onStop(await startPreview());
 
   const admin = connectAdmin(addresses);
+  const database = firestoreDatabase(admin.db);
   const browser = await launchChromium();
+  const now = latestMorning(Date.now());
 
   onStop(() => browser.close());
-  await seed({ addresses, ...admin });
+  await seed({ addresses, ...admin }, now);
 
   const { agencyId } = await findSignInSettings(admin.db, demoAgency.code);
-  const all = (collection) => firestoreDatabase(admin.db).find(agencyId, { collection });
+  const agency = { ...(await admin.db.doc(`agencies/${agencyId}`).get()).data(), id: agencyId };
+
+  // A phone can ask only for the totals of the server's today.
+  await sweepTotals({ database, agency, now, clock: () => now });
+
+  const all = (collection) => database.find(agencyId, { collection });
   const maria = (await all('users')).find(({ displayName }) => displayName.startsWith('María'));
-  const tour = await tourOf(all, maria.id);
+  const tour = await tourOf(all, maria.id, now);
   const shown = Object.values(tour).flatMap((stops) => stops.flatMap(({ name, within }) => [name, within]));
   const missed = Object.values(routes).filter((name) => !shown.includes(name));
-  const problems = await Promise.all([
-    photograph(browser, 'caregiver', 'maria', tour.caregiver),
-    photograph(browser, 'supervisor', 'dana', tour.supervisor),
+  const clockOffsetMs = now - Date.now();
+
+  async function photographPhone(role, username) {
+    const phone = await openPhone(browser, {
+      previewUrl: addresses.previewUrl,
+      role,
+      login: loginOf(username),
+      viewport: { width, height },
+      controls: { clockOffsetMs, language: options.language, textScale: Number(options.text) },
+      offline: options.offline,
+      label: patternsOf(language),
+      camera,
+    });
+
+    await phone.photograph(tour[role]);
+
+    return phone;
+  }
+
+  const [caregiver, supervisor, deskProblems] = await Promise.all([
+    photographPhone('caregiver', 'maria'),
+    photographPhone('supervisor', 'dana'),
     photographDesk(browser, {
-      ...options,
       deskUrl: addresses.deskUrl,
       login: loginOf('dana'),
       stops: [...tour.supervisor, ...tour.caregiver],
+      language: options.language,
+      clockOffsetMs,
+      camera,
     }),
   ]);
 
-  return [...missed.map((name) => `${name} is missing from dev/screenshots/tour.js`), ...problems.flat()];
+  // These come last, because the server flags her punches for their past times and a supervisor would see that.
+  await caregiver.photograph(morningStops);
+
+  return [
+    ...missed.map((name) => `${name} is missing from dev/screenshots/tour.js`),
+    ...camera.missing().map((name) => `The docs show ${name}, and the tour has no such picture`),
+    ...caregiver.problems,
+    ...supervisor.problems,
+    ...deskProblems,
+  ];
 }
 
 await runToCompletion(async (onStop) => {
-  mkdirSync(options.out, { recursive: true });
-
   const problems = await photographAll(onStop);
 
-  console.log(`The screens are in ${options.out}`);
+  console.log(`The screens are in ${camera.folder}`);
   if (problems.length > 0) throw new SetupError([...new Set(problems)].join('\n'));
 });

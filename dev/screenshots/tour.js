@@ -10,8 +10,19 @@ import { TIMEZONE } from '../seed/people.js';
 const key = ({ id, day, clientId }) => ({ id, day, clientId });
 const newest = (records) => maxBy(records, 'createdAt');
 
-// Every screen as { name, params, within }, for each role. `all(entity)` gives the demo agency's records.
-export async function tourOf(all, caregiverId) {
+/**
+ * A screen to photograph.
+ *
+ * @typedef {object} Stop
+ * @property {string} name Its route.
+ * @property {object} [params]
+ * @property {string} [within] The route of the tabs that hold it.
+ * @property {string} [picture] Names the picture, in place of the route.
+ * @property {(phone: object, label: (key: string) => RegExp) => Promise<void>} [steps] What to do there first, on a phone.
+ */
+
+/** Every screen as a Stop, for each role. `all(entity)` gives the demo agency's records. */
+export async function tourOf(all, caregiverId, now) {
   const [visits, doses, orders, incidents, waiverNotes, goals, alerts, locations, programs] = await Promise.all(
     ['visits', 'medAdmins', 'medOrders', 'incidents', 'waiverNotes', 'goals', 'alerts', 'locations', 'programs'].map(
       all,
@@ -24,7 +35,7 @@ export async function tourOf(all, caregiverId) {
   const hers = (records) => records.filter((record) => record.clientId === clientId);
   const visit = key(newest(visits.filter(({ userId, outAt }) => userId === caregiverId && outAt)));
   const dose = newest(doses.filter(({ userId, slotId }) => userId === caregiverId && slotId));
-  const tomorrow = addDays(dayOf(Date.now(), TIMEZONE), 1);
+  const tomorrow = addDays(dayOf(now, TIMEZONE), 1);
   const slot = {
     clientId: dose.clientId,
     orderId: dose.orderId,

@@ -1,6 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 
+import { wordsOf } from '#tests/support/locale-words.js';
+
 import { en } from './en.js';
 import { es } from './es.js';
 
@@ -16,11 +18,6 @@ function sourcesIn(folder) {
     .map((path) => readFileSync(new URL(path, root), 'utf8'));
 }
 
-const flatten = (tree, prefix) =>
-  Object.entries(tree).flatMap(([name, value]) =>
-    typeof value === 'string' ? [[prefix + name, value]] : flatten(value, `${prefix}${name}.`),
-  );
-const wordsOf = (language) => new Map(Object.entries(language).flatMap(([name, tree]) => flatten(tree, `${name}:`)));
 const blanksIn = (text) => [...new Set(text.match(/(?<=\{\{)(?!count)\w+/g))].sort().join();
 
 const [english, spanish] = [wordsOf(en), wordsOf(es)];
