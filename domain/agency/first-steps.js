@@ -6,7 +6,7 @@ const unarchived = (records) => records.filter(({ archived }) => !archived);
  * The steps from a new agency to its first visit, in order, as [{ name, done }]. Each is judged so that a caregiver can
  * clock in once all before the last are done. The location's step also has the `client` to give one to, if there is one.
  */
-export function firstSteps({ agency, programs, clients, locations, users, visits }) {
+export function firstSteps({ agency, programs, clients, locations, users, hasVisits }) {
   const ready = unarchived(programs).filter(({ serviceCodes }) => serviceCodes.length > 0);
   const programsOf = ({ programIds }) => ready.filter(({ id }) => programIds.includes(id));
   const enrolled = unarchived(clients).filter((client) => programsOf(client).length > 0);
@@ -22,6 +22,6 @@ export function firstSteps({ agency, programs, clients, locations, users, visits
     { name: 'client', done: enrolled.length > 0 },
     { name: 'location', done: located.length > 0, client: enrolled[0] },
     { name: 'caregiver', done: users.some(canVisit) },
-    { name: 'visit', done: visits.length > 0 },
+    { name: 'visit', done: hasVisits },
   ];
 }

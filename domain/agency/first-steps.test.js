@@ -12,13 +12,13 @@ const ready = {
   clients: [client],
   locations: [{ clientId: 'mei' }],
   users: [caregiver],
-  visits: [{ id: 'visit' }],
+  hasVisits: true,
 };
 
 const leftWith = (records) => firstSteps({ ...ready, ...records }).flatMap(({ name, done }) => (done ? [] : name));
 
 test('a new agency has every step left, and one that has had a visit has none', () => {
-  const nothing = { agency: {}, programs: [], clients: [], locations: [], users: [], visits: [] };
+  const nothing = { agency: {}, programs: [], clients: [], locations: [], users: [], hasVisits: false };
 
   expect(leftWith(nothing)).toEqual(['onCall', 'program', 'client', 'location', 'caregiver', 'visit']);
   expect(leftWith({})).toEqual([]);
@@ -41,5 +41,5 @@ test.each([
 });
 
 test('a caregiver can be approved before there are clients', () => {
-  expect(leftWith({ clients: [], locations: [], visits: [] })).toEqual(['client', 'location', 'visit']);
+  expect(leftWith({ clients: [], locations: [], hasVisits: false })).toEqual(['client', 'location', 'visit']);
 });

@@ -1,6 +1,5 @@
 import groupBy from 'lodash/groupBy.js';
 import mapValues from 'lodash/mapValues.js';
-import orderBy from 'lodash/orderBy.js';
 import sumBy from 'lodash/sumBy.js';
 
 import { addDays, daysBetween } from '../calendar/days.js';
@@ -23,12 +22,14 @@ export const countsBy = (trials, field) => mapValues(groupBy(trials, field), (gr
 
 export const totalOf = (counts) => sumBy(TRIAL_RESULTS, (result) => counts[result]);
 
+export const percentOf = (successes, trials) => (successes * 100) / trials;
+
 /**
  * The percentage of trials that succeeded. A prompted trial is not a success. Null if there are no trials, or if a trial has
  * a result that this release does not know.
  */
 export const successRate = (counts) =>
-  totalOf(counts) === 0 || counts.hasUnknown ? null : (counts.success * 100) / totalOf(counts);
+  totalOf(counts) === 0 || counts.hasUnknown ? null : percentOf(counts.success, totalOf(counts));
 
 // The rate is judged as it is shown, in whole percent.
 export const meetsTarget = (rate, { targetRate }) => rate !== null && Math.round(rate) >= targetRate;
@@ -48,13 +49,18 @@ export function weeklyRates(trials, { from, to }) {
   })).reverse();
 }
 
-/**
- * The active goals that have trials, best rate first. Of two goals with the same rate, the goal with more trials leads.
- */
+/** How many goals Home lists. */
+export const TOP_GOALS = 3;
+
+/** Orders { goal, rate, total } rows, best rate first. Of two goals with the same rate, the goal with more trials leads. */
+export const byRank = (one, other) =>
+  other.rate - one.rate || other.total - one.total || (one.goal.id < other.goal.id ? -1 : 1);
+
+/** The active goals that have trials, in the order of `byRank`. */
 export function rankGoals(goals, countsByGoal) {
   const rows = goals
     .filter(({ id, active }) => active && countsByGoal[id] && successRate(countsByGoal[id]) !== null)
     .map((goal) => ({ goal, rate: successRate(countsByGoal[goal.id]), total: totalOf(countsByGoal[goal.id]) }));
 
-  return orderBy(rows, ['rate', 'total', 'goal.id'], ['desc', 'desc', 'asc']);
+  return rows.sort(byRank);
 }

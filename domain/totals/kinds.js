@@ -1,16 +1,22 @@
+import { incidentTotals } from '../behavior/incident-totals.js';
+import { goalTotals } from '../goals/goal-totals.js';
 import { doseTotals } from '../medications/dose-totals.js';
+import { hourTotals } from '../pay/hour-totals.js';
+import { teamTotals } from '../team/team-totals.js';
+import { openVisitTotals } from '../visits/open-visit-totals.js';
 
 /**
  * A kind of totals, such as doses. It is made of parts, one for each client or for each worker, and a part holds all that the
  * dashboard shows of her on one day. The server and the phone count a part with the same code.
  *
  * @typedef {object} Kind
- * @property {'clientId' | 'userId'} by The field of a record that says whose part it belongs to. Its value is the part's key.
+ * @property {'clientId' | 'userId' | 'id'} by The field of a record that says whose part it belongs to. Its value is the part's key.
  * @property {Record<string, Read>} reads The records that a part is counted from, under the names by which
  *   `count` gets them. A change to a record of one of these entities has its part counted again.
  * @property {(records: Record<string, object[]>, when: TotalsDay) => *} count Makes one part as small plain JSON, or null if there
  *   is nothing to show. It is not told the time, so a part carries the instants from which a phone works out what is due or late.
  *   The same records in any order must give the same part.
+ * @property {boolean} [outlivesDay] Its parts still hold after their day, so a phone that lacks today's shows the last that it has.
  */
 
 /** @typedef {{ day: string, timezone: string, weekStart: number }} TotalsDay */
@@ -18,7 +24,14 @@ import { doseTotals } from '../medications/dose-totals.js';
 /** @typedef {[entity: string, queryOn?: (when: TotalsDay) => { from?: string, to?: string, current?: boolean }]} Read */
 
 /** @type {Record<string, Kind>} */
-export const totalsKinds = { doses: doseTotals };
+export const totalsKinds = {
+  doses: doseTotals,
+  hours: hourTotals,
+  openVisits: openVisitTotals,
+  incidents: incidentTotals,
+  goals: goalTotals,
+  team: teamTotals,
+};
 
 /** @returns {TotalsDay} */
 export const totalsDay = ({ timezone, weekStart }, day) => ({ day, timezone, weekStart });

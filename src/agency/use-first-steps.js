@@ -9,6 +9,17 @@ import { jointState, useRecords } from '#src/hooks/use-records.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { routes } from '#src/navigation/routes.js';
 import { useWaitingMemberCount } from '#src/team/use-waiting-member-count.js';
+import { useTotals } from '#src/totals/use-totals.js';
+
+// The totals reach back about a week. The month's visits are downloaded only if they show none, and so are few.
+function useHasVisits() {
+  const today = useToday();
+  const { parts, ...totals } = useTotals('hours');
+  const isAtWork = [...parts.values()].some(({ hasVisits }) => hasVisits);
+  const month = useRecords('visits', totals.complete && !totals.loading && !isAtWork ? periods.last30(today) : null);
+
+  return { hasVisits: isAtWork || month.records.length > 0, ...jointState([totals, month]) };
+}
 
 /**
  * The steps to a first visit as [{ name, done, title, detail, opens }], where `opens` is the arguments for `navigate`.
@@ -18,14 +29,14 @@ export function useFirstSteps() {
   const { t } = useTranslation();
   const { agency } = useAccount();
   const waiting = useWaitingMemberCount();
+  const visited = useHasVisits();
   const results = {
     programs: useRecords('programs'),
     clients: useRecords('clients'),
     locations: useRecords('locations'),
     users: useRecords('users'),
-    visits: useRecords('visits', periods.last30(useToday())),
   };
-  const { loading, complete } = jointState(Object.values(results));
+  const { loading, complete } = jointState([visited, ...Object.values(results)]);
 
   if (loading || !complete) return null;
 
@@ -53,7 +64,7 @@ export function useFirstSteps() {
     }[name];
   }
 
-  return firstSteps({ agency, ...mapValues(results, 'records') }).map((step) => ({
+  return firstSteps({ agency, hasVisits: visited.hasVisits, ...mapValues(results, 'records') }).map((step) => ({
     ...step,
     title: t(`agency:steps.titles.${step.name}`),
     detail: t(`agency:steps.details.${step.name}`, { code: agency.code }),

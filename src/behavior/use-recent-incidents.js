@@ -3,14 +3,14 @@ import { useMemo } from 'react';
 import { incidentsBetween } from '#domain/behavior/behavior.js';
 import { periods } from '#domain/calendar/periods.js';
 import { useAccount } from '#src/hooks/use-account.js';
-import { useGrowingHistory } from '#src/hooks/use-growing-history.js';
+import { useRecords } from '#src/hooks/use-records.js';
 import { useToday } from '#src/hooks/use-today.js';
 
 // The incidents of the last seven days, newest first: everyone's, or one worker's.
 export function useRecentIncidents(userId) {
   const today = useToday();
   const { timezone } = useAccount().agency;
-  const { result } = useGrowingHistory('incidents');
+  const result = useRecords('incidents', periods.last7(today));
 
   return useMemo(() => {
     const matching = result.records.filter((incident) => !userId || incident.userId === userId);

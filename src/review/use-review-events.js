@@ -5,6 +5,7 @@ import { isOpenTooLong } from '#domain/visits/visit-span.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { jointState, useRecords } from '#src/hooks/use-records.js';
+import { useOpenVisits } from '#src/visits/use-open-visits.js';
 
 // The server writes no alert when a visit stays open too long, so the phone makes up that Review item. Only ending the
 // visit clears it.
@@ -25,7 +26,7 @@ export function useReviewEvents() {
   const open = useAccount().isSupervisor ? { current: true } : null;
   const conflicts = useRecords('conflicts', open);
   const alerts = useRecords('alerts', open);
-  const visits = useRecords('visits', open);
+  const visits = useOpenVisits();
   const now = useNow();
 
   return useMemo(

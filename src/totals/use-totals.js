@@ -2,7 +2,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
-import { totalsDay } from '#domain/totals/kinds.js';
+import { totalsDay, totalsKinds } from '#domain/totals/kinds.js';
 import { findKeptDay, isShardOf, KEPT_DAYS_ID } from '#domain/totals/stored-totals.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { byId } from '#src/hooks/use-record.js';
@@ -14,11 +14,18 @@ import { useOwnParts } from './use-own-parts.js';
 
 const partsIn = weakMapMemoize((shard) => Object.entries(JSON.parse(shard.parts)));
 
-const storedParts = weakMapMemoize((records, kept, kind) => {
-  const shards = kept ? records.filter((shard) => shard.kind === kind && isShardOf(kept, shard)) : [];
+// Remembered by shard, so that a change to one kind leaves the other kinds' figures as they are.
+const partsInAll = weakMapMemoize((...shards) => new Map(shards.flatMap((shard) => partsIn(shard))));
 
-  return new Map(shards.flatMap((shard) => partsIn(shard)));
-});
+const storedParts = weakMapMemoize((records, kept, kind) =>
+  partsInAll(...(kept ? records.filter((shard) => shard.kind === kind && isShardOf(kept, shard)) : [])),
+);
+
+const lastCounted = (records, kind) =>
+  byId(records)
+    .get(KEPT_DAYS_ID)
+    ?.days.filter(({ counted, kinds }) => counted && kinds.includes(kind))
+    .at(-1);
 
 /** The `totals` result, with today as `when` and its entry as `kept` if the server has counted these kinds for it. */
 export function useStoredTotals(kinds, skip) {
@@ -41,7 +48,8 @@ export function useStoredTotals(kinds, skip) {
  * from each client's or worker's id to her part. A caregiver's phone has no totals, and `skip` reads none.
  */
 export function useTotals(kind, { skip = false } = {}) {
-  const { records, loading, complete: isDownloaded, when, kept } = useStoredTotals([kind], skip);
+  const { records, loading, complete: isDownloaded, when, kept: keptToday } = useStoredTotals([kind], skip);
+  const kept = keptToday ?? (totalsKinds[kind].outlivesDay ? lastCounted(records, kind) : null);
   const stored = storedParts(records, kept, kind);
   const own = useOwnParts(kind, when, stored);
   const complete = !when || (isDownloaded && Boolean(kept));

@@ -6,8 +6,8 @@ import { Screen } from '#src/components/layout/screen.jsx';
 import { RecordList } from '#src/components/record-list.jsx';
 import { VisitCard } from '#src/components/visits/visit-card.jsx';
 import { useNow } from '#src/hooks/use-now.js';
-import { useRecords } from '#src/hooks/use-records.js';
 import { useToday } from '#src/hooks/use-today.js';
+import { useOpenVisits } from '#src/visits/use-open-visits.js';
 
 const NAMES = ['authorName', 'clientName'];
 
@@ -15,7 +15,7 @@ export function OpenVisitsScreen({ route: { params: { userId, tooLong } = {} } }
   const { t } = useTranslation();
   const now = useNow();
   const today = useToday();
-  const result = useRecords('visits', { current: true, userId });
+  const result = useOpenVisits(userId);
   const visits = result.records.filter((visit) => !tooLong || isOpenTooLong(visit, now));
 
   return (

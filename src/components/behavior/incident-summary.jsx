@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { namesInUse } from '#domain/typing/names-in-use.js';
+import { useCountedIncidents } from '#src/behavior/use-counted-incidents.js';
 import { useRecentIncidents } from '#src/behavior/use-recent-incidents.js';
 import { Row } from '#src/components/layout/row.jsx';
 import { Section } from '#src/components/layout/section.jsx';
@@ -10,10 +11,19 @@ import { Stat } from '#src/components/stat.jsx';
 import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { routes } from '#src/navigation/routes.js';
 
-export function IncidentSummary({ userId }) {
+/** For a caregiver's Home. */
+export function IncidentSummary() {
+  return <Summary {...useRecentIncidents()} />;
+}
+
+/** For a supervisor's Home: everyone's, or one worker's. */
+export function AgencyIncidents({ userId }) {
+  return <Summary {...useCountedIncidents(userId)} userId={userId} />;
+}
+
+function Summary({ records, loading, complete, downloading, userId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { records, loading, complete, downloading } = useRecentIncidents(userId);
   const injuries = records.filter(({ injury }) => injury).length;
   const commonest = namesInUse(records, 'type')
     .slice(0, 3)

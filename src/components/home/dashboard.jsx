@@ -1,8 +1,8 @@
 import { memo, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IncidentSummary } from '#src/components/behavior/incident-summary.jsx';
-import { TopGoals } from '#src/components/goals/top-goals.jsx';
+import { AgencyIncidents, IncidentSummary } from '#src/components/behavior/incident-summary.jsx';
+import { AgencyGoals, TopGoals } from '#src/components/goals/top-goals.jsx';
 import { Fold } from '#src/components/layout/fold.jsx';
 import { Halves } from '#src/components/layout/halves.jsx';
 import { DoseSummary } from '#src/components/medications/dose-summary.jsx';
@@ -10,7 +10,7 @@ import { TotalsAge } from '#src/components/totals/totals-age.jsx';
 import { CaregiverFilter } from '#src/components/visits/caregiver-filter.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 
-import { HoursSummary } from './hours-summary.jsx';
+import { AgencyHours, HoursSummary } from './hours-summary.jsx';
 import { TeamNow } from './team-now.jsx';
 
 /**
@@ -19,7 +19,7 @@ import { TeamNow } from './team-now.jsx';
  */
 export const Dashboard = memo(function Dashboard({ visitId }) {
   const { t } = useTranslation();
-  const { user, isSupervisor } = useAccount();
+  const { isSupervisor } = useAccount();
   const [filter, setFilter] = useState();
   // The second half is drawn a moment later, so that it does not delay the first sight of Home.
   const isLaterFrame = useDeferredValue(true, false);
@@ -39,9 +39,9 @@ export const Dashboard = memo(function Dashboard({ visitId }) {
         second={
           isLaterFrame ? (
             <Fold key={visitId} open={!visitId} title={t('home:figures')}>
-              <HoursSummary userId={isSupervisor ? userId : user.id} />
-              <IncidentSummary userId={userId} />
-              <TopGoals userId={userId} />
+              {isSupervisor ? <AgencyHours userId={userId} /> : <HoursSummary />}
+              {isSupervisor ? <AgencyIncidents userId={userId} /> : <IncidentSummary />}
+              {isSupervisor ? <AgencyGoals userId={userId} /> : <TopGoals />}
             </Fold>
           ) : null
         }

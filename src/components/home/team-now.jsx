@@ -13,9 +13,9 @@ import { Stat } from '#src/components/stat.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useNow } from '#src/hooks/use-now.js';
-import { useRecords } from '#src/hooks/use-records.js';
 import { routes } from '#src/navigation/routes.js';
 import { useReviewEvents } from '#src/review/use-review-events.js';
+import { useOpenVisits } from '#src/visits/use-open-visits.js';
 
 const MOST_ROWS = 4;
 
@@ -25,7 +25,7 @@ export function TeamNow({ userId }) {
   const navigation = useNavigation();
   const format = useFormat();
   const now = useNow();
-  const { records, loading, complete, downloading } = useRecords('visits', { current: true, userId });
+  const { records, loading, complete, downloading } = useOpenVisits(userId);
   const known = complete && !loading;
   const tooLong = records.filter((visit) => isOpenTooLong(visit, now)).length;
   const seeAll = {
@@ -51,13 +51,13 @@ export function TeamNow({ userId }) {
           <RowGroup>
             {sortBy(records, 'inAt')
               .slice(0, MOST_ROWS)
-              .map(({ id, day, authorName, clientName, inAt }) => (
+              .map(({ id, day, userId: workerId, authorName, clientName, inAt }) => (
                 <ListRow
                   key={id}
                   detail={t('home:team.with', { client: clientName, duration: format.duration(now - inAt) })}
                   left={<Avatar name={authorName} />}
                   title={authorName}
-                  onPress={() => navigation.navigate(routes.visit, { id, day })}
+                  onPress={() => navigation.navigate(routes.visit, { id, day, userId: workerId })}
                 />
               ))}
           </RowGroup>

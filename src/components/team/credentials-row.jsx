@@ -8,11 +8,11 @@ import { Icon } from '#src/components/icon.jsx';
 import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
-import { useRecords } from '#src/hooks/use-records.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { routes } from '#src/navigation/routes.js';
 import { useCredentialWords } from '#src/team/use-credential-words.js';
+import { useTotals } from '#src/totals/use-totals.js';
 
 /**
  * For Home: the credentials that have expired or soon will, which for a supervisor are the whole team's. It takes no room
@@ -24,11 +24,11 @@ export function CredentialsRow() {
   const { namedWarning } = useCredentialWords();
   const today = useToday();
   const { user, isSupervisor } = useAccount();
-  const team = useRecords('users', isSupervisor ? {} : null).records;
+  const team = useTotals('team').parts;
   const due = useMemo(() => {
     const ofMember = (member) => credentialsToRenew(member, today).map((credential) => ({ ...credential, member }));
 
-    return sortBy((isSupervisor ? team : [user]).flatMap(ofMember), 'daysLeft');
+    return sortBy((isSupervisor ? [...team.values()] : [user]).flatMap(ofMember), 'daysLeft');
   }, [isSupervisor, team, today, user]);
 
   if (due.length === 0) return null;

@@ -1,24 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
-import { paidBetween } from '#domain/pay/paid-time.js';
-import { totalBetween } from '#domain/visits/time-totals.js';
 import { Stat } from '#src/components/stat.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
-import { paidInAll } from '#src/pay/pay-words.js';
 import { useVisitWords } from '#src/visits/use-visit-words.js';
 
 /**
- * The hours of a period's visits, with its paid time and any requested time shown separately. `worked` is from
- * `useTimeWorked`, and the optional `pay` from `usePaidTime`.
+ * The hours of a period's visits, with its paid time and any requested time shown separately.
+ *
+ * @param {{ hours: import('#domain/pay/hours.js').Hours, result: object }} props `result` is the state of their records.
  */
-export function HoursStat({ worked: { result, counted, requested }, pay, period, ...stat }) {
+export function HoursStat({ hours: { counted, paid, requested }, result, ...stat }) {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useVisitWords();
-  const asked = totalBetween(requested, period);
   const details = [
-    pay && paidInAll(t, format, paidBetween(pay.days, period)),
-    asked && t('history:requestedTime', { time: words.signed(asked) }),
+    paid !== undefined && t('pay:paidInAll', { time: format.duration(paid) }),
+    requested && t('history:requestedTime', { time: words.signed(requested) }),
   ];
 
   if (result.loading) return <Stat value="—" {...stat} />;
@@ -27,11 +24,5 @@ export function HoursStat({ worked: { result, counted, requested }, pay, period,
       <Stat detail={t(result.downloading ? 'common:loading' : 'common:download.missingTitle')} value="—" {...stat} />
     );
 
-  return (
-    <Stat
-      detail={details.filter(Boolean).join('\n')}
-      value={format.duration(totalBetween(counted, period))}
-      {...stat}
-    />
-  );
+  return <Stat detail={details.filter(Boolean).join('\n')} value={format.duration(counted)} {...stat} />;
 }

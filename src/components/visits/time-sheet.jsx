@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { hoursBetween } from '#domain/pay/hours.js';
 import { timeSheet } from '#domain/visits/time-sheet.js';
 import { Row } from '#src/components/layout/row.jsx';
 import { PaidStat } from '#src/components/pay/paid-stat.jsx';
@@ -66,7 +67,12 @@ export function TimeSheet({ userId, clientId, period, names, filters, footer }) 
           {filters}
           {rows.length > 0 ? (
             <Row wrap gap="md">
-              <HoursStat label={t('history:counted')} period={period} tone="primary" worked={worked} />
+              <HoursStat
+                hours={hoursBetween(worked, period)}
+                label={t('history:counted')}
+                result={result}
+                tone="primary"
+              />
               {clientId ? null : <PaidStat paid={paid} period={period} />}
             </Row>
           ) : null}

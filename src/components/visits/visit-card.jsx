@@ -44,7 +44,7 @@ export const VisitCard = memo(function VisitCard({ visit, day = visit.day, ms = 
   return (
     <Card
       label={[title, counted, ...others, span, whole, ...flagTitles, standing, status]}
-      onPress={() => navigation.navigate(routes.visit, { id: visit.id, day: visit.day })}
+      onPress={() => navigation.navigate(routes.visit, { id: visit.id, day: visit.day, userId: visit.userId })}
     >
       <Column gap="xs">
         <Row align="flex-start">
