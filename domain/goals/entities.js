@@ -19,6 +19,6 @@ export const goalEntities = {
     parents: { goalId: 'goals' },
     describe: ({ goalId, at }) => ({ goalId, at }),
   },
-  // Each goal's recent trials, counted, so that a supervisor's dashboard need not download them.
-  goalCounts: { ...carePlan, writer: 'server', readers: 'supervisors', agencyDays: 0 },
+  // Each goal's recent trials, counted, so that the totals need not read 30 days of them at each new one.
+  goalCounts: { ...carePlan, writer: 'server', readers: 'supervisors', agencyDays: null, ofClient: true },
 };

@@ -39,23 +39,31 @@ function useLatestVisits(clientId, today) {
     clientId && { userId: user.id, from: addDays(today, 1 - entities.visits.keepDays), to },
   ).records;
   const lately = { from: addDays(today, -1), to };
-  // Summaries come client by client, but a supervisor has everybody's visits at hand.
+  // Summaries come client by client, so a look at every client takes the agency's visits of these days.
   const isForAll = clientId === EVERY_CLIENT;
   const summaries = useRecords('visitSummaries', clientId && !isForAll ? { clientId, ...lately } : null).records;
-  const allVisits = useRecords('visits', isForAll ? lately : null).records;
-  const allAttendances = useRecords('attendances', isForAll ? lately : null).records;
+  const allVisits = useRecords('visits', isForAll ? lately : null);
+  const allAttendances = useRecords('attendances', isForAll ? lately : null);
   const unsent = useMemo(() => own.filter(isUncounted), [own]);
   const days = unsent.map(({ day }) => day);
-  const attendances = useRecords('attendances', days.length > 0 ? { from: min(days), to: max(days) } : null).records;
+  const attendances = useRecords(
+    'attendances',
+    days.length > 0 ? { from: min(days), to: max(days), followed: true } : null,
+  ).records;
 
   return useMemo(
     () => ({
       care: careGiven({ visits: unsent, attendances }, agency),
       // A visit whose clock-out is unsent is still open in its summary.
       visits: uniqBy(
-        [...clientVisits(unsent, attendances), ...summaries, ...clientVisits(allVisits, allAttendances)],
+        [
+          ...clientVisits(unsent, attendances),
+          ...summaries,
+          ...clientVisits(allVisits.records, allAttendances.records),
+        ],
         (one) => `${one.visitId ?? one.id} ${one.clientId}`,
       ),
+      state: jointState([allVisits, allAttendances]),
     }),
     [unsent, summaries, allVisits, allAttendances, attendances, agency],
   );
@@ -74,7 +82,7 @@ export function useLookAhead(clientId, { withHousemates = false } = {}) {
   const stored = useRecords('authorizations', clientId ? query : null);
   const hasAny = stored.records.length > 0;
   const plans = useShiftPlans(hasAny ? today : null);
-  const { care, visits } = useLatestVisits(hasAny ? clientId : null, today);
+  const { care, visits, state } = useLatestVisits(hasAny ? clientId : null, today);
   const locations = useRecords('locations', hasAny ? {} : null).records;
   const clientsById = useRecordsById('clients');
   const programsById = useRecordsById('programs');
@@ -129,8 +137,8 @@ export function useLookAhead(clientId, { withHousemates = false } = {}) {
   return {
     lookAhead,
     authorizations: stored.records,
-    scheduleComplete: plans.complete,
-    ...jointState([stored, plans]),
+    scheduleComplete: plans.complete && state.complete,
+    ...jointState([stored, plans, state]),
   };
 }
 

@@ -64,7 +64,8 @@ export function useCandidates(shift) {
   const today = useToday();
   const known = useSchedule(shift && { from: shift.day, to: shift.day });
   const recent = { from: addDays(today, -HABIT_DAYS), to: today };
-  const visits = useRecords('visits', shift ? { ...recent, clientId: shift.placeId ? null : shift.clientId } : null);
+  const clientIds = shift ? [...known.schedule.clientIdsOf(shift)].sort() : [];
+  const visits = useRecords('visits', clientIds.length > 0 ? { ...recent, clientIds } : null);
   const candidates = useMemo(
     () => (shift ? candidatesFor(shift, known.schedule, visits.records) : []),
     [shift, known.schedule, visits.records],

@@ -16,6 +16,7 @@ import { useWarningWords } from './use-warning-words.js';
 /**
  * What `useShift` gives, and for a supervisor's screen: whether it `isAhead` and so can change, its `warnings` in words, the
  * `visits` that serve it or that it `lacksClockIn` and which visits are then `linkable`, its `clientIds`, and its `history` as [{ plan, canUndo }], newest first.
+ * `checks` is the state of the records that its warnings and visits come from.
  */
 export function useShiftDetails(shiftId) {
   const found = useShift(shiftId);
@@ -23,7 +24,7 @@ export function useShiftDetails(shiftId) {
   const { sentence } = useWarningWords();
   const now = useNow();
   const isAhead = now < shift?.endAt;
-  const { shifts, visits, schedule, complete, loading } = useSchedule(shift && { from: shift.day, to: shift.day });
+  const { shifts, visits, schedule, ...checks } = useSchedule(shift && { from: shift.day, to: shift.day });
   const served = useMemo(() => visitsByShift(shifts, visits, schedule.locations), [shifts, visits, schedule]);
   const ofUnits = useScheduleUnitWarnings(
     useMemo(() => (isAhead ? [shift] : []), [isAhead, shift]),
@@ -33,11 +34,12 @@ export function useShiftDetails(shiftId) {
     ({ onlyThisDay, startDate }) => !onlyThisDay || startDate === parseShiftId(shiftId).day,
   );
   const isUndone = allPlans.some(({ patternId, voided }) => !patternId && voided);
-  const isUnserved = Boolean(shift) && complete && !loading && lacksClockIn(shift, served, now);
+  const isUnserved = Boolean(shift) && checks.complete && !checks.loading && lacksClockIn(shift, served, now);
 
   return {
     ...found,
     isAhead,
+    checks,
     warnings: isAhead ? [...warningsOf(shift, schedule).map(sentence), ...ofUnits] : [],
     lacksClockIn: isUnserved,
     linkable: isUnserved ? linkableVisits(shift, visits, served, schedule.locations) : [],

@@ -7,6 +7,7 @@ import { OPEN_SHIFTS } from '#domain/shifts/week.js';
 import { AddBar } from '#src/components/add-bar.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { Section } from '#src/components/layout/section.jsx';
+import { NotDownloaded } from '#src/components/not-downloaded.jsx';
 import { RecordList } from '#src/components/record-list.jsx';
 import { SearchBox } from '#src/components/search-box.jsx';
 import { Segmented } from '#src/components/segmented.jsx';
@@ -35,6 +36,7 @@ export function ScheduleScreen({ navigation, route }) {
   const week = useWeek({ from, by, search, clientId, workerId });
   const person = (clientId && words.served({ clientId })) || (workerId && words.worker({ workerId }));
   const rows = week.groups.flatMap((group) => [group, ...group.shifts]);
+  const lacksRecords = rows.length > 0 && !week.complete && !week.downloading;
 
   const header = (
     <>
@@ -54,6 +56,8 @@ export function ScheduleScreen({ navigation, route }) {
           <SearchBox value={search} onChange={setSearch} />
         </>
       ) : null}
+      {/* The list would say this at its end, but it is each shift's warnings that are missing. */}
+      {lacksRecords ? <NotDownloaded /> : null}
     </>
   );
 
@@ -92,7 +96,7 @@ export function ScheduleScreen({ navigation, route }) {
         }
         header={header}
         renderItem={renderRow}
-        result={week}
+        result={lacksRecords ? { ...week, complete: true } : week}
       />
     </Screen>
   );

@@ -8,6 +8,7 @@ import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { Section } from '#src/components/layout/section.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
+import { NotDownloaded } from '#src/components/not-downloaded.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { NoShift } from '#src/components/shifts/no-shift.jsx';
 import { PlanCard } from '#src/components/shifts/plan-card.jsx';
@@ -76,7 +77,7 @@ export function ShiftScreen({ navigation, route: { params } }) {
   );
 }
 
-function ShiftFacts({ shift, terms, allPlans, isAhead, warnings, lacksClockIn, clientIds }) {
+function ShiftFacts({ shift, terms, allPlans, isAhead, warnings, lacksClockIn, clientIds, checks }) {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useShiftWords();
@@ -90,6 +91,7 @@ function ShiftFacts({ shift, terms, allPlans, isAhead, warnings, lacksClockIn, c
       ) : null}
       {lacksClockIn ? <Notice title={t('shifts:noClockIn')} tone="warning" /> : null}
       {isAhead ? null : <Notice icon="lock-outline" message={t('shifts:hasEnded')} tone="neutral" />}
+      {checks.loading || checks.complete ? null : <NotDownloaded downloading={checks.downloading} />}
       <ShiftWarnings warnings={warnings} />
       <RowGroup>
         <ListRow

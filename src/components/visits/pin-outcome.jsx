@@ -1,3 +1,5 @@
+import map from 'lodash/map.js';
+import uniq from 'lodash/uniq.js';
 import { useTranslation } from 'react-i18next';
 
 import { addDays } from '#domain/calendar/days.js';
@@ -12,7 +14,7 @@ import { ValueRow } from '#src/components/value-row.jsx';
 import { useRecords } from '#src/hooks/use-records.js';
 import { useToday } from '#src/hooks/use-today.js';
 
-// A supervisor's phone keeps more days than this, so the counts need no signal.
+// A phone keeps more days than this of the clients that it follows, so their counts need no signal.
 const COUNTED_DAYS = 30;
 
 /** How the recent visits at the `locations` of one place would be judged with its pin at `fix`. */
@@ -20,6 +22,7 @@ export function PinOutcome({ locations, fix }) {
   const { t } = useTranslation();
   const today = useToday();
   const { records, loading, complete, downloading } = useRecords('visits', {
+    clientIds: uniq(map(locations, 'clientId')).sort(),
     from: addDays(today, 1 - COUNTED_DAYS),
     to: today,
   });
