@@ -9,6 +9,7 @@ import { careOf } from '#domain/groups/care.js';
 import { clientVisits } from '#domain/groups/client-visits.js';
 import { entities } from '#domain/records/registry.js';
 import { useAccount } from '#src/hooks/use-account.js';
+import { useFollowedClients } from '#src/hooks/use-followed-clients.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
 import { jointState, useRecords } from '#src/hooks/use-records.js';
 import { useToday } from '#src/hooks/use-today.js';
@@ -26,6 +27,7 @@ export function useOwnPaperwork() {
   const attendances = useRecords('attendances', period);
   const notes = useRecords('waiverNotes', period);
   const signatures = useRecords('signatures', { userId: user.id, ...period });
+  const followed = useFollowedClients().clientIds;
   // Home has a card of its own for signing this one.
   const justEndedId = useJustEndedVisit()?.id;
   const [clients, programs] = [useRecordsById('clients'), useRecordsById('programs')];
@@ -45,6 +47,8 @@ export function useOwnPaperwork() {
       };
 
       if (day < agency.billing.from || !user.clientIds.includes(clientId)) return [];
+      // A sent visit's notes may be only on the server until the phone follows its client.
+      if (visit.receivedAt && !followed.has(clientId)) return [];
 
       return unsettledProblems(visit, paperworkProblems(visit, about, agency))
         .filter((problem) => problem !== 'noSignature' || visitId !== justEndedId)
@@ -56,5 +60,5 @@ export function useOwnPaperwork() {
     });
 
     return sortBy(rows, 'finding.day', 'id');
-  }, [visits, attendances, notes, signatures, clients, programs, agency, user, justEndedId]);
+  }, [visits, attendances, notes, signatures, clients, programs, agency, user, followed, justEndedId]);
 }

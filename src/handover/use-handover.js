@@ -11,6 +11,7 @@ import { useAccount } from '#src/hooks/use-account.js';
 import { useConcealed } from '#src/hooks/use-concealed.js';
 import { jointState, useRecords } from '#src/hooks/use-records.js';
 import { useDoseRecords } from '#src/medications/use-dose-records.js';
+import { useDoseTime } from '#src/medications/use-dose-time.js';
 import { useRound } from '#src/medications/use-round.js';
 import { selectSyncedAt } from '#src/store/sync-status.js';
 
@@ -90,12 +91,13 @@ function useClientRecords(period) {
 export function useHandover(visit, { countsAsShown = true } = {}) {
   const dispatch = useDispatch();
   const { timezone } = useAccount().agency;
-  const { now, today } = useRound();
+  const { today, yesterday, complete: hasRoundDays } = useRound();
   const { id, clientId, userId } = visit;
   const startAt = visitSpan(visit).start;
   const from = addDays(today, -HANDOVER_DAYS);
   const { leftAt, ...visits } = useLastLeftAt(visit, from);
   const records = useClientRecords({ clientId, from, to: today });
+  const now = useDoseTime({ orders: records.orders, holds: records.holds });
   const { loading, complete, downloading } = jointState([visits, records]);
   const shownBefore = useSelector((state) => selectShownBefore(state, visit));
   const syncedAt = useSelector(selectSyncedAt);
@@ -106,13 +108,15 @@ export function useHandover(visit, { countsAsShown = true } = {}) {
   // time.
   const knownAt = useSelector((state) => (complete ? selectKnownAt(state) : since));
 
-  // Slots are left out until the doses are downloaded, or each slot without an entry would look like a missed dose.
+  // A slot is left out until its day's doses are downloaded, or it would look like a missed dose. At a client whose history the
+  // phone lacks, the round's days are still there.
+  const slots = useMemo(
+    () => (complete ? records.slots : records.slots.filter(({ day }) => hasRoundDays && day >= yesterday)),
+    [complete, records.slots, hasRoundDays, yesterday],
+  );
   const all = useMemo(
-    () =>
-      loading
-        ? []
-        : handover(complete ? records : { ...records, slots: [] }, { since, startAt, syncedAt, now, userId, timezone }),
-    [loading, complete, records, since, startAt, syncedAt, now, userId, timezone],
+    () => (loading ? [] : handover({ ...records, slots }, { since, startAt, syncedAt, now, userId, timezone })),
+    [loading, records, slots, since, startAt, syncedAt, now, userId, timezone],
   );
 
   useEffect(() => {

@@ -1,20 +1,23 @@
-import min from 'lodash/min.js';
+import union from 'lodash/union.js';
 import { useMemo } from 'react';
 
 import { addDays, instantOf } from '#domain/calendar/days.js';
 import { openFollowUps } from '#domain/medications/follow-ups.js';
 import { plannedReminders } from '#domain/medications/reminders.js';
-import { roundChangeTimes, roundSlots } from '#domain/medications/round.js';
+import { roundSlots } from '#domain/medications/round.js';
 import { DOSE_WINDOW } from '#domain/medications/slot-status.js';
 import { mustUpdateToChart } from '#domain/orders/order-format.js';
 import { useAccount } from '#src/hooks/use-account.js';
+import { useFollowedClients } from '#src/hooks/use-followed-clients.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { byId } from '#src/hooks/use-record.js';
 import { useRecords } from '#src/hooks/use-records.js';
 import { useToday } from '#src/hooks/use-today.js';
 
 import { chartClients } from './chart-clients.js';
+import { useClientsHere } from './use-clients-here.js';
 import { useDoseRecords } from './use-dose-records.js';
+import { useDoseTime } from './use-dose-time.js';
 import { useRoundPatches } from './use-patches.js';
 import { useRareSlots } from './use-rare-slots.js';
 import { useReminders } from './use-reminders.js';
@@ -22,38 +25,40 @@ import { RoundContext } from './use-round.js';
 import { useRoundScope } from './use-round-scope.js';
 
 /**
- * Provides the round, which is today's doses for all of the user's clients. An agency has thousands of orders, so the
- * slots are worked out once for Home, the Meds tab, its dot and the reminders.
+ * Provides the round, which is today's doses for the user's clients. The slots are worked out once for Home, the Meds tab, its
+ * dot and the reminders. `slots` and `entries` are of the clients that are hers, and `listedSlots` adds the rest of a large
+ * program while the Meds tab lists it. A supervisor's round has only the clients that she works with herself.
  */
 export function RoundProvider({ children }) {
   const today = useToday();
   const from = addDays(today, -1);
   const days = { from, to: addDays(today, 1) };
-  const records = useDoseRecords({ ...days, margin: 0 });
-  const addenda = useRecords('addenda', days);
-  const scope = useRoundScope();
+  const { agency, isSupervisor } = useAccount();
+  const here = useClientsHere();
+  const { regularIds } = useFollowedClients();
+  const clientIds = isSupervisor ? union([...regularIds], here.clientIds).sort() : undefined;
+  const skip = clientIds?.length === 0;
+  const records = useDoseRecords({ ...days, clientIds, margin: 0, skip });
+  const addenda = useRecords('addenda', skip ? null : { ...days, clientIds });
   const { clients, orders, holds, entries, omissions, timezone } = records;
+  const scope = useRoundScope(here, entries);
+  const { isHers, listsProgram } = scope;
+  const listed = useMemo(() => (listsProgram ? clients : clients.filter(isHers)), [listsProgram, clients, isHers]);
   const patches = useRoundPatches(orders);
   // Tomorrow's slots are worked out only for a clocked-in worker's reminders, or once a dose at midnight can be due.
   const lastHour = instantOf(days.to, '00:00', timezone) - DOSE_WINDOW;
   const to = useNow(() => lastHour) >= lastHour || scope.clockedIn ? days.to : today;
   const midnight = instantOf(today, '00:00', timezone);
-  const loading = records.loading || addenda.loading || scope.loading;
-
-  const { agency } = useAccount();
+  const loading = records.loading || addenda.loading || here.loading;
   const mustUpdate = useMemo(() => mustUpdateToChart(agency, orders), [agency, orders]);
 
   const charted = useMemo(
-    () => (loading ? [] : chartClients(clients, { orders, holds, entries, omissions }, { from, to, timezone })),
-    [loading, clients, orders, holds, entries, omissions, from, to, timezone],
+    () => (loading ? [] : chartClients(listed, { orders, holds, entries, omissions }, { from, to, timezone })),
+    [loading, listed, orders, holds, entries, omissions, from, to, timezone],
   );
-  const rare = useRareSlots(orders, today);
-  const turns = useMemo(
-    () => roundChangeTimes({ slots: charted, entries, orders, holds, patches }),
-    [charted, entries, orders, holds, patches],
-  );
+  const rare = useRareSlots(orders, { today, to: addDays(from, -1) });
   const clientsById = byId(clients);
-  const now = useNow((at) => min([midnight, ...turns].filter((turn) => turn > at)));
+  const now = useDoseTime({ slots: charted, entries, orders, holds, patches });
   const followUps = useMemo(
     () => (loading ? [] : openFollowUps(entries, addenda.records, now)),
     [loading, entries, addenda.records, now],
@@ -70,10 +75,13 @@ export function RoundProvider({ children }) {
 
   useReminders(loading ? null : plan, scope);
 
-  const round = useMemo(
-    () => ({
+  const round = useMemo(() => {
+    const listedSlots = roundSlots([...rare, ...charted], { ...records, now, today, midnight });
+
+    return {
       ...records,
       ...scope,
+      entries: records.entries.filter(scope.isHers),
       loading,
       now,
       today,
@@ -83,25 +91,25 @@ export function RoundProvider({ children }) {
       patches,
       hasReminders,
       mustUpdate,
-      slots: roundSlots([...rare, ...charted], { ...records, now, today, midnight }),
-    }),
-    [
-      records,
-      scope,
-      loading,
-      now,
-      today,
-      from,
-      midnight,
-      clientsById,
-      followUps,
-      patches,
-      hasReminders,
-      mustUpdate,
-      rare,
-      charted,
-    ],
-  );
+      listedSlots,
+      slots: listedSlots.filter(scope.isHers),
+    };
+  }, [
+    records,
+    scope,
+    loading,
+    now,
+    today,
+    from,
+    midnight,
+    clientsById,
+    followUps,
+    patches,
+    hasReminders,
+    mustUpdate,
+    rare,
+    charted,
+  ]);
 
   return <RoundContext value={round}>{children}</RoundContext>;
 }

@@ -51,8 +51,8 @@ export function useDoseList(status, userId) {
 
 /** Whether the Meds tab shows its dot: a dose, a patch's removal or a follow-up is due or overdue. */
 export function useRoundAttention() {
-  const { slots, inScope, everyone, complete, now, mustUpdate } = useRound();
-  const agency = useAgencyDoseCounts({ skip: !everyone });
+  const { slots, inScope, chosen, complete, now, mustUpdate } = useRound();
+  const agency = useAgencyDoseCounts({ skip: chosen === 'here' });
   const { due, overdue, followUp } = agency.counts;
   const waits = (slot) => ['due', 'overdue'].includes(statusOf(slot, now)) && inScope(slot);
   const others = useDueFollowUps().length + useDuePatches().length;

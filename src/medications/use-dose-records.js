@@ -5,15 +5,15 @@ import { useAccount } from '#src/hooks/use-account.js';
 import { jointState, useRecords } from '#src/hooks/use-records.js';
 
 /**
- * All that the medication rules need for some days, for one client or for all, with the state of a `useRecords` result.
- * `margin` adds that many days of entries on each side. Without a client the days must be within the last week, since only
+ * All that the medication rules need for some days, for one client, for `clientIds` or for all, with the state of a `useRecords` result.
+ * `margin` adds that many days of entries on each side. Without a `clientId` the days must be within the last week, since only
  * live orders and holds are read.
  */
-export function useDoseRecords({ clientId, from, to, margin = 1, skip = false }) {
+export function useDoseRecords({ clientId, clientIds, from, to, margin = 1, skip = false }) {
   const { timezone } = useAccount().agency;
-  const setUp = skip ? null : { clientId };
-  const plan = skip || clientId ? setUp : { current: true };
-  const dated = skip ? null : { clientId, from: addDays(from, -margin), to: addDays(to, margin) };
+  const setUp = skip ? null : { clientId, clientIds };
+  const plan = skip || clientId ? setUp : { clientIds, current: true };
+  const dated = skip ? null : { clientId, clientIds, from: addDays(from, -margin), to: addDays(to, margin) };
   const clients = useRecords('clients', setUp);
   const orders = useRecords('medOrders', plan);
   const holds = useRecords('holds', plan);

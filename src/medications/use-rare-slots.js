@@ -1,30 +1,32 @@
+import map from 'lodash/map.js';
 import min from 'lodash/min.js';
 import { useMemo } from 'react';
 
-import { addDays } from '#domain/calendar/days.js';
+import { sortedClientIds } from '#domain/clients/client-ids.js';
 import { recentRareDays } from '#domain/medications/rare-doses.js';
 import { chartSlots } from '#domain/medications/slot-status.js';
-import { useAccount } from '#src/hooks/use-account.js';
 import { byId } from '#src/hooks/use-record.js';
 
 import { useDoseRecords } from './use-dose-records.js';
 
 /**
- * The past week's slots of monthly and once-only orders, before yesterday. There are none until their records are on the
- * phone, since such a dose may have been given. A supervisor has none either: her phone would have to download the whole
- * agency's week of doses, and Review keeps a missed dose before her.
+ * The past week's slots of monthly and once-only orders, up to the day `to`. There are none until their records are on the
+ * phone, since such a dose may have been given.
  */
-export function useRareSlots(orders, today) {
-  const { isSupervisor } = useAccount();
-  const to = addDays(today, -2);
+export function useRareSlots(orders, { today, to }) {
   const doses = useMemo(
     () =>
-      (isSupervisor ? [] : orders)
+      orders
         .flatMap((order) => recentRareDays(order, today).map((day) => ({ order, day })))
         .filter(({ day }) => day <= to),
-    [isSupervisor, orders, today, to],
+    [orders, today, to],
   );
-  const records = useDoseRecords({ from: min(doses.map(({ day }) => day)), to, skip: doses.length === 0 });
+  const records = useDoseRecords({
+    clientIds: sortedClientIds(map(doses, 'order')),
+    from: min(map(doses, 'day')),
+    to,
+    skip: doses.length === 0,
+  });
 
   return useMemo(() => {
     if (records.loading || !records.complete) return [];

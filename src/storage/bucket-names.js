@@ -71,16 +71,17 @@ export const entityOfBucket = (name) => name.split(/[./]/)[0];
 // A key with "#" is one part of a long bucket.
 export const isBucketName = (key) => !key.includes('#') && Object.hasOwn(entities, entityOfBucket(key));
 
-function findInCatalog(catalog, entity, { clientId, from = FIRST_DAY, to = LAST_DAY }, onlyOwn) {
-  if (!entities[entity].period) return catalog.filter((name) => name.startsWith(`${entity}/`));
-
-  const wantedSplit = onlyOwn ? 'own' : entities[entity].splitBy === 'client' && clientId;
-  const prefix = wantedSplit ? `${entity}/${wantedSplit}/` : `${entity}/`;
+function findInCatalog(catalog, entity, { clientId, clientIds, from = FIRST_DAY, to = LAST_DAY }, onlyOwn) {
+  const { period, splitBy } = entities[entity];
+  const named = splitBy === 'client' && (clientId ? [clientId] : clientIds);
+  const splits = onlyOwn ? ['own'] : named && named.map((id) => (period ? id : id.slice(0, SHARED_ID_LENGTH)));
 
   return catalog.filter((name) => {
-    const [, split, day] = name.startsWith(prefix) ? name.split('/') : [];
+    const [, split, day] = name.startsWith(`${entity}/`) ? name.split('/') : [];
 
-    return day && day >= firstDayOf(entity, split, from) && day <= to;
+    if (!split || (splits && !splits.includes(split))) return false;
+
+    return !period || (day >= firstDayOf(entity, split, from) && day <= to);
   });
 }
 

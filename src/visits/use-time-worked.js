@@ -10,9 +10,10 @@ import { jointState, useRecords } from '#src/hooks/use-records.js';
 // The `visits` and `requests` of some days. A group visit's punch may name a housemate, so for a client who is in groups
 // everyone's are read and then sifted.
 function useVisitsAndRequests({ userId, clientId, ...days }) {
-  const { isSupervisor } = useAccount();
+  const { user, isSupervisor } = useAccount();
   // A caregiver can filter by a client whom she no longer serves, and whose attendances she cannot ask for.
-  const attendances = useRecords('attendances', clientId ? { ...days, ...(isSupervisor && { clientId }) } : null);
+  const mayAsk = clientId && (isSupervisor || user.clientIds.includes(clientId));
+  const attendances = useRecords('attendances', mayAsk ? { clientId, ...days } : null);
   const isInGroups = attendances.records.some((attendance) => attendance.clientId === clientId);
   const query = { userId, ...days, ...(!isInGroups && { clientId }) };
   const visits = useRecords('visits', query);

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { addDays } from '#domain/calendar/days.js';
 import { checklistsAmong } from '#domain/medications/checklist.js';
-import { recentRareDays } from '#domain/medications/rare-doses.js';
-import { asNeededOrders } from '#domain/medications/round.js';
-import { awaitsEntry, chartSlots } from '#domain/medications/slot-status.js';
+import { asNeededOrders, roundSlots } from '#domain/medications/round.js';
+import { awaitsEntry, chartSlots, statusOf } from '#domain/medications/slot-status.js';
 import { holdAt, holdPeriods } from '#domain/orders/holds.js';
 import { DayStrip } from '#src/components/day-strip.jsx';
 import { EmptyState } from '#src/components/empty-state.jsx';
@@ -22,11 +21,13 @@ import { SlotCard } from '#src/components/medications/slot-card.jsx';
 import { NotDownloaded } from '#src/components/not-downloaded.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
+import { useToday } from '#src/hooks/use-today.js';
 import { holdLabel } from '#src/medications/dose-words.js';
 import { shownSlotStatus } from '#src/medications/shown-slot-status.js';
 import { useDoseRecords } from '#src/medications/use-dose-records.js';
+import { useDoseTime } from '#src/medications/use-dose-time.js';
 import { usePatchesOn } from '#src/medications/use-patches.js';
-import { useRound } from '#src/medications/use-round.js';
+import { useRareSlots } from '#src/medications/use-rare-slots.js';
 import { routes } from '#src/navigation/routes.js';
 
 const DAYS_AHEAD = 14;
@@ -35,17 +36,16 @@ export function ClientMedicationsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { clientId } = route.params;
   const { isSupervisor } = useAccount();
-  const round = useRound();
-  const { now, today } = round;
+  const today = useToday();
   const [chosen, setChosen] = useState(route.params.day ?? null);
   const day = chosen ?? today;
   const records = useDoseRecords({ clientId, from: day, to: day });
   const { orders, holds, loading, complete } = records;
   const slots = useMemo(() => (records.loading ? [] : chartSlots({ ...records, from: day, to: day })), [records, day]);
-  const isCarried = (slot) =>
-    slot.clientId === clientId && awaitsEntry(slot) && recentRareDays(slot.order, today).includes(slot.day);
-  const carried = day === today ? round.slots.filter(isCarried) : [];
+  const rare = useRareSlots(orders, { today, to: addDays(today, -1) });
   const patches = usePatchesOn(orders, clientId);
+  const now = useDoseTime({ slots: [...rare, ...slots], orders, holds, patches });
+  const carried = day === today ? roundSlots(rare.filter(awaitsEntry), { ...records, now, today }) : [];
   const offered = day === today && !records.client?.archived ? asNeededOrders(orders, now, records.timezone) : [];
   const taken = sortBy(
     records.entries.filter((entry) => !entry.slotId && entry.day === day),
@@ -82,14 +82,7 @@ export function ClientMedicationsScreen({ navigation, route }) {
       {carried.length > 0 ? (
         <Section title={t('orders:list.stillToGive')}>
           {carried.map((slot) => (
-            <SlotCard
-              key={slot.id}
-              day={day}
-              now={now}
-              slot={slot}
-              status={shownSlotStatus(slot, round)}
-              today={today}
-            />
+            <SlotCard key={slot.id} day={day} now={now} slot={slot} status={statusOf(slot, now)} today={today} />
           ))}
         </Section>
       ) : null}

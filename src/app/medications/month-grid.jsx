@@ -16,15 +16,17 @@ import { MonthTable } from '#src/components/medications/month-table.jsx';
 import { NotDownloaded } from '#src/components/not-downloaded.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
+import { useNow } from '#src/hooks/use-now.js';
+import { useToday } from '#src/hooks/use-today.js';
 import { useDoseRecords } from '#src/medications/use-dose-records.js';
-import { useRound } from '#src/medications/use-round.js';
 import { widths } from '#src/theme/tokens.js';
 
 export function MonthGridScreen({ route }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { clientId } = route.params;
-  const { now, today } = useRound();
+  const now = useNow();
+  const today = useToday();
   const format = useFormat();
   const [month, setMonth] = useState(monthOf(today));
   const records = useDoseRecords({ clientId, ...monthRange(month) });

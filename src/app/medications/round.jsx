@@ -31,7 +31,7 @@ function rowsOf(round, view, search) {
   const found = new Set(
     round.clients.filter((one) => !words || foldName(fullName(one)).includes(words)).map(({ id }) => id),
   );
-  const shown = (record) => round.inScope(record) && found.has(record.clientId);
+  const shown = (record) => (round.listsProgram || round.inScope(record)) && found.has(record.clientId);
 
   if (view === 'asNeeded') {
     const orders = round.orders.filter((order) => shown(order) && !clientsById.get(order.clientId).archived);
@@ -39,7 +39,7 @@ function rowsOf(round, view, search) {
     return clientRows('order', asNeededOrders(orders, now, round.timezone), clientsById);
   }
 
-  const slots = groupBy(round.slots.filter(shown), (slot) => {
+  const slots = groupBy(round.listedSlots.filter(shown), (slot) => {
     const status = shownSlotStatus(slot, round);
 
     // An entry settles its slot, also with a status that a later release added.
@@ -80,7 +80,8 @@ function RoundList() {
   const round = useRound();
   const [view, setView] = useState('scheduled');
   const [typed, setTyped] = useState('');
-  const searchable = round.everyone && round.clients.length >= SEARCH_FROM_CLIENTS;
+  const { chosen, choices } = round;
+  const searchable = chosen === 'everyone' && round.clients.length >= SEARCH_FROM_CLIENTS;
   const search = useDeferredValue(searchable ? typed : '');
   const rows = useMemo(() => rowsOf(round, view, search), [round, view, search]);
 
@@ -92,7 +93,7 @@ function RoundList() {
           : {
               icon: 'pill',
               title: t(`medications:round.empty.${view}`),
-              message: round.everyone ? t('medications:round.emptyHint') : t('medications:round.emptyHere'),
+              message: t(`medications:round.emptyHint.${chosen}`),
             }
       }
       header={
@@ -108,15 +109,16 @@ function RoundList() {
             value={view}
             onChange={setView}
           />
-          {round.clockedIn ? (
+          {choices.length > 1 ? (
             <FilterChips
               label={t('medications:round.scope')}
-              options={[
-                { value: false, icon: 'home-outline', label: t('medications:round.here') },
-                { value: true, label: t('medications:round.everyone') },
-              ]}
-              value={round.everyone}
-              onChange={round.setEveryone}
+              options={choices.map((value) => ({
+                value,
+                icon: value === 'here' ? 'home-outline' : undefined,
+                label: t(`medications:round.${value}`),
+              }))}
+              value={chosen}
+              onChange={round.choose}
             />
           ) : null}
           {searchable ? <SearchBox label={t('medications:round.search')} value={typed} onChange={setTyped} /> : null}

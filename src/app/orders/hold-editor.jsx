@@ -22,7 +22,7 @@ import { useFormat } from '#src/hooks/use-format.js';
 import { useRecords } from '#src/hooks/use-records.js';
 import { useServices } from '#src/hooks/use-services.js';
 import { orderLabel } from '#src/medications/dose-words.js';
-import { useRound } from '#src/medications/use-round.js';
+import { useDoseTime } from '#src/medications/use-dose-time.js';
 import { createRecord } from '#src/store/record-thunks.js';
 
 const EVERYTHING = '*';
@@ -41,14 +41,16 @@ function holdsByState(records, now) {
 export function HoldEditorScreen({ route }) {
   const { t } = useTranslation();
   const { clientId, orderId } = route.params;
-  const { isSupervisor } = useAccount();
+  const { agency, isSupervisor } = useAccount();
+  const { timezone } = agency;
   const { clock } = useServices();
-  const { now, timezone } = useRound();
   const dispatch = useDispatch();
   const kind = isSupervisor ? 'hold' : 'away';
   const format = useFormat();
   const orders = useRecords('medOrders', { clientId }).records;
-  const [current, earlier] = holdsByState(useRecords('holds', { clientId }).records, now);
+  const holds = useRecords('holds', { clientId }).records;
+  const now = useDoseTime({ orders, holds });
+  const [current, earlier] = holdsByState(holds, now);
   const options = [
     { value: EVERYTHING, label: t('orders:hold.everything') },
     ...sortBy(

@@ -14,7 +14,7 @@ import { useCheckedOrders } from '#src/drugs/use-checked-orders.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useRecord } from '#src/hooks/use-record.js';
 import { useRecords } from '#src/hooks/use-records.js';
-import { useRound } from '#src/medications/use-round.js';
+import { useDoseTime } from '#src/medications/use-dose-time.js';
 import { routes } from '#src/navigation/routes.js';
 
 const STATES = ['draft', 'active', 'upcoming', 'ended', 'stopped', 'archived'];
@@ -22,10 +22,11 @@ const STATES = ['draft', 'active', 'upcoming', 'ended', 'stopped', 'archived'];
 export function OrdersScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { clientId } = route.params;
-  const { isSupervisor } = useAccount();
-  const { now, timezone } = useRound();
+  const { agency, isSupervisor } = useAccount();
+  const { timezone } = agency;
   const result = useRecords('medOrders', { clientId });
   const { orders } = useCheckedOrders(result.records, useRecord('clients', { id: clientId }).record);
+  const now = useDoseTime({ orders });
   const edit = (id) => () => navigation.navigate(routes.orderEditor, { clientId, id });
   const rows = sortBy(
     orders.map((order) => ({

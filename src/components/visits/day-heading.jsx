@@ -1,16 +1,21 @@
 import { makeStyles } from '@rneui/themed';
+import intersection from 'lodash/intersection.js';
 import map from 'lodash/map.js';
 import max from 'lodash/max.js';
 import min from 'lodash/min.js';
+import union from 'lodash/union.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { sortedClientIds } from '#domain/clients/client-ids.js';
 import { clientVisits, wasPresent } from '#domain/groups/client-visits.js';
+import { useRegularClientIds } from '#src/clients/use-regular-client-ids.js';
 import { Icon } from '#src/components/icon.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Text } from '#src/components/text.jsx';
 import { Touchable } from '#src/components/touchable.jsx';
+import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecords } from '#src/hooks/use-records.js';
 import { sentence } from '#src/i18n/sentence.js';
@@ -67,9 +72,8 @@ export const DayHeading = memo(function DayHeading({ day, today, counted, paid, 
 function DaySummary({ day, userId, clientId, visits }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const query = { userId, clientId, from: day, to: day };
-  const doses = useRecords('medAdmins', query);
-  const notes = useRecords('notes', query);
+  const { user } = useAccount();
+  const regularIds = useRegularClientIds();
   const days = map(visits, 'day');
   const attendances = useRecords(
     'attendances',
@@ -78,6 +82,12 @@ function DaySummary({ day, userId, clientId, visits }) {
   const cared = clientVisits(visits, attendances).filter(
     (one) => wasPresent(one) && (!clientId || one.clientId === clientId),
   );
+  // In a large program, asking for nobody in particular would download that day's doses of every client.
+  const clientIds =
+    regularIds && !clientId ? union(regularIds, intersection(sortedClientIds(cared), user.clientIds)) : undefined;
+  const query = { userId, clientId, clientIds, from: day, to: day };
+  const doses = useRecords('medAdmins', query);
+  const notes = useRecords('notes', query);
 
   function care() {
     if (doses.loading || notes.loading || doses.downloading || notes.downloading) return [t('common:loading')];
