@@ -15,7 +15,7 @@ const EXCEPTIONS = {
 };
 
 // Loops that shrink from left to right, as a name does.
-function scrawl(random) {
+export function scrawl(random) {
   const [height, pace] = [random.between(45, 60), random.between(50, 65) / 100];
   const loop = (step) => [
     50 + 3 * step + 14 * Math.cos(pace * step),
