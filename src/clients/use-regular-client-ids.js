@@ -1,17 +1,28 @@
-import { useMemo } from 'react';
+import { createSelector } from '@reduxjs/toolkit';
+import intersection from 'lodash/intersection.js';
+import union from 'lodash/union.js';
+import { shallowEqual, useSelector } from 'react-redux';
 
+import { isSupervisor } from '#domain/records/access.js';
 import { FEW_CLIENTS } from '#domain/records/phone-scope.js';
-import { useAccount } from '#src/hooks/use-account.js';
-import { useFollowedClients } from '#src/hooks/use-followed-clients.js';
+import { selectFollowed } from '#src/hooks/use-followed-clients.js';
+import { selectAccount } from '#src/store/storage-slice.js';
+
+// Sync learns of a visit's client only with a signal, so the clients of unsent visits are added.
+const selectRegularClientIds = createSelector(
+  [(state) => selectAccount(state).user, selectFollowed, (state) => state.storage.outbox.items],
+  (user, { regularIds }, items) => {
+    if (isSupervisor(user) || user.clientIds.length <= FEW_CLIENTS) return undefined;
+
+    const visitedIds = items.filter(({ entity }) => entity === 'visits').map(({ record }) => record.clientId);
+
+    return union([...regularIds], intersection(visitedIds, user.clientIds)).sort();
+  },
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
+);
 
 /**
  * For a caregiver in a large program, the sorted ids of her regular clients: those that she is scheduled with or has lately
  * visited, and their housemates. For anyone else it is undefined, which as a query's `clientIds` leaves nobody out.
  */
-export function useRegularClientIds() {
-  const { user, isSupervisor } = useAccount();
-  const { regularIds } = useFollowedClients();
-  const hasMany = !isSupervisor && user.clientIds.length > FEW_CLIENTS;
-
-  return useMemo(() => (hasMany ? [...regularIds].sort() : undefined), [hasMany, regularIds]);
-}
+export const useRegularClientIds = () => useSelector(selectRegularClientIds);

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 
 import { assignedIdsOf, hasFewClients } from '#domain/records/phone-scope.js';
 
-const selectFollowed = createSelector(
+export const selectFollowed = createSelector(
   [(state) => state.storage.progress.scope, (state) => state.storage.progress.regularIds],
   (scope, regularIds) => {
     const clientIds = new Set(scope?.clientIds);

@@ -11,6 +11,7 @@ import { CaregiverFilter } from '#src/components/visits/caregiver-filter.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 
 import { AgencyHours, HoursSummary } from './hours-summary.jsx';
+import { RegularClientsNote } from './regular-clients-note.jsx';
 import { TeamNow } from './team-now.jsx';
 
 /**
@@ -29,6 +30,7 @@ export const Dashboard = memo(function Dashboard({ visitId }) {
     <>
       {isSupervisor ? <CaregiverFilter value={userId} onChange={setFilter} /> : null}
       <TotalsAge />
+      <RegularClientsNote />
       <Halves
         first={
           <>
