@@ -27,8 +27,8 @@ export async function findAuthorizations(unit, { clientId, from, to }) {
   return found.filter((one) => haveDayInCommon(one, { firstDay: from, lastDay: to }));
 }
 
-// The visits in which a client can have had care in a period, with the attendances of everyone who was at them.
-async function readVisits(unit, { clientId, ...period }) {
+/** The visits in which a client can have had care in a period, with the attendances of everyone who was at them. */
+export async function readVisits(unit, { clientId, ...period }) {
   const { from, to } = visitDaysFor(period);
   const find = (entity) =>
     daysBetween(from, to) < MOST_IN_VALUES

@@ -9,7 +9,7 @@ import { clientVisits } from '../../../domain/groups/client-visits.js';
 import { isClockedIn, visitDaysFor, visitLength, visitSpan } from '../../../domain/visits/visit-span.js';
 import { findClientRecordsByDay } from '../clients/client-records.js';
 import { findAttendances } from '../groups/client-visits.js';
-import { findAuthorizations, recountUnits } from './recount-units.js';
+import { findAuthorizations, readVisits, recountUnits } from './recount-units.js';
 
 const endOf = (visit) => visitSpan(visit).start + visitLength(visit);
 
@@ -32,25 +32,37 @@ async function meetsAnotherVisit(unit, versions, { clientId, ...period }) {
   );
 }
 
-// `versions` are the ClientVisits of one visit before and after a change. The count goes on to the day of their end, since a visit
-// that begins before it loses the time that they share. A client with no authorization, whose visits are rounded one by one and
-// do not overlap, has nothing to count.
-async function recountClients(unit, versions, annotate) {
-  for (const [clientId, own] of Object.entries(groupBy(versions, 'clientId'))) {
+// The periods to count again, as [{ clientId, from, to }]. `versions` are the ClientVisits of one visit before and after a change.
+// The count goes on to the day of their end, since a visit that begins before it loses the time that they share. A client with no
+// authorization, whose visits are rounded one by one and do not overlap, has nothing to count.
+async function periodsToCount(unit, versions) {
+  async function periodOf([clientId, own]) {
     const days = own.flatMap((visit) => [careOf(visit, unit.agency).day, dayOf(endOf(visit), unit.agency.timezone)]);
-    const wanted = { clientId, from: min(days), to: max(days) };
+    const period = { clientId, from: min(days), to: max(days) };
     const [authorizations, ...programs] = await Promise.all([
-      findAuthorizations(unit, wanted),
+      findAuthorizations(unit, period),
       ...own.map(({ programId }) => unit.get('programs', programId)),
     ]);
-
-    if (
+    const isCounted =
       authorizations.length > 0 ||
       own.some((visit, index) => isRoundedByDay(visit, programs[index])) ||
-      (await meetsAnotherVisit(unit, own, wanted))
-    )
-      await recountUnits(unit, wanted, annotate);
+      (await meetsAnotherVisit(unit, own, period));
+
+    return isCounted ? [period] : [];
   }
+
+  return (await Promise.all(Object.entries(groupBy(versions, 'clientId')).map(periodOf))).flat();
+}
+
+async function recountClients(unit, versions, annotate) {
+  for (const period of await periodsToCount(unit, versions)) await recountUnits(unit, period, annotate);
+}
+
+/** Makes the reads that `recountAfterVisit` will repeat, and writes nothing. */
+export async function readAheadOfRecount(unit, visit) {
+  const periods = await periodsToCount(unit, clientVisits([visit], await findAttendances(unit, visit.id)));
+
+  await Promise.all(periods.map((period) => readVisits(unit, period)));
 }
 
 /** Counts again the units of everyone at a visit that has arrived or changed. */

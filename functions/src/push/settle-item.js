@@ -25,6 +25,7 @@ export async function readAhead(unit, user, item) {
   await Promise.all([
     conflictsOn(unit, user, item),
     agree && rulesOf(entity).gather?.(unit, record),
+    agree && rulesOf(entity).readAhead?.(unit, record),
     senderCause({ item, user, now: unit.now }) && unit.get('conflicts', conflictIdOf(user.id, item.opId)),
   ]);
 }

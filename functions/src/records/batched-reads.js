@@ -7,7 +7,7 @@ const oncePerArguments = (make) => memoize(make, (...args) => JSON.stringify(arg
 
 /**
  * A transaction's reads. Each is made once, and those that are asked for together share a request. Without that, a push of 500
- * records makes over 600 requests in place of about 70, and keeps its documents locked for up to ten times as long.
+ * records makes over ten times the requests, and keeps its documents locked meanwhile.
  *
  * @param {import('./database.js').Source} source
  */
@@ -26,15 +26,30 @@ export function batchReads(source) {
     return new DataLoader(findEach, { maxBatchSize: MOST_IN_VALUES });
   });
 
+  // A query from some value on is answered from the same one that began earlier, as a backlog's doses ask one after the other.
+  const widestOf = oncePerArguments(() => ({}));
+
+  async function findFrom(collection, where) {
+    const [field, , value] = where.at(-1);
+    const widest = widestOf(collection, where.slice(0, -1), field);
+
+    if (!(widest.from <= value)) Object.assign(widest, { from: value, found: source.find({ collection, where }) });
+
+    return (await widest.found).filter((record) => record[field] >= value);
+  }
+
   return {
     get: (collection, id) => documents.load({ collection, id }),
 
     find(collection, where, limit) {
       const [field, operator, value] = where.at(-1);
 
-      return operator === '==' && typeof value === 'string' && !limit
+      if (limit) return findAlone(collection, where, limit);
+      if (operator === '>=') return findFrom(collection, where);
+
+      return operator === '==' && typeof value === 'string'
         ? loaderOf(collection, where.slice(0, -1), field).load(value)
-        : findAlone(collection, where, limit);
+        : findAlone(collection, where);
     },
   };
 }

@@ -15,6 +15,8 @@ export { sharedRules } from '../server-rules.js';
  *   client; see domain/records/arrival-flags.js.
  * @property {(unit, record) => Promise<*>} [gather] Reads what `stamp`, `flags` and `after` need, which they get as `gathered`.
  *   A push also calls it early for all of its items, so that their reads go out together.
+ * @property {(unit, record) => Promise<*>} [readAhead] Makes the reads that `after` will repeat. A push calls it early too, since
+ *   it settles its items in turn and would otherwise wait for Firestore at each one.
  * @property {(record, gathered, { agency, now, actor, before, clockErrorMs }) => object} [stamp] The fields that the server
  *   keeps on the record.
  * @property {(record, gathered, unit) => string[]} [flags] The care rules that it breaks, which put it in Review.

@@ -104,12 +104,17 @@ export async function checkPlannedShifts(unit, plan, actor) {
     await checkShift(unit, shiftId, actor);
 }
 
-// The day is rounded down to a month, so that the visits of a long push share their queries.
-const findAwaiting = (unit, day, served) =>
-  unit.find('alerts', [
-    ['day', '>=', `${monthOf(addDays(day, -7))}-01`],
-    ['awaiting', '==', awaitingKey(served)],
-  ]);
+/** The alerts that await a visit to this one's client or place. The day is rounded down, so that a push's visits share queries. */
+export async function findAlertsAwaiting(unit, { clientId, locationId, day }) {
+  const location = await unit.get('locations', locationId);
+  const find = (served) =>
+    unit.find('alerts', [
+      ['day', '>=', `${monthOf(addDays(day, -7))}-01`],
+      ['awaiting', '==', awaitingKey(served)],
+    ]);
+
+  return (await Promise.all([{ clientId }, { clientId, placeId: location && placeIdOf(location) }].map(find))).flat();
+}
 
 // Whether a change to a visit can have left a shift that it served without one. A sweep takes a visit for still going on until its
 // clock-out arrives, so one that arrives late can show that the worker had already left.
@@ -129,14 +134,8 @@ async function mayServeFewer(unit, before, visit) {
  * is corrected to other times, is no longer linked to it, or turns out to have ended before it.
  */
 export async function checkVisitedShifts(unit, visit, { before, actor }) {
-  const { clientId, day } = visit;
-  const location = await unit.get('locations', visit.locationId);
   const { start, end } = visitSpan(visit);
-  const awaiting = await Promise.all(
-    [{ clientId }, { clientId, placeId: location && placeIdOf(location) }].map((one) => findAwaiting(unit, day, one)),
-  );
-  const near = awaiting
-    .flat()
+  const near = (await findAlertsAwaiting(unit, visit))
     .map(({ record }) => record)
     .filter((shift) => shift.id === visit.shiftId || (shift.endAt > start && shift.startAt < (end ?? Infinity)));
   const shiftIds = union(

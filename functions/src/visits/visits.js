@@ -10,12 +10,11 @@ import { changesOnApplying } from '../../../domain/visits/time-outcome.js';
 import { visitFlags } from '../../../domain/visits/visit-flags.js';
 import { isClockedIn, visitDaysFor, visitLength, visitsOverlap, visitSpan } from '../../../domain/visits/visit-span.js';
 import { changesAnswer, isFirstAnswer } from '../../../domain/visits/whereabouts.js';
-import { recountAfterVisit } from '../authorizations/recount-visit.js';
-import { findAttendances } from '../groups/client-visits.js';
+import { readAheadOfRecount, recountAfterVisit } from '../authorizations/recount-visit.js';
 import { recheckTimeEntries } from '../pay/recheck-entries.js';
 import { findByDay } from '../records/unit-of-work.js';
 import { checkShiftEnd } from '../shifts/long-shifts.js';
-import { checkVisitedShifts } from '../shifts/no-clock-ins.js';
+import { checkVisitedShifts, findAlertsAwaiting } from '../shifts/no-clock-ins.js';
 import { findVisitNotes, recheckWaiverNotes } from '../waiver/waiver-notes.js';
 import { keepSummaryInStep } from './visit-summaries.js';
 
@@ -58,15 +57,17 @@ export const visitRules = {
       unit.get('locations', visit.locationId),
       neighboursOf(unit, visit),
       checkShiftEnd(unit, visit),
-      // `after` checks an ended visit's waiver notes. Reading them ahead here lets all the visits of a push share one
-      // query.
-      !isClockedIn(visit) && findVisitNotes(unit, visit.id),
-      // The same goes for the attendances, which its summaries need.
-      !isClockedIn(visit) && findAttendances(unit, visit.id),
     ]);
 
     return { location, others, shiftEnd };
   },
+
+  readAhead: (unit, visit) =>
+    Promise.all([
+      readAheadOfRecount(unit, visit),
+      findAlertsAwaiting(unit, visit),
+      !isClockedIn(visit) && findVisitNotes(unit, visit.id),
+    ]),
 
   // The visit keeps the place as it then was, so that moving a location later does not rewrite its history.
   stamp(visit, { location, shiftEnd }, arrival) {
