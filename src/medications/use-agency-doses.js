@@ -1,5 +1,5 @@
 import min from 'lodash/min.js';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import { instantOf } from '#domain/calendar/days.js';
 import { countDoses, doseChangeTimes, listDoses } from '#domain/medications/dose-totals.js';
@@ -43,20 +43,24 @@ export function useAgencyDoseCounts({ userId, skip } = {}) {
 }
 
 /**
- * For a supervisor, the totals' `doses` that have one of `statuses`, which must stay the same list. `besideRound` leaves out the
- * clients whose doses her own round has in full. `worker` is the user that `userId` names.
+ * For a supervisor, the totals' `doses`, or only those of one `status`. `besideRound` leaves out the clients whose doses her own
+ * round has in full. While `paused`, the list stays as it is, so that a tab that is out of sight does no work for each dose in the
+ * agency. `worker` is the user that `userId` names.
  */
-export function useCountedDoses({ statuses, userId, besideRound, skip }) {
-  const { parts, view, state } = useDoseTotals({ userId, skip });
+export function useCountedDoses({ status, userId, besideRound, skip, paused }) {
+  const { parts: latest, view, state } = useDoseTotals({ userId, skip });
+  const [parts, setParts] = useState(latest);
   const { slots, entries, complete } = useRound();
   const onRound = useMemo(
     () => new Set(besideRound && complete ? [...slots, ...entries].map(({ clientId }) => clientId) : []),
     [besideRound, complete, slots, entries],
   );
   const doses = useMemo(
-    () => listDoses(parts, view, (status, clientId) => statuses.includes(status) && !onRound.has(clientId)),
-    [parts, onRound, view, statuses],
+    () => listDoses(parts, view, (own, clientId) => (!status || own === status) && !onRound.has(clientId)),
+    [parts, onRound, view, status],
   );
+
+  if (parts !== latest && !paused) setParts(latest);
 
   return { doses, worker: view.worker, ...state };
 }

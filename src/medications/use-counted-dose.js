@@ -6,6 +6,7 @@ import { orderCode } from '#domain/medications/dose-totals.js';
 import { versionShown } from '#domain/medications/slot-status.js';
 import { versionAt } from '#domain/orders/order-versions.js';
 import { useAccount } from '#src/hooks/use-account.js';
+import { useNow } from '#src/hooks/use-now.js';
 import { useRecords } from '#src/hooks/use-records.js';
 import { routes } from '#src/navigation/routes.js';
 
@@ -19,7 +20,8 @@ const AWAITING = ['pending', 'due', 'overdue'];
  *
  * @param {import('#domain/medications/dose-totals.js').CountedDose} dose
  */
-export function useCountedDose(dose, now) {
+export function useCountedDose(dose) {
+  const now = useNow();
   const navigation = useNavigation();
   const { timezone } = useAccount().agency;
   const { clientId, entry, status } = dose;

@@ -36,7 +36,7 @@ export function useDoseList(status, userId) {
   const { isSupervisor } = useAccount();
   const round = useRound();
   const { slots, entries, now, today } = round;
-  const counted = useCountedDoses({ statuses: useMemo(() => [status], [status]), userId, besideRound: true });
+  const counted = useCountedDoses({ status, userId, besideRound: true });
   const clients = useRecords('clients');
   const { worker } = counted;
   // Until a supervisor's round is whole, the totals stand in for it.

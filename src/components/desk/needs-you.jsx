@@ -30,7 +30,6 @@ import { useReviewEvents } from '#src/review/use-review-events.js';
 
 // Each list gets a row for about this much of the window's height, so that both are in view.
 const HEIGHT_PER_ROW = 210;
-const OVERDUE = ['overdue'];
 
 /** The side of Today: urgent Review items and overdue doses. */
 export function NeedsYou() {
@@ -73,7 +72,7 @@ function OverdueDoses() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { mustUpdate } = useRound();
-  const { doses, ...result } = useCountedDoses({ statuses: OVERDUE });
+  const { doses, ...result } = useCountedDoses({ status: 'overdue' });
 
   if (mustUpdate) return null;
 
@@ -92,9 +91,9 @@ function OverdueDoses() {
 function OverdueRow({ dose }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { now, today } = useRound();
+  const { today } = useRound();
   const client = useRecordsById('clients').get(dose.clientId);
-  const { version, open } = useCountedDose(dose, now);
+  const { version, open } = useCountedDose(dose);
   const when = whenLabel(format, dose.scheduledAt, today);
 
   return (

@@ -10,11 +10,11 @@ import { useCountedDose } from '#src/medications/use-counted-dose.js';
 import { DoseCard } from './dose-card.jsx';
 
 /** A dose that a supervisor's phone knows only from the totals: its drug, time and status, and who recorded it. */
-export const CountedDoseCard = memo(function CountedDoseCard({ dose, now, today }) {
+export const CountedDoseCard = memo(function CountedDoseCard({ dose, today }) {
   const { t } = useTranslation();
   const format = useFormat();
   const users = useRecordsById('users');
-  const { version, isAwaited, open } = useCountedDose(dose, now);
+  const { version, isAwaited, open } = useCountedDose(dose);
   const when = whenLabel(format, dose.scheduledAt ?? dose.givenAt, today);
   const shown =
     dose.status === 'followUp'

@@ -14,11 +14,11 @@ import { FollowUpCard } from './follow-up-card.jsx';
 import { PatchCard } from './patch-card.jsx';
 import { SlotCard } from './slot-card.jsx';
 
-/** Lists rows of the round, as `clientRows` and `sectionRows` make them. */
-export function DoseRows({ rows, ...list }) {
+/** Lists rows of the round, as `clientRows` and `sectionRows` make them. `asNeeded` has the `holds` and `now` for its orders. */
+export function DoseRows({ rows, asNeeded, ...list }) {
   const { t } = useTranslation();
   const round = useRound();
-  const { holds, now, today } = round;
+  const { now, today } = round;
   const kinds = {
     section: ({ section, count }) => (
       <Section detail={String(count)} title={t(`medications:round.section.${section}`)} />
@@ -26,12 +26,12 @@ export function DoseRows({ rows, ...list }) {
     client: (client) => <ClientHeading withAvatar client={client} />,
     checklist: (checklist) => <ChecklistButton checklist={checklist} />,
     slot: (slot) => <SlotCard now={now} slot={slot} status={shownSlotStatus(slot, round)} today={today} />,
-    counted: (dose) => <CountedDoseCard dose={dose} now={now} today={today} />,
+    counted: (dose) => <CountedDoseCard dose={dose} today={today} />,
     entry: (entry) => <EntryCard entry={entry} today={today} />,
     followUp: (entry) => <FollowUpCard entry={entry} today={today} />,
     patch: (patch) => <PatchCard now={now} patch={patch} today={today} />,
-    order: (order) => <AsNeededCard holds={holds} now={now} order={order} />,
+    order: (order) => <AsNeededCard {...asNeeded} order={order} />,
   };
 
-  return <RecordList data={rows} renderItem={({ item: row }) => kinds[row.kind](row.item)} result={round} {...list} />;
+  return <RecordList data={rows} renderItem={({ item: row }) => kinds[row.kind](row.item)} {...list} />;
 }
