@@ -9,11 +9,10 @@ import { prune } from './prune.js';
 import { finishAll, MOST_AT_ONCE } from './requests.js';
 import { hasAllCursors } from './scope.js';
 
-// The scope's epoch rises when records are purged, which may have removed what a download under way had stored or read.
+// The scope's epoch rises when records are purged or following ends. A job that was planned before that must not count.
 const isSameEpoch = (progress, before) => progress.scope.epoch === before.scope.epoch;
 
-async function downloadLatest(context, job, today) {
-  const before = context.records.progress();
+async function downloadLatest(context, job, before, today) {
   const found = [];
 
   for (const clientId of job.parties) found.push(...(await findLatest(context, job.entity, clientId, today)));
@@ -29,8 +28,7 @@ async function downloadLatest(context, job, today) {
 }
 
 // Stores a job's next pages with the position that they reached, so that an interrupted download goes on from there.
-async function downloadPages({ server, records }, job) {
-  const before = records.progress();
+async function downloadPages({ server, records }, job, before) {
   const key = resumeKey(job);
   const found = await findPages(server, jobQuery(job, before.serverTime), before.resume[key]);
 
@@ -62,7 +60,8 @@ export async function download(context, onProgress) {
   while (mayDownload(records.progress(), userId)) {
     const openQueries = await followNeeded(context);
     const today = dayOf(clock.now(), account.current().agency.timezone);
-    const stages = downloadStages(records.progress(), { userId, today, openQueries });
+    const planned = records.progress();
+    const stages = downloadStages(planned, { userId, today, openQueries });
     const left = stages.flat().length;
 
     total = Math.max(total, left);
@@ -74,7 +73,9 @@ export async function download(context, onProgress) {
     context.renewal.requireReads();
     await context.server.ready();
     await finishAll(
-      jobs.map((job) => (isLatestJob(job) ? downloadLatest(context, job, today) : downloadPages(context, job))),
+      jobs.map((job) =>
+        isLatestJob(job) ? downloadLatest(context, job, planned, today) : downloadPages(context, job, planned),
+      ),
     );
   }
 }

@@ -1,4 +1,5 @@
 import map from 'lodash/map.js';
+import pick from 'lodash/pick.js';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { addDays, DAY, MINUTE } from '#domain/calendar/days.js';
@@ -155,17 +156,16 @@ describe("a caregiver's phone in a large program", () => {
       { versions: [...versions, { ...versions[0], effectiveFrom: world.time.now(), removeAfterHours: 168 }] },
     );
 
+    await world.addOld('medAdmins', 'eleanor', 7 * DAY, 3);
+
     const maria = await world.phoneOf('maria');
+    const daysOf = (clientId) => ({ clientIds: [clientId], ...lastDays(10) });
 
     await keepUsing(maria, 2);
 
-    expect(map(await maria.read('medAdmins', lastDays(14)), 'clientId').filter((id) => id === 'eleanor')).toHaveLength(
-      3,
-    );
+    expect(await maria.read('medAdmins', daysOf('eleanor'))).toHaveLength(3);
     for (const entity of ['medAdmins', 'addenda'])
-      expect(['eleanor', 'walter'].map((id) => maria.isComplete(entity, { clientIds: [id], ...lastDays(14) }))).toEqual(
-        [true, false],
-      );
+      expect(['eleanor', 'walter'].map((id) => maria.isComplete(entity, daysOf(id)))).toEqual([true, false]);
     expect(followedBy(maria)).toEqual([]);
   });
 
@@ -239,6 +239,28 @@ describe("a supervisor's phone", () => {
     await keepUsing(dana, 16);
 
     expect([await authors(), dana.isComplete('visits', marias)]).toEqual([['dana'], false]);
+  });
+
+  test("opens whole with the agency's doses that format 1 kept unasked, and gives them up at its first sync", async () => {
+    const dana = await world.phoneOf('dana');
+    const day = lastDays(1);
+    const asFormat1 = ({ scope }) => ({
+      scope: pick(scope, 'supervisor', 'active', 'clientIds', 'epoch', 'unswept'),
+      neededAt: {},
+    });
+
+    await world.addOld('medAdmins', 'eleanor', 0);
+    await glanceAt(dana, 'medAdmins', day);
+    dana.set({ airplane: true });
+    await dana.dispatch((dispatch, getState, { records }) => records.updateProgress(asFormat1));
+    await dana.restart();
+
+    expect([await onDisk(dana, 'medAdmins'), dana.isComplete('medAdmins', day)]).toEqual([['eleanor'], true]);
+
+    dana.set({ airplane: false });
+    await world.time.pass(MINUTE);
+
+    expect([await onDisk(dana, 'medAdmins'), dana.isComplete('medAdmins', day)]).toEqual([[], false]);
   });
 
   test('shows neither a visit as open nor a dose as the last if that changed while it was not following', async () => {
