@@ -45,7 +45,7 @@ async function photographAll(onStop) {
   onStop(await startPreview());
 
   const admin = connectAdmin(addresses);
-  const database = firestoreDatabase(admin.db);
+  const database = firestoreDatabase(admin.db, { backdated: true });
   const browser = await launchChromium();
   const now = latestMorning(Date.now());
 
