@@ -36,31 +36,31 @@ async function punch(phone, button, nextButton) {
 
 /** The tour's last stops, in order: María's first visit of that morning, and her arrival at the second. */
 export const morningStops = [
-  onHome('visit-home', (phone, label) => punch(phone, label('clock:clockIn'), label('clock:clockOut'))),
-  onTab(routes.clock, 'visit-clock'),
-  onHome('visit-about', (phone, label) => tap(phone, label('about:title'))),
-  onHome('visit-tasks', async (phone, label) => {
+  onHome('morning-home', (phone, label) => punch(phone, label('clock:clockIn'), label('clock:clockOut'))),
+  onTab(routes.clock, 'morning-clock'),
+  onHome('morning-about', (phone, label) => tap(phone, label('about:title'))),
+  onHome('morning-tasks', async (phone, label) => {
     await tap(phone, label('tasks:all'));
     await phone.control(label('fields:value.done')).first().click();
   }),
-  onHome('visit-readings', (phone, label) => tap(phone, label('readings:title'))),
-  onHome('visit-emergency', (phone, label) => tap(phone, label('events:emergency'))),
-  onTab(routes.round, 'visit-round'),
-  onTab(routes.round, 'visit-dose', (phone) => tap(phone, 'Lisinopril')),
-  onTab(routes.round, 'visit-offline', async (phone, label) => {
+  onHome('morning-readings', (phone, label) => tap(phone, label('readings:title'))),
+  onHome('morning-emergency', (phone, label) => tap(phone, label('events:emergency'))),
+  onTab(routes.round, 'morning-round'),
+  onTab(routes.round, 'morning-dose', (phone) => tap(phone, 'Lisinopril')),
+  onTab(routes.round, 'morning-offline', async (phone, label) => {
     await phone.set({ airplane: true });
     await tap(phone, 'Lisinopril', label('medications:status.given'));
     await phone.advance(MINUTE);
     await tap(phone, 'Lisinopril');
   }),
-  onHome('visit-waiver-note', async (phone, label) => {
+  onHome('morning-waiver-note', async (phone, label) => {
     await phone.advance(170 * MINUTE);
     await tap(phone, label('clock:stillToRecord.waiverNote'));
   }),
-  onHome('visit-clock-out', (phone, label) => tap(phone, label('clock:clockOut'))),
-  onHome('visit-ended', (phone, label) => punch(phone, label('clock:out.now'), label('clock:clockIn'))),
-  onHome('visit-signature', (phone, label) => tap(phone, label('signatures:question.ask'))),
-  onTab(routes.clock, 'visit-travel', async (phone, label) => {
+  onHome('morning-clock-out', (phone, label) => tap(phone, label('clock:clockOut'))),
+  onHome('morning-ended', (phone, label) => punch(phone, label('clock:out.now'), label('clock:clockIn'))),
+  onHome('morning-signature', (phone, label) => tap(phone, label('signatures:question.ask'))),
+  onTab(routes.clock, 'morning-travel', async (phone, label) => {
     const [{ lat, lng }] = demoClients.find(({ key }) => key === 'walter').locations;
 
     await phone.advance(40 * MINUTE);

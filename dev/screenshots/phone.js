@@ -15,6 +15,13 @@ function open({ name, params, within }) {
   navigation.navigate(within ?? name, within ? { ...params, screen: name } : params);
 }
 
+async function synced(phone, label) {
+  if ((await phone.controls()).airplane) return;
+
+  for (const key of ['common:lastSynced', 'home:sync.waiting_other', 'home:sync.waiting_one'])
+    await phone.seesNo(label(key));
+}
+
 async function signIn(phone, { login, label, offline, shoot }) {
   await phone.sees(label('auth:code.label'));
   await shoot('sign-in');
@@ -63,6 +70,7 @@ export async function openPhone(browser, { previewUrl, role, login, viewport, co
       await steps?.(phone, label);
       await settled(phone);
       await phone.advance(UNTIL_ENABLED_MS);
+      if (steps) await synced(phone, label);
       await shoot(name);
     }
   }
