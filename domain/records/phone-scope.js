@@ -15,7 +15,7 @@ import { entities } from './registry.js';
  * @property {number} [serverFormat] The server's format when the streams were chosen.
  */
 
-/** A phone follows every assigned client if there are at most this many. A first sync of theirs is about 6 MB. */
+/** A phone follows every assigned client if there are at most this many. Their 35 days of care are about 7 MB. */
 export const FEW_CLIENTS = 20;
 
 export const assignedIdsOf = (scope) => scope.assignedIds ?? scope.clientIds;

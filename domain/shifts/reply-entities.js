@@ -25,7 +25,8 @@ export const shiftReplyEntities = {
   shiftReplies: {
     ...care,
     ...hiddenFromColleagues,
-    agencyOnDemand: true,
+    // Replies are few, and a supervisor without a signal must not give a shift to someone who has called out.
+    agencyDays: 35,
     // A call-out must reach the office also if she has just lost the client.
     belongsTo: 'worker',
     schema: shiftReplySchema,

@@ -46,6 +46,7 @@ beforeEach(async () => {
   maria = await world.phoneOf('maria');
   dana = await world.phoneOf('dana');
   priya = await world.phoneOf('priya');
+  for (const phone of [dana, priya]) phone.show('visits', {});
 });
 
 test.for(TEXT_FIELDS)(

@@ -113,7 +113,15 @@ describe.for([
   ['dated', 'day'],
   ['undated', undefined],
 ])("a worker's %s record, which a supervisor wrote and which has no client,", ([, period]) => {
-  const row = { ...care, ...hiddenFromColleagues, belongsTo: 'worker', ownField: 'workerId', splitBy: 'own', period };
+  const row = {
+    ...care,
+    ...hiddenFromColleagues,
+    belongsTo: 'worker',
+    ownField: 'workerId',
+    splitBy: 'own',
+    agencyDays: 35,
+    period,
+  };
   const of = (name) => ({ userId: world.staff[name].id });
   const appraise = (id, name, when) => write('appraisals', { id, workerId: world.staff[name].id, ...of('dana') }, when);
   const addEntity = () => register('appraisals', row, ['workerId receivedAt', 'workerId day']);

@@ -16,6 +16,7 @@ const countingOn = async (phone) =>
 beforeEach(async () => {
   world = await createWorld();
   [maria, dana] = [await world.phoneOf('maria'), await world.phoneOf('dana')];
+  dana.show('signatures', { userId: maria.userId });
   visit = await maria.create('visits', world.sample('visits', 'eleanor'));
   await world.time.pass(HOUR);
   visit = await maria.edit('visits', visit, clockOut(maria.now()));

@@ -75,6 +75,7 @@ beforeEach(async () => {
   world = await createWorld();
   maria = await world.phoneOf('maria');
   dana = await world.phoneOf('dana');
+  for (const entity of ['visits', 'timeEntries']) dana.show(entity, { userId: maria.userId });
   period = { from: addDays(world.today(), -3), to: addDays(world.today(), -2) };
 });
 

@@ -18,6 +18,9 @@ async function clockedInAway() {
   await world.add([['locations', { id: 'hers', clientId: 'eleanor', label: 'Home', lat, lng }]], DAY);
 
   const [dana, maria] = [await world.phoneOf('dana'), await world.phoneOf('maria')];
+
+  dana.show('visits', { userId: maria.userId });
+
   const punch = (side) => punchFields(side, world.time.now(), fixAt(2000, 10));
   const { id, day, inAt } = await maria.create('visits', {
     ...world.sample('visits', 'eleanor'),

@@ -46,6 +46,7 @@ function mustHave({ user, followed, today }, entity, record) {
   if (isOwn(user, entity, record)) return ['visits', 'decisions'].includes(entity) || within(35);
   if (isFor(followed, entity, record)) return entity === 'notes' || within(35);
   if (user.role !== 'supervisor') return FOR_EVERY_CLIENT.includes(entity) && within(3);
+  if (entity === 'shiftReplies') return within(35);
 
   return BY_CLIENT_FOR_SUPERVISORS.includes(entity) && followed.includes(record.clientId) && within(35);
 }

@@ -1,5 +1,6 @@
 import sortBy from 'lodash/sortBy.js';
 
+import { addDays } from '#domain/calendar/days.js';
 import { isSupervisor } from '#domain/records/access.js';
 import { changedFields } from '#domain/records/revisions.js';
 
@@ -41,6 +42,9 @@ async function attempt({ ledger, device, user, world }, entry, save) {
 }
 
 export async function pickRecord({ device, world }, entity, { query, where = () => true } = {}) {
+  // People often pick from a list that names nobody, and a supervisor's phone then follows the whole agency.
+  if (world.random.chance(0.5)) device.show(entity, { from: addDays(world.today(), -1) });
+
   const records = (await device.read(entity, { ...query, withRefused: true })).filter(where);
 
   // Usually one of the newest three, so that several people edit the same record.
