@@ -1,30 +1,12 @@
-import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 
 import { addDays, DAY, instantOf, MINUTE } from '../calendar/days.js';
 import { shortHash } from '../totals/short-hash.js';
+import { STATUSES, toGroups, withOwnDoses } from './dose-groups.js';
 import { followUpAt, openFollowUps } from './follow-ups.js';
 import { isAsNeededOn, recordersOf, roundSlots, slotChangeTimes } from './round.js';
 import { chartSlots, statusOf } from './slot-status.js';
-
-/**
- * A client's part of the dose totals is her round for the day, as a list of groups. A group has the doses that share a time and
- * a fate. Supervisors' phones read thousands of these, so a group is a bare list and its times are minutes from midnight.
- *
- * @typedef {[minute: number, timeline: number[], orders: number[], workerIds?: string[], entry?: EntryKey]} DoseGroup
- *   `timeline` is pairs of a minute and the status from then on, as its place in STATUSES. `orders` has an `orderCode` for each
- *   dose. `workerIds` are those who recorded them. An as-needed dose, a follow-up or a refusal is a group of its own, and names
- *   its `entry`.
- *
- * @typedef {[id: string, day: string, asNeeded?: 1]} EntryKey
- */
-
-// Stored parts refer to these by their places, so a new status goes at the end. Null is for a dose that is off the round.
-const STATUSES = [
-  ...[null, 'pending', 'due', 'overdue', 'given', 'refused', 'omitted'],
-  ...['held', 'cancelled', 'byFamily', 'byClient', 'unknown', 'followUp'],
-];
 
 /** Tells an order from its client's other orders, in a quarter of the length of its id. */
 export const orderCode = (orderId) => shortHash(orderId) % 10_000_000;
@@ -83,15 +65,8 @@ function count({ clients: [client], orders, holds, entries, omissions, addenda }
     ...entries.filter((entry) => isAsNeededOn(day, entry)).map((entry) => entryDose(entry, () => entry.status, [])),
     ...openFollowUps(entries, addenda, midnight).map(followUpDose),
   ].filter(({ fate: [, timeline] }) => timeline.length > 0);
-  const groups = sortBy(Object.entries(groupBy(doses, ({ fate }) => JSON.stringify(fate))), '1.0.fate.0', 0).map(
-    ([, alike]) => {
-      const [minute, timeline, ...recorded] = alike[0].fate;
 
-      return [minute, timeline, sortBy(alike.map(({ order }) => order)), ...recorded];
-    },
-  );
-
-  return groups.length > 0 ? groups : null;
+  return toGroups(doses);
 }
 
 /** @type {import('../totals/kinds.js').Kind} */
@@ -106,6 +81,7 @@ export const doseTotals = {
     addenda: ['addenda', daysAround],
   },
   count,
+  layOver: withOwnDoses,
 };
 
 /**
@@ -145,7 +121,7 @@ function visitGroups(parts, { now, midnight, worker }, visit) {
 /**
  * How many doses have each status at `now`.
  *
- * @param {Map<string, DoseGroup[]>} parts
+ * @param {Map<string, import('./dose-groups.js').DoseGroup[]>} parts
  * @param {{ now: number, midnight: number, worker?: object }} view
  */
 export function countDoses(parts, view) {

@@ -134,6 +134,27 @@ test('the order of the records does not change a part', () => {
   );
 });
 
+test("a phone that has only its own entry, laid over the server's part, leaves the right doses to give", () => {
+  fc.assert(
+    fc.property(anyDay, ({ day, ...drawn }) => {
+      const { midnight, records } = recordsOf({ day, ...drawn });
+      const own = records.entries.filter(({ voided }) => !voided).slice(-1);
+      const partOf = (changes) => partsOf({ ...records, ...changes }, day).get('c') ?? null;
+      const stored = partOf({ entries: records.entries.filter((entry) => !own.includes(entry)) });
+      const laidOver = doseTotals.layOver(stored, partOf({ entries: own, omissions: [] }));
+      const waiting = (part) => {
+        const counts = countDoses(new Map(part ? [['c', part]] : []), { now: midnight + 20 * HOUR, midnight });
+
+        return [counts.due, counts.overdue, counts.pending];
+      };
+
+      expect(waiting(laidOver)).toEqual(waiting(partOf({})));
+      expect(doseTotals.layOver(partOf({}), partOf({}))).toEqual(partOf({}));
+    }),
+    { seed: 2313, numRuns: 300 },
+  );
+});
+
 test('a listed dose names its client, order, time and worker, and the times at which it comes due and overdue', () => {
   const day = '2026-06-02';
   const at = (hour) => instantOf(day, hour, timezone);

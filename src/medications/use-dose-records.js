@@ -6,13 +6,13 @@ import { jointState, useRecords } from '#src/hooks/use-records.js';
 
 /**
  * All that the medication rules need for some days, for one client, for `clientIds` or for all, with the state of a `useRecords` result.
- * `margin` adds that many days of entries on each side. Without a `clientId` the days must be within the last week, since only
+ * `margin` adds that many days of entries on each side. For all clients the days must be within the last week, since only
  * live orders and holds are read.
  */
 export function useDoseRecords({ clientId, clientIds, from, to, margin = 1, skip = false }) {
   const { timezone } = useAccount().agency;
   const setUp = skip ? null : { clientId, clientIds };
-  const plan = skip || clientId ? setUp : { clientIds, current: true };
+  const plan = skip || clientId || clientIds ? setUp : { current: true };
   const dated = skip ? null : { clientId, clientIds, from: addDays(from, -margin), to: addDays(to, margin) };
   const clients = useRecords('clients', setUp);
   const orders = useRecords('medOrders', plan);

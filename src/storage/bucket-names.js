@@ -96,6 +96,8 @@ export function bucketsFor(entity, query, userId, catalog) {
   const spansManyDays = period && !(from && to && daysBetween(from, to) <= MOST_NAMED_DAYS);
 
   if (query.current) return [query.mine ? myBucketOf(entity) : currentBucketOf(entity, clientId)];
+  if (spansClients && !period && query.clientIds)
+    return uniq(query.clientIds.map((id) => nameOf(entity, { clientId: id })));
   if (spansClients || spansManyDays)
     return catalog && findInCatalog(catalog, entity, query, splitBy === 'own' && query.userId === userId);
   if (!period) return [nameOf(entity, query)];

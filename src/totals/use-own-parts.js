@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import isEqual from 'lodash/isEqual.js';
 import union from 'lodash/union.js';
+import zipObject from 'lodash/zipObject.js';
 import { useEffect, useMemo, useState } from 'react';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 
@@ -10,8 +11,8 @@ import { querySelectors, retainBuckets } from '#src/store/queries.js';
 
 const NONE = [];
 
-// The selectors of the queries that a part is counted from, and `part`. That is null while their records are being read, and
-// otherwise { part }, where the part is undefined if the phone lacks some of them.
+// The selectors of the `queries` that a part is counted from, and of the `result`. That is null while their records are being read,
+// and otherwise { part, complete }, where `complete` says that the phone has all of them.
 function partSelectors({ by, reads, count }, when, key) {
   const names = Object.keys(reads);
   const queries = Object.values(reads).map(([entity, queryOn]) =>
@@ -20,21 +21,22 @@ function partSelectors({ by, reads, count }, when, key) {
   );
   const isComplete = (state) => queries.every(({ complete }) => complete(state));
 
-  function recount(complete, ...lists) {
-    if (!complete) return { part: undefined };
-
-    return lists.every(Boolean)
-      ? { part: count(Object.fromEntries(names.map((name, i) => [name, lists[i]])), when) }
-      : null;
-  }
+  const recount = (complete, ...lists) =>
+    lists.every(Boolean) ? { complete, part: count(zipObject(names, lists), when) } : null;
 
   return { queries, result: createSelector([isComplete, ...queries.map(({ records }) => records)], recount) };
 }
 
+// The part to show in place of the server's, or undefined if the phone knows no better.
+function ownPart({ layOver }, result, stored) {
+  if (!result) return undefined;
+
+  return result.complete ? result.part : layOver?.(stored ?? null, result.part);
+}
+
 /**
  * The parts that this phone counts itself, as [key, part] pairs, because its own work is not in the `stored` ones yet. That lasts
- * from a save until the server's part is the same as the phone's, so a figure neither jumps back nor counts a record twice. Where
- * the phone lacks a part's other records, the server's part stands.
+ * from a save until the server's part is the same as the phone's, so a figure neither jumps back nor counts a record twice.
  */
 export function useOwnParts(kindName, when, stored) {
   const dispatch = useDispatch();
@@ -49,7 +51,10 @@ export function useOwnParts(kindName, when, stored) {
   const results = useSelector((state) => [...byKey.values()].map(({ result }) => result(state)), shallowEqual);
   const queries = useMemo(() => [...byKey.values()].flatMap((one) => one.queries), [byKey]);
   const bucketNames = useSelector((state) => queries.map(({ names }) => names(state)), shallowEqual);
-  const own = useMemo(() => [...byKey.keys()].map((key, index) => [key, results[index]?.part]), [byKey, results]);
+  const own = useMemo(
+    () => [...byKey.keys()].map((key, index) => [key, ownPart(kind, results[index], stored.get(key))]),
+    [kind, byKey, results, stored],
+  );
 
   const differs = ([key, part], index) =>
     !results[index] || (part !== undefined && !isEqual(part, stored.get(key) ?? null));

@@ -207,6 +207,25 @@ test("where her phone lacks a client's doses, her unsent work does not make a gi
   expect(shown).toEqual(['2 due, 1 given']);
 });
 
+test('a dose that she gives with no signal to a client whose doses she lacks is no longer due', async () => {
+  await countDay(call, world.today());
+
+  const dana = await world.phoneOf('dana');
+  const shown = await openDashboard(dana);
+
+  await act(async () => dana.set({ airplane: true }));
+  await act(() => dana.create('medAdmins', dose('eleanor')));
+  await pass(2000);
+  expect(dana.isComplete('medAdmins', { clientId: 'eleanor' })).toBe(false);
+  expect(shown).toEqual(['3 due, 0 given', '2 due, 1 given']);
+
+  await act(async () => dana.set({ airplane: false }));
+  await pass(MINUTE);
+  await recountWaiting(call);
+  await pass(2000);
+  expect(shown).toEqual(['3 due, 0 given', '2 due, 1 given']);
+});
+
 test("a caregiver's phone gets no totals", async () => {
   await countDay(call, world.today());
 
