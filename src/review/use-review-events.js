@@ -19,10 +19,8 @@ const forgottenVisit = (visit) => ({
   stillOpen: true,
 });
 
-/**
- * Everything that waits for a supervisor, as a `useRecords` result of ReviewEvents. Each event is one card in Review.
- */
-export function useReviewEvents() {
+/** Everything that waits for a supervisor, as a `useRecords` result of Review items. */
+export function useReviewItems() {
   const open = useAccount().isSupervisor ? { current: true } : null;
   const conflicts = useRecords('conflicts', open);
   const alerts = useRecords('alerts', open);
@@ -31,13 +29,20 @@ export function useReviewEvents() {
 
   return useMemo(
     () => ({
-      records: eventsOf([
+      records: [
         ...conflicts.records.map((item) => ({ ...item, collection: 'conflicts' })),
         ...alerts.records.map((item) => ({ ...item, collection: 'alerts' })),
         ...visits.records.filter((visit) => isOpenTooLong(visit, now)).map(forgottenVisit),
-      ]),
+      ],
       ...jointState([conflicts, alerts, visits]),
     }),
     [conflicts, alerts, visits, now],
   );
+}
+
+/** The same as ReviewEvents, each of which is one card in Review. */
+export function useReviewEvents() {
+  const items = useReviewItems();
+
+  return useMemo(() => ({ ...items, records: eventsOf(items.records) }), [items]);
 }

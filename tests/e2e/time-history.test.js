@@ -66,17 +66,18 @@ test('history filters by client and sums up a day, and Home offers the visit of 
 test("a supervisor's Home follows the caregiver filter and other phones", async () => {
   const { agency, maria } = await homeCare();
   const james = await agency.addMember({ name: 'James Carter' });
+  // The server keeps totals only for today and tomorrow, and tomorrow is still one of these if midnight passes meanwhile.
   const visit = (author, from, to) =>
-    agency.add('visits', { inAt: agency.time(from, -1), outAt: agency.time(to, -1) }, { author });
+    agency.add('visits', { inAt: agency.time(from, 1), outAt: agency.time(to, 1) }, { author });
 
   await visit(maria, '06:00', '08:00');
   await visit(james, '08:00', '11:30');
 
-  const office = await phoneOf(agency.supervisor, { now: agency.time('15:00', -1) });
+  const office = await phoneOf(agency.supervisor, { now: agency.time('15:00', 1) });
 
   await office.control('Today, 5 h 30 min').waitFor();
   await office.sees('Nobody is clocked in.');
-  await agency.add('visits', { status: 'open' }, { author: maria, at: agency.time('14:00', -1) });
+  await agency.add('visits', { status: 'open' }, { author: maria, at: agency.time('14:00', 1) });
   await office.sees(/^With Eleanor Vance for 1 h/);
   await office.check('home-supervisor');
   await office.choose('Caregiver', 'James Carter');

@@ -72,7 +72,7 @@ export const DayHeading = memo(function DayHeading({ day, today, counted, paid, 
 function DaySummary({ day, userId, clientId, visits }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { user } = useAccount();
+  const { user, isSupervisor } = useAccount();
   const regularIds = useRegularClientIds();
   const days = map(visits, 'day');
   const attendances = useRecords(
@@ -82,14 +82,26 @@ function DaySummary({ day, userId, clientId, visits }) {
   const cared = clientVisits(visits, attendances).filter(
     (one) => wasPresent(one) && (!clientId || one.clientId === clientId),
   );
-  // In a large program, asking for nobody in particular would download that day's doses of every client.
-  const clientIds =
-    regularIds && !clientId ? union(regularIds, intersection(sortedClientIds(cared), user.clientIds)) : undefined;
-  const query = { userId, clientId, clientIds, from: day, to: day };
+  const query = careQuery();
   const doses = useRecords('medAdmins', query);
   const notes = useRecords('notes', query);
 
+  // In a large program or agency, asking for nobody in particular would download that day's doses of every client. A phone
+  // never has the whole agency's notes, so a day of everyone's visits counts only its clients.
+  function careQuery() {
+    const thatDay = { userId, from: day, to: day };
+    const visitedIds = sortedClientIds(cared);
+
+    if (clientId) return { ...thatDay, clientId };
+    if (isSupervisor) return userId && visitedIds.length > 0 ? { ...thatDay, clientIds: visitedIds } : null;
+
+    return regularIds
+      ? { ...thatDay, clientIds: union(regularIds, intersection(visitedIds, user.clientIds)) }
+      : thatDay;
+  }
+
   function care() {
+    if (!query) return [];
     if (doses.loading || notes.loading || doses.downloading || notes.downloading) return [t('common:loading')];
     if (!doses.complete || !notes.complete) return [t('history:summary.notDownloaded')];
 

@@ -21,7 +21,8 @@ import { VisitCard } from './visit-card.jsx';
 /** A period's visits, requests and time entries by day, under `filters` and the period's totals. */
 export function TimeSheet({ userId, clientId, period, names, filters, footer }) {
   const { t } = useTranslation();
-  const { timezone } = useAccount().agency;
+  const { user, agency } = useAccount();
+  const { timezone } = agency;
   const today = useToday();
   const worked = useTimeWorked({ userId, clientId, ...period });
   const { result, visits, requests, counted, requested } = worked;
@@ -49,7 +50,7 @@ export function TimeSheet({ userId, clientId, period, names, filters, footer }) 
         day={day}
         paid={paid.pay?.days[day]}
         requested={requested[day]}
-        startsOpen={index === 0 && Boolean(userId ?? clientId)}
+        startsOpen={index === 0 && (userId === user.id || Boolean(clientId))}
         today={today}
         userId={userId}
         visits={visitsOfDay}
