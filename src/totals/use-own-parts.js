@@ -35,7 +35,7 @@ function ownPart({ layOver }, result, stored) {
 }
 
 /**
- * The parts that this phone counts itself, as [key, part] pairs, because its own work is not in the `stored` ones yet. That lasts
+ * The parts that this phone counts itself, as [key, part] pairs in `own`, because its own work is not in the `stored` ones yet. That lasts
  * from a save until the server's part is the same as the phone's, so a figure neither jumps back nor counts a record twice.
  */
 export function useOwnParts(kindName, when, stored) {
@@ -83,5 +83,13 @@ export function useOwnParts(kindName, when, stored) {
 
   if (failure) throw failure;
 
-  return useMemo(() => own.filter(([, part]) => part !== undefined), [own]);
+  // A screen that opens with unsent work waits for its count. After that, a save changes the figures without a spinner.
+  const [isOpening, setIsOpening] = useState(true);
+
+  if (isOpening && when && unsent.every((key) => byKey.has(key)) && results.every(Boolean)) setIsOpening(false);
+
+  return {
+    own: useMemo(() => own.filter(([, part]) => part !== undefined), [own]),
+    isCounting: isOpening && unsent.length > 0,
+  };
 }

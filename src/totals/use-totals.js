@@ -48,10 +48,11 @@ export function useStoredTotals(kinds, skip) {
  * from each client's or worker's id to her part. A caregiver's phone has no totals, and `skip` reads none.
  */
 export function useTotals(kind, { skip = false } = {}) {
-  const { records, loading, complete: isDownloaded, when, kept: keptToday } = useStoredTotals([kind], skip);
+  const { records, loading: isReading, complete: isDownloaded, when, kept: keptToday } = useStoredTotals([kind], skip);
   const kept = keptToday ?? (totalsKinds[kind].outlivesDay ? lastCounted(records, kind) : null);
   const stored = storedParts(records, kept, kind);
-  const own = useOwnParts(kind, when, stored);
+  const { own, isCounting } = useOwnParts(kind, when, stored);
+  const loading = isReading || isCounting;
   const complete = !when || (isDownloaded && Boolean(kept));
   const downloading = useSelector((state) => !complete && selectCanDownload(state, 'totals'));
   const parts = useMemo(() => {

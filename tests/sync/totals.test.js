@@ -218,6 +218,7 @@ test('a dose that she gives with no signal to a client whose doses she lacks is 
   await pass(2000);
   expect(dana.isComplete('medAdmins', { clientId: 'eleanor' })).toBe(false);
   expect(shown).toEqual(['3 due, 0 given', '2 due, 1 given']);
+  expect(await openDashboard(dana)).toEqual(['2 due, 1 given']);
 
   await act(async () => dana.set({ airplane: false }));
   await pass(MINUTE);
