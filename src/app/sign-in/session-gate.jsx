@@ -37,6 +37,7 @@ export function SessionGate() {
   const screen = screenOf(state);
   const Gate = GATES[screen];
   const covered = presence !== 'active' || screen === 'waiting';
+  const unlocking = screen === 'unlock' && presence !== 'background';
 
   // Any input restarts the idle timer. Typing and screen readers send no touch, so changes, keys and clicks count too.
   return (
@@ -47,7 +48,9 @@ export function SessionGate() {
       onKeyDownCapture={session.touch}
       onStartShouldSetResponderCapture={session.touch}
     >
-      {state.vault === 'open' ? <SignedInApp covered={covered} locked={screen !== 'app'} /> : null}
+      {state.vault === 'open' ? (
+        <SignedInApp covered={covered} locked={screen !== 'app'} unlocking={unlocking} />
+      ) : null}
       {Gate ? (
         <WithLockedTimer store={state.vault === 'open' ? session.store() : null}>
           <Gate key={screen} inBackground={presence === 'background'} screen={screen} state={state} />

@@ -1,4 +1,4 @@
-import { Fragment, memo, useEffect, useState } from 'react';
+import { Fragment, memo, useDeferredValue, useEffect, useState } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { Provider } from 'react-redux';
 
@@ -14,14 +14,16 @@ const Screens = memo(MainNavigator);
 
 /**
  * The app's screens. They stay mounted while the app is locked, so that unlocking returns to the same screen with what
- * was typed.
+ * was typed. At a start they are mounted unseen while `unlocking`, so that Home is ready by the time the PIN is typed.
  */
-export function SignedInApp({ covered, locked }) {
+export function SignedInApp({ covered, locked, unlocking }) {
   const { Guard = Fragment } = useServices();
   const [store] = useState(useSession().store);
-  const [entered, setEntered] = useState(false);
+  const [mounted, setMounted] = useState(false);
+  // Deferred, so that the lock screen is drawn first and its keys can interrupt the work.
+  const mayPrepare = useDeferredValue(unlocking, false);
 
-  if (!locked && !entered) setEntered(true);
+  if ((mayPrepare || !locked) && !mounted) setMounted(true);
 
   useEffect(() => {
     if (!locked) return undefined;
@@ -40,13 +42,13 @@ export function SignedInApp({ covered, locked }) {
   }, [locked]);
 
   return (
-    <View style={locked ? styles.hidden : styles.shown}>
+    <View aria-hidden={locked} style={locked ? styles.hidden : styles.shown}>
       <Provider store={store}>
         <ConcealedContext value={locked || covered}>
           <ToastProvider>
             <StepCallouts />
             <ConfirmProvider>
-              <Guard>{entered ? <Screens /> : null}</Guard>
+              <Guard>{mounted ? <Screens /> : null}</Guard>
             </ConfirmProvider>
           </ToastProvider>
         </ConcealedContext>
