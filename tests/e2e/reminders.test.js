@@ -62,6 +62,26 @@ test('reminders follow what she allows in Settings, without a restart or a secon
   await expect.poll(async () => (await todays()).map(({ lost }) => lost)).toEqual([undefined]);
 });
 
+test('Home gets ready unseen behind the lock screen, and asks about notifications only once unlocked', async () => {
+  const { phone } = await onVisit({ notifications: false });
+  const body = phone.page.locator('body');
+
+  await expect.poll(phone.controls).toMatchObject({ notice: ASKED });
+  await phone.set({ notice: null });
+  await phone.restart({ unlock: false });
+  await expect.poll(() => body.textContent()).toContain('Clock out');
+  await phone.settle();
+  expect(await body.innerText()).not.toContain('Vance');
+  expect(await body.ariaSnapshot()).not.toContain('Vance');
+  expect(await phone.controls()).toMatchObject({ notice: null });
+  await phone.check('unlock-over-home');
+
+  await phone.unlock();
+  await phone.sees('Eleanor Vance');
+  await expect.poll(phone.controls).toMatchObject({ notice: ASKED });
+  await phone.check('home-after-unlock');
+});
+
 test('a restart keeps "All my clients", and schedules its reminders again', async () => {
   const { phone, todays, remindedAt } = await onVisit();
 
