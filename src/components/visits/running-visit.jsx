@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { hasPin } from '#domain/clients/places.js';
 import { punchOf } from '#domain/visits/punches.js';
@@ -51,20 +50,20 @@ export function RunningVisit({ visit, brief }) {
   return (
     <>
       {brief ? (
-        <Card contentStyle={styles.brief} label={[names, since, doubt]} tone="evening" onPress={open}>
-          <Row>
-            <Row between wrap style={styles.lines}>
-              <View style={styles.names}>
-                <Text color="onEvening" variant="strong">
+        <Card contentStyle={styles.brief} tone="evening">
+          <Row between wrap style={styles.lines}>
+            <Touchable label={sentence([names, since, doubt])} style={styles.button} onPress={open}>
+              <Row gap="xs">
+                <Text color="onEvening" style={styles.names} variant="strong">
                   {names}
                 </Text>
-                <Text color="onEveningMuted" variant="caption">
-                  {since}
-                </Text>
-              </View>
-              <Timer since={start} />
-            </Row>
-            <Icon color="onEveningMuted" name="chevron-right" style={styles.chevron} />
+                <Icon color="onEveningMuted" name="chevron-right" size={20} />
+              </Row>
+              <Text color="onEveningMuted" variant="caption">
+                {since}
+              </Text>
+            </Touchable>
+            <Timer since={start} />
           </Row>
           {doubt ? (
             <Text color="onEveningMuted" variant="detail">
@@ -120,9 +119,9 @@ function Timer({ since }) {
   );
 }
 
-const useStyles = makeStyles(({ spacing }) => ({
+const useStyles = makeStyles(({ sizes, spacing }) => ({
   brief: { gap: spacing.xs, paddingVertical: spacing.sm },
-  lines: { flex: 1, rowGap: 0 },
-  names: { maxWidth: '100%' },
-  chevron: { marginHorizontal: -spacing.xs },
+  lines: { rowGap: 0 },
+  button: { flexGrow: 1, justifyContent: 'center', maxWidth: '100%', minHeight: sizes.target },
+  names: { flexShrink: 1 },
 }));
