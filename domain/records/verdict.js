@@ -48,8 +48,10 @@ export function senderCause(arrival) {
 
 function editRefusal({ item: { entity, record, reason }, user, timezone }, { copy, before = copy, changes }) {
   const after = { ...before, ...changes };
+  // The server may have passed the record to another client since its author saw it.
+  const seen = copy.pastClientIds?.includes(record.clientId) ? { ...copy, clientId: record.clientId } : copy;
 
-  if (fixedFields(entity).some((field) => !sameValue(record[field], copy[field]))) return 'foreign';
+  if (fixedFields(entity).some((field) => !sameValue(record[field], seen[field]))) return 'foreign';
 
   const refusal = writeRefusal({ user, entity, before, after, fields: Object.keys(changes), reason, timezone });
 

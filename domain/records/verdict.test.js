@@ -134,3 +134,17 @@ test('a clock-out for a visit that a lost clock-out has already ended is a confl
     'conflict: stale',
   );
 });
+
+test.for([
+  [['eleanor'], 'applied'],
+  [['ruth'], 'refused: foreign'],
+])('an edit that names a former client of a record that has passed from %s is %s', ([pastClientIds, expected]) => {
+  const verdict = edited('shiftPlans', {
+    user: dana,
+    changes: { voided: true },
+    server: { clientId: 'walter', pastClientIds },
+  });
+
+  expect(outcome(verdict)).toBe(expected);
+  expect(verdict.changes?.clientId).toBeUndefined();
+});

@@ -53,6 +53,7 @@ test("a clock-out that loses to a supervisor's edit is kept as a conflict and le
   const service = { clientId: client.id, clientName: 'Eleanor Vance', programId: client.programIds[0], locationId };
   const visit = await maria.create('visits', { ...service, status: 'open', inAt: Date.now() });
 
+  dana.show('visits', { userId: visit.userId });
   await shows(dana, 'visits', [{ id: visit.id }]);
   await settled(maria);
   maria.set({ airplane: true });

@@ -7,7 +7,7 @@ import { createLifecycle } from '#dev/stand-ins/lifecycle.js';
 import { createNetwork } from '#dev/stand-ins/network.js';
 import { cipher } from '#src/browser/cipher.js';
 import { features } from '#src/features.js';
-import { readRecords } from '#src/store/queries.js';
+import { openQuery, readRecords } from '#src/store/queries.js';
 import { createRecord, editRecord } from '#src/store/record-thunks.js';
 import { selectSyncStatus } from '#src/store/sync-status.js';
 import { openWorkspace } from '#src/store/workspace.js';
@@ -48,6 +48,7 @@ export async function openEmulatorPhone(agency, member) {
     syncNow: workspace.syncNow,
     status: () => selectSyncStatus(getState()),
     read: (...args) => dispatch(readRecords(...args)),
+    show: (entity, query) => dispatch(openQuery(entity, query, false)),
     create: (...args) => dispatch(createRecord(...args)),
     edit: (...args) => dispatch(editRecord(...args)),
   };
