@@ -30,6 +30,21 @@ export function currentOf(entity, all, serverTime) {
 }
 
 /**
+ * Of a bucket's `newest` copies after a merge, those that may change the current records. Once a phone has all the agency's
+ * live ones, a copy that the bucket had `before` cannot, nor can an ended record that is new to it. Following a client brings
+ * only such copies, and so need not read the agency's.
+ */
+export function mayChangeCurrent(entity, newest, before, { coverage, serverTime }) {
+  if (entities[entity].current !== 'live' || !coverage[`${entity}.current`]) return newest;
+
+  const stored = new Map(before.records.map((record) => [record.id, record]));
+
+  return newest.filter((record) =>
+    stored.has(record.id) ? stored.get(record.id) !== record : currentOf(entity, [record], serverTime).length > 0,
+  );
+}
+
+/**
  * Whether a record is a candidate for this phone's current records. A supervisor's phone may receive the whole agency's
  * records, and keeps the latest only for the clients that she follows, since each client's bucket costs a write.
  */

@@ -13,7 +13,7 @@ import { isNewerCopy } from '#domain/records/revisions.js';
 import { emptyBucket, readBuckets, refill, upsert } from './bucket.js';
 import { createBucketCache } from './bucket-cache.js';
 import { bucketOf, currentBucketsOf, entityOfBucket, formerBucketsOf, isBucketName } from './bucket-names.js';
-import { currentOf, keepsCurrent } from './current-records.js';
+import { currentOf, keepsCurrent, mayChangeCurrent } from './current-records.js';
 import { createProgressStorage } from './progress.js';
 import { createQueue } from './task-queue.js';
 
@@ -151,9 +151,12 @@ export async function openRecordStore(database, { userId, progressEntries, mayKe
 
     const buckets = await load(Object.keys(groups));
     const results = buckets.map((bucket) => upsert(bucket, groups[bucket.name], isNewerCopy));
-    const newest = results.flatMap((result) => result.newest);
+    const newest = results.flatMap((result, index) =>
+      mayChangeCurrent(entity, result.newest, buckets[index], progress),
+    );
 
-    return [...results, ...(await mergeCurrent(entity, newest))].filter(({ values }) => !isEmpty(values));
+    // The current records are written first, so that a copy which a cut-off write left in its bucket is among them too.
+    return [...(await mergeCurrent(entity, newest)), ...results].filter(({ values }) => !isEmpty(values));
   }
 
   async function listBuckets() {

@@ -117,3 +117,18 @@ test('an absence that ended weeks before its ending was sent hides no dose, even
   expect(holds).toContainEqual(away);
   expect(holdAt(holdPeriods(holds), { clientId }, world.time.now())).toBeNull();
 });
+
+test("following a client reads none of the agency's live records", async () => {
+  await world.add([['shiftPlans', world.sample('shiftPlans', 'eleanor')]]);
+
+  const dana = await world.phoneOf('dana');
+
+  await dana.restart();
+  await world.time.pass(MINUTE);
+  dana.show('notes', { clientId: 'eleanor' });
+  await world.time.pass(MINUTE);
+
+  expect(dana.isComplete('shiftPlans', { clientId: 'eleanor' })).toBe(true);
+  expect(Object.keys(dana.state().storage.buckets)).not.toContain('shiftPlans.current');
+  expect(await eleanors(dana, 'shiftPlans', LIVE)).toHaveLength(1);
+});
