@@ -13,7 +13,7 @@ test('during a visit Home leads with what is due, and sync takes room only while
   for (const [drugName, time] of Object.entries({ Metformin: '08:00', Lisinopril: '12:00', Sertraline: '16:00' }))
     await agency.add('medOrders', { drugName, times: [time], startDate: agency.day() });
 
-  const phone = await phoneOf(maria, { now: agency.time('12:00') });
+  const phone = await phoneOf(maria, { now: agency.time('12:00'), size: 'small' });
 
   await phone.sees('Nothing waiting to send');
   expect(await phone.control(/waiting to send/).count()).toBe(0);
@@ -25,6 +25,16 @@ test('during a visit Home leads with what is due, and sync takes room only while
   await phone.seesNo('Incidents in 7 days');
   await phone.seesNo(/^Clocked in at/);
   await phone.check('home-to-do');
+
+  const [secondRow, clockOut] = await Promise.all(
+    ['1 dose is due now', 'Clock out'].map((name) => phone.control(name).boundingBox()),
+  );
+
+  expect(secondRow.y + secondRow.height).toBeLessThan(clockOut.y);
+  await phone.tap('Client profile');
+  await phone.tap('Notes', 'tab');
+  await phone.control('Add note').waitFor();
+  await phone.tap('Back');
 
   await phone.set({ airplane: true });
   await phone.tap('1 dose is due now, Lisinopril');
