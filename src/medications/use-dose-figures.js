@@ -35,7 +35,12 @@ export function useDoseCounts(userId) {
 export function useDoseList(status, userId) {
   const { isSupervisor } = useAccount();
   const round = useRound();
-  const { slots, entries, now, today } = round;
+  const { entries, now, today, yesterday } = round;
+  // The totals, from which a supervisor's figures come, leave out a rare dose that was missed before yesterday.
+  const slots = useMemo(
+    () => round.slots.filter(({ day }) => !isSupervisor || day >= yesterday),
+    [round.slots, isSupervisor, yesterday],
+  );
   const counted = useCountedDoses({ status, userId, besideRound: true });
   const clients = useRecords('clients');
   const { worker } = counted;

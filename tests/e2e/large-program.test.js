@@ -76,6 +76,8 @@ test('in a large program, Home counts her regular clients, and an unplanned visi
   await phone.sees('Count Lorazepam');
   await phone.tap('Home', 'tab');
   await phone.sees('Remove patch: Fentanyl');
+  await phone.tap(/^Show \d+ more$/);
+  await phone.sees('Missed: Warfarin');
   await phone.sees('Not downloaded');
   await phone.check('program-door');
   await phone.tap('About');
