@@ -61,9 +61,10 @@ export async function openWorkspace(services, features, { userId, agencyId, acco
       ...handlers,
       onStatus,
       findNeeds: (today) => Promise.all(reasons().map(({ find }) => store.dispatch(find(today)))),
-      // A supervisor may hear of the whole agency's changes, so her reasons are asked only with each pull and download.
-      changesNeeds: (entity) =>
-        !records.progress().scope.supervisor && reasons().some(({ reads }) => reads.includes(entity)),
+      // A supervisor may hear of the whole agency's changes, and only her own records bear on her reasons.
+      changesNeeds: (entity, changed) =>
+        (!records.progress().scope.supervisor || changed.some((record) => record.userId === userId)) &&
+        reasons().some(({ reads }) => reads.includes(entity)),
     },
   );
   const reasons = () => features.reasonsToFollow.filter(({ appliesTo }) => appliesTo(records.progress().scope));

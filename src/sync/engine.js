@@ -51,7 +51,7 @@ export const ORDINARY_FAILURES = [...OFFLINE_CODES, SIGN_IN_LAPSED, 'stopped', '
  * download never delays sending a record.
  *
  * @param {UserData} userData
- * @param {object} handlers `changesNeeds(entity)` says whether a change to that entity can change what `findNeeds` gives.
+ * @param {object} handlers `changesNeeds(entity, changed)` says whether those records can change what `findNeeds` gives.
  */
 export function createEngine(services, userData, handlers) {
   const { onStatus, onSignInNeeded, onDeactivated, findNeeds, changesNeeds } = handlers;
@@ -87,7 +87,7 @@ export function createEngine(services, userData, handlers) {
 
         return agency && account.update({ agency });
       },
-      onChanges: (entity) => changesNeeds(entity) && downloadSoon(),
+      onChanges: (entity, changed) => changesNeeds(entity, changed) && downloadSoon(),
       onListening(listening) {
         if (listening) listenerFailures = 0;
         pullAfter(listening ? null : POLL_WITHOUT_LISTENERS);

@@ -5,7 +5,7 @@ import { changesQuery, movedCursors, streamsOf } from './streams.js';
 /**
  * Firestore listeners on the user, the agency and every stream, which bring changes between pulls. `onListening` is told
  * whether all of them are connected to the server, and `onBroken` that one has failed and all have stopped. `onChanges` gets
- * the entity of each snapshot that has been stored.
+ * the entity and the records of each snapshot that has been stored.
  */
 export function createListeners({ server, records, userId }, { onAccount, onChanges, onListening, onBroken }) {
   const running = new Map();
@@ -72,7 +72,7 @@ export function createListeners({ server, records, userId }, { onAccount, onChan
             ? movedCursors(progress, [stream.key], latest)
             : {},
         );
-        onChanges(stream.entity);
+        onChanges(stream.entity, changed);
       },
     });
 

@@ -83,6 +83,7 @@ function deservesRefusal(save, { ledger, server, demoted }) {
     entities[save.entity].writer === 'supervisors' ||
     save.record.userId !== save.userId ||
     save.record.correctedBy ||
+    (save.changes && 'shiftLinked' in save.changes) ||
     save.record.kind === 'hold' ||
     (save.entity === 'visits' && save.record.deleted);
 
