@@ -24,6 +24,7 @@ import { useOrderCheck } from '#src/drugs/use-order-check.js';
 import { ChoiceField } from '#src/forms/choice-field.jsx';
 import { DateTimeField } from '#src/forms/date-time-field.jsx';
 import { FormScreen } from '#src/forms/form-screen.jsx';
+import { HeaderFirst } from '#src/forms/header-first.jsx';
 import { TextField } from '#src/forms/text-field.jsx';
 import { useAppForm } from '#src/forms/use-app-form.js';
 import { useAccount } from '#src/hooks/use-account.js';
@@ -157,7 +158,11 @@ export function OrderEditorScreen({ route: { params } }) {
 
   return (
     <WithOriginal entity="medOrders" params={params} title={title}>
-      {(original) => <OrderForm clientId={params.clientId} original={original} title={title} />}
+      {(original) => (
+        <HeaderFirst title={title}>
+          <OrderForm clientId={params.clientId} original={original} title={title} />
+        </HeaderFirst>
+      )}
     </WithOriginal>
   );
 }

@@ -1,5 +1,5 @@
 import max from 'lodash/max.js';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { startOfWeek } from '#domain/calendar/days.js';
@@ -33,7 +33,8 @@ export function ScheduleScreen({ navigation, route }) {
   const [from, setFrom] = useState(startOfWeek(day ?? today, weekStart));
   const [by, setBy] = useState(clientId ? 'client' : 'worker');
   const [search, setSearch] = useState('');
-  const week = useWeek({ from, by, search, clientId, workerId });
+  // The week's bar answers a tap at once, and its shifts follow.
+  const week = useWeek({ from: useDeferredValue(from), by, search, clientId, workerId });
   const person = (clientId && words.served({ clientId })) || (workerId && words.worker({ workerId }));
   const rows = week.groups.flatMap((group) => [group, ...group.shifts]);
   const lacksRecords = rows.length > 0 && !week.complete && !week.downloading;

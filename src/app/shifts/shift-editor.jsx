@@ -14,6 +14,7 @@ import { Text } from '#src/components/text.jsx';
 import { VisitPicker } from '#src/components/visits/visit-picker.jsx';
 import { DateField } from '#src/forms/date-field.jsx';
 import { FormScreen } from '#src/forms/form-screen.jsx';
+import { HeaderFirst } from '#src/forms/header-first.jsx';
 import { TimeField } from '#src/forms/time-field.jsx';
 import { ToggleField } from '#src/forms/toggle-field.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
@@ -42,8 +43,14 @@ export function ShiftEditorScreen({ route }) {
   const title = andLater ? t('shifts:form.editLater') : t('shifts:form.edit');
 
   if (found.shift && !seen) setSeen(found);
-  if (!shiftId)
-    return <ShiftForm defaultValues={newShiftValues({ ...people, day: day ?? today })} title={t('shifts:form.new')} />;
+
+  if (!shiftId) {
+    return (
+      <HeaderFirst title={t('shifts:form.new')}>
+        <ShiftForm defaultValues={newShiftValues({ ...people, day: day ?? today })} title={t('shifts:form.new')} />
+      </HeaderFirst>
+    );
+  }
 
   return editing ? (
     <ShiftForm defaultValues={shiftValues(editing)} editing={editing} title={title} />
