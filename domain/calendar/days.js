@@ -25,12 +25,19 @@ export const dayOf = (at, timezone) => dayNumbered(Math.floor(wallClock(at, time
 
 export const timeOf = (at, timezone) => new Date(wallClock(at, timezone)).toISOString().slice(11, 16);
 
-// At a daylight saving change, a skipped time moves an hour forward and a repeated time means its first occurrence.
-export function instantOf(day, time, timezone) {
-  const wall = Date.parse(`${day}T${time}:00Z`);
+// Thousands of shifts and doses share a few times of day, and finding a wall time's offset scans the zone's whole history.
+const instantsIn = memoize((timezone) =>
+  memoize((day) =>
+    memoize((time) => {
+      const wall = Date.parse(`${day}T${time}:00Z`);
 
-  return wall + zoneNamed(timezone).parse(wall) * MINUTE;
-}
+      return wall + zoneNamed(timezone).parse(wall) * MINUTE;
+    }),
+  ),
+);
+
+// At a daylight saving change, a skipped time moves an hour forward and a repeated time means its first occurrence.
+export const instantOf = (day, time, timezone) => instantsIn(timezone)(day)(time);
 
 export const addDays = (day, count) => dayNumbered(numberOf(day) + count);
 

@@ -29,12 +29,10 @@ export const shiftLinkBySupervisor = (shift) => ({ shiftId: shift?.id ?? null, s
 function firstShiftOf(visit, shifts) {
   if (visit.shiftLinked) return shifts.find(({ id }) => id === visit.shiftId);
 
-  const fitting = shifts.filter((shift) => fitsInTime(shift, visit));
-
   return (
     shifts.find(({ id, startAt }) => id === visit.shiftId && (visitSpan(visit).end ?? Infinity) > startAt) ??
     sortBy(
-      fitting,
+      shifts.filter((shift) => fitsInTime(shift, visit)),
       ({ workerId }) => workerId !== visit.userId,
       ({ startAt }) => Math.abs(startAt - visitSpan(visit).start),
       'id',
