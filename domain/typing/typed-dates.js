@@ -103,12 +103,15 @@ export function parseDate(text, { order, today, past } = {}) {
   return exists ? { value } : { cause: 'noSuchDate' };
 }
 
+// Any day will do to complete a short year. This one is in a leap year, so a date with no year may be February 29.
+const isDate = (text) => Boolean(parseDate(text, { today: '2000-07-01' }).value);
+
 /**
  * Whether a column's dates are 'dmy' or 'mdy', going by those whose day is past the 12th. Undefined if none is, or they
- * disagree.
+ * disagree. A date that is not on the calendar, such as 31/31/1960, is a typing mistake and proves nothing.
  */
 export function dateOrderOf(texts) {
-  const orders = [...new Set(texts.map((text) => provenOrder(wordsOf(text))))].filter(Boolean);
+  const orders = [...new Set(texts.filter(isDate).map((text) => provenOrder(wordsOf(text))))].filter(Boolean);
 
   return orders.length === 1 ? orders[0] : undefined;
 }

@@ -41,7 +41,13 @@ describe('a typed date', () => {
   it("takes a column's order only from dates that agree on it", () => {
     expect(dateOrderOf(['3/4/1985', '25/4/1990', ''])).toBe('dmy');
     expect(dateOrderOf(['4/25/1985', '25/4/1990'])).toBeUndefined();
+    expect(dateOrderOf(['29/2/88'])).toBe('dmy');
   });
+
+  it.each(['31/31/1960', '41/4/1960', '30/2/60', '4/31/1960', '112/4/1960', '25/4/196'])(
+    'takes no order from the mistyped %s',
+    (text) => expect(dateOrderOf([text])).toBeUndefined(),
+  );
 });
 
 describe('a typed time', () => {
