@@ -90,6 +90,10 @@ export function takeOverOf(authorization, authorizations, { code, rule, today })
   return by ? { day: max([authorization.firstDay, by.firstDay]), by } : null;
 }
 
+/** The authorizations of a service that began before `day` and go on to it, and so would mix two units if its unit changed then. */
+export const authorizationsAcross = (day, code, authorizations) =>
+  authorizations.filter((one) => isForService(one, code) && one.firstDay < day && coversDay(one, day));
+
 /** The units of the days before `day`, with those used elsewhere. Without `day`, all that are used. */
 export const unitsUsed = ({ usedByDay, usedElsewhere }, day) =>
   (usedElsewhere ?? 0) + sum(Object.entries(usedByDay ?? {}).map(([used, units]) => (day && used >= day ? 0 : units)));

@@ -1,10 +1,12 @@
 import max from 'lodash/max.js';
 import { z } from 'zod';
 
+import { authorizationsAcross } from '#domain/authorizations/authorizations.js';
 import { modifier, ROUNDED_PER, UNIT_LENGTHS } from '#domain/authorizations/schemas.js';
+import { unitRuleOf } from '#domain/authorizations/units.js';
 import { addDays, dayOf, instantOf } from '#domain/calendar/days.js';
 import { day } from '#domain/records/fields.js';
-import { optional, requiredWhen } from '#src/forms/schema.js';
+import { optional, requiredWhen, rule } from '#src/forms/schema.js';
 
 export const GROUP_SIZES = [2, 3, 4, 5, 6];
 export const REACHES = ['fromDay', 'allVisits'];
@@ -13,15 +15,33 @@ export const modifierField = (size) => `modifierOf${size}`;
 
 const typedModifier = optional(z.string().trim().toUpperCase().pipe(modifier));
 
-export const serviceRuleFormSchema = z
-  .object({
-    unitLength: z.enum(UNIT_LENGTHS),
-    roundedPer: z.enum(ROUNDED_PER),
-    ...Object.fromEntries(GROUP_SIZES.map((size) => [modifierField(size), typedModifier])),
-    reach: z.enum(REACHES, 'validation:required'),
-    firstDay: optional(day),
-  })
-  .check(requiredWhen('firstDay', ({ reach }) => reach === 'fromDay'));
+/**
+ * The authorizations whose used units would be partly of one length and partly of another, if these values were saved.
+ *
+ * @param {{ program: object, code: string, authorizations: object[], timezone: string }} service With the authorizations of
+ *   the program's clients.
+ */
+export function mixedAuthorizations({ unitLength, reach, firstDay }, { program, code, authorizations, timezone }) {
+  if (reach !== 'fromDay' || !day.safeParse(firstDay).success) return [];
+
+  const before = unitRuleOf(program, code, instantOf(firstDay, '00:00', timezone) - 1);
+
+  return before.unitLength === unitLength ? [] : authorizationsAcross(firstDay, code, authorizations);
+}
+
+export const serviceRuleFormSchema = (service) =>
+  z
+    .object({
+      unitLength: z.enum(UNIT_LENGTHS),
+      roundedPer: z.enum(ROUNDED_PER),
+      ...Object.fromEntries(GROUP_SIZES.map((size) => [modifierField(size), typedModifier])),
+      reach: z.enum(REACHES, 'validation:required'),
+      firstDay: optional(day),
+    })
+    .check(
+      requiredWhen('firstDay', ({ reach }) => reach === 'fromDay'),
+      rule('firstDay', (values) => mixedAuthorizations(values, service).length === 0, 'authorizations:rule.mixes'),
+    );
 
 /**
  * `reach` has no default, since a new agency wants all visits and one that has billed does not. `firstDay` is one that leaves

@@ -4,9 +4,11 @@ import { useDispatch } from 'react-redux';
 
 import { ROUNDED_PER, UNIT_LENGTHS } from '#domain/authorizations/schemas.js';
 import { DEFAULT_SERVICE_RULE, serviceRulesIn, withServiceRule } from '#domain/authorizations/units.js';
+import { fullName } from '#domain/clients/clients.js';
 import { nameWithCode, serviceNameIn } from '#domain/clients/service-names.js';
 import {
   GROUP_SIZES,
+  mixedAuthorizations,
   modifierField,
   REACHES,
   serviceRuleDefaults,
@@ -23,8 +25,13 @@ import { FormScreen } from '#src/forms/form-screen.jsx';
 import { TextField } from '#src/forms/text-field.jsx';
 import { useAppForm } from '#src/forms/use-app-form.js';
 import { useAccount } from '#src/hooks/use-account.js';
+import { useRecordsById } from '#src/hooks/use-record.js';
+import { useRecords } from '#src/hooks/use-records.js';
 import { useToday } from '#src/hooks/use-today.js';
+import { joinWithDots } from '#src/i18n/join-with-dots.js';
 import { editRecord } from '#src/store/record-thunks.js';
+
+const MOST_NAMED = 5;
 
 export function ServiceRuleEditorScreen({ route: { params } }) {
   const { t } = useTranslation();
@@ -43,9 +50,14 @@ function ServiceRuleForm({ program, code, title }) {
   const { timezone } = useAccount().agency;
   const today = useToday();
   const latest = serviceRulesIn(program, code).at(-1) ?? DEFAULT_SERVICE_RULE;
+  const clients = useRecordsById('clients');
+  const authorizations = useRecords('authorizations', { current: true }).records.filter(({ clientId }) =>
+    clients.get(clientId)?.programIds.includes(program.id),
+  );
+  const service = { program, code, authorizations, timezone };
   const form = useAppForm({
     draftKey: `serviceRule/${program.id}-${code}`,
-    schema: serviceRuleFormSchema,
+    schema: serviceRuleFormSchema(service),
     defaultValues: serviceRuleDefaults(latest, { today, timezone }),
     onSave(values) {
       const serviceRules = withServiceRule(program.serviceRules, serviceRuleFromForm(values, code, timezone));
@@ -58,6 +70,7 @@ function ServiceRuleForm({ program, code, title }) {
     control,
     name: ['unitLength', 'roundedPer', 'reach', 'firstDay'],
   });
+  const mixed = mixedAuthorizations({ unitLength, reach, firstDay }, service);
 
   return (
     <FormScreen form={form} subtitle={nameWithCode(serviceNameIn(program, code), code)} title={title}>
@@ -89,6 +102,16 @@ function ServiceRuleForm({ program, code, title }) {
           hint={unitLength === latest.unitLength ? undefined : t('authorizations:rule.notConverted')}
           label={t('fields:name.firstDay')}
           name="firstDay"
+        />
+      ) : null}
+      {mixed.length > 0 ? (
+        <Notice
+          message={mixed
+            .slice(0, MOST_NAMED)
+            .map(({ clientId, authorizationNo }) => joinWithDots([fullName(clients.get(clientId)), authorizationNo]))
+            .join('\n')}
+          title={t('authorizations:rule.across', { count: mixed.length })}
+          tone="warning"
         />
       ) : null}
       {reach === 'allVisits' || (reach && firstDay <= today) ? (
