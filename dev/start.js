@@ -48,5 +48,6 @@ The supervisors' desk is at ${addresses.deskUrl} (it is built at your first visi
 
 ${[{ code: 'Agency code', username: 'Username', who: 'Who' }, ...testLogins].map(row).join('\n')}
 
+NEW is empty. To give it a worker, sign in to it as tasha on a second phone, and approve her as ruth.
 Every password is "${PASSWORD}". Press Ctrl-C to stop.`);
 });

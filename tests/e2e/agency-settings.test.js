@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 
 import { readAgency } from '#functions/agency/agencies.js';
 import { newAgency } from '#tests/support/agency.js';
+import { openDesk } from '#tests/support/desk.js';
 import { openPhone } from '#tests/support/phone.js';
 import { db } from '#tests/support/servers.js';
 
@@ -45,6 +46,19 @@ test('a new agency’s Home ticks off the steps to a first visit, where the care
   expect(await agency.all('visits')).toMatchObject([{ serviceCode: 'S5130' }]);
   await dana.tap('Hide the first steps');
   await dana.seesNo('Your agency is up and running');
+});
+
+test('a new agency’s desk opens on the first steps, which lead to the client who has no program', async () => {
+  const agency = await newAgency({ showFirstSteps: true });
+  const desk = await openDesk();
+
+  await agency.add('clients', { firstName: 'Mei', lastName: 'Chen', programIds: [] });
+  await desk.signIn(agency.supervisor);
+  await desk.sees('No shifts today');
+  await desk.sees('0 of 6');
+  await desk.check('desk-first-steps');
+  await desk.tap('Add a client');
+  await desk.sees('No program yet');
 });
 
 test('settings are not saved offline, nor over another supervisor’s change until that has been seen', async () => {

@@ -33,7 +33,7 @@ test('a no-show clears when the offline punch arrives, and a missed visit is clo
     .poll(async () => (await office.controls()).reminders, { timeout: 45_000 })
     .toMatchObject([{ title: 'Something urgent is waiting in Review' }]);
   await office.set({ background: false });
-  await office.tap('To review, 1');
+  await office.tap('To review, 1, 1 urgent');
   await office.tap(/^No clock-in received/);
   await office.sees('This clears by itself');
   await office.check('review-no-clock-in');

@@ -55,6 +55,7 @@ export function AgencyScreen({ navigation }) {
       </Section>
       <Section title={t('team:hub.records')}>
         <RowGroup>
+          {link('timeHistory', 'calendar-clock-outline')}
           {link('events', 'alarm-light-outline')}
           {hasSchedule ? link('missedVisits', 'calendar-remove-outline') : null}
           {link('payroll', 'cash-clock', payIsDue && t('payroll:state.ready'))}

@@ -14,7 +14,7 @@ import { useAccount } from '#src/hooks/use-account.js';
 import { useAction } from '#src/hooks/use-action.js';
 import { useToast } from '#src/toast/use-toast.js';
 
-/** For the Home of a new agency's supervisors: the steps to a first visit. Once hidden, it reads no records. */
+/** For a new agency's supervisors, on Home and the desk's Today: the steps to a first visit. Once hidden, it reads no records. */
 export function FirstSteps() {
   const { agency, isSupervisor } = useAccount();
 

@@ -22,10 +22,12 @@ export const ClientCard = memo(function ClientCard({ client, programs, today }) 
   const name = fullName(client);
   const detail = t('roster:ageAndNumber', { age: format.age(client.dob, today), number: client.recordNo });
   const names = client.programIds.map((id) => programs.get(id)?.name).filter(Boolean);
+  // No caregiver sees such a client, and nobody can clock in for her.
+  const noProgram = client.programIds.length === 0 && !client.archived && t('team:noProgram');
 
   return (
     <Card
-      label={[name, detail, standing, ...names]}
+      label={[name, detail, standing, noProgram, ...names]}
       onPress={() => navigation.navigate(routes.client, { clientId: client.id })}
     >
       <Row gap="md">
@@ -37,6 +39,7 @@ export const ClientCard = memo(function ClientCard({ client, programs, today }) 
             <SyncBadge record={client} />
           </Row>
           <Row wrap gap="xs">
+            {noProgram ? <Chip label={noProgram} tone="warning" /> : null}
             {names.map((label) => (
               <Chip key={label} label={label} tone="primary" />
             ))}

@@ -8,6 +8,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { fullName } from '#domain/clients/clients.js';
 import { drugLabel } from '#domain/drugs/drug-label.js';
 import { isUrgentItem } from '#domain/review/review.js';
+import { FirstSteps } from '#src/components/agency/first-steps.jsx';
 import { Icon } from '#src/components/icon.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
@@ -31,7 +32,7 @@ import { useReviewEvents } from '#src/review/use-review-events.js';
 // Each list gets a row for about this much of the window's height, so that both are in view.
 const HEIGHT_PER_ROW = 210;
 
-/** The side of Today: urgent Review items and overdue doses. */
+/** The side of Today: urgent Review items, overdue doses and a new agency's first steps. */
 export function NeedsYou() {
   const styles = useStyles();
 
@@ -39,6 +40,7 @@ export function NeedsYou() {
     <ScrollView contentContainerStyle={styles.lists} style={styles.side}>
       <UrgentItems />
       <OverdueDoses />
+      <FirstSteps />
     </ScrollView>
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import sortBy from 'lodash/sortBy.js';
 import { useTranslation } from 'react-i18next';
 
+import { isUrgentItem } from '#domain/review/review.js';
 import { isOpenTooLong } from '#domain/visits/visit-span.js';
 import { Avatar } from '#src/components/avatar.jsx';
 import { Row } from '#src/components/layout/row.jsx';
@@ -72,11 +73,14 @@ function ReviewCount() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { records, loading, complete } = useReviewEvents();
+  const urgent = records.filter(({ items }) => items.some(isUrgentItem)).length;
+  const routineTone = records.length > 0 ? 'warning' : undefined;
 
   return (
     <Stat
+      detail={urgent > 0 ? t('home:team.urgent', { count: urgent }) : undefined}
       label={t('home:team.review')}
-      tone={records.length > 0 ? 'warning' : undefined}
+      tone={urgent > 0 ? 'danger' : routineTone}
       value={complete && !loading ? String(records.length) : '—'}
       onPress={() => navigation.navigate(routes.review)}
     />
