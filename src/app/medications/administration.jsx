@@ -100,6 +100,14 @@ function AdministrationForm({ context, slot, prnReason }) {
     >
       <ClientHeading client={context.client} />
       <ConcernList concerns={warnings} version={version} />
+      {context.complete || refusing ? null : (
+        <Notice
+          icon="cloud-off-outline"
+          message={t('medications:form.unchecked.message')}
+          title={t('medications:form.unchecked.title')}
+          tone="warning"
+        />
+      )}
       {slot?.givenBy ? (
         <Notice
           message={t('medications:form.othersGive')}
