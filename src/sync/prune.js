@@ -5,7 +5,7 @@ import min from 'lodash/min.js';
 import omit from 'lodash/omit.js';
 
 import { addDays, FIRST_DAY } from '#domain/calendar/days.js';
-import { isAlwaysAgencyWide } from '#domain/records/phone-scope.js';
+import { isAlwaysAgencyWide, isOnDemand } from '#domain/records/phone-scope.js';
 import { entities } from '#domain/records/registry.js';
 import { bucketsFor } from '#src/storage/bucket-names.js';
 
@@ -16,6 +16,9 @@ import { partiesOf, partiesOfRecord, partiesWithHistory, streamedParties } from 
 
 // How long a day stays after a new phone would no longer download it.
 const DAYS_OF_GRACE = 5;
+// A supervisor keeps the agency's days for this long, which covers a week's schedule. A client's screens read whole buckets,
+// so every further day of the agency would slow them.
+const AGENCY_DAYS_KEPT = 8;
 // Screens read the disk between two purges.
 const BUCKETS_A_PURGE = 10;
 
@@ -46,7 +49,7 @@ export const withoutOldDays = (progress, { userId, today, queries }) =>
 
     if (current || days === Infinity || isAlwaysAgencyWide(entity, scope)) return () => FIRST_DAY;
 
-    const usual = addDays(today, 1 - days - DAYS_OF_GRACE);
+    const usual = addDays(today, 1 - (isOnDemand(entity, scope) ? AGENCY_DAYS_KEPT : days + DAYS_OF_GRACE));
     const firstDays = new Map(partiesWithHistory(entity, scope, userId).map((party) => [party, FIRST_DAY]));
 
     for (const [, query] of queries.filter((pair) => pair[0] === entity && !pair[1].current))

@@ -218,6 +218,24 @@ describe("a supervisor's phone", () => {
     expect(priya.isComplete('medAdmins', { ...day, clientId: 'ruth' })).toBe(true);
   });
 
+  test("keeps a week of the agency's visits while it follows them, and an older day only for a followed client", async () => {
+    const priya = await world.phoneOf('priya');
+    const visited = async () => map(await priya.read('visits'), 'clientId').sort();
+    const to = world.today();
+
+    for (const clientId of ['eleanor', 'ruth'])
+      for (const age of [DAY, 20 * DAY]) await world.addOld('visits', clientId, age);
+    await glanceAt(priya, 'visits', lastDays(30));
+
+    expect(await visited()).toEqual(['eleanor', 'eleanor', 'ruth', 'ruth']);
+
+    await keepUsing(priya, 2);
+
+    expect(await visited()).toEqual(['eleanor', 'ruth', 'ruth']);
+    expect([8, 9].map((days) => priya.isComplete('visits', { ...lastDays(days), to }))).toEqual([true, false]);
+    expect(priya.isComplete('visits', { ...lastDays(30), clientId: 'ruth' })).toBe(true);
+  });
+
   test("follows one worker's visits without the agency's, and keeps her own when that lapses", async () => {
     const [dana, maria, james] = [
       await world.phoneOf('dana'),
