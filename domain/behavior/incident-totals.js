@@ -1,3 +1,4 @@
+import differenceBy from 'lodash/differenceBy.js';
 import sortBy from 'lodash/sortBy.js';
 
 import { periods } from '../calendar/periods.js';
@@ -5,17 +6,21 @@ import { incidentsBetween } from './behavior.js';
 
 const lastWeek = ({ day }) => periods.last7(day);
 
-function count({ incidents }, when) {
-  const recent = sortBy(incidentsBetween(incidents, lastWeek(when), when.timezone), 'id');
+// One worker makes no two incidents in the same millisecond, so a part needs no ids.
+const keyOf = ({ createdAt, userId }) => `${createdAt}/${userId}`;
 
-  if (recent.length === 0) return null;
+const asPart = (incidents) => (incidents.length > 0 ? sortBy(incidents, keyOf, 'type', 'injury') : null);
 
-  return recent.map(({ type, injury, userId, createdAt }) => ({ type, injury: Boolean(injury), userId, createdAt }));
-}
+const shortCopy = ({ type, injury, userId, createdAt }) => ({ type, injury: Boolean(injury), userId, createdAt });
+
+const count = ({ incidents }, when) =>
+  asPart(incidentsBetween(incidents, lastWeek(when), when.timezone).map(shortCopy));
+
+const layOver = (stored, own) => asPart([...(own ?? []), ...differenceBy(stored, own, keyOf)]);
 
 /**
  * A client's part has her incidents of the last seven days, with only the fields by which Home counts them.
  *
  * @type {import('../totals/kinds.js').Kind}
  */
-export const incidentTotals = { by: 'clientId', reads: { incidents: ['incidents', lastWeek] }, count };
+export const incidentTotals = { by: 'clientId', reads: { incidents: ['incidents', lastWeek] }, count, layOver };

@@ -55,17 +55,21 @@ function dosesIn(part) {
 /**
  * The server's part with what a phone knows better, where that phone lacks some of the client's records and so counted `own`
  * without them. A dose that the phone has recorded is no longer due, and one that only the server knows as recorded stays so.
+ * With all her orders and holds, the phone also knows best which doses there are to give.
  */
-export function withOwnDoses(stored, own) {
+export function withOwnDoses(stored, own, has) {
   const ownDoses = dosesIn(own);
-  // Yesterday's dose is in no part once it has been recorded before midnight.
-  const wasRecordedYesterday = ([key, { rank, fate }]) => rank === 0 && fate[0] < 0 && !ownDoses.has(key);
-  const doses = new Map([...dosesIn(stored)].filter((dose) => !wasRecordedYesterday(dose)));
+  const knowsPlan = has.clients && has.orders && has.holds;
+  // Yesterday's dose is in no part once it has been recorded before midnight, so its absence says nothing of the plan.
+  const isYesterdays = ({ fate: [minute] }) => minute < 0;
+  const isGone = ([key, dose]) => dose.rank === 0 && !ownDoses.has(key) && (knowsPlan || isYesterdays(dose));
+  const isNew = (dose) => dose.rank > 0 || (knowsPlan && !isYesterdays(dose));
+  const doses = new Map([...dosesIn(stored)].filter((dose) => !isGone(dose)));
 
   for (const [key, dose] of ownDoses) {
     const known = doses.get(key);
 
-    if (known ? dose.rank > known.rank || known.rank === 0 : dose.rank > 0) doses.set(key, dose);
+    if (known ? dose.rank > known.rank || known.rank === 0 : isNew(dose)) doses.set(key, dose);
   }
 
   return toGroups([...doses.values()]);

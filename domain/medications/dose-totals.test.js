@@ -14,6 +14,7 @@ import { chartSlots } from './slot-status.js';
 const timezone = 'America/New_York';
 const client = { id: 'c', archived: false };
 const NO_RECORDS = { clients: [client], orders: [], holds: [], entries: [], omissions: [], addenda: [] };
+const HAS_PLAN = { clients: true, orders: true, holds: true };
 const WORKERS = [undefined, { id: 'maria', clientIds: [] }, { id: 'sam', clientIds: ['c'] }];
 
 function partsOf(records, day) {
@@ -141,7 +142,7 @@ test("a phone that has only its own entry, laid over the server's part, leaves t
       const own = records.entries.filter(({ voided }) => !voided).slice(-1);
       const partOf = (changes) => partsOf({ ...records, ...changes }, day).get('c') ?? null;
       const stored = partOf({ entries: records.entries.filter((entry) => !own.includes(entry)) });
-      const laidOver = doseTotals.layOver(stored, partOf({ entries: own, omissions: [] }));
+      const laidOver = doseTotals.layOver(stored, partOf({ entries: own, omissions: [] }), HAS_PLAN);
       const waiting = (part) => {
         const counts = countDoses(new Map(part ? [['c', part]] : []), { now: midnight + 20 * HOUR, midnight });
 
@@ -149,10 +150,17 @@ test("a phone that has only its own entry, laid over the server's part, leaves t
       };
 
       expect(waiting(laidOver)).toEqual(waiting(partOf({})));
-      expect(doseTotals.layOver(partOf({}), partOf({}))).toEqual(partOf({}));
+      expect(doseTotals.layOver(partOf({}), partOf({}), HAS_PLAN)).toEqual(partOf({}));
     }),
     { seed: 2313, numRuns: 300 },
   );
+});
+
+test('a phone that has yet to download the orders takes no dose off the round', () => {
+  const stored = partsOf({ orders: [sampleOrder({ startDate: '2026-06-02' })] }, '2026-06-02').get('c');
+
+  expect(stored).not.toBeUndefined();
+  expect(doseTotals.layOver(stored, null, { ...HAS_PLAN, orders: false })).toEqual(stored);
 });
 
 test('a listed dose names its client, order, time and worker, and the times at which it comes due and overdue', () => {

@@ -16,8 +16,9 @@ import { openVisitTotals } from '../visits/open-visit-totals.js';
  * @property {(records: Record<string, object[]>, when: TotalsDay) => *} count Makes one part as small plain JSON, or null if there
  *   is nothing to show. It is not told the time, so a part carries the instants from which a phone works out what is due or late.
  *   The same records in any order must give the same part.
- * @property {(stored: *, own: *) => *} [layOver] For a phone that lacks some of a part's records: the server's part with what
- *   the phone's own count adds to it. Without this, the server's part stands there.
+ * @property {(stored: *, own: *, has: Record<string, boolean>) => *} [layOver] For a phone that lacks some of a part's records: the
+ *   server's part with what the phone's own count adds to it. `has` says which of the `reads` the phone has in full. Without
+ *   this, the server's part stands there.
  * @property {boolean} [outlivesDay] Its parts still hold after their day, so a phone that lacks today's shows the last that it has.
  */
 

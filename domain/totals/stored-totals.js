@@ -2,7 +2,8 @@ import { daysBetween, FIRST_DAY } from '../calendar/days.js';
 import { shortHash } from './short-hash.js';
 
 /**
- * The document of this id in `totals` lists, as `days`, the days whose totals the server keeps up to date.
+ * The document of this id in `totals` lists, as `days`, the days whose totals the server keeps up to date. While the recounts are
+ * late, its `behindSince` is the time of the oldest change that the totals lack.
  *
  * @typedef {object} KeptDay
  * @property {import('./kinds.js').TotalsDay} when

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import isEqual from 'lodash/isEqual.js';
+import map from 'lodash/map.js';
 import union from 'lodash/union.js';
 import zipObject from 'lodash/zipObject.js';
 import { useEffect, useMemo, useState } from 'react';
@@ -12,26 +13,29 @@ import { querySelectors, retainBuckets } from '#src/store/queries.js';
 const NONE = [];
 
 // The selectors of the `queries` that a part is counted from, and of the `result`. That is null while their records are being read,
-// and otherwise { part, complete }, where `complete` says that the phone has all of them.
+// and otherwise { part, has }, where `has` says by each read's name whether the phone has all of it.
 function partSelectors({ by, reads, count }, when, key) {
   const names = Object.keys(reads);
   const queries = Object.values(reads).map(([entity, queryOn]) =>
     // The live records are stored together for the whole agency, so one client's are quicker to read with her ended ones.
     querySelectors(entity, { ...(entities[entity].current === 'live' ? {} : queryOn?.(when)), [by]: key }),
   );
-  const isComplete = (state) => queries.every(({ complete }) => complete(state));
+  const byName = (selectors) => createSelector(selectors, (...values) => zipObject(names, values));
+  const recount = (has, lists) => (Object.values(lists).every(Boolean) ? { has, part: count(lists, when) } : null);
 
-  const recount = (complete, ...lists) =>
-    lists.every(Boolean) ? { complete, part: count(zipObject(names, lists), when) } : null;
-
-  return { queries, result: createSelector([isComplete, ...queries.map(({ records }) => records)], recount) };
+  return {
+    queries,
+    result: createSelector([byName(map(queries, 'complete')), byName(map(queries, 'records'))], recount),
+  };
 }
 
 // The part to show in place of the server's, or undefined if the phone knows no better.
 function ownPart({ layOver }, result, stored) {
   if (!result) return undefined;
 
-  return result.complete ? result.part : layOver?.(stored ?? null, result.part);
+  const { part, has } = result;
+
+  return Object.values(has).every(Boolean) ? part : layOver?.(stored ?? null, part, has);
 }
 
 /**

@@ -43,6 +43,9 @@ export function useStoredTotals(kinds, skip) {
   return { ...result, when, kept: kept?.counted ? kept : null };
 }
 
+/** The time of the oldest change that the server has failed to count so far, or null while it keeps up. */
+export const useTotalsBehindSince = () => byId(useStoredTotals([]).records).get(KEPT_DAYS_ID)?.behindSince ?? null;
+
 /**
  * Today's totals of one kind, with this phone's own work laid over them, and the state of a `useRecords` result. `parts` is a Map
  * from each client's or worker's id to her part. A caregiver's phone has no totals, and `skip` reads none.

@@ -188,6 +188,29 @@ test('incidents count for seven days, and not once they are removed', async () =
   expect(await watch(dana, typesOf(world.staff.james.id))).toEqual([[]]);
 });
 
+test("her own incident counts at once and only once, although she lacks the client's others", async () => {
+  const incident = (type) => ({ ...world.sample('incidents', 'eleanor'), type });
+
+  await (await world.phoneOf('maria')).create('incidents', incident('Pacing'));
+  await recount();
+
+  const dana = await world.phoneOf('dana');
+  const shown = await watch(dana, () => {
+    const result = useCountedIncidents();
+
+    return whole(result, map(result.records, 'type').sort());
+  });
+
+  await act(async () => dana.set({ airplane: true }));
+  await act(() => dana.create('incidents', incident('Yelling')));
+  await pass(2000);
+  expect(shown).toEqual([['Pacing'], ['Pacing', 'Yelling']]);
+
+  await act(async () => dana.set({ airplane: false }));
+  await recount();
+  expect(shown).toEqual([['Pacing'], ['Pacing', 'Yelling']]);
+});
+
 test('the team totals name only who waits to join or has a credential to renew', async () => {
   const { maria, james } = world.staff;
   const cpr = (id, days) => ({ id, name: 'CPR', issuedOn: null, expiresOn: addDays(world.today(), days) });

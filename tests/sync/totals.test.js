@@ -5,10 +5,11 @@ import { beforeEach, expect, test, vi } from 'vitest';
 
 import { addDays, DAY, HOUR, instantOf, MINUTE } from '#domain/calendar/days.js';
 import { countDoses } from '#domain/medications/dose-totals.js';
+import { withStop } from '#domain/orders/order-versions.js';
 import { countDay, sweepTotals } from '#functions/totals/count-day.js';
 import { recountWaiting } from '#functions/totals/recount.js';
 import { ServicesContext } from '#src/hooks/use-services.js';
-import { useTotals } from '#src/totals/use-totals.js';
+import { useTotals, useTotalsBehindSince } from '#src/totals/use-totals.js';
 
 import { createWorld } from './rig/world.js';
 
@@ -67,7 +68,7 @@ async function openDashboard(phone) {
 
   function Figures() {
     const { parts, loading, complete } = useTotals('doses');
-    const text = complete ? figuresOf(parts) : 'not downloaded';
+    const text = (complete ? figuresOf(parts) : 'not downloaded') + (useTotalsBehindSince() ? ', late' : '');
 
     if (!loading && text !== shown.at(-1)) shown.push(text);
 
@@ -225,6 +226,73 @@ test('a dose that she gives with no signal to a client whose doses she lacks is 
   await recountWaiting(call);
   await pass(2000);
   expect(shown).toEqual(['3 due, 0 given', '2 due, 1 given']);
+});
+
+test("an order that she stops or adds with no signal shows at once, although she lacks the client's doses", async () => {
+  await give('walter');
+  await countDay(call, world.today());
+
+  const dana = await world.phoneOf('dana');
+  const shown = await openDashboard(dana);
+  const order = await world.get('medOrders', dose('eleanor').orderId);
+
+  await act(async () => dana.set({ airplane: true }));
+  await act(() => dana.edit('medOrders', order, { versions: withStop(order, world.time.now()) }, { reason: 'Rash' }));
+  await pass(2000);
+  await act(() => dana.create('medOrders', { ...world.sample('medOrders', 'walter'), id: 'second-order' }));
+  await pass(2000);
+  expect(dana.isComplete('medAdmins', { clientId: 'eleanor' })).toBe(false);
+  expect(shown).toEqual(['2 due, 1 given', '1 due, 1 given', '2 due, 1 given']);
+
+  await act(async () => dana.set({ airplane: false }));
+  await pass(MINUTE);
+  await recountWaiting(call);
+  await pass(2000);
+  expect([shown.length, await onServer()]).toEqual([3, '2 due, 1 given']);
+});
+
+test('while recounts keep failing, her phone knows that the totals are late', async () => {
+  await countDay(call, world.today());
+
+  const shown = await openDashboard(await world.phoneOf('dana'));
+  const fail = () => expect(recountWaiting(interrupted(() => Promise.reject(new Error('Down'))))).rejects.toThrow();
+  const [{ receivedAt }] = await give('eleanor');
+
+  await fail();
+  await pass(3 * MINUTE);
+  expect(shown).toEqual(['3 due, 0 given']);
+
+  await fail();
+  await pass(2000);
+  expect(await world.get('totals', 'days')).toMatchObject({ behindSince: receivedAt });
+
+  await recountWaiting(call);
+  await pass(2000);
+  expect(shown).toEqual(['3 due, 0 given', '3 due, 0 given, late', '2 due, 1 given']);
+});
+
+test("a phone that synced at six in the evening has the next morning's doses with no signal", async () => {
+  await world.time.pass(11 * HOUR);
+  await sweepTotals({ ...call, now: world.time.now() });
+
+  const dana = await world.phoneOf('dana');
+
+  dana.set({ airplane: true });
+  await world.time.pass(13.5 * HOUR);
+  expect(await openDashboard(dana)).toEqual(['3 due, 0 given']);
+});
+
+test('after a move to a time zone that is a day behind, no two kept days share their documents', async () => {
+  const sweepIn = (timezone) => sweepTotals({ ...call, agency: { ...call.agency, timezone }, now: world.time.now() });
+  const day = addDays(world.today(), 2);
+
+  await world.time.pass(instantOf(day, '17:00', 'Pacific/Guam') - world.time.now());
+  await sweepIn('Pacific/Guam');
+  await sweepIn('Pacific/Honolulu');
+  expect((await world.get('totals', 'days')).days.map(({ when }) => [when.day, when.timezone])).toEqual([
+    [addDays(day, -1), 'Pacific/Honolulu'],
+    [day, 'Pacific/Honolulu'],
+  ]);
 });
 
 test("a caregiver's phone gets no totals", async () => {

@@ -1,7 +1,7 @@
 import isNull from 'lodash/isNull.js';
 import omitBy from 'lodash/omitBy.js';
 
-import { dayOf, MINUTE } from '../../../domain/calendar/days.js';
+import { addDays, dayOf, HOUR } from '../../../domain/calendar/days.js';
 import { totalsDay, totalsKinds } from '../../../domain/totals/kinds.js';
 import { findKeptDay } from '../../../domain/totals/stored-totals.js';
 import { inUnit } from '../records/unit-of-work.js';
@@ -9,25 +9,26 @@ import { countParts } from './count-parts.js';
 import { recountWaiting } from './recount.js';
 import { keptDays, putKeptDays, putParts } from './shards.js';
 
-// Two sweeps fall within this time before midnight. Any longer, and each change would be counted for two days for longer.
-const COUNT_AHEAD = 35 * MINUTE;
+// A phone that syncs as the office closes then has the next morning's totals. Meanwhile each change is counted for both days.
+const COUNT_AHEAD = 8 * HOUR;
 
 // A part that is stored already was recounted after the day was begun, and so is as new as this count's, or newer.
 const fillIn = (stored, fresh) => omitBy({ ...fresh, ...stored }, isNull);
 
-// Stops keeping the days that are over. Their shards are emptied, since every supervisor's phone reads them when it starts.
-async function dropPastDays(unit) {
+// Stops keeping the days that are over, or that a new time zone has put too far ahead. Their shards are emptied, since every
+// supervisor's phone reads them when it starts.
+async function dropOtherDays(unit) {
   const today = dayOf(unit.now, unit.agency.timezone);
   const days = await keptDays(unit);
-  const past = days.filter(({ when }) => when.day < today);
+  const others = days.filter(({ when }) => when.day < today || when.day > addDays(today, 1));
 
-  for (const { when } of past)
+  for (const { when } of others)
     for (const shard of await unit.find('totals', [['day', '==', when.day]]))
       unit.put('totals', { ...shard, parts: '{}' });
-  if (past.length > 0)
+  if (others.length > 0)
     await putKeptDays(
       unit,
-      days.filter((one) => !past.includes(one)),
+      days.filter((one) => !others.includes(one)),
     );
 }
 
@@ -35,7 +36,7 @@ async function dropPastDays(unit) {
 async function begin(unit, when) {
   const kinds = Object.keys(totalsKinds);
 
-  await dropPastDays(unit);
+  await dropOtherDays(unit);
 
   const days = await keptDays(unit);
   const known = findKeptDay(days, when, kinds);
@@ -78,7 +79,7 @@ export async function countDay(call, day) {
   await transact((unit) => finish(unit, begun, counts));
 }
 
-/** Has today's totals ready, and tomorrow's shortly before midnight. It also makes up for a recount that failed. */
+/** Has today's totals ready, and tomorrow's from the late afternoon. It also makes up for a recount that failed. */
 export async function sweepTotals({ database, agency, now, clock = Date.now }) {
   const call = { database, agency, clock };
 

@@ -3,11 +3,14 @@ import pick from 'lodash/pick.js';
 
 import { isShardOf, KEPT_DAYS_ID, shardIdOf } from '../../../domain/totals/stored-totals.js';
 
+export const keptDaysRecord = async (unit) =>
+  (await unit.get('totals', KEPT_DAYS_ID)) ?? { id: KEPT_DAYS_ID, days: [] };
+
 /** @returns {Promise<import('../../../domain/totals/stored-totals.js').KeptDay[]>} */
-export const keptDays = async (unit) => (await unit.get('totals', KEPT_DAYS_ID))?.days ?? [];
+export const keptDays = async (unit) => (await keptDaysRecord(unit)).days;
 
 export async function putKeptDays(unit, days) {
-  unit.put('totals', { ...(await unit.get('totals', KEPT_DAYS_ID)), id: KEPT_DAYS_ID, days });
+  unit.put('totals', { ...(await keptDaysRecord(unit)), days });
 }
 
 /** Puts parts, given by key, into their shards. `merge(stored, fresh)` gives a shard's parts. An unchanged shard is not written. */

@@ -7,14 +7,16 @@ import { useNow } from '#src/hooks/use-now.js';
 import { useStaleSince } from '#src/hooks/use-stale-since.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { whenLabel } from '#src/medications/dose-words.js';
+import { useTotalsBehindSince } from '#src/totals/use-totals.js';
 
-/** Tells a supervisor how old the agency's totals are, while her phone does not hear from the server. */
+/** Tells a supervisor how old the agency's totals are, while her phone does not hear from the server or that is late in counting. */
 export function TotalsAge() {
   const { t } = useTranslation();
   const format = useFormat();
   const { isSupervisor } = useAccount();
   const today = useToday();
-  const since = useStaleSince(useNow());
+  const staleSince = useStaleSince(useNow());
+  const since = useTotalsBehindSince() ?? staleSince;
 
   if (!isSupervisor || !since) return null;
 
