@@ -19,6 +19,8 @@ export const syncSlice = createSlice({
     renewal: { dueAt: null, stage: 'fresh' },
     // How many changes this phone has made in this run of the app, through its outbox or a function.
     ownChanges: 0,
+    // True while the server has no totals for this phone's day, and asking it for them has failed.
+    totalsFailed: false,
     push: IDLE,
     pull: IDLE,
     download: IDLE,

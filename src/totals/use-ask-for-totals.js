@@ -6,6 +6,7 @@ import { totalsKinds } from '#domain/totals/kinds.js';
 import { useServices } from '#src/hooks/use-services.js';
 import { useOnline } from '#src/hooks/use-sync-status.js';
 import { callServer, keepCopies } from '#src/store/server-requests.js';
+import { syncSlice } from '#src/store/sync-status.js';
 
 import { useStoredTotals } from './use-totals.js';
 
@@ -21,23 +22,26 @@ export function useAskForTotals() {
     let isWanted = Boolean(missing);
     let cancelRetry;
 
+    const setFailed = (totalsFailed) => dispatch(syncSlice.actions.syncChanged({ totalsFailed }));
+
     async function ask() {
       try {
         await dispatch(
           keepCopies(await dispatch(callServer('countTotals', { day: missing.day }, { timeoutMs: 5 * MINUTE }))),
         );
-      } finally {
-        if (isWanted) cancelRetry = clock.after(MINUTE, askQuietly);
+      } catch {
+        if (isWanted) setFailed(true);
       }
+
+      if (isWanted) cancelRetry = clock.after(MINUTE, ask);
     }
 
-    const askQuietly = () => ask().catch(() => {});
-
-    if (isWanted) askQuietly();
+    if (isWanted) ask();
 
     return () => {
       isWanted = false;
       cancelRetry?.();
+      setFailed(false);
     };
   }, [dispatch, clock, missing]);
 }

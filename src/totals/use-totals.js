@@ -57,7 +57,9 @@ export function useTotals(kind, { skip = false } = {}) {
   const { own, isCounting } = useOwnParts(kind, when, stored);
   const loading = isReading || isCounting;
   const complete = !when || (isDownloaded && Boolean(kept));
-  const downloading = useSelector((state) => !complete && selectCanDownload(state, 'totals'));
+  const downloading = useSelector(
+    (state) => !complete && !state.sync.totalsFailed && selectCanDownload(state, 'totals'),
+  );
   const parts = useMemo(() => {
     const laidOver = own.length > 0 ? new Map(stored) : stored;
 

@@ -17,6 +17,7 @@ import { Section } from '#src/components/layout/section.jsx';
 import { Loading } from '#src/components/loading.jsx';
 import { NotDownloaded } from '#src/components/not-downloaded.jsx';
 import { Text } from '#src/components/text.jsx';
+import { TotalsAge } from '#src/components/totals/totals-age.jsx';
 import { Touchable } from '#src/components/touchable.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
@@ -38,6 +39,7 @@ export function NeedsYou() {
 
   return (
     <ScrollView contentContainerStyle={styles.lists} style={styles.side}>
+      <TotalsAge />
       <UrgentItems />
       <OverdueDoses />
       <FirstSteps />

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import { Notice } from '#src/components/notice.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
@@ -9,7 +10,7 @@ import { useToday } from '#src/hooks/use-today.js';
 import { whenLabel } from '#src/medications/dose-words.js';
 import { useTotalsBehindSince } from '#src/totals/use-totals.js';
 
-/** Tells a supervisor how old the agency's totals are, while her phone does not hear from the server or that is late in counting. */
+/** Tells a supervisor when the totals are old or missing, because her phone does not hear from the server or that fails to count. */
 export function TotalsAge() {
   const { t } = useTranslation();
   const format = useFormat();
@@ -17,7 +18,9 @@ export function TotalsAge() {
   const today = useToday();
   const staleSince = useStaleSince(useNow());
   const since = useTotalsBehindSince() ?? staleSince;
+  const hasFailed = useSelector((state) => state.sync.totalsFailed);
 
+  if (hasFailed) return <Notice icon="cloud-alert-outline" message={t('common:totalsFailed')} tone="warning" />;
   if (!isSupervisor || !since) return null;
 
   return (
