@@ -14,6 +14,7 @@ import { useReviewEvents } from '#src/review/use-review-events.js';
 import { useHasSchedule } from '#src/shifts/use-has-schedule.js';
 import { SHIFTS_ICON } from '#src/shifts/use-shift-words.js';
 import { useWaitingMemberCount } from '#src/team/use-waiting-member-count.js';
+import { EVERYONE } from '#src/visits/visit-filters.js';
 
 export function AgencyScreen({ navigation }) {
   const { t } = useTranslation();
@@ -24,7 +25,7 @@ export function AgencyScreen({ navigation }) {
   const today = useToday();
   const payIsDue = Boolean(agency.payroll) && hasEnded(openPeriod(agency), today);
 
-  function link(name, icon, badge) {
+  function link(name, icon, { badge, params } = {}) {
     const [title, detail] = [t(`team:hub.titles.${name}`), t(`team:hub.details.${name}`)];
 
     return (
@@ -34,7 +35,7 @@ export function AgencyScreen({ navigation }) {
         label={[title, detail, badge]}
         right={badge ? <Chip label={badge} tone="warning" /> : null}
         title={title}
-        onPress={() => navigation.navigate(routes[name])}
+        onPress={() => navigation.navigate(routes[name], params)}
       />
     );
   }
@@ -42,9 +43,9 @@ export function AgencyScreen({ navigation }) {
   return (
     <Screen subtitle={agency.name} title={t('team:hub.title')}>
       <RowGroup>
-        {link('review', 'clipboard-alert-outline', open > 0 && t('team:hub.open', { count: open }))}
+        {link('review', 'clipboard-alert-outline', { badge: open > 0 && t('team:hub.open', { count: open }) })}
         {link('schedule', SHIFTS_ICON)}
-        {link('team', 'account-group-outline', waiting > 0 && t('team:hub.waiting', { count: waiting }))}
+        {link('team', 'account-group-outline', { badge: waiting > 0 && t('team:hub.waiting', { count: waiting }) })}
       </RowGroup>
       <Section title={t('team:hub.setUp')}>
         <RowGroup>
@@ -55,10 +56,10 @@ export function AgencyScreen({ navigation }) {
       </Section>
       <Section title={t('team:hub.records')}>
         <RowGroup>
-          {link('timeHistory', 'calendar-clock-outline')}
+          {link('timeHistory', 'calendar-clock-outline', { params: { userId: EVERYONE } })}
           {link('events', 'alarm-light-outline')}
           {hasSchedule ? link('missedVisits', 'calendar-remove-outline') : null}
-          {link('payroll', 'cash-clock', payIsDue && t('payroll:state.ready'))}
+          {link('payroll', 'cash-clock', { badge: payIsDue && t('payroll:state.ready') })}
           {link('dailyAudit', DAILY_AUDIT_ICON)}
           {link('billing', 'receipt-text-outline')}
           {link('reports', 'file-chart-outline')}

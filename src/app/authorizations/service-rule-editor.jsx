@@ -99,7 +99,9 @@ function ServiceRuleForm({ program, code, title }) {
       {reach === 'fromDay' ? (
         <DateField
           control={control}
-          hint={unitLength === latest.unitLength ? undefined : t('authorizations:rule.notConverted')}
+          hint={
+            unitLength === latest.unitLength || mixed.length > 0 ? undefined : t('authorizations:rule.notConverted')
+          }
           label={t('fields:name.firstDay')}
           name="firstDay"
         />
