@@ -7,6 +7,7 @@ import { routes } from '#src/navigation/routes.js';
 import { DESK_SIZES, driveDesk, shiftClock } from '#tests/support/desk-driver.js';
 import { watchForProblems } from '#tests/support/problems.js';
 
+import { skipSweeps } from './morning.js';
 import { settled } from './settled.js';
 
 // A reload would ask for the PIN at every page, so the address changes as it does on Forward.
@@ -40,6 +41,7 @@ export async function photographDesk(browser, { deskUrl, login, stops, language,
   }
 
   context.setDefaultTimeout(120_000);
+  await skipSweeps(context);
   await context.addInitScript(shiftClock, clockOffsetMs);
   await page.goto(deskUrl);
   await page.getByRole('textbox').waitFor();

@@ -17,6 +17,10 @@ export function latestMorning(now) {
   return instantOf(day, FIRST_SHIFT, TIMEZONE);
 }
 
+/** Keeps a browser from asking the server to look for missed doses and shifts. By its real clock, all since that morning are missed. */
+export const skipSweeps = (context) =>
+  context.route('**/sweepMissedDoses', (route) => route.fulfill({ json: { result: null } }));
+
 const onTab = (name, picture, steps) => ({ name, within: routes.tabs, picture, steps });
 const onHome = (picture, steps) => onTab(routes.home, picture, steps);
 

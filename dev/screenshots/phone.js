@@ -3,6 +3,7 @@ import kebabCase from 'lodash/kebabCase.js';
 import { drivePhone } from '#tests/support/phone-driver.js';
 import { watchForProblems } from '#tests/support/problems.js';
 
+import { skipSweeps } from './morning.js';
 import { settled } from './settled.js';
 
 // A dose's buttons are dimmed for a moment after they appear, against a double tap.
@@ -76,6 +77,7 @@ export async function openPhone(browser, { previewUrl, role, login, viewport, co
   }
 
   context.setDefaultTimeout(120_000);
+  await skipSweeps(context);
   await phone.page.goto(`${previewUrl}/phone.html`);
   await phone.set(controls);
   await phone.restart({ unlock: false });

@@ -10,6 +10,13 @@ import { TIMEZONE } from '../seed/people.js';
 const key = ({ id, day, clientId }) => ({ id, day, clientId });
 const newest = (records) => maxBy(records, 'createdAt');
 
+// The margin leaves the caregiver filter in view.
+const scrollToFigures = (phone, label) =>
+  phone.control(label('home:team.review')).evaluate((tile) => {
+    tile.style.scrollMarginTop = '80px';
+    tile.scrollIntoView();
+  });
+
 /**
  * A screen to photograph.
  *
@@ -112,6 +119,7 @@ export async function tourOf(all, caregiverId, now) {
     ],
     supervisor: [
       ...[routes.home, routes.agency].map(tab),
+      { ...tab(routes.home), picture: 'dashboard', steps: scrollToFigures },
       screen(routes.schedule),
       screen(routes.shift, openShift),
       screen(routes.shiftEditor, { ...openShift, andLater: true }),
