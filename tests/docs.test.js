@@ -5,7 +5,11 @@ import { expect, test } from 'vitest';
 import { PICTURES, picturesShown, readDocPages } from './support/doc-pages.js';
 import { aroundBlanks, readWords } from './support/locale-words.js';
 
-const GUIDES = { 'docs/caregiver-guide.md': 'en', 'docs/caregiver-guide.es.md': 'es' };
+const GUIDES = {
+  'docs/caregiver-guide.md': 'en',
+  'docs/caregiver-guide.es.md': 'es',
+  'docs/supervisor-guide.md': 'en',
+};
 
 const pages = readDocPages();
 const pageNamed = (name) => pages.find((page) => page.name === name);
