@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { DAY } from '#domain/calendar/days.js';
 import { eveningAgency, onSlot } from '#tests/support/medications.js';
 import { phoneOf } from '#tests/support/visits.js';
 
@@ -40,4 +41,12 @@ test("a supervisor follows the agency's doses, gives one without a signal, and i
   await phone.sees('Nothing waiting to send');
   await expect.poll(() => agency.all('recounts')).toEqual([]);
   for (const figure of ['Due, 0', 'Overdue, 1', 'Given, 1', 'Refused, 1']) await phone.control(figure).waitFor();
+
+  phone.allow(/status of 400/);
+  await phone.setClock(agency.time('08:10') + 3 * DAY);
+  await phone.sees("Today's totals did not load.");
+  await phone.seesNo('Downloading records');
+  await phone.setClock(agency.time('08:30'));
+  await phone.control('Given, 1').waitFor();
+  await phone.seesNo("Today's totals did not load.");
 });
