@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 
 import { readAgency } from '#functions/agency/agencies.js';
 import { newAgency } from '#tests/support/agency.js';
+import { setUpBilling } from '#tests/support/billing.js';
 import { openDesk } from '#tests/support/desk.js';
 import { openPhone } from '#tests/support/phone.js';
 import { db } from '#tests/support/servers.js';
@@ -48,17 +49,28 @@ test('a new agency’s Home ticks off the steps to a first visit, where the care
   await dana.seesNo('Your agency is up and running');
 });
 
-test('a new agency’s desk opens on the first steps, which lead to the client who has no program', async () => {
+test('a new agency’s desk leads to the first steps, a client with no program, everyone’s visits and billing', async () => {
   const agency = await newAgency({ showFirstSteps: true });
   const desk = await openDesk();
 
   await agency.add('clients', { firstName: 'Mei', lastName: 'Chen', programIds: [] });
+  await setUpBilling(agency, { from: agency.day(-3) });
   await desk.signIn(agency.supervisor);
   await desk.sees('No shifts today');
   await desk.sees('0 of 6');
   await desk.check('desk-first-steps');
   await desk.tap('Add a client');
   await desk.sees('No program yet');
+
+  await desk.tap('Agency');
+  await desk.tap("See and correct everyone's visits");
+  await desk.sees('All caregivers');
+
+  await desk.tap('Daily audit');
+  await desk.sees('Nothing to fix');
+  await desk.check('desk-daily-audit-empty');
+  await desk.tap('Billing');
+  await desk.sees('Last day to include');
 });
 
 test('settings are not saved offline, nor over another supervisor’s change until that has been seen', async () => {
