@@ -1,9 +1,9 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { useAccount } from '#src/hooks/use-account.js';
+import { useAnnouncer } from '#src/hooks/use-announcement.js';
 import { useServices } from '#src/hooks/use-services.js';
 import { createRecord } from '#src/store/record-thunks.js';
 import { useToast } from '#src/toast/use-toast.js';
@@ -19,6 +19,7 @@ const DOUBLE_TAP_MS = 600;
 export function useTrialTaps(goal, today) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const announce = useAnnouncer();
   const toast = useToast();
   const { clock, crashReports } = useServices();
   const { user } = useAccount();
@@ -31,7 +32,7 @@ export function useTrialTaps(goal, today) {
       .then(async () => {
         const trial = await dispatch(thunk);
 
-        if (trial) AccessibilityInfo.announceForAccessibility(t(words, { result: t(`fields:value.${trial.result}`) }));
+        if (trial) announce(t(words, { result: t(`fields:value.${trial.result}`) }));
       })
       .catch((error) => {
         crashReports.capture(error, 'action');

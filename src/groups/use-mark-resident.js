@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { MINUTE } from '#domain/calendar/days.js';
@@ -9,6 +8,7 @@ import { isClockedIn, visitSpan } from '#domain/visits/visit-span.js';
 import { useConfirm } from '#src/confirm/use-confirm.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useAction } from '#src/hooks/use-action.js';
+import { useAnnouncer } from '#src/hooks/use-announcement.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useServices } from '#src/hooks/use-services.js';
 import { routes } from '#src/navigation/routes.js';
@@ -27,6 +27,7 @@ export function useMarkResident(resident) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useDispatch();
+  const announce = useAnnouncer();
   const confirm = useConfirm();
   const format = useFormat();
   const { clock } = useServices();
@@ -40,7 +41,7 @@ export function useMarkResident(resident) {
     if (changed.length > MOST_STAYS)
       throw Object.assign(new Error('Too many stays'), { messageKey: 'groups:tooMany', values: { most: MOST_STAYS } });
     await dispatch(saveAttendance(resident, { stays: changed }));
-    AccessibilityInfo.announceForAccessibility(`${name}: ${staysLabel(t, changed, format.time)}`);
+    announce(`${name}: ${staysLabel(t, changed, format.time)}`);
   }
 
   function staysOnTicking(now) {

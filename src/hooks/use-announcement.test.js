@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { create } from 'react-test-renderer';
 import { expect, test, vi } from 'vitest';
 
-import { useAnnouncement } from './use-announcement.js';
+import { useAnnouncement, useAnnouncer } from './use-announcement.js';
 import { ConcealedContext } from './use-concealed.js';
 
 vi.mock('react-native', () => ({ AccessibilityInfo: { announceForAccessibility: vi.fn() } }));
@@ -44,4 +44,18 @@ test('a message that comes back is spoken again, and one that went under the loc
   const spoken = await spokenAfter(['A', false], [null, false], ['A', false], ['B', true], [null, true], [null, false]);
 
   expect(spoken.at(-1)).toBe('A A');
+});
+
+test('the outcome of an action is not spoken if the app has locked since the action began', async () => {
+  const speak = vi.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+  const announcers = [];
+  const Actor = () => void announcers.push(useAnnouncer());
+  const app = (value) => createElement(ConcealedContext, { value }, createElement(Actor));
+  let root;
+
+  await act(async () => (root = create(app(false))));
+  announcers[0]('Clocked in');
+  await act(async () => root.update(app(true)));
+  announcers[0]('Dose saved');
+  expect(speak.mock.calls).toEqual([['Clocked in']]);
 });

@@ -1,13 +1,14 @@
 import { makeStyles, useTheme } from '@rneui/themed';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '#src/components/button.jsx';
 import { Icon } from '#src/components/icon.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useAction } from '#src/hooks/use-action.js';
+import { useAnnouncer } from '#src/hooks/use-announcement.js';
 import { useConcealed } from '#src/hooks/use-concealed.js';
 import { useServices } from '#src/hooks/use-services.js';
 import { widths } from '#src/theme/tokens.js';
@@ -26,6 +27,7 @@ export function ToastProvider({ children }) {
   const { sizes } = useTheme().theme;
   const insets = useSafeAreaInsets();
   const concealed = useConcealed();
+  const announce = useAnnouncer();
   const [toast, setToast] = useState(null);
   const [clearance, setClearance] = useState(0);
   const isMuted = useRef(false);
@@ -35,11 +37,14 @@ export function ToastProvider({ children }) {
     setToast(null);
   }, []);
 
-  const show = useCallback((message, options) => {
-    if (isMuted.current) return;
-    AccessibilityInfo.announceForAccessibility(message);
-    setToast({ ...options, message });
-  }, []);
+  const show = useCallback(
+    (message, options) => {
+      if (isMuted.current) return;
+      announce(message);
+      setToast({ ...options, message });
+    },
+    [announce],
+  );
 
   useEffect(() => {
     if (!toast) return undefined;

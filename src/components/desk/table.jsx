@@ -1,6 +1,6 @@
 import { makeStyles } from '@rneui/themed';
 import sumBy from 'lodash/sumBy.js';
-import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,6 +11,7 @@ import { NotDownloaded } from '#src/components/not-downloaded.jsx';
 import { SearchBox } from '#src/components/search-box.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useTable } from '#src/desk/use-table.js';
+import { useStableCallback } from '#src/hooks/use-stable-callback.js';
 
 import { RowPanel } from './row-panel.jsx';
 import { Sheet } from './sheet.jsx';
@@ -63,13 +64,9 @@ export function Table({
   const hasPanel = Boolean(opened);
   const fitting = useMemo(() => columns.filter(({ extra }) => !(extra && hasPanel)), [columns, hasPanel]);
   const list = useRef(null);
-  const opener = useRef(null);
   // One function for good, so that rows are not drawn again with each render of the page.
-  const open = useCallback((row) => opener.current(row), []);
+  const open = useStableCallback(onOpen ?? (({ id }) => setOpenId(id)));
 
-  useLayoutEffect(() => {
-    opener.current = onOpen ?? (({ id }) => setOpenId(id));
-  });
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [sort, searched, chosen]);

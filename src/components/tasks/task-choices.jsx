@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { TASK_RESULTS } from '#domain/tasks/schemas.js';
@@ -7,6 +6,7 @@ import { newResult } from '#domain/tasks/visit-tasks.js';
 import { Segmented } from '#src/components/segmented.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useAction } from '#src/hooks/use-action.js';
+import { useAnnouncer } from '#src/hooks/use-announcement.js';
 import { saveRecord } from '#src/store/record-thunks.js';
 import { resultLabel, taskLabel } from '#src/tasks/task-words.js';
 
@@ -14,6 +14,7 @@ import { resultLabel, taskLabel } from '#src/tasks/task-words.js';
 export function TaskChoices({ visit, item, onTap }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const announce = useAnnouncer();
   const { timezone } = useAccount().agency;
   const name = taskLabel(item.words);
   const options = TASK_RESULTS.map((value) => ({ value, label: resultLabel(value) }));
@@ -24,7 +25,7 @@ export function TaskChoices({ visit, item, onTap }) {
       await dispatch(
         saveRecord('taskResults', item.own, item.own ? { result } : newResult(visit, item, result, timezone)),
       );
-      AccessibilityInfo.announceForAccessibility(`${name}: ${resultLabel(result)}`);
+      announce(`${name}: ${resultLabel(result)}`);
     },
     { failure: t('tasks:notSaved') },
   );
