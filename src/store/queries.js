@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
 import map from 'lodash/map.js';
 import { shallowEqual } from 'react-redux';
 
@@ -12,6 +12,10 @@ import { itemsFor, matcherFor, visibleRecords } from './overlay.js';
 
 const NONE = Object.freeze([]);
 const NO_MARKS = {};
+
+// A query's selectors serve one component and one store, so they remember only their last answer. The default would add every
+// state to a tree of WeakMaps, for each of the hundred queries that are open.
+const createSelector = createSelectorCreator({ memoize: lruMemoize, argsMemoize: lruMemoize });
 
 // A selector that gives the same list for as long as its members are the same, so that a change to other buckets or items
 // renders nothing again.

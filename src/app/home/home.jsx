@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FirstSteps } from '#src/components/agency/first-steps.jsx';
@@ -30,6 +31,7 @@ import { ResumePunch } from '#src/components/visits/resume-punch.jsx';
 import { WhereaboutsQuestion } from '#src/components/visits/whereabouts-question.jsx';
 import { useSuggestedVisit } from '#src/home/use-suggested-visit.js';
 import { useAccount } from '#src/hooks/use-account.js';
+import { useAfterFirst } from '#src/hooks/use-after-first.js';
 import { routes } from '#src/navigation/routes.js';
 import { useOpenVisit } from '#src/visits/use-open-visit.js';
 import { usePunchScroll } from '#src/visits/use-punch-scroll.js';
@@ -41,6 +43,8 @@ export function HomeScreen({ navigation }) {
   const { choice, client, shift, loading: shiftLoading } = useSuggestedVisit();
   const loading = visitLoading || shiftLoading;
   const scroll = usePunchScroll(visit?.id);
+  // A caregiver's visit and its button are drawn before the rest is read. A supervisor comes for the rest.
+  const showsRest = useAfterFirst(isSupervisor || !loading);
 
   function mainAction() {
     if (visit) return <ClockOutButton visit={visit} />;
@@ -59,16 +63,7 @@ export function HomeScreen({ navigation }) {
       subtitle={<HomeSubtitle />}
       title={t('home:hello', { name: user.displayName.split(' ')[0] })}
     >
-      <ResumePunch />
-      <TimerCards />
-      <PunchFailure visit={visit} />
-      {visit ? null : <SignatureQuestion />}
-      <WhereaboutsQuestion />
-      <UpdateNotice />
-      {visit ? <CurrentVisit key={visit.id} visit={visit} /> : null}
-      <MyWeekNotices pressing />
-      <NoClockIns />
-      <FirstSteps />
+      <PressingMatters visit={visit} />
       {visit || loading ? null : (
         <Column>
           <NextVisit choice={choice} client={client} shift={shift} />
@@ -80,15 +75,41 @@ export function HomeScreen({ navigation }) {
       )}
       {loading ? null : <MyWeekNotices />}
       {loading ? null : <TravelQuestion visitId={visit?.id} />}
+      {showsRest ? <RestOfHome visitId={visit?.id} /> : null}
+    </Screen>
+  );
+}
+
+// These two parts are memoized, because Home renders again as each part of the suggested visit is read, and every minute.
+const PressingMatters = memo(function PressingMatters({ visit }) {
+  return (
+    <>
+      <ResumePunch />
+      <TimerCards />
+      <PunchFailure visit={visit} />
+      {visit ? null : <SignatureQuestion />}
+      <WhereaboutsQuestion />
+      <UpdateNotice />
+      {visit ? <CurrentVisit key={visit.id} visit={visit} /> : null}
+      <MyWeekNotices pressing />
+      <NoClockIns />
+      <FirstSteps />
+    </>
+  );
+});
+
+const RestOfHome = memo(function RestOfHome({ visitId }) {
+  return (
+    <>
       {/* Below the visit, so that the "To do" rows stay under her thumb when a save makes this line appear. */}
       <SyncLine />
       <RenewalNotice />
       <UnendedVisits />
       <BillingRows />
-      <UnseenDecisions duringVisit={Boolean(visit)} />
+      <UnseenDecisions duringVisit={Boolean(visitId)} />
       <DraftsRow />
       <CredentialsRow />
-      <Dashboard visitId={visit?.id} />
-    </Screen>
+      <Dashboard visitId={visitId} />
+    </>
   );
-}
+});

@@ -1,5 +1,5 @@
 import map from 'lodash/map.js';
-import { useDeferredValue, useEffect, useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
@@ -30,8 +30,6 @@ export function ReviewScreen({ navigation, route: { params } }) {
   const count = events.records.length;
   const shown = useMemo(() => eventsOnTopic(events.records, topic), [events.records, topic]);
   const routineCount = shown.filter(isRoutineEvent).length;
-  // A screen that opens with a footer draws its whole body in the first frame, so the button comes a frame later.
-  const offersClearing = useDeferredValue(routineCount > 1, false);
   const options = REVIEW_TOPICS.map((value) => ({ value, label: t(`review:topic.${value}`) }));
   const none = {
     icon: 'check-all',
@@ -63,7 +61,7 @@ export function ReviewScreen({ navigation, route: { params } }) {
 
   return (
     <Screen
-      footer={offersClearing ? clear : null}
+      footer={routineCount > 1 ? clear : null}
       scroll={false}
       subtitle={count > 0 ? t('review:count', { count }) : undefined}
       title={t('review:title')}

@@ -14,6 +14,7 @@ import { NoShift } from '#src/components/shifts/no-shift.jsx';
 import { PlanCard } from '#src/components/shifts/plan-card.jsx';
 import { ShiftWarnings } from '#src/components/shifts/shift-warnings.jsx';
 import { VisitLinks } from '#src/components/shifts/visit-links.jsx';
+import { HeaderFirst } from '#src/forms/header-first.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { joinWithDots } from '#src/i18n/join-with-dots.js';
@@ -24,6 +25,16 @@ import { useShiftDetails } from '#src/shifts/use-shift-details.js';
 import { useShiftWords } from '#src/shifts/use-shift-words.js';
 
 export function ShiftScreen({ navigation, route: { params } }) {
+  const { t } = useTranslation();
+
+  return (
+    <HeaderFirst narrow={false} title={t('fields:entity.shiftPlans')}>
+      <Shift navigation={navigation} params={params} />
+    </HeaderFirst>
+  );
+}
+
+function Shift({ navigation, params }) {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useShiftWords();

@@ -1,6 +1,7 @@
 import { makeStyles } from '@rneui/themed';
 import chunk from 'lodash/chunk.js';
 import clamp from 'lodash/clamp.js';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -9,12 +10,20 @@ import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { Text } from '#src/components/text.jsx';
 import { Touchable } from '#src/components/touchable.jsx';
+import { useStableCallback } from '#src/hooks/use-stable-callback.js';
 import { sizes } from '#src/theme/tokens.js';
 
 const KEYS_PER_SCREEN_HEIGHT = 13;
 
 /** The app's own keys, so that no third-party keyboard ever sees the PIN. */
 export function Keypad({ disabled, extraKey, onDigit, onErase }) {
+  const handlers = { onDigit: useStableCallback(onDigit), onErase: useStableCallback(onErase) };
+
+  return <Keys disabled={disabled} extraKey={extraKey} {...handlers} />;
+}
+
+// Memoized, because the screen renders again at each digit.
+const Keys = memo(function Keys({ disabled, extraKey, onDigit, onErase }) {
   const styles = useStyles();
   const minHeight = clamp(useWindowDimensions().height / KEYS_PER_SCREEN_HEIGHT, sizes.target, 68);
   const { t } = useTranslation();
@@ -51,7 +60,7 @@ export function Keypad({ disabled, extraKey, onDigit, onErase }) {
       ))}
     </Column>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors, radius }) => ({
   pad: { alignSelf: 'center', maxWidth: 340, width: '100%' },

@@ -1,4 +1,5 @@
 import { Badge, makeStyles } from '@rneui/themed';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,8 +10,12 @@ import { useServices } from '#src/hooks/use-services.js';
 
 const useNothing = () => 0;
 
-/** @param {{ item: import('../menu.js').MenuItem, isCurrent: boolean, isRail: boolean, onPress: Function }} props */
-export function MenuLink({ item, isCurrent, isRail, onPress }) {
+/**
+ * Memoized, so that a change of page renders only the two links that it changes.
+ *
+ * @param {{ item: import('../menu.js').MenuItem, isCurrent: boolean, isRail: boolean, onOpen: Function }} props
+ */
+export const MenuLink = memo(function MenuLink({ item, isCurrent, isRail, onOpen }) {
   const { icon, labelKey, countKey, useCount = useNothing, useAttention = useNothing } = item;
   const styles = useStyles();
   const { t } = useTranslation();
@@ -31,7 +36,7 @@ export function MenuLink({ item, isCurrent, isRail, onPress }) {
         isDesk && styles.dense,
         isCurrent && styles.current,
       ]}
-      onPress={onPress}
+      onPress={() => onOpen(item)}
     >
       <Icon color={isCurrent ? 'lamp' : 'onEveningMuted'} name={icon} size={22} />
       <Text
@@ -55,7 +60,7 @@ export function MenuLink({ item, isCurrent, isRail, onPress }) {
       </View>
     </Touchable>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors, radius, sizes, spacing }) => ({
   link: { alignItems: 'center', borderRadius: radius.control, minHeight: sizes.target },

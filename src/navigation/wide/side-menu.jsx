@@ -43,13 +43,7 @@ export function SideMenu({ items, current, onOpen }) {
         </Row>
         <ScrollView contentContainerStyle={[styles.links, isRail && styles.railLinks]}>
           {items.map((item) => (
-            <MenuLink
-              key={item.name}
-              isCurrent={item.name === current}
-              isRail={isRail}
-              item={item}
-              onPress={() => onOpen(item)}
-            />
+            <MenuLink key={item.name} isCurrent={item.name === current} isRail={isRail} item={item} onOpen={onOpen} />
           ))}
         </ScrollView>
       </View>

@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RenewalGate } from '#src/app/sign-in/renewal-gate.jsx';
+import { useStableCallback } from '#src/hooks/use-stable-callback.js';
 import { widths } from '#src/theme/tokens.js';
 
 import { LISTS } from './lists.js';
@@ -27,8 +28,9 @@ function WideNavigator({ menu, ...options }) {
   const isSplit = width >= widths.twoPanes && page?.name in LISTS && !descriptors[routes[top].key].options.fullWidth;
 
   // The page that is already open keeps its search and its place.
-  const open = ({ name, params }) =>
-    navigation.reset({ routes: [routes[0].name === name ? routes[0] : { name, params }] });
+  const open = useStableCallback(({ name, params }) =>
+    navigation.reset({ routes: [routes[0].name === name ? routes[0] : { name, params }] }),
+  );
 
   return (
     <NavigationContent>
