@@ -11,6 +11,7 @@ import { countedEntries, entrySpan } from '../pay/paid-time.js';
 import { lengthOf, spanOf, within } from '../pay/spans.js';
 import { PAID_KINDS } from '../pay/time-types.js';
 import { isSupervisor } from '../records/access.js';
+import { sharesProgram } from '../records/assignment.js';
 import { credentialsOf } from '../team/credentials.js';
 import { isClockedIn, visitLength, visitSpan } from '../visits/visit-span.js';
 import { clientIdsOf } from './houses.js';
@@ -99,11 +100,12 @@ export function workerWarnings(shift, schedule) {
   if (!worker.active) return [{ kind: 'inactive', shift }];
 
   const other = othersOf(shift, schedule.shiftsByWorker[worker.id]).find((one) => shiftsOverlap(one, shift));
+  const client = schedule.clients?.get(shift.clientId);
   // A night shift can lie in two work weeks.
   const weeks = uniq([shift.day, dayOf(shift.endAt - 1, timezone)].map((day) => startOfWeek(day, weekStart)));
 
   return [
-    !isSupervisor(worker) && !worker.clientIds.includes(shift.clientId) && { kind: 'outsidePrograms', shift },
+    !isSupervisor(worker) && client && !sharesProgram(worker, client) && { kind: 'outsidePrograms', shift },
     other && { kind: 'workerBooked', shift, other },
     schedule.callOutsByWorker[worker.id]?.some((callOut) => shiftsOverlap(callOut, shift)) && {
       kind: 'calledOut',

@@ -5,6 +5,10 @@ import { DAMAGED } from './vault.js';
 
 const KEY = 'account';
 
+/** Compares two copies of the user's or the agency's document. A change of a user's clients may leave `receivedAt` as it was. */
+export const isNewerDocument = (copy, than) =>
+  copy.receivedAt === than.receivedAt ? copy.updatedAt > than.updatedAt : copy.receivedAt > than.receivedAt;
+
 /**
  * @typedef {object} AccountStore The user's and the agency's documents, stored so that the app opens without the server.
  * @property {() => { user: object, agency: object }} current
@@ -28,7 +32,7 @@ export async function openAccountStore(journal, { [KEY]: stored }, fresh, onChan
 
     update: (copies) =>
       inTurn(async () => {
-        const newer = Object.entries(copies).filter(([part, copy]) => copy.receivedAt > account[part].receivedAt);
+        const newer = Object.entries(copies).filter(([part, copy]) => isNewerDocument(copy, account[part]));
 
         if (newer.length === 0) return;
 

@@ -4,16 +4,18 @@ import times from 'lodash/times.js';
 import { expect, test } from 'vitest';
 
 import { createRandom } from '#dev/seed/random.js';
+import { DAY, MINUTE } from '#domain/calendar/days.js';
 import { assignmentTo } from '#domain/records/assignment.js';
 import { applySteps } from '#functions/import/apply-steps.js';
 import { commit } from '#functions/records/commit.js';
 import { storedRecord } from '#functions/records/stored.js';
 import { inUnit } from '#functions/records/unit-of-work.js';
-import { QUEUES, workQueue } from '#functions/team/assign-clients.js';
+import { QUEUES, sweepQueues, workQueue } from '#functions/team/assign-clients.js';
 import { changeMember } from '#functions/team/change-member.js';
 
 import { samples } from './rig/samples.js';
 import { createStrictDatabase } from './rig/strict-database.js';
+import { createWorld } from './rig/world.js';
 
 const agency = { id: 'maple', timezone: 'America/New_York' };
 const dana = { id: 'dana', agencyId: agency.id, displayName: 'Dana', role: 'supervisor', active: true };
@@ -23,7 +25,7 @@ const PROGRAMS = ['large', 'other', 'small'];
 const clientId = (index) => `client-${String(index).padStart(19, '0')}`;
 
 // An agency whose `workers` and `clients` are all in the program "large". A write to a queue starts its trigger, as in Firestore.
-function agencyOf({ workers, clients, pause }) {
+function agencyOf({ workers, clients, pause, triggers = true }) {
   const database = createStrictDatabase(pause);
   const clientIds = times(clients, clientId);
   const runs = [];
@@ -50,7 +52,7 @@ function agencyOf({ workers, clients, pause }) {
   );
   database.watch((writes) => {
     for (const { collection, record } of writes)
-      if (collection === QUEUES) runs.push(workQueue(database, { agency, after: record, clock }));
+      if (triggers && collection === QUEUES) runs.push(workQueue(database, { agency, after: record, clock }));
   });
 
   return {
@@ -186,6 +188,46 @@ test('a trigger that runs again later does not bring back a client who has left 
   await workQueue(large.database, { agency, after: first, clock: large.clock });
   await large.settle();
   expect(large.members()[0].clientIds).not.toContain('mei');
+});
+
+test('the sweep takes a client off the lists if the trigger never does', async () => {
+  const large = agencyOf({ workers: 60, clients: 3, triggers: false });
+
+  await large.saveClient(clientId(1), []);
+  expect(large.members()[59].clientIds).toHaveLength(3);
+
+  await sweepQueues({ database: large.database, agency, clock: large.clock });
+  await large.settle();
+});
+
+test("a large program's new lists reach its workers' phones, and no supervisor downloads them", async () => {
+  const world = await createWorld();
+  const { database } = world.server;
+  const member = await world.get('users', world.staff.james.id);
+
+  await world.transact((unit) => times(60, (index) => unit.put('users', { ...member, id: `worker-${index}` })), DAY);
+
+  const [maria, priya] = [await world.phoneOf('maria'), await world.phoneOf('priya')];
+  const team = await priya.read('users');
+
+  async function afterTrigger() {
+    await workQueue(database, { agency, after: database.get(QUEUES, 'north'), clock: world.time.now });
+    await world.time.pass(MINUTE);
+
+    return [map(await maria.read('clients'), 'id').sort(), [...maria.state().storage.account.user.clientIds].sort()];
+  }
+
+  await world.addClient('mei', ['north']);
+  expect(await afterTrigger()).toEqual(Array(2).fill(['eleanor', 'mei', 'walter']));
+
+  await priya.edit('clients', await world.get('clients', 'mei'), { programIds: ['south'] });
+  await world.time.pass(MINUTE);
+  expect(await afterTrigger()).toEqual(Array(2).fill(['eleanor', 'walter']));
+
+  const inNorth = (users) => users.filter(({ programIds }) => programIds.includes('north'));
+
+  await priya.syncNow();
+  expect(inNorth(await priya.read('users'))).toEqual(inNorth(team));
 });
 
 test.each(times(20))(

@@ -6,6 +6,7 @@ import { memberCallable } from '../callable.js';
 import { sweepBowelGaps } from '../readings/bowel-alerts.js';
 import { sweepEveryAgency } from '../records/sweep-every-agency.js';
 import { sweepNoClockIns } from '../shifts/no-clock-in-sweep.js';
+import { sweepQueues } from '../team/assign-clients.js';
 import { sweepPatches } from './patch-alerts.js';
 import { sweepAgency } from './sweep.js';
 
@@ -21,5 +22,5 @@ export const sweepMissedDoses = memberCallable({ supervisor: true, schema: z.unk
 });
 
 export const sweepAllMissedDoses = onSchedule({ ...options, schedule: 'every 15 minutes' }, () =>
-  sweepEveryAgency(getFirestore(), SWEEPS),
+  sweepEveryAgency(getFirestore(), [...SWEEPS, sweepQueues]),
 );

@@ -15,7 +15,7 @@ const TRANSACTION_ATTEMPTS = 8;
  * @property {(agencyId: string, query: object) => Promise<object[]>} find A query outside any transaction. Its `fields`, if
  *   any, name all that is needed of each record.
  * @property {(agencyId: string, work: (source: Source) => Promise<{ result, writes }>) => Promise<*>} transact Runs `work` in a
- *   transaction, perhaps more than once. Stores its `writes`, each { collection, record, remove? }, and gives its `result`.
+ *   transaction, perhaps more than once. Stores its `writes`, each { collection, record, remove?, keepsStamp? }, and gives its `result`.
  */
 
 /**
@@ -32,7 +32,7 @@ export const OLDEST_STAMP = 3 * MINUTE;
 
 // A function can go on running after its timeout, slowly, with the time at which its call arrived.
 function requireFreshStamps(writes) {
-  if (writes.some(({ record }) => record.receivedAt < Date.now() - OLDEST_STAMP))
+  if (writes.some(({ record, keepsStamp }) => !keepsStamp && record.receivedAt < Date.now() - OLDEST_STAMP))
     throw Object.assign(new Error('The work took too long, and nothing of it was stored.'), { code: 'stale-stamp' });
 }
 

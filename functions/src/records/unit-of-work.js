@@ -20,13 +20,15 @@ export const AGENCY_DOCUMENT = 'agency';
  *   filter `[field, operator, value]`, in no particular order. It reads no more than `limit`.
  * @property {(collection: string, record: object) => object} put Writes a whole document, and gives it with its new `receivedAt`.
  *   Leave the old `receivedAt` on a changed one, so that the new one is sure to be later.
+ * @property {(collection: string, record: object) => void} putQuietly Writes a whole document under its old `receivedAt`, so no
+ *   stream brings the change. Only a phone that reads that one document hears of it. This unit's reads still give the old copy.
  * @property {(collection: string, id: string) => void} remove Deletes a document, although this unit's reads still give it. Phones
  *   never hear of that, so it is only for collections that they do not keep.
  * @property {string} [decidingFor] While Review carries out a decision, the id of the person whose item it is.
  */
 
 /** @returns {Unit} */
-function createUnit({ agency, now }, reads, { written, removals }) {
+function createUnit({ agency, now }, reads, { written, quietWrites }) {
   const ownWrite = (collection, id) => written.get(collection)?.get(id);
 
   return {
@@ -55,7 +57,8 @@ function createUnit({ agency, now }, reads, { written, removals }) {
       return stamped;
     },
 
-    remove: (collection, id) => void removals.push({ collection, record: { id }, remove: true }),
+    putQuietly: (collection, record) => void quietWrites.push({ collection, record, keepsStamp: true }),
+    remove: (collection, id) => void quietWrites.push({ collection, record: { id }, remove: true }),
   };
 }
 
@@ -69,8 +72,8 @@ function createUnit({ agency, now }, reads, { written, removals }) {
 export const inUnit = (database, { agency, now }, work) =>
   database.transact(agency.id, async (source) => {
     const written = new Map();
-    const removals = [];
-    const unit = createUnit({ agency, now }, batchReads(source), { written, removals });
+    const quietWrites = [];
+    const unit = createUnit({ agency, now }, batchReads(source), { written, quietWrites });
     const result = await work(unit);
 
     await afterWork(unit);
@@ -79,7 +82,7 @@ export const inUnit = (database, { agency, now }, work) =>
       [...byId.values()].map((record) => ({ collection, record })),
     );
 
-    return { result, writes: [...writes, ...removals] };
+    return { result, writes: [...writes, ...quietWrites] };
   });
 
 /** The records of a period that pass `filter`. Each day is asked for by itself, so that overlapping periods read it only once. */

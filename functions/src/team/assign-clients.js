@@ -27,21 +27,23 @@ export const QUEUES = 'assignmentQueues';
 
 const membersOf = (programId) => [['programIds', 'array-contains', programId]];
 
-// Adds each of these clients to a member's list or takes her off it, by the programs that both are in now.
-function assign(unit, member, clients) {
+// The members whose lists must gain or lose any of these clients, by the programs that both are in now, with their new lists.
+const reassigned = (members, clients, now) => members.flatMap((member) => withChanges(member, clients, now) ?? []);
+
+function withChanges(member, clients, now) {
   const [served, others] = partition(clients, (client) => sharesProgram(member, client)).map((some) => map(some, 'id'));
   const gained = served.filter((id) => !member.clientIds.includes(id));
   const lost = others.filter((id) => member.clientIds.includes(id));
 
-  if (gained.length + lost.length === 0) return;
+  if (gained.length + lost.length === 0) return null;
 
   // `withClients` notes the lost clients, and would be slow for each of the thousands that an import adds.
   const changed =
     lost.length > 0
-      ? withClients(member, difference([...member.clientIds, ...gained], lost), unit.now)
+      ? withClients(member, difference([...member.clientIds, ...gained], lost), now)
       : { ...member, clientIds: [...member.clientIds, ...gained] };
 
-  unit.put('users', { ...changed, updatedAt: nextUpdatedAt(member, unit.now) });
+  return { ...changed, updatedAt: nextUpdatedAt(member, now) };
 }
 
 const idCount = ({ clientIds, formerClientIds = [] }) => clientIds.length + formerClientIds.length;
@@ -59,7 +61,7 @@ export async function assignClient(unit, client, before) {
     const members = await unit.find('users', membersOf(programId), MOST_MEMBERS_AT_ONCE + 1);
 
     if (fitInTransaction(unit, members)) {
-      for (const member of members) assign(unit, member, [client]);
+      for (const member of reassigned(members, [client], unit.now)) unit.put('users', member);
     } else {
       const queue = await unit.get(QUEUES, programId);
 
@@ -93,11 +95,18 @@ export async function workQueue(database, { agency, after: queue, clock = Date.n
       const read = (collection, ids) => Promise.all(ids.map((id) => unit.get(collection, id)));
       const [clients, batch] = await Promise.all([read('clients', queue.clientIds), read('users', memberIds)]);
 
-      for (const member of batch) assign(unit, member, clients);
+      // Every supervisor's phone would otherwise download all the members again. Her screens go by their `programIds`.
+      for (const member of reassigned(batch, clients, unit.now)) unit.putQuietly('users', member);
     });
 
     if (!isDone) return;
   }
 
   await unlessChanged((unit) => unit.put(QUEUES, { ...queue, clientIds: [] }));
+}
+
+/** Works through any queue that its trigger has left, so that nobody keeps a client for good because the trigger kept failing. */
+export async function sweepQueues({ database, agency, clock }) {
+  for (const queue of await database.find(agency.id, { collection: QUEUES }))
+    await workQueue(database, { agency, after: queue, clock });
 }
