@@ -4,6 +4,7 @@ import { MINUTE } from '../calendar/days.js';
  * A query is plain data, so that one description serves Firestore and records in memory:
  * { collection, where: [[field, operator, value]], orderBy, descending, after: [value, id], limit }
  * Results are ordered by orderBy and then by id, and `after` is the last row of the previous page.
+ * On a phone, a query with ranges on two fields names the second as `thenBy`, and is not read in pages.
  */
 const operators = {
   '==': (actual, wanted) => actual === wanted,

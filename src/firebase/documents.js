@@ -13,11 +13,12 @@ function open(sdk, db, emulators) {
   sdk.setLogLevel('silent');
   if (emulators) sdk.connectFirestoreEmulator(db, emulators.host, emulators.firestore);
 
-  function toQuery(agencyId, { collection, where = [], orderBy, descending, after, limit }) {
+  function toQuery(agencyId, { collection, where = [], orderBy, thenBy, descending, after, limit }) {
     const direction = descending ? 'desc' : 'asc';
     const clauses = [
       ...where.map(([field, operator, value]) => sdk.where(field, operator, toFieldValue(field, value))),
       orderBy && sdk.orderBy(orderBy, direction),
+      thenBy && sdk.orderBy(thenBy, direction),
       sdk.orderBy(sdk.documentId(), direction),
       after && sdk.startAfter(toFieldValue(orderBy, after[0]), ...after.slice(1)),
       limit && sdk.limit(limit),

@@ -5,11 +5,12 @@ import uniq from 'lodash/uniq.js';
 
 import { addDays, FIRST_DAY, LAST_DAY } from '#domain/calendar/days.js';
 import { liveFrom } from '#domain/records/matters-until.js';
-import { isAlwaysAgencyWide, isForAllAssigned } from '#domain/records/phone-scope.js';
+import { clientsKept, isAlwaysAgencyWide, isForAllAssigned } from '#domain/records/phone-scope.js';
 import { MOST_IN_VALUES } from '#domain/records/query.js';
 import { entities } from '#domain/records/registry.js';
 
 import { gapsOf } from './coverage.js';
+import { firstRecentDay } from './latest-records.js';
 import { AGENCY, isClientParty, isForLatest, streamedParties, userIdOfParty } from './parties.js';
 import { MOST_AT_ONCE } from './requests.js';
 import { isUnknownToServer, ownFilter } from './streams.js';
@@ -102,6 +103,10 @@ export function downloadStages(progress, { userId, today, openQueries }) {
   return [
     ...defaultQueries({ scope, userId, today }, FIRST_DAYS),
     openQueries,
+    // A few days hold the latest records of most groups, which then need no query of their own.
+    fromRows(({ current }, entity) => [
+      current === 'latest' && { clientIds: clientsKept(entity, scope), from: firstRecentDay(today) },
+    ]),
     fromRows(({ current }) => [current === 'latest' && { current: true }]),
     ...defaultQueries({ scope, userId, today }, Infinity),
     // The agency's records that are no longer live come last, since no screen needs them until their client is opened.

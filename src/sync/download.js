@@ -13,10 +13,7 @@ import { hasAllCursors } from './scope.js';
 const isSameEpoch = (progress, before) => progress.scope.epoch === before.scope.epoch;
 
 async function downloadLatest(context, job, before, today) {
-  const found = [];
-
-  for (const clientId of job.parties) found.push(...(await findLatest(context, job.entity, clientId, today)));
-
+  const found = await findLatest(context, job, today);
   // findLatest also reads the stored records of these entities, each of which loses its coverage if a bucket is damaged.
   const sources = [job.entity, groupEntityOf(job.entity)].filter(Boolean);
 

@@ -1,4 +1,5 @@
 import countBy from 'lodash/countBy.js';
+import sortBy from 'lodash/sortBy.js';
 import { beforeEach, expect, test } from 'vitest';
 
 import { DAY, HOUR, MINUTE } from '#domain/calendar/days.js';
@@ -118,6 +119,37 @@ test("a new phone still knows an order's last dose when today's only one is void
   await world.time.pass(MINUTE);
 
   expect(await maria.read('medAdmins', { clientId: 'eleanor', current: true })).toEqual([earlier]);
+});
+
+test("a first sync asks for an order's last doses only if the last three days lack them", async () => {
+  const phone = createDevice(world);
+  const askedFor = [];
+  const [older] = await world.addOld('medAdmins', 'walter', 50 * DAY);
+  const [walters] = await world.addOld('medAdmins', 'walter', DAY);
+  const [first] = await world.addOld('medAdmins', 'eleanor', 2 * DAY);
+  const [second] = await world.addOld('medAdmins', 'eleanor', DAY);
+  const lastDoses = async (clientId) => sortBy(await phone.read('medAdmins', { clientId, current: true }), 'givenAt');
+
+  phone.onRequest = (kind, _, query) => query?.orderBy === 'givenAt' && query.limit && askedFor.push(query.where[1][2]);
+  await phone.signIn(world.staff.maria);
+  await world.time.pass(MINUTE);
+
+  expect(askedFor).toEqual(['walter-order']);
+  expect(await lastDoses('eleanor')).toEqual([first, second]);
+  expect(await lastDoses('walter')).toEqual([older, walters]);
+});
+
+test("a dose of an old slot that was given days late is among an order's last doses", async () => {
+  const ofOldSlot = world.sample('medAdmins', 'eleanor', world.time.now() - 50 * DAY);
+
+  await world.addOld('medAdmins', 'eleanor', 2 * DAY);
+
+  const [yesterdays] = await world.addOld('medAdmins', 'eleanor', DAY);
+  const [late] = await world.add([['medAdmins', { ...ofOldSlot, givenAt: world.time.now() - HOUR }]], HOUR);
+  const maria = await world.phoneOf('maria');
+  const lastDoses = await maria.read('medAdmins', { clientId: 'eleanor', current: true });
+
+  expect(sortBy(lastDoses, 'givenAt')).toMatchObject([{ id: yesterdays.id }, { id: late.id, day: ofOldSlot.day }]);
 });
 
 test("a first sync whose first call gets no answer still leaves the agency's old incidents on the server", async () => {

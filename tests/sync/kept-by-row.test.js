@@ -57,6 +57,7 @@ describe("a client's latest measurement of each type", () => {
       'clientId receivedAt',
       'clientId day',
       'clientId type voided -at',
+      'clientId at day',
     ]);
     await measure('older-weight', 'weight', { ago: 300 * DAY });
     await measure('weight', 'weight', { ago: 200 * DAY });

@@ -23,10 +23,10 @@ test('every listed query has its index, and every index a query', () => {
 });
 
 // A phone's query always ends its order with the document's id, and Firestore refuses a range on a field that would come after it.
-test("a phone's query is ordered by the field of its range", () => {
+test("a phone's query is ordered by the fields of its ranges", () => {
   const ofPhones = Object.entries(SOURCES).flatMap(([file, source]) => (file.startsWith('src/') ? source.queries : []));
-  const isUnordered = ({ where = [], orderBy }) =>
-    where.some(([field, operator]) => isRange(operator) && field !== orderBy);
+  const isUnordered = ({ where = [], orderBy, thenBy }) =>
+    where.some(([field, operator]) => isRange(operator) && field !== orderBy && field !== thenBy);
 
   expect(ofPhones.filter(isUnordered)).toEqual([]);
 });

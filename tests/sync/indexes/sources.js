@@ -13,7 +13,7 @@ import { auditQuery } from '#src/review/review-thunks.js';
 import { openItemsQueries } from '#src/review/urgent-news.js';
 import { missedVisitsPageQuery } from '#src/shifts/missed-visit-thunks.js';
 import { downloadStages, isLatestJob, jobQuery } from '#src/sync/download-plan.js';
-import { latestQuery } from '#src/sync/latest-records.js';
+import { lateQuery, latestQuery } from '#src/sync/latest-records.js';
 import { changesQuery, streamsOf } from '#src/sync/streams.js';
 
 const SCOPES = [
@@ -90,7 +90,7 @@ async function reportQueries() {
  */
 export const SOURCES = {
   // These two only turn the others' plain queries into the SDK's.
-  'src/firebase/documents.js': { clauses: '? ?, by ?, by ?', queries: [] },
+  'src/firebase/documents.js': { clauses: '? ?, by ?, by ?, by ?', queries: [] },
   'functions/src/records/database.js': { clauses: '? ?, by ?, by ?', queries: [] },
 
   'src/sync/streams.js': {
@@ -102,8 +102,8 @@ export const SOURCES = {
     queries: otherJobs.map((job) => jobQuery(job)),
   },
   'src/sync/latest-records.js': {
-    clauses: 'clientId ==, ? ==, by ?',
-    queries: latestJobs.map(({ entity }) => latestQuery(entity)),
+    clauses: 'clientId ==, ? ==, by ?, clientId in, ? >=, day <=, by ?',
+    queries: latestJobs.flatMap(({ entity }) => [latestQuery(entity), lateQuery(entity, [], { from: '2026-06-07' })]),
   },
   'src/review/review-thunks.js': {
     clauses: 'userIds array-contains, clientId ==, at >=, at <=, by at',
