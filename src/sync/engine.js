@@ -2,6 +2,7 @@ import pickBy from 'lodash/pickBy.js';
 
 import { MINUTE } from '#domain/calendar/days.js';
 import { OFFLINE_CODES, SIGN_IN_LAPSED } from '#src/errors/coded-error.js';
+import { isNewerDocument } from '#src/storage/account-store.js';
 
 import { download } from './download.js';
 import { createListeners } from './listen.js';
@@ -15,6 +16,10 @@ import { createServerClient } from './server.js';
 
 // Some networks let requests through and block listeners. The phone then pulls this often.
 const POLL_WITHOUT_LISTENERS = 5 * MINUTE;
+// On a return to the app this soon after a pull, the listeners alone bring what was missed, and a pull would ask for it twice.
+const RESUME_WITHIN = 30 * MINUTE;
+// If they have not all connected by then, the phone pulls after all.
+const WAIT_FOR_LISTENERS = 5000;
 // Nothing tells a phone that the server has been updated, so work that waits for that is offered again this often.
 const RETRY_OUTDATED_SERVER = 30 * MINUTE;
 
@@ -64,6 +69,8 @@ export function createEngine(services, userData, handlers) {
   let subscriptions = [];
   let online = true;
   let inFront = true;
+  let leftListening = false;
+  let hasPulled = false;
   let needsServerTime = false;
   let listenerFailures = 0;
   let bulkJobs = 0;
@@ -72,6 +79,8 @@ export function createEngine(services, userData, handlers) {
 
   const isRunning = () => subscriptions.length > 0;
   const canReach = () => isRunning() && online;
+  // The rules deny a deactivated user's listeners, so her phone only polls to learn whether she has been reactivated.
+  const mayListen = () => inFront && online && bulkJobs === 0 && account.current().user.active;
 
   function pullAfter(wait) {
     cancelPoll?.();
@@ -83,7 +92,7 @@ export function createEngine(services, userData, handlers) {
     {
       onAccount({ user, agency }) {
         // A change to the user may change the phone's scope, so it is left to a pull, which stores the two in order.
-        if (user?.receivedAt > account.current().user.receivedAt) pushThenPull();
+        if (user && isNewerDocument(user, account.current().user)) pushThenPull();
 
         return agency && account.update({ agency });
       },
@@ -138,11 +147,12 @@ export function createEngine(services, userData, handlers) {
   const downloading = createTask('download', () => download(context, (downloaded) => onStatus({ downloaded })));
 
   const pulling = createTask('pull', async () => {
+    hasPulled = false;
     await pull(context);
+    hasPulled = true;
     if (hasSentLastWork()) onDeactivated();
     if (!isRunning()) return;
-    // The rules deny a deactivated user's listeners, so her phone only polls to learn whether she has been reactivated.
-    if (inFront && online && bulkJobs === 0 && account.current().user.active) listeners.start();
+    if (mayListen()) listeners.start();
     if (!listeners.isListening()) pullAfter(POLL_WITHOUT_LISTENERS);
     downloading.run();
   });
@@ -164,6 +174,24 @@ export function createEngine(services, userData, handlers) {
     return stored;
   }
 
+  function leave() {
+    leftListening = listeners.isListening();
+    stopListening();
+  }
+
+  function comeBack() {
+    const sincePull = clock.now() - userData.records.progress().lastSyncAt;
+    const isBrief = leftListening && hasPulled && sincePull >= 0 && sincePull < RESUME_WITHIN;
+
+    if (!isBrief || !mayListen()) return pushThenPull();
+
+    needsServerTime = true;
+    pushing.run();
+    pullAfter(WAIT_FOR_LISTENERS);
+    listeners.start();
+    downloading.run();
+  }
+
   function onNetwork(connected) {
     const changed = connected !== online;
 
@@ -177,7 +205,7 @@ export function createEngine(services, userData, handlers) {
 
     inFront = state === 'active';
     reportOutOfTouch();
-    (inFront ? pushThenPull : stopListening)();
+    (inFront ? comeBack : leave)();
   }
 
   return {
