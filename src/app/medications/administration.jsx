@@ -20,7 +20,6 @@ import { WithDose } from '#src/components/medications/with-dose.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { SealedWorkNotice } from '#src/components/sync/sealed-work-notice.jsx';
 import { FormScreen } from '#src/forms/form-screen.jsx';
-import { HeaderFirst } from '#src/forms/header-first.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { whenLabel } from '#src/medications/dose-words.js';
@@ -137,14 +136,11 @@ function AdministrationForm({ context, slot, prnReason }) {
 
 export function AdministrationScreen({ route: { params } }) {
   const { t } = useTranslation();
-  const title = t('medications:form.title');
 
   return (
-    <HeaderFirst title={title}>
-      <WithDose key={params.slotId ?? params.orderId} title={title} {...params}>
-        {(shown) => <AdministrationForm {...shown} prnReason={params.prnReason} />}
-      </WithDose>
-    </HeaderFirst>
+    <WithDose key={params.slotId ?? params.orderId} title={t('medications:form.title')} {...params}>
+      {(shown) => <AdministrationForm {...shown} prnReason={params.prnReason} />}
+    </WithDose>
   );
 }
 
