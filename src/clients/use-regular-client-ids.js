@@ -8,11 +8,14 @@ import { FEW_CLIENTS } from '#domain/records/phone-scope.js';
 import { selectFollowed } from '#src/hooks/use-followed-clients.js';
 import { selectAccount } from '#src/store/storage-slice.js';
 
+// After an update from format 1, or on getting a 21st client, the phone has no regular clients until sync has worked them out.
+const selectHasRegulars = (state) => Boolean(state.storage.progress.regularIds);
+
 // Sync learns of a visit's client only with a signal, so the clients of unsent visits are added.
 const selectRegularClientIds = createSelector(
-  [(state) => selectAccount(state).user, selectFollowed, (state) => state.storage.outbox.items],
-  (user, { regularIds }, items) => {
-    if (isSupervisor(user) || user.clientIds.length <= FEW_CLIENTS) return undefined;
+  [(state) => selectAccount(state).user, selectHasRegulars, selectFollowed, (state) => state.storage.outbox.items],
+  (user, hasRegulars, { regularIds }, items) => {
+    if (isSupervisor(user) || user.clientIds.length <= FEW_CLIENTS || !hasRegulars) return undefined;
 
     const visitedIds = items.filter(({ entity }) => entity === 'visits').map(({ record }) => record.clientId);
 

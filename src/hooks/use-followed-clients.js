@@ -13,7 +13,7 @@ export const selectFollowed = createSelector(
       clientIds,
       regularIds: new Set([
         ...(scope && hasFewClients(scope) ? assignedIds : []),
-        ...regularIds.filter((id) => clientIds.has(id)),
+        ...(regularIds ?? []).filter((id) => clientIds.has(id)),
       ]),
       all: assignedIds.every((id) => clientIds.has(id)),
     };

@@ -1,6 +1,7 @@
 import sortBy from 'lodash/sortBy.js';
 import unionBy from 'lodash/unionBy.js';
 import { useMemo } from 'react';
+import { shallowEqual, useSelector } from 'react-redux';
 
 import { addDays } from '#domain/calendar/days.js';
 import { sortedClientIds } from '#domain/clients/client-ids.js';
@@ -8,13 +9,17 @@ import { hasRemovalTime, patchesOn, patchReachDays, removalOf } from '#domain/me
 import { useClientVisits } from '#src/groups/use-client-visits.js';
 import { jointState, useRecords } from '#src/hooks/use-records.js';
 import { useToday } from '#src/hooks/use-today.js';
+import { selectIsComplete } from '#src/store/queries.js';
 import { useOpenVisit } from '#src/visits/use-open-visit.js';
 
 const NONE = [];
 
+const selectHasDayOf = (state, { clientId, day }) =>
+  ['medAdmins', 'addenda'].every((entity) => selectIsComplete(state, entity, { clientId, from: day, to: day }));
+
 /**
- * The `patchesOn` of one client's `orders`, or of all who have one of them. Nothing is read unless an order has a removal time. The list is
- * empty until its days are on the phone, since a removal could be among the missing records.
+ * The `patchesOn` of one client's `orders`, or of all who have one of them. Nothing is read unless an order has a removal time. A patch is
+ * listed once its own day is on the phone, since its removal is filed under that day.
  */
 export function usePatchesOn(allOrders, clientId) {
   const today = useToday();
@@ -27,10 +32,14 @@ export function usePatchesOn(allOrders, clientId) {
   const entries = useRecords('medAdmins', query);
   const addenda = useRecords('addenda', query);
   const { loading, complete } = jointState([entries, addenda]);
+  const patches = useMemo(
+    () => (loading ? NONE : patchesOn({ orders, entries: entries.records, addenda: addenda.records })),
+    [loading, orders, entries.records, addenda.records],
+  );
 
-  return useMemo(
-    () => (loading || !complete ? NONE : patchesOn({ orders, entries: entries.records, addenda: addenda.records })),
-    [loading, complete, orders, entries.records, addenda.records],
+  return useSelector(
+    (state) => (complete ? patches : patches.filter((patch) => selectHasDayOf(state, patch))),
+    shallowEqual,
   );
 }
 

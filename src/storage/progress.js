@@ -16,7 +16,8 @@ import { DAMAGED } from './vault.js';
  * @property {number | null} firstSyncAt The server's clock when the first pull ended.
  * @property {number | null} lastSyncAt The phone's clock when the last successful pull began.
  * @property {Record<string, number>} neededAt When each followed party was last needed (src/sync/following.js).
- * @property {string[]} regularIds The clients that it follows for a feature's reason, and not only because they were opened.
+ * @property {string[] | null} regularIds The clients that it follows for a feature's reason, and not only because they were
+ *   opened. Null until a reason has applied to this phone and been asked.
  * @property {string | null} lapsesCheckedOn The day on which the phone last stopped following those not needed.
  * @property {Record<string, [string, string]>} toPrune By entity, a period with records that are still to be pruned.
  */
@@ -29,7 +30,7 @@ const SYNC_ENTRIES = [
     initial: { cursors: {}, serverTime: null, serverFormat: null, firstSyncAt: null, lastSyncAt: null },
   },
   { key: 'progress/coverage', initial: { scope: null, coverage: {}, resume: {}, toPrune: {} } },
-  { key: 'progress/following', initial: { neededAt: {}, regularIds: [], lapsesCheckedOn: null } },
+  { key: 'progress/following', initial: { neededAt: {}, regularIds: null, lapsesCheckedOn: null } },
 ];
 
 export function createProgressStorage(database, featureEntries) {

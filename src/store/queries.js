@@ -56,6 +56,9 @@ export function querySelectors(entity, query) {
   };
 }
 
+// The same as a query's `complete`, for a query that is asked only once.
+export const selectIsComplete = (state, entity, query) => querySelectors(entity, query).complete(state);
+
 // Whether what the phone lacks of an entity is on its way.
 export function selectCanDownload({ storage, sync }, entity) {
   const { scope } = storage.progress;

@@ -2,6 +2,7 @@ import { combineSlices, configureStore, createSelector } from '@reduxjs/toolkit'
 import sumBy from 'lodash/sumBy.js';
 
 import { isSupervisor } from '#domain/records/access.js';
+import { entities } from '#domain/records/registry.js';
 import { openAccountStore } from '#src/storage/account-store.js';
 import { openDraftStore } from '#src/storage/draft-store.js';
 import { openRecordStore } from '#src/storage/record-store.js';
@@ -61,12 +62,13 @@ export async function openWorkspace(services, features, { userId, agencyId, acco
       ...handlers,
       onStatus,
       findNeeds: (today) => Promise.all(reasons().map(({ find }) => store.dispatch(find(today)))),
-      // A supervisor may hear of the whole agency's changes, and only her own records bear on her reasons.
+      // A supervisor may hear of the whole agency's changes, and only the records by or for her bear on her reasons.
       changesNeeds: (entity, changed) =>
-        (!records.progress().scope.supervisor || changed.some((record) => record.userId === userId)) &&
+        (!records.progress().scope.supervisor || changed.some((record) => isHers(entity, record))) &&
         reasons().some(({ reads }) => reads.includes(entity)),
     },
   );
+  const isHers = (entity, record) => [record.userId, record[entities[entity].workerField]].includes(userId);
   const reasons = () => features.reasonsToFollow.filter(({ appliesTo }) => appliesTo(records.progress().scope));
 
   /** @type {ThunkExtra} */

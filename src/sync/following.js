@@ -122,7 +122,7 @@ export async function followNeeded(context) {
     const scope = following(progress.scope, union(keysOf(progress.scope), keys));
 
     return {
-      regularIds,
+      regularIds: needs.length > 0 ? regularIds : null,
       neededAt: { ...progress.neededAt, ...Object.fromEntries(noted) },
       ...(!followsSame(scope, progress.scope) && withScope(scope, progress, userId)),
     };

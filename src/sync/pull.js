@@ -14,9 +14,9 @@ import { changesQuery, movedCursors, streamsOf } from './streams.js';
 const movedIfSameScope = (scope, progress, keys, to) =>
   progress.scope === scope ? movedCursors(progress, keys, to) : {};
 
-// Reads and stores a stream's changes since its cursor.
-async function catchUp({ server, records }, scope, stream) {
-  const query = changesQuery(stream, records.progress().cursors);
+// Reads and stores a stream's changes. The cursors are those that went with `scope`, since a later scope may lack this stream.
+async function catchUp({ server, records }, { scope, cursors }, stream) {
+  const query = changesQuery(stream, cursors);
   let found;
 
   do {
@@ -67,7 +67,7 @@ async function pullChanges(context) {
   await stopFollowingUnneeded(context);
   await skipLongAbsence(context);
 
-  const { scope } = records.progress();
+  const { scope, cursors } = records.progress();
   const streams = streamsOf(scope, userId);
   const readAgency = async () => account.update({ agency: await server.get([]) });
   const unread = new Set(streams);
@@ -75,7 +75,7 @@ async function pullChanges(context) {
   async function read(stream) {
     const { entity } = stream;
 
-    await catchUp(context, scope, stream);
+    await catchUp(context, { scope, cursors }, stream);
     unread.delete(stream);
     if (behind.includes(entity) && ![...unread].some((other) => other.entity === entity))
       onStatus({ behind: { [entity]: false } });

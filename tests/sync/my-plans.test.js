@@ -30,3 +30,21 @@ test("a supervisor's phone finds the plans that name her without reading the age
   expect(map(await dana.read('shiftPlans', MINE), 'id')).toEqual([id]);
   expect(await dana.read('shiftPlans', { current: true })).toHaveLength(2);
 });
+
+test("a supervisor who is given a shift has its client's doses without a signal", async () => {
+  const world = await createWorld();
+  const [dose] = await world.addOld('medAdmins', 'eleanor', 0);
+  const dana = await world.phoneOf('dana');
+  const today = { clientId: 'eleanor', from: dose.day, to: dose.day };
+  const planFor = (worker) => ['shiftPlans', { ...world.sample('shiftPlans', 'eleanor'), ...workerTerms(worker) }];
+
+  await world.add([planFor(world.staff.maria)]);
+  await world.time.pass(MINUTE);
+  expect(dana.isComplete('medAdmins', today)).toBe(false);
+
+  await world.add([planFor(world.staff.dana)]);
+  await world.time.pass(MINUTE);
+  dana.set({ airplane: true });
+  await dana.restart();
+  expect([await dana.read('medAdmins', today), dana.isComplete('medAdmins', today)]).toEqual([[dose], true]);
+});

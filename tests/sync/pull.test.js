@@ -4,6 +4,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { instantOf, MINUTE } from '#domain/calendar/days.js';
 import { MOST_IN_VALUES } from '#domain/records/query.js';
 import { PAGE_SIZE } from '#src/sync/pages.js';
+import { MOST_AT_ONCE } from '#src/sync/requests.js';
 
 import { createWorld } from './rig/world.js';
 import { checkPhone } from './simulation/check-phone.js';
@@ -104,4 +105,21 @@ test('bulk work rests the listeners, and one pull catches up even if that work f
 
   expect([listeningMeanwhile, dana.status().listening]).toEqual([false, true]);
   expect(await checkPhone(world, dana)).toEqual([]);
+});
+
+test('a pull reads every stream from its cursor although a screen changes the streams meanwhile', async () => {
+  const priya = await world.phoneOf('priya');
+  const cursors = [];
+
+  priya.onRequest = (name, _, query) => {
+    if (name !== 'find' || query.orderBy !== 'receivedAt') return;
+    if (cursors.length === 0)
+      for (const entity of ['visits', 'signatures', 'timeEntries']) priya.show(entity, { from: world.today() });
+    cursors.push(query.where.at(-1)[2]);
+  };
+
+  await priya.syncNow();
+
+  expect(cursors.length).toBeGreaterThan(MOST_AT_ONCE);
+  expect(cursors).not.toContain(NaN);
 });
