@@ -126,6 +126,7 @@ describe("a caregiver's phone in a large program", () => {
 
     await change('locations', { id: 'eleanor-home' }, { address: '1 Elm Street', lat: 41, lng: -73 });
     await change('locations', { id: 'other3-home' }, { address: '1 Elm Street', lat: 41, lng: -73 });
+    await world.time.pass(MINUTE);
     await world.add([shift('eleanor', world.staff.maria), shift('walter', world.staff.james)]);
     await world.time.pass(MINUTE);
 
