@@ -6,10 +6,11 @@ import { cipher } from '#src/browser/cipher.js';
 import { findDraftScreen } from '#src/drafts/draft-screens.js';
 import { features } from '#src/features.js';
 import { selectShownBefore } from '#src/handover/shown-news.js';
+import { selectFollowed } from '#src/hooks/use-followed-clients.js';
 import { readOwnWork } from '#src/standing/own-work.js';
 import { emptyBucket, refill } from '#src/storage/bucket.js';
 import { selectDraft } from '#src/store/drafts.js';
-import { querySelectors, readRecords } from '#src/store/queries.js';
+import { querySelectors, readRecords, selectIsComplete } from '#src/store/queries.js';
 import { selectAccount } from '#src/store/storage-slice.js';
 import { selectSyncStatus, selectUnsent } from '#src/store/sync-status.js';
 import { openWorkspace } from '#src/store/workspace.js';
@@ -19,24 +20,24 @@ import { createWorld } from './rig/world.js';
 
 const SILENT = { subscribe: () => () => {} };
 
-// A sample is a made-up caregiver's whole storage and its key, as that format's app left them. It is never written again
+// A sample is a made-up phone's whole storage and its keys, as that format's app left them. It is never written again
 // once that format is released.
 const sampleDisk = (format) =>
   createDisk(JSON.parse(readFileSync(new URL(`formats/${format}.json`, import.meta.url), 'utf8')));
 
-async function openSample(format, world, disk = sampleDisk(format)) {
-  const { server, staff, time } = world;
+async function openSample(format, world, disk = sampleDisk(format), user = world.staff.maria) {
+  const { server, time } = world;
   const now = time.now() + DAY;
   const services = {
     ...disk,
     cipher,
-    backend: (await server.signIn(staff.maria))(now),
+    backend: (await server.signIn(user))(now),
     clock: { now: () => now, after: time.after },
     network: SILENT,
     lifecycle: SILENT,
     crashReports: { capture: (error) => expect.soft(error).toBeUndefined() },
   };
-  const workspace = await openWorkspace(services, features, { userId: staff.maria.id, agencyId: server.agency.id }, {});
+  const workspace = await openWorkspace(services, features, { userId: user.id, agencyId: server.agency.id }, {});
 
   onTestFinished(workspace.stop);
 
@@ -195,6 +196,28 @@ test('format 2 opens with the kinds of record that it added, and has its draft u
 
   expect(Object.keys(sampleDisk(2).contents.databases['journal-maple-maria'])).toContainEqual(
     expect.stringMatching(/^draft\/[0-9a-f]+$/),
+  );
+});
+
+test("format 2 opens with whom a caregiver's phone follows in a large program", async () => {
+  const { dispatch, getState } = (await openSample(2, await createWorld())).store;
+  const has = (entity, clientId) => selectIsComplete(getState(), entity, { clientId, from: '2026-06-09' });
+
+  expect(selectFollowed(getState())).toMatchObject({ regularIds: new Set(['eleanor', 'walter']), all: false });
+  expect([has('notes', 'eleanor'), has('notes', 'other0'), has('medAdmins', 'other0')]).toEqual([true, false, true]);
+  expect(await dispatch(readRecords('shiftPlans', { current: true, mine: true }))).toHaveLength(1);
+});
+
+test("format 2 opens with the client, the worker and the agency's records that a supervisor's phone follows", async () => {
+  const world = await createWorld();
+  const { dispatch, getState } = (await openSample(2, world, sampleDisk(2), world.staff.dana)).store;
+  const has = (entity, query) => selectIsComplete(getState(), entity, { ...query, from: '2026-06-09' });
+
+  expect(['eleanor', 'ruth'].map((clientId) => has('medAdmins', { clientId }))).toEqual([true, false]);
+  expect(['maple-maria', 'maple-james'].map((userId) => has('visits', { userId }))).toEqual([true, false]);
+  expect([has('incidents'), has('visits')]).toEqual([true, false]);
+  expect(await dispatch(readRecords('alerts', { current: true }))).toContainEqual(
+    expect.objectContaining({ entity: 'seriousEvents' }),
   );
 });
 
