@@ -28,6 +28,7 @@ export function DoseFacts({ context, version, entryId, now }) {
     version.prn && limitsLabel(t, format, version),
     version.prn &&
       last &&
+      context.complete &&
       t('medications:facts.total', { amount: uncounted.length > 0 ? t('drugs:total.atLeast', { amount }) : amount }),
   ];
 
