@@ -24,7 +24,6 @@ const PATIENCE = { timeout: 30_000 };
 const WINDOWS = { phone: { width: 390, height: 844 }, tablet: { width: 1180, height: 820 } };
 // This seed's three days include an incident and an item for Review.
 const generated = generateAgency({ seed: 1, clients: 4, workers: 1, days: 3 });
-const params = screenParams(generated);
 
 // Sync and storage answer in their own time, as they do on a phone.
 const isFault = ([message]) => !/not wrapped in act/.test(message);
@@ -45,7 +44,7 @@ async function signIn(user) {
   await waitFor(() => expect(navigationRef.isReady()).toBe(true), PATIENCE);
 }
 
-function routeTo({ name, tab, profileTab }, device) {
+function routeTo({ name, tab, profileTab }, device, params) {
   if (tab && device === 'phone') return { name: routes.tabs, params: { screen: name } };
   if (profileTab) return { name: routes.client, params: { ...params[routes.client], screen: name } };
 
@@ -65,11 +64,13 @@ test.each([
 ])(
   "every screen of a %s's %s mounts with React Native's components",
   async (role, device, user) => {
+    const params = screenParams(generated, user);
+
     Dimensions.set({ window: { ...WINDOWS[device], scale: 2, fontScale: 1 } });
     await signIn(user);
 
     for (const listed of screensFor(role === 'supervisor')) {
-      await act(async () => navigationRef.resetRoot({ routes: [routeTo(listed, device)] }));
+      await act(async () => navigationRef.resetRoot({ routes: [routeTo(listed, device, params)] }));
       await waitFor(() => expect(screen.UNSAFE_queryAllByType(Loading).length).toBe(0), PATIENCE);
 
       expect({

@@ -2,14 +2,29 @@ import { Buffer } from 'node:buffer';
 import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { createMemoryDatabase } from '#dev/seed/memory-database.js';
 import { sumFigures } from '#domain/payroll/statements.js';
+import { entities } from '#domain/records/registry.js';
+import { countDay } from '#functions/totals/count-day.js';
 import { createCipher } from '#src/storage/create-cipher.js';
 import { createDisk } from '#tests/sync/rig/disk.js';
 
 const nothing = async () => {};
 const silent = () => () => {};
 
-function backendFor({ agency, find, now, today }, user) {
+async function databaseOf({ agency, now, today, records }) {
+  const database = createMemoryDatabase();
+
+  for (const collection of Object.keys(entities))
+    database.store(records(collection).map((record) => ({ collection, record })));
+  await countDay({ database, agency, clock: () => now }, today);
+
+  return database;
+}
+
+function backendFor(generated, user) {
+  const { agency, now, today } = generated;
+  const database = databaseOf(generated);
   const period = { from: today, to: today };
   const weeks = [{ ...period, ...sumFigures([{ regular: 8 }]) }];
   const answers = {
@@ -26,7 +41,7 @@ function backendFor({ agency, find, now, today }, user) {
     call: async (name) => answers[name] ?? { agency, user },
     documents: {
       get: async (path) => (path.length > 1 ? user : agency),
-      find: async (agencyId, query) => find(query),
+      find: async (agencyId, query) => (await database).select(query),
       listen: silent,
     },
   };

@@ -4,7 +4,7 @@ import { orderSlotsOn } from '#domain/medications/dose-slots.js';
 import { routes } from '#src/navigation/routes.js';
 
 /** By route, the params that open it on the first caregiver's records in a generated agency. */
-export function screenParams({ agency, today, caregivers: [caregiver], cases, records }) {
+export function screenParams({ agency, today, caregivers: [caregiver], cases, records }, user = caregiver) {
   const { client, location, orders, goals } = cases.find(({ worker }) => worker.id === caregiver.id);
   const clientId = client.id;
   const latest = (entity) =>
@@ -23,7 +23,8 @@ export function screenParams({ agency, today, caregivers: [caregiver], cases, re
 
   return {
     [routes.visit]: latest('visits'),
-    [routes.timeRequest]: latest('visits'),
+    // A request is about one's own visit, and the supervisor has made none.
+    [routes.timeRequest]: user === caregiver ? latest('visits') : {},
     [routes.timeEntry]: latest('timeEntries'),
     [routes.timeEntryEditor]: latest('timeEntries'),
     [routes.timeCorrection]: latest('visits'),
