@@ -43,8 +43,6 @@ export function HomeScreen({ navigation }) {
   const { choice, client, shift, loading: shiftLoading } = useSuggestedVisit();
   const loading = visitLoading || shiftLoading;
   const scroll = usePunchScroll(visit?.id);
-  // A caregiver's visit and its button are drawn before the rest is read. A supervisor comes for the rest.
-  const showsRest = useAfterFirst(isSupervisor || !loading);
 
   function mainAction() {
     if (visit) return <ClockOutButton visit={visit} />;
@@ -75,7 +73,8 @@ export function HomeScreen({ navigation }) {
       )}
       {loading ? null : <MyWeekNotices />}
       {loading ? null : <TravelQuestion visitId={visit?.id} />}
-      {showsRest ? <RestOfHome visitId={visit?.id} /> : null}
+      {/* A caregiver's visit and its button are drawn before the rest is read. A supervisor comes for the rest. */}
+      <RestOfHome mayStart={isSupervisor || !loading} visitId={visit?.id} />
     </Screen>
   );
 }
@@ -98,7 +97,9 @@ const PressingMatters = memo(function PressingMatters({ visit }) {
   );
 });
 
-const RestOfHome = memo(function RestOfHome({ visitId }) {
+const RestOfHome = memo(function RestOfHome({ mayStart, visitId }) {
+  if (!useAfterFirst(mayStart)) return null;
+
   return (
     <>
       {/* Below the visit, so that the "To do" rows stay under her thumb when a save makes this line appear. */}
