@@ -26,8 +26,14 @@ test("a supervisor follows the agency's doses, gives one without a signal, and i
   await phone.tap('Meds', 'tab');
   await phone.control('Metformin, 6:00 AM, Overdue').waitFor();
   await phone.check('totals-round');
+  await phone.set({ airplane: true });
   await phone.tap('Metformin, 8:00 AM, Due now');
+  await phone.sees('This dose cannot be checked');
+  await phone.seesNo('No earlier dose is on record.');
+  await phone.check('totals-dose-unchecked');
+  await phone.set({ airplane: false });
   await phone.sees('No earlier dose is on record.');
+  await phone.seesNo('This dose cannot be checked');
   await phone.set({ airplane: true });
   await phone.tap('Given', 'button');
   await phone.control('Metformin, 8:00 AM, Given').waitFor();
