@@ -25,21 +25,23 @@ export function scheduledCare({ clientId, to }, { plans, locations, clientsById,
     placeIdOf,
   );
   const herPlans = plans.filter((plan) => (plan.placeId ? plan.placeId in atPlace : plan.clientId === clientId));
-  const shifts = shiftsBetween(herPlans, { from: addDays(dayOf(now, timezone), -1), to }, timezone)
-    .map((shift) => ({
-      ...shift,
-      clientId,
-      placeId: null,
-      present: clientIdsOf(shift, { locations: atPlace[shift.placeId], clientsById }),
-    }))
-    .filter(({ present, cancelled }) => !cancelled && present.includes(clientId));
-  const served = visitsByShift(shifts, visits, new Map());
+  const presentAt = (shift) => clientIdsOf(shift, { locations: atPlace[shift.placeId], clientsById });
+  const shifts = shiftsBetween(herPlans, { from: addDays(dayOf(now, timezone), -1), to }, timezone).filter(
+    (shift) => !shift.cancelled && presentAt(shift).includes(clientId),
+  );
+  const asHerOwn = (shift) => (shift.placeId ? { ...shift, clientId, placeId: null } : shift);
+  const served = visitsByShift(shifts.map(asHerOwn), visits, new Map());
   const isWorked = ({ id }) => served.has(id) && !served.get(id).some(isClockedIn);
 
   return shifts
     .filter((shift) => shift.endAt > now && !isWorked(shift))
-    .map(({ id, workerId, day, programId, serviceCode, startAt, endAt, present }) => ({
-      ...{ clientId, visitId: id, userId: workerId, day, programId, serviceCode },
-      segments: [{ from: startAt, to: endAt, groupSize: present.length }],
+    .map((shift) => ({
+      clientId,
+      visitId: shift.id,
+      userId: shift.workerId,
+      day: shift.day,
+      programId: shift.programId,
+      serviceCode: shift.serviceCode,
+      segments: [{ from: shift.startAt, to: shift.endAt, groupSize: presentAt(shift).length }],
     }));
 }

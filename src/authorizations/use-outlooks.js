@@ -1,27 +1,18 @@
 import max from 'lodash/max.js';
 import min from 'lodash/min.js';
-import orderBy from 'lodash/orderBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { useCallback, useMemo } from 'react';
 
-import { serviceFor, takeOverOf } from '#domain/authorizations/authorizations.js';
-import { billingLines } from '#domain/authorizations/billing-lines.js';
-import { outlookOf } from '#domain/authorizations/outlook.js';
-import { scheduledCare } from '#domain/authorizations/scheduled-care.js';
-import { unitRuleOf } from '#domain/authorizations/units.js';
+import { clientOutlooks, unitRecordsByClient } from '#domain/authorizations/client-outlooks.js';
 import { addDays, dayOf, MINUTE } from '#domain/calendar/days.js';
 import { careGiven } from '#domain/groups/care.js';
 import { clientVisits } from '#domain/groups/client-visits.js';
 import { entities } from '#domain/records/registry.js';
-import { WEEKS_CHECKED } from '#domain/shifts/plan-preview.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { every, useNow } from '#src/hooks/use-now.js';
 import { useRecordsById } from '#src/hooks/use-record.js';
 import { jointState, useRecords } from '#src/hooks/use-records.js';
 import { useShiftPlans } from '#src/shifts/use-shifts.js';
-
-// An authorization without a real end, such as one until 2099, has its schedule counted this far ahead.
-const MOST_DAYS_AHEAD = 731;
 
 /** In place of a client's id, for a supervisor's look at them all. */
 export const EVERY_CLIENT = Symbol('every client');
@@ -70,11 +61,10 @@ function useLatestVisits(clientId, today) {
 }
 
 /**
- * Gives `lookAhead(clientId, draftPlans)`, which has each of that client's authorizations as an Outlook, latest first, and the
- * billing lines of her `scheduled` shifts. Draft plans count as if they were saved. `withHousemates` lets it answer for other
- * clients than `clientId`. Where there is no authorization, nothing more is read.
+ * Gives what `clientOutlooks` takes: `recordsOf(clientId)` and the `moment`. `withHousemates` lets it answer for other clients
+ * than `clientId`. Where there is no authorization, nothing more is read.
  */
-export function useLookAhead(clientId, { withHousemates = false } = {}) {
+export function useUnitRecords(clientId, { withHousemates = false } = {}) {
   const { timezone, weekStart } = useAccount().agency;
   const now = useNow(every(15 * MINUTE));
   const today = dayOf(now, timezone);
@@ -87,59 +77,40 @@ export function useLookAhead(clientId, { withHousemates = false } = {}) {
   const clientsById = useRecordsById('clients');
   const programsById = useRecordsById('programs');
 
-  const lookAhead = useCallback(
-    (id, draftPlans = []) => {
-      const authorizations = orderBy(
-        stored.records.filter((one) => one.clientId === id),
-        ['lastDay', 'serviceCode'],
-        ['desc', 'asc'],
-      );
-
-      if (authorizations.length === 0) return { outlooks: [], scheduled: [] };
-
-      const to = min([
-        max([addDays(today, WEEKS_CHECKED * 7), authorizations[0].lastDay]),
-        addDays(today, MOST_DAYS_AHEAD),
-      ]);
-      const linesOf = (some) => billingLines(some, { programs: Object.fromEntries(programsById), authorizations });
-      const known = { plans: [...plans.records, ...draftPlans], locations, clientsById, visits };
-      const lines = {
-        unsent: linesOf(care),
-        scheduled: linesOf(scheduledCare({ clientId: id, to }, known, { now, timezone })),
-      };
-      const programs = (clientsById.get(id)?.programIds ?? []).flatMap(
-        (programId) => programsById.get(programId) ?? [],
-      );
-      const outlooks = authorizations.map((one) => {
-        const { program, code } = serviceFor(one, programs);
-        const takeOver = takeOverOf(one, authorizations, { code, rule: unitRuleOf(program, code, now), today });
-
-        return outlookOf(one, lines, { today, weekStart, takeOver });
-      });
-
-      return { scheduled: lines.scheduled, outlooks };
-    },
-    [
-      stored.records,
-      plans.records,
-      care,
-      visits,
-      locations,
-      clientsById,
-      programsById,
-      now,
-      today,
-      timezone,
-      weekStart,
-    ],
+  const recordsOf = useMemo(
+    () =>
+      unitRecordsByClient({
+        ...{ authorizations: stored.records, plans: plans.records, unsent: care },
+        ...{ locations, visits, clientsById, programsById },
+      }),
+    [stored.records, plans.records, care, locations, visits, clientsById, programsById],
   );
 
   return {
-    lookAhead,
+    recordsOf,
+    moment: useMemo(() => ({ now, timezone, weekStart }), [now, timezone, weekStart]),
     authorizations: stored.records,
     scheduleComplete: plans.complete && state.complete,
     ...jointState([stored, plans, state]),
   };
+}
+
+/**
+ * Takes what `useUnitRecords` does, and gives `lookAhead(clientId, draftPlans)`, which answers as `clientOutlooks` does. Draft
+ * plans count as if they were saved.
+ */
+export function useLookAhead(clientId, options) {
+  const { recordsOf, moment, ...state } = useUnitRecords(clientId, options);
+  const lookAhead = useCallback(
+    (id, draftPlans = []) => {
+      const records = recordsOf(id);
+
+      return clientOutlooks({ ...records, plans: [...records.plans, ...draftPlans] }, moment);
+    },
+    [recordsOf, moment],
+  );
+
+  return { lookAhead, ...state };
 }
 
 /** A client's `outlooks`, with the state that `useRecords` gives. Without `scheduleComplete`, their figures may be too low. */

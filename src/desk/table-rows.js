@@ -11,6 +11,7 @@ import { foldName } from '#domain/typing/fold-text.js';
  * @property {(row: object) => ?string} text What its cell says.
  * @property {(row: object) => ?string} [detail] A smaller second line.
  * @property {(row: object) => ?(string|number)} [sortBy] By default the text, without case or accents.
+ * @property {(row: object) => ?string} [searchBy] By default the text.
  * @property {(row: object) => ?string} [color] A colour token for the text.
  * @property {(row: object) => ?{ tone?: string, icon?: string }} [chip] Shows the text as a Chip.
  * @property {number} width The least. Spare room is shared in proportion.
@@ -45,7 +46,7 @@ export const nextSort = (sort, { id, numeric = false }) => ({
 export function rowSearch(columns) {
   const searched = columns.filter(({ numeric }) => !numeric);
   const wordsOf = memoize((row) =>
-    foldName(searched.flatMap(({ text, detail }) => [text(row), detail?.(row)]).join(' ')),
+    foldName(searched.flatMap(({ text, searchBy = text, detail }) => [searchBy(row), detail?.(row)]).join(' ')),
   );
 
   wordsOf.cache = new WeakMap();

@@ -40,3 +40,9 @@ test.each([
 ])('searching for "%s" keeps %j', (typed, ids) => {
   expect(map(rowSearch(columns)(rows, typed), 'id')).toEqual(ids);
 });
+
+test('a column with `searchBy` is searched without working out its text', () => {
+  const status = { id: 'status', text: () => expect.unreachable(), searchBy: (row) => (row.hours > 9 ? 'Over' : null) };
+
+  expect(map(rowSearch([name, status])(rows, 'ruiz over'), 'id')).toEqual([3]);
+});

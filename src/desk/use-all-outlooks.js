@@ -1,64 +1,74 @@
 import { useIsFocused } from '@react-navigation/native';
-import sortBy from 'lodash/sortBy.js';
+import isEqual from 'lodash/isEqual.js';
+import once from 'lodash/once.js';
 import uniq from 'lodash/uniq.js';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
-import { EVERY_CLIENT, useLookAhead } from '#src/authorizations/use-outlooks.js';
+import { clientOutlooks } from '#domain/authorizations/client-outlooks.js';
+import { EVERY_CLIENT, useUnitRecords } from '#src/authorizations/use-outlooks.js';
 import { useServices } from '#src/hooks/use-services.js';
 
-// In milliseconds: how long one stretch of counting may hold up the page, and how often the table hears of it.
-const STRETCH = 10;
-const SHOW_EVERY = 1000;
+// How many milliseconds one stretch of counting may hold up the page.
+const STRETCH = 20;
+
+// Gives `clientOutlooks`' outlooks, and counts a client again only when her records or the moment have changed.
+function rememberOutlooks() {
+  const last = new Map();
+
+  return (records, moment) => {
+    const given = [records, moment];
+
+    if (!isEqual(last.get(records.clientId)?.given, given))
+      last.set(records.clientId, { given, outlooks: clientOutlooks(records, moment).outlooks });
+
+    return last.get(records.clientId).outlooks;
+  };
+}
 
 /**
- * Every live authorization as { id, authorization, outlook }. A large agency's schedule takes seconds to count, so that is done a
- * few clients at a time. Meanwhile a row has its last Outlook, or none, and `counting` is true.
+ * Every live authorization as { id, authorization, outlook(), lastOutlook }. `outlook()` counts its client on the spot, and is
+ * for the rows on the screen. Sorting and filters need every row's, which takes a large agency seconds, so they use
+ * `lastOutlook`. All rows get a new one together, and until then `counting` is true.
  */
 export function useAllOutlooks() {
   const { clock } = useServices();
-  const { lookAhead, authorizations, ...state } = useLookAhead(EVERY_CLIENT);
-  const isReady = useIsFocused() && !state.loading && state.scheduleComplete;
-  const countedAt = useRef(new Map());
+  const { recordsOf, moment, authorizations, ...state } = useUnitRecords(EVERY_CLIENT);
+  const hasRecords = !state.loading && state.scheduleComplete;
+  const isReady = useIsFocused() && hasRecords;
+  const [outlooksOf] = useState(rememberOutlooks);
   const [counted, setCounted] = useState({ outlooks: new Map() });
 
   useEffect(() => {
     if (!isReady) return undefined;
 
-    // Each clock-out starts the count again, so it begins with the clients who have waited longest.
-    const clientIds = uniq(authorizations.map(({ clientId }) => clientId));
-    const waiting = sortBy(clientIds, (id) => countedAt.current.get(id) ?? 0).reverse();
-    let [fresh, shownAt] = [[], 0];
+    const waiting = uniq(authorizations.map(({ clientId }) => clientId));
+    const outlooks = new Map();
     let cancel = clock.after(0, countSome);
-
-    function show() {
-      const [entries, by] = [fresh.map((one) => [one.authorization.id, one]), waiting.length === 0 && lookAhead];
-
-      [fresh, shownAt] = [[], clock.now()];
-      setCounted(({ outlooks }) => ({ outlooks: new Map([...outlooks, ...entries]), by }));
-    }
 
     function countSome() {
       const until = clock.now() + STRETCH;
 
-      while (waiting.length > 0 && clock.now() < until) {
-        countedAt.current.set(waiting.at(-1), until);
-        fresh.push(...lookAhead(waiting.pop()).outlooks);
-      }
+      while (waiting.length > 0 && clock.now() < until)
+        for (const one of outlooksOf(recordsOf(waiting.pop()), moment)) outlooks.set(one.authorization.id, one);
 
-      if (waiting.length === 0 || clock.now() - shownAt >= SHOW_EVERY) show();
       if (waiting.length > 0) cancel = clock.after(0, countSome);
+      else setCounted({ outlooks, recordsOf, moment });
     }
 
-    return () => {
-      cancel();
-      if (fresh.length > 0) show();
-    };
-  }, [isReady, lookAhead, authorizations, clock]);
+    return () => cancel();
+  }, [isReady, outlooksOf, recordsOf, moment, authorizations, clock]);
 
-  const rows = useMemo(
-    () => authorizations.map((one) => ({ id: one.id, authorization: one, outlook: counted.outlooks.get(one.id) })),
-    [authorizations, counted.outlooks],
-  );
+  const rows = useMemo(() => {
+    const outlookOf = ({ id, clientId }) =>
+      outlooksOf(recordsOf(clientId), moment).find(({ authorization }) => authorization.id === id);
 
-  return { rows, counting: isReady && counted.by !== lookAhead, ...state };
+    return authorizations.map((authorization) => ({
+      id: authorization.id,
+      authorization,
+      outlook: once(() => (hasRecords ? outlookOf(authorization) : counted.outlooks.get(authorization.id))),
+      lastOutlook: counted.outlooks.get(authorization.id),
+    }));
+  }, [authorizations, hasRecords, outlooksOf, recordsOf, moment, counted]);
+
+  return { rows, counting: isReady && (counted.recordsOf !== recordsOf || counted.moment !== moment), ...state };
 }

@@ -20,20 +20,27 @@ const SOON_DAYS = 30;
 
 function columnsOf({ t, format, today, clients }) {
   // Only the server knows all the visits that a new authorization covers.
-  const countedOf = ({ authorization, outlook }) => (authorization.receivedAt == null ? null : outlook);
-  const weekOf = (row) => (coversDay(row.authorization, today) ? countedOf(row)?.week : null);
-  const balanceOf = (row) => countedOf(row)?.total ?? weekOf(row);
-  const statusOf = (row) => countedOf(row) && outlookStatus(t, format, row.outlook, today);
+  const isCounted = ({ authorization }) => authorization.receivedAt != null;
+  const outlookOf = (row) => (isCounted(row) ? row.outlook() : null);
+  const lastOutlookOf = (row) => (isCounted(row) ? row.lastOutlook : null);
+  const weekOf = (outlook) => (outlook && coversDay(outlook.authorization, today) ? outlook.week : null);
+  const balanceOf = (outlook) => outlook?.total ?? weekOf(outlook);
+  const statusOf = (outlook) => (outlook ? outlookStatus(t, format, outlook, today) : null);
+  const statusText = (row, outlook) => (isCounted(row) ? statusOf(outlook)?.label : t('authorizations:notCounted'));
   const number = (amount) => (amount == null ? null : format.number(amount).replace('-', '−'));
 
   const figure = (id) => ({
     ...{ id, title: t(`desk:units.${id}`), width: id === 'scheduled' ? 96 : 80, numeric: true },
-    text: (row) => number(balanceOf(row)?.[id]),
+    text: (row) => number(balanceOf(outlookOf(row))?.[id]),
+    sortBy: (row) => balanceOf(lastOutlookOf(row))?.[id],
+    color: (row) => ([balanceOf, weekOf].some((part) => part(outlookOf(row))?.[id] < 0) ? 'danger' : null),
+
     // With both limits, the week's figure goes below the total.
-    detail: (row) =>
-      weekOf(row) && t('desk:units.week', { figure: row.outlook.total ? number(weekOf(row)[id]) : '' }).trim(),
-    sortBy: (row) => balanceOf(row)?.[id],
-    color: (row) => (balanceOf(row)[id] < 0 || weekOf(row)?.[id] < 0 ? 'danger' : null),
+    detail(row) {
+      const week = weekOf(outlookOf(row));
+
+      return week && t('desk:units.week', { figure: row.outlook().total ? number(week[id]) : '' }).trim();
+    },
   });
 
   return [
@@ -55,10 +62,11 @@ function columnsOf({ t, format, today, clients }) {
     ...['limit', 'used', 'scheduled', 'left'].map(figure),
     {
       ...{ id: 'status', title: t('fields:name.status'), width: 170 },
-      text: (row) => (row.authorization.receivedAt == null ? t('authorizations:notCounted') : statusOf(row)?.label),
-      color: (row) => statusOf(row)?.tone ?? 'muted',
+      text: (row) => statusText(row, outlookOf(row)),
+      searchBy: (row) => statusText(row, lastOutlookOf(row)),
+      color: (row) => statusOf(outlookOf(row))?.tone ?? 'muted',
       // Those that run out, then the others as they end, and last the ended ones.
-      sortBy: ({ authorization: { lastDay }, outlook }) =>
+      sortBy: ({ authorization: { lastDay }, lastOutlook: outlook }) =>
         lastDay < today ? null : `${outlook?.runsOut ? 1 : 2} ${outlook?.runsOut?.day ?? lastDay}`,
     },
   ];
@@ -66,7 +74,7 @@ function columnsOf({ t, format, today, clients }) {
 
 const filtersOf = (t, today) =>
   Object.entries({
-    short: ({ authorization, outlook }) =>
+    short: ({ authorization, lastOutlook: outlook }) =>
       authorization.lastDay >= today && Boolean(outlook?.runsOut || outlook?.week?.left < 0),
     ending: ({ authorization: { lastDay } }) => lastDay >= today && lastDay <= addDays(today, SOON_DAYS),
     ended: ({ authorization: { lastDay } }) => lastDay < today,
