@@ -137,7 +137,8 @@ export function shiftsBetween(plans, { from, to, workerId }, timezone) {
     .flatMap((steps) => days.map((day) => replay(steps, day, timezone)?.shift))
     .filter((shift) => shift && (!workerId || shift.workerId === workerId));
 
-  return sortBy(shifts, 'startAt', 'id');
+  // A large agency's week has over ten thousand, which lodash sorts several times more slowly.
+  return shifts.sort((one, other) => one.startAt - other.startAt || (one.id < other.id ? -1 : 1));
 }
 
 export const shiftLength = ({ startAt, endAt }) => endAt - startAt;

@@ -24,6 +24,9 @@ export function useWeekRows({ from, by, search, clientId, workerId }) {
   const { label } = useWarningWords();
   const week = useWeek({ from, by, clientId, workerId });
   const { groups, schedule } = week;
+  const { users, clients: clientsById } = schedule;
+  // The schedule changes with each punch, which changes no row.
+  const clientIdsOf = by === 'client' ? schedule.clientIdsOf : null;
   const days = useMemo(() => daysFrom(from, addDays(from, 6)), [from]);
 
   const all = useMemo(() => {
@@ -31,15 +34,15 @@ export function useWeekRows({ from, by, search, clientId, workerId }) {
     const named = groups.map((group) => (group.id === OPEN_SHIFTS ? { ...group, ...open } : group));
 
     function workers() {
-      const active = [...schedule.users.values()].filter((user) => user.active);
+      const active = [...users.values()].filter((user) => user.active);
 
       return [open, ...active.map(({ id, displayName }) => ({ id, name: displayName }))];
     }
 
     // A resident of a house that has shifts is in the house's row.
     function clients() {
-      const served = new Set(groups.flatMap(({ shifts }) => shifts.flatMap(schedule.clientIdsOf)));
-      const waiting = [...schedule.clients.values()].filter(({ id, archived }) => !archived && !served.has(id));
+      const served = new Set(groups.flatMap(({ shifts }) => shifts.flatMap(clientIdsOf)));
+      const waiting = [...clientsById.values()].filter(({ id, archived }) => !archived && !served.has(id));
 
       return waiting.map((client) => ({ id: client.id, name: fullName(client) }));
     }
@@ -48,7 +51,7 @@ export function useWeekRows({ from, by, search, clientId, workerId }) {
     const others = (by === 'worker' ? workers() : clients()).filter(({ id }) => !only || id === only);
 
     return weekRows(named, others, { by, days });
-  }, [t, groups, schedule, by, days, clientId, workerId]);
+  }, [t, groups, users, clientsById, clientIdsOf, by, days, clientId, workerId]);
 
   // The open shifts stay in view during a search, so that they can be given to the worker who was found.
   const rows = useMemo(

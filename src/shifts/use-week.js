@@ -24,18 +24,25 @@ export function useWeek({ from, by, search, clientId, workerId }) {
   const now = useNow();
   const nameOf = useShiftWords()[by === 'worker' ? 'worker' : 'served'];
   const { shifts, visits, schedule, ...state } = useSchedule({ from, to });
-  const served = useMemo(() => visitsByShift(shifts, visits, schedule.locations), [shifts, visits, schedule]);
+  const { locations } = schedule;
+  const isWhole = state.complete && !state.loading;
+  const served = useMemo(
+    () => (isWhole ? visitsByShift(shifts, visits, locations) : null),
+    [isWhole, shifts, visits, locations],
+  );
   const plans = useRecords('shiftPlans', { current: true }).records;
   const unsent = useMemo(() => plans.filter(({ sync }) => sync === 'pending'), [plans]);
+  // The schedule changes with each punch, which need not group the whole agency's shifts again.
+  const clientIdsOf = clientId ? schedule.clientIdsOf : null;
   const all = useMemo(() => {
     const isWanted = (shift) =>
       shift.day >= from &&
       shift.day <= to &&
       (!workerId || shift.workerId === workerId) &&
-      (!clientId || schedule.clientIdsOf(shift).includes(clientId));
+      (!clientId || clientIdsOf(shift).includes(clientId));
 
     return groupShifts(shifts.filter(isWanted), by, nameOf);
-  }, [shifts, schedule, from, to, by, nameOf, clientId, workerId]);
+  }, [shifts, clientIdsOf, from, to, by, nameOf, clientId, workerId]);
 
   return {
     ...state,
@@ -44,7 +51,7 @@ export function useWeek({ from, by, search, clientId, workerId }) {
     groups: search ? all.filter(({ name }) => hasWords(name, search)) : all,
     statusOf: (shift) => ({
       warnings: shift.endAt > now ? warningsOf(shift, schedule) : [],
-      lacksClockIn: state.complete && !state.loading && lacksClockIn(shift, served, now),
+      lacksClockIn: isWhole && lacksClockIn(shift, served, now),
       unsent: unsent.find((plan) => patternIdOf(plan) === shift.patternId && isPlanFor(plan, shift.day)),
     }),
   };

@@ -27,11 +27,15 @@ function useVisitsAndRequests({ userId, clientId, ...days }) {
   }, [visits, requests, attendances, isInGroups, clientId]);
 }
 
-// The visits and requests that can have time in a period, with `counted` and `requested` milliseconds by day.
+// The visits and requests that can have time in a period, with `counted` and `requested` milliseconds by day. Nothing
+// is counted until the period is complete.
 export function useTimeWorked({ userId, clientId, from, to }) {
   const { timezone } = useAccount().agency;
   const { result, visits, requests } = useVisitsAndRequests({ userId, clientId, ...visitDaysFor({ from, to }) });
-  const counted = useMemo(() => dailyTotals(visits, timezone), [visits, timezone]);
+  const counted = useMemo(
+    () => (result.complete ? dailyTotals(visits, timezone) : {}),
+    [result.complete, visits, timezone],
+  );
   const requested = useMemo(() => requestedTotals(requests, visits, timezone), [requests, visits, timezone]);
 
   return { result, visits, requests, counted, requested };
