@@ -31,6 +31,15 @@ import { shiftsOverlap } from './shifts.js';
  * @property {number} [count] In a summary, how many shifts or weeks have this warning.
  */
 
+// A schedule is arranged again at each punch, which changes none of its thousands of shifts.
+const arrangeShifts = memoize((shifts) => {
+  const planned = shifts.filter(({ cancelled }) => !cancelled);
+
+  return { planned, shiftsByWorker: groupBy(planned, 'workerId'), shiftsByClient: groupBy(planned, 'clientId') };
+});
+
+arrangeShifts.cache = new WeakMap();
+
 /**
  * Arranges what shifts are checked against. `shifts`, `visits` and time `entries` must cover the whole work weeks of the shifts to check, and
  * the day before. `users`, `clients`, `programs` and `locations` are Maps by id. `now` says which shifts have ended.
@@ -39,7 +48,7 @@ import { shiftsOverlap } from './shifts.js';
  */
 export function indexSchedule(records, agency, now) {
   const { shifts, visits = [], entries = [], holds = [], replies = [], users, clients, programs, locations } = records;
-  const planned = shifts.filter(({ cancelled }) => !cancelled);
+  const { planned, shiftsByWorker, shiftsByClient } = arrangeShifts(shifts);
   const absences = holdPeriods(holds).filter(({ kind, orderId }) => kind === 'away' && !orderId);
   // A call-out no longer counts once a supervisor has given her that shift again.
   const shiftsById = memoize(() => keyBy(planned, 'id'));
@@ -49,9 +58,7 @@ export function indexSchedule(records, agency, now) {
   const locationsByPlace = memoize(() => groupBy([...locations.values()], placeIdOf));
 
   return {
-    ...{ agency, now, users, clients, programs, locations },
-    shiftsByWorker: groupBy(planned, 'workerId'),
-    shiftsByClient: groupBy(planned, 'clientId'),
+    ...{ agency, now, users, clients, programs, locations, shiftsByWorker, shiftsByClient },
     visitsByWorker: groupBy(visits.filter(visitLength), 'userId'),
     openVisitsByWorker: groupBy(visits.filter(isClockedIn), 'userId'),
     entriesByWorker: groupBy(
