@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { NextTask } from '#src/components/tasks/next-task.jsx';
 import { useServices } from '#src/hooks/use-services.js';
 import { useToday } from '#src/hooks/use-today.js';
+import { joinWithDots } from '#src/i18n/join-with-dots.js';
 
 import { leftLabel } from './task-words.js';
 import { tasksRow } from './use-tasks-left.js';
@@ -21,7 +22,7 @@ export function useTasksToDo(visit) {
   const { t } = useTranslation();
   const { clock } = useServices();
   const today = useToday();
-  const { tasks, left } = useVisitTasks(visit);
+  const { tasks, left, complete, downloading } = useVisitTasks(visit);
   const [tapped, setTapped] = useState(null);
   const next = tasks.find(({ key }) => key === tapped?.key) ?? left.find(({ day }) => day === today);
 
@@ -37,7 +38,7 @@ export function useTasksToDo(visit) {
       ...tasksRow(visit),
       when: next ? 'duringVisit' : 'later',
       title: t('tasks:all'),
-      detail: leftLabel(tasks),
+      detail: joinWithDots([leftLabel(tasks), next && !complete && !downloading && t('tasks:othersUnknown')]),
     },
   ].filter(Boolean);
 }
