@@ -11,27 +11,36 @@ import { Text } from './text.jsx';
  * @param {string|number} props.value
  * @param {string} [props.detail]
  * @param {string} [props.tone]
+ * @param {boolean} [props.inline] Puts the figure beside the label, for a tile that has a line to itself.
  * @param {() => void} [props.onPress]
  */
-export function Stat({ label, value, detail, tone, style, onPress }) {
+export function Stat({ label, value, detail, tone, inline, style, onPress }) {
   const styles = useStyles();
   const color = useTheme().theme.tones[tone]?.color;
 
   return (
     <Card
-      contentStyle={styles.content}
+      contentStyle={[styles.content, inline && styles.inline]}
       label={[label, value, detail]}
-      style={[styles.tile, style]}
+      style={[!inline && styles.tile, style]}
       tone={tone}
       onPress={onPress}
     >
-      <Text color={color ?? 'muted'} variant="label">
+      <Text
+        color={color ?? (inline ? 'text' : 'muted')}
+        style={inline ? styles.inlineLabel : undefined}
+        variant={inline ? 'strong' : 'label'}
+      >
         {label}
       </Text>
       <Text tabular color={color} style={styles.value} variant="figure">
         {value}
       </Text>
-      {detail ? <Text variant="detail">{detail}</Text> : null}
+      {detail ? (
+        <Text style={inline ? styles.inlineDetail : undefined} variant="detail">
+          {detail}
+        </Text>
+      ) : null}
     </Card>
   );
 }
@@ -39,6 +48,9 @@ export function Stat({ label, value, detail, tone, style, onPress }) {
 const useStyles = makeStyles(({ spacing }) => ({
   tile: { alignSelf: 'stretch', flexBasis: '40%', flexGrow: 1, flexShrink: 1 },
   content: { gap: spacing.xs, padding: spacing.md },
+  inline: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: spacing.lg },
+  inlineLabel: { flex: 1 },
+  inlineDetail: { width: '100%' },
   // A week's hours and minutes fit half a small screen at this size.
   value: { fontSize: 22, lineHeight: 28 },
 }));

@@ -5,7 +5,7 @@ import { useRecords } from '#src/hooks/use-records.js';
 
 /** The visit that the user is clocked in to. Two offline phones can each open a visit, and the newer is then given. */
 export function useOpenVisit() {
-  const { records, loading } = useRecords('visits', { current: true, userId: useAccount().user.id });
+  const { records, loading, downloading } = useRecords('visits', { current: true, userId: useAccount().user.id });
 
-  return { visit: maxBy(records, 'inAt') ?? null, loading };
+  return { visit: maxBy(records, 'inAt') ?? null, loading, downloading };
 }

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 
 import { HOME } from '#tests/support/defaults.js';
 import { eveningZone } from '#tests/support/medications.js';
+import { openPhone } from '#tests/support/phone.js';
 import { csvRows, exportAs } from '#tests/support/reports.js';
 import { fixAt } from '#tests/support/visit-samples.js';
 import { clockOutAnyway, expectStored, homeCare, phoneOf } from '#tests/support/visits.js';
@@ -89,4 +90,24 @@ test('a punch away from the home is saved, then asks where she is, and her answe
   expect(csvRows(bytes)).toMatchObject([
     { 'Clock-in: worker said': 'Out with the client', 'Clock-out: worker said': 'Errand for the client' },
   ]);
+});
+
+test('a new phone holds back the clock-in while her open visits download, but not without a signal or for long', async () => {
+  const { maria } = await homeCare();
+  const phone = await openPhone({ size: 'small' });
+  const checking = 'Checking whether you are already clocked in';
+  const asksForOpenVisits = (body) => /"collectionId":"visits"/.test(body) && /"stringValue":"open"/.test(body);
+
+  await phone.page.route(/:runQuery/, (route) => asksForOpenVisits(route.request().postData()) || route.fallback());
+  await phone.signIn(maria);
+  await phone.sees(checking);
+  expect(await phone.control('Clock in').count()).toBe(0);
+  await phone.advance(10_000);
+  await phone.control('Clock in').waitFor();
+
+  await phone.tap('Clock', 'tab');
+  await phone.sees(checking);
+  await phone.set({ airplane: true });
+  await phone.tap('Clock in');
+  await phone.sees('Clocked in since');
 });

@@ -10,11 +10,13 @@ import { CurrentVisit } from '#src/components/home/current-visit.jsx';
 import { Dashboard } from '#src/components/home/dashboard.jsx';
 import { HomeSubtitle } from '#src/components/home/home-subtitle.jsx';
 import { NextVisit } from '#src/components/home/next-visit.jsx';
+import { ReviewCount } from '#src/components/home/review-count.jsx';
 import { Shortcuts } from '#src/components/home/shortcuts.jsx';
 import { SyncLine } from '#src/components/home/sync-line.jsx';
 import { UnendedVisits } from '#src/components/home/unended-visits.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
+import { Notice } from '#src/components/notice.jsx';
 import { TravelQuestion } from '#src/components/pay/travel-question.jsx';
 import { TimerCards } from '#src/components/protocols/timer-cards.jsx';
 import { MyWeekNotices } from '#src/components/shifts/my-week-notices.jsx';
@@ -33,6 +35,7 @@ import { useSuggestedVisit } from '#src/home/use-suggested-visit.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useAfterFirst } from '#src/hooks/use-after-first.js';
 import { routes } from '#src/navigation/routes.js';
+import { useAwaitsOpenVisit } from '#src/visits/use-awaits-open-visit.js';
 import { useOpenVisit } from '#src/visits/use-open-visit.js';
 import { usePunchScroll } from '#src/visits/use-punch-scroll.js';
 
@@ -42,11 +45,12 @@ export function HomeScreen({ navigation }) {
   const { visit, loading: visitLoading } = useOpenVisit();
   const { choice, client, shift, loading: shiftLoading } = useSuggestedVisit();
   const loading = visitLoading || shiftLoading;
+  const awaitsVisit = useAwaitsOpenVisit();
   const scroll = usePunchScroll(visit?.id);
 
   function mainAction() {
     if (visit) return <ClockOutButton visit={visit} />;
-    if (loading || (isSupervisor && !choice && !shift)) return null;
+    if (loading || awaitsVisit || (isSupervisor && !choice && !shift)) return null;
 
     return <ClockInButton choice={choice} client={client} shift={shift} />;
   }
@@ -64,7 +68,11 @@ export function HomeScreen({ navigation }) {
       <PressingMatters visit={visit} />
       {visit || loading ? null : (
         <Column>
-          <NextVisit choice={choice} client={client} shift={shift} />
+          {awaitsVisit ? (
+            <Notice icon="cloud-download-outline" message={t('clock:checking')} tone="neutral" />
+          ) : (
+            <NextVisit choice={choice} client={client} shift={shift} />
+          )}
           {/* A house's card names no resident, so a seizure timer here could start for the wrong one. */}
           {client ? <Shortcuts clientId={shift?.placeId ? null : client.id} /> : null}
           {choice ? <UnitsNotice service={choice} /> : null}
@@ -81,6 +89,8 @@ export function HomeScreen({ navigation }) {
 
 // These two parts are memoized, because Home renders again as each part of the suggested visit is read, and every minute.
 const PressingMatters = memo(function PressingMatters({ visit }) {
+  const { isSupervisor } = useAccount();
+
   return (
     <>
       <ResumePunch />
@@ -90,6 +100,7 @@ const PressingMatters = memo(function PressingMatters({ visit }) {
       <WhereaboutsQuestion />
       <UpdateNotice />
       {visit ? <CurrentVisit key={visit.id} visit={visit} /> : null}
+      {isSupervisor ? <ReviewCount /> : null}
       <MyWeekNotices pressing />
       <NoClockIns />
       <FirstSteps />

@@ -22,6 +22,7 @@ import { useAccount } from '#src/hooks/use-account.js';
 import { useRecords } from '#src/hooks/use-records.js';
 import { routes } from '#src/navigation/routes.js';
 import { clockIn } from '#src/visits/punch-thunks.js';
+import { useAwaitsOpenVisit } from '#src/visits/use-awaits-open-visit.js';
 import { useOpenVisit } from '#src/visits/use-open-visit.js';
 import { usePunch } from '#src/visits/use-punch.js';
 import { usePunchScroll } from '#src/visits/use-punch-scroll.js';
@@ -44,6 +45,7 @@ function ClockedOut({ visitLoading, navigation }) {
   const punch = usePunch();
   const roster = useRoster();
   const { likely, shift, loading: shiftLoading } = useLikelyVisit(roster);
+  const awaitsVisit = useAwaitsOpenVisit();
   const [picked, setPicked] = useState(null);
   const [tried, setTried] = useState(false);
   const settled = completeChoice(picked ?? likely ?? {}, roster);
@@ -52,6 +54,13 @@ function ClockedOut({ visitLoading, navigation }) {
 
   const start = () =>
     missing ? setTried(true) : punch.run(clockIn(choice, roster.clients.get(choice.clientId), shift));
+
+  if (awaitsVisit)
+    return (
+      <Frame navigation={navigation}>
+        <Loading label={t('clock:checking')} />
+      </Frame>
+    );
 
   if (loading || options.clients.length === 0)
     return <Frame navigation={navigation}>{loading ? <Loading /> : <NoClients />}</Frame>;

@@ -2,10 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import sortBy from 'lodash/sortBy.js';
 import { useTranslation } from 'react-i18next';
 
-import { isUrgentItem } from '#domain/review/review.js';
 import { isOpenTooLong } from '#domain/visits/visit-span.js';
 import { Avatar } from '#src/components/avatar.jsx';
-import { Row } from '#src/components/layout/row.jsx';
 import { RowGroup } from '#src/components/layout/row-group.jsx';
 import { Section } from '#src/components/layout/section.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
@@ -15,12 +13,11 @@ import { Text } from '#src/components/text.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { routes } from '#src/navigation/routes.js';
-import { useReviewEvents } from '#src/review/use-review-events.js';
 import { useOpenVisits } from '#src/visits/use-open-visits.js';
 
 const MOST_ROWS = 4;
 
-/** For a supervisor's Home: how much is in Review, how many visits are open too long, and who is clocked in. */
+/** For a supervisor's Home: how many visits are open too long, and who is clocked in. */
 export function TeamNow({ userId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -36,15 +33,13 @@ export function TeamNow({ userId }) {
 
   return (
     <>
-      <Row wrap gap="md">
-        <ReviewCount />
-        <Stat
-          label={t('home:team.tooLong')}
-          tone={tooLong ? 'danger' : undefined}
-          value={known ? String(tooLong) : '—'}
-          onPress={() => navigation.navigate(routes.openVisits, { userId, tooLong: true })}
-        />
-      </Row>
+      <Stat
+        inline
+        label={t('home:team.tooLong')}
+        tone={tooLong ? 'danger' : undefined}
+        value={known ? String(tooLong) : '—'}
+        onPress={() => navigation.navigate(routes.openVisits, { userId, tooLong: true })}
+      />
       <Section action={records.length > MOST_ROWS ? seeAll : undefined} title={t('home:team.clockedIn')}>
         {complete ? null : <NotDownloaded downloading={downloading} />}
         {known && records.length === 0 ? <Text color="muted">{t('home:team.nobody')}</Text> : null}
@@ -65,24 +60,5 @@ export function TeamNow({ userId }) {
         ) : null}
       </Section>
     </>
-  );
-}
-
-// The count covers the whole agency and ignores the caregiver filter, so that nothing urgent is hidden.
-function ReviewCount() {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { records, loading, complete } = useReviewEvents();
-  const urgent = records.filter(({ items }) => items.some(isUrgentItem)).length;
-  const routineTone = records.length > 0 ? 'warning' : undefined;
-
-  return (
-    <Stat
-      detail={urgent > 0 ? t('home:team.urgent', { count: urgent }) : undefined}
-      label={t('home:team.review')}
-      tone={urgent > 0 ? 'danger' : routineTone}
-      value={complete && !loading ? String(records.length) : '—'}
-      onPress={() => navigation.navigate(routes.review)}
-    />
   );
 }
