@@ -52,6 +52,7 @@ async function wcagViolations(page) {
   return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
 }
 
+// Here and below, a target that left the page just after it was found, as a download's progress does, has no size to judge.
 const smallTargets = (page) =>
   page
     .locator(TARGETS)
@@ -59,7 +60,7 @@ const smallTargets = (page) =>
     .evaluateAll(
       (targets, least) =>
         targets
-          .filter((target) => !target.closest('[aria-hidden=true], [inert]'))
+          .filter((target) => target.isConnected && !target.closest('[aria-hidden=true], [inert]'))
           // A dense target is for a mouse, and axe holds it to WCAG's 24 px.
           .filter((target) => !target.closest('[data-dense]'))
           .filter((target) => Math.min(target.offsetWidth, target.offsetHeight) < least)
@@ -95,7 +96,7 @@ const underSystemBars = (page) =>
       }
 
       return targets
-        .filter((target) => !target.closest('[aria-hidden=true], [inert]') && isCovered(target))
+        .filter((target) => target.isConnected && !target.closest('[aria-hidden=true], [inert]') && isCovered(target))
         .map((target) => `"${target.ariaLabel ?? target.textContent}" lies under a system bar`);
     });
 

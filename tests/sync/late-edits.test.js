@@ -17,6 +17,7 @@ test.for([
     await maria.edit('medAdmins', dose, changes);
   };
 
+  dana.show('medAdmins', {});
   await offline(maria, giveAndChange, 25 * HOUR);
 
   for (const phone of [maria, dana]) expect(await phone.read('medAdmins')).toMatchObject([changes]);

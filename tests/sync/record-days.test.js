@@ -41,6 +41,9 @@ test.for([365, 10, 1])('an incident that was dated %i days early moves when it i
   const { world, maria, dana, sent, offline } = await offlineWork();
   const james = await world.phoneOf('james');
   const [wrong, right] = [addDays(world.today(), -days), world.today()];
+
+  dana.show('incidents', { from: wrong, to: right });
+
   const incident = await sent(maria, 'incidents', { ...timed(maria.now() - days * DAY), day: wrong });
 
   async function expectMoved(phone) {
