@@ -13,6 +13,7 @@ import { SearchBox } from '#src/components/search-box.jsx';
 import { Segmented } from '#src/components/segmented.jsx';
 import { PlannedShiftCard } from '#src/components/shifts/planned-shift-card.jsx';
 import { WeekBar } from '#src/components/shifts/week-bar.jsx';
+import { HeaderFirst } from '#src/forms/header-first.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useToday } from '#src/hooks/use-today.js';
@@ -22,7 +23,17 @@ import { useWarningWords } from '#src/shifts/use-warning-words.js';
 import { useWeek } from '#src/shifts/use-week.js';
 
 /** The week by worker or by client. With `clientId` or `workerId` it is that person's week. */
-export function ScheduleScreen({ navigation, route }) {
+export function ScheduleScreen(props) {
+  const { t } = useTranslation();
+
+  return (
+    <HeaderFirst narrow={false} title={t('shifts:title')}>
+      <Schedule {...props} />
+    </HeaderFirst>
+  );
+}
+
+function Schedule({ navigation, route }) {
   const { day, clientId, workerId } = route.params ?? {};
   const { t } = useTranslation();
   const format = useFormat();

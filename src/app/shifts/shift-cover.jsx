@@ -10,6 +10,7 @@ import { SearchBox } from '#src/components/search-box.jsx';
 import { CandidateCard } from '#src/components/shifts/candidate-card.jsx';
 import { NoShift } from '#src/components/shifts/no-shift.jsx';
 import { Text } from '#src/components/text.jsx';
+import { HeaderFirst } from '#src/forms/header-first.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { joinWithDots } from '#src/i18n/join-with-dots.js';
@@ -19,7 +20,17 @@ import { useShiftWords } from '#src/shifts/use-shift-words.js';
 import { useShift } from '#src/shifts/use-shifts.js';
 
 /** Gives one shift to another worker, showing who is free, who knows the client and their hours. */
-export function ShiftCoverScreen({ route: { params } }) {
+export function ShiftCoverScreen(props) {
+  const { t } = useTranslation();
+
+  return (
+    <HeaderFirst narrow={false} title={t('shifts:cover.title')}>
+      <ShiftCover {...props} />
+    </HeaderFirst>
+  );
+}
+
+function ShiftCover({ route: { params } }) {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useShiftWords();
