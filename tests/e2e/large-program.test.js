@@ -6,6 +6,7 @@ import { eveningAgency, onSlot } from '#tests/support/medications.js';
 import { openPhone } from '#tests/support/phone.js';
 import { openClient } from '#tests/support/profile.js';
 import { addCountedOrder } from '#tests/support/supplies.js';
+import { addTask } from '#tests/support/tasks.js';
 
 const DOOR = { lat: 41, lng: -72 };
 
@@ -42,6 +43,7 @@ async function largeProgram() {
   await agency.add('medAdmins', { prnReason: 'Pain' }, { ...byJames, at: agency.time('12:00', -4) });
   await agency.add('medOrders', { drugName: 'Alendronate', startDate: agency.day(-5), endDate: agency.day(-5) });
   await addCountedOrder(agency, { drugName: 'Lorazepam', prn: true });
+  await addTask(agency, { taskType: 'bathing' });
   await agency.add('goals', { title: 'Walks to the mailbox', targetRate: 80 });
   await agency.add('notes', { text: 'Likes the radio on' }, byJames);
 
@@ -78,6 +80,7 @@ test('in a large program, Home counts her regular clients, and an unplanned visi
   await phone.sees('Remove patch: Fentanyl');
   await phone.tap(/^Show \d+ more$/);
   await phone.sees('Missed: Warfarin');
+  await phone.sees('What others did today is not on this phone');
   await phone.sees('Not downloaded');
   await phone.check('program-door');
   await phone.tap('About');
