@@ -9,7 +9,7 @@ import { startChild } from './child.js';
 import { SetupError } from './prerequisites.js';
 import { ROOT } from './settings.js';
 
-const ENVIRONMENT = {
+const environment = () => ({
   // Google's libraries would otherwise look for a cloud metadata server, and the CLI for a newer version of itself.
   METADATA_SERVER_DETECTION: 'none',
   NO_UPDATE_NOTIFIER: '1',
@@ -17,7 +17,7 @@ const ENVIRONMENT = {
   FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
   FUNCTIONS_DISCOVERY_TIMEOUT: '180',
   JAVA_TOOL_OPTIONS: process.env.JAVA_TOOL_OPTIONS ?? '-Xmx1g -XX:+UseSerialGC -XX:TieredStopAtLevel=1',
-};
+});
 
 async function writeJson(file, value) {
   await mkdir(path.dirname(file), { recursive: true });
@@ -75,7 +75,7 @@ export async function startEmulators({ ports }, onStop) {
   const { child, exited, stop } = startChild(
     'firebase',
     ['emulators:start', '--only', 'auth,firestore,functions', '--project', PROJECT_ID],
-    { cwd: folder, env: { ...process.env, ...ENVIRONMENT, TMPDIR: home, XDG_CONFIG_HOME: home } },
+    { cwd: folder, env: { ...process.env, ...environment(), TMPDIR: home, XDG_CONFIG_HOME: home } },
   );
 
   onStop(stop);
