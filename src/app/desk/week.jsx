@@ -17,6 +17,7 @@ import { SearchBox } from '#src/components/search-box.jsx';
 import { Segmented } from '#src/components/segmented.jsx';
 import { WeekBar } from '#src/components/shifts/week-bar.jsx';
 import { useWeekRows } from '#src/desk/use-week-rows.js';
+import { HeaderFirst } from '#src/forms/header-first.jsx';
 import { useAccount } from '#src/hooks/use-account.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { routes } from '#src/navigation/routes.js';
@@ -25,7 +26,17 @@ import { SHIFTS_ICON, useShiftWords } from '#src/shifts/use-shift-words.js';
 const WAYS = ['worker', 'client'];
 
 /** The desk's Schedule. It takes the params of the phone's, and keeps the week and `by` in its address. */
-export function WeekScreen({ navigation, route }) {
+export function WeekScreen(props) {
+  const { t } = useTranslation();
+
+  return (
+    <HeaderFirst narrow={false} title={t('shifts:title')}>
+      <Week {...props} />
+    </HeaderFirst>
+  );
+}
+
+function Week({ navigation, route }) {
   const { day, clientId, workerId, by: asked } = route.params ?? {};
   const { t } = useTranslation();
   const today = useToday();
