@@ -70,7 +70,7 @@ test('an order made without signal is asked for its amount, and counts at once',
 
   await phone.sees('At most 3,000 mg');
   // A supervisor's phone downloads a client's doses only once it has opened her.
-  for (const step of ['Back', 'Tylenol']) await phone.tap(step);
+  for (const step of ['Back', 'Tylenol, As needed']) await phone.tap(step);
   await phone.sees('This dose makes 4,000 mg in 24 hours.');
   for (const step of ['Back', 'Orders']) await phone.tap(step);
   await phone.set({ airplane: true });
