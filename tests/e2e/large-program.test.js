@@ -80,6 +80,7 @@ test('in a large program, Home counts her regular clients, and an unplanned visi
   await phone.sees('Remove patch: Fentanyl');
   await phone.tap(/^Show \d+ more$/);
   await phone.sees('Missed: Warfarin');
+  await phone.tap(/^\d+ more to do$/);
   await phone.sees('What others did today is not on this phone');
   await phone.sees('Not downloaded');
   await phone.check('program-door');
