@@ -162,3 +162,31 @@ test('no conflict shows a former assignee what others wrote after she lost the c
   expect(await maria.read('conflicts')).toMatchObject([{ changes: { painScale: 3 } }]);
   expect(JSON.stringify(await maria.stored())).not.toContain('Private');
 });
+
+test.for([
+  ['gets the client back', { programIds: ['north'] }],
+  ['becomes a supervisor', { role: 'supervisor' }],
+])('a double dose that was settled while a worker was off its client is not open once she %s', async ([, changes]) => {
+  const { world, maria, dana, sent, settle, inReview, decide } = await offlineWork();
+  const dose = await sent(maria, 'medAdmins');
+  const openOnHerPhone = () => maria.read('conflicts', { current: true });
+
+  await sent(await world.phoneOf('james'), 'medAdmins');
+  await maria.syncNow();
+  expect(await openOnHerPhone()).toMatchObject([{ kind: 'doubleDose' }]);
+
+  await world.changeMember(world.staff.maria, { programIds: [] });
+  await settle();
+  await dana.edit('medAdmins', dose, { notes: 'The family called' }, { reason: 'A call' });
+  await settle();
+  await decide(
+    (await inReview()).find(({ kind }) => kind === 'doubleDose'),
+    'acknowledge',
+  );
+  await world.time.pass(HOUR);
+  await world.changeMember(world.staff.maria, changes);
+  await settle();
+
+  expect(await openOnHerPhone()).toEqual([]);
+  expect((await maria.read('conflicts')).filter(({ status }) => status === 'open')).toEqual([]);
+});

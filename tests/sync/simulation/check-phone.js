@@ -101,7 +101,10 @@ export async function checkPhone(world, device) {
     const isDue = (one) => mustHave(scope, entity, one) || (user.active && claimsToHave(device, user, entity, one));
     const hasAllOpen = current === 'open' && device.isComplete(entity, { current: true });
 
-    for (const record of hasAllOpen ? open.filter(({ sync }) => !sync) : [])
+    // No screen shows a conflict about a dose of a client whom she has lost.
+    const isShown = ({ sync, givenIds, record }) => !sync && (!givenIds || mayHave(user, 'medAdmins', record));
+
+    for (const record of hasAllOpen ? open.filter(isShown) : [])
       if (server[entity].find(({ id }) => id === record.id)?.status !== 'open')
         report('NO LONGER OPEN', entity, record);
 
