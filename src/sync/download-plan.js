@@ -50,12 +50,17 @@ function defaultQueries({ scope, userId, today }, mostDays) {
 
       return [current === 'live' ? { current: true } : agencyDays !== 0 && since(agencyDays ?? keepDays)];
     }),
-    fromRows(({ assignedDays, keepDays, ownField, splitBy, current }, entity) => [
-      isForAllAssigned(entity, scope) && since(assignedDays),
-      { followed: true, ...since(keepDays) },
-      ownField && { userId, ...since(splitBy === 'own' ? Infinity : keepDays) },
-      current === 'open' && { current: true, ...(!isAlwaysAgencyWide(entity, scope) && { userId }) },
-    ]),
+    [
+      // Open records lead, because "Clock in" waits for the user's open visits.
+      ...fromRows(({ current }, entity) => [
+        current === 'open' && { current: true, ...(!isAlwaysAgencyWide(entity, scope) && { userId }) },
+      ]),
+      ...fromRows(({ assignedDays, keepDays, ownField, splitBy }, entity) => [
+        isForAllAssigned(entity, scope) && since(assignedDays),
+        { followed: true, ...since(keepDays) },
+        ownField && { userId, ...since(splitBy === 'own' ? Infinity : keepDays) },
+      ]),
+    ],
   ];
 }
 
