@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { isChangeable } from '#domain/shifts/shift-changes.js';
 import { hasWords } from '#domain/typing/fold-text.js';
+import { HeaderFirst } from '#src/components/layout/header-first.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { NotDownloaded } from '#src/components/not-downloaded.jsx';
 import { RecordList } from '#src/components/record-list.jsx';
@@ -10,7 +11,6 @@ import { SearchBox } from '#src/components/search-box.jsx';
 import { CandidateCard } from '#src/components/shifts/candidate-card.jsx';
 import { NoShift } from '#src/components/shifts/no-shift.jsx';
 import { Text } from '#src/components/text.jsx';
-import { HeaderFirst } from '#src/forms/header-first.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { joinWithDots } from '#src/i18n/join-with-dots.js';

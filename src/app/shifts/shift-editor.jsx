@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { shiftLength, termsOn } from '#domain/shifts/shifts.js';
+import { HeaderFirst } from '#src/components/layout/header-first.jsx';
 import { Pair } from '#src/components/layout/pair.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { NotDownloaded } from '#src/components/not-downloaded.jsx';
@@ -14,7 +15,6 @@ import { Text } from '#src/components/text.jsx';
 import { VisitPicker } from '#src/components/visits/visit-picker.jsx';
 import { DateField } from '#src/forms/date-field.jsx';
 import { FormScreen } from '#src/forms/form-screen.jsx';
-import { HeaderFirst } from '#src/forms/header-first.jsx';
 import { TimeField } from '#src/forms/time-field.jsx';
 import { ToggleField } from '#src/forms/toggle-field.jsx';
 import { useFormat } from '#src/hooks/use-format.js';

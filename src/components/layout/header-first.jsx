@@ -1,6 +1,6 @@
 import { useDeferredValue } from 'react';
 
-import { Screen } from '#src/components/layout/screen.jsx';
+import { Screen } from './screen.jsx';
 
 /** Draws only the header in the first frame. It goes around a screen whose own hooks would delay the answer to the tap. */
 export function HeaderFirst({ title, narrow = true, children }) {
