@@ -8,6 +8,20 @@ import { stopReactProfiling } from './react-profiling.js';
 const SIZES = { regular: { width: 390, height: 844 }, small: { width: 360, height: 640 } };
 const { previewUrl } = testAddresses;
 
+// The signal goes only after the download, since what a phone would have by then depends on how busy the machine is.
+function downloadingBeforeAirplane(phone) {
+  const downloading = phone.page.getByText(/^(Downloading records|Descargando registros)/);
+
+  async function set(changes) {
+    const { airplane, silentNetwork } = await phone.controls();
+
+    if (changes.airplane && !airplane && !silentNetwork) await downloading.first().waitFor({ state: 'detached' });
+    await phone.set(changes);
+  }
+
+  return { ...phone, set };
+}
+
 // The phone's own zone is far from any agency's by default, so that a time shown in it fails the test.
 export async function openPhone({ size = 'regular', timezone = 'Asia/Tokyo', now, ...controls } = {}) {
   const clockOffsetMs = now === undefined ? 0 : new Date(now) - Date.now();
@@ -26,5 +40,5 @@ export async function openPhone({ size = 'regular', timezone = 'Asia/Tokyo', now
 
   await page.goto(`${previewUrl}/phone.html`);
 
-  return withChecks(drivePhone(page));
+  return withChecks(downloadingBeforeAirplane(drivePhone(page)));
 }
