@@ -4,6 +4,7 @@ import { doseTotals } from '../medications/dose-totals.js';
 import { hourTotals } from '../pay/hour-totals.js';
 import { teamTotals } from '../team/team-totals.js';
 import { openVisitTotals } from '../visits/open-visit-totals.js';
+import { UNCOUNTED } from './stored-totals.js';
 
 /**
  * A kind of totals, such as doses. It is made of parts, one for each client or for each worker, and a part holds all that the
@@ -38,6 +39,17 @@ export const totalsKinds = {
 
 /** @returns {TotalsDay} */
 export const totalsDay = ({ timezone, weekStart }, day) => ({ day, timezone, weekStart });
+
+/** One part of a kind, or UNCOUNTED if its count throws, so that one client's or worker's records stop nobody else's figures. */
+export function countPart(kind, records, when, onFailure) {
+  try {
+    return kind.count(records, when);
+  } catch (error) {
+    onFailure?.(error);
+
+    return UNCOUNTED;
+  }
+}
 
 /** The keys of the parts of a kind that a change to this record can alter. A visit can have passed to another client. */
 export function keysChangedBy({ by, reads }, entity, record) {

@@ -24,6 +24,9 @@ export const KEPT_DAYS_ID = 'days';
  */
 const SHARDS = 32;
 
+/** Stands in a shard in place of a part whose count threw an error. */
+export const UNCOUNTED = 'uncounted';
+
 // Only today and tomorrow are kept, so even and odd days take turns in two sets of documents.
 export const shardIdOf = (kind, day, key) => `${kind}_${daysBetween(FIRST_DAY, day) % 2}_${shortHash(key) % SHARDS}`;
 

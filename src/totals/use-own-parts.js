@@ -7,21 +7,24 @@ import { useEffect, useMemo, useState } from 'react';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 
 import { entities } from '#domain/records/registry.js';
-import { keysChangedBy, totalsKinds } from '#domain/totals/kinds.js';
+import { countPart, keysChangedBy, totalsKinds } from '#domain/totals/kinds.js';
+import { UNCOUNTED } from '#domain/totals/stored-totals.js';
 import { querySelectors, retainBuckets } from '#src/store/queries.js';
 
 const NONE = [];
 
 // The selectors of the `queries` that a part is counted from, and of the `result`. That is null while their records are being read,
 // and otherwise { part, has }, where `has` says by each read's name whether the phone has all of it.
-function partSelectors({ by, reads, count }, when, key) {
+function partSelectors(kind, when, key) {
+  const { by, reads } = kind;
   const names = Object.keys(reads);
   const queries = Object.values(reads).map(([entity, queryOn]) =>
     // The live records are stored together for the whole agency, so one client's are quicker to read with her ended ones.
     querySelectors(entity, { ...(entities[entity].current === 'live' ? {} : queryOn?.(when)), [by]: key }),
   );
   const byName = (selectors) => createSelector(selectors, (...values) => zipObject(names, values));
-  const recount = (has, lists) => (Object.values(lists).every(Boolean) ? { has, part: count(lists, when) } : null);
+  const recount = (has, lists) =>
+    Object.values(lists).every(Boolean) ? { has, part: countPart(kind, lists, when) } : null;
 
   return {
     queries,
@@ -31,7 +34,7 @@ function partSelectors({ by, reads, count }, when, key) {
 
 // The part to show in place of the server's, or undefined if the phone knows no better.
 function ownPart({ layOver }, result, stored) {
-  if (!result) return undefined;
+  if (!result || result.part === UNCOUNTED) return undefined;
 
   const { part, has } = result;
 

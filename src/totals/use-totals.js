@@ -1,9 +1,10 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
+import uniq from 'lodash/uniq.js';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
 import { totalsDay, totalsKinds } from '#domain/totals/kinds.js';
-import { findKeptDay, isShardOf, KEPT_DAYS_ID } from '#domain/totals/stored-totals.js';
+import { findKeptDay, isShardOf, KEPT_DAYS_ID, UNCOUNTED } from '#domain/totals/stored-totals.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { byId } from '#src/hooks/use-record.js';
 import { useRecords } from '#src/hooks/use-records.js';
@@ -12,7 +13,14 @@ import { selectCanDownload } from '#src/store/queries.js';
 
 import { useOwnParts } from './use-own-parts.js';
 
-const partsIn = weakMapMemoize((shard) => Object.entries(JSON.parse(shard.parts)));
+const entriesIn = (shard) => Object.entries(JSON.parse(shard.parts));
+
+const partsIn = weakMapMemoize((shard) => entriesIn(shard).filter(([, part]) => part !== UNCOUNTED));
+
+// The text is searched first, so that Home's first frame does not wait for every kind's shards to be parsed.
+const uncountedIn = weakMapMemoize((shard) =>
+  shard.parts.includes(UNCOUNTED) ? entriesIn(shard).flatMap(([key, part]) => (part === UNCOUNTED ? key : [])) : [],
+);
 
 // Remembered by shard, so that a change to one kind leaves the other kinds' figures as they are.
 const partsInAll = weakMapMemoize((...shards) => new Map(shards.flatMap((shard) => partsIn(shard))));
@@ -45,6 +53,16 @@ export function useStoredTotals(kinds, skip) {
 
 /** The time of the oldest change that the server has failed to count so far, or null while it keeps up. */
 export const useTotalsBehindSince = () => byId(useStoredTotals([]).records).get(KEPT_DAYS_ID)?.behindSince ?? null;
+
+/** The ids of the clients and workers whom today's totals leave out, because the server could not count them. */
+export function useUncountedKeys() {
+  const { records, kept } = useStoredTotals([]);
+
+  return useMemo(
+    () => (kept ? uniq(records.filter((shard) => isShardOf(kept, shard)).flatMap((shard) => uncountedIn(shard))) : []),
+    [records, kept],
+  );
+}
 
 /**
  * Today's totals of one kind, with this phone's own work laid over them, and the state of a `useRecords` result. `parts` is a Map

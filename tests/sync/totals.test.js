@@ -1,18 +1,20 @@
+import * as logger from 'firebase-functions/logger';
 import { act, createElement } from 'react';
 import { Provider } from 'react-redux';
 import { create } from 'react-test-renderer';
-import { beforeEach, expect, test, vi } from 'vitest';
+import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { addDays, DAY, HOUR, instantOf, MINUTE } from '#domain/calendar/days.js';
-import { countDoses } from '#domain/medications/dose-totals.js';
+import { countDoses, doseTotals } from '#domain/medications/dose-totals.js';
 import { withStop } from '#domain/orders/order-versions.js';
 import { countDay, sweepTotals } from '#functions/totals/count-day.js';
 import { recountWaiting } from '#functions/totals/recount.js';
 import { ServicesContext } from '#src/hooks/use-services.js';
-import { useTotals, useTotalsBehindSince } from '#src/totals/use-totals.js';
+import { useTotals, useTotalsBehindSince, useUncountedKeys } from '#src/totals/use-totals.js';
 
 import { createWorld } from './rig/world.js';
 
+vi.mock('firebase-functions/logger');
 vi.stubGlobal('IS_REACT_ACT_ENVIRONMENT', true);
 
 // It is 07:00. Each of the three clients has one dose a day, at 08:00, and yesterday's have just left the round.
@@ -68,7 +70,8 @@ async function openDashboard(phone) {
 
   function Figures() {
     const { parts, loading, complete } = useTotals('doses');
-    const text = (complete ? figuresOf(parts) : 'not downloaded') + (useTotalsBehindSince() ? ', late' : '');
+    const notices = [useTotalsBehindSince() && 'late', ...useUncountedKeys().map((key) => `without ${key}`)];
+    const text = [complete ? figuresOf(parts) : 'not downloaded', ...notices].filter(Boolean).join(', ');
 
     if (!loading && text !== shown.at(-1)) shown.push(text);
 
@@ -269,6 +272,55 @@ test('while recounts keep failing, her phone knows that the totals are late', as
   await recountWaiting(call);
   await pass(2000);
   expect(shown).toEqual(['3 due, 0 given', '3 due, 0 given, late', '2 due, 1 given']);
+});
+
+describe('a client whose count throws', () => {
+  function breakCount() {
+    const { count } = doseTotals;
+    const spy = vi.spyOn(doseTotals, 'count').mockImplementation((records, when) => {
+      if (records.clients[0]?.id === 'eleanor') throw new TypeError('Eleanor Vance has no times');
+
+      return count(records, when);
+    });
+    const repair = () => spy.mockRestore();
+
+    onTestFinished(repair);
+
+    return repair;
+  }
+
+  test('is left out by name until she can be counted, while the others go on', async () => {
+    await countDay(call, world.today());
+
+    const shown = await openDashboard(await world.phoneOf('dana'));
+    const repair = breakCount();
+
+    for (const clientId of ['eleanor', 'walter']) await give(clientId);
+    await recountWaiting(call);
+    await pass(2000);
+    expect([await waiting(), shown.at(-1)]).toEqual([0, '1 due, 1 given, without eleanor']);
+    expect(logger.error).toHaveBeenCalledOnce();
+    expect(JSON.stringify(logger.error.mock.calls)).not.toMatch(/eleanor|vance/i);
+
+    repair();
+    await world.transact(async (unit) => unit.put('clients', await unit.get('clients', 'eleanor')));
+    await recountWaiting(call);
+    await pass(2000);
+    expect(shown.at(-1)).toBe('1 due, 2 given');
+  });
+
+  test("stops neither a day's first count nor a phone that has unsent work for her", async () => {
+    breakCount();
+    await countDay(call, world.today());
+
+    const dana = await world.phoneOf('dana');
+    const shown = await openDashboard(dana);
+
+    await act(async () => dana.set({ airplane: true }));
+    await act(() => dana.create('medAdmins', dose('eleanor')));
+    await pass(2000);
+    expect(shown).toEqual(['2 due, 0 given, without eleanor']);
+  });
 });
 
 test("a phone that synced at six in the evening has the next morning's doses with no signal", async () => {

@@ -1,12 +1,14 @@
 import chunk from 'lodash/chunk.js';
 import groupBy from 'lodash/groupBy.js';
 import mapValues from 'lodash/mapValues.js';
+import once from 'lodash/once.js';
 import uniq from 'lodash/uniq.js';
 
 import { liveFrom } from '../../../domain/records/matters-until.js';
 import { MOST_IN_VALUES } from '../../../domain/records/query.js';
 import { entities } from '../../../domain/records/registry.js';
-import { totalsKinds } from '../../../domain/totals/kinds.js';
+import { countPart, totalsKinds } from '../../../domain/totals/kinds.js';
+import { logFailure } from '../callable.js';
 
 /** The query for one of a kind's reads, for the parts with these `keys` or else for the whole agency. */
 export function readQuery([entity, queryOn], { by, keys, when, now }) {
@@ -27,7 +29,7 @@ export function readQuery([entity, queryOn], { by, keys, when, now }) {
  * locks would delay the phones that are sending more records.
  */
 export async function countParts({ database, agency, clock }, { kind, when, keys }) {
-  const { by, reads, count } = totalsKinds[kind];
+  const { by, reads } = totalsKinds[kind];
   const batches = keys ? chunk(keys, MOST_IN_VALUES) : [undefined];
 
   async function readByKey([name, read]) {
@@ -45,8 +47,12 @@ export async function countParts({ database, agency, clock }, { kind, when, keys
 
   const found = Object.fromEntries(await Promise.all(Object.entries(reads).map(readByKey)));
   const recordsOf = (key) => mapValues(found, (byKey) => byKey[key] ?? []);
+  const logFirstFailure = once(logFailure);
 
   return Object.fromEntries(
-    (keys ?? uniq(Object.values(found).flatMap(Object.keys))).map((key) => [key, count(recordsOf(key), when)]),
+    (keys ?? uniq(Object.values(found).flatMap(Object.keys))).map((key) => [
+      key,
+      countPart(totalsKinds[kind], recordsOf(key), when, logFirstFailure),
+    ]),
   );
 }

@@ -8,9 +8,11 @@ import { useNow } from '#src/hooks/use-now.js';
 import { useStaleSince } from '#src/hooks/use-stale-since.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { whenLabel } from '#src/medications/dose-words.js';
-import { useTotalsBehindSince } from '#src/totals/use-totals.js';
+import { useTotalsBehindSince, useUncountedKeys } from '#src/totals/use-totals.js';
 
-/** Tells a supervisor when the totals are old or missing, because her phone does not hear from the server or that fails to count. */
+import { UncountedNotice } from './uncounted-notice.jsx';
+
+/** Tells a supervisor when the totals are old, partial or missing, because her phone does not hear from the server or that fails to count. */
 export function TotalsAge() {
   const { t } = useTranslation();
   const format = useFormat();
@@ -18,16 +20,22 @@ export function TotalsAge() {
   const today = useToday();
   const staleSince = useStaleSince(useNow());
   const since = useTotalsBehindSince() ?? staleSince;
+  const uncounted = useUncountedKeys();
   const hasFailed = useSelector((state) => state.sync.totalsFailed);
 
   if (hasFailed) return <Notice icon="cloud-alert-outline" message={t('common:totalsFailed')} tone="warning" />;
-  if (!isSupervisor || !since) return null;
+  if (!isSupervisor) return null;
 
   return (
-    <Notice
-      icon="cloud-clock-outline"
-      message={t('common:totalsAge', { when: whenLabel(format, since, today) })}
-      tone="warning"
-    />
+    <>
+      {since ? (
+        <Notice
+          icon="cloud-clock-outline"
+          message={t('common:totalsAge', { when: whenLabel(format, since, today) })}
+          tone="warning"
+        />
+      ) : null}
+      {uncounted.length > 0 ? <UncountedNotice ids={uncounted} /> : null}
+    </>
   );
 }
