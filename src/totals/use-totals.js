@@ -15,7 +15,8 @@ import { useOwnParts } from './use-own-parts.js';
 
 const entriesIn = (shard) => Object.entries(JSON.parse(shard.parts));
 
-const partsIn = weakMapMemoize((shard) => entriesIn(shard).filter(([, part]) => part !== UNCOUNTED));
+// A recount during a day's first count stores an empty part as null, which stays until its shard is next written.
+const partsIn = weakMapMemoize((shard) => entriesIn(shard).filter(([, part]) => part !== null && part !== UNCOUNTED));
 
 // The text is searched first, so that Home's first frame does not wait for every kind's shards to be parsed.
 const uncountedIn = weakMapMemoize((shard) =>

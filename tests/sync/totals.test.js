@@ -7,6 +7,7 @@ import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { addDays, DAY, HOUR, instantOf, MINUTE } from '#domain/calendar/days.js';
 import { countDoses, doseTotals } from '#domain/medications/dose-totals.js';
 import { withStop } from '#domain/orders/order-versions.js';
+import { shardIdOf } from '#domain/totals/stored-totals.js';
 import { countDay, sweepTotals } from '#functions/totals/count-day.js';
 import { recountWaiting } from '#functions/totals/recount.js';
 import { ServicesContext } from '#src/hooks/use-services.js';
@@ -64,7 +65,7 @@ function interrupted(meanwhile) {
 }
 
 // Shows the dose totals on a phone, and gives the list of all that it has shown in turn.
-async function openDashboard(phone) {
+async function openDashboard(phone, Beside) {
   const shown = [];
   const services = { clock: { now: phone.now, after: () => () => {} }, lifecycle: { subscribe: () => () => {} } };
 
@@ -79,7 +80,12 @@ async function openDashboard(phone) {
   }
 
   const store = phone.store();
-  const screen = createElement(ServicesContext, { value: services }, createElement(Figures));
+  const screen = createElement(
+    ServicesContext,
+    { value: services },
+    createElement(Figures),
+    Beside && createElement(Beside),
+  );
 
   await act(async () => create(createElement(Provider, { store }, screen)));
   await pass(1000);
@@ -133,6 +139,36 @@ test("a day's first count does not undo a recount that overtook it", async () =>
 
   await countDay(interrupted(overtake), world.today());
   expect(await onServer()).toBe('2 due, 1 given');
+});
+
+test('a part that a recount empties during the first count does not reach a phone as a part', async () => {
+  const [visit] = await world.add([['visits', world.sample('visits', 'eleanor')]]);
+  const clockOut = () => world.transact((unit) => unit.put('visits', { ...visit, status: 'closed' }));
+  let parts;
+
+  await countDay(
+    interrupted(() => clockOut().then(() => recountWaiting(call))),
+    world.today(),
+  );
+  await openDashboard(await world.phoneOf('dana'), function OpenVisits() {
+    ({ parts } = useTotals('openVisits'));
+
+    return null;
+  });
+  expect([...parts]).toEqual([]);
+});
+
+test("a day's first count reads no shard for a client who has nothing to show", async () => {
+  const read = [];
+  const transact = (agencyId, work) =>
+    call.database.transact(agencyId, (source) =>
+      work({ ...source, getAll: (keys) => (read.push(JSON.stringify(keys)), source.getAll(keys)) }),
+    );
+
+  await world.transact(async (unit) => unit.put('clients', { ...(await unit.get('clients', 'ruth')), archived: true }));
+  await countDay({ ...call, database: { ...call.database, transact } }, world.today());
+  expect(read.join()).toContain(`"${shardIdOf('doses', world.today(), 'eleanor')}"`);
+  expect(read.join()).not.toContain(`"${shardIdOf('goals', world.today(), 'ruth')}"`);
 });
 
 test('a slow recount does not undo a later one, even if that one found nothing to change', async () => {

@@ -74,8 +74,9 @@ export async function countDay(call, day) {
 
   if (begun.counted) return;
 
-  // One kind at a time, so that only its records are in memory.
-  for (const kind of begun.kinds) counts.push({ kind, parts: await countParts(call, { kind, when }) });
+  // One kind at a time, so that only its records are in memory. Empty parts, such as discharged clients', would each cost a
+  // shard's read.
+  for (const kind of begun.kinds) counts.push({ kind, parts: omitBy(await countParts(call, { kind, when }), isNull) });
   await transact((unit) => finish(unit, begun, counts));
 }
 
