@@ -10,6 +10,7 @@ import { byId } from '#src/hooks/use-record.js';
 import { useRecords } from '#src/hooks/use-records.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { selectCanDownload } from '#src/store/queries.js';
+import { isUnknownToServer } from '#src/sync/streams.js';
 
 import { useOwnParts } from './use-own-parts.js';
 
@@ -36,20 +37,25 @@ const lastCounted = (records, kind) =>
     ?.days.filter(({ counted, kinds }) => counted && kinds.includes(kind))
     .at(-1);
 
+/** Whether the server is of a release that keeps no totals. Any that the phone still has then no longer follow the records. */
+export const useServerLacksTotals = () =>
+  useSelector(({ storage: { progress } }) => Boolean(progress.scope) && isUnknownToServer('totals', progress.scope));
+
 /** The `totals` result, with today as `when` and its entry as `kept` if the server has counted these kinds for it. */
 export function useStoredTotals(kinds, skip) {
   const { agency, isSupervisor } = useAccount();
   const { timezone, weekStart } = agency;
   const today = useToday();
   const isWanted = isSupervisor && !skip;
-  const result = useRecords('totals', isWanted ? {} : null);
+  const serverLacksTotals = useServerLacksTotals();
+  const result = useRecords('totals', isWanted && !serverLacksTotals ? {} : null);
   const when = useMemo(
     () => (isWanted ? totalsDay({ timezone, weekStart }, today) : null),
     [isWanted, timezone, weekStart, today],
   );
   const kept = when && findKeptDay(byId(result.records).get(KEPT_DAYS_ID)?.days, when, kinds);
 
-  return { ...result, when, kept: kept?.counted ? kept : null };
+  return { ...result, complete: result.complete && !serverLacksTotals, when, kept: kept?.counted ? kept : null };
 }
 
 /** The time of the oldest change that the server has failed to count so far, or null while it keeps up. */

@@ -1,19 +1,28 @@
 import omit from 'lodash/omit.js';
-import { afterEach, beforeEach, describe, expect, test } from 'vitest';
+import { act, createElement } from 'react';
+import { Provider } from 'react-redux';
+import { create } from 'react-test-renderer';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { z } from 'zod';
 
-import { HOUR, MINUTE } from '#domain/calendar/days.js';
+import { DAY, HOUR, MINUTE } from '#domain/calendar/days.js';
 import { orderedFields } from '#domain/medications/dose-record.js';
 import { entities } from '#domain/records/registry.js';
 import { FORMAT } from '#domain/versions/format.js';
+import { countDay } from '#functions/totals/count-day.js';
 import { backendError } from '#src/firebase/errors.js';
+import { ServicesContext } from '#src/hooks/use-services.js';
 import { selectCanDownload } from '#src/store/queries.js';
+import { useAskForTotals } from '#src/totals/use-ask-for-totals.js';
+import { useServerLacksTotals, useTotals } from '#src/totals/use-totals.js';
 import { FIRST_VERSION } from '#tests/support/defaults.js';
 
 import { createDevice } from './rig/device.js';
 import { changeRow, narrowSchema, relayPushes } from './rig/older-release.js';
 import { clockOut } from './rig/samples.js';
 import { createWorld } from './rig/world.js';
+
+vi.stubGlobal('IS_REACT_ACT_ENVIRONMENT', true);
 
 let world, phone;
 
@@ -186,6 +195,80 @@ describe('a server of format 1', () => {
     expect(await phone.read('clients')).toHaveLength(2);
     expect(await phone.read('medAdmins')).toHaveLength(1);
     expect(['notes', 'decisions'].map((entity) => selectCanDownload(phone.state(), entity))).toEqual([true, false]);
+  });
+
+  describe('has no totals', () => {
+    const countToday = () => countDay({ ...world.server, clock: world.time.now }, world.today());
+    const pass = (ms) => act(() => world.time.pass(ms));
+    const MISSING = { complete: false, downloading: false, serverLacksTotals: true };
+
+    // Gives what a supervisor's dashboard knows of its totals, and the names of the functions that her phone has called.
+    async function openDashboard() {
+      const dashboard = { calls: [] };
+      const { connection } = phone;
+      const services = { clock: { now: phone.now, after: world.time.after }, lifecycle: { subscribe: () => () => {} } };
+
+      function Totals() {
+        useAskForTotals();
+        Object.assign(dashboard, useTotals('doses'), { serverLacksTotals: useServerLacksTotals() });
+
+        return null;
+      }
+
+      phone.connection = (now) => ({
+        ...connection(now),
+        call(name, data) {
+          dashboard.calls.push(name);
+
+          return connection(now).call(name, data);
+        },
+      });
+
+      const screen = createElement(ServicesContext, { value: services }, createElement(Totals));
+
+      await act(async () => create(createElement(Provider, { store: phone.store() }, screen)));
+
+      return dashboard;
+    }
+
+    test("so a supervisor's new phone syncs the rest, says why, and has them once the server is updated", async () => {
+      phone = createDevice(world);
+      phone.set({ airplane: true });
+      await phone.signIn(world.staff.dana);
+
+      const updateServer = playFormat1(phone);
+
+      await reconnect();
+
+      const dashboard = await openDashboard();
+
+      await pass(HOUR);
+      expect(phone.status()).toMatchObject({ error: null, listening: true });
+      expect(await phone.read('clients')).toHaveLength(3);
+      expect(dashboard).toMatchObject({ ...MISSING, calls: [] });
+
+      updateServer();
+      await countToday();
+      await act(() => phone.syncNow());
+      await pass(MINUTE);
+      expect(dashboard).toMatchObject({ complete: true, serverLacksTotals: false });
+    });
+
+    test('so after it replaces a newer one, the last totals are not shown as current or asked for again', async () => {
+      await countToday();
+      await reconnect();
+      playFormat1(phone);
+      await phone.syncNow();
+
+      const dashboard = await openDashboard();
+
+      await pass(MINUTE);
+      expect(dashboard).toMatchObject(MISSING);
+
+      await pass(DAY);
+      await pass(HOUR);
+      expect(dashboard.calls).not.toContain('countTotals');
+    });
   });
 
   test('that replaces a newer one for a while costs the phone no change', async () => {

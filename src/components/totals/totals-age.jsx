@@ -8,7 +8,7 @@ import { useNow } from '#src/hooks/use-now.js';
 import { useStaleSince } from '#src/hooks/use-stale-since.js';
 import { useToday } from '#src/hooks/use-today.js';
 import { whenLabel } from '#src/medications/dose-words.js';
-import { useTotalsBehindSince, useUncountedKeys } from '#src/totals/use-totals.js';
+import { useServerLacksTotals, useTotalsBehindSince, useUncountedKeys } from '#src/totals/use-totals.js';
 
 import { UncountedNotice } from './uncounted-notice.jsx';
 
@@ -21,10 +21,13 @@ export function TotalsAge() {
   const staleSince = useStaleSince(useNow());
   const since = useTotalsBehindSince() ?? staleSince;
   const uncounted = useUncountedKeys();
+  const serverLacksTotals = useServerLacksTotals();
   const hasFailed = useSelector((state) => state.sync.totalsFailed);
 
   if (hasFailed) return <Notice icon="cloud-alert-outline" message={t('common:totalsFailed')} tone="warning" />;
   if (!isSupervisor) return null;
+  if (serverLacksTotals)
+    return <Notice icon="cloud-alert-outline" message={t('common:totalsNeedUpdate')} tone="warning" />;
 
   return (
     <>
