@@ -7,11 +7,15 @@ import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { addDays, DAY, HOUR, instantOf, MINUTE } from '#domain/calendar/days.js';
 import { countDoses, doseTotals } from '#domain/medications/dose-totals.js';
 import { withStop } from '#domain/orders/order-versions.js';
+import { NO_REPEAT } from '#domain/orders/schedule-days.js';
+import { isUrgentItem } from '#domain/review/review.js';
 import { shardIdOf } from '#domain/totals/stored-totals.js';
+import { sweepAgency } from '#functions/medications/sweep.js';
 import { countDay, sweepTotals } from '#functions/totals/count-day.js';
 import { recountWaiting } from '#functions/totals/recount.js';
 import { ServicesContext } from '#src/hooks/use-services.js';
 import { useTotals, useTotalsBehindSince, useUncountedKeys } from '#src/totals/use-totals.js';
+import { FIRST_VERSION } from '#tests/support/defaults.js';
 
 import { createWorld } from './rig/world.js';
 
@@ -37,13 +41,13 @@ function figuresOf(parts, now = world.time.now()) {
   return `${due} due, ${given} given`;
 }
 
-async function onServer() {
+async function partsOnServer() {
   const shards = (await world.all('totals')).filter(({ kind, day }) => kind === 'doses' && day === world.today());
 
-  return figuresOf(
-    new Map(shards.flatMap(({ parts }) => Object.entries(JSON.parse(parts)).filter(([, part]) => part))),
-  );
+  return new Map(shards.flatMap(({ parts }) => Object.entries(JSON.parse(parts)).filter(([, part]) => part)));
 }
+
+const onServer = async () => figuresOf(await partsOnServer());
 
 // A server on which `meanwhile` happens once, just after doses have been read.
 function interrupted(meanwhile) {
@@ -380,6 +384,33 @@ test('after a move to a time zone that is a day behind, no two kept days share t
   expect((await world.get('totals', 'days')).days.map(({ when }) => [when.day, when.timezone])).toEqual([
     [addDays(day, -1), 'Pacific/Honolulu'],
     [day, 'Pacific/Honolulu'],
+  ]);
+});
+
+test('a missed monthly dose counts as overdue through the next day, and stays urgent in Review after that', async () => {
+  const startDate = addDays(world.today(), 1);
+  const monthly = { times: ['12:00'], startDate, monthDay: Number(startDate.slice(8)), everyDays: NO_REPEAT };
+  const [order] = await world.add([
+    ['medOrders', { clientId: 'eleanor', versions: [{ ...FIRST_VERSION, ...monthly }] }],
+  ]);
+
+  async function nextMorning() {
+    await world.time.pass(DAY);
+    await sweepAgency({ ...world.server, now: world.time.now() });
+    await countDay(call, world.today());
+
+    const view = { now: world.time.now(), midnight: instantOf(world.today(), '00:00', call.agency.timezone) };
+    const open = (await world.all('alerts')).filter(
+      ({ status, recordId }) => status === 'open' && recordId === order.id,
+    );
+
+    return { overdue: countDoses(await partsOnServer(), view).overdue, urgent: open.filter(isUrgentItem).length };
+  }
+
+  expect([await nextMorning(), await nextMorning(), await nextMorning()]).toEqual([
+    { overdue: 0, urgent: 0 },
+    { overdue: 1, urgent: 1 },
+    { overdue: 0, urgent: 1 },
   ]);
 });
 
