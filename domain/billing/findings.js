@@ -4,6 +4,8 @@ import sumBy from 'lodash/sumBy.js';
 import uniq from 'lodash/uniq.js';
 
 import { partsOfCode } from '../authorizations/authorizations.js';
+import { unitRuleOf, visitUnitRule } from '../authorizations/units.js';
+import { instantOf } from '../calendar/days.js';
 import { fullName } from '../clients/clients.js';
 import { flagsOf } from '../review/review.js';
 import { credentialLapses } from '../team/credentials.js';
@@ -66,6 +68,14 @@ const lacksAuthorization = ({ authorization, serviceCode, day, exported }, clien
   !(exported && !exported.authorizationNo) &&
   (authorizedCodes.includes(plainCode(serviceCode)) || (authorizedCodes.length > 0 && isOnWaiver(client, day)));
 
+// Whether the service's unit has changed since an authorization's first day, so that its used units add up two lengths. The form refuses
+// such a change, but the authorization may be entered or lengthened afterwards, or on a phone without signal.
+function isInOtherUnit({ firstDay }, visit, { program, timezone }) {
+  const { unitLength } = unitRuleOf(program, visit.serviceCode, instantOf(firstDay, '12:00', timezone));
+
+  return unitLength !== visitUnitRule(visit, program).unitLength;
+}
+
 /**
  * Checks one ClientVisit. The result's `problems` may be none.
  *
@@ -88,6 +98,10 @@ export function checkVisit(visit, about, agency) {
   const fewerInNotes = notes.length > 0 && unitsNotInNotes > (unitsInNotes > 0 ? 1 : 0);
   const lapses = credentialLapses(worker ?? {}).filter(({ from, to }) => from <= day && day <= to);
   const paperwork = paperworkProblems(visit, about, agency);
+  const mixed = shares.find(
+    ({ line: { authorization }, units: own }) =>
+      own > 0 && authorization && isInOtherUnit(authorization, visit, { program, timezone: agency.timezone }),
+  );
   const raised = {
     noClockOut: lacksTime,
     openFlag: items.length > 0,
@@ -96,6 +110,7 @@ export function checkVisit(visit, about, agency) {
     noAuthorization: shares.some(
       ({ line }) => line.units > 0 && lacksAuthorization(line, client, agency.authorizedCodes),
     ),
+    mixedUnits: Boolean(mixed),
     overAuthorization: unitsOver > 0,
     expiredCredential: isBillable && lapses.length > 0,
   };
@@ -121,7 +136,7 @@ export function checkVisit(visit, about, agency) {
     flags: uniq(items.flatMap((item) => flagsBearingOn(visit, item))),
     reviewIds: map(items, 'id'),
     credentials: map(lapses, 'name'),
-    authorizationId: shares.find((share) => share.unitsOver > 0)?.line.authorization.id ?? null,
+    authorizationId: (mixed ?? shares.find((share) => share.unitsOver > 0))?.line.authorization.id ?? null,
     note: notes[0] ? { id: notes[0].id, day: notes[0].day } : null,
     listedAt: isClockedIn(visit) ? latestUsualEnd(visit) : 0,
     settledAt: settlementOf(visit)?.at ?? null,

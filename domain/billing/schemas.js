@@ -14,6 +14,7 @@ export const PROBLEMS = [
   'fewerInNotes',
   'noSignature',
   'noAuthorization',
+  'mixedUnits',
   'overAuthorization',
   'expiredCredential',
 ];

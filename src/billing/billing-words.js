@@ -14,6 +14,7 @@ export function problemDetail(t, problem, { flags, credentials, units, unitsOver
   const details = {
     openFlag: () => flags.map((flag) => t(`flags:${flag}.title`)).join(', '),
     expiredCredential: () => credentials.join(', '),
+    mixedUnits: () => t('billing:mixedUnits'),
     overAuthorization: () => t('billing:over', { count: unitsOver }),
     fewerInNotes: () => t('billing:inNotes', { noted: unitsInNotes, units }),
   };

@@ -4,6 +4,8 @@ export const visitScreen = ({ visitId, visitDay }) => [routes.visit, { id: visit
 
 const newNote = ({ clientId, visitId, visitDay }) => [routes.waiverNoteEditor, { clientId, visitId, day: visitDay }];
 
+const itsAuthorization = ({ clientId, authorizationId: id }) => [routes.authorizationEditor, { clientId, id }];
+
 /**
  * For each problem, the route and params of the screen where it is fixed.
  *
@@ -17,6 +19,7 @@ export const fixScreens = {
   fewerInNotes: ({ clientId, note }) => [routes.waiverNote, { clientId, ...note }],
   noSignature: ({ clientId, visitId, visitDay }) => [routes.signature, { clientId, visitId, day: visitDay }],
   noAuthorization: ({ clientId, serviceCode, day }) => [routes.authorizationEditor, { clientId, serviceCode, day }],
-  overAuthorization: ({ clientId, authorizationId }) => [routes.authorizationEditor, { clientId, id: authorizationId }],
+  mixedUnits: itsAuthorization,
+  overAuthorization: itsAuthorization,
   expiredCredential: ({ userId }) => [routes.teamMember, { id: userId }],
 };

@@ -123,6 +123,33 @@ describe('the list and the file', () => {
     expect(office.rowsOf(await office.exportFile(), 'Authorization', 'Units')).toEqual(['PA-1 4', 'PA-1 4']);
   });
 
+  test.for(['the unit', 'the authorization'])(
+    'hold the visits after a change of unit that crossed a new authorization, where %s arrives last',
+    async (last) => {
+      const priya = await world.phoneOf('priya');
+      const lateOne = last === 'the unit' ? day.dana : priya;
+      const hourly = { code: 'T1019', appliesAt: day.at('00:00'), unitLength: 'hour', roundedPer: 'visit' };
+      const fields = { ...world.sample('authorizations', 'eleanor'), firstDay: addDays(day.day, -2), totalUnits: 40 };
+
+      for (const days of [-1, 0]) await office.work('09:00', '11:00', days);
+      lateOne.set({ airplane: true });
+      await office.setProgram({ serviceRules: [{ ...hourly, groupModifiers: [] }] });
+
+      const authorization = await day.create('authorizations', fields, priya);
+
+      await office.view();
+      lateOne.set({ airplane: false });
+      expect((await office.view()).findings).toMatchObject([
+        { day: day.day, problems: ['mixedUnits'], authorizationId: authorization.id },
+      ]);
+      expect(await office.billed()).toEqual([`${addDays(day.day, -1)} 8`]);
+
+      await day.supervise('authorizations', authorization, { lastDay: addDays(day.day, -1) });
+      await office.authorize({ id: 'in-hours', firstDay: day.day, totalUnits: 8 });
+      expect(await office.billed()).toEqual([`${day.day} 2`]);
+    },
+  );
+
   test('leave out the minutes that a night before the first day has billed', async () => {
     const [inAt, outAt] = [day.at('22:00', -1), day.at('09:30')];
     const night = { serviceCode: 'T1019', inAt, createdAt: inAt, day: addDays(day.day, -1), ...clockOut(outAt) };

@@ -16,6 +16,7 @@ const ICONS = {
   fewerInNotes: 'file-sign',
   noSignature: 'draw',
   noAuthorization: 'file-certificate-outline',
+  mixedUnits: 'file-certificate-outline',
   overAuthorization: 'file-certificate-outline',
   expiredCredential: 'certificate-outline',
 };
