@@ -8,7 +8,7 @@ import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import uniq from 'lodash/uniq.js';
 
-import { addDays, daysBetween, weekdayOf } from '../calendar/days.js';
+import { addDays, dayOf, daysBetween, timeOf, weekdayOf } from '../calendar/days.js';
 import { parseSlotId } from '../medications/slot-ids.js';
 import { dosesOf } from './time-keys.js';
 
@@ -85,23 +85,43 @@ export function stepSpans(version) {
   });
 }
 
+/**
+ * The `stepSpans` that people are shown. A taper that was moved across midnight leaves out the doses from before this version,
+ * since they were given at the old time, a day apart from these dates. Without a `timezone` it leaves out none.
+ */
+export function shownSpans(version, timezone) {
+  const { stepShifts, effectiveFrom } = version;
+  const spans = stepSpans(version);
+
+  if (!stepShifts || !effectiveFrom || !timezone) return spans;
+
+  const [day, time] = [dayOf(effectiveFrom, timezone), timeOf(effectiveFrom, timezone)];
+  const firstDayOf = ({ amounts }) => (amounts.some(({ times }) => max(times) >= time) ? day : addDays(day, 1));
+  const left = spans
+    .map((span) => ({ ...span, from: max([span.from, firstDayOf(span)]) }))
+    .filter(({ from, to }) => !to || from <= to);
+
+  return left.length > 0 ? left : spans.slice(-1);
+}
+
 /** A version's `startDate` and `endDate` as people read them. A taper's follow its times that were moved across midnight. */
-export function shownDates(version) {
+export function shownDates(version, timezone) {
   if (!version.steps || !version.stepShifts) return pick(version, 'startDate', 'endDate');
 
-  const spans = stepSpans(version);
+  const spans = shownSpans(version, timezone);
 
   return { startDate: min(spans.map(({ from }) => from)), endDate: version.endDate && max(spans.map(({ to }) => to)) };
 }
 
 /**
  * Each amount of a version whose amount varies, with when it applies: [{ dose, times, weekdays?, step?, from?, to? }].
- * The list is empty for any other version.
+ * The list is empty for any other version. With a `timezone`, a taper has only its `shownSpans`.
  */
-export function amountLines(version) {
+export function amountLines(version, timezone) {
   const { times, doseByTime, doseByWeekday, steps } = version;
 
-  if (steps) return stepSpans(version).flatMap(({ amounts, ...span }) => amounts.map((one) => ({ ...one, ...span })));
+  if (steps)
+    return shownSpans(version, timezone).flatMap(({ amounts, ...span }) => amounts.map((one) => ({ ...one, ...span })));
 
   return doseByWeekday
     ? keysByAmount(doseByWeekday).map(([dose, own]) => ({ dose, times, weekdays: own.map(Number) }))

@@ -41,6 +41,7 @@ function createFormat(language, timezone) {
   return {
     // For a label that is mostly figures, and needs a word in the same language.
     t,
+    timezone,
     time,
     day,
     date,

@@ -7,12 +7,13 @@ import { formatOfOrder } from '#domain/orders/order-format.js';
 import { lostFirstDose } from '#domain/orders/order-preview.js';
 import { NO_DAYS, NO_REPEAT } from '#domain/orders/schedule-days.js';
 import { orderSchema } from '#domain/orders/schemas.js';
+import { formatOrder } from '#functions/medications/reports/format-doses.js';
 import { formatFor } from '#src/i18n/format.js';
 import { i18n } from '#src/i18n/i18n.js';
 
 import { isStepOver } from './amount-form.js';
 import { lostDoseIssues, orderChanges, orderFormSchema, orderValues } from './order-form.js';
-import { presentScheduleWords, versionWords } from './schedule-words.js';
+import { presentScheduleWords, scheduleWords, versionWords } from './schedule-words.js';
 
 // A Monday.
 const NOW = Date.UTC(2026, 5, 1, 6);
@@ -201,6 +202,35 @@ test('a taper that was moved past midnight names its doses’ own days, ends a n
     'Jun 2: 40 mg at 1:00 AM.\nJun 3: 20 mg at 1:00 AM.',
   );
   expect(saved(changed, {}).versions).toBe(changed.versions);
+});
+
+test.for([
+  [
+    '23:00',
+    '01:00',
+    'Jun 4 to Jun 5: 20 mg at 1:00 AM.\nJun 6: 10 mg at 1:00 AM.\nFrom Jun 4, 2026 through Jun 6, 2026.',
+  ],
+  ['01:00', '23:00', 'Jun 3: 20 mg at 11:00 PM.\nJun 4: 10 mg at 11:00 PM.\nFrom Jun 3, 2026 through Jun 4, 2026.'],
+])(
+  'a taper that moves from %s to %s on its third day gives no new dates to the doses that are over',
+  ([from, to, words]) => {
+    const order = saved(null, { ...FILLED, ...taper(step(2, 40), step(2, 20), step(1, 10)), times: [{ at: from }] });
+    const version = moved(order, to, NOW + 54 * HOUR).versions.at(-1);
+
+    expect(scheduleWords(i18n.t, formatFor('en', 'UTC'), version)).toBe(words);
+    expect(formatOrder(version, 'UTC')).not.toContain('40 mg');
+  },
+);
+
+test('a running taper whose first day is moved keeps its past doses, and counts the rest from that day', () => {
+  const now = NOW + 54 * HOUR;
+  const order = saved(null, { ...FILLED, ...taper(step(2, 40), step(2, 20)) });
+  const values = schema.parse({ ...orderValues(order, now, 'UTC'), taperStart: '2026-06-02' });
+  const slots = nextSlots(orderChanges(order, values, now, 'UTC'), NOW, 9, 'UTC');
+
+  expect(slots.map(({ day, version }) => `${day.slice(8)} ${version.dose}`).join()).toBe(
+    '01 40,02 40,03 20,04 20,05 20',
+  );
 });
 
 test('a day of a taper has the amount of each time, although only one time was moved past midnight', () => {

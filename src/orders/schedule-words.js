@@ -1,7 +1,7 @@
 import { addDays } from '#domain/calendar/days.js';
 import { drugLabel } from '#domain/drugs/drug-label.js';
 import { instructionsOf } from '#domain/orders/instructions.js';
-import { amountLines, amountVaries, shownDates, stepSpans } from '#domain/orders/ordered-amounts.js';
+import { amountLines, amountVaries, shownDates, shownSpans, stepSpans } from '#domain/orders/ordered-amounts.js';
 import { timesByGiver } from '#domain/orders/time-keys.js';
 import { clockTime } from '#domain/records/fields.js';
 import { amountLabel, doseLabel, limitsLabel } from '#src/medications/dose-words.js';
@@ -36,9 +36,9 @@ function amountSentences(t, format, version, stepOn) {
 
   if (!version.steps) return amountLines(version).map((line) => `${wordsOf(line)}.`);
 
-  const spans = stepSpans(version);
+  const spans = stepOn ? spansOn(stepSpans(version), stepOn) : shownSpans(version, format.timezone);
 
-  return (stepOn ? spansOn(spans, stepOn) : spans).map(({ from, to, amounts }) => {
+  return spans.map(({ from, to, amounts }) => {
     const length = [!to && 'open', from === to && 'day', 'days'].find(Boolean);
 
     return t(`orders:words.step.${length}`, {
@@ -52,7 +52,7 @@ function amountSentences(t, format, version, stepOn) {
 /** A version's schedule in sentences. Given `today`, it leaves out a start date that has passed, unless there is an end. */
 function scheduleSentences(t, format, version, { today, stepOn }) {
   const { prn, times, weekdays, everyDays, monthDay, everyMonths } = version;
-  const { startDate, endDate } = shownDates(version);
+  const { startDate, endDate } = shownDates(version, format.timezone);
   const parts = {
     times: times.map(format.time).join(', '),
     days: weekdays?.map((weekday) => weekdayLabel(format, weekday)).join(', '),

@@ -53,9 +53,9 @@ export function formatAmountLine({ dose, times, weekdays, from, to }, unit) {
   );
 }
 
-export function formatSchedule(version) {
+export function formatSchedule(version, timezone) {
   const { prn, times, steps, minIntervalHours, maxPerDay, unit } = version;
-  const amounts = amountLines(version).map((line) => formatAmountLine(line, unit));
+  const amounts = amountLines(version, timezone).map((line) => formatAmountLine(line, unit));
 
   return joinNonEmpty(
     [
@@ -77,19 +77,19 @@ export function formatSchedule(version) {
 export const firstDayOf = ({ startDate, effectiveFrom }, timezone) => max([startDate, dayOf(effectiveFrom, timezone)]);
 
 /**
- * A version in full. `since` is the earliest version with the same dose and schedule. A taper runs from its first step, however
- * it was edited since.
+ * A version in full. `since` is the earliest version with the same dose and schedule. A taper runs from the first step that it
+ * lists, however it was edited since.
  */
 export const formatOrder = (version, timezone, since = version) =>
   joinNonEmpty([
     // A grid for one of several amounts must not read as if that amount were given every time.
-    [formatDose(version), formatSchedule(version)].join(
+    [formatDose(version), formatSchedule(version, timezone)].join(
       amountVaries(version) && version.dose ? '. The whole order: ' : ', ',
     ),
     joinNonEmpty(
       [
-        `From ${formatDay(version.steps ? shownDates(version).startDate : firstDayOf(since, timezone))}`,
-        formatDay(shownDates(version).endDate),
+        `From ${formatDay(version.steps ? shownDates(version, timezone).startDate : firstDayOf(since, timezone))}`,
+        formatDay(shownDates(version, timezone).endDate),
       ],
       ' to ',
     ),

@@ -71,7 +71,7 @@ function doseAndRateOf({ dose, doseUpTo, slidingScale, unit }) {
 }
 
 const dosageOf = (version, timezone) => ({
-  text: `${formatDose(version)}, ${formatSchedule(version)}`,
+  text: `${formatDose(version)}, ${formatSchedule(version, timezone)}`,
   patientInstruction: instructionsOf(version),
   timing: {
     repeat: {
