@@ -15,7 +15,6 @@ const SET_UP = [
   'goals',
   'holds',
   'users',
-  'goalCounts',
   'totals',
 ];
 const PRIVATE = ['visits', 'timeRequests', 'decisions', 'shiftReplies', 'timeEntries', 'signatures'];
@@ -46,6 +45,7 @@ function mustHave({ user, followed, today }, entity, record) {
   if (isOwn(user, entity, record)) return ['visits', 'decisions'].includes(entity) || within(35);
   if (isFor(followed, entity, record)) return entity === 'notes' || within(35);
   if (user.role !== 'supervisor') return FOR_EVERY_CLIENT.includes(entity) && within(3);
+  if (entity === 'goalCounts') return followed.includes(record.clientId);
   if (entity === 'shiftReplies') return within(35);
 
   return BY_CLIENT_FOR_SUPERVISORS.includes(entity) && followed.includes(record.clientId) && within(35);
