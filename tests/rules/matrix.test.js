@@ -109,6 +109,8 @@ const recordBy = (user, name) => ({
   authorName: user.displayName,
   ...{ day: '1970-01-01', createdAt: 1, updatedAt: 1, deleted: false, rev: 'first' },
   ...(name === 'goalTrials' ? { goalId: goal.id, result: 'success', at: 1 } : { text: 'Park walk' }),
+  // The trigger that watches the queues would fail without this, and end the process that other tests' calls run in.
+  ...(name === 'assignmentQueues' && { clientIds: [] }),
 });
 
 test('the matrix has every collection', () => {

@@ -26,6 +26,8 @@ describe.for(Object.entries(entities))('the rules for %s', ([entity, { belongsTo
     [ownField]: user.id,
     userIds: [user.id],
     ...(clientId && { clientId }),
+    // The trigger that counts trials would fail without these, and end the process that other tests' calls run in.
+    ...(entity === 'goalTrials' && { goalId: 'goal', day: '1970-01-01', result: 'success', at: 1 }),
   });
 
   test('let in exactly those whom mayRead lets in', async () => {
