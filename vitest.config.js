@@ -4,7 +4,7 @@ const SERVER_TESTS = ['tests/{functions,rules}/**/*.test.js', '**/*.server.test.
 const E2E_TESTS = ['tests/e2e/**/*.test.js'];
 const RELEASE_TESTS = ['tests/release/**/*.test.js'];
 const NOT_OURS = [...defaultExclude, '{.cache,android,ios,vendor}/**', 'src/native/**'];
-const SHARED_PROCESS = { isolate: false, setupFiles: 'tests/support/fresh-modules.js' };
+const DELETE_AGENCIES = 'tests/support/agencies-setup.js';
 
 // The limits only end a test that hangs, so they leave room for a busy machine.
 const project = (name, timeoutMs, options) => ({
@@ -28,14 +28,20 @@ export default defineConfig({
         include: ['**/*.test.{js,jsx}'],
         exclude: [...NOT_OURS, ...SERVER_TESTS, ...E2E_TESTS, ...RELEASE_TESTS],
       }),
-      project('server', 120_000, { include: SERVER_TESTS, globalSetup: 'tests/support/servers-setup.js' }),
+      project('server', 120_000, {
+        include: SERVER_TESTS,
+        setupFiles: DELETE_AGENCIES,
+        globalSetup: 'tests/support/servers-setup.js',
+      }),
       project('e2e', 300_000, {
         include: E2E_TESTS,
-        ...SHARED_PROCESS,
+        isolate: false,
+        setupFiles: ['tests/support/fresh-modules.js', DELETE_AGENCIES],
         globalSetup: ['tests/support/servers-setup.js', 'tests/support/preview-setup.js'],
       }),
       project('release', 600_000, {
         include: RELEASE_TESTS,
+        setupFiles: DELETE_AGENCIES,
         // The phone's own zone is far from any agency's, so that a time shown in it fails the test.
         env: { TZ: 'Asia/Tokyo' },
         globalSetup: ['tests/support/servers-setup.js', 'tests/release/bundles-setup.js'],

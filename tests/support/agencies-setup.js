@@ -1,0 +1,5 @@
+import { afterAll } from 'vitest';
+
+import { deleteMadeAgencies } from './made-agencies.js';
+
+afterAll(deleteMadeAgencies);
