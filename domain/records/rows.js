@@ -71,6 +71,8 @@
  *   is 'open', those that `latest` picks, or those whose `mattersUntil` has not passed.
  * @property {string} [workerField] The field, never edited, that names the worker whom a record is for. A query with `current`
  *   and `mine` then gives the user's stored ones without reading everyone's. It leaves no unsent record out.
+ * @property {(record, related: { client, location }) => boolean} [mayHavePassed] Whether the server may have passed a live record
+ *   to another client, whom the user may not serve. No stream would report that, so a caregiver's pull asks.
  * @property {Latest} [latest] Needed when `current` is 'latest'.
  * @property {(record) => number} [endsAt] For a live record that also ends when its client is archived: the instant at which it
  *   would otherwise stop mattering.

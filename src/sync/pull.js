@@ -5,7 +5,7 @@ import { codedError } from '#src/errors/coded-error.js';
 
 import { stopFollowingUnneeded } from './following.js';
 import { entitiesBehind, LONG_ABSENCE, outOfTouch, skipLongAbsence } from './long-absence.js';
-import { removeLostConflicts } from './lost-conflicts.js';
+import { removeLostRecords } from './lost-records.js';
 import { findPages } from './pages.js';
 import { finishAll, MOST_AT_ONCE } from './requests.js';
 import { adoptScope } from './scope.js';
@@ -85,7 +85,7 @@ async function pullChanges(context) {
   const tasks = [readAgency, ...streams.map((stream) => () => read(stream))];
 
   for (const some of chunk(tasks, MOST_AT_ONCE)) await finishAll(some.map((task) => task()));
-  await removeLostConflicts(context);
+  await removeLostRecords(context);
 
   await records.updateProgress((progress) => ({
     ...movedIfSameScope(

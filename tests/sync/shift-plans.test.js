@@ -284,6 +284,25 @@ describe("a house's shifts", () => {
     }
   });
 
+  test('leave the phone of a worker who serves only the resident who has moved out', async () => {
+    const { world, maria, dana, change, edit, plansOn } = await house();
+
+    await change(dana, 1, workerTerms(null));
+    await edit('clients', 'eleanor', { programIds: ['north', 'south'] });
+    await edit('clients', 'walter', { programIds: ['north'] });
+    await world.changeMember(world.staff.james, { programIds: ['south'] });
+
+    const james = await world.phoneOf('james');
+
+    expect(await plansOn(james)).toHaveLength(2);
+    await edit('locations', 'eleanor-home', { placeId: 'elsewhere' });
+    for (const phone of [james, maria]) await phone.syncNow();
+
+    expect([await plansOn(james), await james.read('shiftPlans')]).toEqual([[], []]);
+    expect(await james.read('shiftPlans', { current: true, mine: true })).toEqual([]);
+    expect(await plansOn(maria)).toMatchObject(Array(2).fill({ clientId: 'walter' }));
+  });
+
   test('stop while it is empty, and start again for a newcomer', async () => {
     const { world, dana, maria, edit, settle, shiftsOn } = await house();
 
