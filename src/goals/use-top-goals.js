@@ -4,6 +4,7 @@ import { periods } from '#domain/calendar/periods.js';
 import { fullName } from '#domain/clients/clients.js';
 import { countsBy, rankGoals, TOP_GOALS } from '#domain/goals/goal-rates.js';
 import { useRegularClientIds } from '#src/clients/use-regular-client-ids.js';
+import { useRegularsState } from '#src/clients/use-regulars-state.js';
 import { byId } from '#src/hooks/use-record.js';
 import { jointState, useRecords } from '#src/hooks/use-records.js';
 import { useToday } from '#src/hooks/use-today.js';
@@ -15,7 +16,7 @@ export function useTopGoals() {
   const clients = useRecords('clients');
   const goals = useRecords('goals', { current: true });
   const { records, ...state } = useRecords('goalTrials', { clientIds, from, to });
-  const { loading, complete, downloading } = jointState([clients, goals, state]);
+  const { loading, complete, downloading } = jointState([clients, goals, state, useRegularsState()]);
 
   const rows = useMemo(() => {
     if (loading || !complete) return [];

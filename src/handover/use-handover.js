@@ -91,7 +91,8 @@ function useClientRecords(period) {
 export function useHandover(visit, { countsAsShown = true } = {}) {
   const dispatch = useDispatch();
   const { timezone } = useAccount().agency;
-  const { today, yesterday, complete: hasRoundDays } = useRound();
+  const { today, yesterday, isDownloaded } = useRound();
+  const hasRoundDays = isDownloaded(visit);
   const { id, clientId, userId } = visit;
   const startAt = visitSpan(visit).start;
   const from = addDays(today, -HANDOVER_DAYS);

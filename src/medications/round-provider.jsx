@@ -28,6 +28,7 @@ import { useRoundScope } from './use-round-scope.js';
  * Provides the round, which is today's doses for the user's clients. The slots are worked out once for Home, the Meds tab, its
  * dot and the reminders. `slots` and `entries` are of the clients that are hers, and `listedSlots` adds the rest of a large
  * program while the Meds tab lists it. A supervisor's round has only the clients that she works with herself.
+ * `isDownloaded` takes any record with a `clientId`, and says whether the phone has all of that client's part.
  */
 export function RoundProvider({ children }) {
   const today = useToday();
@@ -77,11 +78,13 @@ export function RoundProvider({ children }) {
 
   const round = useMemo(() => {
     const listedSlots = roundSlots([...rare, ...charted], { ...records, now, today, midnight });
+    const missing = new Set(records.missingIds);
 
     return {
       ...records,
       ...scope,
       entries: records.entries.filter(scope.isHers),
+      isDownloaded: ({ clientId }) => !missing.has(clientId),
       loading,
       now,
       today,

@@ -9,3 +9,7 @@ export function shownSlotStatus(slot, { now, complete }) {
 
   return complete || !['due', 'overdue'].includes(status) ? status : 'unknown';
 }
+
+/** The same for a slot of the round, which can be whole for some of its clients only. */
+export const roundSlotStatus = (slot, { now, isDownloaded }) =>
+  shownSlotStatus(slot, { now, complete: isDownloaded(slot) });

@@ -16,30 +16,26 @@ import { useDueFollowUps, useRound } from './use-round.js';
 
 const MOST_NAMES = 3;
 
+const listNames = (names) =>
+  joinWithDots([...names.slice(0, MOST_NAMES), names.length > MOST_NAMES && `+${names.length - MOST_NAMES}`]);
+
 /**
- * The round's rows for Home: one each for overdue doses, due doses and due follow-ups, or else one for the next dose. While
- * today's entries are not downloaded it says only that, since a dose that looks due may have been given.
+ * The round's rows for Home: one each for overdue doses, due doses and due follow-ups, or else one for the next dose. Of a client
+ * whose entries are not downloaded it says only that, since a dose that looks due may have been given.
  *
  * @returns {import('#src/home/to-do.js').ToDo[]}
  */
 export function useDosesToDo(visit) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { slots, inScope, clientsById, loading, complete, mustUpdate, now, today } = useRound();
-  const followUps = useDueFollowUps();
-  const byStatus = useMemo(() => groupBy(slots.filter(inScope), (slot) => statusOf(slot, now)), [slots, inScope, now]);
+  const { slots, inScope, clientsById, loading, missingIds, isDownloaded, mustUpdate, now, today } = useRound();
+  const followUps = useDueFollowUps().filter(isDownloaded);
+  const byStatus = useMemo(
+    () => groupBy(slots.filter(inScope).filter(isDownloaded), (slot) => statusOf(slot, now)),
+    [slots, inScope, isDownloaded, now],
+  );
 
   if (loading || mustUpdate) return [];
-  if (!complete)
-    return [
-      {
-        id: 'doses/unknown',
-        when: 'now',
-        icon: 'cloud-download-outline',
-        title: t('home:toDo.unknown'),
-        route: routes.round,
-      },
-    ];
 
   // A row names drugs only if all are for the visit's client. Otherwise it says whose they are.
   function row(when, doses, title) {
@@ -47,10 +43,7 @@ export function useDosesToDo(visit) {
     const names = uniq(
       doses.map(({ clientId, version }) => (areHers ? version.drugName : fullName(clientsById.get(clientId)))),
     );
-    const listed = joinWithDots([
-      ...names.slice(0, MOST_NAMES),
-      names.length > MOST_NAMES && `+${names.length - MOST_NAMES}`,
-    ]);
+    const listed = listNames(names);
     const opensForm = doses.length === 1 && when !== 'later';
 
     return {
@@ -64,6 +57,8 @@ export function useDosesToDo(visit) {
     };
   }
 
+  const missing = missingIds.filter((clientId) => inScope({ clientId }));
+  const missingNames = missing.flatMap((id) => (clientsById.has(id) ? fullName(clientsById.get(id)) : []));
   const { overdue, due, pending = [] } = byStatus;
   const nextAt = min(pending.map(({ scheduledAt }) => scheduledAt));
   const next = pending.filter(({ scheduledAt }) => scheduledAt === nextAt);
@@ -71,6 +66,14 @@ export function useDosesToDo(visit) {
   return [
     overdue && row('overdue', overdue, t('home:toDo.overdue', { count: overdue.length })),
     due && row('now', due, t('home:toDo.due', { count: due.length })),
+    missing.length > 0 && {
+      id: 'doses/unknown',
+      when: 'now',
+      icon: 'cloud-download-outline',
+      title: t('home:toDo.unknown'),
+      detail: listNames(missingNames),
+      route: routes.round,
+    },
     followUps.length > 0 && {
       id: 'followUps',
       when: 'now',

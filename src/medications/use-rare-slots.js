@@ -10,7 +10,7 @@ import { byId } from '#src/hooks/use-record.js';
 import { useDoseRecords } from './use-dose-records.js';
 
 /**
- * The past week's slots of monthly and once-only orders, up to the day `to`. There are none until their records are on the
+ * The past week's slots of monthly and once-only orders, up to the day `to`. A client has none until her records are on the
  * phone, since such a dose may have been given.
  */
 export function useRareSlots(orders, { today, to }) {
@@ -29,12 +29,14 @@ export function useRareSlots(orders, { today, to }) {
   });
 
   return useMemo(() => {
-    if (records.loading || !records.complete) return [];
+    if (records.loading) return [];
 
     return doses.flatMap(({ order, day }) => {
       const client = byId(records.clients).get(order.clientId);
 
-      return client ? chartSlots({ ...records, client, orders: [order], from: day, to: day }) : [];
+      if (!client || records.missingIds.includes(client.id)) return [];
+
+      return chartSlots({ ...records, client, orders: [order], from: day, to: day });
     });
   }, [doses, records]);
 }

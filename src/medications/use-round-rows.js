@@ -14,10 +14,10 @@ import { byId } from '#src/hooks/use-record.js';
 import { jointState, useRecords } from '#src/hooks/use-records.js';
 
 import { clientRows, sectionRows } from './round-rows.js';
-import { shownSlotStatus } from './shown-slot-status.js';
+import { roundSlotStatus } from './shown-slot-status.js';
 import { useCountedDoses } from './use-agency-doses.js';
 import { useDoseTime } from './use-dose-time.js';
-import { useRound } from './use-round.js';
+import { roundStateFor, stateOfHers, useRound } from './use-round.js';
 
 // The round's section for each status that shares one. Any other status has a section of its own name.
 const SHARED_SECTIONS = {
@@ -32,7 +32,7 @@ function scheduledRows(round, { counted, clientsById, isFound }) {
   const isShown = (record) => (round.listsProgram || round.inScope(record)) && isFound(record);
   // An entry settles its slot, also with a status that a later release added.
   const slots = groupBy(round.listedSlots.filter(isShown), (slot) =>
-    slot.entry ? 'done' : sectionOf(shownSlotStatus(slot, round)),
+    slot.entry ? 'done' : sectionOf(roundSlotStatus(slot, round)),
   );
   const followUps = round.followUps.filter((entry) => isShown(entry) && followUpAt(entry) <= now);
   const others = groupBy(
@@ -103,10 +103,12 @@ export function useRoundRows(view, search) {
     return clientRows('order', asNeededOrders(orders.filter(isOffered), now, round.timezone), clientsById);
   }, [round, listsAgency, isAsNeeded, counted.doses, counted.complete, clients, orders, now, isFound]);
 
-  return {
-    rows,
-    clientCount: clients.length,
-    asNeeded: { holds, now },
-    ...jointState(listsAgency ? [counted, agencyClients, agencyOrders, agencyHolds] : [round]),
-  };
+  function state() {
+    if (listsAgency) return jointState([counted, agencyClients, agencyOrders, agencyHolds]);
+    if (round.chosen === 'regular') return stateOfHers(round);
+
+    return roundStateFor(round, (record) => round.listsProgram || round.inScope(record));
+  }
+
+  return { rows, clientCount: clients.length, asNeeded: { holds, now }, ...state() };
 }

@@ -3,6 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { sortedClientIds } from '#domain/clients/client-ids.js';
 import { useRegularClientIds } from '#src/clients/use-regular-client-ids.js';
+import { useRegularsState } from '#src/clients/use-regulars-state.js';
 import { useAccount } from '#src/hooks/use-account.js';
 import { keepPreference, selectPreference } from '#src/store/preferences.js';
 
@@ -14,6 +15,7 @@ const WIDENED_FOR = 'roundWidenedFor';
  *
  * @typedef {object} RoundScope
  * @property {boolean} clockedIn
+ * @property {object} regulars What `useRegularsState` gives.
  * @property {(record: object) => boolean} isHers Whether Home's figures count the client. In a large program those are the
  *   worker's regular clients, the clients at her visit's address, and any for whom she has just recorded a dose.
  * @property {(record: object) => boolean} inScope Whether the reminders, Home's "To do" and the tab's dot cover the client. During
@@ -33,6 +35,7 @@ export function useRoundScope({ visitId = null, clientIds: hereIds }, entries) {
   const dispatch = useDispatch();
   const { user } = useAccount();
   const regularIds = useRegularClientIds();
+  const regulars = useRegularsState();
   const isWidened = useSelector((state) => !visitId || selectPreference(state, WIDENED_FOR) === visitId);
   // The choice of the whole program holds only for the visit, or the time between visits, in which it was made.
   const [programChosen, setProgramChosen] = useState(null);
@@ -52,6 +55,7 @@ export function useRoundScope({ visitId = null, clientIds: hereIds }, entries) {
 
     return {
       clockedIn: Boolean(visitId),
+      regulars,
       isHers,
       inScope: isWidened ? isHers : ({ clientId }) => hereIds.includes(clientId),
       choices: [visitId && 'here', regularIds && 'regular', 'everyone'].filter(Boolean),
@@ -65,5 +69,5 @@ export function useRoundScope({ visitId = null, clientIds: hereIds }, entries) {
         if (!isProgram) dispatch(keepPreference(WIDENED_FOR, choice === 'here' ? null : visitId));
       },
     };
-  }, [visitId, hereIds, regularIds, isHers, isWidened, listsProgram, dispatch]);
+  }, [visitId, hereIds, regularIds, regulars, isHers, isWidened, listsProgram, dispatch]);
 }

@@ -1,11 +1,13 @@
 import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
 import map from 'lodash/map.js';
+import uniq from 'lodash/uniq.js';
 import { shallowEqual } from 'react-redux';
 
 import { extractName } from '#src/storage/bucket-cache.js';
 import { bucketsFor } from '#src/storage/bucket-names.js';
 import { gapsOf } from '#src/sync/coverage.js';
 import { isNewNeed } from '#src/sync/following.js';
+import { namedClientsOf } from '#src/sync/parties.js';
 import { isUnknownToServer } from '#src/sync/streams.js';
 
 import { itemsFor, matcherFor, visibleRecords } from './overlay.js';
@@ -58,6 +60,28 @@ export function querySelectors(entity, query) {
 
 // The same as a query's `complete`, for a query that is asked only once.
 export const selectIsComplete = (state, entity, query) => querySelectors(entity, query).complete(state);
+
+// The selector of the clients for whom the phone lacks some of what these [entity, query] pairs ask for.
+export function missingClientsSelector(queries) {
+  if (queries.length === 0) return () => NONE;
+
+  return createListSelector(
+    [
+      (state) => state.storage.progress.scope,
+      (state) => state.storage.progress.coverage,
+      (state) => state.sync.behind,
+      (state) => state.storage.account.user,
+    ],
+    (scope, coverage, behind, user) =>
+      uniq(
+        queries.flatMap(([entity, query]) =>
+          scope
+            ? map(gapsOf({ scope, coverage: behind[entity] ? {} : coverage }, user.id, entity, query), 'party')
+            : (namedClientsOf(query) ?? user.clientIds),
+        ),
+      ),
+  );
+}
 
 // Whether what the phone lacks of an entity is on its way.
 export function selectCanDownload({ storage, sync }, entity) {

@@ -5,6 +5,7 @@ import { FEW_CLIENTS } from '#domain/records/phone-scope.js';
 import { eveningAgency, onSlot } from '#tests/support/medications.js';
 import { openPhone } from '#tests/support/phone.js';
 import { openClient } from '#tests/support/profile.js';
+import { db } from '#tests/support/servers.js';
 import { addCountedOrder } from '#tests/support/supplies.js';
 import { addTask } from '#tests/support/tasks.js';
 
@@ -122,4 +123,32 @@ test('in a large program, Home counts her regular clients, and an unplanned visi
   await phone.sees('Likes the radio on');
   await phone.seesNo('Not downloaded');
   await expect.poll(() => agency.all('notes')).toHaveLength(2);
+});
+
+test('a new phone shows no figure for her regular clients before it knows who they are', async () => {
+  const { agency, maria } = await largeProgram();
+  const phone = await openPhone({ size: 'small' });
+  const asksForVisits = (body) => /"collectionId":"visits"/.test(body) && !/receivedAt|"open"/.test(body);
+  const [visit] = await agency.all('visits');
+  const held = [];
+
+  // A visit that arrived within the last minutes would come with the first pull.
+  await db.doc(`agencies/${agency.id}/visits/${visit.id}`).update({ receivedAt: new Date(visit.inAt) });
+  await phone.page.route(/:runQuery/, (route) => {
+    const body = route.request().postData();
+
+    return asksForVisits(body) && !body.includes(agency.day(-1)) ? held.push(route) : route.fallback();
+  });
+  await phone.signIn(maria);
+  await expect.poll(() => held.length).toBeGreaterThan(0);
+  await phone.sees('Top goals');
+  await phone.settle();
+  expect(await phone.control(/^(Incidents in 7 days|Overdue), /).count()).toBe(0);
+  await phone.tap('Meds', 'tab');
+  await phone.sees('Downloading records…');
+
+  await phone.page.unrouteAll();
+  await phone.restart();
+  await phone.control('Overdue, 1').waitFor();
+  await phone.control('Incidents in 7 days, 0').waitFor();
 });

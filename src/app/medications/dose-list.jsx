@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '#src/components/layout/screen.jsx';
 import { DoseRows } from '#src/components/medications/dose-rows.jsx';
+import { MissingDoses } from '#src/components/medications/missing-doses.jsx';
 import { TotalsAge } from '#src/components/totals/totals-age.jsx';
 import { useFormat } from '#src/hooks/use-format.js';
 import { clientRows, sectionRows } from '#src/medications/round-rows.js';
@@ -14,7 +15,7 @@ export function DoseListScreen({ route: { params } }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { today } = useRound();
-  const { doses, clientsById, ...result } = useDoseList(params.status, params.userId);
+  const { doses, clientsById, missingIds, ...result } = useDoseList(params.status, params.userId);
   const rows = useMemo(() => {
     const [slots, asNeeded] = partition(doses, 'scheduledAt');
 
@@ -29,7 +30,12 @@ export function DoseListScreen({ route: { params } }) {
           title: t(`medications:list.${params.status}.empty`),
           message: t('medications:listHint'),
         }}
-        header={<TotalsAge />}
+        header={
+          <>
+            <TotalsAge />
+            <MissingDoses clientIds={missingIds} />
+          </>
+        }
         result={result}
         rows={rows}
       />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FilterChips } from '#src/components/filter-chips.jsx';
 import { Screen } from '#src/components/layout/screen.jsx';
 import { DoseRows } from '#src/components/medications/dose-rows.jsx';
+import { MissingDoses } from '#src/components/medications/missing-doses.jsx';
 import { RecordedTwice } from '#src/components/medications/recorded-twice.jsx';
 import { ReminderNotice } from '#src/components/reminders/reminder-notice.jsx';
 import { SearchBox } from '#src/components/search-box.jsx';
@@ -34,7 +35,7 @@ function RoundList() {
   const [typed, setTyped] = useState('');
   const { chosen, choices } = round;
   const search = useDeferredValue(chosen === 'everyone' ? typed : '');
-  const { rows, asNeeded, clientCount, ...result } = useRoundRows(view, search);
+  const { rows, asNeeded, clientCount, missingIds, ...result } = useRoundRows(view, search);
   const searchable = chosen === 'everyone' && (clientCount >= SEARCH_FROM_CLIENTS || typed !== '');
 
   return (
@@ -52,6 +53,7 @@ function RoundList() {
       header={
         <>
           <RecordedTwice />
+          <MissingDoses clientIds={missingIds} />
           {chosen === 'everyone' && view === 'scheduled' ? <TotalsAge /> : null}
           {round.hasReminders ? <ReminderNotice /> : null}
           <Segmented
@@ -78,7 +80,8 @@ function RoundList() {
           {searchable ? <SearchBox label={t('medications:round.search')} value={typed} onChange={setTyped} /> : null}
         </>
       }
-      result={result}
+      // An empty list must not say that nothing is due while a client's doses are missing.
+      result={rows.length === 0 && missingIds?.length > 0 ? { ...result, complete: false } : result}
       rows={rows}
     />
   );

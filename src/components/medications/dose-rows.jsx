@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Section } from '#src/components/layout/section.jsx';
 import { RecordList } from '#src/components/record-list.jsx';
-import { shownSlotStatus } from '#src/medications/shown-slot-status.js';
+import { roundSlotStatus } from '#src/medications/shown-slot-status.js';
 import { useRound } from '#src/medications/use-round.js';
 
 import { AsNeededCard } from './as-needed-card.jsx';
@@ -25,7 +25,7 @@ export function DoseRows({ rows, asNeeded, ...list }) {
     ),
     client: (client) => <ClientHeading withAvatar client={client} />,
     checklist: (checklist) => <ChecklistButton checklist={checklist} />,
-    slot: (slot) => <SlotCard now={now} slot={slot} status={shownSlotStatus(slot, round)} today={today} />,
+    slot: (slot) => <SlotCard now={now} slot={slot} status={roundSlotStatus(slot, round)} today={today} />,
     counted: (dose) => <CountedDoseCard dose={dose} today={today} />,
     entry: (entry) => <EntryCard entry={entry} today={today} />,
     followUp: (entry) => <FollowUpCard entry={entry} today={today} />,

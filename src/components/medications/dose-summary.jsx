@@ -16,6 +16,7 @@ import { useDoseCounts } from '#src/medications/use-dose-figures.js';
 import { useRound } from '#src/medications/use-round.js';
 import { routes } from '#src/navigation/routes.js';
 
+import { MissingDoses } from './missing-doses.jsx';
 import { RecordedTwice } from './recorded-twice.jsx';
 
 const COLORS = { due: 'text', overdue: 'danger', given: 'success', refused: 'warning' };
@@ -72,7 +73,7 @@ export function DoseSummary({ userId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { mustUpdate, clockedIn } = useRound();
-  const { counts, loading, complete, downloading } = useDoseCounts(userId);
+  const { counts, loading, complete, downloading, missingIds } = useDoseCounts(userId);
   const openRound = () => navigation.navigate(routes.round);
   const figures = complete ? <Figures counts={counts} userId={userId} /> : <NotDownloaded downloading={downloading} />;
 
@@ -82,6 +83,7 @@ export function DoseSummary({ userId }) {
     <Section title={t('medications:summary.title')}>
       <RecordedTwice />
       {loading ? <Loading /> : figures}
+      <MissingDoses clientIds={missingIds} />
       {counts.followUp > 0 && !clockedIn ? (
         <Notice
           action={{ title: t('medications:summary.openFollowUps'), onPress: openRound }}
