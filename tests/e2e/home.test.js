@@ -107,7 +107,9 @@ test('a new phone holds back the clock-in while her open visits download, but no
 
   await phone.tap('Clock', 'tab');
   await phone.sees(checking);
-  await phone.set({ airplane: true });
+  // Without the silence first, `set` would wait for the download to finish.
+  await phone.set({ silentNetwork: true });
+  await phone.set({ airplane: true, silentNetwork: false });
   await phone.tap('Clock in');
   await phone.sees('Clocked in since');
 });
