@@ -71,8 +71,9 @@
  *   is 'open', those that `latest` picks, or those whose `mattersUntil` has not passed.
  * @property {string} [workerField] The field, never edited, that names the worker whom a record is for. A query with `current`
  *   and `mine` then gives the user's stored ones without reading everyone's. It leaves no unsent record out.
- * @property {(record, related: { client, location }) => boolean} [mayHavePassed] Whether the server may have passed a live record
- *   to another client, whom the user may not serve. No stream would report that, so a caregiver's pull asks.
+ * @property {{ reads: string[], mayHavePassed: (record, related) => boolean }} [passing] For live records that the server can pass
+ *   to a client whom the user does not serve. No stream reports that, so a caregiver's pull asks about each that `mayHavePassed`.
+ *   `related` has the records of the entities in `reads`, by entity and id. Those must be undated and not split.
  * @property {Latest} [latest] Needed when `current` is 'latest'.
  * @property {(record) => number} [endsAt] For a live record that also ends when its client is archived: the instant at which it
  *   would otherwise stop mattering.

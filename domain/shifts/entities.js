@@ -7,6 +7,12 @@ import { patternIdOf } from './shift-ids.js';
 const firstDayOf = ({ startDate, weekdays }) =>
   weekdays ? daysFrom(startDate, addDays(startDate, 6)).find((day) => weekdays.includes(weekdayOf(day))) : startDate;
 
+function namesFormerResident(plan, { clients, locations }) {
+  const [client, location] = [clients[plan.clientId], locations[plan.locationId]];
+
+  return Boolean(plan.placeId && !plan.patternId && client && location) && !isResident(plan, location, client);
+}
+
 export const shiftEntities = {
   shiftPlans: {
     ...carePlan,
@@ -15,8 +21,7 @@ export const shiftEntities = {
     // A supervisor's phone downloads the plans that have ended only when she opens a week that needs them.
     agencyDays: 0,
     workerField: 'workerId',
-    mayHavePassed: (plan, { client, location }) =>
-      Boolean(plan.placeId) && !plan.patternId && !isResident(plan, location, client),
+    passing: { reads: ['clients', 'locations'], mayHavePassed: namesFormerResident },
     describe: (plan) => ({
       patternId: patternIdOf(plan),
       shiftDay: firstDayOf(plan),

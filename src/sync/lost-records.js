@@ -51,14 +51,12 @@ async function findMayHavePassed(context, entity) {
 
   if (live.length === 0) return [];
 
-  const clients = keyBy(await readBucket(context, 'clients'), 'id');
-  const locations = keyBy(await readBucket(context, 'locations'), 'id');
+  const { reads, mayHavePassed } = entities[entity].passing;
+  const related = {};
 
-  return live.filter((record) => {
-    const [client, location] = [clients[record.clientId], locations[record.locationId]];
+  for (const name of reads) related[name] = keyBy(await readBucket(context, name), 'id');
 
-    return client && location && entities[entity].mayHavePassed(record, { client, location });
-  });
+  return live.filter((record) => mayHavePassed(record, related));
 }
 
 // A house's shift plans pass to another resident when the one whom they name leaves. A caregiver who serves only the one who
@@ -86,7 +84,6 @@ export async function removeLostRecords(context) {
 
   await removeLostConflicts(context);
 
-  for (const [entity, { mayHavePassed }] of Object.entries(entities))
-    if (mayHavePassed && !scope.supervisor && !isUnknownToServer(entity, scope))
-      await removePassedRecords(context, entity);
+  for (const [entity, { passing }] of Object.entries(entities))
+    if (passing && !scope.supervisor && !isUnknownToServer(entity, scope)) await removePassedRecords(context, entity);
 }
