@@ -4,7 +4,8 @@ import { expect, test } from 'vitest';
 
 import { randomId } from '#functions/records/stored.js';
 import { QUEUES } from '#functions/team/assign-clients.js';
-import { eveningAgency } from '#tests/support/medications.js';
+import { groupHome } from '#tests/support/groups.js';
+import { eveningAgency, eveningZone } from '#tests/support/medications.js';
 import { phoneOf } from '#tests/support/visits.js';
 
 // Its 51 members are too many to change with a client, so they change through the program's queue.
@@ -108,4 +109,31 @@ test("a signal that drops before a new client's doses arrive leaves the other cl
   await phone.restart();
   await phone.control('Overdue, 2').waitFor();
   await phone.seesNo(notice);
+});
+
+test("a worker is told when her visit's client leaves her program, and keeps the doses of the housemates in her care", async () => {
+  const { agency, maria, residents } = await groupHome({ timezone: eveningZone() });
+  const other = await agency.add('programs', { name: 'Respite' });
+
+  for (const { id: clientId } of [residents.eleanor, residents.rosa])
+    await agency.add('medOrders', { clientId, startDate: agency.day() });
+
+  const phone = await phoneOf(maria);
+
+  await phone.tap('Clock', 'tab');
+  await phone.choose('Client', 'Eleanor Vance');
+  await phone.tap('Clock in');
+  await phone.control('Clock out').waitFor();
+  await phone.tap('Home', 'tab');
+  await phone.tap('Who is here');
+  await phone.tap('Rosa Ibarra', 'checkbox');
+  await phone.tap('Done');
+  await phone.control('2 doses are overdue').waitFor();
+  await expect.poll(() => agency.all('attendances')).not.toEqual([]);
+
+  await agency.edit('clients', residents.eleanor, { programIds: [other.id] });
+  await phone.control('1 dose is overdue, Rosa Ibarra').waitFor();
+  await phone.sees('Eleanor Vance is no longer one of your clients');
+  await phone.seesNo('Downloading records');
+  await phone.check('admission-left-mid-visit');
 });

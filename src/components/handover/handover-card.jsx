@@ -12,6 +12,7 @@ import { NotDownloaded } from '#src/components/not-downloaded.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { Text } from '#src/components/text.jsx';
 import { HANDOVER_DAYS, useHandover } from '#src/handover/use-handover.js';
+import { useAccount } from '#src/hooks/use-account.js';
 import { useFormat } from '#src/hooks/use-format.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { joinWithDots } from '#src/i18n/join-with-dots.js';
@@ -45,15 +46,28 @@ function HousemateNews({ visit }) {
 }
 
 function News({ visit, children }) {
+  const { t } = useTranslation();
+  const { user, isSupervisor } = useAccount();
   const { news, loading, ...handover } = useHandover(visit);
+  const isLost = !isSupervisor && !user.clientIds.includes(visit.clientId);
   const [serious, others] = partition(news, isSerious);
   const whose = visit.stays && visit.clientName;
 
   return (
     <>
+      {isLost ? (
+        <Notice
+          icon="account-off-outline"
+          message={t('profile:handover.lost.message')}
+          title={t('profile:handover.lost.title', { name: visit.clientName })}
+          tone="warning"
+        />
+      ) : null}
       <SeriousNews news={serious} visit={visit} />
       {children}
-      {loading ? null : <OtherNews {...handover} hasSerious={serious.length > 0} news={others} whose={whose} />}
+      {loading || isLost ? null : (
+        <OtherNews {...handover} hasSerious={serious.length > 0} news={others} whose={whose} />
+      )}
     </>
   );
 }
