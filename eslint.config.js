@@ -49,6 +49,7 @@ const zones = [
     ...SERVER_ENGINE,
     'after-work.js',
     'callable.js',
+    'log-failure.js',
     'server-rules.js',
   ]),
   engineWall(

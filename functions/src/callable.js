@@ -1,20 +1,11 @@
 import { getFirestore } from 'firebase-admin/firestore';
 import { HttpsError, onCall } from 'firebase-functions/https';
-import * as logger from 'firebase-functions/logger';
 
 import { isSupervisor } from '../../domain/records/access.js';
 import { renewalDueAt, renewalStage } from '../../domain/records/renewal.js';
+import { logFailure } from './log-failure.js';
 import { firestoreDatabase } from './records/database.js';
 import { fromFirestore } from './records/firestore-codec.js';
-
-// An error's message can quote a record, so the log gets only its kind and where it was thrown.
-export function logFailure(error) {
-  const frames = String(error?.stack)
-    .split('\n')
-    .filter((line) => /^\s+at /.test(line));
-
-  logger.error('A call failed', { name: error?.name, code: error?.code, frames });
-}
 
 async function callerOf(db, auth) {
   const agencyId = auth?.token.agencyId;

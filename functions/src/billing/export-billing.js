@@ -8,7 +8,7 @@ import uniq from 'lodash/uniq.js';
 
 import { isClean, isRebilling } from '../../../domain/billing/exported-lines.js';
 import { dayOf } from '../../../domain/calendar/days.js';
-import { logFailure } from '../callable.js';
+import { logFailure } from '../log-failure.js';
 import { audit } from '../records/audit.js';
 import { inUnit } from '../records/unit-of-work.js';
 import { catchUp } from './catch-up.js';

@@ -2,7 +2,8 @@ import { HttpsError } from 'firebase-functions/https';
 import { z } from 'zod';
 
 import { limits } from '../../../domain/records/limits.js';
-import { logFailure, memberCallable } from '../callable.js';
+import { memberCallable } from '../callable.js';
+import { logFailure } from '../log-failure.js';
 import { settlePush } from './settle-push.js';
 
 const schema = z

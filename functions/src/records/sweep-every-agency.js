@@ -1,4 +1,4 @@
-import { logFailure } from '../callable.js';
+import { logFailure } from '../log-failure.js';
 import { firestoreDatabase } from './database.js';
 
 /** Runs each of the sweeps for each agency. One that fails is logged, and stops no other. */

@@ -8,7 +8,7 @@ import { liveFrom } from '../../../domain/records/matters-until.js';
 import { MOST_IN_VALUES } from '../../../domain/records/query.js';
 import { entities } from '../../../domain/records/registry.js';
 import { countPart, totalsKinds } from '../../../domain/totals/kinds.js';
-import { logFailure } from '../callable.js';
+import { logFailure } from '../log-failure.js';
 
 /** The query for one of a kind's reads, for the parts with these `keys` or else for the whole agency. */
 export function readQuery([entity, queryOn], { by, keys, when, now }) {
