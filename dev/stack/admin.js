@@ -12,27 +12,10 @@ const emulatorEnvironment = ({ ports }) => ({
   METADATA_SERVER_DETECTION: 'none',
 });
 
-// Firestore's code for a transaction that lost to another, which the Admin SDK then runs again.
-const ABORTED = 10;
-
-// The emulator can report a query that waited too long for a lock in words that the Admin SDK takes as final.
-function asFirestoreReportsIt(error) {
-  throw error.message?.includes('Transaction is invalid or closed') ? Object.assign(error, { code: ABORTED }) : error;
-}
-
-function retryingLockedQueries(db) {
-  const runTransaction = db.runTransaction.bind(db);
-
-  db.runTransaction = (work, options) =>
-    runTransaction((transaction) => work(transaction).catch(asFirestoreReportsIt), options);
-
-  return db;
-}
-
 export function connectAdmin(addresses) {
   Object.assign(process.env, emulatorEnvironment(addresses));
 
   const app = initializeApp({ projectId: PROJECT_ID });
 
-  return { auth: getAuth(app), db: retryingLockedQueries(getFirestore(app)) };
+  return { auth: getAuth(app), db: getFirestore(app) };
 }

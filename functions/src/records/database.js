@@ -1,4 +1,4 @@
-import { FieldPath } from 'firebase-admin/firestore';
+import { FieldPath, GrpcStatus } from 'firebase-admin/firestore';
 
 import { MINUTE } from '../../../domain/calendar/days.js';
 import { fromFirestore, toFieldValue, toFirestore } from './firestore-codec.js';
@@ -34,6 +34,14 @@ export const OLDEST_STAMP = 3 * MINUTE;
 function requireFreshStamps(writes) {
   if (writes.some(({ record, keepsStamp }) => !keepsStamp && record.receivedAt < Date.now() - OLDEST_STAMP))
     throw Object.assign(new Error('The work took too long, and nothing of it was stored.'), { code: 'stale-stamp' });
+}
+
+// A query that waits too long for a lock loses its transaction. The library then runs the transaction again, but not if the
+// error has the emulator's wording.
+function retryIfClosed(error) {
+  throw error?.details === 'Transaction is invalid or closed.'
+    ? Object.assign(error, { code: GrpcStatus.ABORTED })
+    : error;
 }
 
 /**
@@ -72,7 +80,7 @@ export function firestoreDatabase(db, { backdated = false } = {}) {
           const { result, writes } = await work({
             getAll: async (keys) => read(await transaction.getAll(...keys.map(refOf))),
             find: async (query) => read((await transaction.get(toQuery(agencyId, query))).docs),
-          });
+          }).catch(retryIfClosed);
 
           if (!backdated) requireFreshStamps(writes);
           for (const { collection, record, remove } of writes) {
