@@ -16,7 +16,8 @@ const environment = () => ({
   // Lists the functions through a file instead of a server on a random port.
   FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
   FUNCTIONS_DISCOVERY_TIMEOUT: '180',
-  JAVA_TOOL_OPTIONS: process.env.JAVA_TOOL_OPTIONS ?? '-Xmx1g -XX:+UseSerialGC -XX:TieredStopAtLevel=1',
+  // The Firestore emulator remembers every value that a rule has seen, which comes to over 1 GB in a whole test run.
+  JAVA_TOOL_OPTIONS: process.env.JAVA_TOOL_OPTIONS ?? '-Xmx3g -XX:+UseSerialGC',
 });
 
 async function writeJson(file, value) {

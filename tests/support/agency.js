@@ -8,7 +8,6 @@ import { signInTokenFor } from '#functions/team/claims.js';
 import { connectFirebase } from '#src/firebase/connect.js';
 
 import { defaults } from './defaults.js';
-import { madeAgencies } from './made-agencies.js';
 import { addresses, auth, db } from './servers.js';
 
 const WITHOUT_CLIENT = ['timeEntries', 'programs', 'clients'];
@@ -62,8 +61,6 @@ export async function newAgency({ timezone = 'America/New_York', ...settings } =
   );
   const added = {};
   let serial = 0;
-
-  madeAgencies.add(built.id);
 
   const get = (entity, id) => built.asOf(Date.now(), (unit) => unit.get(entity, id));
   const parent = async (entity, match = {}) =>

@@ -9,7 +9,6 @@ import { toFirestore } from '#functions/records/firestore-codec.js';
 import { randomId } from '#functions/records/stored.js';
 
 import { callAs } from './agency.js';
-import { madeAgencies } from './made-agencies.js';
 import { db } from './servers.js';
 
 const usersIn = (documents) => Object.values(documents).filter(({ fhirUser }) => fhirUser);
@@ -34,7 +33,6 @@ export async function releasedAgency(format) {
   const staff = keyBy(usersIn(documents), ({ fhirUser }) => fhirUser.split('/')[1]);
   const batch = db.batch();
 
-  madeAgencies.add(id);
   for (const [path, data] of Object.entries(documents))
     batch.create(db.doc(path), data.receivedAt ? toFirestore(data) : data);
   await batch.commit();

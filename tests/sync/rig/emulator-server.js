@@ -3,7 +3,6 @@ import { toFirestore } from '#functions/records/firestore-codec.js';
 import { randomId } from '#functions/records/stored.js';
 import { grantClaims } from '#functions/team/claims.js';
 import { connectAs } from '#tests/support/agency.js';
-import { madeAgencies } from '#tests/support/made-agencies.js';
 import { auth, db } from '#tests/support/servers.js';
 
 // The emulators in place of the server in memory: real rules, functions and SDKs, which keep real time.
@@ -17,7 +16,6 @@ export async function createEmulatorServer() {
   };
   const backends = [];
 
-  madeAgencies.add(agency.id);
   await db.doc(`agencies/${agency.id}`).set(toFirestore(agency));
 
   return {

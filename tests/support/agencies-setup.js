@@ -1,5 +1,0 @@
-import { afterAll } from 'vitest';
-
-import { deleteMadeAgencies } from './made-agencies.js';
-
-afterAll(deleteMadeAgencies);
