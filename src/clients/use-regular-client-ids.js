@@ -8,6 +8,9 @@ import { FEW_CLIENTS } from '#domain/records/phone-scope.js';
 import { selectFollowed } from '#src/hooks/use-followed-clients.js';
 import { selectAccount } from '#src/store/storage-slice.js';
 
+/** Whether the user is a caregiver with so many clients that her figures cover only the regular ones. */
+export const servesMany = (user) => !isSupervisor(user) && user.clientIds.length > FEW_CLIENTS;
+
 // After an update from format 1, or on getting a 21st client, the phone has no regular clients until sync has worked them out.
 const selectHasRegulars = (state) => Boolean(state.storage.progress.regularIds);
 
@@ -15,7 +18,7 @@ const selectHasRegulars = (state) => Boolean(state.storage.progress.regularIds);
 const selectRegularClientIds = createSelector(
   [(state) => selectAccount(state).user, selectHasRegulars, selectFollowed, (state) => state.storage.outbox.items],
   (user, hasRegulars, { regularIds }, items) => {
-    if (isSupervisor(user) || user.clientIds.length <= FEW_CLIENTS || !hasRegulars) return undefined;
+    if (!servesMany(user) || !hasRegulars) return undefined;
 
     const visitedIds = items.filter(({ entity }) => entity === 'visits').map(({ record }) => record.clientId);
 
